@@ -1,0 +1,101 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+const tests = ['test/**', '**/*.test.{ts,tsx}', '**/*.fixtures.ts'];
+
+const workspaces = (...names) => ({
+  regex: `^(@prumo/|(\\.\\./)+)(${names.join('|')})(/|$)`,
+  message: 'Workspaces import one way: test, benchmarks → dev → frontend, backend → core.',
+});
+
+const layers = (...names) => ({
+  regex: `^(\\.\\./)+(${names.join('|')})/`,
+  message: 'A layer may import only the layers below it. See docs/architecture.md.',
+});
+
+const forbidImports = (files, ...patterns) => ({
+  files: [files],
+  ignores: tests,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+const unshipped = ['dev', 'test', 'benchmarks'];
+const outsideBackend = workspaces('frontend', ...unshipped);
+const outsideFrontend = workspaces('backend', ...unshipped);
+
+const directClock = [
+  'CallExpression[callee.object.name="Date"][callee.property.name="now"]',
+  'NewExpression[callee.name="Date"][arguments.length=0]',
+].map((selector) => ({ selector, message: 'Use the clock that is handed in.' }));
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', 'frontend/{android,ios}/', 'data/']),
+  js.configs.recommended,
+  tseslint.configs.recommended,
+  {
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['{core,backend,frontend,benchmarks}/**/*.{ts,tsx}', 'dev/*/**/*.{ts,tsx}'],
+    ignores: tests,
+    extends: [tseslint.configs.recommendedTypeCheckedOnly],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: { '@typescript-eslint/no-non-null-assertion': 'error' },
+  },
+  {
+    files: ['**/*.cjs'],
+    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+
+  forbidImports('core/**', workspaces('frontend', 'backend', ...unshipped), {
+    regex: '^(node:|react|expo)',
+    message: 'core runs on the server and on phones, so it imports no platform.',
+  }),
+  forbidImports('backend/**', outsideBackend),
+  forbidImports('backend/controllers/**', outsideBackend, layers('data', 'models')),
+  forbidImports('backend/services/**', outsideBackend, layers('controllers', 'http')),
+  forbidImports('backend/data/**', outsideBackend, layers('controllers', 'http', 'services')),
+  forbidImports('backend/models/**', outsideBackend, layers('controllers', 'services', 'data')),
+  forbidImports('frontend/**', outsideFrontend),
+  forbidImports('frontend/components/**', outsideFrontend, layers('app'), {
+    regex: 'services/api/client$',
+    message: 'Screens reach the API through hooks.',
+  }),
+  forbidImports('frontend/hooks/**', outsideFrontend, layers('app', 'components')),
+  forbidImports(
+    'frontend/{services,stores}/**',
+    outsideFrontend,
+    layers('app', 'components', 'hooks'),
+  ),
+  forbidImports('dev/**', workspaces('test', 'benchmarks')),
+
+  {
+    files: ['core/**', 'backend/**'],
+    ignores: [...tests, 'backend/services/external/**'],
+    rules: { 'no-restricted-syntax': ['error', ...directClock] },
+  },
+  {
+    files: ['frontend/**/*.{ts,tsx}', 'dev/app/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['frontend/{app,components}/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'JSXText[value=/[A-Za-z]{2}/]', message: 'Text belongs in locales/.' },
+        {
+          selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+          message: 'Colours belong in constants/.',
+        },
+      ],
+    },
+  },
+);
