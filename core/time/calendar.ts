@@ -1,0 +1,59 @@
+import { addMonths as addCalendarMonths } from 'date-fns/addMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { DAY_MS, type DateRange, type LocalDate, type Month } from './units';
+
+/** Before and after every date that the API accepts. */
+export const EARLIEST_DATE: LocalDate = '1900-01-01';
+export const LATEST_DATE: LocalDate = '2999-12-31';
+
+/** Days since 1970-01-01. Counting in UTC keeps the machine's own zone out of every result. */
+export const dayNumberOf = (date: LocalDate): number => Date.parse(date) / DAY_MS;
+
+const datesByDayNumber = new Map<number, LocalDate>();
+
+/** Remembered, because settling a month asks for the same few dates once per punch. */
+export function dateOfDayNumber(dayNumber: number): LocalDate {
+  let date = datesByDayNumber.get(dayNumber);
+  if (date === undefined) {
+    date = new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
+    datesByDayNumber.set(dayNumber, date);
+  }
+  return date;
+}
+
+export const addDays = (date: LocalDate, days: number): LocalDate =>
+  dateOfDayNumber(dayNumberOf(date) + days);
+
+export const daysBetween = (from: LocalDate, to: LocalDate): number =>
+  dayNumberOf(to) - dayNumberOf(from);
+
+/** 0 is Sunday. */
+export const weekdayOf = (date: LocalDate): number => new Date(date).getUTCDay();
+
+export function datesIn({ from, to }: DateRange): LocalDate[] {
+  const first = dayNumberOf(from);
+  const length = Math.max(0, dayNumberOf(to) - first + 1);
+  return Array.from({ length }, (_, index) => dateOfDayNumber(first + index));
+}
+
+export const isWithin = (date: LocalDate, { from, to }: DateRange): boolean =>
+  date >= from && date <= to;
+
+export const earlierOf = (a: LocalDate, b: LocalDate): LocalDate => (a < b ? a : b);
+
+export const laterOf = (a: LocalDate, b: LocalDate): LocalDate => (a > b ? a : b);
+
+/** A day that the target month lacks becomes its last: 31 August + 6 is 28 February. */
+export const addMonthsToDate = (date: LocalDate, months: number): LocalDate =>
+  formatISO(addCalendarMonths(parseISO(date), months), { representation: 'date' });
+
+export const monthOf = (date: LocalDate): Month => date.slice(0, 7);
+
+export const addMonths = (month: Month, months: number): Month =>
+  monthOf(addMonthsToDate(`${month}-01`, months));
+
+export const calendarMonth = (month: Month): DateRange => ({
+  from: `${month}-01`,
+  to: addDays(`${addMonths(month, 1)}-01`, -1),
+});

@@ -1,0 +1,30 @@
+import { addDays, addMonths, calendarMonth, earlierOf, monthOf } from './calendar';
+import type { DateRange, LocalDate, Month } from './units';
+
+export interface PayCalendar {
+  /** The last day of each period, or null for calendar months. */
+  closingDay: number | null;
+  /** Months that some team has closed. They keep their dates when the closing day changes. */
+  closed: Readonly<Record<string, DateRange>>;
+}
+
+function lastDayOf(month: Month, { closingDay, closed }: PayCalendar): LocalDate {
+  const own = closed[month];
+  if (own) return own.to;
+  const next = closed[addMonths(month, 1)];
+  if (next) return addDays(next.from, -1);
+  const { to } = calendarMonth(month);
+  if (closingDay === null) return to;
+  return earlierOf(`${month}-${String(closingDay).padStart(2, '0')}`, to);
+}
+
+/** Each period starts where the one before it ends, so every date is in exactly one. */
+export const payPeriod = (month: Month, calendar: PayCalendar): DateRange => ({
+  from: addDays(lastDayOf(addMonths(month, -1), calendar), 1),
+  to: lastDayOf(month, calendar),
+});
+
+export function payMonthOf(date: LocalDate, calendar: PayCalendar): Month {
+  const month = monthOf(date);
+  return date > lastDayOf(month, calendar) ? addMonths(month, 1) : month;
+}
