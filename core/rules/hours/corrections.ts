@@ -1,0 +1,74 @@
+import { addDays } from '../../time/calendar';
+import { minuteOfDay } from '../../time/minutes';
+import { DAY_MIN, type Instant, type LocalDate, type LocalTime, type Zone } from '../../time/units';
+import { instantOf, localTimeOf } from '../../time/zone';
+import { planDay } from './plan/day-plan';
+import { assignWorkdays, workdayAt, type PunchHistory } from './plan/workdays';
+import type { SettledDay } from './settled-day';
+import { edgesOf } from './spans';
+
+/** People stay hours past their shift far more often than they come hours before it. */
+const EARLINESS_WEIGHT = 2;
+
+function instantOnWorkday(history: PunchHistory, workday: LocalDate, time: LocalTime): Instant {
+  const known = [
+    ...edgesOf(planDay(history, workday).spans),
+    ...(assignWorkdays(history).get(workday) ?? []).map(({ at }) => at),
+  ];
+  const unlikeliness = (at: Instant) =>
+    Math.max(0, (Math.min(...known) - at) * EARLINESS_WEIGHT, at - Math.max(...known));
+  const [likeliest] = [0, 1, -1]
+    .map((days) => instantOf(addDays(workday, days), time, history.zone))
+    .filter((at) => workdayAt(history, at) === workday)
+    .sort((a, b) => unlikeliness(a) - unlikeliness(b));
+  return likeliest ?? instantOf(workday, time, history.zone);
+}
+
+/**
+ * The instants that a correction's times stand for, in the order given: on a night shift, 07:00
+ * is the morning after the workday's date.
+ */
+export function correctionInstants(
+  history: PunchHistory,
+  workday: LocalDate,
+  times: readonly LocalTime[],
+): Instant[] {
+  const punches = [...history.punches];
+  return times.map((time) => {
+    const at = instantOnWorkday({ ...history, punches }, workday, time);
+    punches.push({ id: time, at });
+    return at;
+  });
+}
+
+function minutesApart(a: LocalTime, b: LocalTime) {
+  const apart = Math.abs(minuteOfDay(a) - minuteOfDay(b));
+  return Math.min(apart, DAY_MIN - apart);
+}
+
+/** The due times that no punch of the day answers to. The closest matches are made first. */
+export function likelyMissingTimes(
+  day: Pick<SettledDay, 'marks' | 'times' | 'breakMode' | 'explanation'>,
+  zone: Zone,
+): LocalTime[] {
+  const unpunched =
+    day.breakMode === 'preassigned' ? [day.times?.breakStart, day.times?.breakEnd] : [];
+  const due = day.explanation.dueTimes.filter((time) => !unpunched.includes(time));
+  const matches = day.marks
+    .filter((mark) => mark.punchId !== null)
+    .flatMap((mark) =>
+      due.map((time, slot) => ({
+        mark,
+        slot,
+        apart: minutesApart(time, localTimeOf(mark.at, zone)),
+      })),
+    )
+    .sort((a, b) => a.apart - b.apart);
+
+  const made: typeof matches = [];
+  for (const match of matches) {
+    if (!made.some(({ mark, slot }) => mark === match.mark || slot === match.slot))
+      made.push(match);
+  }
+  return due.filter((_, index) => !made.some(({ slot }) => slot === index));
+}

@@ -1,0 +1,81 @@
+import { addDays, isWithin } from '../../../time/calendar';
+import type { Minutes, Zone } from '../../../time/units';
+import { reasonEffects, type ReasonCode, type ReasonEffect } from '../../reasons';
+import type { DayPlan } from '../plan/day-plan';
+import { spansOf } from '../plan/shift-times';
+import type { AppliedLeave } from '../settled-day';
+import { overlapOf, without, type Span } from '../spans';
+import type { ApprovedAbsence } from '../timesheet';
+
+/** Where requests overlap, a minute takes the effect that is kindest to the employee. */
+const effectOrder: ReasonEffect[] = ['excuse', 'debit_bank', 'unpaid', 'explain'];
+
+export interface LeaveWindow {
+  reasonCode: ReasonCode;
+  effect: ReasonEffect;
+  /** Empty for a request that only explains. */
+  spans: readonly Span[];
+}
+
+/** The time that each approved request covers on this workday. */
+export function leaveWindowsOf(
+  { date, times, spans }: DayPlan,
+  absences: readonly ApprovedAbsence[],
+  zone: Zone,
+): LeaveWindow[] {
+  if (!times) return [];
+  return absences
+    .filter((absence) => isWithin(date, absence))
+    .map(({ start, end, reasonCode }) => {
+      const effect = reasonEffects[reasonCode];
+      const asked = {
+        start: start ?? times.start,
+        end: end ?? times.end,
+        breakStart: null,
+        breakEnd: null,
+      };
+      // On a night shift, 02:00–04:00 means the morning after the workday's date.
+      const sameDate = spansOf(asked, date, zone);
+      const nextDate = spansOf(asked, addDays(date, 1), zone);
+      const placed = overlapOf(spans, nextDate) > overlapOf(spans, sameDate) ? nextDate : sameDate;
+      return { reasonCode, effect, spans: effect === 'explain' ? [] : placed };
+    })
+    .sort((a, b) => effectOrder.indexOf(a.effect) - effectOrder.indexOf(b.effect));
+}
+
+export interface LeaveOutcome {
+  /** The planned time at which the person still had to be at work. */
+  due: readonly Span[];
+  leaves: AppliedLeave[];
+}
+
+/**
+ * Takes approved leave out of the plan, each minute once. Time that the person worked after all is
+ * not leave, so an excuse never turns ordinary hours into overtime; but work in excused time does
+ * make up for time missed elsewhere in the day.
+ */
+export function applyLeave(
+  planned: readonly Span[],
+  windows: readonly LeaveWindow[],
+  worked: readonly Span[],
+  count: (spans: readonly Span[]) => Minutes,
+): LeaveOutcome {
+  let due = planned;
+  const leaves = windows.map(({ reasonCode, effect, spans }) => {
+    const before = count(due);
+    due = without(due, without(spans, worked));
+    return { reasonCode, effect, minutes: before - count(due) };
+  });
+
+  const [first] = leaves;
+  if (first?.effect === 'excuse') {
+    const excused = windows.flatMap(({ effect, spans }) => (effect === 'excuse' ? spans : []));
+    const approvedMin = count(planned) - count(without(planned, excused));
+    const unusedMin = approvedMin - leaveMinutes(leaves, 'excuse');
+    first.minutes += Math.max(0, Math.min(unusedMin, count(due) - count(worked)));
+  }
+  return { due, leaves };
+}
+
+export const leaveMinutes = (leaves: readonly AppliedLeave[], effect: ReasonEffect): Minutes =>
+  leaves.reduce((total, leave) => total + (leave.effect === effect ? leave.minutes : 0), 0);

@@ -1,0 +1,51 @@
+import type { Instant, Minutes } from '../../../time/units';
+import type { WorkParameters } from '../../parameters';
+import type { DayPlan } from '../plan/day-plan';
+import type { DayExplanation, Mark, SettledDay } from '../settled-day';
+import { gapsIn, minutesBetween, type Span } from '../spans';
+
+type Distances = DayExplanation['distances'];
+
+function distancesOf(plan: DayPlan, due: readonly Instant[], marks: readonly Mark[]): Distances {
+  const [movable] = plan.shift?.breakMode === 'fixed' ? [] : gapsIn(plan.spans);
+  const breakIndex = due.findIndex(
+    (at, index) => at === movable?.start && due[index + 1] === movable.end,
+  );
+  const offsets = marks.map(({ at }, index) => minutesBetween(due[index] ?? at, at));
+  return offsets.map((offset, index) => {
+    if (index === breakIndex) return null;
+    const breakMovedBy = index === breakIndex + 1 ? (offsets[breakIndex] ?? 0) : 0;
+    return Math.abs(offset - breakMovedBy);
+  });
+}
+
+export const totalDistance = (distances: Distances): Minutes =>
+  distances.reduce<Minutes>((total, distance) => total + (distance ?? 0), 0);
+
+/** CLT art. 58 §1. It is all or nothing: past either limit, every minute of the day counts. */
+export function judgeTolerance(
+  plan: DayPlan,
+  due: readonly Instant[],
+  marks: readonly Mark[],
+  { toleranceMin, dailyToleranceMin }: WorkParameters,
+): Pick<DayExplanation, 'verdict' | 'distances'> {
+  if (due.length === 0) return { verdict: 'nothing_expected', distances: [] };
+  if (marks.length !== due.length) return { verdict: 'other_mark_count', distances: [] };
+  const distances = distancesOf(plan, due, marks);
+  if (distances.some((distance) => distance !== null && distance > toleranceMin)) {
+    return { verdict: 'mark_too_far', distances };
+  }
+  const verdict = totalDistance(distances) > dailyToleranceMin ? 'sum_too_far' : 'within';
+  return { verdict, distances };
+}
+
+export function latenessOf(
+  [due]: readonly Span[],
+  [arrival]: readonly Mark[],
+  { toleranceMin }: WorkParameters,
+): Pick<SettledDay, 'lateMin' | 'latePunchId'> {
+  const lateMin = arrival && due ? minutesBetween(due.start, arrival.at) : 0;
+  return arrival && lateMin > toleranceMin
+    ? { lateMin, latePunchId: arrival.punchId }
+    : { lateMin: 0, latePunchId: null };
+}

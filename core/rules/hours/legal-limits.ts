@@ -1,0 +1,36 @@
+import { EARLIEST_DATE } from '../../time/calendar';
+import type { LocalDate, Minutes } from '../../time/units';
+import { valueOn, type Version } from '../versions';
+
+/** CLT art. 59. */
+export const MAX_OVERTIME_MIN = 120;
+/** CLT art. 59 §2: no day may be made up for later beyond this length. */
+export const MAX_BANKED_DAY_MIN = 600;
+/** CLT art. 66. */
+export const MIN_REST_BETWEEN_DAYS_MIN = 660;
+/** CLT art. 71. */
+export const MAX_BREAK_MIN = 120;
+export const MAX_WORK_WITHOUT_MEAL_MIN = 360;
+/** TST Tema 14. */
+export const IGNORED_BREAK_SHORTFALL_MIN = 5;
+export const MAX_WORKDAYS_IN_A_ROW = 6;
+
+/** CLT art. 71, by the minutes really worked. */
+export function requiredBreakMin(clockMin: Minutes): Minutes {
+  if (clockMin > MAX_WORK_WITHOUT_MEAL_MIN) return 60;
+  return clockMin > 240 ? 15 : 0;
+}
+
+export interface WeeklyLimits {
+  weekMin: Minutes;
+  restDays: number;
+}
+
+/** Constitution art. 7, as Amendment 141 changed it. */
+const weeklyLimits: Version<WeeklyLimits>[] = [
+  { effectiveFrom: EARLIEST_DATE, value: { weekMin: 44 * 60, restDays: 1 } },
+  { effectiveFrom: '2026-12-16', value: { weekMin: 42 * 60, restDays: 2 } },
+  { effectiveFrom: '2027-12-16', value: { weekMin: 40 * 60, restDays: 2 } },
+];
+
+export const weeklyLimitsOn = (date: LocalDate): WeeklyLimits => valueOn(weeklyLimits, date);

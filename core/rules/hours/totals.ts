@@ -1,0 +1,43 @@
+import type { Minutes } from '../../time/units';
+import type { SettledDay } from './settled-day';
+
+export const totalledFigures = [
+  'workedMin',
+  'expectedMin',
+  'balanceMin',
+  'overtimeMin',
+  'deficitMin',
+  'nightMin',
+  'excusedMin',
+  'missingBreakMin',
+  'bankMin',
+  'payrollOvertime50Min',
+  'payrollOvertime100Min',
+  'payrollDeficitMin',
+  'payrollAbsenceMin',
+] as const;
+type Figure = (typeof totalledFigures)[number];
+
+export const totalledCounts = ['absentDays', 'incompleteDays', 'lateDays', 'warnings'] as const;
+
+export type DayTotals = Record<Figure, Minutes> & Record<(typeof totalledCounts)[number], number>;
+
+type TotalledDay = Pick<
+  SettledDay,
+  Figure | 'provisional' | 'absent' | 'incomplete' | 'lateMin' | 'warnings'
+>;
+
+/** Adds up the days that are over. */
+export function totalsOf(days: readonly TotalledDay[]): DayTotals {
+  const finished = days.filter((day) => !day.provisional);
+  const sum = (value: (day: TotalledDay) => number | boolean) =>
+    finished.reduce((total, day) => total + Number(value(day)), 0);
+  const figures = totalledFigures.map((figure) => [figure, sum((day) => day[figure])]);
+  return {
+    ...(Object.fromEntries(figures) as Record<Figure, Minutes>),
+    absentDays: sum((day) => day.absent),
+    incompleteDays: sum((day) => day.incomplete),
+    lateDays: sum((day) => day.lateMin > 0),
+    warnings: sum((day) => day.warnings.length),
+  };
+}
