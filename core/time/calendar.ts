@@ -57,3 +57,6 @@ export const calendarMonth = (month: Month): DateRange => ({
   from: `${month}-01`,
   to: addDays(`${addMonths(month, 1)}-01`, -1),
 });
+
+/** `01/03/2027`, as Brazil writes dates. */
+export const dayFirst = (date: LocalDate): string => date.split('-').reverse().join('/');

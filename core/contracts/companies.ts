@@ -1,0 +1,68 @@
+import * as z from 'zod';
+import { tokens } from './auth';
+import { endpoint } from './endpoint';
+import * as field from './fields';
+
+export const brazilianZones = [
+  'America/Sao_Paulo',
+  'America/Bahia',
+  'America/Fortaleza',
+  'America/Recife',
+  'America/Maceio',
+  'America/Araguaina',
+  'America/Belem',
+  'America/Santarem',
+  'America/Manaus',
+  'America/Cuiaba',
+  'America/Campo_Grande',
+  'America/Porto_Velho',
+  'America/Boa_Vista',
+  'America/Rio_Branco',
+  'America/Eirunepe',
+  'America/Noronha',
+] as const;
+
+export const company = z.object({
+  id: z.string(),
+  name: z.string(),
+  cnpj: z.string(),
+  /** What people without an e-mail type at sign-in, with their CPF. */
+  code: z.string(),
+  timezone: z.enum(brazilianZones),
+  address: z.string(),
+  createdAt: z.string(),
+});
+export type Company = z.infer<typeof company>;
+
+export const employerDetails = z.object({ name: field.line(150), address: field.line(200) });
+
+export const createCompany = endpoint({
+  method: 'POST',
+  path: '/companies',
+  summary: 'Create a company and become its admin',
+  access: 'signed-in',
+  body: employerDetails.extend({
+    cnpj: field.cnpj,
+    timezone: z.enum(brazilianZones),
+    adminCpf: field.cpf,
+  }),
+  response: tokens.extend({ company }),
+  status: 201,
+});
+
+export const getCompany = endpoint({
+  method: 'GET',
+  path: '/company',
+  summary: 'The company of this session',
+  access: 'company-rules:read',
+  response: company,
+});
+
+export const updateCompany = endpoint({
+  method: 'PATCH',
+  path: '/company',
+  summary: 'Change the legal name or the workplace address',
+  access: 'company:manage',
+  body: employerDetails.partial(),
+  response: company,
+});

@@ -1,0 +1,50 @@
+import type { Language } from '../language';
+import { accountMessages } from './accounts';
+import type { Catalogue } from './catalogue';
+import { closingMessages } from './closing';
+import { generalMessages } from './general';
+import { hoursMessages } from './hours';
+import { inspectionMessages } from './inspection';
+import { onboardingMessages } from './onboarding';
+import { oversightMessages } from './oversight';
+import { peopleMessages } from './people';
+import { punchMessages } from './punches';
+import { reportMessages } from './reports';
+import { requestMessages } from './requests';
+import { scheduleMessages } from './schedules';
+import { terminalMessages } from './terminals';
+import { dayFirst } from '../../time/calendar';
+
+const messages = {
+  ...generalMessages,
+  ...accountMessages,
+  ...peopleMessages,
+  ...punchMessages,
+  ...hoursMessages,
+  ...scheduleMessages,
+  ...oversightMessages,
+  ...terminalMessages,
+  ...requestMessages,
+  ...closingMessages,
+  ...inspectionMessages,
+  ...reportMessages,
+  ...onboardingMessages,
+};
+
+export type MessageCode = keyof typeof messages;
+
+export type MessageValues = Record<string, string | number>;
+
+export const isMessageCode = (text: string): text is MessageCode => Object.hasOwn(messages, text);
+
+export function statusOf(code: MessageCode): number {
+  const message: Catalogue[string] = messages[code];
+  return message.status ?? 422;
+}
+
+export function messageOf(code: MessageCode, language: Language, values: MessageValues = {}) {
+  return messages[code][language].replace(/{(\w+)(:date)?}/g, (_, name: string, date?: string) => {
+    const value = String(values[name] ?? '');
+    return date ? dayFirst(value) : value;
+  });
+}

@@ -1,0 +1,49 @@
+export const memberRoles = ['employee', 'manager', 'admin'] as const;
+
+export type MemberRole = (typeof memberRoles)[number];
+
+export type Role = MemberRole | 'terminal';
+
+/** Whose records an action covers: one's own, those and one's teams' today, or everyone's. */
+export type Reach = 'self' | 'team' | 'company';
+
+type Grant = Partial<Record<Role, Reach>>;
+
+const admins: Grant = { admin: 'company' };
+const leaders: Grant = { ...admins, manager: 'team' };
+const byRank: Grant = { ...leaders, employee: 'self' };
+const oneself: Grant = { employee: 'self', manager: 'self', admin: 'self' };
+const terminals: Grant = { terminal: 'company' };
+
+/** Every route names one of these actions. A role that is not listed is denied. */
+const accessTable = {
+  'company-rules:read': byRank,
+  'setup:read': leaders,
+  'setup:write': admins,
+  'company:manage': admins,
+  'employees:list': leaders,
+  'employees:read': byRank,
+  'employees:write': admins,
+  'own-data:use': oneself,
+  'punches:create': { ...oneself, ...terminals },
+  'files:upload': { ...oneself, ...terminals },
+  'records:read': byRank,
+  'hours:change': leaders,
+  'bank:post': admins,
+  'requests:file': byRank,
+  'team:watch': leaders,
+  'periods:read': byRank,
+  'periods:close': leaders,
+  'periods:reopen': admins,
+  'periods:sign': oneself,
+  'change-log:read': admins,
+  'reports:read': leaders,
+  'exports:team': leaders,
+  'exports:company': admins,
+  'terminals:manage': admins,
+  'terminals:operate': terminals,
+} satisfies Record<string, Grant>;
+
+export type Action = keyof typeof accessTable;
+
+export const reachOf = (role: Role, action: Action): Reach | undefined => accessTable[action][role];

@@ -1,0 +1,55 @@
+import type { PunchDraft, PunchEvent } from '../../contracts/punches';
+import { Refusal } from '../../contracts/refusal';
+import type { Instant } from '../../time/units';
+import type { WorkParameters } from '../parameters';
+import { isLowAccuracy, placeAgainst, type Site } from './geofence';
+import { timingEvents } from './timing';
+
+export interface PunchCircumstances {
+  source: 'app' | 'terminal';
+  receivedAt: Instant;
+  /** The same person has a punch less than a minute away. */
+  hasNeighbour: boolean;
+  employmentEndsAt: Instant | null;
+  site: Site | null;
+  parameters: Pick<WorkParameters, 'geofenceRequired' | 'photoRequired'>;
+}
+
+export interface Admission {
+  events: PunchEvent[];
+  offSite: boolean;
+  distanceM: number | null;
+}
+
+function placeOf({ lat, lng }: PunchDraft, { source, site }: PunchCircumstances) {
+  if (source === 'terminal') return { distanceM: null, offSite: false };
+  return lat == null || lng == null ? null : placeAgainst(site, { lat, lng });
+}
+
+/**
+ * Whether a new punch is recorded, and what is noted about it. The device asks before it queues,
+ * so that nobody holds a receipt for a punch that the server will refuse.
+ */
+export function admitPunch(
+  draft: PunchDraft,
+  circumstances: PunchCircumstances,
+): Admission | Refusal {
+  const { source, receivedAt, employmentEndsAt, parameters } = circumstances;
+  const at = Date.parse(draft.at);
+  if ((source === 'app') !== (draft.method === 'gps')) {
+    return new Refusal('wrong_punch_method', { field: 'method' });
+  }
+  if (employmentEndsAt !== null && at >= employmentEndsAt) return new Refusal('after_last_day');
+  if (circumstances.hasNeighbour) return new Refusal('punch_already_recorded');
+
+  const place = placeOf(draft, circumstances);
+  if (!place) return new Refusal('location_required', { field: 'lat' });
+  if (place.offSite && parameters.geofenceRequired) return new Refusal('outside_allowed_area');
+
+  const events: PunchEvent[] = timingEvents(at, receivedAt, draft.clockWentBack ?? false);
+  if (place.offSite) events.push('off_site');
+  if (isLowAccuracy(draft.accuracyM)) events.push('low_accuracy');
+  if (draft.mocked) events.push('mocked_position');
+  if (parameters.photoRequired && !draft.photoFileId) events.push('no_photo');
+  return { ...place, events };
+}

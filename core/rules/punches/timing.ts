@@ -1,0 +1,29 @@
+import { addDays } from '../../time/calendar';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/units';
+import type { Instant, LocalDate, Zone } from '../../time/units';
+import { instantOf } from '../../time/zone';
+import type { DayTimes } from '../shift-definition';
+
+export const DUPLICATE_GUARD_MS = MINUTE_MS;
+
+const ONLINE_MARGIN_MS = 2 * MINUTE_MS;
+const OVERTIME_MARGIN_MS = 4 * HOUR_MS;
+
+export const areDuplicates = (a: Instant, b: Instant): boolean =>
+  Math.abs(a - b) < DUPLICATE_GUARD_MS;
+
+export function timingEvents(at: Instant, receivedAt: Instant, clockWentBack: boolean) {
+  const delay = receivedAt - at;
+  const events: ('offline' | 'clock_drift')[] = [];
+  if (delay > ONLINE_MARGIN_MS) events.push('offline');
+  if (delay > DAY_MS || delay < -ONLINE_MARGIN_MS || clockWentBack) events.push('clock_drift');
+  return events;
+}
+
+/** A leaver's last night shift ends on the morning after the last day. */
+export function endOfLastDay(lastDay: LocalDate, shift: DayTimes | null, zone: Zone): Instant {
+  const dayAfter = addDays(lastDay, 1);
+  return shift && shift.end <= shift.start
+    ? instantOf(dayAfter, shift.end, zone) + OVERTIME_MARGIN_MS
+    : instantOf(dayAfter, '00:00', zone);
+}
