@@ -30,15 +30,15 @@ export const peopleMessages = {
     pt: 'A data não pode ser anterior à admissão.',
     en: 'The date cannot be before the hiring date.',
   },
+  last_day_while_active: {
+    pt: 'O último dia só vale para quem é desativado.',
+    en: 'A last day goes with deactivating the employee.',
+  },
   last_day_required: { pt: 'Informe o último dia de trabalho.', en: 'Give the last day of work.' },
   cannot_invite: {
     status: 409,
     pt: 'Só é possível convidar quem está ativo, tem e-mail e ainda não tem conta.',
     en: 'Only an active employee with an e-mail and no account can be invited.',
-  },
-  manager_has_left: {
-    pt: '{name} não está mais na empresa e não pode gerir a equipe.',
-    en: '{name} has left the company and cannot manage the team.',
   },
   team_in_use: {
     status: 409,

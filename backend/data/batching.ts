@@ -1,0 +1,33 @@
+export interface Waiting<Item, Result> {
+  item: Item;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+const LARGEST_BATCH = 500;
+
+/**
+ * Runs one batch at a time, and gathers whatever arrives meanwhile into the next. There is no
+ * timer, so a lone caller never waits. `run` settles each entry; if it throws, they all fail.
+ */
+export function createBatcher<Item, Result>(
+  run: (batch: Waiting<Item, Result>[]) => Promise<void>,
+): (item: Item) => Promise<Result> {
+  const queue: Waiting<Item, Result>[] = [];
+  let draining = false;
+
+  async function drain() {
+    draining = true;
+    while (queue.length > 0) {
+      const batch = queue.splice(0, LARGEST_BATCH);
+      await run(batch).catch((error: unknown) => batch.forEach((entry) => entry.reject(error)));
+    }
+    draining = false;
+  }
+
+  return (item) =>
+    new Promise((resolve, reject) => {
+      queue.push({ item, resolve, reject });
+      if (!draining) void drain();
+    });
+}

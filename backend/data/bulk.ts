@@ -1,0 +1,31 @@
+import { getTableColumns, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Queryable } from './database';
+
+/** Like `inArray`, but with one parameter however many ids there are. */
+export const isAnyOf = (column: Column | SQL, ids: readonly string[]): SQL =>
+  sql`${column} = any(${sql.param(ids)}::uuid[])`;
+
+/** An insert of the named columns from a JSON array of rows. */
+export function insertFromJson(table: PgTable, keys: string[], json: string | SQLWrapper): SQL {
+  const columns = Object.entries(getTableColumns(table)).filter(([key]) => keys.includes(key));
+  const targets = columns.map(([, column]) => `"${toSnakeCase(column.name)}"`);
+  const sources = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`);
+  return sql`insert into ${table} (${sql.raw(targets.join())})
+    select * from json_to_recordset(${json}::json) as given(${sql.raw(sources.join())})`;
+}
+
+/**
+ * Inserts any number of rows with one parameter; Drizzle's own insert takes one per value, which is
+ * slow and stops at 65,535. A column that only some rows give is null in the others.
+ */
+export async function insertMany<Table extends PgTable>(
+  db: Queryable,
+  table: Table,
+  rows: Table['$inferInsert'][],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const keys = new Set(rows.flatMap((row) => Object.keys(row)));
+  await db.execute(insertFromJson(table, [...keys], JSON.stringify(rows)));
+}

@@ -1,0 +1,29 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+
+export type Queryable = Database | Transaction;
+
+interface PoolOptions {
+  url: string;
+  connections: number;
+  onError: (error: Error) => void;
+}
+
+export function openDatabase({ url, connections, onError }: PoolOptions): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: connections,
+    connectionTimeoutMillis: 20_000,
+    // An answer promises that the punch is on disk, whatever the server's default is. Compiling
+    // costs our queries more than it saves.
+    options: '-c synchronous_commit=on -c jit=off',
+  });
+  // A cut connection fails its own query. Unheard, its event would also end the process.
+  pool.on('error', onError);
+  pool.on('connect', (client) => client.on('error', onError));
+  return drizzle(pool, { casing: 'snake_case' });
+}

@@ -1,0 +1,25 @@
+import type { WorkParameters } from '@prumo/core/rules/parameters';
+import type { ShiftDefinition } from '@prumo/core/rules/shift-definition';
+import type { LocalDate } from '@prumo/core/time/units';
+import { sql, type SQLWrapper } from 'drizzle-orm';
+import { assignments } from '../models/people';
+import { subquery } from './subquery';
+
+type DateOrColumn = LocalDate | SQLWrapper;
+
+export const inForceOn = (date: DateOrColumn) =>
+  sql`${date}::date between ${assignments.effectiveFrom} and ${assignments.effectiveTo}`;
+
+/** Joins the one row of `assignments` that a person has on a date. */
+export const assignmentOn = (employeeId: string | SQLWrapper, date: DateOrColumn) =>
+  sql`${assignments.employeeId} = ${employeeId} and ${inForceOn(date)}`;
+
+export const shiftOn = (shiftId: string | SQLWrapper, date: DateOrColumn) =>
+  subquery<ShiftDefinition | null>`select version.value from shift_versions version
+    where version.shift_id = ${shiftId} and version.effective_from <= ${date}
+    order by version.effective_from desc limit 1`;
+
+export const parametersOn = (companyId: string | SQLWrapper, date: DateOrColumn) =>
+  subquery<WorkParameters>`select version.value from parameter_versions version
+    where version.company_id = ${companyId} and version.effective_from <= ${date}
+    order by version.effective_from desc limit 1`;

@@ -1,0 +1,18 @@
+import { filePurposes } from '@prumo/core/contracts/files';
+import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { accounts } from './accounts';
+import { moment } from './columns';
+import { owningCompany } from './companies';
+
+/** A row exists only once its bytes are in the file store. */
+export const files = pgTable('files', {
+  id: uuid().primaryKey(),
+  companyId: owningCompany(),
+  /** Who uploaded it; null for a terminal. A record shows a file only if its author uploaded it. */
+  accountId: uuid().references(() => accounts.id),
+  purpose: text({ enum: filePurposes }).notNull(),
+  contentType: text({ enum: ['image/jpeg', 'application/pdf'] }).notNull(),
+  /** Chosen by the server, so that no upload can write over another's bytes. */
+  storageKey: text().notNull(),
+  createdAt: moment().notNull(),
+});

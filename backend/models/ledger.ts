@@ -1,0 +1,119 @@
+import { punchEvents, punchMethods, punchSources } from '@prumo/core/contracts/punches';
+import type { Site } from '@prumo/core/rules/punches/geofence';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { moment } from './columns';
+import { owningCompany } from './companies';
+
+/** Where a company's ledger ends. Whoever appends locks this row, which keeps the numbers gapless. */
+export const ledgerHeads = pgTable('ledger_heads', {
+  companyId: owningCompany().primaryKey(),
+  nsr: integer().notNull().default(0),
+  sequence: integer().notNull().default(0),
+  hash: text().notNull().default(''),
+  fiscalHash: text().notNull().default(''),
+});
+
+/**
+ * Append-only, by trigger. It has no foreign keys: checking one would lock the employee while the
+ * head is held, and an edit of that employee takes the two in the other order.
+ */
+export const punches = pgTable(
+  'punches',
+  {
+    id: uuid().primaryKey(),
+    companyId: uuid().notNull(),
+    employeeId: uuid().notNull(),
+    /** The place in the hash chain. Unlike the NSR, corrections have one. */
+    sequence: integer().notNull(),
+    nsr: integer(),
+    at: moment().notNull(),
+    receivedAt: moment().notNull(),
+    source: text({ enum: punchSources }).notNull(),
+    method: text({ enum: punchMethods }).notNull(),
+    /** Who punched, or who added the correction. Null on a terminal. */
+    accountId: uuid(),
+    terminalId: uuid(),
+    nsrCounter: integer(),
+    /** Those known on arrival. The others are derived when the punch is read. */
+    events: text({ enum: punchEvents }).array().notNull(),
+    reason: text(),
+    requestId: uuid(),
+    hash: text().notNull(),
+    /** Kept as it was hashed: writing it again after a CPF is corrected would break the chain. */
+    fiscalRecord: text(),
+    fiscalHash: text(),
+  },
+  (table) => [
+    unique('punches_sequence').on(table.companyId, table.sequence),
+    unique('punches_nsr').on(table.companyId, table.nsr),
+    index('punches_by_employee').on(table.employeeId, table.at),
+    index('punches_by_time').on(table.companyId, table.at),
+  ],
+);
+
+export type LedgerRecord =
+  | { type: 'employer'; cnpj: string; name: string; address: string }
+  | {
+      type: 'employee';
+      change: 'added' | 'changed' | 'removed';
+      employeeId: string;
+      cpf: string;
+      pis: string | null;
+      name: string;
+    };
+
+/** Company and employee changes, which share the NSR sequence with punches. Append-only. */
+export const ledgerRecords = pgTable(
+  'ledger_records',
+  {
+    companyId: uuid().notNull(),
+    nsr: integer().notNull(),
+    recordedAt: moment().notNull(),
+    authorCpf: text().notNull(),
+    content: jsonb().$type<LedgerRecord>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.companyId, table.nsr] })],
+);
+
+const punchKey = () =>
+  uuid()
+    .primaryKey()
+    .references(() => punches.id);
+
+const verdict = () => ({
+  punchId: punchKey(),
+  accountId: uuid().notNull(),
+  createdAt: moment().notNull(),
+});
+
+/** Append-only. */
+export const annulments = pgTable('annulments', { ...verdict(), reason: text().notNull() });
+
+/** A manager's word that a personal punch with clock drift counts. Append-only. */
+export const driftAcceptances = pgTable('drift_acceptances', verdict());
+
+/** Punches that arrived after their month was closed, and so are not in its figures. */
+export const closedPeriodPunches = pgTable('closed_period_punches', { punchId: punchKey() });
+
+/** Photo and position, kept outside the ledger and its hashes so that they can be erased. */
+export const punchEvidence = pgTable('punch_evidence', {
+  punchId: uuid().primaryKey(),
+  lat: doublePrecision(),
+  lng: doublePrecision(),
+  accuracyM: doublePrecision(),
+  address: text(),
+  site: jsonb().$type<Site>(),
+  distanceM: integer(),
+  photoFileId: uuid(),
+});

@@ -1,0 +1,37 @@
+import { reasonCodes } from '@prumo/core/rules/reasons';
+import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { accounts } from './accounts';
+import { moment } from './columns';
+import { owningCompany } from './companies';
+import { owningEmployee } from './people';
+
+export const requests = pgTable(
+  'requests',
+  {
+    id: uuid().primaryKey(),
+    companyId: owningCompany(),
+    employeeId: owningEmployee(),
+    type: text({ enum: ['justification', 'correction', 'absence'] }).notNull(),
+    date: date().notNull(),
+    /** The last date covered; `date` itself unless it is a range. */
+    endDate: date().notNull(),
+    /** For a correction, the punches to add. Otherwise none (whole days), or a start and an end. */
+    times: text().array().notNull(),
+    annulPunchIds: uuid().array().notNull(),
+    reasonCode: text({ enum: reasonCodes }).notNull(),
+    text: text().notNull(),
+    docFileId: uuid(),
+    status: text({ enum: ['pending', 'approved', 'rejected', 'cancelled'] }).notNull(),
+    authorId: uuid()
+      .notNull()
+      .references(() => accounts.id),
+    createdAt: moment().notNull(),
+    reviewerId: uuid().references(() => accounts.id),
+    reviewedAt: moment(),
+    comment: text(),
+  },
+  (table) => [
+    index('requests_by_employee').on(table.employeeId, table.date),
+    index('requests_by_status').on(table.companyId, table.status, table.createdAt),
+  ],
+);
