@@ -1,0 +1,18 @@
+import { employeeEndpoints, inviteEmployee } from '@prumo/core/contracts/employees';
+import { route } from '../../http/route';
+import { addEmployee } from '../../services/employees/add';
+import { changeEmployee } from '../../services/employees/change';
+import { inviteAgain } from '../../services/employees/invite';
+import { findEmployees, readEmployee } from '../../services/employees/read';
+
+const { list, get, create, update } = employeeEndpoints;
+
+export const employeeRoutes = [
+  route(list, ({ context, actor, query }) => findEmployees(context, actor, query)),
+  route(get, ({ context, actor, params }) => readEmployee(context.db, actor, params.id)),
+  route(create, ({ context, actor, body }) => addEmployee(context, actor, body)),
+  route(update, ({ context, actor, params, body }) =>
+    changeEmployee(context, actor, params.id, body),
+  ),
+  route(inviteEmployee, ({ context, actor, params }) => inviteAgain(context, actor, params.id)),
+];

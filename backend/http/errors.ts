@@ -1,0 +1,36 @@
+import { languageOf } from '@prumo/core/contracts/language';
+import { invalidInputBody, Refusal } from '@prumo/core/contracts/refusal';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ZodError } from 'zod';
+import { databaseErrorOf } from '../data/errors';
+
+function refusalFor(error: Partial<FastifyError>, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 413) return new Refusal('request_too_large');
+  if (error.statusCode && error.statusCode < 500) return new Refusal('malformed_request');
+  // A cursor is opaque to its schema, so PostgreSQL is the first to find a mangled one (class 22).
+  const hasCursor = (request.query as { cursor?: string } | undefined)?.cursor !== undefined;
+  if (hasCursor && databaseErrorOf(error)?.code?.startsWith('22')) {
+    return new Refusal('malformed_request', { field: 'cursor' });
+  }
+  request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
+  return new Refusal('server_error');
+}
+
+/** The one place where a failure becomes an HTTP answer. */
+export function answerError(
+  error: Partial<FastifyError>,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const language = languageOf(request.headers['accept-language']);
+  // A download that failed before its first byte has already set these.
+  reply.type('application/json').removeHeader('content-disposition');
+  if (error instanceof ZodError && 'validationContext' in error) {
+    reply.code(400).send(invalidInputBody(error, language));
+    return;
+  }
+  const refusal = refusalFor(error, request);
+  if (refusal.status === 429) reply.header('retry-after', Number(refusal.values.minutes) * 60);
+  reply.code(refusal.status).send(refusal.bodyIn(language));
+}

@@ -1,0 +1,34 @@
+import { MAX_FILE_BYTES } from '@prumo/core/contracts/files';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { create as contentDisposition } from 'content-disposition';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Download } from '../services/download';
+import type { Upload } from './route';
+
+const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
+
+export const uploadLimits = { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1024 };
+
+export async function readUpload(request: FastifyRequest): Promise<Upload> {
+  const tooLarge = () => new Refusal('file_too_large', { field: 'file' });
+  const declaredBytes = Number(request.headers['content-length']);
+  if (declaredBytes > MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES) throw tooLarge();
+  try {
+    const part = request.isMultipart() ? await request.file() : undefined;
+    if (part) return { filename: part.filename, content: await part.toBuffer() };
+  } catch (error) {
+    throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
+      ? tooLarge()
+      : new Refusal('malformed_request');
+  }
+  throw new Refusal('file_missing', { field: 'file' });
+}
+
+export function sendDownload(reply: FastifyReply, download: Download) {
+  const type = download.inline ? 'inline' : 'attachment';
+  return reply
+    .type(download.contentType)
+    .header('content-disposition', contentDisposition(download.filename, { type }))
+    .headers(download.headers ?? {})
+    .send(download.content);
+}

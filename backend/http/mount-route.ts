@@ -1,0 +1,75 @@
+import { paramNamesOf, type Endpoint } from '@prumo/core/contracts/endpoint';
+import * as field from '@prumo/core/contracts/fields';
+import { languageOf } from '@prumo/core/contracts/language';
+import { refusalBody } from '@prumo/core/contracts/refusal';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import * as z from 'zod';
+import { asPerson, authorize, identify } from '../services/auth/identity';
+import type { Context } from '../services/context';
+import type { Download } from '../services/download';
+import { readUpload, sendDownload } from './files';
+import type { Route } from './route';
+import { cookieTokenOf, withSessionCookie } from './session-cookie';
+
+const statusOf = ({ status, response, download }: Endpoint) =>
+  status ?? (response || download ? 200 : 204);
+
+function schemaOf(endpoint: Endpoint): FastifySchema {
+  const { summary, path, access, query, body, response, upload } = endpoint;
+  const ids = paramNamesOf(endpoint).map((name) => [name, field.id] as const);
+  const params = endpoint.params ?? (ids.length > 0 && z.object(Object.fromEntries(ids)));
+  return {
+    summary,
+    tags: path.split('/').slice(1, 2),
+    security: access === 'public' ? [] : [{ bearer: [] }],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    ...(upload && { description: 'Takes `multipart/form-data` with one part named `file`.' }),
+    response: { ...(response && { [statusOf(endpoint)]: response }), '4xx': refusalBody },
+  };
+}
+
+async function callerOf(context: Context, { access }: Endpoint, request: FastifyRequest) {
+  const language = languageOf(request.headers['accept-language']);
+  const visitor = { language, address: request.ip };
+  if (access === 'public') return { visitor };
+  const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+  const identity = await identify(context, token);
+  return access === 'signed-in'
+    ? { visitor, person: asPerson(identity) }
+    : { visitor, actor: authorize(context, identity, access, language) };
+}
+
+export function mountRoute(app: FastifyInstance, context: Context, route: Route): void {
+  const { endpoint } = route;
+  app.route({
+    method: endpoint.method,
+    url: `/api${endpoint.path}`,
+    schema: schemaOf(endpoint),
+    // Before the body is read, so that a stranger's upload costs nothing.
+    async onRequest(request, reply) {
+      reply.header('cache-control', 'no-store');
+      request.setDecorator('caller', await callerOf(context, endpoint, request));
+    },
+    preValidation(request, _reply, done) {
+      request.body ??= {};
+      done();
+    },
+    async handler(request, reply) {
+      const answer = await route.handle({
+        ...request.getDecorator<object>('caller'),
+        context,
+        params: request.params,
+        query: request.query,
+        body: request.body,
+        cookieToken: cookieTokenOf(request),
+        upload: endpoint.upload && (await readUpload(request)),
+      });
+      if (endpoint.download) return sendDownload(reply, answer as Download);
+      return reply
+        .code(statusOf(endpoint))
+        .send(withSessionCookie(reply, context.settings, endpoint, answer));
+    },
+  });
+}

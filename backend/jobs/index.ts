@@ -1,0 +1,20 @@
+import { mailInvite } from '../services/auth/invites';
+import { mailPasswordReset } from '../services/auth/passwords';
+import { sweepExpiredSecrets } from '../services/auth/sweep';
+import { closingJobs } from '../services/closing/jobs';
+import { hoursJobs } from '../services/hours/jobs';
+import type { Job } from '../services/job-queue';
+import { privacyJobs } from '../services/privacy/jobs';
+import { receiptJobs } from '../services/receipts/jobs';
+import { requestJobs } from '../services/requests/jobs';
+
+export const jobs: Job[] = [
+  mailInvite,
+  mailPasswordReset,
+  sweepExpiredSecrets,
+  ...receiptJobs,
+  ...hoursJobs,
+  ...requestJobs,
+  ...closingJobs,
+  ...privacyJobs,
+];

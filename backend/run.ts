@@ -1,0 +1,27 @@
+import type { FastifyPluginAsync } from 'fastify';
+import { migrateDatabase } from './data/migrate';
+import { startWorker } from './jobs/worker';
+import { createServer } from './server';
+import type { Adapters } from './services/context';
+import type { Settings } from './settings';
+
+/** Migrates, then serves and works as `PROCESS_ROLE` says. `stop` finishes the work in hand. */
+export async function runServer(
+  settings: Settings,
+  adapters: Adapters,
+  webApp?: FastifyPluginAsync,
+) {
+  await migrateDatabase(settings.DATABASE_URL);
+  const { app, context } = await createServer(settings, adapters, webApp);
+  const worker = settings.PROCESS_ROLE === 'api' ? undefined : await startWorker(context);
+  if (settings.PROCESS_ROLE !== 'worker')
+    await app.listen({ host: settings.HOST, port: settings.PORT });
+  return {
+    context,
+    async stop() {
+      await worker?.stop();
+      await app.close();
+      adapters.mailer.close();
+    },
+  };
+}

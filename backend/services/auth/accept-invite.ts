@@ -1,0 +1,88 @@
+import { hash, verify } from '@node-rs/argon2';
+import type { acceptInvite, Tokens } from '@prumo/core/contracts/auth';
+import type { BodyOf } from '@prumo/core/contracts/endpoint';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { and, eq } from 'drizzle-orm';
+import type { Transaction } from '../../data/database';
+import { onlyRow } from '../../data/errors';
+import { accounts, adminInvites, memberships } from '../../models/accounts';
+import { employees } from '../../models/people';
+import type { Visitor } from '../actor';
+import type { Context } from '../context';
+import { limitGuesses } from './attempts';
+import { describeInvite, inviteeOf, inviteKinds, type Invitee } from './invites';
+import { redeemCode } from './one-time-codes';
+import { replacePassword } from './passwords';
+import { openSession } from './sessions';
+
+/** An address that was only claimed at sign-up goes to whoever can read its mail. */
+async function proveAccount(
+  tx: Transaction,
+  account: typeof accounts.$inferSelect,
+  password: string,
+  now: Date,
+) {
+  if (!account.emailProvenAt) {
+    await replacePassword(tx, account.id, password, { emailProvenAt: now });
+  } else if (!(await verify(account.passwordHash, password))) {
+    throw new Refusal('invalid_credentials', { field: 'password' });
+  }
+  return account;
+}
+
+async function joinCompany(tx: Transaction, accountId: string, invitee: Invitee, now: Date) {
+  const { companyId, cpf } = invitee;
+  const [existing] = await tx
+    .select()
+    .from(memberships)
+    .where(and(eq(memberships.accountId, accountId), eq(memberships.companyId, companyId)));
+  const current = existing?.endsAt === null ? existing : undefined;
+  if (current?.employeeId && invitee.employeeId) throw new Refusal('already_employed');
+
+  // An admin who adds themself as an employee stays an admin.
+  const role = current?.role === 'admin' ? 'admin' : invitee.role;
+  const employeeId = invitee.employeeId ?? current?.employeeId ?? null;
+  const membership = { role, cpf, employeeId, endsAt: null, chosenAt: now };
+  await tx
+    .insert(memberships)
+    .values({ ...membership, accountId, companyId })
+    .onConflictDoUpdate({
+      target: [memberships.accountId, memberships.companyId],
+      set: membership,
+    });
+  if (employeeId) await tx.update(employees).set({ role }).where(eq(employees.id, employeeId));
+}
+
+export async function joinByInvite(
+  context: Context,
+  visitor: Visitor,
+  { token, password }: BodyOf<typeof acceptInvite>,
+): Promise<Tokens> {
+  const { name, email } = await describeInvite(context, visitor, token);
+  const now = new Date(context.clock.now());
+  const createAccount = async (tx: Transaction) =>
+    onlyRow(
+      await tx
+        .insert(accounts)
+        .values({
+          name,
+          email,
+          emailProvenAt: now,
+          passwordHash: await hash(password),
+          language: visitor.language,
+          createdAt: now,
+        })
+        .returning(),
+    );
+
+  return limitGuesses(context, visitor, email, () =>
+    context.db.transaction(async (tx) => {
+      const code = await redeemCode(context, tx, inviteKinds, token);
+      const { invitee, account } = await inviteeOf(tx, code);
+      const { id } = await (account ? proveAccount(tx, account, password, now) : createAccount(tx));
+      await joinCompany(tx, id, invitee, now);
+      await tx.delete(adminInvites).where(eq(adminInvites.id, code.subjectId));
+      return openSession(context, tx, { accountId: id, companyId: invitee.companyId });
+    }),
+  );
+}

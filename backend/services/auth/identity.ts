@@ -1,0 +1,97 @@
+import type { Language } from '@prumo/core/contracts/language';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { reachOf, type Action, type Role } from '@prumo/core/rules/access';
+import { isoOf, localDateOf } from '@prumo/core/time/zone';
+import { and, eq, isNull, or, sql, type SQLWrapper } from 'drizzle-orm';
+import { createBatcher } from '../../data/batching';
+import type { Queryable } from '../../data/database';
+import { accounts, memberships, sessions } from '../../models/accounts';
+import { companies } from '../../models/companies';
+import { terminals } from '../../models/terminals';
+import type { Actor, SignedIn } from '../actor';
+import { perServer, type Context } from '../context';
+import { verifyAccessToken } from './access-tokens';
+
+export const membershipHoldsAt = (isoInstant: string | SQLWrapper) =>
+  sql`(${memberships.endsAt} is null or ${memberships.endsAt} > ${isoInstant})`;
+
+/** Who is behind the sessions `ids` at `now`. A leaver's or a revoked terminal's gives no row. */
+export const selectIdentities = (db: Queryable) =>
+  db
+    .select({
+      sessionId: sessions.id,
+      accountId: sessions.accountId,
+      terminalId: sessions.terminalId,
+      companyId: sessions.companyId,
+      role: sql<Role | null>`case when ${terminals.active} then 'terminal' else ${memberships.role} end`,
+      name: sql<string>`coalesce(${accounts.name}, ${terminals.name})`,
+      employeeId: memberships.employeeId,
+      cpf: memberships.cpf,
+      zone: companies.timezone,
+    })
+    .from(sessions)
+    .leftJoin(accounts, eq(accounts.id, sessions.accountId))
+    .leftJoin(terminals, eq(terminals.id, sessions.terminalId))
+    .leftJoin(companies, eq(companies.id, sessions.companyId))
+    .leftJoin(
+      memberships,
+      and(
+        eq(memberships.accountId, sessions.accountId),
+        eq(memberships.companyId, sessions.companyId),
+        membershipHoldsAt(sql.placeholder('now')),
+      ),
+    )
+    .where(
+      and(
+        sql`${sessions.id} = any(${sql.placeholder('ids')}::uuid[])`,
+        or(isNull(sessions.companyId), terminals.active, sql`${memberships.id} is not null`),
+      ),
+    );
+
+export type Identity = Awaited<ReturnType<typeof selectIdentities>>[number];
+
+/** Nothing is cached, so a change of role holds from the next call; calls share a query instead. */
+const identityLoader = perServer(({ punchDb, clock }) => {
+  const query = selectIdentities(punchDb).prepare('identities');
+  return createBatcher<string, Identity | undefined>(async (batch) => {
+    const rows = await query.execute({
+      ids: batch.map(({ item }) => item),
+      now: isoOf(clock.now()),
+    });
+    const bySession = new Map(rows.map((row) => [row.sessionId, row]));
+    for (const entry of batch) entry.resolve(bySession.get(entry.item));
+  });
+});
+
+export async function identify(context: Context, accessToken: string): Promise<Identity> {
+  const identity = await identityLoader(context)(verifyAccessToken(context, accessToken).sid);
+  if (!identity) throw new Refusal('not_signed_in');
+  return identity;
+}
+
+export function asPerson({ sessionId, accountId, companyId }: Identity): SignedIn {
+  if (!accountId) throw new Refusal('access_denied');
+  return { sessionId, accountId, companyId };
+}
+
+export function authorize(
+  context: Context,
+  identity: Identity,
+  action: Action,
+  language: Language,
+): Actor {
+  const { role, companyId, zone } = identity;
+  const reach = role && reachOf(role, action);
+  if (!reach || !companyId || !zone) throw new Refusal('access_denied');
+  const now = context.clock.now();
+  return {
+    ...identity,
+    role,
+    companyId,
+    zone,
+    reach,
+    language,
+    now,
+    today: localDateOf(now, zone),
+  };
+}

@@ -1,0 +1,99 @@
+import type { Language } from '@prumo/core/contracts/language';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import type { MemberRole } from '@prumo/core/rules/access';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import type { Queryable } from '../../data/database';
+import { accounts, adminInvites, memberships } from '../../models/accounts';
+import { companies } from '../../models/companies';
+import { employees } from '../../models/people';
+import type { Visitor } from '../actor';
+import type { Context } from '../context';
+import type { Job } from '../job-queue';
+import { sendLetter } from '../mail/letter';
+import { limitGuesses } from './attempts';
+import { inviteLetter } from './letters';
+import { issueLinkToken, peekCode } from './one-time-codes';
+
+export const inviteKinds: ('invite' | 'admin_invite')[] = ['invite', 'admin_invite'];
+
+export interface Invitee {
+  name: string;
+  email: string;
+  cpf: string;
+  role: MemberRole;
+  employeeId: string | null;
+  companyId: string;
+  companyName: string;
+}
+
+const inviter = { companyId: companies.id, companyName: companies.name };
+
+const selectInvitedAdmin = (db: Queryable, id: string) =>
+  db
+    .select({
+      ...inviter,
+      name: adminInvites.name,
+      email: adminInvites.email,
+      cpf: adminInvites.cpf,
+      role: sql<MemberRole>`'admin'`,
+      employeeId: sql<null>`null`,
+    })
+    .from(adminInvites)
+    .innerJoin(companies, eq(companies.id, adminInvites.companyId))
+    .where(eq(adminInvites.id, id));
+
+const selectInvitedEmployee = (db: Queryable, id: string) =>
+  db
+    .select({
+      ...inviter,
+      name: employees.name,
+      email: sql<string>`${employees.email}`,
+      cpf: employees.cpf,
+      role: employees.role,
+      employeeId: employees.id,
+    })
+    .from(employees)
+    .innerJoin(companies, eq(companies.id, employees.companyId))
+    .leftJoin(memberships, eq(memberships.employeeId, employees.id))
+    .where(
+      and(
+        eq(employees.id, id),
+        employees.active,
+        isNotNull(employees.email),
+        isNull(memberships.id),
+      ),
+    );
+
+/** Nobody, if they have left or joined since the invite was asked for. */
+const selectInvitee = (db: Queryable, kind: string, subjectId: string): Promise<Invitee[]> =>
+  kind === 'invite' ? selectInvitedEmployee(db, subjectId) : selectInvitedAdmin(db, subjectId);
+
+export async function inviteeOf(db: Queryable, code: { kind: string; subjectId: string }) {
+  const [invitee] = await selectInvitee(db, code.kind, code.subjectId);
+  if (!invitee) throw new Refusal('invalid_code');
+  const [account] = await db.select().from(accounts).where(eq(accounts.email, invitee.email));
+  return { invitee, account };
+}
+
+export const mailInvite: Job<{
+  kind: (typeof inviteKinds)[number];
+  /** The employee, or the row of `admin_invites`. */
+  subjectId: string;
+  language: Language;
+}> = {
+  name: 'mail-invite',
+  async run(context, { kind, subjectId, language }) {
+    // Issued before the address is read: if it is corrected in between, the edit withdraws the token.
+    const token = await issueLinkToken(context, kind, subjectId);
+    const [invitee] = await selectInvitee(context.db, kind, subjectId);
+    if (!invitee) return;
+    await sendLetter(context, { ...invitee, language }, inviteLetter(language, invitee, token));
+  },
+};
+
+export const describeInvite = (context: Context, visitor: Visitor, token: string) =>
+  limitGuesses(context, visitor, null, async () => {
+    const code = await peekCode(context, inviteKinds, token);
+    const { invitee, account } = await inviteeOf(context.db, code);
+    return { ...invitee, hasAccount: Boolean(account?.emailProvenAt) };
+  });

@@ -1,0 +1,80 @@
+import { hash, verify } from '@node-rs/argon2';
+import type { changePassword, resetPassword } from '@prumo/core/contracts/auth';
+import type { BodyOf } from '@prumo/core/contracts/endpoint';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { eq } from 'drizzle-orm';
+import type { Transaction } from '../../data/database';
+import { onlyRow } from '../../data/errors';
+import { accounts } from '../../models/accounts';
+import type { SignedIn, Visitor } from '../actor';
+import type { Context } from '../context';
+import { enqueue, type Job } from '../job-queue';
+import { sendLetter } from '../mail/letter';
+import { attemptLimit, limitGuesses } from './attempts';
+import { resetLetter } from './letters';
+import { issueLinkToken, redeemCode, withdrawCodes } from './one-time-codes';
+import { revokeSessions, signIn } from './sessions';
+
+/** Whoever knew the old password, or holds an old link, is shut out. */
+export async function replacePassword(
+  tx: Transaction,
+  accountId: string,
+  password: string,
+  { emailProvenAt, keepSessionId }: { emailProvenAt?: Date; keepSessionId?: string } = {},
+) {
+  const passwordHash = await hash(password);
+  await tx.update(accounts).set({ passwordHash, emailProvenAt }).where(eq(accounts.id, accountId));
+  await revokeSessions(tx, accountId, keepSessionId);
+  await withdrawCodes(tx, 'reset', [accountId]);
+}
+
+/** The job looks the address up, so the answer is the same whether or not it has an account. */
+export const mailPasswordReset: Job<{ email: string }> = {
+  name: 'mail-password-reset',
+  async run(context, { email }) {
+    const [account] = await context.db.select().from(accounts).where(eq(accounts.email, email));
+    if (!account) return;
+    const token = await issueLinkToken(context, 'reset', account.id);
+    await sendLetter(context, { ...account, email }, resetLetter(account.language, token));
+  },
+};
+
+const resetsOfOneAccount = attemptLimit('reset', 5, 60);
+const resetsFromOneAddress = attemptLimit('reset-address', 600, 60);
+
+export async function requestReset(context: Context, visitor: Visitor, email: string) {
+  await resetsOfOneAccount.count(context, email);
+  await resetsFromOneAddress.count(context, visitor.address);
+  await enqueue(context.db, mailPasswordReset, [{ email }]);
+}
+
+export const completeReset = (
+  context: Context,
+  visitor: Visitor,
+  { token, password }: BodyOf<typeof resetPassword>,
+) =>
+  limitGuesses(context, visitor, null, () =>
+    context.db.transaction(async (tx) => {
+      const { subjectId } = await redeemCode(context, tx, ['reset'], token);
+      await replacePassword(tx, subjectId, password, {
+        emailProvenAt: new Date(context.clock.now()),
+      });
+      return signIn(context, tx, subjectId);
+    }),
+  );
+
+export const changeOwnPassword = (
+  context: Context,
+  visitor: Visitor,
+  { accountId, sessionId }: SignedIn,
+  { currentPassword, newPassword }: BodyOf<typeof changePassword>,
+) =>
+  limitGuesses(context, visitor, accountId, () =>
+    context.db.transaction(async (tx) => {
+      const account = onlyRow(await tx.select().from(accounts).where(eq(accounts.id, accountId)));
+      if (!(await verify(account.passwordHash, currentPassword))) {
+        throw new Refusal('wrong_password', { field: 'currentPassword' });
+      }
+      await replacePassword(tx, accountId, newPassword, { keepSessionId: sessionId });
+    }),
+  );

@@ -1,0 +1,114 @@
+import type { Tokens } from '@prumo/core/contracts/auth';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { DAY_MS, HOUR_MS } from '@prumo/core/time/units';
+import { isoOf } from '@prumo/core/time/zone';
+import { and, desc, eq, ne } from 'drizzle-orm';
+import type { Queryable } from '../../data/database';
+import { foundOrDenied, onlyRow } from '../../data/errors';
+import { memberships, sessions } from '../../models/accounts';
+import type { Context } from '../context';
+import { sameSecret, signFor } from '../secrets';
+import { signAccessToken } from './access-tokens';
+import { membershipHoldsAt, selectIdentities } from './identity';
+
+type Session = typeof sessions.$inferSelect;
+
+/** A person's session ends after this long unused. A terminal's lasts until it is revoked. */
+export const IDLE_LIMIT_MS = 60 * DAY_MS;
+
+/** Longer than the outbox's longest pause, so that a phone's next try falls within it. */
+const LOST_REPLY_WINDOW_MS = HOUR_MS;
+
+/** Derived, not stored: a copy of the database holds no token, and a lost reply can be repeated. */
+const refreshTokenOf = (context: Context, sessionId: string, generation: number | string) =>
+  `${sessionId}.${generation}.${signFor(context, 'refresh token', `${sessionId}.${generation}`)}`;
+
+function readRefreshToken(context: Context, token = '') {
+  const [sessionId = '', generation = ''] = token.split('.');
+  const genuine = sameSecret(token, refreshTokenOf(context, sessionId, generation));
+  return genuine ? { sessionId, generation: Number(generation) } : undefined;
+}
+
+async function tokensOf(context: Context, db: Queryable, session: Session) {
+  const now = isoOf(context.clock.now());
+  const identities = await selectIdentities(db).execute({ ids: [session.id], now });
+  return identities.map(({ accountId, terminalId, role, companyId }) => ({
+    accessToken: signAccessToken(context, {
+      sub: accountId ?? terminalId ?? '',
+      sid: session.id,
+      role,
+      companyId,
+    }),
+    refreshToken: refreshTokenOf(context, session.id, session.generation),
+  }));
+}
+
+type Holder = { companyId: string | null } & ({ accountId: string } | { terminalId: string });
+
+export async function openSession(
+  context: Context,
+  db: Queryable,
+  holder: Holder,
+): Promise<Tokens> {
+  const rotatedAt = new Date(context.clock.now());
+  const session = onlyRow(
+    await db
+      .insert(sessions)
+      .values({ ...holder, rotatedAt })
+      .returning(),
+  );
+  return foundOrDenied(await tokensOf(context, db, session));
+}
+
+/** Opens a session in the company that the account chose last, or in none. */
+export async function signIn(context: Context, db: Queryable, accountId: string): Promise<Tokens> {
+  const [membership] = await db
+    .select({ companyId: memberships.companyId })
+    .from(memberships)
+    .where(and(eq(memberships.accountId, accountId), membershipHoldsAt(isoOf(context.clock.now()))))
+    .orderBy(desc(memberships.chosenAt))
+    .limit(1);
+  return openSession(context, db, { accountId, companyId: membership?.companyId ?? null });
+}
+
+/**
+ * The token before the current one gets the current one again, as its reply may have been lost.
+ * A person's older token can only be a copy, so it ends the session for both holders.
+ */
+function verdictOn(generation: number, session: Session, now: number) {
+  const idleMs = session.terminalId ? 0 : now - session.rotatedAt.getTime();
+  if (generation === session.generation) return idleMs < IDLE_LIMIT_MS ? 'rotate' : 'revoke';
+  if (generation === session.generation - 1 && idleMs < LOST_REPLY_WINDOW_MS) return 'repeat';
+  return session.terminalId ? 'refuse' : 'revoke';
+}
+
+export async function refreshSession(context: Context, refreshToken?: string): Promise<Tokens> {
+  const presented = readRefreshToken(context, refreshToken);
+  if (!presented) throw new Refusal('not_signed_in');
+  const isPresented = eq(sessions.id, presented.sessionId);
+  const now = context.clock.now();
+
+  const [tokens] = await context.db.transaction(async (tx) => {
+    const [session] = await tx.select().from(sessions).where(isPresented).for('update');
+    if (!session) return [];
+    const verdict = verdictOn(presented.generation, session, now);
+    if (verdict === 'repeat') return tokensOf(context, tx, session);
+    if (verdict === 'revoke') await tx.delete(sessions).where(isPresented);
+    if (verdict !== 'rotate') return [];
+    const rotation = { generation: session.generation + 1, rotatedAt: new Date(now) };
+    await tx.update(sessions).set(rotation).where(isPresented);
+    return tokensOf(context, tx, { ...session, ...rotation });
+  });
+  if (!tokens) throw new Refusal('not_signed_in');
+  return tokens;
+}
+
+export async function endSession(context: Context, refreshToken?: string): Promise<void> {
+  const presented = readRefreshToken(context, refreshToken);
+  if (presented) await context.db.delete(sessions).where(eq(sessions.id, presented.sessionId));
+}
+
+export async function revokeSessions(db: Queryable, accountId: string, exceptId?: string) {
+  const others = exceptId ? ne(sessions.id, exceptId) : undefined;
+  await db.delete(sessions).where(and(eq(sessions.accountId, accountId), others));
+}

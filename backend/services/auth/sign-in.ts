@@ -1,0 +1,90 @@
+import { hash, verify } from '@node-rs/argon2';
+import type { login, register, Tokens } from '@prumo/core/contracts/auth';
+import type { BodyOf } from '@prumo/core/contracts/endpoint';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { isoOf } from '@prumo/core/time/zone';
+import { and, eq } from 'drizzle-orm';
+import { foundOrDenied, onlyRow, refuseConflicts } from '../../data/errors';
+import { accounts, memberships } from '../../models/accounts';
+import { companies } from '../../models/companies';
+import { employees } from '../../models/people';
+import type { SignedIn, Visitor } from '../actor';
+import type { Context } from '../context';
+import { attemptLimit, limitGuesses } from './attempts';
+import { membershipHoldsAt } from './identity';
+import { openSession, signIn } from './sessions';
+
+const signUps = attemptLimit('sign-up', 1000, 60);
+
+export async function signUp(
+  context: Context,
+  visitor: Visitor,
+  { password, ...person }: BodyOf<typeof register>,
+): Promise<Tokens> {
+  if (!context.settings.SIGN_UP) throw new Refusal('sign_up_closed');
+  await signUps.count(context, visitor.address);
+  const account = onlyRow(
+    await context.db
+      .insert(accounts)
+      .values({
+        ...person,
+        passwordHash: await hash(password),
+        language: visitor.language,
+        createdAt: new Date(context.clock.now()),
+      })
+      .returning()
+      .catch(refuseConflicts({ accounts_email: ['email_taken', 'email'] })),
+  );
+  return signIn(context, context.db, account.id);
+}
+
+type Credentials = BodyOf<typeof login>;
+
+interface Candidate {
+  accountId: string;
+  passwordHash: string;
+  companyId?: string;
+}
+
+function findCandidates(
+  { db, clock }: Context,
+  { email, companyCode = '', cpf = '' }: Credentials,
+): Promise<Candidate[]> {
+  const account = { accountId: accounts.id, passwordHash: accounts.passwordHash };
+  if (email) return db.select(account).from(accounts).where(eq(accounts.email, email));
+  return db
+    .select({ ...account, companyId: companies.id })
+    .from(companies)
+    .innerJoin(employees, and(eq(employees.companyId, companies.id), eq(employees.cpf, cpf)))
+    .innerJoin(memberships, eq(memberships.employeeId, employees.id))
+    .innerJoin(accounts, eq(accounts.id, memberships.accountId))
+    .where(and(eq(companies.code, companyCode), membershipHoldsAt(isoOf(clock.now()))));
+}
+
+export function logIn(context: Context, visitor: Visitor, credentials: Credentials) {
+  const { email, companyCode, cpf, password } = credentials;
+  return limitGuesses(context, visitor, email ?? `${companyCode} ${cpf}`, async () => {
+    const [candidate] = await findCandidates(context, credentials);
+    // Hashing for an unknown account too keeps the answer's timing from telling who has one.
+    if (!candidate) await hash(password);
+    if (!candidate || !(await verify(candidate.passwordHash, password))) {
+      throw new Refusal('invalid_credentials');
+    }
+    const { accountId, companyId } = candidate;
+    return companyId
+      ? openSession(context, context.db, { accountId, companyId })
+      : signIn(context, context.db, accountId);
+  });
+}
+
+export const enterCompany = (context: Context, { accountId }: SignedIn, companyId: string) =>
+  context.db.transaction(async (tx) => {
+    foundOrDenied(
+      await tx
+        .update(memberships)
+        .set({ chosenAt: new Date(context.clock.now()) })
+        .where(and(eq(memberships.accountId, accountId), eq(memberships.companyId, companyId)))
+        .returning(),
+    );
+    return openSession(context, tx, { accountId, companyId });
+  });

@@ -1,0 +1,31 @@
+import type { Clock } from '@prumo/core/time/units';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Database } from '../data/database';
+import type { Settings } from '../settings';
+import type { FileStore } from './external/file-store';
+import type { Mailer } from './external/mailer';
+
+/** What an entry point hands to the server. */
+export interface Adapters {
+  clock: Clock;
+  mailer: Mailer;
+  fileStore: FileStore;
+}
+
+export interface Context extends Adapters {
+  settings: Settings;
+  log: FastifyBaseLogger;
+  db: Database;
+  /** Connections kept for token checks and punches, so that no report can make them wait. */
+  punchDb: Database;
+}
+
+/** State that a service builds once for each server, such as a queue or a prepared statement. */
+export function perServer<State>(create: (context: Context) => State): (context: Context) => State {
+  const states = new WeakMap<Context, State>();
+  return (context) => {
+    let state = states.get(context);
+    if (state === undefined) states.set(context, (state = create(context)));
+    return state;
+  };
+}

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import type { EmployeeFields } from '@prumo/core/contracts/employees';
+import { EARLIEST_DATE, LATEST_DATE } from '@prumo/core/time/calendar';
+import { insertMany } from '../../data/bulk';
+import { changeOpenDays, lockClosing } from '../../data/closed-periods';
+import type { Transaction } from '../../data/database';
+import { assignments, employees } from '../../models/people';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { appendRecords } from '../ledger/records';
+import { logChanges } from '../log-changes';
+import { randomToken } from '../secrets';
+import { assertChoosable, refuseDuplicateEmployee } from './checks';
+import { employeeRecord, pinHashOf } from './identifiers';
+import { inviteEmployees } from './invite';
+import { readEmployee } from './read';
+
+export type NewEmployee = EmployeeFields & { id: string };
+
+/**
+ * The caller holds the closing lock and has checked the teams, shifts and positions. It returns
+ * the ledger's records, for the caller to append last.
+ */
+export async function insertEmployees(
+  context: Context,
+  tx: Transaction,
+  actor: Actor,
+  people: NewEmployee[],
+) {
+  const { companyId } = actor;
+  const rows = people.map(({ pin, teamId, shiftId, ...columns }) => ({
+    ...columns,
+    companyId,
+    pinHash: pinHashOf(context, companyId, columns.id, pin),
+    qrToken: randomToken(),
+  }));
+  await insertMany(tx, employees, rows).catch(refuseDuplicateEmployee);
+  await insertMany(
+    tx,
+    assignments,
+    people.map(({ id, teamId, shiftId }) => ({
+      employeeId: id,
+      effectiveFrom: EARLIEST_DATE,
+      effectiveTo: LATEST_DATE,
+      teamId,
+      shiftId,
+    })),
+  );
+  const [from] = people.flatMap(({ trackedFrom }) => trackedFrom ?? []).sort();
+  if (from) {
+    const employeeIds = people.map(({ id }) => id);
+    await changeOpenDays(tx, { companyId, employeeIds, from }, 'trackedFrom');
+  }
+  await logChanges(
+    tx,
+    actor,
+    people.map(({ id, name }) => ({
+      subject: 'employee',
+      action: 'created',
+      subjectId: id,
+      subjectName: name,
+      employeeId: id,
+    })),
+  );
+  return people.map((person) => employeeRecord('added', person));
+}
+
+export const addEmployee = (context: Context, actor: Actor, fields: EmployeeFields) =>
+  context.db.transaction(async (tx) => {
+    const id = randomUUID();
+    await lockClosing(tx, actor.companyId, 'shared');
+    await assertChoosable(tx, actor, fields);
+    const records = await insertEmployees(context, tx, actor, [{ ...fields, id }]);
+    await inviteEmployees(tx, actor, [id]);
+    const employee = await readEmployee(tx, actor, id);
+    await appendRecords(tx, actor, records);
+    return employee;
+  });

@@ -1,0 +1,41 @@
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { and, eq } from 'drizzle-orm';
+import type { Transaction } from '../../data/database';
+import { refuseConflicts } from '../../data/errors';
+import { positions, teams } from '../../models/people';
+import { shifts } from '../../models/shifts';
+import type { Actor } from '../actor';
+
+export const refuseDuplicateEmployee = refuseConflicts({
+  employees_cpf: ['cpf_taken', 'cpf'],
+  employees_pis: ['pis_taken', 'pis'],
+  employees_registration: ['registration_taken', 'registration'],
+  employees_email: ['employee_email_taken', 'email'],
+  employees_tag: ['tag_taken', 'nfcTagId'],
+});
+
+const choices = [
+  ['teamId', teams],
+  ['shiftId', shifts],
+  ['positionId', positions],
+] as const;
+
+type Choices = Partial<Record<(typeof choices)[number][0], string | null>>;
+
+/** A newly chosen team, shift or position must be the company's own, and active. */
+export async function assertChoosable(
+  tx: Transaction,
+  actor: Actor,
+  chosen: Choices,
+  before: Choices = {},
+) {
+  for (const [field, table] of choices) {
+    const id = chosen[field];
+    if (!id || id === before[field]) continue;
+    const [choice] = await tx
+      .select({ active: table.active })
+      .from(table)
+      .where(and(eq(table.id, id), eq(table.companyId, actor.companyId)));
+    if (!choice?.active) throw new Refusal(choice ? 'inactive_choice' : 'access_denied', { field });
+  }
+}

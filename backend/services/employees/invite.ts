@@ -1,0 +1,46 @@
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { isAnyOf } from '../../data/bulk';
+import type { Transaction } from '../../data/database';
+import { memberships } from '../../models/accounts';
+import { employees } from '../../models/people';
+import type { Actor } from '../actor';
+import { mailInvite } from '../auth/invites';
+import type { Context } from '../context';
+import { enqueue } from '../job-queue';
+import { readEmployee } from './read';
+
+/** Invites those who are active, have an e-mail and have no account yet. Returns how many. */
+export async function inviteEmployees(tx: Transaction, actor: Actor, ids: string[]) {
+  const invited = await tx
+    .update(employees)
+    .set({ invitedAt: new Date(actor.now) })
+    .where(
+      and(
+        isAnyOf(employees.id, ids),
+        eq(employees.companyId, actor.companyId),
+        employees.active,
+        isNotNull(employees.email),
+        sql`not exists (select from ${memberships} where ${memberships.employeeId} = ${employees.id})`,
+      ),
+    )
+    .returning({ subjectId: employees.id });
+  await enqueue(
+    tx,
+    mailInvite,
+    invited.map(({ subjectId }) => ({
+      kind: 'invite' as const,
+      subjectId,
+      language: actor.language,
+    })),
+  );
+  return invited.length;
+}
+
+export const inviteAgain = ({ db }: Context, actor: Actor, id: string) =>
+  db.transaction(async (tx) => {
+    const invited = await inviteEmployees(tx, actor, [id]);
+    const employee = await readEmployee(tx, actor, id);
+    if (invited === 0) throw new Refusal('cannot_invite');
+    return employee;
+  });

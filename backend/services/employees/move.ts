@@ -1,0 +1,122 @@
+import { changeFrom, valueOn, type Version } from '@prumo/core/rules/versions';
+import { addDays, LATEST_DATE } from '@prumo/core/time/calendar';
+import type { LocalDate } from '@prumo/core/time/units';
+import { and, eq } from 'drizzle-orm';
+import { insertMany, isAnyOf } from '../../data/bulk';
+import { changeOpenDays } from '../../data/closed-periods';
+import type { Transaction } from '../../data/database';
+import { assignments, employees, teams } from '../../models/people';
+import { shifts } from '../../models/shifts';
+import type { Actor } from '../actor';
+import { fieldChanges, logChanges } from '../log-changes';
+
+interface Placement {
+  teamId: string;
+  shiftId: string | null;
+}
+
+export type Move = Partial<Placement> & { effectiveFrom: LocalDate };
+
+const samePlacement = (a: Placement, b?: Placement) =>
+  a.teamId === b?.teamId && a.shiftId === b.shiftId;
+
+const moved = (placement: Placement, move: Move): Placement => ({
+  teamId: move.teamId ?? placement.teamId,
+  shiftId: move.shiftId === undefined ? placement.shiftId : move.shiftId,
+});
+
+function rowsOf(employeeId: string, versions: Version<Placement>[]) {
+  const distinct = versions.filter(
+    ({ value }, index) => !samePlacement(value, versions[index - 1]?.value),
+  );
+  return distinct.map(({ effectiveFrom, value }, index) => {
+    const next = distinct[index + 1];
+    const effectiveTo = next ? addDays(next.effectiveFrom, -1) : LATEST_DATE;
+    return { employeeId, effectiveFrom, effectiveTo, ...value };
+  });
+}
+
+/** The histories of those whom the move would change. */
+async function loadMovers(tx: Transaction, actor: Actor, employeeIds: string[], move: Move) {
+  const people = await tx
+    .select({ id: employees.id, name: employees.name })
+    .from(employees)
+    .where(and(isAnyOf(employees.id, employeeIds), eq(employees.companyId, actor.companyId)))
+    .orderBy(employees.id)
+    .for('no key update');
+  const byId = new Map(
+    people.map((person) => [
+      person.id,
+      { ...person, versions: [] as Version<Placement>[], changes: false },
+    ]),
+  );
+  const rows = await tx
+    .select()
+    .from(assignments)
+    .where(isAnyOf(assignments.employeeId, employeeIds))
+    .orderBy(assignments.effectiveFrom);
+  for (const { employeeId, effectiveFrom, effectiveTo, ...value } of rows) {
+    const person = byId.get(employeeId);
+    if (!person) continue;
+    person.versions.push({ effectiveFrom, value });
+    person.changes ||=
+      effectiveTo >= move.effectiveFrom && !samePlacement(value, moved(value, move));
+  }
+  return [...byId.values()].filter(({ changes }) => changes);
+}
+
+async function loadPlacementNamer(tx: Transaction, companyId: string) {
+  const namesIn = (table: typeof teams | typeof shifts) =>
+    tx.select({ id: table.id, name: table.name }).from(table).where(eq(table.companyId, companyId));
+  const rows = await namesIn(teams).unionAll(namesIn(shifts));
+  const names = new Map(rows.map(({ id, name }) => [id, name]));
+  return ({ teamId, shiftId }: Placement) => ({
+    teamName: names.get(teamId),
+    shiftName: shiftId && names.get(shiftId),
+  });
+}
+
+/**
+ * Puts people in a team or on a shift from a date on. The caller holds the closing lock and has
+ * checked that the team and shift can be chosen. Returns how many people it changed.
+ */
+export async function moveEmployees(tx: Transaction, actor: Actor, ids: string[], move: Move) {
+  const movers = await loadMovers(tx, actor, ids, move);
+  if (movers.length === 0) return 0;
+  const { effectiveFrom: from } = move;
+  const employeeIds = movers.map(({ id }) => id);
+
+  await tx.delete(assignments).where(isAnyOf(assignments.employeeId, employeeIds));
+  await insertMany(
+    tx,
+    assignments,
+    movers.flatMap(({ id, versions }) =>
+      rowsOf(
+        id,
+        changeFrom(versions, from, (placement) => moved(placement, move)),
+      ),
+    ),
+  );
+  // After the rows are written, so that the new team's closed months are checked too.
+  await changeOpenDays(tx, { companyId: actor.companyId, employeeIds, from }, 'effectiveFrom');
+
+  const named = await loadPlacementNamer(tx, actor.companyId);
+  await logChanges(
+    tx,
+    actor,
+    movers.map(({ id, name, versions }) => {
+      const before = valueOn(versions, from);
+      const changes = fieldChanges(named(before), named(moved(before, move)));
+      return {
+        subject: 'employee',
+        action: 'changed',
+        subjectId: id,
+        subjectName: name,
+        employeeId: id,
+        from,
+        changes,
+      };
+    }),
+  );
+  return movers.length;
+}

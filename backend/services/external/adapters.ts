@@ -1,0 +1,12 @@
+import type { Settings } from '../../settings';
+import type { Adapters } from '../context';
+import { systemClock } from './clock';
+import { createDiskFileStore } from './file-store';
+import { createSmtpMailer } from './mailer';
+
+/** The real adapters that the settings name. Only entry points call this. */
+export const adaptersFor = (settings: Settings): Adapters => ({
+  clock: systemClock,
+  mailer: createSmtpMailer(settings),
+  fileStore: createDiskFileStore(settings.FILES_DIR),
+});

@@ -1,0 +1,27 @@
+import { sql, type SQLWrapper } from 'drizzle-orm';
+import type { Queryable } from '../data/database';
+import type { Context } from './context';
+
+/** Work done after the answer. A job that throws is tried again, with growing pauses, for days. */
+export interface Job<Payload = unknown> {
+  /** Stored with each queued job, so it must outlive releases. */
+  name: string;
+  /** A cron expression, in UTC, for a job that runs by itself. */
+  schedule?: string;
+  /** Lower runs first. An invite should not wait behind a morning's receipts. */
+  priority?: number;
+  run(context: Context, payload: Payload): Promise<void>;
+}
+
+export const jobSpecsOf = <Payload>(job: Job<Payload>, payloads: Payload[]) =>
+  payloads.map((payload) => ({ identifier: job.name, priority: job.priority, payload }));
+
+/** `specs` is the JSON of `jobSpecsOf`, or a placeholder for it. */
+export const addJobs = (specs: string | SQLWrapper) =>
+  sql`select count(*) from graphile_worker.add_jobs(
+    array(select json_populate_recordset(null::graphile_worker.job_spec, ${specs}::json)))`;
+
+/** Inside a transaction, the jobs exist exactly if the change that asked for them does. */
+export async function enqueue<Payload>(db: Queryable, job: Job<Payload>, payloads: Payload[]) {
+  if (payloads.length > 0) await db.execute(addJobs(JSON.stringify(jobSpecsOf(job, payloads))));
+}

@@ -1,0 +1,79 @@
+import type { WorkParameters } from '@prumo/core/rules/parameters';
+import type { ShiftDefinition } from '@prumo/core/rules/shift-definition';
+import { getTableColumns, sql } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import { insertFromJson } from '../../data/bulk';
+import { assignmentOn, parametersOn, shiftOn } from '../../data/dated';
+import { prepared } from '../../data/prepared';
+import { files } from '../../models/files';
+import { ledgerHeads, punchEvidence, punches } from '../../models/ledger';
+import { assignments, employees } from '../../models/people';
+import { staleMarks } from '../../models/stale-marks';
+import { isUploadOf } from '../files/ownership';
+import { addJobs } from '../job-queue';
+import type { LedgerHead } from './chain';
+import { isNeighbourOf } from './neighbours';
+
+const given = (name: string) => sql.placeholder(name);
+const companyId = sql`${given('companyId')}::uuid`;
+
+export const lockHead = prepared<LedgerHead>(
+  'lock-ledger-head',
+  sql`select nsr, sequence, hash, fiscal_hash as "fiscalHash"
+    from ${ledgerHeads} where company_id = ${companyId} for update`,
+);
+
+/** What the database knows about one arriving punch. Another company's employee gives no row. */
+export interface PunchFacts {
+  index: number;
+  known: boolean;
+  hasNeighbour: boolean;
+  hasPhoto: boolean;
+  hasEmail: boolean;
+  employeeName: string;
+  cpf: string;
+  terminatedOn: string | null;
+  shift: ShiftDefinition | null;
+  parameters: WorkParameters;
+}
+
+export const lookUpFacts = prepared<PunchFacts>(
+  'look-up-punch-facts',
+  sql`select arrival.index,
+      exists (select from ${punches} where ${punches.id} = arrival.id) as known,
+      exists (select from ${punches}
+        where ${isNeighbourOf(employees.id, sql`arrival.at`)}) as "hasNeighbour",
+      exists (select from ${files} where ${isUploadOf('photo', {
+        fileId: sql`arrival."photoFileId"`,
+        accountId: sql`arrival."accountId"`,
+        companyId,
+      })}) as "hasPhoto",
+      ${employees.email} is not null as "hasEmail",
+      ${employees.name} as "employeeName",
+      ${employees.cpf},
+      ${employees.terminatedOn}::text as "terminatedOn",
+      ${shiftOn(assignments.shiftId, sql`arrival.date`)} as shift,
+      ${parametersOn(companyId, sql`arrival.date`)} as parameters
+    from json_to_recordset(${given('arrivals')}::json) as arrival(index int, id uuid,
+      "employeeId" uuid, "accountId" uuid, "photoFileId" uuid, at timestamptz, date date)
+    -- Each limit keeps its look-up on the key; merged into a join, it may scan the whole company.
+    cross join lateral (select * from ${employees} where id = arrival."employeeId" limit 1) employees
+    cross join lateral (select * from ${assignments}
+      where ${assignmentOn(employees.id, sql`arrival.date`)} limit 1) assignments
+    where ${employees.companyId} = ${companyId}`,
+);
+
+const insertAll = (table: PgTable, rows: string) =>
+  insertFromJson(table, Object.keys(getTableColumns(table)), given(rows));
+
+export const storeBatch = prepared(
+  'store-punch-batch',
+  sql`with new_punches as (${insertAll(punches, 'punches')}),
+      new_evidence as (${insertAll(punchEvidence, 'evidence')}),
+      new_marks as (${insertAll(staleMarks, 'staleMarks')}),
+      new_head as (update ${ledgerHeads}
+        set nsr = ${given('nsr')}, sequence = ${given('sequence')},
+          hash = ${given('hash')}, fiscal_hash = ${given('fiscalHash')}
+        where company_id = ${companyId})
+    ${addJobs(given('jobs'))}`,
+);

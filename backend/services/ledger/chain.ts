@@ -1,0 +1,26 @@
+import {
+  chainInput,
+  fiscalChainInput,
+  fiscalRecordOf,
+  type FiscalPunch,
+} from '@prumo/core/rules/punches/chains';
+import type { Zone } from '@prumo/core/time/units';
+import type { ledgerHeads } from '../../models/ledger';
+import { sha256 } from '../secrets';
+
+export type LedgerHead = Omit<typeof ledgerHeads.$inferSelect, 'companyId'>;
+
+// Both move `head` on. The caller holds its lock, and stores it with the rows.
+
+export function linkPunch(head: LedgerHead, punch: Parameters<typeof chainInput>[1]) {
+  head.sequence += 1;
+  head.hash = sha256(chainInput(head.hash, punch));
+  return { sequence: head.sequence, hash: head.hash };
+}
+
+export function numberPunch(head: LedgerHead, punch: Omit<FiscalPunch, 'nsr'>, zone: Zone) {
+  head.nsr += 1;
+  const fiscalRecord = fiscalRecordOf({ ...punch, nsr: head.nsr }, zone);
+  head.fiscalHash = sha256(fiscalChainInput(head.fiscalHash, fiscalRecord));
+  return { nsr: head.nsr, fiscalRecord, fiscalHash: head.fiscalHash };
+}

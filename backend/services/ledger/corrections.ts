@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import type { Instant } from '@prumo/core/time/units';
+import { isoOf, localDateOf } from '@prumo/core/time/zone';
+import { eq } from 'drizzle-orm';
+import type { Transaction } from '../../data/database';
+import { onlyRow } from '../../data/errors';
+import { markStale } from '../../data/stale-marks';
+import { ledgerHeads, punches } from '../../models/ledger';
+import type { Actor } from '../actor';
+import { linkPunch } from './chain';
+import { isNeighbourOf } from './neighbours';
+
+interface Correction {
+  employeeId: string;
+  at: Instant;
+  reason: string;
+  requestId: string;
+}
+
+/** Adds a manual punch. It joins the hash chain but takes no NSR, so it stays out of the AFD. */
+export async function appendCorrection(tx: Transaction, actor: Actor, correction: Correction) {
+  const { companyId } = actor;
+  const { employeeId, at } = correction;
+  const isOurHead = eq(ledgerHeads.companyId, companyId);
+  const head = onlyRow(await tx.select().from(ledgerHeads).where(isOurHead).for('update'));
+  if (await tx.$count(punches, isNeighbourOf(employeeId, isoOf(at)))) {
+    throw new Refusal('punch_already_recorded');
+  }
+
+  const id = randomUUID();
+  const method = 'correction';
+  await tx.insert(punches).values({
+    ...correction,
+    ...linkPunch(head, { employeeId, at, method }),
+    id,
+    companyId,
+    at: new Date(at),
+    receivedAt: new Date(actor.now),
+    source: 'manual',
+    method,
+    accountId: actor.accountId,
+    events: ['manual'],
+  });
+  await tx.update(ledgerHeads).set({ sequence: head.sequence, hash: head.hash }).where(isOurHead);
+  const date = localDateOf(at, actor.zone);
+  await markStale(tx, { companyId, employeeIds: [employeeId], from: date, to: date });
+  return id;
+}

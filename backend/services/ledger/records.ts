@@ -1,0 +1,35 @@
+import { eq, sql } from 'drizzle-orm';
+import { insertMany } from '../../data/bulk';
+import type { Transaction } from '../../data/database';
+import { onlyRow } from '../../data/errors';
+import { ledgerHeads, ledgerRecords, type LedgerRecord } from '../../models/ledger';
+import type { Actor } from '../actor';
+
+/** Call it last in a transaction: the company's punches wait from here until the commit. */
+export async function appendRecords(
+  tx: Transaction,
+  { companyId, cpf, now }: Pick<Actor, 'companyId' | 'cpf' | 'now'>,
+  records: LedgerRecord[],
+): Promise<void> {
+  if (records.length === 0) return;
+  if (!cpf) throw new Error('Only a person can change the company or an employee');
+  const head = onlyRow(
+    await tx
+      .update(ledgerHeads)
+      .set({ nsr: sql`${ledgerHeads.nsr} + ${records.length}` })
+      .where(eq(ledgerHeads.companyId, companyId))
+      .returning(),
+  );
+  const firstNsr = head.nsr - records.length + 1;
+  await insertMany(
+    tx,
+    ledgerRecords,
+    records.map((content, index) => ({
+      companyId,
+      nsr: firstNsr + index,
+      recordedAt: new Date(now),
+      authorCpf: cpf,
+      content,
+    })),
+  );
+}

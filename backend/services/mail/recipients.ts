@@ -1,0 +1,28 @@
+import { eq, sql } from 'drizzle-orm';
+import { isAnyOf } from '../../data/bulk';
+import type { Queryable } from '../../data/database';
+import { accounts, memberships } from '../../models/accounts';
+import { employees } from '../../models/people';
+import type { Recipient } from './letter';
+
+/** By employee id, for those who have an e-mail. */
+export async function findRecipients(db: Queryable, employeeIds: string[]) {
+  const rows = await db
+    .select({
+      id: employees.id,
+      name: employees.name,
+      // The account's address comes first, so an admin cannot divert somebody's receipts.
+      email: sql<string | null>`coalesce(${accounts.email}, ${employees.email})`,
+      language: accounts.language,
+    })
+    .from(employees)
+    .leftJoin(memberships, eq(memberships.employeeId, employees.id))
+    .leftJoin(accounts, eq(accounts.id, memberships.accountId))
+    .where(isAnyOf(employees.id, employeeIds));
+
+  const recipients = new Map<string, Recipient>();
+  for (const { id, name, email, language } of rows) {
+    if (email) recipients.set(id, { name, email, language: language ?? 'pt' });
+  }
+  return recipients;
+}

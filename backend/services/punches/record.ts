@@ -1,0 +1,41 @@
+import type { Punch, PunchDraft } from '@prumo/core/contracts/punches';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { and, eq } from 'drizzle-orm';
+import { punches } from '../../models/ledger';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import type { Arrival } from '../ledger/decide-batch';
+import { submitToLedger } from '../ledger/group-commit';
+import { presentPunch, selectPunches } from './view';
+
+function employeeFor(actor: Actor, { employeeId }: PunchDraft): string {
+  if (actor.terminalId) {
+    if (!employeeId) throw new Refusal('required', { field: 'employeeId' });
+    return employeeId;
+  }
+  if (employeeId && employeeId !== actor.employeeId) throw new Refusal('access_denied');
+  if (!actor.employeeId) throw new Refusal('not_an_employee');
+  return actor.employeeId;
+}
+
+async function findFirstAnswer({ punchDb }: Context, { draft, employeeId, at }: Arrival) {
+  const [first] = await selectPunches(punchDb).where(
+    and(eq(punches.id, draft.id), eq(punches.employeeId, employeeId), eq(punches.at, new Date(at))),
+  );
+  if (!first) throw new Refusal('id_reused');
+  return first;
+}
+
+export async function recordPunch(
+  context: Context,
+  actor: Actor,
+  draft: PunchDraft,
+): Promise<Punch> {
+  const arrival = { actor, draft, employeeId: employeeFor(actor, draft), at: Date.parse(draft.at) };
+  const outcome = await submitToLedger(context, arrival);
+  if (outcome instanceof Refusal) throw outcome;
+  return presentPunch(
+    context,
+    outcome === 'known' ? await findFirstAnswer(context, arrival) : outcome,
+  );
+}

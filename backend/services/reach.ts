@@ -1,0 +1,62 @@
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { and, eq, isNull, sql, type Column, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../data/database';
+import { inForceOn } from '../data/dated';
+import { foundOrDenied } from '../data/errors';
+import { memberships } from '../models/accounts';
+import { assignments, employees, teamManagers } from '../models/people';
+import type { Actor } from './actor';
+
+// These narrow a query within the actor's company. The query itself must still name the company.
+
+export function teamInReach(actor: Actor, teamId: Column): SQL | undefined {
+  if (actor.reach === 'company') return undefined;
+  if (actor.reach === 'self') return sql`false`;
+  return sql`${teamId} in (select ${teamManagers.teamId} from ${teamManagers}
+    where ${teamManagers.employeeId} = ${actor.employeeId})`;
+}
+
+export function employeeInReach(actor: Actor, employeeId: Column): SQL | undefined {
+  if (actor.reach === 'company') return undefined;
+  if (actor.reach === 'self') return sql`${employeeId} = ${actor.employeeId}`;
+  return sql`${employeeId} in (select ${actor.employeeId}::uuid union
+    select ${assignments.employeeId} from ${assignments}
+    where ${inForceOn(actor.today)} and ${teamInReach(actor, assignments.teamId)})`;
+}
+
+/** The employee's row, or a refusal when the actor may not reach them. */
+export async function reachEmployee(db: Queryable, actor: Actor, employeeId: string) {
+  return foundOrDenied(
+    await db
+      .select()
+      .from(employees)
+      .where(
+        and(
+          eq(employees.id, employeeId),
+          eq(employees.companyId, actor.companyId),
+          employeeInReach(actor, employees.id),
+        ),
+      ),
+  );
+}
+
+/** Admins who can sign in and are not leaving. */
+export const countAdmins = (db: Queryable, companyId: string, among?: SQL) =>
+  db.$count(
+    memberships,
+    and(
+      eq(memberships.companyId, companyId),
+      eq(memberships.role, 'admin'),
+      isNull(memberships.endsAt),
+      among,
+    ),
+  );
+
+/** Nobody changes their own hours, except an admin who has no other admin to ask. */
+export async function assertNotOwnHours(db: Queryable, actor: Actor, employeeId: string) {
+  if (actor.employeeId !== employeeId) return;
+  const others = sql`${memberships.employeeId} is distinct from ${employeeId}`;
+  if (actor.role !== 'admin' || (await countAdmins(db, actor.companyId, others)) > 0) {
+    throw new Refusal('own_hours');
+  }
+}

@@ -1,0 +1,4 @@
+import type { Job } from '../job-queue';
+import { mailReceipts } from './mail-receipts';
+
+export const receiptJobs: Job[] = [mailReceipts];

@@ -1,0 +1,3 @@
+import type { Job } from '../job-queue';
+
+export const requestJobs: Job[] = [];

@@ -1,0 +1,53 @@
+import * as z from 'zod';
+
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+const publicUrl = z
+  .url({ protocol: /^https?$/ })
+  .transform((text) => new URL(text))
+  .refine(
+    (url) => url.protocol === 'https:' || LOOPBACK.test(url.hostname),
+    'Must be https, unless it is a loopback address',
+  )
+  .transform((url) => url.origin);
+
+const appSecret = z
+  .string()
+  .refine(
+    (secret) => secret.length >= 32 && new Set(secret).size >= 8,
+    'Too weak. Use 32 or more random characters, such as the output of: openssl rand -base64 48',
+  );
+
+const schema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Must be a postgres:// address'),
+  APP_SECRET: appSecret,
+  PUBLIC_URL: publicUrl,
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().optional(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  FILES_DIR: z.string().default('data/files'),
+  SIGN_UP: z.stringbool().default(true),
+  /** Addresses or ranges, comma-separated, whose `X-Forwarded-For` is believed. */
+  TRUST_PROXY: z.string().optional(),
+  PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  MAPBOX_TOKEN: z.string().startsWith('pk.', 'Must be a public token (pk.…)').optional(),
+});
+
+export type Settings = z.infer<typeof schema>;
+
+/** Something that the operator must mend. It is shown without a stack trace. */
+export class StartupError extends Error {}
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).filter(([, value]) => value !== '');
+  const { data, error } = schema.safeParse(Object.fromEntries(given), {
+    error: (issue) => (issue.input === undefined ? 'Required' : undefined),
+  });
+  if (error) {
+    const problems = error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+    throw new StartupError(problems.join('\n'));
+  }
+  return data;
+}
