@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyServerOptions } from 'fastify';
+import { LogController, type FastifyServerOptions } from 'fastify';
 import pg from 'pg';
 import type { Settings } from '../settings';
 
@@ -25,7 +25,7 @@ export function describeError(error: unknown) {
 /** Requests are not logged: their URLs carry signatures and searches. The proxy can count them. */
 export const loggingOptions = (settings: Settings) =>
   ({
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     logger: {
       level: settings.LOG_LEVEL,
       serializers: { err: describeError, req: ({ method }) => ({ method }) },

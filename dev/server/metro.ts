@@ -1,0 +1,49 @@
+import { spawn } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
+import proxy from '@fastify/http-proxy';
+import type { FastifyPluginAsync } from 'fastify';
+import getPort from 'get-port';
+
+/** Runs Expo's command line in a workspace, with no call to Expo's services. */
+export function runExpo(workspace: 'dev' | 'frontend', ...args: string[]) {
+  const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
+  return spawn(process.execPath, [cli, ...args], {
+    cwd: fileURLToPath(new URL(`../../${workspace}`, import.meta.url)),
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+  });
+}
+
+/** The bundler of the dev entry, in dev/app. */
+export async function startMetro() {
+  const port = await getPort({ port: 8081 });
+  const metro = runExpo('dev', 'start', '--port', String(port));
+  process.once('exit', () => metro.kill());
+  const url = `http://localhost:${port}`;
+  while (!(await fetch(`${url}/status`).catch(() => null))) {
+    if (metro.exitCode !== null) throw new Error('The bundler did not start');
+    await sleep(250);
+  }
+  return url;
+}
+
+/** Puts the bundler behind the API's address, so that cookies and links work as in the release. */
+export const bundledWebApp =
+  (upstream: string): FastifyPluginAsync =>
+  async (app) => {
+    // Fast refresh evaluates code, which the release's policy forbids.
+    app.addHook('onRequest', (_request, reply, done) => {
+      reply.raw.removeHeader('content-security-policy');
+      done();
+    });
+    await app.register(proxy, {
+      upstream,
+      websocket: true,
+      replyOptions: {
+        timeout: 600_000,
+        rewriteRequestHeaders: (_request, { origin, ...headers }) => headers,
+      },
+    });
+  };

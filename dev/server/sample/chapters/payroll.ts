@@ -1,0 +1,3 @@
+import type { SampleChapter } from '../sample';
+
+export const payrollChapter: SampleChapter = {};
