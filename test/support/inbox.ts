@@ -1,0 +1,28 @@
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+/** A real SMTP server on loopback that keeps what it receives, parsed. */
+export async function startInbox(port = 0) {
+  const mails = [];
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onData(stream, _session, done) {
+      simpleParser(stream).then((mail) => {
+        mails.push(mail);
+        done();
+      }, done);
+    },
+  });
+  // A client that is killed resets its connection.
+  smtp.on('error', () => {});
+  await new Promise((resolve) => smtp.listen(port, '127.0.0.1', resolve));
+  return {
+    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    mailTo: (address) => mails.filter((mail) => mail.to.value[0].address === address),
+    stop: () => new Promise((resolve) => smtp.close(resolve)),
+  };
+}
+
+export const tokenIn = (mail) => mail.text.match(/token=([\w-]+)/)[1];

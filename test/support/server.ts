@@ -1,0 +1,74 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { workerOptions } from '@prumo/backend/jobs/worker';
+import { createServer } from '@prumo/backend/server';
+import { adaptersFor } from '@prumo/backend/services/external/adapters';
+import { readSettings } from '@prumo/backend/settings';
+import { ApiClient } from '@prumo/dev/server/api-client';
+import { createMovableClock } from '@prumo/dev/server/movable-clock';
+import getPort from 'get-port';
+import { runOnce } from 'graphile-worker';
+import { startInbox } from './inbox';
+import { createThrowawayDatabase } from './template-database';
+
+/** `2027-03-01 08:00` or `2027-03-01 08:00:59` in São Paulo, as an ISO instant. */
+export const saoPaulo = (localTime) =>
+  new Date(`${localTime.replace(' ', 'T')}-03:00`).toISOString();
+
+/** What a server needs around it: a database, an SMTP server and a folder, all its own. */
+export async function prepareSurroundings(databaseOptions = {}) {
+  const database = await createThrowawayDatabase(databaseOptions);
+  const inbox = await startInbox();
+  const filesDir = await mkdtemp(join(tmpdir(), 'prumo-files-'));
+  const port = await getPort();
+  return {
+    inbox,
+    environment: {
+      DATABASE_URL: database.url,
+      APP_SECRET: 'only-for-tests-0123456789-abcdefghijklmnop',
+      PUBLIC_URL: `http://127.0.0.1:${port}`,
+      PORT: String(port),
+      SMTP_URL: inbox.url,
+      FILES_DIR: filesDir,
+      LOG_LEVEL: 'warn',
+    },
+    clear: () =>
+      Promise.all([inbox.stop(), database.drop(), rm(filesDir, { recursive: true, force: true })]),
+  };
+}
+
+/** The real server in this process. Its clock can be moved, and its jobs run only when asked. */
+export async function startServer({ environment = {}, adapters = {}, webApp = undefined } = {}) {
+  const surroundings = await prepareSurroundings();
+  const settings = readSettings({ ...surroundings.environment, ...environment });
+  const clock = createMovableClock();
+  const { app, context } = await createServer(
+    settings,
+    { ...adaptersFor(settings), clock, ...adapters },
+    webApp,
+  );
+  const origin = await app.listen({ host: settings.HOST, port: settings.PORT });
+  const runJobs = () => runOnce(workerOptions(context));
+  return {
+    origin,
+    context,
+    clock,
+    inbox: surroundings.inbox,
+    anonymous: new ApiClient(origin),
+    setTime: (localTime) => clock.moveTo(Date.parse(saoPaulo(localTime))),
+    sql: async (text, values = []) => (await context.db.$client.query(text, values)).rows,
+    runJobs,
+    /** Runs the waiting jobs first. */
+    async mailTo(address) {
+      await runJobs();
+      return surroundings.inbox.mailTo(address);
+    },
+    async stop() {
+      app.server.closeAllConnections();
+      await app.close();
+      context.mailer.close();
+      await surroundings.clear();
+    },
+  };
+}
