@@ -1,0 +1,3 @@
+export const spreadsheetFormats = ['csv', 'xlsx'] as const;
+
+export type SpreadsheetFormat = (typeof spreadsheetFormats)[number];
