@@ -1,3 +1,46 @@
 import type { Catalogue } from './catalogue';
 
-export const scheduleMessages = {} satisfies Catalogue;
+export const scheduleMessages = {
+  no_work_days: {
+    pt: 'Escolha pelo menos um dia de trabalho.',
+    en: 'Choose at least one working day.',
+  },
+  empty_shift: {
+    pt: 'A saída não pode ser no mesmo horário da entrada.',
+    en: 'The end cannot be at the same time as the start.',
+  },
+  break_outside_shift: {
+    pt: 'O intervalo deve ficar entre a entrada e a saída.',
+    en: 'The break must fall between the start and the end.',
+  },
+  empty_break: {
+    pt: 'O intervalo deve terminar depois de começar.',
+    en: 'The break must end after it starts.',
+  },
+  empty_cycle: {
+    pt: 'A escala precisa de pelo menos um dia de trabalho e um de folga.',
+    en: 'A cycle needs at least one day of work and one of rest.',
+  },
+  times_for_rest_day: {
+    pt: 'Só um dia de trabalho pode ter horário próprio, e apenas um.',
+    en: 'Only a working day can have its own times, and only one set.',
+  },
+  days_overlap: {
+    pt: 'Este horário se sobrepõe ao do dia vizinho.',
+    en: 'These times overlap those of the neighbouring day.',
+  },
+  half_a_site: {
+    pt: 'Informe a latitude e a longitude, ou deixe as duas em branco.',
+    en: 'Give both latitude and longitude, or leave both empty.',
+  },
+  shift_in_use: {
+    status: 409,
+    pt: 'Ainda há pessoas nesta jornada ({count}). Troque a jornada delas antes de desativá-la.',
+    en: 'People still work this shift ({count}). Change theirs before deactivating it.',
+  },
+  clashes_with_later_change: {
+    status: 409,
+    pt: 'Esta alteração não combina com os horários que valem a partir de {date:date}. Ajuste-os primeiro.',
+    en: 'This does not fit the times that apply from {date:date}. Change those first.',
+  },
+} satisfies Catalogue;

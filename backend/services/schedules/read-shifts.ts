@@ -1,0 +1,54 @@
+import type { SearchQuery } from '@prumo/core/contracts/paging';
+import type { Shift } from '@prumo/core/contracts/shifts';
+import { expectedMinOf } from '@prumo/core/rules/hours/plan/shift-load';
+import type { ShiftDefinition } from '@prumo/core/rules/shift-definition';
+import type { LocalDate } from '@prumo/core/time/units';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import type { Queryable } from '../../data/database';
+import { shiftOn } from '../../data/dated';
+import { foundOrDenied } from '../../data/errors';
+import { headcountWhere } from '../../data/headcount';
+import { keysetByName, NO_CURSOR } from '../../data/paging';
+import { subquery } from '../../data/subquery';
+import { assignments } from '../../models/people';
+import { shifts, shiftVersions } from '../../models/shifts';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+
+const selectShifts = (db: Queryable, { today }: Actor, asOf: LocalDate, cursor = NO_CURSOR) =>
+  db
+    .select({
+      ...getTableColumns(shifts),
+      definition: sql<ShiftDefinition>`${shiftOn(shifts.id, asOf)}`,
+      headcount: headcountWhere(eq(assignments.shiftId, shifts.id), today),
+      nextChangeOn: subquery<string | null>`select min(${shiftVersions.effectiveFrom})::text
+        from ${shiftVersions}
+        where ${shiftVersions.shiftId} = ${shifts.id} and ${shiftVersions.effectiveFrom} > ${asOf}`,
+      cursor,
+    })
+    .from(shifts);
+
+type ShiftRow = Awaited<ReturnType<typeof selectShifts>>[number];
+
+const present = ({ definition, ...row }: ShiftRow): Shift => ({
+  ...row,
+  ...definition,
+  expectedMin: expectedMinOf(definition),
+});
+
+export async function findShifts({ db }: Context, actor: Actor, query: SearchQuery) {
+  const page = keysetByName(shifts, actor.companyId, query);
+  const { items, nextCursor } = page.pageOf(
+    await selectShifts(db, actor, actor.today, page.cursor)
+      .where(page.where)
+      .orderBy(...page.orderBy)
+      .limit(page.limit),
+  );
+  return { items: items.map(present), nextCursor };
+}
+
+export const isOurShift = (actor: Actor, id: string) =>
+  and(eq(shifts.id, id), eq(shifts.companyId, actor.companyId));
+
+export const readShift = async (db: Queryable, actor: Actor, id: string, asOf = actor.today) =>
+  present(foundOrDenied(await selectShifts(db, actor, asOf).where(isOurShift(actor, id))));
