@@ -1,0 +1,47 @@
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { normaliseCredential } from '@prumo/core/contracts/terminals';
+import { eq } from 'drizzle-orm';
+import type { Transaction } from '../../data/database';
+import { onlyRow } from '../../data/errors';
+import { sessions } from '../../models/accounts';
+import { terminals } from '../../models/terminals';
+import type { Visitor } from '../actor';
+import { limitGuesses } from '../auth/attempts';
+import { redeemCode, storeCodes, withdrawCodes } from '../auth/one-time-codes';
+import { openSession } from '../auth/sessions';
+import type { Context } from '../context';
+import { randomReadableCode } from '../secrets';
+
+export async function issueCredential(context: Context, tx: Transaction, terminalId: string) {
+  const credential = Array.from({ length: 4 }, () => randomReadableCode(4)).join('-');
+  const { expiresAt } = await storeCodes(context, tx, 'terminal', [
+    { subjectId: terminalId, code: normaliseCredential(credential) },
+  ]);
+  return { credential, credentialExpiresAt: expiresAt.toISOString() };
+}
+
+export async function signOutTerminal(tx: Transaction, terminalId: string) {
+  await withdrawCodes(tx, 'terminal', [terminalId]);
+  await tx.delete(sessions).where(eq(sessions.terminalId, terminalId));
+}
+
+function refuseCredential(error: unknown): never {
+  throw error instanceof Refusal
+    ? new Refusal('invalid_terminal_credential', { field: 'credential' })
+    : error;
+}
+
+export const enrolDevice = (context: Context, visitor: Visitor, credential: string) =>
+  limitGuesses(context, visitor, null, () =>
+    context.db.transaction(async (tx) => {
+      const code = await redeemCode(context, tx, ['terminal'], credential).catch(refuseCredential);
+      const { id, companyId } = onlyRow(
+        await tx
+          .update(terminals)
+          .set({ lastSeenAt: new Date(context.clock.now()) })
+          .where(eq(terminals.id, code.subjectId))
+          .returning(),
+      );
+      return openSession(context, tx, { terminalId: id, companyId });
+    }),
+  );

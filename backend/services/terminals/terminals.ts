@@ -1,0 +1,100 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import type { BodyOf } from '@prumo/core/contracts/endpoint';
+import type { SearchQuery } from '@prumo/core/contracts/paging';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import type { terminalEndpoints } from '@prumo/core/contracts/terminals';
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import type { Queryable } from '../../data/database';
+import { foundOrDenied } from '../../data/errors';
+import { keysetByName, NO_CURSOR } from '../../data/paging';
+import { subquery } from '../../data/subquery';
+import { sessions } from '../../models/accounts';
+import { terminals } from '../../models/terminals';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { pinHashOf } from '../employees/identifiers';
+import { editEntries, fieldChanges, logChanges } from '../log-changes';
+import { issueCredential, signOutTerminal } from './credentials';
+
+const enrolled = subquery<boolean>`select count(*) > 0 from ${sessions}
+  where ${sessions.terminalId} = ${terminals.id}`;
+
+const selectTerminals = (db: Queryable, cursor = NO_CURSOR) =>
+  db.select({ ...getTableColumns(terminals), enrolled, cursor }).from(terminals);
+
+const present = (row: Awaited<ReturnType<typeof selectTerminals>>[number]) => ({
+  ...row,
+  lastSeenAt: row.lastSeenAt?.toISOString() ?? null,
+});
+
+const entryAbout = (id: string, name: string) =>
+  ({ subject: 'terminal', subjectId: id, subjectName: name }) as const;
+
+const randomPin = () => String(randomInt(1_000_000)).padStart(6, '0');
+
+export async function findTerminals({ db }: Context, actor: Actor, query: SearchQuery) {
+  const page = keysetByName(terminals, actor.companyId, query);
+  const rows = await selectTerminals(db, page.cursor)
+    .where(page.where)
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+  return page.pageOf(rows.map(present));
+}
+
+export async function readTerminal(db: Queryable, actor: Actor, id: string) {
+  const isIt = and(eq(terminals.id, id), eq(terminals.companyId, actor.companyId));
+  return present(foundOrDenied(await selectTerminals(db).where(isIt)));
+}
+
+export const addTerminal = (
+  context: Context,
+  actor: Actor,
+  { name, adminPin }: BodyOf<typeof terminalEndpoints.create>,
+) =>
+  context.db.transaction(async (tx) => {
+    const { companyId } = actor;
+    const id = randomUUID();
+    const pin = adminPin ?? randomPin();
+    await tx
+      .insert(terminals)
+      .values({ id, companyId, name, adminPinHash: pinHashOf(context, companyId, id, pin) });
+    await logChanges(tx, actor, [{ ...entryAbout(id, name), action: 'created' }]);
+    return {
+      ...(await issueCredential(context, tx, id)),
+      ...(await readTerminal(tx, actor, id)),
+      ...(!adminPin && { adminPin: pin }),
+    };
+  });
+
+export const changeTerminal = (
+  context: Context,
+  actor: Actor,
+  id: string,
+  { adminPin, ...change }: BodyOf<typeof terminalEndpoints.update>,
+) =>
+  context.db.transaction(async (tx) => {
+    const before = await readTerminal(tx, actor, id);
+    const adminPinHash = pinHashOf(context, actor.companyId, id, adminPin ?? undefined);
+    await tx
+      .update(terminals)
+      .set({ id, ...change, adminPinHash })
+      .where(eq(terminals.id, id));
+    // A stolen tablet must not come back to life when its terminal is reactivated.
+    if (change.active === false) await signOutTerminal(tx, id);
+
+    const after = await readTerminal(tx, actor, id);
+    const changes = fieldChanges(before, change);
+    if (adminPin) changes.pin = { from: '••••', to: '••••' };
+    await logChanges(tx, actor, editEntries(entryAbout(id, after.name), changes));
+    return after;
+  });
+
+export const renewCredential = (context: Context, actor: Actor, id: string) =>
+  context.db.transaction(async (tx) => {
+    await tx.select().from(terminals).where(eq(terminals.id, id)).for('no key update');
+    const terminal = await readTerminal(tx, actor, id);
+    if (!terminal.active) throw new Refusal('terminal_revoked');
+    await signOutTerminal(tx, id);
+    await logChanges(tx, actor, [{ ...entryAbout(id, terminal.name), action: 'issued' }]);
+    return { ...terminal, enrolled: false, ...(await issueCredential(context, tx, id)) };
+  });
