@@ -260,19 +260,31 @@ CREATE TABLE "period_members" (
 	"period_id" uuid NOT NULL,
 	"employee_id" uuid NOT NULL,
 	"mirror_hash" text NOT NULL,
+	"reminded_at" timestamp (3) with time zone,
 	CONSTRAINT "period_members_period_id_employee_id_pk" PRIMARY KEY("period_id","employee_id")
 );
 --> statement-breakpoint
 CREATE TABLE "periods" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
 	"team_id" uuid NOT NULL,
 	"month" text NOT NULL,
-	"from_date" date,
-	"to_date" date,
-	"closed_at" timestamp (3) with time zone,
-	"closed_by" uuid,
+	"from_date" date NOT NULL,
+	"to_date" date NOT NULL,
+	"closed_at" timestamp (3) with time zone NOT NULL,
+	"closed_by" uuid NOT NULL,
+	"closed_by_name" text NOT NULL,
 	CONSTRAINT "periods_month" UNIQUE("company_id","month","team_id")
+);
+--> statement-breakpoint
+CREATE TABLE "signatures" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"period_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"mirror_hash" text NOT NULL,
+	"signed_at" timestamp (3) with time zone NOT NULL,
+	"objection" text,
+	CONSTRAINT "signatures_once" UNIQUE("period_id","employee_id")
 );
 --> statement-breakpoint
 CREATE TABLE "requests" (
@@ -357,11 +369,12 @@ ALTER TABLE "positions" ADD CONSTRAINT "positions_company_id_companies_id_fk" FO
 ALTER TABLE "team_managers" ADD CONSTRAINT "team_managers_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_managers" ADD CONSTRAINT "team_managers_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "period_members" ADD CONSTRAINT "period_members_period_id_periods_id_fk" FOREIGN KEY ("period_id") REFERENCES "public"."periods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "period_members" ADD CONSTRAINT "period_members_period_id_periods_id_fk" FOREIGN KEY ("period_id") REFERENCES "public"."periods"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "period_members" ADD CONSTRAINT "period_members_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "periods" ADD CONSTRAINT "periods_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "periods" ADD CONSTRAINT "periods_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "periods" ADD CONSTRAINT "periods_closed_by_accounts_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signatures" ADD CONSTRAINT "signatures_member" FOREIGN KEY ("period_id","employee_id") REFERENCES "public"."period_members"("period_id","employee_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_author_id_accounts_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

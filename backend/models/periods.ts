@@ -1,39 +1,73 @@
-import { date, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  date,
+  foreignKey,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { accounts } from './accounts';
 import { moment, randomId } from './columns';
 import { owningCompany } from './companies';
 import { owningEmployee, teams } from './people';
 
-/** A team's month. It is closed while `closedAt` is set, and only then has dates of its own. */
+/** A team's closed month. An open one has no row: reopening deletes it, and the log remembers. */
 export const periods = pgTable(
   'periods',
   {
-    id: randomId(),
+    id: uuid().primaryKey(),
     companyId: owningCompany(),
     teamId: uuid()
       .notNull()
       .references(() => teams.id),
     month: text().notNull(),
-    from: date('from_date'),
-    to: date('to_date'),
-    closedAt: moment(),
-    closedBy: uuid().references(() => accounts.id),
+    from: date('from_date').notNull(),
+    to: date('to_date').notNull(),
+    closedAt: moment().notNull(),
+    closedBy: uuid()
+      .notNull()
+      .references(() => accounts.id),
+    /** Copied, so that a mirror names who accepted its incomplete days the same way for good. */
+    closedByName: text().notNull(),
   },
   (table) => [unique('periods_month').on(table.companyId, table.month, table.teamId)],
 );
 
-/** The people whom a closed period holds. Reopening removes them. */
+/** The people whom a closed period holds. */
 export const periodMembers = pgTable(
   'period_members',
   {
     periodId: uuid()
       .notNull()
-      .references(() => periods.id),
+      .references(() => periods.id, { onDelete: 'cascade' }),
     employeeId: owningEmployee(),
     mirrorHash: text().notNull(),
+    remindedAt: moment(),
   },
   (table) => [
     primaryKey({ columns: [table.periodId, table.employeeId] }),
     index('period_members_by_employee').on(table.employeeId),
+  ],
+);
+
+export const signatures = pgTable(
+  'signatures',
+  {
+    id: randomId(),
+    periodId: uuid().notNull(),
+    employeeId: uuid().notNull(),
+    mirrorHash: text().notNull(),
+    signedAt: moment().notNull(),
+    objection: text(),
+  },
+  (table) => [
+    unique('signatures_once').on(table.periodId, table.employeeId),
+    foreignKey({
+      name: 'signatures_member',
+      columns: [table.periodId, table.employeeId],
+      foreignColumns: [periodMembers.periodId, periodMembers.employeeId],
+    }).onDelete('cascade'),
   ],
 );

@@ -1,3 +1,4 @@
+import { requestStatuses, requestTypes } from '@prumo/core/contracts/requests';
 import { reasonCodes } from '@prumo/core/rules/reasons';
 import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { accounts } from './accounts';
@@ -11,17 +12,17 @@ export const requests = pgTable(
     id: uuid().primaryKey(),
     companyId: owningCompany(),
     employeeId: owningEmployee(),
-    type: text({ enum: ['justification', 'correction', 'absence'] }).notNull(),
+    type: text({ enum: requestTypes }).notNull(),
     date: date().notNull(),
     /** The last date covered; `date` itself unless it is a range. */
     endDate: date().notNull(),
-    /** For a correction, the punches to add. Otherwise none (whole days), or a start and an end. */
+    /** For a correction, the punches to add. Otherwise a start and an end; one left out is the shift's own. */
     times: text().array().notNull(),
     annulPunchIds: uuid().array().notNull(),
     reasonCode: text({ enum: reasonCodes }).notNull(),
     text: text().notNull(),
     docFileId: uuid(),
-    status: text({ enum: ['pending', 'approved', 'rejected', 'cancelled'] }).notNull(),
+    status: text({ enum: requestStatuses }).notNull(),
     authorId: uuid()
       .notNull()
       .references(() => accounts.id),

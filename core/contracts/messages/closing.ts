@@ -1,3 +1,44 @@
 import type { Catalogue } from './catalogue';
 
-export const closingMessages = {} satisfies Catalogue;
+export const closingMessages = {
+  period_not_over: {
+    status: 409,
+    pt: 'O período só pode ser fechado depois que a jornada de {to:date} terminar para todos.',
+    en: 'The period can be closed once the workday of {to:date} is over for everyone.',
+  },
+  period_already_closed: {
+    status: 409,
+    pt: 'Não há período aberto para fechar neste mês.',
+    en: 'There is no open period to close in this month.',
+  },
+  period_not_closed: {
+    status: 409,
+    pt: 'Este período está aberto.',
+    en: 'This period is open.',
+  },
+  pending_requests: {
+    status: 409,
+    pt: 'Analise as solicitações pendentes ({count}) antes de fechar.',
+    en: 'Review the pending requests ({count}) before closing.',
+  },
+  exceptions_not_acknowledged: {
+    status: 409,
+    pt: 'Confira as ocorrências do período ({count}) e confirme que está ciente.',
+    en: 'Review the period’s exceptions ({count}) and acknowledge them.',
+  },
+  later_period_closed: {
+    status: 409,
+    pt: 'Reabra primeiro o período de {from:date} a {to:date} da equipe {team}.',
+    en: 'First reopen the period from {from:date} to {to:date} of the team {team}.',
+  },
+  mirror_changed: {
+    status: 409,
+    pt: 'O espelho mudou desde que você o abriu. Confira-o de novo antes de assinar.',
+    en: 'The mirror has changed since you opened it. Read it again before signing.',
+  },
+  already_signed: {
+    status: 409,
+    pt: 'Você já assinou este fechamento, e a assinatura não pode ser alterada.',
+    en: 'You have already signed this closing, and a signature cannot be changed.',
+  },
+} satisfies Catalogue;

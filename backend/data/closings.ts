@@ -1,0 +1,38 @@
+import type { LocalDate, Month } from '@prumo/core/time/units';
+import { and, eq, type SQLWrapper } from 'drizzle-orm';
+import { periodMembers, periods, signatures } from '../models/periods';
+import { isAnyOf } from './bulk';
+import type { Queryable } from './database';
+import { subquery } from './subquery';
+
+/** Joins `signatures` to `periodMembers`. */
+export const isMembersSignature = and(
+  eq(signatures.periodId, periodMembers.periodId),
+  eq(signatures.employeeId, periodMembers.employeeId),
+);
+
+/** Who closed a person's workday, and so accepted it if it is incomplete. Null while it is open. */
+export const closedByNameOn = (employeeId: string | SQLWrapper, date: LocalDate | SQLWrapper) =>
+  subquery<string | null>`select ${periods.closedByName}
+    from ${periodMembers} join ${periods} on ${periods.id} = ${periodMembers.periodId}
+    where ${periodMembers.employeeId} = ${employeeId}
+      and ${date}::date between ${periods.from} and ${periods.to}`;
+
+/** By employee id, for those whose month is closed. */
+export async function findClosings(db: Queryable, employeeIds: string[], month: Month) {
+  const rows = await db
+    .select({
+      employeeId: periodMembers.employeeId,
+      periodId: periods.id,
+      closedAt: periods.closedAt,
+      closedByName: periods.closedByName,
+      mirrorHash: periodMembers.mirrorHash,
+      signedAt: signatures.signedAt,
+      objection: signatures.objection,
+    })
+    .from(periodMembers)
+    .innerJoin(periods, eq(periods.id, periodMembers.periodId))
+    .leftJoin(signatures, isMembersSignature)
+    .where(and(isAnyOf(periodMembers.employeeId, employeeIds), eq(periods.month, month)));
+  return new Map(rows.map((row) => [row.employeeId, row]));
+}
