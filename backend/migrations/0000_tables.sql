@@ -70,6 +70,7 @@ CREATE TABLE "plan_changes" (
 	"date" date NOT NULL,
 	"times" jsonb,
 	"reason" text NOT NULL,
+	"swap_id" uuid,
 	CONSTRAINT "plan_changes_employee_id_date_pk" PRIMARY KEY("employee_id","date")
 );
 --> statement-breakpoint
@@ -385,6 +386,8 @@ ALTER TABLE "terminals" ADD CONSTRAINT "terminals_company_id_companies_id_fk" FO
 CREATE INDEX "memberships_by_role" ON "memberships" USING btree ("company_id","role");--> statement-breakpoint
 CREATE INDEX "sessions_by_account" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "holidays_by_date" ON "holidays" USING btree ("company_id","date");--> statement-breakpoint
+CREATE UNIQUE INDEX "holidays_once" ON "holidays" USING btree ("company_id","date","folded_name") WHERE active;--> statement-breakpoint
+CREATE INDEX "plan_changes_by_swap" ON "plan_changes" USING btree ("swap_id");--> statement-breakpoint
 CREATE INDEX "vacations_by_employee" ON "vacations" USING btree ("employee_id","starts_on");--> statement-breakpoint
 CREATE INDEX "vacations_by_date" ON "vacations" USING btree ("company_id","starts_on");--> statement-breakpoint
 CREATE INDEX "change_log_by_company" ON "change_log" USING btree ("company_id","position");--> statement-breakpoint

@@ -1,5 +1,18 @@
+import { holidayScopes } from '@prumo/core/contracts/holidays';
+import { vacationStatuses } from '@prumo/core/contracts/vacations';
 import type { DayTimes } from '@prumo/core/rules/shift-definition';
-import { boolean, date, index, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  date,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { foldedCopyOf, randomId } from './columns';
 import { owningCompany } from './companies';
 import { owningEmployee } from './people';
@@ -12,10 +25,15 @@ export const holidays = pgTable(
     date: date().notNull(),
     name: text().notNull(),
     foldedName: foldedCopyOf('name'),
-    scope: text({ enum: ['national', 'local'] }).notNull(),
+    scope: text({ enum: holidayScopes }).notNull(),
     active: boolean().notNull().default(true),
   },
-  (table) => [index('holidays_by_date').on(table.companyId, table.date)],
+  (table) => [
+    index('holidays_by_date').on(table.companyId, table.date),
+    uniqueIndex('holidays_once')
+      .on(table.companyId, table.date, table.foldedName)
+      .where(sql`active`),
+  ],
 );
 
 /** Only an active, approved vacation changes hours. */
@@ -27,7 +45,7 @@ export const vacations = pgTable(
     employeeId: owningEmployee(),
     start: date('starts_on').notNull(),
     end: date('ends_on').notNull(),
-    status: text({ enum: ['planned', 'approved'] }).notNull(),
+    status: text({ enum: vacationStatuses }).notNull(),
     active: boolean().notNull().default(true),
   },
   (table) => [
@@ -44,6 +62,11 @@ export const planChanges = pgTable(
     date: date().notNull(),
     times: jsonb().$type<DayTimes>(),
     reason: text().notNull(),
+    /** Shared by the changes of one swap, which are undone together. */
+    swapId: uuid(),
   },
-  (table) => [primaryKey({ columns: [table.employeeId, table.date] })],
+  (table) => [
+    primaryKey({ columns: [table.employeeId, table.date] }),
+    index('plan_changes_by_swap').on(table.swapId),
+  ],
 );

@@ -1,3 +1,15 @@
-import type { Route } from '../../http/route';
+import { vacationEndpoints } from '@prumo/core/contracts/vacations';
+import { route } from '../../http/route';
+import { findVacations, readVacation } from '../../services/schedules/read-vacations';
+import { addVacation, changeVacation } from '../../services/schedules/write-vacations';
 
-export const vacationRoutes: Route[] = [];
+const { list, get, create, update } = vacationEndpoints;
+
+export const vacationRoutes = [
+  route(list, ({ context, actor, query }) => findVacations(context, actor, query)),
+  route(get, ({ context, actor, params }) => readVacation(context.db, actor, params.id)),
+  route(create, ({ context, actor, body }) => addVacation(context, actor, body)),
+  route(update, ({ context, actor, params, body }) =>
+    changeVacation(context, actor, params.id, body),
+  ),
+];

@@ -9,7 +9,6 @@ import { shiftOn } from '../../data/dated';
 import { foundOrDenied } from '../../data/errors';
 import { headcountWhere } from '../../data/headcount';
 import { keysetByName, NO_CURSOR } from '../../data/paging';
-import { subquery } from '../../data/subquery';
 import { assignments } from '../../models/people';
 import { shifts, shiftVersions } from '../../models/shifts';
 import type { Actor } from '../actor';
@@ -21,9 +20,7 @@ const selectShifts = (db: Queryable, { today }: Actor, asOf: LocalDate, cursor =
       ...getTableColumns(shifts),
       definition: sql<ShiftDefinition>`${shiftOn(shifts.id, asOf)}`,
       headcount: headcountWhere(eq(assignments.shiftId, shifts.id), today),
-      nextChangeOn: subquery<string | null>`select min(${shiftVersions.effectiveFrom})::text
-        from ${shiftVersions}
-        where ${shiftVersions.shiftId} = ${shifts.id} and ${shiftVersions.effectiveFrom} > ${asOf}`,
+      nextChangeOn: nextChangeAfter(asOf, shiftVersions, eq(shiftVersions.shiftId, shifts.id)),
       cursor,
     })
     .from(shifts);

@@ -1,6 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { changeFrom, valueOn, type Version } from '@prumo/core/rules/versions';
 import type { LocalDate } from '@prumo/core/time/units';
+import type { Column, SQL, Table } from 'drizzle-orm';
+import { subquery } from '../../data/subquery';
 import { fieldChanges } from '../log-changes';
 
 /**
@@ -26,3 +28,11 @@ export function revise<Value extends object, Given>(
     ),
   };
 }
+
+export const nextChangeAfter = (
+  date: LocalDate,
+  versions: Table & { effectiveFrom: Column },
+  ofRecord: SQL,
+) =>
+  subquery<string | null>`select min(${versions.effectiveFrom})::text from ${versions}
+    where ${ofRecord} and ${versions.effectiveFrom} > ${date}`;

@@ -43,4 +43,51 @@ export const scheduleMessages = {
     pt: 'Esta alteração não combina com os horários que valem a partir de {date:date}. Ajuste-os primeiro.',
     en: 'This does not fit the times that apply from {date:date}. Change those first.',
   },
+
+  holiday_exists: {
+    status: 409,
+    pt: 'Este feriado já está cadastrado nesta data.',
+    en: 'This holiday is already registered on this date.',
+  },
+
+  vacation_overlap: {
+    status: 409,
+    pt: 'Esta pessoa já tem férias de {from:date} a {to:date}.',
+    en: 'This person already has a vacation from {from:date} to {to:date}.',
+  },
+  vacation_too_long: {
+    pt: 'Um período de férias pode ter até {limit} dias. Confira as datas.',
+    en: 'A vacation can last up to {limit} days. Check the dates.',
+  },
+  vacation_keeps_person: {
+    pt: 'Para trocar a pessoa, cancele estas férias e cadastre outras.',
+    en: 'To change the person, cancel this vacation and add another.',
+  },
+  after_last_day: {
+    pt: 'A data não pode ser posterior ao último dia de trabalho, {date:date}.',
+    en: 'The date cannot be after the last day of work, {date:date}.',
+  },
+
+  plan_without_shift: {
+    pt: '{name} não tem jornada em {date:date}. Defina uma no cadastro antes de alterar o dia.',
+    en: '{name} has no shift on {date:date}. Give them one before changing the day.',
+  },
+  plan_on_vacation: {
+    pt: '{name} está de férias em {date:date}.',
+    en: '{name} is on vacation on {date:date}.',
+  },
+  plan_on_holiday: {
+    pt: '{date:date} é feriado para {name}: não há horário previsto, e todo trabalho vira crédito.',
+    en: '{date:date} is a holiday for {name}: no time is planned, and all work is credit.',
+  },
+  swap_with_self: { pt: 'Escolha outra pessoa.', en: 'Choose another person.' },
+  nothing_to_swap: {
+    pt: 'As duas pessoas já têm o mesmo horário nessas datas.',
+    en: 'The two people already have the same plan on those dates.',
+  },
+  plan_in_swap: {
+    status: 409,
+    pt: '{name} já tem uma troca em {date:date}. Desfaça-a primeiro.',
+    en: '{name} already has a swap on {date:date}. Undo it first.',
+  },
 } satisfies Catalogue;

@@ -1,3 +1,39 @@
-import type { SampleChapter } from '../sample';
+import { addNationalHolidays, holidayEndpoints } from '@prumo/core/contracts/holidays';
+import { vacationEndpoints } from '@prumo/core/contracts/vacations';
+import { addDays, weekdayOf } from '@prumo/core/time/calendar';
+import type { LocalDate } from '@prumo/core/time/units';
+import type { Sample, SampleChapter } from '../sample';
 
-export const schedulesChapter: SampleChapter = {};
+const mondayOf = (date: LocalDate) => addDays(date, -((weekdayOf(date) + 6) % 7));
+
+async function addHolidays({ admin, firstDay, today }: Sample) {
+  for (const year of new Set([firstDay, today].map((date) => Number(date.slice(0, 4))))) {
+    await admin.call(addNationalHolidays, {
+      body: { year, optional: ['carnival_tuesday', 'corpus_christi'] },
+    });
+    await admin.call(holidayEndpoints.create, {
+      body: { date: `${year}-01-25`, name: 'Aniversário de São Paulo', scope: 'local' },
+    });
+  }
+}
+
+async function addVacations({ admin, people, firstDay, today }: Sample) {
+  const bookings = [
+    [people.luana, addDays(firstDay, 14), 14, 'approved'],
+    [people.cida, today, 15, 'approved'],
+    [people.ana, addDays(today, 45), 20, 'planned'],
+  ] as const;
+  for (const [{ employee }, week, days, status] of bookings) {
+    const start = mondayOf(week);
+    await admin.call(vacationEndpoints.create, {
+      body: { employeeId: employee.id, start, end: addDays(start, days - 1), status },
+    });
+  }
+}
+
+export const schedulesChapter: SampleChapter = {
+  async beforePunches(sample) {
+    await addHolidays(sample);
+    await addVacations(sample);
+  },
+};

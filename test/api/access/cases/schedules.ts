@@ -1,6 +1,26 @@
+import { addDays } from '@prumo/core/time/calendar';
 import { STANDARD_SHIFT, unique } from '../../../support/company';
+import { admins, anyAdmin, anyPerson, selfAndLeaders } from '../callers';
 import { recordCases } from '../record-cases';
+
+let daysTaken = 0;
+const freeDate = () => addDays('2031-01-01', daysTaken++);
 
 export default {
   ...recordCases('/shifts', () => ({ name: unique('Shift '), ...STANDARD_SHIFT })),
+  ...recordCases('/holidays', () => ({ name: 'Padroeira', date: freeDate(), scope: 'local' }), {
+    listers: anyPerson,
+    readers: ['colleague', 'otherManager', ...selfAndLeaders],
+  }),
+  'POST /holidays/national': { allowed: anyAdmin, input: () => ({ body: { year: 2040 } }) },
+  ...recordCases(
+    '/vacations',
+    ({ self }) => {
+      const start = freeDate();
+      return { employeeId: self.id, start, end: start, status: 'planned' };
+    },
+    { listers: anyPerson, readers: selfAndLeaders, creators: admins },
+  ),
+  'GET /parameters': { allowed: anyPerson },
+  'PATCH /parameters': { allowed: anyAdmin, input: () => ({ body: { toleranceMin: 5 } }) },
 };

@@ -1,0 +1,99 @@
+import type { BodyOf, QueryOf } from '@prumo/core/contracts/endpoint';
+import type { Holiday, holidayEndpoints } from '@prumo/core/contracts/holidays';
+import type { LocalDate } from '@prumo/core/time/units';
+import { and, between, eq, getTableColumns } from 'drizzle-orm';
+import { changeOpenDays, lockClosing } from '../../data/closed-periods';
+import type { Queryable, Transaction } from '../../data/database';
+import { foundOrDenied, onlyRow, refuseConflicts } from '../../data/errors';
+import { contains, keyset } from '../../data/paging';
+import { holidays } from '../../models/calendar';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { editEntries, fieldChanges, logChanges } from '../log-changes';
+
+type HolidayDraft = BodyOf<typeof holidayEndpoints.create>;
+
+const refuseRepeat = refuseConflicts({ holidays_once: ['holiday_exists', 'date'] });
+
+export const isInYear = (year: number) => between(holidays.date, `${year}-01-01`, `${year}-12-31`);
+
+export async function findHolidays(
+  { db }: Context,
+  actor: Actor,
+  { year, scope, active, search, ...query }: QueryOf<typeof holidayEndpoints.list>,
+) {
+  const page = keyset(query, holidays.date, holidays.id);
+  const matches = and(
+    eq(holidays.companyId, actor.companyId),
+    year ? isInYear(year) : undefined,
+    scope && eq(holidays.scope, scope),
+    active === undefined ? undefined : eq(holidays.active, active),
+    contains(holidays.foldedName, search),
+  );
+  return page.pageOf(
+    await db
+      .select({ ...getTableColumns(holidays), cursor: page.cursor })
+      .from(holidays)
+      .where(and(matches, page.where))
+      .orderBy(...page.orderBy)
+      .limit(page.limit),
+  );
+}
+
+const selectHoliday = (db: Queryable, actor: Actor, id: string) =>
+  db
+    .select()
+    .from(holidays)
+    .where(and(eq(holidays.id, id), eq(holidays.companyId, actor.companyId)));
+
+export const readHoliday = async (db: Queryable, actor: Actor, id: string) =>
+  foundOrDenied(await selectHoliday(db, actor, id));
+
+const changeDay = (tx: Transaction, { companyId }: Actor, date: LocalDate) =>
+  changeOpenDays(tx, { companyId, from: date, to: date }, 'date');
+
+const entryFor = ({ id, name }: Holiday, date: LocalDate) =>
+  ({ subject: 'holiday', subjectId: id, subjectName: name, from: date, to: date }) as const;
+
+export async function insertHoliday(tx: Transaction, actor: Actor, draft: HolidayDraft) {
+  await changeDay(tx, actor, draft.date);
+  const holiday = onlyRow(
+    await tx
+      .insert(holidays)
+      .values({ ...draft, companyId: actor.companyId })
+      .returning()
+      .catch(refuseRepeat),
+  );
+  await logChanges(tx, actor, [{ ...entryFor(holiday, holiday.date), action: 'created' }]);
+  return holiday;
+}
+
+export const addHoliday = ({ db }: Context, actor: Actor, draft: HolidayDraft) =>
+  db.transaction((tx) => insertHoliday(tx, actor, draft));
+
+export const changeHoliday = (
+  { db }: Context,
+  actor: Actor,
+  id: string,
+  change: BodyOf<typeof holidayEndpoints.update>,
+) =>
+  db.transaction(async (tx) => {
+    await lockClosing(tx, actor.companyId, 'shared');
+    const before = foundOrDenied(await selectHoliday(tx, actor, id).for('update'));
+    const holiday = { ...before, ...change };
+    const { date, name, scope, active } = holiday;
+    const changes = fieldChanges(before, change);
+    if (Object.keys(changes).length === 0) return holiday;
+
+    // A moved holiday changes two days, and belongs in the history of both.
+    for (const day of new Set([before.date, date])) {
+      if (before.active || active) await changeDay(tx, actor, day);
+      await logChanges(tx, actor, editEntries(entryFor(holiday, day), changes));
+    }
+    await tx
+      .update(holidays)
+      .set({ date, name, scope, active })
+      .where(eq(holidays.id, id))
+      .catch(refuseRepeat);
+    return holiday;
+  });

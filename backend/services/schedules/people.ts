@@ -1,0 +1,27 @@
+import { Refusal } from '@prumo/core/contracts/refusal';
+import type { LocalDate } from '@prumo/core/time/units';
+import { eq } from 'drizzle-orm';
+import { lockClosing } from '../../data/closed-periods';
+import type { Transaction } from '../../data/database';
+import { onlyRow } from '../../data/errors';
+import { employees } from '../../models/people';
+import type { Actor } from '../actor';
+import { reachEmployee } from '../reach';
+
+export type Person = typeof employees.$inferSelect;
+
+/** Makes changes to one person's calendar take turns, so that each sees the one before it. */
+export async function lockPerson(tx: Transaction, actor: Actor, id: string): Promise<Person> {
+  await lockClosing(tx, actor.companyId, 'shared');
+  await reachEmployee(tx, actor, id);
+  return onlyRow(
+    await tx.select().from(employees).where(eq(employees.id, id)).for('no key update'),
+  );
+}
+
+export function assertEmployedOn(person: Person, date: LocalDate, field: string) {
+  if (date < person.hiredOn) throw new Refusal('before_hiring', { field });
+  if (person.terminatedOn && date > person.terminatedOn) {
+    throw new Refusal('after_last_day', { field, date: person.terminatedOn });
+  }
+}

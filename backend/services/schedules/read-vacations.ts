@@ -1,0 +1,46 @@
+import type { QueryOf } from '@prumo/core/contracts/endpoint';
+import type { vacationEndpoints } from '@prumo/core/contracts/vacations';
+import { and, eq, getTableColumns, gte, lt } from 'drizzle-orm';
+import type { Queryable } from '../../data/database';
+import { foundOrDenied } from '../../data/errors';
+import { keyset, NO_CURSOR } from '../../data/paging';
+import { vacations } from '../../models/calendar';
+import { employees } from '../../models/people';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { employeeMatches } from '../employees/read';
+import { employeeInReach, reachEmployee } from '../reach';
+
+const selectVacations = (db: Queryable, cursor = NO_CURSOR) =>
+  db
+    .select({ ...getTableColumns(vacations), employeeName: employees.name, cursor })
+    .from(vacations)
+    .innerJoin(employees, eq(employees.id, vacations.employeeId));
+
+const inReach = (actor: Actor) =>
+  and(eq(vacations.companyId, actor.companyId), employeeInReach(actor, vacations.employeeId));
+
+export const readVacation = async (db: Queryable, actor: Actor, id: string) =>
+  foundOrDenied(await selectVacations(db).where(and(eq(vacations.id, id), inReach(actor))));
+
+export async function findVacations(
+  { db }: Context,
+  actor: Actor,
+  { employeeId, status, over, active, search, ...query }: QueryOf<typeof vacationEndpoints.list>,
+) {
+  if (employeeId) await reachEmployee(db, actor, employeeId);
+  const page = keyset(query, vacations.start, vacations.id, over === false ? 'asc' : 'desc');
+  const matches = and(
+    employeeId ? eq(vacations.employeeId, employeeId) : inReach(actor),
+    status && eq(vacations.status, status),
+    over === undefined ? undefined : (over ? lt : gte)(vacations.end, actor.today),
+    active === undefined ? undefined : eq(vacations.active, active),
+    employeeMatches(search),
+  );
+  return page.pageOf(
+    await selectVacations(db, page.cursor)
+      .where(and(matches, page.where))
+      .orderBy(...page.orderBy)
+      .limit(page.limit),
+  );
+}

@@ -1,0 +1,124 @@
+import type { BodyOf } from '@prumo/core/contracts/endpoint';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { vacationDays } from '@prumo/core/contracts/vacations';
+import type { Vacation, vacationEndpoints } from '@prumo/core/contracts/vacations';
+import { addDays, earlierOf, laterOf } from '@prumo/core/time/calendar';
+import type { DateRange } from '@prumo/core/time/units';
+import { and, eq, gte, lte, ne } from 'drizzle-orm';
+import { changeOpenDays } from '../../data/closed-periods';
+import type { Transaction } from '../../data/database';
+import { onlyRow } from '../../data/errors';
+import { vacations } from '../../models/calendar';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { editEntries, fieldChanges, logChanges } from '../log-changes';
+import { assertNotOwnHours } from '../reach';
+import { assertEmployedOn, lockPerson, type Person } from './people';
+import { readVacation } from './read-vacations';
+
+/** Three years' worth in a row. Anything longer is a mistyped date. */
+const LONGEST_VACATION_DAYS = 90;
+
+async function assertFits(tx: Transaction, person: Person, vacation: Vacation) {
+  const { id, start, end } = vacation;
+  if (end < start) throw new Refusal('ends_before_start', { field: 'end' });
+  if (vacationDays(vacation) > LONGEST_VACATION_DAYS) {
+    throw new Refusal('vacation_too_long', { field: 'end', limit: LONGEST_VACATION_DAYS });
+  }
+  if (!vacation.active) return;
+  assertEmployedOn(person, start, 'start');
+  assertEmployedOn(person, end, 'end');
+  const [clash] = await tx
+    .select({ from: vacations.start, to: vacations.end })
+    .from(vacations)
+    .where(
+      and(
+        eq(vacations.employeeId, person.id),
+        eq(vacations.active, true),
+        ne(vacations.id, id),
+        lte(vacations.start, end),
+        gte(vacations.end, start),
+      ),
+    );
+  if (clash) {
+    throw new Refusal('vacation_overlap', {
+      ...clash,
+      field: clash.from > start ? 'end' : 'start',
+    });
+  }
+}
+
+const daysOff = (vacation?: Vacation): DateRange | null =>
+  vacation?.active && vacation.status === 'approved'
+    ? { from: vacation.start, to: vacation.end }
+    : null;
+
+/** The dates in just one of the two, so that a vacation begun in a closed month can still be cut short. */
+function differenceOf(a: DateRange | null, b: DateRange | null): DateRange[] {
+  if (!a || !b || a.to < b.from || b.to < a.from) return [a, b].filter((range) => range !== null);
+  return [
+    { from: earlierOf(a.from, b.from), to: addDays(laterOf(a.from, b.from), -1) },
+    { from: addDays(earlierOf(a.to, b.to), 1), to: laterOf(a.to, b.to) },
+  ].filter(({ from, to }) => from <= to);
+}
+
+async function changeDaysOff(tx: Transaction, actor: Actor, after: Vacation, before?: Vacation) {
+  const person = { companyId: actor.companyId, employeeIds: [after.employeeId] };
+  for (const days of differenceOf(daysOff(before), daysOff(after))) {
+    await assertNotOwnHours(tx, actor, after.employeeId);
+    await changeOpenDays(tx, { ...person, ...days }, days.from > after.start ? 'end' : 'start');
+  }
+}
+
+const entryFor = (after: Vacation, before = after) =>
+  ({
+    subject: 'vacation',
+    subjectId: after.id,
+    subjectName: after.employeeName,
+    employeeId: after.employeeId,
+    from: earlierOf(before.start, after.start),
+    to: laterOf(before.end, after.end),
+  }) as const;
+
+export const addVacation = (
+  { db }: Context,
+  actor: Actor,
+  draft: BodyOf<typeof vacationEndpoints.create>,
+) =>
+  db.transaction(async (tx) => {
+    const person = await lockPerson(tx, actor, draft.employeeId);
+    const { id } = onlyRow(
+      await tx
+        .insert(vacations)
+        .values({ ...draft, companyId: actor.companyId })
+        .returning(),
+    );
+    const vacation = await readVacation(tx, actor, id);
+    await assertFits(tx, person, vacation);
+    await changeDaysOff(tx, actor, vacation);
+    const changes = { status: { from: null, to: vacation.status } };
+    await logChanges(tx, actor, [{ ...entryFor(vacation), action: 'created', changes }]);
+    return vacation;
+  });
+
+export const changeVacation = (
+  { db }: Context,
+  actor: Actor,
+  id: string,
+  change: BodyOf<typeof vacationEndpoints.update>,
+) =>
+  db.transaction(async (tx) => {
+    const person = await lockPerson(tx, actor, (await readVacation(tx, actor, id)).employeeId);
+    const before = await readVacation(tx, actor, id);
+    const vacation = { ...before, ...change };
+    const { employeeId, start, end, status, active } = vacation;
+    if (employeeId !== person.id) {
+      throw new Refusal('vacation_keeps_person', { field: 'employeeId' });
+    }
+    await assertFits(tx, person, vacation);
+    await changeDaysOff(tx, actor, vacation, before);
+    await tx.update(vacations).set({ start, end, status, active }).where(eq(vacations.id, id));
+    const entries = editEntries(entryFor(vacation, before), fieldChanges(before, change));
+    await logChanges(tx, actor, entries);
+    return vacation;
+  });
