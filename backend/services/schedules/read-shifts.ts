@@ -13,6 +13,7 @@ import { assignments } from '../../models/people';
 import { shifts, shiftVersions } from '../../models/shifts';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
+import { nextChangeAfter } from './revise';
 
 const selectShifts = (db: Queryable, { today }: Actor, asOf: LocalDate, cursor = NO_CURSOR) =>
   db
