@@ -20,4 +20,12 @@ export const punchMessages = {
     pt: 'A marcação é posterior ao último dia de trabalho.',
     en: 'The punch is after the last day of work.',
   },
+  outbox_full: {
+    pt: 'Este aparelho já guarda 5.000 marcações não enviadas. Conecte-o à internet para continuar.',
+    en: 'This device already holds 5,000 unsent punches. Connect it to the internet to go on.',
+  },
+  photo_required: {
+    pt: 'A empresa exige uma foto, e a câmera não respondeu.',
+    en: 'The company requires a photo, and the camera did not respond.',
+  },
 } satisfies Catalogue;

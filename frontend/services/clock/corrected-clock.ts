@@ -1,0 +1,82 @@
+import { MINUTE_MS, SECOND_MS, type Instant } from '@prumo/core/time/units';
+
+/** What the clock remembers between runs of the app. */
+export interface ClockMemory {
+  /** The server's time less the device's. */
+  offsetMs: number;
+  /** The earliest that the device's clock can honestly read. */
+  earliestReading: Instant;
+  wentBack: boolean;
+}
+
+export interface ClockSources {
+  deviceNow(): Instant;
+  /** Milliseconds on a timer that nobody can set. It may stand still while the device sleeps. */
+  elapsedMs(): number;
+  serverNow(): Promise<Instant>;
+  load(): Promise<ClockMemory | null>;
+  save(memory: ClockMemory): Promise<void>;
+}
+
+/** Devices nudge their own clocks by a few seconds. */
+const HARMLESS_STEP_MS = MINUTE_MS;
+
+/** A slower answer says too little about when the server read its clock. */
+const SLOWEST_ROUND_TRIP_MS = 10 * SECOND_MS;
+
+/** The device's clock, corrected by its offset from the server's, and watched for going back. */
+export function createCorrectedClock(sources: ClockSources) {
+  let memory: ClockMemory = { offsetMs: 0, earliestReading: 0, wentBack: false };
+  let lastElapsed = sources.elapsedMs();
+  /** The device's clock less the timer, when the server last answered. */
+  let confirmedBase: number | null = null;
+  let restoring: Promise<void> | undefined;
+
+  // Storage that fails must not stop a punch.
+  const save = () => sources.save(memory).catch(() => undefined);
+  const restore = () =>
+    (restoring ??= sources.load().then(
+      (saved) => void (memory = saved ?? memory),
+      () => undefined,
+    ));
+
+  const now = (): Instant => sources.deviceNow() + memory.offsetMs;
+  const base = () => sources.deviceNow() - sources.elapsedMs();
+
+  /** The time for a punch. It needs no network, and notes how far the device's clock has come. */
+  async function stamp(): Promise<{ at: Instant; clockWentBack: boolean }> {
+    await restore();
+    const reading = sources.deviceNow();
+    const elapsed = sources.elapsedMs();
+    const earliest = memory.earliestReading + elapsed - lastElapsed;
+    lastElapsed = elapsed;
+    memory = {
+      offsetMs: memory.offsetMs,
+      earliestReading: Math.max(earliest, reading),
+      wentBack: memory.wentBack || reading < earliest - HARMLESS_STEP_MS,
+    };
+    void save();
+    return { at: now(), clockWentBack: memory.wentBack };
+  }
+
+  /** Measures the offset again, which also ends any doubt. Offline, nothing changes. */
+  async function synchronise(): Promise<void> {
+    await stamp();
+    const askedAt = sources.deviceNow();
+    const serverNow = await sources.serverNow().catch(() => null);
+    const reading = sources.deviceNow();
+    const roundTripMs = reading - askedAt;
+    if (serverNow === null || roundTripMs < 0 || roundTripMs > SLOWEST_ROUND_TRIP_MS) return;
+    lastElapsed = sources.elapsedMs();
+    confirmedBase = base();
+    const offsetMs = Math.round(serverNow + roundTripMs / 2 - reading);
+    memory = { offsetMs, earliestReading: reading, wentBack: false };
+    await save();
+  }
+
+  /** The server has answered in this run, and the device's clock has not jumped since. */
+  const isConfirmed = () =>
+    confirmedBase !== null && !memory.wentBack && Math.abs(base() - confirmedBase) < 5 * SECOND_MS;
+
+  return { now, stamp, synchronise, isConfirmed };
+}

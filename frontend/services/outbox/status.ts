@@ -1,0 +1,36 @@
+import type { Instant } from '@prumo/core/time/units';
+import type { OutboxCounts } from './items';
+import type { Lane } from './lane';
+import type { Trouble } from './transport';
+
+export interface OutboxStatus extends OutboxCounts {
+  sending: boolean;
+  /** Why the last pass left something unsent. */
+  trouble: Trouble | null;
+  nextTryAt: Instant | null;
+  /** Grows whenever an item may have changed. */
+  revision: number;
+}
+
+export const EMPTY_STATUS: OutboxStatus = {
+  waitingPunches: 0,
+  waitingRequests: 0,
+  waitingFiles: 0,
+  refused: 0,
+  sending: false,
+  trouble: null,
+  nextTryAt: null,
+  revision: 0,
+};
+
+export const waitingIn = (counts: OutboxCounts) =>
+  counts.waitingPunches + counts.waitingRequests + counts.waitingFiles;
+
+export function activityOf(lanes: Lane[]) {
+  const tries = lanes.flatMap((lane) => lane.nextTryAt ?? []);
+  return {
+    sending: lanes.some((lane) => lane.sending),
+    trouble: lanes.find((lane) => lane.trouble)?.trouble ?? null,
+    nextTryAt: tries.length > 0 ? Math.min(...tries) : null,
+  };
+}

@@ -1,0 +1,15 @@
+import type { RefusalBody } from '@prumo/core/contracts/refusal';
+import type { FileContent } from '../storage/file-content';
+import type { OutboxItem, PunchAnswer } from './items';
+
+/** Why a try came to nothing. Only `server_error` may be the fault of that one item. */
+export type Trouble =
+  'unreachable' | 'signed_out' | 'server_busy' | 'server_error' | 'device_error';
+
+export type Delivery =
+  | { outcome: 'accepted'; answer: PunchAnswer | null }
+  | { outcome: 'refused'; refusal: RefusalBody }
+  | { outcome: 'failed'; trouble: Trouble; detail: string };
+
+/** Makes one try, as the outbox's owner and nobody else. A file comes with its content. */
+export type Transport = (item: OutboxItem, content: FileContent | null) => Promise<Delivery>;

@@ -1,0 +1,25 @@
+import { storageState } from './storage-state';
+
+const LOCK_NAME = 'prumo-database';
+
+/** After a reload, the old page lets go of the lock a moment after the new one starts. */
+const HANDOVER_MS = 1000;
+
+/**
+ * Only one tab can open the database file, and a failed try spoils that tab until it reloads. So a
+ * tab first takes a lock that it keeps for life, and the next in line takes over when it closes.
+ */
+export function claimStorage(): Promise<void> {
+  const notice = setTimeout(() => storageState.setState('in_other_tab'), HANDOVER_MS);
+  return new Promise((claimed, failed) => {
+    navigator.locks
+      .request(LOCK_NAME, () => {
+        clearTimeout(notice);
+        // Asks the browser not to clear our data when the disk runs low.
+        void navigator.storage.persist();
+        claimed();
+        return new Promise<never>(() => undefined);
+      })
+      .catch(failed);
+  });
+}

@@ -1,0 +1,5 @@
+import { outboxTables } from './001-outbox';
+import { snapshotTable } from './002-snapshots';
+
+/** A device remembers how many of these it has run. Add at the end, and never change one. */
+export const migrations: readonly string[] = [outboxTables, snapshotTable];
