@@ -134,6 +134,78 @@ CREATE TABLE "files" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "bank_checkpoints" (
+	"employee_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"position" json NOT NULL,
+	CONSTRAINT "bank_checkpoints_employee_id_date_pk" PRIMARY KEY("employee_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "bank_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "bank_entries_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"date" date NOT NULL,
+	"origin" text NOT NULL,
+	"minutes" integer NOT NULL,
+	"minutes_100" integer NOT NULL,
+	"expires_on" date,
+	"reason" text NOT NULL,
+	"author_name" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "settled_days" (
+	"company_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"planned_min" integer NOT NULL,
+	"excused_min" integer NOT NULL,
+	"expected_min" integer NOT NULL,
+	"worked_min" integer NOT NULL,
+	"night_min" integer NOT NULL,
+	"balance_min" integer NOT NULL,
+	"overtime_min" integer NOT NULL,
+	"deficit_min" integer NOT NULL,
+	"absence_min" integer NOT NULL,
+	"unpaid_min" integer NOT NULL,
+	"bank_leave_min" integer NOT NULL,
+	"missing_break_min" integer NOT NULL,
+	"late_min" integer NOT NULL,
+	"bank_min" integer NOT NULL,
+	"payroll_overtime_50_min" integer NOT NULL,
+	"payroll_overtime_100_min" integer NOT NULL,
+	"payroll_deficit_min" integer NOT NULL,
+	"payroll_absence_min" integer NOT NULL,
+	"overtime_class" integer NOT NULL,
+	"mark_count" integer GENERATED ALWAYS AS (json_array_length(marks)) STORED NOT NULL,
+	"warning_count" integer GENERATED ALWAYS AS (jsonb_array_length(warnings)) STORED NOT NULL,
+	"ends_at" bigint NOT NULL,
+	"provisional" boolean NOT NULL,
+	"incomplete" boolean NOT NULL,
+	"absent" boolean NOT NULL,
+	"plan_changed" boolean NOT NULL,
+	"frozen" boolean DEFAULT false NOT NULL,
+	"bank_expires_on" date,
+	"late_punch_id" uuid,
+	"shift_id" uuid,
+	"kind" text NOT NULL,
+	"break_mode" text NOT NULL,
+	"holiday_name" text,
+	"warnings" jsonb NOT NULL,
+	"times" jsonb,
+	"marks" json NOT NULL,
+	"explanation" json NOT NULL,
+	CONSTRAINT "settled_days_employee_id_date_pk" PRIMARY KEY("employee_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "settlement_cursors" (
+	"employee_id" uuid PRIMARY KEY NOT NULL,
+	"open_from" date,
+	"due_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "annulments" (
 	"punch_id" uuid PRIMARY KEY NOT NULL,
 	"account_id" uuid NOT NULL,
@@ -357,6 +429,8 @@ ALTER TABLE "vacations" ADD CONSTRAINT "vacations_employee_id_employees_id_fk" F
 ALTER TABLE "parameter_versions" ADD CONSTRAINT "parameter_versions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_entries" ADD CONSTRAINT "bank_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_entries" ADD CONSTRAINT "bank_entries_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "annulments" ADD CONSTRAINT "annulments_punch_id_punches_id_fk" FOREIGN KEY ("punch_id") REFERENCES "public"."punches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closed_period_punches" ADD CONSTRAINT "closed_period_punches_punch_id_punches_id_fk" FOREIGN KEY ("punch_id") REFERENCES "public"."punches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drift_acceptances" ADD CONSTRAINT "drift_acceptances_punch_id_punches_id_fk" FOREIGN KEY ("punch_id") REFERENCES "public"."punches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -392,6 +466,10 @@ CREATE INDEX "vacations_by_employee" ON "vacations" USING btree ("employee_id","
 CREATE INDEX "vacations_by_date" ON "vacations" USING btree ("company_id","starts_on");--> statement-breakpoint
 CREATE INDEX "change_log_by_company" ON "change_log" USING btree ("company_id","position");--> statement-breakpoint
 CREATE INDEX "change_log_by_employee" ON "change_log" USING btree ("employee_id","from_date");--> statement-breakpoint
+CREATE INDEX "bank_entries_by_employee" ON "bank_entries" USING btree ("employee_id","date");--> statement-breakpoint
+CREATE INDEX "bank_entries_by_date" ON "bank_entries" USING btree ("company_id","date");--> statement-breakpoint
+CREATE INDEX "settled_days_by_date" ON "settled_days" USING btree ("company_id","date");--> statement-breakpoint
+CREATE INDEX "settled_days_by_late_punch" ON "settled_days" USING btree ("late_punch_id") WHERE late_punch_id is not null;--> statement-breakpoint
 CREATE INDEX "punches_by_employee" ON "punches" USING btree ("employee_id","at");--> statement-breakpoint
 CREATE INDEX "punches_by_time" ON "punches" USING btree ("company_id","at");--> statement-breakpoint
 CREATE INDEX "assignments_by_team" ON "assignments" USING btree ("team_id");--> statement-breakpoint

@@ -1,3 +1,32 @@
 import type { Catalogue } from './catalogue';
 
-export const hoursMessages = {} satisfies Catalogue;
+export const hoursMessages = {
+  empty_bank_entry: {
+    pt: 'Informe um tempo diferente de zero.',
+    en: 'Enter an amount of time other than zero.',
+  },
+  bank_entry_too_large: {
+    pt: 'Um lançamento pode ter no máximo 9999:59.',
+    en: 'An entry can be at most 9999:59.',
+  },
+  bank_entry_in_future: {
+    pt: 'O lançamento não pode ter data futura.',
+    en: 'An entry cannot be dated in the future.',
+  },
+  bank_entry_before_hiring: {
+    pt: 'O lançamento não pode ser anterior à admissão, em {hiredOn:date}.',
+    en: 'An entry cannot be dated before the hiring, on {hiredOn:date}.',
+  },
+  expiry_before_entry: {
+    pt: 'O vencimento não pode ser antes da data do lançamento.',
+    en: 'The expiry cannot be before the entry’s date.',
+  },
+  payout_over_credit: {
+    pt: 'Nessa data, o banco tem apenas {payable} de crédito para pagar.',
+    en: 'On that date the bank holds only {payable} of credit to pay.',
+  },
+  payout_out_of_order: {
+    pt: 'Já existe um pagamento em {paidOn:date}. Use essa data ou uma posterior.',
+    en: 'There is already a payout on {paidOn:date}. Use that date or a later one.',
+  },
+} satisfies Catalogue;

@@ -1,0 +1,135 @@
+import { postedOrigins, type OvertimeClass } from '@prumo/core/rules/bank/movements';
+import type { BankPosition } from '@prumo/core/rules/bank/position';
+import { dayKinds } from '@prumo/core/rules/hours/plan/day-plan';
+import type { DayExplanation, Mark, Warning } from '@prumo/core/rules/hours/settled-day';
+import { breakModes, type DayTimes } from '@prumo/core/rules/shift-definition';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  date,
+  index,
+  integer,
+  json,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { moment, randomId } from './columns';
+import { owningCompany } from './companies';
+import { owningEmployee } from './people';
+
+const minutes = (name = '') => integer(name).notNull();
+
+/**
+ * A `SettledDay` for each tracked date up to today, and for any other that has punches. Call
+ * `ensureSettled` before reading. It is written in bulk and derived from other tables, so it spares
+ * itself the cost of foreign keys.
+ */
+export const settledDays = pgTable(
+  'settled_days',
+  {
+    companyId: uuid().notNull(),
+    employeeId: uuid().notNull(),
+    date: date().notNull(),
+    plannedMin: minutes(),
+    excusedMin: minutes(),
+    expectedMin: minutes(),
+    workedMin: minutes(),
+    nightMin: minutes(),
+    balanceMin: minutes(),
+    overtimeMin: minutes(),
+    deficitMin: minutes(),
+    absenceMin: minutes(),
+    unpaidMin: minutes(),
+    bankLeaveMin: minutes(),
+    missingBreakMin: minutes(),
+    lateMin: minutes(),
+    bankMin: minutes(),
+    payrollOvertime50Min: minutes('payroll_overtime_50_min'),
+    payrollOvertime100Min: minutes('payroll_overtime_100_min'),
+    payrollDeficitMin: minutes(),
+    payrollAbsenceMin: minutes(),
+    overtimeClass: integer().$type<OvertimeClass>().notNull(),
+    markCount: integer()
+      .notNull()
+      .generatedAlwaysAs(sql`json_array_length(marks)`),
+    warningCount: integer()
+      .notNull()
+      .generatedAlwaysAs(sql`jsonb_array_length(warnings)`),
+    endsAt: bigint({ mode: 'number' }).notNull(),
+    provisional: boolean().notNull(),
+    incomplete: boolean().notNull(),
+    absent: boolean().notNull(),
+    planChanged: boolean().notNull(),
+    /** In a closed period. Settling leaves the row as it is. */
+    frozen: boolean().notNull().default(false),
+    bankExpiresOn: date(),
+    latePunchId: uuid(),
+    shiftId: uuid(),
+    kind: text({ enum: dayKinds }).notNull(),
+    breakMode: text({ enum: breakModes }).notNull(),
+    holidayName: text(),
+    warnings: jsonb().$type<Warning[]>().notNull(),
+    times: jsonb().$type<DayTimes>(),
+    marks: json().$type<Mark[]>().notNull(),
+    explanation: json().$type<DayExplanation>().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.employeeId, table.date] }),
+    index('settled_days_by_date').on(table.companyId, table.date),
+    index('settled_days_by_late_punch')
+      .on(table.latePunchId)
+      .where(sql`late_punch_id is not null`),
+  ],
+);
+
+/**
+ * Where the passing of time alone will change a person's days. Whoever settles them locks this
+ * row, and a person without one is settled from the start.
+ */
+export const settlementCursors = pgTable('settlement_cursors', {
+  employeeId: uuid().primaryKey(),
+  /** The first date that was not over. Both are null when only a change can bring anything new. */
+  openFrom: date(),
+  dueAt: moment(),
+});
+
+/** What an admin posted. Each day's own movement is its `bankMin`. */
+export const bankEntries = pgTable(
+  'bank_entries',
+  {
+    id: randomId(),
+    companyId: owningCompany(),
+    employeeId: owningEmployee(),
+    /** Orders the entries of one date. */
+    position: integer().notNull().generatedAlwaysAsIdentity(),
+    date: date().notNull(),
+    origin: text({ enum: postedOrigins }).notNull(),
+    /** A credit is positive, a debit or a payout negative. */
+    minutes: minutes(),
+    /** The part of `minutes` in the 100% class. The rest is at 50%. */
+    minutes100: minutes('minutes_100'),
+    expiresOn: date(),
+    reason: text().notNull(),
+    authorName: text().notNull(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [
+    index('bank_entries_by_employee').on(table.employeeId, table.date),
+    index('bank_entries_by_date').on(table.companyId, table.date),
+  ],
+);
+
+/** A bank at the end of a pay period, so that no balance replays more than one period's days. */
+export const bankCheckpoints = pgTable(
+  'bank_checkpoints',
+  {
+    employeeId: uuid().notNull(),
+    date: date().notNull(),
+    position: json().$type<BankPosition>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.employeeId, table.date] })],
+);

@@ -1,0 +1,56 @@
+import { advanceBank, EMPTY_BANK, type MinutesByClass } from '@prumo/core/rules/bank/position';
+import { summarizeBank, type BankSummary } from '@prumo/core/rules/bank/summary';
+import { earlierOf } from '@prumo/core/time/calendar';
+import type { DateRange, LocalDate } from '@prumo/core/time/units';
+import { and, between, eq, sql } from 'drizzle-orm';
+import { isAnyOf } from '../../../data/bulk';
+import type { Queryable } from '../../../data/database';
+import { bankEntries } from '../../../models/hours';
+import type { Scope } from '../scope';
+import { loadBankHistories } from './history';
+
+// These read stored days, so call `ensureSettled` first.
+
+export async function bankPosition(db: Queryable, employeeId: string, date: LocalDate) {
+  const [history] = await loadBankHistories(db, [employeeId], date);
+  return history ? advanceBank(history.start, history.movements, date) : EMPTY_BANK;
+}
+
+export const bankBalanceOn = async (db: Queryable, employeeId: string, date: LocalDate) =>
+  summarizeBank(await bankPosition(db, employeeId, date), date).balanceMin;
+
+/** Everyone's bank at the end of a date. Nothing falls due early, so a later one means today. */
+export async function bankSummaries(
+  db: Queryable,
+  { today }: Scope,
+  employeeIds: readonly string[],
+  asOf: LocalDate = today,
+): Promise<Map<string, BankSummary>> {
+  const date = earlierOf(asOf, today);
+  const histories = await loadBankHistories(db, employeeIds, date);
+  return new Map(
+    histories.map(({ employeeId, start, movements }) => [
+      employeeId,
+      summarizeBank(advanceBank(start, movements, date), date),
+    ]),
+  );
+}
+
+/** The minutes paid out in a range, for those who had a payout. */
+export async function payoutsByClass(
+  db: Queryable,
+  employeeIds: readonly string[],
+  { from, to }: DateRange,
+): Promise<Map<string, MinutesByClass>> {
+  const { employeeId, minutes, minutes100, origin, date } = bankEntries;
+  const rows = await db
+    .select({
+      employeeId,
+      at50: sql<number>`sum(${minutes100} - ${minutes})::int`,
+      at100: sql<number>`-sum(${minutes100})::int`,
+    })
+    .from(bankEntries)
+    .where(and(isAnyOf(employeeId, employeeIds), eq(origin, 'payout'), between(date, from, to)))
+    .groupBy(employeeId);
+  return new Map(rows.map((row) => [row.employeeId, { 50: row.at50, 100: row.at100 }]));
+}

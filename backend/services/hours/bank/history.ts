@@ -1,0 +1,65 @@
+import type { BankMovement, BankOrigin } from '@prumo/core/rules/bank/movements';
+import { EMPTY_BANK, type BankPosition } from '@prumo/core/rules/bank/position';
+import type { LocalDate, Minutes } from '@prumo/core/time/units';
+import { sql } from 'drizzle-orm';
+import type { Queryable } from '../../../data/database';
+import { bankCheckpoints, bankEntries, settledDays } from '../../../models/hours';
+
+/** Days and posted entries as one list. On a date, the day's own movement comes first. */
+export const bankLines = sql`(
+  select employee_id, date, 0 as position, 'daily' as origin, bank_min as minutes,
+    case when overtime_class = 100 then bank_min else 0 end as minutes_100,
+    bank_expires_on as expires_on, null::uuid as id, null as reason, null as author_name
+  from ${settledDays} where bank_min <> 0
+  union all
+  select employee_id, date, position, origin, minutes, minutes_100, expires_on, id, reason, author_name
+  from ${bankEntries})`;
+
+type Line = [
+  LocalDate,
+  BankOrigin,
+  minutes: Minutes,
+  minutes100: Minutes,
+  expiresOn: LocalDate | null,
+];
+
+function movementsOf(lines: Line[]): BankMovement[] {
+  const movements: BankMovement[] = [];
+  for (const [date, origin, total, at100, expiresOn] of lines) {
+    const at50 = total - at100;
+    if (at100 !== 0)
+      movements.push({ date, origin, minutes: at100, overtimeClass: 100, expiresOn });
+    if (at50 !== 0) movements.push({ date, origin, minutes: at50, overtimeClass: 50, expiresOn });
+  }
+  return movements;
+}
+
+export interface BankHistory {
+  employeeId: string;
+  start: BankPosition;
+  movements: BankMovement[];
+}
+
+/** Each person's last checkpoint up to a date, and the movements from there to that date. */
+export async function loadBankHistories(
+  db: Queryable,
+  employeeIds: readonly string[],
+  through: LocalDate,
+): Promise<BankHistory[]> {
+  type Row = { id: string; start: BankPosition | null; lines: Line[] | null };
+  const { rows } = await db.execute<Row>(sql`
+    select person.id, saved.position as start,
+      (select json_agg(json_build_array(date, origin, minutes, minutes_100, expires_on)
+          order by date, line.position)
+        from ${bankLines} line
+        where employee_id = person.id
+          and date > coalesce(saved.date, '-infinity') and date <= ${through}) as lines
+    from unnest(${sql.param(employeeIds)}::uuid[]) person(id)
+    left join lateral (select date, position from ${bankCheckpoints}
+      where employee_id = person.id and date <= ${through} order by date desc limit 1) saved on true`);
+  return rows.map(({ id, start, lines }) => ({
+    employeeId: id,
+    start: start ?? EMPTY_BANK,
+    movements: movementsOf(lines ?? []),
+  }));
+}

@@ -1,0 +1,80 @@
+import type { Bank, BankEntry } from '@prumo/core/contracts/bank';
+import type { PageQuery } from '@prumo/core/contracts/paging';
+import * as field from '@prumo/core/contracts/fields';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { summarizeBank } from '@prumo/core/rules/bank/summary';
+import type { WorkParameters } from '@prumo/core/rules/parameters';
+import { addDays } from '@prumo/core/time/calendar';
+import { sql } from 'drizzle-orm';
+import * as z from 'zod';
+import type { Queryable } from '../../../data/database';
+import { parametersOn } from '../../../data/dated';
+import { onlyRow } from '../../../data/errors';
+import type { Actor } from '../../actor';
+import type { Context } from '../../context';
+import { reachEmployee } from '../../reach';
+import { ensureSettled } from '../settlement/ensure-settled';
+import { bankBalanceOn, bankPosition } from './balances';
+import { bankLines } from './history';
+
+/** A line's date, and its position among that date's lines. */
+const lineKey = z.tuple([field.date, z.coerce.number().pipe(z.int32())]);
+
+function before(cursor: string | undefined) {
+  if (cursor === undefined) return sql`true`;
+  const key = lineKey.safeParse(cursor.split('_')).data;
+  if (!key) throw new Refusal('malformed_request', { field: 'cursor' });
+  return sql`date <= ${key[0]} and (date, position) < (${key[0]}, ${key[1]})`;
+}
+
+type Line = BankEntry & { position: number; dateSoFarMin: number };
+
+async function readLines(db: Queryable, employeeId: string, { limit, cursor }: PageQuery) {
+  const { rows } = await db.execute<Line>(sql`
+    select coalesce(id::text, date::text) as id, employee_id as "employeeId", date::text, position,
+      origin, minutes, minutes_100 as "minutes100", expires_on::text as "expiresOn", reason,
+      author_name as "authorName",
+      (select sum(minutes)::int from ${bankLines} same
+        where same.employee_id = line.employee_id and same.date = line.date
+          and same.position <= line.position) as "dateSoFarMin"
+    from (select * from ${bankLines} line where employee_id = ${employeeId} and ${before(cursor)}
+      order by date desc, position desc limit ${limit + 1}) line
+    order by line.date desc, position desc`);
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return { lines: rows.slice(0, limit), nextCursor: last ? `${last.date}_${last.position}` : null };
+}
+
+/** Counts up from the eve of the page's oldest line, so an old page costs what the first does. */
+async function withRunningBalance(db: Queryable, lines: Line[]) {
+  const oldest = lines.at(-1);
+  if (!oldest) return [];
+  const eveMin = await bankBalanceOn(db, oldest.employeeId, addDays(oldest.date, -1));
+  let balanceMin = eveMin + oldest.dateSoFarMin - oldest.minutes;
+  return lines
+    .toReversed()
+    .map((line) => ({ ...line, balanceAfterMin: (balanceMin += line.minutes) }))
+    .reverse();
+}
+
+export async function readBank(
+  { db }: Context,
+  actor: Actor,
+  employeeId: string,
+  query: PageQuery,
+): Promise<Bank> {
+  const employee = await reachEmployee(db, actor, employeeId);
+  await ensureSettled(db, actor, [employeeId]);
+  const position = await bankPosition(db, employeeId, actor.today);
+  const { lines, nextCursor } = await readLines(db, employeeId, query);
+  const { rows } = await db.execute<{ parameters: WorkParameters }>(
+    sql`select ${parametersOn(actor.companyId, actor.today)} as parameters`,
+  );
+  return {
+    ...summarizeBank(position, actor.today),
+    employee,
+    enabled: onlyRow(rows).parameters.bankEnabled,
+    expiries: position.credits.toSorted((a, b) => a.expiresOn.localeCompare(b.expiresOn)),
+    items: await withRunningBalance(db, lines),
+    nextCursor,
+  };
+}

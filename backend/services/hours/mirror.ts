@@ -1,0 +1,54 @@
+import type { DayDetail, Mirror } from '@prumo/core/contracts/mirror';
+import { totalsOf } from '@prumo/core/rules/hours/totals';
+import { addDays } from '@prumo/core/time/calendar';
+import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
+import type { LocalDate, Month } from '@prumo/core/time/units';
+import { eq } from 'drizzle-orm';
+import { loadPayCalendar } from '../../data/closed-periods';
+import { onlyRow } from '../../data/errors';
+import { shifts } from '../../models/shifts';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { reachEmployee } from '../reach';
+import { bankBalanceOn } from './bank/balances';
+import { readPunchedDays } from './punched-days';
+
+export async function readMirror(
+  context: Context,
+  actor: Actor,
+  employeeId: string,
+  chosenMonth?: Month,
+) {
+  const { db } = context;
+  const employee = await reachEmployee(db, actor, employeeId);
+  const calendar = await loadPayCalendar(db, actor.companyId);
+  const month = chosenMonth ?? payMonthOf(actor.today, calendar);
+  const period = payPeriod(month, calendar);
+  const days = await readPunchedDays(context, actor, employeeId, period);
+  return {
+    employee,
+    month,
+    ...period,
+    today: actor.today,
+    days,
+    totals: totalsOf(days),
+    bankOpeningMin: await bankBalanceOn(db, employeeId, addDays(period.from, -1)),
+    bankClosingMin: await bankBalanceOn(db, employeeId, period.to),
+  } satisfies Mirror;
+}
+
+export async function readDay(
+  context: Context,
+  actor: Actor,
+  employeeId: string,
+  date: LocalDate,
+): Promise<DayDetail> {
+  const { db } = context;
+  const employee = await reachEmployee(db, actor, employeeId);
+  const day = onlyRow(await readPunchedDays(context, actor, employeeId, { from: date, to: date }));
+  const [shift] = day.shiftId
+    ? await db.select().from(shifts).where(eq(shifts.id, day.shiftId))
+    : [];
+  const month = payMonthOf(date, await loadPayCalendar(db, actor.companyId));
+  return { ...day, employee, month, shiftName: shift?.name ?? null };
+}

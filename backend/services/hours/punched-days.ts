@@ -1,0 +1,59 @@
+import type { Punch } from '@prumo/core/contracts/punches';
+import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
+import { addDays } from '@prumo/core/time/calendar';
+import type { DateRange } from '@prumo/core/time/units';
+import { and, eq } from 'drizzle-orm';
+import { onlyRow } from '../../data/errors';
+import { fallsOn } from '../../data/local-days';
+import { punches } from '../../models/ledger';
+import type { Context } from '../context';
+import { presentPunch, selectPunches } from '../punches/view';
+import type { Scope } from './scope';
+import { readDays, type StoredDay } from './stored-days';
+import { loadTimesheets } from './timesheets';
+
+export interface PunchedDay extends StoredDay {
+  punches: Punch[];
+  /** Annulled, waiting for a manager to accept them, or received after closing. */
+  disregarded: Punch[];
+}
+
+export async function punchesOn(
+  context: Context,
+  { zone }: Scope,
+  employeeId: string,
+  dates: DateRange,
+) {
+  const rows = await selectPunches(context.db)
+    .where(and(eq(punches.employeeId, employeeId), fallsOn(punches.at, dates, zone)))
+    .orderBy(punches.at);
+  return rows.map((row) => presentPunch(context, row));
+}
+
+/** One person's days, each with every punch of its workday. The caller checks access. */
+export async function readPunchedDays(
+  context: Context,
+  scope: Scope,
+  employeeId: string,
+  { from, to }: DateRange,
+): Promise<PunchedDay[]> {
+  const days =
+    (await readDays(context.db, scope, [employeeId], { from, to })).get(employeeId) ?? [];
+  const [nearby, timesheets] = await Promise.all([
+    punchesOn(context, scope, employeeId, { from: addDays(from, -1), to: addDays(to, 2) }),
+    loadTimesheets(context.db, scope, [{ employeeId, from, to }]),
+  ]);
+  const timesheet = onlyRow([...timesheets.values()]);
+
+  const countedOn = new Map(
+    days.flatMap(({ date, marks }) => marks.map(({ punchId }) => [punchId, date])),
+  );
+  const others = nearby
+    .filter(({ id }) => !countedOn.has(id))
+    .map((punch) => ({ punch, date: workdayAt(timesheet, Date.parse(punch.at)) }));
+  return days.map((day) => ({
+    ...day,
+    punches: nearby.filter(({ id }) => countedOn.get(id) === day.date),
+    disregarded: others.filter(({ date }) => date === day.date).map(({ punch }) => punch),
+  }));
+}

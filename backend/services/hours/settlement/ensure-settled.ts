@@ -1,0 +1,33 @@
+import { LOOKBACK_DAYS } from '@prumo/core/rules/hours/day/warnings';
+import { daysBetween } from '@prumo/core/time/calendar';
+import type { Queryable } from '../../../data/database';
+import type { Scope } from '../scope';
+import { findBacklogs, type Backlog } from './claim';
+import { settleBatch } from './settle-batch';
+
+/** Bounds both memory and how long a batch keeps punches waiting for the event loop. */
+const DAYS_PER_BATCH = 2000;
+
+function* batchesOf(backlogs: Backlog[], { today }: Scope) {
+  let employeeIds: string[] = [];
+  let days = 0;
+  for (const { employeeId, from } of backlogs) {
+    employeeIds.push(employeeId);
+    days += daysBetween(from, today) + LOOKBACK_DAYS;
+    if (days < DAYS_PER_BATCH) continue;
+    yield employeeIds;
+    [employeeIds, days] = [[], 0];
+  }
+  if (employeeIds.length > 0) yield employeeIds;
+}
+
+/**
+ * Afterwards the stored days of these people, or of the whole company, reflect every change
+ * committed before the call. With nothing out of date it costs one query. It can run inside the
+ * caller's transaction.
+ */
+export async function ensureSettled(db: Queryable, scope: Scope, employeeIds?: readonly string[]) {
+  for (const batch of batchesOf(await findBacklogs(db, scope, employeeIds), scope)) {
+    await db.transaction((tx) => settleBatch(tx, scope, batch));
+  }
+}

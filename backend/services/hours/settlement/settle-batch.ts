@@ -1,0 +1,76 @@
+import { trackedRangeOf } from '@prumo/core/rules/hours/plan/tracking';
+import { settleDays } from '@prumo/core/rules/hours/settle-days';
+import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
+import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
+import { addDays } from '@prumo/core/time/calendar';
+import { instantOf } from '@prumo/core/time/zone';
+import { sql } from 'drizzle-orm';
+import { insertMany } from '../../../data/bulk';
+import type { Transaction } from '../../../data/database';
+import { bankCheckpoints, settledDays, settlementCursors } from '../../../models/hours';
+import { saveCheckpoints } from '../bank/checkpoints';
+import type { Scope } from '../scope';
+import { loadTimesheets } from '../timesheets';
+import { claimBacklogs } from './claim';
+
+const isWorthStoring = (day: SettledDay, { today }: Scope) =>
+  day.marks.length > 0 || (day.kind !== 'untracked' && day.date <= today);
+
+/** Time alone changes a person's days when one of them ends, and when a new date begins. */
+function cursorAfter(days: SettledDay[], timesheet: Timesheet, { today, zone }: Scope) {
+  const open = days.filter((day) => day.provisional);
+  const tracked = trackedRangeOf(timesheet);
+  if (open.length === 0 && (!tracked || tracked.to < today)) return { openFrom: null, dueAt: null };
+  const midnight = instantOf(addDays(today, 1), '00:00', zone);
+  return {
+    openFrom: open[0]?.date ?? today,
+    dueAt: new Date(Math.min(midnight, ...open.map((day) => day.endsAt))),
+  };
+}
+
+/** Brings these people's stored days and bank checkpoints up to date. */
+export async function settleBatch(tx: Transaction, scope: Scope, employeeIds: readonly string[]) {
+  const backlogs = await claimBacklogs(tx, scope, employeeIds);
+  if (backlogs.length === 0) return;
+
+  // An arrival just before midnight can belong to tomorrow's shift.
+  const ranges = backlogs.map((backlog) => ({ ...backlog, to: addDays(scope.today, 1) }));
+  const timesheets = await loadTimesheets(tx, scope, ranges);
+  const rows: (typeof settledDays.$inferInsert)[] = [];
+  const outcomes = ranges.flatMap((range) => {
+    const { employeeId, staleFrom } = range;
+    const timesheet = timesheets.get(employeeId);
+    if (!timesheet) return [];
+    const days = settleDays(timesheet, range, scope.now).filter((day) =>
+      isWorthStoring(day, scope),
+    );
+    for (const day of days)
+      rows.push(Object.assign(day, { companyId: scope.companyId, employeeId }));
+    return { employeeId, staleFrom, ...cursorAfter(days, timesheet, scope) };
+  });
+
+  const frozen = await tx.execute<{ key: string }>(sql`
+    with outcome as (select * from json_to_recordset(${JSON.stringify(outcomes)}::json)
+        as given("employeeId" uuid, "staleFrom" date, "openFrom" date, "dueAt" timestamptz)),
+      -- The offset keeps this a range of the key for each person, whatever the planner guesses.
+      stale as (select stored.* from outcome cross join lateral (
+        select ctid, employee_id, date, frozen from ${settledDays}
+        where employee_id = "employeeId" and date >= "staleFrom" offset 0) stored),
+      dropped_days as (delete from ${settledDays}
+        where ctid = any(array(select ctid from stale where not frozen))),
+      dropped_checkpoints as (delete from ${bankCheckpoints} using outcome
+        where employee_id = any(${sql.param(employeeIds)}::uuid[])
+          and employee_id = "employeeId" and date >= "staleFrom"),
+      moved_cursors as (update ${settlementCursors} set open_from = "openFrom", due_at = "dueAt"
+        from outcome
+        where employee_id = any(${sql.param(employeeIds)}::uuid[]) and employee_id = "employeeId")
+    select employee_id::text || date as key from stale where frozen`);
+  const kept = new Set(frozen.rows.map(({ key }) => key));
+
+  await insertMany(
+    tx,
+    settledDays,
+    rows.filter((row) => !kept.has(row.employeeId + row.date)),
+  );
+  await saveCheckpoints(tx, scope, backlogs);
+}

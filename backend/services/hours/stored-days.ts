@@ -1,0 +1,54 @@
+import { settleDays } from '@prumo/core/rules/hours/settle-days';
+import { daysBetween } from '@prumo/core/time/calendar';
+import type { DateRange } from '@prumo/core/time/units';
+import { and, between } from 'drizzle-orm';
+import { isAnyOf } from '../../data/bulk';
+import type { Queryable } from '../../data/database';
+import { settledDays } from '../../models/hours';
+import type { Scope } from './scope';
+import { ensureSettled } from './settlement/ensure-settled';
+import { loadTimesheets } from './timesheets';
+
+/** A `SettledDay`, with whose it is and whether it is frozen. */
+export type StoredDay = Omit<typeof settledDays.$inferSelect, 'markCount' | 'warningCount'>;
+
+export const isDayOf = (employeeIds: readonly string[], { from, to }: DateRange) =>
+  and(isAnyOf(settledDays.employeeId, employeeIds), between(settledDays.date, from, to));
+
+/** The days of the range that have no row: those still to come, and untracked ones. */
+export async function settleUnstored(
+  db: Queryable,
+  scope: Scope,
+  employeeIds: readonly string[],
+  { from, to }: DateRange,
+  stored: Pick<StoredDay, 'employeeId' | 'date'>[],
+): Promise<StoredDay[]> {
+  const storedDates = new Map(employeeIds.map((id) => [id, new Set<string>()]));
+  for (const { employeeId, date } of stored) storedDates.get(employeeId)?.add(date);
+  const withGaps = [...storedDates]
+    .filter(([, dates]) => dates.size <= daysBetween(from, to))
+    .map(([employeeId]) => ({ employeeId, from, to }));
+
+  return [...(await loadTimesheets(db, scope, withGaps))].flatMap(([employeeId, timesheet]) =>
+    settleDays(timesheet, { from, to }, scope.now)
+      .filter(({ date }) => !storedDates.get(employeeId)?.has(date))
+      .map((day) => ({ ...day, companyId: scope.companyId, employeeId, frozen: false })),
+  );
+}
+
+/** Every date of the range for each person, in order and up to date. The caller checks access. */
+export async function readDays(
+  db: Queryable,
+  scope: Scope,
+  employeeIds: readonly string[],
+  range: DateRange,
+): Promise<Map<string, StoredDay[]>> {
+  await ensureSettled(db, scope, employeeIds);
+  const stored = await db.select().from(settledDays).where(isDayOf(employeeIds, range));
+  const unstored = await settleUnstored(db, scope, employeeIds, range, stored);
+
+  const byEmployee = new Map(employeeIds.map((id): [string, StoredDay[]] => [id, []]));
+  for (const day of [...stored, ...unstored]) byEmployee.get(day.employeeId)?.push(day);
+  for (const days of byEmployee.values()) days.sort((a, b) => (a.date < b.date ? -1 : 1));
+  return byEmployee;
+}

@@ -1,0 +1,117 @@
+import { punchDatesFor } from '@prumo/core/rules/hours/settle-days';
+import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
+import { addDays, earlierOf, laterOf } from '@prumo/core/time/calendar';
+import type { DateRange } from '@prumo/core/time/units';
+import { instantOf, isoOf } from '@prumo/core/time/zone';
+import { sql } from 'drizzle-orm';
+import { isAnyOf } from '../../data/bulk';
+import type { Queryable } from '../../data/database';
+import { onlyRow } from '../../data/errors';
+import { isCounted } from '../../data/punch-status';
+import { holidays, planChanges, vacations } from '../../models/calendar';
+import { parameterVersions } from '../../models/companies';
+import { settledDays } from '../../models/hours';
+import { punches } from '../../models/ledger';
+import { assignments, employees } from '../../models/people';
+import { requests } from '../../models/requests';
+import { shiftVersions } from '../../models/shifts';
+import type { Scope } from './scope';
+
+export interface EmployeeRange extends DateRange {
+  employeeId: string;
+}
+
+type CompanyPart = Pick<Timesheet, 'parameters' | 'holidays' | 'shifts'>;
+type PersonalPart = Omit<Timesheet, keyof CompanyPart | 'zone'> & { employeeId: string };
+
+/** A punch can belong to the plan of a date this far from its own. */
+const PLAN_MARGIN_DAYS = 2;
+
+function windowOf(range: EmployeeRange, { zone }: Scope) {
+  const { from, to } = punchDatesFor(range);
+  return {
+    id: range.employeeId,
+    settles_from: range.from,
+    first_date: addDays(from, -PLAN_MARGIN_DAYS),
+    last_date: addDays(to, PLAN_MARGIN_DAYS),
+    starts_at: isoOf(instantOf(from, '00:00', zone)),
+    ends_at: isoOf(instantOf(addDays(to, 1), '00:00', zone)),
+  };
+}
+
+type Window = ReturnType<typeof windowOf>;
+
+const punchInstant = sql`(date_part('epoch', ${punches.at}) * 1000)::bigint`;
+
+const versionsOf = (value: string) =>
+  sql.raw(`json_agg(json_build_object('effectiveFrom', effective_from, 'value', ${value})
+    order by effective_from)`);
+
+const selectPersonalParts = (companyId: string, windows: Window[]) => sql`
+  select person.id as "employeeId", person.hired_on::text as "hiredOn",
+    person.tracked_from::text as "trackedFrom", person.terminated_on::text as "terminatedOn",
+    (select to_json(${punchInstant}) from ${punches}
+      where employee_id = person.id and ${isCounted} order by at limit 1) as "firstPunchAt",
+    (select coalesce(json_agg(counted), '[]') from (
+      select id, ${punchInstant} as at from ${punches}
+      where employee_id = person.id and at >= wanted.starts_at and at < wanted.ends_at
+        and ${isCounted}) counted) as punches,
+    (select ${versionsOf('shift_id')} from ${assignments}
+      where employee_id = person.id
+        and effective_to >= first_date and effective_from <= last_date) as assignments,
+    (select coalesce(json_object_agg(date, times), '{}') from ${planChanges}
+      where employee_id = person.id and date between first_date and last_date) as "planChanges",
+    (select coalesce(json_agg(json_build_object('from', starts_on, 'to', ends_on)), '[]')
+      from ${vacations}
+      where employee_id = person.id and active and status = 'approved'
+        and ends_on >= first_date and starts_on <= last_date) as vacations,
+    (select coalesce(json_agg(json_build_object('from', date, 'to', end_date, 'start', times[1],
+        'end', times[2], 'reasonCode', reason_code) order by created_at, id), '[]')
+      from ${requests}
+      where employee_id = person.id and status = 'approved' and type <> 'correction'
+        and end_date >= first_date and date <= last_date) as absences,
+    (select coalesce(json_agg(json_build_object('date', date,
+        'firstPunchAt', marks -> 0 -> 'at', 'lastPunchAt', marks -> -1 -> 'at')), '[]')
+      from ${settledDays}
+      where employee_id = person.id and date between first_date and last_date
+        and (frozen or date < settles_from) and marks -> 0 is not null) as "pinnedWorkdays"
+  from json_to_recordset(${JSON.stringify(windows)}::json) as wanted(id uuid, settles_from date,
+    first_date date, last_date date, starts_at timestamptz, ends_at timestamptz)
+  -- The limit keeps this a look-up by key, where a join might scan the whole company.
+  cross join lateral (select * from ${employees} where id = wanted.id limit 1) person
+  where person.company_id = ${companyId}`;
+
+const selectCompanyPart = (companyId: string, shiftIds: string[], windows: Window[]) => sql`
+  select
+    (select ${versionsOf('value')} from ${parameterVersions}
+      where company_id = ${companyId}) as parameters,
+    (select coalesce(json_object_agg(date, name order by name), '{}') from ${holidays}
+      where company_id = ${companyId} and active
+        and date >= ${windows.map((window) => window.first_date).reduce(earlierOf)}
+        and date <= ${windows.map((window) => window.last_date).reduce(laterOf)}) as holidays,
+    (select coalesce(json_object_agg(shift_id, versions), '{}') from (
+      select shift_id, ${versionsOf('value')} as versions from ${shiftVersions}
+      where ${isAnyOf(shiftVersions.shiftId, shiftIds)} group by shift_id) used) as shifts`;
+
+/**
+ * What each person's range is settled from, by employee id, in two statements however many they
+ * are. The stored days before each range must be up to date.
+ */
+export async function loadTimesheets(
+  db: Queryable,
+  scope: Scope,
+  ranges: EmployeeRange[],
+): Promise<Map<string, Timesheet>> {
+  if (ranges.length === 0) return new Map();
+  const { companyId, zone } = scope;
+  const windows = ranges.map((range) => windowOf(range, scope));
+  const { rows } = await db.execute<PersonalPart>(selectPersonalParts(companyId, windows));
+  const shiftIds = new Set(
+    rows.flatMap((row) => row.assignments.flatMap(({ value }) => value ?? [])),
+  );
+  const shared = await db.execute<CompanyPart>(
+    selectCompanyPart(companyId, [...shiftIds], windows),
+  );
+  const company = onlyRow(shared.rows);
+  return new Map(rows.map(({ employeeId, ...own }) => [employeeId, { zone, ...company, ...own }]));
+}

@@ -1,0 +1,30 @@
+import type { Today } from '@prumo/core/contracts/today';
+import { summarizeBank } from '@prumo/core/rules/bank/summary';
+import { addDays } from '@prumo/core/time/calendar';
+import { fixedOffsetAt } from '@prumo/core/time/zone';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { reachEmployee } from '../reach';
+import { bankPosition } from './bank/balances';
+import { readTimesheet } from './preview';
+import { punchesOn } from './punched-days';
+
+const OFFLINE_DAYS = 30;
+
+export async function readToday(
+  context: Context,
+  actor: Actor,
+  employeeId: string,
+): Promise<Today> {
+  const { db } = context;
+  const { today, now, zone } = actor;
+  await reachEmployee(db, actor, employeeId);
+  const range = { from: addDays(today, -2), to: addDays(today, OFFLINE_DAYS) };
+  const timesheet = await readTimesheet(db, actor, employeeId, range);
+  return {
+    timesheet: { ...timesheet, zone: fixedOffsetAt(now, zone) },
+    validThrough: range.to,
+    punches: await punchesOn(context, actor, employeeId, range),
+    bank: summarizeBank(await bankPosition(db, employeeId, today), today),
+  };
+}
