@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import manifest from './package.json' with { type: 'json' };
 
 await build({
-  entryPoints: ['main.ts'],
+  entryPoints: { main: 'main.ts', 'pdf-thread': 'services/pdf/pdf-thread.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

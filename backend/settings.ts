@@ -1,3 +1,4 @@
+import * as field from '@prumo/core/contracts/fields';
 import * as z from 'zod';
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
@@ -18,7 +19,18 @@ const appSecret = z
     'Too weak. Use 32 or more random characters, such as the output of: openssl rand -base64 48',
   );
 
-const schema = z.object({
+/** `BR 51 2027 000001-0` is written in the inspection files as its digits. */
+const inpiNumber = z
+  .string()
+  .overwrite((text) => text.replace(/^\s*BR|[\s.-]/gi, ''))
+  .regex(/^\d{1,17}$/, 'Must be the registration number, such as BR 51 2027 000001-0');
+
+const taxId = z
+  .string()
+  .transform((text) => field.cnpj.or(field.cpf).safeParse(text).data)
+  .pipe(z.string('Must be a valid CNPJ or CPF'));
+
+const variables = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Must be a postgres:// address'),
   APP_SECRET: appSecret,
   PUBLIC_URL: publicUrl,
@@ -33,6 +45,26 @@ const schema = z.object({
   PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   MAPBOX_TOKEN: z.string().startsWith('pk.', 'Must be a public token (pk.…)').optional(),
+  INPI_NUMBER: inpiNumber.optional(),
+  // The lengths are those of the AEJ's record 08.
+  DEVELOPER_NAME: z.string().trim().min(1).max(150).optional(),
+  DEVELOPER_TAX_ID: taxId.optional(),
+  DEVELOPER_EMAIL: z.email().max(50).optional(),
+  /** A PKCS#12 file (.p12 or .pfx). */
+  CERTIFICATE_FILE: z.string().optional(),
+  CERTIFICATE_PASSWORD: z.string().optional(),
+});
+
+const DEVELOPER = ['DEVELOPER_NAME', 'DEVELOPER_TAX_ID', 'DEVELOPER_EMAIL'] as const;
+
+const schema = variables.superRefine((settings, issues) => {
+  const requireWith = (given: keyof typeof settings, name: keyof typeof settings) => {
+    if (!settings[given] || settings[name]) return;
+    issues.addIssue({ code: 'custom', path: [name], message: `Required with ${given}` });
+  };
+  const given = DEVELOPER.find((name) => settings[name]);
+  if (given) for (const name of DEVELOPER) requireWith(given, name);
+  requireWith('CERTIFICATE_PASSWORD', 'CERTIFICATE_FILE');
 });
 
 export type Settings = z.infer<typeof schema>;

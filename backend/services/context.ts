@@ -4,12 +4,15 @@ import type { Database } from '../data/database';
 import type { Settings } from '../settings';
 import type { FileStore } from './external/file-store';
 import type { Mailer } from './external/mailer';
+import type { Signer } from './external/signer';
 
 /** What an entry point hands to the server. */
 export interface Adapters {
   clock: Clock;
   mailer: Mailer;
   fileStore: FileStore;
+  /** Without one, documents are issued unsigned and say so. */
+  signer?: Signer;
 }
 
 export interface Context extends Adapters {

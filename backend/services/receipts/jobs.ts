@@ -1,4 +1,4 @@
 import type { Job } from '../job-queue';
-import { mailReceipts } from './mail-receipts';
+import { mailReceiptCopy, mailReceipts } from './mail-receipts';
 
-export const receiptJobs: Job[] = [mailReceipts];
+export const receiptJobs: Job[] = [mailReceipts, mailReceiptCopy];

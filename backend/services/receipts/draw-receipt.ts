@@ -1,0 +1,91 @@
+import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/receipts';
+import { dayFirst } from '@prumo/core/time/calendar';
+import { drawPdf, drawQrCode, ink, mm, type Pdf } from '../pdf/document';
+import { receiptFacts } from './facts';
+
+const PAPER_WIDTH = mm(80);
+const MARGIN = mm(6);
+const width = PAPER_WIDTH - 2 * MARGIN;
+const QR_SIZE = mm(28);
+
+/** The slip is as long as its contents, so each part is measured before the page exists. */
+interface Part {
+  height: number;
+  draw(y: number): void;
+}
+
+interface TextStyle {
+  font: 'regular' | 'bold';
+  size: number;
+  color: string;
+  align?: 'center';
+  gap?: number;
+}
+
+const styles = {
+  title: { font: 'bold', size: 11.5, color: ink.brand, align: 'center', gap: 4 },
+  time: { font: 'bold', size: 28, color: ink.text, align: 'center', gap: -3 },
+  date: { font: 'regular', size: 10, color: ink.muted, align: 'center', gap: 3 },
+  nsr: { font: 'bold', size: 11.5, color: ink.text, align: 'center' },
+  label: { font: 'regular', size: 7.5, color: ink.muted },
+  value: { font: 'bold', size: 9, color: ink.text, gap: 4 },
+  note: { font: 'regular', size: 7.5, color: ink.muted, align: 'center', gap: 4 },
+} satisfies Record<string, TextStyle>;
+
+function partsOf(pdf: Pdf, receipt: Receipt, signatureNote: string): Part[] {
+  const text = (content: string, { font, size, color, align, gap = 0 }: TextStyle): Part => ({
+    height: pdf.font(font, size).heightOfString(content, { width }) + gap,
+    draw: (y) => pdf.font(font, size).fillColor(color).text(content, MARGIN, y, { width, align }),
+  });
+  const rule: Part = {
+    height: 16,
+    draw: (y) =>
+      pdf
+        .moveTo(MARGIN, y + 7)
+        .lineTo(MARGIN + width, y + 7)
+        .lineWidth(0.5)
+        .dash(2)
+        .stroke(ink.muted),
+  };
+  const qrCode: Part = {
+    height: QR_SIZE + 10,
+    draw(y) {
+      const x = (PAPER_WIDTH - QR_SIZE) / 2;
+      drawQrCode(pdf, receipt.checkUrl, { x, y: y + 2, size: QR_SIZE });
+      pdf.link(x, y + 2, QR_SIZE, QR_SIZE, receipt.checkUrl);
+    },
+  };
+  return [
+    text(RECEIPT_TITLE, styles.title),
+    text(receipt.time, styles.time),
+    text(`${dayFirst(receipt.date)} (UTC${receipt.utcOffset})`, styles.date),
+    text(`NSR ${String(receipt.nsr).padStart(9, '0')}`, styles.nsr),
+    rule,
+    ...receiptFacts(receipt, 'pt').flatMap(([label, value]) => [
+      text(label, styles.label),
+      text(value, styles.value),
+    ]),
+    rule,
+    qrCode,
+    text('Leia o código para conferir esta marcação.', styles.note),
+    text(signatureNote, styles.note),
+  ];
+}
+
+export const drawReceipt = ({
+  receipt,
+  signatureNote,
+}: {
+  receipt: Receipt;
+  signatureNote: string;
+}) =>
+  drawPdf({ title: RECEIPT_TITLE, autoFirstPage: false }, (pdf) => {
+    const parts = partsOf(pdf, receipt, signatureNote);
+    const length = parts.reduce((total, { height }) => total + height, 2 * MARGIN);
+    pdf.addPage({ size: [PAPER_WIDTH, length], margin: 0 });
+    let y = MARGIN;
+    for (const part of parts) {
+      part.draw(y);
+      y += part.height;
+    }
+  });

@@ -1,0 +1,57 @@
+import { RECEIPT_CHECK_PATH, type Receipt } from '@prumo/core/contracts/receipts';
+import { fixedOffsetAt, localDateOf, localTimeWithSecondsOf } from '@prumo/core/time/zone';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { subquery } from '../../data/subquery';
+import { companies } from '../../models/companies';
+import { ledgerRecords, punches } from '../../models/ledger';
+import { employees } from '../../models/people';
+import type { Context } from '../context';
+import { activeSigner } from '../signing/active-signer';
+import { checkCodeOf } from './check-code';
+
+/** A receipt reads the same years later, even after a name or an address has changed. */
+const lastRecordBeforePunch = <Content>(employeeIdTest: SQL) =>
+  subquery<Content | null>`select content from ${ledgerRecords}
+    where ${ledgerRecords.companyId} = ${punches.companyId} and ${ledgerRecords.nsr} < ${punches.nsr}
+      and content->>'employeeId' ${employeeIdTest}
+    order by content->>'employeeId' desc, ${ledgerRecords.nsr} desc limit 1`;
+
+/** The receipts of the punches that match, by NSR. Corrections have none. */
+export async function loadReceipts(context: Context, which: SQL | undefined) {
+  const rows = await context.db
+    .select({
+      punchId: punches.id,
+      employeeId: punches.employeeId,
+      nsr: sql<number>`${punches.nsr}`,
+      at: punches.at,
+      method: punches.method,
+      fiscalHash: sql<string>`${punches.fiscalHash}`,
+      zone: companies.timezone,
+      employerThen: lastRecordBeforePunch<Receipt['employer']>(sql`is null`),
+      employerNow: { name: companies.name, cnpj: companies.cnpj, address: companies.address },
+      employeeThen: lastRecordBeforePunch<Receipt['employee']>(sql`= ${punches.employeeId}::text`),
+      employeeNow: { name: employees.name, cpf: employees.cpf },
+    })
+    .from(punches)
+    .innerJoin(companies, eq(companies.id, punches.companyId))
+    .innerJoin(employees, eq(employees.id, punches.employeeId))
+    .where(and(which, isNotNull(punches.nsr)))
+    .orderBy(punches.nsr);
+
+  return rows.map((row): Receipt & { employeeId: string } => {
+    const { zone, employerThen, employerNow, employeeThen, employeeNow, ...punch } = row;
+    const at = punch.at.getTime();
+    return {
+      ...punch,
+      employer: employerThen ?? employerNow,
+      employee: employeeThen ?? employeeNow,
+      at: punch.at.toISOString(),
+      date: localDateOf(at, zone),
+      time: localTimeWithSecondsOf(at, zone),
+      utcOffset: fixedOffsetAt(at, zone),
+      inpiNumber: context.settings.INPI_NUMBER ?? null,
+      signed: activeSigner(context) !== undefined,
+      checkUrl: `${context.settings.PUBLIC_URL}/${RECEIPT_CHECK_PATH}/${checkCodeOf(context, punch)}`,
+    };
+  });
+}

@@ -1,0 +1,12 @@
+import type { Receipt } from '@prumo/core/contracts/receipts';
+import type { Context } from '../context';
+import { renderSignedPdf } from '../signing/signed-pdf';
+
+export const receiptFile = async (context: Context, receipt: Receipt) => ({
+  filename: `comprovante-${receipt.date}-nsr-${receipt.nsr}.pdf`,
+  contentType: 'application/pdf',
+  content: await renderSignedPdf(context, 'receipt', (signatureNote) => ({
+    receipt,
+    signatureNote,
+  })),
+});

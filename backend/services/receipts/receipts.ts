@@ -1,0 +1,51 @@
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { and, eq } from 'drizzle-orm';
+import { punches } from '../../models/ledger';
+import type { Actor } from '../actor';
+import { attemptLimit } from '../auth/attempts';
+import type { Context } from '../context';
+import { enqueue } from '../job-queue';
+import { punchInReach } from '../punches/read';
+import { sameSecret } from '../secrets';
+import { punchIdIn } from './check-code';
+import { loadReceipts } from './load';
+import { mailReceiptCopy, recipientOf } from './mail-receipts';
+import { receiptFile } from './receipt-file';
+
+const copiesOfOneReceipt = attemptLimit('receipt copy', 5, 60);
+
+async function reachReceipt(context: Context, actor: Actor, punchId: string) {
+  const isThePunch = and(eq(punches.id, punchId), punchInReach(actor));
+  const [receipt] = await loadReceipts(context, isThePunch);
+  if (receipt) return receipt;
+  const isCorrection = await context.db.$count(punches, isThePunch);
+  throw new Refusal(isCorrection ? 'correction_has_no_receipt' : 'access_denied');
+}
+
+export async function readReceipt(context: Context, actor: Actor, punchId: string) {
+  const receipt = await reachReceipt(context, actor, punchId);
+  return { ...receipt, canMail: (await recipientOf(context, receipt)) !== undefined };
+}
+
+export const readReceiptFile = async (context: Context, actor: Actor, punchId: string) =>
+  receiptFile(context, await reachReceipt(context, actor, punchId));
+
+export async function requestReceiptCopy(context: Context, actor: Actor, punchId: string) {
+  const recipient = await recipientOf(context, await reachReceipt(context, actor, punchId));
+  if (!recipient) throw new Refusal('receipt_has_no_address');
+  await copiesOfOneReceipt.count(context, punchId);
+  await enqueue(context.db, mailReceiptCopy, [{ punchId }]);
+  return { email: recipient.email };
+}
+
+/** For whoever holds the receipt, signed in or not. */
+export async function confirmReceipt(context: Context, code: string) {
+  const punchId = punchIdIn(code);
+  const [receipt] = punchId ? await loadReceipts(context, eq(punches.id, punchId)) : [];
+  if (!receipt || !sameSecret(code, receipt.checkUrl.slice(-code.length))) {
+    throw new Refusal('receipt_not_confirmed');
+  }
+  const { nsr, date, time, utcOffset, employer, employee } = receipt;
+  const [firstName = ''] = employee.name.split(' ');
+  return { nsr, date, time, utcOffset, employerName: employer.name, firstName };
+}
