@@ -1,0 +1,81 @@
+import type { PayItem } from './pay-items';
+
+/**
+ * For 630 minutes: `quantity` follows the company's hour format; the others are always `10.50`,
+ * `10:30` and `630`. All four give a count of days as it is.
+ */
+export const quantityFields = ['quantity', 'decimalHours', 'clockHours', 'wholeMinutes'] as const;
+export type QuantityField = (typeof quantityFields)[number];
+
+export const personFields = ['employeeCode', 'cpf', 'pis', 'employeeName'] as const;
+
+export const dateFields = ['month', 'periodStart', 'periodEnd', 'payDate'] as const;
+
+/** `hoursOnly` is `clockHours`, but zero for a count of days. */
+export const lineFields = [
+  ...personFields,
+  'itemCode',
+  ...quantityFields,
+  'hoursOnly',
+  'companyCode',
+  'cnpj',
+  ...dateFields,
+  'lineNumber',
+  'text',
+] as const;
+
+/** `absenceKind` is 1 for an absent day and 2 for a lost rest. */
+export const layoutFields = [...lineFields, 'absenceDate', 'absenceKind'] as const;
+export type LayoutField = (typeof layoutFields)[number];
+
+const among = (fields: readonly LayoutField[]) => (field: LayoutField) => fields.includes(field);
+export const isQuantityField = among(quantityFields);
+export const isPersonField = among(personFields);
+export const isDateField = among([...dateFields, 'absenceDate']);
+/** The fields that say something about one pay item. */
+export const isItemField = among([...quantityFields, 'hoursOnly', 'itemCode']);
+
+export const dateFormats = [
+  'DD/MM/YYYY',
+  'DDMMYYYY',
+  'DDMMYY',
+  'YYYYMMDD',
+  'YYYY-MM-DD',
+  'MM/YYYY',
+  'MMYYYY',
+  'YYYYMM',
+] as const;
+export type DateFormat = (typeof dateFormats)[number];
+
+export const fills = ['zeros', 'spaces_after', 'spaces_before'] as const;
+export const separators = ['', ';', ',', '|', '\t'] as const;
+export const decimalMarks = ['', '.', ','] as const;
+export const lineKinds = ['item', 'employee'] as const;
+
+export interface LayoutColumn {
+  field: LayoutField;
+  /** Null lets the column be as wide as its value, which needs a separator. */
+  width: number | null;
+  fill: (typeof fills)[number];
+  text?: string;
+  dateFormat?: DateFormat;
+  /** Whose quantity or code this is, where a line holds all of an employee's items. */
+  item?: PayItem | null;
+}
+
+export interface PayrollLayout {
+  linePer: (typeof lineKinds)[number];
+  /** Empty for fixed widths. */
+  separator: (typeof separators)[number];
+  /** Empty for implied decimals. */
+  decimalMark: (typeof decimalMarks)[number];
+  decimals: number;
+  /** A heading, written as it is. Empty for none. */
+  firstLine: string;
+  columns: LayoutColumn[];
+  /** The columns of one more line for each date behind a count of days. Empty for none. */
+  dateColumns: LayoutColumn[];
+}
+
+export const usesField = (layout: PayrollLayout, field: LayoutField) =>
+  layout.columns.some((column) => column.field === field);

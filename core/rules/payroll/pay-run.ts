@@ -1,0 +1,25 @@
+import { addMonths } from '../../time/calendar';
+import type { DateRange, LocalDate, Month } from '../../time/units';
+import type { CountedItem, PayTotals } from './pay-items';
+
+export interface PaidPerson {
+  employeeId: string;
+  name: string;
+  /** Their code in the payroll system: the registration, unless an admin set another. */
+  code: string;
+  cpf: string;
+  pis: string | null;
+  totals: PayTotals;
+  /** The absent days, and the Sundays of the weeks whose rest was lost. */
+  dates: Record<CountedItem, LocalDate[]>;
+}
+
+/** Everything that a payroll file can say. */
+export interface PayRun extends DateRange {
+  month: Month;
+  payDate: LocalDate;
+  cnpj: string;
+  people: readonly PaidPerson[];
+}
+
+export const usualPayDate = (month: Month): LocalDate => `${addMonths(month, 1)}-05`;

@@ -1,0 +1,32 @@
+import type { Language } from '../../contracts/language';
+import { messageOf } from '../../contracts/messages/index';
+import { payItemNames, type PayItem } from './pay-items';
+
+/** Why a file cannot be written. */
+export interface PayrollProblem {
+  code:
+    | 'payroll_company_without_code'
+    | 'payroll_item_without_code'
+    | 'payroll_item_without_column'
+    | 'payroll_person_without_pis'
+    | 'payroll_value_too_wide'
+    | 'payroll_code_not_numeric'
+    | 'payroll_code_not_writable'
+    | 'payroll_code_shared';
+  value?: string;
+  width?: number;
+  /** Whom or what it is about. With neither, the company. */
+  people?: string[];
+  items?: PayItem[];
+}
+
+const THE_COMPANY = { pt: 'Empresa', en: 'Company' };
+
+export function problemValues(problem: PayrollProblem, language: Language) {
+  const { value = '', width = 0, people = [], items = [] } = problem;
+  const names = [...people, ...items.map((item) => payItemNames[item][language])];
+  return { value, width, subject: names.join(', ') || THE_COMPANY[language] };
+}
+
+export const describePayrollProblem = (problem: PayrollProblem, language: Language) =>
+  messageOf(problem.code, language, problemValues(problem, language));

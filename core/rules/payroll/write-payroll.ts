@@ -1,0 +1,82 @@
+import { cellOf, type Entry, type PayrollFile } from './cells';
+import { isQuantityField, type PayrollLayout } from './layout';
+import { isCountedItem, payItems, type PayItem } from './pay-items';
+import type { PaidPerson } from './pay-run';
+import type { PayrollProblem } from './problems';
+import { itemsByCode } from './settings';
+
+export interface WrittenPayroll {
+  /** A value that could not be written shows as question marks, for the preview. */
+  lines: string[];
+  /** With any, the lines must not be handed to payroll. */
+  problems: PayrollProblem[];
+}
+
+function entriesOf(person: PaidPerson, groups: PayItem[][], layout: PayrollLayout): Entry[] {
+  const owed = groups.filter((items) => items.some((item) => person.totals[item] > 0));
+  if (layout.linePer === 'employee') return owed.length > 0 ? [{ person, items: [] }] : [];
+  const datesOf = (item: PayItem): Entry[] =>
+    layout.dateColumns.length > 0 && isCountedItem(item)
+      ? person.dates[item].map((date) => ({ person, items: [item], date }))
+      : [];
+  return owed.flatMap((items) => [{ person, items }, ...items.flatMap(datesOf)]);
+}
+
+function itemsWithoutColumn({ layout, settings, run }: PayrollFile): PayItem[] {
+  if (layout.linePer === 'item') return [];
+  return payItems.filter(
+    (item) =>
+      settings.items[item].sent &&
+      run.people.some(({ totals }) => totals[item] > 0) &&
+      !layout.columns.some((column) => column.item === item && isQuantityField(column.field)),
+  );
+}
+
+const naming = (code: PayrollProblem['code'], items: PayItem[]): PayrollProblem[] =>
+  items.length > 0 ? [{ code, items }] : [];
+
+/** The one writer of every payroll layout. Zero totals get no line. */
+export function writePayroll(file: PayrollFile): WrittenPayroll {
+  const { layout, settings, run } = file;
+  const groups = itemsByCode(settings);
+  const lines = layout.firstLine ? [layout.firstLine] : [];
+  const problems = new Map<string, PayrollProblem>();
+  const withoutCode = new Set<PayItem>();
+  const codeOwners = new Map<string, PaidPerson>();
+
+  function report(problem: PayrollProblem) {
+    if (problem.code !== 'payroll_item_without_code')
+      problems.set(JSON.stringify(problem), problem);
+    else problem.items?.forEach((item) => withoutCode.add(item));
+  }
+
+  // Compared as written, because `042` and `42` differ only until they are padded.
+  function claim(code: string, person: PaidPerson) {
+    const owner = codeOwners.get(code) ?? person;
+    codeOwners.set(code, owner);
+    if (owner === person) return;
+    report({ code: 'payroll_code_shared', value: code.trim(), people: [owner.name, person.name] });
+  }
+
+  run.people
+    .flatMap((person) => entriesOf(person, groups, layout))
+    .forEach((entry, index) => {
+      const cells = (entry.date ? layout.dateColumns : layout.columns).map((column) => {
+        const cell = cellOf(file, entry, column, index + 1);
+        if (typeof cell !== 'string') report(cell);
+        else if (column.field === 'employeeCode') claim(cell, entry.person);
+        return typeof cell === 'string' ? cell : '?'.repeat(column.width ?? 1);
+      });
+      lines.push(cells.join(layout.separator));
+    });
+
+  const uncoded = payItems.filter((item) => withoutCode.has(item));
+  return {
+    lines,
+    problems: [
+      ...naming('payroll_item_without_code', uncoded),
+      ...naming('payroll_item_without_column', itemsWithoutColumn(file)),
+      ...problems.values(),
+    ],
+  };
+}

@@ -1,0 +1,57 @@
+import type { Language } from '../../contracts/language';
+
+/** A `balance` is minutes with a sign. A `ratio` runs from 0 to 1, and is null with no days to judge. */
+export type FigureUnit = 'count' | 'minutes' | 'balance' | 'ratio';
+
+const figure = (unit: FigureUnit, pt: string, en: string) => ({
+  unit,
+  name: { pt, en } satisfies Record<Language, string>,
+});
+
+/** What the reports can show. The screen and the spreadsheets take their headings from here. */
+export const figures = {
+  plannedDays: figure('count', 'Dias previstos', 'Planned days'),
+  workedDays: figure('count', 'Dias trabalhados', 'Days worked'),
+  attendedDays: figure('count', 'Presenças', 'Days attended'),
+  absentDays: figure('count', 'Faltas', 'Absences'),
+  incompleteDays: figure('count', 'Dias incompletos', 'Incomplete days'),
+  expectedMin: figure('minutes', 'Horas previstas', 'Expected hours'),
+  workedMin: figure('minutes', 'Horas trabalhadas', 'Hours worked'),
+  balanceMin: figure('balance', 'Saldo', 'Balance'),
+  attendanceRate: figure('ratio', 'Frequência', 'Attendance'),
+
+  overtimeMin: figure('minutes', 'Total de extras', 'Total overtime'),
+  overtime50Min: figure('minutes', 'Extras 50%', 'Overtime 50%'),
+  overtime100Min: figure('minutes', 'Extras 100%', 'Overtime 100%'),
+  bankedMin: figure('minutes', 'Para o banco', 'To the bank'),
+  payrollOvertime50Min: figure('minutes', 'Para a folha 50%', 'To payroll 50%'),
+  payrollOvertime100Min: figure('minutes', 'Para a folha 100%', 'To payroll 100%'),
+  nightMin: figure('minutes', 'Horas noturnas', 'Night hours'),
+
+  absenceMin: figure('minutes', 'Horas de falta', 'Hours absent'),
+  excusedDays: figure('count', 'Dias com abono', 'Days with an excuse'),
+  excusedMin: figure('minutes', 'Horas abonadas', 'Hours excused'),
+  bankLeaveMin: figure('minutes', 'Folgas do banco', 'Time off from the bank'),
+  vacationDays: figure('count', 'Dias de férias', 'Vacation days'),
+  payrollAbsenceDays: figure('count', 'Dias descontados', 'Days deducted'),
+  payrollDeficitMin: figure('minutes', 'Horas descontadas', 'Hours deducted'),
+
+  openingMin: figure('balance', 'Saldo anterior', 'Opening balance'),
+  creditMin: figure('minutes', 'Créditos', 'Credits'),
+  debitMin: figure('minutes', 'Débitos', 'Debits'),
+  adjustedMin: figure('balance', 'Ajustes', 'Adjustments'),
+  paidMin: figure('minutes', 'Pago', 'Paid out'),
+  dueMin: figure('minutes', 'Vencido, a pagar', 'Due for payout'),
+  expiringSoonMin: figure('minutes', 'Vence em 30 dias', 'Due within 30 days'),
+
+  onTimeDays: figure('count', 'Dias no horário', 'Days on time'),
+  lateDays: figure('count', 'Dias com atraso', 'Days late'),
+  lateMin: figure('minutes', 'Tempo de atraso', 'Time late'),
+  punctualityRate: figure('ratio', 'Pontualidade', 'Punctuality'),
+  missingBreakMin: figure('minutes', 'Intervalo suprimido', 'Missing break'),
+  warnings: figure('count', 'Alertas legais', 'Legal warnings'),
+};
+
+export type Figure = keyof typeof figures;
+
+export type Figures = Partial<Record<Figure, number | null>>;
