@@ -1,0 +1,95 @@
+import { expect, test } from 'vitest';
+import { createCorrectedClock } from './corrected-clock';
+
+const at = (time) => Date.parse(`2027-03-01T${time}-03:00`);
+
+function phoneAt(time) {
+  const phone = { trueNow: at(time), error: 0, elapsed: 0, online: true, delay: 0, saved: null };
+  const pass = (ms, { asleep = false } = {}) => {
+    phone.trueNow += ms;
+    if (!asleep) phone.elapsed += ms;
+  };
+  const setTo = (shown) => (phone.error = at(shown) - phone.trueNow);
+  const openApp = () =>
+    createCorrectedClock({
+      deviceNow: () => phone.trueNow + phone.error,
+      elapsedMs: () => phone.elapsed,
+      async serverNow() {
+        if (!phone.online) throw new Error('offline');
+        const now = phone.trueNow;
+        pass(phone.delay, { asleep: true });
+        return now;
+      },
+      load: async () => phone.saved,
+      save: async (memory) => void (phone.saved = memory),
+    });
+  return Object.assign(phone, { pass, setTo, openApp });
+}
+
+async function offlineSince(time) {
+  const phone = phoneAt(time);
+  const clock = phone.openApp();
+  await clock.synchronise();
+  phone.online = false;
+  return { phone, clock };
+}
+
+test('online at 08:40, a phone set back to 08:00 stamps 08:40', async () => {
+  const phone = phoneAt('08:40:00');
+  const clock = phone.openApp();
+  await clock.synchronise();
+  phone.setTo('08:00:00');
+  expect(clock.isConfirmed()).toBe(false);
+
+  await clock.synchronise();
+  expect(await clock.stamp()).toEqual({ at: at('08:40:00'), clockWentBack: false });
+  expect(clock.isConfirmed()).toBe(true);
+});
+
+test('a phone that runs fast keeps its correction offline and after a restart', async () => {
+  const phone = phoneAt('08:00:00');
+  phone.setTo('08:07:00');
+  await phone.openApp().synchronise();
+  phone.online = false;
+  phone.pass(3_600_000, { asleep: true });
+
+  const clock = phone.openApp();
+  await clock.synchronise();
+  expect(await clock.stamp()).toEqual({ at: at('09:00:00'), clockWentBack: false });
+});
+
+test('offline, a clock set back while the app runs is noticed, though it is later than any stamp', async () => {
+  const { phone, clock } = await offlineSince('07:00:00');
+  phone.pass(100 * 60_000);
+  phone.setTo('08:00:00');
+  expect((await clock.stamp()).clockWentBack).toBe(true);
+});
+
+test('a clock set back while the app is closed stays in doubt until the server answers', async () => {
+  const { phone } = await offlineSince('08:40:00');
+  phone.setTo('08:00:00');
+  expect((await phone.openApp().stamp()).clockWentBack).toBe(true);
+
+  phone.pass(4 * 3_600_000);
+  const clock = phone.openApp();
+  expect((await clock.stamp()).clockWentBack).toBe(true);
+  phone.online = true;
+  await clock.synchronise();
+  expect(await clock.stamp()).toEqual({ at: at('12:40:00'), clockWentBack: false });
+});
+
+test('one small step back is harmless, but several add up', async () => {
+  const { phone, clock } = await offlineSince('08:40:00');
+  phone.setTo('08:39:20');
+  expect((await clock.stamp()).clockWentBack).toBe(false);
+  phone.setTo('08:38:40');
+  expect((await clock.stamp()).clockWentBack).toBe(true);
+});
+
+test('an answer that waited while the phone slept does not move the clock', async () => {
+  const phone = phoneAt('08:00:00');
+  const clock = phone.openApp();
+  phone.delay = 40 * 60_000;
+  await clock.synchronise();
+  expect(clock.now()).toBe(at('08:40:00'));
+});
