@@ -1,0 +1,65 @@
+import type { Reminders } from '@prumo/core/contracts/reminders';
+import { and, desc, eq, isNull, notExists } from 'drizzle-orm';
+import { isMembersSignature } from '../../data/closings';
+import type { Queryable } from '../../data/database';
+import { settledDays } from '../../models/hours';
+import { periodMembers, periods, signatures } from '../../models/periods';
+import { requests } from '../../models/requests';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { ensureSettled } from '../hours/settlement/ensure-settled';
+import { reachEmployee } from '../reach';
+
+const MOST_OF_A_KIND = 3;
+
+function findDaysToCorrect(db: Queryable, employeeId: string) {
+  const pendingCorrection = db
+    .select({ id: requests.id })
+    .from(requests)
+    .where(
+      and(
+        eq(requests.employeeId, employeeId),
+        eq(requests.date, settledDays.date),
+        eq(requests.type, 'correction'),
+        eq(requests.status, 'pending'),
+      ),
+    );
+  return db
+    .select({ date: settledDays.date })
+    .from(settledDays)
+    .where(
+      and(
+        eq(settledDays.employeeId, employeeId),
+        eq(settledDays.incomplete, true),
+        eq(settledDays.frozen, false),
+        notExists(pendingCorrection),
+      ),
+    )
+    .orderBy(desc(settledDays.date))
+    .limit(MOST_OF_A_KIND);
+}
+
+const findMonthsToSign = (db: Queryable, employeeId: string) =>
+  db
+    .select({ month: periods.month })
+    .from(periodMembers)
+    .innerJoin(periods, eq(periods.id, periodMembers.periodId))
+    .leftJoin(signatures, isMembersSignature)
+    .where(and(eq(periodMembers.employeeId, employeeId), isNull(signatures.id)))
+    .orderBy(desc(periods.month))
+    .limit(MOST_OF_A_KIND);
+
+export async function readReminders(
+  { db }: Context,
+  actor: Actor,
+  employeeId: string,
+): Promise<Reminders> {
+  await reachEmployee(db, actor, employeeId);
+  await ensureSettled(db, actor, [employeeId]);
+  const days = await findDaysToCorrect(db, employeeId);
+  const months = await findMonthsToSign(db, employeeId);
+  return {
+    incompleteDates: days.map(({ date }) => date),
+    monthsToSign: months.map(({ month }) => month),
+  };
+}
