@@ -7,6 +7,7 @@ import type { Queryable } from '../../data/database';
 import { settledDays } from '../../models/hours';
 import type { Scope } from './scope';
 import { ensureSettled } from './settlement/ensure-settled';
+import type { EmployeeDay } from './settlement/store-days';
 import { loadTimesheets } from './timesheets';
 
 /** A `SettledDay`, with whose it is and whether it is frozen. */
@@ -22,7 +23,7 @@ export async function settleUnstored(
   employeeIds: readonly string[],
   { from, to }: DateRange,
   stored: Pick<StoredDay, 'employeeId' | 'date'>[],
-): Promise<StoredDay[]> {
+): Promise<EmployeeDay[]> {
   const storedDates = new Map(employeeIds.map((id) => [id, new Set<string>()]));
   for (const { employeeId, date } of stored) storedDates.get(employeeId)?.add(date);
   const withGaps = [...storedDates]
@@ -32,7 +33,7 @@ export async function settleUnstored(
   return [...(await loadTimesheets(db, scope, withGaps))].flatMap(([employeeId, timesheet]) =>
     settleDays(timesheet, { from, to }, scope.now)
       .filter(({ date }) => !storedDates.get(employeeId)?.has(date))
-      .map((day) => ({ ...day, companyId: scope.companyId, employeeId, frozen: false })),
+      .map((day) => ({ employeeId, day })),
   );
 }
 
@@ -48,7 +49,12 @@ export async function readDays(
   const unstored = await settleUnstored(db, scope, employeeIds, range, stored);
 
   const byEmployee = new Map(employeeIds.map((id): [string, StoredDay[]] => [id, []]));
-  for (const day of [...stored, ...unstored]) byEmployee.get(day.employeeId)?.push(day);
+  for (const day of stored) byEmployee.get(day.employeeId)?.push(day);
+  for (const { employeeId, day } of unstored) {
+    byEmployee
+      .get(employeeId)
+      ?.push({ ...day, companyId: scope.companyId, employeeId, frozen: false });
+  }
   for (const days of byEmployee.values()) days.sort((a, b) => (a.date < b.date ? -1 : 1));
   return byEmployee;
 }

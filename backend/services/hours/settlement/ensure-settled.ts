@@ -27,7 +27,10 @@ function* batchesOf(backlogs: Backlog[], { today }: Scope) {
  * caller's transaction.
  */
 export async function ensureSettled(db: Queryable, scope: Scope, employeeIds?: readonly string[]) {
-  for (const batch of batchesOf(await findBacklogs(db, scope, employeeIds), scope)) {
-    await db.transaction((tx) => settleBatch(tx, scope, batch));
-  }
+  const batches = batchesOf(await findBacklogs(db, scope, employeeIds), scope);
+  const drain = async () => {
+    for (const batch of batches) await db.transaction((tx) => settleBatch(tx, scope, batch));
+  };
+  // On a pool, one batch is computed while PostgreSQL stores another.
+  await Promise.all('$client' in db ? [drain(), drain()] : [drain()]);
 }

@@ -1,11 +1,11 @@
 import type { DateRange } from '@prumo/core/time/units';
-import { insertMany } from '../../../data/bulk';
 import type { Transaction } from '../../../data/database';
 import { markStale } from '../../../data/stale-marks';
 import { settledDays } from '../../../models/hours';
 import type { Scope } from '../scope';
 import { isDayOf, settleUnstored } from '../stored-days';
 import { ensureSettled } from './ensure-settled';
+import { storeDays } from './store-days';
 
 /**
  * Keeps the days as they now stand, whatever arrives later. Untracked dates are stored too, or a
@@ -24,11 +24,7 @@ export async function freezeDays(
     .where(isDayOf(employeeIds, range))
     .returning({ employeeId: settledDays.employeeId, date: settledDays.date });
   const untracked = await settleUnstored(tx, scope, employeeIds, range, stored);
-  await insertMany(
-    tx,
-    settledDays,
-    untracked.map((day) => ({ ...day, frozen: true })),
-  );
+  await storeDays(tx, { companyId: scope.companyId, frozen: true }, untracked);
 }
 
 /** The days are settled again, with whatever arrived while they were frozen. */

@@ -5,13 +5,13 @@ import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
 import { addDays } from '@prumo/core/time/calendar';
 import { instantOf } from '@prumo/core/time/zone';
 import { sql } from 'drizzle-orm';
-import { insertMany } from '../../../data/bulk';
 import type { Transaction } from '../../../data/database';
 import { bankCheckpoints, settledDays, settlementCursors } from '../../../models/hours';
 import { saveCheckpoints } from '../bank/checkpoints';
 import type { Scope } from '../scope';
 import { loadTimesheets } from '../timesheets';
 import { claimBacklogs } from './claim';
+import { storeDays, type EmployeeDay } from './store-days';
 
 const isWorthStoring = (day: SettledDay, { today }: Scope) =>
   day.marks.length > 0 || (day.kind !== 'untracked' && day.date <= today);
@@ -36,7 +36,7 @@ export async function settleBatch(tx: Transaction, scope: Scope, employeeIds: re
   // An arrival just before midnight can belong to tomorrow's shift.
   const ranges = backlogs.map((backlog) => ({ ...backlog, to: addDays(scope.today, 1) }));
   const timesheets = await loadTimesheets(tx, scope, ranges);
-  const rows: (typeof settledDays.$inferInsert)[] = [];
+  const rows: EmployeeDay[] = [];
   const outcomes = ranges.flatMap((range) => {
     const { employeeId, staleFrom } = range;
     const timesheet = timesheets.get(employeeId);
@@ -44,12 +44,11 @@ export async function settleBatch(tx: Transaction, scope: Scope, employeeIds: re
     const days = settleDays(timesheet, range, scope.now).filter((day) =>
       isWorthStoring(day, scope),
     );
-    for (const day of days)
-      rows.push(Object.assign(day, { companyId: scope.companyId, employeeId }));
+    for (const day of days) rows.push({ employeeId, day });
     return { employeeId, staleFrom, ...cursorAfter(days, timesheet, scope) };
   });
 
-  const frozen = await tx.execute<{ key: string }>(sql`
+  const frozen = await tx.execute<{ id: string; dates: string[] }>(sql`
     with outcome as (select * from json_to_recordset(${JSON.stringify(outcomes)}::json)
         as given("employeeId" uuid, "staleFrom" date, "openFrom" date, "dueAt" timestamptz)),
       -- The offset keeps this a range of the key for each person, whatever the planner guesses.
@@ -64,13 +63,10 @@ export async function settleBatch(tx: Transaction, scope: Scope, employeeIds: re
       moved_cursors as (update ${settlementCursors} set open_from = "openFrom", due_at = "dueAt"
         from outcome
         where employee_id = any(${sql.param(employeeIds)}::uuid[]) and employee_id = "employeeId")
-    select employee_id::text || date as key from stale where frozen`);
-  const kept = new Set(frozen.rows.map(({ key }) => key));
+    select employee_id as id, json_agg(date) as dates from stale where frozen group by 1`);
+  const kept = new Map(frozen.rows.map(({ id, dates }) => [id, dates]));
 
-  await insertMany(
-    tx,
-    settledDays,
-    rows.filter((row) => !kept.has(row.employeeId + row.date)),
-  );
+  const open = rows.filter(({ employeeId, day }) => !kept.get(employeeId)?.includes(day.date));
+  await storeDays(tx, { companyId: scope.companyId, frozen: false }, open);
   await saveCheckpoints(tx, scope, backlogs);
 }
