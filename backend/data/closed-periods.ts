@@ -1,13 +1,15 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { LATEST_DATE } from '@prumo/core/time/calendar';
 import type { PayCalendar } from '@prumo/core/time/pay-period';
-import { and, desc, eq, gte, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { companies } from '../models/companies';
+import { punches } from '../models/ledger';
 import { assignments, employees } from '../models/people';
 import { periodMembers, periods } from '../models/periods';
 import type { Queryable, Transaction } from './database';
-import { inForceOn } from './dated';
 import { onlyRow } from './errors';
+import { assignmentInPeriod } from './period-people';
+import { isCounted } from './punch-status';
 import { isAffected, markStale, type AffectedDays } from './stale-marks';
 import { subquery } from './subquery';
 
@@ -20,43 +22,50 @@ export async function lockClosing(tx: Transaction, companyId: string, mode: 'sha
   await tx.execute(sql`select ${lock}(hashtextextended(${`closing ${companyId}`}, 0))`);
 }
 
-/** A period holds its members, and would hold anyone tracked in its team on its last day. */
-function holdsAnyOf(affected: AffectedDays) {
+/** A period holds its members, and would hold anyone `tracked` whom a change put in its team. */
+function holdsAnyOf(affected: AffectedDays, tracked: SQL) {
   const isMember = isAffected(periodMembers.employeeId, affected);
   if (!isMember) return undefined;
   return sql`(exists (select from ${periodMembers}
       where ${periodMembers.periodId} = ${periods.id} and ${isMember})
-    or exists (select from ${assignments}
-      where ${assignments.teamId} = ${periods.teamId} and ${inForceOn(periods.to)}
-        and ${isAffected(assignments.employeeId, affected)}
-        and exists (select from ${employees} where ${employees.id} = ${assignments.employeeId}
-          and ${employees.trackedFrom} <= ${periods.to})))`;
+    or exists (select from ${employees} join ${assignments} on ${assignmentInPeriod(periods)}
+      where ${assignments.teamId} = ${periods.teamId}
+        and ${isAffected(employees.id, affected)} and ${tracked}))`;
 }
 
+const trackedByThen = sql`coalesce(${employees.trackedFrom} <= ${periods.to}, exists (
+  select from ${punches} join ${companies} on ${companies.id} = ${punches.companyId}
+  where ${punches.employeeId} = ${employees.id}
+    and ${punches.at} < (${periods.to} + 1)::timestamp at time zone ${companies.timezone}
+    and ${isCounted}))`;
+
+const refuseClosed =
+  (tracked: SQL) => async (tx: Transaction, affected: AffectedDays, field?: string) => {
+    await lockClosing(tx, affected.companyId, 'shared');
+    const [closed] = await tx
+      .select({ from: periods.from, to: periods.to })
+      .from(periods)
+      .where(
+        and(
+          eq(periods.companyId, affected.companyId),
+          gte(periods.to, affected.from),
+          lte(periods.from, affected.to ?? LATEST_DATE),
+          holdsAnyOf(affected, tracked),
+        ),
+      )
+      .orderBy(desc(periods.to))
+      .limit(1);
+    if (closed) throw new Refusal('period_closed', { ...closed, ...(field && { field }) });
+  };
+
 /** Refuses, at `field`, a change that touches a closed month. */
-export async function assertOpen(tx: Transaction, affected: AffectedDays, field?: string) {
-  await lockClosing(tx, affected.companyId, 'shared');
-  const [closed] = await tx
-    .select({ from: periods.from, to: periods.to })
-    .from(periods)
-    .where(
-      and(
-        eq(periods.companyId, affected.companyId),
-        gte(periods.to, affected.from),
-        lte(periods.from, affected.to ?? LATEST_DATE),
-        holdsAnyOf(affected),
-      ),
-    )
-    .orderBy(desc(periods.to))
-    .limit(1);
-  if (closed?.from && closed.to) {
-    throw new Refusal('period_closed', {
-      from: closed.from,
-      to: closed.to,
-      ...(field && { field }),
-    });
-  }
-}
+export const assertOpen = refuseClosed(trackedByThen);
+
+/**
+ * The same for a change that can give someone a first punch, and so start their tracking inside a
+ * month that their team closed before they were registered.
+ */
+export const assertOpenForPunches = refuseClosed(sql`true`);
 
 /** What every change to an input of the hours does in its transaction. */
 export async function changeOpenDays(tx: Transaction, affected: AffectedDays, field?: string) {
@@ -68,7 +77,7 @@ export async function loadPayCalendar(db: Queryable, companyId: string): Promise
   const closed = subquery<PayCalendar['closed']>`
     select coalesce(json_object_agg(month, json_build_object('from', from_date, 'to', to_date)), '{}')
     from (select distinct month, from_date, to_date from ${periods}
-      where company_id = ${companyId} and closed_at is not null) months`;
+      where company_id = ${companyId}) months`;
   return onlyRow(
     await db
       .select({ closingDay: companies.closingDay, closed })

@@ -408,8 +408,10 @@ CREATE TABLE "requests" (
 	"doc_file_id" uuid,
 	"status" text NOT NULL,
 	"author_id" uuid NOT NULL,
+	"filed_by_name" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"reviewer_id" uuid,
+	"reviewer_name" text,
 	"reviewed_at" timestamp (3) with time zone,
 	"comment" text
 );

@@ -26,8 +26,11 @@ export const requests = pgTable(
     authorId: uuid()
       .notNull()
       .references(() => accounts.id),
+    /** Set when somebody filed it for the employee. Names are copied, as in the change log. */
+    filedByName: text(),
     createdAt: moment().notNull(),
     reviewerId: uuid().references(() => accounts.id),
+    reviewerName: text(),
     reviewedAt: moment(),
     comment: text(),
   },
