@@ -5,6 +5,7 @@ import { serverRoutes } from './access/server';
 import { fileRoutes } from './clock/files';
 import { punchRoutes } from './clock/punches';
 import { receiptRoutes } from './clock/receipts';
+import { reminderRoutes } from './clock/reminders';
 import { terminalRoutes } from './clock/terminals';
 import { adminRoutes } from './company/admins';
 import { companyRoutes } from './company/companies';
@@ -37,6 +38,7 @@ export const routes: Route[] = [
   fileRoutes,
   punchRoutes,
   receiptRoutes,
+  reminderRoutes,
   terminalRoutes,
   adminRoutes,
   companyRoutes,

@@ -1,0 +1,23 @@
+import { randomUUID } from 'node:crypto';
+import { standard } from '@prumo/core/rules/hours/timesheet.fixtures';
+import { defaultParameters } from '@prumo/core/rules/parameters';
+
+export const ZONE = '-03:00';
+
+/** One company, whose people all work the standard shift at one site. */
+export const emptyState = (clock) => ({
+  clock,
+  company: {
+    id: randomUUID(),
+    name: 'Padaria São João Ltda.',
+    cnpj: '11222333000181',
+    address: 'Rua das Flores, 100, São Paulo/SP',
+  },
+  shift: { ...standard, siteLat: -23.5662, siteLng: -46.6861, radiusM: 100 },
+  parameters: { ...defaultParameters },
+  people: [],
+  sessions: new Map(),
+  punches: [],
+  files: new Map(),
+  requests: new Map(),
+});
