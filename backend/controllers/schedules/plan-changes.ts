@@ -1,3 +1,22 @@
-import type { Route } from '../../http/route';
+import {
+  createSwap,
+  getPlan,
+  putPlanChange,
+  removePlanChange,
+} from '@prumo/core/contracts/plan-changes';
+import { route } from '../../http/route';
+import { readPlan } from '../../services/schedules/read-plans';
+import { changePlan, restorePlan, swapPlans } from '../../services/schedules/write-plans';
 
-export const planChangeRoutes: Route[] = [];
+const keyOf = ({ id, date }: { id: string; date: string }) => ({ employeeId: id, date });
+
+export const planChangeRoutes = [
+  route(getPlan, ({ context, actor, params }) => readPlan(context.db, actor, keyOf(params))),
+  route(putPlanChange, ({ context, actor, params, body }) =>
+    changePlan(context, actor, keyOf(params), body),
+  ),
+  route(removePlanChange, ({ context, actor, params }) =>
+    restorePlan(context, actor, keyOf(params)),
+  ),
+  route(createSwap, ({ context, actor, body }) => swapPlans(context, actor, body)),
+];

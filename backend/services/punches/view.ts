@@ -4,6 +4,7 @@ import type { Queryable } from '../../data/database';
 import { NO_CURSOR } from '../../data/paging';
 import { isCounted } from '../../data/punch-status';
 import { files } from '../../models/files';
+import { settledDays } from '../../models/hours';
 import { annulments, closedPeriodPunches, punchEvidence, punches } from '../../models/ledger';
 import { employees } from '../../models/people';
 import type { Context } from '../context';
@@ -20,8 +21,9 @@ export interface PunchRow {
   events: PunchEvent[];
 }
 
-/** Events that can come and go after the punch is stored. */
+/** Events that can come and go after the punch is stored. `late` is as of the last `ensureSettled`. */
 const derivedEvents: Partial<Record<PunchEvent, SQL>> = {
+  late: sql`exists (select from ${settledDays} where ${settledDays.latePunchId} = ${punches.id})`,
   no_photo: sql`${punchEvidence.photoFileId} is not null and ${files.id} is null`,
   closed_period: sql`exists (select from ${closedPeriodPunches}
     where ${closedPeriodPunches.punchId} = ${punches.id})`,
@@ -35,6 +37,8 @@ const allEvents = sql<PunchEvent[]>`${punches.events} || array_remove(array[${sq
   Object.entries(derivedEvents).map(([event, holds]) => sql`case when ${holds} then ${event} end`),
   sql`, `,
 )}], null)`;
+
+export const hasAnyEvent = sql`cardinality(${allEvents}) > 0`;
 
 /** Punches with all that `presentPunch` shows. Add `where`, and a keyset's `cursor` to page. */
 export const selectPunches = (db: Queryable, cursor = NO_CURSOR) =>

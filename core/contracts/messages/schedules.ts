@@ -82,8 +82,8 @@ export const scheduleMessages = {
   },
   swap_with_self: { pt: 'Escolha outra pessoa.', en: 'Choose another person.' },
   nothing_to_swap: {
-    pt: 'As duas pessoas já têm o mesmo horário nessas datas.',
-    en: 'The two people already have the same plan on those dates.',
+    pt: 'As duas pessoas já têm o mesmo horário nesta data.',
+    en: 'The two people already have the same plan on this date.',
   },
   plan_in_swap: {
     status: 409,

@@ -1,0 +1,38 @@
+import type { DatePlan } from '@prumo/core/contracts/plan-changes';
+import { planDay } from '@prumo/core/rules/hours/plan/day-plan';
+import { shiftTimesOn } from '@prumo/core/rules/hours/plan/shift-times';
+import type { LocalDate } from '@prumo/core/time/units';
+import { and, eq } from 'drizzle-orm';
+import type { Queryable } from '../../data/database';
+import { onlyRow } from '../../data/errors';
+import { planChanges } from '../../models/calendar';
+import type { Actor } from '../actor';
+import { loadTimesheets } from '../hours/timesheets';
+import { reachEmployee } from '../reach';
+
+export interface PlanKey {
+  employeeId: string;
+  date: LocalDate;
+}
+
+export const isChangeOf = ({ employeeId, date }: PlanKey) =>
+  and(eq(planChanges.employeeId, employeeId), eq(planChanges.date, date));
+
+export async function readPlan(db: Queryable, actor: Actor, key: PlanKey): Promise<DatePlan> {
+  const { employeeId, date } = key;
+  const { name } = await reachEmployee(db, actor, employeeId);
+  // A plan does not depend on punches, so no day has to be settled first.
+  const timesheets = await loadTimesheets(db, actor, [{ employeeId, from: date, to: date }]);
+  const { kind, times, shift } = planDay(onlyRow([...timesheets.values()]), date);
+  const [change] = await db.select().from(planChanges).where(isChangeOf(key));
+  return {
+    employeeId,
+    employeeName: name,
+    date,
+    kind,
+    times,
+    shiftTimes: shift && shiftTimesOn(shift, date),
+    usualTimes: shift,
+    change: change ? { reason: change.reason, isSwap: change.swapId !== null } : null,
+  };
+}

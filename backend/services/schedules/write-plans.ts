@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import type { ChangeAction } from '@prumo/core/contracts/change-log';
+import type { BodyOf } from '@prumo/core/contracts/endpoint';
+import type { MessageCode } from '@prumo/core/contracts/messages/index';
+import type { createSwap, DatePlan, putPlanChange } from '@prumo/core/contracts/plan-changes';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { dayTimesOf } from '@prumo/core/contracts/shifts';
+import type { DayKind } from '@prumo/core/rules/hours/plan/day-plan';
+import { formatDayTimes } from '@prumo/core/rules/shift-text';
+import { eq } from 'drizzle-orm';
+import { changeOpenDays } from '../../data/closed-periods';
+import type { Transaction } from '../../data/database';
+import { planChanges } from '../../models/calendar';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { logChanges } from '../log-changes';
+import { assertNotOwnHours, reachEmployee } from '../reach';
+import { assertEmployedOn, lockPerson } from './people';
+import { isChangeOf, readPlan, type PlanKey } from './read-plans';
+
+type Change = Omit<typeof planChanges.$inferInsert, keyof PlanKey>;
+
+/** These come before a one-date change in a day's plan, so the change would do nothing. */
+const overriding: Partial<Record<DayKind, MessageCode>> = {
+  no_shift: 'plan_without_shift',
+  vacation: 'plan_on_vacation',
+  holiday: 'plan_on_holiday',
+};
+
+async function lockPeople(tx: Transaction, actor: Actor, employeeIds: string[]) {
+  for (const id of new Set([...employeeIds].sort())) {
+    await lockPerson(tx, actor, id);
+    await assertNotOwnHours(tx, actor, id);
+  }
+}
+
+const changeDay = (tx: Transaction, actor: Actor, { employeeId, date }: PlanKey, field?: string) =>
+  changeOpenDays(
+    tx,
+    { companyId: actor.companyId, employeeIds: [employeeId], from: date, to: date },
+    field,
+  );
+
+async function openPlan(tx: Transaction, actor: Actor, key: PlanKey, field: string) {
+  assertEmployedOn(await reachEmployee(tx, actor, key.employeeId), key.date, field);
+  await changeDay(tx, actor, key, field);
+  const plan = await readPlan(tx, actor, key);
+  const refusal = plan.change?.isSwap ? 'plan_in_swap' : overriding[plan.kind];
+  if (refusal) throw new Refusal(refusal, { field, name: plan.employeeName, date: key.date });
+  return plan;
+}
+
+/** Stores the change, or removes it when null, and answers the plan that results. */
+async function savePlan(tx: Transaction, actor: Actor, before: DatePlan, change: Change | null) {
+  const { employeeId, date } = before;
+  await tx.delete(planChanges).where(isChangeOf(before));
+  if (change) await tx.insert(planChanges).values({ ...change, employeeId, date });
+  const plan = await readPlan(tx, actor, before);
+  const textOf = ({ times }: DatePlan) => times && formatDayTimes(times);
+  const action: ChangeAction = change ? 'changed' : 'removed';
+  await logChanges(tx, actor, [
+    {
+      subject: 'plan',
+      action,
+      subjectName: plan.employeeName,
+      employeeId,
+      from: date,
+      to: date,
+      changes: { times: { from: textOf(before), to: textOf(plan) } },
+      reason: change?.reason,
+    },
+  ]);
+  return plan;
+}
+
+export const changePlan = (
+  { db }: Context,
+  actor: Actor,
+  key: PlanKey,
+  { times, reason }: BodyOf<typeof putPlanChange>,
+) =>
+  db.transaction(async (tx) => {
+    await lockPeople(tx, actor, [key.employeeId]);
+    const before = await openPlan(tx, actor, key, 'date');
+    return savePlan(tx, actor, before, { times: times && dayTimesOf(times), reason });
+  });
+
+export const swapPlans = ({ db }: Context, actor: Actor, swap: BodyOf<typeof createSwap>) =>
+  db.transaction(async (tx) => {
+    await lockPeople(tx, actor, [swap.employeeId, swap.otherEmployeeId]);
+    const shared = { reason: swap.reason, swapId: randomUUID() };
+    const plans: DatePlan[] = [];
+    for (const field of ['date', 'otherDate'] as const) {
+      const date = swap[field];
+      if (!date || plans.some((plan) => plan.date === date)) continue;
+      const one = await openPlan(tx, actor, { employeeId: swap.employeeId, date }, field);
+      const other = await openPlan(tx, actor, { employeeId: swap.otherEmployeeId, date }, field);
+      if (isDeepStrictEqual(one.times, other.times))
+        throw new Refusal('nothing_to_swap', { field });
+      plans.push(
+        await savePlan(tx, actor, one, { ...shared, times: other.times }),
+        await savePlan(tx, actor, other, { ...shared, times: one.times }),
+      );
+    }
+    return { plans };
+  });
+
+export const restorePlan = ({ db }: Context, actor: Actor, key: PlanKey) =>
+  db.transaction(async (tx) => {
+    const own = await tx.select().from(planChanges).where(isChangeOf(key));
+    const swapId = own[0]?.swapId;
+    const changes = swapId
+      ? await tx.select().from(planChanges).where(eq(planChanges.swapId, swapId))
+      : own;
+    await lockPeople(
+      tx,
+      actor,
+      [key, ...changes].map(({ employeeId }) => employeeId),
+    );
+    for (const change of changes) {
+      await changeDay(tx, actor, change);
+      await savePlan(tx, actor, await readPlan(tx, actor, change), null);
+    }
+    return readPlan(tx, actor, key);
+  });
