@@ -11,7 +11,7 @@ export const terminals = pgTable(
     foldedName: foldedCopyOf('name'),
     /** False once revoked. */
     active: boolean().notNull().default(true),
-    adminPinHash: text(),
+    adminPinHash: text().notNull(),
     lastSeenAt: moment(),
     /** As the device last reported them. */
     queueLength: integer().notNull().default(0),

@@ -1,10 +1,14 @@
+import * as station from '@prumo/core/contracts/station';
 import {
   reissueCredential,
   signInTerminal,
   terminalEndpoints,
 } from '@prumo/core/contracts/terminals';
 import { route } from '../../http/route';
+import { badgeKeyOf } from '../../services/secrets';
 import { enrolDevice } from '../../services/terminals/credentials';
+import { findHolder, readRoster } from '../../services/terminals/roster';
+import { noteHeartbeat } from '../../services/terminals/station';
 import {
   addTerminal,
   changeTerminal,
@@ -28,4 +32,10 @@ export const terminalRoutes = [
   route(signInTerminal, ({ context, visitor, body }) =>
     enrolDevice(context, visitor, body.credential),
   ),
+  route(station.sendHeartbeat, ({ context, actor, body }) => noteHeartbeat(context, actor, body)),
+  route(station.listRoster, ({ context, actor, query }) => readRoster(context, actor, query)),
+  route(station.getBadgeKey, ({ context, actor }) => ({
+    key: badgeKeyOf(context, actor.companyId),
+  })),
+  route(station.lookUpPerson, ({ context, actor, body }) => findHolder(context, actor, body)),
 ];

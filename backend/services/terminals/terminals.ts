@@ -3,6 +3,7 @@ import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { SearchQuery } from '@prumo/core/contracts/paging';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { terminalEndpoints } from '@prumo/core/contracts/terminals';
+import { badgeHashInput } from '@prumo/core/rules/badges';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { foundOrDenied } from '../../data/errors';
@@ -12,8 +13,8 @@ import { sessions } from '../../models/accounts';
 import { terminals } from '../../models/terminals';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { pinHashOf } from '../employees/identifiers';
 import { editEntries, fieldChanges, logChanges } from '../log-changes';
+import { badgeHash, badgeKeyOf } from '../secrets';
 import { issueCredential, signOutTerminal } from './credentials';
 
 const enrolled = subquery<boolean>`select count(*) > 0 from ${sessions}
@@ -31,6 +32,9 @@ const entryAbout = (id: string, name: string) =>
   ({ subject: 'terminal', subjectId: id, subjectName: name }) as const;
 
 const randomPin = () => String(randomInt(1_000_000)).padStart(6, '0');
+
+const hashAdminPin = (context: Context, { companyId }: Actor, terminalId: string, pin: string) =>
+  badgeHash(badgeKeyOf(context, companyId), badgeHashInput.pin(terminalId, pin));
 
 export async function findTerminals({ db }: Context, actor: Actor, query: SearchQuery) {
   const page = keysetByName(terminals, actor.companyId, query);
@@ -57,7 +61,7 @@ export const addTerminal = (
     const pin = adminPin ?? randomPin();
     await tx
       .insert(terminals)
-      .values({ id, companyId, name, adminPinHash: pinHashOf(context, companyId, id, pin) });
+      .values({ id, companyId, name, adminPinHash: hashAdminPin(context, actor, id, pin) });
     await logChanges(tx, actor, [{ ...entryAbout(id, name), action: 'created' }]);
     return {
       ...(await issueCredential(context, tx, id)),
@@ -74,7 +78,7 @@ export const changeTerminal = (
 ) =>
   context.db.transaction(async (tx) => {
     const before = await readTerminal(tx, actor, id);
-    const adminPinHash = pinHashOf(context, actor.companyId, id, adminPin ?? undefined);
+    const adminPinHash = adminPin ? hashAdminPin(context, actor, id, adminPin) : undefined;
     await tx
       .update(terminals)
       .set({ id, ...change, adminPinHash })

@@ -1,0 +1,45 @@
+import type { BodyOf } from '@prumo/core/contracts/endpoint';
+import type { sendHeartbeat, Station } from '@prumo/core/contracts/station';
+import { fixedOffsetAt } from '@prumo/core/time/zone';
+import { eq, sql } from 'drizzle-orm';
+import { parametersOn } from '../../data/dated';
+import { onlyRow } from '../../data/errors';
+import { companies } from '../../models/companies';
+import { terminals } from '../../models/terminals';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { rosterVersionOf } from './roster';
+
+export async function noteHeartbeat(
+  context: Context,
+  actor: Actor,
+  { queueLength, nsrCounter }: BodyOf<typeof sendHeartbeat>,
+): Promise<Station> {
+  const terminal = onlyRow(
+    await context.db
+      .update(terminals)
+      .set({
+        lastSeenAt: new Date(actor.now),
+        queueLength,
+        nsrCounter: sql`greatest(${terminals.nsrCounter}, ${nsrCounter})`,
+      })
+      .where(sql`${terminals.id} = ${actor.terminalId}`)
+      .returning(),
+  );
+  const { company, parameters } = onlyRow(
+    await context.db
+      .select({ company: companies, parameters: parametersOn(actor.companyId, actor.today) })
+      .from(companies)
+      .where(eq(companies.id, actor.companyId)),
+  );
+  return {
+    terminalId: terminal.id,
+    terminalName: terminal.name,
+    company,
+    utcOffset: fixedOffsetAt(actor.now, actor.zone),
+    photoRequired: parameters.photoRequired,
+    adminPinHash: terminal.adminPinHash,
+    nsrCounter: terminal.nsrCounter,
+    rosterVersion: await rosterVersionOf(context, actor),
+  };
+}

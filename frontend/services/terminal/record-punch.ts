@@ -1,0 +1,62 @@
+import { Refusal } from '@prumo/core/contracts/refusal';
+import type { TerminalMethod } from '@prumo/core/contracts/station';
+import type { Instant } from '@prumo/core/time/units';
+import { isoOf } from '@prumo/core/time/zone';
+import type { FileContent } from '../storage/file-content';
+import type { Claim, Identification } from './identify';
+import { orNullAfter } from './patience';
+import type { PunchCounter } from './punch-counter';
+import type { Surroundings } from './surroundings';
+
+export interface RecordedPunch {
+  id: string;
+  at: Instant;
+  name: string;
+  registration: string;
+  nsrCounter: number;
+}
+
+export type Outcome =
+  | { kind: 'recorded'; punch: RecordedPunch; photo: FileContent | null }
+  | { kind: 'repeated'; name: string }
+  | { kind: 'not_recognised'; method: TerminalMethod }
+  | { kind: 'locked'; waitMin: number }
+  | { kind: 'queue_full' }
+  | { kind: 'not_saved' };
+
+export type TakePhoto = () => Promise<FileContent | null>;
+
+const CAMERA_PATIENCE_MS = 4000;
+
+interface Recorder extends Surroundings {
+  identify: (claim: Claim) => Promise<Identification>;
+  counter: PunchCounter;
+}
+
+export async function recordPunch(
+  { clock, outbox, newId, identify, counter }: Recorder,
+  claim: Claim,
+  takePhoto: TakePhoto,
+): Promise<Outcome> {
+  const { method } = claim;
+  // The punch is at the moment of the tap, however long the rest takes.
+  const { at, clockWentBack } = await clock.stamp();
+  const found = await identify(claim);
+  if (found.verdict === 'wrong') return { kind: 'not_recognised', method };
+  if (found.verdict === 'locked') return { kind: 'locked', waitMin: found.waitMin };
+
+  const { id: employeeId, name, registration } = found.holder;
+  const photo = await orNullAfter(CAMERA_PATIENCE_MS, takePhoto());
+  const id = newId();
+  const photoFileId = photo && newId();
+  const draft = { id, at: isoOf(at), method, employeeId, clockWentBack, photoFileId };
+  try {
+    const nsrCounter = await counter.withNext((next) =>
+      outbox.addPunch({ ...draft, nsrCounter: next }, photo),
+    );
+    return { kind: 'recorded', punch: { id, at, name, registration, nsrCounter }, photo };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return error.code === 'outbox_full' ? { kind: 'queue_full' } : { kind: 'repeated', name };
+  }
+}

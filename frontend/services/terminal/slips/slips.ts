@@ -1,0 +1,71 @@
+import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/receipts';
+import type { Station } from '@prumo/core/contracts/station';
+import { formatCnpj, formatCpf } from '@prumo/core/rules/tax-ids';
+import { localDateOf, localTimeWithSecondsOf } from '@prumo/core/time/zone';
+import type { RecordedPunch } from '../record-punch';
+import type { SlipPart } from './esc-pos';
+
+// A slip is a Brazilian labour record, so it is in Portuguese whatever the screen's language.
+
+const RULE: SlipPart = { kind: 'rule' };
+const heading = (text: string): SlipPart => ({ kind: 'heading', text });
+const lines = (...texts: string[]) => texts.map((text): SlipPart => ({ kind: 'line', text }));
+
+const employerLines = ({ name, cnpj, address }: Station['company']) =>
+  lines(name, `CNPJ: ${formatCnpj(cnpj)}`, `Local: ${address}`);
+
+const moment = (date: string, time: string): SlipPart[] => [
+  { kind: 'large', text: time },
+  heading(date.split('-').reverse().join('/')),
+];
+
+/** A copy on paper of the receipt that the server holds. */
+export const receiptSlip = (receipt: Receipt): SlipPart[] => [
+  heading(RECEIPT_TITLE),
+  RULE,
+  ...employerLines(receipt.employer),
+  RULE,
+  ...lines(receipt.employee.name, `CPF: ${formatCpf(receipt.employee.cpf)}`),
+  ...moment(receipt.date, receipt.time),
+  RULE,
+  ...lines(
+    `NSR: ${String(receipt.nsr).padStart(9, '0')}`,
+    `INPI: ${receipt.inpiNumber ?? 'programa sem registro'}`,
+    'SHA-256:',
+    receipt.fiscalHash,
+    receipt.signed ? 'Cópia. O original assinado é o PDF.' : 'Sem assinatura digital.',
+  ),
+  RULE,
+  { kind: 'qr', text: receipt.checkUrl },
+];
+
+/** With no NSR or hash this is not the legal receipt, and must not look like it. */
+export const provisionalSlip = (station: Station, punch: RecordedPunch): SlipPart[] => [
+  heading('COMPROVANTE PROVISÓRIO'),
+  RULE,
+  ...employerLines(station.company),
+  RULE,
+  ...lines(punch.name, `Matrícula: ${punch.registration}`),
+  ...moment(
+    localDateOf(punch.at, station.utcOffset),
+    localTimeWithSecondsOf(punch.at, station.utcOffset),
+  ),
+  RULE,
+  ...lines(
+    'NSR pendente',
+    `Terminal: ${station.terminalName}`,
+    `Marcação local nº ${punch.nsrCounter}`,
+    'Guarde este papel. O comprovante definitivo é emitido quando o terminal sincronizar.',
+  ),
+];
+
+export const testSlip = (station: Station): SlipPart[] => [
+  heading('PÁGINA DE TESTE'),
+  RULE,
+  ...lines(station.company.name, `Terminal: ${station.terminalName}`),
+  RULE,
+  ...lines(
+    'Acentos: ação, avô, café, saúde',
+    'O tracejado deve ocupar uma só linha, de lado a lado.',
+  ),
+];
