@@ -445,7 +445,7 @@ CREATE TABLE "terminals" (
 	"name" text NOT NULL,
 	"folded_name" text GENERATED ALWAYS AS (lower(translate(name, 'ÁÀÂÃÄÉÈÊËÍÌÎÏÓÒÔÕÖÚÙÛÜÇÑáàâãäéèêëíìîïóòôõöúùûüçñ', 'aaaaaeeeeiiiiooooouuuucnaaaaaeeeeiiiiooooouuuucn'))) STORED NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
-	"admin_pin_hash" text,
+	"admin_pin_hash" text NOT NULL,
 	"last_seen_at" timestamp (3) with time zone,
 	"queue_length" integer DEFAULT 0 NOT NULL,
 	"nsr_counter" integer DEFAULT 0 NOT NULL

@@ -8,7 +8,7 @@ import { route } from '../../http/route';
 import { badgeKeyOf } from '../../services/secrets';
 import { enrolDevice } from '../../services/terminals/credentials';
 import { findHolder, readRoster } from '../../services/terminals/roster';
-import { noteHeartbeat } from '../../services/terminals/station';
+import { noteHeartbeat, readSlipReceipt } from '../../services/terminals/station';
 import {
   addTerminal,
   changeTerminal,
@@ -38,4 +38,7 @@ export const terminalRoutes = [
     key: badgeKeyOf(context, actor.companyId),
   })),
   route(station.lookUpPerson, ({ context, actor, body }) => findHolder(context, actor, body)),
+  route(station.getSlipReceipt, ({ context, actor, params }) =>
+    readSlipReceipt(context, actor, params.id),
+  ),
 ];

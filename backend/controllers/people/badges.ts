@@ -1,3 +1,8 @@
-import type { Route } from '../../http/route';
+import { printBadges, reissueQrToken } from '@prumo/core/contracts/badges';
+import { route } from '../../http/route';
+import { badgeSheet, replaceQrToken } from '../../services/badges/badges';
 
-export const badgeRoutes: Route[] = [];
+export const badgeRoutes = [
+  route(reissueQrToken, ({ context, actor, params }) => replaceQrToken(context, actor, params.id)),
+  route(printBadges, ({ context, actor, body }) => badgeSheet(context, actor, body)),
+];

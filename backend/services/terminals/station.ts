@@ -1,13 +1,15 @@
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { sendHeartbeat, Station } from '@prumo/core/contracts/station';
 import { fixedOffsetAt } from '@prumo/core/time/zone';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { parametersOn } from '../../data/dated';
-import { onlyRow } from '../../data/errors';
+import { foundOrDenied, onlyRow } from '../../data/errors';
 import { companies } from '../../models/companies';
+import { punches } from '../../models/ledger';
 import { terminals } from '../../models/terminals';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
+import { loadReceipts } from '../receipts/load';
 import { rosterVersionOf } from './roster';
 
 export async function noteHeartbeat(
@@ -42,4 +44,9 @@ export async function noteHeartbeat(
     nsrCounter: terminal.nsrCounter,
     rosterVersion: await rosterVersionOf(context, actor),
   };
+}
+
+export async function readSlipReceipt(context: Context, actor: Actor, punchId: string) {
+  const madeHere = sql`${punches.terminalId} = ${actor.terminalId}`;
+  return foundOrDenied(await loadReceipts(context, and(eq(punches.id, punchId), madeHere)));
 }
