@@ -23,6 +23,7 @@ export const changeSubjects = [
   'period',
   'signature',
   'payroll_layout',
+  'payroll_codes',
   'evidence',
 ] as const;
 export type ChangeSubject = (typeof changeSubjects)[number];
