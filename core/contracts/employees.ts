@@ -6,6 +6,10 @@ import * as field from './fields';
 import { searchQuery } from './paging';
 import { changeOf, recordEndpoints } from './records';
 
+/** How far a person is from signing in: nothing sent, an invite or a code waiting, or an account. */
+export const signInStates = ['none', 'invited', 'code_issued', 'email', 'cpf'] as const;
+export type SignInState = (typeof signInStates)[number];
+
 export const employee = z.object({
   id: z.string(),
   companyId: z.string(),
@@ -25,6 +29,7 @@ export const employee = z.object({
   /** False until time is tracked. */
   started: z.boolean(),
   invitedAt: z.string().nullable(),
+  signIn: z.enum(signInStates),
   hasPin: z.boolean(),
   /** Shown to admins only, since a tag can be copied from its id. */
   nfcTagId: z.string().nullable(),
@@ -57,17 +62,22 @@ export const employeeFields = z.object({
 });
 export type EmployeeFields = z.output<typeof employeeFields>;
 
+export const employeeFilter = searchQuery.pick({ search: true, active: true }).extend({
+  teamId: field.id.optional(),
+  shiftId: field.id.optional(),
+  /** Only managers and admins. */
+  leaders: field.flag.optional(),
+  started: field.flag.optional(),
+  hasAccount: field.flag.optional(),
+});
+export type EmployeeFilter = z.output<typeof employeeFilter>;
+
 export const employeeEndpoints = recordEndpoints({
   path: '/employees',
   noun: 'an employee',
   access: { list: 'employees:list', read: 'employees:read', write: 'employees:write' },
   record: employee,
-  query: searchQuery.extend({
-    teamId: field.id.optional(),
-    shiftId: field.id.optional(),
-    /** Only managers and admins. */
-    leaders: field.flag.optional(),
-  }),
+  query: searchQuery.extend(employeeFilter.shape),
   create: employeeFields,
   change: changeOf(
     employeeFields.extend({

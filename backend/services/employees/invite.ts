@@ -6,6 +6,7 @@ import { memberships } from '../../models/accounts';
 import { employees } from '../../models/people';
 import type { Actor } from '../actor';
 import { mailInvite } from '../auth/invites';
+import { withdrawCodes } from '../auth/one-time-codes';
 import type { Context } from '../context';
 import { enqueue } from '../job-queue';
 import { readEmployee } from './read';
@@ -35,6 +36,13 @@ export async function inviteEmployees(tx: Transaction, actor: Actor, ids: string
     })),
   );
   return invited.length;
+}
+
+/** After a change of e-mail: what went to the old address, or onto paper, must not open the employment. */
+export async function withdrawInvites(tx: Transaction, ids: string[]) {
+  await withdrawCodes(tx, 'invite', ids);
+  await withdrawCodes(tx, 'activation', ids);
+  await tx.update(employees).set({ invitedAt: null }).where(isAnyOf(employees.id, ids));
 }
 
 export const inviteAgain = ({ db }: Context, actor: Actor, id: string) =>

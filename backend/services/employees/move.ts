@@ -15,7 +15,8 @@ interface Placement {
   shiftId: string | null;
 }
 
-export type Move = Partial<Placement> & { effectiveFrom: LocalDate };
+/** What is left out stays as it is. */
+export type Move = Partial<Placement>;
 
 const samePlacement = (a: Placement, b?: Placement) =>
   a.teamId === b?.teamId && a.shiftId === b.shiftId;
@@ -37,7 +38,13 @@ function rowsOf(employeeId: string, versions: Version<Placement>[]) {
 }
 
 /** The histories of those whom the move would change. */
-async function loadMovers(tx: Transaction, actor: Actor, employeeIds: string[], move: Move) {
+async function loadMovers(
+  tx: Transaction,
+  actor: Actor,
+  moves: Map<string, Move>,
+  from: LocalDate,
+) {
+  const employeeIds = [...moves.keys()];
   const people = await tx
     .select({ id: employees.id, name: employees.name })
     .from(employees)
@@ -47,7 +54,12 @@ async function loadMovers(tx: Transaction, actor: Actor, employeeIds: string[], 
   const byId = new Map(
     people.map((person) => [
       person.id,
-      { ...person, versions: [] as Version<Placement>[], changes: false },
+      {
+        ...person,
+        move: moves.get(person.id) ?? {},
+        versions: [] as Version<Placement>[],
+        changes: false,
+      },
     ]),
   );
   const rows = await tx
@@ -59,8 +71,7 @@ async function loadMovers(tx: Transaction, actor: Actor, employeeIds: string[], 
     const person = byId.get(employeeId);
     if (!person) continue;
     person.versions.push({ effectiveFrom, value });
-    person.changes ||=
-      effectiveTo >= move.effectiveFrom && !samePlacement(value, moved(value, move));
+    person.changes ||= effectiveTo >= from && !samePlacement(value, moved(value, person.move));
   }
   return [...byId.values()].filter(({ changes }) => changes);
 }
@@ -77,20 +88,24 @@ async function loadPlacementNamer(tx: Transaction, companyId: string) {
 }
 
 /**
- * Puts people in a team or on a shift from a date on. The caller holds the closing lock and has
- * checked that the team and shift can be chosen. Returns how many people it changed.
+ * Puts people, by id, in a team or on a shift from a date on. The caller holds the closing lock and
+ * has checked that the team and shift can be chosen. Returns how many people it changed.
  */
-export async function moveEmployees(tx: Transaction, actor: Actor, ids: string[], move: Move) {
-  const movers = await loadMovers(tx, actor, ids, move);
+export async function moveEmployees(
+  tx: Transaction,
+  actor: Actor,
+  moves: Map<string, Move>,
+  from: LocalDate,
+) {
+  const movers = await loadMovers(tx, actor, moves, from);
   if (movers.length === 0) return 0;
-  const { effectiveFrom: from } = move;
   const employeeIds = movers.map(({ id }) => id);
 
   await tx.delete(assignments).where(isAnyOf(assignments.employeeId, employeeIds));
   await insertMany(
     tx,
     assignments,
-    movers.flatMap(({ id, versions }) =>
+    movers.flatMap(({ id, versions, move }) =>
       rowsOf(
         id,
         changeFrom(versions, from, (placement) => moved(placement, move)),
@@ -104,7 +119,7 @@ export async function moveEmployees(tx: Transaction, actor: Actor, ids: string[]
   await logChanges(
     tx,
     actor,
-    movers.map(({ id, name, versions }) => {
+    movers.map(({ id, name, versions, move }) => {
       const before = valueOn(versions, from);
       const changes = fieldChanges(named(before), named(moved(before, move)));
       return {

@@ -1,13 +1,18 @@
-import type { employeeEndpoints } from '@prumo/core/contracts/employees';
+import type {
+  employeeEndpoints,
+  EmployeeFilter,
+  SignInState,
+} from '@prumo/core/contracts/employees';
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import { LATEST_DATE } from '@prumo/core/time/calendar';
+import { isoOf } from '@prumo/core/time/zone';
 import { and, eq, getTableColumns, ne, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { assignmentOn } from '../../data/dated';
 import { foundOrDenied } from '../../data/errors';
-import { contains, keysetByName, NO_CURSOR } from '../../data/paging';
+import { contains, keyset, NO_CURSOR } from '../../data/paging';
 import { subquery } from '../../data/subquery';
-import { memberships } from '../../models/accounts';
+import { accounts, memberships, oneTimeCodes } from '../../models/accounts';
 import { punches } from '../../models/ledger';
 import { assignments, employees, positions, teams } from '../../models/people';
 import { shifts } from '../../models/shifts';
@@ -16,6 +21,25 @@ import type { Context } from '../context';
 import { employeeInReach } from '../reach';
 
 const { pinHash, qrToken, nfcTagId, foldedName, ...publicColumns } = getTableColumns(employees);
+
+const hasStarted = ({ today }: Actor) =>
+  sql<boolean>`coalesce(${employees.trackedFrom} <= ${today},
+    ${subquery`select true from ${punches} where ${punches.employeeId} = ${employees.id}
+      order by ${punches.at} limit 1`}, false)`;
+
+/** Null for someone who has no account. */
+export const accountKind = subquery<'email' | 'cpf' | null>`
+  select case when ${accounts.email} is null then 'cpf' else 'email' end
+  from ${memberships} join ${accounts} on ${accounts.id} = ${memberships.accountId}
+  where ${memberships.employeeId} = ${employees.id}`;
+
+const signInState = ({ now }: Actor) =>
+  sql<SignInState>`coalesce(${accountKind}, case
+    when ${employees.email} is not null and ${employees.invitedAt} is not null then 'invited'
+    when exists (select from ${oneTimeCodes} where ${oneTimeCodes.subjectId} = ${employees.id}
+      and ${oneTimeCodes.kind} = 'activation' and ${oneTimeCodes.expiresAt} > ${isoOf(now)})
+      then 'code_issued'
+    else 'none' end)`;
 
 /** Employees as the API shows them. The caller's `where` must name the company. */
 export const selectEmployees = (db: Queryable, actor: Actor, cursor = NO_CURSOR) =>
@@ -26,9 +50,8 @@ export const selectEmployees = (db: Queryable, actor: Actor, cursor = NO_CURSOR)
       authUserId: memberships.accountId,
       hasPin: sql<boolean>`${pinHash} is not null`,
       nfcTagId: sql<string | null>`${actor.role === 'admin' ? nfcTagId : null}::text`,
-      started: sql<boolean>`coalesce(${employees.trackedFrom} <= ${actor.today},
-        ${subquery`select true from ${punches} where ${punches.employeeId} = ${employees.id}
-          order by ${punches.at} limit 1`}, false)`,
+      started: hasStarted(actor),
+      signIn: signInState(actor),
       invitedAt: sql<string | null>`to_json(${employees.invitedAt})`,
       positionTitle: positions.title,
       teamId: teams.id,
@@ -65,24 +88,40 @@ export const employeeMatches = (search: string | null | undefined) =>
       )
     : undefined;
 
+/** For a query that joins today's assignment. */
+export const passesFilter = (actor: Actor, filter: EmployeeFilter) =>
+  and(
+    eq(employees.companyId, actor.companyId),
+    employeeInReach(actor, employees.id),
+    employeeMatches(filter.search),
+    filter.active === undefined ? undefined : eq(employees.active, filter.active),
+    filter.teamId ? eq(assignments.teamId, filter.teamId) : undefined,
+    filter.shiftId ? eq(assignments.shiftId, filter.shiftId) : undefined,
+    filter.leaders ? ne(employees.role, 'employee') : undefined,
+    filter.started === undefined ? undefined : eq(hasStarted(actor), filter.started),
+    filter.hasAccount === undefined
+      ? undefined
+      : eq(sql`(${accountKind} is not null)`, filter.hasAccount),
+  );
+
 export async function findEmployees(
   { db }: Context,
   actor: Actor,
-  { search, teamId, shiftId, leaders, ...query }: QueryOf<typeof employeeEndpoints.list>,
+  query: QueryOf<typeof employeeEndpoints.list>,
 ) {
-  const page = keysetByName(employees, actor.companyId, query);
+  const page = keyset(query, foldedName, employees.id);
   const rows = await selectEmployees(db, actor, page.cursor)
-    .where(
-      and(
-        page.where,
-        employeeInReach(actor, employees.id),
-        employeeMatches(search),
-        teamId ? eq(assignments.teamId, teamId) : undefined,
-        shiftId ? eq(assignments.shiftId, shiftId) : undefined,
-        leaders ? ne(employees.role, 'employee') : undefined,
-      ),
-    )
+    .where(and(passesFilter(actor, query), page.where))
     .orderBy(...page.orderBy)
     .limit(page.limit);
   return page.pageOf(rows);
+}
+
+export async function findEmployeeIds({ db }: Context, actor: Actor, filter: EmployeeFilter) {
+  const rows = await db
+    .select({ id: employees.id })
+    .from(employees)
+    .innerJoin(assignments, assignmentOn(employees.id, actor.today))
+    .where(passesFilter(actor, filter));
+  return { employeeIds: rows.map(({ id }) => id) };
 }

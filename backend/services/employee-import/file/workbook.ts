@@ -1,0 +1,72 @@
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { Worker } from 'node:worker_threads';
+import { unzipSync } from 'fflate';
+import { fileRefusal, MAX_COLUMNS, ROWS_WORTH_READING, type Sheet } from './sheet';
+
+/** Room for the most rows that an import takes, with some sixty columns each. */
+const MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
+const MAX_HEAP_MB = 384;
+const TIME_LIMIT_MS = 30_000;
+
+/**
+ * The library parses without yielding, and fills every gap up to the farthest cell. In a thread of
+ * its own it holds up no punch, and running out of memory ends only that thread.
+ */
+const READER = `
+  const { parentPort, workerData } = require('node:worker_threads');
+  const { library, content, mostRows } = workerData;
+  require(library)(content).then((sheets) =>
+    parentPort.postMessage(sheets.map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data
+        .map((cells, index) => ({ number: index + 1, cells }))
+        .filter(({ cells }) => cells.some((cell) => cell !== null))
+        .slice(0, mostRows)
+        .map((row) => ({ ...row, cells: row.cells.slice(0, workerData.mostColumns) })),
+    }))));`;
+
+/** This build unpacks each part to the size that the archive declares, and never past it. */
+const library = createRequire(import.meta.url).resolve('read-excel-file/universal');
+
+export const isWorkbook = (content: Buffer) => content.toString('latin1', 0, 4) === 'PK\x03\x04';
+
+function declaredBytesOf(content: Buffer): number {
+  let total = 0;
+  unzipSync(content, {
+    filter({ originalSize }) {
+      total += originalSize;
+      return false;
+    },
+  });
+  return total;
+}
+
+/** Null when the workbook is too large to open. */
+async function readInThread(content: Buffer): Promise<Sheet[] | null> {
+  if (declaredBytesOf(content) > MAX_UNPACKED_BYTES) return null;
+  const worker = new Worker(READER, {
+    eval: true,
+    execArgv: [],
+    workerData: { library, content, mostRows: ROWS_WORTH_READING, mostColumns: MAX_COLUMNS + 1 },
+    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
+  });
+  try {
+    const signal = AbortSignal.timeout(TIME_LIMIT_MS);
+    return ((await once(worker, 'message', { signal })) as [Sheet[]])[0];
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    if (code === 'ERR_WORKER_OUT_OF_MEMORY' || code === 'ABORT_ERR') return null;
+    throw error;
+  } finally {
+    await worker.terminate();
+  }
+}
+
+export async function readWorkbook(content: Buffer): Promise<Sheet[]> {
+  const sheets = await readInThread(content).catch(() => {
+    throw fileRefusal('import_unreadable');
+  });
+  if (!sheets) throw fileRefusal('import_workbook_too_large');
+  return sheets;
+}

@@ -1,0 +1,55 @@
+import type { Employee } from '@prumo/core/contracts/employees';
+import { editEntries, fieldChanges } from '../log-changes';
+import { employeeRecord } from './identifiers';
+
+/** What the ledger and the change log follow of an employee. */
+export type Details = Pick<
+  Employee,
+  | 'id'
+  | 'name'
+  | 'cpf'
+  | 'pis'
+  | 'registration'
+  | 'email'
+  | 'role'
+  | 'positionTitle'
+  | 'hiredOn'
+  | 'trackedFrom'
+  | 'terminatedOn'
+  | 'active'
+  | 'hasPin'
+  | 'nfcTagId'
+>;
+
+export function ledgerRecordsOf(before: Details, after: Details) {
+  if (before.active !== after.active)
+    return [employeeRecord(after.active ? 'added' : 'removed', after)];
+  // The AFD knows people by CPF, so to it a corrected CPF is another person.
+  if (before.cpf !== after.cpf)
+    return [employeeRecord('removed', before), employeeRecord('added', after)];
+  return before.name !== after.name || before.pis !== after.pis
+    ? [employeeRecord('changed', after)]
+    : [];
+}
+
+export const HIDDEN = '••••';
+
+export function logEntriesOf(before: Details, after: Details, pin?: string | null) {
+  const { id, name, cpf, pis, registration, email, role, positionTitle } = after;
+  const { hiredOn, trackedFrom, terminatedOn, active } = after;
+  const changes = {
+    ...fieldChanges(before, { name, cpf, pis, registration, email, role, positionTitle }),
+    ...fieldChanges(before, { hiredOn, trackedFrom, terminatedOn, active }),
+  };
+  const secretChange = (had: unknown, has: unknown) => ({
+    from: had ? HIDDEN : null,
+    to: has ? HIDDEN : null,
+  });
+  if (pin || before.hasPin !== after.hasPin) changes.pin = secretChange(before.hasPin, pin);
+  if (before.nfcTagId !== after.nfcTagId)
+    changes.nfcTagId = secretChange(before.nfcTagId, after.nfcTagId);
+  return editEntries(
+    { subject: 'employee', subjectId: id, subjectName: name, employeeId: id },
+    changes,
+  );
+}
