@@ -36,15 +36,25 @@ export type Company = z.infer<typeof company>;
 
 export const employerDetails = z.object({ name: field.line(150), address: field.line(200) });
 
+/** What a new branch takes from a company that the caller administers. */
+const setupCopy = z.object({
+  companyId: field.id,
+  shifts: z.boolean().default(true),
+  positions: z.boolean().default(true),
+  parameters: z.boolean().default(true),
+});
+export type SetupCopy = z.output<typeof setupCopy>;
+
 export const createCompany = endpoint({
   method: 'POST',
   path: '/companies',
-  summary: 'Create a company and become its admin',
+  summary: 'Create a company or a branch, and become its admin',
   access: 'signed-in',
   body: employerDetails.extend({
     cnpj: field.cnpj,
     timezone: z.enum(brazilianZones),
     adminCpf: field.cpf,
+    copyFrom: setupCopy.optional(),
   }),
   response: tokens.extend({ company }),
   status: 201,

@@ -65,7 +65,7 @@ function readColumnChoices(text: string): ColumnChoices {
 
 const importField = z.enum(importFields);
 
-/** Dates are `YYYY-MM-DD`, a balance is in minutes, and a PIN or a tag is masked. */
+/** Dates are `YYYY-MM-DD`, a balance is in minutes, and a PIN is masked. */
 const shownValues = z.partialRecord(importField, z.string());
 
 const importRow = z.object({

@@ -1,3 +1,19 @@
-import type { Route } from '../../http/route';
+import * as admins from '@prumo/core/contracts/admins';
+import { route } from '../../http/route';
+import {
+  findAdmins,
+  inviteOutsideAdmin,
+  removeOutsideAdmin,
+  withdrawInvite,
+} from '../../services/companies/admins';
 
-export const adminRoutes: Route[] = [];
+export const adminRoutes = [
+  route(admins.listAdmins, ({ context, actor }) => findAdmins(context, actor)),
+  route(admins.inviteAdmin, ({ context, actor, body }) => inviteOutsideAdmin(context, actor, body)),
+  route(admins.withdrawAdminInvite, ({ context, actor, params }) =>
+    withdrawInvite(context, actor, params.id),
+  ),
+  route(admins.removeAdmin, ({ context, actor, params }) =>
+    removeOutsideAdmin(context, actor, params.id),
+  ),
+];

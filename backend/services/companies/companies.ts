@@ -15,6 +15,7 @@ import type { Context } from '../context';
 import { appendRecords } from '../ledger/records';
 import { editEntries, fieldChanges, logChanges } from '../log-changes';
 import { randomReadableCode } from '../secrets';
+import { copySetup } from './copy-setup';
 
 const CODE_LENGTH = 7;
 
@@ -52,7 +53,7 @@ async function assertMayFound({ db, settings }: Context, accountId: string) {
 export async function foundCompany(
   context: Context,
   { accountId }: SignedIn,
-  { adminCpf: cpf, ...details }: BodyOf<typeof createCompany>,
+  { adminCpf: cpf, copyFrom, ...details }: BodyOf<typeof createCompany>,
 ) {
   await assertMayFound(context, accountId);
   const now = context.clock.now();
@@ -70,6 +71,7 @@ export async function foundCompany(
     await tx
       .insert(memberships)
       .values({ accountId, companyId, role: 'admin', cpf, chosenAt: new Date(now) });
+    if (copyFrom) await copySetup(tx, { accountId, companyId, now }, copyFrom);
     await tx.insert(ledgerHeads).values({ companyId });
     await appendRecords(tx, { companyId, cpf, now }, [employerRecord(company)]);
     return { company, ...(await openSession(context, tx, { accountId, companyId })) };

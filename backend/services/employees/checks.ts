@@ -1,8 +1,9 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq } from 'drizzle-orm';
+import { isAnyOf } from '../../data/bulk';
 import type { Transaction } from '../../data/database';
 import { refuseConflicts } from '../../data/errors';
-import { positions, teams } from '../../models/people';
+import { employees, positions, teams } from '../../models/people';
 import { shifts } from '../../models/shifts';
 import type { Actor } from '../actor';
 
@@ -38,4 +39,10 @@ export async function assertChoosable(
       .where(and(eq(table.id, id), eq(table.companyId, actor.companyId)));
     if (!choice?.active) throw new Refusal(choice ? 'inactive_choice' : 'access_denied', { field });
   }
+}
+
+export async function assertOwnStaff(tx: Transaction, actor: Actor, employeeIds: string[]) {
+  const ours = and(isAnyOf(employees.id, employeeIds), eq(employees.companyId, actor.companyId));
+  if ((await tx.$count(employees, ours)) < new Set(employeeIds).size)
+    throw new Refusal('access_denied');
 }

@@ -29,7 +29,17 @@ async function firstPunchDate(tx: Transaction, actor: Actor, employeeId: string)
       .from(punches)
       .where(eq(punches.employeeId, employeeId)),
   );
-  return at ? localDateOf(at.getTime(), actor.zone) : LATEST_DATE;
+  return at ? localDateOf(at.getTime(), actor.zone) : null;
+}
+
+type Start = Pick<Employee, 'hiredOn' | 'trackedFrom'>;
+
+/** The days that a new hiring or tracking date brings in or takes out, if there are any. */
+export function daysBetweenStarts(before: Start, after: Start, firstPunchOn: string | null) {
+  const startOf = ({ hiredOn, trackedFrom }: Start) =>
+    laterOf(hiredOn, trackedFrom ?? firstPunchOn ?? LATEST_DATE);
+  const [was, is] = [startOf(before), startOf(after)];
+  return was === is ? null : { from: earlierOf(was, is), to: addDays(laterOf(was, is), -1) };
 }
 
 /** Marks the days that a change of hiring, tracking or last day brings in or takes out. */
@@ -42,13 +52,9 @@ export async function changeTrackedDays(
   const person = { companyId: actor.companyId, employeeIds: [after.id] };
 
   if (before.hiredOn !== after.hiredOn || before.trackedFrom !== after.trackedFrom) {
-    const firstPunchOn = await firstPunchDate(tx, actor, after.id);
-    const startOf = ({ hiredOn, trackedFrom }: Employee) =>
-      laterOf(hiredOn, trackedFrom ?? firstPunchOn);
-    const [was, is] = [startOf(before), startOf(after)];
+    const days = daysBetweenStarts(before, after, await firstPunchDate(tx, actor, after.id));
     const field = before.trackedFrom === after.trackedFrom ? 'hiredOn' : 'trackedFrom';
-    const days = { from: earlierOf(was, is), to: addDays(laterOf(was, is), -1) };
-    if (was !== is) await changeOpenDays(tx, { ...person, ...days }, field);
+    if (days) await changeOpenDays(tx, { ...person, ...days }, field);
   }
 
   if (before.terminatedOn !== after.terminatedOn) {

@@ -22,7 +22,11 @@ export async function assertAnAdminRemains(tx: Transaction, companyId: string) {
 }
 
 /** At once, unless the last day is still to come. */
-async function accessEndsAt(tx: Transaction, actor: Actor, { id, terminatedOn }: Employee) {
+export async function accessEndsAt(
+  tx: Transaction,
+  actor: Pick<Actor, 'now' | 'today' | 'zone'>,
+  { id, terminatedOn }: Pick<Employee, 'id' | 'terminatedOn'>,
+) {
   if (!terminatedOn) return null;
   if (terminatedOn <= actor.today) return new Date(actor.now);
   const { shift } = onlyRow(

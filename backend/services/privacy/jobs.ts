@@ -1,3 +1,4 @@
 import type { Job } from '../job-queue';
+import { applyRetention } from './retention';
 
-export const privacyJobs: Job[] = [];
+export const privacyJobs: Job[] = [applyRetention];

@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ImportField, ImportOptions } from '@prumo/core/contracts/employee-import';
 import type { MessageCode, MessageValues } from '@prumo/core/contracts/messages/index';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { LocalDate } from '@prumo/core/time/units';
+import { mapInTurns } from '../turns';
 import { cellReaders, isBlank, type Conventions, type RowValues } from './cells';
 import { dateOrderOf } from './dates';
 import { balanceUnitOf } from './headings';
@@ -29,9 +29,6 @@ const DATE_FIELDS = ['hiredOn', 'trackedFrom', 'terminatedOn'] as const;
 
 /** No field comes near it, so a longer cell is refused before any pattern runs on it. */
 const LONGEST_CELL = 500;
-
-/** Punches that arrive meanwhile are answered between two runs of rows. */
-const ROWS_PER_TURN = 250;
 
 function staffRowOf({ number, cells }: SheetRow, { columns, width }: Layout): StaffRow {
   const row: StaffRow = { number, cells: {}, values: {}, problems: [] };
@@ -64,7 +61,7 @@ export async function readStaffRows(
   options: Pick<ImportOptions, 'dateOrder' | 'balanceUnit'>,
   today: LocalDate,
 ): Promise<StaffRow[]> {
-  const rows = layout.rows.map((row) => staffRowOf(row, layout));
+  const rows = await mapInTurns(layout.rows, (row) => staffRowOf(row, layout));
   const dates = rows.flatMap(({ cells }) => DATE_FIELDS.flatMap((field) => cells[field] ?? []));
   const balanceColumn = layout.columns.find(({ field }) => field === 'openingBalance');
   const conventions = {
@@ -72,9 +69,6 @@ export async function readStaffRows(
     dateOrder: options.dateOrder ?? dateOrderOf(dates),
     balanceUnit: options.balanceUnit ?? balanceUnitOf(balanceColumn?.heading ?? ''),
   };
-  for (const [index, row] of rows.entries()) {
-    if (index % ROWS_PER_TURN === 0) await nextTurn();
-    readValues(row, conventions);
-  }
+  await mapInTurns(rows, (row) => readValues(row, conventions));
   return rows;
 }

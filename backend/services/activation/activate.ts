@@ -1,0 +1,76 @@
+import { hash } from '@node-rs/argon2';
+import type { activate } from '@prumo/core/contracts/activation';
+import type { BodyOf } from '@prumo/core/contracts/endpoint';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { localDateOf } from '@prumo/core/time/zone';
+import { and, desc, eq } from 'drizzle-orm';
+import type { Transaction } from '../../data/database';
+import { onlyRow } from '../../data/errors';
+import { accounts, memberships } from '../../models/accounts';
+import { companies } from '../../models/companies';
+import { employees } from '../../models/people';
+import type { Visitor } from '../actor';
+import { limitGuesses } from '../auth/attempts';
+import { redeemCode } from '../auth/one-time-codes';
+import { replacePassword } from '../auth/passwords';
+import { openSession } from '../auth/sessions';
+import type { Context } from '../context';
+import { accessEndsAt } from '../employees/membership';
+import { mayActivate, sealCode } from './codes';
+
+type Activation = BodyOf<typeof activate>;
+
+/** One refusal for every mismatch, so that it does not tell who works where. */
+async function redeem(context: Context, tx: Transaction, { companyCode, cpf, code }: Activation) {
+  const mismatch = new Refusal('invalid_activation');
+  const [company] = await tx.select().from(companies).where(eq(companies.code, companyCode));
+  if (!company) throw mismatch;
+  const now = context.clock.now();
+  const moment = { now, zone: company.timezone, today: localDateOf(now, company.timezone) };
+  const [employee] = await tx
+    .select()
+    .from(employees)
+    .where(
+      and(eq(employees.companyId, company.id), eq(employees.cpf, cpf), mayActivate(moment.today)),
+    )
+    .orderBy(desc(employees.active))
+    .for('no key update');
+  if (!employee) throw mismatch;
+  await redeemCode(context, tx, ['activation'], sealCode(context, employee.id, code)).catch(
+    (error: unknown) => {
+      throw error instanceof Refusal ? mismatch : error;
+    },
+  );
+  return { employee, moment };
+}
+
+export const activateAccount = (context: Context, visitor: Visitor, activation: Activation) =>
+  // Counted apart from sign-in, where someone who forgot their password has used up their tries.
+  limitGuesses(context, visitor, `activate ${activation.companyCode} ${activation.cpf}`, () =>
+    context.db.transaction(async (tx) => {
+      const { employee, moment } = await redeem(context, tx, activation);
+      const { id: employeeId, companyId, name, role, cpf } = employee;
+      const [known] = await tx
+        .select()
+        .from(memberships)
+        .where(eq(memberships.employeeId, employeeId));
+      if (known) {
+        await replacePassword(tx, known.accountId, activation.password);
+        return openSession(context, tx, { accountId: known.accountId, companyId });
+      }
+
+      const now = new Date(moment.now);
+      const passwordHash = await hash(activation.password);
+      const { id: accountId } = onlyRow(
+        await tx
+          .insert(accounts)
+          .values({ name, passwordHash, language: visitor.language, createdAt: now })
+          .returning(),
+      );
+      const endsAt = await accessEndsAt(tx, moment, employee);
+      await tx
+        .insert(memberships)
+        .values({ accountId, companyId, employeeId, role, cpf, endsAt, chosenAt: now });
+      return openSession(context, tx, { accountId, companyId });
+    }),
+  );

@@ -1,0 +1,41 @@
+import type { StaffRow } from '../file/rows';
+import { mapInTurns } from '../turns';
+import { checkStep } from './checks';
+import type { Named } from './directory';
+import { isAccepted, refuseRepeats, refuseTaken } from './duplicates';
+import { stepOf, type Setting, type Step } from './step';
+
+export interface Plan {
+  /** One for each row. */
+  steps: Step[];
+  accepted: Step[];
+  newTeams: Named[];
+  newPositions: Named[];
+  /** Those of the file who will have an e-mail that was never invited. */
+  invitableIds: string[];
+}
+
+const isInvitable = ({ person, changes }: Step) =>
+  !person?.hasAccount && (changes.email ?? (person?.active && person.email && !person.invitedAt));
+
+/** Decides every row without writing, so that the preview and the import cannot differ. */
+export async function planImport(rows: StaffRow[], setting: Setting): Promise<Plan> {
+  const steps = await mapInTurns(rows, (row) => {
+    const step = stepOf(row, setting);
+    checkStep(step, setting);
+    return step;
+  });
+  refuseRepeats(steps, setting.directory.cnpj);
+  refuseTaken(steps, setting.directory.people);
+
+  const accepted = steps.filter(isAccepted);
+  const toCreate = (link: 'team' | 'position') =>
+    [...new Set(accepted.flatMap((step) => step[link] ?? []))].filter(({ isNew }) => isNew);
+  return {
+    steps,
+    accepted,
+    newTeams: toCreate('team'),
+    newPositions: toCreate('position'),
+    invitableIds: accepted.filter(isInvitable).map(({ id }) => id),
+  };
+}

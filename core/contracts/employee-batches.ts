@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import { MAX_IMPORT_ROWS } from './employee-import';
+import { employeeFilter } from './employees';
+import { endpoint } from './endpoint';
+import * as field from './fields';
+import { problem } from './refusal';
+
+export const employeeBatch = z.object({
+  employeeIds: z.array(field.id).min(1).max(MAX_IMPORT_ROWS),
+});
+
+export const listEmployeeIds = endpoint({
+  method: 'GET',
+  path: '/employees/ids',
+  summary: 'Everyone who matches a filter, to act on them at once',
+  access: 'employees:write',
+  query: employeeFilter,
+  response: z.object({ employeeIds: z.array(z.string()) }),
+});
+
+export const moveManyEmployees = endpoint({
+  method: 'POST',
+  path: '/employees/move',
+  summary: 'Put people in a team or on a shift from a date on',
+  access: 'employees:write',
+  body: employeeBatch
+    .extend({
+      teamId: field.id.optional(),
+      shiftId: field.id.nullish(),
+      effectiveFrom: field.date.optional(),
+    })
+    .refine(
+      ({ teamId, shiftId }) => teamId ?? shiftId !== undefined,
+      problem('required', 'teamId'),
+    ),
+  response: z.object({ moved: z.number() }),
+});
+
+export const inviteManyEmployees = endpoint({
+  method: 'POST',
+  path: '/employees/invite',
+  summary: 'E-mail an invite to those who are active, have an e-mail and have no account',
+  access: 'employees:write',
+  body: employeeBatch,
+  response: z.object({ invited: z.number() }),
+});
