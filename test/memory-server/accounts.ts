@@ -35,7 +35,7 @@ export const accountRoutes = new Map()
   }))
   .set(login, (state, { body: { email, password } }) => {
     const person = state.people.find((one) => one.email === email && one.password === password);
-    if (!person) throw new Refusal('wrong_credentials');
+    if (!person) throw new Refusal('invalid_credentials');
     return openSession(state, person);
   })
   .set(refresh, (state, { body }) => {

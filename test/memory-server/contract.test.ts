@@ -58,7 +58,7 @@ describe.each(Object.entries(servers))('the %s server', (_, server) => {
 
   test('refuses a wrong password, and an expired token until it is refreshed', async () => {
     const guess = await ana.send('POST', '/auth/login', { email: ana.email, password: 'guess' });
-    expect(guess.body.code).toBe('wrong_credentials');
+    expect(guess.body.code).toBe('invalid_credentials');
     setTime('08:16');
     expect((await ana.send('GET', '/me')).status).toBe(401);
     ana.tokens = await ana.post('/auth/refresh', ana.tokens);
