@@ -1,3 +1,10 @@
-import type { Route } from '../../http/route';
+import { listChanges, listDayHistory } from '@prumo/core/contracts/change-log';
+import { route } from '../../http/route';
+import { findChanges, findDayHistory } from '../../services/change-log/read';
 
-export const changeLogRoutes: Route[] = [];
+export const changeLogRoutes = [
+  route(listChanges, ({ context, actor, query }) => findChanges(context, actor, query)),
+  route(listDayHistory, ({ context, actor, params, query }) =>
+    findDayHistory(context, actor, params.id, query),
+  ),
+];

@@ -1,3 +1,10 @@
-import type { Route } from '../../http/route';
+import { acceptPunch, annulPunch } from '@prumo/core/contracts/punch-reviews';
+import { route } from '../../http/route';
+import { acceptDrift, annul } from '../../services/requests/punch-reviews';
 
-export const punchReviewRoutes: Route[] = [];
+export const punchReviewRoutes = [
+  route(annulPunch, ({ context, actor, params, body }) =>
+    annul(context, actor, params.id, body.reason),
+  ),
+  route(acceptPunch, ({ context, actor, params }) => acceptDrift(context, actor, params.id)),
+];

@@ -1,6 +1,93 @@
+import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
+import { isWithin } from '@prumo/core/time/calendar';
+import type { Instant } from '@prumo/core/time/units';
+import { localDateOf } from '@prumo/core/time/zone';
+import { and, eq, sql } from 'drizzle-orm';
+import { isAnyOf } from '../../data/bulk';
+import { lockClosing } from '../../data/closed-periods';
+import type { Transaction } from '../../data/database';
+import { onlyRow } from '../../data/errors';
+import { isCounted } from '../../data/punch-status';
+import { companies } from '../../models/companies';
+import { closedPeriodPunches, punches } from '../../models/ledger';
+import { employees } from '../../models/people';
+import { periodMembers, periods } from '../../models/periods';
+import { readTimesheets } from '../hours/preview';
 import type { Job } from '../job-queue';
+import { settledDateOfPunch } from './exception-sources';
+import { tellAdmins } from './late-punch-mail';
 
+type Company = typeof companies.$inferSelect;
+
+/** Punches in or beside a closed month of their person, which its frozen days do not hold. */
+const findSuspects = (tx: Transaction, company: Company, punchIds: string[]) =>
+  tx
+    .select({
+      punchId: punches.id,
+      at: punches.at,
+      employeeId: employees.id,
+      name: employees.name,
+      period: periods,
+    })
+    .from(punches)
+    .innerJoin(employees, eq(employees.id, punches.employeeId))
+    .innerJoin(periodMembers, eq(periodMembers.employeeId, punches.employeeId))
+    .innerJoin(periods, eq(periods.id, periodMembers.periodId))
+    .where(
+      and(
+        isAnyOf(punches.id, punchIds),
+        sql`(${punches.at} at time zone ${company.timezone})::date
+          between ${periods.from} - 1 and ${periods.to} + 2`,
+        sql`(${settledDateOfPunch} between ${periods.from} and ${periods.to}) is not true`,
+        // One that was there at the closing and did not count was acknowledged as it is.
+        sql`(${isCounted} or ${punches.receivedAt} >= ${periods.closedAt})`,
+      ),
+    )
+    .orderBy(employees.foldedName, punches.at);
+
+/** Those whose workday is in the closed month: a night shift's last punch can be a day past it. */
+async function findLate(tx: Transaction, company: Company, punchIds: string[], now: Instant) {
+  const suspects = await findSuspects(tx, company, punchIds);
+  const zone = company.timezone;
+  const scope = { companyId: company.id, zone, now, today: localDateOf(now, zone) };
+  const late = [];
+  for (const month of new Set(suspects.map(({ period }) => period.month))) {
+    const ofMonth = suspects.filter(({ period }) => period.month === month);
+    const ranges = new Map(
+      ofMonth.map(({ employeeId, period: { from, to } }) => [employeeId, { employeeId, from, to }]),
+    );
+    const timesheets = await readTimesheets(tx, scope, [...ranges.values()]);
+    late.push(
+      ...ofMonth.filter(({ employeeId, at, period }) => {
+        const timesheet = timesheets.get(employeeId);
+        return timesheet && isWithin(workdayAt(timesheet, at.getTime()), period);
+      }),
+    );
+  }
+  return late;
+}
+
+/** Runs after each batch of one company's delayed punches, so that no punch waits for a closing. */
 export const reportClosedPeriodPunches: Job<{ punchIds: string[] }> = {
   name: 'report-closed-period-punches',
-  run: () => Promise.reject(new Error('Reporting is not written yet')),
+  run: ({ db, clock }, { punchIds }) =>
+    db.transaction(async (tx) => {
+      const { company } = onlyRow(
+        await tx
+          .select({ company: companies })
+          .from(punches)
+          .innerJoin(companies, eq(companies.id, punches.companyId))
+          .where(isAnyOf(punches.id, punchIds))
+          .limit(1),
+      );
+      // A closing under way may have frozen its days just before these punches came.
+      await lockClosing(tx, company.id, 'shared');
+      const late = await findLate(tx, company, punchIds, clock.now());
+      if (late.length === 0) return;
+      const { rowCount } = await tx
+        .insert(closedPeriodPunches)
+        .values(late.map(({ punchId, period }) => ({ punchId, periodId: period.id })))
+        .onConflictDoNothing();
+      if (rowCount) await tellAdmins(tx, company, late);
+    }),
 };

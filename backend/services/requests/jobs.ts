@@ -1,3 +1,4 @@
 import type { Job } from '../job-queue';
+import { mailRequestResult } from './mail-result';
 
-export const requestJobs: Job[] = [];
+export const requestJobs: Job[] = [mailRequestResult];

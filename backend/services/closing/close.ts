@@ -1,0 +1,156 @@
+import { countToAcknowledge } from '@prumo/core/contracts/periods';
+import type { Acknowledgement, ClosingScope } from '@prumo/core/contracts/periods';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { timingEvents } from '@prumo/core/rules/punches/timing';
+import { and, sql } from 'drizzle-orm';
+import { insertMany, isAnyOf } from '../../data/bulk';
+import { lockClosing } from '../../data/closed-periods';
+import type { Queryable, Transaction } from '../../data/database';
+import { onlyRow } from '../../data/errors';
+import { employees, teams } from '../../models/people';
+import { periodMembers, periods } from '../../models/periods';
+import { accountOf } from '../account-of';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { freezeDays } from '../hours/settlement/freeze';
+import { logChanges } from '../log-changes';
+import { factsOf } from '../requests/log-entries';
+import { endOfScope } from './exception-sources';
+import { countExceptions, settleScope } from './exceptions';
+import { mirrorHashOf } from './mirror-hash';
+import { readPeriod } from './read';
+import { askToSign } from './reminders';
+import {
+  closedInScope,
+  periodIdOf,
+  reachScope,
+  scopeOfPeriod,
+  selectOpenPeople,
+  type DatedScope,
+} from './scope';
+
+/** Bounds the days held in memory, and how long punches wait for the event loop. */
+const FROZEN_AT_ONCE = 200;
+
+/** From then on any punch for the month arrives marked offline, and so is checked against closings. */
+async function assertOver(db: Queryable, actor: Actor, scope: DatedScope) {
+  const { rows } = await db.execute<{ end: string }>(
+    sql`select to_json(${endOfScope(db, actor, scope)}) as end`,
+  );
+  if (!timingEvents(Date.parse(onlyRow(rows).end), actor.now, false).includes('offline')) {
+    throw new Refusal('period_not_over', { to: scope.to });
+  }
+}
+
+async function assertClosable(
+  db: Queryable,
+  actor: Actor,
+  scope: DatedScope,
+  given: Acknowledgement,
+) {
+  await assertOver(db, actor, scope);
+  const counts = await countExceptions(db, actor, scope);
+  if (counts.pending_request > 0)
+    throw new Refusal('pending_requests', { count: counts.pending_request });
+  const count = countToAcknowledge(counts);
+  if (count > (given.acknowledged ? (given.exceptionsSeen ?? count) : 0)) {
+    throw new Refusal('exceptions_not_acknowledged', { count, field: 'acknowledged' });
+  }
+  return count;
+}
+
+async function findOpenTeams(tx: Transaction, actor: Actor, scope: DatedScope, teamIds: string[]) {
+  const isOpen = sql`not exists (select from ${periods}
+    where ${periods.teamId} = ${teams.id} and ${closedInScope(actor, scope)})`;
+  const found = await tx
+    .select()
+    .from(teams)
+    .where(and(isAnyOf(teams.id, teamIds), isOpen));
+  if (found.length === 0) throw new Refusal('period_already_closed');
+  return found.map(({ id, name }) => ({ id: periodIdOf(id, scope.month), teamId: id, name }));
+}
+
+async function closeLocked(tx: Transaction, actor: Actor, asked: ClosingScope & Acknowledgement) {
+  const scope = await reachScope(tx, actor, asked);
+  const { month, from, to } = scope;
+  const people = await selectOpenPeople(tx, actor, scope).orderBy(employees.id);
+  const teamIds = scope.teamId ? [scope.teamId] : [...new Set(people.map(({ teamId }) => teamId))];
+  const closing = await findOpenTeams(tx, actor, scope, teamIds);
+
+  for (let first = 0; first < people.length; first += FROZEN_AT_ONCE) {
+    const ids = people.slice(first, first + FROZEN_AT_ONCE).map(({ id }) => id);
+    await freezeDays(tx, actor, ids, { from, to });
+  }
+  // Punches never wait for a closing, so only the frozen days say what is being accepted.
+  const acknowledged = await assertClosable(tx, actor, scope, asked);
+
+  const closed = {
+    companyId: actor.companyId,
+    closedAt: new Date(actor.now),
+    closedBy: accountOf(actor),
+    closedByName: actor.name,
+  };
+  await insertMany(
+    tx,
+    periods,
+    closing.map(({ id, teamId }) => ({ ...closed, id, teamId, month, from, to })),
+  );
+  const members = people.map(({ id, teamId }) => ({
+    periodId: periodIdOf(teamId, month),
+    employeeId: id,
+  }));
+  await tx.execute(sql`insert into ${periodMembers} (period_id, employee_id, mirror_hash)
+    select "periodId", "employeeId", ${mirrorHashOf(sql`"employeeId"`, scope)}
+    from json_to_recordset(${JSON.stringify(members)}::json) as member("periodId" uuid, "employeeId" uuid)`);
+
+  const changes = factsOf({
+    acknowledged,
+    teamsClosed: closing.length > 1 ? closing.length : null,
+  });
+  await logChanges(
+    tx,
+    actor,
+    closing.map(({ id, name }) => ({
+      subject: 'period',
+      action: 'closed',
+      subjectId: id,
+      subjectName: name,
+      from,
+      to,
+      changes,
+    })),
+  );
+  await askToSign(
+    tx,
+    actor,
+    isAnyOf(
+      periods.id,
+      closing.map(({ id }) => id),
+    ),
+  );
+  return { teams: closing.length, people: people.length };
+}
+
+export async function closeTeams(
+  context: Context,
+  actor: Actor,
+  asked: ClosingScope & Acknowledgement,
+) {
+  // The slow part and the usual refusals come first, while other changes to hours can still go on.
+  await assertClosable(context.db, actor, await settleScope(context, actor, asked), asked);
+  return context.db.transaction(async (tx) => {
+    await lockClosing(tx, actor.companyId, 'alone');
+    return closeLocked(tx, actor, asked);
+  });
+}
+
+export async function closeOneTeam(
+  context: Context,
+  actor: Actor,
+  periodId: string,
+  given: Acknowledgement,
+) {
+  const scope = await scopeOfPeriod(context.db, actor, periodId);
+  await closeTeams(context, actor, { ...scope, ...given });
+  return readPeriod(context.db, actor, scope);
+}

@@ -1,0 +1,67 @@
+import type { ExceptionKind } from '@prumo/core/contracts/periods';
+import { addDays } from '@prumo/core/time/calendar';
+import { instantOf } from '@prumo/core/time/zone';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../../data/database';
+import { fallsOn } from '../../data/local-days';
+import { isAnnulled } from '../../data/punch-status';
+import { settledDays } from '../../models/hours';
+import { closedPeriodPunches, driftAcceptances, punches } from '../../models/ledger';
+import { periods } from '../../models/periods';
+import { requests } from '../../models/requests';
+import { terminals } from '../../models/terminals';
+import type { Actor } from '../actor';
+import { closedInScope, selectOpenPeople, type DatedScope } from './scope';
+
+/** The stored day whose marks hold the row of `punches`, if there is one. */
+export const settledDateOfPunch = sql`(select ${settledDays.date} from ${settledDays}
+  where ${settledDays.employeeId} = ${punches.employeeId}
+    and ${settledDays.date} between ${punches.at}::date - 3 and ${punches.at}::date + 2
+    and ${settledDays.marks}::jsonb @> jsonb_build_array(jsonb_build_object('punchId', ${punches.id}))
+  limit 1)`;
+
+/** When the scope's last workday is over for everyone, night shifts included. */
+export const endOfScope = (db: Queryable, actor: Actor, scope: DatedScope) =>
+  sql`(select to_timestamp(greatest(max(${settledDays.endsAt}),
+      ${instantOf(addDays(scope.to, 1), '00:00', actor.zone)}::bigint) / 1000.0)
+    from ${settledDays} join ${selectOpenPeople(db, actor, scope)} people
+      on people.id = ${settledDays.employeeId} and ${settledDays.date} = ${scope.to})`;
+
+/** For each kind, a query of `id, employee_id, date, at`. The scope's days must be settled. */
+export function exceptionSources(db: Queryable, actor: Actor, scope: DatedScope) {
+  const { from, to } = scope;
+  const people = sql`(select id from ${selectOpenPeople(db, actor, scope)} people)`;
+  const localDateOf = (at: unknown) => sql`(${at} at time zone ${actor.zone})::date`;
+  const placedPunches = sql`select ${punches.id}, ${punches.employeeId},
+    coalesce(${settledDateOfPunch}, ${localDateOf(punches.at)}) as date, ${punches.at} from ${punches}`;
+  const doubtfulPunches = (doubt: SQL) => sql`select * from (${placedPunches}
+      where ${punches.companyId} = ${actor.companyId} and ${punches.employeeId} in ${people}
+        and ${fallsOn(punches.at, { from: addDays(from, -1), to: addDays(to, 2) }, actor.zone)}
+        and ${doubt} and not ${isAnnulled}) placed
+    where date between ${from} and ${to}`;
+  const isDrifted = sql`'clock_drift' = any(${punches.events})`;
+
+  return {
+    pending_request: sql`select id, employee_id, date, created_at as at from ${requests}
+      where company_id = ${actor.companyId} and status = 'pending'
+        and date <= ${to} and end_date >= ${from} and employee_id in ${people}`,
+    incomplete_day: sql`select employee_id as id, employee_id, date, null::timestamptz as at
+      from ${settledDays}
+      where incomplete and date between ${from} and ${to} and employee_id in ${people}`,
+    drifted_punch: doubtfulPunches(sql`${isDrifted} and not exists (
+      select from ${driftAcceptances} where ${driftAcceptances.punchId} = ${punches.id})`),
+    offline_punch: doubtfulPunches(
+      sql`${punches.source} = 'app' and 'offline' = any(${punches.events}) and not ${isDrifted}`,
+    ),
+    // One that was never enrolled has no `last_seen_at`, and holds no punches.
+    silent_terminal: sql`select id, null::uuid as employee_id,
+        ${localDateOf(terminals.lastSeenAt)} as date, last_seen_at as at
+      from ${terminals}
+      where company_id = ${actor.companyId} and active and ${actor.today > to} and exists ${people}
+        and (last_seen_at < ${endOfScope(db, actor, scope)} or queue_length > 0)`,
+    late_punch: sql`${placedPunches}
+      join ${closedPeriodPunches} on ${closedPeriodPunches.punchId} = ${punches.id}
+      join ${periods} on ${periods.id} in (select period_id from period_members where employee_id = ${punches.employeeId})
+      where ${closedInScope(actor, scope)}`,
+  } satisfies Record<ExceptionKind, SQL>;
+}

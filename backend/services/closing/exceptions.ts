@@ -1,0 +1,84 @@
+import type { QueryOf } from '@prumo/core/contracts/endpoint';
+import { exceptionKinds } from '@prumo/core/contracts/periods';
+import type {
+  ClosingScope,
+  ExceptionCounts,
+  listPeriodExceptions,
+} from '@prumo/core/contracts/periods';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Queryable } from '../../data/database';
+import { onlyRow } from '../../data/errors';
+import { keyset } from '../../data/paging';
+import { punches } from '../../models/ledger';
+import { employees } from '../../models/people';
+import { requests } from '../../models/requests';
+import { terminals } from '../../models/terminals';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { ensureSettled } from '../hours/settlement/ensure-settled';
+import { employeeInReach } from '../reach';
+import { exceptionSources } from './exception-sources';
+import { reachScope, selectOpenPeople, type DatedScope } from './scope';
+
+/** The scope with its dates, once its open days are up to date. */
+export async function settleScope(context: Context, actor: Actor, asked: ClosingScope) {
+  const scope = await reachScope(context.db, actor, asked);
+  const people = await selectOpenPeople(context.db, actor, scope);
+  await ensureSettled(
+    context.db,
+    actor,
+    people.map(({ id }) => id),
+  );
+  return scope;
+}
+
+export async function countExceptions(db: Queryable, actor: Actor, scope: DatedScope) {
+  const sources = exceptionSources(db, actor, scope);
+  const counts = exceptionKinds.map(
+    (kind) => sql`(select count(*)::int from (${sources[kind]}) found) as ${sql.identifier(kind)}`,
+  );
+  return onlyRow(
+    (await db.execute<ExceptionCounts>(sql`select ${sql.join(counts, sql`, `)}`)).rows,
+  );
+}
+
+export const summariseExceptions = async (context: Context, actor: Actor, scope: ClosingScope) =>
+  countExceptions(context.db, actor, await settleScope(context, actor, scope));
+
+/** Someone who has since moved to another manager's team is counted, but not listed. */
+export async function findExceptions(
+  context: Context,
+  actor: Actor,
+  query: QueryOf<typeof listPeriodExceptions>,
+) {
+  const { db } = context;
+  const source = exceptionSources(db, actor, await settleScope(context, actor, query))[query.kind];
+  const columns = {
+    id: punches.id,
+    employeeId: punches.employeeId,
+    date: requests.date,
+    at: punches.at,
+  };
+  const found = db.$with('found', columns).as(source);
+  const byNameAndDate = sql`concat_ws(' ', ${employees.foldedName}, ${terminals.foldedName}, ${found.date}, ${found.at})`;
+  const page = keyset(query, byNameAndDate, found.id);
+  const rows = await db
+    .with(found)
+    .select({
+      cursor: page.cursor,
+      id: found.id,
+      employeeId: employees.id,
+      name: sql<string>`coalesce(${employees.name}, ${terminals.name})`,
+      date: found.date,
+      at: sql`${found.at}`.mapWith((at: string) => new Date(at).toISOString()),
+    })
+    .from(found)
+    .leftJoin(employees, eq(employees.id, found.employeeId))
+    .leftJoin(terminals, eq(terminals.id, found.id))
+    .where(
+      and(employeeInReach(actor, employees.id)?.if(query.kind !== 'silent_terminal'), page.where),
+    )
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+  return page.pageOf(rows);
+}

@@ -1,0 +1,62 @@
+import { dayFirst } from '@prumo/core/time/calendar';
+import { localDateOf, localTimeOf } from '@prumo/core/time/zone';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Transaction } from '../../data/database';
+import { onlyRow } from '../../data/errors';
+import { accounts, memberships } from '../../models/accounts';
+import type { companies } from '../../models/companies';
+import { enqueue, type Job } from '../job-queue';
+import { sendLetter } from '../mail/letter';
+import { latePunchLetter, type LatePunchNotice } from './letters';
+
+const MOST_EXAMPLES = 20;
+
+interface LatePunch {
+  name: string;
+  at: Date;
+  period: { month: string };
+}
+
+export const mailLatePunches: Job<LatePunchNotice & { accountId: string }> = {
+  name: 'mail-late-punches',
+  async run(context, { accountId, ...notice }) {
+    const [account] = await context.db.select().from(accounts).where(eq(accounts.id, accountId));
+    if (!account?.email) return;
+    const { name, email, language } = account;
+    await sendLetter(context, { name, email, language }, latePunchLetter(language, notice));
+  },
+};
+
+export async function tellAdmins(
+  tx: Transaction,
+  company: typeof companies.$inferSelect,
+  late: LatePunch[],
+) {
+  const zone = company.timezone;
+  const notice: LatePunchNotice = {
+    companyName: company.name,
+    month: onlyRow(late).period.month,
+    count: late.length,
+    examples: late
+      .slice(0, MOST_EXAMPLES)
+      .map(({ name, at }) => [
+        name,
+        `${dayFirst(localDateOf(at.getTime(), zone))} ${localTimeOf(at.getTime(), zone)}`,
+      ]),
+  };
+  const admins = await tx
+    .select({ accountId: memberships.accountId })
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.companyId, company.id),
+        eq(memberships.role, 'admin'),
+        isNull(memberships.endsAt),
+      ),
+    );
+  await enqueue(
+    tx,
+    mailLatePunches,
+    admins.map((admin) => ({ ...admin, ...notice })),
+  );
+}

@@ -1,0 +1,114 @@
+import type { QueryOf } from '@prumo/core/contracts/endpoint';
+import type { ClosingScope, listPeriods, Period } from '@prumo/core/contracts/periods';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { payPeriod } from '@prumo/core/time/pay-period';
+import type { DateRange } from '@prumo/core/time/units';
+import { and, eq, or, sql } from 'drizzle-orm';
+import { loadPayCalendar } from '../../data/closed-periods';
+import { isMembersSignature } from '../../data/closings';
+import type { Queryable } from '../../data/database';
+import { onlyRow } from '../../data/errors';
+import { keyset } from '../../data/paging';
+import { assignmentInPeriod } from '../../data/period-people';
+import { subquery } from '../../data/subquery';
+import { assignments, employees, teams } from '../../models/people';
+import { periodMembers, periods, signatures } from '../../models/periods';
+import type { Actor } from '../actor';
+import { reachEmployee, teamInReach } from '../reach';
+import { periodIdOf } from './scope';
+import { isAwaited } from './signers';
+
+type PeriodQuery = QueryOf<typeof listPeriods>;
+
+const teamsPeople = (range: DateRange) =>
+  sql`${employees} join ${assignments} on ${assignmentInPeriod(range)}
+    where ${assignments.teamId} = ${teams.id}`;
+
+const peopleCounts = (actor: Actor, range: DateRange) =>
+  subquery<NonNullable<Period['people']>>`case when ${periods.id} is null
+    then (select json_build_object('total', count(*), 'signed', 0, 'objected', 0, 'unsigned', 0)
+      from ${teamsPeople(range)})
+    else (select json_build_object('total', count(*), 'signed', count(${signatures.id}),
+        'objected', count(${signatures.objection}), 'unsigned', count(*) filter (where ${isAwaited(actor)}))
+      from ${periodMembers} join ${employees} on ${employees.id} = ${periodMembers.employeeId}
+      left join ${signatures} on ${isMembersSignature}
+      where ${periodMembers.periodId} = ${periods.id}) end`;
+
+async function pageOfTeams(db: Queryable, actor: Actor, query: PeriodQuery, range: DateRange) {
+  const personId = query.employeeId ?? actor.employeeId;
+  const holdsPerson = sql`exists (select from ${teamsPeople(range)} and ${employees.id} = ${personId})`;
+  const isLed = subquery<boolean>`${teamInReach(actor, teams.id) ?? sql`true`}`;
+  const page = keyset(query, teams.foldedName, teams.id);
+  const rows = await db
+    .select({
+      cursor: page.cursor,
+      team: teams,
+      closing: periods,
+      member: periodMembers,
+      signature: signatures,
+      people: peopleCounts(actor, range),
+      isLed,
+    })
+    .from(teams)
+    .leftJoin(
+      periods,
+      and(
+        eq(periods.companyId, teams.companyId),
+        eq(periods.teamId, teams.id),
+        eq(periods.month, query.month),
+      ),
+    )
+    .leftJoin(
+      periodMembers,
+      sql`${periodMembers.periodId} = ${periods.id} and ${periodMembers.employeeId} = ${personId}`,
+    )
+    .leftJoin(signatures, isMembersSignature)
+    .where(
+      and(
+        eq(teams.companyId, actor.companyId),
+        query.employeeId ? holdsPerson : or(isLed, holdsPerson),
+        query.teamId
+          ? eq(teams.id, query.teamId)
+          : sql`(${periods.id} is not null or exists (select from ${teamsPeople(range)}))`,
+        page.where,
+      ),
+    )
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+  return page.pageOf(rows);
+}
+
+/** Unless it is asked for by id, an open team with nobody in the month is left out. */
+export async function findPeriods(db: Queryable, actor: Actor, query: PeriodQuery) {
+  const { month } = query;
+  if (query.employeeId) await reachEmployee(db, actor, query.employeeId);
+  const range = payPeriod(month, await loadPayCalendar(db, actor.companyId));
+  const { items: rows, nextCursor } = await pageOfTeams(db, actor, query, range);
+  if (query.teamId && rows.length === 0) throw new Refusal('access_denied');
+
+  const items = rows.map(({ team, closing, member, signature, people, isLed }): Period => {
+    const allSigned = people.signed > 0 && people.unsigned === 0;
+    return {
+      id: periodIdOf(team.id, month),
+      companyId: team.companyId,
+      teamId: team.id,
+      teamName: team.name,
+      month,
+      ...range,
+      status: closing ? (allSigned ? 'signed' : 'closed') : 'open',
+      closedBy: closing && closing.closedBy,
+      closedByName: closing && closing.closedByName,
+      closedAt: closing && closing.closedAt.toISOString(),
+      people: isLed ? people : null,
+      member: member && {
+        ...member,
+        signedAt: signature && signature.signedAt.toISOString(),
+        objection: signature && signature.objection,
+      },
+    };
+  });
+  return { items, nextCursor };
+}
+
+export const readPeriod = async (db: Queryable, actor: Actor, scope: Required<ClosingScope>) =>
+  onlyRow((await findPeriods(db, actor, { ...scope, limit: 1 })).items);

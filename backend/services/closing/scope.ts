@@ -1,0 +1,83 @@
+import * as field from '@prumo/core/contracts/fields';
+import type { ClosingScope } from '@prumo/core/contracts/periods';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
+import type { DateRange, LocalDate, Month } from '@prumo/core/time/units';
+import { and, eq, sql, type Column } from 'drizzle-orm';
+import { loadPayCalendar } from '../../data/closed-periods';
+import type { Queryable } from '../../data/database';
+import { foundOrDenied } from '../../data/errors';
+import { assignmentInPeriod } from '../../data/period-people';
+import { assignments, employees, teams } from '../../models/people';
+import { periods } from '../../models/periods';
+import type { Actor } from '../actor';
+import { readTeam } from '../companies/teams';
+import { teamInReach } from '../reach';
+
+const TEAM_PART = 30;
+
+/** The team's id with `YYYYMM` as its last six digits, so an open period has one with no row. */
+export const periodIdOf = (teamId: string, month: Month) =>
+  teamId.slice(0, TEAM_PART) + month.replace('-', '');
+
+export async function scopeOfPeriod(db: Queryable, actor: Actor, periodId: string) {
+  const month = field.month.safeParse(`${periodId.slice(TEAM_PART, -2)}-${periodId.slice(-2)}`);
+  if (!month.success) throw new Refusal('access_denied');
+  const isTheTeam = sql`starts_with(${teams.id}::text, ${periodId.slice(0, TEAM_PART)})`;
+  const { teamId } = foundOrDenied(
+    await db
+      .select({ teamId: teams.id })
+      .from(teams)
+      .where(and(eq(teams.companyId, actor.companyId), isTheTeam)),
+  );
+  return { teamId, month: month.data };
+}
+
+export type DatedScope = ClosingScope & DateRange;
+
+export async function reachScope(
+  db: Queryable,
+  actor: Actor,
+  { month, teamId }: ClosingScope,
+): Promise<DatedScope> {
+  if (teamId) await readTeam(db, actor, teamId);
+  return { month, teamId, ...payPeriod(month, await loadPayCalendar(db, actor.companyId)) };
+}
+
+export const teamInScope = (actor: Actor, scope: ClosingScope, teamId: Column) =>
+  scope.teamId ? eq(teamId, scope.teamId) : teamInReach(actor, teamId);
+
+/** A condition on `periods`. */
+export const closedInScope = (actor: Actor, scope: ClosingScope) =>
+  and(
+    eq(periods.companyId, actor.companyId),
+    eq(periods.month, scope.month),
+    teamInScope(actor, scope, periods.teamId),
+  );
+
+/** The people whom closing the scope would freeze. */
+export const selectOpenPeople = (db: Queryable, actor: Actor, scope: DatedScope) =>
+  db
+    .select({ id: employees.id, teamId: assignments.teamId })
+    .from(employees)
+    .innerJoin(assignments, assignmentInPeriod(scope))
+    .where(
+      and(
+        eq(employees.companyId, actor.companyId),
+        teamInScope(actor, scope, assignments.teamId),
+        sql`${assignments.teamId} not in (select ${periods.teamId} from ${periods}
+          where ${closedInScope(actor, scope)})`,
+      ),
+    );
+
+/** The period that holds a person's workday, or null when they were not employed in it. */
+export async function periodIdOn(db: Queryable, actor: Actor, employeeId: string, date: LocalDate) {
+  const calendar = await loadPayCalendar(db, actor.companyId);
+  const month = payMonthOf(date, calendar);
+  const [held] = await db
+    .select({ teamId: assignments.teamId })
+    .from(employees)
+    .innerJoin(assignments, assignmentInPeriod(payPeriod(month, calendar)))
+    .where(eq(employees.id, employeeId));
+  return held ? periodIdOf(held.teamId, month) : null;
+}

@@ -1,0 +1,79 @@
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { reasonEffects } from '@prumo/core/rules/reasons';
+import { absenceTimesOverlap } from '@prumo/core/rules/requests/overlap';
+import { laterOf } from '@prumo/core/time/calendar';
+import { and, eq, gte, inArray, lte } from 'drizzle-orm';
+import { assertOpenForPunches } from '../../data/closed-periods';
+import type { Transaction } from '../../data/database';
+import type { employees } from '../../models/people';
+import { requests } from '../../models/requests';
+import type { StoredRequest } from './view';
+
+/** What a request asks for, whether or not it is stored yet. */
+export type Asked = Pick<
+  StoredRequest,
+  | 'companyId'
+  | 'employeeId'
+  | 'type'
+  | 'date'
+  | 'endDate'
+  | 'times'
+  | 'annulPunchIds'
+  | 'reasonCode'
+>;
+
+type Employment = Pick<typeof employees.$inferSelect, 'hiredOn' | 'terminatedOn'>;
+
+export const daysOf = ({ companyId, employeeId, date, endDate }: Asked) => ({
+  companyId,
+  employeeIds: [employeeId],
+  from: date,
+  to: endDate,
+});
+
+/** Checked on filing and again on approval, since the employment's dates can change in between. */
+export async function assertDatesUsable(tx: Transaction, asked: Asked, employment: Employment) {
+  const { hiredOn, terminatedOn } = employment;
+  if (asked.date < hiredOn) {
+    throw new Refusal('request_before_hiring', { field: 'date', date: hiredOn });
+  }
+  for (const field of ['date', 'endDate'] as const) {
+    if (terminatedOn && asked[field] > terminatedOn) {
+      throw new Refusal('request_after_last_day', { field, date: terminatedOn });
+    }
+    await assertOpenForPunches(tx, { ...daysOf(asked), to: asked[field] }, field);
+  }
+}
+
+/** A justification that only explains takes no time, so it can sit beside anything. */
+const coversTime = ({ type, reasonCode }: Asked) =>
+  type === 'absence' || (type === 'justification' && reasonEffects[reasonCode] !== 'explain');
+
+export async function assertNotAskedBefore(tx: Transaction, asked: Asked) {
+  const others = await tx
+    .select()
+    .from(requests)
+    .where(
+      and(
+        eq(requests.employeeId, asked.employeeId),
+        inArray(requests.status, ['pending', 'approved']),
+        lte(requests.date, asked.endDate),
+        gte(requests.endDate, asked.date),
+      ),
+    );
+  for (const other of others) {
+    if (coversTime(asked) && coversTime(other) && absenceTimesOverlap(asked.times, other.times)) {
+      throw new Refusal('absence_overlaps', {
+        field: 'date',
+        date: laterOf(asked.date, other.date),
+      });
+    }
+    if (asked.type !== 'correction' || other.type !== 'correction' || other.status !== 'pending')
+      continue;
+    for (const field of ['times', 'annulPunchIds'] as const) {
+      if (asked[field].some((value) => other[field].includes(value))) {
+        throw new Refusal('correction_already_asked', { field });
+      }
+    }
+  }
+}

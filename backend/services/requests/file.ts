@@ -1,0 +1,71 @@
+import { Refusal } from '@prumo/core/contracts/refusal';
+import type { RequestDraft } from '@prumo/core/contracts/requests';
+import { eq } from 'drizzle-orm';
+import { lockClosing } from '../../data/closed-periods';
+import type { Transaction } from '../../data/database';
+import { refuseConflicts } from '../../data/errors';
+import { employees } from '../../models/people';
+import { requests } from '../../models/requests';
+import { accountOf } from '../account-of';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { logChanges } from '../log-changes';
+import { reachEmployee } from '../reach';
+import { assertDatesUsable, assertNotAskedBefore, type Asked } from './checks';
+import { assertCorrectable, onItsWorkday } from './corrections';
+import { requestEntry } from './log-entries';
+import { readRequest } from './read';
+
+type EmployeeRow = typeof employees.$inferSelect;
+
+async function checked(tx: Transaction, actor: Actor, employee: EmployeeRow, draft: RequestDraft) {
+  const isCorrection = draft.type === 'correction';
+  const given: Asked = {
+    ...draft,
+    companyId: actor.companyId,
+    employeeId: employee.id,
+    endDate: draft.endDate ?? draft.date,
+  };
+  const asked = isCorrection ? await onItsWorkday(tx, actor, given) : given;
+  await assertDatesUsable(tx, asked, employee);
+  if (isCorrection) await assertCorrectable(tx, actor, asked);
+  await assertNotAskedBefore(tx, asked);
+  return asked;
+}
+
+export const fileRequest = (context: Context, actor: Actor, draft: RequestDraft) =>
+  context.db.transaction(async (tx) => {
+    const employeeId = draft.employeeId ?? actor.employeeId;
+    if (!employeeId) throw new Refusal('request_needs_employee', { field: 'employeeId' });
+    await lockClosing(tx, actor.companyId, 'shared');
+    const employee = await reachEmployee(tx, actor, employeeId);
+    // One person's requests are filed in turn, so that two at once cannot overlap.
+    await tx
+      .select({ id: employees.id })
+      .from(employees)
+      .where(eq(employees.id, employeeId))
+      .for('no key update');
+
+    // Before any rule, or a retry after a lost reply would be refused for overlapping itself.
+    const [known] = await tx.select().from(requests).where(eq(requests.id, draft.id));
+    if (known?.authorId === actor.accountId && known.employeeId === employeeId) {
+      return readRequest(tx, actor, known.id);
+    }
+
+    await tx
+      .insert(requests)
+      .values({
+        ...draft,
+        ...(await checked(tx, actor, employee, draft)),
+        status: 'pending',
+        authorId: accountOf(actor),
+        filedByName: employeeId === actor.employeeId ? null : actor.name,
+        createdAt: new Date(actor.now),
+      })
+      .catch(refuseConflicts({ requests_pkey: ['id_reused', 'id'] }));
+    const request = await readRequest(tx, actor, draft.id);
+    await logChanges(tx, actor, [
+      { ...requestEntry(request), action: 'created', reason: request.text },
+    ]);
+    return request;
+  });

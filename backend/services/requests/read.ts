@@ -1,0 +1,105 @@
+import type { QueryOf } from '@prumo/core/contracts/endpoint';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import type { listRequests } from '@prumo/core/contracts/requests';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { isAnyOf } from '../../data/bulk';
+import { lockClosing } from '../../data/closed-periods';
+import type { Queryable, Transaction } from '../../data/database';
+import { assignmentOn } from '../../data/dated';
+import { foundOrDenied } from '../../data/errors';
+import { keyset } from '../../data/paging';
+import { assignments } from '../../models/people';
+import { requests } from '../../models/requests';
+import type { Actor } from '../actor';
+import { readTeam } from '../companies/teams';
+import type { Context } from '../context';
+import { signedFileUrl } from '../files/signed-urls';
+import { assertNotOwnHours, employeeInReach, reachEmployee } from '../reach';
+import { presentRequest, selectRequests } from './view';
+
+type RequestQuery = QueryOf<typeof listRequests>;
+
+const requestInReach = (actor: Actor) =>
+  and(eq(requests.companyId, actor.companyId), employeeInReach(actor, requests.employeeId));
+
+const isRequest = (actor: Actor, id: string) => and(eq(requests.id, id), requestInReach(actor));
+
+export async function readRequest(db: Queryable, actor: Actor, id: string) {
+  return presentRequest(actor, foundOrDenied(await selectRequests(db).where(isRequest(actor, id))));
+}
+
+export async function assertAllInReach(db: Queryable, actor: Actor, ids: string[]) {
+  const reached = await db.$count(requests, and(isAnyOf(requests.id, ids), requestInReach(actor)));
+  if (reached < new Set(ids).size) throw new Refusal('access_denied');
+}
+
+/** Whoever comes second waits here, and then reads what the first one decided. */
+export async function lockRequest(tx: Transaction, actor: Actor, id: string) {
+  await lockClosing(tx, actor.companyId, 'shared');
+  return foundOrDenied(await tx.select().from(requests).where(isRequest(actor, id)).for('update'));
+}
+
+async function matching(db: Queryable, actor: Actor, filter: Partial<RequestQuery>) {
+  const { employeeId, teamId, type, status, date } = filter;
+  if (employeeId) await reachEmployee(db, actor, employeeId);
+  if (teamId) await readTeam(db, actor, teamId);
+  const isInTeam = sql`exists (select from ${assignments}
+    where ${assignmentOn(requests.employeeId, actor.today)} and ${assignments.teamId} = ${teamId})`;
+  return and(
+    employeeId ? eq(requests.employeeId, employeeId) : requestInReach(actor),
+    isInTeam.if(teamId),
+    type && eq(requests.type, type),
+    status && eq(requests.status, status),
+    sql`${date}::date between ${requests.date} and ${requests.endDate}`.if(date),
+  );
+}
+
+const mayReviewOwn = (db: Queryable, actor: Actor, ownId: string) =>
+  assertNotOwnHours(db, actor, ownId).then(
+    () => true,
+    (error: unknown) => {
+      if (error instanceof Refusal) return false;
+      throw error;
+    },
+  );
+
+async function awaitsReviewBy(db: Queryable, actor: Actor, filter: Partial<RequestQuery>) {
+  const pending = await matching(db, actor, { ...filter, status: 'pending' });
+  if (!actor.employeeId || (await mayReviewOwn(db, actor, actor.employeeId))) return pending;
+  return and(pending, ne(requests.employeeId, actor.employeeId));
+}
+
+async function pageOfRequests(
+  db: Queryable,
+  actor: Actor,
+  page: ReturnType<typeof keyset>,
+  condition: SQL | undefined,
+) {
+  const rows = await selectRequests(db, page.cursor)
+    .where(and(condition, page.where))
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+  const { items, nextCursor } = page.pageOf(rows);
+  return { items: items.map((row) => presentRequest(actor, row)), nextCursor };
+}
+
+export async function findRequests({ db }: Context, actor: Actor, query: RequestQuery) {
+  const page = keyset(query, requests.createdAt, requests.id, 'desc');
+  return pageOfRequests(db, actor, page, await matching(db, actor, query));
+}
+
+export async function findReviewQueue({ db }: Context, actor: Actor, query: RequestQuery) {
+  const page = keyset(query, requests.createdAt, requests.id);
+  return pageOfRequests(db, actor, page, await awaitsReviewBy(db, actor, query));
+}
+
+/** The length of the actor's review queue. */
+export async function countPendingRequests(db: Queryable, actor: Actor, teamId?: string) {
+  return db.$count(requests, await awaitsReviewBy(db, actor, { teamId }));
+}
+
+export async function linkToDocument(context: Context, actor: Actor, id: string) {
+  const { docFileId, documentType } = await readRequest(context.db, actor, id);
+  if (!docFileId || !documentType) throw new Refusal('not_found');
+  return { url: signedFileUrl(context, docFileId, 'full'), contentType: documentType };
+}

@@ -1,0 +1,99 @@
+import type { Answer } from '@prumo/core/contracts/endpoint';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import type { RequestStatus, Review, reviewRequests } from '@prumo/core/contracts/requests';
+import { eq } from 'drizzle-orm';
+import { changeOpenDays } from '../../data/closed-periods';
+import type { Transaction } from '../../data/database';
+import { markStale } from '../../data/stale-marks';
+import { requests } from '../../models/requests';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { enqueue } from '../job-queue';
+import { logChanges } from '../log-changes';
+import { assertNotOwnHours, reachEmployee } from '../reach';
+import { assertDatesUsable, daysOf } from './checks';
+import { applyCorrection } from './corrections';
+import { requestEntry } from './log-entries';
+import { mailRequestResult } from './mail-result';
+import { assertAllInReach, lockRequest, readRequest } from './read';
+import { isCallersRequest } from './view';
+
+interface Verdict {
+  decision: Exclude<RequestStatus, 'pending'>;
+  comment?: string | null;
+}
+
+async function recordVerdict(tx: Transaction, actor: Actor, id: string, verdict: Verdict) {
+  const { decision, comment = null } = verdict;
+  await tx
+    .update(requests)
+    .set({
+      status: decision,
+      comment,
+      reviewerId: actor.accountId,
+      reviewerName: actor.name,
+      reviewedAt: new Date(actor.now),
+    })
+    .where(eq(requests.id, id));
+  const request = await readRequest(tx, actor, id);
+  await logChanges(tx, actor, [{ ...requestEntry(request), action: decision, reason: comment }]);
+  await enqueue(tx, mailRequestResult, [{ requestId: id, decision }]);
+  return request;
+}
+
+export const decideRequest = (context: Context, actor: Actor, id: string, review: Review) =>
+  context.db.transaction(async (tx) => {
+    const request = await lockRequest(tx, actor, id);
+    await assertNotOwnHours(tx, actor, request.employeeId);
+    if (request.status !== 'pending') throw new Refusal('request_not_pending');
+    const decided = await recordVerdict(tx, actor, id, review);
+    if (review.decision === 'approved') {
+      await assertDatesUsable(tx, request, await reachEmployee(tx, actor, request.employeeId));
+      if (request.type === 'correction') await applyCorrection(tx, actor, request);
+      else await markStale(tx, daysOf(request));
+    }
+    return decided;
+  });
+
+/** A transaction each, so that one refusal does not undo the others. */
+export async function decideRequests(
+  context: Context,
+  actor: Actor,
+  ids: string[],
+  review: Review,
+) {
+  await assertAllInReach(context.db, actor, ids);
+  const outcome: Answer<typeof reviewRequests> = { reviewedIds: [], refused: [] };
+  for (const id of new Set(ids)) {
+    try {
+      await decideRequest(context, actor, id, review);
+      outcome.reviewedIds.push(id);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      outcome.refused.push({ id, ...error.bodyIn(actor.language) });
+    }
+  }
+  return outcome;
+}
+
+export const revokeApproval = (context: Context, actor: Actor, id: string, comment: string) =>
+  context.db.transaction(async (tx) => {
+    const request = await lockRequest(tx, actor, id);
+    await assertNotOwnHours(tx, actor, request.employeeId);
+    if (request.status !== 'approved' || request.type === 'correction') {
+      throw new Refusal('request_not_revocable');
+    }
+    await changeOpenDays(tx, daysOf(request));
+    return recordVerdict(tx, actor, id, { decision: 'cancelled', comment });
+  });
+
+export const withdrawRequest = (context: Context, actor: Actor, id: string) =>
+  context.db.transaction(async (tx) => {
+    const stored = await lockRequest(tx, actor, id);
+    if (!isCallersRequest(actor, stored)) throw new Refusal('access_denied');
+    if (stored.status !== 'pending') throw new Refusal('request_not_pending');
+    await tx.update(requests).set({ status: 'cancelled' }).where(eq(requests.id, id));
+    const request = await readRequest(tx, actor, id);
+    await logChanges(tx, actor, [{ ...requestEntry(request), action: 'cancelled' }]);
+    return request;
+  });
