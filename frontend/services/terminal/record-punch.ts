@@ -46,17 +46,23 @@ export async function recordPunch(
   if (found.verdict === 'locked') return { kind: 'locked', waitMin: found.waitMin };
 
   const { id: employeeId, name, registration } = found.holder;
-  const photo = await orNullAfter(CAMERA_PATIENCE_MS, takePhoto());
-  const id = newId();
-  const photoFileId = photo && newId();
-  const draft = { id, at: isoOf(at), method, employeeId, clockWentBack, photoFileId };
-  try {
-    const nsrCounter = await counter.withNext((next) =>
-      outbox.addPunch({ ...draft, nsrCounter: next }, photo),
-    );
-    return { kind: 'recorded', punch: { id, at, name, registration, nsrCounter }, photo };
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    return error.code === 'outbox_full' ? { kind: 'queue_full' } : { kind: 'repeated', name };
+  const draft = { id: newId(), at: isoOf(at), method, employeeId, clockWentBack };
+
+  async function store(photo: FileContent | null): Promise<Outcome> {
+    try {
+      const nsrCounter = await counter.withNext((next) =>
+        outbox.addPunch({ ...draft, nsrCounter: next, photoFileId: photo && newId() }, photo),
+      );
+      const punch = { id: draft.id, at, name, registration, nsrCounter };
+      return { kind: 'recorded', punch, photo };
+    } catch (error) {
+      if (error instanceof Refusal) {
+        return error.code === 'outbox_full' ? { kind: 'queue_full' } : { kind: 'repeated', name };
+      }
+      // A disk too full for a photo may still have room for the punch.
+      if (photo) return store(null);
+      throw error;
+    }
   }
+  return store(await orNullAfter(CAMERA_PATIENCE_MS, takePhoto()));
 }

@@ -1,0 +1,62 @@
+import { memoryKeyVault, startHeadlessTerminal } from '@prumo/dev/server/headless-terminal';
+import { drawPortrait } from '@prumo/dev/server/sample/portraits';
+import { waitingIn } from '@prumo/frontend/services/outbox/status';
+import { openTestDatabase } from '@prumo/frontend/services/storage/database.fixtures';
+import { expect, onTestFinished } from 'vitest';
+import { foundCompany } from '../support/company';
+import { saoPaulo } from '../support/server';
+
+export const TAG = '04A21B9C';
+
+const portrait = { base64: (await drawPortrait(1)).toString('base64'), contentType: 'image/jpeg' };
+const workingCamera = async () => portrait;
+
+/** The app's terminal at a new company's gate, checked in once. Maria has a tag and the PIN 0042. */
+export async function openGate(server) {
+  const company = await foundCompany(server);
+  const maria = await company.addEmployee({ registration: '00017', pin: '0042', nfcTagId: TAG });
+  const { id, client } = await company.addTerminal('Portaria');
+  await company.admin.patch(`/terminals/${id}`, { adminPin: '7531' });
+
+  let now = server.clock.now();
+  const tablet = {
+    client,
+    clock: { now: () => now },
+    database: await openTestDatabase(),
+    keyVault: memoryKeyVault(),
+    online: true,
+  };
+  const outbox = () => gate.kiosk.surroundings.outbox;
+  const gate = {
+    id,
+    company,
+    maria,
+    tablet,
+    kiosk: await startHeadlessTerminal(tablet),
+    setTime(localTime) {
+      now = Date.parse(saoPaulo(localTime));
+      server.setTime(localTime);
+    },
+    tap: (value = TAG, camera = workingCamera) =>
+      gate.kiosk.punch({ method: 'nfc', value }, camera),
+    scan: (value) => gate.kiosk.punch({ method: 'qr', value }, workingCamera),
+    type: (value, pin) => gate.kiosk.punch({ method: 'registration', value, pin }, workingCamera),
+    changeMaria: (change) => company.admin.patch(`/employees/${maria.id}`, change),
+    qrTokenOf: async (employee) =>
+      (await server.sql('select qr_token from employees where id = $1', [employee.id]))[0].qr_token,
+    async restart() {
+      outbox().stop();
+      gate.kiosk = await startHeadlessTerminal(tablet);
+    },
+    /** The company's punches, once the network is back and the queue is empty. */
+    async ledger() {
+      tablet.online = true;
+      outbox().retryNow();
+      await expect.poll(() => waitingIn(outbox().status.getState())).toBe(0);
+      return (await company.admin.get('/punches?month=2027-04')).items;
+    },
+  };
+  onTestFinished(() => outbox().stop());
+  await gate.kiosk.checkIn();
+  return gate;
+}
