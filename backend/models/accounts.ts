@@ -55,7 +55,10 @@ export const sessions = pgTable(
     generation: integer().notNull().default(0),
     rotatedAt: moment().notNull(),
   },
-  (table) => [index('sessions_by_account').on(table.accountId)],
+  (table) => [
+    index('sessions_by_account').on(table.accountId),
+    index('sessions_by_terminal').on(table.terminalId),
+  ],
 );
 
 /** Single-use secrets, stored hashed. Using one deletes it. */

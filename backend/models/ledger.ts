@@ -1,5 +1,6 @@
 import { punchEvents, punchMethods, punchSources } from '@prumo/core/contracts/punches';
 import type { Site } from '@prumo/core/rules/punches/geofence';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -14,6 +15,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { moment } from './columns';
 import { owningCompany } from './companies';
+import { periods } from './periods';
 
 /** Where a company's ledger ends. Whoever appends locks this row, which keeps the numbers gapless. */
 export const ledgerHeads = pgTable('ledger_heads', {
@@ -59,6 +61,7 @@ export const punches = pgTable(
     unique('punches_nsr').on(table.companyId, table.nsr),
     index('punches_by_employee').on(table.employeeId, table.at),
     index('punches_by_time').on(table.companyId, table.at),
+    index('punches_by_arrival').using('brin', table.receivedAt),
   ],
 );
 
@@ -83,7 +86,14 @@ export const ledgerRecords = pgTable(
     authorCpf: text().notNull(),
     content: jsonb().$type<LedgerRecord>().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.companyId, table.nsr] })],
+  (table) => [
+    primaryKey({ columns: [table.companyId, table.nsr] }),
+    index('ledger_records_by_employee').on(
+      table.companyId,
+      sql`(content->>'employeeId')`,
+      table.nsr,
+    ),
+  ],
 );
 
 const punchKey = () =>
@@ -104,7 +114,12 @@ export const annulments = pgTable('annulments', { ...verdict(), reason: text().n
 export const driftAcceptances = pgTable('drift_acceptances', verdict());
 
 /** Punches that arrived after their month was closed, and so are not in its figures. */
-export const closedPeriodPunches = pgTable('closed_period_punches', { punchId: punchKey() });
+export const closedPeriodPunches = pgTable('closed_period_punches', {
+  punchId: punchKey(),
+  periodId: uuid()
+    .notNull()
+    .references(() => periods.id, { onDelete: 'cascade' }),
+});
 
 /** Photo and position, kept outside the ledger and its hashes so that they can be erased. */
 export const punchEvidence = pgTable('punch_evidence', {

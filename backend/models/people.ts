@@ -60,7 +60,7 @@ export const employees = pgTable(
     invitedAt: moment(),
     pinHash: text(),
     nfcTagId: text(),
-    qrToken: text().notNull(),
+    qrToken: text().notNull().unique('employees_qr'),
   },
   (table) => [
     unique('employees_registration').on(table.companyId, table.registration),
