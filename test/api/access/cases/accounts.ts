@@ -35,5 +35,6 @@ export default {
     input: ({ company }) => ({ body: companyDetails({ cnpj: company.cnpj }) }),
   },
   'GET /company': { allowed: anyPerson },
+  'GET /company/counts': { allowed: anyAdmin },
   'PATCH /company': { allowed: anyAdmin, input: () => ({ body: { address: 'Rua Nova, 1' } }) },
 };

@@ -1,0 +1,1 @@
+module.exports = require('@prumo/frontend/metro.config.cjs');

@@ -1,0 +1,95 @@
+import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import { CommonActions, getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ScreenBoundary } from '../components/layouts/ScreenBoundary';
+import { AccessDenied } from '../components/layouts/States';
+import { DrawerMenu } from '../components/navigation/DrawerMenu';
+import { Header } from '../components/navigation/Header';
+import { useAppTheme } from '../hooks/useAppTheme';
+import { useLayout } from '../hooks/useLayout';
+import { useMember } from '../hooks/useMember';
+import { ParentScreenContext, type ScreenName } from '../hooks/useScreens';
+import { useFreshProfile } from '../hooks/useSignIn';
+import { useTexts } from '../hooks/useTexts';
+import { navigationTexts } from '../locales/navigation';
+import { screenTitles } from '../locales/screen-titles';
+import { memberScreens } from './member-screens';
+import { menuFor, menuItemOf } from './menu';
+import { navigationRef } from './navigation-ref';
+
+const Drawer = createDrawerNavigator();
+const Stack = createNativeStackNavigator();
+
+const DRAWER_WIDTH = 264;
+
+function Pages() {
+  const titleOf = useTexts(screenTitles);
+  const { can } = useMember();
+  return (
+    <Stack.Navigator>
+      {memberScreens.map(({ name, component, access, parent }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={!access || can(access) ? component : AccessDenied}
+          options={{
+            title: titleOf(name),
+            header: ({ options, navigation }) => (
+              <ParentScreenContext value={parent ?? 'Home'}>
+                <Header
+                  title={options.title}
+                  nested={Boolean(parent) || navigation.getState().index > 1}
+                />
+              </ParentScreenContext>
+            ),
+          }}
+          layout={({ children }) => (
+            <ParentScreenContext value={parent ?? 'Home'}>
+              <ScreenBoundary>{children}</ScreenBoundary>
+            </ParentScreenContext>
+          )}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+function Menu({ state, navigation }: DrawerContentComponentProps) {
+  const [pages] = state.routes;
+  const current = (pages && getFocusedRouteNameFromRoute(pages)) ?? 'Home';
+  const open = (name: ScreenName) => {
+    // Home stays underneath, so that Android's Back leads there before it leaves the app.
+    const home = pages?.state?.routes.find((route) => route.name === 'Home');
+    const routes = [{ name: 'Home', key: home?.key }, ...(name === 'Home' ? [] : [{ name }])];
+    navigationRef.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
+    navigation.closeDrawer();
+  };
+  return <DrawerMenu groups={menuFor(useMember())} current={menuItemOf(current)} onOpen={open} />;
+}
+
+export function MemberShell() {
+  const t = useTexts(navigationTexts);
+  const { colors } = useAppTheme();
+  const { wide } = useLayout();
+  useFreshProfile();
+  return (
+    <Drawer.Navigator
+      drawerContent={(props) => <Menu {...props} />}
+      screenOptions={{
+        headerShown: false,
+        drawerType: wide ? 'permanent' : 'front',
+        // The edge swipe is left to going back.
+        swipeEnabled: false,
+        overlayColor: colors.backdrop,
+        overlayAccessibilityLabel: t('closeMenu'),
+        drawerStyle: {
+          width: wide ? DRAWER_WIDTH : DRAWER_WIDTH + 36,
+          borderRightWidth: 0,
+          backgroundColor: colors.brand,
+        },
+      }}
+    >
+      <Drawer.Screen name="Pages" component={Pages} />
+    </Drawer.Navigator>
+  );
+}

@@ -1,0 +1,32 @@
+import { onDemand } from '../../components/layouts/onDemand';
+import { EmployeeHome } from '../../components/screens/home/EmployeeHome';
+import { NotFoundScreen } from '../../components/screens/NotFoundScreen';
+import { useMember } from '../../hooks/useMember';
+import type { ScreenDefinition } from '../screen-definition';
+
+declare global {
+  interface ScreenParams {
+    Profile: undefined;
+    NotFound: undefined;
+  }
+}
+
+const AdminHome = onDemand(() => import('../../components/screens/setup/AdminHome'), 'AdminHome');
+
+function Home() {
+  return useMember().employeeId ? <EmployeeHome /> : <AdminHome />;
+}
+
+export const ownScreens: ScreenDefinition[] = [
+  { name: 'Home', path: '', component: Home },
+  {
+    name: 'Profile',
+    path: 'profile',
+    parent: 'Home',
+    component: onDemand(
+      () => import('../../components/screens/profile/ProfileScreen'),
+      'ProfileScreen',
+    ),
+  },
+  { name: 'NotFound', path: '*', component: NotFoundScreen },
+];

@@ -1,0 +1,43 @@
+import type { MenuGroup } from '../components/navigation/DrawerMenu';
+import { screenIcons, type MenuScreen } from '../constants/screen-icons';
+import type { useMember } from '../hooks/useMember';
+import type { ScreenName } from '../hooks/useScreens';
+import { memberScreens } from './member-screens';
+
+const ownHours: MenuScreen[] = ['Punch', 'Records', 'Mirror', 'Bank', 'Requests'];
+
+const definitionOf = (name: string | undefined) =>
+  memberScreens.find((screen) => screen.name === name);
+
+export function menuFor({ employeeId, can }: ReturnType<typeof useMember>): MenuGroup[] {
+  const group = (id: MenuGroup['id'], names: MenuScreen[]): MenuGroup => ({
+    id,
+    screens: names.filter((name) => {
+      const access = definitionOf(name)?.access;
+      return !access || can(access);
+    }),
+  });
+  // An admin who is not an employee has no hours, but still opens other people's.
+  const othersHours: MenuScreen[] = employeeId ? [] : ['Mirror', 'Bank'];
+  return [
+    group('personal', ['Home', ...(employeeId ? ownHours : [])]),
+    group('management', ['Dashboard', 'Approvals', 'Monitor', 'Events', ...othersHours]),
+    group('monthEnd', ['Closing', 'Reports', 'Payroll', 'Inspection']),
+    group('records', [
+      'Employees',
+      'Teams',
+      'Positions',
+      'Shifts',
+      'Holidays',
+      'Vacations',
+      'Terminals',
+    ]),
+    group('company', ['Company', 'Parameters', 'Compliance', 'Audit', 'ChangeLog']),
+  ].filter(({ screens }) => screens.length > 0);
+}
+
+/** The menu item that is lit while a screen is open: its own, or its nearest parent's. */
+export function menuItemOf(name: string | undefined): ScreenName | undefined {
+  const screen = definitionOf(name);
+  return screen && (screen.name in screenIcons ? screen.name : menuItemOf(screen.parent));
+}

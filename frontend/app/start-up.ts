@@ -1,0 +1,33 @@
+import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { loadAsync as loadFonts } from 'expo-font';
+import { Platform } from 'react-native';
+import { i18n } from '../locales/texts';
+import { refetchOnReconnect } from '../services/api/query-client';
+import { finishSignOut } from '../services/api/session-keeper';
+import { onReconnect, watchConnectivity } from '../services/connectivity';
+import { usePreferences } from '../stores/preferences';
+import { useSession } from '../stores/session';
+
+const documentLanguages = { pt: 'pt-BR', en: 'en' };
+
+function applyLanguage() {
+  const { language } = usePreferences.getState();
+  void i18n.changeLanguage(language);
+  if (Platform.OS === 'web') document.documentElement.lang = documentLanguages[language];
+}
+
+/** Needs no network. A font or a stored setting that fails to load does not stop the app. */
+export async function startUp(): Promise<void> {
+  watchConnectivity();
+  refetchOnReconnect();
+  await Promise.allSettled([
+    loadFonts({ Nunito_400Regular, Nunito_700Bold }),
+    usePreferences.persist.rehydrate(),
+    useSession.persist.rehydrate(),
+  ]);
+  applyLanguage();
+  usePreferences.subscribe(applyLanguage);
+  void finishSignOut();
+  onReconnect(() => void finishSignOut());
+}

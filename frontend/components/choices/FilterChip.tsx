@@ -1,0 +1,60 @@
+import check from '@iconify-icons/mdi/check';
+import menuDown from '@iconify-icons/mdi/menu-down';
+import { radii, TOUCH_TARGET } from '../../constants/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { Icon, type Glyph } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { Row } from '../layouts/Stack';
+
+interface Props {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  icon?: Glyph;
+  /** It opens a list of choices, instead of switching on and off. */
+  opens?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function FilterChip({ label, selected, onPress, icon, opens, accessibilityLabel }: Props) {
+  const { colors } = useAppTheme();
+  const ink = selected ? colors.onSecondaryContainer : colors.onSurfaceVariant;
+  const leading = selected && !opens ? check : icon;
+  return (
+    <Touchable
+      {...(!opens && { role: 'checkbox', 'aria-checked': selected })}
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={{
+        minHeight: TOUCH_TARGET,
+        maxWidth: '100%',
+        justifyContent: 'center',
+        borderRadius: radii.field,
+      }}
+    >
+      <Row
+        gap={6}
+        style={[
+          {
+            minHeight: 36,
+            paddingHorizontal: 12,
+            borderRadius: radii.field,
+            borderWidth: 1,
+            borderColor: colors.outline,
+          },
+          selected && {
+            borderColor: colors.secondaryContainer,
+            backgroundColor: colors.secondaryContainer,
+          },
+        ]}
+      >
+        {leading && <Icon icon={leading} size={18} color={ink} />}
+        <Text variant="labelLarge" color={ink}>
+          {label}
+        </Text>
+        {opens && <Icon icon={menuDown} size={18} color={ink} />}
+      </Row>
+    </Touchable>
+  );
+}

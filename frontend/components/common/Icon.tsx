@@ -1,0 +1,30 @@
+import Svg, { Path } from 'react-native-svg';
+import type { Tone } from '../../constants/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+
+/** An icon of `@iconify-icons/mdi`. Each is its own module, so the app ships only those it shows. */
+export interface Glyph {
+  body: string;
+}
+
+interface Props {
+  icon: Glyph;
+  size?: number;
+  tone?: Tone;
+  color?: string;
+}
+
+/** Decorative: whatever holds it carries the name. */
+export function Icon({ icon, size = 24, tone = 'neutral', color }: Props) {
+  const { tones } = useAppTheme();
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={{ flexShrink: 0 }}>
+      <Path d={/ d="([^"]+)"/.exec(icon.body)?.[1]} fill={color ?? tones[tone].color} />
+    </Svg>
+  );
+}
+
+/** For the `icon` of a Paper component. */
+export const paperIcon = (icon: Glyph) => (props: { size: number; color: string }) => (
+  <Icon icon={icon} size={props.size} color={props.color} />
+);

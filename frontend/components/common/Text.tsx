@@ -1,0 +1,36 @@
+import type { ComponentProps } from 'react';
+import { Text as PaperText } from 'react-native-paper';
+import { fontFamilies, type Tone } from '../../constants/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+
+type Props = ComponentProps<typeof PaperText> & {
+  /** `neutral` is secondary text. */
+  tone?: Tone;
+  color?: string;
+  bold?: boolean;
+  center?: boolean;
+  /** Takes the free width of a row. */
+  fill?: boolean;
+};
+
+export function Text({ tone, color, bold, center, fill, style, ...props }: Props) {
+  const { tones, colors } = useAppTheme();
+  return (
+    <PaperText
+      variant="bodyMedium"
+      {...props}
+      style={[
+        { color: color ?? (tone ? tones[tone].color : colors.onSurface), flexShrink: 1 },
+        bold && { fontFamily: fontFamilies.bold },
+        center && { textAlign: 'center' },
+        fill && { flex: 1 },
+        style,
+      ]}
+    />
+  );
+}
+
+/** Heads a part of a page. */
+export const Heading = (props: Props) => (
+  <Text role="heading" aria-level={2} variant="titleMedium" {...props} />
+);

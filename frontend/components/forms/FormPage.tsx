@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useLayout } from '../../hooks/useLayout';
+import { useTexts } from '../../hooks/useTexts';
+import { commonTexts } from '../../locales/common';
+import { Button } from '../common/Button';
+import { Callout } from '../common/Callout';
+import { Page, usePageStyle, type PageProps } from '../layouts/Page';
+import { Row, Stack } from '../layouts/Stack';
+import { UnsavedGuard } from './UnsavedGuard';
+
+export interface Submittable {
+  submit: () => void;
+  busy: boolean;
+  unsaved: boolean;
+  failure: string | undefined;
+}
+
+type Props = PageProps & {
+  form: Submittable;
+  submitLabel?: string;
+  /** A quieter button beside the main one. */
+  secondary?: ReactNode;
+};
+
+/** A form whose button stays in view under the scrolling fields, also above the keyboard. */
+export function FormPage({ form, submitLabel, secondary, ...page }: Props) {
+  const t = useTexts(commonTexts);
+  const { colors } = useAppTheme();
+  const { wide } = useLayout();
+  const paddingBottom = 12 + useSafeAreaInsets().bottom;
+  return (
+    <>
+      <Page {...page} />
+      <View
+        style={{
+          borderTopWidth: 1,
+          borderColor: colors.outlineVariant,
+          backgroundColor: colors.surface,
+        }}
+      >
+        <Stack style={[usePageStyle(page.width), { flexGrow: 0, paddingTop: 12, paddingBottom }]}>
+          <Callout tone="danger" text={form.failure} />
+          <Row wrap justify={secondary ? 'space-between' : 'flex-end'}>
+            {secondary}
+            <Button
+              label={submitLabel ?? t('save')}
+              busy={form.busy}
+              onPress={form.submit}
+              style={{ minWidth: 160, flexGrow: wide ? 0 : 1 }}
+            />
+          </Row>
+        </Stack>
+      </View>
+      <UnsavedGuard unsaved={form.unsaved} />
+    </>
+  );
+}
+
+/** The foot of a short form that sits in a card or a field set. */
+export const SubmitButton = ({ form, label }: { form: Submittable; label: string }) => (
+  <>
+    <Callout tone="danger" text={form.failure} />
+    <Button label={label} busy={form.busy} onPress={form.submit} />
+  </>
+);

@@ -1,0 +1,112 @@
+import type { Endpoint } from '@prumo/core/contracts/endpoint';
+import { useLayoutEffect, type ReactNode } from 'react';
+import type { DefaultValues, FieldValues } from 'react-hook-form';
+import type { ZodType } from 'zod';
+import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { useSchemaForm, type SchemaForm } from '../../hooks/useSchemaForm';
+import { useGoBack, useParams, useScreens } from '../../hooks/useScreens';
+import { useTexts } from '../../hooks/useTexts';
+import { commonTexts } from '../../locales/common';
+import { notify } from '../../stores/notices';
+import { Callout } from '../common/Callout';
+import { Loaded } from '../layouts/States';
+import { ActiveToggle, type DeactivationTexts } from './ActiveToggle';
+import { FormPage } from './FormPage';
+
+interface StoredRecord {
+  id: string;
+  active: boolean;
+}
+
+type Answering<Item> = Endpoint & { response: ZodType<Item> };
+
+interface Props<Item, Input extends FieldValues, Output> {
+  endpoints: Record<'get' | 'create' | 'update', Answering<Item>>;
+  schema: ZodType<Output, Input>;
+  /** The header's title while the record is new. */
+  newTitle: string;
+  /** What the form starts with: the record's values, or a new one's. */
+  valuesOf: (record: NoInfer<Item> | undefined) => NoInfer<DefaultValues<Input>>;
+  children: (
+    form: SchemaForm<NoInfer<Input>, NoInfer<Output>>,
+    record: NoInfer<Item> | undefined,
+  ) => ReactNode;
+  deactivation?: DeactivationTexts;
+  /** In place of the deactivate and reactivate button. */
+  renderStatusAction?: (record: NoInfer<Item>) => ReactNode;
+  /** In place of going back to the list after creating. */
+  onCreated?: (record: NoInfer<Item>) => void;
+}
+
+/** Only what was edited is sent, so that a save undoes neither a scheduled change nor a colleague's. */
+function editedPart(parsed: object, typed: FieldValues, initial: FieldValues = {}) {
+  const isEdited = (name: string) => JSON.stringify(typed[name]) !== JSON.stringify(initial[name]);
+  return Object.fromEntries(
+    Object.entries(parsed).filter(([name]) => name === 'effectiveFrom' || isEdited(name)),
+  );
+}
+
+function RecordForm<Item extends StoredRecord, Input extends FieldValues, Output extends object>({
+  record,
+  ...props
+}: Props<Item, Input, Output> & { record?: Item }) {
+  const t = useTexts(commonTexts);
+  const goBack = useGoBack();
+  const create = useApiMutation<Answering<unknown>>(props.endpoints.create);
+  const update = useApiMutation<Answering<unknown>>(props.endpoints.update);
+  const change = (body: object) => update.mutateAsync({ params: { id: record?.id }, body });
+
+  const form: SchemaForm<Input, Output> = useSchemaForm({
+    schema: props.schema,
+    defaultValues: props.valuesOf(record),
+    async onSubmit(body) {
+      const saved = await (record
+        ? change(editedPart(body, form.getValues(), form.formState.defaultValues))
+        : create.mutateAsync({ body }));
+      notify(t(record ? 'saved' : 'created'));
+      if (!record && props.onCreated) props.onCreated(saved as Item);
+      else goBack();
+    },
+  });
+
+  const statusAction =
+    record &&
+    (props.renderStatusAction?.(record) ?? (
+      <ActiveToggle
+        active={record.active}
+        setActive={(active) => change({ active })}
+        texts={props.deactivation}
+      />
+    ));
+  return (
+    <FormPage form={form} secondary={statusAction}>
+      {record?.active === false && <Callout tone="warning" text={t('isInactive')} />}
+      {props.children(form, record)}
+    </FormPage>
+  );
+}
+
+/** The editor of an admin list: creates, or with the screen's `id` edits and deactivates. */
+export function RecordEditor<
+  Item extends StoredRecord,
+  Input extends FieldValues,
+  Output extends object,
+>(props: Props<Item, Input, Output>) {
+  const { id } = useParams<'TeamEditor'>();
+  const screens = useScreens();
+  const query = useApiQuery<Answering<unknown>>(
+    props.endpoints.get,
+    { params: { id } },
+    { enabled: Boolean(id), gcTime: 0 },
+  );
+  useLayoutEffect(() => {
+    if (!id) screens.setOptions({ title: props.newTitle });
+  }, [id, screens, props.newTitle]);
+
+  if (!id) return <RecordForm {...props} />;
+  return (
+    <Loaded query={query}>
+      {(record) => <RecordForm key={id} {...props} record={record as Item} />}
+    </Loaded>
+  );
+}

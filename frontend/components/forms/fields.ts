@@ -1,0 +1,24 @@
+import { OptionCards } from '../choices/OptionCards';
+import { RecordMultiSelect, RecordSelect } from '../choices/RecordSelect';
+import { Segments } from '../choices/Segments';
+import { Select } from '../choices/Select';
+import { Checkbox, Switch } from '../choices/Toggles';
+import { DateInput, TimeInput } from '../inputs/DateInput';
+import { NumberInput } from '../inputs/NumberInput';
+import { PasswordInput } from '../inputs/PasswordInput';
+import { EmailInput, TextInput } from '../inputs/TextInput';
+import { asField } from './asField';
+
+export const TextField = asField(TextInput);
+export const EmailField = asField(EmailInput);
+export const PasswordField = asField(PasswordInput);
+export const NumberField = asField(NumberInput);
+export const DateField = asField(DateInput);
+export const TimeField = asField(TimeInput);
+export const SwitchField = asField(Switch);
+export const CheckboxField = asField(Checkbox);
+export const SegmentsField = asField(Segments<string>);
+export const OptionCardsField = asField(OptionCards<string>);
+export const SelectField = asField(Select<string>);
+export const RecordField = asField(RecordSelect);
+export const RecordsField = asField(RecordMultiSelect);

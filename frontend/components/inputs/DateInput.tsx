@@ -1,0 +1,54 @@
+import calendar from '@iconify-icons/mdi/calendar-outline';
+import { dayFirst } from '@prumo/core/time/calendar';
+import { useState } from 'react';
+import { useTexts } from '../../hooks/useTexts';
+import { commonTexts } from '../../locales/common';
+import { IconButton } from '../common/Button';
+import { onDemand } from '../layouts/onDemand';
+import { Dialog } from '../modals/Dialog';
+import { TextInput, type TextInputProps } from './TextInput';
+
+const MonthCalendar = onDemand(() => import('./MonthCalendar'), 'MonthCalendar');
+
+const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
+
+/** Typed day first, or picked. The value is `YYYY-MM-DD`, or the bare text while it is unfinished. */
+export function DateInput({ value, onChange, ...props }: TextInputProps) {
+  const t = useTexts(commonTexts);
+  const [picking, setPicking] = useState(false);
+  const date = value && ISO_DATE.test(value) ? value : undefined;
+  return (
+    <>
+      <TextInput
+        {...props}
+        mask="date"
+        placeholder={t('datePlaceholder')}
+        value={date ? dayFirst(date) : value}
+        onChange={(text) => onChange(text.replace(/^(\d\d)\/(\d\d)\/(\d{4})$/, '$3-$2-$1'))}
+        trailing={
+          <IconButton
+            icon={calendar}
+            label={t('openCalendar')}
+            disabled={props.disabled}
+            onPress={() => setPicking(true)}
+          />
+        }
+      />
+      {picking && (
+        <Dialog bare title={props.label} maxWidth={400} onClose={() => setPicking(false)}>
+          <MonthCalendar
+            date={date}
+            onPick={(picked) => {
+              onChange(picked);
+              setPicking(false);
+            }}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+export const TimeInput = (props: TextInputProps) => (
+  <TextInput mask="time" placeholder="00:00" {...props} />
+);

@@ -1,0 +1,56 @@
+import { positionEndpoints, positionFields } from '@prumo/core/contracts/positions';
+import { screenIcons } from '../../../constants/screen-icons';
+import { useRecordSearch } from '../../../hooks/useRecordSearch';
+import { useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { organisationTexts } from '../../../locales/organisation';
+import { Avatar } from '../../common/Avatar';
+import { Fact } from '../../common/Fact';
+import { TextField } from '../../forms/fields';
+import { RecordEditor } from '../../forms/RecordEditor';
+import { RecordCard } from '../../lists/RecordCard';
+import { RecordList } from '../../lists/RecordList';
+
+export function PositionList() {
+  const t = useTexts(organisationTexts);
+  const screens = useScreens();
+  return (
+    <RecordList
+      records={useRecordSearch(positionEndpoints.list)}
+      icon={screenIcons.Positions}
+      texts={{ intro: t('positions.intro'), add: t('positions.add'), empty: t('positions.empty') }}
+      onAdd={() => screens.navigate('PositionEditor')}
+      renderItem={({ id, title, headcount }) => (
+        <RecordCard
+          title={title}
+          leading={<Avatar icon={screenIcons.Positions} />}
+          onPress={() => screens.navigate('PositionEditor', { id })}
+        >
+          <Fact icon={screenIcons.Employees} text={t('people', { count: headcount })} />
+        </RecordCard>
+      )}
+    />
+  );
+}
+
+export function PositionEditor() {
+  const t = useTexts(organisationTexts);
+  return (
+    <RecordEditor
+      endpoints={positionEndpoints}
+      schema={positionFields}
+      newTitle={t('positions.add')}
+      valuesOf={(position) => position ?? { title: '' }}
+    >
+      {(form) => (
+        <TextField
+          form={form}
+          name="title"
+          label={t('positions.title')}
+          hint={t('positions.intro')}
+          onSubmitEditing={form.submit}
+        />
+      )}
+    </RecordEditor>
+  );
+}

@@ -1,0 +1,95 @@
+import { changePassword, updateProfile } from '@prumo/core/contracts/auth';
+import { languages, type Language } from '@prumo/core/contracts/language';
+import { useApiMutation } from '../../../hooks/useApi';
+import { useMember } from '../../../hooks/useMember';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useTexts } from '../../../hooks/useTexts';
+import { commonTexts } from '../../../locales/common';
+import { profileTexts } from '../../../locales/profile';
+import { notify } from '../../../stores/notices';
+import { usePreferences } from '../../../stores/preferences';
+import { Segments } from '../../choices/Segments';
+import { Avatar } from '../../common/Avatar';
+import { Heading, Text } from '../../common/Text';
+import { PasswordField } from '../../forms/fields';
+import { SubmitButton } from '../../forms/FormPage';
+import { FieldSet } from '../../layouts/FieldSet';
+import { Page } from '../../layouts/Page';
+import { Row, Stack } from '../../layouts/Stack';
+
+const themeChoices = ['system', 'light', 'dark'] as const;
+
+function Preferences() {
+  const t = useTexts(profileTexts);
+  const preferences = usePreferences();
+  const mailLanguage = useApiMutation(updateProfile);
+  const chooseLanguage = (language: Language) => {
+    usePreferences.setState({ language });
+    mailLanguage.mutate({ body: { language } });
+  };
+  return (
+    <FieldSet legend={t('preferences')}>
+      <Segments
+        showLabel
+        label={t('language')}
+        value={preferences.language}
+        onChange={chooseLanguage}
+        options={languages.map((value) => ({ value, label: t(`language.${value}`) }))}
+      />
+      <Segments
+        showLabel
+        label={t('theme')}
+        value={preferences.theme}
+        onChange={(theme) => usePreferences.setState({ theme })}
+        options={themeChoices.map((value) => ({ value, label: t(`theme.${value}`) }))}
+      />
+    </FieldSet>
+  );
+}
+
+function PasswordChange() {
+  const t = useTexts(profileTexts);
+  const change = useApiMutation(changePassword);
+  const form = useSchemaForm({
+    schema: changePassword.body,
+    defaultValues: { currentPassword: '', newPassword: '' },
+    async onSubmit(body) {
+      await change.mutateAsync({ body });
+      form.reset();
+      notify(t('passwordChanged'));
+    },
+  });
+  return (
+    <FieldSet legend={t('password')}>
+      <PasswordField form={form} name="currentPassword" label={t('currentPassword')} />
+      <PasswordField
+        form={form}
+        name="newPassword"
+        label={t('newPassword')}
+        hint={t('newPasswordHint')}
+        autoComplete="new-password"
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton form={form} label={t('changePassword')} />
+    </FieldSet>
+  );
+}
+
+export function ProfileScreen() {
+  const t = useTexts(commonTexts);
+  const { profile, role, companyName } = useMember();
+  return (
+    <Page width="narrow">
+      <Row gap={16}>
+        <Avatar name={profile.name} size={72} />
+        <Stack fill gap={0}>
+          <Heading variant="titleLarge">{profile.name}</Heading>
+          {profile.email ? <Text tone="neutral">{profile.email}</Text> : null}
+          <Text tone="neutral">{`${t(`role.${role}`)} · ${companyName}`}</Text>
+        </Stack>
+      </Row>
+      <Preferences />
+      <PasswordChange />
+    </Page>
+  );
+}

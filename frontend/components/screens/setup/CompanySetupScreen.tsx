@@ -1,0 +1,39 @@
+import { createCompany } from '@prumo/core/contracts/companies';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useSignIn } from '../../../hooks/useSignIn';
+import { useTexts } from '../../../hooks/useTexts';
+import { navigationTexts } from '../../../locales/navigation';
+import { screenTitles } from '../../../locales/screen-titles';
+import { setupTexts } from '../../../locales/setup';
+import { signOut } from '../../../services/api/session-keeper';
+import { Button } from '../../common/Button';
+import { Text } from '../../common/Text';
+import { SubmitButton } from '../../forms/FormPage';
+import { WelcomeLayout } from '../../layouts/WelcomeLayout';
+import { blankCompany, CompanyFields } from './CompanyFields';
+
+export function CompanySetupScreen() {
+  const t = useTexts(setupTexts);
+  const create = useSignIn(createCompany);
+  const form = useSchemaForm({
+    schema: createCompany.body,
+    defaultValues: blankCompany,
+    onSubmit: (body) => create({ body }),
+  });
+  const footer = (
+    <Button mode="text" label={useTexts(navigationTexts)('signOut')} onPress={signOut} />
+  );
+  return (
+    <WelcomeLayout
+      title={useTexts(screenTitles)('CompanySetup')}
+      intro={t('intro')}
+      footer={footer}
+    >
+      <CompanyFields form={form} />
+      <SubmitButton form={form} label={t('create')} />
+      <Text variant="bodySmall" tone="neutral" center>
+        {t('invited')}
+      </Text>
+    </WelcomeLayout>
+  );
+}

@@ -1,0 +1,14 @@
+import type { Profile } from '@prumo/core/contracts/auth';
+import { reachOf, type Action } from '@prumo/core/rules/access';
+import { createContext, useContext } from 'react';
+
+export type Member = NonNullable<Profile['membership']> & { profile: Profile };
+
+export const MemberContext = createContext<Member | null>(null);
+
+/** Who is signed in, on any screen behind the drawer. */
+export function useMember() {
+  const member = useContext(MemberContext);
+  if (!member) throw new Error('This screen needs a signed-in member');
+  return { ...member, can: (action: Action) => reachOf(member.role, action) !== undefined };
+}

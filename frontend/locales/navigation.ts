@@ -1,0 +1,18 @@
+import { defineTexts } from './texts';
+
+export const navigationTexts = defineTexts('navigation', {
+  menu: { pt: 'Menu principal', en: 'Main menu' },
+  openMenu: { pt: 'Abrir o menu', en: 'Open the menu' },
+  closeMenu: { pt: 'Fechar o menu', en: 'Close the menu' },
+  account: { pt: 'Minha conta', en: 'My account' },
+  signOut: { pt: 'Sair', en: 'Sign out' },
+  switchCompany: { pt: 'Trocar para {{name}}', en: 'Switch to {{name}}' },
+  darkTheme: { pt: 'Tema escuro', en: 'Dark theme' },
+  lightTheme: { pt: 'Tema claro', en: 'Light theme' },
+  pending_one: { pt: '{{label}}, {{count}} pendente', en: '{{label}}, {{count}} pending' },
+  pending_other: { pt: '{{label}}, {{count}} pendentes', en: '{{label}}, {{count}} pending' },
+  'group.management': { pt: 'Gestão', en: 'Management' },
+  'group.monthEnd': { pt: 'Fim do mês', en: 'Month’s end' },
+  'group.records': { pt: 'Cadastros', en: 'Records' },
+  'group.company': { pt: 'Administração', en: 'Administration' },
+});

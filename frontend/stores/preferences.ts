@@ -1,0 +1,22 @@
+import { languageOf, type Language } from '@prumo/core/contracts/language';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+interface Preferences {
+  language: Language;
+  theme: 'system' | 'light' | 'dark';
+}
+
+export const usePreferences = create(
+  persist(
+    (): Preferences => ({ language: languageOf(getLocales()[0].languageTag), theme: 'system' }),
+    {
+      name: 'prumo.preferences',
+      version: 1,
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    },
+  ),
+);
