@@ -222,7 +222,8 @@ CREATE TABLE "annulments" (
 );
 --> statement-breakpoint
 CREATE TABLE "closed_period_punches" (
-	"punch_id" uuid PRIMARY KEY NOT NULL
+	"punch_id" uuid PRIMARY KEY NOT NULL,
+	"period_id" uuid NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "drift_acceptances" (
@@ -332,6 +333,7 @@ CREATE TABLE "employees" (
 	"pin_hash" text,
 	"nfc_tag_id" text,
 	"qr_token" text NOT NULL,
+	CONSTRAINT "employees_qr" UNIQUE("qr_token"),
 	CONSTRAINT "employees_registration" UNIQUE("company_id","registration")
 );
 --> statement-breakpoint
@@ -470,6 +472,7 @@ ALTER TABLE "bank_entries" ADD CONSTRAINT "bank_entries_company_id_companies_id_
 ALTER TABLE "bank_entries" ADD CONSTRAINT "bank_entries_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "annulments" ADD CONSTRAINT "annulments_punch_id_punches_id_fk" FOREIGN KEY ("punch_id") REFERENCES "public"."punches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closed_period_punches" ADD CONSTRAINT "closed_period_punches_punch_id_punches_id_fk" FOREIGN KEY ("punch_id") REFERENCES "public"."punches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "closed_period_punches" ADD CONSTRAINT "closed_period_punches_period_id_periods_id_fk" FOREIGN KEY ("period_id") REFERENCES "public"."periods"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drift_acceptances" ADD CONSTRAINT "drift_acceptances_punch_id_punches_id_fk" FOREIGN KEY ("punch_id") REFERENCES "public"."punches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_heads" ADD CONSTRAINT "ledger_heads_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payroll_codes" ADD CONSTRAINT "payroll_codes_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -500,6 +503,7 @@ ALTER TABLE "shifts" ADD CONSTRAINT "shifts_company_id_companies_id_fk" FOREIGN 
 ALTER TABLE "terminals" ADD CONSTRAINT "terminals_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "memberships_by_role" ON "memberships" USING btree ("company_id","role");--> statement-breakpoint
 CREATE INDEX "sessions_by_account" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_terminal" ON "sessions" USING btree ("terminal_id");--> statement-breakpoint
 CREATE INDEX "holidays_by_date" ON "holidays" USING btree ("company_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "holidays_once" ON "holidays" USING btree ("company_id","date","folded_name") WHERE active;--> statement-breakpoint
 CREATE INDEX "plan_changes_by_swap" ON "plan_changes" USING btree ("swap_id");--> statement-breakpoint
@@ -511,8 +515,10 @@ CREATE INDEX "bank_entries_by_employee" ON "bank_entries" USING btree ("employee
 CREATE INDEX "bank_entries_by_date" ON "bank_entries" USING btree ("company_id","date");--> statement-breakpoint
 CREATE INDEX "settled_days_by_date" ON "settled_days" USING btree ("company_id","date");--> statement-breakpoint
 CREATE INDEX "settled_days_by_late_punch" ON "settled_days" USING btree ("late_punch_id") WHERE late_punch_id is not null;--> statement-breakpoint
+CREATE INDEX "ledger_records_by_employee" ON "ledger_records" USING btree ("company_id",(content->>'employeeId'),"nsr");--> statement-breakpoint
 CREATE INDEX "punches_by_employee" ON "punches" USING btree ("employee_id","at");--> statement-breakpoint
 CREATE INDEX "punches_by_time" ON "punches" USING btree ("company_id","at");--> statement-breakpoint
+CREATE INDEX "punches_by_arrival" ON "punches" USING brin ("received_at");--> statement-breakpoint
 CREATE INDEX "assignments_by_team" ON "assignments" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "assignments_by_shift" ON "assignments" USING btree ("shift_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_cpf" ON "employees" USING btree ("company_id","cpf") WHERE active;--> statement-breakpoint

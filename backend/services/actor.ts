@@ -1,4 +1,5 @@
 import type { Language } from '@prumo/core/contracts/language';
+import { Refusal } from '@prumo/core/contracts/refusal';
 import type { Reach, Role } from '@prumo/core/rules/access';
 import type { Instant, LocalDate, Zone } from '@prumo/core/time/units';
 
@@ -30,4 +31,9 @@ export interface Actor {
   zone: Zone;
   now: Instant;
   today: LocalDate;
+}
+
+export function accountOf({ accountId }: Actor): string {
+  if (!accountId) throw new Refusal('access_denied');
+  return accountId;
 }

@@ -53,10 +53,13 @@ export const countAdmins = (db: Queryable, companyId: string, among?: SQL) =>
   );
 
 /** Nobody changes their own hours, except an admin who has no other admin to ask. */
+export async function mayChangeOwnHours(db: Queryable, actor: Actor): Promise<boolean> {
+  const others = sql`${memberships.accountId} <> ${actor.accountId}`;
+  return actor.role === 'admin' && (await countAdmins(db, actor.companyId, others)) === 0;
+}
+
 export async function assertNotOwnHours(db: Queryable, actor: Actor, employeeId: string) {
-  if (actor.employeeId !== employeeId) return;
-  const others = sql`${memberships.employeeId} is distinct from ${employeeId}`;
-  if (actor.role !== 'admin' || (await countAdmins(db, actor.companyId, others)) > 0) {
+  if (actor.employeeId === employeeId && !(await mayChangeOwnHours(db, actor))) {
     throw new Refusal('own_hours');
   }
 }

@@ -1,11 +1,11 @@
 import { brazilianZones, type createCompany } from '@prumo/core/contracts/companies';
-import type { BodyOf } from '@prumo/core/contracts/endpoint';
+import type { BodyOf, CallInput } from '@prumo/core/contracts/endpoint';
 import type { SchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
 import { setupTexts } from '../../../locales/setup';
 import { SelectField, TextField } from '../../forms/fields';
 
-type NewCompany = BodyOf<typeof createCompany>;
+type NewCompany = CallInput<typeof createCompany>['body'];
 
 export const blankCompany: NewCompany = {
   name: '',
@@ -15,7 +15,11 @@ export const blankCompany: NewCompany = {
   adminCpf: '',
 };
 
-export function CompanyFields({ form }: { form: SchemaForm<NewCompany, NewCompany> }) {
+export function CompanyFields({
+  form,
+}: {
+  form: SchemaForm<NewCompany, BodyOf<typeof createCompany>>;
+}) {
   const t = useTexts(setupTexts);
   const zones = brazilianZones.map((value) => ({ value, label: t(`zone.${value}`) }));
   return (

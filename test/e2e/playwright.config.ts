@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from '@prumo/dev/server/chromium';
+
+export default defineConfig({
+  globalSetup: ['../support/template-database.ts', './support/web-builds.ts'],
+  outputDir: '../../test-results',
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: {
+    locale: 'en-GB',
+    timezoneId: 'America/Sao_Paulo',
+    viewport: { width: 1366, height: 768 },
+    actionTimeout: 30_000,
+    launchOptions: chromiumOptions(),
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+  },
+});
