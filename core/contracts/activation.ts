@@ -1,8 +1,11 @@
 import * as z from 'zod';
 import { cpfCredentials, tokens } from './auth';
-import { employeeBatch } from './employee-batches';
+import { MOST_BADGES_PER_FILE } from './badges';
 import { endpoint } from './endpoint';
 import * as field from './fields';
+
+/** The app's address for the Activate screen, which a slip's QR code opens. */
+export const ACTIVATION_PATH = 'activate';
 
 export const activationCode = z.object({
   companyCode: z.string(),
@@ -25,7 +28,8 @@ export const printActivationCodes = endpoint({
   path: '/employees/activation-codes',
   summary: 'Make new codes for those who have no e-mail, as a PDF of slips',
   access: 'employees:write',
-  body: employeeBatch.extend({
+  body: z.object({
+    employeeIds: z.array(field.id).min(1).max(MOST_BADGES_PER_FILE),
     /** Also for those who have a password already. */
     reset: z.boolean().default(false),
   }),

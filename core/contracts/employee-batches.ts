@@ -5,7 +5,7 @@ import { endpoint } from './endpoint';
 import * as field from './fields';
 import { problem } from './refusal';
 
-export const employeeBatch = z.object({
+const employeeBatch = z.object({
   employeeIds: z.array(field.id).min(1).max(MAX_IMPORT_ROWS),
 });
 

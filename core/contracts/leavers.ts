@@ -9,7 +9,8 @@ export const finalStatement = z.object({
     registration: z.string(),
     hiredOn: z.string(),
   }),
-  /** From the day after their last closed period, or their first tracked day, to their last day. */
+  /** The pay period that holds their last day, and their part of it. */
+  month: z.string(),
   from: z.string(),
   to: z.string(),
   /** The last day is not over, so the figures can still grow. */

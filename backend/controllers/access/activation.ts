@@ -1,3 +1,16 @@
-import type { Route } from '../../http/route';
+import {
+  activate,
+  issueActivationCode,
+  printActivationCodes,
+} from '@prumo/core/contracts/activation';
+import { route } from '../../http/route';
+import { activateAccount } from '../../services/activation/activate';
+import { issueOneCode, printCodes } from '../../services/activation/codes';
 
-export const activationRoutes: Route[] = [];
+export const activationRoutes = [
+  route(issueActivationCode, ({ context, actor, params }) =>
+    issueOneCode(context, actor, params.id),
+  ),
+  route(printActivationCodes, ({ context, actor, body }) => printCodes(context, actor, body)),
+  route(activate, ({ context, visitor, body }) => activateAccount(context, visitor, body)),
+];

@@ -1,9 +1,11 @@
 import { employeeEndpoints, inviteEmployee } from '@prumo/core/contracts/employees';
+import { downloadFinalStatement, getFinalStatement } from '@prumo/core/contracts/leavers';
 import { route } from '../../http/route';
 import { addEmployee } from '../../services/employees/add';
 import { changeEmployee } from '../../services/employees/change';
 import { inviteAgain } from '../../services/employees/invite';
 import { findEmployees, readEmployee } from '../../services/employees/read';
+import { printFinalStatement, readFinalStatement } from '../../services/leavers/final-statement';
 
 const { list, get, create, update } = employeeEndpoints;
 
@@ -15,4 +17,10 @@ export const employeeRoutes = [
     changeEmployee(context, actor, params.id, body),
   ),
   route(inviteEmployee, ({ context, actor, params }) => inviteAgain(context, actor, params.id)),
+  route(getFinalStatement, ({ context, actor, params }) =>
+    readFinalStatement(context, actor, params.id),
+  ),
+  route(downloadFinalStatement, ({ context, actor, params }) =>
+    printFinalStatement(context, actor, params.id),
+  ),
 ];

@@ -1,3 +1,10 @@
-import type { Route } from '../../http/route';
+import { downloadEmployeeData, downloadOwnData } from '@prumo/core/contracts/privacy';
+import { route } from '../../http/route';
+import { exportEmployeeData, exportOwnData } from '../../services/privacy/personal-data';
 
-export const privacyRoutes: Route[] = [];
+export const privacyRoutes = [
+  route(downloadOwnData, ({ context, actor }) => exportOwnData(context, actor)),
+  route(downloadEmployeeData, ({ context, actor, params }) =>
+    exportEmployeeData(context, actor, params.id),
+  ),
+];

@@ -1,4 +1,8 @@
-import type { ActivationCode, printActivationCodes } from '@prumo/core/contracts/activation';
+import {
+  ACTIVATION_PATH,
+  type ActivationCode,
+  type printActivationCodes,
+} from '@prumo/core/contracts/activation';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { addDays } from '@prumo/core/time/calendar';
@@ -13,9 +17,11 @@ import type { Actor } from '../actor';
 import { storeCodes } from '../auth/one-time-codes';
 import { readCompany } from '../companies/companies';
 import type { Context } from '../context';
+import type { Download } from '../download';
 import { assertOwnStaff } from '../employees/checks';
 import { accountKind, selectEmployees } from '../employees/read';
 import { logChanges } from '../log-changes';
+import { renderPdf } from '../pdf/render';
 import { randomReadableCode, signFor } from '../secrets';
 
 /** A code is short enough to type, so what is stored is keyed, and works for one person only. */
@@ -31,7 +37,7 @@ export const mayActivate = (today: LocalDate) =>
   sql`${stillEmployedOn(today)} and coalesce(${accountKind} = 'cpf', ${employees.email} is null)`;
 
 /** By team and name, the order in which slips are handed out. Earlier codes stop working. */
-export const issueCodes = (
+const issueCodes = (
   context: Context,
   actor: Actor,
   { employeeIds, reset }: BodyOf<typeof printActivationCodes>,
@@ -85,4 +91,21 @@ export async function issueOneCode(
   const issued = await issueCodes(context, actor, { employeeIds: [id], reset: true });
   const { code } = onlyRow(issued.holders);
   return { code, companyCode: issued.company.code, validThrough: issued.validThrough };
+}
+
+const SLIPS_FILE = { pt: 'codigos-de-ativacao.pdf', en: 'activation-codes.pdf' };
+
+export async function printCodes(
+  context: Context,
+  actor: Actor,
+  batch: BodyOf<typeof printActivationCodes>,
+): Promise<Download> {
+  const { language } = actor;
+  const address = `${context.settings.PUBLIC_URL}/${ACTIVATION_PATH}`;
+  const issued = await issueCodes(context, actor, batch);
+  return {
+    filename: SLIPS_FILE[language],
+    contentType: 'application/pdf',
+    content: await renderPdf('activationSlips', { ...issued, address, language }),
+  };
 }

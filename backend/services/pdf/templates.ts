@@ -1,9 +1,13 @@
+import { drawActivationSlips } from '../activation/draw-slips';
 import { drawBadges } from '../badges/draw-badges';
+import { drawFinalStatement } from '../leavers/draw-final-statement';
 import { drawReceipt } from '../receipts/draw-receipt';
 
 /** What the PDF threads can draw. Each takes plain data, and must not import the database. */
 export const templates = {
+  activationSlips: drawActivationSlips,
   badges: drawBadges,
+  finalStatement: drawFinalStatement,
   receipt: drawReceipt,
 };
 

@@ -1,33 +1,16 @@
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
 import { unzipSync } from 'fflate';
+import { threadBeside } from '../../threads';
 import { fileRefusal, MAX_COLUMNS, ROWS_WORTH_READING, type Sheet } from './sheet';
+import type { WorkbookTask } from './workbook-thread';
 
 /** Room for the most rows that an import takes, with some sixty columns each. */
 const MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
 const MAX_HEAP_MB = 384;
 const TIME_LIMIT_MS = 30_000;
 
-/**
- * The library parses without yielding, and fills every gap up to the farthest cell. In a thread of
- * its own it holds up no punch, and running out of memory ends only that thread.
- */
-const READER = `
-  const { parentPort, workerData } = require('node:worker_threads');
-  const { library, content, mostRows } = workerData;
-  require(library)(content).then((sheets) =>
-    parentPort.postMessage(sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      rows: data
-        .map((cells, index) => ({ number: index + 1, cells }))
-        .filter(({ cells }) => cells.some((cell) => cell !== null))
-        .slice(0, mostRows)
-        .map((row) => ({ ...row, cells: row.cells.slice(0, workerData.mostColumns) })),
-    }))));`;
-
-/** This build unpacks each part to the size that the archive declares, and never past it. */
-const library = createRequire(import.meta.url).resolve('read-excel-file/universal');
+const thread = threadBeside(import.meta.url, 'workbook-thread');
 
 export const isWorkbook = (content: Buffer) => content.toString('latin1', 0, 4) === 'PK\x03\x04';
 
@@ -42,13 +25,19 @@ function declaredBytesOf(content: Buffer): number {
   return total;
 }
 
-/** Null when the workbook is too large to open. */
+/**
+ * The library parses without yielding, and fills every gap up to the farthest cell. In a thread of
+ * its own it holds up no punch, and running out of memory ends only that thread. That gives null.
+ */
 async function readInThread(content: Buffer): Promise<Sheet[] | null> {
   if (declaredBytesOf(content) > MAX_UNPACKED_BYTES) return null;
-  const worker = new Worker(READER, {
-    eval: true,
-    execArgv: [],
-    workerData: { library, content, mostRows: ROWS_WORTH_READING, mostColumns: MAX_COLUMNS + 1 },
+  const worker = new Worker(thread.url, {
+    execArgv: thread.execArgv,
+    workerData: {
+      content: new Uint8Array(content),
+      mostRows: ROWS_WORTH_READING,
+      mostColumns: MAX_COLUMNS + 1,
+    } satisfies WorkbookTask,
     resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
   });
   try {

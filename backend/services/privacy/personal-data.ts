@@ -1,0 +1,156 @@
+import { PassThrough, Readable } from 'node:stream';
+import { eq } from 'drizzle-orm';
+import { ZipFile } from 'yazl';
+import { accounts, memberships } from '../../models/accounts';
+import { planChanges, vacations } from '../../models/calendar';
+import { changeLog } from '../../models/change-log';
+import { files } from '../../models/files';
+import { bankEntries, settledDays } from '../../models/hours';
+import { annulments, punchEvidence, punches } from '../../models/ledger';
+import { assignments, teams } from '../../models/people';
+import { signatures } from '../../models/periods';
+import { requests } from '../../models/requests';
+import { shifts } from '../../models/shifts';
+import type { Actor } from '../actor';
+import { readCompany } from '../companies/companies';
+import type { Context } from '../context';
+import type { Download } from '../download';
+import { readEmployee } from '../employees/read';
+import { isUploadOf } from '../files/ownership';
+import { storageKeyOf } from '../files/renditions';
+import { ensureSettled } from '../hours/settlement/ensure-settled';
+
+type StoredFile = typeof files.$inferSelect;
+
+const pathOf = ({ id, purpose, contentType }: StoredFile) =>
+  `${purpose}s/${id}.${contentType === 'image/jpeg' ? 'jpg' : 'pdf'}`;
+
+const { name, email, language, createdAt } = accounts;
+const accountDetails = { name, email, language, createdAt };
+
+/** Every other table that holds something about one employee, and the order to read it in. */
+const plainTables = {
+  days: [settledDays, settledDays.date],
+  'bank-entries': [bankEntries, bankEntries.position],
+  vacations: [vacations, vacations.start],
+  'plan-changes': [planChanges, planChanges.date],
+  signatures: [signatures, signatures.signedAt],
+  changes: [changeLog, changeLog.position],
+} as const;
+
+const readPunches = ({ db }: Context, employeeId: string) =>
+  db
+    .select({
+      punch: punches,
+      evidence: punchEvidence,
+      annulmentReason: annulments.reason,
+      file: files,
+    })
+    .from(punches)
+    .leftJoin(annulments, eq(annulments.punchId, punches.id))
+    .leftJoin(punchEvidence, eq(punchEvidence.punchId, punches.id))
+    .leftJoin(files, isUploadOf('photo', { ...punches, fileId: punchEvidence.photoFileId }))
+    .where(eq(punches.employeeId, employeeId))
+    .orderBy(punches.at);
+
+const readRequests = ({ db }: Context, employeeId: string) =>
+  db
+    .select({ request: requests, file: files })
+    .from(requests)
+    .leftJoin(
+      files,
+      isUploadOf('document', {
+        companyId: requests.companyId,
+        accountId: requests.authorId,
+        fileId: requests.docFileId,
+      }),
+    )
+    .where(eq(requests.employeeId, employeeId))
+    .orderBy(requests.createdAt);
+
+const readPlacements = ({ db }: Context, employeeId: string) =>
+  db
+    .select({ from: assignments.effectiveFrom, team: teams.name, shift: shifts.name })
+    .from(assignments)
+    .innerJoin(teams, eq(teams.id, assignments.teamId))
+    .leftJoin(shifts, eq(shifts.id, assignments.shiftId))
+    .where(eq(assignments.employeeId, employeeId))
+    .orderBy(assignments.effectiveFrom);
+
+const FILE_NAME = { pt: 'dados-pessoais', en: 'personal-data' };
+
+/** Each file is read only when its turn comes, so years of photos never sit in memory together. */
+function archiveOf(
+  { fileStore }: Context,
+  actor: Actor,
+  records: object,
+  stored: StoredFile[],
+): Download {
+  const zip = new ZipFile();
+  const content = zip.outputStream.pipe(new PassThrough());
+  const mtime = new Date(actor.now);
+  for (const [subject, rows] of Object.entries(records)) {
+    zip.addBuffer(Buffer.from(JSON.stringify(rows, null, 2)), `${subject}.json`, { mtime });
+  }
+  for (const [path, { storageKey }] of new Map(stored.map((file) => [pathOf(file), file]))) {
+    zip.addReadStreamLazy(path, { mtime, compress: false }, (provide) => {
+      fileStore.get(storageKeyOf(storageKey, 'full')).then(
+        (bytes) => provide(null, Readable.from(bytes)),
+        (error: Error) => content.destroy(error),
+      );
+    });
+  }
+  zip.end();
+  return {
+    filename: `${FILE_NAME[actor.language]}-${actor.today}.zip`,
+    contentType: 'application/zip',
+    content,
+  };
+}
+
+export async function exportEmployeeData(context: Context, actor: Actor, id: string) {
+  const { db } = context;
+  const { cursor, nfcTagId, ...employee } = await readEmployee(db, actor, id);
+  await ensureSettled(db, actor, [id]);
+  const [account] = await db
+    .select(accountDetails)
+    .from(accounts)
+    .innerJoin(memberships, eq(memberships.accountId, accounts.id))
+    .where(eq(memberships.employeeId, id));
+  const [punched, requested] = [await readPunches(context, id), await readRequests(context, id)];
+
+  const records: Record<string, unknown> = {
+    account: account ?? null,
+    employer: await readCompany(db, actor.companyId),
+    employee: { ...employee, placements: await readPlacements(context, id) },
+    punches: punched.map(({ punch, evidence, annulmentReason, file }) => ({
+      ...punch,
+      ...evidence,
+      annulmentReason,
+      photo: file && pathOf(file),
+    })),
+    requests: requested.map(({ request, file }) => ({
+      ...request,
+      document: file && pathOf(file),
+    })),
+  };
+  for (const [subject, [table, order]] of Object.entries(plainTables)) {
+    records[subject] = await db.select().from(table).where(eq(table.employeeId, id)).orderBy(order);
+  }
+  return archiveOf(
+    context,
+    actor,
+    records,
+    [...punched, ...requested].flatMap(({ file }) => file ?? []),
+  );
+}
+
+/** Of an admin who is not an employee, only the account is held. */
+export async function exportOwnData(context: Context, actor: Actor) {
+  if (actor.employeeId) return exportEmployeeData(context, actor, actor.employeeId);
+  const [account] = await context.db
+    .select(accountDetails)
+    .from(accounts)
+    .where(eq(accounts.id, actor.accountId ?? ''));
+  return archiveOf(context, actor, { account: { ...account, cpf: actor.cpf } }, []);
+}
