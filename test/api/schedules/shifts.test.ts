@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 import { foundCompany, STANDARD_SHIFT } from '../../support/company';
 import { useServer } from '../../support/use-server';
+import { companyWithAna, GUARD_NIGHTS as night, refusedAt } from './scene';
 
 const server = await useServer({ now: '2027-03-10 10:00' });
 const company = await foundCompany(server);
 const { admin, addShift } = company;
 
-const night = { start: '19:00', breakStart: '01:00', breakEnd: '02:00', end: '07:00' };
 const cycle = (workDays, restDays) => ({ workDays, restDays, startsOn: '2027-03-01' });
 
 test('a shift answers its fields flat, with the expected minutes derived', async () => {
@@ -86,4 +86,23 @@ test('a shift is deactivated only once nobody works it', async () => {
   await expect(deactivate()).rejects.toMatchObject({ status: 409, code: 'shift_in_use' });
   await admin.patch(`/employees/${employee.id}`, { shiftId: null });
   expect(await deactivate()).toMatchObject({ active: false, headcount: 0 });
+});
+
+test('a change leaves earlier days alone, and cannot reach into a closed month', async () => {
+  server.setTime('2027-04-05 10:00');
+  const scene = await companyWithAna(server);
+  const edit = (change) => scene.admin.patch(`/shifts/${scene.shift.id}`, change);
+  await edit({ end: '17:24' });
+  await edit({ end: '16:00', effectiveFrom: '2027-04-07' });
+  expect(await scene.expectedOn('2027-04-02', '2027-04-05', '2027-04-07')).toEqual([480, 504, 420]);
+
+  await scene.closeMarch();
+  await expect(edit({ end: '18:00', effectiveFrom: '2027-03-31' })).rejects.toMatchObject(
+    refusedAt('effectiveFrom', 'period_closed'),
+  );
+  expect((await scene.logOf('shift')).map(({ changes }) => changes?.end?.to)).toEqual([
+    undefined,
+    '17:24',
+    '16:00',
+  ]);
 });

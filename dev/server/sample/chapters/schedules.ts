@@ -1,4 +1,5 @@
 import { addNationalHolidays, holidayEndpoints } from '@prumo/core/contracts/holidays';
+import { createSwap } from '@prumo/core/contracts/plan-changes';
 import { vacationEndpoints } from '@prumo/core/contracts/vacations';
 import { addDays, weekdayOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
@@ -31,9 +32,27 @@ async function addVacations({ admin, people, firstDay, today }: Sample) {
   }
 }
 
+/** A Saturday for the Monday after, on the next weekend that has no holiday. */
+async function addSwap({ admin, people, today }: Sample) {
+  const { items: holidays } = await admin.call(holidayEndpoints.list, { query: {} });
+  const isHoliday = (day: LocalDate) => holidays.some(({ date }) => date === day);
+  let monday = addDays(mondayOf(addDays(today, 2)), 7);
+  while ([monday, addDays(monday, -2)].some(isHoliday)) monday = addDays(monday, 7);
+  await people.marcos.client.call(createSwap, {
+    body: {
+      employeeId: people.camila.employee.id,
+      otherEmployeeId: people.thiago.employee.id,
+      date: addDays(monday, -2),
+      otherDate: monday,
+      reason: 'Camila será madrinha de casamento no sábado.',
+    },
+  });
+}
+
 export const schedulesChapter: SampleChapter = {
   async beforePunches(sample) {
     await addHolidays(sample);
     await addVacations(sample);
   },
+  afterPunches: addSwap,
 };

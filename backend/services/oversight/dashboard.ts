@@ -1,0 +1,54 @@
+import { bankGroups, presenceGroups, type Dashboard } from '@prumo/core/contracts/oversight';
+import { isoOf } from '@prumo/core/time/zone';
+import { settledDays } from '../../models/hours';
+import { terminals } from '../../models/terminals';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { bankSummaries } from '../hours/bank/balances';
+import { countPendingRequests } from '../requests/read';
+import { totalOf } from './banks';
+import { countRecentEvents } from './events';
+import { isFlagged } from './flagged-days';
+import { watchMembers } from './members';
+import { isInGroup, loadPresence } from './presence';
+import { isSilent } from './silent-terminals';
+
+const byGroup = <Group extends string, Value>(
+  groups: readonly Group[],
+  valueOf: (group: Group) => Value,
+) => Object.fromEntries(groups.map((group) => [group, valueOf(group)])) as Record<Group, Value>;
+
+/** Every query is keyed by the members' ids, so its cost follows the team's size, not the company's. */
+export async function readDashboard(
+  { db }: Context,
+  actor: Actor,
+  teamId?: string,
+): Promise<Dashboard> {
+  const { ids, employedIds } = await watchMembers(db, actor, { teamId });
+  const [presenceFor, banks, events] = await Promise.all([
+    loadPresence(db, actor, employedIds),
+    bankSummaries(db, actor, ids),
+    countRecentEvents(db, actor, ids),
+  ]);
+  const [pendingRequests, incomplete, warning, silentTerminals] = await Promise.all([
+    countPendingRequests(db, actor, teamId),
+    db.$count(settledDays, isFlagged(actor, ids, 'incomplete')),
+    db.$count(settledDays, isFlagged(actor, ids, 'warning')),
+    db.$count(terminals, isSilent(actor)),
+  ]);
+  const everyone = employedIds.map(presenceFor);
+  return {
+    asOf: isoOf(actor.now),
+    today: actor.today,
+    headcount: everyone.length,
+    presence: byGroup(
+      presenceGroups,
+      (group) => everyone.filter((one) => isInGroup(one, group)).length,
+    ),
+    pendingRequests,
+    days: { incomplete, warning },
+    events,
+    silentTerminals,
+    bank: byGroup(bankGroups, (group) => totalOf(banks, group)),
+  };
+}

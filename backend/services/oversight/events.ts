@@ -1,0 +1,82 @@
+import type { QueryOf } from '@prumo/core/contracts/endpoint';
+import { RECENT_DAYS, type EventFilter, type listEvents } from '@prumo/core/contracts/oversight';
+import { addDays, LATEST_DATE } from '@prumo/core/time/calendar';
+import type { DateRange } from '@prumo/core/time/units';
+import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { isAnyOf } from '../../data/bulk';
+import type { Queryable } from '../../data/database';
+import { onlyRow } from '../../data/errors';
+import { fallsOn } from '../../data/local-days';
+import { keyset } from '../../data/paging';
+import { awaitsAcceptance, isAnnulled } from '../../data/punch-status';
+import { files } from '../../models/files';
+import { punches } from '../../models/ledger';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { ensureSettled } from '../hours/settlement/ensure-settled';
+import { hasAnyEvent, hasEvent, presentPunch, selectPunches } from '../punches/view';
+import { reachEmployee } from '../reach';
+import { watchMembers } from './members';
+
+function matches(filter: EventFilter): SQL {
+  if (filter === 'any') return hasAnyEvent;
+  if (filter === 'annulled') return isAnnulled;
+  if (filter === 'unaccepted') return sql`(${awaitsAcceptance} and not ${isAnnulled})`;
+  return hasEvent(filter);
+}
+
+/** With no last date it runs on past today, where a phone whose clock is ahead puts its punches. */
+function isPunchOf(actor: Actor, ids: string[], { from, to }: Partial<DateRange> = {}) {
+  const dates = {
+    from: from ?? addDays(to ?? actor.today, 1 - RECENT_DAYS),
+    to: to ?? LATEST_DATE,
+  };
+  return and(
+    eq(punches.companyId, actor.companyId),
+    isAnyOf(punches.employeeId, ids),
+    fallsOn(punches.at, dates, actor.zone),
+  );
+}
+
+export async function countRecentEvents(db: Queryable, actor: Actor, ids: string[]) {
+  const countOf = (filter: EventFilter) =>
+    sql<number>`(count(*) filter (where ${matches(filter)}))::int`;
+  return onlyRow(
+    await db
+      .select({
+        unaccepted: countOf('unaccepted'),
+        off_site: countOf('off_site'),
+        mocked_position: countOf('mocked_position'),
+      })
+      .from(punches)
+      .where(and(isPunchOf(actor, ids), sql`${punches.events} <> '{}'`)),
+  );
+}
+
+export async function findEvents(
+  context: Context,
+  actor: Actor,
+  query: QueryOf<typeof listEvents>,
+) {
+  const { db } = context;
+  const { employeeId, event, photo } = query;
+  if (employeeId) {
+    await reachEmployee(db, actor, employeeId);
+    await ensureSettled(db, actor, [employeeId]);
+  }
+  const ids = employeeId ? [employeeId] : (await watchMembers(db, actor, query)).ids;
+  const page = keyset(query, punches.at, punches.id, 'desc');
+  const rows = await selectPunches(db, page.cursor)
+    .where(
+      and(
+        isPunchOf(actor, ids, query),
+        event && matches(event),
+        photo === undefined ? undefined : (photo ? isNotNull : isNull)(files.id),
+        page.where,
+      ),
+    )
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+  const { items, nextCursor } = page.pageOf(rows);
+  return { nextCursor, items: items.map((row) => presentPunch(context, row)) };
+}

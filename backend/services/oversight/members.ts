@@ -1,0 +1,73 @@
+import type { TeamPageQuery } from '@prumo/core/contracts/oversight';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { isAnyOf } from '../../data/bulk';
+import type { Queryable } from '../../data/database';
+import { assignmentOn } from '../../data/dated';
+import { keyset } from '../../data/paging';
+import { subquery } from '../../data/subquery';
+import { assignments, employees, teams } from '../../models/people';
+import type { Actor } from '../actor';
+import { readTeam } from '../companies/teams';
+import { employeeMatches } from '../employees/read';
+import { ensureSettled } from '../hours/settlement/ensure-settled';
+import { teamInReach } from '../reach';
+
+export interface Members {
+  /** Leavers too, whose last days may still need fixing and whose bank may still need paying. */
+  ids: string[];
+  employedIds: string[];
+}
+
+/** The people now in the teams being watched, with their days brought up to date. */
+export async function watchMembers(
+  db: Queryable,
+  actor: Actor,
+  { teamId, search }: Pick<TeamPageQuery, 'teamId' | 'search'>,
+): Promise<Members> {
+  if (teamId) await readTeam(db, actor, teamId);
+  const rows = await db
+    .select({
+      id: employees.id,
+      employed: sql<boolean>`${actor.today}::date
+        between ${employees.hiredOn} and coalesce(${employees.terminatedOn}, 'infinity')`,
+    })
+    .from(employees)
+    .innerJoin(assignments, assignmentOn(employees.id, actor.today))
+    .where(
+      and(
+        eq(employees.companyId, actor.companyId),
+        teamId ? eq(assignments.teamId, teamId) : teamInReach(actor, assignments.teamId),
+        employeeMatches(search),
+      ),
+    );
+  const ids = rows.map(({ id }) => id);
+  await ensureSettled(db, actor, ids);
+  return { ids, employedIds: rows.filter(({ employed }) => employed).map(({ id }) => id) };
+}
+
+export const memberColumns = ({ today }: Actor) => ({
+  employeeId: employees.id,
+  employeeName: employees.name,
+  teamName: subquery<string>`select ${teams.name} from ${assignments}
+    join ${teams} on ${teams.id} = ${assignments.teamId}
+    where ${assignmentOn(employees.id, today)}`,
+});
+
+/** One page of these people: by name, or by a figure of theirs, largest first. */
+export async function pageMembers(
+  db: Queryable,
+  actor: Actor,
+  query: TeamPageQuery,
+  ids: string[],
+  figure?: SQL,
+) {
+  const page = keyset(query, figure ?? employees.foldedName, employees.id, figure ? 'desc' : 'asc');
+  return page.pageOf(
+    await db
+      .select({ ...memberColumns(actor), cursor: page.cursor })
+      .from(employees)
+      .where(and(isAnyOf(employees.id, ids), page.where))
+      .orderBy(...page.orderBy)
+      .limit(page.limit),
+  );
+}

@@ -1,0 +1,67 @@
+import type { QueryOf } from '@prumo/core/contracts/endpoint';
+import type { listPresence, PresenceGroup } from '@prumo/core/contracts/oversight';
+import { presenceOf, type Presence, type WatchedDay } from '@prumo/core/rules/presence';
+import { addDays } from '@prumo/core/time/calendar';
+import type { Instant } from '@prumo/core/time/units';
+import { isoOf } from '@prumo/core/time/zone';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Queryable } from '../../data/database';
+import { settledDays as days } from '../../models/hours';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { isDayOf } from '../hours/stored-days';
+import { pageMembers, watchMembers } from './members';
+
+/** Answers where each of these people stands. Their days must be settled. */
+export async function loadPresence(db: Queryable, { now, today, zone }: Actor, ids: string[]) {
+  const nearToday = { from: addDays(today, -2), to: addDays(today, 1) };
+  const rows = await db
+    .select({
+      employeeId: days.employeeId,
+      date: days.date,
+      kind: days.kind,
+      times: days.times,
+      breakMode: days.breakMode,
+      marks: days.marks,
+      workedMin: days.workedMin,
+      lateMin: days.lateMin,
+      latePunchId: days.latePunchId,
+      dueMin: sql<number>`${days.expectedMin} - ${days.unpaidMin} - ${days.bankLeaveMin}`,
+      dueTimes: sql<string[]>`${days.explanation} -> 'dueTimes'`,
+      toleranceMin: sql<number>`${days.explanation} -> 'toleranceMin'`,
+    })
+    .from(days)
+    .where(and(isDayOf(ids, nearToday), eq(days.provisional, true)))
+    .orderBy(days.date);
+  const openDays = new Map(ids.map((id): [string, WatchedDay[]] => [id, []]));
+  for (const row of rows) openDays.get(row.employeeId)?.push(row);
+  return (id: string) => presenceOf(openDays.get(id) ?? [], now, zone);
+}
+
+export const isInGroup = (presence: Presence, group: PresenceGroup) =>
+  group === 'late' ? presence.lateMin > 0 : presence.state === group;
+
+const isoOrNull = (instant: Instant | null) => (instant === null ? null : isoOf(instant));
+
+export async function findPresence(
+  { db }: Context,
+  actor: Actor,
+  { group, ...query }: QueryOf<typeof listPresence>,
+) {
+  const { employedIds } = await watchMembers(db, actor, query);
+  const presenceFor = await loadPresence(db, actor, employedIds);
+  const ids = employedIds.filter((id) => !group || isInGroup(presenceFor(id), group));
+  const { items, nextCursor } = await pageMembers(db, actor, query, ids);
+  return {
+    nextCursor,
+    items: items.map((member) => {
+      const { dueAt, lastPunchAt, ...presence } = presenceFor(member.employeeId);
+      return {
+        ...member,
+        ...presence,
+        dueAt: isoOrNull(dueAt),
+        lastPunchAt: isoOrNull(lastPunchAt),
+      };
+    }),
+  };
+}

@@ -1,0 +1,19 @@
+import { anyLeader, theirLeaders } from '../callers';
+
+const ofTheTeam = (query = {}) => ({
+  allowed: theirLeaders,
+  input: ({ company }) => ({ query: { teamId: company.team.id, ...query } }),
+});
+
+export default {
+  'GET /dashboard': ofTheTeam(),
+  'GET /dashboard/presence': { allowed: anyLeader },
+  'GET /dashboard/days': ofTheTeam({ flag: 'incomplete' }),
+  'GET /dashboard/banks': { allowed: anyLeader, input: () => ({ query: { group: 'debt' } }) },
+  'GET /dashboard/terminals': { allowed: anyLeader },
+  'GET /monitor': ofTheTeam(),
+  'GET /events': {
+    allowed: theirLeaders,
+    input: ({ self }) => ({ query: { employeeId: self.id } }),
+  },
+};
