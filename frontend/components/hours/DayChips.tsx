@@ -1,0 +1,31 @@
+import type { MirrorDay } from '@prumo/core/contracts/mirror';
+import type { Mark } from '@prumo/core/rules/hours/settled-day';
+import { useFormat } from '../../hooks/useFormat';
+import { directionAt, PunchChip } from './PunchChip';
+
+export type ChippedDay = Pick<MirrorDay, 'marks'> &
+  Partial<Pick<MirrorDay, 'punches' | 'disregarded'>>;
+
+/** A chip for each of a day's marks, then its disregarded punches. Put it in a wrapping `Row`. */
+export function DayChips({ day: { marks, punches = [], disregarded = [] } }: { day: ChippedDay }) {
+  const { time } = useFormat();
+  const noteOf = ({ punchId }: Mark) => {
+    if (punchId === null) return 'preassigned';
+    return punches.find(({ id }) => id === punchId)?.source === 'manual' ? 'manual' : undefined;
+  };
+  return (
+    <>
+      {marks.map((mark, index) => (
+        <PunchChip
+          key={index}
+          time={time(mark.at)}
+          direction={directionAt(index)}
+          note={noteOf(mark)}
+        />
+      ))}
+      {disregarded.map(({ id, at }) => (
+        <PunchChip key={id} time={time(at)} note="disregarded" />
+      ))}
+    </>
+  );
+}
