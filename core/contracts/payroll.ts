@@ -151,7 +151,7 @@ export const exportPayroll = endpoint({
       teamId: field.id.optional(),
       payDate: field.date.optional(),
     })
-    .refine(({ from, to }) => from <= to, problem('ends_before_start', 'to'))
+    .refine(({ from, to }) => !(daysBetween(from, to) < 0), problem('ends_before_start', 'to'))
     .refine(
       ({ from, to }) => !(daysBetween(from, to) >= LONGEST_RANGE_DAYS),
       problem('payroll_range_too_long', 'to'),

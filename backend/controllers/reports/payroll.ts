@@ -1,3 +1,36 @@
-import type { Route } from '../../http/route';
+import {
+  changePayrollSettings,
+  exportPayroll,
+  getPayrollSettings,
+  getPayrollTotals,
+  listEmployeeCodes,
+  setEmployeeCode,
+} from '@prumo/core/contracts/payroll';
+import { payrollLayoutEndpoints } from '@prumo/core/contracts/payroll-layouts';
+import { route } from '../../http/route';
+import { changeEmployeeCode, findEmployeeCodes } from '../../services/payroll/employee-codes';
+import { downloadPayroll } from '../../services/payroll/export-payroll';
+import { addLayout, changeLayout, findLayouts, readLayout } from '../../services/payroll/layouts';
+import { changeSettings, readSettings } from '../../services/payroll/settings';
+import { readPayrollTotals } from '../../services/payroll/totals';
 
-export const payrollRoutes: Route[] = [];
+const { list, get, create, update } = payrollLayoutEndpoints;
+
+export const payrollRoutes = [
+  route(getPayrollTotals, ({ context, actor, query }) => readPayrollTotals(context, actor, query)),
+  route(exportPayroll, ({ context, actor, params, query }) =>
+    downloadPayroll(context, actor, params.layout, query),
+  ),
+  route(getPayrollSettings, ({ context, actor }) => readSettings(context.db, actor)),
+  route(changePayrollSettings, ({ context, actor, body }) => changeSettings(context, actor, body)),
+  route(listEmployeeCodes, ({ context, actor, query }) => findEmployeeCodes(context, actor, query)),
+  route(setEmployeeCode, ({ context, actor, params, body }) =>
+    changeEmployeeCode(context, actor, params.id, body.code),
+  ),
+  route(list, ({ context, actor, query }) => findLayouts(context, actor, query)),
+  route(get, ({ context, actor, params }) => readLayout(context.db, actor, params.id)),
+  route(create, ({ context, actor, body }) => addLayout(context, actor, body)),
+  route(update, ({ context, actor, params, body }) =>
+    changeLayout(context, actor, params.id, body),
+  ),
+];

@@ -98,3 +98,17 @@ export type PresetId = keyof typeof presets;
 export const presetIds = Object.keys(presets) as [PresetId, ...PresetId[]];
 
 export const isPresetId = (id: string): id is PresetId => Object.hasOwn(presets, id);
+
+export const looseColumn = (field: LayoutField): LayoutColumn => ({
+  field,
+  width: null,
+  fill: 'spaces_after',
+});
+
+/** What a company's own layout starts as, unless it is copied from another. */
+export const starterLayout: PayrollLayout = {
+  ...fixedWidths({}),
+  separator: ';',
+  decimalMark: ',',
+  columns: (['employeeCode', 'employeeName', 'itemCode', 'quantity'] as const).map(looseColumn),
+};

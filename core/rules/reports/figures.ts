@@ -23,7 +23,6 @@ export const figures = {
   overtimeMin: figure('minutes', 'Total de extras', 'Total overtime'),
   overtime50Min: figure('minutes', 'Extras 50%', 'Overtime 50%'),
   overtime100Min: figure('minutes', 'Extras 100%', 'Overtime 100%'),
-  bankedMin: figure('minutes', 'Para o banco', 'To the bank'),
   payrollOvertime50Min: figure('minutes', 'Para a folha 50%', 'To payroll 50%'),
   payrollOvertime100Min: figure('minutes', 'Para a folha 100%', 'To payroll 100%'),
   nightMin: figure('minutes', 'Horas noturnas', 'Night hours'),
@@ -37,8 +36,8 @@ export const figures = {
   payrollDeficitMin: figure('minutes', 'Horas descontadas', 'Hours deducted'),
 
   openingMin: figure('balance', 'Saldo anterior', 'Opening balance'),
-  creditMin: figure('minutes', 'Créditos', 'Credits'),
-  debitMin: figure('minutes', 'Débitos', 'Debits'),
+  creditMin: figure('minutes', 'Créditos no banco', 'Bank credits'),
+  debitMin: figure('minutes', 'Débitos no banco', 'Bank debits'),
   adjustedMin: figure('balance', 'Ajustes', 'Adjustments'),
   paidMin: figure('minutes', 'Pago', 'Paid out'),
   dueMin: figure('minutes', 'Vencido, a pagar', 'Due for payout'),

@@ -1,0 +1,55 @@
+import type { PayrollSettings } from '@prumo/core/rules/payroll/settings';
+import { addDays } from '@prumo/core/time/calendar';
+import type { LocalDate } from '@prumo/core/time/units';
+import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Queryable } from '../../data/database';
+import { settledDays as day } from '../../models/hours';
+import { employees } from '../../models/people';
+import { isDayOf } from '../hours/stored-days';
+import type { Coverage } from '../reports/coverage';
+
+const DAYS_BEFORE_SUNDAY = 6;
+
+const wholeDayDeducted = sql`${day.payrollAbsenceMin} > 0`;
+const partDeducted = sql`${day.payrollDeficitMin} > 0`;
+const sunday = sql`(${day.date} + 7 - extract(isodow from ${day.date})::int)`;
+
+const datesWhere = (date: SQLWrapper, condition: SQL) =>
+  sql<LocalDate[]>`coalesce(
+    json_agg(distinct ${date} order by ${date}) filter (where ${condition}), '[]')`;
+
+/**
+ * Each person's deducted days, and the weeks whose paid rest those cost (Lei 605 art. 6). A week
+ * belongs to the period that holds its Sunday, so one that spans two periods is counted once, and
+ * someone who left before that Sunday has no rest to lose.
+ */
+export async function loadDeductedDates(
+  db: Queryable,
+  { employeeIds, range: { from, to } }: Coverage,
+  { latenessLosesRest }: PayrollSettings,
+) {
+  const rows = await db
+    .select({
+      employeeId: day.employeeId,
+      absenceDays: datesWhere(day.date, sql`${wholeDayDeducted} and ${day.date} >= ${from}`),
+      lostRest: datesWhere(
+        sunday,
+        sql`${sunday} between ${from} and least(${employees.terminatedOn}, ${to})`,
+      ),
+      open: sql<boolean>`bool_or(not ${day.frozen} and ${sunday} >= ${from})`,
+    })
+    .from(day)
+    .innerJoin(employees, eq(employees.id, day.employeeId))
+    .where(
+      and(
+        isDayOf(employeeIds, { from: addDays(from, -DAYS_BEFORE_SUNDAY), to }),
+        latenessLosesRest ? or(wholeDayDeducted, partDeducted) : wholeDayDeducted,
+      ),
+    )
+    .groupBy(day.employeeId);
+  return {
+    dates: new Map(rows.map(({ employeeId, open, ...dates }) => [employeeId, dates])),
+    /** True even of a closed month, while a day of the month before it bears on its first week. */
+    provisional: rows.some(({ open }) => open),
+  };
+}

@@ -1,0 +1,47 @@
+import type { QueryOf } from '@prumo/core/contracts/endpoint';
+import type { exportPayroll } from '@prumo/core/contracts/payroll';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { usualPayDate } from '@prumo/core/rules/payroll/pay-run';
+import { problemValues } from '@prumo/core/rules/payroll/problems';
+import { writePayroll } from '@prumo/core/rules/payroll/write-payroll';
+import { payMonthOf } from '@prumo/core/time/pay-period';
+import { loadPayCalendar } from '../../data/closed-periods';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import type { Download } from '../download';
+import { loadCoverage } from '../reports/coverage';
+import { fileNameOf } from '../reports/file-name';
+import { readPresetOrLayout } from './layouts';
+import { readSettings } from './settings';
+import { sumPayItems } from './totals';
+
+const PAYROLL = { pt: 'folha', en: 'payroll' };
+
+/** The file is whole before any of it is sent, since its last line can still refuse it. */
+export async function downloadPayroll(
+  { db }: Context,
+  actor: Actor,
+  layoutId: string,
+  { from, to, teamId, payDate }: QueryOf<typeof exportPayroll>,
+): Promise<Download> {
+  const { language } = actor;
+  const { name, definition: layout } = await readPresetOrLayout(db, actor, layoutId);
+  const settings = await readSettings(db, actor);
+  const month = payMonthOf(to, await loadPayCalendar(db, actor.companyId));
+  const coverage = await loadCoverage(db, actor, { from, to }, teamId);
+  const totals = await sumPayItems(db, actor, coverage, settings);
+  const run = { ...totals, month, payDate: payDate ?? usualPayDate(month) };
+
+  const { lines, problems } = writePayroll({ layout, settings, run });
+  const [problem] = problems;
+  if (problem) throw new Refusal(problem.code, problemValues(problem, language));
+
+  const isCsv = layout.separator === ';' || layout.separator === ',';
+  const fileName = fileNameOf(`${PAYROLL[language]} ${name}`, run, language);
+  return {
+    filename: `${fileName}.${isCsv ? 'csv' : 'txt'}`,
+    contentType: `text/${isCsv ? 'csv' : 'plain'}; charset=us-ascii`,
+    content: Buffer.from(lines.map((line) => `${line}\r\n`).join('')),
+    headers: { 'x-provisional': String(run.provisional) },
+  };
+}

@@ -1,0 +1,69 @@
+import type { Figure } from '@prumo/core/rules/reports/figures';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Queryable } from '../../data/database';
+import { settledDays as day } from '../../models/hours';
+import type { Coverage } from './coverage';
+
+const daysWhere = (condition: SQLWrapper) => sql`count(*) filter (where ${condition})`;
+
+export const totalOf = (minutes: SQLWrapper, condition: SQL = sql`true`) =>
+  sql`coalesce(sum(${minutes}) filter (where ${condition}), 0)`;
+
+const attended = sql`${day.expectedMin} > 0 and ${day.markCount} > 0`;
+
+/** Every figure that is a sum over settled days. Reports and payroll both take theirs from here. */
+export const daySums = {
+  plannedDays: daysWhere(sql`${day.expectedMin} > 0`),
+  workedDays: daysWhere(sql`${day.markCount} > 0`),
+  attendedDays: daysWhere(attended),
+  absentDays: daysWhere(day.absent),
+  incompleteDays: daysWhere(day.incomplete),
+  expectedMin: totalOf(day.expectedMin),
+  workedMin: totalOf(day.workedMin),
+  balanceMin: totalOf(day.balanceMin),
+  overtimeMin: totalOf(day.overtimeMin),
+  overtime50Min: totalOf(day.overtimeMin, sql`${day.overtimeClass} = 50`),
+  overtime100Min: totalOf(day.overtimeMin, sql`${day.overtimeClass} = 100`),
+  creditMin: totalOf(day.bankMin, sql`${day.bankMin} > 0`),
+  debitMin: totalOf(sql`-${day.bankMin}`, sql`${day.bankMin} < 0`),
+  payrollOvertime50Min: totalOf(day.payrollOvertime50Min),
+  payrollOvertime100Min: totalOf(day.payrollOvertime100Min),
+  nightMin: totalOf(day.nightMin),
+  absenceMin: totalOf(day.absenceMin),
+  excusedDays: daysWhere(sql`${day.excusedMin} > 0`),
+  excusedMin: totalOf(day.excusedMin),
+  bankLeaveMin: totalOf(day.bankLeaveMin),
+  vacationDays: daysWhere(sql`${day.kind} = 'vacation'`),
+  payrollAbsenceDays: daysWhere(sql`${day.payrollAbsenceMin} > 0`),
+  payrollDeficitMin: totalOf(day.payrollDeficitMin),
+  onTimeDays: daysWhere(sql`${attended} and ${day.lateMin} = 0`),
+  lateDays: daysWhere(sql`${day.lateMin} > 0`),
+  lateMin: totalOf(day.lateMin),
+  missingBreakMin: totalOf(day.missingBreakMin),
+  warnings: totalOf(day.warningCount),
+} satisfies Partial<Record<Figure, SQL>>;
+
+type Group = { employeeId: string | null; date: string | null; frozen: boolean };
+
+/** The named sums for each person and each date that has any day, from one pass over the days. */
+export async function sumDays<Name extends string>(
+  db: Queryable,
+  { days }: Coverage,
+  sums: Record<Name, SQL>,
+) {
+  const columns = Object.entries<SQL>(sums).map(
+    ([name, sum]) => sql`${sum}::int as ${sql.identifier(name)}`,
+  );
+  const { rows } = await db.execute(sql`
+    select ${day.employeeId} as "employeeId", ${day.date}::text, bool_and(${day.frozen}) as frozen,
+      ${sql.join(columns, sql`, `)}
+    from ${day} where ${days} group by grouping sets (${day.employeeId}, ${day.date})`);
+  const groups = rows as (Group & Record<Name, number>)[];
+  const byKey = new Map(groups.map((group) => [group.employeeId ?? group.date, group]));
+  return {
+    sumsOf: (employeeIdOrDate: string): Record<Name, number> | undefined =>
+      byKey.get(employeeIdOrDate),
+    /** Figures are final only when there are days, and every one is in a closed month. */
+    provisional: groups.length === 0 || groups.some(({ frozen }) => !frozen),
+  };
+}

@@ -1,0 +1,64 @@
+import type { QueryOf } from '@prumo/core/contracts/endpoint';
+import type { exportReport, ReportRow } from '@prumo/core/contracts/reports';
+import { figures } from '@prumo/core/rules/reports/figures';
+import { reportOutlines, type ReportKind } from '@prumo/core/rules/reports/kinds';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { spreadsheetDownload } from '../spreadsheets/download';
+import type { Column } from '../spreadsheets/table';
+import { fileNameOf } from './file-name';
+import { readReport } from './read-report';
+
+const headers = {
+  pt: {
+    registration: 'Matrícula',
+    name: 'Nome',
+    team: 'Equipe',
+    from: 'De',
+    to: 'Até',
+    left: 'Desligamento',
+  },
+  en: {
+    registration: 'Registration',
+    name: 'Name',
+    team: 'Team',
+    from: 'From',
+    to: 'To',
+    left: 'Last day',
+  },
+};
+
+const cellTypes = {
+  count: 'integer',
+  minutes: 'duration',
+  balance: 'duration',
+  ratio: 'ratio',
+} as const;
+
+export async function downloadReport(
+  context: Context,
+  actor: Actor,
+  kind: ReportKind,
+  query: QueryOf<typeof exportReport>,
+) {
+  const { language } = actor;
+  const report = await readReport(context, actor, kind, query);
+  const outline = reportOutlines[kind];
+  const header = headers[language];
+  const columns: Column<ReportRow>[] = [
+    { header: header.registration, type: 'code', value: (row) => row.registration },
+    { header: header.name, type: 'text', value: (row) => row.name },
+    { header: header.team, type: 'text', value: (row) => row.teamName },
+    ...outline.columns.map((figure): Column<ReportRow> => ({
+      header: figures[figure].name[language],
+      type: cellTypes[figures[figure].unit],
+      value: (row: ReportRow) => row[figure],
+    })),
+    { header: header.from, type: 'date', value: () => report.from },
+    { header: header.to, type: 'date', value: () => report.to },
+    { header: header.left, type: 'date', value: (row) => row.terminatedOn },
+  ];
+  const title = outline.name[language];
+  const table = { title, columns, rows: report.rows };
+  return spreadsheetDownload(fileNameOf(title, report, language), query.format, table);
+}
