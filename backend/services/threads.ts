@@ -4,7 +4,7 @@ import { extname } from 'node:path';
 export function threadBeside(moduleUrl: string, name: string) {
   const extension = extname(moduleUrl);
   return {
-    url: new URL(`./${name}${extension}`, moduleUrl),
+    filename: new URL(`./${name}${extension}`, moduleUrl).href,
     execArgv: extension === '.ts' ? ['--import', 'tsx'] : undefined,
   };
 }

@@ -15,7 +15,7 @@ export const importHeadings = {
   hiredOn: { pt: 'Admissão', en: 'Hired on' },
   team: { pt: 'Equipe', en: 'Team' },
   position: { pt: 'Cargo', en: 'Position' },
-  shift: { pt: 'Turno', en: 'Shift' },
+  shift: { pt: 'Escala', en: 'Shift' },
   email: { pt: 'E-mail', en: 'E-mail' },
   pis: { pt: 'PIS', en: 'PIS' },
   role: { pt: 'Perfil de acesso', en: 'Access role' },

@@ -9,7 +9,7 @@ import { drawPdf, ink, mm, type Pdf } from '../pdf/document';
 
 const wording = {
   pt: {
-    title: 'Extrato final de horas',
+    title: 'Demonstrativo final de horas',
     registration: 'Matrícula',
     hiredOn: 'Admissão',
     lastDay: 'Último dia',

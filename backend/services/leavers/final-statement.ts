@@ -45,7 +45,7 @@ export async function readFinalStatement(
   };
 }
 
-const FILE_NAME = { pt: 'extrato-final', en: 'final-statement' };
+const FILE_NAME = { pt: 'demonstrativo-final', en: 'final-statement' };
 
 export async function printFinalStatement(
   context: Context,

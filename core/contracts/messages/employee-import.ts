@@ -89,7 +89,7 @@ const ofARow = {
   },
   import_unknown_status: { pt: 'Use ativo ou desligado.', en: 'Use active or terminated.' },
   import_unknown_shift: {
-    pt: 'Não há turno com este nome. Cadastre-o antes ou deixe a célula vazia.',
+    pt: 'Não há escala com este nome. Cadastre-a antes ou deixe a célula vazia.',
     en: 'No shift has this name. Create it first, or leave the cell empty.',
   },
   import_repeated_value: {

@@ -24,7 +24,7 @@ export const onboardingMessages = {
   },
   not_a_leaver: {
     status: 409,
-    pt: 'O extrato final só existe para quem foi desligado.',
+    pt: 'O demonstrativo final só existe para quem foi desligado.',
     en: 'Only someone who has left has a final statement.',
   },
 } satisfies Catalogue;

@@ -16,7 +16,7 @@ const otherHeadings: Record<ImportField, string> = {
   team: 'nome da equipe, team name, time, setor, departamento, depto, department, lotação, área, seção',
   position:
     'nome do cargo, descrição do cargo, position title, job title, função, ocupação, job, title',
-  shift: 'nome do turno, shift name, jornada, escala, horário, horário de trabalho, schedule',
+  shift: 'nome da escala, shift name, turno, jornada, horário, horário de trabalho, schedule',
   email: 'e-mail corporativo, work e-mail, endereço de e-mail, e-mail address, e-mail pessoal',
   pis: 'pis pasep, pis nis, pis pasep nit, nis, nit, pasep',
   role: 'perfil, acesso, nível de acesso, papel, access',
