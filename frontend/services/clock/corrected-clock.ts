@@ -31,12 +31,23 @@ export function createCorrectedClock(sources: ClockSources) {
   /** The device's clock less the timer, when the server last answered. */
   let confirmedBase: number | null = null;
   let restoring: Promise<void> | undefined;
+  const listeners = new Set<() => void>();
+
+  function correctTo(corrected: ClockMemory) {
+    memory = corrected;
+    listeners.forEach((listener) => listener());
+  }
+
+  function onCorrection(listener: () => void) {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  }
 
   // Storage that fails must not stop a punch.
   const save = () => sources.save(memory).catch(() => undefined);
   const restore = () =>
     (restoring ??= sources.load().then(
-      (saved) => void (memory = saved ?? memory),
+      (saved) => correctTo(saved ?? memory),
       () => undefined,
     ));
 
@@ -70,7 +81,7 @@ export function createCorrectedClock(sources: ClockSources) {
     lastElapsed = sources.elapsedMs();
     confirmedBase = base();
     const offsetMs = Math.round(serverNow + roundTripMs / 2 - reading);
-    memory = { offsetMs, earliestReading: reading, wentBack: false };
+    correctTo({ offsetMs, earliestReading: reading, wentBack: false });
     await save();
   }
 
@@ -78,5 +89,5 @@ export function createCorrectedClock(sources: ClockSources) {
   const isConfirmed = () =>
     confirmedBase !== null && !memory.wentBack && Math.abs(base() - confirmedBase) < 5 * SECOND_MS;
 
-  return { now, stamp, synchronise, isConfirmed };
+  return { now, stamp, synchronise, isConfirmed, onCorrection };
 }

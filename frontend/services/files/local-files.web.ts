@@ -1,3 +1,5 @@
+import { fromByteArray } from 'base64-js';
+import { dataUrlOf, type FileContent } from '../storage/file-content';
 import type { FetchedFile, LocalFile } from './local-files';
 
 const DOWNLOAD_START_MS = 60_000;
@@ -7,6 +9,21 @@ export async function uploadFormOf({ uri, name }: LocalFile): Promise<FormData> 
   form.append('file', await (await fetch(uri)).blob(), name);
   return form;
 }
+
+export const withUploadForm = async <Result>(
+  content: FileContent,
+  send: (form: FormData) => Promise<Result>,
+): Promise<Result> =>
+  send(
+    await uploadFormOf({ uri: dataUrlOf(content), name: 'file', mimeType: content.contentType }),
+  );
+
+export async function readLocalFile(uri: string, contentType: string): Promise<FileContent> {
+  const bytes = new Uint8Array(await (await fetch(uri)).arrayBuffer());
+  return { base64: fromByteArray(bytes), contentType };
+}
+
+export const discardLocalFile = (uri: string): void => URL.revokeObjectURL(uri);
 
 export function handOverFile({ name, mimeType, content }: FetchedFile): Promise<void> {
   const href = URL.createObjectURL(new Blob([content], { type: mimeType }));

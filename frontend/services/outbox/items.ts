@@ -1,5 +1,6 @@
 import type { Punch, punchDraft } from '@prumo/core/contracts/punches';
 import type { RefusalBody } from '@prumo/core/contracts/refusal';
+import type { requestDraft } from '@prumo/core/contracts/requests';
 import type { Instant } from '@prumo/core/time/units';
 import type * as z from 'zod';
 
@@ -15,7 +16,7 @@ export type ItemState = 'held' | 'waiting' | 'sent' | 'refused';
 
 export type QueuedPunch = z.input<typeof punchDraft> & { employeeId: string };
 
-export type QueuedRequest = { id: string; type: string; date: string };
+export type QueuedRequest = z.input<typeof requestDraft>;
 
 interface Payloads {
   punch: QueuedPunch;

@@ -33,6 +33,7 @@ export class Outbox {
   private readonly lanes: Record<ItemKind, Lane>;
   private readonly afterTry = new Set<(item: OutboxItem) => void>();
   private reportTimer: ReturnType<typeof setTimeout> | undefined;
+  private delivered = 0;
   private stopped = false;
 
   constructor(options: OutboxOptions) {
@@ -123,6 +124,7 @@ export class Outbox {
       await recordDelivery(tx, item, delivery, clock.now());
       if (delivery.outcome === 'accepted') await forgetOldSent(tx, clock.now());
     });
+    if (delivery.outcome === 'accepted') this.delivered += 1;
     this.reportSoon();
 
     const released = delivery.outcome === 'accepted' ? releasedBy[item.kind] : undefined;
@@ -144,6 +146,7 @@ export class Outbox {
     this.status.setState(({ revision }) => ({
       ...counts,
       ...activityOf(Object.values(this.lanes)),
+      delivered: this.delivered,
       revision: revision + 1,
     }));
   }

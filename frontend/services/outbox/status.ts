@@ -8,6 +8,8 @@ export interface OutboxStatus extends OutboxCounts {
   /** Why the last pass left something unsent. */
   trouble: Trouble | null;
   nextTryAt: Instant | null;
+  /** How many items the server has accepted since the outbox started. */
+  delivered: number;
   /** Grows whenever an item may have changed. */
   revision: number;
 }
@@ -20,11 +22,13 @@ export const EMPTY_STATUS: OutboxStatus = {
   sending: false,
   trouble: null,
   nextTryAt: null,
+  delivered: 0,
   revision: 0,
 };
 
+/** To a person a punch and its photo are one thing, so files count only when nothing else waits. */
 export const waitingIn = (counts: OutboxCounts) =>
-  counts.waitingPunches + counts.waitingRequests + counts.waitingFiles;
+  counts.waitingPunches + counts.waitingRequests || counts.waitingFiles;
 
 export function activityOf(lanes: Lane[]) {
   const tries = lanes.flatMap((lane) => lane.nextTryAt ?? []);

@@ -1,3 +1,5 @@
+import { takeTurns } from '../take-turns';
+
 export type SqlValue = string | number | null;
 
 export interface Sql {
@@ -14,13 +16,7 @@ export interface DeviceDatabase extends Sql {
 
 /** Callers take turns on the one connection, so nobody's write is undone by another's rollback. */
 export function databaseOn(connection: Sql): DeviceDatabase {
-  let lastTurn: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = lastTurn.then(work);
-    lastTurn = result.catch(() => undefined);
-    return result;
-  }
-
+  const inTurn = takeTurns();
   return {
     all: (statement, params) => inTurn(() => connection.all(statement, params)),
     run: (statement, params) => inTurn(() => connection.run(statement, params)),

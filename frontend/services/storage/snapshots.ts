@@ -16,4 +16,5 @@ export const writeSnapshot = (database: Sql, owner: string, name: string, value:
     JSON.stringify(value),
   ]);
 
-export const clearSnapshots = (database: Sql) => database.run('delete from snapshots');
+export const clearSnapshots = (database: Sql, owner: string) =>
+  database.run('delete from snapshots where owner = ?', [owner]);

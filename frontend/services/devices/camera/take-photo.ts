@@ -1,7 +1,7 @@
 import type { CameraCapturedPicture, CameraView } from 'expo-camera';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { FileContent } from '../../storage/file-content';
-import { discardLocalFile } from '../../storage/local-files';
+import { discardLocalFile } from '../../files/local-files';
 
 /** Enough to know a face, and small enough to queue thousands. */
 const LONGEST_SIDE = 640;

@@ -1,0 +1,77 @@
+import alertCircle from '@iconify-icons/mdi/alert-circle-outline';
+import type { Zone } from '@prumo/core/time/units';
+import { useState, type ReactNode } from 'react';
+import { useOutbox } from '../../hooks/sync/useOutbox';
+import { useFormat } from '../../hooks/useFormat';
+import { useTexts } from '../../hooks/useTexts';
+import { syncTexts } from '../../locales/sync';
+import type { OutboxItem } from '../../services/outbox/items';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Fact } from '../common/Fact';
+import { Text } from '../common/Text';
+import { Row, Stack } from '../layouts/Stack';
+import { ConfirmDialog } from '../modals/ConfirmDialog';
+
+export interface QueueOptions {
+  /** The company's, on a screen outside the drawer. */
+  zone?: Zone;
+  /** On a shared device, whose punch it is. */
+  nameOf?: (employeeId: string) => string | undefined;
+  /** What can be done about a refused item. */
+  remedyFor?: (item: OutboxItem) => ReactNode;
+}
+
+function DismissButton({ id }: { id: string }) {
+  const t = useTexts(syncTexts);
+  const outbox = useOutbox();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button mode="text" label={t('dismiss')} onPress={() => setAsking(true)} />
+      {asking && (
+        <ConfirmDialog
+          title={t('dismissTitle')}
+          text={t('dismissText')}
+          confirmLabel={t('dismiss')}
+          tone="danger"
+          onConfirm={() => outbox?.dismiss(id)}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function QueuedItem({ item, zone, nameOf, remedyFor }: QueueOptions & { item: OutboxItem }) {
+  const t = useTexts(syncTexts);
+  const format = useFormat(zone);
+  const refusal = item.state === 'refused' ? item.lastError : null;
+  const date = format.longDate(
+    item.kind === 'request' ? item.payload.date : format.dateOf(item.at),
+  );
+  const name = item.kind === 'punch' ? nameOf?.(item.payload.employeeId) : undefined;
+  return (
+    <Card stripe={refusal ? 'danger' : 'warning'}>
+      <Stack gap={2}>
+        <Text variant="titleMedium">{t(`item.${item.kind}`, { time: format.time(item.at) })}</Text>
+        <Text tone="neutral">{name ? `${name} · ${date}` : date}</Text>
+      </Stack>
+      {item.kind === 'request' && <Text selectable>{item.payload.text}</Text>}
+      {refusal && (
+        <>
+          <Fact
+            icon={alertCircle}
+            tone="danger"
+            text={Object.values(refusal.fields ?? {})[0] ?? refusal.message}
+          />
+          {item.kind === 'photo' && <Text>{t('punchStands')}</Text>}
+          <Row wrap>
+            {remedyFor?.(item)}
+            <DismissButton id={item.id} />
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+}
