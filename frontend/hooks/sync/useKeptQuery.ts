@@ -5,8 +5,17 @@ import { readSnapshot, writeSnapshot } from '../../services/storage/snapshots';
 import { useApiQuery } from '../useApi';
 import { useOwner, useStorageState } from './useOutbox';
 
+interface KeptQuery<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
 /** Like `useApiQuery`, but shows the last answer that this device kept until a new one arrives. */
-export function useKeptQuery<E extends Endpoint>(endpoint: E, input: CallInput<E>) {
+export function useKeptQuery<E extends Endpoint>(
+  endpoint: E,
+  input: CallInput<E>,
+): KeptQuery<Answer<E>> {
   const { data: fresh, error, refetch } = useApiQuery(endpoint, input);
   const [kept, setKept] = useState<{ answer: Answer<E> | null }>();
   const owner = useOwner();
@@ -23,7 +32,7 @@ export function useKeptQuery<E extends Endpoint>(endpoint: E, input: CallInput<E
     keep().catch(() => setKept({ answer: null }));
   }, [owner, storage, name, fresh]);
 
-  const data = fresh ?? kept?.answer ?? undefined;
+  const data: Answer<E> | undefined = fresh ?? kept?.answer ?? undefined;
   const stillReading = !data && !kept && (storage === 'opening' || storage === 'open');
   return { data, error: stillReading ? null : error, refetch };
 }
