@@ -27,3 +27,6 @@ CREATE TRIGGER forward_only BEFORE UPDATE ON ledger_heads
 --> statement-breakpoint
 CREATE TRIGGER never_removed BEFORE DELETE OR TRUNCATE ON ledger_heads
   FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
+CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON bank_entries
+  FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();

@@ -19,8 +19,10 @@ export function menuFor({ employeeId, can }: ReturnType<typeof useMember>): Menu
   });
   // An admin who is not an employee has no hours, but still opens other people's.
   const othersHours: MenuScreen[] = employeeId ? [] : ['Mirror', 'Bank'];
+  const leads = can('team:watch');
   return [
-    group('personal', ['Home', ...(employeeId ? ownHours : [])]),
+    group(undefined, ['Home', ...(leads ? [] : ownHours)]),
+    group('personal', leads && employeeId ? ownHours : []),
     group('management', ['Dashboard', 'Approvals', 'Monitor', 'Events', ...othersHours]),
     group('monthEnd', ['Closing', 'Reports', 'Payroll', 'Inspection']),
     group('records', [

@@ -11,7 +11,7 @@ import chartBar from '@iconify-icons/mdi/chart-bar';
 import checkDecagram from '@iconify-icons/mdi/check-decagram-outline';
 import domain from '@iconify-icons/mdi/domain';
 import fileCertificate from '@iconify-icons/mdi/file-certificate-outline';
-import fingerprint from '@iconify-icons/mdi/fingerprint';
+import clockCheck from '@iconify-icons/mdi/clock-check-outline';
 import history from '@iconify-icons/mdi/history';
 import home from '@iconify-icons/mdi/home-outline';
 import imageSearch from '@iconify-icons/mdi/image-search-outline';
@@ -27,7 +27,7 @@ import viewDashboard from '@iconify-icons/mdi/view-dashboard-outline';
 
 export const screenIcons = {
   Home: home,
-  Punch: fingerprint,
+  Punch: clockCheck,
   Records: calendarMonth,
   Mirror: tableClock,
   Bank: scaleBalance,

@@ -11,6 +11,7 @@ export const navigationTexts = defineTexts('navigation', {
   lightTheme: { pt: 'Tema claro', en: 'Light theme' },
   pending_one: { pt: '{{label}}, {{count}} pendente', en: '{{label}}, {{count}} pending' },
   pending_other: { pt: '{{label}}, {{count}} pendentes', en: '{{label}}, {{count}} pending' },
+  'group.personal': { pt: 'Meu ponto', en: 'My time' },
   'group.management': { pt: 'Gestão', en: 'Management' },
   'group.monthEnd': { pt: 'Fim do mês', en: 'Month’s end' },
   'group.records': { pt: 'Cadastros', en: 'Records' },

@@ -22,6 +22,7 @@ export const screenTitles = defineTexts('screen-titles', {
   Day: { pt: 'Detalhes do dia', en: 'Day details' },
   Mirror: { pt: 'Espelho de ponto', en: 'Mirror' },
   Bank: { pt: 'Banco de horas', en: 'Time bank' },
+  BankEntry: { pt: 'Lançamento no banco', en: 'Time bank entry' },
   Requests: { pt: 'Solicitações', en: 'Requests' },
   NewRequest: { pt: 'Nova solicitação', en: 'New request' },
   Profile: { pt: 'Meu perfil', en: 'My profile' },
@@ -36,6 +37,8 @@ export const screenTitles = defineTexts('screen-titles', {
   Reports: { pt: 'Relatórios', en: 'Reports' },
   Payroll: { pt: 'Folha de pagamento', en: 'Payroll' },
   PayrollCodes: { pt: 'Códigos da folha', en: 'Payroll codes' },
+  PayrollEmployeeCodes: { pt: 'Códigos dos colaboradores', en: 'Employee codes' },
+  PayrollLayouts: { pt: 'Leiautes da folha', en: 'Payroll layouts' },
   PayrollLayoutEditor: { pt: 'Leiaute da folha', en: 'Payroll layout' },
   Inspection: { pt: 'Fiscalização', en: 'Inspection files' },
 

@@ -58,6 +58,7 @@ export function Segments<Value extends string>({
                   borderWidth: 1,
                   borderColor: colors.outline,
                 },
+                options.length === 2 && { flexBasis: 0 },
                 chosen && { backgroundColor: colors.secondaryContainer },
                 index === 0
                   ? { borderTopLeftRadius: ROUND, borderBottomLeftRadius: ROUND }

@@ -44,7 +44,9 @@ function FieldLook({
         style={{
           flexDirection: 'row',
           alignItems: 'center',
-          minHeight: 56,
+          // The measures of Paper's outlined input, which sits beside it.
+          minHeight: 50,
+          marginTop: 6,
           paddingLeft: 15,
           paddingRight: 14,
           paddingVertical: 8,

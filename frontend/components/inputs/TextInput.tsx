@@ -18,6 +18,12 @@ const masks = {
 /** Someone who types `8:` or `1/3/` means 08 and 01/03, which the mask alone would run together. */
 const padLoneDigits = (text: string) => text.replace(/\b\d(?=[/:.-])/g, '0$&');
 
+export const maskedText = (mask: keyof typeof masks, text: string): string =>
+  applyMask(
+    mask === 'date' || mask === 'time' ? padLoneDigits(text) : text.toUpperCase(),
+    masks[mask].pattern,
+  );
+
 export type TextInputProps = InputProps<string> &
   Pick<
     NativeProps,
@@ -58,9 +64,7 @@ export function TextInput({
 }: TextInputProps) {
   const fullLabel = useInputLabel(label, optional);
   const { pattern, ...keyboard } = mask ? masks[mask] : { pattern: undefined };
-  const tidy =
-    mask === 'date' || mask === 'time' ? padLoneDigits : (text: string) => text.toUpperCase();
-  const masked = (text: string) => (pattern ? applyMask(tidy(text), pattern) : text);
+  const masked = (text: string) => (mask ? maskedText(mask, text) : text);
   return (
     <InputFrame hint={hint} error={error}>
       <View>
@@ -88,7 +92,7 @@ export function TextInput({
               position: 'absolute',
               right: 4,
               bottom: 0,
-              height: 56,
+              height: 50,
               minWidth: TOUCH_TARGET,
               alignItems: 'center',
               justifyContent: 'center',

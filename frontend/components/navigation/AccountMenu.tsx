@@ -21,7 +21,6 @@ import { navigationTexts } from '../../locales/navigation';
 import { screenTitles } from '../../locales/screen-titles';
 import { signOut } from '../../services/api/session-keeper';
 import { usePreferences } from '../../stores/preferences';
-import { Avatar } from '../common/Avatar';
 import { Icon, type Glyph } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -133,14 +132,14 @@ export function AccountMenu() {
       <Touchable
         aria-label={t('account')}
         onPress={() => setOpen(true)}
-        style={[row, { paddingHorizontal: 6, borderRadius: radii.pill }]}
+        style={[row, { paddingHorizontal: 8, borderRadius: radii.pill }]}
       >
         {roomy && (
           <Text color={colors.onBrand} numberOfLines={1} style={{ maxWidth: 380, paddingLeft: 10 }}>
             {companyName}
           </Text>
         )}
-        <Avatar name={profile.name} size={36} />
+        <Icon icon={account} size={32} color={colors.onBrand} />
       </Touchable>
       {open && <Popover choices={choices} onClose={() => setOpen(false)} />}
     </>

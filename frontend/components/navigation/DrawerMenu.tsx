@@ -23,7 +23,8 @@ import { CountBadge } from './CountBadge';
 import { useDebounced } from '../../hooks/useDebounced';
 
 export interface MenuGroup {
-  id: 'personal' | 'management' | 'monthEnd' | 'records' | 'company';
+  /** Without one the group has no heading, and is always open. */
+  id?: 'personal' | 'management' | 'monthEnd' | 'records' | 'company';
   screens: MenuScreen[];
 }
 
@@ -77,24 +78,31 @@ interface Props {
   onOpen: (name: MenuScreen) => void;
 }
 
-function Group({ id, screens, current, onOpen }: MenuGroup & Props) {
+function Group({
+  id,
+  screens,
+  opensAtHome,
+  current,
+  onOpen,
+}: MenuGroup & Props & { opensAtHome: boolean }) {
   const t = useTexts(navigationTexts);
   const titleOf = useTexts(screenTitles);
   const { colors } = useAppTheme();
   const pending = usePendingReviews();
   const [chosen, setChosen] = useState<boolean>();
-  const expanded = id === 'personal' || (chosen ?? screens.some((name) => name === current));
+  const holdsCurrent = current === 'Home' ? opensAtHome : screens.some((name) => name === current);
+  const expanded = !id || (chosen ?? holdsCurrent);
   return (
     <View
       style={
-        id !== 'personal' && {
+        id && {
           paddingVertical: 2,
           borderTopWidth: 1,
           borderColor: colors.brandLine,
         }
       }
     >
-      {id !== 'personal' && (
+      {id && (
         <MenuRow
           label={t(`group.${id}`)}
           expanded={expanded}
@@ -139,8 +147,8 @@ export function DrawerMenu({ groups, ...props }: Props & { groups: MenuGroup[] }
         <Wordmark size={36} color={colors.onBrand} />
       </View>
       <ScrollView contentContainerStyle={{ paddingHorizontal: 12, paddingTop: 4 }}>
-        {groups.map((group) => (
-          <Group key={group.id} {...group} {...props} />
+        {groups.map((group, index) => (
+          <Group key={group.id ?? 'top'} opensAtHome={index === 1} {...group} {...props} />
         ))}
       </ScrollView>
       <MenuRow
