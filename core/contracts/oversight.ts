@@ -153,3 +153,13 @@ export const listEvents = endpoint({
     .refine(({ from, to }) => !from || !to || from <= to, problem('ends_before_start', 'to')),
   response: pageOf(punch),
 });
+
+const eventDetail = punch.extend({ workday: z.string() });
+export type EventDetail = z.infer<typeof eventDetail>;
+
+export const getEvent = endpoint({
+  ...watching,
+  path: '/events/:id',
+  summary: 'A punch, and the workday that it belongs to',
+  response: eventDetail,
+});

@@ -3,6 +3,7 @@ import { isTwelveByThirtySix } from '../rules/hours/plan/shift-times';
 import { shiftFaults, type ShiftFault } from '../rules/shift-checks';
 import { breakModes } from '../rules/shift-definition';
 import type { Cycle, DayTimes, ShiftDefinition } from '../rules/shift-definition';
+import { formatDayTimes } from '../rules/shift-text';
 import * as field from './fields';
 import { searchQuery } from './paging';
 import { changeOf, recordEndpoints, setupAccess } from './records';
@@ -105,17 +106,31 @@ function workDaysOf(base: ShiftDefinition, given: GivenShift) {
 const unlessOmitted = <Value>(given: Value | undefined, kept: Value) =>
   given === undefined ? kept : given;
 
-export const changedShift = (base: ShiftDefinition, given: GivenShift): ShiftDefinition => ({
-  ...workDaysOf(base, given),
-  start: given.start ?? base.start,
-  end: given.end ?? base.end,
-  breakStart: unlessOmitted(given.breakStart, base.breakStart),
-  breakEnd: unlessOmitted(given.breakEnd, base.breakEnd),
-  breakMode: given.breakMode ?? base.breakMode,
-  siteLat: unlessOmitted(given.siteLat, base.siteLat),
-  siteLng: unlessOmitted(given.siteLng, base.siteLng),
-  radiusM: given.radiusM ?? base.radiusM,
-});
+/** When every working day has its own times, the commonest become the shift's. */
+function withUsualTimes(shift: ShiftDefinition): ShiftDefinition {
+  const { weekDays, weekdayTimes } = shift;
+  const alike = (times: DayTimes) =>
+    weekdayTimes.filter((other) => formatDayTimes(other) === formatDayTimes(times));
+  const [usual] = [...weekdayTimes].sort((a, b) => alike(b).length - alike(a).length);
+  if (!usual || weekdayTimes.length < weekDays.length) return shift;
+  // A fault stays where it was typed, so that its message can name the field.
+  if (shiftFaults(shift).length > 0) return shift;
+  const others = weekdayTimes.filter((times) => !alike(usual).includes(times));
+  return { ...shift, ...dayTimesOf(usual), weekdayTimes: others };
+}
+
+export const changedShift = (base: ShiftDefinition, given: GivenShift) =>
+  withUsualTimes({
+    ...workDaysOf(base, given),
+    start: given.start ?? base.start,
+    end: given.end ?? base.end,
+    breakStart: unlessOmitted(given.breakStart, base.breakStart),
+    breakEnd: unlessOmitted(given.breakEnd, base.breakEnd),
+    breakMode: given.breakMode ?? base.breakMode,
+    siteLat: unlessOmitted(given.siteLat, base.siteLat),
+    siteLng: unlessOmitted(given.siteLng, base.siteLng),
+    radiusM: given.radiusM ?? base.radiusM,
+  });
 
 export const newShift = (given: GivenShift & z.output<typeof dayTimesFields>) =>
   changedShift(

@@ -1,5 +1,6 @@
 import {
   getDashboard,
+  getEvent,
   listBanks,
   listEvents,
   listFlaggedDays,
@@ -10,7 +11,7 @@ import {
 import { route } from '../../http/route';
 import { findBanks } from '../../services/oversight/banks';
 import { readDashboard } from '../../services/oversight/dashboard';
-import { findEvents } from '../../services/oversight/events';
+import { findEvents, readEvent } from '../../services/oversight/events';
 import { findFlaggedDays } from '../../services/oversight/flagged-days';
 import { findLastPunches } from '../../services/oversight/monitor';
 import { findPresence } from '../../services/oversight/presence';
@@ -26,4 +27,5 @@ export const oversightRoutes = [
   ),
   route(listLastPunches, ({ context, actor, query }) => findLastPunches(context, actor, query)),
   route(listEvents, ({ context, actor, query }) => findEvents(context, actor, query)),
+  route(getEvent, ({ context, actor, params }) => readEvent(context, actor, params.id)),
 ];

@@ -1,7 +1,9 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import { RECENT_DAYS, type EventFilter, type listEvents } from '@prumo/core/contracts/oversight';
+import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
 import { addDays, LATEST_DATE } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
+import { localDateOf } from '@prumo/core/time/zone';
 import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
@@ -13,7 +15,9 @@ import { files } from '../../models/files';
 import { punches } from '../../models/ledger';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
+import { readTimesheet } from '../hours/preview';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
+import { readPunch } from '../punches/read';
 import { hasAnyEvent, hasEvent, presentPunch, selectPunches } from '../punches/view';
 import { reachEmployee } from '../reach';
 import { watchMembers } from './members';
@@ -79,4 +83,15 @@ export async function findEvents(
     .limit(page.limit);
   const { items, nextCursor } = page.pageOf(rows);
   return { nextCursor, items: items.map((row) => presentPunch(context, row)) };
+}
+
+export async function readEvent(context: Context, actor: Actor, id: string) {
+  const punch = await readPunch(context, actor, id);
+  const at = Date.parse(punch.at);
+  const date = localDateOf(at, actor.zone);
+  const timesheet = await readTimesheet(context.db, actor, punch.employeeId, {
+    from: date,
+    to: date,
+  });
+  return { ...punch, workday: workdayAt(timesheet, at) };
 }

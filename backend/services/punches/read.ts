@@ -6,8 +6,10 @@ import { foundOrDenied } from '../../data/errors';
 import { fallsOn } from '../../data/local-days';
 import { keyset } from '../../data/paging';
 import { punches } from '../../models/ledger';
+import { employees } from '../../models/people';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
+import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { employeeInReach, reachEmployee } from '../reach';
 import { presentPunch, selectPunches } from './view';
 
@@ -15,8 +17,20 @@ export const punchInReach = (actor: Actor) =>
   and(eq(punches.companyId, actor.companyId), employeeInReach(actor, punches.employeeId));
 
 export async function readPunch(context: Context, actor: Actor, id: string) {
-  const rows = await selectPunches(context.db).where(and(eq(punches.id, id), punchInReach(actor)));
-  return presentPunch(context, foundOrDenied(rows));
+  const { db } = context;
+  const isWanted = and(eq(punches.id, id), punchInReach(actor));
+  const { employeeId } = foundOrDenied(
+    await db.select({ employeeId: punches.employeeId }).from(punches).where(isWanted),
+  );
+  await ensureSettled(db, actor, [employeeId]);
+  return presentPunch(context, foundOrDenied(await selectPunches(db).where(isWanted)));
+}
+
+/** Undefined for the whole company. */
+async function idsInReach({ db }: Context, actor: Actor) {
+  const inReach = employeeInReach(actor, employees.id);
+  const rows = inReach && (await db.select({ id: employees.id }).from(employees).where(inReach));
+  return rows?.map(({ id }) => id);
 }
 
 /** Without `employeeId`, the punches of everyone in reach. */
@@ -27,6 +41,11 @@ export async function findPunches(
 ) {
   const { employeeId } = query;
   if (employeeId) await reachEmployee(context.db, actor, employeeId);
+  await ensureSettled(
+    context.db,
+    actor,
+    employeeId ? [employeeId] : await idsInReach(context, actor),
+  );
   const page = keyset(query, punches.at, punches.id);
   const rows = await selectPunches(context.db, page.cursor)
     .where(

@@ -23,7 +23,8 @@ async function findFirstAnswer({ punchDb }: Context, { draft, employeeId, at }: 
     and(eq(punches.id, draft.id), eq(punches.employeeId, employeeId), eq(punches.at, new Date(at))),
   );
   if (!first) throw new Refusal('id_reused');
-  return first;
+  // The first answer was given before the day was settled, so it could not know of lateness.
+  return { ...first, events: first.events.filter((event) => event !== 'late') };
 }
 
 export async function recordPunch(

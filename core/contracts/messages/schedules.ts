@@ -18,7 +18,7 @@ export const scheduleMessages = {
     en: 'The break must end after it starts.',
   },
   empty_cycle: {
-    pt: 'A escala precisa de pelo menos um dia de trabalho e um de folga.',
+    pt: 'O ciclo precisa de pelo menos um dia de trabalho e um de folga.',
     en: 'A cycle needs at least one day of work and one of rest.',
   },
   times_for_rest_day: {
@@ -35,7 +35,7 @@ export const scheduleMessages = {
   },
   shift_in_use: {
     status: 409,
-    pt: 'Ainda há pessoas nesta jornada ({count}). Troque a jornada delas antes de desativá-la.',
+    pt: 'Ainda há pessoas nesta escala ({count}). Troque a escala delas antes de desativá-la.',
     en: 'People still work this shift ({count}). Change theirs before deactivating it.',
   },
   clashes_with_later_change: {
@@ -69,7 +69,7 @@ export const scheduleMessages = {
   },
 
   plan_without_shift: {
-    pt: '{name} não tem jornada em {date:date}. Defina uma no cadastro antes de alterar o dia.',
+    pt: '{name} não tem escala em {date:date}. Defina uma no cadastro antes de alterar o dia.',
     en: '{name} has no shift on {date:date}. Give them one before changing the day.',
   },
   plan_on_vacation: {

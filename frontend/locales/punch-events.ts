@@ -1,0 +1,15 @@
+import { defineTexts } from './texts';
+
+export const punchEventTexts = defineTexts('punch-events', {
+  late: { pt: 'Atraso', en: 'Late' },
+  off_site: { pt: 'Fora do local', en: 'Off-site' },
+  manual: { pt: 'Inclusão manual', en: 'Manual entry' },
+  offline: { pt: 'Sem conexão', en: 'Offline' },
+  clock_drift: { pt: 'Relógio divergente', en: 'Clock drift' },
+  low_accuracy: { pt: 'Posição imprecisa', en: 'Low accuracy' },
+  mocked_position: { pt: 'Posição simulada', en: 'Mocked position' },
+  no_photo: { pt: 'Sem foto', en: 'No photo' },
+  closed_period: { pt: 'Após o fechamento', en: 'After closing' },
+  annulled: { pt: 'Anulada', en: 'Annulled' },
+  unaccepted: { pt: 'Aguardando aceite', en: 'Awaiting acceptance' },
+});
