@@ -25,14 +25,12 @@ export const moveManyEmployees = endpoint({
   access: 'employees:write',
   body: employeeBatch
     .extend({
-      teamId: field.id.optional(),
-      shiftId: field.id.nullish(),
+      // Left out or empty, it stays as each person has it.
+      teamId: field.clearable(field.id),
+      shiftId: field.clearable(field.id),
       effectiveFrom: field.date.optional(),
     })
-    .refine(
-      ({ teamId, shiftId }) => teamId ?? shiftId !== undefined,
-      problem('required', 'teamId'),
-    ),
+    .refine(({ teamId, shiftId }) => teamId ?? shiftId, problem('required', 'teamId')),
   response: z.object({ moved: z.number() }),
 });
 

@@ -18,4 +18,11 @@ export const profileTexts = defineTexts('profile', {
   },
   changePassword: { pt: 'Alterar a senha', en: 'Change the password' },
   passwordChanged: { pt: 'Senha alterada', en: 'Password changed' },
+  ownData: { pt: 'Meus dados', en: 'My data' },
+  ownDataHint: {
+    pt: 'Uma cópia de tudo o que a empresa guarda sobre você: cadastro, marcações, fotos, locais e solicitações.',
+    en: 'A copy of all that the company holds about you: your record, punches, photos, positions and requests.',
+  },
+  downloadOwnData: { pt: 'Baixar meus dados', en: 'Download my data' },
+  companyCode: { pt: 'Código da empresa: {{code}}', en: 'Company code: {{code}}' },
 });

@@ -10,9 +10,10 @@ import { moveEmployees } from './move';
 export const moveMany = (
   { db }: Context,
   actor: Actor,
-  { employeeIds, effectiveFrom = actor.today, ...move }: BodyOf<typeof moveManyEmployees>,
+  { employeeIds, teamId, shiftId, effectiveFrom = actor.today }: BodyOf<typeof moveManyEmployees>,
 ) =>
   db.transaction(async (tx) => {
+    const move = { teamId: teamId ?? undefined, shiftId: shiftId ?? undefined };
     await lockClosing(tx, actor.companyId, 'shared');
     await assertOwnStaff(tx, actor, employeeIds);
     await assertChoosable(tx, actor, move);

@@ -1,9 +1,15 @@
+import { ACTIVATION_PATH } from '@prumo/core/contracts/activation';
+import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
 
 declare global {
   interface ScreenParams {
-    Activate: undefined;
+    Activate: { companyCode?: string; code?: string } | undefined;
   }
 }
 
-export const activationScreens: ScreenDefinition[] = [];
+const activation = () => import('../../components/screens/auth/ActivateScreen');
+
+export const activationScreens: ScreenDefinition[] = [
+  { name: 'Activate', path: ACTIVATION_PATH, component: onDemand(activation, 'ActivateScreen') },
+];

@@ -1,3 +1,86 @@
-import type { SampleChapter } from '../sample';
+import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
+import { issueLinkToken } from '@prumo/backend/services/auth/one-time-codes';
+import { activate, issueActivationCode } from '@prumo/core/contracts/activation';
+import { inviteAdmin } from '@prumo/core/contracts/admins';
+import { acceptInvite, switchCompany } from '@prumo/core/contracts/auth';
+import { createCompany } from '@prumo/core/contracts/companies';
+import { importEmployees } from '@prumo/core/contracts/employee-import';
+import { employeeEndpoints } from '@prumo/core/contracts/employees';
+import { formatCpf } from '@prumo/core/rules/tax-ids';
+import { ApiClient, formWith } from '../../api-client';
+import { emailOf, SAMPLE_PASSWORD, sampleCompany, sampleShifts } from '../cast';
+import type { Sample, SampleChapter } from '../sample';
 
-export const onboardingChapter: SampleChapter = {};
+const NEWCOMER_CPF = '52998224725';
+const ACCOUNTANT_EMAIL = emailOf('contador');
+
+const { shop, bakery } = sampleShifts;
+
+const branchStaff = [
+  ['Renata Figueiredo', 'Loja', 'Gerente de loja', shop.name, '06:30'],
+  ['Caio Nascimento', 'Loja', 'Atendente', shop.name, '-01:15'],
+  ['Iolanda Peixoto', 'Loja', 'Atendente', shop.name, ''],
+  ['Benedito Araújo', 'Produção', 'Padeiro', bakery.name, '12:00'],
+  ['Lúcia Guimarães', 'Produção', 'Confeiteira', bakery.name, ''],
+];
+
+async function openBranch({ admin, company }: Sample) {
+  const tokens = await admin.call(createCompany, {
+    body: {
+      ...sampleCompany,
+      name: 'Empório Ipê Amarelo Campinas',
+      cnpj: '12ABC345000269',
+      address: 'Rua Coronel Quirino, 1500, Cambuí, Campinas/SP',
+      copyFrom: { companyId: company.id },
+    },
+  });
+  const sheet = [
+    'CPF;Matrícula;Admissão;Nome;Equipe;Cargo;Escala;Saldo',
+    ...branchStaff.map((cells, index) =>
+      [generateCpf(), 201 + index, '03/02/2025', ...cells].join(';'),
+    ),
+  ];
+  await new ApiClient(admin.origin, tokens).post(importEmployees.path, formWith(sheet.join('\n')));
+  // Signing in opens the company that was chosen last.
+  await admin.call(switchCompany, { body: { companyId: company.id } });
+}
+
+async function addAccountant({ admin, context }: Sample) {
+  const invite = await admin.call(inviteAdmin, {
+    body: { name: 'Otávio Mendonça', email: ACCOUNTANT_EMAIL, cpf: generateCpf() },
+  });
+  const token = await issueLinkToken(context, 'admin_invite', invite.id);
+  await admin.call(acceptInvite, { body: { token, password: SAMPLE_PASSWORD } });
+}
+
+async function hireWithoutEmail({ admin, company, people, today }: Sample) {
+  const { teamId, shiftId } = people.ana.employee;
+  const { id, cpf } = await admin.call(employeeEndpoints.create, {
+    body: {
+      name: 'Joana Batista',
+      cpf: NEWCOMER_CPF,
+      registration: '190',
+      role: 'employee',
+      hiredOn: today,
+      teamId,
+      shiftId,
+    },
+  });
+  const { code } = await admin.call(issueActivationCode, { params: { id } });
+  await admin.call(activate, {
+    body: { companyCode: company.code, cpf, code, password: SAMPLE_PASSWORD },
+  });
+}
+
+export const onboardingChapter: SampleChapter = {
+  async afterPunches(sample) {
+    await hireWithoutEmail(sample);
+    await addAccountant(sample);
+    await openBranch(sample);
+  },
+  logins: (_context, { code }) =>
+    Promise.resolve([
+      `Accountant     ${ACCOUNTANT_EMAIL}`,
+      `No e-mail      company code ${code}, CPF ${formatCpf(NEWCOMER_CPF)}`,
+    ]),
+};

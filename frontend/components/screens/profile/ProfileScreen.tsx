@@ -1,6 +1,9 @@
 import { changePassword, updateProfile } from '@prumo/core/contracts/auth';
+import { getCompany } from '@prumo/core/contracts/companies';
 import { languages, type Language } from '@prumo/core/contracts/language';
-import { useApiMutation } from '../../../hooks/useApi';
+import { downloadOwnData } from '@prumo/core/contracts/privacy';
+import { useApiMutation, useApiQuery } from '../../../hooks/useApi';
+import { useDownload } from '../../../hooks/useDownload';
 import { useMember } from '../../../hooks/useMember';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
@@ -10,9 +13,11 @@ import { notify } from '../../../stores/notices';
 import { usePreferences } from '../../../stores/preferences';
 import { Segments } from '../../choices/Segments';
 import { Avatar } from '../../common/Avatar';
+import { Button } from '../../common/Button';
 import { Heading, Text } from '../../common/Text';
 import { PasswordField } from '../../forms/fields';
 import { SubmitButton } from '../../forms/FormPage';
+import { Explained } from '../../layouts/Explained';
 import { FieldSet } from '../../layouts/FieldSet';
 import { Page } from '../../layouts/Page';
 import { Row, Stack } from '../../layouts/Stack';
@@ -75,6 +80,30 @@ function PasswordChange() {
   );
 }
 
+function OwnData() {
+  const t = useTexts(profileTexts);
+  const data = useDownload(downloadOwnData);
+  return (
+    <FieldSet legend={t('ownData')}>
+      <Explained text={t('ownDataHint')}>
+        <Button
+          mode="outlined"
+          label={t('downloadOwnData')}
+          busy={data.busy}
+          onPress={() => data.start({})}
+        />
+      </Explained>
+    </FieldSet>
+  );
+}
+
+/** Someone without an e-mail needs it to sign in on another device. */
+function CompanyCode() {
+  const t = useTexts(profileTexts);
+  const code = useApiQuery(getCompany, {}).data?.code;
+  return code ? <Text tone="neutral">{t('companyCode', { code })}</Text> : null;
+}
+
 export function ProfileScreen() {
   const t = useTexts(commonTexts);
   const { profile, role, companyName } = useMember();
@@ -84,12 +113,13 @@ export function ProfileScreen() {
         <Avatar name={profile.name} size={72} />
         <Stack fill gap={0}>
           <Heading variant="titleLarge">{profile.name}</Heading>
-          {profile.email ? <Text tone="neutral">{profile.email}</Text> : null}
+          {profile.email ? <Text tone="neutral">{profile.email}</Text> : <CompanyCode />}
           <Text tone="neutral">{`${t(`role.${role}`)} · ${companyName}`}</Text>
         </Stack>
       </Row>
       <Preferences />
       <PasswordChange />
+      <OwnData />
     </Page>
   );
 }

@@ -1,0 +1,55 @@
+import { activate } from '@prumo/core/contracts/activation';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useParams } from '../../../hooks/useScreens';
+import { useSignIn } from '../../../hooks/useSignIn';
+import { useTexts } from '../../../hooks/useTexts';
+import { activationTexts } from '../../../locales/activation';
+import { authTexts } from '../../../locales/auth';
+import { screenTitles } from '../../../locales/screen-titles';
+import { PasswordField, TextField } from '../../forms/fields';
+import { SubmitButton } from '../../forms/FormPage';
+import { BackToSignIn, WelcomeLayout } from '../../layouts/WelcomeLayout';
+
+const asPrinted = {
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+  autoComplete: 'off',
+} as const;
+
+export function ActivateScreen() {
+  const t = useTexts(activationTexts);
+  const auth = useTexts(authTexts);
+  const { companyCode = '', code = '' } = useParams<'Activate'>();
+  const signIn = useSignIn(activate);
+  const form = useSchemaForm({
+    schema: activate.body,
+    defaultValues: { companyCode, code, cpf: '', password: '' },
+    onSubmit: (body) => signIn({ body }),
+  });
+  return (
+    <WelcomeLayout
+      title={useTexts(screenTitles)('Activate')}
+      intro={t('intro')}
+      footer={<BackToSignIn />}
+    >
+      <TextField
+        form={form}
+        name="companyCode"
+        label={auth('companyCode')}
+        hint={t('keepCompanyCode')}
+        {...asPrinted}
+      />
+      <TextField form={form} name="code" label={t('code')} {...asPrinted} />
+      <TextField form={form} name="cpf" label={auth('cpf')} mask="cpf" autoComplete="username" />
+      <PasswordField
+        form={form}
+        name="password"
+        label={auth('newPassword')}
+        hint={auth('passwordHint')}
+        autoComplete="new-password"
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton form={form} label={t('submit')} />
+    </WelcomeLayout>
+  );
+}

@@ -1,0 +1,51 @@
+import plus from '@iconify-icons/mdi/plus';
+import { switchCompany } from '@prumo/core/contracts/auth';
+import { formatCnpj } from '@prumo/core/rules/tax-ids';
+import { screenIcons } from '../../../constants/screen-icons';
+import { useAction } from '../../../hooks/useAction';
+import { useMember } from '../../../hooks/useMember';
+import { useScreens } from '../../../hooks/useScreens';
+import { useSignIn } from '../../../hooks/useSignIn';
+import { useTexts } from '../../../hooks/useTexts';
+import { companyTexts } from '../../../locales/company';
+import { Button } from '../../common/Button';
+import { Tag } from '../../common/Tag';
+import { Explained } from '../../layouts/Explained';
+import { FieldSet } from '../../layouts/FieldSet';
+import { Entry } from './Entry';
+
+export function Branches() {
+  const t = useTexts(companyTexts);
+  const screens = useScreens();
+  const { profile, companyId } = useMember();
+  const enter = useAction(useSignIn(switchCompany));
+  // An account without an e-mail belongs to its one company.
+  if (!profile.email) return null;
+  return (
+    <FieldSet legend={t('branches')}>
+      {profile.companies.map(({ id, name, cnpj }) => (
+        <Entry key={id} name={name} detail={formatCnpj(cnpj)} icon={screenIcons.Company}>
+          {id === companyId ? (
+            <Tag tone="primary" label={t('current')} />
+          ) : (
+            <Button
+              mode="text"
+              label={t('open')}
+              accessibilityLabel={`${t('open')} ${name}`}
+              disabled={enter.busy}
+              onPress={() => enter.run({ body: { companyId: id } })}
+            />
+          )}
+        </Entry>
+      ))}
+      <Explained text={t('branchesHint')}>
+        <Button
+          mode="tonal"
+          icon={plus}
+          label={t('addBranch')}
+          onPress={() => screens.navigate('NewBranch')}
+        />
+      </Explained>
+    </FieldSet>
+  );
+}

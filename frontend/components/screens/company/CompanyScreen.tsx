@@ -1,0 +1,117 @@
+import pencil from '@iconify-icons/mdi/pencil-outline';
+import {
+  employerDetails,
+  getCompany,
+  updateCompany,
+  type Company,
+} from '@prumo/core/contracts/companies';
+import { formatCnpj } from '@prumo/core/rules/tax-ids';
+import { useState } from 'react';
+import { radii } from '../../../constants/theme';
+import { useApiMutation, useApiQuery } from '../../../hooks/useApi';
+import { useAppTheme } from '../../../hooks/useAppTheme';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useTexts } from '../../../hooks/useTexts';
+import { commonTexts } from '../../../locales/common';
+import { companyTexts } from '../../../locales/company';
+import { setupTexts } from '../../../locales/setup';
+import { notify } from '../../../stores/notices';
+import { IconButton } from '../../common/Button';
+import { Card } from '../../common/Card';
+import { Heading, Text } from '../../common/Text';
+import { TextField } from '../../forms/fields';
+import { Grid } from '../../layouts/Grid';
+import { Page } from '../../layouts/Page';
+import { Row } from '../../layouts/Stack';
+import { Loaded } from '../../layouts/States';
+import { Dialog } from '../../modals/Dialog';
+import { Admins } from './Admins';
+import { Branches } from './Branches';
+
+function DetailsDialog({ company, onClose }: { company: Company; onClose: () => void }) {
+  const t = useTexts(companyTexts);
+  const setup = useTexts(setupTexts);
+  const common = useTexts(commonTexts);
+  const update = useApiMutation(updateCompany);
+  const form = useSchemaForm({
+    schema: employerDetails,
+    defaultValues: company,
+    async onSubmit(body) {
+      await update.mutateAsync({ body });
+      onClose();
+      notify(common('saved'));
+    },
+  });
+  return (
+    <Dialog
+      title={t('editDetails')}
+      onClose={onClose}
+      failure={form.failure}
+      action={{ label: common('save'), busy: form.busy, onPress: form.submit }}
+    >
+      <Text tone="neutral">{setup('intro')}</Text>
+      <TextField form={form} name="name" label={setup('legalName')} />
+      <TextField form={form} name="address" label={setup('address')} />
+    </Dialog>
+  );
+}
+
+function Details({ company }: { company: Company }) {
+  const t = useTexts(companyTexts);
+  const setup = useTexts(setupTexts);
+  const { colors } = useAppTheme();
+  const [editing, setEditing] = useState(false);
+  return (
+    <>
+      <Grid minColumnWidth={320}>
+        <Card brand style={{ flexGrow: 1, gap: 4 }}>
+          <Row style={{ marginTop: -8, marginRight: -8 }}>
+            <Heading fill variant="titleLarge" color={colors.onBrand}>
+              {company.name}
+            </Heading>
+            <IconButton
+              icon={pencil}
+              color={colors.onBrand}
+              label={t('editDetails')}
+              onPress={() => setEditing(true)}
+            />
+          </Row>
+          <Text color={colors.onBrand}>{`${setup('cnpj')} ${formatCnpj(company.cnpj)}`}</Text>
+          <Text color={colors.onBrand}>{company.address}</Text>
+          <Text color={colors.onBrand}>{setup(`zone.${company.timezone}`)}</Text>
+        </Card>
+        <Card
+          style={{
+            flexGrow: 1,
+            justifyContent: 'center',
+            gap: 4,
+            padding: 20,
+            borderRadius: radii.dialog,
+          }}
+        >
+          <Heading>{t('code')}</Heading>
+          <Text selectable variant="headlineMedium" tone="primary" style={{ letterSpacing: 3 }}>
+            {company.code}
+          </Text>
+          <Text tone="neutral">{t('codeHint')}</Text>
+        </Card>
+      </Grid>
+      {editing && <DetailsDialog company={company} onClose={() => setEditing(false)} />}
+    </>
+  );
+}
+
+export function CompanyScreen() {
+  const t = useTexts(companyTexts);
+  return (
+    <Loaded query={useApiQuery(getCompany, {})}>
+      {(company) => (
+        <Page intro={t('intro')}>
+          <Details company={company} />
+          <Branches />
+          <Admins />
+        </Page>
+      )}
+    </Loaded>
+  );
+}

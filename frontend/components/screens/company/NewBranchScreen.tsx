@@ -1,0 +1,62 @@
+import { listAdmins } from '@prumo/core/contracts/admins';
+import { createCompany } from '@prumo/core/contracts/companies';
+import { useApiQuery } from '../../../hooks/useApi';
+import { useMember } from '../../../hooks/useMember';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useSignIn } from '../../../hooks/useSignIn';
+import { useTexts } from '../../../hooks/useTexts';
+import { companyTexts } from '../../../locales/company';
+import { notify } from '../../../stores/notices';
+import { Text } from '../../common/Text';
+import { CheckboxField } from '../../forms/fields';
+import { FormPage } from '../../forms/FormPage';
+import { FieldSet } from '../../layouts/FieldSet';
+import { Loaded } from '../../layouts/States';
+import { blankCompany, CompanyFields } from '../setup/CompanyFields';
+
+const copyable = ['shifts', 'positions', 'parameters'] as const;
+
+function BranchForm({ adminCpf }: { adminCpf: string }) {
+  const t = useTexts(companyTexts);
+  const { companyId, companyName } = useMember();
+  const create = useSignIn(createCompany);
+  const form = useSchemaForm({
+    schema: createCompany.body,
+    defaultValues: {
+      ...blankCompany,
+      adminCpf,
+      copyFrom: { companyId, shifts: true, positions: true, parameters: true },
+    },
+    async onSubmit(body) {
+      await create({ body });
+      notify(t('branchCreated', { name: body.name }));
+    },
+  });
+  return (
+    <FormPage form={form} intro={t('branchesHint')} submitLabel={t('createBranch')}>
+      <FieldSet legend={t('branchDetails')}>
+        <CompanyFields form={form} />
+      </FieldSet>
+      <FieldSet legend={t('copy')}>
+        <Text tone="neutral">{t('copyFrom', { name: companyName })}</Text>
+        {copyable.map((part) => (
+          <CheckboxField
+            key={part}
+            form={form}
+            name={`copyFrom.${part}`}
+            label={t(`copy.${part}`)}
+            hint={t(`copy.${part}.hint`)}
+          />
+        ))}
+      </FieldSet>
+    </FormPage>
+  );
+}
+
+export function NewBranchScreen() {
+  return (
+    <Loaded query={useApiQuery(listAdmins, {})}>
+      {({ items }) => <BranchForm adminCpf={items.find(({ isSelf }) => isSelf)?.cpf ?? ''} />}
+    </Loaded>
+  );
+}

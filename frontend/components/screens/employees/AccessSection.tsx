@@ -1,0 +1,91 @@
+import { issueActivationCode, type ActivationCode } from '@prumo/core/contracts/activation';
+import { inviteEmployee, type Employee } from '@prumo/core/contracts/employees';
+import { memberRoles } from '@prumo/core/rules/access';
+import { useAction } from '../../../hooks/useAction';
+import { useApiMutation } from '../../../hooks/useApi';
+import { useFormat } from '../../../hooks/useFormat';
+import { useTexts } from '../../../hooks/useTexts';
+import { activationTexts } from '../../../locales/activation';
+import { authTexts } from '../../../locales/auth';
+import { commonTexts } from '../../../locales/common';
+import { employeeTexts } from '../../../locales/employees';
+import { Button } from '../../common/Button';
+import { Callout } from '../../common/Callout';
+import { Figure } from '../../common/Fact';
+import { Text } from '../../common/Text';
+import { EmailField, SelectField } from '../../forms/fields';
+import { FieldSet } from '../../layouts/FieldSet';
+import { Grid } from '../../layouts/Grid';
+import { Dialog } from '../../modals/Dialog';
+import type { SectionProps } from './employee-form';
+
+function CodeDialog({ issued, onClose }: { issued: ActivationCode; onClose: () => void }) {
+  const t = useTexts(activationTexts);
+  const auth = useTexts(authTexts);
+  const format = useFormat();
+  return (
+    <Dialog title={t('code')} onClose={onClose}>
+      <Text>{t('handOver')}</Text>
+      <Grid minColumnWidth={190}>
+        <Figure label={auth('companyCode')} value={issued.companyCode} />
+        <Figure label={t('code')} value={issued.code} tone="primary" />
+      </Grid>
+      <Text tone="neutral">{t('shownOnce', { date: format.date(issued.validThrough) })}</Text>
+    </Dialog>
+  );
+}
+
+/** How the saved employee signs in, and the way to get them there. */
+function SignInStatus({ person }: { person: Employee }) {
+  const t = useTexts(employeeTexts);
+  const format = useFormat();
+  const { id, signIn, email, invitedAt, authUserId } = person;
+  const invite = useApiMutation(inviteEmployee);
+  const code = useApiMutation(issueActivationCode);
+  const sendInvite = useAction(() => invite.mutateAsync({ params: { id } }), t('inviteSent'));
+  const makeCode = useAction(() => code.mutateAsync({ params: { id } }));
+  const way = signIn === 'cpf' || !email ? 'code' : 'invite';
+  const next = way === 'code' ? makeCode : sendInvite;
+  const step = signIn === 'none' ? way : signIn;
+  return (
+    <>
+      <Callout
+        tone={authUserId ? 'success' : 'primary'}
+        title={t(`signIn.${signIn}`)}
+        text={t(`about.${step}`, { date: invitedAt ? format.dateTime(invitedAt) : '' })}
+      >
+        {step !== 'email' && (
+          <Button mode="outlined" label={t(`next.${step}`)} busy={next.busy} onPress={next.run} />
+        )}
+      </Callout>
+      {code.data && <CodeDialog issued={code.data} onClose={code.reset} />}
+    </>
+  );
+}
+
+export function AccessSection({ form, person }: SectionProps) {
+  const t = useTexts(employeeTexts);
+  const common = useTexts(commonTexts);
+  const roles = memberRoles.map((value) => ({
+    value,
+    label: common(`role.${value}`),
+    description: t(`role.${value}`),
+  }));
+  const account = person?.signIn === 'cpf' || person?.signIn === 'email' ? person.signIn : 'none';
+  return (
+    <FieldSet legend={t('access')}>
+      <Grid>
+        <EmailField
+          form={form}
+          name="email"
+          label={t('email')}
+          hint={t(`emailHint.${account}`)}
+          autoComplete="off"
+          optional
+        />
+        <SelectField form={form} name="role" label={t('role')} options={roles} />
+      </Grid>
+      {person?.active && <SignInStatus person={person} />}
+    </FieldSet>
+  );
+}

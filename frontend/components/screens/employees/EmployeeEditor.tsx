@@ -1,0 +1,166 @@
+import { employeeEndpoints, type Employee } from '@prumo/core/contracts/employees';
+import { downloadEmployeeData } from '@prumo/core/contracts/privacy';
+import { useWatch } from 'react-hook-form';
+import { useDownload } from '../../../hooks/useDownload';
+import { useFormat } from '../../../hooks/useFormat';
+import { useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { useTodayDate } from '../../../hooks/useTodayDate';
+import { commonTexts } from '../../../locales/common';
+import { employeeTexts } from '../../../locales/employees';
+import { screenTitles } from '../../../locales/screen-titles';
+import { Avatar } from '../../common/Avatar';
+import { Button } from '../../common/Button';
+import { Callout } from '../../common/Callout';
+import { Tag } from '../../common/Tag';
+import { Heading } from '../../common/Text';
+import { DateField, RecordField, TextField } from '../../forms/fields';
+import { RecordEditor } from '../../forms/RecordEditor';
+import { Explained } from '../../layouts/Explained';
+import { FieldSet } from '../../layouts/FieldSet';
+import { Grid } from '../../layouts/Grid';
+import { Row, Stack } from '../../layouts/Stack';
+import { AccessSection } from './AccessSection';
+import { employeeSchema, formValuesOf, type SectionProps } from './employee-form';
+import { HoursLinks } from './HoursLinks';
+import { LeaveButton } from './LeaveButton';
+
+function Identity({ form }: SectionProps) {
+  const t = useTexts(employeeTexts);
+  return (
+    <FieldSet legend={t('identity')}>
+      <TextField form={form} name="name" label={t('name')} autoCapitalize="words" />
+      <Grid minColumnWidth={210}>
+        <TextField form={form} name="cpf" label={t('cpf')} mask="cpf" />
+        <TextField form={form} name="registration" label={t('registration')} autoCorrect={false} />
+        <TextField form={form} name="pis" label={t('pis')} mask="pis" optional />
+      </Grid>
+    </FieldSet>
+  );
+}
+
+function Work({ form, person }: SectionProps) {
+  const t = useTexts(employeeTexts);
+  const common = useTexts(commonTexts);
+  const format = useFormat();
+  const [teamId, shiftId] = useWatch({ control: form.control, name: ['teamId', 'shiftId'] });
+  const isMoving = person && (teamId !== person.teamId || (shiftId || null) !== person.shiftId);
+  return (
+    <FieldSet legend={t('work')}>
+      <Callout
+        text={person?.nextMoveOn && t('nextMove', { date: format.date(person.nextMoveOn) })}
+      />
+      <Grid minColumnWidth={210}>
+        <RecordField form={form} name="teamId" kind="team" label={common('team')} />
+        <RecordField
+          form={form}
+          name="shiftId"
+          kind="shift"
+          label={common('shift')}
+          noneLabel={t('noShift')}
+          hint={shiftId ? undefined : t('shiftHint')}
+        />
+        <RecordField
+          form={form}
+          name="positionId"
+          kind="position"
+          label={common('position')}
+          noneLabel={common('none')}
+        />
+      </Grid>
+      {isMoving && (
+        <DateField
+          form={form}
+          name="effectiveFrom"
+          label={t('effectiveFrom')}
+          hint={t('effectiveFromHint')}
+        />
+      )}
+      <Grid>
+        <DateField form={form} name="hiredOn" label={t('hiredOn')} />
+        <DateField
+          form={form}
+          name="trackedFrom"
+          label={t('trackedFrom')}
+          hint={t('trackedFromHint')}
+          optional
+        />
+      </Grid>
+    </FieldSet>
+  );
+}
+
+function Summary({ person }: { person: Employee }) {
+  const t = useTexts(employeeTexts);
+  const titleOf = useTexts(screenTitles);
+  const format = useFormat();
+  const screens = useScreens();
+  const { id, name, terminatedOn, started } = person;
+  return (
+    <Row wrap gap={12}>
+      <Row gap={12} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 220 }}>
+        <Avatar name={name} size={56} />
+        <Stack fill gap={2} align="flex-start">
+          <Heading>{name}</Heading>
+          {terminatedOn ? (
+            <Tag label={t('lastDayOn', { date: format.date(terminatedOn) })} />
+          ) : (
+            !started && <Tag label={t('notStarted')} />
+          )}
+        </Stack>
+      </Row>
+      <Row wrap gap={4} style={{ flexShrink: 1 }}>
+        {terminatedOn ? (
+          <Button
+            mode="tonal"
+            label={titleOf('FinalStatement')}
+            onPress={() => screens.navigate('FinalStatement', { id })}
+          />
+        ) : (
+          <HoursLinks employeeId={id} />
+        )}
+      </Row>
+    </Row>
+  );
+}
+
+function PersonalData({ person }: { person: Employee }) {
+  const t = useTexts(employeeTexts);
+  const data = useDownload(downloadEmployeeData);
+  return (
+    <FieldSet legend={t('personalData')}>
+      <Explained text={t('personalDataHint')}>
+        <Button
+          mode="outlined"
+          label={t('downloadData')}
+          busy={data.busy}
+          onPress={() => data.start({ params: { id: person.id } })}
+        />
+      </Explained>
+    </FieldSet>
+  );
+}
+
+export function EmployeeEditor() {
+  const t = useTexts(employeeTexts);
+  const today = useTodayDate();
+  return (
+    <RecordEditor
+      endpoints={employeeEndpoints}
+      schema={employeeSchema}
+      newTitle={t('add')}
+      valuesOf={(person) => formValuesOf(person, today)}
+      renderStatusAction={(person) => (person.active ? <LeaveButton person={person} /> : undefined)}
+    >
+      {(form, person) => (
+        <>
+          {person && <Summary person={person} />}
+          <Identity form={form} person={person} />
+          <Work form={form} person={person} />
+          <AccessSection form={form} person={person} />
+          {person && <PersonalData person={person} />}
+        </>
+      )}
+    </RecordEditor>
+  );
+}

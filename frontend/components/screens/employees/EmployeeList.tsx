@@ -1,0 +1,134 @@
+import download from '@iconify-icons/mdi/tray-arrow-down';
+import upload from '@iconify-icons/mdi/tray-arrow-up';
+import { exportEmployees } from '@prumo/core/contracts/employee-import';
+import { employeeEndpoints } from '@prumo/core/contracts/employees';
+import { ScrollView } from 'react-native';
+import { screenIcons } from '../../../constants/screen-icons';
+import { useEmployeeSelection } from '../../../hooks/employees/useEmployeeSelection';
+import { useDownload } from '../../../hooks/useDownload';
+import { useRecordSearch } from '../../../hooks/useRecordSearch';
+import { useParams, useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { commonTexts } from '../../../locales/common';
+import { employeeTexts } from '../../../locales/employees';
+import { FilterChip } from '../../choices/FilterChip';
+import { RecordSelect } from '../../choices/RecordSelect';
+import { Checkbox } from '../../choices/Toggles';
+import { Button } from '../../common/Button';
+import { Row, Stack } from '../../layouts/Stack';
+import { RecordList } from '../../lists/RecordList';
+import { EmployeeRow } from './EmployeeRow';
+import { SelectionBar } from './SelectionBar';
+
+const narrowings = ['no-account', 'not-started'] as const;
+
+function Filters() {
+  const t = useTexts(employeeTexts);
+  const common = useTexts(commonTexts);
+  const screens = useScreens();
+  const { teamId, shiftId, only } = useParams<'Employees'>();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={{ gap: 8 }}
+    >
+      <RecordSelect
+        chip
+        kind="team"
+        label={common('team')}
+        noneLabel={common('allTeams')}
+        value={teamId}
+        onChange={(id) => screens.setParams({ teamId: id || undefined })}
+      />
+      <RecordSelect
+        chip
+        kind="shift"
+        label={common('shift')}
+        noneLabel={t('allShifts')}
+        value={shiftId}
+        onChange={(id) => screens.setParams({ shiftId: id || undefined })}
+      />
+      {narrowings.map((choice) => (
+        <FilterChip
+          key={choice}
+          label={t(`only.${choice}`)}
+          selected={only === choice}
+          onPress={() => screens.setParams({ only: only === choice ? undefined : choice })}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+export function EmployeeList() {
+  const t = useTexts(employeeTexts);
+  const screens = useScreens();
+  const { teamId, shiftId, only } = useParams<'Employees'>();
+  const chosen = {
+    teamId,
+    shiftId,
+    ...(only === 'no-account' && { hasAccount: false }),
+    ...(only === 'not-started' && { started: false }),
+  };
+  const records = useRecordSearch(employeeEndpoints.list, chosen);
+  const filter = { ...chosen, search: records.search, active: records.active };
+  const selection = useEmployeeSelection(filter);
+  const sheet = useDownload(exportEmployees);
+  const narrowed = records.narrowed || Boolean(teamId ?? shiftId ?? only);
+  const hasPeople = Boolean(records.list.data?.length);
+  const selecting = selection.ids.size > 0;
+
+  return (
+    <>
+      <RecordList
+        records={{ ...records, narrowed }}
+        icon={screenIcons.Employees}
+        texts={{ intro: t('intro'), add: t('add'), empty: t('empty'), search: t('search') }}
+        onAdd={selecting ? undefined : () => screens.navigate('EmployeeEditor')}
+        actions={
+          <>
+            <Button
+              mode="tonal"
+              icon={upload}
+              label={t('import')}
+              onPress={() => screens.navigate('EmployeeImport')}
+            />
+            <Button
+              mode="outlined"
+              icon={download}
+              label={t('export')}
+              disabled={!hasPeople}
+              busy={sheet.busy}
+              onPress={() => sheet.start({ query: { ...filter, format: 'xlsx' } })}
+            />
+          </>
+        }
+        filters={
+          (hasPeople || narrowed) && (
+            <Stack gap={0} style={{ marginTop: -4, marginBottom: -12 }}>
+              <Filters />
+              {hasPeople && records.active && (
+                <Row style={{ paddingLeft: 8 }}>
+                  <Checkbox
+                    label={t(narrowed ? 'selectMatching' : 'selectAll')}
+                    value={selection.hasAll}
+                    onChange={(all) => (all ? selection.selectAll() : selection.clear())}
+                  />
+                </Row>
+              )}
+            </Stack>
+          )
+        }
+        renderItem={(person) => (
+          <EmployeeRow
+            person={person}
+            selected={selection.ids.has(person.id)}
+            onToggle={() => selection.toggle(person.id)}
+          />
+        )}
+      />
+      {selecting && <SelectionBar employeeIds={[...selection.ids]} onClear={selection.clear} />}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import badge from '@iconify-icons/mdi/badge-account-horizontal-outline';
+import type { Employee } from '@prumo/core/contracts/employees';
+import { screenIcons } from '../../../constants/screen-icons';
+import { useFormat } from '../../../hooks/useFormat';
+import { useLayout } from '../../../hooks/useLayout';
+import { useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { commonTexts } from '../../../locales/common';
+import { employeeTexts } from '../../../locales/employees';
+import { Checkbox } from '../../choices/Toggles';
+import { Avatar } from '../../common/Avatar';
+import { Fact } from '../../common/Fact';
+import { Tag } from '../../common/Tag';
+import { Row } from '../../layouts/Stack';
+import { RecordCard } from '../../lists/RecordCard';
+
+interface Props {
+  person: Employee;
+  selected: boolean;
+  onToggle: () => void;
+}
+
+/** Only what departs from an ordinary employee who is at work and has signed in. */
+function StandingTags({ person }: Pick<Props, 'person'>) {
+  const t = useTexts(employeeTexts);
+  const common = useTexts(commonTexts);
+  const format = useFormat();
+  const { role, signIn, started, terminatedOn, authUserId } = person;
+  if (terminatedOn) return <Tag label={t('lastDayOn', { date: format.date(terminatedOn) })} />;
+  return (
+    <>
+      {role !== 'employee' && <Tag tone="primary" label={common(`role.${role}`)} />}
+      {!authUserId && (
+        <Tag tone={signIn === 'none' ? 'warning' : 'primary'} label={t(`signIn.${signIn}`)} />
+      )}
+      {!started && <Tag label={t('notStarted')} />}
+    </>
+  );
+}
+
+export function EmployeeRow({ person, selected, onToggle }: Props) {
+  const t = useTexts(employeeTexts);
+  const screens = useScreens();
+  const { wide } = useLayout();
+  const { id, name, registration, teamName, shiftName, active } = person;
+  return (
+    <Row gap={0}>
+      {active && (
+        <Checkbox labelHidden label={t('select', { name })} value={selected} onChange={onToggle} />
+      )}
+      <RecordCard
+        title={name}
+        leading={wide && <Avatar name={name} />}
+        onPress={() => screens.navigate('EmployeeEditor', { id })}
+      >
+        <Fact icon={badge} text={registration} />
+        <Fact icon={screenIcons.Teams} text={teamName} />
+        <Fact icon={screenIcons.Shifts} text={shiftName ?? t('noShift')} />
+        <StandingTags person={person} />
+      </RecordCard>
+    </Row>
+  );
+}

@@ -1,0 +1,63 @@
+import { moveManyEmployees } from '@prumo/core/contracts/employee-batches';
+import { useApiMutation } from '../../../hooks/useApi';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useTexts } from '../../../hooks/useTexts';
+import { useTodayDate } from '../../../hooks/useTodayDate';
+import { commonTexts } from '../../../locales/common';
+import { batchTexts } from '../../../locales/employee-batches';
+import { employeeTexts } from '../../../locales/employees';
+import { notify } from '../../../stores/notices';
+import { Text } from '../../common/Text';
+import { DateField, RecordField } from '../../forms/fields';
+import { Dialog } from '../../modals/Dialog';
+
+interface Props {
+  employeeIds: string[];
+  onClose: () => void;
+}
+
+export function MoveDialog({ employeeIds, onClose }: Props) {
+  const t = useTexts(batchTexts);
+  const common = useTexts(commonTexts);
+  const words = useTexts(employeeTexts);
+  const move = useApiMutation(moveManyEmployees);
+  const form = useSchemaForm({
+    schema: moveManyEmployees.body,
+    defaultValues: { employeeIds, teamId: '', shiftId: '', effectiveFrom: useTodayDate() },
+    async onSubmit(body) {
+      const { moved } = await move.mutateAsync({ body });
+      onClose();
+      notify(t('moved', { count: moved }));
+    },
+  });
+  return (
+    <Dialog
+      title={t('moveTitle', { count: employeeIds.length })}
+      onClose={onClose}
+      failure={form.failure}
+      action={{ label: t('move'), busy: form.busy, onPress: form.submit }}
+    >
+      <Text tone="neutral">{t('moveText')}</Text>
+      <RecordField
+        form={form}
+        name="teamId"
+        kind="team"
+        label={common('team')}
+        noneLabel={t('keep')}
+      />
+      <RecordField
+        form={form}
+        name="shiftId"
+        kind="shift"
+        label={common('shift')}
+        noneLabel={t('keep')}
+      />
+      <DateField
+        form={form}
+        name="effectiveFrom"
+        label={words('effectiveFrom')}
+        hint={words('effectiveFromHint')}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,3 @@
+export { EmployeeEditor } from './EmployeeEditor';
+export { EmployeeList } from './EmployeeList';
+export { FinalStatementScreen } from './FinalStatementScreen';

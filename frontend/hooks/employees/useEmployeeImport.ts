@@ -1,0 +1,78 @@
+import {
+  importEmployees,
+  writeColumnChoices,
+  type ImportOptions,
+  type ImportReport,
+} from '@prumo/core/contracts/employee-import';
+import { MAX_FILE_BYTES } from '@prumo/core/contracts/files';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { useMutation } from '@tanstack/react-query';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
+import { useState } from 'react';
+import { call } from '../../services/api/client';
+import { explainError } from '../../services/api/explain-error';
+import { uploadFormOf } from '../../services/files/local-files';
+import { useAction } from '../useAction';
+import { useRefreshAll } from '../useApi';
+
+/** What the admin has said about the file. */
+export type ImportAnswers = Omit<ImportOptions, 'dryRun' | 'invite'>;
+
+interface Attempt extends ImportOptions {
+  file: DocumentPickerAsset;
+}
+
+/** The server keeps nothing between calls, so each preview and the import itself send the file. */
+export function useEmployeeImport() {
+  const refreshAll = useRefreshAll();
+  const [sentShare, setSentShare] = useState(0);
+  const [current, setCurrent] = useState<Attempt & { report: ImportReport }>();
+
+  const sending = useMutation({
+    async mutationFn({ file, mapping = {}, ...options }: Attempt) {
+      const { uri, name, size = 0, mimeType = 'application/octet-stream' } = file;
+      if (size > MAX_FILE_BYTES) throw new Refusal('file_too_large');
+      setSentShare(0);
+      return call(
+        importEmployees,
+        {
+          query: { ...options, mapping: writeColumnChoices(mapping) },
+          body: await uploadFormOf({ uri, name, mimeType }),
+        },
+        { onUploadProgress: ({ progress = 0 }) => setSentShare(progress) },
+      );
+    },
+    onSuccess(report, attempt) {
+      setCurrent({ ...attempt, report });
+      if (!report.dryRun) refreshAll();
+    },
+  });
+
+  // Phones label a CSV with many types, so the picker offers every file and the server goes by its bytes.
+  const pick = useAction(async () => {
+    const file = (await getDocumentAsync({ base64: false })).assets?.[0];
+    if (!file) return;
+    setCurrent(undefined);
+    sending.mutate({ file, dryRun: true, invite: false });
+  });
+
+  const resend = (change: Partial<ImportOptions>) => {
+    if (!current || sending.isPending) return;
+    const { report, ...attempt } = current;
+    sending.mutate({ ...attempt, ...change });
+  };
+
+  return {
+    current,
+    /** The call under way, and how much of the file has gone up, from 0 to 1. */
+    progress: sending.isPending ? { sentShare, dryRun: sending.variables.dryRun } : undefined,
+    failure: sending.error ? explainError(sending.error) : undefined,
+    pickFile: pick.run,
+    answer: (answers: ImportAnswers) => resend(answers),
+    apply: (invite: boolean) => resend({ dryRun: false, invite }),
+  };
+}
+
+export type EmployeeImport = ReturnType<typeof useEmployeeImport>;
+
+export type ReadFile = NonNullable<EmployeeImport['current']>;
