@@ -12,7 +12,6 @@ const station = z.object({
   company: z.object({ name: z.string(), cnpj: z.string(), address: z.string() }),
   /** The company's offset from UTC, as `-03:00`. */
   utcOffset: z.string(),
-  photoRequired: z.boolean(),
   adminPinHash: z.string(),
   /** The highest local number reported, for a replacement device to carry on from. */
   nsrCounter: z.number(),

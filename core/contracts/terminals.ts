@@ -11,8 +11,8 @@ const terminal = z.object({
   name: z.string(),
   /** False once revoked. */
   active: z.boolean(),
-  /** A device has used the latest credential and has not left terminal mode. */
-  enrolled: z.boolean(),
+  /** `waiting` has no device signed in; `silent` has one that has stopped checking in. */
+  state: z.enum(['revoked', 'waiting', 'online', 'silent']),
   lastSeenAt: z.string().nullable(),
   /** These two are as the device last reported them. */
   queueLength: z.number(),
@@ -20,7 +20,7 @@ const terminal = z.object({
 });
 export type Terminal = z.infer<typeof terminal>;
 
-const issuedTerminal = terminal.extend({
+export const issuedTerminal = terminal.extend({
   credential: z.string(),
   credentialExpiresAt: z.string(),
   /** Only when the server chose it. */

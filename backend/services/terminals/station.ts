@@ -2,7 +2,6 @@ import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { sendHeartbeat, Station } from '@prumo/core/contracts/station';
 import { fixedOffsetAt } from '@prumo/core/time/zone';
 import { and, eq, sql } from 'drizzle-orm';
-import { parametersOn } from '../../data/dated';
 import { foundOrDenied, onlyRow } from '../../data/errors';
 import { companies } from '../../models/companies';
 import { punches } from '../../models/ledger';
@@ -28,18 +27,14 @@ export async function noteHeartbeat(
       .where(sql`${terminals.id} = ${actor.terminalId}`)
       .returning(),
   );
-  const { company, parameters } = onlyRow(
-    await context.db
-      .select({ company: companies, parameters: parametersOn(actor.companyId, actor.today) })
-      .from(companies)
-      .where(eq(companies.id, actor.companyId)),
+  const company = onlyRow(
+    await context.db.select().from(companies).where(eq(companies.id, actor.companyId)),
   );
   return {
     terminalId: terminal.id,
     terminalName: terminal.name,
     company,
     utcOffset: fixedOffsetAt(actor.now, actor.zone),
-    photoRequired: parameters.photoRequired,
     adminPinHash: terminal.adminPinHash,
     nsrCounter: terminal.nsrCounter,
     rosterVersion: await rosterVersionOf(context, actor),

@@ -2,8 +2,9 @@ import { randomInt, randomUUID } from 'node:crypto';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { SearchQuery } from '@prumo/core/contracts/paging';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import type { terminalEndpoints } from '@prumo/core/contracts/terminals';
+import type { Terminal, terminalEndpoints } from '@prumo/core/contracts/terminals';
 import { badgeHashInput } from '@prumo/core/rules/badges';
+import { MINUTE_MS } from '@prumo/core/time/units';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { foundOrDenied } from '../../data/errors';
@@ -23,8 +24,20 @@ const enrolled = subquery<boolean>`select count(*) > 0 from ${sessions}
 const selectTerminals = (db: Queryable, cursor = NO_CURSOR) =>
   db.select({ ...getTableColumns(terminals), enrolled, cursor }).from(terminals);
 
-const present = (row: Awaited<ReturnType<typeof selectTerminals>>[number]) => ({
+type TerminalRow = Awaited<ReturnType<typeof selectTerminals>>[number];
+
+/** A device checks in every minute. */
+const SILENT_AFTER_MS = 5 * MINUTE_MS;
+
+function stateOf({ active, enrolled, lastSeenAt }: TerminalRow, { now }: Actor): Terminal['state'] {
+  if (!active) return 'revoked';
+  if (!enrolled || !lastSeenAt) return 'waiting';
+  return now - lastSeenAt.getTime() > SILENT_AFTER_MS ? 'silent' : 'online';
+}
+
+const present = (row: TerminalRow, actor: Actor) => ({
   ...row,
+  state: stateOf(row, actor),
   lastSeenAt: row.lastSeenAt?.toISOString() ?? null,
 });
 
@@ -42,12 +55,12 @@ export async function findTerminals({ db }: Context, actor: Actor, query: Search
     .where(page.where)
     .orderBy(...page.orderBy)
     .limit(page.limit);
-  return page.pageOf(rows.map(present));
+  return page.pageOf(rows.map((row) => present(row, actor)));
 }
 
 export async function readTerminal(db: Queryable, actor: Actor, id: string) {
   const isIt = and(eq(terminals.id, id), eq(terminals.companyId, actor.companyId));
-  return present(foundOrDenied(await selectTerminals(db).where(isIt)));
+  return present(foundOrDenied(await selectTerminals(db).where(isIt)), actor);
 }
 
 export const addTerminal = (
@@ -100,5 +113,5 @@ export const renewCredential = (context: Context, actor: Actor, id: string) =>
     if (!terminal.active) throw new Refusal('terminal_revoked');
     await signOutTerminal(tx, id);
     await logChanges(tx, actor, [{ ...entryAbout(id, terminal.name), action: 'issued' }]);
-    return { ...terminal, enrolled: false, ...(await issueCredential(context, tx, id)) };
+    return { ...terminal, state: 'waiting' as const, ...(await issueCredential(context, tx, id)) };
   });

@@ -40,7 +40,7 @@ export function HardwarePanel() {
               />
             ))}
           </View>
-          <Text style={styles.text}>Spoken: {spoken ?? 'nothing'}</Text>
+          <Text style={styles.text}>Spoken: {spoken.join(' ') || 'nothing'}</Text>
           <Text style={styles.text}>
             Tone: {tone ?? 'none'} · Vibration: {vibration ?? 'none'}
           </Text>

@@ -8,7 +8,7 @@ interface Bench {
   listener: TagListener | null;
   printerOn: boolean;
   slip: PrintedLine[] | null;
-  spoken: string | null;
+  spoken: string[];
   tone: string | null;
   vibration: string | null;
 }
@@ -18,7 +18,7 @@ export const bench = createStore<Bench>(() => ({
   listener: null,
   printerOn: true,
   slip: null,
-  spoken: null,
+  spoken: [],
   tone: null,
   vibration: null,
 }));

@@ -9,9 +9,9 @@ export const terminalStandIns: TerminalDevices = {
   tagReader: standInTagReader,
   printer: standInPrinter,
   announcer: {
-    speak(spoken, language) {
-      bench.setState({ spoken });
-      announcer.speak(spoken, language);
+    speak(text, language, when) {
+      bench.setState(({ spoken }) => ({ spoken: when === 'now' ? [text] : [...spoken, text] }));
+      announcer.speak(text, language, when);
     },
     playTone(tone) {
       bench.setState({ tone });

@@ -1,3 +1,4 @@
+import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
 
 declare global {
@@ -7,4 +8,24 @@ declare global {
   }
 }
 
-export const terminalAdminScreens: ScreenDefinition[] = [];
+export const terminalAdminScreens: ScreenDefinition[] = [
+  {
+    name: 'Terminals',
+    path: 'terminals',
+    access: 'terminals:manage',
+    component: onDemand(
+      () => import('../../components/screens/terminals/TerminalList'),
+      'TerminalList',
+    ),
+  },
+  {
+    name: 'TerminalEditor',
+    path: 'terminals/edit/:id?',
+    parent: 'Terminals',
+    access: 'terminals:manage',
+    component: onDemand(
+      () => import('../../components/screens/terminals/TerminalEditor'),
+      'TerminalEditor',
+    ),
+  },
+];

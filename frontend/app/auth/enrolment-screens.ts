@@ -1,3 +1,4 @@
+import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
 
 declare global {
@@ -6,4 +7,13 @@ declare global {
   }
 }
 
-export const enrolmentScreens: ScreenDefinition[] = [];
+export const enrolmentScreens: ScreenDefinition[] = [
+  {
+    name: 'TerminalEnrolment',
+    path: 'enrol-terminal',
+    component: onDemand(
+      () => import('../../components/screens/terminals/EnrolmentScreen'),
+      'EnrolmentScreen',
+    ),
+  },
+];

@@ -1,10 +1,12 @@
+import { TerminalScreen } from '../../components/screens/kiosk/TerminalScreen';
 import type { ScreenDefinition } from '../screen-definition';
 
 declare global {
   interface ScreenParams {
     TerminalPunch: undefined;
-    TerminalSettings: undefined;
   }
 }
 
-export const terminalScreens: ScreenDefinition[] = [];
+export const terminalScreens: ScreenDefinition[] = [
+  { name: 'TerminalPunch', path: 'terminal', component: TerminalScreen },
+];

@@ -28,8 +28,13 @@ vi.mock('expo-haptics', () => ({
 beforeEach(() => void (heard.length = 0));
 
 test('a name cuts short the one before, in a Brazilian voice', async () => {
-  announcer.speak('Maria, 08:00', 'pt');
+  announcer.speak('Maria, 08:00', 'pt', 'now');
   await expect.poll(() => heard).toEqual(['silence', 'pt-BR: Maria, 08:00']);
+});
+
+test('a notice waits for the name to be said', () => {
+  announcer.speak('Printer is off', 'en', 'next');
+  expect(heard).toEqual(['en-GB: Printer is off']);
 });
 
 test('a tone sounds each time, also on a device that cannot vibrate', async () => {

@@ -10,13 +10,13 @@ export type Signal = 'success' | 'warning' | 'error';
 
 /** None of these fails: a device with no voice, speaker or motor still takes punches. */
 export interface Announcer {
-  /** Cuts short whatever was being said, since the next person is already there. */
-  speak(text: string, language: Language): void;
+  /** The next person's name comes `now`, cutting the last one short. A notice comes `next`. */
+  speak(text: string, language: Language, when: 'now' | 'next'): void;
   playTone(signal: Signal): void;
   vibrate(signal: Signal): void;
 }
 
-const voices: Record<Language, string> = { pt: 'pt-BR', en: 'en-US' };
+const voices: Record<Language, string> = { pt: 'pt-BR', en: 'en-GB' };
 
 const tones = { success: successTone, warning: warningTone, error: errorTone };
 
@@ -36,15 +36,15 @@ async function play(signal: Signal) {
   players[signal].play();
 }
 
-async function say(text: string, language: Language) {
-  await Speech.stop();
+async function say(text: string, language: Language, interrupts: boolean) {
+  if (interrupts) await Speech.stop();
   Speech.speak(text, { language: voices[language] });
 }
 
 const ignoreFailure = (work: Promise<void>) => void work.catch(() => undefined);
 
 export const announcer: Announcer = {
-  speak: (text, language) => ignoreFailure(say(text, language)),
+  speak: (text, language, when) => ignoreFailure(say(text, language, when === 'now')),
   playTone: (signal) => ignoreFailure(play(signal)),
   vibrate: (signal) => ignoreFailure(notificationAsync(vibrations[signal])),
 };

@@ -21,6 +21,8 @@ export async function openKiosk(surroundings: Surroundings) {
     const station = await call(sendHeartbeat, {
       body: { queueLength, nsrCounter: counter.last() },
     });
+    // The server is back, though the Wi-Fi may never have dropped to say so.
+    if (outbox.status.getState().trouble === 'unreachable') outbox.retryNow();
     await counter.raiseTo(station.nsrCounter);
     await cache.update(station);
   }
@@ -29,6 +31,7 @@ export async function openKiosk(surroundings: Surroundings) {
     surroundings,
     status: cache.status,
     close: () => cache.close(),
+    nameOf: (employeeId: string) => cache.index.find('id', employeeId)?.name,
 
     /** Tells the server how the terminal is doing, and brings the cache up to date. */
     checkIn: () => (checkingIn ??= checkIn().finally(() => (checkingIn = undefined))),

@@ -21,7 +21,7 @@ test('a credential is answered once, and gives a token with the role "terminal"'
     companyId: company.id,
     name: 'Portaria',
     active: true,
-    enrolled: false,
+    state: 'waiting',
     lastSeenAt: null,
     queueLength: 0,
     nsrCounter: 0,
@@ -30,7 +30,9 @@ test('a credential is answered once, and gives a token with the role "terminal"'
   const { body } = await present(` ${credential.toLowerCase().replaceAll('-', ' ')} `);
   const claims = JSON.parse(Buffer.from(body.accessToken.split('.')[1], 'base64url').toString());
   expect(claims).toMatchObject({ sub: id, role: 'terminal', companyId: company.id });
-  expect(await admin.get(`/terminals/${id}`)).toMatchObject({ enrolled: true });
+  expect(await admin.get(`/terminals/${id}`)).toMatchObject({ state: 'online' });
+  server.setTime('2027-04-05 10:06');
+  expect(await admin.get(`/terminals/${id}`)).toMatchObject({ state: 'silent' });
 });
 
 test('of several devices that present one credential together, one is enrolled', async () => {

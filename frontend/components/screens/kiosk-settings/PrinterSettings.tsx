@@ -1,0 +1,101 @@
+import bluetooth from '@iconify-icons/mdi/bluetooth';
+import printerIcon from '@iconify-icons/mdi/printer-outline';
+import type { Station } from '@prumo/core/contracts/station';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useSendSlip } from '../../../hooks/terminal/usePrinting';
+import { useTexts } from '../../../hooks/useTexts';
+import { kioskTexts } from '../../../locales/kiosk';
+import { terminalSettingsTexts } from '../../../locales/terminal-settings';
+import { troubleOf, type Printer } from '../../../services/devices/printer/printer';
+import { paperWidths, type PaperWidth } from '../../../services/terminal/slips/esc-pos';
+import { testSlip } from '../../../services/terminal/slips/slips';
+import { notify } from '../../../stores/notices';
+import { useTerminalSettings } from '../../../stores/terminal-settings';
+import { Segments } from '../../choices/Segments';
+import { Avatar } from '../../common/Avatar';
+import { Button } from '../../common/Button';
+import { Text } from '../../common/Text';
+import { FieldSet } from '../../layouts/FieldSet';
+import { Row, Stack } from '../../layouts/Stack';
+import { SpokenCallout } from '../kiosk/KioskNotices';
+import { PrinterSearch } from './PrinterSearch';
+
+interface Props {
+  printer: Printer;
+  station: Station;
+}
+
+function PairedPrinter({ printer, station, name }: Props & { name: string }) {
+  const t = useTexts(terminalSettingsTexts);
+  const { paperWidth } = useTerminalSettings();
+  const send = useSendSlip();
+  const testPage = useMutation({
+    mutationFn: () => send(testSlip(station)),
+    onSuccess: () => notify(t('testPageSent')),
+  });
+
+  function unpair() {
+    useTerminalSettings.setState({ pairedPrinter: null });
+    void printer.disconnect();
+  }
+
+  return (
+    <>
+      <Row gap={12}>
+        <Avatar icon={printerIcon} />
+        <Stack fill gap={0}>
+          <Text variant="titleMedium">{name}</Text>
+          <Text tone="neutral">{t('paired')}</Text>
+        </Stack>
+        <Button mode="text" tone="danger" label={t('unpair')} onPress={unpair} />
+      </Row>
+      <Segments
+        showLabel
+        label={t('paperWidth')}
+        value={String(paperWidth)}
+        onChange={(width) =>
+          useTerminalSettings.setState({ paperWidth: Number(width) as PaperWidth })
+        }
+        options={paperWidths.map((width) => ({
+          value: String(width),
+          label: t('millimetres', { width }),
+        }))}
+      />
+      <SpokenCallout
+        tone="danger"
+        text={testPage.error && kioskTexts.t(`printer.${troubleOf(testPage.error)}`)}
+      />
+      <Button
+        mode="tonal"
+        label={t('testPage')}
+        busy={testPage.isPending}
+        onPress={testPage.mutate}
+      />
+    </>
+  );
+}
+
+export function PrinterSettings(props: Props) {
+  const t = useTexts(terminalSettingsTexts);
+  const { pairedPrinter } = useTerminalSettings();
+  const [searching, setSearching] = useState(false);
+  return (
+    <FieldSet legend={t('printer')}>
+      {pairedPrinter ? (
+        <PairedPrinter {...props} name={pairedPrinter.name} />
+      ) : (
+        <>
+          <Text tone="neutral">{t('noPrinter')}</Text>
+          <Button
+            mode="tonal"
+            icon={bluetooth}
+            label={t('findPrinters')}
+            onPress={() => setSearching(true)}
+          />
+        </>
+      )}
+      {searching && <PrinterSearch printer={props.printer} onClose={() => setSearching(false)} />}
+    </FieldSet>
+  );
+}

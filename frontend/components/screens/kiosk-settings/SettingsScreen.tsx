@@ -1,0 +1,83 @@
+import arrowLeft from '@iconify-icons/mdi/arrow-left';
+import type { Station } from '@prumo/core/contracts/station';
+import { MINUTE_MS } from '@prumo/core/time/units';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HEADER_HEIGHT } from '../../../constants/theme';
+import { useIdleTimer } from '../../../hooks/terminal/useIdleTimer';
+import { useAppTheme } from '../../../hooks/useAppTheme';
+import { useDevices } from '../../../hooks/useDevices';
+import { useTexts } from '../../../hooks/useTexts';
+import { kioskTexts } from '../../../locales/kiosk';
+import { screenTitles } from '../../../locales/screen-titles';
+import { terminalSettingsTexts } from '../../../locales/terminal-settings';
+import type { Kiosk } from '../../../services/terminal/kiosk';
+import { useTerminalSettings } from '../../../stores/terminal-settings';
+import { IconButton } from '../../common/Button';
+import { Heading } from '../../common/Text';
+import { FieldSet } from '../../layouts/FieldSet';
+import { Page } from '../../layouts/Page';
+import { Row } from '../../layouts/Stack';
+import { SyncDetails } from '../kiosk/SyncDetails';
+import { AccessibilitySettings } from './AccessibilitySettings';
+import { AdminPinGate } from './AdminPinGate';
+import { LeaveTerminalMode } from './LeaveTerminalMode';
+import { PrinterSettings } from './PrinterSettings';
+
+interface Props {
+  kiosk: Kiosk;
+  station: Station;
+  onClose: () => void;
+}
+
+/** They close by themselves, since settings left open would stop the queue and be anyone's. */
+function OpenSettings({ kiosk, station, onClose }: Props) {
+  const { printer } = useDevices();
+  useIdleTimer(3 * MINUTE_MS, onClose, useTerminalSettings());
+  return (
+    <>
+      <AccessibilitySettings />
+      {printer && <PrinterSettings printer={printer} station={station} />}
+      <FieldSet legend={useTexts(kioskTexts)('sync')}>
+        <SyncDetails kiosk={kiosk} station={station} canDismiss />
+      </FieldSet>
+      <LeaveTerminalMode />
+    </>
+  );
+}
+
+export function SettingsScreen(props: Props) {
+  const { kiosk, onClose } = props;
+  const t = useTexts(terminalSettingsTexts);
+  const titleOf = useTexts(screenTitles);
+  const { colors } = useAppTheme();
+  const { top, left } = useSafeAreaInsets();
+  const [unlocked, setUnlocked] = useState(false);
+  return (
+    <>
+      <View role="banner" style={{ paddingTop: top, backgroundColor: colors.brand }}>
+        <Row style={{ minHeight: HEADER_HEIGHT, paddingHorizontal: left + 8 }}>
+          <IconButton
+            icon={arrowLeft}
+            color={colors.onBrand}
+            label={t('backToClock')}
+            onPress={onClose}
+          />
+          <Heading aria-level={1} variant="titleLarge" color={colors.onBrand}>
+            {titleOf('TerminalSettings')}
+          </Heading>
+        </Row>
+      </View>
+      <View role="main" style={{ flex: 1 }}>
+        <Page width="narrow">
+          {unlocked ? (
+            <OpenSettings {...props} />
+          ) : (
+            <AdminPinGate kiosk={kiosk} onUnlock={() => setUnlocked(true)} onAbandon={onClose} />
+          )}
+        </Page>
+      </View>
+    </>
+  );
+}

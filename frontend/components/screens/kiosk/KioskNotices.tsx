@@ -1,0 +1,63 @@
+import printerOff from '@iconify-icons/mdi/printer-off-outline';
+import type { ComponentProps } from 'react';
+import { useStore } from 'zustand';
+import { useOutboxStatus } from '../../../hooks/sync/useOutbox';
+import { useSpoken } from '../../../hooks/terminal/useSpeech';
+import { useTexts } from '../../../hooks/useTexts';
+import { badgeTexts } from '../../../locales/badges';
+import { kioskTexts } from '../../../locales/kiosk';
+import { OUTBOX_CAPACITY, OUTBOX_WARNING_LEVEL } from '../../../services/outbox/items';
+import type { PrintQueue } from '../../../services/terminal/slips/print-queue';
+import { Button } from '../../common/Button';
+import { Callout } from '../../common/Callout';
+
+export function SpokenCallout(props: ComponentProps<typeof Callout>) {
+  useSpoken(props.text && [props.title, props.text].filter(Boolean).join('. '));
+  return <Callout {...props} />;
+}
+
+function QueueNotice() {
+  const t = useTexts(kioskTexts);
+  const { waitingPunches } = useOutboxStatus();
+  if (waitingPunches < OUTBOX_WARNING_LEVEL) return null;
+  const full = waitingPunches >= OUTBOX_CAPACITY;
+  return (
+    <SpokenCallout
+      tone={full ? 'danger' : 'warning'}
+      text={t(full ? 'queue_full' : 'nearlyFull')}
+    />
+  );
+}
+
+function PrintNotice({ printQueue }: { printQueue: PrintQueue }) {
+  const t = useTexts(kioskTexts);
+  const { unprinted, trouble } = useStore(printQueue.status);
+  if (!unprinted[0] || !trouble) return null;
+  return (
+    <SpokenCallout
+      tone="warning"
+      icon={printerOff}
+      title={t('unprinted', { count: unprinted.length, name: unprinted[0].name })}
+      text={`${t('punchStands')} ${t(`printer.${trouble}`)}`}
+    >
+      <Button
+        mode="outlined"
+        tone="warning"
+        label={t('printAgain')}
+        onPress={() => void printQueue.printAgain()}
+      />
+      <Button mode="text" tone="warning" label={t('dismiss')} onPress={printQueue.discard} />
+    </SpokenCallout>
+  );
+}
+
+export function KioskNotices({ printQueue, nfcOff }: { printQueue: PrintQueue; nfcOff: boolean }) {
+  const t = useTexts(badgeTexts);
+  return (
+    <>
+      <QueueNotice />
+      {nfcOff && <SpokenCallout tone="warning" text={t('nfcOff')} />}
+      <PrintNotice printQueue={printQueue} />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import key from '@iconify-icons/mdi/key-outline';
+import { reissueCredential, type Terminal } from '@prumo/core/contracts/terminals';
+import { useState } from 'react';
+import { useAction } from '../../../hooks/useAction';
+import { useApiMutation } from '../../../hooks/useApi';
+import { useTexts } from '../../../hooks/useTexts';
+import { terminalTexts } from '../../../locales/terminals';
+import { Button } from '../../common/Button';
+import { FieldSet } from '../../layouts/FieldSet';
+import { Row } from '../../layouts/Stack';
+import { ConfirmDialog } from '../../modals/ConfirmDialog';
+import { CredentialCard } from './CredentialCard';
+import { TerminalFacts } from './TerminalFacts';
+
+export function DeviceSection({ terminal }: { terminal: Terminal }) {
+  const t = useTexts(terminalTexts);
+  const [confirming, setConfirming] = useState(false);
+  const { mutateAsync, data: issued } = useApiMutation(reissueCredential);
+  const issue = () => mutateAsync({ params: { id: terminal.id } });
+  const issueAtOnce = useAction(issue);
+
+  return (
+    <FieldSet legend={t('device')}>
+      <Row wrap gap={12}>
+        <TerminalFacts terminal={terminal} />
+      </Row>
+      {issued && <CredentialCard issued={issued} />}
+      {terminal.active && (
+        <Row>
+          <Button
+            mode="outlined"
+            icon={key}
+            label={t('reissue')}
+            busy={issueAtOnce.busy}
+            onPress={terminal.state === 'waiting' ? issueAtOnce.run : () => setConfirming(true)}
+          />
+        </Row>
+      )}
+      {confirming && (
+        <ConfirmDialog
+          title={t('reissueTitle')}
+          text={t('signsDeviceOut')}
+          confirmLabel={t('confirmReissue')}
+          onConfirm={issue}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </FieldSet>
+  );
+}

@@ -1,0 +1,40 @@
+import cancel from '@iconify-icons/mdi/cancel';
+import clock from '@iconify-icons/mdi/clock-outline';
+import cloudCheck from '@iconify-icons/mdi/cloud-check-outline';
+import cloudOff from '@iconify-icons/mdi/cloud-off-outline';
+import key from '@iconify-icons/mdi/key-outline';
+import tray from '@iconify-icons/mdi/tray-full';
+import type { Terminal } from '@prumo/core/contracts/terminals';
+import { useFormat } from '../../../hooks/useFormat';
+import { useTexts } from '../../../hooks/useTexts';
+import { terminalTexts } from '../../../locales/terminals';
+import { Fact } from '../../common/Fact';
+import { Tag } from '../../common/Tag';
+
+const looks = {
+  revoked: { tone: 'danger', icon: cancel },
+  waiting: { tone: 'neutral', icon: key },
+  online: { tone: 'success', icon: cloudCheck },
+  silent: { tone: 'warning', icon: cloudOff },
+} as const;
+
+export function TerminalFacts({ terminal }: { terminal: Terminal }) {
+  const { state, lastSeenAt, queueLength } = terminal;
+  const t = useTexts(terminalTexts);
+  const format = useFormat();
+  return (
+    <>
+      <Tag {...looks[state]} label={t(`state.${state}`)} />
+      {lastSeenAt && (
+        <>
+          <Fact icon={clock} text={t('lastSeen', { when: format.dateTime(lastSeenAt) })} />
+          <Fact
+            icon={tray}
+            tone={queueLength > 0 ? 'warning' : 'neutral'}
+            text={t('queued', { count: queueLength })}
+          />
+        </>
+      )}
+    </>
+  );
+}

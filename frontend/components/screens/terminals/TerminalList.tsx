@@ -1,0 +1,34 @@
+import { terminalEndpoints } from '@prumo/core/contracts/terminals';
+import { screenIcons } from '../../../constants/screen-icons';
+import { useRecordSearch } from '../../../hooks/useRecordSearch';
+import { useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { terminalTexts } from '../../../locales/terminals';
+import { Avatar } from '../../common/Avatar';
+import { RecordCard } from '../../lists/RecordCard';
+import { RecordList } from '../../lists/RecordList';
+import { PrintBadgesButton } from '../badges/PrintBadgesButton';
+import { TerminalFacts } from './TerminalFacts';
+
+export function TerminalList() {
+  const t = useTexts(terminalTexts);
+  const screens = useScreens();
+  return (
+    <RecordList
+      records={useRecordSearch(terminalEndpoints.list)}
+      icon={screenIcons.Terminals}
+      texts={{ intro: t('intro'), add: t('add'), empty: t('empty') }}
+      actions={<PrintBadgesButton />}
+      onAdd={() => screens.navigate('TerminalEditor')}
+      renderItem={(terminal) => (
+        <RecordCard
+          title={terminal.name}
+          leading={<Avatar icon={screenIcons.Terminals} />}
+          onPress={() => screens.navigate('TerminalEditor', { id: terminal.id })}
+        >
+          <TerminalFacts terminal={terminal} />
+        </RecordCard>
+      )}
+    />
+  );
+}

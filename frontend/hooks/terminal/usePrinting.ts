@@ -1,0 +1,44 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { troubleOf } from '../../services/devices/printer/printer';
+import type {
+  Printer,
+  PrinterAddress,
+  PrinterTrouble,
+} from '../../services/devices/printer/printer';
+import type { Kiosk } from '../../services/terminal/kiosk';
+import type { SlipPart } from '../../services/terminal/slips/esc-pos';
+import { encodeSlip } from '../../services/terminal/slips/esc-pos';
+import { createPrintQueue } from '../../services/terminal/slips/print-queue';
+import { useTerminalSettings } from '../../stores/terminal-settings';
+import { useDevices } from '../useDevices';
+
+export function useSendSlip() {
+  const { printer } = useDevices();
+  return useCallback(
+    async (slip: SlipPart[]) => {
+      const { pairedPrinter, paperWidth } = useTerminalSettings.getState();
+      if (pairedPrinter) await printer?.print(pairedPrinter.id, encodeSlip(slip, paperWidth));
+    },
+    [printer],
+  );
+}
+
+export function usePrintQueue(kiosk: Kiosk) {
+  const send = useSendSlip();
+  return useMemo(() => createPrintQueue(kiosk, send), [kiosk, send]);
+}
+
+/** Scans while `scanning`; many phones cannot connect during a scan. */
+export function useNearbyPrinters(printer: Printer, scanning: boolean) {
+  const [nearby, setNearby] = useState<PrinterAddress[]>([]);
+  const [trouble, setTrouble] = useState<PrinterTrouble>();
+  useEffect(() => {
+    if (!scanning) return;
+    const controller = new AbortController();
+    const add = (found: PrinterAddress) =>
+      setNearby((known) => (known.some(({ id }) => id === found.id) ? known : [...known, found]));
+    printer.scan(add, controller.signal).catch((error: unknown) => setTrouble(troubleOf(error)));
+    return () => controller.abort();
+  }, [printer, scanning]);
+  return { nearby, trouble };
+}

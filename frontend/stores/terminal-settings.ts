@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { TextSize } from '../constants/terminal-theme';
+import type { PrinterAddress } from '../services/devices/printer/printer';
+import type { PaperWidth } from '../services/terminal/slips/esc-pos';
+
+interface TerminalSettings {
+  voice: boolean;
+  highContrast: boolean;
+  textSize: TextSize;
+  pairedPrinter: PrinterAddress | null;
+  paperWidth: PaperWidth;
+}
+
+/** They belong to the device, and so outlast any one enrolment. */
+export const useTerminalSettings = create(
+  persist(
+    (): TerminalSettings => ({
+      voice: true,
+      highContrast: false,
+      textSize: 'normal',
+      pairedPrinter: null,
+      paperWidth: 58,
+    }),
+    { name: 'prumo.terminal', version: 1, storage: createJSONStorage(() => AsyncStorage) },
+  ),
+);
