@@ -34,12 +34,12 @@ export function memoryKeyVault(): KeyVault {
 const transportOf =
   (tablet: Tablet): Transport =>
   async (item, photo) => {
-    if (!tablet.online) return { outcome: 'failed', trouble: 'unreachable', detail: 'Offline' };
-    const { status, body } = await tablet.client.attempt(
-      'POST',
-      photo ? urlOf(uploadFile, { query: { id: item.id } }) : createPunch.path,
-      photo ? formWith(Buffer.from(photo.base64, 'base64')) : item.payload,
-    );
+    const path = photo ? urlOf(uploadFile, { query: { id: item.id } }) : createPunch.path;
+    const content = photo ? formWith(Buffer.from(photo.base64, 'base64')) : item.payload;
+    const reply =
+      tablet.online && (await tablet.client.attempt('POST', path, content).catch(() => null));
+    if (!reply) return { outcome: 'failed', trouble: 'unreachable', detail: 'No answer' };
+    const { status, body } = reply;
     return status < 300
       ? { outcome: 'accepted', answer: photo ? null : (body as PunchAnswer) }
       : { outcome: 'refused', refusal: body as RefusalBody };

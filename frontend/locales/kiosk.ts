@@ -81,22 +81,12 @@ export const kioskTexts = defineTexts('kiosk', {
     en: 'This terminal is nearly full and needs the internet. Tell your manager.',
   },
   sync: { pt: 'Sincronização', en: 'Sync' },
-  syncNow: { pt: 'Sincronizar agora', en: 'Sync now' },
-  keptOffline: {
-    pt: 'Sem conexão com o servidor. As marcações ficam guardadas aqui e seguem sozinhas quando ela voltar.',
-    en: 'No connection to the server. Punches are kept here, and are sent when it is back.',
-  },
-  waitingPunches: { pt: 'Marcações a enviar', en: 'Punches to send' },
-  waitingPhotos: { pt: 'Fotos a enviar', en: 'Photos to send' },
-  room: { pt: 'Ainda cabem', en: 'Room left' },
   knownPeople: { pt: 'Colaboradores na lista', en: 'Employees on the list' },
   rosterUpdated: { pt: 'Lista atualizada em', en: 'List updated' },
-  refusedPunches: { pt: 'Marcações recusadas', en: 'Refused punches' },
   refusedHint: {
-    pt: 'Estas não entraram no espelho de ponto. Se alguma fizer falta, solicite um ajuste no aplicativo ou ao gestor.',
-    en: 'These are not on the timesheet. If one should be, request a correction in the app or from a manager.',
+    pt: 'Uma marcação recusada não entra no espelho de ponto. Se ela fizer falta, solicite a correção no aplicativo ou ao gestor.',
+    en: 'A refused punch is not on the timesheet. If it should be, request a correction in the app or from a manager.',
   },
-  formerEmployee: { pt: 'Ex-colaborador', en: 'Former employee' },
   dismiss: { pt: 'Dispensar', en: 'Dismiss' },
 
   unprinted_one: {

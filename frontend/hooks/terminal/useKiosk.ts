@@ -9,8 +9,8 @@ import type { Outbox } from '../../services/outbox/outbox';
 import { deviceDatabase } from '../../services/storage/device-database';
 import { openKiosk, type Kiosk } from '../../services/terminal/kiosk';
 import { keyVault } from '../../services/terminal/roster/key-vault';
-import { ownerKeyOf, useSession } from '../../stores/session';
-import { useOutbox, useOutboxStatus } from '../sync/useOutbox';
+import { useSession } from '../../stores/session';
+import { useOutbox, useOutboxStatus, useOwner } from '../sync/useOutbox';
 
 const openOnThisDevice = async (owner: string, outbox: Outbox) =>
   openKiosk({
@@ -26,7 +26,7 @@ const openOnThisDevice = async (owner: string, outbox: Outbox) =>
 /** The terminal of the present session; undefined until the device's storage is open. */
 export function useKiosk(): Kiosk | undefined {
   const outbox = useOutbox();
-  const owner = useSession(({ session }) => session && ownerKeyOf(session));
+  const owner = useOwner();
   const [{ kiosk, error }, setOpened] = useState<{ kiosk?: Kiosk; error?: Error }>({});
 
   useEffect(() => {

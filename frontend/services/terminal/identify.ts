@@ -1,6 +1,6 @@
 import { lookUpPerson, type RosterEntry, type TerminalMethod } from '@prumo/core/contracts/station';
 import { badgeHashInput } from '@prumo/core/rules/badges';
-import { orNullAfter } from './patience';
+import { orNullAfter } from '../patience';
 import { guardPin, type Locked } from './pin-guard';
 import type { RosterCache } from './roster/roster-cache';
 import type { Surroundings } from './surroundings';

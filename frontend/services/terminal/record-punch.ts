@@ -4,7 +4,7 @@ import type { Instant } from '@prumo/core/time/units';
 import { isoOf } from '@prumo/core/time/zone';
 import type { FileContent } from '../storage/file-content';
 import type { Claim, Identification } from './identify';
-import { orNullAfter } from './patience';
+import { orNullAfter } from '../patience';
 import type { PunchCounter } from './punch-counter';
 import type { Surroundings } from './surroundings';
 

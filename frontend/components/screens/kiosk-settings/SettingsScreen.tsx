@@ -40,7 +40,7 @@ function OpenSettings({ kiosk, station, onClose }: Props) {
       <AccessibilitySettings />
       {printer && <PrinterSettings printer={printer} station={station} />}
       <FieldSet legend={useTexts(kioskTexts)('sync')}>
-        <SyncDetails kiosk={kiosk} station={station} canDismiss />
+        <SyncDetails kiosk={kiosk} station={station} />
       </FieldSet>
       <LeaveTerminalMode />
     </>

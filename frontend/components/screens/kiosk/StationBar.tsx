@@ -54,7 +54,7 @@ function SyncDialog({ onClose, ...terminal }: Props & { onClose: () => void }) {
   useIdleTimer(45 * SECOND_MS, onClose);
   return (
     <Dialog title={useTexts(kioskTexts)('sync')} onClose={onClose}>
-      <SyncDetails {...terminal} />
+      <SyncDetails {...terminal} readOnly />
     </Dialog>
   );
 }

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { troubleOf, type PrinterTrouble } from '../../devices/printer/printer';
 import { takeTurns } from '../../take-turns';
 import type { Kiosk } from '../kiosk';
-import { orNullAfter } from '../patience';
+import { orNullAfter } from '../../patience';
 import type { RecordedPunch } from '../record-punch';
 import type { SlipPart } from './esc-pos';
 import { provisionalSlip, receiptSlip } from './slips';

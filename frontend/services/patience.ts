@@ -1,4 +1,4 @@
-/** The result of the work, or null when it fails or is slower than a queue of people can bear. */
+/** The result of the work, or null when it fails or takes longer than anyone should wait. */
 export const orNullAfter = <Result>(waitMs: number, work: Promise<Result>) =>
   new Promise<Result | null>((resolve) => {
     const timer = setTimeout(() => resolve(null), waitMs);
