@@ -2,8 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { TextSize } from '../constants/terminal-theme';
-import type { PrinterAddress } from '../services/devices/printer/printer';
-import type { PaperWidth } from '../services/terminal/slips/esc-pos';
+import type { PaperWidth, PrinterAddress } from '../services/devices/printer/printer';
 
 interface TerminalSettings {
   voice: boolean;

@@ -7,19 +7,24 @@ import type {
 } from '../../services/devices/printer/printer';
 import type { Kiosk } from '../../services/terminal/kiosk';
 import type { SlipPart } from '../../services/terminal/slips/esc-pos';
-import { encodeSlip } from '../../services/terminal/slips/esc-pos';
 import { createPrintQueue } from '../../services/terminal/slips/print-queue';
 import { useTerminalSettings } from '../../stores/terminal-settings';
 import { useDevices } from '../useDevices';
 
 export function useSendSlip() {
   const { printer } = useDevices();
+  // Browsers have no printer, and are spared the encoder's code pages.
+  const encoder = useMemo(
+    () => printer && import('../../services/terminal/slips/esc-pos'),
+    [printer],
+  );
   return useCallback(
     async (slip: SlipPart[]) => {
       const { pairedPrinter, paperWidth } = useTerminalSettings.getState();
-      if (pairedPrinter) await printer?.print(pairedPrinter.id, encodeSlip(slip, paperWidth));
+      if (!pairedPrinter || !encoder) return;
+      await printer?.print(pairedPrinter.id, (await encoder).encodeSlip(slip, paperWidth));
     },
-    [printer],
+    [printer, encoder],
   );
 }
 

@@ -1,3 +1,7 @@
+/** In millimetres. */
+export const paperWidths = [58, 80] as const;
+export type PaperWidth = (typeof paperWidths)[number];
+
 export interface PrinterAddress {
   id: string;
   name: string;

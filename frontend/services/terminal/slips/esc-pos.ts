@@ -1,7 +1,5 @@
 import ReceiptPrinterEncoder from '@point-of-sale/receipt-printer-encoder';
-
-export const paperWidths = [58, 80] as const;
-export type PaperWidth = (typeof paperWidths)[number];
+import type { PaperWidth } from '../../devices/printer/printer';
 
 /** In the printer's larger font: Portaria 671 wants letters 3 mm high, which the smaller is not. */
 const columnsOn: Record<PaperWidth, number> = { 58: 32, 80: 48 };
