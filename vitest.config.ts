@@ -15,7 +15,7 @@ export default defineConfig({
           name: 'integration',
           include: ['test/**/*.test.ts'],
           exclude: ['test/screens/**', '**/node_modules/**'],
-          globalSetup: 'test/support/template-database.ts',
+          globalSetup: ['test/support/template-database.ts', 'test/support/release-build.ts'],
           // Each file has its own database and server, so files can share loaded modules.
           isolate: false,
           testTimeout: 120_000,

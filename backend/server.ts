@@ -61,10 +61,12 @@ export async function createServer(
   app.decorateRequest('caller');
 
   await addSecurityHeaders(app, settings);
-  await app.register(cookie);
-  await app.register(multipart, { limits: uploadLimits });
   await addApiReference(app);
-  for (const route of routes) mountRoute(app, context, route);
+  await app.register(async (api) => {
+    await api.register(cookie);
+    await api.register(multipart, { limits: uploadLimits });
+    for (const route of routes) mountRoute(api, context, route);
+  });
   if (webApp) await app.register(webApp);
 
   return { app, context };

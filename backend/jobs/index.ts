@@ -7,11 +7,13 @@ import type { Job } from '../services/job-queue';
 import { privacyJobs } from '../services/privacy/jobs';
 import { receiptJobs } from '../services/receipts/jobs';
 import { requestJobs } from '../services/requests/jobs';
+import { releaseAbandonedJobs } from './abandoned';
 
 export const jobs: Job[] = [
   mailInvite,
   mailPasswordReset,
   sweepExpiredSecrets,
+  releaseAbandonedJobs,
   ...receiptJobs,
   ...hoursJobs,
   ...requestJobs,

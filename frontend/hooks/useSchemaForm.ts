@@ -49,3 +49,11 @@ export function useSchemaForm<Input extends FieldValues, Output>({
 export type SchemaForm<Input extends FieldValues, Output = unknown> = ReturnType<
   typeof useSchemaForm<Input, Output>
 >;
+
+/** Only what was edited is sent, so that a save undoes neither a scheduled change nor a colleague's. */
+export function editedPart(parsed: object, typed: FieldValues, initial: FieldValues = {}) {
+  const isEdited = (name: string) => JSON.stringify(typed[name]) !== JSON.stringify(initial[name]);
+  return Object.fromEntries(
+    Object.entries(parsed).filter(([name]) => name === 'effectiveFrom' || isEdited(name)),
+  );
+}

@@ -23,10 +23,12 @@ type Props = PageProps & {
   submitLabel?: string;
   /** A quieter button beside the main one. */
   secondary?: ReactNode;
+  /** Stays in view above the button, such as a live preview. */
+  pinned?: ReactNode;
 };
 
 /** A form whose button stays in view under the scrolling fields, also above the keyboard. */
-export function FormPage({ form, submitLabel, secondary, ...page }: Props) {
+export function FormPage({ form, submitLabel, secondary, pinned, ...page }: Props) {
   const t = useTexts(commonTexts);
   const { colors } = useAppTheme();
   const { wide } = useLayout();
@@ -42,6 +44,7 @@ export function FormPage({ form, submitLabel, secondary, ...page }: Props) {
         }}
       >
         <Stack style={[usePageStyle(page.width), { flexGrow: 0, paddingTop: 12, paddingBottom }]}>
+          {pinned}
           <Callout tone="danger" text={form.failure} />
           <Row wrap justify={secondary ? 'space-between' : 'flex-end'}>
             {secondary}

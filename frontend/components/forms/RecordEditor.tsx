@@ -3,7 +3,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { ZodType } from 'zod';
 import { useApiMutation, useApiQuery } from '../../hooks/useApi';
-import { useSchemaForm, type SchemaForm } from '../../hooks/useSchemaForm';
+import { editedPart, useSchemaForm, type SchemaForm } from '../../hooks/useSchemaForm';
 import { useGoBack, useParams, useScreens } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
@@ -31,19 +31,13 @@ interface Props<Item, Input extends FieldValues, Output> {
     form: SchemaForm<NoInfer<Input>, NoInfer<Output>>,
     record: NoInfer<Item> | undefined,
   ) => ReactNode;
+  /** What stays in view above the button. */
+  renderPinned?: (form: SchemaForm<NoInfer<Input>, NoInfer<Output>>) => ReactNode;
   deactivation?: DeactivationTexts;
   /** In place of the deactivate and reactivate button. */
   renderStatusAction?: (record: NoInfer<Item>) => ReactNode;
   /** In place of going back to the list after creating. */
   onCreated?: (record: NoInfer<Item>) => void;
-}
-
-/** Only what was edited is sent, so that a save undoes neither a scheduled change nor a colleague's. */
-function editedPart(parsed: object, typed: FieldValues, initial: FieldValues = {}) {
-  const isEdited = (name: string) => JSON.stringify(typed[name]) !== JSON.stringify(initial[name]);
-  return Object.fromEntries(
-    Object.entries(parsed).filter(([name]) => name === 'effectiveFrom' || isEdited(name)),
-  );
 }
 
 function RecordForm<Item extends StoredRecord, Input extends FieldValues, Output extends object>({
@@ -79,7 +73,7 @@ function RecordForm<Item extends StoredRecord, Input extends FieldValues, Output
       />
     ));
   return (
-    <FormPage form={form} secondary={statusAction}>
+    <FormPage form={form} secondary={statusAction} pinned={props.renderPinned?.(form)}>
       {record?.active === false && <Callout tone="warning" text={t('isInactive')} />}
       {props.children(form, record)}
     </FormPage>
