@@ -15,7 +15,7 @@ const publicUrl = z
 const appSecret = z
   .string()
   .refine(
-    (secret) => secret.length >= 32 && new Set(secret).size >= 8,
+    (secret) => secret.length >= 32 && new Set(secret).size >= 8 && !/^(.{1,15}?)\1+$/.test(secret),
     'Too weak. Use 32 or more random characters, such as the output of: openssl rand -base64 48',
   );
 
@@ -39,6 +39,14 @@ const variables = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   FILES_DIR: z.string().default('data/files'),
+  /** A bucket to keep files in, in place of `FILES_DIR`. */
+  S3_URL: z
+    .url({ protocol: /^https?$/ })
+    .overwrite((url) => url.replace(/\/$/, ''))
+    .optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY: z.string().default(''),
+  S3_SECRET_KEY: z.string().default(''),
   SIGN_UP: z.stringbool().default(true),
   /** Addresses or ranges, comma-separated, whose `X-Forwarded-For` is believed. */
   TRUST_PROXY: z.string().optional(),
@@ -64,6 +72,8 @@ const schema = variables.superRefine((settings, issues) => {
   };
   const given = DEVELOPER.find((name) => settings[name]);
   if (given) for (const name of DEVELOPER) requireWith(given, name);
+  requireWith('S3_URL', 'S3_ACCESS_KEY');
+  requireWith('S3_URL', 'S3_SECRET_KEY');
   requireWith('CERTIFICATE_PASSWORD', 'CERTIFICATE_FILE');
 });
 
