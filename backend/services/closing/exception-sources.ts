@@ -61,7 +61,7 @@ export function exceptionSources(db: Queryable, actor: Actor, scope: DatedScope)
         and (last_seen_at < ${endOfScope(db, actor, scope)} or queue_length > 0)`,
     late_punch: sql`${placedPunches}
       join ${closedPeriodPunches} on ${closedPeriodPunches.punchId} = ${punches.id}
-      join ${periods} on ${periods.id} in (select period_id from period_members where employee_id = ${punches.employeeId})
+      join ${periods} on ${periods.id} = ${closedPeriodPunches.periodId}
       where ${closedInScope(actor, scope)}`,
   } satisfies Record<ExceptionKind, SQL>;
 }

@@ -14,7 +14,7 @@ import type { Actor } from '../actor';
 import { readTeam } from '../companies/teams';
 import type { Context } from '../context';
 import { signedFileUrl } from '../files/signed-urls';
-import { assertNotOwnHours, employeeInReach, reachEmployee } from '../reach';
+import { employeeInReach, mayChangeOwnHours, reachEmployee } from '../reach';
 import { presentRequest, selectRequests } from './view';
 
 type RequestQuery = QueryOf<typeof listRequests>;
@@ -54,18 +54,9 @@ async function matching(db: Queryable, actor: Actor, filter: Partial<RequestQuer
   );
 }
 
-const mayReviewOwn = (db: Queryable, actor: Actor, ownId: string) =>
-  assertNotOwnHours(db, actor, ownId).then(
-    () => true,
-    (error: unknown) => {
-      if (error instanceof Refusal) return false;
-      throw error;
-    },
-  );
-
 async function awaitsReviewBy(db: Queryable, actor: Actor, filter: Partial<RequestQuery>) {
   const pending = await matching(db, actor, { ...filter, status: 'pending' });
-  if (!actor.employeeId || (await mayReviewOwn(db, actor, actor.employeeId))) return pending;
+  if (!actor.employeeId || (await mayChangeOwnHours(db, actor))) return pending;
   return and(pending, ne(requests.employeeId, actor.employeeId));
 }
 
