@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { presenceStates } from '../rules/presence';
+import type { DateRange } from '../time/units';
 import { bankSummary } from './bank';
 import { endpoint } from './endpoint';
 import * as field from './fields';
@@ -137,6 +138,13 @@ export const listLastPunches = endpoint({
   response: pageOf(lastPunch),
 });
 
+const inOrder = ({ from, to }: Partial<DateRange>) => !from || !to || from <= to;
+const outOfOrder = problem('ends_before_start', 'to');
+
+export const eventDates = z
+  .object({ from: field.date, to: field.date })
+  .refine(inOrder, outOfOrder);
+
 export const listEvents = endpoint({
   ...watching,
   path: '/events',
@@ -150,7 +158,7 @@ export const listEvents = endpoint({
       photo: field.flag.optional(),
       event: z.enum(eventFilters).optional(),
     })
-    .refine(({ from, to }) => !from || !to || from <= to, problem('ends_before_start', 'to')),
+    .refine(inOrder, outOfOrder),
   response: pageOf(punch),
 });
 

@@ -12,4 +12,13 @@ export const punchEventTexts = defineTexts('punch-events', {
   closed_period: { pt: 'Após o fechamento', en: 'After closing' },
   annulled: { pt: 'Anulada', en: 'Annulled' },
   unaccepted: { pt: 'Aguardando aceite', en: 'Awaiting acceptance' },
+
+  'method.gps': { pt: 'Celular ou computador', en: 'Phone or computer' },
+  'method.nfc': { pt: 'Terminal, com crachá NFC', en: 'Terminal, by NFC tag' },
+  'method.qr': { pt: 'Terminal, com QR code', en: 'Terminal, by QR code' },
+  'method.registration': {
+    pt: 'Terminal, com matrícula e PIN',
+    en: 'Terminal, by registration and PIN',
+  },
+  'method.correction': { pt: 'Ajuste aprovado', en: 'Approved correction' },
 });

@@ -1,10 +1,11 @@
+import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
 
 declare global {
   interface ScreenParams {
     Shifts: undefined;
     ShiftEditor: { id?: string } | undefined;
-    Holidays: undefined;
+    Holidays: { year?: string } | undefined;
     HolidayEditor: { id?: string } | undefined;
     Vacations: undefined;
     VacationEditor: { id?: string } | undefined;
@@ -12,4 +13,38 @@ declare global {
   }
 }
 
-export const scheduleScreens: ScreenDefinition[] = [];
+const shiftList = () => import('../../components/screens/shifts/ShiftList');
+const shiftEditor = () => import('../../components/screens/shifts/ShiftEditor');
+const holidays = () => import('../../components/screens/calendar/HolidayScreens');
+const vacations = () => import('../../components/screens/calendar/VacationScreens');
+const parameters = () => import('../../components/screens/parameters/ParametersScreen');
+
+const screens: ScreenDefinition[] = [
+  { name: 'Shifts', path: 'shifts', component: onDemand(shiftList, 'ShiftList') },
+  {
+    name: 'ShiftEditor',
+    path: 'shifts/edit/:id?',
+    parent: 'Shifts',
+    component: onDemand(shiftEditor, 'ShiftEditor'),
+  },
+  { name: 'Holidays', path: 'holidays', component: onDemand(holidays, 'HolidayList') },
+  {
+    name: 'HolidayEditor',
+    path: 'holidays/edit/:id?',
+    parent: 'Holidays',
+    component: onDemand(holidays, 'HolidayEditor'),
+  },
+  { name: 'Vacations', path: 'vacations', component: onDemand(vacations, 'VacationList') },
+  {
+    name: 'VacationEditor',
+    path: 'vacations/edit/:id?',
+    parent: 'Vacations',
+    component: onDemand(vacations, 'VacationEditor'),
+  },
+  { name: 'Parameters', path: 'parameters', component: onDemand(parameters, 'ParametersScreen') },
+];
+
+export const scheduleScreens = screens.map((screen): ScreenDefinition => ({
+  ...screen,
+  access: 'setup:write',
+}));

@@ -1,13 +1,38 @@
+import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+
+type EventFilterName = 'employeeId' | 'teamId' | 'event' | 'photo' | 'from' | 'to';
 
 declare global {
   interface ScreenParams {
     Dashboard: { teamId?: string } | undefined;
+    DashboardList: { list: string; teamId?: string };
     Monitor: { teamId?: string } | undefined;
-    Events:
-      | { employeeId?: string; teamId?: string; event?: string; from?: string; to?: string }
-      | undefined;
+    Events: Partial<Record<EventFilterName | 'punchId', string>> | undefined;
   }
 }
 
-export const oversightScreens: ScreenDefinition[] = [];
+const dashboard = () => import('../../components/screens/oversight/dashboard/DashboardScreen');
+const lists = () => import('../../components/screens/oversight/dashboard/DashboardList');
+const monitor = () => import('../../components/screens/oversight/MonitorScreen');
+const events = () => import('../../components/screens/oversight/events/EventsScreen');
+
+const access = 'team:watch';
+
+export const oversightScreens: ScreenDefinition[] = [
+  {
+    name: 'Dashboard',
+    path: 'dashboard',
+    access,
+    component: onDemand(dashboard, 'DashboardScreen'),
+  },
+  {
+    name: 'DashboardList',
+    path: 'dashboard/:list',
+    parent: 'Dashboard',
+    access,
+    component: onDemand(lists, 'DashboardList'),
+  },
+  { name: 'Monitor', path: 'monitor', access, component: onDemand(monitor, 'MonitorScreen') },
+  { name: 'Events', path: 'events', access, component: onDemand(events, 'EventsScreen') },
+];

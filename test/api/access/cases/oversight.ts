@@ -16,4 +16,5 @@ export default {
     allowed: theirLeaders,
     input: ({ self }) => ({ query: { employeeId: self.id } }),
   },
+  'GET /events/:id': { allowed: theirLeaders, input: ({ punch }) => ({ params: punch }) },
 };

@@ -1,0 +1,20 @@
+import { useParams, useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { commonTexts } from '../../../locales/common';
+import { RecordSelect } from '../../choices/RecordSelect';
+
+/** Keeps the chosen team in the screen's address. */
+export function TeamFilter() {
+  const t = useTexts(commonTexts);
+  const screens = useScreens();
+  return (
+    <RecordSelect
+      chip
+      kind="team"
+      label={t('team')}
+      noneLabel={t('allTeams')}
+      value={useParams<'Dashboard'>().teamId}
+      onChange={(teamId) => screens.setParams({ teamId: teamId || undefined })}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import refresh from '@iconify-icons/mdi/refresh';
+import { getDashboard } from '@prumo/core/contracts/oversight';
+import { useLive } from '../../../../hooks/oversight/useLive';
+import { useRecentTime } from '../../../../hooks/oversight/useRecentTime';
+import { useApiQuery } from '../../../../hooks/useApi';
+import { useParams } from '../../../../hooks/useScreens';
+import { useTexts } from '../../../../hooks/useTexts';
+import { dashboardTexts } from '../../../../locales/dashboard';
+import { IconButton } from '../../../common/Button';
+import { Text } from '../../../common/Text';
+import { Grid } from '../../../layouts/Grid';
+import { Page } from '../../../layouts/Page';
+import { Row } from '../../../layouts/Stack';
+import { Loaded } from '../../../layouts/States';
+import { TeamFilter } from '../TeamFilter';
+import { Attention } from './Attention';
+import { BankFigures, PresenceFigures } from './Figures';
+
+function Freshness({
+  asOf,
+  stale,
+  onRefresh,
+}: {
+  asOf: string;
+  stale: boolean;
+  onRefresh: () => void;
+}) {
+  const t = useTexts(dashboardTexts);
+  const time = useRecentTime()(asOf);
+  return (
+    <Row gap={0} style={{ flexShrink: 1 }}>
+      <Text variant="bodySmall" bold={stale} tone={stale ? 'warning' : 'neutral'}>
+        {t(stale ? 'staleSince' : 'updatedAt', { time })}
+      </Text>
+      <IconButton icon={refresh} label={t('refresh')} onPress={onRefresh} />
+    </Row>
+  );
+}
+
+export function DashboardScreen() {
+  const { teamId } = useParams<'Dashboard'>();
+  const query = useApiQuery(getDashboard, { query: { teamId } }, useLive());
+  return (
+    <Page width="full">
+      <Row wrap justify="space-between" gap={0} style={{ marginVertical: -8 }}>
+        <TeamFilter />
+        {query.data && (
+          <Freshness
+            asOf={query.data.asOf}
+            stale={query.isError}
+            onRefresh={() => void query.refetch()}
+          />
+        )}
+      </Row>
+      <Loaded query={query}>
+        {(dashboard) => (
+          <>
+            <Grid minColumnWidth={400} gap={20}>
+              <Attention dashboard={dashboard} />
+              <PresenceFigures dashboard={dashboard} />
+            </Grid>
+            <BankFigures bank={dashboard.bank} />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,116 @@
+import cameraOff from '@iconify-icons/mdi/camera-off-outline';
+import camera from '@iconify-icons/mdi/camera-outline';
+import { eventFilters, listEvents } from '@prumo/core/contracts/oversight';
+import { screenIcons } from '../../../../constants/screen-icons';
+import { useApiList } from '../../../../hooks/useApi';
+import { useParams, useScreens } from '../../../../hooks/useScreens';
+import { useTexts } from '../../../../hooks/useTexts';
+import { commonTexts } from '../../../../locales/common';
+import { eventTexts } from '../../../../locales/events';
+import { punchEventTexts } from '../../../../locales/punch-events';
+import { FilterChip } from '../../../choices/FilterChip';
+import { RecordSelect } from '../../../choices/RecordSelect';
+import { Select } from '../../../choices/Select';
+import { Button } from '../../../common/Button';
+import { PageHead } from '../../../layouts/Page';
+import { Row } from '../../../layouts/Stack';
+import { EmptyState } from '../../../layouts/States';
+import { PagedList } from '../../../lists/PagedList';
+import { TeamFilter } from '../TeamFilter';
+import { DatesFilter } from './DatesFilter';
+import { PunchCard } from './PunchCard';
+import { PunchDialog } from './PunchDialog';
+
+const PAGE_SIZE = 40;
+
+const NO_FILTERS = {
+  teamId: undefined,
+  employeeId: undefined,
+  event: undefined,
+  photo: undefined,
+  from: undefined,
+  to: undefined,
+};
+
+const photoChoices = [
+  { value: 'true', text: 'withPhoto', icon: camera },
+  { value: 'false', text: 'withoutPhoto', icon: cameraOff },
+] as const;
+
+function EventFilters() {
+  const t = useTexts(eventTexts);
+  const tEvent = useTexts(punchEventTexts);
+  const tCommon = useTexts(commonTexts);
+  const screens = useScreens();
+  const { punchId, ...filters } = useParams<'Events'>();
+  const events = eventFilters.map((value) => ({
+    value,
+    label: value === 'any' ? t('anyEvent') : tEvent(value),
+  }));
+  return (
+    <Row wrap style={{ rowGap: 0 }}>
+      <DatesFilter dates={filters} onChange={(dates) => screens.setParams(dates)} />
+      <Select<string>
+        chip
+        label={t('event')}
+        value={filters.event}
+        options={[{ value: '', label: t('allPunches') }, ...events]}
+        onChange={(event) => screens.setParams({ event: event || undefined })}
+      />
+      {!filters.employeeId && <TeamFilter />}
+      <RecordSelect
+        chip
+        withInactive
+        kind="employee"
+        label={tCommon('employee')}
+        noneLabel={t('everyone')}
+        value={filters.employeeId}
+        onChange={(employeeId) => screens.setParams({ employeeId: employeeId || undefined })}
+      />
+      {photoChoices.map(({ value, text, icon }) => (
+        <FilterChip
+          key={value}
+          icon={icon}
+          label={t(text)}
+          selected={filters.photo === value}
+          onPress={() => screens.setParams({ photo: filters.photo === value ? undefined : value })}
+        />
+      ))}
+      {Object.values(filters).some(Boolean) && (
+        <Button
+          mode="text"
+          label={t('clearFilters')}
+          onPress={() => screens.setParams(NO_FILTERS)}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function EventsScreen() {
+  const t = useTexts(eventTexts);
+  const screens = useScreens();
+  const { punchId, ...filters } = useParams<'Events'>();
+  const event = eventFilters.find((known) => known === filters.event);
+  const list = useApiList(listEvents, { query: { ...filters, event, limit: PAGE_SIZE } });
+  return (
+    <>
+      <PagedList
+        list={list}
+        header={
+          <>
+            <PageHead intro={t('intro')} />
+            <EventFilters />
+          </>
+        }
+        empty={<EmptyState icon={screenIcons.Events} title={t('empty')} text={t('emptyHint')} />}
+        renderItem={(punch) => (
+          <PunchCard punch={punch} onPress={() => screens.setParams({ punchId: punch.id })} />
+        )}
+      />
+      {punchId ? (
+        <PunchDialog punchId={punchId} onClose={() => screens.setParams({ punchId: undefined })} />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import {
+  getParameters,
+  parameterFields,
+  type CompanyParameters,
+} from '@prumo/core/contracts/parameters';
+import { defaultParameters } from '@prumo/core/rules/parameters';
+import { useParametersForm } from '../../../hooks/schedules/useParametersForm';
+import { useApiQuery } from '../../../hooks/useApi';
+import { useTexts } from '../../../hooks/useTexts';
+import { parameterTexts } from '../../../locales/parameters';
+import { shiftTexts } from '../../../locales/shifts';
+import { Callout } from '../../common/Callout';
+import { DateField, NumberField, SwitchField } from '../../forms/fields';
+import { FormPage } from '../../forms/FormPage';
+import { FieldSet } from '../../layouts/FieldSet';
+import { Grid } from '../../layouts/Grid';
+import { Loaded } from '../../layouts/States';
+import { ScheduledChange } from '../shifts/ScheduledChange';
+
+type ParameterName = Exclude<keyof typeof parameterFields.shape, 'effectiveFrom'>;
+
+function ParametersForm({ stored }: { stored: CompanyParameters }) {
+  const t = useTexts(parameterTexts);
+  const tShift = useTexts(shiftTexts);
+  const form = useParametersForm(stored);
+  const typed = form.watch();
+  const bind = (name: ParameterName) => ({ form, name, label: t(name), hint: t(`hint.${name}`) });
+  const beyondTolerance =
+    typed.toleranceMin > defaultParameters.toleranceMin ||
+    typed.dailyToleranceMin > defaultParameters.dailyToleranceMin;
+
+  return (
+    <FormPage form={form} intro={t('intro')}>
+      <ScheduledChange date={stored.nextChangeOn} />
+      <FieldSet legend={t('tolerance')}>
+        <Grid>
+          <NumberField {...bind('toleranceMin')} unit={t('minutes')} />
+          <NumberField {...bind('dailyToleranceMin')} unit={t('minutes')} />
+        </Grid>
+        {beyondTolerance && <Callout tone="warning" text={t('beyondTolerance')} />}
+      </FieldSet>
+      <FieldSet legend={t('bank')}>
+        <SwitchField {...bind('bankEnabled')} />
+        <NumberField {...bind('bankExpiryMonths')} unit={t('months')} />
+      </FieldSet>
+      <FieldSet legend={t('punching')}>
+        <SwitchField {...bind('photoRequired')} />
+        <SwitchField {...bind('geofenceRequired')} />
+      </FieldSet>
+      <FieldSet legend={tShift('effective')}>
+        <DateField
+          form={form}
+          name="effectiveFrom"
+          label={tShift('effectiveFrom')}
+          hint={t('datedHint')}
+        />
+      </FieldSet>
+      <FieldSet legend={t('keeping')}>
+        <Grid>
+          <NumberField {...bind('closingDay')} />
+          <NumberField {...bind('retentionMonths')} unit={t('months')} />
+        </Grid>
+        {typed.retentionMonths ? (
+          <Callout tone="warning" text={t('erasure', { count: typed.retentionMonths })} />
+        ) : null}
+      </FieldSet>
+    </FormPage>
+  );
+}
+
+export function ParametersScreen() {
+  const query = useApiQuery(getParameters, {}, { gcTime: 0 });
+  return <Loaded query={query}>{(stored) => <ParametersForm stored={stored} />}</Loaded>;
+}

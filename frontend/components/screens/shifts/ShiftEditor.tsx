@@ -1,0 +1,67 @@
+import { newShift, shiftDraft, shiftEndpoints, type Shift } from '@prumo/core/contracts/shifts';
+import { breakModes } from '@prumo/core/rules/shift-definition';
+import { useWatch } from 'react-hook-form';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { useTexts } from '../../../hooks/useTexts';
+import { shiftTexts } from '../../../locales/shifts';
+import { DateField, SegmentsField, TextField } from '../../forms/fields';
+import { RecordEditor } from '../../forms/RecordEditor';
+import { FieldSet } from '../../layouts/FieldSet';
+import { PatternFields } from './PatternFields';
+import { ScheduledChange } from './ScheduledChange';
+import { patternValuesOf, presetsFrom, type ShiftForm } from './shift-form';
+import { ShiftPreview } from './ShiftPreview';
+import { SiteFields } from './SiteFields';
+
+function ShiftFields({ form, shift }: { form: ShiftForm; shift: Shift | undefined }) {
+  const t = useTexts(shiftTexts);
+  const breakMode = useWatch({ control: form.control, name: 'breakMode' }) ?? 'fixed';
+  return (
+    <>
+      <ScheduledChange date={shift?.nextChangeOn} />
+      <TextField form={form} name="name" label={t('name')} />
+      <PatternFields form={form} />
+      <FieldSet legend={t('breakMode')}>
+        <SegmentsField
+          form={form}
+          name="breakMode"
+          label={t('breakMode')}
+          hint={t(`breakHint.${breakMode}`)}
+          options={breakModes.map((value) => ({ value, label: t(`breakMode.${value}`) }))}
+        />
+      </FieldSet>
+      {shift && (
+        <FieldSet legend={t('effective')}>
+          <DateField
+            form={form}
+            name="effectiveFrom"
+            label={t('effectiveFrom')}
+            hint={t('effectiveHint')}
+          />
+        </FieldSet>
+      )}
+      <FieldSet legend={t('preview')}>
+        <ShiftPreview form={form} />
+      </FieldSet>
+      <SiteFields form={form} />
+    </>
+  );
+}
+
+export function ShiftEditor() {
+  const t = useTexts(shiftTexts);
+  const today = useCurrentDate();
+  return (
+    <RecordEditor
+      endpoints={shiftEndpoints}
+      schema={shiftDraft}
+      newTitle={t('add')}
+      valuesOf={(stored) => {
+        const shift = stored ?? { ...newShift(presetsFrom(today).eightHours), name: '' };
+        return { ...shift, ...patternValuesOf(shift), effectiveFrom: today };
+      }}
+    >
+      {(form, shift) => <ShiftFields form={form} shift={shift} />}
+    </RecordEditor>
+  );
+}

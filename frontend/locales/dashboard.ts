@@ -1,0 +1,132 @@
+import { defineTexts } from './texts';
+
+export const dashboardTexts = defineTexts('dashboard', {
+  updatedAt: { pt: 'Atualizado às {{time}}', en: 'Updated at {{time}}' },
+  staleSince: { pt: 'Sem atualizar desde {{time}}', en: 'Not updated since {{time}}' },
+  refresh: { pt: 'Atualizar agora', en: 'Update now' },
+  attention: { pt: 'Precisa de atenção', en: 'Needs attention' },
+  allClear: {
+    pt: 'Tudo em ordem. Nada espera por você agora.',
+    en: 'All in order. Nothing is waiting for you.',
+  },
+  now: { pt: 'Agora', en: 'Right now' },
+  atWork: { pt: '{{present}} de {{headcount}}', en: '{{present}} of {{headcount}}' },
+  atWorkCaption: {
+    pt: 'em jornada, contando quem está em intervalo',
+    en: 'at work, counting those on a break',
+  },
+  bank: { pt: 'Banco de horas', en: 'Time bank' },
+  nobody: { pt: 'Nada nesta lista agora', en: 'Nothing in this list right now' },
+  searchPeople: { pt: 'Buscar por nome ou matrícula', en: 'Search by name or registration' },
+
+  everyone: { pt: 'Toda a equipe', en: 'The whole team' },
+  present: { pt: 'Presentes', en: 'Present' },
+  on_break: { pt: 'Em intervalo', en: 'On a break' },
+  left: { pt: 'Já saíram', en: 'Already gone' },
+  not_due: { pt: 'Entram mais tarde', en: 'Not due yet' },
+  absent: { pt: 'Ausentes', en: 'Absent' },
+  on_leave: { pt: 'Afastados', en: 'On leave' },
+  off: { pt: 'De folga', en: 'Off' },
+  vacation: { pt: 'De férias', en: 'On vacation' },
+  not_started: { pt: 'Não começaram', en: 'Not started' },
+  late: { pt: 'Atrasados', en: 'Late' },
+  requests: { pt: 'Solicitações pendentes', en: 'Pending requests' },
+  incomplete: { pt: 'Dias incompletos', en: 'Incomplete days' },
+  warning: { pt: 'Dias fora dos limites legais', en: 'Days beyond legal limits' },
+  unaccepted: { pt: 'Marcações a aceitar', en: 'Punches to accept' },
+  off_site: { pt: 'Marcações fora do local', en: 'Off-site punches' },
+  mocked_position: { pt: 'Marcações com posição simulada', en: 'Punches with a mocked position' },
+  terminals: { pt: 'Terminais sem contato', en: 'Silent terminals' },
+  credit: { pt: 'Em crédito', en: 'In credit' },
+  debt: { pt: 'Em débito', en: 'In debt' },
+  expiring: { pt: 'A vencer', en: 'About to expire' },
+  due: { pt: 'Vencido, a pagar', en: 'Due for payout' },
+
+  'about.everyone': { pt: 'Onde está cada pessoa agora', en: 'Where each person stands now' },
+  'about.present': { pt: 'Marcaram a entrada e estão trabalhando', en: 'Punched in and working' },
+  'about.on_break': {
+    pt: 'Saíram e ainda devem voltar hoje',
+    en: 'Punched out, and due back today',
+  },
+  'about.left': { pt: 'Encerraram a jornada', en: 'Have finished their workday' },
+  'about.not_due': {
+    pt: 'O horário de entrada ainda não chegou',
+    en: 'Their start time has not come yet',
+  },
+  'about.absent': { pt: 'Já deviam ter marcado a entrada', en: 'Should have punched in by now' },
+  'about.on_leave': {
+    pt: 'Têm ausência aprovada para o dia todo',
+    en: 'Have an approved absence for the whole day',
+  },
+  'about.off': { pt: 'Sem horas previstas para hoje', en: 'No time is expected today' },
+  'about.vacation': { pt: 'Em férias aprovadas', en: 'On an approved vacation' },
+  'about.not_started': {
+    pt: 'O controle de ponto deles ainda não começou',
+    en: 'Their time is not being tracked yet',
+  },
+  'about.late': {
+    pt: 'Chegaram hoje depois da tolerância',
+    en: 'Arrived today past the tolerance',
+  },
+  'about.requests': { pt: 'Esperando a sua decisão', en: 'Waiting for your decision' },
+  'about.incomplete': {
+    pt: 'Falta uma marcação, nos últimos {{unfixed}} dias',
+    en: 'A punch is missing, in the last {{unfixed}} days',
+  },
+  'about.warning': {
+    pt: 'Extras, intervalo ou descanso, em {{recent}} dias',
+    en: 'Overtime, breaks or rest, in the last {{recent}} days',
+  },
+  'about.unaccepted': {
+    pt: 'Relógio divergente: só contam com o seu aceite',
+    en: 'Clock drift: they count only once you accept them',
+  },
+  'about.off_site': { pt: 'Nos últimos {{recent}} dias', en: 'In the last {{recent}} days' },
+  'about.mocked_position': { pt: 'Nos últimos {{recent}} dias', en: 'In the last {{recent}} days' },
+  'about.terminals': {
+    pt: 'Há mais de uma hora; podem ter marcações na fila',
+    en: 'For over an hour; punches may be queued on them',
+  },
+  'about.credit': {
+    pt: 'Saldos positivos no banco de horas',
+    en: 'Positive balances in the time bank',
+  },
+  'about.debt': {
+    pt: 'Saldos negativos no banco de horas',
+    en: 'Negative balances in the time bank',
+  },
+  'about.expiring': {
+    pt: 'Crédito que vence em até {{soon}} dias',
+    en: 'Credit that expires within {{soon}} days',
+  },
+  'about.due': {
+    pt: 'Crédito que passou do prazo de compensação',
+    en: 'Credit that is past its time to be made up',
+  },
+
+  'state.present': { pt: 'Presente', en: 'Present' },
+  'state.on_break': { pt: 'Em intervalo', en: 'On a break' },
+  'state.left': { pt: 'Já saiu', en: 'Gone' },
+  'state.not_due': { pt: 'Entra mais tarde', en: 'Not due yet' },
+  'state.absent': { pt: 'Ausente', en: 'Absent' },
+  'state.on_leave': { pt: 'Ausência aprovada', en: 'On leave' },
+  'state.off': { pt: 'De folga', en: 'Off' },
+  'state.vacation': { pt: 'De férias', en: 'On vacation' },
+  'state.not_started': { pt: 'Não começou', en: 'Not started' },
+  dueAt: { pt: 'Entrada prevista: {{time}}', en: 'Due: {{time}}' },
+  lastPunch: { pt: 'Última marcação: {{time}}', en: 'Last punch: {{time}}' },
+  lastSeen: { pt: 'Último contato: {{time}}', en: 'Last heard from: {{time}}' },
+  queued_one: { pt: '1 marcação na fila', en: '1 punch queued' },
+  queued_other: { pt: '{{count}} marcações na fila', en: '{{count}} punches queued' },
+  nextExpiry: { pt: 'Próximo vencimento: {{date}}', en: 'Next expiry: {{date}}' },
+
+  monitorIntro: {
+    pt: 'A última marcação de cada pessoa. A posição só é lida na hora de bater o ponto.',
+    en: 'Each person’s last punch. A position is read only at the moment of punching.',
+  },
+  neverPunched: { pt: 'Nenhuma marcação ainda', en: 'No punches yet' },
+  noPositions: {
+    pt: 'Nenhuma destas marcações tem posição. As feitas em terminal não aparecem no mapa.',
+    en: 'None of these punches has a position. Those made at a terminal are not on the map.',
+  },
+});
