@@ -8,7 +8,7 @@ import { commonTexts } from '../../locales/common';
 import { notify } from '../../stores/notices';
 import { useApiMutation } from '../useApi';
 import { useCurrentDate } from '../useCurrentDate';
-import { useSchemaForm, type SchemaForm } from '../useSchemaForm';
+import { editedPart, useSchemaForm, type SchemaForm } from '../useSchemaForm';
 import { useTexts } from '../useTexts';
 
 type Values = z.output<typeof parameterFields>;
