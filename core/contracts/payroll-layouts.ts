@@ -40,9 +40,9 @@ const layoutShape = z.object({
 
 const fixedLengths: Partial<Record<LayoutField, number>> = { cnpj: 14, cpf: 11, pis: 11 };
 
-function leastWidthOf({ field: content, text = '', dateFormat = 'DD/MM/YYYY' }: LayoutColumn) {
+function leastWidthOf({ field: content, text = '', dateFormat }: LayoutColumn) {
   if (content === 'text') return text.length;
-  return layouts.isDateField(content) ? dateFormat.length : (fixedLengths[content] ?? 1);
+  return layouts.isDateField(content) ? (dateFormat?.length ?? 1) : (fixedLengths[content] ?? 1);
 }
 
 type Fault = [holds: boolean, code: MessageCode, ...path: (string | number)[]];
@@ -50,13 +50,14 @@ type Fault = [holds: boolean, code: MessageCode, ...path: (string | number)[]];
 function columnFaults(layout: PayrollLayout, list: 'columns' | 'dateColumns'): Fault[] {
   const { separator, linePer } = layout;
   return layout[list].flatMap((column, index): Fault[] => {
-    const { field: content, width, text = '', item } = column;
+    const { field: content, width, text = '', item, dateFormat } = column;
     const holdsSeparator = content === 'text' && separator !== '' && text.includes(separator);
     const needsItem = linePer === 'employee' && layouts.isItemField(content);
     return [
       [width === null && separator === '', 'required', list, index, 'width'],
       [(width ?? Infinity) < leastWidthOf(column), 'layout_width_too_small', list, index, 'width'],
       [holdsSeparator, 'layout_clashes_with_separator', list, index, 'text'],
+      [layouts.isDateField(content) && !dateFormat, 'required', list, index, 'dateFormat'],
       [needsItem && !item, 'required', list, index, 'item'],
     ];
   });

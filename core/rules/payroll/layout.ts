@@ -79,3 +79,13 @@ export interface PayrollLayout {
 
 export const usesField = (layout: PayrollLayout, field: LayoutField) =>
   layout.columns.some((column) => column.field === field);
+
+/** Where a column of a fixed-width line stands, counting from 1. Null while a width is missing. */
+export function positionsOf(columns: readonly LayoutColumn[], index: number) {
+  let [first, last] = [0, 0];
+  for (const { width } of columns.slice(0, index + 1)) {
+    if (!width) return null;
+    [first, last] = [last + 1, last + width];
+  }
+  return { first, last };
+}

@@ -1,6 +1,6 @@
 import { addMonths } from '../../time/calendar';
 import type { DateRange, LocalDate, Month } from '../../time/units';
-import type { CountedItem, PayTotals } from './pay-items';
+import { payItems, type CountedItem, type PayTotals } from './pay-items';
 
 export interface PaidPerson {
   employeeId: string;
@@ -21,5 +21,8 @@ export interface PayRun extends DateRange {
   cnpj: string;
   people: readonly PaidPerson[];
 }
+
+export const itemsWithTotals = (people: readonly PaidPerson[]) =>
+  payItems.filter((item) => people.some(({ totals }) => totals[item] > 0));
 
 export const usualPayDate = (month: Month): LocalDate => `${addMonths(month, 1)}-05`;

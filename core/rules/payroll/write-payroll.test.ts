@@ -114,7 +114,7 @@ describe('a layout of the company’s own', () => {
       'cnpj',
       'cpf',
       column('periodStart', { dateFormat: 'DDMMYY' }),
-      'periodEnd',
+      column('periodEnd', { dateFormat: 'DD/MM/YYYY' }),
       column('employeeName', { width: 8 }),
       column('clockHours', { width: 6, fill: 'spaces_before' }),
     ];

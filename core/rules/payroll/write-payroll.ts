@@ -1,7 +1,7 @@
 import { cellOf, type Entry, type PayrollFile } from './cells';
 import { isQuantityField, type PayrollLayout } from './layout';
 import { isCountedItem, payItems, type PayItem } from './pay-items';
-import type { PaidPerson } from './pay-run';
+import { itemsWithTotals, type PaidPerson } from './pay-run';
 import type { PayrollProblem } from './problems';
 import { itemsByCode } from './settings';
 
@@ -24,10 +24,9 @@ function entriesOf(person: PaidPerson, groups: PayItem[][], layout: PayrollLayou
 
 function itemsWithoutColumn({ layout, settings, run }: PayrollFile): PayItem[] {
   if (layout.linePer === 'item') return [];
-  return payItems.filter(
+  return itemsWithTotals(run.people).filter(
     (item) =>
       settings.items[item].sent &&
-      run.people.some(({ totals }) => totals[item] > 0) &&
       !layout.columns.some((column) => column.item === item && isQuantityField(column.field)),
   );
 }

@@ -1,0 +1,45 @@
+import { Platform, ScrollView } from 'react-native';
+import { radii } from '../../../constants/theme';
+import { useAppTheme } from '../../../hooks/useAppTheme';
+import { useFormat } from '../../../hooks/useFormat';
+import { useTexts } from '../../../hooks/useTexts';
+import { payrollTexts } from '../../../locales/payroll';
+import { Heading, Text } from '../../common/Text';
+import { Row, Stack } from '../../layouts/Stack';
+
+const LINES_SHOWN = 10;
+
+const fontFamily = Platform.select({ ios: 'Menlo', default: 'monospace' });
+
+/** The start of a file, in characters of one width so that its columns line up. */
+export function FileLines({ lines }: { lines: string[] }) {
+  const t = useTexts(payrollTexts);
+  const format = useFormat();
+  const backgroundColor = useAppTheme().colors.surfaceVariant;
+  return (
+    <Stack gap={6}>
+      <Row wrap justify="space-between">
+        <Heading aria-level={3} variant="titleSmall">
+          {t('preview')}
+        </Heading>
+        <Text variant="bodySmall" tone="neutral">
+          {lines.length > LINES_SHOWN
+            ? t('firstLines', { shown: LINES_SHOWN, total: format.number(lines.length) })
+            : t('lines', { count: lines.length })}
+        </Text>
+      </Row>
+      {lines.length > 0 && (
+        <ScrollView
+          horizontal
+          tabIndex={0}
+          style={{ flexGrow: 0, backgroundColor, borderRadius: radii.field }}
+          contentContainerStyle={{ padding: 12 }}
+        >
+          <Text selectable style={{ fontFamily, fontSize: 13, flexShrink: 0 }}>
+            {lines.slice(0, LINES_SHOWN).join('\n')}
+          </Text>
+        </ScrollView>
+      )}
+    </Stack>
+  );
+}

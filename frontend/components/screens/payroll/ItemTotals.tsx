@@ -1,0 +1,91 @@
+import alertCircle from '@iconify-icons/mdi/alert-circle-outline';
+import pencil from '@iconify-icons/mdi/pencil-outline';
+import tableAccount from '@iconify-icons/mdi/table-account';
+import type { PayrollTotals } from '@prumo/core/contracts/payroll';
+import { isCountedItem, payItemNames, type PayItem } from '@prumo/core/rules/payroll/pay-items';
+import { itemsWithTotals } from '@prumo/core/rules/payroll/pay-run';
+import type { PayrollSettings } from '@prumo/core/rules/payroll/settings';
+import { formatDuration } from '@prumo/core/time/minutes';
+import { useMember } from '../../../hooks/useMember';
+import { useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { payrollTexts } from '../../../locales/payroll';
+import { reportTexts } from '../../../locales/reports';
+import { usePreferences } from '../../../stores/preferences';
+import { Button } from '../../common/Button';
+import { Card } from '../../common/Card';
+import { Tag } from '../../common/Tag';
+import { Text } from '../../common/Text';
+import { Grid } from '../../layouts/Grid';
+import { Row } from '../../layouts/Stack';
+
+interface Props {
+  totals: PayrollTotals;
+  settings: PayrollSettings;
+}
+
+function ItemCard({ item, totals, settings }: Props & { item: PayItem }) {
+  const t = useTexts(payrollTexts);
+  const language = usePreferences((preferences) => preferences.language);
+  const amounts = totals.people.map((person) => person.totals[item]).filter(Boolean);
+  const total = amounts.reduce((sum, amount) => sum + amount, 0);
+  const { code, sent } = settings.items[item];
+  return (
+    <Card style={{ flexGrow: 1, gap: 4, padding: 12 }}>
+      <Row>
+        <Text fill variant="titleSmall">
+          {payItemNames[item][language]}
+        </Text>
+        <Text variant="titleMedium">
+          {isCountedItem(item) ? t(item, { count: total }) : formatDuration(total)}
+        </Text>
+      </Row>
+      <Row wrap justify="space-between">
+        {!sent && <Tag label={t('notSent')} />}
+        {sent && code !== null && <Tag tone="primary" label={t('code', { code })} />}
+        {sent && code === null && <Tag tone="danger" icon={alertCircle} label={t('noCode')} />}
+        <Text variant="bodySmall" tone="neutral">
+          {useTexts(reportTexts)('people', { count: amounts.length })}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+export function ItemTotals({ teamId, ...props }: Props & { teamId: string | undefined }) {
+  const t = useTexts(payrollTexts);
+  const screens = useScreens();
+  const { month, people } = props.totals;
+  const items = itemsWithTotals(people);
+  return (
+    <>
+      {items.length === 0 ? (
+        <Text tone="neutral">{t('nothingToSend')}</Text>
+      ) : (
+        <Grid minColumnWidth={230} gap={8}>
+          {items.map((item) => (
+            <ItemCard key={item} item={item} {...props} />
+          ))}
+        </Grid>
+      )}
+      <Row wrap gap={0} style={{ marginBottom: -8 }}>
+        {items.length > 0 && (
+          <Button
+            mode="text"
+            icon={tableAccount}
+            label={t('byEmployee')}
+            onPress={() => screens.navigate('PayrollTotals', { month, teamId })}
+          />
+        )}
+        {useMember().can('setup:write') && (
+          <Button
+            mode="text"
+            icon={pencil}
+            label={t('editCodes')}
+            onPress={() => screens.navigate('PayrollCodes')}
+          />
+        )}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,123 @@
+import {
+  changePayrollSettings,
+  getPayrollSettings,
+  payrollSettingsFields,
+} from '@prumo/core/contracts/payroll';
+import { payItemNames, payItems, type PayItem } from '@prumo/core/rules/payroll/pay-items';
+import { writeQuantity } from '@prumo/core/rules/payroll/quantities';
+import { hourFormats, type PayrollSettings } from '@prumo/core/rules/payroll/settings';
+import { useWatch } from 'react-hook-form';
+import type * as z from 'zod';
+import { screenIcons } from '../../../constants/screen-icons';
+import { useApiMutation, useApiQuery } from '../../../hooks/useApi';
+import { useSchemaForm, type SchemaForm } from '../../../hooks/useSchemaForm';
+import { useGoBack, useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { commonTexts } from '../../../locales/common';
+import { payrollTexts } from '../../../locales/payroll';
+import { notify } from '../../../stores/notices';
+import { usePreferences } from '../../../stores/preferences';
+import { Avatar } from '../../common/Avatar';
+import { Text } from '../../common/Text';
+import { CheckboxField, SegmentsField, SwitchField, TextField } from '../../forms/fields';
+import { FormPage } from '../../forms/FormPage';
+import { FieldSet } from '../../layouts/FieldSet';
+import { Grid } from '../../layouts/Grid';
+import { Row, Stack } from '../../layouts/Stack';
+import { Loaded } from '../../layouts/States';
+import { RecordCard } from '../../lists/RecordCard';
+
+interface Props {
+  form: SchemaForm<z.input<typeof payrollSettingsFields>, PayrollSettings>;
+}
+
+const TEN_AND_A_HALF_HOURS = { amount: 630, counted: false };
+
+function ItemCode({ form, item }: Props & { item: PayItem }) {
+  const t = useTexts(payrollTexts);
+  const name = payItemNames[item][usePreferences((preferences) => preferences.language)];
+  return (
+    <Row gap={0} align="flex-start">
+      <Stack style={{ paddingTop: 4 }}>
+        <CheckboxField
+          labelHidden
+          form={form}
+          name={`items.${item}.sent`}
+          label={t('send', { item: name })}
+        />
+      </Stack>
+      <Stack fill>
+        <TextField form={form} name={`items.${item}.code`} label={name} autoCorrect={false} />
+      </Stack>
+    </Row>
+  );
+}
+
+function CountingRules({ form }: Props) {
+  const t = useTexts(payrollTexts);
+  const decimalMark = usePreferences(({ language }) => (language === 'pt' ? ',' : '.'));
+  const hourFormat = useWatch({ control: form.control, name: 'hourFormat' });
+  const example = writeQuantity(TEN_AND_A_HALF_HOURS, 'quantity', hourFormat, {
+    decimals: 2,
+    decimalMark,
+  });
+  return (
+    <FieldSet legend={t('codes.rules')}>
+      <SegmentsField
+        showLabel
+        form={form}
+        name="hourFormat"
+        label={t('hourFormat')}
+        hint={t('hourFormatHint', { example })}
+        options={hourFormats.map((value) => ({ value, label: t(`hourFormat.${value}`) }))}
+      />
+      {(['reducedNightHours', 'latenessLosesRest'] as const).map((name) => (
+        <SwitchField key={name} form={form} name={name} label={t(name)} hint={t(`${name}Hint`)} />
+      ))}
+    </FieldSet>
+  );
+}
+
+function CodesForm({ settings }: { settings: PayrollSettings }) {
+  const t = useTexts(payrollTexts);
+  const screens = useScreens();
+  const goBack = useGoBack();
+  const save = useApiMutation(changePayrollSettings);
+  const form = useSchemaForm({
+    schema: payrollSettingsFields,
+    defaultValues: settings,
+    async onSubmit(body) {
+      await save.mutateAsync({ body });
+      notify(commonTexts.t('saved'));
+      goBack();
+    },
+  });
+  return (
+    <FormPage form={form} intro={t('codes.intro')}>
+      <FieldSet legend={t('codes.company')}>
+        <TextField form={form} name="companyCode" label={t('companyCode')} autoCorrect={false} />
+        <RecordCard
+          title={t('employeeCodes')}
+          leading={<Avatar icon={screenIcons.Employees} />}
+          onPress={() => screens.navigate('PayrollEmployeeCodes')}
+        >
+          <Text tone="neutral">{t('employeeCodesHint')}</Text>
+        </RecordCard>
+      </FieldSet>
+      <FieldSet legend={t('codes.items')}>
+        <Text tone="neutral">{t('codes.itemsHint')}</Text>
+        <Grid minColumnWidth={280}>
+          {payItems.map((item) => (
+            <ItemCode key={item} form={form} item={item} />
+          ))}
+        </Grid>
+      </FieldSet>
+      <CountingRules form={form} />
+    </FormPage>
+  );
+}
+
+export function PayrollCodesScreen() {
+  const query = useApiQuery(getPayrollSettings, {});
+  return <Loaded query={query}>{(settings) => <CodesForm settings={settings} />}</Loaded>;
+}

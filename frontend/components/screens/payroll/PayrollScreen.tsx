@@ -1,0 +1,86 @@
+import * as field from '@prumo/core/contracts/fields';
+import { exportPayroll, getPayrollTotals } from '@prumo/core/contracts/payroll';
+import { usesField } from '@prumo/core/rules/payroll/layout';
+import { usualPayDate } from '@prumo/core/rules/payroll/pay-run';
+import { useState } from 'react';
+import { useMonthAndTeam } from '../../../hooks/reports/useMonthAndTeam';
+import { usePayrollSetup, type PayrollSetup } from '../../../hooks/reports/usePayrollSetup';
+import { useApiQuery } from '../../../hooks/useApi';
+import { useDownload } from '../../../hooks/useDownload';
+import { useTexts } from '../../../hooks/useTexts';
+import { payrollTexts } from '../../../locales/payroll';
+import { useErrorText } from '../../forms/asField';
+import { FormPage } from '../../forms/FormPage';
+import { DateInput } from '../../inputs/DateInput';
+import { FieldSet } from '../../layouts/FieldSet';
+import { Loaded } from '../../layouts/States';
+import { MonthAndTeam, PeriodStatus } from '../../reports/MonthAndTeam';
+import { FileCheck } from './FileCheck';
+import { ItemTotals } from './ItemTotals';
+import { SystemChoice } from './SystemChoice';
+
+function PayrollSteps({ setup }: { setup: PayrollSetup }) {
+  const t = useTexts(payrollTexts);
+  const { month, teamId } = useMonthAndTeam('previous');
+  const totals = useApiQuery(getPayrollTotals, { query: { month, teamId } });
+  const file = useDownload(exportPayroll);
+  const [payDates, setPayDates] = useState<Record<string, string>>({});
+
+  const asksPayDate = usesField(setup.layout, 'payDate');
+  const typedDate = (asksPayDate ? payDates[month] : undefined) ?? usualPayDate(month);
+  const { data: payDate } = field.date.safeParse(typedDate);
+  const dateError = useErrorText(payDate ? undefined : { message: 'invalid_date' });
+
+  function submit() {
+    if (!totals.data) return void totals.refetch();
+    const { from, to } = totals.data;
+    if (payDate)
+      file.start({ params: { layout: setup.layoutId }, query: { from, to, teamId, payDate } });
+  }
+
+  return (
+    <FormPage
+      intro={t('intro')}
+      form={{ submit, busy: file.busy, unsaved: false, failure: undefined }}
+      submitLabel={t(totals.data?.provisional ? 'downloadProvisional' : 'download')}
+    >
+      <FieldSet step={1} legend={t('period')}>
+        <MonthAndTeam month={month} teamId={teamId} />
+        {totals.data && <PeriodStatus {...totals.data} />}
+      </FieldSet>
+      <FieldSet step={2} legend={t('system')}>
+        <SystemChoice {...setup}>
+          {asksPayDate && (
+            <DateInput
+              label={t('payDate')}
+              value={typedDate}
+              error={dateError}
+              onChange={(date) => setPayDates({ [month]: date })}
+            />
+          )}
+        </SystemChoice>
+      </FieldSet>
+      <Loaded query={totals}>
+        {(data) => (
+          <>
+            <FieldSet step={3} legend={t('items')}>
+              <ItemTotals totals={data} settings={setup.settings} teamId={teamId} />
+            </FieldSet>
+            <FieldSet step={4} legend={t('check')}>
+              <FileCheck
+                {...setup}
+                totals={data}
+                teamId={teamId}
+                payDate={payDate ?? usualPayDate(month)}
+              />
+            </FieldSet>
+          </>
+        )}
+      </Loaded>
+    </FormPage>
+  );
+}
+
+export function PayrollScreen() {
+  return <Loaded query={usePayrollSetup()}>{(setup) => <PayrollSteps setup={setup} />}</Loaded>;
+}

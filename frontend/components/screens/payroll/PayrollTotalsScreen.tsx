@@ -1,0 +1,45 @@
+import { getPayrollTotals } from '@prumo/core/contracts/payroll';
+import { isCountedItem, payItemNames } from '@prumo/core/rules/payroll/pay-items';
+import { itemsWithTotals } from '@prumo/core/rules/payroll/pay-run';
+import { useMemo } from 'react';
+import { useMonthAndTeam } from '../../../hooks/reports/useMonthAndTeam';
+import { useApiQuery } from '../../../hooks/useApi';
+import { useTexts } from '../../../hooks/useTexts';
+import { payrollTexts } from '../../../locales/payroll';
+import { usePreferences } from '../../../stores/preferences';
+import { Callout } from '../../common/Callout';
+import type { FigureColumn } from '../../reports/figure-column';
+import { MonthAndTeam, PeriodStatus } from '../../reports/MonthAndTeam';
+import { PeopleTable } from '../../reports/PeopleTable';
+
+export function PayrollTotalsScreen() {
+  const t = useTexts(payrollTexts);
+  const language = usePreferences((preferences) => preferences.language);
+  const query = useMonthAndTeam('previous');
+  const { data: totals, error, refetch } = useApiQuery(getPayrollTotals, { query });
+
+  const { columns, people } = useMemo(
+    () => ({
+      columns: itemsWithTotals(totals?.people ?? []).map((key): FigureColumn => ({
+        key,
+        name: payItemNames[key][language],
+        unit: isCountedItem(key) ? 'count' : 'minutes',
+      })),
+      people: totals?.people.map(({ employeeId, name, code, totals: figures }) => ({
+        employeeId,
+        name,
+        figures,
+        caption: t('code', { code }),
+      })),
+    }),
+    [totals, language, t],
+  );
+
+  return (
+    <PeopleTable people={{ data: people, error, refetch }} columns={columns} month={query.month}>
+      <MonthAndTeam {...query} />
+      {totals && <PeriodStatus {...totals} />}
+      {totals && columns.length === 0 && <Callout text={t('nothingToSend')} />}
+    </PeopleTable>
+  );
+}

@@ -1,0 +1,59 @@
+import * as layouts from '@prumo/core/rules/payroll/layout';
+import { payItemNames, payItems } from '@prumo/core/rules/payroll/pay-items';
+import { useTexts } from '../../../../hooks/useTexts';
+import { layoutTexts } from '../../../../locales/payroll-layouts';
+import { usePreferences } from '../../../../stores/preferences';
+import { NumberField, SelectField, TextField } from '../../../forms/fields';
+import { Grid } from '../../../layouts/Grid';
+import type { ColumnListName, LayoutForm } from './layout-form';
+
+interface Props {
+  form: LayoutForm;
+  layout: layouts.PayrollLayout;
+  list: ColumnListName;
+  index: number;
+}
+
+export function ColumnFields({ form, layout, list, index }: Props) {
+  const t = useTexts(layoutTexts);
+  const language = usePreferences((preferences) => preferences.language);
+  const column = layout[list][index];
+  if (!column) return null;
+
+  const contents = list === 'columns' ? layouts.lineFields : layouts.layoutFields;
+  const bound = (part: keyof layouts.LayoutColumn) =>
+    ({ form, name: `definition.${list}.${index}.${part}`, label: t(part) }) as const;
+  return (
+    <Grid minColumnWidth={280} gap={16}>
+      <SelectField
+        {...bound('field')}
+        options={contents.map((value) => ({ value, label: t(`field.${value}`) }))}
+      />
+      {column.field === 'text' && (
+        <TextField {...bound('text')} autoCapitalize="none" autoCorrect={false} />
+      )}
+      {layouts.isDateField(column.field) && (
+        <SelectField
+          {...bound('dateFormat')}
+          options={layouts.dateFormats.map((value) => ({
+            value,
+            label: value.replaceAll('Y', t('yearLetter')),
+          }))}
+        />
+      )}
+      {layout.linePer === 'employee' && layouts.isItemField(column.field) && (
+        <SelectField
+          {...bound('item')}
+          options={payItems.map((value) => ({ value, label: payItemNames[value][language] }))}
+        />
+      )}
+      <NumberField {...bound('width')} optional={layout.separator !== ''} />
+      {column.width !== null && (
+        <SelectField
+          {...bound('fill')}
+          options={layouts.fills.map((value) => ({ value, label: t(`fill.${value}`) }))}
+        />
+      )}
+    </Grid>
+  );
+}

@@ -1,0 +1,27 @@
+import { reportKinds, reportOutlines, type ReportKind } from '@prumo/core/rules/reports/kinds';
+import { useLayout } from '../../../hooks/useLayout';
+import { useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { reportTexts } from '../../../locales/reports';
+import { usePreferences } from '../../../stores/preferences';
+import { Segments } from '../../choices/Segments';
+import { Select } from '../../choices/Select';
+
+export function KindChoice({ kind }: { kind: ReportKind }) {
+  const t = useTexts(reportTexts);
+  const language = usePreferences((preferences) => preferences.language);
+  const screens = useScreens();
+  const Choice = useLayout().roomy ? Segments : Select;
+  return (
+    <Choice
+      label={t('kind')}
+      value={kind}
+      onChange={(chosen) => screens.setParams({ kind: chosen })}
+      options={reportKinds.map((value) => ({
+        value,
+        label: reportOutlines[value].name[language],
+        description: t(`about.${value}`),
+      }))}
+    />
+  );
+}

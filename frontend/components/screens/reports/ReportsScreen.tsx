@@ -1,0 +1,97 @@
+import download from '@iconify-icons/mdi/tray-arrow-down';
+import { getReport, type Report } from '@prumo/core/contracts/reports';
+import { reportKinds, reportOutlines } from '@prumo/core/rules/reports/kinds';
+import { useMemo, useState } from 'react';
+import { useFigureText } from '../../../hooks/reports/useFigureText';
+import { useMonthAndTeam } from '../../../hooks/reports/useMonthAndTeam';
+import { useApiQuery } from '../../../hooks/useApi';
+import { useFormat } from '../../../hooks/useFormat';
+import { useParams } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { reportTexts } from '../../../locales/reports';
+import { usePreferences } from '../../../stores/preferences';
+import { Button } from '../../common/Button';
+import { Figure } from '../../common/Fact';
+import { Grid } from '../../layouts/Grid';
+import { PageHead } from '../../layouts/Page';
+import { columnOf, toneOf } from '../../reports/figure-column';
+import { MonthAndTeam, PeriodStatus } from '../../reports/MonthAndTeam';
+import { PeopleTable } from '../../reports/PeopleTable';
+import { ChartCard } from './ChartCard';
+import { ExportDialog } from './ExportDialog';
+import { KindChoice } from './KindChoice';
+
+function Overview({ report }: { report: Report }) {
+  const t = useTexts(reportTexts);
+  const language = usePreferences((preferences) => preferences.language);
+  const textOf = useFigureText();
+  return (
+    <>
+      <PageHead intro={t(`about.${report.kind}`)} actions={<PeriodStatus {...report} />} />
+      <Grid minColumnWidth={140}>
+        {reportOutlines[report.kind].headline.map((key) => {
+          const column = columnOf(key, language);
+          const value = report.totals[key];
+          return (
+            <Figure
+              key={key}
+              label={column.name}
+              value={textOf(value, column.unit)}
+              tone={toneOf(column, value)}
+            />
+          );
+        })}
+      </Grid>
+      <ChartCard report={report} />
+    </>
+  );
+}
+
+export function ReportsScreen() {
+  const t = useTexts(reportTexts);
+  const format = useFormat();
+  const language = usePreferences((preferences) => preferences.language);
+  const params = useParams<'Reports'>();
+  const kind = reportKinds.find((each) => each === params.kind) ?? 'attendance';
+  const query = useMonthAndTeam('current');
+  const { data: report, error, refetch } = useApiQuery(getReport, { params: { kind }, query });
+  const [exporting, setExporting] = useState(false);
+
+  const columns = useMemo(
+    () => reportOutlines[kind].columns.map((key) => columnOf(key, language)),
+    [kind, language],
+  );
+  const people = useMemo(
+    () =>
+      report?.rows.map(({ employeeId, name, registration, teamName, terminatedOn, ...figures }) => {
+        const left = terminatedOn ? [t('leftOn', { date: format.date(terminatedOn) })] : [];
+        return {
+          employeeId,
+          name,
+          figures,
+          caption: [registration, teamName, ...left].join(' · '),
+        };
+      }),
+    [report, t, format],
+  );
+
+  return (
+    <>
+      <PeopleTable people={{ data: people, error, refetch }} columns={columns} month={query.month}>
+        <KindChoice kind={kind} />
+        <MonthAndTeam {...query}>
+          <Button
+            icon={download}
+            label={t('export')}
+            disabled={!people?.length}
+            onPress={() => setExporting(true)}
+          />
+        </MonthAndTeam>
+        {report && report.rows.length > 0 && <Overview report={report} />}
+      </PeopleTable>
+      {exporting && report && (
+        <ExportDialog report={report} teamId={query.teamId} onClose={() => setExporting(false)} />
+      )}
+    </>
+  );
+}
