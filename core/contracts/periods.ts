@@ -130,13 +130,15 @@ export const reopenPeriod = endpoint({
   response: period,
 });
 
+export const objectionText = field.paragraph(1, 1000);
+
 export const signPeriod = endpoint({
   method: 'POST',
   path: '/periods/:id/sign',
   summary: 'Sign one’s own frozen mirror, with or without an objection',
   access: 'periods:sign',
   body: z.object({
-    objection: field.clearable(field.paragraph(1, 1000)),
+    objection: field.clearable(objectionText),
     /** The mirror that the caller read. If it is no longer the frozen one, signing is refused. */
     mirrorHash: z.string().max(64).optional(),
   }),

@@ -165,6 +165,8 @@ const previewSide = z.object({
   /** Of the days that are over. */
   balanceMin: z.number(),
   bankMin: z.number(),
+  /** Approved leave on the days that are not over. */
+  comingLeaveMin: z.number(),
   incompleteDays: z.number(),
   absentDays: z.number(),
   /** Some day is not over, so the balance is not final. */
@@ -180,10 +182,10 @@ export const previewRequest = endpoint({
   response: z.object({ before: previewSide, after: previewSide }),
 });
 
-const comment = field.paragraph(1, 500);
+export const reviewComment = field.paragraph(1, 500);
 
 export const review = z
-  .object({ decision: z.enum(['approved', 'rejected']), comment: field.clearable(comment) })
+  .object({ decision: z.enum(['approved', 'rejected']), comment: field.clearable(reviewComment) })
   .refine(
     ({ decision, comment }) => decision === 'approved' || Boolean(comment),
     problem('comment_required', 'comment'),
@@ -224,6 +226,6 @@ export const revokeRequest = endpoint({
   path: '/requests/:id/revoke',
   summary: 'Take back the approval of an absence or a justification',
   access: 'hours:change',
-  body: z.object({ comment }),
+  body: z.object({ comment: reviewComment }),
   response: hoursRequest,
 });

@@ -32,6 +32,9 @@ function sideOf(days: SettledDay[], zone: Zone): PreviewSide {
     workedMin: sum('workedMin'),
     expectedMin: sum('expectedMin'),
     times: marks.filter(({ punchId }) => punchId).map(({ at }) => localTimeOf(at, zone)),
+    comingLeaveMin: days
+      .flatMap((day) => (day.provisional ? day.explanation.leaves : []))
+      .reduce((total, { minutes }) => total + minutes, 0),
     provisional: days.some((day) => day.provisional),
   };
 }

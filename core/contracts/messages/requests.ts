@@ -57,6 +57,10 @@ export const requestMessages = {
     pt: 'Já existe uma ausência pendente ou aprovada que cobre esse horário em {date:date}.',
     en: 'A pending or approved absence already covers that time on {date:date}.',
   },
+  document_camera_denied: {
+    pt: 'Permita o uso da câmera nos ajustes do aparelho ou escolha um arquivo.',
+    en: 'Allow the camera in the device’s settings, or choose a file.',
+  },
   comment_required: {
     pt: 'Explique o motivo da recusa.',
     en: 'Say why the request is rejected.',

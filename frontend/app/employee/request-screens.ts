@@ -1,10 +1,25 @@
+import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
 
 declare global {
   interface ScreenParams {
-    Requests: undefined;
-    NewRequest: { type?: string; date?: string; time?: string; employeeId?: string } | undefined;
+    Requests: { status?: string } | undefined;
+    /** `time` may list several, with commas. `draftId` reopens a request that the outbox holds as refused. */
+    NewRequest:
+      | { type?: string; date?: string; time?: string; employeeId?: string; draftId?: string }
+      | undefined;
   }
 }
 
-export const requestScreens: ScreenDefinition[] = [];
+// One chunk, so that whoever has seen the list can still open the form when the signal goes.
+const requests = () => import('../../components/screens/requests/own-requests');
+
+export const requestScreens: ScreenDefinition[] = [
+  { name: 'Requests', path: 'requests', component: onDemand(requests, 'RequestsScreen') },
+  {
+    name: 'NewRequest',
+    path: 'requests/new',
+    parent: 'Requests',
+    component: onDemand(requests, 'NewRequestScreen'),
+  },
+];

@@ -1,0 +1,84 @@
+import history from '@iconify-icons/mdi/history';
+import { changeSubjects, listChanges } from '@prumo/core/contracts/change-log';
+import { useState } from 'react';
+import { useApiList } from '../../../hooks/useApi';
+import { useDebounced } from '../../../hooks/useDebounced';
+import { useParams, useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { approvalTexts } from '../../../locales/approvals';
+import { changeTexts } from '../../../locales/change-log';
+import { commonTexts } from '../../../locales/common';
+import { ChangeCard } from '../../changes/ChangeCard';
+import { FilterChip } from '../../choices/FilterChip';
+import { RecordSelect } from '../../choices/RecordSelect';
+import { Select } from '../../choices/Select';
+import { SearchBox } from '../../inputs/SearchBox';
+import { PageHead } from '../../layouts/Page';
+import { Row } from '../../layouts/Stack';
+import { EmptyState } from '../../layouts/States';
+import { PagedList } from '../../lists/PagedList';
+
+function Filters() {
+  const t = useTexts(changeTexts);
+  const common = useTexts(commonTexts);
+  const everyone = useTexts(approvalTexts)('everyone');
+  const screens = useScreens();
+  const { subject, employeeId, ownHours } = useParams<'ChangeLog'>();
+  const subjects = changeSubjects
+    .map((value) => ({ value, label: t(`subject.${value}`) }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+  return (
+    <Row wrap gap={0} style={{ columnGap: 8 }}>
+      <Select
+        chip
+        label={t('subject')}
+        options={[{ value: '', label: t('allSubjects') }, ...subjects]}
+        value={subject}
+        onChange={(value) => screens.setParams({ subject: value || undefined })}
+      />
+      <RecordSelect
+        chip
+        withInactive
+        kind="employee"
+        label={common('employee')}
+        noneLabel={everyone}
+        value={employeeId}
+        onChange={(id) => screens.setParams({ employeeId: id || undefined })}
+      />
+      <FilterChip
+        label={t('ownHours')}
+        selected={Boolean(ownHours)}
+        onPress={() => screens.setParams({ ownHours: ownHours ? undefined : 'true' })}
+      />
+    </Row>
+  );
+}
+
+export function ChangeLogScreen() {
+  const t = useTexts(changeTexts);
+  const common = useTexts(commonTexts);
+  const params = useParams<'ChangeLog'>();
+  const [search, setSearch] = useState('');
+  const subject = changeSubjects.find((known) => known === params.subject);
+  const list = useApiList(
+    listChanges,
+    { query: { ...params, subject, search: useDebounced(search), limit: 50 } },
+    { keepPrevious: true },
+  );
+  return (
+    <PagedList
+      list={list}
+      renderItem={(entry) => <ChangeCard entry={entry} />}
+      header={
+        <>
+          <PageHead intro={t('intro')} />
+          <SearchBox label={t('search')} value={search} onChange={setSearch} />
+          <Filters />
+        </>
+      }
+      empty={
+        <EmptyState icon={history} title={common('noMatches')} text={common('noMatchesHint')} />
+      }
+    />
+  );
+}

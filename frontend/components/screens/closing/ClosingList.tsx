@@ -1,0 +1,78 @@
+import accountSwitch from '@iconify-icons/mdi/account-switch-outline';
+import checkAll from '@iconify-icons/mdi/check-all';
+import calendarBlank from '@iconify-icons/mdi/calendar-blank-outline';
+import {
+  exceptionKinds,
+  listPeriodExceptions,
+  listSigners,
+  signerStates,
+} from '@prumo/core/contracts/periods';
+import type { ClosingScope, Period, PeriodException, Signer } from '@prumo/core/contracts/periods';
+import type { ReactNode } from 'react';
+import type { Closing, ClosingView } from '../../../hooks/closing/useClosing';
+import { useApiList } from '../../../hooks/useApi';
+import { useTexts } from '../../../hooks/useTexts';
+import { closingTexts } from '../../../locales/closing';
+import { EmptyState, type Query } from '../../layouts/States';
+import { PagedList } from '../../lists/PagedList';
+import { ExceptionRow, SignerRow, TeamRow } from './ClosingRows';
+
+type Item = Period | PeriodException | Signer;
+
+const keyOf = (item: Item) =>
+  'state' in item ? item.employeeId : `${item.id} ${'date' in item ? item.date : ''}`;
+
+const emptyLooks = {
+  empty: { icon: calendarBlank },
+  clear: { icon: checkAll, tone: 'success' },
+  outOfReach: { icon: accountSwitch },
+} as const;
+
+interface Props {
+  scope: ClosingScope;
+  closing: Query<Closing>;
+  view: ClosingView | undefined;
+  header: ReactNode;
+}
+
+/** One list for every view, so that the head above it keeps its place and its focus. */
+export function ClosingList({ scope, closing, view, header }: Props) {
+  const t = useTexts(closingTexts);
+  const kind = exceptionKinds.find((known) => known === view) ?? 'pending_request';
+  const state = signerStates.find((known) => known === view);
+  const exceptions = useApiList(
+    listPeriodExceptions,
+    { query: { ...scope, kind } },
+    { enabled: kind === view },
+  );
+  const signers = useApiList(
+    listSigners,
+    { query: { ...scope, state } },
+    { enabled: Boolean(state) },
+  );
+  const teams = {
+    ...closing,
+    data: closing.data && (view === 'teams' ? closing.data.periods : []),
+  };
+  const list = kind === view ? exceptions : state ? signers : teams;
+
+  function renderItem(item: Item) {
+    if ('teamName' in item) return <TeamRow period={item} />;
+    return 'state' in item ? (
+      <SignerRow signer={item} month={scope.month} />
+    ) : (
+      <ExceptionRow kind={kind} exception={item} />
+    );
+  }
+
+  const why = view ? 'outOfReach' : closing.data?.periods.length ? 'clear' : 'empty';
+  return (
+    <PagedList<Item>
+      list={{ ...list, refetch: () => Promise.all([list.refetch(), closing.refetch()]) }}
+      keyOf={keyOf}
+      renderItem={renderItem}
+      header={header}
+      empty={<EmptyState {...emptyLooks[why]} title={t(`${why}Title`)} text={t(why)} />}
+    />
+  );
+}

@@ -1,0 +1,109 @@
+import chevronRight from '@iconify-icons/mdi/chevron-right';
+import tablet from '@iconify-icons/mdi/tablet';
+import type { ExceptionKind, Period, PeriodException, Signer } from '@prumo/core/contracts/periods';
+import { addDays } from '@prumo/core/time/calendar';
+import type { ComponentProps, ReactNode } from 'react';
+import { useFormat } from '../../../hooks/useFormat';
+import { useMember } from '../../../hooks/useMember';
+import { useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { closingTexts } from '../../../locales/closing';
+import { Avatar } from '../../common/Avatar';
+import { Card } from '../../common/Card';
+import { Icon } from '../../common/Icon';
+import { Tag } from '../../common/Tag';
+import { Text } from '../../common/Text';
+import { Row, Stack } from '../../layouts/Stack';
+import { Quote } from '../../requests/Quote';
+import { PeriodFacts } from './ClosingSummary';
+import { periodLooks } from './period-looks';
+
+type LinkProps = Pick<ComponentProps<typeof Avatar>, 'icon'> & {
+  name: string;
+  detail: string;
+  onPress?: () => void;
+  children?: ReactNode;
+};
+
+const LinkRow = ({ name, icon, detail, onPress, children }: LinkProps) => (
+  <Card onPress={onPress} style={{ padding: 12 }}>
+    <Row gap={12}>
+      <Avatar name={name} icon={icon} size={40} />
+      <Stack fill gap={0}>
+        <Text bold>{name}</Text>
+        <Text tone="neutral">{detail}</Text>
+      </Stack>
+      {onPress && <Icon icon={chevronRight} />}
+    </Row>
+    {children}
+  </Card>
+);
+
+/** Opens the place where the exception is fixed. */
+export function ExceptionRow({
+  kind,
+  exception,
+}: {
+  kind: ExceptionKind;
+  exception: PeriodException;
+}) {
+  const t = useTexts(closingTexts);
+  const format = useFormat();
+  const screens = useScreens();
+  const member = useMember();
+  const { id, employeeId, name, date } = exception;
+  const at = exception.at ? format.dateTime(exception.at) : '';
+
+  if (!employeeId) {
+    const open = member.can('terminals:manage') ? () => screens.navigate('Terminals') : undefined;
+    return <LinkRow name={name} icon={tablet} detail={t('lastHeard', { at })} onPress={open} />;
+  }
+  if (kind === 'pending_request' || kind === 'incomplete_day') {
+    return (
+      <LinkRow
+        name={name}
+        detail={format.longDate(date)}
+        onPress={() => screens.navigate('Day', { employeeId, date })}
+      />
+    );
+  }
+  const punch = { punchId: id, employeeId, from: date, to: addDays(date, 1) };
+  return <LinkRow name={name} detail={at} onPress={() => screens.navigate('Events', punch)} />;
+}
+
+export function SignerRow({ signer, month }: { signer: Signer; month: string }) {
+  const t = useTexts(closingTexts);
+  const format = useFormat();
+  const screens = useScreens();
+  const { employeeId, name, signedAt, remindedAt } = signer;
+  const waiting = remindedAt
+    ? t('remindedAt', { at: format.dateTime(remindedAt) })
+    : t('notSigned');
+  return (
+    <LinkRow
+      name={name}
+      detail={signedAt ? t('signedAt', { at: format.dateTime(signedAt) }) : waiting}
+      onPress={() => screens.navigate('Mirror', { employeeId, month })}
+    >
+      <Quote text={signer.objection} />
+    </LinkRow>
+  );
+}
+
+export function TeamRow({ period }: { period: Period }) {
+  const t = useTexts(closingTexts);
+  const screens = useScreens();
+  const look = periodLooks[period.status];
+  return (
+    <Card stripe={look.tone} onPress={() => screens.setParams({ teamId: period.teamId })}>
+      <Row>
+        <Text fill variant="titleMedium">
+          {period.teamName}
+        </Text>
+        <Tag {...look} label={t(`status.${period.status}`)} />
+        <Icon icon={chevronRight} />
+      </Row>
+      <PeriodFacts periods={[period]} />
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import * as field from '@prumo/core/contracts/fields';
+import { addMonths } from '@prumo/core/time/calendar';
+import { useClosing } from '../../../hooks/closing/useClosing';
+import { useFormat } from '../../../hooks/useFormat';
+import { useMember } from '../../../hooks/useMember';
+import { useParams, useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { closingTexts } from '../../../locales/closing';
+import { commonTexts } from '../../../locales/common';
+import { FilterChip } from '../../choices/FilterChip';
+import { RecordSelect } from '../../choices/RecordSelect';
+import { Text } from '../../common/Text';
+import { MonthPicker } from '../../inputs/MonthPicker';
+import { PageHead } from '../../layouts/Page';
+import { Row, Stack } from '../../layouts/Stack';
+import { ClosingList } from './ClosingList';
+import { ClosingSummary } from './ClosingSummary';
+
+export function ClosingScreen() {
+  const t = useTexts(closingTexts);
+  const common = useTexts(commonTexts);
+  const format = useFormat();
+  const screens = useScreens();
+  const { currentMonth } = useMember();
+  const params = useParams<'Closing'>();
+  const scope = {
+    month: field.month.safeParse(params.month).data ?? addMonths(currentMonth, -1),
+    teamId: params.teamId,
+  };
+  const query = useClosing(scope);
+  const closing = query.data;
+  const first = closing?.periods[0];
+  const view = closing?.views.find((known) => known === params.view) ?? closing?.views[0];
+
+  const header = (
+    <>
+      <PageHead intro={t('intro')} />
+      <Row wrap justify="space-between">
+        <MonthPicker
+          value={scope.month}
+          latest={currentMonth}
+          onChange={(month) => screens.setParams({ month, view: undefined })}
+        />
+        <RecordSelect
+          chip
+          withInactive
+          kind="team"
+          label={common('team')}
+          noneLabel={common('allTeams')}
+          value={scope.teamId}
+          onChange={(id) => screens.setParams({ teamId: id || undefined })}
+        />
+      </Row>
+      {closing && first && <ClosingSummary closing={closing} first={first} />}
+      {closing && view && (
+        <Stack gap={4}>
+          <Row wrap gap={0} style={{ columnGap: 8 }}>
+            {closing.views.map((other) => (
+              <FilterChip
+                key={other}
+                label={`${t(`view.${other}`)} (${format.number(closing.counts[other])})`}
+                selected={other === view}
+                onPress={() => screens.setParams({ view: other })}
+              />
+            ))}
+          </Row>
+          <Text tone="neutral">{t(`about.${view}`)}</Text>
+        </Stack>
+      )}
+    </>
+  );
+  return <ClosingList scope={scope} closing={query} view={view} header={header} />;
+}

@@ -1,0 +1,136 @@
+import accountGroup from '@iconify-icons/mdi/account-group-outline';
+import bell from '@iconify-icons/mdi/bell-outline';
+import drawPen from '@iconify-icons/mdi/draw-pen';
+import lock from '@iconify-icons/mdi/lock-outline';
+import { periodStatuses, remindSigners, type Period } from '@prumo/core/contracts/periods';
+import { countPeople, type Closing } from '../../../hooks/closing/useClosing';
+import { useAction } from '../../../hooks/useAction';
+import { useApiMutation } from '../../../hooks/useApi';
+import { useFormat } from '../../../hooks/useFormat';
+import { useMember } from '../../../hooks/useMember';
+import { useTexts } from '../../../hooks/useTexts';
+import { closingTexts } from '../../../locales/closing';
+import { commonTexts } from '../../../locales/common';
+import { Button } from '../../common/Button';
+import { Callout } from '../../common/Callout';
+import { Card } from '../../common/Card';
+import { Fact } from '../../common/Fact';
+import { Tag } from '../../common/Tag';
+import { Heading, Text } from '../../common/Text';
+import { Row, Stack } from '../../layouts/Stack';
+import { CloseButton } from './CloseButton';
+import { periodLooks } from './period-looks';
+import { ReopenButton } from './ReopenButton';
+
+/** The headcount, closing and signatures of one period, or of several together. */
+export function PeriodFacts({ periods }: { periods: Period[] }) {
+  const t = useTexts(closingTexts);
+  const format = useFormat();
+  const closed = periods.filter(({ status }) => status !== 'open');
+  const [first] = closed;
+  const signed = countPeople(closed, 'signed');
+  return (
+    <Row wrap gap={4} style={{ columnGap: 16 }}>
+      <Fact icon={accountGroup} text={t('people', { count: countPeople(periods, 'total') })} />
+      {first?.closedAt ? (
+        <>
+          <Fact
+            icon={drawPen}
+            text={t('signatures', { signed, total: signed + countPeople(closed, 'unsigned') })}
+          />
+          <Fact
+            icon={lock}
+            text={
+              periods.length > 1
+                ? t('teamsClosed', { closed: closed.length, total: periods.length })
+                : t('closedBy', {
+                    name: first.closedByName ?? '',
+                    at: format.dateTime(first.closedAt),
+                  })
+            }
+          />
+        </>
+      ) : null}
+    </Row>
+  );
+}
+
+interface Props {
+  closing: Closing;
+  first: Period;
+}
+
+function ClosingActions({ closing, first }: Props) {
+  const t = useTexts(closingTexts);
+  const format = useFormat();
+  const member = useMember();
+  const { scope, periods, open, counts } = closing;
+  const { mutateAsync, data: sent } = useApiMutation(remindSigners);
+  const reminder = useAction(() => mutateAsync({ body: scope }));
+  const isUnderWay = open.length > 0 && scope.month >= member.currentMonth;
+  const isBlocked = counts.pending_request > 0;
+  const mayReopen = periods.length === 1 && open.length === 0 && member.can('periods:reopen');
+
+  if (isUnderWay) return <Callout text={t('notOver', { to: format.date(first.to) })} />;
+  if (open.length === 0 && counts.unsigned === 0 && !mayReopen) return null;
+  return (
+    <>
+      {isBlocked && (
+        <Callout tone="warning" text={t('blocked', { count: counts.pending_request })} />
+      )}
+      {sent && (
+        <Callout
+          tone={sent.reminded > 0 ? 'success' : 'neutral'}
+          text={t('reminded', { count: sent.reminded })}
+        />
+      )}
+      {sent && sent.withoutEmail > 0 && (
+        <Callout tone="warning" text={t('withoutEmail', { count: sent.withoutEmail })} />
+      )}
+      <Row wrap justify="flex-end">
+        {mayReopen && <ReopenButton period={first} />}
+        {counts.unsigned > 0 && (
+          <Button
+            mode="tonal"
+            icon={bell}
+            label={t('remind')}
+            busy={reminder.busy}
+            onPress={reminder.run}
+          />
+        )}
+        {open.length > 0 && <CloseButton closing={closing} disabled={isBlocked} />}
+      </Row>
+    </>
+  );
+}
+
+export function ClosingSummary({ closing, first }: Props) {
+  const t = useTexts(closingTexts);
+  const common = useTexts(commonTexts);
+  const format = useFormat();
+  const { periods } = closing;
+  const leastAdvanced =
+    periodStatuses.find((status) => periods.some((period) => period.status === status)) ?? 'open';
+  const look = periodLooks[leastAdvanced];
+  return (
+    <Card stripe={look.tone} style={{ gap: 12 }}>
+      <Row align="flex-start">
+        <Stack fill gap={0}>
+          <Heading variant="titleLarge">
+            {periods.length > 1 ? common('allTeams') : first.teamName}
+          </Heading>
+          <Text tone="neutral">
+            {t('range', { from: format.date(first.from), to: format.date(first.to) })}
+          </Text>
+        </Stack>
+        <Tag {...look} label={t(`status.${leastAdvanced}`)} />
+      </Row>
+      <PeriodFacts periods={periods} />
+      <ClosingActions
+        key={`${first.id} ${periods.length} ${leastAdvanced}`}
+        closing={closing}
+        first={first}
+      />
+    </Card>
+  );
+}

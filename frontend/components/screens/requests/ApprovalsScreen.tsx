@@ -1,0 +1,142 @@
+import checkAll from '@iconify-icons/mdi/check-all';
+import close from '@iconify-icons/mdi/close';
+import plus from '@iconify-icons/mdi/plus';
+import { listReviewQueue, MOST_REVIEWS_AT_ONCE } from '@prumo/core/contracts/requests';
+import { MINUTE_MS } from '@prumo/core/time/units';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReview } from '../../../hooks/requests/useReview';
+import { useApiList } from '../../../hooks/useApi';
+import { useAppTheme } from '../../../hooks/useAppTheme';
+import { usePendingReviews } from '../../../hooks/usePendingReviews';
+import { useParams, useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { approvalTexts } from '../../../locales/approvals';
+import { commonTexts } from '../../../locales/common';
+import { FilterChip } from '../../choices/FilterChip';
+import { RecordSelect } from '../../choices/RecordSelect';
+import { Button, IconButton } from '../../common/Button';
+import { PageHead, usePageStyle } from '../../layouts/Page';
+import { Row } from '../../layouts/Stack';
+import { EmptyState } from '../../layouts/States';
+import { PagedList } from '../../lists/PagedList';
+import { ApprovalCard } from '../../requests/ApprovalCard';
+import { ReviewButtons } from '../../requests/ReviewButtons';
+
+function QueueHead({ children }: { children: ReactNode }) {
+  const t = useTexts(approvalTexts);
+  const common = useTexts(commonTexts);
+  const screens = useScreens();
+  const { teamId, employeeId } = useParams<'Approvals'>();
+  const count = usePendingReviews();
+  const fileForSomeone = () => screens.navigate('NewRequest', { employeeId: '' });
+  return (
+    <>
+      <PageHead
+        intro={count > 0 ? t('waiting', { count }) : t('intro')}
+        actions={
+          <Button mode="tonal" icon={plus} label={t('fileForSomeone')} onPress={fileForSomeone} />
+        }
+      />
+      <Row wrap gap={0} style={{ columnGap: 8 }}>
+        <RecordSelect
+          chip
+          kind="team"
+          label={common('team')}
+          noneLabel={common('allTeams')}
+          value={teamId}
+          onChange={(id) => screens.setParams({ teamId: id || undefined })}
+        />
+        <RecordSelect
+          chip
+          kind="employee"
+          label={common('employee')}
+          noneLabel={t('everyone')}
+          value={employeeId}
+          onChange={(id) => screens.setParams({ employeeId: id || undefined })}
+        />
+        {children}
+      </Row>
+    </>
+  );
+}
+
+function SelectionBar({ children }: { children: ReactNode }) {
+  const { colors } = useAppTheme();
+  const paddingBottom = 12 + useSafeAreaInsets().bottom;
+  return (
+    <View
+      style={{
+        borderTopWidth: 1,
+        borderColor: colors.outlineVariant,
+        backgroundColor: colors.surface,
+      }}
+    >
+      <Row wrap justify="space-between" style={[usePageStyle(), { paddingTop: 12, paddingBottom }]}>
+        {children}
+      </Row>
+    </View>
+  );
+}
+
+export function ApprovalsScreen() {
+  const t = useTexts(approvalTexts);
+  const { teamId, employeeId } = useParams<'Approvals'>();
+  const list = useApiList(
+    listReviewQueue,
+    { query: { teamId, employeeId } },
+    { refetchInterval: MINUTE_MS },
+  );
+  const reviewing = useReview();
+  const [ticked, setTicked] = useState<string[]>([]);
+  const ids = list.data?.map(({ id }) => id) ?? [];
+  const selected = ticked.filter((id) => ids.includes(id)).slice(0, MOST_REVIEWS_AT_ONCE);
+  const isFull = selected.length === Math.min(ids.length, MOST_REVIEWS_AT_ONCE);
+  const hasMore = list.hasNextPage || ids.length > MOST_REVIEWS_AT_ONCE;
+  const tick = (id: string, on: boolean) =>
+    setTicked(on ? [...selected, id] : selected.filter((other) => other !== id));
+
+  return (
+    <>
+      <PagedList
+        list={list}
+        gap={12}
+        renderItem={(request) => (
+          <ApprovalCard
+            request={request}
+            reviewing={reviewing}
+            selected={selected.includes(request.id)}
+            onSelect={(on) => tick(request.id, on)}
+          />
+        )}
+        header={
+          <QueueHead>
+            {ids.length > 1 && (
+              <FilterChip
+                icon={checkAll}
+                label={hasMore ? t('selectFirst', { count: MOST_REVIEWS_AT_ONCE }) : t('selectAll')}
+                selected={isFull}
+                onPress={() => setTicked(isFull ? [] : ids)}
+              />
+            )}
+          </QueueHead>
+        }
+        empty={
+          <EmptyState
+            icon={checkAll}
+            tone="success"
+            title={t('emptyTitle')}
+            text={t(teamId || employeeId ? 'emptyFilter' : 'empty')}
+          />
+        }
+      />
+      {selected.length > 0 && (
+        <SelectionBar>
+          <IconButton icon={close} label={t('clearSelection')} onPress={() => setTicked([])} />
+          <ReviewButtons ids={selected} reviewing={reviewing} />
+        </SelectionBar>
+      )}
+    </>
+  );
+}

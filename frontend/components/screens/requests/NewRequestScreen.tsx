@@ -1,0 +1,156 @@
+import * as field from '@prumo/core/contracts/fields';
+import {
+  REQUEST_TEXT_LENGTH,
+  requestTypes,
+  type RequestDraft,
+  type RequestType,
+} from '@prumo/core/contracts/requests';
+import { reasonCodes, reasonEffects, type ReasonCode } from '@prumo/core/rules/reasons';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import {
+  blanksFor,
+  useRequestForm,
+  type RequestForm,
+  type RequestValues,
+} from '../../../hooks/requests/useRequestForm';
+import { isAboutDocument } from '../../../hooks/requests/useSendRequest';
+import { useOutboxItem } from '../../../hooks/sync/useOutboxItems';
+import { useMember } from '../../../hooks/useMember';
+import { useParams } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { commonTexts } from '../../../locales/common';
+import { newRequestTexts } from '../../../locales/new-request';
+import { reasonTexts } from '../../../locales/reasons';
+import { requestTexts } from '../../../locales/requests';
+import { Segments } from '../../choices/Segments';
+import { RecordField, SelectField, TextField } from '../../forms/fields';
+import { FormPage } from '../../forms/FormPage';
+import { FieldSet } from '../../layouts/FieldSet';
+import { Loading } from '../../layouts/States';
+import { AbsenceFields } from './AbsenceFields';
+import { CorrectionFields } from './CorrectionFields';
+import { DocumentField } from './DocumentField';
+
+const ONLY_FOR_CORRECTIONS: ReasonCode[] = ['forgot_punch', 'wrong_punch'];
+const CORRECTION_REASONS: ReasonCode[] = [
+  ...ONLY_FOR_CORRECTIONS,
+  'device_problem',
+  'external_work',
+  'other',
+];
+const ABSENCE_REASONS = reasonCodes.filter((code) => !ONLY_FOR_CORRECTIONS.includes(code));
+
+function ReasonFields({ form }: { form: RequestForm }) {
+  const t = useTexts(newRequestTexts);
+  const reasons = useTexts(reasonTexts);
+  const [type, reasonCode, text] = form.watch(['type', 'reasonCode', 'text']);
+  const effectOf = (code: ReasonCode) =>
+    type === 'correction' ? undefined : reasons(`effect.${reasonEffects[code]}`);
+  const codes = type === 'correction' ? CORRECTION_REASONS : ABSENCE_REASONS;
+  return (
+    <>
+      <SelectField
+        form={form}
+        name="reasonCode"
+        label={t('reason')}
+        hint={reasonCode && effectOf(reasonCode)}
+        options={codes.map((value) => ({
+          value,
+          label: reasons(value),
+          description: effectOf(value),
+        }))}
+      />
+      <TextField
+        form={form}
+        name="text"
+        multiline
+        label={t('text')}
+        hint={t('textHint', { ...REQUEST_TEXT_LENGTH, length: text.trim().length })}
+      />
+    </>
+  );
+}
+
+function RequestEditor({ given }: { given: Partial<RequestValues> & { type: RequestType } }) {
+  const t = useTexts(newRequestTexts);
+  const common = useTexts(commonTexts);
+  const requests = useTexts(requestTexts);
+  const member = useMember();
+  const [id] = useState(randomUUID);
+  const blank = {
+    id,
+    employeeId: member.employeeId ?? '',
+    date: '',
+    endDate: '',
+    text: '',
+    document: null,
+  };
+  const form = useRequestForm({ ...blank, ...blanksFor(given.type), ...given });
+  const type = form.watch('type');
+
+  function changeType(next: RequestType) {
+    const blanks = (next === 'correction') === (type === 'correction') ? {} : blanksFor(next);
+    form.reset({ ...form.getValues(), ...blanks, type: next }, { keepDefaultValues: true });
+  }
+
+  return (
+    <FormPage form={form} submitLabel={t('send')}>
+      <Segments
+        label={t('type')}
+        hint={t(`about.${type}`)}
+        options={requestTypes.map((value) => ({ value, label: requests(`type.${value}`) }))}
+        value={type}
+        onChange={changeType}
+      />
+      {member.can('hours:change') && (
+        <RecordField
+          form={form}
+          name="employeeId"
+          kind="employee"
+          withInactive
+          label={common('employee')}
+          hint={t('forSomeone')}
+        />
+      )}
+      <FieldSet legend={t('when')}>
+        {type === 'correction' ? <CorrectionFields form={form} /> : <AbsenceFields form={form} />}
+      </FieldSet>
+      <FieldSet legend={t('why')}>
+        <ReasonFields form={form} />
+      </FieldSet>
+      <FieldSet legend={t('document')}>
+        <DocumentField form={form} name="document" hint={t('documentHint')} />
+      </FieldSet>
+    </FormPage>
+  );
+}
+
+/** A queued request that the server refused, as it was typed. */
+function RefusedRequestEditor({ draftId }: { draftId: string }) {
+  const item = useOutboxItem(draftId);
+  if (item === undefined) return <Loading />;
+  if (item?.kind !== 'request' || item.state !== 'refused')
+    return <RequestEditor given={{ type: 'correction' }} />;
+  const { docFileId, employeeId, endDate, ...draft } = item.payload as RequestDraft;
+  const isUploaded = docFileId && !(item.lastError && isAboutDocument(item.lastError));
+  const document = isUploaded ? { id: docFileId } : null;
+  return (
+    <RequestEditor
+      given={{ ...draft, employeeId: employeeId ?? '', endDate: endDate ?? '', document }}
+    />
+  );
+}
+
+export function NewRequestScreen() {
+  const params = useParams<'NewRequest'>();
+  const { draftId, time, employeeId } = params;
+  if (draftId) return <RefusedRequestEditor key={draftId} draftId={draftId} />;
+  const given = {
+    type: requestTypes.find((type) => type === params.type) ?? 'correction',
+    date: field.date.safeParse(params.date).data ?? '',
+    ...(time && { times: time.split(',') }),
+    ...(employeeId !== undefined && { employeeId }),
+  };
+  return <RequestEditor key={JSON.stringify(given)} given={given} />;
+}

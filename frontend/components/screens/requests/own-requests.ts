@@ -1,0 +1,2 @@
+export { NewRequestScreen } from './NewRequestScreen';
+export { RequestsScreen } from './RequestsScreen';

@@ -1,0 +1,55 @@
+import { countPeriodExceptions, exceptionKinds, listPeriods } from '@prumo/core/contracts/periods';
+import type { ClosingScope, ExceptionCounts, Period } from '@prumo/core/contracts/periods';
+import { useEffect } from 'react';
+import { useApiList, useApiQuery } from '../useApi';
+
+type People = NonNullable<Period['people']>;
+
+export const countPeople = (periods: Period[], which: keyof People) =>
+  periods.reduce((total, { people }) => total + (people?.[which] ?? 0), 0);
+
+/** The lists of the closing screen, most urgent first. */
+const views = [...exceptionKinds, 'objected', 'unsigned', 'signed', 'teams'] as const;
+export type ClosingView = (typeof views)[number];
+
+function closingOf(scope: ClosingScope, listed: Period[], exceptions: ExceptionCounts) {
+  const periods = listed.filter(({ people }) => people);
+  const objected = countPeople(periods, 'objected');
+  const counts: Record<ClosingView, number> = {
+    ...exceptions,
+    objected,
+    unsigned: countPeople(periods, 'unsigned'),
+    signed: countPeople(periods, 'signed') - objected,
+    teams: periods.length > 1 ? periods.length : 0,
+  };
+  return {
+    scope,
+    periods,
+    open: periods.filter(({ status }) => status === 'open'),
+    counts,
+    views: views.filter((view) => counts[view] > 0),
+  };
+}
+
+export type Closing = ReturnType<typeof closingOf>;
+
+/** Where a month stands, for one team or for all that the caller leads. */
+export function useClosing(scope: ClosingScope) {
+  const list = useApiList(listPeriods, { query: { ...scope, limit: 500 } });
+  const exceptions = useApiQuery(countPeriodExceptions, { query: scope });
+
+  // The totals are over every team.
+  const { hasNextPage, isFetching, isError, fetchNextPage } = list;
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+
+  return {
+    data:
+      list.data && exceptions.data && !hasNextPage
+        ? closingOf(scope, list.data, exceptions.data)
+        : undefined,
+    error: list.error ?? exceptions.error,
+    refetch: () => Promise.all([list.refetch(), exceptions.refetch()]),
+  };
+}

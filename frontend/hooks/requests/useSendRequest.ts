@@ -1,0 +1,54 @@
+import { uploadFile } from '@prumo/core/contracts/files';
+import type { RefusalBody } from '@prumo/core/contracts/refusal';
+import { createRequest, type RequestDraft } from '@prumo/core/contracts/requests';
+import { SECOND_MS } from '@prumo/core/time/units';
+import { call } from '../../services/api/client';
+import { ApiRefusal } from '../../services/api/errors';
+import { withUploadForm } from '../../services/files/local-files';
+import type { Attachment } from '../../services/outbox/add-items';
+import type { Outbox } from '../../services/outbox/outbox';
+import { useOutbox } from '../sync/useOutbox';
+import { useRefreshAll } from '../useApi';
+
+/** After this the form lets go, and the outbox carries on by itself. */
+const ANSWER_WAIT_MS = 10 * SECOND_MS;
+
+export const isAboutDocument = ({ code }: RefusalBody) =>
+  code === 'not_a_document' || code === 'file_too_large';
+
+async function sendThrough(outbox: Outbox, draft: RequestDraft, document?: Attachment) {
+  await outbox.addRequest(draft, document);
+  const item = await outbox.outcomeOf(draft.id, ANSWER_WAIT_MS);
+  if (item?.state !== 'refused' || !item.lastError)
+    return item?.state === 'sent' ? 'sent' : 'queued';
+  // The form still holds the draft, so the outbox need not.
+  await outbox.dismiss(draft.id);
+  throw new ApiRefusal(422, item.lastError);
+}
+
+/** A second browser tab has no outbox. */
+async function sendDirectly(draft: RequestDraft, document?: Attachment) {
+  if (document) {
+    const query = { id: document.id, purpose: 'document' } as const;
+    await withUploadForm(document.content, (body) => call(uploadFile, { query, body }));
+  }
+  await call(createRequest, { body: draft });
+  return 'sent' as const;
+}
+
+/** Resolves once the request is sent or safely queued, and throws the server's refusal. */
+export function useSendRequest() {
+  const outbox = useOutbox();
+  const refreshAll = useRefreshAll();
+  return async (draft: RequestDraft, document?: Attachment) => {
+    try {
+      return await (outbox
+        ? sendThrough(outbox, draft, document)
+        : sendDirectly(draft, document).finally(refreshAll));
+    } catch (error) {
+      if (error instanceof ApiRefusal && isAboutDocument(error))
+        error.fields.document = error.message;
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,57 @@
+import { MAX_FILE_BYTES } from '@prumo/core/contracts/files';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import * as ImagePicker from 'expo-image-picker';
+import type { FileContent } from '../storage/file-content';
+import { readLocalFile } from './local-files';
+
+export interface PickedDocument {
+  id: string;
+  name?: string;
+  /** Left out when the server already has it. */
+  content?: FileContent;
+}
+
+const DOCUMENT_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/webp'];
+
+const photoOptions: ImagePicker.ImagePickerOptions = {
+  quality: 0.7,
+  // An iPhone would otherwise hand over HEIC, which the server does not read.
+  preferredAssetRepresentationMode:
+    ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
+
+function photoOf({ assets }: ImagePicker.ImagePickerResult) {
+  const photo = assets?.[0];
+  return (
+    photo && {
+      uri: photo.uri,
+      name: photo.fileName ?? undefined,
+      size: photo.fileSize,
+      mimeType: photo.mimeType ?? 'image/jpeg',
+    }
+  );
+}
+
+const pickers = {
+  async camera() {
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+    if (!granted) throw new Refusal('document_camera_denied');
+    return photoOf(await ImagePicker.launchCameraAsync(photoOptions));
+  },
+  gallery: async () => photoOf(await ImagePicker.launchImageLibraryAsync(photoOptions)),
+  files: async () => (await getDocumentAsync({ type: DOCUMENT_TYPES, base64: false })).assets?.[0],
+};
+
+export type DocumentSource = keyof typeof pickers;
+
+/** Null when the person backs out. A wrong file is refused here, so that offline they hear it at once. */
+export async function pickDocument(source: DocumentSource): Promise<PickedDocument | null> {
+  const file = await pickers[source]();
+  if (!file) return null;
+  const { uri, name, size = 0, mimeType = '' } = file;
+  if (!DOCUMENT_TYPES.includes(mimeType)) throw new Refusal('not_a_document');
+  if (size > MAX_FILE_BYTES) throw new Refusal('file_too_large');
+  return { id: randomUUID(), name, content: await readLocalFile(uri, mimeType) };
+}
