@@ -12,7 +12,10 @@ import { notify } from '../stores/notices';
  * Saves a file in a browser, and opens the share sheet on a phone. A failure goes to the snackbar,
  * unless the screen shows `error` itself.
  */
-export function useDownload<E extends Endpoint>(endpoint: E, { showsError = false } = {}) {
+export function useDownload<E extends Endpoint>(
+  endpoint: E,
+  { showsError = false, handOver = handOverFile } = {},
+) {
   const [receivedBytes, setReceivedBytes] = useState(0);
   const { mutate, isPending, error } = useMutation({
     async mutationFn(input: CallInput<E>) {
@@ -23,7 +26,7 @@ export function useDownload<E extends Endpoint>(endpoint: E, { showsError = fals
       });
       const name = parse(String(headers['content-disposition'])).parameters.filename;
       if (!name) throw new Unreachable('The answer is not ours');
-      await handOverFile({
+      await handOver({
         name,
         mimeType: String(headers['content-type']),
         content: data as ArrayBuffer,

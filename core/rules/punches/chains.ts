@@ -12,6 +12,8 @@ export const fiscalDateTime = (instant: Instant, zone: Zone): string =>
   `${localDateOf(instant, zone)}T${localTimeOf(instant, zone)}:00` +
   fixedOffsetAt(instant, zone).replace(':', '');
 
+export const formatNsr = (nsr: number): string => String(nsr).padStart(9, '0');
+
 const collectorCodes = { app: '01', browser: '02', terminal: '04' };
 
 export interface FiscalPunch {
@@ -25,7 +27,7 @@ export interface FiscalPunch {
 
 /** Positions 1–73 of the AFD's type 7 record (Portaria 671). */
 export const fiscalRecordOf = (punch: FiscalPunch, zone: Zone): string =>
-  String(punch.nsr).padStart(9, '0') +
+  formatNsr(punch.nsr) +
   '7' +
   fiscalDateTime(punch.at, zone) +
   punch.cpf.padStart(12, '0') +

@@ -1,3 +1,6 @@
+import { PunchScreen } from '../../components/screens/punch/PunchScreen';
+import { SyncScreen } from '../../components/screens/punch/SyncScreen';
+import { ReceiptScreen } from '../../components/screens/receipt/ReceiptScreen';
 import type { ScreenDefinition } from '../screen-definition';
 
 declare global {
@@ -8,4 +11,9 @@ declare global {
   }
 }
 
-export const punchScreens: ScreenDefinition[] = [];
+/** None of these loads on demand, since they must open without a network. */
+export const punchScreens: ScreenDefinition[] = [
+  { name: 'Punch', path: 'punch', parent: 'Home', component: PunchScreen },
+  { name: 'Receipt', path: 'receipts/:id', parent: 'Home', component: ReceiptScreen },
+  { name: 'Sync', path: 'sync', parent: 'Home', component: SyncScreen },
+];

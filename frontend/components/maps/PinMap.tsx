@@ -1,14 +1,12 @@
 import type { Site } from '@prumo/core/rules/punches/geofence';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { radii } from '../../constants/theme';
-import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTexts } from '../../hooks/useTexts';
 import { mapTexts } from '../../locales/map';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { Stack } from '../layouts/Stack';
-import { clustersOf, frameAround, type Cluster, type Pin } from './geometry';
+import { clustersOf, coordinatesText, frameAround, type Cluster, type Pin } from './geometry';
+import { MapBox } from './MapBox';
 import { MapCanvas } from './MapCanvas';
 import { Marker } from './Marker';
 
@@ -23,8 +21,6 @@ interface Props {
 /** Pins and site circles, on Mapbox where it is set up and drawn to scale where it is not. */
 export function PinMap({ pins, sites = [], height = 220, selectedId, onSelect }: Props) {
   const t = useTexts(mapTexts);
-  const { colors } = useAppTheme();
-  const [width, setWidth] = useState(0);
   const [closeUpIds, setCloseUpIds] = useState<string[]>([]);
   const [tappedId, setTappedId] = useState<string>();
 
@@ -35,7 +31,6 @@ export function PinMap({ pins, sites = [], height = 220, selectedId, onSelect }:
   const [firstSite] = sites;
   const described = selected ?? shown[0] ?? (firstSite && { ...firstSite, label: t('site') });
   if (!described) return null;
-  const frame = frameAround(shown, isClose ? [] : sites, width, height);
 
   /** A tap on a heap of pins moves closer, and steps through those that still overlap. */
   function open(cluster: Cluster) {
@@ -55,34 +50,29 @@ export function PinMap({ pins, sites = [], height = 220, selectedId, onSelect }:
 
   return (
     <Stack gap={6} role="group" aria-label={t('map')}>
-      <View
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={{
-          height,
-          overflow: 'hidden',
-          borderRadius: radii.card,
-          backgroundColor: colors.surfaceVariant,
+      <MapBox height={height}>
+        {(width) => {
+          const frame = frameAround(shown, isClose ? [] : sites, width, height);
+          return (
+            <MapCanvas
+              frame={frame}
+              sites={sites}
+              clusters={clustersOf(shown, frame)}
+              markerOf={markerOf}
+            />
+          );
         }}
-      >
-        {width > 0 && (
-          <MapCanvas
-            frame={frame}
-            sites={sites}
-            clusters={clustersOf(shown, frame)}
-            markerOf={markerOf}
-          />
-        )}
-        {isClose && (
-          <Button
-            mode="tonal"
-            label={t('showAll')}
-            onPress={() => setCloseUpIds([])}
-            style={{ position: 'absolute', top: 8, right: 8 }}
-          />
-        )}
-      </View>
+      </MapBox>
+      {isClose && (
+        <Button
+          mode="tonal"
+          label={t('showAll')}
+          onPress={() => setCloseUpIds([])}
+          style={{ position: 'absolute', top: 8, right: 8 }}
+        />
+      )}
       <Text variant="bodySmall" tone="neutral" selectable>
-        {`${described.label}: ${described.lat.toFixed(5)}, ${described.lng.toFixed(5)}`}
+        {`${described.label}: ${coordinatesText(described)}`}
       </Text>
     </Stack>
   );

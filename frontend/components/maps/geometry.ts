@@ -94,3 +94,7 @@ export function scaleBarOf({ metresPerPoint }: Frame, longest: number) {
   const metres = unit * ([5, 2].find((step) => step * unit <= most) ?? 1);
   return { metres, width: metres / metresPerPoint };
 }
+
+/** To about a metre, in the form that map apps accept. */
+export const coordinatesText = ({ lat, lng }: Coordinates) =>
+  `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

@@ -22,7 +22,9 @@ export interface QueueOptions {
   remedyFor?: (item: OutboxItem) => ReactNode;
 }
 
-function DismissButton({ id }: { id: string }) {
+type Props = QueueOptions & { item: OutboxItem; onDismissed?: () => void };
+
+function DismissButton({ item, onDismissed }: Props) {
   const t = useTexts(syncTexts);
   const outbox = useOutbox();
   const [asking, setAsking] = useState(false);
@@ -35,7 +37,7 @@ function DismissButton({ id }: { id: string }) {
           text={t('dismissText')}
           confirmLabel={t('dismiss')}
           tone="danger"
-          onConfirm={() => outbox?.dismiss(id)}
+          onConfirm={() => outbox?.dismiss(item.id).then(onDismissed)}
           onClose={() => setAsking(false)}
         />
       )}
@@ -43,7 +45,7 @@ function DismissButton({ id }: { id: string }) {
   );
 }
 
-export function QueuedItem({ item, zone, nameOf, remedyFor }: QueueOptions & { item: OutboxItem }) {
+export function QueuedItem({ item, zone, nameOf, remedyFor, onDismissed }: Props) {
   const t = useTexts(syncTexts);
   const format = useFormat(zone);
   const refusal = item.state === 'refused' ? item.lastError : null;
@@ -68,7 +70,7 @@ export function QueuedItem({ item, zone, nameOf, remedyFor }: QueueOptions & { i
           {item.kind === 'photo' && <Text>{t('punchStands')}</Text>}
           <Row wrap>
             {remedyFor?.(item)}
-            <DismissButton id={item.id} />
+            <DismissButton item={item} onDismissed={onDismissed} />
           </Row>
         </>
       )}

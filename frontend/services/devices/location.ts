@@ -1,5 +1,7 @@
 import type { Coordinates } from '@prumo/core/rules/punches/geofence';
+import { MINUTE_MS, SECOND_MS } from '@prumo/core/time/units';
 import * as Location from 'expo-location';
+import { orNullAfter } from '../patience';
 import { permissionThrough, type NeedsPermission } from './permission';
 
 export interface Position extends Coordinates {
@@ -9,14 +11,37 @@ export interface Position extends Coordinates {
 }
 
 export interface Locator extends NeedsPermission {
-  /** A fresh reading. Rejects when the device has none to give. */
+  /** Rejects when the device has none to give. */
   position(): Promise<Position>;
   /** Null offline and in browsers, which have no geocoder. */
   addressOf(coordinates: Coordinates): Promise<string | null>;
 }
 
-// The last two reach the browser's own call, which would otherwise answer with any old position.
-const FRESH_READING = { accuracy: Location.Accuracy.High, maximumAge: 0, timeout: 20_000 };
+// `maximumAge` reaches the browser's own call, which would otherwise answer with any old position.
+const FRESH_READING = { accuracy: Location.Accuracy.High, maximumAge: 0 };
+
+const FIX_PATIENCE_MS = 10 * SECOND_MS;
+const OLDEST_LAST_FIX_MS = 15 * MINUTE_MS;
+const WALKING_M_PER_MS = 1.4 / SECOND_MS;
+
+const positionOf = ({ coords, mocked = false }: Location.LocationObject): Position => ({
+  lat: coords.latitude,
+  lng: coords.longitude,
+  accuracyM: coords.accuracy,
+  mocked,
+});
+
+/** In a basement no fix comes. The last one stands in, as uncertain as the walk since then. */
+async function lastPosition(): Promise<Position> {
+  const allowed =
+    (await Location.hasServicesEnabledAsync()) &&
+    (await Location.getForegroundPermissionsAsync()).granted;
+  const last =
+    allowed && (await Location.getLastKnownPositionAsync({ maxAge: OLDEST_LAST_FIX_MS }));
+  if (!last) throw new Error('The device has no position');
+  const walkedM = Math.abs(Date.now() - last.timestamp) * WALKING_M_PER_MS;
+  return { ...positionOf(last), accuracyM: (last.coords.accuracy ?? 0) + walkedM };
+}
 
 const joined = (parts: (string | null)[], separator: string) =>
   parts.filter(Boolean).join(separator);
@@ -33,8 +58,8 @@ export const location: Locator = {
   ),
 
   async position() {
-    const { coords, mocked = false } = await Location.getCurrentPositionAsync(FRESH_READING);
-    return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy, mocked };
+    const fix = await orNullAfter(FIX_PATIENCE_MS, Location.getCurrentPositionAsync(FRESH_READING));
+    return fix ? positionOf(fix) : lastPosition();
   },
 
   async addressOf({ lat, lng }) {

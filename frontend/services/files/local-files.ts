@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
+import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { FileContent } from '../storage/file-content';
 
@@ -45,10 +46,20 @@ export const readLocalFile = async (uri: string, contentType: string): Promise<F
 
 export const discardLocalFile = (uri: string): void => new File(uri).delete();
 
-/** Opens the share sheet, from which the file can be saved, printed or sent. */
-export async function handOverFile({ name, mimeType, content }: FetchedFile): Promise<void> {
+function cachedUriOf({ name, content }: FetchedFile): string {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
   file.write(new Uint8Array(content));
-  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  return file.uri;
 }
+
+/** Opens the share sheet, from which the file can be saved or sent. */
+export const handOverFile = (file: FetchedFile): Promise<void> =>
+  shareAsync(cachedUriOf(file), { mimeType: file.mimeType, dialogTitle: file.name });
+
+/** Opens the system's print dialog for a PDF. Browsers have none for a file. */
+export const printFile: typeof handOverFile | undefined = (file) =>
+  printAsync({ uri: cachedUriOf(file) }).catch((error: Error & { code?: string }) => {
+    // That is how iOS reports that the dialog was closed.
+    if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  });

@@ -31,3 +31,5 @@ export function handOverFile({ name, mimeType, content }: FetchedFile): Promise<
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
   return Promise.resolve();
 }
+
+export const printFile = undefined;

@@ -1,0 +1,73 @@
+import type { Today } from '@prumo/core/contracts/today';
+import { hasBalance } from '@prumo/core/rules/hours/plan/day-plan';
+import type { Outlook } from '@prumo/core/rules/hours/today/outlook';
+import { valueOn } from '@prumo/core/rules/versions';
+import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
+import { useOwnEmployeeId } from '../../../hooks/punch/useToday';
+import { useFormat } from '../../../hooks/useFormat';
+import { useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { dayTexts } from '../../../locales/days';
+import { homeTexts } from '../../../locales/home';
+import { Figure } from '../../common/Fact';
+import { toneOfBalance } from '../../hours/Balance';
+import { Grid } from '../../layouts/Grid';
+
+export function DayFigures({
+  outlook,
+  today: { bank, timesheet },
+}: {
+  outlook: Outlook;
+  today: Today;
+}) {
+  const t = useTexts(homeTexts);
+  const days = useTexts(dayTexts);
+  const format = useFormat();
+  const screens = useScreens();
+  const employeeId = useOwnEmployeeId();
+  const { day, state, workedMin, balanceMin, leaveAt } = outlook;
+  const openDay = () => screens.navigate('Day', { employeeId, date: day.date });
+  // Time that is still to be worked is no debit yet, so it is not shown in red.
+  const underWay = state !== 'finished' && state !== 'off';
+  const usesBank = day.kind !== 'no_shift' && valueOn(timesheet.parameters, day.date).bankEnabled;
+
+  return (
+    <Grid minColumnWidth={150}>
+      <Figure
+        label={days('worked')}
+        value={formatDuration(workedMin)}
+        caption={
+          day.expectedMin > 0
+            ? t('ofExpected', { expected: formatDuration(day.expectedMin) })
+            : undefined
+        }
+        onPress={openDay}
+      />
+      {hasBalance(day.kind) && (
+        <Figure
+          label={t('dayBalance')}
+          value={formatBalance(balanceMin)}
+          tone={underWay && balanceMin <= 0 ? undefined : toneOfBalance(balanceMin)}
+          caption={underWay ? t('soFar') : undefined}
+          onPress={openDay}
+        />
+      )}
+      {leaveAt !== null && (
+        <Figure label={t('leaveAt')} value={format.time(leaveAt)} caption={t('leaveAtHint')} />
+      )}
+      {(usesBank || bank.balanceMin !== 0) && (
+        <Figure
+          label={days('bankMin')}
+          value={formatBalance(bank.balanceMin)}
+          tone={toneOfBalance(bank.balanceMin)}
+          caption={
+            bank.expiringSoonMin > 0
+              ? t('expiringSoon', { hours: formatDuration(bank.expiringSoonMin) })
+              : undefined
+          }
+          onPress={() => screens.navigate('Bank')}
+        />
+      )}
+    </Grid>
+  );
+}

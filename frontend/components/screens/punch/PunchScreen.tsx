@@ -1,0 +1,41 @@
+import accountOff from '@iconify-icons/mdi/account-off-outline';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { MINUTE_MS } from '@prumo/core/time/units';
+import { useIsFocused } from '@react-navigation/native';
+import { usePunchPermissions } from '../../../hooks/punch/usePunchPermissions';
+import { useToday } from '../../../hooks/punch/useToday';
+import { useMember } from '../../../hooks/useMember';
+import { useNow } from '../../../hooks/useNow';
+import { explainError } from '../../../services/api/explain-error';
+import { circumstancesAt } from '../../../services/punching/own-day';
+import { EmptyState, GoHomeButton, Loading } from '../../layouts/States';
+import { PermissionNeeded } from './PermissionNeeded';
+import { PrivacyNotice } from './PrivacyNotice';
+import { PunchPanel } from './PunchPanel';
+
+function EmployeePunch() {
+  const { state, acceptNotice, askAgain } = usePunchPermissions();
+  const { data: today, error } = useToday();
+  const now = useNow(MINUTE_MS);
+  const rules = circumstancesAt(today, now);
+  // Under another screen, the camera and the position must both be off.
+  const inView = useIsFocused();
+
+  if (state === 'notice') return <PrivacyNotice onContinue={acceptNotice} />;
+  if (state === 'checking' || !(today ?? error)) return <Loading />;
+  const hasCamera = state.camera === 'granted';
+  if (state.location !== 'granted')
+    return <PermissionNeeded of="location" at={now} onRetry={askAgain} />;
+  if (!hasCamera && rules.parameters.photoRequired)
+    return <PermissionNeeded of="camera" at={now} onRetry={askAgain} />;
+  return inView && <PunchPanel today={today} rules={rules} hasCamera={hasCamera} />;
+}
+
+export function PunchScreen() {
+  if (useMember().employeeId) return <EmployeePunch />;
+  return (
+    <EmptyState icon={accountOff} title={explainError(new Refusal('not_an_employee'))}>
+      <GoHomeButton />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,33 @@
+import { useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { syncTexts } from '../../../locales/sync';
+import type { OutboxItem } from '../../../services/outbox/items';
+import { Button } from '../../common/Button';
+import { Page } from '../../layouts/Page';
+import { CorrectionButton } from '../../sync/CorrectionButton';
+import { SyncQueue } from '../../sync/SyncQueue';
+
+export function SyncScreen() {
+  const t = useTexts(syncTexts);
+  const screens = useScreens();
+
+  function remedyFor(item: OutboxItem) {
+    if (item.kind === 'punch') return <CorrectionButton at={item.at} />;
+    if (item.kind !== 'request') return null;
+    const { type, date, times, employeeId } = item.payload;
+    const again = { type, date, time: times?.join(), employeeId: employeeId ?? undefined };
+    return (
+      <Button
+        mode="outlined"
+        label={t('askAgain')}
+        onPress={() => screens.navigate('NewRequest', again)}
+      />
+    );
+  }
+
+  return (
+    <Page intro={t('intro')}>
+      <SyncQueue remedyFor={remedyFor} />
+    </Page>
+  );
+}
