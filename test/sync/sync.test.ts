@@ -37,7 +37,8 @@ test('a day’s four punches sent at 18:00, the first reply lost, keep their tim
   for (const time of ['08:00', '12:00', '13:00', '17:00']) made.push(await punchAt(time));
 
   server.setTime('2027-04-05 18:00');
-  expect(await reconnect('lostReply')).toMatchObject({ waitingPunches: 1 });
+  // The very first call only finds that the token has expired.
+  expect(await reconnect('none', 'lostReply')).toMatchObject({ waitingPunches: 1 });
   expect(await phone.retry()).toMatchObject({ waitingPunches: 0, waitingFiles: 0, refused: 0 });
 
   const recorded = await ledger();

@@ -18,6 +18,8 @@ export interface QueueOptions {
   zone?: Zone;
   /** On a shared device, whose punch it is. */
   nameOf?: (employeeId: string) => string | undefined;
+  /** Whoever is looking may not dismiss anything. */
+  readOnly?: boolean;
   /** What can be done about a refused item. */
   remedyFor?: (item: OutboxItem) => ReactNode;
 }
@@ -45,7 +47,7 @@ function DismissButton({ item, onDismissed }: Props) {
   );
 }
 
-export function QueuedItem({ item, zone, nameOf, remedyFor, onDismissed }: Props) {
+export function QueuedItem({ item, zone, nameOf, remedyFor, readOnly, onDismissed }: Props) {
   const t = useTexts(syncTexts);
   const format = useFormat(zone);
   const refusal = item.state === 'refused' ? item.lastError : null;
@@ -70,7 +72,7 @@ export function QueuedItem({ item, zone, nameOf, remedyFor, onDismissed }: Props
           {item.kind === 'photo' && <Text>{t('punchStands')}</Text>}
           <Row wrap>
             {remedyFor?.(item)}
-            <DismissButton item={item} onDismissed={onDismissed} />
+            {!readOnly && <DismissButton item={item} onDismissed={onDismissed} />}
           </Row>
         </>
       )}
