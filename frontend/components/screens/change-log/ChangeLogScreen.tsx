@@ -2,6 +2,7 @@ import history from '@iconify-icons/mdi/history';
 import { changeSubjects, listChanges } from '@prumo/core/contracts/change-log';
 import { useState } from 'react';
 import { useApiList } from '../../../hooks/useApi';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
@@ -17,13 +18,15 @@ import { PageHead } from '../../layouts/Page';
 import { Row } from '../../layouts/Stack';
 import { EmptyState } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
+import { DatesFilter } from '../oversight/events/DatesFilter';
 
 function Filters() {
   const t = useTexts(changeTexts);
   const common = useTexts(commonTexts);
   const everyone = useTexts(approvalTexts)('everyone');
   const screens = useScreens();
-  const { subject, employeeId, ownHours } = useParams<'ChangeLog'>();
+  const today = useCurrentDate();
+  const { subject, employeeId, from, to, ownHours } = useParams<'ChangeLog'>();
   const subjects = changeSubjects
     .map((value) => ({ value, label: t(`subject.${value}`) }))
     .sort((a, b) => a.label.localeCompare(b.label));
@@ -45,6 +48,14 @@ function Filters() {
         value={employeeId}
         onChange={(id) => screens.setParams({ employeeId: id || undefined })}
       />
+      <FilterChip
+        label={t('anyDate')}
+        selected={!from}
+        onPress={() => screens.setParams({ from: from ? undefined : today, to: undefined })}
+      />
+      {from ? (
+        <DatesFilter dates={{ from, to }} onChange={(dates) => screens.setParams(dates)} />
+      ) : null}
       <FilterChip
         label={t('ownHours')}
         selected={Boolean(ownHours)}

@@ -8,13 +8,14 @@ import {
   signerStates,
 } from '@prumo/core/contracts/periods';
 import type { ClosingScope, Period, PeriodException, Signer } from '@prumo/core/contracts/periods';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Closing, ClosingView } from '../../../hooks/closing/useClosing';
 import { useApiList } from '../../../hooks/useApi';
 import { useTexts } from '../../../hooks/useTexts';
 import { closingTexts } from '../../../locales/closing';
 import { EmptyState, type Query } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
+import { PunchDialog } from '../oversight/events/PunchDialog';
 import { ExceptionRow, SignerRow, TeamRow } from './ClosingRows';
 
 type Item = Period | PeriodException | Signer;
@@ -38,6 +39,7 @@ interface Props {
 /** One list for every view, so that the head above it keeps its place and its focus. */
 export function ClosingList({ scope, closing, view, header }: Props) {
   const t = useTexts(closingTexts);
+  const [punchId, setPunchId] = useState<string>();
   const kind = exceptionKinds.find((known) => known === view) ?? 'pending_request';
   const state = signerStates.find((known) => known === view);
   const exceptions = useApiList(
@@ -61,18 +63,21 @@ export function ClosingList({ scope, closing, view, header }: Props) {
     return 'state' in item ? (
       <SignerRow signer={item} month={scope.month} />
     ) : (
-      <ExceptionRow kind={kind} exception={item} />
+      <ExceptionRow kind={kind} exception={item} onOpenPunch={setPunchId} />
     );
   }
 
   const why = view ? 'outOfReach' : closing.data?.periods.length ? 'clear' : 'empty';
   return (
-    <PagedList<Item>
-      list={{ ...list, refetch: () => Promise.all([list.refetch(), closing.refetch()]) }}
-      keyOf={keyOf}
-      renderItem={renderItem}
-      header={header}
-      empty={<EmptyState {...emptyLooks[why]} title={t(`${why}Title`)} text={t(why)} />}
-    />
+    <>
+      <PagedList<Item>
+        list={{ ...list, refetch: () => Promise.all([list.refetch(), closing.refetch()]) }}
+        keyOf={keyOf}
+        renderItem={renderItem}
+        header={header}
+        empty={<EmptyState {...emptyLooks[why]} title={t(`${why}Title`)} text={t(why)} />}
+      />
+      {punchId ? <PunchDialog punchId={punchId} onClose={() => setPunchId(undefined)} /> : null}
+    </>
   );
 }

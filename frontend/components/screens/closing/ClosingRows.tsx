@@ -1,7 +1,6 @@
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import tablet from '@iconify-icons/mdi/tablet';
 import type { ExceptionKind, Period, PeriodException, Signer } from '@prumo/core/contracts/periods';
-import { addDays } from '@prumo/core/time/calendar';
 import type { ComponentProps, ReactNode } from 'react';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
@@ -39,14 +38,14 @@ const LinkRow = ({ name, icon, detail, onPress, children }: LinkProps) => (
   </Card>
 );
 
-/** Opens the place where the exception is fixed. */
-export function ExceptionRow({
-  kind,
-  exception,
-}: {
+interface ExceptionProps {
   kind: ExceptionKind;
   exception: PeriodException;
-}) {
+  onOpenPunch: (id: string) => void;
+}
+
+/** Opens the place where the exception is fixed. */
+export function ExceptionRow({ kind, exception, onOpenPunch }: ExceptionProps) {
   const t = useTexts(closingTexts);
   const format = useFormat();
   const screens = useScreens();
@@ -67,8 +66,7 @@ export function ExceptionRow({
       />
     );
   }
-  const punch = { punchId: id, employeeId, from: date, to: addDays(date, 1) };
-  return <LinkRow name={name} detail={at} onPress={() => screens.navigate('Events', punch)} />;
+  return <LinkRow name={name} detail={at} onPress={() => onOpenPunch(id)} />;
 }
 
 export function SignerRow({ signer, month }: { signer: Signer; month: string }) {

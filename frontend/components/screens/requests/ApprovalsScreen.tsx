@@ -4,11 +4,8 @@ import plus from '@iconify-icons/mdi/plus';
 import { listReviewQueue, MOST_REVIEWS_AT_ONCE } from '@prumo/core/contracts/requests';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReview } from '../../../hooks/requests/useReview';
 import { useApiList } from '../../../hooks/useApi';
-import { useAppTheme } from '../../../hooks/useAppTheme';
 import { usePendingReviews } from '../../../hooks/usePendingReviews';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
@@ -17,12 +14,14 @@ import { commonTexts } from '../../../locales/common';
 import { FilterChip } from '../../choices/FilterChip';
 import { RecordSelect } from '../../choices/RecordSelect';
 import { Button, IconButton } from '../../common/Button';
-import { PageHead, usePageStyle } from '../../layouts/Page';
+import { ActionBar } from '../../layouts/ActionBar';
+import { PageHead } from '../../layouts/Page';
 import { Row } from '../../layouts/Stack';
 import { EmptyState } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
 import { ApprovalCard } from '../../requests/ApprovalCard';
 import { ReviewButtons } from '../../requests/ReviewButtons';
+import { TeamFilter } from '../oversight/TeamFilter';
 
 function QueueHead({ children }: { children: ReactNode }) {
   const t = useTexts(approvalTexts);
@@ -40,14 +39,7 @@ function QueueHead({ children }: { children: ReactNode }) {
         }
       />
       <Row wrap gap={0} style={{ columnGap: 8 }}>
-        <RecordSelect
-          chip
-          kind="team"
-          label={common('team')}
-          noneLabel={common('allTeams')}
-          value={teamId}
-          onChange={(id) => screens.setParams({ teamId: id || undefined })}
-        />
+        <TeamFilter />
         <RecordSelect
           chip
           kind="employee"
@@ -59,24 +51,6 @@ function QueueHead({ children }: { children: ReactNode }) {
         {children}
       </Row>
     </>
-  );
-}
-
-function SelectionBar({ children }: { children: ReactNode }) {
-  const { colors } = useAppTheme();
-  const paddingBottom = 12 + useSafeAreaInsets().bottom;
-  return (
-    <View
-      style={{
-        borderTopWidth: 1,
-        borderColor: colors.outlineVariant,
-        backgroundColor: colors.surface,
-      }}
-    >
-      <Row wrap justify="space-between" style={[usePageStyle(), { paddingTop: 12, paddingBottom }]}>
-        {children}
-      </Row>
-    </View>
   );
 }
 
@@ -132,10 +106,12 @@ export function ApprovalsScreen() {
         }
       />
       {selected.length > 0 && (
-        <SelectionBar>
-          <IconButton icon={close} label={t('clearSelection')} onPress={() => setTicked([])} />
-          <ReviewButtons ids={selected} reviewing={reviewing} />
-        </SelectionBar>
+        <ActionBar>
+          <Row wrap justify="space-between">
+            <IconButton icon={close} label={t('clearSelection')} onPress={() => setTicked([])} />
+            <ReviewButtons ids={selected} reviewing={reviewing} />
+          </Row>
+        </ActionBar>
       )}
     </>
   );
