@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from './endpoint';
+import { progressQuery } from './inspection';
 
 export const auditChecks = ['nsr_run', 'hash_chain', 'fiscal_chain', 'fiscal_records'] as const;
 export type AuditCheck = (typeof auditChecks)[number];
@@ -25,6 +26,7 @@ export const getAudit = endpoint({
   path: '/reports/audit',
   summary: 'Check the whole ledger: both hash chains, the fiscal records and the NSR run',
   access: 'exports:company',
+  query: z.object(progressQuery),
   response: z.object({
     intact: z.boolean(),
     checkedAt: z.string(),

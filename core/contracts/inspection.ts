@@ -17,10 +17,12 @@ export const inspectionRange = z
     problem('inspection_range_too_long', 'to'),
   );
 
-const companyQuery = inspectionRange.safeExtend({
-  /** Any new UUID. While the file is written, `GET /export-progress/:id` tells how far it is. */
+export const progressQuery = {
+  /** Any new UUID. Until the call ends, `GET /export-progress/:id` tells how far it is. */
   progressId: field.id.optional(),
-});
+};
+
+const companyQuery = inspectionRange.safeExtend(progressQuery);
 export type InspectionQuery = z.output<typeof companyQuery>;
 
 const peopleQuery = companyQuery.safeExtend({

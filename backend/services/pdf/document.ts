@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
+import { create as parseFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
 import { create as createQrCode } from 'qrcode';
 
@@ -19,12 +20,13 @@ export const ink = {
 /** Millimetres as points. */
 export const mm = (length: number): number => (length * 72) / 25.4;
 
-const nunito = (weight: string) =>
-  readFileSync(
-    createRequire(import.meta.url).resolve(
-      `@expo-google-fonts/nunito/${weight}/Nunito_${weight}.ttf`,
-    ),
-  );
+function nunito(weight: string) {
+  const file = `@expo-google-fonts/nunito/${weight}/Nunito_${weight}.ttf`;
+  const bytes = readFileSync(createRequire(import.meta.url).resolve(file));
+  // pdfkit takes a font that is already parsed, which its typings do not know yet. Parsing it for
+  // each document would cost more than drawing the document.
+  return parseFont(bytes) as unknown as Uint8Array;
+}
 
 // Embedded, because the built-in Helvetica drops the minus of "−00:27".
 const fonts = { regular: nunito('400Regular'), bold: nunito('700Bold') };

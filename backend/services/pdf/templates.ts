@@ -1,4 +1,5 @@
 import { drawActivationSlips } from '../activation/draw-slips';
+import { drawMirror } from '../inspection/mirror/draw-mirror';
 import { drawBadges } from '../badges/draw-badges';
 import { drawFinalStatement } from '../leavers/draw-final-statement';
 import { drawReceipt } from '../receipts/draw-receipt';
@@ -9,6 +10,7 @@ export const templates = {
   badges: drawBadges,
   finalStatement: drawFinalStatement,
   receipt: drawReceipt,
+  mirror: drawMirror,
 };
 
 export type TemplateName = keyof typeof templates;

@@ -3,7 +3,7 @@ import { dayFirst } from '@prumo/core/time/calendar';
 import { drawPdf, drawQrCode, ink, mm, type Pdf } from '../pdf/document';
 import { receiptFacts } from './facts';
 
-const PAPER_WIDTH = mm(80);
+const PAPER_WIDTH = mm(105);
 const MARGIN = mm(6);
 const width = PAPER_WIDTH - 2 * MARGIN;
 const QR_SIZE = mm(28);
@@ -23,12 +23,14 @@ interface TextStyle {
 }
 
 const styles = {
-  title: { font: 'bold', size: 11.5, color: ink.brand, align: 'center', gap: 4 },
+  title: { font: 'bold', size: 10.8, color: ink.brand, align: 'center', gap: 4 },
   time: { font: 'bold', size: 28, color: ink.text, align: 'center', gap: -3 },
   date: { font: 'regular', size: 10, color: ink.muted, align: 'center', gap: 3 },
   nsr: { font: 'bold', size: 11.5, color: ink.text, align: 'center' },
   label: { font: 'regular', size: 7.5, color: ink.muted },
   value: { font: 'bold', size: 9, color: ink.text, gap: 4 },
+  // Small enough for one line, so that it can be copied and searched for in the AFD.
+  hash: { font: 'regular', size: 6.8, color: ink.text, gap: 4 },
   note: { font: 'regular', size: 7.5, color: ink.muted, align: 'center', gap: 4 },
 } satisfies Record<string, TextStyle>;
 
@@ -63,7 +65,7 @@ function partsOf(pdf: Pdf, receipt: Receipt, signatureNote: string): Part[] {
     rule,
     ...receiptFacts(receipt, 'pt').flatMap(([label, value]) => [
       text(label, styles.label),
-      text(value, styles.value),
+      text(value, value === receipt.fiscalHash ? styles.hash : styles.value),
     ]),
     rule,
     qrCode,

@@ -18,10 +18,6 @@ export const inspectionMessages = {
     pt: 'Escolha um período de até 6 anos.',
     en: 'Choose a period of up to 6 years.',
   },
-  inspection_range_in_future: {
-    pt: 'O período não pode começar depois de hoje.',
-    en: 'The period cannot start after today.',
-  },
   nobody_in_range: {
     pt: 'Ninguém desta seleção tem dias registrados nesse período.',
     en: 'Nobody in this selection has recorded days in that period.',

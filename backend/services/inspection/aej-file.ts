@@ -1,0 +1,128 @@
+import { and, between, eq, gt, isNotNull, ne, or } from 'drizzle-orm';
+import { isAnyOf } from '../../data/bulk';
+import { bankEntries, settledDays } from '../../models/hours';
+import { ensureSettled } from '../hours/settlement/ensure-settled';
+import { isDayOf } from '../hours/stored-days';
+import { stepOf, type ExportFile, type ExportOrder } from './export-order';
+import * as aej from './layouts/aej';
+import { encodeLines, SIGNATURE_LINE } from './layouts/fields';
+import { hasRecordsIn, inBatches, loadPeople, type Person } from './people';
+import { createScheduleCodes } from './schedule-codes';
+import { loadTreatedDays } from './treated-days';
+
+type Employment = Person & { number: number };
+
+const schedulesInUse = ({ context, actor, range }: ExportOrder) =>
+  context.db
+    .selectDistinct({ times: settledDays.times, plannedMin: settledDays.plannedMin })
+    .from(settledDays)
+    .where(
+      and(
+        eq(settledDays.companyId, actor.companyId),
+        between(settledDays.date, range.from, range.to),
+        or(isNotNull(settledDays.times), gt(settledDays.markCount, 0)),
+      ),
+    )
+    .orderBy(settledDays.times, settledDays.plannedMin);
+
+async function* schedulesAndMarks(order: ExportOrder, people: Employment[]) {
+  const schedules = createScheduleCodes();
+  for (const schedule of await schedulesInUse(order)) schedules.codeOf(schedule);
+  let declared = 0;
+
+  for await (const batch of inBatches(order, people)) {
+    const days = await loadTreatedDays(order, batch);
+    const lines = batch.flatMap(({ id, number }) =>
+      (days.get(id) ?? []).flatMap(({ settled, marks }) => {
+        const opensPair = settled && marks.some(({ disregarded }) => !disregarded);
+        return aej.workday(
+          number,
+          marks,
+          opensPair ? schedules.codeOf(settled) : '',
+          order.actor.zone,
+        );
+      }),
+    );
+    // All come before the first mark, unless a shift is edited while the file is being written.
+    const undeclared = schedules.list().slice(declared);
+    declared += undeclared.length;
+    yield [...undeclared.map(aej.schedule), ...lines];
+  }
+}
+
+/** Someone who was hired again has two employments, which their registrations tell apart. */
+function registrations(people: Employment[]) {
+  const employments = new Map<string, number>();
+  for (const { cpf } of people) employments.set(cpf, (employments.get(cpf) ?? 0) + 1);
+  return people
+    .filter(({ cpf }) => employments.get(cpf) !== 1)
+    .map(({ number, registration }) => aej.registration(number, registration));
+}
+
+async function absencesAndBank({ context: { db }, range }: ExportOrder, batch: Employment[]) {
+  const ids = batch.map(({ id }) => id);
+  const { employeeId, date, kind, markCount, absent, bankMin } = settledDays;
+  const days = await db
+    .select({ employeeId, date, kind, markCount, absent, bankMin })
+    .from(settledDays)
+    .where(and(isDayOf(ids, range), eq(settledDays.provisional, false)))
+    .orderBy(date);
+  // The layout has no code for a payout.
+  const posted = await db
+    .select()
+    .from(bankEntries)
+    .where(
+      and(
+        isAnyOf(bankEntries.employeeId, ids),
+        between(bankEntries.date, range.from, range.to),
+        ne(bankEntries.origin, 'payout'),
+      ),
+    )
+    .orderBy(bankEntries.date, bankEntries.position);
+
+  return batch.flatMap(({ id, number }) => {
+    const lines = [];
+    for (const day of days.filter((one) => one.employeeId === id)) {
+      if (day.kind === 'rest' && day.markCount === 0) lines.push(aej.weeklyRest(number, day.date));
+      if (day.absent) lines.push(aej.absence(number, day.date));
+      if (day.bankMin !== 0) lines.push(aej.bankMovement(number, day.date, day.bankMin));
+    }
+    for (const entry of posted.filter((one) => one.employeeId === id)) {
+      lines.push(aej.bankMovement(number, entry.date, entry.minutes));
+    }
+    return lines;
+  });
+}
+
+async function* records(order: ExportOrder) {
+  await ensureSettled(order.context.db, order.actor);
+  const found = await loadPeople(order, hasRecordsIn(order));
+  const people = found.map((person, index) => ({ ...person, number: index + 1 }));
+  yield [aej.header(order.facts), aej.recorder(order.facts)];
+  yield people.map((person) => aej.employment(person.number, person));
+  yield* schedulesAndMarks(stepOf(order, 0, 0.8), people);
+  yield registrations(people);
+  for await (const batch of inBatches(stepOf(order, 0.8, 1), people)) {
+    yield await absencesAndBank(order, batch);
+  }
+  yield [aej.program(order.facts)];
+}
+
+async function* write(order: ExportOrder) {
+  const counts = new Map<string, number>();
+  for await (const lines of records(order)) {
+    for (const type of lines.map((line) => line.slice(0, 2))) {
+      counts.set(type, (counts.get(type) ?? 0) + 1);
+    }
+    yield encodeLines(lines);
+  }
+  yield encodeLines([aej.trailer(counts), SIGNATURE_LINE]);
+}
+
+export function aejFile(order: ExportOrder) {
+  const { employer, from, to } = order.facts;
+  return {
+    name: `AEJ_${employer.cnpj}_${from}_${to}.txt`,
+    content: write(order),
+  } satisfies ExportFile;
+}

@@ -1,0 +1,36 @@
+import type { getCompliance } from '@prumo/core/contracts/compliance';
+import type { Answer } from '@prumo/core/contracts/endpoint';
+import { DAY_MS } from '@prumo/core/time/units';
+import manifest from '../../../package.json' with { type: 'json' };
+import type { Context } from '../context';
+import { activeSigner } from '../signing/active-signer';
+
+type Compliance = Answer<typeof getCompliance>;
+
+const RENEWAL_NOTICE_DAYS = 30;
+
+function certificateOf(context: Context): Compliance['certificate'] {
+  if (!context.signer) return null;
+  const { certificate } = context.signer;
+  const daysLeft = Math.ceil((Date.parse(certificate.expiresAt) - context.clock.now()) / DAY_MS);
+  if (!activeSigner(context)) return { ...certificate, daysLeft: 0, status: 'out_of_date' };
+  return {
+    ...certificate,
+    daysLeft,
+    status: daysLeft > RENEWAL_NOTICE_DAYS ? 'valid' : 'expiring',
+  };
+}
+
+export function describeCompliance(context: Context): Compliance {
+  const {
+    DEVELOPER_NAME: name,
+    DEVELOPER_TAX_ID: taxId,
+    DEVELOPER_EMAIL: email,
+  } = context.settings;
+  return {
+    programVersion: manifest.version,
+    inpiNumber: context.settings.INPI_NUMBER ?? null,
+    developer: name && taxId && email ? { name, taxId, email } : null,
+    certificate: certificateOf(context),
+  };
+}

@@ -1,0 +1,62 @@
+import type { InspectionQuery } from '@prumo/core/contracts/inspection';
+import type { DateRange } from '@prumo/core/time/units';
+import { eq } from 'drizzle-orm';
+import { onlyRow } from '../../data/errors';
+import { companies } from '../../models/companies';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { describeCompliance } from './compliance';
+import type { FileFacts } from './layouts/fields';
+import { trackProgress, type ReportProgress } from './progress';
+
+/** What every writer of one export works from. */
+export interface ExportOrder {
+  context: Context;
+  actor: Actor;
+  range: DateRange;
+  facts: FileFacts;
+  report: ReportProgress;
+}
+
+export interface ExportFile {
+  name: string;
+  /** Produced only as fast as it is read. */
+  content: AsyncIterable<Buffer> | Buffer;
+}
+
+// The layouts require these fields. Zeros keep a file readable, and pass for nobody's number.
+const NO_INPI_NUMBER = '0'.repeat(17);
+const NO_DEVELOPER = { taxId: '0'.repeat(14), name: 'NÃO INFORMADO', email: 'NÃO INFORMADO' };
+
+export async function placeOrder(
+  context: Context,
+  actor: Actor,
+  { from, to, progressId }: InspectionQuery,
+): Promise<ExportOrder> {
+  const { name, cnpj, address } = companies;
+  const employer = onlyRow(
+    await context.db
+      .select({ name, cnpj, address })
+      .from(companies)
+      .where(eq(companies.id, actor.companyId)),
+  );
+  const { inpiNumber, developer, programVersion } = describeCompliance(context);
+  const facts = {
+    from,
+    to,
+    employer,
+    madeAt: actor.now,
+    zone: actor.zone,
+    inpiNumber: inpiNumber ?? NO_INPI_NUMBER,
+    developer: developer ?? NO_DEVELOPER,
+    programVersion,
+  };
+  const report = await trackProgress(context, actor, progressId);
+  return { context, actor, range: { from, to }, facts, report };
+}
+
+/** The same order, for a step that takes its progress from `start` to `end`. */
+export const stepOf = (order: ExportOrder, start: number, end: number): ExportOrder => ({
+  ...order,
+  report: (done) => order.report(start * (1 - done) + end * done),
+});

@@ -1,0 +1,92 @@
+import type { InspectionQuery, PeopleExportQuery } from '@prumo/core/contracts/inspection';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { payPeriod } from '@prumo/core/time/pay-period';
+import type { Month } from '@prumo/core/time/units';
+import { and } from 'drizzle-orm';
+import { loadPayCalendar } from '../../data/closed-periods';
+import { onlyRow } from '../../data/errors';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import type { Download } from '../download';
+import { ensureSettled } from '../hours/settlement/ensure-settled';
+import { afdFile } from './afd-file';
+import { aejFile } from './aej-file';
+import { placeOrder, stepOf, type ExportOrder } from './export-order';
+import { afd, afdExtract } from './layouts/afd';
+import { afd1510 } from './layouts/afd-1510';
+import { loadMirrors } from './mirror/load-mirrors';
+import { mirrorFile, mirrorFiles } from './mirror/mirror-files';
+import { noticeOfGaps, textDownload, withSignature, zipDownload } from './packaging';
+import { choosePeople, hasRecordsIn, loadPeople } from './people';
+
+const companyFiles = {
+  afd: (order: ExportOrder) => afdFile(order, afd),
+  afd1510: (order: ExportOrder) => afdFile(order, afd1510),
+  aej: aejFile,
+};
+
+type Layout = keyof typeof companyFiles;
+
+export const writeCompanyFile = async (
+  context: Context,
+  actor: Actor,
+  layout: Layout,
+  query: InspectionQuery,
+) => textDownload(companyFiles[layout](await placeOrder(context, actor, query)));
+
+export async function writeSignedZip(
+  context: Context,
+  actor: Actor,
+  layout: Layout,
+  query: InspectionQuery,
+) {
+  const order = await placeOrder(context, actor, query);
+  return zipDownload(order, layout.toUpperCase(), async function* () {
+    yield* withSignature(context, companyFiles[layout](order));
+    yield* noticeOfGaps(context);
+  });
+}
+
+export async function writeExtract(context: Context, actor: Actor, query: PeopleExportQuery) {
+  const order = await placeOrder(context, actor, query);
+  return textDownload(afdFile(order, afdExtract, await choosePeople(order, query)));
+}
+
+/** One person's mirror as a PDF, or many in a zip. */
+export async function writeMirrors(
+  context: Context,
+  actor: Actor,
+  query: PeopleExportQuery,
+): Promise<Download> {
+  const { employeeId } = query;
+  const order = await placeOrder(context, actor, query);
+  const chosen = await choosePeople(order, query);
+  await ensureSettled(context.db, actor, employeeId ? [employeeId] : undefined);
+  const people = await loadPeople(order, employeeId ? chosen : and(chosen, hasRecordsIn(order)));
+  if (people.length === 0) throw new Refusal('nobody_in_range');
+  if (!employeeId) return zipDownload(order, 'ESPELHOS', () => mirrorFiles(order, people));
+  const { name, content } = await mirrorFile(order, onlyRow(await loadMirrors(order, people)));
+  return { filename: name, contentType: 'application/pdf', content };
+}
+
+export async function writeMonthMirror(
+  context: Context,
+  actor: Actor,
+  employeeId: string,
+  month: Month,
+) {
+  const period = payPeriod(month, await loadPayCalendar(context.db, actor.companyId));
+  return writeMirrors(context, actor, { ...period, employeeId });
+}
+
+export async function writeInspectionPack(context: Context, actor: Actor, query: InspectionQuery) {
+  const order = await placeOrder(context, actor, query);
+  return zipDownload(order, 'FISCALIZACAO', async function* () {
+    yield* withSignature(context, companyFiles.afd(stepOf(order, 0, 0.05)));
+    // Writing the AEJ settles everyone's days, for the mirrors too.
+    yield* withSignature(context, companyFiles.aej(stepOf(order, 0.05, 0.15)));
+    const people = await loadPeople(order, hasRecordsIn(order));
+    yield* mirrorFiles(stepOf(order, 0.15, 1), people, 'espelhos/');
+    yield* noticeOfGaps(context);
+  });
+}

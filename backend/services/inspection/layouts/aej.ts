@@ -1,0 +1,82 @@
+import { fiscalDateTime } from '@prumo/core/rules/punches/chains';
+import type { LocalDate, Minutes, Zone } from '@prumo/core/time/units';
+import type { CodedSchedule } from '../schedule-codes';
+import type { TreatedMark } from '../treated-days';
+import { hhmm, latin1Text, taxIdKind, type FileFacts } from './fields';
+
+// The records of AEJ layout 002. `person` is a number that stands for an employment in one file.
+
+const OUR_RECORDER = 1;
+const REP_P = 3;
+const sourceLetters = { recorder: 'O', manual: 'I', preassigned: 'P' };
+
+const record = (...fields: (string | number)[]) => fields.join('|');
+
+/** The layout has no escape for its separator. */
+const text = (value: string, longest: number) =>
+  latin1Text(value).replace(/[| ]+/g, ' ').trim().slice(0, longest).trimEnd() || '?';
+
+export const header = ({ employer, from, to, madeAt, zone }: FileFacts) =>
+  record(
+    '01',
+    taxIdKind(employer.cnpj),
+    employer.cnpj,
+    '',
+    '',
+    text(employer.name, 150),
+    from,
+    to,
+    fiscalDateTime(madeAt, zone),
+    '002',
+  );
+
+export const recorder = ({ inpiNumber }: FileFacts) =>
+  record('02', OUR_RECORDER, REP_P, inpiNumber);
+
+export const employment = (person: number, { cpf, name }: { cpf: string; name: string }) =>
+  record('03', person, cpf, text(name, 150));
+
+/** A day's first mark must name a schedule, so a day with no plan gets one of zero length. */
+export function schedule({ code, plannedMin, times }: CodedSchedule) {
+  const [firstIn = '0000', firstOut = '0000', secondIn = '', secondOut = ''] = times.map(hhmm);
+  return record('04', code, plannedMin, firstIn, firstOut, secondIn, secondOut);
+}
+
+export function workday(person: number, marks: TreatedMark[], scheduleCode: string, zone: Zone) {
+  const counted = marks.filter(({ disregarded }) => !disregarded);
+  return marks.map((mark) => {
+    const place = counted.indexOf(mark);
+    const direction = place % 2 === 0 ? 'E' : 'S';
+    return record(
+      '05',
+      person,
+      fiscalDateTime(mark.at, zone),
+      mark.source === 'recorder' ? OUR_RECORDER : '',
+      mark.disregarded ? 'D' : direction,
+      mark.disregarded ? 0 : Math.floor(place / 2) + 1,
+      sourceLetters[mark.source],
+      place === 0 ? scheduleCode : '',
+      mark.reason === null ? '' : text(mark.reason, 150),
+    );
+  });
+}
+
+export const registration = (person: number, value: string) =>
+  record('06', person, text(value, 30));
+
+export const weeklyRest = (person: number, date: LocalDate) =>
+  record('07', person, 1, date, '', '');
+
+export const absence = (person: number, date: LocalDate) => record('07', person, 2, date, '', '');
+
+export const bankMovement = (person: number, date: LocalDate, minutes: Minutes) =>
+  record('07', person, 3, date, Math.abs(minutes), minutes > 0 ? 1 : 2);
+
+export const program = ({ programVersion, developer: { taxId, name, email } }: FileFacts) =>
+  record('08', 'Prumo', programVersion, taxIdKind(taxId), taxId, text(name, 150), text(email, 50));
+
+export const trailer = (counts: ReadonlyMap<string, number>) =>
+  record(
+    '99',
+    ...['01', '02', '03', '04', '05', '06', '07', '08'].map((type) => counts.get(type) ?? 0),
+  );

@@ -1,0 +1,56 @@
+import { dayFirst } from '@prumo/core/time/calendar';
+import type { Instant, LocalDate, Zone } from '@prumo/core/time/units';
+import { localDateOf, localTimeOf } from '@prumo/core/time/zone';
+import { trailerOf, type AfdLayout } from './afd';
+import { changeLetters, digits, hhmm, padded, taxIdKind } from './fields';
+import { partsOfFiscalRecord } from './fiscal-record';
+
+const NO_CEI = digits(0, 12);
+
+/** Software has no serial number. */
+const NO_SERIAL = '9'.repeat(17);
+
+const ddmmyyyy = (date: LocalDate) => dayFirst(date).replaceAll('/', '');
+
+const dateAndTime = (instant: Instant, zone: Zone) =>
+  ddmmyyyy(localDateOf(instant, zone)) + hhmm(localTimeOf(instant, zone));
+
+const employerFields = ({ cnpj, name }: { cnpj: string; name: string }) =>
+  taxIdKind(cnpj) + cnpj + NO_CEI + padded(name, 150);
+
+/** Portaria 671, art. 96 §2: a worker with no PIS is written as 9 and the CPF. */
+const workerId = (pis: string | null, cpf: string) => (pis ? `0${pis}` : `9${cpf}`);
+
+/** The AFD of Portaria 1510, which older payroll software still reads. */
+export const afd1510: AfdLayout = {
+  filename: ({ employer, from, to }) => `AFD1510_${employer.cnpj}_${from}_${to}.txt`,
+
+  header: ({ employer, from, to, madeAt, zone }) =>
+    [
+      '0000000001',
+      employerFields(employer),
+      NO_SERIAL,
+      ddmmyyyy(from),
+      ddmmyyyy(to),
+      dateAndTime(madeAt, zone),
+    ].join(''),
+
+  change({ nsr, recordedAt, content }, zone) {
+    const start = (type: string) => digits(nsr, 9) + type + dateAndTime(recordedAt.getTime(), zone);
+    if (content.type === 'employer') {
+      return start('2') + employerFields(content) + padded(content.address, 100);
+    }
+    const { change, pis, cpf, name } = content;
+    return start('5') + changeLetters[change] + workerId(pis, cpf) + padded(name, 52);
+  },
+
+  punch({ nsr, fiscalRecord, pis }) {
+    const { date, time, cpf } = partsOfFiscalRecord(fiscalRecord);
+    return `${digits(nsr, 9)}3${ddmmyyyy(date)}${hhmm(time)}${workerId(pis, cpf)}`;
+  },
+
+  ending({ employer, employee, punch }) {
+    const types2To5 = [employer, punch, 0, employee];
+    return [trailerOf(types2To5)];
+  },
+};

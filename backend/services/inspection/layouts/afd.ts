@@ -1,0 +1,92 @@
+import { fiscalDateTime } from '@prumo/core/rules/punches/chains';
+import type { Zone } from '@prumo/core/time/units';
+import { crc16kermit } from 'crc';
+import type { ledgerRecords } from '../../../models/ledger';
+import { blank, changeLetters, digits, padded, SIGNATURE_LINE, taxIdKind } from './fields';
+import type { FileFacts } from './fields';
+
+export type RecordedChange = Omit<typeof ledgerRecords.$inferSelect, 'companyId'>;
+
+export interface RecordedPunch {
+  nsr: number;
+  fiscalRecord: string;
+  fiscalHash: string;
+  pis: string | null;
+}
+
+export type RecordCounts = Record<'employer' | 'employee' | 'punch', number>;
+
+export interface AfdLayout {
+  filename(facts: FileFacts): string;
+  header(facts: FileFacts): string;
+  change(change: RecordedChange, zone: Zone): string;
+  punch(punch: RecordedPunch): string;
+  ending(counts: RecordCounts): string[];
+}
+
+export const crcOf = (text: string): string =>
+  digits(crc16kermit(Buffer.from(text, 'latin1')).toString(16).toUpperCase(), 4);
+
+const withCrc = (...fields: string[]) => fields.join('') + crcOf(fields.join(''));
+
+/** Layout 004 of Portaria 671, as a REP-P writes it. */
+export const afd: AfdLayout = {
+  filename: ({ inpiNumber, employer }) => `AFD${inpiNumber}${employer.cnpj}REP_P.txt`,
+
+  header: ({ employer, inpiNumber, from, to, madeAt, zone, developer }) =>
+    withCrc(
+      '0000000001',
+      taxIdKind(employer.cnpj),
+      employer.cnpj,
+      blank(14), // CNO or CAEPF
+      padded(employer.name, 150),
+      padded(inpiNumber, 17),
+      from,
+      to,
+      fiscalDateTime(madeAt, zone),
+      '004',
+      taxIdKind(developer.taxId),
+      padded(developer.taxId, 14),
+      blank(30), // A hardware clock's model
+    ),
+
+  change({ nsr, recordedAt, authorCpf, content }, zone) {
+    const start = (type: string) =>
+      digits(nsr, 9) + type + fiscalDateTime(recordedAt.getTime(), zone);
+    if (content.type === 'employer') {
+      return withCrc(
+        start('2'),
+        padded(authorCpf, 14),
+        taxIdKind(content.cnpj),
+        content.cnpj,
+        blank(14), // CNO or CAEPF
+        padded(content.name, 150),
+        padded(content.address, 100),
+      );
+    }
+    return withCrc(
+      start('5'),
+      changeLetters[content.change],
+      digits(content.cpf, 12),
+      padded(content.name, 52),
+      blank(4), // Other identifying data
+      authorCpf,
+    );
+  },
+
+  punch: ({ fiscalRecord, fiscalHash }) => fiscalRecord + fiscalHash,
+
+  ending({ employer, employee, punch }) {
+    const types2To7 = [employer, 0, 0, employee, 0, punch];
+    return [trailerOf(types2To7), SIGNATURE_LINE];
+  },
+};
+
+export const trailerOf = (counts: number[]): string =>
+  `999999999${counts.map((count) => digits(count, 9)).join('')}9`;
+
+/** Leaving people out breaks the NSR run and the chain, so it must not pass for the real file. */
+export const afdExtract: AfdLayout = {
+  ...afd,
+  filename: ({ employer, from, to }) => `EXTRATO_AFD_${employer.cnpj}_${from}_${to}.txt`,
+};

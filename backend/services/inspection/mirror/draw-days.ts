@@ -1,0 +1,129 @@
+import type { DayTotals } from '@prumo/core/rules/hours/totals';
+import { datesIn, dayFirst, weekdayOf } from '@prumo/core/time/calendar';
+import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
+import type { Zone } from '@prumo/core/time/units';
+import { ink, type Pdf } from '../../pdf/document';
+import type { TreatedDay, TreatedMark } from '../treated-days';
+import type { MirrorSheet } from './load-mirrors';
+import { drawRule, LEFT, turnPageFor, WIDTH } from './page';
+import { markText, notesOn, situationOf, weekdays } from './wording';
+
+const DAY_WIDTH = 44;
+const columns = [
+  { title: 'Dia', width: DAY_WIDTH },
+  { title: 'Marcações originais', width: 108 },
+  { title: 'Marcações tratadas', width: 116 },
+  { title: 'Horário', width: 60 },
+  { title: 'Previsto', width: 38, isFigure: true },
+  { title: 'Trabalhado', width: 46, isFigure: true },
+  { title: 'Noturno', width: 38, isFigure: true },
+  { title: 'Saldo', width: 38, isFigure: true },
+  { title: 'Banco', width: 39, isFigure: true },
+];
+
+const FONT_SIZE = 7.2;
+const LINE_HEIGHT = 9.6;
+const PADDING = { x: 4, y: 2 };
+const CHARACTERS_PER_LINE = 32;
+const noteBox = { width: WIDTH - DAY_WIDTH - 2 * PADDING.x };
+
+interface Row {
+  cells: string[];
+  note?: string;
+  font?: 'bold';
+  color?: string;
+  ground?: string;
+}
+
+const heading: Row = {
+  cells: columns.map(({ title }) => title),
+  font: 'bold',
+  color: ink.paper,
+  ground: ink.brand,
+};
+
+// Cells are broken into lines here, since pdfkit's own wrapping would double the cost of a mirror.
+function marksCell(marks: TreatedMark[], zone: Zone): string {
+  const lines: string[] = [];
+  for (const text of marks.map((mark) => markText(mark, zone))) {
+    const joined = `${lines.at(-1)}  ${text}`;
+    if (lines.length > 0 && joined.length <= CHARACTERS_PER_LINE) lines.splice(-1, 1, joined);
+    else lines.push(text);
+  }
+  return lines.join('\n');
+}
+
+function drawRow(pdf: Pdf, { cells, note, font, color = ink.text, ground }: Row) {
+  const lines = cells.map((cell) => cell.split('\n').filter(Boolean));
+  const cellsHeight = Math.max(...lines.map(({ length }) => length)) * LINE_HEIGHT;
+  const noteHeight = note ? pdf.font('regular', 6.5).heightOfString(note, noteBox) : 0;
+  const height = cellsHeight + noteHeight + 2 * PADDING.y;
+  if (turnPageFor(pdf, height)) drawRow(pdf, heading);
+
+  const top = pdf.y;
+  if (ground) pdf.rect(LEFT, top, WIDTH, height).fill(ground);
+  pdf.font(font ?? 'regular', FONT_SIZE).fillColor(color);
+  let left = LEFT;
+  for (const [index, { width, isFigure }] of columns.entries()) {
+    for (const [line, text] of (lines[index] ?? []).entries()) {
+      const x = isFigure ? left + width - PADDING.x - pdf.widthOfString(text) : left + PADDING.x;
+      pdf.text(text, x, top + PADDING.y + line * LINE_HEIGHT, { lineBreak: false });
+    }
+    left += width;
+  }
+  if (note) {
+    pdf.font('regular', 6.5).fillColor(ink.muted);
+    pdf.text(note, LEFT + DAY_WIDTH + PADDING.x, top + PADDING.y + cellsHeight, noteBox);
+  }
+  drawRule(pdf, top + height);
+  pdf.y = top + height;
+}
+
+type Figures = Pick<DayTotals, 'expectedMin' | 'workedMin' | 'nightMin' | 'balanceMin' | 'bankMin'>;
+
+const figureCells = ({ expectedMin, workedMin, nightMin, balanceMin, bankMin }: Figures) => [
+  formatDuration(expectedMin),
+  formatDuration(workedMin),
+  nightMin === 0 ? '' : formatDuration(nightMin),
+  formatBalance(balanceMin),
+  bankMin === 0 ? '' : formatBalance(bankMin),
+];
+
+interface DayTable {
+  sheet: MirrorSheet;
+  totals: DayTotals;
+  zone: Zone;
+  scheduleCodes: Map<TreatedDay, string>;
+}
+
+function rowOf(day: TreatedDay, { sheet, zone, scheduleCodes }: DayTable): Row {
+  const { date, settled, marks } = day;
+  const hasFigures = settled && (settled.plannedMin > 0 || settled.workedMin > 0);
+  return {
+    cells: [
+      `${dayFirst(date).slice(0, 5)} ${weekdays[weekdayOf(date)]}`,
+      marksCell(
+        marks.filter(({ source }) => source === 'recorder'),
+        zone,
+      ),
+      marksCell(
+        marks.filter(({ disregarded }) => !disregarded),
+        zone,
+      ),
+      [scheduleCodes.get(day), situationOf(day)].filter(Boolean).join(' '),
+      ...(hasFigures ? figureCells(settled) : []),
+    ],
+    note: notesOn(day, sheet.closing, zone).join('  ·  '),
+    color: settled?.absent || settled?.incomplete ? ink.alert : undefined,
+    ground: settled?.kind === 'work' ? undefined : ink.tint,
+  };
+}
+
+export function drawDays(pdf: Pdf, table: DayTable) {
+  drawRow(pdf, heading);
+  for (const date of datesIn(table.sheet)) {
+    const day = table.sheet.days.find((one) => one.date === date);
+    drawRow(pdf, rowOf(day ?? { date, settled: null, marks: [] }, table));
+  }
+  drawRow(pdf, { cells: ['Total', '', '', '', ...figureCells(table.totals)], font: 'bold' });
+}

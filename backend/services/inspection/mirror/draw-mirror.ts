@@ -1,0 +1,116 @@
+import { totalsOf, type DayTotals } from '@prumo/core/rules/hours/totals';
+import { formatCnpj, formatCpf } from '@prumo/core/rules/tax-ids';
+import { dayFirst } from '@prumo/core/time/calendar';
+import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
+import { drawPdf, ink, type Pdf } from '../../pdf/document';
+import type { FileFacts } from '../layouts/fields';
+import { createScheduleCodes } from '../schedule-codes';
+import { drawDays } from './draw-days';
+import type { MirrorSheet, PersonMirror } from './load-mirrors';
+import { drawFacts, drawRule, LEFT, margins, turnPageFor, WIDTH } from './page';
+import { closingText, dateAndTime, LEGEND, scheduleText } from './wording';
+
+const TITLE = 'Espelho de Ponto Eletrônico';
+const SIGNATURES_HEIGHT = 42;
+
+type Mirror = PersonMirror & { facts: FileFacts; signatureNote: string };
+
+function drawHeading(pdf: Pdf, { person, facts }: Mirror, { from, to }: MirrorSheet) {
+  const top = pdf.y;
+  const atRight = { width: WIDTH, align: 'right' } as const;
+  pdf.font('bold', 16).fillColor(ink.brand).text(TITLE, LEFT, top);
+  pdf
+    .font('bold', 10)
+    .fillColor(ink.text)
+    .text(`${dayFirst(from)} a ${dayFirst(to)}`, LEFT, top, atRight);
+  pdf
+    .font('regular', 7)
+    .fillColor(ink.muted)
+    .text(`Emitido em ${dateAndTime(facts.madeAt, facts.zone)}`, atRight);
+  drawRule(pdf, top + 28);
+  pdf.y = top + 33;
+  drawFacts(pdf, [
+    ['Empregador', facts.employer.name, 7],
+    ['CNPJ', formatCnpj(facts.employer.cnpj), 4],
+    ['Local de trabalho', facts.employer.address, 9],
+  ]);
+  drawFacts(pdf, [
+    ['Trabalhador', person.name, 7],
+    ['CPF', formatCpf(person.cpf), 4],
+    ['Matrícula', person.registration, 2.5],
+    ['Admissão', dayFirst(person.hiredOn), 2.5],
+    ['Cargo', person.position ?? 'Não informado', 4],
+  ]);
+}
+
+function drawSummary(pdf: Pdf, { bankOpeningMin, bankClosingMin }: MirrorSheet, totals: DayTotals) {
+  turnPageFor(pdf, 80);
+  pdf
+    .font('regular', 6)
+    .fillColor(ink.muted)
+    .text(LEGEND, LEFT, pdf.y + 3, { width: WIDTH });
+  pdf.y += 6;
+  drawFacts(pdf, [
+    ['Banco de horas: saldo anterior', formatBalance(bankOpeningMin)],
+    ['Movimento dos dias', formatBalance(totals.bankMin)],
+    ['Ajustes e pagamentos', formatBalance(bankClosingMin - bankOpeningMin - totals.bankMin)],
+    ['Saldo final', formatBalance(bankClosingMin)],
+  ]);
+  drawFacts(pdf, [
+    ['Em folha: extras a 50%', formatDuration(totals.payrollOvertime50Min)],
+    ['Extras a 100%', formatDuration(totals.payrollOvertime100Min)],
+    ['Atrasos e saídas antecipadas', formatDuration(totals.payrollDeficitMin)],
+    ['Faltas', formatDuration(totals.payrollAbsenceMin)],
+  ]);
+}
+
+function drawClosing(pdf: Pdf, text: string) {
+  pdf.font('regular', 7.5);
+  turnPageFor(pdf, pdf.heightOfString(text, { width: WIDTH }) + SIGNATURES_HEIGHT + 4);
+  drawRule(pdf, pdf.y);
+  pdf.fillColor(ink.text).text(text, LEFT, pdf.y + 4, { width: WIDTH });
+  const y = pdf.y + SIGNATURES_HEIGHT - 14;
+  const width = WIDTH * 0.45;
+  for (const [signer, x] of [
+    ['Trabalhador', LEFT],
+    ['Empregador', LEFT + WIDTH - width],
+  ] as const) {
+    drawRule(pdf, y, x, width);
+    pdf.fillColor(ink.muted).text(signer, x, y + 2, { width, align: 'center' });
+  }
+}
+
+function drawSheet(pdf: Pdf, mirror: Mirror, sheet: MirrorSheet) {
+  const { zone } = mirror.facts;
+  const totals = totalsOf(sheet.days.flatMap(({ settled }) => settled ?? []));
+  const schedules = createScheduleCodes();
+  const scheduleCodes = new Map(
+    sheet.days.map((day) => [day, day.settled?.times ? schedules.codeOf(day.settled) : '']),
+  );
+  const contractual = schedules.list().map(scheduleText).join('     ');
+  drawHeading(pdf.addPage(), mirror, sheet);
+  drawFacts(pdf, [['Horário e jornada contratual', contractual || 'Sem jornada prevista']]);
+  drawDays(pdf, { sheet, totals, zone, scheduleCodes });
+  drawSummary(pdf, sheet, totals);
+  drawClosing(pdf, closingText(sheet.closing, zone));
+}
+
+/** Each page names its person, in case it is separated from the first. */
+function drawFooters(pdf: Pdf, { person, signatureNote }: Mirror) {
+  const { count } = pdf.bufferedPageRange();
+  for (let page = 0; page < count; page++) {
+    pdf.switchToPage(page);
+    const y = pdf.page.maxY() + 6;
+    const place = `Prumo  ·  CPF ${formatCpf(person.cpf)}  ·  página ${page + 1} de ${count}`;
+    pdf.font('regular', 6.5).fillColor(ink.muted);
+    pdf.text(signatureNote, LEFT, y, { width: WIDTH * 0.68, height: 30 });
+    pdf.text(place, LEFT, y, { width: WIDTH, height: 30, align: 'right' });
+  }
+}
+
+/** The timesheet of Portaria 671, art. 84. Each pay period starts a page. */
+export const drawMirror = (mirror: Mirror) =>
+  drawPdf({ title: TITLE, size: 'A4', margins, autoFirstPage: false, bufferPages: true }, (pdf) => {
+    for (const sheet of mirror.sheets) drawSheet(pdf, mirror, sheet);
+    drawFooters(pdf, mirror);
+  });

@@ -1,0 +1,47 @@
+import { Readable } from 'node:stream';
+import { PDF_THREADS } from '../../pdf/render';
+import { renderSignedPdf } from '../../signing/signed-pdf';
+import type { ExportFile, ExportOrder } from '../export-order';
+import { inBatches, type Person } from '../people';
+import { loadMirrors, type PersonMirror } from './load-mirrors';
+
+/** Only what every file system and unzipper takes as part of a name. */
+const slugOf = (text: string) =>
+  (
+    text
+      .normalize('NFD')
+      .replace(/\p{M}/gu, '')
+      .match(/[a-z0-9]+/gi) ?? []
+  )
+    .join('-')
+    .toLowerCase()
+    .slice(0, 60);
+
+export async function mirrorFile({ context, facts }: ExportOrder, mirror: PersonMirror) {
+  const { name, registration } = mirror.person;
+  return {
+    name: `espelho_${slugOf(name)}_${slugOf(registration)}_${facts.from}_${facts.to}.pdf`,
+    content: await renderSignedPdf(context, 'mirror', (signatureNote) => ({
+      ...mirror,
+      facts,
+      signatureNote,
+    })),
+  };
+}
+
+/** Numbered, since two people's names and registrations can be spelt alike in a file name. */
+export async function* mirrorFiles(order: ExportOrder, people: Person[], folder = '') {
+  async function* mirrors() {
+    for await (const batch of inBatches(order, people)) yield* await loadMirrors(order, batch);
+  }
+  // No more at once than there are threads, so that a receipt never queues behind a whole company.
+  const files: AsyncIterable<ExportFile> = Readable.from(mirrors()).map(
+    (mirror: PersonMirror) => mirrorFile(order, mirror),
+    { concurrency: PDF_THREADS },
+  );
+  let count = 0;
+  for await (const { name, content } of files) {
+    const number = String(++count).padStart(String(people.length).length, '0');
+    yield { name: `${folder}${number}_${name}`, content };
+  }
+}

@@ -1,0 +1,39 @@
+import { ink, mm, type Pdf } from '../../pdf/document';
+
+export const LEFT = mm(12);
+export const WIDTH = mm(210) - 2 * LEFT;
+export const margins = { left: LEFT, right: LEFT, top: mm(12), bottom: mm(16) };
+
+/** Starts a new page unless this much still fits, and says whether it did. */
+export function turnPageFor(pdf: Pdf, height: number): boolean {
+  if (pdf.y + height <= pdf.page.maxY()) return false;
+  pdf.addPage();
+  return true;
+}
+
+export function drawRule(pdf: Pdf, y: number, x = LEFT, width = WIDTH) {
+  pdf
+    .moveTo(x, y)
+    .lineTo(x + width, y)
+    .lineWidth(0.4)
+    .stroke(ink.rule);
+}
+
+export type Fact = [label: string, value: string, share?: number];
+
+/** One row of labelled values, each as wide as its share of the page. */
+export function drawFacts(pdf: Pdf, facts: Fact[]) {
+  const unit = WIDTH / facts.reduce((total, [, , share = 1]) => total + share, 0);
+  const top = pdf.y;
+  let [x, bottom] = [LEFT, top];
+  for (const [label, value, share = 1] of facts) {
+    pdf.font('regular', 6.5).fillColor(ink.muted).text(label, x, top, { lineBreak: false });
+    pdf
+      .font('bold', 8.5)
+      .fillColor(ink.text)
+      .text(value, x, top + 8, { width: share * unit - 8 });
+    bottom = Math.max(bottom, pdf.y);
+    x += share * unit;
+  }
+  pdf.y = bottom + 4;
+}

@@ -1,0 +1,76 @@
+import type { DayKind } from '@prumo/core/rules/hours/plan/day-plan';
+import { dayFirst } from '@prumo/core/time/calendar';
+import { formatDuration } from '@prumo/core/time/minutes';
+import type { Instant, Zone } from '@prumo/core/time/units';
+import { localDateOf, localTimeOf } from '@prumo/core/time/zone';
+import type { CodedSchedule } from '../schedule-codes';
+import type { TreatedDay, TreatedMark } from '../treated-days';
+import type { Closing } from './load-mirrors';
+
+// A legal document, so it is in Portuguese whoever asks for it.
+
+export const weekdays = ['dom', 'seg', 'ter', 'qua', 'qui', 'sex', 'sáb'];
+
+export const LEGEND =
+  'I: incluída por ajuste. P: pré-assinalada. D: desconsiderada. Previsto e Trabalhado contam a ' +
+  'hora noturna reduzida (52 min 30 s); Noturno é o tempo de relógio. Os totais somam os dias encerrados.';
+
+const kindNames: Record<DayKind, string> = {
+  work: '',
+  rest: 'Folga',
+  holiday: 'Feriado',
+  vacation: 'Férias',
+  no_shift: 'Sem jornada',
+  untracked: '',
+};
+
+const sourceLetters = { recorder: '', manual: '(I)', preassigned: '(P)' };
+
+export const dateAndTime = (instant: Instant, zone: Zone) =>
+  `${dayFirst(localDateOf(instant, zone))} às ${localTimeOf(instant, zone)}`;
+
+export const markText = ({ at, source, disregarded }: TreatedMark, zone: Zone) =>
+  localTimeOf(at, zone) + (disregarded ? '(D)' : sourceLetters[source]);
+
+export function scheduleText({ code, times, plannedMin }: CodedSchedule) {
+  const spans = [times.slice(0, 2), times.slice(2)].map((span) => span.join('–')).filter(Boolean);
+  return `${code}: ${spans.join(' e ')} (${formatDuration(plannedMin)})`;
+}
+
+export function situationOf({ settled }: TreatedDay): string {
+  if (!settled) return '';
+  if (settled.incomplete) return 'Incompleto';
+  if (settled.absent) return 'Falta';
+  return kindNames[settled.kind] || (settled.provisional ? 'Em curso' : '');
+}
+
+/** What was done to the day, and why. A leave's cause is left out, as it may tell of health. */
+export function notesOn({ settled, marks }: TreatedDay, closing: Closing, zone: Zone): string[] {
+  const lasting = (label: string, minutes = 0) =>
+    minutes > 0 && `${label}: ${formatDuration(minutes)}`;
+  return [
+    settled?.holidayName,
+    ...marks.map((mark) => mark.reason && `${markText(mark, zone)} ${mark.reason}`),
+    lasting('Abonado', settled?.excusedMin),
+    lasting('Compensado com o banco de horas', settled?.bankLeaveMin),
+    lasting('Ausência não remunerada', settled?.unpaidMin),
+    settled?.incomplete &&
+      closing &&
+      `Dia incompleto aceito no fechamento por ${closing.closedByName}`,
+  ].flatMap((note) => (note ? note.replace(/\s+/g, ' ') : []));
+}
+
+export function closingText(closing: Closing, zone: Zone): string {
+  if (!closing) return 'Período em aberto: os valores são provisórios e ainda podem mudar.';
+  const { closedAt, closedByName, signedAt, objection, mirrorHash } = closing;
+  const signature = signedAt
+    ? `Assinado pelo trabalhador no aplicativo em ${dateAndTime(signedAt.getTime(), zone)}.`
+    : 'Ainda sem a assinatura do trabalhador no aplicativo.';
+  return [
+    `Período fechado em ${dateAndTime(closedAt.getTime(), zone)} por ${closedByName}. ${signature}`,
+    objection && `Ressalva do trabalhador: “${objection.replace(/\s+/g, ' ')}”`,
+    `Código do espelho fechado (SHA-256): ${mirrorHash}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}

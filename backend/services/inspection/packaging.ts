@@ -1,0 +1,56 @@
+import { createHash } from 'node:crypto';
+import { Readable } from 'node:stream';
+import type { Context } from '../context';
+import type { Download } from '../download';
+import { activeSigner } from '../signing/active-signer';
+import { describeCompliance } from './compliance';
+import type { ExportFile, ExportOrder } from './export-order';
+import { zipOf } from './zip';
+
+type StreamedFile = ExportFile & { content: AsyncIterable<Buffer> };
+
+export const textDownload = ({ name, content }: StreamedFile): Download => ({
+  filename: name,
+  contentType: 'text/plain; charset=iso-8859-1',
+  content: Readable.from(content, { objectMode: false }),
+});
+
+export const zipDownload = (
+  { facts }: ExportOrder,
+  title: string,
+  files: () => AsyncIterable<ExportFile>,
+): Download => ({
+  filename: `${title}_${facts.employer.cnpj}_${facts.from}_${facts.to}.zip`,
+  contentType: 'application/zip',
+  content: zipOf(files(), new Date(facts.madeAt)),
+});
+
+/** The file, then its `.p7s`, made from the digest that was taken as the file went by. */
+export async function* withSignature(context: Context, { name, content }: StreamedFile) {
+  const signer = activeSigner(context);
+  const digest = createHash('sha256');
+  async function* digested() {
+    for await (const chunk of content) {
+      digest.update(chunk);
+      yield chunk;
+    }
+  }
+  yield { name, content: digested() };
+  if (!signer) return;
+  const signedAt = new Date(context.clock.now());
+  yield { name: `${name}.p7s`, content: await signer.sign(digest.digest(), signedAt) };
+}
+
+/** A note for whoever opens the zip, when the operator has not set all that the law asks for. */
+export function noticeOfGaps(context: Context): ExportFile[] {
+  const { inpiNumber, developer } = describeCompliance(context);
+  const certificate = activeSigner(context)?.certificate;
+  const gaps = [
+    !certificate && 'Estes arquivos não têm assinatura digital: falta um certificado válido.',
+    certificate?.icpBrasil === false && 'O certificado das assinaturas não é da ICP-Brasil.',
+    !inpiNumber && 'O programa não tem registro no INPI. O campo foi preenchido com zeros.',
+    !developer && 'O desenvolvedor não foi informado. O CNPJ dele foi preenchido com zeros.',
+  ].filter(Boolean);
+  if (gaps.length === 0) return [];
+  return [{ name: 'AVISO.txt', content: Buffer.from(`${gaps.join('\r\n')}\r\n`) }];
+}

@@ -1,0 +1,75 @@
+import type { PeopleExportQuery } from '@prumo/core/contracts/inspection';
+import { daysBetween } from '@prumo/core/time/calendar';
+import { and, between, eq, exists, gt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { fallsOn } from '../../data/local-days';
+import { assignmentInPeriod } from '../../data/period-people';
+import { settledDays } from '../../models/hours';
+import { punches } from '../../models/ledger';
+import { assignments, employees, positions } from '../../models/people';
+import { readTeam } from '../companies/teams';
+import { employeeInReach, reachEmployee } from '../reach';
+import type { ExportOrder } from './export-order';
+
+/** Bounds both memory and how long one batch keeps punches waiting for the event loop. */
+const DAYS_PER_BATCH = 250;
+
+/** A condition on `employees`. A team holds whom it would hold in a closing. */
+export async function choosePeople(
+  { context: { db }, actor, range }: ExportOrder,
+  { teamId, employeeId }: Pick<PeopleExportQuery, 'teamId' | 'employeeId'>,
+) {
+  const chosen = [eq(employees.companyId, actor.companyId), employeeInReach(actor, employees.id)];
+  if (employeeId) {
+    await reachEmployee(db, actor, employeeId);
+    chosen.push(eq(employees.id, employeeId));
+  }
+  if (teamId) {
+    await readTeam(db, actor, teamId);
+    const isInTeam = and(assignmentInPeriod(range), eq(assignments.teamId, teamId));
+    chosen.push(exists(db.select().from(assignments).where(isInTeam)));
+  }
+  return and(...chosen);
+}
+
+/** A condition on `employees`. Their days must have been settled. */
+export function hasRecordsIn({ context: { db }, actor, range }: ExportOrder) {
+  const isTrackedDay = and(
+    eq(settledDays.employeeId, employees.id),
+    between(settledDays.date, range.from, range.to),
+    or(ne(settledDays.kind, 'untracked'), gt(settledDays.markCount, 0)),
+  );
+  const isOwnPunch = and(
+    eq(punches.employeeId, employees.id),
+    fallsOn(punches.at, range, actor.zone),
+  );
+  return or(
+    exists(db.select().from(settledDays).where(isTrackedDay)),
+    exists(db.select().from(punches).where(isOwnPunch)),
+  );
+}
+
+export const loadPeople = ({ context, actor }: ExportOrder, which: SQL | undefined) =>
+  context.db
+    .select({
+      id: employees.id,
+      name: employees.name,
+      cpf: employees.cpf,
+      registration: employees.registration,
+      hiredOn: employees.hiredOn,
+      position: positions.title,
+    })
+    .from(employees)
+    .leftJoin(positions, eq(positions.id, employees.positionId))
+    .where(and(eq(employees.companyId, actor.companyId), which))
+    .orderBy(employees.foldedName, employees.id);
+
+export type Person = Awaited<ReturnType<typeof loadPeople>>[number];
+
+/** A few people at a time, reporting progress as each batch is finished with. */
+export async function* inBatches<Item>({ range, report }: ExportOrder, people: Item[]) {
+  const size = Math.ceil(DAYS_PER_BATCH / (daysBetween(range.from, range.to) + 1));
+  for (let start = 0; start < people.length; start += size) {
+    yield people.slice(start, start + size);
+    await report(Math.min(1, (start + size) / people.length));
+  }
+}
