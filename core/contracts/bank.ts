@@ -42,6 +42,7 @@ export type StatementLine = z.infer<typeof statementLine>;
 const bank = pageOf(statementLine).extend({
   ...bankSummary.shape,
   employee: hoursOwner,
+  today: z.string(),
   enabled: z.boolean(),
   /** What is left of each credit that has not expired, soonest first. */
   expiries: z.array(z.object({ expiresOn: z.string(), minutes: z.number(), overtimeClass })),

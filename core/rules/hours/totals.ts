@@ -1,6 +1,13 @@
 import type { Minutes } from '../../time/units';
 import type { SettledDay } from './settled-day';
 
+export const payrollFigures = [
+  'payrollOvertime50Min',
+  'payrollOvertime100Min',
+  'payrollDeficitMin',
+  'payrollAbsenceMin',
+] as const;
+
 export const totalledFigures = [
   'workedMin',
   'expectedMin',
@@ -11,10 +18,7 @@ export const totalledFigures = [
   'excusedMin',
   'missingBreakMin',
   'bankMin',
-  'payrollOvertime50Min',
-  'payrollOvertime100Min',
-  'payrollDeficitMin',
-  'payrollAbsenceMin',
+  ...payrollFigures,
 ] as const;
 type Figure = (typeof totalledFigures)[number];
 

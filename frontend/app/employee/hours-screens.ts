@@ -1,3 +1,4 @@
+import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
 
 declare global {
@@ -6,7 +7,31 @@ declare global {
     Day: { employeeId: string; date: string };
     Mirror: { employeeId?: string; month?: string } | undefined;
     Bank: { employeeId?: string } | undefined;
+    BankEntry: { employeeId: string; origin?: 'payout' };
   }
 }
 
-export const hoursScreens: ScreenDefinition[] = [];
+const records = () => import('../../components/screens/mirror/RecordsScreen');
+const mirror = () => import('../../components/screens/mirror/MirrorScreen');
+const day = () => import('../../components/screens/day/DayScreen');
+const bank = () => import('../../components/screens/bank/BankScreen');
+const bankEntry = () => import('../../components/screens/bank/BankEntryScreen');
+
+export const hoursScreens: ScreenDefinition[] = [
+  { name: 'Records', path: 'records', component: onDemand(records, 'RecordsScreen') },
+  { name: 'Mirror', path: 'mirror/:employeeId?', component: onDemand(mirror, 'MirrorScreen') },
+  {
+    name: 'Day',
+    path: 'days/:employeeId/:date',
+    parent: 'Mirror',
+    component: onDemand(day, 'DayScreen'),
+  },
+  { name: 'Bank', path: 'bank/:employeeId?', component: onDemand(bank, 'BankScreen') },
+  {
+    name: 'BankEntry',
+    path: 'bank/:employeeId/new',
+    parent: 'Bank',
+    access: 'bank:post',
+    component: onDemand(bankEntry, 'BankEntryScreen'),
+  },
+];

@@ -72,6 +72,7 @@ export async function readBank(
   return {
     ...summarizeBank(position, actor.today),
     employee,
+    today: actor.today,
     enabled: onlyRow(rows).parameters.bankEnabled,
     expiries: position.credits.toSorted((a, b) => a.expiresOn.localeCompare(b.expiresOn)),
     items: await withRunningBalance(db, lines),
