@@ -12,6 +12,7 @@ import { Callout } from '../../common/Callout';
 import { Heading } from '../../common/Text';
 import { ChoosePersonPage, PersonPicker } from '../../hours/PersonPicker';
 import { PageHead } from '../../layouts/Page';
+import { EmptyState } from '../../layouts/States';
 import { AddButton } from '../../lists/AddButton';
 import { PagedList } from '../../lists/PagedList';
 import { BankBanner } from './BankBanner';
