@@ -52,10 +52,6 @@ export const dayDetailTexts = defineTexts('day-details', {
     pt: 'Esta data é anterior ao início do controle de ponto ou está fora do contrato, e por isso não tem saldo.',
     en: 'This date is before time tracking began or outside the employment, so it has no balance.',
   },
-  plannedWithNight: {
-    pt: 'O total já inclui a hora noturna reduzida.',
-    en: 'The total already counts night hours at their reduced length.',
-  },
   'leave.excuse': { pt: 'Abonado: {{reason}}', en: 'Excused: {{reason}}' },
   'leave.debit_bank': {
     pt: 'Inclui {{time}} de folga aprovada para compensação.',

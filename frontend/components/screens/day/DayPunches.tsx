@@ -2,6 +2,7 @@ import imageSearch from '@iconify-icons/mdi/image-search-outline';
 import receiptText from '@iconify-icons/mdi/receipt-text-outline';
 import type { Punch } from '@prumo/core/contracts/punches';
 import type { Instant } from '@prumo/core/time/units';
+import { useState } from 'react';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';
@@ -14,25 +15,25 @@ import { Card } from '../../common/Card';
 import { Heading, Text } from '../../common/Text';
 import { directionAt, directionLooks, noteIcons, type Direction } from '../../hours/PunchChip';
 import { Row, Stack } from '../../layouts/Stack';
+import { PunchDialog } from '../oversight/events/PunchDialog';
 import { DayMap } from './DayMap';
 import type { DayProps } from './Step';
 
-function PunchLinks({ punch: { id, at, nsr, employeeId } }: { punch: Punch }) {
+function PunchLinks({ punch: { id, at, nsr } }: { punch: Punch }) {
   const t = useTexts(dayDetailTexts);
   const screens = useScreens();
-  const format = useFormat();
-  const [time, date] = [format.time(at), format.dateOf(at)];
+  const time = useFormat().time(at);
+  const [reviewing, setReviewing] = useState(false);
   return (
     <Row gap={0}>
       {useMember().can('hours:change') && (
         <IconButton
           icon={imageSearch}
           label={t('review', { time })}
-          onPress={() =>
-            screens.navigate('Events', { employeeId, from: date, to: date, punchId: id })
-          }
+          onPress={() => setReviewing(true)}
         />
       )}
+      {reviewing && <PunchDialog punchId={id} onClose={() => setReviewing(false)} />}
       {nsr !== null && (
         <IconButton
           icon={receiptText}

@@ -8,6 +8,7 @@ import { useWarningText } from '../../../hooks/hours/useWarningText';
 import { useApiQuery } from '../../../hooks/useApi';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLayout } from '../../../hooks/useLayout';
+import { useMember } from '../../../hooks/useMember';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { dayDetailTexts } from '../../../locales/day-details';
@@ -21,6 +22,8 @@ import { HoursBanner } from '../../hours/HoursBanner';
 import { Page } from '../../layouts/Page';
 import { Row, Stack } from '../../layouts/Stack';
 import { Loaded } from '../../layouts/States';
+import { DayRequestsPanel, FixDayPrompt } from '../../requests/DayRequestsPanel';
+import { PlanChangeButton } from '../plans/PlanChangeButton';
 import { DayPunches } from './DayPunches';
 import type { DayProps } from './Step';
 import { WhyThisBalance } from './WhyThisBalance';
@@ -71,13 +74,18 @@ function DayHead({ day }: DayProps) {
 
 function DayBody({ day }: DayProps) {
   const { roomy } = useLayout();
+  const employeeId = day.employee.id;
+  const mayChangePlan = useMember().can('hours:change') && !day.frozen;
   return (
     <>
       <DayHead day={day} />
+      <FixDayPrompt employeeId={employeeId} day={day} />
       <Row gap={GUTTER} align="flex-start">
         <Stack fill gap={GUTTER}>
           <DayPunches day={day} />
           {!roomy && <WhyThisBalance day={day} />}
+          {mayChangePlan && <PlanChangeButton employeeId={employeeId} date={day.date} />}
+          <DayRequestsPanel employeeId={employeeId} day={day} />
         </Stack>
         {roomy && (
           <Stack fill>

@@ -12,6 +12,7 @@ import { useParams } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { dayTexts } from '../../../locales/days';
 import { mirrorTexts } from '../../../locales/mirror';
+import { SignClosingPanel } from '../../closing/SignClosingPanel';
 import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';
 import { DayRow } from '../../hours/DayRow';
@@ -79,13 +80,19 @@ function MirrorRows({ mirror, onOpenDay }: MonthProps) {
 function MirrorBody(props: MonthProps) {
   const { mirror } = props;
   const { roomy } = useLayout();
-  if (recordedDays(mirror).length === 0) return <NoRecords />;
+  const recorded = recordedDays(mirror).length > 0;
+  const Days = roomy ? MirrorGrid : MirrorRows;
   return (
     <>
       <MonthBanner mirror={mirror} />
+      <SignClosingPanel
+        employeeId={mirror.employee.id}
+        month={mirror.month}
+        incompleteDays={mirror.totals.incompleteDays}
+      />
       <IncompleteDays {...props} />
-      {roomy ? <MirrorGrid {...props} /> : <MirrorRows {...props} />}
-      <MirrorOutcome {...props} />
+      {recorded ? <Days {...props} /> : <NoRecords />}
+      {recorded && <MirrorOutcome {...props} />}
     </>
   );
 }

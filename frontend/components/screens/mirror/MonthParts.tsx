@@ -25,7 +25,7 @@ export function NoRecords() {
 export function IncompleteDays({ mirror, onOpenDay }: MonthProps) {
   const t = useTexts(mirrorTexts);
   const format = useFormat();
-  const days = mirror.days.filter((day) => day.incomplete);
+  const days = mirror.days.filter((day) => day.incomplete && !day.frozen);
   if (days.length === 0) return null;
   return (
     <Callout tone="warning" text={t('incompleteDays', { count: days.length })}>
