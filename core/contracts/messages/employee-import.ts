@@ -71,6 +71,10 @@ const ofARow = {
     pt: 'Data inválida. Use dia/mês/ano, como 01/03/2027.',
     en: 'Invalid date. Use day/month/year, as in 01/03/2027.',
   },
+  import_date_as_number: {
+    pt: 'A data virou um número. Formate a coluna como data e salve de novo.',
+    en: 'The date has become a number. Format the column as a date and save again.',
+  },
   import_ambiguous_date: {
     pt: 'Este arquivo parece trazer o mês antes do dia. Diga qual é a ordem das datas.',
     en: 'This file seems to put the month before the day. Say which order its dates use.',

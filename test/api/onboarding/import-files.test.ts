@@ -88,12 +88,14 @@ const forms = {
       INES,
       [],
     ]),
+  'a row of totals': () => csvOf([...CLEAN, ['Total de empregados', '2']]),
   'masked CPFs': () => respelled(1, '012.345.678-90', '529.982.247-25'),
   'a CPF that lost its zero': () => respelled(1, '1234567890', '52998224725'),
   'short dates': () => respelled(3, '1/3/27', '25.12.98'),
   'ISO dates': () => respelled(3, '2027-03-01', '1998-12-25 00:00:00'),
   'month names': () => respelled(3, '1 de março de 2027', 'Dec 25, 1998'),
   'balances with units': () => respelled(5, '+30h30', '−255 min'),
+  'thousands marks': () => respelled(5, '1.830,00 min', '(4.25 h)'),
   'a workbook with real dates, numbers and durations': () =>
     workbookOf({
       Capa: [['Cadastro de pessoal']],
@@ -168,7 +170,7 @@ test.each([
   [0, 'JoÃ£o', /accents are garbled/],
   [1, '1,23457E+09', /Format the column as text/],
   [3, '31/02/2027', /Invalid date/],
-  [3, '46447', /Invalid date/],
+  [3, '46447', /Format the column as a date/],
   [4, '#N/D', /formula error/],
   [5, '12:75', /hours and minutes/],
 ])('in column %i, %s is refused with its cause', async (column, cell, cause) => {

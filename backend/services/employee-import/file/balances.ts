@@ -12,7 +12,8 @@ const DAY_ZEROS = [Date.UTC(1899, 11, 30), Date.UTC(1904, 0, 1)];
 
 const NEGATIVE = /^[-−–](.*)$|^(.*)-$|^\((.*)\)$/;
 const CLOCK = /^(\d+)(?::([0-5]\d)(?::00)?|h([0-5]?\d)(?:m|min)?)$/;
-// Three digits after the mark could be thousands, so they are not taken.
+const THOUSANDS_MARK = /\.(?=\d{3},)|,(?=\d{3}\.)/;
+// Three digits after a lone mark could be thousands, so they are not taken.
 const AMOUNT =
   /^(\d+(?:[.,](?:\d{1,2}|\d{4,}))?)(?:(h|hs|horas?|hours?)|(m|min|minutos|minutes))?$/;
 
@@ -24,7 +25,7 @@ function inMinutes(amount: number, unit: Unit): number {
 function lengthOf(text: string, unit: Unit): number {
   const clock = CLOCK.exec(text);
   if (clock) return Number(clock[1]) * 60 + Number(clock[2] ?? clock[3]);
-  const [, amount, hours, minutes] = AMOUNT.exec(text) ?? [];
+  const [, amount, hours, minutes] = AMOUNT.exec(text.replace(THOUSANDS_MARK, '')) ?? [];
   if (!amount) return NaN;
   return inMinutes(Number(amount.replace(',', '.')), hours ? 'hours' : minutes ? 'minutes' : unit);
 }

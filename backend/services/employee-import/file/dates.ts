@@ -52,6 +52,8 @@ export function dateTextOf(cell: Value, order: DateOrder, today: LocalDate): str
   // A workbook's dates have no zone, and come as UTC. A formula can leave one just short of midnight.
   if (cell instanceof Date)
     return new Date(cell.getTime() + SECOND_MS / 2).toJSON()?.slice(0, 10) ?? '';
+  // A day count, or 1/3/27 without its slashes? Even a count depends on the workbook's day zero.
+  if (/^\d{5}([.,]\d+)?$/.test(String(cell))) throw new Refusal('import_date_as_number');
   const [first, second, third, ...rest] = partsOf(cell);
   if (!first || !second || !third || rest.length > 0) return '';
   const [day, month, year] = /^\d{4}$/.test(first)

@@ -89,12 +89,17 @@ function chooseSheet(sheets: Sheet[], name: string | undefined) {
   return candidates.length === 1 ? candidates[0] : undefined;
 }
 
+const TOTAL = /^(sub-?|grand )?tota(l|is)\b/i;
+
+/** A report saved from a payroll system has totals, and repeats its headings on every page. */
+const isFurniture = (row: SheetRow, headings: SheetRow) =>
+  row.cells.every((cell, index) => cell === headings.cells[index]) ||
+  (TOTAL.test(shownAs(row.cells.find(Boolean))) && !holdsCpf(row));
+
 function tableIn(sheet: Sheet) {
   const headings = headingRowOf(sheet);
-  // A report saved from a payroll system repeats its headings on every page.
   const rows = sheet.rows.filter(
-    ({ number, cells }) =>
-      number > headings.number && cells.some((cell, index) => cell !== headings.cells[index]),
+    (row) => row.number > headings.number && !isFurniture(row, headings),
   );
   if (headings.cells.length > MAX_COLUMNS)
     throw fileRefusal('import_too_wide', { limit: MAX_COLUMNS });
