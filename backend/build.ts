@@ -2,7 +2,11 @@ import { build } from 'esbuild';
 import manifest from './package.json' with { type: 'json' };
 
 await build({
-  entryPoints: { main: 'main.ts', 'pdf-thread': 'services/pdf/pdf-thread.ts' },
+  entryPoints: {
+    main: 'main.ts',
+    'pdf-thread': 'services/pdf/pdf-thread.ts',
+    'workbook-thread': 'services/employee-import/file/workbook-thread.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

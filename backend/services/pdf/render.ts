@@ -1,18 +1,14 @@
 import { availableParallelism } from 'node:os';
-import { extname } from 'node:path';
 import { Piscina } from 'piscina';
+import { threadBeside } from '../threads';
 import type { SignatureSpace } from './pdf-thread';
 import type { TemplateData, TemplateName } from './templates';
 
 /** One core is left to the request loop. */
 export const PDF_THREADS = Math.min(4, Math.max(1, availableParallelism() - 1));
 
-// A thread runs as this module does: bundled beside it in a release, otherwise from source.
-const extension = extname(import.meta.url);
-
 const threads = new Piscina<object, Uint8Array>({
-  filename: new URL('./pdf-thread' + extension, import.meta.url).href,
-  execArgv: extension === '.ts' ? ['--import', 'tsx'] : undefined,
+  ...threadBeside(import.meta.url, 'pdf-thread'),
   minThreads: 0,
   maxThreads: PDF_THREADS,
   idleTimeout: 300_000,
