@@ -9,6 +9,7 @@ import { useTodayDate } from '../../../hooks/useTodayDate';
 import { commonTexts } from '../../../locales/common';
 import { employeeTexts } from '../../../locales/employees';
 import { screenTitles } from '../../../locales/screen-titles';
+import { BadgeSection } from '../badges/BadgeSection';
 import { Avatar } from '../../common/Avatar';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
@@ -158,6 +159,7 @@ export function EmployeeEditor() {
           <Identity form={form} person={person} />
           <Work form={form} person={person} />
           <AccessSection form={form} person={person} />
+          <BadgeSection form={form} employee={person} />
           {person && <PersonalData person={person} />}
         </>
       )}
