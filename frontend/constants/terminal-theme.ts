@@ -17,7 +17,7 @@ export const highContrastTheme: AppTheme = {
     primary: onBlack(YELLOW),
     success: onBlack('#5CFF8A'),
     warning: onBlack(YELLOW),
-    danger: onBlack('#FF9C92'),
+    danger: onBlack('#FF7A6E'),
     neutral: onBlack(WHITE),
   },
   colors: {

@@ -32,7 +32,7 @@ export const terminalSettingsTexts = defineTexts('terminal-settings', {
     en: 'Switch the printer on, and choose it when it appears.',
   },
   paired: { pt: 'Pareada', en: 'Paired' },
-  unpair: { pt: 'Desparear', en: 'Unpair' },
+  unpair: { pt: 'Remover', en: 'Unpair' },
   paperWidth: { pt: 'Largura do papel', en: 'Paper width' },
   millimetres: { pt: '{{width}} mm', en: '{{width}} mm' },
   testPage: { pt: 'Imprimir página de teste', en: 'Print a test page' },

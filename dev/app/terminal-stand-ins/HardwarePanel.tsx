@@ -58,10 +58,10 @@ export function HardwarePanel() {
 const styles = StyleSheet.create({
   panel: {
     position: 'absolute',
-    left: 8,
-    bottom: 8,
+    left: 0,
+    top: 92,
     zIndex: 100,
-    maxHeight: '75%',
+    maxHeight: '85%',
     borderRadius: 6,
     backgroundColor: '#20242B',
   },

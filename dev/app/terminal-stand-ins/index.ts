@@ -1,4 +1,4 @@
-import { announcer } from '@prumo/frontend/services/devices/announcer';
+import { announcer } from '@prumo/frontend/services/devices/announcer/announcer';
 import type { TerminalDevices } from '@prumo/frontend/services/devices/terminal';
 import { bench, standInPrinter, standInTagReader } from './hardware';
 

@@ -1,8 +1,8 @@
 import type { Zone } from '@prumo/core/time/units';
 import { localTimeOf } from '@prumo/core/time/zone';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { kioskTexts } from '../../locales/kiosk';
-import type { Signal } from '../../services/devices/announcer';
+import type { Signal } from '../../services/devices/announcer/signal';
 import type { FileContent } from '../../services/storage/file-content';
 import type { Claim } from '../../services/terminal/identify';
 import type { Kiosk } from '../../services/terminal/kiosk';
@@ -63,6 +63,7 @@ export function useTerminalPunch({ kiosk, zone, takePhoto, printQueue }: Options
   const say = useSpeech();
   const [shown, setShown] = useState<(Announcement & { serial: number }) | null>(null);
   const [inProgress, setInProgress] = useState(0);
+  const serial = useRef(0);
 
   async function punch(claim: Claim) {
     // The last person's green must not pass for this one's.
@@ -71,7 +72,7 @@ export function useTerminalPunch({ kiosk, zone, takePhoto, printQueue }: Options
     const outcome = await kiosk.punch(claim, takePhoto);
     const announcement = announcementOf(outcome, zone);
     setInProgress((count) => count - 1);
-    setShown((last) => ({ ...announcement, serial: (last?.serial ?? 0) + 1 }));
+    setShown({ ...announcement, serial: ++serial.current });
 
     announcer.playTone(announcement.signal);
     announcer.vibrate(announcement.signal);

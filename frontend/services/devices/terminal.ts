@@ -1,4 +1,4 @@
-import { announcer, type Announcer } from './announcer';
+import { announcer, type Announcer } from './announcer/announcer';
 import { nfcReader } from './nfc/nfc-reader';
 import type { TagReader } from './nfc/tag-reader';
 import { bluetoothPrinter } from './printer/bluetooth-printer';

@@ -1,5 +1,6 @@
 import { sendHeartbeat } from '@prumo/core/contracts/station';
 import { badgeHashInput } from '@prumo/core/rules/badges';
+import { countItems } from '../outbox/read-items';
 import { createIdentifier, type Claim } from './identify';
 import { guardPin } from './pin-guard';
 import { openPunchCounter } from './punch-counter';
@@ -9,7 +10,7 @@ import type { Surroundings } from './surroundings';
 
 /** A terminal without its screen. It starts from what the device has stored, and needs no network. */
 export async function openKiosk(surroundings: Surroundings) {
-  const { call, outbox } = surroundings;
+  const { call, outbox, database, owner } = surroundings;
   const cache = new RosterCache(surroundings);
   await cache.restore();
   const counter = await openPunchCounter(surroundings);
@@ -17,7 +18,7 @@ export async function openKiosk(surroundings: Surroundings) {
   let checkingIn: Promise<void> | undefined;
 
   async function checkIn() {
-    const queueLength = outbox.status.getState().waitingPunches;
+    const { waitingPunches: queueLength } = await countItems(database, owner);
     const station = await call(sendHeartbeat, {
       body: { queueLength, nsrCounter: counter.last() },
     });

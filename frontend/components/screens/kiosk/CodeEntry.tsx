@@ -67,9 +67,13 @@ export function CodeEntry({ kind, prompt, label, value, onChange, submit, ...ext
           style={{
             minHeight: large ? 72 : 52,
             paddingHorizontal: TOUCH_TARGET + 8,
-            borderWidth: 1,
+            borderWidth: 2,
             borderRadius: radii.dialog,
-            borderColor: colors.outline,
+            // Typing always lands here, so it always looks focused.
+            borderColor: colors.primary,
+            outlineStyle: 'solid',
+            outlineWidth: 0,
+            backgroundColor: colors.surface,
             color: colors.onSurface,
             fontFamily: fontFamilies.bold,
             fontSize: fonts[large ? 'displaySmall' : 'headlineMedium'].fontSize,

@@ -3,12 +3,14 @@ import clockCheck from '@iconify-icons/mdi/clock-check-outline';
 import cross from '@iconify-icons/mdi/close-thick';
 import { useEffect, useState } from 'react';
 import { Animated, Image, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { highContrastTheme } from '../../../constants/terminal-theme';
+import { themes } from '../../../constants/theme';
 import { useIdleTimer } from '../../../hooks/terminal/useIdleTimer';
 import { useKioskLayout } from '../../../hooks/terminal/useKioskLayout';
 import type { Announcement } from '../../../hooks/terminal/useTerminalPunch';
-import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useTexts } from '../../../hooks/useTexts';
 import { kioskTexts } from '../../../locales/kiosk';
+import { useTerminalSettings } from '../../../stores/terminal-settings';
 import { Icon } from '../../common/Icon';
 import { Text } from '../../common/Text';
 import { Row, Stack } from '../../layouts/Stack';
@@ -19,9 +21,13 @@ const looks = {
   error: { tone: 'danger', icon: cross, showMs: 6500 },
 } as const;
 
+/** Dark mode's pastel red would not read as a refusal from across a room. */
+const useSignalTheme = () =>
+  useTerminalSettings(({ highContrast }) => (highContrast ? highContrastTheme : themes.light));
+
 /** The tone's visible twin: one fading pulse, which unlike a blink is safe for everyone. */
 function Flash() {
-  const backgroundColor = useAppTheme().colors.onBrand;
+  const backgroundColor = useSignalTheme().colors.onBrand;
   const [opacity] = useState(() => new Animated.Value(0.9));
   useEffect(() => {
     const useNativeDriver = Platform.OS !== 'web';
@@ -36,7 +42,7 @@ function Flash() {
 
 function Emblem({ signal, photo }: Announcement) {
   const t = useTexts(kioskTexts);
-  const { colors, tones } = useAppTheme();
+  const { colors, tones } = useSignalTheme();
   const { tone, icon } = looks[signal];
   const size = Math.round(useKioskLayout().clockSize * 1.6);
   const disc = {
@@ -70,7 +76,7 @@ interface Props {
 /** Fills the screen, then clears itself. A touch, a key or the next badge clears it sooner. */
 export function Confirmation({ announcement, onClear }: Props) {
   const { signal, title, name, time, hint } = announcement;
-  const { colors, tones } = useAppTheme();
+  const { colors, tones } = useSignalTheme();
   const { large, landscape, clockSize } = useKioskLayout();
   const { tone, showMs } = looks[signal];
   const words = { center: true, color: colors.onPrimary };

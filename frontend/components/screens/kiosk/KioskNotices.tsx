@@ -1,7 +1,9 @@
 import printerOff from '@iconify-icons/mdi/printer-off-outline';
+import { MINUTE_MS } from '@prumo/core/time/units';
 import type { ComponentProps } from 'react';
 import { useStore } from 'zustand';
 import { useOutboxStatus } from '../../../hooks/sync/useOutbox';
+import { useIdleTimer } from '../../../hooks/terminal/useIdleTimer';
 import { useSpoken } from '../../../hooks/terminal/useSpeech';
 import { useTexts } from '../../../hooks/useTexts';
 import { badgeTexts } from '../../../locales/badges';
@@ -32,6 +34,8 @@ function QueueNotice() {
 function PrintNotice({ printQueue }: { printQueue: PrintQueue }) {
   const t = useTexts(kioskTexts);
   const { unprinted, trouble } = useStore(printQueue.status);
+  // A slip shows a CPF, so it is not offered long after its owner has gone.
+  useIdleTimer(5 * MINUTE_MS, printQueue.discard, unprinted.at(-1));
   if (!unprinted[0] || !trouble) return null;
   return (
     <SpokenCallout

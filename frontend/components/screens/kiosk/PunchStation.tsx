@@ -38,7 +38,7 @@ function useHalves() {
       borderBottomRightRadius: CURVE,
       ...(landscape
         ? { width: panelWidth, paddingBottom: padding + bottom, borderTopRightRadius: CURVE }
-        : { borderBottomLeftRadius: CURVE }),
+        : { flexGrow: 0.4, borderBottomLeftRadius: CURVE }),
     },
     keypad: {
       flexGrow: 1,
@@ -89,9 +89,9 @@ export function PunchStation({ kiosk, station, printQueue, onSettings }: Props) 
             <WallClock zone={zone} />
             <BadgeWindow camera={camera} tags={tags} busy={punch.busy} onQrCode={onQrCode} />
           </Stack>
+          <KioskNotices printQueue={printQueue} nfcOff={tags.state === 'off'} />
         </Stack>
         <Stack justify="center" style={halves.keypad}>
-          <KioskNotices printQueue={printQueue} nfcOff={tags.state === 'off'} />
           <RegistrationEntry
             offersLetters={hasLetters}
             onTyping={punch.clear}

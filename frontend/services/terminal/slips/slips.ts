@@ -33,7 +33,7 @@ export const receiptSlip = (receipt: Receipt): SlipPart[] => [
     `INPI: ${receipt.inpiNumber ?? 'programa sem registro'}`,
     'SHA-256:',
     receipt.fiscalHash,
-    receipt.signed ? 'Cópia. O original assinado é o PDF.' : 'Sem assinatura digital.',
+    receipt.signed ? 'Cópia do PDF assinado.' : 'Sem assinatura digital.',
   ),
   RULE,
   { kind: 'qr', text: receipt.checkUrl },

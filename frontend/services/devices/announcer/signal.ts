@@ -1,0 +1,1 @@
+export type Signal = 'success' | 'warning' | 'error';
