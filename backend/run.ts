@@ -13,14 +13,18 @@ export async function runServer(
 ) {
   await migrateDatabase(settings.DATABASE_URL);
   const { app, context } = await createServer(settings, adapters, webApp);
-  const worker = settings.PROCESS_ROLE === 'api' ? undefined : await startWorker(context);
-  if (settings.PROCESS_ROLE !== 'worker')
+  const worker = settings.PROCESS_ROLE === 'api' ? undefined : startWorker(context);
+  if (settings.PROCESS_ROLE !== 'worker') {
     await app.listen({ host: settings.HOST, port: settings.PORT });
+  }
   return {
     context,
     async stop() {
       await worker?.stop();
+      // A kept-alive connection that was busy at this moment would otherwise hold the exit up.
+      const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
       await app.close();
+      clearInterval(sweep);
       adapters.mailer.close();
     },
   };

@@ -13,6 +13,8 @@ interface PoolOptions {
   onError: (error: Error) => void;
 }
 
+const options = { casing: 'snake_case' } as const;
+
 export function openDatabase({ url, connections, onError }: PoolOptions): Database {
   const pool = new pg.Pool({
     connectionString: url,
@@ -25,5 +27,13 @@ export function openDatabase({ url, connections, onError }: PoolOptions): Databa
   // A cut connection fails its own query. Unheard, its event would also end the process.
   pool.on('error', onError);
   pool.on('connect', (client) => client.on('error', onError));
-  return drizzle(pool, { casing: 'snake_case' });
+
+  // Drizzle's own never gives the connection back when `begin` fails, so each cut would shrink the pool.
+  const transaction: Database['transaction'] = async (work, config) => {
+    const client = await pool.connect();
+    return drizzle(client, options)
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
+  return Object.assign(drizzle(pool, options), { transaction });
 }

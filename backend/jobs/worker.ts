@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
 import { describeError } from '../http/logging';
 import type { Context } from '../services/context';
@@ -22,7 +24,7 @@ export const workerOptions = (context: Context): RunnerOptions => ({
   taskList: Object.fromEntries(jobs.map((job) => [job.name, taskOf(context, job)])),
 });
 
-export const startWorker = (context: Context) =>
+const startRunner = (context: Context) =>
   run({
     ...workerOptions(context),
     parsedCronItems: parseCronItems(
@@ -31,3 +33,33 @@ export const startWorker = (context: Context) =>
       ),
     ),
   });
+
+const RESTART_PAUSE_MS = 2000;
+
+async function workUntil(signal: AbortSignal, context: Context) {
+  const stopping = once(signal, 'abort');
+  while (!signal.aborted) {
+    try {
+      const runner = await startRunner(context);
+      const lostWorker = new Promise((resolve) => runner.events.once('worker:stop', resolve));
+      await Promise.race([stopping, lostWorker, runner.promise]);
+      // It refuses to stop when it has already stopped by itself.
+      await runner.stop().catch(() => runner.promise);
+    } catch (err) {
+      context.log.error({ err }, 'The job runner failed and will be started again');
+    }
+    await Promise.race([stopping, sleep(RESTART_PAUSE_MS)]);
+  }
+}
+
+/** The queue's runner gives up when the database is away for long, so it is started again. */
+export function startWorker(context: Context) {
+  const controller = new AbortController();
+  const working = workUntil(controller.signal, context);
+  return {
+    stop() {
+      controller.abort();
+      return working;
+    },
+  };
+}

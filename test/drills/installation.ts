@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiClient } from '@prumo/dev/server/api-client';
 import { startRelease } from '@prumo/dev/server/release-process';
 import pg from 'pg';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFailed, onTestFinished } from 'vitest';
 import { foundCompany } from '../support/company';
 import { prepareSurroundings } from '../support/server';
 
@@ -14,6 +14,7 @@ export async function install(databaseOptions = {}) {
     clear,
   } = await prepareSurroundings(databaseOptions);
   const started = [];
+  onTestFailed(() => started.forEach((server) => console.log(server.output().slice(-3000))));
   onTestFinished(async () => {
     await Promise.all(started.map((server) => server.stop('SIGKILL')));
     await clear();

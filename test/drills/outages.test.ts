@@ -10,13 +10,15 @@ import { busyGate, install } from './installation';
 test('the server and its jobs recover by themselves when the database connections are cut', async () => {
   const installation = await install();
   const server = await installation.start();
-  const gate = await busyGate(server, 300);
+  const gate = await busyGate(server, 150);
   const database = await installation.connect();
-  await gate.burst(server, () =>
-    database.query(`select pg_terminate_backend(pid) from pg_stat_activity
+  for (let cuts = 0; cuts < 4; cuts++) {
+    await gate.burst(server, () =>
+      database.query(`select pg_terminate_backend(pid) from pg_stat_activity
       where datname = current_database() and pid <> pg_backend_pid()`),
-  );
-  await gate.expectNoneLost(database);
+    );
+    await gate.expectNoneLost(database);
+  }
 
   await gate.burst(server);
   await gate.expectWholeLedger(server);

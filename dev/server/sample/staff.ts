@@ -7,6 +7,7 @@ import { addDays } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import type { ApiClient } from '../api-client';
 import { enrolEmployee, enrolFounder, enrolTerminal } from '../enrol';
+import { badgeOfCastMember } from './badges';
 import {
   cast,
   emailOf,
@@ -58,10 +59,9 @@ export async function hireStaff(context: Context, origin: string, firstDay: Loca
         name,
         role,
         cpf: role === 'admin' ? sampleCompany.adminCpf : generateCpf(),
-        registration: String(101 + index),
+        ...badgeOfCastMember(index),
         email: login && emailOf(login),
         pin: SAMPLE_PIN,
-        nfcTagId: `04A1B2C3${101 + index}0`,
         hiredOn: addDays(firstDay, -90 - 130 * index),
         teamId: await records.team(shift),
         shiftId: await records.shift(shift),
