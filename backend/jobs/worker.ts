@@ -27,6 +27,9 @@ export const workerOptions = (context: Context): RunnerOptions => ({
 const startRunner = (context: Context) =>
   run({
     ...workerOptions(context),
+    // Only in batches does the queue retry recording a job's end. Otherwise a cut connection at
+    // that moment is an unhandled rejection, which ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: parseCronItems(
       jobs.flatMap(({ name, schedule, priority }) =>
         schedule ? { task: name, match: schedule, options: { jobKey: name, priority } } : [],
