@@ -9,7 +9,7 @@ export const homeTexts = defineTexts('home', {
   'state.on_break': { pt: 'Em intervalo', en: 'On a break' },
   'state.finished': { pt: 'Jornada encerrada', en: 'Done for the day' },
   nextPunch: { pt: 'Próxima marcação', en: 'Next punch' },
-  nothingPlanned: { pt: 'Sem marcação prevista', en: 'No punch planned' },
+  nothingPlanned: { pt: 'Sem horário previsto', en: 'No time planned' },
   'next.start': { pt: 'Entrada', en: 'Clock in' },
   'next.break_start': { pt: 'Intervalo', en: 'Break' },
   'next.break_end': { pt: 'Volta do intervalo', en: 'Back from the break' },

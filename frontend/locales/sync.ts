@@ -57,7 +57,7 @@ export const syncTexts = defineTexts('sync', {
     en: 'The punch is recorded without it.',
   },
   askCorrection: { pt: 'Solicitar correção', en: 'Request a correction' },
-  askAgain: { pt: 'Refazer a solicitação', en: 'Make the request again' },
+  askAgain: { pt: 'Editar e reenviar', en: 'Edit and resend' },
   dismiss: { pt: 'Dispensar', en: 'Dismiss' },
   dismissTitle: { pt: 'Dispensar este item?', en: 'Dismiss this item?' },
   dismissText: {

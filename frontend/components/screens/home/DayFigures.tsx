@@ -3,6 +3,8 @@ import { hasBalance } from '@prumo/core/rules/hours/plan/day-plan';
 import type { Outlook } from '@prumo/core/rules/hours/today/outlook';
 import { valueOn } from '@prumo/core/rules/versions';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
+import type { ComponentProps } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useOwnEmployeeId } from '../../../hooks/punch/useToday';
 import { useFormat } from '../../../hooks/useFormat';
 import { useScreens } from '../../../hooks/useScreens';
@@ -11,7 +13,14 @@ import { dayTexts } from '../../../locales/days';
 import { homeTexts } from '../../../locales/home';
 import { Figure } from '../../common/Fact';
 import { toneOfBalance } from '../../hours/Balance';
-import { Grid } from '../../layouts/Grid';
+import { Row } from '../../layouts/Stack';
+
+/** Two to a row on a phone, and an odd one takes the whole row. */
+const Tile = (props: ComponentProps<typeof Figure>) => (
+  <View style={{ flexGrow: 1, flexBasis: 150 * useWindowDimensions().fontScale }}>
+    <Figure {...props} />
+  </View>
+);
 
 export function DayFigures({
   outlook,
@@ -32,8 +41,8 @@ export function DayFigures({
   const usesBank = day.kind !== 'no_shift' && valueOn(timesheet.parameters, day.date).bankEnabled;
 
   return (
-    <Grid minColumnWidth={150}>
-      <Figure
+    <Row wrap gap={12} align="stretch">
+      <Tile
         label={days('worked')}
         value={formatDuration(workedMin)}
         caption={
@@ -44,7 +53,7 @@ export function DayFigures({
         onPress={openDay}
       />
       {hasBalance(day.kind) && (
-        <Figure
+        <Tile
           label={t('dayBalance')}
           value={formatBalance(balanceMin)}
           tone={underWay && balanceMin <= 0 ? undefined : toneOfBalance(balanceMin)}
@@ -53,10 +62,10 @@ export function DayFigures({
         />
       )}
       {leaveAt !== null && (
-        <Figure label={t('leaveAt')} value={format.time(leaveAt)} caption={t('leaveAtHint')} />
+        <Tile label={t('leaveAt')} value={format.time(leaveAt)} caption={t('leaveAtHint')} />
       )}
       {(usesBank || bank.balanceMin !== 0) && (
-        <Figure
+        <Tile
           label={days('bankMin')}
           value={formatBalance(bank.balanceMin)}
           tone={toneOfBalance(bank.balanceMin)}
@@ -68,6 +77,6 @@ export function DayFigures({
           onPress={() => screens.navigate('Bank')}
         />
       )}
-    </Grid>
+    </Row>
   );
 }

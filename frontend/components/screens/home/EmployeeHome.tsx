@@ -49,7 +49,7 @@ export function EmployeeHome() {
         <>
           {date > today.validThrough && <Callout tone="warning" text={t('stalePlan')} />}
           <TodaysPunches
-            day={outlook.day}
+            outlook={outlook}
             isToday={outlook.day.date === date}
             known={today.punches}
             unsentIds={unsentIds}

@@ -5,60 +5,41 @@ import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { dayTexts } from '../../../locales/days';
 import { homeTexts } from '../../../locales/home';
 import { Card } from '../../common/Card';
 import { Text } from '../../common/Text';
 import { Row, Stack } from '../../layouts/Stack';
 import { PunchButton } from '../punch/PunchButton';
 
-function NextPunch({
-  outlook: { state, day, nextPunch },
-  now,
-}: {
-  outlook: Outlook;
-  now: Instant;
-}) {
+function NextPunch({ next, now }: { next: Outlook['nextPunch']; now: Instant }) {
   const t = useTexts(homeTexts);
-  const days = useTexts(dayTexts);
   const format = useFormat();
   const { colors } = useAppTheme();
-  const at = nextPunch?.at;
-  const what = nextPunch ? t(`next.${nextPunch.kind}`) : t('nothingPlanned');
-  const date = format.dateOf(at ?? now);
-  const standing =
-    state === 'off' && day.kind !== 'work' ? days(`kind.${day.kind}`) : t(`state.${state}`);
+  const what = t(next ? `next.${next.kind}` : 'nothingPlanned');
+  const date = format.dateOf(next?.at ?? now);
   return (
-    <Stack gap={2} style={{ flexGrow: 2, flexBasis: 260 }}>
+    <>
       <Text variant="labelLarge" color={colors.onBrandMuted}>
-        {standing}
+        {t('nextPunch')}
+        {date !== format.dateOf(now) && ` · ${format.shortDate(date)}`}
       </Text>
       <Text variant="headlineSmall" color={colors.onBrand}>
-        {at ? t('atTime', { what, time: format.time(at) }) : what}
+        {next?.at ? t('atTime', { what, time: format.time(next.at) }) : what}
       </Text>
-      {nextPunch && (
-        <Text color={colors.onBrandMuted}>
-          {date === format.dateOf(now)
-            ? t('nextPunch')
-            : `${t('nextPunch')} · ${format.shortDate(date)}`}
-        </Text>
-      )}
-    </Stack>
+    </>
   );
 }
 
-/** The button is there from the first frame, whether or not the day has loaded. */
+/** The button is there from the first frame, and does not move when the day has loaded. */
 export function NextPunchCard({ outlook, now }: { outlook: Outlook | undefined; now: Instant }) {
   const t = useTexts(homeTexts);
   const screens = useScreens();
   return (
     <Card brand>
       <Row wrap gap={16}>
-        {outlook ? (
-          <NextPunch outlook={outlook} now={now} />
-        ) : (
-          <View style={{ flexGrow: 2, flexBasis: 260, height: 76 }} />
-        )}
+        <Stack gap={2} style={{ flexGrow: 2, flexBasis: 260, minHeight: 54 }}>
+          {outlook && <NextPunch next={outlook.nextPunch} now={now} />}
+        </Stack>
         <View style={{ flexGrow: 1, flexBasis: 240 }}>
           <PunchButton onBrand label={t('punch')} onPress={() => screens.navigate('Punch')} />
         </View>

@@ -1,7 +1,8 @@
 import clockAlert from '@iconify-icons/mdi/clock-alert-outline';
 import type { Punch } from '@prumo/core/contracts/punches';
-import type { Mark, SettledDay } from '@prumo/core/rules/hours/settled-day';
-import { View } from 'react-native';
+import type { Mark } from '@prumo/core/rules/hours/settled-day';
+import type { Outlook } from '@prumo/core/rules/hours/today/outlook';
+import { useWindowDimensions, View } from 'react-native';
 import { radii } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
@@ -12,6 +13,7 @@ import { homeTexts } from '../../../locales/home';
 import { Card } from '../../common/Card';
 import { Fact } from '../../common/Fact';
 import { Icon } from '../../common/Icon';
+import { Tag } from '../../common/Tag';
 import { Heading, Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
 import { directionAt, directionLooks, noteIcons, type Direction } from '../../hours/PunchChip';
@@ -25,14 +27,15 @@ function MarkTile({ mark, direction, note }: { mark: Mark; direction: Direction;
   const screens = useScreens();
   const time = useFormat().time(mark.at);
   const backgroundColor = useAppTheme().colors.surfaceVariant;
+  const { fontScale } = useWindowDimensions();
   const { icon, tone } = directionLooks[direction];
   const id = note === 'manual' ? null : mark.punchId;
   const tile = {
     'aria-label': [days(`mark.${direction}`), time, note && days(`note.${note}`)].join(' ').trim(),
     style: {
       flexGrow: 1,
-      minWidth: 66,
-      maxWidth: 120,
+      flexBasis: 66 * fontScale,
+      maxWidth: 120 * fontScale,
       paddingVertical: 8,
       alignItems: 'center',
       borderRadius: radii.field,
@@ -58,7 +61,7 @@ function MarkTile({ mark, direction, note }: { mark: Mark; direction: Direction;
 }
 
 interface Props {
-  day: SettledDay;
+  outlook: Outlook;
   /** A night shift's workday may have begun yesterday. */
   isToday: boolean;
   /** The recent punches that the server has told of. */
@@ -66,7 +69,7 @@ interface Props {
   unsentIds: string[];
 }
 
-export function TodaysPunches({ day, isToday, known, unsentIds }: Props) {
+export function TodaysPunches({ outlook: { day, state }, isToday, known, unsentIds }: Props) {
   const t = useTexts(homeTexts);
   const days = useTexts(dayTexts);
   const format = useFormat();
@@ -79,9 +82,17 @@ export function TodaysPunches({ day, isToday, known, unsentIds }: Props) {
 
   return (
     <Card>
-      <Heading>
-        {isToday ? t('todaysPunches') : t('punchesOf', { date: format.dayAndMonth(day.date) })}
-      </Heading>
+      <Row wrap justify="space-between">
+        <Heading>
+          {isToday ? t('todaysPunches') : t('punchesOf', { date: format.dayAndMonth(day.date) })}
+        </Heading>
+        <Tag
+          tone={state === 'working' ? 'success' : 'neutral'}
+          label={
+            state === 'off' && day.kind !== 'work' ? days(`kind.${day.kind}`) : t(`state.${state}`)
+          }
+        />
+      </Row>
       <Row wrap gap={6}>
         {day.marks.length === 0 && <Text tone="neutral">{t('noPunches')}</Text>}
         {day.marks.map((mark, index) => (

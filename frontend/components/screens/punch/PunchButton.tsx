@@ -1,5 +1,5 @@
-import fingerprint from '@iconify-icons/mdi/fingerprint';
 import { ActivityIndicator } from 'react-native';
+import { screenIcons } from '../../../constants/screen-icons';
 import { radii } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { Icon } from '../../common/Icon';
@@ -40,7 +40,7 @@ export function PunchButton({ label, onPress, busy, onBrand }: Props) {
       {busy ? (
         <ActivityIndicator aria-hidden color={ink} />
       ) : (
-        <Icon icon={fingerprint} size={30} color={ink} />
+        <Icon icon={screenIcons.Punch} size={28} color={ink} />
       )}
       <Text variant="titleLarge" color={ink}>
         {label}

@@ -14,13 +14,11 @@ export function SyncScreen() {
   function remedyFor(item: OutboxItem) {
     if (item.kind === 'punch') return <CorrectionButton at={item.at} />;
     if (item.kind !== 'request') return null;
-    const { type, date, times, employeeId } = item.payload;
-    const again = { type, date, time: times?.join(), employeeId: employeeId ?? undefined };
     return (
       <Button
         mode="outlined"
         label={t('askAgain')}
-        onPress={() => screens.navigate('NewRequest', again)}
+        onPress={() => screens.navigate('NewRequest', { draftId: item.id })}
       />
     );
   }

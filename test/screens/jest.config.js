@@ -1,0 +1,27 @@
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+
+/** Packages that ship only ES modules or untranspiled source, beyond those that the preset knows. */
+const ALSO_TRANSFORMED = '@iconify-icons|@noble|@hookform|uqr';
+
+function projectFor(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [ignored, ...alsoIgnored] = preset.transformIgnorePatterns;
+  const [transformer, options] = preset.transform['\\.[jt]sx?$'];
+  return {
+    ...preset,
+    rootDir: import.meta.dirname,
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: {
+      ...preset.transform,
+      // Metro needs no Babel configuration, so there is none for Jest to find.
+      '\\.[jt]sx?$': [transformer, { ...options, presets: ['babel-preset-expo'] }],
+    },
+    transformIgnorePatterns: [ignored.replace('(?!(', `(?!(${ALSO_TRANSFORMED}|`), ...alsoIgnored],
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['./support/native-modules.ts'],
+  };
+}
+
+export default { projects: ['ios', 'android'].map(projectFor), testTimeout: 180_000 };

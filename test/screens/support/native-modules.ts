@@ -1,0 +1,67 @@
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {
+    linkingUri: 'prumo://',
+    expoConfig: { scheme: 'prumo', extra: { serverUrl: 'https://prumo.example' } },
+  },
+}));
+
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));
+
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: jest.fn(),
+}));
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});
+
+jest.mock('expo-sqlite', () => ({
+  async openDatabaseAsync() {
+    const database = new (jest.requireActual('node-sqlite3-wasm').Database)();
+    return {
+      getAllAsync: async (statement, params) => database.all(statement, params),
+      runAsync: async (statement, params) => database.run(statement, params),
+      execAsync: async (script) => database.exec(script),
+    };
+  },
+}));
+
+jest.mock('expo-file-system', () => {
+  const contents = new Map();
+  class File {
+    constructor(...parts) {
+      this.uri = parts.join('/');
+    }
+    create = () => contents.set(this.uri, Buffer.alloc(0));
+    write = (content, options) => contents.set(this.uri, Buffer.from(content, options?.encoding));
+    bytes = async () => contents.get(this.uri);
+    delete = () => contents.delete(this.uri);
+  }
+  return { File, Paths: { cache: 'file:///cache' } };
+});
+
+// The phone's own FormData, which takes a file by its address.
+globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
