@@ -17,7 +17,7 @@ const pt = {
   payable50: 'Crédito a pagar a 50%',
   payable100: 'Crédito a pagar a 100%',
   provisional: 'O último dia ainda não terminou: os valores podem mudar.',
-  incomplete: 'Dias com marcação faltando, fora destes totais',
+  incomplete: 'Dias com marcação faltando, fora do saldo',
   pending: 'Solicitações ainda sem resposta',
 };
 
@@ -35,7 +35,7 @@ const en: typeof pt = {
   payable50: 'Credit to pay at 50%',
   payable100: 'Credit to pay at 100%',
   provisional: 'The last day is not over yet, so these figures can change.',
-  incomplete: 'Days with a missing punch, left out of these totals',
+  incomplete: 'Days with a missing punch, left out of the balance',
   pending: 'Requests still to be answered',
 };
 

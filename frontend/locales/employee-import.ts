@@ -81,6 +81,7 @@ export const importTexts = defineTexts('employee-import', {
   'outcome.unchanged_other': { pt: 'Sem mudança', en: 'Unchanged' },
   'outcome.refused_one': { pt: 'Recusado', en: 'Refused' },
   'outcome.refused_other': { pt: 'Recusados', en: 'Refused' },
+  noRows: { pt: 'Nenhuma linha neste grupo.', en: 'No rows in this group.' },
   row: { pt: 'Linha {{row}}', en: 'Row {{row}}' },
   noName: { pt: 'Sem nome', en: 'No name' },
   blank: { pt: '(vazio)', en: '(empty)' },

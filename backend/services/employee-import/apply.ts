@@ -12,6 +12,7 @@ import { openingDateOf } from './plan/checks';
 import type { Named } from './plan/directory';
 import type { Plan } from './plan/plan';
 import type { Setting, Step } from './plan/step';
+import { writeInTurns } from './turns';
 import { updatePeople, type Edit } from './update-people';
 
 const OPENING_REASON = {
@@ -90,12 +91,15 @@ export async function applyPlan(tx: Transaction, setting: Setting, plan: Plan, i
   );
   // Edits go first, since a newcomer may take a value that somebody gives up.
   const edited = await updatePeople(tx, setting, accepted.filter(isEdit));
-  const added = await insertEmployees(context, tx, actor, accepted.flatMap(newEmployeeOf));
-  await postBankEntries(
-    tx,
-    actor,
-    accepted.flatMap((step) => openingEntryOf(step, setting)),
-  );
+  const added = await writeInTurns(accepted, async (steps) => {
+    const records = await insertEmployees(context, tx, actor, steps.flatMap(newEmployeeOf));
+    await postBankEntries(
+      tx,
+      actor,
+      steps.flatMap((step) => openingEntryOf(step, setting)),
+    );
+    return records;
+  });
   const invited = invite ? await inviteEmployees(tx, actor, plan.invitableIds) : 0;
   await appendRecords(tx, actor, [...edited, ...added]);
   return invited;

@@ -10,3 +10,17 @@ export async function mapInTurns<Item, Result>(items: Item[], work: (item: Item)
   }
   return results;
 }
+
+const ROWS_PER_WRITE = 1000;
+
+/** Writes in parts, since preparing the rows of one huge statement would hold up the other calls. */
+export async function writeInTurns<Item, Result>(
+  items: Item[],
+  write: (part: Item[]) => Promise<Result[]>,
+) {
+  const results: Result[] = [];
+  for (let start = 0; start < items.length; start += ROWS_PER_WRITE) {
+    results.push(...(await write(items.slice(start, start + ROWS_PER_WRITE))));
+  }
+  return results;
+}

@@ -9,6 +9,7 @@ import {
   SITE,
   STANDARD_SHIFT,
 } from '../../support/company';
+import { tokenIn } from '../../support/inbox';
 import { useServer } from '../../support/use-server';
 
 const server = await useServer();
@@ -64,8 +65,7 @@ describe('an admin who is not an employee', () => {
       email,
       cpf: generateCpf(),
     });
-    const [{ text }] = await server.mailTo(email);
-    const token = /token=([\w-]+)/.exec(text)[1];
+    const token = tokenIn((await server.mailTo(email))[0]);
     const accept = async () =>
       new ApiClient(
         server.origin,

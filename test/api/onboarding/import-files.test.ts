@@ -188,6 +188,13 @@ async function workbookWithSheet(rewrite) {
   return Buffer.from(zipSync({ ...parts, [path]: sheet }, { level: 1 }));
 }
 
+test('a workbook’s failed formula is refused, not taken for an empty cell', async () => {
+  const file = await workbookWithSheet((xml) =>
+    xml.replace(/<c r="E2".*?<\/c>/, '<c r="E2" t="e"><v>#N/A</v></c>'),
+  );
+  expect((await preview(file)).rows[0].problems).toMatchObject([{ field: 'team', value: '#N/A' }]);
+});
+
 const FARTHEST_CELL = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
 
 test.each([

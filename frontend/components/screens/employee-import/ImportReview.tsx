@@ -103,15 +103,46 @@ function Confirmation({ importing, current: { report } }: Props) {
   );
 }
 
+interface TabsProps {
+  report: ImportReport;
+  shown: ImportOutcome | undefined;
+  onShow: (outcome: ImportOutcome) => void;
+}
+
+function OutcomeTabs({ report, shown, onShow }: TabsProps) {
+  const t = useTexts(importTexts);
+  const format = useFormat();
+  return (
+    <View role="radiogroup" aria-label={t('show')}>
+      <Grid minColumnWidth={150} gap={8}>
+        {importOutcomes.map((outcome) => (
+          <Card
+            key={outcome}
+            role="radio"
+            aria-checked={outcome === shown}
+            selected={outcome === shown}
+            onPress={() => onShow(outcome)}
+            style={{ flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 }}
+          >
+            <Icon {...outcomeLooks[outcome]} />
+            <Stack fill gap={0}>
+              <Text variant="titleLarge">{format.number(report[outcome])}</Text>
+              <Text tone="neutral">{t(`outcome.${outcome}`, { count: report[outcome] })}</Text>
+            </Stack>
+          </Card>
+        ))}
+      </Grid>
+    </View>
+  );
+}
+
 /** The preview, and then the result, of one file. */
 export function ImportReview({ importing, current }: Props) {
   const t = useTexts(importTexts);
-  const format = useFormat();
   const { report, file } = current;
   const [chosen, setChosen] = useState<ImportOutcome>();
-  const shown = [chosen, 'refused' as const, ...importOutcomes].find(
-    (outcome) => outcome && report[outcome] > 0,
-  );
+  const shown =
+    chosen ?? ['refused' as const, ...importOutcomes].find((outcome) => report[outcome] > 0);
   const rows = useMemo(
     () => report.rows.filter(({ outcome }) => outcome === shown),
     [report, shown],
@@ -135,28 +166,7 @@ export function ImportReview({ importing, current }: Props) {
       <Callout tone="warning" text={report.obstacle} />
       {report.dryRun && <ImportQuestions current={current} onAnswer={importing.answer} />}
       <Notes report={report} />
-      {shown && (
-        <View role="radiogroup" aria-label={t('show')}>
-          <Grid minColumnWidth={150} gap={8}>
-            {importOutcomes.map((outcome) => (
-              <Card
-                key={outcome}
-                role="radio"
-                aria-checked={outcome === shown}
-                selected={outcome === shown}
-                onPress={() => setChosen(outcome)}
-                style={{ flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 }}
-              >
-                <Icon {...outcomeLooks[outcome]} />
-                <Stack fill gap={0}>
-                  <Text variant="titleLarge">{format.number(report[outcome])}</Text>
-                  <Text tone="neutral">{t(`outcome.${outcome}`, { count: report[outcome] })}</Text>
-                </Stack>
-              </Card>
-            ))}
-          </Grid>
-        </View>
-      )}
+      {report.rows.length > 0 && <OutcomeTabs report={report} shown={shown} onShow={setChosen} />}
     </>
   );
   return (
@@ -164,7 +174,11 @@ export function ImportReview({ importing, current }: Props) {
       <PagedList
         list={{ data: rows, error: null, refetch: () => undefined }}
         header={header}
-        empty={<View />}
+        empty={
+          <Text center tone="neutral">
+            {report.obstacle ? null : t('noRows')}
+          </Text>
+        }
         keyOf={({ row }) => String(row)}
         renderItem={(row) => <ImportRowCard {...row} />}
       />
