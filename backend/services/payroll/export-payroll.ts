@@ -41,7 +41,7 @@ export async function downloadPayroll(
   return {
     filename: `${fileName}.${isCsv ? 'csv' : 'txt'}`,
     contentType: `text/${isCsv ? 'csv' : 'plain'}; charset=us-ascii`,
-    content: Buffer.from(lines.map((line) => `${line}\r\n`).join('')),
+    content: Buffer.from(lines.map((cells) => `${cells.join(layout.separator)}\r\n`).join('')),
     headers: { 'x-provisional': String(run.provisional) },
   };
 }

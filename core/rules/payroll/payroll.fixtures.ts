@@ -32,7 +32,10 @@ export function january(layout, people, { codes = {}, ...settings } = {}) {
       people,
     },
   });
-  return { lines, problems: problems.map((problem) => describePayrollProblem(problem, 'en')) };
+  return {
+    lines: lines.map((cells) => cells.join(layout.separator)),
+    problems: problems.map((problem) => describePayrollProblem(problem, 'en')),
+  };
 }
 
 export const column = (field, details = {}) => ({

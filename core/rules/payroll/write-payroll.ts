@@ -6,8 +6,8 @@ import type { PayrollProblem } from './problems';
 import { itemsByCode } from './settings';
 
 export interface WrittenPayroll {
-  /** A value that could not be written shows as question marks, for the preview. */
-  lines: string[];
+  /** Each line's columns. One that could not be written has question marks, for the preview. */
+  lines: string[][];
   /** With any, the lines must not be handed to payroll. */
   problems: PayrollProblem[];
 }
@@ -38,7 +38,7 @@ const naming = (code: PayrollProblem['code'], items: PayItem[]): PayrollProblem[
 export function writePayroll(file: PayrollFile): WrittenPayroll {
   const { layout, settings, run } = file;
   const groups = itemsByCode(settings);
-  const lines = layout.firstLine ? [layout.firstLine] : [];
+  const lines = layout.firstLine ? [[layout.firstLine]] : [];
   const problems = new Map<string, PayrollProblem>();
   const withoutCode = new Set<PayItem>();
   const codeOwners = new Map<string, PaidPerson>();
@@ -66,7 +66,7 @@ export function writePayroll(file: PayrollFile): WrittenPayroll {
         else if (column.field === 'employeeCode') claim(cell, entry.person);
         return typeof cell === 'string' ? cell : '?'.repeat(column.width ?? 1);
       });
-      lines.push(cells.join(layout.separator));
+      lines.push(cells);
     });
 
   const uncoded = payItems.filter((item) => withoutCode.has(item));

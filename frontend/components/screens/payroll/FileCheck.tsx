@@ -69,7 +69,7 @@ export function FileCheck({ layout, settings, totals, teamId, payDate }: Props) 
         </Callout>
       )}
       {totals.incompleteDays.length > 0 && <IncompleteDays days={totals.incompleteDays} />}
-      <FileLines lines={lines} />
+      <FileLines lines={lines} separator={layout.separator} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { Platform, ScrollView } from 'react-native';
+import { Text as NativeText, Platform, ScrollView } from 'react-native';
 import { radii } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
@@ -11,11 +11,12 @@ const LINES_SHOWN = 10;
 
 const fontFamily = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
-/** The start of a file, in characters of one width so that its columns line up. */
-export function FileLines({ lines }: { lines: string[] }) {
+/** The start of a file, in characters of one width, with every other column in blue. */
+export function FileLines({ lines, separator }: { lines: string[][]; separator: string }) {
   const t = useTexts(payrollTexts);
   const format = useFormat();
-  const backgroundColor = useAppTheme().colors.surfaceVariant;
+  const { surfaceVariant: backgroundColor, primary } = useAppTheme().colors;
+  const shaded = { color: primary };
   return (
     <Stack gap={6}>
       <Row wrap justify="space-between">
@@ -36,7 +37,14 @@ export function FileLines({ lines }: { lines: string[] }) {
           contentContainerStyle={{ padding: 12 }}
         >
           <Text selectable style={{ fontFamily, fontSize: 13, flexShrink: 0 }}>
-            {lines.slice(0, LINES_SHOWN).join('\n')}
+            {lines.slice(0, LINES_SHOWN).map((cells, line) =>
+              cells.map((cell, column) => (
+                <NativeText key={column} style={column % 2 === 1 && shaded}>
+                  {column > 0 ? separator : line > 0 && '\n'}
+                  {cell}
+                </NativeText>
+              )),
+            )}
           </Text>
         </ScrollView>
       )}

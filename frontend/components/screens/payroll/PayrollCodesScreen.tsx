@@ -38,14 +38,12 @@ function ItemCode({ form, item }: Props & { item: PayItem }) {
   const name = payItemNames[item][usePreferences((preferences) => preferences.language)];
   return (
     <Row gap={0} align="flex-start">
-      <Stack style={{ paddingTop: 4 }}>
-        <CheckboxField
-          labelHidden
-          form={form}
-          name={`items.${item}.sent`}
-          label={t('send', { item: name })}
-        />
-      </Stack>
+      <CheckboxField
+        labelHidden
+        form={form}
+        name={`items.${item}.sent`}
+        label={t('send', { item: name })}
+      />
       <Stack fill>
         <TextField form={form} name={`items.${item}.code`} label={name} autoCorrect={false} />
       </Stack>

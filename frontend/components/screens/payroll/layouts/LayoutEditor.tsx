@@ -3,6 +3,7 @@ import { decimalMarks, lineKinds, separators } from '@prumo/core/rules/payroll/l
 import { presets, starterLayout } from '@prumo/core/rules/payroll/presets';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useLayout } from '../../../../hooks/useLayout';
 import { useTexts } from '../../../../hooks/useTexts';
 import { payrollTexts } from '../../../../locales/payroll';
 import { layoutTexts } from '../../../../locales/payroll-layouts';
@@ -94,15 +95,22 @@ function LayoutFields({ form, isNew }: { form: LayoutForm; isNew: boolean }) {
 }
 
 export function LayoutEditor() {
+  // On a phone, a pinned preview and the keyboard together would leave no room for the fields.
+  const pinsPreview = useLayout().wide;
   return (
     <RecordEditor
       endpoints={payrollLayoutEndpoints}
       schema={customLayoutFields}
       newTitle={useTexts(layoutTexts)('add')}
       valuesOf={(layout) => layout ?? { name: '', definition: starterLayout }}
-      renderPinned={(form) => <LayoutPreview form={form} />}
+      renderPinned={(form) => pinsPreview && <LayoutPreview form={form} />}
     >
-      {(form, layout) => <LayoutFields form={form} isNew={!layout} />}
+      {(form, layout) => (
+        <>
+          <LayoutFields form={form} isNew={!layout} />
+          {!pinsPreview && <LayoutPreview form={form} />}
+        </>
+      )}
     </RecordEditor>
   );
 }

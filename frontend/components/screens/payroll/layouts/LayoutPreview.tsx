@@ -30,7 +30,7 @@ export function LayoutPreview({ form }: { form: LayoutForm }) {
       hint={t('example')}
       error={problems[0] && describePayrollProblem(problems[0], language)}
     >
-      <FileLines lines={lines} />
+      <FileLines lines={lines} separator={layout.separator} />
     </InputFrame>
   );
 }
