@@ -1,11 +1,11 @@
 import * as z from 'zod';
-import { endpoint } from './endpoint';
+import { endpoint, type Answer } from './endpoint';
 import { progressQuery } from './inspection';
 
 export const auditChecks = ['nsr_run', 'hash_chain', 'fiscal_chain', 'fiscal_records'] as const;
 export type AuditCheck = (typeof auditChecks)[number];
 
-export const ledgerFaults = ['missing', 'repeated', 'altered', 'tail_cut', 'past_head'] as const;
+const ledgerFaults = ['missing', 'repeated', 'altered', 'tail_cut', 'past_head'] as const;
 
 const ledgerBreak = z.object({
   check: z.enum(auditChecks),
@@ -43,6 +43,8 @@ export const getAudit = endpoint({
   }),
 });
 
+export type Audit = Answer<typeof getAudit>;
+
 const certificate = z.object({
   subject: z.string(),
   issuer: z.string(),
@@ -53,12 +55,21 @@ const certificate = z.object({
 });
 export type CertificateFacts = z.infer<typeof certificate>;
 
+export const complianceGaps = [
+  'unsigned',
+  'untrusted_certificate',
+  'unregistered',
+  'no_developer',
+] as const;
+
 export const getCompliance = endpoint({
   method: 'GET',
   path: '/compliance',
   summary: 'What the operator has set for Portaria 671',
   access: 'exports:team',
   response: z.object({
+    /** What keeps receipts and files from meeting it. */
+    gaps: z.array(z.enum(complianceGaps)),
     programVersion: z.string(),
     inpiNumber: z.string().nullable(),
     developer: z.object({ name: z.string(), taxId: z.string(), email: z.string() }).nullable(),
@@ -67,3 +78,5 @@ export const getCompliance = endpoint({
       .nullable(),
   }),
 });
+
+export type Compliance = Answer<typeof getCompliance>;

@@ -25,9 +25,9 @@ export const progressQuery = {
 const companyQuery = inspectionRange.safeExtend(progressQuery);
 export type InspectionQuery = z.output<typeof companyQuery>;
 
-const peopleQuery = companyQuery.safeExtend({
-  teamId: field.id.optional(),
-  employeeId: field.id.optional(),
+export const peopleQuery = companyQuery.safeExtend({
+  teamId: field.clearable(field.id),
+  employeeId: field.clearable(field.id),
 });
 export type PeopleExportQuery = z.output<typeof peopleQuery>;
 

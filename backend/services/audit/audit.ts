@@ -1,5 +1,4 @@
-import type { getAudit, LedgerBreak } from '@prumo/core/contracts/compliance';
-import type { Answer } from '@prumo/core/contracts/endpoint';
+import type { Audit, LedgerBreak } from '@prumo/core/contracts/compliance';
 import { isoOf } from '@prumo/core/time/zone';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
@@ -79,7 +78,7 @@ export async function auditLedger(
   context: Context,
   actor: Actor,
   progressId?: string,
-): Promise<Answer<typeof getAudit>> {
+): Promise<Audit> {
   const { db } = context;
   const { companyId } = actor;
   const report = await trackProgress(context, actor, progressId);

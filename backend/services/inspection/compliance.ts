@@ -1,11 +1,8 @@
-import type { getCompliance } from '@prumo/core/contracts/compliance';
-import type { Answer } from '@prumo/core/contracts/endpoint';
+import { complianceGaps, type Compliance } from '@prumo/core/contracts/compliance';
 import { DAY_MS } from '@prumo/core/time/units';
 import manifest from '../../../package.json' with { type: 'json' };
 import type { Context } from '../context';
 import { activeSigner } from '../signing/active-signer';
-
-type Compliance = Answer<typeof getCompliance>;
 
 const RENEWAL_NOTICE_DAYS = 30;
 
@@ -27,10 +24,20 @@ export function describeCompliance(context: Context): Compliance {
     DEVELOPER_TAX_ID: taxId,
     DEVELOPER_EMAIL: email,
   } = context.settings;
+  const developer = name && taxId && email ? { name, taxId, email } : null;
+  const inpiNumber = context.settings.INPI_NUMBER ?? null;
+  const signer = activeSigner(context);
+  const isGap = {
+    unsigned: !signer,
+    untrusted_certificate: signer?.certificate.icpBrasil === false,
+    unregistered: !inpiNumber,
+    no_developer: !developer,
+  };
   return {
+    gaps: complianceGaps.filter((gap) => isGap[gap]),
     programVersion: manifest.version,
-    inpiNumber: context.settings.INPI_NUMBER ?? null,
-    developer: name && taxId && email ? { name, taxId, email } : null,
+    inpiNumber,
+    developer,
     certificate: certificateOf(context),
   };
 }

@@ -41,16 +41,16 @@ export async function* withSignature(context: Context, { name, content }: Stream
   yield { name: `${name}.p7s`, content: await signer.sign(digest.digest(), signedAt) };
 }
 
+const gapNotes = {
+  unsigned: 'Estes arquivos não têm assinatura digital: falta um certificado válido.',
+  untrusted_certificate: 'O certificado das assinaturas não é da ICP-Brasil.',
+  unregistered: 'O programa não tem registro no INPI. O campo foi preenchido com zeros.',
+  no_developer: 'O desenvolvedor não foi informado. O CNPJ dele foi preenchido com zeros.',
+};
+
 /** A note for whoever opens the zip, when the operator has not set all that the law asks for. */
 export function noticeOfGaps(context: Context): ExportFile[] {
-  const { inpiNumber, developer } = describeCompliance(context);
-  const certificate = activeSigner(context)?.certificate;
-  const gaps = [
-    !certificate && 'Estes arquivos não têm assinatura digital: falta um certificado válido.',
-    certificate?.icpBrasil === false && 'O certificado das assinaturas não é da ICP-Brasil.',
-    !inpiNumber && 'O programa não tem registro no INPI. O campo foi preenchido com zeros.',
-    !developer && 'O desenvolvedor não foi informado. O CNPJ dele foi preenchido com zeros.',
-  ].filter(Boolean);
+  const gaps = describeCompliance(context).gaps.map((gap) => gapNotes[gap]);
   if (gaps.length === 0) return [];
   return [{ name: 'AVISO.txt', content: Buffer.from(`${gaps.join('\r\n')}\r\n`) }];
 }

@@ -7,8 +7,10 @@ import type { TemplateData, TemplateName } from './templates';
 /** One core is left to the request loop. */
 export const PDF_THREADS = Math.min(4, Math.max(1, availableParallelism() - 1));
 
+const { filename, execArgv } = threadBeside(import.meta.url, 'pdf-thread');
+
 const threads = new Piscina<object, Uint8Array>({
-  ...threadBeside(import.meta.url, 'pdf-thread'),
+  execArgv,
   minThreads: 0,
   maxThreads: PDF_THREADS,
   idleTimeout: 300_000,
@@ -22,5 +24,6 @@ export async function renderPdf<Name extends TemplateName>(
   data: TemplateData<Name>,
   space?: SignatureSpace,
 ): Promise<Buffer> {
-  return Buffer.from(await threads.run({ template, data, space }));
+  // Named for each task, a file that cannot be loaded fails that task and not the whole process.
+  return Buffer.from(await threads.run({ template, data, space }, { filename }));
 }

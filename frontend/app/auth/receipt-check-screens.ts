@@ -1,3 +1,5 @@
+import { RECEIPT_CHECK_PATH } from '@prumo/core/contracts/receipts';
+import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
 
 declare global {
@@ -6,4 +8,12 @@ declare global {
   }
 }
 
-export const receiptCheckScreens: ScreenDefinition[] = [];
+const check = () => import('../../components/screens/inspection/ReceiptCheckScreen');
+
+export const receiptCheckScreens: ScreenDefinition[] = [
+  {
+    name: 'CheckReceipt',
+    path: `${RECEIPT_CHECK_PATH}/:code`,
+    component: onDemand(check, 'ReceiptCheckScreen'),
+  },
+];

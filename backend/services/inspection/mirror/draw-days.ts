@@ -61,7 +61,7 @@ function drawRow(pdf: Pdf, { cells, note, font, color = ink.text, ground }: Row)
   if (turnPageFor(pdf, height)) drawRow(pdf, heading);
 
   const top = pdf.y;
-  if (ground) pdf.rect(LEFT, top, WIDTH, height).fill(ground);
+  if (ground) drawRule(pdf.rect(LEFT, top, WIDTH, height).fill(ground), top);
   pdf.font(font ?? 'regular', FONT_SIZE).fillColor(color);
   let left = LEFT;
   for (const [index, { width, isFigure }] of columns.entries()) {

@@ -57,10 +57,10 @@ function drawSummary(pdf: Pdf, { bankOpeningMin, bankClosingMin }: MirrorSheet, 
     ['Saldo final', formatBalance(bankClosingMin)],
   ]);
   drawFacts(pdf, [
-    ['Em folha: extras a 50%', formatDuration(totals.payrollOvertime50Min)],
-    ['Extras a 100%', formatDuration(totals.payrollOvertime100Min)],
-    ['Atrasos e saídas antecipadas', formatDuration(totals.payrollDeficitMin)],
-    ['Faltas', formatDuration(totals.payrollAbsenceMin)],
+    ['Extras a pagar em folha, a 50%', formatDuration(totals.payrollOvertime50Min)],
+    ['Extras a pagar em folha, a 100%', formatDuration(totals.payrollOvertime100Min)],
+    ['Atrasos a descontar em folha', formatDuration(totals.payrollDeficitMin)],
+    ['Faltas a descontar em folha', formatDuration(totals.payrollAbsenceMin)],
   ]);
 }
 
