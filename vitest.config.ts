@@ -1,5 +1,12 @@
 import { defineConfig } from 'vitest/config';
 
+const withServers = {
+  globalSetup: ['test/support/template-database.ts', 'test/support/release-build.ts'],
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 30_000 } },
+};
+
 export default defineConfig({
   test: {
     projects: [
@@ -12,17 +19,16 @@ export default defineConfig({
       },
       {
         test: {
+          ...withServers,
           name: 'integration',
           include: ['test/**/*.test.ts'],
-          exclude: ['test/screens/**', '**/node_modules/**'],
-          globalSetup: ['test/support/template-database.ts', 'test/support/release-build.ts'],
+          exclude: ['test/{screens,operations}/**', '**/node_modules/**'],
           // Each file has its own database and server, so files can share loaded modules.
           isolate: false,
-          testTimeout: 120_000,
-          hookTimeout: 120_000,
-          expect: { poll: { timeout: 30_000 } },
         },
       },
+      // These need the system programs that .ci/run installs, so `npm test` leaves them out.
+      { test: { ...withServers, name: 'operations', include: ['test/operations/*.test.ts'] } },
     ],
   },
 });

@@ -1,7 +1,7 @@
 import type { CallInput, Endpoint } from '@prumo/core/contracts/endpoint';
 import { useMutation } from '@tanstack/react-query';
 import { parse } from 'content-disposition';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { send } from '../services/api/client';
 import { Unreachable } from '../services/api/errors';
 import { explainError } from '../services/api/explain-error';
@@ -17,10 +17,13 @@ export function useDownload<E extends Endpoint>(
   { showsError = false, handOver = handOverFile } = {},
 ) {
   const [receivedBytes, setReceivedBytes] = useState(0);
-  const { mutate, isPending, error } = useMutation({
+  const running = useRef<AbortController>(null);
+  const { mutate, isPending, error, reset } = useMutation({
     async mutationFn(input: CallInput<E>) {
       setReceivedBytes(0);
+      running.current = new AbortController();
       const { data, headers } = await send(endpoint, input, {
+        signal: running.current.signal,
         responseType: 'arraybuffer',
         onDownloadProgress: ({ loaded }) => setReceivedBytes(loaded),
       });
@@ -34,5 +37,14 @@ export function useDownload<E extends Endpoint>(
     },
     onError: (failure) => showsError || notify(explainError(failure), 'danger'),
   });
-  return { start: (input: CallInput<E>) => mutate(input), busy: isPending, receivedBytes, error };
+  return {
+    start: (input: CallInput<E>) => mutate(input),
+    busy: isPending,
+    receivedBytes,
+    error,
+    cancel: () => {
+      running.current?.abort();
+      reset();
+    },
+  };
 }

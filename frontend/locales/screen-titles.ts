@@ -45,7 +45,7 @@ export const screenTitles = defineTexts('screen-titles', {
 
   Employees: { pt: 'Colaboradores', en: 'Employees' },
   EmployeeEditor: { pt: 'Colaborador', en: 'Employee' },
-  EmployeeImport: { pt: 'Importar colaboradores', en: 'Import employees' },
+  EmployeeImport: { pt: 'Importar planilha', en: 'Import staff' },
   FinalStatement: { pt: 'Demonstrativo final', en: 'Final statement' },
   Teams: { pt: 'Equipes', en: 'Teams' },
   TeamEditor: { pt: 'Equipe', en: 'Team' },
