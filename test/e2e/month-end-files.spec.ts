@@ -21,7 +21,7 @@ test('from the overtime report to a payroll file in a layout of one’s own', as
   await signIn(page, office.adminEmail, '/reports?kind=overtime&month=2027-03');
 
   await expect(
-    page.getByRole('img', { name: 'at most 01:50, on 31 Mar' }).locator('path'),
+    page.getByRole('img', { name: 'at most 01:50, on 31 Mar' }).locator('rect'),
   ).toBeVisible();
   await button(page, 'Sort by Total overtime').click();
   await expect(page.getByRole('button', { name: /^(Ana|Bia),/ })).toHaveText([

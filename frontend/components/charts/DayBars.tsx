@@ -1,8 +1,7 @@
 import Svg from 'react-native-svg';
 import { VictoryAxis } from 'victory-native/lib/components/victory-axis';
 import { VictoryBar } from 'victory-native/lib/components/victory-bar';
-import { fontFamilies } from '../../constants/theme';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { Bar, GridLine, LABEL_SIZE, Nothing, TickLabel } from './shapes';
 
 export interface BarSeries {
   /** One for each label. */
@@ -20,7 +19,6 @@ interface Props {
   height: number;
 }
 
-const padding = { top: 12, right: 4, bottom: 26, left: 46 };
 const LABEL_WIDTH = 22;
 
 function stacked(series: BarSeries[]) {
@@ -33,51 +31,56 @@ function stacked(series: BarSeries[]) {
   );
 }
 
+const bareAxis = {
+  crossAxis: false,
+  axisComponent: <Nothing />,
+  tickComponent: <Nothing />,
+  gridComponent: <Nothing />,
+  tickLabelComponent: <TickLabel />,
+};
+
 export function DayBars({ labels, series, tickText, width, height }: Props) {
-  const { colors } = useAppTheme();
   const bars = stacked(series);
   const ends = bars.flat().map(({ y }) => y);
-  const slot = (width - padding.left - padding.right) / labels.length;
+  const [lowest, highest] = [Math.min(0, ...ends), Math.max(1, ...ends)];
+  const widestTick = tickText(Math.ceil(Math.max(highest, -lowest)));
+  const left = (widestTick.length + 2) * LABEL_SIZE * 0.6 + 6;
+  const padding = { top: 12, right: 4, bottom: 26, left };
+  const slot = (width - left - padding.right) / labels.length;
   const everyNth = Math.ceil(LABEL_WIDTH / slot);
   const domain: Record<'x' | 'y', [number, number]> = {
     x: [-0.5, labels.length - 0.5],
-    y: [Math.min(0, ...ends) * 1.05, Math.max(1, ...ends) * 1.05],
+    y: [lowest * 1.05, highest * 1.05],
   };
   // Drawn without Victory's container, which would take the touches that scroll the page.
   const frame = { width, height, padding, domain, standalone: false };
-  const tickLabels = {
-    fill: colors.onSurfaceVariant,
-    fontFamily: fontFamilies.regular,
-    fontSize: 12,
-    padding: 6,
-  };
 
   return (
     <Svg aria-hidden width={width} height={height}>
       <VictoryAxis
         {...frame}
+        {...bareAxis}
         dependentAxis
-        crossAxis={false}
-        offsetX={padding.left}
+        offsetX={left}
         tickCount={4}
         tickFormat={tickText}
-        style={{ axis: { stroke: 'none' }, grid: { stroke: colors.outlineVariant }, tickLabels }}
+        gridComponent={<GridLine />}
+        style={{ grid: { stroke: 'currentColor' }, tickLabels: { padding: 6 } }}
       />
       <VictoryAxis
         {...frame}
-        crossAxis={false}
+        {...bareAxis}
         offsetY={padding.bottom}
         tickValues={labels.map((_, x) => x).filter((x) => x % everyNth === 0)}
         tickFormat={(x: number) => labels[x] ?? ''}
-        style={{ axis: { stroke: 'none' }, tickLabels }}
+        style={{ tickLabels: { padding: LABEL_SIZE } }}
       />
       {series.map(({ fill, stroke }, level) => (
         <VictoryBar
-          {...frame}
           key={stroke}
+          {...frame}
           data={bars[level]?.filter(({ y, y0 }) => y !== y0)}
-          barWidth={slot * 0.62}
-          style={{ data: { fill, stroke, strokeWidth: 1 } }}
+          dataComponent={<Bar thickness={slot * 0.62} fill={fill} stroke={stroke} />}
         />
       ))}
     </Svg>

@@ -13,7 +13,7 @@ import { isBlank, toneOf, type FigureColumn, type PersonFigures } from './figure
 
 export const cells = {
   name: { flexGrow: 3, flexShrink: 1, flexBasis: 180, paddingLeft: 16 },
-  figure: { flexGrow: 1, flexShrink: 1, flexBasis: 94, paddingRight: 8 },
+  figure: { flexGrow: 1, flexShrink: 1, flexBasis: 96, paddingRight: 8 },
 } as const;
 
 interface Props {

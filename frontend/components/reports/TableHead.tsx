@@ -23,6 +23,9 @@ interface Props {
   onSort: (key: string) => void;
 }
 
+/** Long headings wrap before they meet their neighbour. */
+const HEADING_WIDTH = '84%';
+
 export function TableHead({ columns, count, spread, sort, onSort }: Props) {
   const t = useTexts(reportTexts);
   const { colors } = useAppTheme();
@@ -47,7 +50,7 @@ export function TableHead({ columns, count, spread, sort, onSort }: Props) {
       <Text
         variant="labelMedium"
         tone={key === sort.key ? 'primary' : 'neutral'}
-        style={key !== BY_NAME && { textAlign: 'right' }}
+        style={key !== BY_NAME && { maxWidth: HEADING_WIDTH, textAlign: 'right' }}
       >
         {name}
       </Text>

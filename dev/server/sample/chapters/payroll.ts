@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { changePayrollSettings, setEmployeeCode } from '@prumo/core/contracts/payroll';
 import { payrollLayoutEndpoints } from '@prumo/core/contracts/payroll-layouts';
+import { getPlan, putPlanChange } from '@prumo/core/contracts/plan-changes';
+import { createRequest, reviewRequest } from '@prumo/core/contracts/requests';
 import { byPayItem, type PayItem } from '@prumo/core/rules/payroll/pay-items';
 import { starterLayout } from '@prumo/core/rules/payroll/presets';
+import { addDays, addMonthsToDate, weekdayOf } from '@prumo/core/time/calendar';
 import type { SampleChapter } from '../sample';
 
 /** Bank payouts go under the overtime codes, as many payrolls have it. */
@@ -32,5 +36,28 @@ export const payrollChapter: SampleChapter = {
         definition: { ...starterLayout, firstLine: 'codigo;nome;rubrica;quantidade' },
       },
     });
+  },
+
+  /** A missed Saturday last month, unpaid, so that its payroll has an absence and a lost rest. */
+  async afterPunches({ admin, people, firstDay }) {
+    const { id: employeeId } = people.joao.employee;
+    const lastMonth = addMonthsToDate(firstDay, 1);
+    const date = addDays(lastMonth, 13 - weekdayOf(lastMonth));
+    const params = { id: employeeId, date };
+    if ((await admin.call(getPlan, { params })).kind !== 'rest') return;
+
+    const times = { start: '08:00', end: '12:00' };
+    await admin.call(putPlanChange, { params, body: { times, reason: 'Inventário' } });
+    const request = await admin.call(createRequest, {
+      body: {
+        id: randomUUID(),
+        employeeId,
+        type: 'absence',
+        date,
+        reasonCode: 'unpaid_leave',
+        text: 'Não pôde vir ao inventário e pediu o desconto em folha.',
+      },
+    });
+    await admin.call(reviewRequest, { params: request, body: { decision: 'approved' } });
   },
 };
