@@ -26,9 +26,7 @@ export async function signOutTerminal(tx: Transaction, terminalId: string) {
 }
 
 function refuseCredential(error: unknown): never {
-  throw error instanceof Refusal
-    ? new Refusal('invalid_terminal_credential', { field: 'credential' })
-    : error;
+  throw error instanceof Refusal ? new Refusal('invalid_terminal_credential') : error;
 }
 
 export const enrolDevice = (context: Context, visitor: Visitor, credential: string) =>
