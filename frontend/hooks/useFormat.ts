@@ -15,6 +15,9 @@ const locales = { pt: ptBR, en: enGB };
 const A_SUNDAY = '2023-01-01';
 const BRASILIA = '-03:00';
 
+/** date-fns leaves the accent off its short Saturday. */
+const accented = (text: string) => text.replace(/^sab\b/, 'sáb');
+
 const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /**
@@ -29,7 +32,7 @@ export function useFormat(givenZone?: Zone) {
 
   return useMemo(() => {
     const writer = (pattern: string) => (date: LocalDate) =>
-      capitalised(format(parseISO(date), pattern, { locale }));
+      capitalised(accented(format(parseISO(date), pattern, { locale })));
     const date = writer(t('format.date'));
     const dateOf = (at: Instant | string) => localDateOf(new Date(at).getTime(), zone);
     const time = (at: Instant | string) => localTimeOf(new Date(at).getTime(), zone);

@@ -22,7 +22,7 @@ export const screenTitles = defineTexts('screen-titles', {
   Day: { pt: 'Detalhes do dia', en: 'Day details' },
   Mirror: { pt: 'Espelho de ponto', en: 'Mirror' },
   Bank: { pt: 'Banco de horas', en: 'Time bank' },
-  BankEntry: { pt: 'Lançamento no banco', en: 'Time bank entry' },
+  BankEntry: { pt: 'Novo lançamento', en: 'New bank entry' },
   Requests: { pt: 'Solicitações', en: 'Requests' },
   NewRequest: { pt: 'Nova solicitação', en: 'New request' },
   Profile: { pt: 'Meu perfil', en: 'My profile' },
