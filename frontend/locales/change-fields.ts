@@ -14,6 +14,8 @@ export const changeFieldTexts = defineTexts('changeFields', {
   },
   holidaysIncluded: { pt: 'inclusive em feriados', en: 'holidays included' },
 
+  'field.requestType': { pt: 'Tipo', en: 'Type' },
+  'field.reasonCode': { pt: 'Motivo', en: 'Reason' },
   'field.name': { pt: 'Nome', en: 'Name' },
   'field.title': { pt: 'Nome', en: 'Title' },
   'field.address': { pt: 'Endereço', en: 'Address' },
@@ -62,8 +64,6 @@ export const changeFieldTexts = defineTexts('changeFields', {
   'field.adjustment': { pt: 'Ajuste', en: 'Adjustment' },
   'field.opening': { pt: 'Saldo inicial', en: 'Opening balance' },
   'field.payout': { pt: 'Pagamento', en: 'Payout' },
-  'field.requestType': { pt: 'Tipo', en: 'Type' },
-  'field.reasonCode': { pt: 'Motivo', en: 'Reason' },
   'field.addedTimes': { pt: 'Incluir', en: 'Add' },
   'field.annulledTimes': { pt: 'Anular', en: 'Annul' },
   'field.acknowledged': { pt: 'Ocorrências aceitas', en: 'Exceptions acknowledged' },

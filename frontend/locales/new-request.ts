@@ -24,8 +24,8 @@ export const newRequestTexts = defineTexts('newRequest', {
   firstDay: { pt: 'Primeiro dia', en: 'First day' },
   lastDay: { pt: 'Último dia', en: 'Last day' },
   partOfDay: { pt: 'Só parte do dia', en: 'Only part of the day' },
-  start: { pt: 'Das', en: 'From' },
-  end: { pt: 'Até', en: 'Until' },
+  start: { pt: 'Início', en: 'From' },
+  end: { pt: 'Fim', en: 'Until' },
   endHint: {
     pt: 'Em branco, vale até o fim da jornada.',
     en: 'Left blank, it runs until the shift ends.',

@@ -35,7 +35,7 @@ test('approving a correction for a missing 12:00 adds a manual punch, keeps the 
 
   await page.goto(`/days/${ana.id}/2027-03-31`);
   await expect(shown(page, 'Marcos Tavares added the punch at 12:00')).toBeVisible();
-  await expect(shown(page, /manual/i)).toBeVisible();
+  await expect(shown(page, 'Added by correction')).toBeVisible();
   await expect(shown(page, 'Incomplete')).toBeHidden();
   const { punches, incomplete } = await day('2027-03-31');
   expect(incomplete).toBe(false);
@@ -72,7 +72,9 @@ test('a closed March refuses a request at its date and keeps the draft, but can 
 });
 
 test('a forgotten punch is fixed, approved, closed and signed', async ({ page, server }) => {
-  const { ana, marcos, period } = await teamWithAMissingNoon(server);
+  const { company, ana, marcos, period } = await teamWithAMissingNoon(server);
+  // The manager's own incomplete day stays, to be acknowledged.
+  await company.punch(marcos, '2027-03-30', '08:00');
   async function signClosing() {
     await button(page, 'Sign closing').click();
     await button(page, 'Sign').click();

@@ -17,7 +17,7 @@ import { describeChange } from './describe-change';
 
 interface Props {
   entry: ChangeEntry;
-  /** Inside one person's day, where naming them again says nothing. */
+  /** Inside one person's day, which already names them and shows their requests in full. */
   ofDay?: boolean;
 }
 
@@ -25,7 +25,9 @@ export function ChangeCard({ entry, ofDay }: Props) {
   const t = useTexts(changeTexts);
   const format = useFormat();
   const language = usePreferences((preferences) => preferences.language);
-  const { deed, fields, ...about } = describeChange(entry, format, language);
+  const { deed, ...about } = describeChange(entry, format, language);
+  const isShownAbove = ofDay && entry.subject === 'request';
+  const fields = isShownAbove ? [] : about.fields;
   const person = !ofDay && about.person;
   const days = !(ofDay && entry.from === entry.to) && about.days;
   return (
@@ -56,7 +58,7 @@ export function ChangeCard({ entry, ofDay }: Props) {
             ))}
           </Stack>
         )}
-        <Quote text={entry.reason} />
+        {!isShownAbove && <Quote text={entry.reason} />}
       </Stack>
     </Card>
   );

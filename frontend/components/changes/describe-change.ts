@@ -75,6 +75,14 @@ function labelOf(field: string, language: Language) {
     : (lookUp(changeFieldTexts, `field.${field}`) ?? t('unknown'));
 }
 
+/** PostgreSQL keeps a change's fields in an order of its own, so they take that of their texts. */
+function inReadingOrder({ changes }: ChangeEntry, language: Language) {
+  const keys = Object.keys(i18n.getResourceBundle(language, changeFieldTexts.namespace) as object);
+  return Object.entries(changes).sort(
+    ([a], [b]) => keys.indexOf(`field.${a}`) - keys.indexOf(`field.${b}`),
+  );
+}
+
 function daysOf({ from, to }: ChangeEntry, format: Format) {
   if (from && to) return [...new Set([from, to])].map(format.date).join(' – ');
   if (from) return changeTexts.t('onwards', { date: format.date(from) });
@@ -83,16 +91,16 @@ function daysOf({ from, to }: ChangeEntry, format: Format) {
 
 /** An entry of the log in plain words. `deed` follows the author's name. */
 export function describeChange(entry: ChangeEntry, format: Format, language: Language) {
-  const { subject, action, subjectName, employeeId } = entry;
+  const { subject, action, subjectName, employeeId, employeeName } = entry;
   const deed =
     lookUp(changeTexts, `deed.${subject}.${action}`) ??
     `${changeTexts.t(`action.${action}`)} ${changeTexts.t(`object.${subject}`)}`;
   const isNamed = subjectName && (!employeeId || subject === 'employee' || subject === 'punch');
   return {
     deed: isNamed ? `${deed} ${subjectName}` : deed,
-    person: subject === 'employee' ? null : entry.employeeName,
+    person: subject === 'employee' || employeeName === entry.authorName ? null : employeeName,
     days: daysOf(entry, format),
-    fields: Object.entries(entry.changes).map(([field, change]) => {
+    fields: inReadingOrder(entry, language).map(([field, change]) => {
       const to = write(field, change.to, format);
       const replaces = change.from != null || action === 'changed';
       const value = replaces ? `${write(field, change.from, format)} → ${to}` : to;

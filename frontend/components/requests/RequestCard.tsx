@@ -74,7 +74,7 @@ export function RequestFoot({ request, children }: Props & { children: ReactNode
   const at = format.dateTime(request.createdAt);
   return (
     <Row wrap justify="flex-end">
-      <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1 }}>
+      <Stack gap={0} fill style={{ minWidth: 140 }}>
         <Text variant="bodySmall" tone="neutral">
           {filedByName ? t('filedBy', { name: filedByName, at }) : t('filed', { at })}
         </Text>
@@ -88,6 +88,7 @@ export function RequestFoot({ request, children }: Props & { children: ReactNode
           </Text>
         ) : null}
       </Stack>
+      {request.cancellable && <CancelButton request={request} />}
       {children}
     </Row>
   );
@@ -105,7 +106,6 @@ export function RequestCard({ request, mayRevoke }: Props & { mayRevoke?: boolea
         text={request.comment}
       />
       <RequestFoot request={request}>
-        {request.cancellable && <CancelButton request={request} />}
         {mayRevoke && status === 'approved' && request.type !== 'correction' && (
           <RevokeButton request={request} />
         )}

@@ -17,12 +17,13 @@ export const isAboutDocument = ({ code }: RefusalBody) =>
   code === 'not_a_document' || code === 'file_too_large';
 
 async function sendThrough(outbox: Outbox, draft: RequestDraft, document?: Attachment) {
+  const wasQueued = await outbox.find(draft.id);
   await outbox.addRequest(draft, document);
   const item = await outbox.outcomeOf(draft.id, ANSWER_WAIT_MS);
   if (item?.state !== 'refused' || !item.lastError)
     return item?.state === 'sent' ? 'sent' : 'queued';
-  // The form still holds the draft, so the outbox need not.
-  await outbox.dismiss(draft.id);
+  // A new draft lives on in the form. One that came from the outbox stays until it is discarded.
+  if (!wasQueued) await outbox.dismiss(draft.id);
   throw new ApiRefusal(422, item.lastError);
 }
 

@@ -32,12 +32,7 @@ function QueueHead({ children }: { children: ReactNode }) {
   const fileForSomeone = () => screens.navigate('NewRequest', { employeeId: '' });
   return (
     <>
-      <PageHead
-        intro={count > 0 ? t('waiting', { count }) : t('intro')}
-        actions={
-          <Button mode="tonal" icon={plus} label={t('fileForSomeone')} onPress={fileForSomeone} />
-        }
-      />
+      <PageHead intro={count > 0 ? t('waiting', { count }) : t('intro')} />
       <Row wrap gap={0} style={{ columnGap: 8 }}>
         <TeamFilter />
         <RecordSelect
@@ -49,6 +44,13 @@ function QueueHead({ children }: { children: ReactNode }) {
           onChange={(id) => screens.setParams({ employeeId: id || undefined })}
         />
         {children}
+        <Button
+          mode="text"
+          icon={plus}
+          label={t('fileForSomeone')}
+          onPress={fileForSomeone}
+          style={{ marginLeft: 'auto' }}
+        />
       </Row>
     </>
   );
