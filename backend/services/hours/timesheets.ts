@@ -47,11 +47,12 @@ const versionsOf = (value: string) =>
   sql.raw(`json_agg(json_build_object('effectiveFrom', effective_from, 'value', ${value})
     order by effective_from)`);
 
-const selectPersonalParts = (companyId: string, windows: Window[]) => sql`
+const selectPersonalParts = ({ companyId, zone }: Scope, windows: Window[]) => sql`
   select person.id as "employeeId", person.hired_on::text as "hiredOn",
     person.tracked_from::text as "trackedFrom", person.terminated_on::text as "terminatedOn",
     (select to_json(${punchInstant}) from ${punches}
-      where employee_id = person.id and ${isCounted} order by at limit 1) as "firstPunchAt",
+      where employee_id = person.id and at >= (person.hired_on - 1)::timestamp at time zone ${zone}
+        and ${isCounted} order by at limit 1) as "firstPunchAt",
     (select coalesce(json_agg(counted), '[]') from (
       select id, ${punchInstant} as at from ${punches}
       where employee_id = person.id and at >= wanted.starts_at and at < wanted.ends_at
@@ -105,7 +106,7 @@ export async function loadTimesheets(
   if (ranges.length === 0) return new Map();
   const { companyId, zone } = scope;
   const windows = ranges.map((range) => windowOf(range, scope));
-  const { rows } = await db.execute<PersonalPart>(selectPersonalParts(companyId, windows));
+  const { rows } = await db.execute<PersonalPart>(selectPersonalParts(scope, windows));
   const shiftIds = new Set(
     rows.flatMap((row) => row.assignments.flatMap(({ value }) => value ?? [])),
   );

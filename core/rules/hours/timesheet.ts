@@ -45,7 +45,7 @@ export interface Timesheet extends Schedule {
   /** Null stands for the workday of the first punch. */
   trackedFrom: LocalDate | null;
   terminatedOn: LocalDate | null;
-  /** The person's first counted punch ever, which may be older than `punches`. */
+  /** The person's first counted punch since their hiring, which may be older than `punches`. */
   firstPunchAt: Instant | null;
   parameters: Version<WorkParameters>[];
   absences: ApprovedAbsence[];

@@ -1,4 +1,5 @@
 import type { Minutes } from '../../time/units';
+import { hasBalance } from './plan/day-plan';
 import type { SettledDay } from './settled-day';
 
 export const payrollFigures = [
@@ -44,4 +45,20 @@ export function totalsOf(days: readonly TotalledDay[]): DayTotals {
     lateDays: sum((day) => day.lateMin > 0),
     warnings: sum((day) => day.warnings.length),
   };
+}
+
+type ReconciledDay = Pick<
+  SettledDay,
+  'kind' | 'provisional' | 'incomplete' | 'workedMin' | 'expectedMin' | 'balanceMin'
+>;
+
+/** What makes the total balance differ from total worked less total expected, by cause. */
+export function setAsideIn(days: readonly ReconciledDay[]) {
+  const setAside = { tolerance: 0, incomplete: 0, noBalance: 0 };
+  for (const day of days.filter(({ provisional }) => !provisional)) {
+    const cause = day.incomplete ? 'incomplete' : 'tolerance';
+    setAside[hasBalance(day.kind) ? cause : 'noBalance'] +=
+      day.balanceMin - (day.workedMin - day.expectedMin);
+  }
+  return setAside;
 }

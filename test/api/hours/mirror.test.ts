@@ -75,6 +75,13 @@ describe('the mirror', () => {
     });
   });
 
+  it('does not start tracking from a punch dated before the hiring', async () => {
+    const ana = await company.addEmployee({ shiftId: standard.id, hiredOn: '2027-03-01' });
+    await company.punch(ana, '2027-01-01', '00:00');
+    await company.punch(ana, '2027-04-02', '08:00 12:00 13:00 17:00');
+    expect((await mirrorOf(ana, '2027-04')).bankClosingMin).toBe(0);
+  });
+
   it('shows a drifted personal punch without counting it', async () => {
     const ana = await company.addUser({ shiftId: standard.id, trackedFrom: '2027-04-01' });
     const punch = await ana.client.post(

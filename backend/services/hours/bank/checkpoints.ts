@@ -13,16 +13,16 @@ import { loadBankHistories, type BankHistory } from './history';
 const periodAround = (date: LocalDate, calendar: PayCalendar) =>
   payPeriod(payMonthOf(date, calendar), calendar);
 
-/** One for each period in which the bank moved. */
-function* checkpointsOf({ employeeId, start, movements }: BankHistory, calendar: PayCalendar) {
-  let position = start;
-  let rest = movements;
-  while (rest[0]) {
-    const date = periodAround(rest[0].date, calendar).to;
-    const inPeriod = rest.filter((movement) => movement.date <= date);
-    position = advanceBank(position, inPeriod, date);
+/** One for each period in which the bank moved, and one at `through` even if it did not. */
+function* checkpointsOf(history: BankHistory, calendar: PayCalendar, through: LocalDate) {
+  let { start: position, savedOn: date, movements: rest } = history;
+  while (date !== through) {
+    const end = rest[0] ? periodAround(rest[0].date, calendar).to : through;
+    const inPeriod = rest.filter((movement) => movement.date <= end);
+    position = advanceBank(position, inPeriod, end);
     rest = rest.slice(inPeriod.length);
-    yield { employeeId, date, position };
+    date = end;
+    yield { employeeId: history.employeeId, date, position };
   }
 }
 
@@ -38,6 +38,6 @@ export async function saveCheckpoints(tx: Transaction, scope: Scope, settled: Ba
   await insertMany(
     tx,
     bankCheckpoints,
-    histories.flatMap((history) => [...checkpointsOf(history, calendar)]),
+    histories.flatMap((history) => [...checkpointsOf(history, calendar, through)]),
   );
 }

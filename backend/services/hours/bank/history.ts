@@ -37,6 +37,8 @@ function movementsOf(lines: Line[]): BankMovement[] {
 export interface BankHistory {
   employeeId: string;
   start: BankPosition;
+  /** Null when there is no checkpoint, and the bank starts empty. */
+  savedOn: LocalDate | null;
   movements: BankMovement[];
 }
 
@@ -46,9 +48,14 @@ export async function loadBankHistories(
   employeeIds: readonly string[],
   through: LocalDate,
 ): Promise<BankHistory[]> {
-  type Row = { id: string; start: BankPosition | null; lines: Line[] | null };
+  type Row = {
+    id: string;
+    savedOn: LocalDate | null;
+    start: BankPosition | null;
+    lines: Line[] | null;
+  };
   const { rows } = await db.execute<Row>(sql`
-    select person.id, saved.position as start,
+    select person.id, saved.date::text as "savedOn", saved.position as start,
       (select json_agg(json_build_array(date, origin, minutes, minutes_100, expires_on)
           order by date, line.position)
         from ${bankLines} line
@@ -57,8 +64,9 @@ export async function loadBankHistories(
     from unnest(${sql.param(employeeIds)}::uuid[]) person(id)
     left join lateral (select date, position from ${bankCheckpoints}
       where employee_id = person.id and date <= ${through} order by date desc limit 1) saved on true`);
-  return rows.map(({ id, start, lines }) => ({
+  return rows.map(({ id, savedOn, start, lines }) => ({
     employeeId: id,
+    savedOn,
     start: start ?? EMPTY_BANK,
     movements: movementsOf(lines ?? []),
   }));
