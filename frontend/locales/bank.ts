@@ -11,10 +11,10 @@ export const bankTexts = defineTexts('bank', {
     pt: 'O banco de horas está desligado: extras e atrasos vão direto para a folha.',
     en: 'The time bank is off: overtime and deficits go straight to payroll.',
   },
-  due: { pt: '{{time}} vencidas, a pagar', en: '{{time}} due for payout' },
+  due: { pt: 'Horas vencidas: {{time}}', en: 'Hours due for payout: {{time}}' },
   dueText: {
-    pt: 'Estas horas não foram compensadas no prazo: {{at50}} a 50% e {{at100}} a 100%.',
-    en: 'These hours were not used in time: {{at50}} at 50% and {{at100}} at 100%.',
+    pt: 'Não foram compensadas no prazo e devem ser pagas como extras: {{classes}}.',
+    en: 'They were not used in time, and are owed as overtime: {{classes}}.',
   },
   pay: { pt: 'Registrar pagamento', en: 'Record a payout' },
   expiries: { pt: 'Próximos vencimentos', en: 'What expires when' },
@@ -36,7 +36,7 @@ export const bankTexts = defineTexts('bank', {
   'origin.adjustment': { pt: 'Ajuste', en: 'Adjustment' },
   'origin.opening': { pt: 'Saldo inicial', en: 'Opening balance' },
   'origin.payout': { pt: 'Pagamento', en: 'Payout' },
-  at100: { pt: '{{time}} a 100%', en: '{{time}} at 100%' },
+  atPremium: { pt: '{{time}} a {{premium}}%', en: '{{time}} at {{premium}}%' },
   balanceAfter: { pt: 'Saldo {{balance}}', en: 'Balance {{balance}}' },
 
   add: { pt: 'Novo lançamento', en: 'New entry' },

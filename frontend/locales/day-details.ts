@@ -27,7 +27,7 @@ export const dayDetailTexts = defineTexts('day-details', {
   stepBalance: { pt: 'O saldo', en: 'The balance' },
   stepDestination: { pt: 'Para onde foi', en: 'Where it went' },
 
-  'plan.work': { pt: 'Horário da escala {{shift}}.', en: 'The times of the shift {{shift}}.' },
+  'plan.work': { pt: 'Escala: {{shift}}', en: 'Shift: {{shift}}' },
   'plan.changed': {
     pt: 'Um gestor alterou o horário só para este dia.',
     en: 'A manager changed the plan for this day alone.',
@@ -69,8 +69,8 @@ export const dayDetailTexts = defineTexts('day-details', {
   openPair: { pt: '{{time}}, sem par', en: '{{time}}, with no pair' },
   nightBonus: { pt: 'Hora noturna reduzida', en: 'Reduced night hour' },
   nightRule: {
-    pt: 'Foram {{night}} em horário noturno, em que cada 52 min 30 s valem uma hora.',
-    en: '{{night}} fell at night, when every 52 min 30 s count as an hour.',
+    pt: 'Foram {{night}} em horário noturno, em que cada 52\u00a0min\u00a030\u00a0s valem uma hora.',
+    en: '{{night}} fell at night, when every 52\u00a0min\u00a030\u00a0s count as an hour.',
   },
 
   planned: { pt: 'Previsto', en: 'Planned' },
@@ -117,8 +117,8 @@ export const dayDetailTexts = defineTexts('day-details', {
     en: 'The company was not using a time bank on this date.',
   },
   pastBankLimit: {
-    pt: 'Por lei, o que passa de {{limit}} de trabalho no dia não entra no banco: é pago.',
-    en: 'By law, work past {{limit}} in a day is not banked: it is paid.',
+    pt: 'Por lei, o que passa de {{limit}} horas de trabalho no dia não entra no banco: é pago.',
+    en: 'By law, work beyond {{limit}} hours in a day is not banked: it is paid.',
   },
   creditExpires: {
     pt: 'Se não for compensado antes de {{date}}, o crédito é pago com adicional de {{premium}}%.',

@@ -29,7 +29,7 @@ export const dayTexts = defineTexts('days', {
   'kind.untracked': { pt: 'Fora do controle de ponto', en: 'Not tracked' },
   absent: { pt: 'Falta', en: 'Absent' },
   incomplete: { pt: 'Incompleto', en: 'Incomplete' },
-  inProgress: { pt: 'Em andamento', en: 'In progress' },
+  provisional: { pt: 'Provisório', en: 'Provisional' },
   late: { pt: 'Atraso de {{minutes}} min', en: '{{minutes}} min late' },
   excused: { pt: 'Abono de {{time}}', en: '{{time}} excused' },
   bankLeave: { pt: 'Folga do banco', en: 'Banked time off' },

@@ -3,7 +3,7 @@ import { defineTexts } from './texts';
 export const mirrorTexts = defineTexts('mirror', {
   intro: {
     pt: 'O mês inteiro, dia a dia. Abra um dia para entender o saldo.',
-    en: 'The whole month, day by day. Open a day to see why its balance is what it is.',
+    en: 'The whole month, day by day. Open a day to understand its balance.',
   },
   recordsIntro: {
     pt: 'Abra um dia para ver comprovantes, locais e solicitações.',
@@ -40,6 +40,9 @@ export const mirrorTexts = defineTexts('mirror', {
     en: '{{count}} days are incomplete and are left out of the balance.',
   },
 
+  'setAside.tolerance': { pt: 'Tolerância', en: 'Tolerance' },
+  'setAside.incomplete': { pt: 'Dias incompletos', en: 'Incomplete days' },
+  'setAside.noBalance': { pt: 'Dias sem saldo', en: 'Days with no balance' },
   bankOpening: { pt: 'Saldo anterior', en: 'Opening balance' },
   bankDays: { pt: 'Dias do mês', en: 'This month’s days' },
   bankPosted: { pt: 'Ajustes e pagamentos', en: 'Adjustments and payouts' },

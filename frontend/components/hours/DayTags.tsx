@@ -17,7 +17,7 @@ export function DayTags({ day }: { day: SettledDay }) {
     <>
       {day.absent && <Tag tone="danger" icon={accountOff} label={t('absent')} />}
       {day.incomplete && <Tag tone="warning" icon={clockAlert} label={t('incomplete')} />}
-      {day.provisional && day.marks.length > 0 && <Tag tone="primary" label={t('inProgress')} />}
+      {day.provisional && day.marks.length > 0 && <Tag tone="primary" label={t('provisional')} />}
       {day.kind === 'vacation' && <Tag tone="primary" icon={beach} label={t('kind.vacation')} />}
       {holidayName !== null && <Tag tone="primary" icon={calendarStar} label={holidayName} />}
       {day.kind === 'rest' && day.marks.length > 0 && <Tag label={t('kind.rest')} />}

@@ -1,4 +1,5 @@
 import { getBank, type Bank } from '@prumo/core/contracts/bank';
+import { overtimeClasses } from '@prumo/core/rules/bank/movements';
 import { formatDuration } from '@prumo/core/time/minutes';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useBankSummary } from '../../../hooks/hours/useBankSummary';
@@ -23,6 +24,10 @@ function BankOverview({ bank }: { bank: Bank }) {
   const t = useTexts(bankTexts);
   const screens = useScreens();
   const { can } = useMember();
+  const classes = overtimeClasses
+    .filter((premium) => bank[`due${premium}Min`] > 0)
+    .map((premium) => t('atPremium', { premium, time: formatDuration(bank[`due${premium}Min`]) }))
+    .join(', ');
   const pay = () =>
     screens.navigate('BankEntry', { employeeId: bank.employee.id, origin: 'payout' });
   return (
@@ -33,10 +38,7 @@ function BankOverview({ bank }: { bank: Bank }) {
         <Callout
           tone="warning"
           title={t('due', { time: formatDuration(bank.dueMin) })}
-          text={t('dueText', {
-            at50: formatDuration(bank.due50Min),
-            at100: formatDuration(bank.due100Min),
-          })}
+          text={t('dueText', { classes })}
         >
           {can('bank:post') && (
             <Button mode="outlined" tone="warning" label={t('pay')} onPress={pay} />

@@ -26,7 +26,8 @@ export function StatementCard({ line }: { line: StatementLine }) {
     minutes > 0 ? { icon: plus, title: t('dailyCredit') } : { icon: minus, title: t('dailyDebit') };
   const { icon, title } =
     origin === 'daily' ? daily : { icon: postedIcons[origin], title: t(`origin.${origin}`) };
-  const premium = minutes100 === 0 ? [] : [t('at100', { time: formatDuration(minutes100) })];
+  const premium =
+    minutes100 === 0 ? [] : [t('atPremium', { premium: 100, time: formatDuration(minutes100) })];
   return (
     <Card
       onPress={origin === 'daily' ? () => screens.navigate('Day', { employeeId, date }) : undefined}

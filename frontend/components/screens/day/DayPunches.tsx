@@ -13,6 +13,7 @@ import { Avatar } from '../../common/Avatar';
 import { IconButton } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { Heading, Text } from '../../common/Text';
+import { EventTags } from '../../hours/EventTags';
 import { directionAt, directionLooks, noteIcons, type Direction } from '../../hours/PunchChip';
 import { Row, Stack } from '../../layouts/Stack';
 import { PunchDialog } from '../oversight/events/PunchDialog';
@@ -86,6 +87,11 @@ function PunchLine(props: LineProps) {
         <Text variant="bodySmall" tone="neutral">
           {useRemark(props)}
         </Text>
+        {punch && direction && punch.source !== 'manual' && (
+          <Row wrap gap={4}>
+            <EventTags punch={punch} />
+          </Row>
+        )}
       </Stack>
       {punch && <PunchLinks punch={punch} />}
     </Row>

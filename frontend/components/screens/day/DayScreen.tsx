@@ -13,7 +13,7 @@ import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { dayDetailTexts } from '../../../locales/day-details';
 import { dayTexts } from '../../../locales/days';
-import { IconButton } from '../../common/Button';
+import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { Tag } from '../../common/Tag';
 import { showsBalance } from '../../hours/DayRow';
@@ -28,12 +28,28 @@ import { DayPunches } from './DayPunches';
 import type { DayProps } from './Step';
 import { WhyThisBalance } from './WhyThisBalance';
 
+function DayStepper({ day }: DayProps) {
+  const t = useTexts(dayDetailTexts);
+  const screens = useScreens();
+  const move = (days: number) => screens.setParams({ date: addDays(day.date, days) });
+  return (
+    <Row justify="space-between" style={{ margin: -8 }}>
+      <Button mode="text" icon={chevronLeft} label={t('previousDay')} onPress={() => move(-1)} />
+      <Button
+        mode="text"
+        icon={chevronRight}
+        label={t('nextDay')}
+        onPress={() => move(1)}
+        style={{ flexDirection: 'row-reverse' }}
+      />
+    </Row>
+  );
+}
+
 function DayHead({ day }: DayProps) {
   const t = useTexts(dayDetailTexts);
   const nameOf = useTexts(dayTexts);
   const describe = useWarningText();
-  const screens = useScreens();
-  const move = (days: number) => screens.setParams({ date: addDays(day.date, days) });
   return (
     <Stack gap={8}>
       <HoursBanner
@@ -42,23 +58,9 @@ function DayHead({ day }: DayProps) {
         balanceLabel={t('dayBalance')}
         balanceMin={showsBalance(day) ? day.balanceMin : null}
       />
-      <Row gap={0}>
-        <Row fill wrap gap={6}>
-          {day.frozen && <Tag icon={lock} label={t('closed')} />}
-          <DayTags day={{ ...day, warnings: [] }} />
-        </Row>
-        <IconButton
-          icon={chevronLeft}
-          tone="primary"
-          label={t('previousDay')}
-          onPress={() => move(-1)}
-        />
-        <IconButton
-          icon={chevronRight}
-          tone="primary"
-          label={t('nextDay')}
-          onPress={() => move(1)}
-        />
+      <Row wrap gap={6}>
+        {day.frozen && <Tag icon={lock} label={t('closed')} />}
+        <DayTags day={{ ...day, warnings: [] }} />
       </Row>
       {day.warnings.map((warning) => (
         <Callout
@@ -78,6 +80,7 @@ function DayBody({ day }: DayProps) {
   const mayChangePlan = useMember().can('hours:change') && !day.frozen;
   return (
     <>
+      <DayStepper day={day} />
       <DayHead day={day} />
       <FixDayPrompt employeeId={employeeId} day={day} />
       <Row gap={GUTTER} align="flex-start">

@@ -1,7 +1,7 @@
 import type { Mirror, MirrorDay } from '@prumo/core/contracts/mirror';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
-import { View, type ViewStyle } from 'react-native';
-import { TOUCH_TARGET } from '../../../constants/theme';
+import { Platform, View, type ViewStyle } from 'react-native';
+import { radii, TOUCH_TARGET } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
@@ -25,7 +25,14 @@ const row: ViewStyle = {
   paddingHorizontal: 16,
   paddingVertical: 6,
 };
-const dayCell = { width: 92 };
+const INNER_RADIUS = radii.card - 1;
+const head: ViewStyle = {
+  borderTopLeftRadius: INNER_RADIUS,
+  borderTopRightRadius: INNER_RADIUS,
+  ...Platform.select({ web: { position: 'sticky', top: 0, zIndex: 1 } }),
+};
+const foot = { borderBottomLeftRadius: INNER_RADIUS, borderBottomRightRadius: INNER_RADIUS };
+const dayCell = { width: 104 };
 const punchesCell = { flex: 1 };
 const figureCell = { width: 68, alignItems: 'flex-end' } as const;
 
@@ -93,8 +100,8 @@ export function MirrorGrid({ mirror, onOpenDay }: MonthProps) {
   const nameOf = useTexts(dayTexts);
   const band = [row, { backgroundColor: useAppTheme().colors.surfaceVariant }];
   return (
-    <Card role="table" aria-label={t('days')} style={{ padding: 0, gap: 0, overflow: 'hidden' }}>
-      <View role="row" style={band}>
+    <Card role="table" aria-label={t('days')} style={{ padding: 0, gap: 0 }}>
+      <View role="row" style={[band, head]}>
         <ColumnHead label={t('day')} style={dayCell} />
         <ColumnHead label={t('punches')} style={punchesCell} />
         {figures.map((figure) => (
@@ -109,7 +116,7 @@ export function MirrorGrid({ mirror, onOpenDay }: MonthProps) {
           onPress={() => onOpenDay(day.date)}
         />
       ))}
-      <View role="row" style={band}>
+      <View role="row" style={[band, foot]}>
         <View role="cell" style={dayCell} />
         <View role="rowheader" style={punchesCell}>
           <Text bold>{t('totals')}</Text>

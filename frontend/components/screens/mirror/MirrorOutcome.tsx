@@ -1,5 +1,5 @@
 import type { Mirror } from '@prumo/core/contracts/mirror';
-import { payrollFigures } from '@prumo/core/rules/hours/totals';
+import { payrollFigures, setAsideIn } from '@prumo/core/rules/hours/totals';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
 import { TOUCH_TARGET } from '../../../constants/theme';
 import { useWarningText } from '../../../hooks/hours/useWarningText';
@@ -16,6 +16,34 @@ import { Touchable } from '../../common/Touchable';
 import { toneOfBalance } from '../../hours/Balance';
 import { Grid } from '../../layouts/Grid';
 import type { MonthProps } from './MonthParts';
+
+function BalanceCard({ mirror: { days, totals } }: { mirror: Mirror }) {
+  const t = useTexts(mirrorTexts);
+  const nameOf = useTexts(dayTexts);
+  const setAside = setAsideIn(days);
+  const causes = (['tolerance', 'incomplete', 'noBalance'] as const).filter(
+    (cause) => setAside[cause] !== 0,
+  );
+  return (
+    <Card style={{ flexGrow: 1 }}>
+      <Heading>{t('monthBalance')}</Heading>
+      <LabelledValue label={nameOf('worked')} value={formatDuration(totals.workedMin)} />
+      <LabelledValue label={nameOf('expected')} value={formatBalance(-totals.expectedMin)} />
+      {causes.map((cause) => (
+        <LabelledValue
+          key={cause}
+          label={t(`setAside.${cause}`)}
+          value={formatBalance(setAside[cause])}
+        />
+      ))}
+      <LabelledValue
+        label={nameOf('balance')}
+        value={formatBalance(totals.balanceMin)}
+        tone={toneOfBalance(totals.balanceMin)}
+      />
+    </Card>
+  );
+}
 
 function BankCard({ mirror }: { mirror: Mirror }) {
   const t = useTexts(mirrorTexts);
@@ -92,6 +120,7 @@ function WarningsCard({ mirror, onOpenDay }: MonthProps) {
 export const MirrorOutcome = ({ mirror, onOpenDay }: MonthProps) => (
   <>
     <Grid minColumnWidth={280} gap={16}>
+      <BalanceCard mirror={mirror} />
       <BankCard mirror={mirror} />
       <PayrollCard totals={mirror.totals} />
     </Grid>
