@@ -16,6 +16,9 @@ export const dashboardTexts = defineTexts('dashboard', {
     en: 'at work, counting those on a break',
   },
   bank: { pt: 'Banco de horas', en: 'Time bank' },
+  people_zero: { pt: 'Ninguém', en: 'Nobody' },
+  people_one: { pt: '1 pessoa', en: '1 person' },
+  people_other: { pt: '{{count}} pessoas', en: '{{count}} people' },
   nobody: { pt: 'Nada nesta lista agora', en: 'Nothing in this list right now' },
   searchPeople: { pt: 'Buscar por nome ou matrícula', en: 'Search by name or registration' },
 

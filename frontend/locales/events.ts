@@ -9,6 +9,8 @@ export const eventTexts = defineTexts('events', {
   event: { pt: 'Ocorrência', en: 'Event' },
   allPunches: { pt: 'Todas as marcações', en: 'All punches' },
   anyEvent: { pt: 'Com alguma ocorrência', en: 'With any event' },
+  photo: { pt: 'Foto', en: 'Photo' },
+  eitherWay: { pt: 'Com ou sem foto', en: 'With or without a photo' },
   withPhoto: { pt: 'Com foto', en: 'With a photo' },
   withoutPhoto: { pt: 'Sem foto', en: 'Without a photo' },
   dates: { pt: 'Período', en: 'Dates' },

@@ -44,8 +44,8 @@ export const parameterTexts = defineTexts('parameters', {
   },
   geofenceRequired: { pt: 'Recusar marcações fora do local', en: 'Refuse off-site punches' },
   'hint.geofenceRequired': {
-    pt: 'Bloquear marcações traz risco jurídico: a Portaria 671 proíbe restringir o registro. Desligado, elas são salvas e sinalizadas.',
-    en: 'Blocking punches carries legal risk: Portaria 671 forbids restricting the record. When off, they are saved and flagged.',
+    pt: 'Bloquear marcações traz risco jurídico: a fiscalização pode ver nisso uma restrição ao registro do ponto. Desligado, elas são salvas e sinalizadas.',
+    en: 'Blocking punches carries legal risk: an inspector may see it as restricting the time record. When off, they are saved and flagged.',
   },
   datedHint: {
     pt: 'Para a tolerância, o banco e a marcação. Os dias anteriores ficam como estão.',

@@ -73,6 +73,10 @@ export const shiftTexts = defineTexts('shifts', {
   weekTotal: { pt: 'Total da semana', en: 'The week’s total' },
   weekAverage: { pt: 'Média semanal', en: 'Weekly average' },
   ofLimit: { pt: '{{planned}} de {{limit}}', en: '{{planned}} of {{limit}}' },
+  limitHint: {
+    pt: 'Comparado ao limite legal em {{date}}, com a hora noturna reduzida.',
+    en: 'Against the legal limit on {{date}}, with night hours converted.',
+  },
   overLimit: {
     pt: 'São {{excess}} acima do limite legal, que precisam ser compensadas ou pagas. Você ainda pode salvar.',
     en: 'That is {{excess}} over the legal limit, to be made up or paid. You can still save.',

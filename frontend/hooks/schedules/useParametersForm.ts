@@ -15,15 +15,20 @@ type Values = z.output<typeof parameterFields>;
 
 export function useParametersForm(stored: CompanyParameters) {
   const t = useTexts(commonTexts);
+  const today = useCurrentDate();
   const update = useApiMutation(updateParameters);
   const form: SchemaForm<Values, Values> = useSchemaForm({
     schema: parameterFields,
-    defaultValues: { ...stored, effectiveFrom: useCurrentDate() },
+    defaultValues: { ...stored, effectiveFrom: today },
     async onSubmit(values) {
       await update.mutateAsync({
         body: editedPart(values, form.getValues(), form.formState.defaultValues),
       });
-      form.reset(values);
+      // The form shows today's values, which a change for a later date leaves as they were.
+      const { closingDay, retentionMonths } = values;
+      const inForce =
+        values.effectiveFrom > today ? { ...stored, closingDay, retentionMonths } : values;
+      form.reset({ ...inForce, effectiveFrom: today });
       notify(t('saved'));
     },
   });

@@ -3,7 +3,7 @@ import clock from '@iconify-icons/mdi/clock-outline';
 import mapMarker from '@iconify-icons/mdi/map-marker-radius-outline';
 import update from '@iconify-icons/mdi/update';
 import moon from '@iconify-icons/mdi/weather-night';
-import sun from '@iconify-icons/mdi/weather-sunny';
+import sun from '@iconify-icons/mdi/white-balance-sunny';
 import { shiftEndpoints, type Shift } from '@prumo/core/contracts/shifts';
 import { weekLoadOf } from '@prumo/core/rules/hours/plan/shift-load';
 import { isTwelveByThirtySix } from '@prumo/core/rules/hours/plan/shift-times';

@@ -32,6 +32,7 @@ function PreviewDay({ plan: { date, kind, times } }: { plan: DayPlan }) {
   const t = useTexts(shiftTexts);
   const tDay = useTexts(dayTexts);
   const format = useFormat();
+  const { colors, tones } = useAppTheme();
   const tone = times ? 'primary' : kind === 'holiday' ? 'warning' : 'neutral';
   const summary = times
     ? formatDayTimes(times)
@@ -47,7 +48,9 @@ function PreviewDay({ plan: { date, kind, times } }: { plan: DayPlan }) {
       style={{
         paddingVertical: 6,
         borderRadius: radii.field,
-        backgroundColor: useAppTheme().tones[tone].container,
+        borderWidth: 1,
+        borderColor: kind === 'rest' ? colors.outlineVariant : tones[tone].container,
+        backgroundColor: kind === 'rest' ? undefined : tones[tone].container,
       }}
     >
       <Text variant="bodySmall" tone="neutral">
@@ -85,6 +88,9 @@ function WeekTotal({ shift, date }: { shift: ShiftDefinition; date: LocalDate })
         tone={tone}
       />
       <ShareBar total={limitMin} shares={[{ tone, amount: plannedMin }]} />
+      <Text variant="bodySmall" tone="neutral">
+        {t('limitHint', { date: useFormat().date(date) })}
+      </Text>
       {overLimit && (
         <Callout
           tone="warning"

@@ -89,7 +89,7 @@ export function WeekFields({ form }: { form: ShiftForm }) {
                 style={{ alignSelf: 'flex-end', marginVertical: -6 }}
               />
             )}
-            <Divider />
+            {weekday !== MONDAY_FIRST.at(-1) && <Divider />}
           </Stack>
         );
       })}

@@ -15,7 +15,6 @@ import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useTexts } from '../../../../hooks/useTexts';
 import { dashboardTexts } from '../../../../locales/dashboard';
-import { organisationTexts } from '../../../../locales/organisation';
 import { Card } from '../../../common/Card';
 import { Figure } from '../../../common/Fact';
 import { Heading, Text } from '../../../common/Text';
@@ -77,7 +76,6 @@ export const bankLooks = {
 
 export function BankFigures({ bank }: Pick<Dashboard, 'bank'>) {
   const t = useTexts(dashboardTexts);
-  const tOrganisation = useTexts(organisationTexts);
   const topicOf = useTopics();
   return (
     <Stack gap={8}>
@@ -93,7 +91,7 @@ export function BankFigures({ bank }: Pick<Dashboard, 'bank'>) {
               icon={icon}
               tone={minutes > 0 ? tone : 'neutral'}
               value={write(minutes)}
-              caption={tOrganisation('people', { count: people })}
+              caption={t('people', { count: people })}
             />
           );
         })}

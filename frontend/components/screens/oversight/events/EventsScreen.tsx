@@ -1,5 +1,3 @@
-import cameraOff from '@iconify-icons/mdi/camera-off-outline';
-import camera from '@iconify-icons/mdi/camera-outline';
 import { eventFilters, listEvents } from '@prumo/core/contracts/oversight';
 import { screenIcons } from '../../../../constants/screen-icons';
 import { useApiList } from '../../../../hooks/useApi';
@@ -32,11 +30,6 @@ const NO_FILTERS = {
   to: undefined,
 };
 
-const photoChoices = [
-  { value: 'true', text: 'withPhoto', icon: camera },
-  { value: 'false', text: 'withoutPhoto', icon: cameraOff },
-] as const;
-
 function EventFilters() {
   const t = useTexts(eventTexts);
   const tEvent = useTexts(punchEventTexts);
@@ -67,15 +60,17 @@ function EventFilters() {
         value={filters.employeeId}
         onChange={(employeeId) => screens.setParams({ employeeId: employeeId || undefined })}
       />
-      {photoChoices.map(({ value, text, icon }) => (
-        <FilterChip
-          key={value}
-          icon={icon}
-          label={t(text)}
-          selected={filters.photo === value}
-          onPress={() => screens.setParams({ photo: filters.photo === value ? undefined : value })}
-        />
-      ))}
+      <Select<string>
+        chip
+        label={t('photo')}
+        value={filters.photo}
+        options={[
+          ...(filters.photo ? [{ value: '', label: t('eitherWay') }] : []),
+          { value: 'true', label: t('withPhoto') },
+          { value: 'false', label: t('withoutPhoto') },
+        ]}
+        onChange={(photo) => screens.setParams({ photo: photo || undefined })}
+      />
       {Object.values(filters).some(Boolean) && (
         <Button
           mode="text"

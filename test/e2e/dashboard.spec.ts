@@ -1,0 +1,38 @@
+import { foundCompany } from '../support/company';
+import { button, expect, field, shown, signIn, test } from './support/fixtures';
+
+test('a manager goes from a number to its list and on to the punch, annuls it and gives the day off', async ({
+  page,
+  server,
+}) => {
+  const company = await foundCompany(server);
+  const manager = await company.addManager();
+  const lia = await company.addEmployee({
+    name: 'Lia Campos',
+    shiftId: (await company.addShift()).id,
+    trackedFrom: '2027-04-05',
+  });
+  await company.punch(lia, '2027-04-05', '08:20');
+
+  await signIn(page, manager.email, '/dashboard');
+  await expect(shown(page, /Updated at 10:0\d/)).toBeVisible();
+  await button(page, '1 Late').click();
+  await shown(page, '20 min late').click();
+
+  await expect(page.getByRole('dialog', { name: 'Lia Campos' })).toContainText('08:20');
+  await button(page, 'Annul').click();
+  await field(page, 'Reason').fill('A colleague used her badge');
+  await button(page.getByRole('dialog', { name: 'Annul this punch?' }), 'Annul').click();
+  await expect(shown(page, 'Why it was annulled')).toBeVisible();
+
+  await button(page, 'See the day').click();
+  await button(page, 'Change this day').click();
+  await page.getByRole('radio', { name: 'Day off' }).click();
+  await field(page, 'Reason').fill('Agreed last week');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Plan changed')).toBeVisible();
+
+  await page.goto('/dashboard');
+  await expect(button(page, '0 Late')).toBeVisible();
+  await expect(button(page, '1 Off')).toBeVisible();
+});
