@@ -40,7 +40,6 @@ export const layoutTexts = defineTexts('payroll-layouts', {
   moveUp: { pt: 'Mover para cima', en: 'Move up' },
   moveDown: { pt: 'Mover para baixo', en: 'Move down' },
   remove: { pt: 'Remover', en: 'Remove' },
-  faulty: { pt: 'Revisar', en: 'Check' },
   positions: { pt: 'Posições {{first}} a {{last}}', en: 'Positions {{first}} to {{last}}' },
   columnNumber: { pt: 'Coluna {{number}}', en: 'Column {{number}}' },
   field: { pt: 'Conteúdo', en: 'Content' },

@@ -18,6 +18,8 @@ interface Props {
   people: Query<PersonFigures[]>;
   columns: FigureColumn[];
   month: Month;
+  /** Why there may be nobody. */
+  emptyText: string;
   /** Everything above the table, which scrolls with it. */
   children: ReactNode;
 }
@@ -25,7 +27,7 @@ interface Props {
 const FROM_A_TO_Z: Sort = { key: BY_NAME, descending: false };
 
 /** A whole page that ends in a sortable, virtualised table of people. */
-export function PeopleTable({ people, columns, month, children }: Props) {
+export function PeopleTable({ people, columns, month, emptyText, children }: Props) {
   const t = useTexts(reportTexts);
   const pageStyle = usePageStyle('full');
   const window = useWindowDimensions();
@@ -69,9 +71,7 @@ export function PeopleTable({ people, columns, month, children }: Props) {
       ListEmptyComponent={
         <View>
           <Loaded query={people}>
-            {() => (
-              <EmptyState icon={screenIcons.Teams} title={t('nobody')} text={t('nobodyHint')} />
-            )}
+            {() => <EmptyState icon={screenIcons.Teams} title={t('nobody')} text={emptyText} />}
           </Loaded>
         </View>
       }

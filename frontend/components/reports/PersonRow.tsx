@@ -72,7 +72,12 @@ function Stacked({ person, columns, lead }: Props & { lead: FigureColumn }) {
         <Stack fill gap={0}>
           <Identity person={person} />
         </Stack>
-        {valueOf(lead, 'titleMedium')}
+        <Stack gap={0} align="flex-end" style={{ maxWidth: '45%' }}>
+          {valueOf(lead, 'titleMedium')}
+          <Text variant="bodySmall" tone="neutral" style={{ textAlign: 'right' }}>
+            {lead.name}
+          </Text>
+        </Stack>
         <Icon icon={chevronRight} size={20} />
       </Row>
       {others.length > 0 && (

@@ -7,7 +7,6 @@ import { useApiQuery } from '../../../hooks/useApi';
 import { useTexts } from '../../../hooks/useTexts';
 import { payrollTexts } from '../../../locales/payroll';
 import { usePreferences } from '../../../stores/preferences';
-import { Callout } from '../../common/Callout';
 import type { FigureColumn } from '../../reports/figure-column';
 import { MonthAndTeam, PeriodStatus } from '../../reports/MonthAndTeam';
 import { PeopleTable } from '../../reports/PeopleTable';
@@ -25,21 +24,27 @@ export function PayrollTotalsScreen() {
         name: payItemNames[key][language],
         unit: isCountedItem(key) ? 'count' : 'minutes',
       })),
-      people: totals?.people.map(({ employeeId, name, code, totals: figures }) => ({
-        employeeId,
-        name,
-        figures,
-        caption: t('code', { code }),
-      })),
+      people: totals?.people
+        .filter((person) => itemsWithTotals([person]).length > 0)
+        .map(({ employeeId, name, code, totals: figures }) => ({
+          employeeId,
+          name,
+          figures,
+          caption: t('code', { code }),
+        })),
     }),
     [totals, language, t],
   );
 
   return (
-    <PeopleTable people={{ data: people, error, refetch }} columns={columns} month={query.month}>
+    <PeopleTable
+      people={{ data: people, error, refetch }}
+      columns={columns}
+      month={query.month}
+      emptyText={t('nothingToSend')}
+    >
       <MonthAndTeam {...query} />
       {totals && <PeriodStatus {...totals} />}
-      {totals && columns.length === 0 && <Callout text={t('nothingToSend')} />}
     </PeopleTable>
   );
 }

@@ -77,7 +77,12 @@ export function ReportsScreen() {
 
   return (
     <>
-      <PeopleTable people={{ data: people, error, refetch }} columns={columns} month={query.month}>
+      <PeopleTable
+        people={{ data: people, error, refetch }}
+        columns={columns}
+        month={query.month}
+        emptyText={t('nobodyHint')}
+      >
         <KindChoice kind={kind} />
         <MonthAndTeam {...query}>
           <Button

@@ -1,7 +1,12 @@
 import alertCircle from '@iconify-icons/mdi/alert-circle-outline';
 import chevronDown from '@iconify-icons/mdi/chevron-down';
 import chevronUp from '@iconify-icons/mdi/chevron-up';
-import { isItemField, positionsOf, type PayrollLayout } from '@prumo/core/rules/payroll/layout';
+import {
+  isItemField,
+  positionsOf,
+  type LayoutColumn,
+  type PayrollLayout,
+} from '@prumo/core/rules/payroll/layout';
 import { payItemNames } from '@prumo/core/rules/payroll/pay-items';
 import type { ReactNode } from 'react';
 import { radii } from '../../../../constants/theme';
@@ -22,13 +27,13 @@ interface Props {
   list: ColumnListName;
   index: number;
   open: boolean;
-  faulty: boolean;
+  faultyPart: keyof LayoutColumn | undefined;
   onToggle: () => void;
   children: ReactNode;
 }
 
 /** A column in one line, which opens into its fields. */
-export function ColumnCard({ layout, list, index, open, faulty, onToggle, children }: Props) {
+export function ColumnCard({ layout, list, index, open, faultyPart, onToggle, children }: Props) {
   const t = useTexts(layoutTexts);
   const language = usePreferences((preferences) => preferences.language);
   const { colors } = useAppTheme();
@@ -55,7 +60,7 @@ export function ColumnCard({ layout, list, index, open, faulty, onToggle, childr
               {details.filter(Boolean).join(' · ')}
             </Text>
           </Stack>
-          {faulty && <Tag tone="danger" icon={alertCircle} label={t('faulty')} />}
+          {faultyPart && <Tag tone="danger" icon={alertCircle} label={t(faultyPart)} />}
           <Icon icon={open ? chevronUp : chevronDown} />
         </Row>
       </Touchable>

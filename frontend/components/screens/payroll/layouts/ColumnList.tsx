@@ -2,7 +2,7 @@ import arrowDown from '@iconify-icons/mdi/arrow-down';
 import arrowUp from '@iconify-icons/mdi/arrow-up';
 import plus from '@iconify-icons/mdi/plus';
 import { MOST_LAYOUT_COLUMNS } from '@prumo/core/contracts/payroll-layouts';
-import type { PayrollLayout } from '@prumo/core/rules/payroll/layout';
+import type { LayoutColumn, PayrollLayout } from '@prumo/core/rules/payroll/layout';
 import { looseColumn } from '@prumo/core/rules/payroll/presets';
 import { useState } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
@@ -53,7 +53,7 @@ export function ColumnList({ form, list, layout }: Props) {
           key={id}
           {...{ layout, list, index }}
           open={index === openAt}
-          faulty={Boolean(errors?.[index])}
+          faultyPart={Object.keys(errors?.[index] ?? {})[0] as keyof LayoutColumn | undefined}
           onToggle={() => setOpenAt(index === openAt ? undefined : index)}
         >
           <ColumnFields {...{ form, layout, list, index }} />
