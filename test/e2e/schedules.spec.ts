@@ -12,6 +12,11 @@ test('an admin builds a shop shift with a short Saturday, and later turns it int
   await signIn(page, adminEmail, '/shifts');
   await button(page, 'New shift').click();
 
+  await button(page, '12x36 by day').click();
+  await field(page, 'Days of work').fill('4');
+  await expect(page.getByRole('switch', { name: 'Holidays are ordinary days' })).not.toBeChecked();
+  await page.getByRole('radio', { name: 'Weekly' }).click();
+
   await dayOff(page, 'Saturday').click();
   await expect(shown(page, '48:00 of 42:00')).toBeVisible();
   await expect(shown(page, '06:00 over the legal limit')).toBeVisible();

@@ -13,6 +13,7 @@ import { keyset } from '../../data/paging';
 import { awaitsAcceptance, isAnnulled } from '../../data/punch-status';
 import { files } from '../../models/files';
 import { punches } from '../../models/ledger';
+import { employees } from '../../models/people';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { readTimesheet } from '../hours/preview';
@@ -74,6 +75,8 @@ export async function findEvents(
     .where(
       and(
         isPunchOf(actor, ids, query),
+        // PostgreSQL carries no list across a join, and would read every employee for their names.
+        isAnyOf(employees.id, ids),
         event && matches(event),
         photo === undefined ? undefined : (photo ? isNotNull : isNull)(files.id),
         page.where,

@@ -36,7 +36,7 @@ export function PunchFacts({ punch }: { punch: Punch }) {
   return (
     <>
       {(photoUrl !== null || pins.length > 0) && (
-        <Grid minColumnWidth={220}>
+        <Grid minColumnWidth={140}>
           {photoUrl !== null && (
             <Image
               aria-label={t('photoOf', { name })}
