@@ -36,7 +36,7 @@ export const screenTitles = defineTexts('screen-titles', {
   Period: { pt: 'Fechamento da equipe', en: 'Team closing' },
   Reports: { pt: 'Relatórios', en: 'Reports' },
   Payroll: { pt: 'Folha de pagamento', en: 'Payroll' },
-  PayrollTotals: { pt: 'Totais por colaborador', en: 'Totals by employee' },
+  PayrollTotals: { pt: 'Totais da folha', en: 'Payroll totals' },
   PayrollCodes: { pt: 'Códigos da folha', en: 'Payroll codes' },
   PayrollEmployeeCodes: { pt: 'Códigos dos colaboradores', en: 'Employee codes' },
   PayrollLayouts: { pt: 'Leiautes da folha', en: 'Payroll layouts' },
