@@ -109,6 +109,7 @@ export const employeeTexts = defineTexts('employees', {
   'next.code': { pt: 'Gerar código de ativação', en: 'Make an activation code' },
   'next.code_issued': { pt: 'Gerar outro código', en: 'Make another code' },
   'next.cpf': { pt: 'Gerar novo código', en: 'Make a new code' },
+  printCode: { pt: 'Imprimir um novo código', en: 'Print a new code' },
   inviteSent: { pt: 'Convite enviado', en: 'Invite sent' },
 
   leave: { pt: 'Desligar', en: 'Deactivate' },

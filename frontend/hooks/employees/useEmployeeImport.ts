@@ -42,24 +42,25 @@ export function useEmployeeImport() {
         { onUploadProgress: ({ progress = 0 }) => setSentShare(progress) },
       );
     },
-    onSuccess(report, attempt) {
-      setCurrent({ ...attempt, report });
-      if (!report.dryRun) refreshAll();
-    },
+    onSuccess: ({ dryRun }) => dryRun || refreshAll(),
   });
+  // Given here, the callback runs only for the latest attempt.
+  const send = (attempt: Attempt) =>
+    sending.mutate(attempt, { onSuccess: (report) => setCurrent({ ...attempt, report }) });
 
   // Phones label a CSV with many types, so the picker offers every file and the server goes by its bytes.
   const pick = useAction(async () => {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0];
     if (!file) return;
     setCurrent(undefined);
-    sending.mutate({ file, dryRun: true, invite: false });
+    send({ file, dryRun: true, invite: false });
   });
 
   const resend = (change: Partial<ImportOptions>) => {
-    if (!current || sending.isPending) return;
+    const underWay = sending.isPending ? sending.variables : undefined;
+    if (!current || underWay?.dryRun === false) return;
     const { report, ...attempt } = current;
-    sending.mutate({ ...attempt, ...change });
+    send({ ...attempt, ...underWay, ...change });
   };
 
   return {

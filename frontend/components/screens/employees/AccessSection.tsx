@@ -1,8 +1,13 @@
-import { issueActivationCode, type ActivationCode } from '@prumo/core/contracts/activation';
+import {
+  issueActivationCode,
+  printActivationCodes,
+  type ActivationCode,
+} from '@prumo/core/contracts/activation';
 import { inviteEmployee, type Employee } from '@prumo/core/contracts/employees';
 import { memberRoles } from '@prumo/core/rules/access';
 import { useAction } from '../../../hooks/useAction';
 import { useApiMutation } from '../../../hooks/useApi';
+import { useDownload } from '../../../hooks/useDownload';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
 import { activationTexts } from '../../../locales/activation';
@@ -42,6 +47,7 @@ function SignInStatus({ person }: { person: Employee }) {
   const { id, signIn, email, invitedAt, authUserId } = person;
   const invite = useApiMutation(inviteEmployee);
   const code = useApiMutation(issueActivationCode);
+  const slip = useDownload(printActivationCodes);
   const sendInvite = useAction(() => invite.mutateAsync({ params: { id } }), t('inviteSent'));
   const makeCode = useAction(() => code.mutateAsync({ params: { id } }));
   const way = signIn === 'cpf' || !email ? 'code' : 'invite';
@@ -56,6 +62,14 @@ function SignInStatus({ person }: { person: Employee }) {
       >
         {step !== 'email' && (
           <Button mode="outlined" label={t(`next.${step}`)} busy={next.busy} onPress={next.run} />
+        )}
+        {way === 'code' && (
+          <Button
+            mode="text"
+            label={t('printCode')}
+            busy={slip.busy}
+            onPress={() => slip.start({ body: { employeeIds: [id], reset: true } })}
+          />
         )}
       </Callout>
       {code.data && <CodeDialog issued={code.data} onClose={code.reset} />}
