@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { ApiClient } from '@prumo/dev/server/api-client';
 import { foundCompany, freshEmail, PASSWORD, SITE, STANDARD_SHIFT } from '../support/company';
-import { textOfPdf } from '../support/pdf';
+import { pagesOf } from '../support/documents';
 import { csvOf } from '../support/staff-sheets';
 import { button, expect, fillIn, shown, signIn, signOut, test } from './support/fixtures';
 
@@ -77,7 +77,7 @@ test('from sign-up through an import to someone without an e-mail punching and r
     const downloading = page.waitForEvent('download');
     await button(page, 'Make the PDF').click();
     await expect(shown(page, 'Code pending')).toBeVisible();
-    return textOfPdf(await readFile(await (await downloading).path()));
+    return String(await pagesOf(await readFile(await (await downloading).path())));
   });
   await signOut(page);
 

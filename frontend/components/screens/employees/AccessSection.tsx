@@ -1,13 +1,9 @@
-import {
-  issueActivationCode,
-  printActivationCodes,
-  type ActivationCode,
-} from '@prumo/core/contracts/activation';
+import { issueActivationCode, type ActivationCode } from '@prumo/core/contracts/activation';
 import { inviteEmployee, type Employee } from '@prumo/core/contracts/employees';
 import { memberRoles } from '@prumo/core/rules/access';
+import { usePrintCodes } from '../../../hooks/employees/usePrintCodes';
 import { useAction } from '../../../hooks/useAction';
 import { useApiMutation } from '../../../hooks/useApi';
-import { useDownload } from '../../../hooks/useDownload';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
 import { activationTexts } from '../../../locales/activation';
@@ -47,7 +43,7 @@ function SignInStatus({ person }: { person: Employee }) {
   const { id, signIn, email, invitedAt, authUserId } = person;
   const invite = useApiMutation(inviteEmployee);
   const code = useApiMutation(issueActivationCode);
-  const slip = useDownload(printActivationCodes);
+  const slip = usePrintCodes();
   const sendInvite = useAction(() => invite.mutateAsync({ params: { id } }), t('inviteSent'));
   const makeCode = useAction(() => code.mutateAsync({ params: { id } }));
   const way = signIn === 'cpf' || !email ? 'code' : 'invite';

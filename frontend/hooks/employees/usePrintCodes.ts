@@ -1,0 +1,12 @@
+import { printActivationCodes } from '@prumo/core/contracts/activation';
+import { handOverFile } from '../../services/files/local-files';
+import { useRefreshAll } from '../useApi';
+import { useDownload } from '../useDownload';
+
+/** Printing also issues the codes, which changes how each person is listed. */
+export function usePrintCodes() {
+  const refreshAll = useRefreshAll();
+  return useDownload(printActivationCodes, {
+    handOver: (file) => handOverFile(file).finally(refreshAll),
+  });
+}
