@@ -85,7 +85,7 @@ test('from sign-up through an import to someone without an e-mail punching and r
   await page.goto(`/activate?companyCode=${companyCode}&code=${code}`);
   await fillIn(page, { CPF: '01234567890', 'New password': PASSWORD });
   await button(page, 'Activate and sign in').click();
-  await button(page, 'Punch').click();
+  await button(page.getByRole('navigation'), 'Punch').click();
   await button(page, 'Punch now').click();
   await expect(shown(page, 'NSR 000000003')).toBeVisible();
 
@@ -110,7 +110,7 @@ test('nothing cached or queued crosses into a new branch', async ({ page, server
   };
 
   await signIn(page, rita.email);
-  await button(page, 'Punch').click();
+  await button(page.getByRole('navigation'), 'Punch').click();
   await button(page, 'Punch now').click();
   await expect(shown(page, 'pending NSR')).toBeVisible();
   await openMenuItem('Records', 'Employees');
