@@ -196,6 +196,7 @@ test('the inspection pack holds both files, their signatures and every mirror', 
     'AEJ_12ABC34501DE35_2027-03-01_2027-03-31.txt.p7s',
     'espelhos/1_espelho_maria-conceicao_1_2027-03-01_2027-03-31.pdf',
     'espelhos/2_espelho_ze-carioca_2_2027-03-01_2027-03-31.pdf',
+    'AVISO.txt',
   ]);
   const [afd, signature] = Object.values(files);
   expect(linesOf(afd).slice(1)).toEqual((await fileOf(`/exports/afd?${MARCH}`)).slice(1));

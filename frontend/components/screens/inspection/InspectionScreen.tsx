@@ -96,6 +96,7 @@ function DownloadBar({ form, download, progressId }: Order) {
           <Stack fill>
             <Progress id={progressId} label={t('writing')} />
           </Stack>
+          <Button mode="outlined" label={common('cancel')} onPress={download.cancel} />
         </Row>
       ) : (
         <Button icon={downloadIcon} label={t('download')} onPress={form.submit} />

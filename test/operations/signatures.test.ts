@@ -1,26 +1,27 @@
-// Has OpenSSL and Poppler's pdfsig judge the signatures of a running server. It needs both
-// installed, so it is not part of `npm test`: npx tsx test/signatures/verify.ts
+// OpenSSL and Poppler's pdfsig judge the signatures, so both must be installed.
 
-import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { systemClock } from '@prumo/backend/services/external/clock';
+import { afterAll, expect, test } from 'vitest';
 import { foundCompany } from '../support/company';
 import { download, unzip } from '../support/documents';
-import { startServer } from '../support/server';
-import prepareTemplate from '../support/template-database';
+import { useServer } from '../support/use-server';
 
 // Accents in the password of an AES container are a case of their own for node-forge.
 const PASSWORD = 'coração';
 
 const folder = mkdtempSync(join(tmpdir(), 'prumo-signatures-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
 const save = (name, content) => writeFileSync(join(folder, name), content);
 
 function run(line) {
   const [program, ...words] = line.split(' ');
   const result = spawnSync(program, words, { cwd: folder, encoding: 'utf8' });
-  assert.ifError(result.error);
+  if (result.error) throw result.error;
   return result.stdout + result.stderr;
 }
 
@@ -37,7 +38,7 @@ function issueCertificate() {
 /** In a PDF this byte is part of a comment, so the file still opens. */
 const withOneByteChanged = (content) => content.with(11, content[11] ^ 1);
 
-function verifyDetached(name, content, signature) {
+function verifyDetached(content, signature) {
   const verdictOn = (bytes) => {
     save('content', bytes);
     save('signature', signature);
@@ -45,42 +46,42 @@ function verifyDetached(name, content, signature) {
       'openssl cms -verify -cades -binary -inform DER -in signature -content content -CAfile ca.pem -out verified',
     );
   };
-  assert.match(verdictOn(content), /CAdES Verification successful/);
-  assert.match(verdictOn(withOneByteChanged(content)), /CAdES Verification failure/);
-  console.log(`ok ${name}`);
+  expect(verdictOn(content)).toMatch(/CAdES Verification successful/);
+  expect(verdictOn(withOneByteChanged(content))).toMatch(/CAdES Verification failure/);
 }
 
-function verifyPdf(name, pdf) {
+function verifyPdf(pdf) {
   const verdictOn = (bytes) => {
     save('document.pdf', bytes);
     return run('pdfsig -nocert document.pdf');
   };
-  assert.match(verdictOn(pdf), /ETSI.CAdES.detached.*Total document signed.*Signature is Valid/s);
-  assert.match(verdictOn(withOneByteChanged(pdf)), /Digest Mismatch/);
+  expect(verdictOn(pdf)).toMatch(/ETSI.CAdES.detached.*Total document signed.*Signature is Valid/s);
+  expect(verdictOn(withOneByteChanged(pdf))).toMatch(/Digest Mismatch/);
 
   const [, start, end] = /ByteRange \[0 (\d+) (\d+)/.exec(pdf.toString('latin1')).map(Number);
   const signature = Buffer.from(pdf.toString('latin1', start + 1, end - 1), 'hex');
-  verifyDetached(name, Buffer.concat([pdf.subarray(0, start), pdf.subarray(end)]), signature);
+  verifyDetached(Buffer.concat([pdf.subarray(0, start), pdf.subarray(end)]), signature);
 }
 
-const dropTemplate = await prepareTemplate();
-const server = await startServer({ environment: issueCertificate() });
-try {
-  const company = await foundCompany(server);
-  const [punch] = await company.punch(await company.addEmployee(), '2026-03-02', '08:00 12:00');
-  const receipt = await download(company.admin, `/punches/${punch.id}/receipt/pdf`);
-  const pack = await download(
-    company.admin,
-    '/exports/inspection-pack?from=2026-03-01&to=2026-03-31',
-  );
-  const [afd, afdSignature, aej, aejSignature, mirror] = Object.entries(unzip(pack.bytes));
+// The certificate is valid from this moment, so the server keeps the real time.
+const server = await useServer({
+  environment: issueCertificate(),
+  adapters: { clock: systemClock },
+});
+const company = await foundCompany(server);
+const [punch] = await company.punch(await company.addEmployee(), '2026-03-02', '08:00 12:00');
+const pack = await download(
+  company.admin,
+  '/exports/inspection-pack?from=2026-03-01&to=2026-03-31',
+);
+const [afd, afdSignature, aej, aejSignature, mirror] = Object.values(unzip(pack.bytes));
 
-  verifyDetached(...afd, afdSignature[1]);
-  verifyDetached(...aej, aejSignature[1]);
-  verifyPdf(...mirror);
-  verifyPdf(receipt.name, receipt.bytes);
-} finally {
-  await server.stop();
-  await dropTemplate();
-  rmSync(folder, { recursive: true });
-}
+test('the signatures of the AFD and the AEJ hold until a byte changes', () => {
+  verifyDetached(afd, afdSignature);
+  verifyDetached(aej, aejSignature);
+});
+
+test('the signatures of a mirror and a receipt hold until a byte changes', async () => {
+  verifyPdf(mirror);
+  verifyPdf((await download(company.admin, `/punches/${punch.id}/receipt/pdf`)).bytes);
+});
