@@ -28,8 +28,8 @@ export const inspectionTexts = defineTexts('inspection', {
   },
   'name.mirrors': { pt: 'Espelhos de ponto', en: 'Mirrors' },
   'about.mirrors': {
-    pt: 'Um PDF por pessoa, com marcações, ajustes e horas.',
-    en: 'A PDF for each person, with punches, corrections and hours.',
+    pt: 'Um PDF por pessoa: de todos, ou de quem você escolher abaixo.',
+    en: 'A PDF for each person: everyone, or those you choose below.',
   },
   'name.afd': { pt: 'AFD (Arquivo Fonte de Dados)', en: 'AFD (source data file)' },
   'about.afd': {

@@ -5,7 +5,7 @@ import type { SignatureSpace } from './pdf-thread';
 import type { TemplateData, TemplateName } from './templates';
 
 /** One core is left to the request loop. */
-export const PDF_THREADS = Math.min(4, Math.max(1, availableParallelism() - 1));
+export const PDF_THREADS = Math.min(3, Math.max(1, availableParallelism() - 1));
 
 const { filename, execArgv } = threadBeside(import.meta.url, 'pdf-thread');
 
@@ -14,6 +14,8 @@ const threads = new Piscina<object, Uint8Array>({
   minThreads: 0,
   maxThreads: PDF_THREADS,
   idleTimeout: 300_000,
+  // With the default limits each thread lets some 130 MB of garbage gather.
+  resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 384 },
   // When the cores are all busy, punches and PostgreSQL come first.
   niceIncrement: 5,
 });
