@@ -15,6 +15,14 @@ export const syncTexts = defineTexts('sync', {
   waiting_other: { pt: '{{count}} itens aguardam envio', en: '{{count}} items waiting' },
   refused_one: { pt: '{{count}} item recusado', en: '{{count}} item refused' },
   refused_other: { pt: '{{count}} itens recusados', en: '{{count}} items refused' },
+  leftBehind_one: {
+    pt: '{{count}} item ficou neste aparelho. Entre de novo na mesma conta para enviá-lo.',
+    en: '{{count}} item is still on this device. Sign in to the same account again to send it.',
+  },
+  leftBehind_other: {
+    pt: '{{count}} itens ficaram neste aparelho. Entre de novo na mesma conta para enviá-los.',
+    en: '{{count}} items are still on this device. Sign in to the same account again to send them.',
+  },
   punches: { pt: 'Marcações', en: 'Punches' },
   requests: { pt: 'Solicitações', en: 'Requests' },
   files: { pt: 'Fotos e documentos', en: 'Photos and documents' },

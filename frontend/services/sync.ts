@@ -1,10 +1,13 @@
 import { MINUTE_MS } from '@prumo/core/time/units';
+import { syncTexts } from '../locales/sync';
+import { notify } from '../stores/notices';
 import { useRunningOutbox } from '../stores/outbox';
 import { deviceClock } from './clock/device-clock';
 import { onReconnect } from './connectivity';
 import { keepAppOffline } from './offline-app/keep-app-offline';
 import { apiTransportOf } from './outbox/api-transport';
 import { createOutbox, type Outbox } from './outbox/outbox';
+import { waitingIn } from './outbox/status';
 import { deviceDatabase } from './storage/device-database';
 
 function watchClock() {
@@ -47,6 +50,8 @@ export function startSync(sessionId: string, owner: string): () => void {
     stopListening();
     stopWatchingClock();
     outbox?.stop();
+    const count = outbox ? waitingIn(outbox.status.getState()) : 0;
+    if (count > 0) notify(syncTexts.t('leftBehind', { count }), 'danger');
     useRunningOutbox.setState(null);
   };
 }

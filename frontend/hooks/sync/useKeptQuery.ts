@@ -17,7 +17,7 @@ export function useKeptQuery<E extends Endpoint>(
   input: CallInput<E>,
 ): KeptQuery<Answer<E>> {
   const { data: fresh, error, refetch } = useApiQuery(endpoint, input);
-  const [kept, setKept] = useState<{ answer: Answer<E> | null }>();
+  const [kept, setKept] = useState<{ answer?: Answer<E> }>();
   const owner = useOwner();
   const storage = useStorageState();
   const name = urlOf(endpoint, input);
@@ -26,13 +26,15 @@ export function useKeptQuery<E extends Endpoint>(
     if (!owner || storage !== 'open') return;
     const keep = async () => {
       const database = await deviceDatabase();
-      if (fresh) await writeSnapshot(database, owner, name, fresh);
-      else setKept({ answer: await readSnapshot(database, owner, name) });
+      if (fresh) return writeSnapshot(database, owner, name, fresh);
+      // An older version of the app may have kept another shape.
+      const answer = endpoint.response?.safeParse(await readSnapshot(database, owner, name)).data;
+      setKept({ answer: answer as Answer<E> | undefined });
     };
-    keep().catch(() => setKept({ answer: null }));
-  }, [owner, storage, name, fresh]);
+    keep().catch(() => setKept({}));
+  }, [endpoint, owner, storage, name, fresh]);
 
-  const data: Answer<E> | undefined = fresh ?? kept?.answer ?? undefined;
+  const data: Answer<E> | undefined = fresh ?? kept?.answer;
   const stillReading = !data && !kept && (storage === 'opening' || storage === 'open');
   return { data, error: stillReading ? null : error, refetch };
 }

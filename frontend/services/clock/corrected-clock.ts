@@ -24,12 +24,15 @@ const HARMLESS_STEP_MS = MINUTE_MS;
 /** A slower answer says too little about when the server read its clock. */
 const SLOWEST_ROUND_TRIP_MS = 10 * SECOND_MS;
 
+const CONFIRMED_FOR_MS = 15 * MINUTE_MS;
+const SMALLEST_JUMP_MS = 5 * SECOND_MS;
+
 /** The device's clock, corrected by its offset from the server's, and watched for going back. */
 export function createCorrectedClock(sources: ClockSources) {
   let memory: ClockMemory = { offsetMs: 0, earliestReading: 0, wentBack: false };
   let lastElapsed = sources.elapsedMs();
-  /** The device's clock less the timer, when the server last answered. */
-  let confirmedBase: number | null = null;
+  /** Both clocks as they stood when the server last answered. */
+  let confirmed: { reading: Instant; elapsed: number } | null = null;
   let restoring: Promise<void> | undefined;
   const listeners = new Set<() => void>();
 
@@ -52,7 +55,6 @@ export function createCorrectedClock(sources: ClockSources) {
     ));
 
   const now = (): Instant => sources.deviceNow() + memory.offsetMs;
-  const base = () => sources.deviceNow() - sources.elapsedMs();
 
   /** The time for a punch. It needs no network, and notes how far the device's clock has come. */
   async function stamp(): Promise<{ at: Instant; clockWentBack: boolean }> {
@@ -79,15 +81,19 @@ export function createCorrectedClock(sources: ClockSources) {
     const roundTripMs = reading - askedAt;
     if (serverNow === null || roundTripMs < 0 || roundTripMs > SLOWEST_ROUND_TRIP_MS) return;
     lastElapsed = sources.elapsedMs();
-    confirmedBase = base();
+    confirmed = { reading, elapsed: lastElapsed };
     const offsetMs = Math.round(serverNow + roundTripMs / 2 - reading);
     correctTo({ offsetMs, earliestReading: reading, wentBack: false });
     await save();
   }
 
-  /** The server has answered in this run, and the device's clock has not jumped since. */
-  const isConfirmed = () =>
-    confirmedBase !== null && !memory.wentBack && Math.abs(base() - confirmedBase) < 5 * SECOND_MS;
+  /** The server has answered lately, and the device's clock has not jumped since. */
+  function isConfirmed(): boolean {
+    if (!confirmed || memory.wentBack) return false;
+    const sinceMs = sources.elapsedMs() - confirmed.elapsed;
+    const jumpMs = sources.deviceNow() - confirmed.reading - sinceMs;
+    return sinceMs < CONFIRMED_FOR_MS && Math.abs(jumpMs) < SMALLEST_JUMP_MS;
+  }
 
   return { now, stamp, synchronise, isConfirmed, onCorrection };
 }

@@ -11,15 +11,14 @@ const HANDOVER_MS = 1000;
  */
 export function claimStorage(): Promise<void> {
   const notice = setTimeout(() => storageState.setState('in_other_tab'), HANDOVER_MS);
-  return new Promise((claimed, failed) => {
+  return new Promise<void>((claimed, failed) => {
     navigator.locks
       .request(LOCK_NAME, () => {
-        clearTimeout(notice);
         // Asks the browser not to clear our data when the disk runs low.
         void navigator.storage.persist();
         claimed();
         return new Promise<never>(() => undefined);
       })
       .catch(failed);
-  });
+  }).finally(() => clearTimeout(notice));
 }
