@@ -1,6 +1,6 @@
 import type { PeopleExportQuery } from '@prumo/core/contracts/inspection';
 import { daysBetween } from '@prumo/core/time/calendar';
-import { and, between, eq, exists, gt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, exists, gt, ne, or, type SQL } from 'drizzle-orm';
 import { fallsOn } from '../../data/local-days';
 import { assignmentInPeriod } from '../../data/period-people';
 import { settledDays } from '../../models/hours';
