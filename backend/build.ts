@@ -6,6 +6,7 @@ await build({
     main: 'main.ts',
     'pdf-thread': 'services/pdf/pdf-thread.ts',
     'workbook-thread': 'services/employee-import/file/workbook-thread.ts',
+    'xlsx-thread': 'services/spreadsheets/xlsx-thread.ts',
   },
   outdir: 'dist',
   bundle: true,
