@@ -92,8 +92,8 @@ test('a forgotten punch is fixed, approved, closed and signed', async ({ page, s
   await signIn(page, marcos.email, '/closing');
   await expect(button(page, 'Close the month')).toBeDisabled();
   await page.getByRole('button', { name: 'Ana Lima' }).click();
-  await page.getByRole('button', { name: 'Approve' }).click();
-  await expect(shown(page, 'Approved by Marcos Tavares')).toBeVisible();
+  await page.getByRole('button', { name: 'Approve: Ana Lima' }).click();
+  await expect(shown(page, 'All caught up')).toBeVisible();
   await page.goBack();
   await button(page, 'Close the month').click();
   await page.getByRole('checkbox', { name: 'I have checked these' }).click();

@@ -3,6 +3,8 @@ import wrench from '@iconify-icons/mdi/wrench-outline';
 import type { MirrorDay } from '@prumo/core/contracts/mirror';
 import { listRequests, listReviewQueue, type HoursRequest } from '@prumo/core/contracts/requests';
 import { likelyMissingTimes } from '@prumo/core/rules/hours/corrections';
+import { MINUTE_MS, type Zone } from '@prumo/core/time/units';
+import { localTimeOf } from '@prumo/core/time/zone';
 import { useReview } from '../../hooks/requests/useReview';
 import { useApiQuery } from '../../hooks/useApi';
 import { useFormat } from '../../hooks/useFormat';
@@ -70,18 +72,20 @@ function DayRequests({
   );
 }
 
-function likelyType({ incomplete, absent, lateMin }: MirrorDay) {
-  if (absent) return 'absence';
-  return lateMin > 0 && !incomplete ? 'justification' : 'correction';
+function likelyRequest({ incomplete, absent, lateMin, marks: [arrival] }: MirrorDay, zone: Zone) {
+  if (!arrival || lateMin === 0 || incomplete) return { type: absent ? 'absence' : 'correction' };
+  const missed = [arrival.at - lateMin * MINUTE_MS, arrival.at];
+  return { type: 'justification', time: missed.map((at) => localTimeOf(at, zone)).join() };
 }
 
 /** A workday's requests, and every change made to it. */
 export function DayRequestsPanel({ employeeId, day }: Props) {
   const t = useTexts(requestTexts);
   const screens = useScreens();
+  const { zone } = useFormat();
   const requests = useDayRequests({ employeeId, day });
   const ask = () =>
-    screens.navigate('NewRequest', { type: likelyType(day), date: day.date, employeeId });
+    screens.navigate('NewRequest', { ...likelyRequest(day, zone), date: day.date, employeeId });
   return (
     <>
       <Stack gap={8}>

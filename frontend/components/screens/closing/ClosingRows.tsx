@@ -58,11 +58,17 @@ export function ExceptionRow({ kind, exception, onOpenPunch }: ExceptionProps) {
     return <LinkRow name={name} icon={tablet} detail={t('lastHeard', { at })} onPress={open} />;
   }
   if (kind === 'pending_request' || kind === 'incomplete_day') {
+    // One's own request is in somebody else's queue.
+    const isInQueue = kind === 'pending_request' && employeeId !== member.employeeId;
     return (
       <LinkRow
         name={name}
         detail={format.longDate(date)}
-        onPress={() => screens.navigate('Day', { employeeId, date })}
+        onPress={() =>
+          isInQueue
+            ? screens.navigate('Approvals', { employeeId })
+            : screens.navigate('Day', { employeeId, date })
+        }
       />
     );
   }
