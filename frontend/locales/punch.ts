@@ -12,8 +12,8 @@ export const punchTexts = defineTexts('punch', {
   offSite: { pt: 'A {{distance}} do local de trabalho', en: '{{distance}} from the workplace' },
   accuracy: { pt: 'Precisão de {{distance}}', en: 'Accurate to {{distance}}' },
   lowAccuracy: {
-    pt: 'A localização está imprecisa. O ponto vale mesmo assim, com esse aviso.',
-    en: 'Your location is imprecise. The punch is still saved, with that warning.',
+    pt: 'A localização está imprecisa. Isso fica anotado, mas não impede o ponto.',
+    en: 'Your location is imprecise. That is noted, but does not block the punch.',
   },
   offSiteNoted: {
     pt: 'O ponto será registrado com o aviso de fora do local.',

@@ -72,7 +72,7 @@ export function PinMap({ pins, sites = [], height = 220, selectedId, onSelect }:
         />
       )}
       <Text variant="bodySmall" tone="neutral" selectable>
-        {`${described.label}: ${coordinatesText(described)}`}
+        {`${described.label} · ${coordinatesText(described)}`}
       </Text>
     </Stack>
   );

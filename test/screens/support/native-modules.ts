@@ -2,6 +2,9 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// The clock and the outbox update screens by themselves, at moments that no `act` can wrap.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
