@@ -15,6 +15,7 @@ async function holdBeforeCamera(text) {
 }
 
 test.use({
+  serviceWorkers: 'allow',
   permissions: ['camera'],
   launchOptions: chromiumOptions(`--use-file-for-fake-video-capture=${feed}`),
 });
@@ -31,8 +32,9 @@ test('an unknown QR code shows "Not recognised" and creates no punch', async ({ 
   expect(await punches()).toEqual([]);
 });
 
-test('a terminal is enrolled by QR code, and a badge held before it punches once with no touch', async ({
+test('enrolled by QR code and restarted offline, a terminal punches once for a badge held before it', async ({
   page,
+  context,
   server,
 }) => {
   const { terminal, helena, punches } = await prepareGate(server);
@@ -44,9 +46,12 @@ test('a terminal is enrolled by QR code, and a badge held before it punches once
 
   const [{ qr_token }] = await server.sql('select qr_token from employees');
   await holdBeforeCamera(qr_token);
+  await page.evaluate(async () => void (await navigator.serviceWorker.ready));
+  await context.setOffline(true);
   await page.reload();
   await expect(announcement(page)).toContainText(/Punch recorded.*Helena Prado/);
   await expect(announcement(page)).toBeHidden();
+  await context.setOffline(false);
   await expect
     .poll(punches)
     .toMatchObject([{ employeeId: helena.id, method: 'qr', photoUrl: expect.any(String) }]);

@@ -1,5 +1,5 @@
 import { sampleBadges } from '@prumo/dev/server/sample/badges';
-import { button, expect, shown, test } from './support/fixtures';
+import { button, expect, field, shown, signIn, test } from './support/fixtures';
 import { announcement, enrol, openSettings, prepareGate } from './support/terminal';
 
 test.use({ entry: 'dev' });
@@ -56,7 +56,7 @@ test('offline and with the printer off a tap still counts, and its provisional s
   await expect(shown(page, /^Spoken: .*The slip for Helena Prado did not print/)).toBeVisible();
 
   await button(page, 'Helena tag').click();
-  await announcement(page).getByText('Punch already recorded').click();
+  await expect(announcement(page)).toContainText('Punch already recorded');
   await button(page, 'Switch the printer on').click();
   await button(page, 'Print again').click();
   await expect(slip(page)).toContainText(/COMPROVANTE PROVISÓRIO.*Helena Prado/);
@@ -65,4 +65,32 @@ test('offline and with the printer off a tap still counts, and its provisional s
   await button(page, 'Offline · 1 to send').click();
   await button(page, 'Send now').click();
   await expect.poll(punches).toHaveLength(1);
+});
+
+test('the employee editor enrols a tag, replaces the QR code and prints the badge', async ({
+  page,
+  server,
+}) => {
+  const { company, helena } = await prepareGate(server);
+  const stored = async () =>
+    (await server.sql('select qr_token, nfc_tag_id, pin_hash from employees'))[0];
+  const before = await stored();
+  await signIn(page, company.adminEmail, `/employees/edit/${helena.id}`);
+
+  await button(page, 'Replace the QR code').click();
+  await button(page.getByRole('dialog'), 'Replace the QR code').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Print the badge').click(),
+  ]);
+  expect(download.suggestedFilename()).toBe('badges.pdf');
+
+  for (const name of ['Read the NFC tag', 'Hardware', 'Helena tag'])
+    await button(page, name).click();
+  const { nfcTagId } = sampleBadges[0];
+  await expect(field(page, 'NFC tag (optional)')).toHaveValue(nfcTagId);
+  await button(page, 'Save').click();
+  await expect.poll(stored).toMatchObject({ nfc_tag_id: nfcTagId, pin_hash: before.pin_hash });
+  expect((await stored()).qr_token).not.toBe(before.qr_token);
 });

@@ -130,3 +130,18 @@ test('with no room left for the photo, the punch is stored without it', async ()
   expect(await gate.tap()).toMatchObject({ kind: 'recorded', photo: null });
   expect(await gate.ledger()).toMatchObject([{ events: ['no_photo'] }]);
 });
+
+test('a full queue refuses clearly, and the next check-in tells the admin', async () => {
+  const gate = await openGate(server);
+  await gate.tablet.database.exec(`
+    with recursive numbers(n) as (select 1 union all select n + 1 from numbers where n < 5000)
+    insert into outbox_items (id, owner, kind, state, at, payload)
+    select n, 'terminal', 'punch', 'waiting', n, '{}' from numbers`);
+  gate.kiosk.surroundings.outbox.stop();
+
+  expect(await gate.tap()).toEqual({ kind: 'queue_full' });
+  await gate.kiosk.checkIn();
+  expect(await gate.company.admin.get(`/terminals/${gate.id}`)).toMatchObject({
+    queueLength: 5000,
+  });
+});

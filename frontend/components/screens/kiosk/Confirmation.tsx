@@ -62,7 +62,7 @@ function Emblem({ signal, photo }: Announcement) {
         />
       )}
       <Stack align="center" justify="center" style={[disc, { backgroundColor: colors.onPrimary }]}>
-        <Icon icon={icon} size={size * 0.55} tone={tone} />
+        <Icon icon={icon} size={size * 0.55} color={tones[tone].color} />
       </Stack>
     </Row>
   );
