@@ -32,13 +32,19 @@ async function onServer<Result>(work: (client: pg.Client) => Promise<Result>): P
   return work(client).finally(() => client.end());
 }
 
-export const ensureDatabase = (name: string, template = 'template0') =>
+export const hasDatabase = (name: string) =>
   onServer(async (client) => {
     const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
-    if (rowCount) return;
-    const [target, source] = [name, template].map((text) => pg.escapeIdentifier(text));
-    await client.query(`create database ${target} template ${source} encoding 'UTF8'`);
+    return rowCount === 1;
   });
+
+export async function ensureDatabase(name: string, template = 'template0') {
+  if (await hasDatabase(name)) return;
+  const [target, source] = [name, template].map((text) => pg.escapeIdentifier(text));
+  await onServer((client) =>
+    client.query(`create database ${target} template ${source} encoding 'UTF8'`),
+  );
+}
 
 export const dropDatabase = (name: string) =>
   onServer(async (client) => {

@@ -3,12 +3,13 @@ import type { SigningKey } from '@prumo/backend/services/external/signer';
 import { DAY_MS } from '@prumo/core/time/units';
 import forge from 'node-forge';
 
+const forgeKeyOf = (key: SigningKey['privateKey']) =>
+  forge.pki.privateKeyFromPem(key.export({ type: 'pkcs1', format: 'pem' }).toString());
+
 /** A throwaway key, with a certificate that nobody trusts, good for a year either side of `now`. */
 export function createSelfSignedKey(now = Date.now()): SigningKey {
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
-  const key = forge.pki.privateKeyFromPem(
-    privateKey.export({ type: 'pkcs1', format: 'pem' }).toString(),
-  );
+  const key = forgeKeyOf(privateKey);
   const name = [{ name: 'commonName', value: 'Prumo Desenvolvimento' }];
   const draft = forge.pki.createCertificate();
   draft.publicKey = forge.pki.setRsaPublicKey(key.n, key.e);
@@ -21,4 +22,11 @@ export function createSelfSignedKey(now = Date.now()): SigningKey {
   draft.sign(key, forge.md.sha256.create());
   const certificate = new X509Certificate(forge.pki.certificateToPem(draft));
   return { privateKey, certificate, issuers: [] };
+}
+
+/** The content of a `CERTIFICATE_FILE`. */
+export function pkcs12Of({ privateKey, certificate }: SigningKey, password: string): Buffer {
+  const chain = forge.pki.certificateFromPem(certificate.toString());
+  const container = forge.pkcs12.toPkcs12Asn1(forgeKeyOf(privateKey), chain, password);
+  return Buffer.from(forge.asn1.toDer(container).getBytes(), 'binary');
 }

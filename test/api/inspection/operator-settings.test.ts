@@ -2,8 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { adaptersFor } from '@prumo/backend/services/external/adapters';
 import { readSettings, StartupError } from '@prumo/backend/settings';
-import { createSelfSignedKey } from '@prumo/dev/server/self-signed';
-import forge from 'node-forge';
+import { createSelfSignedKey, pkcs12Of } from '@prumo/dev/server/self-signed';
 import { expect, test } from 'vitest';
 import { foundCompany } from '../../support/company';
 import { download, pagesOf, unzip } from '../../support/documents';
@@ -17,13 +16,7 @@ const startWith = (environment) =>
   adaptersFor(readSettings({ DATABASE_URL, APP_SECRET, PUBLIC_URL, SMTP_URL, ...environment }));
 
 const CERTIFICATE_FILE = join(FILES_DIR, 'operator.p12');
-const { privateKey, certificate } = createSelfSignedKey();
-const container = forge.pkcs12.toPkcs12Asn1(
-  forge.pki.privateKeyFromPem(privateKey.export({ type: 'pkcs1', format: 'pem' })),
-  forge.pki.certificateFromPem(certificate.toString()),
-  'right',
-);
-writeFileSync(CERTIFICATE_FILE, forge.asn1.toDer(container).getBytes(), 'binary');
+writeFileSync(CERTIFICATE_FILE, pkcs12Of(createSelfSignedKey(), 'right'));
 
 test('a PKCS#12 file opens with its password', () => {
   const { signer } = startWith({ CERTIFICATE_FILE, CERTIFICATE_PASSWORD: 'right' });
