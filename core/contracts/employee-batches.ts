@@ -30,7 +30,7 @@ export const moveManyEmployees = endpoint({
       shiftId: field.clearable(field.id),
       effectiveFrom: field.date.optional(),
     })
-    .refine(({ teamId, shiftId }) => teamId ?? shiftId, problem('required', 'teamId')),
+    .refine(({ teamId, shiftId }) => teamId ?? shiftId, problem('nothing_to_move', 'teamId')),
   response: z.object({ moved: z.number() }),
 });
 

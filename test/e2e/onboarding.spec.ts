@@ -138,3 +138,38 @@ test('nothing cached or queued crosses into a new branch', async ({ page, server
   await expect.poll(ledger).toMatchObject([{ employeeId: rita.id }]);
   expect([...sentTo]).toEqual([company.id]);
 });
+
+test('an employee is added, edited without losing their PIN, and leaves with a statement', async ({
+  page,
+  server,
+}) => {
+  const company = await foundCompany(server);
+  await signIn(page, company.adminEmail, '/employees');
+  await button(page, 'New employee').click();
+  await fillIn(page, {
+    'Full name': 'Inês Araújo',
+    CPF: '39053344706',
+    'Registration number': '007',
+    'Hiring date': '01032027',
+    'PIN (optional)': '0042',
+  });
+  await button(page, 'Team').click();
+  await page.getByRole('radio', { name: 'Produção' }).click();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Invalid CPF')).toBeVisible();
+  await fillIn(page, { CPF: '39053344705' });
+  await button(page, 'Save').click();
+
+  await page.getByRole('button', { name: 'Inês Araújo 007' }).click();
+  await fillIn(page, { 'Registration number': '008' });
+  await button(page, 'Save').click();
+
+  await page.getByRole('button', { name: 'Inês Araújo 008' }).click();
+  await button(page, 'Deactivate').click();
+  await fillIn(page, { 'Last day of work': '02042027' });
+  await button(page.getByRole('dialog'), 'Deactivate').click();
+  await expect(shown(page, 'Employed from 01/03/2027 to 02/04/2027')).toBeVisible();
+  expect((await company.admin.get('/employees')).items).toMatchObject([
+    { active: false, hasPin: true },
+  ]);
+});

@@ -3,6 +3,7 @@ import { importMessages } from './employee-import';
 
 export const onboardingMessages = {
   ...importMessages,
+  nothing_to_move: { pt: 'Escolha uma equipe ou uma escala.', en: 'Choose a team or a shift.' },
   nobody_to_activate: {
     status: 409,
     pt: 'O código de ativação é para quem trabalha aqui e não tem e-mail. Quem tem e-mail entra pelo convite.',

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppTheme } from '../../hooks/useAppTheme';
 import { useLayout } from '../../hooks/useLayout';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
-import { Page, usePageStyle, type PageProps } from '../layouts/Page';
-import { Row, Stack } from '../layouts/Stack';
+import { ActionBar } from '../layouts/ActionBar';
+import { Page, type PageProps } from '../layouts/Page';
+import { Row } from '../layouts/Stack';
 import { UnsavedGuard } from './UnsavedGuard';
 
 export interface Submittable {
@@ -30,33 +28,23 @@ type Props = PageProps & {
 /** A form whose button stays in view under the scrolling fields, also above the keyboard. */
 export function FormPage({ form, submitLabel, secondary, pinned, ...page }: Props) {
   const t = useTexts(commonTexts);
-  const { colors } = useAppTheme();
   const { wide } = useLayout();
-  const paddingBottom = 12 + useSafeAreaInsets().bottom;
   return (
     <>
       <Page {...page} />
-      <View
-        style={{
-          borderTopWidth: 1,
-          borderColor: colors.outlineVariant,
-          backgroundColor: colors.surface,
-        }}
-      >
-        <Stack style={[usePageStyle(page.width), { flexGrow: 0, paddingTop: 12, paddingBottom }]}>
-          {pinned}
-          <Callout tone="danger" text={form.failure} />
-          <Row wrap justify={secondary ? 'space-between' : 'flex-end'}>
-            {secondary}
-            <Button
-              label={submitLabel ?? t('save')}
-              busy={form.busy}
-              onPress={form.submit}
-              style={{ minWidth: 160, flexGrow: wide ? 0 : 1 }}
-            />
-          </Row>
-        </Stack>
-      </View>
+      <ActionBar width={page.width}>
+        {pinned}
+        <Callout tone="danger" text={form.failure} />
+        <Row wrap justify={secondary ? 'space-between' : 'flex-end'}>
+          {secondary}
+          <Button
+            label={submitLabel ?? t('save')}
+            busy={form.busy}
+            onPress={form.submit}
+            style={{ minWidth: 160, flexGrow: wide ? 0 : 1 }}
+          />
+        </Row>
+      </ActionBar>
       <UnsavedGuard unsaved={form.unsaved} />
     </>
   );

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { foundCompany, freshEmail } from '../../support/company';
+import { pagesOf } from '../../support/documents';
 import { csvOf, importInto, staffRows } from '../../support/staff-sheets';
 import { useServer } from '../../support/use-server';
 
@@ -51,7 +52,7 @@ test('a leaver’s statement has their last hours and credit by class, and their
     bank: { balanceMin: 180, payable50Min: 60, payable100Min: 120 },
   });
   const { bytes } = await company.admin.attempt('GET', `/employees/${ana.id}/final-statement/pdf`);
-  expect(bytes.toString('latin1', 0, 5)).toBe('%PDF-');
+  expect(await pagesOf(bytes)).toEqual([expect.stringContaining('Credit to pay at 100% 02:00')]);
   await expect(company.punch(ana, '2027-03-04', '08:00')).rejects.toMatchObject({
     code: 'after_last_day',
   });

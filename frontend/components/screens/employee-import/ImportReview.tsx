@@ -45,10 +45,13 @@ function Notes({ report }: { report: ImportReport }) {
     ({ outcome, values }) => outcome === 'created' && !values.shift,
   ).length;
   const notes = [
-    newTeams.length > 0 && t('newTeams', { count: newTeams.length, names: listed(newTeams) }),
-    newPositions.length > 0 &&
+    dryRun &&
+      newTeams.length > 0 &&
+      t('newTeams', { count: newTeams.length, names: listed(newTeams) }),
+    dryRun &&
+      newPositions.length > 0 &&
       t('newPositions', { count: newPositions.length, names: listed(newPositions) }),
-    shiftless > 0 && t('shiftless', { count: shiftless }),
+    dryRun && shiftless > 0 && t('shiftless', { count: shiftless }),
     invited > 0 && t('invited', { count: invited }),
     refused > 0 && t('fixRefused', { count: refused }),
     !dryRun && t('nextStep'),

@@ -1,4 +1,5 @@
 import { moveManyEmployees } from '@prumo/core/contracts/employee-batches';
+import { useWatch } from 'react-hook-form';
 import { useApiMutation } from '../../../hooks/useApi';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
@@ -30,12 +31,18 @@ export function MoveDialog({ employeeIds, onClose }: Props) {
       notify(t('moved', { count: moved }));
     },
   });
+  const chosen = useWatch({ control: form.control, name: ['teamId', 'shiftId'] });
   return (
     <Dialog
       title={t('moveTitle', { count: employeeIds.length })}
       onClose={onClose}
       failure={form.failure}
-      action={{ label: t('move'), busy: form.busy, onPress: form.submit }}
+      action={{
+        label: t('move'),
+        busy: form.busy,
+        disabled: !chosen.some(Boolean),
+        onPress: form.submit,
+      }}
     >
       <Text tone="neutral">{t('moveText')}</Text>
       <RecordField

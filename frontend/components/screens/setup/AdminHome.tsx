@@ -61,7 +61,7 @@ function NextStep({ counts }: { counts: Counts }) {
           label={t(`${key}.action`)}
           onPress={() => screens.navigate(step?.screen ?? 'Dashboard')}
         />
-        {step?.list === 'employees' && (
+        {step && step.list !== 'shifts' && (
           <Button
             mode="tonal"
             label={t('import')}
