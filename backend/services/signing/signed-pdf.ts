@@ -3,6 +3,7 @@ import { SignPdf } from '@signpdf/signpdf';
 import { Signer as PdfSigner } from '@signpdf/utils';
 import type { Context } from '../context';
 import type { Signer } from '../external/signer';
+import { giveWayToPunches } from '../give-way';
 import { renderPdf } from '../pdf/render';
 import type { TemplateData, TemplateName } from '../pdf/templates';
 import { activeSigner, signatureNoteOf } from './active-signer';
@@ -27,5 +28,7 @@ export async function renderSignedPdf<Name extends TemplateName>(
   const data = dataWith(signatureNoteOf(signer));
   if (!signer) return renderPdf(template, data);
   const space = { bytes: signer.signatureBytes, signedAt: new Date(context.clock.now()) };
-  return new SignPdf().sign(await renderPdf(template, data, space), new PadesSigner(signer));
+  const drawn = await renderPdf(template, data, space);
+  await giveWayToPunches(context);
+  return new SignPdf().sign(drawn, new PadesSigner(signer));
 }
