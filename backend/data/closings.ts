@@ -24,6 +24,9 @@ export async function findClosings(db: Queryable, employeeIds: string[], month: 
     .select({
       employeeId: periodMembers.employeeId,
       periodId: periods.id,
+      from: periods.from,
+      bankOpeningMin: periodMembers.bankOpeningMin,
+      bank: periodMembers.bank,
       closedAt: periods.closedAt,
       closedByName: periods.closedByName,
       mirrorHash: periodMembers.mirrorHash,
@@ -35,4 +38,18 @@ export async function findClosings(db: Queryable, employeeIds: string[], month: 
     .leftJoin(signatures, isMembersSignature)
     .where(and(isAnyOf(periodMembers.employeeId, employeeIds), eq(periods.month, month)));
   return new Map(rows.map((row) => [row.employeeId, row]));
+}
+
+/** By employee id, the banks kept by closed periods that end on a date. */
+export async function findClosedBanks(
+  db: Queryable,
+  employeeIds: readonly string[],
+  to: LocalDate,
+) {
+  const rows = await db
+    .select({ employeeId: periodMembers.employeeId, bank: periodMembers.bank })
+    .from(periodMembers)
+    .innerJoin(periods, eq(periods.id, periodMembers.periodId))
+    .where(and(isAnyOf(periodMembers.employeeId, employeeIds), eq(periods.to, to)));
+  return new Map(rows.map(({ employeeId, bank }) => [employeeId, bank]));
 }

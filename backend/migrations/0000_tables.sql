@@ -365,6 +365,8 @@ CREATE TABLE "period_members" (
 	"period_id" uuid NOT NULL,
 	"employee_id" uuid NOT NULL,
 	"mirror_hash" text NOT NULL,
+	"bank_opening_min" integer NOT NULL,
+	"bank" jsonb NOT NULL,
 	"reminded_at" timestamp (3) with time zone,
 	CONSTRAINT "period_members_period_id_employee_id_pk" PRIMARY KEY("period_id","employee_id")
 );

@@ -1,7 +1,10 @@
+import type { BankSummary } from '@prumo/core/rules/bank/summary';
 import {
   date,
   foreignKey,
   index,
+  integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -44,6 +47,9 @@ export const periodMembers = pgTable(
       .references(() => periods.id, { onDelete: 'cascade' }),
     employeeId: owningEmployee(),
     mirrorHash: text().notNull(),
+    /** The time bank before the first day and after the last, as it stood at the closing. */
+    bankOpeningMin: integer().notNull(),
+    bank: jsonb().$type<BankSummary>().notNull(),
     remindedAt: moment(),
   },
   (table) => [

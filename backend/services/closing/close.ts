@@ -8,7 +8,7 @@ import { lockClosing } from '../../data/closed-periods';
 import type { Queryable, Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { employees, teams } from '../../models/people';
-import { periodMembers, periods } from '../../models/periods';
+import { periods } from '../../models/periods';
 import { accountOf, type Actor } from '../actor';
 import type { Context } from '../context';
 import { freezeDays } from '../hours/settlement/freeze';
@@ -16,7 +16,7 @@ import { logChanges } from '../log-changes';
 import { factsOf } from '../requests/log-entries';
 import { endOfScope } from './exception-sources';
 import { countExceptions, settleScope } from './exceptions';
-import { mirrorHashOf } from './mirror-hash';
+import { storeMembers } from './members';
 import { readPeriod } from './read';
 import { askToSign } from './reminders';
 import {
@@ -29,7 +29,13 @@ import {
 } from './scope';
 
 /** Bounds the days held in memory, and how long punches wait for the event loop. */
-const FROZEN_AT_ONCE = 200;
+const PEOPLE_AT_ONCE = 200;
+
+function* batchesOf<Person>(people: Person[]) {
+  for (let first = 0; first < people.length; first += PEOPLE_AT_ONCE) {
+    yield people.slice(first, first + PEOPLE_AT_ONCE);
+  }
+}
 
 /** From then on any punch for the month arrives marked offline, and so is checked against closings. */
 async function assertOver(db: Queryable, actor: Actor, scope: DatedScope) {
@@ -76,8 +82,8 @@ async function closeLocked(tx: Transaction, actor: Actor, asked: ClosingScope & 
   const teamIds = scope.teamId ? [scope.teamId] : [...new Set(people.map(({ teamId }) => teamId))];
   const closing = await findOpenTeams(tx, actor, scope, teamIds);
 
-  for (let first = 0; first < people.length; first += FROZEN_AT_ONCE) {
-    const ids = people.slice(first, first + FROZEN_AT_ONCE).map(({ id }) => id);
+  for (const batch of batchesOf(people)) {
+    const ids = batch.map(({ id }) => id);
     await freezeDays(tx, actor, ids, { from, to });
   }
   // Punches never wait for a closing, so only the frozen days say what is being accepted.
@@ -94,13 +100,7 @@ async function closeLocked(tx: Transaction, actor: Actor, asked: ClosingScope & 
     periods,
     closing.map(({ id, teamId }) => ({ ...closed, id, teamId, month, from, to })),
   );
-  const members = people.map(({ id, teamId }) => ({
-    periodId: periodIdOf(teamId, month),
-    employeeId: id,
-  }));
-  await tx.execute(sql`insert into ${periodMembers} (period_id, employee_id, mirror_hash)
-    select "periodId", "employeeId", ${mirrorHashOf(sql`"employeeId"`, scope)}
-    from json_to_recordset(${JSON.stringify(members)}::json) as member("periodId" uuid, "employeeId" uuid)`);
+  for (const batch of batchesOf(people)) await storeMembers(tx, actor, scope, batch);
 
   const changes = factsOf({
     acknowledged,

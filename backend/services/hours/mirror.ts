@@ -5,6 +5,7 @@ import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
 import type { LocalDate, Month } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
 import { loadPayCalendar } from '../../data/closed-periods';
+import { findClosings } from '../../data/closings';
 import { onlyRow } from '../../data/errors';
 import { shifts } from '../../models/shifts';
 import type { Actor } from '../actor';
@@ -25,6 +26,7 @@ export async function readMirror(
   const month = chosenMonth ?? payMonthOf(actor.today, calendar);
   const period = payPeriod(month, calendar);
   const days = await readPunchedDays(context, actor, employeeId, period);
+  const closing = (await findClosings(db, [employeeId], month)).get(employeeId);
   return {
     employee,
     month,
@@ -32,8 +34,9 @@ export async function readMirror(
     today: actor.today,
     days,
     totals: totalsOf(days),
-    bankOpeningMin: await bankBalanceOn(db, employeeId, addDays(period.from, -1)),
-    bankClosingMin: await bankBalanceOn(db, employeeId, period.to),
+    bankOpeningMin:
+      closing?.bankOpeningMin ?? (await bankBalanceOn(db, employeeId, addDays(period.from, -1))),
+    bankClosingMin: closing?.bank.balanceMin ?? (await bankBalanceOn(db, employeeId, period.to)),
   } satisfies Mirror;
 }
 

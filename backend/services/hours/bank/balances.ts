@@ -1,9 +1,9 @@
 import { advanceBank, EMPTY_BANK, type MinutesByClass } from '@prumo/core/rules/bank/position';
 import { summarizeBank, type BankSummary } from '@prumo/core/rules/bank/summary';
-import { earlierOf } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import { and, between, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../../data/bulk';
+import { findClosedBanks } from '../../../data/closings';
 import type { Queryable } from '../../../data/database';
 import { bankEntries } from '../../../models/hours';
 import type { Scope } from '../scope';
@@ -19,14 +19,12 @@ export async function bankPosition(db: Queryable, employeeId: string, date: Loca
 export const bankBalanceOn = async (db: Queryable, employeeId: string, date: LocalDate) =>
   summarizeBank(await bankPosition(db, employeeId, date), date).balanceMin;
 
-/** Everyone's bank at the end of a date. Nothing falls due early, so a later one means today. */
-export async function bankSummaries(
+/** Worked out from every movement up to a date, whatever a closing kept. */
+export async function runningBankSummaries(
   db: Queryable,
-  { today }: Scope,
   employeeIds: readonly string[],
-  asOf: LocalDate = today,
+  date: LocalDate,
 ): Promise<Map<string, BankSummary>> {
-  const date = earlierOf(asOf, today);
   const histories = await loadBankHistories(db, employeeIds, date);
   return new Map(
     histories.map(({ employeeId, start, movements }) => [
@@ -34,6 +32,22 @@ export async function bankSummaries(
       summarizeBank(advanceBank(start, movements, date), date),
     ]),
   );
+}
+
+/**
+ * Everyone's bank at the end of a date; on a closed period's last day, as it was closed. Nothing
+ * falls due early, so a later date means today.
+ */
+export async function bankSummaries(
+  db: Queryable,
+  { today }: Scope,
+  employeeIds: readonly string[],
+  asOf: LocalDate = today,
+): Promise<Map<string, BankSummary>> {
+  if (asOf >= today) return runningBankSummaries(db, employeeIds, today);
+  const closed = await findClosedBanks(db, employeeIds, asOf);
+  const openIds = employeeIds.filter((id) => !closed.has(id));
+  return new Map([...closed, ...(await runningBankSummaries(db, openIds, asOf))]);
 }
 
 /** The minutes paid out in a range, for those who had a payout. */
