@@ -51,7 +51,7 @@ test('a manager accepts a drifted punch, and swaps that day with a colleague’s
 
   await signIn(page, manager.email, '/dashboard');
   await shown(page, 'Punches to accept').click();
-  await shown(page, 'Awaiting acceptance').click();
+  await shown(page, 'Lia Campos').click();
   await button(page, 'Accept the punch').click();
   await expect(button(page, 'Accept the punch')).toBeHidden();
 

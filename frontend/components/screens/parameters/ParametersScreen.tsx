@@ -8,20 +8,18 @@ import { useParametersForm } from '../../../hooks/schedules/useParametersForm';
 import { useApiQuery } from '../../../hooks/useApi';
 import { useTexts } from '../../../hooks/useTexts';
 import { parameterTexts } from '../../../locales/parameters';
-import { shiftTexts } from '../../../locales/shifts';
 import { Callout } from '../../common/Callout';
-import { DateField, NumberField, SwitchField } from '../../forms/fields';
+import { NumberField, SwitchField } from '../../forms/fields';
 import { FormPage } from '../../forms/FormPage';
 import { FieldSet } from '../../layouts/FieldSet';
 import { Grid } from '../../layouts/Grid';
 import { Loaded } from '../../layouts/States';
-import { ScheduledChange } from '../shifts/ScheduledChange';
+import { EffectiveDateField, ScheduledChange } from '../shifts/DatedChange';
 
 type ParameterName = Exclude<keyof typeof parameterFields.shape, 'effectiveFrom'>;
 
 function ParametersForm({ stored }: { stored: CompanyParameters }) {
   const t = useTexts(parameterTexts);
-  const tShift = useTexts(shiftTexts);
   const form = useParametersForm(stored);
   const typed = form.watch();
   const bind = (name: ParameterName) => ({ form, name, label: t(name), hint: t(`hint.${name}`) });
@@ -47,14 +45,7 @@ function ParametersForm({ stored }: { stored: CompanyParameters }) {
         <SwitchField {...bind('photoRequired')} />
         <SwitchField {...bind('geofenceRequired')} />
       </FieldSet>
-      <FieldSet legend={tShift('effective')}>
-        <DateField
-          form={form}
-          name="effectiveFrom"
-          label={tShift('effectiveFrom')}
-          hint={t('datedHint')}
-        />
-      </FieldSet>
+      <EffectiveDateField form={form} hint={t('datedHint')} />
       <FieldSet legend={t('keeping')}>
         <Grid>
           <NumberField {...bind('closingDay')} />

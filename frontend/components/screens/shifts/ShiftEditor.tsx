@@ -4,11 +4,11 @@ import { useWatch } from 'react-hook-form';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useTexts } from '../../../hooks/useTexts';
 import { shiftTexts } from '../../../locales/shifts';
-import { DateField, SegmentsField, TextField } from '../../forms/fields';
+import { SegmentsField, TextField } from '../../forms/fields';
 import { RecordEditor } from '../../forms/RecordEditor';
 import { FieldSet } from '../../layouts/FieldSet';
 import { PatternFields } from './PatternFields';
-import { ScheduledChange } from './ScheduledChange';
+import { EffectiveDateField, ScheduledChange } from './DatedChange';
 import { patternValuesOf, presetsFrom, type ShiftForm } from './shift-form';
 import { ShiftPreview } from './ShiftPreview';
 import { SiteFields } from './SiteFields';
@@ -30,16 +30,7 @@ function ShiftFields({ form, shift }: { form: ShiftForm; shift: Shift | undefine
           options={breakModes.map((value) => ({ value, label: t(`breakMode.${value}`) }))}
         />
       </FieldSet>
-      {shift && (
-        <FieldSet legend={t('effective')}>
-          <DateField
-            form={form}
-            name="effectiveFrom"
-            label={t('effectiveFrom')}
-            hint={t('effectiveHint')}
-          />
-        </FieldSet>
-      )}
+      {shift && <EffectiveDateField form={form} hint={t('effectiveHint')} />}
       <FieldSet legend={t('preview')}>
         <ShiftPreview form={form} />
       </FieldSet>
