@@ -6,7 +6,6 @@ import { useTexts } from '../../../../hooks/useTexts';
 import { commonTexts } from '../../../../locales/common';
 import { eventTexts } from '../../../../locales/events';
 import { punchEventTexts } from '../../../../locales/punch-events';
-import { FilterChip } from '../../../choices/FilterChip';
 import { RecordSelect } from '../../../choices/RecordSelect';
 import { Select } from '../../../choices/Select';
 import { Button } from '../../../common/Button';
