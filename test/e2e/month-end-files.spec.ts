@@ -15,7 +15,7 @@ test('from the overtime report to a payroll file in a layout of one’s own', as
 }) => {
   const office = await openOffice(server, { bankEnabled: false });
   await office.hire('Ana', { '2027-03-31': '08:00 12:00 13:00 17:20' });
-  await office.hire('Bia', { '2027-03-31': '08:00 12:00 13:00 18:30' });
+  const bia = await office.hire('Bia', { '2027-03-31': '08:00 12:00 13:00 18:30' });
   await office.admin.patch('/payroll/settings', { companyCode: null });
   await page.setViewportSize({ width: 1366, height: 900 });
   await signIn(page, office.adminEmail, '/reports?kind=overtime&month=2027-03');
@@ -58,4 +58,8 @@ test('from the overtime report to a payroll file in a layout of one’s own', as
     name: 'payroll-mine-2027-03-provisional.csv',
     text: 'Ana;1;150;0,33;END\r\nBia;2;150;1,50;END\r\n',
   });
+
+  await button(page, 'See by employee').click();
+  await page.getByRole('button', { name: 'Bia, Code 2, Overtime 50% 01:30' }).click();
+  await expect(page).toHaveURL(`/mirror/${bia.id}?month=2027-03`);
 });

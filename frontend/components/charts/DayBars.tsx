@@ -65,6 +65,7 @@ export function DayBars({ labels, series, tickText, width, height }: Props) {
         tickCount={4}
         tickFormat={tickText}
         gridComponent={<GridLine />}
+        // Victory leaves out a grid whose style has no stroke.
         style={{ grid: { stroke: 'currentColor' }, tickLabels: { padding: 6 } }}
       />
       <VictoryAxis

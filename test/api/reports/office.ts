@@ -1,21 +1,12 @@
 import { byPayItem } from '@prumo/core/rules/payroll/pay-items';
 import { datesIn, weekdayOf } from '@prumo/core/time/calendar';
+import { sampleItemCodes } from '@prumo/dev/server/sample/chapters/payroll';
 import { foundCompany } from '../../support/company';
 
 export const ON_TIME = '08:00 12:00 13:00 17:00';
 export const MARCH = 'from=2027-03-01&to=2027-03-31';
 
-export const CODES = {
-  overtime50: '150',
-  overtime100: '200',
-  night: '25',
-  absenceDays: '40',
-  lateness: '41',
-  lostRest: '42',
-  missingBreak: '71',
-  bankPayout50: '951',
-  bankPayout100: '952',
-};
+export const CODES = { ...sampleItemCodes, bankPayout50: '951', bankPayout100: '952' };
 
 export const itemsWith = (codes = {}) =>
   byPayItem((item) => ({ code: { ...CODES, ...codes }[item], sent: true }));

@@ -9,7 +9,7 @@ import { addDays, addMonthsToDate, weekdayOf } from '@prumo/core/time/calendar';
 import type { SampleChapter } from '../sample';
 
 /** Bank payouts go under the overtime codes, as many payrolls have it. */
-const codes: Record<PayItem, string> = {
+export const sampleItemCodes: Record<PayItem, string> = {
   overtime50: '150',
   overtime100: '200',
   night: '25',
@@ -24,7 +24,10 @@ const codes: Record<PayItem, string> = {
 export const payrollChapter: SampleChapter = {
   async beforePunches({ admin, people }) {
     await admin.call(changePayrollSettings, {
-      body: { companyCode: '318', items: byPayItem((item) => ({ code: codes[item], sent: true })) },
+      body: {
+        companyCode: '318',
+        items: byPayItem((item) => ({ code: sampleItemCodes[item], sent: true })),
+      },
     });
     await admin.call(setEmployeeCode, {
       params: people.sebastiao.employee,
