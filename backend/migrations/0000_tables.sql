@@ -521,6 +521,7 @@ CREATE INDEX "ledger_records_by_employee" ON "ledger_records" USING btree ("comp
 CREATE INDEX "punches_by_employee" ON "punches" USING btree ("employee_id","at");--> statement-breakpoint
 CREATE INDEX "punches_by_time" ON "punches" USING btree ("company_id","at");--> statement-breakpoint
 CREATE INDEX "punches_by_arrival" ON "punches" USING brin ("received_at");--> statement-breakpoint
+CREATE INDEX "punches_in_doubt" ON "punches" USING btree ("company_id","at") WHERE 'offline' = any(events) or 'clock_drift' = any(events);--> statement-breakpoint
 CREATE INDEX "assignments_by_team" ON "assignments" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "assignments_by_shift" ON "assignments" USING btree ("shift_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_cpf" ON "employees" USING btree ("company_id","cpf") WHERE active;--> statement-breakpoint

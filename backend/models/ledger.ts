@@ -62,6 +62,9 @@ export const punches = pgTable(
     index('punches_by_employee').on(table.employeeId, table.at),
     index('punches_by_time').on(table.companyId, table.at),
     index('punches_by_arrival').using('brin', table.receivedAt),
+    index('punches_in_doubt')
+      .on(table.companyId, table.at)
+      .where(sql`'offline' = any(events) or 'clock_drift' = any(events)`),
   ],
 );
 

@@ -6,7 +6,6 @@ import { generalMessages } from './general';
 import { hoursMessages } from './hours';
 import { inspectionMessages } from './inspection';
 import { onboardingMessages } from './onboarding';
-import { oversightMessages } from './oversight';
 import { peopleMessages } from './people';
 import { punchMessages } from './punches';
 import { reportMessages } from './reports';
@@ -22,7 +21,6 @@ const messages = {
   ...punchMessages,
   ...hoursMessages,
   ...scheduleMessages,
-  ...oversightMessages,
   ...terminalMessages,
   ...requestMessages,
   ...closingMessages,
