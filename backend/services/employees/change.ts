@@ -2,7 +2,6 @@ import type { employeeEndpoints } from '@prumo/core/contracts/employees';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { and, eq } from 'drizzle-orm';
 import { lockClosing } from '../../data/closed-periods';
-import type { Transaction } from '../../data/database';
 import { employees } from '../../models/people';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
