@@ -5,7 +5,7 @@ import { saoPaulo } from '../../support/server';
 import { useServer } from '../../support/use-server';
 
 const server = await useServer();
-const { company, admin, shift, ana, marcos, ask, approve, close, mirror, sendLate } =
+const { company, admin, shift, ana, marcos, ask, close, mirror, sendLate } =
   await foundTeam(server);
 const nights = await company.addShift(NIGHT_SHIFT);
 const guard = await company.addEmployee({ name: 'Gil Souto', shiftId: nights.id });

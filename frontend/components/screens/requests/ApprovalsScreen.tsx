@@ -27,7 +27,7 @@ function QueueHead({ children }: { children: ReactNode }) {
   const t = useTexts(approvalTexts);
   const common = useTexts(commonTexts);
   const screens = useScreens();
-  const { teamId, employeeId } = useParams<'Approvals'>();
+  const { employeeId } = useParams<'Approvals'>();
   const count = usePendingReviews();
   const fileForSomeone = () => screens.navigate('NewRequest', { employeeId: '' });
   return (
