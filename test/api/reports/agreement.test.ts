@@ -91,12 +91,18 @@ async function inAej({ cpf }) {
 }
 
 async function expectAgreement(person) {
-  const { days, totals } = await admin.get(`/employees/${person.id}/mirror?month=2027-03`);
+  const { days, totals, ...mirror } = await admin.get(
+    `/employees/${person.id}/mirror?month=2027-03`,
+  );
   const { attendance, overtime, absences, bank, performance } = await inReports(person);
   const { deficitMin, payrollAbsenceMin, bankMin, ...reported } = totals;
 
   expect({ ...attendance, ...overtime, ...absences, ...performance }).toMatchObject(reported);
   expect(bank.creditMin - bank.debitMin).toBe(bankMin);
+  expect(mirror).toMatchObject({
+    bankOpeningMin: bank.openingMin,
+    bankClosingMin: bank.balanceMin,
+  });
   expect(await inPayrollFile(person)).toMatchObject({
     overtime50: totals.payrollOvertime50Min,
     overtime100: totals.payrollOvertime100Min,
