@@ -8,11 +8,11 @@ import {
   outboxOn,
   punchAt,
   refused,
-  useFakeTime,
+  runOnFakeTime,
   wait,
 } from './outbox.fixtures';
 
-useFakeTime();
+runOnFakeTime();
 
 const verdictOf = (adding) =>
   adding.then(

@@ -107,6 +107,7 @@ export class Lane {
     for (const item of run) {
       if (this.halted) break;
       const trouble = await this.options.send(item).catch(asTrouble);
+      this.trouble = trouble;
       if (trouble === null) this.failuresInARow = this.failedPasses = 0;
       else if (trouble !== 'server_error') this.failuresInARow += 1;
       lastTrouble = trouble ?? lastTrouble;

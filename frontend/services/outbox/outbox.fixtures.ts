@@ -21,8 +21,8 @@ export const punchAt = (time, details = {}) => ({
   ...details,
 });
 
-export function useFakeTime() {
-  beforeEach(() => void vi.useFakeTimers({ now: Date.parse('2027-03-01T18:00:00-03:00') }));
+export function runOnFakeTime() {
+  beforeEach(() => void vi.runOnFakeTimers({ now: Date.parse('2027-03-01T18:00:00-03:00') }));
   afterEach(() => void vi.useRealTimers());
 }
 

@@ -6,11 +6,11 @@ import {
   outboxOn,
   punchAt,
   refused,
-  useFakeTime,
+  runOnFakeTime,
   wait,
 } from './outbox.fixtures';
 
-useFakeTime();
+runOnFakeTime();
 
 const never = () => new Promise(() => {});
 const kindsOf = (line) => line.tries.map(({ kind }) => kind);
@@ -44,6 +44,16 @@ describe('retries', () => {
       trouble: null,
       nextTryAt: null,
     });
+  });
+
+  test('stop reporting trouble with the first answer, not only when the queue is empty', async () => {
+    const { outbox, line } = await outboxOn(() => failed());
+    await outbox.addPunch(punchAt('08:00:00', { id: 'first' }));
+    await outbox.addPunch(punchAt('12:00:00'));
+    await wait(1);
+    line.answer = ({ id }) => (id === 'first' ? accepted() : never());
+    await wait(31);
+    expect(outbox.status.getState()).toMatchObject({ waitingPunches: 1, trouble: null });
   });
 
   test('step over punches on which the server keeps failing', async () => {

@@ -5,7 +5,7 @@ import type { Trouble } from './transport';
 
 export interface OutboxStatus extends OutboxCounts {
   sending: boolean;
-  /** Why the last pass left something unsent. */
+  /** Why the latest try failed or, between passes, why the last one left something unsent. */
   trouble: Trouble | null;
   nextTryAt: Instant | null;
   /** How many items the server has accepted since the outbox started. */

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import decoderUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 
 /** Left alone, the decoder would fetch its WebAssembly from a CDN, and read nothing offline. */
-const overrides = { locateFile: () => decoderUrl as unknown as string };
+const overrides = { locateFile: () => decoderUrl };
 
 export function useQrReader(wanted: boolean): boolean {
   const [prepared, setPrepared] = useState(false);
