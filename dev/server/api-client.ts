@@ -44,15 +44,19 @@ export class ApiClient {
     };
   }
 
-  /** Like `send`, but renews an expired token. */
-  async attempt(method: string, path: string, body?: unknown, headers = {}): Promise<Reply> {
-    const reply = await this.send(method, path, body, headers);
-    if (reply.status !== 401 || !this.tokens) return reply;
+  /** Says whether it got new tokens. */
+  async renew(): Promise<boolean> {
     let renewal = await this.send('POST', refresh.path, this.tokens);
     if (renewal.status !== 200 && this.credentials)
       renewal = await this.send('POST', login.path, this.credentials);
-    if (renewal.status !== 200) return reply;
-    this.tokens = renewal.body as Tokens;
+    if (renewal.status === 200) this.tokens = renewal.body as Tokens;
+    return renewal.status === 200;
+  }
+
+  /** Like `send`, but renews an expired token. */
+  async attempt(method: string, path: string, body?: unknown, headers = {}): Promise<Reply> {
+    const reply = await this.send(method, path, body, headers);
+    if (reply.status !== 401 || !this.tokens || !(await this.renew())) return reply;
     return this.send(method, path, body, headers);
   }
 

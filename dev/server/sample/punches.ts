@@ -60,7 +60,40 @@ function phonePosition(at: Instant) {
   };
 }
 
-/** Plays every punch from the first day to the present, in order, with the clock at each. */
+interface ScriptedPunch {
+  at: Instant;
+  person: SamplePerson;
+  photoFileId: string;
+}
+
+/** Short enough that the first punch of a wave still counts as received online. */
+const WAVE_MS = 1.5 * MINUTE_MS;
+
+function inWaves(script: ScriptedPunch[]) {
+  const waves: { from: Instant; until: Instant; punches: ScriptedPunch[] }[] = [];
+  for (const punch of script.toSorted((a, b) => a.at - b.at)) {
+    const wave = waves.at(-1);
+    if (wave && punch.at - wave.from < WAVE_MS) {
+      wave.punches.push(punch);
+      wave.until = punch.at;
+    } else {
+      waves.push({ from: punch.at, until: punch.at, punches: [punch] });
+    }
+  }
+  return waves;
+}
+
+function send({ terminal }: Sample, { at, person, photoFileId }: ScriptedPunch) {
+  const how =
+    person.client === terminal.client
+      ? { method: 'nfc' as const, employeeId: person.employee.id }
+      : phonePosition(at);
+  return person.client.call(createPunch, {
+    body: { id: randomUUID(), at: isoOf(at), photoFileId, ...how },
+  });
+}
+
+/** Plays every punch from the first day to the present. Those close in time arrive together. */
 export async function playPunches(sample: Sample): Promise<void> {
   const isOff = await loadDaysOff(sample);
   const dates = datesIn({ from: sample.firstDay, to: sample.today });
@@ -78,14 +111,12 @@ export async function playPunches(sample: Sample): Promise<void> {
     );
   }
 
-  for (const { at, person, photoFileId } of script.sort((a, b) => a.at - b.at)) {
-    sample.clock.moveTo(at);
-    const how =
-      person.client === sample.terminal.client
-        ? { method: 'nfc' as const, employeeId: person.employee.id }
-        : phonePosition(at);
-    await person.client.call(createPunch, {
-      body: { id: randomUUID(), at: isoOf(at), photoFileId, ...how },
-    });
+  // A token from the present has not expired at any time in the past.
+  sample.clock.moveTo(Date.now());
+  for (const client of new Set(script.map(({ person }) => person.client))) await client.renew();
+
+  for (const { until, punches } of inWaves(script)) {
+    sample.clock.moveTo(until);
+    await Promise.all(punches.map((punch) => send(sample, punch)));
   }
 }
