@@ -1,9 +1,9 @@
+import './configure-zod';
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { KeyboardAvoidingView, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { NoticeBar } from '../components/modals/NoticeBar';
 import { themes } from '../constants/theme';
@@ -37,7 +37,7 @@ export function App({ devices }: { devices: Devices }) {
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
+    <View style={{ flex: 1, backgroundColor: theme.colors.background }}>
       <DevicesContext value={devices}>
         <QueryClientProvider client={queryClientOf(session?.id)}>
           <PaperProvider theme={theme}>
@@ -49,6 +49,6 @@ export function App({ devices }: { devices: Devices }) {
           </PaperProvider>
         </QueryClientProvider>
       </DevicesContext>
-    </GestureHandlerRootView>
+    </View>
   );
 }
