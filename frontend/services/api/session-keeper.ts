@@ -2,12 +2,18 @@ import { getProfile, logout, refresh } from '@prumo/core/contracts/auth';
 import type { AccessClaims, Tokens } from '@prumo/core/contracts/auth';
 import { jwtDecode } from 'jwt-decode';
 import { useSession, type Session } from '../../stores/session';
+import { takeTurns } from '../take-turns';
 import { ApiRefusal, Unreachable } from './errors';
 import { tokenVault } from './token-vault';
 import { bearer, callWithoutSession } from './transport';
 
 let access: { token: string; sessionId: string } | undefined;
 let renewal: Promise<void> | undefined;
+
+/** The stored token and the session change together, so neither is seen with the other's old value. */
+const atVault = takeTurns();
+
+const storedToken = async () => ({ refreshToken: await atVault(() => tokenVault.read()) });
 
 export const currentSessionId = () => useSession.getState().session?.id;
 
@@ -20,22 +26,29 @@ async function sessionOf(accessToken: string): Promise<Session> {
   return { id, kind: 'person', profile };
 }
 
-/** Takes the tokens of any way of signing in. The app then shows that session's Home. */
-export async function startSession({ accessToken, refreshToken }: Tokens): Promise<void> {
+async function enter({ accessToken, refreshToken }: Tokens, isWanted: () => boolean) {
   const session = await sessionOf(accessToken);
-  await tokenVault.write(refreshToken);
-  access = { token: accessToken, sessionId: session.id };
-  useSession.setState({ session, expired: false, signOutPending: false });
+  await atVault(async () => {
+    if (isWanted()) await tokenVault.write(refreshToken);
+    // A sign-out during the write stands, or the next person would punch as this one.
+    if (!isWanted()) return;
+    access = { token: accessToken, sessionId: session.id };
+    useSession.setState({ session, expired: false, signOutPending: false });
+  });
 }
 
+/** Takes the tokens of any way of signing in. The app then shows that session's Home. */
+export const startSession = (tokens: Tokens): Promise<void> => enter(tokens, () => true);
+
 async function renew(sessionId: string): Promise<void> {
+  const isCurrent = () => currentSessionId() === sessionId;
   try {
-    const tokens = await callWithoutSession(refresh, {
-      body: { refreshToken: await tokenVault.read() },
-    });
-    if (currentSessionId() === sessionId) await startSession(tokens);
+    const body = await storedToken();
+    if (!isCurrent()) return;
+    const tokens = await callWithoutSession(refresh, { body });
+    if (isCurrent()) await enter(tokens, isCurrent);
   } catch (error) {
-    if (error instanceof ApiRefusal && error.status === 401 && currentSessionId() === sessionId) {
+    if (error instanceof ApiRefusal && error.status === 401 && isCurrent()) {
       useSession.setState({ session: null, expired: true });
     }
     throw error;
@@ -58,14 +71,17 @@ export async function accessTokenOf(sessionId: string, rejected?: string): Promi
 export async function finishSignOut(): Promise<void> {
   const isPending = () => useSession.getState().signOutPending;
   if (!isPending()) return;
-  const body = { refreshToken: await tokenVault.read() };
+  const body = await storedToken();
+  if (!isPending()) return;
   const told = await callWithoutSession(logout, { body }).then(
     () => true,
     () => false,
   );
-  if (!told || !isPending()) return;
-  await tokenVault.write(undefined);
-  useSession.setState({ signOutPending: false });
+  await atVault(async () => {
+    if (!told || !isPending()) return;
+    await tokenVault.write(undefined);
+    useSession.setState({ signOutPending: false });
+  });
 }
 
 export function signOut(): void {

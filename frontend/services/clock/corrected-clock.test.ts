@@ -93,3 +93,19 @@ test('an answer that waited while the phone slept does not move the clock', asyn
   await clock.synchronise();
   expect(clock.now()).toBe(at('08:40:00'));
 });
+
+test('a tablet that restarts offline in 1970 goes on from its last time, and says so', async () => {
+  const { phone, clock } = await offlineSince('08:00:00');
+  phone.pass(30 * 60_000);
+  await clock.stamp();
+
+  phone.error = -phone.trueNow;
+  const restarted = phone.openApp();
+  await restarted.synchronise();
+  phone.pass(5 * 60_000);
+  expect(await restarted.stamp()).toEqual({ at: at('08:35:00'), clockWentBack: true });
+
+  phone.online = true;
+  await restarted.synchronise();
+  expect(await restarted.stamp()).toEqual({ at: at('08:35:00'), clockWentBack: false });
+});

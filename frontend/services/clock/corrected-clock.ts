@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS, type Instant } from '@prumo/core/time/units';
+import { DAY_MS, MINUTE_MS, SECOND_MS, type Instant } from '@prumo/core/time/units';
 
 /** What the clock remembers between runs of the app. */
 export interface ClockMemory {
@@ -7,6 +7,8 @@ export interface ClockMemory {
   /** The earliest that the device's clock can honestly read. */
   earliestReading: Instant;
   wentBack: boolean;
+  /** The server's time when it last answered. */
+  heardAt: Instant;
 }
 
 export interface ClockSources {
@@ -27,9 +29,23 @@ const SLOWEST_ROUND_TRIP_MS = 10 * SECOND_MS;
 const CONFIRMED_FOR_MS = 15 * MINUTE_MS;
 const SMALLEST_JUMP_MS = 5 * SECOND_MS;
 
+function afterReading(memory: ClockMemory, reading: Instant, earliest: Instant): ClockMemory {
+  // A flat battery can put a clock back by years, and the server would refuse or bury such punches.
+  // Time then goes on from where it stopped.
+  if (reading + memory.offsetMs < memory.heardAt - DAY_MS) {
+    const offsetMs = memory.offsetMs + Math.round(earliest - reading);
+    return { ...memory, offsetMs, earliestReading: reading, wentBack: true };
+  }
+  return {
+    ...memory,
+    earliestReading: Math.max(earliest, reading),
+    wentBack: memory.wentBack || reading < earliest - HARMLESS_STEP_MS,
+  };
+}
+
 /** The device's clock, corrected by its offset from the server's, and watched for going back. */
 export function createCorrectedClock(sources: ClockSources) {
-  let memory: ClockMemory = { offsetMs: 0, earliestReading: 0, wentBack: false };
+  let memory: ClockMemory = { offsetMs: 0, earliestReading: 0, wentBack: false, heardAt: 0 };
   let lastElapsed = sources.elapsedMs();
   /** Both clocks as they stood when the server last answered. */
   let confirmed: { reading: Instant; elapsed: number } | null = null;
@@ -61,13 +77,8 @@ export function createCorrectedClock(sources: ClockSources) {
     await restore();
     const reading = sources.deviceNow();
     const elapsed = sources.elapsedMs();
-    const earliest = memory.earliestReading + elapsed - lastElapsed;
+    memory = afterReading(memory, reading, memory.earliestReading + elapsed - lastElapsed);
     lastElapsed = elapsed;
-    memory = {
-      offsetMs: memory.offsetMs,
-      earliestReading: Math.max(earliest, reading),
-      wentBack: memory.wentBack || reading < earliest - HARMLESS_STEP_MS,
-    };
     void save();
     return { at: now(), clockWentBack: memory.wentBack };
   }
@@ -83,7 +94,7 @@ export function createCorrectedClock(sources: ClockSources) {
     lastElapsed = sources.elapsedMs();
     confirmed = { reading, elapsed: lastElapsed };
     const offsetMs = Math.round(serverNow + roundTripMs / 2 - reading);
-    correctTo({ offsetMs, earliestReading: reading, wentBack: false });
+    correctTo({ offsetMs, earliestReading: reading, wentBack: false, heardAt: serverNow });
     await save();
   }
 
