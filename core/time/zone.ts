@@ -4,6 +4,13 @@ import { formatDuration, minuteOfDay, timeOfMinute } from './minutes';
 import { DAY_MS, MINUTE_MS } from './units';
 import type { Instant, LocalDate, LocalTime, Minutes, Zone } from './units';
 
+/** A fixed offset is read here, as phones' `Intl` differs by system in what it makes of one. */
+function lookUpOffset(zone: Zone, instant: Instant): Minutes {
+  if (zone.startsWith('+')) return minuteOfDay(zone.slice(1));
+  if (zone.startsWith('-')) return -minuteOfDay(zone.slice(1));
+  return tzOffset(zone, new Date(instant));
+}
+
 /** Per zone and UTC day; null on the rare day when the offset changes. */
 const steadyOffsets = new Map<Zone, Map<number, Minutes | null>>();
 
@@ -12,8 +19,8 @@ function steadyOffsetOn(utcDay: number, zone: Zone): Minutes | null {
   if (!offsets) steadyOffsets.set(zone, (offsets = new Map<number, Minutes | null>()));
   let offset = offsets.get(utcDay);
   if (offset === undefined) {
-    const atStart = tzOffset(zone, new Date(utcDay * DAY_MS));
-    offset = atStart === tzOffset(zone, new Date((utcDay + 1) * DAY_MS)) ? atStart : null;
+    const atStart = lookUpOffset(zone, utcDay * DAY_MS);
+    offset = atStart === lookUpOffset(zone, (utcDay + 1) * DAY_MS) ? atStart : null;
     offsets.set(utcDay, offset);
   }
   return offset;
@@ -21,7 +28,7 @@ function steadyOffsetOn(utcDay: number, zone: Zone): Minutes | null {
 
 /** Minutes ahead of UTC. Asking the zone rules per punch would dominate a month's settling. */
 export const offsetAt = (instant: Instant, zone: Zone): Minutes =>
-  steadyOffsetOn(Math.floor(instant / DAY_MS), zone) ?? tzOffset(zone, new Date(instant));
+  steadyOffsetOn(Math.floor(instant / DAY_MS), zone) ?? lookUpOffset(zone, instant);
 
 /** The offset as `-03:00`, which is itself a zone. */
 export function fixedOffsetAt(instant: Instant, zone: Zone): Zone {

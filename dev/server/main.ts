@@ -33,6 +33,8 @@ const settings = readSettings({
   PORT: String(port),
   SMTP_URL: `smtp://${loopback}:${smtp}?ignoreTLS=true`,
 });
+// The bundler hands this address to a development build on a phone.
+process.env.PUBLIC_URL = settings.PUBLIC_URL;
 const adapters = { ...adaptersFor(settings), ...standInAdapters() };
 
 console.log('Starting Prumo. The first start also builds the sample company.');
@@ -43,6 +45,7 @@ console.log(`
   App            ${settings.PUBLIC_URL}
   API reference  ${settings.PUBLIC_URL}/api/docs
   Mail inbox     http://localhost:${web}
+  Phone bundler  ${metroUrl}
 
   ${(await sampleLogins(context)).join('\n  ')}
 

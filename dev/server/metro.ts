@@ -6,13 +6,21 @@ import proxy from '@fastify/http-proxy';
 import type { FastifyPluginAsync } from 'fastify';
 import getPort from 'get-port';
 
-/** Runs Expo's command line in a workspace, with no call to Expo's services. */
+export const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+/** Under it, Expo's command line makes no call to Expo's services. */
+export const expoEnvironment = () => ({
+  ...process.env,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+});
+
 export function runExpo(workspace: 'dev' | 'frontend', ...args: string[]) {
-  const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
-  return spawn(process.execPath, [cli, ...args], {
+  return spawn(process.execPath, [EXPO_CLI, ...args], {
     cwd: fileURLToPath(new URL(`../../${workspace}`, import.meta.url)),
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    env: expoEnvironment(),
   });
 }
 

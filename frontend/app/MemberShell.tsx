@@ -1,6 +1,8 @@
 import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { CommonActions, getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenBoundary } from '../components/layouts/ScreenBoundary';
 import { AccessDenied } from '../components/layouts/States';
 import { DrawerMenu } from '../components/navigation/DrawerMenu';
@@ -71,25 +73,29 @@ export function MemberShell() {
   const t = useTexts(navigationTexts);
   const { colors } = useAppTheme();
   const { wide } = useLayout();
+  // A phone on its side has its notch, or its buttons, beside the page.
+  const { left: paddingLeft, right: paddingRight } = useSafeAreaInsets();
   useFreshProfile();
   return (
-    <Drawer.Navigator
-      drawerContent={(props) => <Menu {...props} />}
-      screenOptions={{
-        headerShown: false,
-        drawerType: wide ? 'permanent' : 'front',
-        // The edge swipe is left to going back.
-        swipeEnabled: false,
-        overlayColor: colors.backdrop,
-        overlayAccessibilityLabel: t('closeMenu'),
-        drawerStyle: {
-          width: wide ? DRAWER_WIDTH : DRAWER_WIDTH + 36,
-          borderRightWidth: 0,
-          backgroundColor: colors.brand,
-        },
-      }}
-    >
-      <Drawer.Screen name="Pages" component={Pages} />
-    </Drawer.Navigator>
+    <View style={{ flex: 1, paddingLeft, paddingRight, backgroundColor: colors.brand }}>
+      <Drawer.Navigator
+        drawerContent={(props) => <Menu {...props} />}
+        screenOptions={{
+          headerShown: false,
+          drawerType: wide ? 'permanent' : 'front',
+          // The edge swipe is left to going back.
+          swipeEnabled: false,
+          overlayColor: colors.backdrop,
+          overlayAccessibilityLabel: t('closeMenu'),
+          drawerStyle: {
+            width: wide ? DRAWER_WIDTH : DRAWER_WIDTH + 36,
+            borderRightWidth: 0,
+            backgroundColor: colors.brand,
+          },
+        }}
+      >
+        <Drawer.Screen name="Pages" component={Pages} />
+      </Drawer.Navigator>
+    </View>
   );
 }

@@ -68,18 +68,11 @@ export function Header({ title, nested }: Props) {
   const t = useTexts(commonTexts);
   const { colors } = useAppTheme();
   const { wide } = useLayout();
-  const { top, right } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   const goBack = useGoBack();
   return (
     <View role="banner" style={{ paddingTop: top, backgroundColor: colors.brand }}>
-      <Row
-        gap={4}
-        style={{
-          minHeight: HEADER_HEIGHT,
-          paddingLeft: wide ? 16 : 4,
-          paddingRight: right + (wide ? 16 : 4),
-        }}
-      >
+      <Row gap={4} style={{ minHeight: HEADER_HEIGHT, paddingHorizontal: wide ? 16 : 4 }}>
         {nested ? (
           <IconButton icon={arrowLeft} color={colors.onBrand} label={t('back')} onPress={goBack} />
         ) : (

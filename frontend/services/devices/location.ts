@@ -17,8 +17,13 @@ export interface Locator extends NeedsPermission {
   addressOf(coordinates: Coordinates): Promise<string | null>;
 }
 
-// `maximumAge` reaches the browser's own call, which would otherwise answer with any old position.
-const FRESH_READING = { accuracy: Location.Accuracy.High, maximumAge: 0 };
+const FRESH_READING = {
+  accuracy: Location.Accuracy.High,
+  // This reaches the browser's own call, which would otherwise answer with any old position.
+  maximumAge: 0,
+  // Android would ask to turn on Google's location service at every reading, however often declined.
+  mayShowUserSettingsDialog: false,
+};
 
 const FIX_PATIENCE_MS = 10 * SECOND_MS;
 const OLDEST_LAST_FIX_MS = 15 * MINUTE_MS;

@@ -6,6 +6,9 @@ import { useQrReader } from './useQrReader';
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
 
+/** The default is the sensor's whole size, which a cheap tablet takes seconds to turn and save. */
+const PICTURE_SIZE = '1280x720';
+
 export function CameraPreview({
   ref,
   facing = 'front',
@@ -31,6 +34,7 @@ export function CameraPreview({
     <CameraView
       ref={view}
       facing={facing}
+      pictureSize={PICTURE_SIZE}
       animateShutter={false}
       barcodeScannerSettings={QR_ONLY}
       onBarcodeScanned={scanning ? onScanned : undefined}
