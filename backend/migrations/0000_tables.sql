@@ -51,6 +51,7 @@ CREATE TABLE "sessions" (
 	"account_id" uuid,
 	"terminal_id" uuid,
 	"company_id" uuid,
+	"sign_in_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"generation" integer DEFAULT 0 NOT NULL,
 	"rotated_at" timestamp (3) with time zone NOT NULL
 );
@@ -506,6 +507,7 @@ ALTER TABLE "terminals" ADD CONSTRAINT "terminals_company_id_companies_id_fk" FO
 CREATE INDEX "memberships_by_role" ON "memberships" USING btree ("company_id","role");--> statement-breakpoint
 CREATE INDEX "sessions_by_account" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_terminal" ON "sessions" USING btree ("terminal_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_sign_in" ON "sessions" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "holidays_by_date" ON "holidays" USING btree ("company_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "holidays_once" ON "holidays" USING btree ("company_id","date","folded_name") WHERE active;--> statement-breakpoint
 CREATE INDEX "plan_changes_by_swap" ON "plan_changes" USING btree ("swap_id");--> statement-breakpoint

@@ -51,6 +51,8 @@ export const sessions = pgTable(
     accountId: uuid().references(() => accounts.id),
     terminalId: uuid().references(() => terminals.id),
     companyId: uuid().references(() => companies.id),
+    /** Shared by the sessions that one sign-in leads to, by founding or switching company. */
+    signInId: uuid().notNull().defaultRandom(),
     /** How many times the refresh token has rotated. */
     generation: integer().notNull().default(0),
     rotatedAt: moment().notNull(),
@@ -58,6 +60,7 @@ export const sessions = pgTable(
   (table) => [
     index('sessions_by_account').on(table.accountId),
     index('sessions_by_terminal').on(table.terminalId),
+    index('sessions_by_sign_in').on(table.signInId),
   ],
 );
 
