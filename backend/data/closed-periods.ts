@@ -3,13 +3,12 @@ import { LATEST_DATE } from '@prumo/core/time/calendar';
 import type { PayCalendar } from '@prumo/core/time/pay-period';
 import { and, desc, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { companies } from '../models/companies';
-import { punches } from '../models/ledger';
 import { assignments, employees } from '../models/people';
 import { periodMembers, periods } from '../models/periods';
 import type { Queryable, Transaction } from './database';
 import { onlyRow } from './errors';
 import { assignmentInPeriod } from './period-people';
-import { isCounted } from './punch-status';
+import { firstPunchOn } from './punch-status';
 import { isAffected, markStale, type AffectedDays } from './stale-marks';
 import { subquery } from './subquery';
 
@@ -33,11 +32,9 @@ function holdsAnyOf(affected: AffectedDays, tracked: SQL) {
         and ${isAffected(employees.id, affected)} and ${tracked}))`;
 }
 
-const trackedByThen = sql`coalesce(${employees.trackedFrom} <= ${periods.to}, exists (
-  select from ${punches} join ${companies} on ${companies.id} = ${punches.companyId}
-  where ${punches.employeeId} = ${employees.id}
-    and ${punches.at} < (${periods.to} + 1)::timestamp at time zone ${companies.timezone}
-    and ${isCounted}))`;
+const companyZone = subquery`select ${companies.timezone} from ${companies}
+  where ${companies.id} = ${employees.companyId}`;
+const trackedByThen = sql`coalesce(${employees.trackedFrom}, ${firstPunchOn(companyZone)}) <= ${periods.to}`;
 
 const refuseClosed =
   (tracked: SQL) => async (tx: Transaction, affected: AffectedDays, field?: string) => {

@@ -1,4 +1,7 @@
+import type { LocalDate, Zone } from '@prumo/core/time/units';
+import type { SQLWrapper } from 'drizzle-orm';
 import { annulments, driftAcceptances, punches } from '../models/ledger';
+import { employees } from '../models/people';
 import { subquery } from './subquery';
 
 // Conditions on a row of `punches`.
@@ -13,3 +16,12 @@ export const awaitsAcceptance = subquery<boolean>`${punches.source} = 'app'
 
 /** The punch takes part in its day's hours. */
 export const isCounted = subquery<boolean>`not ${isAnnulled} and not ${awaitsAcceptance}`;
+
+/** For a row of `employees`, the punch that starts their tracking when no date is set. */
+export const firstPunchAt = (zone: Zone | SQLWrapper) =>
+  subquery`select ${punches.at} from ${punches} where ${punches.employeeId} = ${employees.id}
+    and ${punches.at} >= (${employees.hiredOn} - 1)::timestamp at time zone ${zone}
+    and ${isCounted} order by ${punches.at} limit 1`;
+
+export const firstPunchOn = (zone: Zone | SQLWrapper) =>
+  subquery<LocalDate | null>`(${firstPunchAt(zone)} at time zone ${zone})::date`;

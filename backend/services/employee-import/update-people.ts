@@ -1,3 +1,4 @@
+import { EARLIEST_DATE } from '@prumo/core/time/calendar';
 import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import type { Transaction } from '../../data/database';
@@ -11,7 +12,6 @@ import { withdrawInvites } from '../employees/invite';
 import { assertAnAdminRemains } from '../employees/membership';
 import { moveEmployees } from '../employees/move';
 import { logChanges } from '../log-changes';
-import { firstRetrackedDay } from './plan/checks';
 import type { Person } from './plan/directory';
 import type { Setting, Step } from './plan/step';
 
@@ -80,8 +80,8 @@ export async function updatePeople(tx: Transaction, setting: Setting, edits: Edi
     .filter(({ team, shift }) => team ?? shift)
     .map(({ id, team, shift }) => [id, { teamId: team?.id, shiftId: shift?.id }] as const);
   await moveEmployees(tx, actor, new Map(moves), effectiveFrom);
-  const [from] = edits.flatMap((edit) => firstRetrackedDay(edit) ?? []).sort();
-  if (from) await markStale(tx, { companyId, employeeIds: idsOf(firstRetrackedDay), from });
+  const restarted = idsOf(({ changes }) => changes.hiredOn ?? changes.trackedFrom);
+  await markStale(tx, { companyId, employeeIds: restarted, from: EARLIEST_DATE });
 
   const trail = edits.map(({ person, changes, position }) => {
     const before = { ...person, hasPin: person.pinHash !== null };

@@ -1,12 +1,13 @@
 import type { Employee } from '@prumo/core/contracts/employees';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { addDays, earlierOf, laterOf, LATEST_DATE } from '@prumo/core/time/calendar';
-import { localDateOf } from '@prumo/core/time/zone';
-import { eq, min } from 'drizzle-orm';
-import { changeOpenDays } from '../../data/closed-periods';
+import { addDays, earlierOf, EARLIEST_DATE, laterOf, LATEST_DATE } from '@prumo/core/time/calendar';
+import { eq } from 'drizzle-orm';
+import { assertOpen, changeOpenDays } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
-import { punches } from '../../models/ledger';
+import { firstPunchOn } from '../../data/punch-status';
+import { markStale } from '../../data/stale-marks';
+import { employees } from '../../models/people';
 import type { Actor } from '../actor';
 
 type Standing = Pick<Employee, 'active' | 'hiredOn' | 'terminatedOn'>;
@@ -22,22 +23,12 @@ export function lastDayAfter(before: Standing, change: Partial<Standing>): strin
   return terminatedOn;
 }
 
-async function firstPunchDate(tx: Transaction, actor: Actor, employeeId: string) {
-  const { at } = onlyRow(
-    await tx
-      .select({ at: min(punches.at) })
-      .from(punches)
-      .where(eq(punches.employeeId, employeeId)),
-  );
-  return at ? localDateOf(at.getTime(), actor.zone) : null;
-}
-
 type Start = Pick<Employee, 'hiredOn' | 'trackedFrom'>;
 
 /** The days that a new hiring or tracking date brings in or takes out, if there are any. */
-export function daysBetweenStarts(before: Start, after: Start, firstPunchOn: string | null) {
+export function daysBetweenStarts(before: Start, after: Start, punchedOn: string | null) {
   const startOf = ({ hiredOn, trackedFrom }: Start) =>
-    laterOf(hiredOn, trackedFrom ?? firstPunchOn ?? LATEST_DATE);
+    laterOf(hiredOn, trackedFrom ?? punchedOn ?? LATEST_DATE);
   const [was, is] = [startOf(before), startOf(after)];
   return was === is ? null : { from: earlierOf(was, is), to: addDays(laterOf(was, is), -1) };
 }
@@ -52,9 +43,17 @@ export async function changeTrackedDays(
   const person = { companyId: actor.companyId, employeeIds: [after.id] };
 
   if (before.hiredOn !== after.hiredOn || before.trackedFrom !== after.trackedFrom) {
-    const days = daysBetweenStarts(before, after, await firstPunchDate(tx, actor, after.id));
+    const { punchedOn } = onlyRow(
+      await tx
+        .select({ punchedOn: firstPunchOn(actor.zone) })
+        .from(employees)
+        .where(eq(employees.id, after.id)),
+    );
+    const days = daysBetweenStarts(before, after, punchedOn);
     const field = before.trackedFrom === after.trackedFrom ? 'hiredOn' : 'trackedFrom';
-    if (days) await changeOpenDays(tx, { ...person, ...days }, field);
+    if (days) await assertOpen(tx, { ...person, ...days }, field);
+    // Even with no days between: a first punch's workday is not always its calendar date.
+    await markStale(tx, { ...person, from: EARLIEST_DATE });
   }
 
   if (before.terminatedOn !== after.terminatedOn) {

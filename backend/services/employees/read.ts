@@ -11,9 +11,9 @@ import type { Queryable } from '../../data/database';
 import { assignmentOn } from '../../data/dated';
 import { foundOrDenied } from '../../data/errors';
 import { contains, keyset, NO_CURSOR } from '../../data/paging';
+import { firstPunchAt } from '../../data/punch-status';
 import { subquery } from '../../data/subquery';
 import { accounts, memberships, oneTimeCodes } from '../../models/accounts';
-import { punches } from '../../models/ledger';
 import { assignments, employees, positions, teams } from '../../models/people';
 import { shifts } from '../../models/shifts';
 import type { Actor } from '../actor';
@@ -22,10 +22,8 @@ import { employeeInReach } from '../reach';
 
 const { pinHash, qrToken, nfcTagId, foldedName, ...publicColumns } = getTableColumns(employees);
 
-const hasStarted = ({ today }: Actor) =>
-  sql<boolean>`coalesce(${employees.trackedFrom} <= ${today},
-    ${subquery`select true from ${punches} where ${punches.employeeId} = ${employees.id}
-      order by ${punches.at} limit 1`}, false)`;
+const hasStarted = ({ today, zone }: Actor) =>
+  sql<boolean>`coalesce(${employees.trackedFrom} <= ${today}, ${firstPunchAt(zone)} is not null)`;
 
 /** Null for someone who has no account. */
 export const accountKind = subquery<'email' | 'cpf' | null>`

@@ -3,11 +3,11 @@ import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
 import { addDays, earlierOf, laterOf } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
 import { instantOf, isoOf } from '@prumo/core/time/zone';
-import { sql } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
-import { isCounted } from '../../data/punch-status';
+import { firstPunchAt, isCounted } from '../../data/punch-status';
 import { holidays, planChanges, vacations } from '../../models/calendar';
 import { parameterVersions } from '../../models/companies';
 import { settledDays } from '../../models/hours';
@@ -41,46 +41,44 @@ function windowOf(range: EmployeeRange, { zone }: Scope) {
 
 type Window = ReturnType<typeof windowOf>;
 
-const punchInstant = sql`(date_part('epoch', ${punches.at}) * 1000)::bigint`;
+const asInstant = (at: SQLWrapper) => sql`(date_part('epoch', ${at}) * 1000)::bigint`;
 
 const versionsOf = (value: string) =>
   sql.raw(`json_agg(json_build_object('effectiveFrom', effective_from, 'value', ${value})
     order by effective_from)`);
 
 const selectPersonalParts = ({ companyId, zone }: Scope, windows: Window[]) => sql`
-  select person.id as "employeeId", person.hired_on::text as "hiredOn",
-    person.tracked_from::text as "trackedFrom", person.terminated_on::text as "terminatedOn",
-    (select to_json(${punchInstant}) from ${punches}
-      where employee_id = person.id and at >= (person.hired_on - 1)::timestamp at time zone ${zone}
-        and ${isCounted} order by at limit 1) as "firstPunchAt",
+  select employees.id as "employeeId", hired_on::text as "hiredOn",
+    tracked_from::text as "trackedFrom", terminated_on::text as "terminatedOn",
+    to_json(${asInstant(firstPunchAt(zone))}) as "firstPunchAt",
     (select coalesce(json_agg(counted), '[]') from (
-      select id, ${punchInstant} as at from ${punches}
-      where employee_id = person.id and at >= wanted.starts_at and at < wanted.ends_at
+      select id, ${asInstant(punches.at)} as at from ${punches}
+      where employee_id = employees.id and at >= wanted.starts_at and at < wanted.ends_at
         and ${isCounted}) counted) as punches,
     (select ${versionsOf('shift_id')} from ${assignments}
-      where employee_id = person.id
+      where employee_id = employees.id
         and effective_to >= first_date and effective_from <= last_date) as assignments,
     (select coalesce(json_object_agg(date, times), '{}') from ${planChanges}
-      where employee_id = person.id and date between first_date and last_date) as "planChanges",
+      where employee_id = employees.id and date between first_date and last_date) as "planChanges",
     (select coalesce(json_agg(json_build_object('from', starts_on, 'to', ends_on)), '[]')
       from ${vacations}
-      where employee_id = person.id and active and status = 'approved'
+      where employee_id = employees.id and active and status = 'approved'
         and ends_on >= first_date and starts_on <= last_date) as vacations,
     (select coalesce(json_agg(json_build_object('from', date, 'to', end_date, 'start', times[1],
         'end', times[2], 'reasonCode', reason_code) order by created_at, id), '[]')
       from ${requests}
-      where employee_id = person.id and status = 'approved' and type <> 'correction'
+      where employee_id = employees.id and status = 'approved' and type <> 'correction'
         and end_date >= first_date and date <= last_date) as absences,
     (select coalesce(json_agg(json_build_object('date', date,
         'firstPunchAt', marks -> 0 -> 'at', 'lastPunchAt', marks -> -1 -> 'at')), '[]')
       from ${settledDays}
-      where employee_id = person.id and date between first_date and last_date
+      where employee_id = employees.id and date between first_date and last_date
         and (frozen or date < settles_from) and marks -> 0 is not null) as "pinnedWorkdays"
   from json_to_recordset(${JSON.stringify(windows)}::json) as wanted(id uuid, settles_from date,
     first_date date, last_date date, starts_at timestamptz, ends_at timestamptz)
   -- The limit keeps this a look-up by key, where a join might scan the whole company.
-  cross join lateral (select * from ${employees} where id = wanted.id limit 1) person
-  where person.company_id = ${companyId}`;
+  cross join lateral (select * from ${employees} where id = wanted.id limit 1) employees
+  where employees.company_id = ${companyId}`;
 
 const selectCompanyPart = (companyId: string, shiftIds: string[], windows: Window[]) => sql`
   select

@@ -12,7 +12,7 @@ export const openingDateOf = ({ effectiveFrom, actor }: Setting) =>
   earlierOf(effectiveFrom, actor.today);
 
 /** The first day that the row's hiring or tracking date brings in or takes out. */
-export const firstRetrackedDay = ({ person, changes }: Step) =>
+const firstRetrackedDay = ({ person, changes }: Step) =>
   person
     ? daysBetweenStarts(person, { ...person, ...changes }, person.firstPunchOn)?.from
     : changes.trackedFrom;

@@ -2,9 +2,9 @@ import type { LocalDate, Minutes } from '@prumo/core/time/units';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Queryable } from '../../../data/database';
 import { assignmentOn } from '../../../data/dated';
+import { firstPunchOn } from '../../../data/punch-status';
 import { subquery } from '../../../data/subquery';
 import { bankEntries } from '../../../models/hours';
-import { punches } from '../../../models/ledger';
 import { assignments, employees, positions, teams } from '../../../models/people';
 import { periodMembers, periods } from '../../../models/periods';
 import { shifts } from '../../../models/shifts';
@@ -40,9 +40,7 @@ const selectPeople = (db: Queryable, { companyId, zone }: Actor, date: LocalDate
       positionTitle: positions.title,
       openingBalanceMin,
       hasAccount: sql<boolean>`${accountKind} is not null`,
-      firstPunchOn: subquery<LocalDate | null>`
-        select (min(${punches.at}) at time zone ${zone})::date::text from ${punches}
-        where ${punches.employeeId} = ${employees.id}`,
+      firstPunchOn: firstPunchOn(zone),
       closedThrough: subquery<LocalDate | null>`select max(${periods.to})::text
         from ${periodMembers} join ${periods} on ${periods.id} = ${periodMembers.periodId}
         where ${periodMembers.employeeId} = ${employees.id}`,

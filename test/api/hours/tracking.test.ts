@@ -1,0 +1,47 @@
+import { describe, expect, it } from 'vitest';
+import { foundTeam, NIGHT_SHIFT } from '../../support/requests';
+import { useServer } from '../../support/use-server';
+
+const server = await useServer();
+
+async function newcomer(shift) {
+  const team = await foundTeam(server, shift);
+  const { admin, ana } = team;
+  return {
+    ...team,
+    trackFrom: (trackedFrom) => admin.patch(`/employees/${ana.id}`, { trackedFrom }),
+    balance: async () => (await admin.get(`/employees/${ana.id}/bank`)).balanceMin,
+    async tryTheTerminal(localTime) {
+      const { id } = await team.sendLate(localTime);
+      await admin.post(`/punches/${id}/annul`, { reason: 'Only trying the terminal' });
+    },
+  };
+}
+
+describe('an annulled first punch', () => {
+  it('starts nothing, until tracking is set to its date', async () => {
+    const { admin, ana, tryTheTerminal, trackFrom, balance } = await newcomer();
+    await tryTheTerminal('2027-04-01 08:00');
+    expect(await admin.get(`/employees/${ana.id}`)).toMatchObject({ started: false });
+    expect(await balance()).toBe(0);
+
+    await trackFrom('2027-04-01');
+    expect(await balance()).toBe(-2 * 480);
+  });
+
+  it('in a closed month does not keep tracking from starting after it', async () => {
+    const { tryTheTerminal, close, trackFrom } = await newcomer();
+    await tryTheTerminal('2027-03-30 08:00');
+    await close();
+    expect(await trackFrom('2027-04-01')).toMatchObject({ started: true });
+  });
+});
+
+it('tracking from the morning of a first punch drops the night that it belongs to', async () => {
+  const { company, ana, trackFrom, balance } = await newcomer(NIGHT_SHIFT);
+  await company.punch(ana, '2027-04-03', '02:00 07:00');
+  expect(await balance()).toBe(326 - 711);
+
+  await trackFrom('2027-04-03');
+  expect(await balance()).toBe(0);
+});
