@@ -1,5 +1,5 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { LATEST_DATE } from '@prumo/core/time/calendar';
+import { EARLIEST_DATE, LATEST_DATE } from '@prumo/core/time/calendar';
 import type { PayCalendar } from '@prumo/core/time/pay-period';
 import { and, desc, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { companies } from '../models/companies';
@@ -21,15 +21,14 @@ export async function lockClosing(tx: Transaction, companyId: string, mode: 'sha
   await tx.execute(sql`select ${lock}(hashtextextended(${`closing ${companyId}`}, 0))`);
 }
 
-/** A period holds its members, and would hold anyone `tracked` whom a change put in its team. */
-function holdsAnyOf(affected: AffectedDays, tracked: SQL) {
+/** A period holds its members, and would hold anyone whom `placed` joins to its team. */
+function holdsAnyOf(affected: AffectedDays, placed: SQL) {
   const isMember = isAffected(periodMembers.employeeId, affected);
   if (!isMember) return undefined;
   return sql`(exists (select from ${periodMembers}
       where ${periodMembers.periodId} = ${periods.id} and ${isMember})
-    or exists (select from ${employees} join ${assignments} on ${assignmentInPeriod(periods)}
-      where ${assignments.teamId} = ${periods.teamId}
-        and ${isAffected(employees.id, affected)} and ${tracked}))`;
+    or exists (select from ${employees} join ${assignments} on ${placed}
+      where ${assignments.teamId} = ${periods.teamId} and ${isAffected(employees.id, affected)}))`;
 }
 
 const companyZone = subquery`select ${companies.timezone} from ${companies}
@@ -37,7 +36,7 @@ const companyZone = subquery`select ${companies.timezone} from ${companies}
 const trackedByThen = sql`coalesce(${employees.trackedFrom}, ${firstPunchOn(companyZone)}) <= ${periods.to}`;
 
 const refuseClosed =
-  (tracked: SQL) => async (tx: Transaction, affected: AffectedDays, field?: string) => {
+  (placed: SQL) => async (tx: Transaction, affected: AffectedDays, field?: string) => {
     await lockClosing(tx, affected.companyId, 'shared');
     const [closed] = await tx
       .select({ from: periods.from, to: periods.to })
@@ -47,7 +46,7 @@ const refuseClosed =
           eq(periods.companyId, affected.companyId),
           gte(periods.to, affected.from),
           lte(periods.from, affected.to ?? LATEST_DATE),
-          holdsAnyOf(affected, tracked),
+          holdsAnyOf(affected, placed),
         ),
       )
       .orderBy(desc(periods.to))
@@ -56,13 +55,15 @@ const refuseClosed =
   };
 
 /** Refuses, at `field`, a change that touches a closed month. */
-export const assertOpen = refuseClosed(trackedByThen);
+export const assertOpen = refuseClosed(sql`${assignmentInPeriod(periods)} and ${trackedByThen}`);
 
 /**
- * The same for a change that can give someone a first punch, and so start their tracking inside a
- * month that their team closed before they were registered.
+ * The same for a change that can bring someone into a month that their team closed without them:
+ * the first punch of a person registered since, or the payout of one who had left.
  */
-export const assertOpenForPunches = refuseClosed(sql`true`);
+export const assertOpenToJoin = refuseClosed(
+  assignmentInPeriod({ from: EARLIEST_DATE, to: periods.to }),
+);
 
 /** What every change to an input of the hours does in its transaction. */
 export async function changeOpenDays(tx: Transaction, affected: AffectedDays, field?: string) {

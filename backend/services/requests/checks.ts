@@ -3,7 +3,7 @@ import { reasonEffects } from '@prumo/core/rules/reasons';
 import { absenceTimesOverlap } from '@prumo/core/rules/requests/overlap';
 import { laterOf } from '@prumo/core/time/calendar';
 import { and, eq, gte, inArray, lte } from 'drizzle-orm';
-import { assertOpenForPunches } from '../../data/closed-periods';
+import { assertOpenToJoin } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import type { employees } from '../../models/people';
 import { requests } from '../../models/requests';
@@ -41,7 +41,7 @@ export async function assertDatesUsable(tx: Transaction, asked: Asked, employmen
     if (terminatedOn && asked[field] > terminatedOn) {
       throw new Refusal('request_after_last_day', { field, date: terminatedOn });
     }
-    await assertOpenForPunches(tx, { ...daysOf(asked), to: asked[field] }, field);
+    await assertOpenToJoin(tx, { ...daysOf(asked), to: asked[field] }, field);
   }
 }
 

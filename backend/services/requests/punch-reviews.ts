@@ -2,7 +2,7 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
 import { localDateOf } from '@prumo/core/time/zone';
 import { and, eq } from 'drizzle-orm';
-import { assertOpenForPunches, changeOpenDays, lockClosing } from '../../data/closed-periods';
+import { assertOpenToJoin, changeOpenDays, lockClosing } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import { foundOrDenied } from '../../data/errors';
 import { awaitsAcceptance, isAnnulled } from '../../data/punch-status';
@@ -71,7 +71,7 @@ export async function acceptDrift(context: Context, actor: Actor, id: string) {
     const punch = await reachPunch(tx, actor, id);
     if (punch.isAnnulled) throw new Refusal('punch_already_annulled');
     if (!punch.awaitsAcceptance) throw new Refusal('punch_already_counts');
-    await assertOpenForPunches(tx, workdayOf(actor, punch));
+    await assertOpenToJoin(tx, workdayOf(actor, punch));
     const { rowCount } = await tx
       .insert(driftAcceptances)
       .values(verdictOn(actor, punch))

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { foundCompany } from '../../support/company';
+import { foundTeam } from '../../support/requests';
 import { useServer } from '../../support/use-server';
 
 const server = await useServer();
@@ -105,6 +106,20 @@ describe('a payout', () => {
       balanceMin: 100,
       expiries: [{ minutes: 100, overtimeClass: 100 }],
     });
+  });
+
+  it('to a leaver cannot be dated in a month that their team has closed since', async () => {
+    const { admin, ana, close } = await foundTeam(server);
+    const enter = (origin, date) =>
+      admin.post(`/employees/${ana.id}/bank`, { origin, date, minutes: 90, reason: 'Final pay' });
+    await enter('opening', '2027-02-01');
+    await admin.patch(`/employees/${ana.id}`, { active: false, terminatedOn: '2027-02-26' });
+    await close('2027-03');
+
+    await expect(enter('payout', '2027-03-05')).rejects.toMatchObject({ code: 'period_closed' });
+    await enter('payout', '2027-04-01');
+    const { people } = await admin.get('/payroll/totals?month=2027-04');
+    expect(people.find(({ employeeId }) => employeeId === ana.id).totals.bankPayout50).toBe(90);
   });
 
   it('cannot use the same credit twice, even at the same moment', async () => {

@@ -5,8 +5,9 @@ import { earlierOf } from '@prumo/core/time/calendar';
 import { formatBalance } from '@prumo/core/time/minutes';
 import { eq } from 'drizzle-orm';
 import { insertMany } from '../../../data/bulk';
-import { changeOpenDays } from '../../../data/closed-periods';
+import { assertOpenToJoin } from '../../../data/closed-periods';
 import type { Transaction } from '../../../data/database';
+import { markStale } from '../../../data/stale-marks';
 import { parameterVersions } from '../../../models/companies';
 import { bankEntries } from '../../../models/hours';
 import type { Actor } from '../../actor';
@@ -29,7 +30,8 @@ export async function postBankEntries(tx: Transaction, actor: Actor, entries: Ne
   const own = employeeIds.find((id) => id === actor.employeeId);
   if (own) await assertNotOwnHours(tx, actor, own);
   const from = entries.map(({ date }) => date).reduce(earlierOf);
-  await changeOpenDays(tx, { companyId, employeeIds, from }, 'date');
+  await assertOpenToJoin(tx, { companyId, employeeIds, from }, 'date');
+  await markStale(tx, { companyId, employeeIds, from });
 
   const parameters = await tx
     .select()
