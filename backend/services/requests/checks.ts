@@ -2,9 +2,10 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import { reasonEffects } from '@prumo/core/rules/reasons';
 import { absenceTimesOverlap } from '@prumo/core/rules/requests/overlap';
 import { laterOf } from '@prumo/core/time/calendar';
-import { and, eq, gte, inArray, lte } from 'drizzle-orm';
+import { and, eq, gte, inArray, lte, sql } from 'drizzle-orm';
 import { assertOpenToJoin } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
+import { parametersOn } from '../../data/dated';
 import type { employees } from '../../models/people';
 import { requests } from '../../models/requests';
 import type { StoredRequest } from './view';
@@ -31,7 +32,15 @@ export const daysOf = ({ companyId, employeeId, date, endDate }: Asked) => ({
   to: endDate,
 });
 
-/** Checked on filing and again on approval, since the employment's dates can change in between. */
+/** With the bank off, the time would be taken from the person's pay as an absence. */
+async function assertBankOn(tx: Transaction, asked: Asked) {
+  const isOff = sql`not (${parametersOn(asked.companyId, sql`day::date`)} ->> 'bankEnabled')::boolean`;
+  const { rowCount } = await tx.execute(sql`select
+    from generate_series(${asked.date}::timestamp, ${asked.endDate}, '1 day') day where ${isOff}`);
+  if (rowCount) throw new Refusal('bank_is_off', { field: 'reasonCode' });
+}
+
+/** Checked on filing and again on approval, since employment and parameters can change in between. */
 export async function assertDatesUsable(tx: Transaction, asked: Asked, employment: Employment) {
   const { hiredOn, terminatedOn } = employment;
   if (asked.date < hiredOn) {
@@ -42,6 +51,9 @@ export async function assertDatesUsable(tx: Transaction, asked: Asked, employmen
       throw new Refusal('request_after_last_day', { field, date: terminatedOn });
     }
     await assertOpenToJoin(tx, { ...daysOf(asked), to: asked[field] }, field);
+  }
+  if (coversTime(asked) && reasonEffects[asked.reasonCode] === 'debit_bank') {
+    await assertBankOn(tx, asked);
   }
 }
 

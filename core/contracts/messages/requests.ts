@@ -30,6 +30,10 @@ export const requestMessages = {
     pt: 'A data é posterior ao último dia de trabalho, {date:date}.',
     en: 'The date is after the last day of work, {date:date}.',
   },
+  bank_is_off: {
+    pt: 'A empresa não usa banco de horas nessa data. Escolha outro motivo.',
+    en: 'The company has no time bank on that date. Choose another reason.',
+  },
   correction_in_future: {
     pt: 'Só é possível corrigir um horário que já passou.',
     en: 'Only a time that has passed can be corrected.',

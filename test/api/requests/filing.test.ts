@@ -131,3 +131,15 @@ test('a night shift’s 07:00 is the next morning, whichever of the two dates is
     expect(await guard.day(workday)).toMatchObject({ incomplete: false, workedMin: 711 });
   }
 });
+
+test('time off against the bank is neither filed nor approved for a date with the bank off', async () => {
+  const { admin, ask, approve } = await foundTeam(server);
+  const timeOff = (date, endDate) => absence(date, '', { endDate, reasonCode: 'bank_time_off' });
+  const pending = await ask(timeOff('2027-04-20'));
+  await admin.patch('/parameters', { bankEnabled: false, effectiveFrom: '2027-04-15' });
+
+  const refusal = { code: 'bank_is_off' };
+  await expect(approve(pending)).rejects.toMatchObject(refusal);
+  await expect(ask(timeOff('2027-04-14', '2027-04-15'))).rejects.toMatchObject(refusal);
+  expect(await approve(await ask(timeOff('2027-04-14')))).toMatchObject({ status: 'approved' });
+});
