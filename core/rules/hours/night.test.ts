@@ -21,6 +21,13 @@ describe('night work', () => {
     expect(dayOf(shiftOf('22:00 02:00 03:00 07:00'), '22:03 02:00 03:00 07:00').nightMin).toBe(477);
   });
 
+  it('earns no premium before tracking begins', () => {
+    expect(dayOf(guard, '19:00 01:00 02:00 07:00', { trackedFrom: '2027-04-01' })).toMatchObject({
+      nightMin: 0,
+      workedMin: 660,
+    });
+  });
+
   it('stops at 05:00 on 12x36', () => {
     expect(dayOf(guard, '19:00 01:00 02:00 07:00')).toMatchObject({
       nightMin: 360,

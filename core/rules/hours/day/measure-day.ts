@@ -1,9 +1,9 @@
 import type { Zone } from '../../../time/units';
 import type { WorkParameters } from '../../parameters';
-import { countTime } from '../night';
+import { countTime, type CountedTime } from '../night';
 import type { DayPlan } from '../plan/day-plan';
 import { isTwelveByThirtySix } from '../plan/shift-times';
-import type { Span } from '../spans';
+import { lengthOf, type Span } from '../spans';
 import type { ApprovedAbsence, CountedPunch } from '../timesheet';
 import { applyLeave, leaveMinutes, leaveWindowsOf } from './leave';
 import { marksOf, workedSpansOf } from './marks';
@@ -15,6 +15,12 @@ export interface DayInput {
   punches: readonly CountedPunch[];
   absences: readonly ApprovedAbsence[];
   parameters: WorkParameters;
+}
+
+/** An untracked night is shown, but its premium is not ours to send to payroll. */
+function byTheClock(spans: readonly Span[]): CountedTime {
+  const clockMin = lengthOf(spans);
+  return { clockMin, nightMin: 0, countedMin: clockMin };
 }
 
 /** What was planned, what was let off and what was worked, before any of it is judged. */
@@ -36,7 +42,7 @@ export function measureDay({ zone, plan, punches, absences, parameters }: DayInp
   return {
     marks,
     workedSpans,
-    worked: countTime(workedSpans, nightRule),
+    worked: plan.kind === 'untracked' ? byTheClock(workedSpans) : countTime(workedSpans, nightRule),
     due,
     /** The time that the person had to be at work for. */
     dueMin: plannedMin - excusedMin - unpaidMin - bankLeaveMin,
