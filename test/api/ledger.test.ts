@@ -140,4 +140,19 @@ describe('events', () => {
     });
     await expect(queued('2027-04-02 08:00')).rejects.toMatchObject({ code: 'after_last_day' });
   });
+
+  test('a leaver who works past midnight on their last evening can still punch out', async () => {
+    const company = await foundCompany(server);
+    const evenings = await company.addShift({ weekDays: [4], start: '17:30', end: '23:30' });
+    const ana = await company.addEmployee({ shiftId: evenings.id });
+    await company.admin.patch(`/employees/${ana.id}`, {
+      active: false,
+      terminatedOn: '2027-04-01',
+    });
+
+    expect(await company.punch(ana, '2027-04-01', '17:30 00:10')).toHaveLength(2);
+    await expect(company.punch(ana, '2027-04-02', '03:30')).rejects.toThrow(
+      'The punch is after the last day of work.',
+    );
+  });
 });

@@ -48,7 +48,7 @@ export async function assertDatesUsable(tx: Transaction, asked: Asked, employmen
   }
   for (const field of ['date', 'endDate'] as const) {
     if (terminatedOn && asked[field] > terminatedOn) {
-      throw new Refusal('request_after_last_day', { field, date: terminatedOn });
+      throw new Refusal('date_after_last_day', { field, date: terminatedOn });
     }
     await assertOpenToJoin(tx, { ...daysOf(asked), to: asked[field] }, field);
   }

@@ -22,6 +22,6 @@ export async function lockPerson(tx: Transaction, actor: Actor, id: string): Pro
 export function assertEmployedOn(person: Person, date: LocalDate, field: string) {
   if (date < person.hiredOn) throw new Refusal('before_hiring', { field });
   if (person.terminatedOn && date > person.terminatedOn) {
-    throw new Refusal('after_last_day', { field, date: person.terminatedOn });
+    throw new Refusal('date_after_last_day', { field, date: person.terminatedOn });
   }
 }

@@ -26,7 +26,7 @@ export const requestMessages = {
     pt: 'A data é anterior à admissão, em {date:date}.',
     en: 'The date is before the hiring date, {date:date}.',
   },
-  request_after_last_day: {
+  date_after_last_day: {
     pt: 'A data é posterior ao último dia de trabalho, {date:date}.',
     en: 'The date is after the last day of work, {date:date}.',
   },

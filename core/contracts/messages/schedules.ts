@@ -63,10 +63,6 @@ export const scheduleMessages = {
     pt: 'Para trocar a pessoa, cancele estas férias e cadastre outras.',
     en: 'To change the person, cancel this vacation and add another.',
   },
-  after_last_day: {
-    pt: 'A data não pode ser posterior ao último dia de trabalho, {date:date}.',
-    en: 'The date cannot be after the last day of work, {date:date}.',
-  },
 
   plan_without_shift: {
     pt: '{name} não tem escala em {date:date}. Defina uma no cadastro antes de alterar o dia.',

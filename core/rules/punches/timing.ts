@@ -2,6 +2,7 @@ import { addDays } from '../../time/calendar';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/units';
 import type { Instant, LocalDate, Zone } from '../../time/units';
 import { instantOf } from '../../time/zone';
+import { spansOf } from '../hours/plan/shift-times';
 import type { DayTimes } from '../shift-definition';
 
 export const DUPLICATE_GUARD_MS = MINUTE_MS;
@@ -20,10 +21,9 @@ export function timingEvents(at: Instant, receivedAt: Instant, clockWentBack: bo
   return events;
 }
 
-/** A leaver's last night shift ends on the morning after the last day. */
+/** A leaver's last shift, or its overtime, can end on the morning after the last day. */
 export function endOfLastDay(lastDay: LocalDate, shift: DayTimes | null, zone: Zone): Instant {
-  const dayAfter = addDays(lastDay, 1);
-  return shift && shift.end <= shift.start
-    ? instantOf(dayAfter, shift.end, zone) + OVERTIME_MARGIN_MS
-    : instantOf(dayAfter, '00:00', zone);
+  const planned = shift ? spansOf(shift, lastDay, zone) : [];
+  const midnight = instantOf(addDays(lastDay, 1), '00:00', zone);
+  return Math.max(midnight, ...planned.map(({ end }) => end + OVERTIME_MARGIN_MS));
 }
