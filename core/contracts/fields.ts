@@ -74,8 +74,17 @@ export const month = filled.regex(/^20\d\d-(0[1-9]|1[0-2])$/, problem('invalid_m
 
 export const time = filled.regex(/^([01]\d|2[0-3]):[0-5]\d$/, problem('invalid_time'));
 
-export const instant = z.iso
-  .datetime({ offset: true })
+/** ISO 8601 also allows `08:00-0300` and `08:00-03` for `08:00:00-03:00`. */
+const inFull = (text: string) =>
+  text
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/(T[\d:.]+[+-]\d\d)$/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+
+export const instant = z
+  .string()
+  .overwrite(inFull)
+  .check(z.iso.datetime({ offset: true }))
   .refine((value) => value >= '2000' && value < '2100', problem('invalid_date'));
 
 export const latitude = z.number().min(-90).max(90);

@@ -45,9 +45,20 @@ describe('the ledger', () => {
     const { punch, stored } = await personAtWork();
     const draft = phonePunch(server);
     const [first, ...repeats] = await Promise.all(Array.from({ length: 20 }, () => punch(draft)));
-    for (const repeat of [...repeats, await punch(draft)]) expect(repeat).toEqual(first);
+    const retimed = await punch({ ...draft, at: saoPaulo('2027-04-05 08:00') });
+    for (const repeat of [...repeats, await punch(draft), retimed]) expect(repeat).toEqual(first);
     expect(await stored()).toHaveLength(1);
   });
+
+  test.each(['08:00-03:00', '08:00:00-0300', '08:00:00.000-03', '11:00Z'])(
+    'reads the ISO 8601 time %s',
+    async (time) => {
+      const { punch } = await personAtWork();
+      expect(await punch({ at: `2027-04-05T${time}` })).toMatchObject({
+        at: '2027-04-05T11:00:00.000Z',
+      });
+    },
+  );
 
   test('gives nobody another person’s punch for its id', async () => {
     const { id, at } = await (await personAtWork()).punch();

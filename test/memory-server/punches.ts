@@ -77,9 +77,7 @@ export const punchRoutes = new Map()
     if ((body.employeeId ?? person.id) !== person.id) throw new Refusal('access_denied');
     const known = state.punches.find(({ id }) => id === body.id);
     if (!known) append(state, person, body);
-    else if (known.employeeId !== person.id || Date.parse(known.at) !== Date.parse(body.at)) {
-      throw new Refusal('id_reused');
-    }
+    else if (known.employeeId !== person.id) throw new Refusal('id_reused');
     return ownPunch(state, person, body.id);
   })
   .set(getPunch, (state, { person, params }) => ownPunch(state, person, params.id))

@@ -18,9 +18,9 @@ function employeeFor(actor: Actor, { employeeId }: PunchDraft): string {
   return actor.employeeId;
 }
 
-async function findFirstAnswer({ punchDb }: Context, { draft, employeeId, at }: Arrival) {
+async function findFirstAnswer({ punchDb }: Context, { draft, employeeId }: Arrival) {
   const [first] = await selectPunches(punchDb).where(
-    and(eq(punches.id, draft.id), eq(punches.employeeId, employeeId), eq(punches.at, new Date(at))),
+    and(eq(punches.id, draft.id), eq(punches.employeeId, employeeId)),
   );
   if (!first) throw new Refusal('id_reused');
   // The first answer was given before the day was settled, so it could not know of lateness.
