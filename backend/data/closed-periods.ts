@@ -1,6 +1,7 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { EARLIEST_DATE, LATEST_DATE } from '@prumo/core/time/calendar';
-import type { PayCalendar } from '@prumo/core/time/pay-period';
+import { payMonthOf, payPeriod, type PayCalendar } from '@prumo/core/time/pay-period';
+import type { LocalDate, Month } from '@prumo/core/time/units';
 import { and, desc, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { companies } from '../models/companies';
 import { assignments, employees } from '../models/people';
@@ -82,4 +83,15 @@ export async function loadPayCalendar(db: Queryable, companyId: string): Promise
       .from(companies)
       .where(eq(companies.id, companyId)),
   );
+}
+
+/** A pay month with its dates; by default, the one that holds today. */
+export async function loadPayMonth(
+  db: Queryable,
+  { companyId, today }: { companyId: string; today: LocalDate },
+  chosen?: Month,
+) {
+  const calendar = await loadPayCalendar(db, companyId);
+  const month = chosen ?? payMonthOf(today, calendar);
+  return { month, range: payPeriod(month, calendar) };
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { tokens } from './auth';
 import { endpoint } from './endpoint';
 import * as field from './fields';
+import { companyParameters } from './parameters';
 
 export const brazilianZones = [
   'America/Sao_Paulo',
@@ -34,6 +35,9 @@ export const company = z.object({
 });
 export type Company = z.infer<typeof company>;
 
+/** With its parameters as they are today. */
+const companyRecord = companyParameters.extend(company.shape);
+
 export const employerDetails = z.object({ name: field.line(150), address: field.line(200) });
 
 /** What a new branch takes from a company that the caller administers. */
@@ -56,7 +60,7 @@ export const createCompany = endpoint({
     adminCpf: field.cpf,
     copyFrom: setupCopy.optional(),
   }),
-  response: tokens.extend({ company }),
+  response: tokens.extend({ company: companyRecord }),
   status: 201,
 });
 
@@ -65,7 +69,7 @@ export const getCompany = endpoint({
   path: '/company',
   summary: 'The company of this session',
   access: 'company-rules:read',
-  response: company,
+  response: companyRecord,
 });
 
 export const updateCompany = endpoint({
@@ -74,5 +78,5 @@ export const updateCompany = endpoint({
   summary: 'Change the legal name or the workplace address',
   access: 'company:manage',
   body: employerDetails.partial(),
-  response: company,
+  response: companyRecord,
 });

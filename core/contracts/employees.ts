@@ -31,8 +31,9 @@ export const employee = z.object({
   invitedAt: z.string().nullable(),
   signIn: z.enum(signInStates),
   hasPin: z.boolean(),
-  /** Shown to admins only, since a tag can be copied from its id. */
+  /** These two are shown to admins only, since a badge can be copied from them. */
   nfcTagId: z.string().nullable(),
+  qrToken: z.string().nullable(),
   positionId: z.string().nullable(),
   positionTitle: z.string().nullable(),
   /** Team and shift are today's. */

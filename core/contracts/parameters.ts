@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { endpoint } from './endpoint';
 import * as field from './fields';
 
-const companyParameters = z.object({
+export const companyParameters = z.object({
   timezone: z.string(),
   toleranceMin: z.number(),
   dailyToleranceMin: z.number(),

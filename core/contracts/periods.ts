@@ -46,7 +46,7 @@ export const listPeriods = endpoint({
   path: '/periods',
   summary: 'A month’s periods, open ones too: the caller’s own and those of the teams they lead',
   access: 'periods:read',
-  query: pageQuery.extend({ ...closingScope.shape, employeeId: field.id.optional() }),
+  query: pageQuery.extend({ ...closingScope.partial().shape, employeeId: field.id.optional() }),
   response: pageOf(period),
 });
 

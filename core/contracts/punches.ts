@@ -90,9 +90,9 @@ export const createPunch = endpoint({
 export const listPunches = endpoint({
   method: 'GET',
   path: '/punches',
-  summary: 'A calendar month’s punches, oldest first',
+  summary: 'A calendar month’s punches, by default this one’s, oldest first',
   access: 'records:read',
-  query: pageQuery.extend({ month: field.month, employeeId: field.id.optional() }),
+  query: pageQuery.extend({ month: field.month.optional(), employeeId: field.id.optional() }),
   response: pageOf(punch),
 });
 

@@ -47,7 +47,7 @@ export const getReport = endpoint({
   summary: 'Read a month’s report, with a row per employee',
   access: 'reports:read',
   params,
-  query: reportQuery,
+  query: reportQuery.partial(),
   response: report,
 });
 

@@ -1,12 +1,12 @@
 import { createCompany, getCompany, updateCompany } from '@prumo/core/contracts/companies';
 import { getSetupCounts } from '@prumo/core/contracts/setup';
 import { route } from '../../http/route';
-import { changeCompany, foundCompany, readCompany } from '../../services/companies/companies';
+import { changeCompany, foundCompany, readCompanyRecord } from '../../services/companies/companies';
 import { countSetup } from '../../services/companies/setup-counts';
 
 export const companyRoutes = [
   route(createCompany, ({ context, person, body }) => foundCompany(context, person, body)),
-  route(getCompany, ({ context, actor }) => readCompany(context.db, actor.companyId)),
+  route(getCompany, ({ context, actor }) => readCompanyRecord(context.db, actor)),
   route(updateCompany, ({ context, actor, body }) => changeCompany(context, actor, body)),
   route(getSetupCounts, ({ context, actor }) => countSetup(context, actor)),
 ];

@@ -1,10 +1,9 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import type { ClosingScope, listPeriods, Period } from '@prumo/core/contracts/periods';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { payPeriod } from '@prumo/core/time/pay-period';
 import type { DateRange } from '@prumo/core/time/units';
 import { and, eq, or, sql } from 'drizzle-orm';
-import { loadPayCalendar } from '../../data/closed-periods';
+import { loadPayMonth } from '../../data/closed-periods';
 import { isMembersSignature } from '../../data/closings';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
@@ -34,7 +33,12 @@ const peopleCounts = (actor: Actor, range: DateRange) =>
       left join ${signatures} on ${isMembersSignature}
       where ${periodMembers.periodId} = ${periods.id}) end`;
 
-async function pageOfTeams(db: Queryable, actor: Actor, query: PeriodQuery, range: DateRange) {
+async function pageOfTeams(
+  db: Queryable,
+  actor: Actor,
+  query: PeriodQuery & ClosingScope,
+  range: DateRange,
+) {
   const personId = query.employeeId ?? actor.employeeId;
   const holdsPerson = sql`exists (select from ${teamsPeople(range)} and ${employees.id} = ${personId})`;
   const isLed = subquery<boolean>`${teamInReach(actor, teams.id) ?? sql`true`}`;
@@ -80,10 +84,9 @@ async function pageOfTeams(db: Queryable, actor: Actor, query: PeriodQuery, rang
 
 /** Unless it is asked for by id, an open team with nobody in the month is left out. */
 export async function findPeriods(db: Queryable, actor: Actor, query: PeriodQuery) {
-  const { month } = query;
   if (query.employeeId) await reachEmployee(db, actor, query.employeeId);
-  const range = payPeriod(month, await loadPayCalendar(db, actor.companyId));
-  const { items: rows, nextCursor } = await pageOfTeams(db, actor, query, range);
+  const { month, range } = await loadPayMonth(db, actor, query.month);
+  const { items: rows, nextCursor } = await pageOfTeams(db, actor, { ...query, month }, range);
   if (query.teamId && rows.length === 0) throw new Refusal('access_denied');
 
   const items = rows.map(({ team, closing, member, signature, people, isLed }): Period => {

@@ -3,6 +3,7 @@ import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { defaultParameters } from '@prumo/core/rules/parameters';
 import { EARLIEST_DATE } from '@prumo/core/time/calendar';
+import { localDateOf } from '@prumo/core/time/zone';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { onlyRow, refuseConflicts } from '../../data/errors';
@@ -14,6 +15,7 @@ import { openSession } from '../auth/sessions';
 import type { Context } from '../context';
 import { appendRecords } from '../ledger/records';
 import { editEntries, fieldChanges, logChanges } from '../log-changes';
+import { readParameters } from '../schedules/parameters';
 import { randomReadableCode } from '../secrets';
 import { copySetup } from './copy-setup';
 
@@ -33,6 +35,11 @@ const employerRecord = ({ cnpj, name, address }: Company): LedgerRecord => ({
 
 export const readCompany = async (db: Queryable, companyId: string) =>
   present(onlyRow(await db.select().from(companies).where(eq(companies.id, companyId))));
+
+export const readCompanyRecord = async (
+  db: Queryable,
+  { companyId, today }: Pick<Actor, 'companyId' | 'today'>,
+) => ({ ...(await readParameters(db, companyId, today)), ...(await readCompany(db, companyId)) });
 
 /**
  * An account without an e-mail belongs to its one company, whose admins can reset its password.
@@ -74,7 +81,11 @@ export async function foundCompany(
     if (copyFrom) await copySetup(tx, { accountId, companyId, now }, copyFrom);
     await tx.insert(ledgerHeads).values({ companyId });
     await appendRecords(tx, { companyId, cpf, now }, [employerRecord(company)]);
-    return { company, ...(await openSession(context, tx, { accountId, companyId })) };
+    const today = localDateOf(now, company.timezone);
+    return {
+      company: await readCompanyRecord(tx, { companyId, today }),
+      ...(await openSession(context, tx, { accountId, companyId })),
+    };
   });
 }
 
@@ -95,5 +106,5 @@ export const changeCompany = (
       await logChanges(tx, actor, entries);
       await appendRecords(tx, actor, [employerRecord(company)]);
     }
-    return company;
+    return readCompanyRecord(tx, actor);
   });

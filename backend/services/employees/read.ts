@@ -6,7 +6,7 @@ import type {
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import { LATEST_DATE } from '@prumo/core/time/calendar';
 import { isoOf } from '@prumo/core/time/zone';
-import { and, eq, getTableColumns, ne, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, or, sql, type Column } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { assignmentOn } from '../../data/dated';
 import { foundOrDenied } from '../../data/errors';
@@ -39,6 +39,9 @@ const signInState = ({ now }: Actor) =>
       then 'code_issued'
     else 'none' end)`;
 
+const forAdmins = ({ role }: Actor, secret: Column) =>
+  sql<string | null>`${role === 'admin' ? secret : null}::text`;
+
 /** Employees as the API shows them. The caller's `where` must name the company. */
 export const selectEmployees = (db: Queryable, actor: Actor, cursor = NO_CURSOR) =>
   db
@@ -47,7 +50,8 @@ export const selectEmployees = (db: Queryable, actor: Actor, cursor = NO_CURSOR)
       cursor,
       authUserId: memberships.accountId,
       hasPin: sql<boolean>`${pinHash} is not null`,
-      nfcTagId: sql<string | null>`${actor.role === 'admin' ? nfcTagId : null}::text`,
+      nfcTagId: forAdmins(actor, nfcTagId),
+      qrToken: forAdmins(actor, qrToken),
       started: hasStarted(actor),
       signIn: signInState(actor),
       invitedAt: sql<string | null>`to_json(${employees.invitedAt})`,

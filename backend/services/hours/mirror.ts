@@ -1,10 +1,10 @@
 import type { DayDetail, Mirror } from '@prumo/core/contracts/mirror';
 import { totalsOf } from '@prumo/core/rules/hours/totals';
 import { addDays } from '@prumo/core/time/calendar';
-import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
+import { payMonthOf } from '@prumo/core/time/pay-period';
 import type { LocalDate, Month } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
-import { loadPayCalendar } from '../../data/closed-periods';
+import { loadPayCalendar, loadPayMonth } from '../../data/closed-periods';
 import { findClosings } from '../../data/closings';
 import { onlyRow } from '../../data/errors';
 import { shifts } from '../../models/shifts';
@@ -22,9 +22,7 @@ export async function readMirror(
 ) {
   const { db } = context;
   const employee = await reachEmployee(db, actor, employeeId);
-  const calendar = await loadPayCalendar(db, actor.companyId);
-  const month = chosenMonth ?? payMonthOf(actor.today, calendar);
-  const period = payPeriod(month, calendar);
+  const { month, range: period } = await loadPayMonth(db, actor, chosenMonth);
   const days = await readPunchedDays(context, actor, employeeId, period);
   const closing = (await findClosings(db, [employeeId], month)).get(employeeId);
   return {

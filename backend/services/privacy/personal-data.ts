@@ -110,7 +110,7 @@ function archiveOf(
 
 export async function exportEmployeeData(context: Context, actor: Actor, id: string) {
   const { db } = context;
-  const { cursor, nfcTagId, ...employee } = await readEmployee(db, actor, id);
+  const { cursor, nfcTagId, qrToken, ...employee } = await readEmployee(db, actor, id);
   await ensureSettled(db, actor, [id]);
   const [account] = await db
     .select(accountDetails)

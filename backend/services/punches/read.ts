@@ -1,6 +1,6 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import type { listPunches } from '@prumo/core/contracts/punches';
-import { calendarMonth } from '@prumo/core/time/calendar';
+import { calendarMonth, monthOf } from '@prumo/core/time/calendar';
 import { and, eq } from 'drizzle-orm';
 import { foundOrDenied } from '../../data/errors';
 import { fallsOn } from '../../data/local-days';
@@ -39,7 +39,7 @@ export async function findPunches(
   actor: Actor,
   query: QueryOf<typeof listPunches>,
 ) {
-  const { employeeId } = query;
+  const { employeeId, month = monthOf(actor.today) } = query;
   if (employeeId) await reachEmployee(context.db, actor, employeeId);
   await ensureSettled(
     context.db,
@@ -51,7 +51,7 @@ export async function findPunches(
     .where(
       and(
         employeeId ? eq(punches.employeeId, employeeId) : punchInReach(actor),
-        fallsOn(punches.at, calendarMonth(query.month), actor.zone),
+        fallsOn(punches.at, calendarMonth(month), actor.zone),
         page.where,
       ),
     )

@@ -2,8 +2,7 @@ import type { Report, ReportQuery, ReportRow } from '@prumo/core/contracts/repor
 import type { Figure, Figures } from '@prumo/core/rules/reports/figures';
 import { reportOutlines, type ReportKind } from '@prumo/core/rules/reports/kinds';
 import { datesIn } from '@prumo/core/time/calendar';
-import { payPeriod } from '@prumo/core/time/pay-period';
-import { loadPayCalendar } from '../../data/closed-periods';
+import { loadPayMonth } from '../../data/closed-periods';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { loadBankFigures } from './bank-figures';
@@ -33,10 +32,10 @@ export async function readReport(
   { db }: Context,
   actor: Actor,
   kind: ReportKind,
-  { month, teamId }: ReportQuery,
+  query: Partial<ReportQuery>,
 ): Promise<Report> {
-  const range = payPeriod(month, await loadPayCalendar(db, actor.companyId));
-  const coverage = await loadCoverage(db, actor, range, teamId);
+  const { month, range } = await loadPayMonth(db, actor, query.month);
+  const coverage = await loadCoverage(db, actor, range, query.teamId);
   const { columns, series } = reportOutlines[kind];
   const names = [...new Set([...columns, ...series])];
   const [{ sumsOf, provisional }, bankOf] = await Promise.all([

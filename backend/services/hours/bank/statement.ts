@@ -31,7 +31,8 @@ type Line = BankEntry & { position: number; dateSoFarMin: number };
 
 async function readLines(db: Queryable, employeeId: string, { limit, cursor }: PageQuery) {
   const { rows } = await db.execute<Line>(sql`
-    select coalesce(id::text, date::text) as id, employee_id as "employeeId", date::text, position,
+    select coalesce(id, md5(concat(employee_id, date))::uuid) as id,
+      employee_id as "employeeId", date::text, position,
       origin, minutes, minutes_100 as "minutes100", expires_on::text as "expiresOn", reason,
       author_name as "authorName",
       (select sum(minutes)::int from ${bankLines} same
