@@ -95,7 +95,7 @@ async function absencesAndBank({ context: { db }, range }: ExportOrder, batch: E
 }
 
 async function* records(order: ExportOrder) {
-  await ensureSettled(order.context.db, order.actor);
+  await ensureSettled(order.context.db, order.actor, undefined, order.range.to);
   const found = await loadPeople(order, hasRecordsIn(order));
   const people = found.map((person, index) => ({ ...person, number: index + 1 }));
   yield [aej.header(order.facts), aej.recorder(order.facts)];

@@ -61,7 +61,7 @@ export async function writeMirrors(
   const { employeeId } = query;
   const order = await placeOrder(context, actor, query);
   const chosen = await choosePeople(order, query);
-  await ensureSettled(context.db, actor, employeeId ? [employeeId] : undefined);
+  await ensureSettled(context.db, actor, employeeId ? [employeeId] : undefined, query.to);
   const people = await loadPeople(order, employeeId ? chosen : and(chosen, hasRecordsIn(order)));
   if (people.length === 0) throw new Refusal('nobody_in_range');
   if (!employeeId) return zipDownload(order, 'ESPELHOS', () => mirrorFiles(order, people));

@@ -4,8 +4,8 @@ import { threadBeside } from '../threads';
 import type { SignatureSpace } from './pdf-thread';
 import type { TemplateData, TemplateName } from './templates';
 
-/** One core is left to the request loop. */
-export const PDF_THREADS = Math.min(3, Math.max(1, availableParallelism() - 1));
+/** Half the cores are left to the request loop and to PostgreSQL. */
+export const PDF_THREADS = Math.min(3, Math.ceil(availableParallelism() / 2));
 
 const { filename, execArgv } = threadBeside(import.meta.url, 'pdf-thread');
 

@@ -1,5 +1,5 @@
 import { LOOKBACK_DAYS } from '@prumo/core/rules/hours/day/warnings';
-import { daysBetween } from '@prumo/core/time/calendar';
+import { daysBetween, LATEST_DATE } from '@prumo/core/time/calendar';
 import type { Queryable } from '../../../data/database';
 import type { Scope } from '../scope';
 import { findBacklogs, type Backlog } from './claim';
@@ -24,10 +24,17 @@ function* batchesOf(backlogs: Backlog[], { today }: Scope) {
 /**
  * Afterwards the stored days of these people, or of the whole company, reflect every change
  * committed before the call. With nothing out of date it costs one query. It can run inside the
- * caller's transaction.
+ * caller's transaction. A reader of the past gives `through`, and is spared today's punches.
  */
-export async function ensureSettled(db: Queryable, scope: Scope, employeeIds?: readonly string[]) {
-  const batches = batchesOf(await findBacklogs(db, scope, employeeIds), scope);
+export async function ensureSettled(
+  db: Queryable,
+  scope: Scope,
+  employeeIds?: readonly string[],
+  through = LATEST_DATE,
+) {
+  const backlogs = await findBacklogs(db, scope, employeeIds);
+  const needed = backlogs.filter(({ staleFrom }) => staleFrom <= through);
+  const batches = batchesOf(needed, scope);
   const drain = async () => {
     for (const batch of batches) await db.transaction((tx) => settleBatch(tx, scope, batch));
   };

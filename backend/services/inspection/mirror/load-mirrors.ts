@@ -53,13 +53,17 @@ export async function loadMirrors(order: ExportOrder, people: Person[]): Promise
     people.map(({ id }) => id),
   );
   return people.map((person) => {
-    const sheets = periods.map(({ dates, banksBefore, banksAfter, closings }) => ({
-      ...dates,
-      days: (days.get(person.id) ?? []).filter(({ date }) => isWithin(date, dates)),
-      bankOpeningMin: banksBefore.get(person.id)?.balanceMin ?? 0,
-      bankClosingMin: banksAfter.get(person.id)?.balanceMin ?? 0,
-      closing: closings.get(person.id),
-    }));
+    const sheets = periods.map(({ dates, banksBefore, banksAfter, closings }) => {
+      const closing = closings.get(person.id);
+      const closedOpening = closing?.from === dates.from ? closing.bankOpeningMin : undefined;
+      return {
+        ...dates,
+        days: (days.get(person.id) ?? []).filter(({ date }) => isWithin(date, dates)),
+        bankOpeningMin: closedOpening ?? banksBefore.get(person.id)?.balanceMin ?? 0,
+        bankClosingMin: banksAfter.get(person.id)?.balanceMin ?? 0,
+        closing,
+      };
+    });
     return {
       person,
       sheets: sheets.some(hasRecords) ? sheets.filter(hasRecords) : sheets.slice(0, 1),
