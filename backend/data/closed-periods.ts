@@ -72,14 +72,16 @@ export async function changeOpenDays(tx: Transaction, affected: AffectedDays, fi
   await markStale(tx, affected);
 }
 
+/** The months that some team has closed, with their dates. */
+export const closedMonthsOf = (companyId: string) => subquery<PayCalendar['closed']>`
+  select coalesce(jsonb_object_agg(month, json_build_object('from', from_date, 'to', to_date)), '{}')
+  from (select distinct month, from_date, to_date from ${periods}
+    where company_id = ${companyId}) months`;
+
 export async function loadPayCalendar(db: Queryable, companyId: string): Promise<PayCalendar> {
-  const closed = subquery<PayCalendar['closed']>`
-    select coalesce(json_object_agg(month, json_build_object('from', from_date, 'to', to_date)), '{}')
-    from (select distinct month, from_date, to_date from ${periods}
-      where company_id = ${companyId}) months`;
   return onlyRow(
     await db
-      .select({ closingDay: companies.closingDay, closed })
+      .select({ closingDay: companies.closingDay, closed: companies.keptMonths })
       .from(companies)
       .where(eq(companies.id, companyId)),
   );

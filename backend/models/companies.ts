@@ -1,5 +1,6 @@
 import { brazilianZones } from '@prumo/core/contracts/companies';
 import type { WorkParameters } from '@prumo/core/rules/parameters';
+import type { PayCalendar } from '@prumo/core/time/pay-period';
 import { date, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, randomId } from './columns';
 
@@ -11,8 +12,10 @@ export const companies = pgTable('companies', {
   code: text().notNull().unique('companies_code'),
   timezone: text({ enum: brazilianZones }).notNull(),
   address: text().notNull(),
-  /** Not dated like the other parameters: it changes no day's figures, and closed months keep their dates. */
+  /** Not dated like the other parameters, since it changes no day's figures. */
   closingDay: integer(),
+  /** The dates of the months that were closed when the closing day last changed. */
+  keptMonths: jsonb().$type<PayCalendar['closed']>().notNull().default({}),
   /** Photos and positions older than this are erased. Null keeps them. */
   retentionMonths: integer(),
   createdAt: moment().notNull(),

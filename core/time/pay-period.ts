@@ -4,7 +4,7 @@ import type { DateRange, LocalDate, Month } from './units';
 export interface PayCalendar {
   /** The last day of each period, or null for calendar months. */
   closingDay: number | null;
-  /** Months that some team has closed. They keep their dates when the closing day changes. */
+  /** Months closed under another closing day. They keep their dates, even when reopened. */
   closed: Readonly<Record<string, DateRange>>;
 }
 

@@ -4,7 +4,7 @@ import type { WorkParameters } from '@prumo/core/rules/parameters';
 import { laterOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
-import { changeOpenDays, lockClosing } from '../../data/closed-periods';
+import { changeOpenDays, closedMonthsOf, lockClosing } from '../../data/closed-periods';
 import type { Queryable, Transaction } from '../../data/database';
 import { parametersOn } from '../../data/dated';
 import { onlyRow } from '../../data/errors';
@@ -75,7 +75,11 @@ export const changeParameters = (
       ...dated
     } = change;
     const undated = { closingDay, retentionMonths };
-    await tx.update(companies).set(undated).where(eq(companies.id, company.id));
+    const keptMonths = closingDay === company.closingDay ? undefined : closedMonthsOf(company.id);
+    await tx
+      .update(companies)
+      .set({ ...undated, keptMonths })
+      .where(eq(companies.id, company.id));
     await logChanges(tx, actor, [
       ...editEntries({ subject: 'parameters', from }, await changeDated(tx, actor, from, dated)),
       ...editEntries({ subject: 'parameters' }, fieldChanges(company, undated)),

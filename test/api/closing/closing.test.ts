@@ -104,6 +104,19 @@ test('a period holds those whose team it was on its last day, or on their own', 
   expect(await admin.post('/periods/close', { month: '2027-03' })).toEqual({ teams: 1, people: 1 });
 });
 
+test('a month keeps its dates when it is reopened after the closing day has changed', async () => {
+  const { admin, close, period } = await foundTeam(server);
+  const { id } = await close();
+  await admin.patch('/parameters', { closingDay: 20 });
+  await admin.post(`/periods/${id}/reopen`, { reason: 'A certificate came late.' });
+  await admin.patch('/parameters', { toleranceMin: 4 });
+  expect(await period()).toMatchObject({ from: '2027-03-01', to: '2027-03-31' });
+  expect(await period('2027-04')).toMatchObject({ from: '2027-04-01', to: '2027-04-20' });
+
+  await admin.patch('/parameters', { closingDay: 25 });
+  expect(await period()).toMatchObject({ from: '2027-02-26', to: '2027-03-25' });
+});
+
 test('closing all teams closes only those that the caller leads', async () => {
   const { company, marcos, period } = await foundTeam(server);
   const shop = await company.addTeam();
