@@ -112,6 +112,7 @@ CREATE TABLE "companies" (
 	"timezone" text NOT NULL,
 	"address" text NOT NULL,
 	"closing_day" integer,
+	"kept_months" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"retention_months" integer,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "companies_cnpj" UNIQUE("cnpj"),

@@ -118,6 +118,15 @@ export const employeeTexts = defineTexts('employees', {
     pt: 'Depois do último dia, nenhuma hora é esperada, e o crachá e o PIN deixam de funcionar. O histórico é mantido.',
     en: 'After the last day no time is expected, and their badge and PIN stop working. Their history is kept.',
   },
+  undoLeave: { pt: 'Reativar', en: 'Reactivate' },
+  undoLeaveTitle: {
+    pt: 'Desfazer o desligamento de {{name}}?',
+    en: 'Undo the deactivation of {{name}}?',
+  },
+  undoLeaveText: {
+    pt: 'Use só se o desligamento foi um engano: os dias desde então voltam a contar, e os que não têm marcação viram faltas. Para uma recontratação, cadastre um novo colaborador.',
+    en: 'Only if it was a mistake: the days since then count again, and those with no punch become absences. To hire this person again, add a new employee.',
+  },
   lastDay: { pt: 'Último dia de trabalho', en: 'Last day of work' },
   lastDayHint: {
     pt: 'O acesso ao app termina agora ou, se a data for futura, no fim desse dia.',

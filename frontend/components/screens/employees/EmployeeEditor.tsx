@@ -151,7 +151,7 @@ export function EmployeeEditor() {
       schema={employeeSchema}
       newTitle={t('add')}
       valuesOf={(person) => formValuesOf(person, today)}
-      renderStatusAction={(person) => (person.active ? <LeaveButton person={person} /> : undefined)}
+      renderStatusAction={(person) => <LeaveButton person={person} />}
     >
       {(form, person) => (
         <>

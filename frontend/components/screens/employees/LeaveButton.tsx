@@ -11,11 +11,17 @@ import { employeeTexts } from '../../../locales/employees';
 import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';
 import { DateField } from '../../forms/fields';
+import { ConfirmDialog } from '../../modals/ConfirmDialog';
 import { Dialog } from '../../modals/Dialog';
 
 const lastDay = z.object({ terminatedOn: field.date });
 
-function LeaveDialog({ person, onClose }: { person: Employee; onClose: () => void }) {
+interface DialogProps {
+  person: Employee;
+  onClose: () => void;
+}
+
+function LeaveDialog({ person, onClose }: DialogProps) {
   const t = useTexts(employeeTexts);
   const screens = useScreens();
   const update = useApiMutation(employeeEndpoints.update);
@@ -42,13 +48,31 @@ function LeaveDialog({ person, onClose }: { person: Employee; onClose: () => voi
   );
 }
 
+/** Asks first, because taken for a rehire it would make every day in between an absence. */
+function UndoDialog({ person, onClose }: DialogProps) {
+  const t = useTexts(employeeTexts);
+  const update = useApiMutation(employeeEndpoints.update);
+  const { id, name } = person;
+  return (
+    <ConfirmDialog
+      title={t('undoLeaveTitle', { name })}
+      text={t('undoLeaveText')}
+      confirmLabel={t('undoLeave')}
+      onConfirm={() => update.mutateAsync({ params: { id }, body: { active: true } })}
+      onClose={onClose}
+    />
+  );
+}
+
 export function LeaveButton({ person }: { person: Employee }) {
   const t = useTexts(employeeTexts);
   const [open, setOpen] = useState(false);
+  const Question = person.active ? LeaveDialog : UndoDialog;
+  const label = t(person.active ? 'leave' : 'undoLeave');
   return (
     <>
-      <Button mode="text" tone="danger" label={t('leave')} onPress={() => setOpen(true)} />
-      {open && <LeaveDialog person={person} onClose={() => setOpen(false)} />}
+      <Button mode="text" tone="danger" label={label} onPress={() => setOpen(true)} />
+      {open && <Question person={person} onClose={() => setOpen(false)} />}
     </>
   );
 }
