@@ -27,7 +27,8 @@ export const faults = {
   jsonFirewall: () => jsonReply(403, { code: 'blocked_by_policy', message: 'Blocked' }),
   timedOut: () => page(408, 'Request Timeout'),
   badGateway: () => page(502, 'Bad Gateway'),
-  expiredToken: () => refusalReply(new Refusal('not_signed_in')),
+  expiredToken: (deliver, { headers }) =>
+    headers.authorization ? refusalReply(new Refusal('not_signed_in')) : deliver(),
   throttled: () => refusalReply(new Refusal('too_many_attempts', { minutes: 1 })),
   serverError: () => refusalReply(new Refusal('server_error')),
 };
@@ -43,7 +44,7 @@ export function faultyNetwork(answer) {
     async answer(call) {
       const index = planned.findIndex((plan) => `${call.method} ${call.url}`.startsWith(plan.call));
       const name = index < 0 ? network.weather() : planned.splice(index, 1)[0].name;
-      return faults[name](() => answer(call));
+      return faults[name](() => answer(call), call);
     },
   };
   return network;

@@ -22,7 +22,7 @@ export const punchAt = (time, details = {}) => ({
 });
 
 export function runOnFakeTime() {
-  beforeEach(() => void vi.runOnFakeTimers({ now: Date.parse('2027-03-01T18:00:00-03:00') }));
+  beforeEach(() => void vi.useFakeTimers({ now: Date.parse('2027-03-01T18:00:00-03:00') }));
   afterEach(() => void vi.useRealTimers());
 }
 
