@@ -3,6 +3,8 @@ import pg from 'pg';
 export const databaseUrl =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/prumo_dev';
 
+export const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+
 /** Another database on the same server. */
 export function urlOfDatabase(name: string): string {
   const url = new URL(databaseUrl);

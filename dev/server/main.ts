@@ -4,12 +4,10 @@ import { adaptersFor } from '@prumo/backend/services/external/adapters';
 import { readSettings } from '@prumo/backend/settings';
 import getPort from 'get-port';
 import { MailDev } from 'maildev';
-import { databaseUrl, ensureDatabase, PostgresUnreachable } from './databases';
+import { databaseName, databaseUrl, ensureDatabase, PostgresUnreachable } from './databases';
 import { bundledWebApp, startMetro } from './metro';
 import { ensureSampleCompany, sampleLogins } from './sample/index';
 import { standInAdapters } from './stand-ins';
-
-const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 
 await ensureDatabase(databaseName).catch((error: unknown) => {
   console.error(error instanceof PostgresUnreachable ? error.message : error);

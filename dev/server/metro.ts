@@ -24,6 +24,13 @@ export function runExpo(workspace: 'dev' | 'frontend', ...args: string[]) {
   });
 }
 
+/** Metro bundles on the first request. Asking now has that done while the sample company is built. */
+async function warmUp(url: string) {
+  const page = await (await fetch(url, { headers: { accept: 'text/html' } })).text();
+  for (const [, script] of page.matchAll(/<script src="([^"]+)"/g))
+    await fetch(`${url}${script}`, { method: 'HEAD' });
+}
+
 /** The bundler of the dev entry, in dev/app. */
 export async function startMetro() {
   const port = await getPort({ port: 8081 });
@@ -34,6 +41,8 @@ export async function startMetro() {
     if (metro.exitCode !== null) throw new Error('The bundler did not start');
     await sleep(250);
   }
+  // The browser's own request shows whatever went wrong.
+  warmUp(url).catch(() => {});
   return url;
 }
 

@@ -7,6 +7,7 @@ import type { Settings } from '@prumo/backend/settings';
 import { addDays, addMonths, monthOf } from '@prumo/core/time/calendar';
 import { instantOf, localDateOf } from '@prumo/core/time/zone';
 import { eq, sql } from 'drizzle-orm';
+import { databaseName, dropDatabase, ensureDatabase } from '../databases';
 import { createMovableClock, type MovableClock } from '../movable-clock';
 import { cast, emailOf, SAMPLE_PASSWORD, sampleCompany } from './cast';
 import { hoursChapter } from './chapters/hours';
@@ -17,6 +18,7 @@ import { schedulesChapter } from './chapters/schedules';
 import { terminalsChapter } from './chapters/terminals';
 import { playPunches } from './punches';
 import { hireStaff } from './staff';
+import { holdsOnlyUnfinishedSample, markedUnfinished } from './unfinished';
 
 const chapters = [
   schedulesChapter,
@@ -59,8 +61,16 @@ export async function ensureSampleCompany(settings: Settings, adapters: Adapters
   await migrateDatabase(settings.DATABASE_URL);
   const clock = createMovableClock();
   const { app, context } = await createServer(settings, { ...adapters, clock });
+  if (await holdsOnlyUnfinishedSample(context)) {
+    // The ledger refuses deletes, so the only way back is an empty database.
+    await app.close();
+    await dropDatabase(databaseName);
+    await ensureDatabase(databaseName);
+    return ensureSampleCompany(settings, adapters);
+  }
   if ((await findSampleCompany(context)).length === 0) {
-    await buildSample(context, clock, await app.listen({ host: '127.0.0.1', port: 0 }));
+    const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+    await markedUnfinished(context, () => buildSample(context, clock, origin));
   }
   await app.close();
 }
