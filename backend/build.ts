@@ -5,7 +5,7 @@ await build({
   entryPoints: {
     main: 'main.ts',
     'pdf-thread': 'services/pdf/pdf-thread.ts',
-    'workbook-thread': 'services/employee-import/file/workbook-thread.ts',
+    'import-thread': 'services/employee-import/file/import-thread.ts',
     'xlsx-thread': 'services/spreadsheets/xlsx-thread.ts',
   },
   outdir: 'dist',

@@ -221,6 +221,11 @@ test.each([
     'import_workbook_too_large',
     () => workbookWithSheet((xml) => xml.replace('</sheetData>', FARTHEST_CELL)),
   ],
+  [
+    'a workbook whose cells all share one long text',
+    'import_workbook_too_large',
+    () => workbookOf({ Dados: Array(120).fill(Array(20).fill('a'.repeat(30_000))) }),
+  ],
 ])('%s is refused whole', async (_, code, content) => {
   await expect(preview(await content())).rejects.toMatchObject({ code });
 });

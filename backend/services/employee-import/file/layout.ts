@@ -9,8 +9,8 @@ import * as field from '@prumo/core/contracts/fields';
 import type { Language } from '@prumo/core/contracts/language';
 import type { Refusal } from '@prumo/core/contracts/refusal';
 import { HIDDEN } from '../../employees/edit-trail';
-import { readCsv } from './csv';
 import { meaningOf } from './headings';
+import { readFile } from './read-file';
 import {
   fileRefusal,
   HEADING_ROWS,
@@ -19,7 +19,6 @@ import {
   type Sheet,
   type SheetRow,
 } from './sheet';
-import { isWorkbook, readWorkbook } from './workbook';
 
 export type Column = ImportReport['columns'][number];
 
@@ -115,7 +114,7 @@ export async function readLayout(
   options: Pick<ImportOptions, 'sheet' | 'mapping'>,
   language: Language,
 ): Promise<Layout> {
-  const all = isWorkbook(content) ? await readWorkbook(content) : [readCsv(content)];
+  const all = await readFile(content);
   const filled = all.filter(({ rows }) => rows.length > 0);
   if (filled.length === 0) throw fileRefusal('import_empty');
 

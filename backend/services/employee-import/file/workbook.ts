@@ -1,25 +1,9 @@
-import { unzipSync } from 'fflate';
-import { Piscina } from 'piscina';
-import { threadBeside } from '../../threads';
-import { fileRefusal, MAX_COLUMNS, ROWS_WORTH_READING, type Sheet } from './sheet';
-import type { WorkbookTask } from './workbook-thread';
+import { unzipSync, zipSync } from 'fflate';
+import readSheets from 'read-excel-file/universal';
+import { fileRefusal, MAX_COLUMNS, ROWS_WORTH_READING, type Sheet, type SheetRow } from './sheet';
 
 /** Room for the most rows that an import takes, with some sixty columns each. */
 const MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
-const MAX_HEAP_MB = 320;
-const TIME_LIMIT_MS = 30_000;
-
-/**
- * The library parses without yielding, and fills every gap up to the farthest cell. In a thread of
- * its own it holds up no punch, and running out of memory ends only that thread.
- */
-const threads = new Piscina<WorkbookTask, Sheet[]>({
-  ...threadBeside(import.meta.url, 'workbook-thread'),
-  minThreads: 0,
-  maxThreads: 2,
-  idleTimeout: 60_000,
-  resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
-});
 
 export const isWorkbook = (content: Buffer) => content.toString('latin1', 0, 4) === 'PK\x03\x04';
 
@@ -34,24 +18,44 @@ function declaredBytesOf(content: Buffer): number {
   return total;
 }
 
-/** Null when it would unpack past the limit. */
-async function readInThread(content: Buffer): Promise<Sheet[] | null> {
-  if (declaredBytesOf(content) > MAX_UNPACKED_BYTES) return null;
-  return await threads.run(
-    {
-      content: new Uint8Array(content),
-      mostRows: ROWS_WORTH_READING,
-      mostColumns: MAX_COLUMNS + 1,
-    },
-    { signal: AbortSignal.timeout(TIME_LIMIT_MS) },
-  );
+/** Cells can share one text in the file, but each gets its own copy on leaving the thread. */
+const copiedBytesOf = (sheets: Sheet[]) =>
+  sheets
+    .flatMap(({ rows }) => rows)
+    .reduce(
+      (total, { cells }) => cells.reduce<number>((sum, cell) => sum + String(cell).length, total),
+      0,
+    );
+
+function assertFits(bytes: number) {
+  if (bytes > MAX_UNPACKED_BYTES) throw fileRefusal('import_workbook_too_large');
+}
+
+/**
+ * The library reads a failed formula as an empty cell, which would drop a balance unnoticed. Marked
+ * as text, its `#N/A` comes through. No part is unpacked past the size that the archive declares.
+ */
+function withErrorsAsText(content: Uint8Array) {
+  const parts = unzipSync(content, { filter: ({ name }) => /\.(xml|rels)$/.test(name) });
+  for (const [name, bytes] of Object.entries(parts)) {
+    const xml = Buffer.from(bytes).toString('latin1');
+    parts[name] = Buffer.from(xml.replaceAll(' t="e"', ' t="str"'), 'latin1');
+  }
+  return zipSync(parts, { level: 0 });
 }
 
 export async function readWorkbook(content: Buffer): Promise<Sheet[]> {
-  const sheets = await readInThread(content).catch(({ code, name }: NodeJS.ErrnoException) => {
-    if (code === 'ERR_WORKER_OUT_OF_MEMORY' || name === 'AbortError') return null;
-    throw fileRefusal('import_unreadable');
-  });
-  if (!sheets) throw fileRefusal('import_workbook_too_large');
+  assertFits(declaredBytesOf(content));
+  const sheets = (await readSheets(withErrorsAsText(content))).map(({ sheet, data }) => ({
+    name: sheet,
+    rows: data
+      .flatMap((cells, index) => (cells.some((cell) => cell !== null) ? index : []))
+      .slice(0, ROWS_WORTH_READING)
+      .map(
+        (index) =>
+          ({ number: index + 1, cells: data[index]?.slice(0, MAX_COLUMNS + 1) }) as SheetRow,
+      ),
+  }));
+  assertFits(copiedBytesOf(sheets));
   return sheets;
 }
