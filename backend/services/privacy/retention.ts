@@ -8,62 +8,33 @@ import { companies } from '../../models/companies';
 import { files } from '../../models/files';
 import { punchEvidence, punches } from '../../models/ledger';
 import type { Context } from '../context';
-import { isUploadOf } from '../files/ownership';
 import { storageKeyOf } from '../files/renditions';
 import type { Job } from '../job-queue';
 
 const BATCH = 500;
 
-/** Bytes go before rows, so a run that is cut short leaves nothing that the next cannot find. */
-async function erasePhotos({ db, fileStore }: Context, photos: (typeof files.$inferSelect)[]) {
-  for (const { storageKey } of photos) {
-    await Promise.all(fileSizes.map((size) => fileStore.remove(storageKeyOf(storageKey, size))));
-  }
-  await db.delete(files).where(
-    isAnyOf(
-      files.id,
-      photos.map(({ id }) => id),
-    ),
-  );
-}
+async function* erasePositions({ db }: Context, companyId: string, before: Date) {
+  const batchFrom = (since: Date) =>
+    db
+      .select({ id: punches.id, at: punches.at, lat: punchEvidence.lat })
+      .from(punches)
+      .innerJoin(punchEvidence, eq(punchEvidence.punchId, punches.id))
+      .where(and(eq(punches.companyId, companyId), gte(punches.at, since), lt(punches.at, before)))
+      .orderBy(punches.at)
+      .limit(BATCH);
 
-async function* eraseEvidence(context: Context, companyId: string, before: Date) {
-  const { db } = context;
   let since: Date | undefined = new Date(0);
   while (since) {
-    const batch = await selectEvidence(context, companyId, since, before);
-    const photos = batch.flatMap(({ photo }) => photo ?? []);
-    await erasePhotos(context, photos);
-    await db.delete(punchEvidence).where(
-      isAnyOf(
-        punchEvidence.punchId,
-        batch.map(({ id }) => id),
-      ),
-    );
-    yield { photos: photos.length, positions: batch.filter(({ lat }) => lat !== null).length };
+    const batch = await batchFrom(since);
+    const ids = batch.map(({ id }) => id);
+    await db.delete(punchEvidence).where(isAnyOf(punchEvidence.punchId, ids));
+    yield { photos: 0, positions: batch.filter(({ lat }) => lat !== null).length };
     since = batch[BATCH - 1]?.at;
   }
 }
 
-const selectEvidence = ({ db }: Context, companyId: string, since: Date, before: Date) =>
-  db
-    .select({ id: punches.id, at: punches.at, lat: punchEvidence.lat, photo: files })
-    .from(punches)
-    .innerJoin(punchEvidence, eq(punchEvidence.punchId, punches.id))
-    .leftJoin(
-      files,
-      isUploadOf('photo', {
-        fileId: punchEvidence.photoFileId,
-        accountId: punches.accountId,
-        companyId,
-      }),
-    )
-    .where(and(eq(punches.companyId, companyId), gte(punches.at, since), lt(punches.at, before)))
-    .orderBy(punches.at)
-    .limit(BATCH);
-
-/** Photos that were uploaded for a punch that was then refused, or never came. */
-async function* eraseStrayPhotos(context: Context, companyId: string, before: Date) {
+/** By when each arrived: a punch's time is its device's word, and could name a recent photo. */
+async function* erasePhotos({ db, fileStore }: Context, companyId: string, before: Date) {
   const isOld = and(
     eq(files.companyId, companyId),
     eq(files.purpose, 'photo'),
@@ -71,8 +42,13 @@ async function* eraseStrayPhotos(context: Context, companyId: string, before: Da
   );
   let photos;
   do {
-    photos = await context.db.select().from(files).where(isOld).limit(BATCH);
-    await erasePhotos(context, photos);
+    photos = await db.select().from(files).where(isOld).limit(BATCH);
+    // Bytes go before rows, so a run that is cut short leaves nothing that the next cannot find.
+    for (const { storageKey } of photos) {
+      await Promise.all(fileSizes.map((size) => fileStore.remove(storageKeyOf(storageKey, size))));
+    }
+    const ids = photos.map(({ id }) => id);
+    await db.delete(files).where(isAnyOf(files.id, ids));
     yield { photos: photos.length, positions: 0 };
   } while (photos.length === BATCH);
 }
@@ -86,7 +62,7 @@ async function applyRetentionOf(context: Context, company: typeof companies.$inf
 
   const erased = { photos: 0, positions: 0 };
   try {
-    for (const erase of [eraseEvidence, eraseStrayPhotos]) {
+    for (const erase of [erasePositions, erasePhotos]) {
       for await (const { photos, positions } of erase(context, companyId, before)) {
         erased.photos += photos;
         erased.positions += positions;

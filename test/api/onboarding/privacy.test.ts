@@ -100,3 +100,17 @@ test('an employee downloads their own data, with photos and without secrets or c
     new RegExp(`passwordHash|pinHash|qrToken|${bruno.cpf}`),
   );
 });
+
+test('a backdated punch that names a recent photo does not get it erased', async () => {
+  const company = await foundCompany(server);
+  await company.admin.patch('/parameters', { retentionMonths: 1 });
+  const ana = await company.addUser();
+  const { id, photoFileId } = await punchWithPhoto(ana, '2027-04-05 11:00');
+  await ana.client.post(
+    '/punches',
+    phonePunch(server, { photoFileId, at: '2027-01-04T11:00:00Z' }),
+  );
+
+  await applyRetention.run(server.context);
+  expect((await company.admin.get(`/punches/${id}`)).photoUrl).not.toBeNull();
+});
