@@ -31,9 +31,10 @@ const startRunner = (context: Context) =>
     // that moment is an unhandled rejection, which ends the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: parseCronItems(
-      jobs.flatMap(({ name, schedule, priority }) =>
-        schedule ? { task: name, match: schedule, options: { jobKey: name, priority } } : [],
-      ),
+      jobs.flatMap(({ name, schedule, priority, oneAtATime }) => {
+        const options = { jobKey: name, priority, queueName: oneAtATime && name };
+        return schedule ? { task: name, match: schedule, options } : [];
+      }),
     ),
   });
 

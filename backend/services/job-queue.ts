@@ -8,6 +8,8 @@ export interface Job<Payload = unknown> {
   name: string;
   /** A cron expression, in UTC, for a job that runs by itself. */
   schedule?: string;
+  /** For a scheduled job that can outlast its interval, and would then take every worker. */
+  oneAtATime?: true;
   /** Lower runs first. An invite should not wait behind a morning's receipts. */
   priority?: number;
   run(context: Context, payload: Payload): Promise<void>;

@@ -29,6 +29,7 @@ function companiesBehind({ db, clock }: Context) {
 const settleStaleDays: Job = {
   name: 'settle-stale-days',
   schedule: '* * * * *',
+  oneAtATime: true,
   async run(context) {
     for (const { companyId, zone } of await companiesBehind(context)) {
       const now = context.clock.now();
