@@ -1,5 +1,5 @@
 import { mailInvite } from '../services/auth/invites';
-import { mailPasswordReset } from '../services/auth/passwords';
+import { mailPasswordChanged, mailPasswordReset } from '../services/auth/passwords';
 import { sweepExpiredSecrets } from '../services/auth/sweep';
 import { closingJobs } from '../services/closing/jobs';
 import { hoursJobs } from '../services/hours/jobs';
@@ -12,6 +12,7 @@ import { releaseAbandonedJobs } from './abandoned';
 export const jobs: Job[] = [
   mailInvite,
   mailPasswordReset,
+  mailPasswordChanged,
   sweepExpiredSecrets,
   releaseAbandonedJobs,
   ...receiptJobs,

@@ -17,10 +17,13 @@ const storableText = z
 
 const filled = z.string().trim().min(1);
 
+/** Far past any line's limit. Normalizing a megabyte of accents would stop the server for minutes. */
+const LONGEST_NORMALIZED = 2000;
+
 /** One line of text. Line breaks and runs of spaces become one space. */
 export const line = (maxLength: number) =>
   storableText
-    .overwrite((text) => text.normalize().replace(/\s+/g, ' '))
+    .overwrite((text) => text.replace(/\s+/g, ' ').slice(0, LONGEST_NORMALIZED).normalize())
     .min(1)
     .max(maxLength);
 
@@ -39,7 +42,9 @@ export const id = z.guid().toLowerCase();
 
 export const email = filled.toLowerCase().max(254).regex(z.regexes.email, problem('invalid_email'));
 
-export const newPassword = z.string().min(8).max(128);
+export const SHORTEST_PASSWORD = 8;
+
+export const newPassword = z.string().min(SHORTEST_PASSWORD).max(128);
 
 export const existingPassword = z.string().min(1).max(128);
 

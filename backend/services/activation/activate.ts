@@ -1,4 +1,3 @@
-import { hash } from '@node-rs/argon2';
 import type { activate } from '@prumo/core/contracts/activation';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
@@ -11,6 +10,7 @@ import { companies } from '../../models/companies';
 import { employees } from '../../models/people';
 import type { Visitor } from '../actor';
 import { limitGuesses } from '../auth/attempts';
+import { hashNewPassword } from '../auth/new-password';
 import { redeemCode } from '../auth/one-time-codes';
 import { replacePassword } from '../auth/passwords';
 import { openSession } from '../auth/sessions';
@@ -50,17 +50,17 @@ export const activateAccount = (context: Context, visitor: Visitor, activation: 
     context.db.transaction(async (tx) => {
       const { employee, moment } = await redeem(context, tx, activation);
       const { id: employeeId, companyId, name, role, cpf } = employee;
+      const passwordHash = await hashNewPassword(activation.password);
       const [known] = await tx
         .select()
         .from(memberships)
         .where(eq(memberships.employeeId, employeeId));
       if (known) {
-        await replacePassword(tx, known.accountId, activation.password);
+        await replacePassword(tx, known.accountId, passwordHash);
         return openSession(context, tx, { accountId: known.accountId, companyId });
       }
 
       const now = new Date(moment.now);
-      const passwordHash = await hash(activation.password);
       const { id: accountId } = onlyRow(
         await tx
           .insert(accounts)

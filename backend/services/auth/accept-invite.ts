@@ -1,4 +1,4 @@
-import { hash, verify } from '@node-rs/argon2';
+import { verify } from '@node-rs/argon2';
 import type { acceptInvite, Tokens } from '@prumo/core/contracts/auth';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
@@ -11,6 +11,7 @@ import type { Visitor } from '../actor';
 import type { Context } from '../context';
 import { limitGuesses } from './attempts';
 import { describeInvite, inviteeOf, inviteKinds, type Invitee } from './invites';
+import { hashNewPassword } from './new-password';
 import { redeemCode } from './one-time-codes';
 import { replacePassword } from './passwords';
 import { openSession } from './sessions';
@@ -23,7 +24,7 @@ async function proveAccount(
   now: Date,
 ) {
   if (!account.emailProvenAt) {
-    await replacePassword(tx, account.id, password, { emailProvenAt: now });
+    await replacePassword(tx, account.id, await hashNewPassword(password), { emailProvenAt: now });
   } else if (!(await verify(account.passwordHash, password))) {
     throw new Refusal('invalid_credentials', { field: 'password' });
   }
@@ -58,7 +59,7 @@ export async function joinByInvite(
   visitor: Visitor,
   { token, password }: BodyOf<typeof acceptInvite>,
 ): Promise<Tokens> {
-  const { name, email } = await describeInvite(context, visitor, token);
+  const { name, email, code } = await describeInvite(context, visitor, token);
   const now = new Date(context.clock.now());
   const createAccount = async (tx: Transaction) =>
     onlyRow(
@@ -68,7 +69,7 @@ export async function joinByInvite(
           name,
           email,
           emailProvenAt: now,
-          passwordHash: await hash(password),
+          passwordHash: await hashNewPassword(password),
           language: visitor.language,
           createdAt: now,
         })
@@ -77,8 +78,9 @@ export async function joinByInvite(
 
   return limitGuesses(context, visitor, email, () =>
     context.db.transaction(async (tx) => {
-      const code = await redeemCode(context, tx, inviteKinds, token);
+      // In the order in which an edit of the employee locks them.
       const { invitee, account } = await inviteeOf(tx, code);
+      await redeemCode(context, tx, inviteKinds, token);
       const { id } = await (account ? proveAccount(tx, account, password, now) : createAccount(tx));
       await joinCompany(tx, id, invitee, now);
       await tx.delete(adminInvites).where(eq(adminInvites.id, code.subjectId));

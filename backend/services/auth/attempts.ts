@@ -6,6 +6,7 @@ import { attemptCounts } from '../../models/accounts';
 import type { Visitor } from '../actor';
 import { perServer, type Context } from '../context';
 import { signFor } from '../secrets';
+import { takeTurns } from '../take-turns';
 
 /** At most `points` tries per key in `minutes`, counted in PostgreSQL so that all processes agree. */
 export function attemptLimit(name: string, points: number, minutes: number) {
@@ -23,15 +24,24 @@ export function attemptLimit(name: string, points: number, minutes: number) {
       }),
   );
   const digest = (context: Context, key: string) => signFor(context, 'attempt key', key);
-  return {
-    async count(context: Context, key: string): Promise<void> {
-      await limiterOf(context)
-        .consume(digest(context, key))
-        .catch((error: unknown) => {
+
+  /** Counts a try. Past the limit, it gives the minutes left to wait. */
+  const consume = (context: Context, key: string) =>
+    limiterOf(context)
+      .consume(digest(context, key))
+      .then(
+        () => undefined,
+        (error: unknown) => {
           if (!(error instanceof RateLimiterRes)) throw error;
-          const minutes = Math.ceil(error.msBeforeNext / MINUTE_MS);
-          throw new Refusal('too_many_attempts', { minutes });
-        });
+          return Math.ceil(error.msBeforeNext / MINUTE_MS);
+        },
+      );
+
+  return {
+    allows: async (context: Context, key: string) => (await consume(context, key)) === undefined,
+    async count(context: Context, key: string): Promise<void> {
+      const minutes = await consume(context, key);
+      if (minutes !== undefined) throw new Refusal('too_many_attempts', { minutes });
     },
     async takeBack(context: Context, key: string): Promise<void> {
       await limiterOf(context).reward(digest(context, key));
@@ -42,6 +52,9 @@ export function attemptLimit(name: string, points: number, minutes: number) {
 const guessesFromOnePlace = attemptLimit('guess', 10, 15);
 const guessesAtOneTarget = attemptLimit('target', 100, 60);
 const guessesOfOneAddress = attemptLimit('address', 1000, 15);
+
+/** A try counts while it is checked, so many right ones at once would lock their own account. */
+const triesFromOnePlace = takeTurns(4);
 
 /**
  * Runs a check of a secret, and keeps count only if it fails. The tight limit is per target and
@@ -61,9 +74,12 @@ export async function limitGuesses<Result>(
       { limit: guessesAtOneTarget, key: target },
     );
   }
-  // Counted first, or guesses sent together would all pass the limit.
-  for (const { limit, key } of limits) await limit.count(context, key);
-  const result = await check();
-  await Promise.all(limits.map(({ limit, key }) => limit.takeBack(context, key)));
-  return result;
+  async function attempt() {
+    // Counted first, or guesses sent together would all pass the limit.
+    for (const { limit, key } of limits) await limit.count(context, key);
+    const result = await check();
+    await Promise.all(limits.map(({ limit, key }) => limit.takeBack(context, key)));
+    return result;
+  }
+  return target ? triesFromOnePlace(`${target} ${address}`, attempt) : attempt();
 }

@@ -10,9 +10,10 @@ import type { Visitor } from '../actor';
 import type { Context } from '../context';
 import type { Job } from '../job-queue';
 import { sendLetter } from '../mail/letter';
-import { limitGuesses } from './attempts';
+import { randomToken } from '../secrets';
+import { attemptLimit, limitGuesses } from './attempts';
 import { inviteLetter } from './letters';
-import { issueLinkToken, peekCode } from './one-time-codes';
+import { peekCode, storeCodes } from './one-time-codes';
 
 export const inviteKinds: ('invite' | 'admin_invite')[] = ['invite', 'admin_invite'];
 
@@ -62,7 +63,9 @@ const selectInvitedEmployee = (db: Queryable, id: string) =>
         isNotNull(employees.email),
         isNull(memberships.id),
       ),
-    );
+    )
+    // Takes turns with an edit of the address, so that a link never opens one it was not sent to.
+    .for('no key update', { of: employees });
 
 /** Nobody, if they have left or joined since the invite was asked for. */
 const selectInvitee = (db: Queryable, kind: string, subjectId: string): Promise<Invitee[]> =>
@@ -75,6 +78,8 @@ export async function inviteeOf(db: Queryable, code: { kind: string; subjectId: 
   return { invitee, account };
 }
 
+const invitesToOneAddress = attemptLimit('invite', 20, 60);
+
 export const mailInvite: Job<{
   kind: (typeof inviteKinds)[number];
   /** The employee, or the row of `admin_invites`. */
@@ -83,9 +88,17 @@ export const mailInvite: Job<{
 }> = {
   name: 'mail-invite',
   async run(context, { kind, subjectId, language }) {
-    // Issued before the address is read: if it is corrected in between, the edit withdraws the token.
-    const token = await issueLinkToken(context, kind, subjectId);
-    const [invitee] = await selectInvitee(context.db, kind, subjectId);
+    const [asked] = await selectInvitee(context.db, kind, subjectId);
+    if (!asked) return;
+    // Past the limit no new link is made, so the last one that was mailed still works.
+    if (!(await invitesToOneAddress.allows(context, `${asked.companyId} ${asked.email}`))) return;
+
+    const token = randomToken();
+    const invitee = await context.db.transaction(async (tx) => {
+      const [current] = await selectInvitee(tx, kind, subjectId);
+      if (current) await storeCodes(context, tx, kind, [{ subjectId, code: token }]);
+      return current;
+    });
     if (!invitee) return;
     await sendLetter(context, { ...invitee, language }, inviteLetter(language, invitee, token));
   },
@@ -95,5 +108,5 @@ export const describeInvite = (context: Context, visitor: Visitor, token: string
   limitGuesses(context, visitor, null, async () => {
     const code = await peekCode(context, inviteKinds, token);
     const { invitee, account } = await inviteeOf(context.db, code);
-    return { ...invitee, hasAccount: Boolean(account?.emailProvenAt) };
+    return { ...invitee, code, hasAccount: Boolean(account?.emailProvenAt) };
   });

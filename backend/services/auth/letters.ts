@@ -48,3 +48,25 @@ export function resetLetter(language: Language, token: string): Letter {
     },
   }[language];
 }
+
+export function passwordChangedLetter(language: Language): Letter {
+  const path = '/forgot-password';
+  return {
+    pt: {
+      subject: 'Sua senha foi alterada',
+      paragraphs: [
+        'A sua senha do Prumo acaba de ser alterada, e os outros aparelhos foram desconectados.',
+        'Se não foi você, redefina a senha agora e avise o RH.',
+      ],
+      link: { label: 'Redefinir a senha', path },
+    },
+    en: {
+      subject: 'Your password was changed',
+      paragraphs: [
+        'Your Prumo password has just been changed, and your other devices were signed out.',
+        'If it was not you, reset the password now and tell HR.',
+      ],
+      link: { label: 'Reset the password', path },
+    },
+  }[language];
+}

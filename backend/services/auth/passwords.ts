@@ -1,4 +1,4 @@
-import { hash, verify } from '@node-rs/argon2';
+import { verify } from '@node-rs/argon2';
 import type { changePassword, resetPassword } from '@prumo/core/contracts/auth';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
@@ -10,8 +10,10 @@ import type { SignedIn, Visitor } from '../actor';
 import type { Context } from '../context';
 import { enqueue, type Job } from '../job-queue';
 import { sendLetter } from '../mail/letter';
+import { findAccountRecipient } from '../mail/recipients';
 import { attemptLimit, limitGuesses } from './attempts';
-import { resetLetter } from './letters';
+import { passwordChangedLetter, resetLetter } from './letters';
+import { hashNewPassword } from './new-password';
 import { issueLinkToken, redeemCode, withdrawCodes } from './one-time-codes';
 import { revokeSessions, signIn } from './sessions';
 
@@ -19,10 +21,9 @@ import { revokeSessions, signIn } from './sessions';
 export async function replacePassword(
   tx: Transaction,
   accountId: string,
-  password: string,
+  passwordHash: string,
   { emailProvenAt, keepSessionId }: { emailProvenAt?: Date; keepSessionId?: string } = {},
 ) {
-  const passwordHash = await hash(password);
   await tx.update(accounts).set({ passwordHash, emailProvenAt }).where(eq(accounts.id, accountId));
   await revokeSessions(tx, accountId, keepSessionId);
   await withdrawCodes(tx, 'reset', [accountId]);
@@ -31,11 +32,21 @@ export async function replacePassword(
 /** The job looks the address up, so the answer is the same whether or not it has an account. */
 export const mailPasswordReset: Job<{ email: string }> = {
   name: 'mail-password-reset',
+  // Ahead of a whole company's invites.
+  priority: -10,
   async run(context, { email }) {
     const [account] = await context.db.select().from(accounts).where(eq(accounts.email, email));
     if (!account) return;
     const token = await issueLinkToken(context, 'reset', account.id);
     await sendLetter(context, { ...account, email }, resetLetter(account.language, token));
+  },
+};
+
+export const mailPasswordChanged: Job<{ accountId: string }> = {
+  name: 'mail-password-changed',
+  async run(context, { accountId }) {
+    const recipient = await findAccountRecipient(context.db, accountId);
+    if (recipient) await sendLetter(context, recipient, passwordChangedLetter(recipient.language));
   },
 };
 
@@ -56,9 +67,10 @@ export const completeReset = (
   limitGuesses(context, visitor, null, () =>
     context.db.transaction(async (tx) => {
       const { subjectId } = await redeemCode(context, tx, ['reset'], token);
-      await replacePassword(tx, subjectId, password, {
+      await replacePassword(tx, subjectId, await hashNewPassword(password), {
         emailProvenAt: new Date(context.clock.now()),
       });
+      await enqueue(tx, mailPasswordChanged, [{ accountId: subjectId }]);
       return signIn(context, tx, subjectId);
     }),
   );
@@ -71,10 +83,14 @@ export const changeOwnPassword = (
 ) =>
   limitGuesses(context, visitor, accountId, () =>
     context.db.transaction(async (tx) => {
-      const account = onlyRow(await tx.select().from(accounts).where(eq(accounts.id, accountId)));
+      const account = onlyRow(
+        await tx.select().from(accounts).where(eq(accounts.id, accountId)).for('no key update'),
+      );
       if (!(await verify(account.passwordHash, currentPassword))) {
         throw new Refusal('wrong_password', { field: 'currentPassword' });
       }
-      await replacePassword(tx, accountId, newPassword, { keepSessionId: sessionId });
+      const passwordHash = await hashNewPassword(newPassword, 'newPassword');
+      await replacePassword(tx, accountId, passwordHash, { keepSessionId: sessionId });
+      await enqueue(tx, mailPasswordChanged, [{ accountId }]);
     }),
   );

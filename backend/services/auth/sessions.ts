@@ -2,10 +2,11 @@ import type { Tokens } from '@prumo/core/contracts/auth';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { DAY_MS, HOUR_MS } from '@prumo/core/time/units';
 import { isoOf } from '@prumo/core/time/zone';
-import { and, desc, eq, ne } from 'drizzle-orm';
-import type { Queryable } from '../../data/database';
+import { and, desc, eq, inArray, ne } from 'drizzle-orm';
+import type { Queryable, Transaction } from '../../data/database';
 import { foundOrDenied, onlyRow } from '../../data/errors';
-import { memberships, sessions } from '../../models/accounts';
+import { accounts, memberships, sessions } from '../../models/accounts';
+import type { SignedIn } from '../actor';
 import type { Context } from '../context';
 import { sameSecret, signFor } from '../secrets';
 import { signAccessToken } from './access-tokens';
@@ -43,7 +44,9 @@ async function tokensOf(context: Context, db: Queryable, session: Session) {
   }));
 }
 
-type Holder = { companyId: string | null } & ({ accountId: string } | { terminalId: string });
+type Holder = { companyId: string | null } & (
+  { accountId: string; signInId?: string } | { terminalId: string }
+);
 
 export async function openSession(
   context: Context,
@@ -71,13 +74,31 @@ export async function signIn(context: Context, db: Queryable, accountId: string)
   return openSession(context, db, { accountId, companyId: membership?.companyId ?? null });
 }
 
+/** Until the transaction ends the password stays as it is, so a change of it misses no new session. */
+export const holdAccount = async (tx: Transaction, accountId: string) =>
+  onlyRow(await tx.select().from(accounts).where(eq(accounts.id, accountId)).for('share'));
+
+/** Whom to open a further session for. The caller's own may have ended since the call began. */
+export async function holdSignIn(tx: Transaction, { accountId, sessionId }: SignedIn) {
+  await holdAccount(tx, accountId);
+  const [session] = await tx.select().from(sessions).where(eq(sessions.id, sessionId));
+  if (!session) throw new Refusal('not_signed_in');
+  return { accountId, signInId: session.signInId };
+}
+
+async function endSignIn(db: Queryable, sessionId: string) {
+  const { id, signInId } = sessions;
+  const itsSignIn = db.select({ signInId }).from(sessions).where(eq(id, sessionId));
+  await db.delete(sessions).where(inArray(signInId, itsSignIn));
+}
+
 /**
  * The token before the current one gets the current one again, as its reply may have been lost.
- * A person's older token can only be a copy, so it ends the session for both holders.
+ * A person's older token can only be a copy, so it ends the sign-in for both holders.
  */
 function verdictOn(generation: number, session: Session, now: number) {
   const idleMs = session.terminalId ? 0 : now - session.rotatedAt.getTime();
-  if (generation === session.generation) return idleMs < IDLE_LIMIT_MS ? 'rotate' : 'revoke';
+  if (generation === session.generation) return idleMs < IDLE_LIMIT_MS ? 'rotate' : 'refuse';
   if (generation === session.generation - 1 && idleMs < LOST_REPLY_WINDOW_MS) return 'repeat';
   return session.terminalId ? 'refuse' : 'revoke';
 }
@@ -93,7 +114,7 @@ export async function refreshSession(context: Context, refreshToken?: string): P
     if (!session) return [];
     const verdict = verdictOn(presented.generation, session, now);
     if (verdict === 'repeat') return tokensOf(context, tx, session);
-    if (verdict === 'revoke') await tx.delete(sessions).where(isPresented);
+    if (verdict === 'revoke') await endSignIn(tx, session.id);
     if (verdict !== 'rotate') return [];
     const rotation = { generation: session.generation + 1, rotatedAt: new Date(now) };
     await tx.update(sessions).set(rotation).where(isPresented);
@@ -105,7 +126,7 @@ export async function refreshSession(context: Context, refreshToken?: string): P
 
 export async function endSession(context: Context, refreshToken?: string): Promise<void> {
   const presented = readRefreshToken(context, refreshToken);
-  if (presented) await context.db.delete(sessions).where(eq(sessions.id, presented.sessionId));
+  if (presented) await endSignIn(context.db, presented.sessionId);
 }
 
 export async function revokeSessions(db: Queryable, accountId: string, exceptId?: string) {

@@ -12,9 +12,10 @@ import type { SignedIn, Visitor } from '../actor';
 import type { Context } from '../context';
 import { attemptLimit, limitGuesses } from './attempts';
 import { membershipHoldsAt } from './identity';
-import { openSession, signIn } from './sessions';
+import { hashNewPassword } from './new-password';
+import { holdAccount, holdSignIn, openSession, signIn } from './sessions';
 
-const signUps = attemptLimit('sign-up', 1000, 60);
+const signUps = attemptLimit('sign-up', 1000, 1);
 
 export async function signUp(
   context: Context,
@@ -28,7 +29,7 @@ export async function signUp(
       .insert(accounts)
       .values({
         ...person,
-        passwordHash: await hash(password),
+        passwordHash: await hashNewPassword(password),
         language: visitor.language,
         createdAt: new Date(context.clock.now()),
       })
@@ -42,6 +43,7 @@ type Credentials = BodyOf<typeof login>;
 
 interface Candidate {
   accountId: string;
+  email: string | null;
   passwordHash: string;
   companyId?: string;
 }
@@ -50,7 +52,11 @@ function findCandidates(
   { db, clock }: Context,
   { email, companyCode = '', cpf = '' }: Credentials,
 ): Promise<Candidate[]> {
-  const account = { accountId: accounts.id, passwordHash: accounts.passwordHash };
+  const account = {
+    accountId: accounts.id,
+    email: accounts.email,
+    passwordHash: accounts.passwordHash,
+  };
   if (email) return db.select(account).from(accounts).where(eq(accounts.email, email));
   return db
     .select({ ...account, companyId: companies.id })
@@ -61,24 +67,32 @@ function findCandidates(
     .where(and(eq(companies.code, companyCode), membershipHoldsAt(isoOf(clock.now()))));
 }
 
-export function logIn(context: Context, visitor: Visitor, credentials: Credentials) {
+export async function logIn(context: Context, visitor: Visitor, credentials: Credentials) {
   const { email, companyCode, cpf, password } = credentials;
-  return limitGuesses(context, visitor, email ?? `${companyCode} ${cpf}`, async () => {
-    const [candidate] = await findCandidates(context, credentials);
+  const [candidate] = await findCandidates(context, credentials);
+  // An admin can change a CPF, and must not gain fresh guesses at an account by it.
+  const target = email ?? candidate?.email ?? `${companyCode} ${cpf}`;
+
+  return limitGuesses(context, visitor, target, async () => {
     // Hashing for an unknown account too keeps the answer's timing from telling who has one.
     if (!candidate) await hash(password);
     if (!candidate || !(await verify(candidate.passwordHash, password))) {
       throw new Refusal('invalid_credentials');
     }
     const { accountId, companyId } = candidate;
-    return companyId
-      ? openSession(context, context.db, { accountId, companyId })
-      : signIn(context, context.db, accountId);
+    return context.db.transaction(async (tx) => {
+      const { passwordHash } = await holdAccount(tx, accountId);
+      if (passwordHash !== candidate.passwordHash) throw new Refusal('invalid_credentials');
+      return companyId
+        ? openSession(context, tx, { accountId, companyId })
+        : signIn(context, tx, accountId);
+    });
   });
 }
 
-export const enterCompany = (context: Context, { accountId }: SignedIn, companyId: string) =>
+export const enterCompany = (context: Context, person: SignedIn, companyId: string) =>
   context.db.transaction(async (tx) => {
+    const { accountId, signInId } = await holdSignIn(tx, person);
     foundOrDenied(
       await tx
         .update(memberships)
@@ -86,5 +100,5 @@ export const enterCompany = (context: Context, { accountId }: SignedIn, companyI
         .where(and(eq(memberships.accountId, accountId), eq(memberships.companyId, companyId)))
         .returning(),
     );
-    return openSession(context, tx, { accountId, companyId });
+    return openSession(context, tx, { accountId, signInId, companyId });
   });

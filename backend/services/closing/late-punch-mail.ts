@@ -3,10 +3,12 @@ import { localDateOf, localTimeOf } from '@prumo/core/time/zone';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
-import { accounts, memberships } from '../../models/accounts';
+import { memberships } from '../../models/accounts';
 import type { companies } from '../../models/companies';
+import { attemptLimit } from '../auth/attempts';
 import { enqueue, type Job } from '../job-queue';
 import { sendLetter } from '../mail/letter';
+import { findAccountRecipient } from '../mail/recipients';
 import { latePunchLetter, type LatePunchNotice } from './letters';
 
 const MOST_EXAMPLES = 20;
@@ -17,13 +19,16 @@ interface LatePunch {
   period: { month: string };
 }
 
+/** A long queue can arrive one punch at a time. The closing screen lists them all. */
+const noticesToOneAdmin = attemptLimit('late punches', 20, 60);
+
 export const mailLatePunches: Job<LatePunchNotice & { accountId: string }> = {
   name: 'mail-late-punches',
   async run(context, { accountId, ...notice }) {
-    const [account] = await context.db.select().from(accounts).where(eq(accounts.id, accountId));
-    if (!account?.email) return;
-    const { name, email, language } = account;
-    await sendLetter(context, { name, email, language }, latePunchLetter(language, notice));
+    const admin = await findAccountRecipient(context.db, accountId);
+    if (!admin || !(await noticesToOneAdmin.allows(context, `${accountId} ${notice.companyName}`)))
+      return;
+    await sendLetter(context, admin, latePunchLetter(admin.language, notice));
   },
 };
 

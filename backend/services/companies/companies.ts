@@ -11,7 +11,7 @@ import { accounts, memberships } from '../../models/accounts';
 import { companies, parameterVersions } from '../../models/companies';
 import { ledgerHeads, type LedgerRecord } from '../../models/ledger';
 import type { Actor, SignedIn } from '../actor';
-import { openSession } from '../auth/sessions';
+import { holdSignIn, openSession } from '../auth/sessions';
 import type { Context } from '../context';
 import { appendRecords } from '../ledger/records';
 import { editEntries, fieldChanges, logChanges } from '../log-changes';
@@ -59,12 +59,13 @@ async function assertMayFound({ db, settings }: Context, accountId: string) {
 
 export async function foundCompany(
   context: Context,
-  { accountId }: SignedIn,
+  person: SignedIn,
   { adminCpf: cpf, copyFrom, ...details }: BodyOf<typeof createCompany>,
 ) {
-  await assertMayFound(context, accountId);
+  await assertMayFound(context, person.accountId);
   const now = context.clock.now();
   return context.db.transaction(async (tx) => {
+    const { accountId, signInId } = await holdSignIn(tx, person);
     const rows = await tx
       .insert(companies)
       .values({ ...details, code: randomReadableCode(CODE_LENGTH), createdAt: new Date(now) })
@@ -84,7 +85,7 @@ export async function foundCompany(
     const today = localDateOf(now, company.timezone);
     return {
       company: await readCompanyRecord(tx, { companyId, today }),
-      ...(await openSession(context, tx, { accountId, companyId })),
+      ...(await openSession(context, tx, { accountId, signInId, companyId })),
     };
   });
 }

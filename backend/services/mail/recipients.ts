@@ -26,3 +26,13 @@ export async function findRecipients(db: Queryable, employeeIds: string[]) {
   }
   return recipients;
 }
+
+/** Nobody, for an account that signs in by CPF. */
+export async function findAccountRecipient(
+  db: Queryable,
+  accountId: string,
+): Promise<Recipient | undefined> {
+  const [account] = await db.select().from(accounts).where(eq(accounts.id, accountId));
+  if (!account?.email) return undefined;
+  return { name: account.name, email: account.email, language: account.language };
+}

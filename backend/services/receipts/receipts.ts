@@ -13,6 +13,7 @@ import { mailReceiptCopy, recipientOf } from './mail-receipts';
 import { receiptFile } from './receipt-file';
 
 const copiesOfOneReceipt = attemptLimit('receipt copy', 5, 60);
+const copiesForOnePerson = attemptLimit('receipt copies', 100, 60);
 
 async function reachReceipt(context: Context, actor: Actor, punchId: string) {
   const isThePunch = and(eq(punches.id, punchId), punchInReach(actor));
@@ -31,9 +32,11 @@ export const readReceiptFile = async (context: Context, actor: Actor, punchId: s
   receiptFile(context, await reachReceipt(context, actor, punchId));
 
 export async function requestReceiptCopy(context: Context, actor: Actor, punchId: string) {
-  const recipient = await recipientOf(context, await reachReceipt(context, actor, punchId));
+  const receipt = await reachReceipt(context, actor, punchId);
+  const recipient = await recipientOf(context, receipt);
   if (!recipient) throw new Refusal('receipt_has_no_address');
   await copiesOfOneReceipt.count(context, punchId);
+  await copiesForOnePerson.count(context, receipt.employeeId);
   await enqueue(context.db, mailReceiptCopy, [{ punchId }]);
   return { email: recipient.email };
 }

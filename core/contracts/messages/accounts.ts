@@ -7,6 +7,10 @@ export const accountMessages = {
     en: 'These sign-in details do not match. Check them and try again.',
   },
   wrong_password: { pt: 'Esta não é a sua senha atual.', en: 'This is not your current password.' },
+  common_password: {
+    pt: 'Esta senha é muito comum e fácil de adivinhar. Escolha outra.',
+    en: 'This password is very common and easy to guess. Choose another.',
+  },
   email_taken: {
     status: 409,
     pt: 'Já existe uma conta com este e-mail. Entre ou redefina a senha.',
