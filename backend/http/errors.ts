@@ -1,8 +1,8 @@
-import { languageOf } from '@prumo/core/contracts/language';
 import { invalidInputBody, Refusal } from '@prumo/core/contracts/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 import { databaseErrorOf } from '../data/errors';
+import { preferredLanguage } from './language';
 
 function refusalFor(error: Partial<FastifyError>, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
@@ -17,13 +17,17 @@ function refusalFor(error: Partial<FastifyError>, request: FastifyRequest): Refu
   return new Refusal('server_error');
 }
 
+/** Wrong secrets, denied access and limits reached. A token that has expired is routine. */
+const isWorthLogging = ({ status, code }: Refusal) =>
+  [401, 403, 429].includes(status) && code !== 'not_signed_in';
+
 /** The one place where a failure becomes an HTTP answer. */
 export function answerError(
   error: Partial<FastifyError>,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const language = languageOf(request.headers['accept-language']);
+  const language = preferredLanguage(request);
   // A download that failed before its first byte has already set these.
   reply.type('application/json').removeHeader('content-disposition');
   if (error instanceof ZodError && 'validationContext' in error) {
@@ -31,6 +35,10 @@ export function answerError(
     return;
   }
   const refusal = refusalFor(error, request);
+  if (isWorthLogging(refusal)) {
+    const { ip: address, routeOptions } = request;
+    request.log.info({ code: refusal.code, route: routeOptions.url, address }, 'Request refused');
+  }
   if (refusal.status === 429) reply.header('retry-after', Number(refusal.values.minutes) * 60);
   reply.code(refusal.status).send(refusal.bodyIn(language));
 }

@@ -1,13 +1,15 @@
 import { paramNamesOf, type Endpoint } from '@prumo/core/contracts/endpoint';
 import * as field from '@prumo/core/contracts/fields';
-import { languageOf } from '@prumo/core/contracts/language';
 import { refusalBody } from '@prumo/core/contracts/refusal';
-import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
+import type { Actor } from '../services/actor';
 import { asPerson, authorize, identify } from '../services/auth/identity';
 import type { Context } from '../services/context';
 import type { Download } from '../services/download';
+import { takeTurns } from '../services/take-turns';
 import { readUpload, sendDownload } from './files';
+import { preferredLanguage } from './language';
 import type { Route } from './route';
 import { cookieTokenOf, withSessionCookie } from './session-cookie';
 
@@ -31,7 +33,7 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
 }
 
 async function callerOf(context: Context, { access }: Endpoint, request: FastifyRequest) {
-  const language = languageOf(request.headers['accept-language']);
+  const language = preferredLanguage(request);
   const visitor = { language, address: request.ip };
   if (access === 'public') return { visitor };
   const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
@@ -41,12 +43,37 @@ async function callerOf(context: Context, { access }: Endpoint, request: Fastify
     : { visitor, actor: authorize(context, identity, access, language) };
 }
 
+const isCostly = ({ upload, download, slow }: Endpoint) => upload ?? download ?? slow;
+
+/** So that one caller cannot take all the database connections, threads or memory. */
+const costlyCalls = takeTurns(2);
+
 export function mountRoute(app: FastifyInstance, context: Context, route: Route): void {
   const { endpoint } = route;
+
+  /** Settles only when the answer has been sent to its end, or the caller has left. */
+  async function respond(request: FastifyRequest, reply: FastifyReply) {
+    const answer = await route.handle({
+      ...request.getDecorator<object>('caller'),
+      context,
+      params: request.params,
+      query: request.query,
+      body: request.body,
+      cookieToken: cookieTokenOf(request),
+      upload: endpoint.upload && (await readUpload(request)),
+    });
+    if (endpoint.download) return sendDownload(reply, answer as Download);
+    return reply
+      .code(statusOf(endpoint))
+      .send(withSessionCookie(reply, context.settings, endpoint, answer));
+  }
+
   app.route({
     method: endpoint.method,
     url: `/api${endpoint.path}`,
     schema: schemaOf(endpoint),
+    // A HEAD would do all the work of an export, with no reader to pace or stop it.
+    exposeHeadRoute: endpoint.access === 'public',
     // Before the body is read, so that a stranger's upload costs nothing.
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
@@ -56,20 +83,12 @@ export function mountRoute(app: FastifyInstance, context: Context, route: Route)
       request.body ??= {};
       done();
     },
-    async handler(request, reply) {
-      const answer = await route.handle({
-        ...request.getDecorator<object>('caller'),
-        context,
-        params: request.params,
-        query: request.query,
-        body: request.body,
-        cookieToken: cookieTokenOf(request),
-        upload: endpoint.upload && (await readUpload(request)),
-      });
-      if (endpoint.download) return sendDownload(reply, answer as Download);
-      return reply
-        .code(statusOf(endpoint))
-        .send(withSessionCookie(reply, context.settings, endpoint, answer));
+    handler(request, reply) {
+      const { actor } = request.getDecorator<{ actor?: Actor }>('caller');
+      if (!actor || !isCostly(endpoint)) return respond(request, reply);
+      return costlyCalls(actor.accountId ?? String(actor.terminalId), async () =>
+        request.socket.destroyed ? undefined : respond(request, reply),
+      );
     },
   });
 }

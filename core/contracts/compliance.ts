@@ -26,6 +26,7 @@ export const getAudit = endpoint({
   path: '/reports/audit',
   summary: 'Check the whole ledger: both hash chains, the fiscal records and the NSR run',
   access: 'exports:company',
+  slow: true,
   query: z.object(progressQuery),
   response: z.object({
     intact: z.boolean(),

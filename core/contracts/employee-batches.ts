@@ -23,6 +23,7 @@ export const moveManyEmployees = endpoint({
   path: '/employees/move',
   summary: 'Put people in a team or on a shift from a date on',
   access: 'employees:write',
+  slow: true,
   body: employeeBatch
     .extend({
       // Left out or empty, it stays as each person has it.
@@ -39,6 +40,7 @@ export const inviteManyEmployees = endpoint({
   path: '/employees/invite',
   summary: 'E-mail an invite to those who are active, have an e-mail and have no account',
   access: 'employees:write',
+  slow: true,
   body: employeeBatch,
   response: z.object({ invited: z.number() }),
 });

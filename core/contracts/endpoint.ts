@@ -17,6 +17,8 @@ export interface Endpoint {
   /** Without one the answer is 204, or the file of a `download`. */
   response?: z.ZodType;
   download?: true;
+  /** Its work grows with the company. Like uploads and downloads, one caller's take turns. */
+  slow?: true;
   status?: 201;
 }
 

@@ -134,6 +134,7 @@ export const getPayrollTotals = endpoint({
   path: '/payroll/totals',
   summary: 'Read a month’s totals per employee and pay item',
   access: 'exports:team',
+  slow: true,
   query: reportQuery,
   response: payrollTotals,
 });

@@ -108,6 +108,7 @@ export const closePeriod = endpoint({
   path: '/periods/:id/close',
   summary: 'Freeze a team’s month',
   access: 'periods:close',
+  slow: true,
   body: acknowledgement,
   response: period,
 });
@@ -117,6 +118,7 @@ export const closePeriods = endpoint({
   path: '/periods/close',
   summary: 'Freeze the month of every team that the caller leads, or of none',
   access: 'periods:close',
+  slow: true,
   body: acknowledgement.extend(closingScope.shape),
   response: z.object({ teams: z.number(), people: z.number() }),
 });
@@ -126,6 +128,7 @@ export const reopenPeriod = endpoint({
   path: '/periods/:id/reopen',
   summary: 'Reopen a team’s latest closed month, which voids its signatures',
   access: 'periods:reopen',
+  slow: true,
   body: z.object({ reason: field.paragraph(3, 500) }),
   response: period,
 });
@@ -170,6 +173,7 @@ export const remindSigners = endpoint({
   path: '/periods/remind',
   summary: 'E-mail those who have not signed, at most once a day each',
   access: 'periods:close',
+  slow: true,
   body: closingScope,
   response: z.object({ reminded: z.number(), withoutEmail: z.number() }),
 });

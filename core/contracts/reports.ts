@@ -46,6 +46,7 @@ export const getReport = endpoint({
   path: '/reports/:kind',
   summary: 'Read a month’s report, with a row per employee',
   access: 'reports:read',
+  slow: true,
   params,
   query: reportQuery.partial(),
   response: report,

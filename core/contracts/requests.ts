@@ -206,6 +206,7 @@ export const reviewRequests = endpoint({
   path: '/requests/review',
   summary: 'Review several requests; each is decided or refused by itself',
   access: 'hours:change',
+  slow: true,
   body: review.safeExtend({ ids: z.array(field.id).min(1).max(MOST_REVIEWS_AT_ONCE) }),
   response: z.object({
     reviewedIds: z.array(z.string()),

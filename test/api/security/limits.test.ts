@@ -1,0 +1,90 @@
+import { formWith } from '@prumo/dev/server/api-client';
+import { expect, test, vi } from 'vitest';
+import { foundCompany, freshEmail, PASSWORD, STANDARD_SHIFT } from '../../support/company';
+import { tokenIn } from '../../support/inbox';
+import { useServer } from '../../support/use-server';
+
+const server = await useServer();
+const { anonymous } = server;
+const company = await foundCompany(server);
+const { admin } = company;
+
+const accents = `a${'\u0301'.repeat(200_000)}${'\u0316'.repeat(200_000)}`;
+
+test.each([
+  ['a name of 400,000 accents', '/auth/register', { name: accents }],
+  [
+    'a list of 300,000 items',
+    '/shifts',
+    { ...STANDARD_SHIFT, weekdayTimes: Array(300_000).fill({}) },
+  ],
+])('%s is refused without holding up other calls', async (_, path, body) => {
+  const before = performance.eventLoopUtilization();
+  const { status } = await admin.attempt('POST', path, body);
+  expect(status).toBe(400);
+  expect(performance.eventLoopUtilization(before).active).toBeLessThan(3000);
+});
+
+test('a CSV that is slow to parse leaves the server free meanwhile', async () => {
+  const before = performance.eventLoopUtilization();
+  await expect(
+    admin.post('/employees/import', formWith(`"${'a"'.repeat(150_000)}`)),
+  ).rejects.toMatchObject({ code: 'import_open_quote' });
+  expect(performance.eventLoopUtilization(before).utilization).toBeLessThan(0.7);
+});
+
+test('one person’s costly calls run two at a time, and nobody else waits for them', async () => {
+  const colleague = await company.addUser();
+  let letGo;
+  const held = new Promise((resolve) => (letGo = resolve));
+  const put = vi.spyOn(server.context.fileStore, 'put').mockReturnValue(held);
+  const uploads = Array.from({ length: 6 }, () =>
+    admin.post('/files?purpose=document', formWith('%PDF-1.7')),
+  );
+
+  await expect.poll(() => put.mock.calls.length, { timeout: 10_000 }).toBe(2);
+  expect((await colleague.client.attempt('GET', '/me/data')).status).toBe(200);
+  expect(await admin.get('/company')).toMatchObject({ id: company.id });
+  expect(put).toHaveBeenCalledTimes(2);
+  letGo();
+  expect(await Promise.all(uploads)).toHaveLength(6);
+  put.mockRestore();
+});
+
+test('a download that is abandoned gives its turn back, and a HEAD starts none', async () => {
+  const path = '/exports/afd/zip?from=2027-04-01&to=2027-04-30';
+  const headers = { authorization: `Bearer ${admin.tokens.accessToken}` };
+  const ask = (options) => fetch(`${server.origin}/api${path}`, { headers, ...options });
+
+  await Promise.allSettled(
+    Array.from({ length: 30 }, (_, wait) => ask({ signal: AbortSignal.timeout(10 + 2 * wait) })),
+  );
+  expect((await admin.attempt('GET', path)).status).toBe(200);
+  expect((await ask({ method: 'HEAD' })).status).toBe(404);
+});
+
+test('invites to one address stop at twenty an hour, and the last link still works', async () => {
+  const { id, email } = await company.addEmployee({ email: freshEmail() });
+  for (let again = 0; again < 22; again++) await admin.post(`/employees/${id}/invite`);
+  const mails = await server.mailTo(email);
+  expect(mails).toHaveLength(20);
+
+  const accept = (mail) =>
+    anonymous.send('POST', '/auth/accept-invite', { token: tokenIn(mail), password: PASSWORD });
+  expect(
+    (await Promise.all(mails.map(accept))).filter(({ status }) => status === 200),
+  ).toHaveLength(1);
+});
+
+test.each([
+  ['en-GB', 'Access denied'],
+  ['es, en;q=0.8, pt;q=0.5', 'Access denied'],
+  ['en;q=0.2, pt-BR', 'Acesso negado'],
+  ['*', 'Acesso negado'],
+  [';;,q=', 'Acesso negado'],
+])('Accept-Language: %s is answered with “%s”', async (header, message) => {
+  const { body } = await admin.attempt('GET', `/teams/${company.id}`, undefined, {
+    'accept-language': header,
+  });
+  expect(body.message).toBe(message);
+});
