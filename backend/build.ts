@@ -4,6 +4,7 @@ import manifest from './package.json' with { type: 'json' };
 await build({
   entryPoints: {
     main: 'main.ts',
+    'back-office-thread': 'back-office/back-office-thread.ts',
     'pdf-thread': 'services/pdf/pdf-thread.ts',
     'import-thread': 'services/employee-import/file/import-thread.ts',
     'xlsx-thread': 'services/spreadsheets/xlsx-thread.ts',

@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { openBackOffice } from './back-office/back-office';
 import { describeError } from './http/logging';
 import { exportedWebApp } from './http/web-app';
 import { runServer } from './run';
@@ -10,7 +11,12 @@ const webRoot = fileURLToPath(new URL('../../frontend/dist', import.meta.url));
 
 try {
   const settings = readSettings(process.env);
-  const server = await runServer(settings, adaptersFor(settings), exportedWebApp(webRoot));
+  const server = await runServer(
+    settings,
+    adaptersFor(settings),
+    exportedWebApp(webRoot),
+    openBackOffice,
+  );
   await new Promise((resolve) => process.once('SIGTERM', resolve).once('SIGINT', resolve));
   await server.stop();
 } catch (error) {

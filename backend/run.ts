@@ -1,19 +1,25 @@
 import type { FastifyPluginAsync } from 'fastify';
+import type { BackOffice } from './back-office/back-office';
 import { migrateDatabase } from './data/migrate';
 import { startWorker } from './jobs/worker';
 import { createServer } from './server';
 import type { Adapters } from './services/context';
 import type { Settings } from './settings';
 
-/** Migrates, then serves and works as `PROCESS_ROLE` says. `stop` finishes the work in hand. */
+/**
+ * Migrates, then serves and works as `PROCESS_ROLE` says. `stop` finishes the work in hand. Adapters
+ * cannot cross threads, so an entry point with stand-ins gives no back office, and all runs here.
+ */
 export async function runServer(
   settings: Settings,
   adapters: Adapters,
   webApp?: FastifyPluginAsync,
+  openBackOffice?: (settings: Settings) => BackOffice,
 ) {
   await migrateDatabase(settings.DATABASE_URL);
-  const { app, context } = await createServer(settings, adapters, webApp);
-  const worker = settings.PROCESS_ROLE === 'api' ? undefined : startWorker(context);
+  const backOffice = openBackOffice?.(settings);
+  const { app, context } = await createServer(settings, adapters, webApp, backOffice);
+  const worker = backOffice || settings.PROCESS_ROLE === 'api' ? undefined : startWorker(context);
   if (settings.PROCESS_ROLE !== 'worker') {
     await app.listen({ host: settings.HOST, port: settings.PORT });
   }
@@ -25,6 +31,7 @@ export async function runServer(
       const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
       await app.close();
       clearInterval(sweep);
+      await backOffice?.stop();
       adapters.mailer.close();
     },
   };

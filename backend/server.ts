@@ -3,15 +3,16 @@ import multipart from '@fastify/multipart';
 import { Refusal, withProblems } from '@prumo/core/contracts/refusal';
 import Fastify, { type FastifyPluginAsync } from 'fastify';
 import type { ZodType } from 'zod';
-import { routes } from './controllers/index';
-import { openDatabase } from './data/database';
+import type { BackOffice } from './back-office/back-office';
+import { isLongWork, routes } from './controllers/index';
 import { addApiReference } from './http/api-reference';
 import { answerError } from './http/errors';
 import { uploadLimits } from './http/files';
+import { jsonOf } from './http/json';
 import { loggingOptions } from './http/logging';
 import { mountRoute } from './http/mount-route';
 import { addSecurityHeaders } from './http/security-headers';
-import type { Adapters, Context } from './services/context';
+import { closeDatabases, openContext, type Adapters } from './services/context';
 import type { Settings } from './settings';
 
 /** Long enough for a 10 MB upload on a weak mobile signal. */
@@ -22,6 +23,7 @@ export async function createServer(
   settings: Settings,
   adapters: Adapters,
   webApp?: FastifyPluginAsync,
+  backOffice?: BackOffice,
 ) {
   const app = Fastify({
     ...loggingOptions(settings),
@@ -29,43 +31,34 @@ export async function createServer(
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: answerError,
   });
-  const connect = (connections: number) =>
-    openDatabase({
-      url: settings.DATABASE_URL,
-      connections,
-      onError: (err) => app.log.warn({ err }, 'Lost a database connection'),
-    });
-  const context: Context = {
-    ...adapters,
-    settings,
-    log: app.log,
-    db: connect(12),
-    punchDb: connect(4),
-  };
-  app.addHook('onClose', () =>
-    Promise.all([context.db.$client.end(), context.punchDb.$client.end()]),
-  );
+  const context = openContext(settings, adapters, app.log);
+  app.addHook('onClose', () => closeDatabases(context));
 
   app.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
     const { data, error } = schema.safeParse(input, withProblems);
     return error ? { error } : { value: data };
   });
-  // Parsing drops every field that the contract does not name.
   app.setSerializerCompiler<ZodType>(
     ({ schema }) =>
       (answer) =>
-        JSON.stringify(schema.parse(answer)),
+        jsonOf(schema, answer),
   );
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(new Refusal('not_found'), request, reply));
   app.decorateRequest('caller');
 
-  await addSecurityHeaders(app, settings);
+  addSecurityHeaders(app, settings);
   await addApiReference(app);
   await app.register(async (api) => {
     await api.register(cookie);
     await api.register(multipart, { limits: uploadLimits });
-    for (const route of routes) mountRoute(api, context, route);
+    for (const route of routes) {
+      mountRoute(
+        api,
+        context,
+        backOffice && isLongWork(route) ? backOffice.takeOver(route) : route,
+      );
+    }
   });
   if (webApp) await app.register(webApp);
 

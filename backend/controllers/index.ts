@@ -64,3 +64,11 @@ export const routes: Route[] = [
   shiftRoutes,
   vacationRoutes,
 ].flat();
+
+const overManyPeople = [...oversightRoutes, ...employeeBatchRoutes];
+
+/** It may go through everyone's days, or it draws a document. The one public download is a stored file. */
+export function isLongWork(route: Route) {
+  const { slow, download, access } = route.endpoint;
+  return slow || (download && access !== 'public') || overManyPeople.includes(route);
+}

@@ -5,27 +5,36 @@ import type { Database } from './database';
 
 const dialect = new PgDialect({ casing: 'snake_case' });
 
+type Statement<Rows> = (client: pg.PoolClient) => Promise<Rows>;
+
 /**
  * A statement with `sql.placeholder`s that is built once and planned once per connection. Drizzle's
  * own prepared statements belong to the pool, and so cannot join a transaction.
  */
 export function prepared<Row extends pg.QueryResultRow>(name: string, statement: SQL) {
   const { sql: text, params } = dialect.sqlToQuery(statement);
-  return async (client: pg.PoolClient, values: Record<string, unknown>) =>
-    (await client.query<Row>({ name, text, values: fillPlaceholders(params, values) })).rows;
+  return (values: Record<string, unknown>): Statement<Row[]> =>
+    async (client) =>
+      (await client.query<Row>({ name, text, values: fillPlaceholders(params, values) })).rows;
 }
 
-/** A transaction for `prepared` statements. */
-export async function inTransaction<Result>(
+/**
+ * A transaction that reads, decides and writes. On a pool that is `forLookUps`, each half is sent
+ * whole, so it takes two round trips.
+ */
+export async function readThenWrite<Found extends unknown[][], Result>(
   db: Database,
-  work: (client: pg.PoolClient) => Promise<Result>,
+  reads: { [Place in keyof Found]: Statement<Found[Place]> },
+  decide: (...found: Found) => { result: Result; writes: Statement<unknown>[] },
 ): Promise<Result> {
   const client = await db.$client.connect();
+  const send = (statements: Statement<unknown>[]) =>
+    Promise.all(statements.map((statement) => statement(client)));
   let committed = false;
   try {
-    await client.query('begin');
-    const result = await work(client);
-    await client.query('commit');
+    const [, found] = await Promise.all([client.query('begin'), send(reads)]);
+    const { result, writes } = decide(...(found as Found));
+    await Promise.all([send(writes), client.query('commit')]);
     committed = true;
     return result;
   } finally {

@@ -33,7 +33,6 @@ export async function markStale(tx: Transaction, affected: AffectedDays): Promis
         companyId: employees.companyId,
         employeeId: employees.id,
         from: sql`${affected.from}::date`.as('from_date'),
-        to: sql`${affected.to ?? LATEST_DATE}::date`.as('to_date'),
       })
       .from(employees)
       .where(and(eq(employees.companyId, affected.companyId), isAffected(employees.id, affected))),

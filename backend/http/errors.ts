@@ -4,7 +4,9 @@ import { ZodError } from 'zod';
 import { databaseErrorOf } from '../data/errors';
 import { preferredLanguage } from './language';
 
-function refusalFor(error: Partial<FastifyError>, request: FastifyRequest): Refusal {
+type FailedRequest = Pick<FastifyRequest, 'query' | 'log'> & { routeOptions: { url?: string } };
+
+export function refusalFor(error: Partial<FastifyError>, request: FailedRequest): Refusal {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 413) return new Refusal('request_too_large');
   if (error.statusCode && error.statusCode < 500) return new Refusal('malformed_request');

@@ -1,10 +1,11 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 
-export async function addSecurityHeaders(app: FastifyInstance, settings: Settings) {
+export function addSecurityHeaders(app: FastifyInstance, settings: Settings) {
   const withMapbox = (...sources: string[]) => (settings.MAPBOX_TOKEN ? sources : []);
-  await app.register(helmet, {
+  // Fastify's plugin for it would build all this again for every request.
+  const setHeaders = helmet({
     frameguard: { action: 'deny' },
     // A Mapbox token can be limited to our origin, which the browser must then send.
     referrerPolicy: { policy: 'strict-origin' },
@@ -26,4 +27,7 @@ export async function addSecurityHeaders(app: FastifyInstance, settings: Setting
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }

@@ -148,6 +148,7 @@ CREATE TABLE "bank_checkpoints" (
 	"employee_id" uuid NOT NULL,
 	"date" date NOT NULL,
 	"position" json NOT NULL,
+	"summary" json NOT NULL,
 	CONSTRAINT "bank_checkpoints_employee_id_date_pk" PRIMARY KEY("employee_id","date")
 );
 --> statement-breakpoint
@@ -441,8 +442,7 @@ CREATE TABLE "shifts" (
 CREATE TABLE "stale_marks" (
 	"company_id" uuid NOT NULL,
 	"employee_id" uuid NOT NULL,
-	"from_date" date NOT NULL,
-	"to_date" date NOT NULL
+	"from_date" date NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "terminals" (

@@ -1,5 +1,6 @@
 import { postedOrigins, type OvertimeClass } from '@prumo/core/rules/bank/movements';
 import type { BankPosition } from '@prumo/core/rules/bank/position';
+import type { BankSummary } from '@prumo/core/rules/bank/summary';
 import { dayKinds } from '@prumo/core/rules/hours/plan/day-plan';
 import type { DayExplanation, Mark, Warning } from '@prumo/core/rules/hours/settled-day';
 import { breakModes, type DayTimes } from '@prumo/core/rules/shift-definition';
@@ -130,6 +131,8 @@ export const bankCheckpoints = pgTable(
     employeeId: uuid().notNull(),
     date: date().notNull(),
     position: json().$type<BankPosition>().notNull(),
+    /** Of that position on that date, so that a month's report reads nobody's list of credits. */
+    summary: json().$type<BankSummary>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.employeeId, table.date] })],
 );

@@ -1,7 +1,7 @@
 import { date, index, pgTable, uuid } from 'drizzle-orm/pg-core';
 
 /**
- * Dates whose inputs changed and whose stored days must be settled again. Writers only ever add
+ * From which date a person's stored days must be settled again. Writers only ever add
  * rows, so a punch never waits for a settlement.
  */
 export const staleMarks = pgTable(
@@ -10,7 +10,6 @@ export const staleMarks = pgTable(
     companyId: uuid().notNull(),
     employeeId: uuid().notNull(),
     from: date('from_date').notNull(),
-    to: date('to_date').notNull(),
   },
   (table) => [index('stale_marks_by_employee').on(table.companyId, table.employeeId)],
 );

@@ -1,6 +1,6 @@
 import type { Clock } from '@prumo/core/time/units';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Database } from '../data/database';
+import { openDatabase, type Database } from '../data/database';
 import type { Settings } from '../settings';
 import type { FileStore } from './external/file-store';
 import type { Mailer } from './external/mailer';
@@ -22,6 +22,27 @@ export interface Context extends Adapters {
   /** Connections kept for token checks and punches, so that no report can make them wait. */
   punchDb: Database;
 }
+
+export function openContext(
+  settings: Settings,
+  adapters: Adapters,
+  log: FastifyBaseLogger,
+): Context {
+  const database = {
+    url: settings.DATABASE_URL,
+    onError: (err: Error) => log.warn({ err }, 'Lost a database connection'),
+  };
+  return {
+    ...adapters,
+    settings,
+    log,
+    db: openDatabase({ ...database, connections: 12 }),
+    punchDb: openDatabase({ ...database, connections: 4, forLookUps: true }),
+  };
+}
+
+export const closeDatabases = ({ db, punchDb }: Context) =>
+  Promise.all([db.$client.end(), punchDb.$client.end()]);
 
 /** State that a service builds once for each server, such as a queue or a prepared statement. */
 export function perServer<State>(create: (context: Context) => State): (context: Context) => State {

@@ -7,17 +7,20 @@ import { DAY_MS, type DateRange, type LocalDate, type Month } from './units';
 export const EARLIEST_DATE: LocalDate = '1900-01-01';
 export const LATEST_DATE: LocalDate = '2999-12-31';
 
-/** Days since 1970-01-01. Counting in UTC keeps the machine's own zone out of every result. */
-export const dayNumberOf = (date: LocalDate): number => Date.parse(date) / DAY_MS;
-
+// Remembered, because settling a month asks for the same few dates once per punch.
 const datesByDayNumber = new Map<number, LocalDate>();
+const dayNumbersByDate = new Map<LocalDate, number>();
 
-/** Remembered, because settling a month asks for the same few dates once per punch. */
+/** Days since 1970-01-01. Counting in UTC keeps the machine's own zone out of every result. */
+export const dayNumberOf = (date: LocalDate): number =>
+  dayNumbersByDate.get(date) ?? Date.parse(date) / DAY_MS;
+
 export function dateOfDayNumber(dayNumber: number): LocalDate {
   let date = datesByDayNumber.get(dayNumber);
   if (date === undefined) {
     date = new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
     datesByDayNumber.set(dayNumber, date);
+    dayNumbersByDate.set(date, dayNumberOf(date));
   }
   return date;
 }
@@ -28,8 +31,11 @@ export const addDays = (date: LocalDate, days: number): LocalDate =>
 export const daysBetween = (from: LocalDate, to: LocalDate): number =>
   dayNumberOf(to) - dayNumberOf(from);
 
+const FIRST_SUNDAY = 3;
+
 /** 0 is Sunday. */
-export const weekdayOf = (date: LocalDate): number => new Date(date).getUTCDay();
+export const weekdayOf = (date: LocalDate): number =>
+  (((dayNumberOf(date) - FIRST_SUNDAY) % 7) + 7) % 7;
 
 export function datesIn({ from, to }: DateRange): LocalDate[] {
   const first = dayNumberOf(from);

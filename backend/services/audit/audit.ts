@@ -8,7 +8,6 @@ import { ledgerHeads, ledgerRecords, punches } from '../../models/ledger';
 import { employees } from '../../models/people';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { giveWayToPunches } from '../give-way';
 import { trackProgress } from '../inspection/progress';
 import { startChainWalk, type AuditedPunch, type Finding, type HeldCpf } from './chain-walk';
 import { checkNsrRun } from './nsr-run';
@@ -91,7 +90,6 @@ export async function auditLedger(
     visited += page.length;
     correctionCount += page.filter(({ nsr }) => nsr === null).length;
     await report(visited / Math.max(1, visited, end.lastStored));
-    await giveWayToPunches(context);
   }
 
   const findings = [...(await checkNsrRun(db, companyId)), ...walk.finish(end)];

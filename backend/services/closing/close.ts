@@ -28,7 +28,7 @@ import {
   type DatedScope,
 } from './scope';
 
-/** Bounds the days held in memory, and how long punches wait for the event loop. */
+/** Bounds the days held in memory. */
 const PEOPLE_AT_ONCE = 200;
 
 function* batchesOf<Person>(people: Person[]) {

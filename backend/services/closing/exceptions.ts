@@ -28,6 +28,7 @@ export async function settleScope(context: Context, actor: Actor, asked: Closing
     context.db,
     actor,
     people.map(({ id }) => id),
+    scope.to,
   );
   return scope;
 }

@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 const ITEMS_PER_TURN = 250;
 
-/** Like `map`, but punches that arrive meanwhile are answered between two runs of items. */
+/** Like `map`, but other calls that arrive meanwhile are answered between two runs of items. */
 export async function mapInTurns<Item, Result>(items: Item[], work: (item: Item) => Result) {
   const results: Result[] = [];
   for (const item of items) {

@@ -7,7 +7,6 @@ import type { Queryable } from '../../data/database';
 import { settledDays } from '../../models/hours';
 import type { Scope } from './scope';
 import { ensureSettled } from './settlement/ensure-settled';
-import type { EmployeeDay } from './settlement/store-days';
 import { loadTimesheets } from './timesheets';
 
 /** A `SettledDay`, with whose it is and whether it is frozen. */
@@ -23,7 +22,7 @@ export async function settleUnstored(
   employeeIds: readonly string[],
   { from, to }: DateRange,
   stored: Pick<StoredDay, 'employeeId' | 'date'>[],
-): Promise<EmployeeDay[]> {
+) {
   const storedDates = new Map(employeeIds.map((id) => [id, new Set<string>()]));
   for (const { employeeId, date } of stored) storedDates.get(employeeId)?.add(date);
   const withGaps = [...storedDates]

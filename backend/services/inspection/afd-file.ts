@@ -3,7 +3,6 @@ import { onlyRow } from '../../data/errors';
 import { fallsOn } from '../../data/local-days';
 import { ledgerRecords, punches } from '../../models/ledger';
 import { employees } from '../../models/people';
-import { giveWayToPunches } from '../give-way';
 import type { ExportFile, ExportOrder } from './export-order';
 import type { AfdLayout, RecordCounts } from './layouts/afd';
 import { encodeLines } from './layouts/fields';
@@ -54,7 +53,6 @@ async function* write(order: ExportOrder, layout: AfdLayout, people?: SQL) {
   for (let first = run.first; first <= run.last; first += NSRS_PER_PAGE) {
     const last = Math.min(first + NSRS_PER_PAGE - 1, run.last);
     const changes = people ? [] : await changesBetween(order, first, last);
-    await giveWayToPunches(order.context);
     const recorded = await punchesBetween(order, first, last, only);
     for (const { content } of changes) counts[content.type] += 1;
     counts.punch += recorded.length;

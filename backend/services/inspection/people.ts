@@ -7,12 +7,11 @@ import { settledDays } from '../../models/hours';
 import { punches } from '../../models/ledger';
 import { assignments, employees, positions } from '../../models/people';
 import { readTeam } from '../companies/teams';
-import { giveWayToPunches } from '../give-way';
 import { employeeInReach, reachEmployee } from '../reach';
 import type { ExportOrder } from './export-order';
 
-/** Bounds both memory and how long one batch keeps punches waiting for the event loop. */
-const DAYS_PER_BATCH = 120;
+/** Bounds both memory and how long one batch keeps other calls waiting. */
+const DAYS_PER_BATCH = 500;
 
 /** A condition on `employees`. A team holds whom it would hold in a closing. */
 export async function choosePeople(
@@ -70,7 +69,6 @@ export type Person = Awaited<ReturnType<typeof loadPeople>>[number];
 export async function* inBatches<Item>({ context, range, report }: ExportOrder, people: Item[]) {
   const size = Math.ceil(DAYS_PER_BATCH / (daysBetween(range.from, range.to) + 1));
   for (let start = 0; start < people.length; start += size) {
-    await giveWayToPunches(context);
     yield people.slice(start, start + size);
     await report(Math.min(1, (start + size) / people.length));
   }

@@ -2,7 +2,7 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import { isoOf, localDateOf } from '@prumo/core/time/zone';
 import { createBatcher, type Waiting } from '../../data/batching';
 import { databaseErrorOf, onlyRow } from '../../data/errors';
-import { inTransaction } from '../../data/prepared';
+import { readThenWrite } from '../../data/prepared';
 import type { Actor } from '../actor';
 import { reportClosedPeriodPunches } from '../closing/closed-period-punches';
 import { perServer, type Context } from '../context';
@@ -18,10 +18,11 @@ const jobFor = (job: Job<{ punchIds: string[] }>, rows: NewPunch[]) =>
   rows.length > 0 ? jobSpecsOf(job, [{ punchIds: rows.map(({ punch }) => punch.id) }]) : [];
 
 function rowsToStore({ companyId, zone }: Company, entered: NewPunch[]) {
-  const staleMarks = entered.map(({ punch }) => {
-    const date = localDateOf(punch.at.getTime(), zone);
-    return { companyId, employeeId: punch.employeeId, from: date, to: date };
-  });
+  const staleMarks = entered.map(({ punch }) => ({
+    companyId,
+    employeeId: punch.employeeId,
+    from: localDateOf(punch.at.getTime(), zone),
+  }));
   const withEmail = entered.filter(({ hasEmail }) => hasEmail);
   const delayed = entered.filter(({ events }) => events.includes('offline'));
   return {
@@ -46,18 +47,16 @@ function commitBatch({ punchDb }: Context, company: Company, arrivals: Arrival[]
     at: isoOf(at),
     date: localDateOf(at, zone),
   }));
-  return inTransaction(punchDb, async (client) => {
-    const head = onlyRow(await lockHead(client, { companyId }));
-    // A statement of its own, so that it sees what the lock's last holder committed.
-    const facts = await lookUpFacts(client, { companyId, arrivals: JSON.stringify(questions) });
+  // The facts are a statement of their own, so that they see what the lock's last holder committed.
+  const askForFacts = lookUpFacts({ companyId, arrivals: JSON.stringify(questions) });
+  return readThenWrite(punchDb, [lockHead({ companyId }), askForFacts], (heads, facts) => {
+    const head = onlyRow(heads);
     const outcomes = decideBatch(head, arrivals, facts);
     const entered = outcomes.filter(
       (outcome): outcome is NewPunch => outcome !== 'known' && !(outcome instanceof Refusal),
     );
-    if (entered.length > 0) {
-      await storeBatch(client, { companyId, ...head, ...rowsToStore(company, entered) });
-    }
-    return outcomes;
+    const store = storeBatch({ companyId, ...head, ...rowsToStore(company, entered) });
+    return { result: outcomes, writes: entered.length > 0 ? [store] : [] };
   });
 }
 

@@ -67,7 +67,7 @@ export async function loadCoverage(
   const people = await findPeople(db, actor, range, teamId);
   const employeeIds = people.map(({ employeeId }) => employeeId);
   const everyone = actor.reach === 'company' && !teamId;
-  await ensureSettled(db, actor, everyone ? undefined : employeeIds);
+  await ensureSettled(db, actor, everyone ? undefined : employeeIds, range.to);
 
   const theirDays = everyone
     ? and(

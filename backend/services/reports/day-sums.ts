@@ -43,23 +43,23 @@ export const daySums = {
   warnings: totalOf(day.warningCount),
 } satisfies Partial<Record<Figure, SQL>>;
 
-type Group = { employeeId: string | null; date: string | null; frozen: boolean };
+type Group = { key: string; frozen: boolean };
 
-/** The named sums for each person and each date that has any day, from one pass over the days. */
+/** The named sums for each person, or each date, that has any day. */
 export async function sumDays<Name extends string>(
   db: Queryable,
   { days }: Coverage,
+  by: 'employeeId' | 'date',
   sums: Record<Name, SQL>,
 ) {
   const columns = Object.entries<SQL>(sums).map(
     ([name, sum]) => sql`${sum}::int as ${sql.identifier(name)}`,
   );
   const { rows } = await db.execute(sql`
-    select ${day.employeeId} as "employeeId", ${day.date}::text, bool_and(${day.frozen}) as frozen,
-      ${sql.join(columns, sql`, `)}
-    from ${day} where ${days} group by grouping sets (${day.employeeId}, ${day.date})`);
+    select ${day[by]}::text as key, bool_and(${day.frozen}) as frozen, ${sql.join(columns, sql`, `)}
+    from ${day} where ${days} group by ${day[by]}`);
   const groups = rows as (Group & Record<Name, number>)[];
-  const byKey = new Map(groups.map((group) => [group.employeeId ?? group.date, group]));
+  const byKey = new Map<string, Record<Name, number>>(groups.map((group) => [group.key, group]));
   return {
     sumsOf: (employeeIdOrDate: string): Record<Name, number> | undefined =>
       byKey.get(employeeIdOrDate),

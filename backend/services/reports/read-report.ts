@@ -38,8 +38,9 @@ export async function readReport(
   const coverage = await loadCoverage(db, actor, range, query.teamId);
   const { columns, series } = reportOutlines[kind];
   const names = [...new Set([...columns, ...series])];
-  const [{ sumsOf, provisional }, bankOf] = await Promise.all([
-    sumDays(db, coverage, sumsAmong(names)),
+  const [{ sumsOf, provisional }, daily, bankOf] = await Promise.all([
+    sumDays(db, coverage, 'employeeId', sumsAmong(names)),
+    sumDays(db, coverage, 'date', sumsAmong(series)),
     kind === 'bank' ? loadBankFigures(db, actor, coverage) : undefined,
   ]);
 
@@ -57,7 +58,7 @@ export async function readReport(
     totals: { ...totals, ...ratesOf(kind, totals) },
     series: datesIn(range).map((date) => ({
       date,
-      ...figuresOf(series, (name) => sumsOf(date)?.[name]),
+      ...figuresOf(series, (name) => daily.sumsOf(date)?.[name]),
     })),
     rows,
   };

@@ -3,7 +3,6 @@ import { SignPdf } from '@signpdf/signpdf';
 import { Signer as PdfSigner } from '@signpdf/utils';
 import type { Context } from '../context';
 import type { Signer } from '../external/signer';
-import { giveWayToPunches } from '../give-way';
 import { renderPdf } from '../pdf/render';
 import type { TemplateData, TemplateName } from '../pdf/templates';
 import { activeSigner, signatureNoteOf } from './active-signer';
@@ -29,6 +28,5 @@ export async function renderSignedPdf<Name extends TemplateName>(
   if (!signer) return renderPdf(template, data);
   const space = { bytes: signer.signatureBytes, signedAt: new Date(context.clock.now()) };
   const drawn = await renderPdf(template, data, space);
-  await giveWayToPunches(context);
   return new SignPdf().sign(drawn, new PadesSigner(signer));
 }

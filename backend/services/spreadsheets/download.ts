@@ -21,7 +21,7 @@ const thread = new Piscina<XlsxTask, Uint8Array>({
   idleTimeout: 60_000,
 });
 
-/** The library does not yield, and ten thousand rows would hold up punches for a second. */
+/** The library does not yield, and ten thousand rows would hold up other calls for a second. */
 async function xlsxInThread<Row>({ title, columns, rows }: Table<Row>) {
   const task = {
     title,

@@ -5,9 +5,12 @@ import { and, between, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../../data/bulk';
 import { findClosedBanks } from '../../../data/closings';
 import type { Queryable } from '../../../data/database';
-import { bankEntries } from '../../../models/hours';
+import { bankCheckpoints, bankEntries } from '../../../models/hours';
 import type { Scope } from '../scope';
 import { loadBankHistories } from './history';
+
+/** Bounds the credits and movements held in memory. */
+const REPLAYED_AT_ONCE = 500;
 
 // These read stored days, so call `ensureSettled` first.
 
@@ -25,13 +28,19 @@ export async function runningBankSummaries(
   employeeIds: readonly string[],
   date: LocalDate,
 ): Promise<Map<string, BankSummary>> {
-  const histories = await loadBankHistories(db, employeeIds, date);
-  return new Map(
-    histories.map(({ employeeId, start, movements }) => [
-      employeeId,
-      summarizeBank(advanceBank(start, movements, date), date),
-    ]),
-  );
+  const saved = await db
+    .select({ id: bankCheckpoints.employeeId, summary: bankCheckpoints.summary })
+    .from(bankCheckpoints)
+    .where(and(isAnyOf(bankCheckpoints.employeeId, employeeIds), eq(bankCheckpoints.date, date)));
+  const summaries = new Map(saved.map(({ id, summary }) => [id, summary]));
+  const unsaved = employeeIds.filter((id) => !summaries.has(id));
+  while (unsaved.length > 0) {
+    const histories = await loadBankHistories(db, unsaved.splice(0, REPLAYED_AT_ONCE), date);
+    for (const { employeeId, start, movements } of histories) {
+      summaries.set(employeeId, summarizeBank(advanceBank(start, movements, date), date));
+    }
+  }
+  return summaries;
 }
 
 /**

@@ -1,4 +1,5 @@
 import { advanceBank } from '@prumo/core/rules/bank/position';
+import { summarizeBank } from '@prumo/core/rules/bank/summary';
 import { addDays } from '@prumo/core/time/calendar';
 import { payMonthOf, payPeriod, type PayCalendar } from '@prumo/core/time/pay-period';
 import type { LocalDate } from '@prumo/core/time/units';
@@ -22,7 +23,12 @@ function* checkpointsOf(history: BankHistory, calendar: PayCalendar, through: Lo
     position = advanceBank(position, inPeriod, end);
     rest = rest.slice(inPeriod.length);
     date = end;
-    yield { employeeId: history.employeeId, date, position };
+    yield {
+      employeeId: history.employeeId,
+      date,
+      position,
+      summary: summarizeBank(position, date),
+    };
   }
 }
 

@@ -5,7 +5,7 @@ import type { Scope } from '../scope';
 import { findBacklogs, type Backlog } from './claim';
 import { settleBatch } from './settle-batch';
 
-/** Bounds both memory and how long a batch keeps punches waiting for the event loop. */
+/** Bounds both memory and how long a batch keeps other calls waiting. */
 const DAYS_PER_BATCH = 2000;
 
 function* batchesOf(backlogs: Backlog[], { today }: Scope) {
@@ -35,9 +35,13 @@ export async function ensureSettled(
   const backlogs = await findBacklogs(db, scope, employeeIds);
   const needed = backlogs.filter(({ staleFrom }) => staleFrom <= through);
   const batches = batchesOf(needed, scope);
+  if (!('$client' in db)) {
+    for (const batch of batches) await settleBatch(db, scope, batch);
+    return;
+  }
   const drain = async () => {
     for (const batch of batches) await db.transaction((tx) => settleBatch(tx, scope, batch));
   };
-  // On a pool, one batch is computed while PostgreSQL stores another.
-  await Promise.all('$client' in db ? [drain(), drain()] : [drain()]);
+  // One batch is computed while PostgreSQL loads a second and stores a third.
+  await Promise.all([drain(), drain(), drain()]);
 }

@@ -5,7 +5,7 @@ import { settledDays } from '../../../models/hours';
 import type { Scope } from '../scope';
 import { isDayOf, settleUnstored } from '../stored-days';
 import { ensureSettled } from './ensure-settled';
-import { storeDays } from './store-days';
+import { linesOfDays, storeDays } from './store-days';
 
 /**
  * Keeps the days as they now stand, whatever arrives later. Untracked dates are stored too, or a
@@ -17,14 +17,17 @@ export async function freezeDays(
   employeeIds: string[],
   range: DateRange,
 ) {
-  await ensureSettled(tx, scope, employeeIds);
+  await ensureSettled(tx, scope, employeeIds, range.to);
   const stored = await tx
     .update(settledDays)
     .set({ frozen: true })
     .where(isDayOf(employeeIds, range))
     .returning({ employeeId: settledDays.employeeId, date: settledDays.date });
   const untracked = await settleUnstored(tx, scope, employeeIds, range, stored);
-  await storeDays(tx, { companyId: scope.companyId, frozen: true }, untracked);
+  const lines = untracked.map(({ employeeId, day }) =>
+    linesOfDays({ companyId: scope.companyId, employeeId, frozen: true }, [day]),
+  );
+  await storeDays(tx, lines);
 }
 
 /** The days are settled again, with whatever arrived while they were frozen. */

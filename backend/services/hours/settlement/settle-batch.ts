@@ -5,13 +5,14 @@ import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
 import { addDays } from '@prumo/core/time/calendar';
 import { instantOf } from '@prumo/core/time/zone';
 import { sql } from 'drizzle-orm';
+import { isAnyOf } from '../../../data/bulk';
 import type { Transaction } from '../../../data/database';
 import { bankCheckpoints, settledDays, settlementCursors } from '../../../models/hours';
 import { saveCheckpoints } from '../bank/checkpoints';
 import type { Scope } from '../scope';
 import { loadTimesheets } from '../timesheets';
-import { claimBacklogs } from './claim';
-import { storeDays, type EmployeeDay } from './store-days';
+import { claimBacklogs, type Backlog } from './claim';
+import { linesOfDays, storeDays } from './store-days';
 
 const isWorthStoring = (day: SettledDay, { today }: Scope) =>
   day.marks.length > 0 || (day.kind !== 'untracked' && day.date <= today);
@@ -28,6 +29,34 @@ function cursorAfter(days: SettledDay[], timesheet: Timesheet, { today, zone }: 
   };
 }
 
+const idsOf = (people: { employeeId: string }[]) => people.map(({ employeeId }) => employeeId);
+
+/** Drops out-of-date days and checkpoints. Frozen days stay, and their dates are the answer. */
+async function dropStale(tx: Transaction, backlogs: Backlog[]) {
+  const { rows } = await tx.execute<{ id: string; dates: string[] }>(sql`
+    with backlog as (select * from json_to_recordset(${JSON.stringify(backlogs)}::json)
+        as given("employeeId" uuid, "staleFrom" date)),
+      -- The offset keeps this a range of the key for each person, whatever the planner guesses.
+      stale as (select stored.* from backlog cross join lateral (
+        select ctid, employee_id, date, frozen from ${settledDays}
+        where employee_id = "employeeId" and date >= "staleFrom" offset 0) stored),
+      dropped_days as (delete from ${settledDays}
+        where ctid = any(array(select ctid from stale where not frozen))),
+      dropped_checkpoints as (delete from ${bankCheckpoints} using backlog
+        where ${isAnyOf(bankCheckpoints.employeeId, idsOf(backlogs))}
+          and employee_id = "employeeId" and date >= "staleFrom")
+    select employee_id as id, json_agg(date) as dates from stale where frozen group by 1`);
+  return new Map(rows.map(({ id, dates }) => [id, dates]));
+}
+
+type Cursor = { employeeId: string } & ReturnType<typeof cursorAfter>;
+
+const moveCursors = (tx: Transaction, cursors: Cursor[]) =>
+  tx.execute(sql`update ${settlementCursors} set open_from = "openFrom", due_at = "dueAt"
+    from json_to_recordset(${JSON.stringify(cursors)}::json)
+      as given("employeeId" uuid, "openFrom" date, "dueAt" timestamptz)
+    where ${isAnyOf(settlementCursors.employeeId, idsOf(cursors))} and employee_id = "employeeId"`);
+
 /** Brings these people's stored days and bank checkpoints up to date. */
 export async function settleBatch(tx: Transaction, scope: Scope, employeeIds: readonly string[]) {
   const backlogs = await claimBacklogs(tx, scope, employeeIds);
@@ -36,37 +65,21 @@ export async function settleBatch(tx: Transaction, scope: Scope, employeeIds: re
   // An arrival just before midnight can belong to tomorrow's shift.
   const ranges = backlogs.map((backlog) => ({ ...backlog, to: addDays(scope.today, 1) }));
   const timesheets = await loadTimesheets(tx, scope, ranges);
-  const rows: EmployeeDay[] = [];
-  const outcomes = ranges.flatMap((range) => {
-    const { employeeId, staleFrom } = range;
+  const frozenDates = await dropStale(tx, backlogs);
+  const lines: string[] = [];
+  const cursors = ranges.flatMap((range) => {
+    const { employeeId } = range;
     const timesheet = timesheets.get(employeeId);
     if (!timesheet) return [];
     const days = settleDays(timesheet, range, scope.now).filter((day) =>
       isWorthStoring(day, scope),
     );
-    for (const day of days) rows.push({ employeeId, day });
-    return { employeeId, staleFrom, ...cursorAfter(days, timesheet, scope) };
+    const open = days.filter(({ date }) => !frozenDates.get(employeeId)?.includes(date));
+    lines.push(linesOfDays({ companyId: scope.companyId, employeeId, frozen: false }, open));
+    return { employeeId, ...cursorAfter(days, timesheet, scope) };
   });
 
-  const frozen = await tx.execute<{ id: string; dates: string[] }>(sql`
-    with outcome as (select * from json_to_recordset(${JSON.stringify(outcomes)}::json)
-        as given("employeeId" uuid, "staleFrom" date, "openFrom" date, "dueAt" timestamptz)),
-      -- The offset keeps this a range of the key for each person, whatever the planner guesses.
-      stale as (select stored.* from outcome cross join lateral (
-        select ctid, employee_id, date, frozen from ${settledDays}
-        where employee_id = "employeeId" and date >= "staleFrom" offset 0) stored),
-      dropped_days as (delete from ${settledDays}
-        where ctid = any(array(select ctid from stale where not frozen))),
-      dropped_checkpoints as (delete from ${bankCheckpoints} using outcome
-        where employee_id = any(${sql.param(employeeIds)}::uuid[])
-          and employee_id = "employeeId" and date >= "staleFrom"),
-      moved_cursors as (update ${settlementCursors} set open_from = "openFrom", due_at = "dueAt"
-        from outcome
-        where employee_id = any(${sql.param(employeeIds)}::uuid[]) and employee_id = "employeeId")
-    select employee_id as id, json_agg(date) as dates from stale where frozen group by 1`);
-  const kept = new Map(frozen.rows.map(({ id, dates }) => [id, dates]));
-
-  const open = rows.filter(({ employeeId, day }) => !kept.get(employeeId)?.includes(day.date));
-  await storeDays(tx, { companyId: scope.companyId, frozen: false }, open);
+  await storeDays(tx, lines);
+  await moveCursors(tx, cursors);
   await saveCheckpoints(tx, scope, backlogs);
 }
