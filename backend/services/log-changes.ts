@@ -4,6 +4,7 @@ import { insertMany } from '../data/bulk';
 import type { Transaction } from '../data/database';
 import { changeLog } from '../models/change-log';
 import type { Actor } from './actor';
+import { ownAmong } from './reach';
 
 export type LoggedChange = Pick<
   typeof changeLog.$inferInsert,
@@ -18,8 +19,13 @@ export type LoggedChange = Pick<
   | 'reason'
 >;
 
-export const logChanges = (tx: Transaction, actor: Actor, changes: LoggedChange[]) =>
-  insertMany(
+export async function logChanges(tx: Transaction, actor: Actor, changes: LoggedChange[]) {
+  const own = await ownAmong(
+    tx,
+    actor,
+    changes.filter(altersHours).flatMap(({ employeeId }) => employeeId ?? []),
+  );
+  await insertMany(
     tx,
     changeLog,
     changes.map((change) => ({
@@ -28,13 +34,14 @@ export const logChanges = (tx: Transaction, actor: Actor, changes: LoggedChange[
       at: new Date(actor.now),
       accountId: actor.accountId,
       authorName: actor.name,
-      ownHours: altersOwnHours(actor, change),
+      ownHours: altersHours(change) && own.some((id) => id === change.employeeId),
     })),
   );
+}
 
 /** Filing, cancelling and signing are things that everyone does for themself. */
-function altersOwnHours(actor: Actor, { subject, action, employeeId, from }: LoggedChange) {
-  if (!from || !employeeId || employeeId !== actor.employeeId) return false;
+function altersHours({ subject, action, from, changes }: LoggedChange) {
+  if (!from) return Boolean(changes?.trackedFrom ?? changes?.hiredOn);
   if (subject === 'request') return action === 'approved' || action === 'rejected';
   return subject !== 'signature' && subject !== 'period';
 }

@@ -1,5 +1,6 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq, isNull, sql, type Column, type SQL } from 'drizzle-orm';
+import { isAnyOf } from '../data/bulk';
 import type { Queryable } from '../data/database';
 import { inForceOn } from '../data/dated';
 import { foundOrDenied } from '../data/errors';
@@ -58,8 +59,21 @@ export async function mayChangeOwnHours(db: Queryable, actor: Actor): Promise<bo
   return actor.role === 'admin' && (await countAdmins(db, actor.companyId, others)) === 0;
 }
 
-export async function assertNotOwnHours(db: Queryable, actor: Actor, employeeId: string) {
-  if (actor.employeeId === employeeId && !(await mayChangeOwnHours(db, actor))) {
-    throw new Refusal('own_hours');
-  }
+/** By CPF too, since an employment of theirs may not be linked to their account. */
+export const isOwnEmployment = (actor: Actor, employeeId: Column) =>
+  sql`exists (select from ${employees} own
+    where own.id = ${employeeId} and (own.id = ${actor.employeeId} or own.cpf = ${actor.cpf}))`;
+
+export async function ownAmong(db: Queryable, actor: Actor, employeeIds: string[]) {
+  if (employeeIds.length === 0) return [];
+  const own = await db
+    .select({ id: employees.id })
+    .from(employees)
+    .where(and(isAnyOf(employees.id, employeeIds), isOwnEmployment(actor, employees.id)));
+  return own.map(({ id }) => id);
+}
+
+export async function assertNotOwnHours(db: Queryable, actor: Actor, whose: string | string[]) {
+  const [own] = await ownAmong(db, actor, [whose].flat());
+  if (own && !(await mayChangeOwnHours(db, actor))) throw new Refusal('own_hours');
 }

@@ -9,6 +9,7 @@ import { firstPunchOn } from '../../data/punch-status';
 import { markStale } from '../../data/stale-marks';
 import { employees } from '../../models/people';
 import type { Actor } from '../actor';
+import { assertNotOwnHours } from '../reach';
 
 type Standing = Pick<Employee, 'active' | 'hiredOn' | 'terminatedOn'>;
 
@@ -51,6 +52,7 @@ export async function changeTrackedDays(
     );
     const days = daysBetweenStarts(before, after, punchedOn);
     const field = before.trackedFrom === after.trackedFrom ? 'hiredOn' : 'trackedFrom';
+    if (days && days.from < actor.today) await assertNotOwnHours(tx, actor, after.id);
     if (days) await assertOpen(tx, { ...person, ...days }, field);
     // Even with no days between: a first punch's workday is not always its calendar date.
     await markStale(tx, { ...person, from: EARLIEST_DATE });

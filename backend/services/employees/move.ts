@@ -1,5 +1,5 @@
 import { changeFrom, valueOn, type Version } from '@prumo/core/rules/versions';
-import { addDays, LATEST_DATE } from '@prumo/core/time/calendar';
+import { addDays, laterOf, LATEST_DATE } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { and, eq } from 'drizzle-orm';
 import { insertMany, isAnyOf } from '../../data/bulk';
@@ -9,6 +9,7 @@ import { assignments, employees, teams } from '../../models/people';
 import { shifts } from '../../models/shifts';
 import type { Actor } from '../actor';
 import { fieldChanges, logChanges } from '../log-changes';
+import { assertNotOwnHours } from '../reach';
 
 interface Placement {
   teamId: string;
@@ -59,6 +60,7 @@ async function loadMovers(
         move: moves.get(person.id) ?? {},
         versions: [] as Version<Placement>[],
         changes: false,
+        changesPastShift: false,
       },
     ]),
   );
@@ -71,7 +73,11 @@ async function loadMovers(
     const person = byId.get(employeeId);
     if (!person) continue;
     person.versions.push({ effectiveFrom, value });
-    person.changes ||= effectiveTo >= from && !samePlacement(value, moved(value, person.move));
+    if (effectiveTo < from) continue;
+    const after = moved(value, person.move);
+    person.changes ||= !samePlacement(value, after);
+    person.changesPastShift ||=
+      laterOf(from, effectiveFrom) < actor.today && after.shiftId !== value.shiftId;
   }
   return [...byId.values()].filter(({ changes }) => changes);
 }
@@ -100,6 +106,8 @@ export async function moveEmployees(
   const movers = await loadMovers(tx, actor, moves, from);
   if (movers.length === 0) return 0;
   const employeeIds = movers.map(({ id }) => id);
+  const rewrittenIds = movers.filter((mover) => mover.changesPastShift).map(({ id }) => id);
+  await assertNotOwnHours(tx, actor, rewrittenIds);
 
   await tx.delete(assignments).where(isAnyOf(assignments.employeeId, employeeIds));
   await insertMany(

@@ -1,7 +1,7 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { listRequests } from '@prumo/core/contracts/requests';
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import { lockClosing } from '../../data/closed-periods';
 import type { Queryable, Transaction } from '../../data/database';
@@ -14,7 +14,7 @@ import type { Actor } from '../actor';
 import { readTeam } from '../companies/teams';
 import type { Context } from '../context';
 import { signedFileUrl } from '../files/signed-urls';
-import { employeeInReach, mayChangeOwnHours, reachEmployee } from '../reach';
+import { employeeInReach, isOwnEmployment, mayChangeOwnHours, reachEmployee } from '../reach';
 import { presentRequest, selectRequests } from './view';
 
 type RequestQuery = QueryOf<typeof listRequests>;
@@ -56,8 +56,8 @@ async function matching(db: Queryable, actor: Actor, filter: Partial<RequestQuer
 
 async function awaitsReviewBy(db: Queryable, actor: Actor, filter: Partial<RequestQuery>) {
   const pending = await matching(db, actor, { ...filter, status: 'pending' });
-  if (!actor.employeeId || (await mayChangeOwnHours(db, actor))) return pending;
-  return and(pending, ne(requests.employeeId, actor.employeeId));
+  if (await mayChangeOwnHours(db, actor)) return pending;
+  return and(pending, not(isOwnEmployment(actor, requests.employeeId)));
 }
 
 async function pageOfRequests(

@@ -24,11 +24,15 @@ function checkCompleteness({ row, person }: Step) {
   }
 }
 
-function checkOwnRecord({ row, id, changes }: Step, { actor, directory }: Setting) {
-  if (id !== actor.employeeId) return;
-  if (changes.role) refuse(row, 'role', 'import_own_role');
-  if (changes.openingBalance && directory.hasOtherAdmins)
-    refuse(row, 'openingBalance', 'own_hours');
+function checkOwnRecord(step: Step, { actor, directory, effectiveFrom }: Setting) {
+  const { row, id, person, changes } = step;
+  if (id === actor.employeeId && changes.role) refuse(row, 'role', 'import_own_role');
+  if (row.values.cpf !== actor.cpf || directory.mayChangeOwnHours) return;
+  if (changes.openingBalance) refuse(row, 'openingBalance', 'own_hours');
+  if (!person) return;
+  if (changes.shift && effectiveFrom < actor.today) refuse(row, 'shift', 'own_hours');
+  if ((firstRetrackedDay(step) ?? actor.today) < actor.today)
+    refuse(row, changes.trackedFrom ? 'trackedFrom' : 'hiredOn', 'own_hours');
 }
 
 function checkOpeningBalance({ row, person, changes }: Step, setting: Setting) {

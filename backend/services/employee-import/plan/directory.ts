@@ -11,7 +11,7 @@ import { shifts } from '../../../models/shifts';
 import type { Actor } from '../../actor';
 import { readCompany } from '../../companies/companies';
 import { accountKind } from '../../employees/read';
-import { countAdmins } from '../../reach';
+import { mayChangeOwnHours } from '../../reach';
 import { folded } from '../file/sheet';
 
 /** A team, position or shift. */
@@ -68,7 +68,7 @@ export async function loadDirectory(db: Queryable, actor: Actor, date: LocalDate
     activeByCpf: new Map(people.filter(({ active }) => active).map((one) => [one.cpf, one])),
     byRegistration: new Map(people.map((one) => [one.registration, one])),
     cnpj: (await readCompany(db, companyId)).cnpj,
-    hasOtherAdmins: (await countAdmins(db, companyId)) > 1,
+    mayChangeOwnHours: await mayChangeOwnHours(db, actor),
     team: byName(
       await db
         .select({ ...getTableColumns(teams), closedThrough })

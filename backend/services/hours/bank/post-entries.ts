@@ -27,8 +27,7 @@ export async function postBankEntries(tx: Transaction, actor: Actor, entries: Ne
   if (entries.length === 0) return [];
   const { companyId } = actor;
   const employeeIds = entries.map(({ employeeId }) => employeeId);
-  const own = employeeIds.find((id) => id === actor.employeeId);
-  if (own) await assertNotOwnHours(tx, actor, own);
+  await assertNotOwnHours(tx, actor, employeeIds);
   const from = entries.map(({ date }) => date).reduce(earlierOf);
   await assertOpenToJoin(tx, { companyId, employeeIds, from }, 'date');
   await markStale(tx, { companyId, employeeIds, from });
