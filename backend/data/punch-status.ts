@@ -18,10 +18,13 @@ export const awaitsAcceptance = subquery<boolean>`${punches.source} = 'app'
 export const isCounted = subquery<boolean>`not ${isAnnulled} and not ${awaitsAcceptance}`;
 
 /** For a row of `employees`, the punch that starts their tracking when no date is set. */
-export const firstPunchAt = (zone: Zone | SQLWrapper) =>
+export const firstPunchAt = (
+  zone: Zone | SQLWrapper,
+  hiredOn: LocalDate | SQLWrapper = employees.hiredOn,
+) =>
   subquery`select ${punches.at} from ${punches} where ${punches.employeeId} = ${employees.id}
-    and ${punches.at} >= (${employees.hiredOn} - 1)::timestamp at time zone ${zone}
+    and ${punches.at} >= (${hiredOn}::date - 1)::timestamp at time zone ${zone}
     and ${isCounted} order by ${punches.at} limit 1`;
 
-export const firstPunchOn = (zone: Zone | SQLWrapper) =>
-  subquery<LocalDate | null>`(${firstPunchAt(zone)} at time zone ${zone})::date`;
+export const firstPunchOn = (zone: Zone | SQLWrapper, hiredOn?: LocalDate) =>
+  subquery<LocalDate | null>`(${firstPunchAt(zone, hiredOn)} at time zone ${zone})::date`;

@@ -46,7 +46,7 @@ export async function changeTrackedDays(
   if (before.hiredOn !== after.hiredOn || before.trackedFrom !== after.trackedFrom) {
     const { punchedOn } = onlyRow(
       await tx
-        .select({ punchedOn: firstPunchOn(actor.zone) })
+        .select({ punchedOn: firstPunchOn(actor.zone, earlierOf(before.hiredOn, after.hiredOn)) })
         .from(employees)
         .where(eq(employees.id, after.id)),
     );

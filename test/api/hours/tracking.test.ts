@@ -45,3 +45,14 @@ it('tracking from the morning of a first punch drops the night that it belongs t
   await trackFrom('2027-04-03');
   expect(await balance()).toBe(0);
 });
+
+it('a hiring date after every punch is refused when it takes out a closed month', async () => {
+  const { company, admin, ana, close } = await newcomer();
+  await company.punch(ana, '2027-03-30', '08:00 17:00');
+  await close();
+  await expect(
+    admin.patch(`/employees/${ana.id}`, { hiredOn: '2027-04-02' }),
+  ).rejects.toMatchObject({
+    code: 'period_closed',
+  });
+});
