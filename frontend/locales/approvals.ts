@@ -16,10 +16,10 @@ export const approvalTexts = defineTexts('approvals', {
   fileForSomeone: { pt: 'Abrir para alguém', en: 'File for someone' },
   everyone: { pt: 'Todas as pessoas', en: 'Everyone' },
   emptyTitle: { pt: 'Tudo em dia', en: 'All caught up' },
-  empty: { pt: 'Nenhuma solicitação aguarda sua análise.', en: 'No request is waiting for you.' },
+  empty: { pt: 'Nenhuma solicitação aguarda sua análise.', en: 'No requests are waiting for you.' },
   emptyFilter: {
     pt: 'Com este filtro, nenhuma solicitação aguarda sua análise.',
-    en: 'With this filter, no request is waiting for you.',
+    en: 'No waiting request matches this filter.',
   },
   clearSelection: { pt: 'Limpar a seleção', en: 'Clear the selection' },
   selectAll: { pt: 'Selecionar todas', en: 'Select all' },

@@ -31,7 +31,7 @@ export const authTexts = defineTexts('auth', {
   backToSignIn: { pt: 'Voltar para a entrada', en: 'Back to sign-in' },
   forgotIntro: {
     pt: 'Informe o seu e-mail e enviaremos um link para criar uma nova senha.',
-    en: 'Give your e-mail and we will send a link to choose a new password.',
+    en: 'Enter your e-mail and we will send a link to choose a new password.',
   },
   forgotWithoutEmail: {
     pt: 'Você entra com CPF? Peça um novo código de ativação à sua empresa.',

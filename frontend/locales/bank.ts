@@ -73,7 +73,7 @@ export const bankTexts = defineTexts('bank', {
   expiresOn: { pt: 'Vencimento', en: 'Expiry' },
   expiresOnHint: {
     pt: 'Em branco, vale o prazo definido nos parâmetros.',
-    en: 'Left empty, it follows the term set in Parameters.',
+    en: 'If left blank, it follows the term set in Parameters.',
   },
   reason: { pt: 'Motivo', en: 'Reason' },
   reasonHint: {

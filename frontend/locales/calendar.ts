@@ -3,7 +3,7 @@ import { defineTexts } from './texts';
 export const holidayTexts = defineTexts('holidays', {
   intro: {
     pt: 'Em feriado não há horas previstas, e todo trabalho vira crédito.',
-    en: 'A holiday expects no time, and all work on it is credit.',
+    en: 'No hours are expected on a holiday, so all work is credit.',
   },
   add: { pt: 'Novo feriado', en: 'New holiday' },
   empty: { pt: 'Nenhum feriado em {{year}}', en: 'No holidays in {{year}}' },
@@ -40,11 +40,11 @@ export const holidayTexts = defineTexts('holidays', {
 export const vacationTexts = defineTexts('vacations', {
   intro: {
     pt: 'Quem sai de férias, e quando. Só as aprovadas dispensam o trabalho.',
-    en: 'Who is away, and when. Only approved vacations free the days.',
+    en: 'Who is away, and when. Only approved vacations count as time off.',
   },
   add: { pt: 'Marcar férias', en: 'Book a vacation' },
   empty: { pt: 'Ninguém com férias marcadas', en: 'Nobody has a vacation booked' },
-  noneOver: { pt: 'Nenhum período de férias encerrado', en: 'No vacation is over yet' },
+  noneOver: { pt: 'Nenhum período de férias encerrado', en: 'No past vacations' },
   search: { pt: 'Buscar por colaborador', en: 'Search by employee' },
   coming: { pt: 'Atuais e futuras', en: 'Current and coming' },
   over: { pt: 'Encerradas', en: 'Over' },
@@ -67,6 +67,6 @@ export const vacationTexts = defineTexts('vacations', {
   deactivateTitle: { pt: 'Desativar estas férias?', en: 'Deactivate this vacation?' },
   deactivateText: {
     pt: 'Os dias voltam a seguir a escala da pessoa, inclusive os que já passaram.',
-    en: 'Its days go back to the person’s shift, also those that have already passed.',
+    en: 'Its days go back to the person’s shift, including those that have passed.',
   },
 });

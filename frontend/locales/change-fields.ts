@@ -59,7 +59,7 @@ export const changeFieldTexts = defineTexts('changeFields', {
   'field.closingDay': { pt: 'Dia do fechamento', en: 'Closing day' },
   'field.retentionMonths': {
     pt: 'Guarda de fotos e localizações',
-    en: 'Photos and positions kept for',
+    en: 'Photos and locations kept for',
   },
   'field.adjustment': { pt: 'Ajuste', en: 'Adjustment' },
   'field.opening': { pt: 'Saldo inicial', en: 'Opening balance' },
@@ -77,7 +77,7 @@ export const changeFieldTexts = defineTexts('changeFields', {
   'field.reducedNightHours': { pt: 'Hora noturna reduzida', en: 'Reduced night hour' },
   'field.latenessLosesRest': { pt: 'Atraso desconta o DSR', en: 'Lateness loses the weekly rest' },
   'field.erasedPhotos': { pt: 'Fotos apagadas', en: 'Photos erased' },
-  'field.erasedPositions': { pt: 'Localizações apagadas', en: 'Positions erased' },
+  'field.erasedPositions': { pt: 'Localizações apagadas', en: 'Locations erased' },
 
   'breakMode.fixed': { pt: 'Fixo', en: 'Fixed' },
   'breakMode.flexible': { pt: 'Flexível', en: 'Flexible' },

@@ -35,7 +35,7 @@ export const changeTexts = defineTexts('changeLog', {
   'subject.signature': { pt: 'Assinaturas', en: 'Signatures' },
   'subject.payroll_layout': { pt: 'Leiautes da folha', en: 'Payroll layouts' },
   'subject.payroll_codes': { pt: 'Códigos da folha', en: 'Payroll codes' },
-  'subject.evidence': { pt: 'Fotos e localizações', en: 'Photos and positions' },
+  'subject.evidence': { pt: 'Fotos e localizações', en: 'Photos and locations' },
 
   'action.created': { pt: 'cadastrou', en: 'added' },
   'action.changed': { pt: 'alterou', en: 'changed' },
@@ -73,7 +73,7 @@ export const changeTexts = defineTexts('changeLog', {
   'object.signature': { pt: 'uma assinatura', en: 'a signature' },
   'object.payroll_layout': { pt: 'o leiaute de folha', en: 'the payroll layout' },
   'object.payroll_codes': { pt: 'os códigos da folha', en: 'the payroll codes' },
-  'object.evidence': { pt: 'fotos e localizações antigas', en: 'old photos and positions' },
+  'object.evidence': { pt: 'fotos e localizações antigas', en: 'old photos and locations' },
 
   'deed.employee.created': { pt: 'cadastrou', en: 'added' },
   'deed.employee.invited': { pt: 'convidou', en: 'invited' },

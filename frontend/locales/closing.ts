@@ -45,7 +45,7 @@ export const closingTexts = defineTexts('closing', {
   outOfReachTitle: { pt: 'Estas pessoas mudaram de equipe', en: 'These people have changed teams' },
   outOfReach: {
     pt: 'O gestor atual delas ou um administrador pode vê-las.',
-    en: 'Their present manager or an admin can see them.',
+    en: 'Their current manager or an admin can see them.',
   },
 
   'view.teams': { pt: 'Equipes', en: 'Teams' },
@@ -107,11 +107,11 @@ export const closingTexts = defineTexts('closing', {
   closeAll: { pt: 'Fechar todas as equipes', en: 'Close all teams' },
   closeTitle: { pt: '{{month}}: fechar o período?', en: 'Close {{month}}?' },
   closeText_one: {
-    pt: 'As horas de {{count}} pessoa ficam congeladas, e ela é chamada a assinar. Só um administrador pode reabrir.',
+    pt: 'As horas de {{count}} pessoa ficam congeladas, e ela é convidada a assinar. Só um administrador pode reabrir.',
     en: 'The hours of {{count}} person are frozen, and they are asked to sign. Only an admin can reopen.',
   },
   closeText_other: {
-    pt: 'As horas de {{count}} pessoas ficam congeladas, e elas são chamadas a assinar. Só um administrador pode reabrir.',
+    pt: 'As horas de {{count}} pessoas ficam congeladas, e elas são convidadas a assinar. Só um administrador pode reabrir.',
     en: 'The hours of {{count}} people are frozen, and they are asked to sign. Only an admin can reopen.',
   },
   acknowledge: {

@@ -3,7 +3,7 @@ import { defineTexts } from './texts';
 export const companyTexts = defineTexts('company', {
   intro: {
     pt: 'Os dados deste CNPJ, as filiais e quem administra.',
-    en: 'This CNPJ’s details, the branches and who administers it.',
+    en: 'This company’s details, branches and admins.',
   },
   editDetails: { pt: 'Editar os dados da empresa', en: 'Edit the company’s details' },
   code: { pt: 'Código da empresa', en: 'Company code' },

@@ -38,14 +38,17 @@ export const dashboardTexts = defineTexts('dashboard', {
   warning: { pt: 'Dias fora dos limites legais', en: 'Days beyond legal limits' },
   unaccepted: { pt: 'Marcações a aceitar', en: 'Punches to accept' },
   off_site: { pt: 'Marcações fora do local', en: 'Off-site punches' },
-  mocked_position: { pt: 'Marcações com posição simulada', en: 'Punches with a mocked position' },
+  mocked_position: {
+    pt: 'Marcações com localização simulada',
+    en: 'Punches with a simulated location',
+  },
   terminals: { pt: 'Terminais sem contato', en: 'Silent terminals' },
   credit: { pt: 'Em crédito', en: 'In credit' },
   debt: { pt: 'Em débito', en: 'In debt' },
   expiring: { pt: 'A vencer', en: 'About to expire' },
   due: { pt: 'Vencido, a pagar', en: 'Due for payout' },
 
-  'about.everyone': { pt: 'Onde está cada pessoa agora', en: 'Where each person stands now' },
+  'about.everyone': { pt: 'A situação de cada pessoa agora', en: 'Where each person stands now' },
   'about.present': { pt: 'Marcaram a entrada e estão trabalhando', en: 'Punched in and working' },
   'about.on_break': {
     pt: 'Saíram e ainda devem voltar hoje',
@@ -54,7 +57,7 @@ export const dashboardTexts = defineTexts('dashboard', {
   'about.left': { pt: 'Encerraram a jornada', en: 'Have finished their workday' },
   'about.not_due': {
     pt: 'O horário de entrada ainda não chegou',
-    en: 'Their start time has not come yet',
+    en: 'Not due to start yet',
   },
   'about.absent': { pt: 'Já deviam ter marcado a entrada', en: 'Should have punched in by now' },
   'about.on_leave': {
@@ -104,7 +107,7 @@ export const dashboardTexts = defineTexts('dashboard', {
   },
   'about.due': {
     pt: 'Crédito que passou do prazo de compensação',
-    en: 'Credit that is past its time to be made up',
+    en: 'Credit that was not used in time',
   },
 
   'state.present': { pt: 'Presente', en: 'Present' },
@@ -124,12 +127,12 @@ export const dashboardTexts = defineTexts('dashboard', {
   nextExpiry: { pt: 'Próximo vencimento: {{date}}', en: 'Next expiry: {{date}}' },
 
   monitorIntro: {
-    pt: 'A última marcação de cada pessoa. A posição só é lida na hora de bater o ponto.',
-    en: 'Each person’s last punch. A position is read only at the moment of punching.',
+    pt: 'A última marcação de cada pessoa. A localização só é lida na hora de bater o ponto.',
+    en: 'Each person’s last punch. Location is read only at the moment of punching.',
   },
   neverPunched: { pt: 'Nenhuma marcação ainda', en: 'No punches yet' },
   noPositions: {
-    pt: 'Nenhuma destas marcações tem posição. As feitas em terminal não aparecem no mapa.',
-    en: 'None of these punches has a position. Those made at a terminal are not on the map.',
+    pt: 'Nenhuma destas marcações tem localização. As feitas em terminal não aparecem no mapa.',
+    en: 'None of these punches has a location. Those made at a terminal are not on the map.',
   },
 });

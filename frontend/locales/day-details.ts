@@ -83,19 +83,19 @@ export const dayDetailTexts = defineTexts('day-details', {
   },
   'verdict.within': {
     pt: 'A tolerância vale: nenhuma marcação variou mais de {{perMark}} min, e a soma, {{total}} min, não passa de {{perDay}}.',
-    en: 'Tolerance applies: no mark is more than {{perMark}} min off, and their sum, {{total}} min, is within {{perDay}}.',
+    en: 'Tolerance applies: no punch is more than {{perMark}} min off, and their sum, {{total}} min, is within {{perDay}}.',
   },
   'verdict.mark_too_far': {
     pt: 'A tolerância não vale, porque houve marcação a mais de {{perMark}} min do previsto. Nesse caso, todos os minutos do dia contam.',
-    en: 'Tolerance does not apply, because a mark is more than {{perMark}} min from its planned time. Every minute of the day then counts.',
+    en: 'Tolerance does not apply, because a punch is more than {{perMark}} min from its planned time. Every minute of the day then counts.',
   },
   'verdict.sum_too_far': {
     pt: 'A tolerância não vale, porque as diferenças somam {{total}} min e o limite do dia é {{perDay}}. Nesse caso, todos os minutos contam.',
-    en: 'Tolerance does not apply, because the distances add up to {{total}} min and the day’s limit is {{perDay}}. Every minute then counts.',
+    en: 'Tolerance does not apply, because the differences add up to {{total}} min and the day’s limit is {{perDay}}. Every minute then counts.',
   },
   'verdict.other_mark_count': {
     pt: 'A tolerância não vale, porque eram previstas {{due}} marcações e houve {{made}}. Nesse caso, todos os minutos contam.',
-    en: 'Tolerance does not apply, because {{due}} marks were planned and {{made}} were made. Every minute then counts.',
+    en: 'Tolerance does not apply, because {{due}} punches were planned and {{made}} were made. Every minute then counts.',
   },
   'verdict.nothing_expected': {
     pt: 'Sem horário a cumprir não há tolerância: todos os minutos contam.',

@@ -3,7 +3,7 @@ import { defineTexts } from './texts';
 export const employeeTexts = defineTexts('employees', {
   intro: {
     pt: 'Quem bate ponto na empresa.',
-    en: 'Who punches in the company.',
+    en: 'Everyone whose hours the company records.',
   },
   add: { pt: 'Novo colaborador', en: 'New employee' },
   empty: { pt: 'Nenhum colaborador ainda', en: 'No employees yet' },
@@ -19,7 +19,7 @@ export const employeeTexts = defineTexts('employees', {
   trackedFrom: { pt: 'Controlar a partir de', en: 'Track from' },
   trackedFromHint: {
     pt: 'Em branco, vale o dia do primeiro ponto.',
-    en: 'Left empty, it is the day of the first punch.',
+    en: 'If left blank, it is the day of the first punch.',
   },
   noShift: { pt: 'Sem escala', en: 'No shift' },
   shiftHint: {
@@ -39,21 +39,21 @@ export const employeeTexts = defineTexts('employees', {
     en: 'Punches, and sees only their own records.',
   },
   'role.manager': {
-    pt: 'Também acompanha e aprova as equipes que gere.',
+    pt: 'Também acompanha e aprova as equipes que lidera.',
     en: 'Also follows and approves the teams that they manage.',
   },
   'role.admin': { pt: 'Vê e configura a empresa toda.', en: 'Sees and sets up the whole company.' },
   'emailHint.none': {
     pt: 'Recebe o convite e os comprovantes. Sem e-mail, a pessoa entra com o CPF.',
-    en: 'It receives the invite and the receipts. Without one, they sign in with their CPF.',
+    en: 'The invite and receipts go here. Without one, they sign in with their CPF.',
   },
   'emailHint.cpf': {
     pt: 'Recebe os comprovantes. A pessoa continua entrando com o CPF.',
-    en: 'It receives the receipts. They go on signing in with their CPF.',
+    en: 'Receipts go here. They still sign in with their CPF.',
   },
   'emailHint.email': {
     pt: 'Alterá-lo aqui não muda o e-mail da conta, que recebe os comprovantes.',
-    en: 'Changing it here leaves the account’s own e-mail, which receives the receipts.',
+    en: 'This does not change their account’s e-mail, where receipts go.',
   },
   nextMove: {
     pt: 'Há uma mudança de equipe ou de escala marcada para {{date}}.',
@@ -102,7 +102,7 @@ export const employeeTexts = defineTexts('employees', {
   },
   'about.email': {
     pt: 'Se esquecer a senha, a própria pessoa a redefine na tela de entrada.',
-    en: 'If they forget their password, they reset it themself on the sign-in screen.',
+    en: 'If they forget their password, they can reset it on the sign-in screen.',
   },
   'next.invite': { pt: 'Enviar convite', en: 'Send the invite' },
   'next.invited': { pt: 'Reenviar convite', en: 'Send it again' },

@@ -68,7 +68,7 @@ export const kioskTexts = defineTexts('kiosk', {
   },
   not_saved: {
     pt: 'O aparelho não conseguiu gravar. Tente de novo e, se continuar, avise o seu gestor.',
-    en: 'The device could not store it. Try again and, if it goes on, tell your manager.',
+    en: 'The device could not store it. Try again and, if it keeps happening, tell your manager.',
   },
 
   synced: { pt: 'Sincronizado', en: 'Synced' },

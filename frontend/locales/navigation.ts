@@ -13,7 +13,7 @@ export const navigationTexts = defineTexts('navigation', {
   pending_other: { pt: '{{label}}, {{count}} pendentes', en: '{{label}}, {{count}} pending' },
   'group.personal': { pt: 'Meu ponto', en: 'My time' },
   'group.management': { pt: 'Gestão', en: 'Management' },
-  'group.monthEnd': { pt: 'Fim do mês', en: 'Month’s end' },
+  'group.monthEnd': { pt: 'Fim do mês', en: 'Month end' },
   'group.records': { pt: 'Cadastros', en: 'Records' },
   'group.company': { pt: 'Administração', en: 'Administration' },
 });

@@ -28,7 +28,7 @@ export const newRequestTexts = defineTexts('newRequest', {
   end: { pt: 'Fim', en: 'Until' },
   endHint: {
     pt: 'Em branco, vale até o fim da jornada.',
-    en: 'Left blank, it runs until the shift ends.',
+    en: 'If left blank, it runs until the shift ends.',
   },
   timeToAdd: { pt: 'Horário a incluir', en: 'Time to add' },
   nthTimeToAdd: { pt: 'Horário a incluir ({{number}}º)', en: 'Time to add ({{number}})' },

@@ -3,7 +3,7 @@ import { defineTexts } from './texts';
 export const parameterTexts = defineTexts('parameters', {
   intro: {
     pt: 'As regras de cálculo e de marcação que valem para toda a empresa.',
-    en: 'The rules for hours and punches that hold for the whole company.',
+    en: 'Company-wide rules for hours and punches.',
   },
   minutes: { pt: 'min', en: 'min' },
   months: { pt: 'meses', en: 'months' },
@@ -12,12 +12,12 @@ export const parameterTexts = defineTexts('parameters', {
   toleranceMin: { pt: 'Por marcação', en: 'Per punch' },
   'hint.toleranceMin': {
     pt: 'Quanto cada marcação pode se afastar do horário sem gerar saldo.',
-    en: 'How far each punch may be from its time and leave no balance.',
+    en: 'How early or late a punch may be without changing the balance.',
   },
   dailyToleranceMin: { pt: 'Por dia', en: 'Per day' },
   'hint.dailyToleranceMin': {
     pt: 'O máximo da soma do dia. Passando de um dos limites, todos os minutos contam.',
-    en: 'The most that a day’s may add up to. Past either limit, every minute counts.',
+    en: 'The limit on the day’s total. Past either limit, every minute counts.',
   },
   beyondTolerance: {
     pt: 'A CLT admite 5 min por marcação e 10 por dia. Confira se um acordo coletivo permite mais.',
@@ -55,20 +55,20 @@ export const parameterTexts = defineTexts('parameters', {
   keeping: { pt: 'Fechamento e guarda', en: 'Closing and retention' },
   closingDay: { pt: 'Dia do fechamento', en: 'Closing day' },
   'hint.closingDay': {
-    pt: 'Em branco, vale o mês civil. Com 20, março vai de 21/02 a 20/03.',
-    en: 'Left empty, periods are calendar months. With 20, March runs from 21/02 to 20/03.',
+    pt: 'Em branco, vale o mês civil. Com o dia 20, março vai de 21/02 a 20/03.',
+    en: 'If left blank, periods are calendar months. With 20, March runs from 21/02 to 20/03.',
   },
-  retentionMonths: { pt: 'Guardar fotos e posições por', en: 'Keep photos and positions for' },
+  retentionMonths: { pt: 'Guardar fotos e localizações por', en: 'Keep photos and locations for' },
   'hint.retentionMonths': {
     pt: 'Em branco, nada é apagado. As marcações ficam para sempre.',
-    en: 'Left empty, nothing is erased. The punches themselves are kept for good.',
+    en: 'If left blank, nothing is erased. The punches themselves are kept for good.',
   },
   erasure_one: {
-    pt: 'Fotos e posições com mais de 1 mês serão apagadas, sem como recuperar.',
-    en: 'Photos and positions over 1 month old will be erased, and cannot be recovered.',
+    pt: 'Fotos e localizações com mais de 1 mês serão apagadas, sem como recuperar.',
+    en: 'Photos and locations over 1 month old will be erased, and cannot be recovered.',
   },
   erasure_other: {
-    pt: 'Fotos e posições com mais de {{count}} meses serão apagadas, sem como recuperar.',
-    en: 'Photos and positions over {{count}} months old will be erased, and cannot be recovered.',
+    pt: 'Fotos e localizações com mais de {{count}} meses serão apagadas, sem como recuperar.',
+    en: 'Photos and locations over {{count}} months old will be erased, and cannot be recovered.',
   },
 });

@@ -21,7 +21,7 @@ export const profileTexts = defineTexts('profile', {
   ownData: { pt: 'Meus dados', en: 'My data' },
   ownDataHint: {
     pt: 'Uma cópia de tudo o que a empresa guarda sobre você: cadastro, marcações, fotos, locais e solicitações.',
-    en: 'A copy of all that the company holds about you: your record, punches, photos, positions and requests.',
+    en: 'A copy of all that the company holds about you: your record, punches, photos, locations and requests.',
   },
   downloadOwnData: { pt: 'Baixar meus dados', en: 'Download my data' },
   companyCode: { pt: 'Código da empresa: {{code}}', en: 'Company code: {{code}}' },

@@ -25,7 +25,7 @@ export const punchTexts = defineTexts('punch', {
   },
   noPosition: {
     pt: 'Não foi possível obter a localização. Confira se ela está ligada no aparelho.',
-    en: 'Your location could not be read. Check that it is turned on in the device.',
+    en: 'Your location could not be read. Check that location is switched on.',
   },
   notSaved: { pt: 'Nada foi registrado.', en: 'Nothing was saved.' },
   waitAMinute: {

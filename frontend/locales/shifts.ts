@@ -94,15 +94,15 @@ export const shiftTexts = defineTexts('shifts', {
   siteLat: { pt: 'Latitude', en: 'Latitude' },
   siteLng: { pt: 'Longitude', en: 'Longitude' },
   radiusM: { pt: 'Raio', en: 'Radius' },
-  usePosition: { pt: 'Usar a minha posição', en: 'Use my position' },
+  usePosition: { pt: 'Usar a minha localização', en: 'Use my location' },
   removeSite: { pt: 'Remover o local', en: 'Remove the site' },
   noPosition: {
-    pt: 'Não foi possível obter a sua posição. Permita o acesso à localização ou digite as coordenadas.',
-    en: 'Your position could not be read. Allow access to your location, or type the coordinates.',
+    pt: 'Não foi possível obter a sua localização. Permita o acesso a ela ou digite as coordenadas.',
+    en: 'Your location could not be read. Allow access to it, or type the coordinates.',
   },
   roughPosition: {
-    pt: 'Esta posição pode estar errada em até {{metres}} m. Confira as coordenadas antes de salvar.',
-    en: 'This position may be up to {{metres}} m out. Check the coordinates before saving.',
+    pt: 'Esta localização pode estar errada em até {{metres}} m. Confira as coordenadas antes de salvar.',
+    en: 'This location may be up to {{metres}} m out. Check the coordinates before saving.',
   },
 
   effective: { pt: 'Vigência', en: 'Taking effect' },

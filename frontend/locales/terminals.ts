@@ -21,11 +21,11 @@ export const terminalTexts = defineTexts('terminals', {
   adminPin: { pt: 'PIN do administrador', en: 'Admin PIN' },
   firstPinHint: {
     pt: 'De 4 a 8 dígitos, para abrir os ajustes no aparelho. Em branco, criamos um para você.',
-    en: '4 to 8 digits, to open the settings on the device. Left blank, one is made for you.',
+    en: '4 to 8 digits, to open the settings on the device. If left blank, one is made for you.',
   },
   newPinHint: {
     pt: 'Preencha só para trocar o atual. Vale assim que o aparelho se conectar.',
-    en: 'Fill in only to replace the present one. It applies once the device connects.',
+    en: 'Fill in only to replace the current one. It applies once the device connects.',
   },
   revoke: { pt: 'Revogar', en: 'Revoke' },
   revokeTitle: { pt: 'Revogar este terminal?', en: 'Revoke this terminal?' },

@@ -35,7 +35,7 @@ test('a day whose marks are within tolerance has no balance, and says why', asyn
 
   await page.getByRole('row', { name: /Fri, 2 Apr/ }).click();
   await expect(page.getByRole('region', { name: 'Why this balance?' })).toContainText(
-    'Tolerance applies: no mark is more than 5 min off, and their sum, 7 min, is within 10.',
+    'Tolerance applies: no punch is more than 5 min off, and their sum, 7 min, is within 10.',
   );
 });
 
