@@ -1,12 +1,22 @@
-import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-navigation/drawer';
-import { CommonActions, getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import {
+  createDrawerNavigator,
+  useDrawerStatus,
+  type DrawerContentComponentProps,
+} from '@react-navigation/drawer';
+import {
+  CommonActions,
+  getFocusedRouteNameFromRoute,
+  useIsFocused,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenBoundary } from '../components/layouts/ScreenBoundary';
 import { AccessDenied } from '../components/layouts/States';
 import { DrawerMenu } from '../components/navigation/DrawerMenu';
 import { Header } from '../components/navigation/Header';
+import { Landmark } from '../components/navigation/Landmark';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useLayout } from '../hooks/useLayout';
 import { useMember } from '../hooks/useMember';
@@ -23,6 +33,15 @@ const Drawer = createDrawerNavigator();
 const Stack = createNativeStackNavigator();
 
 const DRAWER_WIDTH = 264;
+
+function Main({ children }: { children: ReactNode }) {
+  const menuIsClosed = useDrawerStatus() === 'closed';
+  return (
+    <Landmark role="main" arrived={useIsFocused() && menuIsClosed}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </Landmark>
+  );
+}
 
 function Pages() {
   const titleOf = useTexts(screenTitles);
@@ -47,7 +66,7 @@ function Pages() {
           }}
           layout={({ children }) => (
             <ParentScreenContext value={parent ?? 'Home'}>
-              <ScreenBoundary>{children}</ScreenBoundary>
+              <Main>{children}</Main>
             </ParentScreenContext>
           )}
         />

@@ -20,6 +20,7 @@ import { Icon, type Glyph } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { CountBadge } from './CountBadge';
+import { Landmark } from './Landmark';
 import { useDebounced } from '../../hooks/useDebounced';
 
 export interface MenuGroup {
@@ -137,26 +138,23 @@ export function DrawerMenu({ groups, ...props }: Props & { groups: MenuGroup[] }
   // Once it has slid away, keyboards and screen readers must not wander through it.
   if (!wide && !open && !wasOpen) return null;
   return (
-    <SafeAreaView
-      role="navigation"
-      aria-label={t('menu')}
-      edges={['top', 'bottom', 'left']}
-      style={{ flex: 1 }}
-    >
-      <View style={{ height: HEADER_HEIGHT, justifyContent: 'center', paddingHorizontal: 22 }}>
-        <Wordmark size={36} color={colors.onBrand} />
-      </View>
-      <ScrollView contentContainerStyle={{ paddingHorizontal: 12, paddingTop: 4 }}>
-        {groups.map((group, index) => (
-          <Group key={group.id ?? 'top'} opensAtHome={index === 1} {...group} {...props} />
-        ))}
-      </ScrollView>
-      <MenuRow
-        label={t('signOut')}
-        icon={logout}
-        onPress={signOut}
-        style={{ margin: 12, backgroundColor: colors.brandAlert }}
-      />
-    </SafeAreaView>
+    <Landmark role="navigation" label={t('menu')} arrived={open}>
+      <SafeAreaView edges={['top', 'bottom', 'left']} style={{ flex: 1 }}>
+        <View style={{ height: HEADER_HEIGHT, justifyContent: 'center', paddingHorizontal: 22 }}>
+          <Wordmark size={36} color={colors.onBrand} />
+        </View>
+        <ScrollView contentContainerStyle={{ paddingHorizontal: 12, paddingTop: 4 }}>
+          {groups.map((group, index) => (
+            <Group key={group.id ?? 'top'} opensAtHome={index === 1} {...group} {...props} />
+          ))}
+        </ScrollView>
+        <MenuRow
+          label={t('signOut')}
+          icon={logout}
+          onPress={signOut}
+          style={{ margin: 12, backgroundColor: colors.brandAlert }}
+        />
+      </SafeAreaView>
+    </Landmark>
   );
 }
