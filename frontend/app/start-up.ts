@@ -1,7 +1,6 @@
-import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
-import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
 import { loadAsync as loadFonts } from 'expo-font';
 import { Platform } from 'react-native';
+import { Nunito_400Regular, Nunito_700Bold } from '../constants/font-files';
 import { i18n } from '../locales/texts';
 import { refetchOnReconnect } from '../services/api/query-client';
 import { finishSignOut } from '../services/api/session-keeper';

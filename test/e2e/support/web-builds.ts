@@ -1,7 +1,8 @@
 import { execSync } from 'node:child_process';
+import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { exportedWebApp } from '@prumo/backend/http/web-app';
-import { bundledWebApp } from '@prumo/dev/server/metro';
+import { bundledWebApp, runExpo } from '@prumo/dev/server/metro';
 
 const pathOf = (folder) => fileURLToPath(new URL(`../../../${folder}`, import.meta.url));
 
@@ -13,12 +14,9 @@ const { WEB_APP_URL } = process.env;
 export const webAppOf = (entry) =>
   WEB_APP_URL ? bundledWebApp(WEB_APP_URL) : exportedWebApp(pathOf(`${workspaces[entry]}/dist`));
 
-export default function buildWebApps() {
+export default async function buildWebApps() {
   if (WEB_APP_URL) return;
-  for (const workspace of Object.values(workspaces)) {
-    execSync('npm run build', {
-      cwd: pathOf(workspace),
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    });
-  }
+  execSync('npm run build', { cwd: pathOf(workspaces.release) });
+  const [exitCode] = await once(runExpo('dev', 'export', '--platform', 'web'), 'exit');
+  if (exitCode !== 0) throw new Error('The dev entry did not build');
 }
