@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { PASSWORD } from '../../support/company';
 import { startServer } from '../../support/server';
+import { watchForFaults } from './faults';
 import { webAppOf } from './web-builds';
 
 export { expect };
@@ -16,11 +17,10 @@ export const test = base.extend({
     await server.stop();
   },
   baseURL: ({ server }, use) => use(server.origin),
-  async page({ page }, use) {
-    const crashes = [];
-    page.on('pageerror', (error) => crashes.push(error.message));
-    await use(page);
-    expect(crashes).toEqual([]);
+  async context({ context, server }, use) {
+    const faults = await watchForFaults(context, server.origin);
+    await use(context);
+    expect(faults).toEqual([]);
   },
 });
 
