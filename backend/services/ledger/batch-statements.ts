@@ -40,7 +40,8 @@ export interface PunchFacts {
 export const lookUpFacts = prepared<PunchFacts>(
   'look-up-punch-facts',
   sql`select arrival.index,
-      exists (select from ${punches} where ${punches.id} = arrival.id) as known,
+      -- Without the offset, PostgreSQL may hash every id of a young ledger.
+      exists (select from ${punches} where ${punches.id} = arrival.id offset 0) as known,
       exists (select from ${punches}
         where ${isNeighbourOf(employees.id, sql`arrival.at`)}) as "hasNeighbour",
       exists (select from ${files} where ${isUploadOf('photo', {
