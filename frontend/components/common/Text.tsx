@@ -13,6 +13,9 @@ type Props = ComponentProps<typeof PaperText> & {
   fill?: boolean;
 };
 
+/** In a browser, a word longer than the line would otherwise push its box off the page. */
+const wrapping = { flexShrink: 1, minWidth: 0, maxWidth: '100%' } as const;
+
 export function Text({ tone, color, bold, center, fill, style, ...props }: Props) {
   const { tones, colors } = useAppTheme();
   return (
@@ -20,7 +23,8 @@ export function Text({ tone, color, bold, center, fill, style, ...props }: Props
       variant="bodyMedium"
       {...props}
       style={[
-        { color: color ?? (tone ? tones[tone].color : colors.onSurface), flexShrink: 1 },
+        { color: color ?? (tone ? tones[tone].color : colors.onSurface) },
+        wrapping,
         bold && { fontFamily: fontFamilies.bold },
         center && { textAlign: 'center' },
         fill && { flex: 1 },
