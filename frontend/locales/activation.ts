@@ -12,7 +12,7 @@ export const activationTexts = defineTexts('activation', {
   },
   submit: { pt: 'Ativar e entrar', en: 'Activate and sign in' },
   handOver: {
-    pt: 'Entregue estes códigos só à própria pessoa. Na tela de entrada, ela escolhe CPF e depois “Tenho um código de ativação”.',
+    pt: 'Entregue estes códigos só à própria pessoa. Na tela de login, ela escolhe CPF e depois “Tenho um código de ativação”.',
     en: 'Give these codes only to the employee. On the sign-in screen they choose CPF, then “I have an activation code”.',
   },
   shownOnce: {

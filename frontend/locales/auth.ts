@@ -3,8 +3,8 @@ import { defineTexts } from './texts';
 export const authTexts = defineTexts('auth', {
   headline: { pt: 'Cada minuto no lugar certo', en: 'Every minute accounted for' },
   tagline: {
-    pt: 'Ponto, jornada e fechamento do mês, com ou sem internet.',
-    en: 'Punches, hours and the month’s closing, online or not.',
+    pt: 'Ponto, jornada e fechamento do mês, com\u00a0ou\u00a0sem\u00a0internet.',
+    en: 'Punches, hours and the month’s closing, online\u00a0or\u00a0not.',
   },
   name: { pt: 'Seu nome', en: 'Your name' },
   email: { pt: 'E-mail', en: 'E-mail' },
@@ -28,7 +28,7 @@ export const authTexts = defineTexts('auth', {
     pt: 'Para quem vai administrar o ponto da empresa. Colaboradores entram por convite.',
     en: 'For whoever will run the company’s time clock. Employees join by invite.',
   },
-  backToSignIn: { pt: 'Voltar para a entrada', en: 'Back to sign-in' },
+  backToSignIn: { pt: 'Voltar para o login', en: 'Back to sign-in' },
   forgotIntro: {
     pt: 'Informe o seu e-mail e enviaremos um link para criar uma nova senha.',
     en: 'Enter your e-mail and we will send a link to choose a new password.',

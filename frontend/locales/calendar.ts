@@ -18,7 +18,7 @@ export const holidayTexts = defineTexts('holidays', {
   national: { pt: 'Nacional', en: 'National' },
   local: { pt: 'Local', en: 'Local' },
 
-  fill: { pt: 'Incluir os nacionais', en: 'Add the national ones' },
+  fill: { pt: 'Incluir os nacionais', en: 'Add national holidays' },
   fillTitle: { pt: 'Feriados nacionais de {{year}}', en: 'National holidays of {{year}}' },
   fillText: {
     pt: 'Entram os que ainda faltam, com a Sexta-feira Santa. Marque os pontos facultativos em que a sua empresa também para.',
@@ -46,8 +46,8 @@ export const vacationTexts = defineTexts('vacations', {
   empty: { pt: 'Ninguém com férias marcadas', en: 'Nobody has a vacation booked' },
   noneOver: { pt: 'Nenhum período de férias encerrado', en: 'No past vacations' },
   search: { pt: 'Buscar por colaborador', en: 'Search by employee' },
-  coming: { pt: 'Atuais e futuras', en: 'Current and coming' },
-  over: { pt: 'Encerradas', en: 'Over' },
+  coming: { pt: 'Atuais e futuras', en: 'Current and upcoming' },
+  over: { pt: 'Encerradas', en: 'Past' },
   underWay: { pt: 'Em curso', en: 'Under way' },
   range: { pt: '{{start}} a {{end}}', en: '{{start}} to {{end}}' },
   days_one: { pt: '1 dia', en: '1 day' },

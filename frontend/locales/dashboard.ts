@@ -20,6 +20,7 @@ export const dashboardTexts = defineTexts('dashboard', {
   people_one: { pt: '1 pessoa', en: '1 person' },
   people_other: { pt: '{{count}} pessoas', en: '{{count}} people' },
   nobody: { pt: 'Nada nesta lista agora', en: 'Nothing in this list right now' },
+  nobodyToMonitor: { pt: 'Tente outra equipe ou outra busca.', en: 'Try another team or search.' },
   searchPeople: { pt: 'Buscar por nome ou matrícula', en: 'Search by name or registration' },
 
   everyone: { pt: 'Toda a equipe', en: 'The whole team' },
@@ -44,7 +45,7 @@ export const dashboardTexts = defineTexts('dashboard', {
   },
   terminals: { pt: 'Terminais sem contato', en: 'Silent terminals' },
   credit: { pt: 'Em crédito', en: 'In credit' },
-  debt: { pt: 'Em débito', en: 'In debt' },
+  debt: { pt: 'Em débito', en: 'Owing hours' },
   expiring: { pt: 'A vencer', en: 'About to expire' },
   due: { pt: 'Vencido, a pagar', en: 'Due for payout' },
 

@@ -7,8 +7,8 @@ export const importTexts = defineTexts('employee-import', {
   },
   sheetOf: { pt: 'Colaboradores de {{company}}', en: 'Employees of {{company}}' },
   limits: {
-    pt: 'Excel (.xlsx) ou CSV, até 20.000 linhas e 10 MB',
-    en: 'Excel (.xlsx) or CSV, up to 20,000 rows and 10 MB',
+    pt: 'Excel (.xlsx) ou CSV, até 20.000 linhas e 10\u00a0MB',
+    en: 'Excel (.xlsx) or CSV, up to 20,000 rows and 10\u00a0MB',
   },
   pick: { pt: 'Escolher arquivo', en: 'Choose a file' },
   pickAnother: { pt: 'Outro arquivo', en: 'Another file' },

@@ -101,7 +101,7 @@ export const employeeTexts = defineTexts('employees', {
     en: 'Forgotten password? A new activation code resets it.',
   },
   'about.email': {
-    pt: 'Se esquecer a senha, a própria pessoa a redefine na tela de entrada.',
+    pt: 'Se esquecer a senha, a própria pessoa a redefine na tela de login.',
     en: 'If they forget their password, they can reset it on the sign-in screen.',
   },
   'next.invite': { pt: 'Enviar convite', en: 'Send the invite' },

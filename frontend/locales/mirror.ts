@@ -21,8 +21,8 @@ export const mirrorTexts = defineTexts('mirror', {
   },
   notEmployee: { pt: 'Você não bate ponto nesta empresa', en: 'You do not punch at this company' },
   notEmployeeHint: {
-    pt: 'Para ter registros, cadastre-se como colaborador.',
-    en: 'To have records, add yourself as an employee.',
+    pt: 'Para bater ponto e ter registros, cadastre-se como colaborador.',
+    en: 'To punch and have records, add yourself as an employee.',
   },
   download: { pt: 'Baixar PDF', en: 'Download PDF' },
   period: { pt: '{{from}} a {{to}}', en: '{{from}} to {{to}}' },

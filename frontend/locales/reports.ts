@@ -26,7 +26,7 @@ export const reportTexts = defineTexts('reports', {
   provisional: { pt: 'Provisório', en: 'Provisional' },
   final: { pt: 'Mês fechado', en: 'Month closed' },
   leftOn: { pt: 'saída em {{date}}', en: 'last day {{date}}' },
-  nobody: { pt: 'Ninguém neste mês', en: 'Nobody in this month' },
+  nobody: { pt: 'Nada a mostrar neste mês', en: 'Nothing to show for this month' },
   nobodyHint: {
     pt: 'Escolha outro mês ou outra equipe. Só aparece quem tinha vínculo no período.',
     en: 'Choose another month or team. Only people employed during it are listed.',

@@ -55,7 +55,7 @@ test('one action fills the year’s holidays, and a local one is added beside th
   server,
 }) => {
   await signIn(page, (await foundCompany(server)).adminEmail, '/holidays?year=2027');
-  await button(page, 'Add the national ones').click();
+  await button(page, 'Add national holidays').click();
   await page.getByRole('checkbox', { name: 'Carnival Tuesday' }).click();
   await button(page, 'Add').click();
   await expect(shown(page, '11 holidays added.')).toBeVisible();

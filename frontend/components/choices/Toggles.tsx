@@ -2,26 +2,55 @@ import boxBlank from '@iconify-icons/mdi/checkbox-blank-outline';
 import boxMarked from '@iconify-icons/mdi/checkbox-marked';
 import radioBlank from '@iconify-icons/mdi/radiobox-blank';
 import radioMarked from '@iconify-icons/mdi/radiobox-marked';
-import switchOn from '@iconify-icons/mdi/toggle-switch';
-import switchOff from '@iconify-icons/mdi/toggle-switch-off-outline';
+import { View } from 'react-native';
 import { radii, TOUCH_TARGET } from '../../constants/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { InputFrame, type InputProps } from '../inputs/InputFrame';
-import { Stack } from '../layouts/Stack';
+import { Row, Stack } from '../layouts/Stack';
 
 const marks = {
-  checkbox: { on: boxMarked, off: boxBlank, size: 24 },
-  radio: { on: radioMarked, off: radioBlank, size: 24 },
-  switch: { on: switchOn, off: switchOff, size: 48 },
+  checkbox: { on: boxMarked, off: boxBlank },
+  radio: { on: radioMarked, off: radioBlank },
 };
 
-type Kind = keyof typeof marks;
+type Kind = keyof typeof marks | 'switch';
+
+/** Material's switch: its thumb grows as it moves over. */
+function SwitchMark({ checked }: { checked: boolean }) {
+  const { colors } = useAppTheme();
+  const thumb = checked ? 24 : 16;
+  return (
+    <Row
+      justify={checked ? 'flex-end' : 'flex-start'}
+      style={{
+        width: 52,
+        height: 32,
+        paddingHorizontal: checked ? 2 : 6,
+        borderWidth: 2,
+        borderRadius: radii.pill,
+        borderColor: checked ? colors.primary : colors.outline,
+        backgroundColor: checked ? colors.primary : colors.surfaceVariant,
+      }}
+    >
+      <View
+        style={{
+          width: thumb,
+          height: thumb,
+          borderRadius: radii.pill,
+          backgroundColor: checked ? colors.onPrimary : colors.outline,
+        }}
+      />
+    </Row>
+  );
+}
 
 export function ToggleMark({ kind, checked }: { kind: Kind; checked: boolean }) {
-  const { on, off, size } = marks[kind];
-  return <Icon icon={checked ? on : off} size={size} tone={checked ? 'primary' : 'neutral'} />;
+  if (kind === 'switch') return <SwitchMark checked={checked} />;
+  const { on, off } = marks[kind];
+  return <Icon icon={checked ? on : off} tone={checked ? 'primary' : 'neutral'} />;
 }
 
 type Props = InputProps<boolean> & {

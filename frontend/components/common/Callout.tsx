@@ -46,7 +46,11 @@ export function Callout({ text, title, tone = 'primary', icon = icons[tone], chi
           </Text>
         ) : null}
         <Text>{text}</Text>
-        {children ? <Row wrap>{children}</Row> : null}
+        {children ? (
+          <Row wrap style={{ paddingTop: 4 }}>
+            {children}
+          </Row>
+        ) : null}
       </Stack>
     </Row>
   );

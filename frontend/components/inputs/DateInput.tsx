@@ -1,14 +1,13 @@
 import calendar from '@iconify-icons/mdi/calendar-outline';
+import * as field from '@prumo/core/contracts/fields';
 import { dayFirst } from '@prumo/core/time/calendar';
 import { useState } from 'react';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
 import { IconButton } from '../common/Button';
-import { onDemand } from '../layouts/onDemand';
 import { Dialog } from '../modals/Dialog';
+import { MonthCalendar } from './MonthCalendar';
 import { TextInput, type TextInputProps } from './TextInput';
-
-const MonthCalendar = onDemand(() => import('./MonthCalendar'), 'MonthCalendar');
 
 const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
 
@@ -35,9 +34,9 @@ export function DateInput({ value, onChange, ...props }: TextInputProps) {
         }
       />
       {picking && (
-        <Dialog bare title={props.label} maxWidth={400} onClose={() => setPicking(false)}>
+        <Dialog bare title={props.label} maxWidth={360} onClose={() => setPicking(false)}>
           <MonthCalendar
-            date={date}
+            date={field.distantDate.safeParse(date).data}
             onPick={(picked) => {
               onChange(picked);
               setPicking(false);

@@ -1,55 +1,98 @@
-import chevronDown from '@iconify-icons/mdi/chevron-down';
-import chevronLeft from '@iconify-icons/mdi/chevron-left';
-import chevronRight from '@iconify-icons/mdi/chevron-right';
-import chevronUp from '@iconify-icons/mdi/chevron-up';
+import { calendarMonth, datesIn, monthOf, weekdayOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
-import { formatISO } from 'date-fns/formatISO';
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
-import { View } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
-import { Calendar, enGB, pt, registerTranslation } from 'react-native-paper-dates';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { GUTTER, radii, TOUCH_TARGET } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { usePreferences } from '../../stores/preferences';
-import { Icon, type Glyph } from '../common/Icon';
+import { useFormat } from '../../hooks/useFormat';
+import { useTodayDate } from '../../hooks/useTodayDate';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { Row } from '../layouts/Stack';
+import { MonthPicker } from './MonthPicker';
 
-registerTranslation('pt', pt);
-registerTranslation('en', enGB);
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
-const arrows: Record<string, Glyph> = {
-  'chevron-left': chevronLeft,
-  'chevron-right': chevronRight,
-  'menu-up': chevronUp,
-};
+const columns = (count: number) => ({ width: `${(count * 99.99) / WEEKDAYS.length}%` }) as const;
 
-/** The calendar asks Paper for its icons by name, and we ship no icon font. */
-const settings = {
-  icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
-    <Icon icon={arrows[name] ?? chevronDown} size={size} color={color} />
-  ),
-};
+/** Seven columns leave no room for more. */
+const LARGEST_TEXT = 1.5;
 
-interface Props {
-  date: LocalDate | undefined;
+interface DayProps {
+  date: LocalDate;
+  chosen: boolean;
+  isToday: boolean;
   onPick: (date: LocalDate) => void;
 }
 
-export function MonthCalendar({ date, onPick }: Props) {
-  const chosen = parseISO(date ?? '');
+function Day({ date, chosen, isToday, onPick }: DayProps) {
+  const { colors } = useAppTheme();
   return (
-    <View style={{ height: 400, flexShrink: 1 }}>
-      <PaperProvider theme={useAppTheme()} settings={settings}>
-        <Calendar
-          mode="single"
-          locale={usePreferences((preferences) => preferences.language)}
-          startYear={1940}
-          endYear={2099}
-          date={isValid(chosen) ? chosen : undefined}
-          onChange={(picked) =>
-            picked.date && onPick(formatISO(picked.date, { representation: 'date' }))
-          }
-        />
-      </PaperProvider>
-    </View>
+    <Touchable
+      role="radio"
+      aria-label={useFormat().longDate(date)}
+      aria-checked={chosen}
+      onPress={() => onPick(date)}
+      style={[
+        columns(1),
+        { minHeight: TOUCH_TARGET, justifyContent: 'center', borderRadius: radii.pill },
+        isToday && { borderWidth: 2, borderColor: colors.primary },
+        chosen && { backgroundColor: colors.primary },
+      ]}
+    >
+      <Text
+        variant="bodyLarge"
+        center
+        bold={chosen || isToday}
+        color={chosen ? colors.onPrimary : undefined}
+        maxFontSizeMultiplier={LARGEST_TEXT}
+      >
+        {Number(date.slice(-2))}
+      </Text>
+    </Touchable>
+  );
+}
+
+type Props = Pick<DayProps, 'onPick'> & { date: LocalDate | undefined };
+
+/** Unlike Paper's calendar, it has 48 dp targets, names each day in full and knows the company's today. */
+export function MonthCalendar({ date, onPick }: Props) {
+  const format = useFormat();
+  const today = useTodayDate();
+  const [month, setMonth] = useState(monthOf(date ?? today));
+  const days = calendarMonth(month);
+  return (
+    <ScrollView contentContainerStyle={{ gap: 8, paddingTop: 4 }}>
+      <View style={{ paddingHorizontal: GUTTER, paddingBottom: 4 }}>
+        <MonthPicker value={month} onChange={setMonth} />
+      </View>
+      <Row aria-hidden gap={0}>
+        {WEEKDAYS.map((weekday) => (
+          <Text
+            key={weekday}
+            variant="labelMedium"
+            tone="neutral"
+            center
+            fill
+            maxFontSizeMultiplier={LARGEST_TEXT}
+          >
+            {format.shortWeekday(weekday)}
+          </Text>
+        ))}
+      </Row>
+      {/* Room for six weeks, so that the arrows stay under the finger from month to month. */}
+      <Row
+        role="radiogroup"
+        aria-label={format.month(month)}
+        wrap
+        gap={0}
+        style={{ minHeight: 6 * TOUCH_TARGET }}
+      >
+        <View style={columns(weekdayOf(days.from))} />
+        {datesIn(days).map((day) => (
+          <Day key={day} date={day} chosen={day === date} isToday={day === today} onPick={onPick} />
+        ))}
+      </Row>
+    </ScrollView>
   );
 }

@@ -6,19 +6,16 @@ import { useMember } from '../../../hooks/useMember';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { closingTexts } from '../../../locales/closing';
-import { commonTexts } from '../../../locales/common';
 import { FilterChip } from '../../choices/FilterChip';
-import { RecordSelect } from '../../choices/RecordSelect';
 import { Text } from '../../common/Text';
-import { MonthPicker } from '../../inputs/MonthPicker';
 import { PageHead } from '../../layouts/Page';
 import { Row, Stack } from '../../layouts/Stack';
+import { MonthAndTeam } from '../../reports/MonthAndTeam';
 import { ClosingList } from './ClosingList';
 import { ClosingSummary } from './ClosingSummary';
 
 export function ClosingScreen() {
   const t = useTexts(closingTexts);
-  const common = useTexts(commonTexts);
   const format = useFormat();
   const screens = useScreens();
   const { currentMonth } = useMember();
@@ -35,22 +32,7 @@ export function ClosingScreen() {
   const header = (
     <>
       <PageHead intro={t('intro')} />
-      <Row wrap justify="space-between">
-        <MonthPicker
-          value={scope.month}
-          latest={currentMonth}
-          onChange={(month) => screens.setParams({ month, view: undefined })}
-        />
-        <RecordSelect
-          chip
-          withInactive
-          kind="team"
-          label={common('team')}
-          noneLabel={common('allTeams')}
-          value={scope.teamId}
-          onChange={(id) => screens.setParams({ teamId: id || undefined })}
-        />
-      </Row>
+      <MonthAndTeam {...scope} />
       {closing && first && <ClosingSummary closing={closing} first={first} />}
       {closing && view && (
         <Stack gap={4}>

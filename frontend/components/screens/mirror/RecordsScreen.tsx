@@ -1,13 +1,13 @@
-import { screenIcons } from '../../../constants/screen-icons';
 import { useMirror } from '../../../hooks/hours/useMirror';
 import { useMember } from '../../../hooks/useMember';
 import { useTexts } from '../../../hooks/useTexts';
 import { mirrorTexts } from '../../../locales/mirror';
 import { DayRow } from '../../hours/DayRow';
+import { NotAnEmployee } from '../../hours/NotAnEmployee';
 import { MonthPicker } from '../../inputs/MonthPicker';
 import { Page } from '../../layouts/Page';
 import { Stack } from '../../layouts/Stack';
-import { EmptyState, GoHomeButton, Loaded } from '../../layouts/States';
+import { Loaded } from '../../layouts/States';
 import { IncompleteDays, NoRecords, recordedDays, type MonthProps } from './MonthParts';
 
 function DaysSoFar({ mirror, onOpenDay }: MonthProps) {
@@ -43,12 +43,6 @@ function OwnRecords({ employeeId }: { employeeId: string }) {
 }
 
 export function RecordsScreen() {
-  const t = useTexts(mirrorTexts);
   const { employeeId } = useMember();
-  if (employeeId) return <OwnRecords employeeId={employeeId} />;
-  return (
-    <EmptyState icon={screenIcons.Records} title={t('notEmployee')} text={t('notEmployeeHint')}>
-      <GoHomeButton />
-    </EmptyState>
-  );
+  return employeeId ? <OwnRecords employeeId={employeeId} /> : <NotAnEmployee />;
 }

@@ -88,7 +88,13 @@ export function MonitorScreen() {
           list={list}
           keyOf={({ employeeId }) => employeeId}
           renderItem={(person) => <PersonCard person={person} onOpen={setOpenId} />}
-          empty={<EmptyState icon={screenIcons.Monitor} title={t('nobody')} />}
+          empty={
+            <EmptyState
+              icon={screenIcons.Monitor}
+              title={t('nobody')}
+              text={t('nobodyToMonitor')}
+            />
+          }
           header={
             <>
               <PageHead intro={t('monitorIntro')} actions={<TeamFilter />} />

@@ -38,12 +38,14 @@ function ItemCode({ form, item }: Props & { item: PayItem }) {
   const name = payItemNames[item][usePreferences((preferences) => preferences.language)];
   return (
     <Row gap={0} align="flex-start">
-      <CheckboxField
-        labelHidden
-        form={form}
-        name={`items.${item}.sent`}
-        label={t('send', { item: name })}
-      />
+      <Stack style={{ paddingTop: 7 }}>
+        <CheckboxField
+          labelHidden
+          form={form}
+          name={`items.${item}.sent`}
+          label={t('send', { item: name })}
+        />
+      </Stack>
       <Stack fill>
         <TextField form={form} name={`items.${item}.code`} label={name} autoCorrect={false} />
       </Stack>

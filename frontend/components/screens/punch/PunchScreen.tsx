@@ -1,14 +1,12 @@
-import accountOff from '@iconify-icons/mdi/account-off-outline';
-import { Refusal } from '@prumo/core/contracts/refusal';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { useIsFocused } from '@react-navigation/native';
 import { usePunchPermissions } from '../../../hooks/punch/usePunchPermissions';
 import { useToday } from '../../../hooks/punch/useToday';
 import { useMember } from '../../../hooks/useMember';
 import { useNow } from '../../../hooks/useNow';
-import { explainError } from '../../../services/api/explain-error';
 import { circumstancesAt } from '../../../services/punching/own-day';
-import { EmptyState, GoHomeButton, Loading } from '../../layouts/States';
+import { NotAnEmployee } from '../../hours/NotAnEmployee';
+import { Loading } from '../../layouts/States';
 import { PermissionNeeded } from './PermissionNeeded';
 import { PrivacyNotice } from './PrivacyNotice';
 import { PunchPanel } from './PunchPanel';
@@ -32,10 +30,5 @@ function EmployeePunch() {
 }
 
 export function PunchScreen() {
-  if (useMember().employeeId) return <EmployeePunch />;
-  return (
-    <EmptyState icon={accountOff} title={explainError(new Refusal('not_an_employee'))}>
-      <GoHomeButton />
-    </EmptyState>
-  );
+  return useMember().employeeId ? <EmployeePunch /> : <NotAnEmployee />;
 }
