@@ -1,0 +1,70 @@
+// These run in the browser, so each stands alone.
+
+/** Enlarges the text and nothing else, as a phone's setting does. A scale of 1 puts it back. */
+export function scaleText(scale) {
+  for (const animation of document.getAnimations()) if (animation.id === 'text') animation.cancel();
+  if (scale === 1) return;
+  const sizes = [...document.querySelectorAll('[dir], [dir] > span, input, textarea')]
+    .filter((element) => !element.closest('[aria-hidden=true]'))
+    .map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      const scaled = (size) => (size === 'normal' ? size : `${parseFloat(size) * scale}px`);
+      return [element, { fontSize: scaled(fontSize), lineHeight: scaled(lineHeight) }];
+    });
+  // A finished animation overrides a style without touching what React wrote.
+  for (const [element, size] of sizes) element.animate(size, { id: 'text', fill: 'forwards' });
+}
+
+/** Each piece of text in view, and whether a box around it, or the window, cuts it off. */
+export function readTexts() {
+  const root = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
+  const SLACK = 2;
+
+  function isCut(node) {
+    const range = document.createRange();
+    range.selectNodeContents(node);
+    const ink = range.getBoundingClientRect();
+    // A line's box is taller than its letters, and may end in a space that hangs out.
+    const spare = parseFloat(getComputedStyle(node.parentElement).fontSize) * 0.3 + SLACK;
+    const scrolls = { x: false, y: false };
+    for (let box = node.parentElement; box; box = box.parentElement) {
+      const { overflowX, overflowY, borderLeftWidth, display } = getComputedStyle(box);
+      if (display === 'contents') continue;
+      const edge = box.getBoundingClientRect();
+      scrolls.x ||= /auto|scroll/.test(overflowX);
+      scrolls.y ||= /auto|scroll/.test(overflowY);
+      const bounds = overflowX === 'hidden' || borderLeftWidth !== '0px' || box === root;
+      const pastSide = ink.left < edge.left - spare || ink.right > edge.right + spare;
+      const pastEnd = ink.top < edge.top - spare || ink.bottom > edge.bottom + spare;
+      if (bounds && !scrolls.x && pastSide) return true;
+      if (overflowY === 'hidden' && !scrolls.y && pastEnd) return true;
+      if (box === root) break;
+    }
+    return false;
+  }
+
+  const texts = [];
+  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+  for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+    const holder = node.parentElement;
+    if (!node.data.trim() || !holder.checkVisibility({ opacityProperty: true })) continue;
+    // A top bar shortens the names of the company and the terminal on purpose.
+    const shortened =
+      holder.closest('[role=banner], :has(> h1)') &&
+      getComputedStyle(holder).textOverflow === 'ellipsis';
+    texts.push({ text: node.data, cut: !shortened && isCut(node) });
+  }
+  return texts;
+}
+
+export function measureControls() {
+  const roles = ['button', 'link', 'checkbox', 'radio', 'switch', 'tab'];
+  const selector = ['input, textarea', ...roles.map((role) => `[role=${role}]`)].join();
+  return [...document.querySelectorAll(selector)]
+    .filter((control) => control.checkVisibility({ opacityProperty: true }))
+    .map((control) => {
+      const { width, height } = control.getBoundingClientRect();
+      const name = control.ariaLabel ?? control.textContent;
+      return { name, width: Math.round(width), height: Math.round(height) };
+    });
+}

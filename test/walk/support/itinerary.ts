@@ -1,0 +1,116 @@
+import { reportKinds } from '@prumo/core/rules/reports/kinds';
+
+// Addresses by route name. One with a `{placeholder}` is visited where the company has that record.
+
+const own = {
+  Home: ['/'],
+  Punch: ['/punch'],
+  Receipt: ['/receipts/{punchId}'],
+  Sync: ['/sync'],
+  Records: ['/records?month=2027-03'],
+  Mirror: ['/mirror', '/mirror/{employeeId}?month=2027-03'],
+  Day: ['/days/{employeeId}/2027-03-04', '/days/{employeeId}/2027-04-02'],
+  Bank: ['/bank', '/bank/{employeeId}'],
+  Requests: ['/requests'],
+  NewRequest: ['/requests/new', '/requests/new?type=absence'],
+  Profile: ['/profile'],
+  NotFound: ['/nowhere'],
+};
+
+const management = {
+  BankEntry: ['/bank/{employeeId}/new'],
+  Dashboard: ['/dashboard'],
+  DashboardList: ['/dashboard/late'],
+  Approvals: ['/approvals'],
+  Monitor: ['/monitor'],
+  Events: ['/events', '/events?punchId={punchId}'],
+  Closing: ['/closing', '/closing?month=2027-03&teamId={teamId}'],
+  Reports: reportKinds.map((kind) => `/reports?month=2027-03&kind=${kind}`),
+  Payroll: ['/payroll?month=2027-03'],
+  PayrollTotals: ['/payroll/totals?month=2027-03'],
+  Inspection: ['/inspection'],
+};
+
+const administration = {
+  PayrollCodes: ['/payroll/codes'],
+  PayrollEmployeeCodes: ['/payroll/employees'],
+  PayrollLayouts: ['/payroll/layouts'],
+  PayrollLayoutEditor: ['/payroll/layouts/edit/{layoutId?}'],
+  Employees: ['/employees'],
+  EmployeeEditor: ['/employees/edit/{employeeId?}'],
+  EmployeeImport: ['/employees/import'],
+  FinalStatement: ['/employees/{leaverId}/final-statement'],
+  Teams: ['/teams'],
+  TeamEditor: ['/teams/edit/{teamId?}'],
+  Positions: ['/positions'],
+  PositionEditor: ['/positions/edit/{positionId?}'],
+  Shifts: ['/shifts'],
+  ShiftEditor: ['/shifts/edit/{shiftId?}'],
+  Holidays: ['/holidays'],
+  HolidayEditor: ['/holidays/edit/{holidayId?}'],
+  Vacations: ['/vacations'],
+  VacationEditor: ['/vacations/edit/{vacationId?}'],
+  Terminals: ['/terminals'],
+  TerminalEditor: ['/terminals/edit/{terminalId?}'],
+  Parameters: ['/parameters'],
+  Company: ['/company'],
+  NewBranch: ['/company/new-branch'],
+  Compliance: ['/compliance'],
+  Audit: ['/audit'],
+  ChangeLog: ['/change-log'],
+};
+
+export const stopsOf = {
+  visitor: {
+    SignIn: ['/sign-in'],
+    SignUp: ['/sign-up'],
+    ForgotPassword: ['/forgot-password'],
+    ResetPassword: ['/reset-password?token={inviteToken}'],
+    Invite: ['/invite?token={inviteToken}'],
+    Activate: ['/activate'],
+    TerminalEnrolment: ['/enrol-terminal'],
+    CheckReceipt: ['/check/{receiptCode}'],
+  },
+  newcomer: { CompanySetup: ['/company-setup'] },
+  terminal: { TerminalPunch: ['/terminal'] },
+  employee: own,
+  manager: { ...own, ...management },
+  admin: { ...own, ...management, ...administration },
+  founder: { ...own, ...management, ...administration },
+};
+
+/** `[name, address]` pairs. Without its record, an `{optional?}` id opens the editor of a new one. */
+export const addressesOf = (stops, ids) =>
+  Object.entries(stops).flatMap(([screen, patterns]) =>
+    patterns
+      .map((pattern) => pattern.replace(/\{(\w+)\??\}/, (blank, id) => ids[id] ?? blank))
+      .map((address) => address.replace(/\/\{\w+\?\}/, ''))
+      .filter((address) => !address.includes('{'))
+      .map((address, index) => [`${screen}-${index + 1}`, address]),
+  );
+
+const look = (width, locale, colorScheme, textScale = 1) => ({
+  width,
+  locale,
+  colorScheme,
+  textScale,
+});
+
+/** For the screens outside the drawer, which each take all of them. */
+export const looks = [
+  look(360, 'pt-BR', 'light'),
+  look(768, 'en-GB', 'dark'),
+  look(1366, 'pt-BR', 'light', 2),
+];
+
+export const tours = [
+  { role: 'admin', company: 'busy', ...look(360, 'pt-BR', 'light') },
+  { role: 'admin', company: 'busy', ...look(768, 'en-GB', 'light') },
+  { role: 'founder', company: 'busy', ...look(1366, 'pt-BR', 'dark', 2) },
+  { role: 'founder', company: 'empty', ...look(360, 'en-GB', 'light') },
+  { role: 'admin', company: 'empty', ...look(768, 'pt-BR', 'dark') },
+  { role: 'manager', company: 'busy', ...look(1366, 'en-GB', 'light') },
+  { role: 'manager', company: 'empty', ...look(360, 'pt-BR', 'dark') },
+  { role: 'employee', company: 'busy', ...look(360, 'en-GB', 'dark', 2) },
+  { role: 'employee', company: 'empty', ...look(1366, 'en-GB', 'light') },
+];
