@@ -63,6 +63,35 @@ test('a download that is abandoned gives its turn back, and a HEAD starts none',
   expect((await ask({ method: 'HEAD' })).status).toBe(404);
 });
 
+test.each([
+  ['before its file', '--edge\r\n'],
+  [
+    'inside its file',
+    '--edge\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n%PDF-1.7',
+  ],
+])('an upload that is cut off %s gives its turn back', async (_, start) => {
+  const { client } = await company.addUser();
+  const path = '/files?purpose=document';
+  const headers = {
+    authorization: `Bearer ${client.tokens.accessToken}`,
+    'content-type': 'multipart/form-data; boundary=edge',
+  };
+  const send = (body) =>
+    fetch(`${server.origin}/api${path}`, {
+      method: 'POST',
+      headers,
+      body,
+      duplex: 'half',
+      signal: AbortSignal.timeout(500),
+    });
+  const neverEnding = () =>
+    new ReadableStream({ start: (stream) => stream.enqueue(Buffer.from(start)) });
+
+  await Promise.allSettled([neverEnding(), neverEnding(), neverEnding(), neverEnding()].map(send));
+  await Promise.allSettled([start, start].map(send));
+  expect(await client.post(path, formWith('%PDF-1.7'))).toHaveProperty('id');
+});
+
 test('invites to one address stop at twenty an hour, and the last link still works', async () => {
   const { id, email } = await company.addEmployee({ email: freshEmail() });
   for (let again = 0; again < 22; again++) await admin.post(`/employees/${id}/invite`);
