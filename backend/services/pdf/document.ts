@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { create as parseFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
-import { create as createQrCode } from 'qrcode';
+import { encode } from 'uqr';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -51,14 +51,14 @@ export function drawPdf(
 
 /** Drawn as shapes, so it is sharp on any printer. Leave some blank paper around it. */
 export function drawQrCode(pdf: Pdf, text: string, box: { x: number; y: number; size: number }) {
-  const { modules } = createQrCode(text);
+  const modules = encode(text, { ecc: 'M', border: 0 });
   pdf
     .save()
     .translate(box.x, box.y)
     .scale(box.size / modules.size);
-  for (let row = 0; row < modules.size; row++) {
-    for (let column = 0; column < modules.size; column++) {
-      if (modules.get(row, column)) pdf.rect(column, row, 1, 1);
+  for (const [row, squares] of modules.data.entries()) {
+    for (const [column, dark] of squares.entries()) {
+      if (dark) pdf.rect(column, row, 1, 1);
     }
   }
   pdf.fill('black').restore();

@@ -1,13 +1,13 @@
-import { PDFDocument } from 'pdf-lib';
 import { expect, test } from 'vitest';
 import { foundCompany } from '../../support/company';
+import { pagesOf } from '../../support/documents';
 import { useServer } from '../../support/use-server';
 
 const server = await useServer();
 
-async function pagesOf({ admin }, selection) {
+async function countPages({ admin }, selection) {
   const { bytes } = await admin.attempt('POST', '/badges', selection);
-  return (await PDFDocument.load(bytes)).getPageCount();
+  return (await pagesOf(bytes)).length;
 }
 
 test('badges come ten to a page, for everyone, a team or chosen people, and never for a leaver', async () => {
@@ -16,13 +16,13 @@ test('badges come ten to a page, for everyone, a team or chosen people, and neve
   const eleventh = await company.addEmployee({ teamId: (await company.addTeam()).id });
   const onlyThem = { employeeIds: [eleventh.id, eleventh.id] };
 
-  expect(await pagesOf(company, {})).toBe(2);
-  expect(await pagesOf(company, { teamId: company.team.id })).toBe(1);
-  expect(await pagesOf(company, onlyThem)).toBe(1);
+  expect(await countPages(company, {})).toBe(2);
+  expect(await countPages(company, { teamId: company.team.id })).toBe(1);
+  expect(await countPages(company, onlyThem)).toBe(1);
 
   const leaving = { active: false, terminatedOn: '2027-04-01' };
   await company.admin.patch(`/employees/${eleventh.id}`, leaving);
-  expect(await pagesOf(company, {})).toBe(1);
+  expect(await countPages(company, {})).toBe(1);
   await expect(company.admin.post('/badges', onlyThem)).rejects.toMatchObject({
     code: 'no_badges',
   });
