@@ -6,19 +6,19 @@ import { connectionOf, type Transaction } from './database';
 
 const SPECIAL = /[\\\t\n\r]/g;
 
-function cellOf(value: unknown) {
+/** COPY spells those four as JSON does. */
+const escape = (character: string) => JSON.stringify(character).slice(1, -1);
+
+export function copyCellOf(value: unknown) {
   if (value === null) return '\\N';
   if (typeof value === 'number' || typeof value === 'boolean') return value;
   const text = typeof value === 'string' ? value : JSON.stringify(value);
-  // COPY spells these four as JSON does.
-  return text.replace(SPECIAL, (character) => JSON.stringify(character).slice(1, -1));
+  return text.search(SPECIAL) < 0 ? text : text.replace(SPECIAL, escape);
 }
 
-export const copyLineOf = (values: unknown[]) => `${values.map(cellOf).join('\t')}\n`;
-
-/** For wide rows in bulk, where `insertMany` spends most of its time parsing JSON. */
-export async function copyInto(tx: Transaction, table: Table, columns: Column[], lines: string) {
-  if (!lines) return;
+/** For wide rows in bulk, where `insertMany` spends most of its time parsing JSON. Tabs part the cells. */
+export async function copyInto(tx: Transaction, table: Table, columns: Column[], lines: Buffer) {
+  if (lines.length === 0) return;
   const names = columns.map(({ name }) => toSnakeCase(name)).join();
   const copy = connectionOf(tx).query(
     copyFrom(`copy ${getTableName(table)} (${names}) from stdin`),

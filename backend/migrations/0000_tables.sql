@@ -518,7 +518,7 @@ CREATE INDEX "change_log_by_company" ON "change_log" USING btree ("company_id","
 CREATE INDEX "change_log_by_employee" ON "change_log" USING btree ("employee_id","from_date");--> statement-breakpoint
 CREATE INDEX "bank_entries_by_employee" ON "bank_entries" USING btree ("employee_id","date");--> statement-breakpoint
 CREATE INDEX "bank_entries_by_date" ON "bank_entries" USING btree ("company_id","date");--> statement-breakpoint
-CREATE INDEX "settled_days_by_date" ON "settled_days" USING btree ("company_id","date");--> statement-breakpoint
+CREATE INDEX "settled_days_by_date" ON "settled_days" USING btree ("company_id","date","employee_id","provisional","frozen","incomplete","absent","mark_count","warning_count","expected_min","worked_min","balance_min","overtime_min","overtime_class","bank_min","night_min","absence_min","excused_min","bank_leave_min","late_min","missing_break_min","payroll_overtime_50_min","payroll_overtime_100_min","payroll_deficit_min","payroll_absence_min","kind");--> statement-breakpoint
 CREATE INDEX "settled_days_by_late_punch" ON "settled_days" USING btree ("late_punch_id") WHERE late_punch_id is not null;--> statement-breakpoint
 CREATE INDEX "ledger_records_by_employee" ON "ledger_records" USING btree ("company_id",(content->>'employeeId'),"nsr");--> statement-breakpoint
 CREATE INDEX "punches_by_employee" ON "punches" USING btree ("employee_id","at");--> statement-breakpoint

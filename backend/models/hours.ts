@@ -24,6 +24,33 @@ import { owningEmployee } from './people';
 
 const minutes = (name = '') => integer(name).notNull();
 
+/** What the reports add up. An index holds these too, which halves the time of a month's sums. */
+const reportedColumns = [
+  'provisional',
+  'frozen',
+  'incomplete',
+  'absent',
+  'markCount',
+  'warningCount',
+  'expectedMin',
+  'workedMin',
+  'balanceMin',
+  'overtimeMin',
+  'overtimeClass',
+  'bankMin',
+  'nightMin',
+  'absenceMin',
+  'excusedMin',
+  'bankLeaveMin',
+  'lateMin',
+  'missingBreakMin',
+  'payrollOvertime50Min',
+  'payrollOvertime100Min',
+  'payrollDeficitMin',
+  'payrollAbsenceMin',
+  'kind',
+] as const;
+
 /**
  * A `SettledDay` for each tracked date up to today, and for any other that has punches. Call
  * `ensureSettled` before reading. It is written in bulk and derived from other tables, so it spares
@@ -80,7 +107,12 @@ export const settledDays = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.employeeId, table.date] }),
-    index('settled_days_by_date').on(table.companyId, table.date),
+    index('settled_days_by_date').on(
+      table.companyId,
+      table.date,
+      table.employeeId,
+      ...reportedColumns.map((name) => table[name]),
+    ),
     index('settled_days_by_late_punch')
       .on(table.latePunchId)
       .where(sql`late_punch_id is not null`),

@@ -64,10 +64,11 @@ export async function loadCoverage(
   teamId?: string,
 ): Promise<Coverage> {
   if (teamId) await readTeam(db, actor, teamId);
-  const people = await findPeople(db, actor, range, teamId);
-  const employeeIds = people.map(({ employeeId }) => employeeId);
   const everyone = actor.reach === 'company' && !teamId;
-  await ensureSettled(db, actor, everyone ? undefined : employeeIds, range.to);
+  const settle = (ids?: string[]) => ensureSettled(db, actor, ids, range.to);
+  const [people] = await Promise.all([findPeople(db, actor, range, teamId), everyone && settle()]);
+  const employeeIds = people.map(({ employeeId }) => employeeId);
+  if (!everyone) await settle(employeeIds);
 
   const theirDays = everyone
     ? and(

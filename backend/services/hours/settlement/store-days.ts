@@ -1,6 +1,6 @@
 import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
 import { getTableColumns, type Column } from 'drizzle-orm';
-import { copyInto, copyLineOf } from '../../../data/copy';
+import { copyCellOf, copyInto } from '../../../data/copy';
 import type { Transaction } from '../../../data/database';
 import { settledDays } from '../../../models/hours';
 
@@ -13,11 +13,17 @@ const columns = [companyId, employeeId, frozen, ...Object.values(ofDay)];
 
 type Owner = Pick<typeof settledDays.$inferSelect, 'companyId' | 'employeeId' | 'frozen'>;
 
-/** A batch keeps its days as text: kept as objects, they cost a fifth of its time in garbage collection. */
-export function linesOfDays(owner: Owner, days: SettledDay[]): string {
-  const shared: unknown[] = [owner.companyId, owner.employeeId, owner.frozen];
-  return days.map((day) => copyLineOf(shared.concat(dayKeys.map((key) => day[key])))).join('');
+/** A batch keeps its days as bytes, which the garbage collector need not trace. */
+export function linesOfDays(owner: Owner, days: SettledDay[]): Buffer {
+  const shared = [owner.companyId, owner.employeeId, owner.frozen].join('\t');
+  let lines = '';
+  for (const day of days) {
+    lines += shared;
+    for (const key of dayKeys) lines += `\t${copyCellOf(day[key])}`;
+    lines += '\n';
+  }
+  return Buffer.from(lines);
 }
 
-export const storeDays = (tx: Transaction, lines: string[]) =>
-  copyInto(tx, settledDays, columns, lines.join(''));
+export const storeDays = (tx: Transaction, lines: Buffer[]) =>
+  copyInto(tx, settledDays, columns, Buffer.concat(lines));
