@@ -66,7 +66,7 @@ export async function settleBatch(tx: Transaction, scope: Scope, employeeIds: re
   const ranges = backlogs.map((backlog) => ({ ...backlog, to: addDays(scope.today, 1) }));
   const timesheets = await loadTimesheets(tx, scope, ranges);
   const frozenDates = await dropStale(tx, backlogs);
-  const lines: string[] = [];
+  const lines: Buffer[] = [];
   const cursors = ranges.flatMap((range) => {
     const { employeeId } = range;
     const timesheet = timesheets.get(employeeId);
