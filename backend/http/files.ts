@@ -1,3 +1,4 @@
+import { finished } from 'node:stream/promises';
 import { MAX_FILE_BYTES } from '@prumo/core/contracts/files';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { create as contentDisposition } from 'content-disposition';
@@ -24,11 +25,13 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
   throw new Refusal('file_missing', { field: 'file' });
 }
 
-export function sendDownload(reply: FastifyReply, download: Download) {
+/** Settles when the file is sent or its reader has left. Awaiting `reply` would miss the second. */
+export async function sendDownload(reply: FastifyReply, download: Download) {
   const type = download.inline ? 'inline' : 'attachment';
-  return reply
+  reply
     .type(download.contentType)
     .header('content-disposition', contentDisposition(download.filename, { type }))
     .headers(download.headers ?? {})
     .send(download.content);
+  await Promise.allSettled([finished(reply.raw)]);
 }

@@ -51,16 +51,38 @@ test('one person’s costly calls run two at a time, and nobody else waits for t
   put.mockRestore();
 });
 
-test('a download that is abandoned gives its turn back, and a HEAD starts none', async () => {
-  const path = '/exports/afd/zip?from=2027-04-01&to=2027-04-30';
-  const headers = { authorization: `Bearer ${admin.tokens.accessToken}` };
-  const ask = (options) => fetch(`${server.origin}/api${path}`, { headers, ...options });
+const APRIL = 'from=2027-04-01&to=2027-04-30';
 
-  await Promise.allSettled(
-    Array.from({ length: 30 }, (_, wait) => ask({ signal: AbortSignal.timeout(10 + 2 * wait) })),
-  );
-  expect((await admin.attempt('GET', path)).status).toBe(200);
-  expect((await ask({ method: 'HEAD' })).status).toBe(404);
+test.each([`/exports/afd?${APRIL}`, `/exports/afd/zip?${APRIL}`, '/reports/audit'])(
+  '%s gives its turn back when it is abandoned',
+  async (path) => {
+    const leaving = new AbortController();
+    const options = {
+      headers: { authorization: `Bearer ${admin.tokens.accessToken}` },
+      signal: leaving.signal,
+    };
+    const read = async () => (await fetch(`${server.origin}/api${path}`, options)).arrayBuffer();
+    const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+
+    await server.context.db.transaction(async (tx) => {
+      await tx.execute('lock table ledger_records');
+      const abandoned = Promise.allSettled([read(), read(), read(), read()]);
+      await expect.poll(() => server.sql(waiting), { timeout: 10_000 }).toHaveLength(2);
+      leaving.abort();
+      await abandoned;
+      await admin.get('/company');
+    });
+    expect((await admin.attempt('GET', path)).status).toBe(200);
+  },
+);
+
+test('a HEAD starts no export', async () => {
+  const headers = { authorization: `Bearer ${admin.tokens.accessToken}` };
+  const { status } = await fetch(`${server.origin}/api/exports/afd?${APRIL}`, {
+    method: 'HEAD',
+    headers,
+  });
+  expect(status).toBe(404);
 });
 
 test.each([
