@@ -59,7 +59,7 @@ export const getBank = endpoint({
 });
 
 /** 9,999 hours and 59 minutes. */
-export const LARGEST_ENTRY_MIN = 599_999;
+const LARGEST_ENTRY_MIN = 599_999;
 
 export const bankEntryFields = z.object({
   /** Made by the caller, so that sending an entry twice posts it once. */

@@ -9,7 +9,7 @@ const LONGEST_RANGE_MONTHS = 72;
 
 const isDate = (text: string) => z.regexes.date.test(text);
 
-export const inspectionRange = z
+const inspectionRange = z
   .object({ from: field.date, to: field.date })
   .refine(({ from, to }) => from <= to, problem('ends_before_start', 'to'))
   .refine(

@@ -88,7 +88,6 @@ const customLayout = z.object({
   active: z.boolean(),
   definition: layoutShape,
 });
-export type CustomLayout = z.infer<typeof customLayout>;
 
 export const customLayoutFields = z.object({ name: field.line(60), definition: layoutDefinition });
 

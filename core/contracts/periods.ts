@@ -1,10 +1,10 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import * as z from 'zod';
 import { endpoint } from './endpoint';
 import * as field from './fields';
 import { pageOf, pageQuery } from './paging';
 
 export const periodStatuses = ['open', 'closed', 'signed'] as const;
-export type PeriodStatus = (typeof periodStatuses)[number];
 
 /** One person's place in a closed period. */
 const periodMember = z.object({
@@ -64,7 +64,7 @@ export type ExceptionKind = (typeof exceptionKinds)[number];
 export type ExceptionCounts = Record<ExceptionKind, number>;
 
 export const countToAcknowledge = (counts: ExceptionCounts): number =>
-  acknowledgedKinds.reduce((total, kind) => total + counts[kind], 0);
+  sumBy(acknowledgedKinds, (kind) => counts[kind]);
 
 export const countPeriodExceptions = endpoint({
   method: 'GET',

@@ -10,7 +10,6 @@ const position = z.object({
   active: z.boolean(),
   headcount: z.number(),
 });
-export type Position = z.infer<typeof position>;
 
 export const positionFields = z.object({ title: field.line(100) });
 

@@ -6,7 +6,6 @@ import { pageOf, pageQuery } from './paging';
 export const punchSources = ['app', 'terminal', 'manual'] as const;
 
 export const punchMethods = ['gps', 'nfc', 'qr', 'registration', 'correction'] as const;
-export type PunchMethod = (typeof punchMethods)[number];
 
 export const punchEvents = [
   'late',

@@ -61,7 +61,7 @@ export function describeProblem(text: string, language: Language): string {
 const MOST_FIELDS = 50;
 
 /** The first problem of each field, by its dotted path. */
-export function describeFields(error: z.ZodError, language: Language): Record<string, string> {
+function describeFields(error: z.ZodError, language: Language): Record<string, string> {
   const fields = new Map<string, string>();
   for (const issue of error.issues.slice(0, MOST_FIELDS)) {
     const field = issue.path.join('.');

@@ -13,7 +13,6 @@ const team = z.object({
   managerNames: z.array(z.string()),
   headcount: z.number(),
 });
-export type Team = z.infer<typeof team>;
 
 export const teamFields = z.object({
   name: field.line(100),

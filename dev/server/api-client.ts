@@ -2,7 +2,7 @@ import { login, refresh, type Tokens } from '@prumo/core/contracts/auth';
 import { urlOf, type Answer, type CallInput, type Endpoint } from '@prumo/core/contracts/endpoint';
 import type { RefusalBody } from '@prumo/core/contracts/refusal';
 
-export interface Reply {
+interface Reply {
   status: number;
   headers: Headers;
   bytes: Buffer;

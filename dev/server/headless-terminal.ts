@@ -13,7 +13,7 @@ import type { Hasher, KeyVault } from '@prumo/frontend/services/terminal/roster/
 import { hasherFor } from '@prumo/frontend/services/terminal/roster/hasher';
 import { formWith, type ApiClient } from './api-client';
 
-export interface Tablet {
+interface Tablet {
   client: ApiClient;
   clock: Clock;
   database: DeviceDatabase;

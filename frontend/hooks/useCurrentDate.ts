@@ -1,6 +1,6 @@
-import { HOUR_MS, type LocalDate } from '@prumo/core/time/units';
+import { MINUTE_MS, type LocalDate } from '@prumo/core/time/units';
 import { useFormat } from './useFormat';
 import { useNow } from './useNow';
 
 /** Today on the company's calendar. */
-export const useCurrentDate = (): LocalDate => useFormat().dateOf(useNow(HOUR_MS));
+export const useCurrentDate = (): LocalDate => useFormat().dateOf(useNow(MINUTE_MS));

@@ -2,7 +2,7 @@ import type { Profile } from '@prumo/core/contracts/auth';
 import { reachOf, type Action } from '@prumo/core/rules/access';
 import { createContext, useContext } from 'react';
 
-export type Member = NonNullable<Profile['membership']> & { profile: Profile };
+type Member = NonNullable<Profile['membership']> & { profile: Profile };
 
 export const MemberContext = createContext<Member | null>(null);
 

@@ -7,7 +7,6 @@ export const commonTexts = defineTexts('common', {
   close: { pt: 'Fechar', en: 'Close' },
   done: { pt: 'Concluir', en: 'Done' },
   back: { pt: 'Voltar', en: 'Back' },
-  clear: { pt: 'Limpar', en: 'Clear' },
   retry: { pt: 'Tentar de novo', en: 'Try again' },
   search: { pt: 'Buscar', en: 'Search' },
   clearSearch: { pt: 'Limpar a busca', en: 'Clear the search' },

@@ -27,8 +27,6 @@ export const optionsOf = (values: Values = {}) => ({
   count: values.count as number | undefined,
 });
 
-export type KeyOf<Subject> = Subject extends Texts<infer Key> ? Key : never;
-
 export interface Texts<Key> {
   namespace: string;
   /** In the present language, for code outside components. Components call `useTexts`. */

@@ -1,7 +1,6 @@
 import type { activate } from '@prumo/core/contracts/activation';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { localDateOf } from '@prumo/core/time/zone';
 import { and, desc, eq } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
@@ -16,6 +15,7 @@ import { replacePassword } from '../auth/passwords';
 import { openSession } from '../auth/sessions';
 import type { Context } from '../context';
 import { accessEndsAt } from '../employees/membership';
+import { scopeAt } from '../hours/scope';
 import { mayActivate, sealCode } from './codes';
 
 type Activation = BodyOf<typeof activate>;
@@ -26,7 +26,7 @@ async function redeem(context: Context, tx: Transaction, { companyCode, cpf, cod
   const [company] = await tx.select().from(companies).where(eq(companies.code, companyCode));
   if (!company) throw mismatch;
   const now = context.clock.now();
-  const moment = { now, zone: company.timezone, today: localDateOf(now, company.timezone) };
+  const moment = scopeAt(company.id, company.timezone, now);
   const [employee] = await tx
     .select()
     .from(employees)

@@ -48,7 +48,7 @@ export const selectIdentities = (db: Queryable) =>
       ),
     );
 
-export type Identity = Awaited<ReturnType<typeof selectIdentities>>[number];
+type Identity = Awaited<ReturnType<typeof selectIdentities>>[number];
 
 /** Nothing is cached, so a change of role holds from the next call; calls share a query instead. */
 const identityLoader = perServer(({ punchDb, clock }) => {

@@ -3,6 +3,7 @@ import type { Acknowledgement, ClosingScope } from '@prumo/core/contracts/period
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { timingEvents } from '@prumo/core/rules/punches/timing';
 import { and, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array/chunk';
 import { insertMany, isAnyOf } from '../../data/bulk';
 import { lockClosing } from '../../data/closed-periods';
 import type { Queryable, Transaction } from '../../data/database';
@@ -30,12 +31,6 @@ import {
 
 /** Bounds the days held in memory. */
 const PEOPLE_AT_ONCE = 200;
-
-function* batchesOf<Person>(people: Person[]) {
-  for (let first = 0; first < people.length; first += PEOPLE_AT_ONCE) {
-    yield people.slice(first, first + PEOPLE_AT_ONCE);
-  }
-}
 
 /** From then on any punch for the month arrives marked offline, and so is checked against closings. */
 async function assertOver(db: Queryable, actor: Actor, scope: DatedScope) {
@@ -82,7 +77,7 @@ async function closeLocked(tx: Transaction, actor: Actor, asked: ClosingScope & 
   const teamIds = scope.teamId ? [scope.teamId] : [...new Set(people.map(({ teamId }) => teamId))];
   const closing = await findOpenTeams(tx, actor, scope, teamIds);
 
-  for (const batch of batchesOf(people)) {
+  for (const batch of chunk(people, PEOPLE_AT_ONCE)) {
     const ids = batch.map(({ id }) => id);
     await freezeDays(tx, actor, ids, { from, to });
   }
@@ -100,7 +95,7 @@ async function closeLocked(tx: Transaction, actor: Actor, asked: ClosingScope & 
     periods,
     closing.map(({ id, teamId }) => ({ ...closed, id, teamId, month, from, to })),
   );
-  for (const batch of batchesOf(people)) await storeMembers(tx, actor, scope, batch);
+  for (const batch of chunk(people, PEOPLE_AT_ONCE)) await storeMembers(tx, actor, scope, batch);
 
   const changes = factsOf({
     acknowledged,

@@ -1,7 +1,6 @@
 import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
 import { isWithin } from '@prumo/core/time/calendar';
 import type { Instant } from '@prumo/core/time/units';
-import { localDateOf } from '@prumo/core/time/zone';
 import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import { lockClosing } from '../../data/closed-periods';
@@ -13,6 +12,7 @@ import { closedPeriodPunches, punches } from '../../models/ledger';
 import { employees } from '../../models/people';
 import { periodMembers, periods } from '../../models/periods';
 import { readTimesheets } from '../hours/preview';
+import { scopeAt } from '../hours/scope';
 import type { Job } from '../job-queue';
 import { settledDateOfPunch } from './exception-sources';
 import { tellAdmins } from './late-punch-mail';
@@ -48,8 +48,7 @@ const findSuspects = (tx: Transaction, company: Company, punchIds: string[]) =>
 /** Those whose workday is in the closed month: a night shift's last punch can be a day past it. */
 async function findLate(tx: Transaction, company: Company, punchIds: string[], now: Instant) {
   const suspects = await findSuspects(tx, company, punchIds);
-  const zone = company.timezone;
-  const scope = { companyId: company.id, zone, now, today: localDateOf(now, zone) };
+  const scope = scopeAt(company.id, company.timezone, now);
   const late = [];
   for (const month of new Set(suspects.map(({ period }) => period.month))) {
     const ofMonth = suspects.filter(({ period }) => period.month === month);

@@ -31,9 +31,9 @@ export const endOfScope = (db: Queryable, actor: Actor, scope: DatedScope) =>
 export function exceptionSources(db: Queryable, actor: Actor, scope: DatedScope) {
   const { from, to } = scope;
   const people = sql`(select id from ${selectOpenPeople(db, actor, scope)} people)`;
-  const localDateOf = (at: unknown) => sql`(${at} at time zone ${actor.zone})::date`;
+  const companyDateOf = (at: unknown) => sql`(${at} at time zone ${actor.zone})::date`;
   const placedPunches = sql`select ${punches.id}, ${punches.employeeId},
-    coalesce(${settledDateOfPunch}, ${localDateOf(punches.at)}) as date, ${punches.at} from ${punches}`;
+    coalesce(${settledDateOfPunch}, ${companyDateOf(punches.at)}) as date, ${punches.at} from ${punches}`;
   const doubtfulPunches = (doubt: SQL) => sql`select * from (${placedPunches}
       where ${punches.companyId} = ${actor.companyId} and ${punches.employeeId} in ${people}
         and ${fallsOn(punches.at, { from: addDays(from, -1), to: addDays(to, 2) }, actor.zone)}
@@ -55,7 +55,7 @@ export function exceptionSources(db: Queryable, actor: Actor, scope: DatedScope)
     ),
     // One that was never enrolled has no `last_seen_at`, and holds no punches.
     silent_terminal: sql`select id, null::uuid as employee_id,
-        ${localDateOf(terminals.lastSeenAt)} as date, last_seen_at as at
+        ${companyDateOf(terminals.lastSeenAt)} as date, last_seen_at as at
       from ${terminals}
       where company_id = ${actor.companyId} and active and ${actor.today > to} and exists ${people}
         and (last_seen_at < ${endOfScope(db, actor, scope)} or queue_length > 0)`,

@@ -44,7 +44,7 @@ export async function reachScope(
   return { month, teamId, ...payPeriod(month, await loadPayCalendar(db, actor.companyId)) };
 }
 
-export const teamInScope = (actor: Actor, scope: ClosingScope, teamId: Column) =>
+const teamInScope = (actor: Actor, scope: ClosingScope, teamId: Column) =>
   scope.teamId ? eq(teamId, scope.teamId) : teamInReach(actor, teamId);
 
 /** A condition on `periods`. */

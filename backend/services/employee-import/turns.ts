@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { chunk } from 'es-toolkit/array/chunk';
 
 const ITEMS_PER_TURN = 250;
 
@@ -19,8 +20,6 @@ export async function writeInTurns<Item, Result>(
   write: (part: Item[]) => Promise<Result[]>,
 ) {
   const results: Result[] = [];
-  for (let start = 0; start < items.length; start += ROWS_PER_WRITE) {
-    results.push(...(await write(items.slice(start, start + ROWS_PER_WRITE))));
-  }
+  for (const part of chunk(items, ROWS_PER_WRITE)) results.push(...(await write(part)));
   return results;
 }

@@ -3,7 +3,7 @@ import { editEntries, fieldChanges } from '../log-changes';
 import { employeeRecord } from './identifiers';
 
 /** What the ledger and the change log follow of an employee. */
-export type Details = Pick<
+type Details = Pick<
   Employee,
   | 'id'
   | 'name'

@@ -17,7 +17,7 @@ interface Placement {
 }
 
 /** What is left out stays as it is. */
-export type Move = Partial<Placement>;
+type Move = Partial<Placement>;
 
 const samePlacement = (a: Placement, b?: Placement) =>
   a.teamId === b?.teamId && a.shiftId === b.shiftId;

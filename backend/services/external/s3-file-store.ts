@@ -1,7 +1,7 @@
 import { AwsClient } from 'aws4fetch';
 import type { FileStore } from './file-store';
 
-export interface Bucket {
+interface Bucket {
   /** With the bucket in its path: `https://s3.example.com/prumo`. */
   url: string;
   region: string;

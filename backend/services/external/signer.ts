@@ -2,6 +2,7 @@ import { hash, sign, type KeyObject, type X509Certificate } from 'node:crypto';
 import { promisify } from 'node:util';
 import type { CertificateFacts } from '@prumo/core/contracts/compliance';
 import * as asn1 from 'asn1js';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import * as pki from 'pkijs';
 
 export interface Signer {
@@ -98,7 +99,7 @@ export function createCadesSigner({ privateKey, certificate, issuers }: SigningK
 
   return {
     certificate: factsOf(certificate),
-    signatureBytes: chain.reduce((total, { raw }) => total + raw.length, ENVELOPE_BYTES),
+    signatureBytes: ENVELOPE_BYTES + sumBy(chain, ({ raw }) => raw.length),
     async sign(digest, signedAt) {
       const attributes = signedAttributes(certificate, digest, signedAt);
       const signed = new asn1.Set({ value: attributes.map((one) => one.toSchema()) }).toBER();

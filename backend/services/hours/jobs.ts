@@ -1,4 +1,3 @@
-import { localDateOf } from '@prumo/core/time/zone';
 import { eq, inArray } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { companies } from '../../models/companies';
@@ -7,6 +6,7 @@ import { employees } from '../../models/people';
 import { staleMarks } from '../../models/stale-marks';
 import type { Context } from '../context';
 import type { Job } from '../job-queue';
+import { scopeAt } from './scope';
 import { isCursorDue } from './settlement/claim';
 import { ensureSettled } from './settlement/ensure-settled';
 
@@ -32,8 +32,7 @@ const settleStaleDays: Job = {
   oneAtATime: true,
   async run(context) {
     for (const { companyId, zone } of await companiesBehind(context)) {
-      const now = context.clock.now();
-      const scope = { companyId, zone, now, today: localDateOf(now, zone) };
+      const scope = scopeAt(companyId, zone, context.clock.now());
       // One company's failure must not hold up the rest. Its marks stay for the next minute.
       await ensureSettled(context.db, scope).catch((error: unknown) =>
         context.log.error({ err: error, companyId }, 'Settling a company’s days failed'),

@@ -12,7 +12,7 @@ import type { Scope } from './scope';
 import { readDays, type StoredDay } from './stored-days';
 import { loadTimesheets } from './timesheets';
 
-export interface PunchedDay extends StoredDay {
+interface PunchedDay extends StoredDay {
   punches: Punch[];
   /** Annulled, waiting for a manager to accept them, or received after closing. */
   disregarded: Punch[];

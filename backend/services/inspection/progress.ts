@@ -7,7 +7,7 @@ import type { Context } from '../context';
 /** Takes the part that is done, from 0 to 1. */
 export type ReportProgress = (done: number) => Promise<void>;
 
-export const unreported: ReportProgress = () => Promise.resolve();
+const unreported: ReportProgress = () => Promise.resolve();
 
 const isProgress = ({ companyId }: Actor, id: string) =>
   and(eq(exportProgress.companyId, companyId), eq(exportProgress.id, id));

@@ -3,6 +3,7 @@ import type { BankGroup, listBanks } from '@prumo/core/contracts/oversight';
 import type { BankSummary } from '@prumo/core/rules/bank/summary';
 import type { Minutes } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { employees } from '../../models/people';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
@@ -23,7 +24,7 @@ const sharesOf = (banks: Map<string, BankSummary>, group: BankGroup) =>
 
 export function totalOf(banks: Map<string, BankSummary>, group: BankGroup) {
   const shares = sharesOf(banks, group);
-  return { people: shares.length, minutes: shares.reduce((sum, { minutes }) => sum + minutes, 0) };
+  return { people: shares.length, minutes: sumBy(shares, ({ minutes }) => minutes) };
 }
 
 export async function findBanks({ db }: Context, actor: Actor, query: QueryOf<typeof listBanks>) {

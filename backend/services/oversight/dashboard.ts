@@ -1,4 +1,5 @@
 import { bankGroups, presenceGroups, type Dashboard } from '@prumo/core/contracts/oversight';
+import { recordOf } from '@prumo/core/record-of';
 import { isoOf } from '@prumo/core/time/zone';
 import { settledDays } from '../../models/hours';
 import { terminals } from '../../models/terminals';
@@ -12,11 +13,6 @@ import { isFlagged } from './flagged-days';
 import { watchMembers } from './members';
 import { isInGroup, loadPresence } from './presence';
 import { isSilent } from './silent-terminals';
-
-const byGroup = <Group extends string, Value>(
-  groups: readonly Group[],
-  valueOf: (group: Group) => Value,
-) => Object.fromEntries(groups.map((group) => [group, valueOf(group)])) as Record<Group, Value>;
 
 /** Every query is keyed by the members' ids, so its cost follows the team's size, not the company's. */
 export async function readDashboard(
@@ -41,7 +37,7 @@ export async function readDashboard(
     asOf: isoOf(actor.now),
     today: actor.today,
     headcount: everyone.length,
-    presence: byGroup(
+    presence: recordOf(
       presenceGroups,
       (group) => everyone.filter((one) => isInGroup(one, group)).length,
     ),
@@ -49,6 +45,6 @@ export async function readDashboard(
     days: { incomplete, warning },
     events,
     silentTerminals,
-    bank: byGroup(bankGroups, (group) => totalOf(banks, group)),
+    bank: recordOf(bankGroups, (group) => totalOf(banks, group)),
   };
 }

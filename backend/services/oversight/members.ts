@@ -12,7 +12,7 @@ import { employeeMatches } from '../employees/read';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { teamInReach } from '../reach';
 
-export interface Members {
+interface Members {
   /** Leavers too, whose last days may still need fixing and whose bank may still need paying. */
   ids: string[];
   employedIds: string[];

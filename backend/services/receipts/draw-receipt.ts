@@ -1,5 +1,6 @@
 import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/receipts';
 import { dayFirst } from '@prumo/core/time/calendar';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { drawPdf, drawQrCode, ink, mm, type Pdf } from '../pdf/document';
 import { receiptFacts } from './facts';
 
@@ -83,7 +84,7 @@ export const drawReceipt = ({
 }) =>
   drawPdf({ title: RECEIPT_TITLE, autoFirstPage: false }, (pdf) => {
     const parts = partsOf(pdf, receipt, signatureNote);
-    const length = parts.reduce((total, { height }) => total + height, 2 * MARGIN);
+    const length = 2 * MARGIN + sumBy(parts, ({ height }) => height);
     pdf.addPage({ size: [PAPER_WIDTH, length], margin: 0 });
     let y = MARGIN;
     for (const part of parts) {

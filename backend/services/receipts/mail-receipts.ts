@@ -1,5 +1,6 @@
 import type { Receipt } from '@prumo/core/contracts/receipts';
 import { and, eq, notExists } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array/chunk';
 import { isAnyOf } from '../../data/bulk';
 import { punches } from '../../models/ledger';
 import { receiptMails } from '../../models/receipt-mails';
@@ -64,10 +65,7 @@ export const mailReceipts: Job<{ punchIds: string[] }> = {
   priority: 10,
   run(context, { punchIds }) {
     if (punchIds.length <= MAILS_PER_JOB) return mailUnsent(context, punchIds);
-    const parts = [];
-    for (let start = 0; start < punchIds.length; start += MAILS_PER_JOB) {
-      parts.push({ punchIds: punchIds.slice(start, start + MAILS_PER_JOB) });
-    }
+    const parts = chunk(punchIds, MAILS_PER_JOB).map((part) => ({ punchIds: part }));
     return enqueue(context.db, mailReceipts, parts);
   },
 };

@@ -2,6 +2,7 @@ import type { Report, ReportQuery, ReportRow } from '@prumo/core/contracts/repor
 import type { Figure, Figures } from '@prumo/core/rules/reports/figures';
 import { reportOutlines, type ReportKind } from '@prumo/core/rules/reports/kinds';
 import { datesIn } from '@prumo/core/time/calendar';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { loadPayMonth } from '../../data/closed-periods';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
@@ -49,7 +50,7 @@ export async function readReport(
     const own = figuresOf(names, (name) => sums?.[name]);
     return Object.assign(own, bankOf?.(person.employeeId, own), ratesOf(kind, own), person);
   });
-  const totals = figuresOf(names, (name) => rows.reduce((sum, row) => sum + (row[name] ?? 0), 0));
+  const totals = figuresOf(names, (name) => sumBy(rows, (row) => row[name] ?? 0));
   return {
     kind,
     month,

@@ -5,6 +5,7 @@ import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
 import { totalsOf } from '@prumo/core/rules/hours/totals';
 import type { Zone } from '@prumo/core/time/units';
 import { localTimeOf } from '@prumo/core/time/zone';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Queryable } from '../../data/database';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
@@ -24,17 +25,14 @@ async function changesOf(db: Queryable, actor: Actor, asked: Asked): Promise<Tim
 
 function sideOf(days: SettledDay[], zone: Zone): PreviewSide {
   const marks = days.length === 1 ? days.flatMap((day) => day.marks) : [];
-  const sum = (figure: 'workedMin' | 'expectedMin') =>
-    days.reduce((total, day) => total + day[figure], 0);
+  const comingLeaves = days.flatMap((day) => (day.provisional ? day.explanation.leaves : []));
   return {
     ...totalsOf(days),
     // Days to come are counted here, or leave asked for in advance would show no effect.
-    workedMin: sum('workedMin'),
-    expectedMin: sum('expectedMin'),
+    workedMin: sumBy(days, (day) => day.workedMin),
+    expectedMin: sumBy(days, (day) => day.expectedMin),
     times: marks.filter(({ punchId }) => punchId).map(({ at }) => localTimeOf(at, zone)),
-    comingLeaveMin: days
-      .flatMap((day) => (day.provisional ? day.explanation.leaves : []))
-      .reduce((total, { minutes }) => total + minutes, 0),
+    comingLeaveMin: sumBy(comingLeaves, ({ minutes }) => minutes),
     provisional: days.some((day) => day.provisional),
   };
 }

@@ -1,4 +1,5 @@
 import { dayFirst } from '@prumo/core/time/calendar';
+import { chunk } from 'es-toolkit/array/chunk';
 import Papa from 'papaparse';
 import { cellsOf, type CellWriters, type Table } from './table';
 
@@ -40,8 +41,7 @@ export function* csvChunks<Row>(table: Table<Row>): Generator<string> {
     type === 'duration' ? `${header} (h)` : header,
   );
   yield BYTE_ORDER_MARK + linesOf([headers.map(asText)]);
-  for (let start = 0; start < table.rows.length; start += ROWS_PER_CHUNK) {
-    const rows = table.rows.slice(start, start + ROWS_PER_CHUNK);
+  for (const rows of chunk(table.rows, ROWS_PER_CHUNK)) {
     yield linesOf(rows.map((row) => cellsOf(table, row, writers)));
   }
 }

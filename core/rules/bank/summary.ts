@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { addDays } from '../../time/calendar';
 import type { LocalDate, Minutes } from '../../time/units';
 import type { BankPosition, MinutesByClass } from './position';
@@ -17,7 +18,7 @@ export interface BankSummary {
 }
 
 const sumOf = (parts: readonly { minutes: Minutes }[]): Minutes =>
-  parts.reduce((total, { minutes }) => total + minutes, 0);
+  sumBy(parts, ({ minutes }) => minutes);
 
 export function summarizeBank(position: BankPosition, date: LocalDate): BankSummary {
   const { credits, due, debtMin } = position;

@@ -21,7 +21,7 @@ export function requiredBreakMin(clockMin: Minutes): Minutes {
   return clockMin > 240 ? 15 : 0;
 }
 
-export interface WeeklyLimits {
+interface WeeklyLimits {
   weekMin: Minutes;
   restDays: number;
 }

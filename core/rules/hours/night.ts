@@ -6,7 +6,7 @@ import { extentOf, gapsIn, lengthOf, overlapOf, without, type Span } from './spa
 const NIGHT_STARTS_MS = 22 * HOUR_MS;
 const NIGHT_LASTS_MS = 7 * HOUR_MS;
 
-export interface NightRule {
+interface NightRule {
   zone: Zone;
   /** Whether a night worked in full carries on past 05:00. It does not on 12x36. */
   runsOn: boolean;

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { MINUTE_MS, type Instant, type Minutes } from '../../time/units';
 
 /** A stretch of time that includes its start and not its end. Lists are in order and disjoint. */
@@ -12,7 +13,7 @@ export const wholeMinuteOf = (instant: Instant): Instant =>
 export const minutesBetween = (start: Instant, end: Instant): Minutes => (end - start) / MINUTE_MS;
 
 export const lengthOf = (spans: readonly Span[]): Minutes =>
-  spans.reduce((total, { start, end }) => total + minutesBetween(start, end), 0);
+  sumBy(spans, ({ start, end }) => minutesBetween(start, end));
 
 /** From the first start to the last end. */
 export function extentOf(spans: readonly Span[]): Span | null {

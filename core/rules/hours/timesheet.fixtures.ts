@@ -7,7 +7,7 @@ import { edgesOf } from './spans';
 
 export const zone = 'America/Sao_Paulo';
 export const MONDAY = '2027-03-01';
-export const LONG_AFTER = Date.parse('2030-01-01');
+const LONG_AFTER = Date.parse('2030-01-01');
 
 /** `at('2027-03-01 08:00')` */
 export const at = (text) => instantOf(text.slice(0, 10), text.slice(11), zone);

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { recordOf } from '../../record-of';
 import type { Minutes } from '../../time/units';
 import { hasBalance } from './plan/day-plan';
 import type { SettledDay } from './settled-day';
@@ -36,10 +38,9 @@ type TotalledDay = Pick<
 export function totalsOf(days: readonly TotalledDay[]): DayTotals {
   const finished = days.filter((day) => !day.provisional);
   const sum = (value: (day: TotalledDay) => number | boolean) =>
-    finished.reduce((total, day) => total + Number(value(day)), 0);
-  const figures = totalledFigures.map((figure) => [figure, sum((day) => day[figure])]);
+    sumBy(finished, (day) => Number(value(day)));
   return {
-    ...(Object.fromEntries(figures) as Record<Figure, Minutes>),
+    ...recordOf(totalledFigures, (figure) => sum((day) => day[figure])),
     absentDays: sum((day) => day.absent),
     incompleteDays: sum((day) => day.incomplete),
     lateDays: sum((day) => day.lateMin > 0),

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { LocalDate } from '../../time/units';
 import type { DateFormat, LayoutColumn, PayrollLayout } from './layout';
 import { isCountedItem, type PayItem } from './pay-items';
@@ -111,7 +112,7 @@ export function cellOf(file: PayrollFile, entry: Entry, column: LayoutColumn, li
       return fit(items.includes('lostRest') ? '2' : '1', column);
     default: {
       const sent = items.filter((item) => settings.items[item].sent);
-      const amount = sent.reduce((sum, item) => sum + person.totals[item], 0);
+      const amount = sumBy(sent, (item) => person.totals[item]);
       const quantity = { amount, counted: items.some(isCountedItem) };
       const written = writeQuantity(quantity, column.field, settings.hourFormat, layout);
       return fit(written, column, { people, items });

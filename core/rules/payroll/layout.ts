@@ -7,9 +7,9 @@ import type { PayItem } from './pay-items';
 export const quantityFields = ['quantity', 'decimalHours', 'clockHours', 'wholeMinutes'] as const;
 export type QuantityField = (typeof quantityFields)[number];
 
-export const personFields = ['employeeCode', 'cpf', 'pis', 'employeeName'] as const;
+const personFields = ['employeeCode', 'cpf', 'pis', 'employeeName'] as const;
 
-export const dateFields = ['month', 'periodStart', 'periodEnd', 'payDate'] as const;
+const dateFields = ['month', 'periodStart', 'periodEnd', 'payDate'] as const;
 
 /** `hoursOnly` is `clockHours`, but zero for a count of days. */
 export const lineFields = [

@@ -1,4 +1,5 @@
 import type { Language } from '../../contracts/language';
+import { recordOf } from '../../record-of';
 
 export const payItems = [
   'overtime50',
@@ -34,5 +35,4 @@ export const payItemNames: Record<PayItem, Record<Language, string>> = {
   bankPayout100: { pt: 'Banco pago 100%', en: 'Bank payout 100%' },
 };
 
-export const byPayItem = <Value>(valueOf: (item: PayItem) => Value) =>
-  Object.fromEntries(payItems.map((item) => [item, valueOf(item)])) as Record<PayItem, Value>;
+export const byPayItem = <Value>(valueOf: (item: PayItem) => Value) => recordOf(payItems, valueOf);

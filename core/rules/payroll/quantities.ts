@@ -2,7 +2,7 @@ import { formatDuration } from '../../time/minutes';
 import type { PayrollLayout, QuantityField } from './layout';
 import type { HourFormat } from './settings';
 
-export interface Quantity {
+interface Quantity {
   amount: number;
   /** Days or weeks, not minutes. */
   counted: boolean;

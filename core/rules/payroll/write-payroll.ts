@@ -5,7 +5,7 @@ import { itemsWithTotals, type PaidPerson } from './pay-run';
 import type { PayrollProblem } from './problems';
 import { itemsByCode } from './settings';
 
-export interface WrittenPayroll {
+interface WrittenPayroll {
   /** Each line's columns. One that could not be written has question marks, for the preview. */
   lines: string[][];
   /** With any, the lines must not be handed to payroll. */

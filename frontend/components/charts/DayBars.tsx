@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit/math/sum';
 import Svg from 'react-native-svg';
 import { VictoryAxis } from 'victory-native/lib/components/victory-axis';
 import { VictoryBar } from 'victory-native/lib/components/victory-bar';
@@ -25,7 +26,7 @@ function stacked(series: BarSeries[]) {
   return series.map(({ values }, level) =>
     values.map((value, x) => {
       const below = series.slice(0, level).map((lower) => lower.values[x] ?? 0);
-      const y0 = below.reduce((sum, each) => (each * value > 0 ? sum + each : sum), 0);
+      const y0 = sum(below.filter((each) => each * value > 0));
       return { x, y0, y: y0 + value };
     }),
   );

@@ -8,7 +8,7 @@ interface Props {
   color: string;
 }
 
-export const BrandMark = ({ size, color }: Props) => (
+const BrandMark = ({ size, color }: Props) => (
   <Svg
     aria-hidden
     width={size}

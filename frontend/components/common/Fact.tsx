@@ -4,7 +4,7 @@ import { Card } from './Card';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 
-export interface FactProps {
+interface FactProps {
   icon: Glyph;
   text: string;
   tone?: Tone;

@@ -9,7 +9,7 @@ import { Page, type PageProps } from '../layouts/Page';
 import { Row } from '../layouts/Stack';
 import { UnsavedGuard } from './UnsavedGuard';
 
-export interface Submittable {
+interface Submittable {
   submit: () => void;
   busy: boolean;
   unsaved: boolean;

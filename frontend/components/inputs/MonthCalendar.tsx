@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { GUTTER, radii, TOUCH_TARGET } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFormat } from '../../hooks/useFormat';
-import { useTodayDate } from '../../hooks/useTodayDate';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { Row } from '../layouts/Stack';
@@ -58,7 +58,7 @@ type Props = Pick<DayProps, 'onPick'> & { date: LocalDate | undefined };
 /** Unlike Paper's calendar, it has 48 dp targets, names each day in full and knows the company's today. */
 export function MonthCalendar({ date, onPick }: Props) {
   const format = useFormat();
-  const today = useTodayDate();
+  const today = useCurrentDate();
   const [month, setMonth] = useState(monthOf(date ?? today));
   const days = calendarMonth(month);
   return (

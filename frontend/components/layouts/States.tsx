@@ -16,7 +16,7 @@ import type { Glyph } from '../common/Icon';
 import { Heading, Text } from '../common/Text';
 import { Row, Stack } from './Stack';
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   icon: Glyph;
   title: string;
   text?: string;

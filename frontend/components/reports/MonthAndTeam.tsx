@@ -8,9 +8,8 @@ import { useLayout } from '../../hooks/useLayout';
 import { useMember } from '../../hooks/useMember';
 import { useScreens } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';
-import { commonTexts } from '../../locales/common';
 import { reportTexts } from '../../locales/reports';
-import { RecordSelect } from '../choices/RecordSelect';
+import { TeamFilter } from '../choices/TeamFilter';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { MonthPicker } from '../inputs/MonthPicker';
@@ -18,7 +17,6 @@ import { Row } from '../layouts/Stack';
 
 /** The two filters, kept in the screen's address. `children` stand at the far end of the row. */
 export function MonthAndTeam({ month, teamId, children }: ReportQuery & { children?: ReactNode }) {
-  const t = useTexts(commonTexts);
   const screens = useScreens();
   return (
     <Row wrap>
@@ -29,15 +27,7 @@ export function MonthAndTeam({ month, teamId, children }: ReportQuery & { childr
           onChange={(chosen) => screens.setParams({ month: chosen })}
         />
       </View>
-      <RecordSelect
-        chip
-        withInactive
-        kind="team"
-        label={t('team')}
-        noneLabel={t('allTeams')}
-        value={teamId}
-        onChange={(chosen) => screens.setParams({ teamId: chosen || undefined })}
-      />
+      <TeamFilter withInactive value={teamId} />
       {children ? <View style={{ marginLeft: 'auto' }}>{children}</View> : null}
     </Row>
   );

@@ -11,8 +11,8 @@ import { Callout } from '../common/Callout';
 import { Text } from '../common/Text';
 import { Row, Stack } from '../layouts/Stack';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
+import { ReasonDialog } from '../modals/ReasonDialog';
 import { DocumentButton } from './DocumentButton';
-import { ReasonDialog } from './ReasonDialog';
 import { StripedRequest } from './RequestSummary';
 
 interface Props {

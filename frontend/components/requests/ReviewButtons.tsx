@@ -7,7 +7,7 @@ import { useTexts } from '../../hooks/useTexts';
 import { approvalTexts } from '../../locales/approvals';
 import { Button } from '../common/Button';
 import { Row } from '../layouts/Stack';
-import { ReasonDialog } from './ReasonDialog';
+import { ReasonDialog } from '../modals/ReasonDialog';
 
 interface Props {
   ids: string[];

@@ -1,12 +1,13 @@
 import { countPeriodExceptions, exceptionKinds, listPeriods } from '@prumo/core/contracts/periods';
 import type { ClosingScope, ExceptionCounts, Period } from '@prumo/core/contracts/periods';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useEffect } from 'react';
 import { useApiList, useApiQuery } from '../useApi';
 
 type People = NonNullable<Period['people']>;
 
 export const countPeople = (periods: Period[], which: keyof People) =>
-  periods.reduce((total, { people }) => total + (people?.[which] ?? 0), 0);
+  sumBy(periods, ({ people }) => people?.[which] ?? 0);
 
 /** The lists of the closing screen, most urgent first. */
 const views = [...exceptionKinds, 'objected', 'unsigned', 'signed', 'teams'] as const;

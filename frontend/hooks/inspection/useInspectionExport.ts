@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { useDownload } from '../useDownload';
 import { useMember } from '../useMember';
 import { useSchemaForm } from '../useSchemaForm';
-import { useTodayDate } from '../useTodayDate';
+import { useCurrentDate } from '../useCurrentDate';
 import { useProgressId } from './useProgress';
 
 const endpoints = {
@@ -18,7 +18,7 @@ const endpoints = {
   afd1510: api.exportAfd1510,
 };
 
-export type InspectionFile = keyof typeof endpoints;
+type InspectionFile = keyof typeof endpoints;
 
 function usualRanges(today: LocalDate) {
   const monthsAgo = (months: number) => calendarMonth(addMonths(monthOf(today), -months));
@@ -31,7 +31,7 @@ function usualRanges(today: LocalDate) {
 
 export function useInspectionExport() {
   const { can } = useMember();
-  const ranges = usualRanges(useTodayDate());
+  const ranges = usualRanges(useCurrentDate());
   const [file, setFile] = useState<InspectionFile>(can('exports:company') ? 'pack' : 'mirrors');
   const download = useDownload(endpoints[file], { showsError: true });
   const progress = useProgressId();

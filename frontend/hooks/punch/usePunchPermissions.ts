@@ -5,7 +5,7 @@ import type { Permission } from '../../services/devices/permission';
 import { useDevices } from '../useDevices';
 import { useMember } from '../useMember';
 
-export type Permissions = Record<'location' | 'camera', Permission>;
+type Permissions = Record<'location' | 'camera', Permission>;
 
 const orUndetermined = (asking: Promise<Permission>) =>
   asking.catch((): Permission => 'undetermined');

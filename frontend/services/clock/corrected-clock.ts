@@ -11,7 +11,7 @@ export interface ClockMemory {
   heardAt: Instant;
 }
 
-export interface ClockSources {
+interface ClockSources {
   deviceNow(): Instant;
   /** Milliseconds on a timer that nobody can set. It may stand still while the device sleeps. */
   elapsedMs(): number;

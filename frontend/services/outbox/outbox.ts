@@ -10,7 +10,7 @@ import { dismissItem, forgetOldSent, recordDelivery } from './settle-items';
 import { activityOf, EMPTY_STATUS } from './status';
 import type { Transport } from './transport';
 
-export interface OutboxOptions {
+interface OutboxOptions {
   database: DeviceDatabase;
   /** An outbox sees and sends only the items of this owner. */
   owner: string;

@@ -3,7 +3,7 @@ import type { OutboxCounts } from './items';
 import type { Lane } from './lane';
 import type { Trouble } from './transport';
 
-export interface OutboxStatus extends OutboxCounts {
+interface OutboxStatus extends OutboxCounts {
   sending: boolean;
   /** Why the latest try failed or, between passes, why the last one left something unsent. */
   trouble: Trouble | null;

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-export type StorageState = 'opening' | 'open' | 'in_other_tab' | 'unavailable';
+type StorageState = 'opening' | 'open' | 'in_other_tab' | 'unavailable';
 
 export const storageState = createStore<StorageState>(() => 'opening');

@@ -20,7 +20,7 @@ import {
   type SheetRow,
 } from './sheet';
 
-export type Column = ImportReport['columns'][number];
+type Column = ImportReport['columns'][number];
 
 /** Where the people are in a file, and what each column holds. */
 export interface Layout extends Pick<ImportReport, 'sheets' | 'sheet' | 'columns'> {

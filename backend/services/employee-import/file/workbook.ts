@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { unzipSync, zipSync } from 'fflate';
 import readSheets from 'read-excel-file/universal';
 import { fileRefusal, MAX_COLUMNS, ROWS_WORTH_READING, type Sheet, type SheetRow } from './sheet';
@@ -20,12 +21,10 @@ function declaredBytesOf(content: Buffer): number {
 
 /** Cells can share one text in the file, but each gets its own copy on leaving the thread. */
 const copiedBytesOf = (sheets: Sheet[]) =>
-  sheets
-    .flatMap(({ rows }) => rows)
-    .reduce(
-      (total, { cells }) => cells.reduce<number>((sum, cell) => sum + String(cell).length, total),
-      0,
-    );
+  sumBy(
+    sheets.flatMap(({ rows }) => rows),
+    ({ cells }) => sumBy(cells, (cell) => String(cell).length),
+  );
 
 function assertFits(bytes: number) {
   if (bytes > MAX_UNPACKED_BYTES) throw fileRefusal('import_workbook_too_large');

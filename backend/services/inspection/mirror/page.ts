@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { ink, mm, type Pdf } from '../../pdf/document';
 
 export const LEFT = mm(12);
@@ -19,11 +20,11 @@ export function drawRule(pdf: Pdf, y: number, x = LEFT, width = WIDTH) {
     .stroke(ink.rule);
 }
 
-export type Fact = [label: string, value: string, share?: number];
+type Fact = [label: string, value: string, share?: number];
 
 /** One row of labelled values, each as wide as its share of the page. */
 export function drawFacts(pdf: Pdf, facts: Fact[]) {
-  const unit = WIDTH / facts.reduce((total, [, , share = 1]) => total + share, 0);
+  const unit = WIDTH / sumBy(facts, ([, , share = 1]) => share);
   const top = pdf.y;
   let [x, bottom] = [LEFT, top];
   for (const [label, value, share = 1] of facts) {

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { addDays, isWithin } from '../../../time/calendar';
 import type { Minutes, Zone } from '../../../time/units';
 import { reasonEffects, type ReasonCode, type ReasonEffect } from '../../reasons';
@@ -10,7 +11,7 @@ import type { ApprovedAbsence } from '../timesheet';
 /** Where requests overlap, a minute takes the effect that is kindest to the employee. */
 const effectOrder: ReasonEffect[] = ['excuse', 'debit_bank', 'unpaid', 'explain'];
 
-export interface LeaveWindow {
+interface LeaveWindow {
   reasonCode: ReasonCode;
   effect: ReasonEffect;
   /** Empty for a request that only explains. */
@@ -43,7 +44,7 @@ export function leaveWindowsOf(
     .sort((a, b) => effectOrder.indexOf(a.effect) - effectOrder.indexOf(b.effect));
 }
 
-export interface LeaveOutcome {
+interface LeaveOutcome {
   /** The planned time at which the person still had to be at work. */
   due: readonly Span[];
   leaves: AppliedLeave[];
@@ -78,4 +79,4 @@ export function applyLeave(
 }
 
 export const leaveMinutes = (leaves: readonly AppliedLeave[], effect: ReasonEffect): Minutes =>
-  leaves.reduce((total, leave) => total + (leave.effect === effect ? leave.minutes : 0), 0);
+  sumBy(leaves, (leave) => (leave.effect === effect ? leave.minutes : 0));

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { weekdayOf } from '../../../time/calendar';
 import type { Minutes } from '../../../time/units';
 import {
@@ -60,7 +61,7 @@ function fewRestDays(day: SettledDay, earlier: readonly SettledDay[], week: read
 /** Raised on the day that takes the week past the limit; for a cycle's average, on its first. */
 function longWeek(day: SettledDay, { shift }: DayPlan, week: readonly SettledDay[]) {
   if (day.plannedMin === 0) return null;
-  const soFarMin = week.reduce((total, { plannedMin }) => total + plannedMin, 0);
+  const soFarMin = sumBy(week, ({ plannedMin }) => plannedMin);
   if (shift?.cycle && soFarMin > 0) return null;
   const weekMin = shift?.cycle ? plannedWeekMinOf(shift) : soFarMin + day.plannedMin;
   return above('long_week', weekMin, weeklyLimitsOn(day.date).weekMin);

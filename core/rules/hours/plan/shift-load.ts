@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { LocalDate, Minutes } from '../../../time/units';
 import type { DayTimes } from '../../shift-definition';
 import { MAX_WORKDAYS_IN_A_ROW, weeklyLimitsOn } from '../legal-limits';
@@ -21,13 +22,13 @@ export function plannedWeekMinOf(shift: ShiftPattern): Minutes {
     const { workDays, restDays } = shift.cycle;
     return Math.round((expectedMinOf(shift) * workDays * 7) / (workDays + restDays));
   }
-  return shift.weekDays.reduce((total, weekday) => {
+  return sumBy(shift.weekDays, (weekday) => {
     const times = shiftTimesOnWeekday(shift, weekday);
-    return total + (times ? expectedMinOf(shift, times) : 0);
-  }, 0);
+    return times ? expectedMinOf(shift, times) : 0;
+  });
 }
 
-export interface WeekLoad {
+interface WeekLoad {
   plannedMin: Minutes;
   limitMin: Minutes;
   overLimit: boolean;

@@ -12,9 +12,9 @@ import { nearingLimits, type NearingLimit } from './nearing-limits';
 import { pausesToPunch, whenBalanced, withPausesTaken, withPunchesAt } from './projection';
 
 /** How far ahead the next shift is looked for. */
-export const LOOKAHEAD_DAYS = 7;
+const LOOKAHEAD_DAYS = 7;
 
-export interface ExpectedPunch {
+interface ExpectedPunch {
   kind: 'start' | 'break_start' | 'break_end' | 'end';
   /** Null when no time is planned for it, as on a rest day. */
   at: Instant | null;

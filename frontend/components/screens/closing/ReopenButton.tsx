@@ -6,7 +6,7 @@ import { useTexts } from '../../../hooks/useTexts';
 import { closingTexts } from '../../../locales/closing';
 import { notify } from '../../../stores/notices';
 import { Button } from '../../common/Button';
-import { ReasonDialog } from '../../requests/ReasonDialog';
+import { ReasonDialog } from '../../modals/ReasonDialog';
 
 export function ReopenButton({ period: { id, teamName } }: { period: Period }) {
   const t = useTexts(closingTexts);

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { ImportAnswers, ReadFile } from '../../../hooks/employees/useEmployeeImport';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { useTodayDate } from '../../../hooks/useTodayDate';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { importTexts } from '../../../locales/employee-import';
 import { OptionCards } from '../../choices/OptionCards';
 import { Select } from '../../choices/Select';
@@ -50,7 +50,7 @@ function Columns({ current, onAnswer }: Props) {
 
 function EffectiveDate({ current, onAnswer }: Props) {
   const t = useTexts(importTexts);
-  const today = useTodayDate();
+  const today = useCurrentDate();
   const [typed, setTyped] = useState<string>(current.effectiveFrom ?? today);
   const format = useFormat();
   const change = (text: string) => {

@@ -5,7 +5,7 @@ import { useDownload } from '../../../hooks/useDownload';
 import { useFormat } from '../../../hooks/useFormat';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { useTodayDate } from '../../../hooks/useTodayDate';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { commonTexts } from '../../../locales/common';
 import { employeeTexts } from '../../../locales/employees';
 import { screenTitles } from '../../../locales/screen-titles';
@@ -144,7 +144,7 @@ function PersonalData({ person }: { person: Employee }) {
 
 export function EmployeeEditor() {
   const t = useTexts(employeeTexts);
-  const today = useTodayDate();
+  const today = useCurrentDate();
   return (
     <RecordEditor
       endpoints={employeeEndpoints}

@@ -6,7 +6,7 @@ import { useApiMutation } from '../../../hooks/useApi';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { useTodayDate } from '../../../hooks/useTodayDate';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { employeeTexts } from '../../../locales/employees';
 import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';
@@ -28,7 +28,7 @@ function LeaveDialog({ person, onClose }: DialogProps) {
   const { id, name } = person;
   const form = useSchemaForm({
     schema: lastDay,
-    defaultValues: { terminatedOn: useTodayDate() },
+    defaultValues: { terminatedOn: useCurrentDate() },
     async onSubmit({ terminatedOn }) {
       await update.mutateAsync({ params: { id }, body: { active: false, terminatedOn } });
       onClose();

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useApiMutation } from '../../../hooks/useApi';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
-import { useTodayDate } from '../../../hooks/useTodayDate';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { commonTexts } from '../../../locales/common';
 import { batchTexts } from '../../../locales/employee-batches';
 import { employeeTexts } from '../../../locales/employees';
@@ -24,7 +24,7 @@ export function MoveDialog({ employeeIds, onClose }: Props) {
   const move = useApiMutation(moveManyEmployees);
   const form = useSchemaForm({
     schema: moveManyEmployees.body,
-    defaultValues: { employeeIds, teamId: '', shiftId: '', effectiveFrom: useTodayDate() },
+    defaultValues: { employeeIds, teamId: '', shiftId: '', effectiveFrom: useCurrentDate() },
     async onSubmit(body) {
       const { moved } = await move.mutateAsync({ body });
       onClose();

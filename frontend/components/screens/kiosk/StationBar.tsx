@@ -31,7 +31,7 @@ interface Props {
   station: Station;
 }
 
-function useSyncSummary(kiosk: Kiosk) {
+function useStationStatus(kiosk: Kiosk) {
   const t = useTexts(kioskTexts);
   const format = useFormat();
   const { waitingPunches, refused } = useOutboxStatus();
@@ -66,7 +66,7 @@ export function StationBar({ kiosk, station, punching, onSettings }: BarProps) {
   const { colors } = useAppTheme();
   const { large } = useKioskLayout();
   const say = useSpeech();
-  const sync = useSyncSummary(kiosk);
+  const sync = useStationStatus(kiosk);
   const [inDetails, setInDetails] = useState(false);
   // A dialog left open would hide the next person's confirmation.
   if (punching && inDetails) setInDetails(false);

@@ -6,6 +6,7 @@ import { useTeamList } from '../../../hooks/oversight/useTeamList';
 import { useLayout } from '../../../hooks/useLayout';
 import { useTexts } from '../../../hooks/useTexts';
 import { dashboardTexts } from '../../../locales/dashboard';
+import { TeamFilter } from '../../choices/TeamFilter';
 import { Avatar } from '../../common/Avatar';
 import { Callout } from '../../common/Callout';
 import { Card } from '../../common/Card';
@@ -20,7 +21,6 @@ import { pinsOf } from './events/pins';
 import { PunchCard, THUMBNAIL_SIZE } from './events/PunchCard';
 import { PunchDialog } from './events/PunchDialog';
 import { PresenceTag } from './PresenceTag';
-import { TeamFilter } from './TeamFilter';
 
 const PAGE_SIZE = 250;
 

@@ -6,6 +6,7 @@ import { isCountedItem, payItemNames, type PayItem } from '@prumo/core/rules/pay
 import { itemsWithTotals } from '@prumo/core/rules/payroll/pay-run';
 import type { PayrollSettings } from '@prumo/core/rules/payroll/settings';
 import { formatDuration } from '@prumo/core/time/minutes';
+import { sum } from 'es-toolkit/math/sum';
 import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
@@ -28,7 +29,7 @@ function ItemCard({ item, totals, settings }: Props & { item: PayItem }) {
   const t = useTexts(payrollTexts);
   const language = usePreferences((preferences) => preferences.language);
   const amounts = totals.people.map((person) => person.totals[item]).filter(Boolean);
-  const total = amounts.reduce((sum, amount) => sum + amount, 0);
+  const total = sum(amounts);
   const { code, sent } = settings.items[item];
   return (
     <Card style={{ flexGrow: 1, gap: 4, padding: 12 }}>

@@ -13,6 +13,7 @@ import { approvalTexts } from '../../../locales/approvals';
 import { commonTexts } from '../../../locales/common';
 import { FilterChip } from '../../choices/FilterChip';
 import { RecordSelect } from '../../choices/RecordSelect';
+import { TeamFilter } from '../../choices/TeamFilter';
 import { Button, IconButton } from '../../common/Button';
 import { ActionBar } from '../../layouts/ActionBar';
 import { PageHead } from '../../layouts/Page';
@@ -21,7 +22,6 @@ import { EmptyState } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
 import { ApprovalCard } from '../../requests/ApprovalCard';
 import { ReviewButtons } from '../../requests/ReviewButtons';
-import { TeamFilter } from '../oversight/TeamFilter';
 
 function QueueHead({ children }: { children: ReactNode }) {
   const t = useTexts(approvalTexts);

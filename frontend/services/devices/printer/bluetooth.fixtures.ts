@@ -1,6 +1,6 @@
 import { vi } from 'vitest';
 
-export const PRINT_SERVICE = '000018f0-0000-1000-8000-00805f9b34fb';
+const PRINT_SERVICE = '000018f0-0000-1000-8000-00805f9b34fb';
 export const GENERIC_ACCESS = '00001800-0000-1000-8000-00805f9b34fb';
 
 const enumOf = (...names) => Object.fromEntries(names.map((name) => [name, name]));

@@ -15,7 +15,7 @@ interface Roster {
   people: RosterEntry[];
 }
 
-export interface CacheStatus {
+interface CacheStatus {
   station: Station | null;
   roster: (Omit<Roster, 'people'> & { size: number; hasLetters: boolean }) | null;
 }

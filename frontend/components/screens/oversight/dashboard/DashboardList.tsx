@@ -18,12 +18,12 @@ import { useParams, useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
 import { commonTexts } from '../../../../locales/common';
 import { dashboardTexts } from '../../../../locales/dashboard';
+import { TeamFilter } from '../../../choices/TeamFilter';
 import { SearchBox } from '../../../inputs/SearchBox';
 import { PageHead } from '../../../layouts/Page';
 import { EmptyState } from '../../../layouts/States';
 import { PagedList } from '../../../lists/PagedList';
 import { PunchDialog } from '../events/PunchDialog';
-import { TeamFilter } from '../TeamFilter';
 import { BankCard, FlaggedDayCard, PresenceCard, SilentTerminalCard } from './ListCards';
 
 interface Props<E extends Endpoint> {

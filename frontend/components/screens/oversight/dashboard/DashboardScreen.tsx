@@ -6,13 +6,13 @@ import { useApiQuery } from '../../../../hooks/useApi';
 import { useParams } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
 import { dashboardTexts } from '../../../../locales/dashboard';
+import { TeamFilter } from '../../../choices/TeamFilter';
 import { IconButton } from '../../../common/Button';
 import { Text } from '../../../common/Text';
 import { Grid } from '../../../layouts/Grid';
 import { Page } from '../../../layouts/Page';
 import { Row } from '../../../layouts/Stack';
 import { Loaded } from '../../../layouts/States';
-import { TeamFilter } from '../TeamFilter';
 import { Attention } from './Attention';
 import { BankFigures, PresenceFigures } from './Figures';
 

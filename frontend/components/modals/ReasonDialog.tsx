@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { Text } from '../common/Text';
 import { TextField } from '../forms/fields';
-import { Dialog } from '../modals/Dialog';
+import { Dialog } from './Dialog';
 
 interface Props {
   title: string;

@@ -1,10 +1,10 @@
-import { useParams, useScreens } from '../../../hooks/useScreens';
-import { useTexts } from '../../../hooks/useTexts';
-import { commonTexts } from '../../../locales/common';
-import { RecordSelect } from '../../choices/RecordSelect';
+import { useParams, useScreens } from '../../hooks/useScreens';
+import { useTexts } from '../../hooks/useTexts';
+import { commonTexts } from '../../locales/common';
+import { RecordSelect } from './RecordSelect';
 
 /** Keeps the chosen team in the screen's address. */
-export function TeamFilter() {
+export function TeamFilter(overrides: { value?: string; withInactive?: boolean }) {
   const t = useTexts(commonTexts);
   const screens = useScreens();
   return (
@@ -15,6 +15,7 @@ export function TeamFilter() {
       noneLabel={t('allTeams')}
       value={useParams<'Dashboard'>().teamId}
       onChange={(teamId) => screens.setParams({ teamId: teamId || undefined })}
+      {...overrides}
     />
   );
 }
