@@ -63,6 +63,8 @@ export function PagedList<Item>({
       )}
       contentContainerStyle={usePageStyle(width)}
       keyboardShouldPersistTaps="handled"
+      // Android would close a row's dialog, or blur the search box, once it is out of view.
+      removeClippedSubviews={false}
       windowSize={7}
       refreshing={refreshing}
       onRefresh={() => void refresh()}

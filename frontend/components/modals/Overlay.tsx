@@ -11,7 +11,7 @@ interface Props {
 
 /** The platform's modal, which unlike Paper's holds the focus and closes on Escape or Back. */
 export function Overlay({ label, onClose, style, children }: Props) {
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -23,7 +23,8 @@ export function Overlay({ label, onClose, style, children }: Props) {
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
           style={[
-            { flex: 1, paddingHorizontal: 12, paddingTop: top + 12, paddingBottom: bottom + 12 },
+            { flex: 1, paddingTop: top + 12, paddingBottom: bottom + 12 },
+            { paddingLeft: left + 12, paddingRight: right + 12 },
             style,
           ]}
         >

@@ -47,6 +47,7 @@ export function PeopleTable({ people, columns, month, emptyText, children }: Pro
       keyExtractor={({ employeeId }) => employeeId}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       contentContainerStyle={pageStyle}
+      keyboardShouldPersistTaps="handled"
       windowSize={7}
       stickySectionHeadersEnabled
       ListHeaderComponent={<Stack style={{ paddingBottom: GUTTER }}>{children}</Stack>}
