@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 const require = createRequire(import.meta.url);
 
 /** Packages that ship only ES modules or untranspiled source, beyond those that the preset knows. */
-const ALSO_TRANSFORMED = '@iconify-icons|@noble|@hookform|uqr';
+const ALSO_TRANSFORMED = '@iconify-icons|@noble|@hookform|color|uqr|victory';
 
 function projectFor(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -11,17 +11,33 @@ function projectFor(platform) {
   const [transformer, options] = preset.transform['\\.[jt]sx?$'];
   return {
     ...preset,
+    displayName: platform,
     rootDir: import.meta.dirname,
     resolver: 'react-native-worklets/jest/resolver',
     transform: {
       ...preset.transform,
       // Metro needs no Babel configuration, so there is none for Jest to find.
-      '\\.[jt]sx?$': [transformer, { ...options, presets: ['babel-preset-expo'] }],
+      '\\.[jt]sx?$': [
+        transformer,
+        {
+          ...options,
+          presets: ['babel-preset-expo'],
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
+      ],
     },
     transformIgnorePatterns: [ignored.replace('(?!(', `(?!(${ALSO_TRANSFORMED}|`), ...alsoIgnored],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['./support/native-modules.ts'],
+    setupFilesAfterEnv: [
+      './support/hermes.ts',
+      './support/native-modules.ts',
+      './support/hardware.ts',
+    ],
   };
 }
 
-export default { projects: ['ios', 'android'].map(projectFor), testTimeout: 180_000 };
+export default {
+  projects: ['ios', 'android'].map(projectFor),
+  globalSetup: './support/global-setup.mjs',
+  testTimeout: 180_000,
+};
