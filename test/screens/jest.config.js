@@ -16,7 +16,7 @@ function projectFor(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     transform: {
       ...preset.transform,
-      // Metro needs no Babel configuration, so there is none for Jest to find.
+      // The app's own Babel configuration is not where Jest looks for one.
       '\\.[jt]sx?$': [
         transformer,
         {
