@@ -5,7 +5,7 @@ import { themes } from './theme';
 // Paper cannot load in Node, and every colour below is our own.
 vi.mock('react-native-paper', () => {
   const blank = { fonts: {}, colors: {} };
-  return { MD3LightTheme: blank, MD3DarkTheme: blank, configureFonts: () => ({}) };
+  return { DefaultTheme: blank, configureFonts: () => ({}) };
 });
 
 /** Relative luminance, as WCAG defines it. */

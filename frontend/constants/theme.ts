@@ -1,4 +1,5 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Not MD3LightTheme or MD3DarkTheme, for which Paper's Babel plugin brings in the whole library.
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 export const fontFamilies = { regular: 'Nunito_400Regular', bold: 'Nunito_700Bold' };
 
@@ -16,6 +17,7 @@ export type Tone = 'primary' | 'success' | 'warning' | 'danger' | 'neutral';
 const tone = (color: string, container: string) => ({ color, container });
 
 const light = {
+  isDark: false,
   brand: '#006CA5',
   onTone: '#FFFFFF',
   page: '#F7FAFD',
@@ -36,6 +38,7 @@ const light = {
 };
 
 const dark: typeof light = {
+  isDark: true,
   brand: '#00466D',
   onTone: '#06202F',
   page: '#0F1418',
@@ -69,23 +72,21 @@ const onBrandColors = {
 // Each weight is its own file, so bold is a family and never a `fontWeight`.
 const fonts = configureFonts({
   config: Object.fromEntries(
-    Object.entries(MD3LightTheme.fonts).map(([variant, font]) => {
+    Object.entries(DefaultTheme.fonts).map(([variant, font]) => {
       const fontFamily = /^(body|default)/.test(variant) ? fontFamilies.regular : fontFamilies.bold;
       return [variant, { ...font, fontFamily, fontWeight: '400', letterSpacing: 0 }];
     }),
   ),
 });
 
-const themeOf = (
-  base: typeof MD3LightTheme,
-  { tones, card, raised, ...palette }: typeof light,
-) => ({
-  ...base,
+const themeOf = ({ tones, card, raised, ...palette }: typeof light, inverse: typeof light) => ({
+  ...DefaultTheme,
+  dark: palette.isDark,
   fonts,
   tones,
-  cardShadow: base.dark ? 'none' : '0 1px 3px rgba(16, 42, 67, 0.1)',
+  cardShadow: palette.isDark ? 'none' : '0 1px 3px rgba(16, 42, 67, 0.1)',
   colors: {
-    ...base.colors,
+    ...DefaultTheme.colors,
     ...onBrandColors,
     brand: palette.brand,
     primary: tones.primary.color,
@@ -104,6 +105,11 @@ const themeOf = (
     onSurface: palette.text,
     surfaceVariant: raised,
     onSurfaceVariant: tones.neutral.color,
+    surfaceDisabled: palette.divider,
+    onSurfaceDisabled: palette.outline,
+    inverseSurface: inverse.raised,
+    inverseOnSurface: inverse.text,
+    inversePrimary: inverse.tones.primary.color,
     outline: palette.outline,
     outlineVariant: palette.divider,
     backdrop: 'rgba(4, 14, 22, 0.6)',
@@ -118,6 +124,6 @@ const themeOf = (
   },
 });
 
-export const themes = { light: themeOf(MD3LightTheme, light), dark: themeOf(MD3DarkTheme, dark) };
+export const themes = { light: themeOf(light, dark), dark: themeOf(dark, light) };
 
 export type AppTheme = typeof themes.light;
