@@ -45,10 +45,13 @@ test('enrolled by QR code and restarted offline, a terminal punches once for a b
   await expect(page.getByRole('heading', { name: 'Portaria' })).toBeVisible();
 
   const [{ qr_token }] = await server.sql('select qr_token from employees');
-  await holdBeforeCamera(qr_token);
   await page.evaluate(async () => void (await navigator.serviceWorker.ready));
+  await expect(button(page, 'Synced')).toBeVisible();
+  // The badge appears only while the terminal is off, or it could be read before the restart.
+  await page.goto('about:blank');
+  await holdBeforeCamera(qr_token);
   await context.setOffline(true);
-  await page.reload();
+  await page.goto('/');
   await expect(announcement(page)).toContainText(/Punch recorded.*Helena Prado/);
   await expect(announcement(page)).toBeHidden();
   await context.setOffline(false);
