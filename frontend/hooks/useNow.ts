@@ -11,10 +11,12 @@ export function useNow(everyMs: number): Instant {
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
+    const stepOf = (instant: Instant) => Math.floor(instant / everyMs);
     function tick() {
       clearTimeout(timer);
       const present = deviceClock.now();
-      setNow(present);
+      // Within a step nothing changes, so that mounting does not draw the screen twice.
+      setNow((shown) => (stepOf(shown) === stepOf(present) ? shown : present));
       timer = setTimeout(tick, everyMs - (present % everyMs));
     }
     tick();
