@@ -67,11 +67,20 @@ describe('sessions', () => {
     const first = await register();
     const second = await refresh(first);
     expect(second.refreshToken).not.toBe(first.refreshToken);
+    server.setTime('2027-04-08 10:00');
     expect((await refresh(first)).refreshToken).toBe(second.refreshToken);
 
     const third = await refresh(second);
     await expect(refresh(first)).rejects.toMatchObject({ status: 401 });
     expect(await statusOfMe(third)).toBe(401);
+  });
+
+  test('a session that is unused for sixty days ends', async () => {
+    const first = await register();
+    const second = await refresh(first);
+    server.setTime('2027-06-05 10:00');
+    for (const tokens of [first, second])
+      await expect(refresh(tokens)).rejects.toMatchObject({ status: 401 });
   });
 
   test('signing out ends both tokens at once', async () => {

@@ -44,7 +44,6 @@ export async function deviceOn(server) {
   const database = await openTestDatabase();
   let settings = new Map();
   let app;
-  let lastSignIn;
 
   function startOutbox() {
     const owner = app.ownerKeyOf(app.useSession.getState().session);
@@ -70,15 +69,11 @@ export async function deviceOn(server) {
         get: async (key) => own.get(key) ?? null,
         set: async (key, value) => void own.set(key, value),
       });
-      // A refresh reply lost for over an hour ends a person's session. A terminal's must survive
-      // that, and its spent credential would fail the test here.
       if (app.useSession.getState().session) startOutbox();
-      else if (lastSignIn) await device.signIn(...lastSignIn);
     },
 
     /** Somebody signs in during a moment of good network. */
     async signIn(path, credentials) {
-      lastSignIn = [path, credentials];
       const tokens = await server.anonymous.post(path, credentials);
       if (credentials.email) network.plan('GET /api/me', 'none');
       await app.startSession(tokens);

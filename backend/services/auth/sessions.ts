@@ -1,6 +1,6 @@
 import type { Tokens } from '@prumo/core/contracts/auth';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { DAY_MS, HOUR_MS } from '@prumo/core/time/units';
+import { DAY_MS } from '@prumo/core/time/units';
 import { isoOf } from '@prumo/core/time/zone';
 import { and, desc, eq, inArray, ne } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../data/database';
@@ -16,9 +16,6 @@ type Session = typeof sessions.$inferSelect;
 
 /** A person's session ends after this long unused. A terminal's lasts until it is revoked. */
 export const IDLE_LIMIT_MS = 60 * DAY_MS;
-
-/** Longer than the outbox's longest pause, so that a phone's next try falls within it. */
-const LOST_REPLY_WINDOW_MS = HOUR_MS;
 
 /** Derived, not stored: a copy of the database holds no token, and a lost reply can be repeated. */
 const refreshTokenOf = (context: Context, sessionId: string, generation: number | string) =>
@@ -98,8 +95,9 @@ async function endSignIn(db: Queryable, sessionId: string) {
  */
 function verdictOn(generation: number, session: Session, now: number) {
   const idleMs = session.terminalId ? 0 : now - session.rotatedAt.getTime();
-  if (generation === session.generation) return idleMs < IDLE_LIMIT_MS ? 'rotate' : 'refuse';
-  if (generation === session.generation - 1 && idleMs < LOST_REPLY_WINDOW_MS) return 'repeat';
+  if (idleMs >= IDLE_LIMIT_MS) return 'refuse';
+  if (generation === session.generation) return 'rotate';
+  if (generation === session.generation - 1) return 'repeat';
   return session.terminalId ? 'refuse' : 'revoke';
 }
 
