@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
+import { createInspector } from './support/inspector';
 import { stopsOf, tours } from './support/itinerary';
 
 const APP = new URL('../../frontend/app/', import.meta.url);
@@ -20,4 +21,29 @@ test('each screen with data meets every width, language, theme and text size', (
     const met = (aspect) => new Set(visits.map((visit) => visit[aspect])).size;
     expect(['width', 'locale', 'colorScheme', 'textScale'].map(met), screen).toEqual([3, 2, 2, 2]);
   }
+});
+
+test('the inspector finds each kind of fault on a page made of them', async ({
+  page,
+}, testInfo) => {
+  const { inspect, faults } = createInspector(page, 2, testInfo);
+  await page.setContent(`
+    <html lang="en"><title>Faults</title>
+    <p>2027-03-01</p><p>NaN min</p><p>off_site</p><p>pending</p>
+    <p dir="auto" style="width: 90px; overflow: hidden; white-space: nowrap">Fits at first</p>
+    <input style="all: unset; display: block; width: 40px; height: 48px">
+    <script>console.warn('Careful')</script>`);
+  await inspect('page');
+
+  expect(faults.map((fault) => fault.split(': ')[1])).toEqual([
+    'an ISO date',
+    'a missing value',
+    'a raw key or enum value',
+    'a raw status',
+    'cut off',
+    'a control of 40 by 48',
+    'axe label',
+    'not one main landmark',
+    'console',
+  ]);
 });

@@ -39,10 +39,12 @@ export function FilterChip({ label, selected, onPress, icon, opens, accessibilit
           {
             minHeight: 36,
             paddingHorizontal: 12,
+            paddingVertical: 6,
             borderRadius: radii.field,
             borderWidth: 1,
             borderColor: colors.outline,
           },
+          opens && { gap: 2, paddingRight: 6 },
           selected && {
             borderColor: colors.secondaryContainer,
             backgroundColor: colors.secondaryContainer,

@@ -70,7 +70,7 @@ export function Segments<Value extends string>({
               ]}
             >
               {chosen && <Icon icon={check} size={16} color={ink} />}
-              <Text variant="labelLarge" color={ink} center>
+              <Text variant="labelLarge" color={ink} center maxFontSizeMultiplier={1.3}>
                 {option.label}
               </Text>
             </Touchable>

@@ -34,7 +34,12 @@ export function Text({ tone, color, bold, center, fill, style, ...props }: Props
   );
 }
 
+/** Past this many characters, a name in large type would fill a phone's screen. */
+const LONG_HEADING = 60;
+
 /** Heads a part of a page. */
-export const Heading = (props: Props) => (
-  <Text role="heading" aria-level={2} variant="titleMedium" {...props} />
-);
+export function Heading({ variant, ...props }: Props) {
+  const isLong = typeof props.children === 'string' && props.children.length > LONG_HEADING;
+  const size = variant && !isLong ? variant : 'titleMedium';
+  return <Text role="heading" aria-level={2} variant={size} {...props} />;
+}

@@ -29,7 +29,13 @@ export function HoursBanner({ title, subtitle, balanceLabel, balanceMin, childre
           <Text color={colors.onBrandMuted}>{subtitle}</Text>
         </Stack>
         {balanceMin !== null && (
-          <Stack role="group" aria-label={balanceLabel} gap={0} align="flex-end">
+          <Stack
+            role="group"
+            aria-label={balanceLabel}
+            gap={0}
+            align="flex-end"
+            style={{ marginLeft: 'auto' }}
+          >
             <Text variant="headlineMedium" color={colors.onBrand}>
               {formatBalance(balanceMin)}
             </Text>

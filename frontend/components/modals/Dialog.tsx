@@ -64,7 +64,8 @@ export function Dialog({
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ gap: 12, paddingHorizontal: PADDING, paddingVertical: 4 }}
+            style={{ marginHorizontal: PADDING / 2, borderRadius: radii.field }}
+            contentContainerStyle={{ gap: 12, paddingHorizontal: PADDING / 2, paddingVertical: 4 }}
           >
             {children}
           </ScrollView>

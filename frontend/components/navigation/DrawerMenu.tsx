@@ -63,7 +63,7 @@ function MenuRow({ label, icon, count, current, expanded, style, onPress }: RowP
       ]}
     >
       {icon && <Icon icon={icon} color={ink} />}
-      <Text fill bold={current !== false} color={ink}>
+      <Text fill bold={current !== false} color={ink} maxFontSizeMultiplier={1.6}>
         {label}
       </Text>
       <CountBadge count={count} />

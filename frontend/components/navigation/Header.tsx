@@ -72,7 +72,10 @@ export function Header({ title, nested }: Props) {
   const goBack = useGoBack();
   return (
     <View role="banner" style={{ paddingTop: top, backgroundColor: colors.brand }}>
-      <Row gap={4} style={{ minHeight: HEADER_HEIGHT, paddingHorizontal: wide ? 16 : 4 }}>
+      <Row
+        gap={wide ? 4 : 0}
+        style={{ minHeight: HEADER_HEIGHT, paddingHorizontal: wide ? 16 : 4 }}
+      >
         {nested ? (
           <IconButton icon={arrowLeft} color={colors.onBrand} label={t('back')} onPress={goBack} />
         ) : (
@@ -84,7 +87,7 @@ export function Header({ title, nested }: Props) {
           fill
           color={colors.onBrand}
           maxFontSizeMultiplier={1.4}
-          style={{ paddingLeft: 8 }}
+          style={[{ paddingLeft: 8 }, !wide && { fontSize: 20, lineHeight: 24 }]}
         >
           {title}
         </Heading>

@@ -72,7 +72,7 @@ function Stacked({ person, columns, lead }: Props & { lead: FigureColumn }) {
         <Stack fill gap={0}>
           <Identity person={person} />
         </Stack>
-        <Stack gap={0} align="flex-end" style={{ maxWidth: '45%' }}>
+        <Stack gap={0} align="flex-end" style={{ maxWidth: '45%', paddingLeft: 8 }}>
           {valueOf(lead, 'titleMedium')}
           <Text variant="bodySmall" tone="neutral" style={{ textAlign: 'right' }}>
             {lead.name}

@@ -5,12 +5,18 @@ const LOCK_NAME = 'prumo-database';
 /** After a reload, the old page lets go of the lock a moment after the new one starts. */
 const HANDOVER_MS = 1000;
 
+/** A slow device also takes long to get the lock, so the time alone does not show another tab. */
+async function noticeOtherTab() {
+  const { pending = [] } = await navigator.locks.query();
+  if (pending.some(({ name }) => name === LOCK_NAME)) storageState.setState('in_other_tab');
+}
+
 /**
  * Only one tab can open the database file, and a failed try spoils that tab until it reloads. So a
  * tab first takes a lock that it keeps for life, and the next in line takes over when it closes.
  */
 export function claimStorage(): Promise<void> {
-  const notice = setTimeout(() => storageState.setState('in_other_tab'), HANDOVER_MS);
+  const notice = setTimeout(() => void noticeOtherTab(), HANDOVER_MS);
   return new Promise<void>((claimed, failed) => {
     navigator.locks
       .request(LOCK_NAME, () => {

@@ -24,8 +24,9 @@ export function readTexts() {
     const range = document.createRange();
     range.selectNodeContents(node);
     const ink = range.getBoundingClientRect();
-    // A line's box is taller than its letters, and may end in a space that hangs out.
+    // A line's box is taller than its letters, and a wrapped line ends in a space that hangs out.
     const spare = parseFloat(getComputedStyle(node.parentElement).fontSize) * 0.3 + SLACK;
+    const side = range.getClientRects().length > 1 ? spare : SLACK;
     const scrolls = { x: false, y: false };
     for (let box = node.parentElement; box; box = box.parentElement) {
       const { overflowX, overflowY, borderLeftWidth, display } = getComputedStyle(box);
@@ -34,7 +35,7 @@ export function readTexts() {
       scrolls.x ||= /auto|scroll/.test(overflowX);
       scrolls.y ||= /auto|scroll/.test(overflowY);
       const bounds = overflowX === 'hidden' || borderLeftWidth !== '0px' || box === root;
-      const pastSide = ink.left < edge.left - spare || ink.right > edge.right + spare;
+      const pastSide = ink.left < edge.left - side || ink.right > edge.right + side;
       const pastEnd = ink.top < edge.top - spare || ink.bottom > edge.bottom + spare;
       if (bounds && !scrolls.x && pastSide) return true;
       if (overflowY === 'hidden' && !scrolls.y && pastEnd) return true;

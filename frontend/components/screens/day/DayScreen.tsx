@@ -33,14 +33,14 @@ function DayStepper({ day }: DayProps) {
   const screens = useScreens();
   const move = (days: number) => screens.setParams({ date: addDays(day.date, days) });
   return (
-    <Row justify="space-between" style={{ margin: -8 }}>
+    <Row wrap justify="space-between" style={{ margin: -8 }}>
       <Button mode="text" icon={chevronLeft} label={t('previousDay')} onPress={() => move(-1)} />
       <Button
         mode="text"
         icon={chevronRight}
         label={t('nextDay')}
         onPress={() => move(1)}
-        style={{ flexDirection: 'row-reverse' }}
+        style={{ flexDirection: 'row-reverse', marginLeft: 'auto' }}
       />
     </Row>
   );

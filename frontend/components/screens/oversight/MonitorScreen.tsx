@@ -1,6 +1,6 @@
 import { listLastPunches, type LastPunch } from '@prumo/core/contracts/oversight';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useTeamList } from '../../../hooks/oversight/useTeamList';
 import { useLayout } from '../../../hooks/useLayout';
@@ -107,9 +107,12 @@ export function MonitorScreen() {
       </View>
       {roomy && (
         <Stack fill style={{ padding: 24, paddingLeft: 4 }}>
-          <Stack fill onLayout={({ nativeEvent }) => setPaneHeight(nativeEvent.layout.height)}>
+          <ScrollView
+            tabIndex={0}
+            onLayout={({ nativeEvent }) => setPaneHeight(nativeEvent.layout.height)}
+          >
             {paneHeight > CAPTION_HEIGHT && mapOf(paneHeight - CAPTION_HEIGHT)}
-          </Stack>
+          </ScrollView>
           {selection}
         </Stack>
       )}
