@@ -16,7 +16,7 @@ export const employeeTexts = defineTexts('employees', {
   registration: { pt: 'Matrícula', en: 'Registration number' },
   work: { pt: 'Trabalho', en: 'Work' },
   hiredOn: { pt: 'Data de admissão', en: 'Hiring date' },
-  trackedFrom: { pt: 'Controlar desde', en: 'Track from' },
+  trackedFrom: { pt: 'Apurar desde', en: 'Track from' },
   trackedFromHint: {
     pt: 'Em branco, vale o dia do primeiro ponto.',
     en: 'If left blank, it is the day of the first punch.',

@@ -7,7 +7,7 @@ export const setupTexts = defineTexts('setup', {
   },
   legalName: { pt: 'Razão social', en: 'Legal name' },
   cnpj: { pt: 'CNPJ', en: 'CNPJ' },
-  address: { pt: 'Endereço do local de trabalho', en: 'Workplace address' },
+  address: { pt: 'Endereço de trabalho', en: 'Workplace address' },
   timezone: { pt: 'Fuso horário', en: 'Time zone' },
   timezoneHint: {
     pt: 'Vale para todos os horários e não pode ser trocado depois.',

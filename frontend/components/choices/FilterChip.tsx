@@ -1,6 +1,7 @@
 import check from '@iconify-icons/mdi/check';
 import menuDown from '@iconify-icons/mdi/menu-down';
-import { radii, TOUCH_TARGET } from '../../constants/theme';
+import { useWindowDimensions } from 'react-native';
+import { GUTTER, radii, TOUCH_TARGET } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { Icon, type Glyph } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -20,6 +21,7 @@ interface Props {
 export function FilterChip({ label, selected, onPress, icon, opens, accessibilityLabel }: Props) {
   const { colors } = useAppTheme();
   const ink = selected ? colors.onSecondaryContainer : colors.onSurfaceVariant;
+  const maxWidth = useWindowDimensions().width - 2 * GUTTER;
   const leading = selected && !opens ? check : icon;
   return (
     <Touchable
@@ -38,6 +40,7 @@ export function FilterChip({ label, selected, onPress, icon, opens, accessibilit
         style={[
           {
             minHeight: 36,
+            maxWidth,
             paddingHorizontal: 12,
             paddingVertical: 6,
             borderRadius: radii.field,

@@ -1,8 +1,8 @@
 /* Navy around white, so that one of them shows on any ground. Inside, so that no list clips it. */
 [tabindex='0']:focus-visible {
   outline: 2px solid #ffffff;
-  outline-offset: -4px;
-  box-shadow: inset 0 0 0 3px #00263d !important;
+  outline-offset: -5px;
+  box-shadow: inset 0 0 0 4px #00263d !important;
 }
 
 /* A landmark takes the focus only as a place for Tab to start from. */

@@ -72,13 +72,12 @@ export function createInspector(page, textScale, testInfo) {
       ...(await page.evaluate(readTexts)).flatMap(textFaults),
       ...(await smallControls(page)),
       ...(await axeFaults(page)),
-      ...((await page.getByRole('main').count()) === 1 ? [] : ['not one main landmark']),
+      ...((await page.locator('[role=main]:visible').count()) === 1
+        ? []
+        : ['not one main landmark']),
       ...logged.splice(0).filter((line) => !(failingCalls && line.includes('Failed to load'))),
     ];
-    for (const fault of new Set(found)) {
-      faults.push(`${name}: ${fault}`);
-      console.log(`FAULT ${testInfo.titlePath[1]} ${name}: ${fault}`);
-    }
+    for (const fault of new Set(found)) faults.push(`${name}: ${fault}`);
     await page.evaluate(scaleText, 1);
   }
 

@@ -11,11 +11,11 @@ import { changeTexts } from '../../../locales/change-log';
 import { commonTexts } from '../../../locales/common';
 import { ChangeCard } from '../../changes/ChangeCard';
 import { FilterChip } from '../../choices/FilterChip';
+import { FilterRow } from '../../choices/FilterRow';
 import { RecordSelect } from '../../choices/RecordSelect';
 import { Select } from '../../choices/Select';
 import { SearchBox } from '../../inputs/SearchBox';
 import { PageHead } from '../../layouts/Page';
-import { Row } from '../../layouts/Stack';
 import { EmptyState } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
 import { DatesFilter } from '../oversight/events/DatesFilter';
@@ -31,7 +31,7 @@ function Filters() {
     .map((value) => ({ value, label: t(`subject.${value}`) }))
     .sort((a, b) => a.label.localeCompare(b.label));
   return (
-    <Row wrap gap={0} style={{ columnGap: 8 }}>
+    <FilterRow>
       <Select
         chip
         label={t('subject')}
@@ -61,7 +61,7 @@ function Filters() {
         selected={Boolean(ownHours)}
         onPress={() => screens.setParams({ ownHours: ownHours ? undefined : 'true' })}
       />
-    </Row>
+    </FilterRow>
   );
 }
 

@@ -7,9 +7,10 @@ import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { closingTexts } from '../../../locales/closing';
 import { FilterChip } from '../../choices/FilterChip';
+import { FilterRow } from '../../choices/FilterRow';
 import { Text } from '../../common/Text';
 import { PageHead } from '../../layouts/Page';
-import { Row, Stack } from '../../layouts/Stack';
+import { Stack } from '../../layouts/Stack';
 import { MonthAndTeam } from '../../reports/MonthAndTeam';
 import { ClosingList } from './ClosingList';
 import { ClosingSummary } from './ClosingSummary';
@@ -36,7 +37,7 @@ export function ClosingScreen() {
       {closing && first && <ClosingSummary closing={closing} first={first} />}
       {closing && view && (
         <Stack gap={4}>
-          <Row wrap gap={0} style={{ columnGap: 8 }}>
+          <FilterRow>
             {closing.views.map((other) => (
               <FilterChip
                 key={other}
@@ -45,7 +46,7 @@ export function ClosingScreen() {
                 onPress={() => screens.setParams({ view: other })}
               />
             ))}
-          </Row>
+          </FilterRow>
           <Text tone="neutral">{t(`about.${view}`)}</Text>
         </Stack>
       )}

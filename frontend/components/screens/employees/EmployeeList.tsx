@@ -2,7 +2,6 @@ import download from '@iconify-icons/mdi/tray-arrow-down';
 import upload from '@iconify-icons/mdi/tray-arrow-up';
 import { exportEmployees } from '@prumo/core/contracts/employee-import';
 import { employeeEndpoints } from '@prumo/core/contracts/employees';
-import { ScrollView } from 'react-native';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useEmployeeSelection } from '../../../hooks/employees/useEmployeeSelection';
 import { useDownload } from '../../../hooks/useDownload';
@@ -12,6 +11,7 @@ import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
 import { employeeTexts } from '../../../locales/employees';
 import { FilterChip } from '../../choices/FilterChip';
+import { FilterRow } from '../../choices/FilterRow';
 import { RecordSelect } from '../../choices/RecordSelect';
 import { Checkbox } from '../../choices/Toggles';
 import { Button } from '../../common/Button';
@@ -28,12 +28,7 @@ function Filters() {
   const screens = useScreens();
   const { teamId, shiftId, only } = useParams<'Employees'>();
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={{ gap: 8 }}
-    >
+    <FilterRow>
       <RecordSelect
         chip
         kind="team"
@@ -58,7 +53,7 @@ function Filters() {
           onPress={() => screens.setParams({ only: only === choice ? undefined : choice })}
         />
       ))}
-    </ScrollView>
+    </FilterRow>
   );
 }
 

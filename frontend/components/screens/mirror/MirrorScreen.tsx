@@ -13,7 +13,7 @@ import { useTexts } from '../../../hooks/useTexts';
 import { dayTexts } from '../../../locales/days';
 import { mirrorTexts } from '../../../locales/mirror';
 import { SignClosingPanel } from '../../closing/SignClosingPanel';
-import { Button } from '../../common/Button';
+import { Button, IconButton } from '../../common/Button';
 import { Text } from '../../common/Text';
 import { DayRow } from '../../hours/DayRow';
 import { BannerFigure, HoursBanner } from '../../hours/HoursBanner';
@@ -102,22 +102,21 @@ function PersonMirror({ employeeId }: { employeeId: string }) {
   const { wide } = useLayout();
   const { month, setMonth, query, openDay } = useMirror(employeeId);
   const pdf = useDownload(downloadMirror);
+  const saving = {
+    icon: download,
+    label: t('download'),
+    disabled: !query.data,
+    onPress: () => pdf.start({ params: { id: employeeId }, query: { month } }),
+  };
   return (
     <Page width="full" intro={t('intro')}>
       <Row wrap>
         <View style={{ flexGrow: wide ? 0 : 1 }}>
           <MonthPicker value={month} onChange={setMonth} />
         </View>
+        {!wide && <IconButton tone="primary" {...saving} disabled={saving.disabled || pdf.busy} />}
         <PersonPicker employeeId={employeeId} />
-        <Button
-          mode="text"
-          icon={download}
-          label={t('download')}
-          busy={pdf.busy}
-          disabled={!query.data}
-          onPress={() => pdf.start({ params: { id: employeeId }, query: { month } })}
-          style={{ marginLeft: 'auto' }}
-        />
+        {wide && <Button mode="text" {...saving} busy={pdf.busy} style={{ marginLeft: 'auto' }} />}
       </Row>
       <Loaded query={query}>
         {(mirror) => <MirrorBody mirror={mirror} onOpenDay={openDay} />}

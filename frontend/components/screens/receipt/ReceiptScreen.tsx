@@ -12,6 +12,7 @@ import { Icon } from '../../common/Icon';
 import { Tag } from '../../common/Tag';
 import { Heading } from '../../common/Text';
 import { EventTags } from '../../hours/EventTags';
+import { ActionBar } from '../../layouts/ActionBar';
 import { Page } from '../../layouts/Page';
 import { Row } from '../../layouts/Stack';
 import { ErrorState, Loading } from '../../layouts/States';
@@ -69,23 +70,27 @@ export function ReceiptScreen() {
     (event) => event !== 'no_photo' || !local?.payload.photoFileId,
   );
   return (
-    <Page width="narrow">
-      <Verdict synced={local?.state !== 'waiting'} />
-      {punch?.status === 'valid' && !punch.counted && (
-        <Callout tone="warning" text={t('awaitsAcceptance')} />
-      )}
-      {punch && events && (events.length > 0 || punch.status === 'annulled') && (
-        <Row wrap gap={6}>
-          <EventTags punch={{ ...punch, events }} />
-        </Row>
-      )}
-      {receipt.data ? (
-        <LegalSlip receipt={receipt.data} />
-      ) : (
-        local && <ProvisionalSlip item={local} />
-      )}
-      {receipt.data && <ReceiptActions id={id} canMail={receipt.data.canMail} />}
-      <Button label={common('done')} onPress={goBack} />
-    </Page>
+    <>
+      <Page width="narrow">
+        <Verdict synced={local?.state !== 'waiting'} />
+        {punch?.status === 'valid' && !punch.counted && (
+          <Callout tone="warning" text={t('awaitsAcceptance')} />
+        )}
+        {punch && events && (events.length > 0 || punch.status === 'annulled') && (
+          <Row wrap gap={6}>
+            <EventTags punch={{ ...punch, events }} />
+          </Row>
+        )}
+        {receipt.data ? (
+          <LegalSlip receipt={receipt.data} />
+        ) : (
+          local && <ProvisionalSlip item={local} />
+        )}
+        {receipt.data && <ReceiptActions id={id} canMail={receipt.data.canMail} />}
+      </Page>
+      <ActionBar width="narrow">
+        <Button label={common('done')} onPress={goBack} />
+      </ActionBar>
+    </>
   );
 }

@@ -6,12 +6,12 @@ import { useTexts } from '../../../../hooks/useTexts';
 import { commonTexts } from '../../../../locales/common';
 import { eventTexts } from '../../../../locales/events';
 import { punchEventTexts } from '../../../../locales/punch-events';
+import { FilterRow } from '../../../choices/FilterRow';
 import { RecordSelect } from '../../../choices/RecordSelect';
 import { Select } from '../../../choices/Select';
 import { TeamFilter } from '../../../choices/TeamFilter';
 import { Button } from '../../../common/Button';
 import { PageHead } from '../../../layouts/Page';
-import { Row } from '../../../layouts/Stack';
 import { EmptyState } from '../../../layouts/States';
 import { PagedList } from '../../../lists/PagedList';
 import { DatesFilter } from './DatesFilter';
@@ -40,7 +40,7 @@ function EventFilters() {
     label: value === 'any' ? t('anyEvent') : tEvent(value),
   }));
   return (
-    <Row wrap style={{ rowGap: 0 }}>
+    <FilterRow>
       <DatesFilter dates={filters} onChange={(dates) => screens.setParams(dates)} />
       <Select<string>
         chip
@@ -77,7 +77,7 @@ function EventFilters() {
           onPress={() => screens.setParams(NO_FILTERS)}
         />
       )}
-    </Row>
+    </FilterRow>
   );
 }
 
