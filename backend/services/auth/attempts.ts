@@ -38,7 +38,14 @@ export function attemptLimit(name: string, points: number, minutes: number) {
       );
 
   return {
-    allows: async (context: Context, key: string) => (await consume(context, key)) === undefined,
+    /** For a job. Work that fails is not counted, or retries in an outage would use the limit up. */
+    async skipIfOver(context: Context, key: string, work: () => Promise<void>): Promise<void> {
+      if ((await consume(context, key)) !== undefined) return;
+      await work().catch(async (error: unknown) => {
+        await this.takeBack(context, key);
+        throw error;
+      });
+    },
     async count(context: Context, key: string): Promise<void> {
       const minutes = await consume(context, key);
       if (minutes !== undefined) throw new Refusal('too_many_attempts', { minutes });

@@ -91,16 +91,16 @@ export const mailInvite: Job<{
     const [asked] = await selectInvitee(context.db, kind, subjectId);
     if (!asked) return;
     // Past the limit no new link is made, so the last one that was mailed still works.
-    if (!(await invitesToOneAddress.allows(context, `${asked.companyId} ${asked.email}`))) return;
-
-    const token = randomToken();
-    const invitee = await context.db.transaction(async (tx) => {
-      const [current] = await selectInvitee(tx, kind, subjectId);
-      if (current) await storeCodes(context, tx, kind, [{ subjectId, code: token }]);
-      return current;
+    await invitesToOneAddress.skipIfOver(context, `${asked.companyId} ${asked.email}`, async () => {
+      const token = randomToken();
+      const invitee = await context.db.transaction(async (tx) => {
+        const [current] = await selectInvitee(tx, kind, subjectId);
+        if (current) await storeCodes(context, tx, kind, [{ subjectId, code: token }]);
+        return current;
+      });
+      if (!invitee) return;
+      await sendLetter(context, { ...invitee, language }, inviteLetter(language, invitee, token));
     });
-    if (!invitee) return;
-    await sendLetter(context, { ...invitee, language }, inviteLetter(language, invitee, token));
   },
 };
 

@@ -26,9 +26,10 @@ export const mailLatePunches: Job<LatePunchNotice & { accountId: string }> = {
   name: 'mail-late-punches',
   async run(context, { accountId, ...notice }) {
     const admin = await findAccountRecipient(context.db, accountId);
-    if (!admin || !(await noticesToOneAdmin.allows(context, `${accountId} ${notice.companyName}`)))
-      return;
-    await sendLetter(context, admin, latePunchLetter(admin.language, notice));
+    if (!admin) return;
+    await noticesToOneAdmin.skipIfOver(context, `${accountId} ${notice.companyName}`, () =>
+      sendLetter(context, admin, latePunchLetter(admin.language, notice)),
+    );
   },
 };
 

@@ -1,3 +1,4 @@
+import { mailInvite } from '@prumo/backend/services/auth/invites';
 import { formWith } from '@prumo/dev/server/api-client';
 import { expect, test, vi } from 'vitest';
 import { foundCompany, freshEmail, PASSWORD, STANDARD_SHIFT } from '../../support/company';
@@ -125,6 +126,18 @@ test('invites to one address stop at twenty an hour, and the last link still wor
   expect(
     (await Promise.all(mails.map(accept))).filter(({ status }) => status === 200),
   ).toHaveLength(1);
+});
+
+test('tries during an outage of SMTP do not use up that limit', async () => {
+  const { id, email } = await company.addEmployee({ email: freshEmail() });
+  const send = vi.spyOn(server.context.mailer, 'send').mockRejectedValue(new Error('Down'));
+  for (let again = 0; again < 21; again++) {
+    await expect(
+      mailInvite.run(server.context, { kind: 'invite', subjectId: id, language: 'en' }),
+    ).rejects.toThrow('Down');
+  }
+  send.mockRestore();
+  expect(await server.mailTo(email)).toHaveLength(1);
 });
 
 test.each([
