@@ -3,6 +3,7 @@ import close from '@iconify-icons/mdi/close';
 import plus from '@iconify-icons/mdi/plus';
 import { listReviewQueue, MOST_REVIEWS_AT_ONCE } from '@prumo/core/contracts/requests';
 import { MINUTE_MS } from '@prumo/core/time/units';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useReview } from '../../../hooks/requests/useReview';
 import { useApiList } from '../../../hooks/useApi';
@@ -62,7 +63,7 @@ export function ApprovalsScreen() {
   const list = useApiList(
     listReviewQueue,
     { query: { teamId, employeeId } },
-    { refetchInterval: MINUTE_MS },
+    { refetchInterval: useIsFocused() ? MINUTE_MS : undefined },
   );
   const reviewing = useReview();
   const [ticked, setTicked] = useState<string[]>([]);
