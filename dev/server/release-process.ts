@@ -2,13 +2,13 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import getPort from 'get-port';
+import { freePort } from './free-port';
 
 const MAIN = fileURLToPath(new URL('../../backend/dist/main.js', import.meta.url));
 
 /** The built server as a process of its own, once it answers. If it exits first, its output is thrown. */
 export async function startRelease(environment: Record<string, string>) {
-  const PORT = environment.PORT ?? String(await getPort());
+  const PORT = environment.PORT ?? String(await freePort());
   const child = spawn(process.execPath, [MAIN], { env: { ...environment, PORT } });
   const closed = once(child, 'close') as Promise<[exitCode: number | null]>;
   let output = '';

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { request } from '@playwright/test';
-import getPort from 'get-port';
+import { freePort } from '@prumo/dev/server/free-port';
 import { expect, test } from 'vitest';
 import { install } from '../drills/installation';
 import { foundCompany, PASSWORD } from '../support/company';
@@ -9,7 +9,7 @@ import { runUntilTestEnds, scratchFolder } from './programs';
 
 async function startBehindNginx() {
   const folder = scratchFolder();
-  const [plain, secure] = [`127.0.0.1:${await getPort()}`, `127.0.0.1:${await getPort()}`];
+  const [plain, secure] = [`127.0.0.1:${await freePort()}`, `127.0.0.1:${await freePort()}`];
   const server = await (
     await install()
   ).start({ PUBLIC_URL: `https://${secure}`, TRUST_PROXY: '127.0.0.1' });

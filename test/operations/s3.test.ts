@@ -3,7 +3,7 @@ import { createS3FileStore } from '@prumo/backend/services/external/s3-file-stor
 import { ApiClient, formWith } from '@prumo/dev/server/api-client';
 import { drawPortrait } from '@prumo/dev/server/sample/portraits';
 import { AwsClient } from 'aws4fetch';
-import getPort from 'get-port';
+import { freePort } from '@prumo/dev/server/free-port';
 import { expect, test } from 'vitest';
 import { busyGate, install } from '../drills/installation';
 import { runUntilTestEnds, scratchFolder } from './programs';
@@ -29,7 +29,7 @@ async function startSeaweed() {
     's3.port.iceberg': 0,
   };
   for (const part of ['master', 'volume', 'filer', 's3']) {
-    for (const port of ['port', 'port.grpc']) flags[`${part}.${port}`] = await getPort();
+    for (const port of ['port', 'port.grpc']) flags[`${part}.${port}`] = await freePort();
   }
   runUntilTestEnds(
     'weed',

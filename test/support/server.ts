@@ -7,7 +7,7 @@ import { adaptersFor } from '@prumo/backend/services/external/adapters';
 import { readSettings } from '@prumo/backend/settings';
 import { ApiClient } from '@prumo/dev/server/api-client';
 import { createMovableClock } from '@prumo/dev/server/movable-clock';
-import getPort from 'get-port';
+import { freePort } from '@prumo/dev/server/free-port';
 import { runOnce } from 'graphile-worker';
 import { startInbox } from './inbox';
 import { createThrowawayDatabase } from './template-database';
@@ -21,7 +21,7 @@ export async function prepareSurroundings(databaseOptions = {}) {
   const database = await createThrowawayDatabase(databaseOptions);
   const inbox = await startInbox();
   const filesDir = await mkdtemp(join(tmpdir(), 'prumo-files-'));
-  const port = await getPort();
+  const port = await freePort();
   return {
     inbox,
     environment: {
