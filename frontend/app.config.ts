@@ -12,5 +12,5 @@ const withOneLocationPermission: ConfigPlugin = (config) =>
 export default ({ config }: { config: ExpoConfig }) =>
   withOneLocationPermission({
     ...config,
-    extra: { serverUrl: process.env.PUBLIC_URL as string | undefined },
+    extra: { serverUrl: process.env.PUBLIC_URL },
   });

@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { join } from 'node:path';
+import { env } from 'node:process';
 
 /** The real server runs in a process of its own, which ends when Jest's does. */
 export default function startBackend() {
@@ -7,7 +8,7 @@ export default function startBackend() {
   return new Promise((resolve, reject) => {
     backend.once('exit', () => reject(new Error('The server did not start')));
     backend.once('message', (details) => {
-      process.env.BACKEND = JSON.stringify(details);
+      env.BACKEND = JSON.stringify(details);
       backend.unref();
       backend.channel.unref();
       resolve();
