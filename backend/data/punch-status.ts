@@ -1,5 +1,6 @@
 import type { LocalDate, Zone } from '@prumo/core/time/units';
-import type { SQLWrapper } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
+import { settledDays } from '../models/hours';
 import { annulments, driftAcceptances, punches } from '../models/ledger';
 import { employees } from '../models/people';
 import { subquery } from './subquery';
@@ -16,6 +17,10 @@ export const awaitsAcceptance = subquery<boolean>`${punches.source} = 'app'
 
 /** The punch takes part in its day's hours. */
 export const isCounted = subquery<boolean>`not ${isAnnulled} and not ${awaitsAcceptance}`;
+
+/** The row of `settledDays` is one of the few whose marks could hold the punch. */
+export const isDayNearPunch = sql`${settledDays.employeeId} = ${punches.employeeId}
+  and ${settledDays.date} between ${punches.at}::date - 3 and ${punches.at}::date + 2`;
 
 /** For a row of `employees`, the punch that starts their tracking when no date is set. */
 export const firstPunchAt = (

@@ -66,3 +66,7 @@ export const calendarMonth = (month: Month): DateRange => ({
 
 /** `01/03/2027`, as Brazil writes dates. */
 export const dayFirst = (date: LocalDate): string => date.split('-').reverse().join('/');
+
+/** Both ends, or the one date when they are the same. */
+export const rangeText = ({ from, to }: DateRange, write = dayFirst): string =>
+  from === to ? write(from) : `${write(from)} – ${write(to)}`;

@@ -7,7 +7,7 @@ import { ptBR } from 'date-fns/locale/pt-BR';
 import { parseISO } from 'date-fns/parseISO';
 import { useContext, useMemo } from 'react';
 import { commonTexts } from '../locales/common';
-import { usePreferences } from '../stores/preferences';
+import { useLanguage } from '../stores/preferences';
 import { MemberContext } from './useMember';
 import { useTexts } from './useTexts';
 
@@ -26,7 +26,7 @@ const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(
  */
 export function useFormat(givenZone?: Zone) {
   const t = useTexts(commonTexts);
-  const locale = locales[usePreferences((preferences) => preferences.language)];
+  const locale = locales[useLanguage()];
   const memberZone = useContext(MemberContext)?.utcOffset;
   const zone = givenZone ?? memberZone ?? BRASILIA;
 

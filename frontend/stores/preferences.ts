@@ -20,3 +20,5 @@ export const usePreferences = create(
     },
   ),
 );
+
+export const useLanguage = (): Language => usePreferences((preferences) => preferences.language);

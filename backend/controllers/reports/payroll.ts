@@ -11,7 +11,7 @@ import { route } from '../../http/route';
 import { changeEmployeeCode, findEmployeeCodes } from '../../services/payroll/employee-codes';
 import { downloadPayroll } from '../../services/payroll/export-payroll';
 import { addLayout, changeLayout, findLayouts, readLayout } from '../../services/payroll/layouts';
-import { changeSettings, readSettings } from '../../services/payroll/settings';
+import { savePayrollSettings, readPayrollSettings } from '../../services/payroll/settings';
 import { readPayrollTotals } from '../../services/payroll/totals';
 
 const { list, get, create, update } = payrollLayoutEndpoints;
@@ -21,8 +21,10 @@ export const payrollRoutes = [
   route(exportPayroll, ({ context, actor, params, query }) =>
     downloadPayroll(context, actor, params.layout, query),
   ),
-  route(getPayrollSettings, ({ context, actor }) => readSettings(context.db, actor)),
-  route(changePayrollSettings, ({ context, actor, body }) => changeSettings(context, actor, body)),
+  route(getPayrollSettings, ({ context, actor }) => readPayrollSettings(context.db, actor)),
+  route(changePayrollSettings, ({ context, actor, body }) =>
+    savePayrollSettings(context, actor, body),
+  ),
   route(listEmployeeCodes, ({ context, actor, query }) => findEmployeeCodes(context, actor, query)),
   route(setEmployeeCode, ({ context, actor, params, body }) =>
     changeEmployeeCode(context, actor, params.id, body.code),

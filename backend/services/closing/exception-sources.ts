@@ -4,7 +4,7 @@ import { instantOf } from '@prumo/core/time/zone';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { fallsOn } from '../../data/local-days';
-import { isAnnulled } from '../../data/punch-status';
+import { isAnnulled, isDayNearPunch } from '../../data/punch-status';
 import { settledDays } from '../../models/hours';
 import { closedPeriodPunches, driftAcceptances, punches } from '../../models/ledger';
 import { periods } from '../../models/periods';
@@ -15,8 +15,7 @@ import { closedInScope, selectOpenPeople, type DatedScope } from './scope';
 
 /** The stored day whose marks hold the row of `punches`, if there is one. */
 export const settledDateOfPunch = sql`(select ${settledDays.date} from ${settledDays}
-  where ${settledDays.employeeId} = ${punches.employeeId}
-    and ${settledDays.date} between ${punches.at}::date - 3 and ${punches.at}::date + 2
+  where ${isDayNearPunch}
     and ${settledDays.marks}::jsonb @> jsonb_build_array(jsonb_build_object('punchId', ${punches.id}))
   limit 1)`;
 

@@ -5,7 +5,7 @@ import type { Transaction } from '../../data/database';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { applyPlan } from './apply';
-import { readLayout } from './file/layout';
+import { readSheetLayout } from './file/layout';
 import { readStaffRows } from './file/rows';
 import { loadDirectory } from './plan/directory';
 import { planImport } from './plan/plan';
@@ -26,7 +26,7 @@ export async function importStaffSheet(
   options: ImportOptions,
 ): Promise<ImportReport> {
   const { dryRun, invite, effectiveFrom = actor.today } = options;
-  const layout = await readLayout(content, options, actor.language);
+  const layout = await readSheetLayout(content, options, actor.language);
   const { sheets, sheet, columns, obstacle } = layout;
   if (obstacle && !dryRun) throw obstacle;
   const rows = obstacle ? [] : await readStaffRows(layout, options, actor.today);

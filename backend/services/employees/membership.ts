@@ -6,18 +6,14 @@ import type { Transaction } from '../../data/database';
 import { assignmentOn, shiftOn } from '../../data/dated';
 import { onlyRow } from '../../data/errors';
 import { memberships, sessions } from '../../models/accounts';
-import { companies } from '../../models/companies';
 import { assignments } from '../../models/people';
 import type { Actor } from '../actor';
 import { countAdmins } from '../reach';
+import { lockCompany } from '../schedules/parameters';
 
 /** Call it after the change. The lock keeps two admins from removing each other at once. */
 export async function assertAnAdminRemains(tx: Transaction, companyId: string) {
-  await tx
-    .select({ id: companies.id })
-    .from(companies)
-    .where(eq(companies.id, companyId))
-    .for('no key update');
+  await lockCompany(tx, companyId);
   if ((await countAdmins(tx, companyId)) === 0) throw new Refusal('last_admin');
 }
 

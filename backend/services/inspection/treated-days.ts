@@ -5,7 +5,7 @@ import type { Instant, LocalDate } from '@prumo/core/time/units';
 import { and, eq, getTableColumns, not, or, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import { fallsOn } from '../../data/local-days';
-import { awaitsAcceptance } from '../../data/punch-status';
+import { awaitsAcceptance, isDayNearPunch } from '../../data/punch-status';
 import { subquery } from '../../data/subquery';
 import { settledDays } from '../../models/hours';
 import { annulments, punches } from '../../models/ledger';
@@ -31,8 +31,7 @@ export interface TreatedDay {
 const { explanation, ...dayColumns } = getTableColumns(settledDays);
 
 const isInSomeDay = subquery<boolean>`exists (select from ${settledDays}
-  where ${settledDays.employeeId} = ${punches.employeeId}
-    and ${settledDays.date} between ${punches.at}::date - 3 and ${punches.at}::date + 2
+  where ${isDayNearPunch}
     and strpos(${settledDays.marks}::text, ${punches.id}::text) > 0)`;
 
 /** The few punches of which a settled day does not tell all: manual ones, and those it leaves out. */

@@ -12,7 +12,7 @@ import type { Download } from '../download';
 import { loadCoverage } from '../reports/coverage';
 import { fileNameOf } from '../reports/file-name';
 import { readPresetOrLayout } from './layouts';
-import { readSettings } from './settings';
+import { readPayrollSettings } from './settings';
 import { sumPayItems } from './totals';
 
 const PAYROLL = { pt: 'folha', en: 'payroll' };
@@ -26,7 +26,7 @@ export async function downloadPayroll(
 ): Promise<Download> {
   const { language } = actor;
   const { name, definition: layout } = await readPresetOrLayout(db, actor, layoutId);
-  const settings = await readSettings(db, actor);
+  const settings = await readPayrollSettings(db, actor);
   const month = payMonthOf(to, await loadPayCalendar(db, actor.companyId));
   const coverage = await loadCoverage(db, actor, { from, to }, teamId);
   const totals = await sumPayItems(db, actor, coverage, settings);

@@ -11,7 +11,10 @@ import type { Context } from '../context';
 import { editEntries, fieldChanges, logChanges } from '../log-changes';
 import { readPresetOrLayout } from './layouts';
 
-export async function readSettings(db: Queryable, actor: Actor): Promise<CompanyPayrollSettings> {
+export async function readPayrollSettings(
+  db: Queryable,
+  actor: Actor,
+): Promise<CompanyPayrollSettings> {
   const [stored] = await db
     .select()
     .from(payrollSettings)
@@ -25,14 +28,14 @@ const asLogged = ({ items, layout, ...others }: CompanyPayrollSettings) => ({
   ...byPayItem((item) => items[item].sent && items[item].code),
 });
 
-export const changeSettings = (
+export const savePayrollSettings = (
   { db }: Context,
   actor: Actor,
   change: BodyOf<typeof changePayrollSettings>,
 ) =>
   db.transaction(async (tx) => {
     if (change.layout) await readPresetOrLayout(tx, actor, change.layout);
-    const before = await readSettings(tx, actor);
+    const before = await readPayrollSettings(tx, actor);
     await tx
       .insert(payrollSettings)
       .values({ companyId: actor.companyId, value: change })
@@ -40,7 +43,7 @@ export const changeSettings = (
         target: payrollSettings.companyId,
         set: { value: sql`${payrollSettings.value} || excluded.value` },
       });
-    const after = await readSettings(tx, actor);
+    const after = await readPayrollSettings(tx, actor);
     const changes = fieldChanges(asLogged(before), asLogged(after));
     await logChanges(tx, actor, editEntries({ subject: 'payroll_codes' }, changes));
     return after;

@@ -18,7 +18,7 @@ import { loadCoverage, type Coverage } from '../reports/coverage';
 import { daySums, sumDays, totalOf } from '../reports/day-sums';
 import { loadDeductedDates } from './deductions';
 import { loadPayrollIdentities } from './employee-codes';
-import { readSettings } from './settings';
+import { readPayrollSettings } from './settings';
 
 /** What a day counted beyond the clock is exactly what its night minutes gained. */
 const reducedNightMin = totalOf(
@@ -82,6 +82,6 @@ export async function readPayrollTotals(
 ): Promise<PayrollTotals> {
   const range = payPeriod(month, await loadPayCalendar(db, actor.companyId));
   const coverage = await loadCoverage(db, actor, range, teamId);
-  const totals = await sumPayItems(db, actor, coverage, await readSettings(db, actor));
+  const totals = await sumPayItems(db, actor, coverage, await readPayrollSettings(db, actor));
   return { ...totals, month, incompleteDays: await findIncompleteDays(db, coverage) };
 }

@@ -1,4 +1,5 @@
 import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/receipts';
+import { formatNsr } from '@prumo/core/rules/punches/chains';
 import { dayFirst } from '@prumo/core/time/calendar';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { drawPdf, drawQrCode, ink, mm, type Pdf } from '../pdf/document';
@@ -62,7 +63,7 @@ function partsOf(pdf: Pdf, receipt: Receipt, signatureNote: string): Part[] {
     text(RECEIPT_TITLE, styles.title),
     text(receipt.time, styles.time),
     text(`${dayFirst(receipt.date)} (UTC${receipt.utcOffset})`, styles.date),
-    text(`NSR ${String(receipt.nsr).padStart(9, '0')}`, styles.nsr),
+    text(`NSR ${formatNsr(receipt.nsr)}`, styles.nsr),
     rule,
     ...receiptFacts(receipt, 'pt').flatMap(([label, value]) => [
       text(label, styles.label),

@@ -1,6 +1,6 @@
 import type { Language } from '@prumo/core/contracts/language';
 import type { RequestStatus } from '@prumo/core/contracts/requests';
-import { dayFirst } from '@prumo/core/time/calendar';
+import { rangeText } from '@prumo/core/time/calendar';
 import { eq } from 'drizzle-orm';
 import { requests } from '../../models/requests';
 import type { Job } from '../job-queue';
@@ -31,7 +31,7 @@ const wording = {
 /** The reason and the text stay out: they may be about health, and mail is not private. */
 function resultLetter(language: Language, request: StoredRequest, decision: Decision): Letter {
   const { types, decisions, result, labels, link } = wording[language];
-  const dates = [...new Set([request.date, request.endDate])].map(dayFirst).join(' – ');
+  const dates = rangeText({ from: request.date, to: request.endDate });
   const facts: Letter['facts'] = [
     [labels.date, dates],
     [labels.times, request.times.join(request.type === 'correction' ? ', ' : ' – ')],

@@ -5,7 +5,7 @@ import type { ChangeEntry } from '@prumo/core/contracts/change-log';
 import { useFormat } from '../../hooks/useFormat';
 import { useTexts } from '../../hooks/useTexts';
 import { changeTexts } from '../../locales/change-log';
-import { usePreferences } from '../../stores/preferences';
+import { useLanguage } from '../../stores/preferences';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { Fact } from '../common/Fact';
@@ -24,7 +24,7 @@ interface Props {
 export function ChangeCard({ entry, ofDay }: Props) {
   const t = useTexts(changeTexts);
   const format = useFormat();
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const { deed, ...about } = describeChange(entry, format, language);
   const isShownAbove = ofDay && entry.subject === 'request';
   const fields = isShownAbove ? [] : about.fields;

@@ -3,6 +3,7 @@ import type { Language } from '@prumo/core/contracts/language';
 import { payItemNames, payItems } from '@prumo/core/rules/payroll/pay-items';
 import type { Cycle, ShiftDefinition } from '@prumo/core/rules/shift-definition';
 import { formatDayTimes } from '@prumo/core/rules/shift-text';
+import { rangeText } from '@prumo/core/time/calendar';
 import type { useFormat } from '../../hooks/useFormat';
 import { changeFieldTexts } from '../../locales/change-fields';
 import { changeTexts } from '../../locales/change-log';
@@ -84,7 +85,7 @@ function inReadingOrder({ changes }: ChangeEntry, language: Language) {
 }
 
 function daysOf({ from, to }: ChangeEntry, format: Format) {
-  if (from && to) return [...new Set([from, to])].map(format.date).join(' – ');
+  if (from && to) return rangeText({ from, to }, format.date);
   if (from) return changeTexts.t('onwards', { date: format.date(from) });
   return to && changeTexts.t('upTo', { date: format.date(to) });
 }

@@ -8,11 +8,11 @@ import {
   type Path,
 } from 'react-hook-form';
 import { REFUSED } from '../../hooks/useSchemaForm';
-import { usePreferences } from '../../stores/preferences';
+import { useLanguage } from '../../stores/preferences';
 
 /** A field's error in the reader's language. */
 export function useErrorText(error: Partial<Pick<FieldError, 'type' | 'message'>> | undefined) {
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   if (!error) return undefined;
   return error.type === REFUSED ? error.message : describeProblem(error.message ?? '', language);
 }

@@ -6,7 +6,7 @@ import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { Stack } from '../layouts/Stack';
 import { clustersOf, coordinatesText, frameAround, type Cluster, type Pin } from './geometry';
-import { MapBox } from './MapBox';
+import { MapGround } from './MapGround';
 import { MapCanvas } from './MapCanvas';
 import { Marker } from './Marker';
 
@@ -50,7 +50,7 @@ export function PinMap({ pins, sites = [], height = 220, selectedId, onSelect }:
 
   return (
     <Stack gap={6} role="group" aria-label={t('map')}>
-      <MapBox height={height}>
+      <MapGround height={height}>
         {(width) => {
           const frame = frameAround(shown, isClose ? [] : sites, width, height);
           return (
@@ -62,7 +62,7 @@ export function PinMap({ pins, sites = [], height = 220, selectedId, onSelect }:
             />
           );
         }}
-      </MapBox>
+      </MapGround>
       {isClose && (
         <Button
           mode="tonal"

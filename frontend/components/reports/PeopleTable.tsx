@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { SectionList, useWindowDimensions, View } from 'react-native';
 import { screenIcons } from '../../constants/screen-icons';
 import { GUTTER } from '../../constants/theme';
+import { useOwnWidth } from '../../hooks/useOwnWidth';
 import { useTexts } from '../../hooks/useTexts';
 import { reportTexts } from '../../locales/reports';
 import { isFinalRefusal } from '../../services/api/errors';
@@ -31,7 +32,7 @@ export function PeopleTable({ people, columns, month, emptyText, children }: Pro
   const t = useTexts(reportTexts);
   const pageStyle = usePageStyle('full');
   const window = useWindowDimensions();
-  const [width, setWidth] = useState(window.width);
+  const { width, onLayout } = useOwnWidth();
   const [chosenSort, setSort] = useState(FROM_A_TO_Z);
 
   const sorted = columns.find(({ key }) => key === chosenSort.key);
@@ -45,7 +46,7 @@ export function PeopleTable({ people, columns, month, emptyText, children }: Pro
       tabIndex={0}
       sections={rows.length === 0 || isFinalRefusal(people.error) ? [] : [{ data: rows }]}
       keyExtractor={({ employeeId }) => employeeId}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      onLayout={onLayout}
       contentContainerStyle={pageStyle}
       keyboardShouldPersistTaps="handled"
       windowSize={7}

@@ -8,7 +8,7 @@ import tag from '@iconify-icons/mdi/tag-outline';
 import timerSand from '@iconify-icons/mdi/timer-sand';
 import type { HoursRequest, RequestDraft } from '@prumo/core/contracts/requests';
 import { reasonEffects } from '@prumo/core/rules/reasons';
-import { daysBetween, weekdayOf } from '@prumo/core/time/calendar';
+import { daysBetween, weekdayOf, rangeText } from '@prumo/core/time/calendar';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../hooks/useFormat';
 import { useTexts } from '../../hooks/useTexts';
@@ -27,7 +27,7 @@ type Summarised = RequestDraft & Partial<Pick<HoursRequest, 'annulTimes'>>;
 export function useRequestDates({ date, endDate }: Summarised) {
   const format = useFormat();
   return endDate && endDate !== date
-    ? `${format.date(date)} – ${format.date(endDate)}`
+    ? rangeText({ from: date, to: endDate }, format.date)
     : `${format.shortWeekday(weekdayOf(date))}, ${format.date(date)}`;
 }
 

@@ -1,6 +1,7 @@
 import { outlookAt } from '@prumo/core/rules/hours/today/outlook';
 import { describe, expect, it } from 'vitest';
 import { foundCompany, phonePunch } from '../../support/company';
+import { NIGHT_SHIFT } from '../../support/requests';
 import { saoPaulo } from '../../support/server';
 import { useServer } from '../../support/use-server';
 
@@ -35,13 +36,7 @@ describe('the mirror', () => {
   });
 
   it('keeps a night that crosses the month’s end in the month it began', async () => {
-    const nights = await company.addShift({
-      start: '19:00',
-      breakStart: '01:00',
-      breakEnd: '02:00',
-      end: '07:00',
-      cycle: { workDays: 1, restDays: 1, startsOn: '2027-03-01' },
-    });
+    const nights = await company.addShift(NIGHT_SHIFT);
     const guard = await company.addEmployee({ shiftId: nights.id });
     await company.punch(guard, '2027-03-31', '19:00 01:00 02:00 07:00');
 

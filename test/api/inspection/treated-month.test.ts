@@ -2,6 +2,7 @@ import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
 import { expect, test } from 'vitest';
 import { foundCompany, phonePunch, STANDARD_SHIFT } from '../../support/company';
 import { download, linesOf, pagesOf } from '../../support/documents';
+import { NIGHT_SHIFT } from '../../support/requests';
 import { saoPaulo } from '../../support/server';
 import { useServer } from '../../support/use-server';
 import { fullySetUp } from './operator';
@@ -21,16 +22,7 @@ const ana = await onShift(STANDARD_SHIFT, {
   registration: '0042',
   positionId: baker.id,
 });
-const guard = await onShift(
-  {
-    cycle: { workDays: 1, restDays: 1, startsOn: '2027-03-01' },
-    start: '19:00',
-    breakStart: '01:00',
-    breakEnd: '02:00',
-    end: '07:00',
-  },
-  { name: 'Bento Vigia', cpf: '39053344705' },
-);
+const guard = await onShift(NIGHT_SHIFT, { name: 'Bento Vigia', cpf: '39053344705' });
 const clara = await onShift(
   { ...STANDARD_SHIFT, breakMode: 'preassigned' },
   { name: 'Clara Luz', cpf: '11144477735' },

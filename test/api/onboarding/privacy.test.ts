@@ -2,10 +2,10 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { applyRetention } from '@prumo/backend/services/privacy/retention';
 import { formWith } from '@prumo/dev/server/api-client';
-import { strFromU8, unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { foundCompany, phonePunch, SITE } from '../../support/company';
+import { unzip } from '../../support/documents';
 import { useServer } from '../../support/use-server';
 
 const server = await useServer();
@@ -89,8 +89,8 @@ test('an employee downloads their own data, with photos and without secrets or c
   const punch = await punchWithPhoto(ana, '2027-04-05 11:00');
   await punchWithPhoto(bruno, '2027-04-05 11:00');
 
-  const archive = unzipSync((await ana.client.attempt('GET', '/me/data')).bytes);
-  const read = (name) => JSON.parse(strFromU8(archive[name]));
+  const archive = unzip((await ana.client.attempt('GET', '/me/data')).bytes);
+  const read = (name) => JSON.parse(archive[name].toString());
   const photo = `photos/${punch.photoFileId}.jpg`;
   expect(read('employee.json')).toMatchObject({ cpf: ana.cpf, placements: [{ team: 'Produção' }] });
   expect(read('punches.json')).toMatchObject([{ nsr: punch.nsr, ...SITE, photo }]);

@@ -4,6 +4,7 @@ import { datesIn } from '@prumo/core/time/calendar';
 import { minuteOfDay, timeOfMinute } from '@prumo/core/time/minutes';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { NIGHT_SHIFT } from '../../support/requests';
 import { useServer } from '../../support/use-server';
 import { CODES, MARCH, ON_TIME, openOffice, weekdaysIn } from './office';
 
@@ -33,13 +34,7 @@ function untidy(dates, planned, seed) {
 // The bank goes off in mid-month, so that both ways of settling a day are in the same totals.
 await admin.patch('/parameters', { bankEnabled: false, effectiveFrom: '2027-03-15' });
 await admin.post('/holidays', { date: '2027-03-26', name: 'Paixão', scope: 'national' });
-const nightShift = await office.addShift({
-  cycle: { workDays: 1, restDays: 1, startsOn: '2027-03-01' },
-  start: '19:00',
-  breakStart: '01:00',
-  breakEnd: '02:00',
-  end: '07:00',
-});
+const nightShift = await office.addShift(NIGHT_SHIFT);
 const weekdays = weekdaysIn('2027-03-01', '2027-03-31');
 const nights = datesIn({ from: '2027-03-01', to: '2027-03-31' }).filter((_, i) => i % 2 === 0);
 const ana = await office.hire('Ana', {

@@ -109,7 +109,7 @@ function tableIn(sheet: Sheet) {
   return { headings, rows };
 }
 
-export async function readLayout(
+export async function readSheetLayout(
   content: Buffer,
   options: Pick<ImportOptions, 'sheet' | 'mapping'>,
   language: Language,

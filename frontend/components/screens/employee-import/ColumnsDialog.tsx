@@ -8,7 +8,7 @@ import {
 import { useState } from 'react';
 import { useTexts } from '../../../hooks/useTexts';
 import { importTexts } from '../../../locales/employee-import';
-import { usePreferences } from '../../../stores/preferences';
+import { useLanguage } from '../../../stores/preferences';
 import type { Option } from '../../choices/option';
 import { Select } from '../../choices/Select';
 import { Text } from '../../common/Text';
@@ -23,7 +23,7 @@ interface Props {
 
 export function ColumnsDialog({ columns: found, onChoose, onClose }: Props) {
   const t = useTexts(importTexts);
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const [columns, setColumns] = useState(found);
   const options: Option<ImportField | ''>[] = [
     { value: '', label: t('skipColumn') },

@@ -11,7 +11,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
 import { importTexts } from '../../../locales/employee-import';
-import { usePreferences } from '../../../stores/preferences';
+import { useLanguage } from '../../../stores/preferences';
 import { Card } from '../../common/Card';
 import { Tag } from '../../common/Tag';
 import { Text } from '../../common/Text';
@@ -35,7 +35,7 @@ function useValueWriters(): Partial<Record<ImportField, (value: string) => strin
 
 export function ImportRowCard({ row, name, outcome, values, previous, problems }: ImportRow) {
   const t = useTexts(importTexts);
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const writers = useValueWriters();
   const written = (field: ImportField, value?: string) =>
     value ? (writers[field]?.(value) ?? value) : t('blank');

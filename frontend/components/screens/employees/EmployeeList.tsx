@@ -8,54 +8,14 @@ import { useDownload } from '../../../hooks/useDownload';
 import { useRecordSearch } from '../../../hooks/useRecordSearch';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { commonTexts } from '../../../locales/common';
 import { employeeTexts } from '../../../locales/employees';
-import { FilterChip } from '../../choices/FilterChip';
-import { FilterRow } from '../../choices/FilterRow';
-import { RecordSelect } from '../../choices/RecordSelect';
 import { Checkbox } from '../../choices/Toggles';
 import { Button } from '../../common/Button';
 import { Row, Stack } from '../../layouts/Stack';
 import { RecordList } from '../../lists/RecordList';
+import { EmployeeFilters } from './EmployeeFilters';
 import { EmployeeRow } from './EmployeeRow';
 import { SelectionBar } from './SelectionBar';
-
-const narrowings = ['no-account', 'not-started'] as const;
-
-function Filters() {
-  const t = useTexts(employeeTexts);
-  const common = useTexts(commonTexts);
-  const screens = useScreens();
-  const { teamId, shiftId, only } = useParams<'Employees'>();
-  return (
-    <FilterRow>
-      <RecordSelect
-        chip
-        kind="team"
-        label={common('team')}
-        noneLabel={common('allTeams')}
-        value={teamId}
-        onChange={(id) => screens.setParams({ teamId: id || undefined })}
-      />
-      <RecordSelect
-        chip
-        kind="shift"
-        label={common('shift')}
-        noneLabel={t('allShifts')}
-        value={shiftId}
-        onChange={(id) => screens.setParams({ shiftId: id || undefined })}
-      />
-      {narrowings.map((choice) => (
-        <FilterChip
-          key={choice}
-          label={t(`only.${choice}`)}
-          selected={only === choice}
-          onPress={() => screens.setParams({ only: only === choice ? undefined : choice })}
-        />
-      ))}
-    </FilterRow>
-  );
-}
 
 export function EmployeeList() {
   const t = useTexts(employeeTexts);
@@ -103,7 +63,7 @@ export function EmployeeList() {
         filters={
           (hasPeople || narrowed) && (
             <Stack gap={0} style={{ marginTop: -4, marginBottom: -12 }}>
-              <Filters />
+              <EmployeeFilters />
               {hasPeople && records.active && (
                 <Row style={{ paddingLeft: 8 }}>
                   <Checkbox

@@ -12,7 +12,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useParams } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { employeeTexts } from '../../../locales/employees';
-import { usePreferences } from '../../../stores/preferences';
+import { useLanguage } from '../../../stores/preferences';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { Card } from '../../common/Card';
@@ -28,7 +28,7 @@ function Statement({ statement }: { statement: FinalStatement }) {
   const t = useTexts(employeeTexts);
   const format = useFormat();
   const { colors } = useAppTheme();
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const pdf = useDownload(downloadFinalStatement);
   const { sections, cautions } = describeFinalStatement(statement, language);
   const { id, name, hiredOn } = statement.employee;

@@ -8,7 +8,7 @@ import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { payrollTexts } from '../../../locales/payroll';
-import { usePreferences } from '../../../stores/preferences';
+import { useLanguage } from '../../../stores/preferences';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { FileLines } from './FileLines';
@@ -18,7 +18,7 @@ const PROBLEMS_SHOWN = 5;
 
 function Problems({ problems }: { problems: PayrollProblem[] }) {
   const t = useTexts(payrollTexts);
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const screens = useScreens();
   const canMend = useMember().can('setup:write');
   const unshown = problems.length - PROBLEMS_SHOWN;

@@ -12,7 +12,7 @@ import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { payrollTexts } from '../../../locales/payroll';
 import { reportTexts } from '../../../locales/reports';
-import { usePreferences } from '../../../stores/preferences';
+import { useLanguage } from '../../../stores/preferences';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { Tag } from '../../common/Tag';
@@ -27,7 +27,7 @@ interface Props {
 
 function ItemCard({ item, totals, settings }: Props & { item: PayItem }) {
   const t = useTexts(payrollTexts);
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const amounts = totals.people.map((person) => person.totals[item]).filter(Boolean);
   const total = sum(amounts);
   const { code, sent } = settings.items[item];

@@ -16,7 +16,7 @@ import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
 import { payrollTexts } from '../../../locales/payroll';
 import { notify } from '../../../stores/notices';
-import { usePreferences } from '../../../stores/preferences';
+import { useLanguage } from '../../../stores/preferences';
 import { Avatar } from '../../common/Avatar';
 import { Text } from '../../common/Text';
 import { CheckboxField, SegmentsField, SwitchField, TextField } from '../../forms/fields';
@@ -35,7 +35,7 @@ const TEN_AND_A_HALF_HOURS = { amount: 630, counted: false };
 
 function ItemCode({ form, item }: Props & { item: PayItem }) {
   const t = useTexts(payrollTexts);
-  const name = payItemNames[item][usePreferences((preferences) => preferences.language)];
+  const name = payItemNames[item][useLanguage()];
   return (
     <Row gap={0} align="flex-start">
       <Stack style={{ paddingTop: 7 }}>
@@ -55,7 +55,7 @@ function ItemCode({ form, item }: Props & { item: PayItem }) {
 
 function CountingRules({ form }: Props) {
   const t = useTexts(payrollTexts);
-  const decimalMark = usePreferences(({ language }) => (language === 'pt' ? ',' : '.'));
+  const decimalMark = useLanguage() === 'pt' ? ',' : '.';
   const hourFormat = useWatch({ control: form.control, name: 'hourFormat' });
   const example = writeQuantity(TEN_AND_A_HALF_HOURS, 'quantity', hourFormat, {
     decimals: 2,

@@ -6,14 +6,14 @@ import { useMonthAndTeam } from '../../../hooks/reports/useMonthAndTeam';
 import { useApiQuery } from '../../../hooks/useApi';
 import { useTexts } from '../../../hooks/useTexts';
 import { payrollTexts } from '../../../locales/payroll';
-import { usePreferences } from '../../../stores/preferences';
+import { useLanguage } from '../../../stores/preferences';
 import type { FigureColumn } from '../../reports/figure-column';
 import { MonthAndTeam, PeriodStatus } from '../../reports/MonthAndTeam';
 import { PeopleTable } from '../../reports/PeopleTable';
 
 export function PayrollTotalsScreen() {
   const t = useTexts(payrollTexts);
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const query = useMonthAndTeam('previous');
   const { data: totals, error, refetch } = useApiQuery(getPayrollTotals, { query });
 

@@ -15,7 +15,7 @@ import { Fact } from '../../common/Fact';
 import { Row, Stack } from '../../layouts/Stack';
 import { DrawnMap } from '../../maps/DrawnMap';
 import { frameAround } from '../../maps/geometry';
-import { MapBox } from '../../maps/MapBox';
+import { MapGround } from '../../maps/MapGround';
 import { Marker } from '../../maps/Marker';
 
 interface Props {
@@ -56,7 +56,7 @@ function SiteSketch({
     ? [{ ...position, id: 'self', label, flagged: placeAgainst(site, position).offSite }]
     : [];
   return (
-    <MapBox height={height}>
+    <MapGround height={height}>
       {(width) => (
         <DrawnMap
           frame={frameAround(pins, [site], width, height)}
@@ -65,7 +65,7 @@ function SiteSketch({
           markerOf={([pin]) => <Marker pin={pin} others={0} selected={false} />}
         />
       )}
-    </MapBox>
+    </MapGround>
   );
 }
 

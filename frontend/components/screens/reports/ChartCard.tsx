@@ -9,7 +9,7 @@ import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
 import { reportTexts } from '../../../locales/reports';
-import { usePreferences } from '../../../stores/preferences';
+import { useLanguage } from '../../../stores/preferences';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { Heading, Text } from '../../common/Text';
@@ -114,7 +114,7 @@ function Numbers({ days, columns }: Props) {
 
 export function ChartCard({ report }: { report: Report }) {
   const t = useTexts(reportTexts);
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const [asNumbers, setAsNumbers] = useState(false);
   const columns = reportOutlines[report.kind].series.map((key) => columnOf(key, language));
   const busyDays = report.series.filter((day) => columns.some(({ key }) => day[key]));

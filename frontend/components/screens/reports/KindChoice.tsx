@@ -3,13 +3,13 @@ import { useLayout } from '../../../hooks/useLayout';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { reportTexts } from '../../../locales/reports';
-import { usePreferences } from '../../../stores/preferences';
+import { useLanguage } from '../../../stores/preferences';
 import { Segments } from '../../choices/Segments';
 import { Select } from '../../choices/Select';
 
 export function KindChoice({ kind }: { kind: ReportKind }) {
   const t = useTexts(reportTexts);
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const screens = useScreens();
   const Choice = useLayout().roomy ? Segments : Select;
   return (

@@ -9,7 +9,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useParams } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { reportTexts } from '../../../locales/reports';
-import { usePreferences } from '../../../stores/preferences';
+import { useLanguage } from '../../../stores/preferences';
 import { Button } from '../../common/Button';
 import { Figure } from '../../common/Fact';
 import { Grid } from '../../layouts/Grid';
@@ -23,7 +23,7 @@ import { KindChoice } from './KindChoice';
 
 function Overview({ report }: { report: Report }) {
   const t = useTexts(reportTexts);
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const textOf = useFigureText();
   return (
     <>
@@ -50,7 +50,7 @@ function Overview({ report }: { report: Report }) {
 export function ReportsScreen() {
   const t = useTexts(reportTexts);
   const format = useFormat();
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const params = useParams<'Reports'>();
   const kind = reportKinds.find((each) => each === params.kind) ?? 'attendance';
   const query = useMonthAndTeam('current');

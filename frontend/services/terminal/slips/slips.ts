@@ -1,5 +1,6 @@
 import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/receipts';
 import type { Station } from '@prumo/core/contracts/station';
+import { formatNsr } from '@prumo/core/rules/punches/chains';
 import { formatCnpj, formatCpf } from '@prumo/core/rules/tax-ids';
 import { localDateOf, localTimeWithSecondsOf } from '@prumo/core/time/zone';
 import type { RecordedPunch } from '../record-punch';
@@ -29,7 +30,7 @@ export const receiptSlip = (receipt: Receipt): SlipPart[] => [
   ...moment(receipt.date, receipt.time),
   RULE,
   ...lines(
-    `NSR: ${String(receipt.nsr).padStart(9, '0')}`,
+    `NSR: ${formatNsr(receipt.nsr)}`,
     `INPI: ${receipt.inpiNumber ?? 'programa sem registro'}`,
     'SHA-256:',
     receipt.fiscalHash,

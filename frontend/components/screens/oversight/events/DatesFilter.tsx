@@ -1,5 +1,5 @@
 import { eventDates, RECENT_DAYS } from '@prumo/core/contracts/oversight';
-import { addDays } from '@prumo/core/time/calendar';
+import { addDays, rangeText } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import { useCurrentDate } from '../../../../hooks/useCurrentDate';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -63,9 +63,7 @@ export function DatesFilter({ dates, onChange }: Props) {
   const format = useFormat();
   const today = useCurrentDate();
   const { data: chosen } = eventDates.safeParse({ from: dates.from, to: dates.to ?? today });
-  const text = chosen
-    ? [...new Set([chosen.from, chosen.to])].map(format.date).join(' – ')
-    : t('lastDays', { count: RECENT_DAYS });
+  const text = chosen ? rangeText(chosen, format.date) : t('lastDays', { count: RECENT_DAYS });
   return (
     <SelectTrigger chip label={t('dates')} text={text} value={chosen}>
       {(close) => (

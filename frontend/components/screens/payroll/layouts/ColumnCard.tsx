@@ -13,7 +13,7 @@ import { radii } from '../../../../constants/theme';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useTexts } from '../../../../hooks/useTexts';
 import { layoutTexts } from '../../../../locales/payroll-layouts';
-import { usePreferences } from '../../../../stores/preferences';
+import { useLanguage } from '../../../../stores/preferences';
 import { Card } from '../../../common/Card';
 import { Icon } from '../../../common/Icon';
 import { Tag } from '../../../common/Tag';
@@ -35,7 +35,7 @@ interface Props {
 /** A column in one line, which opens into its fields. */
 export function ColumnCard({ layout, list, index, open, faultyPart, onToggle, children }: Props) {
   const t = useTexts(layoutTexts);
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const { colors } = useAppTheme();
   const column = layout[list][index];
   if (!column) return null;

@@ -2,7 +2,7 @@ import * as layouts from '@prumo/core/rules/payroll/layout';
 import { payItemNames, payItems } from '@prumo/core/rules/payroll/pay-items';
 import { useTexts } from '../../../../hooks/useTexts';
 import { layoutTexts } from '../../../../locales/payroll-layouts';
-import { usePreferences } from '../../../../stores/preferences';
+import { useLanguage } from '../../../../stores/preferences';
 import { NumberField, SelectField, TextField } from '../../../forms/fields';
 import { Grid } from '../../../layouts/Grid';
 import type { ColumnListName, LayoutForm } from './layout-form';
@@ -16,7 +16,7 @@ interface Props {
 
 export function ColumnFields({ form, layout, list, index }: Props) {
   const t = useTexts(layoutTexts);
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const column = layout[list][index];
   if (!column) return null;
 

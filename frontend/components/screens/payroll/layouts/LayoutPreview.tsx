@@ -8,7 +8,7 @@ import { useApiQuery } from '../../../../hooks/useApi';
 import { useMember } from '../../../../hooks/useMember';
 import { useTexts } from '../../../../hooks/useTexts';
 import { layoutTexts } from '../../../../locales/payroll-layouts';
-import { usePreferences } from '../../../../stores/preferences';
+import { useLanguage } from '../../../../stores/preferences';
 import { Callout } from '../../../common/Callout';
 import { InputFrame } from '../../../inputs/InputFrame';
 import { FileLines } from '../FileLines';
@@ -16,7 +16,7 @@ import type { LayoutForm } from './layout-form';
 
 export function LayoutPreview({ form }: { form: LayoutForm }) {
   const t = useTexts(layoutTexts);
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const { currentMonth } = useMember();
   const settings = useApiQuery(getPayrollSettings, {}).data ?? defaultPayrollSettings;
   const { data: layout } = layoutDefinition.safeParse(

@@ -4,7 +4,7 @@ import { radii } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 
 /** A map's rounded ground. It is drawn on once its width is known. */
-export function MapBox({
+export function MapGround({
   height,
   children,
 }: {

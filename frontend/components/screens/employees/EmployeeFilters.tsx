@@ -1,0 +1,38 @@
+import { useParams, useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { commonTexts } from '../../../locales/common';
+import { employeeTexts } from '../../../locales/employees';
+import { FilterChip } from '../../choices/FilterChip';
+import { FilterRow } from '../../choices/FilterRow';
+import { RecordSelect } from '../../choices/RecordSelect';
+import { TeamFilter } from '../../choices/TeamFilter';
+
+const narrowings = ['no-account', 'not-started'] as const;
+
+export function EmployeeFilters() {
+  const t = useTexts(employeeTexts);
+  const common = useTexts(commonTexts);
+  const screens = useScreens();
+  const { shiftId, only } = useParams<'Employees'>();
+  return (
+    <FilterRow>
+      <TeamFilter />
+      <RecordSelect
+        chip
+        kind="shift"
+        label={common('shift')}
+        noneLabel={t('allShifts')}
+        value={shiftId}
+        onChange={(id) => screens.setParams({ shiftId: id || undefined })}
+      />
+      {narrowings.map((choice) => (
+        <FilterChip
+          key={choice}
+          label={t(`only.${choice}`)}
+          selected={only === choice}
+          onPress={() => screens.setParams({ only: only === choice ? undefined : choice })}
+        />
+      ))}
+    </FilterRow>
+  );
+}
