@@ -2,7 +2,6 @@ import { punchEvents, punchMethods, punchSources } from '@prumo/core/contracts/p
 import type { Site } from '@prumo/core/rules/punches/geofence';
 import { sql } from 'drizzle-orm';
 import {
-  boolean,
   doublePrecision,
   index,
   integer,
