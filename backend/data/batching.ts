@@ -1,3 +1,5 @@
+import { setImmediate as endOfTurn } from 'node:timers/promises';
+
 export interface Waiting<Item, Result> {
   item: Item;
   resolve(result: Result): void;
@@ -18,6 +20,8 @@ export function createBatcher<Item, Result>(
 
   async function drain() {
     draining = true;
+    // Otherwise the first of several that arrive together would go alone.
+    await endOfTurn();
     while (queue.length > 0) {
       const batch = queue.splice(0, LARGEST_BATCH);
       await run(batch).catch((error: unknown) => batch.forEach((entry) => entry.reject(error)));

@@ -12,7 +12,7 @@ const jwtOf = perServer((context) => {
   return {
     sign: createSigner({ key, algorithm: 'HS256' }),
     // Expiry is checked below, against the clock that was handed in.
-    verify: createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true }),
+    verify: createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true, cache: true }),
   };
 });
 

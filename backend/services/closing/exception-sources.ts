@@ -33,10 +33,11 @@ export function exceptionSources(db: Queryable, actor: Actor, scope: DatedScope)
   const companyDateOf = (at: unknown) => sql`(${at} at time zone ${actor.zone})::date`;
   const placedPunches = sql`select ${punches.id}, ${punches.employeeId},
     coalesce(${settledDateOfPunch}, ${companyDateOf(punches.at)}) as date, ${punches.at} from ${punches}`;
+  // The offset has the workday looked up only for these people's punches, not the whole company's.
   const doubtfulPunches = (doubt: SQL) => sql`select * from (${placedPunches}
       where ${punches.companyId} = ${actor.companyId} and ${punches.employeeId} in ${people}
         and ${fallsOn(punches.at, { from: addDays(from, -1), to: addDays(to, 2) }, actor.zone)}
-        and ${doubt} and not ${isAnnulled}) placed
+        and ${doubt} and not ${isAnnulled} offset 0) placed
     where date between ${from} and ${to}`;
   const isDrifted = sql`'clock_drift' = any(${punches.events})`;
 
