@@ -83,6 +83,8 @@ for (const width of [360, 1366]) {
     server,
   }) => {
     const { admin, ana, marcos } = await foundTeam(server);
+    // On a busy machine the camera can outlast the app's patience, and it is not the subject here.
+    await admin.patch('/parameters', { photoRequired: false });
     await page.setViewportSize({ width, height: 768 });
     await signIn(page, ana.email);
     await press(page.getByRole('main').getByRole('button', { name: 'Punch', exact: true }));

@@ -124,7 +124,7 @@ export function AccountMenu() {
   const t = useTexts(navigationTexts);
   const { colors } = useAppTheme();
   const { roomy } = useLayout();
-  const { profile, companyName } = useMember();
+  const { companyName } = useMember();
   const [open, setOpen] = useState(false);
   const choices = useChoices();
   return (
