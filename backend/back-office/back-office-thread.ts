@@ -20,7 +20,7 @@ const worker = settings.PROCESS_ROLE === 'api' ? undefined : startWorker(context
 async function* partsOf(
   route: Route,
   call: Order['call'],
-): AsyncGenerator<AnswerHead | Buffer, void> {
+): AsyncGenerator<AnswerHead | Buffer, void, void> {
   const upload = call.upload && { ...call.upload, content: Buffer.from(call.upload.content) };
   const answer = await route.handle({ ...call, context, upload });
   const { download, response } = route.endpoint;
