@@ -1,5 +1,5 @@
 import { finished } from 'node:stream/promises';
-import { MAX_FILE_BYTES } from '@prumo/core/contracts/files';
+import { MAX_FILE_BYTES } from '@prumo/core/contracts/clock/files';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';

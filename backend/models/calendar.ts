@@ -1,5 +1,5 @@
-import { holidayScopes } from '@prumo/core/contracts/holidays';
-import { vacationStatuses } from '@prumo/core/contracts/vacations';
+import { holidayScopes } from '@prumo/core/contracts/schedules/holidays';
+import { vacationStatuses } from '@prumo/core/contracts/schedules/vacations';
 import type { DayTimes } from '@prumo/core/rules/shift-definition';
 import { sql } from 'drizzle-orm';
 import {

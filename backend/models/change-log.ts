@@ -1,4 +1,8 @@
-import type { ChangeAction, ChangeSubject, FieldChanges } from '@prumo/core/contracts/change-log';
+import type {
+  ChangeAction,
+  ChangeSubject,
+  FieldChanges,
+} from '@prumo/core/contracts/management/change-log';
 import { bigint, boolean, date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, randomId } from './columns';
 

@@ -1,4 +1,4 @@
-import { brazilianZones } from '@prumo/core/contracts/companies';
+import { brazilianZones } from '@prumo/core/contracts/company/companies';
 import type { WorkParameters } from '@prumo/core/rules/parameters';
 import type { PayCalendar } from '@prumo/core/time/pay-period';
 import { date, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';

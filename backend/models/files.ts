@@ -1,4 +1,4 @@
-import { filePurposes } from '@prumo/core/contracts/files';
+import { filePurposes } from '@prumo/core/contracts/clock/files';
 import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { accounts } from './accounts';
 import { moment } from './columns';

@@ -1,4 +1,4 @@
-import { punchEvents, punchMethods, punchSources } from '@prumo/core/contracts/punches';
+import { punchEvents, punchMethods, punchSources } from '@prumo/core/contracts/clock/punches';
 import type { Site } from '@prumo/core/rules/punches/geofence';
 import { sql } from 'drizzle-orm';
 import {

@@ -1,4 +1,4 @@
-import type { CompanyPayrollSettings } from '@prumo/core/contracts/payroll';
+import type { CompanyPayrollSettings } from '@prumo/core/contracts/reports/payroll';
 import type { PayrollLayout } from '@prumo/core/rules/payroll/layout';
 import { boolean, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { foldedCopyOf, randomId } from './columns';

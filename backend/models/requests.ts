@@ -1,4 +1,4 @@
-import { requestStatuses, requestTypes } from '@prumo/core/contracts/requests';
+import { requestStatuses, requestTypes } from '@prumo/core/contracts/management/requests';
 import { reasonCodes } from '@prumo/core/rules/reasons';
 import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { accounts } from './accounts';

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { ChangeAction, FieldChanges } from '@prumo/core/contracts/change-log';
+import type { ChangeAction, FieldChanges } from '@prumo/core/contracts/management/change-log';
 import { insertMany } from '../data/bulk';
 import type { Transaction } from '../data/database';
 import { changeLog } from '../models/change-log';

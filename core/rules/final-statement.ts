@@ -1,5 +1,5 @@
 import type { Language } from '../contracts/language';
-import type { FinalStatement } from '../contracts/leavers';
+import type { FinalStatement } from '../contracts/people/leavers';
 import { dayFirst } from '../time/calendar';
 import { formatBalance, formatDuration } from '../time/minutes';
 

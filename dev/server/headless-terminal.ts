@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { uploadFile } from '@prumo/core/contracts/clock/files';
+import { createPunch } from '@prumo/core/contracts/clock/punches';
 import { urlOf } from '@prumo/core/contracts/endpoint';
-import { uploadFile } from '@prumo/core/contracts/files';
-import { createPunch } from '@prumo/core/contracts/punches';
 import type { RefusalBody } from '@prumo/core/contracts/refusal';
 import type { Clock } from '@prumo/core/time/units';
 import type { PunchAnswer } from '@prumo/frontend/services/outbox/items';

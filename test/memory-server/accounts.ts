@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { getProfile, login, refresh } from '@prumo/core/contracts/auth';
+import { getProfile, login, refresh } from '@prumo/core/contracts/access/auth';
+import { getServerInfo } from '@prumo/core/contracts/access/server';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { getServerInfo } from '@prumo/core/contracts/server';
 import { monthOf } from '@prumo/core/time/calendar';
 import { isoOf, localDateOf } from '@prumo/core/time/zone';
 import { ZONE } from './state';

@@ -1,8 +1,8 @@
-import { uploadFile } from '@prumo/core/contracts/files';
+import { uploadFile } from '@prumo/core/contracts/clock/files';
+import { getReminders } from '@prumo/core/contracts/clock/reminders';
+import { getToday } from '@prumo/core/contracts/hours/today';
+import { createRequest } from '@prumo/core/contracts/management/requests';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { getReminders } from '@prumo/core/contracts/reminders';
-import { createRequest } from '@prumo/core/contracts/requests';
-import { getToday } from '@prumo/core/contracts/today';
 import { always, timesheetOf } from '@prumo/core/rules/hours/timesheet.fixtures';
 import { isoOf } from '@prumo/core/time/zone';
 import { punchesOf } from './punches';

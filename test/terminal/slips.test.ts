@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { RECEIPT_TITLE } from '@prumo/core/contracts/receipts';
+import { RECEIPT_TITLE } from '@prumo/core/contracts/clock/receipts';
 import { formatCnpj, formatCpf } from '@prumo/core/rules/tax-ids';
 import { readEscPos } from '@prumo/dev/app/terminal-stand-ins/read-esc-pos';
 import { PrinterError } from '@prumo/frontend/services/devices/printer/printer';

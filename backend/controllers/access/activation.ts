@@ -2,7 +2,7 @@ import {
   activate,
   issueActivationCode,
   printActivationCodes,
-} from '@prumo/core/contracts/activation';
+} from '@prumo/core/contracts/access/activation';
 import { route } from '../../http/route';
 import { activateAccount } from '../../services/activation/activate';
 import { issueOneCode, printCodes } from '../../services/activation/codes';

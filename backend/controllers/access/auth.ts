@@ -1,4 +1,4 @@
-import * as auth from '@prumo/core/contracts/auth';
+import * as auth from '@prumo/core/contracts/access/auth';
 import { route } from '../../http/route';
 import { joinByInvite } from '../../services/auth/accept-invite';
 import { describeInvite } from '../../services/auth/invites';

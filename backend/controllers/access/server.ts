@@ -1,4 +1,4 @@
-import { getHealth, getServerInfo } from '@prumo/core/contracts/server';
+import { getHealth, getServerInfo } from '@prumo/core/contracts/access/server';
 import { route } from '../../http/route';
 import { checkHealth, describeServer } from '../../services/server-status';
 

@@ -1,4 +1,4 @@
-import { downloadFile, uploadFile } from '@prumo/core/contracts/files';
+import { downloadFile, uploadFile } from '@prumo/core/contracts/clock/files';
 import { route } from '../../http/route';
 import { readSignedFile } from '../../services/files/signed-urls';
 import { storeFile } from '../../services/files/upload';

@@ -1,4 +1,4 @@
-import { createPunch, getPunch, listPunches } from '@prumo/core/contracts/punches';
+import { createPunch, getPunch, listPunches } from '@prumo/core/contracts/clock/punches';
 import { route } from '../../http/route';
 import { findPunches, readPunch } from '../../services/punches/read';
 import { recordPunch } from '../../services/punches/record';

@@ -3,7 +3,7 @@ import {
   downloadReceipt,
   getReceipt,
   mailReceipt,
-} from '@prumo/core/contracts/receipts';
+} from '@prumo/core/contracts/clock/receipts';
 import { route } from '../../http/route';
 import {
   confirmReceipt,

@@ -1,4 +1,4 @@
-import { getReminders } from '@prumo/core/contracts/reminders';
+import { getReminders } from '@prumo/core/contracts/clock/reminders';
 import { route } from '../../http/route';
 import { readReminders } from '../../services/punches/reminders';
 

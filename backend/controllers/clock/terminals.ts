@@ -1,9 +1,9 @@
-import * as station from '@prumo/core/contracts/station';
+import * as station from '@prumo/core/contracts/clock/station';
 import {
   reissueCredential,
   signInTerminal,
   terminalEndpoints,
-} from '@prumo/core/contracts/terminals';
+} from '@prumo/core/contracts/clock/terminals';
 import { route } from '../../http/route';
 import { badgeKeyOf } from '../../services/secrets';
 import { enrolDevice } from '../../services/terminals/credentials';

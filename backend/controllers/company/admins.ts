@@ -1,4 +1,4 @@
-import * as admins from '@prumo/core/contracts/admins';
+import * as admins from '@prumo/core/contracts/company/admins';
 import { route } from '../../http/route';
 import {
   findAdmins,

@@ -1,5 +1,5 @@
-import { createCompany, getCompany, updateCompany } from '@prumo/core/contracts/companies';
-import { getSetupCounts } from '@prumo/core/contracts/setup';
+import { createCompany, getCompany, updateCompany } from '@prumo/core/contracts/company/companies';
+import { getSetupCounts } from '@prumo/core/contracts/company/setup';
 import { route } from '../../http/route';
 import { changeCompany, foundCompany, readCompanyRecord } from '../../services/companies/companies';
 import { countSetup } from '../../services/companies/setup-counts';

@@ -1,4 +1,4 @@
-import { getParameters, updateParameters } from '@prumo/core/contracts/parameters';
+import { getParameters, updateParameters } from '@prumo/core/contracts/company/parameters';
 import { route } from '../../http/route';
 import { changeParameters, readParameters } from '../../services/schedules/parameters';
 

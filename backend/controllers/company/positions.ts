@@ -1,4 +1,4 @@
-import { positionEndpoints } from '@prumo/core/contracts/positions';
+import { positionEndpoints } from '@prumo/core/contracts/company/positions';
 import { route } from '../../http/route';
 import {
   addPosition,

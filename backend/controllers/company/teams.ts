@@ -1,4 +1,4 @@
-import { teamEndpoints } from '@prumo/core/contracts/teams';
+import { teamEndpoints } from '@prumo/core/contracts/company/teams';
 import { route } from '../../http/route';
 import { addTeam, changeTeam, findTeams, readTeam } from '../../services/companies/teams';
 

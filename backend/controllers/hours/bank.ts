@@ -1,4 +1,4 @@
-import { getBank, postBankEntry } from '@prumo/core/contracts/bank';
+import { getBank, postBankEntry } from '@prumo/core/contracts/hours/bank';
 import { route } from '../../http/route';
 import { addBankEntry } from '../../services/hours/bank/add-entry';
 import { readBank } from '../../services/hours/bank/statement';

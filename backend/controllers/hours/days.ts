@@ -1,5 +1,5 @@
-import { getDay, getMirror } from '@prumo/core/contracts/mirror';
-import { getToday } from '@prumo/core/contracts/today';
+import { getDay, getMirror } from '@prumo/core/contracts/hours/mirror';
+import { getToday } from '@prumo/core/contracts/hours/today';
 import { route } from '../../http/route';
 import { readDay, readMirror } from '../../services/hours/mirror';
 import { readToday } from '../../services/hours/today';

@@ -1,4 +1,4 @@
-import { listChanges, listDayHistory } from '@prumo/core/contracts/change-log';
+import { listChanges, listDayHistory } from '@prumo/core/contracts/management/change-log';
 import { route } from '../../http/route';
 import { findChanges, findDayHistory } from '../../services/change-log/read';
 

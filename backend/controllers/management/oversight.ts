@@ -7,7 +7,7 @@ import {
   listLastPunches,
   listPresence,
   listSilentTerminals,
-} from '@prumo/core/contracts/oversight';
+} from '@prumo/core/contracts/management/oversight';
 import { route } from '../../http/route';
 import { findBanks } from '../../services/oversight/banks';
 import { readDashboard } from '../../services/oversight/dashboard';

@@ -8,7 +8,7 @@ import {
   remindSigners,
   reopenPeriod,
   signPeriod,
-} from '@prumo/core/contracts/periods';
+} from '@prumo/core/contracts/management/periods';
 import { route } from '../../http/route';
 import { closeOneTeam, closeTeams } from '../../services/closing/close';
 import { findExceptions, summariseExceptions } from '../../services/closing/exceptions';

@@ -1,4 +1,4 @@
-import { acceptPunch, annulPunch } from '@prumo/core/contracts/punch-reviews';
+import { acceptPunch, annulPunch } from '@prumo/core/contracts/management/punch-reviews';
 import { route } from '../../http/route';
 import { acceptDrift, annul } from '../../services/requests/punch-reviews';
 

@@ -10,7 +10,7 @@ import {
   reviewRequest,
   reviewRequests,
   revokeRequest,
-} from '@prumo/core/contracts/requests';
+} from '@prumo/core/contracts/management/requests';
 import { route } from '../../http/route';
 import { fileRequest } from '../../services/requests/file';
 import { previewApproval } from '../../services/requests/preview';

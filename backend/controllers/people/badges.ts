@@ -1,4 +1,4 @@
-import { printBadges, reissueQrToken } from '@prumo/core/contracts/badges';
+import { printBadges, reissueQrToken } from '@prumo/core/contracts/people/badges';
 import { route } from '../../http/route';
 import { badgeSheet, replaceQrToken } from '../../services/badges/badges';
 

@@ -1,5 +1,5 @@
-import * as batches from '@prumo/core/contracts/employee-batches';
-import * as sheets from '@prumo/core/contracts/employee-import';
+import * as batches from '@prumo/core/contracts/people/employee-batches';
+import * as sheets from '@prumo/core/contracts/people/employee-import';
 import { route } from '../../http/route';
 import { importStaffSheet } from '../../services/employee-import/import';
 import { exportStaffSheet, staffSheetTemplate } from '../../services/employee-import/staff-sheet';

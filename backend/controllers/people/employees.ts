@@ -1,5 +1,5 @@
-import { employeeEndpoints, inviteEmployee } from '@prumo/core/contracts/employees';
-import { downloadFinalStatement, getFinalStatement } from '@prumo/core/contracts/leavers';
+import { employeeEndpoints, inviteEmployee } from '@prumo/core/contracts/people/employees';
+import { downloadFinalStatement, getFinalStatement } from '@prumo/core/contracts/people/leavers';
 import { route } from '../../http/route';
 import { addEmployee } from '../../services/employees/add';
 import { changeEmployee } from '../../services/employees/change';

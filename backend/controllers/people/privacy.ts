@@ -1,4 +1,4 @@
-import { downloadEmployeeData, downloadOwnData } from '@prumo/core/contracts/privacy';
+import { downloadEmployeeData, downloadOwnData } from '@prumo/core/contracts/people/privacy';
 import { route } from '../../http/route';
 import { exportEmployeeData, exportOwnData } from '../../services/privacy/personal-data';
 

@@ -1,5 +1,5 @@
-import { getAudit, getCompliance } from '@prumo/core/contracts/compliance';
-import * as api from '@prumo/core/contracts/inspection';
+import { getAudit, getCompliance } from '@prumo/core/contracts/reports/compliance';
+import * as api from '@prumo/core/contracts/reports/inspection';
 import { route } from '../../http/route';
 import { auditLedger } from '../../services/audit/audit';
 import { describeCompliance } from '../../services/inspection/compliance';

@@ -5,8 +5,8 @@ import {
   getPayrollTotals,
   listEmployeeCodes,
   setEmployeeCode,
-} from '@prumo/core/contracts/payroll';
-import { payrollLayoutEndpoints } from '@prumo/core/contracts/payroll-layouts';
+} from '@prumo/core/contracts/reports/payroll';
+import { payrollLayoutEndpoints } from '@prumo/core/contracts/reports/payroll-layouts';
 import { route } from '../../http/route';
 import { changeEmployeeCode, findEmployeeCodes } from '../../services/payroll/employee-codes';
 import { downloadPayroll } from '../../services/payroll/export-payroll';

@@ -1,4 +1,4 @@
-import { exportReport, getReport } from '@prumo/core/contracts/reports';
+import { exportReport, getReport } from '@prumo/core/contracts/reports/reports';
 import { route } from '../../http/route';
 import { downloadReport } from '../../services/reports/export-report';
 import { readReport } from '../../services/reports/read-report';

@@ -1,4 +1,4 @@
-import { addNationalHolidays, holidayEndpoints } from '@prumo/core/contracts/holidays';
+import { addNationalHolidays, holidayEndpoints } from '@prumo/core/contracts/schedules/holidays';
 import { route } from '../../http/route';
 import {
   addHoliday,

@@ -3,7 +3,7 @@ import {
   getPlan,
   putPlanChange,
   removePlanChange,
-} from '@prumo/core/contracts/plan-changes';
+} from '@prumo/core/contracts/schedules/plan-changes';
 import { route } from '../../http/route';
 import { readPlan } from '../../services/schedules/read-plans';
 import { changePlan, restorePlan, swapPlans } from '../../services/schedules/write-plans';

@@ -1,4 +1,4 @@
-import { shiftEndpoints } from '@prumo/core/contracts/shifts';
+import { shiftEndpoints } from '@prumo/core/contracts/schedules/shifts';
 import { route } from '../../http/route';
 import { findShifts, readShift } from '../../services/schedules/read-shifts';
 import { addShift, changeShift } from '../../services/schedules/write-shifts';

@@ -1,4 +1,4 @@
-import { vacationEndpoints } from '@prumo/core/contracts/vacations';
+import { vacationEndpoints } from '@prumo/core/contracts/schedules/vacations';
 import { route } from '../../http/route';
 import { findVacations, readVacation } from '../../services/schedules/read-vacations';
 import { addVacation, changeVacation } from '../../services/schedules/write-vacations';

@@ -1,4 +1,4 @@
-import type { activate } from '@prumo/core/contracts/activation';
+import type { activate } from '@prumo/core/contracts/access/activation';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, desc, eq } from 'drizzle-orm';

@@ -2,7 +2,7 @@ import {
   ACTIVATION_PATH,
   type ActivationCode,
   type printActivationCodes,
-} from '@prumo/core/contracts/activation';
+} from '@prumo/core/contracts/access/activation';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { addDays } from '@prumo/core/time/calendar';

@@ -1,4 +1,4 @@
-import type { Audit, LedgerBreak } from '@prumo/core/contracts/compliance';
+import type { Audit, LedgerBreak } from '@prumo/core/contracts/reports/compliance';
 import { isoOf } from '@prumo/core/time/zone';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';

@@ -1,4 +1,4 @@
-import type { AuditCheck, LedgerBreak } from '@prumo/core/contracts/compliance';
+import type { AuditCheck, LedgerBreak } from '@prumo/core/contracts/reports/compliance';
 import { chainInput, fiscalChainInput, fiscalRecordOf } from '@prumo/core/rules/punches/chains';
 import type { Instant, Zone } from '@prumo/core/time/units';
 import { partsOfFiscalRecord } from '../inspection/layouts/fiscal-record';

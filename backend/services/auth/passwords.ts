@@ -1,5 +1,5 @@
 import { verify } from '@node-rs/argon2';
-import type { changePassword, resetPassword } from '@prumo/core/contracts/auth';
+import type { changePassword, resetPassword } from '@prumo/core/contracts/access/auth';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { eq } from 'drizzle-orm';

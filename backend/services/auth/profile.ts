@@ -1,4 +1,4 @@
-import type { Profile, updateProfile } from '@prumo/core/contracts/auth';
+import type { Profile, updateProfile } from '@prumo/core/contracts/access/auth';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { payMonthOf } from '@prumo/core/time/pay-period';
 import { fixedOffsetAt, isoOf, localDateOf } from '@prumo/core/time/zone';

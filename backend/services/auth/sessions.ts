@@ -1,4 +1,4 @@
-import type { Tokens } from '@prumo/core/contracts/auth';
+import type { Tokens } from '@prumo/core/contracts/access/auth';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { DAY_MS } from '@prumo/core/time/units';
 import { isoOf } from '@prumo/core/time/zone';

@@ -1,5 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
-import type { login, register, Tokens } from '@prumo/core/contracts/auth';
+import type { login, register, Tokens } from '@prumo/core/contracts/access/auth';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { isoOf } from '@prumo/core/time/zone';

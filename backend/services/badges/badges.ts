@@ -1,5 +1,5 @@
-import { MOST_BADGES_PER_FILE, type printBadges } from '@prumo/core/contracts/badges';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
+import { MOST_BADGES_PER_FILE, type printBadges } from '@prumo/core/contracts/people/badges';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';

@@ -1,5 +1,5 @@
-import type { listChanges, listDayHistory } from '@prumo/core/contracts/change-log';
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
+import type { listChanges, listDayHistory } from '@prumo/core/contracts/management/change-log';
 import type { PageQuery } from '@prumo/core/contracts/paging';
 import { EARLIEST_DATE, LATEST_DATE } from '@prumo/core/time/calendar';
 import { and, eq, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';

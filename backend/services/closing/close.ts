@@ -1,5 +1,5 @@
-import { countToAcknowledge } from '@prumo/core/contracts/periods';
-import type { Acknowledgement, ClosingScope } from '@prumo/core/contracts/periods';
+import { countToAcknowledge } from '@prumo/core/contracts/management/periods';
+import type { Acknowledgement, ClosingScope } from '@prumo/core/contracts/management/periods';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { timingEvents } from '@prumo/core/rules/punches/timing';
 import { and, sql } from 'drizzle-orm';

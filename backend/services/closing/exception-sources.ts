@@ -1,4 +1,4 @@
-import type { ExceptionKind } from '@prumo/core/contracts/periods';
+import type { ExceptionKind } from '@prumo/core/contracts/management/periods';
 import { addDays } from '@prumo/core/time/calendar';
 import { instantOf } from '@prumo/core/time/zone';
 import { sql, type SQL } from 'drizzle-orm';

@@ -1,10 +1,10 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import { exceptionKinds } from '@prumo/core/contracts/periods';
+import { exceptionKinds } from '@prumo/core/contracts/management/periods';
 import type {
   ClosingScope,
   ExceptionCounts,
   listPeriodExceptions,
-} from '@prumo/core/contracts/periods';
+} from '@prumo/core/contracts/management/periods';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';

@@ -1,5 +1,5 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import type { ClosingScope, listPeriods, Period } from '@prumo/core/contracts/periods';
+import type { ClosingScope, listPeriods, Period } from '@prumo/core/contracts/management/periods';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { DateRange } from '@prumo/core/time/units';
 import { and, eq, or, sql } from 'drizzle-orm';

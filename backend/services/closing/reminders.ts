@@ -1,4 +1,4 @@
-import type { ClosingScope } from '@prumo/core/contracts/periods';
+import type { ClosingScope } from '@prumo/core/contracts/management/periods';
 import { instantOf } from '@prumo/core/time/zone';
 import { and, eq, isNull, lt, or, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';

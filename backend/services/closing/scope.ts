@@ -1,5 +1,5 @@
 import * as field from '@prumo/core/contracts/fields';
-import type { ClosingScope } from '@prumo/core/contracts/periods';
+import type { ClosingScope } from '@prumo/core/contracts/management/periods';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
 import type { DateRange, LocalDate, Month } from '@prumo/core/time/units';

@@ -1,5 +1,5 @@
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
-import type { signPeriod } from '@prumo/core/contracts/periods';
+import type { signPeriod } from '@prumo/core/contracts/management/periods';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq, sql } from 'drizzle-orm';
 import { lockClosing } from '../../data/closed-periods';

@@ -1,5 +1,5 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import type { listSigners, SignerState } from '@prumo/core/contracts/periods';
+import type { listSigners, SignerState } from '@prumo/core/contracts/management/periods';
 import { and, eq, sql } from 'drizzle-orm';
 import { isMembersSignature } from '../../data/closings';
 import { stillEmployedOn } from '../../data/headcount';

@@ -1,6 +1,6 @@
-import type { Admin, inviteAdmin } from '@prumo/core/contracts/admins';
-import type { ChangeAction } from '@prumo/core/contracts/change-log';
+import type { Admin, inviteAdmin } from '@prumo/core/contracts/company/admins';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
+import type { ChangeAction } from '@prumo/core/contracts/management/change-log';
 import type { Page } from '@prumo/core/contracts/paging';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { isoOf } from '@prumo/core/time/zone';

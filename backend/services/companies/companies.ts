@@ -1,4 +1,8 @@
-import type { Company, createCompany, updateCompany } from '@prumo/core/contracts/companies';
+import type {
+  Company,
+  createCompany,
+  updateCompany,
+} from '@prumo/core/contracts/company/companies';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { defaultParameters } from '@prumo/core/rules/parameters';

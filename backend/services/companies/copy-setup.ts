@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { SetupCopy } from '@prumo/core/contracts/companies';
+import type { SetupCopy } from '@prumo/core/contracts/company/companies';
 import { valueOn, type Version } from '@prumo/core/rules/versions';
 import { EARLIEST_DATE } from '@prumo/core/time/calendar';
 import type { Instant, LocalDate } from '@prumo/core/time/units';

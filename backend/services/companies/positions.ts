@@ -1,6 +1,6 @@
+import type { positionEndpoints } from '@prumo/core/contracts/company/positions';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { SearchQuery } from '@prumo/core/contracts/paging';
-import type { positionEndpoints } from '@prumo/core/contracts/positions';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';

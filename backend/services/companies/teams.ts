@@ -1,7 +1,7 @@
+import type { teamEndpoints } from '@prumo/core/contracts/company/teams';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { SearchQuery } from '@prumo/core/contracts/paging';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import type { teamEndpoints } from '@prumo/core/contracts/teams';
 import { and, eq, getTableColumns, type Column } from 'drizzle-orm';
 import { insertMany, isAnyOf } from '../../data/bulk';
 import type { Queryable, Transaction } from '../../data/database';

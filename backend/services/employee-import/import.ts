@@ -1,4 +1,4 @@
-import type { ImportOptions, ImportReport } from '@prumo/core/contracts/employee-import';
+import type { ImportOptions, ImportReport } from '@prumo/core/contracts/people/employee-import';
 import { sql } from 'drizzle-orm';
 import { lockClosing } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';

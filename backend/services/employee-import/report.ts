@@ -1,12 +1,12 @@
+import type { Language } from '@prumo/core/contracts/language';
+import { messageOf, type MessageCode } from '@prumo/core/contracts/messages/index';
 import {
   importFields,
   type ImportField,
   type ImportOutcome,
   type ImportQuestion,
   type ImportRow,
-} from '@prumo/core/contracts/employee-import';
-import type { Language } from '@prumo/core/contracts/language';
-import { messageOf, type MessageCode } from '@prumo/core/contracts/messages/index';
+} from '@prumo/core/contracts/people/employee-import';
 import { HIDDEN } from '../employees/edit-trail';
 import { shownAs } from './file/sheet';
 import type { Plan } from './plan/plan';

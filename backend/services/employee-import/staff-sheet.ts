@@ -1,12 +1,12 @@
+import type { QueryOf } from '@prumo/core/contracts/endpoint';
+import type { Language } from '@prumo/core/contracts/language';
 import {
   importHeadings,
   type exportEmployees,
   type ImportField,
-} from '@prumo/core/contracts/employee-import';
-import type { Employee } from '@prumo/core/contracts/employees';
-import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import type { Language } from '@prumo/core/contracts/language';
-import type { SpreadsheetFormat } from '@prumo/core/contracts/spreadsheets';
+} from '@prumo/core/contracts/people/employee-import';
+import type { Employee } from '@prumo/core/contracts/people/employees';
+import type { SpreadsheetFormat } from '@prumo/core/contracts/reports/spreadsheets';
 import { formatCpf, formatPis } from '@prumo/core/rules/tax-ids';
 import type { Minutes } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';

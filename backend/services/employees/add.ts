@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { EmployeeFields } from '@prumo/core/contracts/employees';
+import type { EmployeeFields } from '@prumo/core/contracts/people/employees';
 import { EARLIEST_DATE, LATEST_DATE } from '@prumo/core/time/calendar';
 import { insertMany } from '../../data/bulk';
 import { changeOpenDays, lockClosing } from '../../data/closed-periods';

@@ -1,5 +1,5 @@
-import type { employeeEndpoints } from '@prumo/core/contracts/employees';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
+import type { employeeEndpoints } from '@prumo/core/contracts/people/employees';
 import { and, eq } from 'drizzle-orm';
 import { lockClosing } from '../../data/closed-periods';
 import { employees } from '../../models/people';

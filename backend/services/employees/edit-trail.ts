@@ -1,4 +1,4 @@
-import type { Employee } from '@prumo/core/contracts/employees';
+import type { Employee } from '@prumo/core/contracts/people/employees';
 import { editEntries, fieldChanges } from '../log-changes';
 import { employeeRecord } from './identifiers';
 

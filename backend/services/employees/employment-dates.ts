@@ -1,4 +1,4 @@
-import type { Employee } from '@prumo/core/contracts/employees';
+import type { Employee } from '@prumo/core/contracts/people/employees';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { addDays, earlierOf, EARLIEST_DATE, laterOf, LATEST_DATE } from '@prumo/core/time/calendar';
 import { eq } from 'drizzle-orm';

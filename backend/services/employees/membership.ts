@@ -1,4 +1,4 @@
-import type { Employee } from '@prumo/core/contracts/employees';
+import type { Employee } from '@prumo/core/contracts/people/employees';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { endOfLastDay } from '@prumo/core/rules/punches/timing';
 import { and, eq } from 'drizzle-orm';

@@ -1,9 +1,9 @@
+import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import type {
   employeeEndpoints,
   EmployeeFilter,
   SignInState,
-} from '@prumo/core/contracts/employees';
-import type { QueryOf } from '@prumo/core/contracts/endpoint';
+} from '@prumo/core/contracts/people/employees';
 import { LATEST_DATE } from '@prumo/core/time/calendar';
 import { isoOf } from '@prumo/core/time/zone';
 import { and, eq, getTableColumns, ne, or, sql, type Column } from 'drizzle-orm';

@@ -1,5 +1,5 @@
+import { downloadFile, type FileSize } from '@prumo/core/contracts/clock/files';
 import { urlOf, type QueryOf } from '@prumo/core/contracts/endpoint';
-import { downloadFile, type FileSize } from '@prumo/core/contracts/files';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { SECOND_MS } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';

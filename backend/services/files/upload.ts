@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import type { uploadFile } from '@prumo/core/contracts/clock/files';
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import type { uploadFile } from '@prumo/core/contracts/files';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { eq } from 'drizzle-orm';
 import { onlyRow } from '../../data/errors';

@@ -1,4 +1,4 @@
-import type { DayDetail, Mirror } from '@prumo/core/contracts/mirror';
+import type { DayDetail, Mirror } from '@prumo/core/contracts/hours/mirror';
 import { totalsOf } from '@prumo/core/rules/hours/totals';
 import { addDays } from '@prumo/core/time/calendar';
 import { payMonthOf } from '@prumo/core/time/pay-period';

@@ -1,4 +1,4 @@
-import type { Today } from '@prumo/core/contracts/today';
+import type { Today } from '@prumo/core/contracts/hours/today';
 import { summarizeBank } from '@prumo/core/rules/bank/summary';
 import { addDays } from '@prumo/core/time/calendar';
 import { fixedOffsetAt } from '@prumo/core/time/zone';

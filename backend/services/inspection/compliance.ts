@@ -1,4 +1,4 @@
-import { complianceGaps, type Compliance } from '@prumo/core/contracts/compliance';
+import { complianceGaps, type Compliance } from '@prumo/core/contracts/reports/compliance';
 import { DAY_MS } from '@prumo/core/time/units';
 import manifest from '../../../package.json' with { type: 'json' };
 import type { Context } from '../context';

@@ -1,4 +1,4 @@
-import type { InspectionQuery } from '@prumo/core/contracts/inspection';
+import type { InspectionQuery } from '@prumo/core/contracts/reports/inspection';
 import type { DateRange } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
 import { onlyRow } from '../../data/errors';

@@ -1,5 +1,5 @@
-import type { InspectionQuery, PeopleExportQuery } from '@prumo/core/contracts/inspection';
 import { Refusal } from '@prumo/core/contracts/refusal';
+import type { InspectionQuery, PeopleExportQuery } from '@prumo/core/contracts/reports/inspection';
 import { payPeriod } from '@prumo/core/time/pay-period';
 import type { Month } from '@prumo/core/time/units';
 import { and } from 'drizzle-orm';
@@ -9,8 +9,8 @@ import type { Actor } from '../actor';
 import type { Context } from '../context';
 import type { Download } from '../download';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
-import { afdFile } from './afd-file';
 import { aejFile } from './aej-file';
+import { afdFile } from './afd-file';
 import { placeOrder, stepOf, type ExportOrder } from './export-order';
 import { afd, afdExtract } from './layouts/afd';
 import { afd1510 } from './layouts/afd-1510';

@@ -1,4 +1,4 @@
-import type { PeopleExportQuery } from '@prumo/core/contracts/inspection';
+import type { PeopleExportQuery } from '@prumo/core/contracts/reports/inspection';
 import { daysBetween } from '@prumo/core/time/calendar';
 import { and, between, eq, exists, gt, ne, or, type SQL } from 'drizzle-orm';
 import { fallsOn } from '../../data/local-days';

@@ -1,6 +1,6 @@
-import type { Company } from '@prumo/core/contracts/companies';
+import type { Company } from '@prumo/core/contracts/company/companies';
 import type { Language } from '@prumo/core/contracts/language';
-import type { FinalStatement } from '@prumo/core/contracts/leavers';
+import type { FinalStatement } from '@prumo/core/contracts/people/leavers';
 import { describeFinalStatement, type StatementSection } from '@prumo/core/rules/final-statement';
 import { formatCnpj, formatCpf } from '@prumo/core/rules/tax-ids';
 import { dayFirst } from '@prumo/core/time/calendar';

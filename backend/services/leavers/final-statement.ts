@@ -1,4 +1,4 @@
-import type { FinalStatement } from '@prumo/core/contracts/leavers';
+import type { FinalStatement } from '@prumo/core/contracts/people/leavers';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { splitPayout, summarizeBank } from '@prumo/core/rules/bank/summary';
 import { totalsOf } from '@prumo/core/rules/hours/totals';

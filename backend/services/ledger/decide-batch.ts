@@ -1,4 +1,4 @@
-import type { PunchDraft } from '@prumo/core/contracts/punches';
+import type { PunchDraft } from '@prumo/core/contracts/clock/punches';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { admitPunch, type Admission } from '@prumo/core/rules/punches/admission';
 import { siteOf } from '@prumo/core/rules/punches/geofence';

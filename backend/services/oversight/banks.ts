@@ -1,5 +1,5 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import type { BankGroup, listBanks } from '@prumo/core/contracts/oversight';
+import type { BankGroup, listBanks } from '@prumo/core/contracts/management/oversight';
 import type { BankSummary } from '@prumo/core/rules/bank/summary';
 import type { Minutes } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';

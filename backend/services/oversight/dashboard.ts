@@ -1,4 +1,8 @@
-import { bankGroups, presenceGroups, type Dashboard } from '@prumo/core/contracts/oversight';
+import {
+  bankGroups,
+  presenceGroups,
+  type Dashboard,
+} from '@prumo/core/contracts/management/oversight';
 import { recordOf } from '@prumo/core/record-of';
 import { isoOf } from '@prumo/core/time/zone';
 import { settledDays } from '../../models/hours';

@@ -1,5 +1,9 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import { RECENT_DAYS, type EventFilter, type listEvents } from '@prumo/core/contracts/oversight';
+import {
+  RECENT_DAYS,
+  type EventFilter,
+  type listEvents,
+} from '@prumo/core/contracts/management/oversight';
 import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
 import { addDays, LATEST_DATE } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';

@@ -1,6 +1,6 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import { RECENT_DAYS, UNFIXED_DAYS } from '@prumo/core/contracts/oversight';
-import type { DayFlag, listFlaggedDays } from '@prumo/core/contracts/oversight';
+import { RECENT_DAYS, UNFIXED_DAYS } from '@prumo/core/contracts/management/oversight';
+import type { DayFlag, listFlaggedDays } from '@prumo/core/contracts/management/oversight';
 import { addDays } from '@prumo/core/time/calendar';
 import { localTimeOf } from '@prumo/core/time/zone';
 import { and, eq, gt } from 'drizzle-orm';

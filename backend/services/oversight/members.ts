@@ -1,4 +1,4 @@
-import type { TeamPageQuery } from '@prumo/core/contracts/oversight';
+import type { TeamPageQuery } from '@prumo/core/contracts/management/oversight';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';

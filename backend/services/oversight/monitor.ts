@@ -1,4 +1,4 @@
-import type { TeamPageQuery } from '@prumo/core/contracts/oversight';
+import type { TeamPageQuery } from '@prumo/core/contracts/management/oversight';
 import { sql } from 'drizzle-orm';
 import { isCounted } from '../../data/punch-status';
 import { punches } from '../../models/ledger';

@@ -1,5 +1,5 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import type { listPresence, PresenceGroup } from '@prumo/core/contracts/oversight';
+import type { listPresence, PresenceGroup } from '@prumo/core/contracts/management/oversight';
 import { presenceOf, type Presence, type WatchedDay } from '@prumo/core/rules/presence';
 import { addDays } from '@prumo/core/time/calendar';
 import type { Instant } from '@prumo/core/time/units';

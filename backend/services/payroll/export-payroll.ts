@@ -1,6 +1,6 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import type { exportPayroll } from '@prumo/core/contracts/payroll';
 import { Refusal } from '@prumo/core/contracts/refusal';
+import type { exportPayroll } from '@prumo/core/contracts/reports/payroll';
 import { usualPayDate } from '@prumo/core/rules/payroll/pay-run';
 import { problemValues } from '@prumo/core/rules/payroll/problems';
 import { writePayroll } from '@prumo/core/rules/payroll/write-payroll';

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { SearchQuery } from '@prumo/core/contracts/paging';
-import type { payrollLayoutEndpoints } from '@prumo/core/contracts/payroll-layouts';
+import type { payrollLayoutEndpoints } from '@prumo/core/contracts/reports/payroll-layouts';
 import { isPresetId, presets } from '@prumo/core/rules/payroll/presets';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';

@@ -1,5 +1,8 @@
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
-import type { changePayrollSettings, CompanyPayrollSettings } from '@prumo/core/contracts/payroll';
+import type {
+  changePayrollSettings,
+  CompanyPayrollSettings,
+} from '@prumo/core/contracts/reports/payroll';
 import { byPayItem } from '@prumo/core/rules/payroll/pay-items';
 import { presetIds } from '@prumo/core/rules/payroll/presets';
 import { defaultPayrollSettings } from '@prumo/core/rules/payroll/settings';

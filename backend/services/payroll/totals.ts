@@ -1,5 +1,5 @@
-import type { PayrollTotals } from '@prumo/core/contracts/payroll';
-import type { ReportQuery } from '@prumo/core/contracts/reports';
+import type { PayrollTotals } from '@prumo/core/contracts/reports/payroll';
+import type { ReportQuery } from '@prumo/core/contracts/reports/reports';
 import { byPayItem, type PayTotals } from '@prumo/core/rules/payroll/pay-items';
 import type { PayrollSettings } from '@prumo/core/rules/payroll/settings';
 import { payPeriod } from '@prumo/core/time/pay-period';

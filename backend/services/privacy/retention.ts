@@ -1,4 +1,4 @@
-import { fileSizes } from '@prumo/core/contracts/files';
+import { fileSizes } from '@prumo/core/contracts/clock/files';
 import { addDays, addMonthsToDate } from '@prumo/core/time/calendar';
 import { instantOf, localDateOf } from '@prumo/core/time/zone';
 import { and, eq, gte, lt } from 'drizzle-orm';

@@ -1,5 +1,5 @@
+import type { listPunches } from '@prumo/core/contracts/clock/punches';
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import type { listPunches } from '@prumo/core/contracts/punches';
 import { calendarMonth, monthOf } from '@prumo/core/time/calendar';
 import { and, eq } from 'drizzle-orm';
 import { foundOrDenied } from '../../data/errors';

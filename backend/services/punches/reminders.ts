@@ -1,4 +1,4 @@
-import type { Reminders } from '@prumo/core/contracts/reminders';
+import type { Reminders } from '@prumo/core/contracts/clock/reminders';
 import { and, desc, eq, isNull, notExists } from 'drizzle-orm';
 import { isMembersSignature } from '../../data/closings';
 import type { Queryable } from '../../data/database';

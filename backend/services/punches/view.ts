@@ -1,4 +1,4 @@
-import type { Punch, PunchEvent } from '@prumo/core/contracts/punches';
+import type { Punch, PunchEvent } from '@prumo/core/contracts/clock/punches';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { NO_CURSOR } from '../../data/paging';

@@ -1,4 +1,4 @@
-import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/receipts';
+import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/clock/receipts';
 import { formatNsr } from '@prumo/core/rules/punches/chains';
 import { dayFirst } from '@prumo/core/time/calendar';
 import { sumBy } from 'es-toolkit/math/sumBy';

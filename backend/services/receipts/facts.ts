@@ -1,5 +1,5 @@
+import type { Receipt } from '@prumo/core/contracts/clock/receipts';
 import type { Language } from '@prumo/core/contracts/language';
-import type { Receipt } from '@prumo/core/contracts/receipts';
 import { formatCnpj, formatCpf } from '@prumo/core/rules/tax-ids';
 
 const wording = {

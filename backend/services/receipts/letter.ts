@@ -1,4 +1,4 @@
-import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/receipts';
+import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/clock/receipts';
 import { dayFirst } from '@prumo/core/time/calendar';
 import type { Context } from '../context';
 import type { Letter, Recipient } from '../mail/letter';

@@ -1,4 +1,4 @@
-import { RECEIPT_CHECK_PATH, type Receipt } from '@prumo/core/contracts/receipts';
+import { RECEIPT_CHECK_PATH, type Receipt } from '@prumo/core/contracts/clock/receipts';
 import { fixedOffsetAt, localDateOf, localTimeWithSecondsOf } from '@prumo/core/time/zone';
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { subquery } from '../../data/subquery';

@@ -1,4 +1,4 @@
-import type { Receipt } from '@prumo/core/contracts/receipts';
+import type { Receipt } from '@prumo/core/contracts/clock/receipts';
 import { and, eq, notExists } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array/chunk';
 import { isAnyOf } from '../../data/bulk';

@@ -1,4 +1,4 @@
-import type { Receipt } from '@prumo/core/contracts/receipts';
+import type { Receipt } from '@prumo/core/contracts/clock/receipts';
 import type { Context } from '../context';
 import { renderSignedPdf } from '../signing/signed-pdf';
 

@@ -1,5 +1,5 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import type { exportReport, ReportRow } from '@prumo/core/contracts/reports';
+import type { exportReport, ReportRow } from '@prumo/core/contracts/reports/reports';
 import { figures } from '@prumo/core/rules/reports/figures';
 import { reportOutlines, type ReportKind } from '@prumo/core/rules/reports/kinds';
 import type { Actor } from '../actor';

@@ -1,4 +1,4 @@
-import type { Report, ReportQuery, ReportRow } from '@prumo/core/contracts/reports';
+import type { Report, ReportQuery, ReportRow } from '@prumo/core/contracts/reports/reports';
 import type { Figure, Figures } from '@prumo/core/rules/reports/figures';
 import { reportOutlines, type ReportKind } from '@prumo/core/rules/reports/kinds';
 import { datesIn } from '@prumo/core/time/calendar';

@@ -1,5 +1,5 @@
+import type { RequestDraft } from '@prumo/core/contracts/management/requests';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import type { RequestDraft } from '@prumo/core/contracts/requests';
 import { eq } from 'drizzle-orm';
 import { lockClosing } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';

@@ -1,5 +1,5 @@
 import type { Language } from '@prumo/core/contracts/language';
-import type { RequestStatus } from '@prumo/core/contracts/requests';
+import type { RequestStatus } from '@prumo/core/contracts/management/requests';
 import { rangeText } from '@prumo/core/time/calendar';
 import { eq } from 'drizzle-orm';
 import { requests } from '../../models/requests';

@@ -1,5 +1,5 @@
+import type { PreviewSide } from '@prumo/core/contracts/management/requests';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import type { PreviewSide } from '@prumo/core/contracts/requests';
 import type { TimesheetChanges } from '@prumo/core/rules/hours/settle-days';
 import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
 import { totalsOf } from '@prumo/core/rules/hours/totals';

@@ -1,6 +1,6 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
+import type { listRequests } from '@prumo/core/contracts/management/requests';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import type { listRequests } from '@prumo/core/contracts/requests';
 import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import { lockClosing } from '../../data/closed-periods';

@@ -1,6 +1,10 @@
 import type { Answer } from '@prumo/core/contracts/endpoint';
+import type {
+  RequestStatus,
+  Review,
+  reviewRequests,
+} from '@prumo/core/contracts/management/requests';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import type { RequestStatus, Review, reviewRequests } from '@prumo/core/contracts/requests';
 import { eq } from 'drizzle-orm';
 import { changeOpenDays } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';

@@ -1,4 +1,4 @@
-import type { HoursRequest } from '@prumo/core/contracts/requests';
+import type { HoursRequest } from '@prumo/core/contracts/management/requests';
 import { localTimeOf } from '@prumo/core/time/zone';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';

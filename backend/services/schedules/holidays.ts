@@ -1,5 +1,5 @@
 import type { BodyOf, QueryOf } from '@prumo/core/contracts/endpoint';
-import type { Holiday, holidayEndpoints } from '@prumo/core/contracts/holidays';
+import type { Holiday, holidayEndpoints } from '@prumo/core/contracts/schedules/holidays';
 import type { LocalDate } from '@prumo/core/time/units';
 import { and, between, eq, getTableColumns } from 'drizzle-orm';
 import { changeOpenDays, lockClosing } from '../../data/closed-periods';

@@ -1,7 +1,10 @@
 import { getHolidays } from '@brazilian-utils/brazilian-utils/get-holidays';
 import type { Answer, BodyOf } from '@prumo/core/contracts/endpoint';
-import type { addNationalHolidays, OptionalHoliday } from '@prumo/core/contracts/holidays';
 import { Refusal } from '@prumo/core/contracts/refusal';
+import type {
+  addNationalHolidays,
+  OptionalHoliday,
+} from '@prumo/core/contracts/schedules/holidays';
 import { addDays } from '@prumo/core/time/calendar';
 import { formatISO } from 'date-fns/formatISO';
 import { and, eq } from 'drizzle-orm';

@@ -1,5 +1,5 @@
+import type { updateParameters } from '@prumo/core/contracts/company/parameters';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
-import type { updateParameters } from '@prumo/core/contracts/parameters';
 import type { WorkParameters } from '@prumo/core/rules/parameters';
 import { laterOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';

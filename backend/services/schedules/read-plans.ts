@@ -1,4 +1,4 @@
-import type { DatePlan } from '@prumo/core/contracts/plan-changes';
+import type { DatePlan } from '@prumo/core/contracts/schedules/plan-changes';
 import { planDay } from '@prumo/core/rules/hours/plan/day-plan';
 import { shiftTimesOn } from '@prumo/core/rules/hours/plan/shift-times';
 import type { LocalDate } from '@prumo/core/time/units';

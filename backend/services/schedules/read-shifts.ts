@@ -1,5 +1,5 @@
 import type { SearchQuery } from '@prumo/core/contracts/paging';
-import type { Shift } from '@prumo/core/contracts/shifts';
+import type { Shift } from '@prumo/core/contracts/schedules/shifts';
 import { expectedMinOf } from '@prumo/core/rules/hours/plan/shift-load';
 import type { ShiftDefinition } from '@prumo/core/rules/shift-definition';
 import type { LocalDate } from '@prumo/core/time/units';

@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { ChangeAction } from '@prumo/core/contracts/change-log';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
+import type { ChangeAction } from '@prumo/core/contracts/management/change-log';
 import type { MessageCode } from '@prumo/core/contracts/messages/index';
-import type { createSwap, DatePlan, putPlanChange } from '@prumo/core/contracts/plan-changes';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { dayTimesOf } from '@prumo/core/contracts/shifts';
+import type {
+  createSwap,
+  DatePlan,
+  putPlanChange,
+} from '@prumo/core/contracts/schedules/plan-changes';
+import { dayTimesOf } from '@prumo/core/contracts/schedules/shifts';
 import type { DayKind } from '@prumo/core/rules/hours/plan/day-plan';
 import { formatDayTimes } from '@prumo/core/rules/shift-text';
 import { eq } from 'drizzle-orm';

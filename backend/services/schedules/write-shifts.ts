@@ -1,6 +1,10 @@
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { changedShift, newShift, type shiftEndpoints } from '@prumo/core/contracts/shifts';
+import {
+  changedShift,
+  newShift,
+  type shiftEndpoints,
+} from '@prumo/core/contracts/schedules/shifts';
 import { shiftFaults } from '@prumo/core/rules/shift-checks';
 import type { ShiftDefinition } from '@prumo/core/rules/shift-definition';
 import type { Version } from '@prumo/core/rules/versions';

@@ -1,7 +1,7 @@
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { vacationDays } from '@prumo/core/contracts/vacations';
-import type { Vacation, vacationEndpoints } from '@prumo/core/contracts/vacations';
+import { vacationDays } from '@prumo/core/contracts/schedules/vacations';
+import type { Vacation, vacationEndpoints } from '@prumo/core/contracts/schedules/vacations';
 import { addDays, earlierOf, laterOf } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
 import { and, eq, gte, lte, ne } from 'drizzle-orm';

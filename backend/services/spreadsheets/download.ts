@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import type { SpreadsheetFormat } from '@prumo/core/contracts/spreadsheets';
+import type { SpreadsheetFormat } from '@prumo/core/contracts/reports/spreadsheets';
 import { Piscina } from 'piscina';
 import type { Download } from '../download';
 import { threadBeside } from '../threads';

@@ -1,5 +1,5 @@
+import { normaliseCredential } from '@prumo/core/contracts/clock/terminals';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { normaliseCredential } from '@prumo/core/contracts/terminals';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';

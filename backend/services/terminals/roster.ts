@@ -1,6 +1,6 @@
+import type { lookUpPerson, RosterEntry } from '@prumo/core/contracts/clock/station';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { PageQuery } from '@prumo/core/contracts/paging';
-import type { lookUpPerson, RosterEntry } from '@prumo/core/contracts/station';
 import { badgeHashInput, normaliseTagId } from '@prumo/core/rules/badges';
 import { endOfLastDay } from '@prumo/core/rules/punches/timing';
 import type { ShiftDefinition } from '@prumo/core/rules/shift-definition';

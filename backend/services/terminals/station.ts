@@ -1,5 +1,5 @@
+import type { sendHeartbeat, Station } from '@prumo/core/contracts/clock/station';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
-import type { sendHeartbeat, Station } from '@prumo/core/contracts/station';
 import { fixedOffsetAt } from '@prumo/core/time/zone';
 import { and, eq, sql } from 'drizzle-orm';
 import { foundOrDenied, onlyRow } from '../../data/errors';

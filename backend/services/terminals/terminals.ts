@@ -1,8 +1,8 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import type { Terminal, terminalEndpoints } from '@prumo/core/contracts/clock/terminals';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { SearchQuery } from '@prumo/core/contracts/paging';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import type { Terminal, terminalEndpoints } from '@prumo/core/contracts/terminals';
 import { badgeHashInput } from '@prumo/core/rules/badges';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { and, eq, getTableColumns } from 'drizzle-orm';

@@ -1,4 +1,4 @@
-import type { PunchDraft, PunchEvent } from '../../contracts/punches';
+import type { PunchDraft, PunchEvent } from '../../contracts/clock/punches';
 import { Refusal } from '../../contracts/refusal';
 import type { Instant } from '../../time/units';
 import type { WorkParameters } from '../parameters';

@@ -1,7 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
-import { uploadFile } from '@prumo/core/contracts/files';
+import { uploadFile } from '@prumo/core/contracts/clock/files';
+import { createPunch } from '@prumo/core/contracts/clock/punches';
 import type { Page } from '@prumo/core/contracts/paging';
-import { createPunch } from '@prumo/core/contracts/punches';
 import { addDays, datesIn, daysBetween, weekdayOf } from '@prumo/core/time/calendar';
 import { MINUTE_MS, type Instant, type LocalDate } from '@prumo/core/time/units';
 import { instantOf, isoOf } from '@prumo/core/time/zone';

@@ -1,4 +1,4 @@
-import { RECEIPT_CHECK_PATH } from '@prumo/core/contracts/receipts';
+import { RECEIPT_CHECK_PATH } from '@prumo/core/contracts/clock/receipts';
 import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
 

@@ -1,6 +1,6 @@
 import { onDemand } from '../../components/layouts/onDemand';
 import { EmployeeHome } from '../../components/screens/home/EmployeeHome';
-import { NotFoundScreen } from '../../components/screens/NotFoundScreen';
+import { UnknownAddressScreen } from '../../components/screens/UnknownAddressScreen';
 import { useMember } from '../../hooks/useMember';
 import type { ScreenDefinition } from '../screen-definition';
 
@@ -28,5 +28,5 @@ export const ownScreens: ScreenDefinition[] = [
       'ProfileScreen',
     ),
   },
-  { name: 'NotFound', path: '*', component: NotFoundScreen },
+  { name: 'NotFound', path: '*', component: UnknownAddressScreen },
 ];

@@ -1,10 +1,10 @@
 import accountAlert from '@iconify-icons/mdi/account-alert-outline';
 import account from '@iconify-icons/mdi/account-outline';
 import calendar from '@iconify-icons/mdi/calendar-outline';
-import type { ChangeEntry } from '@prumo/core/contracts/change-log';
+import type { ChangeEntry } from '@prumo/core/contracts/management/change-log';
 import { useFormat } from '../../hooks/useFormat';
 import { useTexts } from '../../hooks/useTexts';
-import { changeTexts } from '../../locales/change-log';
+import { changeTexts } from '../../locales/management/change-log';
 import { useLanguage } from '../../stores/preferences';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';

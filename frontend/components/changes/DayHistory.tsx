@@ -1,7 +1,7 @@
-import { listDayHistory } from '@prumo/core/contracts/change-log';
-import { useApiQuery } from '../../hooks/useApi';
+import { listDayHistory } from '@prumo/core/contracts/management/change-log';
+import { useApiQuery } from '../../hooks/api/useApi';
 import { useTexts } from '../../hooks/useTexts';
-import { changeTexts } from '../../locales/change-log';
+import { changeTexts } from '../../locales/management/change-log';
 import { Heading, Text } from '../common/Text';
 import { Stack } from '../layouts/Stack';
 import { Loaded } from '../layouts/States';

@@ -1,8 +1,8 @@
-import { changeActions, changeSubjects } from '@prumo/core/contracts/change-log';
-import { updateCompany } from '@prumo/core/contracts/companies';
-import { holidayEndpoints } from '@prumo/core/contracts/holidays';
-import { updateParameters } from '@prumo/core/contracts/parameters';
-import { shiftEndpoints } from '@prumo/core/contracts/shifts';
+import { updateCompany } from '@prumo/core/contracts/company/companies';
+import { updateParameters } from '@prumo/core/contracts/company/parameters';
+import { changeActions, changeSubjects } from '@prumo/core/contracts/management/change-log';
+import { holidayEndpoints } from '@prumo/core/contracts/schedules/holidays';
+import { shiftEndpoints } from '@prumo/core/contracts/schedules/shifts';
 import { dayFirst } from '@prumo/core/time/calendar';
 import { expect, test } from 'vitest';
 import { describeChange } from './describe-change';

@@ -1,15 +1,15 @@
-import type { ChangeEntry } from '@prumo/core/contracts/change-log';
 import type { Language } from '@prumo/core/contracts/language';
+import type { ChangeEntry } from '@prumo/core/contracts/management/change-log';
 import { payItemNames, payItems } from '@prumo/core/rules/payroll/pay-items';
 import type { Cycle, ShiftDefinition } from '@prumo/core/rules/shift-definition';
 import { formatDayTimes } from '@prumo/core/rules/shift-text';
 import { rangeText } from '@prumo/core/time/calendar';
 import type { useFormat } from '../../hooks/useFormat';
-import { changeFieldTexts } from '../../locales/change-fields';
-import { changeTexts } from '../../locales/change-log';
 import { commonTexts } from '../../locales/common';
-import { reasonTexts } from '../../locales/reasons';
-import { requestTexts } from '../../locales/requests';
+import { reasonTexts } from '../../locales/hours/reasons';
+import { changeFieldTexts } from '../../locales/management/change-fields';
+import { changeTexts } from '../../locales/management/change-log';
+import { requestTexts } from '../../locales/management/requests';
 import { i18n, type Texts } from '../../locales/texts';
 import { inGroups } from '../closing/hash-text';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useDebounced } from '../../hooks/useDebounced';
 import {
   useRecordNames,
   useRecordOptions,
   type RecordFilter,
   type RecordKind,
-} from '../../hooks/useRecordOptions';
+} from '../../hooks/api/useRecordOptions';
+import { useDebounced } from '../../hooks/useDebounced';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
 import { Text } from '../common/Text';

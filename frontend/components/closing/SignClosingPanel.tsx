@@ -1,14 +1,19 @@
 import checkDecagram from '@iconify-icons/mdi/check-decagram-outline';
 import drawPen from '@iconify-icons/mdi/draw-pen';
-import { listPeriods, objectionText, signPeriod, type Period } from '@prumo/core/contracts/periods';
+import {
+  listPeriods,
+  objectionText,
+  signPeriod,
+  type Period,
+} from '@prumo/core/contracts/management/periods';
 import { useState } from 'react';
 import * as z from 'zod';
-import { useApiMutation, useApiQuery, useRefreshAll } from '../../hooks/useApi';
+import { useApiMutation, useApiQuery, useRefreshAll } from '../../hooks/api/useApi';
 import { useFormat } from '../../hooks/useFormat';
 import { useMember } from '../../hooks/useMember';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTexts } from '../../hooks/useTexts';
-import { closingTexts } from '../../locales/closing';
+import { closingTexts } from '../../locales/management/closing';
 import { notify } from '../../stores/notices';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';

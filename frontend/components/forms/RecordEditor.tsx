@@ -2,7 +2,7 @@ import type { Endpoint } from '@prumo/core/contracts/endpoint';
 import { useLayoutEffect, type ReactNode } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { ZodType } from 'zod';
-import { useApiMutation, useApiQuery } from '../../hooks/useApi';
+import { useApiMutation, useApiQuery } from '../../hooks/api/useApi';
 import { editedPart, useSchemaForm, type SchemaForm } from '../../hooks/useSchemaForm';
 import { useGoBack, useParams, useScreens } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';

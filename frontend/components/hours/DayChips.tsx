@@ -1,4 +1,4 @@
-import type { MirrorDay } from '@prumo/core/contracts/mirror';
+import type { MirrorDay } from '@prumo/core/contracts/hours/mirror';
 import type { Mark } from '@prumo/core/rules/hours/settled-day';
 import { useFormat } from '../../hooks/useFormat';
 import { Row } from '../layouts/Stack';

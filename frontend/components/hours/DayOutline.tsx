@@ -1,7 +1,7 @@
 import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
 import { formatDayTimes } from '@prumo/core/rules/shift-text';
 import { useTexts } from '../../hooks/useTexts';
-import { dayTexts } from '../../locales/days';
+import { dayTexts } from '../../locales/hours/days';
 import { Text } from '../common/Text';
 import { Row } from '../layouts/Stack';
 import { DayChips, type ChippedDay } from './DayChips';

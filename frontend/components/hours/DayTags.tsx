@@ -6,7 +6,7 @@ import clockAlert from '@iconify-icons/mdi/clock-alert-outline';
 import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
 import { formatDuration } from '@prumo/core/time/minutes';
 import { useTexts } from '../../hooks/useTexts';
-import { dayTexts } from '../../locales/days';
+import { dayTexts } from '../../locales/hours/days';
 import { Tag } from '../common/Tag';
 
 /** Whatever sets a day apart from an ordinary one. Put it in a wrapping `Row`. */

@@ -3,10 +3,10 @@ import { useMember } from '../../hooks/useMember';
 import { useScreens } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
-import { mirrorTexts } from '../../locales/mirror';
+import { mirrorTexts } from '../../locales/hours/mirror';
 import { RecordSelect } from '../choices/RecordSelect';
 import { Page } from '../layouts/Page';
-import { EmptyState } from '../layouts/States';
+import { PageMessage } from '../layouts/States';
 
 /** Lets a manager or an admin turn the screen to someone else's hours. */
 export function PersonPicker({ employeeId }: { employeeId?: string }) {
@@ -30,9 +30,9 @@ export function ChoosePersonPage() {
   const t = useTexts(mirrorTexts);
   return (
     <Page>
-      <EmptyState icon={accountSearch} title={t('choosePerson')} text={t('choosePersonHint')}>
+      <PageMessage icon={accountSearch} title={t('choosePerson')} text={t('choosePersonHint')}>
         <PersonPicker />
-      </EmptyState>
+      </PageMessage>
     </Page>
   );
 }

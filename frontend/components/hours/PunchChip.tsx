@@ -8,7 +8,7 @@ import type { LocalTime } from '@prumo/core/time/units';
 import { radii } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTexts } from '../../hooks/useTexts';
-import { dayTexts } from '../../locales/days';
+import { dayTexts } from '../../locales/hours/days';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Row } from '../layouts/Stack';

@@ -48,6 +48,6 @@ export function DateInput({ value, onChange, ...props }: TextInputProps) {
   );
 }
 
-export const TimeInput = (props: TextInputProps) => (
+export const TimeOfDayInput = (props: TextInputProps) => (
   <TextInput mask="time" placeholder="00:00" {...props} />
 );

@@ -16,7 +16,7 @@ import type { Glyph } from '../common/Icon';
 import { Heading, Text } from '../common/Text';
 import { Row, Stack } from './Stack';
 
-interface EmptyStateProps {
+interface PageMessageProps {
   icon: Glyph;
   title: string;
   text?: string;
@@ -25,7 +25,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export const EmptyState = ({ icon, title, text, tone, children }: EmptyStateProps) => (
+export const PageMessage = ({ icon, title, text, tone, children }: PageMessageProps) => (
   <Stack
     align="center"
     style={{ alignSelf: 'center', maxWidth: 440, paddingVertical: 40, paddingHorizontal: 16 }}
@@ -64,9 +64,9 @@ export function GoHomeButton() {
 export function AccessDenied() {
   const t = useTexts(commonTexts);
   return (
-    <EmptyState icon={lock} tone="danger" title={t('deniedTitle')} text={t('denied')}>
+    <PageMessage icon={lock} tone="danger" title={t('deniedTitle')} text={t('denied')}>
       <GoHomeButton />
-    </EmptyState>
+    </PageMessage>
   );
 }
 
@@ -78,13 +78,13 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
       ? ({ icon: cloudOff, tone: 'neutral', title: t('offlineTitle') } as const)
       : ({ icon: alertCircle, tone: 'danger', title: t('failedTitle') } as const);
   return (
-    <EmptyState {...look} text={explainError(error)}>
+    <PageMessage {...look} text={explainError(error)}>
       {isFinalRefusal(error) ? (
         <GoHomeButton />
       ) : (
         <Button mode="tonal" label={t('retry')} onPress={onRetry} />
       )}
-    </EmptyState>
+    </PageMessage>
   );
 }
 

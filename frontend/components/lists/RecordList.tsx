@@ -1,7 +1,7 @@
 import magnify from '@iconify-icons/mdi/magnify';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { RecordSearch } from '../../hooks/useRecordSearch';
+import type { RecordSearch } from '../../hooks/api/useRecordSearch';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
 import { Segments } from '../choices/Segments';
@@ -9,7 +9,7 @@ import type { Glyph } from '../common/Icon';
 import { SearchBox } from '../inputs/SearchBox';
 import { PageHead } from '../layouts/Page';
 import { Row } from '../layouts/Stack';
-import { EmptyState } from '../layouts/States';
+import { PageMessage } from '../layouts/States';
 import { AddButton } from './AddButton';
 import { PagedList } from './PagedList';
 
@@ -60,9 +60,9 @@ export function RecordList<Item>({
     </>
   );
   const empty = records.narrowed ? (
-    <EmptyState icon={magnify} tone="neutral" title={t('noMatches')} text={t('noMatchesHint')} />
+    <PageMessage icon={magnify} tone="neutral" title={t('noMatches')} text={t('noMatchesHint')} />
   ) : (
-    <EmptyState icon={icon} title={texts.empty} text={onAdd && t('addFirst')} />
+    <PageMessage icon={icon} title={texts.empty} text={onAdd && t('addFirst')} />
   );
   return (
     <>

@@ -1,6 +1,6 @@
-import { getServerInfo } from '@prumo/core/contracts/server';
+import { getServerInfo } from '@prumo/core/contracts/access/server';
 import { Component, lazy, Suspense } from 'react';
-import { useApiQuery } from '../../hooks/useApi';
+import { useApiQuery } from '../../hooks/api/useApi';
 import { useConnectivity } from '../../services/connectivity';
 import type { CanvasProps } from './canvas';
 import { DrawnMap } from './DrawnMap';

@@ -7,9 +7,10 @@ import { ScrollView, View, type ViewStyle } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { screenIcons, type MenuScreen } from '../../constants/screen-icons';
 import { HEADER_HEIGHT, TOUCH_TARGET } from '../../constants/theme';
+import { usePendingReviews } from '../../hooks/requests/usePendingReviews';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useDebounced } from '../../hooks/useDebounced';
 import { useLayout } from '../../hooks/useLayout';
-import { usePendingReviews } from '../../hooks/usePendingReviews';
 import type { ScreenName } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';
 import { navigationTexts } from '../../locales/navigation';
@@ -21,7 +22,6 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { CountBadge } from './CountBadge';
 import { Landmark } from './Landmark';
-import { useDebounced } from '../../hooks/useDebounced';
 
 export interface MenuGroup {
   /** Without one the group has no heading, and is always open. */

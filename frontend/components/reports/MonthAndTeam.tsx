@@ -1,6 +1,6 @@
 import lock from '@iconify-icons/mdi/lock-outline';
 import progressClock from '@iconify-icons/mdi/progress-clock';
-import type { Report, ReportQuery } from '@prumo/core/contracts/reports';
+import type { Report, ReportQuery } from '@prumo/core/contracts/reports/reports';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
@@ -8,7 +8,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useMember } from '../../hooks/useMember';
 import { useScreens } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';
-import { reportTexts } from '../../locales/reports';
+import { reportTexts } from '../../locales/reports/reports';
 import { TeamFilter } from '../choices/TeamFilter';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';

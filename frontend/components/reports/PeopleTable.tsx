@@ -5,11 +5,11 @@ import { screenIcons } from '../../constants/screen-icons';
 import { GUTTER } from '../../constants/theme';
 import { useOwnWidth } from '../../hooks/useOwnWidth';
 import { useTexts } from '../../hooks/useTexts';
-import { reportTexts } from '../../locales/reports';
+import { reportTexts } from '../../locales/reports/reports';
 import { isFinalRefusal } from '../../services/api/errors';
 import { usePageStyle } from '../layouts/Page';
 import { Stack } from '../layouts/Stack';
-import { EmptyState, Loaded, type Query } from '../layouts/States';
+import { PageMessage, Loaded, type Query } from '../layouts/States';
 import type { FigureColumn, PersonFigures } from './figure-column';
 import { cells, PersonRow } from './PersonRow';
 import { BY_NAME, nextSort, sortPeople, type Sort } from './sorting';
@@ -73,7 +73,7 @@ export function PeopleTable({ people, columns, month, emptyText, children }: Pro
       ListEmptyComponent={
         <View>
           <Loaded query={people}>
-            {() => <EmptyState icon={screenIcons.Teams} title={t('nobody')} text={emptyText} />}
+            {() => <PageMessage icon={screenIcons.Teams} title={t('nobody')} text={emptyText} />}
           </Loaded>
         </View>
       }

@@ -3,7 +3,7 @@ import arrowUp from '@iconify-icons/mdi/arrow-up';
 import { radii, TOUCH_TARGET } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTexts } from '../../hooks/useTexts';
-import { reportTexts } from '../../locales/reports';
+import { reportTexts } from '../../locales/reports/reports';
 import { Select } from '../choices/Select';
 import { IconButton } from '../common/Button';
 import { Icon } from '../common/Icon';

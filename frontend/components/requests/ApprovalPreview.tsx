@@ -2,15 +2,15 @@ import {
   previewRequest,
   type HoursRequest,
   type PreviewSide,
-} from '@prumo/core/contracts/requests';
+} from '@prumo/core/contracts/management/requests';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
 import { radii } from '../../constants/theme';
-import { useApiQuery } from '../../hooks/useApi';
+import { useApiQuery } from '../../hooks/api/useApi';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTexts } from '../../hooks/useTexts';
-import { approvalTexts } from '../../locales/approvals';
 import { commonTexts } from '../../locales/common';
-import { dayTexts } from '../../locales/days';
+import { dayTexts } from '../../locales/hours/days';
+import { approvalTexts } from '../../locales/management/approvals';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { LabelledValue } from '../common/Fact';

@@ -1,17 +1,21 @@
 import plus from '@iconify-icons/mdi/plus';
 import wrench from '@iconify-icons/mdi/wrench-outline';
-import type { MirrorDay } from '@prumo/core/contracts/mirror';
-import { listRequests, listReviewQueue, type HoursRequest } from '@prumo/core/contracts/requests';
+import type { MirrorDay } from '@prumo/core/contracts/hours/mirror';
+import {
+  listRequests,
+  listReviewQueue,
+  type HoursRequest,
+} from '@prumo/core/contracts/management/requests';
 import { likelyMissingTimes } from '@prumo/core/rules/hours/corrections';
 import { MINUTE_MS, type Zone } from '@prumo/core/time/units';
 import { localTimeOf } from '@prumo/core/time/zone';
+import { useApiQuery } from '../../hooks/api/useApi';
 import { useReview } from '../../hooks/requests/useReview';
-import { useApiQuery } from '../../hooks/useApi';
 import { useFormat } from '../../hooks/useFormat';
 import { useMember } from '../../hooks/useMember';
 import { useScreens } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';
-import { requestTexts } from '../../locales/requests';
+import { requestTexts } from '../../locales/management/requests';
 import { DayHistory } from '../changes/DayHistory';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';

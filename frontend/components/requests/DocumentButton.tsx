@@ -1,13 +1,13 @@
 import paperclip from '@iconify-icons/mdi/paperclip';
-import { getRequestDocument, type HoursRequest } from '@prumo/core/contracts/requests';
+import { getRequestDocument, type HoursRequest } from '@prumo/core/contracts/management/requests';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { useState } from 'react';
 import { Image, Linking } from 'react-native';
+import { useApiQuery } from '../../hooks/api/useApi';
 import { useAction } from '../../hooks/useAction';
-import { useApiQuery } from '../../hooks/useApi';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
-import { requestTexts } from '../../locales/requests';
+import { requestTexts } from '../../locales/management/requests';
 import { Button } from '../common/Button';
 import { Fact } from '../common/Fact';
 import { Text } from '../common/Text';

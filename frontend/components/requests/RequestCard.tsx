@@ -1,10 +1,14 @@
-import { cancelRequest, revokeRequest, type HoursRequest } from '@prumo/core/contracts/requests';
+import {
+  cancelRequest,
+  revokeRequest,
+  type HoursRequest,
+} from '@prumo/core/contracts/management/requests';
 import { useState, type ReactNode } from 'react';
-import { useApiMutation } from '../../hooks/useApi';
+import { useApiMutation } from '../../hooks/api/useApi';
 import { useFormat } from '../../hooks/useFormat';
 import { useTexts } from '../../hooks/useTexts';
-import { approvalTexts } from '../../locales/approvals';
-import { requestTexts } from '../../locales/requests';
+import { approvalTexts } from '../../locales/management/approvals';
+import { requestTexts } from '../../locales/management/requests';
 import { notify } from '../../stores/notices';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';

@@ -3,7 +3,7 @@ import { useWorkdayAt } from '../../hooks/punch/useToday';
 import { useFormat } from '../../hooks/useFormat';
 import { useScreens } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';
-import { syncTexts } from '../../locales/sync';
+import { syncTexts } from '../../locales/clock/sync';
 import { Button } from '../common/Button';
 
 /** Opens a request for the punch that could not be recorded at that moment. */

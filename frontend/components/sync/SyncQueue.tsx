@@ -2,12 +2,12 @@ import cloudCheck from '@iconify-icons/mdi/cloud-check-outline';
 import { useOutboxStatus, useStorageState } from '../../hooks/sync/useOutbox';
 import { useOutboxItems } from '../../hooks/sync/useOutboxItems';
 import { useTexts } from '../../hooks/useTexts';
-import { syncTexts } from '../../locales/sync';
+import { syncTexts } from '../../locales/clock/sync';
 import type { ItemState, OutboxItem } from '../../services/outbox/items';
 import { waitingIn } from '../../services/outbox/status';
 import { Heading, Text } from '../common/Text';
 import { Stack } from '../layouts/Stack';
-import { EmptyState, Loading } from '../layouts/States';
+import { PageMessage, Loading } from '../layouts/States';
 import { QueuedItem, type QueueOptions } from './QueuedItem';
 import { StorageNotice } from './StorageNotice';
 import { WaitingSummary } from './WaitingSummary';
@@ -38,7 +38,7 @@ export function SyncQueue(options: QueueOptions) {
   if (status.revision === 0) return <Loading />;
   if (status.refused + waitingIn(status) === 0) {
     return (
-      <EmptyState icon={cloudCheck} tone="success" title={t('allSent')} text={t('allSentHint')} />
+      <PageMessage icon={cloudCheck} tone="success" title={t('allSent')} text={t('allSentHint')} />
     );
   }
 

@@ -4,7 +4,7 @@ import { localTimeWithSecondsOf } from '@prumo/core/time/zone';
 import { useOutbox, useOutboxStatus } from '../../hooks/sync/useOutbox';
 import { useFormat } from '../../hooks/useFormat';
 import { useTexts } from '../../hooks/useTexts';
-import { syncTexts } from '../../locales/sync';
+import { syncTexts } from '../../locales/clock/sync';
 import { OUTBOX_CAPACITY, OUTBOX_WARNING_LEVEL } from '../../services/outbox/items';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';

@@ -1,8 +1,16 @@
-import { countPeriodExceptions, exceptionKinds, listPeriods } from '@prumo/core/contracts/periods';
-import type { ClosingScope, ExceptionCounts, Period } from '@prumo/core/contracts/periods';
+import {
+  countPeriodExceptions,
+  exceptionKinds,
+  listPeriods,
+} from '@prumo/core/contracts/management/periods';
+import type {
+  ClosingScope,
+  ExceptionCounts,
+  Period,
+} from '@prumo/core/contracts/management/periods';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { useEffect } from 'react';
-import { useApiList, useApiQuery } from '../useApi';
+import { useApiList, useApiQuery } from '../api/useApi';
 
 type People = NonNullable<Period['people']>;
 

@@ -1,10 +1,10 @@
+import { MAX_FILE_BYTES } from '@prumo/core/contracts/clock/files';
 import {
   importEmployees,
   writeColumnChoices,
   type ImportOptions,
   type ImportReport,
-} from '@prumo/core/contracts/employee-import';
-import { MAX_FILE_BYTES } from '@prumo/core/contracts/files';
+} from '@prumo/core/contracts/people/employee-import';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { useMutation } from '@tanstack/react-query';
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
@@ -12,8 +12,8 @@ import { useState } from 'react';
 import { call } from '../../services/api/client';
 import { explainError } from '../../services/api/explain-error';
 import { uploadFormOf } from '../../services/files/local-files';
+import { useRefreshAll } from '../api/useApi';
 import { useAction } from '../useAction';
-import { useRefreshAll } from '../useApi';
 
 /** What the admin has said about the file. */
 export type ImportAnswers = Omit<ImportOptions, 'dryRun' | 'invite'>;

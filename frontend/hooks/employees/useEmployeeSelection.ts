@@ -1,5 +1,5 @@
-import { listEmployeeIds } from '@prumo/core/contracts/employee-batches';
 import type { CallInput } from '@prumo/core/contracts/endpoint';
+import { listEmployeeIds } from '@prumo/core/contracts/people/employee-batches';
 import { useState } from 'react';
 import { call } from '../../services/api/client';
 import { useAction } from '../useAction';

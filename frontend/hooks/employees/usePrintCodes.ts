@@ -1,7 +1,7 @@
-import { printActivationCodes } from '@prumo/core/contracts/activation';
+import { printActivationCodes } from '@prumo/core/contracts/access/activation';
 import { handOverFile } from '../../services/files/local-files';
-import { useRefreshAll } from '../useApi';
-import { useDownload } from '../useDownload';
+import { useRefreshAll } from '../api/useApi';
+import { useDownload } from '../api/useDownload';
 
 /** Printing also issues the codes, which changes how each person is listed. */
 export function usePrintCodes() {

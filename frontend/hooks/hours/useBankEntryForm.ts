@@ -1,11 +1,11 @@
-import { bankEntryFields, postBankEntry, type Bank } from '@prumo/core/contracts/bank';
+import { bankEntryFields, postBankEntry, type Bank } from '@prumo/core/contracts/hours/bank';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { bankTexts } from '../../locales/bank';
+import { bankTexts } from '../../locales/hours/bank';
 import { notify } from '../../stores/notices';
-import { useApiMutation } from '../useApi';
+import { useApiMutation } from '../api/useApi';
 import { useSchemaForm } from '../useSchemaForm';
 import { useGoBack } from '../useScreens';
 

@@ -1,5 +1,5 @@
-import { getBank } from '@prumo/core/contracts/bank';
-import { useApiQuery } from '../useApi';
+import { getBank } from '@prumo/core/contracts/hours/bank';
+import { useApiQuery } from '../api/useApi';
 
 /** A bank's balance and expiries, with only its latest entry. */
 export const useBankSummary = (employeeId: string) =>

@@ -1,7 +1,7 @@
 import * as field from '@prumo/core/contracts/fields';
-import { getMirror } from '@prumo/core/contracts/mirror';
+import { getMirror } from '@prumo/core/contracts/hours/mirror';
 import type { LocalDate, Month } from '@prumo/core/time/units';
-import { useApiQuery } from '../useApi';
+import { useApiQuery } from '../api/useApi';
 import { useMember } from '../useMember';
 import { useParams, useScreens } from '../useScreens';
 

@@ -1,6 +1,6 @@
 import type { Warning } from '@prumo/core/rules/hours/settled-day';
 import { formatDuration } from '@prumo/core/time/minutes';
-import { dayTexts } from '../../locales/days';
+import { dayTexts } from '../../locales/hours/days';
 import { useTexts } from '../useTexts';
 
 /** A legal-limit warning as a sentence, with its figures. */

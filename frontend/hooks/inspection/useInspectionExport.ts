@@ -1,12 +1,12 @@
-import * as api from '@prumo/core/contracts/inspection';
+import * as api from '@prumo/core/contracts/reports/inspection';
 import { addMonths, calendarMonth, monthOf } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useDownload } from '../useDownload';
+import { useDownload } from '../api/useDownload';
+import { useCurrentDate } from '../time/useCurrentDate';
 import { useMember } from '../useMember';
 import { useSchemaForm } from '../useSchemaForm';
-import { useCurrentDate } from '../useCurrentDate';
 import { useProgressId } from './useProgress';
 
 const endpoints = {

@@ -1,8 +1,8 @@
-import { getExportProgress } from '@prumo/core/contracts/inspection';
+import { getExportProgress } from '@prumo/core/contracts/reports/inspection';
 import { SECOND_MS } from '@prumo/core/time/units';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useApiQuery } from '../useApi';
+import { useApiQuery } from '../api/useApi';
 
 /** `renew` gives the `progressId` to send with the next long call. */
 export function useProgressId() {

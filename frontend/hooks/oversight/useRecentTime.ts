@@ -1,4 +1,4 @@
-import { useCurrentDate } from '../useCurrentDate';
+import { useCurrentDate } from '../time/useCurrentDate';
 import { useFormat } from '../useFormat';
 
 /** Writes a moment as its time, with the date in front unless that is today. */

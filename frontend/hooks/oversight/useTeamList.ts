@@ -1,6 +1,6 @@
 import type { CallInput, Endpoint } from '@prumo/core/contracts/endpoint';
 import { useState } from 'react';
-import { useApiList } from '../useApi';
+import { useApiList } from '../api/useApi';
 import { useDebounced } from '../useDebounced';
 import { useParams } from '../useScreens';
 import { useLive } from './useLive';

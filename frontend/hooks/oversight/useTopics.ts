@@ -5,9 +5,9 @@ import {
   type BankGroup,
   type DayFlag,
   type PresenceGroup,
-} from '@prumo/core/contracts/oversight';
+} from '@prumo/core/contracts/management/oversight';
 import { EXPIRING_SOON_DAYS } from '@prumo/core/rules/bank/summary';
-import { dashboardTexts } from '../../locales/dashboard';
+import { dashboardTexts } from '../../locales/management/dashboard';
 import { useParams, useScreens } from '../useScreens';
 import { useTexts } from '../useTexts';
 

@@ -1,11 +1,11 @@
-import type { Today } from '@prumo/core/contracts/today';
+import type { Today } from '@prumo/core/contracts/hours/today';
 import { outlookAt } from '@prumo/core/rules/hours/today/outlook';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { useMemo } from 'react';
 import { OUTBOX_CAPACITY, type ItemState } from '../../services/outbox/items';
 import { timesheetWith } from '../../services/punching/own-day';
 import { useOutboxItems } from '../sync/useOutboxItems';
-import { useNow } from '../useNow';
+import { useNow } from '../time/useNow';
 
 const STANDING: ItemState[] = ['waiting', 'sent'];
 

@@ -1,4 +1,4 @@
-import type { Today } from '@prumo/core/contracts/today';
+import type { Today } from '@prumo/core/contracts/hours/today';
 import { SECOND_MS, type Instant } from '@prumo/core/time/units';
 import { useMutation } from '@tanstack/react-query';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';

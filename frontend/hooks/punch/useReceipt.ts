@@ -1,7 +1,7 @@
-import { getPunch } from '@prumo/core/contracts/punches';
-import { getReceipt } from '@prumo/core/contracts/receipts';
+import { getPunch } from '@prumo/core/contracts/clock/punches';
+import { getReceipt } from '@prumo/core/contracts/clock/receipts';
+import { useApiQuery } from '../api/useApi';
 import { useOutboxItem } from '../sync/useOutboxItems';
-import { useApiQuery } from '../useApi';
 
 /** A punch as this device holds it and, once the server has it, as the server does. */
 export function useReceipt(id: string) {

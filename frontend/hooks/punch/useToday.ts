@@ -1,4 +1,4 @@
-import { getToday } from '@prumo/core/contracts/today';
+import { getToday } from '@prumo/core/contracts/hours/today';
 import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
 import type { Instant, LocalDate } from '@prumo/core/time/units';
 import { useKeptQuery } from '../sync/useKeptQuery';

@@ -1,4 +1,4 @@
-import { reportQuery } from '@prumo/core/contracts/reports';
+import { reportQuery } from '@prumo/core/contracts/reports/reports';
 import { addMonths } from '@prumo/core/time/calendar';
 import { useMember } from '../useMember';
 import { useParams } from '../useScreens';

@@ -1,9 +1,9 @@
-import { changePayrollSettings, getPayrollSettings } from '@prumo/core/contracts/payroll';
-import { payrollLayoutEndpoints } from '@prumo/core/contracts/payroll-layouts';
+import { changePayrollSettings, getPayrollSettings } from '@prumo/core/contracts/reports/payroll';
+import { payrollLayoutEndpoints } from '@prumo/core/contracts/reports/payroll-layouts';
 import { isPresetId, presetIds, presets } from '@prumo/core/rules/payroll/presets';
 import { useState } from 'react';
+import { useApiMutation, useApiQuery } from '../api/useApi';
 import { useAction } from '../useAction';
-import { useApiMutation, useApiQuery } from '../useApi';
 import { useMember } from '../useMember';
 
 /** The company's codes and layouts, and the chosen one. An admin's choice is kept for everyone. */

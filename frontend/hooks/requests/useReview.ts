@@ -1,9 +1,9 @@
-import { reviewRequests, type Review } from '@prumo/core/contracts/requests';
+import { reviewRequests, type Review } from '@prumo/core/contracts/management/requests';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { useState } from 'react';
-import { approvalTexts } from '../../locales/approvals';
+import { approvalTexts } from '../../locales/management/approvals';
 import { notify } from '../../stores/notices';
-import { useApiMutation } from '../useApi';
+import { useApiMutation } from '../api/useApi';
 
 /** Decides one request or many, and remembers why the server refused any of them. */
 export function useReview() {

@@ -1,14 +1,14 @@
-import { uploadFile } from '@prumo/core/contracts/files';
+import { uploadFile } from '@prumo/core/contracts/clock/files';
+import { createRequest, type RequestDraft } from '@prumo/core/contracts/management/requests';
 import type { RefusalBody } from '@prumo/core/contracts/refusal';
-import { createRequest, type RequestDraft } from '@prumo/core/contracts/requests';
 import { SECOND_MS } from '@prumo/core/time/units';
 import { call } from '../../services/api/client';
 import { ApiRefusal } from '../../services/api/errors';
 import { withUploadForm } from '../../services/files/local-files';
 import type { Attachment } from '../../services/outbox/add-items';
 import type { Outbox } from '../../services/outbox/outbox';
+import { useRefreshAll } from '../api/useApi';
 import { useOutbox } from '../sync/useOutbox';
-import { useRefreshAll } from '../useApi';
 
 /** After this the form lets go, and the outbox carries on by itself. */
 const ANSWER_WAIT_MS = 10 * SECOND_MS;

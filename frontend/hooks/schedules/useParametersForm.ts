@@ -2,12 +2,12 @@ import {
   parameterFields,
   updateParameters,
   type CompanyParameters,
-} from '@prumo/core/contracts/parameters';
+} from '@prumo/core/contracts/company/parameters';
 import type * as z from 'zod';
 import { commonTexts } from '../../locales/common';
 import { notify } from '../../stores/notices';
-import { useApiMutation } from '../useApi';
-import { useCurrentDate } from '../useCurrentDate';
+import { useApiMutation } from '../api/useApi';
+import { useCurrentDate } from '../time/useCurrentDate';
 import { editedPart, useSchemaForm, type SchemaForm } from '../useSchemaForm';
 import { useTexts } from '../useTexts';
 

@@ -5,11 +5,11 @@ import {
   removePlanChange,
   swapDraft,
   type DatePlan,
-} from '@prumo/core/contracts/plan-changes';
-import { planTexts } from '../../locales/plans';
+} from '@prumo/core/contracts/schedules/plan-changes';
+import { planTexts } from '../../locales/schedules/plans';
 import { explainError } from '../../services/api/explain-error';
 import { notify } from '../../stores/notices';
-import { useApiMutation } from '../useApi';
+import { useApiMutation } from '../api/useApi';
 import { useSchemaForm } from '../useSchemaForm';
 import { useTexts } from '../useTexts';
 

@@ -2,7 +2,7 @@ import { urlOf, type Answer, type CallInput, type Endpoint } from '@prumo/core/c
 import { useEffect, useState } from 'react';
 import { deviceDatabase } from '../../services/storage/device-database';
 import { readSnapshot, writeSnapshot } from '../../services/storage/snapshots';
-import { useApiQuery } from '../useApi';
+import { useApiQuery } from '../api/useApi';
 import { useOwner, useStorageState } from './useOutbox';
 
 interface KeptQuery<Data> {

@@ -1,7 +1,7 @@
 import type { Zone } from '@prumo/core/time/units';
 import { localTimeOf } from '@prumo/core/time/zone';
 import { useRef, useState } from 'react';
-import { kioskTexts } from '../../locales/kiosk';
+import { kioskTexts } from '../../locales/terminal/kiosk';
 import type { Signal } from '../../services/devices/announcer/signal';
 import type { FileContent } from '../../services/storage/file-content';
 import type { Claim } from '../../services/terminal/identify';

@@ -1,5 +1,5 @@
-import { getProfile, logout, refresh } from '@prumo/core/contracts/auth';
-import type { AccessClaims, Tokens } from '@prumo/core/contracts/auth';
+import { getProfile, logout, refresh } from '@prumo/core/contracts/access/auth';
+import type { AccessClaims, Tokens } from '@prumo/core/contracts/access/auth';
 import { jwtDecode } from 'jwt-decode';
 import { useSession, type Session } from '../../stores/session';
 import { takeTurns } from '../take-turns';

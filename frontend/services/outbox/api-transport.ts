@@ -1,6 +1,6 @@
-import { uploadFile } from '@prumo/core/contracts/files';
-import { createPunch } from '@prumo/core/contracts/punches';
-import { createRequest } from '@prumo/core/contracts/requests';
+import { uploadFile } from '@prumo/core/contracts/clock/files';
+import { createPunch } from '@prumo/core/contracts/clock/punches';
+import { createRequest } from '@prumo/core/contracts/management/requests';
 import { ownerKeyOf, useSession } from '../../stores/session';
 import { call } from '../api/client';
 import { ApiRefusal, isFinalRefusal, Unreachable } from '../api/errors';

@@ -1,6 +1,6 @@
-import type { Punch, punchDraft } from '@prumo/core/contracts/punches';
+import type { Punch, punchDraft } from '@prumo/core/contracts/clock/punches';
+import type { requestDraft } from '@prumo/core/contracts/management/requests';
 import type { RefusalBody } from '@prumo/core/contracts/refusal';
-import type { requestDraft } from '@prumo/core/contracts/requests';
 import type { Instant } from '@prumo/core/time/units';
 import type * as z from 'zod';
 

@@ -1,4 +1,4 @@
-import type { Today } from '@prumo/core/contracts/today';
+import type { Today } from '@prumo/core/contracts/hours/today';
 import { shiftOn } from '@prumo/core/rules/hours/plan/day-plan';
 import { withChanges } from '@prumo/core/rules/hours/settle-days';
 import type { Timesheet } from '@prumo/core/rules/hours/timesheet';

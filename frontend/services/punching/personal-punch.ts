@@ -1,6 +1,6 @@
-import { punchDraft } from '@prumo/core/contracts/punches';
+import { punchDraft } from '@prumo/core/contracts/clock/punches';
+import type { Today } from '@prumo/core/contracts/hours/today';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import type { Today } from '@prumo/core/contracts/today';
 import { admitPunch } from '@prumo/core/rules/punches/admission';
 import { SECOND_MS } from '@prumo/core/time/units';
 import { isoOf } from '@prumo/core/time/zone';

@@ -1,4 +1,8 @@
-import { lookUpPerson, type RosterEntry, type TerminalMethod } from '@prumo/core/contracts/station';
+import {
+  lookUpPerson,
+  type RosterEntry,
+  type TerminalMethod,
+} from '@prumo/core/contracts/clock/station';
 import { badgeHashInput } from '@prumo/core/rules/badges';
 import { orNullAfter } from '../patience';
 import { guardPin, type Locked } from './pin-guard';

@@ -1,4 +1,4 @@
-import { sendHeartbeat } from '@prumo/core/contracts/station';
+import { sendHeartbeat } from '@prumo/core/contracts/clock/station';
 import { badgeHashInput } from '@prumo/core/rules/badges';
 import { countItems } from '../outbox/read-items';
 import { createIdentifier, type Claim } from './identify';

@@ -1,10 +1,10 @@
+import type { TerminalMethod } from '@prumo/core/contracts/clock/station';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import type { TerminalMethod } from '@prumo/core/contracts/station';
 import type { Instant } from '@prumo/core/time/units';
 import { isoOf } from '@prumo/core/time/zone';
+import { orNullAfter } from '../patience';
 import type { FileContent } from '../storage/file-content';
 import type { Claim, Identification } from './identify';
-import { orNullAfter } from '../patience';
 import type { PunchCounter } from './punch-counter';
 import type { Surroundings } from './surroundings';
 

@@ -1,4 +1,4 @@
-import type { ImportOptions } from '@prumo/core/contracts/employee-import';
+import type { ImportOptions } from '@prumo/core/contracts/people/employee-import';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { MINUTE_MS, type Minutes } from '@prumo/core/time/units';
 import type { Value } from './sheet';

@@ -1,10 +1,10 @@
-import type { ImportField, ImportOptions } from '@prumo/core/contracts/employee-import';
-import { employeeFields } from '@prumo/core/contracts/employees';
+import { positionEndpoints } from '@prumo/core/contracts/company/positions';
+import { teamEndpoints } from '@prumo/core/contracts/company/teams';
 import * as field from '@prumo/core/contracts/fields';
 import { isMessageCode, type MessageCode } from '@prumo/core/contracts/messages/index';
-import { positionEndpoints } from '@prumo/core/contracts/positions';
+import type { ImportField, ImportOptions } from '@prumo/core/contracts/people/employee-import';
+import { employeeFields } from '@prumo/core/contracts/people/employees';
 import { Refusal, withProblems } from '@prumo/core/contracts/refusal';
-import { teamEndpoints } from '@prumo/core/contracts/teams';
 import type { LocalDate } from '@prumo/core/time/units';
 import type { ZodType } from 'zod';
 import { readBalance } from './balances';

@@ -1,4 +1,4 @@
-import type { ImportOptions } from '@prumo/core/contracts/employee-import';
+import type { ImportOptions } from '@prumo/core/contracts/people/employee-import';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { SECOND_MS, type LocalDate } from '@prumo/core/time/units';
 import { folded, type Value } from './sheet';

@@ -2,7 +2,7 @@ import {
   importFields,
   importHeadings,
   type ImportField,
-} from '@prumo/core/contracts/employee-import';
+} from '@prumo/core/contracts/people/employee-import';
 import { folded } from './sheet';
 
 /** What else HR and payroll systems call each field. Of two columns, the earlier name wins. */

@@ -1,12 +1,12 @@
+import * as field from '@prumo/core/contracts/fields';
+import type { Language } from '@prumo/core/contracts/language';
 import {
   importHeadings,
   MAX_IMPORT_ROWS,
   type ColumnChoices,
   type ImportOptions,
   type ImportReport,
-} from '@prumo/core/contracts/employee-import';
-import * as field from '@prumo/core/contracts/fields';
-import type { Language } from '@prumo/core/contracts/language';
+} from '@prumo/core/contracts/people/employee-import';
 import type { Refusal } from '@prumo/core/contracts/refusal';
 import { HIDDEN } from '../../employees/edit-trail';
 import { meaningOf } from './headings';

@@ -1,5 +1,5 @@
-import type { ImportField, ImportOptions } from '@prumo/core/contracts/employee-import';
 import type { MessageCode, MessageValues } from '@prumo/core/contracts/messages/index';
+import type { ImportField, ImportOptions } from '@prumo/core/contracts/people/employee-import';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { LocalDate } from '@prumo/core/time/units';
 import { mapInTurns } from '../turns';

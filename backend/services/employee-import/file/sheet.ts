@@ -1,5 +1,5 @@
-import { MAX_IMPORT_ROWS } from '@prumo/core/contracts/employee-import';
 import type { MessageCode, MessageValues } from '@prumo/core/contracts/messages/index';
+import { MAX_IMPORT_ROWS } from '@prumo/core/contracts/people/employee-import';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { dayFirst } from '@prumo/core/time/calendar';
 

@@ -1,4 +1,4 @@
-import type { ImportField } from '@prumo/core/contracts/employee-import';
+import type { ImportField } from '@prumo/core/contracts/people/employee-import';
 import { earlierOf } from '@prumo/core/time/calendar';
 import { formatBalance } from '@prumo/core/time/minutes';
 import type { LocalDate } from '@prumo/core/time/units';

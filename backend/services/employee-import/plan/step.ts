@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { ImportField } from '@prumo/core/contracts/employee-import';
 import type { MessageCode, MessageValues } from '@prumo/core/contracts/messages/index';
+import type { ImportField } from '@prumo/core/contracts/people/employee-import';
 import type { LocalDate } from '@prumo/core/time/units';
 import type { Actor } from '../../actor';
 import type { Context } from '../../context';

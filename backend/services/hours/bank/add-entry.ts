@@ -1,4 +1,4 @@
-import type { BankEntry, BankEntryDraft } from '@prumo/core/contracts/bank';
+import type { BankEntry, BankEntryDraft } from '@prumo/core/contracts/hours/bank';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { splitPayout, summarizeBank } from '@prumo/core/rules/bank/summary';
 import { formatDuration } from '@prumo/core/time/minutes';

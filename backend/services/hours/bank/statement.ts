@@ -1,6 +1,6 @@
-import type { Bank, BankEntry } from '@prumo/core/contracts/bank';
-import type { PageQuery } from '@prumo/core/contracts/paging';
 import * as field from '@prumo/core/contracts/fields';
+import type { Bank, BankEntry } from '@prumo/core/contracts/hours/bank';
+import type { PageQuery } from '@prumo/core/contracts/paging';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { summarizeBank } from '@prumo/core/rules/bank/summary';
 import type { WorkParameters } from '@prumo/core/rules/parameters';

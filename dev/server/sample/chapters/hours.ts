@@ -1,5 +1,5 @@
-import { postBankEntry } from '@prumo/core/contracts/bank';
 import type { CallInput } from '@prumo/core/contracts/endpoint';
+import { postBankEntry } from '@prumo/core/contracts/hours/bank';
 import { addDays } from '@prumo/core/time/calendar';
 import type { CastKey } from '../cast';
 import type { Sample, SampleChapter } from '../sample';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { changePayrollSettings, setEmployeeCode } from '@prumo/core/contracts/payroll';
-import { payrollLayoutEndpoints } from '@prumo/core/contracts/payroll-layouts';
-import { getPlan, putPlanChange } from '@prumo/core/contracts/plan-changes';
-import { createRequest, reviewRequest } from '@prumo/core/contracts/requests';
+import { createRequest, reviewRequest } from '@prumo/core/contracts/management/requests';
+import { changePayrollSettings, setEmployeeCode } from '@prumo/core/contracts/reports/payroll';
+import { payrollLayoutEndpoints } from '@prumo/core/contracts/reports/payroll-layouts';
+import { getPlan, putPlanChange } from '@prumo/core/contracts/schedules/plan-changes';
 import { byPayItem, type PayItem } from '@prumo/core/rules/payroll/pay-items';
 import { starterLayout } from '@prumo/core/rules/payroll/presets';
 import { addDays, addMonthsToDate, weekdayOf } from '@prumo/core/time/calendar';

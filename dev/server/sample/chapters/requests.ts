@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { uploadFile } from '@prumo/core/contracts/clock/files';
 import type { CallInput } from '@prumo/core/contracts/endpoint';
-import { uploadFile } from '@prumo/core/contracts/files';
-import { getMirror } from '@prumo/core/contracts/mirror';
-import { closePeriods, listPeriods, signPeriod } from '@prumo/core/contracts/periods';
-import { createRequest, reviewRequest, type Review } from '@prumo/core/contracts/requests';
+import { getMirror } from '@prumo/core/contracts/hours/mirror';
+import { closePeriods, listPeriods, signPeriod } from '@prumo/core/contracts/management/periods';
+import {
+  createRequest,
+  reviewRequest,
+  type Review,
+} from '@prumo/core/contracts/management/requests';
 import { likelyMissingTimes } from '@prumo/core/rules/hours/corrections';
 import { addDays, addMonths, monthOf, weekdayOf } from '@prumo/core/time/calendar';
 import { localTimeOf } from '@prumo/core/time/zone';

@@ -1,8 +1,8 @@
-import { requestPasswordReset } from '@prumo/core/contracts/auth';
-import { useApiMutation } from '../../../hooks/useApi';
+import { requestPasswordReset } from '@prumo/core/contracts/access/auth';
+import { useApiMutation } from '../../../hooks/api/useApi';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
-import { authTexts } from '../../../locales/auth';
+import { authTexts } from '../../../locales/access/auth';
 import { screenTitles } from '../../../locales/screen-titles';
 import { Callout } from '../../common/Callout';
 import { Text } from '../../common/Text';

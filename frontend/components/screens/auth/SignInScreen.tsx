@@ -1,12 +1,12 @@
-import { cpfCredentials, emailCredentials, login } from '@prumo/core/contracts/auth';
-import { getServerInfo } from '@prumo/core/contracts/server';
+import { cpfCredentials, emailCredentials, login } from '@prumo/core/contracts/access/auth';
+import { getServerInfo } from '@prumo/core/contracts/access/server';
 import { useState } from 'react';
-import { useApiQuery } from '../../../hooks/useApi';
+import { useApiQuery } from '../../../hooks/api/useApi';
+import { useSignIn } from '../../../hooks/api/useSignIn';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useScreens } from '../../../hooks/useScreens';
-import { useSignIn } from '../../../hooks/useSignIn';
 import { useTexts } from '../../../hooks/useTexts';
-import { authTexts } from '../../../locales/auth';
+import { authTexts } from '../../../locales/access/auth';
 import { useSession } from '../../../stores/session';
 import { Segments } from '../../choices/Segments';
 import { Button } from '../../common/Button';

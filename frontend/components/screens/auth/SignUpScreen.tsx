@@ -1,8 +1,8 @@
-import { register } from '@prumo/core/contracts/auth';
+import { register } from '@prumo/core/contracts/access/auth';
+import { useSignIn } from '../../../hooks/api/useSignIn';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useSignIn } from '../../../hooks/useSignIn';
 import { useTexts } from '../../../hooks/useTexts';
-import { authTexts } from '../../../locales/auth';
+import { authTexts } from '../../../locales/access/auth';
 import { screenTitles } from '../../../locales/screen-titles';
 import { EmailField, PasswordField, TextField } from '../../forms/fields';
 import { SubmitButton } from '../../forms/FormPage';

@@ -1,16 +1,16 @@
 import qrCode from '@iconify-icons/mdi/qrcode';
-import { printBadges, reissueQrToken } from '@prumo/core/contracts/badges';
-import { employeeEndpoints, type Employee } from '@prumo/core/contracts/employees';
+import { printBadges, reissueQrToken } from '@prumo/core/contracts/people/badges';
+import { employeeEndpoints, type Employee } from '@prumo/core/contracts/people/employees';
 import { useState } from 'react';
 import type { Control, Path } from 'react-hook-form';
-import { useApiMutation } from '../../../hooks/useApi';
-import { useDownload } from '../../../hooks/useDownload';
+import { useApiMutation } from '../../../hooks/api/useApi';
+import { useDownload } from '../../../hooks/api/useDownload';
 import { useTexts } from '../../../hooks/useTexts';
-import { badgeTexts } from '../../../locales/badges';
+import { badgeTexts } from '../../../locales/people/badges';
 import { notify } from '../../../stores/notices';
 import { Button } from '../../common/Button';
 import { PasswordField } from '../../forms/fields';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Row } from '../../layouts/Stack';
 import { ConfirmDialog } from '../../modals/ConfirmDialog';
 import { PIN_INPUT } from './pin-input';
@@ -68,7 +68,7 @@ export function BadgeSection<Values extends BadgeValues, Output>({
 }: Props<Values, Output>) {
   const t = useTexts(badgeTexts);
   return (
-    <FieldSet legend={t('legend')}>
+    <FormSection legend={t('legend')}>
       <PasswordField
         {...PIN_INPUT}
         form={form}
@@ -84,6 +84,6 @@ export function BadgeSection<Values extends BadgeValues, Output>({
         hint={t('tagHint')}
       />
       {employee?.active && <BadgeActions employee={employee} />}
-    </FieldSet>
+    </FormSection>
   );
 }

@@ -1,10 +1,10 @@
 import qrCode from '@iconify-icons/mdi/qrcode';
-import { printBadges } from '@prumo/core/contracts/badges';
+import { printBadges } from '@prumo/core/contracts/people/badges';
 import { useState } from 'react';
-import { useDownload } from '../../../hooks/useDownload';
+import { useDownload } from '../../../hooks/api/useDownload';
 import { useTexts } from '../../../hooks/useTexts';
-import { badgeTexts } from '../../../locales/badges';
 import { commonTexts } from '../../../locales/common';
+import { badgeTexts } from '../../../locales/people/badges';
 import { explainError } from '../../../services/api/explain-error';
 import { RecordSelect } from '../../choices/RecordSelect';
 import { Button } from '../../common/Button';

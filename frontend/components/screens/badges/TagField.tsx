@@ -1,8 +1,8 @@
 import nfc from '@iconify-icons/mdi/nfc-variant';
 import { useTagReader } from '../../../hooks/terminal/useTagReader';
 import { useTexts } from '../../../hooks/useTexts';
-import { badgeTexts } from '../../../locales/badges';
 import { commonTexts } from '../../../locales/common';
+import { badgeTexts } from '../../../locales/people/badges';
 import { Button, IconButton } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { asField } from '../../forms/asField';

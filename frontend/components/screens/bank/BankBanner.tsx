@@ -1,6 +1,6 @@
-import type { Bank } from '@prumo/core/contracts/bank';
+import type { Bank } from '@prumo/core/contracts/hours/bank';
 import { useTexts } from '../../../hooks/useTexts';
-import { bankTexts } from '../../../locales/bank';
+import { bankTexts } from '../../../locales/hours/bank';
 import { HoursBanner } from '../../hours/HoursBanner';
 
 export function BankBanner({ bank: { employee, balanceMin } }: { bank: Bank }) {

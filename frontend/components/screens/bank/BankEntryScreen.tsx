@@ -1,11 +1,11 @@
-import type { Bank } from '@prumo/core/contracts/bank';
+import type { Bank } from '@prumo/core/contracts/hours/bank';
 import { overtimeClasses, postedOrigins } from '@prumo/core/rules/bank/movements';
 import { formatDuration } from '@prumo/core/time/minutes';
 import { useBankEntryForm, type BankEntryForm } from '../../../hooks/hours/useBankEntryForm';
 import { useBankSummary } from '../../../hooks/hours/useBankSummary';
 import { useParams } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { bankTexts } from '../../../locales/bank';
+import { bankTexts } from '../../../locales/hours/bank';
 import { Text } from '../../common/Text';
 import {
   DateField,
@@ -15,7 +15,7 @@ import {
   TextField,
 } from '../../forms/fields';
 import { FormPage } from '../../forms/FormPage';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Grid } from '../../layouts/Grid';
 import { Loaded } from '../../layouts/States';
 import { BankBanner } from './BankBanner';
@@ -23,7 +23,7 @@ import { BankBanner } from './BankBanner';
 function AmountFields({ form, bank }: { form: BankEntryForm; bank: Bank }) {
   const t = useTexts(bankTexts);
   return (
-    <FieldSet legend={t('amount')}>
+    <FormSection legend={t('amount')}>
       {form.isPayout ? (
         <Text tone="neutral">
           {t('payable', {
@@ -55,7 +55,7 @@ function AmountFields({ form, bank }: { form: BankEntryForm; bank: Bank }) {
           }))}
         />
       )}
-    </FieldSet>
+    </FormSection>
   );
 }
 
@@ -72,7 +72,7 @@ function EntryForm({ bank }: { bank: Bank }) {
       <BankBanner bank={bank} />
       <OptionCardsField form={form} name="origin" label={t('kind')} options={origins} />
       <AmountFields form={form} bank={bank} />
-      <FieldSet legend={t('details')}>
+      <FormSection legend={t('details')}>
         <Grid>
           <DateField form={form} name="date" label={t('date')} />
           {form.isCredit && (
@@ -86,7 +86,7 @@ function EntryForm({ bank }: { bank: Bank }) {
           )}
         </Grid>
         <TextField multiline form={form} name="reason" label={t('reason')} hint={t('reasonHint')} />
-      </FieldSet>
+      </FormSection>
     </FormPage>
   );
 }

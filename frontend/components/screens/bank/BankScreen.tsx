@@ -1,19 +1,19 @@
-import { getBank, type Bank } from '@prumo/core/contracts/bank';
+import { getBank, type Bank } from '@prumo/core/contracts/hours/bank';
 import { overtimeClasses } from '@prumo/core/rules/bank/movements';
 import { formatDuration } from '@prumo/core/time/minutes';
 import { screenIcons } from '../../../constants/screen-icons';
+import { useApiList } from '../../../hooks/api/useApi';
 import { useBankSummary } from '../../../hooks/hours/useBankSummary';
-import { useApiList } from '../../../hooks/useApi';
 import { useMember } from '../../../hooks/useMember';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { bankTexts } from '../../../locales/bank';
+import { bankTexts } from '../../../locales/hours/bank';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { Heading } from '../../common/Text';
 import { ChoosePersonPage, PersonPicker } from '../../hours/PersonPicker';
 import { PageHead } from '../../layouts/Page';
-import { EmptyState } from '../../layouts/States';
+import { PageMessage } from '../../layouts/States';
 import { AddButton } from '../../lists/AddButton';
 import { PagedList } from '../../lists/PagedList';
 import { BankBanner } from './BankBanner';
@@ -78,7 +78,7 @@ function PersonBank({ employeeId }: { employeeId: string }) {
             {summary.data && <BankOverview bank={summary.data} />}
           </>
         }
-        empty={<EmptyState icon={screenIcons.Bank} title={t('empty')} text={t('emptyHint')} />}
+        empty={<PageMessage icon={screenIcons.Bank} title={t('empty')} text={t('emptyHint')} />}
         renderItem={(line) => <StatementCard line={line} />}
       />
       {can('bank:post') && summary.data && (

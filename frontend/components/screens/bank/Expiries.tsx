@@ -1,12 +1,12 @@
 import timerSand from '@iconify-icons/mdi/timer-sand';
-import type { Bank } from '@prumo/core/contracts/bank';
+import type { Bank } from '@prumo/core/contracts/hours/bank';
 import { EXPIRING_SOON_DAYS } from '@prumo/core/rules/bank/summary';
 import { monthOf } from '@prumo/core/time/calendar';
 import { formatDuration } from '@prumo/core/time/minutes';
 import { useState } from 'react';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { bankTexts } from '../../../locales/bank';
+import { bankTexts } from '../../../locales/hours/bank';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { LabelledValue } from '../../common/Fact';

@@ -5,16 +5,16 @@ import {
   holidayFields,
   holidayScopes,
   type Holiday,
-} from '@prumo/core/contracts/holidays';
+} from '@prumo/core/contracts/schedules/holidays';
 import { weekdayOf } from '@prumo/core/time/calendar';
 import { useState } from 'react';
 import { screenIcons } from '../../../constants/screen-icons';
-import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { useRecordSearch } from '../../../hooks/api/useRecordSearch';
+import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
 import { useFormat } from '../../../hooks/useFormat';
-import { useRecordSearch } from '../../../hooks/useRecordSearch';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { holidayTexts } from '../../../locales/calendar';
+import { holidayTexts } from '../../../locales/schedules/calendar';
 import { FilterChip } from '../../choices/FilterChip';
 import { Select } from '../../choices/Select';
 import { Button } from '../../common/Button';

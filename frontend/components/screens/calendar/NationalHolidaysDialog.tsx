@@ -2,11 +2,11 @@ import {
   addNationalHolidays,
   optionalHolidays,
   type OptionalHoliday,
-} from '@prumo/core/contracts/holidays';
+} from '@prumo/core/contracts/schedules/holidays';
 import { useState } from 'react';
-import { useApiMutation } from '../../../hooks/useApi';
+import { useApiMutation } from '../../../hooks/api/useApi';
 import { useTexts } from '../../../hooks/useTexts';
-import { holidayTexts } from '../../../locales/calendar';
+import { holidayTexts } from '../../../locales/schedules/calendar';
 import { notify } from '../../../stores/notices';
 import { Checkbox } from '../../choices/Toggles';
 import { Stack } from '../../layouts/Stack';

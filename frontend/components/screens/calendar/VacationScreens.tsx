@@ -7,20 +7,20 @@ import {
   vacationEndpoints,
   vacationStatuses,
   type Vacation,
-} from '@prumo/core/contracts/vacations';
+} from '@prumo/core/contracts/schedules/vacations';
 import { isWithin } from '@prumo/core/time/calendar';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type * as z from 'zod';
 import { screenIcons } from '../../../constants/screen-icons';
-import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { useRecordSearch } from '../../../hooks/api/useRecordSearch';
+import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
 import { useFormat } from '../../../hooks/useFormat';
-import { useRecordSearch } from '../../../hooks/useRecordSearch';
 import type { SchemaForm } from '../../../hooks/useSchemaForm';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { vacationTexts } from '../../../locales/calendar';
 import { commonTexts } from '../../../locales/common';
+import { vacationTexts } from '../../../locales/schedules/calendar';
 import { FilterChip } from '../../choices/FilterChip';
 import { Avatar } from '../../common/Avatar';
 import { Fact } from '../../common/Fact';

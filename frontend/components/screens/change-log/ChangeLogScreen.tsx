@@ -1,14 +1,14 @@
 import history from '@iconify-icons/mdi/history';
-import { changeSubjects, listChanges } from '@prumo/core/contracts/change-log';
+import { changeSubjects, listChanges } from '@prumo/core/contracts/management/change-log';
 import { useState } from 'react';
-import { useApiList } from '../../../hooks/useApi';
-import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { useApiList } from '../../../hooks/api/useApi';
+import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { approvalTexts } from '../../../locales/approvals';
-import { changeTexts } from '../../../locales/change-log';
 import { commonTexts } from '../../../locales/common';
+import { approvalTexts } from '../../../locales/management/approvals';
+import { changeTexts } from '../../../locales/management/change-log';
 import { ChangeCard } from '../../changes/ChangeCard';
 import { FilterChip } from '../../choices/FilterChip';
 import { FilterRow } from '../../choices/FilterRow';
@@ -16,7 +16,7 @@ import { RecordSelect } from '../../choices/RecordSelect';
 import { Select } from '../../choices/Select';
 import { SearchBox } from '../../inputs/SearchBox';
 import { PageHead } from '../../layouts/Page';
-import { EmptyState } from '../../layouts/States';
+import { PageMessage } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
 import { DatesFilter } from '../oversight/events/DatesFilter';
 
@@ -88,7 +88,7 @@ export function ChangeLogScreen() {
         </>
       }
       empty={
-        <EmptyState icon={history} title={common('noMatches')} text={common('noMatchesHint')} />
+        <PageMessage icon={history} title={common('noMatches')} text={common('noMatchesHint')} />
       }
     />
   );

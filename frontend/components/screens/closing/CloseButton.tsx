@@ -1,12 +1,16 @@
 import lock from '@iconify-icons/mdi/lock-outline';
-import { acknowledgedKinds, closePeriods, countToAcknowledge } from '@prumo/core/contracts/periods';
+import {
+  acknowledgedKinds,
+  closePeriods,
+  countToAcknowledge,
+} from '@prumo/core/contracts/management/periods';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { useState } from 'react';
+import { useApiMutation, useRefreshAll } from '../../../hooks/api/useApi';
 import { countPeople, type Closing } from '../../../hooks/closing/useClosing';
-import { useApiMutation, useRefreshAll } from '../../../hooks/useApi';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { closingTexts } from '../../../locales/closing';
+import { closingTexts } from '../../../locales/management/closing';
 import { notify } from '../../../stores/notices';
 import { Checkbox } from '../../choices/Toggles';
 import { Button } from '../../common/Button';

@@ -6,14 +6,19 @@ import {
   listPeriodExceptions,
   listSigners,
   signerStates,
-} from '@prumo/core/contracts/periods';
-import type { ClosingScope, Period, PeriodException, Signer } from '@prumo/core/contracts/periods';
+} from '@prumo/core/contracts/management/periods';
+import type {
+  ClosingScope,
+  Period,
+  PeriodException,
+  Signer,
+} from '@prumo/core/contracts/management/periods';
 import { useState, type ReactNode } from 'react';
+import { useApiList } from '../../../hooks/api/useApi';
 import type { Closing, ClosingView } from '../../../hooks/closing/useClosing';
-import { useApiList } from '../../../hooks/useApi';
 import { useTexts } from '../../../hooks/useTexts';
-import { closingTexts } from '../../../locales/closing';
-import { EmptyState, type Query } from '../../layouts/States';
+import { closingTexts } from '../../../locales/management/closing';
+import { PageMessage, type Query } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
 import { PunchDialog } from '../oversight/events/PunchDialog';
 import { ExceptionRow, SignerRow, TeamRow } from './ClosingRows';
@@ -75,7 +80,7 @@ export function ClosingList({ scope, closing, view, header }: Props) {
         keyOf={keyOf}
         renderItem={renderItem}
         header={header}
-        empty={<EmptyState {...emptyLooks[why]} title={t(`${why}Title`)} text={t(why)} />}
+        empty={<PageMessage {...emptyLooks[why]} title={t(`${why}Title`)} text={t(why)} />}
       />
       {punchId ? <PunchDialog punchId={punchId} onClose={() => setPunchId(undefined)} /> : null}
     </>

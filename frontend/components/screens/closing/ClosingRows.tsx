@@ -1,12 +1,17 @@
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import tablet from '@iconify-icons/mdi/tablet';
-import type { ExceptionKind, Period, PeriodException, Signer } from '@prumo/core/contracts/periods';
+import type {
+  ExceptionKind,
+  Period,
+  PeriodException,
+  Signer,
+} from '@prumo/core/contracts/management/periods';
 import type { ComponentProps, ReactNode } from 'react';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { closingTexts } from '../../../locales/closing';
+import { closingTexts } from '../../../locales/management/closing';
 import { Avatar } from '../../common/Avatar';
 import { Card } from '../../common/Card';
 import { Icon } from '../../common/Icon';

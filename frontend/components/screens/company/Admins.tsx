@@ -5,24 +5,24 @@ import {
   removeAdmin,
   withdrawAdminInvite,
   type Admin,
-} from '@prumo/core/contracts/admins';
+} from '@prumo/core/contracts/company/admins';
 import { formatCpf } from '@prumo/core/rules/tax-ids';
 import { useState } from 'react';
+import { useApiMutation, useApiQuery } from '../../../hooks/api/useApi';
 import { useAction } from '../../../hooks/useAction';
-import { useApiMutation, useApiQuery } from '../../../hooks/useApi';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { companyTexts } from '../../../locales/company';
-import { employeeTexts } from '../../../locales/employees';
-import { setupTexts } from '../../../locales/setup';
+import { companyTexts } from '../../../locales/company/company';
+import { setupTexts } from '../../../locales/company/setup';
+import { employeeTexts } from '../../../locales/people/employees';
 import { notify } from '../../../stores/notices';
 import { Button } from '../../common/Button';
 import { Tag } from '../../common/Tag';
 import { Text } from '../../common/Text';
 import { EmailField, TextField } from '../../forms/fields';
 import { Explained } from '../../layouts/Explained';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Loaded } from '../../layouts/States';
 import { ConfirmDialog } from '../../modals/ConfirmDialog';
 import { Dialog } from '../../modals/Dialog';
@@ -117,7 +117,7 @@ export function Admins() {
   const t = useTexts(companyTexts);
   const [inviting, setInviting] = useState(false);
   return (
-    <FieldSet legend={t('admins')}>
+    <FormSection legend={t('admins')}>
       <Loaded query={useApiQuery(listAdmins, {})}>
         {({ items }) => items.map((admin) => <AdminEntry key={admin.id} admin={admin} />)}
       </Loaded>
@@ -130,6 +130,6 @@ export function Admins() {
         />
       </Explained>
       {inviting && <InviteDialog onClose={() => setInviting(false)} />}
-    </FieldSet>
+    </FormSection>
   );
 }

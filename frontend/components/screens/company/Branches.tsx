@@ -1,17 +1,17 @@
 import plus from '@iconify-icons/mdi/plus';
-import { switchCompany } from '@prumo/core/contracts/auth';
+import { switchCompany } from '@prumo/core/contracts/access/auth';
 import { formatCnpj } from '@prumo/core/rules/tax-ids';
 import { screenIcons } from '../../../constants/screen-icons';
+import { useSignIn } from '../../../hooks/api/useSignIn';
 import { useAction } from '../../../hooks/useAction';
 import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';
-import { useSignIn } from '../../../hooks/useSignIn';
 import { useTexts } from '../../../hooks/useTexts';
-import { companyTexts } from '../../../locales/company';
+import { companyTexts } from '../../../locales/company/company';
 import { Button } from '../../common/Button';
 import { Tag } from '../../common/Tag';
 import { Explained } from '../../layouts/Explained';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Entry } from './Entry';
 
 export function Branches() {
@@ -22,7 +22,7 @@ export function Branches() {
   // An account without an e-mail belongs to its one company.
   if (!profile.email) return null;
   return (
-    <FieldSet legend={t('branches')}>
+    <FormSection legend={t('branches')}>
       {profile.companies.map(({ id, name, cnpj }) => (
         <Entry key={id} name={name} detail={formatCnpj(cnpj)} icon={screenIcons.Company}>
           {id === companyId ? (
@@ -46,6 +46,6 @@ export function Branches() {
           onPress={() => screens.navigate('NewBranch')}
         />
       </Explained>
-    </FieldSet>
+    </FormSection>
   );
 }

@@ -4,17 +4,17 @@ import {
   getCompany,
   updateCompany,
   type Company,
-} from '@prumo/core/contracts/companies';
+} from '@prumo/core/contracts/company/companies';
 import { formatCnpj } from '@prumo/core/rules/tax-ids';
 import { useState } from 'react';
 import { radii } from '../../../constants/theme';
-import { useApiMutation, useApiQuery } from '../../../hooks/useApi';
+import { useApiMutation, useApiQuery } from '../../../hooks/api/useApi';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { companyTexts } from '../../../locales/company';
-import { setupTexts } from '../../../locales/setup';
+import { companyTexts } from '../../../locales/company/company';
+import { setupTexts } from '../../../locales/company/setup';
 import { notify } from '../../../stores/notices';
 import { IconButton } from '../../common/Button';
 import { Card } from '../../common/Card';

@@ -1,16 +1,16 @@
-import { listAdmins } from '@prumo/core/contracts/admins';
-import { createCompany } from '@prumo/core/contracts/companies';
-import { useApiQuery } from '../../../hooks/useApi';
+import { listAdmins } from '@prumo/core/contracts/company/admins';
+import { createCompany } from '@prumo/core/contracts/company/companies';
+import { useApiQuery } from '../../../hooks/api/useApi';
+import { useSignIn } from '../../../hooks/api/useSignIn';
 import { useMember } from '../../../hooks/useMember';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useSignIn } from '../../../hooks/useSignIn';
 import { useTexts } from '../../../hooks/useTexts';
-import { companyTexts } from '../../../locales/company';
+import { companyTexts } from '../../../locales/company/company';
 import { notify } from '../../../stores/notices';
 import { Text } from '../../common/Text';
 import { CheckboxField } from '../../forms/fields';
 import { FormPage } from '../../forms/FormPage';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Loaded } from '../../layouts/States';
 import { blankCompany, CompanyFields } from '../setup/CompanyFields';
 
@@ -34,10 +34,10 @@ function BranchForm({ adminCpf }: { adminCpf: string }) {
   });
   return (
     <FormPage form={form} intro={t('branchesHint')} submitLabel={t('createBranch')}>
-      <FieldSet legend={t('branchDetails')}>
+      <FormSection legend={t('branchDetails')}>
         <CompanyFields form={form} />
-      </FieldSet>
-      <FieldSet legend={t('copy')}>
+      </FormSection>
+      <FormSection legend={t('copy')}>
         <Text tone="neutral">{t('copyFrom', { name: companyName })}</Text>
         {copyable.map((part) => (
           <CheckboxField
@@ -48,7 +48,7 @@ function BranchForm({ adminCpf }: { adminCpf: string }) {
             hint={t(`copy.${part}.hint`)}
           />
         ))}
-      </FieldSet>
+      </FormSection>
     </FormPage>
   );
 }

@@ -1,4 +1,4 @@
-import type { Punch } from '@prumo/core/contracts/punches';
+import type { Punch } from '@prumo/core/contracts/clock/punches';
 import { useFormat } from '../../../hooks/useFormat';
 import { PinMap } from '../../maps/PinMap';
 

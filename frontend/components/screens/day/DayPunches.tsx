@@ -1,14 +1,14 @@
 import imageSearch from '@iconify-icons/mdi/image-search-outline';
 import receiptText from '@iconify-icons/mdi/receipt-text-outline';
-import type { Punch } from '@prumo/core/contracts/punches';
+import type { Punch } from '@prumo/core/contracts/clock/punches';
 import type { Instant } from '@prumo/core/time/units';
 import { useState } from 'react';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { dayDetailTexts } from '../../../locales/day-details';
-import { dayTexts } from '../../../locales/days';
+import { dayDetailTexts } from '../../../locales/hours/day-details';
+import { dayTexts } from '../../../locales/hours/days';
 import { Avatar } from '../../common/Avatar';
 import { IconButton } from '../../common/Button';
 import { Card } from '../../common/Card';

@@ -1,4 +1,4 @@
-import type { DayDetail } from '@prumo/core/contracts/mirror';
+import type { DayDetail } from '@prumo/core/contracts/hours/mirror';
 import type { ComponentProps, ReactNode } from 'react';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import type { LabelledValue } from '../../common/Fact';

@@ -2,7 +2,7 @@ import alert from '@iconify-icons/mdi/alert-outline';
 import { totalDistance } from '@prumo/core/rules/hours/day/tolerance';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { dayDetailTexts } from '../../../locales/day-details';
+import { dayDetailTexts } from '../../../locales/hours/day-details';
 import { Icon } from '../../common/Icon';
 import { Text } from '../../common/Text';
 import { Row, Stack } from '../../layouts/Stack';

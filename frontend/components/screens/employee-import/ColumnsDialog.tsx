@@ -4,10 +4,10 @@ import {
   type ColumnChoices,
   type ImportField,
   type ImportReport,
-} from '@prumo/core/contracts/employee-import';
+} from '@prumo/core/contracts/people/employee-import';
 import { useState } from 'react';
 import { useTexts } from '../../../hooks/useTexts';
-import { importTexts } from '../../../locales/employee-import';
+import { importTexts } from '../../../locales/people/employee-import';
 import { useLanguage } from '../../../stores/preferences';
 import type { Option } from '../../choices/option';
 import { Select } from '../../choices/Select';

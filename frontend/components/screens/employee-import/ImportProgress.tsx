@@ -3,7 +3,7 @@ import { ProgressBar } from 'react-native-paper';
 import { TOUCH_TARGET } from '../../../constants/theme';
 import type { EmployeeImport } from '../../../hooks/employees/useEmployeeImport';
 import { useTexts } from '../../../hooks/useTexts';
-import { importTexts } from '../../../locales/employee-import';
+import { importTexts } from '../../../locales/people/employee-import';
 import { Text } from '../../common/Text';
 import { Stack } from '../../layouts/Stack';
 

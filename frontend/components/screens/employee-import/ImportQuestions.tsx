@@ -1,17 +1,17 @@
-import { importQuestions } from '@prumo/core/contracts/employee-import';
 import * as field from '@prumo/core/contracts/fields';
+import { importQuestions } from '@prumo/core/contracts/people/employee-import';
 import { useState } from 'react';
 import type { ImportAnswers, ReadFile } from '../../../hooks/employees/useEmployeeImport';
+import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { useCurrentDate } from '../../../hooks/useCurrentDate';
-import { importTexts } from '../../../locales/employee-import';
+import { importTexts } from '../../../locales/people/employee-import';
 import { OptionCards } from '../../choices/OptionCards';
 import { Select } from '../../choices/Select';
 import { Button } from '../../common/Button';
 import { DateInput } from '../../inputs/DateInput';
 import { Explained } from '../../layouts/Explained';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { ColumnsDialog } from './ColumnsDialog';
 
 interface Props {
@@ -90,7 +90,7 @@ export function ImportQuestions(props: Props) {
       )}
       {columns.length > 0 && <Columns {...props} />}
       {asked.map((name) => (
-        <FieldSet key={name} legend={t(`question.${name}`)}>
+        <FormSection key={name} legend={t(`question.${name}`)}>
           <OptionCards<string>
             label={t(`question.${name}`)}
             value={current[name]}
@@ -101,7 +101,7 @@ export function ImportQuestions(props: Props) {
               description: t(`answer.${value}.example`),
             }))}
           />
-        </FieldSet>
+        </FormSection>
       ))}
       {(current.effectiveFrom ?? movesSomeone) ? <EffectiveDate {...props} /> : null}
     </>

@@ -3,7 +3,7 @@ import {
   importOutcomes,
   type ImportOutcome,
   type ImportReport,
-} from '@prumo/core/contracts/employee-import';
+} from '@prumo/core/contracts/people/employee-import';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { EmployeeImport, ReadFile } from '../../../hooks/employees/useEmployeeImport';
@@ -11,7 +11,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useLayout } from '../../../hooks/useLayout';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { importTexts } from '../../../locales/employee-import';
+import { importTexts } from '../../../locales/people/employee-import';
 import { Checkbox } from '../../choices/Toggles';
 import { Avatar } from '../../common/Avatar';
 import { Button } from '../../common/Button';

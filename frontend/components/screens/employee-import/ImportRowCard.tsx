@@ -3,14 +3,14 @@ import {
   importHeadings,
   type ImportField,
   type ImportRow,
-} from '@prumo/core/contracts/employee-import';
-import type { Employee } from '@prumo/core/contracts/employees';
+} from '@prumo/core/contracts/people/employee-import';
+import type { Employee } from '@prumo/core/contracts/people/employees';
 import { formatCpf, formatPis } from '@prumo/core/rules/tax-ids';
 import { formatBalance } from '@prumo/core/time/minutes';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { importTexts } from '../../../locales/employee-import';
+import { importTexts } from '../../../locales/people/employee-import';
 import { useLanguage } from '../../../stores/preferences';
 import { Card } from '../../common/Card';
 import { Tag } from '../../common/Tag';

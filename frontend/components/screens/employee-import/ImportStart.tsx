@@ -2,20 +2,20 @@ import check from '@iconify-icons/mdi/check';
 import table from '@iconify-icons/mdi/file-table-outline';
 import download from '@iconify-icons/mdi/tray-arrow-down';
 import upload from '@iconify-icons/mdi/tray-arrow-up';
-import { downloadImportTemplate } from '@prumo/core/contracts/employee-import';
-import type { SpreadsheetFormat } from '@prumo/core/contracts/spreadsheets';
+import { downloadImportTemplate } from '@prumo/core/contracts/people/employee-import';
+import type { SpreadsheetFormat } from '@prumo/core/contracts/reports/spreadsheets';
+import { useDownload } from '../../../hooks/api/useDownload';
 import type { EmployeeImport } from '../../../hooks/employees/useEmployeeImport';
-import { useDownload } from '../../../hooks/useDownload';
 import { useMember } from '../../../hooks/useMember';
 import { useTexts } from '../../../hooks/useTexts';
-import { importTexts } from '../../../locales/employee-import';
+import { importTexts } from '../../../locales/people/employee-import';
 import { Avatar } from '../../common/Avatar';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { Card } from '../../common/Card';
 import { Icon } from '../../common/Icon';
 import { Heading, Text } from '../../common/Text';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Page } from '../../layouts/Page';
 import { Row, Stack } from '../../layouts/Stack';
 import { ImportProgress } from './ImportProgress';
@@ -57,7 +57,7 @@ export function ImportStart({ importing }: { importing: EmployeeImport }) {
         )}
       </Card>
       <Callout tone="danger" text={failure} />
-      <FieldSet legend={t('howTo')}>
+      <FormSection legend={t('howTo')}>
         {tips.map((tip) => (
           <Row key={tip} align="flex-start">
             <Icon icon={check} size={20} tone="success" />
@@ -68,7 +68,7 @@ export function ImportStart({ importing }: { importing: EmployeeImport }) {
           <TemplateButton format="xlsx" />
           <TemplateButton format="csv" />
         </Row>
-      </FieldSet>
+      </FormSection>
     </Page>
   );
 }

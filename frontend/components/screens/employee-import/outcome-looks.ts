@@ -2,7 +2,7 @@ import plus from '@iconify-icons/mdi/account-plus-outline';
 import alert from '@iconify-icons/mdi/alert-circle-outline';
 import equal from '@iconify-icons/mdi/equal';
 import pencil from '@iconify-icons/mdi/pencil-outline';
-import type { ImportOutcome } from '@prumo/core/contracts/employee-import';
+import type { ImportOutcome } from '@prumo/core/contracts/people/employee-import';
 import type { Tone } from '../../../constants/theme';
 import type { Glyph } from '../../common/Icon';
 

@@ -1,21 +1,21 @@
-import { issueActivationCode, type ActivationCode } from '@prumo/core/contracts/activation';
-import { inviteEmployee, type Employee } from '@prumo/core/contracts/employees';
+import { issueActivationCode, type ActivationCode } from '@prumo/core/contracts/access/activation';
+import { inviteEmployee, type Employee } from '@prumo/core/contracts/people/employees';
 import { memberRoles } from '@prumo/core/rules/access';
+import { useApiMutation } from '../../../hooks/api/useApi';
 import { usePrintCodes } from '../../../hooks/employees/usePrintCodes';
 import { useAction } from '../../../hooks/useAction';
-import { useApiMutation } from '../../../hooks/useApi';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { activationTexts } from '../../../locales/activation';
-import { authTexts } from '../../../locales/auth';
+import { activationTexts } from '../../../locales/access/activation';
+import { authTexts } from '../../../locales/access/auth';
 import { commonTexts } from '../../../locales/common';
-import { employeeTexts } from '../../../locales/employees';
+import { employeeTexts } from '../../../locales/people/employees';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { Figure } from '../../common/Fact';
 import { Text } from '../../common/Text';
 import { EmailField, SelectField } from '../../forms/fields';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Grid } from '../../layouts/Grid';
 import { Dialog } from '../../modals/Dialog';
 import type { SectionProps } from './employee-form';
@@ -83,7 +83,7 @@ export function AccessSection({ form, person }: SectionProps) {
   }));
   const account = person?.signIn === 'cpf' || person?.signIn === 'email' ? person.signIn : 'none';
   return (
-    <FieldSet legend={t('access')}>
+    <FormSection legend={t('access')}>
       <Grid>
         <EmailField
           form={form}
@@ -96,6 +96,6 @@ export function AccessSection({ form, person }: SectionProps) {
         <SelectField form={form} name="role" label={t('role')} options={roles} />
       </Grid>
       {person?.active && <SignInStatus person={person} />}
-    </FieldSet>
+    </FormSection>
   );
 }

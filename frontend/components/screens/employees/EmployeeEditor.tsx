@@ -1,15 +1,14 @@
-import { employeeEndpoints, type Employee } from '@prumo/core/contracts/employees';
-import { downloadEmployeeData } from '@prumo/core/contracts/privacy';
+import { employeeEndpoints, type Employee } from '@prumo/core/contracts/people/employees';
+import { downloadEmployeeData } from '@prumo/core/contracts/people/privacy';
 import { useWatch } from 'react-hook-form';
-import { useDownload } from '../../../hooks/useDownload';
+import { useDownload } from '../../../hooks/api/useDownload';
+import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
 import { useFormat } from '../../../hooks/useFormat';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { commonTexts } from '../../../locales/common';
-import { employeeTexts } from '../../../locales/employees';
+import { employeeTexts } from '../../../locales/people/employees';
 import { screenTitles } from '../../../locales/screen-titles';
-import { BadgeSection } from '../badges/BadgeSection';
 import { Avatar } from '../../common/Avatar';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
@@ -18,9 +17,10 @@ import { Heading } from '../../common/Text';
 import { DateField, RecordField, TextField } from '../../forms/fields';
 import { RecordEditor } from '../../forms/RecordEditor';
 import { Explained } from '../../layouts/Explained';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Grid } from '../../layouts/Grid';
 import { Row, Stack } from '../../layouts/Stack';
+import { BadgeSection } from '../badges/BadgeSection';
 import { AccessSection } from './AccessSection';
 import { employeeSchema, formValuesOf, type SectionProps } from './employee-form';
 import { HoursLinks } from './HoursLinks';
@@ -29,14 +29,14 @@ import { LeaveButton } from './LeaveButton';
 function Identity({ form }: SectionProps) {
   const t = useTexts(employeeTexts);
   return (
-    <FieldSet legend={t('identity')}>
+    <FormSection legend={t('identity')}>
       <TextField form={form} name="name" label={t('name')} autoCapitalize="words" />
       <Grid minColumnWidth={210}>
         <TextField form={form} name="cpf" label={t('cpf')} mask="cpf" />
         <TextField form={form} name="registration" label={t('registration')} autoCorrect={false} />
         <TextField form={form} name="pis" label={t('pis')} mask="pis" optional />
       </Grid>
-    </FieldSet>
+    </FormSection>
   );
 }
 
@@ -47,7 +47,7 @@ function Work({ form, person }: SectionProps) {
   const [teamId, shiftId] = useWatch({ control: form.control, name: ['teamId', 'shiftId'] });
   const isMoving = person && (teamId !== person.teamId || (shiftId || null) !== person.shiftId);
   return (
-    <FieldSet legend={t('work')}>
+    <FormSection legend={t('work')}>
       <Callout
         text={person?.nextMoveOn && t('nextMove', { date: format.date(person.nextMoveOn) })}
       />
@@ -87,7 +87,7 @@ function Work({ form, person }: SectionProps) {
           optional
         />
       </Grid>
-    </FieldSet>
+    </FormSection>
   );
 }
 
@@ -129,7 +129,7 @@ function PersonalData({ person }: { person: Employee }) {
   const t = useTexts(employeeTexts);
   const data = useDownload(downloadEmployeeData);
   return (
-    <FieldSet legend={t('personalData')}>
+    <FormSection legend={t('personalData')}>
       <Explained text={t('personalDataHint')}>
         <Button
           mode="outlined"
@@ -138,7 +138,7 @@ function PersonalData({ person }: { person: Employee }) {
           onPress={() => data.start({ params: { id: person.id } })}
         />
       </Explained>
-    </FieldSet>
+    </FormSection>
   );
 }
 

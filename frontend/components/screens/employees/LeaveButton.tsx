@@ -1,13 +1,13 @@
-import { employeeEndpoints, type Employee } from '@prumo/core/contracts/employees';
 import * as field from '@prumo/core/contracts/fields';
+import { employeeEndpoints, type Employee } from '@prumo/core/contracts/people/employees';
 import { useState } from 'react';
 import * as z from 'zod';
-import { useApiMutation } from '../../../hooks/useApi';
+import { useApiMutation } from '../../../hooks/api/useApi';
+import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { useCurrentDate } from '../../../hooks/useCurrentDate';
-import { employeeTexts } from '../../../locales/employees';
+import { employeeTexts } from '../../../locales/people/employees';
 import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';
 import { DateField } from '../../forms/fields';

@@ -1,12 +1,12 @@
-import { moveManyEmployees } from '@prumo/core/contracts/employee-batches';
+import { moveManyEmployees } from '@prumo/core/contracts/people/employee-batches';
 import { useWatch } from 'react-hook-form';
-import { useApiMutation } from '../../../hooks/useApi';
+import { useApiMutation } from '../../../hooks/api/useApi';
+import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
-import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { commonTexts } from '../../../locales/common';
-import { batchTexts } from '../../../locales/employee-batches';
-import { employeeTexts } from '../../../locales/employees';
+import { batchTexts } from '../../../locales/people/employee-batches';
+import { employeeTexts } from '../../../locales/people/employees';
 import { notify } from '../../../stores/notices';
 import { Text } from '../../common/Text';
 import { DateField, RecordField } from '../../forms/fields';

@@ -1,4 +1,4 @@
-import type { Today } from '@prumo/core/contracts/today';
+import type { Today } from '@prumo/core/contracts/hours/today';
 import { hasBalance } from '@prumo/core/rules/hours/plan/day-plan';
 import type { Outlook } from '@prumo/core/rules/hours/today/outlook';
 import { valueOn } from '@prumo/core/rules/versions';
@@ -9,8 +9,8 @@ import { useOwnEmployeeId } from '../../../hooks/punch/useToday';
 import { useFormat } from '../../../hooks/useFormat';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { dayTexts } from '../../../locales/days';
-import { homeTexts } from '../../../locales/home';
+import { homeTexts } from '../../../locales/clock/home';
+import { dayTexts } from '../../../locales/hours/days';
 import { Figure } from '../../common/Fact';
 import { toneOfBalance } from '../../hours/Balance';
 import { Row } from '../../layouts/Stack';

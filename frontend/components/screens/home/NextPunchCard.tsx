@@ -5,7 +5,7 @@ import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { homeTexts } from '../../../locales/home';
+import { homeTexts } from '../../../locales/clock/home';
 import { Card } from '../../common/Card';
 import { Text } from '../../common/Text';
 import { Row, Stack } from '../../layouts/Stack';

@@ -1,5 +1,5 @@
 import clockAlert from '@iconify-icons/mdi/clock-alert-outline';
-import type { Punch } from '@prumo/core/contracts/punches';
+import type { Punch } from '@prumo/core/contracts/clock/punches';
 import type { Mark } from '@prumo/core/rules/hours/settled-day';
 import type { Outlook } from '@prumo/core/rules/hours/today/outlook';
 import { useWindowDimensions, View } from 'react-native';
@@ -8,8 +8,8 @@ import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { dayTexts } from '../../../locales/days';
-import { homeTexts } from '../../../locales/home';
+import { homeTexts } from '../../../locales/clock/home';
+import { dayTexts } from '../../../locales/hours/days';
 import { Card } from '../../common/Card';
 import { Fact } from '../../common/Fact';
 import { Icon } from '../../common/Icon';

@@ -8,7 +8,7 @@ import { screenIcons } from '../../../constants/screen-icons';
 import { useInspectionExport } from '../../../hooks/inspection/useInspectionExport';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { inspectionTexts } from '../../../locales/inspection';
+import { inspectionTexts } from '../../../locales/reports/inspection';
 import { explainError } from '../../../services/api/explain-error';
 import { FilterChip } from '../../choices/FilterChip';
 import { OptionCards } from '../../choices/OptionCards';
@@ -16,7 +16,7 @@ import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { DateField, RecordField } from '../../forms/fields';
 import { ActionBar } from '../../layouts/ActionBar';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Grid } from '../../layouts/Grid';
 import { Page } from '../../layouts/Page';
 import { Row, Stack } from '../../layouts/Stack';
@@ -37,7 +37,7 @@ type Order = ReturnType<typeof useInspectionExport>;
 function PeriodStep({ form, values, ranges, setRange }: Order) {
   const t = useTexts(inspectionTexts);
   return (
-    <FieldSet step={1} legend={t('period')}>
+    <FormSection step={1} legend={t('period')}>
       <Grid minColumnWidth={150}>
         <DateField form={form} name="from" label={t('from')} />
         <DateField form={form} name="to" label={t('to')} />
@@ -52,7 +52,7 @@ function PeriodStep({ form, values, ranges, setRange }: Order) {
           />
         ))}
       </Row>
-    </FieldSet>
+    </FormSection>
   );
 }
 
@@ -60,7 +60,7 @@ function PeopleStep({ form, values }: Order) {
   const t = useTexts(inspectionTexts);
   const common = useTexts(commonTexts);
   return (
-    <FieldSet step={3} legend={t('people')}>
+    <FormSection step={3} legend={t('people')}>
       <Grid>
         <RecordField
           form={form}
@@ -81,7 +81,7 @@ function PeopleStep({ form, values }: Order) {
           />
         )}
       </Grid>
-    </FieldSet>
+    </FormSection>
   );
 }
 
@@ -113,7 +113,7 @@ export function InspectionScreen() {
       <Page intro={t(order.files.includes('pack') ? 'intro' : 'managerIntro')}>
         <GapsNotice />
         <PeriodStep {...order} />
-        <FieldSet step={2} legend={t('file')}>
+        <FormSection step={2} legend={t('file')}>
           <OptionCards
             label={t('file')}
             value={order.file}
@@ -125,7 +125,7 @@ export function InspectionScreen() {
               description: t(`about.${value}`),
             }))}
           />
-        </FieldSet>
+        </FormSection>
         {order.choosesPeople && <PeopleStep {...order} />}
       </Page>
       <DownloadBar {...order} />

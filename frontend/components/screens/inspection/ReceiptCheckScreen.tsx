@@ -1,9 +1,9 @@
-import { checkReceipt } from '@prumo/core/contracts/receipts';
+import { checkReceipt } from '@prumo/core/contracts/clock/receipts';
 import { dayFirst } from '@prumo/core/time/calendar';
-import { useApiQuery } from '../../../hooks/useApi';
+import { useApiQuery } from '../../../hooks/api/useApi';
 import { useGoToStart, useParams } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { receiptCheckTexts } from '../../../locales/receipt-check';
+import { receiptCheckTexts } from '../../../locales/clock/receipt-check';
 import { refusalIn } from '../../../services/api/explain-error';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';

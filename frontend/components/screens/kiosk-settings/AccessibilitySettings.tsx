@@ -2,13 +2,13 @@ import { languages } from '@prumo/core/contracts/language';
 import { textSizes } from '../../../constants/terminal-theme';
 import { useSpeech } from '../../../hooks/terminal/useSpeech';
 import { useTexts } from '../../../hooks/useTexts';
-import { profileTexts } from '../../../locales/profile';
-import { terminalSettingsTexts } from '../../../locales/terminal-settings';
+import { profileTexts } from '../../../locales/access/profile';
+import { terminalSettingsTexts } from '../../../locales/terminal/terminal-settings';
 import { usePreferences } from '../../../stores/preferences';
 import { useTerminalSettings } from '../../../stores/terminal-settings';
 import { Segments } from '../../choices/Segments';
 import { Switch } from '../../choices/Toggles';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 
 export function AccessibilitySettings() {
   const t = useTexts(terminalSettingsTexts);
@@ -23,7 +23,7 @@ export function AccessibilitySettings() {
   }
 
   return (
-    <FieldSet legend={t('accessibility')}>
+    <FormSection legend={t('accessibility')}>
       <Switch
         label={t('voice')}
         hint={t('voiceHint')}
@@ -50,6 +50,6 @@ export function AccessibilitySettings() {
         onChange={(language) => usePreferences.setState({ language })}
         options={languages.map((value) => ({ value, label: profile(`language.${value}`) }))}
       />
-    </FieldSet>
+    </FormSection>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useOutboxStatus } from '../../../hooks/sync/useOutbox';
 import { useTexts } from '../../../hooks/useTexts';
-import { terminalSettingsTexts } from '../../../locales/terminal-settings';
+import { terminalSettingsTexts } from '../../../locales/terminal/terminal-settings';
 import { signOut } from '../../../services/api/session-keeper';
 import { waitingIn } from '../../../services/outbox/status';
 import { Button } from '../../common/Button';

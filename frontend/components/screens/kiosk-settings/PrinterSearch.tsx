@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useNearbyPrinters } from '../../../hooks/terminal/usePrinting';
 import { useTexts } from '../../../hooks/useTexts';
-import { kioskTexts } from '../../../locales/kiosk';
-import { terminalSettingsTexts } from '../../../locales/terminal-settings';
+import { kioskTexts } from '../../../locales/terminal/kiosk';
+import { terminalSettingsTexts } from '../../../locales/terminal/terminal-settings';
 import { troubleOf } from '../../../services/devices/printer/printer';
 import type { Printer, PrinterAddress } from '../../../services/devices/printer/printer';
 import { useTerminalSettings } from '../../../stores/terminal-settings';

@@ -1,12 +1,12 @@
 import bluetooth from '@iconify-icons/mdi/bluetooth';
 import printerIcon from '@iconify-icons/mdi/printer-outline';
-import type { Station } from '@prumo/core/contracts/station';
+import type { Station } from '@prumo/core/contracts/clock/station';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSendSlip } from '../../../hooks/terminal/usePrinting';
 import { useTexts } from '../../../hooks/useTexts';
-import { kioskTexts } from '../../../locales/kiosk';
-import { terminalSettingsTexts } from '../../../locales/terminal-settings';
+import { kioskTexts } from '../../../locales/terminal/kiosk';
+import { terminalSettingsTexts } from '../../../locales/terminal/terminal-settings';
 import { paperWidths, troubleOf } from '../../../services/devices/printer/printer';
 import type { PaperWidth, Printer } from '../../../services/devices/printer/printer';
 import { testSlip } from '../../../services/terminal/slips/slips';
@@ -16,7 +16,7 @@ import { Segments } from '../../choices/Segments';
 import { Avatar } from '../../common/Avatar';
 import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Row, Stack } from '../../layouts/Stack';
 import { SpokenCallout } from '../kiosk/KioskNotices';
 import { PrinterSearch } from './PrinterSearch';
@@ -81,7 +81,7 @@ export function PrinterSettings(props: Props) {
   const { pairedPrinter } = useTerminalSettings();
   const [searching, setSearching] = useState(false);
   return (
-    <FieldSet legend={t('printer')}>
+    <FormSection legend={t('printer')}>
       {pairedPrinter ? (
         <PairedPrinter {...props} name={pairedPrinter.name} />
       ) : (
@@ -96,6 +96,6 @@ export function PrinterSettings(props: Props) {
         </>
       )}
       {searching && <PrinterSearch printer={props.printer} onClose={() => setSearching(false)} />}
-    </FieldSet>
+    </FormSection>
   );
 }

@@ -1,5 +1,5 @@
 import arrowLeft from '@iconify-icons/mdi/arrow-left';
-import type { Station } from '@prumo/core/contracts/station';
+import type { Station } from '@prumo/core/contracts/clock/station';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -9,14 +9,14 @@ import { useIdleTimer } from '../../../hooks/terminal/useIdleTimer';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useDevices } from '../../../hooks/useDevices';
 import { useTexts } from '../../../hooks/useTexts';
-import { kioskTexts } from '../../../locales/kiosk';
 import { screenTitles } from '../../../locales/screen-titles';
-import { terminalSettingsTexts } from '../../../locales/terminal-settings';
+import { kioskTexts } from '../../../locales/terminal/kiosk';
+import { terminalSettingsTexts } from '../../../locales/terminal/terminal-settings';
 import type { Kiosk } from '../../../services/terminal/kiosk';
 import { useTerminalSettings } from '../../../stores/terminal-settings';
 import { IconButton } from '../../common/Button';
 import { Heading } from '../../common/Text';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Page } from '../../layouts/Page';
 import { Row } from '../../layouts/Stack';
 import { SyncDetails } from '../kiosk/SyncDetails';
@@ -39,9 +39,9 @@ function OpenSettings({ kiosk, station, onClose }: Props) {
     <>
       <AccessibilitySettings />
       {printer && <PrinterSettings printer={printer} station={station} />}
-      <FieldSet legend={useTexts(kioskTexts)('sync')}>
+      <FormSection legend={useTexts(kioskTexts)('sync')}>
         <SyncDetails kiosk={kiosk} station={station} />
-      </FieldSet>
+      </FormSection>
       <LeaveTerminalMode />
     </>
   );

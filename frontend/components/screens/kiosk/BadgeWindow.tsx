@@ -9,7 +9,7 @@ import type { TagReading } from '../../../hooks/terminal/useTagReader';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useDevices } from '../../../hooks/useDevices';
 import { useTexts } from '../../../hooks/useTexts';
-import { kioskTexts } from '../../../locales/kiosk';
+import { kioskTexts } from '../../../locales/terminal/kiosk';
 import { Button } from '../../common/Button';
 import { Icon } from '../../common/Icon';
 import { Heading, Text } from '../../common/Text';

@@ -8,7 +8,7 @@ import { useKioskLayout } from '../../../hooks/terminal/useKioskLayout';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { kioskTexts } from '../../../locales/kiosk';
+import { kioskTexts } from '../../../locales/terminal/kiosk';
 import { IconButton } from '../../common/Button';
 import { Heading } from '../../common/Text';
 import { Stack } from '../../layouts/Stack';

@@ -9,7 +9,7 @@ import { useIdleTimer } from '../../../hooks/terminal/useIdleTimer';
 import { useKioskLayout } from '../../../hooks/terminal/useKioskLayout';
 import type { Announcement } from '../../../hooks/terminal/useTerminalPunch';
 import { useTexts } from '../../../hooks/useTexts';
-import { kioskTexts } from '../../../locales/kiosk';
+import { kioskTexts } from '../../../locales/terminal/kiosk';
 import { useTerminalSettings } from '../../../stores/terminal-settings';
 import { Icon } from '../../common/Icon';
 import { Text } from '../../common/Text';

@@ -4,7 +4,7 @@ import { radii, TOUCH_TARGET } from '../../../constants/theme';
 import { useKioskLayout } from '../../../hooks/terminal/useKioskLayout';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useTexts } from '../../../hooks/useTexts';
-import { kioskTexts } from '../../../locales/kiosk';
+import { kioskTexts } from '../../../locales/terminal/kiosk';
 import { Icon, type Glyph } from '../../common/Icon';
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';

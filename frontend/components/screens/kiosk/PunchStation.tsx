@@ -1,4 +1,4 @@
-import type { Station } from '@prumo/core/contracts/station';
+import type { Station } from '@prumo/core/contracts/clock/station';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -9,7 +9,7 @@ import { useTagReader } from '../../../hooks/terminal/useTagReader';
 import { useTerminalPunch } from '../../../hooks/terminal/useTerminalPunch';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useTexts } from '../../../hooks/useTexts';
-import { kioskTexts } from '../../../locales/kiosk';
+import { kioskTexts } from '../../../locales/terminal/kiosk';
 import type { Kiosk } from '../../../services/terminal/kiosk';
 import type { PrintQueue } from '../../../services/terminal/slips/print-queue';
 import { Stack } from '../../layouts/Stack';

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useIdleTimer } from '../../../hooks/terminal/useIdleTimer';
 import { useSpeech } from '../../../hooks/terminal/useSpeech';
 import { useTexts } from '../../../hooks/useTexts';
-import { kioskTexts } from '../../../locales/kiosk';
+import { kioskTexts } from '../../../locales/terminal/kiosk';
 import type { Claim } from '../../../services/terminal/identify';
 import { CodeEntry } from './CodeEntry';
 

@@ -1,9 +1,9 @@
-import type { Station } from '@prumo/core/contracts/station';
+import type { Station } from '@prumo/core/contracts/clock/station';
 import { useStore } from 'zustand';
 import { useOutboxStatus } from '../../../hooks/sync/useOutbox';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { kioskTexts } from '../../../locales/kiosk';
+import { kioskTexts } from '../../../locales/terminal/kiosk';
 import type { Kiosk } from '../../../services/terminal/kiosk';
 import { Callout } from '../../common/Callout';
 import { LabelledValue } from '../../common/Fact';

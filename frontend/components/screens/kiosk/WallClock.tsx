@@ -1,9 +1,9 @@
 import { SECOND_MS, type Zone } from '@prumo/core/time/units';
 import { localTimeWithSecondsOf } from '@prumo/core/time/zone';
 import { useKioskLayout } from '../../../hooks/terminal/useKioskLayout';
+import { useNow } from '../../../hooks/time/useNow';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
-import { useNow } from '../../../hooks/useNow';
 import { Text } from '../../common/Text';
 import { Stack } from '../../layouts/Stack';
 

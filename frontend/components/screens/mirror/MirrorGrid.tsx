@@ -1,12 +1,12 @@
-import type { Mirror, MirrorDay } from '@prumo/core/contracts/mirror';
+import type { Mirror, MirrorDay } from '@prumo/core/contracts/hours/mirror';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
 import { Platform, View, type ViewStyle } from 'react-native';
 import { radii, TOUCH_TARGET } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { dayTexts } from '../../../locales/days';
-import { mirrorTexts } from '../../../locales/mirror';
+import { dayTexts } from '../../../locales/hours/days';
+import { mirrorTexts } from '../../../locales/hours/mirror';
 import { Card } from '../../common/Card';
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';

@@ -1,4 +1,4 @@
-import type { Mirror } from '@prumo/core/contracts/mirror';
+import type { Mirror } from '@prumo/core/contracts/hours/mirror';
 import { payrollFigures, setAsideIn } from '@prumo/core/rules/hours/totals';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
 import { TOUCH_TARGET } from '../../../constants/theme';
@@ -6,8 +6,8 @@ import { useWarningText } from '../../../hooks/hours/useWarningText';
 import { useFormat } from '../../../hooks/useFormat';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { dayTexts } from '../../../locales/days';
-import { mirrorTexts } from '../../../locales/mirror';
+import { dayTexts } from '../../../locales/hours/days';
+import { mirrorTexts } from '../../../locales/hours/mirror';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { LabelledValue } from '../../common/Fact';

@@ -1,12 +1,12 @@
 import calendarBlank from '@iconify-icons/mdi/calendar-blank-outline';
-import type { Mirror } from '@prumo/core/contracts/mirror';
+import type { Mirror } from '@prumo/core/contracts/hours/mirror';
 import type { LocalDate } from '@prumo/core/time/units';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { mirrorTexts } from '../../../locales/mirror';
+import { mirrorTexts } from '../../../locales/hours/mirror';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
-import { EmptyState } from '../../layouts/States';
+import { PageMessage } from '../../layouts/States';
 
 export interface MonthProps {
   mirror: Mirror;
@@ -19,7 +19,7 @@ export const recordedDays = ({ days }: Mirror) =>
 
 export function NoRecords() {
   const t = useTexts(mirrorTexts);
-  return <EmptyState icon={calendarBlank} title={t('noRecords')} text={t('noRecordsHint')} />;
+  return <PageMessage icon={calendarBlank} title={t('noRecords')} text={t('noRecordsHint')} />;
 }
 
 export function IncompleteDays({ mirror, onOpenDay }: MonthProps) {

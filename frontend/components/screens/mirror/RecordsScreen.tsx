@@ -1,7 +1,7 @@
 import { useMirror } from '../../../hooks/hours/useMirror';
 import { useMember } from '../../../hooks/useMember';
 import { useTexts } from '../../../hooks/useTexts';
-import { mirrorTexts } from '../../../locales/mirror';
+import { mirrorTexts } from '../../../locales/hours/mirror';
 import { DayRow } from '../../hours/DayRow';
 import { NotAnEmployee } from '../../hours/NotAnEmployee';
 import { MonthPicker } from '../../inputs/MonthPicker';

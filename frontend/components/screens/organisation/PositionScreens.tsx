@@ -1,9 +1,9 @@
-import { positionEndpoints, positionFields } from '@prumo/core/contracts/positions';
+import { positionEndpoints, positionFields } from '@prumo/core/contracts/company/positions';
 import { screenIcons } from '../../../constants/screen-icons';
-import { useRecordSearch } from '../../../hooks/useRecordSearch';
+import { useRecordSearch } from '../../../hooks/api/useRecordSearch';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { organisationTexts } from '../../../locales/organisation';
+import { organisationTexts } from '../../../locales/company/organisation';
 import { Avatar } from '../../common/Avatar';
 import { Fact } from '../../common/Fact';
 import { TextField } from '../../forms/fields';

@@ -1,10 +1,10 @@
 import accountTie from '@iconify-icons/mdi/account-tie-outline';
-import { teamEndpoints, teamFields } from '@prumo/core/contracts/teams';
+import { teamEndpoints, teamFields } from '@prumo/core/contracts/company/teams';
 import { screenIcons } from '../../../constants/screen-icons';
-import { useRecordSearch } from '../../../hooks/useRecordSearch';
+import { useRecordSearch } from '../../../hooks/api/useRecordSearch';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { organisationTexts } from '../../../locales/organisation';
+import { organisationTexts } from '../../../locales/company/organisation';
 import { Avatar } from '../../common/Avatar';
 import { Fact } from '../../common/Fact';
 import { RecordsField, TextField } from '../../forms/fields';

@@ -1,11 +1,11 @@
-import { listLastPunches, type LastPunch } from '@prumo/core/contracts/oversight';
+import { listLastPunches, type LastPunch } from '@prumo/core/contracts/management/oversight';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useTeamList } from '../../../hooks/oversight/useTeamList';
 import { useLayout } from '../../../hooks/useLayout';
 import { useTexts } from '../../../hooks/useTexts';
-import { dashboardTexts } from '../../../locales/dashboard';
+import { dashboardTexts } from '../../../locales/management/dashboard';
 import { TeamFilter } from '../../choices/TeamFilter';
 import { Avatar } from '../../common/Avatar';
 import { Callout } from '../../common/Callout';
@@ -14,7 +14,7 @@ import { Text } from '../../common/Text';
 import { SearchBox } from '../../inputs/SearchBox';
 import { PageHead } from '../../layouts/Page';
 import { Row, Stack } from '../../layouts/Stack';
-import { EmptyState } from '../../layouts/States';
+import { PageMessage } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
 import { PinMap } from '../../maps/PinMap';
 import { pinsOf } from './events/pins';
@@ -89,7 +89,7 @@ export function MonitorScreen() {
           keyOf={({ employeeId }) => employeeId}
           renderItem={(person) => <PersonCard person={person} onOpen={setOpenId} />}
           empty={
-            <EmptyState
+            <PageMessage
               icon={screenIcons.Monitor}
               title={t('nobody')}
               text={t('nobodyToMonitor')}

@@ -9,7 +9,7 @@ import home from '@iconify-icons/mdi/home-outline';
 import logout from '@iconify-icons/mdi/logout';
 import type { PresenceState } from '@prumo/core/rules/presence';
 import { useTexts } from '../../../hooks/useTexts';
-import { dashboardTexts } from '../../../locales/dashboard';
+import { dashboardTexts } from '../../../locales/management/dashboard';
 import { Tag } from '../../common/Tag';
 
 export const presenceLooks = {

@@ -2,16 +2,16 @@ import {
   getParameters,
   parameterFields,
   type CompanyParameters,
-} from '@prumo/core/contracts/parameters';
+} from '@prumo/core/contracts/company/parameters';
 import { defaultParameters } from '@prumo/core/rules/parameters';
+import { useApiQuery } from '../../../hooks/api/useApi';
 import { useParametersForm } from '../../../hooks/schedules/useParametersForm';
-import { useApiQuery } from '../../../hooks/useApi';
 import { useTexts } from '../../../hooks/useTexts';
-import { parameterTexts } from '../../../locales/parameters';
+import { parameterTexts } from '../../../locales/company/parameters';
 import { Callout } from '../../common/Callout';
 import { NumberField, SwitchField } from '../../forms/fields';
 import { FormPage } from '../../forms/FormPage';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Grid } from '../../layouts/Grid';
 import { Loaded } from '../../layouts/States';
 import { EffectiveDateField, ScheduledChange } from '../shifts/DatedChange';
@@ -30,23 +30,23 @@ function ParametersForm({ stored }: { stored: CompanyParameters }) {
   return (
     <FormPage form={form} intro={t('intro')}>
       <ScheduledChange date={stored.nextChangeOn} />
-      <FieldSet legend={t('tolerance')}>
+      <FormSection legend={t('tolerance')}>
         <Grid>
           <NumberField {...bind('toleranceMin')} unit={t('minutes')} />
           <NumberField {...bind('dailyToleranceMin')} unit={t('minutes')} />
         </Grid>
         {beyondTolerance && <Callout tone="warning" text={t('beyondTolerance')} />}
-      </FieldSet>
-      <FieldSet legend={t('bank')}>
+      </FormSection>
+      <FormSection legend={t('bank')}>
         <SwitchField {...bind('bankEnabled')} />
         <NumberField {...bind('bankExpiryMonths')} unit={t('months')} />
-      </FieldSet>
-      <FieldSet legend={t('punching')}>
+      </FormSection>
+      <FormSection legend={t('punching')}>
         <SwitchField {...bind('photoRequired')} />
         <SwitchField {...bind('geofenceRequired')} />
-      </FieldSet>
+      </FormSection>
       <EffectiveDateField form={form} hint={t('datedHint')} />
-      <FieldSet legend={t('keeping')}>
+      <FormSection legend={t('keeping')}>
         <Grid>
           <NumberField {...bind('closingDay')} />
           <NumberField {...bind('retentionMonths')} unit={t('months')} />
@@ -54,7 +54,7 @@ function ParametersForm({ stored }: { stored: CompanyParameters }) {
         {typed.retentionMonths ? (
           <Callout tone="warning" text={t('erasure', { count: typed.retentionMonths })} />
         ) : null}
-      </FieldSet>
+      </FormSection>
     </FormPage>
   );
 }

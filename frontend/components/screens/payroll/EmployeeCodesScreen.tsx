@@ -2,15 +2,15 @@ import {
   listEmployeeCodes,
   setEmployeeCode,
   type EmployeeCode,
-} from '@prumo/core/contracts/payroll';
+} from '@prumo/core/contracts/reports/payroll';
 import { useState } from 'react';
 import { screenIcons } from '../../../constants/screen-icons';
-import { useApiMutation } from '../../../hooks/useApi';
-import { useRecordSearch } from '../../../hooks/useRecordSearch';
+import { useApiMutation } from '../../../hooks/api/useApi';
+import { useRecordSearch } from '../../../hooks/api/useRecordSearch';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { payrollTexts } from '../../../locales/payroll';
+import { payrollTexts } from '../../../locales/reports/payroll';
 import { Avatar } from '../../common/Avatar';
 import { Tag } from '../../common/Tag';
 import { Text } from '../../common/Text';

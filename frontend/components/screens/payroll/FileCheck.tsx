@@ -1,4 +1,4 @@
-import type { PayrollTotals } from '@prumo/core/contracts/payroll';
+import type { PayrollTotals } from '@prumo/core/contracts/reports/payroll';
 import { describePayrollProblem, type PayrollProblem } from '@prumo/core/rules/payroll/problems';
 import { writePayroll } from '@prumo/core/rules/payroll/write-payroll';
 import type { LocalDate } from '@prumo/core/time/units';
@@ -7,7 +7,7 @@ import type { PayrollSetup } from '../../../hooks/reports/usePayrollSetup';
 import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { payrollTexts } from '../../../locales/payroll';
+import { payrollTexts } from '../../../locales/reports/payroll';
 import { useLanguage } from '../../../stores/preferences';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';

@@ -2,26 +2,26 @@ import {
   changePayrollSettings,
   getPayrollSettings,
   payrollSettingsFields,
-} from '@prumo/core/contracts/payroll';
+} from '@prumo/core/contracts/reports/payroll';
 import { payItemNames, payItems, type PayItem } from '@prumo/core/rules/payroll/pay-items';
 import { writeQuantity } from '@prumo/core/rules/payroll/quantities';
 import { hourFormats, type PayrollSettings } from '@prumo/core/rules/payroll/settings';
 import { useWatch } from 'react-hook-form';
 import type * as z from 'zod';
 import { screenIcons } from '../../../constants/screen-icons';
-import { useApiMutation, useApiQuery } from '../../../hooks/useApi';
+import { useApiMutation, useApiQuery } from '../../../hooks/api/useApi';
 import { useSchemaForm, type SchemaForm } from '../../../hooks/useSchemaForm';
 import { useGoBack, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { payrollTexts } from '../../../locales/payroll';
+import { payrollTexts } from '../../../locales/reports/payroll';
 import { notify } from '../../../stores/notices';
 import { useLanguage } from '../../../stores/preferences';
 import { Avatar } from '../../common/Avatar';
 import { Text } from '../../common/Text';
 import { CheckboxField, SegmentsField, SwitchField, TextField } from '../../forms/fields';
 import { FormPage } from '../../forms/FormPage';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Grid } from '../../layouts/Grid';
 import { Row, Stack } from '../../layouts/Stack';
 import { Loaded } from '../../layouts/States';
@@ -62,7 +62,7 @@ function CountingRules({ form }: Props) {
     decimalMark,
   });
   return (
-    <FieldSet legend={t('codes.rules')}>
+    <FormSection legend={t('codes.rules')}>
       <SegmentsField
         showLabel
         form={form}
@@ -74,7 +74,7 @@ function CountingRules({ form }: Props) {
       {(['reducedNightHours', 'latenessLosesRest'] as const).map((name) => (
         <SwitchField key={name} form={form} name={name} label={t(name)} hint={t(`${name}Hint`)} />
       ))}
-    </FieldSet>
+    </FormSection>
   );
 }
 
@@ -94,7 +94,7 @@ function CodesForm({ settings }: { settings: PayrollSettings }) {
   });
   return (
     <FormPage form={form} intro={t('codes.intro')}>
-      <FieldSet legend={t('codes.company')}>
+      <FormSection legend={t('codes.company')}>
         <TextField form={form} name="companyCode" label={t('companyCode')} autoCorrect={false} />
         <RecordCard
           title={t('employeeCodes')}
@@ -103,15 +103,15 @@ function CodesForm({ settings }: { settings: PayrollSettings }) {
         >
           <Text tone="neutral">{t('employeeCodesHint')}</Text>
         </RecordCard>
-      </FieldSet>
-      <FieldSet legend={t('codes.items')}>
+      </FormSection>
+      <FormSection legend={t('codes.items')}>
         <Text tone="neutral">{t('codes.itemsHint')}</Text>
         <Grid minColumnWidth={280}>
           {payItems.map((item) => (
             <ItemCode key={item} form={form} item={item} />
           ))}
         </Grid>
-      </FieldSet>
+      </FormSection>
       <CountingRules form={form} />
     </FormPage>
   );

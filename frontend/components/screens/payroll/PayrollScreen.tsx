@@ -1,18 +1,18 @@
 import * as field from '@prumo/core/contracts/fields';
-import { exportPayroll, getPayrollTotals } from '@prumo/core/contracts/payroll';
+import { exportPayroll, getPayrollTotals } from '@prumo/core/contracts/reports/payroll';
 import { usesField } from '@prumo/core/rules/payroll/layout';
 import { usualPayDate } from '@prumo/core/rules/payroll/pay-run';
 import { useState } from 'react';
+import { useApiQuery } from '../../../hooks/api/useApi';
+import { useDownload } from '../../../hooks/api/useDownload';
 import { useMonthAndTeam } from '../../../hooks/reports/useMonthAndTeam';
 import { usePayrollSetup, type PayrollSetup } from '../../../hooks/reports/usePayrollSetup';
-import { useApiQuery } from '../../../hooks/useApi';
-import { useDownload } from '../../../hooks/useDownload';
 import { useTexts } from '../../../hooks/useTexts';
-import { payrollTexts } from '../../../locales/payroll';
+import { payrollTexts } from '../../../locales/reports/payroll';
 import { useErrorText } from '../../forms/asField';
 import { FormPage } from '../../forms/FormPage';
 import { DateInput } from '../../inputs/DateInput';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Loaded } from '../../layouts/States';
 import { MonthAndTeam, PeriodStatus } from '../../reports/MonthAndTeam';
 import { FileCheck } from './FileCheck';
@@ -44,11 +44,11 @@ function PayrollSteps({ setup }: { setup: PayrollSetup }) {
       form={{ submit, busy: file.busy, unsaved: false, failure: undefined }}
       submitLabel={t(totals.data?.provisional ? 'downloadProvisional' : 'download')}
     >
-      <FieldSet step={1} legend={t('period')}>
+      <FormSection step={1} legend={t('period')}>
         <MonthAndTeam month={month} teamId={teamId} />
         {totals.data && <PeriodStatus {...totals.data} />}
-      </FieldSet>
-      <FieldSet step={2} legend={t('system')}>
+      </FormSection>
+      <FormSection step={2} legend={t('system')}>
         <SystemChoice {...setup}>
           {asksPayDate && (
             <DateInput
@@ -59,21 +59,21 @@ function PayrollSteps({ setup }: { setup: PayrollSetup }) {
             />
           )}
         </SystemChoice>
-      </FieldSet>
+      </FormSection>
       <Loaded query={totals}>
         {(data) => (
           <>
-            <FieldSet step={3} legend={t('items')}>
+            <FormSection step={3} legend={t('items')}>
               <ItemTotals totals={data} settings={setup.settings} teamId={teamId} />
-            </FieldSet>
-            <FieldSet step={4} legend={t('check')}>
+            </FormSection>
+            <FormSection step={4} legend={t('check')}>
               <FileCheck
                 {...setup}
                 totals={data}
                 teamId={teamId}
                 payDate={payDate ?? usualPayDate(month)}
               />
-            </FieldSet>
+            </FormSection>
           </>
         )}
       </Loaded>

@@ -6,7 +6,7 @@ import type { PayrollSetup } from '../../../hooks/reports/usePayrollSetup';
 import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { payrollTexts } from '../../../locales/payroll';
+import { payrollTexts } from '../../../locales/reports/payroll';
 import { OptionCards } from '../../choices/OptionCards';
 import { Segments } from '../../choices/Segments';
 import { Button } from '../../common/Button';

@@ -1,10 +1,10 @@
 import calendarEdit from '@iconify-icons/mdi/calendar-edit';
-import { getPlan } from '@prumo/core/contracts/plan-changes';
+import { getPlan } from '@prumo/core/contracts/schedules/plan-changes';
 import type { LocalDate } from '@prumo/core/time/units';
 import { useState } from 'react';
-import { useApiQuery } from '../../../hooks/useApi';
+import { useApiQuery } from '../../../hooks/api/useApi';
 import { useTexts } from '../../../hooks/useTexts';
-import { planTexts } from '../../../locales/plans';
+import { planTexts } from '../../../locales/schedules/plans';
 import { Button } from '../../common/Button';
 import { PlanChangeDialog } from './PlanChangeDialog';
 

@@ -1,4 +1,4 @@
-import type { DatePlan } from '@prumo/core/contracts/plan-changes';
+import type { DatePlan } from '@prumo/core/contracts/schedules/plan-changes';
 import type { DayTimes } from '@prumo/core/rules/shift-definition';
 import { formatDayTimes } from '@prumo/core/rules/shift-text';
 import { useState } from 'react';
@@ -6,7 +6,7 @@ import { usePlanForms } from '../../../hooks/schedules/usePlanForms';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { planTexts } from '../../../locales/plans';
+import { planTexts } from '../../../locales/schedules/plans';
 import { Segments } from '../../choices/Segments';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';

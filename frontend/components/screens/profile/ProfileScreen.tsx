@@ -1,14 +1,14 @@
-import { changePassword, updateProfile } from '@prumo/core/contracts/auth';
-import { getCompany } from '@prumo/core/contracts/companies';
+import { changePassword, updateProfile } from '@prumo/core/contracts/access/auth';
+import { getCompany } from '@prumo/core/contracts/company/companies';
 import { languages, type Language } from '@prumo/core/contracts/language';
-import { downloadOwnData } from '@prumo/core/contracts/privacy';
-import { useApiMutation, useApiQuery } from '../../../hooks/useApi';
-import { useDownload } from '../../../hooks/useDownload';
+import { downloadOwnData } from '@prumo/core/contracts/people/privacy';
+import { useApiMutation, useApiQuery } from '../../../hooks/api/useApi';
+import { useDownload } from '../../../hooks/api/useDownload';
 import { useMember } from '../../../hooks/useMember';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
+import { profileTexts } from '../../../locales/access/profile';
 import { commonTexts } from '../../../locales/common';
-import { profileTexts } from '../../../locales/profile';
 import { notify } from '../../../stores/notices';
 import { usePreferences } from '../../../stores/preferences';
 import { Segments } from '../../choices/Segments';
@@ -18,7 +18,7 @@ import { Heading, Text } from '../../common/Text';
 import { PasswordField } from '../../forms/fields';
 import { SubmitButton } from '../../forms/FormPage';
 import { Explained } from '../../layouts/Explained';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Page } from '../../layouts/Page';
 import { Row, Stack } from '../../layouts/Stack';
 
@@ -33,7 +33,7 @@ function Preferences() {
     mailLanguage.mutate({ body: { language } });
   };
   return (
-    <FieldSet legend={t('preferences')}>
+    <FormSection legend={t('preferences')}>
       <Segments
         showLabel
         label={t('language')}
@@ -48,7 +48,7 @@ function Preferences() {
         onChange={(theme) => usePreferences.setState({ theme })}
         options={themeChoices.map((value) => ({ value, label: t(`theme.${value}`) }))}
       />
-    </FieldSet>
+    </FormSection>
   );
 }
 
@@ -65,7 +65,7 @@ function PasswordChange() {
     },
   });
   return (
-    <FieldSet legend={t('password')}>
+    <FormSection legend={t('password')}>
       <PasswordField form={form} name="currentPassword" label={t('currentPassword')} />
       <PasswordField
         form={form}
@@ -76,7 +76,7 @@ function PasswordChange() {
         onSubmitEditing={form.submit}
       />
       <SubmitButton form={form} label={t('changePassword')} />
-    </FieldSet>
+    </FormSection>
   );
 }
 
@@ -84,7 +84,7 @@ function OwnData() {
   const t = useTexts(profileTexts);
   const data = useDownload(downloadOwnData);
   return (
-    <FieldSet legend={t('ownData')}>
+    <FormSection legend={t('ownData')}>
       <Explained text={t('ownDataHint')}>
         <Button
           mode="outlined"
@@ -93,7 +93,7 @@ function OwnData() {
           onPress={() => data.start({})}
         />
       </Explained>
-    </FieldSet>
+    </FormSection>
   );
 }
 

@@ -3,12 +3,12 @@ import mapMarkerOff from '@iconify-icons/mdi/map-marker-off-outline';
 import type { Instant } from '@prumo/core/time/units';
 import { useDevices } from '../../../hooks/useDevices';
 import { useTexts } from '../../../hooks/useTexts';
+import { punchTexts } from '../../../locales/clock/punch';
 import { commonTexts } from '../../../locales/common';
-import { punchTexts } from '../../../locales/punch';
 import { Button } from '../../common/Button';
 import { Page } from '../../layouts/Page';
 import { Stack } from '../../layouts/Stack';
-import { EmptyState } from '../../layouts/States';
+import { PageMessage } from '../../layouts/States';
 import { CorrectionButton } from '../../sync/CorrectionButton';
 
 const icons = { location: mapMarkerOff, camera: cameraOff };
@@ -26,7 +26,7 @@ export function PermissionNeeded({ of, at, onRetry }: Props) {
   const why = t(`denied.${of}.why`);
   return (
     <Page width="narrow">
-      <EmptyState
+      <PageMessage
         icon={icons[of]}
         tone="warning"
         title={t(`denied.${of}`)}
@@ -41,7 +41,7 @@ export function PermissionNeeded({ of, at, onRetry }: Props) {
           />
           <CorrectionButton at={at} />
         </Stack>
-      </EmptyState>
+      </PageMessage>
     </Page>
   );
 }

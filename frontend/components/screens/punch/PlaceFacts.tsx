@@ -5,7 +5,7 @@ import type { PunchCircumstances } from '@prumo/core/rules/punches/admission';
 import { isLowAccuracy, placeAgainst } from '@prumo/core/rules/punches/geofence';
 import { useDistance } from '../../../hooks/useDistance';
 import { useTexts } from '../../../hooks/useTexts';
-import { punchTexts } from '../../../locales/punch';
+import { punchTexts } from '../../../locales/clock/punch';
 import type { Position } from '../../../services/devices/location';
 import { Avatar } from '../../common/Avatar';
 import { Callout } from '../../common/Callout';

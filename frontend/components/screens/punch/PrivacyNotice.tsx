@@ -3,7 +3,7 @@ import mapMarker from '@iconify-icons/mdi/map-marker-outline';
 import shieldLock from '@iconify-icons/mdi/shield-lock-outline';
 import { useMember } from '../../../hooks/useMember';
 import { useTexts } from '../../../hooks/useTexts';
-import { punchTexts } from '../../../locales/punch';
+import { punchTexts } from '../../../locales/clock/punch';
 import { Avatar } from '../../common/Avatar';
 import { Button } from '../../common/Button';
 import { Heading, Text } from '../../common/Text';

@@ -1,15 +1,15 @@
-import type { Today } from '@prumo/core/contracts/today';
+import type { Today } from '@prumo/core/contracts/hours/today';
 import type { PunchCircumstances } from '@prumo/core/rules/punches/admission';
 import { SECOND_MS, type Instant } from '@prumo/core/time/units';
 import { localTimeWithSecondsOf } from '@prumo/core/time/zone';
 import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
 import { usePunch } from '../../../hooks/punch/usePunch';
+import { useNow } from '../../../hooks/time/useNow';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLayout } from '../../../hooks/useLayout';
-import { useNow } from '../../../hooks/useNow';
 import { useTexts } from '../../../hooks/useTexts';
-import { punchTexts } from '../../../locales/punch';
+import { punchTexts } from '../../../locales/clock/punch';
 import { explainError, refusalIn } from '../../../services/api/explain-error';
 import { deviceClock } from '../../../services/clock/device-clock';
 import { Callout } from '../../common/Callout';

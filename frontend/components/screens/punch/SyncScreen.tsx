@@ -1,6 +1,6 @@
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { syncTexts } from '../../../locales/sync';
+import { syncTexts } from '../../../locales/clock/sync';
 import type { OutboxItem } from '../../../services/outbox/items';
 import { Button } from '../../common/Button';
 import { Page } from '../../layouts/Page';

@@ -1,12 +1,12 @@
-import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/receipts';
+import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/clock/receipts';
 import { formatNsr } from '@prumo/core/rules/punches/chains';
 import { formatCnpj, formatCpf } from '@prumo/core/rules/tax-ids';
 import { localTimeWithSecondsOf } from '@prumo/core/time/zone';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
 import { useTexts } from '../../../hooks/useTexts';
-import { punchEventTexts } from '../../../locales/punch-events';
-import { receiptTexts } from '../../../locales/receipt';
+import { receiptTexts } from '../../../locales/clock/receipt';
+import { punchEventTexts } from '../../../locales/hours/punch-events';
 import type { OutboxItem } from '../../../services/outbox/items';
 import { LabelledValue } from '../../common/Fact';
 import { QrCode } from '../../common/QrCode';

@@ -1,4 +1,4 @@
-import type { Report } from '@prumo/core/contracts/reports';
+import type { Report } from '@prumo/core/contracts/reports/reports';
 import type { Figure } from '@prumo/core/rules/reports/figures';
 import { reportOutlines } from '@prumo/core/rules/reports/kinds';
 import { useState } from 'react';
@@ -8,7 +8,7 @@ import { useFigureText } from '../../../hooks/reports/useFigureText';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { reportTexts } from '../../../locales/reports';
+import { reportTexts } from '../../../locales/reports/reports';
 import { useLanguage } from '../../../stores/preferences';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';

@@ -1,14 +1,14 @@
 import fileDelimited from '@iconify-icons/mdi/file-delimited-outline';
 import fileExcel from '@iconify-icons/mdi/file-excel-outline';
-import { exportAfdExtract } from '@prumo/core/contracts/inspection';
-import { exportReport, type Report } from '@prumo/core/contracts/reports';
+import { exportAfdExtract } from '@prumo/core/contracts/reports/inspection';
+import { exportReport, type Report } from '@prumo/core/contracts/reports/reports';
 import { useState } from 'react';
 import { screenIcons } from '../../../constants/screen-icons';
-import { useDownload } from '../../../hooks/useDownload';
+import { useDownload } from '../../../hooks/api/useDownload';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { reportTexts } from '../../../locales/reports';
+import { reportTexts } from '../../../locales/reports/reports';
 import { explainError } from '../../../services/api/explain-error';
 import { OptionCards } from '../../choices/OptionCards';
 import { Dialog } from '../../modals/Dialog';

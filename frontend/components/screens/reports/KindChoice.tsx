@@ -2,7 +2,7 @@ import { reportKinds, reportOutlines, type ReportKind } from '@prumo/core/rules/
 import { useLayout } from '../../../hooks/useLayout';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { reportTexts } from '../../../locales/reports';
+import { reportTexts } from '../../../locales/reports/reports';
 import { useLanguage } from '../../../stores/preferences';
 import { Segments } from '../../choices/Segments';
 import { Select } from '../../choices/Select';

@@ -1,14 +1,14 @@
 import download from '@iconify-icons/mdi/tray-arrow-down';
-import { getReport, type Report } from '@prumo/core/contracts/reports';
+import { getReport, type Report } from '@prumo/core/contracts/reports/reports';
 import { reportKinds, reportOutlines } from '@prumo/core/rules/reports/kinds';
 import { useMemo, useState } from 'react';
+import { useApiQuery } from '../../../hooks/api/useApi';
 import { useFigureText } from '../../../hooks/reports/useFigureText';
 import { useMonthAndTeam } from '../../../hooks/reports/useMonthAndTeam';
-import { useApiQuery } from '../../../hooks/useApi';
 import { useFormat } from '../../../hooks/useFormat';
 import { useParams } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { reportTexts } from '../../../locales/reports';
+import { reportTexts } from '../../../locales/reports/reports';
 import { useLanguage } from '../../../stores/preferences';
 import { Button } from '../../common/Button';
 import { Figure } from '../../common/Fact';

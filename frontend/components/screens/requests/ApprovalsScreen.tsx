@@ -1,17 +1,17 @@
 import checkAll from '@iconify-icons/mdi/check-all';
 import close from '@iconify-icons/mdi/close';
 import plus from '@iconify-icons/mdi/plus';
-import { listReviewQueue, MOST_REVIEWS_AT_ONCE } from '@prumo/core/contracts/requests';
+import { listReviewQueue, MOST_REVIEWS_AT_ONCE } from '@prumo/core/contracts/management/requests';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { useApiList } from '../../../hooks/api/useApi';
+import { usePendingReviews } from '../../../hooks/requests/usePendingReviews';
 import { useReview } from '../../../hooks/requests/useReview';
-import { useApiList } from '../../../hooks/useApi';
-import { usePendingReviews } from '../../../hooks/usePendingReviews';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { approvalTexts } from '../../../locales/approvals';
 import { commonTexts } from '../../../locales/common';
+import { approvalTexts } from '../../../locales/management/approvals';
 import { FilterChip } from '../../choices/FilterChip';
 import { RecordSelect } from '../../choices/RecordSelect';
 import { TeamFilter } from '../../choices/TeamFilter';
@@ -19,7 +19,7 @@ import { Button, IconButton } from '../../common/Button';
 import { ActionBar } from '../../layouts/ActionBar';
 import { PageHead } from '../../layouts/Page';
 import { Row } from '../../layouts/Stack';
-import { EmptyState } from '../../layouts/States';
+import { PageMessage } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
 import { ApprovalCard } from '../../requests/ApprovalCard';
 import { ReviewButtons } from '../../requests/ReviewButtons';
@@ -100,7 +100,7 @@ export function ApprovalsScreen() {
           </QueueHead>
         }
         empty={
-          <EmptyState
+          <PageMessage
             icon={checkAll}
             tone="success"
             title={t('emptyTitle')}

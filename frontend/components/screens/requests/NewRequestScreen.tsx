@@ -4,7 +4,7 @@ import {
   requestTypes,
   type RequestDraft,
   type RequestType,
-} from '@prumo/core/contracts/requests';
+} from '@prumo/core/contracts/management/requests';
 import { reasonCodes, reasonEffects, type ReasonCode } from '@prumo/core/rules/reasons';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
@@ -20,13 +20,13 @@ import { useMember } from '../../../hooks/useMember';
 import { useParams } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { newRequestTexts } from '../../../locales/new-request';
-import { reasonTexts } from '../../../locales/reasons';
-import { requestTexts } from '../../../locales/requests';
+import { reasonTexts } from '../../../locales/hours/reasons';
+import { newRequestTexts } from '../../../locales/management/new-request';
+import { requestTexts } from '../../../locales/management/requests';
 import { Segments } from '../../choices/Segments';
 import { RecordField, SelectField, TextField } from '../../forms/fields';
 import { FormPage } from '../../forms/FormPage';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Loading } from '../../layouts/States';
 import { AbsenceFields } from './AbsenceFields';
 import { CorrectionFields } from './CorrectionFields';
@@ -113,15 +113,15 @@ function RequestEditor({ given }: { given: Partial<RequestValues> & { type: Requ
           hint={t('forSomeone')}
         />
       )}
-      <FieldSet legend={t('when')}>
+      <FormSection legend={t('when')}>
         {type === 'correction' ? <CorrectionFields form={form} /> : <AbsenceFields form={form} />}
-      </FieldSet>
-      <FieldSet legend={t('why')}>
+      </FormSection>
+      <FormSection legend={t('why')}>
         <ReasonFields form={form} />
-      </FieldSet>
-      <FieldSet legend={t('document')}>
+      </FormSection>
+      <FormSection legend={t('document')}>
         <DocumentField form={form} name="document" hint={t('documentHint')} />
-      </FieldSet>
+      </FormSection>
     </FormPage>
   );
 }

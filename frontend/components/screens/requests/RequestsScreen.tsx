@@ -1,15 +1,15 @@
 import messageText from '@iconify-icons/mdi/message-text-outline';
-import { listRequests, requestStatuses } from '@prumo/core/contracts/requests';
+import { listRequests, requestStatuses } from '@prumo/core/contracts/management/requests';
+import { useApiList } from '../../../hooks/api/useApi';
 import { useUnsentItems } from '../../../hooks/sync/useOutboxItems';
-import { useApiList } from '../../../hooks/useApi';
 import { useMember } from '../../../hooks/useMember';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { requestTexts } from '../../../locales/requests';
+import { requestTexts } from '../../../locales/management/requests';
 import { Select } from '../../choices/Select';
 import { PageHead } from '../../layouts/Page';
-import { EmptyState } from '../../layouts/States';
+import { PageMessage } from '../../layouts/States';
 import { AddButton } from '../../lists/AddButton';
 import { PagedList } from '../../lists/PagedList';
 import { RequestCard } from '../../requests/RequestCard';
@@ -60,7 +60,7 @@ export function RequestsScreen() {
           unsent.length > 0 ? (
             <></>
           ) : (
-            <EmptyState icon={messageText} title={t('emptyTitle')} text={emptyText} />
+            <PageMessage icon={messageText} title={t('emptyTitle')} text={emptyText} />
           )
         }
       />

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import type { RequestForm } from '../../../hooks/requests/useRequestForm';
 import { useErrorText } from '../../forms/asField';
-import { TimeInput } from '../../inputs/DateInput';
+import { TimeOfDayInput } from '../../inputs/DateInput';
 
 export const useTimes = ({ control }: RequestForm) => useController({ control, name: 'times' });
 
@@ -17,7 +17,7 @@ export function TimeOfList({ times: { field, formState }, index, ...input }: Pro
   const errors = formState.errors.times;
   const isFirst = index === 0;
   return (
-    <TimeInput
+    <TimeOfDayInput
       {...input}
       value={field.value[index]}
       onChange={(time) => field.onChange(Object.assign([...field.value], { [index]: time }))}

@@ -1,12 +1,12 @@
-import { getSetupCounts, setupLists, type SetupList } from '@prumo/core/contracts/setup';
+import { getSetupCounts, setupLists, type SetupList } from '@prumo/core/contracts/company/setup';
 import { screenIcons } from '../../../constants/screen-icons';
-import { useApiQuery } from '../../../hooks/useApi';
+import { useApiQuery } from '../../../hooks/api/useApi';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
+import { setupTexts } from '../../../locales/company/setup';
 import { screenTitles } from '../../../locales/screen-titles';
-import { setupTexts } from '../../../locales/setup';
 import { Avatar } from '../../common/Avatar';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';

@@ -1,8 +1,8 @@
-import { brazilianZones, type createCompany } from '@prumo/core/contracts/companies';
+import { brazilianZones, type createCompany } from '@prumo/core/contracts/company/companies';
 import type { BodyOf, CallInput } from '@prumo/core/contracts/endpoint';
 import type { SchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
-import { setupTexts } from '../../../locales/setup';
+import { setupTexts } from '../../../locales/company/setup';
 import { SelectField, TextField } from '../../forms/fields';
 
 type NewCompany = CallInput<typeof createCompany>['body'];

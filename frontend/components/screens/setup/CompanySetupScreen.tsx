@@ -1,10 +1,10 @@
-import { createCompany } from '@prumo/core/contracts/companies';
+import { createCompany } from '@prumo/core/contracts/company/companies';
+import { useSignIn } from '../../../hooks/api/useSignIn';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useSignIn } from '../../../hooks/useSignIn';
 import { useTexts } from '../../../hooks/useTexts';
+import { setupTexts } from '../../../locales/company/setup';
 import { navigationTexts } from '../../../locales/navigation';
 import { screenTitles } from '../../../locales/screen-titles';
-import { setupTexts } from '../../../locales/setup';
 import { signOut } from '../../../services/api/session-keeper';
 import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';

@@ -3,10 +3,10 @@ import type { FieldValues, Path } from 'react-hook-form';
 import { useFormat } from '../../../hooks/useFormat';
 import type { SchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
-import { shiftTexts } from '../../../locales/shifts';
+import { shiftTexts } from '../../../locales/schedules/shifts';
 import { Callout } from '../../common/Callout';
 import { DateField } from '../../forms/fields';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 
 export function ScheduledChange({ date }: { date: LocalDate | null | undefined }) {
   const t = useTexts(shiftTexts);
@@ -26,8 +26,8 @@ export function EffectiveDateField<Values extends { effectiveFrom?: string }, Ou
   const t = useTexts(shiftTexts);
   const name = 'effectiveFrom' as Path<Values>;
   return (
-    <FieldSet legend={t('effective')}>
+    <FormSection legend={t('effective')}>
       <DateField form={form} name={name} label={t('effectiveFrom')} hint={hint} />
-    </FieldSet>
+    </FormSection>
   );
 }

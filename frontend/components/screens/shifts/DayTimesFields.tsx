@@ -4,7 +4,7 @@ import { fontFamilies, radii, TOUCH_TARGET } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import type { SchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
-import { shiftTexts } from '../../../locales/shifts';
+import { shiftTexts } from '../../../locales/schedules/shifts';
 import { Text } from '../../common/Text';
 import { asField, useErrorText } from '../../forms/asField';
 import { InputFrame, type InputProps } from '../../inputs/InputFrame';

@@ -1,13 +1,13 @@
 import { useLayoutEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
 import { useTexts } from '../../../hooks/useTexts';
-import { shiftTexts } from '../../../locales/shifts';
+import { shiftTexts } from '../../../locales/schedules/shifts';
 import { Segments } from '../../choices/Segments';
 import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';
 import { DateField, NumberField, SwitchField } from '../../forms/fields';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Grid } from '../../layouts/Grid';
 import { Stack } from '../../layouts/Stack';
 import { DayTimesFields } from './DayTimesFields';
@@ -83,7 +83,7 @@ export function PatternFields({ form }: { form: ShiftForm }) {
           ))}
         </Grid>
       </Stack>
-      <FieldSet legend={t('times')}>
+      <FormSection legend={t('times')}>
         <Segments
           label={t('repeats')}
           hint={t('timesHint')}
@@ -95,7 +95,7 @@ export function PatternFields({ form }: { form: ShiftForm }) {
           ]}
         />
         {repeats === 'cyclic' ? <CycleFields form={form} /> : <WeekFields form={form} />}
-      </FieldSet>
+      </FormSection>
     </>
   );
 }

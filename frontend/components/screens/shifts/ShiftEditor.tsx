@@ -1,14 +1,19 @@
-import { newShift, shiftDraft, shiftEndpoints, type Shift } from '@prumo/core/contracts/shifts';
+import {
+  newShift,
+  shiftDraft,
+  shiftEndpoints,
+  type Shift,
+} from '@prumo/core/contracts/schedules/shifts';
 import { breakModes } from '@prumo/core/rules/shift-definition';
 import { useWatch } from 'react-hook-form';
-import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
 import { useTexts } from '../../../hooks/useTexts';
-import { shiftTexts } from '../../../locales/shifts';
+import { shiftTexts } from '../../../locales/schedules/shifts';
 import { SegmentsField, TextField } from '../../forms/fields';
 import { RecordEditor } from '../../forms/RecordEditor';
-import { FieldSet } from '../../layouts/FieldSet';
-import { PatternFields } from './PatternFields';
+import { FormSection } from '../../layouts/FormSection';
 import { EffectiveDateField, ScheduledChange } from './DatedChange';
+import { PatternFields } from './PatternFields';
 import { patternValuesOf, presetsFrom, type ShiftForm } from './shift-form';
 import { ShiftPreview } from './ShiftPreview';
 import { SiteFields } from './SiteFields';
@@ -21,7 +26,7 @@ function ShiftFields({ form, shift }: { form: ShiftForm; shift: Shift | undefine
       <ScheduledChange date={shift?.nextChangeOn} />
       <TextField form={form} name="name" label={t('name')} />
       <PatternFields form={form} />
-      <FieldSet legend={t('breakMode')}>
+      <FormSection legend={t('breakMode')}>
         <SegmentsField
           form={form}
           name="breakMode"
@@ -29,11 +34,11 @@ function ShiftFields({ form, shift }: { form: ShiftForm; shift: Shift | undefine
           hint={t(`breakHint.${breakMode}`)}
           options={breakModes.map((value) => ({ value, label: t(`breakMode.${value}`) }))}
         />
-      </FieldSet>
+      </FormSection>
       {shift && <EffectiveDateField form={form} hint={t('effectiveHint')} />}
-      <FieldSet legend={t('preview')}>
+      <FormSection legend={t('preview')}>
         <ShiftPreview form={form} />
-      </FieldSet>
+      </FormSection>
       <SiteFields form={form} />
     </>
   );

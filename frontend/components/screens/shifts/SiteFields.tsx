@@ -1,16 +1,16 @@
 import crosshairs from '@iconify-icons/mdi/crosshairs-gps';
-import { DEFAULT_RADIUS_M } from '@prumo/core/contracts/shifts';
+import { DEFAULT_RADIUS_M } from '@prumo/core/contracts/schedules/shifts';
 import type { Coordinates } from '@prumo/core/rules/punches/geofence';
 import { useWatch } from 'react-hook-form';
 import { useCurrentSite } from '../../../hooks/schedules/useCurrentSite';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { shiftTexts } from '../../../locales/shifts';
+import { shiftTexts } from '../../../locales/schedules/shifts';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { Text } from '../../common/Text';
 import { NumberField } from '../../forms/fields';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Grid } from '../../layouts/Grid';
 import { Row } from '../../layouts/Stack';
 import type { ShiftForm } from './shift-form';
@@ -32,7 +32,7 @@ export function SiteFields({ form }: { form: ShiftForm }) {
   const doubtM = here.data?.lat === lat ? (here.data?.accuracyM ?? 0) : 0;
 
   return (
-    <FieldSet legend={t('site')}>
+    <FormSection legend={t('site')}>
       <Text tone="neutral">{t('siteHint')}</Text>
       <Grid minColumnWidth={130}>
         <NumberField form={form} name="siteLat" inputMode="text" label={t('siteLat')} />
@@ -55,6 +55,6 @@ export function SiteFields({ form }: { form: ShiftForm }) {
           <Button mode="text" label={t('removeSite')} onPress={() => moveTo(null)} />
         )}
       </Row>
-    </FieldSet>
+    </FormSection>
   );
 }

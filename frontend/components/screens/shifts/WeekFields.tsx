@@ -1,12 +1,12 @@
 import copy from '@iconify-icons/mdi/content-copy';
-import { dayTimesOf } from '@prumo/core/contracts/shifts';
+import { dayTimesOf } from '@prumo/core/contracts/schedules/shifts';
 import type { ReactNode } from 'react';
 import { useController, useFieldArray } from 'react-hook-form';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { shiftTexts } from '../../../locales/shifts';
+import { shiftTexts } from '../../../locales/schedules/shifts';
 import { Checkbox } from '../../choices/Toggles';
 import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';

@@ -1,5 +1,5 @@
-import type { shiftDraft } from '@prumo/core/contracts/shifts';
-import { dayTimesOf } from '@prumo/core/contracts/shifts';
+import type { shiftDraft } from '@prumo/core/contracts/schedules/shifts';
+import { dayTimesOf } from '@prumo/core/contracts/schedules/shifts';
 import { shiftTimesOnWeekday, type ShiftPattern } from '@prumo/core/rules/hours/plan/shift-times';
 import type { DayTimes } from '@prumo/core/rules/shift-definition';
 import type { LocalDate } from '@prumo/core/time/units';

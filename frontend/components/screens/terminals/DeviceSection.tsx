@@ -1,12 +1,12 @@
 import key from '@iconify-icons/mdi/key-outline';
-import { reissueCredential, type Terminal } from '@prumo/core/contracts/terminals';
+import { reissueCredential, type Terminal } from '@prumo/core/contracts/clock/terminals';
 import { useState } from 'react';
+import { useApiMutation } from '../../../hooks/api/useApi';
 import { useAction } from '../../../hooks/useAction';
-import { useApiMutation } from '../../../hooks/useApi';
 import { useTexts } from '../../../hooks/useTexts';
-import { terminalTexts } from '../../../locales/terminals';
+import { terminalTexts } from '../../../locales/terminal/terminals';
 import { Button } from '../../common/Button';
-import { FieldSet } from '../../layouts/FieldSet';
+import { FormSection } from '../../layouts/FormSection';
 import { Row } from '../../layouts/Stack';
 import { ConfirmDialog } from '../../modals/ConfirmDialog';
 import { CredentialCard } from './CredentialCard';
@@ -20,7 +20,7 @@ export function DeviceSection({ terminal }: { terminal: Terminal }) {
   const issueAtOnce = useAction(issue);
 
   return (
-    <FieldSet legend={t('device')}>
+    <FormSection legend={t('device')}>
       <Row wrap gap={12}>
         <TerminalFacts terminal={terminal} />
       </Row>
@@ -45,6 +45,6 @@ export function DeviceSection({ terminal }: { terminal: Terminal }) {
           onClose={() => setConfirming(false)}
         />
       )}
-    </FieldSet>
+    </FormSection>
   );
 }

@@ -1,10 +1,14 @@
-import { issuedTerminal, terminalEndpoints, terminalFields } from '@prumo/core/contracts/terminals';
-import type { IssuedTerminal } from '@prumo/core/contracts/terminals';
+import {
+  issuedTerminal,
+  terminalEndpoints,
+  terminalFields,
+} from '@prumo/core/contracts/clock/terminals';
+import type { IssuedTerminal } from '@prumo/core/contracts/clock/terminals';
 import { useState } from 'react';
 import { useGoBack } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { terminalTexts } from '../../../locales/terminals';
+import { terminalTexts } from '../../../locales/terminal/terminals';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { PasswordField, TextField } from '../../forms/fields';

@@ -1,9 +1,9 @@
-import { terminalEndpoints } from '@prumo/core/contracts/terminals';
+import { terminalEndpoints } from '@prumo/core/contracts/clock/terminals';
 import { screenIcons } from '../../../constants/screen-icons';
-import { useRecordSearch } from '../../../hooks/useRecordSearch';
+import { useRecordSearch } from '../../../hooks/api/useRecordSearch';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { terminalTexts } from '../../../locales/terminals';
+import { terminalTexts } from '../../../locales/terminal/terminals';
 import { Avatar } from '../../common/Avatar';
 import { RecordCard } from '../../lists/RecordCard';
 import { RecordList } from '../../lists/RecordList';

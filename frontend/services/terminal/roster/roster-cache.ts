@@ -1,5 +1,5 @@
-import { getBadgeKey, listRoster } from '@prumo/core/contracts/station';
-import type { RosterEntry, Station } from '@prumo/core/contracts/station';
+import { getBadgeKey, listRoster } from '@prumo/core/contracts/clock/station';
+import type { RosterEntry, Station } from '@prumo/core/contracts/clock/station';
 import { MINUTE_MS, type Instant } from '@prumo/core/time/units';
 import { createStore } from 'zustand/vanilla';
 import { readSnapshot, writeSnapshot } from '../../storage/snapshots';

@@ -1,4 +1,4 @@
-import type { RosterEntry, TerminalMethod } from '@prumo/core/contracts/station';
+import type { RosterEntry, TerminalMethod } from '@prumo/core/contracts/clock/station';
 
 /** People type registration 00042 as 42, and A-17 as a17. */
 const looseForm = (registration: string) =>

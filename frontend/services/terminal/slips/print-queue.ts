@@ -1,9 +1,9 @@
-import { getSlipReceipt } from '@prumo/core/contracts/station';
+import { getSlipReceipt } from '@prumo/core/contracts/clock/station';
 import { createStore } from 'zustand/vanilla';
 import { troubleOf, type PrinterTrouble } from '../../devices/printer/printer';
+import { orNullAfter } from '../../patience';
 import { takeTurns } from '../../take-turns';
 import type { Kiosk } from '../kiosk';
-import { orNullAfter } from '../../patience';
 import type { RecordedPunch } from '../record-punch';
 import type { SlipPart } from './esc-pos';
 import { provisionalSlip, receiptSlip } from './slips';

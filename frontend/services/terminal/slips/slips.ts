@@ -1,5 +1,5 @@
-import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/receipts';
-import type { Station } from '@prumo/core/contracts/station';
+import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/clock/receipts';
+import type { Station } from '@prumo/core/contracts/clock/station';
 import { formatNsr } from '@prumo/core/rules/punches/chains';
 import { formatCnpj, formatCpf } from '@prumo/core/rules/tax-ids';
 import { localDateOf, localTimeWithSecondsOf } from '@prumo/core/time/zone';

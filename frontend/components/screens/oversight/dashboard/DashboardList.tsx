@@ -9,19 +9,19 @@ import {
   listSilentTerminals,
   presenceGroups,
   type PresenceGroup,
-} from '@prumo/core/contracts/oversight';
+} from '@prumo/core/contracts/management/oversight';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
+import type { ItemOf } from '../../../../hooks/api/useApi';
 import { useTeamList } from '../../../../hooks/oversight/useTeamList';
 import { isAmong, useTopics, type Topic } from '../../../../hooks/oversight/useTopics';
-import type { ItemOf } from '../../../../hooks/useApi';
 import { useParams, useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
 import { commonTexts } from '../../../../locales/common';
-import { dashboardTexts } from '../../../../locales/dashboard';
+import { dashboardTexts } from '../../../../locales/management/dashboard';
 import { TeamFilter } from '../../../choices/TeamFilter';
 import { SearchBox } from '../../../inputs/SearchBox';
 import { PageHead } from '../../../layouts/Page';
-import { EmptyState } from '../../../layouts/States';
+import { PageMessage } from '../../../layouts/States';
 import { PagedList } from '../../../lists/PagedList';
 import { PunchDialog } from '../events/PunchDialog';
 import { BankCard, FlaggedDayCard, PresenceCard, SilentTerminalCard } from './ListCards';
@@ -47,7 +47,7 @@ function TopicList<E extends Endpoint>({ topic, endpoint, filters, ...items }: P
       {...items}
       list={list}
       empty={
-        <EmptyState
+        <PageMessage
           icon={check}
           tone="neutral"
           title={search ? tCommon('noMatches') : t('nobody')}

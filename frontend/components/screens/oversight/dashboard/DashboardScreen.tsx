@@ -1,11 +1,11 @@
 import refresh from '@iconify-icons/mdi/refresh';
-import { getDashboard } from '@prumo/core/contracts/oversight';
+import { getDashboard } from '@prumo/core/contracts/management/oversight';
+import { useApiQuery } from '../../../../hooks/api/useApi';
 import { useLive } from '../../../../hooks/oversight/useLive';
 import { useRecentTime } from '../../../../hooks/oversight/useRecentTime';
-import { useApiQuery } from '../../../../hooks/useApi';
 import { useParams } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
-import { dashboardTexts } from '../../../../locales/dashboard';
+import { dashboardTexts } from '../../../../locales/management/dashboard';
 import { TeamFilter } from '../../../choices/TeamFilter';
 import { IconButton } from '../../../common/Button';
 import { Text } from '../../../common/Text';

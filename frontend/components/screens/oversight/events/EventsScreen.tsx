@@ -1,18 +1,18 @@
-import { eventFilters, listEvents } from '@prumo/core/contracts/oversight';
+import { eventFilters, listEvents } from '@prumo/core/contracts/management/oversight';
 import { screenIcons } from '../../../../constants/screen-icons';
-import { useApiList } from '../../../../hooks/useApi';
+import { useApiList } from '../../../../hooks/api/useApi';
 import { useParams, useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
 import { commonTexts } from '../../../../locales/common';
-import { eventTexts } from '../../../../locales/events';
-import { punchEventTexts } from '../../../../locales/punch-events';
+import { punchEventTexts } from '../../../../locales/hours/punch-events';
+import { eventTexts } from '../../../../locales/management/events';
 import { FilterRow } from '../../../choices/FilterRow';
 import { RecordSelect } from '../../../choices/RecordSelect';
 import { Select } from '../../../choices/Select';
 import { TeamFilter } from '../../../choices/TeamFilter';
 import { Button } from '../../../common/Button';
 import { PageHead } from '../../../layouts/Page';
-import { EmptyState } from '../../../layouts/States';
+import { PageMessage } from '../../../layouts/States';
 import { PagedList } from '../../../lists/PagedList';
 import { DatesFilter } from './DatesFilter';
 import { PunchCard } from './PunchCard';
@@ -97,7 +97,7 @@ export function EventsScreen() {
             <EventFilters />
           </>
         }
-        empty={<EmptyState icon={screenIcons.Events} title={t('empty')} text={t('emptyHint')} />}
+        empty={<PageMessage icon={screenIcons.Events} title={t('empty')} text={t('emptyHint')} />}
         renderItem={(punch) => (
           <PunchCard punch={punch} onPress={() => screens.setParams({ punchId: punch.id })} />
         )}

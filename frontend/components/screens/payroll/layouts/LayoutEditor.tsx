@@ -1,17 +1,20 @@
-import { customLayoutFields, payrollLayoutEndpoints } from '@prumo/core/contracts/payroll-layouts';
+import {
+  customLayoutFields,
+  payrollLayoutEndpoints,
+} from '@prumo/core/contracts/reports/payroll-layouts';
 import { decimalMarks, lineKinds, separators } from '@prumo/core/rules/payroll/layout';
 import { presets, starterLayout } from '@prumo/core/rules/payroll/presets';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useTexts } from '../../../../hooks/useTexts';
-import { payrollTexts } from '../../../../locales/payroll';
-import { layoutTexts } from '../../../../locales/payroll-layouts';
+import { payrollTexts } from '../../../../locales/reports/payroll';
+import { layoutTexts } from '../../../../locales/reports/payroll-layouts';
 import { Select } from '../../../choices/Select';
 import { Text } from '../../../common/Text';
 import { NumberField, SelectField, TextField } from '../../../forms/fields';
 import { RecordEditor } from '../../../forms/RecordEditor';
-import { FieldSet } from '../../../layouts/FieldSet';
+import { FormSection } from '../../../layouts/FormSection';
 import { Grid } from '../../../layouts/Grid';
 import { systems } from '../SystemChoice';
 import { ColumnList } from './ColumnList';
@@ -48,7 +51,7 @@ function LayoutFields({ form, isNew }: { form: LayoutForm; isNew: boolean }) {
 
   return (
     <>
-      <FieldSet legend={t('file')}>
+      <FormSection legend={t('file')}>
         <TextField form={form} name="name" label={t('name')} />
         {isNew && <StartFromPreset form={form} />}
         <Grid minColumnWidth={280} gap={16}>
@@ -80,15 +83,15 @@ function LayoutFields({ form, isNew }: { form: LayoutForm; isNew: boolean }) {
           autoCapitalize="none"
           autoCorrect={false}
         />
-      </FieldSet>
-      <FieldSet legend={t('columns')}>
+      </FormSection>
+      <FormSection legend={t('columns')}>
         <ColumnList form={form} list="columns" layout={layout} />
-      </FieldSet>
+      </FormSection>
       {(layout.linePer === 'item' || layout.dateColumns.length > 0) && (
-        <FieldSet legend={t('dateColumns')}>
+        <FormSection legend={t('dateColumns')}>
           <Text tone="neutral">{t('dateColumnsHint')}</Text>
           <ColumnList form={form} list="dateColumns" layout={layout} />
-        </FieldSet>
+        </FormSection>
       )}
     </>
   );

@@ -1,13 +1,13 @@
-import { getPayrollSettings } from '@prumo/core/contracts/payroll';
-import { layoutDefinition } from '@prumo/core/contracts/payroll-layouts';
+import { getPayrollSettings } from '@prumo/core/contracts/reports/payroll';
+import { layoutDefinition } from '@prumo/core/contracts/reports/payroll-layouts';
 import { writeExample } from '@prumo/core/rules/payroll/example';
 import { describePayrollProblem } from '@prumo/core/rules/payroll/problems';
 import { defaultPayrollSettings } from '@prumo/core/rules/payroll/settings';
 import { useWatch } from 'react-hook-form';
-import { useApiQuery } from '../../../../hooks/useApi';
+import { useApiQuery } from '../../../../hooks/api/useApi';
 import { useMember } from '../../../../hooks/useMember';
 import { useTexts } from '../../../../hooks/useTexts';
-import { layoutTexts } from '../../../../locales/payroll-layouts';
+import { layoutTexts } from '../../../../locales/reports/payroll-layouts';
 import { useLanguage } from '../../../../stores/preferences';
 import { Callout } from '../../../common/Callout';
 import { InputFrame } from '../../../inputs/InputFrame';

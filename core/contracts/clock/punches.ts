@@ -1,0 +1,104 @@
+import * as z from 'zod';
+import { endpoint } from '../endpoint';
+import * as field from '../fields';
+import { pageOf, pageQuery } from '../paging';
+
+export const punchSources = ['app', 'terminal', 'manual'] as const;
+
+export const punchMethods = ['gps', 'nfc', 'qr', 'registration', 'correction'] as const;
+
+export const punchEvents = [
+  'late',
+  'off_site',
+  'manual',
+  'offline',
+  'clock_drift',
+  'low_accuracy',
+  'mocked_position',
+  'no_photo',
+  'closed_period',
+] as const;
+export type PunchEvent = (typeof punchEvents)[number];
+
+export const punch = z.object({
+  id: z.string(),
+  companyId: z.string(),
+  employeeId: z.string(),
+  employeeName: z.string(),
+  /** Null for a correction, which the law keeps out of the AFD. */
+  nsr: z.number().nullable(),
+  at: z.string(),
+  receivedAt: z.string(),
+  source: z.enum(punchSources),
+  method: z.enum(punchMethods),
+  terminalId: z.string().nullable(),
+  hash: z.string(),
+  fiscalHash: z.string().nullable(),
+  status: z.enum(['valid', 'annulled']),
+  /** False when annulled, and for a personal punch with clock drift that nobody has accepted. */
+  counted: z.boolean(),
+  events: z.array(z.enum(punchEvents)),
+  offSite: z.boolean(),
+  /** Why a correction was added. */
+  reason: z.string().nullable(),
+  annulmentReason: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  accuracyM: z.number().nullable(),
+  address: z.string().nullable(),
+  /** The shift's site as it was when the punch was made. */
+  site: z.object({ lat: z.number(), lng: z.number(), radiusM: z.number() }).nullable(),
+  distanceM: z.number().nullable(),
+  photoFileId: z.string().nullable(),
+  /** Short-lived, and null until the photo has arrived. */
+  photoUrl: z.string().nullable(),
+  thumbnailUrl: z.string().nullable(),
+});
+export type Punch = z.infer<typeof punch>;
+
+export const punchDraft = z.object({
+  id: field.id,
+  at: field.instant,
+  method: z.enum(punchMethods).exclude(['correction']),
+  /** Whom a terminal identified. A person punches only as themself. */
+  employeeId: field.id.nullish(),
+  lat: field.latitude.nullish(),
+  lng: field.longitude.nullish(),
+  accuracyM: z.number().min(0).max(40_000_000).nullish(),
+  address: field.clearable(field.line(300)),
+  /** The id under which the device uploads the photo, before or after this call. */
+  photoFileId: field.id.nullish(),
+  mocked: z.boolean().optional(),
+  clockWentBack: z.boolean().optional(),
+  fromBrowser: z.boolean().optional(),
+  /** A terminal's own running number, as printed on its provisional slip. */
+  nsrCounter: z.int32().min(1).optional(),
+});
+export type PunchDraft = z.output<typeof punchDraft>;
+
+export const createPunch = endpoint({
+  method: 'POST',
+  path: '/punches',
+  summary: 'Record a punch; sending the same id again returns the same record',
+  access: 'punches:create',
+  body: punchDraft,
+  response: punch,
+  status: 201,
+});
+
+export const listPunches = endpoint({
+  method: 'GET',
+  path: '/punches',
+  summary: 'A calendar month’s punches, by default this one’s, oldest first',
+  access: 'records:read',
+  query: pageQuery.extend({ month: field.month.optional(), employeeId: field.id.optional() }),
+  response: pageOf(punch),
+});
+
+export const getPunch = endpoint({
+  method: 'GET',
+  path: '/punches/:id',
+  summary: 'Read a punch',
+  access: 'records:read',
+  response: punch,
+});

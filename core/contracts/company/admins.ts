@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { endpoint } from '../endpoint';
+import * as field from '../fields';
+import { pageOf } from '../paging';
+
+export const admin = z.object({
+  /** The membership's, or the invite's until it is accepted. */
+  id: z.string(),
+  name: z.string(),
+  email: z.string().nullable(),
+  cpf: z.string(),
+  status: z.enum(['active', 'invited']),
+  /** Null for an outsider, such as an accountant. */
+  employeeId: z.string().nullable(),
+  isSelf: z.boolean(),
+});
+export type Admin = z.infer<typeof admin>;
+
+export const listAdmins = endpoint({
+  method: 'GET',
+  path: '/admins',
+  summary: 'The company’s admins, and the outsiders invited to be one',
+  access: 'company:manage',
+  response: pageOf(admin),
+});
+
+export const inviteAdmin = endpoint({
+  method: 'POST',
+  path: '/admin-invites',
+  summary: 'Invite an admin who is not an employee; inviting again replaces the link',
+  access: 'company:manage',
+  body: z.object({ name: field.line(150), email: field.email, cpf: field.cpf }),
+  response: admin,
+  status: 201,
+});
+
+export const withdrawAdminInvite = endpoint({
+  method: 'DELETE',
+  path: '/admin-invites/:id',
+  summary: 'Withdraw an invite that was not accepted yet',
+  access: 'company:manage',
+});
+
+export const removeAdmin = endpoint({
+  method: 'DELETE',
+  path: '/admins/:id',
+  summary: 'End the access of an admin who is not an employee, unless they are the last',
+  access: 'company:manage',
+});

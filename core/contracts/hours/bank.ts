@@ -1,0 +1,91 @@
+import * as z from 'zod';
+import { bankOrigins, overtimeClasses, postedOrigins } from '../../rules/bank/movements';
+import type { BankSummary } from '../../rules/bank/summary';
+import { endpoint } from '../endpoint';
+import * as field from '../fields';
+import { pageOf, pageQuery } from '../paging';
+import { problem } from '../refusal';
+
+/** Whose hours an answer is about. */
+export const hoursOwner = z.object({ id: z.string(), name: z.string(), registration: z.string() });
+
+export const overtimeClass = z.literal(overtimeClasses);
+
+export const bankSummary = z.object({
+  balanceMin: z.number(),
+  dueMin: z.number(),
+  due50Min: z.number(),
+  due100Min: z.number(),
+  payableMin: z.number(),
+  expiringSoonMin: z.number(),
+  nextExpiryOn: z.string().nullable(),
+}) satisfies z.ZodType<BankSummary>;
+
+const bankEntry = z.object({
+  /** A day's own movement is named by its date. */
+  id: z.string(),
+  employeeId: z.string(),
+  date: z.string(),
+  origin: z.enum(bankOrigins),
+  minutes: z.number(),
+  /** The part of `minutes` in the 100% class. */
+  minutes100: z.number(),
+  expiresOn: z.string().nullable(),
+  reason: z.string().nullable(),
+  authorName: z.string().nullable(),
+});
+export type BankEntry = z.infer<typeof bankEntry>;
+
+const statementLine = bankEntry.extend({ balanceAfterMin: z.number() });
+export type StatementLine = z.infer<typeof statementLine>;
+
+const bank = pageOf(statementLine).extend({
+  ...bankSummary.shape,
+  employee: hoursOwner,
+  today: z.string(),
+  enabled: z.boolean(),
+  /** What is left of each credit that has not expired, soonest first. */
+  expiries: z.array(z.object({ expiresOn: z.string(), minutes: z.number(), overtimeClass })),
+});
+export type Bank = z.infer<typeof bank>;
+
+export const getBank = endpoint({
+  method: 'GET',
+  path: '/employees/:id/bank',
+  summary: 'A time bank’s balance and expiries, with its entries, newest first',
+  access: 'records:read',
+  query: pageQuery,
+  response: bank,
+});
+
+/** 9,999 hours and 59 minutes. */
+const LARGEST_ENTRY_MIN = 599_999;
+
+export const bankEntryFields = z.object({
+  /** Made by the caller, so that sending an entry twice posts it once. */
+  id: field.id.optional(),
+  origin: z.enum(postedOrigins),
+  /** Today, unless given. */
+  date: field.date.optional(),
+  /** A credit is positive and a debit negative. A payout always leaves the bank. */
+  minutes: z
+    .int()
+    .refine((minutes) => minutes !== 0, problem('empty_bank_entry'))
+    .refine((minutes) => Math.abs(minutes) <= LARGEST_ENTRY_MIN, problem('bank_entry_too_large')),
+  /** Of a credit; 50 unless given. A payout takes the classes of the credit that it uses. */
+  overtimeClass: overtimeClass.optional(),
+  /** Of a credit; by the company's term unless given. */
+  expiresOn: field.clearable(field.date),
+  reason: field.paragraph(3, 500),
+});
+export type BankEntryDraft = z.output<typeof bankEntryFields>;
+
+export const postBankEntry = endpoint({
+  method: 'POST',
+  path: '/employees/:id/bank',
+  summary: 'Post an adjustment, an opening balance or a payout',
+  access: 'bank:post',
+  body: bankEntryFields,
+  response: bankEntry,
+  status: 201,
+});

@@ -1,0 +1,63 @@
+import * as z from 'zod';
+import { totalledCounts, totalledFigures } from '../../rules/hours/totals';
+import { punch } from '../clock/punches';
+import { endpoint } from '../endpoint';
+import * as field from '../fields';
+import { hoursOwner } from './bank';
+import { settledDay } from './settled-day';
+
+const dayWith = <Shown extends z.ZodType>(shown: Shown) =>
+  settledDay.extend({
+    /** In a closed period. */
+    frozen: z.boolean(),
+    /** Those that the figures come from. */
+    punches: z.array(shown),
+    /** Annulled, waiting for a manager to accept them, or received after closing. */
+    disregarded: z.array(shown),
+  });
+
+const mirrorDay = dayWith(
+  punch.pick({ id: true, at: true, nsr: true, source: true, method: true, status: true }),
+);
+export type MirrorDay = z.infer<typeof mirrorDay>;
+
+const mirror = z.object({
+  employee: hoursOwner,
+  month: z.string(),
+  from: z.string(),
+  to: z.string(),
+  today: z.string(),
+  days: z.array(mirrorDay),
+  /** Of the days that are over. */
+  totals: z.record(z.enum([...totalledFigures, ...totalledCounts]), z.number()),
+  /** The time bank's balance before the period's first day, and after its last. */
+  bankOpeningMin: z.number(),
+  bankClosingMin: z.number(),
+});
+export type Mirror = z.infer<typeof mirror>;
+
+export const getMirror = endpoint({
+  method: 'GET',
+  path: '/employees/:id/mirror',
+  summary: 'Every day of a pay period, the current one unless `month` is given',
+  access: 'records:read',
+  query: z.object({ month: field.month.optional() }),
+  response: mirror,
+});
+
+const dayDetail = dayWith(punch).extend({
+  employee: hoursOwner,
+  /** The pay period that holds the day. */
+  month: z.string(),
+  shiftName: z.string().nullable(),
+});
+export type DayDetail = z.infer<typeof dayDetail>;
+
+export const getDay = endpoint({
+  method: 'GET',
+  path: '/employees/:id/days/:date',
+  summary: 'One workday, with its punches in full and the explanation of its balance',
+  access: 'records:read',
+  params: z.object({ id: field.id, date: field.date }),
+  response: dayDetail,
+});

@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { endpoint } from '../endpoint';
+
+export const finalStatement = z.object({
+  employee: z.object({
+    id: z.string(),
+    name: z.string(),
+    cpf: z.string(),
+    registration: z.string(),
+    hiredOn: z.string(),
+  }),
+  /** The pay period that holds their last day, and their part of it. */
+  month: z.string(),
+  from: z.string(),
+  to: z.string(),
+  /** The last day is not over, so the figures can still grow. */
+  provisional: z.boolean(),
+  hours: z.object({
+    workedMin: z.number(),
+    expectedMin: z.number(),
+    nightMin: z.number(),
+    payrollOvertime50Min: z.number(),
+    payrollOvertime100Min: z.number(),
+    payrollDeficitMin: z.number(),
+    payrollAbsenceMin: z.number(),
+    absentDays: z.number(),
+    incompleteDays: z.number(),
+  }),
+  pendingRequests: z.number(),
+  /** What is left of it today. Credit is owed to a leaver as overtime, by CLT art. 59 §3. */
+  bank: z.object({ balanceMin: z.number(), payable50Min: z.number(), payable100Min: z.number() }),
+});
+export type FinalStatement = z.infer<typeof finalStatement>;
+
+export const getFinalStatement = endpoint({
+  method: 'GET',
+  path: '/employees/:id/final-statement',
+  summary: 'A leaver’s last hours, and what is left in their time bank',
+  access: 'records:read',
+  response: finalStatement,
+});
+
+export const downloadFinalStatement = endpoint({
+  method: 'GET',
+  path: '/employees/:id/final-statement/pdf',
+  summary: 'A leaver’s final statement, to print and sign',
+  access: 'records:read',
+  download: true,
+});

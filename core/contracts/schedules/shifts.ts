@@ -1,0 +1,172 @@
+import * as z from 'zod';
+import { isTwelveByThirtySix } from '../../rules/hours/plan/shift-times';
+import { shiftFaults, type ShiftFault } from '../../rules/shift-checks';
+import { breakModes } from '../../rules/shift-definition';
+import type { Cycle, DayTimes, ShiftDefinition } from '../../rules/shift-definition';
+import { formatDayTimes } from '../../rules/shift-text';
+import * as field from '../fields';
+import { searchQuery } from '../paging';
+import { changeOf, recordEndpoints, setupAccess } from '../records';
+import { problem } from '../refusal';
+
+export const dayTimes = z.object({
+  start: z.string(),
+  end: z.string(),
+  breakStart: z.string().nullable(),
+  breakEnd: z.string().nullable(),
+});
+
+const shift = dayTimes.extend({
+  id: z.string(),
+  companyId: z.string(),
+  name: z.string(),
+  active: z.boolean(),
+  weekDays: z.array(z.number()),
+  weekdayTimes: z.array(dayTimes.extend({ weekday: z.number() })),
+  cycle: z
+    .object({
+      workDays: z.number(),
+      restDays: z.number(),
+      startsOn: z.string(),
+      holidaysAreOrdinary: z.boolean(),
+    })
+    .nullable(),
+  breakMode: z.enum(breakModes),
+  siteLat: z.number().nullable(),
+  siteLng: z.number().nullable(),
+  radiusM: z.number(),
+  /** Of a day with the shift's own times, night hours converted. */
+  expectedMin: z.number(),
+  headcount: z.number(),
+  /** When a change that is already saved takes effect. */
+  nextChangeOn: z.string().nullable(),
+});
+export type Shift = z.infer<typeof shift>;
+
+export const dayTimesFields = z.object({
+  start: field.time,
+  end: field.time,
+  breakStart: field.clearable(field.time),
+  breakEnd: field.clearable(field.time),
+});
+
+export const dayTimesOf = (given: z.output<typeof dayTimesFields>): DayTimes => ({
+  start: given.start,
+  end: given.end,
+  breakStart: given.breakStart ?? null,
+  breakEnd: given.breakEnd ?? null,
+});
+
+const weekday = z.int().min(0).max(6);
+
+const cycleDays = z.int().min(1, problem('empty_cycle')).max(60);
+
+const shiftFields = dayTimesFields.extend({
+  name: field.line(100),
+  weekDays: z.array(weekday).max(7).optional(),
+  weekdayTimes: z.array(dayTimesFields.extend({ weekday })).max(7).optional(),
+  cycle: z
+    .object({
+      workDays: cycleDays,
+      restDays: cycleDays,
+      startsOn: field.date,
+      holidaysAreOrdinary: z.boolean().optional(),
+    })
+    .nullish(),
+  breakMode: z.enum(breakModes).optional(),
+  siteLat: field.latitude.nullish(),
+  siteLng: field.longitude.nullish(),
+  radiusM: z.int().min(1).max(100_000).nullish(),
+});
+
+type GivenShift = Partial<z.output<typeof shiftFields>>;
+
+export const DEFAULT_RADIUS_M = 150;
+
+/** On 12x36 the monthly pay already covers holidays (CLT art. 59-A). */
+function cycleOf(given: NonNullable<GivenShift['cycle']>): Cycle {
+  const cycle = { ...given, holidaysAreOrdinary: false };
+  return {
+    ...cycle,
+    holidaysAreOrdinary: given.holidaysAreOrdinary ?? isTwelveByThirtySix({ cycle }),
+  };
+}
+
+/** A cycle replaces the weekdays, and weekdays replace a cycle. */
+function workDaysOf(base: ShiftDefinition, given: GivenShift) {
+  const keepsCycle = given.cycle === undefined && !given.weekDays?.length;
+  const cycle = given.cycle ? cycleOf(given.cycle) : keepsCycle ? base.cycle : null;
+  const weekDays = cycle ? [] : [...new Set(given.weekDays ?? base.weekDays)].sort((a, b) => a - b);
+  const weekdayTimes =
+    given.weekdayTimes?.map((times) => ({ ...dayTimesOf(times), weekday: times.weekday })) ??
+    base.weekdayTimes.filter((times) => weekDays.includes(times.weekday));
+  return { cycle, weekDays, weekdayTimes };
+}
+
+const unlessOmitted = <Value>(given: Value | undefined, kept: Value) =>
+  given === undefined ? kept : given;
+
+/** When every working day has its own times, the commonest become the shift's. */
+function withUsualTimes(shift: ShiftDefinition): ShiftDefinition {
+  const { weekDays, weekdayTimes } = shift;
+  const alike = (times: DayTimes) =>
+    weekdayTimes.filter((other) => formatDayTimes(other) === formatDayTimes(times));
+  const [usual] = [...weekdayTimes].sort((a, b) => alike(b).length - alike(a).length);
+  if (!usual || weekdayTimes.length < weekDays.length) return shift;
+  // A fault stays where it was typed, so that its message can name the field.
+  if (shiftFaults(shift).length > 0) return shift;
+  const others = weekdayTimes.filter((times) => !alike(usual).includes(times));
+  return { ...shift, ...dayTimesOf(usual), weekdayTimes: others };
+}
+
+export const changedShift = (base: ShiftDefinition, given: GivenShift) =>
+  withUsualTimes({
+    ...workDaysOf(base, given),
+    start: given.start ?? base.start,
+    end: given.end ?? base.end,
+    breakStart: unlessOmitted(given.breakStart, base.breakStart),
+    breakEnd: unlessOmitted(given.breakEnd, base.breakEnd),
+    breakMode: given.breakMode ?? base.breakMode,
+    siteLat: unlessOmitted(given.siteLat, base.siteLat),
+    siteLng: unlessOmitted(given.siteLng, base.siteLng),
+    radiusM: given.radiusM ?? base.radiusM,
+  });
+
+export const newShift = (given: GivenShift & z.output<typeof dayTimesFields>) =>
+  changedShift(
+    {
+      ...dayTimesOf(given),
+      weekDays: [],
+      weekdayTimes: [],
+      cycle: null,
+      breakMode: 'fixed',
+      siteLat: null,
+      siteLng: null,
+      radiusM: DEFAULT_RADIUS_M,
+    },
+    given,
+  );
+
+/** For `superRefine`. It waits until every field is well-formed, since the rules compare them. */
+export const reportFaults =
+  <Given>(faultsOf: (given: Given) => ShiftFault[]) =>
+  (given: Given, context: z.RefinementCtx<Given>) => {
+    if (context.issues.length > 0) return;
+    for (const { code, field: path } of faultsOf(given)) {
+      context.addIssue({ code: 'custom', message: code, path: path.split('.') });
+    }
+  };
+
+export const shiftDraft = shiftFields
+  .extend({ effectiveFrom: field.date.optional() })
+  .superRefine(reportFaults((given) => shiftFaults(newShift(given))));
+
+export const shiftEndpoints = recordEndpoints({
+  path: '/shifts',
+  noun: 'a shift',
+  access: setupAccess,
+  record: shift,
+  query: searchQuery,
+  create: shiftDraft,
+  change: changeOf(shiftFields.extend({ effectiveFrom: field.date })),
+});

@@ -1,0 +1,19 @@
+import { defineTexts } from '../texts';
+
+export const receiptCheckTexts = defineTexts('receiptCheck', {
+  title: { pt: 'Conferência de comprovante', en: 'Receipt check' },
+  confirmedTitle: { pt: 'Marcação confirmada', en: 'Punch confirmed' },
+  confirmed: {
+    pt: 'Ela consta nos registros do empregador. Compare os dados abaixo com os do comprovante.',
+    en: 'It stands in the employer’s ledger. Compare the details below with the receipt.',
+  },
+  unconfirmedTitle: { pt: 'Marcação não confirmada', en: 'Punch not confirmed' },
+  unconfirmed: {
+    pt: 'Nenhum registro corresponde a este link. Leia o QR code de novo e, se o aviso continuar, guarde o comprovante e procure o empregador.',
+    en: 'No record matches this link. Scan the QR code again and, if this message stays, keep the receipt and contact the employer.',
+  },
+  date: { pt: '{{date}} (UTC{{utcOffset}})', en: '{{date}} (UTC{{utcOffset}})' },
+  employee: { pt: 'Trabalhador', en: 'Employee' },
+  employer: { pt: 'Empregador', en: 'Employer' },
+  openApp: { pt: 'Abrir o Prumo', en: 'Open Prumo' },
+});

@@ -1,0 +1,76 @@
+import { defineTexts } from '../texts';
+
+export const companyTexts = defineTexts('company', {
+  intro: {
+    pt: 'Os dados deste CNPJ, as filiais e quem administra.',
+    en: 'This company’s details, branches and admins.',
+  },
+  editDetails: { pt: 'Editar os dados da empresa', en: 'Edit the company’s details' },
+  code: { pt: 'Código da empresa', en: 'Company code' },
+  codeHint: {
+    pt: 'Quem não tem e-mail entra com este código, o CPF e a senha.',
+    en: 'People with no e-mail sign in with this code, their CPF and their password.',
+  },
+
+  branches: { pt: 'Matriz e filiais', en: 'Branches' },
+  branchesHint: {
+    pt: 'Cada CNPJ tem os seus colaboradores, feriados e arquivos de fiscalização.',
+    en: 'Each CNPJ has its own employees, holidays and inspection files.',
+  },
+  current: { pt: 'Atual', en: 'Current' },
+  open: { pt: 'Abrir', en: 'Open' },
+  addBranch: { pt: 'Nova filial', en: 'New branch' },
+  branchDetails: { pt: 'Dados da filial', en: 'The branch' },
+  createBranch: { pt: 'Criar a filial', en: 'Create the branch' },
+  branchCreated: {
+    pt: 'Filial criada. Agora você está em {{name}}',
+    en: 'Branch created. You are now in {{name}}',
+  },
+  copy: { pt: 'O que copiar', en: 'What to copy' },
+  copyFrom: {
+    pt: 'A cópia vem de {{name}} e depois segue independente.',
+    en: 'The copy comes from {{name}} and is independent from then on.',
+  },
+  'copy.shifts': { pt: 'Escalas', en: 'Shifts' },
+  'copy.shifts.hint': {
+    pt: 'Só os horários. Marque depois o local da filial em cada uma.',
+    en: 'Only their times. Set the branch’s own site on each afterwards.',
+  },
+  'copy.positions': { pt: 'Cargos', en: 'Positions' },
+  'copy.positions.hint': { pt: 'Os que estão ativos.', en: 'The active ones.' },
+  'copy.parameters': { pt: 'Parâmetros', en: 'Parameters' },
+  'copy.parameters.hint': {
+    pt: 'Tolerância, banco de horas, fechamento, foto e privacidade.',
+    en: 'Tolerance, time bank, closing day, photo and privacy.',
+  },
+
+  admins: { pt: 'Administradores', en: 'Admins' },
+  adminsHint: {
+    pt: 'Convide quem é de fora, como o contador. O perfil de um colaborador muda no cadastro dele.',
+    en: 'Invite an outsider, such as your accountant. An employee’s role is set in their record.',
+  },
+  inviteAdmin: { pt: 'Convidar administrador', en: 'Invite an admin' },
+  inviteAdminText: {
+    pt: 'A pessoa poderá ver e alterar tudo neste CNPJ, sem bater ponto.',
+    en: 'They will see and change everything in this CNPJ, without punching.',
+  },
+  you: { pt: 'Você', en: 'You' },
+  invited: { pt: 'Convidado', en: 'Invited' },
+  resend: { pt: 'Reenviar', en: 'Send again' },
+  resent: { pt: 'Convite reenviado', en: 'Invite sent again' },
+  'end.invited': { pt: 'Retirar', en: 'Withdraw' },
+  'end.invited.title': {
+    pt: 'Retirar o convite de {{name}}?',
+    en: 'Withdraw the invite to {{name}}?',
+  },
+  'end.invited.text': {
+    pt: 'O link enviado por e-mail deixa de funcionar.',
+    en: 'The link that was e-mailed stops working.',
+  },
+  'end.active': { pt: 'Remover', en: 'Remove' },
+  'end.active.title': { pt: 'Remover {{name}}?', en: 'Remove {{name}}?' },
+  'end.active.text': {
+    pt: 'O acesso a esta empresa termina agora. O que a pessoa alterou continua no histórico.',
+    en: 'Their access to this company ends now. What they changed stays in the log.',
+  },
+});

@@ -1,0 +1,85 @@
+import { defineTexts } from '../texts';
+
+export const bankTexts = defineTexts('bank', {
+  intro: {
+    pt: 'Créditos e débitos de horas. Um débito usa primeiro o crédito mais antigo.',
+    en: 'Credits and debits of hours. A debit uses the oldest credit first.',
+  },
+  registration: { pt: 'Matrícula {{registration}}', en: 'Registration {{registration}}' },
+  balance: { pt: 'Saldo atual', en: 'Current balance' },
+  off: {
+    pt: 'O banco de horas está desligado: extras e atrasos vão direto para a folha.',
+    en: 'The time bank is off: overtime and deficits go straight to payroll.',
+  },
+  due: { pt: 'Horas vencidas: {{time}}', en: 'Hours due for payout: {{time}}' },
+  dueText: {
+    pt: 'Não foram compensadas no prazo e devem ser pagas como extras: {{classes}}.',
+    en: 'They were not used in time, and are owed as overtime: {{classes}}.',
+  },
+  pay: { pt: 'Registrar pagamento', en: 'Record a payout' },
+  expiries: { pt: 'Próximos vencimentos', en: 'What expires when' },
+  expiringSoon: { pt: '{{time}} em até {{days}} dias', en: '{{time}} within {{days}} days' },
+  expiriesHint: {
+    pt: 'O crédito que não for compensado até vencer é pago como hora extra.',
+    en: 'Credit that is not used before it expires is paid as overtime.',
+  },
+  byDate: { pt: 'Ver por dia', en: 'Show by day' },
+  byMonth: { pt: 'Ver por mês', en: 'Show by month' },
+  statement: { pt: 'Extrato', en: 'Statement' },
+  empty: { pt: 'Nenhum lançamento ainda', en: 'No entries yet' },
+  emptyHint: {
+    pt: 'O saldo de cada dia entra aqui quando o dia termina.',
+    en: 'Each day’s balance arrives here once the day is over.',
+  },
+  dailyCredit: { pt: 'Crédito do dia', en: 'Day’s credit' },
+  dailyDebit: { pt: 'Débito do dia', en: 'Day’s debit' },
+  'origin.adjustment': { pt: 'Ajuste', en: 'Adjustment' },
+  'origin.opening': { pt: 'Saldo inicial', en: 'Opening balance' },
+  'origin.payout': { pt: 'Pagamento', en: 'Payout' },
+  atPremium: { pt: '{{time}} a {{premium}}%', en: '{{time}} at {{premium}}%' },
+  balanceAfter: { pt: 'Saldo {{balance}}', en: 'Balance {{balance}}' },
+
+  add: { pt: 'Novo lançamento', en: 'New entry' },
+  entryIntro: {
+    pt: 'Um lançamento não pode ser editado nem apagado. Para desfazer um engano, lance um ajuste.',
+    en: 'An entry cannot be edited or removed. To undo a mistake, post an adjustment.',
+  },
+  kind: { pt: 'Tipo', en: 'Kind' },
+  'about.adjustment': {
+    pt: 'Soma ou retira horas do banco.',
+    en: 'Adds hours to the bank or takes them out.',
+  },
+  'about.opening': {
+    pt: 'Traz o saldo do sistema anterior.',
+    en: 'Brings the balance over from a previous system.',
+  },
+  'about.payout': {
+    pt: 'Tira horas do banco e as envia à folha como extras.',
+    en: 'Takes hours out of the bank and sends them to payroll as overtime.',
+  },
+  amount: { pt: 'Quantidade', en: 'Amount' },
+  direction: { pt: 'Crédito ou débito', en: 'Credit or debit' },
+  credit: { pt: 'Crédito', en: 'Credit' },
+  debit: { pt: 'Débito', en: 'Debit' },
+  hours: { pt: 'Horas', en: 'Hours' },
+  minutes: { pt: 'Minutos', en: 'Minutes' },
+  payable: {
+    pt: 'Há {{payable}} de crédito hoje. As horas vencidas ({{due}}) são pagas primeiro.',
+    en: 'The bank holds {{payable}} of credit today. What is due ({{due}}) is paid first.',
+  },
+  overtimeClass: { pt: 'Adicional, se vier a ser pago', en: 'Premium, should it be paid out' },
+  details: { pt: 'Detalhes', en: 'Details' },
+  date: { pt: 'Data', en: 'Date' },
+  expiresOn: { pt: 'Vencimento', en: 'Expiry' },
+  expiresOnHint: {
+    pt: 'Em branco, vale o prazo definido nos parâmetros.',
+    en: 'If left blank, it follows the term set in Parameters.',
+  },
+  reason: { pt: 'Motivo', en: 'Reason' },
+  reasonHint: {
+    pt: 'O colaborador vê este texto no extrato.',
+    en: 'The employee sees this in the statement.',
+  },
+  post: { pt: 'Lançar', en: 'Post' },
+  posted: { pt: 'Lançamento registrado', en: 'Entry posted' },
+});

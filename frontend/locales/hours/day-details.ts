@@ -1,0 +1,127 @@
+import { defineTexts } from '../texts';
+
+export const dayDetailTexts = defineTexts('day-details', {
+  previousDay: { pt: 'Dia anterior', en: 'Previous day' },
+  nextDay: { pt: 'Próximo dia', en: 'Next day' },
+  dayBalance: { pt: 'Saldo do dia', en: 'Day’s balance' },
+  closed: { pt: 'Mês fechado', en: 'Month closed' },
+  punches: { pt: 'Marcações', en: 'Punches' },
+  noPunches: { pt: 'Nenhuma marcação neste dia.', en: 'No punches on this day.' },
+  receipt: { pt: 'Comprovante das {{time}}', en: 'Receipt of {{time}}' },
+  review: { pt: 'Revisar a marcação das {{time}}', en: 'Review the punch of {{time}}' },
+  nsr: { pt: 'NSR {{nsr}}', en: 'NSR {{nsr}}' },
+  annulled: { pt: 'Anulada: {{reason}}', en: 'Annulled: {{reason}}' },
+  unaccepted: {
+    pt: 'O horário do aparelho não pôde ser confirmado. Só conta depois que um gestor aceitar.',
+    en: 'The device’s time could not be confirmed. It counts once a manager accepts it.',
+  },
+  afterClosing: {
+    pt: 'Chegou depois do fechamento. Só conta se o mês for reaberto.',
+    en: 'It arrived after closing, and counts only if the month is reopened.',
+  },
+
+  why: { pt: 'Por que este saldo?', en: 'Why this balance?' },
+  stepExpected: { pt: 'O que era previsto', en: 'What was expected' },
+  stepWorked: { pt: 'O que foi trabalhado', en: 'What was worked' },
+  stepTolerance: { pt: 'A tolerância', en: 'Tolerance' },
+  stepBalance: { pt: 'O saldo', en: 'The balance' },
+  stepDestination: { pt: 'Para onde foi', en: 'Where it went' },
+
+  'plan.work': { pt: 'Escala: {{shift}}', en: 'Shift: {{shift}}' },
+  'plan.changed': {
+    pt: 'Um gestor alterou o horário só para este dia.',
+    en: 'A manager changed the plan for this day alone.',
+  },
+  'plan.rest': {
+    pt: 'Dia de folga: nada é previsto, e todo trabalho vira crédito.',
+    en: 'A day off: nothing is expected, and all work is credit.',
+  },
+  'plan.holiday': {
+    pt: 'Feriado: nada é previsto, e todo trabalho vira crédito.',
+    en: 'A holiday: nothing is expected, and all work is credit.',
+  },
+  'plan.vacation': {
+    pt: 'Férias: nada é previsto, e todo trabalho vira crédito.',
+    en: 'On vacation: nothing is expected, and all work is credit.',
+  },
+  'plan.no_shift': {
+    pt: 'Quem não tem escala registra o ponto, mas não tem horas previstas nem saldo.',
+    en: 'Someone with no shift may punch, but has no expected time and no balance.',
+  },
+  'plan.untracked': {
+    pt: 'Esta data é anterior ao início do controle de ponto ou está fora do contrato, e por isso não tem saldo.',
+    en: 'This date is before time tracking began or outside the employment, so it has no balance.',
+  },
+  'leave.excuse': { pt: 'Abonado: {{reason}}', en: 'Excused: {{reason}}' },
+  'leave.debit_bank': {
+    pt: 'Inclui {{time}} de folga aprovada para compensação.',
+    en: 'It includes {{time}} of approved time off in lieu.',
+  },
+  'leave.unpaid': {
+    pt: 'Inclui {{time}} de ausência aprovada sem remuneração.',
+    en: 'It includes {{time}} of approved unpaid leave.',
+  },
+  'leave.explain': {
+    pt: 'A justificativa “{{reason}}” foi aceita. Ela explica o dia, mas não altera as horas.',
+    en: 'The justification “{{reason}}” was accepted. It explains the day, but changes no hours.',
+  },
+
+  openPair: { pt: '{{time}}, sem par', en: '{{time}}, with no pair' },
+  nightBonus: { pt: 'Hora noturna reduzida', en: 'Reduced night hour' },
+  nightRule: {
+    pt: 'Foram {{night}} em horário noturno, em que cada 52\u00a0min\u00a030\u00a0s valem uma hora.',
+    en: '{{night}} fell at night, when every 52\u00a0min\u00a030\u00a0s count as an hour.',
+  },
+
+  planned: { pt: 'Previsto', en: 'Planned' },
+  actual: { pt: 'Marcado', en: 'Actual' },
+  distance: { pt: 'Diferença', en: 'Distance' },
+  minutes: { pt: '{{minutes}} min', en: '{{minutes}} min' },
+  breakByLength: {
+    pt: 'No intervalo, só a duração é comparada.',
+    en: 'For the break, only its length is compared.',
+  },
+  'verdict.within': {
+    pt: 'A tolerância vale: nenhuma marcação variou mais de {{perMark}} min, e a soma, {{total}} min, não passa de {{perDay}}.',
+    en: 'Tolerance applies: no punch is more than {{perMark}} min off, and their sum, {{total}} min, is within {{perDay}}.',
+  },
+  'verdict.mark_too_far': {
+    pt: 'A tolerância não vale, porque houve marcação a mais de {{perMark}} min do previsto. Nesse caso, todos os minutos do dia contam.',
+    en: 'Tolerance does not apply, because a punch is more than {{perMark}} min from its planned time. Every minute of the day then counts.',
+  },
+  'verdict.sum_too_far': {
+    pt: 'A tolerância não vale, porque as diferenças somam {{total}} min e o limite do dia é {{perDay}}. Nesse caso, todos os minutos contam.',
+    en: 'Tolerance does not apply, because the differences add up to {{total}} min and the day’s limit is {{perDay}}. Every minute then counts.',
+  },
+  'verdict.other_mark_count': {
+    pt: 'A tolerância não vale, porque eram previstas {{due}} marcações e houve {{made}}. Nesse caso, todos os minutos contam.',
+    en: 'Tolerance does not apply, because {{due}} punches were planned and {{made}} were made. Every minute then counts.',
+  },
+  'verdict.nothing_expected': {
+    pt: 'Sem horário a cumprir não há tolerância: todos os minutos contam.',
+    en: 'With no times to keep there is no tolerance: every minute counts.',
+  },
+
+  forgiven: { pt: 'Desconsiderado pela tolerância', en: 'Set aside by tolerance' },
+  notOver: {
+    pt: 'O dia ainda não terminou. Só depois disso o saldo vai para o banco ou para a folha.',
+    en: 'The day is not over yet. Only then does its balance go to the bank or to payroll.',
+  },
+  incomplete: {
+    pt: 'O número de marcações é ímpar. O dia fica sem saldo e fora do banco até ser corrigido.',
+    en: 'The number of punches is odd. The day has no balance, and stays out of the bank, until it is corrected.',
+  },
+  toPayroll: { pt: 'Folha · {{item}}', en: 'Payroll · {{item}}' },
+  bankOff: {
+    pt: 'A empresa não usava banco de horas nesta data.',
+    en: 'The company was not using a time bank on this date.',
+  },
+  pastBankLimit: {
+    pt: 'Por lei, o que passa de {{limit}} horas de trabalho no dia não entra no banco: é pago.',
+    en: 'By law, work beyond {{limit}} hours in a day is not banked: it is paid.',
+  },
+  creditExpires: {
+    pt: 'Se não for compensado antes de {{date}}, o crédito é pago com adicional de {{premium}}%.',
+    en: 'Unless it is used before {{date}}, the credit is paid with a {{premium}}% premium.',
+  },
+});

@@ -1,0 +1,64 @@
+import { defineTexts } from '../texts';
+
+export const approvalTexts = defineTexts('approvals', {
+  intro: {
+    pt: 'Correções, justificativas e ausências das suas equipes.',
+    en: 'Your teams’ corrections, justifications and absences.',
+  },
+  waiting_one: {
+    pt: '{{count}} solicitação aguarda sua análise.',
+    en: '{{count}} request is waiting for you.',
+  },
+  waiting_other: {
+    pt: '{{count}} solicitações aguardam sua análise.',
+    en: '{{count}} requests are waiting for you.',
+  },
+  fileForSomeone: { pt: 'Abrir para alguém', en: 'File for someone' },
+  everyone: { pt: 'Todas as pessoas', en: 'Everyone' },
+  emptyTitle: { pt: 'Tudo em dia', en: 'All caught up' },
+  empty: { pt: 'Nenhuma solicitação aguarda sua análise.', en: 'No requests are waiting for you.' },
+  emptyFilter: {
+    pt: 'Com este filtro, nenhuma solicitação aguarda sua análise.',
+    en: 'No waiting request matches this filter.',
+  },
+  clearSelection: { pt: 'Limpar a seleção', en: 'Clear the selection' },
+  selectAll: { pt: 'Selecionar todas', en: 'Select all' },
+  selectFirst: { pt: 'Selecionar as {{count}} primeiras', en: 'Select the first {{count}}' },
+  select: { pt: 'Selecionar: {{request}}', en: 'Select: {{request}}' },
+  approve: { pt: 'Aprovar', en: 'Approve' },
+  reject: { pt: 'Recusar', en: 'Reject' },
+  approveCount: { pt: 'Aprovar {{count}}', en: 'Approve {{count}}' },
+  rejectCount: { pt: 'Recusar {{count}}', en: 'Reject {{count}}' },
+  rejectTitle_one: { pt: 'Recusar a solicitação', en: 'Reject the request' },
+  rejectTitle_other: { pt: 'Recusar {{count}} solicitações', en: 'Reject {{count}} requests' },
+  rejectText: {
+    pt: 'O comentário vai por e-mail e fica na solicitação.',
+    en: 'The comment is e-mailed and kept on the request.',
+  },
+  comment: { pt: 'Comentário', en: 'Comment' },
+  approved_one: { pt: 'Solicitação aprovada', en: 'Request approved' },
+  approved_other: { pt: '{{count}} solicitações aprovadas', en: '{{count}} requests approved' },
+  rejected_one: { pt: 'Solicitação recusada', en: 'Request rejected' },
+  rejected_other: { pt: '{{count}} solicitações recusadas', en: '{{count}} requests rejected' },
+  someRefused: {
+    pt: '{{done}} de {{total}} concluídas. {{reason}}',
+    en: '{{done}} of {{total}} done. {{reason}}',
+  },
+
+  before: { pt: 'Como está', en: 'As it is' },
+  after: { pt: 'Se aprovada', en: 'If approved' },
+  incomplete: { pt: 'Incompleto', en: 'Incomplete' },
+  absent_one: { pt: 'Falta', en: 'Absent' },
+  absent_other: { pt: '{{count}} faltas', en: '{{count}} days absent' },
+  balanceChange: { pt: 'Mudança no saldo', en: 'Change in balance' },
+  bankChange: { pt: 'Mudança no banco de horas', en: 'Change in the time bank' },
+  leaveToCome: { pt: 'Horas de trabalho liberadas', en: 'Working time released' },
+  notOver: {
+    pt: 'Dias que ainda não terminaram só entram no saldo depois.',
+    en: 'Days that are not over join the balance later.',
+  },
+  previewFailed: {
+    pt: 'Não foi possível calcular o efeito no dia.',
+    en: 'The effect on the day could not be worked out.',
+  },
+});

@@ -1,0 +1,39 @@
+import { defineTexts } from '../texts';
+
+export const planTexts = defineTexts('plans', {
+  open: { pt: 'Alterar este dia', en: 'Change this day' },
+  kind: { pt: 'Tipo de alteração', en: 'Kind of change' },
+  times: { pt: 'Horário', en: 'Times' },
+  off: { pt: 'Folga', en: 'Day off' },
+  swap: { pt: 'Troca', en: 'Swap' },
+  'hint.times': {
+    pt: 'Outro horário só nesta data. A escala não muda.',
+    en: 'Other times for this date alone. The shift does not change.',
+  },
+  'hint.off': {
+    pt: 'Nenhuma hora fica prevista, e nada sai do banco de horas.',
+    en: 'No time is expected, and nothing is taken from the time bank.',
+  },
+  'hint.swap': {
+    pt: 'Cada pessoa assume o horário, ou a folga, da outra.',
+    en: 'Each person takes the other’s times, or day off.',
+  },
+  planned: { pt: 'Previsto', en: 'Planned' },
+  byShift: { pt: 'Pela escala', en: 'By the shift' },
+  swapWith: { pt: 'Trocar com', en: 'Swap with' },
+  otherDate: { pt: 'Data da devolução', en: 'Date of the return' },
+  otherDateHint: {
+    pt: 'As duas pessoas trocam também nesta data.',
+    en: 'The two people swap on this date too.',
+  },
+  reason: { pt: 'Motivo', en: 'Reason' },
+  reasonHint: {
+    pt: 'O colaborador vê o motivo no histórico do dia.',
+    en: 'The employee sees it in the day’s history.',
+  },
+  changed: { pt: 'Dia alterado', en: 'Plan changed' },
+  swapped: { pt: 'Dia trocado', en: 'Day swapped' },
+  restore: { pt: 'Voltar à escala', en: 'Go back to the shift' },
+  undoSwap: { pt: 'Desfazer a troca dos dois', en: 'Undo the swap for both' },
+  restored: { pt: 'O dia voltou a seguir a escala', en: 'The day follows the shift again' },
+});
