@@ -9,6 +9,8 @@ const withServers = {
 
 export default defineConfig({
   test: {
+    // More servers at once would pass PostgreSQL's default of 100 connections.
+    maxWorkers: 2,
     projects: [
       {
         test: {

@@ -66,7 +66,7 @@ export const loadPeople = ({ context, actor }: ExportOrder, which: SQL | undefin
 export type Person = Awaited<ReturnType<typeof loadPeople>>[number];
 
 /** A few people at a time, reporting progress as each batch is finished with. */
-export async function* inBatches<Item>({ context, range, report }: ExportOrder, people: Item[]) {
+export async function* inBatches<Item>({ range, report }: ExportOrder, people: Item[]) {
   const size = Math.ceil(DAYS_PER_BATCH / (daysBetween(range.from, range.to) + 1));
   for (let start = 0; start < people.length; start += size) {
     yield people.slice(start, start + size);

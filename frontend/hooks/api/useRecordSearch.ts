@@ -18,6 +18,6 @@ export function useRecordSearch<E extends Endpoint>(
   return { list, search, setSearch, active, setActive, narrowed: query.search !== '' || !active };
 }
 
-export type RecordSearch<Item> = Omit<ReturnType<typeof useRecordSearch>, 'list'> & {
+export type RecordSearch<Item> = Omit<ReturnType<typeof useRecordSearch<Endpoint>>, 'list'> & {
   list: UseInfiniteQueryResult<Item[]>;
 };

@@ -12,7 +12,7 @@ import { useApiQuery } from './useApi';
 export const useSignIn =
   <E extends Endpoint & { response: ZodType<Tokens> }>(endpoint: E) =>
   async (input: CallInput<E>) =>
-    startSession((await call(endpoint, input)) as Tokens);
+    startSession(await call(endpoint, input));
 
 /** Keeps the stored role, companies and date in step with the server. */
 export function useFreshProfile(): void {
