@@ -1,3 +1,4 @@
+import { getPriority, setPriority } from 'node:os';
 import { Readable } from 'node:stream';
 import { parentPort, workerData, type MessagePort } from 'node:worker_threads';
 import { pino } from 'pino';
@@ -12,6 +13,11 @@ import type { Download } from '../services/download';
 import { adaptersFor } from '../services/external/adapters';
 import type { Settings } from '../settings';
 import type { AnswerHead, Order, Step } from './messages';
+
+const NICENESS = 5;
+
+// On Linux this holds for this thread and those it starts, so punches get a busy core first.
+setPriority(Math.max(getPriority(), NICENESS));
 
 const settings = workerData as Settings;
 const context = openContext(settings, adaptersFor(settings), pino(loggingOptions(settings).logger));

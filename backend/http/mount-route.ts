@@ -54,8 +54,8 @@ export function mountRoute(app: FastifyInstance, context: Context, route: Route)
   /** Settles only when the answer has been sent to its end, or the caller has left. */
   async function respond(request: FastifyRequest, reply: FastifyReply) {
     const answer = await route.handle({
-      ...request.getDecorator<object>('caller'),
       context,
+      ...request.getDecorator<object>('caller'),
       params: request.params,
       query: request.query,
       body: request.body,

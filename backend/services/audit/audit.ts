@@ -12,7 +12,7 @@ import { trackProgress } from '../inspection/progress';
 import { startChainWalk, type AuditedPunch, type Finding, type HeldCpf } from './chain-walk';
 import { checkNsrRun } from './nsr-run';
 
-const PUNCHES_PER_PAGE = 400;
+const PUNCHES_PER_PAGE = 1000;
 
 /** Read together, so that the audit has one end to walk to while punches keep arriving. */
 async function loadEnd(db: Queryable, companyId: string) {

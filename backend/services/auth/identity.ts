@@ -85,11 +85,11 @@ export function authorize(
   if (!reach || !companyId || !zone) throw new Refusal('access_denied');
   const now = context.clock.now();
   return {
+    reach,
     ...identity,
     role,
     companyId,
     zone,
-    reach,
     language,
     now,
     today: localDateOf(now, zone),

@@ -7,7 +7,7 @@ import type { ExportFile, ExportOrder } from './export-order';
 import type { AfdLayout, RecordCounts } from './layouts/afd';
 import { encodeLines } from './layouts/fields';
 
-const NSRS_PER_PAGE = 500;
+const NSRS_PER_PAGE = 4000;
 
 /** From the first to the last record that was punched or stored in the range. */
 async function findRun({ context, actor, range }: ExportOrder) {

@@ -20,7 +20,7 @@ export function linkPunch(head: LedgerHead, punch: Parameters<typeof chainInput>
 
 export function numberPunch(head: LedgerHead, punch: Omit<FiscalPunch, 'nsr'>, zone: Zone) {
   head.nsr += 1;
-  const fiscalRecord = fiscalRecordOf({ ...punch, nsr: head.nsr }, zone);
+  const fiscalRecord = fiscalRecordOf({ nsr: head.nsr, ...punch }, zone);
   head.fiscalHash = sha256(fiscalChainInput(head.fiscalHash, fiscalRecord));
   return { nsr: head.nsr, fiscalRecord, fiscalHash: head.fiscalHash };
 }

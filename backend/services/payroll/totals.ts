@@ -35,7 +35,7 @@ export async function sumPayItems(
 ) {
   const [identities, days, deducted, payouts, company] = await Promise.all([
     loadPayrollIdentities(db, coverage.employeeIds),
-    sumDays(db, coverage, 'employeeId', {
+    sumDays(db, coverage.days, 'employeeId', {
       overtime50: daySums.payrollOvertime50Min,
       overtime100: daySums.payrollOvertime100Min,
       night: settings.reducedNightHours ? reducedNightMin : daySums.nightMin,

@@ -16,8 +16,6 @@ const threads = new Piscina<object, Uint8Array>({
   idleTimeout: 300_000,
   // With the default limits each thread lets some 130 MB of garbage gather.
   resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 384 },
-  // When the cores are all busy, punches and PostgreSQL come first.
-  niceIncrement: 5,
 });
 
 /** Draws a template on another thread, so that no punch waits for a PDF. */

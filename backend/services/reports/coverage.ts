@@ -34,8 +34,9 @@ const employedOrPaidIn = (companyId: string, { from, to }: DateRange) => sql`(
   or ${employees.id} in (select ${bankEntries.employeeId} from ${bankEntries}
     where ${bankEntries.companyId} = ${companyId} and ${between(bankEntries.date, from, to)}))`;
 
-const findPeople = (db: Queryable, actor: Actor, range: DateRange, teamId?: string) =>
-  db
+async function listPeople(db: Queryable, actor: Actor, range: DateRange, teamId?: string) {
+  if (teamId) await readTeam(db, actor, teamId);
+  const people = await db
     .select({
       employeeId: employees.id,
       name: employees.name,
@@ -55,26 +56,35 @@ const findPeople = (db: Queryable, actor: Actor, range: DateRange, teamId?: stri
       ),
     )
     .orderBy(employees.foldedName, employees.id);
+  return { people, employeeIds: people.map(({ employeeId }) => employeeId) };
+}
 
-/** Also settles whatever is out of date, so that the days can be summed. */
-export async function loadCoverage(
-  db: Queryable,
-  actor: Actor,
-  range: DateRange,
-  teamId?: string,
-): Promise<Coverage> {
-  if (teamId) await readTeam(db, actor, teamId);
-  const everyone = actor.reach === 'company' && !teamId;
-  const settle = (ids?: string[]) => ensureSettled(db, actor, ids, range.to);
-  const [people] = await Promise.all([findPeople(db, actor, range, teamId), everyone && settle()]);
-  const employeeIds = people.map(({ employeeId }) => employeeId);
-  if (!everyone) await settle(employeeIds);
-
-  const theirDays = everyone
-    ? and(
+/** Settles whatever is out of date among these people's days, or everyone's, and selects them. */
+async function settledDaysOf(db: Queryable, actor: Actor, range: DateRange, ids?: string[]) {
+  await ensureSettled(db, actor, ids, range.to);
+  const theirDays = ids
+    ? isDayOf(ids, range)
+    : and(
         eq(settledDays.companyId, actor.companyId),
         between(settledDays.date, range.from, range.to),
-      )
-    : isDayOf(employeeIds, range);
-  return { range, people, employeeIds, days: and(theirDays, sql`not ${settledDays.provisional}`) };
+      );
+  return and(theirDays, sql`not ${settledDays.provisional}`);
 }
+
+/** A whole company's `days` are ready before its people are listed, so their sums can start early. */
+export function startCoverage(db: Queryable, actor: Actor, range: DateRange, teamId?: string) {
+  const listed = listPeople(db, actor, range, teamId);
+  const days =
+    actor.reach === 'company' && !teamId
+      ? settledDaysOf(db, actor, range)
+      : listed.then(({ employeeIds }) => settledDaysOf(db, actor, range, employeeIds));
+  const whole = Promise.all([listed, days]).then(([who, days]): Coverage => ({
+    range,
+    days,
+    ...who,
+  }));
+  return { days, whole };
+}
+
+export const loadCoverage = (...scope: Parameters<typeof startCoverage>) =>
+  startCoverage(...scope).whole;

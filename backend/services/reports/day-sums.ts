@@ -1,5 +1,5 @@
 import type { Figure } from '@prumo/core/rules/reports/figures';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, gte, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { settledDays as day } from '../../models/hours';
 import type { Coverage } from './coverage';
@@ -43,22 +43,29 @@ export const daySums = {
   warnings: totalOf(day.warningCount),
 } satisfies Partial<Record<Figure, SQL>>;
 
+const MIDDLE_ID = '80000000-0000-0000-0000-000000000000';
+
+/** Ids are random, so two connections share the work evenly. */
+const halvesOfStaff = [lt(day.employeeId, MIDDLE_ID), gte(day.employeeId, MIDDLE_ID)];
+
 type Group = { key: string; frozen: boolean };
 
 /** The named sums for each person, or each date, that has any day. */
 export async function sumDays<Name extends string>(
   db: Queryable,
-  { days }: Coverage,
+  days: Coverage['days'],
   by: 'employeeId' | 'date',
   sums: Record<Name, SQL>,
 ) {
   const columns = Object.entries<SQL>(sums).map(
     ([name, sum]) => sql`${sum}::int as ${sql.identifier(name)}`,
   );
-  const { rows } = await db.execute(sql`
-    select ${day[by]}::text as key, bool_and(${day.frozen}) as frozen, ${sql.join(columns, sql`, `)}
-    from ${day} where ${days} group by ${day[by]}`);
-  const groups = rows as (Group & Record<Name, number>)[];
+  const sumWhere = (part?: SQL) =>
+    db.execute(sql`
+      select ${day[by]}::text as key, bool_and(${day.frozen}) as frozen, ${sql.join(columns, sql`, `)}
+      from ${day} where ${and(days, part)} group by ${day[by]}`);
+  const parts = await Promise.all(by === 'date' ? [sumWhere()] : halvesOfStaff.map(sumWhere));
+  const groups = parts.flatMap(({ rows }) => rows) as (Group & Record<Name, number>)[];
   const byKey = new Map<string, Record<Name, number>>(groups.map((group) => [group.key, group]));
   return {
     sumsOf: (employeeIdOrDate: string): Record<Name, number> | undefined =>

@@ -7,7 +7,7 @@ import { loadPayMonth } from '../../data/closed-periods';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { loadBankFigures } from './bank-figures';
-import { loadCoverage } from './coverage';
+import { startCoverage } from './coverage';
 import { daySums, sumDays } from './day-sums';
 
 const sumsAmong = (names: readonly string[]) =>
@@ -36,16 +36,17 @@ export async function readReport(
   query: Partial<ReportQuery>,
 ): Promise<Report> {
   const { month, range } = await loadPayMonth(db, actor, query.month);
-  const coverage = await loadCoverage(db, actor, range, query.teamId);
+  const coverage = startCoverage(db, actor, range, query.teamId);
   const { columns, series } = reportOutlines[kind];
   const names = [...new Set([...columns, ...series])];
-  const [{ sumsOf, provisional }, daily, bankOf] = await Promise.all([
-    sumDays(db, coverage, 'employeeId', sumsAmong(names)),
-    sumDays(db, coverage, 'date', sumsAmong(series)),
-    kind === 'bank' ? loadBankFigures(db, actor, coverage) : undefined,
+  const [{ people }, { sumsOf, provisional }, daily, bankOf] = await Promise.all([
+    coverage.whole,
+    coverage.days.then((days) => sumDays(db, days, 'employeeId', sumsAmong(names))),
+    coverage.days.then((days) => sumDays(db, days, 'date', sumsAmong(series))),
+    kind === 'bank' ? coverage.whole.then((whole) => loadBankFigures(db, actor, whole)) : undefined,
   ]);
 
-  const rows = coverage.people.map((person): ReportRow => {
+  const rows = people.map((person): ReportRow => {
     const sums = sumsOf(person.employeeId);
     const own = figuresOf(names, (name) => sums?.[name]);
     return Object.assign(own, bankOf?.(person.employeeId, own), ratesOf(kind, own), person);

@@ -51,5 +51,5 @@ export function admitPunch(
   if (isLowAccuracy(draft.accuracyM)) events.push('low_accuracy');
   if (draft.mocked) events.push('mocked_position');
   if (parameters.photoRequired && !draft.photoFileId) events.push('no_photo');
-  return { ...place, events };
+  return { events, ...place };
 }
