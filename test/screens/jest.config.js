@@ -39,5 +39,9 @@ function projectFor(platform) {
 export default {
   projects: ['ios', 'android'].map(projectFor),
   globalSetup: './support/global-setup.mjs',
+  // From a cold cache, each worker would compile the whole app for itself.
+  maxWorkers: 1,
+  // The app keeps timers for as long as it lives, as on a phone.
+  forceExit: true,
   testTimeout: 180_000,
 };
