@@ -28,7 +28,7 @@ test('the release’s second thread takes uploads, and gives answers, files, ref
   const database = await installation.connect();
   await database.query('alter table ledger_records rename author_cpf to gone');
   await expect(get(afdPath), 'a file that fails midway is cut off').rejects.toThrow();
-  expect(server.output()).toContain('SQLSTATE 42703');
+  await expect.poll(server.output).toContain('SQLSTATE 42703');
   expect((await get('/dashboard')).status).toBe(200);
   expect(await server.stop()).toBe(0);
 });
