@@ -1,33 +1,37 @@
 import type { FastifyInstance } from 'fastify';
-import helmet from 'helmet';
 import type { Settings } from '../settings';
 
+function contentPolicyOf(settings: Settings) {
+  const withMapbox = (source: string) => (settings.MAPBOX_TOKEN ? ` ${source}` : '');
+  return [
+    `default-src 'self'`,
+    // SQLite and the QR reader are WebAssembly.
+    `script-src 'self' 'wasm-unsafe-eval'`,
+    // react-native-web writes its styles at run time.
+    `style-src 'self' 'unsafe-inline'`,
+    `img-src 'self' data: blob:`,
+    `connect-src 'self' data: blob:${withMapbox('https://*.mapbox.com')}`,
+    `worker-src 'self'${withMapbox('blob:')}`,
+    `object-src 'none'`,
+    `base-uri 'none'`,
+    `form-action 'self'`,
+    `frame-ancestors 'none'`,
+  ].join(';');
+}
+
 export function addSecurityHeaders(app: FastifyInstance, settings: Settings) {
-  const withMapbox = (...sources: string[]) => (settings.MAPBOX_TOKEN ? sources : []);
-  // Fastify's plugin for it would build all this again for every request.
-  const setHeaders = helmet({
-    frameguard: { action: 'deny' },
+  const headers = {
+    'content-security-policy': contentPolicyOf(settings),
+    'cross-origin-opener-policy': 'same-origin',
+    'cross-origin-resource-policy': 'same-origin',
     // A Mapbox token can be limited to our origin, which the browser must then send.
-    referrerPolicy: { policy: 'strict-origin' },
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        // SQLite and the QR reader are WebAssembly.
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        // react-native-web writes its styles at run time.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:', ...withMapbox('https://*.mapbox.com')],
-        workerSrc: ["'self'", ...withMapbox('blob:')],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
-    },
+    'referrer-policy': 'strict-origin',
+    'strict-transport-security': 'max-age=31536000; includeSubDomains',
+    'x-content-type-options': 'nosniff',
+    'x-frame-options': 'DENY',
+  };
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
   });
-  app.addHook('onRequest', (request, reply, done) =>
-    setHeaders(request.raw, reply.raw, () => done()),
-  );
 }

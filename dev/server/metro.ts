@@ -52,7 +52,7 @@ export const bundledWebApp =
   async (app) => {
     // Fast refresh evaluates code, which the release's policy forbids.
     app.addHook('onRequest', (_request, reply, done) => {
-      reply.raw.removeHeader('content-security-policy');
+      reply.removeHeader('content-security-policy');
       done();
     });
     await app.register(proxy, {
