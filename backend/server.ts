@@ -8,7 +8,7 @@ import { isLongWork, routes } from './controllers/index';
 import { addApiReference } from './http/api-reference';
 import { answerError } from './http/errors';
 import { uploadLimits } from './http/files';
-import { jsonOf } from './http/json';
+import { compiled, jsonOf } from './http/json';
 import { loggingOptions } from './http/logging';
 import { mountRoute } from './http/mount-route';
 import { addSecurityHeaders } from './http/security-headers';
@@ -35,7 +35,7 @@ export async function createServer(
   app.addHook('onClose', () => closeDatabases(context));
 
   app.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
-    const { data, error } = schema.safeParse(input, withProblems);
+    const { data, error } = compiled(schema).safeParse(input, withProblems);
     return error ? { error } : { value: data };
   });
   app.setSerializerCompiler<ZodType>(

@@ -1,4 +1,8 @@
-import type { ZodType } from 'zod';
+import { memoize } from 'es-toolkit/function/memoize';
+import { compile, type ZodType } from 'zod';
+
+/** The same schema as generated code, which is several times quicker. */
+export const compiled = memoize((schema: ZodType) => compile(schema));
 
 /** An answer that another thread has already put through `jsonOf`. */
 export class ReadyJson {
@@ -7,4 +11,4 @@ export class ReadyJson {
 
 /** Parsing drops every field that the contract does not name. */
 export const jsonOf = (schema: ZodType, answer: unknown): string =>
-  answer instanceof ReadyJson ? answer.text : JSON.stringify(schema.parse(answer));
+  answer instanceof ReadyJson ? answer.text : JSON.stringify(compiled(schema).parse(answer));

@@ -7,12 +7,20 @@ import { signFor } from '../secrets';
 
 const LIFETIME_MS = 15 * MINUTE_MS;
 
+/** A large company's morning: each phone makes several calls on its way to a punch. */
+const REMEMBERED_TOKENS = 10_000;
+
 const jwtOf = perServer((context) => {
   const key = signFor(context, 'access token key', '');
   return {
     sign: createSigner({ key, algorithm: 'HS256' }),
-    // Expiry is checked below, against the clock that was handed in.
-    verify: createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true, cache: true }),
+    verify: createVerifier({
+      key,
+      algorithms: ['HS256'],
+      // Expiry is checked below, against the clock that was handed in.
+      ignoreExpiration: true,
+      cache: REMEMBERED_TOKENS,
+    }),
   };
 });
 
