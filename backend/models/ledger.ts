@@ -16,7 +16,7 @@ import { moment } from './columns';
 import { owningCompany } from './companies';
 import { periods } from './periods';
 
-/** Where a company's ledger ends. Whoever appends locks this row, which keeps the numbers gapless. */
+/** Where a company's ledger ends. Whoever appends moves this row, which keeps the numbers gapless. */
 export const ledgerHeads = pgTable('ledger_heads', {
   companyId: owningCompany().primaryKey(),
   nsr: integer().notNull().default(0),

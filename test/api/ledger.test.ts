@@ -1,4 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
+import { appendCorrection } from '@prumo/backend/services/ledger/corrections';
+import { appendRecords } from '@prumo/backend/services/ledger/records';
 import { describe, expect, test } from 'vitest';
 import { foundCompany, phonePunch, SITE, STANDARD_SHIFT } from '../support/company';
 import { saoPaulo } from '../support/server';
@@ -79,6 +81,33 @@ describe('the ledger', () => {
     await punchAt('08:01:00');
     await punchAt('07:59:00');
     expect((await stored()).map(({ nsr }) => nsr)).toEqual([5, 3, 4]);
+  });
+
+  test('decides a punch again when another writer gets in between its read and its write', async () => {
+    const { company, ana, punchAt, stored } = await personAtWork();
+    const actor = { companyId: company.id, cpf: ana.cpf, now: server.clock.now(), zone: '-03:00' };
+    async function overtake(time, append) {
+      let answer;
+      await server.context.db.transaction(async (tx) => {
+        await append(tx);
+        answer = punchAt(time).catch((refusal) => refusal);
+        await expect.poll(server.countLockWaits).toBe(1);
+      });
+      return answer;
+    }
+
+    const renaming = { type: 'employer', cnpj: company.cnpj, name: 'Ipê', address: 'Rua A' };
+    expect(await overtake('08:00', (tx) => appendRecords(tx, actor, [renaming]))).toMatchObject({
+      nsr: 4,
+    });
+
+    const at = Date.parse(saoPaulo('2027-04-05 09:00'));
+    const correction = { employeeId: ana.id, at, reason: 'Forgot' };
+    expect(
+      await overtake('09:00:30', (tx) => appendCorrection(tx, actor, correction)),
+    ).toMatchObject({ code: 'punch_already_recorded' });
+    expect((await stored()).map(({ nsr }) => nsr)).toEqual([4, null]);
+    expect(await company.admin.get('/reports/audit')).toMatchObject({ intact: true });
   });
 
   test('cannot be changed, even in SQL', async () => {

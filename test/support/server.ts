@@ -50,6 +50,7 @@ export async function startServer({ environment = {}, adapters = {}, webApp = un
   );
   const origin = await app.listen({ host: settings.HOST, port: settings.PORT });
   const runJobs = () => runOnce(workerOptions(context));
+  const sql = async (text, values = []) => (await context.db.$client.query(text, values)).rows;
   return {
     origin,
     context,
@@ -57,7 +58,12 @@ export async function startServer({ environment = {}, adapters = {}, webApp = un
     inbox: surroundings.inbox,
     anonymous: new ApiClient(origin),
     setTime: (localTime) => clock.moveTo(Date.parse(saoPaulo(localTime))),
-    sql: async (text, values = []) => (await context.db.$client.query(text, values)).rows,
+    sql,
+    countLockWaits: () =>
+      sql(`select from pg_stat_activity
+        where datname = current_database() and wait_event_type = 'Lock'`).then(
+        ({ length }) => length,
+      ),
     runJobs,
     /** Runs the waiting jobs first. */
     async mailTo(address) {

@@ -17,12 +17,6 @@ import { isNeighbourOf } from './neighbours';
 const given = (name: string) => sql.placeholder(name);
 const companyId = sql`${given('companyId')}::uuid`;
 
-export const lockHead = prepared<LedgerHead>(
-  'lock-ledger-head',
-  sql`select nsr, sequence, hash, fiscal_hash as "fiscalHash"
-    from ${ledgerHeads} where company_id = ${companyId} for update`,
-);
-
 /** What the database knows about one arriving punch. Another company's employee gives no row. */
 export interface PunchFacts {
   index: number;
@@ -37,44 +31,53 @@ export interface PunchFacts {
   parameters: WorkParameters;
 }
 
-export const lookUpFacts = prepared<PunchFacts>(
-  'look-up-punch-facts',
-  sql`select arrival.index,
-      -- Without the offset, PostgreSQL may hash every id of a young ledger.
-      exists (select from ${punches} where ${punches.id} = arrival.id offset 0) as known,
-      exists (select from ${punches}
-        where ${isNeighbourOf(employees.id, sql`arrival.at`)}) as "hasNeighbour",
-      exists (select from ${files} where ${isUploadOf('photo', {
-        fileId: sql`arrival."photoFileId"`,
-        accountId: sql`arrival."accountId"`,
-        companyId,
-      })}) as "hasPhoto",
-      ${employees.email} is not null as "hasEmail",
-      ${employees.name} as "employeeName",
-      ${employees.cpf},
-      ${employees.terminatedOn}::text as "terminatedOn",
-      ${shiftOn(assignments.shiftId, sql`arrival.date`)} as shift,
-      ${parametersOn(companyId, sql`arrival.date`)} as parameters
-    from json_to_recordset(${given('arrivals')}::json) as arrival(index int, id uuid,
-      "employeeId" uuid, "accountId" uuid, "photoFileId" uuid, at timestamptz, date date)
-    -- Each limit keeps its look-up on the key; merged into a join, it may scan the whole company.
-    cross join lateral (select * from ${employees} where id = arrival."employeeId" limit 1) employees
-    cross join lateral (select * from ${assignments}
-      where ${assignmentOn(employees.id, sql`arrival.date`)} limit 1) assignments
-    where ${employees.companyId} = ${companyId}`,
+const selectFacts = sql`select arrival.index,
+    -- Without the offset, PostgreSQL may hash every id of a young ledger.
+    exists (select from ${punches} where ${punches.id} = arrival.id offset 0) as known,
+    exists (select from ${punches}
+      where ${isNeighbourOf(employees.id, sql`arrival.at`)}) as "hasNeighbour",
+    exists (select from ${files} where ${isUploadOf('photo', {
+      fileId: sql`arrival."photoFileId"`,
+      accountId: sql`arrival."accountId"`,
+      companyId,
+    })}) as "hasPhoto",
+    ${employees.email} is not null as "hasEmail",
+    ${employees.name} as "employeeName",
+    ${employees.cpf},
+    ${employees.terminatedOn}::text as "terminatedOn",
+    ${shiftOn(assignments.shiftId, sql`arrival.date`)} as shift,
+    ${parametersOn(companyId, sql`arrival.date`)} as parameters
+  from json_to_recordset(${given('arrivals')}::json) as arrival(index int, id uuid,
+    "employeeId" uuid, "accountId" uuid, "photoFileId" uuid, at timestamptz, date date)
+  -- Each limit keeps its look-up on the key; merged into a join, it may scan the whole company.
+  cross join lateral (select * from ${employees} where id = arrival."employeeId" limit 1) employees
+  cross join lateral (select * from ${assignments}
+    where ${assignmentOn(employees.id, sql`arrival.date`)} limit 1) assignments
+  where ${employees.companyId} = ${companyId}`;
+
+/** One snapshot, so the facts take in every punch up to that head. */
+export const readLedger = prepared<LedgerHead & { facts: PunchFacts[] }>(
+  'read-ledger',
+  sql`select nsr, sequence, hash, fiscal_hash as "fiscalHash",
+      (select coalesce(json_agg(found), '[]') from (${selectFacts}) found) as facts
+    from ${ledgerHeads} where company_id = ${companyId}`,
 );
 
 const insertAll = (table: PgTable, rows: string) =>
-  insertFromJson(table, Object.keys(getTableColumns(table)), given(rows));
+  sql`${insertFromJson(table, Object.keys(getTableColumns(table)), given(rows))}
+    where exists (select from new_head)`;
 
+/** Stores nothing, and gives no row, if the head has moved since it was read. */
 export const storeBatch = prepared(
   'store-punch-batch',
-  sql`with new_punches as (${insertAll(punches, 'punches')}),
-      new_evidence as (${insertAll(punchEvidence, 'evidence')}),
-      new_marks as (${insertAll(staleMarks, 'staleMarks')}),
-      new_head as (update ${ledgerHeads}
+  sql`with new_head as (update ${ledgerHeads}
         set nsr = ${given('nsr')}, sequence = ${given('sequence')},
           hash = ${given('hash')}, fiscal_hash = ${given('fiscalHash')}
-        where company_id = ${companyId})
-    ${addJobs(given('jobs'))}`,
+        where company_id = ${companyId}
+          and nsr = ${given('readNsr')} and sequence = ${given('readSequence')} returning true),
+      new_punches as (${insertAll(punches, 'punches')} returning company_id, employee_id, at),
+      new_evidence as (${insertAll(punchEvidence, 'evidence')}),
+      new_marks as (insert into ${staleMarks} (company_id, employee_id, from_date)
+        select company_id, employee_id, (at at time zone ${given('zone')})::date from new_punches)
+    select (${addJobs(given('jobs'))}) from new_head`,
 );

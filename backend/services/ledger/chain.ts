@@ -5,12 +5,20 @@ import {
   type FiscalPunch,
 } from '@prumo/core/rules/punches/chains';
 import type { Zone } from '@prumo/core/time/units';
-import type { ledgerHeads } from '../../models/ledger';
+import { eq } from 'drizzle-orm';
+import type { Transaction } from '../../data/database';
+import { onlyRow } from '../../data/errors';
+import { ledgerHeads } from '../../models/ledger';
 import { sha256 } from '../secrets';
 
 export type LedgerHead = Omit<typeof ledgerHeads.$inferSelect, 'companyId'>;
 
-// Both move `head` on. The caller holds its lock, and stores it with the rows.
+export const lockHead = async (tx: Transaction, companyId: string): Promise<LedgerHead> =>
+  onlyRow(
+    await tx.select().from(ledgerHeads).where(eq(ledgerHeads.companyId, companyId)).for('update'),
+  );
+
+// Both move `head` on. The caller stores it with the rows.
 
 export function linkPunch(head: LedgerHead, punch: Parameters<typeof chainInput>[1]) {
   head.sequence += 1;

@@ -4,11 +4,10 @@ import type { Instant } from '@prumo/core/time/units';
 import { isoOf, localDateOf } from '@prumo/core/time/zone';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
-import { onlyRow } from '../../data/errors';
 import { markStale } from '../../data/stale-marks';
 import { ledgerHeads, punches } from '../../models/ledger';
 import type { Actor } from '../actor';
-import { linkPunch } from './chain';
+import { linkPunch, lockHead } from './chain';
 import { isNeighbourOf } from './neighbours';
 
 interface Correction {
@@ -22,8 +21,7 @@ interface Correction {
 export async function appendCorrection(tx: Transaction, actor: Actor, correction: Correction) {
   const { companyId } = actor;
   const { employeeId, at } = correction;
-  const isOurHead = eq(ledgerHeads.companyId, companyId);
-  const head = onlyRow(await tx.select().from(ledgerHeads).where(isOurHead).for('update'));
+  const head = await lockHead(tx, companyId);
   if (await tx.$count(punches, isNeighbourOf(employeeId, isoOf(at)))) {
     throw new Refusal('punch_already_recorded');
   }
@@ -42,7 +40,10 @@ export async function appendCorrection(tx: Transaction, actor: Actor, correction
     accountId: actor.accountId,
     events: ['manual'],
   });
-  await tx.update(ledgerHeads).set({ sequence: head.sequence, hash: head.hash }).where(isOurHead);
+  await tx
+    .update(ledgerHeads)
+    .set({ sequence: head.sequence, hash: head.hash })
+    .where(eq(ledgerHeads.companyId, companyId));
   const date = localDateOf(at, actor.zone);
   await markStale(tx, { companyId, employeeIds: [employeeId], from: date, to: date });
   return id;

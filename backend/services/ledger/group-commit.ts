@@ -1,14 +1,15 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { isoOf, localDateOf } from '@prumo/core/time/zone';
 import { createBatcher, type Waiting } from '../../data/batching';
+import type { Queryable } from '../../data/database';
 import { databaseErrorOf, onlyRow } from '../../data/errors';
-import { readThenWrite } from '../../data/prepared';
 import type { Actor } from '../actor';
 import { reportClosedPeriodPunches } from '../closing/closed-period-punches';
 import { perServer, type Context } from '../context';
 import { jobSpecsOf, type Job } from '../job-queue';
 import { mailReceipts } from '../receipts/mail-receipts';
-import { lockHead, lookUpFacts, storeBatch } from './batch-statements';
+import { readLedger, storeBatch } from './batch-statements';
+import { lockHead } from './chain';
 import { decideBatch, type Arrival, type NewPunch, type Outcome } from './decide-batch';
 
 type Company = Pick<Actor, 'companyId' | 'zone'>;
@@ -17,18 +18,12 @@ type Company = Pick<Actor, 'companyId' | 'zone'>;
 const jobFor = (job: Job<{ punchIds: string[] }>, rows: NewPunch[]) =>
   rows.length > 0 ? jobSpecsOf(job, [{ punchIds: rows.map(({ punch }) => punch.id) }]) : [];
 
-function rowsToStore({ companyId, zone }: Company, entered: NewPunch[]) {
-  const staleMarks = entered.map(({ punch }) => ({
-    companyId,
-    employeeId: punch.employeeId,
-    from: localDateOf(punch.at.getTime(), zone),
-  }));
+function rowsToStore(entered: NewPunch[]) {
   const withEmail = entered.filter(({ hasEmail }) => hasEmail);
   const delayed = entered.filter(({ events }) => events.includes('offline'));
   return {
     punches: JSON.stringify(entered.map(({ punch }) => punch)),
     evidence: JSON.stringify(entered.flatMap(({ evidence }) => evidence ?? [])),
-    staleMarks: JSON.stringify(staleMarks),
     jobs: JSON.stringify([
       ...jobFor(mailReceipts, withEmail),
       ...jobFor(reportClosedPeriodPunches, delayed),
@@ -36,8 +31,8 @@ function rowsToStore({ companyId, zone }: Company, entered: NewPunch[]) {
   };
 }
 
-function commitBatch({ punchDb }: Context, company: Company, arrivals: Arrival[]) {
-  const { companyId, zone } = company;
+/** Gives nothing when someone else appended between its read and its write. */
+async function tryBatch(db: Queryable, { companyId, zone }: Company, arrivals: Arrival[]) {
   const questions = arrivals.map(({ actor, draft, employeeId, at }, index) => ({
     index,
     id: draft.id,
@@ -47,17 +42,29 @@ function commitBatch({ punchDb }: Context, company: Company, arrivals: Arrival[]
     at: isoOf(at),
     date: localDateOf(at, zone),
   }));
-  // The facts are a statement of their own, so that they see what the lock's last holder committed.
-  const askForFacts = lookUpFacts({ companyId, arrivals: JSON.stringify(questions) });
-  return readThenWrite(punchDb, [lockHead({ companyId }), askForFacts], (heads, facts) => {
-    const head = onlyRow(heads);
-    const outcomes = decideBatch(head, arrivals, facts);
-    const entered = outcomes.filter(
-      (outcome): outcome is NewPunch => outcome !== 'known' && !(outcome instanceof Refusal),
-    );
-    const store = storeBatch({ companyId, ...head, ...rowsToStore(company, entered) });
-    return { result: outcomes, writes: entered.length > 0 ? [store] : [] };
-  });
+  const { facts, ...head } = onlyRow(
+    await readLedger(db, { companyId, arrivals: JSON.stringify(questions) }),
+  );
+  const read = { companyId, zone, readNsr: head.nsr, readSequence: head.sequence };
+  const outcomes = decideBatch(head, arrivals, facts);
+  const entered = outcomes.filter(
+    (outcome): outcome is NewPunch => outcome !== 'known' && !(outcome instanceof Refusal),
+  );
+  if (entered.length === 0) return outcomes;
+  const [stored] = await storeBatch(db, { ...read, ...head, ...rowsToStore(entered) });
+  return stored && outcomes;
+}
+
+/** The first try takes no lock, which saves three statements. The second cannot be overtaken. */
+async function commitBatch({ punchDb }: Context, company: Company, arrivals: Arrival[]) {
+  const outcomes =
+    (await tryBatch(punchDb, company, arrivals)) ??
+    (await punchDb.transaction(async (tx) => {
+      await lockHead(tx, company.companyId);
+      return tryBatch(tx, company, arrivals);
+    }));
+  if (!outcomes) throw new Error('The ledger’s head moved under its lock');
+  return outcomes;
 }
 
 /** SQLSTATE classes 22 and 23: a value or a constraint, so the fault is in one row. */
@@ -83,8 +90,8 @@ async function answerBatch(context: Context, company: Company, batch: Waiting<Ar
 const writersOf = perServer(() => new Map<string, (arrival: Arrival) => Promise<Outcome>>());
 
 /**
- * Answers once the punch is on disk. The head's lock is held through each commit, so punches that
- * arrive meanwhile share the next one instead of queueing for a commit each.
+ * Answers once the punch is on disk. A ledger takes one commit at a time, so punches that arrive
+ * meanwhile share the next one instead of queueing for a commit each.
  */
 export function submitToLedger(context: Context, arrival: Arrival): Promise<Outcome> {
   const { companyId, zone } = arrival.actor;

@@ -4,20 +4,12 @@ import { useServer } from '../../support/use-server';
 
 const server = await useServer();
 
-const waitingSessions = async () =>
-  (
-    await server.sql(
-      `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-    )
-  ).length;
-
 /** Stops whoever writes to a table, in the middle of their transaction, until it is released. */
 async function holdWritesTo(table) {
   const client = await server.context.db.$client.connect();
   await client.query(`begin; lock table ${table} in share mode`);
   return {
-    untilWaiting: (sessions) =>
-      expect.poll(waitingSessions, { timeout: 20_000 }).toBeGreaterThanOrEqual(sessions),
+    untilWaiting: (sessions) => expect.poll(server.countLockWaits).toBeGreaterThanOrEqual(sessions),
     release: () => client.query('commit').finally(() => client.release()),
   };
 }
