@@ -1,4 +1,5 @@
 import type { Route } from '../http/route';
+import { accountSecurityRoutes } from './access/account-security';
 import { activationRoutes } from './access/activation';
 import { authRoutes } from './access/auth';
 import { serverRoutes } from './access/server';
@@ -34,6 +35,7 @@ import { vacationRoutes } from './schedules/vacations';
 export const routes: Route[] = [
   activationRoutes,
   authRoutes,
+  accountSecurityRoutes,
   serverRoutes,
   fileRoutes,
   punchRoutes,

@@ -34,7 +34,7 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
 
 async function callerOf(context: Context, { access }: Endpoint, request: FastifyRequest) {
   const language = preferredLanguage(request);
-  const visitor = { language, address: request.ip };
+  const visitor = { language, address: request.ip, userAgent: request.headers['user-agent'] };
   if (access === 'public') return { visitor };
   const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
   const identity = await identify(context, token);

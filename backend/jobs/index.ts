@@ -1,5 +1,7 @@
 import { mailInvite } from '../services/auth/invites';
 import { mailPasswordChanged, mailPasswordReset } from '../services/auth/passwords';
+import { mailEmailProof } from '../services/auth/second-factor/email-proof';
+import { mailSecondFactorChanged } from '../services/auth/second-factor/setup';
 import { sweepExpiredSecrets } from '../services/auth/sweep';
 import { closingJobs } from '../services/closing/jobs';
 import { hoursJobs } from '../services/hours/jobs';
@@ -13,6 +15,8 @@ export const jobs: Job[] = [
   mailInvite,
   mailPasswordReset,
   mailPasswordChanged,
+  mailSecondFactorChanged,
+  mailEmailProof,
   sweepExpiredSecrets,
   releaseAbandonedJobs,
   ...receiptJobs,

@@ -18,6 +18,21 @@ export const accounts = pgTable('accounts', {
   createdAt: moment().notNull(),
 });
 
+/** An account's authenticator. */
+export const secondFactors = pgTable('second_factors', {
+  accountId: uuid()
+    .primaryKey()
+    .references(() => accounts.id),
+  /** The seed is derived from this and `APP_SECRET`. */
+  salt: text().notNull(),
+  /** Null until a first code is confirmed, and until then no code is asked for. */
+  confirmedAt: moment(),
+  /** The 30-second step of the last code that was accepted. */
+  lastStep: integer().notNull().default(0),
+  /** Of the recovery codes that are still unused. */
+  recoveryHashes: text().array().notNull().default([]),
+});
+
 /** An account's role in a company. An outside accountant has one and is not an employee. */
 export const memberships = pgTable(
   'memberships',
@@ -53,6 +68,9 @@ export const sessions = pgTable(
     companyId: uuid().references(() => companies.id),
     /** Shared by the sessions that one sign-in leads to, by founding or switching company. */
     signInId: uuid().notNull().defaultRandom(),
+    signedInAt: moment().notNull().defaultNow(),
+    /** The browser or app and its system, as the owner's list of sessions shows them. */
+    device: text(),
     /** How many times the refresh token has rotated. */
     generation: integer().notNull().default(0),
     rotatedAt: moment().notNull(),
@@ -69,7 +87,9 @@ export const oneTimeCodes = pgTable(
   'one_time_codes',
   {
     hash: text().primaryKey(),
-    kind: text({ enum: ['invite', 'admin_invite', 'activation', 'reset', 'terminal'] }).notNull(),
+    kind: text({
+      enum: ['invite', 'admin_invite', 'activation', 'reset', 'email_proof', 'terminal'],
+    }).notNull(),
     /** The employee, admin invite, account or terminal that the code is for. */
     subjectId: uuid().notNull(),
     expiresAt: moment().notNull(),

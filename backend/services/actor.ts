@@ -7,6 +7,7 @@ import type { Instant, LocalDate, Zone } from '@prumo/core/time/units';
 export interface Visitor {
   language: Language;
   address: string;
+  userAgent: string | undefined;
 }
 
 /** A signed-in person, with or without a company. */

@@ -6,11 +6,12 @@ import {
 import { route } from '../../http/route';
 import { activateAccount } from '../../services/activation/activate';
 import { issueOneCode, printCodes } from '../../services/activation/codes';
+import { signInRoute } from './sign-in-route';
 
 export const activationRoutes = [
   route(issueActivationCode, ({ context, actor, params }) =>
     issueOneCode(context, actor, params.id),
   ),
   route(printActivationCodes, ({ context, actor, body }) => printCodes(context, actor, body)),
-  route(activate, ({ context, visitor, body }) => activateAccount(context, visitor, body)),
+  signInRoute(activate, activateAccount),
 ];

@@ -6,10 +6,11 @@ import { changeOwnPassword, completeReset, requestReset } from '../../services/a
 import { changeProfile, readProfile } from '../../services/auth/profile';
 import { endSession, refreshSession } from '../../services/auth/sessions';
 import { enterCompany, logIn, signUp } from '../../services/auth/sign-in';
+import { signInRoute } from './sign-in-route';
 
 export const authRoutes = [
-  route(auth.register, ({ context, visitor, body }) => signUp(context, visitor, body)),
-  route(auth.login, ({ context, visitor, body }) => logIn(context, visitor, body)),
+  signInRoute(auth.register, signUp),
+  signInRoute(auth.login, logIn),
   route(auth.refresh, ({ context, body, cookieToken }) =>
     refreshSession(context, body.refreshToken ?? cookieToken),
   ),
@@ -19,11 +20,11 @@ export const authRoutes = [
   route(auth.inspectInvite, ({ context, visitor, body }) =>
     describeInvite(context, visitor, body.token),
   ),
-  route(auth.acceptInvite, ({ context, visitor, body }) => joinByInvite(context, visitor, body)),
+  signInRoute(auth.acceptInvite, joinByInvite),
   route(auth.requestPasswordReset, ({ context, visitor, body }) =>
     requestReset(context, visitor, body.email),
   ),
-  route(auth.resetPassword, ({ context, visitor, body }) => completeReset(context, visitor, body)),
+  signInRoute(auth.resetPassword, completeReset),
   route(auth.changePassword, ({ context, visitor, person, body }) =>
     changeOwnPassword(context, visitor, person, body),
   ),

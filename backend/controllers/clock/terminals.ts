@@ -16,6 +16,7 @@ import {
   readTerminal,
   renewCredential,
 } from '../../services/terminals/terminals';
+import { signInRoute } from '../access/sign-in-route';
 
 const { list, get, create, update } = terminalEndpoints;
 
@@ -29,7 +30,7 @@ export const terminalRoutes = [
   route(reissueCredential, ({ context, actor, params }) =>
     renewCredential(context, actor, params.id),
   ),
-  route(signInTerminal, ({ context, visitor, body }) =>
+  signInRoute(signInTerminal, (context, visitor, body) =>
     enrolDevice(context, visitor, body.credential),
   ),
   route(station.sendHeartbeat, ({ context, actor, body }) => noteHeartbeat(context, actor, body)),

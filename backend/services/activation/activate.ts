@@ -11,8 +11,8 @@ import type { Visitor } from '../actor';
 import { limitGuesses } from '../auth/attempts';
 import { hashNewPassword } from '../auth/new-password';
 import { redeemCode } from '../auth/one-time-codes';
-import { replacePassword } from '../auth/passwords';
-import { openSession } from '../auth/sessions';
+import { takeOverAccount } from '../auth/passwords';
+import { signIn } from '../auth/sessions';
 import type { Context } from '../context';
 import { accessEndsAt } from '../employees/membership';
 import { scopeAt } from '../hours/scope';
@@ -56,8 +56,8 @@ export const activateAccount = (context: Context, visitor: Visitor, activation: 
         .from(memberships)
         .where(eq(memberships.employeeId, employeeId));
       if (known) {
-        await replacePassword(tx, known.accountId, passwordHash);
-        return openSession(context, tx, { accountId: known.accountId, companyId });
+        await takeOverAccount(tx, known.accountId, passwordHash);
+        return signIn(context, tx, visitor, { accountId: known.accountId, companyId });
       }
 
       const now = new Date(moment.now);
@@ -71,6 +71,6 @@ export const activateAccount = (context: Context, visitor: Visitor, activation: 
       await tx
         .insert(memberships)
         .values({ accountId, companyId, employeeId, role, cpf, endsAt, chosenAt: now });
-      return openSession(context, tx, { accountId, companyId });
+      return signIn(context, tx, visitor, { accountId, companyId });
     }),
   );

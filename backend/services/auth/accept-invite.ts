@@ -13,19 +13,26 @@ import { limitGuesses } from './attempts';
 import { describeInvite, inviteeOf, inviteKinds, type Invitee } from './invites';
 import { hashNewPassword } from './new-password';
 import { redeemCode } from './one-time-codes';
-import { replacePassword } from './passwords';
-import { openSession } from './sessions';
+import { takeOverAccount } from './passwords';
+import { passSecondFactor } from './second-factor/codes';
+import { lockAccount, signIn } from './sessions';
+
+type Acceptance = BodyOf<typeof acceptInvite>;
 
 /** An address that was only claimed at sign-up goes to whoever can read its mail. */
 async function proveAccount(
+  context: Context,
   tx: Transaction,
-  account: typeof accounts.$inferSelect,
-  password: string,
-  now: Date,
+  accountId: string,
+  { password, code }: Acceptance,
 ) {
+  const account = await lockAccount(tx, accountId);
   if (!account.emailProvenAt) {
-    await replacePassword(tx, account.id, await hashNewPassword(password), { emailProvenAt: now });
-  } else if (!(await verify(account.passwordHash, password))) {
+    const now = new Date(context.clock.now());
+    await takeOverAccount(tx, accountId, await hashNewPassword(password), now);
+  } else if (await verify(account.passwordHash, password)) {
+    await passSecondFactor(context, tx, accountId, code);
+  } else {
     throw new Refusal('invalid_credentials', { field: 'password' });
   }
   return account;
@@ -57,8 +64,9 @@ async function joinCompany(tx: Transaction, accountId: string, invitee: Invitee,
 export async function joinByInvite(
   context: Context,
   visitor: Visitor,
-  { token, password }: BodyOf<typeof acceptInvite>,
+  acceptance: Acceptance,
 ): Promise<Tokens> {
+  const { token, password } = acceptance;
   const { name, email, code } = await describeInvite(context, visitor, token);
   const now = new Date(context.clock.now());
   const createAccount = async (tx: Transaction) =>
@@ -81,10 +89,12 @@ export async function joinByInvite(
       // In the order in which an edit of the employee locks them.
       const { invitee, account } = await inviteeOf(tx, code);
       await redeemCode(context, tx, inviteKinds, token);
-      const { id } = await (account ? proveAccount(tx, account, password, now) : createAccount(tx));
+      const { id } = await (account
+        ? proveAccount(context, tx, account.id, acceptance)
+        : createAccount(tx));
       await joinCompany(tx, id, invitee, now);
       await tx.delete(adminInvites).where(eq(adminInvites.id, code.subjectId));
-      return openSession(context, tx, { accountId: id, companyId: invitee.companyId });
+      return signIn(context, tx, visitor, { accountId: id, companyId: invitee.companyId });
     }),
   );
 }

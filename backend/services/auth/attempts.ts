@@ -81,11 +81,16 @@ export async function limitGuesses<Result>(
       { limit: guessesAtOneTarget, key: target },
     );
   }
+  const takeBack = () => Promise.all(limits.map(({ limit, key }) => limit.takeBack(context, key)));
   async function attempt() {
     // Counted first, or guesses sent together would all pass the limit.
     for (const { limit, key } of limits) await limit.count(context, key);
-    const result = await check();
-    await Promise.all(limits.map(({ limit, key }) => limit.takeBack(context, key)));
+    const result = await check().catch(async (error: unknown) => {
+      // All that was sent was right.
+      if (error instanceof Refusal && error.code === 'second_factor_required') await takeBack();
+      throw error;
+    });
+    await takeBack();
     return result;
   }
   return target ? triesFromOnePlace(`${target} ${address}`, attempt) : attempt();

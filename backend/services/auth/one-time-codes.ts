@@ -15,6 +15,7 @@ const lifetimesMs: Record<CodeKind, number> = {
   activation: 14 * DAY_MS,
   terminal: 7 * DAY_MS,
   reset: HOUR_MS,
+  email_proof: HOUR_MS,
 };
 
 export async function withdrawCodes(db: Queryable, kind: CodeKind, subjectIds: string[]) {

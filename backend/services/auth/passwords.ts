@@ -1,10 +1,7 @@
-import { verify } from '@node-rs/argon2';
 import type { changePassword, resetPassword } from '@prumo/core/contracts/access/auth';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
-import { Refusal } from '@prumo/core/contracts/refusal';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
-import { onlyRow } from '../../data/errors';
 import { accounts } from '../../models/accounts';
 import type { SignedIn, Visitor } from '../actor';
 import type { Context } from '../context';
@@ -14,11 +11,14 @@ import { findAccountRecipient } from '../mail/recipients';
 import { attemptLimit, limitGuesses } from './attempts';
 import { passwordChangedLetter, resetLetter } from './letters';
 import { hashNewPassword } from './new-password';
-import { issueLinkToken, redeemCode, withdrawCodes } from './one-time-codes';
-import { revokeSessions, signIn } from './sessions';
+import { issueLinkToken, peekCode, redeemCode, withdrawCodes } from './one-time-codes';
+import { assertPassword, changeOwnAccount } from './own-account';
+import { passSecondFactor } from './second-factor/codes';
+import { dropSecondFactor } from './second-factor/setup';
+import { lockAccount, revokeSessions, signIn } from './sessions';
 
 /** Whoever knew the old password, or holds an old link, is shut out. */
-export async function replacePassword(
+async function replacePassword(
   tx: Transaction,
   accountId: string,
   passwordHash: string,
@@ -27,6 +27,17 @@ export async function replacePassword(
   await tx.update(accounts).set({ passwordHash, emailProvenAt }).where(eq(accounts.id, accountId));
   await revokeSessions(tx, accountId, keepSessionId);
   await withdrawCodes(tx, 'reset', [accountId]);
+}
+
+/** Hands the account over: nothing that its last holder set up keeps the new one out. */
+export async function takeOverAccount(
+  tx: Transaction,
+  accountId: string,
+  passwordHash: string,
+  emailProvenAt?: Date,
+) {
+  await replacePassword(tx, accountId, passwordHash, { emailProvenAt });
+  await dropSecondFactor(tx, accountId);
 }
 
 /** The job looks the address up, so the answer is the same whether or not it has an account. */
@@ -59,38 +70,41 @@ export async function requestReset(context: Context, visitor: Visitor, email: st
   await enqueue(context.db, mailPasswordReset, [{ email }]);
 }
 
-export const completeReset = (
+export async function completeReset(
   context: Context,
   visitor: Visitor,
-  { token, password }: BodyOf<typeof resetPassword>,
-) =>
-  limitGuesses(context, visitor, null, () =>
+  { token, password, code }: BodyOf<typeof resetPassword>,
+) {
+  const { subjectId: accountId } = await limitGuesses(context, visitor, null, () =>
+    peekCode(context, ['reset'], token),
+  );
+  const passwordHash = await hashNewPassword(password);
+  // Counted apart from sign-in, where someone who forgot their password has used up their tries.
+  return limitGuesses(context, visitor, `reset ${accountId}`, () =>
     context.db.transaction(async (tx) => {
-      const { subjectId } = await redeemCode(context, tx, ['reset'], token);
-      await replacePassword(tx, subjectId, await hashNewPassword(password), {
-        emailProvenAt: new Date(context.clock.now()),
-      });
-      await enqueue(tx, mailPasswordChanged, [{ accountId: subjectId }]);
-      return signIn(context, tx, subjectId);
+      const { emailProvenAt } = await lockAccount(tx, accountId);
+      await redeemCode(context, tx, ['reset'], token);
+      if (emailProvenAt) {
+        await passSecondFactor(context, tx, accountId, code);
+        await replacePassword(tx, accountId, passwordHash);
+      } else {
+        await takeOverAccount(tx, accountId, passwordHash, new Date(context.clock.now()));
+      }
+      await enqueue(tx, mailPasswordChanged, [{ accountId }]);
+      return signIn(context, tx, visitor, { accountId });
     }),
   );
+}
 
 export const changeOwnPassword = (
   context: Context,
   visitor: Visitor,
-  { accountId, sessionId }: SignedIn,
+  person: SignedIn,
   { currentPassword, newPassword }: BodyOf<typeof changePassword>,
 ) =>
-  limitGuesses(context, visitor, accountId, () =>
-    context.db.transaction(async (tx) => {
-      const account = onlyRow(
-        await tx.select().from(accounts).where(eq(accounts.id, accountId)).for('no key update'),
-      );
-      if (!(await verify(account.passwordHash, currentPassword))) {
-        throw new Refusal('wrong_password', { field: 'currentPassword' });
-      }
-      const passwordHash = await hashNewPassword(newPassword, 'newPassword');
-      await replacePassword(tx, accountId, passwordHash, { keepSessionId: sessionId });
-      await enqueue(tx, mailPasswordChanged, [{ accountId }]);
-    }),
-  );
+  changeOwnAccount(context, visitor, person, async (tx, account) => {
+    await assertPassword(account, currentPassword, 'currentPassword');
+    const passwordHash = await hashNewPassword(newPassword, 'newPassword');
+    await replacePassword(tx, account.id, passwordHash, { keepSessionId: person.sessionId });
+    await enqueue(tx, mailPasswordChanged, [{ accountId: account.id }]);
+  });

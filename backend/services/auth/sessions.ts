@@ -6,10 +6,11 @@ import { and, desc, eq, inArray, ne } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../data/database';
 import { foundOrDenied, onlyRow } from '../../data/errors';
 import { accounts, memberships, sessions } from '../../models/accounts';
-import type { SignedIn } from '../actor';
+import type { SignedIn, Visitor } from '../actor';
 import type { Context } from '../context';
 import { sameSecret, signFor } from '../secrets';
 import { signAccessToken } from './access-tokens';
+import { deviceLabelOf } from './device-label';
 import { membershipHoldsAt, selectIdentities } from './identity';
 
 type Session = typeof sessions.$inferSelect;
@@ -41,9 +42,15 @@ async function tokensOf(context: Context, db: Queryable, session: Session) {
   }));
 }
 
-type Holder = { companyId: string | null } & (
-  { accountId: string; signInId?: string } | { terminalId: string }
-);
+/** What the sessions of one sign-in share. A new one has no id or time yet. */
+interface SignIn {
+  accountId: string;
+  device: string | null;
+  signInId?: string;
+  signedInAt?: Date;
+}
+
+type Holder = { companyId: string | null } & (SignIn | { terminalId: string });
 
 export async function openSession(
   context: Context,
@@ -54,33 +61,55 @@ export async function openSession(
   const session = onlyRow(
     await db
       .insert(sessions)
-      .values({ ...holder, rotatedAt })
+      .values({ signedInAt: rotatedAt, ...holder, rotatedAt })
       .returning(),
   );
   return foundOrDenied(await tokensOf(context, db, session));
 }
 
-/** Opens a session in the company that the account chose last, or in none. */
-export async function signIn(context: Context, db: Queryable, accountId: string): Promise<Tokens> {
+async function lastChosenCompany(context: Context, db: Queryable, accountId: string) {
   const [membership] = await db
     .select({ companyId: memberships.companyId })
     .from(memberships)
     .where(and(eq(memberships.accountId, accountId), membershipHoldsAt(isoOf(context.clock.now()))))
     .orderBy(desc(memberships.chosenAt))
     .limit(1);
-  return openSession(context, db, { accountId, companyId: membership?.companyId ?? null });
+  return membership?.companyId ?? null;
 }
+
+/** Opens a session in the given company, or else in the one that the account chose last, if any. */
+export const signIn = async (
+  context: Context,
+  db: Queryable,
+  { userAgent }: Visitor,
+  { accountId, companyId }: { accountId: string; companyId?: string },
+): Promise<Tokens> =>
+  openSession(context, db, {
+    accountId,
+    companyId: companyId ?? (await lastChosenCompany(context, db, accountId)),
+    device: deviceLabelOf(userAgent),
+  });
 
 /** Until the transaction ends the password stays as it is, so a change of it misses no new session. */
 export const holdAccount = async (tx: Transaction, accountId: string) =>
   onlyRow(await tx.select().from(accounts).where(eq(accounts.id, accountId)).for('share'));
 
-/** Whom to open a further session for. The caller's own may have ended since the call began. */
-export async function holdSignIn(tx: Transaction, { accountId, sessionId }: SignedIn) {
-  await holdAccount(tx, accountId);
+/** For whatever ends sessions or changes the way in. Sign-ins under way finish first; new ones wait. */
+export const lockAccount = async (tx: Transaction, accountId: string) =>
+  onlyRow(await tx.select().from(accounts).where(eq(accounts.id, accountId)).for('no key update'));
+
+/** The caller's session may have ended since the call began. Ask once the account is held. */
+export async function liveSession(tx: Transaction, sessionId: string) {
   const [session] = await tx.select().from(sessions).where(eq(sessions.id, sessionId));
   if (!session) throw new Refusal('not_signed_in');
-  return { accountId, signInId: session.signInId };
+  return session;
+}
+
+/** Whom to open a further session for. */
+export async function holdSignIn(tx: Transaction, { accountId, sessionId }: SignedIn) {
+  await holdAccount(tx, accountId);
+  const { signInId, signedInAt, device } = await liveSession(tx, sessionId);
+  return { accountId, signInId, signedInAt, device };
 }
 
 async function endSignIn(db: Queryable, sessionId: string) {

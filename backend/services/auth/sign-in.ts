@@ -13,6 +13,7 @@ import type { Context } from '../context';
 import { attemptLimit, limitGuesses } from './attempts';
 import { membershipHoldsAt } from './identity';
 import { hashNewPassword } from './new-password';
+import { passSecondFactor } from './second-factor/codes';
 import { holdAccount, holdSignIn, openSession, signIn } from './sessions';
 
 const signUps = attemptLimit('sign-up', 1000, 1);
@@ -36,7 +37,7 @@ export async function signUp(
       .returning()
       .catch(refuseConflicts({ accounts_email: ['email_taken', 'email'] })),
   );
-  return signIn(context, context.db, account.id);
+  return signIn(context, context.db, visitor, { accountId: account.id });
 }
 
 type Credentials = BodyOf<typeof login>;
@@ -68,7 +69,7 @@ function findCandidates(
 }
 
 export async function logIn(context: Context, visitor: Visitor, credentials: Credentials) {
-  const { email, companyCode, cpf, password } = credentials;
+  const { email, companyCode, cpf, password, code } = credentials;
   const [candidate] = await findCandidates(context, credentials);
   // An admin can change a CPF, and must not gain fresh guesses at an account by it.
   const target = email ?? candidate?.email ?? `${companyCode} ${cpf}`;
@@ -79,20 +80,19 @@ export async function logIn(context: Context, visitor: Visitor, credentials: Cre
     if (!candidate || !(await verify(candidate.passwordHash, password))) {
       throw new Refusal('invalid_credentials');
     }
-    const { accountId, companyId } = candidate;
+    const { accountId } = candidate;
     return context.db.transaction(async (tx) => {
       const { passwordHash } = await holdAccount(tx, accountId);
       if (passwordHash !== candidate.passwordHash) throw new Refusal('invalid_credentials');
-      return companyId
-        ? openSession(context, tx, { accountId, companyId })
-        : signIn(context, tx, accountId);
+      await passSecondFactor(context, tx, accountId, code);
+      return signIn(context, tx, visitor, candidate);
     });
   });
 }
 
 export const enterCompany = (context: Context, person: SignedIn, companyId: string) =>
   context.db.transaction(async (tx) => {
-    const { accountId, signInId } = await holdSignIn(tx, person);
+    const { accountId, ...origin } = await holdSignIn(tx, person);
     foundOrDenied(
       await tx
         .update(memberships)
@@ -100,5 +100,5 @@ export const enterCompany = (context: Context, person: SignedIn, companyId: stri
         .where(and(eq(memberships.accountId, accountId), eq(memberships.companyId, companyId)))
         .returning(),
     );
-    return openSession(context, tx, { accountId, signInId, companyId });
+    return openSession(context, tx, { ...origin, accountId, companyId });
   });

@@ -69,7 +69,7 @@ export async function foundCompany(
   await assertMayFound(context, person.accountId);
   const now = context.clock.now();
   return context.db.transaction(async (tx) => {
-    const { accountId, signInId } = await holdSignIn(tx, person);
+    const { accountId, ...origin } = await holdSignIn(tx, person);
     const rows = await tx
       .insert(companies)
       .values({ ...details, code: randomReadableCode(CODE_LENGTH), createdAt: new Date(now) })
@@ -89,7 +89,7 @@ export async function foundCompany(
     const today = localDateOf(now, company.timezone);
     return {
       company: await readCompanyRecord(tx, { companyId, today }),
-      ...(await openSession(context, tx, { accountId, signInId, companyId })),
+      ...(await openSession(context, tx, { ...origin, accountId, companyId })),
     };
   });
 }

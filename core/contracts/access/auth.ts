@@ -53,12 +53,20 @@ export const register = endpoint({
   status: 201,
 });
 
-export const emailCredentials = z.object({ email: field.email, password: field.existingPassword });
+/** From the authenticator, or a recovery code. Only an account with a second factor needs it. */
+const code = field.clearable(field.secretCode);
+
+export const emailCredentials = z.object({
+  email: field.email,
+  password: field.existingPassword,
+  code,
+});
 
 export const cpfCredentials = z.object({
   companyCode: field.line(20).toUpperCase(),
   cpf: field.cpf,
   password: field.existingPassword,
+  code,
 });
 
 export const login = endpoint({
@@ -107,7 +115,7 @@ export const inspectInvite = endpoint({
   }),
 });
 
-const tokenAndPassword = z.object({ token: field.secretCode, password: field.newPassword });
+const tokenAndPassword = z.object({ token: field.secretCode, password: field.newPassword, code });
 
 export const acceptInvite = endpoint({
   method: 'POST',

@@ -6,7 +6,7 @@ import type { ScreenDefinition } from '../screen-definition';
 
 declare global {
   interface ScreenParams {
-    Profile: undefined;
+    Profile: { token?: string } | undefined;
     NotFound: undefined;
   }
 }

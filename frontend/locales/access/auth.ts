@@ -13,6 +13,11 @@ export const authTexts = defineTexts('auth', {
   password: { pt: 'Senha', en: 'Password' },
   newPassword: { pt: 'Nova senha', en: 'New password' },
   passwordHint: { pt: 'Pelo menos 8 caracteres.', en: 'At least 8 characters.' },
+  code: { pt: 'Código de verificação', en: 'Verification code' },
+  codeHint: {
+    pt: 'Os 6 dígitos do seu app autenticador, ou um código de recuperação.',
+    en: 'The 6 digits in your authenticator app, or a recovery code.',
+  },
   signInWith: { pt: 'Entrar com', en: 'Sign in with' },
   signInTitle: { pt: 'Entre na sua conta', en: 'Sign in to your account' },
   signIn: { pt: 'Entrar', en: 'Sign in' },

@@ -1,10 +1,11 @@
 import type { acceptInvite, resetPassword } from '@prumo/core/contracts/access/auth';
 import { useSignIn } from '../../../hooks/api/useSignIn';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useSignInForm } from '../../../hooks/api/useSignInForm';
 import { useTexts } from '../../../hooks/useTexts';
 import { authTexts } from '../../../locales/access/auth';
 import { PasswordField } from '../../forms/fields';
 import { SubmitButton } from '../../forms/FormPage';
+import { CodeField } from './CodeField';
 
 interface Props {
   endpoint: typeof acceptInvite | typeof resetPassword;
@@ -17,7 +18,7 @@ interface Props {
 export function LinkPasswordForm({ endpoint, token, submitLabel, asksCurrentPassword }: Props) {
   const t = useTexts(authTexts);
   const signIn = useSignIn(endpoint);
-  const form = useSchemaForm({
+  const form = useSignInForm({
     schema: endpoint.body,
     defaultValues: { token, password: '' },
     onSubmit: (body) => signIn({ body }),
@@ -28,6 +29,9 @@ export function LinkPasswordForm({ endpoint, token, submitLabel, asksCurrentPass
   return (
     <>
       <PasswordField form={form} name="password" onSubmitEditing={form.submit} {...wording} />
+      {form.asksCode && (
+        <CodeField form={form} name="code" autoFocus onSubmitEditing={form.submit} />
+      )}
       <SubmitButton form={form} label={submitLabel} />
     </>
   );

@@ -3,7 +3,7 @@ import { getServerInfo } from '@prumo/core/contracts/access/server';
 import { useState } from 'react';
 import { useApiQuery } from '../../../hooks/api/useApi';
 import { useSignIn } from '../../../hooks/api/useSignIn';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useSignInForm } from '../../../hooks/api/useSignInForm';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { authTexts } from '../../../locales/access/auth';
@@ -14,12 +14,13 @@ import { Callout } from '../../common/Callout';
 import { EmailField, PasswordField, TextField } from '../../forms/fields';
 import { SubmitButton } from '../../forms/FormPage';
 import { WelcomeLayout } from '../../layouts/WelcomeLayout';
+import { CodeField } from './CodeField';
 
 function EmailSignIn() {
   const t = useTexts(authTexts);
   const screens = useScreens();
   const signIn = useSignIn(login);
-  const form = useSchemaForm({
+  const form = useSignInForm({
     schema: emailCredentials,
     defaultValues: { email: '', password: '' },
     onSubmit: (body) => signIn({ body }),
@@ -33,6 +34,9 @@ function EmailSignIn() {
         label={t('password')}
         onSubmitEditing={form.submit}
       />
+      {form.asksCode && (
+        <CodeField form={form} name="code" autoFocus onSubmitEditing={form.submit} />
+      )}
       <SubmitButton form={form} label={t('signIn')} />
       <Button
         mode="text"
@@ -48,7 +52,7 @@ function CpfSignIn() {
   const t = useTexts(authTexts);
   const screens = useScreens();
   const signIn = useSignIn(login);
-  const form = useSchemaForm({
+  const form = useSignInForm({
     schema: cpfCredentials,
     defaultValues: { companyCode: '', cpf: '', password: '' },
     onSubmit: (body) => signIn({ body }),
@@ -69,6 +73,9 @@ function CpfSignIn() {
         label={t('password')}
         onSubmitEditing={form.submit}
       />
+      {form.asksCode && (
+        <CodeField form={form} name="code" autoFocus onSubmitEditing={form.submit} />
+      )}
       <SubmitButton form={form} label={t('signIn')} />
       <Button
         mode="text"

@@ -21,6 +21,8 @@ import { Explained } from '../../layouts/Explained';
 import { FormSection } from '../../layouts/FormSection';
 import { Page } from '../../layouts/Page';
 import { Row, Stack } from '../../layouts/Stack';
+import { SecondFactor } from './SecondFactor';
+import { Sessions } from './Sessions';
 
 const themeChoices = ['system', 'light', 'dark'] as const;
 
@@ -118,7 +120,9 @@ export function ProfileScreen() {
         </Stack>
       </Row>
       <Preferences />
+      <SecondFactor />
       <PasswordChange />
+      <Sessions />
       <OwnData />
     </Page>
   );
