@@ -75,7 +75,7 @@ export const sessionTexts = defineTexts('sessions', {
   title: { pt: 'Aparelhos conectados', en: 'Signed-in devices' },
   unknown: { pt: 'Aparelho não identificado', en: 'Unidentified device' },
   current: { pt: 'Este aparelho', en: 'This device' },
-  signedIn: { pt: 'Entrou em {{when}}', en: 'Signed in {{when}}' },
+  signedIn: { pt: 'Desde {{when}}', en: 'Since {{when}}' },
   lastUsed: { pt: 'Último uso em {{when}}', en: 'Last used {{when}}' },
   end: { pt: 'Desconectar', en: 'Disconnect' },
   endOthers: { pt: 'Desconectar os outros', en: 'Disconnect the others' },

@@ -105,7 +105,6 @@ export function SecondFactor() {
                 />
               </Row>
             )}
-            {on && emailUnproven && <EmailProof />}
             <Explained text={t(on ? (count > FEW_CODES ? 'onHint' : 'fewCodes') : 'offHint')}>
               <Button
                 mode={on ? 'outlined' : 'tonal'}
@@ -113,6 +112,7 @@ export function SecondFactor() {
                 onPress={() => setTurning(on ? 'off' : 'on')}
               />
             </Explained>
+            {on && emailUnproven && <EmailProof />}
           </>
         )}
       </LoadedSection>

@@ -94,7 +94,13 @@ function KeyStep({ issued: { key, uri }, onSubmit, onClose }: KeyStepProps) {
           <CopyButton label={t('copyKey')} text={key} />
         </Stack>
       </Row>
-      <CodeField form={form} name="code" hint={t('firstCodeHint')} onSubmitEditing={form.submit} />
+      <CodeField
+        form={form}
+        name="code"
+        hint={t('firstCodeHint')}
+        autoFocus={!onPhone}
+        onSubmitEditing={form.submit}
+      />
     </Dialog>
   );
 }
