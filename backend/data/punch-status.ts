@@ -22,6 +22,9 @@ export const isCounted = subquery<boolean>`not ${isAnnulled} and not ${awaitsAcc
 export const isDayNearPunch = sql`${settledDays.employeeId} = ${punches.employeeId}
   and ${settledDays.date} between ${punches.at}::date - 3 and ${punches.at}::date + 2`;
 
+export const isInSomeDay = subquery<boolean>`exists (select from ${settledDays}
+  where ${isDayNearPunch} and strpos(${settledDays.marks}::text, ${punches.id}::text) > 0)`;
+
 /** For a row of `employees`, the punch that starts their tracking when no date is set. */
 export const firstPunchAt = (
   zone: Zone | SQLWrapper,

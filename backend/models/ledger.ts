@@ -115,7 +115,7 @@ export const annulments = pgTable('annulments', { ...verdict(), reason: text().n
 /** A manager's word that a personal punch with clock drift counts. Append-only. */
 export const driftAcceptances = pgTable('drift_acceptances', verdict());
 
-/** Punches that arrived after their month was closed, and so are not in its figures. */
+/** Punches that came to a month after it was closed, and so are not in its figures. */
 export const closedPeriodPunches = pgTable('closed_period_punches', {
   punchId: punchKey(),
   periodId: uuid()

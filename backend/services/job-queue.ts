@@ -15,7 +15,10 @@ export interface Job<Payload = unknown> {
   run(context: Context, payload: Payload): Promise<void>;
 }
 
-export const jobSpecsOf = <Payload>(job: Job<Payload>, payloads: Payload[]) =>
+/** A job without its work, for a caller that the work itself calls. */
+export type NamedJob<Payload> = Pick<Job, 'name'> & Partial<Job<Payload>>;
+
+export const jobSpecsOf = <Payload>(job: NamedJob<Payload>, payloads: Payload[]) =>
   payloads.map((payload) => ({ identifier: job.name, priority: job.priority, payload }));
 
 /** `specs` is the JSON of `jobSpecsOf`, or a placeholder for it. */
@@ -24,6 +27,6 @@ export const addJobs = (specs: string | SQLWrapper) =>
     array(select json_populate_recordset(null::graphile_worker.job_spec, ${specs}::json)))`;
 
 /** Inside a transaction, the jobs exist exactly if the change that asked for them does. */
-export async function enqueue<Payload>(db: Queryable, job: Job<Payload>, payloads: Payload[]) {
+export async function enqueue<Payload>(db: Queryable, job: NamedJob<Payload>, payloads: Payload[]) {
   if (payloads.length > 0) await db.execute(addJobs(JSON.stringify(jobSpecsOf(job, payloads))));
 }

@@ -6,16 +6,18 @@ import { isAnyOf } from '../../data/bulk';
 import { lockClosing } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
+import { isTheirClosing } from '../../data/period-people';
 import { isCounted } from '../../data/punch-status';
 import { companies } from '../../models/companies';
 import { closedPeriodPunches, punches } from '../../models/ledger';
-import { employees } from '../../models/people';
-import { periodMembers, periods } from '../../models/periods';
+import { assignments, employees } from '../../models/people';
+import { periods } from '../../models/periods';
 import { readTimesheets } from '../hours/preview';
 import { scopeAt } from '../hours/scope';
 import type { Job } from '../job-queue';
 import { settledDateOfPunch } from './exception-sources';
 import { tellAdmins } from './late-punch-mail';
+import { closedPeriodCheck } from './stray-punches';
 
 type Company = typeof companies.$inferSelect;
 
@@ -31,8 +33,8 @@ const findSuspects = (tx: Transaction, company: Company, punchIds: string[]) =>
     })
     .from(punches)
     .innerJoin(employees, eq(employees.id, punches.employeeId))
-    .innerJoin(periodMembers, eq(periodMembers.employeeId, punches.employeeId))
-    .innerJoin(periods, eq(periods.id, periodMembers.periodId))
+    .innerJoin(assignments, eq(assignments.employeeId, employees.id))
+    .innerJoin(periods, isTheirClosing)
     .where(
       and(
         isAnyOf(punches.id, punchIds),
@@ -68,7 +70,7 @@ async function findLate(tx: Transaction, company: Company, punchIds: string[], n
 
 /** Runs after each batch of one company's delayed punches, so that no punch waits for a closing. */
 export const reportClosedPeriodPunches: Job<{ punchIds: string[] }> = {
-  name: 'report-closed-period-punches',
+  ...closedPeriodCheck,
   run: ({ db, clock }, { punchIds }) =>
     db.transaction(async (tx) => {
       const { company } = onlyRow(
@@ -83,10 +85,13 @@ export const reportClosedPeriodPunches: Job<{ punchIds: string[] }> = {
       await lockClosing(tx, company.id, 'shared');
       const late = await findLate(tx, company, punchIds, clock.now());
       if (late.length === 0) return;
-      const { rowCount } = await tx
+      const added = await tx
         .insert(closedPeriodPunches)
         .values(late.map(({ punchId, period }) => ({ punchId, periodId: period.id })))
-        .onConflictDoNothing();
-      if (rowCount) await tellAdmins(tx, company, late);
+        .onConflictDoNothing()
+        .returning();
+      const addedIds = new Set(added.map(({ punchId }) => punchId));
+      const news = late.filter(({ punchId }) => addedIds.has(punchId));
+      if (news.length > 0) await tellAdmins(tx, company, news);
     }),
 };

@@ -4,7 +4,7 @@ import { instantOf } from '@prumo/core/time/zone';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { fallsOn } from '../../data/local-days';
-import { isAnnulled, isDayNearPunch } from '../../data/punch-status';
+import { isAnnulled, isDayNearPunch, isInSomeDay } from '../../data/punch-status';
 import { settledDays } from '../../models/hours';
 import { closedPeriodPunches, driftAcceptances, punches } from '../../models/ledger';
 import { periods } from '../../models/periods';
@@ -62,6 +62,6 @@ export function exceptionSources(db: Queryable, actor: Actor, scope: DatedScope)
     late_punch: sql`${placedPunches}
       join ${closedPeriodPunches} on ${closedPeriodPunches.punchId} = ${punches.id}
       join ${periods} on ${periods.id} = ${closedPeriodPunches.periodId}
-      where ${closedInScope(actor, scope)}`,
+      where ${closedInScope(actor, scope)} and not ${isInSomeDay}`,
   } satisfies Record<ExceptionKind, SQL>;
 }

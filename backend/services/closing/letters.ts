@@ -46,19 +46,19 @@ export function latePunchLetter(language: Language, notice: LatePunchNotice): Le
   const path = `/closing?month=${notice.month}`;
   return {
     pt: {
-      subject: `Marcações recebidas após o fechamento: ${companyName}`,
+      subject: `Marcações fora de um período fechado: ${companyName}`,
       paragraphs: [
-        `${count === 1 ? 'Chegou 1 marcação' : `Chegaram ${count} marcações`} de um período já fechado. O registro foi guardado, e as horas fechadas não mudaram.`,
-        'Para incluir nas horas o que chegou, reabra o período e feche-o de novo.',
+        `${count === 1 ? '1 marcação ficou' : `${count} marcações ficaram`} fora de um período já fechado, por atraso no envio ou por uma alteração no dia vizinho. O registro foi guardado, e as horas fechadas não mudaram.`,
+        'Para incluir nas horas o que ficou de fora, reabra o período e feche-o de novo.',
       ],
       facts,
       link: { label: 'Abrir o fechamento', path },
     },
     en: {
-      subject: `Punches received after closing: ${companyName}`,
+      subject: `Punches left out of a closed period: ${companyName}`,
       paragraphs: [
-        `${count === 1 ? '1 punch' : `${count} punches`} arrived for a closed period. The record is kept, and the closed hours have not changed.`,
-        'To count what arrived, reopen the period and close it again.',
+        `${count === 1 ? '1 punch was' : `${count} punches were`} left out of a closed period, by arriving late or through a change to the day beside it. The record is kept, and the closed hours have not changed.`,
+        'To count what was left out, reopen the period and close it again.',
       ],
       facts,
       link: { label: 'Open the closing', path },

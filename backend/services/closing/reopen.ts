@@ -12,7 +12,7 @@ import type { Context } from '../context';
 import { unfreezeDays } from '../hours/settlement/freeze';
 import { logChanges, type LoggedChange } from '../log-changes';
 import { readPeriod } from './read';
-import { scopeOfPeriod } from './scope';
+import { scopeOfPeriod, selectOpenPeople } from './scope';
 import { findClosedPeriod, signatureEntry, type ClosedPeriod } from './sign';
 
 /** A later month's bank rests on this one, also for someone who has since changed teams. */
@@ -42,11 +42,13 @@ export const reopen = (context: Context, actor: Actor, periodId: string, reason:
     await lockClosing(tx, actor.companyId, 'alone');
     const period = await findClosedPeriod(tx, periodId);
     const members = await tx
-      .select({ employeeId: periodMembers.employeeId, signature: signatures })
+      .select({ id: periodMembers.employeeId, signature: signatures })
       .from(periodMembers)
       .leftJoin(signatures, isMembersSignature)
       .where(eq(periodMembers.periodId, periodId));
-    const employeeIds = members.map(({ employeeId }) => employeeId);
+    await tx.delete(periods).where(eq(periods.id, periodId));
+    const withLatecomers = [...members, ...(await selectOpenPeople(tx, actor, period))];
+    const employeeIds = [...new Set(withLatecomers.map(({ id }) => id))];
     await assertLatest(tx, period, employeeIds);
 
     const { from, to } = period;
@@ -65,7 +67,6 @@ export const reopen = (context: Context, actor: Actor, periodId: string, reason:
       },
       ...voided,
     ]);
-    await tx.delete(periods).where(eq(periods.id, periodId));
     await unfreezeDays(tx, actor, employeeIds, { from, to });
     return readPeriod(tx, actor, scope);
   });

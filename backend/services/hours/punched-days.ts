@@ -14,7 +14,7 @@ import { loadTimesheets } from './timesheets';
 
 interface PunchedDay extends StoredDay {
   punches: Punch[];
-  /** Annulled, waiting for a manager to accept them, or received after closing. */
+  /** Annulled, waiting for a manager to accept them, or left out of a closed day. */
   disregarded: Punch[];
 }
 

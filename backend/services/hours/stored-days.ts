@@ -1,3 +1,4 @@
+import { closedMonthOn } from '@prumo/core/rules/hours/plan/closed-months';
 import { settleDays } from '@prumo/core/rules/hours/settle-days';
 import { daysBetween } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
@@ -32,7 +33,7 @@ export async function settleUnstored(
   return [...(await loadTimesheets(db, scope, withGaps))].flatMap(([employeeId, timesheet]) =>
     settleDays(timesheet, { from, to }, scope.now)
       .filter(({ date }) => !storedDates.get(employeeId)?.has(date))
-      .map((day) => ({ employeeId, day })),
+      .map((day) => ({ employeeId, day, frozen: Boolean(closedMonthOn(timesheet, day.date)) })),
   );
 }
 
@@ -49,10 +50,8 @@ export async function readDays(
 
   const byEmployee = new Map(employeeIds.map((id): [string, StoredDay[]] => [id, []]));
   for (const day of stored) byEmployee.get(day.employeeId)?.push(day);
-  for (const { employeeId, day } of unstored) {
-    byEmployee
-      .get(employeeId)
-      ?.push({ ...day, companyId: scope.companyId, employeeId, frozen: false });
+  for (const { employeeId, day, frozen } of unstored) {
+    byEmployee.get(employeeId)?.push({ ...day, companyId: scope.companyId, employeeId, frozen });
   }
   for (const days of byEmployee.values()) days.sort((a, b) => (a.date < b.date ? -1 : 1));
   return byEmployee;

@@ -7,12 +7,14 @@ import { sql, type SQLWrapper } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
+import { isTheirClosing } from '../../data/period-people';
 import { firstPunchAt, isCounted } from '../../data/punch-status';
 import { holidays, planChanges, vacations } from '../../models/calendar';
 import { parameterVersions } from '../../models/companies';
 import { settledDays } from '../../models/hours';
 import { punches } from '../../models/ledger';
 import { assignments, employees } from '../../models/people';
+import { periodMembers, periods } from '../../models/periods';
 import { requests } from '../../models/requests';
 import { shiftVersions } from '../../models/shifts';
 import type { Scope } from './scope';
@@ -70,10 +72,15 @@ const selectPersonalParts = ({ companyId, zone }: Scope, windows: Window[]) => s
       where employee_id = employees.id and status = 'approved' and type <> 'correction'
         and end_date >= first_date and date <= last_date) as absences,
     (select coalesce(json_agg(json_build_object('date', date,
-        'firstPunchAt', marks -> 0 -> 'at', 'lastPunchAt', marks -> -1 -> 'at')), '[]')
+        'firstPunchAt', marks -> 0 -> 'at', 'lastPunchAt', marks -> -1 -> 'at') order by date), '[]')
       from ${settledDays}
       where employee_id = employees.id and date between first_date and last_date
-        and (frozen or date < settles_from) and marks -> 0 is not null) as "pinnedWorkdays"
+        and (frozen or date < settles_from) and marks -> 0 is not null) as "pinnedWorkdays",
+    (select coalesce(json_agg(json_build_object('from', from_date, 'to', to_date,
+        'leftOut', not exists (select from ${periodMembers}
+          where period_id = periods.id and employee_id = employees.id offset 0))), '[]')
+      from ${assignments} join ${periods} on ${isTheirClosing}
+      where month >= to_char(first_date, 'YYYY-MM') and from_date <= last_date) as "closedMonths"
   from json_to_recordset(${JSON.stringify(windows)}::json) as wanted(id uuid, settles_from date,
     first_date date, last_date date, starts_at timestamptz, ends_at timestamptz)
   -- The limit keeps this a look-up by key, where a join might scan the whole company.

@@ -1,3 +1,4 @@
+import { closedMonthOn } from '@prumo/core/rules/hours/plan/closed-months';
 import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
 import type { Mark } from '@prumo/core/rules/hours/settled-day';
 import { addDays, isWithin } from '@prumo/core/time/calendar';
@@ -5,8 +6,7 @@ import type { Instant, LocalDate } from '@prumo/core/time/units';
 import { and, eq, getTableColumns, not, or, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import { fallsOn } from '../../data/local-days';
-import { awaitsAcceptance, isDayNearPunch } from '../../data/punch-status';
-import { subquery } from '../../data/subquery';
+import { awaitsAcceptance, isInSomeDay } from '../../data/punch-status';
 import { settledDays } from '../../models/hours';
 import { annulments, punches } from '../../models/ledger';
 import { isDayOf, type StoredDay } from '../hours/stored-days';
@@ -29,10 +29,6 @@ export interface TreatedDay {
 }
 
 const { explanation, ...dayColumns } = getTableColumns(settledDays);
-
-const isInSomeDay = subquery<boolean>`exists (select from ${settledDays}
-  where ${isDayNearPunch}
-    and strpos(${settledDays.marks}::text, ${punches.id}::text) > 0)`;
 
 /** The few punches of which a settled day does not tell all: manual ones, and those it leaves out. */
 const loadExceptions = ({ context, actor, range }: ExportOrder, employeeIds: string[]) =>
@@ -64,10 +60,10 @@ const loadExceptions = ({ context, actor, range }: ExportOrder, employeeIds: str
 type Exception = Awaited<ReturnType<typeof loadExceptions>>[number];
 
 /** Null for a punch that has arrived since the export began, which the next one will count. */
-function whyDisregarded(punch: Exception, day: TreatedDay): string | null {
+function whyDisregarded(punch: Exception, closed: boolean): string | null {
   if (punch.annulmentReason !== null) return punch.annulmentReason;
   if (punch.awaitsAcceptance) return 'Relógio do aparelho divergente, sem aceite do gestor';
-  return day.settled?.frozen ? 'Recebida após o fechamento do período' : null;
+  return closed ? 'Atribuída ao dia após o fechamento do período' : null;
 }
 
 async function addDisregarded(
@@ -85,7 +81,7 @@ async function addDisregarded(
       const at = punch.at.getTime();
       const date = workdayAt(timesheet, at);
       const day = own.find((one) => one.date === date) ?? { date, settled: null, marks: [] };
-      const reason = whyDisregarded(punch, day);
+      const reason = whyDisregarded(punch, Boolean(closedMonthOn(timesheet, date)));
       if (reason === null || !isWithin(date, range)) continue;
       if (!own.includes(day)) own.push(day);
       day.marks.push({

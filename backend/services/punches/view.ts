@@ -2,7 +2,7 @@ import type { Punch, PunchEvent } from '@prumo/core/contracts/clock/punches';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { NO_CURSOR } from '../../data/paging';
-import { isCounted } from '../../data/punch-status';
+import { isCounted, isInSomeDay } from '../../data/punch-status';
 import { files } from '../../models/files';
 import { settledDays } from '../../models/hours';
 import { annulments, closedPeriodPunches, punchEvidence, punches } from '../../models/ledger';
@@ -26,7 +26,7 @@ const derivedEvents: Partial<Record<PunchEvent, SQL>> = {
   late: sql`exists (select from ${settledDays} where ${settledDays.latePunchId} = ${punches.id})`,
   no_photo: sql`${punchEvidence.photoFileId} is not null and ${files.id} is null`,
   closed_period: sql`exists (select from ${closedPeriodPunches}
-    where ${closedPeriodPunches.punchId} = ${punches.id})`,
+    where ${closedPeriodPunches.punchId} = ${punches.id} and not ${isInSomeDay})`,
 };
 
 /** A condition for `selectPunches`. */

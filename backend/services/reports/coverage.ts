@@ -2,7 +2,7 @@ import { EARLIEST_DATE } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
 import { and, between, eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
-import { assignmentInPeriod } from '../../data/period-people';
+import { assignmentInPeriod, isNotLeftOut } from '../../data/period-people';
 import { bankEntries, settledDays } from '../../models/hours';
 import { assignments, employees, teams } from '../../models/people';
 import type { Actor } from '../actor';
@@ -30,7 +30,7 @@ export interface Coverage {
 
 /** A leaver's bank is often paid out after their last day, and belongs to that month's payroll. */
 const employedOrPaidIn = (companyId: string, { from, to }: DateRange) => sql`(
-  coalesce(${employees.terminatedOn} >= ${from}, true)
+  coalesce(${employees.terminatedOn} >= ${from}, true) and ${isNotLeftOut(companyId, { from, to })}
   or ${employees.id} in (select ${bankEntries.employeeId} from ${bankEntries}
     where ${bankEntries.companyId} = ${companyId} and ${between(bankEntries.date, from, to)}))`;
 
@@ -59,6 +59,12 @@ async function listPeople(db: Queryable, actor: Actor, range: DateRange, teamId?
   return { people, employeeIds: people.map(({ employeeId }) => employeeId) };
 }
 
+/** No closing holds someone who was not employed in the range, though they may have punched in it. */
+const isOfSomeoneEmployed = (companyId: string, { from, to }: DateRange) => sql`(
+  ${settledDays.kind} <> 'untracked' or ${settledDays.employeeId} not in (
+    select ${employees.id} from ${employees} where ${employees.companyId} = ${companyId}
+      and (${employees.hiredOn} > ${to} or ${employees.terminatedOn} < ${from})))`;
+
 /** Settles whatever is out of date among these people's days, or everyone's, and selects them. */
 async function settledDaysOf(db: Queryable, actor: Actor, range: DateRange, ids?: string[]) {
   await ensureSettled(db, actor, ids, range.to);
@@ -68,7 +74,11 @@ async function settledDaysOf(db: Queryable, actor: Actor, range: DateRange, ids?
         eq(settledDays.companyId, actor.companyId),
         between(settledDays.date, range.from, range.to),
       );
-  return and(theirDays, sql`not ${settledDays.provisional}`);
+  return and(
+    theirDays,
+    sql`not ${settledDays.provisional}`,
+    isOfSomeoneEmployed(actor.companyId, range),
+  );
 }
 
 /** A whole company's `days` are ready before its people are listed, so their sums can start early. */

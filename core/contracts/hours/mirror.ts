@@ -12,7 +12,7 @@ const dayWith = <Shown extends z.ZodType>(shown: Shown) =>
     frozen: z.boolean(),
     /** Those that the figures come from. */
     punches: z.array(shown),
-    /** Annulled, waiting for a manager to accept them, or received after closing. */
+    /** Annulled, waiting for a manager to accept them, or left out of a closed day. */
     disregarded: z.array(shown),
   });
 

@@ -37,6 +37,7 @@ const timesheet = z.object({
   pinnedWorkdays: z.array(
     z.object({ date: z.string(), firstPunchAt: z.number(), lastPunchAt: z.number() }),
   ),
+  closedMonths: z.array(dateRange.extend({ leftOut: z.boolean() })),
 }) satisfies z.ZodType<Timesheet>;
 
 const today = z.object({

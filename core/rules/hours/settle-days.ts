@@ -4,6 +4,7 @@ import { valueOn } from '../versions';
 import type { DayInput } from './day/measure-day';
 import { settleDay } from './day/settle-day';
 import { LOOKBACK_DAYS } from './day/warnings';
+import { closedMonthOn } from './plan/closed-months';
 import { plannerFor } from './plan/day-plan';
 import { trackedRangeOf, withinTracking } from './plan/tracking';
 import { assignWorkdays } from './plan/workdays';
@@ -21,13 +22,16 @@ export function dayInputsOf(timesheet: Timesheet): (date: LocalDate) => DayInput
   const planOn = plannerFor(timesheet);
   const workdays = assignWorkdays(timesheet, planOn);
   const tracked = trackedRangeOf(timesheet);
-  return (date) => ({
-    zone: timesheet.zone,
-    plan: withinTracking(planOn(date), tracked),
-    punches: workdays.get(date) ?? [],
-    absences: timesheet.absences,
-    parameters: valueOn(timesheet.parameters, date),
-  });
+  return (date) => {
+    const leftOut = closedMonthOn(timesheet, date)?.leftOut;
+    return {
+      zone: timesheet.zone,
+      plan: withinTracking(planOn(date), leftOut ? null : tracked),
+      punches: leftOut ? [] : (workdays.get(date) ?? []),
+      absences: timesheet.absences,
+      parameters: valueOn(timesheet.parameters, date),
+    };
+  };
 }
 
 /** One settled day for every date of the range. */

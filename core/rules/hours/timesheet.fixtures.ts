@@ -73,6 +73,7 @@ export const timesheetOf = (shift, more = {}) => ({
   absences: [],
   punches: [],
   pinnedWorkdays: [],
+  closedMonths: [],
   ...more,
 });
 

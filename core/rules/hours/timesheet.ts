@@ -39,6 +39,12 @@ export interface PinnedWorkday {
   lastPunchAt: Instant;
 }
 
+/** A month that the person's team has closed. */
+export interface ClosedMonth extends DateRange {
+  /** They were registered after the closing, so it has no days of theirs. */
+  leftOut: boolean;
+}
+
 /** Everything that one person's hours follow from. It is plain JSON, so a phone can keep it. */
 export interface Timesheet extends Schedule {
   hiredOn: LocalDate;
@@ -53,7 +59,8 @@ export interface Timesheet extends Schedule {
   punches: CountedPunch[];
   /**
    * Closed days keep their punches. And as a punch's workday can depend on the punch before it,
-   * the days at which `punches` is cut off from older history must be known too.
+   * the days at which `punches` is cut off from older history must be known too. In date order.
    */
   pinnedWorkdays: PinnedWorkday[];
+  closedMonths: ClosedMonth[];
 }

@@ -16,8 +16,8 @@ export const dayDetailTexts = defineTexts('day-details', {
     en: 'The device’s time could not be confirmed. It counts once a manager accepts it.',
   },
   afterClosing: {
-    pt: 'Chegou depois do fechamento. Só conta se o mês for reaberto.',
-    en: 'It arrived after closing, and counts only if the month is reopened.',
+    pt: 'O dia foi fechado sem esta marcação, que só conta se o mês for reaberto.',
+    en: 'The day was closed without this punch, which counts only if the month is reopened.',
   },
 
   why: { pt: 'Por que este saldo?', en: 'Why this balance?' },

@@ -54,7 +54,7 @@ export const closingTexts = defineTexts('closing', {
   'view.drifted_punch': { pt: 'Relógio divergente', en: 'Clock drift' },
   'view.offline_punch': { pt: 'Marcações offline', en: 'Offline punches' },
   'view.silent_terminal': { pt: 'Terminais sem contato', en: 'Silent terminals' },
-  'view.late_punch': { pt: 'Recebidas após fechar', en: 'Received after closing' },
+  'view.late_punch': { pt: 'Fora do fechamento', en: 'Left out of the closing' },
   'view.unsigned': { pt: 'Falta assinar', en: 'Yet to sign' },
   'view.objected': { pt: 'Com ressalva', en: 'With an objection' },
   'view.signed': { pt: 'Sem ressalva', en: 'With no objection' },

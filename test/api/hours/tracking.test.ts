@@ -56,3 +56,32 @@ it('a hiring date after every punch is refused when it takes out a closed month'
     code: 'period_closed',
   });
 });
+
+describe('a terminal’s backdated punch', () => {
+  it('is shown but starts nothing when it is over a year old', async () => {
+    const { admin, ana, sendLate, day, balance, trackFrom } = await newcomer();
+    const { id } = await sendLate('2026-04-01 08:00');
+    expect(await day('2026-04-01')).toMatchObject({ kind: 'untracked', punches: [{ id }] });
+    expect(await admin.get(`/employees/${ana.id}`)).toMatchObject({ started: false });
+
+    for (const time of ['08:00', '12:00']) await sendLate(`2027-04-02 ${time}`);
+    expect(await balance()).toBe(-240);
+
+    await trackFrom('2026-04-01');
+    expect(await day('2026-04-01')).toMatchObject({ kind: 'work', incomplete: true });
+  });
+
+  it('starts tracking when it is only months old, though the terminal is new', async () => {
+    const { sendLate, day } = await newcomer();
+    await sendLate('2026-04-07 08:00');
+    expect(await day('2026-04-08')).toMatchObject({ absent: true });
+  });
+
+  it('starts nothing when it is from before the hiring', async () => {
+    const { admin, ana, sendLate, balance } = await newcomer();
+    await admin.patch(`/employees/${ana.id}`, { hiredOn: '2027-03-15' });
+    await sendLate('2027-03-01 08:00');
+    expect(await admin.get(`/employees/${ana.id}`)).toMatchObject({ started: false });
+    expect(await balance()).toBe(0);
+  });
+});

@@ -158,7 +158,7 @@ test('a closed month keeps its figures, and shows a late punch as disregarded', 
     (line) => /^0[2-8]/.test(line) && !before.includes(line),
   );
   expect(added).toEqual([
-    '05|1|2027-03-31T17:00:00-0300|1|D|0|O||Recebida após o fechamento do período',
+    '05|1|2027-03-31T17:00:00-0300|1|D|0|O||Atribuída ao dia após o fechamento do período',
   ]);
   const [page] = await mirrorOf(ana);
   expect(page).toContain('Dia incompleto aceito no fechamento por Helena Prado');

@@ -8,6 +8,7 @@ import { sql } from 'drizzle-orm';
 import { isAnyOf } from '../../../data/bulk';
 import type { Transaction } from '../../../data/database';
 import { bankCheckpoints, settledDays, settlementCursors } from '../../../models/hours';
+import { reportStrayPunches } from '../../closing/stray-punches';
 import { saveCheckpoints } from '../bank/checkpoints';
 import type { Scope } from '../scope';
 import { loadTimesheets } from '../timesheets';
@@ -82,4 +83,5 @@ export async function settleBatch(tx: Transaction, scope: Scope, employeeIds: re
   await storeDays(tx, lines);
   await moveCursors(tx, cursors);
   await saveCheckpoints(tx, scope, backlogs);
+  await reportStrayPunches(tx, timesheets, ranges);
 }

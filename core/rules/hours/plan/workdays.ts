@@ -1,4 +1,4 @@
-import { addDays, laterOf } from '../../../time/calendar';
+import { addDays, earlierOf, laterOf } from '../../../time/calendar';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../time/units';
 import type { Instant, LocalDate, Zone } from '../../../time/units';
 import { instantOf, localDateOf } from '../../../time/zone';
@@ -65,14 +65,19 @@ export function assignWorkdays(
   let currentDate: LocalDate | null = null;
   let current: CountedPunch[] = [];
 
-  const dateFor = (at: Instant): LocalDate => {
-    const pinned = pinnedWorkdays.find((day) => day.firstPunchAt <= at && at <= day.lastPunchAt);
-    if (pinned) return pinned.date;
+  const dateByRule = (at: Instant): LocalDate => {
     const near = nearestShiftDate(at, current.length % 2 === 1 ? currentDate : null, planOn, zone);
     if (near !== null) return near;
     if (currentDate !== null && at < carriesOnUntil(planOn(currentDate), current))
       return currentDate;
     return localDateOf(at, zone);
+  };
+
+  const dateFor = (at: Instant): LocalDate => {
+    const pinned = pinnedWorkdays.find((day) => at <= day.lastPunchAt);
+    if (!pinned) return dateByRule(at);
+    // An earlier punch that went past a pinned day would take that day's punches along.
+    return at < pinned.firstPunchAt ? earlierOf(dateByRule(at), pinned.date) : pinned.date;
   };
 
   const inOrder = [...history.punches].sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1));
