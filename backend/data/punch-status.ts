@@ -25,6 +25,10 @@ export const isDayNearPunch = sql`${settledDays.employeeId} = ${punches.employee
 export const isInSomeDay = subquery<boolean>`exists (select from ${settledDays}
   where ${isDayNearPunch} and strpos(${settledDays.marks}::text, ${punches.id}::text) > 0)`;
 
+/** No outage lasts a year, so the terminal's clock was wrong. */
+const isFromLostClock = sql`(${punches.source} = 'terminal'
+  and ${punches.at} < ${punches.receivedAt} - interval '1 year')`;
+
 /** For a row of `employees`, the punch that starts their tracking when no date is set. */
 export const firstPunchAt = (
   zone: Zone | SQLWrapper,
@@ -32,7 +36,7 @@ export const firstPunchAt = (
 ) =>
   subquery`select ${punches.at} from ${punches} where ${punches.employeeId} = ${employees.id}
     and ${punches.at} >= (${hiredOn}::date - 1)::timestamp at time zone ${zone}
-    and ${isCounted} order by ${punches.at} limit 1`;
+    and ${isCounted} and not ${isFromLostClock} order by ${punches.at} limit 1`;
 
 export const firstPunchOn = (zone: Zone | SQLWrapper, hiredOn?: LocalDate) =>
   subquery<LocalDate | null>`(${firstPunchAt(zone, hiredOn)} at time zone ${zone})::date`;

@@ -6,7 +6,7 @@ import { settleDay } from './day/settle-day';
 import { LOOKBACK_DAYS } from './day/warnings';
 import { closedMonthOn } from './plan/closed-months';
 import { plannerFor } from './plan/day-plan';
-import { trackedRangeOf, withinTracking } from './plan/tracking';
+import { firstPunchAmong, trackedRangeOf, withinTracking } from './plan/tracking';
 import { assignWorkdays } from './plan/workdays';
 import type { SettledDay } from './settled-day';
 import type { ApprovedAbsence, CountedPunch, Timesheet } from './timesheet';
@@ -54,11 +54,11 @@ export interface TimesheetChanges {
 export function withChanges(timesheet: Timesheet, changes: TimesheetChanges): Timesheet {
   const { addPunches = [], annulPunchIds = [], addAbsences = [] } = changes;
   const byId = new Map([...addPunches, ...timesheet.punches].map((punch) => [punch.id, punch]));
-  const annulsFirst = annulPunchIds.some((id) => byId.get(id)?.at === timesheet.firstPunchAt);
+  const punches = [...byId.values()].filter(({ id }) => !annulPunchIds.includes(id));
   return {
     ...timesheet,
-    firstPunchAt: annulsFirst ? null : timesheet.firstPunchAt,
-    punches: [...byId.values()].filter(({ id }) => !annulPunchIds.includes(id)),
+    firstPunchAt: firstPunchAmong(timesheet, punches),
+    punches,
     absences: [...timesheet.absences, ...addAbsences],
   };
 }

@@ -51,7 +51,7 @@ export interface Timesheet extends Schedule {
   /** Null stands for the workday of the first punch. */
   trackedFrom: LocalDate | null;
   terminatedOn: LocalDate | null;
-  /** The person's first counted punch since their hiring, which may be older than `punches`. */
+  /** The punch that starts tracking. It may be older than `punches`, or not the first of them. */
   firstPunchAt: Instant | null;
   parameters: Version<WorkParameters>[];
   absences: ApprovedAbsence[];

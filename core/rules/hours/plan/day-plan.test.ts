@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { withChanges } from '../settle-days';
 import {
   always,
   dayOf,
@@ -92,9 +93,9 @@ describe('the plan', () => {
 
 describe('tracking', () => {
   it('expects nothing before the first punch', () => {
-    const timesheet = timesheetOf(standard, {
-      trackedFrom: null,
-      punches: punchesOn('2027-03-08', '08:00'),
+    const passedOver = { trackedFrom: null, punches: punchesOn(MONDAY, '08:00') };
+    const timesheet = withChanges(timesheetOf(standard, passedOver), {
+      addPunches: punchesOn('2027-03-08', '08:00'),
     });
     expect(expected(daysOf(timesheet, '2027-03-04', '2027-03-09'))).toEqual([0, 0, 0, 0, 480, 480]);
   });

@@ -1,21 +1,29 @@
 import { LATEST_DATE, addDays, isWithin, laterOf } from '../../../time/calendar';
-import type { DateRange } from '../../../time/units';
+import type { DateRange, Instant } from '../../../time/units';
 import { instantOf } from '../../../time/zone';
-import type { Timesheet } from '../timesheet';
+import type { CountedPunch, Timesheet } from '../timesheet';
 import type { DayPlan } from './day-plan';
 import { workdayAt } from './workdays';
 
 /** The dates on which the person's time counts, or null while they have not started. */
 export function trackedRangeOf(timesheet: Timesheet): DateRange | null {
-  // A punch dated before the hiring, as by a terminal that lost its clock, starts nothing.
-  const eveOfHiring = instantOf(addDays(timesheet.hiredOn, -1), '00:00', timesheet.zone);
-  const firstPunchAt = timesheet.punches.reduce(
-    (first, { at }) => (at < eveOfHiring ? first : Math.min(first, at)),
-    timesheet.firstPunchAt ?? Infinity,
-  );
-  if (timesheet.trackedFrom === null && firstPunchAt === Infinity) return null;
-  const from = timesheet.trackedFrom ?? workdayAt(timesheet, firstPunchAt);
+  const { trackedFrom, firstPunchAt } = timesheet;
+  const from = trackedFrom ?? (firstPunchAt === null ? null : workdayAt(timesheet, firstPunchAt));
+  if (from === null) return null;
   return { from: laterOf(from, timesheet.hiredOn), to: timesheet.terminatedOn ?? LATEST_DATE };
+}
+
+/** `firstPunchAt`, were these the timesheet's punches. One that it passed over still starts nothing. */
+export function firstPunchAmong(timesheet: Timesheet, punches: CountedPunch[]): Instant | null {
+  const { firstPunchAt, hiredOn, zone } = timesheet;
+  const eveOfHiring = instantOf(addDays(hiredOn, -1), '00:00', zone);
+  const known = new Set(timesheet.punches.map(({ id }) => id));
+  const starts = punches
+    .filter(({ id, at }) => at >= (known.has(id) ? (firstPunchAt ?? Infinity) : eveOfHiring))
+    .map(({ at }) => at);
+  const isInView = timesheet.punches.some(({ at }) => at === firstPunchAt);
+  if (firstPunchAt !== null && !isInView) starts.push(firstPunchAt);
+  return starts.length > 0 ? Math.min(...starts) : null;
 }
 
 export const withinTracking = (plan: DayPlan, tracked: DateRange | null): DayPlan =>
