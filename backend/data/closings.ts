@@ -1,5 +1,5 @@
 import type { LocalDate, Month } from '@prumo/core/time/units';
-import { and, eq, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gte, type SQLWrapper } from 'drizzle-orm';
 import { periodMembers, periods, signatures } from '../models/periods';
 import { isAnyOf } from './bulk';
 import type { Queryable } from './database';
@@ -25,6 +25,7 @@ export async function findClosings(db: Queryable, employeeIds: string[], month: 
       employeeId: periodMembers.employeeId,
       periodId: periods.id,
       from: periods.from,
+      to: periods.to,
       bankOpeningMin: periodMembers.bankOpeningMin,
       bank: periodMembers.bank,
       closedAt: periods.closedAt,
@@ -39,6 +40,17 @@ export async function findClosings(db: Queryable, employeeIds: string[], month: 
     .where(and(isAnyOf(periodMembers.employeeId, employeeIds), eq(periods.month, month)));
   return new Map(rows.map((row) => [row.employeeId, row]));
 }
+
+export type Closing = ReturnType<Awaited<ReturnType<typeof findClosings>>['get']>;
+
+/** The balances that a person's periods were closed with, from a date on and earliest first. */
+export const findClosedBalances = (db: Queryable, employeeId: string, since: LocalDate) =>
+  db
+    .select({ to: periods.to, bank: periodMembers.bank })
+    .from(periodMembers)
+    .innerJoin(periods, eq(periods.id, periodMembers.periodId))
+    .where(and(eq(periodMembers.employeeId, employeeId), gte(periods.to, since)))
+    .orderBy(periods.to);
 
 /** By employee id, the banks kept by closed periods that end on a date. */
 export async function findClosedBanks(

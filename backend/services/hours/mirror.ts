@@ -1,6 +1,5 @@
 import type { DayDetail, Mirror } from '@prumo/core/contracts/hours/mirror';
 import { totalsOf } from '@prumo/core/rules/hours/totals';
-import { addDays } from '@prumo/core/time/calendar';
 import { payMonthOf } from '@prumo/core/time/pay-period';
 import type { LocalDate, Month } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
@@ -11,7 +10,7 @@ import { shifts } from '../../models/shifts';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { reachEmployee } from '../reach';
-import { bankBalanceOn } from './bank/balances';
+import { loadMirrorBanks } from './bank/revisions';
 import { readPunchedDays } from './punched-days';
 
 export async function readMirror(
@@ -25,6 +24,7 @@ export async function readMirror(
   const { month, range: period } = await loadPayMonth(db, actor, chosenMonth);
   const days = await readPunchedDays(context, actor, employeeId, period);
   const closing = (await findClosings(db, [employeeId], month)).get(employeeId);
+  const bankOf = await loadMirrorBanks(db, actor, [employeeId], period);
   return {
     employee,
     month,
@@ -32,9 +32,7 @@ export async function readMirror(
     today: actor.today,
     days,
     totals: totalsOf(days),
-    bankOpeningMin:
-      closing?.bankOpeningMin ?? (await bankBalanceOn(db, employeeId, addDays(period.from, -1))),
-    bankClosingMin: closing?.bank.balanceMin ?? (await bankBalanceOn(db, employeeId, period.to)),
+    ...bankOf(employeeId, closing),
   } satisfies Mirror;
 }
 

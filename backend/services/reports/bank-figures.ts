@@ -5,6 +5,7 @@ import type { Queryable } from '../../data/database';
 import { bankEntries } from '../../models/hours';
 import type { Actor } from '../actor';
 import { bankSummaries } from '../hours/bank/balances';
+import { bankRevisions } from '../hours/bank/revisions';
 import type { Coverage } from './coverage';
 import { totalOf } from './day-sums';
 
@@ -29,15 +30,17 @@ async function sumPostedEntries(db: Queryable, actor: Actor, { range }: Coverage
 
 /** Gives a function that completes a person's credits and debits with the rest of their bank. */
 export async function loadBankFigures(db: Queryable, actor: Actor, coverage: Coverage) {
-  const [summaries, posted] = await Promise.all([
+  const [summaries, posted, revisions] = await Promise.all([
     bankSummaries(db, actor, coverage.employeeIds, coverage.range.to),
     sumPostedEntries(db, actor, coverage),
+    bankRevisions(db, actor, coverage.employeeIds, coverage.range.from),
   ]);
   return (employeeId: string, { creditMin, debitMin }: Figures): Figures => {
     const { balanceMin = 0, dueMin = 0, expiringSoonMin = 0 } = summaries.get(employeeId) ?? {};
     const { adjustedMin = 0, paidMin = 0 } = posted.get(employeeId) ?? {};
     const movedMin = (creditMin ?? 0) - (debitMin ?? 0) + adjustedMin - paidMin;
-    const openingMin = balanceMin - movedMin;
-    return { openingMin, adjustedMin, paidMin, balanceMin, dueMin, expiringSoonMin };
+    const revisedMin = revisions.get(employeeId) ?? 0;
+    const openingMin = balanceMin - movedMin - revisedMin;
+    return { openingMin, revisedMin, adjustedMin, paidMin, balanceMin, dueMin, expiringSoonMin };
   };
 }

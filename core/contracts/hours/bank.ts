@@ -36,7 +36,11 @@ const bankEntry = z.object({
 });
 export type BankEntry = z.infer<typeof bankEntry>;
 
-const statementLine = bankEntry.extend({ balanceAfterMin: z.number() });
+const statementLine = bankEntry.extend({
+  balanceAfterMin: z.number(),
+  /** On a closed period's last line, when a change to an earlier month has moved its balance. */
+  closedWith: z.object({ to: z.string(), balanceMin: z.number() }).optional(),
+});
 export type StatementLine = z.infer<typeof statementLine>;
 
 const bank = pageOf(statementLine).extend({

@@ -30,9 +30,13 @@ const mirror = z.object({
   days: z.array(mirrorDay),
   /** Of the days that are over. */
   totals: z.record(z.enum([...totalledFigures, ...totalledCounts]), z.number()),
-  /** The time bank's balance before the period's first day, and after its last. */
+  /** The time bank's balance as the period before left it, and after this one's last day. */
   bankOpeningMin: z.number(),
   bankClosingMin: z.number(),
+  /** What earlier months changed by after the period before was closed. It enters here. */
+  bankRevisedMin: z.number(),
+  /** What they changed by after this period was closed. It is not in its balances. */
+  bankRevisedSinceMin: z.number(),
 });
 export type Mirror = z.infer<typeof mirror>;
 

@@ -36,6 +36,7 @@ export const figures = {
   payrollDeficitMin: figure('minutes', 'Horas descontadas', 'Hours deducted'),
 
   openingMin: figure('balance', 'Saldo anterior', 'Opening balance'),
+  revisedMin: figure('balance', 'Revisão de meses anteriores', 'Changes to earlier months'),
   creditMin: figure('minutes', 'Créditos no banco', 'Bank credits'),
   debitMin: figure('minutes', 'Débitos no banco', 'Bank debits'),
   adjustedMin: figure('balance', 'Ajustes', 'Adjustments'),

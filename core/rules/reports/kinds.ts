@@ -66,6 +66,7 @@ export const reportOutlines: Record<ReportKind, ReportOutline> = {
       'dueMin',
       'expiringSoonMin',
       'openingMin',
+      'revisedMin',
       'creditMin',
       'debitMin',
       'adjustedMin',

@@ -38,6 +38,10 @@ export const bankTexts = defineTexts('bank', {
   'origin.payout': { pt: 'Pagamento', en: 'Payout' },
   atPremium: { pt: '{{time}} a {{premium}}%', en: '{{time}} at {{premium}}%' },
   balanceAfter: { pt: 'Saldo {{balance}}', en: 'Balance {{balance}}' },
+  closedWith: {
+    pt: 'O período até {{date}} foi fechado com saldo de {{balance}}. A diferença, de {{change}}, vem de um mês anterior alterado depois.',
+    en: 'The period to {{date}} was closed at {{balance}}. The difference, {{change}}, comes from an earlier month that changed afterwards.',
+  },
 
   add: { pt: 'Novo lançamento', en: 'New entry' },
   entryIntro: {

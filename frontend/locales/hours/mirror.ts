@@ -1,3 +1,4 @@
+import { figures } from '@prumo/core/rules/reports/figures';
 import { defineTexts } from '../texts';
 
 export const mirrorTexts = defineTexts('mirror', {
@@ -44,6 +45,11 @@ export const mirrorTexts = defineTexts('mirror', {
   'setAside.incomplete': { pt: 'Dias incompletos', en: 'Incomplete days' },
   'setAside.noBalance': { pt: 'Dias sem saldo', en: 'Days with no balance' },
   bankOpening: { pt: 'Saldo anterior', en: 'Opening balance' },
+  bankRevised: figures.revisedMin.name,
+  bankRevisedSince: {
+    pt: 'Um mês anterior mudou depois deste fechamento. A diferença, de {{change}}, entra em um mês seguinte.',
+    en: 'An earlier month changed after this one was closed. The difference, {{change}}, enters a later month.',
+  },
   bankDays: { pt: 'Dias do mês', en: 'This month’s days' },
   bankPosted: { pt: 'Ajustes e pagamentos', en: 'Adjustments and payouts' },
   bankClosing: { pt: 'Saldo final', en: 'Closing balance' },

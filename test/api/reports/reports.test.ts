@@ -61,7 +61,7 @@ describe('a week with one of everything', async () => {
     expect(lines[0]).toMatch(/^\uFEFFRegistration;Name;Team;Balance \(h\);Due for payout \(h\);/);
     expect(lines).toContainEqual(expect.stringMatching(/^2;'=1\+1;Produção;0,00;/));
     expect(lines).toContain(
-      '"=""00042""";Ana;Produção;-5,88;0,00;0,00;0,00;2,45;8,33;0,00;0,00;01/03/2027;31/03/2027;',
+      '"=""00042""";Ana;Produção;-5,88;0,00;0,00;0,00;0,00;2,45;8,33;0,00;0,00;01/03/2027;31/03/2027;',
     );
   });
 

@@ -1,5 +1,5 @@
 import * as field from '@prumo/core/contracts/fields';
-import type { Bank, BankEntry } from '@prumo/core/contracts/hours/bank';
+import type { Bank, BankEntry, StatementLine } from '@prumo/core/contracts/hours/bank';
 import type { PageQuery } from '@prumo/core/contracts/paging';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { summarizeBank } from '@prumo/core/rules/bank/summary';
@@ -7,6 +7,7 @@ import type { WorkParameters } from '@prumo/core/rules/parameters';
 import { addDays } from '@prumo/core/time/calendar';
 import { sql } from 'drizzle-orm';
 import * as z from 'zod';
+import { findClosedBalances } from '../../../data/closings';
 import type { Queryable } from '../../../data/database';
 import { parametersOn } from '../../../data/dated';
 import { onlyRow } from '../../../data/errors';
@@ -20,11 +21,16 @@ import { bankLines } from './history';
 /** A line's date, and its position among that date's lines. */
 const lineKey = z.tuple([field.date, z.coerce.number().pipe(z.int32())]);
 
-function before(cursor: string | undefined) {
-  if (cursor === undefined) return sql`true`;
+function keyOf(cursor: string) {
   const key = lineKey.safeParse(cursor.split('_')).data;
   if (!key) throw new Refusal('malformed_request', { field: 'cursor' });
-  return sql`date <= ${key[0]} and (date, position) < (${key[0]}, ${key[1]})`;
+  return key;
+}
+
+function before(cursor: string | undefined) {
+  if (cursor === undefined) return sql`true`;
+  const [date, position] = keyOf(cursor);
+  return sql`date <= ${date} and (date, position) < (${date}, ${position})`;
 }
 
 type Line = BankEntry & { position: number; dateSoFarMin: number };
@@ -57,6 +63,19 @@ async function withRunningBalance(db: Queryable, lines: Line[]) {
     .reverse();
 }
 
+async function noteClosedBalances(db: Queryable, lines: StatementLine[], { cursor }: PageQuery) {
+  const oldest = lines.at(-1);
+  if (!oldest) return lines;
+  for (const { to, bank } of await findClosedBalances(db, oldest.employeeId, oldest.date)) {
+    const endsOnNewerPage = cursor !== undefined && keyOf(cursor)[0] <= to;
+    const last = endsOnNewerPage ? undefined : lines.find(({ date }) => date <= to);
+    if (last && last.balanceAfterMin !== bank.balanceMin) {
+      last.closedWith = { to, balanceMin: bank.balanceMin };
+    }
+  }
+  return lines;
+}
+
 export async function readBank(
   { db }: Context,
   actor: Actor,
@@ -76,7 +95,7 @@ export async function readBank(
     today: actor.today,
     enabled: onlyRow(rows).parameters.bankEnabled,
     expiries: position.credits.toSorted((a, b) => a.expiresOn.localeCompare(b.expiresOn)),
-    items: await withRunningBalance(db, lines),
+    items: await noteClosedBalances(db, await withRunningBalance(db, lines), query),
     nextCursor,
   };
 }

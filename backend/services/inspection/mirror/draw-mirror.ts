@@ -7,7 +7,7 @@ import type { FileFacts } from '../layouts/fields';
 import { createScheduleCodes } from '../schedule-codes';
 import { drawDays } from './draw-days';
 import type { MirrorSheet, PersonMirror } from './load-mirrors';
-import { drawFacts, drawRule, LEFT, margins, turnPageFor, WIDTH } from './page';
+import { drawFacts, drawRule, LEFT, margins, turnPageFor, WIDTH, type Fact } from './page';
 import { closingText, dateAndTime, LEGEND, scheduleText } from './wording';
 
 const TITLE = 'Espelho de Ponto Eletrônico';
@@ -43,7 +43,10 @@ function drawHeading(pdf: Pdf, { person, facts }: Mirror, { from, to }: MirrorSh
   ]);
 }
 
-function drawSummary(pdf: Pdf, { bankOpeningMin, bankClosingMin }: MirrorSheet, totals: DayTotals) {
+function drawSummary(pdf: Pdf, sheet: MirrorSheet, totals: DayTotals) {
+  const { bankOpeningMin, bankRevisedMin, bankClosingMin } = sheet;
+  const revision: Fact = ['Revisão de meses anteriores', formatBalance(bankRevisedMin)];
+  const postedMin = bankClosingMin - bankOpeningMin - bankRevisedMin - totals.bankMin;
   turnPageFor(pdf, 80);
   pdf
     .font('regular', 6)
@@ -52,8 +55,9 @@ function drawSummary(pdf: Pdf, { bankOpeningMin, bankClosingMin }: MirrorSheet, 
   pdf.y += 6;
   drawFacts(pdf, [
     ['Banco de horas: saldo anterior', formatBalance(bankOpeningMin)],
+    ...(bankRevisedMin === 0 ? [] : [revision]),
     ['Movimento dos dias', formatBalance(totals.bankMin)],
-    ['Ajustes e pagamentos', formatBalance(bankClosingMin - bankOpeningMin - totals.bankMin)],
+    ['Ajustes e pagamentos', formatBalance(postedMin)],
     ['Saldo final', formatBalance(bankClosingMin)],
   ]);
   drawFacts(pdf, [

@@ -20,7 +20,7 @@ export function drawRule(pdf: Pdf, y: number, x = LEFT, width = WIDTH) {
     .stroke(ink.rule);
 }
 
-type Fact = [label: string, value: string, share?: number];
+export type Fact = [label: string, value: string, share?: number];
 
 /** One row of labelled values, each as wide as its share of the page. */
 export function drawFacts(pdf: Pdf, facts: Fact[]) {

@@ -3,9 +3,9 @@ import { dayFirst } from '@prumo/core/time/calendar';
 import { formatDuration } from '@prumo/core/time/minutes';
 import type { Instant, Zone } from '@prumo/core/time/units';
 import { localDateOf, localTimeOf } from '@prumo/core/time/zone';
+import type { Closing } from '../../../data/closings';
 import type { CodedSchedule } from '../schedule-codes';
 import type { TreatedDay, TreatedMark } from '../treated-days';
-import type { Closing } from './load-mirrors';
 
 // A legal document, so it is in Portuguese whoever asks for it.
 

@@ -10,6 +10,7 @@ import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { bankTexts } from '../../../locales/hours/bank';
 import { Avatar } from '../../common/Avatar';
+import { Callout } from '../../common/Callout';
 import { Card } from '../../common/Card';
 import { Text } from '../../common/Text';
 import { Balance, toneOfBalance } from '../../hours/Balance';
@@ -17,7 +18,7 @@ import { Stack } from '../../layouts/Stack';
 
 const postedIcons = { adjustment: pencil, opening: flag, payout: cash };
 
-export function StatementCard({ line }: { line: StatementLine }) {
+function EntryCard({ line }: { line: StatementLine }) {
   const t = useTexts(bankTexts);
   const format = useFormat();
   const screens = useScreens();
@@ -52,5 +53,24 @@ export function StatementCard({ line }: { line: StatementLine }) {
         </Text>
       </Stack>
     </Card>
+  );
+}
+
+export function StatementCard({ line }: { line: StatementLine }) {
+  const t = useTexts(bankTexts);
+  const format = useFormat();
+  const { closedWith, balanceAfterMin } = line;
+  if (!closedWith) return <EntryCard line={line} />;
+  return (
+    <Stack gap={8}>
+      <Callout
+        text={t('closedWith', {
+          date: format.date(closedWith.to),
+          balance: formatBalance(closedWith.balanceMin),
+          change: formatBalance(balanceAfterMin - closedWith.balanceMin),
+        })}
+      />
+      <EntryCard line={line} />
+    </Stack>
   );
 }

@@ -48,12 +48,15 @@ function BalanceCard({ mirror: { days, totals } }: { mirror: Mirror }) {
 function BankCard({ mirror }: { mirror: Mirror }) {
   const t = useTexts(mirrorTexts);
   const screens = useScreens();
-  const { employee, totals, bankOpeningMin, bankClosingMin } = mirror;
-  const postedMin = bankClosingMin - bankOpeningMin - totals.bankMin;
+  const { employee, totals, bankOpeningMin, bankRevisedMin, bankClosingMin } = mirror;
+  const postedMin = bankClosingMin - bankOpeningMin - bankRevisedMin - totals.bankMin;
   return (
     <Card style={{ flexGrow: 1 }}>
       <Heading>{useTexts(dayTexts)('bankMin')}</Heading>
       <LabelledValue label={t('bankOpening')} value={formatBalance(bankOpeningMin)} />
+      {bankRevisedMin !== 0 && (
+        <LabelledValue label={t('bankRevised')} value={formatBalance(bankRevisedMin)} />
+      )}
       <LabelledValue label={t('bankDays')} value={formatBalance(totals.bankMin)} />
       {postedMin !== 0 && (
         <LabelledValue label={t('bankPosted')} value={formatBalance(postedMin)} />
@@ -63,6 +66,11 @@ function BankCard({ mirror }: { mirror: Mirror }) {
         value={formatBalance(bankClosingMin)}
         tone={toneOfBalance(bankClosingMin)}
       />
+      {mirror.bankRevisedSinceMin !== 0 && (
+        <Text variant="bodySmall" tone="neutral">
+          {t('bankRevisedSince', { change: formatBalance(mirror.bankRevisedSinceMin) })}
+        </Text>
+      )}
       <Button
         mode="tonal"
         label={t('openBank')}

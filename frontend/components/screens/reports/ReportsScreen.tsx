@@ -57,9 +57,13 @@ export function ReportsScreen() {
   const { data: report, error, refetch } = useApiQuery(getReport, { params: { kind }, query });
   const [exporting, setExporting] = useState(false);
 
+  const hasRevisions = report?.rows.some(({ revisedMin }) => revisedMin);
   const columns = useMemo(
-    () => reportOutlines[kind].columns.map((key) => columnOf(key, language)),
-    [kind, language],
+    () =>
+      reportOutlines[kind].columns
+        .filter((key) => key !== 'revisedMin' || hasRevisions)
+        .map((key) => columnOf(key, language)),
+    [kind, language, hasRevisions],
   );
   const people = useMemo(
     () =>
