@@ -1,14 +1,15 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { EARLIEST_DATE, LATEST_DATE } from '@prumo/core/time/calendar';
+import { LATEST_DATE } from '@prumo/core/time/calendar';
 import { payMonthOf, payPeriod, type PayCalendar } from '@prumo/core/time/pay-period';
 import type { LocalDate, Month } from '@prumo/core/time/units';
 import { and, desc, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { companies } from '../models/companies';
+import { bankEntries } from '../models/hours';
 import { assignments, employees } from '../models/people';
 import { periodMembers, periods } from '../models/periods';
 import type { Queryable, Transaction } from './database';
 import { onlyRow } from './errors';
-import { assignmentInPeriod } from './period-people';
+import { assignmentInPeriod, lastAssignmentIn } from './period-people';
 import { firstPunchOn } from './punch-status';
 import { isAffected, markStale, type AffectedDays } from './stale-marks';
 import { subquery } from './subquery';
@@ -35,6 +36,8 @@ function holdsAnyOf(affected: AffectedDays, placed: SQL) {
 const companyZone = subquery`select ${companies.timezone} from ${companies}
   where ${companies.id} = ${employees.companyId}`;
 const trackedByThen = sql`coalesce(${employees.trackedFrom}, ${firstPunchOn(companyZone)}) <= ${periods.to}`;
+const hasBankEntry = sql`exists (select from ${bankEntries} where ${bankEntries.employeeId} = ${employees.id}
+  and ${bankEntries.date} between ${periods.from} and ${periods.to})`;
 
 const refuseClosed =
   (placed: SQL) => async (tx: Transaction, affected: AffectedDays, field?: string) => {
@@ -56,15 +59,15 @@ const refuseClosed =
   };
 
 /** Refuses, at `field`, a change that touches a closed month. */
-export const assertOpen = refuseClosed(sql`${assignmentInPeriod(periods)} and ${trackedByThen}`);
+export const assertOpen = refuseClosed(
+  sql`${assignmentInPeriod(periods)} and (${trackedByThen} or ${hasBankEntry})`,
+);
 
 /**
  * The same for a change that can bring someone into a month that their team closed without them:
  * the first punch of a person registered since, or the payout of one who had left.
  */
-export const assertOpenToJoin = refuseClosed(
-  assignmentInPeriod({ from: EARLIEST_DATE, to: periods.to }),
-);
+export const assertOpenToJoin = refuseClosed(lastAssignmentIn(periods));
 
 /** What every change to an input of the hours does in its transaction. */
 export async function changeOpenDays(tx: Transaction, affected: AffectedDays, field?: string) {

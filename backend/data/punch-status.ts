@@ -1,7 +1,7 @@
 import type { LocalDate, Zone } from '@prumo/core/time/units';
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { settledDays } from '../models/hours';
-import { annulments, driftAcceptances, punches } from '../models/ledger';
+import { annulments, closedPeriodPunches, driftAcceptances, punches } from '../models/ledger';
 import { employees } from '../models/people';
 import { subquery } from './subquery';
 
@@ -25,6 +25,10 @@ export const isDayNearPunch = sql`${settledDays.employeeId} = ${punches.employee
 export const isInSomeDay = subquery<boolean>`exists (select from ${settledDays}
   where ${isDayNearPunch} and strpos(${settledDays.marks}::text, ${punches.id}::text) > 0)`;
 
+/** Its workday was closed without it. */
+export const isLeftOut = subquery<boolean>`exists (select from ${closedPeriodPunches}
+  where ${closedPeriodPunches.punchId} = ${punches.id}) and not ${isInSomeDay}`;
+
 /** No outage lasts a year, so the terminal's clock was wrong. */
 const isFromLostClock = sql`(${punches.source} = 'terminal'
   and ${punches.at} < ${punches.receivedAt} - interval '1 year')`;
@@ -33,10 +37,11 @@ const isFromLostClock = sql`(${punches.source} = 'terminal'
 export const firstPunchAt = (
   zone: Zone | SQLWrapper,
   hiredOn: LocalDate | SQLWrapper = employees.hiredOn,
+  among: SQL = isCounted,
 ) =>
   subquery`select ${punches.at} from ${punches} where ${punches.employeeId} = ${employees.id}
     and ${punches.at} >= (${hiredOn}::date - 1)::timestamp at time zone ${zone}
-    and ${isCounted} and not ${isFromLostClock} order by ${punches.at} limit 1`;
+    and ${among} and not ${isFromLostClock} order by ${punches.at} limit 1`;
 
-export const firstPunchOn = (zone: Zone | SQLWrapper, hiredOn?: LocalDate) =>
-  subquery<LocalDate | null>`(${firstPunchAt(zone, hiredOn)} at time zone ${zone})::date`;
+export const firstPunchOn = (zone: Zone | SQLWrapper, hiredOn?: LocalDate, among?: SQL) =>
+  subquery<LocalDate | null>`(${firstPunchAt(zone, hiredOn, among)} at time zone ${zone})::date`;

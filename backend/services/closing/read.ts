@@ -40,7 +40,8 @@ async function pageOfTeams(
   range: DateRange,
 ) {
   const personId = query.employeeId ?? actor.employeeId;
-  const holdsPerson = sql`exists (select from ${teamsPeople(range)} and ${employees.id} = ${personId})`;
+  const holdsPerson = sql`(${periodMembers.employeeId} is not null
+    or exists (select from ${teamsPeople(range)} and ${employees.id} = ${personId}))`;
   const isLed = subquery<boolean>`${teamInReach(actor, teams.id) ?? sql`true`}`;
   const page = keyset(query, teams.foldedName, teams.id);
   const rows = await db

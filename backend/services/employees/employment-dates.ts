@@ -1,11 +1,11 @@
 import type { Employee } from '@prumo/core/contracts/people/employees';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { addDays, earlierOf, EARLIEST_DATE, laterOf, LATEST_DATE } from '@prumo/core/time/calendar';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { assertOpen, changeOpenDays } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
-import { firstPunchOn } from '../../data/punch-status';
+import { firstPunchOn, isCounted, isLeftOut } from '../../data/punch-status';
 import { markStale } from '../../data/stale-marks';
 import { employees } from '../../models/people';
 import type { Actor } from '../actor';
@@ -44,16 +44,22 @@ export async function changeTrackedDays(
   const person = { companyId: actor.companyId, employeeIds: [after.id] };
 
   if (before.hiredOn !== after.hiredOn || before.trackedFrom !== after.trackedFrom) {
-    const { punchedOn } = onlyRow(
+    const hiredOn = earlierOf(before.hiredOn, after.hiredOn);
+    const { punchedOn, inFiguresOn } = onlyRow(
       await tx
-        .select({ punchedOn: firstPunchOn(actor.zone, earlierOf(before.hiredOn, after.hiredOn)) })
+        .select({
+          punchedOn: firstPunchOn(actor.zone, hiredOn),
+          inFiguresOn: firstPunchOn(actor.zone, hiredOn, sql`${isCounted} and not ${isLeftOut}`),
+        })
         .from(employees)
         .where(eq(employees.id, after.id)),
     );
     const days = daysBetweenStarts(before, after, punchedOn);
     const field = before.trackedFrom === after.trackedFrom ? 'hiredOn' : 'trackedFrom';
     if (days && days.from < actor.today) await assertNotOwnHours(tx, actor, after.id);
-    if (days) await assertOpen(tx, { ...person, ...days }, field);
+    // A punch that a closed month left out started no tracking in it.
+    const inFigures = days && daysBetweenStarts(before, after, inFiguresOn);
+    if (inFigures) await assertOpen(tx, { ...person, ...inFigures }, field);
     // Even with no days between: a first punch's workday is not always its calendar date.
     await markStale(tx, { ...person, from: EARLIEST_DATE });
   }

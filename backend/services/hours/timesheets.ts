@@ -7,14 +7,14 @@ import { sql, type SQLWrapper } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
-import { isTheirClosing } from '../../data/period-people';
+import { isMember, isTheirClosing } from '../../data/period-people';
 import { firstPunchAt, isCounted } from '../../data/punch-status';
 import { holidays, planChanges, vacations } from '../../models/calendar';
 import { parameterVersions } from '../../models/companies';
 import { settledDays } from '../../models/hours';
 import { punches } from '../../models/ledger';
 import { assignments, employees } from '../../models/people';
-import { periodMembers, periods } from '../../models/periods';
+import { periods } from '../../models/periods';
 import { requests } from '../../models/requests';
 import { shiftVersions } from '../../models/shifts';
 import type { Scope } from './scope';
@@ -77,10 +77,12 @@ const selectPersonalParts = ({ companyId, zone }: Scope, windows: Window[]) => s
       where employee_id = employees.id and date between first_date and last_date
         and (frozen or date < settles_from) and marks -> 0 is not null) as "pinnedWorkdays",
     (select coalesce(json_agg(json_build_object('from', from_date, 'to', to_date,
-        'leftOut', not exists (select from ${periodMembers}
-          where period_id = periods.id and employee_id = employees.id offset 0))), '[]')
-      from ${assignments} join ${periods} on ${isTheirClosing}
-      where month >= to_char(first_date, 'YYYY-MM') and from_date <= last_date) as "closedMonths"
+        'leftOut', not ${isMember})), '[]')
+      -- The offset keeps this to the person's own teams, whatever the planner guesses.
+      from ${assignments} cross join lateral (select * from ${periods}
+        where company_id = employees.company_id and team_id = assignments.team_id
+          and month >= to_char(first_date, 'YYYY-MM') and from_date <= last_date offset 0) periods
+      where ${isTheirClosing}) as "closedMonths"
   from json_to_recordset(${JSON.stringify(windows)}::json) as wanted(id uuid, settles_from date,
     first_date date, last_date date, starts_at timestamptz, ends_at timestamptz)
   -- The limit keeps this a look-up by key, where a join might scan the whole company.

@@ -28,28 +28,31 @@ export async function loadDeductedDates(
   { employeeIds, range: { from, to } }: Coverage,
   { latenessLosesRest }: PayrollSettings,
 ) {
+  const losesRest = latenessLosesRest ? or(wholeDayDeducted, partDeducted) : wholeDayDeducted;
+  const canStillCostRest = sql`(${day.date} < ${from} and ${sunday} >= ${from}
+    and not ${day.frozen} and ${day.kind} <> 'untracked')`;
   const rows = await db
     .select({
       employeeId: day.employeeId,
       absenceDays: datesWhere(day.date, sql`${wholeDayDeducted} and ${day.date} >= ${from}`),
       lostRest: datesWhere(
         sunday,
-        sql`${sunday} between ${from} and least(${employees.terminatedOn}, ${to})`,
+        sql`${losesRest} and ${sunday} between ${from} and least(${employees.terminatedOn}, ${to})`,
       ),
-      open: sql<boolean>`bool_or(not ${day.frozen} and ${sunday} >= ${from})`,
+      open: sql<boolean>`bool_or(${canStillCostRest})`,
     })
     .from(day)
     .innerJoin(employees, eq(employees.id, day.employeeId))
     .where(
       and(
         isDayOf(employeeIds, { from: addDays(from, -DAYS_BEFORE_SUNDAY), to }),
-        latenessLosesRest ? or(wholeDayDeducted, partDeducted) : wholeDayDeducted,
+        or(losesRest, canStillCostRest),
       ),
     )
     .groupBy(day.employeeId);
   return {
     dates: new Map(rows.map(({ employeeId, open, ...dates }) => [employeeId, dates])),
-    /** True even of a closed month, while a day of the month before it bears on its first week. */
+    /** True even of a closed month, while its first week has an open day of the month before. */
     provisional: rows.some(({ open }) => open),
   };
 }

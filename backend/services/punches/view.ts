@@ -2,10 +2,10 @@ import type { Punch, PunchEvent } from '@prumo/core/contracts/clock/punches';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { NO_CURSOR } from '../../data/paging';
-import { isCounted, isInSomeDay } from '../../data/punch-status';
+import { isCounted, isLeftOut } from '../../data/punch-status';
 import { files } from '../../models/files';
 import { settledDays } from '../../models/hours';
-import { annulments, closedPeriodPunches, punchEvidence, punches } from '../../models/ledger';
+import { annulments, punchEvidence, punches } from '../../models/ledger';
 import { employees } from '../../models/people';
 import type { Context } from '../context';
 import { isUploadOf } from '../files/ownership';
@@ -25,8 +25,7 @@ export interface PunchRow {
 const derivedEvents: Partial<Record<PunchEvent, SQL>> = {
   late: sql`exists (select from ${settledDays} where ${settledDays.latePunchId} = ${punches.id})`,
   no_photo: sql`${punchEvidence.photoFileId} is not null and ${files.id} is null`,
-  closed_period: sql`exists (select from ${closedPeriodPunches}
-    where ${closedPeriodPunches.punchId} = ${punches.id} and not ${isInSomeDay})`,
+  closed_period: isLeftOut,
 };
 
 /** A condition for `selectPunches`. */

@@ -1,8 +1,7 @@
-import { EARLIEST_DATE } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
 import { and, between, eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
-import { assignmentInPeriod, isNotLeftOut } from '../../data/period-people';
+import { isEmployedIn, isHeldIn, lastAssignmentIn } from '../../data/period-people';
 import { bankEntries, settledDays } from '../../models/hours';
 import { assignments, employees, teams } from '../../models/people';
 import type { Actor } from '../actor';
@@ -30,7 +29,7 @@ export interface Coverage {
 
 /** A leaver's bank is often paid out after their last day, and belongs to that month's payroll. */
 const employedOrPaidIn = (companyId: string, { from, to }: DateRange) => sql`(
-  coalesce(${employees.terminatedOn} >= ${from}, true) and ${isNotLeftOut(companyId, { from, to })}
+  ${isHeldIn(companyId, { from, to })}
   or ${employees.id} in (select ${bankEntries.employeeId} from ${bankEntries}
     where ${bankEntries.companyId} = ${companyId} and ${between(bankEntries.date, from, to)}))`;
 
@@ -45,7 +44,7 @@ async function listPeople(db: Queryable, actor: Actor, range: DateRange, teamId?
       terminatedOn: employees.terminatedOn,
     })
     .from(employees)
-    .innerJoin(assignments, assignmentInPeriod({ from: EARLIEST_DATE, to: range.to }))
+    .innerJoin(assignments, lastAssignmentIn(range))
     .innerJoin(teams, eq(teams.id, assignments.teamId))
     .where(
       and(
@@ -59,11 +58,11 @@ async function listPeople(db: Queryable, actor: Actor, range: DateRange, teamId?
   return { people, employeeIds: people.map(({ employeeId }) => employeeId) };
 }
 
-/** No closing holds someone who was not employed in the range, though they may have punched in it. */
-const isOfSomeoneEmployed = (companyId: string, { from, to }: DateRange) => sql`(
-  ${settledDays.kind} <> 'untracked' or ${settledDays.employeeId} not in (
+/** No closing will freeze the punches of someone who was not employed in the range. */
+const isOfSomeoneEmployed = (companyId: string, range: DateRange) => sql`(
+  ${settledDays.frozen} or ${settledDays.kind} <> 'untracked' or ${settledDays.employeeId} not in (
     select ${employees.id} from ${employees} where ${employees.companyId} = ${companyId}
-      and (${employees.hiredOn} > ${to} or ${employees.terminatedOn} < ${from})))`;
+      and not ${isEmployedIn(range)}))`;
 
 /** Settles whatever is out of date among these people's days, or everyone's, and selects them. */
 async function settledDaysOf(db: Queryable, actor: Actor, range: DateRange, ids?: string[]) {

@@ -33,6 +33,13 @@ const vacation = await vacationOf('2027-03-22', '2027-03-26', 'approved');
 const planned = await vacationOf('2027-03-08', '2027-03-12', 'planned');
 const change = ({ id }, fields) => admin.patch(`/employees/${id}`, fields);
 await change(leaver, { active: false, terminatedOn: '2027-02-10' });
+const unstarted = await company.addEmployee({ teamId: openTeam.id });
+await admin.post(`/employees/${unstarted.id}/bank`, {
+  origin: 'opening',
+  date: '2027-03-15',
+  minutes: 60,
+  reason: 'From the old system',
+});
 await close();
 
 async function figures() {
@@ -97,6 +104,8 @@ describe('a closed March refuses', () => {
       'another shift': () => change(ana, { shiftId: nights.id, effectiveFrom }),
       'a move out of the team': () => change(ana, { teamId: openTeam.id, effectiveFrom }),
       'a move into the team': () => change(outsider, { teamId: company.team.id, effectiveFrom }),
+      'a move into the team of someone who has only a bank entry': () =>
+        change(unstarted, { teamId: company.team.id, effectiveFrom }),
       'a later hiring date': () => change(ana, { hiredOn: '2027-03-02' }),
       'a later start of tracking': () => change(ana, { trackedFrom: '2027-04-01' }),
       'a last day inside it': () => change(ana, { active: false, terminatedOn: '2027-03-15' }),
@@ -127,4 +136,23 @@ test('its mirrors, reports and payroll survive late punches and every change tha
   await change(ana, { teamId: openTeam.id, shiftId: nights.id, effectiveFrom: '2027-04-01' });
   await change(guard, { active: false, terminatedOn: '2027-03-31' });
   expect(await figures()).toEqual(atClosing);
+});
+
+test('it keeps a member whose hiring date is moved past it, with their payout and signature', async () => {
+  const { admin, ana, close } = await foundTeam(server);
+  for (const origin of ['opening', 'payout']) {
+    await admin.post(`/employees/${ana.id}/bank`, {
+      origin,
+      date: '2027-03-10',
+      minutes: 90,
+      reason,
+    });
+  }
+  const march = await close();
+  const payroll = () => admin.get('/payroll/totals?month=2027-03');
+  const closedWith = await payroll();
+
+  await admin.patch(`/employees/${ana.id}`, { hiredOn: '2027-04-12' });
+  expect(await payroll()).toEqual(closedWith);
+  expect(await ana.client.post(`/periods/${march.id}/sign`)).toMatchObject({ employeeId: ana.id });
 });

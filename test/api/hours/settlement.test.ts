@@ -1,11 +1,9 @@
 import { hoursJobs } from '@prumo/backend/services/hours/jobs';
-import { addDays } from '@prumo/core/time/calendar';
-import { timeOfMinute } from '@prumo/core/time/minutes';
-import { HOUR_MS } from '@prumo/core/time/units';
-import fc from 'fast-check';
+import { addDays, datesIn } from '@prumo/core/time/calendar';
 import { describe, expect, it } from 'vitest';
-import { absence, foundTeam, NIGHT_SHIFT } from '../../support/requests';
+import { foundTeam, NIGHT_SHIFT } from '../../support/requests';
 import { useServer } from '../../support/use-server';
+import { attempt, changesFor, drawSequences } from './random-changes';
 
 const server = await useServer();
 
@@ -26,85 +24,26 @@ async function expectSameAsFresh({ admin }, person) {
   expect(items.reduce((total, { minutes }) => total + minutes, 0)).toBe(balanceMin);
 }
 
-/** Everything that can move a person's hours, each taking what it needs from one random draw. */
-function changesFor({ admin, shift, sendLate, approve }, nights, person) {
-  const path = `/employees/${person.id}`;
-  const reason = 'Agreed with the manager';
-  const punches = [];
-  const punch = async ({ date, time }) => punches.push(await sendLate(`${date} ${time}`, person));
-  return {
-    punch,
-    async night({ date }) {
-      await punch({ date, time: '22:00' });
-      await punch({ date: addDays(date, 1), time: '06:00' });
-    },
-    annul: ({ pick }) =>
-      punches.length > 0 &&
-      admin.post(`/punches/${punches[pick % punches.length].id}/annul`, { reason }),
-    holiday: ({ date }) => admin.post('/holidays', { date, name: 'Feriado', scope: 'local' }),
-    vacation: ({ date }) =>
-      admin.post('/vacations', {
-        employeeId: person.id,
-        start: date,
-        end: addDays(date, 4),
-        status: 'approved',
-      }),
-    plan: ({ date, time, pick }) =>
-      admin.request('PUT', `${path}/plans/${date}`, {
-        times: pick % 3 ? { start: time, end: '04:10' } : null,
-        reason,
-      }),
-    move: ({ date, pick }) =>
-      admin.patch(path, { shiftId: [shift.id, nights.id, null][pick % 3], effectiveFrom: date }),
-    retime: ({ date, pick }) =>
-      admin.patch(`/shifts/${shift.id}`, { end: `${15 + (pick % 8)}:00`, effectiveFrom: date }),
-    parameters: ({ date, pick }) =>
-      admin.patch('/parameters', {
-        bankEnabled: pick % 3 > 0,
-        bankExpiryMonths: 1 + (pick % 6),
-        effectiveFrom: date,
-      }),
-    async leave({ date, pick }) {
-      const reasonCode = ['medical', 'bank_time_off', 'unpaid_leave'][pick % 3];
-      await approve(
-        await admin.post('/requests', absence(date, '', { employeeId: person.id, reasonCode })),
-      );
-    },
-    track: ({ date, pick }) => admin.patch(path, { trackedFrom: pick % 3 ? date : null }),
-    leaveOrReturn: ({ date, pick }) =>
-      admin.patch(path, pick % 2 ? { active: true } : { active: false, terminatedOn: date }),
-    adjust: ({ date, pick }) =>
-      admin.post(`${path}/bank`, { origin: 'adjustment', date, minutes: 1 + pick, reason }),
-    wait: ({ pick }) => server.clock.moveTo(server.clock.now() + (pick % 40) * HOUR_MS),
-  };
-}
-
 describe('stored days', () => {
   it('equal a fresh recomputation after any sequence of changes', async () => {
     const team = await foundTeam(server);
     const nights = await team.company.addShift(NIGHT_SHIFT);
-    const kinds = Object.keys(changesFor(team, nights, team.ana));
-    const draw = fc.record({
-      kind: fc.constantFrom(...kinds, 'punch', 'punch', 'night', 'night', 'wait'),
-      date: fc.nat(20).map((days) => addDays('2027-03-16', days)),
-      time: fc.nat(47).map((halfHours) => timeOfMinute(halfHours * 30)),
-      pick: fc.nat(999),
+    const kinds = Object.keys(changesFor(server, team, nights, team.ana));
+    const sequences = drawSequences({
+      kinds: [...kinds, 'punch', 'punch', 'night', 'night', 'wait'],
+      dates: datesIn({ from: '2027-03-16', to: '2027-04-05' }),
+      length: 20,
+      seed: 33,
+      numRuns: 6,
     });
-    const sequences = fc.noBias(fc.array(draw, { minLength: 20, maxLength: 20 }));
     const applied = new Set();
 
-    for (const sequence of fc.sample(sequences, { seed: 33, numRuns: 6 })) {
+    for (const sequence of sequences) {
       server.setTime('2027-04-05 10:00');
       const person = await team.company.addEmployee({ shiftId: team.shift.id });
-      const changes = changesFor(team, nights, person);
+      const changes = changesFor(server, team, nights, person);
       for (const step of sequence) {
-        try {
-          await changes[step.kind](step);
-          applied.add(step.kind);
-        } catch (error) {
-          // A random change may break a rule, such as a second punch in the same minute.
-          if (![409, 422].includes(error.status)) throw error;
-        }
+        if (await attempt(changes, step)) applied.add(step.kind);
         if (step.pick % 4 > 0) await team.admin.get(`/employees/${person.id}/bank`);
       }
       await expectSameAsFresh(team, person);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { foundTeam, NIGHT_SHIFT } from '../../support/requests';
+import { dropWaitingJobs, foundTeam, NIGHT_SHIFT } from '../../support/requests';
 import { useServer } from '../../support/use-server';
 
 const server = await useServer();
@@ -75,6 +75,18 @@ describe('a terminal’s backdated punch', () => {
     const { sendLate, day } = await newcomer();
     await sendLate('2026-04-07 08:00');
     expect(await day('2026-04-08')).toMatchObject({ absent: true });
+  });
+
+  it('that a closed month left out does not keep an admin from setting a later start', async () => {
+    const { close, sendLate, trackFrom, balance } = await newcomer();
+    await close();
+    await dropWaitingJobs(server);
+    await sendLate('2027-03-10 08:00');
+    await server.runJobs();
+    expect(await balance()).toBe(-2 * 480);
+
+    await trackFrom('2027-04-05');
+    expect(await balance()).toBe(0);
   });
 
   it('starts nothing when it is from before the hiring', async () => {

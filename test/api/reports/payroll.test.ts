@@ -134,15 +134,20 @@ test('a closed month exports its frozen figures and says who accepted an incompl
   });
 });
 
-test('a closed month is provisional while an open day before it costs its first rest', async () => {
-  const office = await openOffice(server, { bankEnabled: false });
-  const days = { '2027-03-31': null, '2027-04-01': ON_TIME, '2027-04-02': ON_TIME };
-  await office.dismiss(await office.hire('Ana', days), '2027-04-04');
+test('a closed month is provisional while an open day before it could cost its first rest', async () => {
+  const office = await openOffice(server);
+  const ana = await office.hire('Ana', { '2027-03-31': null, '2027-04-01': ON_TIME });
+  await office.dismiss(ana, '2027-04-04');
   server.setTime('2027-05-03 10:00');
   await office.close('2027-04');
   expect((await office.payroll('2027-04')).provisional).toBe(true);
+
+  await office.approve(ana, { date: '2027-03-31', reasonCode: 'unpaid_leave' });
   await office.close('2027-03');
-  expect((await office.payroll('2027-04')).provisional).toBe(false);
+  expect(await office.payroll('2027-04')).toMatchObject({
+    provisional: false,
+    people: [{ totals: { lostRest: 1 } }],
+  });
 });
 
 test('a file is refused until every code is there and fits', async () => {
