@@ -1,5 +1,6 @@
 import type { LocalDate, Month } from '@prumo/core/time/units';
 import { and, eq, gte, type SQLWrapper } from 'drizzle-orm';
+import { settledDays } from '../models/hours';
 import { periodMembers, periods, signatures } from '../models/periods';
 import { isAnyOf } from './bulk';
 import type { Queryable } from './database';
@@ -10,6 +11,15 @@ export const isMembersSignature = and(
   eq(signatures.periodId, periodMembers.periodId),
   eq(signatures.employeeId, periodMembers.employeeId),
 );
+
+/** One closed period holds the person, and all of these dates. The offset keeps it a look-up by key. */
+export const isClosedFor = (employeeId: SQLWrapper, from: LocalDate | SQLWrapper, to = from) =>
+  subquery<boolean>`exists (select from ${periodMembers}
+    where ${periodMembers.employeeId} = ${employeeId}
+      and ${periodMembers.firstDay} <= ${from} and ${periodMembers.lastDay} >= ${to} offset 0)`;
+
+/** The row of `settledDays` is in a closed period, and settling leaves it as it is. */
+export const isFrozen = isClosedFor(settledDays.employeeId, settledDays.date);
 
 /** Who closed a person's workday, and so accepted it if it is incomplete. Null while it is open. */
 export const closedByNameOn = (employeeId: string | SQLWrapper, date: LocalDate | SQLWrapper) =>
@@ -46,11 +56,10 @@ export type Closing = ReturnType<Awaited<ReturnType<typeof findClosings>>['get']
 /** The balances that a person's periods were closed with, from a date on and earliest first. */
 export const findClosedBalances = (db: Queryable, employeeId: string, since: LocalDate) =>
   db
-    .select({ to: periods.to, bank: periodMembers.bank })
+    .select({ to: periodMembers.lastDay, bank: periodMembers.bank })
     .from(periodMembers)
-    .innerJoin(periods, eq(periods.id, periodMembers.periodId))
-    .where(and(eq(periodMembers.employeeId, employeeId), gte(periods.to, since)))
-    .orderBy(periods.to);
+    .where(and(eq(periodMembers.employeeId, employeeId), gte(periodMembers.lastDay, since)))
+    .orderBy(periodMembers.lastDay);
 
 /** By employee id, the banks kept by closed periods that end on a date. */
 export async function findClosedBanks(
@@ -61,7 +70,6 @@ export async function findClosedBanks(
   const rows = await db
     .select({ employeeId: periodMembers.employeeId, bank: periodMembers.bank })
     .from(periodMembers)
-    .innerJoin(periods, eq(periods.id, periodMembers.periodId))
-    .where(and(isAnyOf(periodMembers.employeeId, employeeIds), eq(periods.to, to)));
+    .where(and(isAnyOf(periodMembers.employeeId, employeeIds), eq(periodMembers.lastDay, to)));
   return new Map(rows.map(({ employeeId, bank }) => [employeeId, bank]));
 }

@@ -46,12 +46,22 @@ CREATE TABLE "one_time_codes" (
 	CONSTRAINT "one_time_codes_subject" UNIQUE("subject_id","kind")
 );
 --> statement-breakpoint
+CREATE TABLE "second_factors" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"salt" text NOT NULL,
+	"confirmed_at" timestamp (3) with time zone,
+	"last_step" integer DEFAULT 0 NOT NULL,
+	"recovery_hashes" text[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"account_id" uuid,
 	"terminal_id" uuid,
 	"company_id" uuid,
 	"sign_in_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"signed_in_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"device" text,
 	"generation" integer DEFAULT 0 NOT NULL,
 	"rotated_at" timestamp (3) with time zone NOT NULL
 );
@@ -197,7 +207,6 @@ CREATE TABLE "settled_days" (
 	"incomplete" boolean NOT NULL,
 	"absent" boolean NOT NULL,
 	"plan_changed" boolean NOT NULL,
-	"frozen" boolean DEFAULT false NOT NULL,
 	"bank_expires_on" date,
 	"late_punch_id" uuid,
 	"shift_id" uuid,
@@ -367,6 +376,8 @@ CREATE TABLE "teams" (
 CREATE TABLE "period_members" (
 	"period_id" uuid NOT NULL,
 	"employee_id" uuid NOT NULL,
+	"first_day" date NOT NULL,
+	"last_day" date NOT NULL,
 	"mirror_hash" text NOT NULL,
 	"bank_opening_min" integer NOT NULL,
 	"bank" jsonb NOT NULL,
@@ -461,6 +472,7 @@ ALTER TABLE "admin_invites" ADD CONSTRAINT "admin_invites_company_id_companies_i
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_employee_id_employees_id_fk" FOREIGN KEY ("employee_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "second_factors" ADD CONSTRAINT "second_factors_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_terminal_id_terminals_id_fk" FOREIGN KEY ("terminal_id") REFERENCES "public"."terminals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -518,13 +530,14 @@ CREATE INDEX "change_log_by_company" ON "change_log" USING btree ("company_id","
 CREATE INDEX "change_log_by_employee" ON "change_log" USING btree ("employee_id","from_date");--> statement-breakpoint
 CREATE INDEX "bank_entries_by_employee" ON "bank_entries" USING btree ("employee_id","date");--> statement-breakpoint
 CREATE INDEX "bank_entries_by_date" ON "bank_entries" USING btree ("company_id","date");--> statement-breakpoint
-CREATE INDEX "settled_days_by_date" ON "settled_days" USING btree ("company_id","date","employee_id","provisional","frozen","incomplete","absent","mark_count","warning_count","expected_min","worked_min","balance_min","overtime_min","overtime_class","bank_min","night_min","absence_min","excused_min","bank_leave_min","late_min","missing_break_min","payroll_overtime_50_min","payroll_overtime_100_min","payroll_deficit_min","payroll_absence_min","kind");--> statement-breakpoint
+CREATE INDEX "settled_days_by_date" ON "settled_days" USING btree ("company_id","date","employee_id","provisional","incomplete","absent","mark_count","warning_count","expected_min","worked_min","balance_min","overtime_min","overtime_class","bank_min","night_min","absence_min","excused_min","bank_leave_min","late_min","missing_break_min","payroll_overtime_50_min","payroll_overtime_100_min","payroll_deficit_min","payroll_absence_min","kind");--> statement-breakpoint
+CREATE INDEX "settled_days_incomplete" ON "settled_days" USING btree ("employee_id","date") WHERE incomplete;--> statement-breakpoint
 CREATE INDEX "settled_days_by_late_punch" ON "settled_days" USING btree ("late_punch_id") WHERE late_punch_id is not null;--> statement-breakpoint
 CREATE INDEX "ledger_records_by_employee" ON "ledger_records" USING btree ("company_id",(content->>'employeeId'),"nsr");--> statement-breakpoint
 CREATE INDEX "punches_by_employee" ON "punches" USING btree ("employee_id","at");--> statement-breakpoint
 CREATE INDEX "punches_by_time" ON "punches" USING btree ("company_id","at");--> statement-breakpoint
 CREATE INDEX "punches_by_arrival" ON "punches" USING brin ("received_at");--> statement-breakpoint
-CREATE INDEX "punches_in_doubt" ON "punches" USING btree ("company_id","at") WHERE 'offline' = any(events) or 'clock_drift' = any(events);--> statement-breakpoint
+CREATE INDEX "punches_in_doubt" ON "punches" USING btree ("company_id","employee_id","at") WHERE 'offline' = any(events) or 'clock_drift' = any(events);--> statement-breakpoint
 CREATE INDEX "assignments_by_team" ON "assignments" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "assignments_by_shift" ON "assignments" USING btree ("shift_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_cpf" ON "employees" USING btree ("company_id","cpf") WHERE active;--> statement-breakpoint
@@ -534,7 +547,7 @@ CREATE UNIQUE INDEX "employees_tag" ON "employees" USING btree ("company_id","nf
 CREATE INDEX "employees_by_position" ON "employees" USING btree ("position_id") WHERE active;--> statement-breakpoint
 CREATE INDEX "employees_by_name" ON "employees" USING btree ("company_id","folded_name","id");--> statement-breakpoint
 CREATE INDEX "team_managers_by_team" ON "team_managers" USING btree ("team_id");--> statement-breakpoint
-CREATE INDEX "period_members_by_employee" ON "period_members" USING btree ("employee_id");--> statement-breakpoint
+CREATE INDEX "period_members_by_employee" ON "period_members" USING btree ("employee_id","last_day","first_day");--> statement-breakpoint
 CREATE INDEX "requests_by_employee" ON "requests" USING btree ("employee_id","date");--> statement-breakpoint
 CREATE INDEX "requests_by_status" ON "requests" USING btree ("company_id","status","created_at");--> statement-breakpoint
 CREATE INDEX "stale_marks_by_employee" ON "stale_marks" USING btree ("company_id","employee_id");--> statement-breakpoint

@@ -27,7 +27,6 @@ const minutes = (name = '') => integer(name).notNull();
 /** What the reports add up. An index holds these too, which halves the time of a month's sums. */
 const reportedColumns = [
   'provisional',
-  'frozen',
   'incomplete',
   'absent',
   'markCount',
@@ -92,8 +91,6 @@ export const settledDays = pgTable(
     incomplete: boolean().notNull(),
     absent: boolean().notNull(),
     planChanged: boolean().notNull(),
-    /** In a closed period. Settling leaves the row as it is. */
-    frozen: boolean().notNull().default(false),
     bankExpiresOn: date(),
     latePunchId: uuid(),
     shiftId: uuid(),
@@ -113,6 +110,9 @@ export const settledDays = pgTable(
       table.employeeId,
       ...reportedColumns.map((name) => table[name]),
     ),
+    index('settled_days_incomplete')
+      .on(table.employeeId, table.date)
+      .where(sql`incomplete`),
     index('settled_days_by_late_punch')
       .on(table.latePunchId)
       .where(sql`late_punch_id is not null`),

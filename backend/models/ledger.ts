@@ -62,7 +62,7 @@ export const punches = pgTable(
     index('punches_by_time').on(table.companyId, table.at),
     index('punches_by_arrival').using('brin', table.receivedAt),
     index('punches_in_doubt')
-      .on(table.companyId, table.at)
+      .on(table.companyId, table.employeeId, table.at)
       .where(sql`'offline' = any(events) or 'clock_drift' = any(events)`),
   ],
 );

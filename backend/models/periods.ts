@@ -46,6 +46,9 @@ export const periodMembers = pgTable(
       .notNull()
       .references(() => periods.id, { onDelete: 'cascade' }),
     employeeId: owningEmployee(),
+    /** The period's, copied so that one look-up tells whether a person's day is frozen. */
+    firstDay: date().notNull(),
+    lastDay: date().notNull(),
     mirrorHash: text().notNull(),
     /** The time bank before the first day and after the last, as it stood at the closing. */
     bankOpeningMin: integer().notNull(),
@@ -54,7 +57,7 @@ export const periodMembers = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.periodId, table.employeeId] }),
-    index('period_members_by_employee').on(table.employeeId),
+    index('period_members_by_employee').on(table.employeeId, table.lastDay, table.firstDay),
   ],
 );
 

@@ -12,7 +12,7 @@ import { employees, teams } from '../../models/people';
 import { periods } from '../../models/periods';
 import { accountOf, type Actor } from '../actor';
 import type { Context } from '../context';
-import { freezeDays } from '../hours/settlement/freeze';
+import { completeDays } from '../hours/settlement/complete-days';
 import { logChanges } from '../log-changes';
 import { factsOf } from '../requests/log-entries';
 import { endOfScope } from './exception-sources';
@@ -79,9 +79,9 @@ async function closeLocked(tx: Transaction, actor: Actor, asked: ClosingScope & 
 
   for (const batch of chunk(people, PEOPLE_AT_ONCE)) {
     const ids = batch.map(({ id }) => id);
-    await freezeDays(tx, actor, ids, { from, to });
+    await completeDays(tx, actor, ids, { from, to });
   }
-  // Punches never wait for a closing, so only the frozen days say what is being accepted.
+  // Punches never wait for a closing, so only the days now stored say what is being accepted.
   const acknowledged = await assertClosable(tx, actor, scope, asked);
 
   const closed = {

@@ -35,8 +35,8 @@ export async function storeMembers(
       string_agg(concat_ws('|', ${sql.join(signedColumns, sql`, `)}), chr(10) order by date)
     from ${settledDays} where employee_id = member.id and date between ${from} and ${to}`;
   await tx.execute(sql`insert into ${periodMembers}
-      (period_id, employee_id, bank_opening_min, bank, mirror_hash)
-    select member.*,
+      (period_id, employee_id, bank_opening_min, bank, first_day, last_day, mirror_hash)
+    select member.*, ${from}, ${to},
       encode(sha256(convert_to(concat_ws(chr(10), id, opening, bank, (${dayLines})), 'UTF8')), 'hex')
     from json_to_recordset(${JSON.stringify(members)}::json)
       as member(period uuid, id uuid, opening int, bank jsonb)`);

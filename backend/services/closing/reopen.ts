@@ -4,12 +4,12 @@ import { isAnyOf } from '../../data/bulk';
 import { lockClosing } from '../../data/closed-periods';
 import { isMembersSignature } from '../../data/closings';
 import type { Transaction } from '../../data/database';
+import { markStale } from '../../data/stale-marks';
 import { teams } from '../../models/people';
 import { periodMembers, periods, signatures } from '../../models/periods';
 import type { Actor } from '../actor';
 import { readTeam } from '../companies/teams';
 import type { Context } from '../context';
-import { unfreezeDays } from '../hours/settlement/freeze';
 import { logChanges, type LoggedChange } from '../log-changes';
 import { readPeriod } from './read';
 import { scopeOfPeriod, selectOpenPeople } from './scope';
@@ -67,6 +67,6 @@ export const reopen = (context: Context, actor: Actor, periodId: string, reason:
       },
       ...voided,
     ]);
-    await unfreezeDays(tx, actor, employeeIds, { from, to });
+    await markStale(tx, { companyId: actor.companyId, employeeIds, from, to });
     return readPeriod(tx, actor, scope);
   });

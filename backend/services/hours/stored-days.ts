@@ -1,9 +1,10 @@
 import { closedMonthOn } from '@prumo/core/rules/hours/plan/closed-months';
 import { settleDays } from '@prumo/core/rules/hours/settle-days';
-import { daysBetween } from '@prumo/core/time/calendar';
+import { addDays, daysBetween } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
-import { and, between } from 'drizzle-orm';
+import { and, between, getTableColumns } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
+import { isFrozen } from '../../data/closings';
 import type { Queryable } from '../../data/database';
 import { settledDays } from '../../models/hours';
 import type { Scope } from './scope';
@@ -11,28 +12,43 @@ import { ensureSettled } from './settlement/ensure-settled';
 import { loadTimesheets } from './timesheets';
 
 /** A `SettledDay`, with whose it is and whether it is frozen. */
-export type StoredDay = Omit<typeof settledDays.$inferSelect, 'markCount' | 'warningCount'>;
+export type StoredDay = Omit<typeof settledDays.$inferSelect, 'markCount' | 'warningCount'> & {
+  frozen: boolean;
+};
+
+export const storedDayColumns = { ...getTableColumns(settledDays), frozen: isFrozen };
 
 export const isDayOf = (employeeIds: readonly string[], { from, to }: DateRange) =>
   and(isAnyOf(settledDays.employeeId, employeeIds), between(settledDays.date, from, to));
+
+export async function loadStoredDays(
+  db: Queryable,
+  employeeIds: readonly string[],
+  range: DateRange,
+) {
+  const stored = await db
+    .select(storedDayColumns)
+    .from(settledDays)
+    .where(isDayOf(employeeIds, range));
+  const byEmployee = new Map(employeeIds.map((id): [string, StoredDay[]] => [id, []]));
+  for (const day of stored) byEmployee.get(day.employeeId)?.push(day);
+  return byEmployee;
+}
 
 /** The days of the range that have no row: those still to come, and untracked ones. */
 export async function settleUnstored(
   db: Queryable,
   scope: Scope,
-  employeeIds: readonly string[],
   { from, to }: DateRange,
-  stored: Pick<StoredDay, 'employeeId' | 'date'>[],
+  storedByEmployee: Map<string, Pick<StoredDay, 'date'>[]>,
 ) {
-  const storedDates = new Map(employeeIds.map((id) => [id, new Set<string>()]));
-  for (const { employeeId, date } of stored) storedDates.get(employeeId)?.add(date);
-  const withGaps = [...storedDates]
-    .filter(([, dates]) => dates.size <= daysBetween(from, to))
-    .map(([employeeId]) => ({ employeeId, from, to }));
+  const withGaps = [...storedByEmployee]
+    .filter(([, stored]) => stored.length <= daysBetween(from, to))
+    .map(([employeeId]) => ({ employeeId, from, to, pinnedBefore: addDays(to, 1) }));
 
   return [...(await loadTimesheets(db, scope, withGaps))].flatMap(([employeeId, timesheet]) =>
     settleDays(timesheet, { from, to }, scope.now)
-      .filter(({ date }) => !storedDates.get(employeeId)?.has(date))
+      .filter(({ date }) => !storedByEmployee.get(employeeId)?.some((day) => day.date === date))
       .map((day) => ({ employeeId, day, frozen: Boolean(closedMonthOn(timesheet, day.date)) })),
   );
 }
@@ -45,12 +61,8 @@ export async function readDays(
   range: DateRange,
 ): Promise<Map<string, StoredDay[]>> {
   await ensureSettled(db, scope, employeeIds);
-  const stored = await db.select().from(settledDays).where(isDayOf(employeeIds, range));
-  const unstored = await settleUnstored(db, scope, employeeIds, range, stored);
-
-  const byEmployee = new Map(employeeIds.map((id): [string, StoredDay[]] => [id, []]));
-  for (const day of stored) byEmployee.get(day.employeeId)?.push(day);
-  for (const { employeeId, day, frozen } of unstored) {
+  const byEmployee = await loadStoredDays(db, employeeIds, range);
+  for (const { employeeId, day, frozen } of await settleUnstored(db, scope, range, byEmployee)) {
     byEmployee.get(employeeId)?.push({ ...day, companyId: scope.companyId, employeeId, frozen });
   }
   for (const days of byEmployee.values()) days.sort((a, b) => (a.date < b.date ? -1 : 1));

@@ -1,10 +1,11 @@
 import { punchDatesFor } from '@prumo/core/rules/hours/settle-days';
 import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
 import { addDays, earlierOf, laterOf } from '@prumo/core/time/calendar';
-import type { DateRange } from '@prumo/core/time/units';
+import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import { instantOf, isoOf } from '@prumo/core/time/zone';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
+import { isFrozen } from '../../data/closings';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { isMember, isTheirClosing } from '../../data/period-people';
@@ -21,6 +22,8 @@ import type { Scope } from './scope';
 
 export interface EmployeeRange extends DateRange {
   employeeId: string;
+  /** Stored days before this date, by default `from`, keep the punches that they have. */
+  pinnedBefore?: LocalDate;
 }
 
 type CompanyPart = Pick<Timesheet, 'parameters' | 'holidays' | 'shifts'>;
@@ -33,7 +36,7 @@ function windowOf(range: EmployeeRange, { zone }: Scope) {
   const { from, to } = punchDatesFor(range);
   return {
     id: range.employeeId,
-    settles_from: range.from,
+    pinned_before: range.pinnedBefore ?? range.from,
     first_date: addDays(from, -PLAN_MARGIN_DAYS),
     last_date: addDays(to, PLAN_MARGIN_DAYS),
     starts_at: isoOf(instantOf(from, '00:00', zone)),
@@ -75,7 +78,7 @@ const selectPersonalParts = ({ companyId, zone }: Scope, windows: Window[]) => s
         'firstPunchAt', marks -> 0 -> 'at', 'lastPunchAt', marks -> -1 -> 'at') order by date), '[]')
       from ${settledDays}
       where employee_id = employees.id and date between first_date and last_date
-        and (frozen or date < settles_from) and marks -> 0 is not null) as "pinnedWorkdays",
+        and (date < pinned_before or ${isFrozen}) and marks -> 0 is not null) as "pinnedWorkdays",
     (select coalesce(json_agg(json_build_object('from', from_date, 'to', to_date,
         'leftOut', not ${isMember})), '[]')
       -- The offset keeps this to the person's own teams, whatever the planner guesses.
@@ -83,7 +86,7 @@ const selectPersonalParts = ({ companyId, zone }: Scope, windows: Window[]) => s
         where company_id = employees.company_id and team_id = assignments.team_id
           and month >= to_char(first_date, 'YYYY-MM') and from_date <= last_date offset 0) periods
       where ${isTheirClosing}) as "closedMonths"
-  from json_to_recordset(${JSON.stringify(windows)}::json) as wanted(id uuid, settles_from date,
+  from json_to_recordset(${JSON.stringify(windows)}::json) as wanted(id uuid, pinned_before date,
     first_date date, last_date date, starts_at timestamptz, ends_at timestamptz)
   -- The limit keeps this a look-up by key, where a join might scan the whole company.
   cross join lateral (select * from ${employees} where id = wanted.id limit 1) employees

@@ -3,7 +3,8 @@ import { RECENT_DAYS, UNFIXED_DAYS } from '@prumo/core/contracts/management/over
 import type { DayFlag, listFlaggedDays } from '@prumo/core/contracts/management/oversight';
 import { addDays } from '@prumo/core/time/calendar';
 import { localTimeOf } from '@prumo/core/time/zone';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, not } from 'drizzle-orm';
+import { isFrozen } from '../../data/closings';
 import { keyset } from '../../data/paging';
 import { settledDays } from '../../models/hours';
 import { employees } from '../../models/people';
@@ -15,7 +16,7 @@ import { memberColumns, watchMembers } from './members';
 export function isFlagged({ today }: Actor, ids: string[], flag: DayFlag) {
   const inLast = (days: number) => isDayOf(ids, { from: addDays(today, 1 - days), to: today });
   return flag === 'incomplete'
-    ? and(inLast(UNFIXED_DAYS), eq(settledDays.incomplete, true), eq(settledDays.frozen, false))
+    ? and(inLast(UNFIXED_DAYS), eq(settledDays.incomplete, true), not(isFrozen))
     : and(inLast(RECENT_DAYS), gt(settledDays.warningCount, 0));
 }
 

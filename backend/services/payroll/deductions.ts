@@ -2,6 +2,7 @@ import type { PayrollSettings } from '@prumo/core/rules/payroll/settings';
 import { addDays } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { isFrozen } from '../../data/closings';
 import type { Queryable } from '../../data/database';
 import { settledDays as day } from '../../models/hours';
 import { employees } from '../../models/people';
@@ -30,7 +31,7 @@ export async function loadDeductedDates(
 ) {
   const losesRest = latenessLosesRest ? or(wholeDayDeducted, partDeducted) : wholeDayDeducted;
   const canStillCostRest = sql`(${day.date} < ${from} and ${sunday} >= ${from}
-    and not ${day.frozen} and ${day.kind} <> 'untracked')`;
+    and ${day.kind} <> 'untracked' and not ${isFrozen})`;
   const rows = await db
     .select({
       employeeId: day.employeeId,

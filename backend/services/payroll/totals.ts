@@ -14,7 +14,7 @@ import { employees } from '../../models/people';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { payoutsByClass } from '../hours/bank/balances';
-import { loadCoverage, type Coverage } from '../reports/coverage';
+import { isProvisional, loadCoverage, type Coverage } from '../reports/coverage';
 import { daySums, sumDays, totalOf } from '../reports/day-sums';
 import { loadDeductedDates } from './deductions';
 import { loadPayrollIdentities } from './employee-codes';
@@ -33,7 +33,8 @@ export async function sumPayItems(
   coverage: Coverage,
   settings: PayrollSettings,
 ) {
-  const [identities, days, deducted, payouts, company] = await Promise.all([
+  const [isOpen, identities, sums, deducted, payouts, company] = await Promise.all([
+    isProvisional(db, coverage),
     loadPayrollIdentities(db, coverage.employeeIds),
     sumDays(db, coverage.days, 'employeeId', {
       overtime50: daySums.payrollOvertime50Min,
@@ -50,7 +51,7 @@ export async function sumPayItems(
   const people = identities.map((person) => {
     const dates = deducted.dates.get(person.employeeId) ?? { absenceDays: [], lostRest: [] };
     const totals: Partial<PayTotals> = {
-      ...days.sumsOf(person.employeeId),
+      ...sums.get(person.employeeId),
       absenceDays: dates.absenceDays.length,
       lostRest: dates.lostRest.length,
       bankPayout50: payouts.get(person.employeeId)?.[50],
@@ -58,7 +59,7 @@ export async function sumPayItems(
     };
     return { ...person, dates, totals: byPayItem((item) => totals[item] ?? 0) };
   });
-  const provisional = days.provisional || deducted.provisional;
+  const provisional = isOpen || deducted.provisional;
   return { ...coverage.range, cnpj: company.cnpj, provisional, people };
 }
 

@@ -1,6 +1,6 @@
 import type { Reminders } from '@prumo/core/contracts/clock/reminders';
-import { and, desc, eq, isNull, notExists } from 'drizzle-orm';
-import { isMembersSignature } from '../../data/closings';
+import { and, desc, eq, isNull, not, notExists } from 'drizzle-orm';
+import { isFrozen, isMembersSignature } from '../../data/closings';
 import type { Queryable } from '../../data/database';
 import { settledDays } from '../../models/hours';
 import { periodMembers, periods, signatures } from '../../models/periods';
@@ -31,7 +31,7 @@ function findDaysToCorrect(db: Queryable, employeeId: string) {
       and(
         eq(settledDays.employeeId, employeeId),
         eq(settledDays.incomplete, true),
-        eq(settledDays.frozen, false),
+        not(isFrozen),
         notExists(pendingCorrection),
       ),
     )

@@ -1,6 +1,8 @@
 import type { DateRange } from '@prumo/core/time/units';
 import { and, between, eq, sql, type SQL } from 'drizzle-orm';
+import { isClosedFor, isFrozen } from '../../data/closings';
 import type { Queryable } from '../../data/database';
+import { onlyRow } from '../../data/errors';
 import { isEmployedIn, isHeldIn, lastAssignmentIn } from '../../data/period-people';
 import { bankEntries, settledDays } from '../../models/hours';
 import { assignments, employees, teams } from '../../models/people';
@@ -60,7 +62,7 @@ async function listPeople(db: Queryable, actor: Actor, range: DateRange, teamId?
 
 /** No closing will freeze the punches of someone who was not employed in the range. */
 const isOfSomeoneEmployed = (companyId: string, range: DateRange) => sql`(
-  ${settledDays.frozen} or ${settledDays.kind} <> 'untracked' or ${settledDays.employeeId} not in (
+  ${settledDays.kind} <> 'untracked' or ${isFrozen} or ${settledDays.employeeId} not in (
     select ${employees.id} from ${employees} where ${employees.companyId} = ${companyId}
       and not ${isEmployedIn(range)}))`;
 
@@ -93,6 +95,18 @@ export function startCoverage(db: Queryable, actor: Actor, range: DateRange, tea
     ...who,
   }));
   return { days, whole };
+}
+
+/** Figures are final only when there are days, and every one is in a closed month. */
+export async function isProvisional(db: Queryable, { employeeIds, range, days }: Coverage) {
+  const theirDays = sql`select from ${settledDays} where employee_id = person.id and ${days}`;
+  const { rows } = await db.execute<{ provisional: boolean }>(sql`
+    with person(id) as (select unnest(${sql.param(employeeIds)}::uuid[]))
+    select not exists (select from person where exists (${theirDays} offset 0))
+      or exists (select from person where
+        case when ${isClosedFor(sql`person.id`, range.from, range.to)} then false
+          else exists (${theirDays} and not ${isFrozen} offset 0) end) as provisional`);
+  return onlyRow(rows).provisional;
 }
 
 export const loadCoverage = (...scope: Parameters<typeof startCoverage>) =>

@@ -48,8 +48,6 @@ const MIDDLE_ID = '80000000-0000-0000-0000-000000000000';
 /** Ids are random, so two connections share the work evenly. */
 const halvesOfStaff = [lt(day.employeeId, MIDDLE_ID), gte(day.employeeId, MIDDLE_ID)];
 
-type Group = { key: string; frozen: boolean };
-
 /** The named sums for each person, or each date, that has any day. */
 export async function sumDays<Name extends string>(
   db: Queryable,
@@ -62,15 +60,9 @@ export async function sumDays<Name extends string>(
   );
   const sumWhere = (part?: SQL) =>
     db.execute(sql`
-      select ${day[by]}::text as key, bool_and(${day.frozen}) as frozen, ${sql.join(columns, sql`, `)}
+      select ${day[by]}::text as key, ${sql.join(columns, sql`, `)}
       from ${day} where ${and(days, part)} group by ${day[by]}`);
   const parts = await Promise.all(by === 'date' ? [sumWhere()] : halvesOfStaff.map(sumWhere));
-  const groups = parts.flatMap(({ rows }) => rows) as (Group & Record<Name, number>)[];
-  const byKey = new Map<string, Record<Name, number>>(groups.map((group) => [group.key, group]));
-  return {
-    sumsOf: (employeeIdOrDate: string): Record<Name, number> | undefined =>
-      byKey.get(employeeIdOrDate),
-    /** Figures are final only when there are days, and every one is in a closed month. */
-    provisional: groups.length === 0 || groups.some(({ frozen }) => !frozen),
-  };
+  const groups = parts.flatMap(({ rows }) => rows) as ({ key: string } & Record<Name, number>)[];
+  return new Map<string, Record<Name, number>>(groups.map((group) => [group.key, group]));
 }

@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { spreadsheetDownload } from '../spreadsheets/download';
 import type { Column } from '../spreadsheets/table';
 import { fileNameOf } from './file-name';
-import { readReport } from './read-report';
+import { readReportTable } from './read-report';
 
 const headers = {
   pt: {
@@ -42,7 +42,7 @@ export async function downloadReport(
   query: QueryOf<typeof exportReport>,
 ) {
   const { language } = actor;
-  const report = await readReport(context, actor, kind, query);
+  const report = await readReportTable(context, actor, kind, query);
   const outline = reportOutlines[kind];
   const header = headers[language];
   const columns: Column<ReportRow>[] = [

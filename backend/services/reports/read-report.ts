@@ -4,10 +4,11 @@ import { reportOutlines, type ReportKind } from '@prumo/core/rules/reports/kinds
 import { datesIn } from '@prumo/core/time/calendar';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { loadPayMonth } from '../../data/closed-periods';
+import type { Queryable } from '../../data/database';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { loadBankFigures } from './bank-figures';
-import { startCoverage } from './coverage';
+import { isProvisional, startCoverage } from './coverage';
 import { daySums, sumDays } from './day-sums';
 
 const sumsAmong = (names: readonly string[]) =>
@@ -29,39 +30,62 @@ function ratesOf(kind: ReportKind, days: Figures): Figures {
   return {};
 }
 
+async function openReport(
+  db: Queryable,
+  actor: Actor,
+  kind: ReportKind,
+  query: Partial<ReportQuery>,
+) {
+  const { month, range } = await loadPayMonth(db, actor, query.month);
+  return { heading: { kind, month, ...range }, ...startCoverage(db, actor, range, query.teamId) };
+}
+
+type OpenReport = Awaited<ReturnType<typeof openReport>>;
+
+async function tableOf(db: Queryable, actor: Actor, { heading, whole, days }: OpenReport) {
+  const { kind } = heading;
+  const { columns, series } = reportOutlines[kind];
+  const names = [...new Set([...columns, ...series])];
+  const [{ people }, provisional, sumsByEmployee, bankOf] = await Promise.all([
+    whole,
+    whole.then((coverage) => isProvisional(db, coverage)),
+    days.then((covered) => sumDays(db, covered, 'employeeId', sumsAmong(names))),
+    kind === 'bank' ? whole.then((coverage) => loadBankFigures(db, actor, coverage)) : undefined,
+  ]);
+
+  const rows = people.map((person): ReportRow => {
+    const sums = sumsByEmployee.get(person.employeeId);
+    const own = figuresOf(names, (name) => sums?.[name]);
+    return Object.assign(own, bankOf?.(person.employeeId, own), ratesOf(kind, own), person);
+  });
+  const totals = figuresOf(names, (name) => sumBy(rows, (row) => row[name] ?? 0));
+  return { ...heading, provisional, totals: { ...totals, ...ratesOf(kind, totals) }, rows };
+}
+
+async function seriesOf(db: Queryable, { heading, days }: OpenReport) {
+  const { series } = reportOutlines[heading.kind];
+  const sumsByDate = await sumDays(db, await days, 'date', sumsAmong(series));
+  return datesIn(heading).map((date) => ({
+    date,
+    ...figuresOf(series, (name) => sumsByDate.get(date)?.[name]),
+  }));
+}
+
+/** The report without its chart. */
+export const readReportTable = async (
+  { db }: Context,
+  actor: Actor,
+  kind: ReportKind,
+  query: ReportQuery,
+) => tableOf(db, actor, await openReport(db, actor, kind, query));
+
 export async function readReport(
   { db }: Context,
   actor: Actor,
   kind: ReportKind,
   query: Partial<ReportQuery>,
 ): Promise<Report> {
-  const { month, range } = await loadPayMonth(db, actor, query.month);
-  const coverage = startCoverage(db, actor, range, query.teamId);
-  const { columns, series } = reportOutlines[kind];
-  const names = [...new Set([...columns, ...series])];
-  const [{ people }, { sumsOf, provisional }, daily, bankOf] = await Promise.all([
-    coverage.whole,
-    coverage.days.then((days) => sumDays(db, days, 'employeeId', sumsAmong(names))),
-    coverage.days.then((days) => sumDays(db, days, 'date', sumsAmong(series))),
-    kind === 'bank' ? coverage.whole.then((whole) => loadBankFigures(db, actor, whole)) : undefined,
-  ]);
-
-  const rows = people.map((person): ReportRow => {
-    const sums = sumsOf(person.employeeId);
-    const own = figuresOf(names, (name) => sums?.[name]);
-    return Object.assign(own, bankOf?.(person.employeeId, own), ratesOf(kind, own), person);
-  });
-  const totals = figuresOf(names, (name) => sumBy(rows, (row) => row[name] ?? 0));
-  return {
-    kind,
-    month,
-    ...range,
-    provisional,
-    totals: { ...totals, ...ratesOf(kind, totals) },
-    series: datesIn(range).map((date) => ({
-      date,
-      ...figuresOf(series, (name) => daily.sumsOf(date)?.[name]),
-    })),
-    rows,
-  };
+  const report = await openReport(db, actor, kind, query);
+  const [table, series] = await Promise.all([tableOf(db, actor, report), seriesOf(db, report)]);
+  return { ...table, series };
 }

@@ -6,6 +6,7 @@ import { addDays } from '@prumo/core/time/calendar';
 import { instantOf } from '@prumo/core/time/zone';
 import { sql } from 'drizzle-orm';
 import { isAnyOf } from '../../../data/bulk';
+import { isFrozen } from '../../../data/closings';
 import type { Transaction } from '../../../data/database';
 import { bankCheckpoints, settledDays, settlementCursors } from '../../../models/hours';
 import { reportStrayPunches } from '../../closing/stray-punches';
@@ -39,7 +40,7 @@ async function dropStale(tx: Transaction, backlogs: Backlog[]) {
         as given("employeeId" uuid, "staleFrom" date)),
       -- The offset keeps this a range of the key for each person, whatever the planner guesses.
       stale as (select stored.* from backlog cross join lateral (
-        select ctid, employee_id, date, frozen from ${settledDays}
+        select ctid, employee_id, date, ${isFrozen} as frozen from ${settledDays}
         where employee_id = "employeeId" and date >= "staleFrom" offset 0) stored),
       dropped_days as (delete from ${settledDays}
         where ctid = any(array(select ctid from stale where not frozen))),
@@ -76,7 +77,7 @@ export async function settleBatch(tx: Transaction, scope: Scope, employeeIds: re
       isWorthStoring(day, scope),
     );
     const open = days.filter(({ date }) => !frozenDates.get(employeeId)?.includes(date));
-    lines.push(linesOfDays({ companyId: scope.companyId, employeeId, frozen: false }, open));
+    lines.push(linesOfDays(scope, employeeId, open));
     return { employeeId, ...cursorAfter(days, timesheet, scope) };
   });
 

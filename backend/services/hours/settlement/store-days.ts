@@ -3,19 +3,17 @@ import { getTableColumns, type Column } from 'drizzle-orm';
 import { copyCellOf, copyInto } from '../../../data/copy';
 import type { Transaction } from '../../../data/database';
 import { settledDays } from '../../../models/hours';
+import type { Scope } from '../scope';
 
-const { companyId, employeeId, frozen, markCount, warningCount, ...ofDay } =
-  getTableColumns(settledDays);
+const { companyId, employeeId, markCount, warningCount, ...ofDay } = getTableColumns(settledDays);
 const dayKeys = Object.keys(
   ofDay satisfies Record<keyof SettledDay, Column>,
 ) as (keyof SettledDay)[];
-const columns = [companyId, employeeId, frozen, ...Object.values(ofDay)];
-
-type Owner = Pick<typeof settledDays.$inferSelect, 'companyId' | 'employeeId' | 'frozen'>;
+const columns = [companyId, employeeId, ...Object.values(ofDay)];
 
 /** A batch keeps its days as bytes, which the garbage collector need not trace. */
-export function linesOfDays(owner: Owner, days: SettledDay[]): Buffer {
-  const shared = [owner.companyId, owner.employeeId, owner.frozen].join('\t');
+export function linesOfDays(scope: Scope, ownerId: string, days: SettledDay[]): Buffer {
+  const shared = `${scope.companyId}\t${ownerId}`;
   let lines = '';
   for (const day of days) {
     lines += shared;

@@ -1,0 +1,43 @@
+import { daysBetween } from '@prumo/core/time/calendar';
+import type { DateRange } from '@prumo/core/time/units';
+import { count, gt } from 'drizzle-orm';
+import { difference } from 'es-toolkit/array/difference';
+import type { Transaction } from '../../../data/database';
+import { settledDays } from '../../../models/hours';
+import type { Scope } from '../scope';
+import { isDayOf, loadStoredDays, settleUnstored } from '../stored-days';
+import { ensureSettled } from './ensure-settled';
+import { linesOfDays, storeDays } from './store-days';
+
+/**
+ * Stores every date of a range that is about to be frozen. That takes in the untracked ones, or a
+ * late first punch would bring them into the closed month. The caller holds the closing lock alone.
+ */
+export async function completeDays(
+  tx: Transaction,
+  scope: Scope,
+  employeeIds: string[],
+  range: DateRange,
+) {
+  await ensureSettled(tx, scope, employeeIds, range.to);
+  const complete = await tx
+    .select({ id: settledDays.employeeId })
+    .from(settledDays)
+    .where(isDayOf(employeeIds, range))
+    .groupBy(settledDays.employeeId)
+    .having(gt(count(), daysBetween(range.from, range.to)));
+  const withGaps = difference(
+    employeeIds,
+    complete.map(({ id }) => id),
+  );
+  const untracked = await settleUnstored(
+    tx,
+    scope,
+    range,
+    await loadStoredDays(tx, withGaps, range),
+  );
+  await storeDays(
+    tx,
+    untracked.map(({ employeeId, day }) => linesOfDays(scope, employeeId, [day])),
+  );
+}
