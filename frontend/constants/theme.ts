@@ -11,6 +11,8 @@ export const TOUCH_TARGET = 48;
 
 export const HEADER_HEIGHT = 64;
 
+export const FLOATING_SHADOW = '0 3px 8px rgba(4, 14, 22, 0.3)';
+
 export type Tone = 'primary' | 'success' | 'warning' | 'danger' | 'neutral';
 
 /** `color` is readable on the page, on a card and on its own `container`. */
@@ -79,7 +81,7 @@ const fonts = configureFonts({
   ),
 });
 
-const themeOf = ({ tones, card, raised, ...palette }: typeof light, inverse: typeof light) => ({
+const themeOf = ({ tones, card, raised, ...palette }: typeof light) => ({
   ...DefaultTheme,
   dark: palette.isDark,
   fonts,
@@ -105,25 +107,12 @@ const themeOf = ({ tones, card, raised, ...palette }: typeof light, inverse: typ
     onSurface: palette.text,
     surfaceVariant: raised,
     onSurfaceVariant: tones.neutral.color,
-    surfaceDisabled: palette.divider,
-    onSurfaceDisabled: palette.outline,
-    inverseSurface: inverse.raised,
-    inverseOnSurface: inverse.text,
-    inversePrimary: inverse.tones.primary.color,
     outline: palette.outline,
     outlineVariant: palette.divider,
     backdrop: 'rgba(4, 14, 22, 0.6)',
-    elevation: {
-      level0: 'transparent',
-      level1: card,
-      level2: card,
-      level3: raised,
-      level4: raised,
-      level5: raised,
-    },
   },
 });
 
-export const themes = { light: themeOf(light, dark), dark: themeOf(dark, light) };
+export const themes = { light: themeOf(light), dark: themeOf(dark) };
 
 export type AppTheme = typeof themes.light;

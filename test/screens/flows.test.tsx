@@ -4,7 +4,7 @@ import { CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { speak } from 'expo-speech';
-import { DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import NfcManager from 'react-native-nfc-manager';
 import { Rect } from 'react-native-svg';
 import { press } from './support/phone';
@@ -61,6 +61,8 @@ test('a form asks before going back, takes a date from the calendar, and its lis
   await screen.findByDisplayValue('24/06/2027');
   await press('Save');
   expect(await screen.findByText('Padroeira')).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Record created');
+  await waitFor(() => expect(screen.queryByText('Record created')).not.toBeOnTheScreen());
 });
 
 test('a terminal names and photographs a tag’s owner, refuses an unknown code, and guards its settings', async () => {

@@ -1,11 +1,9 @@
 import menuDown from '@iconify-icons/mdi/menu-down';
 import { useState, type ReactNode } from 'react';
-import { radii } from '../../constants/theme';
-import { useAppTheme } from '../../hooks/useAppTheme';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
 import { InputFrame, type InputProps } from '../inputs/InputFrame';
+import { OutlinedFrame, valuePadding } from '../inputs/OutlinedFrame';
 import { useInputLabel } from '../inputs/TextInput';
 import { FilterChip } from './FilterChip';
 
@@ -31,51 +29,21 @@ function FieldLook({
   focusRef,
   onPress,
 }: Omit<Props, 'children'> & { onPress: () => void }) {
-  const { colors } = useAppTheme();
   const fullLabel = useInputLabel(label, optional);
-  const tone = error ? 'danger' : 'neutral';
+  const name = text ? `${fullLabel}: ${text}` : fullLabel;
   return (
     <InputFrame hint={hint} error={error}>
-      <Touchable
-        ref={focusRef}
-        aria-label={text ? `${fullLabel}: ${text}` : fullLabel}
-        disabled={disabled}
-        onPress={onPress}
-        style={{
-          flexDirection: 'row',
-          alignItems: 'center',
-          // The measures of Paper's outlined input, which sits beside it.
-          minHeight: 50,
-          marginTop: 6,
-          paddingLeft: 15,
-          paddingRight: 14,
-          paddingVertical: 8,
-          borderRadius: radii.field,
-          borderWidth: error ? 2 : 1,
-          borderColor: error ? colors.error : colors.outline,
-          backgroundColor: colors.background,
-        }}
+      <OutlinedFrame
+        label={fullLabel}
+        empty={!text}
+        invalid={Boolean(error)}
+        trailing={<Icon icon={menuDown} />}
+        button={{ ref: focusRef, 'aria-label': name, disabled, onPress }}
       >
-        {text ? (
-          <Text
-            variant="bodySmall"
-            tone={tone}
-            style={{
-              position: 'absolute',
-              top: -9,
-              left: 9,
-              paddingHorizontal: 5,
-              backgroundColor: colors.background,
-            }}
-          >
-            {fullLabel}
-          </Text>
-        ) : null}
-        <Text fill variant="bodyLarge" tone={text ? undefined : tone}>
-          {text || fullLabel}
+        <Text variant="bodyLarge" style={valuePadding}>
+          {text}
         </Text>
-        <Icon icon={menuDown} />
-      </Touchable>
+      </OutlinedFrame>
     </InputFrame>
   );
 }

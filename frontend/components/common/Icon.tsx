@@ -23,8 +23,3 @@ export function Icon({ icon, size = 24, tone = 'neutral', color }: Props) {
     </Svg>
   );
 }
-
-/** For the `icon` of a Paper component. */
-export const paperIcon = (icon: Glyph) => (props: { size: number; color: string }) => (
-  <Icon icon={icon} size={props.size} color={props.color} />
-);

@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
-import { View, type TextInputProps as NativeProps } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { TextInput as NativeInput, type TextInputProps as NativeProps } from 'react-native';
 import { mask as applyMask } from 'react-native-mask-text';
-import { TextInput as PaperInput } from 'react-native-paper';
-import { radii, TOUCH_TARGET } from '../../constants/theme';
+import { TOUCH_TARGET } from '../../constants/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
 import { InputFrame, type InputProps } from './InputFrame';
+import { OutlinedFrame, valuePadding } from './OutlinedFrame';
 
 const masks = {
   cpf: { pattern: '999.999.999-99', inputMode: 'numeric' },
@@ -34,7 +35,6 @@ export type TextInputProps = InputProps<string> &
     | 'inputMode'
     | 'maxLength'
     | 'multiline'
-    | 'onBlur'
     | 'onSubmitEditing'
     | 'placeholder'
     | 'secureTextEntry'
@@ -60,48 +60,61 @@ export function TextInput({
   mask,
   trailing,
   focusRef,
+  disabled,
+  placeholder,
   ...native
 }: TextInputProps) {
+  const { colors, fonts, dark } = useAppTheme();
+  const [focused, setFocused] = useState(false);
   const fullLabel = useInputLabel(label, optional);
   const { pattern, ...keyboard } = mask ? masks[mask] : { pattern: undefined };
   const masked = (text: string) => (mask ? maskedText(mask, text) : text);
+  const text = masked(value ?? '');
+  const minHeight = native.multiline ? 112 : TOUCH_TARGET;
   return (
     <InputFrame hint={hint} error={error}>
-      <View>
-        <PaperInput
+      <OutlinedFrame
+        label={fullLabel}
+        empty={!text}
+        invalid={Boolean(error)}
+        focused={focused}
+        dimmed={disabled}
+        minHeight={minHeight}
+        trailing={trailing}
+      >
+        <NativeInput
           {...keyboard}
           {...native}
           ref={focusRef}
-          mode="outlined"
-          label={fullLabel}
           aria-label={fullLabel}
           aria-invalid={Boolean(error)}
-          error={Boolean(error)}
-          value={masked(value ?? '')}
-          onChangeText={(text) => onChange(masked(text))}
-          outlineStyle={{ borderRadius: radii.field }}
-          contentStyle={[
-            { minWidth: 0 },
-            native.multiline && { minHeight: 104 },
-            trailing ? { paddingRight: TOUCH_TARGET + 4 } : null,
-          ]}
+          readOnly={disabled}
+          value={text}
+          onChangeText={(typed) => onChange(masked(typed))}
+          onFocus={() => setFocused(!disabled)}
+          onBlur={() => setFocused(false)}
+          placeholder={focused ? placeholder : undefined}
+          placeholderTextColor={colors.onSurfaceVariant}
+          cursorColor={colors.primary}
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          textAlignVertical={native.multiline ? 'top' : 'center'}
+          style={{
+            ...valuePadding,
+            flexGrow: 1,
+            width: '100%',
+            minHeight,
+            // Lines that scroll stop short of the raised label.
+            ...(native.multiline && { marginTop: 10, paddingTop: 2, minHeight: minHeight - 10 }),
+            borderRadius: 6,
+            color: disabled ? colors.onSurfaceVariant : colors.onSurface,
+            fontFamily: fonts.bodyLarge.fontFamily,
+            fontSize: fonts.bodyLarge.fontSize,
+            // The frame shows the focus.
+            outlineStyle: 'solid',
+            outlineWidth: 0,
+          }}
         />
-        {trailing ? (
-          <View
-            style={{
-              position: 'absolute',
-              right: 4,
-              bottom: 0,
-              height: 50,
-              minWidth: TOUCH_TARGET,
-              alignItems: 'center',
-              justifyContent: 'center',
-            }}
-          >
-            {trailing}
-          </View>
-        ) : null}
-      </View>
+      </OutlinedFrame>
     </InputFrame>
   );
 }

@@ -1,10 +1,14 @@
 import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
 
 // With a cold cache, Jest compiles a screen's libraries while a test waits for that screen.
 configure({ asyncUtilTimeout: 90_000 });
 
 // The clock and the outbox update screens by themselves, at moments that no `act` can wrap.
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+// The preset reports version 1000, on which the drawer takes a deprecated path that no phone does.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,14 +1,16 @@
-import { View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 import { TOUCH_TARGET } from '../../../constants/theme';
 import type { EmployeeImport } from '../../../hooks/employees/useEmployeeImport';
+import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useTexts } from '../../../hooks/useTexts';
 import { importTexts } from '../../../locales/people/employee-import';
+import { ShareBar } from '../../common/ShareBar';
 import { Text } from '../../common/Text';
 import { Stack } from '../../layouts/Stack';
 
 export function ImportProgress({ sentShare, dryRun }: NonNullable<EmployeeImport['progress']>) {
   const t = useTexts(importTexts);
+  const { colors } = useAppTheme();
   const sent = sentShare >= 1;
   const label = sent
     ? t(dryRun ? 'checking' : 'saving')
@@ -18,14 +20,11 @@ export function ImportProgress({ sentShare, dryRun }: NonNullable<EmployeeImport
       <Text center aria-live="polite">
         {label}
       </Text>
-      <View style={{ height: 6 }}>
-        <ProgressBar
-          aria-label={label}
-          indeterminate={sent}
-          progress={sentShare}
-          style={{ height: 6, borderRadius: 3 }}
-        />
-      </View>
+      {sent ? (
+        <ActivityIndicator aria-hidden color={colors.primary} />
+      ) : (
+        <ShareBar total={1} shares={[{ tone: 'primary', amount: sentShare }]} />
+      )}
     </Stack>
   );
 }
