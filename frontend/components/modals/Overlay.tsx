@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OverlayQueue, useOverlayTurn } from './overlay-queue';
 
 interface Props {
   label: string;
@@ -12,11 +13,14 @@ interface Props {
 /** The platform's modal, which unlike Paper's holds the focus and closes on Escape or Back. */
 export function Overlay({ label, onClose, style, children }: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const { hasTurn, isCovered, innerQueue } = useOverlayTurn();
+  if (!hasTurn) return null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       aria-label={label}
+      aria-hidden={isCovered}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
@@ -33,7 +37,7 @@ export function Overlay({ label, onClose, style, children }: Props) {
             onStartShouldSetResponder={() => true}
             onResponderRelease={onClose}
           />
-          {children}
+          <OverlayQueue value={innerQueue}>{children}</OverlayQueue>
         </View>
       </KeyboardAvoidingView>
     </Modal>
