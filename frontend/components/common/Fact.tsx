@@ -24,13 +24,11 @@ interface ValueProps {
   tone?: Tone;
 }
 
-/** A label on the left and its value on the right. */
+/** A label on the left and its value on the right, a line lower when both do not fit. */
 export const LabelledValue = ({ label, value, tone }: ValueProps) => (
-  <Row gap={16} justify="space-between" align="flex-start">
-    <Text tone="neutral" style={{ flexShrink: 0, maxWidth: '65%' }}>
-      {label}
-    </Text>
-    <Text bold tone={tone} style={{ flex: 1, textAlign: 'right' }}>
+  <Row wrap gap={0} align="flex-start" style={{ columnGap: 12 }}>
+    <Text tone="neutral">{label}</Text>
+    <Text bold tone={tone} style={{ flexGrow: 1, textAlign: 'right' }}>
       {value}
     </Text>
   </Row>

@@ -38,6 +38,11 @@ export function Dialog({
 }: DialogProps) {
   const t = useTexts(commonTexts);
   const { colors } = useAppTheme();
+  const heading = (
+    <Heading variant="titleLarge" style={{ flexShrink: 0 }}>
+      {title}
+    </Heading>
+  );
   return (
     <Overlay
       label={title}
@@ -55,18 +60,20 @@ export function Dialog({
           backgroundColor: colors.background,
         }}
       >
-        <Heading variant="titleLarge" style={{ padding: PADDING, paddingBottom: 8, flexShrink: 0 }}>
-          {title}
-        </Heading>
         {bare ? (
-          children
+          <>
+            <View style={{ padding: PADDING, paddingBottom: 8 }}>{heading}</View>
+            {children}
+          </>
         ) : (
+          // The title scrolls too, or a long one would leave the content no room above a keyboard.
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            style={{ marginHorizontal: PADDING / 2, borderRadius: radii.field }}
-            contentContainerStyle={{ gap: 12, paddingHorizontal: PADDING / 2, paddingVertical: 4 }}
+            style={{ margin: PADDING / 2, marginBottom: 0, borderRadius: radii.field }}
+            contentContainerStyle={{ gap: 12, padding: PADDING / 2, paddingBottom: 4 }}
           >
+            {heading}
             {children}
           </ScrollView>
         )}

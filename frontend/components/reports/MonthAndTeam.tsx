@@ -41,7 +41,7 @@ export function PeriodStatus({
   const t = useTexts(reportTexts);
   const format = useFormat();
   return (
-    <Row wrap>
+    <Row wrap style={{ flexShrink: 1 }}>
       {provisional ? (
         <Tag tone="warning" icon={progressClock} label={t('provisional')} />
       ) : (

@@ -32,21 +32,27 @@ function EntryCard({ line }: { line: StatementLine }) {
   return (
     <Card
       onPress={origin === 'daily' ? () => screens.navigate('Day', { employeeId, date }) : undefined}
-      style={{ flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 }}
+      style={{
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        gap: 12,
+        paddingVertical: 10,
+      }}
     >
       <Avatar
         icon={icon}
         tone={origin === 'daily' ? toneOfBalance(minutes) : 'primary'}
         size={36}
       />
-      <Stack fill gap={0}>
+      <Stack fill gap={0} style={{ minWidth: 120 }}>
         <Text bold>{title}</Text>
         <Text variant="bodySmall" tone="neutral">
           {[format.date(date), ...premium, ...(authorName ? [authorName] : [])].join(' · ')}
         </Text>
         {reason ? <Text>{reason}</Text> : null}
       </Stack>
-      <Stack gap={0} align="flex-end">
+      <Stack gap={0} align="flex-end" style={{ marginLeft: 'auto' }}>
         <Balance variant="titleMedium" minutes={minutes} />
         <Text variant="bodySmall" tone="neutral">
           {t('balanceAfter', { balance: formatBalance(line.balanceAfterMin) })}

@@ -118,8 +118,8 @@ export function ClosingSummary({ closing, first }: Props) {
   const look = periodLooks[leastAdvanced];
   return (
     <Card stripe={look.tone} style={{ gap: 12 }}>
-      <Row align="flex-start">
-        <Stack fill gap={0}>
+      <Row wrap align="flex-start">
+        <Stack fill gap={0} style={{ minWidth: 160 }}>
           <Heading variant="titleLarge">
             {periods.length > 1 ? common('allTeams') : first.teamName}
           </Heading>

@@ -153,9 +153,9 @@ export function ImportReview({ importing, current }: Props) {
 
   const header = (
     <>
-      <Row gap={12}>
+      <Row wrap justify="flex-end" gap={0} style={{ columnGap: 12 }}>
         <Avatar icon={table} />
-        <Stack fill gap={0}>
+        <Stack fill gap={0} style={{ minWidth: 200 }}>
           <Heading>{file.name}</Heading>
           <Text tone="neutral">{t(report.dryRun ? 'previewOnly' : 'imported')}</Text>
         </Stack>

@@ -43,8 +43,8 @@ export function ImportRowCard({ row, name, outcome, values, previous, problems }
   const look = outcomeLooks[outcome];
   return (
     <Card stripe={look.tone} style={{ paddingVertical: 12, gap: 4 }}>
-      <Row align="flex-start">
-        <Stack fill gap={0}>
+      <Row wrap align="flex-start">
+        <Stack fill gap={0} style={{ minWidth: 160 }}>
           <Text variant="bodySmall" tone="neutral">
             {t('row', { row })}
           </Text>

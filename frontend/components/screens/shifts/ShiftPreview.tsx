@@ -9,6 +9,7 @@ import { addDays, datesIn, laterOf, weekdayOf } from '@prumo/core/time/calendar'
 import { formatDuration } from '@prumo/core/time/minutes';
 import type { LocalDate } from '@prumo/core/time/units';
 import { useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import { screenIcons } from '../../../constants/screen-icons';
 import { radii } from '../../../constants/theme';
 import { useApiList } from '../../../hooks/api/useApi';
@@ -46,6 +47,7 @@ function PreviewDay({ plan: { date, kind, times } }: { plan: DayPlan }) {
       gap={0}
       align="center"
       style={{
+        minWidth: 32 * useWindowDimensions().fontScale,
         paddingVertical: 6,
         borderRadius: radii.field,
         borderWidth: 1,
@@ -133,7 +135,7 @@ export function ShiftPreview({ form }: { form: ShiftForm }) {
     <>
       <Stack gap={4}>
         {[from, addDays(from, 7)].map((first) => (
-          <Row key={first} gap={4} align="stretch">
+          <Row key={first} wrap gap={4} align="stretch">
             {datesIn({ from: first, to: addDays(first, 6) }).map((date) => (
               <PreviewDay key={date} plan={planDay(schedule, date)} />
             ))}

@@ -31,8 +31,8 @@ export function PunchCard({ punch, onPress, children }: Props) {
     >
       <Avatar name={employeeName} photoUrl={punch.thumbnailUrl} size={THUMBNAIL_SIZE} />
       <Stack fill gap={6}>
-        <Row align="flex-start">
-          <Stack fill gap={0}>
+        <Row wrap align="flex-start">
+          <Stack fill gap={0} style={{ minWidth: 130 }}>
             <Text variant="titleMedium">{employeeName}</Text>
             <Text variant="bodySmall" tone="neutral">
               {address ?? coordinates ?? tMethod(`method.${punch.method}`)}
