@@ -47,3 +47,24 @@ test('the inspector finds each kind of fault on a page made of them', async ({
     'console',
   ]);
 });
+
+test('the inspector tells overlaps from what covers a page on purpose', async ({
+  page,
+}, testInfo) => {
+  const { inspect, faults } = createInspector(page, 1, testInfo);
+  await page.setContent(`
+    <style>p { position: relative } p > :last-child { position: absolute; left: 0; top: 0 }</style>
+    <p>Under<span>Over</span></p>
+    <p>Last day<svg viewBox="0 0 24 24" width="24"><path d="M2 2h20v20H2z" /></svg></p>
+    <p><input value="Typed"><span>Label</span></p>
+    <p>Page<span style="background: white"><b>Notice</b></span></p>
+    <p>Shown<span style="opacity: 0">Unseen</span></p>
+    <div style="height: 0; overflow: auto"><b>Scrolled away</b></div>Foot`);
+  await inspect('page');
+
+  expect(faults.filter((fault) => fault.includes('overlap'))).toEqual([
+    'page: overlap: "Under" and "Over"',
+    'page: overlap: "Last day" and "an icon"',
+    'page: overlap: "Typed" and "Label"',
+  ]);
+});

@@ -59,6 +59,7 @@ async function terminal({ page, context, server, walk }) {
   await page.keyboard.type(`${gate.adminPin}\n`);
   await expect(page.getByRole('switch').first()).toBeVisible();
   await walk.inspect('Terminal-settings');
+  await walk.inspectDialog('Terminal-leave', /Leave terminal mode|Sair do modo terminal/);
 }
 
 for (const look of looks) {

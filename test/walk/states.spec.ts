@@ -9,17 +9,16 @@ async function dialogsAndFailures({ page, context, server, walk }) {
   await company.addTeam({ name: unbroken('Expedição', 100) });
   const admin = await company.addUser({ role: 'admin', name: unbroken('Helena', 150) });
   await signInAs(page, admin.email);
-  async function inspectDialog(name, opener) {
-    await button(page, opener).first().click();
-    await walk.inspect(name);
+
+  await walk.inspectDialog('account-menu', /My account|Minha conta/);
+  if (page.viewportSize().width < 768) {
+    await button(page, /(Open the|Abrir o) menu/).click();
+    await walk.inspect('menu');
     await page.keyboard.press('Escape');
   }
-
-  await inspectDialog('account-menu', /My account|Minha conta/);
-  if (page.viewportSize().width < 768) await inspectDialog('menu', /(Open the|Abrir o) menu/);
   await walk.open('/employees/edit');
-  await inspectDialog('calendar', /calend/);
-  await inspectDialog('options', /^(Team|Equipe)$/);
+  await walk.inspectDialog('calendar', /calend/);
+  await walk.inspectDialog('options', /^(Team|Equipe)$/);
   await button(page, /Save|Salvar/).click();
   await walk.inspect('form-errors');
 

@@ -4,6 +4,8 @@ import { createInspector } from './inspector';
 
 export const test = base.extend({
   textScale: [1, { option: true }],
+  say: ({ locale }, use) =>
+    use((english, portuguese) => (locale === 'pt-BR' ? portuguese : english)),
   async walk({ page, textScale }, use, testInfo) {
     const inspector = createInspector(page, textScale, testInfo);
     await use(inspector);

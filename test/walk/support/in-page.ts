@@ -5,7 +5,7 @@ export function scaleText(scale) {
   for (const animation of document.getAnimations()) if (animation.id === 'text') animation.cancel();
   if (scale === 1) return;
   const sizes = [...document.querySelectorAll('[dir], [dir] > span, input, textarea')]
-    .filter((element) => !element.closest('[aria-hidden=true]'))
+    .filter((element) => !element.closest('[aria-hidden=true]:not([data-label])'))
     .map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       const scaled = (size) => (size === 'normal' ? size : `${parseFloat(size) * scale}px`);
@@ -56,6 +56,76 @@ export function readTexts() {
     texts.push({ text: node.data, cut: !shortened && isCut(node) });
   }
   return texts;
+}
+
+/** Pairs of a text, typed or not, and the text or icon that it is drawn over. */
+export function findOverlaps() {
+  const root = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
+  const SLACK = 1;
+  const shared = (one, other) => ({
+    left: Math.max(one.left, other.left),
+    right: Math.min(one.right, other.right),
+    top: Math.max(one.top, other.top),
+    bottom: Math.min(one.bottom, other.bottom),
+  });
+
+  // A line's box is taller than its letters, and a wrapped line ends in a space that hangs out.
+  function linesOf(text, { fontSize }) {
+    const range = document.createRange();
+    range.selectNodeContents(text);
+    const spare = parseFloat(fontSize) * 0.3;
+    return [...range.getClientRects()].map(({ left, right, top, bottom }, index, lines) => ({
+      left,
+      right: index < lines.length - 1 ? right - spare : right,
+      top: top + spare,
+      bottom: bottom - spare,
+    }));
+  }
+
+  function insidePadding({ left, right, top, bottom }, style) {
+    return {
+      left: left + parseFloat(style.paddingLeft),
+      right: right - parseFloat(style.paddingRight),
+      top: top + parseFloat(style.paddingTop),
+      bottom: bottom - parseFloat(style.paddingBottom),
+    };
+  }
+
+  const overlaps = [];
+  function draw(name, boxes, { drawn, clip }) {
+    const marks = boxes.map((box) => ({ name, box: clip ? shared(box, clip) : box }));
+    for (const mark of marks)
+      for (const earlier of drawn) {
+        const { left, right, top, bottom } = shared(mark.box, earlier.box);
+        if ((name || earlier.name) && Math.min(right - left, bottom - top) > SLACK)
+          overlaps.push([earlier.name, name].map((text) => text || 'an icon'));
+      }
+    drawn.push(...marks);
+  }
+
+  function visit(element, outer) {
+    const style = getComputedStyle(element);
+    if (style.display === 'none' || style.visibility === 'hidden' || style.opacity === '0') return;
+    const edge = element.getBoundingClientRect();
+    // Content scrolls under what is fixed, and a floating panel covers the page on purpose.
+    const scrolls = /auto|scroll/.test(style.overflow);
+    const floats = style.position === 'absolute' && style.backgroundColor !== 'rgba(0, 0, 0, 0)';
+    let layer = outer;
+    if (element.childElementCount > 0 && (scrolls || floats)) layer = { drawn: [] };
+    else if (style.overflow === 'hidden')
+      layer = { ...outer, clip: shared(edge, outer.clip ?? edge) };
+
+    if (element.matches('svg[viewBox="0 0 24 24"] > path')) draw('', [edge], layer);
+    else if (element.matches('input, textarea'))
+      draw(element.value, element.value ? [insidePadding(edge, style)] : [], layer);
+    else
+      for (const child of element.childNodes)
+        if (child instanceof Element) visit(child, layer);
+        else if (child.data.trim()) draw(child.data, linesOf(child, style), layer);
+  }
+
+  visit(root, { drawn: [] });
+  return overlaps;
 }
 
 export function measureControls() {

@@ -1,11 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { measureControls, readTexts, scaleText } from './in-page';
+import { button } from '../../e2e/support/fixtures';
+import { findOverlaps, measureControls, readTexts, scaleText } from './in-page';
 
 const TOUCH_TARGET = 48;
-
-/** Paper asks for the native driver on every platform, and has no setting to stop it. */
-const PAPER_WARNING = 'Animated: `useNativeDriver` is not supported';
 
 const leaks = {
   'an ISO date': /(?<![\w/-])20\d\d-(0[1-9]|1[0-2])\b/,
@@ -59,17 +57,25 @@ export function createInspector(page, textScale, testInfo) {
   const logged = [];
   const settle = watchActivity(page);
   page.on('console', (message) => {
-    if (['error', 'warning'].includes(message.type()) && !message.text().startsWith(PAPER_WARNING))
+    if (['error', 'warning'].includes(message.type()))
       logged.push(`console: ${message.text()} ${message.location().url}`);
   });
 
-  /** With `failingCalls`, Chromium's own line about each call that failed is expected. */
-  async function inspect(name, { failingCalls = false } = {}) {
+  /**
+   * With `failingCalls`, Chromium's own line about each call that failed is expected. `subject` is
+   * waited for, and brought into the picture.
+   */
+  async function inspect(name, { failingCalls = false, subject = undefined } = {}) {
+    await subject?.waitFor();
     await settle();
     await page.evaluate(scaleText, textScale);
+    await subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await page.screenshot({ path: testInfo.outputPath(`${name}.png`) });
     const found = [
       ...(await page.evaluate(readTexts)).flatMap(textFaults),
+      ...(await page.evaluate(findOverlaps)).map(
+        (pair) => `overlap: ${pair.map(brief).join(' and ')}`,
+      ),
       ...(await smallControls(page)),
       ...(await axeFaults(page)),
       ...((await page.locator('[role=main]:visible').count()) === 1
@@ -98,5 +104,17 @@ export function createInspector(page, textScale, testInfo) {
     }
   }
 
-  return { faults, inspect, open, visit };
+  async function inspectDialog(name, opener) {
+    const dialogs = page.locator('[aria-modal=true]');
+    const control = button(page, opener).first();
+    await control.waitFor();
+    const alreadyOpen = await dialogs.count();
+    await control.click();
+    await expect(dialogs).toHaveCount(alreadyOpen + 1);
+    await inspect(name);
+    await page.keyboard.press('Escape');
+    await expect(dialogs).toHaveCount(alreadyOpen);
+  }
+
+  return { faults, inspect, inspectDialog, open, settle, visit };
 }

@@ -103,11 +103,14 @@ export const looks = [
   look(1366, 'pt-BR', 'light', 2),
 ];
 
+/** For the many dialogs and steps inside screens: the least room there can be, and a desktop. */
+export const extremeLooks = [look(360, 'pt-BR', 'light', 2), look(1366, 'en-GB', 'dark')];
+
 export const tours = [
   { role: 'admin', company: 'busy', ...look(360, 'pt-BR', 'light') },
   { role: 'admin', company: 'busy', ...look(768, 'en-GB', 'light') },
   { role: 'founder', company: 'busy', ...look(1366, 'pt-BR', 'dark', 2) },
-  { role: 'founder', company: 'empty', ...look(360, 'en-GB', 'light') },
+  { role: 'founder', company: 'empty', ...look(360, 'en-GB', 'light', 2) },
   { role: 'admin', company: 'empty', ...look(768, 'pt-BR', 'dark') },
   { role: 'manager', company: 'busy', ...look(1366, 'en-GB', 'light') },
   { role: 'manager', company: 'empty', ...look(360, 'pt-BR', 'dark') },
