@@ -42,6 +42,8 @@ function watchActivity(page) {
   );
   page.on('requestfinished', (call) => calls.delete(call));
   page.on('requestfailed', (call) => calls.delete(call));
+  // A reload drops the calls under way, which may then never report their end.
+  page.on('domcontentloaded', () => calls.clear());
   const spinners = page.getByRole('progressbar', { name: /^(Loading|Carregando)/ });
   const isIdle = async () => {
     await page.evaluate(() => new Promise((idle) => requestIdleCallback(idle, { timeout: 500 })));
