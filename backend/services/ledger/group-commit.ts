@@ -77,7 +77,8 @@ async function answerBatch(context: Context, company: Company, batch: Waiting<Ar
       company,
       batch.map(({ item }) => item),
     );
-    outcomes.forEach((outcome, index) => batch[index]?.resolve(outcome));
+    // The next batch goes to PostgreSQL first, and is read while these are answered.
+    setImmediate(() => outcomes.forEach((outcome, index) => batch[index]?.resolve(outcome)));
   } catch (error) {
     if (batch.length > 1 && isFaultOfOneRow(error)) {
       for (const entry of batch) await answerBatch(context, company, [entry]);
