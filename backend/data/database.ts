@@ -1,4 +1,5 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { limitFunction } from 'p-limit';
 import pg from 'pg';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -73,4 +74,14 @@ export function openDatabase({ url, connections, forLookUps, onError }: PoolOpti
       .finally(() => client.release());
   };
   return Object.assign(drizzle(pool, options), { transaction });
+}
+
+/** For an export, whose statements would together take the cores that punches need. */
+export function oneStatementAtATime(db: Database): Database {
+  const query = limitFunction(
+    (statement: pg.QueryConfig, values?: unknown[]) => db.$client.query(statement, values),
+    { concurrency: 1 },
+  );
+  const pool = Object.create(db.$client, { query: { value: query } }) as pg.Pool;
+  return Object.assign(drizzle(pool, options), { transaction: db.transaction.bind(db) });
 }

@@ -1,3 +1,4 @@
+import { setImmediate as endOfTurn } from 'node:timers/promises';
 import type { Audit, LedgerBreak } from '@prumo/core/contracts/reports/compliance';
 import { isoOf } from '@prumo/core/time/zone';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
@@ -37,25 +38,20 @@ async function loadHeldCpfs(db: Queryable, companyId: string): Promise<HeldCpf> 
   return (employeeId, cpf) => pairs.has(employeeId + cpf);
 }
 
-/** Each page comes as one JSON value, which takes the event loop far less time than its rows would. */
-async function* pagesOfPunches(db: Queryable, companyId: string, through: number) {
-  let after: number | undefined;
-  do {
-    const { rows } = await db.execute<{ page: AuditedPunch[] }>(sql`
-      select coalesce(json_agg(punch order by sequence), '[]') as page from (
-        select id, sequence, nsr, employee_id as "employeeId", source, method, hash,
-          (date_part('epoch', at) * 1000)::bigint as at,
-          (date_part('epoch', received_at) * 1000)::bigint as "receivedAt",
-          'offline' = any(events) as offline,
-          fiscal_record as "fiscalRecord", fiscal_hash as "fiscalHash"
-        from ${punches}
-        where company_id = ${companyId} and sequence <= ${through}
-          ${sql`and sequence > ${after}`.if(after !== undefined)}
-        order by sequence limit ${PUNCHES_PER_PAGE}) punch`);
-    const { page } = onlyRow(rows);
-    yield page;
-    after = page.at(-1)?.sequence;
-  } while (after !== undefined);
+/** It comes as one JSON value, which takes the event loop far less time than its rows would. */
+async function loadPage(db: Queryable, companyId: string, through: number, after?: number) {
+  const { rows } = await db.execute<{ page: AuditedPunch[] }>(sql`
+    select coalesce(json_agg(punch order by sequence), '[]') as page from (
+      select id, sequence, nsr, employee_id as "employeeId", source, method, hash,
+        (date_part('epoch', at) * 1000)::bigint as at,
+        (date_part('epoch', received_at) * 1000)::bigint as "receivedAt",
+        'offline' = any(events) as offline,
+        fiscal_record as "fiscalRecord", fiscal_hash as "fiscalHash"
+      from ${punches}
+      where company_id = ${companyId} and sequence <= ${through}
+        ${sql`and sequence > ${after}`.if(after !== undefined)}
+      order by sequence limit ${PUNCHES_PER_PAGE}) punch`);
+  return onlyRow(rows).page;
 }
 
 async function describe(db: Queryable, finding: Finding): Promise<LedgerBreak> {
@@ -85,11 +81,18 @@ export async function auditLedger(
   const end = await loadEnd(db, companyId);
   const walk = startChainWalk(actor.zone, await loadHeldCpfs(db, companyId));
   let [visited, correctionCount] = [0, 0];
-  for await (const page of pagesOfPunches(db, companyId, end.lastStored)) {
+  async function check(page: AuditedPunch[]) {
+    // The query for the next page leaves first, so that PostgreSQL works meanwhile.
+    await endOfTurn();
     for (const punch of page) walk.visit(punch);
     visited += page.length;
     correctionCount += page.filter(({ nsr }) => nsr === null).length;
     await report(visited / Math.max(1, visited, end.lastStored));
+  }
+  let page = await loadPage(db, companyId, end.lastStored);
+  while (page.length > 0) {
+    const next = loadPage(db, companyId, end.lastStored, page.at(-1)?.sequence);
+    [page] = await Promise.all([next, check(page)]);
   }
 
   const findings = [...(await checkNsrRun(db, companyId)), ...walk.finish(end)];

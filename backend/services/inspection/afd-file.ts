@@ -11,15 +11,15 @@ const NSRS_PER_PAGE = 4000;
 
 /** From the first to the last record that was punched or stored in the range. */
 async function findRun({ context, actor, range }: ExportOrder) {
+  // Without the offset, the planner would walk the whole NSR index in search of each end.
   const inRange = (table: typeof punches | typeof ledgerRecords, moment: Column) =>
-    sql`select nsr from ${table}
-      where company_id = ${actor.companyId} and ${fallsOn(moment, range, actor.zone)}`;
-  // Materialized, or the planner would walk the whole NSR index in search of each end.
+    sql`(select nsr from ${table}
+      where company_id = ${actor.companyId} and ${fallsOn(moment, range, actor.zone)} offset 0)`;
   const { rows } = await context.db.execute<{ first: number; last: number }>(sql`
-    with numbers as materialized (${inRange(punches, punches.at)}
+    select coalesce(min(nsr), 1) as first, coalesce(max(nsr), 0) as last
+    from (${inRange(punches, punches.at)}
       union all ${inRange(punches, punches.receivedAt)}
-      union all ${inRange(ledgerRecords, ledgerRecords.recordedAt)})
-    select coalesce(min(nsr), 1) as first, coalesce(max(nsr), 0) as last from numbers`);
+      union all ${inRange(ledgerRecords, ledgerRecords.recordedAt)}) numbers`);
   return onlyRow(rows);
 }
 

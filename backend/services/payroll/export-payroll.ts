@@ -6,6 +6,7 @@ import { problemValues } from '@prumo/core/rules/payroll/problems';
 import { writePayroll } from '@prumo/core/rules/payroll/write-payroll';
 import { payMonthOf } from '@prumo/core/time/pay-period';
 import { loadPayCalendar } from '../../data/closed-periods';
+import { oneStatementAtATime } from '../../data/database';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import type { Download } from '../download';
@@ -19,11 +20,12 @@ const PAYROLL = { pt: 'folha', en: 'payroll' };
 
 /** The file is whole before any of it is sent, since its last line can still refuse it. */
 export async function downloadPayroll(
-  { db }: Context,
+  context: Context,
   actor: Actor,
   layoutId: string,
   { from, to, teamId, payDate }: QueryOf<typeof exportPayroll>,
 ): Promise<Download> {
+  const db = oneStatementAtATime(context.db);
   const { language } = actor;
   const { name, definition: layout } = await readPresetOrLayout(db, actor, layoutId);
   const settings = await readPayrollSettings(db, actor);

@@ -4,7 +4,7 @@ import { reportOutlines, type ReportKind } from '@prumo/core/rules/reports/kinds
 import { datesIn } from '@prumo/core/time/calendar';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { loadPayMonth } from '../../data/closed-periods';
-import type { Queryable } from '../../data/database';
+import { oneStatementAtATime, type Queryable } from '../../data/database';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { loadBankFigures } from './bank-figures';
@@ -71,13 +71,16 @@ async function seriesOf(db: Queryable, { heading, days }: OpenReport) {
   }));
 }
 
-/** The report without its chart. */
-export const readReportTable = async (
-  { db }: Context,
+/** For a file, which has no chart. */
+export async function readReportTable(
+  context: Context,
   actor: Actor,
   kind: ReportKind,
   query: ReportQuery,
-) => tableOf(db, actor, await openReport(db, actor, kind, query));
+) {
+  const db = oneStatementAtATime(context.db);
+  return tableOf(db, actor, await openReport(db, actor, kind, query));
+}
 
 export async function readReport(
   { db }: Context,
