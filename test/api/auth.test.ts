@@ -11,7 +11,6 @@ const register = (email = freshEmail()) =>
   anonymous.post('/auth/register', { name: 'Rui', email, password: PASSWORD });
 const statusOfMe = async (tokens) =>
   (await new ApiClient(server.origin, tokens).send('GET', '/me')).status;
-const lastToken = async (email) => tokenIn((await server.mailTo(email)).at(-1));
 const refresh = ({ refreshToken }) => anonymous.post('/auth/refresh', { refreshToken });
 
 describe('signing in', () => {
@@ -96,7 +95,7 @@ describe('passwords', () => {
     const email = freshEmail();
     const old = await register(email);
     await anonymous.post('/auth/forgot-password', { email });
-    const reset = { token: await lastToken(email), password: 'another long password' };
+    const reset = { token: await server.lastTokenOf(email), password: 'another long password' };
     expect(await statusOfMe(await anonymous.post('/auth/reset-password', reset))).toBe(200);
     expect(await statusOfMe(old)).toBe(401);
     await expect(anonymous.post('/auth/reset-password', reset)).rejects.toMatchObject({
@@ -109,7 +108,7 @@ describe('passwords', () => {
     await register(email);
     await anonymous.post('/auth/forgot-password', { email });
     await anonymous.post('/auth/forgot-password', { email: unknown });
-    const token = await lastToken(email);
+    const token = await server.lastTokenOf(email);
     server.setTime('2027-04-05 11:05');
     await expect(
       anonymous.post('/auth/reset-password', { token, password: PASSWORD }),
@@ -136,7 +135,10 @@ describe('invites', () => {
   const accept = async (email, password = PASSWORD) =>
     new ApiClient(
       server.origin,
-      await anonymous.post('/auth/accept-invite', { token: await lastToken(email), password }),
+      await anonymous.post('/auth/accept-invite', {
+        token: await server.lastTokenOf(email),
+        password,
+      }),
     );
 
   test('the mail links the employment, and a name stays text in it', async () => {

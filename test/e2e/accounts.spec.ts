@@ -1,5 +1,4 @@
 import { foundCompany, freshEmail, PASSWORD } from '../support/company';
-import { tokenIn } from '../support/inbox';
 import { button, expect, field, fillIn, shown, signIn, signOut, test } from './support/fixtures';
 
 test('a new account sets up a company with a valid CNPJ, and Home shows the admin lists, all empty', async ({
@@ -42,9 +41,8 @@ test('an invited employee joins from the mail, and later resets a forgotten pass
   server,
 }) => {
   const { email } = await (await foundCompany(server)).addEmployee({ email: freshEmail() });
-  const lastToken = async () => tokenIn((await server.mailTo(email)).at(-1));
 
-  await page.goto(`/invite?token=${await lastToken()}`);
+  await page.goto(`/invite?token=${await server.lastTokenOf(email)}`);
   await field(page, 'New password').fill(PASSWORD);
   await button(page, 'Accept the invite').click();
   await signOut(page);
@@ -53,7 +51,7 @@ test('an invited employee joins from the mail, and later resets a forgotten pass
   await field(page, 'E-mail').fill(email);
   await button(page, 'Send the link').click();
   await expect(shown(page, 'the link will arrive')).toBeVisible();
-  await page.goto(`/reset-password?token=${await lastToken()}`);
+  await page.goto(`/reset-password?token=${await server.lastTokenOf(email)}`);
   await field(page, 'New password').fill('another long password');
   await button(page, 'Save and sign in').click();
   await expect(button(page, 'My account')).toBeVisible();

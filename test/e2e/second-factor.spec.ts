@@ -1,5 +1,4 @@
 import { foundCompany, PASSWORD } from '../support/company';
-import { tokenIn } from '../support/inbox';
 import { button, expect, field, fillIn, shown, signIn, signOut, test } from './support/fixtures';
 import { authenticatorFrom } from './support/second-factor';
 
@@ -22,7 +21,7 @@ test('a founder turns the second factor on, signs in with it, and turns it off w
   await expect(shown(page, 'Link sent')).toBeVisible();
   await signOut(page);
 
-  await page.goto(`/profile?token=${tokenIn((await server.mailTo(email)).at(-1))}`);
+  await page.goto(`/profile?token=${await server.lastTokenOf(email)}`);
   await fillIn(page, { 'E-mail': email, Password: PASSWORD });
   await button(page, 'Sign in').click();
   await expect(field(page, 'Verification code')).toBeFocused();

@@ -9,7 +9,7 @@ import { ApiClient } from '@prumo/dev/server/api-client';
 import { createMovableClock } from '@prumo/dev/server/movable-clock';
 import { freePort } from '@prumo/dev/server/free-port';
 import { runOnce } from 'graphile-worker';
-import { startInbox } from './inbox';
+import { startInbox, tokenIn } from './inbox';
 import { createThrowawayDatabase } from './template-database';
 
 /** `2027-03-01 08:00` or `2027-03-01 08:00:59` in São Paulo, as an ISO instant. */
@@ -69,6 +69,10 @@ export async function startServer({ environment = {}, adapters = {}, webApp = un
     async mailTo(address) {
       await runJobs();
       return surroundings.inbox.mailTo(address);
+    },
+    /** Jobs run side by side, so a notice can arrive after a link that was asked for later. */
+    async lastTokenOf(address) {
+      return tokenIn((await this.mailTo(address)).findLast(({ text }) => text.includes('token=')));
     },
     async stop() {
       app.server.closeAllConnections();

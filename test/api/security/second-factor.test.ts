@@ -2,7 +2,6 @@ import { ApiClient } from '@prumo/dev/server/api-client';
 import { authenticatorCode } from '@prumo/dev/server/authenticator';
 import { expect, onTestFinished, test } from 'vitest';
 import { foundCompany, PASSWORD } from '../../support/company';
-import { tokenIn } from '../../support/inbox';
 import { useServer } from '../../support/use-server';
 
 const STEP_MS = 30_000;
@@ -18,8 +17,6 @@ const outcomeOf = (call) =>
   );
 const enter = (way, body) =>
   outcomeOf(server.anonymous.post(`/auth/${way}`, { password, ...body }));
-const lastToken = async (email) =>
-  tokenIn((await server.mailTo(email)).findLast(({ text }) => text.includes('token=')));
 
 /** The clock runs on, so a code is judged in the step in which it was made or in the next. */
 async function turnOn(client) {
@@ -109,7 +106,7 @@ test.each([['login', () => {}], ...mailedWays])(
   async (way, mailLink) => {
     const { email, nextCode } = await guardedUser();
     await mailLink(email);
-    const body = way === 'login' ? { email } : { token: await lastToken(email) };
+    const body = way === 'login' ? { email } : { token: await server.lastTokenOf(email) };
     const tenTries = async (code) =>
       new Set(await Promise.all(Array.from({ length: 10 }, () => enter(way, { ...body, code }))));
     expect(await tenTries()).toEqual(new Set(['second_factor_required']));
@@ -121,7 +118,7 @@ test.each([['login', () => {}], ...mailedWays])(
 test.each(mailedWays)('%s changes nothing without the code', async (way, mailLink) => {
   const { client, email, nextCode } = await guardedUser();
   await mailLink(email);
-  const token = await lastToken(email);
+  const token = await server.lastTokenOf(email);
   expect(await enter(way, { token })).toBe('second_factor_required');
   expect((await client.send('GET', '/me')).body.companies).toHaveLength(1);
   expect(await enter(way, { token, code: nextCode() })).toBe('ok');
@@ -135,7 +132,7 @@ test.each(mailedWays)(
     await turnOn(squatter);
     await mailLink(email);
     const owner = { email, password: 'the owner’s own password' };
-    expect(await enter(way, { ...owner, token: await lastToken(email) })).toBe('ok');
+    expect(await enter(way, { ...owner, token: await server.lastTokenOf(email) })).toBe('ok');
     expect(await enter('login', owner)).toBe('ok');
     expect(await outcomeOf(squatter.get('/me'))).toBe('not_signed_in');
   },
@@ -145,7 +142,7 @@ test('a founder proves the address from their own session, and a reset then take
   const { admin, adminEmail: email } = await foundCompany(server);
   await turnOn(admin);
   await admin.post('/me/email-proof');
-  const proof = { token: await lastToken(email) };
+  const proof = { token: await server.lastTokenOf(email) };
   expect(await outcomeOf(company.admin.post('/me/email-proof/confirm', proof))).toBe(
     'invalid_code',
   );
@@ -154,7 +151,7 @@ test('a founder proves the address from their own session, and a reset then take
 
   await admin.post('/me/email-proof/confirm', proof);
   await server.anonymous.post('/auth/forgot-password', { email });
-  expect(await enter('reset-password', { token: await lastToken(email) })).toBe(
+  expect(await enter('reset-password', { token: await server.lastTokenOf(email) })).toBe(
     'second_factor_required',
   );
 });
