@@ -19,8 +19,7 @@ async function during(statements, id, action) {
     await client.query('begin');
     for (const statement of statements) await client.query(statement, [id]);
     const outcome = action();
-    const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-    await expect.poll(() => server.sql(waiting), { timeout: 10_000 }).not.toEqual([]);
+    await expect.poll(server.countLockWaits).toBeGreaterThan(0);
     await client.query('commit');
     return await outcome;
   } finally {

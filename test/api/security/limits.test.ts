@@ -43,7 +43,7 @@ test('one person’s costly calls run two at a time, and nobody else waits for t
     admin.post('/files?purpose=document', formWith('%PDF-1.7')),
   );
 
-  await expect.poll(() => put.mock.calls.length, { timeout: 10_000 }).toBe(2);
+  await expect.poll(() => put.mock.calls.length).toBe(2);
   expect((await colleague.client.attempt('GET', '/me/data')).status).toBe(200);
   expect(await admin.get('/company')).toMatchObject({ id: company.id });
   expect(put).toHaveBeenCalledTimes(2);
@@ -63,12 +63,11 @@ test.each([`/exports/afd?${APRIL}`, `/exports/afd/zip?${APRIL}`, '/reports/audit
       signal: leaving.signal,
     };
     const read = async () => (await fetch(`${server.origin}/api${path}`, options)).arrayBuffer();
-    const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
 
     await server.context.db.transaction(async (tx) => {
       await tx.execute('lock table ledger_records');
       const abandoned = Promise.allSettled([read(), read(), read(), read()]);
-      await expect.poll(() => server.sql(waiting), { timeout: 10_000 }).toHaveLength(2);
+      await expect.poll(server.countLockWaits).toBe(2);
       leaving.abort();
       await abandoned;
       await admin.get('/company');
