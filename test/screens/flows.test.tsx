@@ -61,7 +61,9 @@ test('a form asks before going back, takes a date from the calendar, and its lis
   await screen.findByDisplayValue('24/06/2027');
   await press('Save');
   expect(await screen.findByText('Padroeira')).toBeOnTheScreen();
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Record created');
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Record created'),
+  );
   await waitFor(() => expect(screen.queryByText('Record created')).not.toBeOnTheScreen());
 });
 
