@@ -1,8 +1,10 @@
 import { memoryKeyVault, startHeadlessTerminal } from '@prumo/dev/server/headless-terminal';
 import { drawPortrait } from '@prumo/dev/server/sample/portraits';
+import { Outbox } from '@prumo/frontend/services/outbox/outbox';
 import { waitingIn } from '@prumo/frontend/services/outbox/status';
+import * as patience from '@prumo/frontend/services/patience';
 import { openTestDatabase } from '@prumo/frontend/services/storage/database.fixtures';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { foundCompany } from '../support/company';
 import { saoPaulo } from '../support/server';
 
@@ -11,8 +13,23 @@ export const TAG = '04A21B9C';
 const portrait = { base64: (await drawPortrait(1)).toString('base64'), contentType: 'image/jpeg' };
 const workingCamera = async () => portrait;
 
+/** Longer than a test may run, so a wait that should not happen still fails it. */
+const PATIENCE_MS = 600_000;
+
+/** A terminal goes on without the server after a few seconds, which a busy machine can take. */
+function waitLongerForTheServer() {
+  const { orNullAfter } = patience;
+  const { outcomeOf } = Outbox.prototype;
+  vi.spyOn(patience, 'orNullAfter').mockImplementation((_, work) => orNullAfter(PATIENCE_MS, work));
+  vi.spyOn(Outbox.prototype, 'outcomeOf').mockImplementation(function (id) {
+    return outcomeOf.call(this, id, PATIENCE_MS);
+  });
+  onTestFinished(() => void vi.restoreAllMocks());
+}
+
 /** The app's terminal at a new company's gate, checked in once. Maria has a tag and the PIN 0042. */
 export async function openGate(server) {
+  waitLongerForTheServer();
   const company = await foundCompany(server);
   const maria = await company.addEmployee({ registration: '00017', pin: '0042', nfcTagId: TAG });
   const { id, client } = await company.addTerminal('Portaria');
