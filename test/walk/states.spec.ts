@@ -13,6 +13,7 @@ async function dialogsAndFailures({ page, context, server, walk }) {
   await walk.inspectDialog('account-menu', /My account|Minha conta/);
   if (page.viewportSize().width < 768) {
     await button(page, /(Open the|Abrir o) menu/).click();
+    await expect(page.getByRole('navigation')).toBeInViewport({ ratio: 0.9 });
     await walk.inspect('menu');
     await page.keyboard.press('Escape');
   }

@@ -15,6 +15,18 @@ export function scaleText(scale) {
   for (const [element, size] of sizes) element.animate(size, { id: 'text', fill: 'forwards' });
 }
 
+/** Whether every text stays in its place for a few frames, as it does once nothing slides. */
+export async function isAtRest() {
+  const places = () =>
+    JSON.stringify(
+      [...document.querySelectorAll('[dir]')].map((text) => text.getBoundingClientRect()),
+    );
+  await new Promise((idle) => requestIdleCallback(idle, { timeout: 500 }));
+  const before = places();
+  for (let frames = 0; frames < 3; frames++) await new Promise(requestAnimationFrame);
+  return places() === before;
+}
+
 /** Each piece of text in view, and whether a box around it, or the window, cuts it off. */
 export function readTexts() {
   const root = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { button } from '../../e2e/support/fixtures';
-import { findOverlaps, measureControls, readTexts, scaleText } from './in-page';
+import { findOverlaps, isAtRest, measureControls, readTexts, scaleText } from './in-page';
 
 const TOUCH_TARGET = 48;
 
@@ -33,7 +33,7 @@ async function axeFaults(page) {
     .map(({ id, nodes }) => `axe ${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '')}`);
 }
 
-/** Waits until no call is under way and nothing spins. */
+/** Waits until no call is under way and nothing spins or moves. */
 function watchActivity(page) {
   const calls = new Set();
   page.on(
@@ -45,10 +45,8 @@ function watchActivity(page) {
   // A reload drops the calls under way, which may then never report their end.
   page.on('domcontentloaded', () => calls.clear());
   const spinners = page.getByRole('progressbar', { name: /^(Loading|Carregando)/ });
-  const isIdle = async () => {
-    await page.evaluate(() => new Promise((idle) => requestIdleCallback(idle, { timeout: 500 })));
-    return (await spinners.count()) + calls.size === 0;
-  };
+  const isIdle = async () =>
+    (await page.evaluate(isAtRest)) && (await spinners.count()) + calls.size === 0;
   return () =>
     expect.poll(async () => (await isIdle()) && isIdle(), { intervals: [100] }).toBe(true);
 }
