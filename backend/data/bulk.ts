@@ -3,9 +3,11 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Queryable } from './database';
 
-/** Like `inArray`, but with one parameter however many ids there are. */
+/** One parameter, however many ids there are. The driver would escape each, which no UUID needs. */
+export const idArray = (ids: readonly string[]): SQL => sql`${`{${ids.join()}}`}::uuid[]`;
+
 export const isAnyOf = (column: Column | SQL, ids: readonly string[]): SQL =>
-  sql`${column} = any(${sql.param(ids)}::uuid[])`;
+  sql`${column} = any(${idArray(ids)})`;
 
 /** An insert of the named columns from a JSON array of rows. */
 export function insertFromJson(table: PgTable, keys: string[], json: string | SQLWrapper): SQL {

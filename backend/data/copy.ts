@@ -11,9 +11,8 @@ const escape = (character: string) => JSON.stringify(character).slice(1, -1);
 
 export function copyCellOf(value: unknown) {
   if (value === null) return '\\N';
-  if (typeof value === 'number' || typeof value === 'boolean') return value;
-  const text = typeof value === 'string' ? value : JSON.stringify(value);
-  return text.search(SPECIAL) < 0 ? text : text.replace(SPECIAL, escape);
+  if (typeof value === 'object') return JSON.stringify(value).replaceAll('\\', '\\\\');
+  return typeof value === 'string' ? value.replace(SPECIAL, escape) : value;
 }
 
 /** For wide rows in bulk, where `insertMany` spends most of its time parsing JSON. Tabs part the cells. */

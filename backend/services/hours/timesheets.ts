@@ -78,7 +78,7 @@ const selectPersonalParts = ({ companyId, zone }: Scope, windows: Window[]) => s
         'firstPunchAt', marks -> 0 -> 'at', 'lastPunchAt', marks -> -1 -> 'at') order by date), '[]')
       from ${settledDays}
       where employee_id = employees.id and date between first_date and last_date
-        and (date < pinned_before or ${isFrozen}) and marks -> 0 is not null) as "pinnedWorkdays",
+        and mark_count > 0 and (date < pinned_before or ${isFrozen})) as "pinnedWorkdays",
     (select coalesce(json_agg(json_build_object('from', from_date, 'to', to_date,
         'leftOut', not ${isMember})), '[]')
       -- The offset keeps this to the person's own teams, whatever the planner guesses.

@@ -1,5 +1,6 @@
 import type { TeamPageQuery } from '@prumo/core/contracts/management/oversight';
 import { sql } from 'drizzle-orm';
+import { idArray } from '../../data/bulk';
 import { isCounted } from '../../data/punch-status';
 import { punches } from '../../models/ledger';
 import type { Actor } from '../actor';
@@ -11,7 +12,7 @@ import { loadPresence } from './presence';
 const isLastPunchOf = (ids: string[]) => sql`${punches.id} = any(array(
   select (select ${punches.id} from ${punches}
     where ${punches.employeeId} = person and ${isCounted} order by ${punches.at} desc limit 1)
-  from unnest(${sql.param(ids)}::uuid[]) person))`;
+  from unnest(${idArray(ids)}) person))`;
 
 export async function findLastPunches(context: Context, actor: Actor, query: TeamPageQuery) {
   const { db } = context;

@@ -1,5 +1,6 @@
 import type { DateRange } from '@prumo/core/time/units';
 import { and, between, eq, sql, type SQL } from 'drizzle-orm';
+import { idArray } from '../../data/bulk';
 import { isClosedFor, isFrozen } from '../../data/closings';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
@@ -101,7 +102,7 @@ export function startCoverage(db: Queryable, actor: Actor, range: DateRange, tea
 export async function isProvisional(db: Queryable, { employeeIds, range, days }: Coverage) {
   const theirDays = sql`select from ${settledDays} where employee_id = person.id and ${days}`;
   const { rows } = await db.execute<{ provisional: boolean }>(sql`
-    with person(id) as (select unnest(${sql.param(employeeIds)}::uuid[]))
+    with person(id) as (select unnest(${idArray(employeeIds)}))
     select not exists (select from person where exists (${theirDays} offset 0))
       or exists (select from person where
         case when ${isClosedFor(sql`person.id`, range.from, range.to)} then false

@@ -28,6 +28,7 @@ export async function runningBankSummaries(
   employeeIds: readonly string[],
   date: LocalDate,
 ): Promise<Map<string, BankSummary>> {
+  if (employeeIds.length === 0) return new Map();
   const saved = await db
     .select({ id: bankCheckpoints.employeeId, summary: bankCheckpoints.summary })
     .from(bankCheckpoints)

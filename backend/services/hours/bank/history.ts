@@ -2,6 +2,7 @@ import type { BankMovement, BankOrigin } from '@prumo/core/rules/bank/movements'
 import { EMPTY_BANK, type BankPosition } from '@prumo/core/rules/bank/position';
 import type { LocalDate, Minutes } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
+import { idArray } from '../../../data/bulk';
 import type { Queryable } from '../../../data/database';
 import { bankCheckpoints, bankEntries, settledDays } from '../../../models/hours';
 
@@ -61,7 +62,7 @@ export async function loadBankHistories(
         from ${bankLines} line
         where employee_id = person.id
           and date > coalesce(saved.date, '-infinity') and date <= ${through}) as lines
-    from unnest(${sql.param(employeeIds)}::uuid[]) person(id)
+    from unnest(${idArray(employeeIds)}) person(id)
     left join lateral (select date, position from ${bankCheckpoints}
       where employee_id = person.id and date <= ${through} order by date desc limit 1) saved on true`);
   return rows.map(({ id, savedOn, start, lines }) => ({

@@ -2,7 +2,7 @@ import { EARLIEST_DATE } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { isoOf } from '@prumo/core/time/zone';
 import { sql, type SQL } from 'drizzle-orm';
-import { isAnyOf } from '../../../data/bulk';
+import { idArray, isAnyOf } from '../../../data/bulk';
 import { lockClosing } from '../../../data/closed-periods';
 import type { Queryable, Transaction } from '../../../data/database';
 import { settlementCursors } from '../../../models/hours';
@@ -64,7 +64,7 @@ async function lockHours(tx: Transaction, scope: Scope, ids: readonly string[]) 
   // A conflicting row is locked even though the condition keeps it from being written.
   await tx.execute(sql`
     insert into ${settlementCursors} (employee_id, open_from, due_at)
-    select id, ${EARLIEST_DATE}, '-infinity' from unnest(${sql.param(ids)}::uuid[]) id order by id
+    select id, ${EARLIEST_DATE}, '-infinity' from unnest(${idArray(ids)}) id order by id
     on conflict (employee_id) do update set due_at = null where false`);
 }
 

@@ -13,14 +13,9 @@ const columns = [companyId, employeeId, ...Object.values(ofDay)];
 
 /** A batch keeps its days as bytes, which the garbage collector need not trace. */
 export function linesOfDays(scope: Scope, ownerId: string, days: SettledDay[]): Buffer {
-  const shared = `${scope.companyId}\t${ownerId}`;
-  let lines = '';
-  for (const day of days) {
-    lines += shared;
-    for (const key of dayKeys) lines += `\t${copyCellOf(day[key])}`;
-    lines += '\n';
-  }
-  return Buffer.from(lines);
+  const cellsOf = (day: SettledDay) => dayKeys.map((key) => copyCellOf(day[key])).join('\t');
+  const lines = days.map((day) => `${scope.companyId}\t${ownerId}\t${cellsOf(day)}\n`);
+  return Buffer.from(lines.join(''));
 }
 
 export const storeDays = (tx: Transaction, lines: Buffer[]) =>

@@ -1,5 +1,5 @@
-import { addDays, earlierOf, laterOf } from '../../../time/calendar';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../time/units';
+import { addDays, dateOfDayNumber, dayNumberOf, earlierOf, laterOf } from '../../../time/calendar';
+import { HOUR_MS, MINUTE_MS } from '../../../time/units';
 import type { Instant, LocalDate, Zone } from '../../../time/units';
 import { instantOf, localDateOf } from '../../../time/zone';
 import { distanceTo, extentOf, wholeMinuteOf } from '../spans';
@@ -20,8 +20,9 @@ export type PunchHistory = Schedule & Pick<Timesheet, 'punches' | 'pinnedWorkday
 function nearestShiftDate(at: Instant, openOn: LocalDate | null, planOn: Planner, zone: Zone) {
   let nearest: LocalDate | null = null;
   let shortest = SHIFT_REACH_MIN;
+  const ownDay = dayNumberOf(localDateOf(at, zone));
   for (const days of NEIGHBOURING_DAYS) {
-    const date = localDateOf(at + days * DAY_MS, zone);
+    const date = dateOfDayNumber(ownDay + days);
     const shift = extentOf(planOn(date).spans);
     const distance = shift ? distanceTo(shift, at) : Infinity;
     const closesPair = nearest !== null && nearest === openOn;
