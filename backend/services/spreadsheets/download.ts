@@ -19,6 +19,8 @@ const thread = new Piscina<XlsxTask, Uint8Array>({
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: 60_000,
+  // Each collection runs on every core, so short ones hold punches up less.
+  resourceLimits: { maxYoungGenerationSizeMb: 6 },
 });
 
 /** The library does not yield, and ten thousand rows would hold up other calls for a second. */
