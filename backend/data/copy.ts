@@ -9,7 +9,7 @@ const SPECIAL = /[\\\t\n\r]/g;
 /** COPY spells those four as JSON does. */
 const escape = (character: string) => JSON.stringify(character).slice(1, -1);
 
-export function copyCellOf(value: unknown) {
+export function copyCellOf(value: string | number | boolean | object | null) {
   if (value === null) return '\\N';
   if (typeof value === 'object') return JSON.stringify(value).replaceAll('\\', '\\\\');
   return typeof value === 'string' ? value.replace(SPECIAL, escape) : value;
