@@ -16,8 +16,6 @@ export type StoredDay = Omit<typeof settledDays.$inferSelect, 'markCount' | 'war
   frozen: boolean;
 };
 
-export const storedDayColumns = { ...getTableColumns(settledDays), frozen: isFrozen };
-
 export const isDayOf = (employeeIds: readonly string[], { from, to }: DateRange) =>
   and(isAnyOf(settledDays.employeeId, employeeIds), between(settledDays.date, from, to));
 
@@ -27,7 +25,7 @@ export async function loadStoredDays(
   range: DateRange,
 ) {
   const stored = await db
-    .select(storedDayColumns)
+    .select({ ...getTableColumns(settledDays), frozen: isFrozen })
     .from(settledDays)
     .where(isDayOf(employeeIds, range));
   const byEmployee = new Map(employeeIds.map((id): [string, StoredDay[]] => [id, []]));

@@ -3,13 +3,13 @@ import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
 import type { Mark } from '@prumo/core/rules/hours/settled-day';
 import { addDays, isWithin } from '@prumo/core/time/calendar';
 import type { Instant, LocalDate } from '@prumo/core/time/units';
-import { and, eq, not, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, not, or, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import { fallsOn } from '../../data/local-days';
 import { awaitsAcceptance, isInSomeDay } from '../../data/punch-status';
 import { settledDays } from '../../models/hours';
 import { annulments, punches } from '../../models/ledger';
-import { isDayOf, storedDayColumns, type StoredDay } from '../hours/stored-days';
+import { isDayOf, type StoredDay } from '../hours/stored-days';
 import { loadTimesheets } from '../hours/timesheets';
 import type { ExportOrder } from './export-order';
 
@@ -24,11 +24,11 @@ export interface TreatedMark {
 export interface TreatedDay {
   date: LocalDate;
   /** Null on an untracked date, whose only punches are disregarded ones. */
-  settled: Omit<StoredDay, 'explanation' | 'marks'> | null;
+  settled: Omit<StoredDay, 'explanation' | 'marks' | 'frozen'> | null;
   marks: TreatedMark[];
 }
 
-const { explanation, ...dayColumns } = storedDayColumns;
+const { explanation, ...dayColumns } = getTableColumns(settledDays);
 
 /** The few punches of which a settled day does not tell all: manual ones, and those it leaves out. */
 const loadExceptions = ({ context, actor, range }: ExportOrder, employeeIds: string[]) =>
