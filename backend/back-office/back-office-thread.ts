@@ -23,6 +23,9 @@ const settings = workerData as Settings;
 const context = openContext(settings, adaptersFor(settings), pino(loggingOptions(settings).logger));
 const worker = settings.PROCESS_ROLE === 'api' ? undefined : startWorker(context);
 
+// The job queue can leak one when its connections are cut, and punches must not stop for that.
+process.on('unhandledRejection', (err) => context.log.error({ err }, 'Background work failed'));
+
 async function* partsOf(
   route: Route,
   call: Order['call'],

@@ -23,21 +23,27 @@ export interface Context extends Adapters {
   punchDb: Database;
 }
 
+export const openPool = (
+  { settings, log }: Pick<Context, 'settings' | 'log'>,
+  options: { connections: number; forLookUps?: boolean },
+) =>
+  openDatabase({
+    ...options,
+    url: settings.DATABASE_URL,
+    onError: (err) => log.warn({ err }, 'Lost a database connection'),
+  });
+
 export function openContext(
   settings: Settings,
   adapters: Adapters,
   log: FastifyBaseLogger,
 ): Context {
-  const database = {
-    url: settings.DATABASE_URL,
-    onError: (err: Error) => log.warn({ err }, 'Lost a database connection'),
-  };
   return {
     ...adapters,
     settings,
     log,
-    db: openDatabase({ ...database, connections: 12 }),
-    punchDb: openDatabase({ ...database, connections: 4, forLookUps: true }),
+    db: openPool({ settings, log }, { connections: 12 }),
+    punchDb: openPool({ settings, log }, { connections: 4, forLookUps: true }),
   };
 }
 

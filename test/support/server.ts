@@ -49,7 +49,8 @@ export async function startServer({ environment = {}, adapters = {}, webApp = un
     webApp,
   );
   const origin = await app.listen({ host: settings.HOST, port: settings.PORT });
-  const runJobs = () => runOnce(workerOptions(context));
+  const runJobs = () =>
+    runOnce({ ...workerOptions(context), connectionString: settings.DATABASE_URL, maxPoolSize: 4 });
   const sql = async (text, values = []) => (await context.db.$client.query(text, values)).rows;
   return {
     origin,
