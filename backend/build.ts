@@ -5,9 +5,9 @@ await build({
   entryPoints: {
     main: 'main.ts',
     'back-office-thread': 'back-office/back-office-thread.ts',
-    'pdf-thread': 'services/pdf/pdf-thread.ts',
-    'import-thread': 'services/employee-import/file/import-thread.ts',
-    'xlsx-thread': 'services/spreadsheets/xlsx-thread.ts',
+    'pdf-thread': 'plumbing/pdf/pdf-thread.ts',
+    'import-thread': 'services/employees/import/file/import-thread.ts',
+    'xlsx-thread': 'plumbing/spreadsheets/xlsx-thread.ts',
   },
   outdir: 'dist',
   bundle: true,

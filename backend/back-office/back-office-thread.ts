@@ -9,7 +9,7 @@ import { loggingOptions } from '../http/logging';
 import type { Route } from '../http/route';
 import { startWorker } from '../jobs/worker';
 import { closeDatabases, openContext } from '../services/context';
-import type { Download } from '../services/download';
+import type { Download } from '../plumbing/download';
 import { adaptersFor } from '../services/external/adapters';
 import type { Settings } from '../settings';
 import type { AnswerHead, Order, Step } from './messages';

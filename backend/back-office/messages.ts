@@ -1,6 +1,6 @@
 import type { Refusal } from '@prumo/core/contracts/refusal';
 import type { Upload } from '../http/route';
-import type { Download } from '../services/download';
+import type { Download } from '../plumbing/download';
 
 /** A call that has passed its checks. Buffers cross between threads as plain bytes. */
 export interface Order {

@@ -1,7 +1,7 @@
 import type { LocalDate, Month } from '@prumo/core/time/units';
 import { and, eq, gte, type SQLWrapper } from 'drizzle-orm';
 import { settledDays } from '../models/hours';
-import { periodMembers, periods, signatures } from '../models/periods';
+import { periodMembers, periods, signatures } from '../models/closing';
 import { isAnyOf } from './bulk';
 import type { Queryable } from './database';
 import { subquery } from './subquery';

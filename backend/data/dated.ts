@@ -1,8 +1,8 @@
-import type { WorkParameters } from '@prumo/core/rules/parameters';
-import type { ShiftDefinition } from '@prumo/core/rules/shift-definition';
+import type { WorkParameters } from '@prumo/core/rules/agreements/parameters';
+import type { ShiftDefinition } from '@prumo/core/rules/schedules/shift-definition';
 import type { LocalDate } from '@prumo/core/time/units';
 import { sql, type SQLWrapper } from 'drizzle-orm';
-import { assignments } from '../models/people';
+import { assignments } from '../models/employees';
 import { subquery } from './subquery';
 
 type DateOrColumn = LocalDate | SQLWrapper;

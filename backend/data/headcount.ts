@@ -1,6 +1,6 @@
 import type { LocalDate } from '@prumo/core/time/units';
 import { sql, type SQL } from 'drizzle-orm';
-import { assignments, employees } from '../models/people';
+import { assignments, employees } from '../models/employees';
 import { subquery } from './subquery';
 
 /** Someone who is deactivated with a last day still to come works until then. */

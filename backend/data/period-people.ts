@@ -1,7 +1,7 @@
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import { sql, type SQLWrapper } from 'drizzle-orm';
-import { assignments, employees } from '../models/people';
-import { periodMembers, periods } from '../models/periods';
+import { assignments, employees } from '../models/employees';
+import { periodMembers, periods } from '../models/closing';
 import { assignmentOn } from './dated';
 
 type Dates = Record<'from' | 'to', LocalDate | SQLWrapper>;

@@ -2,7 +2,7 @@ import type { LocalDate, Zone } from '@prumo/core/time/units';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { settledDays } from '../models/hours';
 import { annulments, closedPeriodPunches, driftAcceptances, punches } from '../models/ledger';
-import { employees } from '../models/people';
+import { employees } from '../models/employees';
 import { subquery } from './subquery';
 
 // Conditions on a row of `punches`.

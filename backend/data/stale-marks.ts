@@ -1,7 +1,7 @@
 import { LATEST_DATE } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
-import { assignments, employees } from '../models/people';
+import { assignments, employees } from '../models/employees';
 import { staleMarks } from '../models/stale-marks';
 import { isAnyOf } from './bulk';
 import type { Transaction } from './database';

@@ -1,9 +1,9 @@
 import { finished } from 'node:stream/promises';
-import { MAX_FILE_BYTES } from '@prumo/core/contracts/clock/files';
+import { MAX_FILE_BYTES } from '@prumo/core/contracts/files/files';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Download } from '../services/download';
+import type { Download } from '../plumbing/download';
 import type { Upload } from './route';
 
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;

@@ -6,8 +6,8 @@ import * as z from 'zod';
 import type { Actor } from '../services/actor';
 import { asPerson, authorize, identify } from '../services/auth/identity';
 import type { Context } from '../services/context';
-import type { Download } from '../services/download';
-import { takeTurns } from '../services/take-turns';
+import type { Download } from '../plumbing/download';
+import { limitPerKey } from '../plumbing/limit-per-key';
 import { readUpload, sendDownload } from './files';
 import { preferredLanguage } from './language';
 import type { Route } from './route';
@@ -46,7 +46,7 @@ async function callerOf(context: Context, { access }: Endpoint, request: Fastify
 const isCostly = ({ upload, download, slow }: Endpoint) => upload ?? download ?? slow;
 
 /** So that one caller cannot take all the database connections, threads or memory. */
-const costlyCalls = takeTurns(2);
+const costlyCalls = limitPerKey(2);
 
 export function mountRoute(app: FastifyInstance, context: Context, route: Route): void {
   const { endpoint } = route;

@@ -1,7 +1,7 @@
 import type { Answer, Endpoint, ParsedInput } from '@prumo/core/contracts/endpoint';
 import type { Actor, SignedIn, Visitor } from '../services/actor';
 import type { Context } from '../services/context';
-import type { Download } from '../services/download';
+import type { Download } from '../plumbing/download';
 
 export interface Upload {
   filename: string;

@@ -1,4 +1,4 @@
-import { COOKIE_SESSION_HEADER, logout } from '@prumo/core/contracts/access/auth';
+import { COOKIE_SESSION_HEADER, logout } from '@prumo/core/contracts/auth/auth';
 import type { Endpoint } from '@prumo/core/contracts/endpoint';
 import { DAY_MS, SECOND_MS } from '@prumo/core/time/units';
 import type { FastifyReply, FastifyRequest } from 'fastify';

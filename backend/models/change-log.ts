@@ -2,7 +2,7 @@ import type {
   ChangeAction,
   ChangeSubject,
   FieldChanges,
-} from '@prumo/core/contracts/management/change-log';
+} from '@prumo/core/contracts/change-log/change-log';
 import { bigint, boolean, date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, randomId } from './columns';
 

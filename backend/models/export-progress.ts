@@ -1,6 +1,6 @@
 import { integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { moment } from './columns';
-import { owningCompany } from './companies';
+import { owningCompany } from './company';
 
 /** In the database, since the process that is asked may not be the one that writes the file. */
 export const exportProgress = pgTable(

@@ -1,8 +1,8 @@
-import { filePurposes } from '@prumo/core/contracts/clock/files';
+import { filePurposes } from '@prumo/core/contracts/files/files';
 import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { accounts } from './accounts';
+import { accounts } from './auth';
 import { moment } from './columns';
-import { owningCompany } from './companies';
+import { owningCompany } from './company';
 
 /** A row exists only once its bytes are in the file store. */
 export const files = pgTable('files', {

@@ -1,9 +1,9 @@
-import { postedOrigins, type OvertimeClass } from '@prumo/core/rules/bank/movements';
-import type { BankPosition } from '@prumo/core/rules/bank/position';
-import type { BankSummary } from '@prumo/core/rules/bank/summary';
+import { postedOrigins, type OvertimeClass } from '@prumo/core/rules/hours/bank/movements';
+import type { BankPosition } from '@prumo/core/rules/hours/bank/position';
+import type { BankSummary } from '@prumo/core/rules/hours/bank/summary';
 import { dayKinds } from '@prumo/core/rules/hours/plan/day-plan';
 import type { DayExplanation, Mark, Warning } from '@prumo/core/rules/hours/settled-day';
-import { breakModes, type DayTimes } from '@prumo/core/rules/shift-definition';
+import { breakModes, type DayTimes } from '@prumo/core/rules/schedules/shift-definition';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -19,8 +19,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { moment, randomId } from './columns';
-import { owningCompany } from './companies';
-import { owningEmployee } from './people';
+import { owningCompany } from './company';
+import { owningEmployee } from './employees';
 
 const minutes = (name = '') => integer(name).notNull();
 

@@ -1,4 +1,4 @@
-import { punchEvents, punchMethods, punchSources } from '@prumo/core/contracts/clock/punches';
+import { punchEvents, punchMethods, punchSources } from '@prumo/core/contracts/punches/punches';
 import type { Site } from '@prumo/core/rules/punches/geofence';
 import { sql } from 'drizzle-orm';
 import {
@@ -13,8 +13,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { moment } from './columns';
-import { owningCompany } from './companies';
-import { periods } from './periods';
+import { owningCompany } from './company';
+import { periods } from './closing';
 
 /** Where a company's ledger ends. Whoever appends moves this row, which keeps the numbers gapless. */
 export const ledgerHeads = pgTable('ledger_heads', {

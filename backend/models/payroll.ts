@@ -1,9 +1,9 @@
-import type { CompanyPayrollSettings } from '@prumo/core/contracts/reports/payroll';
+import type { CompanyPayrollSettings } from '@prumo/core/contracts/payroll/payroll';
 import type { PayrollLayout } from '@prumo/core/rules/payroll/layout';
 import { boolean, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { foldedCopyOf, randomId } from './columns';
-import { owningCompany } from './companies';
-import { owningEmployee } from './people';
+import { owningCompany } from './company';
+import { owningEmployee } from './employees';
 
 export const payrollSettings = pgTable('payroll_settings', {
   companyId: owningCompany().primaryKey(),

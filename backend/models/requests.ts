@@ -1,10 +1,10 @@
-import { requestStatuses, requestTypes } from '@prumo/core/contracts/management/requests';
-import { reasonCodes } from '@prumo/core/rules/reasons';
+import { requestStatuses, requestTypes } from '@prumo/core/contracts/requests/requests';
+import { reasonCodes } from '@prumo/core/rules/requests/reasons';
 import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { accounts } from './accounts';
+import { accounts } from './auth';
 import { moment } from './columns';
-import { owningCompany } from './companies';
-import { owningEmployee } from './people';
+import { owningCompany } from './company';
+import { owningEmployee } from './employees';
 
 export const requests = pgTable(
   'requests',

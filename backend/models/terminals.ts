@@ -1,6 +1,6 @@
 import { boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { foldedCopyOf, moment, randomId } from './columns';
-import { owningCompany } from './companies';
+import { owningCompany } from './company';
 
 export const terminals = pgTable(
   'terminals',

@@ -4,8 +4,8 @@ import { isAnyOf } from '../data/bulk';
 import type { Queryable } from '../data/database';
 import { inForceOn } from '../data/dated';
 import { foundOrDenied } from '../data/errors';
-import { memberships } from '../models/accounts';
-import { assignments, employees, teamManagers } from '../models/people';
+import { memberships } from '../models/auth';
+import { assignments, employees, teamManagers } from '../models/employees';
 import type { Actor } from './actor';
 
 // These narrow a query within the actor's company. The query itself must still name the company.

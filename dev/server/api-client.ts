@@ -1,4 +1,4 @@
-import { login, refresh, type Tokens } from '@prumo/core/contracts/access/auth';
+import { login, refresh, type Tokens } from '@prumo/core/contracts/auth/auth';
 import { urlOf, type Answer, type CallInput, type Endpoint } from '@prumo/core/contracts/endpoint';
 import type { RefusalBody } from '@prumo/core/contracts/refusal';
 

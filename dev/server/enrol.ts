@@ -1,9 +1,9 @@
 import { issueLinkToken } from '@prumo/backend/services/auth/one-time-codes';
 import type { Context } from '@prumo/backend/services/context';
-import { acceptInvite, register, type Tokens } from '@prumo/core/contracts/access/auth';
+import { acceptInvite, register, type Tokens } from '@prumo/core/contracts/auth/auth';
 import { createCompany } from '@prumo/core/contracts/company/companies';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
-import type { Employee } from '@prumo/core/contracts/people/employees';
+import type { Employee } from '@prumo/core/contracts/employees/employees';
 import { ApiClient } from './api-client';
 
 export async function enrolFounder(

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { uploadFile } from '@prumo/core/contracts/clock/files';
-import { createPunch } from '@prumo/core/contracts/clock/punches';
+import { uploadFile } from '@prumo/core/contracts/files/files';
+import { createPunch } from '@prumo/core/contracts/punches/punches';
 import { urlOf } from '@prumo/core/contracts/endpoint';
 import type { RefusalBody } from '@prumo/core/contracts/refusal';
 import type { Clock } from '@prumo/core/time/units';
@@ -8,9 +8,9 @@ import type { PunchAnswer } from '@prumo/frontend/services/outbox/items';
 import { createOutbox } from '@prumo/frontend/services/outbox/outbox';
 import type { Transport } from '@prumo/frontend/services/outbox/transport';
 import type { DeviceDatabase } from '@prumo/frontend/services/storage/database';
-import { openKiosk } from '@prumo/frontend/services/terminal/kiosk';
-import type { Hasher, KeyVault } from '@prumo/frontend/services/terminal/roster/badge-key';
-import { hasherFor } from '@prumo/frontend/services/terminal/roster/hasher';
+import { openTerminalRuntime } from '@prumo/frontend/services/terminals/runtime';
+import type { Hasher, KeyVault } from '@prumo/frontend/services/terminals/people/badge-key';
+import { hasherFor } from '@prumo/frontend/services/terminals/people/hasher';
 import { formWith, type ApiClient } from './api-client';
 
 interface Tablet {
@@ -38,7 +38,7 @@ const transportOf =
     const content = photo ? formWith(Buffer.from(photo.base64, 'base64')) : item.payload;
     const reply =
       tablet.online && (await tablet.client.attempt('POST', path, content).catch(() => null));
-    if (!reply) return { outcome: 'failed', trouble: 'unreachable', detail: 'No answer' };
+    if (!reply) return { outcome: 'failed', failure: 'unreachable', detail: 'No answer' };
     const { status, body } = reply;
     return status < 300
       ? { outcome: 'accepted', answer: photo ? null : (body as PunchAnswer) }
@@ -51,7 +51,7 @@ export function startHeadlessTerminal(tablet: Tablet) {
   const owner = 'terminal';
   const now = () => tablet.clock.now();
   const clock = { now, stamp: () => Promise.resolve({ at: now(), clockWentBack: false }) };
-  return openKiosk({
+  return openTerminalRuntime({
     database,
     owner,
     keyVault,

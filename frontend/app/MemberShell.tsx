@@ -17,7 +17,7 @@ import { AccessDenied } from '../components/layouts/States';
 import { DrawerMenu } from '../components/navigation/DrawerMenu';
 import { Header } from '../components/navigation/Header';
 import { Landmark } from '../components/navigation/Landmark';
-import { useFreshProfile } from '../hooks/api/useSignIn';
+import { useFreshProfile } from '../hooks/auth/useSignIn';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useLayout } from '../hooks/useLayout';
 import { useMember } from '../hooks/useMember';

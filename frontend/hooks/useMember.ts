@@ -1,4 +1,4 @@
-import type { Profile } from '@prumo/core/contracts/access/auth';
+import type { Profile } from '@prumo/core/contracts/auth/auth';
 import { reachOf, type Action } from '@prumo/core/rules/access';
 import { createContext, useContext } from 'react';
 

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@prumo/core/time/units';
-import { syncTexts } from '../locales/clock/sync';
+import { syncTexts } from '../locales/punches/sync';
 import { notify } from '../stores/notices';
 import { useRunningOutbox } from '../stores/outbox';
 import { deviceClock } from './clock/device-clock';

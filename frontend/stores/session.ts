@@ -1,4 +1,4 @@
-import type { Profile } from '@prumo/core/contracts/access/auth';
+import type { Profile } from '@prumo/core/contracts/auth/auth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';

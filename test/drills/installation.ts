@@ -4,7 +4,7 @@ import { startRelease } from '@prumo/dev/server/release-process';
 import pg from 'pg';
 import { expect, onTestFailed, onTestFinished } from 'vitest';
 import { foundCompany } from '../support/company';
-import { prepareSurroundings } from '../support/server';
+import { prepareServices } from '../support/server';
 
 /** A database, a mail server and a folder, on which any number of real processes can be started. */
 export async function install(databaseOptions = {}) {
@@ -12,7 +12,7 @@ export async function install(databaseOptions = {}) {
     environment: { PORT, ...environment },
     inbox,
     clear,
-  } = await prepareSurroundings(databaseOptions);
+  } = await prepareServices(databaseOptions);
   const started = [];
   onTestFailed(() => started.forEach((server) => console.log(server.output().slice(-3000))));
   onTestFinished(async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { getProfile, login, refresh } from '@prumo/core/contracts/access/auth';
-import { getServerInfo } from '@prumo/core/contracts/access/server';
+import { getProfile, login, refresh } from '@prumo/core/contracts/auth/auth';
+import { getServerInfo } from '@prumo/core/contracts/server/status';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { monthOf } from '@prumo/core/time/calendar';
 import { isoOf, localDateOf } from '@prumo/core/time/zone';

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { createPunch, getPunch } from '@prumo/core/contracts/clock/punches';
-import { getReceipt } from '@prumo/core/contracts/clock/receipts';
+import { createPunch, getPunch } from '@prumo/core/contracts/punches/punches';
+import { getReceipt } from '@prumo/core/contracts/receipts/receipts';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { admitPunch } from '@prumo/core/rules/punches/admission';
 import { chainInput, fiscalChainInput, fiscalRecordOf } from '@prumo/core/rules/punches/chains';

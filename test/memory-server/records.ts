@@ -1,7 +1,7 @@
-import { uploadFile } from '@prumo/core/contracts/clock/files';
-import { getReminders } from '@prumo/core/contracts/clock/reminders';
+import { uploadFile } from '@prumo/core/contracts/files/files';
+import { getReminders } from '@prumo/core/contracts/punches/reminders';
 import { getToday } from '@prumo/core/contracts/hours/today';
-import { createRequest } from '@prumo/core/contracts/management/requests';
+import { createRequest } from '@prumo/core/contracts/requests/requests';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { always, timesheetOf } from '@prumo/core/rules/hours/timesheet.fixtures';
 import { isoOf } from '@prumo/core/time/zone';

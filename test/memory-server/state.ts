@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { standard } from '@prumo/core/rules/hours/timesheet.fixtures';
-import { defaultParameters } from '@prumo/core/rules/parameters';
+import { defaultParameters } from '@prumo/core/rules/agreements/parameters';
 
 export const ZONE = '-03:00';
 

@@ -17,7 +17,7 @@ export const saoPaulo = (localTime) =>
   new Date(`${localTime.replace(' ', 'T')}-03:00`).toISOString();
 
 /** What a server needs around it: a database, an SMTP server and a folder, all its own. */
-export async function prepareSurroundings(databaseOptions = {}) {
+export async function prepareServices(databaseOptions = {}) {
   const database = await createThrowawayDatabase(databaseOptions);
   const inbox = await startInbox();
   const filesDir = await mkdtemp(join(tmpdir(), 'prumo-files-'));
@@ -40,8 +40,8 @@ export async function prepareSurroundings(databaseOptions = {}) {
 
 /** The real server in this process. Its clock can be moved, and its jobs run only when asked. */
 export async function startServer({ environment = {}, adapters = {}, webApp = undefined } = {}) {
-  const surroundings = await prepareSurroundings();
-  const settings = readSettings({ ...surroundings.environment, ...environment });
+  const services = await prepareServices();
+  const settings = readSettings({ ...services.environment, ...environment });
   const clock = createMovableClock();
   const { app, context } = await createServer(
     settings,
@@ -56,7 +56,7 @@ export async function startServer({ environment = {}, adapters = {}, webApp = un
     origin,
     context,
     clock,
-    inbox: surroundings.inbox,
+    inbox: services.inbox,
     anonymous: new ApiClient(origin),
     setTime: (localTime) => clock.moveTo(Date.parse(saoPaulo(localTime))),
     sql,
@@ -69,7 +69,7 @@ export async function startServer({ environment = {}, adapters = {}, webApp = un
     /** Runs the waiting jobs first. */
     async mailTo(address) {
       await runJobs();
-      return surroundings.inbox.mailTo(address);
+      return services.inbox.mailTo(address);
     },
     /** Jobs run side by side, so a notice can arrive after a link that was asked for later. */
     async lastTokenOf(address) {
@@ -79,7 +79,7 @@ export async function startServer({ environment = {}, adapters = {}, webApp = un
       app.server.closeAllConnections();
       await app.close();
       context.mailer.close();
-      await surroundings.clear();
+      await services.clear();
     },
   };
 }

@@ -62,7 +62,7 @@ test('a punch outlives a killed app, an expired token, a 401 and a 429', async (
   await phone.retry();
   server.setTime('2027-04-05 09:30');
 
-  expect(await reconnect('expiredToken', 'throttled')).toMatchObject({ trouble: 'server_busy' });
+  expect(await reconnect('expiredToken', 'throttled')).toMatchObject({ failure: 'server_busy' });
   expect(await phone.outbox.find(id)).toMatchObject({ state: 'waiting', answer: null });
 
   await phone.retry();

@@ -5,7 +5,7 @@ import {
   inviteOutsideAdmin,
   removeOutsideAdmin,
   withdrawInvite,
-} from '../../services/companies/admins';
+} from '../../services/company/admins';
 
 export const adminRoutes = [
   route(admins.listAdmins, ({ context, actor }) => findAdmins(context, actor)),

@@ -1,8 +1,8 @@
 import { createCompany, getCompany, updateCompany } from '@prumo/core/contracts/company/companies';
 import { getSetupCounts } from '@prumo/core/contracts/company/setup';
 import { route } from '../../http/route';
-import { changeCompany, foundCompany, readCompanyRecord } from '../../services/companies/companies';
-import { countSetup } from '../../services/companies/setup-counts';
+import { changeCompany, foundCompany, readCompanyRecord } from '../../services/company/companies';
+import { countSetup } from '../../services/company/setup-counts';
 
 export const companyRoutes = [
   route(createCompany, ({ context, person, body }) => foundCompany(context, person, body)),

@@ -5,7 +5,7 @@ import {
   changePosition,
   findPositions,
   readPosition,
-} from '../../services/companies/positions';
+} from '../../services/company/positions';
 
 const { list, get, create, update } = positionEndpoints;
 

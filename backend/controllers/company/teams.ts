@@ -1,6 +1,6 @@
 import { teamEndpoints } from '@prumo/core/contracts/company/teams';
 import { route } from '../../http/route';
-import { addTeam, changeTeam, findTeams, readTeam } from '../../services/companies/teams';
+import { addTeam, changeTeam, findTeams, readTeam } from '../../services/company/teams';
 
 const { list, get, create, update } = teamEndpoints;
 

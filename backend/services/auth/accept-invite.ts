@@ -1,12 +1,12 @@
 import { verify } from '@node-rs/argon2';
-import type { acceptInvite, Tokens } from '@prumo/core/contracts/access/auth';
+import type { acceptInvite, Tokens } from '@prumo/core/contracts/auth/auth';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
-import { accounts, adminInvites, memberships } from '../../models/accounts';
-import { employees } from '../../models/people';
+import { accounts, adminInvites, memberships } from '../../models/auth';
+import { employees } from '../../models/employees';
 import type { Visitor } from '../actor';
 import type { Context } from '../context';
 import { limitGuesses } from './attempts';

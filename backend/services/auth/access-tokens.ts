@@ -1,4 +1,4 @@
-import type { AccessClaims } from '@prumo/core/contracts/access/auth';
+import type { AccessClaims } from '@prumo/core/contracts/auth/auth';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { MINUTE_MS, SECOND_MS } from '@prumo/core/time/units';
 import { createSigner, createVerifier } from 'fast-jwt';

@@ -2,11 +2,11 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { attemptCounts } from '../../models/accounts';
+import { attemptCounts } from '../../models/auth';
 import type { Visitor } from '../actor';
 import { perServer, type Context } from '../context';
 import { signFor } from '../secrets';
-import { takeTurns } from '../take-turns';
+import { limitPerKey } from '../../plumbing/limit-per-key';
 
 /** At most `points` tries per key in `minutes`, counted in PostgreSQL so that all processes agree. */
 export function attemptLimit(name: string, points: number, minutes: number) {
@@ -61,7 +61,7 @@ const guessesAtOneTarget = attemptLimit('target', 100, 60);
 const guessesOfOneAddress = attemptLimit('address', 1000, 15);
 
 /** A try counts while it is checked, so many right ones at once would lock their own account. */
-const triesFromOnePlace = takeTurns(4);
+const triesFromOnePlace = limitPerKey(4);
 
 /**
  * Runs a check of a secret, and keeps count only if it fails. The tight limit is per target and

@@ -1,5 +1,5 @@
 import type { Language } from '@prumo/core/contracts/language';
-import type { Letter } from '../mail/letter';
+import type { Letter } from '../../plumbing/mail/letter';
 
 export function inviteLetter(
   language: Language,

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from '@prumo/core/time/units';
 import { and, eq, gt } from 'drizzle-orm';
 import { insertMany, isAnyOf } from '../../data/bulk';
 import type { Queryable, Transaction } from '../../data/database';
-import { oneTimeCodes } from '../../models/accounts';
+import { oneTimeCodes } from '../../models/auth';
 import type { Context } from '../context';
 import { randomToken, sha256 } from '../secrets';
 

@@ -1,7 +1,7 @@
 import { verify } from '@node-rs/argon2';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { Transaction } from '../../data/database';
-import type { accounts } from '../../models/accounts';
+import type { accounts } from '../../models/auth';
 import type { SignedIn, Visitor } from '../actor';
 import type { Context } from '../context';
 import { limitGuesses } from './attempts';

@@ -1,7 +1,7 @@
-import type { OwnSession } from '@prumo/core/contracts/access/sessions';
+import type { OwnSession } from '@prumo/core/contracts/auth/sessions';
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import { foundOrDenied } from '../../data/errors';
-import { sessions } from '../../models/accounts';
+import { sessions } from '../../models/auth';
 import type { SignedIn } from '../actor';
 import type { Context } from '../context';
 import { IDLE_LIMIT_MS, lockAccount, revokeSessions } from './sessions';

@@ -1,13 +1,13 @@
-import type { changePassword, resetPassword } from '@prumo/core/contracts/access/auth';
+import type { changePassword, resetPassword } from '@prumo/core/contracts/auth/auth';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
-import { accounts } from '../../models/accounts';
+import { accounts } from '../../models/auth';
 import type { SignedIn, Visitor } from '../actor';
 import type { Context } from '../context';
 import { enqueue, type Job } from '../job-queue';
-import { sendLetter } from '../mail/letter';
-import { findAccountRecipient } from '../mail/recipients';
+import { sendLetter } from '../../plumbing/mail/letter';
+import { findAccountRecipient } from '../../plumbing/mail/recipients';
 import { attemptLimit, limitGuesses } from './attempts';
 import { passwordChangedLetter, resetLetter } from './letters';
 import { hashNewPassword } from './new-password';

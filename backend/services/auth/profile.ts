@@ -1,12 +1,12 @@
-import type { Profile, updateProfile } from '@prumo/core/contracts/access/auth';
+import type { Profile, updateProfile } from '@prumo/core/contracts/auth/auth';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { payMonthOf } from '@prumo/core/time/pay-period';
 import { fixedOffsetAt, isoOf, localDateOf } from '@prumo/core/time/zone';
 import { and, eq } from 'drizzle-orm';
 import { loadPayCalendar } from '../../data/closed-periods';
 import { onlyRow } from '../../data/errors';
-import { accounts, memberships } from '../../models/accounts';
-import { companies } from '../../models/companies';
+import { accounts, memberships } from '../../models/auth';
+import { companies } from '../../models/company';
 import type { SignedIn } from '../actor';
 import type { Context } from '../context';
 import { membershipHoldsAt } from './identity';

@@ -1,11 +1,11 @@
-import type { Tokens } from '@prumo/core/contracts/access/auth';
+import type { Tokens } from '@prumo/core/contracts/auth/auth';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { DAY_MS } from '@prumo/core/time/units';
 import { isoOf } from '@prumo/core/time/zone';
 import { and, desc, eq, inArray, ne } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../data/database';
 import { foundOrDenied, onlyRow } from '../../data/errors';
-import { accounts, memberships, sessions } from '../../models/accounts';
+import { accounts, memberships, sessions } from '../../models/auth';
 import type { SignedIn, Visitor } from '../actor';
 import type { Context } from '../context';
 import { sameSecret, signFor } from '../secrets';

@@ -1,13 +1,13 @@
 import { hash, verify } from '@node-rs/argon2';
-import type { login, register, Tokens } from '@prumo/core/contracts/access/auth';
+import type { login, register, Tokens } from '@prumo/core/contracts/auth/auth';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { isoOf } from '@prumo/core/time/zone';
 import { and, eq } from 'drizzle-orm';
 import { foundOrDenied, onlyRow, refuseConflicts } from '../../data/errors';
-import { accounts, memberships } from '../../models/accounts';
-import { companies } from '../../models/companies';
-import { employees } from '../../models/people';
+import { accounts, memberships } from '../../models/auth';
+import { companies } from '../../models/company';
+import { employees } from '../../models/employees';
 import type { SignedIn, Visitor } from '../actor';
 import type { Context } from '../context';
 import { attemptLimit, limitGuesses } from './attempts';

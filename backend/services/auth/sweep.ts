@@ -1,5 +1,5 @@
 import { and, isNull, lt } from 'drizzle-orm';
-import { attemptCounts, oneTimeCodes, sessions } from '../../models/accounts';
+import { attemptCounts, oneTimeCodes, sessions } from '../../models/auth';
 import type { Job } from '../job-queue';
 import { IDLE_LIMIT_MS } from './sessions';
 

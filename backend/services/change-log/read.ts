@@ -1,5 +1,5 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import type { listChanges, listDayHistory } from '@prumo/core/contracts/management/change-log';
+import type { listChanges, listDayHistory } from '@prumo/core/contracts/change-log/change-log';
 import type { PageQuery } from '@prumo/core/contracts/paging';
 import { EARLIEST_DATE, LATEST_DATE } from '@prumo/core/time/calendar';
 import { and, eq, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
@@ -9,7 +9,7 @@ import { fallsOn } from '../../data/local-days';
 import { contains, keyset } from '../../data/paging';
 import { changeLog } from '../../models/change-log';
 import { WITHOUT_ACCENTS } from '../../models/columns';
-import { assignments, employees } from '../../models/people';
+import { assignments, employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import { periodIdOn } from '../closing/scope';
 import type { Context } from '../context';

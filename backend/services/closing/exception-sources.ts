@@ -1,4 +1,4 @@
-import type { ExceptionKind } from '@prumo/core/contracts/management/periods';
+import type { ExceptionKind } from '@prumo/core/contracts/closing/periods';
 import { addDays } from '@prumo/core/time/calendar';
 import { instantOf } from '@prumo/core/time/zone';
 import { sql, type SQL } from 'drizzle-orm';
@@ -7,7 +7,7 @@ import { fallsOn } from '../../data/local-days';
 import { isAnnulled, isDayNearPunch, isInSomeDay } from '../../data/punch-status';
 import { settledDays } from '../../models/hours';
 import { closedPeriodPunches, driftAcceptances, punches } from '../../models/ledger';
-import { periods } from '../../models/periods';
+import { periods } from '../../models/closing';
 import { requests } from '../../models/requests';
 import { terminals } from '../../models/terminals';
 import type { Actor } from '../actor';

@@ -1,16 +1,16 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import { exceptionKinds } from '@prumo/core/contracts/management/periods';
+import { exceptionKinds } from '@prumo/core/contracts/closing/periods';
 import type {
   ClosingScope,
   ExceptionCounts,
   listPeriodExceptions,
-} from '@prumo/core/contracts/management/periods';
+} from '@prumo/core/contracts/closing/periods';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { keyset } from '../../data/paging';
 import { punches } from '../../models/ledger';
-import { employees } from '../../models/people';
+import { employees } from '../../models/employees';
 import { requests } from '../../models/requests';
 import { terminals } from '../../models/terminals';
 import type { Actor } from '../actor';

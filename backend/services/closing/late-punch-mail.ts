@@ -3,12 +3,12 @@ import { localDateOf, localTimeOf } from '@prumo/core/time/zone';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
-import { memberships } from '../../models/accounts';
-import type { companies } from '../../models/companies';
+import { memberships } from '../../models/auth';
+import type { companies } from '../../models/company';
 import { attemptLimit } from '../auth/attempts';
 import { enqueue, type Job } from '../job-queue';
-import { sendLetter } from '../mail/letter';
-import { findAccountRecipient } from '../mail/recipients';
+import { sendLetter } from '../../plumbing/mail/letter';
+import { findAccountRecipient } from '../../plumbing/mail/recipients';
 import { latePunchLetter, type LatePunchNotice } from './letters';
 
 const MOST_EXAMPLES = 20;

@@ -1,7 +1,7 @@
 import type { Language } from '@prumo/core/contracts/language';
 import { dayFirst } from '@prumo/core/time/calendar';
 import type { DateRange, Month } from '@prumo/core/time/units';
-import type { Letter } from '../mail/letter';
+import type { Letter } from '../../plumbing/mail/letter';
 
 export interface SigningCall extends DateRange {
   month: Month;

@@ -3,7 +3,7 @@ import { addDays } from '@prumo/core/time/calendar';
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
 import { settledDays } from '../../models/hours';
-import { periodMembers } from '../../models/periods';
+import { periodMembers } from '../../models/closing';
 import type { Actor } from '../actor';
 import { runningBankSummaries } from '../hours/bank/balances';
 import { periodIdOf, type DatedScope } from './scope';

@@ -1,5 +1,5 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import type { ClosingScope, listPeriods, Period } from '@prumo/core/contracts/management/periods';
+import type { ClosingScope, listPeriods, Period } from '@prumo/core/contracts/closing/periods';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { DateRange } from '@prumo/core/time/units';
 import { and, eq, or, sql } from 'drizzle-orm';
@@ -10,8 +10,8 @@ import { onlyRow } from '../../data/errors';
 import { keyset } from '../../data/paging';
 import { assignmentInPeriod } from '../../data/period-people';
 import { subquery } from '../../data/subquery';
-import { assignments, employees, teams } from '../../models/people';
-import { periodMembers, periods, signatures } from '../../models/periods';
+import { assignments, employees, teams } from '../../models/employees';
+import { periodMembers, periods, signatures } from '../../models/closing';
 import type { Actor } from '../actor';
 import { reachEmployee, teamInReach } from '../reach';
 import { periodIdOf } from './scope';

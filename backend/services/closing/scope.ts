@@ -1,5 +1,5 @@
 import * as field from '@prumo/core/contracts/fields';
-import type { ClosingScope } from '@prumo/core/contracts/management/periods';
+import type { ClosingScope } from '@prumo/core/contracts/closing/periods';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
 import type { DateRange, LocalDate, Month } from '@prumo/core/time/units';
@@ -8,10 +8,10 @@ import { loadPayCalendar } from '../../data/closed-periods';
 import type { Queryable } from '../../data/database';
 import { foundOrDenied } from '../../data/errors';
 import { assignmentInPeriod } from '../../data/period-people';
-import { assignments, employees, teams } from '../../models/people';
-import { periods } from '../../models/periods';
+import { assignments, employees, teams } from '../../models/employees';
+import { periods } from '../../models/closing';
 import type { Actor } from '../actor';
-import { readTeam } from '../companies/teams';
+import { readTeam } from '../company/teams';
 import { teamInReach } from '../reach';
 
 const TEAM_PART = 30;

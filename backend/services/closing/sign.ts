@@ -1,14 +1,14 @@
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
-import type { signPeriod } from '@prumo/core/contracts/management/periods';
+import type { signPeriod } from '@prumo/core/contracts/closing/periods';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq, sql } from 'drizzle-orm';
 import { lockClosing } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import { foundOrDenied, onlyRow } from '../../data/errors';
-import { periodMembers, periods, signatures } from '../../models/periods';
+import { periodMembers, periods, signatures } from '../../models/closing';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { logChanges } from '../log-changes';
+import { logChanges } from '../change-log/write';
 import { factsOf } from '../requests/log-entries';
 import { readPeriod } from './read';
 import { scopeOfPeriod } from './scope';

@@ -1,11 +1,11 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import type { listSigners, SignerState } from '@prumo/core/contracts/management/periods';
+import type { listSigners, SignerState } from '@prumo/core/contracts/closing/periods';
 import { and, eq, sql } from 'drizzle-orm';
 import { isMembersSignature } from '../../data/closings';
 import { stillEmployedOn } from '../../data/headcount';
 import { keyset } from '../../data/paging';
-import { employees } from '../../models/people';
-import { periodMembers, periods, signatures } from '../../models/periods';
+import { employees } from '../../models/employees';
+import { periodMembers, periods, signatures } from '../../models/closing';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { employeeInReach } from '../reach';

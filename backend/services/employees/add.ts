@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import type { EmployeeFields } from '@prumo/core/contracts/people/employees';
+import type { EmployeeFields } from '@prumo/core/contracts/employees/employees';
 import { EARLIEST_DATE, LATEST_DATE } from '@prumo/core/time/calendar';
 import { insertMany } from '../../data/bulk';
 import { changeOpenDays, lockClosing } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
-import { assignments, employees } from '../../models/people';
+import { assignments, employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { appendRecords } from '../ledger/records';
-import { logChanges } from '../log-changes';
+import { logChanges } from '../change-log/write';
 import { randomToken } from '../secrets';
 import { assertChoosable, refuseDuplicateEmployee } from './checks';
 import { employeeRecord, pinHashOf } from './identifiers';

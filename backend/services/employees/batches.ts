@@ -1,5 +1,5 @@
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
-import type { moveManyEmployees } from '@prumo/core/contracts/people/employee-batches';
+import type { moveManyEmployees } from '@prumo/core/contracts/employees/batches';
 import { lockClosing } from '../../data/closed-periods';
 import type { Actor } from '../actor';
 import type { Context } from '../context';

@@ -1,12 +1,12 @@
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
-import type { employeeEndpoints } from '@prumo/core/contracts/people/employees';
+import type { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
 import { and, eq } from 'drizzle-orm';
 import { lockClosing } from '../../data/closed-periods';
-import { employees } from '../../models/people';
+import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { appendRecords } from '../ledger/records';
-import { logChanges } from '../log-changes';
+import { logChanges } from '../change-log/write';
 import { assertChoosable, refuseDuplicateEmployee } from './checks';
 import { ledgerRecordsOf, logEntriesOf } from './edit-trail';
 import { changeTrackedDays, lastDayAfter } from './employment-dates';

@@ -3,8 +3,8 @@ import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import type { Transaction } from '../../data/database';
 import { refuseConflicts } from '../../data/errors';
-import { employees, positions, teams } from '../../models/people';
-import { shifts } from '../../models/shifts';
+import { employees, positions, teams } from '../../models/employees';
+import { shifts } from '../../models/schedules/shifts';
 import type { Actor } from '../actor';
 
 export const refuseDuplicateEmployee = refuseConflicts({

@@ -1,5 +1,5 @@
-import type { Employee } from '@prumo/core/contracts/people/employees';
-import { editEntries, fieldChanges } from '../log-changes';
+import type { Employee } from '@prumo/core/contracts/employees/employees';
+import { editEntries, fieldChanges } from '../change-log/write';
 import { employeeRecord } from './identifiers';
 
 /** What the ledger and the change log follow of an employee. */

@@ -1,4 +1,4 @@
-import type { Employee } from '@prumo/core/contracts/people/employees';
+import type { Employee } from '@prumo/core/contracts/employees/employees';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { addDays, earlierOf, EARLIEST_DATE, laterOf, LATEST_DATE } from '@prumo/core/time/calendar';
 import { eq, sql } from 'drizzle-orm';
@@ -7,7 +7,7 @@ import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { firstPunchOn, isCounted, isLeftOut } from '../../data/punch-status';
 import { markStale } from '../../data/stale-marks';
-import { employees } from '../../models/people';
+import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import { assertNotOwnHours } from '../reach';
 

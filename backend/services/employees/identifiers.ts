@@ -1,4 +1,4 @@
-import { badgeHashInput } from '@prumo/core/rules/badges';
+import { badgeHashInput } from '@prumo/core/rules/employees/badges';
 import type { LedgerRecord } from '../../models/ledger';
 import type { Context } from '../context';
 import { badgeHash, badgeKeyOf } from '../secrets';

@@ -1,15 +1,15 @@
-import type { Employee } from '@prumo/core/contracts/people/employees';
+import type { Employee } from '@prumo/core/contracts/employees/employees';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { endOfLastDay } from '@prumo/core/rules/punches/timing';
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
 import { assignmentOn, shiftOn } from '../../data/dated';
 import { onlyRow } from '../../data/errors';
-import { memberships, sessions } from '../../models/accounts';
-import { assignments } from '../../models/people';
+import { memberships, sessions } from '../../models/auth';
+import { assignments } from '../../models/employees';
 import type { Actor } from '../actor';
 import { countAdmins } from '../reach';
-import { lockCompany } from '../schedules/parameters';
+import { lockCompany } from '../agreements/parameters';
 
 /** Call it after the change. The lock keeps two admins from removing each other at once. */
 export async function assertAnAdminRemains(tx: Transaction, companyId: string) {

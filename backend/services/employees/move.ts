@@ -5,10 +5,10 @@ import { and, eq } from 'drizzle-orm';
 import { insertMany, isAnyOf } from '../../data/bulk';
 import { changeOpenDays } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
-import { assignments, employees, teams } from '../../models/people';
-import { shifts } from '../../models/shifts';
+import { assignments, employees, teams } from '../../models/employees';
+import { shifts } from '../../models/schedules/shifts';
 import type { Actor } from '../actor';
-import { fieldChanges, logChanges } from '../log-changes';
+import { fieldChanges, logChanges } from '../change-log/write';
 import { assertNotOwnHours } from '../reach';
 
 interface Placement {

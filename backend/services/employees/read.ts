@@ -3,7 +3,7 @@ import type {
   employeeEndpoints,
   EmployeeFilter,
   SignInState,
-} from '@prumo/core/contracts/people/employees';
+} from '@prumo/core/contracts/employees/employees';
 import { LATEST_DATE } from '@prumo/core/time/calendar';
 import { isoOf } from '@prumo/core/time/zone';
 import { and, eq, getTableColumns, ne, or, sql, type Column } from 'drizzle-orm';
@@ -13,9 +13,9 @@ import { foundOrDenied } from '../../data/errors';
 import { contains, keyset, NO_CURSOR } from '../../data/paging';
 import { firstPunchAt } from '../../data/punch-status';
 import { subquery } from '../../data/subquery';
-import { accounts, memberships, oneTimeCodes } from '../../models/accounts';
-import { assignments, employees, positions, teams } from '../../models/people';
-import { shifts } from '../../models/shifts';
+import { accounts, memberships, oneTimeCodes } from '../../models/auth';
+import { assignments, employees, positions, teams } from '../../models/employees';
+import { shifts } from '../../models/schedules/shifts';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { employeeInReach } from '../reach';

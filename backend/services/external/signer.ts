@@ -1,6 +1,6 @@
 import { hash, sign, type KeyObject, type X509Certificate } from 'node:crypto';
 import { promisify } from 'node:util';
-import type { CertificateFacts } from '@prumo/core/contracts/reports/compliance';
+import type { CertificateFacts } from '@prumo/core/contracts/inspection/compliance';
 import * as asn1 from 'asn1js';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import * as pki from 'pkijs';

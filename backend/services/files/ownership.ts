@@ -1,4 +1,4 @@
-import type { FilePurpose } from '@prumo/core/contracts/clock/files';
+import type { FilePurpose } from '@prumo/core/contracts/files/files';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { files } from '../../models/files';
 

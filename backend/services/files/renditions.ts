@@ -1,4 +1,4 @@
-import type { FilePurpose, FileSize } from '@prumo/core/contracts/clock/files';
+import type { FilePurpose, FileSize } from '@prumo/core/contracts/files/files';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import sharp from 'sharp';
 import type { files } from '../../models/files';

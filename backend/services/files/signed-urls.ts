@@ -1,11 +1,11 @@
-import { downloadFile, type FileSize } from '@prumo/core/contracts/clock/files';
+import { downloadFile, type FileSize } from '@prumo/core/contracts/files/files';
 import { urlOf, type QueryOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { SECOND_MS } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
 import { files } from '../../models/files';
 import type { Context } from '../context';
-import type { Download } from '../download';
+import type { Download } from '../../plumbing/download';
 import { sameSecret, signFor } from '../secrets';
 import { storageKeyOf } from './renditions';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { uploadFile } from '@prumo/core/contracts/clock/files';
+import type { uploadFile } from '@prumo/core/contracts/files/files';
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { eq } from 'drizzle-orm';

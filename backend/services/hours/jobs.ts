@@ -1,8 +1,8 @@
 import { eq, inArray } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
-import { companies } from '../../models/companies';
+import { companies } from '../../models/company';
 import { settlementCursors } from '../../models/hours';
-import { employees } from '../../models/people';
+import { employees } from '../../models/employees';
 import { staleMarks } from '../../models/stale-marks';
 import type { Context } from '../context';
 import type { Job } from '../job-queue';

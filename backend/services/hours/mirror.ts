@@ -6,7 +6,7 @@ import { eq } from 'drizzle-orm';
 import { loadPayCalendar, loadPayMonth } from '../../data/closed-periods';
 import { findClosings } from '../../data/closings';
 import { onlyRow } from '../../data/errors';
-import { shifts } from '../../models/shifts';
+import { shifts } from '../../models/schedules/shifts';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { reachEmployee } from '../reach';

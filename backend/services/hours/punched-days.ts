@@ -1,4 +1,4 @@
-import type { Punch } from '@prumo/core/contracts/clock/punches';
+import type { Punch } from '@prumo/core/contracts/punches/punches';
 import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
 import { addDays } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';

@@ -10,14 +10,14 @@ import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { isMember, isTheirClosing } from '../../data/period-people';
 import { firstPunchAt, isCounted } from '../../data/punch-status';
-import { holidays, planChanges, vacations } from '../../models/calendar';
-import { parameterVersions } from '../../models/companies';
+import { holidays, planChanges, vacations } from '../../models/schedules/calendar';
+import { parameterVersions } from '../../models/company';
 import { settledDays } from '../../models/hours';
 import { punches } from '../../models/ledger';
-import { assignments, employees } from '../../models/people';
-import { periods } from '../../models/periods';
+import { assignments, employees } from '../../models/employees';
+import { periods } from '../../models/closing';
 import { requests } from '../../models/requests';
-import { shiftVersions } from '../../models/shifts';
+import { shiftVersions } from '../../models/schedules/shifts';
 import type { Scope } from './scope';
 
 export interface EmployeeRange extends DateRange {

@@ -1,5 +1,5 @@
 import type { Today } from '@prumo/core/contracts/hours/today';
-import { summarizeBank } from '@prumo/core/rules/bank/summary';
+import { summarizeBank } from '@prumo/core/rules/hours/bank/summary';
 import { addDays } from '@prumo/core/time/calendar';
 import { fixedOffsetAt } from '@prumo/core/time/zone';
 import type { Actor } from '../actor';

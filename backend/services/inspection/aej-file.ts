@@ -6,11 +6,11 @@ import { isDayOf } from '../hours/stored-days';
 import { stepOf, type ExportFile, type ExportOrder } from './export-order';
 import * as aej from './layouts/aej';
 import { encodeLines, SIGNATURE_LINE } from './layouts/fields';
-import { hasRecordsIn, inBatches, loadPeople, type Person } from './people';
+import { hasRecordsIn, inBatches, loadPeople, type InspectedEmployee } from './people';
 import { createScheduleCodes } from './schedule-codes';
 import { loadTreatedDays } from './treated-days';
 
-type Employment = Person & { number: number };
+type Employment = InspectedEmployee & { number: number };
 
 const schedulesInUse = ({ context, actor, range }: ExportOrder) =>
   context.db

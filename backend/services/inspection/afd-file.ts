@@ -2,7 +2,7 @@ import { and, between, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import { onlyRow } from '../../data/errors';
 import { fallsOn } from '../../data/local-days';
 import { ledgerRecords, punches } from '../../models/ledger';
-import { employees } from '../../models/people';
+import { employees } from '../../models/employees';
 import type { ExportFile, ExportOrder } from './export-order';
 import type { AfdLayout, RecordCounts } from './layouts/afd';
 import { encodeLines } from './layouts/fields';

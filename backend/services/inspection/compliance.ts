@@ -1,8 +1,8 @@
-import { complianceGaps, type Compliance } from '@prumo/core/contracts/reports/compliance';
+import { complianceGaps, type Compliance } from '@prumo/core/contracts/inspection/compliance';
 import { DAY_MS } from '@prumo/core/time/units';
 import manifest from '../../../package.json' with { type: 'json' };
 import type { Context } from '../context';
-import { activeSigner } from '../signing/active-signer';
+import { activeSigner } from '../../plumbing/signing/active-signer';
 
 const RENEWAL_NOTICE_DAYS = 30;
 

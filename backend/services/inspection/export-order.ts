@@ -1,8 +1,8 @@
-import type { InspectionQuery } from '@prumo/core/contracts/reports/inspection';
+import type { InspectionQuery } from '@prumo/core/contracts/inspection/inspection';
 import type { DateRange } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
 import { onlyRow } from '../../data/errors';
-import { companies } from '../../models/companies';
+import { companies } from '../../models/company';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { describeCompliance } from './compliance';

@@ -1,5 +1,8 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
-import type { InspectionQuery, PeopleExportQuery } from '@prumo/core/contracts/reports/inspection';
+import type {
+  InspectionQuery,
+  PeopleExportQuery,
+} from '@prumo/core/contracts/inspection/inspection';
 import { payPeriod } from '@prumo/core/time/pay-period';
 import type { Month } from '@prumo/core/time/units';
 import { and } from 'drizzle-orm';
@@ -7,7 +10,7 @@ import { loadPayCalendar } from '../../data/closed-periods';
 import { onlyRow } from '../../data/errors';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import type { Download } from '../download';
+import type { Download } from '../../plumbing/download';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { aejFile } from './aej-file';
 import { afdFile } from './afd-file';

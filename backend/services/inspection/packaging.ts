@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
 import { Readable } from 'node:stream';
 import type { Context } from '../context';
-import type { Download } from '../download';
-import { activeSigner } from '../signing/active-signer';
+import type { Download } from '../../plumbing/download';
+import { activeSigner } from '../../plumbing/signing/active-signer';
 import { describeCompliance } from './compliance';
 import type { ExportFile, ExportOrder } from './export-order';
-import { zipOf } from './zip';
+import { zipOf } from '../../plumbing/zip';
 
 type StreamedFile = ExportFile & { content: AsyncIterable<Buffer> };
 

@@ -1,12 +1,12 @@
-import type { PeopleExportQuery } from '@prumo/core/contracts/reports/inspection';
+import type { PeopleExportQuery } from '@prumo/core/contracts/inspection/inspection';
 import { daysBetween } from '@prumo/core/time/calendar';
 import { and, between, eq, exists, gt, ne, or, type SQL } from 'drizzle-orm';
 import { fallsOn } from '../../data/local-days';
 import { assignmentInPeriod } from '../../data/period-people';
 import { settledDays } from '../../models/hours';
 import { punches } from '../../models/ledger';
-import { assignments, employees, positions } from '../../models/people';
-import { readTeam } from '../companies/teams';
+import { assignments, employees, positions } from '../../models/employees';
+import { readTeam } from '../company/teams';
 import { employeeInReach, reachEmployee } from '../reach';
 import type { ExportOrder } from './export-order';
 
@@ -63,7 +63,7 @@ export const loadPeople = ({ context, actor }: ExportOrder, which: SQL | undefin
     .where(and(eq(employees.companyId, actor.companyId), which))
     .orderBy(employees.foldedName, employees.id);
 
-export type Person = Awaited<ReturnType<typeof loadPeople>>[number];
+export type InspectedEmployee = Awaited<ReturnType<typeof loadPeople>>[number];
 
 /** A few people at a time, reporting progress as each batch is finished with. */
 export async function* inBatches<Item>({ range, report }: ExportOrder, people: Item[]) {

@@ -1,5 +1,5 @@
-import type { WorkParameters } from '@prumo/core/rules/parameters';
-import type { ShiftDefinition } from '@prumo/core/rules/shift-definition';
+import type { WorkParameters } from '@prumo/core/rules/agreements/parameters';
+import type { ShiftDefinition } from '@prumo/core/rules/schedules/shift-definition';
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { insertFromJson } from '../../data/bulk';
@@ -7,7 +7,7 @@ import { assignmentOn, parametersOn, shiftOn } from '../../data/dated';
 import { prepared } from '../../data/prepared';
 import { files } from '../../models/files';
 import { ledgerHeads, punchEvidence, punches } from '../../models/ledger';
-import { assignments, employees } from '../../models/people';
+import { assignments, employees } from '../../models/employees';
 import { staleMarks } from '../../models/stale-marks';
 import { isUploadOf } from '../files/ownership';
 import { addJobs } from '../job-queue';

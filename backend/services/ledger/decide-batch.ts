@@ -1,4 +1,4 @@
-import type { PunchDraft } from '@prumo/core/contracts/clock/punches';
+import type { PunchDraft } from '@prumo/core/contracts/punches/punches';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { admitPunch, type Admission } from '@prumo/core/rules/punches/admission';
 import { siteOf } from '@prumo/core/rules/punches/geofence';
@@ -29,7 +29,7 @@ function evidenceOf(draft: PunchDraft, facts: PunchFacts, { distanceM }: Admissi
   return { punchId: draft.id, lat, lng, accuracyM, address, photoFileId, site, distanceM };
 }
 
-function enter(
+function appendToChain(
   head: LedgerHead,
   arrival: Arrival,
   facts: PunchFacts,
@@ -97,6 +97,6 @@ export function decideBatch(head: LedgerHead, arrivals: Arrival[], found: PunchF
     });
     if (admission instanceof Refusal) return admission;
     entered.push(arrival);
-    return enter(head, arrival, facts, admission);
+    return appendToChain(head, arrival, facts, admission);
   });
 }

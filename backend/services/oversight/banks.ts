@@ -1,10 +1,10 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import type { BankGroup, listBanks } from '@prumo/core/contracts/management/oversight';
-import type { BankSummary } from '@prumo/core/rules/bank/summary';
+import type { BankGroup, listBanks } from '@prumo/core/contracts/oversight/oversight';
+import type { BankSummary } from '@prumo/core/rules/hours/bank/summary';
 import type { Minutes } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { employees } from '../../models/people';
+import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { bankSummaries } from '../hours/bank/balances';

@@ -2,7 +2,7 @@ import {
   bankGroups,
   presenceGroups,
   type Dashboard,
-} from '@prumo/core/contracts/management/oversight';
+} from '@prumo/core/contracts/oversight/oversight';
 import { recordOf } from '@prumo/core/record-of';
 import { isoOf } from '@prumo/core/time/zone';
 import { settledDays } from '../../models/hours';

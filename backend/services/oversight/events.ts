@@ -3,7 +3,7 @@ import {
   RECENT_DAYS,
   type EventFilter,
   type listEvents,
-} from '@prumo/core/contracts/management/oversight';
+} from '@prumo/core/contracts/oversight/oversight';
 import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
 import { addDays, LATEST_DATE } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
@@ -17,7 +17,7 @@ import { keyset } from '../../data/paging';
 import { awaitsAcceptance, isAnnulled } from '../../data/punch-status';
 import { files } from '../../models/files';
 import { punches } from '../../models/ledger';
-import { employees } from '../../models/people';
+import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { readTimesheet } from '../hours/preview';

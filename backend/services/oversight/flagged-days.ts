@@ -1,13 +1,13 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import { RECENT_DAYS, UNFIXED_DAYS } from '@prumo/core/contracts/management/oversight';
-import type { DayFlag, listFlaggedDays } from '@prumo/core/contracts/management/oversight';
+import { RECENT_DAYS, UNFIXED_DAYS } from '@prumo/core/contracts/oversight/oversight';
+import type { DayFlag, listFlaggedDays } from '@prumo/core/contracts/oversight/oversight';
 import { addDays } from '@prumo/core/time/calendar';
 import { localTimeOf } from '@prumo/core/time/zone';
 import { and, eq, gt, not } from 'drizzle-orm';
 import { isFrozen } from '../../data/closings';
 import { keyset } from '../../data/paging';
 import { settledDays } from '../../models/hours';
-import { employees } from '../../models/people';
+import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { isDayOf } from '../hours/stored-days';

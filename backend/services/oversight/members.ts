@@ -1,13 +1,13 @@
-import type { TeamPageQuery } from '@prumo/core/contracts/management/oversight';
+import type { TeamPageQuery } from '@prumo/core/contracts/oversight/oversight';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
 import { assignmentOn } from '../../data/dated';
 import { keyset } from '../../data/paging';
 import { subquery } from '../../data/subquery';
-import { assignments, employees, teams } from '../../models/people';
+import { assignments, employees, teams } from '../../models/employees';
 import type { Actor } from '../actor';
-import { readTeam } from '../companies/teams';
+import { readTeam } from '../company/teams';
 import { employeeMatches } from '../employees/read';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { teamInReach } from '../reach';

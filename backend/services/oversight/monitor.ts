@@ -1,4 +1,4 @@
-import type { TeamPageQuery } from '@prumo/core/contracts/management/oversight';
+import type { TeamPageQuery } from '@prumo/core/contracts/oversight/oversight';
 import { sql } from 'drizzle-orm';
 import { idArray } from '../../data/bulk';
 import { isCounted } from '../../data/punch-status';

@@ -1,6 +1,6 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import type { listPresence, PresenceGroup } from '@prumo/core/contracts/management/oversight';
-import { presenceOf, type Presence, type WatchedDay } from '@prumo/core/rules/presence';
+import type { listPresence, PresenceGroup } from '@prumo/core/contracts/oversight/oversight';
+import { presenceOf, type Presence, type WatchedDay } from '@prumo/core/rules/oversight/presence';
 import { addDays } from '@prumo/core/time/calendar';
 import type { Instant } from '@prumo/core/time/units';
 import { isoOf } from '@prumo/core/time/zone';

@@ -1,4 +1,4 @@
-import { SILENT_AFTER_MIN } from '@prumo/core/contracts/management/oversight';
+import { SILENT_AFTER_MIN } from '@prumo/core/contracts/oversight/oversight';
 import type { SearchQuery } from '@prumo/core/contracts/paging';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { and, eq, lt, sql } from 'drizzle-orm';

@@ -5,7 +5,7 @@ import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { isFrozen } from '../../data/closings';
 import type { Queryable } from '../../data/database';
 import { settledDays as day } from '../../models/hours';
-import { employees } from '../../models/people';
+import { employees } from '../../models/employees';
 import { isDayOf } from '../hours/stored-days';
 import type { Coverage } from '../reports/coverage';
 

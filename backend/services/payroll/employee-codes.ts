@@ -5,10 +5,10 @@ import type { Queryable } from '../../data/database';
 import { refuseConflicts } from '../../data/errors';
 import { contains, keysetByName } from '../../data/paging';
 import { payrollCodes } from '../../models/payroll';
-import { employees } from '../../models/people';
+import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { editEntries, fieldChanges, logChanges } from '../log-changes';
+import { editEntries, fieldChanges, logChanges } from '../change-log/write';
 import { reachEmployee } from '../reach';
 
 const { id, name, foldedName, registration, active, cpf, pis } = employees;

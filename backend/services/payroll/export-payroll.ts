@@ -1,6 +1,6 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import type { exportPayroll } from '@prumo/core/contracts/reports/payroll';
+import type { exportPayroll } from '@prumo/core/contracts/payroll/payroll';
 import { usualPayDate } from '@prumo/core/rules/payroll/pay-run';
 import { problemValues } from '@prumo/core/rules/payroll/problems';
 import { writePayroll } from '@prumo/core/rules/payroll/write-payroll';
@@ -9,7 +9,7 @@ import { loadPayCalendar } from '../../data/closed-periods';
 import { oneStatementAtATime } from '../../data/database';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import type { Download } from '../download';
+import type { Download } from '../../plumbing/download';
 import { loadCoverage } from '../reports/coverage';
 import { fileNameOf } from '../reports/file-name';
 import { readPresetOrLayout } from './layouts';

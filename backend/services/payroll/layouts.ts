@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { SearchQuery } from '@prumo/core/contracts/paging';
-import type { payrollLayoutEndpoints } from '@prumo/core/contracts/reports/payroll-layouts';
+import type { payrollLayoutEndpoints } from '@prumo/core/contracts/payroll/layouts';
 import { isPresetId, presets } from '@prumo/core/rules/payroll/presets';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
@@ -10,7 +10,7 @@ import { keysetByName } from '../../data/paging';
 import { payrollLayouts } from '../../models/payroll';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { editEntries, fieldChanges, logChanges } from '../log-changes';
+import { editEntries, fieldChanges, logChanges } from '../change-log/write';
 
 type Endpoints = typeof payrollLayoutEndpoints;
 

@@ -2,7 +2,7 @@ import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type {
   changePayrollSettings,
   CompanyPayrollSettings,
-} from '@prumo/core/contracts/reports/payroll';
+} from '@prumo/core/contracts/payroll/payroll';
 import { byPayItem } from '@prumo/core/rules/payroll/pay-items';
 import { presetIds } from '@prumo/core/rules/payroll/presets';
 import { defaultPayrollSettings } from '@prumo/core/rules/payroll/settings';
@@ -11,7 +11,7 @@ import type { Queryable } from '../../data/database';
 import { payrollSettings } from '../../models/payroll';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { editEntries, fieldChanges, logChanges } from '../log-changes';
+import { editEntries, fieldChanges, logChanges } from '../change-log/write';
 import { readPresetOrLayout } from './layouts';
 
 export async function readPayrollSettings(

@@ -1,4 +1,4 @@
-import type { PayrollTotals } from '@prumo/core/contracts/reports/payroll';
+import type { PayrollTotals } from '@prumo/core/contracts/payroll/payroll';
 import type { ReportQuery } from '@prumo/core/contracts/reports/reports';
 import { byPayItem, type PayTotals } from '@prumo/core/rules/payroll/pay-items';
 import type { PayrollSettings } from '@prumo/core/rules/payroll/settings';
@@ -8,9 +8,9 @@ import { loadPayCalendar } from '../../data/closed-periods';
 import { closedByNameOn } from '../../data/closings';
 import type { Database } from '../../data/database';
 import { onlyRow } from '../../data/errors';
-import { companies } from '../../models/companies';
+import { companies } from '../../models/company';
 import { settledDays as day } from '../../models/hours';
-import { employees } from '../../models/people';
+import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { payoutsByClass } from '../hours/bank/balances';

@@ -1,10 +1,10 @@
-import { fileSizes } from '@prumo/core/contracts/clock/files';
+import { fileSizes } from '@prumo/core/contracts/files/files';
 import { addDays, addMonthsToDate } from '@prumo/core/time/calendar';
 import { instantOf, localDateOf } from '@prumo/core/time/zone';
 import { and, eq, gte, lt } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import { changeLog } from '../../models/change-log';
-import { companies } from '../../models/companies';
+import { companies } from '../../models/company';
 import { files } from '../../models/files';
 import { punchEvidence, punches } from '../../models/ledger';
 import type { Context } from '../context';

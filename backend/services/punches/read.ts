@@ -1,4 +1,4 @@
-import type { listPunches } from '@prumo/core/contracts/clock/punches';
+import type { listPunches } from '@prumo/core/contracts/punches/punches';
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import { calendarMonth, monthOf } from '@prumo/core/time/calendar';
 import { and, eq } from 'drizzle-orm';
@@ -6,7 +6,7 @@ import { foundOrDenied } from '../../data/errors';
 import { fallsOn } from '../../data/local-days';
 import { keyset } from '../../data/paging';
 import { punches } from '../../models/ledger';
-import { employees } from '../../models/people';
+import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { ensureSettled } from '../hours/settlement/ensure-settled';

@@ -1,4 +1,4 @@
-import type { Punch, PunchDraft } from '@prumo/core/contracts/clock/punches';
+import type { Punch, PunchDraft } from '@prumo/core/contracts/punches/punches';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq } from 'drizzle-orm';
 import { punches } from '../../models/ledger';

@@ -1,9 +1,9 @@
-import type { Reminders } from '@prumo/core/contracts/clock/reminders';
+import type { Reminders } from '@prumo/core/contracts/punches/reminders';
 import { and, desc, eq, isNull, not, notExists } from 'drizzle-orm';
 import { isFrozen, isMembersSignature } from '../../data/closings';
 import type { Queryable } from '../../data/database';
 import { settledDays } from '../../models/hours';
-import { periodMembers, periods, signatures } from '../../models/periods';
+import { periodMembers, periods, signatures } from '../../models/closing';
 import { requests } from '../../models/requests';
 import type { Actor } from '../actor';
 import type { Context } from '../context';

@@ -1,4 +1,4 @@
-import type { Punch, PunchEvent } from '@prumo/core/contracts/clock/punches';
+import type { Punch, PunchEvent } from '@prumo/core/contracts/punches/punches';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { NO_CURSOR } from '../../data/paging';
@@ -6,7 +6,7 @@ import { isCounted, isLeftOut } from '../../data/punch-status';
 import { files } from '../../models/files';
 import { settledDays } from '../../models/hours';
 import { annulments, punchEvidence, punches } from '../../models/ledger';
-import { employees } from '../../models/people';
+import { employees } from '../../models/employees';
 import type { Context } from '../context';
 import { isUploadOf } from '../files/ownership';
 import { signedFileUrl } from '../files/signed-urls';

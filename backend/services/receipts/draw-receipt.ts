@@ -1,8 +1,8 @@
-import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/clock/receipts';
+import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/receipts/receipts';
 import { formatNsr } from '@prumo/core/rules/punches/chains';
 import { dayFirst } from '@prumo/core/time/calendar';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { drawPdf, drawQrCode, ink, mm, type Pdf } from '../pdf/document';
+import { drawPdf, drawQrCode, ink, mm, type Pdf } from '../../plumbing/pdf/document';
 import { receiptFacts } from './facts';
 
 const PAPER_WIDTH = mm(105);

@@ -1,4 +1,4 @@
-import type { Receipt } from '@prumo/core/contracts/clock/receipts';
+import type { Receipt } from '@prumo/core/contracts/receipts/receipts';
 import type { Language } from '@prumo/core/contracts/language';
 import { formatCnpj, formatCpf } from '@prumo/core/rules/tax-ids';
 

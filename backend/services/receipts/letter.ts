@@ -1,7 +1,7 @@
-import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/clock/receipts';
+import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/receipts/receipts';
 import { dayFirst } from '@prumo/core/time/calendar';
 import type { Context } from '../context';
-import type { Letter, Recipient } from '../mail/letter';
+import type { Letter, Recipient } from '../../plumbing/mail/letter';
 import { receiptFacts } from './facts';
 import { receiptFile } from './receipt-file';
 

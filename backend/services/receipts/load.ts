@@ -1,12 +1,12 @@
-import { RECEIPT_CHECK_PATH, type Receipt } from '@prumo/core/contracts/clock/receipts';
+import { RECEIPT_CHECK_PATH, type Receipt } from '@prumo/core/contracts/receipts/receipts';
 import { fixedOffsetAt, localDateOf, localTimeWithSecondsOf } from '@prumo/core/time/zone';
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { subquery } from '../../data/subquery';
-import { companies } from '../../models/companies';
+import { companies } from '../../models/company';
 import { ledgerRecords, punches } from '../../models/ledger';
-import { employees } from '../../models/people';
+import { employees } from '../../models/employees';
 import type { Context } from '../context';
-import { activeSigner } from '../signing/active-signer';
+import { activeSigner } from '../../plumbing/signing/active-signer';
 import { checkCodeOf } from './check-code';
 
 /** A receipt reads the same years later, even after a name or an address has changed. */

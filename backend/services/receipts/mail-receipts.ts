@@ -1,13 +1,13 @@
-import type { Receipt } from '@prumo/core/contracts/clock/receipts';
+import type { Receipt } from '@prumo/core/contracts/receipts/receipts';
 import { and, eq, notExists } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array/chunk';
 import { isAnyOf } from '../../data/bulk';
 import { punches } from '../../models/ledger';
-import { receiptMails } from '../../models/receipt-mails';
+import { receiptMails } from '../../models/receipts';
 import type { Context } from '../context';
 import { enqueue, type Job } from '../job-queue';
-import { sendLetter, type Recipient } from '../mail/letter';
-import { findRecipients } from '../mail/recipients';
+import { sendLetter, type Recipient } from '../../plumbing/mail/letter';
+import { findRecipients } from '../../plumbing/mail/recipients';
 import { receiptLetter } from './letter';
 import { loadReceipts } from './load';
 

@@ -1,6 +1,6 @@
-import type { Receipt } from '@prumo/core/contracts/clock/receipts';
+import type { Receipt } from '@prumo/core/contracts/receipts/receipts';
 import type { Context } from '../context';
-import { renderSignedPdf } from '../signing/signed-pdf';
+import { renderSignedPdf } from '../../plumbing/signing/signed-pdf';
 
 export const receiptFile = async (context: Context, receipt: Receipt) => ({
   filename: `comprovante-${receipt.date}-nsr-${receipt.nsr}.pdf`,

@@ -4,8 +4,8 @@ import { figures } from '@prumo/core/rules/reports/figures';
 import { reportOutlines, type ReportKind } from '@prumo/core/rules/reports/kinds';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { spreadsheetDownload } from '../spreadsheets/download';
-import type { Column } from '../spreadsheets/table';
+import { spreadsheetDownload } from '../../plumbing/spreadsheets/download';
+import type { Column } from '../../plumbing/spreadsheets/table';
 import { fileNameOf } from './file-name';
 import { readReportTable } from './read-report';
 

@@ -1,17 +1,17 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { reasonEffects } from '@prumo/core/rules/reasons';
+import { reasonEffects } from '@prumo/core/rules/requests/reasons';
 import { absenceTimesOverlap } from '@prumo/core/rules/requests/overlap';
 import { laterOf } from '@prumo/core/time/calendar';
 import { and, eq, gte, inArray, lte, sql } from 'drizzle-orm';
 import { assertOpenToJoin } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import { parametersOn } from '../../data/dated';
-import type { employees } from '../../models/people';
+import type { employees } from '../../models/employees';
 import { requests } from '../../models/requests';
 import type { StoredRequest } from './view';
 
 /** What a request asks for, whether or not it is stored yet. */
-export type Asked = Pick<
+export type RequestedChange = Pick<
   StoredRequest,
   | 'companyId'
   | 'employeeId'
@@ -25,7 +25,7 @@ export type Asked = Pick<
 
 type Employment = Pick<typeof employees.$inferSelect, 'hiredOn' | 'terminatedOn'>;
 
-export const daysOf = ({ companyId, employeeId, date, endDate }: Asked) => ({
+export const daysOf = ({ companyId, employeeId, date, endDate }: RequestedChange) => ({
   companyId,
   employeeIds: [employeeId],
   from: date,
@@ -33,7 +33,7 @@ export const daysOf = ({ companyId, employeeId, date, endDate }: Asked) => ({
 });
 
 /** With the bank off, the time would be taken from the person's pay as an absence. */
-async function assertBankOn(tx: Transaction, asked: Asked) {
+async function assertBankOn(tx: Transaction, asked: RequestedChange) {
   const isOff = sql`not (${parametersOn(asked.companyId, sql`day::date`)} ->> 'bankEnabled')::boolean`;
   const { rowCount } = await tx.execute(sql`select
     from generate_series(${asked.date}::timestamp, ${asked.endDate}, '1 day') day where ${isOff}`);
@@ -41,7 +41,11 @@ async function assertBankOn(tx: Transaction, asked: Asked) {
 }
 
 /** Checked on filing and again on approval, since employment and parameters can change in between. */
-export async function assertDatesUsable(tx: Transaction, asked: Asked, employment: Employment) {
+export async function assertDatesUsable(
+  tx: Transaction,
+  asked: RequestedChange,
+  employment: Employment,
+) {
   const { hiredOn, terminatedOn } = employment;
   if (asked.date < hiredOn) {
     throw new Refusal('request_before_hiring', { field: 'date', date: hiredOn });
@@ -58,10 +62,10 @@ export async function assertDatesUsable(tx: Transaction, asked: Asked, employmen
 }
 
 /** A justification that only explains takes no time, so it can sit beside anything. */
-const coversTime = ({ type, reasonCode }: Asked) =>
+const coversTime = ({ type, reasonCode }: RequestedChange) =>
   type === 'absence' || (type === 'justification' && reasonEffects[reasonCode] !== 'explain');
 
-export async function assertNotAskedBefore(tx: Transaction, asked: Asked) {
+export async function assertNotAskedBefore(tx: Transaction, asked: RequestedChange) {
   const others = await tx
     .select()
     .from(requests)

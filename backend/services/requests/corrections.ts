@@ -13,14 +13,14 @@ import type { Actor } from '../actor';
 import { readTimesheet } from '../hours/preview';
 import { appendCorrection } from '../ledger/corrections';
 import { isNeighbourOf } from '../ledger/neighbours';
-import { logChanges } from '../log-changes';
-import type { Asked } from './checks';
+import { logChanges } from '../change-log/write';
+import type { RequestedChange } from './checks';
 import { punchEntry } from './log-entries';
 import { recordAnnulment } from './punch-reviews';
 import type { StoredRequest } from './view';
 
 /** Places a correction's times, and the punches that it can still annul, on their workdays. */
-export async function resolveCorrection(db: Queryable, actor: Actor, asked: Asked) {
+export async function resolveCorrection(db: Queryable, actor: Actor, asked: RequestedChange) {
   const { employeeId, date, times, annulPunchIds } = asked;
   const timesheet = await readTimesheet(db, actor, employeeId, { from: date, to: date });
   const addPunches = correctionInstants(timesheet, date, times).map((at) => ({
@@ -46,7 +46,12 @@ export async function resolveCorrection(db: Queryable, actor: Actor, asked: Aske
 
 type Correction = Awaited<ReturnType<typeof resolveCorrection>>;
 
-async function assertAddable(tx: Transaction, actor: Actor, asked: Asked, { added }: Correction) {
+async function assertAddable(
+  tx: Transaction,
+  actor: Actor,
+  asked: RequestedChange,
+  { added }: Correction,
+) {
   const field = 'times';
   for (const { at, workday } of added) {
     const time = localTimeOf(at, actor.zone);
@@ -71,14 +76,18 @@ async function assertAddable(tx: Transaction, actor: Actor, asked: Asked, { adde
  * A night worker may name the morning on which the shift ended. The request is kept under the
  * workday that it changes, since that decides which month it belongs to.
  */
-export async function onItsWorkday(tx: Transaction, actor: Actor, asked: Asked): Promise<Asked> {
+export async function onItsWorkday(
+  tx: Transaction,
+  actor: Actor,
+  asked: RequestedChange,
+): Promise<RequestedChange> {
   const { added, annulled } = await resolveCorrection(tx, actor, asked);
   const [workday, ...others] = new Set([...added, ...annulled].map((punch) => punch.workday));
   const isEve = workday && others.length === 0 && addDays(workday, 1) === asked.date;
   return isEve && added.length > 0 ? { ...asked, date: workday, endDate: workday } : asked;
 }
 
-export async function assertCorrectable(tx: Transaction, actor: Actor, asked: Asked) {
+export async function assertCorrectable(tx: Transaction, actor: Actor, asked: RequestedChange) {
   const correction = await resolveCorrection(tx, actor, asked);
   const ofTheDay = correction.annulled.filter(({ workday }) => workday === asked.date);
   if (ofTheDay.length < asked.annulPunchIds.length) {

@@ -1,16 +1,16 @@
-import type { RequestDraft } from '@prumo/core/contracts/management/requests';
+import type { RequestDraft } from '@prumo/core/contracts/requests/requests';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { eq } from 'drizzle-orm';
 import { lockClosing } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import { refuseConflicts } from '../../data/errors';
-import { employees } from '../../models/people';
+import { employees } from '../../models/employees';
 import { requests } from '../../models/requests';
 import { accountOf, type Actor } from '../actor';
 import type { Context } from '../context';
-import { logChanges } from '../log-changes';
+import { logChanges } from '../change-log/write';
 import { reachEmployee } from '../reach';
-import { assertDatesUsable, assertNotAskedBefore, type Asked } from './checks';
+import { assertDatesUsable, assertNotAskedBefore, type RequestedChange } from './checks';
 import { assertCorrectable, onItsWorkday } from './corrections';
 import { requestEntry } from './log-entries';
 import { readRequest } from './read';
@@ -19,7 +19,7 @@ type EmployeeRow = typeof employees.$inferSelect;
 
 async function checked(tx: Transaction, actor: Actor, employee: EmployeeRow, draft: RequestDraft) {
   const isCorrection = draft.type === 'correction';
-  const given: Asked = {
+  const given: RequestedChange = {
     ...draft,
     companyId: actor.companyId,
     employeeId: employee.id,

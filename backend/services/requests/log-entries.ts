@@ -1,5 +1,5 @@
-import type { FieldChanges } from '@prumo/core/contracts/management/change-log';
-import type { HoursRequest } from '@prumo/core/contracts/management/requests';
+import type { FieldChanges } from '@prumo/core/contracts/change-log/change-log';
+import type { HoursRequest } from '@prumo/core/contracts/requests/requests';
 import type { Instant, LocalDate } from '@prumo/core/time/units';
 import { localTimeOf } from '@prumo/core/time/zone';
 import type { Actor } from '../actor';

@@ -1,11 +1,11 @@
 import type { Language } from '@prumo/core/contracts/language';
-import type { RequestStatus } from '@prumo/core/contracts/management/requests';
+import type { RequestStatus } from '@prumo/core/contracts/requests/requests';
 import { rangeText } from '@prumo/core/time/calendar';
 import { eq } from 'drizzle-orm';
 import { requests } from '../../models/requests';
 import type { Job } from '../job-queue';
-import { sendLetter, type Letter } from '../mail/letter';
-import { findRecipients } from '../mail/recipients';
+import { sendLetter, type Letter } from '../../plumbing/mail/letter';
+import { findRecipients } from '../../plumbing/mail/recipients';
 import type { StoredRequest } from './view';
 
 type Decision = Exclude<RequestStatus, 'pending'>;

@@ -1,4 +1,4 @@
-import type { PreviewSide } from '@prumo/core/contracts/management/requests';
+import type { PreviewSide } from '@prumo/core/contracts/requests/requests';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { TimesheetChanges } from '@prumo/core/rules/hours/settle-days';
 import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
@@ -10,11 +10,15 @@ import type { Queryable } from '../../data/database';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { previewDays, readTimesheet } from '../hours/preview';
-import type { Asked } from './checks';
+import type { RequestedChange } from './checks';
 import { resolveCorrection } from './corrections';
 import { readRequest } from './read';
 
-async function changesOf(db: Queryable, actor: Actor, asked: Asked): Promise<TimesheetChanges> {
+async function changesOf(
+  db: Queryable,
+  actor: Actor,
+  asked: RequestedChange,
+): Promise<TimesheetChanges> {
   const { type, date: from, endDate: to, times, annulPunchIds, reasonCode } = asked;
   if (type === 'correction') {
     return { addPunches: (await resolveCorrection(db, actor, asked)).added, annulPunchIds };

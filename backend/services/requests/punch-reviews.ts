@@ -11,7 +11,7 @@ import { annulments, driftAcceptances, punches } from '../../models/ledger';
 import { accountOf, type Actor } from '../actor';
 import type { Context } from '../context';
 import { readTimesheet } from '../hours/preview';
-import { logChanges } from '../log-changes';
+import { logChanges } from '../change-log/write';
 import { punchInReach, readPunch } from '../punches/read';
 import { assertNotOwnHours } from '../reach';
 import { punchEntry, type PlacedPunch } from './log-entries';

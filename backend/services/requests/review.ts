@@ -3,7 +3,7 @@ import type {
   RequestStatus,
   Review,
   reviewRequests,
-} from '@prumo/core/contracts/management/requests';
+} from '@prumo/core/contracts/requests/requests';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { eq } from 'drizzle-orm';
 import { changeOpenDays } from '../../data/closed-periods';
@@ -13,7 +13,7 @@ import { requests } from '../../models/requests';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { enqueue } from '../job-queue';
-import { logChanges } from '../log-changes';
+import { logChanges } from '../change-log/write';
 import { assertNotOwnHours, reachEmployee } from '../reach';
 import { assertDatesUsable, daysOf } from './checks';
 import { applyCorrection } from './corrections';

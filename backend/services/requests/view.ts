@@ -1,4 +1,4 @@
-import type { HoursRequest } from '@prumo/core/contracts/management/requests';
+import type { HoursRequest } from '@prumo/core/contracts/requests/requests';
 import { localTimeOf } from '@prumo/core/time/zone';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
@@ -6,7 +6,7 @@ import { NO_CURSOR } from '../../data/paging';
 import { subquery } from '../../data/subquery';
 import { files } from '../../models/files';
 import { punches } from '../../models/ledger';
-import { employees } from '../../models/people';
+import { employees } from '../../models/employees';
 import { requests } from '../../models/requests';
 import type { Actor } from '../actor';
 import { isUploadOf } from '../files/ownership';

@@ -6,10 +6,10 @@ import { changeOpenDays, lockClosing } from '../../data/closed-periods';
 import type { Queryable, Transaction } from '../../data/database';
 import { foundOrDenied, onlyRow, refuseConflicts } from '../../data/errors';
 import { contains, keyset } from '../../data/paging';
-import { holidays } from '../../models/calendar';
+import { holidays } from '../../models/schedules/calendar';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { editEntries, fieldChanges, logChanges } from '../log-changes';
+import { editEntries, fieldChanges, logChanges } from '../change-log/write';
 
 type HolidayDraft = BodyOf<typeof holidayEndpoints.create>;
 

@@ -9,11 +9,11 @@ import { addDays } from '@prumo/core/time/calendar';
 import { formatISO } from 'date-fns/formatISO';
 import { and, eq } from 'drizzle-orm';
 import { lockClosing } from '../../data/closed-periods';
-import { holidays } from '../../models/calendar';
+import { holidays } from '../../models/schedules/calendar';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { insertHoliday, isInYear } from './holidays';
-import { lockCompany } from './parameters';
+import { lockCompany } from '../agreements/parameters';
 
 const afterEaster: Record<OptionalHoliday, { name: string; days: number }> = {
   carnival_monday: { name: 'Carnaval (segunda-feira)', days: -48 },

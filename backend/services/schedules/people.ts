@@ -4,14 +4,14 @@ import { eq } from 'drizzle-orm';
 import { lockClosing } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
-import { employees } from '../../models/people';
+import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import { reachEmployee } from '../reach';
 
-export type Person = typeof employees.$inferSelect;
+export type EmployeeRow = typeof employees.$inferSelect;
 
 /** Makes changes to one person's calendar take turns, so that each sees the one before it. */
-export async function lockPerson(tx: Transaction, actor: Actor, id: string): Promise<Person> {
+export async function lockPerson(tx: Transaction, actor: Actor, id: string): Promise<EmployeeRow> {
   await lockClosing(tx, actor.companyId, 'shared');
   await reachEmployee(tx, actor, id);
   return onlyRow(
@@ -19,7 +19,7 @@ export async function lockPerson(tx: Transaction, actor: Actor, id: string): Pro
   );
 }
 
-export function assertEmployedOn(person: Person, date: LocalDate, field: string) {
+export function assertEmployedOn(person: EmployeeRow, date: LocalDate, field: string) {
   if (date < person.hiredOn) throw new Refusal('before_hiring', { field });
   if (person.terminatedOn && date > person.terminatedOn) {
     throw new Refusal('date_after_last_day', { field, date: person.terminatedOn });

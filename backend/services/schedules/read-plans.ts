@@ -5,7 +5,7 @@ import type { LocalDate } from '@prumo/core/time/units';
 import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
-import { planChanges } from '../../models/calendar';
+import { planChanges } from '../../models/schedules/calendar';
 import type { Actor } from '../actor';
 import { loadTimesheets } from '../hours/timesheets';
 import { reachEmployee } from '../reach';

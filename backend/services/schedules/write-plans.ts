@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
-import type { ChangeAction } from '@prumo/core/contracts/management/change-log';
+import type { ChangeAction } from '@prumo/core/contracts/change-log/change-log';
 import type { MessageCode } from '@prumo/core/contracts/messages/index';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type {
@@ -11,14 +11,14 @@ import type {
 } from '@prumo/core/contracts/schedules/plan-changes';
 import { dayTimesOf } from '@prumo/core/contracts/schedules/shifts';
 import type { DayKind } from '@prumo/core/rules/hours/plan/day-plan';
-import { formatDayTimes } from '@prumo/core/rules/shift-text';
+import { formatDayTimes } from '@prumo/core/rules/schedules/shift-text';
 import { eq } from 'drizzle-orm';
 import { changeOpenDays } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
-import { planChanges } from '../../models/calendar';
+import { planChanges } from '../../models/schedules/calendar';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { logChanges } from '../log-changes';
+import { logChanges } from '../change-log/write';
 import { assertNotOwnHours, reachEmployee } from '../reach';
 import { assertEmployedOn, lockPerson } from './people';
 import { isChangeOf, readPlan, type PlanKey } from './read-plans';

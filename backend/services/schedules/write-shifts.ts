@@ -5,8 +5,8 @@ import {
   newShift,
   type shiftEndpoints,
 } from '@prumo/core/contracts/schedules/shifts';
-import { shiftFaults } from '@prumo/core/rules/shift-checks';
-import type { ShiftDefinition } from '@prumo/core/rules/shift-definition';
+import { shiftFaults } from '@prumo/core/rules/schedules/shift-checks';
+import type { ShiftDefinition } from '@prumo/core/rules/schedules/shift-definition';
 import type { Version } from '@prumo/core/rules/versions';
 import { EARLIEST_DATE, laterOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
@@ -14,10 +14,10 @@ import { eq } from 'drizzle-orm';
 import { changeOpenDays, lockClosing } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import { onlyRow, refuseConflicts } from '../../data/errors';
-import { shifts, shiftVersions } from '../../models/shifts';
+import { shifts, shiftVersions } from '../../models/schedules/shifts';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { editEntries, fieldChanges, logChanges } from '../log-changes';
+import { editEntries, fieldChanges, logChanges } from '../change-log/write';
 import { isOurShift, readShift } from './read-shifts';
 import { revise } from './revise';
 

@@ -8,18 +8,18 @@ import { and, eq, gte, lte, ne } from 'drizzle-orm';
 import { changeOpenDays } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
-import { vacations } from '../../models/calendar';
+import { vacations } from '../../models/schedules/calendar';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { editEntries, fieldChanges, logChanges } from '../log-changes';
+import { editEntries, fieldChanges, logChanges } from '../change-log/write';
 import { assertNotOwnHours } from '../reach';
-import { assertEmployedOn, lockPerson, type Person } from './people';
+import { assertEmployedOn, lockPerson, type EmployeeRow } from './people';
 import { readVacation } from './read-vacations';
 
 /** Three years' worth in a row. Anything longer is a mistyped date. */
 const LONGEST_VACATION_DAYS = 90;
 
-async function assertFits(tx: Transaction, person: Person, vacation: Vacation) {
+async function assertFits(tx: Transaction, person: EmployeeRow, vacation: Vacation) {
   const { id, start, end } = vacation;
   if (end < start) throw new Refusal('ends_before_start', { field: 'end' });
   if (vacationDays(vacation) > LONGEST_VACATION_DAYS) {

@@ -1,9 +1,9 @@
-import { normaliseCredential } from '@prumo/core/contracts/clock/terminals';
+import { normaliseCredential } from '@prumo/core/contracts/terminals/terminals';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
-import { sessions } from '../../models/accounts';
+import { sessions } from '../../models/auth';
 import { terminals } from '../../models/terminals';
 import type { Visitor } from '../actor';
 import { limitGuesses } from '../auth/attempts';

@@ -1,20 +1,20 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import type { Terminal, terminalEndpoints } from '@prumo/core/contracts/clock/terminals';
+import type { Terminal, terminalEndpoints } from '@prumo/core/contracts/terminals/terminals';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { SearchQuery } from '@prumo/core/contracts/paging';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { badgeHashInput } from '@prumo/core/rules/badges';
+import { badgeHashInput } from '@prumo/core/rules/employees/badges';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { foundOrDenied } from '../../data/errors';
 import { keysetByName, NO_CURSOR } from '../../data/paging';
 import { subquery } from '../../data/subquery';
-import { sessions } from '../../models/accounts';
+import { sessions } from '../../models/auth';
 import { terminals } from '../../models/terminals';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { editEntries, fieldChanges, logChanges } from '../log-changes';
+import { editEntries, fieldChanges, logChanges } from '../change-log/write';
 import { badgeHash, badgeKeyOf } from '../secrets';
 import { issueCredential, signOutTerminal } from './credentials';
 

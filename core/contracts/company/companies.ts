@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { tokens } from '../access/auth';
+import { tokens } from '../auth/auth';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
-import { companyParameters } from './parameters';
+import { companyParameters } from '../agreements/parameters';
 
 export const brazilianZones = [
   'America/Sao_Paulo',

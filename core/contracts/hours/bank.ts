@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { bankOrigins, overtimeClasses, postedOrigins } from '../../rules/bank/movements';
-import type { BankSummary } from '../../rules/bank/summary';
+import { bankOrigins, overtimeClasses, postedOrigins } from '../../rules/hours/bank/movements';
+import type { BankSummary } from '../../rules/hours/bank/summary';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { pageOf, pageQuery } from '../paging';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { totalledCounts, totalledFigures } from '../../rules/hours/totals';
-import { punch } from '../clock/punches';
+import { punch } from '../punches/punches';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { hoursOwner } from './bank';

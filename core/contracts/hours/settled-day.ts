@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { dayKinds } from '../../rules/hours/plan/day-plan';
 import { toleranceVerdicts, warningCodes, type SettledDay } from '../../rules/hours/settled-day';
-import { reasonCodes, reasonEffects } from '../../rules/reasons';
-import { breakModes } from '../../rules/shift-definition';
+import { reasonCodes, reasonEffects } from '../../rules/requests/reasons';
+import { breakModes } from '../../rules/schedules/shift-definition';
 import { dayTimes } from '../schedules/shifts';
 import { overtimeClass } from './bank';
 

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import type { Timesheet } from '../../rules/hours/timesheet';
-import type { WorkParameters } from '../../rules/parameters';
-import { reasonCodes } from '../../rules/reasons';
-import type { ShiftDefinition } from '../../rules/shift-definition';
-import { punch } from '../clock/punches';
+import type { WorkParameters } from '../../rules/agreements/parameters';
+import { reasonCodes } from '../../rules/requests/reasons';
+import type { ShiftDefinition } from '../../rules/schedules/shift-definition';
+import { punch } from '../punches/punches';
 import { endpoint } from '../endpoint';
 import { dayTimes } from '../schedules/shifts';
 import { bankSummary } from './bank';

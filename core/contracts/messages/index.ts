@@ -1,14 +1,14 @@
 import type { Language } from '../language';
-import { accountMessages } from './accounts';
+import { authMessages } from './auth';
 import type { Catalogue } from './catalogue';
 import { closingMessages } from './closing';
 import { generalMessages } from './general';
 import { hoursMessages } from './hours';
 import { inspectionMessages } from './inspection';
-import { onboardingMessages } from './onboarding';
-import { peopleMessages } from './people';
+import { companyMessages } from './company';
+import { employeeMessages } from './employees';
 import { punchMessages } from './punches';
-import { reportMessages } from './reports';
+import { payrollMessages } from './payroll';
 import { requestMessages } from './requests';
 import { scheduleMessages } from './schedules';
 import { terminalMessages } from './terminals';
@@ -16,8 +16,8 @@ import { dayFirst } from '../../time/calendar';
 
 const messages = {
   ...generalMessages,
-  ...accountMessages,
-  ...peopleMessages,
+  ...authMessages,
+  ...employeeMessages,
   ...punchMessages,
   ...hoursMessages,
   ...scheduleMessages,
@@ -25,8 +25,8 @@ const messages = {
   ...requestMessages,
   ...closingMessages,
   ...inspectionMessages,
-  ...reportMessages,
-  ...onboardingMessages,
+  ...payrollMessages,
+  ...companyMessages,
 };
 
 export type MessageCode = keyof typeof messages;

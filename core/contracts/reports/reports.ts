@@ -3,7 +3,7 @@ import { figures, type Figure } from '../../rules/reports/figures';
 import { reportKinds } from '../../rules/reports/kinds';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
-import { spreadsheetFormats } from './spreadsheets';
+import { spreadsheetFormats } from '../spreadsheets';
 
 const figure = z.number().nullish();
 

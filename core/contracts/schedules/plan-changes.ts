@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { dayKinds } from '../../rules/hours/plan/day-plan';
-import { dayFaults } from '../../rules/shift-checks';
+import { dayFaults } from '../../rules/schedules/shift-checks';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { problem } from '../refusal';

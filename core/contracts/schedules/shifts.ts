@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { isTwelveByThirtySix } from '../../rules/hours/plan/shift-times';
-import { shiftFaults, type ShiftFault } from '../../rules/shift-checks';
-import { breakModes } from '../../rules/shift-definition';
-import type { Cycle, DayTimes, ShiftDefinition } from '../../rules/shift-definition';
-import { formatDayTimes } from '../../rules/shift-text';
+import { shiftFaults, type ShiftFault } from '../../rules/schedules/shift-checks';
+import { breakModes } from '../../rules/schedules/shift-definition';
+import type { Cycle, DayTimes, ShiftDefinition } from '../../rules/schedules/shift-definition';
+import { formatDayTimes } from '../../rules/schedules/shift-text';
 import * as field from '../fields';
 import { searchQuery } from '../paging';
 import { changeOf, recordEndpoints, setupAccess } from '../records';

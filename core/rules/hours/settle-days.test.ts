@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { addDays } from '../../time/calendar';
 import { timeOfMinute } from '../../time/minutes';
-import { reasonCodes } from '../reasons';
+import { reasonCodes } from '../requests/reasons';
 import {
   at,
   daysOf,

@@ -1,7 +1,7 @@
 import type { Instant, LocalDate, LocalTime, Minutes } from '../../time/units';
-import type { OvertimeClass } from '../bank/movements';
-import type { ReasonCode, ReasonEffect } from '../reasons';
-import type { BreakMode, DayTimes } from '../shift-definition';
+import type { OvertimeClass } from './bank/movements';
+import type { ReasonCode, ReasonEffect } from '../requests/reasons';
+import type { BreakMode, DayTimes } from '../schedules/shift-definition';
 import type { DayKind } from './plan/day-plan';
 
 /** Marks alternate in and out. One with no punch is an end of a pre-assigned break. */

@@ -1,6 +1,6 @@
 import { addDays, datesIn, EARLIEST_DATE } from '../../time/calendar';
 import { instantOf } from '../../time/zone';
-import { defaultParameters } from '../parameters';
+import { defaultParameters } from '../agreements/parameters';
 import { planDay } from './plan/day-plan';
 import { settleDays } from './settle-days';
 import { edgesOf } from './spans';

@@ -1,7 +1,7 @@
 import type { DateRange, Instant, LocalDate, LocalTime, Zone } from '../../time/units';
-import type { WorkParameters } from '../parameters';
-import type { ReasonCode } from '../reasons';
-import type { DayTimes, ShiftDefinition } from '../shift-definition';
+import type { WorkParameters } from '../agreements/parameters';
+import type { ReasonCode } from '../requests/reasons';
+import type { DayTimes, ShiftDefinition } from '../schedules/shift-definition';
 import type { Version } from '../versions';
 
 /** What decides one person's plan for a date. */

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { layoutDefinition } from '../../contracts/reports/payroll-layouts';
+import { layoutDefinition } from '../../contracts/payroll/layouts';
 import { january, person } from './payroll.fixtures';
 import { presetIds, presets } from './presets';
 

@@ -1,7 +1,7 @@
-import type { PunchDraft, PunchEvent } from '../../contracts/clock/punches';
+import type { PunchDraft, PunchEvent } from '../../contracts/punches/punches';
 import { Refusal } from '../../contracts/refusal';
 import type { Instant } from '../../time/units';
-import type { WorkParameters } from '../parameters';
+import type { WorkParameters } from '../agreements/parameters';
 import { isLowAccuracy, placeAgainst, type Site } from './geofence';
 import { timingEvents } from './timing';
 

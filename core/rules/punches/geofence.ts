@@ -1,5 +1,5 @@
 import haversine from 'haversine-distance';
-import type { ShiftDefinition } from '../shift-definition';
+import type { ShiftDefinition } from '../schedules/shift-definition';
 
 export interface Coordinates {
   lat: number;

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/units';
 import type { Instant, LocalDate, Zone } from '../../time/units';
 import { instantOf } from '../../time/zone';
 import { spansOf } from '../hours/plan/shift-times';
-import type { DayTimes } from '../shift-definition';
+import type { DayTimes } from '../schedules/shift-definition';
 
 export const DUPLICATE_GUARD_MS = MINUTE_MS;
 

@@ -1,6 +1,6 @@
 import { onlyRow } from '@prumo/backend/data/errors';
 import { migrateDatabase } from '@prumo/backend/data/migrate';
-import { companies } from '@prumo/backend/models/companies';
+import { companies } from '@prumo/backend/models/company';
 import { createServer } from '@prumo/backend/server';
 import type { Adapters, Context } from '@prumo/backend/services/context';
 import type { Settings } from '@prumo/backend/settings';

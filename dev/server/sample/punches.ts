@@ -1,6 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
-import { uploadFile } from '@prumo/core/contracts/clock/files';
-import { createPunch } from '@prumo/core/contracts/clock/punches';
+import { uploadFile } from '@prumo/core/contracts/files/files';
+import { createPunch } from '@prumo/core/contracts/punches/punches';
 import type { Page } from '@prumo/core/contracts/paging';
 import { addDays, datesIn, daysBetween, weekdayOf } from '@prumo/core/time/calendar';
 import { MINUTE_MS, type Instant, type LocalDate } from '@prumo/core/time/units';

@@ -1,6 +1,6 @@
 import type { Context } from '@prumo/backend/services/context';
 import type { Company } from '@prumo/core/contracts/company/companies';
-import type { Employee } from '@prumo/core/contracts/people/employees';
+import type { Employee } from '@prumo/core/contracts/employees/employees';
 import type { LocalDate } from '@prumo/core/time/units';
 import type { ApiClient } from '../api-client';
 import type { MovableClock } from '../movable-clock';

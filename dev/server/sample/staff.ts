@@ -1,8 +1,8 @@
 import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
 import type { Context } from '@prumo/backend/services/context';
-import { updateProfile } from '@prumo/core/contracts/access/auth';
+import { updateProfile } from '@prumo/core/contracts/auth/auth';
 import { teamEndpoints } from '@prumo/core/contracts/company/teams';
-import { employeeEndpoints } from '@prumo/core/contracts/people/employees';
+import { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
 import { addDays } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import type { ApiClient } from '../api-client';

@@ -1,4 +1,4 @@
-import { companies } from '@prumo/backend/models/companies';
+import { companies } from '@prumo/backend/models/company';
 import type { Context } from '@prumo/backend/services/context';
 import { notLike, sql } from 'drizzle-orm';
 import { sampleCompany } from './cast';

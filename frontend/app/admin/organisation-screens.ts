@@ -10,8 +10,8 @@ declare global {
   }
 }
 
-const teams = () => import('../../components/screens/organisation/TeamScreens');
-const positions = () => import('../../components/screens/organisation/PositionScreens');
+const teams = () => import('../../components/screens/company/TeamScreens');
+const positions = () => import('../../components/screens/company/PositionScreens');
 
 export const organisationScreens: ScreenDefinition[] = [
   { name: 'Teams', path: 'teams', access: 'setup:write', component: onDemand(teams, 'TeamList') },

@@ -14,7 +14,7 @@ declare global {
 }
 
 const employees = () => import('../../components/screens/employees/index');
-const importing = () => import('../../components/screens/employee-import/ImportScreen');
+const importing = () => import('../../components/screens/employees/import/ImportScreen');
 const company = () => import('../../components/screens/company/index');
 
 export const peopleScreens: ScreenDefinition[] = [

@@ -13,11 +13,11 @@ declare global {
   }
 }
 
-const shiftList = () => import('../../components/screens/shifts/ShiftList');
-const shiftEditor = () => import('../../components/screens/shifts/ShiftEditor');
-const holidays = () => import('../../components/screens/calendar/HolidayScreens');
-const vacations = () => import('../../components/screens/calendar/VacationScreens');
-const parameters = () => import('../../components/screens/parameters/ParametersScreen');
+const shiftList = () => import('../../components/screens/schedules/shifts/ShiftList');
+const shiftEditor = () => import('../../components/screens/schedules/shifts/ShiftEditor');
+const holidays = () => import('../../components/screens/schedules/calendar/HolidayScreens');
+const vacations = () => import('../../components/screens/schedules/calendar/VacationScreens');
+const parameters = () => import('../../components/screens/agreements/ParametersScreen');
 
 const screens: ScreenDefinition[] = [
   { name: 'Shifts', path: 'shifts', component: onDemand(shiftList, 'ShiftList') },

@@ -1,4 +1,4 @@
-import { ACTIVATION_PATH } from '@prumo/core/contracts/access/activation';
+import { ACTIVATION_PATH } from '@prumo/core/contracts/auth/activation';
 import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
 

@@ -1,4 +1,4 @@
-import { RECEIPT_CHECK_PATH } from '@prumo/core/contracts/clock/receipts';
+import { RECEIPT_CHECK_PATH } from '@prumo/core/contracts/receipts/receipts';
 import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
 
@@ -8,7 +8,7 @@ declare global {
   }
 }
 
-const check = () => import('../../components/screens/inspection/ReceiptCheckScreen');
+const check = () => import('../../components/screens/receipts/ReceiptCheckScreen');
 
 export const receiptCheckScreens: ScreenDefinition[] = [
   {

@@ -3,7 +3,7 @@ import { InviteScreen } from '../../components/screens/auth/InviteScreen';
 import { ResetPasswordScreen } from '../../components/screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../../components/screens/auth/SignInScreen';
 import { SignUpScreen } from '../../components/screens/auth/SignUpScreen';
-import { CompanySetupScreen } from '../../components/screens/setup/CompanySetupScreen';
+import { CompanySetupScreen } from '../../components/screens/company/setup/CompanySetupScreen';
 import type { ScreenDefinition } from '../screen-definition';
 import { activationScreens } from './activation-screens';
 import { enrolmentScreens } from './enrolment-screens';

@@ -11,11 +11,11 @@ declare global {
   }
 }
 
-const records = () => import('../../components/screens/mirror/RecordsScreen');
-const mirror = () => import('../../components/screens/mirror/MirrorScreen');
-const day = () => import('../../components/screens/day/DayScreen');
-const bank = () => import('../../components/screens/bank/BankScreen');
-const bankEntry = () => import('../../components/screens/bank/BankEntryScreen');
+const records = () => import('../../components/screens/hours/mirror/RecordsScreen');
+const mirror = () => import('../../components/screens/hours/mirror/MirrorScreen');
+const day = () => import('../../components/screens/hours/day/DayScreen');
+const bank = () => import('../../components/screens/hours/bank/BankScreen');
+const bankEntry = () => import('../../components/screens/hours/bank/BankEntryScreen');
 
 export const hoursScreens: ScreenDefinition[] = [
   { name: 'Records', path: 'records', component: onDemand(records, 'RecordsScreen') },

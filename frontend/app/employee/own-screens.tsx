@@ -1,5 +1,5 @@
 import { onDemand } from '../../components/layouts/onDemand';
-import { EmployeeHome } from '../../components/screens/home/EmployeeHome';
+import { EmployeeHome } from '../../components/screens/punches/home/EmployeeHome';
 import { UnknownAddressScreen } from '../../components/screens/UnknownAddressScreen';
 import { useMember } from '../../hooks/useMember';
 import type { ScreenDefinition } from '../screen-definition';
@@ -11,7 +11,10 @@ declare global {
   }
 }
 
-const AdminHome = onDemand(() => import('../../components/screens/setup/AdminHome'), 'AdminHome');
+const AdminHome = onDemand(
+  () => import('../../components/screens/company/setup/AdminHome'),
+  'AdminHome',
+);
 
 function Home() {
   return useMember().employeeId ? <EmployeeHome /> : <AdminHome />;
@@ -24,7 +27,7 @@ export const ownScreens: ScreenDefinition[] = [
     path: 'profile',
     parent: 'Home',
     component: onDemand(
-      () => import('../../components/screens/profile/ProfileScreen'),
+      () => import('../../components/screens/auth/profile/ProfileScreen'),
       'ProfileScreen',
     ),
   },

@@ -1,6 +1,6 @@
-import { PunchScreen } from '../../components/screens/punch/PunchScreen';
-import { SyncScreen } from '../../components/screens/punch/SyncScreen';
-import { ReceiptScreen } from '../../components/screens/receipt/ReceiptScreen';
+import { PunchScreen } from '../../components/screens/punches/PunchScreen';
+import { SyncScreen } from '../../components/screens/punches/SyncScreen';
+import { ReceiptScreen } from '../../components/screens/receipts/ReceiptScreen';
 import type { ScreenDefinition } from '../screen-definition';
 
 declare global {

@@ -1,4 +1,4 @@
-import { TerminalScreen } from '../../components/screens/kiosk/TerminalScreen';
+import { TerminalScreen } from '../../components/screens/terminals/device/TerminalScreen';
 import type { ScreenDefinition } from '../screen-definition';
 
 declare global {

@@ -5,7 +5,7 @@ import {
   objectionText,
   signPeriod,
   type Period,
-} from '@prumo/core/contracts/management/periods';
+} from '@prumo/core/contracts/closing/periods';
 import { useState } from 'react';
 import * as z from 'zod';
 import { useApiMutation, useApiQuery, useRefreshAll } from '../../hooks/api/useApi';
@@ -13,7 +13,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useMember } from '../../hooks/useMember';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTexts } from '../../hooks/useTexts';
-import { closingTexts } from '../../locales/management/closing';
+import { closingTexts } from '../../locales/closing/closing';
 import { notify } from '../../stores/notices';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';

@@ -1,5 +1,5 @@
 import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
-import { formatDayTimes } from '@prumo/core/rules/shift-text';
+import { formatDayTimes } from '@prumo/core/rules/schedules/shift-text';
 import { useTexts } from '../../hooks/useTexts';
 import { dayTexts } from '../../locales/hours/days';
 import { Text } from '../common/Text';

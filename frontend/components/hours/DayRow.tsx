@@ -31,11 +31,11 @@ interface Props {
 export function DayRow({ day, isToday, onPress, children }: Props) {
   const format = useFormat();
   const { colors } = useAppTheme();
-  const trouble = day.incomplete ? 'warning' : undefined;
+  const failure = day.incomplete ? 'warning' : undefined;
   return (
     <Card
       selected={isToday}
-      stripe={day.absent ? 'danger' : trouble}
+      stripe={day.absent ? 'danger' : failure}
       onPress={onPress}
       style={[
         { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12, paddingVertical: 8 },

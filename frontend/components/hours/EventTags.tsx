@@ -9,9 +9,9 @@ import markerAlert from '@iconify-icons/mdi/map-marker-alert-outline';
 import markerOff from '@iconify-icons/mdi/map-marker-off-outline';
 import pencil from '@iconify-icons/mdi/pencil-outline';
 import timerSand from '@iconify-icons/mdi/timer-sand';
-import type { Punch } from '@prumo/core/contracts/clock/punches';
+import type { Punch } from '@prumo/core/contracts/punches/punches';
 import { useTexts } from '../../hooks/useTexts';
-import { punchEventTexts } from '../../locales/hours/punch-events';
+import { punchEventTexts } from '../../locales/punches/punch-events';
 import { Tag } from '../common/Tag';
 
 export const eventLooks = {

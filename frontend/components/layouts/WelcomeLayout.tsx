@@ -8,7 +8,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { useLayout } from '../../hooks/useLayout';
 import { useGoToStart } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';
-import { authTexts } from '../../locales/access/auth';
+import { authTexts } from '../../locales/auth/auth';
 import { Wordmark } from '../common/BrandMark';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

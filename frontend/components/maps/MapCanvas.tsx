@@ -1,4 +1,4 @@
-import { getServerInfo } from '@prumo/core/contracts/access/server';
+import { getServerInfo } from '@prumo/core/contracts/server/status';
 import { Component, lazy, Suspense } from 'react';
 import { useApiQuery } from '../../hooks/api/useApi';
 import { useConnectivity } from '../../services/connectivity';

@@ -1,8 +1,8 @@
-import type { HoursRequest } from '@prumo/core/contracts/management/requests';
+import type { HoursRequest } from '@prumo/core/contracts/requests/requests';
 import type { Reviewing } from '../../hooks/requests/useReview';
 import { useTexts } from '../../hooks/useTexts';
-import { approvalTexts } from '../../locales/management/approvals';
-import { requestTexts } from '../../locales/management/requests';
+import { approvalTexts } from '../../locales/requests/approvals';
+import { requestTexts } from '../../locales/requests/requests';
 import { Checkbox } from '../choices/Toggles';
 import { Avatar } from '../common/Avatar';
 import { Callout } from '../common/Callout';

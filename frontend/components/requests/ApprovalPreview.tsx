@@ -2,7 +2,7 @@ import {
   previewRequest,
   type HoursRequest,
   type PreviewSide,
-} from '@prumo/core/contracts/management/requests';
+} from '@prumo/core/contracts/requests/requests';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
 import { radii } from '../../constants/theme';
 import { useApiQuery } from '../../hooks/api/useApi';
@@ -10,7 +10,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
 import { dayTexts } from '../../locales/hours/days';
-import { approvalTexts } from '../../locales/management/approvals';
+import { approvalTexts } from '../../locales/requests/approvals';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { LabelledValue } from '../common/Fact';

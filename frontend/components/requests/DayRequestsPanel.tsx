@@ -5,7 +5,7 @@ import {
   listRequests,
   listReviewQueue,
   type HoursRequest,
-} from '@prumo/core/contracts/management/requests';
+} from '@prumo/core/contracts/requests/requests';
 import { likelyMissingTimes } from '@prumo/core/rules/hours/corrections';
 import { MINUTE_MS, type Zone } from '@prumo/core/time/units';
 import { localTimeOf } from '@prumo/core/time/zone';
@@ -15,8 +15,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { useMember } from '../../hooks/useMember';
 import { useScreens } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';
-import { requestTexts } from '../../locales/management/requests';
-import { DayHistory } from '../changes/DayHistory';
+import { requestTexts } from '../../locales/requests/requests';
+import { DayHistory } from '../change-log/DayHistory';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { Heading, Text } from '../common/Text';

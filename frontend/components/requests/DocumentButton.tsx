@@ -1,5 +1,5 @@
 import paperclip from '@iconify-icons/mdi/paperclip';
-import { getRequestDocument, type HoursRequest } from '@prumo/core/contracts/management/requests';
+import { getRequestDocument, type HoursRequest } from '@prumo/core/contracts/requests/requests';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { useState } from 'react';
 import { Image, Linking } from 'react-native';
@@ -7,7 +7,7 @@ import { useApiQuery } from '../../hooks/api/useApi';
 import { useAction } from '../../hooks/useAction';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
-import { requestTexts } from '../../locales/management/requests';
+import { requestTexts } from '../../locales/requests/requests';
 import { Button } from '../common/Button';
 import { Fact } from '../common/Fact';
 import { Text } from '../common/Text';

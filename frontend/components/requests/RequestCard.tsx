@@ -2,13 +2,13 @@ import {
   cancelRequest,
   revokeRequest,
   type HoursRequest,
-} from '@prumo/core/contracts/management/requests';
+} from '@prumo/core/contracts/requests/requests';
 import { useState, type ReactNode } from 'react';
 import { useApiMutation } from '../../hooks/api/useApi';
 import { useFormat } from '../../hooks/useFormat';
 import { useTexts } from '../../hooks/useTexts';
-import { approvalTexts } from '../../locales/management/approvals';
-import { requestTexts } from '../../locales/management/requests';
+import { approvalTexts } from '../../locales/requests/approvals';
+import { requestTexts } from '../../locales/requests/requests';
 import { notify } from '../../stores/notices';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';

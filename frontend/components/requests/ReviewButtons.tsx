@@ -1,10 +1,10 @@
 import check from '@iconify-icons/mdi/check';
-import { reviewComment } from '@prumo/core/contracts/management/requests';
+import { reviewComment } from '@prumo/core/contracts/requests/requests';
 import { useState } from 'react';
 import type { Reviewing } from '../../hooks/requests/useReview';
 import { useAction } from '../../hooks/useAction';
 import { useTexts } from '../../hooks/useTexts';
-import { approvalTexts } from '../../locales/management/approvals';
+import { approvalTexts } from '../../locales/requests/approvals';
 import { Button } from '../common/Button';
 import { Row } from '../layouts/Stack';
 import { ReasonDialog } from '../modals/ReasonDialog';

@@ -1,9 +1,9 @@
 import type { Instant } from '@prumo/core/time/units';
-import { useWorkdayAt } from '../../hooks/punch/useToday';
+import { useWorkdayAt } from '../../hooks/punches/useToday';
 import { useFormat } from '../../hooks/useFormat';
 import { useScreens } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';
-import { syncTexts } from '../../locales/clock/sync';
+import { syncTexts } from '../../locales/punches/sync';
 import { Button } from '../common/Button';
 
 /** Opens a request for the punch that could not be recorded at that moment. */

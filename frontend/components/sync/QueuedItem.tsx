@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useOutbox } from '../../hooks/sync/useOutbox';
 import { useFormat } from '../../hooks/useFormat';
 import { useTexts } from '../../hooks/useTexts';
-import { syncTexts } from '../../locales/clock/sync';
+import { syncTexts } from '../../locales/punches/sync';
 import type { OutboxItem } from '../../services/outbox/items';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

@@ -1,6 +1,6 @@
 import { useStorageState } from '../../hooks/sync/useOutbox';
 import { useTexts } from '../../hooks/useTexts';
-import { syncTexts } from '../../locales/clock/sync';
+import { syncTexts } from '../../locales/punches/sync';
 import { Callout } from '../common/Callout';
 
 /** Says why nothing can be queued here, when that is so. */

@@ -2,7 +2,7 @@ import cloudCheck from '@iconify-icons/mdi/cloud-check-outline';
 import { useOutboxStatus, useStorageState } from '../../hooks/sync/useOutbox';
 import { useOutboxItems } from '../../hooks/sync/useOutboxItems';
 import { useTexts } from '../../hooks/useTexts';
-import { syncTexts } from '../../locales/clock/sync';
+import { syncTexts } from '../../locales/punches/sync';
 import type { ItemState, OutboxItem } from '../../services/outbox/items';
 import { waitingIn } from '../../services/outbox/status';
 import { Heading, Text } from '../common/Text';

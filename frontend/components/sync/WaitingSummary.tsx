@@ -4,7 +4,7 @@ import { localTimeWithSecondsOf } from '@prumo/core/time/zone';
 import { useOutbox, useOutboxStatus } from '../../hooks/sync/useOutbox';
 import { useFormat } from '../../hooks/useFormat';
 import { useTexts } from '../../hooks/useTexts';
-import { syncTexts } from '../../locales/clock/sync';
+import { syncTexts } from '../../locales/punches/sync';
 import { OUTBOX_CAPACITY, OUTBOX_WARNING_LEVEL } from '../../services/outbox/items';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
@@ -17,7 +17,7 @@ export function WaitingSummary({ zone }: { zone?: Zone }) {
   const t = useTexts(syncTexts);
   const format = useFormat(zone);
   const outbox = useOutbox();
-  const { waitingPunches, waitingRequests, waitingFiles, trouble, nextTryAt, sending } =
+  const { waitingPunches, waitingRequests, waitingFiles, failure, nextTryAt, sending } =
     useOutboxStatus();
   const counts = [
     ['punches', waitingPunches],
@@ -33,7 +33,7 @@ export function WaitingSummary({ zone }: { zone?: Zone }) {
       {waitingPunches >= OUTBOX_WARNING_LEVEL && (
         <Callout tone="danger" text={t('nearlyFull', fullness)} />
       )}
-      {trouble && <Text>{t(`trouble.${trouble}`)}</Text>}
+      {failure && <Text>{t(`failure.${failure}`)}</Text>}
       {counts.map(
         ([kind, count]) =>
           count > 0 && <LabelledValue key={kind} label={t(kind)} value={format.number(count)} />,

@@ -1,6 +1,6 @@
 import { positionEndpoints } from '@prumo/core/contracts/company/positions';
 import { teamEndpoints } from '@prumo/core/contracts/company/teams';
-import { employeeEndpoints } from '@prumo/core/contracts/people/employees';
+import { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
 import { shiftEndpoints } from '@prumo/core/contracts/schedules/shifts';
 import { useQueries } from '@tanstack/react-query';
 import { call } from '../../services/api/client';

@@ -2,12 +2,8 @@ import {
   countPeriodExceptions,
   exceptionKinds,
   listPeriods,
-} from '@prumo/core/contracts/management/periods';
-import type {
-  ClosingScope,
-  ExceptionCounts,
-  Period,
-} from '@prumo/core/contracts/management/periods';
+} from '@prumo/core/contracts/closing/periods';
+import type { ClosingScope, ExceptionCounts, Period } from '@prumo/core/contracts/closing/periods';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { useEffect } from 'react';
 import { useApiList, useApiQuery } from '../api/useApi';

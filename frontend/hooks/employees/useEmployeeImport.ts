@@ -1,10 +1,10 @@
-import { MAX_FILE_BYTES } from '@prumo/core/contracts/clock/files';
+import { MAX_FILE_BYTES } from '@prumo/core/contracts/files/files';
 import {
   importEmployees,
   writeColumnChoices,
   type ImportOptions,
   type ImportReport,
-} from '@prumo/core/contracts/people/employee-import';
+} from '@prumo/core/contracts/employees/import';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { useMutation } from '@tanstack/react-query';
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';

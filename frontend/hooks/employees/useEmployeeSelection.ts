@@ -1,5 +1,5 @@
 import type { CallInput } from '@prumo/core/contracts/endpoint';
-import { listEmployeeIds } from '@prumo/core/contracts/people/employee-batches';
+import { listEmployeeIds } from '@prumo/core/contracts/employees/batches';
 import { useState } from 'react';
 import { call } from '../../services/api/client';
 import { useAction } from '../useAction';

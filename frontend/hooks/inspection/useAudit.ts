@@ -1,4 +1,4 @@
-import { getAudit } from '@prumo/core/contracts/reports/compliance';
+import { getAudit } from '@prumo/core/contracts/inspection/compliance';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { useQuery } from '@tanstack/react-query';
 import { call } from '../../services/api/client';

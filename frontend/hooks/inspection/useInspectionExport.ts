@@ -1,4 +1,4 @@
-import * as api from '@prumo/core/contracts/reports/inspection';
+import * as api from '@prumo/core/contracts/inspection/inspection';
 import { addMonths, calendarMonth, monthOf } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import { useState } from 'react';

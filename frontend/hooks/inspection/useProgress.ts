@@ -1,4 +1,4 @@
-import { getExportProgress } from '@prumo/core/contracts/reports/inspection';
+import { getExportProgress } from '@prumo/core/contracts/inspection/inspection';
 import { SECOND_MS } from '@prumo/core/time/units';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';

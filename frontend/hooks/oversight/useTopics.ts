@@ -5,9 +5,9 @@ import {
   type BankGroup,
   type DayFlag,
   type PresenceGroup,
-} from '@prumo/core/contracts/management/oversight';
-import { EXPIRING_SOON_DAYS } from '@prumo/core/rules/bank/summary';
-import { dashboardTexts } from '../../locales/management/dashboard';
+} from '@prumo/core/contracts/oversight/oversight';
+import { EXPIRING_SOON_DAYS } from '@prumo/core/rules/hours/bank/summary';
+import { dashboardTexts } from '../../locales/oversight/dashboard';
 import { useParams, useScreens } from '../useScreens';
 import { useTexts } from '../useTexts';
 

@@ -1,4 +1,4 @@
-import { countReviewQueue } from '@prumo/core/contracts/management/requests';
+import { countReviewQueue } from '@prumo/core/contracts/requests/requests';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { useApiQuery } from '../api/useApi';
 import { useMember } from '../useMember';

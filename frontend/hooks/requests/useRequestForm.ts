@@ -1,7 +1,7 @@
-import { requestDraft, type RequestType } from '@prumo/core/contracts/management/requests';
-import type { ReasonCode } from '@prumo/core/rules/reasons';
+import { requestDraft, type RequestType } from '@prumo/core/contracts/requests/requests';
+import type { ReasonCode } from '@prumo/core/rules/requests/reasons';
 import * as z from 'zod';
-import { newRequestTexts } from '../../locales/management/new-request';
+import { newRequestTexts } from '../../locales/requests/new-request';
 import type { PickedDocument } from '../../services/files/pick-document';
 import { notify } from '../../stores/notices';
 import { useSchemaForm } from '../useSchemaForm';

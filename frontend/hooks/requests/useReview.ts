@@ -1,7 +1,7 @@
-import { reviewRequests, type Review } from '@prumo/core/contracts/management/requests';
+import { reviewRequests, type Review } from '@prumo/core/contracts/requests/requests';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { useState } from 'react';
-import { approvalTexts } from '../../locales/management/approvals';
+import { approvalTexts } from '../../locales/requests/approvals';
 import { notify } from '../../stores/notices';
 import { useApiMutation } from '../api/useApi';
 

@@ -1,5 +1,5 @@
-import { uploadFile } from '@prumo/core/contracts/clock/files';
-import { createRequest, type RequestDraft } from '@prumo/core/contracts/management/requests';
+import { uploadFile } from '@prumo/core/contracts/files/files';
+import { createRequest, type RequestDraft } from '@prumo/core/contracts/requests/requests';
 import type { RefusalBody } from '@prumo/core/contracts/refusal';
 import { SECOND_MS } from '@prumo/core/time/units';
 import { call } from '../../services/api/client';

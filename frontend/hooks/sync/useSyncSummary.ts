@@ -1,7 +1,7 @@
 import cloudAlert from '@iconify-icons/mdi/cloud-alert';
 import cloudCheck from '@iconify-icons/mdi/cloud-check-outline';
 import cloudUpload from '@iconify-icons/mdi/cloud-upload-outline';
-import { syncTexts } from '../../locales/clock/sync';
+import { syncTexts } from '../../locales/punches/sync';
 import { waitingIn } from '../../services/outbox/status';
 import { useTexts } from '../useTexts';
 import { useOutboxStatus } from './useOutbox';

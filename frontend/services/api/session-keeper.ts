@@ -1,8 +1,8 @@
-import { getProfile, logout, refresh } from '@prumo/core/contracts/access/auth';
-import type { AccessClaims, Tokens } from '@prumo/core/contracts/access/auth';
+import { getProfile, logout, refresh } from '@prumo/core/contracts/auth/auth';
+import type { AccessClaims, Tokens } from '@prumo/core/contracts/auth/auth';
 import { jwtDecode } from 'jwt-decode';
 import { useSession, type Session } from '../../stores/session';
-import { takeTurns } from '../take-turns';
+import { createSerialQueue } from '../serial-queue';
 import { ApiRefusal, Unreachable } from './errors';
 import { tokenVault } from './token-vault';
 import { bearer, callWithoutSession } from './transport';
@@ -11,7 +11,7 @@ let access: { token: string; sessionId: string } | undefined;
 let renewal: Promise<void> | undefined;
 
 /** The stored token and the session change together, so neither is seen with the other's old value. */
-const atVault = takeTurns();
+const atVault = createSerialQueue();
 
 const storedToken = async () => ({ refreshToken: await atVault(() => tokenVault.read()) });
 
@@ -26,7 +26,7 @@ async function sessionOf(accessToken: string): Promise<Session> {
   return { id, kind: 'person', profile };
 }
 
-async function enter({ accessToken, refreshToken }: Tokens, isWanted: () => boolean) {
+async function adoptTokens({ accessToken, refreshToken }: Tokens, isWanted: () => boolean) {
   const session = await sessionOf(accessToken);
   await atVault(async () => {
     if (isWanted()) await tokenVault.write(refreshToken);
@@ -38,7 +38,7 @@ async function enter({ accessToken, refreshToken }: Tokens, isWanted: () => bool
 }
 
 /** Takes the tokens of any way of signing in. The app then shows that session's Home. */
-export const startSession = (tokens: Tokens): Promise<void> => enter(tokens, () => true);
+export const startSession = (tokens: Tokens): Promise<void> => adoptTokens(tokens, () => true);
 
 async function renew(sessionId: string): Promise<void> {
   const isCurrent = () => currentSessionId() === sessionId;
@@ -46,7 +46,7 @@ async function renew(sessionId: string): Promise<void> {
     const body = await storedToken();
     if (!isCurrent()) return;
     const tokens = await callWithoutSession(refresh, { body });
-    if (isCurrent()) await enter(tokens, isCurrent);
+    if (isCurrent()) await adoptTokens(tokens, isCurrent);
   } catch (error) {
     if (error instanceof ApiRefusal && error.status === 401 && isCurrent()) {
       useSession.setState({ session: null, expired: true });

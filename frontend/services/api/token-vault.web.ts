@@ -1,4 +1,4 @@
-import { COOKIE_SESSION_HEADER } from '@prumo/core/contracts/access/auth';
+import { COOKIE_SESSION_HEADER } from '@prumo/core/contracts/auth/auth';
 import type { TokenVault } from './token-vault';
 
 /** The browser holds the refresh token, in a cookie that scripts can neither read nor write. */

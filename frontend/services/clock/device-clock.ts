@@ -1,4 +1,4 @@
-import { getServerInfo } from '@prumo/core/contracts/access/server';
+import { getServerInfo } from '@prumo/core/contracts/server/status';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { call } from '../api/client';
 import { createCorrectedClock, type ClockMemory } from './corrected-clock';

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@prumo/core/rules/punches/geofence';
 import { MINUTE_MS, SECOND_MS } from '@prumo/core/time/units';
 import * as Location from 'expo-location';
-import { orNullAfter } from '../patience';
+import { orNullAfter } from '../timeout';
 import { permissionThrough, type NeedsPermission } from './permission';
 
 export interface Position extends Coordinates {

@@ -1,4 +1,4 @@
-import { MAX_FILE_BYTES } from '@prumo/core/contracts/clock/files';
+import { MAX_FILE_BYTES } from '@prumo/core/contracts/files/files';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';

@@ -1,13 +1,13 @@
-import { uploadFile } from '@prumo/core/contracts/clock/files';
-import { createPunch } from '@prumo/core/contracts/clock/punches';
-import { createRequest } from '@prumo/core/contracts/management/requests';
+import { uploadFile } from '@prumo/core/contracts/files/files';
+import { createPunch } from '@prumo/core/contracts/punches/punches';
+import { createRequest } from '@prumo/core/contracts/requests/requests';
 import { ownerKeyOf, useSession } from '../../stores/session';
 import { call } from '../api/client';
 import { ApiRefusal, isFinalRefusal, Unreachable } from '../api/errors';
 import { withUploadForm } from '../files/local-files';
 import type { FileContent } from '../storage/file-content';
 import type { OutboxItem, PunchAnswer } from './items';
-import type { Delivery, Transport, Trouble } from './transport';
+import type { Delivery, Transport, SendFailure } from './transport';
 
 /** Shorter than for other calls, as a try that hangs delays the one after a reconnection. */
 const PUNCH_TIMEOUT = { timeout: 15_000 };
@@ -38,7 +38,7 @@ async function send(
   return null;
 }
 
-function troubleIn(error: unknown): Trouble {
+function failureIn(error: unknown): SendFailure {
   if (error instanceof Unreachable) return 'unreachable';
   if (!(error instanceof ApiRefusal)) return 'device_error';
   if (error.status === 401) return 'signed_out';
@@ -50,7 +50,7 @@ function deliveryFailedBy(error: unknown): Delivery {
     const { code, message, fields } = error;
     return { outcome: 'refused', refusal: { code, message, fields } };
   }
-  return { outcome: 'failed', trouble: troubleIn(error), detail: String(error) };
+  return { outcome: 'failed', failure: failureIn(error), detail: String(error) };
 }
 
 /** Sends through the API, and only while that owner is the one signed in. */

@@ -1,5 +1,5 @@
-import type { Punch, punchDraft } from '@prumo/core/contracts/clock/punches';
-import type { requestDraft } from '@prumo/core/contracts/management/requests';
+import type { Punch, punchDraft } from '@prumo/core/contracts/punches/punches';
+import type { requestDraft } from '@prumo/core/contracts/requests/requests';
 import type { RefusalBody } from '@prumo/core/contracts/refusal';
 import type { Instant } from '@prumo/core/time/units';
 import type * as z from 'zod';

@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS, type Clock, type Instant } from '@prumo/core/time/units';
 import type { OutboxItem } from './items';
-import type { Trouble } from './transport';
+import type { SendFailure } from './transport';
 
 const FIRST_RETRIES_MS = [30 * SECOND_MS, 2 * MINUTE_MS, 10 * MINUTE_MS];
 const LATER_RETRIES_MS = 30 * MINUTE_MS;
@@ -14,7 +14,7 @@ interface LaneOptions {
   /** The next few waiting items, oldest first. */
   waitingAfter(seq: number): Promise<OutboxItem[]>;
   /** Null once the server has given its verdict. */
-  send(item: OutboxItem): Promise<Trouble | null>;
+  send(item: OutboxItem): Promise<SendFailure | null>;
   onChange(): void;
 }
 
@@ -34,7 +34,7 @@ function runsOf(items: OutboxItem[]) {
  */
 export class Lane {
   sending = false;
-  trouble: Trouble | null = null;
+  failure: SendFailure | null = null;
   nextTryAt: Instant | null = null;
 
   private stopped = false;
@@ -71,11 +71,11 @@ export class Lane {
     this.options.onChange();
     do {
       this.wokenMeanwhile = false;
-      this.trouble = await this.pass().catch(asTrouble);
+      this.failure = await this.pass().catch(asFailure);
     } while (this.wokenMeanwhile && !this.stopped);
     this.sending = false;
     if (this.stopped) return;
-    if (this.trouble) this.retryLater();
+    if (this.failure) this.retryLater();
     this.options.onChange();
   }
 
@@ -85,8 +85,8 @@ export class Lane {
     this.timer = setTimeout(() => void this.drain(), delay);
   }
 
-  private async pass(): Promise<Trouble | null> {
-    let trouble: Trouble | null = null;
+  private async pass(): Promise<SendFailure | null> {
+    let failure: SendFailure | null = null;
     this.failuresInARow = 0;
     for (let seq = 0; !this.halted;) {
       const page = await this.options.waitingAfter(seq);
@@ -95,29 +95,29 @@ export class Lane {
       seq = last.seq;
       const runs = runsOf(page);
       const sendRuns = async () => {
-        for (const run of runs) trouble = (await this.sendInOrder(run)) ?? trouble;
+        for (const run of runs) failure = (await this.sendInOrder(run)) ?? failure;
       };
       await Promise.all(Array.from({ length: this.options.concurrency }, sendRuns));
     }
-    return trouble;
+    return failure;
   }
 
-  private async sendInOrder(run: OutboxItem[]): Promise<Trouble | null> {
-    let lastTrouble: Trouble | null = null;
+  private async sendInOrder(run: OutboxItem[]): Promise<SendFailure | null> {
+    let lastFailure: SendFailure | null = null;
     for (const item of run) {
       if (this.halted) break;
-      const trouble = await this.options.send(item).catch(asTrouble);
-      this.trouble = trouble;
-      if (trouble === null) this.failuresInARow = this.failedPasses = 0;
-      else if (trouble !== 'server_error') this.failuresInARow += 1;
-      lastTrouble = trouble ?? lastTrouble;
+      const failure = await this.options.send(item).catch(asFailure);
+      this.failure = failure;
+      if (failure === null) this.failuresInARow = this.failedPasses = 0;
+      else if (failure !== 'server_error') this.failuresInARow += 1;
+      lastFailure = failure ?? lastFailure;
     }
-    return lastTrouble;
+    return lastFailure;
   }
 }
 
 /** A full disk, say. The item is still queued, and sending it again is harmless. */
-function asTrouble(error: unknown): Trouble {
+function asFailure(error: unknown): SendFailure {
   console.error('The outbox could not use its storage', error);
   return 'device_error';
 }

@@ -6,10 +6,10 @@ import { createOutbox } from './outbox';
 export const JPEG = { base64: '/9j/4AAQ', contentType: 'image/jpeg' };
 
 export const accepted = () => ({ outcome: 'accepted', answer: { nsr: 7 } });
-export const failed = (trouble = 'unreachable') => ({
+export const failed = (failure = 'unreachable') => ({
   outcome: 'failed',
-  trouble,
-  detail: trouble,
+  failure,
+  detail: failure,
 });
 export const refused = (code) => ({ outcome: 'refused', refusal: { code, message: code } });
 

@@ -130,7 +130,7 @@ export class Outbox {
     const released = delivery.outcome === 'accepted' ? releasedBy[item.kind] : undefined;
     if (released) this.lanes[released].wake();
     if (released !== 'request') this.afterTry.forEach((listener) => listener(item));
-    return delivery.outcome === 'failed' ? delivery.trouble : null;
+    return delivery.outcome === 'failed' ? delivery.failure : null;
   }
 
   private reportSoon() {

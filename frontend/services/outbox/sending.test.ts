@@ -41,19 +41,19 @@ describe('retries', () => {
     await wait(30);
     expect(outbox.status.getState()).toMatchObject({
       waitingPunches: 0,
-      trouble: null,
+      failure: null,
       nextTryAt: null,
     });
   });
 
-  test('stop reporting trouble with the first answer, not only when the queue is empty', async () => {
+  test('stop reporting failure with the first answer, not only when the queue is empty', async () => {
     const { outbox, line } = await outboxOn(() => failed());
     await outbox.addPunch(punchAt('08:00:00', { id: 'first' }));
     await outbox.addPunch(punchAt('12:00:00'));
     await wait(1);
     line.answer = ({ id }) => (id === 'first' ? accepted() : never());
     await wait(31);
-    expect(outbox.status.getState()).toMatchObject({ waitingPunches: 1, trouble: null });
+    expect(outbox.status.getState()).toMatchObject({ waitingPunches: 1, failure: null });
   });
 
   test('step over punches on which the server keeps failing', async () => {
@@ -66,7 +66,7 @@ describe('retries', () => {
     await outbox.addPunch(last);
     await wait(1);
     expect((await outbox.find(last.id)).state).toBe('sent');
-    expect(outbox.status.getState()).toMatchObject({ waitingPunches: 4, trouble: 'server_error' });
+    expect(outbox.status.getState()).toMatchObject({ waitingPunches: 4, failure: 'server_error' });
   });
 });
 

@@ -40,7 +40,7 @@ export function recordDelivery(tx: Sql, item: OutboxItem, delivery: Delivery, no
     case 'failed':
       return tx.run(
         'update outbox_items set attempts = attempts + 1, last_error = ? where id = ?',
-        [JSON.stringify({ code: delivery.trouble, message: delivery.detail }), item.id],
+        [JSON.stringify({ code: delivery.failure, message: delivery.detail }), item.id],
       );
   }
 }

@@ -1,12 +1,12 @@
 import type { Instant } from '@prumo/core/time/units';
 import type { OutboxCounts } from './items';
 import type { Lane } from './lane';
-import type { Trouble } from './transport';
+import type { SendFailure } from './transport';
 
 interface OutboxStatus extends OutboxCounts {
   sending: boolean;
   /** Why the latest try failed or, between passes, why the last one left something unsent. */
-  trouble: Trouble | null;
+  failure: SendFailure | null;
   nextTryAt: Instant | null;
   /** How many items the server has accepted since the outbox started. */
   delivered: number;
@@ -20,7 +20,7 @@ export const EMPTY_STATUS: OutboxStatus = {
   waitingFiles: 0,
   refused: 0,
   sending: false,
-  trouble: null,
+  failure: null,
   nextTryAt: null,
   delivered: 0,
   revision: 0,
@@ -34,7 +34,7 @@ export function activityOf(lanes: Lane[]) {
   const tries = lanes.flatMap((lane) => lane.nextTryAt ?? []);
   return {
     sending: lanes.some((lane) => lane.sending),
-    trouble: lanes.find((lane) => lane.trouble)?.trouble ?? null,
+    failure: lanes.find((lane) => lane.failure)?.failure ?? null,
     nextTryAt: tries.length > 0 ? Math.min(...tries) : null,
   };
 }

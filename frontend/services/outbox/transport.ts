@@ -3,13 +3,13 @@ import type { FileContent } from '../storage/file-content';
 import type { OutboxItem, PunchAnswer } from './items';
 
 /** Why a try came to nothing. Only `server_error` may be the fault of that one item. */
-export type Trouble =
+export type SendFailure =
   'unreachable' | 'signed_out' | 'server_busy' | 'server_error' | 'device_error';
 
 export type Delivery =
   | { outcome: 'accepted'; answer: PunchAnswer | null }
   | { outcome: 'refused'; refusal: RefusalBody }
-  | { outcome: 'failed'; trouble: Trouble; detail: string };
+  | { outcome: 'failed'; failure: SendFailure; detail: string };
 
 /** Makes one try, as the outbox's owner and nobody else. A file comes with its content. */
 export type Transport = (item: OutboxItem, content: FileContent | null) => Promise<Delivery>;

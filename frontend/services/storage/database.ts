@@ -1,4 +1,4 @@
-import { takeTurns } from '../take-turns';
+import { createSerialQueue } from '../serial-queue';
 
 export type SqlValue = string | number | null;
 
@@ -16,7 +16,7 @@ export interface DeviceDatabase extends Sql {
 
 /** Callers take turns on the one connection, so nobody's write is undone by another's rollback. */
 export function databaseOn(connection: Sql): DeviceDatabase {
-  const inTurn = takeTurns();
+  const inTurn = createSerialQueue();
   return {
     all: (statement, params) => inTurn(() => connection.all(statement, params)),
     run: (statement, params) => inTurn(() => connection.run(statement, params)),

@@ -1,7 +1,7 @@
 import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
 import { postBankEntry } from '@prumo/core/contracts/hours/bank';
-import { changePayrollSettings } from '@prumo/core/contracts/reports/payroll';
-import { payrollLayoutEndpoints } from '@prumo/core/contracts/reports/payroll-layouts';
+import { changePayrollSettings } from '@prumo/core/contracts/payroll/payroll';
+import { payrollLayoutEndpoints } from '@prumo/core/contracts/payroll/layouts';
 import { starterLayout } from '@prumo/core/rules/payroll/presets';
 import { addDays, weekdayOf } from '@prumo/core/time/calendar';
 import { sampleItemCodes } from '@prumo/dev/server/sample/chapters/payroll';

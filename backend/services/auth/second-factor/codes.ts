@@ -3,7 +3,7 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { Secret, TOTP } from 'otpauth';
 import type { Transaction } from '../../../data/database';
-import { secondFactors } from '../../../models/accounts';
+import { secondFactors } from '../../../models/auth';
 import type { Context } from '../../context';
 import { sha256, signFor } from '../../secrets';
 

@@ -1,10 +1,10 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { eq } from 'drizzle-orm';
-import { accounts } from '../../../models/accounts';
+import { accounts } from '../../../models/auth';
 import type { SignedIn, Visitor } from '../../actor';
 import type { Context } from '../../context';
 import { enqueue, type Job } from '../../job-queue';
-import { sendLetter } from '../../mail/letter';
+import { sendLetter } from '../../../plumbing/mail/letter';
 import { attemptLimit } from '../attempts';
 import { issueLinkToken, redeemCode } from '../one-time-codes';
 import { changeOwnAccount } from '../own-account';

@@ -1,6 +1,6 @@
 import type { BankEntry, BankEntryDraft } from '@prumo/core/contracts/hours/bank';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { splitPayout, summarizeBank } from '@prumo/core/rules/bank/summary';
+import { splitPayout, summarizeBank } from '@prumo/core/rules/hours/bank/summary';
 import { formatDuration } from '@prumo/core/time/minutes';
 import type { LocalDate, Minutes } from '@prumo/core/time/units';
 import { and, desc, eq, gt } from 'drizzle-orm';

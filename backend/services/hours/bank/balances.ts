@@ -1,5 +1,9 @@
-import { advanceBank, EMPTY_BANK, type MinutesByClass } from '@prumo/core/rules/bank/position';
-import { summarizeBank, type BankSummary } from '@prumo/core/rules/bank/summary';
+import {
+  advanceBank,
+  EMPTY_BANK,
+  type MinutesByClass,
+} from '@prumo/core/rules/hours/bank/position';
+import { summarizeBank, type BankSummary } from '@prumo/core/rules/hours/bank/summary';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import { and, between, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../../data/bulk';

@@ -1,5 +1,5 @@
-import { advanceBank } from '@prumo/core/rules/bank/position';
-import { summarizeBank } from '@prumo/core/rules/bank/summary';
+import { advanceBank } from '@prumo/core/rules/hours/bank/position';
+import { summarizeBank } from '@prumo/core/rules/hours/bank/summary';
 import { addDays } from '@prumo/core/time/calendar';
 import { payMonthOf, payPeriod, type PayCalendar } from '@prumo/core/time/pay-period';
 import type { LocalDate } from '@prumo/core/time/units';

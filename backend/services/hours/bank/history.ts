@@ -1,5 +1,5 @@
-import type { BankMovement, BankOrigin } from '@prumo/core/rules/bank/movements';
-import { EMPTY_BANK, type BankPosition } from '@prumo/core/rules/bank/position';
+import type { BankMovement, BankOrigin } from '@prumo/core/rules/hours/bank/movements';
+import { EMPTY_BANK, type BankPosition } from '@prumo/core/rules/hours/bank/position';
 import type { LocalDate, Minutes } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
 import { idArray } from '../../../data/bulk';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expiryOf } from '@prumo/core/rules/bank/movements';
+import { expiryOf } from '@prumo/core/rules/hours/bank/movements';
 import { valueOn } from '@prumo/core/rules/versions';
 import { earlierOf } from '@prumo/core/time/calendar';
 import { formatBalance } from '@prumo/core/time/minutes';
@@ -8,10 +8,10 @@ import { insertMany } from '../../../data/bulk';
 import { assertOpenToJoin } from '../../../data/closed-periods';
 import type { Transaction } from '../../../data/database';
 import { markStale } from '../../../data/stale-marks';
-import { parameterVersions } from '../../../models/companies';
+import { parameterVersions } from '../../../models/company';
 import { bankEntries } from '../../../models/hours';
 import type { Actor } from '../../actor';
-import { logChanges } from '../../log-changes';
+import { logChanges } from '../../change-log/write';
 import { assertNotOwnHours } from '../../reach';
 
 type Row = typeof bankEntries.$inferSelect;

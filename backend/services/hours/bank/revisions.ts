@@ -5,7 +5,7 @@ import { isAnyOf } from '../../../data/bulk';
 import type { Closing } from '../../../data/closings';
 import type { Queryable } from '../../../data/database';
 import { bankCheckpoints } from '../../../models/hours';
-import { periodMembers, periods } from '../../../models/periods';
+import { periodMembers, periods } from '../../../models/closing';
 import type { Scope } from '../scope';
 import { runningBankSummaries } from './balances';
 

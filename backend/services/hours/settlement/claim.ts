@@ -7,7 +7,7 @@ import { lockClosing } from '../../../data/closed-periods';
 import type { Queryable, Transaction } from '../../../data/database';
 import { settlementCursors } from '../../../models/hours';
 import { punches } from '../../../models/ledger';
-import { employees } from '../../../models/people';
+import { employees } from '../../../models/employees';
 import { staleMarks } from '../../../models/stale-marks';
 import type { Scope } from '../scope';
 

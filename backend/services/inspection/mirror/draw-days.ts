@@ -2,7 +2,7 @@ import type { DayTotals } from '@prumo/core/rules/hours/totals';
 import { datesIn, dayFirst, weekdayOf } from '@prumo/core/time/calendar';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
 import type { Zone } from '@prumo/core/time/units';
-import { ink, type Pdf } from '../../pdf/document';
+import { ink, type Pdf } from '../../../plumbing/pdf/document';
 import type { TreatedDay, TreatedMark } from '../treated-days';
 import type { MirrorSheet } from './load-mirrors';
 import { drawRule, LEFT, turnPageFor, WIDTH } from './page';

@@ -2,7 +2,7 @@ import { totalsOf, type DayTotals } from '@prumo/core/rules/hours/totals';
 import { formatCnpj, formatCpf } from '@prumo/core/rules/tax-ids';
 import { dayFirst } from '@prumo/core/time/calendar';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
-import { drawPdf, ink, type Pdf } from '../../pdf/document';
+import { drawPdf, ink, type Pdf } from '../../../plumbing/pdf/document';
 import type { FileFacts } from '../layouts/fields';
 import { createScheduleCodes } from '../schedule-codes';
 import { drawDays } from './draw-days';

@@ -5,7 +5,7 @@ import { loadPayCalendar } from '../../../data/closed-periods';
 import { findClosings, type Closing } from '../../../data/closings';
 import { loadMirrorBanks } from '../../hours/bank/revisions';
 import type { ExportOrder } from '../export-order';
-import type { Person } from '../people';
+import type { InspectedEmployee } from '../people';
 import { loadTreatedDays, type TreatedDay } from '../treated-days';
 
 /** The part of one pay period that falls in the range. */
@@ -18,7 +18,7 @@ export interface MirrorSheet extends DateRange {
 }
 
 export interface PersonMirror {
-  person: Person;
+  person: InspectedEmployee;
   sheets: MirrorSheet[];
 }
 
@@ -43,7 +43,10 @@ async function loadPeriods({ context: { db }, actor, range }: ExportOrder, ids: 
 }
 
 /** Periods before and after a person's records are left out, but everyone gets one sheet. */
-export async function loadMirrors(order: ExportOrder, people: Person[]): Promise<PersonMirror[]> {
+export async function loadMirrors(
+  order: ExportOrder,
+  people: InspectedEmployee[],
+): Promise<PersonMirror[]> {
   const days = await loadTreatedDays(order, people);
   const periods = await loadPeriods(
     order,

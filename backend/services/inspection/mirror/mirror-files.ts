@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
-import { PDF_THREADS } from '../../pdf/render';
-import { renderSignedPdf } from '../../signing/signed-pdf';
+import { PDF_THREADS } from '../../../plumbing/pdf/render';
+import { renderSignedPdf } from '../../../plumbing/signing/signed-pdf';
 import type { ExportFile, ExportOrder } from '../export-order';
-import { inBatches, type Person } from '../people';
+import { inBatches, type InspectedEmployee } from '../people';
 import { loadMirrors, type PersonMirror } from './load-mirrors';
 
 /** Only what every file system and unzipper takes as part of a name. */
@@ -30,7 +30,7 @@ export async function mirrorFile({ context, facts }: ExportOrder, mirror: Person
 }
 
 /** Numbered, since two people's names and registrations can be spelt alike in a file name. */
-export async function* mirrorFiles(order: ExportOrder, people: Person[], folder = '') {
+export async function* mirrorFiles(order: ExportOrder, people: InspectedEmployee[], folder = '') {
   async function* mirrors() {
     for await (const batch of inBatches(order, people)) yield* await loadMirrors(order, batch);
   }

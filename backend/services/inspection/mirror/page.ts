@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { ink, mm, type Pdf } from '../../pdf/document';
+import { ink, mm, type Pdf } from '../../../plumbing/pdf/document';
 
 export const LEFT = mm(12);
 export const WIDTH = mm(210) - 2 * LEFT;

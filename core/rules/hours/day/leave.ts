@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { addDays, isWithin } from '../../../time/calendar';
 import type { Minutes, Zone } from '../../../time/units';
-import { reasonEffects, type ReasonCode, type ReasonEffect } from '../../reasons';
+import { reasonEffects, type ReasonCode, type ReasonEffect } from '../../requests/reasons';
 import type { DayPlan } from '../plan/day-plan';
 import { spansOf } from '../plan/shift-times';
 import type { AppliedLeave } from '../settled-day';

@@ -1,5 +1,5 @@
 import type { Zone } from '../../../time/units';
-import type { WorkParameters } from '../../parameters';
+import type { WorkParameters } from '../../agreements/parameters';
 import { countTime, type CountedTime } from '../night';
 import type { DayPlan } from '../plan/day-plan';
 import { isTwelveByThirtySix } from '../plan/shift-times';

@@ -1,6 +1,6 @@
 import type { Instant } from '../../../time/units';
 import { localTimeOf } from '../../../time/zone';
-import { expiryOf } from '../../bank/movements';
+import { expiryOf } from '../bank/movements';
 import { MAX_BANKED_DAY_MIN } from '../legal-limits';
 import { hasBalance } from '../plan/day-plan';
 import { workdayEndsAt } from '../plan/workdays';

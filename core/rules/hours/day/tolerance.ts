@@ -1,5 +1,5 @@
 import type { Instant, Minutes } from '../../../time/units';
-import type { WorkParameters } from '../../parameters';
+import type { WorkParameters } from '../../agreements/parameters';
 import type { DayPlan } from '../plan/day-plan';
 import type { DayExplanation, Mark, SettledDay } from '../settled-day';
 import { gapsIn, minutesBetween, type Span } from '../spans';

@@ -1,6 +1,6 @@
 import { isWithin } from '../../../time/calendar';
 import type { LocalDate } from '../../../time/units';
-import type { DayTimes, ShiftDefinition } from '../../shift-definition';
+import type { DayTimes, ShiftDefinition } from '../../schedules/shift-definition';
 import { valueOn } from '../../versions';
 import type { Span } from '../spans';
 import type { Schedule } from '../timesheet';

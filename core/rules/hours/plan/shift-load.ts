@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { LocalDate, Minutes } from '../../../time/units';
-import type { DayTimes } from '../../shift-definition';
+import type { DayTimes } from '../../schedules/shift-definition';
 import { MAX_WORKDAYS_IN_A_ROW, weeklyLimitsOn } from '../legal-limits';
 import { countTime } from '../night';
 import { isTwelveByThirtySix, shiftTimesOnWeekday, spansOf } from './shift-times';

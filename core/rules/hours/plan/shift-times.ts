@@ -1,7 +1,7 @@
 import { addDays, daysBetween, weekdayOf } from '../../../time/calendar';
 import type { LocalDate, LocalTime, Zone } from '../../../time/units';
 import { instantOf } from '../../../time/zone';
-import type { DayTimes, ShiftDefinition } from '../../shift-definition';
+import type { DayTimes, ShiftDefinition } from '../../schedules/shift-definition';
 import type { Span } from '../spans';
 
 /** The part of a shift that says when people work. */

@@ -1,11 +1,11 @@
 import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
 import { issueLinkToken } from '@prumo/backend/services/auth/one-time-codes';
-import { activate, issueActivationCode } from '@prumo/core/contracts/access/activation';
-import { acceptInvite, switchCompany } from '@prumo/core/contracts/access/auth';
+import { activate, issueActivationCode } from '@prumo/core/contracts/auth/activation';
+import { acceptInvite, switchCompany } from '@prumo/core/contracts/auth/auth';
 import { inviteAdmin } from '@prumo/core/contracts/company/admins';
 import { createCompany } from '@prumo/core/contracts/company/companies';
-import { importEmployees } from '@prumo/core/contracts/people/employee-import';
-import { employeeEndpoints } from '@prumo/core/contracts/people/employees';
+import { importEmployees } from '@prumo/core/contracts/employees/import';
+import { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
 import { formatCpf } from '@prumo/core/rules/tax-ids';
 import { ApiClient, formWith } from '../../api-client';
 import { emailOf, SAMPLE_PASSWORD, sampleCompany, sampleShifts } from '../cast';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { createRequest, reviewRequest } from '@prumo/core/contracts/management/requests';
-import { changePayrollSettings, setEmployeeCode } from '@prumo/core/contracts/reports/payroll';
-import { payrollLayoutEndpoints } from '@prumo/core/contracts/reports/payroll-layouts';
+import { createRequest, reviewRequest } from '@prumo/core/contracts/requests/requests';
+import { changePayrollSettings, setEmployeeCode } from '@prumo/core/contracts/payroll/payroll';
+import { payrollLayoutEndpoints } from '@prumo/core/contracts/payroll/layouts';
 import { getPlan, putPlanChange } from '@prumo/core/contracts/schedules/plan-changes';
 import { byPayItem, type PayItem } from '@prumo/core/rules/payroll/pay-items';
 import { starterLayout } from '@prumo/core/rules/payroll/presets';

@@ -1,13 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { uploadFile } from '@prumo/core/contracts/clock/files';
+import { uploadFile } from '@prumo/core/contracts/files/files';
 import type { CallInput } from '@prumo/core/contracts/endpoint';
 import { getMirror } from '@prumo/core/contracts/hours/mirror';
-import { closePeriods, listPeriods, signPeriod } from '@prumo/core/contracts/management/periods';
-import {
-  createRequest,
-  reviewRequest,
-  type Review,
-} from '@prumo/core/contracts/management/requests';
+import { closePeriods, listPeriods, signPeriod } from '@prumo/core/contracts/closing/periods';
+import { createRequest, reviewRequest, type Review } from '@prumo/core/contracts/requests/requests';
 import { likelyMissingTimes } from '@prumo/core/rules/hours/corrections';
 import { addDays, addMonths, monthOf, weekdayOf } from '@prumo/core/time/calendar';
 import { localTimeOf } from '@prumo/core/time/zone';

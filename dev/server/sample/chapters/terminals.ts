@@ -1,7 +1,7 @@
 import { terminals } from '@prumo/backend/models/terminals';
 import { issueCredential } from '@prumo/backend/services/terminals/credentials';
-import { sendHeartbeat } from '@prumo/core/contracts/clock/station';
-import { terminalEndpoints } from '@prumo/core/contracts/clock/terminals';
+import { sendHeartbeat } from '@prumo/core/contracts/terminals/device';
+import { terminalEndpoints } from '@prumo/core/contracts/terminals/terminals';
 import { HOUR_MS } from '@prumo/core/time/units';
 import { and, eq } from 'drizzle-orm';
 import { enrolTerminal } from '../../enrol';

@@ -1,10 +1,10 @@
-import { activate } from '@prumo/core/contracts/access/activation';
-import { useSignIn } from '../../../hooks/api/useSignIn';
+import { activate } from '@prumo/core/contracts/auth/activation';
+import { useSignIn } from '../../../hooks/auth/useSignIn';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useParams } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { activationTexts } from '../../../locales/access/activation';
-import { authTexts } from '../../../locales/access/auth';
+import { activationTexts } from '../../../locales/auth/activation';
+import { authTexts } from '../../../locales/auth/auth';
 import { screenTitles } from '../../../locales/screen-titles';
 import { PasswordField, TextField } from '../../forms/fields';
 import { SubmitButton } from '../../forms/FormPage';

@@ -1,5 +1,5 @@
 import { useTexts } from '../../../hooks/useTexts';
-import { authTexts } from '../../../locales/access/auth';
+import { authTexts } from '../../../locales/auth/auth';
 import { asField } from '../../forms/asField';
 import { TextInput, type TextInputProps } from '../../inputs/TextInput';
 

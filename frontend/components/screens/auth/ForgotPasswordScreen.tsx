@@ -1,8 +1,8 @@
-import { requestPasswordReset } from '@prumo/core/contracts/access/auth';
+import { requestPasswordReset } from '@prumo/core/contracts/auth/auth';
 import { useApiMutation } from '../../../hooks/api/useApi';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
-import { authTexts } from '../../../locales/access/auth';
+import { authTexts } from '../../../locales/auth/auth';
 import { screenTitles } from '../../../locales/screen-titles';
 import { Callout } from '../../common/Callout';
 import { Text } from '../../common/Text';

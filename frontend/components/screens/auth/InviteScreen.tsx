@@ -1,8 +1,8 @@
-import { acceptInvite, inspectInvite } from '@prumo/core/contracts/access/auth';
+import { acceptInvite, inspectInvite } from '@prumo/core/contracts/auth/auth';
 import { useApiQuery } from '../../../hooks/api/useApi';
 import { useParams } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { authTexts } from '../../../locales/access/auth';
+import { authTexts } from '../../../locales/auth/auth';
 import { screenTitles } from '../../../locales/screen-titles';
 import { Text } from '../../common/Text';
 import { Loaded } from '../../layouts/States';

@@ -1,8 +1,8 @@
-import type { acceptInvite, resetPassword } from '@prumo/core/contracts/access/auth';
-import { useSignIn } from '../../../hooks/api/useSignIn';
-import { useSignInForm } from '../../../hooks/api/useSignInForm';
+import type { acceptInvite, resetPassword } from '@prumo/core/contracts/auth/auth';
+import { useSignIn } from '../../../hooks/auth/useSignIn';
+import { useSignInForm } from '../../../hooks/auth/useSignInForm';
 import { useTexts } from '../../../hooks/useTexts';
-import { authTexts } from '../../../locales/access/auth';
+import { authTexts } from '../../../locales/auth/auth';
 import { PasswordField } from '../../forms/fields';
 import { SubmitButton } from '../../forms/FormPage';
 import { CodeField } from './CodeField';

@@ -1,7 +1,7 @@
-import { resetPassword } from '@prumo/core/contracts/access/auth';
+import { resetPassword } from '@prumo/core/contracts/auth/auth';
 import { useParams } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { authTexts } from '../../../locales/access/auth';
+import { authTexts } from '../../../locales/auth/auth';
 import { screenTitles } from '../../../locales/screen-titles';
 import { BackToSignIn, WelcomeLayout } from '../../layouts/WelcomeLayout';
 import { LinkPasswordForm, MISSING_TOKEN } from './LinkPasswordForm';

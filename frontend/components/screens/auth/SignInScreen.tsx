@@ -1,12 +1,12 @@
-import { cpfCredentials, emailCredentials, login } from '@prumo/core/contracts/access/auth';
-import { getServerInfo } from '@prumo/core/contracts/access/server';
+import { cpfCredentials, emailCredentials, login } from '@prumo/core/contracts/auth/auth';
+import { getServerInfo } from '@prumo/core/contracts/server/status';
 import { useState } from 'react';
 import { useApiQuery } from '../../../hooks/api/useApi';
-import { useSignIn } from '../../../hooks/api/useSignIn';
-import { useSignInForm } from '../../../hooks/api/useSignInForm';
+import { useSignIn } from '../../../hooks/auth/useSignIn';
+import { useSignInForm } from '../../../hooks/auth/useSignInForm';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { authTexts } from '../../../locales/access/auth';
+import { authTexts } from '../../../locales/auth/auth';
 import { useSession } from '../../../stores/session';
 import { Segments } from '../../choices/Segments';
 import { Button } from '../../common/Button';

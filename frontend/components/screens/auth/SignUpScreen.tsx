@@ -1,8 +1,8 @@
-import { register } from '@prumo/core/contracts/access/auth';
-import { useSignIn } from '../../../hooks/api/useSignIn';
+import { register } from '@prumo/core/contracts/auth/auth';
+import { useSignIn } from '../../../hooks/auth/useSignIn';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
-import { authTexts } from '../../../locales/access/auth';
+import { authTexts } from '../../../locales/auth/auth';
 import { screenTitles } from '../../../locales/screen-titles';
 import { EmailField, PasswordField, TextField } from '../../forms/fields';
 import { SubmitButton } from '../../forms/FormPage';

@@ -3,14 +3,14 @@ import {
   acknowledgedKinds,
   closePeriods,
   countToAcknowledge,
-} from '@prumo/core/contracts/management/periods';
+} from '@prumo/core/contracts/closing/periods';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { useState } from 'react';
 import { useApiMutation, useRefreshAll } from '../../../hooks/api/useApi';
 import { countPeople, type Closing } from '../../../hooks/closing/useClosing';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { closingTexts } from '../../../locales/management/closing';
+import { closingTexts } from '../../../locales/closing/closing';
 import { notify } from '../../../stores/notices';
 import { Checkbox } from '../../choices/Toggles';
 import { Button } from '../../common/Button';

@@ -6,18 +6,18 @@ import {
   listPeriodExceptions,
   listSigners,
   signerStates,
-} from '@prumo/core/contracts/management/periods';
+} from '@prumo/core/contracts/closing/periods';
 import type {
   ClosingScope,
   Period,
   PeriodException,
   Signer,
-} from '@prumo/core/contracts/management/periods';
+} from '@prumo/core/contracts/closing/periods';
 import { useState, type ReactNode } from 'react';
 import { useApiList } from '../../../hooks/api/useApi';
 import type { Closing, ClosingView } from '../../../hooks/closing/useClosing';
 import { useTexts } from '../../../hooks/useTexts';
-import { closingTexts } from '../../../locales/management/closing';
+import { closingTexts } from '../../../locales/closing/closing';
 import { PageMessage, type Query } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
 import { PunchDialog } from '../oversight/events/PunchDialog';

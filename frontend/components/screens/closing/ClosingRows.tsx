@@ -5,13 +5,13 @@ import type {
   Period,
   PeriodException,
   Signer,
-} from '@prumo/core/contracts/management/periods';
+} from '@prumo/core/contracts/closing/periods';
 import type { ComponentProps, ReactNode } from 'react';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { closingTexts } from '../../../locales/management/closing';
+import { closingTexts } from '../../../locales/closing/closing';
 import { Avatar } from '../../common/Avatar';
 import { Card } from '../../common/Card';
 import { Icon } from '../../common/Icon';

@@ -5,7 +5,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { closingTexts } from '../../../locales/management/closing';
+import { closingTexts } from '../../../locales/closing/closing';
 import { FilterChip } from '../../choices/FilterChip';
 import { FilterRow } from '../../choices/FilterRow';
 import { Text } from '../../common/Text';

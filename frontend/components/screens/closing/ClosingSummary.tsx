@@ -2,11 +2,7 @@ import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import bell from '@iconify-icons/mdi/bell-outline';
 import drawPen from '@iconify-icons/mdi/draw-pen';
 import lock from '@iconify-icons/mdi/lock-outline';
-import {
-  periodStatuses,
-  remindSigners,
-  type Period,
-} from '@prumo/core/contracts/management/periods';
+import { periodStatuses, remindSigners, type Period } from '@prumo/core/contracts/closing/periods';
 import { useApiMutation } from '../../../hooks/api/useApi';
 import { countPeople, type Closing } from '../../../hooks/closing/useClosing';
 import { useAction } from '../../../hooks/useAction';
@@ -14,7 +10,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { closingTexts } from '../../../locales/management/closing';
+import { closingTexts } from '../../../locales/closing/closing';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { Card } from '../../common/Card';

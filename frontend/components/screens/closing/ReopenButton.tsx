@@ -1,9 +1,9 @@
 import lockOpen from '@iconify-icons/mdi/lock-open-variant-outline';
-import { reopenPeriod, type Period } from '@prumo/core/contracts/management/periods';
+import { reopenPeriod, type Period } from '@prumo/core/contracts/closing/periods';
 import { useState } from 'react';
 import { useApiMutation } from '../../../hooks/api/useApi';
 import { useTexts } from '../../../hooks/useTexts';
-import { closingTexts } from '../../../locales/management/closing';
+import { closingTexts } from '../../../locales/closing/closing';
 import { notify } from '../../../stores/notices';
 import { Button } from '../../common/Button';
 import { ReasonDialog } from '../../modals/ReasonDialog';

@@ -15,7 +15,7 @@ import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
 import { companyTexts } from '../../../locales/company/company';
 import { setupTexts } from '../../../locales/company/setup';
-import { employeeTexts } from '../../../locales/people/employees';
+import { employeeTexts } from '../../../locales/employees/employees';
 import { notify } from '../../../stores/notices';
 import { Button } from '../../common/Button';
 import { Tag } from '../../common/Tag';

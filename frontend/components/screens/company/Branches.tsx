@@ -1,8 +1,8 @@
 import plus from '@iconify-icons/mdi/plus';
-import { switchCompany } from '@prumo/core/contracts/access/auth';
+import { switchCompany } from '@prumo/core/contracts/auth/auth';
 import { formatCnpj } from '@prumo/core/rules/tax-ids';
 import { screenIcons } from '../../../constants/screen-icons';
-import { useSignIn } from '../../../hooks/api/useSignIn';
+import { useSignIn } from '../../../hooks/auth/useSignIn';
 import { useAction } from '../../../hooks/useAction';
 import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';

@@ -1,7 +1,7 @@
 import { listAdmins } from '@prumo/core/contracts/company/admins';
 import { createCompany } from '@prumo/core/contracts/company/companies';
 import { useApiQuery } from '../../../hooks/api/useApi';
-import { useSignIn } from '../../../hooks/api/useSignIn';
+import { useSignIn } from '../../../hooks/auth/useSignIn';
 import { useMember } from '../../../hooks/useMember';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
@@ -12,7 +12,7 @@ import { CheckboxField } from '../../forms/fields';
 import { FormPage } from '../../forms/FormPage';
 import { FormSection } from '../../layouts/FormSection';
 import { Loaded } from '../../layouts/States';
-import { blankCompany, CompanyFields } from '../setup/CompanyFields';
+import { blankCompany, CompanyFields } from './setup/CompanyFields';
 
 const copyable = ['shifts', 'positions', 'parameters'] as const;
 

@@ -1,7 +1,7 @@
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { employeeTexts } from '../../../locales/people/employees';
+import { employeeTexts } from '../../../locales/employees/employees';
 import { FilterChip } from '../../choices/FilterChip';
 import { FilterRow } from '../../choices/FilterRow';
 import { RecordSelect } from '../../choices/RecordSelect';

@@ -1,14 +1,14 @@
 import download from '@iconify-icons/mdi/tray-arrow-down';
 import upload from '@iconify-icons/mdi/tray-arrow-up';
-import { exportEmployees } from '@prumo/core/contracts/people/employee-import';
-import { employeeEndpoints } from '@prumo/core/contracts/people/employees';
+import { exportEmployees } from '@prumo/core/contracts/employees/import';
+import { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useDownload } from '../../../hooks/api/useDownload';
 import { useRecordSearch } from '../../../hooks/api/useRecordSearch';
 import { useEmployeeSelection } from '../../../hooks/employees/useEmployeeSelection';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { employeeTexts } from '../../../locales/people/employees';
+import { employeeTexts } from '../../../locales/employees/employees';
 import { Checkbox } from '../../choices/Toggles';
 import { Button } from '../../common/Button';
 import { Row, Stack } from '../../layouts/Stack';

@@ -1,12 +1,12 @@
 import badge from '@iconify-icons/mdi/badge-account-horizontal-outline';
-import type { Employee } from '@prumo/core/contracts/people/employees';
+import type { Employee } from '@prumo/core/contracts/employees/employees';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLayout } from '../../../hooks/useLayout';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { employeeTexts } from '../../../locales/people/employees';
+import { employeeTexts } from '../../../locales/employees/employees';
 import { Checkbox } from '../../choices/Toggles';
 import { Avatar } from '../../common/Avatar';
 import { Fact } from '../../common/Fact';

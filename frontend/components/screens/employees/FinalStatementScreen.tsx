@@ -3,15 +3,15 @@ import {
   downloadFinalStatement,
   getFinalStatement,
   type FinalStatement,
-} from '@prumo/core/contracts/people/leavers';
-import { describeFinalStatement } from '@prumo/core/rules/final-statement';
+} from '@prumo/core/contracts/employees/leavers';
+import { describeFinalStatement } from '@prumo/core/rules/employees/final-statement';
 import { useApiQuery } from '../../../hooks/api/useApi';
 import { useDownload } from '../../../hooks/api/useDownload';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useParams } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { employeeTexts } from '../../../locales/people/employees';
+import { employeeTexts } from '../../../locales/employees/employees';
 import { useLanguage } from '../../../stores/preferences';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';

@@ -1,5 +1,5 @@
 import * as field from '@prumo/core/contracts/fields';
-import { employeeEndpoints, type Employee } from '@prumo/core/contracts/people/employees';
+import { employeeEndpoints, type Employee } from '@prumo/core/contracts/employees/employees';
 import { useState } from 'react';
 import * as z from 'zod';
 import { useApiMutation } from '../../../hooks/api/useApi';
@@ -7,7 +7,7 @@ import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { employeeTexts } from '../../../locales/people/employees';
+import { employeeTexts } from '../../../locales/employees/employees';
 import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';
 import { DateField } from '../../forms/fields';

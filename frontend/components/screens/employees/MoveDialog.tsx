@@ -1,12 +1,12 @@
-import { moveManyEmployees } from '@prumo/core/contracts/people/employee-batches';
+import { moveManyEmployees } from '@prumo/core/contracts/employees/batches';
 import { useWatch } from 'react-hook-form';
 import { useApiMutation } from '../../../hooks/api/useApi';
 import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { batchTexts } from '../../../locales/people/employee-batches';
-import { employeeTexts } from '../../../locales/people/employees';
+import { batchTexts } from '../../../locales/employees/batches';
+import { employeeTexts } from '../../../locales/employees/employees';
 import { notify } from '../../../stores/notices';
 import { Text } from '../../common/Text';
 import { DateField, RecordField } from '../../forms/fields';

@@ -1,5 +1,5 @@
 import * as field from '@prumo/core/contracts/fields';
-import { employeeFields, type Employee } from '@prumo/core/contracts/people/employees';
+import { employeeFields, type Employee } from '@prumo/core/contracts/employees/employees';
 import type { LocalDate } from '@prumo/core/time/units';
 import type * as z from 'zod';
 import type { SchemaForm } from '../../../hooks/useSchemaForm';

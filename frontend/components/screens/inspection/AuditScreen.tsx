@@ -6,12 +6,12 @@ import {
   type Audit,
   type AuditCheck,
   type LedgerBreak,
-} from '@prumo/core/contracts/reports/compliance';
+} from '@prumo/core/contracts/inspection/compliance';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useAudit } from '../../../hooks/inspection/useAudit';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { auditTexts } from '../../../locales/reports/audit';
+import { auditTexts } from '../../../locales/inspection/audit';
 import { inGroups } from '../../closing/hash-text';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';

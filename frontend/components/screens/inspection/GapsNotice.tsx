@@ -1,9 +1,9 @@
-import { getCompliance } from '@prumo/core/contracts/reports/compliance';
+import { getCompliance } from '@prumo/core/contracts/inspection/compliance';
 import { useApiQuery } from '../../../hooks/api/useApi';
 import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { inspectionTexts } from '../../../locales/reports/inspection';
+import { inspectionTexts } from '../../../locales/inspection/inspection';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 

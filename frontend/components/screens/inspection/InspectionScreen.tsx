@@ -8,7 +8,7 @@ import { screenIcons } from '../../../constants/screen-icons';
 import { useInspectionExport } from '../../../hooks/inspection/useInspectionExport';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { inspectionTexts } from '../../../locales/reports/inspection';
+import { inspectionTexts } from '../../../locales/inspection/inspection';
 import { explainError } from '../../../services/api/explain-error';
 import { FilterChip } from '../../choices/FilterChip';
 import { OptionCards } from '../../choices/OptionCards';

@@ -1,11 +1,11 @@
-import { listLastPunches, type LastPunch } from '@prumo/core/contracts/management/oversight';
+import { listLastPunches, type LastPunch } from '@prumo/core/contracts/oversight/oversight';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useTeamList } from '../../../hooks/oversight/useTeamList';
 import { useLayout } from '../../../hooks/useLayout';
 import { useTexts } from '../../../hooks/useTexts';
-import { dashboardTexts } from '../../../locales/management/dashboard';
+import { dashboardTexts } from '../../../locales/oversight/dashboard';
 import { TeamFilter } from '../../choices/TeamFilter';
 import { Avatar } from '../../common/Avatar';
 import { Callout } from '../../common/Callout';

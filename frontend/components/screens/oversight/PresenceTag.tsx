@@ -7,9 +7,9 @@ import coffee from '@iconify-icons/mdi/coffee-outline';
 import fileCheck from '@iconify-icons/mdi/file-check-outline';
 import home from '@iconify-icons/mdi/home-outline';
 import logout from '@iconify-icons/mdi/logout';
-import type { PresenceState } from '@prumo/core/rules/presence';
+import type { PresenceState } from '@prumo/core/rules/oversight/presence';
 import { useTexts } from '../../../hooks/useTexts';
-import { dashboardTexts } from '../../../locales/management/dashboard';
+import { dashboardTexts } from '../../../locales/oversight/dashboard';
 import { Tag } from '../../common/Tag';
 
 export const presenceLooks = {

@@ -2,7 +2,7 @@ import {
   listEmployeeCodes,
   setEmployeeCode,
   type EmployeeCode,
-} from '@prumo/core/contracts/reports/payroll';
+} from '@prumo/core/contracts/payroll/payroll';
 import { useState } from 'react';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useApiMutation } from '../../../hooks/api/useApi';
@@ -10,7 +10,7 @@ import { useRecordSearch } from '../../../hooks/api/useRecordSearch';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { payrollTexts } from '../../../locales/reports/payroll';
+import { payrollTexts } from '../../../locales/payroll/payroll';
 import { Avatar } from '../../common/Avatar';
 import { Tag } from '../../common/Tag';
 import { Text } from '../../common/Text';

@@ -1,13 +1,13 @@
-import type { PayrollTotals } from '@prumo/core/contracts/reports/payroll';
+import type { PayrollTotals } from '@prumo/core/contracts/payroll/payroll';
 import { describePayrollProblem, type PayrollProblem } from '@prumo/core/rules/payroll/problems';
 import { writePayroll } from '@prumo/core/rules/payroll/write-payroll';
 import type { LocalDate } from '@prumo/core/time/units';
 import { useMemo } from 'react';
-import type { PayrollSetup } from '../../../hooks/reports/usePayrollSetup';
+import type { PayrollSetup } from '../../../hooks/payroll/usePayrollSetup';
 import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { payrollTexts } from '../../../locales/reports/payroll';
+import { payrollTexts } from '../../../locales/payroll/payroll';
 import { useLanguage } from '../../../stores/preferences';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';

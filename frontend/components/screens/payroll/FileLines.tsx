@@ -3,7 +3,7 @@ import { radii } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { payrollTexts } from '../../../locales/reports/payroll';
+import { payrollTexts } from '../../../locales/payroll/payroll';
 import { Heading, Text } from '../../common/Text';
 import { Row, Stack } from '../../layouts/Stack';
 

@@ -1,12 +1,12 @@
 import check from '@iconify-icons/mdi/check';
 import clockAlert from '@iconify-icons/mdi/clock-alert-outline';
-import type { PayrollTotals } from '@prumo/core/contracts/reports/payroll';
+import type { PayrollTotals } from '@prumo/core/contracts/payroll/payroll';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { payrollTexts } from '../../../locales/reports/payroll';
+import { payrollTexts } from '../../../locales/payroll/payroll';
 import { Button } from '../../common/Button';
 import { Tag } from '../../common/Tag';
 import { Heading, Text } from '../../common/Text';

@@ -1,7 +1,7 @@
 import alertCircle from '@iconify-icons/mdi/alert-circle-outline';
 import pencil from '@iconify-icons/mdi/pencil-outline';
 import tableAccount from '@iconify-icons/mdi/table-account';
-import type { PayrollTotals } from '@prumo/core/contracts/reports/payroll';
+import type { PayrollTotals } from '@prumo/core/contracts/payroll/payroll';
 import { isCountedItem, payItemNames, type PayItem } from '@prumo/core/rules/payroll/pay-items';
 import { itemsWithTotals } from '@prumo/core/rules/payroll/pay-run';
 import type { PayrollSettings } from '@prumo/core/rules/payroll/settings';
@@ -10,7 +10,7 @@ import { sum } from 'es-toolkit/math/sum';
 import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { payrollTexts } from '../../../locales/reports/payroll';
+import { payrollTexts } from '../../../locales/payroll/payroll';
 import { reportTexts } from '../../../locales/reports/reports';
 import { useLanguage } from '../../../stores/preferences';
 import { Button } from '../../common/Button';

@@ -2,7 +2,7 @@ import {
   changePayrollSettings,
   getPayrollSettings,
   payrollSettingsFields,
-} from '@prumo/core/contracts/reports/payroll';
+} from '@prumo/core/contracts/payroll/payroll';
 import { payItemNames, payItems, type PayItem } from '@prumo/core/rules/payroll/pay-items';
 import { writeQuantity } from '@prumo/core/rules/payroll/quantities';
 import { hourFormats, type PayrollSettings } from '@prumo/core/rules/payroll/settings';
@@ -14,7 +14,7 @@ import { useSchemaForm, type SchemaForm } from '../../../hooks/useSchemaForm';
 import { useGoBack, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { payrollTexts } from '../../../locales/reports/payroll';
+import { payrollTexts } from '../../../locales/payroll/payroll';
 import { notify } from '../../../stores/notices';
 import { useLanguage } from '../../../stores/preferences';
 import { Avatar } from '../../common/Avatar';

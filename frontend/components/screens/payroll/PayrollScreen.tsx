@@ -1,14 +1,14 @@
 import * as field from '@prumo/core/contracts/fields';
-import { exportPayroll, getPayrollTotals } from '@prumo/core/contracts/reports/payroll';
+import { exportPayroll, getPayrollTotals } from '@prumo/core/contracts/payroll/payroll';
 import { usesField } from '@prumo/core/rules/payroll/layout';
 import { usualPayDate } from '@prumo/core/rules/payroll/pay-run';
 import { useState } from 'react';
 import { useApiQuery } from '../../../hooks/api/useApi';
 import { useDownload } from '../../../hooks/api/useDownload';
 import { useMonthAndTeam } from '../../../hooks/reports/useMonthAndTeam';
-import { usePayrollSetup, type PayrollSetup } from '../../../hooks/reports/usePayrollSetup';
+import { usePayrollSetup, type PayrollSetup } from '../../../hooks/payroll/usePayrollSetup';
 import { useTexts } from '../../../hooks/useTexts';
-import { payrollTexts } from '../../../locales/reports/payroll';
+import { payrollTexts } from '../../../locales/payroll/payroll';
 import { useErrorText } from '../../forms/asField';
 import { FormPage } from '../../forms/FormPage';
 import { DateInput } from '../../inputs/DateInput';

@@ -1,11 +1,11 @@
-import { getPayrollTotals } from '@prumo/core/contracts/reports/payroll';
+import { getPayrollTotals } from '@prumo/core/contracts/payroll/payroll';
 import { isCountedItem, payItemNames } from '@prumo/core/rules/payroll/pay-items';
 import { itemsWithTotals } from '@prumo/core/rules/payroll/pay-run';
 import { useMemo } from 'react';
 import { useApiQuery } from '../../../hooks/api/useApi';
 import { useMonthAndTeam } from '../../../hooks/reports/useMonthAndTeam';
 import { useTexts } from '../../../hooks/useTexts';
-import { payrollTexts } from '../../../locales/reports/payroll';
+import { payrollTexts } from '../../../locales/payroll/payroll';
 import { useLanguage } from '../../../stores/preferences';
 import type { FigureColumn } from '../../reports/figure-column';
 import { MonthAndTeam, PeriodStatus } from '../../reports/MonthAndTeam';

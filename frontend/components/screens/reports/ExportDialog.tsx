@@ -1,6 +1,6 @@
 import fileDelimited from '@iconify-icons/mdi/file-delimited-outline';
 import fileExcel from '@iconify-icons/mdi/file-excel-outline';
-import { exportAfdExtract } from '@prumo/core/contracts/reports/inspection';
+import { exportAfdExtract } from '@prumo/core/contracts/inspection/inspection';
 import { exportReport, type Report } from '@prumo/core/contracts/reports/reports';
 import { useState } from 'react';
 import { screenIcons } from '../../../constants/screen-icons';

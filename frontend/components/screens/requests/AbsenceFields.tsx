@@ -1,6 +1,6 @@
 import type { RequestForm } from '../../../hooks/requests/useRequestForm';
 import { useTexts } from '../../../hooks/useTexts';
-import { newRequestTexts } from '../../../locales/management/new-request';
+import { newRequestTexts } from '../../../locales/requests/new-request';
 import { Switch } from '../../choices/Toggles';
 import { DateField } from '../../forms/fields';
 import { Grid } from '../../layouts/Grid';

@@ -1,7 +1,7 @@
 import checkAll from '@iconify-icons/mdi/check-all';
 import close from '@iconify-icons/mdi/close';
 import plus from '@iconify-icons/mdi/plus';
-import { listReviewQueue, MOST_REVIEWS_AT_ONCE } from '@prumo/core/contracts/management/requests';
+import { listReviewQueue, MOST_REVIEWS_AT_ONCE } from '@prumo/core/contracts/requests/requests';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -11,7 +11,7 @@ import { useReview } from '../../../hooks/requests/useReview';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { approvalTexts } from '../../../locales/management/approvals';
+import { approvalTexts } from '../../../locales/requests/approvals';
 import { FilterChip } from '../../choices/FilterChip';
 import { RecordSelect } from '../../choices/RecordSelect';
 import { TeamFilter } from '../../choices/TeamFilter';

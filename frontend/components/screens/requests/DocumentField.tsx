@@ -6,7 +6,7 @@ import files from '@iconify-icons/mdi/paperclip';
 import { useMutation } from '@tanstack/react-query';
 import { useLayout } from '../../../hooks/useLayout';
 import { useTexts } from '../../../hooks/useTexts';
-import { newRequestTexts } from '../../../locales/management/new-request';
+import { newRequestTexts } from '../../../locales/requests/new-request';
 import { explainError } from '../../../services/api/explain-error';
 import {
   pickDocument,

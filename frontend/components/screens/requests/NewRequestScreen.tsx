@@ -4,8 +4,8 @@ import {
   requestTypes,
   type RequestDraft,
   type RequestType,
-} from '@prumo/core/contracts/management/requests';
-import { reasonCodes, reasonEffects, type ReasonCode } from '@prumo/core/rules/reasons';
+} from '@prumo/core/contracts/requests/requests';
+import { reasonCodes, reasonEffects, type ReasonCode } from '@prumo/core/rules/requests/reasons';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import {
@@ -20,9 +20,9 @@ import { useMember } from '../../../hooks/useMember';
 import { useParams } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { reasonTexts } from '../../../locales/hours/reasons';
-import { newRequestTexts } from '../../../locales/management/new-request';
-import { requestTexts } from '../../../locales/management/requests';
+import { reasonTexts } from '../../../locales/requests/reasons';
+import { newRequestTexts } from '../../../locales/requests/new-request';
+import { requestTexts } from '../../../locales/requests/requests';
 import { Segments } from '../../choices/Segments';
 import { RecordField, SelectField, TextField } from '../../forms/fields';
 import { FormPage } from '../../forms/FormPage';

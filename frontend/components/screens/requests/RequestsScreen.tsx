@@ -1,12 +1,12 @@
 import messageText from '@iconify-icons/mdi/message-text-outline';
-import { listRequests, requestStatuses } from '@prumo/core/contracts/management/requests';
+import { listRequests, requestStatuses } from '@prumo/core/contracts/requests/requests';
 import { useApiList } from '../../../hooks/api/useApi';
 import { useUnsentItems } from '../../../hooks/sync/useOutboxItems';
 import { useMember } from '../../../hooks/useMember';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { requestTexts } from '../../../locales/management/requests';
+import { requestTexts } from '../../../locales/requests/requests';
 import { Select } from '../../choices/Select';
 import { PageHead } from '../../layouts/Page';
 import { PageMessage } from '../../layouts/States';

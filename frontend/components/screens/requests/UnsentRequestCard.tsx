@@ -1,10 +1,10 @@
-import type { RequestDraft } from '@prumo/core/contracts/management/requests';
+import type { RequestDraft } from '@prumo/core/contracts/requests/requests';
 import { useState } from 'react';
 import { useOutbox } from '../../../hooks/sync/useOutbox';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { requestTexts } from '../../../locales/management/requests';
+import { requestTexts } from '../../../locales/requests/requests';
 import type { OutboxItem } from '../../../services/outbox/items';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';

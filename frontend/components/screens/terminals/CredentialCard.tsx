@@ -1,12 +1,12 @@
 import copy from '@iconify-icons/mdi/content-copy';
-import { terminalEndpoints, type IssuedTerminal } from '@prumo/core/contracts/clock/terminals';
+import { terminalEndpoints, type IssuedTerminal } from '@prumo/core/contracts/terminals/terminals';
 import { SECOND_MS } from '@prumo/core/time/units';
 import { setStringAsync } from 'expo-clipboard';
 import { useApiQuery } from '../../../hooks/api/useApi';
 import { useAction } from '../../../hooks/useAction';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { terminalTexts } from '../../../locales/terminal/terminals';
+import { terminalTexts } from '../../../locales/terminals/terminals';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { Card } from '../../common/Card';

@@ -1,10 +1,10 @@
 import key from '@iconify-icons/mdi/key-outline';
-import { reissueCredential, type Terminal } from '@prumo/core/contracts/clock/terminals';
+import { reissueCredential, type Terminal } from '@prumo/core/contracts/terminals/terminals';
 import { useState } from 'react';
 import { useApiMutation } from '../../../hooks/api/useApi';
 import { useAction } from '../../../hooks/useAction';
 import { useTexts } from '../../../hooks/useTexts';
-import { terminalTexts } from '../../../locales/terminal/terminals';
+import { terminalTexts } from '../../../locales/terminals/terminals';
 import { Button } from '../../common/Button';
 import { FormSection } from '../../layouts/FormSection';
 import { Row } from '../../layouts/Stack';

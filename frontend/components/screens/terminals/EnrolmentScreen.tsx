@@ -1,14 +1,14 @@
 import qrScan from '@iconify-icons/mdi/qrcode-scan';
-import { signInTerminal, terminalCredential } from '@prumo/core/contracts/clock/terminals';
+import { signInTerminal, terminalCredential } from '@prumo/core/contracts/terminals/terminals';
 import { useState } from 'react';
 import { radii } from '../../../constants/theme';
-import { useSignIn } from '../../../hooks/api/useSignIn';
-import { useOncePerShowing } from '../../../hooks/terminal/useOncePerShowing';
+import { useSignIn } from '../../../hooks/auth/useSignIn';
+import { useOncePerShowing } from '../../../hooks/terminals/useOncePerShowing';
 import { useDevices } from '../../../hooks/useDevices';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
 import { screenTitles } from '../../../locales/screen-titles';
-import { terminalTexts } from '../../../locales/terminal/terminals';
+import { terminalTexts } from '../../../locales/terminals/terminals';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { TextField } from '../../forms/fields';

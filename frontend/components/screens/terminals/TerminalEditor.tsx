@@ -2,19 +2,19 @@ import {
   issuedTerminal,
   terminalEndpoints,
   terminalFields,
-} from '@prumo/core/contracts/clock/terminals';
-import type { IssuedTerminal } from '@prumo/core/contracts/clock/terminals';
+} from '@prumo/core/contracts/terminals/terminals';
+import type { IssuedTerminal } from '@prumo/core/contracts/terminals/terminals';
 import { useState } from 'react';
 import { useGoBack } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { terminalTexts } from '../../../locales/terminal/terminals';
+import { terminalTexts } from '../../../locales/terminals/terminals';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { PasswordField, TextField } from '../../forms/fields';
 import { RecordEditor } from '../../forms/RecordEditor';
 import { Page } from '../../layouts/Page';
-import { PIN_INPUT } from '../badges/pin-input';
+import { PIN_INPUT } from '../employees/badges/pin-input';
 import { CredentialCard } from './CredentialCard';
 import { DeviceSection } from './DeviceSection';
 

@@ -4,10 +4,10 @@ import cloudCheck from '@iconify-icons/mdi/cloud-check-outline';
 import cloudOff from '@iconify-icons/mdi/cloud-off-outline';
 import key from '@iconify-icons/mdi/key-outline';
 import tray from '@iconify-icons/mdi/tray-full';
-import type { Terminal } from '@prumo/core/contracts/clock/terminals';
+import type { Terminal } from '@prumo/core/contracts/terminals/terminals';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { terminalTexts } from '../../../locales/terminal/terminals';
+import { terminalTexts } from '../../../locales/terminals/terminals';
 import { Fact } from '../../common/Fact';
 import { Tag } from '../../common/Tag';
 

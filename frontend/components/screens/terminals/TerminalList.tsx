@@ -1,13 +1,13 @@
-import { terminalEndpoints } from '@prumo/core/contracts/clock/terminals';
+import { terminalEndpoints } from '@prumo/core/contracts/terminals/terminals';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useRecordSearch } from '../../../hooks/api/useRecordSearch';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { terminalTexts } from '../../../locales/terminal/terminals';
+import { terminalTexts } from '../../../locales/terminals/terminals';
 import { Avatar } from '../../common/Avatar';
 import { RecordCard } from '../../lists/RecordCard';
 import { RecordList } from '../../lists/RecordList';
-import { PrintBadgesButton } from '../badges/PrintBadgesButton';
+import { PrintBadgesButton } from '../employees/badges/PrintBadgesButton';
 import { TerminalFacts } from './TerminalFacts';
 
 export function TerminalList() {

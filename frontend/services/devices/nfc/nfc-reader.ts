@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import NfcManager, { NfcAdapter, NfcEvents, NfcTech } from 'react-native-nfc-manager';
-import { takeTurns } from '../../take-turns';
+import { createSerialQueue } from '../../serial-queue';
 import { untilAborted } from '../until-aborted';
 import type { TagListener, TagReader } from './tag-reader';
 
@@ -46,7 +46,7 @@ async function readUnderSheet(listener: TagListener) {
 const handsFree = Platform.OS === 'android';
 
 /** The library has one listener, so a screen that is closing must let go before the next starts. */
-const inTurn = takeTurns();
+const inTurn = createSerialQueue();
 
 export const nfcReader: TagReader | null = {
   handsFree,

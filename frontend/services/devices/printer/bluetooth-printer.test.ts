@@ -21,8 +21,8 @@ test('a scan lists each named device once, and stops when asked', async () => {
 });
 
 test('a scan says when it needs the phone’s location switched on', async () => {
-  const { air, printer, troubleOf } = await printerWith();
-  const scanning = printer.scan(() => {}, new AbortController().signal).catch(troubleOf);
+  const { air, printer, failureOf } = await printerWith();
+  const scanning = printer.scan(() => {}, new AbortController().signal).catch(failureOf);
   await expect.poll(() => air.scanner).toBeTruthy();
   air.scanner({ errorCode: 601 }, null);
   expect(await scanning).toBe('location_off');
@@ -66,8 +66,8 @@ test('a printer that was switched off and on is connected again', async () => {
 });
 
 test('a link that fails in the middle of a slip is reported, and the next slip starts afresh', async () => {
-  const { air, printer, troubleOf } = await printerWith({ failsAtChunk: 1 });
-  expect(await printer.print('A', slip).catch(troubleOf)).toBe('unreachable');
+  const { air, printer, failureOf } = await printerWith({ failsAtChunk: 1 });
+  expect(await printer.print('A', slip).catch(failureOf)).toBe('unreachable');
   Object.assign(air, { failsAtChunk: -1, chunks: [] });
   await printer.print('A', slip);
   expect(Buffer.concat(air.chunks)).toEqual(slip);
@@ -81,8 +81,8 @@ test.each([
   [{ states: ['Unsupported'] }, 'no_bluetooth'],
   [{ inRange: false }, 'unreachable'],
   [{ services: [GENERIC_ACCESS] }, 'not_a_printer'],
-])('with %o pairing fails as %s, and leaves no connection', async (conditions, trouble) => {
-  const { air, printer, troubleOf } = await printerWith(conditions);
-  expect(await printer.pair('A').catch(troubleOf)).toBe(trouble);
+])('with %o pairing fails as %s, and leaves no connection', async (conditions, failure) => {
+  const { air, printer, failureOf } = await printerWith(conditions);
+  expect(await printer.pair('A').catch(failureOf)).toBe(failure);
   expect(air).toMatchObject({ connected: false, chunks: [] });
 });

@@ -1,5 +1,5 @@
 import { BleErrorCode, type BleError, type Device } from 'react-native-ble-plx';
-import { takeTurns } from '../../take-turns';
+import { createSerialQueue } from '../../serial-queue';
 import { untilAborted } from '../until-aborted';
 import { hangUp, openLink, sendOver, type Link } from './bluetooth-link';
 import { readyRadio } from './bluetooth-radio';
@@ -8,7 +8,7 @@ import { PrinterError, type Printer } from './printer';
 let link: Link | undefined;
 
 /** The chunks of two slips must never interleave. */
-const inTurn = takeTurns();
+const inTurn = createSerialQueue();
 
 async function disconnect() {
   if (link) await hangUp(link.device);

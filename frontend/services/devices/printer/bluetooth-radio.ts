@@ -1,11 +1,11 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager, State } from 'react-native-ble-plx';
-import { PrinterError, type PrinterTrouble } from './printer';
+import { PrinterError, type PrinterFailure } from './printer';
 
 const ANDROID_12 = 31;
 const WAKE_UP_MS = 15_000;
 
-const troubles: Partial<Record<State, PrinterTrouble>> = {
+const failures: Partial<Record<State, PrinterFailure>> = {
   [State.Unsupported]: 'no_bluetooth',
   [State.Unauthorized]: 'not_allowed',
 };
@@ -43,6 +43,6 @@ export async function readyRadio(): Promise<BleManager> {
   await askAndroid();
   manager ??= new BleManager();
   const state = await settledState(manager);
-  if (state !== State.PoweredOn) throw new PrinterError(troubles[state] ?? 'bluetooth_off');
+  if (state !== State.PoweredOn) throw new PrinterError(failures[state] ?? 'bluetooth_off');
   return manager;
 }

@@ -88,6 +88,6 @@ export async function printerWith(conditions = {}) {
     State: enumOf('Unknown', 'Resetting', 'Unsupported', 'Unauthorized', 'PoweredOff', 'PoweredOn'),
   }));
   const { bluetoothPrinter } = await import('./bluetooth-printer');
-  const { troubleOf } = await import('./printer');
-  return { air, printer: bluetoothPrinter, troubleOf };
+  const { failureOf } = await import('./printer');
+  return { air, printer: bluetoothPrinter, failureOf };
 }

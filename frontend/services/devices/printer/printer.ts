@@ -7,7 +7,7 @@ export interface PrinterAddress {
   name: string;
 }
 
-export type PrinterTrouble =
+export type PrinterFailure =
   | 'no_bluetooth'
   | 'bluetooth_off'
   | 'not_allowed'
@@ -16,16 +16,16 @@ export type PrinterTrouble =
   | 'unreachable';
 
 export class PrinterError extends Error {
-  readonly trouble: PrinterTrouble;
+  readonly failure: PrinterFailure;
 
-  constructor(trouble: PrinterTrouble) {
-    super(trouble);
-    this.trouble = trouble;
+  constructor(failure: PrinterFailure) {
+    super(failure);
+    this.failure = failure;
   }
 }
 
-export const troubleOf = (error: unknown): PrinterTrouble =>
-  error instanceof PrinterError ? error.trouble : 'unreachable';
+export const failureOf = (error: unknown): PrinterFailure =>
+  error instanceof PrinterError ? error.failure : 'unreachable';
 
 export interface Printer {
   /** Reports each named device in range once, until the signal aborts. */

@@ -1,7 +1,7 @@
 import alert from '@iconify-icons/mdi/alert-outline';
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import clockRemove from '@iconify-icons/mdi/clock-remove-outline';
-import type { Dashboard } from '@prumo/core/contracts/management/oversight';
+import type { Dashboard } from '@prumo/core/contracts/oversight/oversight';
 import { Fragment } from 'react';
 import { Divider } from 'react-native-paper';
 import { screenIcons } from '../../../../constants/screen-icons';
@@ -9,7 +9,7 @@ import type { Tone } from '../../../../constants/theme';
 import { useTopics, type Topic } from '../../../../hooks/oversight/useTopics';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useTexts } from '../../../../hooks/useTexts';
-import { dashboardTexts } from '../../../../locales/management/dashboard';
+import { dashboardTexts } from '../../../../locales/oversight/dashboard';
 import { Avatar } from '../../../common/Avatar';
 import { Callout } from '../../../common/Callout';
 import { Card } from '../../../common/Card';

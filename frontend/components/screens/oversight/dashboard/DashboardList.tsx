@@ -9,7 +9,7 @@ import {
   listSilentTerminals,
   presenceGroups,
   type PresenceGroup,
-} from '@prumo/core/contracts/management/oversight';
+} from '@prumo/core/contracts/oversight/oversight';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import type { ItemOf } from '../../../../hooks/api/useApi';
 import { useTeamList } from '../../../../hooks/oversight/useTeamList';
@@ -17,7 +17,7 @@ import { isAmong, useTopics, type Topic } from '../../../../hooks/oversight/useT
 import { useParams, useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
 import { commonTexts } from '../../../../locales/common';
-import { dashboardTexts } from '../../../../locales/management/dashboard';
+import { dashboardTexts } from '../../../../locales/oversight/dashboard';
 import { TeamFilter } from '../../../choices/TeamFilter';
 import { SearchBox } from '../../../inputs/SearchBox';
 import { PageHead } from '../../../layouts/Page';

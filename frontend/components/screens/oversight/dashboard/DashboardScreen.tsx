@@ -1,11 +1,11 @@
 import refresh from '@iconify-icons/mdi/refresh';
-import { getDashboard } from '@prumo/core/contracts/management/oversight';
+import { getDashboard } from '@prumo/core/contracts/oversight/oversight';
 import { useApiQuery } from '../../../../hooks/api/useApi';
 import { useLive } from '../../../../hooks/oversight/useLive';
 import { useRecentTime } from '../../../../hooks/oversight/useRecentTime';
 import { useParams } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
-import { dashboardTexts } from '../../../../locales/management/dashboard';
+import { dashboardTexts } from '../../../../locales/oversight/dashboard';
 import { TeamFilter } from '../../../choices/TeamFilter';
 import { IconButton } from '../../../common/Button';
 import { Text } from '../../../common/Text';

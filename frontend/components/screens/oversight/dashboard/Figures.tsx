@@ -7,14 +7,14 @@ import {
   presenceGroups,
   type Dashboard,
   type PresenceGroup,
-} from '@prumo/core/contracts/management/oversight';
+} from '@prumo/core/contracts/oversight/oversight';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
 import type { Minutes } from '@prumo/core/time/units';
 import { useTopics } from '../../../../hooks/oversight/useTopics';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useTexts } from '../../../../hooks/useTexts';
-import { dashboardTexts } from '../../../../locales/management/dashboard';
+import { dashboardTexts } from '../../../../locales/oversight/dashboard';
 import { Card } from '../../../common/Card';
 import { Figure } from '../../../common/Fact';
 import { Heading, Text } from '../../../common/Text';

@@ -7,7 +7,7 @@ import type {
   MemberBank,
   MemberPresence,
   SilentTerminal,
-} from '@prumo/core/contracts/management/oversight';
+} from '@prumo/core/contracts/oversight/oversight';
 import type { ReactNode } from 'react';
 import { screenIcons } from '../../../../constants/screen-icons';
 import { useRecentTime } from '../../../../hooks/oversight/useRecentTime';
@@ -15,7 +15,7 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
 import { dayTexts } from '../../../../locales/hours/days';
-import { dashboardTexts } from '../../../../locales/management/dashboard';
+import { dashboardTexts } from '../../../../locales/oversight/dashboard';
 import { Avatar } from '../../../common/Avatar';
 import { Card } from '../../../common/Card';
 import { Fact } from '../../../common/Fact';

@@ -1,11 +1,11 @@
-import { eventFilters, listEvents } from '@prumo/core/contracts/management/oversight';
+import { eventFilters, listEvents } from '@prumo/core/contracts/oversight/oversight';
 import { screenIcons } from '../../../../constants/screen-icons';
 import { useApiList } from '../../../../hooks/api/useApi';
 import { useParams, useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
 import { commonTexts } from '../../../../locales/common';
-import { punchEventTexts } from '../../../../locales/hours/punch-events';
-import { eventTexts } from '../../../../locales/management/events';
+import { punchEventTexts } from '../../../../locales/punches/punch-events';
+import { eventTexts } from '../../../../locales/oversight/events';
 import { FilterRow } from '../../../choices/FilterRow';
 import { RecordSelect } from '../../../choices/RecordSelect';
 import { Select } from '../../../choices/Select';

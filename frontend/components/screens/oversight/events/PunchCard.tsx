@@ -1,8 +1,8 @@
-import type { Punch } from '@prumo/core/contracts/clock/punches';
+import type { Punch } from '@prumo/core/contracts/punches/punches';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useTexts } from '../../../../hooks/useTexts';
-import { punchEventTexts } from '../../../../locales/hours/punch-events';
+import { punchEventTexts } from '../../../../locales/punches/punch-events';
 import { Avatar } from '../../../common/Avatar';
 import { Card } from '../../../common/Card';
 import { Text } from '../../../common/Text';

@@ -1,4 +1,4 @@
-import type { Punch } from '@prumo/core/contracts/clock/punches';
+import type { Punch } from '@prumo/core/contracts/punches/punches';
 import { Image } from 'react-native';
 import { radii } from '../../../../constants/theme';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
@@ -6,8 +6,8 @@ import { useDistance } from '../../../../hooks/useDistance';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useTexts } from '../../../../hooks/useTexts';
-import { punchEventTexts } from '../../../../locales/hours/punch-events';
-import { eventTexts } from '../../../../locales/management/events';
+import { punchEventTexts } from '../../../../locales/punches/punch-events';
+import { eventTexts } from '../../../../locales/oversight/events';
 import { LabelledValue } from '../../../common/Fact';
 import { Grid } from '../../../layouts/Grid';
 import { Stack } from '../../../layouts/Stack';

@@ -1,4 +1,4 @@
-import type { Punch } from '@prumo/core/contracts/clock/punches';
+import type { Punch } from '@prumo/core/contracts/punches/punches';
 import type { Pin } from '../../../maps/geometry';
 
 /** The punch's pin, or none when it has no position. */

@@ -12,7 +12,7 @@ import type { ReactNode } from 'react';
 import { radii } from '../../../../constants/theme';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useTexts } from '../../../../hooks/useTexts';
-import { layoutTexts } from '../../../../locales/reports/payroll-layouts';
+import { layoutTexts } from '../../../../locales/payroll/layouts';
 import { useLanguage } from '../../../../stores/preferences';
 import { Card } from '../../../common/Card';
 import { Icon } from '../../../common/Icon';

@@ -1,7 +1,7 @@
 import * as layouts from '@prumo/core/rules/payroll/layout';
 import { payItemNames, payItems } from '@prumo/core/rules/payroll/pay-items';
 import { useTexts } from '../../../../hooks/useTexts';
-import { layoutTexts } from '../../../../locales/reports/payroll-layouts';
+import { layoutTexts } from '../../../../locales/payroll/layouts';
 import { useLanguage } from '../../../../stores/preferences';
 import { NumberField, SelectField, TextField } from '../../../forms/fields';
 import { Grid } from '../../../layouts/Grid';

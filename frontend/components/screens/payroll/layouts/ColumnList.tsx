@@ -1,13 +1,13 @@
 import arrowDown from '@iconify-icons/mdi/arrow-down';
 import arrowUp from '@iconify-icons/mdi/arrow-up';
 import plus from '@iconify-icons/mdi/plus';
-import { MOST_LAYOUT_COLUMNS } from '@prumo/core/contracts/reports/payroll-layouts';
+import { MOST_LAYOUT_COLUMNS } from '@prumo/core/contracts/payroll/layouts';
 import type { LayoutColumn, PayrollLayout } from '@prumo/core/rules/payroll/layout';
 import { looseColumn } from '@prumo/core/rules/payroll/presets';
 import { useState } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTexts } from '../../../../hooks/useTexts';
-import { layoutTexts } from '../../../../locales/reports/payroll-layouts';
+import { layoutTexts } from '../../../../locales/payroll/layouts';
 import { Button, IconButton } from '../../../common/Button';
 import { Callout } from '../../../common/Callout';
 import { useErrorText } from '../../../forms/asField';

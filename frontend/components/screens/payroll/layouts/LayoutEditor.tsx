@@ -1,15 +1,12 @@
-import {
-  customLayoutFields,
-  payrollLayoutEndpoints,
-} from '@prumo/core/contracts/reports/payroll-layouts';
+import { customLayoutFields, payrollLayoutEndpoints } from '@prumo/core/contracts/payroll/layouts';
 import { decimalMarks, lineKinds, separators } from '@prumo/core/rules/payroll/layout';
 import { presets, starterLayout } from '@prumo/core/rules/payroll/presets';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useTexts } from '../../../../hooks/useTexts';
-import { payrollTexts } from '../../../../locales/reports/payroll';
-import { layoutTexts } from '../../../../locales/reports/payroll-layouts';
+import { payrollTexts } from '../../../../locales/payroll/payroll';
+import { layoutTexts } from '../../../../locales/payroll/layouts';
 import { Select } from '../../../choices/Select';
 import { Text } from '../../../common/Text';
 import { NumberField, SelectField, TextField } from '../../../forms/fields';

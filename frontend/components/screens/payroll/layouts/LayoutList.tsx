@@ -1,9 +1,9 @@
 import fileCog from '@iconify-icons/mdi/file-cog-outline';
-import { payrollLayoutEndpoints } from '@prumo/core/contracts/reports/payroll-layouts';
+import { payrollLayoutEndpoints } from '@prumo/core/contracts/payroll/layouts';
 import { useRecordSearch } from '../../../../hooks/api/useRecordSearch';
 import { useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
-import { layoutTexts } from '../../../../locales/reports/payroll-layouts';
+import { layoutTexts } from '../../../../locales/payroll/layouts';
 import { Avatar } from '../../../common/Avatar';
 import { Text } from '../../../common/Text';
 import { RecordCard } from '../../../lists/RecordCard';

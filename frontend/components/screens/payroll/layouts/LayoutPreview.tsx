@@ -1,5 +1,5 @@
-import { getPayrollSettings } from '@prumo/core/contracts/reports/payroll';
-import { layoutDefinition } from '@prumo/core/contracts/reports/payroll-layouts';
+import { getPayrollSettings } from '@prumo/core/contracts/payroll/payroll';
+import { layoutDefinition } from '@prumo/core/contracts/payroll/layouts';
 import { writeExample } from '@prumo/core/rules/payroll/example';
 import { describePayrollProblem } from '@prumo/core/rules/payroll/problems';
 import { defaultPayrollSettings } from '@prumo/core/rules/payroll/settings';
@@ -7,7 +7,7 @@ import { useWatch } from 'react-hook-form';
 import { useApiQuery } from '../../../../hooks/api/useApi';
 import { useMember } from '../../../../hooks/useMember';
 import { useTexts } from '../../../../hooks/useTexts';
-import { layoutTexts } from '../../../../locales/reports/payroll-layouts';
+import { layoutTexts } from '../../../../locales/payroll/layouts';
 import { useLanguage } from '../../../../stores/preferences';
 import { Callout } from '../../../common/Callout';
 import { InputFrame } from '../../../inputs/InputFrame';

@@ -1,4 +1,4 @@
-import type { customLayoutFields } from '@prumo/core/contracts/reports/payroll-layouts';
+import type { customLayoutFields } from '@prumo/core/contracts/payroll/layouts';
 import type * as z from 'zod';
 import type { SchemaForm } from '../../../../hooks/useSchemaForm';
 

@@ -1,8 +1,0 @@
-import { getHealth, getServerInfo } from '@prumo/core/contracts/access/server';
-import { route } from '../../http/route';
-import { checkHealth, describeServer } from '../../services/server-status';
-
-export const serverRoutes = [
-  route(getHealth, ({ context }) => checkHealth(context)),
-  route(getServerInfo, ({ context }) => describeServer(context)),
-];

@@ -1,0 +1,29 @@
+import { employeeEndpoints, inviteEmployee } from '@prumo/core/contracts/employees/employees';
+import { downloadFinalStatement, getFinalStatement } from '@prumo/core/contracts/employees/leavers';
+import { route } from '../../http/route';
+import { addEmployee } from '../../services/employees/add';
+import { changeEmployee } from '../../services/employees/change';
+import { inviteAgain } from '../../services/employees/invite';
+import { findEmployees, readEmployee } from '../../services/employees/read';
+import {
+  printFinalStatement,
+  readFinalStatement,
+} from '../../services/employees/leavers/final-statement';
+
+const { list, get, create, update } = employeeEndpoints;
+
+export const employeeRoutes = [
+  route(list, ({ context, actor, query }) => findEmployees(context, actor, query)),
+  route(get, ({ context, actor, params }) => readEmployee(context.db, actor, params.id)),
+  route(create, ({ context, actor, body }) => addEmployee(context, actor, body)),
+  route(update, ({ context, actor, params, body }) =>
+    changeEmployee(context, actor, params.id, body),
+  ),
+  route(inviteEmployee, ({ context, actor, params }) => inviteAgain(context, actor, params.id)),
+  route(getFinalStatement, ({ context, actor, params }) =>
+    readFinalStatement(context, actor, params.id),
+  ),
+  route(downloadFinalStatement, ({ context, actor, params }) =>
+    printFinalStatement(context, actor, params.id),
+  ),
+];

@@ -1,8 +1,0 @@
-import { printBadges, reissueQrToken } from '@prumo/core/contracts/people/badges';
-import { route } from '../../http/route';
-import { badgeSheet, replaceQrToken } from '../../services/badges/badges';
-
-export const badgeRoutes = [
-  route(reissueQrToken, ({ context, actor, params }) => replaceQrToken(context, actor, params.id)),
-  route(printBadges, ({ context, actor, body }) => badgeSheet(context, actor, body)),
-];

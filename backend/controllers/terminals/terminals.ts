@@ -1,0 +1,47 @@
+import * as device from '@prumo/core/contracts/terminals/device';
+import {
+  reissueCredential,
+  signInTerminal,
+  terminalEndpoints,
+} from '@prumo/core/contracts/terminals/terminals';
+import { route } from '../../http/route';
+import { badgeKeyOf } from '../../services/secrets';
+import { enrolDevice } from '../../services/terminals/credentials';
+import { findHolder, readTerminalPeople } from '../../services/terminals/people';
+import { noteHeartbeat, readSlipReceipt } from '../../services/terminals/heartbeat';
+import {
+  addTerminal,
+  changeTerminal,
+  findTerminals,
+  readTerminal,
+  renewCredential,
+} from '../../services/terminals/terminals';
+import { signInRoute } from '../auth/sign-in-route';
+
+const { list, get, create, update } = terminalEndpoints;
+
+export const terminalRoutes = [
+  route(list, ({ context, actor, query }) => findTerminals(context, actor, query)),
+  route(get, ({ context, actor, params }) => readTerminal(context.db, actor, params.id)),
+  route(create, ({ context, actor, body }) => addTerminal(context, actor, body)),
+  route(update, ({ context, actor, params, body }) =>
+    changeTerminal(context, actor, params.id, body),
+  ),
+  route(reissueCredential, ({ context, actor, params }) =>
+    renewCredential(context, actor, params.id),
+  ),
+  signInRoute(signInTerminal, (context, visitor, body) =>
+    enrolDevice(context, visitor, body.credential),
+  ),
+  route(device.sendHeartbeat, ({ context, actor, body }) => noteHeartbeat(context, actor, body)),
+  route(device.listTerminalPeople, ({ context, actor, query }) =>
+    readTerminalPeople(context, actor, query),
+  ),
+  route(device.getBadgeKey, ({ context, actor }) => ({
+    key: badgeKeyOf(context, actor.companyId),
+  })),
+  route(device.lookUpPerson, ({ context, actor, body }) => findHolder(context, actor, body)),
+  route(device.getSlipReceipt, ({ context, actor, params }) =>
+    readSlipReceipt(context, actor, params.id),
+  ),
+];

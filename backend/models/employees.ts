@@ -1,0 +1,122 @@
+import { memberRoles } from '@prumo/core/rules/access';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  date,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { foldedCopyOf, moment, randomId } from './columns';
+import { owningCompany } from './company';
+import { shifts } from './schedules/shifts';
+
+export const positions = pgTable(
+  'positions',
+  {
+    id: randomId(),
+    companyId: owningCompany(),
+    title: text().notNull(),
+    foldedName: foldedCopyOf('title'),
+    active: boolean().notNull().default(true),
+  },
+  (table) => [unique('positions_name').on(table.companyId, table.foldedName)],
+);
+
+export const teams = pgTable(
+  'teams',
+  {
+    id: randomId(),
+    companyId: owningCompany(),
+    name: text().notNull(),
+    foldedName: foldedCopyOf('name'),
+    active: boolean().notNull().default(true),
+  },
+  (table) => [unique('teams_name').on(table.companyId, table.foldedName)],
+);
+
+/** One employment. Someone hired again is a new row, so only active rows must differ in CPF. */
+export const employees = pgTable(
+  'employees',
+  {
+    id: randomId(),
+    companyId: owningCompany(),
+    name: text().notNull(),
+    foldedName: foldedCopyOf('name'),
+    cpf: text().notNull(),
+    pis: text(),
+    registration: text().notNull(),
+    email: text(),
+    role: text({ enum: memberRoles }).notNull(),
+    positionId: uuid().references(() => positions.id),
+    hiredOn: date().notNull(),
+    trackedFrom: date(),
+    terminatedOn: date(),
+    active: boolean().notNull().default(true),
+    invitedAt: moment(),
+    pinHash: text(),
+    nfcTagId: text(),
+    qrToken: text().notNull().unique('employees_qr'),
+  },
+  (table) => [
+    unique('employees_registration').on(table.companyId, table.registration),
+    uniqueIndex('employees_cpf')
+      .on(table.companyId, table.cpf)
+      .where(sql`active`),
+    uniqueIndex('employees_pis')
+      .on(table.companyId, table.pis)
+      .where(sql`active`),
+    uniqueIndex('employees_email')
+      .on(table.companyId, table.email)
+      .where(sql`active`),
+    uniqueIndex('employees_tag')
+      .on(table.companyId, table.nfcTagId)
+      .where(sql`active`),
+    index('employees_by_position')
+      .on(table.positionId)
+      .where(sql`active`),
+    index('employees_by_name').on(table.companyId, table.foldedName, table.id),
+  ],
+);
+
+export const owningEmployee = () =>
+  uuid()
+    .notNull()
+    .references(() => employees.id);
+
+export const teamManagers = pgTable(
+  'team_managers',
+  {
+    employeeId: owningEmployee(),
+    teamId: uuid()
+      .notNull()
+      .references(() => teams.id),
+  },
+  (table) => [
+    primaryKey({ columns: [table.employeeId, table.teamId] }),
+    index('team_managers_by_team').on(table.teamId),
+  ],
+);
+
+/** A person's team and shift over a range of dates. Their rows cover every date exactly once. */
+export const assignments = pgTable(
+  'assignments',
+  {
+    employeeId: owningEmployee(),
+    effectiveFrom: date().notNull(),
+    effectiveTo: date().notNull(),
+    teamId: uuid()
+      .notNull()
+      .references(() => teams.id),
+    shiftId: uuid().references(() => shifts.id),
+  },
+  (table) => [
+    primaryKey({ columns: [table.employeeId, table.effectiveFrom] }),
+    index('assignments_by_team').on(table.teamId),
+    index('assignments_by_shift').on(table.shiftId),
+  ],
+);

@@ -1,0 +1,72 @@
+import { holidayScopes } from '@prumo/core/contracts/schedules/holidays';
+import { vacationStatuses } from '@prumo/core/contracts/schedules/vacations';
+import type { DayTimes } from '@prumo/core/rules/schedules/shift-definition';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  date,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { foldedCopyOf, randomId } from '../columns';
+import { owningCompany } from '../company';
+import { owningEmployee } from '../employees';
+
+export const holidays = pgTable(
+  'holidays',
+  {
+    id: randomId(),
+    companyId: owningCompany(),
+    date: date().notNull(),
+    name: text().notNull(),
+    foldedName: foldedCopyOf('name'),
+    scope: text({ enum: holidayScopes }).notNull(),
+    active: boolean().notNull().default(true),
+  },
+  (table) => [
+    index('holidays_by_date').on(table.companyId, table.date),
+    uniqueIndex('holidays_once')
+      .on(table.companyId, table.date, table.foldedName)
+      .where(sql`active`),
+  ],
+);
+
+/** Only an active, approved vacation changes hours. */
+export const vacations = pgTable(
+  'vacations',
+  {
+    id: randomId(),
+    companyId: owningCompany(),
+    employeeId: owningEmployee(),
+    start: date('starts_on').notNull(),
+    end: date('ends_on').notNull(),
+    status: text({ enum: vacationStatuses }).notNull(),
+    active: boolean().notNull().default(true),
+  },
+  (table) => [
+    index('vacations_by_employee').on(table.employeeId, table.start),
+    index('vacations_by_date').on(table.companyId, table.start),
+  ],
+);
+
+/** One person's plan for one date, in place of the shift's. Null times are a day off. */
+export const planChanges = pgTable(
+  'plan_changes',
+  {
+    employeeId: owningEmployee(),
+    date: date().notNull(),
+    times: jsonb().$type<DayTimes>(),
+    reason: text().notNull(),
+    /** Shared by the changes of one swap, which are undone together. */
+    swapId: uuid(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.employeeId, table.date] }),
+    index('plan_changes_by_swap').on(table.swapId),
+  ],
+);

@@ -1,0 +1,26 @@
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
+import { ZipFile } from 'yazl';
+import type { ExportFile } from '../services/inspection/export-order';
+
+/**
+ * Asks for each file only when the one before it has been read. A reader who leaves stops the work,
+ * and a file that fails breaks the download, so that no partial zip passes for a whole one.
+ */
+export function zipOf(files: AsyncIterable<ExportFile>, mtime: Date): Readable {
+  const zip = new ZipFile();
+  const output = zip.outputStream as Readable;
+  const reading = new AbortController();
+  output.once('close', () => reading.abort());
+
+  async function addAll() {
+    for await (const { name, content } of files) {
+      const entry = Readable.from(content, { objectMode: false, signal: reading.signal });
+      zip.addReadStream(entry, name, { mtime });
+      await finished(entry);
+    }
+    zip.end();
+  }
+  addAll().catch((error: Error) => output.destroy(error));
+  return output;
+}

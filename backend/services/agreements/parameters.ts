@@ -1,0 +1,88 @@
+import type { updateParameters } from '@prumo/core/contracts/agreements/parameters';
+import type { BodyOf } from '@prumo/core/contracts/endpoint';
+import type { WorkParameters } from '@prumo/core/rules/agreements/parameters';
+import { laterOf } from '@prumo/core/time/calendar';
+import type { LocalDate } from '@prumo/core/time/units';
+import { eq } from 'drizzle-orm';
+import { changeOpenDays, closedMonthsOf, lockClosing } from '../../data/closed-periods';
+import type { Queryable, Transaction } from '../../data/database';
+import { parametersOn } from '../../data/dated';
+import { onlyRow } from '../../data/errors';
+import { companies, parameterVersions } from '../../models/company';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { editEntries, fieldChanges, logChanges } from '../change-log/write';
+import { nextChangeAfter, revise } from '../schedules/revise';
+
+const versionsOf = (companyId: string) => eq(parameterVersions.companyId, companyId);
+
+export async function readParameters(db: Queryable, companyId: string, asOf: LocalDate) {
+  const { dated, ...undated } = onlyRow(
+    await db
+      .select({
+        timezone: companies.timezone,
+        closingDay: companies.closingDay,
+        retentionMonths: companies.retentionMonths,
+        dated: parametersOn(companyId, asOf),
+        nextChangeOn: nextChangeAfter(asOf, parameterVersions, versionsOf(companyId)),
+      })
+      .from(companies)
+      .where(eq(companies.id, companyId)),
+  );
+  return { ...undated, ...dated };
+}
+
+/** Makes two admins who edit something of the whole company take turns. */
+export const lockCompany = async (tx: Transaction, companyId: string) =>
+  onlyRow(
+    await tx.select().from(companies).where(eq(companies.id, companyId)).for('no key update'),
+  );
+
+async function changeDated(
+  tx: Transaction,
+  { companyId }: Actor,
+  from: LocalDate,
+  given: Partial<WorkParameters>,
+) {
+  const stored = await tx
+    .select()
+    .from(parameterVersions)
+    .where(versionsOf(companyId))
+    .orderBy(parameterVersions.effectiveFrom);
+  const revision = revise(stored, from, given, (value, fields) => ({ ...value, ...fields }));
+  if (revision.changed) {
+    await changeOpenDays(tx, { companyId, from }, 'effectiveFrom');
+    await tx.delete(parameterVersions).where(versionsOf(companyId));
+    await tx
+      .insert(parameterVersions)
+      .values(revision.versions.map((version) => ({ ...version, companyId })));
+  }
+  return revision.changes;
+}
+
+export const changeParameters = (
+  { db }: Context,
+  actor: Actor,
+  change: BodyOf<typeof updateParameters>,
+) =>
+  db.transaction(async (tx) => {
+    await lockClosing(tx, actor.companyId, 'shared');
+    const company = await lockCompany(tx, actor.companyId);
+    const {
+      effectiveFrom: from = actor.today,
+      closingDay = company.closingDay,
+      retentionMonths = company.retentionMonths,
+      ...dated
+    } = change;
+    const undated = { closingDay, retentionMonths };
+    const keptMonths = closingDay === company.closingDay ? undefined : closedMonthsOf(company.id);
+    await tx
+      .update(companies)
+      .set({ ...undated, keptMonths })
+      .where(eq(companies.id, company.id));
+    await logChanges(tx, actor, [
+      ...editEntries({ subject: 'parameters', from }, await changeDated(tx, actor, from, dated)),
+      ...editEntries({ subject: 'parameters' }, fieldChanges(company, undated)),
+    ]);
+    return readParameters(tx, company.id, laterOf(actor.today, from));
+  });

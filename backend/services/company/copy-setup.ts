@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import type { SetupCopy } from '@prumo/core/contracts/company/companies';
+import { valueOn, type Version } from '@prumo/core/rules/versions';
+import { EARLIEST_DATE } from '@prumo/core/time/calendar';
+import type { Instant, LocalDate } from '@prumo/core/time/units';
+import { isoOf, localDateOf } from '@prumo/core/time/zone';
+import { and, eq } from 'drizzle-orm';
+import { insertMany, isAnyOf } from '../../data/bulk';
+import type { Transaction } from '../../data/database';
+import { foundOrDenied } from '../../data/errors';
+import { memberships } from '../../models/auth';
+import { companies, parameterVersions } from '../../models/company';
+import { positions } from '../../models/employees';
+import { shifts, shiftVersions } from '../../models/schedules/shifts';
+import { membershipHoldsAt } from '../auth/identity';
+
+interface Copying {
+  tx: Transaction;
+  source: typeof companies.$inferSelect;
+  /** The new branch. */
+  companyId: string;
+  today: LocalDate;
+}
+
+/** A branch has no past: it starts with what holds today, and keeps what is scheduled. */
+const fromToday = <Value>(versions: Version<Value>[], today: LocalDate): Version<Value>[] => [
+  { effectiveFrom: EARLIEST_DATE, value: valueOn(versions, today) },
+  ...versions.filter(({ effectiveFrom }) => effectiveFrom > today),
+];
+
+async function copyParameters({ tx, source, companyId, today }: Copying) {
+  const { closingDay, retentionMonths } = source;
+  await tx
+    .update(companies)
+    .set({ closingDay, retentionMonths })
+    .where(eq(companies.id, companyId));
+  const versions = await tx
+    .select()
+    .from(parameterVersions)
+    .where(eq(parameterVersions.companyId, source.id))
+    .orderBy(parameterVersions.effectiveFrom);
+  await tx.delete(parameterVersions).where(eq(parameterVersions.companyId, companyId));
+  await insertMany(
+    tx,
+    parameterVersions,
+    fromToday(versions, today).map((version) => ({ ...version, companyId })),
+  );
+}
+
+async function copyPositions({ tx, source, companyId }: Copying) {
+  const originals = await tx
+    .select()
+    .from(positions)
+    .where(and(eq(positions.companyId, source.id), positions.active));
+  await insertMany(
+    tx,
+    positions,
+    originals.map(({ title }) => ({ companyId, title })),
+  );
+}
+
+/** Without their sites, which would put every punch at the new address off site. */
+async function copyShifts({ tx, source, companyId, today }: Copying) {
+  const originals = await tx
+    .select()
+    .from(shifts)
+    .where(and(eq(shifts.companyId, source.id), shifts.active));
+  const versions = await tx
+    .select()
+    .from(shiftVersions)
+    .where(
+      isAnyOf(
+        shiftVersions.shiftId,
+        originals.map(({ id }) => id),
+      ),
+    )
+    .orderBy(shiftVersions.effectiveFrom);
+  const copies = originals.map(({ id, name }) => ({
+    shift: { id: randomUUID(), companyId, name },
+    history: versions.filter(({ shiftId }) => shiftId === id),
+  }));
+  await insertMany(
+    tx,
+    shifts,
+    copies.map(({ shift }) => shift),
+  );
+  await insertMany(
+    tx,
+    shiftVersions,
+    copies.flatMap(({ shift, history }) =>
+      fromToday(history, today).map(({ effectiveFrom, value }) => ({
+        shiftId: shift.id,
+        effectiveFrom,
+        value: { ...value, siteLat: null, siteLng: null },
+      })),
+    ),
+  );
+}
+
+/** Fills a new branch from a company that its founder administers. */
+export async function copySetup(
+  tx: Transaction,
+  { accountId, companyId, now }: { accountId: string; companyId: string; now: Instant },
+  copy: SetupCopy,
+) {
+  const { source } = foundOrDenied(
+    await tx
+      .select({ source: companies })
+      .from(memberships)
+      .innerJoin(companies, eq(companies.id, memberships.companyId))
+      .where(
+        and(
+          eq(companies.id, copy.companyId),
+          eq(memberships.accountId, accountId),
+          eq(memberships.role, 'admin'),
+          membershipHoldsAt(isoOf(now)),
+        ),
+      ),
+  );
+  const copying = { tx, source, companyId, today: localDateOf(now, source.timezone) };
+  if (copy.parameters) await copyParameters(copying);
+  if (copy.positions) await copyPositions(copying);
+  if (copy.shifts) await copyShifts(copying);
+}

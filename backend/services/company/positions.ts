@@ -1,0 +1,75 @@
+import type { positionEndpoints } from '@prumo/core/contracts/company/positions';
+import type { BodyOf } from '@prumo/core/contracts/endpoint';
+import type { SearchQuery } from '@prumo/core/contracts/paging';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import type { Queryable } from '../../data/database';
+import { foundOrDenied, onlyRow, refuseConflicts } from '../../data/errors';
+import { keysetByName, NO_CURSOR } from '../../data/paging';
+import { subquery } from '../../data/subquery';
+import { employees, positions } from '../../models/employees';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { editEntries, fieldChanges, logChanges } from '../change-log/write';
+
+const refuseTakenTitle = refuseConflicts({ positions_name: ['name_taken', 'title'] });
+
+const headcount = subquery<number>`select count(*)::int from ${employees}
+  where ${employees.positionId} = ${positions.id} and ${employees.active}`;
+
+const selectPositions = (db: Queryable, cursor = NO_CURSOR) =>
+  db.select({ ...getTableColumns(positions), headcount, cursor }).from(positions);
+
+export async function findPositions({ db }: Context, actor: Actor, query: SearchQuery) {
+  const page = keysetByName(positions, actor.companyId, query);
+  return page.pageOf(
+    await selectPositions(db, page.cursor)
+      .where(page.where)
+      .orderBy(...page.orderBy)
+      .limit(page.limit),
+  );
+}
+
+export const readPosition = async (db: Queryable, actor: Actor, id: string) =>
+  foundOrDenied(
+    await selectPositions(db).where(
+      and(eq(positions.id, id), eq(positions.companyId, actor.companyId)),
+    ),
+  );
+
+export const addPosition = ({ db }: Context, actor: Actor, { title }: { title: string }) =>
+  db.transaction(async (tx) => {
+    const { id } = onlyRow(
+      await tx
+        .insert(positions)
+        .values({ companyId: actor.companyId, title })
+        .returning()
+        .catch(refuseTakenTitle),
+    );
+    await logChanges(tx, actor, [
+      { subject: 'position', action: 'created', subjectId: id, subjectName: title },
+    ]);
+    return readPosition(tx, actor, id);
+  });
+
+export const changePosition = (
+  { db }: Context,
+  actor: Actor,
+  id: string,
+  change: BodyOf<typeof positionEndpoints.update>,
+) =>
+  db.transaction(async (tx) => {
+    const before = await readPosition(tx, actor, id);
+    if (change.active === false && before.headcount > 0) {
+      throw new Refusal('position_in_use', { count: before.headcount });
+    }
+    const { title, active } = { ...before, ...change };
+    await tx
+      .update(positions)
+      .set({ title, active })
+      .where(eq(positions.id, id))
+      .catch(refuseTakenTitle);
+    const entry = { subject: 'position', subjectId: id, subjectName: title } as const;
+    await logChanges(tx, actor, editEntries(entry, fieldChanges(before, change)));
+    return { ...before, title, active };
+  });

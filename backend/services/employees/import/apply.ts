@@ -1,0 +1,106 @@
+import { insertMany } from '../../../data/bulk';
+import type { Transaction } from '../../../data/database';
+import { refuseConflicts } from '../../../data/errors';
+import { positions, teams } from '../../../models/employees';
+import type { Actor } from '../../actor';
+import { insertEmployees, type NewEmployee } from '../add';
+import { inviteEmployees } from '../invite';
+import { postBankEntries, type NewBankEntry } from '../../hours/bank/post-entries';
+import { appendRecords } from '../../ledger/records';
+import { logChanges, type LoggedChange } from '../../change-log/write';
+import { openingDateOf } from './plan/checks';
+import type { Named } from './plan/directory';
+import type { Plan } from './plan/plan';
+import type { Setting, Step } from './plan/step';
+import { writeInTurns } from './turns';
+import { updatePeople, type Edit } from './update-people';
+
+const OPENING_REASON = {
+  pt: 'Saldo trazido da planilha de colaboradores',
+  en: 'Balance brought in from the staff sheet',
+};
+
+async function createLinks(tx: Transaction, actor: Actor, { newTeams, newPositions }: Plan) {
+  const { companyId } = actor;
+  await insertMany(
+    tx,
+    teams,
+    newTeams.map(({ id, name }) => ({ id, companyId, name })),
+  );
+  await insertMany(
+    tx,
+    positions,
+    newPositions.map(({ id, name }) => ({ id, companyId, title: name })),
+  );
+  const created =
+    (subject: LoggedChange['subject']) =>
+    ({ id, name }: Named): LoggedChange => ({
+      subject,
+      action: 'created',
+      subjectId: id,
+      subjectName: name,
+    });
+  await logChanges(tx, actor, [
+    ...newTeams.map(created('team')),
+    ...newPositions.map(created('position')),
+  ]);
+}
+
+function newEmployeeOf({ id, person, changes, team, position, shift }: Step): NewEmployee[] {
+  const { name, cpf, registration, hiredOn, role = 'employee' } = changes;
+  if (person || !name || !cpf || !registration || !hiredOn || !team) return [];
+  const { email, pis, pin, nfcTagId, trackedFrom } = changes;
+  const links = { teamId: team.id, positionId: position?.id, shiftId: shift?.id };
+  return [
+    {
+      id,
+      name,
+      cpf,
+      registration,
+      hiredOn,
+      role,
+      email,
+      pis,
+      pin,
+      nfcTagId,
+      trackedFrom,
+      ...links,
+    },
+  ];
+}
+
+function openingEntryOf({ id, person, changes }: Step, setting: Setting): NewBankEntry[] {
+  const { openingBalance: minutes, name: employeeName = person?.name } = changes;
+  if (!minutes || !employeeName) return [];
+  const entry = { date: openingDateOf(setting), reason: OPENING_REASON[setting.actor.language] };
+  return [{ ...entry, employeeId: id, employeeName, origin: 'opening', minutes }];
+}
+
+const isEdit = (step: Step): step is Edit =>
+  step.person !== undefined && Object.keys(step.changes).length > 0;
+
+/** Returns how many people it invited. */
+export async function applyPlan(tx: Transaction, setting: Setting, plan: Plan, invite: boolean) {
+  const { context, actor } = setting;
+  const { accepted } = plan;
+  await createLinks(tx, actor, plan).catch(
+    refuseConflicts({
+      teams_name: ['name_taken', 'team'],
+      positions_name: ['name_taken', 'position'],
+    }),
+  );
+  // Edits go first, since a newcomer may take a value that somebody gives up.
+  const edited = await updatePeople(tx, setting, accepted.filter(isEdit));
+  const added = await writeInTurns(accepted, async (steps) => {
+    const records = await insertEmployees(context, tx, actor, steps.flatMap(newEmployeeOf));
+    await postBankEntries(
+      tx,
+      actor,
+      steps.flatMap((step) => openingEntryOf(step, setting)),
+    );
+    return records;
+  });
+  const invited = invite ? await inviteEmployees(tx, actor, plan.invitableIds) : 0;
+  await appendRecords(tx, actor, [...edited, ...added]);
+  return invited;
+}

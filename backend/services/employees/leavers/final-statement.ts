@@ -1,0 +1,63 @@
+import type { FinalStatement } from '@prumo/core/contracts/employees/leavers';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { splitPayout, summarizeBank } from '@prumo/core/rules/hours/bank/summary';
+import { totalsOf } from '@prumo/core/rules/hours/totals';
+import { laterOf } from '@prumo/core/time/calendar';
+import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
+import { and, eq } from 'drizzle-orm';
+import { loadPayCalendar } from '../../../data/closed-periods';
+import { requests } from '../../../models/requests';
+import type { Actor } from '../../actor';
+import { readCompany } from '../../company/companies';
+import type { Context } from '../../context';
+import type { Download } from '../../../plumbing/download';
+import { bankPosition } from '../../hours/bank/balances';
+import { readDays } from '../../hours/stored-days';
+import { renderPdf } from '../../../plumbing/pdf/render';
+import { reachEmployee } from '../../reach';
+
+export async function readFinalStatement(
+  { db }: Context,
+  actor: Actor,
+  id: string,
+): Promise<FinalStatement> {
+  const { name, cpf, registration, hiredOn, terminatedOn } = await reachEmployee(db, actor, id);
+  if (!terminatedOn) throw new Refusal('not_a_leaver');
+  const calendar = await loadPayCalendar(db, actor.companyId);
+  const month = payMonthOf(terminatedOn, calendar);
+  const range = { from: laterOf(payPeriod(month, calendar).from, hiredOn), to: terminatedOn };
+  const days = (await readDays(db, actor, [id], range)).get(id) ?? [];
+
+  const position = await bankPosition(db, id, actor.today);
+  const { balanceMin, payableMin } = summarizeBank(position, actor.today);
+  const payable = splitPayout(position, payableMin);
+  return {
+    employee: { id, name, cpf, registration, hiredOn },
+    month,
+    ...range,
+    provisional: days.some((day) => day.provisional),
+    hours: totalsOf(days),
+    pendingRequests: await db.$count(
+      requests,
+      and(eq(requests.employeeId, id), eq(requests.status, 'pending')),
+    ),
+    bank: { balanceMin, payable50Min: payable?.[50] ?? 0, payable100Min: payable?.[100] ?? 0 },
+  };
+}
+
+const FILE_NAME = { pt: 'demonstrativo-final', en: 'final-statement' };
+
+export async function printFinalStatement(
+  context: Context,
+  actor: Actor,
+  id: string,
+): Promise<Download> {
+  const { language, today } = actor;
+  const statement = await readFinalStatement(context, actor, id);
+  const company = await readCompany(context.db, actor.companyId);
+  return {
+    filename: `${FILE_NAME[language]}-${statement.employee.registration.replace(/\W/g, '')}.pdf`,
+    contentType: 'application/pdf',
+    content: await renderPdf('finalStatement', { statement, company, language, today }),
+  };
+}

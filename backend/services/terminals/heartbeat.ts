@@ -1,0 +1,47 @@
+import type { sendHeartbeat, TerminalConfig } from '@prumo/core/contracts/terminals/device';
+import type { BodyOf } from '@prumo/core/contracts/endpoint';
+import { fixedOffsetAt } from '@prumo/core/time/zone';
+import { and, eq, sql } from 'drizzle-orm';
+import { foundOrDenied, onlyRow } from '../../data/errors';
+import { companies } from '../../models/company';
+import { punches } from '../../models/ledger';
+import { terminals } from '../../models/terminals';
+import type { Actor } from '../actor';
+import type { Context } from '../context';
+import { loadReceipts } from '../receipts/load';
+import { peopleVersionOf } from './people';
+
+export async function noteHeartbeat(
+  context: Context,
+  actor: Actor,
+  { queueLength, nsrCounter }: BodyOf<typeof sendHeartbeat>,
+): Promise<TerminalConfig> {
+  const terminal = onlyRow(
+    await context.db
+      .update(terminals)
+      .set({
+        lastSeenAt: new Date(actor.now),
+        queueLength,
+        nsrCounter: sql`greatest(${terminals.nsrCounter}, ${nsrCounter})`,
+      })
+      .where(sql`${terminals.id} = ${actor.terminalId}`)
+      .returning(),
+  );
+  const company = onlyRow(
+    await context.db.select().from(companies).where(eq(companies.id, actor.companyId)),
+  );
+  return {
+    terminalId: terminal.id,
+    terminalName: terminal.name,
+    company,
+    utcOffset: fixedOffsetAt(actor.now, actor.zone),
+    adminPinHash: terminal.adminPinHash,
+    nsrCounter: terminal.nsrCounter,
+    peopleVersion: await peopleVersionOf(context, actor),
+  };
+}
+
+export async function readSlipReceipt(context: Context, actor: Actor, punchId: string) {
+  const madeHere = sql`${punches.terminalId} = ${actor.terminalId}`;
+  return foundOrDenied(await loadReceipts(context, and(eq(punches.id, punchId), madeHere)));
+}

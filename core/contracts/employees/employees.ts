@@ -1,0 +1,97 @@
+import * as z from 'zod';
+import { memberRoles } from '../../rules/access';
+import { normaliseTagId } from '../../rules/employees/badges';
+import { endpoint } from '../endpoint';
+import * as field from '../fields';
+import { searchQuery } from '../paging';
+import { changeOf, recordEndpoints } from '../records';
+
+/** How far a person is from signing in: nothing sent, an invite or a code waiting, or an account. */
+export const signInStates = ['none', 'invited', 'code_issued', 'email', 'cpf'] as const;
+export type SignInState = (typeof signInStates)[number];
+
+export const employee = z.object({
+  id: z.string(),
+  companyId: z.string(),
+  /** The account that accepted the invite or used the activation code. */
+  authUserId: z.string().nullable(),
+  name: z.string(),
+  cpf: z.string(),
+  pis: z.string().nullable(),
+  registration: z.string(),
+  email: z.string().nullable(),
+  role: z.enum(memberRoles),
+  active: z.boolean(),
+  hiredOn: z.string(),
+  /** As the admin set it. When null, time is tracked from the first punch. */
+  trackedFrom: z.string().nullable(),
+  terminatedOn: z.string().nullable(),
+  /** False until time is tracked. */
+  started: z.boolean(),
+  invitedAt: z.string().nullable(),
+  signIn: z.enum(signInStates),
+  hasPin: z.boolean(),
+  /** These two are shown to admins only, since a badge can be copied from them. */
+  nfcTagId: z.string().nullable(),
+  qrToken: z.string().nullable(),
+  positionId: z.string().nullable(),
+  positionTitle: z.string().nullable(),
+  /** Team and shift are today's. */
+  teamId: z.string(),
+  teamName: z.string(),
+  shiftId: z.string().nullable(),
+  shiftName: z.string().nullable(),
+  /** When a move to another team or shift is scheduled. */
+  nextMoveOn: z.string().nullable(),
+});
+export type Employee = z.infer<typeof employee>;
+
+export const employeeFields = z.object({
+  name: field.line(150),
+  cpf: field.cpf,
+  registration: field.line(20),
+  teamId: field.id,
+  role: z.enum(memberRoles),
+  hiredOn: field.distantDate,
+  shiftId: field.clearable(field.id),
+  positionId: field.clearable(field.id),
+  trackedFrom: field.clearable(field.date),
+  email: field.clearable(field.email),
+  pis: field.clearable(field.pis),
+  pin: field.clearable(field.pin),
+  nfcTagId: field.clearable(field.line(64).overwrite(normaliseTagId).min(1)),
+});
+export type EmployeeFields = z.output<typeof employeeFields>;
+
+export const employeeFilter = searchQuery.pick({ search: true, active: true }).extend({
+  teamId: field.id.optional(),
+  shiftId: field.id.optional(),
+  /** Only managers and admins. */
+  leaders: field.flag.optional(),
+  started: field.flag.optional(),
+  hasAccount: field.flag.optional(),
+});
+export type EmployeeFilter = z.output<typeof employeeFilter>;
+
+export const employeeEndpoints = recordEndpoints({
+  path: '/employees',
+  noun: 'an employee',
+  access: { list: 'employees:list', read: 'employees:read', write: 'employees:write' },
+  record: employee,
+  query: searchQuery.extend(employeeFilter.shape),
+  create: employeeFields,
+  change: changeOf(
+    employeeFields.extend({
+      effectiveFrom: field.date,
+      terminatedOn: field.clearable(field.date),
+    }),
+  ),
+});
+
+export const inviteEmployee = endpoint({
+  method: 'POST',
+  path: '/employees/:id/invite',
+  summary: 'E-mail a new invite, which replaces the last one',
+  access: 'employees:write',
+  response: employee,
+});

@@ -1,0 +1,53 @@
+import type { Catalogue } from './catalogue';
+
+export const employeeMessages = {
+  cpf_taken: {
+    status: 409,
+    pt: 'Outro colaborador já tem este CPF.',
+    en: 'Another employee already has this CPF.',
+  },
+  pis_taken: {
+    status: 409,
+    pt: 'Outro colaborador já tem este PIS.',
+    en: 'Another employee already has this PIS.',
+  },
+  registration_taken: {
+    status: 409,
+    pt: 'Outro colaborador já tem esta matrícula.',
+    en: 'Another employee already has this registration number.',
+  },
+  employee_email_taken: {
+    status: 409,
+    pt: 'Outro colaborador já usa este e-mail.',
+    en: 'Another employee already uses this e-mail.',
+  },
+  tag_taken: {
+    status: 409,
+    pt: 'Este crachá NFC já é de outro colaborador.',
+    en: 'This NFC tag already belongs to another employee.',
+  },
+  before_hiring: {
+    pt: 'A data não pode ser anterior à admissão.',
+    en: 'The date cannot be before the hiring date.',
+  },
+  last_day_while_active: {
+    pt: 'O último dia só vale para quem é desativado.',
+    en: 'A last day goes with deactivating the employee.',
+  },
+  last_day_required: { pt: 'Informe o último dia de trabalho.', en: 'Give the last day of work.' },
+  cannot_invite: {
+    status: 409,
+    pt: 'Só é possível convidar quem está ativo, tem e-mail e ainda não tem conta.',
+    en: 'Only an active employee with an e-mail and no account can be invited.',
+  },
+  team_in_use: {
+    status: 409,
+    pt: 'Ainda há pessoas nesta equipe ({count}). Transfira-as antes de desativá-la.',
+    en: 'This team still has people in it ({count}). Move them before deactivating it.',
+  },
+  position_in_use: {
+    status: 409,
+    pt: 'Ainda há pessoas neste cargo ({count}). Troque o cargo delas antes de desativá-lo.',
+    en: 'People still hold this position ({count}). Change theirs before deactivating it.',
+  },
+} satisfies Catalogue;

@@ -1,0 +1,161 @@
+import * as z from 'zod';
+import { isCountedItem, payItems } from '../../rules/payroll/pay-items';
+import { presetIds } from '../../rules/payroll/presets';
+import { hourFormats, itemsByCode } from '../../rules/payroll/settings';
+import { daysBetween } from '../../time/calendar';
+import { endpoint } from '../endpoint';
+import * as field from '../fields';
+import { pageOf, searchQuery } from '../paging';
+import { problem } from '../refusal';
+import { reportQuery } from '../reports/reports';
+
+const LONGEST_RANGE_DAYS = 62;
+
+const code = field
+  .clearable(
+    z
+      .string()
+      .trim()
+      .max(20)
+      .regex(/^[A-Za-z0-9][\w./-]*$/, problem('invalid_payroll_code')),
+  )
+  .transform((given) => given ?? null);
+
+/** A preset's name, or the id of one of the company's own layouts. */
+const layoutId = z.union([z.enum(presetIds), field.id]);
+
+const itemCodes = z
+  .record(z.enum(payItems), z.object({ code, sent: z.boolean() }))
+  .superRefine((items, context) => {
+    for (const group of itemsByCode({ items })) {
+      const counted = group.find(isCountedItem);
+      if (!counted || group.every(isCountedItem)) continue;
+      context.addIssue({
+        code: 'custom',
+        message: problem('payroll_code_mixes_units').error,
+        path: [counted, 'code'],
+      });
+    }
+  });
+
+export const payrollSettingsFields = z.object({
+  companyCode: code,
+  hourFormat: z.enum(hourFormats),
+  items: itemCodes,
+  reducedNightHours: z.boolean(),
+  latenessLosesRest: z.boolean(),
+});
+
+const payrollSettings = payrollSettingsFields.extend({
+  companyCode: z.string().nullable(),
+  items: z.record(z.enum(payItems), z.object({ code: z.string().nullable(), sent: z.boolean() })),
+  /** The layout that the company exports in. */
+  layout: z.string(),
+});
+export type CompanyPayrollSettings = z.infer<typeof payrollSettings>;
+
+export const getPayrollSettings = endpoint({
+  method: 'GET',
+  path: '/payroll/settings',
+  summary: 'Read the payroll codes and hour format',
+  access: 'setup:read',
+  response: payrollSettings,
+});
+
+export const changePayrollSettings = endpoint({
+  method: 'PATCH',
+  path: '/payroll/settings',
+  summary: 'Change the payroll codes, hour format or usual layout',
+  access: 'setup:write',
+  body: payrollSettingsFields.extend({ layout: layoutId }).partial(),
+  response: payrollSettings,
+});
+
+const employeeCode = z.object({
+  id: z.string(),
+  name: z.string(),
+  registration: z.string(),
+  active: z.boolean(),
+  /** Null while the registration serves. */
+  code: z.string().nullable(),
+});
+export type EmployeeCode = z.infer<typeof employeeCode>;
+
+export const listEmployeeCodes = endpoint({
+  method: 'GET',
+  path: '/payroll/employee-codes',
+  summary: 'List the employees’ codes in the payroll system',
+  access: 'setup:write',
+  query: searchQuery,
+  response: pageOf(employeeCode),
+});
+
+export const setEmployeeCode = endpoint({
+  method: 'PUT',
+  path: '/payroll/employee-codes/:id',
+  summary: 'Set or clear an employee’s code in the payroll system',
+  access: 'setup:write',
+  body: z.object({ code }),
+  response: employeeCode,
+});
+
+const payrollTotals = z.object({
+  month: z.string(),
+  from: z.string(),
+  to: z.string(),
+  /** Some of these days are not closed, so the figures can still change. */
+  provisional: z.boolean(),
+  cnpj: z.string(),
+  people: z.array(
+    z.object({
+      employeeId: z.string(),
+      name: z.string(),
+      code: z.string(),
+      cpf: z.string(),
+      pis: z.string().nullable(),
+      totals: z.record(z.enum(payItems), z.number()),
+      dates: z.object({ absenceDays: z.array(z.string()), lostRest: z.array(z.string()) }),
+    }),
+  ),
+  /** They add nothing to the balance. `acceptedBy` closed the month in spite of them. */
+  incompleteDays: z.array(
+    z.object({
+      employeeId: z.string(),
+      name: z.string(),
+      date: z.string(),
+      acceptedBy: z.string().nullable(),
+    }),
+  ),
+});
+export type PayrollTotals = z.infer<typeof payrollTotals>;
+
+export const getPayrollTotals = endpoint({
+  method: 'GET',
+  path: '/payroll/totals',
+  summary: 'Read a month’s totals per employee and pay item',
+  access: 'exports:team',
+  slow: true,
+  query: reportQuery,
+  response: payrollTotals,
+});
+
+export const exportPayroll = endpoint({
+  method: 'GET',
+  path: '/exports/:layout',
+  summary: 'Download the payroll file in a preset or a layout of the company’s own',
+  access: 'exports:team',
+  params: z.object({ layout: layoutId }),
+  query: z
+    .object({
+      from: field.date,
+      to: field.date,
+      teamId: field.id.optional(),
+      payDate: field.date.optional(),
+    })
+    .refine(({ from, to }) => !(daysBetween(from, to) < 0), problem('ends_before_start', 'to'))
+    .refine(
+      ({ from, to }) => !(daysBetween(from, to) >= LONGEST_RANGE_DAYS),
+      problem('payroll_range_too_long', 'to'),
+    ),
+  download: true,
+});

@@ -1,0 +1,21 @@
+import * as z from 'zod';
+import { punch } from '../punches/punches';
+import { endpoint } from '../endpoint';
+import * as field from '../fields';
+
+export const annulPunch = endpoint({
+  method: 'POST',
+  path: '/punches/:id/annul',
+  summary: 'Take a punch out of its day’s hours; the record itself stays',
+  access: 'hours:change',
+  body: z.object({ reason: field.paragraph(3, 500) }),
+  response: punch,
+});
+
+export const acceptPunch = endpoint({
+  method: 'POST',
+  path: '/punches/:id/accept',
+  summary: 'Let a personal punch with clock drift count',
+  access: 'hours:change',
+  response: punch,
+});

@@ -1,0 +1,80 @@
+import * as z from 'zod';
+import { endpoint } from '../endpoint';
+import * as field from '../fields';
+import { pageOf, pageQuery } from '../paging';
+import { receipt } from '../receipts/receipts';
+
+// What a device calls while it is signed in as a terminal.
+
+const config = z.object({
+  terminalId: z.string(),
+  terminalName: z.string(),
+  company: z.object({ name: z.string(), cnpj: z.string(), address: z.string() }),
+  /** The company's offset from UTC, as `-03:00`. */
+  utcOffset: z.string(),
+  adminPinHash: z.string(),
+  /** The highest local number reported, for a replacement device to carry on from. */
+  nsrCounter: z.number(),
+  /** Changes whenever somebody joins or leaves, or a name, badge or PIN changes. */
+  peopleVersion: z.string(),
+});
+export type TerminalConfig = z.infer<typeof config>;
+
+export const sendHeartbeat = endpoint({
+  method: 'POST',
+  path: '/terminal/heartbeat',
+  summary: 'Report the terminal’s queue, and learn its settings',
+  access: 'terminals:operate',
+  body: z.object({ queueLength: z.int32().min(0), nsrCounter: z.int().min(0).max(1e9) }),
+  response: config,
+});
+
+/** The hashes are HMAC-SHA-256 under the badge key, which never travels with them. */
+const terminalPerson = z.object({
+  id: z.string(),
+  name: z.string(),
+  registration: z.string(),
+  pinHash: z.string().nullable(),
+  nfcHash: z.string().nullable(),
+  qrHash: z.string(),
+  /** For someone who is leaving, when their last day ends. */
+  endsAt: z.string().nullable(),
+});
+export type TerminalPerson = z.infer<typeof terminalPerson>;
+
+export const listTerminalPeople = endpoint({
+  method: 'GET',
+  path: '/terminal/people',
+  summary: 'Everyone who may punch, with keyed hashes of their badges and PINs',
+  access: 'terminals:operate',
+  query: pageQuery,
+  response: pageOf(terminalPerson),
+});
+
+export const getBadgeKey = endpoint({
+  method: 'GET',
+  path: '/terminal/badge-key',
+  summary: 'The key of the people list’s hashes',
+  access: 'terminals:operate',
+  response: z.object({ key: z.string() }),
+});
+
+export const terminalMethods = ['nfc', 'qr', 'registration'] as const;
+export type TerminalMethod = (typeof terminalMethods)[number];
+
+export const lookUpPerson = endpoint({
+  method: 'POST',
+  path: '/terminal/lookup',
+  summary: 'Find the holder of a tag, QR code or registration that the terminal’s cache lacks',
+  access: 'terminals:operate',
+  body: z.object({ method: z.enum(terminalMethods), value: field.secretCode }),
+  response: z.object({ person: terminalPerson.nullable() }),
+});
+
+export const getSlipReceipt = endpoint({
+  method: 'GET',
+  path: '/terminal/receipts/:id',
+  summary: 'The receipt of a punch made at this terminal, for printing',
+  access: 'terminals:operate',
+  response: receipt,
+});

@@ -1,0 +1,111 @@
+import type { Language } from '@prumo/core/contracts/language';
+import type { ChangeEntry } from '@prumo/core/contracts/change-log/change-log';
+import { payItemNames, payItems } from '@prumo/core/rules/payroll/pay-items';
+import type { Cycle, ShiftDefinition } from '@prumo/core/rules/schedules/shift-definition';
+import { formatDayTimes } from '@prumo/core/rules/schedules/shift-text';
+import { rangeText } from '@prumo/core/time/calendar';
+import type { useFormat } from '../../hooks/useFormat';
+import { commonTexts } from '../../locales/common';
+import { reasonTexts } from '../../locales/requests/reasons';
+import { changeFieldTexts } from '../../locales/change-log/change-fields';
+import { changeTexts } from '../../locales/change-log/change-log';
+import { requestTexts } from '../../locales/requests/requests';
+import { i18n, type Texts } from '../../locales/texts';
+import { inGroups } from '../closing/hash-text';
+
+type Format = Pick<ReturnType<typeof useFormat>, 'date' | 'dateTime' | 'shortWeekday'>;
+type Writer = (value: never, format: Format) => string | undefined;
+
+const { t } = changeFieldTexts;
+
+/** The log outlives releases, so a name in it may have no text today. */
+const lookUp = ({ namespace: ns }: Texts<never>, key: string) =>
+  i18n.exists(key, { ns }) ? i18n.t(key, { ns }) : undefined;
+
+const asDate = (date: string, format: Format) => format.date(date);
+const asMinutes = (count: number) => t('minutes', { count });
+const asMonths = (count: number) => t('months', { count });
+
+/** A shift starts at a time, and a vacation on a date. */
+const asTimeOrDate = (text: string, format: Format) =>
+  text.includes(':') ? text : format.date(text);
+
+const writers: Record<string, Writer> = {
+  date: asDate,
+  hiredOn: asDate,
+  trackedFrom: asDate,
+  terminatedOn: asDate,
+  start: asTimeOrDate,
+  end: asTimeOrDate,
+  signedAt: (at: string, format) => format.dateTime(at),
+  toleranceMin: asMinutes,
+  dailyToleranceMin: asMinutes,
+  bankExpiryMonths: asMonths,
+  retentionMonths: asMonths,
+  radiusM: (count: number) => t('metres', { count }),
+  mirrorHash: inGroups,
+  role: (role: string) => lookUp(commonTexts, `role.${role}`),
+  requestType: (type: string) => lookUp(requestTexts, `type.${type}`),
+  reasonCode: (code: string) => lookUp(reasonTexts, code),
+  weekDays: (weekday: number, format) => format.shortWeekday(weekday),
+  weekdayTimes: (times: ShiftDefinition['weekdayTimes'][number], format) =>
+    `${format.shortWeekday(times.weekday)} ${formatDayTimes(times)}`,
+  cycle: ({ workDays, restDays, startsOn, holidaysAreOrdinary }: Cycle, format) =>
+    t('cycle', { workDays, restDays, date: format.date(startsOn) }) +
+    (holidaysAreOrdinary ? `, ${t('holidaysIncluded')}` : ''),
+};
+
+function write(field: string, value: unknown, format: Format): string {
+  if (Array.isArray(value))
+    return value.map((item) => write(field, item, format)).join(', ') || t('empty');
+  if (value == null) return lookUp(changeFieldTexts, `${field}.null`) ?? t('empty');
+  if (value === false && field in payItemNames) return t('notSent');
+  if (typeof value === 'boolean') return commonTexts.t(value ? 'yes' : 'no');
+  const plain = typeof value === 'string' ? value : JSON.stringify(value);
+  return (
+    writers[field]?.(value as never, format) ??
+    lookUp(changeFieldTexts, `${field}.${plain}`) ??
+    plain
+  );
+}
+
+function labelOf(field: string, language: Language) {
+  const payItem = payItems.find((item) => item === field);
+  return payItem
+    ? payItemNames[payItem][language]
+    : (lookUp(changeFieldTexts, `field.${field}`) ?? t('unknown'));
+}
+
+/** PostgreSQL keeps a change's fields in an order of its own, so they take that of their texts. */
+function inReadingOrder({ changes }: ChangeEntry, language: Language) {
+  const keys = Object.keys(i18n.getResourceBundle(language, changeFieldTexts.namespace) as object);
+  return Object.entries(changes).sort(
+    ([a], [b]) => keys.indexOf(`field.${a}`) - keys.indexOf(`field.${b}`),
+  );
+}
+
+function daysOf({ from, to }: ChangeEntry, format: Format) {
+  if (from && to) return rangeText({ from, to }, format.date);
+  if (from) return changeTexts.t('onwards', { date: format.date(from) });
+  return to && changeTexts.t('upTo', { date: format.date(to) });
+}
+
+/** An entry of the log in plain words. `deed` follows the author's name. */
+export function describeChange(entry: ChangeEntry, format: Format, language: Language) {
+  const { subject, action, subjectName, employeeId, employeeName } = entry;
+  const deed =
+    lookUp(changeTexts, `deed.${subject}.${action}`) ??
+    `${changeTexts.t(`action.${action}`)} ${changeTexts.t(`object.${subject}`)}`;
+  const isNamed = subjectName && (!employeeId || subject === 'employee' || subject === 'punch');
+  return {
+    deed: isNamed ? `${deed} ${subjectName}` : deed,
+    person: subject === 'employee' || employeeName === entry.authorName ? null : employeeName,
+    days: daysOf(entry, format),
+    fields: inReadingOrder(entry, language).map(([field, change]) => {
+      const to = write(field, change.to, format);
+      const replaces = change.from != null || action === 'changed';
+      const value = replaces ? `${write(field, change.from, format)} → ${to}` : to;
+      return { field, label: labelOf(field, language), value };
+    }),
+  };
+}

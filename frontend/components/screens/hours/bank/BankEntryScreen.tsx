@@ -1,0 +1,97 @@
+import type { Bank } from '@prumo/core/contracts/hours/bank';
+import { overtimeClasses, postedOrigins } from '@prumo/core/rules/hours/bank/movements';
+import { formatDuration } from '@prumo/core/time/minutes';
+import { useBankEntryForm, type BankEntryForm } from '../../../../hooks/hours/useBankEntryForm';
+import { useBankSummary } from '../../../../hooks/hours/useBankSummary';
+import { useParams } from '../../../../hooks/useScreens';
+import { useTexts } from '../../../../hooks/useTexts';
+import { bankTexts } from '../../../../locales/hours/bank';
+import { Text } from '../../../common/Text';
+import {
+  DateField,
+  NumberField,
+  OptionCardsField,
+  SegmentsField,
+  TextField,
+} from '../../../forms/fields';
+import { FormPage } from '../../../forms/FormPage';
+import { FormSection } from '../../../layouts/FormSection';
+import { Grid } from '../../../layouts/Grid';
+import { Loaded } from '../../../layouts/States';
+import { BankBanner } from './BankBanner';
+
+function AmountFields({ form, bank }: { form: BankEntryForm; bank: Bank }) {
+  const t = useTexts(bankTexts);
+  return (
+    <FormSection legend={t('amount')}>
+      {form.isPayout ? (
+        <Text tone="neutral">
+          {t('payable', {
+            payable: formatDuration(bank.payableMin),
+            due: formatDuration(bank.dueMin),
+          })}
+        </Text>
+      ) : (
+        <SegmentsField
+          form={form}
+          name="direction"
+          label={t('direction')}
+          options={(['credit', 'debit'] as const).map((value) => ({ value, label: t(value) }))}
+        />
+      )}
+      <Grid minColumnWidth={120}>
+        <NumberField form={form} name="hours" label={t('hours')} />
+        <NumberField form={form} name="minutes" label={t('minutes')} />
+      </Grid>
+      {form.isCredit && (
+        <SegmentsField
+          showLabel
+          form={form}
+          name="overtimeClass"
+          label={t('overtimeClass')}
+          options={overtimeClasses.map((premium) => ({
+            value: String(premium),
+            label: `${premium}%`,
+          }))}
+        />
+      )}
+    </FormSection>
+  );
+}
+
+function EntryForm({ bank }: { bank: Bank }) {
+  const t = useTexts(bankTexts);
+  const form = useBankEntryForm(bank, useParams<'BankEntry'>().origin === 'payout');
+  const origins = postedOrigins.map((value) => ({
+    value,
+    label: t(`origin.${value}`),
+    description: t(`about.${value}`),
+  }));
+  return (
+    <FormPage form={form} intro={t('entryIntro')} submitLabel={t('post')}>
+      <BankBanner bank={bank} />
+      <OptionCardsField form={form} name="origin" label={t('kind')} options={origins} />
+      <AmountFields form={form} bank={bank} />
+      <FormSection legend={t('details')}>
+        <Grid>
+          <DateField form={form} name="date" label={t('date')} />
+          {form.isCredit && (
+            <DateField
+              optional
+              form={form}
+              name="expiresOn"
+              label={t('expiresOn')}
+              hint={t('expiresOnHint')}
+            />
+          )}
+        </Grid>
+        <TextField multiline form={form} name="reason" label={t('reason')} hint={t('reasonHint')} />
+      </FormSection>
+    </FormPage>
+  );
+}
+
+export function BankEntryScreen() {
+  const summary = useBankSummary(useParams<'BankEntry'>().employeeId);
+  return <Loaded query={summary}>{(bank) => <EntryForm bank={bank} />}</Loaded>;
+}

@@ -1,0 +1,128 @@
+import type { Mirror, MirrorDay } from '@prumo/core/contracts/hours/mirror';
+import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
+import { Platform, View, type ViewStyle } from 'react-native';
+import { radii, TOUCH_TARGET } from '../../../../constants/theme';
+import { useAppTheme } from '../../../../hooks/useAppTheme';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useTexts } from '../../../../hooks/useTexts';
+import { dayTexts } from '../../../../locales/hours/days';
+import { mirrorTexts } from '../../../../locales/hours/mirror';
+import { Card } from '../../../common/Card';
+import { Text } from '../../../common/Text';
+import { Touchable } from '../../../common/Touchable';
+import { toneOfBalance } from '../../../hours/Balance';
+import { DayOutline } from '../../../hours/DayOutline';
+import { isQuiet, showsBalance } from '../../../hours/DayRow';
+import { recordedDays, type MonthProps } from './MonthParts';
+
+const figures = ['worked', 'expected', 'overtime', 'deficit', 'night', 'balance', 'bank'] as const;
+type Figures = Pick<Mirror['totals'], `${(typeof figures)[number]}Min`>;
+
+const row: ViewStyle = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  minHeight: TOUCH_TARGET,
+  paddingHorizontal: 16,
+  paddingVertical: 6,
+};
+const INNER_RADIUS = radii.card - 1;
+const head: ViewStyle = {
+  borderTopLeftRadius: INNER_RADIUS,
+  borderTopRightRadius: INNER_RADIUS,
+  ...Platform.select({ web: { position: 'sticky', top: 0, zIndex: 1 } }),
+};
+const foot = { borderBottomLeftRadius: INNER_RADIUS, borderBottomRightRadius: INNER_RADIUS };
+const dayCell = { width: 104 };
+const punchesCell = { flex: 1 };
+const figureCell = { width: 68, alignItems: 'flex-end' } as const;
+
+/** Zeros are left blank so that the rest stands out, except in the balance, where zero is news. */
+const FigureCells = ({ of, withBalance }: { of: Figures; withBalance: boolean }) =>
+  figures.map((figure) => {
+    const minutes = of[`${figure}Min`];
+    const signed = figure === 'balance' || figure === 'bank';
+    return (
+      <View key={figure} role="cell" style={figureCell}>
+        {(figure === 'balance' ? withBalance : minutes !== 0) && (
+          <Text bold={figure === 'balance'} tone={signed ? toneOfBalance(minutes) : undefined}>
+            {signed ? formatBalance(minutes) : formatDuration(minutes)}
+          </Text>
+        )}
+      </View>
+    );
+  });
+
+function GridRow({
+  day,
+  isToday,
+  onPress,
+}: {
+  day: MirrorDay;
+  isToday: boolean;
+  onPress: () => void;
+}) {
+  const { colors } = useAppTheme();
+  const quietTone = isQuiet(day) ? 'neutral' : undefined;
+  return (
+    <Touchable
+      role="row"
+      onPress={onPress}
+      style={[
+        row,
+        { borderBottomWidth: 1, borderColor: colors.outlineVariant },
+        isQuiet(day) && { backgroundColor: colors.background },
+        isToday && { boxShadow: `inset 0 0 0 2px ${colors.primary}` },
+      ]}
+    >
+      <View role="rowheader" style={dayCell}>
+        <Text bold={!isQuiet(day)} tone={isToday ? 'primary' : quietTone}>
+          {useFormat().shortDate(day.date)}
+        </Text>
+      </View>
+      <View role="cell" style={punchesCell}>
+        <DayOutline day={day} />
+      </View>
+      <FigureCells of={day} withBalance={showsBalance(day)} />
+    </Touchable>
+  );
+}
+
+const ColumnHead = ({ label, style }: { label: string; style: ViewStyle }) => (
+  <View role="columnheader" style={style}>
+    <Text variant="labelMedium" tone="neutral">
+      {label}
+    </Text>
+  </View>
+);
+
+export function MirrorGrid({ mirror, onOpenDay }: MonthProps) {
+  const t = useTexts(mirrorTexts);
+  const nameOf = useTexts(dayTexts);
+  const band = [row, { backgroundColor: useAppTheme().colors.surfaceVariant }];
+  return (
+    <Card role="table" aria-label={t('days')} style={{ padding: 0, gap: 0 }}>
+      <View role="row" style={[band, head]}>
+        <ColumnHead label={t('day')} style={dayCell} />
+        <ColumnHead label={t('punches')} style={punchesCell} />
+        {figures.map((figure) => (
+          <ColumnHead key={figure} label={nameOf(figure)} style={figureCell} />
+        ))}
+      </View>
+      {recordedDays(mirror).map((day) => (
+        <GridRow
+          key={day.date}
+          day={day}
+          isToday={day.date === mirror.today}
+          onPress={() => onOpenDay(day.date)}
+        />
+      ))}
+      <View role="row" style={[band, foot]}>
+        <View role="cell" style={dayCell} />
+        <View role="rowheader" style={punchesCell}>
+          <Text bold>{t('totals')}</Text>
+        </View>
+        <FigureCells of={mirror.totals} withBalance />
+      </View>
+    </Card>
+  );
+}

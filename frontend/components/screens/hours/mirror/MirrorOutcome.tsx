@@ -1,0 +1,137 @@
+import type { Mirror } from '@prumo/core/contracts/hours/mirror';
+import { payrollFigures, setAsideIn } from '@prumo/core/rules/hours/totals';
+import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
+import { TOUCH_TARGET } from '../../../../constants/theme';
+import { useWarningText } from '../../../../hooks/hours/useWarningText';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useScreens } from '../../../../hooks/useScreens';
+import { useTexts } from '../../../../hooks/useTexts';
+import { dayTexts } from '../../../../locales/hours/days';
+import { mirrorTexts } from '../../../../locales/hours/mirror';
+import { Button } from '../../../common/Button';
+import { Card } from '../../../common/Card';
+import { LabelledValue } from '../../../common/Fact';
+import { Heading, Text } from '../../../common/Text';
+import { Touchable } from '../../../common/Touchable';
+import { toneOfBalance } from '../../../hours/Balance';
+import { Grid } from '../../../layouts/Grid';
+import type { MonthProps } from './MonthParts';
+
+function BalanceCard({ mirror: { days, totals } }: { mirror: Mirror }) {
+  const t = useTexts(mirrorTexts);
+  const nameOf = useTexts(dayTexts);
+  const setAside = setAsideIn(days);
+  const causes = (['tolerance', 'incomplete', 'noBalance'] as const).filter(
+    (cause) => setAside[cause] !== 0,
+  );
+  return (
+    <Card style={{ flexGrow: 1 }}>
+      <Heading>{t('monthBalance')}</Heading>
+      <LabelledValue label={nameOf('worked')} value={formatDuration(totals.workedMin)} />
+      <LabelledValue label={nameOf('expected')} value={formatBalance(-totals.expectedMin)} />
+      {causes.map((cause) => (
+        <LabelledValue
+          key={cause}
+          label={t(`setAside.${cause}`)}
+          value={formatBalance(setAside[cause])}
+        />
+      ))}
+      <LabelledValue
+        label={nameOf('balance')}
+        value={formatBalance(totals.balanceMin)}
+        tone={toneOfBalance(totals.balanceMin)}
+      />
+    </Card>
+  );
+}
+
+function BankCard({ mirror }: { mirror: Mirror }) {
+  const t = useTexts(mirrorTexts);
+  const screens = useScreens();
+  const { employee, totals, bankOpeningMin, bankRevisedMin, bankClosingMin } = mirror;
+  const postedMin = bankClosingMin - bankOpeningMin - bankRevisedMin - totals.bankMin;
+  return (
+    <Card style={{ flexGrow: 1 }}>
+      <Heading>{useTexts(dayTexts)('bankMin')}</Heading>
+      <LabelledValue label={t('bankOpening')} value={formatBalance(bankOpeningMin)} />
+      {bankRevisedMin !== 0 && (
+        <LabelledValue label={t('bankRevised')} value={formatBalance(bankRevisedMin)} />
+      )}
+      <LabelledValue label={t('bankDays')} value={formatBalance(totals.bankMin)} />
+      {postedMin !== 0 && (
+        <LabelledValue label={t('bankPosted')} value={formatBalance(postedMin)} />
+      )}
+      <LabelledValue
+        label={t('bankClosing')}
+        value={formatBalance(bankClosingMin)}
+        tone={toneOfBalance(bankClosingMin)}
+      />
+      {mirror.bankRevisedSinceMin !== 0 && (
+        <Text variant="bodySmall" tone="neutral">
+          {t('bankRevisedSince', { change: formatBalance(mirror.bankRevisedSinceMin) })}
+        </Text>
+      )}
+      <Button
+        mode="tonal"
+        label={t('openBank')}
+        onPress={() => screens.navigate('Bank', { employeeId: employee.id })}
+      />
+    </Card>
+  );
+}
+
+function PayrollCard({ totals }: Pick<Mirror, 'totals'>) {
+  const t = useTexts(mirrorTexts);
+  const nameOf = useTexts(dayTexts);
+  const items = [
+    ...payrollFigures.map((figure) => ({ label: nameOf(figure), minutes: totals[figure] })),
+    { label: t('nightMin'), minutes: totals.nightMin },
+    { label: t('missingBreakMin'), minutes: totals.missingBreakMin },
+  ].filter(({ minutes }) => minutes > 0);
+  return (
+    <Card style={{ flexGrow: 1 }}>
+      <Heading>{t('payroll')}</Heading>
+      {items.length === 0 && <Text tone="neutral">{t('nothingForPayroll')}</Text>}
+      {items.map(({ label, minutes }) => (
+        <LabelledValue key={label} label={label} value={formatDuration(minutes)} />
+      ))}
+    </Card>
+  );
+}
+
+function WarningsCard({ mirror, onOpenDay }: MonthProps) {
+  const t = useTexts(mirrorTexts);
+  const format = useFormat();
+  const describe = useWarningText();
+  const days = mirror.days.filter(({ warnings }) => warnings.length > 0);
+  if (days.length === 0) return null;
+  return (
+    <Card stripe="warning" style={{ gap: 4 }}>
+      <Heading>{t('warnings')}</Heading>
+      {days.map(({ date, warnings }) => (
+        <Touchable
+          key={date}
+          onPress={() => onOpenDay(date)}
+          style={{ flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TOUCH_TARGET }}
+        >
+          <Text bold style={{ minWidth: 56 }}>
+            {format.dayAndMonth(date)}
+          </Text>
+          <Text fill>{warnings.map(describe).join(' ')}</Text>
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
+
+/** What the month's days led to: in the bank, in payroll, and against the legal limits. */
+export const MirrorOutcome = ({ mirror, onOpenDay }: MonthProps) => (
+  <>
+    <Grid minColumnWidth={280} gap={16}>
+      <BalanceCard mirror={mirror} />
+      <BankCard mirror={mirror} />
+      <PayrollCard totals={mirror.totals} />
+    </Grid>
+    <WarningsCard mirror={mirror} onOpenDay={onOpenDay} />
+  </>
+);

@@ -1,0 +1,34 @@
+import { MINUTE_MS } from '@prumo/core/time/units';
+import { useIsFocused } from '@react-navigation/native';
+import { usePunchPermissions } from '../../../hooks/punches/usePunchPermissions';
+import { useToday } from '../../../hooks/punches/useToday';
+import { useNow } from '../../../hooks/time/useNow';
+import { useMember } from '../../../hooks/useMember';
+import { circumstancesAt } from '../../../services/punches/own-day';
+import { NotAnEmployee } from '../../hours/NotAnEmployee';
+import { Loading } from '../../layouts/States';
+import { PermissionNeeded } from './PermissionNeeded';
+import { PrivacyNotice } from './PrivacyNotice';
+import { PunchPanel } from './PunchPanel';
+
+function EmployeePunch() {
+  const { state, acceptNotice, askAgain } = usePunchPermissions();
+  const { data: today, error } = useToday();
+  const now = useNow(MINUTE_MS);
+  const rules = circumstancesAt(today, now);
+  // Under another screen, the camera and the position must both be off.
+  const inView = useIsFocused();
+
+  if (state === 'notice') return <PrivacyNotice onContinue={acceptNotice} />;
+  if (state === 'checking' || !(today ?? error)) return <Loading />;
+  const hasCamera = state.camera === 'granted';
+  if (state.location !== 'granted')
+    return <PermissionNeeded of="location" at={now} onRetry={askAgain} />;
+  if (!hasCamera && rules.parameters.photoRequired)
+    return <PermissionNeeded of="camera" at={now} onRetry={askAgain} />;
+  return inView && <PunchPanel today={today} rules={rules} hasCamera={hasCamera} />;
+}
+
+export function PunchScreen() {
+  return useMember().employeeId ? <EmployeePunch /> : <NotAnEmployee />;
+}

@@ -1,0 +1,93 @@
+import type { DatePlan } from '@prumo/core/contracts/schedules/plan-changes';
+import type { DayTimes } from '@prumo/core/rules/schedules/shift-definition';
+import { formatDayTimes } from '@prumo/core/rules/schedules/shift-text';
+import { useState } from 'react';
+import { usePlanForms } from '../../../../hooks/schedules/usePlanForms';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useTexts } from '../../../../hooks/useTexts';
+import { commonTexts } from '../../../../locales/common';
+import { planTexts } from '../../../../locales/schedules/plans';
+import { Segments } from '../../../choices/Segments';
+import { Button } from '../../../common/Button';
+import { Callout } from '../../../common/Callout';
+import { LabelledValue } from '../../../common/Fact';
+import { Text } from '../../../common/Text';
+import { DateField, RecordField, TextField } from '../../../forms/fields';
+import { Stack } from '../../../layouts/Stack';
+import { Dialog } from '../../../modals/Dialog';
+import { DayTimesFields } from '../shifts/DayTimesFields';
+
+const kinds = ['times', 'off', 'swap'] as const;
+type Kind = (typeof kinds)[number];
+
+function ChangeFields({ kind, forms }: { kind: Kind; forms: ReturnType<typeof usePlanForms> }) {
+  const t = useTexts(planTexts);
+  const reason = { name: 'reason', label: t('reason'), hint: t('reasonHint') } as const;
+  if (kind === 'off') return <TextField form={forms.off} {...reason} />;
+  return kind === 'times' ? (
+    <>
+      <DayTimesFields form={forms.times} prefix="times." />
+      <TextField form={forms.times} {...reason} />
+    </>
+  ) : (
+    <>
+      <RecordField form={forms.swap} name="otherEmployeeId" kind="employee" label={t('swapWith')} />
+      <DateField
+        form={forms.swap}
+        name="otherDate"
+        optional
+        label={t('otherDate')}
+        hint={t('otherDateHint')}
+      />
+      <TextField form={forms.swap} {...reason} />
+    </>
+  );
+}
+
+export function PlanChangeDialog({ plan, onClose }: { plan: DatePlan; onClose: () => void }) {
+  const t = useTexts(planTexts);
+  const tCommon = useTexts(commonTexts);
+  const format = useFormat();
+  const [kind, setKind] = useState<Kind>('times');
+  const forms = usePlanForms(plan, onClose);
+  const { change } = plan;
+  const { submit, busy, failure } = change?.isSwap ? forms.restore : forms[kind];
+  const textOf = (times: DayTimes | null) => (times ? formatDayTimes(times) : t('off'));
+
+  return (
+    <Dialog
+      title={t('open')}
+      onClose={onClose}
+      failure={failure ?? forms.restore.failure}
+      action={{ label: change?.isSwap ? t('undoSwap') : tCommon('save'), busy, onPress: submit }}
+    >
+      <Stack gap={4}>
+        <Text bold>{`${plan.employeeName} · ${format.shortDate(plan.date)}`}</Text>
+        <LabelledValue label={t('planned')} value={textOf(plan.times)} />
+        {change && <LabelledValue label={t('byShift')} value={textOf(plan.shiftTimes)} />}
+      </Stack>
+      <Callout title={t(change?.isSwap ? 'swapped' : 'changed')} text={change?.reason}>
+        {!change?.isSwap && (
+          <Button
+            mode="outlined"
+            label={t('restore')}
+            busy={forms.restore.busy}
+            onPress={forms.restore.submit}
+          />
+        )}
+      </Callout>
+      {!change?.isSwap && (
+        <>
+          <Segments
+            label={t('kind')}
+            hint={t(`hint.${kind}`)}
+            value={kind}
+            onChange={setKind}
+            options={kinds.map((value) => ({ value, label: t(value) }))}
+          />
+          <ChangeFields key={kind} kind={kind} forms={forms} />
+        </>
+      )}
+    </Dialog>
+  );
+}

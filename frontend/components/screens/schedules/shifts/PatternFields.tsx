@@ -1,0 +1,101 @@
+import { useLayoutEffect, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useCurrentDate } from '../../../../hooks/time/useCurrentDate';
+import { useTexts } from '../../../../hooks/useTexts';
+import { shiftTexts } from '../../../../locales/schedules/shifts';
+import { Segments } from '../../../choices/Segments';
+import { Button } from '../../../common/Button';
+import { Text } from '../../../common/Text';
+import { DateField, NumberField, SwitchField } from '../../../forms/fields';
+import { FormSection } from '../../../layouts/FormSection';
+import { Grid } from '../../../layouts/Grid';
+import { Stack } from '../../../layouts/Stack';
+import { DayTimesFields } from './DayTimesFields';
+import {
+  patternValuesOf,
+  presetNames,
+  presetsFrom,
+  replacePattern,
+  type ShiftForm,
+  type ShiftValues,
+} from './shift-form';
+import { WeekFields } from './WeekFields';
+
+function CycleFields({ form }: { form: ShiftForm }) {
+  const t = useTexts(shiftTexts);
+  const [workDays = 0, restDays = 0] = useWatch({
+    control: form.control,
+    name: ['cycle.workDays', 'cycle.restDays'],
+  });
+  const ordinaryByLaw = workDays === 1 && restDays === 1;
+
+  // Someone who turns the 12x36 preset into a 4x2 must not lose the holiday pay by an oversight.
+  const followed = useRef(ordinaryByLaw);
+  const { setValue } = form;
+  useLayoutEffect(() => {
+    if (followed.current !== ordinaryByLaw) setValue('cycle.holidaysAreOrdinary', ordinaryByLaw);
+    followed.current = ordinaryByLaw;
+  }, [ordinaryByLaw, setValue]);
+
+  return (
+    <>
+      <DayTimesFields form={form} />
+      <Grid minColumnWidth={130}>
+        <NumberField form={form} name="cycle.workDays" label={t('workDays')} />
+        <NumberField form={form} name="cycle.restDays" label={t('restDays')} />
+      </Grid>
+      <DateField form={form} name="cycle.startsOn" label={t('startsOn')} hint={t('startsOnHint')} />
+      <SwitchField
+        form={form}
+        name="cycle.holidaysAreOrdinary"
+        label={t('holidaysAreOrdinary')}
+        hint={t('holidaysAreOrdinaryHint')}
+      />
+    </>
+  );
+}
+
+export function PatternFields({ form }: { form: ShiftForm }) {
+  const t = useTexts(shiftTexts);
+  const presets = presetsFrom(useCurrentDate());
+  const repeats = useWatch({ control: form.control, name: 'cycle' }) ? 'cyclic' : 'weekly';
+  /** What was typed under each choice, for when the person switches back. */
+  const typed = useRef<Partial<Record<typeof repeats, ShiftValues>>>({});
+
+  function switchTo(next: typeof repeats) {
+    typed.current[repeats] = structuredClone(form.getValues());
+    const preset = next === 'weekly' ? presets.eightHours : presets.twelveByDay;
+    replacePattern(form, typed.current[next] ?? patternValuesOf(preset));
+  }
+
+  return (
+    <>
+      <Stack gap={6}>
+        <Text tone="neutral">{t('presets')}</Text>
+        <Grid minColumnWidth={150} gap={8}>
+          {presetNames.map((name) => (
+            <Button
+              key={name}
+              mode="tonal"
+              label={t(`preset.${name}`)}
+              onPress={() => replacePattern(form, patternValuesOf(presets[name]))}
+            />
+          ))}
+        </Grid>
+      </Stack>
+      <FormSection legend={t('times')}>
+        <Segments
+          label={t('repeats')}
+          hint={t('timesHint')}
+          value={repeats}
+          onChange={switchTo}
+          options={[
+            { value: 'weekly', label: t('weekly') },
+            { value: 'cyclic', label: t('cyclic') },
+          ]}
+        />
+        {repeats === 'cyclic' ? <CycleFields form={form} /> : <WeekFields form={form} />}
+      </FormSection>
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { shiftDraft } from '@prumo/core/contracts/schedules/shifts';
+import { dayTimesOf } from '@prumo/core/contracts/schedules/shifts';
+import { shiftTimesOnWeekday, type ShiftPattern } from '@prumo/core/rules/hours/plan/shift-times';
+import type { DayTimes } from '@prumo/core/rules/schedules/shift-definition';
+import type { LocalDate } from '@prumo/core/time/units';
+import type * as z from 'zod';
+import type { SchemaForm } from '../../../../hooks/useSchemaForm';
+
+export type ShiftValues = z.input<typeof shiftDraft>;
+
+export type ShiftForm = SchemaForm<ShiftValues, z.output<typeof shiftDraft>>;
+
+export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
+/** The form gives every working day its own times. Saving makes the commonest the shift's. */
+export const patternValuesOf = (pattern: ShiftPattern) => ({
+  ...dayTimesOf(pattern),
+  cycle: pattern.cycle,
+  weekDays: pattern.weekDays,
+  weekdayTimes: MONDAY_FIRST.flatMap((weekday) => {
+    const times = shiftTimesOnWeekday(pattern, weekday);
+    return times ? { ...times, weekday } : [];
+  }),
+});
+
+const onWeekdays = (times: DayTimes): ShiftPattern => ({
+  ...times,
+  weekDays: [1, 2, 3, 4, 5],
+  weekdayTimes: [],
+  cycle: null,
+});
+
+const everyOtherDay = (times: DayTimes, startsOn: LocalDate): ShiftPattern => ({
+  ...times,
+  weekDays: [],
+  weekdayTimes: [],
+  cycle: { workDays: 1, restDays: 1, startsOn, holidaysAreOrdinary: true },
+});
+
+const lunch = { breakStart: '12:00', breakEnd: '13:00' };
+const supper = { breakStart: '01:00', breakEnd: '02:00' };
+
+export const presetNames = ['eightHours', 'fullWeek', 'twelveByDay', 'twelveByNight'] as const;
+
+export const presetsFrom = (today: LocalDate) => ({
+  eightHours: onWeekdays({ start: '08:00', ...lunch, end: '17:00' }),
+  fullWeek: onWeekdays({ start: '08:00', ...lunch, end: '17:24' }),
+  twelveByDay: everyOtherDay({ start: '07:00', ...lunch, end: '19:00' }, today),
+  twelveByNight: everyOtherDay({ start: '19:00', ...supper, end: '07:00' }, today),
+});
+
+/** Swaps the days and times in one step, and keeps the rest of what was typed. */
+export function replacePattern(form: ShiftForm, values: Omit<ShiftValues, 'name'>): void {
+  const { cycle, weekDays, weekdayTimes } = values;
+  form.reset(
+    { ...form.getValues(), ...dayTimesOf(values), cycle, weekDays, weekdayTimes },
+    { keepDefaultValues: true },
+  );
+}

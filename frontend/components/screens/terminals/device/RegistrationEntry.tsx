@@ -1,0 +1,78 @@
+import arrowRight from '@iconify-icons/mdi/arrow-right';
+import check from '@iconify-icons/mdi/check-bold';
+import { SECOND_MS } from '@prumo/core/time/units';
+import { useState } from 'react';
+import { useIdleTimer } from '../../../../hooks/terminals/useIdleTimer';
+import { useSpeech } from '../../../../hooks/terminals/useSpeech';
+import { useTexts } from '../../../../hooks/useTexts';
+import { terminalDeviceTexts } from '../../../../locales/terminals/device';
+import type { Claim } from '../../../../services/terminals/identify';
+import { CodeEntry } from './CodeEntry';
+
+/** What somebody left half typed must not become the start of the next person's number. */
+const ABANDONED_AFTER_MS = 30 * SECOND_MS;
+
+interface Props {
+  offersLetters: boolean;
+  onTyping: () => void;
+  onClaim: (claim: Claim) => void;
+}
+
+export function RegistrationEntry({ offersLetters, onTyping, onClaim }: Props) {
+  const t = useTexts(terminalDeviceTexts);
+  const say = useSpeech();
+  const [registration, setRegistration] = useState<string | null>(null);
+  const [typed, setTyped] = useState('');
+
+  function moveTo(next: string | null) {
+    setRegistration(next);
+    setTyped('');
+  }
+  useIdleTimer(ABANDONED_AFTER_MS, () => moveTo(null), typed);
+
+  function onChange(text: string) {
+    setTyped(text);
+    onTyping();
+  }
+
+  function takeRegistration() {
+    const given = typed.trim();
+    say(given ? t('askPin', { registration: given }) : t('askRegistration'));
+    moveTo(given || null);
+  }
+
+  if (registration === null) {
+    return (
+      <CodeEntry
+        key="registration"
+        kind="registration"
+        prompt={t('askRegistration')}
+        label={t('registration')}
+        value={typed}
+        onChange={onChange}
+        offersLetters={offersLetters}
+        submit={{ label: t('next'), icon: arrowRight, onPress: takeRegistration }}
+      />
+    );
+  }
+
+  const prompt = t('askPin', { registration });
+  const takePin = () => {
+    // A double tap on "next" lands here, and must not cost a try.
+    if (typed === '') return say(prompt);
+    onClaim({ method: 'registration', value: registration, pin: typed });
+    moveTo(null);
+  };
+  return (
+    <CodeEntry
+      key="pin"
+      kind="pin"
+      prompt={prompt}
+      label={t('pin')}
+      value={typed}
+      onChange={onChange}
+      onBack={() => moveTo(null)}
+      submit={{ label: t('punch'), icon: check, onPress: takePin }}
+    />
+  );
+}

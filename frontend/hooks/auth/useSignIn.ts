@@ -1,0 +1,26 @@
+import { getProfile, type Tokens } from '@prumo/core/contracts/auth/auth';
+import type { CallInput, Endpoint } from '@prumo/core/contracts/endpoint';
+import { MINUTE_MS } from '@prumo/core/time/units';
+import { useEffect } from 'react';
+import type { ZodType } from 'zod';
+import { call } from '../../services/api/client';
+import { startSession } from '../../services/api/session-keeper';
+import { useSession } from '../../stores/session';
+import { useApiQuery } from '../api/useApi';
+
+/** For any call that answers tokens: makes it, and enters that session. */
+export const useSignIn =
+  <E extends Endpoint & { response: ZodType<Tokens> }>(endpoint: E) =>
+  async (input: CallInput<E>) =>
+    startSession(await call(endpoint, input));
+
+/** Keeps the stored role, companies and date in step with the server. */
+export function useFreshProfile(): void {
+  const { data: profile } = useApiQuery(getProfile, {}, { refetchInterval: 5 * MINUTE_MS });
+  useEffect(() => {
+    const { session } = useSession.getState();
+    if (profile && session?.kind === 'person') {
+      useSession.setState({ session: { ...session, profile } });
+    }
+  }, [profile]);
+}

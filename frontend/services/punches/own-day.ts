@@ -1,0 +1,47 @@
+import type { Today } from '@prumo/core/contracts/hours/today';
+import { shiftOn } from '@prumo/core/rules/hours/plan/day-plan';
+import { withChanges } from '@prumo/core/rules/hours/settle-days';
+import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
+import { defaultParameters } from '@prumo/core/rules/agreements/parameters';
+import type { PunchCircumstances } from '@prumo/core/rules/punches/admission';
+import { siteOf } from '@prumo/core/rules/punches/geofence';
+import { areDuplicates, endOfLastDay } from '@prumo/core/rules/punches/timing';
+import { valueOn } from '@prumo/core/rules/versions';
+import type { Instant } from '@prumo/core/time/units';
+import { localDateOf } from '@prumo/core/time/zone';
+import type { OutboxItem } from '../outbox/items';
+
+/** The server's timesheet, with this device's punches that it did not know of yet. */
+export function timesheetWith(today: Today, local: OutboxItem<'punch'>[]): Timesheet {
+  const known = new Set(today.punches.map(({ id }) => id));
+  const addPunches = local
+    .filter((item) => !known.has(item.id) && item.state !== 'refused')
+    .filter((item) => item.answer?.counted !== false)
+    .map(({ id, at }) => ({ id, at }));
+  return withChanges(today.timesheet, { addPunches });
+}
+
+/**
+ * What the server will judge a personal punch by. A device that has never heard the company's rules
+ * goes by the defaults, since a punch that is refused later can still be corrected.
+ */
+export function circumstancesAt(today: Today | undefined, at: Instant): PunchCircumstances {
+  const personal = { source: 'app', receivedAt: at } as const;
+  if (!today) {
+    const parameters = defaultParameters;
+    return { ...personal, hasNeighbour: false, employmentEndsAt: null, site: null, parameters };
+  }
+  const { timesheet, punches } = today;
+  const { zone, terminatedOn } = timesheet;
+  const date = localDateOf(at, zone);
+  const { shift } = shiftOn(timesheet, date);
+  return {
+    ...personal,
+    hasNeighbour: punches.some(
+      (punch) => punch.status === 'valid' && areDuplicates(Date.parse(punch.at), at),
+    ),
+    employmentEndsAt: terminatedOn ? endOfLastDay(terminatedOn, shift, zone) : null,
+    site: siteOf(shift),
+    parameters: valueOn(timesheet.parameters, date),
+  };
+}

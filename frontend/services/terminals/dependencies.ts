@@ -1,0 +1,16 @@
+import type { Answer, CallInput, Endpoint } from '@prumo/core/contracts/endpoint';
+import type { Clock, Instant } from '@prumo/core/time/units';
+import type { Outbox } from '../outbox/outbox';
+import type { DeviceDatabase } from '../storage/database';
+import type { KeyVault } from './people/badge-key';
+
+/** What a terminal needs from the device that it runs on. */
+export interface TerminalDependencies {
+  database: DeviceDatabase;
+  owner: string;
+  outbox: Outbox;
+  keyVault: KeyVault;
+  clock: Clock & { stamp(): Promise<{ at: Instant; clockWentBack: boolean }> };
+  call: <E extends Endpoint>(endpoint: E, input: CallInput<E>) => Promise<Answer<E>>;
+  newId: () => string;
+}

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { formWith } from '@prumo/dev/server/api-client';
+import { drawPortrait } from '@prumo/dev/server/sample/portraits';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { foundCompany, phonePunch } from '../../support/company';
+import { useServer } from '../../support/use-server';
+
+const server = await useServer();
+const company = await foundCompany(server);
+const portrait = await drawPortrait(1);
+
+test('a punch shows no photo until it arrives, and then a link that expires', async () => {
+  const { client } = await company.addUser();
+  const photoFileId = randomUUID();
+  const { id, events } = await client.post('/punches', phonePunch(server, { photoFileId }));
+  expect(events).toEqual(['no_photo']);
+
+  const upload = () => client.post(`/files?id=${photoFileId}`, formWith(portrait));
+  expect(await Promise.all([upload(), upload()])).toMatchObject([
+    { id: photoFileId },
+    { id: photoFileId },
+  ]);
+  const punch = await client.get(`/punches/${id}`);
+  expect(punch.events).toEqual([]);
+  const thumbnail = await (await fetch(punch.thumbnailUrl)).arrayBuffer();
+  expect(await sharp(thumbnail).metadata()).toMatchObject({ format: 'jpeg', width: 160 });
+
+  expect((await fetch(punch.photoUrl.replace('expires=', 'expires=9'))).status).toBe(403);
+  server.setTime('2027-04-05 10:11');
+  expect((await fetch(punch.photoUrl)).status).toBe(403);
+});
+
+test('naming a colleague’s file neither shows it nor replaces it', async () => {
+  const [ana, rui] = [await company.addUser(), await company.addUser()];
+  const { id } = await ana.client.post('/files', formWith(portrait));
+  const punch = await rui.client.post('/punches', phonePunch(server, { photoFileId: id }));
+  expect([punch.photoUrl, (await rui.client.get(`/punches/${punch.id}`)).photoUrl]).toEqual([
+    null,
+    null,
+  ]);
+  await expect(rui.client.post(`/files?id=${id}`, formWith(portrait))).rejects.toMatchObject({
+    code: 'id_reused',
+  });
+});
+
+test.each([
+  ['text named as a picture', 'not a picture', 'not_an_image'],
+  [
+    'an SVG, which can hold a script',
+    '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
+    'not_an_image',
+  ],
+  ['a PDF as a photo', '%PDF-1.7', 'not_an_image'],
+  ['an empty file', '', 'not_an_image'],
+  ['a file over 10 MB', Buffer.alloc(10 * 1024 * 1024 + 1), 'file_too_large'],
+  ['a file far over 10 MB', Buffer.alloc(30 * 1024 * 1024), 'file_too_large'],
+])('%s is refused at its field', async (_name, content, code) => {
+  await expect(company.admin.post('/files', formWith(content, 'photo.jpg'))).rejects.toMatchObject({
+    code,
+    fields: { file: expect.any(String) },
+  });
+});
