@@ -3,7 +3,7 @@ import * as field from '@prumo/core/contracts/fields';
 import { refusalBody } from '@prumo/core/contracts/refusal';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
-import type { Actor } from '../services/actor';
+import { callerIdOf, type Caller } from '../services/actor';
 import { asPerson, authorize, identify } from '../services/auth/identity';
 import type { Context } from '../services/context';
 import type { Download } from '../plumbing/download';
@@ -84,9 +84,9 @@ export function mountRoute(app: FastifyInstance, context: Context, route: Route)
       done();
     },
     handler(request, reply) {
-      const { actor } = request.getDecorator<{ actor?: Actor }>('caller');
+      const { actor } = request.getDecorator<{ actor?: Caller }>('caller');
       if (!actor || !isCostly(endpoint)) return respond(request, reply);
-      return costlyCalls(actor.accountId ?? String(actor.terminalId), async () =>
+      return costlyCalls(callerIdOf(actor), async () =>
         request.socket.destroyed ? undefined : respond(request, reply),
       );
     },

@@ -1,5 +1,6 @@
 import type { Answer, Endpoint, ParsedInput } from '@prumo/core/contracts/endpoint';
-import type { Actor, SignedIn, Visitor } from '../services/actor';
+import type { Action } from '@prumo/core/rules/access';
+import type { CallerOf, SignedIn, Visitor } from '../services/actor';
 import type { Context } from '../services/context';
 import type { Download } from '../plumbing/download';
 
@@ -8,18 +9,18 @@ export interface Upload {
   content: Buffer;
 }
 
-type Caller<E extends Endpoint> = E['access'] extends 'public'
-  ? unknown
+type CallerFields<E extends Endpoint> = E['access'] extends Action
+  ? { actor: CallerOf<E['access']> }
   : E['access'] extends 'signed-in'
     ? { person: SignedIn }
-    : { actor: Actor };
+    : unknown;
 
 type Call<E extends Endpoint> = {
   context: Context;
   visitor: Visitor;
   /** A browser's refresh token. */
   cookieToken: string | undefined;
-} & Caller<E> &
+} & CallerFields<E> &
   ParsedInput<E> &
   (E extends { upload: true } ? { upload: Upload } : unknown);
 

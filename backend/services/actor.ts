@@ -1,6 +1,5 @@
 import type { Language } from '@prumo/core/contracts/language';
-import { Refusal } from '@prumo/core/contracts/refusal';
-import type { Reach, Role } from '@prumo/core/rules/access';
+import type { Action, MemberRole, Reach, RolesAllowed } from '@prumo/core/rules/access';
 import type { Instant, LocalDate, Zone } from '@prumo/core/time/units';
 
 /** Anyone who calls, signed in or not. */
@@ -17,24 +16,44 @@ export interface SignedIn {
   companyId: string | null;
 }
 
-/** A member or a terminal that the access table has let through, as of the moment of the call. */
-export interface Actor {
+/** What holds for any call that the access table has let through, as of its moment. */
+interface CompanyCall {
   companyId: string;
-  role: Role;
   /** For the action of the route that was called. */
   reach: Reach;
   name: string;
-  accountId: string | null;
-  employeeId: string | null;
-  terminalId: string | null;
-  cpf: string | null;
   language: Language;
   zone: Zone;
   now: Instant;
   today: LocalDate;
 }
 
-export function accountOf({ accountId }: Actor): string {
-  if (!accountId) throw new Refusal('access_denied');
-  return accountId;
+/** The caller who reads and changes a company's records, and whom its log names. */
+export interface Actor extends CompanyCall {
+  kind: 'member';
+  role: MemberRole;
+  accountId: string;
+  cpf: string;
+  /** Null for a member whom the company does not employ. */
+  employeeId: string | null;
 }
+
+export interface TerminalCaller extends CompanyCall {
+  kind: 'terminal';
+  role: 'terminal';
+  terminalId: string;
+}
+
+export type Caller = Actor | TerminalCaller;
+
+type WithRoleAmong<Kind extends Caller, Roles> = Kind extends unknown
+  ? [Kind['role'] & Roles] extends [never]
+    ? never
+    : Kind
+  : never;
+
+/** The kinds of caller that the access table lets do an action. Its routes must handle them all. */
+export type CallerOf<A extends Action> = WithRoleAmong<Caller, RolesAllowed<A>>;
+
+export const callerIdOf = (caller: Caller) =>
+  caller.kind === 'terminal' ? caller.terminalId : caller.accountId;

@@ -9,11 +9,11 @@ export type Reach = 'self' | 'team' | 'company';
 
 type Grant = Partial<Record<Role, Reach>>;
 
-const admins: Grant = { admin: 'company' };
-const leaders: Grant = { ...admins, manager: 'team' };
-const byRank: Grant = { ...leaders, employee: 'self' };
-const oneself: Grant = { employee: 'self', manager: 'self', admin: 'self' };
-const terminals: Grant = { terminal: 'company' };
+const admins = { admin: 'company' } as const;
+const leaders = { ...admins, manager: 'team' } as const;
+const byRank = { ...leaders, employee: 'self' } as const;
+const oneself = { employee: 'self', manager: 'self', admin: 'self' } as const;
+const terminals = { terminal: 'company' } as const;
 
 /** Every route names one of these actions. A role that is not listed is denied. */
 const accessTable = {
@@ -46,4 +46,9 @@ const accessTable = {
 
 export type Action = keyof typeof accessTable;
 
-export const reachOf = (role: Role, action: Action): Reach | undefined => accessTable[action][role];
+export type RolesAllowed<A extends Action> = keyof (typeof accessTable)[A];
+
+export function reachOf(role: Role, action: Action): Reach | undefined {
+  const grant: Grant = accessTable[action];
+  return grant[role];
+}

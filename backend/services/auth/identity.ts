@@ -8,7 +8,7 @@ import type { Queryable } from '../../data/database';
 import { accounts, memberships, sessions } from '../../models/auth';
 import { companies } from '../../models/company';
 import { terminals } from '../../models/terminals';
-import type { Actor, SignedIn } from '../actor';
+import type { Caller, SignedIn } from '../actor';
 import { perServer, type Context } from '../context';
 import { verifyAccessToken } from './access-tokens';
 
@@ -74,24 +74,23 @@ export function asPerson({ sessionId, accountId, companyId }: Identity): SignedI
   return { sessionId, accountId, companyId };
 }
 
+function holderOf({ role, terminalId, accountId, employeeId, cpf }: Identity) {
+  if (role === 'terminal') return terminalId && ({ kind: 'terminal', role, terminalId } as const);
+  return (
+    role && accountId && cpf && ({ kind: 'member', role, accountId, employeeId, cpf } as const)
+  );
+}
+
 export function authorize(
   context: Context,
   identity: Identity,
   action: Action,
   language: Language,
-): Actor {
-  const { role, companyId, zone } = identity;
-  const reach = role && reachOf(role, action);
+): Caller {
+  const { companyId, zone, name } = identity;
+  const holder = holderOf(identity);
+  const reach = holder && reachOf(holder.role, action);
   if (!reach || !companyId || !zone) throw new Refusal('access_denied');
   const now = context.clock.now();
-  return {
-    reach,
-    ...identity,
-    role,
-    companyId,
-    zone,
-    language,
-    now,
-    today: localDateOf(now, zone),
-  };
+  return { ...holder, reach, name, companyId, zone, language, now, today: localDateOf(now, zone) };
 }

@@ -10,7 +10,7 @@ import type { Queryable, Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { employees, teams } from '../../models/employees';
 import { periods } from '../../models/closing';
-import { accountOf, type Actor } from '../actor';
+import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { completeDays } from '../hours/settlement/complete-days';
 import { logChanges } from '../change-log/write';
@@ -87,7 +87,7 @@ async function closeLocked(tx: Transaction, actor: Actor, asked: ClosingScope & 
   const closed = {
     companyId: actor.companyId,
     closedAt: new Date(actor.now),
-    closedBy: accountOf(actor),
+    closedBy: actor.accountId,
     closedByName: actor.name,
   };
   await insertMany(

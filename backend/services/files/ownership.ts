@@ -1,8 +1,13 @@
 import type { FilePurpose } from '@prumo/core/contracts/files/files';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { files } from '../../models/files';
+import type { Caller } from '../actor';
 
 type Reference = Record<'fileId' | 'accountId' | 'companyId', string | SQLWrapper>;
+
+/** A terminal's files belong to no account, so that a device that is enrolled again keeps them. */
+export const uploaderOf = (caller: Caller) =>
+  caller.kind === 'terminal' ? null : caller.accountId;
 
 /**
  * Matches the row of `files` that a record names, if the record's author uploaded it. Devices choose

@@ -5,9 +5,10 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import { eq } from 'drizzle-orm';
 import { onlyRow } from '../../data/errors';
 import { files } from '../../models/files';
-import type { Actor } from '../actor';
+import type { Caller } from '../actor';
 import { attemptLimit } from '../auth/attempts';
 import type { Context } from '../context';
+import { uploaderOf } from './ownership';
 import { renditionsOf, storageKeyOf } from './renditions';
 
 type NewFile = Required<QueryOf<typeof uploadFile>>;
@@ -17,9 +18,15 @@ const uploadsOfOnePerson = attemptLimit('upload', 600, 60);
 
 const findFile = ({ db }: Context, id: string) => db.select().from(files).where(eq(files.id, id));
 
-async function storeNew(context: Context, actor: Actor, { id, purpose }: NewFile, content: Buffer) {
+async function storeNew(
+  context: Context,
+  actor: Caller,
+  { id, purpose }: NewFile,
+  content: Buffer,
+) {
   const { db, fileStore } = context;
-  const { companyId, accountId } = actor;
+  const { companyId } = actor;
+  const accountId = uploaderOf(actor);
   if (accountId) await uploadsOfOnePerson.count(context, accountId);
   const { contentType, sizes } = await renditionsOf(content, purpose);
   const storageKey = `${companyId}/${actor.today}/${randomUUID()}`;
@@ -50,13 +57,13 @@ async function storeNew(context: Context, actor: Actor, { id, purpose }: NewFile
 
 export async function storeFile(
   context: Context,
-  actor: Actor,
+  actor: Caller,
   { id = randomUUID(), purpose }: QueryOf<typeof uploadFile>,
   content: Buffer,
 ) {
   const [known] = await findFile(context, id);
   const file = known ?? (await storeNew(context, actor, { id, purpose }, content));
-  if (file.companyId !== actor.companyId || file.accountId !== actor.accountId) {
+  if (file.companyId !== actor.companyId || file.accountId !== uploaderOf(actor)) {
     throw new Refusal('id_reused');
   }
   return file;

@@ -9,6 +9,7 @@ import { ledgerHeads, punches } from '../../models/ledger';
 import type { Actor } from '../actor';
 import { linkPunch, lockHead } from './chain';
 import { isNeighbourOf } from './neighbours';
+import { originColumns } from './origin';
 
 interface Correction {
   employeeId: string;
@@ -19,8 +20,8 @@ interface Correction {
 
 /** Adds a manual punch. It joins the hash chain but takes no NSR, so it stays out of the AFD. */
 export async function appendCorrection(tx: Transaction, actor: Actor, correction: Correction) {
-  const { companyId } = actor;
-  const { employeeId, at } = correction;
+  const { companyId, accountId } = actor;
+  const { employeeId, at, reason, requestId } = correction;
   const head = await lockHead(tx, companyId);
   if (await tx.$count(punches, isNeighbourOf(employeeId, isoOf(at)))) {
     throw new Refusal('punch_already_recorded');
@@ -29,15 +30,14 @@ export async function appendCorrection(tx: Transaction, actor: Actor, correction
   const id = randomUUID();
   const method = 'correction';
   await tx.insert(punches).values({
-    ...correction,
+    ...originColumns({ source: 'manual', accountId, reason, requestId }),
     ...linkPunch(head, { employeeId, at, method }),
     id,
     companyId,
+    employeeId,
     at: new Date(at),
     receivedAt: new Date(actor.now),
-    source: 'manual',
     method,
-    accountId: actor.accountId,
     events: ['manual'],
   });
   await tx

@@ -4,13 +4,15 @@ import { admitPunch, type Admission } from '@prumo/core/rules/punches/admission'
 import { siteOf } from '@prumo/core/rules/punches/geofence';
 import { areDuplicates, endOfLastDay } from '@prumo/core/rules/punches/timing';
 import type { Instant } from '@prumo/core/time/units';
-import type { Actor } from '../actor';
+import type { Caller } from '../actor';
 import type { PunchRow } from '../punches/view';
 import type { PunchFacts } from './batch-statements';
 import { linkPunch, numberPunch, type LedgerHead } from './chain';
+import { originColumns, type DeviceOrigin } from './origin';
 
 export interface Arrival {
-  actor: Actor;
+  actor: Caller;
+  origin: DeviceOrigin;
   draft: PunchDraft;
   employeeId: string;
   at: Instant;
@@ -19,8 +21,6 @@ export interface Arrival {
 export type NewPunch = PunchRow & { hasEmail: boolean };
 
 export type Outcome = NewPunch | Refusal | 'known';
-
-const sourceOf = (actor: Actor) => (actor.terminalId ? 'terminal' : 'app');
 
 function evidenceOf(draft: PunchDraft, facts: PunchFacts, { distanceM }: Admission) {
   const { lat = null, lng = null, accuracyM = null, address = null, photoFileId = null } = draft;
@@ -35,9 +35,9 @@ function appendToChain(
   facts: PunchFacts,
   admission: Admission,
 ): NewPunch {
-  const { actor, draft, employeeId, at } = arrival;
+  const { actor, origin, draft, employeeId, at } = arrival;
   const { events } = admission;
-  const source = sourceOf(actor);
+  const { source } = origin;
   const collector = source === 'app' && draft.fromBrowser ? 'browser' : source;
   const offline = events.includes('offline');
   return {
@@ -47,14 +47,9 @@ function appendToChain(
       employeeId,
       at: new Date(at),
       receivedAt: new Date(actor.now),
-      source,
       method: draft.method,
-      accountId: actor.accountId,
-      terminalId: actor.terminalId,
-      nsrCounter: draft.nsrCounter ?? null,
       events,
-      reason: null,
-      requestId: null,
+      ...originColumns(origin),
       ...linkPunch(head, { employeeId, at, method: draft.method }),
       ...numberPunch(
         head,
@@ -78,7 +73,7 @@ export function decideBatch(head: LedgerHead, arrivals: Arrival[], found: PunchF
   const entered: Arrival[] = [];
 
   return arrivals.map((arrival, index) => {
-    const { actor, draft, employeeId, at } = arrival;
+    const { actor, origin, draft, employeeId, at } = arrival;
     const facts = factsByIndex.get(index);
     if (!facts) return new Refusal('access_denied');
     // Before any rule, or a retry after a lost reply would be refused as its own duplicate.
@@ -86,7 +81,7 @@ export function decideBatch(head: LedgerHead, arrivals: Arrival[], found: PunchF
 
     const { terminatedOn, shift, parameters } = facts;
     const admission = admitPunch(draft, {
-      source: sourceOf(actor),
+      source: origin.source,
       receivedAt: actor.now,
       hasNeighbour:
         facts.hasNeighbour ||

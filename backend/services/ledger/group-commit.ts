@@ -6,6 +6,7 @@ import { databaseErrorOf, onlyRow } from '../../data/errors';
 import type { Actor } from '../actor';
 import { reportClosedPeriodPunches } from '../closing/closed-period-punches';
 import { perServer, type Context } from '../context';
+import { uploaderOf } from '../files/ownership';
 import { jobSpecsOf, type Job } from '../job-queue';
 import { mailReceipts } from '../receipts/mail-receipts';
 import { readLedger, storeBatch } from './batch-statements';
@@ -37,7 +38,7 @@ async function tryBatch(db: Queryable, { companyId, zone }: Company, arrivals: A
     index,
     id: draft.id,
     employeeId,
-    accountId: actor.accountId,
+    accountId: uploaderOf(actor),
     photoFileId: draft.photoFileId,
     at: isoOf(at),
     date: localDateOf(at, zone),

@@ -151,6 +151,6 @@ export async function exportOwnData(context: Context, actor: Actor) {
   const [account] = await context.db
     .select(accountDetails)
     .from(accounts)
-    .where(eq(accounts.id, actor.accountId ?? ''));
+    .where(eq(accounts.id, actor.accountId));
   return archiveOf(context, actor, { account: { ...account, cpf: actor.cpf } }, []);
 }

@@ -2,20 +2,25 @@ import type { Punch, PunchDraft } from '@prumo/core/contracts/punches/punches';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq } from 'drizzle-orm';
 import { punches } from '../../models/ledger';
-import type { Actor } from '../actor';
+import type { Caller } from '../actor';
 import type { Context } from '../context';
 import type { Arrival } from '../ledger/decide-batch';
 import { submitToLedger } from '../ledger/group-commit';
 import { presentPunch, selectPunches } from './view';
 
-function employeeFor(actor: Actor, { employeeId }: PunchDraft): string {
-  if (actor.terminalId) {
+/** Whose punch it is, and where it came from. */
+function attribute(caller: Caller, draft: PunchDraft): Pick<Arrival, 'employeeId' | 'origin'> {
+  const { employeeId, nsrCounter = null } = draft;
+  if (caller.kind === 'terminal') {
     if (!employeeId) throw new Refusal('required', { field: 'employeeId' });
-    return employeeId;
+    return {
+      employeeId,
+      origin: { source: 'terminal', terminalId: caller.terminalId, nsrCounter },
+    };
   }
-  if (employeeId && employeeId !== actor.employeeId) throw new Refusal('access_denied');
-  if (!actor.employeeId) throw new Refusal('not_an_employee');
-  return actor.employeeId;
+  if (employeeId && employeeId !== caller.employeeId) throw new Refusal('access_denied');
+  if (!caller.employeeId) throw new Refusal('not_an_employee');
+  return { employeeId: caller.employeeId, origin: { source: 'app', accountId: caller.accountId } };
 }
 
 async function findFirstAnswer({ punchDb }: Context, { draft, employeeId }: Arrival) {
@@ -29,10 +34,10 @@ async function findFirstAnswer({ punchDb }: Context, { draft, employeeId }: Arri
 
 export async function recordPunch(
   context: Context,
-  actor: Actor,
+  actor: Caller,
   draft: PunchDraft,
 ): Promise<Punch> {
-  const arrival = { actor, draft, employeeId: employeeFor(actor, draft), at: Date.parse(draft.at) };
+  const arrival = { actor, draft, ...attribute(actor, draft), at: Date.parse(draft.at) };
   const outcome = await submitToLedger(context, arrival);
   if (outcome instanceof Refusal) throw outcome;
   return presentPunch(

@@ -6,7 +6,7 @@ import type { Transaction } from '../../data/database';
 import { refuseConflicts } from '../../data/errors';
 import { employees } from '../../models/employees';
 import { requests } from '../../models/requests';
-import { accountOf, type Actor } from '../actor';
+import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { logChanges } from '../change-log/write';
 import { reachEmployee } from '../reach';
@@ -57,7 +57,7 @@ export const fileRequest = (context: Context, actor: Actor, draft: RequestDraft)
         ...draft,
         ...(await checked(tx, actor, employee, draft)),
         status: 'pending',
-        authorId: accountOf(actor),
+        authorId: actor.accountId,
         filedByName: employeeId === actor.employeeId ? null : actor.name,
         createdAt: new Date(actor.now),
       })

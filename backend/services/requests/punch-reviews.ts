@@ -8,7 +8,7 @@ import { foundOrDenied } from '../../data/errors';
 import { awaitsAcceptance, isAnnulled } from '../../data/punch-status';
 import { markStale } from '../../data/stale-marks';
 import { annulments, driftAcceptances, punches } from '../../models/ledger';
-import { accountOf, type Actor } from '../actor';
+import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { readTimesheet } from '../hours/preview';
 import { logChanges } from '../change-log/write';
@@ -25,7 +25,7 @@ const workdayOf = ({ companyId }: Actor, { employeeId, workday }: PlacedPunch) =
 
 const verdictOn = (actor: Actor, punch: PlacedPunch) => ({
   punchId: punch.id,
-  accountId: accountOf(actor),
+  accountId: actor.accountId,
   createdAt: new Date(actor.now),
 });
 

@@ -6,14 +6,14 @@ import { foundOrDenied, onlyRow } from '../../data/errors';
 import { companies } from '../../models/company';
 import { punches } from '../../models/ledger';
 import { terminals } from '../../models/terminals';
-import type { Actor } from '../actor';
+import type { TerminalCaller } from '../actor';
 import type { Context } from '../context';
 import { loadReceipts } from '../receipts/load';
 import { peopleVersionOf } from './people';
 
 export async function noteHeartbeat(
   context: Context,
-  actor: Actor,
+  actor: TerminalCaller,
   { queueLength, nsrCounter }: BodyOf<typeof sendHeartbeat>,
 ): Promise<TerminalConfig> {
   const terminal = onlyRow(
@@ -24,7 +24,7 @@ export async function noteHeartbeat(
         queueLength,
         nsrCounter: sql`greatest(${terminals.nsrCounter}, ${nsrCounter})`,
       })
-      .where(sql`${terminals.id} = ${actor.terminalId}`)
+      .where(eq(terminals.id, actor.terminalId))
       .returning(),
   );
   const company = onlyRow(
@@ -41,7 +41,7 @@ export async function noteHeartbeat(
   };
 }
 
-export async function readSlipReceipt(context: Context, actor: Actor, punchId: string) {
-  const madeHere = sql`${punches.terminalId} = ${actor.terminalId}`;
+export async function readSlipReceipt(context: Context, actor: TerminalCaller, punchId: string) {
+  const madeHere = eq(punches.terminalId, actor.terminalId);
   return foundOrDenied(await loadReceipts(context, and(eq(punches.id, punchId), madeHere)));
 }

@@ -13,13 +13,13 @@ import { onlyRow } from '../../data/errors';
 import { keyset, NO_CURSOR } from '../../data/paging';
 import { subquery } from '../../data/subquery';
 import { assignments, employees } from '../../models/employees';
-import type { Actor } from '../actor';
+import type { TerminalCaller } from '../actor';
 import { attemptLimit } from '../auth/attempts';
 import type { Context } from '../context';
 import { badgeHash, badgeKeyOf } from '../secrets';
 
 /** Yesterday's leaver may still be on their last night shift. */
-const mayStillPunch = ({ companyId, today }: Actor) =>
+const mayStillPunch = ({ companyId, today }: TerminalCaller) =>
   and(
     eq(employees.companyId, companyId),
     or(employees.active, gte(employees.terminatedOn, addDays(today, -1))),
@@ -43,7 +43,7 @@ function selectHolders(db: Queryable, cursor = NO_CURSOR) {
 
 type Holders = Awaited<ReturnType<typeof selectHolders>>;
 
-function entriesOf(context: Context, actor: Actor, holders: Holders): TerminalPerson[] {
+function entriesOf(context: Context, actor: TerminalCaller, holders: Holders): TerminalPerson[] {
   const key = badgeKeyOf(context, actor.companyId);
   return holders.flatMap((holder) => {
     const { id, name, registration, pinHash, terminatedOn, heldTag } = holder;
@@ -61,7 +61,11 @@ function entriesOf(context: Context, actor: Actor, holders: Holders): TerminalPe
   });
 }
 
-export async function readTerminalPeople(context: Context, actor: Actor, query: PageQuery) {
+export async function readTerminalPeople(
+  context: Context,
+  actor: TerminalCaller,
+  query: PageQuery,
+) {
   const page = keyset(query, employees.registration, employees.id);
   const { items, nextCursor } = page.pageOf(
     await selectHolders(context.db, page.cursor)
@@ -73,7 +77,7 @@ export async function readTerminalPeople(context: Context, actor: Actor, query: 
 }
 
 /** A sum needs no sorting, so every terminal can ask for it every minute. */
-export async function peopleVersionOf(context: Context, actor: Actor): Promise<string> {
+export async function peopleVersionOf(context: Context, actor: TerminalCaller): Promise<string> {
   const { name, registration, pinHash, nfcTagId, qrToken, terminatedOn } = employees;
   const person = sql`row(${name}, ${registration}, ${pinHash}, ${nfcTagId}, ${qrToken}, ${terminatedOn})`;
   const { digest } = onlyRow(
@@ -89,11 +93,10 @@ const fruitlessLookUps = attemptLimit('terminal-lookup', 30, 1);
 
 export async function findHolder(
   context: Context,
-  actor: Actor,
+  actor: TerminalCaller,
   { method, value }: BodyOf<typeof lookUpPerson>,
 ) {
-  const terminal = actor.terminalId ?? actor.companyId;
-  await fruitlessLookUps.count(context, terminal);
+  await fruitlessLookUps.count(context, actor.terminalId);
   const tagId = normaliseTagId(value);
   const matches = {
     nfc: and(eq(employees.nfcTagId, tagId), eq(heldTag, tagId)),
@@ -102,6 +105,6 @@ export async function findHolder(
   };
   const holders = await selectHolders(context.db).where(and(mayStillPunch(actor), matches[method]));
   const [person = null] = entriesOf(context, actor, holders);
-  if (person) await fruitlessLookUps.takeBack(context, terminal);
+  if (person) await fruitlessLookUps.takeBack(context, actor.terminalId);
   return { person };
 }

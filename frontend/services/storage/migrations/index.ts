@@ -1,6 +1,12 @@
 import { outboxTables } from './001-outbox';
 import { snapshotTable } from './002-snapshots';
 import { terminalTables } from './003-terminal';
+import { dropOutboxCounts } from './004-plain-counts';
 
 /** A device remembers how many of these it has run. Add at the end, and never change one. */
-export const migrations: readonly string[] = [outboxTables, snapshotTable, terminalTables];
+export const migrations: readonly string[] = [
+  outboxTables,
+  snapshotTable,
+  terminalTables,
+  dropOutboxCounts,
+];

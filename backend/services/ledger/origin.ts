@@ -1,0 +1,18 @@
+/** Where a punch came from, with what only punches from there have. */
+export type PunchOrigin =
+  | { source: 'app'; accountId: string }
+  | { source: 'terminal'; terminalId: string; nsrCounter: number | null }
+  | { source: 'manual'; accountId: string; reason: string; requestId: string };
+
+/** The origins whose punches take an NSR of ours. */
+export type DeviceOrigin = Extract<PunchOrigin, { source: 'app' | 'terminal' }>;
+
+const UNUSED = {
+  accountId: null,
+  terminalId: null,
+  nsrCounter: null,
+  reason: null,
+  requestId: null,
+};
+
+export const originColumns = (origin: PunchOrigin) => ({ ...UNUSED, ...origin });
