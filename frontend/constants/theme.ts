@@ -107,6 +107,8 @@ const themeOf = ({ tones, card, raised, ...palette }: typeof light) => ({
     onSurface: palette.text,
     surfaceVariant: raised,
     onSurfaceVariant: tones.neutral.color,
+    surfaceDisabled: `${palette.text}1F`,
+    onSurfaceDisabled: `${palette.text}70`,
     outline: palette.outline,
     outlineVariant: palette.divider,
     backdrop: 'rgba(4, 14, 22, 0.6)',

@@ -1,14 +1,21 @@
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, TOUCH_TARGET, type Tone } from '../../constants/theme';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Button as PaperButton, IconButton as PaperIconButton } from 'react-native-paper';
+import { TOUCH_TARGET, type Tone } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { Icon, type Glyph } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { iconSource, type Glyph } from './Icon';
+import { LARGEST_LABEL, splitStyle, wrappingLabel } from './paper-styles';
+
+const modes = {
+  filled: 'contained',
+  tonal: 'contained-tonal',
+  outlined: 'outlined',
+  text: 'text',
+} as const;
 
 interface Props {
   label: string;
   onPress: () => void;
-  mode?: 'filled' | 'tonal' | 'outlined' | 'text';
+  mode?: keyof typeof modes;
   tone?: Tone;
   icon?: Glyph;
   busy?: boolean;
@@ -18,15 +25,11 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-const centred = {
-  minHeight: TOUCH_TARGET,
-  alignItems: 'center',
-  justifyContent: 'center',
-} as const;
+const borderRadius = TOUCH_TARGET / 2;
 
-/** Material's button, except that a long label or large text wraps instead of being cut. */
 export function Button({
   label,
+  onPress,
   mode = 'filled',
   tone = 'primary',
   icon,
@@ -36,56 +39,53 @@ export function Button({
 }: Props) {
   const { tones, colors } = useAppTheme();
   const { color, container } = tones[tone];
-  const ink = mode === 'filled' ? colors.onPrimary : color;
-  const looks: Record<typeof mode, ViewStyle> = {
-    filled: { backgroundColor: color },
-    tonal: { backgroundColor: container },
-    outlined: { borderWidth: 1, borderColor: tone === 'primary' ? colors.outline : color },
-    text: { paddingHorizontal: 12 },
-  };
+  const fills: Partial<Record<typeof mode, string>> = { filled: color, tonal: container };
+  const { surface, content } = splitStyle(style);
   return (
-    <Touchable
-      aria-label={props.accessibilityLabel}
+    <PaperButton
+      {...props}
+      compact
+      mode={modes[mode]}
+      icon={icon && iconSource(icon, { size: 20 })}
+      loading={busy}
       aria-busy={busy}
-      disabled={props.disabled}
-      onPress={busy ? undefined : props.onPress}
+      buttonColor={fills[mode]}
+      textColor={mode === 'filled' ? colors.onPrimary : color}
+      maxFontSizeMultiplier={LARGEST_LABEL}
+      onPress={() => !busy && onPress()}
       style={[
-        centred,
-        {
-          flexDirection: 'row',
-          gap: 8,
-          maxWidth: '100%',
-          paddingHorizontal: 20,
-          paddingVertical: 4,
-          borderRadius: TOUCH_TARGET / 2,
-        },
-        looks[mode],
-        style,
+        { maxWidth: '100%', justifyContent: 'center', borderRadius },
+        tone !== 'primary' && !props.disabled && { borderColor: color },
+        surface,
       ]}
+      contentStyle={[
+        { minHeight: TOUCH_TARGET, paddingHorizontal: mode === 'text' ? 4 : 12 },
+        content,
+      ]}
+      labelStyle={[wrappingLabel, { marginVertical: 4 }]}
     >
-      {busy ? (
-        <ActivityIndicator aria-hidden color={ink} />
-      ) : (
-        icon && <Icon icon={icon} size={20} color={ink} />
-      )}
-      <Text variant="labelLarge" color={ink} center>
-        {label}
-      </Text>
-    </Touchable>
+      {label}
+    </PaperButton>
   );
 }
 
-type IconButtonProps = Pick<Props, 'label' | 'onPress' | 'tone' | 'disabled'> & {
+export type IconButtonProps = Pick<Props, 'label' | 'onPress' | 'tone' | 'disabled'> & {
   icon: Glyph;
   color?: string;
 };
 
-export const IconButton = ({ label, icon, tone, color, ...props }: IconButtonProps) => (
-  <Touchable
-    {...props}
-    aria-label={label}
-    style={[centred, { width: TOUCH_TARGET, borderRadius: radii.pill }]}
-  >
-    <Icon icon={icon} tone={tone} color={color} />
-  </Touchable>
-);
+export const roundTarget = { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0, borderRadius };
+
+export function IconButton({ label, icon, tone = 'neutral', color, ...props }: IconButtonProps) {
+  const { tones } = useAppTheme();
+  return (
+    <PaperIconButton
+      icon={iconSource(icon)}
+      iconColor={color ?? tones[tone].color}
+      accessibilityLabel={label}
+      disabled={props.disabled}
+      onPress={() => props.onPress()}
+      style={roundTarget}
+    />
+  );
+}

@@ -23,3 +23,9 @@ export function Icon({ icon, size = 24, tone = 'neutral', color }: Props) {
     </Svg>
   );
 }
+
+/** For the `icon` of Paper's components, which would look a name up in an icon font. */
+export const iconSource = (icon: Glyph, look?: Omit<Props, 'icon'>) =>
+  function draw({ size, color }: { size: number; color: string }) {
+    return <Icon icon={icon} size={size} color={color} {...look} />;
+  };

@@ -1,10 +1,13 @@
 import type { ReactNode, Ref } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import type { PressableProps, StyleProp, View, ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
-export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
+export type TouchableProps = Omit<
+  PressableProps,
+  'style' | 'children' | 'disabled' | `on${string}Press${string}`
+> & {
   onPress?: () => void;
+  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
   ref?: Ref<View>;
@@ -12,10 +15,8 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPres
 
 const TOGGLES = ['checkbox', 'radio', 'switch'];
 
-/** Anything pressable: a button unless given another role, tinted while hovered or pressed. */
+/** Anything pressable: a button unless given another role. */
 export function Touchable({ children, style, onPress, role = 'button', ...props }: TouchableProps) {
-  const { colors } = useAppTheme();
-  const { borderRadius } = StyleSheet.flatten(style) ?? {};
   // In a browser the space bar presses only buttons, but people expect it to flip toggles too.
   const spaceBar = TOGGLES.includes(role) && {
     onKeyDown(event: KeyboardEvent) {
@@ -25,31 +26,17 @@ export function Touchable({ children, style, onPress, role = 'button', ...props 
     },
   };
   return (
-    <Pressable
+    <TouchableRipple
+      // Keeps the ripple inside rounded corners.
+      borderless
       {...props}
       {...spaceBar}
       role={role}
+      // With no handler Paper disables the control, which would then lose the keyboard's focus.
       onPress={() => onPress?.()}
       style={[style, props.disabled && { opacity: 0.45 }]}
     >
-      {({ pressed, hovered }) => (
-        <>
-          {children}
-          {(pressed || hovered) && (
-            <View
-              style={[
-                StyleSheet.absoluteFill,
-                {
-                  borderRadius,
-                  backgroundColor: colors.onSurface,
-                  opacity: pressed ? 0.12 : 0.05,
-                  pointerEvents: 'none',
-                },
-              ]}
-            />
-          )}
-        </>
-      )}
-    </Pressable>
+      <>{children}</>
+    </TouchableRipple>
   );
 }

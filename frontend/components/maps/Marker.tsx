@@ -69,7 +69,7 @@ export function Marker({ pin, others, selected, onPress }: Props) {
 const round = { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill } as const;
 
 const styles = StyleSheet.create({
-  target: { ...round, width: MARKER_SIZE, height: MARKER_SIZE },
+  target: { ...round, width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: radii.field },
   disc: { ...round, borderWidth: 2, overflow: 'hidden' },
   badge: {
     ...round,

@@ -13,6 +13,9 @@ const leaks = {
     /^(pending|approved|rejected|cancelled|planned|open|closed|signed|valid|annulled|employee|manager|admin|national|gps|nfc|qr|daily|adjustment|payout|justification|correction|absence)$/,
 };
 
+/** React Native for Web says so once a page: Paper asks for a driver that only phones have. */
+const NO_NATIVE_DRIVER = 'Animated: `useNativeDriver` is not supported';
+
 const brief = (text) => JSON.stringify(text.slice(0, 60));
 
 function textFaults({ text, cut }) {
@@ -57,7 +60,10 @@ export function createInspector(page, textScale, testInfo) {
   const logged = [];
   const settle = watchActivity(page);
   page.on('console', (message) => {
-    if (['error', 'warning'].includes(message.type()))
+    if (
+      ['error', 'warning'].includes(message.type()) &&
+      !message.text().startsWith(NO_NATIVE_DRIVER)
+    )
       logged.push(`console: ${message.text()} ${message.location().url}`);
   });
 

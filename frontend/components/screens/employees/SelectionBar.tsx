@@ -75,7 +75,7 @@ export function SelectionBar({ employeeIds, onClear }: Props) {
               {...action}
               mode="tonal"
               icon={roomy ? icon : undefined}
-              style={!roomy && { flexGrow: 1, paddingHorizontal: 8 }}
+              style={!roomy && { flexGrow: 1, paddingHorizontal: 0 }}
             />
           ))}
         </Row>
