@@ -2,17 +2,21 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import { LATEST_DATE } from '@prumo/core/time/calendar';
 import { payMonthOf, payPeriod, type PayCalendar } from '@prumo/core/time/pay-period';
 import type { LocalDate, Month } from '@prumo/core/time/units';
-import { and, desc, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { companies } from '../models/company';
 import { bankEntries } from '../models/hours';
 import { assignments, employees } from '../models/employees';
 import { periodMembers, periods } from '../models/closing';
 import type { Queryable, Transaction } from './database';
 import { onlyRow } from './errors';
-import { assignmentInPeriod, lastAssignmentIn } from './period-people';
+import { isEmployedIn, lastAssignmentIn } from './period-people';
 import { firstPunchOn } from './punch-status';
-import { isAffected, markStale, type AffectedDays } from './stale-marks';
 import { subquery } from './subquery';
+
+declare const holdsClosingLock: unique symbol;
+
+/** A transaction that holds its company's closing lock. */
+export type HoursTransaction = Transaction & { [holdsClosingLock]: true };
 
 /**
  * Changes to hours share this lock, and closing or reopening takes it alone, so a change lands
@@ -21,16 +25,24 @@ import { subquery } from './subquery';
 export async function lockClosing(tx: Transaction, companyId: string, mode: 'shared' | 'alone') {
   const lock = mode === 'shared' ? sql`pg_advisory_xact_lock_shared` : sql`pg_advisory_xact_lock`;
   await tx.execute(sql`select ${lock}(hashtextextended(${`closing ${companyId}`}, 0))`);
+  return tx as HoursTransaction;
 }
 
-/** A period holds its members, and would hold anyone whom `placed` joins to its team. */
-function holdsAnyOf(affected: AffectedDays, placed: SQL) {
-  const isMember = isAffected(periodMembers.employeeId, affected);
-  if (!isMember) return undefined;
-  return sql`(exists (select from ${periodMembers}
-      where ${periodMembers.periodId} = ${periods.id} and ${isMember})
-    or exists (select from ${employees} join ${assignments} on ${placed}
-      where ${assignments.teamId} = ${periods.teamId} and ${isAffected(employees.id, affected)}))`;
+/** Days whose inputs a change touches. */
+export interface AffectedDays {
+  /** Without it, everyone's. */
+  employeeIds?: string[];
+  from: LocalDate;
+  /** Without it, every later date. */
+  to?: LocalDate;
+  /**
+   * `refuse`, the default, refuses a closed month that holds one of the people. `refuse_joining`
+   * also refuses one that their team closed without them, for a change that would bring them into
+   * it, such as a first punch or a leaver's payout. `skip` changes the open days only.
+   */
+  closedMonths?: 'refuse' | 'refuse_joining' | 'skip';
+  /** Where the form shows that refusal. */
+  field?: string;
 }
 
 const companyZone = subquery`select ${companies.timezone} from ${companies}
@@ -39,40 +51,37 @@ const trackedByThen = sql`coalesce(${employees.trackedFrom}, ${firstPunchOn(comp
 const hasBankEntry = sql`exists (select from ${bankEntries} where ${bankEntries.employeeId} = ${employees.id}
   and ${bankEntries.date} between ${periods.from} and ${periods.to})`;
 
-const refuseClosed =
-  (placed: SQL) => async (tx: Transaction, affected: AffectedDays, field?: string) => {
-    await lockClosing(tx, affected.companyId, 'shared');
-    const [closed] = await tx
-      .select({ from: periods.from, to: periods.to })
-      .from(periods)
-      .where(
-        and(
-          eq(periods.companyId, affected.companyId),
-          gte(periods.to, affected.from),
-          lte(periods.from, affected.to ?? LATEST_DATE),
-          holdsAnyOf(affected, placed),
-        ),
-      )
-      .orderBy(desc(periods.to))
-      .limit(1);
-    if (closed) throw new Refusal('period_closed', { ...closed, ...(field && { field }) });
-  };
+/** A period holds its members, and would hold anyone of its team who has hours in it. */
+const holdsAnyAffected = sql`(affected.ids is null
+  or exists (select from ${periodMembers}
+    where ${periodMembers.periodId} = ${periods.id} and ${periodMembers.employeeId} = any(affected.ids))
+  or exists (select from ${employees} join ${assignments} on ${lastAssignmentIn(periods)}
+    where ${assignments.teamId} = ${periods.teamId} and ${employees.id} = any(affected.ids)
+      and (affected.joins or (${isEmployedIn(periods)} and (${trackedByThen} or ${hasBankEntry})))))`;
 
-/** Refuses, at `field`, a change that touches a closed month. */
-export const assertOpen = refuseClosed(
-  sql`${assignmentInPeriod(periods)} and (${trackedByThen} or ${hasBankEntry})`,
-);
-
-/**
- * The same for a change that can bring someone into a month that their team closed without them:
- * the first punch of a person registered since, or the payout of one who had left.
- */
-export const assertOpenToJoin = refuseClosed(lastAssignmentIn(periods));
-
-/** What every change to an input of the hours does in its transaction. */
-export async function changeOpenDays(tx: Transaction, affected: AffectedDays, field?: string) {
-  await assertOpen(tx, affected, field);
-  await markStale(tx, affected);
+/** Refuses the first of these that touches a closed month. */
+export async function assertOpen(tx: HoursTransaction, companyId: string, days: AffectedDays[]) {
+  const checked = days.flatMap(
+    ({ employeeIds: ids, from, to = LATEST_DATE, closedMonths }, place) =>
+      closedMonths === 'skip'
+        ? []
+        : { place, ids, from, to, joins: closedMonths === 'refuse_joining' },
+  );
+  const [closed] = await tx
+    .select({ from: periods.from, to: periods.to, place: sql<number>`affected.place` })
+    .from(periods)
+    .innerJoin(
+      sql`json_to_recordset(${JSON.stringify(checked)}::json)
+        as affected(place int, ids uuid[], "from" date, "to" date, joins boolean)`,
+      sql`${periods.to} >= affected."from" and ${periods.from} <= affected."to"`,
+    )
+    .where(and(eq(periods.companyId, companyId), holdsAnyAffected))
+    .orderBy(sql`affected.place`, desc(periods.to))
+    .limit(1);
+  if (!closed) return;
+  const { place, ...dates } = closed;
+  const field = days[place]?.field;
+  throw new Refusal('period_closed', { ...dates, ...(field && { field }) });
 }
 
 /** The months that some team has closed, with their dates. */

@@ -13,10 +13,10 @@ export function databaseErrorOf(error: unknown): pg.DatabaseError | undefined {
  * database also covers two people saving the same value at once.
  */
 export const refuseConflicts =
-  (conflicts: Record<string, [code: MessageCode, field: string]>) =>
+  (conflicts: Record<string, [code: MessageCode, field?: string]>) =>
   (error: unknown): never => {
-    const conflict = conflicts[databaseErrorOf(error)?.constraint ?? ''];
-    throw conflict ? new Refusal(conflict[0], { field: conflict[1] }) : error;
+    const [code, field] = conflicts[databaseErrorOf(error)?.constraint ?? ''] ?? [];
+    throw code ? new Refusal(code, field ? { field } : {}) : error;
   };
 
 /** A record that does not exist is refused like one out of reach, so ids reveal nothing. */

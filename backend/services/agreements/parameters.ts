@@ -4,15 +4,16 @@ import type { WorkParameters } from '@prumo/core/rules/agreements/parameters';
 import { laterOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
-import { changeOpenDays, closedMonthsOf, lockClosing } from '../../data/closed-periods';
+import { closedMonthsOf } from '../../data/closed-periods';
 import type { Queryable, Transaction } from '../../data/database';
 import { parametersOn } from '../../data/dated';
 import { onlyRow } from '../../data/errors';
 import { companies, parameterVersions } from '../../models/company';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { editEntries, fieldChanges, logChanges } from '../change-log/write';
+import { editEntries, fieldChanges } from '../change-log/write';
 import { nextChangeAfter, revise } from '../schedules/revise';
+import { changeHours, hoursTransaction } from '../hours/change-hours';
 
 const versionsOf = (companyId: string) => eq(parameterVersions.companyId, companyId);
 
@@ -51,22 +52,20 @@ async function changeDated(
     .orderBy(parameterVersions.effectiveFrom);
   const revision = revise(stored, from, given, (value, fields) => ({ ...value, ...fields }));
   if (revision.changed) {
-    await changeOpenDays(tx, { companyId, from }, 'effectiveFrom');
     await tx.delete(parameterVersions).where(versionsOf(companyId));
     await tx
       .insert(parameterVersions)
       .values(revision.versions.map((version) => ({ ...version, companyId })));
   }
-  return revision.changes;
+  return revision;
 }
 
 export const changeParameters = (
-  { db }: Context,
+  context: Context,
   actor: Actor,
   change: BodyOf<typeof updateParameters>,
 ) =>
-  db.transaction(async (tx) => {
-    await lockClosing(tx, actor.companyId, 'shared');
+  hoursTransaction(context, actor, async (tx) => {
     const company = await lockCompany(tx, actor.companyId);
     const {
       effectiveFrom: from = actor.today,
@@ -80,9 +79,13 @@ export const changeParameters = (
       .update(companies)
       .set({ ...undated, keptMonths })
       .where(eq(companies.id, company.id));
-    await logChanges(tx, actor, [
-      ...editEntries({ subject: 'parameters', from }, await changeDated(tx, actor, from, dated)),
-      ...editEntries({ subject: 'parameters' }, fieldChanges(company, undated)),
-    ]);
+    const { changed, changes } = await changeDated(tx, actor, from, dated);
+    await changeHours(tx, actor, {
+      days: changed ? [{ from, field: 'effectiveFrom' }] : [],
+      log: [
+        ...editEntries({ subject: 'parameters', from }, changes),
+        ...editEntries({ subject: 'parameters' }, fieldChanges(company, undated)),
+      ],
+    });
     return readParameters(tx, company.id, laterOf(actor.today, from));
   });

@@ -4,13 +4,13 @@ import { isAnyOf } from '../../data/bulk';
 import { lockClosing } from '../../data/closed-periods';
 import { isMembersSignature } from '../../data/closings';
 import type { Transaction } from '../../data/database';
-import { markStale } from '../../data/stale-marks';
 import { teams } from '../../models/employees';
 import { periodMembers, periods, signatures } from '../../models/closing';
 import type { Actor } from '../actor';
 import { readTeam } from '../company/teams';
 import type { Context } from '../context';
-import { logChanges, type LoggedChange } from '../change-log/write';
+import type { LoggedChange } from '../change-log/write';
+import { changeHours } from '../hours/change-hours';
 import { readPeriod } from './read';
 import { scopeOfPeriod, selectOpenPeople } from './scope';
 import { findClosedPeriod, signatureEntry, type ClosedPeriod } from './sign';
@@ -39,7 +39,7 @@ export const reopen = (context: Context, actor: Actor, periodId: string, reason:
   context.db.transaction(async (tx) => {
     const scope = await scopeOfPeriod(tx, actor, periodId);
     const team = await readTeam(tx, actor, scope.teamId);
-    await lockClosing(tx, actor.companyId, 'alone');
+    const locked = await lockClosing(tx, actor.companyId, 'alone');
     const period = await findClosedPeriod(tx, periodId);
     const members = await tx
       .select({ id: periodMembers.employeeId, signature: signatures })
@@ -55,18 +55,20 @@ export const reopen = (context: Context, actor: Actor, periodId: string, reason:
     const voided = members.flatMap(({ signature }): LoggedChange[] =>
       signature ? [{ ...signatureEntry(period, signature), action: 'voided', reason }] : [],
     );
-    await logChanges(tx, actor, [
-      {
-        subject: 'period',
-        action: 'reopened',
-        subjectId: periodId,
-        subjectName: team.name,
-        from,
-        to,
-        reason,
-      },
-      ...voided,
-    ]);
-    await markStale(tx, { companyId: actor.companyId, employeeIds, from, to });
+    await changeHours(locked, actor, {
+      days: [{ employeeIds, from, to, closedMonths: 'skip', ownAllowed: true }],
+      log: [
+        {
+          subject: 'period',
+          action: 'reopened',
+          subjectId: periodId,
+          subjectName: team.name,
+          from,
+          to,
+          reason,
+        },
+        ...voided,
+      ],
+    });
     return readPeriod(tx, actor, scope);
   });

@@ -2,14 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { EmployeeFields } from '@prumo/core/contracts/employees/employees';
 import { EARLIEST_DATE, LATEST_DATE } from '@prumo/core/time/calendar';
 import { insertMany } from '../../data/bulk';
-import { changeOpenDays, lockClosing } from '../../data/closed-periods';
-import type { Transaction } from '../../data/database';
 import { assignments, employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { appendRecords } from '../ledger/records';
-import { logChanges } from '../change-log/write';
 import { randomToken } from '../secrets';
+import { changeHours, hoursTransaction, type HoursTransaction } from '../hours/change-hours';
 import { assertChoosable, refuseDuplicateEmployee } from './checks';
 import { employeeRecord, pinHashOf } from './identifiers';
 import { inviteEmployees } from './invite';
@@ -18,12 +16,12 @@ import { readEmployee } from './read';
 export type NewEmployee = EmployeeFields & { id: string };
 
 /**
- * The caller holds the closing lock and has checked the teams, shifts and positions. It returns
- * the ledger's records, for the caller to append last.
+ * The caller has checked the teams, shifts and positions. It returns the ledger's records, for the
+ * caller to append last.
  */
 export async function insertEmployees(
   context: Context,
-  tx: Transaction,
+  tx: HoursTransaction,
   actor: Actor,
   people: NewEmployee[],
 ) {
@@ -46,29 +44,24 @@ export async function insertEmployees(
       shiftId,
     })),
   );
-  const [from] = people.flatMap(({ trackedFrom }) => trackedFrom ?? []).sort();
-  if (from) {
-    const employeeIds = people.map(({ id }) => id);
-    await changeOpenDays(tx, { companyId, employeeIds, from }, 'trackedFrom');
-  }
-  await logChanges(
-    tx,
-    actor,
-    people.map(({ id, name }) => ({
+  await changeHours(tx, actor, {
+    days: people.flatMap(({ id, trackedFrom: from }) =>
+      from ? { employeeIds: [id], from, field: 'trackedFrom', ownAllowed: true } : [],
+    ),
+    log: people.map(({ id, name }) => ({
       subject: 'employee',
       action: 'created',
       subjectId: id,
       subjectName: name,
       employeeId: id,
     })),
-  );
+  });
   return people.map((person) => employeeRecord('added', person));
 }
 
 export const addEmployee = (context: Context, actor: Actor, fields: EmployeeFields) =>
-  context.db.transaction(async (tx) => {
+  hoursTransaction(context, actor, async (tx) => {
     const id = randomUUID();
-    await lockClosing(tx, actor.companyId, 'shared');
     await assertChoosable(tx, actor, fields);
     const records = await insertEmployees(context, tx, actor, [{ ...fields, id }]);
     await inviteEmployees(tx, actor, [id]);

@@ -1,20 +1,19 @@
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { moveManyEmployees } from '@prumo/core/contracts/employees/batches';
-import { lockClosing } from '../../data/closed-periods';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
+import { hoursTransaction } from '../hours/change-hours';
 import { assertChoosable, assertOwnStaff } from './checks';
 import { inviteEmployees } from './invite';
 import { moveEmployees } from './move';
 
 export const moveMany = (
-  { db }: Context,
+  context: Context,
   actor: Actor,
   { employeeIds, teamId, shiftId, effectiveFrom = actor.today }: BodyOf<typeof moveManyEmployees>,
 ) =>
-  db.transaction(async (tx) => {
+  hoursTransaction(context, actor, async (tx) => {
     const move = { teamId: teamId ?? undefined, shiftId: shiftId ?? undefined };
-    await lockClosing(tx, actor.companyId, 'shared');
     await assertOwnStaff(tx, actor, employeeIds);
     await assertChoosable(tx, actor, move);
     const moves = new Map(employeeIds.map((id) => [id, move]));

@@ -1,15 +1,14 @@
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
 import { and, eq } from 'drizzle-orm';
-import { lockClosing } from '../../data/closed-periods';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { appendRecords } from '../ledger/records';
-import { logChanges } from '../change-log/write';
+import { changeHours, hoursTransaction } from '../hours/change-hours';
 import { assertChoosable, refuseDuplicateEmployee } from './checks';
 import { ledgerRecordsOf, logEntriesOf } from './edit-trail';
-import { changeTrackedDays, lastDayAfter } from './employment-dates';
+import { lastDayAfter, trackedDaysChanged } from './employment-dates';
 import { pinHashOf } from './identifiers';
 import { inviteEmployees, withdrawInvites } from './invite';
 import { syncMembership } from './membership';
@@ -24,10 +23,9 @@ export const changeEmployee = (
   id: string,
   change: EmployeeChange,
 ) =>
-  context.db.transaction(async (tx) => {
+  hoursTransaction(context, actor, async (tx) => {
     const { pin, teamId, shiftId, effectiveFrom = actor.today, ...columns } = change;
     const isThem = and(eq(employees.id, id), eq(employees.companyId, actor.companyId));
-    await lockClosing(tx, actor.companyId, 'shared');
     await tx.select({ id: employees.id }).from(employees).where(isThem).for('no key update');
     const before = await readEmployee(tx, actor, id);
     await assertChoosable(tx, actor, change, before);
@@ -48,9 +46,11 @@ export const changeEmployee = (
     }
 
     const after = await readEmployee(tx, actor, id);
-    await changeTrackedDays(tx, actor, before, after);
+    await changeHours(tx, actor, {
+      days: await trackedDaysChanged(tx, actor, before, after),
+      log: logEntriesOf(before, after, pin),
+    });
     await syncMembership(tx, actor, after);
-    await logChanges(tx, actor, logEntriesOf(before, after, pin));
     await appendRecords(tx, actor, ledgerRecordsOf(before, after));
     return after;
   });

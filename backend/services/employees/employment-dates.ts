@@ -2,14 +2,12 @@ import type { Employee } from '@prumo/core/contracts/employees/employees';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { addDays, earlierOf, EARLIEST_DATE, laterOf, LATEST_DATE } from '@prumo/core/time/calendar';
 import { eq, sql } from 'drizzle-orm';
-import { assertOpen, changeOpenDays } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { firstPunchOn, isCounted, isLeftOut } from '../../data/punch-status';
-import { markStale } from '../../data/stale-marks';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
-import { assertNotOwnHours } from '../reach';
+import type { ChangedDays } from '../hours/change-hours';
 
 type Standing = Pick<Employee, 'active' | 'hiredOn' | 'terminatedOn'>;
 
@@ -34,14 +32,15 @@ export function daysBetweenStarts(before: Start, after: Start, punchedOn: string
   return was === is ? null : { from: earlierOf(was, is), to: addDays(laterOf(was, is), -1) };
 }
 
-/** Marks the days that a change of hiring, tracking or last day brings in or takes out. */
-export async function changeTrackedDays(
+/** The days that a change of hiring, tracking or last day brings in or takes out. */
+export async function trackedDaysChanged(
   tx: Transaction,
   actor: Actor,
   before: Employee,
   after: Employee,
 ) {
-  const person = { companyId: actor.companyId, employeeIds: [after.id] };
+  const person = { employeeIds: [after.id], ownAllowed: true };
+  const changed: ChangedDays[] = [];
 
   if (before.hiredOn !== after.hiredOn || before.trackedFrom !== after.trackedFrom) {
     const hiredOn = earlierOf(before.hiredOn, after.hiredOn);
@@ -56,12 +55,12 @@ export async function changeTrackedDays(
     );
     const days = daysBetweenStarts(before, after, punchedOn);
     const field = before.trackedFrom === after.trackedFrom ? 'hiredOn' : 'trackedFrom';
-    if (days && days.from < actor.today) await assertNotOwnHours(tx, actor, after.id);
+    const ownAllowed = !days || days.from >= actor.today;
     // A punch that a closed month left out started no tracking in it.
     const inFigures = days && daysBetweenStarts(before, after, inFiguresOn);
-    if (inFigures) await assertOpen(tx, { ...person, ...inFigures }, field);
+    if (inFigures) changed.push({ ...person, ...inFigures, field });
     // Even with no days between: a first punch's workday is not always its calendar date.
-    await markStale(tx, { ...person, from: EARLIEST_DATE });
+    changed.push({ ...person, from: EARLIEST_DATE, closedMonths: 'skip', ownAllowed });
   }
 
   if (before.terminatedOn !== after.terminatedOn) {
@@ -69,6 +68,7 @@ export async function changeTrackedDays(
       before.terminatedOn ?? LATEST_DATE,
       after.terminatedOn ?? LATEST_DATE,
     );
-    await changeOpenDays(tx, { ...person, from: addDays(lastUnchanged, 1) }, 'terminatedOn');
+    changed.push({ ...person, from: addDays(lastUnchanged, 1), field: 'terminatedOn' });
   }
+  return changed;
 }

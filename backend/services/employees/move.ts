@@ -3,13 +3,12 @@ import { addDays, laterOf, LATEST_DATE } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { and, eq } from 'drizzle-orm';
 import { insertMany, isAnyOf } from '../../data/bulk';
-import { changeOpenDays } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import { assignments, employees, teams } from '../../models/employees';
 import { shifts } from '../../models/schedules/shifts';
 import type { Actor } from '../actor';
-import { fieldChanges, logChanges } from '../change-log/write';
-import { assertNotOwnHours } from '../reach';
+import { fieldChanges } from '../change-log/write';
+import { changeHours, type HoursTransaction } from '../hours/change-hours';
 
 interface Placement {
   teamId: string;
@@ -94,11 +93,11 @@ async function loadPlacementNamer(tx: Transaction, companyId: string) {
 }
 
 /**
- * Puts people, by id, in a team or on a shift from a date on. The caller holds the closing lock and
- * has checked that the team and shift can be chosen. Returns how many people it changed.
+ * Puts people, by id, in a team or on a shift from a date on. The caller has checked that the team
+ * and shift can be chosen. Returns how many people it changed.
  */
 export async function moveEmployees(
-  tx: Transaction,
+  tx: HoursTransaction,
   actor: Actor,
   moves: Map<string, Move>,
   from: LocalDate,
@@ -106,9 +105,6 @@ export async function moveEmployees(
   const movers = await loadMovers(tx, actor, moves, from);
   if (movers.length === 0) return 0;
   const employeeIds = movers.map(({ id }) => id);
-  const rewrittenIds = movers.filter((mover) => mover.changesPastShift).map(({ id }) => id);
-  await assertNotOwnHours(tx, actor, rewrittenIds);
-
   await tx.delete(assignments).where(isAnyOf(assignments.employeeId, employeeIds));
   await insertMany(
     tx,
@@ -120,14 +116,16 @@ export async function moveEmployees(
       ),
     ),
   );
-  // After the rows are written, so that the new team's closed months are checked too.
-  await changeOpenDays(tx, { companyId: actor.companyId, employeeIds, from }, 'effectiveFrom');
 
   const named = await loadPlacementNamer(tx, actor.companyId);
-  await logChanges(
-    tx,
-    actor,
-    movers.map(({ id, name, versions, move }) => {
+  await changeHours(tx, actor, {
+    days: movers.map(({ id, changesPastShift }) => ({
+      employeeIds: [id],
+      from,
+      field: 'effectiveFrom',
+      ownAllowed: !changesPastShift,
+    })),
+    log: movers.map(({ id, name, versions, move }) => {
       const before = valueOn(versions, from);
       const changes = fieldChanges(named(before), named(moved(before, move)));
       return {
@@ -140,6 +138,6 @@ export async function moveEmployees(
         changes,
       };
     }),
-  );
+  });
   return movers.length;
 }

@@ -8,9 +8,9 @@ import { prepared } from '../../data/prepared';
 import { files } from '../../models/files';
 import { ledgerHeads, punchEvidence, punches } from '../../models/ledger';
 import { assignments, employees } from '../../models/employees';
-import { staleMarks } from '../../models/stale-marks';
 import { isUploadOf } from '../files/ownership';
 import { addJobs } from '../job-queue';
+import { markDaysOfPunches } from '../hours/settlement/stale-marks';
 import type { LedgerHead } from './chain';
 import { isNeighbourOf } from './neighbours';
 
@@ -77,7 +77,6 @@ export const storeBatch = prepared(
           and nsr = ${given('readNsr')} and sequence = ${given('readSequence')} returning true),
       new_punches as (${insertAll(punches, 'punches')} returning company_id, employee_id, at),
       new_evidence as (${insertAll(punchEvidence, 'evidence')}),
-      new_marks as (insert into ${staleMarks} (company_id, employee_id, from_date)
-        select company_id, employee_id, (at at time zone ${given('zone')})::date from new_punches)
+      new_marks as (${markDaysOfPunches(sql`new_punches`, given('zone'))})
     select (${addJobs(given('jobs'))}) from new_head`,
 );

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { Instant } from '@prumo/core/time/units';
-import { isoOf, localDateOf } from '@prumo/core/time/zone';
+import { isoOf } from '@prumo/core/time/zone';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
-import { markStale } from '../../data/stale-marks';
 import { ledgerHeads, punches } from '../../models/ledger';
 import type { Actor } from '../actor';
 import { linkPunch, lockHead } from './chain';
@@ -44,7 +43,5 @@ export async function appendCorrection(tx: Transaction, actor: Actor, correction
     .update(ledgerHeads)
     .set({ sequence: head.sequence, hash: head.hash })
     .where(eq(ledgerHeads.companyId, companyId));
-  const date = localDateOf(at, actor.zone);
-  await markStale(tx, { companyId, employeeIds: [employeeId], from: date, to: date });
   return id;
 }

@@ -3,7 +3,7 @@ import { reasonEffects } from '@prumo/core/rules/requests/reasons';
 import { absenceTimesOverlap } from '@prumo/core/rules/requests/overlap';
 import { laterOf } from '@prumo/core/time/calendar';
 import { and, eq, gte, inArray, lte, sql } from 'drizzle-orm';
-import { assertOpenToJoin } from '../../data/closed-periods';
+import { assertOpen, type HoursTransaction } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import { parametersOn } from '../../data/dated';
 import type { employees } from '../../models/employees';
@@ -25,8 +25,11 @@ export type RequestedChange = Pick<
 
 type Employment = Pick<typeof employees.$inferSelect, 'hiredOn' | 'terminatedOn'>;
 
-export const daysOf = ({ companyId, employeeId, date, endDate }: RequestedChange) => ({
-  companyId,
+export const daysOf = ({
+  employeeId,
+  date,
+  endDate,
+}: Pick<RequestedChange, 'employeeId' | 'date' | 'endDate'>) => ({
   employeeIds: [employeeId],
   from: date,
   to: endDate,
@@ -42,7 +45,7 @@ async function assertBankOn(tx: Transaction, asked: RequestedChange) {
 
 /** Checked on filing and again on approval, since employment and parameters can change in between. */
 export async function assertDatesUsable(
-  tx: Transaction,
+  tx: HoursTransaction,
   asked: RequestedChange,
   employment: Employment,
 ) {
@@ -54,7 +57,9 @@ export async function assertDatesUsable(
     if (terminatedOn && asked[field] > terminatedOn) {
       throw new Refusal('date_after_last_day', { field, date: terminatedOn });
     }
-    await assertOpenToJoin(tx, { ...daysOf(asked), to: asked[field] }, field);
+    await assertOpen(tx, asked.companyId, [
+      { ...daysOf(asked), to: asked[field], closedMonths: 'refuse_joining', field },
+    ]);
   }
   if (coversTime(asked) && reasonEffects[asked.reasonCode] === 'debit_bank') {
     await assertBankOn(tx, asked);

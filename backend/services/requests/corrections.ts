@@ -13,10 +13,10 @@ import type { Actor } from '../actor';
 import { readTimesheet } from '../hours/preview';
 import { appendCorrection } from '../ledger/corrections';
 import { isNeighbourOf } from '../ledger/neighbours';
-import { logChanges } from '../change-log/write';
+import { changeHours, type HoursTransaction } from '../hours/change-hours';
 import type { RequestedChange } from './checks';
-import { punchEntry } from './log-entries';
-import { recordAnnulment } from './punch-reviews';
+import { punchEntry, type PlacedPunch } from './log-entries';
+import { annulPunches, workdayOf } from './punch-reviews';
 import type { StoredRequest } from './view';
 
 /** Places a correction's times, and the punches that it can still annul, on their workdays. */
@@ -97,17 +97,23 @@ export async function assertCorrectable(tx: Transaction, actor: Actor, asked: Re
 }
 
 /** Annuls first, so that a new punch may take the minute of a wrong one. */
-export async function applyCorrection(tx: Transaction, actor: Actor, request: StoredRequest) {
+export async function applyCorrection(tx: HoursTransaction, actor: Actor, request: StoredRequest) {
   const { employeeId, text: reason } = request;
   const correction = await resolveCorrection(tx, actor, request);
   await assertAddable(tx, actor, request, correction);
-  for (const punch of correction.annulled) {
-    await recordAnnulment(tx, actor, { ...punch, employeeId }, reason);
-  }
+  await annulPunches(
+    tx,
+    actor,
+    correction.annulled.map((punch) => ({ ...punch, employeeId })),
+    reason,
+  );
+  const added: PlacedPunch[] = [];
   for (const { at, workday } of correction.added) {
     const id = await appendCorrection(tx, actor, { employeeId, at, reason, requestId: request.id });
-    await logChanges(tx, actor, [
-      { ...punchEntry(actor, { id, employeeId, at, workday }), action: 'created', reason },
-    ]);
+    added.push({ id, employeeId, at, workday });
   }
+  await changeHours(tx, actor, {
+    days: added.map(workdayOf),
+    log: added.map((punch) => ({ ...punchEntry(actor, punch), action: 'created', reason })),
+  });
 }

@@ -1,8 +1,6 @@
 import type { RequestDraft } from '@prumo/core/contracts/requests/requests';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { eq } from 'drizzle-orm';
-import { lockClosing } from '../../data/closed-periods';
-import type { Transaction } from '../../data/database';
 import { refuseConflicts } from '../../data/errors';
 import { employees } from '../../models/employees';
 import { requests } from '../../models/requests';
@@ -10,6 +8,7 @@ import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { logChanges } from '../change-log/write';
 import { reachEmployee } from '../reach';
+import { hoursTransaction, type HoursTransaction } from '../hours/change-hours';
 import { assertDatesUsable, assertNotAskedBefore, type RequestedChange } from './checks';
 import { assertCorrectable, onItsWorkday } from './corrections';
 import { requestEntry } from './log-entries';
@@ -17,7 +16,12 @@ import { readRequest } from './read';
 
 type EmployeeRow = typeof employees.$inferSelect;
 
-async function checked(tx: Transaction, actor: Actor, employee: EmployeeRow, draft: RequestDraft) {
+async function checked(
+  tx: HoursTransaction,
+  actor: Actor,
+  employee: EmployeeRow,
+  draft: RequestDraft,
+) {
   const isCorrection = draft.type === 'correction';
   const given: RequestedChange = {
     ...draft,
@@ -33,10 +37,9 @@ async function checked(tx: Transaction, actor: Actor, employee: EmployeeRow, dra
 }
 
 export const fileRequest = (context: Context, actor: Actor, draft: RequestDraft) =>
-  context.db.transaction(async (tx) => {
+  hoursTransaction(context, actor, async (tx) => {
     const employeeId = draft.employeeId ?? actor.employeeId;
     if (!employeeId) throw new Refusal('request_needs_employee', { field: 'employeeId' });
-    await lockClosing(tx, actor.companyId, 'shared');
     const employee = await reachEmployee(tx, actor, employeeId);
     // One person's requests are filed in turn, so that two at once cannot overlap.
     await tx

@@ -3,8 +3,7 @@ import type { listRequests } from '@prumo/core/contracts/requests/requests';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
-import { lockClosing } from '../../data/closed-periods';
-import type { Queryable, Transaction } from '../../data/database';
+import type { Queryable } from '../../data/database';
 import { assignmentOn } from '../../data/dated';
 import { foundOrDenied } from '../../data/errors';
 import { keyset } from '../../data/paging';
@@ -15,6 +14,7 @@ import { readTeam } from '../company/teams';
 import type { Context } from '../context';
 import { signedFileUrl } from '../files/signed-urls';
 import { employeeInReach, isOwnEmployment, mayChangeOwnHours, reachEmployee } from '../reach';
+import type { HoursTransaction } from '../hours/change-hours';
 import { presentRequest, selectRequests } from './view';
 
 type RequestQuery = QueryOf<typeof listRequests>;
@@ -34,8 +34,7 @@ export async function assertAllInReach(db: Queryable, actor: Actor, ids: string[
 }
 
 /** Whoever comes second waits here, and then reads what the first one decided. */
-export async function lockRequest(tx: Transaction, actor: Actor, id: string) {
-  await lockClosing(tx, actor.companyId, 'shared');
+export async function lockRequest(tx: HoursTransaction, actor: Actor, id: string) {
   return foundOrDenied(await tx.select().from(requests).where(isRequest(actor, id)).for('update'));
 }
 

@@ -6,15 +6,13 @@ import type {
 } from '@prumo/core/contracts/requests/requests';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { eq } from 'drizzle-orm';
-import { changeOpenDays } from '../../data/closed-periods';
-import type { Transaction } from '../../data/database';
-import { markStale } from '../../data/stale-marks';
 import { requests } from '../../models/requests';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { enqueue } from '../job-queue';
 import { logChanges } from '../change-log/write';
 import { assertNotOwnHours, reachEmployee } from '../reach';
+import { changeHours, hoursTransaction, type HoursTransaction } from '../hours/change-hours';
 import { assertDatesUsable, daysOf } from './checks';
 import { applyCorrection } from './corrections';
 import { requestEntry } from './log-entries';
@@ -27,7 +25,7 @@ interface Verdict {
   comment?: string | null;
 }
 
-async function recordVerdict(tx: Transaction, actor: Actor, id: string, verdict: Verdict) {
+async function recordVerdict(tx: HoursTransaction, actor: Actor, id: string, verdict: Verdict) {
   const { decision, comment = null } = verdict;
   await tx
     .update(requests)
@@ -40,22 +38,27 @@ async function recordVerdict(tx: Transaction, actor: Actor, id: string, verdict:
     })
     .where(eq(requests.id, id));
   const request = await readRequest(tx, actor, id);
-  await logChanges(tx, actor, [{ ...requestEntry(request), action: decision, reason: comment }]);
+  // A correction changes its day through the punches that it adds and annuls.
+  const changesLeave = decision !== 'rejected' && request.type !== 'correction';
+  await changeHours(tx, actor, {
+    days: changesLeave ? [daysOf(request)] : [],
+    log: [{ ...requestEntry(request), action: decision, reason: comment }],
+  });
   await enqueue(tx, mailRequestResult, [{ requestId: id, decision }]);
   return request;
 }
 
 export const decideRequest = (context: Context, actor: Actor, id: string, review: Review) =>
-  context.db.transaction(async (tx) => {
+  hoursTransaction(context, actor, async (tx) => {
     const request = await lockRequest(tx, actor, id);
     await assertNotOwnHours(tx, actor, request.employeeId);
     if (request.status !== 'pending') throw new Refusal('request_not_pending');
-    const decided = await recordVerdict(tx, actor, id, review);
-    if (review.decision === 'approved') {
+    const approved = review.decision === 'approved';
+    if (approved) {
       await assertDatesUsable(tx, request, await reachEmployee(tx, actor, request.employeeId));
-      if (request.type === 'correction') await applyCorrection(tx, actor, request);
-      else await markStale(tx, daysOf(request));
     }
+    const decided = await recordVerdict(tx, actor, id, review);
+    if (approved && request.type === 'correction') await applyCorrection(tx, actor, request);
     return decided;
   });
 
@@ -81,18 +84,17 @@ export async function decideRequests(
 }
 
 export const revokeApproval = (context: Context, actor: Actor, id: string, comment: string) =>
-  context.db.transaction(async (tx) => {
+  hoursTransaction(context, actor, async (tx) => {
     const request = await lockRequest(tx, actor, id);
     await assertNotOwnHours(tx, actor, request.employeeId);
     if (request.status !== 'approved' || request.type === 'correction') {
       throw new Refusal('request_not_revocable');
     }
-    await changeOpenDays(tx, daysOf(request));
     return recordVerdict(tx, actor, id, { decision: 'cancelled', comment });
   });
 
 export const withdrawRequest = (context: Context, actor: Actor, id: string) =>
-  context.db.transaction(async (tx) => {
+  hoursTransaction(context, actor, async (tx) => {
     const stored = await lockRequest(tx, actor, id);
     if (!isCallersRequest(actor, stored)) throw new Refusal('access_denied');
     if (stored.status !== 'pending') throw new Refusal('request_not_pending');

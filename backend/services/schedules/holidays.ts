@@ -2,14 +2,14 @@ import type { BodyOf, QueryOf } from '@prumo/core/contracts/endpoint';
 import type { Holiday, holidayEndpoints } from '@prumo/core/contracts/schedules/holidays';
 import type { LocalDate } from '@prumo/core/time/units';
 import { and, between, eq, getTableColumns } from 'drizzle-orm';
-import { changeOpenDays, lockClosing } from '../../data/closed-periods';
-import type { Queryable, Transaction } from '../../data/database';
+import type { Queryable } from '../../data/database';
 import { foundOrDenied, onlyRow, refuseConflicts } from '../../data/errors';
 import { contains, keyset } from '../../data/paging';
 import { holidays } from '../../models/schedules/calendar';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { editEntries, fieldChanges, logChanges } from '../change-log/write';
+import { editEntries, fieldChanges } from '../change-log/write';
+import { changeHours, hoursTransaction, type HoursTransaction } from '../hours/change-hours';
 
 type HolidayDraft = BodyOf<typeof holidayEndpoints.create>;
 
@@ -49,14 +49,12 @@ const selectHoliday = (db: Queryable, actor: Actor, id: string) =>
 export const readHoliday = async (db: Queryable, actor: Actor, id: string) =>
   foundOrDenied(await selectHoliday(db, actor, id));
 
-const changeDay = (tx: Transaction, { companyId }: Actor, date: LocalDate) =>
-  changeOpenDays(tx, { companyId, from: date, to: date }, 'date');
+export const everyonesDay = (date: LocalDate) => ({ from: date, to: date, field: 'date' });
 
 const entryFor = ({ id, name }: Holiday, date: LocalDate) =>
   ({ subject: 'holiday', subjectId: id, subjectName: name, from: date, to: date }) as const;
 
-export async function insertHoliday(tx: Transaction, actor: Actor, draft: HolidayDraft) {
-  await changeDay(tx, actor, draft.date);
+export async function insertHoliday(tx: HoursTransaction, actor: Actor, draft: HolidayDraft) {
   const holiday = onlyRow(
     await tx
       .insert(holidays)
@@ -64,36 +62,39 @@ export async function insertHoliday(tx: Transaction, actor: Actor, draft: Holida
       .returning()
       .catch(refuseRepeat),
   );
-  await logChanges(tx, actor, [{ ...entryFor(holiday, holiday.date), action: 'created' }]);
+  await changeHours(tx, actor, {
+    days: [everyonesDay(holiday.date)],
+    log: [{ ...entryFor(holiday, holiday.date), action: 'created' }],
+  });
   return holiday;
 }
 
-export const addHoliday = ({ db }: Context, actor: Actor, draft: HolidayDraft) =>
-  db.transaction((tx) => insertHoliday(tx, actor, draft));
+export const addHoliday = (context: Context, actor: Actor, draft: HolidayDraft) =>
+  hoursTransaction(context, actor, (tx) => insertHoliday(tx, actor, draft));
 
 export const changeHoliday = (
-  { db }: Context,
+  context: Context,
   actor: Actor,
   id: string,
   change: BodyOf<typeof holidayEndpoints.update>,
 ) =>
-  db.transaction(async (tx) => {
-    await lockClosing(tx, actor.companyId, 'shared');
+  hoursTransaction(context, actor, async (tx) => {
     const before = foundOrDenied(await selectHoliday(tx, actor, id).for('update'));
     const holiday = { ...before, ...change };
     const { date, name, scope, active } = holiday;
     const changes = fieldChanges(before, change);
     if (Object.keys(changes).length === 0) return holiday;
 
-    // A moved holiday changes two days, and belongs in the history of both.
-    for (const day of new Set([before.date, date])) {
-      if (before.active || active) await changeDay(tx, actor, day);
-      await logChanges(tx, actor, editEntries(entryFor(holiday, day), changes));
-    }
     await tx
       .update(holidays)
       .set({ date, name, scope, active })
       .where(eq(holidays.id, id))
       .catch(refuseRepeat);
+    // A moved holiday changes two days, and belongs in the history of both.
+    const dates = [...new Set([before.date, date])];
+    await changeHours(tx, actor, {
+      days: before.active || active ? dates.map(everyonesDay) : [],
+      log: dates.flatMap((day) => editEntries(entryFor(holiday, day), changes)),
+    });
     return holiday;
   });

@@ -8,12 +8,13 @@ import type {
 import { addDays } from '@prumo/core/time/calendar';
 import { formatISO } from 'date-fns/formatISO';
 import { and, eq } from 'drizzle-orm';
-import { lockClosing } from '../../data/closed-periods';
+import { assertOpen } from '../../data/closed-periods';
 import { holidays } from '../../models/schedules/calendar';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { insertHoliday, isInYear } from './holidays';
+import { everyonesDay, insertHoliday, isInYear } from './holidays';
 import { lockCompany } from '../agreements/parameters';
+import { hoursTransaction } from '../hours/change-hours';
 
 const afterEaster: Record<OptionalHoliday, { name: string; days: number }> = {
   carnival_monday: { name: 'Carnaval (segunda-feira)', days: -48 },
@@ -35,12 +36,11 @@ function calendarOf(year: number, chosen: OptionalHoliday[]) {
 
 /** One that the company has renamed, moved or deactivated is not added again. */
 export const fillYear = (
-  { db }: Context,
+  context: Context,
   actor: Actor,
   { year, optional }: BodyOf<typeof addNationalHolidays>,
 ) =>
-  db.transaction(async (tx) => {
-    await lockClosing(tx, actor.companyId, 'shared');
+  hoursTransaction(context, actor, async (tx) => {
     await lockCompany(tx, actor.companyId);
     const known = await tx
       .select()
@@ -53,6 +53,7 @@ export const fillYear = (
     const outcome: Answer<typeof addNationalHolidays> = { added: [], inClosedPeriods: [] };
     for (const holiday of missing) {
       try {
+        await assertOpen(tx, actor.companyId, [everyonesDay(holiday.date)]);
         outcome.added.push(await insertHoliday(tx, actor, { ...holiday, scope: 'national' }));
       } catch (error) {
         if (!(error instanceof Refusal && error.code === 'period_closed')) throw error;

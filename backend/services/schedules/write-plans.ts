@@ -13,13 +13,11 @@ import { dayTimesOf } from '@prumo/core/contracts/schedules/shifts';
 import type { DayKind } from '@prumo/core/rules/hours/plan/day-plan';
 import { formatDayTimes } from '@prumo/core/rules/schedules/shift-text';
 import { eq } from 'drizzle-orm';
-import { changeOpenDays } from '../../data/closed-periods';
-import type { Transaction } from '../../data/database';
 import { planChanges } from '../../models/schedules/calendar';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { logChanges } from '../change-log/write';
 import { assertNotOwnHours, reachEmployee } from '../reach';
+import { changeHours, hoursTransaction, type HoursTransaction } from '../hours/change-hours';
 import { assertEmployedOn, lockPerson } from './people';
 import { isChangeOf, readPlan, type PlanKey } from './read-plans';
 
@@ -32,23 +30,14 @@ const overriding: Partial<Record<DayKind, MessageCode>> = {
   holiday: 'plan_on_holiday',
 };
 
-async function lockPeople(tx: Transaction, actor: Actor, employeeIds: string[]) {
-  for (const id of new Set([...employeeIds].sort())) {
-    await lockPerson(tx, actor, id);
-    await assertNotOwnHours(tx, actor, id);
-  }
+async function lockPeople(tx: HoursTransaction, actor: Actor, employeeIds: string[]) {
+  for (const id of new Set([...employeeIds].sort())) await lockPerson(tx, actor, id);
+  // Said before any fault of the dates, since choosing others would not help.
+  await assertNotOwnHours(tx, actor, employeeIds);
 }
 
-const changeDay = (tx: Transaction, actor: Actor, { employeeId, date }: PlanKey, field?: string) =>
-  changeOpenDays(
-    tx,
-    { companyId: actor.companyId, employeeIds: [employeeId], from: date, to: date },
-    field,
-  );
-
-async function openPlan(tx: Transaction, actor: Actor, key: PlanKey, field: string) {
+async function openPlan(tx: HoursTransaction, actor: Actor, key: PlanKey, field: string) {
   assertEmployedOn(await reachEmployee(tx, actor, key.employeeId), key.date, field);
-  await changeDay(tx, actor, key, field);
   const plan = await readPlan(tx, actor, key);
   const refusal = plan.change?.isSwap ? 'plan_in_swap' : overriding[plan.kind];
   if (refusal) throw new Refusal(refusal, { field, name: plan.employeeName, date: key.date });
@@ -56,42 +45,51 @@ async function openPlan(tx: Transaction, actor: Actor, key: PlanKey, field: stri
 }
 
 /** Stores the change, or removes it when null, and answers the plan that results. */
-async function savePlan(tx: Transaction, actor: Actor, before: DatePlan, change: Change | null) {
+async function savePlan(
+  tx: HoursTransaction,
+  actor: Actor,
+  before: DatePlan,
+  change: Change | null,
+  field?: string,
+) {
   const { employeeId, date } = before;
   await tx.delete(planChanges).where(isChangeOf(before));
   if (change) await tx.insert(planChanges).values({ ...change, employeeId, date });
   const plan = await readPlan(tx, actor, before);
   const textOf = ({ times }: DatePlan) => times && formatDayTimes(times);
   const action: ChangeAction = change ? 'changed' : 'removed';
-  await logChanges(tx, actor, [
-    {
-      subject: 'plan',
-      action,
-      subjectName: plan.employeeName,
-      employeeId,
-      from: date,
-      to: date,
-      changes: { times: { from: textOf(before), to: textOf(plan) } },
-      reason: change?.reason,
-    },
-  ]);
+  await changeHours(tx, actor, {
+    days: [{ employeeIds: [employeeId], from: date, to: date, field }],
+    log: [
+      {
+        subject: 'plan',
+        action,
+        subjectName: plan.employeeName,
+        employeeId,
+        from: date,
+        to: date,
+        changes: { times: { from: textOf(before), to: textOf(plan) } },
+        reason: change?.reason,
+      },
+    ],
+  });
   return plan;
 }
 
 export const changePlan = (
-  { db }: Context,
+  context: Context,
   actor: Actor,
   key: PlanKey,
   { times, reason }: BodyOf<typeof putPlanChange>,
 ) =>
-  db.transaction(async (tx) => {
+  hoursTransaction(context, actor, async (tx) => {
     await lockPeople(tx, actor, [key.employeeId]);
     const before = await openPlan(tx, actor, key, 'date');
-    return savePlan(tx, actor, before, { times: times && dayTimesOf(times), reason });
+    return savePlan(tx, actor, before, { times: times && dayTimesOf(times), reason }, 'date');
   });
 
-export const swapPlans = ({ db }: Context, actor: Actor, swap: BodyOf<typeof createSwap>) =>
-  db.transaction(async (tx) => {
+export const swapPlans = (context: Context, actor: Actor, swap: BodyOf<typeof createSwap>) =>
+  hoursTransaction(context, actor, async (tx) => {
     await lockPeople(tx, actor, [swap.employeeId, swap.otherEmployeeId]);
     const shared = { reason: swap.reason, swapId: randomUUID() };
     const plans: DatePlan[] = [];
@@ -103,15 +101,15 @@ export const swapPlans = ({ db }: Context, actor: Actor, swap: BodyOf<typeof cre
       if (isDeepStrictEqual(one.times, other.times))
         throw new Refusal('nothing_to_swap', { field });
       plans.push(
-        await savePlan(tx, actor, one, { ...shared, times: other.times }),
-        await savePlan(tx, actor, other, { ...shared, times: one.times }),
+        await savePlan(tx, actor, one, { ...shared, times: other.times }, field),
+        await savePlan(tx, actor, other, { ...shared, times: one.times }, field),
       );
     }
     return { plans };
   });
 
-export const restorePlan = ({ db }: Context, actor: Actor, key: PlanKey) =>
-  db.transaction(async (tx) => {
+export const restorePlan = (context: Context, actor: Actor, key: PlanKey) =>
+  hoursTransaction(context, actor, async (tx) => {
     const own = await tx.select().from(planChanges).where(isChangeOf(key));
     const swapId = own[0]?.swapId;
     const changes = swapId
@@ -123,7 +121,6 @@ export const restorePlan = ({ db }: Context, actor: Actor, key: PlanKey) =>
       [key, ...changes].map(({ employeeId }) => employeeId),
     );
     for (const change of changes) {
-      await changeDay(tx, actor, change);
       await savePlan(tx, actor, await readPlan(tx, actor, change), null);
     }
     return readPlan(tx, actor, key);

@@ -10,14 +10,15 @@ import type { ShiftDefinition } from '@prumo/core/rules/schedules/shift-definiti
 import type { Version } from '@prumo/core/rules/versions';
 import { EARLIEST_DATE, laterOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
-import { eq } from 'drizzle-orm';
-import { changeOpenDays, lockClosing } from '../../data/closed-periods';
+import { and, eq, gte } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
 import { onlyRow, refuseConflicts } from '../../data/errors';
 import { shifts, shiftVersions } from '../../models/schedules/shifts';
+import { assignments } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { editEntries, fieldChanges, logChanges } from '../change-log/write';
+import { changeHours, hoursTransaction, type ChangedDays } from '../hours/change-hours';
 import { isOurShift, readShift } from './read-shifts';
 import { revise } from './revise';
 
@@ -69,16 +70,31 @@ async function redefine(tx: Transaction, actor: Actor, shiftId: string, change: 
   if (!changed) return { changes };
 
   assertPossible(versions, from);
-  await changeOpenDays(tx, { companyId: actor.companyId, shiftId, from }, 'effectiveFrom');
   await tx.delete(shiftVersions).where(ofShift);
   await tx.insert(shiftVersions).values(versions.map((version) => ({ ...version, shiftId })));
   return { changes, from };
 }
 
+async function daysOnShift(
+  tx: Transaction,
+  shiftId: string,
+  from: LocalDate,
+): Promise<ChangedDays> {
+  const people = await tx
+    .selectDistinct({ id: assignments.employeeId })
+    .from(assignments)
+    .where(and(eq(assignments.shiftId, shiftId), gte(assignments.effectiveTo, from)));
+  return {
+    employeeIds: people.map(({ id }) => id),
+    from,
+    field: 'effectiveFrom',
+    ownAllowed: true,
+  };
+}
+
 /** Answers the shift as it will be once the change is in force. */
-export const changeShift = ({ db }: Context, actor: Actor, id: string, change: ShiftChange) =>
-  db.transaction(async (tx) => {
-    await lockClosing(tx, actor.companyId, 'shared');
+export const changeShift = (context: Context, actor: Actor, id: string, change: ShiftChange) =>
+  hoursTransaction(context, actor, async (tx) => {
     await tx.select().from(shifts).where(isOurShift(actor, id)).for('update');
     const before = await readShift(tx, actor, id);
     if (change.active === false && before.headcount > 0) {
@@ -87,10 +103,10 @@ export const changeShift = ({ db }: Context, actor: Actor, id: string, change: S
     const { name = before.name, active = before.active } = change;
     await tx.update(shifts).set({ name, active }).where(eq(shifts.id, id)).catch(refuseTakenName);
     const { changes, from } = await redefine(tx, actor, id, change);
-    const entries = editEntries(
+    const log = editEntries(
       { subject: 'shift', subjectId: id, subjectName: name, from },
       { ...fieldChanges(before, { name, active }), ...changes },
     );
-    await logChanges(tx, actor, entries);
+    await changeHours(tx, actor, { days: from ? [await daysOnShift(tx, id, from)] : [], log });
     return readShift(tx, actor, id, laterOf(actor.today, change.effectiveFrom ?? actor.today));
   });

@@ -5,14 +5,13 @@ import type { Vacation, vacationEndpoints } from '@prumo/core/contracts/schedule
 import { addDays, earlierOf, laterOf } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
 import { and, eq, gte, lte, ne } from 'drizzle-orm';
-import { changeOpenDays } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { vacations } from '../../models/schedules/calendar';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { editEntries, fieldChanges, logChanges } from '../change-log/write';
-import { assertNotOwnHours } from '../reach';
+import { editEntries, fieldChanges } from '../change-log/write';
+import { changeHours, hoursTransaction, type ChangedDays } from '../hours/change-hours';
 import { assertEmployedOn, lockPerson, type EmployeeRow } from './people';
 import { readVacation } from './read-vacations';
 
@@ -62,13 +61,12 @@ function differenceOf(a: DateRange | null, b: DateRange | null): DateRange[] {
   ].filter(({ from, to }) => from <= to);
 }
 
-async function changeDaysOff(tx: Transaction, actor: Actor, after: Vacation, before?: Vacation) {
-  const person = { companyId: actor.companyId, employeeIds: [after.employeeId] };
-  for (const days of differenceOf(daysOff(before), daysOff(after))) {
-    await assertNotOwnHours(tx, actor, after.employeeId);
-    await changeOpenDays(tx, { ...person, ...days }, days.from > after.start ? 'end' : 'start');
-  }
-}
+const daysChanged = (after: Vacation, before?: Vacation): ChangedDays[] =>
+  differenceOf(daysOff(before), daysOff(after)).map((days) => ({
+    ...days,
+    employeeIds: [after.employeeId],
+    field: days.from > after.start ? 'end' : 'start',
+  }));
 
 const entryFor = (after: Vacation, before = after) =>
   ({
@@ -81,11 +79,11 @@ const entryFor = (after: Vacation, before = after) =>
   }) as const;
 
 export const addVacation = (
-  { db }: Context,
+  context: Context,
   actor: Actor,
   draft: BodyOf<typeof vacationEndpoints.create>,
 ) =>
-  db.transaction(async (tx) => {
+  hoursTransaction(context, actor, async (tx) => {
     const person = await lockPerson(tx, actor, draft.employeeId);
     const { id } = onlyRow(
       await tx
@@ -95,19 +93,21 @@ export const addVacation = (
     );
     const vacation = await readVacation(tx, actor, id);
     await assertFits(tx, person, vacation);
-    await changeDaysOff(tx, actor, vacation);
     const changes = { status: { from: null, to: vacation.status } };
-    await logChanges(tx, actor, [{ ...entryFor(vacation), action: 'created', changes }]);
+    await changeHours(tx, actor, {
+      days: daysChanged(vacation),
+      log: [{ ...entryFor(vacation), action: 'created', changes }],
+    });
     return vacation;
   });
 
 export const changeVacation = (
-  { db }: Context,
+  context: Context,
   actor: Actor,
   id: string,
   change: BodyOf<typeof vacationEndpoints.update>,
 ) =>
-  db.transaction(async (tx) => {
+  hoursTransaction(context, actor, async (tx) => {
     const person = await lockPerson(tx, actor, (await readVacation(tx, actor, id)).employeeId);
     const before = await readVacation(tx, actor, id);
     const vacation = { ...before, ...change };
@@ -116,9 +116,8 @@ export const changeVacation = (
       throw new Refusal('vacation_keeps_person', { field: 'employeeId' });
     }
     await assertFits(tx, person, vacation);
-    await changeDaysOff(tx, actor, vacation, before);
     await tx.update(vacations).set({ start, end, status, active }).where(eq(vacations.id, id));
-    const entries = editEntries(entryFor(vacation, before), fieldChanges(before, change));
-    await logChanges(tx, actor, entries);
+    const log = editEntries(entryFor(vacation, before), fieldChanges(before, change));
+    await changeHours(tx, actor, { days: daysChanged(vacation, before), log });
     return vacation;
   });

@@ -8,6 +8,7 @@ import { inviteEmployees } from '../invite';
 import { postBankEntries, type NewBankEntry } from '../../hours/bank/post-entries';
 import { appendRecords } from '../../ledger/records';
 import { logChanges, type LoggedChange } from '../../change-log/write';
+import type { HoursTransaction } from '../../hours/change-hours';
 import { openingDateOf } from './plan/checks';
 import type { Named } from './plan/directory';
 import type { Plan } from './plan/plan';
@@ -80,7 +81,12 @@ const isEdit = (step: Step): step is Edit =>
   step.person !== undefined && Object.keys(step.changes).length > 0;
 
 /** Returns how many people it invited. */
-export async function applyPlan(tx: Transaction, setting: Setting, plan: Plan, invite: boolean) {
+export async function applyPlan(
+  tx: HoursTransaction,
+  setting: Setting,
+  plan: Plan,
+  invite: boolean,
+) {
   const { context, actor } = setting;
   const { accepted } = plan;
   await createLinks(tx, actor, plan).catch(

@@ -1,9 +1,9 @@
 import type { ImportOptions, ImportReport } from '@prumo/core/contracts/employees/import';
 import { sql } from 'drizzle-orm';
-import { lockClosing } from '../../../data/closed-periods';
 import type { Transaction } from '../../../data/database';
 import type { Actor } from '../../actor';
 import type { Context } from '../../context';
+import { hoursTransaction } from '../../hours/change-hours';
 import { applyPlan } from './apply';
 import { readSheetLayout } from './file/layout';
 import { readStaffRows } from './file/rows';
@@ -13,7 +13,6 @@ import { describePlan } from './report';
 
 /** A file that is sent twice at once then finds its people already there. */
 async function lockImports(tx: Transaction, companyId: string) {
-  await lockClosing(tx, companyId, 'shared');
   await tx.execute(
     sql`select pg_advisory_xact_lock(hashtextextended(${`import ${companyId}`}, 0))`,
   );
@@ -31,7 +30,7 @@ export async function importStaffSheet(
   if (obstacle && !dryRun) throw obstacle;
   const rows = obstacle ? [] : await readStaffRows(layout, options, actor.today);
 
-  const { plan, invited } = await context.db.transaction(async (tx) => {
+  const { plan, invited } = await hoursTransaction(context, actor, async (tx) => {
     if (!dryRun) await lockImports(tx, actor.companyId);
     const directory = await loadDirectory(tx, actor, effectiveFrom);
     const setting = { context, actor, directory, effectiveFrom };

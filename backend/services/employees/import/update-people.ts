@@ -2,7 +2,6 @@ import { EARLIEST_DATE } from '@prumo/core/time/calendar';
 import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../../data/bulk';
 import type { Transaction } from '../../../data/database';
-import { markStale } from '../../../data/stale-marks';
 import { memberships } from '../../../models/auth';
 import { employees } from '../../../models/employees';
 import { refuseDuplicateEmployee } from '../checks';
@@ -11,7 +10,7 @@ import { pinHashOf } from '../identifiers';
 import { withdrawInvites } from '../invite';
 import { assertAnAdminRemains } from '../membership';
 import { moveEmployees } from '../move';
-import { logChanges } from '../../change-log/write';
+import { changeHours, type HoursTransaction } from '../../hours/change-hours';
 import type { StoredEmployee } from './plan/directory';
 import type { Setting, Step } from './plan/step';
 
@@ -60,7 +59,7 @@ async function passRolesToAccounts(tx: Transaction, companyId: string, ids: stri
 }
 
 /** Does for many people what editing one does. It returns the ledger's records, to append last. */
-export async function updatePeople(tx: Transaction, setting: Setting, edits: Edit[]) {
+export async function updatePeople(tx: HoursTransaction, setting: Setting, edits: Edit[]) {
   if (edits.length === 0) return [];
   const { actor, effectiveFrom } = setting;
   const { companyId } = actor;
@@ -81,7 +80,6 @@ export async function updatePeople(tx: Transaction, setting: Setting, edits: Edi
     .map(({ id, team, shift }) => [id, { teamId: team?.id, shiftId: shift?.id }] as const);
   await moveEmployees(tx, actor, new Map(moves), effectiveFrom);
   const restarted = idsOf(({ changes }) => changes.hiredOn ?? changes.trackedFrom);
-  await markStale(tx, { companyId, employeeIds: restarted, from: EARLIEST_DATE });
 
   const trail = edits.map(({ person, changes, position }) => {
     const before = { ...person, hasPin: person.pinHash !== null };
@@ -91,10 +89,10 @@ export async function updatePeople(tx: Transaction, setting: Setting, edits: Edi
       records: ledgerRecordsOf(before, after),
     };
   });
-  await logChanges(
-    tx,
-    actor,
-    trail.flatMap(({ entries }) => entries),
-  );
+  await changeHours(tx, actor, {
+    // The plan has refused, row by row, the new dates that reach a closed month or the author.
+    days: [{ employeeIds: restarted, from: EARLIEST_DATE, closedMonths: 'skip', ownAllowed: true }],
+    log: trail.flatMap(({ entries }) => entries),
+  });
   return trail.flatMap(({ records }) => records);
 }

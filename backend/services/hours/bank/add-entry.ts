@@ -11,6 +11,7 @@ import type { Actor } from '../../actor';
 import type { Context } from '../../context';
 import { reachEmployee } from '../../reach';
 import { settleBatch } from '../settlement/settle-batch';
+import { hoursTransaction } from '../change-hours';
 import { bankPosition } from './balances';
 import { postBankEntries } from './post-entries';
 
@@ -33,12 +34,12 @@ async function payoutOf(tx: Transaction, employeeId: string, date: LocalDate, pa
 }
 
 export const addBankEntry = (
-  { db }: Context,
+  context: Context,
   actor: Actor,
   employeeId: string,
   draft: BankEntryDraft,
 ) =>
-  db.transaction(async (tx): Promise<BankEntry> => {
+  hoursTransaction(context, actor, async (tx): Promise<BankEntry> => {
     const { id, origin, expiresOn, reason, date = actor.today } = draft;
     const minutes = origin === 'payout' ? -Math.abs(draft.minutes) : draft.minutes;
     const { name, hiredOn } = await reachEmployee(tx, actor, employeeId);

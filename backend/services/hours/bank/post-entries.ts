@@ -1,18 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expiryOf } from '@prumo/core/rules/hours/bank/movements';
 import { valueOn } from '@prumo/core/rules/versions';
-import { earlierOf } from '@prumo/core/time/calendar';
 import { formatBalance } from '@prumo/core/time/minutes';
 import { eq } from 'drizzle-orm';
 import { insertMany } from '../../../data/bulk';
-import { assertOpenToJoin } from '../../../data/closed-periods';
-import type { Transaction } from '../../../data/database';
-import { markStale } from '../../../data/stale-marks';
 import { parameterVersions } from '../../../models/company';
 import { bankEntries } from '../../../models/hours';
 import type { Actor } from '../../actor';
-import { logChanges } from '../../change-log/write';
-import { assertNotOwnHours } from '../../reach';
+import { changeHours, type HoursTransaction } from '../change-hours';
 
 type Row = typeof bankEntries.$inferSelect;
 
@@ -23,15 +18,9 @@ export type NewBankEntry = Pick<Row, 'employeeId' | 'origin' | 'date' | 'minutes
  * Posts and logs any number of entries. One dated before a closed month is refused like one inside
  * it, since it would change that month's balance.
  */
-export async function postBankEntries(tx: Transaction, actor: Actor, entries: NewBankEntry[]) {
+export async function postBankEntries(tx: HoursTransaction, actor: Actor, entries: NewBankEntry[]) {
   if (entries.length === 0) return [];
   const { companyId } = actor;
-  const employeeIds = entries.map(({ employeeId }) => employeeId);
-  await assertNotOwnHours(tx, actor, employeeIds);
-  const from = entries.map(({ date }) => date).reduce(earlierOf);
-  await assertOpenToJoin(tx, { companyId, employeeIds, from }, 'date');
-  await markStale(tx, { companyId, employeeIds, from });
-
   const parameters = await tx
     .select()
     .from(parameterVersions)
@@ -48,10 +37,14 @@ export async function postBankEntries(tx: Transaction, actor: Actor, entries: Ne
     createdAt: new Date(actor.now),
   }));
   await insertMany(tx, bankEntries, rows);
-  await logChanges(
-    tx,
-    actor,
-    rows.map(({ id, employeeId, employeeName, date, origin, minutes, reason }) => ({
+  await changeHours(tx, actor, {
+    days: rows.map(({ employeeId, date }) => ({
+      employeeIds: [employeeId],
+      from: date,
+      closedMonths: 'refuse_joining',
+      field: 'date',
+    })),
+    log: rows.map(({ id, employeeId, employeeName, date, origin, minutes, reason }) => ({
       subject: 'bank_entry',
       action: 'created',
       subjectId: id,
@@ -62,6 +55,6 @@ export async function postBankEntries(tx: Transaction, actor: Actor, entries: Ne
       changes: { [origin]: { from: null, to: formatBalance(minutes) } },
       reason,
     })),
-  );
+  });
   return rows;
 }
