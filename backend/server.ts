@@ -47,7 +47,7 @@ export async function createServer(
   app.setNotFoundHandler((request, reply) => answerError(new Refusal('not_found'), request, reply));
   app.decorateRequest('caller');
 
-  addSecurityHeaders(app, settings);
+  await addSecurityHeaders(app, settings);
   await addApiReference(app);
   await app.register(async (api) => {
     await api.register(cookie);

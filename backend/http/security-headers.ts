@@ -1,37 +1,29 @@
+import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../settings';
 
-function contentPolicyOf(settings: Settings) {
-  const withMapbox = (source: string) => (settings.MAPBOX_TOKEN ? ` ${source}` : '');
-  return [
-    `default-src 'self'`,
-    // SQLite and the QR reader are WebAssembly.
-    `script-src 'self' 'wasm-unsafe-eval'`,
-    // react-native-web writes its styles at run time.
-    `style-src 'self' 'unsafe-inline'`,
-    `img-src 'self' data: blob:`,
-    `connect-src 'self' data: blob:${withMapbox('https://*.mapbox.com')}`,
-    `worker-src 'self'${withMapbox('blob:')}`,
-    `object-src 'none'`,
-    `base-uri 'none'`,
-    `form-action 'self'`,
-    `frame-ancestors 'none'`,
-  ].join(';');
-}
-
-export function addSecurityHeaders(app: FastifyInstance, settings: Settings) {
-  const headers = {
-    'content-security-policy': contentPolicyOf(settings),
-    'cross-origin-opener-policy': 'same-origin',
-    'cross-origin-resource-policy': 'same-origin',
+export async function addSecurityHeaders(app: FastifyInstance, settings: Settings) {
+  const withMapbox = (...sources: string[]) => (settings.MAPBOX_TOKEN ? sources : []);
+  await app.register(helmet, {
+    frameguard: { action: 'deny' },
     // A Mapbox token can be limited to our origin, which the browser must then send.
-    'referrer-policy': 'strict-origin',
-    'strict-transport-security': 'max-age=31536000; includeSubDomains',
-    'x-content-type-options': 'nosniff',
-    'x-frame-options': 'DENY',
-  };
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(headers);
-    done();
+    referrerPolicy: { policy: 'strict-origin' },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // SQLite and the QR reader are WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // react-native-web writes its styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:', ...withMapbox('https://*.mapbox.com')],
+        workerSrc: ["'self'", ...withMapbox('blob:')],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
   });
 }
