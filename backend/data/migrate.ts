@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { noop } from 'es-toolkit/function/noop';
 import { Logger, runMigrations } from 'graphile-worker';
 import pg from 'pg';
 
@@ -9,13 +10,17 @@ const migrationsFolder = fileURLToPath(new URL('../migrations', import.meta.url)
 
 /** Servers that start together take turns; ending the connection frees the lock. */
 export async function migrateDatabase(connectionString: string): Promise<void> {
-  const client = new pg.Client({ connectionString });
-  await client.connect();
+  // A pool that the queue opens for itself has no error listener while it closes.
+  const pgPool = new pg.Pool({ connectionString })
+    .on('error', noop)
+    .on('connect', (client) => client.on('error', noop));
+  const client = await pgPool.connect();
   try {
     await client.query(`select pg_advisory_lock(hashtext('prumo migrations'))`);
     await migrate(drizzle(client), { migrationsFolder });
-    await runMigrations({ connectionString, logger: new Logger(() => () => {}) });
+    await runMigrations({ pgPool, logger: new Logger(() => noop) });
   } finally {
-    await client.end();
+    client.release();
+    await pgPool.end();
   }
 }

@@ -1,16 +1,25 @@
 import { sql } from 'drizzle-orm';
-import type { Job } from '../services/job-queue';
+import type { Database } from '../data/database';
+import { jobRunners } from '../models/jobs';
+
+export async function reportAlive(db: Database, runnerIds: string[]) {
+  if (runnerIds.length === 0) return;
+  const seenAt = sql`now()`;
+  await db
+    .insert(jobRunners)
+    .values(runnerIds.map((id) => ({ id, seenAt })))
+    .onConflictDoUpdate({ target: jobRunners.id, set: { seenAt } });
+}
 
 /**
- * The queue itself waits four hours before it frees the jobs of a process that was killed. Every
- * job here is safe to run twice, so they can be freed much sooner.
+ * Frees the jobs of runners that have not reported for a minute. The queue itself would wait four
+ * hours. A job may take any time while its runner lives.
  */
-export const releaseAbandonedJobs: Job = {
-  name: 'release-abandoned-jobs',
-  schedule: '*/5 * * * *',
-  async run({ db }) {
-    await db.execute(sql`select graphile_worker.force_unlock_workers(array(
-      select distinct locked_by from graphile_worker.jobs
-      where locked_at < now() - interval '10 minutes'))`);
-  },
-};
+export async function freeAbandonedJobs(db: Database) {
+  const aMinuteAgo = sql`now() - interval '1 minute'`;
+  await db.execute(sql`delete from ${jobRunners} where seen_at < ${aMinuteAgo}`);
+  await db.execute(sql`select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+    from graphile_worker.jobs
+    where locked_at < ${aMinuteAgo} and locked_by not in (select id from ${jobRunners})
+    having count(*) > 0`);
+}

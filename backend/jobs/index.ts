@@ -9,7 +9,6 @@ import type { Job } from '../services/job-queue';
 import { privacyJobs } from '../services/privacy/jobs';
 import { receiptJobs } from '../services/receipts/jobs';
 import { requestJobs } from '../services/requests/jobs';
-import { releaseAbandonedJobs } from './abandoned';
 
 export const jobs: Job[] = [
   mailInvite,
@@ -18,7 +17,6 @@ export const jobs: Job[] = [
   mailSecondFactorChanged,
   mailEmailProof,
   sweepExpiredSecrets,
-  releaseAbandonedJobs,
   ...receiptJobs,
   ...hoursJobs,
   ...requestJobs,

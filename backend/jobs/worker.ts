@@ -1,11 +1,22 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
-import type { Pool } from 'pg';
+import { noop } from 'es-toolkit/function/noop';
+import { Logger, runTaskList, type Task, type WorkerPoolOptions } from 'graphile-worker';
 import { describeError } from '../http/logging';
-import { openPool, type Context } from '../services/context';
+import type { Context } from '../services/context';
 import type { Job } from '../services/job-queue';
+import { freeAbandonedJobs, reportAlive } from './abandoned';
 import { jobs } from './index';
+import { openQueuePool } from './queue-pool';
+import { queueDueJobs } from './schedule';
+
+/** Most jobs only wait for SMTP. At 300 ms a mail, this many send some 25 a second. */
+const JOBS_AT_ONCE = 10;
+
+const BEAT_INTERVAL_MS = 5000;
+
+/** After an outage every runner looks dead, so the others get this long to report. */
+const BEATS_BEFORE_FREEING = 2;
 
 const taskOf =
   (context: Context, job: Job): Task =>
@@ -16,63 +27,77 @@ const taskOf =
       throw new Error(describeError(error).message);
     });
 
-export const workerOptions = (context: Context): RunnerOptions => ({
-  concurrency: 3,
+export const tasksOf = (context: Context) =>
+  Object.fromEntries(jobs.map((job) => [job.name, taskOf(context, job)]));
+
+export const workerOptions = ({ log }: Context): WorkerPoolOptions => ({
+  concurrency: JOBS_AT_ONCE,
   noHandleSignals: true,
-  logger: new Logger(() => (_level, message) => context.log.debug(message)),
-  taskList: Object.fromEntries(jobs.map((job) => [job.name, taskOf(context, job)])),
+  logger: new Logger(() => (_level, message) => log.debug(message)),
 });
 
-const startRunner = (context: Context, pgPool: Pool) =>
-  run({
-    ...workerOptions(context),
-    pgPool,
-    // Only in batches does the queue retry recording a job's end. Otherwise a cut connection at
-    // that moment is an unhandled rejection, which ends the process.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    parsedCronItems: parseCronItems(
-      jobs.flatMap(({ name, schedule, priority, oneAtATime }) => {
-        const options = { jobKey: name, priority, queueName: oneAtATime && name };
-        return schedule ? { task: name, match: schedule, options } : [];
-      }),
-    ),
-  });
+/**
+ * A runner is `spent` once it had to send a statement again: the lost reply may have held a job,
+ * which is now locked in its name, and the queue can only free all of a runner's jobs together.
+ */
+function startRunner(context: Context) {
+  const retries = new AbortController();
+  const queue = openQueuePool(context, () => retries.abort());
+  const runner = runTaskList(workerOptions(context), tasksOf(context), queue.pool);
+  const ended = runner.promise.catch((err: unknown) =>
+    context.log.error({ err }, 'The job runner failed'),
+  );
+  return {
+    id: runner.id,
+    spent: Promise.race([once(retries.signal, 'abort'), ended]),
+    /** Finishes the jobs in hand and records their ends before it frees the rest. */
+    async retire() {
+      await Promise.allSettled([runner.gracefulShutdown(), ended]);
+      await queue.answered();
+      await queue.query({
+        text: 'select graphile_worker.force_unlock_workers($1)',
+        values: [[runner.id]],
+      });
+      await queue.close();
+    },
+  };
+}
 
-const RESTART_PAUSE_MS = 2000;
-
-async function workUntil(signal: AbortSignal, context: Context) {
-  const stopping = once(signal, 'abort');
-  while (!signal.aborted) {
-    // A runner that stops leaves its own pool's errors unheard, and any of them would end the process.
-    const { $client: pool } = openPool(context, { connections: 4 });
+/** On the punches' connections, since reports can keep all the others busy. */
+async function beatUntil(signal: AbortSignal, { punchDb, log }: Context, runnerIds: Set<string>) {
+  for (let unbrokenBeats = 0; !signal.aborted;) {
     try {
-      const runner = await startRunner(context, pool);
-      // After a cut it can go on asking for jobs over a dead connection.
-      const broken = new Promise((resolve) =>
-        runner.events.once('worker:stop', resolve).once('worker:getJob:error', resolve),
-      );
-      await Promise.race([stopping, broken, runner.promise]);
-      // It refuses to stop when it has already stopped by itself.
-      const stopped = runner.stop().catch(() => runner.promise);
-      // One that failed to record a job's end may never finish stopping.
-      await (signal.aborted ? stopped : Promise.race([stopped, sleep(RESTART_PAUSE_MS)]));
+      await reportAlive(punchDb, [...runnerIds]);
+      await queueDueJobs(punchDb, jobs);
+      if (unbrokenBeats++ >= BEATS_BEFORE_FREEING) await freeAbandonedJobs(punchDb);
     } catch (err) {
-      context.log.error({ err }, 'The job runner failed and will be started again');
+      unbrokenBeats = 0;
+      log.warn({ err }, 'The job schedule could not be checked');
     }
-    // Not awaited: a connection that the runner never gave back would hold it up for good.
-    void pool.end();
-    await Promise.race([stopping, sleep(RESTART_PAUSE_MS)]);
+    await sleep(BEAT_INTERVAL_MS, undefined, { signal }).catch(noop);
   }
 }
 
-/** The queue's runner gives up when the database is away for long, so it is started again. */
+async function runUntil(signal: AbortSignal, context: Context, runnerIds: Set<string>) {
+  const stopping = once(signal, 'abort');
+  const retirements = [];
+  while (!signal.aborted) {
+    const runner = startRunner(context);
+    runnerIds.add(runner.id);
+    await Promise.race([stopping, runner.spent]);
+    retirements.push(runner.retire().finally(() => runnerIds.delete(runner.id)));
+  }
+  await Promise.all(retirements);
+}
+
 export function startWorker(context: Context) {
   const controller = new AbortController();
-  const working = workUntil(controller.signal, context);
+  const runnerIds = new Set<string>();
+  const working = [runUntil, beatUntil].map((loop) => loop(controller.signal, context, runnerIds));
   return {
-    stop() {
+    async stop() {
       controller.abort();
-      return working;
+      await Promise.all(working);
     },
   };
 }

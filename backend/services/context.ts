@@ -1,5 +1,6 @@
 import type { Clock } from '@prumo/core/time/units';
 import type { FastifyBaseLogger } from 'fastify';
+import { watchConnections, type ConnectionWatch } from '../data/connection-watch';
 import { openDatabase, type Database } from '../data/database';
 import type { Settings } from '../settings';
 import type { FileStore } from './external/file-store';
@@ -18,37 +19,34 @@ export interface Adapters {
 export interface Context extends Adapters {
   settings: Settings;
   log: FastifyBaseLogger;
+  connectionWatch: ConnectionWatch;
   db: Database;
   /** Connections kept for token checks and punches, so that no report can make them wait. */
   punchDb: Database;
 }
-
-export const openPool = (
-  { settings, log }: Pick<Context, 'settings' | 'log'>,
-  options: { connections: number; forLookUps?: boolean },
-) =>
-  openDatabase({
-    ...options,
-    url: settings.DATABASE_URL,
-    onError: (err) => log.warn({ err }, 'Lost a database connection'),
-  });
 
 export function openContext(
   settings: Settings,
   adapters: Adapters,
   log: FastifyBaseLogger,
 ): Context {
+  const connectionWatch = watchConnections(settings.DATABASE_URL, (err) =>
+    log.warn({ err }, 'Lost a database connection'),
+  );
   return {
     ...adapters,
     settings,
     log,
-    db: openPool({ settings, log }, { connections: 12 }),
-    punchDb: openPool({ settings, log }, { connections: 4, forLookUps: true }),
+    connectionWatch,
+    db: openDatabase(connectionWatch, { connections: 12 }),
+    punchDb: openDatabase(connectionWatch, { connections: 4, forLookUps: true }),
   };
 }
 
-export const closeDatabases = ({ db, punchDb }: Context) =>
-  Promise.all([db.$client.end(), punchDb.$client.end()]);
+export async function closeDatabases({ connectionWatch, db, punchDb }: Context) {
+  await Promise.all([db.$client.end(), punchDb.$client.end()]);
+  await connectionWatch.close();
+}
 
 /** State that a service builds once for each server, such as a queue or a prepared statement. */
 export function perServer<State>(create: (context: Context) => State): (context: Context) => State {

@@ -6,7 +6,7 @@ import type { Context } from './context';
 export interface Job<Payload = unknown> {
   /** Stored with each queued job, so it must outlive releases. */
   name: string;
-  /** A cron expression, in UTC, for a job that runs by itself. */
+  /** A cron expression, in UTC, for a job that runs by itself. Missed runs are made up by one. */
   schedule?: string;
   /** For a scheduled job that can outlast its interval, and would then take every worker. */
   oneAtATime?: true;
@@ -18,8 +18,15 @@ export interface Job<Payload = unknown> {
 /** A job without its work, for a caller that the work itself calls. */
 export type NamedJob<Payload> = Pick<Job, 'name'> & Partial<Job<Payload>>;
 
+const LAST_PRIORITY = 32_767;
+
+/** Each job ranks one step behind the one before it, so that a large batch holds up no small one. */
 export const jobSpecsOf = <Payload>(job: NamedJob<Payload>, payloads: Payload[]) =>
-  payloads.map((payload) => ({ identifier: job.name, priority: job.priority, payload }));
+  payloads.map((payload, place) => ({
+    identifier: job.name,
+    priority: Math.min((job.priority ?? 0) + place, LAST_PRIORITY),
+    payload,
+  }));
 
 /** `specs` is the JSON of `jobSpecsOf`, or a placeholder for it. */
 export const addJobs = (specs: string | SQLWrapper) =>

@@ -1,7 +1,8 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { workerOptions } from '@prumo/backend/jobs/worker';
+import { openQueuePool } from '@prumo/backend/jobs/queue-pool';
+import { tasksOf, workerOptions } from '@prumo/backend/jobs/worker';
 import { createServer } from '@prumo/backend/server';
 import { adaptersFor } from '@prumo/backend/services/external/adapters';
 import { readSettings } from '@prumo/backend/settings';
@@ -49,8 +50,15 @@ export async function startServer({ environment = {}, adapters = {}, webApp = un
     webApp,
   );
   const origin = await app.listen({ host: settings.HOST, port: settings.PORT });
-  const runJobs = () =>
-    runOnce({ ...workerOptions(context), connectionString: settings.DATABASE_URL, maxPoolSize: 4 });
+  async function runJobs() {
+    const { pool: pgPool, close } = openQueuePool(context, () => {});
+    await runOnce({
+      ...workerOptions(context),
+      taskList: tasksOf(context),
+      concurrency: 3,
+      pgPool,
+    }).finally(close);
+  }
   const sql = async (text, values = []) => (await context.db.$client.query(text, values)).rows;
   return {
     origin,
