@@ -22,7 +22,7 @@ function prebuild(platform) {
 
 const allIn = (text, pattern) => [...text.matchAll(pattern)].map(([, ...groups]) => groups);
 
-test('the Android project asks once for each permission that it uses, and allows no plain HTTP', () => {
+test('the Android project asks once for each permission that it uses, requires no hardware, and allows no plain HTTP', () => {
   const read = prebuild('android');
   const manifest = read('app/src/main/AndroidManifest.xml');
   const asked = allIn(
@@ -45,13 +45,27 @@ test('the Android project asks once for each permission that it uses, and allows
     ['VIBRATE', ''],
     ['WRITE_EXTERNAL_STORAGE', onOldPhones],
   ]);
+  expect(
+    allIn(
+      manifest,
+      /<uses-feature android:name="android.hardware.(.*?)" android:required="(\w+)"/g,
+    ),
+  ).toEqual([
+    ['camera', 'false'],
+    ['camera.autofocus', 'false'],
+    ['location', 'false'],
+    ['location.gps', 'false'],
+    ['location.network', 'false'],
+    ['bluetooth', 'false'],
+    ['bluetooth_le', 'false'],
+  ]);
   expect(manifest).not.toContain('usesCleartextTraffic');
   expect(manifest).toContain('android:allowBackup="false"');
   expect(manifest).toContain('android:scheme="prumo"');
   expect(read('build.gradle')).toContain('api.mapbox.com');
 });
 
-test('the iOS project explains each permission in both languages, and allows no plain HTTP', () => {
+test('the iOS project explains each permission in both languages, allows no plain HTTP, starts in a scene and backs up no queue', () => {
   const read = prebuild('ios');
   const info = read('Prumo/Info.plist');
   const reasons = allIn(info, /<key>(\w+)UsageDescription<\/key>\s*<string>(.*)</g);
@@ -79,4 +93,16 @@ test('the iOS project explains each permission in both languages, and allows no 
     'TAG',
   ]);
   expect(read('Podfile')).toContain('$RNMapboxMaps.post_install');
+
+  const appDelegate = read('Prumo/AppDelegate.swift');
+  expect(info).toMatch(/UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/);
+  expect(appDelegate).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+  expect(appDelegate).not.toContain('UIWindow(frame:');
+
+  const databaseFolder = 'appendingPathComponent("SQLite"';
+  expect(readFileSync('node_modules/expo-sqlite/ios/SQLiteModule.swift', 'utf8')).toContain(
+    `documentDirectory?.${databaseFolder}`,
+  );
+  expect(appDelegate).toContain(`documentsDirectory.${databaseFolder}`);
+  expect(appDelegate).toContain('isExcludedFromBackup = true');
 });

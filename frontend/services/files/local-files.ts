@@ -44,6 +44,11 @@ export const readLocalFile = async (uri: string, contentType: string): Promise<F
   contentType,
 });
 
+export function describeLocalFile(uri: string): Promise<{ mimeType: string; size: number }> {
+  const { type, size } = new File(uri);
+  return Promise.resolve({ mimeType: type, size });
+}
+
 export const discardLocalFile = (uri: string): void => new File(uri).delete();
 
 function cachedUriOf({ name, content }: FetchedFile): string {

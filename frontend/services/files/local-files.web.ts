@@ -23,6 +23,11 @@ export async function readLocalFile(uri: string, contentType: string): Promise<F
   return { base64: fromByteArray(bytes), contentType };
 }
 
+export async function describeLocalFile(uri: string) {
+  const { type, size } = await (await fetch(uri)).blob();
+  return { mimeType: type, size };
+}
+
 export const discardLocalFile = (uri: string): void => URL.revokeObjectURL(uri);
 
 export function handOverFile({ name, mimeType, content }: FetchedFile): Promise<void> {

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 import type { FileContent } from '../storage/file-content';
-import { readLocalFile } from './local-files';
+import { describeLocalFile, readLocalFile } from './local-files';
 
 export interface PickedDocument {
   id: string;
@@ -22,16 +22,12 @@ const photoOptions: ImagePicker.ImagePickerOptions = {
     ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
-function photoOf({ assets }: ImagePicker.ImagePickerResult) {
+/** Android converts a photo, but reports the type and size of the original. */
+async function photoOf({ assets }: ImagePicker.ImagePickerResult) {
   const photo = assets?.[0];
-  return (
-    photo && {
-      uri: photo.uri,
-      name: photo.fileName ?? undefined,
-      size: photo.fileSize,
-      mimeType: photo.mimeType ?? 'image/jpeg',
-    }
-  );
+  if (!photo) return undefined;
+  const { uri, fileName } = photo;
+  return { uri, name: fileName ?? undefined, ...(await describeLocalFile(uri)) };
 }
 
 const pickers = {

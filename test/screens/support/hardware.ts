@@ -5,7 +5,18 @@ const mockGranted = async () => ({ status: 'granted', granted: true });
 jest.mock('expo-camera', () => ({
   Camera: { getCameraPermissionsAsync: mockGranted, requestCameraPermissionsAsync: mockGranted },
   CameraView: class extends jest.requireActual('react').Component {
-    takePictureAsync = async () => ({ uri: 'file:///cache/large.jpg', width: 720, height: 1280 });
+    componentDidMount() {
+      this.starting = setTimeout(() => {
+        this.started = true;
+        this.props.onCameraReady?.();
+      }, 500);
+    }
+    componentWillUnmount = () => clearTimeout(this.starting);
+    // As on Android, a capture that comes too early is never answered.
+    takePictureAsync = () =>
+      new Promise((resolve) => {
+        if (this.started) resolve({ uri: 'file:///cache/large.jpg', width: 720, height: 1280 });
+      });
     render = () => null;
   },
 }));
@@ -37,7 +48,15 @@ jest.mock('react-native-nfc-manager', () => ({
   },
 }));
 
-jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
+jest.mock('expo-speech', () => ({
+  speak: jest.fn(),
+  stop: jest.fn(),
+  getAvailableVoicesAsync: async () => [
+    { identifier: 'pt-pt-x-jfb-local', language: 'pt-PT' },
+    { identifier: 'pt-br-x-afs-network', language: 'pt-BR' },
+    { identifier: 'pt-br-x-afs-local', language: 'pt-BR' },
+  ],
+}));
 
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(),

@@ -66,6 +66,13 @@ jest.mock('expo-file-system', () => {
     create = () => contents.set(this.uri, Buffer.alloc(0));
     write = (content, options) => contents.set(this.uri, Buffer.from(content, options?.encoding));
     bytes = async () => contents.get(this.uri);
+    base64 = async () => contents.get(this.uri).toString('base64');
+    get size() {
+      return contents.get(this.uri).length;
+    }
+    get type() {
+      return `image/${this.uri.split('.').at(-1)}`;
+    }
     delete = () => contents.delete(this.uri);
   }
   return { File, Paths: { cache: 'file:///cache' } };

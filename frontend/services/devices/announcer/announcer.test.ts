@@ -32,9 +32,10 @@ test('a name cuts short the one before, in a Brazilian voice', async () => {
   await expect.poll(() => heard).toEqual(['silence', 'pt-BR: Maria, 08:00']);
 });
 
-test('a notice waits for the name to be said', () => {
+test('a notice waits for the name to be said', async () => {
+  announcer.speak('Maria', 'en', 'now');
   announcer.speak('Printer is off', 'en', 'next');
-  expect(heard).toEqual(['en-GB: Printer is off']);
+  await expect.poll(() => heard).toEqual(['silence', 'en-GB: Maria', 'en-GB: Printer is off']);
 });
 
 test('a tone sounds each time, also on a device that cannot vibrate', async () => {

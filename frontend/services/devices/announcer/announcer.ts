@@ -1,8 +1,10 @@
 import type { Language } from '@prumo/core/contracts/language';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import * as Speech from 'expo-speech';
+import { createSerialQueue } from '../../serial-queue';
 import { playTone } from './play-tone';
 import type { Signal } from './signal';
+import { voiceFor } from './voice';
 
 /** None of these fails: a device with no voice, speaker or motor still takes punches. */
 export interface Announcer {
@@ -12,7 +14,7 @@ export interface Announcer {
   vibrate(signal: Signal): void;
 }
 
-const voices: Record<Language, string> = { pt: 'pt-BR', en: 'en-GB' };
+const locales: Record<Language, string> = { pt: 'pt-BR', en: 'en-GB' };
 
 const vibrations = {
   success: NotificationFeedbackType.Success,
@@ -22,13 +24,15 @@ const vibrations = {
 
 async function say(text: string, language: Language, interrupts: boolean) {
   if (interrupts) await Speech.stop();
-  Speech.speak(text, { language: voices[language] });
+  Speech.speak(text, await voiceFor(locales[language]));
 }
+
+const inTurn = createSerialQueue();
 
 const ignoreFailure = (work: Promise<void>) => void work.catch(() => undefined);
 
 export const announcer: Announcer = {
-  speak: (text, language, when) => ignoreFailure(say(text, language, when === 'now')),
+  speak: (text, language, when) => ignoreFailure(inTurn(() => say(text, language, when === 'now'))),
   playTone: (signal) => ignoreFailure(playTone(signal)),
   vibrate: (signal) => ignoreFailure(notificationAsync(vibrations[signal])),
 };

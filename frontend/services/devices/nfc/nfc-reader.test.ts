@@ -94,3 +94,12 @@ test.each(['the person', 'the app'])('a sheet closed by %s reads nothing', async
   expect(tags).toEqual([]);
   expect(phone.sheet).toBeNull();
 });
+
+test('an iPhone gives an ISO 15693 id as Android does', async () => {
+  const { phone, listen } = await readerOn('ios');
+  const { tags, ended } = await listen();
+  phone.tag = { id: 'E004015012345678' };
+  phone.sheet.resolve('iso15693');
+  await ended;
+  expect(tags).toEqual(['78563412500104E0']);
+});

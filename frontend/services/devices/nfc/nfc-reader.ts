@@ -1,3 +1,4 @@
+import { reverseTagId } from '@prumo/core/rules/employees/badges';
 import { Platform } from 'react-native';
 import NfcManager, { NfcAdapter, NfcEvents, NfcTech } from 'react-native-nfc-manager';
 import { createSerialQueue } from '../../serial-queue';
@@ -37,7 +38,8 @@ async function readUnderSheet(listener: TagListener) {
   const found = await Promise.race([request.catch(() => null), untilAborted(listener.signal)]);
   try {
     const tag = found ? await NfcManager.getTag() : null;
-    if (tag?.id) listener.onTag(tag.id);
+    // In Android's order, so that one tag cannot be given to two people from two phones.
+    if (tag?.id) listener.onTag(found === NfcTech.Iso15693IOS ? reverseTagId(tag.id) : tag.id);
   } finally {
     await NfcManager.cancelTechnologyRequest();
   }
