@@ -53,9 +53,10 @@ function navigationThemeOf({ dark, colors }: AppTheme): Theme {
 }
 
 function screensOutsideDrawer(session: Session | null) {
-  if (!session) return signedOutScreens;
+  if (!session) return [...signedOutScreens, ...linkScreens];
+  // A terminal opens no link: one that signs somebody in would end it without the admin PIN.
   if (session.kind === 'terminal') return terminalScreens;
-  return session.profile.membership ? [] : companySetupScreens;
+  return session.profile.membership ? linkScreens : [...companySetupScreens, ...linkScreens];
 }
 
 function Syncing() {
@@ -91,7 +92,7 @@ export function RootNavigator({ session }: { session: Session | null }) {
           {/* No screen outlives the session that it was opened in. */}
           <Stack.Group navigationKey={session?.id ?? 'signed-out'}>
             {member && <Stack.Screen name="Member" component={MemberShell} />}
-            {[...screensOutsideDrawer(session), ...linkScreens].map(({ name, component }) => (
+            {screensOutsideDrawer(session).map(({ name, component }) => (
               <Stack.Screen
                 key={name}
                 name={name}

@@ -51,6 +51,52 @@ test('leading zeros may be left out, unless that could mean two people', async (
   expect(await gate.type('017', '0042')).toMatchObject({ punch: { name: 'Rui' } });
 });
 
+test('a new hire 17 is not taken for 00017, even with the same PIN', async () => {
+  const gate = await openGate(server);
+  await gate.company.addEmployee({ name: 'Rui', registration: '17', pin: '0042' });
+  expect(await gate.type('17', '0042')).toMatchObject({ punch: { name: 'Rui' } });
+});
+
+test('a new PIN is not locked by the tries at the old one, a person’s or the admin’s', async () => {
+  const gate = await openGate(server);
+  for (let tries = 0; tries < 5; tries++) {
+    await gate.type('00017', '1111');
+    await gate.runtime.checkAdminPin('1111');
+  }
+  expect(await gate.type('00017', '0042')).toMatchObject({ kind: 'locked' });
+  expect(await gate.runtime.checkAdminPin('7531')).toMatchObject({ verdict: 'locked' });
+
+  await gate.changeMaria({ pin: '5555' });
+  await gate.company.admin.patch(`/terminals/${gate.id}`, { adminPin: '8642' });
+  expect(await gate.type('00017', '5555')).toMatchObject(RECORDED);
+  expect(await gate.runtime.checkAdminPin('8642')).toMatchObject({ verdict: 'right' });
+});
+
+test.each([
+  ['E004015012345678', '78563412500104E0'],
+  ['78563412500104E0', 'e0:04:01:50:12:34:56:78'],
+])('the ISO 15693 tag on record as %s is also known as %s', async (nfcTagId, read) => {
+  const gate = await openGate(server);
+  await gate.changeMaria({ nfcTagId });
+  expect(await gate.tap(read)).toMatchObject(RECORDED);
+  gate.tablet.online = false;
+  expect([await gate.tap(read), await gate.tap(nfcTagId)]).toMatchObject(
+    Array(2).fill({ kind: 'repeated' }),
+  );
+});
+
+test('no other tag is read backwards', async () => {
+  const gate = await openGate(server);
+  expect(await gate.tap('9C1BA204')).toMatchObject(UNKNOWN);
+});
+
+test('between check-ins, catching up ends a replaced tag and PIN', async () => {
+  const gate = await openGate(server);
+  await gate.changeMaria({ nfcTagId: 'AB12', pin: '5555' });
+  await gate.runtime.catchUp();
+  expect([await gate.tap(), await gate.type('00017', '0042')]).toMatchObject([UNKNOWN, UNKNOWN]);
+});
+
 test('a reissued QR code ends the old badge at the next check-in', async () => {
   const gate = await openGate(server);
   const lost = await gate.qrTokenOf(gate.maria);
@@ -104,8 +150,8 @@ test('an unchanged people list is fetched again after 15 minutes, and not before
 test('the people list’s pages hold everyone once', async () => {
   const { company, tablet } = await openGate(server);
   for (const registration of ['1', '2', '3', '4']) await company.addEmployee({ registration });
-  const first = await tablet.client.get('/terminal/people?limit=3');
-  const second = await tablet.client.get(`/terminal/people?limit=3&cursor=${first.nextCursor}`);
+  const first = await tablet.client.get('/terminal/roster?limit=3');
+  const second = await tablet.client.get(`/terminal/roster?limit=3&cursor=${first.nextCursor}`);
   const registrations = [...first.items, ...second.items].map(({ registration }) => registration);
   expect(registrations).toEqual(['00017', '1', '2', '3', '4']);
   expect(second.nextCursor).toBeNull();

@@ -7,7 +7,7 @@ import {
 import { route } from '../../http/route';
 import { badgeKeyOf } from '../../services/secrets';
 import { enrolDevice } from '../../services/terminals/credentials';
-import { findHolder, readTerminalPeople } from '../../services/terminals/people';
+import { findHolder, peopleVersionOf, readTerminalPeople } from '../../services/terminals/people';
 import { noteHeartbeat, readSlipReceipt } from '../../services/terminals/heartbeat';
 import {
   addTerminal,
@@ -37,6 +37,9 @@ export const terminalRoutes = [
   route(device.listTerminalPeople, ({ context, actor, query }) =>
     readTerminalPeople(context, actor, query),
   ),
+  route(device.getPeopleVersion, async ({ context, actor }) => ({
+    version: await peopleVersionOf(context, actor),
+  })),
   route(device.getBadgeKey, ({ context, actor }) => ({
     key: badgeKeyOf(context, actor.companyId),
   })),

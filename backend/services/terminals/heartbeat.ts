@@ -37,7 +37,7 @@ export async function noteHeartbeat(
     utcOffset: fixedOffsetAt(actor.now, actor.zone),
     adminPinHash: terminal.adminPinHash,
     nsrCounter: terminal.nsrCounter,
-    peopleVersion: await peopleVersionOf(context, actor),
+    rosterVersion: await peopleVersionOf(context, actor),
   };
 }
 

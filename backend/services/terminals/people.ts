@@ -1,12 +1,12 @@
 import type { lookUpPerson, TerminalPerson } from '@prumo/core/contracts/terminals/device';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { PageQuery } from '@prumo/core/contracts/paging';
-import { badgeHashInput, normaliseTagId } from '@prumo/core/rules/employees/badges';
+import { badgeHashInput, spellingsOfTag } from '@prumo/core/rules/employees/badges';
 import { endOfLastDay } from '@prumo/core/rules/punches/timing';
 import type { ShiftDefinition } from '@prumo/core/rules/schedules/shift-definition';
 import { addDays } from '@prumo/core/time/calendar';
 import { isoOf } from '@prumo/core/time/zone';
-import { and, eq, gte, or, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { assignmentOn, shiftOn } from '../../data/dated';
 import { onlyRow } from '../../data/errors';
@@ -76,7 +76,7 @@ export async function readTerminalPeople(
   return { items: entriesOf(context, actor, items), nextCursor };
 }
 
-/** A sum needs no sorting, so every terminal can ask for it every minute. */
+/** A sum needs no sorting, so every terminal can ask for it every few seconds. */
 export async function peopleVersionOf(context: Context, actor: TerminalCaller): Promise<string> {
   const { name, registration, pinHash, nfcTagId, qrToken, terminatedOn } = employees;
   const person = sql`row(${name}, ${registration}, ${pinHash}, ${nfcTagId}, ${qrToken}, ${terminatedOn})`;
@@ -97,9 +97,9 @@ export async function findHolder(
   { method, value }: BodyOf<typeof lookUpPerson>,
 ) {
   await fruitlessLookUps.count(context, actor.terminalId);
-  const tagId = normaliseTagId(value);
+  const tagIds = spellingsOfTag(value);
   const matches = {
-    nfc: and(eq(employees.nfcTagId, tagId), eq(heldTag, tagId)),
+    nfc: and(inArray(employees.nfcTagId, tagIds), inArray(heldTag, tagIds)),
     qr: eq(employees.qrToken, value),
     registration: eq(employees.registration, value),
   };

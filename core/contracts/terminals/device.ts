@@ -15,8 +15,8 @@ const config = z.object({
   adminPinHash: z.string(),
   /** The highest local number reported, for a replacement device to carry on from. */
   nsrCounter: z.number(),
-  /** Changes whenever somebody joins or leaves, or a name, badge or PIN changes. */
-  peopleVersion: z.string(),
+  /** As `getPeopleVersion` gives it. Installed tablets know it, and the list's path, by this name. */
+  rosterVersion: z.string(),
 });
 export type TerminalConfig = z.infer<typeof config>;
 
@@ -44,11 +44,19 @@ export type TerminalPerson = z.infer<typeof terminalPerson>;
 
 export const listTerminalPeople = endpoint({
   method: 'GET',
-  path: '/terminal/people',
+  path: '/terminal/roster',
   summary: 'Everyone who may punch, with keyed hashes of their badges and PINs',
   access: 'terminals:operate',
   query: pageQuery,
   response: pageOf(terminalPerson),
+});
+
+export const getPeopleVersion = endpoint({
+  method: 'GET',
+  path: '/terminal/people-version',
+  summary: 'A text that changes whenever somebody joins or leaves, or a name, badge or PIN changes',
+  access: 'terminals:operate',
+  response: z.object({ version: z.string() }),
 });
 
 export const getBadgeKey = endpoint({

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@prumo/core/time/units';
+import { MINUTE_MS, SECOND_MS } from '@prumo/core/time/units';
 import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
@@ -60,6 +60,17 @@ export const useCheckIn = (runtime: TerminalRuntime) =>
     refetchOnMount: false,
     retryOnMount: false,
   });
+
+/** Between check-ins, hears of a withdrawn badge, or of the terminal's own revocation. */
+export function useCatchUp(runtime: TerminalRuntime): void {
+  useQuery({
+    queryKey: ['terminal-catch-up'],
+    queryFn: () => runtime.catchUp().then(() => null),
+    refetchInterval: 5 * SECOND_MS,
+    retry: false,
+    notifyOnChangeProps: [],
+  });
+}
 
 /** There may be Wi-Fi and still no way to the server. */
 export function useIsCutOff(runtime: TerminalRuntime): boolean {

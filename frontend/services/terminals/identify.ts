@@ -3,9 +3,9 @@ import {
   type TerminalPerson,
   type TerminalMethod,
 } from '@prumo/core/contracts/terminals/device';
-import { badgeHashInput } from '@prumo/core/rules/employees/badges';
+import { badgeHashInput, spellingsOfTag } from '@prumo/core/rules/employees/badges';
 import { orNullAfter } from '../timeout';
-import { guardPin, type Locked } from './pin-guard';
+import { checkPin, type PinVerdict } from './pin-guard';
 import type { PeopleCache } from './people/people-cache';
 import type { TerminalDependencies } from './dependencies';
 
@@ -13,16 +13,15 @@ import type { TerminalDependencies } from './dependencies';
 export type Claim =
   { method: 'nfc' | 'qr'; value: string } | { method: 'registration'; value: string; pin: string };
 
-export type Identification =
-  { verdict: 'right'; holder: TerminalPerson } | { verdict: 'wrong' } | Locked;
+export type Identification = PinVerdict<TerminalPerson>;
 
-const LOOK_UP_PATIENCE_MS = 3000;
+export const LOOK_UP_TIMEOUT_MS = 3000;
 
-/** Answers from the cache, and asks the server only before saying no. */
+/** Answers from the cache, and asks the server only before saying no or guessing. */
 export function createIdentifier(dependencies: TerminalDependencies, cache: PeopleCache) {
   async function askServer(method: TerminalMethod, value: string) {
     const asking = dependencies.call(lookUpPerson, { body: { method, value } });
-    const person = (await orNullAfter(LOOK_UP_PATIENCE_MS, asking))?.person ?? null;
+    const person = (await orNullAfter(LOOK_UP_TIMEOUT_MS, asking))?.person ?? null;
     if (person) cache.index.put(person);
     return person;
   }
@@ -34,26 +33,25 @@ export function createIdentifier(dependencies: TerminalDependencies, cache: Peop
   }
 
   async function byBadge(method: 'nfc' | 'qr', value: string): Promise<Identification> {
-    const hash = await cache.hash(badgeHashInput[method](value));
-    const holder = findEmployed(method, hash) ?? (await askServer(method, value));
+    const spellings = method === 'nfc' ? spellingsOfTag(value) : [value];
+    const hashes = await Promise.all(spellings.map(badgeHashInput[method]).map(cache.hash));
+    const cached = hashes.map((hash) => findEmployed(method, hash)).find(Boolean);
+    const holder = cached ?? (await askServer(method, value));
     return holder ? { verdict: 'right', holder } : { verdict: 'wrong' };
   }
 
+  /** 777 is short for 00777 only while nobody has been hired as 777. */
+  const mayMeanAnother = async (typed: string, { registration }: TerminalPerson) =>
+    typed !== registration && (await orNullAfter(LOOK_UP_TIMEOUT_MS, cache.isOutdated()));
+
   async function byPin(typed: string, pin: string): Promise<Identification> {
     const cached = findEmployed('registration', typed);
-    const person = cached ?? (await askServer('registration', typed));
-    if (!person) return { verdict: 'wrong' };
-
-    const ifPinMatches = async (entry: TerminalPerson | null) =>
-      entry && entry.pinHash === (await cache.hash(badgeHashInput.pin(entry.id, pin)))
-        ? entry
-        : null;
-    return guardPin(dependencies, person.id, async () => {
-      const holder = await ifPinMatches(person);
-      if (holder || !cached) return holder;
-      // The PIN may have been changed since the cache was filled.
-      return ifPinMatches(await askServer('registration', person.registration));
-    });
+    const inDoubt = !cached || (await mayMeanAnother(typed, cached));
+    const holder = (inDoubt ? await askServer('registration', typed) : null) ?? cached;
+    if (!holder) return { verdict: 'wrong' };
+    const latest =
+      holder === cached ? () => askServer('registration', holder.registration) : undefined;
+    return checkPin(dependencies, { pin, holder, hash: cache.hash, latest });
   }
 
   return (claim: Claim) =>

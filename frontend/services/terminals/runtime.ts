@@ -1,8 +1,8 @@
 import { sendHeartbeat } from '@prumo/core/contracts/terminals/device';
-import { badgeHashInput } from '@prumo/core/rules/employees/badges';
 import { countItems } from '../outbox/read-items';
-import { createIdentifier, type Claim } from './identify';
-import { guardPin } from './pin-guard';
+import { orNullAfter } from '../timeout';
+import { createIdentifier, LOOK_UP_TIMEOUT_MS, type Claim } from './identify';
+import { checkPin } from './pin-guard';
 import { openPunchCounter } from './punch-counter';
 import { recordPunch, type Outcome, type TakePhoto } from './record-punch';
 import { PeopleCache } from './people/people-cache';
@@ -17,7 +17,7 @@ export async function openTerminalRuntime(dependencies: TerminalDependencies) {
   const recorder = { ...dependencies, counter, identify: createIdentifier(dependencies, cache) };
   let checkingIn: Promise<void> | undefined;
 
-  async function checkIn() {
+  async function reportAndUpdate() {
     const { waitingPunches: queueLength } = await countItems(database, owner);
     const config = await call(sendHeartbeat, {
       body: { queueLength, nsrCounter: counter.last() },
@@ -28,6 +28,13 @@ export async function openTerminalRuntime(dependencies: TerminalDependencies) {
     await cache.update(config);
   }
 
+  const checkIn = () => (checkingIn ??= reportAndUpdate().finally(() => (checkingIn = undefined)));
+
+  function admin() {
+    const { config } = cache.status.getState();
+    return config && { id: config.terminalId, pinHash: config.adminPinHash };
+  }
+
   return {
     dependencies,
     status: cache.status,
@@ -35,19 +42,23 @@ export async function openTerminalRuntime(dependencies: TerminalDependencies) {
     nameOf: (employeeId: string) => cache.index.find('id', employeeId)?.name,
 
     /** Tells the server how the terminal is doing, and brings the cache up to date. */
-    checkIn: () => (checkingIn ??= checkIn().finally(() => (checkingIn = undefined))),
+    checkIn,
+
+    /** Light enough to run every few seconds, so that a withdrawn badge stops that soon. */
+    async catchUp() {
+      if (await cache.isOutdated()) await checkIn();
+    },
 
     /** Always has something to tell the person, even when the device's storage fails. */
     punch: (claim: Claim, takePhoto: TakePhoto): Promise<Outcome> =>
       recordPunch(recorder, claim, takePhoto).catch(() => ({ kind: 'not_saved' })),
 
-    checkAdminPin: (pin: string) =>
-      guardPin(dependencies, 'admin', async () => {
-        const { config } = cache.status.getState();
-        if (!config) return null;
-        const hash = await cache.hash(badgeHashInput.pin(config.terminalId, pin));
-        return hash === config.adminPinHash ? config : null;
-      }),
+    async checkAdminPin(pin: string) {
+      const holder = admin();
+      if (!holder) return { verdict: 'wrong' } as const;
+      const latest = () => orNullAfter(LOOK_UP_TIMEOUT_MS, checkIn().then(admin));
+      return checkPin(dependencies, { pin, holder, hash: cache.hash, latest });
+    },
   };
 }
 

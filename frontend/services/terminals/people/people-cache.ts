@@ -1,4 +1,8 @@
-import { getBadgeKey, listTerminalPeople } from '@prumo/core/contracts/terminals/device';
+import {
+  getBadgeKey,
+  getPeopleVersion,
+  listTerminalPeople,
+} from '@prumo/core/contracts/terminals/device';
 import type { TerminalPerson, TerminalConfig } from '@prumo/core/contracts/terminals/device';
 import { MINUTE_MS, type Instant } from '@prumo/core/time/units';
 import { createStore } from 'zustand/vanilla';
@@ -44,10 +48,10 @@ export class PeopleCache {
     });
   }
 
-  hash(input: string): Promise<string> {
+  readonly hash: Hasher = (input) => {
     if (!this.hasher) throw new Error('The terminal has not received its badge key');
     return this.hasher(input);
-  }
+  };
 
   /** Takes the server's latest word, and fetches the people list if it has changed or grown old. */
   async update(config: TerminalConfig): Promise<void> {
@@ -55,9 +59,14 @@ export class PeopleCache {
     await this.keep('station', config);
     this.status.setState({ config });
     const ageMs = Math.abs(this.dependencies.clock.now() - (peopleList?.fetchedAt ?? 0));
-    if (peopleList?.version !== config.peopleVersion || ageMs >= REFRESH_EVERY_MS) {
-      await this.download(config.peopleVersion);
+    if (peopleList?.version !== config.rosterVersion || ageMs >= REFRESH_EVERY_MS) {
+      await this.download(config.rosterVersion);
     }
+  }
+
+  async isOutdated(): Promise<boolean> {
+    const { version } = await this.dependencies.call(getPeopleVersion, {});
+    return version !== this.status.getState().peopleList?.version;
   }
 
   /** An answer that arrives after sign-out must not put the people list or its key back on the device. */

@@ -22,7 +22,8 @@ export default {
     allowed: terminals,
     input: () => ({ body: { queueLength: 0, nsrCounter: 0 } }),
   },
-  'GET /terminal/people': { allowed: terminals },
+  'GET /terminal/roster': { allowed: terminals },
+  'GET /terminal/people-version': { allowed: terminals },
   'GET /terminal/badge-key': { allowed: terminals },
   'POST /terminal/lookup': {
     allowed: terminals,

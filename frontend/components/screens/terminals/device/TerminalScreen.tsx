@@ -5,7 +5,11 @@ import { ThemeProvider } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { highContrastTheme, textScales, withTextScale } from '../../../../constants/terminal-theme';
 import { useHardwareBack } from '../../../../hooks/terminals/useHardwareBack';
-import { useCheckIn, useTerminalRuntime } from '../../../../hooks/terminals/useTerminalRuntime';
+import {
+  useCatchUp,
+  useCheckIn,
+  useTerminalRuntime,
+} from '../../../../hooks/terminals/useTerminalRuntime';
 import { usePrintQueue } from '../../../../hooks/terminals/usePrinting';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useTexts } from '../../../../hooks/useTexts';
@@ -44,6 +48,7 @@ function OpenTerminal({ runtime }: { runtime: TerminalRuntime }) {
   const checkIn = useCheckIn(runtime);
   const printQueue = usePrintQueue(runtime);
   const [inSettings, setInSettings] = useState(false);
+  useCatchUp(runtime);
   useHardwareBack(() => setInSettings(false));
 
   if (!config || !peopleList) return <Preparing checkIn={checkIn} />;
