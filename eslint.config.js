@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -23,7 +24,49 @@ const forbidImports = (files, ...patterns) => ({
 
 const unshipped = ['dev', 'test', 'benchmarks'];
 const outsideBackend = workspaces('frontend', ...unshipped);
+const aboveServices = [outsideBackend, layers('controllers', 'http', 'jobs')];
 const outsideFrontend = workspaces('backend', ...unshipped);
+
+/**
+ * The folders of backend/services that others build on. Each imports only those before it, so none
+ * can form a cycle. A folder that is not listed may import all of these, and none may import it.
+ */
+const subjectOrder = [
+  'change-log',
+  'files',
+  'hours',
+  'ledger',
+  'auth',
+  'agreements',
+  'company',
+  'employees',
+  'schedules',
+  'punches',
+  'receipts',
+  'requests',
+  'reports',
+  'payroll',
+  'closing',
+];
+
+const subjects = readdirSync(`${import.meta.dirname}/backend/services`).filter(
+  (name) => !name.includes('.') && name !== 'external',
+);
+
+function subjectsAbove(subject) {
+  const place = subjectOrder.indexOf(subject);
+  const below = place < 0 ? subjectOrder : subjectOrder.slice(0, place);
+  const above = subjects.filter((name) => name !== subject && !below.includes(name));
+  return {
+    ...layers(...above),
+    message: 'Publish an event, or reorder `subjectOrder` in eslint.config.js if no cycle results.',
+  };
+}
+
+const anySubject = {
+  regex: `(^\\./|/services/)(${subjects.join('|')})/`,
+  message: 'What all subjects share imports none of them.',
+};
 
 const directClock = [
   'CallExpression[callee.object.name="Date"][callee.property.name="now"]',
@@ -59,7 +102,10 @@ export default defineConfig(
   }),
   forbidImports('backend/**', outsideBackend),
   forbidImports('backend/controllers/**', outsideBackend, layers('data', 'models')),
-  forbidImports('backend/services/**', outsideBackend, layers('controllers', 'http')),
+  forbidImports('backend/{services,plumbing}/**', ...aboveServices, anySubject),
+  ...subjects.map((subject) =>
+    forbidImports(`backend/services/${subject}/**`, ...aboveServices, subjectsAbove(subject)),
+  ),
   forbidImports('backend/data/**', outsideBackend, layers('controllers', 'http', 'services')),
   forbidImports('backend/models/**', outsideBackend, layers('controllers', 'services', 'data')),
   forbidImports('frontend/**', outsideFrontend),

@@ -5,7 +5,7 @@ await build({
   entryPoints: {
     main: 'main.ts',
     'back-office-thread': 'back-office/back-office-thread.ts',
-    'pdf-thread': 'plumbing/pdf/pdf-thread.ts',
+    'pdf-thread': 'pdf-thread.ts',
     'import-thread': 'services/employees/import/file/import-thread.ts',
     'xlsx-thread': 'plumbing/spreadsheets/xlsx-thread.ts',
   },

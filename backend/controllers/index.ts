@@ -1,6 +1,6 @@
 import type { Route } from '../http/route';
 import { accountSecurityRoutes } from './auth/account-security';
-import { activationRoutes } from './auth/activation';
+import { activationRoutes } from './activation/activation';
 import { authRoutes } from './auth/auth';
 import { serverRoutes } from './server/status';
 import { fileRoutes } from './files/files';

@@ -1,13 +1,18 @@
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
-import type { ExportFile } from '../services/inspection/export-order';
+
+export interface ZipEntry {
+  name: string;
+  /** Produced only as fast as it is read. */
+  content: AsyncIterable<Buffer> | Buffer;
+}
 
 /**
  * Asks for each file only when the one before it has been read. A reader who leaves stops the work,
  * and a file that fails breaks the download, so that no partial zip passes for a whole one.
  */
-export function zipOf(files: AsyncIterable<ExportFile>, mtime: Date): Readable {
+export function zipOf(files: AsyncIterable<ZipEntry>, mtime: Date): Readable {
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
   const reading = new AbortController();

@@ -4,7 +4,7 @@ import { Signer as PdfSigner } from '@signpdf/utils';
 import type { Context } from '../../services/context';
 import type { Signer } from '../../services/external/signer';
 import { renderPdf } from '../pdf/render';
-import type { TemplateData, TemplateName } from '../pdf/templates';
+import type { Template } from '../pdf/draw-task';
 import { activeSigner, signatureNoteOf } from './active-signer';
 
 class PadesSigner extends PdfSigner {
@@ -18,10 +18,10 @@ class PadesSigner extends PdfSigner {
 }
 
 /** PAdES-signed when there is a certificate. Either way, the template gets a note that says which. */
-export async function renderSignedPdf<Name extends TemplateName>(
+export async function renderSignedPdf<Draw extends Template = never>(
   context: Context,
-  template: Name,
-  dataWith: (signatureNote: string) => TemplateData<Name>,
+  template: string,
+  dataWith: (signatureNote: string) => Parameters<Draw>[0],
 ): Promise<Buffer> {
   const signer = activeSigner(context);
   const data = dataWith(signatureNoteOf(signer));

@@ -9,10 +9,11 @@ import type { Queryable, Transaction } from '../../data/database';
 import { parametersOn } from '../../data/dated';
 import { onlyRow } from '../../data/errors';
 import { companies, parameterVersions } from '../../models/company';
+import { lockCompany } from '../../data/company-lock';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { editEntries, fieldChanges } from '../change-log/write';
-import { nextChangeAfter, revise } from '../schedules/revise';
+import { nextChangeAfter, revise } from '../change-log/revise';
 import { changeHours, hoursTransaction } from '../hours/change-hours';
 
 const versionsOf = (companyId: string) => eq(parameterVersions.companyId, companyId);
@@ -32,12 +33,6 @@ export async function readParameters(db: Queryable, companyId: string, asOf: Loc
   );
   return { ...undated, ...dated };
 }
-
-/** Makes two admins who edit something of the whole company take turns. */
-export const lockCompany = async (tx: Transaction, companyId: string) =>
-  onlyRow(
-    await tx.select().from(companies).where(eq(companies.id, companyId)).for('no key update'),
-  );
 
 async function changeDated(
   tx: Transaction,

@@ -9,7 +9,7 @@ import { accounts, adminInvites, memberships } from '../../models/auth';
 import { employees } from '../../models/employees';
 import type { Visitor } from '../actor';
 import type { Context } from '../context';
-import { limitGuesses } from './attempts';
+import { limitGuesses } from '../attempts';
 import { describeInvite, inviteeOf, inviteKinds, type Invitee } from './invites';
 import { hashNewPassword } from './new-password';
 import { redeemCode } from './one-time-codes';

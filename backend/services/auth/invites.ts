@@ -11,7 +11,7 @@ import type { Context } from '../context';
 import type { Job } from '../job-queue';
 import { sendLetter } from '../../plumbing/mail/letter';
 import { randomToken } from '../secrets';
-import { attemptLimit, limitGuesses } from './attempts';
+import { attemptLimit, limitGuesses } from '../attempts';
 import { inviteLetter } from './letters';
 import { peekCode, storeCodes } from './one-time-codes';
 

@@ -4,7 +4,7 @@ import type { Transaction } from '../../data/database';
 import type { accounts } from '../../models/auth';
 import type { SignedIn, Visitor } from '../actor';
 import type { Context } from '../context';
-import { limitGuesses } from './attempts';
+import { limitGuesses } from '../attempts';
 import { liveSession, lockAccount } from './sessions';
 
 type Account = typeof accounts.$inferSelect;

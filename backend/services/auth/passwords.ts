@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import { enqueue, type Job } from '../job-queue';
 import { sendLetter } from '../../plumbing/mail/letter';
 import { findAccountRecipient } from '../../plumbing/mail/recipients';
-import { attemptLimit, limitGuesses } from './attempts';
+import { attemptLimit, limitGuesses } from '../attempts';
 import { passwordChangedLetter, resetLetter } from './letters';
 import { hashNewPassword } from './new-password';
 import { issueLinkToken, peekCode, redeemCode, withdrawCodes } from './one-time-codes';

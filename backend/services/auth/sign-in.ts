@@ -10,7 +10,7 @@ import { companies } from '../../models/company';
 import { employees } from '../../models/employees';
 import type { SignedIn, Visitor } from '../actor';
 import type { Context } from '../context';
-import { attemptLimit, limitGuesses } from './attempts';
+import { attemptLimit, limitGuesses } from '../attempts';
 import { membershipHoldsAt } from './identity';
 import { hashNewPassword } from './new-password';
 import { passSecondFactor } from './second-factor/codes';

@@ -10,8 +10,8 @@ import { contains, keyset } from '../../data/paging';
 import { changeLog } from '../../models/change-log';
 import { WITHOUT_ACCENTS } from '../../models/columns';
 import { assignments, employees } from '../../models/employees';
+import { periodIdOn } from '../../data/period-ids';
 import type { Actor } from '../actor';
-import { periodIdOn } from '../closing/scope';
 import type { Context } from '../context';
 import { reachEmployee } from '../reach';
 
@@ -69,7 +69,7 @@ export async function findDayHistory(
     isNull(changeLog.employeeId),
     or(
       inArray(changeLog.subject, ['holiday', 'parameters']),
-      sql`${changeLog.subjectId} in (${await periodIdOn(db, actor, employeeId, date)}::uuid,
+      sql`${changeLog.subjectId} in (${await periodIdOn(db, actor.companyId, employeeId, date)}::uuid,
         (select ${assignments.shiftId} from ${assignments} where ${assignmentOn(employeeId, date)}))`,
     ),
   );

@@ -10,6 +10,7 @@ import type { Queryable, Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { employees, teams } from '../../models/employees';
 import { periods } from '../../models/closing';
+import { periodIdOf } from '../../data/period-ids';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { completeDays } from '../hours/settlement/complete-days';
@@ -22,7 +23,6 @@ import { readPeriod } from './read';
 import { askToSign } from './reminders';
 import {
   closedInScope,
-  periodIdOf,
   reachScope,
   scopeOfPeriod,
   selectOpenPeople,

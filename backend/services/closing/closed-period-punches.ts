@@ -14,10 +14,9 @@ import { assignments, employees } from '../../models/employees';
 import { periods } from '../../models/closing';
 import { readTimesheets } from '../hours/preview';
 import { scopeAt } from '../hours/scope';
-import type { Job } from '../job-queue';
+import { listener } from '../events';
 import { settledDateOfPunch } from './exception-sources';
 import { tellAdmins } from './late-punch-mail';
-import { closedPeriodCheck } from './stray-punches';
 
 type Company = typeof companies.$inferSelect;
 
@@ -69,9 +68,9 @@ async function findLate(tx: Transaction, company: Company, punchIds: string[], n
 }
 
 /** Runs after each batch of one company's delayed punches, so that no punch waits for a closing. */
-export const reportClosedPeriodPunches: Job<{ punchIds: string[] }> = {
-  ...closedPeriodCheck,
-  run: ({ db, clock }, { punchIds }) =>
+export const reportClosedPeriodPunches = listener(
+  'report-closed-period-punches',
+  ({ db, clock }, { punchIds }) =>
     db.transaction(async (tx) => {
       const { company } = onlyRow(
         await tx
@@ -94,4 +93,4 @@ export const reportClosedPeriodPunches: Job<{ punchIds: string[] }> = {
       const news = late.filter(({ punchId }) => addedIds.has(punchId));
       if (news.length > 0) await tellAdmins(tx, company, news);
     }),
-};
+);

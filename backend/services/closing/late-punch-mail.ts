@@ -5,7 +5,7 @@ import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { memberships } from '../../models/auth';
 import type { companies } from '../../models/company';
-import { attemptLimit } from '../auth/attempts';
+import { attemptLimit } from '../attempts';
 import { enqueue, type Job } from '../job-queue';
 import { sendLetter } from '../../plumbing/mail/letter';
 import { findAccountRecipient } from '../../plumbing/mail/recipients';

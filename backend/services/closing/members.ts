@@ -4,9 +4,10 @@ import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
 import { settledDays } from '../../models/hours';
 import { periodMembers } from '../../models/closing';
+import { periodIdOf } from '../../data/period-ids';
 import type { Actor } from '../actor';
 import { runningBankSummaries } from '../hours/bank/balances';
-import { periodIdOf, type DatedScope } from './scope';
+import type { DatedScope } from './scope';
 
 const signedColumns = (
   ['date', 'kind', 'marks', 'incomplete', 'absent', ...totalledFigures] as const

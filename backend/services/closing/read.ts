@@ -12,9 +12,9 @@ import { assignmentInPeriod } from '../../data/period-people';
 import { subquery } from '../../data/subquery';
 import { assignments, employees, teams } from '../../models/employees';
 import { periodMembers, periods, signatures } from '../../models/closing';
+import { periodIdOf } from '../../data/period-ids';
 import type { Actor } from '../actor';
 import { reachEmployee, teamInReach } from '../reach';
-import { periodIdOf } from './scope';
 import { isAwaited } from './signers';
 
 type PeriodQuery = QueryOf<typeof listPeriods>;

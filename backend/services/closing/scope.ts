@@ -1,8 +1,8 @@
 import * as field from '@prumo/core/contracts/fields';
 import type { ClosingScope } from '@prumo/core/contracts/closing/periods';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
-import type { DateRange, LocalDate, Month } from '@prumo/core/time/units';
+import { payPeriod } from '@prumo/core/time/pay-period';
+import type { DateRange } from '@prumo/core/time/units';
 import { and, eq, sql, type Column } from 'drizzle-orm';
 import { loadPayCalendar } from '../../data/closed-periods';
 import type { Queryable } from '../../data/database';
@@ -10,15 +10,10 @@ import { foundOrDenied } from '../../data/errors';
 import { assignmentInPeriod } from '../../data/period-people';
 import { assignments, employees, teams } from '../../models/employees';
 import { periods } from '../../models/closing';
+import { TEAM_PART } from '../../data/period-ids';
 import type { Actor } from '../actor';
 import { readTeam } from '../company/teams';
 import { teamInReach } from '../reach';
-
-const TEAM_PART = 30;
-
-/** The team's id with `YYYYMM` as its last six digits, so an open period has one with no row. */
-export const periodIdOf = (teamId: string, month: Month) =>
-  teamId.slice(0, TEAM_PART) + month.replace('-', '');
 
 export async function scopeOfPeriod(db: Queryable, actor: Actor, periodId: string) {
   const month = field.month.safeParse(`${periodId.slice(TEAM_PART, -2)}-${periodId.slice(-2)}`);
@@ -69,15 +64,3 @@ export const selectOpenPeople = (db: Queryable, actor: Actor, scope: DatedScope)
           where ${closedInScope(actor, scope)})`,
       ),
     );
-
-/** The period that holds a person's workday, or null when they were not employed in it. */
-export async function periodIdOn(db: Queryable, actor: Actor, employeeId: string, date: LocalDate) {
-  const calendar = await loadPayCalendar(db, actor.companyId);
-  const month = payMonthOf(date, calendar);
-  const [held] = await db
-    .select({ teamId: assignments.teamId })
-    .from(employees)
-    .innerJoin(assignments, assignmentInPeriod(payPeriod(month, calendar)))
-    .where(eq(employees.id, employeeId));
-  return held ? periodIdOf(held.teamId, month) : null;
-}

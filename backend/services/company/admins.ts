@@ -13,7 +13,7 @@ import { membershipHoldsAt } from '../auth/identity';
 import { mailInvite } from '../auth/invites';
 import { withdrawCodes } from '../auth/one-time-codes';
 import type { Context } from '../context';
-import { assertAnAdminRemains } from '../employees/membership';
+import { assertAnAdminRemains } from '../auth/membership';
 import { enqueue } from '../job-queue';
 import { logChanges } from '../change-log/write';
 

@@ -11,7 +11,7 @@ import { ledgerRecordsOf, logEntriesOf } from './edit-trail';
 import { lastDayAfter, trackedDaysChanged } from './employment-dates';
 import { pinHashOf } from './identifiers';
 import { inviteEmployees, withdrawInvites } from './invite';
-import { syncMembership } from './membership';
+import { syncMembership } from '../auth/membership';
 import { moveEmployees } from './move';
 import { readEmployee } from './read';
 

@@ -6,7 +6,7 @@ import { eq } from 'drizzle-orm';
 import { onlyRow } from '../../data/errors';
 import { files } from '../../models/files';
 import type { Caller } from '../actor';
-import { attemptLimit } from '../auth/attempts';
+import { attemptLimit } from '../attempts';
 import type { Context } from '../context';
 import { uploaderOf } from './ownership';
 import { renditionsOf, storageKeyOf } from './renditions';

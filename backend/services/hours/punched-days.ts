@@ -7,7 +7,7 @@ import { onlyRow } from '../../data/errors';
 import { fallsOn } from '../../data/local-days';
 import { punches } from '../../models/ledger';
 import type { Context } from '../context';
-import { presentPunch, selectPunches } from '../punches/view';
+import { presentPunch, selectPunches } from './punch-view';
 import type { Scope } from './scope';
 import { readDays, type StoredDay } from './stored-days';
 import { loadTimesheets } from './timesheets';

@@ -3,6 +3,7 @@ import type { DateRange } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
 import { onlyRow } from '../../data/errors';
 import { companies } from '../../models/company';
+import type { ZipEntry } from '../../plumbing/zip';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { describeCompliance } from './compliance';
@@ -18,11 +19,7 @@ export interface ExportOrder {
   report: ReportProgress;
 }
 
-export interface ExportFile {
-  name: string;
-  /** Produced only as fast as it is read. */
-  content: AsyncIterable<Buffer> | Buffer;
-}
+export type ExportFile = ZipEntry;
 
 // The layouts require these fields. Zeros keep a file readable, and pass for nobody's number.
 const NO_INPI_NUMBER = '0'.repeat(17);

@@ -5,7 +5,7 @@ import { siteOf } from '@prumo/core/rules/punches/geofence';
 import { areDuplicates, endOfLastDay } from '@prumo/core/rules/punches/timing';
 import type { Instant } from '@prumo/core/time/units';
 import type { Caller } from '../actor';
-import type { PunchRow } from '../punches/view';
+import type { PunchRow } from '../hours/punch-view';
 import type { PunchFacts } from './batch-statements';
 import { linkPunch, numberPunch, type LedgerHead } from './chain';
 import { originColumns, type DeviceOrigin } from './origin';

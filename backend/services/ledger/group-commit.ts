@@ -4,31 +4,25 @@ import { createBatcher, type Waiting } from '../../data/batching';
 import type { Queryable } from '../../data/database';
 import { databaseErrorOf, onlyRow } from '../../data/errors';
 import type { Actor } from '../actor';
-import { reportClosedPeriodPunches } from '../closing/closed-period-punches';
 import { perServer, type Context } from '../context';
 import { uploaderOf } from '../files/ownership';
-import { jobSpecsOf, type Job } from '../job-queue';
-import { mailReceipts } from '../receipts/mail-receipts';
+import { jobsFor } from '../events';
 import { readLedger, storeBatch } from './batch-statements';
 import { lockHead } from './chain';
 import { decideBatch, type Arrival, type NewPunch, type Outcome } from './decide-batch';
 
 type Company = Pick<Actor, 'companyId' | 'zone'>;
 
-/** One job for the batch: a job for each punch costs a third of the throughput. */
-const jobFor = (job: Job<{ punchIds: string[] }>, rows: NewPunch[]) =>
-  rows.length > 0 ? jobSpecsOf(job, [{ punchIds: rows.map(({ punch }) => punch.id) }]) : [];
-
 function rowsToStore(entered: NewPunch[]) {
-  const withEmail = entered.filter(({ hasEmail }) => hasEmail);
-  const delayed = entered.filter(({ events }) => events.includes('offline'));
+  const recorded = entered.map(({ punch, hasEmail, events }) => ({
+    punchId: punch.id,
+    hasEmail,
+    delayed: events.includes('offline'),
+  }));
   return {
     punches: JSON.stringify(entered.map(({ punch }) => punch)),
     evidence: JSON.stringify(entered.flatMap(({ evidence }) => evidence ?? [])),
-    jobs: JSON.stringify([
-      ...jobFor(mailReceipts, withEmail),
-      ...jobFor(reportClosedPeriodPunches, delayed),
-    ]),
+    jobs: JSON.stringify(jobsFor('punchRecorded', recorded)),
   };
 }
 

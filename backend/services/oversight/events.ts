@@ -23,7 +23,7 @@ import type { Context } from '../context';
 import { readTimesheet } from '../hours/preview';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { readPunch } from '../punches/read';
-import { hasAnyEvent, hasEvent, presentPunch, selectPunches } from '../punches/view';
+import { hasAnyEvent, hasEvent, presentPunch, selectPunches } from '../hours/punch-view';
 import { reachEmployee } from '../reach';
 import { watchMembers } from './members';
 

@@ -5,7 +5,7 @@ import { isCounted } from '../../data/punch-status';
 import { punches } from '../../models/ledger';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { presentPunch, selectPunches } from '../punches/view';
+import { presentPunch, selectPunches } from '../hours/punch-view';
 import { pageMembers, watchMembers } from './members';
 import { loadPresence } from './presence';
 

@@ -11,7 +11,7 @@ import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { employeeInReach, reachEmployee } from '../reach';
-import { presentPunch, selectPunches } from './view';
+import { presentPunch, selectPunches } from '../hours/punch-view';
 
 export const punchInReach = (actor: Actor) =>
   and(eq(punches.companyId, actor.companyId), employeeInReach(actor, punches.employeeId));

@@ -6,7 +6,7 @@ import type { Caller } from '../actor';
 import type { Context } from '../context';
 import type { Arrival } from '../ledger/decide-batch';
 import { submitToLedger } from '../ledger/group-commit';
-import { presentPunch, selectPunches } from './view';
+import { presentPunch, selectPunches } from '../hours/punch-view';
 
 /** Whose punch it is, and where it came from. */
 function attribute(caller: Caller, draft: PunchDraft): Pick<Arrival, 'employeeId' | 'origin'> {

@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { enqueue, type Job } from '../job-queue';
 import { sendLetter, type Recipient } from '../../plumbing/mail/letter';
 import { findRecipients } from '../../plumbing/mail/recipients';
+import { listener } from '../events';
 import { receiptLetter } from './letter';
 import { loadReceipts } from './load';
 
@@ -60,15 +61,14 @@ async function mailUnsent(context: Context, punchIds: string[]) {
   }
 }
 
-export const mailReceipts: Job<{ punchIds: string[] }> = {
-  name: 'mail-receipts',
-  priority: 10,
-  run(context, { punchIds }) {
+export const mailReceipts: Job<{ punchIds: string[] }> = listener(
+  'mail-receipts',
+  (context, { punchIds }) => {
     if (punchIds.length <= MAILS_PER_JOB) return mailUnsent(context, punchIds);
     const parts = chunk(punchIds, MAILS_PER_JOB).map((part) => ({ punchIds: part }));
     return enqueue(context.db, mailReceipts, parts);
   },
-};
+);
 
 /** A copy that somebody asked for, whether or not the first was mailed. */
 export const mailReceiptCopy: Job<{ punchId: string }> = {

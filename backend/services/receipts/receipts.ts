@@ -2,7 +2,7 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq } from 'drizzle-orm';
 import { punches } from '../../models/ledger';
 import type { Actor } from '../actor';
-import { attemptLimit } from '../auth/attempts';
+import { attemptLimit } from '../attempts';
 import type { Context } from '../context';
 import { enqueue } from '../job-queue';
 import { punchInReach } from '../punches/read';

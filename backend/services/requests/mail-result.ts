@@ -3,9 +3,9 @@ import type { RequestStatus } from '@prumo/core/contracts/requests/requests';
 import { rangeText } from '@prumo/core/time/calendar';
 import { eq } from 'drizzle-orm';
 import { requests } from '../../models/requests';
-import type { Job } from '../job-queue';
 import { sendLetter, type Letter } from '../../plumbing/mail/letter';
 import { findRecipients } from '../../plumbing/mail/recipients';
+import { listener } from '../events';
 import type { StoredRequest } from './view';
 
 type Decision = Exclude<RequestStatus, 'pending'>;
@@ -45,9 +45,9 @@ function resultLetter(language: Language, request: StoredRequest, decision: Deci
   };
 }
 
-export const mailRequestResult: Job<{ requestId: string; decision: Decision }> = {
-  name: 'mail-request-result',
-  async run(context, { requestId, decision }) {
+export const mailRequestResult = listener(
+  'mail-request-result',
+  async (context, { requestId, decision }) => {
     const [request] = await context.db.select().from(requests).where(eq(requests.id, requestId));
     // An approval that was taken back meanwhile has a mail of its own.
     if (request?.status !== decision) return;
@@ -55,4 +55,4 @@ export const mailRequestResult: Job<{ requestId: string; decision: Decision }> =
       await sendLetter(context, recipient, resultLetter(recipient.language, request, decision));
     }
   },
-};
+);

@@ -9,14 +9,13 @@ import { eq } from 'drizzle-orm';
 import { requests } from '../../models/requests';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { enqueue } from '../job-queue';
 import { logChanges } from '../change-log/write';
 import { assertNotOwnHours, reachEmployee } from '../reach';
 import { changeHours, hoursTransaction, type HoursTransaction } from '../hours/change-hours';
+import { publish } from '../events';
 import { assertDatesUsable, daysOf } from './checks';
 import { applyCorrection } from './corrections';
 import { requestEntry } from './log-entries';
-import { mailRequestResult } from './mail-result';
 import { assertAllInReach, lockRequest, readRequest } from './read';
 import { isCallersRequest } from './view';
 
@@ -44,7 +43,7 @@ async function recordVerdict(tx: HoursTransaction, actor: Actor, id: string, ver
     days: changesLeave ? [daysOf(request)] : [],
     log: [{ ...requestEntry(request), action: decision, reason: comment }],
   });
-  await enqueue(tx, mailRequestResult, [{ requestId: id, decision }]);
+  await publish(tx, 'requestDecided', [{ requestId: id, decision }]);
   return request;
 }
 

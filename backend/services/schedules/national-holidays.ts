@@ -10,10 +10,10 @@ import { formatISO } from 'date-fns/formatISO';
 import { and, eq } from 'drizzle-orm';
 import { assertOpen } from '../../data/closed-periods';
 import { holidays } from '../../models/schedules/calendar';
+import { lockCompany } from '../../data/company-lock';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { everyonesDay, insertHoliday, isInYear } from './holidays';
-import { lockCompany } from '../agreements/parameters';
 import { hoursTransaction } from '../hours/change-hours';
 
 const afterEaster: Record<OptionalHoliday, { name: string; days: number }> = {

@@ -13,7 +13,7 @@ import { assignments } from '../../models/employees';
 import { shifts, shiftVersions } from '../../models/schedules/shifts';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { nextChangeAfter } from './revise';
+import { nextChangeAfter } from '../change-log/revise';
 
 const selectShifts = (db: Queryable, { today }: Actor, asOf: LocalDate, cursor = NO_CURSOR) =>
   db

@@ -20,7 +20,7 @@ import type { Context } from '../context';
 import { editEntries, fieldChanges, logChanges } from '../change-log/write';
 import { changeHours, hoursTransaction, type ChangedDays } from '../hours/change-hours';
 import { isOurShift, readShift } from './read-shifts';
-import { revise } from './revise';
+import { revise } from '../change-log/revise';
 
 type ShiftChange = BodyOf<typeof shiftEndpoints.update>;
 

@@ -6,7 +6,7 @@ import { onlyRow } from '../../data/errors';
 import { sessions } from '../../models/auth';
 import { terminals } from '../../models/terminals';
 import type { Visitor } from '../actor';
-import { limitGuesses } from '../auth/attempts';
+import { limitGuesses } from '../attempts';
 import { redeemCode, storeCodes, withdrawCodes } from '../auth/one-time-codes';
 import { openSession } from '../auth/sessions';
 import type { Context } from '../context';

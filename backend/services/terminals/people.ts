@@ -14,7 +14,7 @@ import { keyset, NO_CURSOR } from '../../data/paging';
 import { subquery } from '../../data/subquery';
 import { assignments, employees } from '../../models/employees';
 import type { TerminalCaller } from '../actor';
-import { attemptLimit } from '../auth/attempts';
+import { attemptLimit } from '../attempts';
 import type { Context } from '../context';
 import { badgeHash, badgeKeyOf } from '../secrets';
 

@@ -1,4 +1,4 @@
-import { ACTIVATION_PATH } from '@prumo/core/contracts/auth/activation';
+import { ACTIVATION_PATH } from '@prumo/core/contracts/activation/activation';
 import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
 

@@ -1,4 +1,4 @@
-import { printActivationCodes } from '@prumo/core/contracts/auth/activation';
+import { printActivationCodes } from '@prumo/core/contracts/activation/activation';
 import { handOverFile } from '../../services/files/local-files';
 import { useRefreshAll } from '../api/useApi';
 import { useDownload } from '../api/useDownload';

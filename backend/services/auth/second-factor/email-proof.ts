@@ -5,7 +5,7 @@ import type { SignedIn, Visitor } from '../../actor';
 import type { Context } from '../../context';
 import { enqueue, type Job } from '../../job-queue';
 import { sendLetter } from '../../../plumbing/mail/letter';
-import { attemptLimit } from '../attempts';
+import { attemptLimit } from '../../attempts';
 import { issueLinkToken, redeemCode } from '../one-time-codes';
 import { changeOwnAccount } from '../own-account';
 import { emailProofLetter } from './letters';

@@ -14,6 +14,7 @@ import { logChanges } from '../../change-log/write';
 import { renderPdf } from '../../../plumbing/pdf/render';
 import { reachEmployee } from '../../reach';
 import { randomToken } from '../../secrets';
+import type { drawBadges } from './draw-badges';
 
 type Selection = BodyOf<typeof printBadges>;
 
@@ -72,6 +73,10 @@ export async function badgeSheet(
   return {
     filename: filenames[language],
     contentType: 'application/pdf',
-    content: await renderPdf('badges', { companyName: badges[0].companyName, language, badges }),
+    content: await renderPdf<typeof drawBadges>('badges', {
+      companyName: badges[0].companyName,
+      language,
+      badges,
+    }),
   };
 }

@@ -8,7 +8,7 @@ import { refuseDuplicateEmployee } from '../checks';
 import { ledgerRecordsOf, logEntriesOf } from '../edit-trail';
 import { pinHashOf } from '../identifiers';
 import { withdrawInvites } from '../invite';
-import { assertAnAdminRemains } from '../membership';
+import { assertAnAdminRemains } from '../../auth/membership';
 import { moveEmployees } from '../move';
 import { changeHours, type HoursTransaction } from '../../hours/change-hours';
 import type { StoredEmployee } from './plan/directory';

@@ -15,6 +15,7 @@ import { bankPosition } from '../../hours/bank/balances';
 import { readDays } from '../../hours/stored-days';
 import { renderPdf } from '../../../plumbing/pdf/render';
 import { reachEmployee } from '../../reach';
+import type { drawFinalStatement } from './draw-final-statement';
 
 export async function readFinalStatement(
   { db }: Context,
@@ -58,6 +59,11 @@ export async function printFinalStatement(
   return {
     filename: `${FILE_NAME[language]}-${statement.employee.registration.replace(/\W/g, '')}.pdf`,
     contentType: 'application/pdf',
-    content: await renderPdf('finalStatement', { statement, company, language, today }),
+    content: await renderPdf<typeof drawFinalStatement>('finalStatement', {
+      statement,
+      company,
+      language,
+      today,
+    }),
   };
 }

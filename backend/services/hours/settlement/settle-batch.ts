@@ -5,11 +5,12 @@ import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
 import { addDays } from '@prumo/core/time/calendar';
 import { instantOf } from '@prumo/core/time/zone';
 import { sql } from 'drizzle-orm';
+import { strayPunchesOf } from '@prumo/core/rules/hours/plan/closed-months';
 import { isAnyOf } from '../../../data/bulk';
 import { isFrozen } from '../../../data/closings';
 import type { Transaction } from '../../../data/database';
 import { bankCheckpoints, settledDays, settlementCursors } from '../../../models/hours';
-import { reportStrayPunches } from '../../closing/stray-punches';
+import { publish } from '../../events';
 import { saveCheckpoints } from '../bank/checkpoints';
 import type { Scope } from '../scope';
 import { loadTimesheets } from '../timesheets';
@@ -69,6 +70,7 @@ export async function settleBatch(tx: Transaction, scope: Scope, employeeIds: re
   const timesheets = await loadTimesheets(tx, scope, ranges);
   const frozenDates = await dropStale(tx, backlogs);
   const lines: Buffer[] = [];
+  const strays: { punchId: string }[] = [];
   const cursors = ranges.flatMap((range) => {
     const { employeeId } = range;
     const timesheet = timesheets.get(employeeId);
@@ -78,11 +80,12 @@ export async function settleBatch(tx: Transaction, scope: Scope, employeeIds: re
     );
     const open = days.filter(({ date }) => !frozenDates.get(employeeId)?.includes(date));
     lines.push(linesOfDays(scope, employeeId, open));
+    strays.push(...strayPunchesOf(timesheet, range.from).map(({ id }) => ({ punchId: id })));
     return { employeeId, ...cursorAfter(days, timesheet, scope) };
   });
 
   await storeDays(tx, lines);
   await moveCursors(tx, cursors);
   await saveCheckpoints(tx, scope, backlogs);
-  await reportStrayPunches(tx, timesheets, ranges);
+  await publish(tx, 'punchStrayed', strays);
 }

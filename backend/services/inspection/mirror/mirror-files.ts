@@ -4,6 +4,7 @@ import { renderSignedPdf } from '../../../plumbing/signing/signed-pdf';
 import type { ExportFile, ExportOrder } from '../export-order';
 import { inBatches, type InspectedEmployee } from '../people';
 import { loadMirrors, type PersonMirror } from './load-mirrors';
+import type { drawMirror } from './draw-mirror';
 
 /** Only what every file system and unzipper takes as part of a name. */
 const slugOf = (text: string) =>
@@ -21,7 +22,7 @@ export async function mirrorFile({ context, facts }: ExportOrder, mirror: Person
   const { name, registration } = mirror.person;
   return {
     name: `espelho_${slugOf(name)}_${slugOf(registration)}_${facts.from}_${facts.to}.pdf`,
-    content: await renderSignedPdf(context, 'mirror', (signatureNote) => ({
+    content: await renderSignedPdf<typeof drawMirror>(context, 'mirror', (signatureNote) => ({
       ...mirror,
       facts,
       signatureNote,

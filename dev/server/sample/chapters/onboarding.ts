@@ -1,6 +1,6 @@
 import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
 import { issueLinkToken } from '@prumo/backend/services/auth/one-time-codes';
-import { activate, issueActivationCode } from '@prumo/core/contracts/auth/activation';
+import { activate, issueActivationCode } from '@prumo/core/contracts/activation/activation';
 import { acceptInvite, switchCompany } from '@prumo/core/contracts/auth/auth';
 import { inviteAdmin } from '@prumo/core/contracts/company/admins';
 import { createCompany } from '@prumo/core/contracts/company/companies';

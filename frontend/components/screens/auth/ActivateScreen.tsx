@@ -1,4 +1,4 @@
-import { activate } from '@prumo/core/contracts/auth/activation';
+import { activate } from '@prumo/core/contracts/activation/activation';
 import { useSignIn } from '../../../hooks/auth/useSignIn';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useParams } from '../../../hooks/useScreens';

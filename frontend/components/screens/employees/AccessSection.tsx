@@ -1,4 +1,7 @@
-import { issueActivationCode, type ActivationCode } from '@prumo/core/contracts/auth/activation';
+import {
+  issueActivationCode,
+  type ActivationCode,
+} from '@prumo/core/contracts/activation/activation';
 import { inviteEmployee, type Employee } from '@prumo/core/contracts/employees/employees';
 import { memberRoles } from '@prumo/core/rules/access';
 import { useApiMutation } from '../../../hooks/api/useApi';

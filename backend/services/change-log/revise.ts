@@ -3,7 +3,7 @@ import { changeFrom, valueOn, type Version } from '@prumo/core/rules/versions';
 import type { LocalDate } from '@prumo/core/time/units';
 import type { Column, SQL, Table } from 'drizzle-orm';
 import { subquery } from '../../data/subquery';
-import { fieldChanges } from '../change-log/write';
+import { fieldChanges } from './write';
 
 /**
  * Edits a dated record from a date on. Later versions take only the fields that differ on that

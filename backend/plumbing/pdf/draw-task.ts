@@ -1,7 +1,6 @@
 import { pdflibAddPlaceholder } from '@signpdf/placeholder-pdf-lib';
 import { SUBFILTER_ETSI_CADES_DETACHED } from '@signpdf/utils';
 import { PDFDocument } from 'pdf-lib';
-import { templates, type TemplateName } from './templates';
 
 /** Room to leave for a signature. The key stays with the signer, outside this thread. */
 export interface SignatureSpace {
@@ -9,15 +8,19 @@ export interface SignatureSpace {
   signedAt: Date;
 }
 
-interface PdfTask {
-  template: TemplateName;
+export type Template = (data: never) => Uint8Array | Promise<Uint8Array>;
+
+export interface PdfTask {
+  template: string;
   /** `renderPdf` has checked it against the template's type. */
   data: never;
   space?: SignatureSpace;
 }
 
-export default async function drawTemplate({ template, data, space }: PdfTask) {
-  const drawn = await templates[template](data);
+export async function drawTask(templates: Record<string, Template>, task: PdfTask) {
+  const { template, data, space } = task;
+  const drawn = await templates[template]?.(data);
+  if (!drawn) throw new Error(`The PDF threads have no template named ${template}`);
   if (!space) return drawn;
   const pdfDoc = await PDFDocument.load(drawn, { updateMetadata: false, parseSpeed: Infinity });
   pdflibAddPlaceholder({

@@ -2,11 +2,11 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { attemptCounts } from '../../models/auth';
-import type { Visitor } from '../actor';
-import { perServer, type Context } from '../context';
-import { signFor } from '../secrets';
-import { limitPerKey } from '../../plumbing/limit-per-key';
+import { attemptCounts } from '../models/auth';
+import type { Visitor } from './actor';
+import { perServer, type Context } from './context';
+import { signFor } from './secrets';
+import { limitPerKey } from '../plumbing/limit-per-key';
 
 /** At most `points` tries per key in `minutes`, counted in PostgreSQL so that all processes agree. */
 export function attemptLimit(name: string, points: number, minutes: number) {

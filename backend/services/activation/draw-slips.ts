@@ -1,8 +1,8 @@
 import type { Language } from '@prumo/core/contracts/language';
 import { dayFirst } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
-import { CARD_BODY, drawCardSheet } from '../../../plumbing/pdf/card-sheet';
-import { drawQrCode, ink, mm } from '../../../plumbing/pdf/document';
+import { CARD_BODY, drawCardSheet } from '../../plumbing/pdf/card-sheet';
+import { drawQrCode, ink, mm } from '../../plumbing/pdf/document';
 
 interface Slips {
   company: { name: string; code: string };

@@ -2,11 +2,11 @@ import {
   activate,
   issueActivationCode,
   printActivationCodes,
-} from '@prumo/core/contracts/auth/activation';
+} from '@prumo/core/contracts/activation/activation';
 import { route } from '../../http/route';
-import { activateAccount } from '../../services/auth/activation/activate';
-import { issueOneCode, printCodes } from '../../services/auth/activation/codes';
-import { signInRoute } from './sign-in-route';
+import { activateAccount } from '../../services/activation/activate';
+import { issueOneCode, printCodes } from '../../services/activation/codes';
+import { signInRoute } from '../auth/sign-in-route';
 
 export const activationRoutes = [
   route(issueActivationCode, ({ context, actor, params }) =>

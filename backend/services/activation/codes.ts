@@ -2,27 +2,28 @@ import {
   ACTIVATION_PATH,
   type ActivationCode,
   type printActivationCodes,
-} from '@prumo/core/contracts/auth/activation';
+} from '@prumo/core/contracts/activation/activation';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { addDays } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { localDateOf } from '@prumo/core/time/zone';
 import { and, isNull, sql } from 'drizzle-orm';
-import { isAnyOf } from '../../../data/bulk';
-import { onlyRow } from '../../../data/errors';
-import { stillEmployedOn } from '../../../data/headcount';
-import { employees, teams } from '../../../models/employees';
-import type { Actor } from '../../actor';
-import { storeCodes } from '../one-time-codes';
-import { readCompany } from '../../company/companies';
-import type { Context } from '../../context';
-import type { Download } from '../../../plumbing/download';
-import { assertOwnStaff } from '../../employees/checks';
-import { accountKind, selectEmployees } from '../../employees/read';
-import { logChanges } from '../../change-log/write';
-import { renderPdf } from '../../../plumbing/pdf/render';
-import { randomReadableCode, signFor } from '../../secrets';
+import { isAnyOf } from '../../data/bulk';
+import { onlyRow } from '../../data/errors';
+import { stillEmployedOn } from '../../data/headcount';
+import { employees, teams } from '../../models/employees';
+import type { Actor } from '../actor';
+import { storeCodes } from '../auth/one-time-codes';
+import { readCompany } from '../company/companies';
+import type { Context } from '../context';
+import type { Download } from '../../plumbing/download';
+import { assertOwnStaff } from '../employees/checks';
+import { accountKind, selectEmployees } from '../employees/read';
+import { logChanges } from '../change-log/write';
+import { renderPdf } from '../../plumbing/pdf/render';
+import { randomReadableCode, signFor } from '../secrets';
+import type { drawActivationSlips } from './draw-slips';
 
 /** A code is short enough to type, so what is stored is keyed, and works for one person only. */
 export const sealCode = (context: Context, employeeId: string, code: string) =>
@@ -106,6 +107,10 @@ export async function printCodes(
   return {
     filename: SLIPS_FILE[language],
     contentType: 'application/pdf',
-    content: await renderPdf('activationSlips', { ...issued, address, language }),
+    content: await renderPdf<typeof drawActivationSlips>('activationSlips', {
+      ...issued,
+      address,
+      language,
+    }),
   };
 }

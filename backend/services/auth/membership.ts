@@ -7,9 +7,9 @@ import { assignmentOn, shiftOn } from '../../data/dated';
 import { onlyRow } from '../../data/errors';
 import { memberships, sessions } from '../../models/auth';
 import { assignments } from '../../models/employees';
+import { lockCompany } from '../../data/company-lock';
 import type { Actor } from '../actor';
 import { countAdmins } from '../reach';
-import { lockCompany } from '../agreements/parameters';
 
 /** Call it after the change. The lock keeps two admins from removing each other at once. */
 export async function assertAnAdminRemains(tx: Transaction, companyId: string) {

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { MOST_BADGES_PER_FILE } from '../employees/badges';
-import { cpfCredentials, tokens } from './auth';
+import { cpfCredentials, tokens } from '../auth/auth';
 
 /** The app's address for the Activate screen, which a slip's QR code opens. */
 export const ACTIVATION_PATH = 'activate';

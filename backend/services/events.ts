@@ -1,0 +1,66 @@
+import type { RequestStatus } from '@prumo/core/contracts/requests/requests';
+import type { Transaction } from '../data/database';
+import { addJobs, jobSpecsOf, type Job } from './job-queue';
+
+/** What writers publish, and what they say of each occurrence. */
+interface Events {
+  punchRecorded: { punchId: string; hasEmail: boolean; delayed: boolean };
+  /** A change to an open day handed its punch to the closed day beside it. */
+  punchStrayed: { punchId: string };
+  requestDecided: { requestId: string; decision: Exclude<RequestStatus, 'pending'> };
+}
+
+/** For each event that a job hears, the payloads that it is queued with. */
+type Subscription = Pick<Job, 'priority'> & {
+  on: { [Name in keyof Events]?: (occurrences: Events[Name][]) => unknown[] };
+};
+
+/** One job for them all: a job for each punch costs a third of the ledger's throughput. */
+const together = (punches: { punchId: string }[]) =>
+  punches.length > 0 ? [{ punchIds: punches.map(({ punchId }) => punchId) }] : [];
+
+/** Who listens, by the name of their job. It imports none of them, so a writer depends on none. */
+export const listeners = {
+  'mail-receipts': {
+    priority: 10,
+    on: { punchRecorded: (punches) => together(punches.filter(({ hasEmail }) => hasEmail)) },
+  },
+  'report-closed-period-punches': {
+    on: {
+      punchRecorded: (punches) => together(punches.filter(({ delayed }) => delayed)),
+      punchStrayed: together,
+    },
+  },
+  'mail-request-result': { on: { requestDecided: (decisions) => decisions } },
+} satisfies Record<string, Subscription>;
+
+type ListenerName = keyof typeof listeners;
+
+type PayloadIn<On> = On[keyof On] extends (occurrences: never) => (infer Payload)[]
+  ? Payload
+  : never;
+
+/** The job behind a row of `listeners`. */
+export function listener<Name extends ListenerName>(
+  name: Name,
+  run: Job<PayloadIn<(typeof listeners)[Name]['on']>>['run'],
+) {
+  const { priority }: Subscription = listeners[name];
+  return { name, priority, run };
+}
+
+/** For a writer that queues them within a statement of its own. */
+export const jobsFor = <Name extends keyof Events>(event: Name, occurrences: Events[Name][]) =>
+  Object.entries<Subscription>(listeners).flatMap(([name, { priority, on }]) =>
+    jobSpecsOf({ name, priority }, on[event]?.(occurrences) ?? []),
+  );
+
+/** The listeners run after the transaction commits, and not at all if it does not. */
+export async function publish<Name extends keyof Events>(
+  tx: Transaction,
+  event: Name,
+  occurrences: Events[Name][],
+) {
+  const jobs = jobsFor(event, occurrences);
+  if (jobs.length > 0) await tx.execute(addJobs(JSON.stringify(jobs)));
+}
