@@ -26,6 +26,7 @@ import { employeeRoutes } from './employees/employees';
 import { privacyRoutes } from './privacy/privacy';
 import { inspectionRoutes } from './inspection/inspection';
 import { payrollRoutes } from './payroll/payroll';
+import { repeatRoutes } from './repeats/repeats';
 import { reportRoutes } from './reports/reports';
 import { holidayRoutes } from './schedules/holidays';
 import { planChangeRoutes } from './schedules/plan-changes';
@@ -60,6 +61,7 @@ export const routes: Route[] = [
   privacyRoutes,
   inspectionRoutes,
   payrollRoutes,
+  repeatRoutes,
   reportRoutes,
   holidayRoutes,
   planChangeRoutes,

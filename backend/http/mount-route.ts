@@ -10,6 +10,7 @@ import type { Download } from '../plumbing/download';
 import { limitPerKey } from '../plumbing/limit-per-key';
 import { readUpload, sendDownload } from './files';
 import { preferredLanguage } from './language';
+import { handleOnce } from './repeats';
 import type { Route } from './route';
 import { cookieTokenOf, withSessionCookie } from './session-cookie';
 
@@ -53,7 +54,7 @@ export function mountRoute(app: FastifyInstance, context: Context, route: Route)
 
   /** Settles only when the answer has been sent to its end, or the caller has left. */
   async function respond(request: FastifyRequest, reply: FastifyReply) {
-    const answer = await route.handle({
+    const answer = await handleOnce(route, request, {
       context,
       ...request.getDecorator<object>('caller'),
       params: request.params,

@@ -8,6 +8,7 @@ import { hoursJobs } from '../services/hours/jobs';
 import type { Job } from '../services/job-queue';
 import { privacyJobs } from '../services/privacy/jobs';
 import { receiptJobs } from '../services/receipts/jobs';
+import { sweepKeyedCalls } from '../services/repeats/keyed-calls';
 import { requestJobs } from '../services/requests/jobs';
 
 export const jobs: Job[] = [
@@ -17,6 +18,7 @@ export const jobs: Job[] = [
   mailSecondFactorChanged,
   mailEmailProof,
   sweepExpiredSecrets,
+  sweepKeyedCalls,
   ...receiptJobs,
   ...hoursJobs,
   ...requestJobs,

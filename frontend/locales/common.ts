@@ -35,6 +35,10 @@ export const commonTexts = defineTexts('common', {
     en: 'No connection. You can still punch.',
   },
   offlineTitle: { pt: 'Sem conexão com o servidor', en: 'No connection to the server' },
+  lostReply: {
+    pt: 'Não foi possível falar com o servidor. Confira a sua conexão e tente de novo. Se o envio já tiver chegado, nada será duplicado.',
+    en: 'The server could not be reached. Check your connection and try again. If this did arrive, it will not be done twice.',
+  },
   unreachable: {
     pt: 'Não foi possível falar com o servidor. Confira a sua conexão e tente de novo.',
     en: 'The server could not be reached. Check your connection and try again.',

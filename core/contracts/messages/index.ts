@@ -9,6 +9,7 @@ import { companyMessages } from './company';
 import { employeeMessages } from './employees';
 import { punchMessages } from './punches';
 import { payrollMessages } from './payroll';
+import { repeatMessages } from './repeats';
 import { requestMessages } from './requests';
 import { scheduleMessages } from './schedules';
 import { terminalMessages } from './terminals';
@@ -16,6 +17,7 @@ import { dayFirst } from '../../time/calendar';
 
 const messages = {
   ...generalMessages,
+  ...repeatMessages,
   ...authMessages,
   ...employeeMessages,
   ...punchMessages,

@@ -2,6 +2,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Button as PaperButton, IconButton as PaperIconButton } from 'react-native-paper';
 import { TOUCH_TARGET, type Tone } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { usePressGuard } from '../../hooks/usePressGuard';
 import { iconSource, type Glyph } from './Icon';
 import { LARGEST_LABEL, splitStyle, wrappingLabel } from './paper-styles';
 
@@ -52,7 +53,7 @@ export function Button({
       buttonColor={fills[mode]}
       textColor={mode === 'filled' ? colors.onPrimary : color}
       maxFontSizeMultiplier={LARGEST_LABEL}
-      onPress={() => !busy && onPress()}
+      onPress={usePressGuard(busy ? undefined : onPress)}
       style={[
         { maxWidth: '100%', justifyContent: 'center', borderRadius },
         tone !== 'primary' && !props.disabled && { borderColor: color },
@@ -72,6 +73,8 @@ export function Button({
 export type IconButtonProps = Pick<Props, 'label' | 'onPress' | 'tone' | 'disabled'> & {
   icon: Glyph;
   color?: string;
+  /** A stepper takes presses as fast as they come. */
+  repeats?: boolean;
 };
 
 export const roundTarget = { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0, borderRadius };
@@ -84,7 +87,7 @@ export function IconButton({ label, icon, tone = 'neutral', color, ...props }: I
       iconColor={color ?? tones[tone].color}
       accessibilityLabel={label}
       disabled={props.disabled}
-      onPress={() => props.onPress()}
+      onPress={usePressGuard(props.onPress, props.repeats)}
       style={roundTarget}
     />
   );

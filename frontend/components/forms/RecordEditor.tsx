@@ -2,8 +2,10 @@ import type { Endpoint } from '@prumo/core/contracts/endpoint';
 import { useLayoutEffect, type ReactNode } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { ZodType } from 'zod';
-import { useApiMutation, useApiQuery } from '../../hooks/api/useApi';
-import { editedPart, useSchemaForm, type SchemaForm } from '../../hooks/useSchemaForm';
+import { useApiMutation } from '../../hooks/api/useApi';
+import { useOpened, type Opened } from '../../hooks/api/useOpened';
+import { useEditForm } from '../../hooks/forms/useEditForm';
+import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { useGoBack, useParams, useScreens } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
@@ -41,22 +43,22 @@ interface Props<Item, Input extends FieldValues, Output> {
 }
 
 function RecordForm<Item extends StoredRecord, Input extends FieldValues, Output extends object>({
-  record,
+  opened,
   ...props
-}: Props<Item, Input, Output> & { record?: Item }) {
+}: Props<Item, Input, Output> & { opened: Opened<Item | undefined> }) {
+  const { record } = opened;
   const t = useTexts(commonTexts);
   const goBack = useGoBack();
   const create = useApiMutation<Answering<unknown>>(props.endpoints.create);
   const update = useApiMutation<Answering<unknown>>(props.endpoints.update);
   const change = (body: object) => update.mutateAsync({ params: { id: record?.id }, body });
 
-  const form: SchemaForm<Input, Output> = useSchemaForm({
+  const form = useEditForm({
     schema: props.schema,
-    defaultValues: props.valuesOf(record),
-    async onSubmit(body) {
-      const saved = await (record
-        ? change(editedPart(body, form.getValues(), form.formState.defaultValues))
-        : create.mutateAsync({ body }));
+    opened,
+    valuesOf: props.valuesOf,
+    async onSave(changes, body) {
+      const saved = await (record ? change(changes) : create.mutateAsync({ body }));
       notify(t(record ? 'saved' : 'created'));
       if (!record && props.onCreated) props.onCreated(saved as Item);
       else goBack();
@@ -80,6 +82,8 @@ function RecordForm<Item extends StoredRecord, Input extends FieldValues, Output
   );
 }
 
+const NEW_RECORD = { record: undefined, readAgain: () => Promise.resolve(undefined) };
+
 /** The editor of an admin list: creates, or with the screen's `id` edits and deactivates. */
 export function RecordEditor<
   Item extends StoredRecord,
@@ -88,19 +92,15 @@ export function RecordEditor<
 >(props: Props<Item, Input, Output>) {
   const { id } = useParams<'TeamEditor'>();
   const screens = useScreens();
-  const query = useApiQuery<Answering<unknown>>(
-    props.endpoints.get,
-    { params: { id } },
-    { enabled: Boolean(id), gcTime: 0 },
-  );
+  const query = useOpened<Answering<unknown>>(props.endpoints.get, { params: { id } }, Boolean(id));
   useLayoutEffect(() => {
     if (!id) screens.setOptions({ title: props.newTitle });
   }, [id, screens, props.newTitle]);
 
-  if (!id) return <RecordForm {...props} />;
+  if (!id) return <RecordForm {...props} opened={NEW_RECORD} />;
   return (
     <Loaded query={query}>
-      {(record) => <RecordForm key={id} {...props} record={record as Item} />}
+      {(opened) => <RecordForm key={id} {...props} opened={opened as Opened<Item>} />}
     </Loaded>
   );
 }

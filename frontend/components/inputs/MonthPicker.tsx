@@ -23,6 +23,7 @@ export function MonthPicker({ value, onChange, latest }: Props) {
   return (
     <Row gap={0} style={{ backgroundColor, minWidth: 264, borderRadius: radii.pill }}>
       <IconButton
+        repeats
         icon={chevronLeft}
         tone="primary"
         label={t('previousMonth')}
@@ -32,6 +33,7 @@ export function MonthPicker({ value, onChange, latest }: Props) {
         {useFormat().month(value)}
       </Text>
       <IconButton
+        repeats
         icon={chevronRight}
         tone="primary"
         label={t('nextMonth')}

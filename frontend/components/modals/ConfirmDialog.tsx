@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Tone } from '../../constants/theme';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { explainError } from '../../services/api/explain-error';
 import { Text } from '../common/Text';
 import { Dialog, type DialogProps } from './Dialog';
@@ -13,14 +14,15 @@ type Props = Pick<DialogProps, 'title' | 'onClose' | 'closeLabel' | 'children'> 
 };
 
 export function ConfirmDialog({ text, confirmLabel, tone, onConfirm, children, ...dialog }: Props) {
-  const { mutate, isPending, error } = useMutation({
+  const start = useOneAtATime();
+  const { mutateAsync, isPending, error } = useMutation({
     mutationFn: async () => await onConfirm(),
     onSuccess: () => dialog.onClose(),
   });
   return (
     <Dialog
       {...dialog}
-      action={{ label: confirmLabel, tone, busy: isPending, onPress: mutate }}
+      action={{ label: confirmLabel, tone, busy: isPending, onPress: () => start(mutateAsync) }}
       failure={error ? explainError(error) : undefined}
     >
       <Text variant="bodyLarge">{text}</Text>

@@ -7,27 +7,28 @@ import type * as z from 'zod';
 import { commonTexts } from '../../locales/common';
 import { notify } from '../../stores/notices';
 import { useApiMutation } from '../api/useApi';
+import type { Opened } from '../api/useOpened';
+import { useEditForm } from '../forms/useEditForm';
 import { useCurrentDate } from '../time/useCurrentDate';
-import { editedPart, useSchemaForm, type SchemaForm } from '../useSchemaForm';
+import type { SchemaForm } from '../useSchemaForm';
 import { useTexts } from '../useTexts';
 
 type Values = z.output<typeof parameterFields>;
 
-export function useParametersForm(stored: CompanyParameters) {
+export function useParametersForm(opened: Opened<CompanyParameters>) {
   const t = useTexts(commonTexts);
   const today = useCurrentDate();
   const update = useApiMutation(updateParameters);
-  const form: SchemaForm<Values, Values> = useSchemaForm({
+  const form: SchemaForm<Values, Values> = useEditForm({
     schema: parameterFields,
-    defaultValues: { ...stored, effectiveFrom: today },
-    async onSubmit(values) {
-      await update.mutateAsync({
-        body: editedPart(values, form.getValues(), form.formState.defaultValues),
-      });
+    opened,
+    valuesOf: (stored) => ({ ...stored, effectiveFrom: today }),
+    async onSave(changes, values) {
+      await update.mutateAsync({ body: changes });
       // The form shows today's values, which a change for a later date leaves as they were.
       const { closingDay, retentionMonths } = values;
       const inForce =
-        values.effectiveFrom > today ? { ...stored, closingDay, retentionMonths } : values;
+        values.effectiveFrom > today ? { ...opened.record, closingDay, retentionMonths } : values;
       form.reset({ ...inForce, effectiveFrom: today });
       notify(t('saved'));
     },

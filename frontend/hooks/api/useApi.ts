@@ -8,12 +8,13 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { call } from '../../services/api/client';
+import { LostReply } from '../../services/api/errors';
+import { useRepeatable } from './useRepeatable';
 
 interface QueryOptions {
   enabled?: boolean;
   refetchInterval?: number;
   staleTime?: number;
-  /** 0 for a form's record, which must never start from an old copy. */
   gcTime?: number;
   /** Shows the last answer while a changed filter loads. */
   keepPrevious?: boolean;
@@ -70,12 +71,18 @@ export function useRefreshAll() {
   return () => void queries.invalidateQueries();
 }
 
+/** Sent again after a lost reply, the same input gets the first answer. */
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,
   { timeout }: { timeout?: number } = {},
 ) {
+  const refreshAll = useRefreshAll();
   return useMutation({
-    mutationFn: (input: CallInput<E>) => call(endpoint, input, timeout ? { timeout } : {}),
-    onSuccess: useRefreshAll(),
+    mutationFn: useRepeatable((input: CallInput<E>, config) =>
+      call(endpoint, input, { ...config, ...(timeout && { timeout }) }),
+    ),
+    onSuccess: refreshAll,
+    // The change may have been made, and the person may leave without trying again.
+    onError: (error) => error instanceof LostReply && refreshAll(),
   });
 }

@@ -7,6 +7,7 @@ import { Unreachable } from '../../services/api/errors';
 import { explainError } from '../../services/api/explain-error';
 import { handOverFile } from '../../services/files/local-files';
 import { notify } from '../../stores/notices';
+import { useOneAtATime } from '../useOneAtATime';
 
 /**
  * Saves a file in a browser, and opens the share sheet on a phone. A failure goes to the snackbar,
@@ -18,7 +19,8 @@ export function useDownload<E extends Endpoint>(
 ) {
   const [receivedBytes, setReceivedBytes] = useState(0);
   const running = useRef<AbortController>(null);
-  const { mutate, isPending, error, reset } = useMutation({
+  const start = useOneAtATime();
+  const { mutateAsync, isPending, error, reset } = useMutation({
     async mutationFn(input: CallInput<E>) {
       setReceivedBytes(0);
       running.current = new AbortController();
@@ -38,7 +40,7 @@ export function useDownload<E extends Endpoint>(
     onError: (failure) => showsError || notify(explainError(failure), 'danger'),
   });
   return {
-    start: (input: CallInput<E>) => mutate(input),
+    start: (input: CallInput<E>) => start(() => mutateAsync(input), input),
     busy: isPending,
     receivedBytes,
     error,

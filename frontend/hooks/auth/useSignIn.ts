@@ -7,12 +7,13 @@ import { call } from '../../services/api/client';
 import { startSession } from '../../services/api/session-keeper';
 import { useSession } from '../../stores/session';
 import { useApiQuery } from '../api/useApi';
+import { useRepeatable } from '../api/useRepeatable';
 
 /** For any call that answers tokens: makes it, and enters that session. */
-export const useSignIn =
-  <E extends Endpoint & { response: ZodType<Tokens> }>(endpoint: E) =>
-  async (input: CallInput<E>) =>
-    startSession(await call(endpoint, input));
+export const useSignIn = <E extends Endpoint & { response: ZodType<Tokens> }>(endpoint: E) =>
+  useRepeatable(async (input: CallInput<E>, config) =>
+    startSession(await call(endpoint, input, config)),
+  );
 
 /** Keeps the stored role, companies and date in step with the server. */
 export function useFreshProfile(): void {

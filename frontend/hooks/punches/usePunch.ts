@@ -9,6 +9,7 @@ import type { Outbox } from '../../services/outbox/outbox';
 import { orNullAfter } from '../../services/timeout';
 import { makePersonalPunch } from '../../services/punches/personal-punch';
 import { useOutbox } from '../sync/useOutbox';
+import { useOneAtATime } from '../useOneAtATime';
 import { useScreens } from '../useScreens';
 import { usePlace } from './usePlace';
 import { useOwnEmployeeId } from './useToday';
@@ -22,8 +23,9 @@ export function usePunch(today: Today | undefined) {
   const employeeId = useOwnEmployeeId();
   const { readFresh, ...place } = usePlace();
   const camera = useRef<CameraHandle>(null);
+  const start = useOneAtATime();
 
-  const { mutate, isPending, error, variables } = useMutation({
+  const { mutateAsync, isPending, error, variables } = useMutation({
     mutationFn({ outbox }: { outbox: Outbox; at: Instant }) {
       const photo = orNullAfter(
         CAMERA_PATIENCE_MS,
@@ -41,7 +43,8 @@ export function usePunch(today: Today | undefined) {
     /** Null while there is nowhere to store a punch. */
     punch:
       runningOutbox &&
-      (() => mutate({ outbox: runningOutbox, at: deviceClock.now() }, { onSuccess })),
+      (() =>
+        start(() => mutateAsync({ outbox: runningOutbox, at: deviceClock.now() }, { onSuccess }))),
     busy: isPending,
     failure: error && { error, at: variables.at },
   };

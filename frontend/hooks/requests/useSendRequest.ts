@@ -4,10 +4,12 @@ import type { RefusalBody } from '@prumo/core/contracts/refusal';
 import { SECOND_MS } from '@prumo/core/time/units';
 import { call } from '../../services/api/client';
 import { ApiRefusal } from '../../services/api/errors';
+import type { KeyedWork } from '../../services/api/repeatable';
 import { withUploadForm } from '../../services/files/local-files';
 import type { Attachment } from '../../services/outbox/add-items';
 import type { Outbox } from '../../services/outbox/outbox';
 import { useRefreshAll } from '../api/useApi';
+import { useRepeatable } from '../api/useRepeatable';
 import { useOutbox } from '../sync/useOutbox';
 
 /** After this the form lets go, and the outbox carries on by itself. */
@@ -28,24 +30,28 @@ async function sendThrough(outbox: Outbox, draft: RequestDraft, document?: Attac
 }
 
 /** A second browser tab has no outbox. */
-async function sendDirectly(draft: RequestDraft, document?: Attachment) {
+const sendDirectly: KeyedWork<{ draft: RequestDraft; document?: Attachment }, 'sent'> = async (
+  { draft, document },
+  config,
+) => {
   if (document) {
     const query = { id: document.id, purpose: 'document' } as const;
     await withUploadForm(document.content, (body) => call(uploadFile, { query, body }));
   }
-  await call(createRequest, { body: draft });
-  return 'sent' as const;
-}
+  await call(createRequest, { body: draft }, config);
+  return 'sent';
+};
 
 /** Resolves once the request is sent or safely queued, and throws the server's refusal. */
 export function useSendRequest() {
   const outbox = useOutbox();
   const refreshAll = useRefreshAll();
+  const sendNow = useRepeatable(sendDirectly);
   return async (draft: RequestDraft, document?: Attachment) => {
     try {
       return await (outbox
         ? sendThrough(outbox, draft, document)
-        : sendDirectly(draft, document).finally(refreshAll));
+        : sendNow({ draft, document }).finally(refreshAll));
     } catch (error) {
       if (error instanceof ApiRefusal && isAboutDocument(error))
         error.fields.document = error.message;

@@ -17,6 +17,17 @@ export class ApiRefusal extends Error {
 /** No answer, or one that is not ours, such as a captive portal's. The call may have arrived. */
 export class Unreachable extends Error {}
 
+/** A change got no answer. It can be sent again as it was, and will not be made twice. */
+export class LostReply extends Unreachable {
+  /** Asks the server. After a no, the change can never be made by a call that was held up. */
+  readonly tookEffect: () => Promise<boolean>;
+
+  constructor(tookEffect: LostReply['tookEffect']) {
+    super('The change got no answer');
+    this.tookEffect = tookEffect;
+  }
+}
+
 const WORTH_RETRYING = [401, 408, 429];
 
 /** Sending the same thing again would get the same answer. */

@@ -1,7 +1,7 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { commonTexts } from '../../locales/common';
 import { usePreferences } from '../../stores/preferences';
-import { ApiRefusal, Unreachable } from './errors';
+import { ApiRefusal, LostReply, Unreachable } from './errors';
 
 /** The server's or the device's own refusal, in the reader's language. */
 export function refusalIn(error: unknown) {
@@ -9,6 +9,8 @@ export function refusalIn(error: unknown) {
   return error instanceof ApiRefusal ? error : undefined;
 }
 
-export const explainError = (error: unknown): string =>
-  refusalIn(error)?.message ??
-  commonTexts.t(error instanceof Unreachable ? 'unreachable' : 'unexpected');
+export function explainError(error: unknown): string {
+  if (error instanceof LostReply) return commonTexts.t('lostReply');
+  if (error instanceof Unreachable) return commonTexts.t('unreachable');
+  return refusalIn(error)?.message ?? commonTexts.t('unexpected');
+}

@@ -4,7 +4,7 @@ import {
   type CompanyParameters,
 } from '@prumo/core/contracts/agreements/parameters';
 import { defaultParameters } from '@prumo/core/rules/agreements/parameters';
-import { useApiQuery } from '../../../hooks/api/useApi';
+import { useOpened, type Opened } from '../../../hooks/api/useOpened';
 import { useParametersForm } from '../../../hooks/agreements/useParametersForm';
 import { useTexts } from '../../../hooks/useTexts';
 import { parameterTexts } from '../../../locales/agreements/parameters';
@@ -18,9 +18,9 @@ import { EffectiveDateField, ScheduledChange } from '../schedules/shifts/DatedCh
 
 type ParameterName = Exclude<keyof typeof parameterFields.shape, 'effectiveFrom'>;
 
-function ParametersForm({ stored }: { stored: CompanyParameters }) {
+function ParametersForm({ opened }: { opened: Opened<CompanyParameters> }) {
   const t = useTexts(parameterTexts);
-  const form = useParametersForm(stored);
+  const form = useParametersForm(opened);
   const typed = form.watch();
   const bind = (name: ParameterName) => ({ form, name, label: t(name), hint: t(`hint.${name}`) });
   const beyondTolerance =
@@ -29,7 +29,7 @@ function ParametersForm({ stored }: { stored: CompanyParameters }) {
 
   return (
     <FormPage form={form} intro={t('intro')}>
-      <ScheduledChange date={stored.nextChangeOn} />
+      <ScheduledChange date={opened.record.nextChangeOn} />
       <FormSection legend={t('tolerance')}>
         <Grid>
           <NumberField {...bind('toleranceMin')} unit={t('minutes')} />
@@ -60,6 +60,6 @@ function ParametersForm({ stored }: { stored: CompanyParameters }) {
 }
 
 export function ParametersScreen() {
-  const query = useApiQuery(getParameters, {}, { gcTime: 0 });
-  return <Loaded query={query}>{(stored) => <ParametersForm stored={stored} />}</Loaded>;
+  const query = useOpened(getParameters, {});
+  return <Loaded query={query}>{(opened) => <ParametersForm opened={opened} />}</Loaded>;
 }

@@ -17,6 +17,7 @@ export function ForgotPasswordScreen() {
     schema: requestPasswordReset.body,
     defaultValues: { email: '' },
     onSubmit: (body) => request.mutateAsync({ body }),
+    independentTries: true,
   });
   return (
     <WelcomeLayout

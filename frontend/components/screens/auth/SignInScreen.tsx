@@ -24,6 +24,7 @@ function EmailSignIn() {
     schema: emailCredentials,
     defaultValues: { email: '', password: '' },
     onSubmit: (body) => signIn({ body }),
+    independentTries: true,
   });
   return (
     <>
@@ -56,6 +57,7 @@ function CpfSignIn() {
     schema: cpfCredentials,
     defaultValues: { companyCode: '', cpf: '', password: '' },
     onSubmit: (body) => signIn({ body }),
+    independentTries: true,
   });
   return (
     <>

@@ -9,8 +9,10 @@ import { hourFormats, type PayrollSettings } from '@prumo/core/rules/payroll/set
 import { useWatch } from 'react-hook-form';
 import type * as z from 'zod';
 import { screenIcons } from '../../../constants/screen-icons';
-import { useApiMutation, useApiQuery } from '../../../hooks/api/useApi';
-import { useSchemaForm, type SchemaForm } from '../../../hooks/useSchemaForm';
+import { useApiMutation } from '../../../hooks/api/useApi';
+import { useOpened, type Opened } from '../../../hooks/api/useOpened';
+import { useEditForm } from '../../../hooks/forms/useEditForm';
+import type { SchemaForm } from '../../../hooks/useSchemaForm';
 import { useGoBack, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
@@ -78,15 +80,16 @@ function CountingRules({ form }: Props) {
   );
 }
 
-function CodesForm({ settings }: { settings: PayrollSettings }) {
+function CodesForm({ opened }: { opened: Opened<PayrollSettings> }) {
   const t = useTexts(payrollTexts);
   const screens = useScreens();
   const goBack = useGoBack();
   const save = useApiMutation(changePayrollSettings);
-  const form = useSchemaForm({
+  const form = useEditForm({
     schema: payrollSettingsFields,
-    defaultValues: settings,
-    async onSubmit(body) {
+    opened,
+    valuesOf: (settings) => settings,
+    async onSave(body) {
       await save.mutateAsync({ body });
       notify(commonTexts.t('saved'));
       goBack();
@@ -118,6 +121,6 @@ function CodesForm({ settings }: { settings: PayrollSettings }) {
 }
 
 export function PayrollCodesScreen() {
-  const query = useApiQuery(getPayrollSettings, {});
-  return <Loaded query={query}>{(settings) => <CodesForm settings={settings} />}</Loaded>;
+  const query = useOpened(getPayrollSettings, {});
+  return <Loaded query={query}>{(opened) => <CodesForm opened={opened} />}</Loaded>;
 }

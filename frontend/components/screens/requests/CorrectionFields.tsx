@@ -66,7 +66,8 @@ function TimesToAdd({ form, likely }: { form: RequestForm; likely: string[] }) {
   return (
     <>
       {value.map((_, index) => (
-        <Row key={index} align="flex-start">
+        // Times have no ids. With the count in the key, no row inherits a removed one's focus.
+        <Row key={`${index} of ${value.length}`} align="flex-start">
           <Stack fill>
             <TimeOfList
               times={times}

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { companyDetails, freshEmail, PASSWORD } from '../../../support/company';
 import { anyAdmin, anyPerson, everyone } from '../callers';
 
@@ -11,6 +12,7 @@ const unknownToken = open(() => ({ token: 'unknown', password: PASSWORD }), 'inv
 export default {
   'GET /health': { allowed: everyone },
   'GET /server': { allowed: everyone },
+  'POST /calls/withdraw': open(() => ({ key: randomUUID() })),
   'POST /auth/register': open(() => ({ name: 'Rui', email: freshEmail(), password: PASSWORD })),
   'POST /auth/login': open(({ self }) => ({ email: self.email, password: PASSWORD })),
   'POST /auth/refresh': open(() => ({ refreshToken: 'unknown' }), 'not_signed_in'),

@@ -101,21 +101,21 @@ function PunchLine(props: LineProps) {
 export function DayPunches({ day }: DayProps) {
   const t = useTexts(dayDetailTexts);
   const { marks, punches, disregarded } = day;
+  // One list, so that a punch keeps its open dialog when annulling moves it to the end.
+  const lines = [
+    ...marks.map(({ at, punchId }, index) => ({
+      at,
+      direction: directionAt(index),
+      punch: punches.find(({ id }) => id === punchId),
+    })),
+    ...disregarded.map((punch) => ({ at: punch.at, punch })),
+  ];
   return (
     <Card style={{ gap: 12 }}>
       <Heading>{t('punches')}</Heading>
-      {marks.length + disregarded.length === 0 && <Text tone="neutral">{t('noPunches')}</Text>}
-      {marks.map(({ at, punchId }, index) => (
-        <PunchLine
-          key={index}
-          day={day}
-          at={at}
-          direction={directionAt(index)}
-          punch={punches.find(({ id }) => id === punchId)}
-        />
-      ))}
-      {disregarded.map((punch) => (
-        <PunchLine key={punch.id} day={day} at={punch.at} punch={punch} />
+      {lines.length === 0 && <Text tone="neutral">{t('noPunches')}</Text>}
+      {lines.map((line) => (
+        <PunchLine key={line.punch?.id ?? line.at} day={day} {...line} />
       ))}
       <DayMap punches={punches} />
     </Card>

@@ -96,7 +96,12 @@ export function TodaysPunches({ outlook: { day, state }, isToday, known, unsentI
       <Row wrap gap={6}>
         {day.marks.length === 0 && <Text tone="neutral">{t('noPunches')}</Text>}
         {day.marks.map((mark, index) => (
-          <MarkTile key={index} mark={mark} direction={directionAt(index)} note={notes[index]} />
+          <MarkTile
+            key={mark.punchId ?? mark.at}
+            mark={mark}
+            direction={directionAt(index)}
+            note={notes[index]}
+          />
         ))}
       </Row>
       {[...new Set(notes)].map(

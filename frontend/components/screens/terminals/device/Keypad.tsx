@@ -16,6 +16,7 @@ interface KeyProps {
   label: string;
   backgroundColor: string;
   onPress: () => void;
+  repeats?: boolean;
   children: ReactNode;
 }
 
@@ -51,7 +52,13 @@ export function Keypad({ submit, onDigit, onErase }: KeypadProps) {
   const iconSize = large ? 36 : 28;
   const row = { gap, align: 'stretch', style: { flexGrow: 1 } } as const;
   const digitKey = (digit: string) => (
-    <Key key={digit} label={digit} backgroundColor={colors.surface} onPress={() => onDigit(digit)}>
+    <Key
+      key={digit}
+      repeats
+      label={digit}
+      backgroundColor={colors.surface}
+      onPress={() => onDigit(digit)}
+    >
       <Text selectable={false} variant={large ? 'displaySmall' : 'headlineMedium'}>
         {digit}
       </Text>
@@ -66,7 +73,7 @@ export function Keypad({ submit, onDigit, onErase }: KeypadProps) {
         </Row>
       ))}
       <Row {...row}>
-        <Key label={t('erase')} backgroundColor={colors.surfaceVariant} onPress={onErase}>
+        <Key repeats label={t('erase')} backgroundColor={colors.surfaceVariant} onPress={onErase}>
           <Icon icon={backspace} size={iconSize} />
         </Key>
         {digitKey('0')}

@@ -1,0 +1,7 @@
+import { withdrawCall } from '@prumo/core/contracts/repeats/repeats';
+import { route } from '../../http/route';
+import { withdrawKey } from '../../services/repeats/run-once';
+
+export const repeatRoutes = [
+  route(withdrawCall, ({ context, visitor, body }) => withdrawKey(context, visitor, body.key)),
+];
