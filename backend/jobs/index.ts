@@ -6,6 +6,7 @@ import { sweepExpiredSecrets } from '../services/auth/sweep';
 import { closingJobs } from '../services/closing/jobs';
 import { hoursJobs } from '../services/hours/jobs';
 import type { Job } from '../services/job-queue';
+import { logRestoredPunches } from '../services/ledger/restored-punches';
 import { privacyJobs } from '../services/privacy/jobs';
 import { receiptJobs } from '../services/receipts/jobs';
 import { sweepKeyedCalls } from '../services/repeats/keyed-calls';
@@ -19,6 +20,7 @@ export const jobs: Job[] = [
   mailEmailProof,
   sweepExpiredSecrets,
   sweepKeyedCalls,
+  logRestoredPunches,
   ...receiptJobs,
   ...hoursJobs,
   ...requestJobs,

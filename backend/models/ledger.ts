@@ -1,7 +1,9 @@
 import { punchEvents, punchMethods, punchSources } from '@prumo/core/contracts/punches/punches';
 import type { Site } from '@prumo/core/rules/punches/geofence';
+import type { Instant } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   doublePrecision,
   index,
   integer,
@@ -24,6 +26,13 @@ export const ledgerHeads = pgTable('ledger_heads', {
   hash: text().notNull().default(''),
   fiscalHash: text().notNull().default(''),
 });
+
+/** What a receipt said before a restore took its record away. That NSR may be another record's. */
+export interface LostReceipt {
+  nsr: number;
+  fiscalHash: string;
+  receivedAt: Instant;
+}
 
 /**
  * Append-only, by trigger. It has no foreign keys: checking one would lock the employee while the
@@ -48,6 +57,10 @@ export const punches = pgTable(
     nsrCounter: integer(),
     /** Those known on arrival. The others are derived when the punch is read. */
     events: text({ enum: punchEvents }).array().notNull(),
+    /** Its device saw its clock jump, which is one of the causes of `clock_drift`. */
+    clockJumped: boolean().notNull().default(false),
+    /** Null unless the punch came again after the database was restored without it. */
+    lostReceipts: jsonb().$type<LostReceipt[]>(),
     reason: text(),
     requestId: uuid(),
     hash: text().notNull(),

@@ -44,7 +44,15 @@ export interface TerminalCaller extends CompanyCall {
   terminalId: string;
 }
 
-export type Caller = Actor | TerminalCaller;
+/** Someone whose employment has ended. Their device may deliver what it recorded until then. */
+interface Leaver extends CompanyCall {
+  kind: 'leaver';
+  role: 'leaver';
+  accountId: string;
+  employeeId: string;
+}
+
+export type Caller = Actor | TerminalCaller | Leaver;
 
 type WithRoleAmong<Kind extends Caller, Roles> = Kind extends unknown
   ? [Kind['role'] & Roles] extends [never]

@@ -4,7 +4,7 @@ import { addJobs, jobSpecsOf, type Job } from './job-queue';
 
 /** What writers publish, and what they say of each occurrence. */
 interface Events {
-  punchRecorded: { punchId: string; hasEmail: boolean; delayed: boolean };
+  punchRecorded: { punchId: string; hasEmail: boolean; delayed: boolean; restored: boolean };
   /** A change to an open day handed its punch to the closed day beside it. */
   punchStrayed: { punchId: string };
   requestDecided: { requestId: string; decision: Exclude<RequestStatus, 'pending'> };
@@ -30,6 +30,9 @@ export const listeners = {
       punchRecorded: (punches) => together(punches.filter(({ delayed }) => delayed)),
       punchStrayed: together,
     },
+  },
+  'log-restored-punches': {
+    on: { punchRecorded: (punches) => together(punches.filter(({ restored }) => restored)) },
   },
   'mail-request-result': { on: { requestDecided: (decisions) => decisions } },
 } satisfies Record<string, Subscription>;

@@ -9,6 +9,8 @@ export interface Endpoint {
   summary: string;
   /** An action of the access table; `signed-in` needs no company, and `public` no token. */
   access: Action | 'signed-in' | 'public';
+  /** For a `signed-in` call that a session may still make once its employment has ended. */
+  openToLeavers?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -2,7 +2,8 @@ export const memberRoles = ['employee', 'manager', 'admin'] as const;
 
 export type MemberRole = (typeof memberRoles)[number];
 
-export type Role = MemberRole | 'terminal';
+/** A `leaver` is a device that was signed in when its owner's employment ended. */
+export type Role = MemberRole | 'terminal' | 'leaver';
 
 /** Whose records an action covers: one's own, those and one's teams' today, or everyone's. */
 export type Reach = 'self' | 'team' | 'company';
@@ -14,6 +15,7 @@ const leaders = { ...admins, manager: 'team' } as const;
 const byRank = { ...leaders, employee: 'self' } as const;
 const oneself = { employee: 'self', manager: 'self', admin: 'self' } as const;
 const terminals = { terminal: 'company' } as const;
+const punchingDevices = { ...oneself, ...terminals, leaver: 'self' } as const;
 
 /** Every route names one of these actions. A role that is not listed is denied. */
 const accessTable = {
@@ -25,8 +27,8 @@ const accessTable = {
   'employees:read': byRank,
   'employees:write': admins,
   'own-data:use': oneself,
-  'punches:create': { ...oneself, ...terminals },
-  'files:upload': { ...oneself, ...terminals },
+  'punches:create': punchingDevices,
+  'files:upload': punchingDevices,
   'records:read': byRank,
   'hours:change': leaders,
   'bank:post': admins,

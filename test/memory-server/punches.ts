@@ -78,7 +78,7 @@ export const punchRoutes = new Map()
     const known = state.punches.find(({ id }) => id === body.id);
     if (!known) append(state, person, body);
     else if (known.employeeId !== person.id) throw new Refusal('id_reused');
-    return ownPunch(state, person, body.id);
+    return { ...ownPunch(state, person, body.id), proof: sha256(body.id) };
   })
   .set(getPunch, (state, { person, params }) => ownPunch(state, person, params.id))
   .set(getReceipt, (state, { person, params }) => {

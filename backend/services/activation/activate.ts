@@ -67,7 +67,7 @@ export const activateAccount = (context: Context, visitor: Visitor, activation: 
           .values({ name, passwordHash, language: visitor.language, createdAt: now })
           .returning(),
       );
-      const endsAt = await accessEndsAt(tx, moment, employee);
+      const endsAt = accessEndsAt(employee, moment.zone);
       await tx
         .insert(memberships)
         .values({ accountId, companyId, employeeId, role, cpf, endsAt, chosenAt: now });

@@ -1,3 +1,4 @@
+import type { Endpoint } from '@prumo/core/contracts/endpoint';
 import type { Language } from '@prumo/core/contracts/language';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { reachOf, type Action, type Role } from '@prumo/core/rules/access';
@@ -11,11 +12,17 @@ import { terminals } from '../../models/terminals';
 import type { Caller, SignedIn } from '../actor';
 import { perServer, type Context } from '../context';
 import { verifyAccessToken } from './access-tokens';
+import { extendLastWorkdays } from './leavers';
 
 export const membershipHoldsAt = (isoInstant: string | SQLWrapper) =>
   sql`(${memberships.endsAt} is null or ${memberships.endsAt} > ${isoInstant})`;
 
-/** Who is behind the sessions `ids` at `now`. A leaver's or a revoked terminal's gives no row. */
+const asOf = sql`${sql.placeholder('now')}::timestamptz`;
+
+const mayStillDeliver = sql`(${memberships.employeeId} is not null
+  and ${memberships.endsAt} > ${asOf} - interval '60 days')`;
+
+/** Who is behind the sessions `ids` at `now`. A removed admin's or revoked terminal's gives no row. */
 export const selectIdentities = (db: Queryable) =>
   db
     .select({
@@ -23,7 +30,8 @@ export const selectIdentities = (db: Queryable) =>
       accountId: sessions.accountId,
       terminalId: sessions.terminalId,
       companyId: sessions.companyId,
-      role: sql<Role | null>`case when ${terminals.active} then 'terminal' else ${memberships.role} end`,
+      role: sql<Role | null>`case when ${terminals.active} then 'terminal'
+        when ${membershipHoldsAt(asOf)} then ${memberships.role} else 'leaver' end`,
       name: sql<string>`coalesce(${accounts.name}, ${terminals.name})`,
       employeeId: memberships.employeeId,
       cpf: memberships.cpf,
@@ -38,7 +46,7 @@ export const selectIdentities = (db: Queryable) =>
       and(
         eq(memberships.accountId, sessions.accountId),
         eq(memberships.companyId, sessions.companyId),
-        membershipHoldsAt(sql.placeholder('now')),
+        or(membershipHoldsAt(asOf), mayStillDeliver),
       ),
     )
     .where(
@@ -66,16 +74,24 @@ const identityLoader = perServer(({ punchDb, clock }) => {
 export async function identify(context: Context, accessToken: string): Promise<Identity> {
   const identity = await identityLoader(context)(verifyAccessToken(context, accessToken).sid);
   if (!identity) throw new Refusal('not_signed_in');
-  return identity;
+  const { role, accountId } = identity;
+  const isStillAtWork =
+    role === 'leaver' && accountId && (await extendLastWorkdays(context, accountId));
+  return isStillAtWork ? identify(context, accessToken) : identity;
 }
 
-export function asPerson({ sessionId, accountId, companyId }: Identity): SignedIn {
+export function asPerson(identity: Identity, { openToLeavers }: Endpoint): SignedIn {
+  const { sessionId, accountId, companyId, role } = identity;
+  if (role === 'leaver' && !openToLeavers) throw new Refusal('employment_ended');
   if (!accountId) throw new Refusal('access_denied');
   return { sessionId, accountId, companyId };
 }
 
 function holderOf({ role, terminalId, accountId, employeeId, cpf }: Identity) {
   if (role === 'terminal') return terminalId && ({ kind: 'terminal', role, terminalId } as const);
+  if (role === 'leaver') {
+    return accountId && employeeId && ({ kind: 'leaver', role, accountId, employeeId } as const);
+  }
   return (
     role && accountId && cpf && ({ kind: 'member', role, accountId, employeeId, cpf } as const)
   );
@@ -90,7 +106,9 @@ export function authorize(
   const { companyId, zone, name } = identity;
   const holder = holderOf(identity);
   const reach = holder && reachOf(holder.role, action);
-  if (!reach || !companyId || !zone) throw new Refusal('access_denied');
+  if (!reach || !companyId || !zone) {
+    throw new Refusal(identity.role === 'leaver' ? 'employment_ended' : 'access_denied');
+  }
   const now = context.clock.now();
   return { ...holder, reach, name, companyId, zone, language, now, today: localDateOf(now, zone) };
 }

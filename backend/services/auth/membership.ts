@@ -1,13 +1,12 @@
 import type { Employee } from '@prumo/core/contracts/employees/employees';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { endOfLastDay } from '@prumo/core/rules/punches/timing';
-import { and, eq } from 'drizzle-orm';
-import type { Transaction } from '../../data/database';
-import { assignmentOn, shiftOn } from '../../data/dated';
-import { onlyRow } from '../../data/errors';
-import { memberships, sessions } from '../../models/auth';
-import { assignments } from '../../models/employees';
+import { addDays } from '@prumo/core/time/calendar';
+import type { Zone } from '@prumo/core/time/units';
+import { instantOf } from '@prumo/core/time/zone';
+import { eq } from 'drizzle-orm';
 import { lockCompany } from '../../data/company-lock';
+import type { Transaction } from '../../data/database';
+import { memberships } from '../../models/auth';
 import type { Actor } from '../actor';
 import { countAdmins } from '../reach';
 
@@ -17,33 +16,15 @@ export async function assertAnAdminRemains(tx: Transaction, companyId: string) {
   if ((await countAdmins(tx, companyId)) === 0) throw new Refusal('last_admin');
 }
 
-/** At once, unless the last day is still to come. */
-export async function accessEndsAt(
-  tx: Transaction,
-  actor: Pick<Actor, 'now' | 'today' | 'zone'>,
-  { id, terminatedOn }: Pick<Employee, 'id' | 'terminatedOn'>,
-) {
-  if (!terminatedOn) return null;
-  if (terminatedOn <= actor.today) return new Date(actor.now);
-  const { shift } = onlyRow(
-    await tx
-      .select({ shift: shiftOn(assignments.shiftId, terminatedOn) })
-      .from(assignments)
-      .where(assignmentOn(id, terminatedOn)),
-  );
-  return new Date(endOfLastDay(terminatedOn, shift, actor.zone));
-}
+/** The midnight after the last day. `extendLastWorkdays` moves it on for a workday that runs past it. */
+export const accessEndsAt = ({ terminatedOn }: Pick<Employee, 'terminatedOn'>, zone: Zone) =>
+  terminatedOn ? new Date(instantOf(addDays(terminatedOn, 1), '00:00', zone)) : null;
 
 /** Carries an employee's role and last day over to the account that is linked to them. */
 export async function syncMembership(tx: Transaction, actor: Actor, employee: Employee) {
   const { id, authUserId, role, cpf, companyId } = employee;
   if (!authUserId) return;
-  const endsAt = await accessEndsAt(tx, actor, employee);
+  const endsAt = accessEndsAt(employee, actor.zone);
   await tx.update(memberships).set({ role, cpf, endsAt }).where(eq(memberships.employeeId, id));
   await assertAnAdminRemains(tx, companyId);
-  if (endsAt && endsAt.getTime() <= actor.now) {
-    await tx
-      .delete(sessions)
-      .where(and(eq(sessions.accountId, authUserId), eq(sessions.companyId, companyId)));
-  }
 }

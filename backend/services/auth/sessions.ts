@@ -67,11 +67,23 @@ export async function openSession(
   return foundOrDenied(await tokensOf(context, db, session));
 }
 
-async function lastChosenCompany(context: Context, db: Queryable, accountId: string) {
+/** Among the companies that the account belongs to at present, or just `only`. */
+export async function lastChosenCompany(
+  context: Context,
+  db: Queryable,
+  accountId: string,
+  only?: string,
+) {
   const [membership] = await db
     .select({ companyId: memberships.companyId })
     .from(memberships)
-    .where(and(eq(memberships.accountId, accountId), membershipHoldsAt(isoOf(context.clock.now()))))
+    .where(
+      and(
+        eq(memberships.accountId, accountId),
+        only ? eq(memberships.companyId, only) : undefined,
+        membershipHoldsAt(isoOf(context.clock.now())),
+      ),
+    )
     .orderBy(desc(memberships.chosenAt))
     .limit(1);
   return membership?.companyId ?? null;
@@ -82,7 +94,7 @@ export const signIn = async (
   context: Context,
   db: Queryable,
   { userAgent }: Visitor,
-  { accountId, companyId }: { accountId: string; companyId?: string },
+  { accountId, companyId }: { accountId: string; companyId?: string | null },
 ): Promise<Tokens> =>
   openSession(context, db, {
     accountId,

@@ -2,8 +2,7 @@ import { hash, verify } from '@node-rs/argon2';
 import type { login, register, Tokens } from '@prumo/core/contracts/auth/auth';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { isoOf } from '@prumo/core/time/zone';
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { foundOrDenied, onlyRow, refuseConflicts } from '../../data/errors';
 import { accounts, memberships } from '../../models/auth';
 import { companies } from '../../models/company';
@@ -11,10 +10,10 @@ import { employees } from '../../models/employees';
 import type { SignedIn, Visitor } from '../actor';
 import type { Context } from '../context';
 import { attemptLimit, limitGuesses } from '../attempts';
-import { membershipHoldsAt } from './identity';
+import { extendLastWorkdays, wasEmployed } from './leavers';
 import { hashNewPassword } from './new-password';
 import { passSecondFactor } from './second-factor/codes';
-import { holdAccount, holdSignIn, openSession, signIn } from './sessions';
+import { holdAccount, holdSignIn, lastChosenCompany, openSession, signIn } from './sessions';
 
 const signUps = attemptLimit('sign-up', 1000, 1);
 
@@ -49,8 +48,9 @@ interface Candidate {
   companyId?: string;
 }
 
+/** Of someone who was hired twice, the present employment comes first. */
 function findCandidates(
-  { db, clock }: Context,
+  { db }: Context,
   { email, companyCode = '', cpf = '' }: Credentials,
 ): Promise<Candidate[]> {
   const account = {
@@ -65,14 +65,17 @@ function findCandidates(
     .innerJoin(employees, and(eq(employees.companyId, companies.id), eq(employees.cpf, cpf)))
     .innerJoin(memberships, eq(memberships.employeeId, employees.id))
     .innerJoin(accounts, eq(accounts.id, memberships.accountId))
-    .where(and(eq(companies.code, companyCode), membershipHoldsAt(isoOf(clock.now()))));
+    .where(eq(companies.code, companyCode))
+    .orderBy(desc(memberships.endsAt));
 }
 
 export async function logIn(context: Context, visitor: Visitor, credentials: Credentials) {
   const { email, companyCode, cpf, password, code } = credentials;
   const [candidate] = await findCandidates(context, credentials);
   // An admin can change a CPF, and must not gain fresh guesses at an account by it.
-  const target = email ?? candidate?.email ?? `${companyCode} ${cpf}`;
+  const account = email ?? candidate?.email ?? `${companyCode} ${cpf}`;
+  // Guesses count against one password, so setting a new one lifts the lock on every device.
+  const target = `${account} ${candidate?.passwordHash}`;
 
   return limitGuesses(context, visitor, target, async () => {
     // Hashing for an unknown account too keeps the answer's timing from telling who has one.
@@ -81,11 +84,14 @@ export async function logIn(context: Context, visitor: Visitor, credentials: Cre
       throw new Refusal('invalid_credentials');
     }
     const { accountId } = candidate;
+    await extendLastWorkdays(context, accountId);
     return context.db.transaction(async (tx) => {
       const { passwordHash } = await holdAccount(tx, accountId);
       if (passwordHash !== candidate.passwordHash) throw new Refusal('invalid_credentials');
       await passSecondFactor(context, tx, accountId, code);
-      return signIn(context, tx, visitor, candidate);
+      const companyId = await lastChosenCompany(context, tx, accountId, candidate.companyId);
+      if (!companyId && (await wasEmployed(tx, accountId))) throw new Refusal('employment_ended');
+      return signIn(context, tx, visitor, { accountId, companyId });
     });
   });
 }

@@ -8,7 +8,7 @@ import { files } from '../../models/files';
 import type { Caller } from '../actor';
 import { attemptLimit } from '../attempts';
 import type { Context } from '../context';
-import { uploaderOf } from './ownership';
+import { isPhotoOfPunch, uploaderOf } from './ownership';
 import { renditionsOf, storageKeyOf } from './renditions';
 
 type NewFile = Required<QueryOf<typeof uploadFile>>;
@@ -61,6 +61,12 @@ export async function storeFile(
   { id = randomUUID(), purpose }: QueryOf<typeof uploadFile>,
   content: Buffer,
 ) {
+  if (
+    actor.kind === 'leaver' &&
+    !(purpose === 'photo' && (await isPhotoOfPunch(context.db, actor.employeeId, id)))
+  ) {
+    throw new Refusal('access_denied');
+  }
   const [known] = await findFile(context, id);
   const file = known ?? (await storeNew(context, actor, { id, purpose }, content));
   if (file.companyId !== actor.companyId || file.accountId !== uploaderOf(actor)) {

@@ -13,6 +13,7 @@ import { addJobs } from '../job-queue';
 import { markDaysOfPunches } from '../hours/settlement/stale-marks';
 import type { LedgerHead } from './chain';
 import { isNeighbourOf } from './neighbours';
+import { fenceSavedAfter, rulesChangeNear } from './rule-changes';
 
 const given = (name: string) => sql.placeholder(name);
 const companyId = sql`${given('companyId')}::uuid`;
@@ -26,7 +27,8 @@ export interface PunchFacts {
   hasEmail: boolean;
   employeeName: string;
   cpf: string;
-  terminatedOn: string | null;
+  /** The shift and parameters are the calendar date's, and will do unless this is set. */
+  rulesChangeNear: boolean;
   shift: ShiftDefinition | null;
   parameters: WorkParameters;
 }
@@ -44,7 +46,7 @@ const selectFacts = sql`select arrival.index,
     ${employees.email} is not null as "hasEmail",
     ${employees.name} as "employeeName",
     ${employees.cpf},
-    ${employees.terminatedOn}::text as "terminatedOn",
+    ${rulesChangeNear(sql`arrival.date`)} as "rulesChangeNear",
     ${shiftOn(assignments.shiftId, sql`arrival.date`)} as shift,
     ${parametersOn(companyId, sql`arrival.date`)} as parameters
   from json_to_recordset(${given('arrivals')}::json) as arrival(index int, id uuid,
@@ -61,6 +63,15 @@ export const readLedger = prepared<LedgerHead & { facts: PunchFacts[] }>(
   sql`select nsr, sequence, hash, fiscal_hash as "fiscalHash",
       (select coalesce(json_agg(found), '[]') from (${selectFacts}) found) as facts
     from ${ledgerHeads} where company_id = ${companyId}`,
+);
+
+/** Which of the arrivals were made before their fence was saved. */
+export const findOlderThanFence = prepared<{ id: string }>(
+  'punches-older-than-fence',
+  sql`select arrival.id from json_to_recordset(${given('arrivals')}::json)
+      as arrival(id uuid, "employeeId" uuid, at timestamptz)
+    join ${employees} on ${employees.id} = arrival."employeeId"
+    where ${fenceSavedAfter(sql`arrival.at`)}`,
 );
 
 const insertAll = (table: PgTable, rows: string) =>

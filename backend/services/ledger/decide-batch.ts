@@ -1,31 +1,25 @@
 import type { PunchDraft } from '@prumo/core/contracts/punches/punches';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { admitPunch, type Admission } from '@prumo/core/rules/punches/admission';
+import { withChanges } from '@prumo/core/rules/hours/settle-days';
+import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
+import { admitPunch, sawClockJump, type Admission } from '@prumo/core/rules/punches/admission';
 import { siteOf } from '@prumo/core/rules/punches/geofence';
-import { areDuplicates, endOfLastDay } from '@prumo/core/rules/punches/timing';
-import type { Instant } from '@prumo/core/time/units';
-import type { Caller } from '../actor';
+import { areDuplicates } from '@prumo/core/rules/punches/timing';
+import { workdayRulesAt, type WorkdayRules } from '@prumo/core/rules/punches/workday-rules';
 import type { PunchRow } from '../hours/punch-view';
+import type { Arrival } from './arrival';
 import type { PunchFacts } from './batch-statements';
 import { linkPunch, numberPunch, type LedgerHead } from './chain';
-import { originColumns, type DeviceOrigin } from './origin';
-
-export interface Arrival {
-  actor: Caller;
-  origin: DeviceOrigin;
-  draft: PunchDraft;
-  employeeId: string;
-  at: Instant;
-}
+import type { Findings } from './findings';
+import { originColumns } from './origin';
 
 export type NewPunch = PunchRow & { hasEmail: boolean };
 
 export type Outcome = NewPunch | Refusal | 'known';
 
-function evidenceOf(draft: PunchDraft, facts: PunchFacts, { distanceM }: Admission) {
+function evidenceOf(draft: PunchDraft, { site, distanceM }: Admission) {
   const { lat = null, lng = null, accuracyM = null, address = null, photoFileId = null } = draft;
   if (lat === null && photoFileId === null) return null;
-  const site = distanceM === null ? null : siteOf(facts.shift);
   return { punchId: draft.id, lat, lng, accuracyM, address, photoFileId, site, distanceM };
 }
 
@@ -49,6 +43,8 @@ function appendToChain(
       receivedAt: new Date(actor.now),
       method: draft.method,
       events,
+      clockJumped: sawClockJump(draft),
+      lostReceipts: arrival.lostReceipts.length > 0 ? arrival.lostReceipts : null,
       ...originColumns(origin),
       ...linkPunch(head, { employeeId, at, method: draft.method }),
       ...numberPunch(
@@ -57,7 +53,7 @@ function appendToChain(
         actor.zone,
       ),
     },
-    evidence: evidenceOf(draft, facts, admission),
+    evidence: evidenceOf(draft, admission),
     employeeName: facts.employeeName,
     annulmentReason: null,
     counted: source === 'terminal' || !events.includes('clock_drift'),
@@ -67,28 +63,38 @@ function appendToChain(
   };
 }
 
+/** `earlier` are the person's punches that this batch has entered. */
+function rulesFor(
+  { at }: Arrival,
+  { shift, parameters }: PunchFacts,
+  timesheet: Timesheet | undefined,
+  earlier: Arrival[],
+): WorkdayRules {
+  if (!timesheet) return { employmentEndsAt: null, site: siteOf(shift), parameters };
+  const addPunches = earlier.map((other) => ({ id: other.draft.id, at: other.at }));
+  return workdayRulesAt(withChanges(timesheet, { addPunches }), at);
+}
+
 /** Answers each arrival in turn, so that the rules also hold between punches of one batch. */
-export function decideBatch(head: LedgerHead, arrivals: Arrival[], found: PunchFacts[]): Outcome[] {
-  const factsByIndex = new Map(found.map((facts) => [facts.index, facts]));
+export function decideBatch(head: LedgerHead, arrivals: Arrival[], findings: Findings): Outcome[] {
   const entered: Arrival[] = [];
 
   return arrivals.map((arrival, index) => {
     const { actor, origin, draft, employeeId, at } = arrival;
-    const facts = factsByIndex.get(index);
+    const facts = findings.facts.get(index);
     if (!facts) return new Refusal('access_denied');
     // Before any rule, or a retry after a lost reply would be refused as its own duplicate.
     if (facts.known || entered.some((other) => other.draft.id === draft.id)) return 'known';
 
-    const { terminatedOn, shift, parameters } = facts;
+    const [lost] = arrival.lostReceipts;
+    const earlier = entered.filter((other) => other.employeeId === employeeId);
     const admission = admitPunch(draft, {
+      ...rulesFor(arrival, facts, findings.timesheets.get(employeeId), earlier),
       source: origin.source,
-      receivedAt: actor.now,
-      hasNeighbour:
-        facts.hasNeighbour ||
-        entered.some((other) => other.employeeId === employeeId && areDuplicates(other.at, at)),
-      employmentEndsAt: terminatedOn ? endOfLastDay(terminatedOn, shift, actor.zone) : null,
-      site: siteOf(shift),
-      parameters,
+      // The server's loss must not make a punch late, nor fence out one that it once let in.
+      receivedAt: lost?.receivedAt ?? actor.now,
+      fenceIsNewer: lost !== undefined || findings.olderThanFence.has(draft.id),
+      hasNeighbour: facts.hasNeighbour || earlier.some((other) => areDuplicates(other.at, at)),
     });
     if (admission instanceof Refusal) return admission;
     entered.push(arrival);

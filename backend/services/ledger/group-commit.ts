@@ -1,15 +1,16 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { isoOf, localDateOf } from '@prumo/core/time/zone';
 import { createBatcher, type Waiting } from '../../data/batching';
 import type { Queryable } from '../../data/database';
-import { databaseErrorOf, onlyRow } from '../../data/errors';
+import { databaseErrorOf } from '../../data/errors';
 import type { Actor } from '../actor';
 import { perServer, type Context } from '../context';
-import { uploaderOf } from '../files/ownership';
 import { jobsFor } from '../events';
-import { readLedger, storeBatch } from './batch-statements';
+import { scopeAt, type Scope } from '../hours/scope';
+import type { Arrival } from './arrival';
+import { storeBatch } from './batch-statements';
 import { lockHead } from './chain';
-import { decideBatch, type Arrival, type NewPunch, type Outcome } from './decide-batch';
+import { decideBatch, type NewPunch, type Outcome } from './decide-batch';
+import { readFindings, readOlderThanFence } from './findings';
 
 type Company = Pick<Actor, 'companyId' | 'zone'>;
 
@@ -17,7 +18,8 @@ function rowsToStore(entered: NewPunch[]) {
   const recorded = entered.map(({ punch, hasEmail, events }) => ({
     punchId: punch.id,
     hasEmail,
-    delayed: events.includes('offline'),
+    delayed: events.includes('offline') || punch.lostReceipts !== null,
+    restored: punch.lostReceipts !== null,
   }));
   return {
     punches: JSON.stringify(entered.map(({ punch }) => punch)),
@@ -26,22 +28,24 @@ function rowsToStore(entered: NewPunch[]) {
   };
 }
 
+const isFencedOut = (outcome: Outcome | undefined) =>
+  outcome instanceof Refusal && outcome.code === 'outside_allowed_area';
+
 /** Gives nothing when someone else appended between its read and its write. */
-async function tryBatch(db: Queryable, { companyId, zone }: Company, arrivals: Arrival[]) {
-  const questions = arrivals.map(({ actor, draft, employeeId, at }, index) => ({
-    index,
-    id: draft.id,
-    employeeId,
-    accountId: uploaderOf(actor),
-    photoFileId: draft.photoFileId,
-    at: isoOf(at),
-    date: localDateOf(at, zone),
-  }));
-  const { facts, ...head } = onlyRow(
-    await readLedger(db, { companyId, arrivals: JSON.stringify(questions) }),
-  );
-  const read = { companyId, zone, readNsr: head.nsr, readSequence: head.sequence };
-  const outcomes = decideBatch(head, arrivals, facts);
+async function tryBatch(db: Queryable, scope: Scope, arrivals: Arrival[]) {
+  const { companyId, zone } = scope;
+  const { head: readHead, findings } = await readFindings(db, scope, arrivals);
+  const read = { companyId, zone, readNsr: readHead.nsr, readSequence: readHead.sequence };
+  let head = { ...readHead };
+  let outcomes = decideBatch(head, arrivals, findings);
+
+  const fencedOut = arrivals.filter((_, index) => isFencedOut(outcomes[index]));
+  const olderThanFence = await readOlderThanFence(db, fencedOut);
+  if (olderThanFence.size > 0) {
+    head = { ...readHead };
+    outcomes = decideBatch(head, arrivals, { ...findings, olderThanFence });
+  }
+
   const entered = outcomes.filter(
     (outcome): outcome is NewPunch => outcome !== 'known' && !(outcome instanceof Refusal),
   );
@@ -51,12 +55,13 @@ async function tryBatch(db: Queryable, { companyId, zone }: Company, arrivals: A
 }
 
 /** The first try takes no lock, which saves three statements. The second cannot be overtaken. */
-async function commitBatch({ punchDb }: Context, company: Company, arrivals: Arrival[]) {
+async function commitBatch({ punchDb, clock }: Context, company: Company, arrivals: Arrival[]) {
+  const scope = scopeAt(company.companyId, company.zone, clock.now());
   const outcomes =
-    (await tryBatch(punchDb, company, arrivals)) ??
+    (await tryBatch(punchDb, scope, arrivals)) ??
     (await punchDb.transaction(async (tx) => {
       await lockHead(tx, company.companyId);
-      return tryBatch(tx, company, arrivals);
+      return tryBatch(tx, scope, arrivals);
     }));
   if (!outcomes) throw new Error('The ledger’s head moved under its lock');
   return outcomes;

@@ -1,11 +1,12 @@
-import type { Punch, PunchDraft } from '@prumo/core/contracts/punches/punches';
+import type { PunchDraft } from '@prumo/core/contracts/punches/punches';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq } from 'drizzle-orm';
 import { punches } from '../../models/ledger';
 import type { Caller } from '../actor';
 import type { Context } from '../context';
-import type { Arrival } from '../ledger/decide-batch';
+import type { Arrival } from '../ledger/arrival';
 import { submitToLedger } from '../ledger/group-commit';
+import { lostReceiptsOf, proofOf } from '../ledger/proofs';
 import { presentPunch, selectPunches } from '../hours/punch-view';
 
 /** Whose punch it is, and where it came from. */
@@ -32,16 +33,12 @@ async function findFirstAnswer({ punchDb }: Context, { draft, employeeId }: Arri
   return { ...first, events: first.events.filter((event) => event !== 'late') };
 }
 
-export async function recordPunch(
-  context: Context,
-  actor: Caller,
-  draft: PunchDraft,
-): Promise<Punch> {
-  const arrival = { actor, draft, ...attribute(actor, draft), at: Date.parse(draft.at) };
+export async function recordPunch(context: Context, actor: Caller, draft: PunchDraft) {
+  const { employeeId, origin } = attribute(actor, draft);
+  const lostReceipts = lostReceiptsOf(context, draft, employeeId);
+  const arrival = { actor, draft, employeeId, origin, lostReceipts, at: Date.parse(draft.at) };
   const outcome = await submitToLedger(context, arrival);
   if (outcome instanceof Refusal) throw outcome;
-  return presentPunch(
-    context,
-    outcome === 'known' ? await findFirstAnswer(context, arrival) : outcome,
-  );
+  const row = outcome === 'known' ? await findFirstAnswer(context, arrival) : outcome;
+  return { ...presentPunch(context, row), proof: proofOf(context, row.punch) };
 }

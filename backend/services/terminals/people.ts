@@ -2,8 +2,6 @@ import type { lookUpPerson, TerminalPerson } from '@prumo/core/contracts/termina
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { PageQuery } from '@prumo/core/contracts/paging';
 import { badgeHashInput, spellingsOfTag } from '@prumo/core/rules/employees/badges';
-import { endOfLastDay } from '@prumo/core/rules/punches/timing';
-import type { ShiftDefinition } from '@prumo/core/rules/schedules/shift-definition';
 import { addDays } from '@prumo/core/time/calendar';
 import { isoOf } from '@prumo/core/time/zone';
 import { and, eq, gte, inArray, or, sql } from 'drizzle-orm';
@@ -13,9 +11,11 @@ import { onlyRow } from '../../data/errors';
 import { keyset, NO_CURSOR } from '../../data/paging';
 import { subquery } from '../../data/subquery';
 import { assignments, employees } from '../../models/employees';
+import { planChanges } from '../../models/schedules/calendar';
 import type { TerminalCaller } from '../actor';
 import { attemptLimit } from '../attempts';
 import type { Context } from '../context';
+import { loadEmploymentEnds } from '../hours/last-days';
 import { badgeHash, badgeKeyOf } from '../secrets';
 
 /** Yesterday's leaver may still be on their last night shift. */
@@ -25,8 +25,11 @@ const mayStillPunch = ({ companyId, today }: TerminalCaller) =>
     or(employees.active, gte(employees.terminatedOn, addDays(today, -1))),
   );
 
-const lastShift = subquery<ShiftDefinition | null>`select
-  ${shiftOn(assignments.shiftId, employees.terminatedOn)} from ${assignments}
+/** What decides when a leaver's badge stops working. */
+const lastPlan = subquery`select row(${shiftOn(assignments.shiftId, employees.terminatedOn)},
+    (select times from ${planChanges} changed
+      where changed.employee_id = ${employees.id} and changed.date = ${employees.terminatedOn}))::text
+  from ${assignments}
   where not ${employees.active} and ${assignmentOn(employees.id, employees.terminatedOn)}`;
 
 /** A leaver's tag can be handed to someone else before their last day is over. */
@@ -37,17 +40,22 @@ const heldTag = subquery<string | null>`select ${employees.nfcTagId}
 function selectHolders(db: Queryable, cursor = NO_CURSOR) {
   const { id, name, registration, pinHash, qrToken, terminatedOn } = employees;
   return db
-    .select({ id, name, registration, pinHash, qrToken, terminatedOn, heldTag, lastShift, cursor })
+    .select({ id, name, registration, pinHash, qrToken, terminatedOn, heldTag, cursor })
     .from(employees);
 }
 
 type Holders = Awaited<ReturnType<typeof selectHolders>>;
 
-function entriesOf(context: Context, actor: TerminalCaller, holders: Holders): TerminalPerson[] {
+async function entriesOf(
+  context: Context,
+  actor: TerminalCaller,
+  holders: Holders,
+): Promise<TerminalPerson[]> {
+  const ends = await loadEmploymentEnds(context.db, actor, holders);
   const key = badgeKeyOf(context, actor.companyId);
   return holders.flatMap((holder) => {
-    const { id, name, registration, pinHash, terminatedOn, heldTag } = holder;
-    const endsAt = terminatedOn ? endOfLastDay(terminatedOn, holder.lastShift, actor.zone) : null;
+    const { id, name, registration, pinHash, heldTag } = holder;
+    const endsAt = ends.get(id) ?? null;
     if (endsAt !== null && endsAt <= actor.now) return [];
     return {
       id,
@@ -73,13 +81,14 @@ export async function readTerminalPeople(
       .orderBy(...page.orderBy)
       .limit(page.limit),
   );
-  return { items: entriesOf(context, actor, items), nextCursor };
+  return { items: await entriesOf(context, actor, items), nextCursor };
 }
 
 /** A sum needs no sorting, so every terminal can ask for it every few seconds. */
 export async function peopleVersionOf(context: Context, actor: TerminalCaller): Promise<string> {
   const { name, registration, pinHash, nfcTagId, qrToken, terminatedOn } = employees;
-  const person = sql`row(${name}, ${registration}, ${pinHash}, ${nfcTagId}, ${qrToken}, ${terminatedOn})`;
+  const person = sql`row(${name}, ${registration}, ${pinHash}, ${nfcTagId}, ${qrToken},
+    ${terminatedOn}, ${lastPlan})`;
   const { digest } = onlyRow(
     await context.db
       .select({ digest: sql<string | null>`sum(hashtextextended(${person}::text, 0))::text` })
@@ -104,7 +113,7 @@ export async function findHolder(
     registration: eq(employees.registration, value),
   };
   const holders = await selectHolders(context.db).where(and(mayStillPunch(actor), matches[method]));
-  const [person = null] = entriesOf(context, actor, holders);
+  const [person = null] = await entriesOf(context, actor, holders);
   if (person) await fruitlessLookUps.takeBack(context, actor.terminalId);
   return { person };
 }

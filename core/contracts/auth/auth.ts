@@ -156,6 +156,7 @@ export const switchCompany = endpoint({
   path: '/auth/switch-company',
   summary: 'Get tokens for another of the account’s companies',
   access: 'signed-in',
+  openToLeavers: true,
   body: z.object({ companyId: field.id }),
   response: tokens,
 });

@@ -44,6 +44,7 @@ export const changeActions = [
   'closed',
   'reopened',
   'voided',
+  'restored',
 ] as const;
 export type ChangeAction = (typeof changeActions)[number];
 

@@ -6,6 +6,11 @@ export const authMessages = {
     pt: 'Os dados de acesso não conferem. Confira e tente de novo.',
     en: 'These sign-in details do not match. Check them and try again.',
   },
+  employment_ended: {
+    status: 401,
+    pt: 'O seu vínculo com a empresa foi encerrado. Em caso de dúvida, fale com o RH.',
+    en: 'Your employment has ended. If that is unexpected, contact the company.',
+  },
   wrong_password: { pt: 'Esta não é a sua senha atual.', en: 'This is not your current password.' },
   second_factor_required: {
     status: 401,

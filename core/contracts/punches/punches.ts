@@ -56,6 +56,8 @@ export const punch = z.object({
 });
 export type Punch = z.infer<typeof punch>;
 
+export const MOST_PROOFS = 10;
+
 export const punchDraft = z.object({
   id: field.id,
   at: field.instant,
@@ -69,10 +71,15 @@ export const punchDraft = z.object({
   /** The id under which the device uploads the photo, before or after this call. */
   photoFileId: field.id.nullish(),
   mocked: z.boolean().optional(),
+  /** The device had seen its clock go back when it made the punch. */
   clockWentBack: z.boolean().optional(),
+  /** The device found out afterwards that its clock had been moved, either way. */
+  clockJumped: z.boolean().optional(),
   fromBrowser: z.boolean().optional(),
   /** A terminal's own running number, as printed on its provisional slip. */
   nsrCounter: z.int32().min(1).optional(),
+  /** For a punch that a restored server has lost, the `proof` of each earlier answer. */
+  proofs: z.array(field.line(200)).max(MOST_PROOFS).optional(),
 });
 export type PunchDraft = z.output<typeof punchDraft>;
 
@@ -82,7 +89,7 @@ export const createPunch = endpoint({
   summary: 'Record a punch; sending the same id again returns the same record',
   access: 'punches:create',
   body: punchDraft,
-  response: punch,
+  response: punch.extend({ proof: z.string() }),
   status: 201,
 });
 

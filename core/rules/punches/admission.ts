@@ -1,25 +1,29 @@
 import type { PunchDraft, PunchEvent } from '../../contracts/punches/punches';
 import { Refusal } from '../../contracts/refusal';
 import type { Instant } from '../../time/units';
-import type { WorkParameters } from '../agreements/parameters';
 import { isLowAccuracy, placeAgainst, type Site } from './geofence';
 import { timingEvents } from './timing';
+import type { WorkdayRules } from './workday-rules';
 
-export interface PunchCircumstances {
+export interface PunchCircumstances extends WorkdayRules {
   source: 'app' | 'terminal';
   receivedAt: Instant;
   /** The same person has a punch less than a minute away. */
   hasNeighbour: boolean;
-  employmentEndsAt: Instant | null;
-  site: Site | null;
-  parameters: Pick<WorkParameters, 'geofenceRequired' | 'photoRequired'>;
+  /** The fence or the person's site was saved after the punch, so its device could not have known. */
+  fenceIsNewer?: boolean;
 }
 
 export interface Admission {
   events: PunchEvent[];
   offSite: boolean;
+  /** What the position was measured against, and how far from it that was. */
+  site: Site | null;
   distanceM: number | null;
 }
+
+export const sawClockJump = ({ clockWentBack, clockJumped }: PunchDraft): boolean =>
+  Boolean(clockWentBack) || Boolean(clockJumped);
 
 function placeOf({ lat, lng }: PunchDraft, { source, site }: PunchCircumstances) {
   if (source === 'terminal') return { distanceM: null, offSite: false };
@@ -44,12 +48,13 @@ export function admitPunch(
 
   const place = placeOf(draft, circumstances);
   if (!place) return new Refusal('location_required', { field: 'lat' });
-  if (place.offSite && parameters.geofenceRequired) return new Refusal('outside_allowed_area');
+  const isFenced = parameters.geofenceRequired && !circumstances.fenceIsNewer;
+  if (place.offSite && isFenced) return new Refusal('outside_allowed_area');
 
-  const events: PunchEvent[] = timingEvents(at, receivedAt, draft.clockWentBack ?? false);
+  const events: PunchEvent[] = timingEvents(at, receivedAt, sawClockJump(draft));
   if (place.offSite) events.push('off_site');
   if (isLowAccuracy(draft.accuracyM)) events.push('low_accuracy');
   if (draft.mocked) events.push('mocked_position');
   if (parameters.photoRequired && !draft.photoFileId) events.push('no_photo');
-  return { events, ...place };
+  return { events, ...place, site: place.distanceM === null ? null : circumstances.site };
 }

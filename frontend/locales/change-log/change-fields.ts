@@ -25,6 +25,7 @@ export const changeFieldTexts = defineTexts('changeFields', {
   'field.pis': { pt: 'PIS', en: 'PIS' },
   'field.registration': { pt: 'Matrícula', en: 'Registration' },
   'field.email': { pt: 'E-mail', en: 'E-mail' },
+  'field.nsr': { pt: 'NSR', en: 'NSR' },
   'field.role': { pt: 'Perfil', en: 'Role' },
   'field.positionTitle': { pt: 'Cargo', en: 'Position' },
   'field.teamName': { pt: 'Equipe', en: 'Team' },

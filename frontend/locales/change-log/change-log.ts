@@ -51,6 +51,7 @@ export const changeTexts = defineTexts('changeLog', {
   'action.accepted': { pt: 'aceitou', en: 'accepted' },
   'action.closed': { pt: 'fechou', en: 'closed' },
   'action.reopened': { pt: 'reabriu', en: 'reopened' },
+  'action.restored': { pt: 'restaurou', en: 'restored' },
   'action.voided': { pt: 'invalidou', en: 'voided' },
 
   'object.company': { pt: 'a empresa', en: 'the company' },
@@ -82,6 +83,10 @@ export const changeTexts = defineTexts('changeLog', {
     en: 'undid the change to the day’s plan',
   },
   'deed.punch.created': { pt: 'incluiu a marcação das', en: 'added the punch at' },
+  'deed.punch.restored': {
+    pt: 'reenviou, após a restauração de um backup, a marcação das',
+    en: 'sent again, after a backup was restored, the punch at',
+  },
   'deed.request.created': { pt: 'abriu uma solicitação', en: 'filed a request' },
   'deed.signature.created': { pt: 'assinou o fechamento', en: 'signed the closing' },
   'deed.terminal.issued': {

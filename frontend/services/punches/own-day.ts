@@ -1,14 +1,11 @@
 import type { Today } from '@prumo/core/contracts/hours/today';
-import { shiftOn } from '@prumo/core/rules/hours/plan/day-plan';
 import { withChanges } from '@prumo/core/rules/hours/settle-days';
 import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
 import { defaultParameters } from '@prumo/core/rules/agreements/parameters';
 import type { PunchCircumstances } from '@prumo/core/rules/punches/admission';
-import { siteOf } from '@prumo/core/rules/punches/geofence';
-import { areDuplicates, endOfLastDay } from '@prumo/core/rules/punches/timing';
-import { valueOn } from '@prumo/core/rules/versions';
+import { areDuplicates } from '@prumo/core/rules/punches/timing';
+import { workdayRulesAt } from '@prumo/core/rules/punches/workday-rules';
 import type { Instant } from '@prumo/core/time/units';
-import { localDateOf } from '@prumo/core/time/zone';
 import type { OutboxItem } from '../outbox/items';
 
 /** The server's timesheet, with this device's punches that it did not know of yet. */
@@ -32,16 +29,11 @@ export function circumstancesAt(today: Today | undefined, at: Instant): PunchCir
     return { ...personal, hasNeighbour: false, employmentEndsAt: null, site: null, parameters };
   }
   const { timesheet, punches } = today;
-  const { zone, terminatedOn } = timesheet;
-  const date = localDateOf(at, zone);
-  const { shift } = shiftOn(timesheet, date);
   return {
     ...personal,
     hasNeighbour: punches.some(
       (punch) => punch.status === 'valid' && areDuplicates(Date.parse(punch.at), at),
     ),
-    employmentEndsAt: terminatedOn ? endOfLastDay(terminatedOn, shift, zone) : null,
-    site: siteOf(shift),
-    parameters: valueOn(timesheet.parameters, date),
+    ...workdayRulesAt(timesheet, at),
   };
 }

@@ -39,6 +39,22 @@ describe('signing in', () => {
     ).resolves.toHaveProperty('accessToken');
   });
 
+  test('a finished password reset lifts the lock that wrong guesses had put on', async () => {
+    const email = freshEmail();
+    await register(email);
+    const signIn = (password) => anonymous.send('POST', '/auth/login', { email, password });
+    await Promise.all(Array.from({ length: 10 }, () => signIn('wrong')));
+    expect((await signIn(PASSWORD)).status).toBe(429);
+
+    await anonymous.post('/auth/forgot-password', { email });
+    const password = 'another long password';
+    await anonymous.post('/auth/reset-password', {
+      token: await server.lastTokenOf(email),
+      password,
+    });
+    expect((await signIn(password)).status).toBe(200);
+  });
+
   test('a browser gets its refresh token only as an HttpOnly cookie', async () => {
     const asBrowser = { 'x-cookie-session': '1' };
     const account = { name: 'Rui', email: freshEmail(), password: PASSWORD };

@@ -1,0 +1,3 @@
+ALTER TABLE "punches" ADD COLUMN "clock_jumped" boolean DEFAULT false NOT NULL;
+--> statement-breakpoint
+ALTER TABLE "punches" ADD COLUMN "lost_receipts" jsonb;

@@ -1,0 +1,38 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { changeLog } from '../../models/change-log';
+import { parameterVersions } from '../../models/company';
+import { assignments, employees } from '../../models/employees';
+import { shiftVersions } from '../../models/schedules/shifts';
+
+// Conditions on a row of `employees` and their row of `assignments`.
+
+/** A punch's workday is from two dates before its own to one after. */
+const startsNear = (effectiveFrom: SQLWrapper, date: SQL) =>
+  sql`${effectiveFrom} between ${date} - 1 and ${date} + 1`;
+
+/**
+ * The workdays that a punch of this date could belong to are not all under the same rules. Any
+ * dated input of `workdayRulesAt` must be listed here.
+ */
+export const rulesChangeNear = (date: SQL) => sql`(
+  coalesce(${employees.terminatedOn} < ${date}, false)
+  or ${startsNear(assignments.effectiveFrom, date)} or ${assignments.effectiveTo} <= ${date}
+  or exists (select from ${shiftVersions} where ${shiftVersions.shiftId} = ${assignments.shiftId}
+    and ${startsNear(shiftVersions.effectiveFrom, date)})
+  or exists (select from ${parameterVersions}
+    where ${parameterVersions.companyId} = ${employees.companyId}
+      and ${startsNear(parameterVersions.effectiveFrom, date)}))`;
+
+/** The logged fields that can put a position outside the fence. A day's times decide its workday. */
+const FENCE_FIELDS = ['geofenceRequired', 'siteLat', 'siteLng', 'radiusM', 'shiftName', 'times'];
+
+/** The log is read backwards only as far as `at`, and an hour more for entries that committed late. */
+export const fenceSavedAfter = (at: SQL) => sql`exists (select from ${changeLog} saved
+  where saved.company_id = ${employees.companyId} and saved.at > ${at}
+    and saved.position > coalesce((select earlier.position from ${changeLog} earlier
+      where earlier.company_id = ${employees.companyId} and earlier.at < ${at} - interval '1 hour'
+      order by earlier.position desc limit 1), 0)
+    and saved.changes ?| ${`{${FENCE_FIELDS.join()}}`}::text[]
+    and coalesce(saved.employee_id = ${employees.id}, true)
+    and (saved.subject <> 'shift' or saved.subject_id in (
+      select own.shift_id from ${assignments} own where own.employee_id = ${employees.id})))`;
