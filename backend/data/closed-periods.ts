@@ -2,7 +2,7 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import { LATEST_DATE } from '@prumo/core/time/calendar';
 import { payMonthOf, payPeriod, type PayCalendar } from '@prumo/core/time/pay-period';
 import type { LocalDate, Month } from '@prumo/core/time/units';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { companies } from '../models/company';
 import { bankEntries } from '../models/hours';
 import { assignments, employees } from '../models/employees';
@@ -51,13 +51,22 @@ const trackedByThen = sql`coalesce(${employees.trackedFrom}, ${firstPunchOn(comp
 const hasBankEntry = sql`exists (select from ${bankEntries} where ${bankEntries.employeeId} = ${employees.id}
   and ${bankEntries.date} between ${periods.from} and ${periods.to})`;
 
-/** A period holds its members, and would hold anyone of its team who has hours in it. */
-const holdsAnyAffected = sql`(affected.ids is null
-  or exists (select from ${periodMembers}
-    where ${periodMembers.periodId} = ${periods.id} and ${periodMembers.employeeId} = any(affected.ids))
-  or exists (select from ${employees} join ${assignments} on ${lastAssignmentIn(periods)}
-    where ${assignments.teamId} = ${periods.teamId} and ${employees.id} = any(affected.ids)
-      and (affected.joins or (${isEmployedIn(periods)} and (${trackedByThen} or ${hasBankEntry})))))`;
+/** A change for everyone leaves alone the days after a leaver's last, so they can be closed early. */
+const closedPeople = (companyId: string) => sql`select first_day, last_day from ${periodMembers}
+  where ${periodMembers.employeeId} = any(affected.ids)
+  union all
+  select first_day, last_day from ${periodMembers}
+  join ${employees} on ${employees.id} = ${periodMembers.employeeId}
+  where affected.ids is null and ${periodMembers.companyId} = ${companyId}
+    and ${periodMembers.month} >= to_char(affected."from", 'YYYY-MM')
+    and coalesce(${employees.terminatedOn} >= affected."from", true)`;
+
+/** A team's closed month would hold anyone of the team who has hours in it. */
+const closedTeams = (companyId: string) => sql`select from_date, to_date from ${periods}
+  where ${periods.companyId} = ${companyId} and (affected.ids is null
+    or exists (select from ${employees} join ${assignments} on ${lastAssignmentIn(periods)}
+      where ${assignments.teamId} = ${periods.teamId} and ${employees.id} = any(affected.ids)
+        and (affected.joins or (${isEmployedIn(periods)} and (${trackedByThen} or ${hasBankEntry})))))`;
 
 /** Refuses the first of these that touches a closed month. */
 export async function assertOpen(tx: HoursTransaction, companyId: string, days: AffectedDays[]) {
@@ -67,28 +76,25 @@ export async function assertOpen(tx: HoursTransaction, companyId: string, days: 
         ? []
         : { place, ids, from, to, joins: closedMonths === 'refuse_joining' },
   );
-  const [closed] = await tx
-    .select({ from: periods.from, to: periods.to, place: sql<number>`affected.place` })
-    .from(periods)
-    .innerJoin(
-      sql`json_to_recordset(${JSON.stringify(checked)}::json)
-        as affected(place int, ids uuid[], "from" date, "to" date, joins boolean)`,
-      sql`${periods.to} >= affected."from" and ${periods.from} <= affected."to"`,
-    )
-    .where(and(eq(periods.companyId, companyId), holdsAnyAffected))
-    .orderBy(sql`affected.place`, desc(periods.to))
-    .limit(1);
+  const { rows } = await tx.execute<Record<'from' | 'to', LocalDate> & { place: number }>(sql`
+    select first_day::text as "from", last_day::text as "to", place
+    from json_to_recordset(${JSON.stringify(checked)}::json)
+      as affected(place int, ids uuid[], "from" date, "to" date, joins boolean)
+    cross join lateral (${closedPeople(companyId)} union all ${closedTeams(companyId)}) closed
+    where last_day >= affected."from" and first_day <= affected."to"
+    order by place, last_day desc limit 1`);
+  const [closed] = rows;
   if (!closed) return;
   const { place, ...dates } = closed;
   const field = days[place]?.field;
   throw new Refusal('period_closed', { ...dates, ...(field && { field }) });
 }
 
-/** The months that some team has closed, with their dates. */
+/** The months that are closed for anyone, with their dates. */
 export const closedMonthsOf = (companyId: string) => subquery<PayCalendar['closed']>`
   select coalesce(jsonb_object_agg(month, json_build_object('from', from_date, 'to', to_date)), '{}')
-  from (select distinct month, from_date, to_date from ${periods}
-    where company_id = ${companyId}) months`;
+  from (select month, from_date, to_date from ${periods} where company_id = ${companyId}
+    union select month, first_day, last_day from ${periodMembers} where company_id = ${companyId}) months`;
 
 export async function loadPayCalendar(db: Queryable, companyId: string): Promise<PayCalendar> {
   return onlyRow(

@@ -1,6 +1,6 @@
 import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
 import type { LocalDate, Month } from '@prumo/core/time/units';
-import { eq } from 'drizzle-orm';
+import { eq, sql, type Column } from 'drizzle-orm';
 import { assignments, employees } from '../models/employees';
 import { loadPayCalendar } from './closed-periods';
 import type { Queryable } from './database';
@@ -11,6 +11,10 @@ export const TEAM_PART = 30;
 /** The team's id with `YYYYMM` as its last six digits, so an open period has one with no row. */
 export const periodIdOf = (teamId: string, month: Month) =>
   teamId.slice(0, TEAM_PART) + month.replace('-', '');
+
+/** The same for a column of team ids. */
+export const periodIdIn = (teamId: Column, month: Month) =>
+  sql<string>`(left(${teamId}::text, ${TEAM_PART}) || ${periodIdOf('', month)})::uuid`;
 
 /** The period that holds a person's workday, or null when they were not employed in it. */
 export async function periodIdOn(

@@ -18,25 +18,30 @@ export const assignmentInPeriod = (dates: Dates) =>
   sql`${lastAssignmentIn(dates)} and ${isEmployedIn(dates)}`;
 
 /** The row of `periods` was closed with the row of `employees`. The offset keeps it a look-up by key. */
-export const isMember = sql`exists (select from ${periodMembers}
+const isMember = sql`exists (select from ${periodMembers}
   where ${periodMembers.periodId} = ${periods.id} and ${periodMembers.employeeId} = ${employees.id}
   offset 0)`;
 
 /**
- * Joins `employees` and their `assignments` to the closed `periods` of their team, those that were
- * closed before they were registered included.
+ * For a row of `employees`, a query of their closed months that meet some dates: `period_id, month,
+ * first_day, last_day, closed_at` and `left_out`, which says that their team closed it without them.
  */
-export const isTheirClosing = sql`${periods.companyId} = ${employees.companyId}
-  and ${periods.teamId} = ${assignments.teamId} and ${lastAssignmentIn(periods)}
-  and (${isEmployedIn(periods)} or ${isMember})`;
+export const closedMonthsMeeting = ({ from, to }: Dates) => sql`(
+  select period_id, month, first_day, last_day, closed_at, false as left_out from ${periodMembers}
+  where ${periodMembers.employeeId} = ${employees.id} and last_day >= ${from} and first_day <= ${to}
+  union all
+  select ${periods.id}, month, from_date, to_date, closed_at, true
+  -- The offset keeps this to the person's own teams, whatever the planner guesses.
+  from ${assignments} cross join lateral (select * from ${periods}
+    where company_id = ${employees.companyId} and team_id = ${assignments.teamId}
+      and month >= to_char(${from}::date, 'YYYY-MM') and to_date >= ${from} and from_date <= ${to}
+    offset 0) periods
+  where ${assignmentInPeriod(periods)} and not ${isMember})`;
 
 /** For `employees` and their last assignment: a range that their team closed holds only its members. */
-export function isHeldIn(companyId: string, range: DateRange) {
-  const closesRange = sql`${periods.companyId} = ${companyId}
-    and ${periods.from} <= ${range.from} and ${periods.to} >= ${range.to}`;
-  return sql`case
-    when ${assignments.teamId} in (select ${periods.teamId} from ${periods} where ${closesRange})
-    then ${employees.id} in (select ${periodMembers.employeeId} from ${periodMembers}
-      join ${periods} on ${periods.id} = ${periodMembers.periodId} where ${closesRange})
-    else ${isEmployedIn(range)} end`;
-}
+export const isHeldIn = (companyId: string, { from, to }: DateRange) => sql`(
+  ${employees.id} in (select employee_id from ${periodMembers}
+    where company_id = ${companyId} and month >= to_char(${to}::date, 'YYYY-MM')
+      and first_day <= ${from} and last_day >= ${to})
+  or (${isEmployedIn({ from, to })} and ${assignments.teamId} not in (select team_id from ${periods}
+    where company_id = ${companyId} and from_date <= ${from} and to_date >= ${to})))`;

@@ -16,7 +16,6 @@ import {
 } from 'drizzle-orm/pg-core';
 import { moment } from './columns';
 import { owningCompany } from './company';
-import { periods } from './closing';
 
 /** Where a company's ledger ends. Whoever appends moves this row, which keeps the numbers gapless. */
 export const ledgerHeads = pgTable('ledger_heads', {
@@ -131,9 +130,7 @@ export const driftAcceptances = pgTable('drift_acceptances', verdict());
 /** Punches that came to a month after it was closed, and so are not in its figures. */
 export const closedPeriodPunches = pgTable('closed_period_punches', {
   punchId: punchKey(),
-  periodId: uuid()
-    .notNull()
-    .references(() => periods.id, { onDelete: 'cascade' }),
+  periodId: uuid().notNull(),
 });
 
 /** Photo and position, kept outside the ledger and its hashes so that they can be erased. */

@@ -7,8 +7,8 @@ import {
   listSigners,
   remindSigners,
   reopenPeriod,
-  signPeriod,
 } from '@prumo/core/contracts/closing/periods';
+import { signPeriod } from '@prumo/core/contracts/closing/signatures';
 import { route } from '../../http/route';
 import { closeOneTeam, closeTeams } from '../../services/closing/close';
 import { findExceptions, summariseExceptions } from '../../services/closing/exceptions';
@@ -29,7 +29,7 @@ export const periodRoutes = [
   ),
   route(closePeriods, ({ context, actor, body }) => closeTeams(context, actor, body)),
   route(reopenPeriod, ({ context, actor, params, body }) =>
-    reopen(context, actor, params.id, body.reason),
+    reopen(context, actor, params.id, body),
   ),
   route(signPeriod, ({ context, actor, params, body }) => sign(context, actor, params.id, body)),
   route(listSigners, ({ context, actor, query }) => findSigners(context, actor, query)),

@@ -43,7 +43,8 @@ export async function logChanges(tx: Transaction, actor: Actor, changes: LoggedC
 function altersHours({ subject, action, from, changes }: LoggedChange) {
   if (!from) return Boolean(changes?.trackedFrom ?? changes?.hiredOn);
   if (subject === 'request') return action === 'approved' || action === 'rejected';
-  return subject !== 'signature' && subject !== 'period';
+  if (subject === 'period') return action === 'accepted';
+  return subject !== 'signature';
 }
 
 /** The given fields whose values differ from the record's. */

@@ -1,17 +1,16 @@
 import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
 import { isWithin } from '@prumo/core/time/calendar';
-import type { Instant } from '@prumo/core/time/units';
+import type { DateRange, Instant, Month } from '@prumo/core/time/units';
 import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import { lockClosing } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
-import { isTheirClosing } from '../../data/period-people';
+import { closedMonthsMeeting } from '../../data/period-people';
 import { isCounted } from '../../data/punch-status';
 import { companies } from '../../models/company';
 import { closedPeriodPunches, punches } from '../../models/ledger';
-import { assignments, employees } from '../../models/employees';
-import { periods } from '../../models/closing';
+import { employees } from '../../models/employees';
 import { readTimesheets } from '../hours/preview';
 import { scopeAt } from '../hours/scope';
 import { listener } from '../events';
@@ -21,30 +20,31 @@ import { tellAdmins } from './late-punch-mail';
 type Company = typeof companies.$inferSelect;
 
 /** Punches in or beside a closed month of their person, which its frozen days do not hold. */
-const findSuspects = (tx: Transaction, company: Company, punchIds: string[]) =>
-  tx
+function findSuspects(tx: Transaction, company: Company, punchIds: string[]) {
+  const date = sql`(${punches.at} at time zone ${company.timezone})::date`;
+  const nearby = closedMonthsMeeting({ from: sql`(${date} - 2)`, to: sql`(${date} + 1)` });
+  return tx
     .select({
       punchId: punches.id,
       at: punches.at,
       employeeId: employees.id,
       name: employees.name,
-      period: periods,
+      period: sql<DateRange & { id: string; month: Month }>`json_build_object(
+        'id', closed.period_id, 'month', closed.month, 'from', closed.first_day, 'to', closed.last_day)`,
     })
     .from(punches)
     .innerJoin(employees, eq(employees.id, punches.employeeId))
-    .innerJoin(assignments, eq(assignments.employeeId, employees.id))
-    .innerJoin(periods, isTheirClosing)
+    .crossJoin(sql`lateral ${nearby} closed`)
     .where(
       and(
         isAnyOf(punches.id, punchIds),
-        sql`(${punches.at} at time zone ${company.timezone})::date
-          between ${periods.from} - 1 and ${periods.to} + 2`,
-        sql`(${settledDateOfPunch} between ${periods.from} and ${periods.to}) is not true`,
+        sql`(${settledDateOfPunch} between closed.first_day and closed.last_day) is not true`,
         // One that was there at the closing and did not count was acknowledged as it is.
-        sql`(${isCounted} or ${punches.receivedAt} >= ${periods.closedAt})`,
+        sql`(${isCounted} or ${punches.receivedAt} >= closed.closed_at)`,
       ),
     )
     .orderBy(employees.foldedName, punches.at);
+}
 
 /** Those whose workday is in the closed month: a night shift's last punch can be a day past it. */
 async function findLate(tx: Transaction, company: Company, punchIds: string[], now: Instant) {

@@ -1,17 +1,17 @@
 import type { ExceptionKind } from '@prumo/core/contracts/closing/periods';
 import { addDays } from '@prumo/core/time/calendar';
-import { instantOf } from '@prumo/core/time/zone';
+import { isoOf } from '@prumo/core/time/zone';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { fallsOn } from '../../data/local-days';
 import { isAnnulled, isDayNearPunch, isInSomeDay } from '../../data/punch-status';
 import { settledDays } from '../../models/hours';
 import { closedPeriodPunches, driftAcceptances, punches } from '../../models/ledger';
-import { periods } from '../../models/closing';
+import { periodMembers, periods } from '../../models/closing';
 import { requests } from '../../models/requests';
 import { terminals } from '../../models/terminals';
 import type { Actor } from '../actor';
-import { closedInScope, selectOpenPeople, type DatedScope } from './scope';
+import { closedInScope, isChosen, sealedInScope, selectOpenPeople, type DatedScope } from './scope';
 
 /** The stored day whose marks hold the row of `punches`, if there is one. */
 export const settledDateOfPunch = sql`(select ${settledDays.date} from ${settledDays}
@@ -19,12 +19,18 @@ export const settledDateOfPunch = sql`(select ${settledDays.date} from ${settled
     and ${settledDays.marks}::jsonb @> jsonb_build_array(jsonb_build_object('punchId', ${punches.id}))
   limit 1)`;
 
-/** When the scope's last workday is over for everyone, night shifts included. */
-export const endOfScope = (db: Queryable, actor: Actor, scope: DatedScope) =>
-  sql`(select to_timestamp(greatest(max(${settledDays.endsAt}),
-      ${instantOf(addDays(scope.to, 1), '00:00', actor.zone)}::bigint) / 1000.0)
-    from ${settledDays} join ${selectOpenPeople(db, actor, scope)} people
-      on people.id = ${settledDays.employeeId} and ${settledDays.date} = ${scope.to})`;
+/** When the scope's last workday is over for everyone, night shifts included. A leaver's ends early. */
+export function endOfScope(db: Queryable, actor: Actor, scope: DatedScope) {
+  const lastDay = scope.employeeIds
+    ? sql`least(people.terminated_on, ${scope.to})`
+    : sql`${scope.to}::date`;
+  return sql`(select greatest(to_timestamp(max(${settledDays.endsAt}) / 1000.0),
+      (coalesce(max(${lastDay}), ${scope.to}) + 1)::timestamp at time zone ${actor.zone})
+    from ${selectOpenPeople(db, actor, scope)} people
+    left join ${settledDays} on ${settledDays.employeeId} = people.id
+      and ${settledDays.date} between ${lastDay} and ${scope.to}
+      and (${settledDays.date} = ${lastDay} or ${settledDays.markCount} > 0))`;
+}
 
 /** For each kind, a query of `id, employee_id, date, at`. The scope's days must be settled. */
 export function exceptionSources(db: Queryable, actor: Actor, scope: DatedScope) {
@@ -39,6 +45,7 @@ export function exceptionSources(db: Queryable, actor: Actor, scope: DatedScope)
         and ${fallsOn(punches.at, { from: addDays(from, -1), to: addDays(to, 2) }, actor.zone)}
         and ${doubt} and not ${isAnnulled} offset 0) placed
     where date between ${from} and ${to}`;
+  const end = endOfScope(db, actor, scope);
   const isDrifted = sql`'clock_drift' = any(${punches.events})`;
 
   return {
@@ -57,11 +64,14 @@ export function exceptionSources(db: Queryable, actor: Actor, scope: DatedScope)
     silent_terminal: sql`select id, null::uuid as employee_id,
         ${companyDateOf(terminals.lastSeenAt)} as date, last_seen_at as at
       from ${terminals}
-      where company_id = ${actor.companyId} and active and ${actor.today > to} and exists ${people}
-        and (last_seen_at < ${endOfScope(db, actor, scope)} or queue_length > 0)`,
+      where company_id = ${actor.companyId} and active and exists ${people}
+        and (${actor.today > to} or ${end} < ${isoOf(actor.now)})
+        and (last_seen_at < ${end} or queue_length > 0)`,
     late_punch: sql`${placedPunches}
       join ${closedPeriodPunches} on ${closedPeriodPunches.punchId} = ${punches.id}
-      join ${periods} on ${periods.id} = ${closedPeriodPunches.periodId}
-      where ${closedInScope(actor, scope)} and not ${isInSomeDay}`,
+      where ${closedPeriodPunches.periodId} in (
+          select id from ${periods} where ${closedInScope(actor, scope)}
+          union select period_id from ${periodMembers} where ${sealedInScope(actor, scope)})
+        and ${isChosen(scope, punches.employeeId)} and not ${isInSomeDay}`,
   } satisfies Record<ExceptionKind, SQL>;
 }

@@ -1,8 +1,8 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import { exceptionKinds } from '@prumo/core/contracts/closing/periods';
 import type {
-  ClosingScope,
   ExceptionCounts,
+  ExceptionScope,
   listPeriodExceptions,
 } from '@prumo/core/contracts/closing/periods';
 import { and, eq, sql } from 'drizzle-orm';
@@ -18,10 +18,10 @@ import type { Context } from '../context';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { employeeInReach } from '../reach';
 import { exceptionSources } from './exception-sources';
-import { reachScope, selectOpenPeople, type DatedScope } from './scope';
+import { reachScope, selectOpenPeople, type ChosenScope, type DatedScope } from './scope';
 
 /** The scope with its dates, once its open days are up to date. */
-export async function settleScope(context: Context, actor: Actor, asked: ClosingScope) {
+export async function settleScope(context: Context, actor: Actor, asked: ChosenScope) {
   const scope = await reachScope(context.db, actor, asked);
   const people = await selectOpenPeople(context.db, actor, scope);
   await ensureSettled(
@@ -43,8 +43,13 @@ export async function countExceptions(db: Queryable, actor: Actor, scope: DatedS
   );
 }
 
-export const summariseExceptions = async (context: Context, actor: Actor, scope: ClosingScope) =>
-  countExceptions(context.db, actor, await settleScope(context, actor, scope));
+const chosenBy = ({ employeeId, ...scope }: ExceptionScope): ChosenScope => ({
+  ...scope,
+  employeeIds: employeeId ? [employeeId] : undefined,
+});
+
+export const summariseExceptions = async (context: Context, actor: Actor, query: ExceptionScope) =>
+  countExceptions(context.db, actor, await settleScope(context, actor, chosenBy(query)));
 
 /** Someone who has since moved to another manager's team is counted, but not listed. */
 export async function findExceptions(
@@ -53,7 +58,8 @@ export async function findExceptions(
   query: QueryOf<typeof listPeriodExceptions>,
 ) {
   const { db } = context;
-  const source = exceptionSources(db, actor, await settleScope(context, actor, query))[query.kind];
+  const scope = await settleScope(context, actor, chosenBy(query));
+  const source = exceptionSources(db, actor, scope)[query.kind];
   const columns = {
     id: punches.id,
     employeeId: punches.employeeId,

@@ -1,21 +1,21 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import type { ClosingScope, listPeriods, Period } from '@prumo/core/contracts/closing/periods';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import type { DateRange } from '@prumo/core/time/units';
+import type { DateRange, Month } from '@prumo/core/time/units';
 import { and, eq, or, sql } from 'drizzle-orm';
 import { loadPayMonth } from '../../data/closed-periods';
-import { isMembersSignature } from '../../data/closings';
+import { isClosedFor, isMembersSignature } from '../../data/closings';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { keyset } from '../../data/paging';
+import { periodIdIn, periodIdOf } from '../../data/period-ids';
 import { assignmentInPeriod } from '../../data/period-people';
 import { subquery } from '../../data/subquery';
 import { assignments, employees, teams } from '../../models/employees';
 import { periodMembers, periods, signatures } from '../../models/closing';
-import { periodIdOf } from '../../data/period-ids';
 import type { Actor } from '../actor';
 import { reachEmployee, teamInReach } from '../reach';
-import { isAwaited } from './signers';
+import { isAwaited, presentMember } from './signers';
 
 type PeriodQuery = QueryOf<typeof listPeriods>;
 
@@ -23,15 +23,19 @@ const teamsPeople = (range: DateRange) =>
   sql`${employees} join ${assignments} on ${assignmentInPeriod(range)}
     where ${assignments.teamId} = ${teams.id}`;
 
-const peopleCounts = (actor: Actor, range: DateRange) =>
-  subquery<NonNullable<Period['people']>>`case when ${periods.id} is null
-    then (select json_build_object('total', count(*), 'signed', 0, 'objected', 0, 'unsigned', 0)
-      from ${teamsPeople(range)})
-    else (select json_build_object('total', count(*), 'signed', count(${signatures.id}),
-        'objected', count(${signatures.objection}), 'unsigned', count(*) filter (where ${isAwaited(actor)}))
-      from ${periodMembers} join ${employees} on ${employees.id} = ${periodMembers.employeeId}
-      left join ${signatures} on ${isMembersSignature}
-      where ${periodMembers.periodId} = ${periods.id}) end`;
+const isTeamsMember = (month: Month) =>
+  sql`${periodMembers.periodId} = ${periodIdIn(teams.id, month)}`;
+
+function peopleCounts(actor: Actor, month: Month, range: DateRange) {
+  const open = sql`select count(*) from ${teamsPeople(range)}
+    and ${periods.id} is null and not ${isClosedFor(employees.id, range.to)}`;
+  return subquery<NonNullable<Period['people']>>`select json_build_object(
+      'total', count(*) + (${open}), 'closed', count(*), 'signed', count(${signatures.id}),
+      'objected', count(${signatures.objection}), 'unsigned', count(*) filter (where ${isAwaited(actor)}))
+    from ${periodMembers} join ${employees} on ${employees.id} = ${periodMembers.employeeId}
+    left join ${signatures} on ${isMembersSignature}
+    where ${isTeamsMember(month)}`;
+}
 
 async function pageOfTeams(
   db: Queryable,
@@ -51,7 +55,7 @@ async function pageOfTeams(
       closing: periods,
       member: periodMembers,
       signature: signatures,
-      people: peopleCounts(actor, range),
+      people: peopleCounts(actor, query.month, range),
       isLed,
     })
     .from(teams)
@@ -65,7 +69,7 @@ async function pageOfTeams(
     )
     .leftJoin(
       periodMembers,
-      sql`${periodMembers.periodId} = ${periods.id} and ${periodMembers.employeeId} = ${personId}`,
+      sql`${isTeamsMember(query.month)} and ${periodMembers.employeeId} = ${personId}`,
     )
     .leftJoin(signatures, isMembersSignature)
     .where(
@@ -104,11 +108,7 @@ export async function findPeriods(db: Queryable, actor: Actor, query: PeriodQuer
       closedByName: closing && closing.closedByName,
       closedAt: closing && closing.closedAt.toISOString(),
       people: isLed ? people : null,
-      member: member && {
-        ...member,
-        signedAt: signature && signature.signedAt.toISOString(),
-        objection: signature && signature.objection,
-      },
+      member: member && presentMember(member, signature),
     };
   });
   return { items, nextCursor };

@@ -6,14 +6,14 @@ import { lockClosing } from '../../data/closed-periods';
 import { findClosings, isMembersSignature } from '../../data/closings';
 import type { Transaction } from '../../data/database';
 import { employees } from '../../models/employees';
-import { periodMembers, periods, signatures } from '../../models/closing';
+import { periodMembers, signatures } from '../../models/closing';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { enqueue, type Job } from '../job-queue';
 import { sendLetter } from '../../plumbing/mail/letter';
 import { findRecipients } from '../../plumbing/mail/recipients';
 import { signingLetter, type SigningCall } from './letters';
-import { closedInScope, reachScope } from './scope';
+import { reachScope, sealedInScope } from './scope';
 import { isAwaited } from './signers';
 
 export const mailSigningCall: Job<SigningCall & { employeeId: string }> = {
@@ -22,7 +22,7 @@ export const mailSigningCall: Job<SigningCall & { employeeId: string }> = {
   priority: 20,
   async run(context, { employeeId, ...call }) {
     const closing = (await findClosings(context.db, [employeeId], call.month)).get(employeeId);
-    if (!closing || closing.signedAt) return;
+    if (!closing || closing.signature) return;
     for (const recipient of (await findRecipients(context.db, [employeeId])).values()) {
       await sendLetter(context, recipient, signingLetter(recipient.language, call));
     }
@@ -32,9 +32,13 @@ export const mailSigningCall: Job<SigningCall & { employeeId: string }> = {
 /** E-mails the members who match `among` and have yet to sign. */
 export async function askToSign(tx: Transaction, actor: Actor, among?: SQL, reminder = false) {
   const awaited = await tx
-    .select({ employeeId: employees.id, month: periods.month, from: periods.from, to: periods.to })
+    .select({
+      employeeId: employees.id,
+      month: periodMembers.month,
+      from: periodMembers.firstDay,
+      to: periodMembers.lastDay,
+    })
     .from(periodMembers)
-    .innerJoin(periods, eq(periods.id, periodMembers.periodId))
     .innerJoin(employees, eq(employees.id, periodMembers.employeeId))
     .leftJoin(signatures, isMembersSignature)
     .where(and(among, isAwaited(actor)))
@@ -56,20 +60,13 @@ export async function askToSign(tx: Transaction, actor: Actor, among?: SQL, remi
 export const remind = (context: Context, actor: Actor, asked: ClosingScope) =>
   context.db.transaction(async (tx) => {
     await lockClosing(tx, actor.companyId, 'shared');
-    const inScope = closedInScope(actor, await reachScope(tx, actor, asked));
+    const inScope = sealedInScope(actor, await reachScope(tx, actor, asked));
     const midnight = new Date(instantOf(actor.today, '00:00', actor.zone));
     const notToday = or(isNull(periodMembers.remindedAt), lt(periodMembers.remindedAt, midnight));
     const { mailedIds, withoutEmail } = await askToSign(tx, actor, and(inScope, notToday), true);
     await tx
       .update(periodMembers)
       .set({ remindedAt: new Date(actor.now) })
-      .from(periods)
-      .where(
-        and(
-          eq(periods.id, periodMembers.periodId),
-          inScope,
-          isAnyOf(periodMembers.employeeId, mailedIds),
-        ),
-      );
+      .where(and(inScope, isAnyOf(periodMembers.employeeId, mailedIds)));
     return { reminded: mailedIds.length, withoutEmail };
   });

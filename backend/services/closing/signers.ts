@@ -1,19 +1,32 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import type { listSigners, SignerState } from '@prumo/core/contracts/closing/periods';
+import type { PeriodMember } from '@prumo/core/contracts/closing/signatures';
 import { and, eq, sql } from 'drizzle-orm';
 import { isMembersSignature } from '../../data/closings';
 import { stillEmployedOn } from '../../data/headcount';
 import { keyset } from '../../data/paging';
 import { employees } from '../../models/employees';
-import { periodMembers, periods, signatures } from '../../models/closing';
+import { periodMembers, signatures } from '../../models/closing';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { employeeInReach } from '../reach';
-import { closedInScope, reachScope } from './scope';
+import { reachScope, sealedInScope } from './scope';
 
 /** For a member joined to `employees` and `signatures`: a signature that the period waits for. */
 export const isAwaited = ({ today }: Actor) =>
   sql`${signatures.id} is null and ${stillEmployedOn(today)}`;
+
+export type Member = typeof periodMembers.$inferSelect;
+export type Signature = typeof signatures.$inferSelect;
+
+export const presentMember = (member: Member, signature: Signature | null): PeriodMember => ({
+  ...member,
+  closedAt: member.closedAt.toISOString(),
+  signedAt: signature && signature.signedAt.toISOString(),
+  method: signature && signature.method,
+  recordedByName: signature && signature.recordedByName,
+  objection: signature && signature.objection,
+});
 
 export async function findSigners(
   { db }: Context,
@@ -34,12 +47,11 @@ export async function findSigners(
       state,
     })
     .from(periodMembers)
-    .innerJoin(periods, eq(periods.id, periodMembers.periodId))
     .innerJoin(employees, eq(employees.id, periodMembers.employeeId))
     .leftJoin(signatures, isMembersSignature)
     .where(
       and(
-        closedInScope(actor, scope),
+        sealedInScope(actor, scope),
         employeeInReach(actor, employees.id),
         query.state && eq(state, query.state),
         page.where,
@@ -52,10 +64,8 @@ export async function findSigners(
     nextCursor,
     items: items.map(({ member, signature, ...person }) => ({
       ...person,
-      ...member,
+      ...presentMember(member, signature),
       remindedAt: member.remindedAt && member.remindedAt.toISOString(),
-      signedAt: signature && signature.signedAt.toISOString(),
-      objection: signature && signature.objection,
     })),
   };
 }

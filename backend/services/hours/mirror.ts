@@ -24,9 +24,9 @@ export async function readMirror(
   const { month, range: period } = await loadPayMonth(db, actor, chosenMonth);
   const days = await readPunchedDays(context, actor, employeeId, period);
   const closing = (await findClosings(db, [employeeId], month)).get(employeeId);
-  const bankOf = await loadMirrorBanks(db, actor, [employeeId], period);
+  const bankOf = await loadMirrorBanks(db, [employeeId], period);
   return {
-    employee,
+    employee: closing?.person ?? employee,
     month,
     ...period,
     today: actor.today,
@@ -49,5 +49,6 @@ export async function readDay(
     ? await db.select().from(shifts).where(eq(shifts.id, day.shiftId))
     : [];
   const month = payMonthOf(date, await loadPayCalendar(db, actor.companyId));
-  return { ...day, employee, month, shiftName: shift?.name ?? null };
+  const closing = (await findClosings(db, [employeeId], month)).get(employeeId);
+  return { ...day, employee: closing?.person ?? employee, month, shiftName: shift?.name ?? null };
 }

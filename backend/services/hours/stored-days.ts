@@ -2,10 +2,12 @@ import { closedMonthOn } from '@prumo/core/rules/hours/plan/closed-months';
 import { settleDays } from '@prumo/core/rules/hours/settle-days';
 import { addDays, daysBetween } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
-import { and, between, getTableColumns } from 'drizzle-orm';
+import { and, between, getTableColumns, not, sql } from 'drizzle-orm';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { isAnyOf } from '../../data/bulk';
 import { isFrozen } from '../../data/closings';
 import type { Queryable } from '../../data/database';
+import { findSealedDays } from '../../data/seals/read';
 import { settledDays } from '../../models/hours';
 import type { Scope } from './scope';
 import { ensureSettled } from './settlement/ensure-settled';
@@ -19,17 +21,25 @@ export type StoredDay = Omit<typeof settledDays.$inferSelect, 'markCount' | 'war
 export const isDayOf = (employeeIds: readonly string[], { from, to }: DateRange) =>
   and(isAnyOf(settledDays.employeeId, employeeIds), between(settledDays.date, from, to));
 
+const byDate = (a: StoredDay, b: StoredDay) => (a.date < b.date ? -1 : 1);
+
+/** Each person's days in order. Those of a closed month come from its seal. */
 export async function loadStoredDays(
   db: Queryable,
   employeeIds: readonly string[],
   range: DateRange,
 ) {
-  const stored = await db
-    .select({ ...getTableColumns(settledDays), frozen: isFrozen })
+  const open = await db
+    .select({ ...getTableColumns(settledDays), frozen: sql<boolean>`false` })
     .from(settledDays)
-    .where(isDayOf(employeeIds, range));
+    .where(and(isDayOf(employeeIds, range), not(isFrozen)));
+  // Read second, so that a month that is closed meanwhile is found twice rather than missed.
+  const sealed = await findSealedDays(db, employeeIds, range);
   const byEmployee = new Map(employeeIds.map((id): [string, StoredDay[]] => [id, []]));
-  for (const day of stored) byEmployee.get(day.employeeId)?.push(day);
+  for (const day of uniqBy([...sealed, ...open], ({ employeeId, date }) => employeeId + date)) {
+    byEmployee.get(day.employeeId)?.push(day);
+  }
+  for (const days of byEmployee.values()) days.sort(byDate);
   return byEmployee;
 }
 
@@ -63,6 +73,6 @@ export async function readDays(
   for (const { employeeId, day, frozen } of await settleUnstored(db, scope, range, byEmployee)) {
     byEmployee.get(employeeId)?.push({ ...day, companyId: scope.companyId, employeeId, frozen });
   }
-  for (const days of byEmployee.values()) days.sort((a, b) => (a.date < b.date ? -1 : 1));
+  for (const days of byEmployee.values()) days.sort(byDate);
   return byEmployee;
 }

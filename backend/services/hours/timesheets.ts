@@ -8,14 +8,13 @@ import { isAnyOf } from '../../data/bulk';
 import { isFrozen } from '../../data/closings';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
-import { isMember, isTheirClosing } from '../../data/period-people';
+import { closedMonthsMeeting } from '../../data/period-people';
 import { firstPunchAt, isCounted } from '../../data/punch-status';
 import { holidays, planChanges, vacations } from '../../models/schedules/calendar';
 import { parameterVersions } from '../../models/company';
 import { settledDays } from '../../models/hours';
 import { punches } from '../../models/ledger';
 import { assignments, employees } from '../../models/employees';
-import { periods } from '../../models/closing';
 import { requests } from '../../models/requests';
 import { shiftVersions } from '../../models/schedules/shifts';
 import type { Scope } from './scope';
@@ -79,13 +78,9 @@ const selectPersonalParts = ({ companyId, zone }: Scope, windows: Window[]) => s
       from ${settledDays}
       where employee_id = employees.id and date between first_date and last_date
         and mark_count > 0 and (date < pinned_before or ${isFrozen})) as "pinnedWorkdays",
-    (select coalesce(json_agg(json_build_object('from', from_date, 'to', to_date,
-        'leftOut', not ${isMember})), '[]')
-      -- The offset keeps this to the person's own teams, whatever the planner guesses.
-      from ${assignments} cross join lateral (select * from ${periods}
-        where company_id = employees.company_id and team_id = assignments.team_id
-          and month >= to_char(first_date, 'YYYY-MM') and from_date <= last_date offset 0) periods
-      where ${isTheirClosing}) as "closedMonths"
+    (select coalesce(json_agg(json_build_object('from', first_day, 'to', last_day,
+        'leftOut', left_out)), '[]')
+      from ${closedMonthsMeeting({ from: sql`first_date`, to: sql`last_date` })} closed) as "closedMonths"
   from json_to_recordset(${JSON.stringify(windows)}::json) as wanted(id uuid, pinned_before date,
     first_date date, last_date date, starts_at timestamptz, ends_at timestamptz)
   -- The limit keeps this a look-up by key, where a join might scan the whole company.

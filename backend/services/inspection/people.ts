@@ -3,6 +3,7 @@ import { daysBetween } from '@prumo/core/time/calendar';
 import { and, between, eq, exists, gt, ne, or, type SQL } from 'drizzle-orm';
 import { fallsOn } from '../../data/local-days';
 import { assignmentInPeriod } from '../../data/period-people';
+import { sealedPersonOn } from '../../data/seals/read';
 import { settledDays } from '../../models/hours';
 import { punches } from '../../models/ledger';
 import { assignments, employees, positions } from '../../models/employees';
@@ -48,8 +49,9 @@ export function hasRecordsIn({ context: { db }, actor, range }: ExportOrder) {
   );
 }
 
-export const loadPeople = ({ context, actor }: ExportOrder, which: SQL | undefined) =>
-  context.db
+/** If the range ends in a closed month, each person is as that month was sealed. */
+export async function loadPeople({ context, actor, range }: ExportOrder, which: SQL | undefined) {
+  const rows = await context.db
     .select({
       id: employees.id,
       name: employees.name,
@@ -57,11 +59,14 @@ export const loadPeople = ({ context, actor }: ExportOrder, which: SQL | undefin
       registration: employees.registration,
       hiredOn: employees.hiredOn,
       position: positions.title,
+      sealed: sealedPersonOn(range.to),
     })
     .from(employees)
     .leftJoin(positions, eq(positions.id, employees.positionId))
     .where(and(eq(employees.companyId, actor.companyId), which))
     .orderBy(employees.foldedName, employees.id);
+  return rows.map(({ sealed, ...today }) => ({ ...today, ...sealed }));
+}
 
 export type InspectedEmployee = Awaited<ReturnType<typeof loadPeople>>[number];
 

@@ -9,7 +9,7 @@ import { employees } from '../../models/employees';
 import { isDayOf } from '../hours/stored-days';
 import type { Coverage } from '../reports/coverage';
 
-const DAYS_BEFORE_SUNDAY = 6;
+export const DAYS_BEFORE_SUNDAY = 6;
 
 const wholeDayDeducted = sql`${day.payrollAbsenceMin} > 0`;
 const partDeducted = sql`${day.payrollDeficitMin} > 0`;
@@ -26,7 +26,7 @@ const datesWhere = (date: SQLWrapper, condition: SQL) =>
  */
 export async function loadDeductedDates(
   db: Queryable,
-  { employeeIds, range: { from, to } }: Coverage,
+  { employeeIds, range: { from, to } }: Pick<Coverage, 'employeeIds' | 'range'>,
   { latenessLosesRest }: PayrollSettings,
 ) {
   const losesRest = latenessLosesRest ? or(wholeDayDeducted, partDeducted) : wholeDayDeducted;
@@ -51,9 +51,7 @@ export async function loadDeductedDates(
       ),
     )
     .groupBy(day.employeeId);
-  return {
-    dates: new Map(rows.map(({ employeeId, open, ...dates }) => [employeeId, dates])),
-    /** True even of a closed month, while its first week has an open day of the month before. */
-    provisional: rows.some(({ open }) => open),
-  };
+  return new Map(
+    rows.map(({ employeeId, open, ...dates }) => [employeeId, { dates, firstRestOpen: open }]),
+  );
 }

@@ -3,7 +3,7 @@ import { and, desc, eq, isNull, not, notExists } from 'drizzle-orm';
 import { isFrozen, isMembersSignature } from '../../data/closings';
 import type { Queryable } from '../../data/database';
 import { settledDays } from '../../models/hours';
-import { periodMembers, periods, signatures } from '../../models/closing';
+import { periodMembers, signatures } from '../../models/closing';
 import { requests } from '../../models/requests';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
@@ -41,12 +41,11 @@ function findDaysToCorrect(db: Queryable, employeeId: string) {
 
 const findMonthsToSign = (db: Queryable, employeeId: string) =>
   db
-    .select({ month: periods.month })
+    .select({ month: periodMembers.month })
     .from(periodMembers)
-    .innerJoin(periods, eq(periods.id, periodMembers.periodId))
     .leftJoin(signatures, isMembersSignature)
     .where(and(eq(periodMembers.employeeId, employeeId), isNull(signatures.id)))
-    .orderBy(desc(periods.month))
+    .orderBy(desc(periodMembers.month))
     .limit(MOST_OF_A_KIND);
 
 export async function readReminders(

@@ -33,7 +33,7 @@ export async function loadBankFigures(db: Queryable, actor: Actor, coverage: Cov
   const [summaries, posted, revisions] = await Promise.all([
     bankSummaries(db, actor, coverage.employeeIds, coverage.range.to),
     sumPostedEntries(db, actor, coverage),
-    bankRevisions(db, actor, coverage.employeeIds, coverage.range.from),
+    bankRevisions(db, coverage.employeeIds, coverage.range.from),
   ]);
   return (employeeId: string, { creditMin, debitMin }: Figures): Figures => {
     const { balanceMin = 0, dueMin = 0, expiringSoonMin = 0 } = summaries.get(employeeId) ?? {};

@@ -5,6 +5,7 @@ import { isClosedFor, isFrozen } from '../../data/closings';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { isEmployedIn, isHeldIn, lastAssignmentIn } from '../../data/period-people';
+import { sealedPersonOn } from '../../data/seals/read';
 import { bankEntries, settledDays } from '../../models/hours';
 import { assignments, employees, teams } from '../../models/employees';
 import type { Actor } from '../actor';
@@ -38,13 +39,14 @@ const employedOrPaidIn = (companyId: string, { from, to }: DateRange) => sql`(
 
 async function listPeople(db: Queryable, actor: Actor, range: DateRange, teamId?: string) {
   if (teamId) await readTeam(db, actor, teamId);
-  const people = await db
+  const rows = await db
     .select({
       employeeId: employees.id,
       name: employees.name,
       registration: employees.registration,
       teamName: teams.name,
       terminatedOn: employees.terminatedOn,
+      sealed: sealedPersonOn(range.to),
     })
     .from(employees)
     .innerJoin(assignments, lastAssignmentIn(range))
@@ -58,6 +60,10 @@ async function listPeople(db: Queryable, actor: Actor, range: DateRange, teamId?
       ),
     )
     .orderBy(employees.foldedName, employees.id);
+  const people = rows.map(({ sealed, ...today }) => {
+    const { name, registration, teamName } = sealed ?? today;
+    return { ...today, name, registration, teamName };
+  });
   return { people, employeeIds: people.map(({ employeeId }) => employeeId) };
 }
 

@@ -3,17 +3,10 @@ import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { pageOf, pageQuery } from '../paging';
+import { periodMember } from './signatures';
 
+/** A period is `open` while any of its people is. */
 export const periodStatuses = ['open', 'closed', 'signed'] as const;
-
-/** One person's place in a closed period. */
-const periodMember = z.object({
-  employeeId: z.string(),
-  /** SHA-256 of their frozen days. */
-  mirrorHash: z.string(),
-  signedAt: z.string().nullable(),
-  objection: z.string().nullable(),
-});
 
 const period = z.object({
   id: z.string(),
@@ -25,14 +18,19 @@ const period = z.object({
   to: z.string(),
   status: z.enum(periodStatuses),
   closedBy: z.string().nullable(),
-  /** Who closed it, and so accepted any day that is still incomplete. */
   closedByName: z.string().nullable(),
   closedAt: z.string().nullable(),
   /** Null unless the caller leads the team. `unsigned` leaves out those who have left. */
   people: z
-    .object({ total: z.number(), signed: z.number(), objected: z.number(), unsigned: z.number() })
+    .object({
+      total: z.number(),
+      closed: z.number(),
+      signed: z.number(),
+      objected: z.number(),
+      unsigned: z.number(),
+    })
     .nullable(),
-  /** The person asked about, or else the caller, once the period is closed and holds them. */
+  /** The person asked about, or else the caller, once their own month is closed. */
   member: periodMember.nullable(),
 });
 export type Period = z.infer<typeof period>;
@@ -40,6 +38,9 @@ export type Period = z.infer<typeof period>;
 /** Without `teamId`, every team that the caller leads. */
 const closingScope = z.object({ month: field.month, teamId: field.id.optional() });
 export type ClosingScope = z.output<typeof closingScope>;
+
+const exceptionScope = closingScope.extend({ employeeId: field.id.optional() });
+export type ExceptionScope = z.output<typeof exceptionScope>;
 
 export const listPeriods = endpoint({
   method: 'GET',
@@ -71,7 +72,7 @@ export const countPeriodExceptions = endpoint({
   path: '/periods/exceptions/count',
   summary: 'How many exceptions of each kind a month has',
   access: 'periods:close',
-  query: closingScope,
+  query: exceptionScope,
   response: z.record(z.enum(exceptionKinds), z.number()),
 });
 
@@ -92,60 +93,54 @@ export const listPeriodExceptions = endpoint({
   path: '/periods/exceptions',
   summary: 'A month’s exceptions of one kind, by name and date',
   access: 'periods:close',
-  query: pageQuery.extend({ ...closingScope.shape, kind: z.enum(exceptionKinds) }),
+  query: pageQuery.extend({ ...exceptionScope.shape, kind: z.enum(exceptionKinds) }),
   response: pageOf(periodException),
 });
 
-const acknowledgement = z.object({
+const MOST_PEOPLE_NAMED = 500;
+
+/** Without it, everyone. */
+const employeeIds = z.array(field.id).min(1).max(MOST_PEOPLE_NAMED).optional();
+
+const closingChoices = z.object({
+  employeeIds,
+  /** Leaves the caller's own month for someone else to close. */
+  leaveOwnOpen: z.boolean().optional(),
   acknowledged: z.boolean().optional(),
   /** How many exceptions the caller saw. If more have come since, closing is refused. */
   exceptionsSeen: z.int().min(0).optional(),
 });
-export type Acknowledgement = z.output<typeof acknowledgement>;
+export type ClosingChoices = z.output<typeof closingChoices>;
 
 export const closePeriod = endpoint({
   method: 'POST',
   path: '/periods/:id/close',
-  summary: 'Freeze a team’s month',
+  summary: 'Seal a team’s month, or that of some of its people',
   access: 'periods:close',
   slow: true,
-  body: acknowledgement,
+  body: closingChoices,
   response: period,
 });
 
 export const closePeriods = endpoint({
   method: 'POST',
   path: '/periods/close',
-  summary: 'Freeze the month of every team that the caller leads, or of none',
+  summary: 'Seal the month of every team that the caller leads, or of none',
   access: 'periods:close',
   slow: true,
-  body: acknowledgement.extend(closingScope.shape),
+  body: closingChoices.extend(closingScope.shape),
   response: z.object({ teams: z.number(), people: z.number() }),
 });
 
 export const reopenPeriod = endpoint({
   method: 'POST',
   path: '/periods/:id/reopen',
-  summary: 'Reopen a team’s latest closed month, which voids its signatures',
+  summary:
+    'Reopen the latest closed month of a team or some of its people, voiding their signatures',
   access: 'periods:reopen',
   slow: true,
-  body: z.object({ reason: field.paragraph(3, 500) }),
+  body: z.object({ reason: field.paragraph(3, 500), employeeIds }),
   response: period,
-});
-
-export const objectionText = field.paragraph(1, 1000);
-
-export const signPeriod = endpoint({
-  method: 'POST',
-  path: '/periods/:id/sign',
-  summary: 'Sign one’s own frozen mirror, with or without an objection',
-  access: 'periods:sign',
-  body: z.object({
-    objection: field.clearable(objectionText),
-    /** The mirror that the caller read. If it is no longer the frozen one, signing is refused. */
-    mirrorHash: z.string().max(64).optional(),
-  }),
-  response: periodMember.extend({ id: z.string(), periodId: z.string(), signedAt: z.string() }),
 });
 
 export const signerStates = ['unsigned', 'objected', 'signed', 'left'] as const;

@@ -26,6 +26,11 @@ export const closingMessages = {
     pt: 'Confira as ocorrências do período ({count}) e confirme que está ciente.',
     en: 'Review the period’s exceptions ({count}) and acknowledge them.',
   },
+  own_incomplete_day: {
+    status: 403,
+    pt: 'Você tem um dia incompleto em {date:date}, e ninguém aceita o próprio. Peça a correção, ou deixe o seu mês para outro gestor ou administrador fechar.',
+    en: 'You have an incomplete day on {date:date}, and nobody accepts their own. Ask for a correction, or leave your month for another manager or admin to close.',
+  },
   later_period_closed: {
     status: 409,
     pt: 'Reabra primeiro o período de {from:date} a {to:date} da equipe {team}.',

@@ -1,11 +1,7 @@
 import checkDecagram from '@iconify-icons/mdi/check-decagram-outline';
 import drawPen from '@iconify-icons/mdi/draw-pen';
-import {
-  listPeriods,
-  objectionText,
-  signPeriod,
-  type Period,
-} from '@prumo/core/contracts/closing/periods';
+import { listPeriods, type Period } from '@prumo/core/contracts/closing/periods';
+import { objectionText, signPeriod } from '@prumo/core/contracts/closing/signatures';
 import { useState } from 'react';
 import * as z from 'zod';
 import { useApiMutation, useApiQuery, useRefreshAll } from '../../hooks/api/useApi';

@@ -7,8 +7,8 @@ import { summarizeBank, type BankSummary } from '@prumo/core/rules/hours/bank/su
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import { and, between, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../../data/bulk';
-import { findClosedBanks } from '../../../data/closings';
 import type { Queryable } from '../../../data/database';
+import { findSealsAt } from '../../../data/seals/read';
 import { bankCheckpoints, bankEntries } from '../../../models/hours';
 import type { Scope } from '../scope';
 import { loadBankHistories } from './history';
@@ -59,9 +59,11 @@ export async function bankSummaries(
   asOf: LocalDate = today,
 ): Promise<Map<string, BankSummary>> {
   if (asOf >= today) return runningBankSummaries(db, employeeIds, today);
-  const closed = await findClosedBanks(db, employeeIds, asOf);
+  const closed = await findSealsAt(db, employeeIds, { to: asOf });
   const openIds = employeeIds.filter((id) => !closed.has(id));
-  return new Map([...closed, ...(await runningBankSummaries(db, openIds, asOf))]);
+  const summaries = await runningBankSummaries(db, openIds, asOf);
+  for (const [id, { bank }] of closed) summaries.set(id, bank);
+  return summaries;
 }
 
 /** The minutes paid out in a range, for those who had a payout. */

@@ -1,12 +1,8 @@
 import { addDays } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate, Minutes } from '@prumo/core/time/units';
-import { sql } from 'drizzle-orm';
-import { isAnyOf } from '../../../data/bulk';
 import type { Closing } from '../../../data/closings';
 import type { Queryable } from '../../../data/database';
-import { bankCheckpoints } from '../../../models/hours';
-import { periodMembers, periods } from '../../../models/closing';
-import type { Scope } from '../scope';
+import { findSealsAt } from '../../../data/seals/read';
 import { runningBankSummaries } from './balances';
 
 /**
@@ -15,44 +11,34 @@ import { runningBankSummaries } from './balances';
  */
 export async function bankRevisions(
   db: Queryable,
-  { companyId }: Scope,
   employeeIds: readonly string[],
   from: LocalDate,
 ): Promise<Map<string, Minutes>> {
   const eve = addDays(from, -1);
-  const closings = sql`(select * from ${periodMembers} join ${periods} on id = period_id
-    where company_id = ${companyId})`;
-  const { rows } = await db.execute<{ id: string; closed: Minutes; opened: Minutes | null }>(sql`
-    select * from (
-      select earlier.employee_id as id, (earlier.bank ->> 'balanceMin')::int as closed,
-        coalesce(own.bank_opening_min, (saved.summary ->> 'balanceMin')::int) as opened
-      from ${closings} earlier
-      left join ${closings} own on own.employee_id = earlier.employee_id and own.from_date = ${from}
-      left join ${bankCheckpoints} saved on saved.employee_id = earlier.employee_id and date = ${eve}
-      where earlier.to_date = ${eve} and ${isAnyOf(sql`earlier.employee_id`, employeeIds)}
-        -- A period that was closed first was signed without it.
-        and coalesce(own.closed_at >= earlier.closed_at, true)) banks
-    where opened is distinct from closed`);
-  const unsaved = rows.filter(({ opened }) => opened === null).map(({ id }) => id);
-  const running = await runningBankSummaries(db, unsaved, eve);
+  const earlier = await findSealsAt(db, employeeIds, { to: eve });
+  const own = await findSealsAt(db, [...earlier.keys()], { from });
+  const openIds = [...earlier.keys()].filter((id) => !own.has(id));
+  const running = await runningBankSummaries(db, openIds, eve);
   return new Map(
-    rows.map(({ id, closed, opened }) => [
-      id,
-      (opened ?? running.get(id)?.balanceMin ?? 0) - closed,
-    ]),
+    [...earlier].map(([id, before]) => {
+      const sealed = own.get(id);
+      // A period that was closed first was signed without it.
+      if (sealed && sealed.closedAt < before.closedAt) return [id, 0];
+      const openedMin = sealed?.bankOpeningMin ?? running.get(id)?.balanceMin ?? 0;
+      return [id, openedMin - before.bank.balanceMin];
+    }),
   );
 }
 
 /** Gives a function for a person's bank on a mirror, where opening, revision and movements add up. */
 export async function loadMirrorBanks(
   db: Queryable,
-  scope: Scope,
   employeeIds: readonly string[],
   { from, to }: DateRange,
 ) {
   const before = await runningBankSummaries(db, employeeIds, addDays(from, -1));
   const after = await runningBankSummaries(db, employeeIds, to);
-  const revisions = await bankRevisions(db, scope, employeeIds, from);
+  const revisions = await bankRevisions(db, employeeIds, from);
   return (id: string, closing?: Closing) => {
     // A closing keeps no balances for a part of its period.
     const kept = closing?.from === from && closing.to === to ? closing : undefined;

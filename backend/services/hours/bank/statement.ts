@@ -5,12 +5,13 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import { summarizeBank } from '@prumo/core/rules/hours/bank/summary';
 import type { WorkParameters } from '@prumo/core/rules/agreements/parameters';
 import { addDays } from '@prumo/core/time/calendar';
-import { sql } from 'drizzle-orm';
+import { gte, sql } from 'drizzle-orm';
 import * as z from 'zod';
-import { findClosedBalances } from '../../../data/closings';
 import type { Queryable } from '../../../data/database';
 import { parametersOn } from '../../../data/dated';
 import { onlyRow } from '../../../data/errors';
+import { findSeals } from '../../../data/seals/read';
+import { periodMembers } from '../../../models/closing';
 import type { Actor } from '../../actor';
 import type { Context } from '../../context';
 import { reachEmployee } from '../../reach';
@@ -66,7 +67,8 @@ async function withRunningBalance(db: Queryable, lines: Line[]) {
 async function noteClosedBalances(db: Queryable, lines: StatementLine[], { cursor }: PageQuery) {
   const oldest = lines.at(-1);
   if (!oldest) return lines;
-  for (const { to, bank } of await findClosedBalances(db, oldest.employeeId, oldest.date)) {
+  const since = gte(periodMembers.lastDay, oldest.date);
+  for (const { to, bank } of await findSeals(db, [oldest.employeeId], since)) {
     const endsOnNewerPage = cursor !== undefined && keyOf(cursor)[0] <= to;
     const last = endsOnNewerPage ? undefined : lines.find(({ date }) => date <= to);
     if (last && last.balanceAfterMin !== bank.balanceMin) {

@@ -36,8 +36,11 @@ export async function completeDays(
     range,
     await loadStoredDays(tx, withGaps, range),
   );
+  // The days after an early leaver's last are still to come, but nothing can happen in them.
   await storeDays(
     tx,
-    untracked.map(({ employeeId, day }) => linesOfDays(scope, employeeId, [day])),
+    untracked.map(({ employeeId, day }) =>
+      linesOfDays(scope, employeeId, [{ ...day, provisional: false }]),
+    ),
   );
 }

@@ -15,7 +15,10 @@ const SIGNATURES_HEIGHT = 42;
 
 type Mirror = PersonMirror & { facts: FileFacts; signatureNote: string };
 
-function drawHeading(pdf: Pdf, { person, facts }: Mirror, { from, to }: MirrorSheet) {
+function drawHeading(pdf: Pdf, mirror: Mirror, { from, to, closing }: MirrorSheet) {
+  const { facts } = mirror;
+  const { person } = closing ?? mirror;
+  const { employer } = closing ?? facts;
   const top = pdf.y;
   const atRight = { width: WIDTH, align: 'right' } as const;
   pdf.font('bold', 16).fillColor(ink.brand).text(TITLE, LEFT, top);
@@ -30,9 +33,9 @@ function drawHeading(pdf: Pdf, { person, facts }: Mirror, { from, to }: MirrorSh
   drawRule(pdf, top + 28);
   pdf.y = top + 33;
   drawFacts(pdf, [
-    ['Empregador', facts.employer.name, 7],
-    ['CNPJ', formatCnpj(facts.employer.cnpj), 4],
-    ['Local de trabalho', facts.employer.address, 9],
+    ['Empregador', employer.name, 7],
+    ['CNPJ', formatCnpj(employer.cnpj), 4],
+    ['Local de trabalho', employer.address, 9],
   ]);
   drawFacts(pdf, [
     ['Trabalhador', person.name, 7],

@@ -36,7 +36,7 @@ async function loadPeriods({ context: { db }, actor, range }: ExportOrder, ids: 
   ) {
     const whole = payPeriod(month, calendar);
     const dates = { from: laterOf(whole.from, range.from), to: earlierOf(whole.to, range.to) };
-    const bankOf = await loadMirrorBanks(db, actor, ids, dates);
+    const bankOf = await loadMirrorBanks(db, ids, dates);
     periods.push({ dates, bankOf, closings: await findClosings(db, ids, month) });
   }
   return periods;

@@ -60,15 +60,24 @@ export function notesOn({ settled, marks }: TreatedDay, closing: Closing, zone: 
   ].flatMap((note) => (note ? note.replace(/\s+/g, ' ') : []));
 }
 
+function signatureText(signature: NonNullable<Closing>['signature'], zone: Zone) {
+  if (!signature) return 'Ainda sem a assinatura do trabalhador.';
+  const { method, signedAt, recordedByName } = signature;
+  const when = dateAndTime(signedAt.getTime(), zone);
+  return {
+    app: `Assinado pelo trabalhador no aplicativo em ${when}.`,
+    terminal: `Assinado pelo trabalhador com seu PIN, no terminal ${recordedByName}, em ${when}.`,
+    paper: `Assinado pelo trabalhador em papel; cópia anexada por ${recordedByName} em ${when}.`,
+  }[method];
+}
+
 export function closingText(closing: Closing, zone: Zone): string {
   if (!closing) return 'Período em aberto: os valores são provisórios e ainda podem mudar.';
-  const { closedAt, closedByName, signedAt, objection, mirrorHash } = closing;
-  const signature = signedAt
-    ? `Assinado pelo trabalhador no aplicativo em ${dateAndTime(signedAt.getTime(), zone)}.`
-    : 'Ainda sem a assinatura do trabalhador no aplicativo.';
+  const { closedAt, closedByName, signature, mirrorHash } = closing;
   return [
-    `Período fechado em ${dateAndTime(closedAt.getTime(), zone)} por ${closedByName}. ${signature}`,
-    objection && `Ressalva do trabalhador: “${objection.replace(/\s+/g, ' ')}”`,
+    `Período fechado em ${dateAndTime(closedAt, zone)} por ${closedByName}. ${signatureText(signature, zone)}`,
+    signature?.objection &&
+      `Ressalva do trabalhador: “${signature.objection.replace(/\s+/g, ' ')}”`,
     `Código do espelho fechado (SHA-256): ${mirrorHash}`,
   ]
     .filter(Boolean)

@@ -41,9 +41,8 @@ const selectPeople = (db: Queryable, { companyId, zone }: Actor, date: LocalDate
       openingBalanceMin,
       hasAccount: sql<boolean>`${accountKind} is not null`,
       firstPunchOn: firstPunchOn(zone),
-      closedThrough: subquery<LocalDate | null>`select max(${periods.to})::text
-        from ${periodMembers} join ${periods} on ${periods.id} = ${periodMembers.periodId}
-        where ${periodMembers.employeeId} = ${employees.id}`,
+      closedThrough: subquery<LocalDate | null>`select max(${periodMembers.lastDay})::text
+        from ${periodMembers} where ${periodMembers.employeeId} = ${employees.id}`,
     })
     .from(employees)
     .innerJoin(assignments, assignmentOn(employees.id, date))

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { EMPTY_BANK } from '@prumo/core/rules/hours/bank/position';
+import { summarizeBank } from '@prumo/core/rules/hours/bank/summary';
+import { addDays } from '@prumo/core/time/calendar';
+import type { DateRange } from '@prumo/core/time/units';
+import { eq } from 'drizzle-orm';
+import { insertMany, isAnyOf } from '../../data/bulk';
+import type { Transaction } from '../../data/database';
+import { periodIdOf } from '../../data/period-ids';
+import { lastAssignmentIn } from '../../data/period-people';
+import { postedBetween } from '../../data/seals/bank-entries';
+import { writeSeal } from '../../data/seals/format';
+import { periodMembers, seals } from '../../models/closing';
+import { companies } from '../../models/company';
+import { assignments, employees, positions, teams } from '../../models/employees';
+import type { Actor } from '../actor';
+import { runningBankSummaries } from '../hours/bank/balances';
+import { isDayOf, loadStoredDays } from '../hours/stored-days';
+import { sumPay } from '../payroll/pay';
+import { readPayrollSettings } from '../payroll/settings';
+import type { DatedScope } from './scope';
+
+function loadParties(tx: Transaction, employeeIds: string[], range: DateRange) {
+  const { id, name, cpf, registration, hiredOn } = employees;
+  return tx
+    .select({
+      teamId: teams.id,
+      employer: { name: companies.name, cnpj: companies.cnpj, address: companies.address },
+      person: {
+        id,
+        name,
+        cpf,
+        registration,
+        hiredOn,
+        position: positions.title,
+        teamName: teams.name,
+      },
+      bankEntries: postedBetween(id, range.from, range.to),
+    })
+    .from(employees)
+    .innerJoin(companies, eq(companies.id, employees.companyId))
+    .innerJoin(assignments, lastAssignmentIn(range))
+    .innerJoin(teams, eq(teams.id, assignments.teamId))
+    .leftJoin(positions, eq(positions.id, employees.positionId))
+    .where(isAnyOf(id, employeeIds));
+}
+
+async function draftSeals(tx: Transaction, actor: Actor, scope: DatedScope, employeeIds: string[]) {
+  const { month, from, to } = scope;
+  const days = await loadStoredDays(tx, employeeIds, scope);
+  const before = await runningBankSummaries(tx, employeeIds, addDays(from, -1));
+  const after = await runningBankSummaries(tx, employeeIds, to);
+  const paid = { employeeIds, range: scope, days: isDayOf(employeeIds, scope) };
+  const payOf = await sumPay(tx, paid, await readPayrollSettings(tx, actor));
+
+  return (await loadParties(tx, employeeIds, scope)).map(({ teamId, ...parties }) => {
+    const { id } = parties.person;
+    const summary = {
+      ...parties,
+      month,
+      from,
+      to,
+      closedAt: actor.now,
+      closedByName: actor.name,
+      bankOpeningMin: before.get(id)?.balanceMin ?? 0,
+      bank: after.get(id) ?? summarizeBank(EMPTY_BANK, to),
+      pay: payOf(id),
+    };
+    const owner = { companyId: actor.companyId, employeeId: id, month };
+    return { teamId, owner, seal: { id: randomUUID(), ...writeSeal(summary, days.get(id) ?? []) } };
+  });
+}
+
+/** Seals these people's month. Every one of its days must be stored, by `completeDays`. */
+export async function sealMonths(
+  tx: Transaction,
+  actor: Actor,
+  scope: DatedScope,
+  employeeIds: string[],
+) {
+  const drafts = await draftSeals(tx, actor, scope, employeeIds);
+  await tx.insert(seals).values(drafts.map(({ owner, seal }) => ({ ...owner, ...seal })));
+  await insertMany(
+    tx,
+    periodMembers,
+    drafts.map(({ teamId, owner, seal }) => ({
+      ...owner,
+      teamId,
+      periodId: periodIdOf(teamId, scope.month),
+      sealId: seal.id,
+      mirrorHash: seal.hash,
+      firstDay: scope.from,
+      lastDay: scope.to,
+      closedAt: new Date(actor.now),
+      closedByName: actor.name,
+    })),
+  );
+}
