@@ -11,12 +11,21 @@ import { uploadLimits } from './http/files';
 import { compiled, jsonOf } from './http/json';
 import { loggingOptions } from './http/logging';
 import { mountRoute } from './http/mount-route';
+import { isPreview } from './http/previews';
+import type { Route } from './http/route';
 import { addSecurityHeaders } from './http/security-headers';
 import { closeDatabases, openContext, type Adapters } from './services/context';
 import type { Settings } from './settings';
 
 /** Long enough for a 10 MB upload on a weak mobile signal. */
 const REQUEST_TIMEOUT_MS = 300_000;
+
+function onItsThread(route: Route, backOffice: BackOffice): Route {
+  const takenOver = backOffice.takeOver(route);
+  if (isLongWork(route)) return takenOver;
+  if (!route.endpoint.previewable) return route;
+  return { ...route, handle: (call) => (isPreview(call) ? takenOver : route).handle(call) };
+}
 
 /** The HTTP server, not yet listening. The database must already be migrated. */
 export async function createServer(
@@ -53,11 +62,7 @@ export async function createServer(
     await api.register(cookie);
     await api.register(multipart, { limits: uploadLimits });
     for (const route of routes) {
-      mountRoute(
-        api,
-        context,
-        backOffice && isLongWork(route) ? backOffice.takeOver(route) : route,
-      );
+      mountRoute(api, context, backOffice ? onItsThread(route, backOffice) : route);
     }
   });
   if (webApp) await app.register(webApp);

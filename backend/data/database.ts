@@ -93,7 +93,7 @@ export function openDatabase(
 type Gate = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
 /** The same database, with each statement and each transaction passed through a gate. */
-function behindGates(db: Database, statements: Gate, transactions: Gate): Database {
+export function behindGates(db: Database, statements: Gate, transactions: Gate): Database {
   const query = (statement: pg.QueryConfig, values?: unknown[]) =>
     statements(() => db.$client.query(statement, values));
   const transaction: Database['transaction'] = (work, config) =>

@@ -11,6 +11,7 @@ import { limitPerKey } from '../plumbing/limit-per-key';
 import { readUpload, sendDownload } from './files';
 import { preferredLanguage } from './language';
 import { handleOnce } from './repeats';
+import { assertCanPreview, isPreview } from './previews';
 import type { Route } from './route';
 import { cookieTokenOf, withSessionCookie } from './session-cookie';
 
@@ -82,12 +83,13 @@ export function mountRoute(app: FastifyInstance, context: Context, route: Route)
       request.setDecorator('caller', await callerOf(context, endpoint, request));
     },
     preValidation(request, _reply, done) {
+      assertCanPreview(endpoint, request);
       request.body ??= {};
       done();
     },
     handler(request, reply) {
       const { actor } = request.getDecorator<{ actor?: Caller }>('caller');
-      if (!actor || !isCostly(endpoint)) return respond(request, reply);
+      if (!actor || !(isCostly(endpoint) || isPreview(request))) return respond(request, reply);
       return costlyCalls(callerIdOf(actor), async () =>
         request.socket.destroyed ? undefined : respond(request, reply),
       );

@@ -3,6 +3,7 @@ import type { Action } from '@prumo/core/rules/access';
 import type { CallerOf, SignedIn, Visitor } from '../services/actor';
 import type { Context } from '../services/context';
 import type { Download } from '../plumbing/download';
+import { withPreview } from './previews';
 
 export interface Upload {
   filename: string;
@@ -35,4 +36,4 @@ export interface Route {
 export const route = <E extends Endpoint>(
   endpoint: E,
   handle: (call: Call<E>) => Result<E> | Promise<Result<E>>,
-): Route => ({ endpoint, handle });
+): Route => (endpoint.previewable ? withPreview({ endpoint, handle }) : { endpoint, handle });

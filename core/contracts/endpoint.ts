@@ -21,6 +21,8 @@ export interface Endpoint {
   download?: true;
   /** Its work grows with the company. Like uploads and downloads, one caller's take turns. */
   slow?: true;
+  /** It changes hours. With `?dryRun=true` it saves nothing, and adds their `effect` to its answer. */
+  previewable?: true;
   status?: 201;
 }
 

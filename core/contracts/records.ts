@@ -12,6 +12,7 @@ interface RecordKind<Path, Item, Query, Create, Change> {
   query: Query;
   create: Create;
   change: Change;
+  previewable?: true;
 }
 
 export const setupAccess = {
@@ -32,7 +33,7 @@ export function recordEndpoints<
   Create extends z.ZodType,
   Change extends z.ZodType,
 >(kind: RecordKind<Path, Item, Query, Create, Change>) {
-  const { path, noun, access, record: response } = kind;
+  const { path, noun, access, record: response, previewable } = kind;
   const one = `${path}/:id` as const;
   return {
     list: endpoint({
@@ -56,6 +57,7 @@ export function recordEndpoints<
       summary: `Create ${noun}`,
       access: access.write,
       body: kind.create,
+      previewable,
       response,
       status: 201,
     }),
@@ -65,6 +67,7 @@ export function recordEndpoints<
       summary: `Change, deactivate or reactivate ${noun}`,
       access: access.write,
       body: kind.change,
+      previewable,
       response,
     }),
   };

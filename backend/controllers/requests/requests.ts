@@ -6,14 +6,12 @@ import {
   getRequestDocument,
   listRequests,
   listReviewQueue,
-  previewRequest,
   reviewRequest,
   reviewRequests,
   revokeRequest,
 } from '@prumo/core/contracts/requests/requests';
 import { route } from '../../http/route';
 import { fileRequest } from '../../services/requests/file';
-import { previewApproval } from '../../services/requests/preview';
 import {
   countPendingRequests,
   findRequests,
@@ -39,7 +37,6 @@ export const requestRoutes = [
   route(getRequestDocument, ({ context, actor, params }) =>
     linkToDocument(context, actor, params.id),
   ),
-  route(previewRequest, ({ context, actor, params }) => previewApproval(context, actor, params.id)),
   route(reviewRequest, ({ context, actor, params, body }) =>
     decideRequest(context, actor, params.id, body),
   ),

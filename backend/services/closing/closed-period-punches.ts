@@ -11,7 +11,7 @@ import { isCounted } from '../../data/punch-status';
 import { companies } from '../../models/company';
 import { closedPeriodPunches, punches } from '../../models/ledger';
 import { employees } from '../../models/employees';
-import { readTimesheets } from '../hours/preview';
+import { readTimesheets } from '../hours/read-timesheets';
 import { scopeAt } from '../hours/scope';
 import { listener } from '../events';
 import { settledDateOfPunch } from './exception-sources';

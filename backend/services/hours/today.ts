@@ -6,7 +6,7 @@ import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { reachEmployee } from '../reach';
 import { bankPosition } from './bank/balances';
-import { readTimesheet } from './preview';
+import { readTimesheet } from './read-timesheets';
 import { punchesOn } from './punched-days';
 
 const OFFLINE_DAYS = 30;

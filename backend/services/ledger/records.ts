@@ -3,6 +3,7 @@ import { insertMany } from '../../data/bulk';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { ledgerHeads, ledgerRecords, type LedgerRecord } from '../../models/ledger';
+import { isDryRun } from '../../data/dry-run';
 import type { Actor } from '../actor';
 
 /** Call it last in a transaction: the company's punches wait from here until the commit. */
@@ -11,7 +12,7 @@ export async function appendRecords(
   { companyId, cpf, now }: Pick<Actor, 'companyId' | 'cpf' | 'now'>,
   records: LedgerRecord[],
 ): Promise<void> {
-  if (records.length === 0) return;
+  if (records.length === 0 || isDryRun(tx)) return;
   if (!cpf) throw new Error('Only a person can change the company or an employee');
   const head = onlyRow(
     await tx

@@ -20,7 +20,7 @@ import { punches } from '../../models/ledger';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { readTimesheet } from '../hours/preview';
+import { readTimesheet } from '../hours/read-timesheets';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { readPunch } from '../punches/read';
 import { hasAnyEvent, hasEvent, presentPunch, selectPunches } from '../hours/punch-view';

@@ -1,6 +1,6 @@
 import type { DateRange } from '@prumo/core/time/units';
 import { and, between, eq, sql, type SQL } from 'drizzle-orm';
-import { idArray } from '../../data/bulk';
+import { idArray, isAnyOf } from '../../data/bulk';
 import { isClosedFor, isFrozen } from '../../data/closings';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
@@ -37,8 +37,7 @@ const employedOrPaidIn = (companyId: string, { from, to }: DateRange) => sql`(
   or ${employees.id} in (select ${bankEntries.employeeId} from ${bankEntries}
     where ${bankEntries.companyId} = ${companyId} and ${between(bankEntries.date, from, to)}))`;
 
-async function listPeople(db: Queryable, actor: Actor, range: DateRange, teamId?: string) {
-  if (teamId) await readTeam(db, actor, teamId);
+async function listPeople(db: Queryable, actor: Actor, range: DateRange, among: SQL | undefined) {
   const rows = await db
     .select({
       employeeId: employees.id,
@@ -51,20 +50,23 @@ async function listPeople(db: Queryable, actor: Actor, range: DateRange, teamId?
     .from(employees)
     .innerJoin(assignments, lastAssignmentIn(range))
     .innerJoin(teams, eq(teams.id, assignments.teamId))
-    .where(
-      and(
-        eq(employees.companyId, actor.companyId),
-        employeeInReach(actor, employees.id),
-        teamId ? eq(assignments.teamId, teamId) : undefined,
-        employedOrPaidIn(actor.companyId, range),
-      ),
-    )
+    .where(and(eq(employees.companyId, actor.companyId), among))
     .orderBy(employees.foldedName, employees.id);
   const people = rows.map(({ sealed, ...today }) => {
     const { name, registration, teamName } = sealed ?? today;
     return { ...today, name, registration, teamName };
   });
   return { people, employeeIds: people.map(({ employeeId }) => employeeId) };
+}
+
+async function listTeam(db: Queryable, actor: Actor, range: DateRange, teamId?: string) {
+  if (teamId) await readTeam(db, actor, teamId);
+  const among = and(
+    employeeInReach(actor, employees.id),
+    teamId ? eq(assignments.teamId, teamId) : undefined,
+    employedOrPaidIn(actor.companyId, range),
+  );
+  return listPeople(db, actor, range, among);
 }
 
 /** No closing will freeze the punches of someone who was not employed in the range. */
@@ -89,9 +91,16 @@ async function settledDaysOf(db: Queryable, actor: Actor, range: DateRange, ids?
   );
 }
 
+/** For given people, wherever they work. The caller checks access. */
+export const coverageOf = async (db: Queryable, actor: Actor, range: DateRange, ids: string[]) => ({
+  range,
+  ...(await listPeople(db, actor, range, isAnyOf(employees.id, ids))),
+  days: await settledDaysOf(db, actor, range, ids),
+});
+
 /** A whole company's `days` are ready before its people are listed, so their sums can start early. */
 export function startCoverage(db: Queryable, actor: Actor, range: DateRange, teamId?: string) {
-  const listed = listPeople(db, actor, range, teamId);
+  const listed = listTeam(db, actor, range, teamId);
   const days =
     actor.reach === 'company' && !teamId
       ? settledDaysOf(db, actor, range)

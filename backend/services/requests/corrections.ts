@@ -10,7 +10,7 @@ import type { Queryable, Transaction } from '../../data/database';
 import { isAnnulled } from '../../data/punch-status';
 import { punches } from '../../models/ledger';
 import type { Actor } from '../actor';
-import { readTimesheet } from '../hours/preview';
+import { readTimesheet } from '../hours/read-timesheets';
 import { appendCorrection } from '../ledger/corrections';
 import { isNeighbourOf } from '../ledger/neighbours';
 import { changeHours, type HoursTransaction } from '../hours/change-hours';

@@ -9,7 +9,7 @@ import { annulments, driftAcceptances, punches } from '../../models/ledger';
 import { insertMany } from '../../data/bulk';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { readTimesheet } from '../hours/preview';
+import { readTimesheet } from '../hours/read-timesheets';
 import { punchInReach, readPunch } from '../punches/read';
 import { changeHours, hoursTransaction, type HoursTransaction } from '../hours/change-hours';
 import { punchEntry, type PlacedPunch } from './log-entries';

@@ -45,4 +45,5 @@ export const updateParameters = endpoint({
   access: 'setup:write',
   body: parameterFields.partial(),
   response: companyParameters,
+  previewable: true,
 });

@@ -33,6 +33,7 @@ export const moveManyEmployees = endpoint({
     })
     .refine(({ teamId, shiftId }) => teamId ?? shiftId, problem('nothing_to_move', 'teamId')),
   response: z.object({ moved: z.number() }),
+  previewable: true,
 });
 
 export const inviteManyEmployees = endpoint({

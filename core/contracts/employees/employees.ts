@@ -86,6 +86,7 @@ export const employeeEndpoints = recordEndpoints({
       terminatedOn: field.clearable(field.date),
     }),
   ),
+  previewable: true,
 });
 
 export const inviteEmployee = endpoint({

@@ -92,4 +92,5 @@ export const postBankEntry = endpoint({
   body: bankEntryFields,
   response: bankEntry,
   status: 201,
+  previewable: true,
 });

@@ -11,6 +11,11 @@ export const generalMessages = {
     pt: 'Não foi possível ler os dados enviados.',
     en: 'The request could not be read.',
   },
+  no_preview: {
+    status: 400,
+    pt: 'Esta chamada não tem prévia. Nada foi salvo.',
+    en: 'This call has no preview. Nothing was saved.',
+  },
   not_signed_in: {
     status: 401,
     pt: 'Sua sessão terminou. Entre novamente.',

@@ -10,6 +10,7 @@ export const annulPunch = endpoint({
   access: 'hours:change',
   body: z.object({ reason: field.paragraph(3, 500) }),
   response: punch,
+  previewable: true,
 });
 
 export const acceptPunch = endpoint({
@@ -18,4 +19,5 @@ export const acceptPunch = endpoint({
   summary: 'Let a personal punch with clock drift count',
   access: 'hours:change',
   response: punch,
+  previewable: true,
 });

@@ -157,31 +157,6 @@ export const getRequestDocument = endpoint({
   response: z.object({ url: z.string(), contentType: z.string() }),
 });
 
-const previewSide = z.object({
-  /** Empty for a range of dates. */
-  times: z.array(z.string()),
-  workedMin: z.number(),
-  expectedMin: z.number(),
-  /** Of the days that are over. */
-  balanceMin: z.number(),
-  bankMin: z.number(),
-  /** Approved leave on the days that are not over. */
-  comingLeaveMin: z.number(),
-  incompleteDays: z.number(),
-  absentDays: z.number(),
-  /** Some day is not over, so the balance is not final. */
-  provisional: z.boolean(),
-});
-export type PreviewSide = z.infer<typeof previewSide>;
-
-export const previewRequest = endpoint({
-  method: 'GET',
-  path: '/requests/:id/preview',
-  summary: 'A pending request’s days as they are, and as approval would leave them',
-  access: 'records:read',
-  response: z.object({ before: previewSide, after: previewSide }),
-});
-
 export const reviewComment = field.paragraph(1, 500);
 
 export const review = z
@@ -199,6 +174,7 @@ export const reviewRequest = endpoint({
   access: 'hours:change',
   body: review,
   response: hoursRequest,
+  previewable: true,
 });
 
 export const reviewRequests = endpoint({
@@ -212,6 +188,7 @@ export const reviewRequests = endpoint({
     reviewedIds: z.array(z.string()),
     refused: z.array(refusalBody.extend({ id: z.string() })),
   }),
+  previewable: true,
 });
 
 export const cancelRequest = endpoint({
@@ -229,4 +206,5 @@ export const revokeRequest = endpoint({
   access: 'hours:change',
   body: z.object({ comment: reviewComment }),
   response: hoursRequest,
+  previewable: true,
 });

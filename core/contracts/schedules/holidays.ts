@@ -36,6 +36,7 @@ export const holidayEndpoints = recordEndpoints({
   query: searchQuery.extend({ year: year.optional(), scope: z.enum(holidayScopes).optional() }),
   create: holidayFields,
   change: changeOf(holidayFields),
+  previewable: true,
 });
 
 export const addNationalHolidays = endpoint({
@@ -49,4 +50,5 @@ export const addNationalHolidays = endpoint({
     /** Left out, because their month is closed. */
     inClosedPeriods: z.array(namedDate),
   }),
+  previewable: true,
 });

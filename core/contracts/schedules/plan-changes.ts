@@ -63,6 +63,7 @@ export const putPlanChange = endpoint({
   summary: 'Give a person other times, or a day off, for one date',
   access: 'hours:change',
   body: planChangeDraft,
+  previewable: true,
 });
 
 export const removePlanChange = endpoint({
@@ -70,6 +71,7 @@ export const removePlanChange = endpoint({
   method: 'DELETE',
   summary: 'Go back to the shift’s plan; a swap is undone for both people and dates',
   access: 'hours:change',
+  previewable: true,
 });
 
 export const createSwap = endpoint({
@@ -80,4 +82,5 @@ export const createSwap = endpoint({
   body: swapDraft,
   response: z.object({ plans: z.array(datePlan) }),
   status: 201,
+  previewable: true,
 });

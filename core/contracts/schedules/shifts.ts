@@ -169,4 +169,5 @@ export const shiftEndpoints = recordEndpoints({
   query: searchQuery,
   create: shiftDraft,
   change: changeOf(shiftFields.extend({ effectiveFrom: field.date })),
+  previewable: true,
 });

@@ -47,4 +47,5 @@ export const vacationEndpoints = recordEndpoints({
   }),
   create: vacationDraft,
   change: changeOf(vacationFields),
+  previewable: true,
 });

@@ -5,7 +5,6 @@ import { approvalTexts } from '../../locales/requests/approvals';
 import { requestTexts } from '../../locales/requests/requests';
 import { Checkbox } from '../choices/Toggles';
 import { Avatar } from '../common/Avatar';
-import { Callout } from '../common/Callout';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 import { Row, Stack } from '../layouts/Stack';
@@ -48,8 +47,7 @@ export function ApprovalCard({ request, reviewing, selected, onSelect }: Props) 
       </Row>
       <RequestSummary request={request} />
       <DocumentButton request={request} />
-      <ApprovalPreview request={request} />
-      <Callout tone="danger" text={reviewing.refusals[request.id]} />
+      <ApprovalPreview request={request} refusal={reviewing.refusals[request.id]} />
       <RequestFoot request={request}>
         <ReviewButtons ids={[request.id]} reviewing={reviewing} about={about} />
       </RequestFoot>

@@ -45,20 +45,5 @@ export const approvalTexts = defineTexts('approvals', {
     en: '{{done}} of {{total}} done. {{reason}}',
   },
 
-  before: { pt: 'Como está', en: 'As it is' },
   after: { pt: 'Se aprovada', en: 'If approved' },
-  incomplete: { pt: 'Incompleto', en: 'Incomplete' },
-  absent_one: { pt: 'Falta', en: 'Absent' },
-  absent_other: { pt: '{{count}} faltas', en: '{{count}} days absent' },
-  balanceChange: { pt: 'Mudança no saldo', en: 'Change in balance' },
-  bankChange: { pt: 'Mudança no banco de horas', en: 'Change in the time bank' },
-  leaveToCome: { pt: 'Horas de trabalho liberadas', en: 'Working time released' },
-  notOver: {
-    pt: 'Dias que ainda não terminaram só entram no saldo depois.',
-    en: 'Days that are not over join the balance later.',
-  },
-  previewFailed: {
-    pt: 'Não foi possível calcular o efeito no dia.',
-    en: 'The effect on the day could not be worked out.',
-  },
 });

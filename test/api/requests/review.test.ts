@@ -8,16 +8,21 @@ const server = await useServer();
 const { company, admin, ana, marcos, ask, approve, day } = await foundTeam(server);
 await company.punch(ana, '2027-03-01', '08:00 12:00 13:00 17:00');
 
+const preview = async ({ id }) =>
+  (await marcos.client.post(`/requests/${id}/review?dryRun=true`, { decision: 'approved' })).effect;
+
 const historyOf = async (date) =>
   (await ana.client.get(`/employees/${ana.id}/history?date=${date}`)).items.reverse();
 
 test('approving a missing 12:00 adds a manual punch, as previewed, and leaves the others alone', async () => {
   const originals = await company.punch(ana, '2027-03-02', '08:00 13:00 17:30');
   const request = await ask(correction('2027-03-02', '12:00'));
-  expect(await marcos.client.get(`/requests/${request.id}/preview`)).toMatchObject({
-    before: { times: ['08:00', '13:00', '17:30'], incompleteDays: 1, balanceMin: 0 },
-    after: { times: ['08:00', '12:00', '13:00', '17:30'], incompleteDays: 0, balanceMin: 30 },
-  });
+  expect((await preview(request)).days).toMatchObject([
+    {
+      before: { times: ['08:00', '13:00', '17:30'], incomplete: true, balanceMin: 0 },
+      after: { times: ['08:00', '12:00', '13:00', '17:30'], incomplete: false, balanceMin: 30 },
+    },
+  ]);
 
   await approve(request);
   const { punches, ...figures } = await day('2027-03-02');
@@ -70,9 +75,13 @@ test('rejecting needs a comment, which is e-mailed in the person’s language wi
 
 test('an approved range is excused as previewed, until the approval is taken back', async () => {
   const request = await ask(absence('2027-03-08', '', { endDate: '2027-03-09' }));
-  expect(await marcos.client.get(`/requests/${request.id}/preview`)).toMatchObject({
-    before: { balanceMin: -960, absentDays: 2 },
-    after: { balanceMin: 0, absentDays: 0 },
+  const excused = {
+    before: { balanceMin: -480, absent: true },
+    after: { balanceMin: 0, absent: false },
+  };
+  expect(await preview(request)).toMatchObject({
+    people: [{ balanceMin: 960, bankMin: 960, absentDays: -2 }],
+    days: [excused, excused],
   });
   await approve(request);
   expect(await day('2027-03-09')).toMatchObject({ balanceMin: 0, excusedMin: 480 });

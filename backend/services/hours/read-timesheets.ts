@@ -1,10 +1,4 @@
-import {
-  settleDays,
-  withChanges,
-  type TimesheetChanges,
-} from '@prumo/core/rules/hours/settle-days';
-import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
-import type { DateRange, Instant } from '@prumo/core/time/units';
+import type { DateRange } from '@prumo/core/time/units';
 import type { Queryable } from '../../data/database';
 import { foundOrDenied } from '../../data/errors';
 import type { Scope } from './scope';
@@ -30,14 +24,3 @@ export async function readTimesheet(
   const timesheets = await readTimesheets(db, scope, [{ employeeId, from, to }]);
   return foundOrDenied([...timesheets.values()]);
 }
-
-/** The days as they are, and as the changes would leave them. Nothing is stored. */
-export const previewDays = (
-  timesheet: Timesheet,
-  range: DateRange,
-  changes: TimesheetChanges,
-  now: Instant,
-) => ({
-  before: settleDays(timesheet, range, now),
-  after: settleDays(withChanges(timesheet, changes), range, now),
-});

@@ -1,0 +1,47 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { DayOutcome, HoursEffect } from '@prumo/core/contracts/previews/effect';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { pickBy } from 'es-toolkit/object/pickBy';
+import type { PersonFigures } from './figures';
+
+const UNTRACKED: DayOutcome = {
+  times: [],
+  workedMin: 0,
+  expectedMin: 0,
+  balanceMin: 0,
+  absent: false,
+  incomplete: false,
+  provisional: false,
+};
+
+/** Someone whom the change adds has no `before`. */
+function personEffect(before: PersonFigures | undefined, after: PersonFigures) {
+  const totals = mapValues(after.totals, (value, name) => value - (before?.totals[name] ?? 0));
+  const payItems = mapValues(
+    { ...before?.payItems, ...after.payItems },
+    (_, item) => (after.payItems[item] ?? 0) - (before?.payItems[item] ?? 0),
+  );
+  if (!Object.values({ ...totals, ...payItems }).some(Boolean)) return [];
+  const { employeeId, name } = after;
+  return { employeeId, name, ...totals, payItems: pickBy(payItems, Boolean) };
+}
+
+const changedDays = (before: PersonFigures | undefined, after: PersonFigures) =>
+  [...new Set([...(before?.days.keys() ?? []), ...after.days.keys()])]
+    .sort()
+    .map((date) => ({
+      date,
+      before: before?.days.get(date) ?? UNTRACKED,
+      after: after.days.get(date) ?? UNTRACKED,
+    }))
+    .filter((day) => !isDeepStrictEqual(day.before, day.after));
+
+export function effectBetween(before: PersonFigures[], after: PersonFigures[]): HoursEffect {
+  const was = new Map(before.map((person) => [person.employeeId, person]));
+  return {
+    people: after
+      .flatMap((person) => personEffect(was.get(person.employeeId), person))
+      .sort((a, b) => a.name.localeCompare(b.name, 'pt')),
+    days: after.flatMap((person) => changedDays(was.get(person.employeeId), person)),
+  };
+}

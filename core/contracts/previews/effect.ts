@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import { payItems } from '../../rules/payroll/pay-items';
+import type { Answer, Endpoint } from '../endpoint';
+
+/** Each figure is what the change adds, or takes away when negative, over every day that it reaches. */
+const personEffect = z.object({
+  employeeId: z.string(),
+  name: z.string(),
+  /** These two take in days to come, up to the change's last date. */
+  workedMin: z.number(),
+  expectedMin: z.number(),
+  /** Approved leave on days that are not over. */
+  comingLeaveMin: z.number(),
+  /** The rest count only days that are over. */
+  balanceMin: z.number(),
+  absentDays: z.number(),
+  incompleteDays: z.number(),
+  /** Today's time bank, and the part of it that is due for payout. */
+  bankMin: z.number(),
+  bankDueMin: z.number(),
+  /** Only those that change. */
+  payItems: z.partialRecord(z.enum(payItems), z.number()),
+});
+export type PersonEffect = z.infer<typeof personEffect>;
+
+const dayOutcome = z.object({
+  times: z.array(z.string()),
+  workedMin: z.number(),
+  expectedMin: z.number(),
+  balanceMin: z.number(),
+  absent: z.boolean(),
+  incomplete: z.boolean(),
+  provisional: z.boolean(),
+});
+export type DayOutcome = z.infer<typeof dayOutcome>;
+
+export const hoursEffect = z.object({
+  /** Those with any figure that changes. */
+  people: z.array(personEffect),
+  /** When the change is about one person, each of their days that changes, in date order. */
+  days: z.array(z.object({ date: z.string(), before: dayOutcome, after: dayOutcome })),
+});
+export type HoursEffect = z.infer<typeof hoursEffect>;
+
+/** What `?dryRun=true` answers. */
+export type Preview<E extends Endpoint> = Answer<E> & { effect: HoursEffect };
