@@ -1,7 +1,8 @@
 import { addDays } from '@prumo/core/time/calendar';
 import type { DateRange, Zone } from '@prumo/core/time/units';
 import { instantOf } from '@prumo/core/time/zone';
-import { and, gte, lt, type Column } from 'drizzle-orm';
+import { and, gte, lt, sql, type Column, type SQLWrapper } from 'drizzle-orm';
+import { WORKDAY_REACH } from '@prumo/core/rules/hours/plan/workday-reach';
 
 /** Whether an instant column falls on the company's calendar dates `from` to `to`. */
 export const fallsOn = (column: Column, { from, to }: DateRange, zone: Zone) =>
@@ -9,3 +10,11 @@ export const fallsOn = (column: Column, { from, to }: DateRange, zone: Zone) =>
     gte(column, new Date(instantOf(from, '00:00', zone))),
     lt(column, new Date(instantOf(addDays(to, 1), '00:00', zone))),
   );
+
+const [BEFORE, AFTER] = [WORKDAY_REACH.before, WORKDAY_REACH.after].map((days) =>
+  sql.raw(`${days}`),
+);
+
+/** The ends of `workdaysReaching`, for a punch's calendar date in SQL. */
+export const firstWorkdayReaching = (date: SQLWrapper) => sql`(${date} - ${AFTER})`;
+export const lastWorkdayReaching = (date: SQLWrapper) => sql`(${date} + ${BEFORE})`;

@@ -1,26 +1,34 @@
 import type { LocalDate, Zone } from '@prumo/core/time/units';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { HELD_PUNCH } from '@prumo/core/rules/punches/counting';
 import { settledDays } from '../models/hours';
 import { annulments, closedPeriodPunches, driftAcceptances, punches } from '../models/ledger';
 import { employees } from '../models/employees';
 import { subquery } from './subquery';
+import { firstWorkdayReaching, lastWorkdayReaching } from './local-days';
 
 // Conditions on a row of `punches`.
 
 export const isAnnulled = subquery<boolean>`exists (
   select from ${annulments} where ${annulments.punchId} = ${punches.id})`;
 
-/** A terminal's drifted punch counts at once, since a long outage is ordinary there. */
-export const awaitsAcceptance = subquery<boolean>`${punches.source} = 'app'
-  and 'clock_drift' = any(${punches.events})
-  and not exists (select from ${driftAcceptances} where ${driftAcceptances.punchId} = ${punches.id})`;
+export const isAccepted = subquery<boolean>`exists (
+  select from ${driftAcceptances} where ${driftAcceptances.punchId} = ${punches.id})`;
+
+const needsAcceptance =
+  sql`${punches.source} = ${HELD_PUNCH.source} and ${HELD_PUNCH.event} = any(${punches.events})`.inlineParams();
+
+export const awaitsAcceptance = subquery<boolean>`${needsAcceptance} and not ${isAccepted}`;
 
 /** The punch takes part in its day's hours. */
 export const isCounted = subquery<boolean>`not ${isAnnulled} and not ${awaitsAcceptance}`;
 
+/** At most a day from the company's own. */
+const utcDate = sql`${punches.at}::date`;
+
 /** The row of `settledDays` is one of the few whose marks could hold the punch. */
 export const isDayNearPunch = sql`${settledDays.employeeId} = ${punches.employeeId}
-  and ${settledDays.date} between ${punches.at}::date - 3 and ${punches.at}::date + 2`;
+  and ${settledDays.date} between ${firstWorkdayReaching(utcDate)} - 1 and ${lastWorkdayReaching(utcDate)} + 1`;
 
 export const isInSomeDay = subquery<boolean>`exists (select from ${settledDays}
   where ${isDayNearPunch} and strpos(${settledDays.marks}::text, ${punches.id}::text) > 0)`;

@@ -11,6 +11,7 @@ import { isCounted } from '../../data/punch-status';
 import { companies } from '../../models/company';
 import { closedPeriodPunches, punches } from '../../models/ledger';
 import { employees } from '../../models/employees';
+import { firstWorkdayReaching, lastWorkdayReaching } from '../../data/local-days';
 import { readTimesheets } from '../hours/read-timesheets';
 import { scopeAt } from '../hours/scope';
 import { listener } from '../events';
@@ -22,7 +23,10 @@ type Company = typeof companies.$inferSelect;
 /** Punches in or beside a closed month of their person, which its frozen days do not hold. */
 function findSuspects(tx: Transaction, company: Company, punchIds: string[]) {
   const date = sql`(${punches.at} at time zone ${company.timezone})::date`;
-  const nearby = closedMonthsMeeting({ from: sql`(${date} - 2)`, to: sql`(${date} + 1)` });
+  const nearby = closedMonthsMeeting({
+    from: firstWorkdayReaching(date),
+    to: lastWorkdayReaching(date),
+  });
   return tx
     .select({
       punchId: punches.id,

@@ -1,12 +1,12 @@
 import type { ExceptionKind } from '@prumo/core/contracts/closing/periods';
-import { addDays } from '@prumo/core/time/calendar';
 import { isoOf } from '@prumo/core/time/zone';
 import { sql, type SQL } from 'drizzle-orm';
+import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
 import type { Queryable } from '../../data/database';
 import { fallsOn } from '../../data/local-days';
-import { isAnnulled, isDayNearPunch, isInSomeDay } from '../../data/punch-status';
+import { isAccepted, isAnnulled, isDayNearPunch, isInSomeDay } from '../../data/punch-status';
 import { settledDays } from '../../models/hours';
-import { closedPeriodPunches, driftAcceptances, punches } from '../../models/ledger';
+import { closedPeriodPunches, punches } from '../../models/ledger';
 import { periodMembers, periods } from '../../models/closing';
 import { requests } from '../../models/requests';
 import { terminals } from '../../models/terminals';
@@ -42,7 +42,7 @@ export function exceptionSources(db: Queryable, actor: Actor, scope: DatedScope)
   // The offset has the workday looked up only for these people's punches, not the whole company's.
   const doubtfulPunches = (doubt: SQL) => sql`select * from (${placedPunches}
       where ${punches.companyId} = ${actor.companyId} and ${punches.employeeId} in ${people}
-        and ${fallsOn(punches.at, { from: addDays(from, -1), to: addDays(to, 2) }, actor.zone)}
+        and ${fallsOn(punches.at, datesReachedBy(scope), actor.zone)}
         and ${doubt} and not ${isAnnulled} offset 0) placed
     where date between ${from} and ${to}`;
   const end = endOfScope(db, actor, scope);
@@ -55,8 +55,7 @@ export function exceptionSources(db: Queryable, actor: Actor, scope: DatedScope)
     incomplete_day: sql`select employee_id as id, employee_id, date, null::timestamptz as at
       from ${settledDays}
       where incomplete and date between ${from} and ${to} and employee_id in ${people}`,
-    drifted_punch: doubtfulPunches(sql`${isDrifted} and not exists (
-      select from ${driftAcceptances} where ${driftAcceptances.punchId} = ${punches.id})`),
+    drifted_punch: doubtfulPunches(sql`${isDrifted} and not ${isAccepted}`),
     offline_punch: doubtfulPunches(
       sql`${punches.source} = 'app' and 'offline' = any(${punches.events}) and not ${isDrifted}`,
     ),

@@ -1,8 +1,8 @@
 import type { Punch } from '@prumo/core/contracts/punches/punches';
 import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
-import { addDays } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
 import { and, eq } from 'drizzle-orm';
+import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
 import { onlyRow } from '../../data/errors';
 import { fallsOn } from '../../data/local-days';
 import { punches } from '../../models/ledger';
@@ -40,7 +40,7 @@ export async function readPunchedDays(
   const days =
     (await readDays(context.db, scope, [employeeId], { from, to })).get(employeeId) ?? [];
   const [nearby, timesheets] = await Promise.all([
-    punchesOn(context, scope, employeeId, { from: addDays(from, -1), to: addDays(to, 2) }),
+    punchesOn(context, scope, employeeId, datesReachedBy({ from, to })),
     loadTimesheets(context.db, scope, [{ employeeId, from, to }]),
   ]);
   const timesheet = onlyRow([...timesheets.values()]);

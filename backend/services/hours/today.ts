@@ -2,6 +2,7 @@ import type { Today } from '@prumo/core/contracts/hours/today';
 import { summarizeBank } from '@prumo/core/rules/hours/bank/summary';
 import { addDays } from '@prumo/core/time/calendar';
 import { fixedOffsetAt } from '@prumo/core/time/zone';
+import { WORKDAY_REACH } from '@prumo/core/rules/hours/plan/workday-reach';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { reachEmployee } from '../reach';
@@ -19,7 +20,7 @@ export async function readToday(
   const { db } = context;
   const { today, now, zone } = actor;
   await reachEmployee(db, actor, employeeId);
-  const range = { from: addDays(today, -2), to: addDays(today, OFFLINE_DAYS) };
+  const range = { from: addDays(today, -WORKDAY_REACH.after), to: addDays(today, OFFLINE_DAYS) };
   const timesheet = await readTimesheet(db, actor, employeeId, range);
   return {
     timesheet: { ...timesheet, zone: fixedOffsetAt(now, zone) },

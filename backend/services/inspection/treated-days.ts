@@ -1,9 +1,10 @@
 import { closedMonthOn } from '@prumo/core/rules/hours/plan/closed-months';
 import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
 import type { Mark } from '@prumo/core/rules/hours/settled-day';
-import { addDays, isWithin } from '@prumo/core/time/calendar';
+import { isWithin } from '@prumo/core/time/calendar';
 import type { Instant, LocalDate } from '@prumo/core/time/units';
 import { and, eq, getTableColumns, not, or, sql } from 'drizzle-orm';
+import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
 import { isAnyOf } from '../../data/bulk';
 import { fallsOn } from '../../data/local-days';
 import { awaitsAcceptance, isInSomeDay } from '../../data/punch-status';
@@ -48,11 +49,7 @@ const loadExceptions = ({ context, actor, range }: ExportOrder, employeeIds: str
     .where(
       and(
         isAnyOf(punches.employeeId, employeeIds),
-        fallsOn(
-          punches.at,
-          { from: addDays(range.from, -1), to: addDays(range.to, 2) },
-          actor.zone,
-        ),
+        fallsOn(punches.at, datesReachedBy(range), actor.zone),
         or(eq(punches.source, 'manual'), not(isInSomeDay)),
       ),
     );

@@ -6,6 +6,7 @@ import { admitPunch, sawClockJump, type Admission } from '@prumo/core/rules/punc
 import { siteOf } from '@prumo/core/rules/punches/geofence';
 import { areDuplicates } from '@prumo/core/rules/punches/timing';
 import { workdayRulesAt, type WorkdayRules } from '@prumo/core/rules/punches/workday-rules';
+import { needsAcceptance } from '@prumo/core/rules/punches/counting';
 import type { PunchRow } from '../hours/punch-view';
 import type { Arrival } from './arrival';
 import type { PunchFacts } from './batch-statements';
@@ -56,7 +57,7 @@ function appendToChain(
     evidence: evidenceOf(draft, admission),
     employeeName: facts.employeeName,
     annulmentReason: null,
-    counted: source === 'terminal' || !events.includes('clock_drift'),
+    counted: !needsAcceptance({ source, events }),
     hasPhoto: facts.hasPhoto,
     hasEmail: facts.hasEmail,
     events: draft.photoFileId && !facts.hasPhoto ? [...events, 'no_photo'] : events,

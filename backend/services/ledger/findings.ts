@@ -1,6 +1,7 @@
 import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
-import { addDays, earlierOf, laterOf } from '@prumo/core/time/calendar';
+import { earlierOf, laterOf } from '@prumo/core/time/calendar';
 import { isoOf, localDateOf } from '@prumo/core/time/zone';
+import { workdaysReaching } from '@prumo/core/rules/hours/plan/workday-reach';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { uploaderOf } from '../files/ownership';
@@ -36,7 +37,7 @@ function rangesOf(arrivals: Arrival[]): EmployeeRange[] {
   const ranges = new Map<string, EmployeeRange>();
   for (const { actor, employeeId, at } of arrivals) {
     const to = localDateOf(at, actor.zone);
-    const from = addDays(to, -2);
+    const { from } = workdaysReaching({ from: to, to });
     const known = ranges.get(employeeId) ?? { from, to };
     ranges.set(employeeId, {
       employeeId,

@@ -3,12 +3,12 @@ import { changeLog } from '../../models/change-log';
 import { parameterVersions } from '../../models/company';
 import { assignments, employees } from '../../models/employees';
 import { shiftVersions } from '../../models/schedules/shifts';
+import { firstWorkdayReaching, lastWorkdayReaching } from '../../data/local-days';
 
 // Conditions on a row of `employees` and their row of `assignments`.
 
-/** A punch's workday is from two dates before its own to one after. */
 const startsNear = (effectiveFrom: SQLWrapper, date: SQL) =>
-  sql`${effectiveFrom} between ${date} - 1 and ${date} + 1`;
+  sql`${effectiveFrom} between ${firstWorkdayReaching(date)} + 1 and ${lastWorkdayReaching(date)}`;
 
 /**
  * The workdays that a punch of this date could belong to are not all under the same rules. Any

@@ -1,10 +1,10 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import type { listPresence, PresenceGroup } from '@prumo/core/contracts/oversight/oversight';
 import { presenceOf, type Presence, type WatchedDay } from '@prumo/core/rules/oversight/presence';
-import { addDays } from '@prumo/core/time/calendar';
 import type { Instant } from '@prumo/core/time/units';
 import { isoOf } from '@prumo/core/time/zone';
 import { and, eq, sql } from 'drizzle-orm';
+import { workdaysReaching } from '@prumo/core/rules/hours/plan/workday-reach';
 import type { Queryable } from '../../data/database';
 import { settledDays as days } from '../../models/hours';
 import type { Actor } from '../actor';
@@ -14,7 +14,7 @@ import { pageMembers, watchMembers } from './members';
 
 /** Answers where each of these people stands. Their days must be settled. */
 export async function loadPresence(db: Queryable, { now, today, zone }: Actor, ids: string[]) {
-  const nearToday = { from: addDays(today, -2), to: addDays(today, 1) };
+  const nearToday = workdaysReaching({ from: today, to: today });
   const rows = await db
     .select({
       employeeId: days.employeeId,

@@ -6,16 +6,15 @@ import { settleDay } from './day/settle-day';
 import { LOOKBACK_DAYS } from './day/warnings';
 import { closedMonthOn } from './plan/closed-months';
 import { plannerFor } from './plan/day-plan';
+import { datesReachedBy } from './plan/workday-reach';
 import { firstPunchAmong, trackedRangeOf, withinTracking } from './plan/tracking';
 import { assignWorkdays } from './plan/workdays';
 import type { SettledDay } from './settled-day';
 import type { ApprovedAbsence, CountedPunch, Timesheet } from './timesheet';
 
 /** The calendar dates whose punches a timesheet must hold to settle a range. */
-export const punchDatesFor = ({ from, to }: DateRange): DateRange => ({
-  from: addDays(from, -LOOKBACK_DAYS - 1),
-  to: addDays(to, 2),
-});
+export const punchDatesFor = ({ from, to }: DateRange): DateRange =>
+  datesReachedBy({ from: addDays(from, -LOOKBACK_DAYS), to });
 
 /** Sorts a timesheet into workdays, and answers what any one date is settled from. */
 export function dayInputsOf(timesheet: Timesheet): (date: LocalDate) => DayInput {

@@ -3,7 +3,8 @@ import type { Instant, LocalDate, LocalTime, Minutes, Zone } from '../../time/un
 import { instantOf, localDateOf } from '../../time/zone';
 import { spansOf } from '../hours/plan/shift-times';
 import type { DayExplanation, SettledDay } from '../hours/settled-day';
-import { edgesOf, extentOf, gapsIn, pairUp, wholeMinuteOf, type Span } from '../hours/spans';
+import { edgesOf, gapsIn, pairUp, wholeMinuteOf, type Span } from '../hours/spans';
+import { pauseUnderWay } from '../hours/today/breaks';
 
 /**
  * Everyone is in exactly one of these. `absent` is past the tolerance with no punch so far,
@@ -59,16 +60,10 @@ function stateWithoutPunches(day: WatchedDay, [first]: Span[], now: Instant): Pr
 
 function stateWithPunches(day: WatchedDay, due: Span[], punches: Instant[], now: Instant) {
   if (punches.length % 2 === 1) return 'present';
-  const arrivedAt = Math.min(...punches);
   const unpunchedAt = day.breakMode === 'preassigned' ? day.times?.breakStart : null;
-  const pauses = gapsIn(due).filter(
-    ({ start }, index) => start > arrivedAt && day.dueTimes[index * 2 + 1] !== unpunchedAt,
-  );
-  const comesBack =
-    pauses.length >= punches.length / 2 &&
-    now < (extentOf(due)?.end ?? now) &&
-    day.workedMin < day.dueMin;
-  return comesBack ? 'on_break' : 'left';
+  const pauses = gapsIn(due).filter((_, index) => day.dueTimes[index * 2 + 1] !== unpunchedAt);
+  const missingMin = day.dueMin - day.workedMin;
+  return pauseUnderWay({ punches, pauses, due, missingMin }, now) ? 'on_break' : 'left';
 }
 
 function presenceOn(day: WatchedDay, now: Instant, zone: Zone): Presence & { until: Instant } {

@@ -5,14 +5,12 @@ import { instantOf, localDateOf } from '../../../time/zone';
 import { distanceTo, extentOf, wholeMinuteOf } from '../spans';
 import type { CountedPunch, Schedule, Timesheet } from '../timesheet';
 import { plannerFor, type DayPlan, type Planner } from './day-plan';
+import { WORKDAY_REACH } from './workday-reach';
 
 const SHIFT_REACH_MIN = 4 * 60;
 const LONGEST_DAY_MS = 20 * HOUR_MS;
 const LONGEST_PAIR_MS = 14 * HOUR_MS;
 const LONGEST_PAUSE_MS = 6 * HOUR_MS;
-
-/** A 24 h shift that starts late in the evening reaches into the second date after its own. */
-const NEIGHBOURING_DAYS = [-2, -1, 0, 1];
 
 export type PunchHistory = Schedule & Pick<Timesheet, 'punches' | 'pinnedWorkdays'>;
 
@@ -21,7 +19,7 @@ function nearestShiftDate(at: Instant, openOn: LocalDate | null, planOn: Planner
   let nearest: LocalDate | null = null;
   let shortest = SHIFT_REACH_MIN;
   const ownDay = dayNumberOf(localDateOf(at, zone));
-  for (const days of NEIGHBOURING_DAYS) {
+  for (let days = -WORKDAY_REACH.after; days <= WORKDAY_REACH.before; days++) {
     const date = dateOfDayNumber(ownDay + days);
     const shift = extentOf(planOn(date).spans);
     const distance = shift ? distanceTo(shift, at) : Infinity;

@@ -10,6 +10,7 @@ import { extentOf, wholeMinuteOf } from '../spans';
 import type { Timesheet } from '../timesheet';
 import { nearingLimits, type NearingLimit } from './nearing-limits';
 import { pausesToPunch, whenBalanced, withPausesTaken, withPunchesAt } from './projection';
+import { pausesLeft, pauseUnderWay } from './breaks';
 
 /** How far ahead the next shift is looked for. */
 const LOOKAHEAD_DAYS = 7;
@@ -48,13 +49,12 @@ function progressOf(input: DayInput, nextShiftAt: Instant | null, now: Instant):
       : { state: 'off', nextPunch: nextShift, leaveAt: null };
   }
 
-  const arrivedAt = Math.min(...input.punches.map(({ at }) => at));
-  const pauses = pausesToPunch(input, due)
-    .filter(({ start }) => start > arrivedAt)
-    .slice(Math.floor((input.punches.length - 1) / 2));
-  const [pause, ...laterPauses] = pauses;
+  const punches = input.punches.map(({ at }) => at);
+  const planned = pausesToPunch(input, due);
+  const pauses = pausesLeft(planned, punches);
 
-  if (input.punches.length % 2 === 1) {
+  if (punches.length % 2 === 1) {
+    const [pause] = pauses;
     const projected = withPausesTaken(input, pauses, dueMin, now);
     const nextPunch: ExpectedPunch =
       pause && projected !== input
@@ -63,9 +63,10 @@ function progressOf(input: DayInput, nextShiftAt: Instant | null, now: Instant):
     return { state: 'working', nextPunch, leaveAt: shift && whenBalanced(projected, due, dueMin) };
   }
 
-  if (!pause || !shift || now >= shift.end || measureDay(input).worked.countedMin >= dueMin) {
-    return { state: 'finished', nextPunch: nextShift, leaveAt: null };
-  }
+  const missingMin = dueMin - measureDay(input).worked.countedMin;
+  const pause = pauseUnderWay({ punches, pauses: planned, due, missingMin }, now);
+  if (!pause) return { state: 'finished', nextPunch: nextShift, leaveAt: null };
+  const laterPauses = pauses.filter((later) => later !== pause);
   const backAt = last.at + pause.end - pause.start;
   const back = withPunchesAt(input, Math.max(backAt, now));
   const leaveAt = whenBalanced(withPausesTaken(back, laterPauses, dueMin, now), due, dueMin);
