@@ -1,15 +1,18 @@
+import { changeLogScreens } from './admin/change-log-screens';
+import { companyScreens } from './admin/company-screens';
+import { employeeScreens } from './admin/employee-screens';
 import { inspectionScreens } from './admin/inspection-screens';
-import { organisationScreens } from './admin/organisation-screens';
-import { peopleScreens } from './admin/people-screens';
 import { scheduleScreens } from './admin/schedule-screens';
 import { terminalAdminScreens } from './admin/terminal-screens';
 import { hoursScreens } from './employee/hours-screens';
 import { ownScreens } from './employee/own-screens';
 import { punchScreens } from './employee/punch-screens';
 import { requestScreens } from './employee/request-screens';
+import { closingScreens } from './manager/closing-screens';
 import { oversightScreens } from './manager/oversight-screens';
+import { payrollScreens } from './manager/payroll-screens';
 import { reportScreens } from './manager/report-screens';
-import { reviewScreens } from './manager/review-screens';
+import { requestReviewScreens } from './manager/request-screens';
 
 /** One route per screen, whatever the role, so that a link means the same to everyone. */
 export const memberScreens = [
@@ -18,11 +21,14 @@ export const memberScreens = [
   hoursScreens,
   requestScreens,
   oversightScreens,
-  reviewScreens,
+  requestReviewScreens,
+  closingScreens,
+  changeLogScreens,
   reportScreens,
+  payrollScreens,
   inspectionScreens,
-  peopleScreens,
-  organisationScreens,
+  employeeScreens,
+  companyScreens,
   scheduleScreens,
   terminalAdminScreens,
 ].flat();

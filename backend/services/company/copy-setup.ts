@@ -14,7 +14,7 @@ import { positions } from '../../models/employees';
 import { shifts, shiftVersions } from '../../models/schedules/shifts';
 import { membershipHoldsAt } from '../auth/identity';
 
-interface Copying {
+interface CopyContext {
   tx: Transaction;
   source: typeof companies.$inferSelect;
   /** The new branch. */
@@ -28,7 +28,7 @@ const fromToday = <Value>(versions: Version<Value>[], today: LocalDate): Version
   ...versions.filter(({ effectiveFrom }) => effectiveFrom > today),
 ];
 
-async function copyParameters({ tx, source, companyId, today }: Copying) {
+async function copyParameters({ tx, source, companyId, today }: CopyContext) {
   const { closingDay, retentionMonths } = source;
   await tx
     .update(companies)
@@ -47,7 +47,7 @@ async function copyParameters({ tx, source, companyId, today }: Copying) {
   );
 }
 
-async function copyPositions({ tx, source, companyId }: Copying) {
+async function copyPositions({ tx, source, companyId }: CopyContext) {
   const originals = await tx
     .select()
     .from(positions)
@@ -60,7 +60,7 @@ async function copyPositions({ tx, source, companyId }: Copying) {
 }
 
 /** Without their sites, which would put every punch at the new address off site. */
-async function copyShifts({ tx, source, companyId, today }: Copying) {
+async function copyShifts({ tx, source, companyId, today }: CopyContext) {
   const originals = await tx
     .select()
     .from(shifts)

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { DayOutcome, HoursEffect } from '@prumo/core/contracts/previews/effect';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { pickBy } from 'es-toolkit/object/pickBy';
-import type { PersonFigures } from './figures';
+import type { PersonHours } from './figures';
 
 const UNTRACKED: DayOutcome = {
   times: [],
@@ -15,7 +15,7 @@ const UNTRACKED: DayOutcome = {
 };
 
 /** Someone whom the change adds has no `before`. */
-function personEffect(before: PersonFigures | undefined, after: PersonFigures) {
+function personEffect(before: PersonHours | undefined, after: PersonHours) {
   const totals = mapValues(after.totals, (value, name) => value - (before?.totals[name] ?? 0));
   const payItems = mapValues(
     { ...before?.payItems, ...after.payItems },
@@ -26,7 +26,7 @@ function personEffect(before: PersonFigures | undefined, after: PersonFigures) {
   return { employeeId, name, ...totals, payItems: pickBy(payItems, Boolean) };
 }
 
-const changedDays = (before: PersonFigures | undefined, after: PersonFigures) =>
+const changedDays = (before: PersonHours | undefined, after: PersonHours) =>
   [...new Set([...(before?.days.keys() ?? []), ...after.days.keys()])]
     .sort()
     .map((date) => ({
@@ -36,7 +36,7 @@ const changedDays = (before: PersonFigures | undefined, after: PersonFigures) =>
     }))
     .filter((day) => !isDeepStrictEqual(day.before, day.after));
 
-export function effectBetween(before: PersonFigures[], after: PersonFigures[]): HoursEffect {
+export function effectBetween(before: PersonHours[], after: PersonHours[]): HoursEffect {
   const was = new Map(before.map((person) => [person.employeeId, person]));
   return {
     people: after

@@ -16,7 +16,7 @@ import { coverageOf } from '../reports/coverage';
 import { daySums, sumDays } from '../reports/day-sums';
 
 /** A `PersonEffect` is the difference between two of these. */
-export interface PersonFigures extends Pick<PersonEffect, 'employeeId' | 'name' | 'payItems'> {
+export interface PersonHours extends Pick<PersonEffect, 'employeeId' | 'name' | 'payItems'> {
   totals: Omit<PersonEffect, 'employeeId' | 'name' | 'payItems'>;
   days: Map<LocalDate, DayOutcome>;
 }
@@ -48,7 +48,7 @@ export async function readFigures(
   actor: Actor,
   ids: string[],
   { range, withDays }: Measured,
-): Promise<PersonFigures[]> {
+): Promise<PersonHours[]> {
   const { today, zone } = actor;
   const soFar = { from: range.from, to: addDays(today, REST_OF_WEEK_DAYS) };
   const notOver = { ...range, from: laterOf(range.from, addDays(today, -WORKDAY_REACH.after)) };

@@ -5,7 +5,7 @@ import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { changesMadeIn, type MadeChange } from '../hours/change-hours';
 import { effectBetween } from './compare';
-import { readFigures, REST_OF_WEEK_DAYS, type Measured, type PersonFigures } from './figures';
+import { readFigures, REST_OF_WEEK_DAYS, type Measured, type PersonHours } from './figures';
 
 /** Settling holds these people's hours, and their own screens wait until it is undone. */
 const PEOPLE_AT_ONCE = 200;
@@ -25,7 +25,7 @@ function rangeOf(days: MadeChange['days'], { today }: Actor) {
 async function measure(
   actor: Actor,
   changes: MadeChange[],
-  read: (ids: string[], measured: Measured) => Promise<PersonFigures[]>,
+  read: (ids: string[], measured: Measured) => Promise<PersonHours[]>,
 ) {
   const ids = [...new Set(changes.flatMap(({ employeeIds }) => employeeIds))];
   if (ids.length === 0) return [];
@@ -33,7 +33,7 @@ async function measure(
     changes.flatMap(({ days }) => days),
     actor,
   );
-  const figures: PersonFigures[] = [];
+  const figures: PersonHours[] = [];
   for (const some of chunk(ids, PEOPLE_AT_ONCE)) {
     figures.push(...(await read(some, { range, withDays: ids.length === 1 })));
   }

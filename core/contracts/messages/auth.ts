@@ -56,11 +56,6 @@ export const authMessages = {
     pt: 'Sua conta já está ligada a outro colaborador desta empresa.',
     en: 'Your account is already linked to another employee of this company.',
   },
-  cnpj_taken: {
-    status: 409,
-    pt: 'Este CNPJ já está cadastrado.',
-    en: 'This CNPJ is already registered.',
-  },
   last_admin: {
     status: 409,
     pt: 'A empresa precisa de pelo menos um administrador.',

@@ -1,18 +1,6 @@
 import type { Catalogue } from './catalogue';
-import { importMessages } from './employee-import';
 
 export const companyMessages = {
-  ...importMessages,
-  nothing_to_move: { pt: 'Escolha uma equipe ou uma escala.', en: 'Choose a team or a shift.' },
-  nobody_to_activate: {
-    status: 409,
-    pt: 'O código de ativação é para quem trabalha aqui e não tem e-mail. Quem tem e-mail entra pelo convite.',
-    en: 'An activation code is for current staff without an e-mail. Those who have one join by invite.',
-  },
-  invalid_activation: {
-    pt: 'Os dados não conferem, ou o código já foi usado ou expirou. Confira ou peça um novo ao RH.',
-    en: 'These details do not match, or the code was used or has expired. Check them or ask HR for a new one.',
-  },
   already_admin: {
     status: 409,
     pt: 'Esta pessoa já administra a empresa.',
@@ -23,9 +11,19 @@ export const companyMessages = {
     pt: 'Esta pessoa é colaboradora. Mude o perfil de acesso no cadastro dela.',
     en: 'This person is an employee. Change the access role in their record.',
   },
-  not_a_leaver: {
+  cnpj_taken: {
     status: 409,
-    pt: 'O demonstrativo final só existe para quem foi desligado.',
-    en: 'Only someone who has left has a final statement.',
+    pt: 'Este CNPJ já está cadastrado.',
+    en: 'This CNPJ is already registered.',
+  },
+  team_in_use: {
+    status: 409,
+    pt: 'Ainda há pessoas nesta equipe ({count}). Transfira-as antes de desativá-la.',
+    en: 'This team still has people in it ({count}). Move them before deactivating it.',
+  },
+  position_in_use: {
+    status: 409,
+    pt: 'Ainda há pessoas neste cargo ({count}). Troque o cargo delas antes de desativá-lo.',
+    en: 'People still hold this position ({count}). Change theirs before deactivating it.',
   },
 } satisfies Catalogue;

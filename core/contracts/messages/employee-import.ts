@@ -126,4 +126,4 @@ const ofARow = {
   },
 } satisfies Catalogue;
 
-export const importMessages = { ...ofTheFile, ...ofARow };
+export const employeeImportMessages = { ...ofTheFile, ...ofARow };

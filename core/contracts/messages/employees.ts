@@ -40,14 +40,18 @@ export const employeeMessages = {
     pt: 'Só é possível convidar quem está ativo, tem e-mail e ainda não tem conta.',
     en: 'Only an active employee with an e-mail and no account can be invited.',
   },
-  team_in_use: {
+  nothing_to_move: { pt: 'Escolha uma equipe ou uma escala.', en: 'Choose a team or a shift.' },
+  not_a_leaver: {
     status: 409,
-    pt: 'Ainda há pessoas nesta equipe ({count}). Transfira-as antes de desativá-la.',
-    en: 'This team still has people in it ({count}). Move them before deactivating it.',
+    pt: 'O demonstrativo final só existe para quem foi desligado.',
+    en: 'Only someone who has left has a final statement.',
   },
-  position_in_use: {
-    status: 409,
-    pt: 'Ainda há pessoas neste cargo ({count}). Troque o cargo delas antes de desativá-lo.',
-    en: 'People still hold this position ({count}). Change theirs before deactivating it.',
+  no_badges: {
+    pt: 'Não há nenhum colaborador ativo nesta seleção.',
+    en: 'There is no active employee in this selection.',
+  },
+  too_many_badges: {
+    pt: 'Um arquivo leva até {limit} crachás. Imprima por equipe ou selecione menos pessoas.',
+    en: 'One file holds up to {limit} badges. Print by team, or select fewer people.',
   },
 } satisfies Catalogue;

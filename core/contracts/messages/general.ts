@@ -118,19 +118,9 @@ export const generalMessages = {
     pt: 'O arquivo passa do limite de 10 MB.',
     en: 'The file is over the 10 MB limit.',
   },
-  not_an_image: {
-    status: 415,
-    pt: 'Envie uma foto JPEG, PNG ou WebP de até 64 megapixels.',
-    en: 'Send a JPEG, PNG or WebP photo of up to 64 megapixels.',
-  },
   not_a_document: {
     status: 415,
     pt: 'Envie um PDF ou uma foto JPEG, PNG ou WebP.',
     en: 'Send a PDF, or a JPEG, PNG or WebP photo.',
-  },
-  link_expired: {
-    status: 403,
-    pt: 'Este link expirou. Abra o registro novamente.',
-    en: 'This link has expired. Open the record again.',
   },
 } satisfies Catalogue;

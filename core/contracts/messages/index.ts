@@ -7,9 +7,13 @@ import { hoursMessages } from './hours';
 import { inspectionMessages } from './inspection';
 import { companyMessages } from './company';
 import { employeeMessages } from './employees';
+import { employeeImportMessages } from './employee-import';
+import { activationMessages } from './activation';
+import { fileMessages } from './files';
 import { punchMessages } from './punches';
 import { payrollMessages } from './payroll';
 import { repeatMessages } from './repeats';
+import { receiptMessages } from './receipts';
 import { requestMessages } from './requests';
 import { scheduleMessages } from './schedules';
 import { terminalMessages } from './terminals';
@@ -20,7 +24,11 @@ const messages = {
   ...repeatMessages,
   ...authMessages,
   ...employeeMessages,
+  ...employeeImportMessages,
+  ...activationMessages,
+  ...fileMessages,
   ...punchMessages,
+  ...receiptMessages,
   ...hoursMessages,
   ...scheduleMessages,
   ...terminalMessages,

@@ -11,12 +11,4 @@ export const terminalMessages = {
     pt: 'Este terminal está revogado. Reative-o antes de gerar uma credencial.',
     en: 'This terminal is revoked. Reactivate it before issuing a credential.',
   },
-  no_badges: {
-    pt: 'Não há nenhum colaborador ativo nesta seleção.',
-    en: 'There is no active employee in this selection.',
-  },
-  too_many_badges: {
-    pt: 'Um arquivo leva até {limit} crachás. Imprima por equipe ou selecione menos pessoas.',
-    en: 'One file holds up to {limit} badges. Print by team, or select fewer people.',
-  },
 } satisfies Catalogue;

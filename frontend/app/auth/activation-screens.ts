@@ -8,7 +8,7 @@ declare global {
   }
 }
 
-const activation = () => import('../../components/screens/auth/ActivateScreen');
+const activation = () => import('../../components/screens/activation/ActivateScreen');
 
 export const activationScreens: ScreenDefinition[] = [
   { name: 'Activate', path: ACTIVATION_PATH, component: onDemand(activation, 'ActivateScreen') },

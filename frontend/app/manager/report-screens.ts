@@ -4,17 +4,10 @@ import type { ScreenDefinition } from '../screen-definition';
 declare global {
   interface ScreenParams {
     Reports: { kind?: string; month?: string; teamId?: string } | undefined;
-    Payroll: { month?: string; teamId?: string } | undefined;
-    PayrollTotals: { month?: string; teamId?: string } | undefined;
-    PayrollCodes: undefined;
-    PayrollEmployeeCodes: undefined;
-    PayrollLayouts: undefined;
-    PayrollLayoutEditor: { id?: string } | undefined;
   }
 }
 
 const reports = () => import('../../components/screens/reports/ReportsScreen');
-const payroll = () => import('../../components/screens/payroll');
 
 export const reportScreens: ScreenDefinition[] = [
   {
@@ -22,46 +15,5 @@ export const reportScreens: ScreenDefinition[] = [
     path: 'reports',
     access: 'reports:read',
     component: onDemand(reports, 'ReportsScreen'),
-  },
-  {
-    name: 'Payroll',
-    path: 'payroll',
-    access: 'exports:team',
-    component: onDemand(payroll, 'PayrollScreen'),
-  },
-  {
-    name: 'PayrollTotals',
-    path: 'payroll/totals',
-    parent: 'Payroll',
-    access: 'exports:team',
-    component: onDemand(payroll, 'PayrollTotalsScreen'),
-  },
-  {
-    name: 'PayrollCodes',
-    path: 'payroll/codes',
-    parent: 'Payroll',
-    access: 'setup:write',
-    component: onDemand(payroll, 'PayrollCodesScreen'),
-  },
-  {
-    name: 'PayrollEmployeeCodes',
-    path: 'payroll/employees',
-    parent: 'Payroll',
-    access: 'setup:write',
-    component: onDemand(payroll, 'EmployeeCodesScreen'),
-  },
-  {
-    name: 'PayrollLayouts',
-    path: 'payroll/layouts',
-    parent: 'Payroll',
-    access: 'setup:write',
-    component: onDemand(payroll, 'LayoutList'),
-  },
-  {
-    name: 'PayrollLayoutEditor',
-    path: 'payroll/layouts/edit/:id?',
-    parent: 'Payroll',
-    access: 'setup:write',
-    component: onDemand(payroll, 'LayoutEditor'),
   },
 ];

@@ -22,16 +22,23 @@ import { Row, Stack } from '../layouts/Stack';
 import { Quote } from './Quote';
 
 /** A request on the server, or one still on the device. */
-type Summarised = RequestDraft & Partial<Pick<HoursRequest, 'annulTimes'>>;
+type SummarisedRequest = RequestDraft & Partial<Pick<HoursRequest, 'annulTimes'>>;
 
-export function useRequestDates({ date, endDate }: Summarised) {
+export function useRequestDates({ date, endDate }: SummarisedRequest) {
   const format = useFormat();
   return endDate && endDate !== date
     ? rangeText({ from: date, to: endDate }, format.date)
     : `${format.shortWeekday(weekdayOf(date))}, ${format.date(date)}`;
 }
 
-function useTimesText({ type, date, endDate, times, annulPunchIds, annulTimes }: Summarised) {
+function useTimesText({
+  type,
+  date,
+  endDate,
+  times,
+  annulPunchIds,
+  annulTimes,
+}: SummarisedRequest) {
   const t = useTexts(requestTexts);
   const [start, end] = times;
   if (type === 'correction') {
@@ -48,7 +55,7 @@ function useTimesText({ type, date, endDate, times, annulPunchIds, annulTimes }:
 }
 
 /** What is asked for, and why. */
-export function RequestSummary({ request }: { request: Summarised }) {
+export function RequestSummary({ request }: { request: SummarisedRequest }) {
   const reasons = useTexts(reasonTexts);
   const reason = reasons(request.reasonCode);
   const effect = reasons(`effect.${reasonEffects[request.reasonCode]}`);
@@ -73,7 +80,7 @@ const statusLooks = {
 } as const;
 
 interface Props {
-  request: Summarised;
+  request: SummarisedRequest;
   status: keyof typeof statusLooks;
   children?: ReactNode;
 }

@@ -35,7 +35,7 @@ function draftOf({ document, ...values }: RequestValues): z.input<typeof request
   };
 }
 
-const schema = z.custom<RequestValues>().transform(draftOf).pipe(requestDraft);
+const schema = z.transform(draftOf).pipe(requestDraft);
 
 /** The fields whose meaning differs between a correction and the other types. */
 export const blanksFor = (

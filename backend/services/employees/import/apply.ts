@@ -12,7 +12,7 @@ import type { HoursTransaction } from '../../hours/change-hours';
 import { openingDateOf } from './plan/checks';
 import type { Named } from './plan/directory';
 import type { Plan } from './plan/plan';
-import type { Setting, Step } from './plan/step';
+import type { ImportContext, RowStep } from './plan/step';
 import { writeInTurns } from './turns';
 import { updatePeople, type Edit } from './update-people';
 
@@ -47,7 +47,7 @@ async function createLinks(tx: Transaction, actor: Actor, { newTeams, newPositio
   ]);
 }
 
-function newEmployeeOf({ id, person, changes, team, position, shift }: Step): NewEmployee[] {
+function newEmployeeOf({ id, person, changes, team, position, shift }: RowStep): NewEmployee[] {
   const { name, cpf, registration, hiredOn, role = 'employee' } = changes;
   if (person || !name || !cpf || !registration || !hiredOn || !team) return [];
   const { email, pis, pin, nfcTagId, trackedFrom } = changes;
@@ -70,24 +70,30 @@ function newEmployeeOf({ id, person, changes, team, position, shift }: Step): Ne
   ];
 }
 
-function openingEntryOf({ id, person, changes }: Step, setting: Setting): NewBankEntry[] {
+function openingEntryOf(
+  { id, person, changes }: RowStep,
+  importing: ImportContext,
+): NewBankEntry[] {
   const { openingBalance: minutes, name: employeeName = person?.name } = changes;
   if (!minutes || !employeeName) return [];
-  const entry = { date: openingDateOf(setting), reason: OPENING_REASON[setting.actor.language] };
+  const entry = {
+    date: openingDateOf(importing),
+    reason: OPENING_REASON[importing.actor.language],
+  };
   return [{ ...entry, employeeId: id, employeeName, origin: 'opening', minutes }];
 }
 
-const isEdit = (step: Step): step is Edit =>
+const isEdit = (step: RowStep): step is Edit =>
   step.person !== undefined && Object.keys(step.changes).length > 0;
 
 /** Returns how many people it invited. */
 export async function applyPlan(
   tx: HoursTransaction,
-  setting: Setting,
+  importing: ImportContext,
   plan: Plan,
   invite: boolean,
 ) {
-  const { context, actor } = setting;
+  const { context, actor } = importing;
   const { accepted } = plan;
   await createLinks(tx, actor, plan).catch(
     refuseConflicts({
@@ -96,13 +102,13 @@ export async function applyPlan(
     }),
   );
   // Edits go first, since a newcomer may take a value that somebody gives up.
-  const edited = await updatePeople(tx, setting, accepted.filter(isEdit));
+  const edited = await updatePeople(tx, importing, accepted.filter(isEdit));
   const added = await writeInTurns(accepted, async (steps) => {
     const records = await insertEmployees(context, tx, actor, steps.flatMap(newEmployeeOf));
     await postBankEntries(
       tx,
       actor,
-      steps.flatMap((step) => openingEntryOf(step, setting)),
+      steps.flatMap((step) => openingEntryOf(step, importing)),
     );
     return records;
   });

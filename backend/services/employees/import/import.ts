@@ -33,9 +33,9 @@ export async function importStaffSheet(
   const { plan, invited } = await hoursTransaction(context, actor, async (tx) => {
     if (!dryRun) await lockImports(tx, actor.companyId);
     const directory = await loadDirectory(tx, actor, effectiveFrom);
-    const setting = { context, actor, directory, effectiveFrom };
-    const plan = await planImport(rows, setting);
-    return { plan, invited: dryRun ? 0 : await applyPlan(tx, setting, plan, invite) };
+    const importing = { context, actor, directory, effectiveFrom };
+    const plan = await planImport(rows, importing);
+    return { plan, invited: dryRun ? 0 : await applyPlan(tx, importing, plan, invite) };
   });
   return {
     ...(await describePlan(plan, actor.language)),

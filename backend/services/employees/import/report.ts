@@ -10,7 +10,7 @@ import {
 import { HIDDEN } from '../edit-trail';
 import { shownAs } from './file/sheet';
 import type { Plan } from './plan/plan';
-import { storedValuesOf, type Step } from './plan/step';
+import { storedValuesOf, type RowStep } from './plan/step';
 import { mapInTurns } from './turns';
 
 const questionsByProblem: Partial<Record<MessageCode, ImportQuestion>> = {
@@ -26,7 +26,7 @@ function shown(fields: ImportField[], values: ReturnType<typeof storedValuesOf>)
   return texts;
 }
 
-function describeStep({ row, person, changes }: Step, language: Language): ImportRow {
+function describeStep({ row, person, changes }: RowStep, language: Language): ImportRow {
   const who = { row: row.number, name: row.values.name ?? person?.name ?? shownAs(row.cells.name) };
   const problems = row.problems.map(({ field, code, values }) => ({
     field,

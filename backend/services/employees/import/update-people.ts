@@ -12,11 +12,11 @@ import { assertAnAdminRemains } from '../../auth/membership';
 import { moveEmployees } from '../move';
 import { changeHours, type HoursTransaction } from '../../hours/change-hours';
 import type { StoredEmployee } from './plan/directory';
-import type { Setting, Step } from './plan/step';
+import type { ImportContext, RowStep } from './plan/step';
 
-export type Edit = Step & { person: StoredEmployee };
+export type Edit = RowStep & { person: StoredEmployee };
 
-async function writeColumns(tx: Transaction, { context, actor }: Setting, edits: Edit[]) {
+async function writeColumns(tx: Transaction, { context, actor }: ImportContext, edits: Edit[]) {
   const rows = edits.map(({ id, changes: { pin, ...changes }, position }) => ({
     ...changes,
     id,
@@ -59,13 +59,13 @@ async function passRolesToAccounts(tx: Transaction, companyId: string, ids: stri
 }
 
 /** Does for many people what editing one does. It returns the ledger's records, to append last. */
-export async function updatePeople(tx: HoursTransaction, setting: Setting, edits: Edit[]) {
+export async function updatePeople(tx: HoursTransaction, importing: ImportContext, edits: Edit[]) {
   if (edits.length === 0) return [];
-  const { actor, effectiveFrom } = setting;
+  const { actor, effectiveFrom } = importing;
   const { companyId } = actor;
   const idsOf = (holds: (edit: Edit) => unknown) => edits.filter(holds).map(({ id }) => id);
 
-  await writeColumns(tx, setting, edits).catch(refuseDuplicateEmployee);
+  await writeColumns(tx, importing, edits).catch(refuseDuplicateEmployee);
   await withdrawInvites(
     tx,
     idsOf(({ changes }) => changes.email),

@@ -3,7 +3,7 @@ import { screenIcons } from '../../../constants/screen-icons';
 import { useRecordSearch } from '../../../hooks/api/useRecordSearch';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { organisationTexts } from '../../../locales/company/organisation';
+import { teamAndPositionTexts } from '../../../locales/company/teams-and-positions';
 import { Avatar } from '../../common/Avatar';
 import { Fact } from '../../common/Fact';
 import { TextField } from '../../forms/fields';
@@ -12,7 +12,7 @@ import { RecordCard } from '../../lists/RecordCard';
 import { RecordList } from '../../lists/RecordList';
 
 export function PositionList() {
-  const t = useTexts(organisationTexts);
+  const t = useTexts(teamAndPositionTexts);
   const screens = useScreens();
   return (
     <RecordList
@@ -34,7 +34,7 @@ export function PositionList() {
 }
 
 export function PositionEditor() {
-  const t = useTexts(organisationTexts);
+  const t = useTexts(teamAndPositionTexts);
   return (
     <RecordEditor
       endpoints={positionEndpoints}

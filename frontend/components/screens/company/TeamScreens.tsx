@@ -4,7 +4,7 @@ import { screenIcons } from '../../../constants/screen-icons';
 import { useRecordSearch } from '../../../hooks/api/useRecordSearch';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { organisationTexts } from '../../../locales/company/organisation';
+import { teamAndPositionTexts } from '../../../locales/company/teams-and-positions';
 import { Avatar } from '../../common/Avatar';
 import { Fact } from '../../common/Fact';
 import { RecordsField, TextField } from '../../forms/fields';
@@ -13,7 +13,7 @@ import { RecordCard } from '../../lists/RecordCard';
 import { RecordList } from '../../lists/RecordList';
 
 export function TeamList() {
-  const t = useTexts(organisationTexts);
+  const t = useTexts(teamAndPositionTexts);
   const screens = useScreens();
   return (
     <RecordList
@@ -36,7 +36,7 @@ export function TeamList() {
 }
 
 export function TeamEditor() {
-  const t = useTexts(organisationTexts);
+  const t = useTexts(teamAndPositionTexts);
   return (
     <RecordEditor
       endpoints={teamEndpoints}

@@ -9,7 +9,7 @@ import { usePrintCodes } from '../../../hooks/employees/usePrintCodes';
 import { useAction } from '../../../hooks/useAction';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
-import { activationTexts } from '../../../locales/auth/activation';
+import { activationTexts } from '../../../locales/activation/activation';
 import { authTexts } from '../../../locales/auth/auth';
 import { commonTexts } from '../../../locales/common';
 import { employeeTexts } from '../../../locales/employees/employees';

@@ -1,18 +1,38 @@
-import { randomUUID } from 'node:crypto';
-import { companyDetails, freshEmail, PASSWORD } from '../../../support/company';
-import { anyAdmin, anyPerson, everyone } from '../callers';
+import { ApiClient } from '@prumo/dev/server/api-client';
+import { freshEmail, PASSWORD } from '../../../support/company';
+import { anyPerson, everyone } from '../callers';
+
+const ownAccount = (body, refusedWith) => ({
+  allowed: anyPerson,
+  refusedWith,
+  input: () => ({ body }),
+});
 
 const open = (body, refusedWith) => ({
   allowed: everyone,
   refusedWith,
   input: (scene) => ({ body: body(scene) }),
 });
+
 const unknownToken = open(() => ({ token: 'unknown', password: PASSWORD }), 'invalid_code');
 
 export default {
-  'GET /health': { allowed: everyone },
-  'GET /server': { allowed: everyone },
-  'POST /calls/withdraw': open(() => ({ key: randomUUID() })),
+  'GET /me/second-factor': ownAccount(),
+  'POST /me/second-factor': ownAccount({ password: PASSWORD }),
+  'POST /me/second-factor/confirm': ownAccount({ code: '0' }, 'wrong_second_factor'),
+  'POST /me/second-factor/turn-off': ownAccount({ password: PASSWORD, code: '0' }),
+  'POST /me/email-proof': ownAccount(),
+  'POST /me/email-proof/confirm': ownAccount({ token: 'unknown' }, 'invalid_code'),
+  'GET /me/sessions': ownAccount(),
+  'POST /me/sessions/end-others': ownAccount(),
+  'DELETE /me/sessions/:id': {
+    allowed: ['self'],
+    async input({ server, self: { email } }) {
+      const tokens = await server.anonymous.post('/auth/login', { email, password: PASSWORD });
+      const { items } = await new ApiClient(server.origin, tokens).get('/me/sessions');
+      return { params: { id: items[0].id } };
+    },
+  },
   'POST /auth/register': open(() => ({ name: 'Rui', email: freshEmail(), password: PASSWORD })),
   'POST /auth/login': open(({ self }) => ({ email: self.email, password: PASSWORD })),
   'POST /auth/refresh': open(() => ({ refreshToken: 'unknown' }), 'not_signed_in'),
@@ -31,12 +51,4 @@ export default {
     allowed: anyPerson,
     input: () => ({ body: { currentPassword: PASSWORD, newPassword: PASSWORD } }),
   },
-  'POST /companies': {
-    allowed: anyPerson,
-    refusedWith: 'cnpj_taken',
-    input: ({ company }) => ({ body: companyDetails({ cnpj: company.cnpj }) }),
-  },
-  'GET /company': { allowed: anyPerson },
-  'GET /company/counts': { allowed: anyAdmin },
-  'PATCH /company': { allowed: anyAdmin, input: () => ({ body: { address: 'Rua Nova, 1' } }) },
 };

@@ -1,15 +1,19 @@
-import { formWith } from '@prumo/dev/server/api-client';
 import { addDays } from '@prumo/core/time/calendar';
+import { formWith } from '@prumo/dev/server/api-client';
 import { absence, SMALL_PDF } from '../../../support/requests';
-import { admins, selfAndLeaders, theirLeaders } from '../callers';
+import { selfAndLeaders, theirLeaders } from '../callers';
 
 let filed = 0;
+
 const freeDate = () => addDays('2028-01-01', filed++);
 
 const pending = ({ self }, details = {}) =>
   self.client.post('/requests', absence(freeDate(), '', details));
+
 const onPending = (body?) => async (scene) => ({ params: await pending(scene), body });
+
 const aboutSelf = ({ self }) => ({ query: { employeeId: self.id } });
+
 const rejection = { decision: 'rejected', comment: 'Not this time.' };
 
 export default {
@@ -53,10 +57,5 @@ export default {
     allowed: theirLeaders,
     refusedWith: 'punch_already_counts',
     input: ({ punch }) => ({ params: punch }),
-  },
-  'GET /change-log': { allowed: admins, input: aboutSelf },
-  'GET /employees/:id/history': {
-    allowed: selfAndLeaders,
-    input: ({ self }) => ({ params: self, query: { date: '2027-04-01' } }),
   },
 };

@@ -4,9 +4,9 @@ import type { Sheet } from './sheet';
 import { isWorkbook, readWorkbook } from './workbook';
 
 /** A refusal crosses back from the thread as plain data. */
-export type Reading = Sheet[] | Pick<Refusal, 'code' | 'values'>;
+export type SheetsOrRefusal = Sheet[] | Pick<Refusal, 'code' | 'values'>;
 
-export default async function readSheets(bytes: Uint8Array): Promise<Reading> {
+export default async function readSheets(bytes: Uint8Array): Promise<SheetsOrRefusal> {
   const content = Buffer.from(bytes);
   try {
     return isWorkbook(content) ? await readWorkbook(content) : [readCsv(content)];

@@ -1,6 +1,6 @@
 import { Piscina } from 'piscina';
 import { threadBeside } from '../../../../plumbing/threads';
-import type { Reading } from './import-thread';
+import type { SheetsOrRefusal } from './import-thread';
 import { fileRefusal, type Sheet } from './sheet';
 
 const MAX_HEAP_MB = 320;
@@ -10,7 +10,7 @@ const TIME_LIMIT_MS = 30_000;
  * The libraries parse without yielding, and a small file can cost them minutes or gigabytes. In a
  * thread of its own it holds up no punch, and running out of memory ends only that thread.
  */
-const threads = new Piscina<Uint8Array, Reading>({
+const threads = new Piscina<Uint8Array, SheetsOrRefusal>({
   ...threadBeside(import.meta.url, 'import-thread'),
   minThreads: 0,
   // One more than a single caller can keep busy.

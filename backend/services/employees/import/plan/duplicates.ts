@@ -1,5 +1,5 @@
 import type { StoredEmployee } from './directory';
-import { isLeaver, refuse, type Step } from './step';
+import { isLeaver, refuse, type RowStep } from './step';
 
 const takenCodes = {
   cpf: 'cpf_taken',
@@ -18,10 +18,10 @@ const claimsOf = (values: Partial<Record<UniqueField, string | null>>) =>
     values[field] ? { field, key: `${field} ${values[field]}` } : [],
   );
 
-export const isAccepted = ({ row }: Step) => row.problems.length === 0;
+export const isAccepted = ({ row }: RowStep) => row.problems.length === 0;
 
 /** Of two rows with the same value, the first stands. */
-export function refuseRepeats(steps: Step[], cnpj: string) {
+export function refuseRepeats(steps: RowStep[], cnpj: string) {
   const firstRows = new Map<string, number>();
   for (const { row } of steps) {
     if (isLeaver(row) || (row.values.cnpj ?? cnpj) !== cnpj) continue;
@@ -37,7 +37,7 @@ export function refuseRepeats(steps: Step[], cnpj: string) {
  * Refuses a value that a stored person still holds after the import. One that they give up is free,
  * so two people can swap; but if their own row is then refused they keep it, which can refuse another.
  */
-export function refuseTaken(steps: Step[], people: StoredEmployee[]) {
+export function refuseTaken(steps: RowStep[], people: StoredEmployee[]) {
   const accepted = steps.filter(isAccepted);
   const stepsById = new Map(accepted.map((step) => [step.id, step]));
   const claimants = new Map(

@@ -3,30 +3,30 @@ import { mapInTurns } from '../turns';
 import { checkStep } from './checks';
 import type { Named } from './directory';
 import { isAccepted, refuseRepeats, refuseTaken } from './duplicates';
-import { stepOf, type Setting, type Step } from './step';
+import { stepOf, type ImportContext, type RowStep } from './step';
 
 export interface Plan {
   /** One for each row. */
-  steps: Step[];
-  accepted: Step[];
+  steps: RowStep[];
+  accepted: RowStep[];
   newTeams: Named[];
   newPositions: Named[];
   /** Those of the file who will have an e-mail that was never invited. */
   invitableIds: string[];
 }
 
-const isInvitable = ({ person, changes }: Step) =>
+const isInvitable = ({ person, changes }: RowStep) =>
   !person?.hasAccount && (changes.email ?? (person?.active && person.email && !person.invitedAt));
 
 /** Decides every row without writing, so that the preview and the import cannot differ. */
-export async function planImport(rows: StaffRow[], setting: Setting): Promise<Plan> {
+export async function planImport(rows: StaffRow[], importing: ImportContext): Promise<Plan> {
   const steps = await mapInTurns(rows, (row) => {
-    const step = stepOf(row, setting);
-    checkStep(step, setting);
+    const step = stepOf(row, importing);
+    checkStep(step, importing);
     return step;
   });
-  refuseRepeats(steps, setting.directory.cnpj);
-  refuseTaken(steps, setting.directory.people);
+  refuseRepeats(steps, importing.directory.cnpj);
+  refuseTaken(steps, importing.directory.people);
 
   const accepted = steps.filter(isAccepted);
   const toCreate = (link: 'team' | 'position') =>

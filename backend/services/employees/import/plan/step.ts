@@ -10,7 +10,7 @@ import type { StaffRow } from '../file/rows';
 import { folded } from '../file/sheet';
 import type { Directory, Named, StoredEmployee } from './directory';
 
-export interface Setting {
+export interface ImportContext {
   context: Context;
   actor: Actor;
   directory: Directory;
@@ -20,7 +20,7 @@ export interface Setting {
 const links = ['team', 'position', 'shift'] as const;
 
 /** What one row asks for. It is carried out unless the row has problems. */
-export interface Step extends Partial<Record<(typeof links)[number], Named>> {
+export interface RowStep extends Partial<Record<(typeof links)[number], Named>> {
   row: StaffRow;
   id: string;
   /** Without one, the row is a new employee. */
@@ -66,7 +66,7 @@ export const storedValuesOf = (
 function changesTo(
   person: StoredEmployee,
   values: RowValues,
-  { context, actor }: Setting,
+  { context, actor }: ImportContext,
 ): RowValues {
   const stored = storedValuesOf(person);
   const isStored = (field: ImportField, value: string) => {
@@ -83,7 +83,7 @@ function changesTo(
   );
 }
 
-function findLinks(step: Step, directory: Directory) {
+function findLinks(step: RowStep, directory: Directory) {
   for (const link of links) {
     const name = step.changes[link];
     if (!name) continue;
@@ -96,18 +96,18 @@ function findLinks(step: Step, directory: Directory) {
   }
 }
 
-export function stepOf(row: StaffRow, setting: Setting): Step {
+export function stepOf(row: StaffRow, importing: ImportContext): RowStep {
   const { cnpj, ...values } = row.values;
   const { status, openingBalance, ...details } = values;
-  const person = personOf(values, setting.directory);
+  const person = personOf(values, importing.directory);
   const changes = person
-    ? changesTo(person, values, setting)
+    ? changesTo(person, values, importing)
     : {
         ...details,
-        team: details.team ?? DEFAULT_TEAM[setting.actor.language],
+        team: details.team ?? DEFAULT_TEAM[importing.actor.language],
         ...(openingBalance && { openingBalance }),
       };
   const step = { row, id: person?.id ?? randomUUID(), person, changes };
-  findLinks(step, setting.directory);
+  findLinks(step, importing.directory);
   return step;
 }

@@ -18,12 +18,18 @@ import { ConfirmDialog } from '../../../modals/ConfirmDialog';
 import { Entry } from '../../company/Entry';
 import { LoadedSection } from './LoadedSection';
 
-interface Ending {
+interface SignOutPrompt {
   title: string;
   onConfirm: () => Promise<unknown>;
 }
 
-function SessionEntry({ session, ask }: { session: OwnSession; ask: (ending: Ending) => void }) {
+function SessionEntry({
+  session,
+  ask,
+}: {
+  session: OwnSession;
+  ask: (prompt: SignOutPrompt) => void;
+}) {
   const t = useTexts(sessionTexts);
   const { dateTime } = useFormat();
   const end = useApiMutation(endOwnSession);
@@ -55,7 +61,7 @@ function SessionEntry({ session, ask }: { session: OwnSession; ask: (ending: End
 
 export function Sessions() {
   const t = useTexts(sessionTexts);
-  const [ending, setEnding] = useState<Ending>();
+  const [prompt, setPrompt] = useState<SignOutPrompt>();
   const endOthers = useApiMutation(endOtherSessions);
   const allOthers = { title: t('endOthersTitle'), onConfirm: () => endOthers.mutateAsync({}) };
   return (
@@ -64,27 +70,27 @@ export function Sessions() {
         {({ items }) => (
           <>
             {items.map((session) => (
-              <SessionEntry key={session.id} session={session} ask={setEnding} />
+              <SessionEntry key={session.id} session={session} ask={setPrompt} />
             ))}
             {items.length > 1 && (
               <Explained text={t('hint')}>
                 <Button
                   mode="outlined"
                   label={t('endOthers')}
-                  onPress={() => setEnding(allOthers)}
+                  onPress={() => setPrompt(allOthers)}
                 />
               </Explained>
             )}
           </>
         )}
       </LoadedSection>
-      {ending && (
+      {prompt && (
         <ConfirmDialog
-          {...ending}
+          {...prompt}
           text={t('endText')}
           tone="danger"
           confirmLabel={t('end')}
-          onClose={() => setEnding(undefined)}
+          onClose={() => setPrompt(undefined)}
         />
       )}
     </>

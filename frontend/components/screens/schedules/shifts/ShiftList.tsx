@@ -16,7 +16,7 @@ import { useCurrentDate } from '../../../../hooks/time/useCurrentDate';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
-import { organisationTexts } from '../../../../locales/company/organisation';
+import { teamAndPositionTexts } from '../../../../locales/company/teams-and-positions';
 import { shiftTexts } from '../../../../locales/schedules/shifts';
 import { Avatar } from '../../../common/Avatar';
 import { Fact } from '../../../common/Fact';
@@ -47,7 +47,7 @@ function useWorkDaysText(shift: Shift): string {
 
 function ShiftCard({ shift }: { shift: Shift }) {
   const t = useTexts(shiftTexts);
-  const tOrganisation = useTexts(organisationTexts);
+  const tTeams = useTexts(teamAndPositionTexts);
   const screens = useScreens();
   const format = useFormat();
   const load = weekLoadOf(shift, useCurrentDate());
@@ -65,10 +65,7 @@ function ShiftCard({ shift }: { shift: Shift }) {
           text={`${format.shortWeekday(times.weekday)} ${formatDayTimes(times)}`}
         />
       ))}
-      <Fact
-        icon={screenIcons.Employees}
-        text={tOrganisation('people', { count: shift.headcount })}
-      />
+      <Fact icon={screenIcons.Employees} text={tTeams('people', { count: shift.headcount })} />
       <Row wrap gap={6} style={{ width: '100%', paddingTop: 2 }}>
         <Tag tone="primary" label={useWorkDaysText(shift)} />
         <Tag tone="primary" label={t('perWeek', { time: formatDuration(load.plannedMin) })} />

@@ -3,7 +3,7 @@ import { useSignIn } from '../../../hooks/auth/useSignIn';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useParams } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
-import { activationTexts } from '../../../locales/auth/activation';
+import { activationTexts } from '../../../locales/activation/activation';
 import { authTexts } from '../../../locales/auth/auth';
 import { screenTitles } from '../../../locales/screen-titles';
 import { PasswordField, TextField } from '../../forms/fields';

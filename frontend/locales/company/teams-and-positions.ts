@@ -1,6 +1,6 @@
 import { defineTexts } from '../texts';
 
-export const organisationTexts = defineTexts('organisation', {
+export const teamAndPositionTexts = defineTexts('teams-and-positions', {
   people_zero: { pt: 'Ninguém ainda', en: 'Nobody yet' },
   people_one: { pt: '{{count}} pessoa', en: '{{count}} person' },
   people_other: { pt: '{{count}} pessoas', en: '{{count}} people' },

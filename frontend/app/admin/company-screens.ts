@@ -3,6 +3,8 @@ import type { ScreenDefinition } from '../screen-definition';
 
 declare global {
   interface ScreenParams {
+    Company: undefined;
+    NewBranch: undefined;
     Teams: undefined;
     TeamEditor: { id?: string } | undefined;
     Positions: undefined;
@@ -12,8 +14,22 @@ declare global {
 
 const teams = () => import('../../components/screens/company/TeamScreens');
 const positions = () => import('../../components/screens/company/PositionScreens');
+const company = () => import('../../components/screens/company/index');
 
-export const organisationScreens: ScreenDefinition[] = [
+export const companyScreens: ScreenDefinition[] = [
+  {
+    name: 'Company',
+    path: 'company',
+    access: 'company:manage',
+    component: onDemand(company, 'CompanyScreen'),
+  },
+  {
+    name: 'NewBranch',
+    path: 'company/new-branch',
+    parent: 'Company',
+    access: 'company:manage',
+    component: onDemand(company, 'NewBranchScreen'),
+  },
   { name: 'Teams', path: 'teams', access: 'setup:write', component: onDemand(teams, 'TeamList') },
   {
     name: 'TeamEditor',

@@ -8,16 +8,13 @@ declare global {
     EmployeeEditor: { id?: string } | undefined;
     EmployeeImport: undefined;
     FinalStatement: { id: string };
-    Company: undefined;
-    NewBranch: undefined;
   }
 }
 
 const employees = () => import('../../components/screens/employees/index');
 const importing = () => import('../../components/screens/employees/import/ImportScreen');
-const company = () => import('../../components/screens/company/index');
 
-export const peopleScreens: ScreenDefinition[] = [
+export const employeeScreens: ScreenDefinition[] = [
   {
     name: 'Employees',
     path: 'employees',
@@ -44,18 +41,5 @@ export const peopleScreens: ScreenDefinition[] = [
     parent: 'Employees',
     access: 'employees:write',
     component: onDemand(employees, 'FinalStatementScreen'),
-  },
-  {
-    name: 'Company',
-    path: 'company',
-    access: 'company:manage',
-    component: onDemand(company, 'CompanyScreen'),
-  },
-  {
-    name: 'NewBranch',
-    path: 'company/new-branch',
-    parent: 'Company',
-    access: 'company:manage',
-    component: onDemand(company, 'NewBranchScreen'),
   },
 ];
