@@ -10,3 +10,9 @@ export const asAnsweredToday = (released) =>
       ? objectChanges.reduce((object, change) => change(object), value)
       : value,
   );
+
+/** The AEJ names the reason for a correction or an annulment, where the release gave what was typed. */
+export const asWrittenToday = (line) =>
+  line
+    .replace('Saí correndo para a consulta do meu filho.', 'Esquecimento')
+    .replace('Marcou duas vezes ao voltar da fisioterapia.', 'Marcação anulada pelo gestor');

@@ -1,5 +1,9 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import type { listChanges, listDayHistory } from '@prumo/core/contracts/change-log/change-log';
+import type {
+  ChangeEntry,
+  listChanges,
+  listDayHistory,
+} from '@prumo/core/contracts/change-log/change-log';
 import type { PageQuery } from '@prumo/core/contracts/paging';
 import { EARLIEST_DATE, LATEST_DATE } from '@prumo/core/time/calendar';
 import { and, eq, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
@@ -57,6 +61,10 @@ export async function findChanges(
   return pageOfChanges(db, actor, query, matches);
 }
 
+/** It can tell of a colleague's health, so only the admins' log shows it. */
+const withoutReopeningReason = (entry: ChangeEntry) =>
+  entry.subject === 'period' || entry.subject === 'signature' ? { ...entry, reason: null } : entry;
+
 export async function findDayHistory(
   { db }: Context,
   actor: Actor,
@@ -77,5 +85,7 @@ export async function findDayHistory(
   const reachesDay = sql`coalesce(${changeLog.to} >= ${date}, ${changeLog.from} = ${date}
     or ${fallsOn(changeLog.at, { from: date, to: LATEST_DATE }, actor.zone)})`;
   const isTheirs = or(eq(changeLog.employeeId, employeeId), isOfEveryone);
-  return pageOfChanges(db, actor, query, and(isTheirs, lte(changeLog.from, date), reachesDay));
+  const isOfDay = and(isTheirs, lte(changeLog.from, date), reachesDay);
+  const { items, nextCursor } = await pageOfChanges(db, actor, query, isOfDay);
+  return { nextCursor, items: items.map(withoutReopeningReason) };
 }

@@ -1,16 +1,15 @@
 import type { Punch } from '@prumo/core/contracts/punches/punches';
-import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
+import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
 import type { DateRange } from '@prumo/core/time/units';
 import { and, eq } from 'drizzle-orm';
-import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
-import { onlyRow } from '../../data/errors';
+import { partition } from 'es-toolkit/array/partition';
 import { fallsOn } from '../../data/local-days';
 import { punches } from '../../models/ledger';
 import type { Context } from '../context';
 import { presentPunch, selectPunches } from './punch-view';
 import type { Scope } from './scope';
 import { readDays, type StoredDay } from './stored-days';
-import { loadTimesheets } from './timesheets';
+import { treatDays, type TreatedMark } from './treated-days';
 
 interface PunchedDay extends StoredDay {
   punches: Punch[];
@@ -35,25 +34,20 @@ export async function readPunchedDays(
   context: Context,
   scope: Scope,
   employeeId: string,
-  { from, to }: DateRange,
+  range: DateRange,
 ): Promise<PunchedDay[]> {
-  const days =
-    (await readDays(context.db, scope, [employeeId], { from, to })).get(employeeId) ?? [];
-  const [nearby, timesheets] = await Promise.all([
-    punchesOn(context, scope, employeeId, datesReachedBy({ from, to })),
-    loadTimesheets(context.db, scope, [{ employeeId, from, to }]),
+  const stored = await readDays(context.db, scope, [employeeId], range);
+  const [nearby, treated] = await Promise.all([
+    punchesOn(context, scope, employeeId, datesReachedBy(range)),
+    treatDays(context.db, scope, range, stored),
   ]);
-  const timesheet = onlyRow([...timesheets.values()]);
-
-  const countedOn = new Map(
-    days.flatMap(({ date, marks }) => marks.map(({ punchId }) => [punchId, date])),
-  );
-  const others = nearby
-    .filter(({ id }) => !countedOn.has(id))
-    .map((punch) => ({ punch, date: workdayAt(timesheet, Date.parse(punch.at)) }));
-  return days.map((day) => ({
-    ...day,
-    punches: nearby.filter(({ id }) => countedOn.get(id) === day.date),
-    disregarded: others.filter(({ date }) => date === day.date).map(({ punch }) => punch),
-  }));
+  const byId = new Map(nearby.map((punch) => [punch.id, punch]));
+  const punchesOf = (marks: TreatedMark[]) =>
+    marks.flatMap(({ punchId }) => byId.get(punchId ?? '') ?? []);
+  return (treated.get(employeeId) ?? []).flatMap(({ settled, marks }) => {
+    const [counted, others] = partition(marks, ({ disregarded }) => !disregarded);
+    return settled
+      ? { ...settled, punches: punchesOf(counted), disregarded: punchesOf(others) }
+      : [];
+  });
 }

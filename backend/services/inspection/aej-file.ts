@@ -2,13 +2,12 @@ import { and, between, eq, gt, isNotNull, ne, or } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import { bankEntries, settledDays } from '../../models/hours';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
-import { isDayOf } from '../hours/stored-days';
+import { loadDays, loadTreatedDays } from './days';
 import { stepOf, type ExportFile, type ExportOrder } from './export-order';
 import * as aej from './layouts/aej';
 import { encodeLines, SIGNATURE_LINE } from './layouts/fields';
 import { hasRecordsIn, inBatches, loadPeople, type InspectedEmployee } from './people';
 import { createScheduleCodes } from './schedule-codes';
-import { loadTreatedDays } from './treated-days';
 
 type Employment = InspectedEmployee & { number: number };
 
@@ -59,14 +58,13 @@ function registrations(people: Employment[]) {
     .map(({ number, registration }) => aej.registration(number, registration));
 }
 
-async function absencesAndBank({ context: { db }, range }: ExportOrder, batch: Employment[]) {
+async function absencesAndBank(order: ExportOrder, batch: Employment[]) {
+  const {
+    context: { db },
+    range,
+  } = order;
   const ids = batch.map(({ id }) => id);
-  const { employeeId, date, kind, markCount, absent, bankMin } = settledDays;
-  const days = await db
-    .select({ employeeId, date, kind, markCount, absent, bankMin })
-    .from(settledDays)
-    .where(and(isDayOf(ids, range), eq(settledDays.provisional, false)))
-    .orderBy(date);
+  const days = await loadDays(order, batch);
   // The layout has no code for a payout.
   const posted = await db
     .select()
@@ -82,8 +80,9 @@ async function absencesAndBank({ context: { db }, range }: ExportOrder, batch: E
 
   return batch.flatMap(({ id, number }) => {
     const lines = [];
-    for (const day of days.filter((one) => one.employeeId === id)) {
-      if (day.kind === 'rest' && day.markCount === 0) lines.push(aej.weeklyRest(number, day.date));
+    for (const day of days.get(id)?.filter(({ provisional }) => !provisional) ?? []) {
+      if (day.kind === 'rest' && day.marks.length === 0)
+        lines.push(aej.weeklyRest(number, day.date));
       if (day.absent) lines.push(aej.absence(number, day.date));
       if (day.bankMin !== 0) lines.push(aej.bankMovement(number, day.date, day.bankMin));
     }

@@ -3,7 +3,7 @@ import { fixedOffsetAt, localDateOf, localTimeWithSecondsOf } from '@prumo/core/
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { subquery } from '../../data/subquery';
 import { companies } from '../../models/company';
-import { ledgerRecords, punches } from '../../models/ledger';
+import { annulments, ledgerRecords, punches } from '../../models/ledger';
 import { employees } from '../../models/employees';
 import type { Context } from '../context';
 import { activeSigner } from '../../plumbing/signing/active-signer';
@@ -26,6 +26,7 @@ export async function loadReceipts(context: Context, which: SQL | undefined) {
       at: punches.at,
       method: punches.method,
       fiscalHash: sql<string>`${punches.fiscalHash}`,
+      annulledAt: annulments.createdAt,
       zone: companies.timezone,
       employerThen: lastRecordBeforePunch<Receipt['employer']>(sql`is null`),
       employerNow: { name: companies.name, cnpj: companies.cnpj, address: companies.address },
@@ -35,10 +36,11 @@ export async function loadReceipts(context: Context, which: SQL | undefined) {
     .from(punches)
     .innerJoin(companies, eq(companies.id, punches.companyId))
     .innerJoin(employees, eq(employees.id, punches.employeeId))
+    .leftJoin(annulments, eq(annulments.punchId, punches.id))
     .where(and(which, isNotNull(punches.nsr)))
     .orderBy(punches.nsr);
 
-  return rows.map((row): Receipt & { employeeId: string } => {
+  return rows.map((row): Receipt & { employeeId: string; annulledAt: string | null } => {
     const { zone, employerThen, employerNow, employeeThen, employeeNow, ...punch } = row;
     const at = punch.at.getTime();
     return {
@@ -49,6 +51,7 @@ export async function loadReceipts(context: Context, which: SQL | undefined) {
       date: localDateOf(at, zone),
       time: localTimeWithSecondsOf(at, zone),
       utcOffset: fixedOffsetAt(at, zone),
+      annulledAt: punch.annulledAt && punch.annulledAt.toISOString(),
       inpiNumber: context.settings.INPI_NUMBER ?? null,
       signed: activeSigner(context) !== undefined,
       checkUrl: `${context.settings.PUBLIC_URL}/${RECEIPT_CHECK_PATH}/${checkCodeOf(context, punch)}`,

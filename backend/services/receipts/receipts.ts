@@ -5,6 +5,7 @@ import type { Actor } from '../actor';
 import { attemptLimit } from '../attempts';
 import type { Context } from '../context';
 import { enqueue } from '../job-queue';
+import { agreesWithItsHashes } from '../ledger/verify';
 import { punchInReach } from '../punches/read';
 import { sameSecret } from '../secrets';
 import { punchIdIn } from './check-code';
@@ -45,10 +46,11 @@ export async function requestReceiptCopy(context: Context, actor: Actor, punchId
 export async function confirmReceipt(context: Context, code: string) {
   const punchId = punchIdIn(code);
   const [receipt] = punchId ? await loadReceipts(context, eq(punches.id, punchId)) : [];
-  if (!receipt || !sameSecret(code, receipt.checkUrl.slice(-code.length))) {
+  const isGenuine = receipt && sameSecret(code, receipt.checkUrl.slice(-code.length));
+  if (!isGenuine || !(await agreesWithItsHashes(context.db, receipt.punchId))) {
     throw new Refusal('receipt_not_confirmed');
   }
-  const { nsr, date, time, utcOffset, employer, employee } = receipt;
+  const { nsr, date, time, utcOffset, employer, employee, annulledAt } = receipt;
   const [firstName = ''] = employee.name.split(' ');
-  return { nsr, date, time, utcOffset, employerName: employer.name, firstName };
+  return { nsr, date, time, utcOffset, employerName: employer.name, firstName, annulledAt };
 }

@@ -2,10 +2,33 @@ import * as z from 'zod';
 import { endpoint, type Answer } from '../endpoint';
 import { progressQuery } from './inspection';
 
-export const auditChecks = ['nsr_run', 'hash_chain', 'fiscal_chain', 'fiscal_records'] as const;
+export const auditChecks = [
+  'nsr_run',
+  'hash_chain',
+  'fiscal_chain',
+  'fiscal_records',
+  'annulments',
+  'corrections',
+  'seals',
+  'signatures',
+] as const;
 export type AuditCheck = (typeof auditChecks)[number];
 
-const ledgerFaults = ['missing', 'repeated', 'altered', 'tail_cut', 'past_head'] as const;
+const ledgerFaults = [
+  'missing',
+  'repeated',
+  'altered',
+  'tail_cut',
+  'past_head',
+  // Stored, but not by the app, which logs whatever it stores.
+  'unlogged',
+  // A closed month is open with no reopening.
+  'unsealed',
+  // A closed month's stored day, bank entries or closing differ from its seal.
+  'differs_from_seal',
+] as const;
+
+export const MOST_BREAKS = 5000;
 
 const ledgerBreak = z.object({
   check: z.enum(auditChecks),
@@ -18,13 +41,17 @@ const ledgerBreak = z.object({
   punchId: z.string().nullable(),
   employeeName: z.string().nullable(),
   at: z.string().nullable(),
+  /** Of a seal or a signature. */
+  month: z.string().nullable(),
+  /** The workday, where it is known. */
+  date: z.string().nullable(),
 });
 export type LedgerBreak = z.infer<typeof ledgerBreak>;
 
 export const getAudit = endpoint({
   method: 'GET',
   path: '/reports/audit',
-  summary: 'Check the whole ledger: both hash chains, the fiscal records and the NSR run',
+  summary: 'Check the whole ledger, its annulments and corrections, and every seal and signature',
   access: 'exports:company',
   slow: true,
   query: z.object(progressQuery),
@@ -35,12 +62,16 @@ export const getAudit = endpoint({
     correctionCount: z.number(),
     /** Company and employee changes. */
     changeCount: z.number(),
+    /** People's closed months, those since reopened included. */
+    sealCount: z.number(),
     lastNsr: z.number(),
     /** Where the fiscal chain ends. Kept elsewhere, it shows later that nothing was rewritten. */
     lastFiscalHash: z.string(),
     firstBreak: ledgerBreak.nullable(),
-    /** The first break of each check that failed, in ledger order. */
+    /** Every broken record, the ledger's first and in its order. */
     breaks: z.array(ledgerBreak),
+    /** There are more than the `MOST_BREAKS` that are listed. */
+    moreBreaks: z.boolean(),
   }),
 });
 

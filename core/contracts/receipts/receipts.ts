@@ -63,5 +63,7 @@ export const checkReceipt = endpoint({
   response: receipt.pick({ nsr: true, date: true, time: true, utcOffset: true }).extend({
     employerName: z.string(),
     firstName: z.string(),
+    /** When it was taken out of the hours. It stays in the ledger. */
+    annulledAt: z.string().nullable(),
   }),
 });

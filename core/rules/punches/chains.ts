@@ -35,6 +35,14 @@ export const fiscalRecordOf = (punch: FiscalPunch, zone: Zone): string =>
   collectorCodes[punch.collector] +
   (punch.offline ? '1' : '0');
 
+/** Reads back the fields of a stored type 7 record that its row does not hold as such. */
+export const partsOfFiscalRecord = (record: string) => ({
+  date: record.slice(10, 20),
+  time: record.slice(21, 26),
+  cpf: record.slice(35, 46),
+  fromBrowser: record.slice(70, 72) === collectorCodes.browser,
+});
+
 /** What is hashed for a punch's `fiscalHash`. Corrections are not in this chain. */
 export const fiscalChainInput = (previousHash: string, fiscalRecord: string): string =>
   fiscalRecord + previousHash;

@@ -93,9 +93,10 @@ function daysOf({ from, to }: ChangeEntry, format: Format) {
 /** An entry of the log in plain words. `deed` follows the author's name. */
 export function describeChange(entry: ChangeEntry, format: Format, language: Language) {
   const { subject, action, subjectName, employeeId, employeeName } = entry;
+  const object = subject === 'period' && employeeId ? 'month' : subject;
   const deed =
     lookUp(changeTexts, `deed.${subject}.${action}`) ??
-    `${changeTexts.t(`action.${action}`)} ${changeTexts.t(`object.${subject}`)}`;
+    `${changeTexts.t(`action.${action}`)} ${changeTexts.t(`object.${object}`)}`;
   const isNamed = subjectName && (!employeeId || subject === 'employee' || subject === 'punch');
   return {
     deed: isNamed ? `${deed} ${subjectName}` : deed,

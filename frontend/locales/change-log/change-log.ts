@@ -71,6 +71,7 @@ export const changeTexts = defineTexts('changeLog', {
   'object.request': { pt: 'uma solicitação', en: 'a request' },
   'object.bank_entry': { pt: 'um lançamento no banco de horas', en: 'a time bank entry' },
   'object.period': { pt: 'o período da equipe', en: 'the period of the team' },
+  'object.month': { pt: 'o mês de uma pessoa', en: 'one person’s month' },
   'object.signature': { pt: 'uma assinatura', en: 'a signature' },
   'object.payroll_layout': { pt: 'o leiaute de folha', en: 'the payroll layout' },
   'object.payroll_codes': { pt: 'os códigos da folha', en: 'the payroll codes' },
@@ -78,6 +79,10 @@ export const changeTexts = defineTexts('changeLog', {
 
   'deed.employee.created': { pt: 'cadastrou', en: 'added' },
   'deed.employee.invited': { pt: 'convidou', en: 'invited' },
+  'deed.period.accepted': {
+    pt: 'aceitou, ao fechar o mês, o próprio dia incompleto',
+    en: 'accepted their own incomplete day at the closing',
+  },
   'deed.plan.removed': {
     pt: 'desfez a mudança na jornada prevista',
     en: 'undid the change to the day’s plan',

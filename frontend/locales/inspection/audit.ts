@@ -2,15 +2,15 @@ import { defineTexts } from '../texts';
 
 export const auditTexts = defineTexts('audit', {
   intro: {
-    pt: 'Confere se alguma marcação foi alterada ou apagada depois de registrada.',
-    en: 'Checks whether any punch was altered or removed after it was recorded.',
+    pt: 'Confere se marcações, ajustes ou meses fechados foram alterados fora do aplicativo.',
+    en: 'Checks whether punches, corrections or closed months were altered outside the app.',
   },
   again: { pt: 'Conferir de novo', en: 'Check again' },
   checking: { pt: 'Conferindo os registros', en: 'Checking the records' },
   intactTitle: { pt: 'Registros íntegros', en: 'The ledger is intact' },
   intact: {
-    pt: 'Nenhuma marcação alterada ou faltando. Conferido em {{when}}.',
-    en: 'No punch is altered or missing. Checked on {{when}}.',
+    pt: 'Nenhum registro alterado ou faltando. Conferido em {{when}}.',
+    en: 'No record is altered or missing. Checked on {{when}}.',
   },
   brokenTitle: { pt: 'Os registros foram alterados', en: 'The ledger has been altered' },
   whatToDo: {
@@ -44,28 +44,67 @@ export const auditTexts = defineTexts('audit', {
     pt: 'Cada linha traz a mesma pessoa e o mesmo horário da sua marcação.',
     en: 'Each line has the same person and time as its punch.',
   },
+  'name.annulments': { pt: 'Anulações e aceites', en: 'Annulments and acceptances' },
+  'about.annulments': {
+    pt: 'Autor, data e motivo de cada um são os do histórico de alterações.',
+    en: 'The author, time and reason of each are those in the change log.',
+  },
+  'name.corrections': { pt: 'Motivos dos ajustes', en: 'Reasons for corrections' },
+  'about.corrections': {
+    pt: 'Cada marcação incluída mantém o motivo com que foi aprovada.',
+    en: 'Each added punch keeps the reason that it was approved with.',
+  },
+  'name.seals': { pt: 'Meses fechados', en: 'Closed months' },
+  'about.seals': {
+    pt: 'Cada espelho fechado confere com o seu código e com as horas dos relatórios.',
+    en: 'Each closed mirror agrees with its hash, and with the hours in reports.',
+  },
+  'name.signatures': { pt: 'Assinaturas', en: 'Signatures' },
+  'about.signatures': {
+    pt: 'Assinaturas e ressalvas estão como foram feitas.',
+    en: 'Signatures and objections are as they were given.',
+  },
 
+  found_one: { pt: '{{count}} registro com problema.', en: '{{count}} broken record.' },
+  found_other: { pt: '{{count}} registros com problema.', en: '{{count}} broken records.' },
+  breaks: { pt: 'Problemas encontrados ({{total}})', en: 'What was found ({{total}})' },
+  firstBreaks: {
+    pt: 'Os primeiros {{total}} problemas encontrados; há outros',
+    en: 'The first {{total}} faults found; there are more',
+  },
   nsr: { pt: 'NSR {{nsr}}', en: 'NSR {{nsr}}' },
   position: { pt: 'Posição {{sequence}} da cadeia', en: 'Chain position {{sequence}}' },
   'fault.missing': {
-    pt: '{{record}}: o registro não existe mais.',
-    en: '{{record}}: the record is gone.',
+    pt: 'o registro não existe mais.',
+    en: 'the record is gone.',
   },
   'fault.repeated': {
-    pt: '{{record}}: o número aparece duas vezes.',
-    en: '{{record}}: the number appears twice.',
+    pt: 'o número aparece duas vezes.',
+    en: 'the number appears twice.',
   },
   'fault.altered': {
-    pt: '{{record}}: difere do que foi gravado.',
-    en: '{{record}}: it differs from what was recorded.',
+    pt: 'difere do que foi gravado.',
+    en: 'it differs from what was recorded.',
   },
   'fault.tail_cut': {
-    pt: '{{record}}: este registro e os seguintes foram apagados.',
-    en: '{{record}}: this record and those after it were removed.',
+    pt: 'este registro e os seguintes foram apagados.',
+    en: 'this record and those after it were removed.',
   },
   'fault.past_head': {
-    pt: '{{record}}: este número nunca foi emitido.',
-    en: '{{record}}: this number was never issued.',
+    pt: 'este número nunca foi emitido.',
+    en: 'this number was never issued.',
+  },
+  'fault.unlogged': {
+    pt: 'o registro não foi feito pelo aplicativo.',
+    en: 'the app did not make this record.',
+  },
+  'fault.unsealed': {
+    pt: 'o mês está aberto sem ter sido reaberto no aplicativo.',
+    en: 'the month is open, though nobody reopened it in the app.',
+  },
+  'fault.differs_from_seal': {
+    pt: 'o que está gravado difere do espelho fechado.',
+    en: 'what is stored differs from the closed mirror.',
   },
 
   lastHash: { pt: 'Código da última marcação', en: 'Hash of the last punch' },

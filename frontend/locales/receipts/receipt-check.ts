@@ -7,6 +7,11 @@ export const receiptCheckTexts = defineTexts('receiptCheck', {
     pt: 'Ela consta nos registros do empregador. Compare os dados abaixo com os do comprovante.',
     en: 'It stands in the employer’s ledger. Compare the details below with the receipt.',
   },
+  annulledTitle: { pt: 'Anulada em {{date}}', en: 'Annulled on {{date}}' },
+  annulled: {
+    pt: 'Ela continua registrada, mas não conta nas horas. O motivo está no espelho de ponto.',
+    en: 'It stays on record, but does not count in the hours. The reason is on the mirror.',
+  },
   unconfirmedTitle: { pt: 'Marcação não confirmada', en: 'Punch not confirmed' },
   unconfirmed: {
     pt: 'Nenhum registro corresponde a este link. Leia o QR code de novo e, se o aviso continuar, guarde o comprovante e procure o empregador.',

@@ -1,25 +1,9 @@
+import { reasonNames } from '@prumo/core/rules/requests/reason-names';
 import { defineTexts } from '../texts';
 
 /** By reason code, and by the effect that a reason has. */
 export const reasonTexts = defineTexts('reasons', {
-  medical: { pt: 'Atestado ou consulta médica', en: 'Medical' },
-  work_accident: { pt: 'Acidente de trabalho', en: 'Work accident' },
-  family_care: { pt: 'Acompanhamento de familiar', en: 'Family care' },
-  bereavement: { pt: 'Falecimento de familiar', en: 'Bereavement' },
-  marriage: { pt: 'Casamento', en: 'Marriage' },
-  parental_leave: { pt: 'Licença-maternidade ou paternidade', en: 'Parental leave' },
-  blood_donation: { pt: 'Doação de sangue', en: 'Blood donation' },
-  civic_duty: { pt: 'Obrigação judicial, eleitoral ou militar', en: 'Civic duty' },
-  entrance_exam: { pt: 'Vestibular', en: 'Entrance exam' },
-  external_work: { pt: 'Trabalho externo', en: 'External work' },
-  employer_excused: { pt: 'Dispensa pela empresa', en: 'Excused by the employer' },
-  bank_time_off: { pt: 'Folga do banco de horas', en: 'Time off against the bank' },
-  unpaid_leave: { pt: 'Ausência não remunerada', en: 'Unpaid leave' },
-  forgot_punch: { pt: 'Esquecimento', en: 'Forgot to punch' },
-  wrong_punch: { pt: 'Marcação indevida', en: 'Wrong punch' },
-  device_problem: { pt: 'Problema no aparelho', en: 'Device problem' },
-  transport: { pt: 'Problema no transporte', en: 'Transport' },
-  other: { pt: 'Outro motivo', en: 'Another reason' },
+  ...reasonNames,
 
   'effect.excuse': { pt: 'Pede o abono das horas', en: 'Asks for the time to be excused' },
   'effect.debit_bank': {

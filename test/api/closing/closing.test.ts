@@ -191,12 +191,18 @@ test('reopening goes latest month first, and keeps the voided signatures in the 
     {
       subject: 'signature',
       action: 'voided',
+      reason: null,
       changes: { mirrorHash: { to: mirrorHash }, objection: { to: 'The 12th was excused.' } },
     },
-    { subject: 'period', action: 'reopened', reason: 'A late certificate.' },
+    { subject: 'period', action: 'reopened', reason: null },
     { subject: 'signature', action: 'created' },
     { subject: 'period', action: 'closed' },
   ]);
+
+  expect((await admin.get('/change-log?subject=period')).items[0]).toMatchObject({
+    action: 'reopened',
+    reason: 'A late certificate.',
+  });
 
   await approve(await ask(absence('2027-03-12')));
   expect(await close()).toMatchObject({ people: { signed: 0 } });

@@ -70,5 +70,51 @@ test('a correction cut off the end is missed, though it has no NSR', async () =>
   await tamper(server, `delete from punches where sequence = 6 and company_id = '${company.id}'`);
   expect((await audit()).breaks).toMatchObject([
     { check: 'hash_chain', fault: 'tail_cut', sequence: 6 },
+    { check: 'corrections', fault: 'missing', date: '2027-03-02' },
   ]);
+});
+
+const listed = ({ breaks }) => breaks.map(({ check, fault, nsr }) => `${check} ${fault} ${nsr}`);
+
+test('every altered punch is listed, and none of those between or after them', async () => {
+  const { company, audit } = await smallLedger();
+  await tamper(
+    server,
+    `update punches set at = at - interval '1 hour', received_at = received_at - interval '1 hour',
+      fiscal_record = replace(fiscal_record, 'T08', 'T07')
+    where nsr in (3, 5) and company_id = '${company.id}'`,
+  );
+  expect(listed(await audit())).toEqual([
+    'hash_chain altered 3',
+    'fiscal_chain altered 3',
+    'hash_chain altered 5',
+    'fiscal_chain altered 5',
+  ]);
+});
+
+test.each([
+  [`update annulments set reason = 'Other words' where punch_id in (OURS)`, 'annulments altered 6'],
+  [`delete from annulments where punch_id in (OURS)`, 'annulments missing 6'],
+  [
+    `insert into annulments (punch_id, account_id, created_at, reason)
+      select id, id, now(), 'Forged' from (OURS and nsr = 3) punch`,
+    'annulments unlogged 3',
+  ],
+  [
+    `update punches set reason = 'Other words' where id in (OURS and nsr is null)`,
+    'corrections altered null',
+  ],
+  [
+    `update requests set reason_code = 'other' where id in (select request_id from punches where id in (OURS))`,
+    'corrections altered null',
+  ],
+])('%s is found: %s', async (statement, found) => {
+  const { company, maria, audit } = await smallLedger();
+  const { items } = await company.admin.get(`/punches?month=2027-03&employeeId=${maria.id}`);
+  const last = items.find(({ nsr }) => nsr === 6);
+  await company.admin.post(`/punches/${last.id}/annul`, { reason: 'Not at work' });
+  expect(listed(await audit())).toEqual([]);
+  const ours = `select id from punches where company_id = '${company.id}'`;
+  await tamper(server, statement.replace('OURS', ours));
+  expect(listed(await audit())).toEqual([found]);
 });

@@ -66,8 +66,8 @@ test('the AEJ follows layout 002 line by line', async () => {
     '05|1|2027-03-25T13:00:00-0300|1|E|2|O||',
     '05|1|2027-03-25T17:30:00-0300|1|S|2|O||',
     '05|1|2027-03-26T08:00:00-0300|1|E|1|O|H2|',
-    '05|1|2027-03-26T08:02:00-0300|1|D|0|O||Marcação em duplicidade',
-    '05|1|2027-03-26T12:00:00-0300||S|1|I||Esqueci de marcar',
+    '05|1|2027-03-26T08:02:00-0300|1|D|0|O||Marcação anulada pelo gestor',
+    '05|1|2027-03-26T12:00:00-0300||S|1|I||Esquecimento',
     '05|1|2027-03-26T13:00:00-0300|1|E|2|O||',
     '05|1|2027-03-26T17:00:00-0300|1|S|2|O||',
     '05|1|2027-03-27T09:00:00-0300|1|E|1|O|H3|',
@@ -110,7 +110,7 @@ test('the mirror has the legal contents on one page', async () => {
     'Ana | Conceição CPF 529.982.247-25 Matrícula 0042 Admissão 06/01/2020 Cargo Padeira',
     'H1: 08:00–12:00 e 13:00–17:00 (08:00)',
     '26/03 sex 08:00 08:02(D) 13:00 17:00 08:00 12:00(I) 13:00 17:00 H1 08:00 08:00 00:00',
-    '08:02(D) Marcação em | duplicidade · 12:00(I) Esqueci de marcar',
+    '08:02(D) Marcação anulada pelo gestor · 12:00(I) Esquecimento',
     '29/03 seg H1 Falta 08:00 00:00 −08:00 −08:00',
     'Abonado: 08:00',
     'Período em aberto',
@@ -163,6 +163,22 @@ test('a closed month keeps its figures, and shows a late punch as disregarded', 
   const [page] = await mirrorOf(ana);
   expect(page).toContain('Dia incompleto aceito no fechamento por Helena Prado');
   expect(page).toContain('Ressalva do trabalhador: “No dia 29 eu vim.”');
+});
+
+test('the inspector gets the name of a correction’s reason, and none of its words', async () => {
+  const other = await foundCompany(server);
+  const { id } = await other.addEmployee();
+  const [wrong] = await other.punch({ id }, '2027-03-01', '07:00 12:00');
+  const text = 'Cheguei tarde da quimioterapia';
+  const request = { date: '2027-03-01', times: ['08:00'], annulPunchIds: [wrong.id] };
+  await approve(other, { id }, { ...request, reasonCode: 'wrong_punch', text });
+
+  const aej = await download(other.admin, `/exports/aej?${MARCH}`);
+  const pdf = await download(other.admin, `/employees/${id}/mirror/pdf?month=2027-03`);
+  for (const written of [linesOf(aej.bytes).join(), (await pagesOf(pdf.bytes)).join()]) {
+    expect(written.match(/Marcação indevida/g)).toHaveLength(2);
+    expect(written).not.toContain('quimioterapia');
+  }
 });
 
 test('someone hired again is told apart by registration', async () => {

@@ -90,6 +90,31 @@ test('the public check shows no more than NSR, time, employer and first name', a
     utcOffset: '-03:00',
     employerName: 'Padaria São João Ltda.',
     firstName: 'Maria',
+    annulledAt: null,
+  });
+});
+
+test.each([
+  `at = at - interval '1 hour'`,
+  `at = at - interval '1 second'`,
+  `at = at - interval '1 hour', fiscal_record = replace(fiscal_record, 'T08:03', 'T07:03')`,
+  `fiscal_hash = hash`,
+])('a receipt printed after "%s" is not confirmed', async (change) => {
+  const { company, punch, path } = await onePunch();
+  await tamper(server, `update punches set ${change} where id = '${punch.id}'`);
+  const code = (await company.admin.get(path)).checkUrl.split('/').at(-1);
+  await expect(check(code)).rejects.toMatchObject({ code: 'receipt_not_confirmed' });
+});
+
+test('the receipt of an annulled punch is confirmed, and says when it was annulled', async () => {
+  const { company, maria } = await onePunch();
+  await approve(company, maria, { date: '2027-04-01', times: ['12:00'] });
+  const [{ id }] = await company.punch(maria, '2027-04-01', '13:00');
+  await company.admin.post(`/punches/${id}/annul`, { reason: 'Not at work' });
+  const code = (await company.admin.get(`/punches/${id}/receipt`)).checkUrl.split('/').at(-1);
+  expect(await check(code)).toMatchObject({
+    time: '13:00:00',
+    annulledAt: expect.stringMatching(/^2027-04-05T13:0/),
   });
 });
 

@@ -1,14 +1,16 @@
+import { MOST_BREAKS } from '@prumo/core/contracts/inspection/compliance';
 import { sql } from 'drizzle-orm';
+import { range } from 'es-toolkit/math/range';
 import type { Queryable } from '../../../data/database';
 import { ledgerHeads, ledgerRecords, punches } from '../../../models/ledger';
-import type { Finding } from './chain-walk';
+import type { PlacedFinding } from './findings';
 
 /**
- * The first NSR that is missing or taken twice. The head's next number closes the run, so a tail
+ * Every NSR that is missing or taken twice. The head's next number closes the run, so a tail
  * that was cut off shows as a gap before it. One statement, so punches arriving meanwhile are
  * either in both the head and the run, or in neither.
  */
-export async function checkNsrRun(db: Queryable, companyId: string): Promise<Finding[]> {
+export async function checkNsrRun(db: Queryable, companyId: string): Promise<PlacedFinding[]> {
   const { rows } = await db.execute<{ nsr: number; previous: number; next: number }>(sql`
     with head as (select nsr + 1 as next from ${ledgerHeads} where company_id = ${companyId}),
       numbers as (
@@ -17,10 +19,10 @@ export async function checkNsrRun(db: Queryable, companyId: string): Promise<Fin
         union all select next from head),
       steps as (select nsr, lag(nsr, 1, 0) over (order by nsr) as previous from numbers)
     select nsr, previous, next from steps, head
-    where nsr <> previous + 1 or nsr > next order by nsr limit 1`);
+    where nsr <> previous + 1 or nsr > next order by nsr limit ${MOST_BREAKS + 1}`);
 
-  return rows.map(({ nsr, previous, next }) => {
-    const found = (fault: Finding['fault'], at: number): Finding => ({
+  return rows.flatMap(({ nsr, previous, next }) => {
+    const found = (fault: PlacedFinding['fault'], at: number): PlacedFinding => ({
       check: 'nsr_run',
       fault,
       nsr: at,
@@ -29,6 +31,8 @@ export async function checkNsrRun(db: Queryable, companyId: string): Promise<Fin
     });
     if (previous >= next) return found('past_head', nsr);
     if (nsr <= previous) return found('repeated', nsr);
-    return found(nsr === next ? 'tail_cut' : 'missing', previous + 1);
+    if (nsr === next) return found('tail_cut', previous + 1);
+    const gap = range(previous + 1, Math.min(nsr, previous + 2 + MOST_BREAKS));
+    return gap.map((missing) => found('missing', missing));
   });
 }

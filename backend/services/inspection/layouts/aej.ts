@@ -1,8 +1,9 @@
 import { fiscalDateTime } from '@prumo/core/rules/punches/chains';
 import type { LocalDate, Minutes, Zone } from '@prumo/core/time/units';
 import type { CodedSchedule } from '../schedule-codes';
-import type { TreatedMark } from '../treated-days';
+import type { TreatedMark } from '../../hours/treated-days';
 import { hhmm, latin1Text, taxIdKind, type FileFacts } from './fields';
+import { reasonOf } from './mark-reasons';
 
 // The records of AEJ layout 002. `person` is a number that stands for an employment in one file.
 
@@ -46,6 +47,7 @@ export function workday(person: number, marks: TreatedMark[], scheduleCode: stri
   const counted = marks.filter(({ disregarded }) => !disregarded);
   return marks.map((mark) => {
     const place = counted.indexOf(mark);
+    const reason = reasonOf(mark);
     const direction = place % 2 === 0 ? 'E' : 'S';
     return record(
       '05',
@@ -56,7 +58,7 @@ export function workday(person: number, marks: TreatedMark[], scheduleCode: stri
       mark.disregarded ? 0 : Math.floor(place / 2) + 1,
       sourceLetters[mark.source],
       place === 0 ? scheduleCode : '',
-      mark.reason === null ? '' : text(mark.reason, 150),
+      reason === null ? '' : text(reason, 150),
     );
   });
 }

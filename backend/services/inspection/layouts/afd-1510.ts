@@ -1,9 +1,9 @@
+import { partsOfFiscalRecord } from '@prumo/core/rules/punches/chains';
 import { dayFirst } from '@prumo/core/time/calendar';
 import type { Instant, LocalDate, Zone } from '@prumo/core/time/units';
 import { localDateOf, localTimeOf } from '@prumo/core/time/zone';
 import { trailerOf, type AfdLayout } from './afd';
 import { changeLetters, digits, hhmm, padded, taxIdKind } from './fields';
-import { partsOfFiscalRecord } from './fiscal-record';
 
 const NO_CEI = digits(0, 12);
 

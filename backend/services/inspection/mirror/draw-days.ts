@@ -3,7 +3,7 @@ import { datesIn, dayFirst, weekdayOf } from '@prumo/core/time/calendar';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
 import type { Zone } from '@prumo/core/time/units';
 import { ink, type Pdf } from '../../../plumbing/pdf/document';
-import type { TreatedDay, TreatedMark } from '../treated-days';
+import type { TreatedDay, TreatedMark } from '../../hours/treated-days';
 import type { MirrorSheet } from './load-mirrors';
 import { drawRule, LEFT, turnPageFor, WIDTH } from './page';
 import { markText, notesOn, situationOf, weekdays } from './wording';

@@ -4,9 +4,10 @@ import type { DateRange, Minutes } from '@prumo/core/time/units';
 import { loadPayCalendar } from '../../../data/closed-periods';
 import { findClosings, type Closing } from '../../../data/closings';
 import { loadMirrorBanks } from '../../hours/bank/revisions';
+import type { TreatedDay } from '../../hours/treated-days';
+import { loadTreatedDays } from '../days';
 import type { ExportOrder } from '../export-order';
 import type { InspectedEmployee } from '../people';
-import { loadTreatedDays, type TreatedDay } from '../treated-days';
 
 /** The part of one pay period that falls in the range. */
 export interface MirrorSheet extends DateRange {

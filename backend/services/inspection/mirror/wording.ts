@@ -4,8 +4,9 @@ import { formatDuration } from '@prumo/core/time/minutes';
 import type { Instant, Zone } from '@prumo/core/time/units';
 import { localDateOf, localTimeOf } from '@prumo/core/time/zone';
 import type { Closing } from '../../../data/closings';
+import { reasonOf } from '../layouts/mark-reasons';
 import type { CodedSchedule } from '../schedule-codes';
-import type { TreatedDay, TreatedMark } from '../treated-days';
+import type { TreatedDay, TreatedMark } from '../../hours/treated-days';
 
 // A legal document, so it is in Portuguese whoever asks for it.
 
@@ -50,7 +51,7 @@ export function notesOn({ settled, marks }: TreatedDay, closing: Closing, zone: 
     minutes > 0 && `${label}: ${formatDuration(minutes)}`;
   return [
     settled?.holidayName,
-    ...marks.map((mark) => mark.reason && `${markText(mark, zone)} ${mark.reason}`),
+    ...marks.map((mark) => reasonOf(mark) && `${markText(mark, zone)} ${reasonOf(mark)}`),
     lasting('Abonado', settled?.excusedMin),
     lasting('Compensado com o banco de horas', settled?.bankLeaveMin),
     lasting('Ausência não remunerada', settled?.unpaidMin),

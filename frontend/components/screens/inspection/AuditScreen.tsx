@@ -1,13 +1,18 @@
+import cancel from '@iconify-icons/mdi/cancel';
+import clockEdit from '@iconify-icons/mdi/clock-edit-outline';
+import drawPen from '@iconify-icons/mdi/draw-pen';
 import fileCompare from '@iconify-icons/mdi/file-compare';
 import numbered from '@iconify-icons/mdi/format-list-numbered';
+import lock from '@iconify-icons/mdi/lock-outline';
 import refresh from '@iconify-icons/mdi/refresh';
 import {
   auditChecks,
   type Audit,
   type AuditCheck,
-  type LedgerBreak,
 } from '@prumo/core/contracts/inspection/compliance';
+import { countBy } from 'es-toolkit/array/countBy';
 import { screenIcons } from '../../../constants/screen-icons';
+import { GUTTER } from '../../../constants/theme';
 import { useAudit } from '../../../hooks/inspection/useAudit';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
@@ -20,8 +25,11 @@ import { Figure } from '../../common/Fact';
 import type { Glyph } from '../../common/Icon';
 import { Heading, Text } from '../../common/Text';
 import { Grid } from '../../layouts/Grid';
-import { Page } from '../../layouts/Page';
-import { ErrorState, Loaded } from '../../layouts/States';
+import { PageHead } from '../../layouts/Page';
+import { Stack } from '../../layouts/Stack';
+import { Loaded } from '../../layouts/States';
+import { PagedList } from '../../lists/PagedList';
+import { BreakCard } from './BreakCard';
 import { Progress } from './Progress';
 import { StatusCard } from './StatusCard';
 
@@ -30,32 +38,22 @@ const icons: Record<AuditCheck, Glyph> = {
   hash_chain: screenIcons.Audit,
   fiscal_chain: screenIcons.Inspection,
   fiscal_records: fileCompare,
+  annulments: cancel,
+  corrections: clockEdit,
+  seals: lock,
+  signatures: drawPen,
 };
 
 const counts = ['punchCount', 'correctionCount', 'changeCount', 'lastNsr'] as const;
 
-function useBreakText() {
-  const t = useTexts(auditTexts);
-  const format = useFormat();
-  return ({ fault, nsr, sequence, employeeName, at }: LedgerBreak) => {
-    const place = nsr === null ? t('position', { sequence: sequence ?? 0 }) : t('nsr', { nsr });
-    const whose = [employeeName, at && format.dateTime(at)].filter(Boolean).join(', ');
-    return t(`fault.${fault}`, { record: whose ? `${place} (${whose})` : place });
-  };
-}
-
 function Findings({ audit }: { audit: Audit }) {
   const t = useTexts(auditTexts);
   const format = useFormat();
-  const textOf = useBreakText();
+  const foundBy = countBy(audit.breaks, ({ check }) => check);
   return (
     <>
       {audit.firstBreak ? (
-        <Callout
-          tone="danger"
-          title={t('brokenTitle')}
-          text={`${textOf(audit.firstBreak)} ${t('whatToDo')}`}
-        />
+        <Callout tone="danger" title={t('brokenTitle')} text={t('whatToDo')} />
       ) : (
         <Callout
           tone="success"
@@ -70,14 +68,16 @@ function Findings({ audit }: { audit: Audit }) {
       </Grid>
       <Grid minColumnWidth={340}>
         {auditChecks.map((check) => {
-          const found = audit.breaks.find((one) => one.check === check);
+          const count = foundBy[check];
+          // Past the longest list, a check with nothing in it may only have been cut off.
+          if (!count && audit.moreBreaks) return null;
           return (
             <StatusCard
               key={check}
               icon={icons[check]}
               title={t(`name.${check}`)}
-              status={{ label: t(found ? 'failed' : 'passed'), tone: found ? 'danger' : 'success' }}
-              text={found ? textOf(found) : t(`about.${check}`)}
+              status={{ label: t(count ? 'failed' : 'passed'), tone: count ? 'danger' : 'success' }}
+              text={count ? t('found', { count }) : t(`about.${check}`)}
             />
           );
         })}
@@ -91,6 +91,13 @@ function Findings({ audit }: { audit: Audit }) {
           <Text tone="neutral">{t('lastHashHint')}</Text>
         </Card>
       ) : null}
+      {audit.firstBreak && (
+        <Heading>
+          {t(audit.moreBreaks ? 'firstBreaks' : 'breaks', {
+            total: format.number(audit.breaks.length),
+          })}
+        </Heading>
+      )}
     </>
   );
 }
@@ -99,29 +106,38 @@ export function AuditScreen() {
   const t = useTexts(auditTexts);
   const { query, progressId } = useAudit();
   const checkAgain = () => void query.refetch();
-  return (
-    <Page
-      intro={t('intro')}
-      actions={
-        <Button
-          mode="tonal"
-          icon={refresh}
-          label={t('again')}
-          busy={query.isFetching}
-          onPress={checkAgain}
-        />
-      }
-    >
+  // An earlier verdict must not stand in for a check that did not run.
+  const audit = query.isFetching || query.error ? undefined : query.data;
+  const header = (
+    <Stack gap={GUTTER}>
+      <PageHead
+        intro={t('intro')}
+        actions={
+          <Button
+            mode="tonal"
+            icon={refresh}
+            label={t('again')}
+            busy={query.isFetching}
+            onPress={checkAgain}
+          />
+        }
+      />
       {query.isFetching ? (
         <Card>
           <Progress id={progressId} label={t('checking')} />
         </Card>
-      ) : query.error ? (
-        // An earlier verdict must not stand in for a check that did not run.
-        <ErrorState error={query.error} onRetry={checkAgain} />
       ) : (
-        <Loaded query={query}>{(audit) => <Findings audit={audit} />}</Loaded>
+        <Loaded query={{ ...query, data: audit }}>{(found) => <Findings audit={found} />}</Loaded>
       )}
-    </Page>
+    </Stack>
+  );
+  const breaks = audit?.breaks.map((found, place) => ({ id: String(place), found })) ?? [];
+  return (
+    <PagedList
+      list={{ data: breaks, error: null, refetch: query.refetch }}
+      header={header}
+      renderItem={({ found }) => <BreakCard found={found} />}
+      empty={<></>}
+    />
   );
 }

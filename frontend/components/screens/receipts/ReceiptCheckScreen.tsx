@@ -1,5 +1,6 @@
 import { checkReceipt } from '@prumo/core/contracts/receipts/receipts';
 import { dayFirst } from '@prumo/core/time/calendar';
+import { localDateOf } from '@prumo/core/time/zone';
 import { useApiQuery } from '../../../hooks/api/useApi';
 import { useGoToStart, useParams } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
@@ -26,9 +27,18 @@ export function ReceiptCheckScreen() {
         <Callout tone="danger" title={t('unconfirmedTitle')} text={t('unconfirmed')} />
       ) : (
         <Loaded query={query}>
-          {({ nsr, date, time, utcOffset, employerName, firstName }) => (
+          {({ nsr, date, time, utcOffset, employerName, firstName, annulledAt }) => (
             <>
               <Callout tone="success" title={t('confirmedTitle')} text={t('confirmed')} />
+              {annulledAt ? (
+                <Callout
+                  tone="warning"
+                  title={t('annulledTitle', {
+                    date: dayFirst(localDateOf(Date.parse(annulledAt), utcOffset)),
+                  })}
+                  text={t('annulled')}
+                />
+              ) : null}
               <Stack gap={0}>
                 <Text variant="displaySmall" bold center>
                   {time}

@@ -1,0 +1,52 @@
+import type { ReasonCode } from '@prumo/core/rules/requests/reasons';
+import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
+import type { DateRange } from '@prumo/core/time/units';
+import { and, eq, not, or, sql } from 'drizzle-orm';
+import { isAnyOf } from '../../data/bulk';
+import type { Queryable } from '../../data/database';
+import { fallsOn } from '../../data/local-days';
+import { awaitsAcceptance, isAnnulled, isInSomeDay } from '../../data/punch-status';
+import { subquery } from '../../data/subquery';
+import { punches } from '../../models/ledger';
+import { requests } from '../../models/requests';
+import type { Scope } from './scope';
+
+const addedFor = subquery<ReasonCode | null>`select ${requests.reasonCode} from ${requests}
+  where ${requests.id} = ${punches.requestId}`;
+
+/** Null too for a punch that a manager annulled with no request. */
+const annulledFor = subquery<ReasonCode | null>`select ${requests.reasonCode} from ${requests}
+  where ${requests.employeeId} = ${punches.employeeId} and ${requests.status} = 'approved'
+    and ${punches.id} = any(${requests.annulPunchIds})
+  order by ${requests.reviewedAt} limit 1`;
+
+/** The few punches of which a settled day does not tell all: manual ones, and those it leaves out. */
+export const loadTreatedPunches = (
+  db: Queryable,
+  { zone }: Scope,
+  employeeIds: string[],
+  range: DateRange,
+) =>
+  db
+    .select({
+      id: punches.id,
+      employeeId: punches.employeeId,
+      at: punches.at,
+      source: sql<
+        'manual' | 'recorder'
+      >`case ${punches.source} when 'manual' then 'manual' else 'recorder' end`,
+      isAnnulled,
+      awaitsAcceptance,
+      addedFor,
+      annulledFor,
+    })
+    .from(punches)
+    .where(
+      and(
+        isAnyOf(punches.employeeId, employeeIds),
+        fallsOn(punches.at, datesReachedBy(range), zone),
+        or(eq(punches.source, 'manual'), not(isInSomeDay)),
+      ),
+    );
+
+export type TreatedPunch = Awaited<ReturnType<typeof loadTreatedPunches>>[number];
