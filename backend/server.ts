@@ -1,7 +1,7 @@
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import { Refusal, withProblems } from '@prumo/core/contracts/refusal';
-import Fastify, { type FastifyPluginAsync } from 'fastify';
+import Fastify, { LogController, type FastifyPluginAsync } from 'fastify';
 import type { ZodType } from 'zod';
 import type { BackOffice } from './back-office/back-office';
 import { isLongWork, routes } from './controllers/index';
@@ -9,7 +9,7 @@ import { addApiReference } from './http/api-reference';
 import { answerError } from './http/errors';
 import { uploadLimits } from './http/files';
 import { compiled, jsonOf } from './http/json';
-import { loggingOptions } from './http/logging';
+import { createLogger } from './http/logging';
 import { mountRoute } from './http/mount-route';
 import { isPreview } from './http/previews';
 import type { Route } from './http/route';
@@ -35,7 +35,9 @@ export async function createServer(
   backOffice?: BackOffice,
 ) {
   const app = Fastify({
-    ...loggingOptions(settings),
+    loggerInstance: createLogger(settings),
+    // Their URLs carry signatures and searches. The proxy can count them.
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY ?? false,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: answerError,

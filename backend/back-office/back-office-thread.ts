@@ -1,18 +1,19 @@
 import { getPriority, setPriority } from 'node:os';
 import { Readable } from 'node:stream';
 import { parentPort, workerData, type MessagePort } from 'node:worker_threads';
-import { pino } from 'pino';
 import { routes } from '../controllers/index';
+import { untilAborted } from '../data/database';
 import { refusalFor } from '../http/errors';
 import { jsonOf } from '../http/json';
-import { loggingOptions } from '../http/logging';
+import { createLogger } from '../http/logging';
 import type { Route } from '../http/route';
 import { startWorker } from '../jobs/worker';
 import { closeDatabases, openContext } from '../services/context';
 import type { Download } from '../plumbing/download';
 import { adaptersFor } from '../services/external/adapters';
 import type { Settings } from '../settings';
-import type { AnswerHead, Order, Step } from './messages';
+import type { AnswerHead, Order, Request, Step } from './messages';
+import { inTurn } from './turns';
 
 const NICENESS = 5;
 
@@ -20,18 +21,31 @@ const NICENESS = 5;
 setPriority(Math.max(getPriority(), NICENESS));
 
 const settings = workerData as Settings;
-const context = openContext(settings, adaptersFor(settings), pino(loggingOptions(settings).logger));
+const context = openContext(settings, adaptersFor(settings), createLogger(settings));
 const worker = settings.PROCESS_ROLE === 'api' ? undefined : startWorker(context);
 
-// The job queue can leak one when its connections are cut, and punches must not stop for that.
+// One call's stray failure must not end the thread under all the others.
 process.on('unhandledRejection', (err) => context.log.error({ err }, 'Background work failed'));
+
+/** Work that only reads stops when it is abandoned. A change that has begun is finished. */
+function answerCall(route: Route, call: Order['call'], abandoned: AbortSignal) {
+  const onlyReads = route.endpoint.method === 'GET' || call.query?.dryRun;
+  return inTurn(route.endpoint, call.actor?.companyId ?? '', async () => {
+    abandoned.throwIfAborted();
+    return await route.handle({
+      ...call,
+      context: onlyReads ? { ...context, db: untilAborted(context.db, abandoned) } : context,
+      upload: call.upload && { ...call.upload, content: Buffer.from(call.upload.content) },
+    });
+  });
+}
 
 async function* partsOf(
   route: Route,
   call: Order['call'],
+  abandoned: AbortSignal,
 ): AsyncGenerator<AnswerHead | Buffer, void, void> {
-  const upload = call.upload && { ...call.upload, content: Buffer.from(call.upload.content) };
-  const answer = await route.handle({ ...call, context, upload });
+  const answer = await answerCall(route, call, abandoned);
   const { download, response } = route.endpoint;
   if (!download) return yield { json: response && jsonOf(response, answer) };
   const { content, ...file } = answer as Download;
@@ -49,8 +63,10 @@ async function* partsOf(
 function serve({ route: place, call }: Order, port: MessagePort) {
   const route = routes[place];
   if (!route) throw new Error('The threads have different routes');
-  const parts = partsOf(route, call);
+  const abandonment = new AbortController();
+  const parts = partsOf(route, call, abandonment.signal);
   const failure = (error: Error): Step => {
+    if (abandonment.signal.aborted) return { code: 'server_error', values: {} };
     const request = {
       query: call.query,
       log: context.log,
@@ -59,13 +75,9 @@ function serve({ route: place, call }: Order, port: MessagePort) {
     const { code, values } = refusalFor(error, request);
     return { code, values };
   };
-  port.on(
-    'message',
-    () =>
-      void parts
-        .next()
-        .catch(failure)
-        .then((step) => port.postMessage(step)),
+  const sendNext = async () => port.postMessage(await parts.next().catch(failure));
+  port.on('message', (request: Request) =>
+    request === 'next' ? void sendNext() : abandonment.abort(),
   );
   port.once('close', () => void parts.return().catch(failure));
 }

@@ -8,10 +8,14 @@ export interface Order {
   route: number;
   call: {
     context: null;
-    query?: unknown;
+    actor?: { companyId: string };
+    query?: { dryRun?: boolean };
     upload?: Omit<Upload, 'content'> & { content: Uint8Array };
   };
 }
+
+/** Asks for the answer's next part, or says that nobody waits for it. */
+export type Request = 'next' | 'abandon';
 
 /** An answer's first part. A file without `content` is followed by its chunks. */
 export type AnswerHead =

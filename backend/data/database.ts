@@ -105,11 +105,18 @@ export function behindGates(db: Database, statements: Gate, transactions: Gate):
 /** For an export, whose statements would together take the cores that punches need. */
 export const oneStatementAtATime = (db: Database) => behindGates(db, pLimit(1), (work) => work());
 
-/** Starts nothing after the signal, so that whatever works through it stops at its next step. */
-export function untilAborted(db: Database, signal: AbortSignal) {
+/** After the signal, whatever works through it fails at its next statement and is rolled back. */
+export function untilAborted(db: Database, signal: AbortSignal): Database {
   const gate: Gate = async (work) => {
     signal.throwIfAborted();
     return work();
   };
-  return behindGates(db, gate, gate);
+  function cutOnAbort<Result>(tx: Transaction, work: Promise<Result>) {
+    const cut = () => void connectionOf(tx).end();
+    signal.addEventListener('abort', cut);
+    return work.finally(() => signal.removeEventListener('abort', cut));
+  }
+  const transaction: Database['transaction'] = (work, config) =>
+    db.transaction((tx) => gate(() => cutOnAbort(tx, work(tx))), config);
+  return Object.assign(behindGates(db, gate, gate), { transaction });
 }

@@ -1,3 +1,4 @@
+import type { ServerResponse } from 'node:http';
 import { finished } from 'node:stream/promises';
 import { MAX_FILE_BYTES } from '@prumo/core/contracts/files/files';
 import { Refusal } from '@prumo/core/contracts/refusal';
@@ -25,7 +26,18 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
   throw new Refusal('file_missing', { field: 'file' });
 }
 
-/** Settles when the file is sent or its reader has left. Awaiting `reply` would miss the second. */
+const STALLED_AFTER_MS = 2000;
+const ABANDONED_AFTER_MS = 30_000;
+
+/** Settles when bytes have waited that long for the reader, however slowly they are made. */
+const stalledFor = (response: ServerResponse, ms: number) =>
+  new Promise<void>((resolve) =>
+    response.setTimeout(ms, () => {
+      if (response.writableLength > 0) resolve();
+    }),
+  );
+
+/** Settles when the file is sent, or its reader has left or stalled. Awaiting `reply` sees only the first. */
 export async function sendDownload(reply: FastifyReply, download: Download) {
   const type = download.inline ? 'inline' : 'attachment';
   reply
@@ -33,5 +45,9 @@ export async function sendDownload(reply: FastifyReply, download: Download) {
     .header('content-disposition', contentDisposition(download.filename, { type }))
     .headers(download.headers ?? {})
     .send(download.content);
-  await Promise.allSettled([finished(reply.raw)]);
+  const stalled = stalledFor(reply.raw, STALLED_AFTER_MS);
+  void stalled
+    .then(() => stalledFor(reply.raw, ABANDONED_AFTER_MS))
+    .then(() => reply.raw.destroy());
+  await Promise.race([stalled, Promise.allSettled([finished(reply.raw)])]);
 }

@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { LogController, type FastifyServerOptions } from 'fastify';
+import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
+import { pino } from 'pino';
 import type { Settings } from '../settings';
 
 /** Drizzle's message lists the query's values, and PostgreSQL's may quote one. */
@@ -22,12 +23,27 @@ export function describeError(error: unknown) {
   };
 }
 
-/** Requests are not logged: their URLs carry signatures and searches. The proxy can count them. */
-export const loggingOptions = (settings: Settings) =>
-  ({
-    logController: new LogController({ disableRequestLogging: true }),
-    logger: {
+const MOST_UNWRITTEN_BYTES = 1024 * 1024;
+
+/**
+ * Drops the lines that cannot be written, since punches matter more than the log. Pino's own
+ * output waits for a full disk or a stuck reader, and the whole thread with it.
+ */
+export const logOutput = {
+  write: (lines: string | Buffer) => {
+    if (process.stdout.writableLength < MOST_UNWRITTEN_BYTES) process.stdout.write(lines);
+  },
+};
+
+export const createLogger = (settings: Settings): FastifyBaseLogger =>
+  pino(
+    {
       level: settings.LOG_LEVEL,
-      serializers: { err: describeError, req: ({ method }) => ({ method }) },
+      serializers: {
+        err: describeError,
+        req: ({ method }: FastifyRequest) => ({ method }),
+        res: ({ statusCode }: FastifyReply) => ({ statusCode }),
+      },
     },
-  }) satisfies FastifyServerOptions;
+    logOutput,
+  );

@@ -1,3 +1,4 @@
+import { finished } from 'node:stream';
 import { paramNamesOf, type Endpoint } from '@prumo/core/contracts/endpoint';
 import * as field from '@prumo/core/contracts/fields';
 import { refusalBody } from '@prumo/core/contracts/refusal';
@@ -49,7 +50,7 @@ async function callerOf(context: Context, endpoint: Endpoint, request: FastifyRe
 const isCostly = ({ upload, download, slow }: Endpoint) => upload ?? download ?? slow;
 
 /** So that one caller cannot take all the database connections, threads or memory. */
-const costlyCalls = limitPerKey(2);
+const turns = { downloads: limitPerKey(2), otherCalls: limitPerKey(2) };
 
 export function mountRoute(app: FastifyInstance, context: Context, route: Route): void {
   const { endpoint } = route;
@@ -64,6 +65,7 @@ export function mountRoute(app: FastifyInstance, context: Context, route: Route)
       body: request.body,
       cookieToken: cookieTokenOf(request),
       upload: endpoint.upload && (await readUpload(request)),
+      onClose: (listener: () => void) => finished(reply.raw, listener),
     });
     if (endpoint.download) return sendDownload(reply, answer as Download);
     return reply
@@ -90,7 +92,8 @@ export function mountRoute(app: FastifyInstance, context: Context, route: Route)
     handler(request, reply) {
       const { actor } = request.getDecorator<{ actor?: Caller }>('caller');
       if (!actor || !(isCostly(endpoint) || isPreview(request))) return respond(request, reply);
-      return costlyCalls(callerIdOf(actor), async () =>
+      const inTurn = endpoint.download ? turns.downloads : turns.otherCalls;
+      return inTurn(callerIdOf(actor), async () =>
         request.socket.destroyed ? undefined : respond(request, reply),
       );
     },

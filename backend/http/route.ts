@@ -27,6 +27,11 @@ type Call<E extends Endpoint> = {
 
 type Result<E extends Endpoint> = E extends { download: true } ? Download : Answer<E>;
 
+export interface Closable {
+  /** The listener runs when the answer has been sent, or its caller has left. */
+  onClose: (listener: () => void) => void;
+}
+
 export interface Route {
   endpoint: Endpoint;
   handle(call: object): unknown;

@@ -4,6 +4,7 @@ import { mailEmailProof } from '../services/auth/second-factor/email-proof';
 import { mailSecondFactorChanged } from '../services/auth/second-factor/setup';
 import { sweepExpiredSecrets } from '../services/auth/sweep';
 import { closingJobs } from '../services/closing/jobs';
+import { sweepUnfinishedFiles } from '../services/files/save';
 import { hoursJobs } from '../services/hours/jobs';
 import type { Job } from '../services/job-queue';
 import { logRestoredPunches } from '../services/ledger/restored-punches';
@@ -21,6 +22,7 @@ export const jobs: Job[] = [
   sweepExpiredSecrets,
   sweepKeyedCalls,
   logRestoredPunches,
+  sweepUnfinishedFiles,
   ...receiptJobs,
   ...hoursJobs,
   ...requestJobs,

@@ -16,3 +16,9 @@ export const files = pgTable('files', {
   storageKey: text().notNull(),
   createdAt: moment().notNull(),
 });
+
+/** Bytes that may be in the file store without a row in `files`, noted before they are written. */
+export const unfinishedFiles = pgTable('unfinished_files', {
+  storageKey: text().primaryKey(),
+  startedAt: moment().notNull().defaultNow(),
+});

@@ -7,12 +7,15 @@ import { freePort } from './free-port';
 const MAIN = fileURLToPath(new URL('../../backend/dist/main.js', import.meta.url));
 
 /** The built server as a process of its own, once it answers. If it exits first, its output is thrown. */
-export async function startRelease(environment: Record<string, string>) {
+export async function startRelease(environment: Record<string, string>, logDescriptor?: number) {
   const PORT = environment.PORT ?? String(await freePort());
-  const child = spawn(process.execPath, [MAIN], { env: { ...environment, PORT } });
+  const child = spawn(process.execPath, [MAIN], {
+    env: { ...environment, PORT },
+    stdio: ['ignore', logDescriptor ?? 'pipe', 'pipe'],
+  });
   const closed = once(child, 'close') as Promise<[exitCode: number | null]>;
   let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (text) => (output += text));
 
   const origin = `http://127.0.0.1:${PORT}`;
   while (!(await fetch(`${origin}/api/health`).catch(() => null))?.ok) {

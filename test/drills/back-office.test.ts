@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { foundCompany } from '../support/company';
 import { csvOf, importInto, staffRows } from '../support/staff-sheets';
-import { install } from './installation';
+import { busyGate, countBlockedBy, install, openAs } from './installation';
 
 test('the release’s second thread takes uploads, and gives answers, files, refusals and failures', async () => {
   const installation = await install();
@@ -31,4 +32,29 @@ test('the release’s second thread takes uploads, and gives answers, files, ref
   await expect.poll(server.output).toContain('SQLSTATE 42703');
   expect((await get('/dashboard')).status).toBe(200);
   expect(await server.stop()).toBe(0);
+});
+
+test('an audit that its admin has left goes no further', async () => {
+  const installation = await install();
+  const server = await installation.start();
+  const gate = await busyGate(server, 10);
+  await gate.burst(server);
+  const { admin } = gate.company;
+  const [firstStep, laterSteps] = [await installation.connect(), await installation.connect()];
+  await firstStep.query('begin; lock table export_progress');
+  await laterSteps.query('begin; lock table ledger_records');
+
+  const leaving = new AbortController();
+  const open = () => openAs(admin, `/reports/audit?progressId=${randomUUID()}`, leaving.signal);
+  const audits = Promise.allSettled([open(), open()]);
+  await expect.poll(() => countBlockedBy(firstStep)).toBe(2);
+  leaving.abort();
+  await audits;
+  // By its answer, the back office has heard that they left.
+  await admin.get('/dashboard');
+  await firstStep.query('commit');
+
+  expect(await admin.get('/reports/attendance?month=2026-01')).toHaveProperty('rows');
+  expect(await countBlockedBy(laterSteps)).toBe(0);
+  expect(server.output()).not.toContain('"err"');
 });

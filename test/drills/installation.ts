@@ -22,8 +22,8 @@ export async function install(databaseOptions = {}) {
   return {
     environment,
     inbox,
-    async start(settings = {}) {
-      const server = await startRelease({ ...environment, ...settings });
+    async start(settings = {}, logDescriptor = undefined) {
+      const server = await startRelease({ ...environment, ...settings }, logDescriptor);
       started.push(server);
       return server;
     },
@@ -35,6 +35,21 @@ export async function install(databaseOptions = {}) {
     },
   };
 }
+
+/** How many sessions wait for a lock that this client holds. */
+export const countBlockedBy = async (client) =>
+  (
+    await client.query(
+      'select distinct pid from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))',
+    )
+  ).rowCount;
+
+/** The answer as it begins, with its body still unread. */
+export const openAs = ({ origin, tokens }, path, signal = undefined) =>
+  fetch(`${origin}/api${path}`, {
+    headers: { authorization: `Bearer ${tokens.accessToken}` },
+    signal,
+  });
 
 /** A terminal with `count` punches to send, which remembers each one that a server acknowledged. */
 export async function busyGate(server, count, employeeDetails = () => ({})) {

@@ -1,6 +1,6 @@
 import { ApiClient } from '@prumo/dev/server/api-client';
 import { expect, test } from 'vitest';
-import { busyGate, install } from './installation';
+import { busyGate, countBlockedBy, install } from './installation';
 
 test('two servers start at once on an empty database, and 200 concurrent punches leave one gapless chain', async () => {
   const installation = await install({ migrated: false });
@@ -54,16 +54,7 @@ test('SIGTERM finishes the punch in hand, then exits cleanly', async () => {
   const database = await installation.connect();
   await database.query('begin; select from ledger_heads for update');
   const inHand = gate.send(server, gate.drafts[0]);
-  await expect
-    .poll(
-      async () =>
-        (
-          await database.query(
-            'select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))',
-          )
-        ).rowCount,
-    )
-    .toBeGreaterThan(0);
+  await expect.poll(() => countBlockedBy(database)).toBeGreaterThan(0);
 
   const exitCode = server.stop('SIGTERM');
   await expect

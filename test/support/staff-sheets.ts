@@ -28,5 +28,8 @@ export const staffRows = (count) => [
   ]),
 ];
 
+export const withColumn = (rows, heading, cellOf) =>
+  rows.map((cells, row) => [...cells, row === 0 ? heading : cellOf(row)]);
+
 export const importInto = ({ admin }, content, options = {}) =>
   admin.post(`/employees/import?${new URLSearchParams(options)}`, formWith(content));

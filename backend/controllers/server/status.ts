@@ -1,6 +1,7 @@
 import { getHealth, getServerInfo } from '@prumo/core/contracts/server/status';
 import { route } from '../../http/route';
-import { checkHealth, describeServer } from '../../services/server/status';
+import { checkHealth } from '../../services/server/health';
+import { describeServer } from '../../services/server/status';
 
 export const serverRoutes = [
   route(getHealth, ({ context }) => checkHealth(context)),

@@ -59,7 +59,7 @@ export const selectIdentities = (db: Queryable) =>
 type Identity = Awaited<ReturnType<typeof selectIdentities>>[number];
 
 /** Nothing is cached, so a change of role holds from the next call; calls share a query instead. */
-const identityLoader = perServer(({ punchDb, clock }) => {
+export const identityLoader = perServer(({ punchDb, clock }) => {
   const query = selectIdentities(punchDb).prepare('identities');
   return createBatcher<string, Identity | undefined>(async (batch) => {
     const rows = await query.execute({

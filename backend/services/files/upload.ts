@@ -9,7 +9,8 @@ import type { Caller } from '../actor';
 import { attemptLimit } from '../attempts';
 import type { Context } from '../context';
 import { isPhotoOfPunch, uploaderOf } from './ownership';
-import { renditionsOf, storageKeyOf } from './renditions';
+import { renditionsOf } from './renditions';
+import { saveFile } from './save';
 
 type NewFile = Required<QueryOf<typeof uploadFile>>;
 
@@ -24,35 +25,15 @@ async function storeNew(
   { id, purpose }: NewFile,
   content: Buffer,
 ) {
-  const { db, fileStore } = context;
   const { companyId } = actor;
   const accountId = uploaderOf(actor);
   if (accountId) await uploadsOfOnePerson.count(context, accountId);
   const { contentType, sizes } = await renditionsOf(content, purpose);
   const storageKey = `${companyId}/${actor.today}/${randomUUID()}`;
-  const parts = Object.entries(sizes).map(([size, bytes]) => ({
-    key: storageKeyOf(storageKey, size),
-    bytes,
-  }));
-  await Promise.all(parts.map(({ key, bytes }) => fileStore.put(key, bytes)));
-
-  const [stored] = await db
-    .insert(files)
-    .values({
-      id,
-      companyId,
-      accountId,
-      purpose,
-      contentType,
-      storageKey,
-      createdAt: new Date(actor.now),
-    })
-    .onConflictDoNothing()
-    .returning();
-  if (stored) return stored;
-  // A retry of this upload got there first.
-  await Promise.all(parts.map(({ key }) => fileStore.remove(key)));
-  return onlyRow(await findFile(context, id));
+  const createdAt = new Date(actor.now);
+  const file = { id, companyId, accountId, purpose, contentType, storageKey, createdAt };
+  // Nothing is saved if a retry of this upload got there first.
+  return (await saveFile(context, file, sizes)) ?? onlyRow(await findFile(context, id));
 }
 
 export async function storeFile(

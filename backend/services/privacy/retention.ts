@@ -1,4 +1,3 @@
-import { fileSizes } from '@prumo/core/contracts/files/files';
 import { addDays, addMonthsToDate } from '@prumo/core/time/calendar';
 import { instantOf, localDateOf } from '@prumo/core/time/zone';
 import { and, eq, gte, lt } from 'drizzle-orm';
@@ -8,7 +7,7 @@ import { companies } from '../../models/company';
 import { files } from '../../models/files';
 import { punchEvidence, punches } from '../../models/ledger';
 import type { Context } from '../context';
-import { storageKeyOf } from '../files/renditions';
+import { removeBytes } from '../files/save';
 import type { Job } from '../job-queue';
 
 const BATCH = 500;
@@ -44,9 +43,7 @@ async function* erasePhotos({ db, fileStore }: Context, companyId: string, befor
   do {
     photos = await db.select().from(files).where(isOld).limit(BATCH);
     // Bytes go before rows, so a run that is cut short leaves nothing that the next cannot find.
-    for (const { storageKey } of photos) {
-      await Promise.all(fileSizes.map((size) => fileStore.remove(storageKeyOf(storageKey, size))));
-    }
+    for (const { storageKey } of photos) await removeBytes(fileStore, storageKey);
     const ids = photos.map(({ id }) => id);
     await db.delete(files).where(isAnyOf(files.id, ids));
     yield { photos: photos.length, positions: 0 };

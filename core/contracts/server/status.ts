@@ -4,7 +4,7 @@ import { endpoint } from '../endpoint';
 export const getHealth = endpoint({
   method: 'GET',
   path: '/health',
-  summary: 'Answers 200 when the server can reach its database',
+  summary: 'Answers 200 when the server can record a punch',
   access: 'public',
   response: z.object({ status: z.literal('ready') }),
 });

@@ -1,0 +1,25 @@
+import type { Endpoint } from '@prumo/core/contracts/endpoint';
+import pLimit from 'p-limit';
+import { limitPerKey } from '../plumbing/limit-per-key';
+
+/** One company can take only half of the places. */
+function sharedQueue(places: number) {
+  const [ofCompany, ofAll] = [limitPerKey(places / 2), pLimit(places)];
+  return <Result>(companyId: string, work: () => Promise<Result>) =>
+    ofCompany(companyId, () => ofAll(work));
+}
+
+/** A file is held whole once it is parsed, and the largest takes a quarter of the thread's memory. */
+const imports = sharedQueue(2);
+
+const reports = sharedQueue(8);
+
+/** Heavy calls queue across all callers, so that together they fit in the thread's memory. */
+export function inTurn<Result>(
+  { upload, download, slow }: Endpoint,
+  companyId: string,
+  work: () => Promise<Result>,
+) {
+  if (upload) return imports(companyId, work);
+  return download || slow ? reports(companyId, work) : work();
+}
