@@ -1,5 +1,6 @@
 import type { Language } from '@prumo/core/contracts/language';
 import escape from 'escape-html';
+import { clearRefusal, noteRefusal } from '../../data/refused-addresses';
 import type { Context } from '../../services/context';
 import type { Mail } from '../../services/external/mailer';
 
@@ -41,16 +42,22 @@ ${paragraphs.map((paragraph) => `<p>${escape(paragraph)}</p>`).join('')}
 <table role="presentation">${rows.join('')}</table>${button ?? ''}</div></div></body></html>`;
 }
 
-/** Call it from a job, so that a dead SMTP server delays only the mail. */
-export function sendLetter({ mailer, settings }: Context, to: Recipient, letter: Letter) {
+/**
+ * Call it from a job, outside any transaction, so that a dead SMTP server delays only the mail. A
+ * mail that is refused for good is not tried again; admins see its address instead.
+ */
+export async function sendLetter(context: Context, to: Recipient, letter: Letter) {
+  const { db, clock, mailer, settings } = context;
   const { subject, paragraphs, facts = [], link, attachments } = letter;
   const url = settings.PUBLIC_URL + (link?.path ?? '');
   const factLines = facts.map(([label, value]) => `${label}: ${value}`).join('\n');
-  return mailer.send({
+  const outcome = await mailer.send({
     to: { name: to.name, address: to.email },
     subject,
     text: [...paragraphs, factLines, link && `${link.label}: ${url}`].filter(Boolean).join('\n\n'),
     html: htmlOf(letter, url, to.language),
     attachments,
   });
+  if (outcome === 'refused') await noteRefusal(db, to.email, new Date(clock.now()));
+  else await clearRefusal(db, to.email);
 }

@@ -5,14 +5,18 @@ import { accounts, memberships } from '../../models/auth';
 import { employees } from '../../models/employees';
 import type { Recipient } from './letter';
 
+/** An employee's. The account's comes first, so an admin cannot divert somebody's receipts. */
+export const mailAddress = sql<string | null>`coalesce((select ${accounts.email}
+  from ${memberships} join ${accounts} on ${accounts.id} = ${memberships.accountId}
+  where ${memberships.employeeId} = ${employees.id}), ${employees.email})`;
+
 /** By employee id, for those who have an e-mail. */
 export async function findRecipients(db: Queryable, employeeIds: string[]) {
   const rows = await db
     .select({
       id: employees.id,
       name: employees.name,
-      // The account's address comes first, so an admin cannot divert somebody's receipts.
-      email: sql<string | null>`coalesce(${accounts.email}, ${employees.email})`,
+      email: mailAddress,
       language: accounts.language,
     })
     .from(employees)

@@ -4,9 +4,10 @@ import type { ChangeAction } from '@prumo/core/contracts/change-log/change-log';
 import type { Page } from '@prumo/core/contracts/paging';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { isoOf } from '@prumo/core/time/zone';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../data/database';
 import { foundOrDenied, onlyRow } from '../../data/errors';
+import { refusedMailTo } from '../../data/refused-addresses';
 import { accounts, adminInvites, memberships, sessions } from '../../models/auth';
 import type { Actor } from '../actor';
 import { membershipHoldsAt } from '../auth/identity';
@@ -24,6 +25,7 @@ const selectAdmins = (db: Queryable, { companyId, now }: Actor, among?: SQL) =>
       accountId: accounts.id,
       name: accounts.name,
       email: accounts.email,
+      refusedMail: refusedMailTo(accounts.email),
       cpf: memberships.cpf,
       employeeId: memberships.employeeId,
     })
@@ -38,7 +40,9 @@ const selectAdmins = (db: Queryable, { companyId, now }: Actor, among?: SQL) =>
       ),
     );
 
-const presentInvite = (invite: typeof adminInvites.$inferSelect): Admin => ({
+const presentInvite = (
+  invite: typeof adminInvites.$inferSelect & Pick<Admin, 'refusedMail'>,
+): Admin => ({
   ...invite,
   status: 'invited',
   employeeId: null,
@@ -55,7 +59,10 @@ const log = (
 export async function findAdmins({ db }: Context, actor: Actor): Promise<Page<Admin>> {
   const members = await selectAdmins(db, actor).orderBy(accounts.name);
   const invites = await db
-    .select()
+    .select({
+      ...getTableColumns(adminInvites),
+      refusedMail: refusedMailTo(adminInvites.email, adminInvites.invitedAt),
+    })
     .from(adminInvites)
     .where(eq(adminInvites.companyId, actor.companyId))
     .orderBy(adminInvites.name);
@@ -87,7 +94,7 @@ export const inviteOutsideAdmin = (
       { kind: 'admin_invite', subjectId: invite.id, language: actor.language },
     ]);
     await log(tx, actor, 'invited', invite);
-    return presentInvite(invite);
+    return presentInvite({ ...invite, refusedMail: null });
   });
 
 export const withdrawInvite = ({ db }: Context, actor: Actor, id: string) =>

@@ -12,10 +12,12 @@ import { assignmentOn } from '../../data/dated';
 import { foundOrDenied } from '../../data/errors';
 import { contains, keyset, NO_CURSOR } from '../../data/paging';
 import { firstPunchAt } from '../../data/punch-status';
+import { refusedMailTo } from '../../data/refused-addresses';
 import { subquery } from '../../data/subquery';
 import { accounts, memberships, oneTimeCodes } from '../../models/auth';
 import { assignments, employees, positions, teams } from '../../models/employees';
 import { shifts } from '../../models/schedules/shifts';
+import { mailAddress } from '../../plumbing/mail/recipients';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { employeeInReach } from '../reach';
@@ -31,9 +33,12 @@ export const accountKind = subquery<'email' | 'cpf' | null>`
   from ${memberships} join ${accounts} on ${accounts.id} = ${memberships.accountId}
   where ${memberships.employeeId} = ${employees.id}`;
 
+const refusedMail = refusedMailTo(mailAddress, employees.invitedAt);
+
 const signInState = ({ now }: Actor) =>
   sql<SignInState>`coalesce(${accountKind}, case
-    when ${employees.email} is not null and ${employees.invitedAt} is not null then 'invited'
+    when ${employees.email} is not null and ${employees.invitedAt} is not null
+      and ${refusedMail} is null then 'invited'
     when exists (select from ${oneTimeCodes} where ${oneTimeCodes.subjectId} = ${employees.id}
       and ${oneTimeCodes.kind} = 'activation' and ${oneTimeCodes.expiresAt} > ${isoOf(now)})
       then 'code_issued'
@@ -54,6 +59,7 @@ export const selectEmployees = (db: Queryable, actor: Actor, cursor = NO_CURSOR)
       qrToken: forAdmins(actor, qrToken),
       started: hasStarted(actor),
       signIn: signInState(actor),
+      refusedMail,
       invitedAt: sql<string | null>`to_json(${employees.invitedAt})`,
       positionTitle: positions.title,
       teamId: teams.id,
@@ -104,6 +110,9 @@ export const passesFilter = (actor: Actor, filter: EmployeeFilter) =>
     filter.hasAccount === undefined
       ? undefined
       : eq(sql`(${accountKind} is not null)`, filter.hasAccount),
+    filter.mailRefused === undefined
+      ? undefined
+      : eq(sql`(${refusedMail} is not null)`, filter.mailRefused),
   );
 
 export async function findEmployees(

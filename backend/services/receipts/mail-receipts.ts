@@ -1,72 +1,43 @@
-import type { Receipt } from '@prumo/core/contracts/receipts/receipts';
-import { and, eq, notExists } from 'drizzle-orm';
-import { chunk } from 'es-toolkit/array/chunk';
-import { isAnyOf } from '../../data/bulk';
+import { and, eq, notExists, type SQL } from 'drizzle-orm';
 import { punches } from '../../models/ledger';
 import { receiptMails } from '../../models/receipts';
-import type { Context } from '../context';
-import { enqueue, type Job } from '../job-queue';
-import { sendLetter, type Recipient } from '../../plumbing/mail/letter';
+import { limitPerKey } from '../../plumbing/limit-per-key';
+import { sendLetter } from '../../plumbing/mail/letter';
 import { findRecipients } from '../../plumbing/mail/recipients';
+import type { Context } from '../context';
 import { listener } from '../events';
+import { enqueue, type Job } from '../job-queue';
 import { receiptLetter } from './letter';
 import { loadReceipts } from './load';
 
-/** A larger batch is split, so that a morning's rush holds no job worker for long. */
-const MAILS_PER_JOB = 10;
-
-/** The SMTP server is up, and refused this one address or message. */
-const concernsOneMail = (error: unknown) =>
-  error instanceof Error &&
-  'code' in error &&
-  ['EENVELOPE', 'EMESSAGE'].includes(String(error.code));
-
-/** The mark commits only once SMTP has taken the mail, and makes a second sender wait and skip. */
-async function mailOnce(context: Context, receipt: Receipt, recipient: Recipient) {
-  const letter = await receiptLetter(context, receipt, recipient);
-  await context.db.transaction(async (tx) => {
-    const { punchId } = receipt;
-    const { rowCount } = await tx.insert(receiptMails).values({ punchId }).onConflictDoNothing();
-    if (rowCount) await sendLetter(context, recipient, letter);
-  });
+/** Says whether there was such a punch, and someone to mail it to. */
+async function mailReceipt(context: Context, isPunch?: SQL) {
+  const [receipt] = await loadReceipts(context, isPunch);
+  const recipient = receipt && (await recipientOf(context, receipt));
+  if (!recipient) return false;
+  await sendLetter(context, recipient, await receiptLetter(context, receipt, recipient));
+  return true;
 }
 
-async function mailUnsent(context: Context, punchIds: string[]) {
+async function mailOnce(context: Context, punchId: string) {
   const { db } = context;
-  const mailed = db.select().from(receiptMails).where(eq(receiptMails.punchId, punches.id));
-  const receipts = await loadReceipts(
-    context,
-    and(isAnyOf(punches.id, punchIds), notExists(mailed)),
-  );
-  const recipients = await findRecipients(
-    db,
-    receipts.map(({ employeeId }) => employeeId),
-  );
-
-  const refusals: unknown[] = [];
-  for (const receipt of receipts) {
-    const recipient = recipients.get(receipt.employeeId);
-    if (!recipient) continue;
-    await mailOnce(context, receipt, recipient).catch((error: unknown) => {
-      if (!concernsOneMail(error)) throw error;
-      refusals.push(error);
-    });
-  }
-  // Not the server's own words, which quote the address and would be logged.
-  if (refusals.length > 0) {
-    throw new AggregateError(
-      refusals,
-      `The SMTP server refused ${refusals.length} of the receipts`,
-    );
+  const mailed = db.select().from(receiptMails).where(eq(receiptMails.punchId, punchId));
+  if (await mailReceipt(context, and(eq(punches.id, punchId), notExists(mailed)))) {
+    await db.insert(receiptMails).values({ punchId }).onConflictDoNothing();
   }
 }
 
+/** A batch that was split twice gives two jobs for each punch, side by side. */
+const sendersOfOnePunch = limitPerKey(1);
+
+/** A batch is split, so that its mails go out together and each is tried again by itself. */
 export const mailReceipts: Job<{ punchIds: string[] }> = listener(
   'mail-receipts',
   (context, { punchIds }) => {
-    if (punchIds.length <= MAILS_PER_JOB) return mailUnsent(context, punchIds);
-    const parts = chunk(punchIds, MAILS_PER_JOB).map((part) => ({ punchIds: part }));
-    return enqueue(context.db, mailReceipts, parts);
+    const [only, ...others] = punchIds;
+    if (only && others.length === 0) return sendersOfOnePunch(only, () => mailOnce(context, only));
+    const singles = punchIds.map((id) => ({ punchIds: [id] }));
+    return enqueue(context.db, mailReceipts, singles);
   },
 );
 
@@ -74,10 +45,7 @@ export const mailReceipts: Job<{ punchIds: string[] }> = listener(
 export const mailReceiptCopy: Job<{ punchId: string }> = {
   name: 'mail-receipt-copy',
   async run(context, { punchId }) {
-    const [receipt] = await loadReceipts(context, eq(punches.id, punchId));
-    const recipient = receipt && (await recipientOf(context, receipt));
-    if (!recipient) return;
-    await sendLetter(context, recipient, await receiptLetter(context, receipt, recipient));
+    await mailReceipt(context, eq(punches.id, punchId));
   },
 };
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
+import { refusedMail } from '../mail';
 import { pageOf } from '../paging';
 
 export const admin = z.object({
@@ -10,6 +11,7 @@ export const admin = z.object({
   email: z.string().nullable(),
   cpf: z.string(),
   status: z.enum(['active', 'invited']),
+  refusedMail: refusedMail.nullable(),
   /** Null for an outsider, such as an accountant. */
   employeeId: z.string().nullable(),
   isSelf: z.boolean(),

@@ -3,6 +3,7 @@ import { memberRoles } from '../../rules/access';
 import { normaliseTagId } from '../../rules/employees/badges';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
+import { refusedMail } from '../mail';
 import { searchQuery } from '../paging';
 import { changeOf, recordEndpoints } from '../records';
 
@@ -30,6 +31,7 @@ export const employee = z.object({
   started: z.boolean(),
   invitedAt: z.string().nullable(),
   signIn: z.enum(signInStates),
+  refusedMail: refusedMail.nullable(),
   hasPin: z.boolean(),
   /** These two are shown to admins only, since a badge can be copied from them. */
   nfcTagId: z.string().nullable(),
@@ -70,6 +72,7 @@ export const employeeFilter = searchQuery.pick({ search: true, active: true }).e
   leaders: field.flag.optional(),
   started: field.flag.optional(),
   hasAccount: field.flag.optional(),
+  mailRefused: field.flag.optional(),
 });
 export type EmployeeFilter = z.output<typeof employeeFilter>;
 

@@ -4,7 +4,8 @@ import type { ScreenDefinition } from '../screen-definition';
 declare global {
   interface ScreenParams {
     Employees:
-      { teamId?: string; shiftId?: string; only?: 'no-account' | 'not-started' } | undefined;
+      | { teamId?: string; shiftId?: string; only?: 'no-account' | 'not-started' | 'mail-refused' }
+      | undefined;
     EmployeeEditor: { id?: string } | undefined;
     EmployeeImport: undefined;
     FinalStatement: { id: string };

@@ -57,7 +57,6 @@ export const companyTexts = defineTexts('company', {
   you: { pt: 'Você', en: 'You' },
   invited: { pt: 'Convidado', en: 'Invited' },
   resend: { pt: 'Reenviar', en: 'Send again' },
-  resent: { pt: 'Convite reenviado', en: 'Invite sent again' },
   'end.invited': { pt: 'Retirar', en: 'Withdraw' },
   'end.invited.title': {
     pt: 'Retirar o convite de {{name}}?',

@@ -70,6 +70,7 @@ export const employeeTexts = defineTexts('employees', {
   export: { pt: 'Exportar', en: 'Export' },
   allShifts: { pt: 'Todas as escalas', en: 'All shifts' },
   'only.no-account': { pt: 'Ainda sem acesso', en: 'Not signed in yet' },
+  'only.mail-refused': { pt: 'Com e-mail recusado', en: 'With e-mail refused' },
   'only.not-started': { pt: 'Ainda não começaram', en: 'Not started yet' },
   select: { pt: 'Selecionar {{name}}', en: 'Select {{name}}' },
   selectAll: { pt: 'Selecionar todos', en: 'Select everyone' },
@@ -110,7 +111,16 @@ export const employeeTexts = defineTexts('employees', {
   'next.code_issued': { pt: 'Gerar outro código', en: 'Make another code' },
   'next.cpf': { pt: 'Gerar novo código', en: 'Make a new code' },
   printCode: { pt: 'Imprimir um novo código', en: 'Print a new code' },
-  inviteSent: { pt: 'Convite enviado', en: 'Invite sent' },
+  inviteSent: { pt: 'O convite está sendo enviado', en: 'The invite is being sent' },
+  mailRefused: { pt: 'E-mail recusado', en: 'E-mail refused' },
+  'mailRefused.typed': {
+    pt: 'A mensagem para {{address}} foi recusada em {{date}}. Confira o endereço e corrija-o, se for o caso.',
+    en: 'The message to {{address}} was refused on {{date}}. Check the address, and correct it if need be.',
+  },
+  'mailRefused.account': {
+    pt: 'A mensagem para {{address}} foi recusada em {{date}}. Peça à pessoa que verifique a caixa de e-mail. Os comprovantes continuam no app.',
+    en: 'The message to {{address}} was refused on {{date}}. Ask them to check their mailbox. Their receipts are still in the app.',
+  },
 
   leave: { pt: 'Desligar', en: 'Deactivate' },
   leaveTitle: { pt: 'Desligar {{name}}?', en: 'Deactivate {{name}}?' },

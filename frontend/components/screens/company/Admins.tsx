@@ -65,22 +65,24 @@ function InviteDialog({ onClose }: { onClose: () => void }) {
 function AdminEntry({ admin }: { admin: Admin }) {
   const t = useTexts(companyTexts);
   const common = useTexts(commonTexts);
-  const { id, name, email, cpf, status, employeeId, isSelf } = admin;
+  const words = useTexts(employeeTexts);
+  const { id, name, email, cpf, status, employeeId, isSelf, refusedMail } = admin;
   const [confirming, setConfirming] = useState(false);
   const invite = useApiMutation(inviteAdmin);
   const end = useApiMutation(status === 'invited' ? withdrawAdminInvite : removeAdmin);
   const resend = useAction(
     () => invite.mutateAsync({ body: { name, cpf, email: email ?? '' } }),
-    t('resent'),
+    words('inviteSent'),
   );
   const ending = t(`end.${status}`);
   return (
     <Entry name={name} detail={email ?? formatCpf(cpf)}>
       {isSelf && <Tag tone="primary" label={t('you')} />}
       {employeeId !== null && !isSelf && <Tag label={common('employee')} />}
+      {refusedMail && <Tag tone="danger" label={words('mailRefused')} />}
       {status === 'invited' && (
         <>
-          <Tag tone="warning" label={t('invited')} />
+          {!refusedMail && <Tag tone="warning" label={t('invited')} />}
           <Button
             mode="text"
             label={t('resend')}

@@ -43,7 +43,7 @@ function CodeDialog({ issued, onClose }: { issued: ActivationCode; onClose: () =
 function SignInStatus({ person }: { person: Employee }) {
   const t = useTexts(employeeTexts);
   const format = useFormat();
-  const { id, signIn, email, invitedAt, authUserId } = person;
+  const { id, signIn, email, invitedAt, authUserId, refusedMail } = person;
   const invite = useApiMutation(inviteEmployee);
   const code = useApiMutation(issueActivationCode);
   const slip = usePrintCodes();
@@ -54,6 +54,16 @@ function SignInStatus({ person }: { person: Employee }) {
   const step = signIn === 'none' ? way : signIn;
   return (
     <>
+      {refusedMail && (
+        <Callout
+          tone="warning"
+          title={t('mailRefused')}
+          text={t(`mailRefused.${signIn === 'email' ? 'account' : 'typed'}`, {
+            address: refusedMail.address,
+            date: format.dateTime(refusedMail.at),
+          })}
+        />
+      )}
       <Callout
         tone={authUserId ? 'success' : 'primary'}
         title={t(`signIn.${signIn}`)}

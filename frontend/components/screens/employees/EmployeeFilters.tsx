@@ -1,3 +1,5 @@
+import { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
+import { useApiQuery } from '../../../hooks/api/useApi';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
@@ -7,13 +9,20 @@ import { FilterRow } from '../../choices/FilterRow';
 import { RecordSelect } from '../../choices/RecordSelect';
 import { TeamFilter } from '../../choices/TeamFilter';
 
-const narrowings = ['no-account', 'not-started'] as const;
+const usualNarrowings = ['no-account', 'not-started'] as const;
 
 export function EmployeeFilters() {
   const t = useTexts(employeeTexts);
   const common = useTexts(commonTexts);
   const screens = useScreens();
   const { shiftId, only } = useParams<'Employees'>();
+  const refused = useApiQuery(employeeEndpoints.list, {
+    query: { mailRefused: true, active: true, limit: 1 },
+  });
+  const narrowings =
+    refused.data?.items.length || only === 'mail-refused'
+      ? (['mail-refused', ...usualNarrowings] as const)
+      : usualNarrowings;
   return (
     <FilterRow>
       <TeamFilter />

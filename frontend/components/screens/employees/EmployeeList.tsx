@@ -26,6 +26,7 @@ export function EmployeeList() {
     shiftId,
     ...(only === 'no-account' && { hasAccount: false }),
     ...(only === 'not-started' && { started: false }),
+    ...(only === 'mail-refused' && { mailRefused: true }),
   };
   const records = useRecordSearch(employeeEndpoints.list, chosen);
   const filter = { ...chosen, search: records.search, active: records.active };

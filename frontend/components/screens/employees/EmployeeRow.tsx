@@ -33,6 +33,7 @@ function StandingTags({ person }: Pick<Props, 'person'>) {
       {!authUserId && (
         <Tag tone={signIn === 'none' ? 'warning' : 'primary'} label={t(`signIn.${signIn}`)} />
       )}
+      {person.refusedMail && <Tag tone="danger" label={t('mailRefused')} />}
       {!started && <Tag label={t('notStarted')} />}
     </>
   );
