@@ -2,10 +2,11 @@ import { getPriority, setPriority } from 'node:os';
 import { Readable } from 'node:stream';
 import { parentPort, workerData, type MessagePort } from 'node:worker_threads';
 import { routes } from '../controllers/index';
-import { untilAborted } from '../data/database';
+import { untilAbandoned } from '../data/database';
 import { refusalFor } from '../http/errors';
 import { jsonOf } from '../http/json';
 import { createLogger } from '../http/logging';
+import { isPreview } from '../http/previews';
 import type { Route } from '../http/route';
 import { startWorker } from '../jobs/worker';
 import { closeDatabases, openContext } from '../services/context';
@@ -29,12 +30,12 @@ process.on('unhandledRejection', (err) => context.log.error({ err }, 'Background
 
 /** Work that only reads stops when it is abandoned. A change that has begun is finished. */
 function answerCall(route: Route, call: Order['call'], abandoned: AbortSignal) {
-  const onlyReads = route.endpoint.method === 'GET' || call.query?.dryRun;
-  return inTurn(route.endpoint, call.actor?.companyId ?? '', async () => {
+  const onlyReads = route.endpoint.method === 'GET' || isPreview(call);
+  return inTurn(route.endpoint, call, async () => {
     abandoned.throwIfAborted();
     return await route.handle({
       ...call,
-      context: onlyReads ? { ...context, db: untilAborted(context.db, abandoned) } : context,
+      context: onlyReads ? { ...context, db: untilAbandoned(context.db, abandoned) } : context,
       upload: call.upload && { ...call.upload, content: Buffer.from(call.upload.content) },
     });
   });

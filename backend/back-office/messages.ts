@@ -9,7 +9,7 @@ export interface Order {
   call: {
     context: null;
     actor?: { companyId: string };
-    query?: { dryRun?: boolean };
+    query?: unknown;
     upload?: Omit<Upload, 'content'> & { content: Uint8Array };
   };
 }

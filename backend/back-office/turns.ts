@@ -1,6 +1,8 @@
 import type { Endpoint } from '@prumo/core/contracts/endpoint';
 import pLimit from 'p-limit';
+import { isPreview } from '../http/previews';
 import { limitPerKey } from '../plumbing/limit-per-key';
+import type { Order } from './messages';
 
 /** One company can take only half of the places. */
 function sharedQueue(places: number) {
@@ -17,9 +19,10 @@ const reports = sharedQueue(8);
 /** Heavy calls queue across all callers, so that together they fit in the thread's memory. */
 export function inTurn<Result>(
   { upload, download, slow }: Endpoint,
-  companyId: string,
+  call: Order['call'],
   work: () => Promise<Result>,
 ) {
+  const companyId = call.actor?.companyId ?? '';
   if (upload) return imports(companyId, work);
-  return download || slow ? reports(companyId, work) : work();
+  return download || slow || isPreview(call) ? reports(companyId, work) : work();
 }

@@ -105,18 +105,28 @@ export function behindGates(db: Database, statements: Gate, transactions: Gate):
 /** For an export, whose statements would together take the cores that punches need. */
 export const oneStatementAtATime = (db: Database) => behindGates(db, pLimit(1), (work) => work());
 
-/** After the signal, whatever works through it fails at its next statement and is rolled back. */
-export function untilAborted(db: Database, signal: AbortSignal): Database {
+/** Starts nothing after the signal, so that whatever works through it stops at its next step. */
+export function untilAborted(db: Database, signal: AbortSignal) {
   const gate: Gate = async (work) => {
     signal.throwIfAborted();
     return work();
   };
-  function cutOnAbort<Result>(tx: Transaction, work: Promise<Result>) {
+  return behindGates(db, gate, gate);
+}
+
+/** Like `untilAborted`, and a transaction that is open loses its connection, which rolls it back. */
+export function untilAbandoned(db: Database, signal: AbortSignal) {
+  async function cutOnAbort<Result>(tx: Transaction, work: (tx: Transaction) => Promise<Result>) {
+    signal.throwIfAborted();
     const cut = () => void connectionOf(tx).end();
     signal.addEventListener('abort', cut);
-    return work.finally(() => signal.removeEventListener('abort', cut));
+    try {
+      return await work(tx);
+    } finally {
+      signal.removeEventListener('abort', cut);
+    }
   }
   const transaction: Database['transaction'] = (work, config) =>
-    db.transaction((tx) => gate(() => cutOnAbort(tx, work(tx))), config);
-  return Object.assign(behindGates(db, gate, gate), { transaction });
+    db.transaction((tx) => cutOnAbort(tx, work), config);
+  return Object.assign(untilAborted(db, signal), { transaction });
 }
