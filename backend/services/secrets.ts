@@ -1,4 +1,5 @@
 import { createHmac, hash, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
+import { badgeHashInput } from '@prumo/core/rules/employees/badges';
 import type { Context } from './context';
 
 export const sha256 = (text: string): string => hash('sha256', text);
@@ -24,3 +25,16 @@ export const badgeKeyOf = (context: Context, companyId: string): string =>
 
 export const badgeHash = (badgeKey: string, input: string): string =>
   createHmac('sha256', badgeKey).update(input).digest('hex');
+
+interface Badges {
+  pinHash: string | null;
+  nfcTagId: string | null;
+  qrToken: string;
+}
+
+/** A person's ways in, as a terminal knows them. */
+export const badgeHashesOf = (badgeKey: string, { pinHash, nfcTagId, qrToken }: Badges) => ({
+  pinHash,
+  nfcHash: nfcTagId && badgeHash(badgeKey, badgeHashInput.nfc(nfcTagId)),
+  qrHash: badgeHash(badgeKey, badgeHashInput.qr(qrToken)),
+});

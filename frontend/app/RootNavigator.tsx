@@ -15,13 +15,14 @@ import { useAppTheme } from '../hooks/useAppTheme';
 import { MemberContext } from '../hooks/useMember';
 import { useTexts } from '../hooks/useTexts';
 import { screenTitles } from '../locales/screen-titles';
-import type { Session } from '../stores/session';
+import { useSession, type Session } from '../stores/session';
+import { enrolmentScreens } from './auth/enrolment-screens';
 import { companySetupScreens, linkScreens, signedOutScreens } from './auth/screens';
 import { memberScreens } from './member-screens';
 import { MemberShell } from './MemberShell';
 import { navigationRef } from './navigation-ref';
 import { pathsOf } from './screen-definition';
-import { terminalScreens } from './terminal/screens';
+import { revokedTerminalScreens, terminalScreens } from './terminal/screens';
 
 const Stack = createNativeStackNavigator();
 
@@ -29,7 +30,15 @@ const linking = {
   prefixes: [createURL('/')],
   config: {
     screens: {
-      ...pathsOf([signedOutScreens, companySetupScreens, terminalScreens, linkScreens].flat()),
+      ...pathsOf(
+        [
+          signedOutScreens,
+          companySetupScreens,
+          terminalScreens,
+          revokedTerminalScreens,
+          linkScreens,
+        ].flat(),
+      ),
       Member: { screens: { Pages: { screens: pathsOf(memberScreens) } } },
     },
   },
@@ -52,7 +61,8 @@ function navigationThemeOf({ dark, colors }: AppTheme): Theme {
   };
 }
 
-function screensOutsideDrawer(session: Session | null) {
+function screensOutsideDrawer(session: Session | null, wasRevoked: boolean) {
+  if (wasRevoked) return [...revokedTerminalScreens, ...enrolmentScreens];
   if (!session) return [...signedOutScreens, ...linkScreens];
   // A terminal opens no link: one that signs somebody in would end it without the admin PIN.
   if (session.kind === 'terminal') return terminalScreens;
@@ -67,6 +77,7 @@ function Syncing() {
 export function RootNavigator({ session }: { session: Session | null }) {
   const titleOf = useTexts(screenTitles);
   const theme = useAppTheme();
+  const wasRevoked = useSession(({ revokedTerminal }) => revokedTerminal !== null);
   const profile = session?.kind === 'person' ? session.profile : undefined;
   const member = useMemo(
     () => (profile?.membership ? { ...profile.membership, profile } : null),
@@ -92,7 +103,7 @@ export function RootNavigator({ session }: { session: Session | null }) {
           {/* No screen outlives the session that it was opened in. */}
           <Stack.Group navigationKey={session?.id ?? 'signed-out'}>
             {member && <Stack.Screen name="Member" component={MemberShell} />}
-            {screensOutsideDrawer(session).map(({ name, component }) => (
+            {screensOutsideDrawer(session, wasRevoked).map(({ name, component }) => (
               <Stack.Screen
                 key={name}
                 name={name}

@@ -12,6 +12,7 @@ export const screenTitles = defineTexts('screen-titles', {
   NotFound: { pt: 'Página não encontrada', en: 'Page not found' },
   TerminalEnrolment: { pt: 'Ativar terminal', en: 'Enrol a terminal' },
   TerminalPunch: { pt: 'Terminal de ponto', en: 'Time clock' },
+  TerminalRevoked: { pt: 'Terminal revogado', en: 'Revoked terminal' },
   TerminalSettings: { pt: 'Ajustes do terminal', en: 'Terminal settings' },
 
   Home: { pt: 'Início', en: 'Home' },

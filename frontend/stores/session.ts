@@ -11,18 +11,28 @@ interface SessionState {
   session: Session | null;
   /** The server ended it, and Sign-in says so. */
   expired: boolean;
+  /** What the device was when the server ended it, until it is put to another use. */
+  revokedTerminal: Extract<Session, { kind: 'terminal' }> | null;
   /** Someone signed out offline, and the server has yet to hear. */
   signOutPending: boolean;
 }
 
 /** Holds no token. It is kept so that the app can start, and punch, with no network. */
 export const useSession = create(
-  persist((): SessionState => ({ session: null, expired: false, signOutPending: false }), {
-    name: 'prumo.session',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(
+    (): SessionState => ({
+      session: null,
+      expired: false,
+      revokedTerminal: null,
+      signOutPending: false,
+    }),
+    {
+      name: 'prumo.session',
+      version: 1,
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    },
+  ),
 );
 
 /**

@@ -33,7 +33,7 @@ async function signedOut({ page, server, walk }) {
 async function terminal({ page, context, server, walk }) {
   const { company, ana } = await companyOfOne(server);
   const gate = { name: spaced('Portaria', 100), adminPin: '7531' };
-  const { credential } = await company.admin.post('/terminals', gate);
+  const { id, credential } = await company.admin.post('/terminals', gate);
   await page.goto('/enrol-terminal');
   await page.getByRole('textbox').fill(credential);
   await page.keyboard.press('Enter');
@@ -47,7 +47,7 @@ async function terminal({ page, context, server, walk }) {
   await walk.inspect('Terminal-confirmation', { failingCalls: true });
 
   // She punches at another gate too, so the server refuses the punch that waited here.
-  const { client } = await company.addTerminal();
+  const { id: otherId, client } = await company.addTerminal();
   await client.post('/punches', { id: randomUUID(), at, method: 'qr', employeeId: ana.id });
   await context.setOffline(false);
   await button(page, /1 (refused|recusada)/).click();
@@ -60,6 +60,19 @@ async function terminal({ page, context, server, walk }) {
   await expect(page.getByRole('switch').first()).toBeVisible();
   await walk.inspect('Terminal-settings');
   await walk.inspectDialog('Terminal-leave', /Leave terminal mode|Sair do modo terminal/);
+
+  await company.admin.patch(`/terminals/${id}`, { active: false });
+  await expect(page.getByText(/No punch waits|Nenhuma marcação aguarda/)).toBeVisible();
+  await walk.inspect('TerminalRevoked', { failingCalls: true });
+
+  await company.admin.post(`/terminals/${otherId}/credential`);
+  await button(page, /personal account|conta pessoal/).click();
+  await signInAs(page, company.adminEmail);
+  await page.goto('/dashboard/refused');
+  await walk.inspect('DashboardList-refused');
+  await page.goto(`/terminals/edit/${otherId}`);
+  await walk.inspect('TerminalEditor-stranded');
+  await walk.inspectDialog('TerminalEditor-settle', /Mark as settled|Dar por resolvido/);
 }
 
 for (const look of looks) {

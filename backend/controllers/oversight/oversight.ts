@@ -6,6 +6,7 @@ import {
   listFlaggedDays,
   listLastPunches,
   listPresence,
+  listRefusedPunches,
   listSilentTerminals,
 } from '@prumo/core/contracts/oversight/oversight';
 import { route } from '../../http/route';
@@ -15,6 +16,7 @@ import { findEvents, readEvent } from '../../services/oversight/events';
 import { findFlaggedDays } from '../../services/oversight/flagged-days';
 import { findLastPunches } from '../../services/oversight/monitor';
 import { findPresence } from '../../services/oversight/presence';
+import { findRefusedPunches } from '../../services/oversight/refused-punches';
 import { findSilentTerminals } from '../../services/oversight/silent-terminals';
 
 export const oversightRoutes = [
@@ -24,6 +26,9 @@ export const oversightRoutes = [
   route(listBanks, ({ context, actor, query }) => findBanks(context, actor, query)),
   route(listSilentTerminals, ({ context, actor, query }) =>
     findSilentTerminals(context, actor, query),
+  ),
+  route(listRefusedPunches, ({ context, actor, query }) =>
+    findRefusedPunches(context, actor, query),
   ),
   route(listLastPunches, ({ context, actor, query }) => findLastPunches(context, actor, query)),
   route(listEvents, ({ context, actor, query }) => findEvents(context, actor, query)),

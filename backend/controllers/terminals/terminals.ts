@@ -1,6 +1,7 @@
 import * as device from '@prumo/core/contracts/terminals/device';
 import {
   reissueCredential,
+  settleTerminal,
   signInTerminal,
   terminalEndpoints,
 } from '@prumo/core/contracts/terminals/terminals';
@@ -9,12 +10,14 @@ import { badgeKeyOf } from '../../services/secrets';
 import { enrolDevice } from '../../services/terminals/credentials';
 import { findHolder, peopleVersionOf, readTerminalPeople } from '../../services/terminals/people';
 import { noteHeartbeat, readSlipReceipt } from '../../services/terminals/heartbeat';
+import { noteStopped } from '../../services/terminals/signed-out-devices';
 import {
   addTerminal,
   changeTerminal,
   findTerminals,
   readTerminal,
   renewCredential,
+  settleStrandedPunches,
 } from '../../services/terminals/terminals';
 import { signInRoute } from '../auth/sign-in-route';
 
@@ -30,6 +33,10 @@ export const terminalRoutes = [
   route(reissueCredential, ({ context, actor, params }) =>
     renewCredential(context, actor, params.id),
   ),
+  route(settleTerminal, ({ context, actor, params }) =>
+    settleStrandedPunches(context, actor, params.id),
+  ),
+  route(device.reportStopped, ({ context, body }) => noteStopped(context.db, body)),
   signInRoute(signInTerminal, (context, visitor, body) =>
     enrolDevice(context, visitor, body.credential),
   ),

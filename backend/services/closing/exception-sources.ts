@@ -5,6 +5,7 @@ import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
 import type { Queryable } from '../../data/database';
 import { fallsOn } from '../../data/local-days';
 import { isAccepted, isAnnulled, isDayNearPunch, isInSomeDay } from '../../data/punch-status';
+import { devicesOfTerminal } from '../../data/stranded-punches';
 import { settledDays } from '../../models/hours';
 import { closedPeriodPunches, punches } from '../../models/ledger';
 import { periodMembers, periods } from '../../models/closing';
@@ -59,13 +60,13 @@ export function exceptionSources(db: Queryable, actor: Actor, scope: DatedScope)
     offline_punch: doubtfulPunches(
       sql`${punches.source} = 'app' and 'offline' = any(${punches.events}) and not ${isDrifted}`,
     ),
-    // One that was never enrolled has no `last_seen_at`, and holds no punches.
     silent_terminal: sql`select id, null::uuid as employee_id,
-        ${companyDateOf(terminals.lastSeenAt)} as date, last_seen_at as at
-      from ${terminals}
-      where company_id = ${actor.companyId} and active and exists ${people}
+        ${companyDateOf(sql`min(device.last_seen_at)`)} as date, min(device.last_seen_at) as at
+      from ${terminals} cross join lateral ${devicesOfTerminal} device
+      where company_id = ${actor.companyId} and exists ${people}
         and (${actor.today > to} or ${end} < ${isoOf(actor.now)})
-        and (last_seen_at < ${end} or queue_length > 0)`,
+        and (device.last_seen_at < ${end} or device.queue_length > 0)
+      group by id`,
     late_punch: sql`${placedPunches}
       join ${closedPeriodPunches} on ${closedPeriodPunches.punchId} = ${punches.id}
       where ${closedPeriodPunches.periodId} in (

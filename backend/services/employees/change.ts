@@ -6,6 +6,7 @@ import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { appendRecords } from '../ledger/records';
 import { changeHours, hoursTransaction } from '../hours/change-hours';
+import { notingWithdrawals } from './badges/withdrawals';
 import { assertChoosable, refuseDuplicateEmployee } from './checks';
 import { ledgerRecordsOf, logEntriesOf } from './edit-trail';
 import { lastDayAfter, trackedDaysChanged } from './employment-dates';
@@ -30,15 +31,17 @@ export const changeEmployee = (
     const before = await readEmployee(tx, actor, id);
     await assertChoosable(tx, actor, change, before);
 
-    await tx
-      .update(employees)
-      .set({
-        ...columns,
-        terminatedOn: lastDayAfter(before, change),
-        pinHash: pinHashOf(context, actor.companyId, id, pin),
-      })
-      .where(isThem)
-      .catch(refuseDuplicateEmployee);
+    await notingWithdrawals(context, tx, actor, [id], () =>
+      tx
+        .update(employees)
+        .set({
+          ...columns,
+          terminatedOn: lastDayAfter(before, change),
+          pinHash: pinHashOf(context, actor.companyId, id, pin),
+        })
+        .where(isThem)
+        .catch(refuseDuplicateEmployee),
+    );
     await moveEmployees(tx, actor, new Map([[id, { teamId, shiftId }]]), effectiveFrom);
     if (change.email !== undefined && change.email !== before.email) {
       await withdrawInvites(tx, [id]);

@@ -13,6 +13,7 @@ import { addJobs } from '../job-queue';
 import { markDaysOfPunches } from '../hours/settlement/stale-marks';
 import type { LedgerHead } from './chain';
 import { isNeighbourOf } from './neighbours';
+import { hasOutdatedIdentification } from './outdated-identification';
 import { fenceSavedAfter, rulesChangeNear } from './rule-changes';
 
 const given = (name: string) => sql.placeholder(name);
@@ -24,6 +25,7 @@ export interface PunchFacts {
   known: boolean;
   hasNeighbour: boolean;
   hasPhoto: boolean;
+  hasOutdatedIdentification: boolean;
   hasEmail: boolean;
   employeeName: string;
   cpf: string;
@@ -43,6 +45,7 @@ const selectFacts = sql`select arrival.index,
       accountId: sql`arrival."accountId"`,
       companyId,
     })}) as "hasPhoto",
+    ${hasOutdatedIdentification} as "hasOutdatedIdentification",
     ${employees.email} is not null as "hasEmail",
     ${employees.name} as "employeeName",
     ${employees.cpf},
@@ -50,7 +53,8 @@ const selectFacts = sql`select arrival.index,
     ${shiftOn(assignments.shiftId, sql`arrival.date`)} as shift,
     ${parametersOn(companyId, sql`arrival.date`)} as parameters
   from json_to_recordset(${given('arrivals')}::json) as arrival(index int, id uuid,
-    "employeeId" uuid, "accountId" uuid, "photoFileId" uuid, at timestamptz, date date)
+    "employeeId" uuid, "accountId" uuid, "photoFileId" uuid, at timestamptz, date date,
+    "badgeHash" text, "typedRegistration" text)
   -- Each limit keeps its look-up on the key; merged into a join, it may scan the whole company.
   cross join lateral (select * from ${employees} where id = arrival."employeeId" limit 1) employees
   cross join lateral (select * from ${assignments}

@@ -95,6 +95,7 @@ export function decideBatch(head: LedgerHead, arrivals: Arrival[], findings: Fin
       // The server's loss must not make a punch late, nor fence out one that it once let in.
       receivedAt: lost?.receivedAt ?? actor.now,
       fenceIsNewer: lost !== undefined || findings.olderThanFence.has(draft.id),
+      hasOutdatedIdentification: facts.hasOutdatedIdentification,
       hasNeighbour: facts.hasNeighbour || earlier.some((other) => areDuplicates(other.at, at)),
     });
     if (admission instanceof Refusal) return admission;

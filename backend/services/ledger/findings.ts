@@ -28,6 +28,8 @@ const questionsOf = (arrivals: Arrival[]) =>
       employeeId,
       accountId: uploaderOf(actor),
       photoFileId: draft.photoFileId,
+      badgeHash: draft.badgeHash,
+      typedRegistration: draft.typedRegistration,
       at: isoOf(at),
       date: localDateOf(at, actor.zone),
     })),

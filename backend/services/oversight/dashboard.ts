@@ -6,7 +6,7 @@ import {
 import { recordOf } from '@prumo/core/record-of';
 import { isoOf } from '@prumo/core/time/zone';
 import { settledDays } from '../../models/hours';
-import { terminals } from '../../models/terminals';
+import { refusedPunches, terminals } from '../../models/terminals';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { bankSummaries } from '../hours/bank/balances';
@@ -16,6 +16,7 @@ import { countRecentEvents } from './events';
 import { isFlagged } from './flagged-days';
 import { watchMembers } from './members';
 import { isInGroup, loadPresence } from './presence';
+import { wasRefusedLately } from './refused-punches';
 import { isSilent } from './silent-terminals';
 
 /** Every query is keyed by the members' ids, so its cost follows the team's size, not the company's. */
@@ -30,11 +31,12 @@ export async function readDashboard(
     bankSummaries(db, actor, ids),
     countRecentEvents(db, actor, ids),
   ]);
-  const [pendingRequests, incomplete, warning, silentTerminals] = await Promise.all([
+  const [pendingRequests, incomplete, warning, silentTerminals, refused] = await Promise.all([
     countPendingRequests(db, actor, teamId),
     db.$count(settledDays, isFlagged(actor, ids, 'incomplete')),
     db.$count(settledDays, isFlagged(actor, ids, 'warning')),
     db.$count(terminals, isSilent(actor)),
+    db.$count(refusedPunches, wasRefusedLately(actor, ids)),
   ]);
   const everyone = employedIds.map(presenceFor);
   return {
@@ -49,6 +51,7 @@ export async function readDashboard(
     days: { incomplete, warning },
     events,
     silentTerminals,
+    refusedPunches: refused,
     bank: recordOf(bankGroups, (group) => totalOf(banks, group)),
   };
 }

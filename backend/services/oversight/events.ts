@@ -56,6 +56,7 @@ export async function countRecentEvents(db: Queryable, actor: Actor, ids: string
         unaccepted: countOf('unaccepted'),
         off_site: countOf('off_site'),
         mocked_position: countOf('mocked_position'),
+        outdated_identification: countOf('outdated_identification'),
       })
       .from(punches)
       .where(and(isPunchOf(actor, ids), sql`${punches.events} <> '{}'`)),

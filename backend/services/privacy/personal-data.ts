@@ -11,6 +11,7 @@ import { assignments, teams } from '../../models/employees';
 import { signatures } from '../../models/closing';
 import { requests } from '../../models/requests';
 import { shifts } from '../../models/schedules/shifts';
+import { refusedPunches } from '../../models/terminals';
 import type { Actor } from '../actor';
 import { readCompany } from '../company/companies';
 import type { Context } from '../context';
@@ -31,6 +32,7 @@ const accountDetails = { name, email, language, createdAt };
 /** Every other table that holds something about one employee, and the order to read it in. */
 const plainTables = {
   days: [settledDays, settledDays.date],
+  'refused-punches': [refusedPunches, refusedPunches.at],
   'bank-entries': [bankEntries, bankEntries.position],
   vacations: [vacations, vacations.start],
   'plan-changes': [planChanges, planChanges.date],

@@ -8,6 +8,7 @@ import type { Arrival } from '../ledger/arrival';
 import { submitToLedger } from '../ledger/group-commit';
 import { lostReceiptsOf, proofOf } from '../ledger/proofs';
 import { presentPunch, selectPunches } from '../hours/punch-view';
+import { keepTerminalRefusal } from './refused';
 
 /** Whose punch it is, and where it came from. */
 function attribute(caller: Caller, draft: PunchDraft): Pick<Arrival, 'employeeId' | 'origin'> {
@@ -38,7 +39,10 @@ export async function recordPunch(context: Context, actor: Caller, draft: PunchD
   const lostReceipts = lostReceiptsOf(context, draft, employeeId);
   const arrival = { actor, draft, employeeId, origin, lostReceipts, at: Date.parse(draft.at) };
   const outcome = await submitToLedger(context, arrival);
-  if (outcome instanceof Refusal) throw outcome;
+  if (outcome instanceof Refusal) {
+    await keepTerminalRefusal(context.punchDb, arrival, outcome);
+    throw outcome;
+  }
   const row = outcome === 'known' ? await findFirstAnswer(context, arrival) : outcome;
   return { ...presentPunch(context, row), proof: proofOf(context, row.punch) };
 }

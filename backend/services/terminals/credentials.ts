@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { normaliseCredential } from '@prumo/core/contracts/terminals/terminals';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { eq } from 'drizzle-orm';
@@ -11,6 +12,7 @@ import { redeemCode, storeCodes, withdrawCodes } from '../auth/one-time-codes';
 import { openSession } from '../auth/sessions';
 import type { Context } from '../context';
 import { randomReadableCode } from '../secrets';
+import { setDeviceAside } from './signed-out-devices';
 
 export async function issueCredential(context: Context, tx: Transaction, terminalId: string) {
   const credential = Array.from({ length: 4 }, () => randomReadableCode(4)).join('-');
@@ -23,6 +25,7 @@ export async function issueCredential(context: Context, tx: Transaction, termina
 export async function signOutTerminal(tx: Transaction, terminalId: string) {
   await withdrawCodes(tx, 'terminal', [terminalId]);
   await tx.delete(sessions).where(eq(sessions.terminalId, terminalId));
+  await setDeviceAside(tx, terminalId);
 }
 
 function refuseCredential(error: unknown): never {
@@ -36,7 +39,7 @@ export const enrolDevice = (context: Context, visitor: Visitor, credential: stri
       const { id, companyId } = onlyRow(
         await tx
           .update(terminals)
-          .set({ lastSeenAt: new Date(context.clock.now()) })
+          .set({ deviceId: randomUUID(), lastSeenAt: new Date(context.clock.now()) })
           .where(eq(terminals.id, code.subjectId))
           .returning(),
       );

@@ -1,7 +1,7 @@
 import type { lookUpPerson, TerminalPerson } from '@prumo/core/contracts/terminals/device';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { PageQuery } from '@prumo/core/contracts/paging';
-import { badgeHashInput, spellingsOfTag } from '@prumo/core/rules/employees/badges';
+import { spellingsOfTag } from '@prumo/core/rules/employees/badges';
 import { addDays } from '@prumo/core/time/calendar';
 import { isoOf } from '@prumo/core/time/zone';
 import { and, eq, gte, inArray, or, sql } from 'drizzle-orm';
@@ -16,7 +16,7 @@ import type { TerminalCaller } from '../actor';
 import { attemptLimit } from '../attempts';
 import type { Context } from '../context';
 import { loadEmploymentEnds } from '../hours/last-days';
-import { badgeHash, badgeKeyOf } from '../secrets';
+import { badgeHash, badgeHashesOf, badgeKeyOf } from '../secrets';
 
 /** Yesterday's leaver may still be on their last night shift. */
 const mayStillPunch = ({ companyId, today }: TerminalCaller) =>
@@ -54,16 +54,14 @@ async function entriesOf(
   const ends = await loadEmploymentEnds(context.db, actor, holders);
   const key = badgeKeyOf(context, actor.companyId);
   return holders.flatMap((holder) => {
-    const { id, name, registration, pinHash, heldTag } = holder;
+    const { id, name, registration, heldTag } = holder;
     const endsAt = ends.get(id) ?? null;
     if (endsAt !== null && endsAt <= actor.now) return [];
     return {
       id,
       name,
       registration,
-      pinHash,
-      nfcHash: heldTag && badgeHash(key, badgeHashInput.nfc(heldTag)),
-      qrHash: badgeHash(key, badgeHashInput.qr(holder.qrToken)),
+      ...badgeHashesOf(key, { ...holder, nfcTagId: heldTag }),
       endsAt: endsAt === null ? null : isoOf(endsAt),
     };
   });

@@ -17,12 +17,13 @@ import type { Context } from '../context';
 import { editEntries, fieldChanges, logChanges } from '../change-log/write';
 import { badgeHash, badgeKeyOf } from '../secrets';
 import { issueCredential, signOutTerminal } from './credentials';
+import { forgetSignedOutDevices, stranded } from './signed-out-devices';
 
 const enrolled = subquery<boolean>`select count(*) > 0 from ${sessions}
   where ${sessions.terminalId} = ${terminals.id}`;
 
 const selectTerminals = (db: Queryable, cursor = NO_CURSOR) =>
-  db.select({ ...getTableColumns(terminals), enrolled, cursor }).from(terminals);
+  db.select({ ...getTableColumns(terminals), enrolled, stranded, cursor }).from(terminals);
 
 type TerminalRow = Awaited<ReturnType<typeof selectTerminals>>[number];
 
@@ -113,5 +114,14 @@ export const renewCredential = (context: Context, actor: Actor, id: string) =>
     if (!terminal.active) throw new Refusal('terminal_revoked');
     await signOutTerminal(tx, id);
     await logChanges(tx, actor, [{ ...entryAbout(id, terminal.name), action: 'issued' }]);
-    return { ...terminal, state: 'waiting' as const, ...(await issueCredential(context, tx, id)) };
+    return { ...(await readTerminal(tx, actor, id)), ...(await issueCredential(context, tx, id)) };
+  });
+
+export const settleStrandedPunches = ({ db }: Context, actor: Actor, id: string) =>
+  db.transaction(async (tx) => {
+    const terminal = await readTerminal(tx, actor, id);
+    if (await forgetSignedOutDevices(tx, id)) {
+      await logChanges(tx, actor, [{ ...entryAbout(id, terminal.name), action: 'accepted' }]);
+    }
+    return { ...terminal, stranded: null };
   });

@@ -13,7 +13,7 @@ import { problem } from '../refusal';
 export const RECENT_DAYS = 7;
 export const UNFIXED_DAYS = 45;
 
-/** A terminal calls in every 15 minutes. */
+/** A terminal calls in every minute. */
 export const SILENT_AFTER_MIN = 60;
 
 /** Someone who is `late` is in one of the other groups too. */
@@ -30,7 +30,12 @@ export type BankGroup = (typeof bankGroups)[number];
 export const eventFilters = ['any', 'unaccepted', 'annulled', ...punchEvents] as const;
 export type EventFilter = (typeof eventFilters)[number];
 
-export const watchedEvents = ['unaccepted', 'off_site', 'mocked_position'] as const;
+export const watchedEvents = [
+  'unaccepted',
+  'off_site',
+  'mocked_position',
+  'outdated_identification',
+] as const;
 
 const dashboard = z.object({
   asOf: z.string(),
@@ -41,6 +46,7 @@ const dashboard = z.object({
   days: z.record(z.enum(dayFlags), z.number()),
   events: z.record(z.enum(watchedEvents), z.number()),
   silentTerminals: z.number(),
+  refusedPunches: z.number(),
   /** Minutes are never negative; the group gives their sign. */
   bank: z.record(z.enum(bankGroups), z.object({ people: z.number(), minutes: z.number() })),
 });
@@ -78,6 +84,15 @@ const silentTerminal = z.object({
   queueLength: z.number(),
 });
 export type SilentTerminal = z.infer<typeof silentTerminal>;
+
+const refusedPunch = teamMember.extend({
+  id: z.string(),
+  at: z.string(),
+  terminalName: z.string(),
+  code: z.string(),
+  message: z.string(),
+});
+export type RefusedPunch = z.infer<typeof refusedPunch>;
 
 const lastPunch = teamMember.extend({ state: z.enum(presenceStates), punch: punch.nullable() });
 export type LastPunch = z.infer<typeof lastPunch>;
@@ -128,6 +143,14 @@ export const listSilentTerminals = endpoint({
   summary: 'Terminals not heard from for over an hour',
   query: searchQuery.omit({ active: true }),
   response: pageOf(silentTerminal),
+});
+
+export const listRefusedPunches = endpoint({
+  ...watching,
+  path: '/dashboard/refused-punches',
+  summary: 'Punches that terminals confirmed and the server refused in the last week, latest first',
+  query: teamPage,
+  response: pageOf(refusedPunch),
 });
 
 export const listLastPunches = endpoint({

@@ -15,6 +15,7 @@ export const punchEvents = [
   'clock_drift',
   'low_accuracy',
   'mocked_position',
+  'outdated_identification',
   'no_photo',
   'closed_period',
 ] as const;
@@ -76,6 +77,10 @@ export const punchDraft = z.object({
   /** The device found out afterwards that its clock had been moved, either way. */
   clockJumped: z.boolean().optional(),
   fromBrowser: z.boolean().optional(),
+  /** The hash, from the terminal's list, of the tag, QR code or PIN that it accepted. */
+  badgeHash: z.hash('sha256').nullish(),
+  /** The registration as it was typed at the terminal, which may be short for the person's. */
+  typedRegistration: field.clearable(field.line(100)),
   /** A terminal's own running number, as printed on its provisional slip. */
   nsrCounter: z.int32().min(1).optional(),
   /** For a punch that a restored server has lost, the `proof` of each earlier answer. */

@@ -4,7 +4,7 @@ import * as field from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { receipt } from '../receipts/receipts';
 
-// What a device calls while it is signed in as a terminal.
+// What a device calls as a terminal.
 
 const config = z.object({
   terminalId: z.string(),
@@ -20,13 +20,29 @@ const config = z.object({
 });
 export type TerminalConfig = z.infer<typeof config>;
 
+/** Made by the device, kept with its queue, and never answered by the server. */
+const deviceId = z.string().regex(/^[\da-f]{32}$/);
+const queueLength = z.int32().min(0);
+
 export const sendHeartbeat = endpoint({
   method: 'POST',
   path: '/terminal/heartbeat',
   summary: 'Report the terminal’s queue, and learn its settings',
   access: 'terminals:operate',
-  body: z.object({ queueLength: z.int32().min(0), nsrCounter: z.int().min(0).max(1e9) }),
+  body: z.object({
+    deviceId: deviceId.optional(),
+    queueLength,
+    nsrCounter: z.int().min(0).max(1e9),
+  }),
   response: config,
+});
+
+export const reportStopped = endpoint({
+  method: 'POST',
+  path: '/terminal/stopped',
+  summary: 'From a device that was signed out: it takes no more punches, and holds this many',
+  access: 'public',
+  body: z.object({ terminalId: field.id, deviceId, queueLength }),
 });
 
 /** The hashes are HMAC-SHA-256 under the badge key, which never travels with them. */

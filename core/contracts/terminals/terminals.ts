@@ -17,6 +17,8 @@ const terminal = z.object({
   /** These two are as the device last reported them. */
   queueLength: z.number(),
   nsrCounter: z.number(),
+  /** Set while a device that was signed out may hold punches. Closing warns of it. */
+  stranded: z.object({ since: z.string(), knownPunches: z.number() }).nullable(),
 });
 export type Terminal = z.infer<typeof terminal>;
 
@@ -61,6 +63,14 @@ export const reissueCredential = endpoint({
   summary: 'Issue a new credential, and sign out the device that used the last one',
   access: MANAGE,
   response: issuedTerminal,
+});
+
+export const settleTerminal = endpoint({
+  method: 'POST',
+  path: '/terminals/:id/settle',
+  summary: 'Stop waiting for the punches that a signed-out device may hold',
+  access: MANAGE,
+  response: terminal,
 });
 
 /** People type a credential with or without its hyphens, in either case. */

@@ -12,6 +12,8 @@ export interface PunchCircumstances extends WorkdayRules {
   hasNeighbour: boolean;
   /** The fence or the person's site was saved after the punch, so its device could not have known. */
   fenceIsNewer?: boolean;
+  /** The terminal went by a badge, PIN or number that by then was not this person's. */
+  hasOutdatedIdentification?: boolean;
 }
 
 export interface Admission {
@@ -55,6 +57,7 @@ export function admitPunch(
   if (place.offSite) events.push('off_site');
   if (isLowAccuracy(draft.accuracyM)) events.push('low_accuracy');
   if (draft.mocked) events.push('mocked_position');
+  if (circumstances.hasOutdatedIdentification) events.push('outdated_identification');
   if (parameters.photoRequired && !draft.photoFileId) events.push('no_photo');
   return { events, ...place, site: place.distanceM === null ? null : circumstances.site };
 }

@@ -1,3 +1,4 @@
+import badgeAlert from '@iconify-icons/mdi/badge-account-alert-outline';
 import cameraOff from '@iconify-icons/mdi/camera-off-outline';
 import cancel from '@iconify-icons/mdi/cancel';
 import clockAlert from '@iconify-icons/mdi/clock-alert-outline';
@@ -22,6 +23,7 @@ export const eventLooks = {
   clock_drift: { icon: history, tone: 'warning' },
   low_accuracy: { icon: crosshairs, tone: 'neutral' },
   mocked_position: { icon: markerAlert, tone: 'danger' },
+  outdated_identification: { icon: badgeAlert, tone: 'danger' },
   no_photo: { icon: cameraOff, tone: 'neutral' },
   closed_period: { icon: lock, tone: 'warning' },
   annulled: { icon: cancel, tone: 'danger' },

@@ -16,8 +16,6 @@ import { ConfirmDialog } from '../modals/ConfirmDialog';
 export interface QueueOptions {
   /** The company's, on a screen outside the drawer. */
   zone?: Zone;
-  /** On a shared device, whose punch it is. */
-  nameOf?: (employeeId: string) => string | undefined;
   /** Whoever is looking may not dismiss anything. */
   readOnly?: boolean;
   /** What can be done about a refused item. */
@@ -47,14 +45,14 @@ function DismissButton({ item, onDismissed }: Props) {
   );
 }
 
-export function QueuedItem({ item, zone, nameOf, remedyFor, readOnly, onDismissed }: Props) {
+export function QueuedItem({ item, zone, remedyFor, readOnly, onDismissed }: Props) {
   const t = useTexts(syncTexts);
   const format = useFormat(zone);
   const refusal = item.state === 'refused' ? item.lastError : null;
   const date = format.longDate(
     item.kind === 'request' ? item.payload.date : format.dateOf(item.at),
   );
-  const name = item.kind === 'punch' ? nameOf?.(item.payload.employeeId) : undefined;
+  const name = item.kind === 'punch' ? item.payload.employeeName : undefined;
   return (
     <Card stripe={refusal ? 'danger' : 'warning'}>
       <Stack gap={2}>

@@ -10,11 +10,12 @@ const PAGE_SIZE = 40;
 export function useRecordSearch<E extends Endpoint>(
   endpoint: E,
   filters: Partial<CallInput<E>['query']> = {},
+  options: { refetchInterval?: number } = {},
 ) {
   const [search, setSearch] = useState('');
   const [active, setActive] = useState(true);
   const query = { ...filters, search: useDebounced(search), active, limit: PAGE_SIZE };
-  const list = useApiList(endpoint, { query } as CallInput<E>, { keepPrevious: true });
+  const list = useApiList(endpoint, { query } as CallInput<E>, { ...options, keepPrevious: true });
   return { list, search, setSearch, active, setActive, narrowed: query.search !== '' || !active };
 }
 

@@ -18,6 +18,7 @@ export type Topic =
   | BankGroup
   | 'everyone'
   | 'terminals'
+  | 'refused'
   | (typeof watchedEvents)[number]
   | 'requests';
 

@@ -46,7 +46,7 @@ function announcementOf(outcome: Outcome, zone: Zone): Announcement {
   }
 }
 
-const aloud = ({ title, name, time, hint }: Announcement) =>
+export const inWords = ({ title, name, time, hint }: Announcement) =>
   name && time
     ? t('recordedAloud', { name, time })
     : [title, name, hint].filter(Boolean).join('. ');
@@ -61,31 +61,47 @@ interface Options {
 export function useTerminalPunch({ runtime, zone, takePhoto, printQueue }: Options) {
   const { announcer } = useDevices();
   const say = useSpeech();
-  const [shown, setShown] = useState<(Announcement & { serial: number }) | null>(null);
-  const [inProgress, setInProgress] = useState(0);
-  const serial = useRef(0);
+  const [shown, setShown] = useState<Announcement | null>(null);
+  const [overtaken, setOvertaken] = useState<Announcement | null>(null);
+  const [{ turn, busy }, setLatest] = useState({ turn: 0, busy: false });
+  const turns = useRef(0);
 
-  async function punch(claim: Claim) {
-    // The last person's green must not pass for this one's.
-    setShown(null);
-    setInProgress((count) => count + 1);
-    const outcome = await runtime.punch(claim, takePhoto);
-    const announcement = announcementOf(outcome, zone);
-    setInProgress((count) => count - 1);
-    setShown({ ...announcement, serial: ++serial.current });
-
+  function announce(announcement: Announcement) {
+    setShown(announcement);
     announcer.playTone(announcement.signal);
     announcer.vibrate(announcement.signal);
-    say(aloud(announcement));
+    say(inWords(announcement));
+  }
+
+  async function punch(claim: Claim) {
+    const ownTurn = ++turns.current;
+    // The last person's green must not pass for this one's.
+    setShown(null);
+    setLatest({ turn: ownTurn, busy: true });
+    const outcome = await runtime.punch(claim, takePhoto);
+    const announcement = announcementOf(outcome, zone);
+    if (ownTurn === turns.current) {
+      setLatest({ turn: ownTurn, busy: false });
+      announce(announcement);
+    } else {
+      setOvertaken(announcement);
+    }
     if (outcome.kind === 'recorded' && useTerminalSettings.getState().pairedPrinter) {
       await printQueue.print(outcome.punch);
     }
   }
 
   return {
+    /** Grows with each badge or PIN presented. The full screen belongs to the latest. */
+    turn,
+    busy,
     shown,
-    busy: inProgress > 0,
+    /** An answer that came after the next person had stepped up. */
+    overtaken,
     present: (claim: Claim) => void punch(claim),
     clear: () => setShown(null),
+    clearOvertaken: () => setOvertaken(null),
   };
 }
+
+export type TerminalPunch = ReturnType<typeof useTerminalPunch>;

@@ -94,6 +94,10 @@ export const changeTexts = defineTexts('changeLog', {
   },
   'deed.request.created': { pt: 'abriu uma solicitação', en: 'filed a request' },
   'deed.signature.created': { pt: 'assinou o fechamento', en: 'signed the closing' },
+  'deed.terminal.accepted': {
+    pt: 'deixou de esperar pelas marcações retidas no terminal',
+    en: 'stopped waiting for the punches stranded on the terminal',
+  },
   'deed.terminal.issued': {
     pt: 'emitiu uma nova credencial para o terminal',
     en: 'issued a new credential for the terminal',

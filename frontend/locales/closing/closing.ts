@@ -79,8 +79,8 @@ export const closingTexts = defineTexts('closing', {
     en: 'Made on a phone with no connection. They count at the device’s time.',
   },
   'about.silent_terminal': {
-    pt: 'Podem guardar marcações do período que ainda não chegaram.',
-    en: 'They may hold punches of the period that have not arrived.',
+    pt: 'Podem guardar marcações do período que ainda não chegaram. Um aparelho revogado ou trocado aparece aqui até ser resolvido em Terminais.',
+    en: 'They may hold punches of the period that have not arrived. A revoked or replaced device stays here until it is settled in Terminals.',
   },
   'about.late_punch': {
     pt: 'Estão registradas, mas fora das horas fechadas. Reabrir o período faz com que contem.',

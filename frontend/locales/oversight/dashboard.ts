@@ -43,6 +43,11 @@ export const dashboardTexts = defineTexts('dashboard', {
     pt: 'Marcações com localização simulada',
     en: 'Punches with a simulated location',
   },
+  outdated_identification: {
+    pt: 'Marcações com identificação desatualizada',
+    en: 'Punches with outdated identification',
+  },
+  refused: { pt: 'Marcações de terminal recusadas', en: 'Refused terminal punches' },
   terminals: { pt: 'Terminais sem contato', en: 'Silent terminals' },
   credit: { pt: 'Em crédito', en: 'In credit' },
   debt: { pt: 'Em débito', en: 'Owing hours' },
@@ -90,6 +95,14 @@ export const dashboardTexts = defineTexts('dashboard', {
   },
   'about.off_site': { pt: 'Nos últimos {{recent}} dias', en: 'In the last {{recent}} days' },
   'about.mocked_position': { pt: 'Nos últimos {{recent}} dias', en: 'In the last {{recent}} days' },
+  'about.outdated_identification': {
+    pt: 'Crachá ou PIN já trocado, ou matrícula de outra pessoa, nos últimos {{recent}} dias',
+    en: 'A replaced badge or PIN, or another’s number, in the last {{recent}} days',
+  },
+  'about.refused': {
+    pt: 'O terminal confirmou, mas elas não contam. Recebidas nos últimos {{recent}} dias',
+    en: 'The terminal confirmed them, but they do not count. Received in the last {{recent}} days',
+  },
   'about.terminals': {
     pt: 'Há mais de uma hora; podem ter marcações na fila',
     en: 'For over an hour; punches may be queued on them',

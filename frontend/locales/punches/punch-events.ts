@@ -8,6 +8,7 @@ export const punchEventTexts = defineTexts('punch-events', {
   clock_drift: { pt: 'Relógio divergente', en: 'Clock drift' },
   low_accuracy: { pt: 'Localização imprecisa', en: 'Low accuracy' },
   mocked_position: { pt: 'Localização simulada', en: 'Simulated location' },
+  outdated_identification: { pt: 'Identificação desatualizada', en: 'Outdated identification' },
   no_photo: { pt: 'Sem foto', en: 'No photo' },
   closed_period: { pt: 'Após o fechamento', en: 'After closing' },
   annulled: { pt: 'Anulada', en: 'Annulled' },

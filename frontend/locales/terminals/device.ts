@@ -27,6 +27,7 @@ export const terminalDeviceTexts = defineTexts('terminalDevice', {
     pt: 'Matrícula {{registration}}. Digite o PIN',
     en: 'Number {{registration}}. Type your PIN',
   },
+  askPinBriefly: { pt: 'PIN de {{registration}}', en: 'PIN for {{registration}}' },
   erase: { pt: 'Apagar', en: 'Erase' },
   next: { pt: 'Avançar', en: 'Next' },
   punch: { pt: 'Bater o ponto', en: 'Punch' },
@@ -37,6 +38,7 @@ export const terminalDeviceTexts = defineTexts('terminalDevice', {
     pt: '{{name}}, {{time}}. Ponto registrado.',
     en: '{{name}}, {{time}}. Punch recorded.',
   },
+  previousPerson: { pt: 'Pessoa anterior', en: 'The person before' },
   photo: { pt: 'Foto da marcação', en: 'Punch photo' },
   repeated: { pt: 'Ponto já registrado', en: 'Punch already recorded' },
   repeatedHint: {
@@ -88,6 +90,30 @@ export const terminalDeviceTexts = defineTexts('terminalDevice', {
     en: 'A refused punch is not on the timesheet. If it should be, request a correction in the app or from a manager.',
   },
   dismiss: { pt: 'Dispensar', en: 'Dismiss' },
+
+  revoked: { pt: 'Este terminal foi revogado', en: 'This terminal was revoked' },
+  revokedIntro: {
+    pt: 'Ele não registra mais pontos. Use o aplicativo ou outro terminal, e avise o seu gestor.',
+    en: 'It takes no more punches. Use the app or another terminal, and tell your manager.',
+  },
+  stranded_one: {
+    pt: '{{count}} marcação aguarda neste aparelho',
+    en: '{{count}} punch waits on this device',
+  },
+  stranded_other: {
+    pt: '{{count}} marcações aguardam neste aparelho',
+    en: '{{count}} punches wait on this device',
+  },
+  howToSend: {
+    pt: 'Para enviar, um administrador gera uma credencial em Terminais e ativa este aparelho de novo. Até lá, não desinstale o Prumo nem apague os dados dele.',
+    en: 'To send what waits, an admin issues a credential in Terminals and enrols this device again. Until then, do not uninstall Prumo or clear its data.',
+  },
+  noneStranded: {
+    pt: 'Nenhuma marcação aguarda neste aparelho.',
+    en: 'No punch waits on this device.',
+  },
+  enrolAgain: { pt: 'Ativar de novo', en: 'Enrol again' },
+  usePersonally: { pt: 'Entrar com uma conta pessoal', en: 'Sign in with a personal account' },
 
   unprinted_one: {
     pt: 'O comprovante de {{name}} não saiu',

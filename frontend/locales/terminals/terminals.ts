@@ -15,6 +15,20 @@ export const terminalTexts = defineTexts('terminals', {
   queued_zero: { pt: 'Nada na fila', en: 'Nothing queued' },
   queued_one: { pt: '{{count}} marcação na fila', en: '{{count}} punch queued' },
   queued_other: { pt: '{{count}} marcações na fila', en: '{{count}} punches queued' },
+  maybeStranded: { pt: 'Pode haver marcações retidas', en: 'Punches may be stranded' },
+  stranded_one: { pt: '{{count}} marcação retida', en: '{{count}} punch stranded' },
+  stranded_other: { pt: '{{count}} marcações retidas', en: '{{count}} punches stranded' },
+  strandedText: {
+    pt: 'Um aparelho desconectado, visto em {{when}}, pode guardar marcações. Para recebê-las, ative-o de novo com uma credencial. O fechamento avisa até isso ser resolvido.',
+    en: 'A signed-out device, last seen {{when}}, may hold punches. To receive them, enrol it again with a credential. Closing warns until this is settled.',
+  },
+  settle: { pt: 'Dar por resolvido', en: 'Mark as settled' },
+  settleTitle: { pt: 'Deixar de esperar por esse aparelho?', en: 'Stop waiting for that device?' },
+  settleText: {
+    pt: 'Faça isso se ele foi perdido ou quebrou. O fechamento deixa de avisar, e cada marcação que faltar precisa de uma solicitação de ajuste.',
+    en: 'Do this if it was lost or is broken. Closing stops warning, and each missing punch needs a correction request.',
+  },
+  confirmSettle: { pt: 'Deixar de esperar', en: 'Stop waiting' },
 
   name: { pt: 'Nome do terminal', en: 'Terminal name' },
   nameHint: { pt: 'Onde ele fica, como “Portaria”.', en: 'Where it stands, such as “Main gate”.' },

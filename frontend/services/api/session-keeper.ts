@@ -33,7 +33,7 @@ async function adoptTokens({ accessToken, refreshToken }: Tokens, isWanted: () =
     // A sign-out during the write stands, or the next person would punch as this one.
     if (!isWanted()) return;
     access = { token: accessToken, sessionId: session.id };
-    useSession.setState({ session, expired: false, signOutPending: false });
+    useSession.setState({ session, expired: false, revokedTerminal: null, signOutPending: false });
   });
 }
 
@@ -49,7 +49,11 @@ async function renew(sessionId: string): Promise<void> {
     if (isCurrent()) await adoptTokens(tokens, isCurrent);
   } catch (error) {
     if (error instanceof ApiRefusal && error.status === 401 && isCurrent()) {
-      useSession.setState({ session: null, expired: true });
+      useSession.setState(({ session }) => ({
+        session: null,
+        expired: true,
+        revokedTerminal: session?.kind === 'terminal' ? session : null,
+      }));
     }
     throw error;
   }

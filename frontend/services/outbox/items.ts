@@ -14,7 +14,11 @@ export type ItemKind = (typeof itemKinds)[number];
 /** A photo is `held` until its punch is sent, and a request until its document is. */
 export type ItemState = 'held' | 'waiting' | 'sent' | 'refused';
 
-export type QueuedPunch = z.input<typeof punchDraft> & { employeeId: string };
+export type QueuedPunch = z.input<typeof punchDraft> & {
+  employeeId: string;
+  /** On a shared device, whose list may have dropped the person by the time of a refusal. */
+  employeeName?: string;
+};
 
 export type QueuedRequest = z.input<typeof requestDraft>;
 

@@ -1,4 +1,4 @@
-import type { TerminalMethod } from '@prumo/core/contracts/terminals/device';
+import type { TerminalMethod, TerminalPerson } from '@prumo/core/contracts/terminals/device';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { Instant } from '@prumo/core/time/units';
 import { isoOf } from '@prumo/core/time/zone';
@@ -33,6 +33,13 @@ interface Recorder extends TerminalDependencies {
   counter: PunchCounter;
 }
 
+/** What the terminal went by, so that the server can tell whether its list was out of date. */
+function groundsOf({ method, value }: Claim, holder: TerminalPerson) {
+  if (method === 'registration')
+    return { badgeHash: holder.pinHash, typedRegistration: value.trim() };
+  return { badgeHash: method === 'nfc' ? holder.nfcHash : holder.qrHash };
+}
+
 export async function recordPunch(
   { clock, outbox, newId, identify, counter }: Recorder,
   claim: Claim,
@@ -46,7 +53,15 @@ export async function recordPunch(
   if (found.verdict === 'locked') return { kind: 'locked', waitMin: found.waitMin };
 
   const { id: employeeId, name, registration } = found.holder;
-  const draft = { id: newId(), at: isoOf(at), method, employeeId, clockWentBack };
+  const draft = {
+    id: newId(),
+    at: isoOf(at),
+    method,
+    employeeId,
+    employeeName: name,
+    ...groundsOf(claim, found.holder),
+    clockWentBack,
+  };
 
   async function store(photo: FileContent | null): Promise<Outcome> {
     try {

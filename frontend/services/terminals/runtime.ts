@@ -1,9 +1,9 @@
 import { sendHeartbeat } from '@prumo/core/contracts/terminals/device';
-import { countItems } from '../outbox/read-items';
 import { orNullAfter } from '../timeout';
 import { createIdentifier, LOOK_UP_TIMEOUT_MS, type Claim } from './identify';
 import { checkPin } from './pin-guard';
 import { openPunchCounter } from './punch-counter';
+import { describeQueue } from './queue-report';
 import { recordPunch, type Outcome, type TakePhoto } from './record-punch';
 import { PeopleCache } from './people/people-cache';
 import type { TerminalDependencies } from './dependencies';
@@ -18,9 +18,8 @@ export async function openTerminalRuntime(dependencies: TerminalDependencies) {
   let checkingIn: Promise<void> | undefined;
 
   async function reportAndUpdate() {
-    const { waitingPunches: queueLength } = await countItems(database, owner);
     const config = await call(sendHeartbeat, {
-      body: { queueLength, nsrCounter: counter.last() },
+      body: { ...(await describeQueue(database, owner)), nsrCounter: counter.last() },
     });
     // The server is back, though the Wi-Fi may never have dropped to say so.
     if (outbox.status.getState().failure === 'unreachable') outbox.retryNow();
@@ -39,7 +38,6 @@ export async function openTerminalRuntime(dependencies: TerminalDependencies) {
     dependencies,
     status: cache.status,
     close: () => cache.close(),
-    nameOf: (employeeId: string) => cache.index.find('id', employeeId)?.name,
 
     /** Tells the server how the terminal is doing, and brings the cache up to date. */
     checkIn,

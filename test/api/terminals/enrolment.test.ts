@@ -25,6 +25,7 @@ test('a credential is answered once, and gives a token with the role "terminal"'
     lastSeenAt: null,
     queueLength: 0,
     nsrCounter: 0,
+    stranded: null,
   });
 
   const { body } = await present(` ${credential.toLowerCase().replaceAll('-', ' ')} `);

@@ -20,8 +20,8 @@ export async function prepareGate(server, employee = {}) {
   return { company, helena, terminal, punches };
 }
 
-export async function enrol(page, credential) {
-  await button(page, 'Use as a terminal').click();
+export async function enrol(page, credential, opener = 'Use as a terminal') {
+  await button(page, opener).click();
   await field(page, 'Terminal credential').fill(credential);
   await button(page, 'Enrol').click();
   await expect(page.getByRole('timer')).toHaveText(/^10:\d\d:\d\d$/);

@@ -73,6 +73,7 @@ export const stopsOf = {
   },
   newcomer: { CompanySetup: ['/company-setup'] },
   terminal: { TerminalPunch: ['/terminal'] },
+  revokedTerminal: { TerminalRevoked: ['/terminal-revoked'] },
   employee: own,
   manager: { ...own, ...management },
   admin: { ...own, ...management, ...administration },

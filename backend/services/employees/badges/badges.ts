@@ -14,16 +14,19 @@ import { logChanges } from '../../change-log/write';
 import { renderPdf } from '../../../plumbing/pdf/render';
 import { reachEmployee } from '../../reach';
 import { randomToken } from '../../secrets';
+import { notingWithdrawals } from './withdrawals';
 import type { drawBadges } from './draw-badges';
 
 type Selection = BodyOf<typeof printBadges>;
 
 const filenames = { pt: 'crachas.pdf', en: 'badges.pdf' };
 
-export const replaceQrToken = ({ db }: Context, actor: Actor, id: string) =>
-  db.transaction(async (tx) => {
+export const replaceQrToken = (context: Context, actor: Actor, id: string) =>
+  context.db.transaction(async (tx) => {
     const { name } = await reachEmployee(tx, actor, id);
-    await tx.update(employees).set({ qrToken: randomToken() }).where(eq(employees.id, id));
+    await notingWithdrawals(context, tx, actor, [id], () =>
+      tx.update(employees).set({ qrToken: randomToken() }).where(eq(employees.id, id)),
+    );
     await logChanges(tx, actor, [
       { subject: 'badge', action: 'issued', subjectId: id, subjectName: name, employeeId: id },
     ]);

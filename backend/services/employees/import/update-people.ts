@@ -4,6 +4,7 @@ import { isAnyOf } from '../../../data/bulk';
 import type { Transaction } from '../../../data/database';
 import { memberships } from '../../../models/auth';
 import { employees } from '../../../models/employees';
+import { notingWithdrawals } from '../badges/withdrawals';
 import { refuseDuplicateEmployee } from '../checks';
 import { ledgerRecordsOf, logEntriesOf } from '../edit-trail';
 import { pinHashOf } from '../identifiers';
@@ -61,11 +62,14 @@ async function passRolesToAccounts(tx: Transaction, companyId: string, ids: stri
 /** Does for many people what editing one does. It returns the ledger's records, to append last. */
 export async function updatePeople(tx: HoursTransaction, importing: ImportContext, edits: Edit[]) {
   if (edits.length === 0) return [];
-  const { actor, effectiveFrom } = importing;
+  const { context, actor, effectiveFrom } = importing;
   const { companyId } = actor;
   const idsOf = (holds: (edit: Edit) => unknown) => edits.filter(holds).map(({ id }) => id);
 
-  await writeColumns(tx, importing, edits).catch(refuseDuplicateEmployee);
+  const rebadged = idsOf(({ changes }) => changes.pin ?? changes.nfcTagId);
+  await notingWithdrawals(context, tx, actor, rebadged, () =>
+    writeColumns(tx, importing, edits).catch(refuseDuplicateEmployee),
+  );
   await withdrawInvites(
     tx,
     idsOf(({ changes }) => changes.email),

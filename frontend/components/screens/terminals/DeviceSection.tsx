@@ -10,6 +10,7 @@ import { FormSection } from '../../layouts/FormSection';
 import { Row } from '../../layouts/Stack';
 import { ConfirmDialog } from '../../modals/ConfirmDialog';
 import { CredentialCard } from './CredentialCard';
+import { StrandedNotice } from './StrandedNotice';
 import { TerminalFacts } from './TerminalFacts';
 
 export function DeviceSection({ terminal }: { terminal: Terminal }) {
@@ -24,6 +25,7 @@ export function DeviceSection({ terminal }: { terminal: Terminal }) {
       <Row wrap gap={12}>
         <TerminalFacts terminal={terminal} />
       </Row>
+      {terminal.stranded && <StrandedNotice id={terminal.id} since={terminal.stranded.since} />}
       {issued && <CredentialCard issued={issued} />}
       {terminal.active && (
         <Row>

@@ -6,9 +6,12 @@ import { useSignIn } from '../../../hooks/auth/useSignIn';
 import { useOncePerShowing } from '../../../hooks/terminals/useOncePerShowing';
 import { useDevices } from '../../../hooks/useDevices';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useGoToStart } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
+import { commonTexts } from '../../../locales/common';
 import { screenTitles } from '../../../locales/screen-titles';
 import { terminalTexts } from '../../../locales/terminals/terminals';
+import { useSession } from '../../../stores/session';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { TextField } from '../../forms/fields';
@@ -47,8 +50,13 @@ function CredentialScanner({ onCredential }: { onCredential: (text: string) => v
   );
 }
 
+function BackToRevoked() {
+  return <Button mode="text" label={useTexts(commonTexts)('back')} onPress={useGoToStart()} />;
+}
+
 export function EnrolmentScreen() {
   const t = useTexts(terminalTexts);
+  const wasRevoked = useSession(({ revokedTerminal }) => revokedTerminal !== null);
   const enrol = useSignIn(signInTerminal);
   const form = useSchemaForm({
     schema: terminalCredential,
@@ -59,7 +67,7 @@ export function EnrolmentScreen() {
     <WelcomeLayout
       title={useTexts(screenTitles)('TerminalEnrolment')}
       intro={t('enrolIntro')}
-      footer={<BackToSignIn />}
+      footer={wasRevoked ? <BackToRevoked /> : <BackToSignIn />}
     >
       <CredentialScanner
         onCredential={(credential) => {

@@ -1,3 +1,4 @@
+import alert from '@iconify-icons/mdi/alert-outline';
 import cancel from '@iconify-icons/mdi/cancel';
 import clock from '@iconify-icons/mdi/clock-outline';
 import cloudCheck from '@iconify-icons/mdi/cloud-check-outline';
@@ -19,21 +20,30 @@ const looks = {
 } as const;
 
 export function TerminalFacts({ terminal }: { terminal: Terminal }) {
-  const { state, lastSeenAt, queueLength } = terminal;
+  const { state, lastSeenAt, queueLength, stranded } = terminal;
   const t = useTexts(terminalTexts);
   const format = useFormat();
   return (
     <>
       <Tag {...looks[state]} label={t(`state.${state}`)} />
+      {stranded && (
+        <Tag
+          tone="warning"
+          icon={alert}
+          label={t(stranded.knownPunches > 0 ? 'stranded' : 'maybeStranded', {
+            count: stranded.knownPunches,
+          })}
+        />
+      )}
       {lastSeenAt && (
-        <>
-          <Fact icon={clock} text={t('lastSeen', { when: format.dateTime(lastSeenAt) })} />
-          <Fact
-            icon={tray}
-            tone={queueLength > 0 ? 'warning' : 'neutral'}
-            text={t('queued', { count: queueLength })}
-          />
-        </>
+        <Fact icon={clock} text={t('lastSeen', { when: format.dateTime(lastSeenAt) })} />
+      )}
+      {(state === 'online' || state === 'silent') && (
+        <Fact
+          icon={tray}
+          tone={queueLength > 0 ? 'warning' : 'neutral'}
+          text={t('queued', { count: queueLength })}
+        />
       )}
     </>
   );

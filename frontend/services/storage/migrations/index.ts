@@ -2,6 +2,7 @@ import { outboxTables } from './001-outbox';
 import { snapshotTable } from './002-snapshots';
 import { terminalTables } from './003-terminal';
 import { dropOutboxCounts } from './004-plain-counts';
+import { terminalPeople } from './005-terminal-people';
 
 /** A device remembers how many of these it has run. Add at the end, and never change one. */
 export const migrations: readonly string[] = [
@@ -9,4 +10,5 @@ export const migrations: readonly string[] = [
   snapshotTable,
   terminalTables,
   dropOutboxCounts,
+  terminalPeople,
 ];

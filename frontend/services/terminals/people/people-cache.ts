@@ -13,6 +13,9 @@ import { PeopleIndex } from './people-index';
 
 const REFRESH_EVERY_MS = 15 * MINUTE_MS;
 
+const PEOPLE_SNAPSHOT = 'terminal-people';
+const CONFIG_SNAPSHOT = 'terminal-config';
+
 interface PeopleList {
   version: string;
   fetchedAt: Instant;
@@ -41,10 +44,10 @@ export class PeopleCache {
     const { database, owner, keyVault } = this.dependencies;
     this.hasher = await keyVault.load();
     if (!this.hasher) return;
-    const peopleList = await readSnapshot<PeopleList>(database, owner, 'roster');
+    const peopleList = await readSnapshot<PeopleList>(database, owner, PEOPLE_SNAPSHOT);
     if (peopleList) this.adopt(peopleList);
     this.status.setState({
-      config: await readSnapshot<TerminalConfig>(database, owner, 'station'),
+      config: await readSnapshot<TerminalConfig>(database, owner, CONFIG_SNAPSHOT),
     });
   }
 
@@ -56,7 +59,7 @@ export class PeopleCache {
   /** Takes the server's latest word, and fetches the people list if it has changed or grown old. */
   async update(config: TerminalConfig): Promise<void> {
     const { peopleList } = this.status.getState();
-    await this.keep('station', config);
+    await this.keep(CONFIG_SNAPSHOT, config);
     this.status.setState({ config });
     const ageMs = Math.abs(this.dependencies.clock.now() - (peopleList?.fetchedAt ?? 0));
     if (peopleList?.version !== config.rosterVersion || ageMs >= REFRESH_EVERY_MS) {
@@ -88,7 +91,7 @@ export class PeopleCache {
 
     if (this.closed) return;
     this.hasher = await keyVault.save(key);
-    await this.keep('roster', peopleList);
+    await this.keep(PEOPLE_SNAPSHOT, peopleList);
     this.adopt(peopleList);
   }
 

@@ -21,8 +21,8 @@ export class PeopleIndex {
     for (const person of people) this.put(person);
   }
 
-  /** `key` is a badge's hash, a registration as typed, or an id. */
-  find(method: TerminalMethod | 'id', key: string): TerminalPerson | undefined {
+  /** `key` is a badge's hash, or a registration as typed. */
+  find(method: TerminalMethod, key: string): TerminalPerson | undefined {
     const exact = this.byKey.get(`${method}:${key}`);
     if (exact || method !== 'registration') return exact;
     const alike = this.alike(key);

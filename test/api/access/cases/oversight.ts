@@ -10,6 +10,7 @@ export default {
   'GET /dashboard/presence': { allowed: anyLeader },
   'GET /dashboard/days': ofTheTeam({ flag: 'incomplete' }),
   'GET /dashboard/banks': { allowed: anyLeader, input: () => ({ query: { group: 'debt' } }) },
+  'GET /dashboard/refused-punches': { allowed: anyLeader },
   'GET /dashboard/terminals': { allowed: anyLeader },
   'GET /monitor': ofTheTeam(),
   'GET /events': {

@@ -14,6 +14,16 @@ export default {
     allowed: admins,
     input: async ({ company }) => ({ params: await company.admin.post('/terminals', draft()) }),
   },
+  'POST /terminals/:id/settle': {
+    allowed: admins,
+    input: ({ terminal }) => ({ params: terminal }),
+  },
+  'POST /terminal/stopped': {
+    allowed: everyone,
+    input: ({ terminal }) => ({
+      body: { terminalId: terminal.id, deviceId: '0'.repeat(32), queueLength: 0 },
+    }),
+  },
   'POST /auth/terminal': {
     allowed: everyone,
     input: async ({ company }) => ({ body: await company.admin.post('/terminals', draft()) }),

@@ -36,6 +36,12 @@ const concernsOf = ({ presence, days, events, ...dashboard }: Dashboard): Concer
     icon: screenIcons.Terminals,
     tone: 'danger',
   },
+  { topic: 'refused', count: dashboard.refusedPunches, icon: clockRemove, tone: 'danger' },
+  {
+    topic: 'outdated_identification',
+    count: events.outdated_identification,
+    ...eventLooks.outdated_identification,
+  },
   { topic: 'late', count: presence.late, ...eventLooks.late },
   {
     topic: 'requests',

@@ -6,6 +6,7 @@ import {
   listBanks,
   listFlaggedDays,
   listPresence,
+  listRefusedPunches,
   listSilentTerminals,
   presenceGroups,
   type PresenceGroup,
@@ -24,7 +25,13 @@ import { PageHead } from '../../../layouts/Page';
 import { PageMessage } from '../../../layouts/States';
 import { PagedList } from '../../../lists/PagedList';
 import { PunchDialog } from '../events/PunchDialog';
-import { BankCard, FlaggedDayCard, PresenceCard, SilentTerminalCard } from './ListCards';
+import {
+  BankCard,
+  FlaggedDayCard,
+  PresenceCard,
+  RefusedPunchCard,
+  SilentTerminalCard,
+} from './ListCards';
 
 interface Props<E extends Endpoint> {
   topic: Topic;
@@ -111,6 +118,16 @@ export function DashboardList() {
         filters={{ group: list }}
         keyOf={byEmployee}
         renderItem={(member) => <BankCard member={member} group={list} />}
+      />
+    );
+  }
+  if (list === 'refused') {
+    return (
+      <TopicList
+        key={list}
+        topic={list}
+        endpoint={listRefusedPunches}
+        renderItem={(punch) => <RefusedPunchCard punch={punch} />}
       />
     );
   }

@@ -6,6 +6,7 @@ import type {
   FlaggedDay,
   MemberBank,
   MemberPresence,
+  RefusedPunch,
   SilentTerminal,
 } from '@prumo/core/contracts/oversight/oversight';
 import type { ReactNode } from 'react';
@@ -106,6 +107,24 @@ export function BankCard({ member, group }: { member: MemberBank; group: BankGro
       {bank.nextExpiryOn !== null && (
         <Fact icon={calendar} text={t('nextExpiry', { date: format.date(bank.nextExpiryOn) })} />
       )}
+    </MemberCard>
+  );
+}
+
+export function RefusedPunchCard({ punch }: { punch: RefusedPunch }) {
+  const screens = useScreens();
+  const format = useFormat();
+  const { employeeId, at, terminalName, message } = punch;
+  return (
+    <MemberCard
+      member={punch}
+      onPress={() => screens.navigate('Day', { employeeId, date: format.dateOf(at) })}
+    >
+      <Text tone="danger" style={{ width: '100%' }}>
+        {message}
+      </Text>
+      <Fact icon={clock} text={format.dateTime(at)} />
+      <Fact icon={screenIcons.Terminals} text={terminalName} />
     </MemberCard>
   );
 }

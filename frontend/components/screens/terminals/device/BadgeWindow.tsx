@@ -80,21 +80,24 @@ export function BadgeWindow({
 }: ViewfinderProps & { tags: TagReading; busy: boolean }) {
   const t = useTexts(terminalDeviceTexts);
   const { colors } = useAppTheme();
-  const { large } = useTerminalLayout();
+  const { large, tight } = useTerminalLayout();
   const sees = viewfinder.camera.state !== 'broken';
   const [title, hint] = instructionsFor(tags.state === 'on' && tags.handsFree, sees);
+  const onPhone = tight ? 'titleMedium' : 'titleLarge';
   useSpoken(sees ? null : t('noCamera'));
 
   return (
-    <Row gap={large ? 28 : 16} justify="center" style={{ padding: 8 }}>
+    <Row gap={large ? 28 : 16} justify="center" style={{ padding: tight ? 4 : 8 }}>
       <Viewfinder {...viewfinder} />
       <Stack fill gap={large ? 8 : 2} style={{ maxWidth: 320 }}>
-        <Heading variant={large ? 'headlineLarge' : 'titleLarge'} color={colors.onBrand}>
+        <Heading variant={large ? 'headlineLarge' : onPhone} color={colors.onBrand}>
           {t(busy ? 'checking' : title)}
         </Heading>
-        <Text variant={large ? 'bodyLarge' : 'bodyMedium'} color={colors.onBrandMuted}>
-          {t(hint)}
-        </Text>
+        {!tight && (
+          <Text variant={large ? 'bodyLarge' : 'bodyMedium'} color={colors.onBrandMuted}>
+            {t(hint)}
+          </Text>
+        )}
         {tags.state === 'on' && !tags.handsFree && (
           <Button mode="tonal" icon={nfc} label={t('readTag')} onPress={tags.readOne} />
         )}

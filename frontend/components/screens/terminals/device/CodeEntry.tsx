@@ -57,6 +57,7 @@ export function CodeEntry({ kind, prompt, label, value, onChange, submit, ...ext
           key={String(withLetters)}
           ref={input}
           aria-label={label}
+          allowFontScaling={false}
           autoFocus={withLetters}
           autoCorrect={false}
           inputMode={withLetters ? 'text' : 'none'}

@@ -46,10 +46,12 @@ export interface KeypadProps {
 /** In a telephone's order, which fingers know without looking. It grows with the room it is given. */
 export function Keypad({ submit, onDigit, onErase }: KeypadProps) {
   const t = useTexts(terminalDeviceTexts);
-  const { colors } = useAppTheme();
+  const { colors, fonts } = useAppTheme();
   const { large } = useTerminalLayout();
   const gap = large ? 12 : 8;
   const iconSize = large ? 36 : 28;
+  const variant = large ? 'displaySmall' : 'headlineMedium';
+  const lineHeight = Math.round(fonts[variant].fontSize * 1.1);
   const row = { gap, align: 'stretch', style: { flexGrow: 1 } } as const;
   const digitKey = (digit: string) => (
     <Key
@@ -59,7 +61,7 @@ export function Keypad({ submit, onDigit, onErase }: KeypadProps) {
       backgroundColor={colors.surface}
       onPress={() => onDigit(digit)}
     >
-      <Text selectable={false} variant={large ? 'displaySmall' : 'headlineMedium'}>
+      <Text selectable={false} allowFontScaling={false} variant={variant} style={{ lineHeight }}>
         {digit}
       </Text>
     </Key>

@@ -4,13 +4,14 @@ import { SECOND_MS } from '@prumo/core/time/units';
 import { useState } from 'react';
 import { useIdleTimer } from '../../../../hooks/terminals/useIdleTimer';
 import { useSpeech } from '../../../../hooks/terminals/useSpeech';
+import { useTerminalLayout } from '../../../../hooks/terminals/useTerminalLayout';
 import { useTexts } from '../../../../hooks/useTexts';
 import { terminalDeviceTexts } from '../../../../locales/terminals/device';
 import type { Claim } from '../../../../services/terminals/identify';
 import { CodeEntry } from './CodeEntry';
 
 /** What somebody left half typed must not become the start of the next person's number. */
-const ABANDONED_AFTER_MS = 30 * SECOND_MS;
+const ABANDONED_AFTER_MS = 10 * SECOND_MS;
 
 interface Props {
   offersLetters: boolean;
@@ -21,6 +22,7 @@ interface Props {
 export function RegistrationEntry({ offersLetters, onTyping, onClaim }: Props) {
   const t = useTexts(terminalDeviceTexts);
   const say = useSpeech();
+  const { tight } = useTerminalLayout();
   const [registration, setRegistration] = useState<string | null>(null);
   const [typed, setTyped] = useState('');
 
@@ -46,7 +48,7 @@ export function RegistrationEntry({ offersLetters, onTyping, onClaim }: Props) {
       <CodeEntry
         key="registration"
         kind="registration"
-        prompt={t('askRegistration')}
+        prompt={t(tight ? 'registration' : 'askRegistration')}
         label={t('registration')}
         value={typed}
         onChange={onChange}
@@ -67,7 +69,7 @@ export function RegistrationEntry({ offersLetters, onTyping, onClaim }: Props) {
     <CodeEntry
       key="pin"
       kind="pin"
-      prompt={prompt}
+      prompt={tight ? t('askPinBriefly', { registration }) : prompt}
       label={t('pin')}
       value={typed}
       onChange={onChange}

@@ -30,7 +30,7 @@ export function SyncDetails({ runtime, config, ...options }: Props) {
         </>
       )}
       {refused > 0 && <Callout text={t('refusedHint')} />}
-      <SyncQueue {...options} zone={config.utcOffset} nameOf={runtime.nameOf} />
+      <SyncQueue {...options} zone={config.utcOffset} />
     </>
   );
 }

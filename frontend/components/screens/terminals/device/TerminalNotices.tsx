@@ -1,10 +1,11 @@
 import printerOff from '@iconify-icons/mdi/printer-off-outline';
-import { MINUTE_MS } from '@prumo/core/time/units';
+import { MINUTE_MS, SECOND_MS } from '@prumo/core/time/units';
 import type { ComponentProps } from 'react';
 import { useStore } from 'zustand';
 import { useOutboxStatus } from '../../../../hooks/sync/useOutbox';
 import { useIdleTimer } from '../../../../hooks/terminals/useIdleTimer';
 import { useSpoken } from '../../../../hooks/terminals/useSpeech';
+import { inWords, type TerminalPunch } from '../../../../hooks/terminals/useTerminalPunch';
 import { useTexts } from '../../../../hooks/useTexts';
 import { badgeTexts } from '../../../../locales/employees/badges';
 import { terminalDeviceTexts } from '../../../../locales/terminals/device';
@@ -55,16 +56,30 @@ function PrintNotice({ printQueue }: { printQueue: PrintQueue }) {
   );
 }
 
-export function TerminalNotices({
-  printQueue,
-  nfcOff,
-}: {
+function OvertakenNotice({ overtaken, clearOvertaken }: TerminalPunch) {
+  const t = useTexts(terminalDeviceTexts);
+  useIdleTimer(15 * SECOND_MS, clearOvertaken, overtaken);
+  if (!overtaken) return null;
+  return (
+    <SpokenCallout
+      tone={overtaken.signal === 'success' ? 'success' : 'warning'}
+      title={t('previousPerson')}
+      text={inWords({ ...overtaken, hint: undefined })}
+    />
+  );
+}
+
+interface Props {
+  punch: TerminalPunch;
   printQueue: PrintQueue;
   nfcOff: boolean;
-}) {
+}
+
+export function TerminalNotices({ punch, printQueue, nfcOff }: Props) {
   const t = useTexts(badgeTexts);
   return (
     <>
+      <OvertakenNotice {...punch} />
       <QueueNotice />
       {nfcOff && <SpokenCallout tone="warning" text={t('nfcOff')} />}
       <PrintNotice printQueue={printQueue} />

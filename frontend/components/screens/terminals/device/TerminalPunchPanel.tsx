@@ -1,5 +1,5 @@
 import type { TerminalConfig } from '@prumo/core/contracts/terminals/device';
-import { ScrollView } from 'react-native';
+import { ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useTerminalCamera } from '../../../../hooks/terminals/useTerminalCamera';
@@ -22,32 +22,42 @@ import { WallClock } from './WallClock';
 
 const CURVE = 40;
 
-/** The blue half with the clock and the half with the keypad, side by side or one over the other. */
+/**
+ * The blue half with the clock and the half with the keypad, side by side or one over the other.
+ * Short of room, the blue half scrolls and the keypad stays whole.
+ */
 function useHalves() {
   const { colors } = useAppTheme();
-  const { landscape, large, panelWidth } = useTerminalLayout();
+  const { landscape, large, tight, panelWidth } = useTerminalLayout();
   const { top, left, right, bottom } = useSafeAreaInsets();
-  const padding = large ? 28 : 14;
+  const padding = (large ? 2 : 1) * (tight ? 10 : 14);
   return {
-    both: { flexGrow: 1, flexDirection: landscape ? 'row' : 'column' } as const,
+    both: { flex: 1, flexDirection: landscape ? 'row' : 'column' },
     clock: {
-      padding,
-      paddingTop: padding + top,
-      paddingLeft: padding + left,
       backgroundColor: colors.brand,
       borderBottomRightRadius: CURVE,
       ...(landscape
-        ? { width: panelWidth, paddingBottom: padding + bottom, borderTopRightRadius: CURVE }
+        ? { flexGrow: 0, width: panelWidth, borderTopRightRadius: CURVE }
         : { flexGrow: 0.4, borderBottomLeftRadius: CURVE }),
     },
-    keypad: {
+    inClock: {
       flexGrow: 1,
+      gap: 4,
+      padding,
+      paddingTop: padding + top,
+      paddingLeft: padding + left,
+      ...(landscape && { paddingBottom: padding + bottom }),
+    },
+    keypad: landscape ? { flexBasis: 0 } : { flexShrink: 0, maxHeight: '80%' },
+    inKeypad: {
+      flexGrow: 1,
+      justifyContent: 'center',
       padding,
       paddingRight: padding + right,
       paddingBottom: padding + bottom,
-      ...(landscape && { flexBasis: 0, paddingTop: padding + top }),
+      ...(landscape && { paddingTop: padding + top }),
     },
-  };
+  } satisfies Record<string, ViewStyle>;
 }
 
 interface Props {
@@ -73,35 +83,41 @@ export function TerminalPunchPanel({ runtime, config, printQueue, onSettings }: 
 
   return (
     <>
-      <ScrollView
-        role="main"
-        keyboardShouldPersistTaps="always"
-        contentContainerStyle={halves.both}
-      >
-        <Stack gap={4} style={halves.clock}>
+      <View role="main" style={halves.both}>
+        <ScrollView
+          keyboardShouldPersistTaps="always"
+          style={halves.clock}
+          contentContainerStyle={halves.inClock}
+        >
           <TerminalBar
             runtime={runtime}
             config={config}
             punching={punch.busy || punch.shown !== null}
             onSettings={onSettings}
           />
-          <Stack justify="space-evenly" style={{ flexGrow: 1 }}>
+          <TerminalNotices punch={punch} printQueue={printQueue} nfcOff={tags.state === 'off'} />
+          <Stack gap={0} justify="space-evenly" style={{ flexGrow: 1 }}>
             <WallClock zone={zone} />
             <BadgeWindow camera={camera} tags={tags} busy={punch.busy} onQrCode={onQrCode} />
           </Stack>
-          <TerminalNotices printQueue={printQueue} nfcOff={tags.state === 'off'} />
-        </Stack>
-        <Stack justify="center" style={halves.keypad}>
+        </ScrollView>
+        <ScrollView
+          keyboardShouldPersistTaps="always"
+          style={halves.keypad}
+          contentContainerStyle={halves.inKeypad}
+        >
+          {/* Someone who starts to type and then finds their badge leaves nothing behind. */}
           <RegistrationEntry
+            key={punch.turn}
             offersLetters={hasLetters}
             onTyping={punch.clear}
             onClaim={punch.present}
           />
-        </Stack>
-      </ScrollView>
+        </ScrollView>
+      </View>
       {/* Not a modal: the camera, the tag reader and the keyboard go on working under it. */}
       {punch.shown && (
-        <Confirmation key={punch.shown.serial} announcement={punch.shown} onClear={punch.clear} />
+        <Confirmation key={punch.turn} announcement={punch.shown} onClear={punch.clear} />
       )}
     </>
   );

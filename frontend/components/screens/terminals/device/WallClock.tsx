@@ -11,7 +11,7 @@ export function WallClock({ zone }: { zone: Zone }) {
   const now = useNow(SECOND_MS);
   const format = useFormat(zone);
   const { colors } = useAppTheme();
-  const { clockSize, large } = useTerminalLayout();
+  const { clockSize, large, tight } = useTerminalLayout();
   const time = localTimeWithSecondsOf(now, zone);
   const lineHeight = Math.round(clockSize * 1.15);
   return (
@@ -28,9 +28,11 @@ export function WallClock({ zone }: { zone: Zone }) {
           {time.slice(5)}
         </Text>
       </Text>
-      <Text center variant={large ? 'titleLarge' : 'bodyLarge'} color={colors.onBrandMuted}>
-        {format.longDate(format.dateOf(now))}
-      </Text>
+      {!tight && (
+        <Text center variant={large ? 'titleLarge' : 'bodyLarge'} color={colors.onBrandMuted}>
+          {format.longDate(format.dateOf(now))}
+        </Text>
+      )}
     </Stack>
   );
 }
