@@ -11,8 +11,6 @@ export const TOUCH_TARGET = 48;
 
 export const HEADER_HEIGHT = 64;
 
-export const FLOATING_SHADOW = '0 3px 8px rgba(4, 14, 22, 0.3)';
-
 export type Tone = 'primary' | 'success' | 'warning' | 'danger' | 'neutral';
 
 /** `color` is readable on the page, on a card and on its own `container`. */

@@ -1,12 +1,12 @@
 import check from '@iconify-icons/mdi/check';
 import menuDown from '@iconify-icons/mdi/menu-down';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { Chip } from 'react-native-paper';
 import { GUTTER, radii, TOUCH_TARGET } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { Icon, type Glyph } from '../common/Icon';
-import { Text } from '../common/Text';
+import { Icon, iconSource, type Glyph } from '../common/Icon';
+import { LARGEST_LABEL, wrappingLabel } from '../common/paper-styles';
 import { Touchable } from '../common/Touchable';
-import { Row } from '../layouts/Stack';
 
 interface Props {
   label: string;
@@ -18,9 +18,10 @@ interface Props {
   accessibilityLabel?: string;
 }
 
+/** The control is around the chip, which is too low for a thumb and tells a browser no state. */
 export function FilterChip({ label, selected, onPress, icon, opens, accessibilityLabel }: Props) {
   const { colors } = useAppTheme();
-  const ink = selected ? colors.onSecondaryContainer : colors.onSurfaceVariant;
+  const color = selected ? colors.onSecondaryContainer : colors.onSurfaceVariant;
   const maxWidth = useWindowDimensions().width - 2 * GUTTER;
   const leading = selected && !opens ? check : icon;
   return (
@@ -35,31 +36,22 @@ export function FilterChip({ label, selected, onPress, icon, opens, accessibilit
         borderRadius: radii.field,
       }}
     >
-      <Row
-        gap={6}
-        style={[
-          {
-            minHeight: 36,
-            maxWidth,
-            paddingHorizontal: 12,
-            paddingVertical: 6,
-            borderRadius: radii.field,
-            borderWidth: 1,
-            borderColor: colors.outline,
-          },
-          opens && { gap: 2, paddingRight: 6 },
-          selected && {
-            borderColor: colors.secondaryContainer,
-            backgroundColor: colors.secondaryContainer,
-          },
-        ]}
+      <Chip
+        compact
+        mode={selected ? 'flat' : 'outlined'}
+        accessibilityRole="text"
+        icon={leading && iconSource(leading, { color })}
+        maxFontSizeMultiplier={LARGEST_LABEL}
+        style={[{ maxWidth }, !selected && { backgroundColor: 'transparent' }]}
+        textStyle={[wrappingLabel, { color, marginVertical: 7 }, opens && { marginRight: 26 }]}
       >
-        {leading && <Icon icon={leading} size={18} color={ink} />}
-        <Text variant="labelLarge" color={ink}>
-          {label}
-        </Text>
-        {opens && <Icon icon={menuDown} size={18} color={ink} />}
-      </Row>
+        {label}
+      </Chip>
+      {opens && (
+        <View style={{ position: 'absolute', right: 6 }}>
+          <Icon icon={menuDown} size={18} color={color} />
+        </View>
+      )}
     </Touchable>
   );
 }

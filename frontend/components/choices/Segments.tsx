@@ -1,11 +1,12 @@
 import check from '@iconify-icons/mdi/check';
-import { TOUCH_TARGET } from '../../constants/theme';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { Platform, View } from 'react-native';
+import { SegmentedButtons } from 'react-native-paper';
+import { useTexts } from '../../hooks/useTexts';
+import { commonTexts } from '../../locales/common';
 import { Icon } from '../common/Icon';
+import { LARGEST_LABEL, wrappingLabel } from '../common/paper-styles';
 import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
 import { InputFrame, type InputProps } from '../inputs/InputFrame';
-import { Row } from '../layouts/Stack';
 import type { Option } from './option';
 
 type Props<Value extends string> = InputProps<Value> & {
@@ -13,7 +14,19 @@ type Props<Value extends string> = InputProps<Value> & {
   showLabel?: boolean;
 };
 
-const ROUND = TOUCH_TARGET / 2;
+/** Paper rounds the ends by five times this, which makes a pill. */
+const theme = { roundness: 5 };
+
+/** Taken back from Paper's padding at each side, so that four options fit a phone. */
+const REGAINED = 10;
+
+const labelStyle = [wrappingLabel, { marginVertical: 5, marginHorizontal: -REGAINED }];
+
+const tick = ({ color }: { color: string }) => (
+  <View style={{ left: -REGAINED }}>
+    <Icon icon={check} size={16} color={color} />
+  </View>
+);
 
 /** One of two to four short options. */
 export function Segments<Value extends string>({
@@ -26,57 +39,35 @@ export function Segments<Value extends string>({
   hint,
   error,
 }: Props<Value>) {
-  const { colors } = useAppTheme();
+  const t = useTexts(commonTexts);
+  const buttons = options.map((option) => ({
+    value: option.value,
+    label: option.label,
+    disabled,
+    labelMaxFontSizeMultiplier: LARGEST_LABEL,
+    labelStyle,
+    style: { flexBasis: options.length === 2 ? 0 : 'auto', justifyContent: 'center' } as const,
+    ...(option.value === value && {
+      icon: tick,
+      // Paper tells only phones which one is chosen.
+      accessibilityLabel: Platform.select({ web: t('chosen', { label: option.label }) }),
+    }),
+  }));
   return (
     <InputFrame hint={hint} error={error}>
       {showLabel && (
-        <Text tone="neutral" style={{ paddingHorizontal: 4 }}>
+        <Text tone="neutral" style={{ padding: 4, paddingTop: 0 }}>
           {label}
         </Text>
       )}
-      <Row role="radiogroup" aria-label={label} gap={0} align="stretch">
-        {options.map((option, index) => {
-          const chosen = option.value === value;
-          const ink = chosen ? colors.onSecondaryContainer : colors.onSurface;
-          return (
-            <Touchable
-              key={option.value}
-              role="radio"
-              aria-checked={chosen}
-              disabled={disabled}
-              onPress={() => onChange(option.value)}
-              style={[
-                {
-                  flexGrow: 1,
-                  flexShrink: 1,
-                  flexDirection: 'row',
-                  alignItems: 'center',
-                  justifyContent: 'center',
-                  gap: 4,
-                  minHeight: TOUCH_TARGET,
-                  paddingHorizontal: 8,
-                  borderWidth: 1,
-                  borderColor: colors.outline,
-                },
-                options.length === 2 && { flexBasis: 0 },
-                chosen && { backgroundColor: colors.secondaryContainer },
-                index === 0
-                  ? { borderTopLeftRadius: ROUND, borderBottomLeftRadius: ROUND }
-                  : { borderLeftWidth: 0 },
-                index === options.length - 1 && {
-                  borderTopRightRadius: ROUND,
-                  borderBottomRightRadius: ROUND,
-                },
-              ]}
-            >
-              {chosen && <Icon icon={check} size={16} color={ink} />}
-              <Text variant="labelLarge" color={ink} center maxFontSizeMultiplier={1.3}>
-                {option.label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </Row>
+      <View role="group" aria-label={label}>
+        <SegmentedButtons<Value | ''>
+          theme={theme}
+          buttons={buttons}
+          value={value ?? ''}
+          onValueChange={(chosen) => onChange(chosen as Value)}
+        />
+      </View>
     </InputFrame>
   );
 }

@@ -1,9 +1,11 @@
 import menuDown from '@iconify-icons/mdi/menu-down';
 import { useState, type ReactNode } from 'react';
+import { TOUCH_TARGET } from '../../constants/theme';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 import { InputFrame, type InputProps } from '../inputs/InputFrame';
-import { OutlinedFrame, valuePadding } from '../inputs/OutlinedFrame';
+import { OutlinedField } from '../inputs/OutlinedField';
 import { useInputLabel } from '../inputs/TextInput';
 import { FilterChip } from './FilterChip';
 
@@ -19,6 +21,16 @@ type Props = Omit<SelectProps<unknown>, 'onChange'> & {
   children: (close: () => void) => ReactNode;
 };
 
+const choice = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 8,
+  minHeight: TOUCH_TARGET,
+  paddingTop: 12,
+  paddingBottom: 12,
+  paddingRight: 12,
+} as const;
+
 function FieldLook({
   label,
   optional,
@@ -33,17 +45,28 @@ function FieldLook({
   const name = text ? `${fullLabel}: ${text}` : fullLabel;
   return (
     <InputFrame hint={hint} error={error}>
-      <OutlinedFrame
+      <OutlinedField
+        multiline
+        hasIcon
         label={fullLabel}
-        empty={!text}
-        invalid={Boolean(error)}
-        trailing={<Icon icon={menuDown} />}
-        button={{ ref: focusRef, 'aria-label': name, disabled, onPress }}
-      >
-        <Text variant="bodyLarge" style={valuePadding}>
-          {text}
-        </Text>
-      </OutlinedFrame>
+        value={text ?? ''}
+        error={Boolean(error)}
+        render={({ style, onLayout }) => (
+          <Touchable
+            ref={focusRef}
+            aria-label={name}
+            disabled={disabled}
+            onPress={onPress}
+            onLayout={onLayout}
+            style={[style, choice]}
+          >
+            <Text variant="bodyLarge" fill>
+              {text}
+            </Text>
+            <Icon icon={menuDown} />
+          </Touchable>
+        )}
+      />
     </InputFrame>
   );
 }

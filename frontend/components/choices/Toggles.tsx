@@ -1,8 +1,7 @@
 import boxBlank from '@iconify-icons/mdi/checkbox-blank-outline';
 import boxMarked from '@iconify-icons/mdi/checkbox-marked';
-import radioBlank from '@iconify-icons/mdi/radiobox-blank';
-import radioMarked from '@iconify-icons/mdi/radiobox-marked';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { Switch as PaperSwitch, RadioButton } from 'react-native-paper';
 import { radii, TOUCH_TARGET } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { Icon } from '../common/Icon';
@@ -11,46 +10,31 @@ import { Touchable } from '../common/Touchable';
 import { InputFrame, type InputProps } from '../inputs/InputFrame';
 import { Row, Stack } from '../layouts/Stack';
 
-const marks = {
-  checkbox: { on: boxMarked, off: boxBlank },
-  radio: { on: radioMarked, off: radioBlank },
-};
+type Kind = 'checkbox' | 'radio' | 'switch';
 
-type Kind = keyof typeof marks | 'switch';
-
-/** Material's switch: its thumb grows as it moves over. */
-function SwitchMark({ checked }: { checked: boolean }) {
-  const { colors } = useAppTheme();
-  const thumb = checked ? 24 : 16;
-  return (
-    <Row
-      justify={checked ? 'flex-end' : 'flex-start'}
-      style={{
-        width: 52,
-        height: 32,
-        paddingHorizontal: checked ? 2 : 6,
-        borderWidth: 2,
-        borderRadius: radii.pill,
-        borderColor: checked ? colors.primary : colors.outline,
-        backgroundColor: checked ? colors.primary : colors.surfaceVariant,
-      }}
-    >
-      <View
-        style={{
-          width: thumb,
-          height: thumb,
-          borderRadius: radii.pill,
-          backgroundColor: checked ? colors.onPrimary : colors.outline,
-        }}
-      />
-    </Row>
-  );
-}
+/** The row around a mark is the control, so the mark takes no touch, focus or name. */
+const onlyDrawn = { inert: true, 'aria-hidden': true, style: { pointerEvents: 'none' } } as const;
 
 export function ToggleMark({ kind, checked }: { kind: Kind; checked: boolean }) {
-  if (kind === 'switch') return <SwitchMark checked={checked} />;
-  const { on, off } = marks[kind];
-  return <Icon icon={checked ? on : off} tone={checked ? 'primary' : 'neutral'} />;
+  const { colors } = useAppTheme();
+  // Paper's checkbox draws these same two icons, but only from an icon font of 640 kB.
+  if (kind === 'checkbox')
+    return <Icon icon={checked ? boxMarked : boxBlank} tone={checked ? 'primary' : 'neutral'} />;
+  return (
+    <View {...onlyDrawn}>
+      {kind === 'switch' ? (
+        <PaperSwitch
+          value={checked}
+          trackColor={{ false: colors.outline, true: `${colors.primary}80` }}
+          style={Platform.select({ web: { height: 24, marginHorizontal: 2 } })}
+        />
+      ) : (
+        <View style={{ margin: -6 }}>
+          <RadioButton.Android value="" status={checked ? 'checked' : 'unchecked'} />
+        </View>
+      )}
+    </View>
+  );
 }
 
 type Props = InputProps<boolean> & {

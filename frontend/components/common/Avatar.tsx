@@ -1,8 +1,8 @@
-import { Image, View } from 'react-native';
-import type { Tone } from '../../constants/theme';
+import { View } from 'react-native';
+import { Avatar as PaperAvatar } from 'react-native-paper';
+import { fontFamilies, type Tone } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { Icon, type Glyph } from './Icon';
-import { Text } from './Text';
+import { iconSource, type Glyph } from './Icon';
 
 interface Props {
   name?: string;
@@ -19,27 +19,30 @@ function initialsOf(name: string): string {
 
 /** A pale disc with an icon, or a person's photo over their initials. */
 export function Avatar({ name = '', photoUrl, icon, tone = 'primary', size = 44 }: Props) {
-  const backgroundColor = useAppTheme().tones[tone].container;
-  const disc = { width: size, height: size, borderRadius: size / 2 };
+  const { color, container } = useAppTheme().tones[tone];
+  const disc = { size, color, style: { backgroundColor: container } };
   return (
-    <View
-      aria-hidden
-      style={[disc, { backgroundColor, alignItems: 'center', justifyContent: 'center' }]}
-    >
+    <View aria-hidden>
       {icon ? (
-        <Icon icon={icon} tone={tone} size={size * 0.54} />
+        <PaperAvatar.Icon {...disc} icon={iconSource(icon, { size: size * 0.54 })} />
       ) : (
-        <Text
-          bold
-          tone={tone}
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
-        >
-          {initialsOf(name)}
-        </Text>
+        <PaperAvatar.Text
+          {...disc}
+          label={initialsOf(name)}
+          maxFontSizeMultiplier={1}
+          labelStyle={{
+            fontFamily: fontFamilies.bold,
+            fontSize: size * 0.36,
+            lineHeight: size / 2,
+          }}
+        />
       )}
       {photoUrl ? (
-        <Image source={{ uri: photoUrl }} style={[disc, { position: 'absolute' }]} />
+        <PaperAvatar.Image
+          size={size}
+          source={{ uri: photoUrl }}
+          style={{ position: 'absolute', backgroundColor: 'transparent' }}
+        />
       ) : null}
     </View>
   );

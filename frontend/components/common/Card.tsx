@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Card as PaperCard } from 'react-native-paper';
 import { GUTTER, radii, type Tone } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { splitStyle } from './paper-styles';
 import { Touchable, type TouchableProps } from './Touchable';
 
 type Props = Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked' | 'testID'> & {
@@ -19,7 +21,7 @@ type Props = Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked' | 'test
 
 export function Card({ stripe, selected, brand, onPress, style, ...props }: Props) {
   const { colors, tones, cardShadow } = useAppTheme();
-  const look: StyleProp<ViewStyle> = [
+  const { surface, content } = splitStyle([
     {
       padding: GUTTER,
       gap: 8,
@@ -38,10 +40,15 @@ export function Card({ stripe, selected, brand, onPress, style, ...props }: Prop
       backgroundColor: colors.brand,
     },
     style,
-  ];
-  return onPress ? (
-    <Touchable {...props} onPress={onPress} style={look} />
-  ) : (
-    <View {...props} style={look} />
+  ]);
+  const inside = {
+    ...props,
+    style: [content, { flexGrow: 1, borderRadius: surface.borderRadius }],
+  };
+  return (
+    <PaperCard mode="contained" style={surface}>
+      {/* The card's own `onPress` would make a control with no role, name or ripple. */}
+      {onPress ? <Touchable {...inside} onPress={onPress} /> : <View {...inside} />}
+    </PaperCard>
   );
 }

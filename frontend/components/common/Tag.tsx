@@ -1,8 +1,8 @@
-import { radii, type Tone } from '../../constants/theme';
+import { Chip } from 'react-native-paper';
+import type { Tone } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { Row } from '../layouts/Stack';
-import { Icon, type Glyph } from './Icon';
-import { Text } from './Text';
+import { iconSource, type Glyph } from './Icon';
+import { LARGEST_LABEL, wrappingLabel } from './paper-styles';
 
 export interface TagProps {
   label: string;
@@ -12,22 +12,22 @@ export interface TagProps {
 
 /** A tinted status chip. It cannot be pressed. */
 export function Tag({ label, tone = 'neutral', icon }: TagProps) {
-  const backgroundColor = useAppTheme().tones[tone].container;
+  const { tones, fonts } = useAppTheme();
+  const { color, container } = tones[tone];
   return (
-    <Row
-      gap={4}
-      style={{
-        backgroundColor,
-        maxWidth: '100%',
-        minHeight: 26,
-        paddingHorizontal: 8,
-        borderRadius: radii.field,
-      }}
+    <Chip
+      accessible
+      accessibilityRole="text"
+      icon={icon && iconSource(icon, { size: 16, color })}
+      maxFontSizeMultiplier={LARGEST_LABEL}
+      style={{ maxWidth: '100%', borderWidth: 0, backgroundColor: container }}
+      textStyle={[
+        fonts.labelMedium,
+        wrappingLabel,
+        { color, marginVertical: 5, marginLeft: icon ? 4 : 8, marginRight: 8 },
+      ]}
     >
-      {icon && <Icon icon={icon} size={16} tone={tone} />}
-      <Text variant="labelMedium" tone={tone}>
-        {label}
-      </Text>
-    </Row>
+      {label}
+    </Chip>
   );
 }

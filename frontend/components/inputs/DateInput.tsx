@@ -4,7 +4,6 @@ import { dayFirst } from '@prumo/core/time/calendar';
 import { useState } from 'react';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
-import { IconButton } from '../common/Button';
 import { Dialog } from '../modals/Dialog';
 import { MonthCalendar } from './MonthCalendar';
 import { TextInput, type TextInputProps } from './TextInput';
@@ -24,14 +23,7 @@ export function DateInput({ value, onChange, ...props }: TextInputProps) {
         placeholder={t('datePlaceholder')}
         value={date ? dayFirst(date) : value}
         onChange={(text) => onChange(text.replace(/^(\d\d)\/(\d\d)\/(\d{4})$/, '$3-$2-$1'))}
-        trailing={
-          <IconButton
-            icon={calendar}
-            label={t('openCalendar')}
-            disabled={props.disabled}
-            onPress={() => setPicking(true)}
-          />
-        }
+        action={{ icon: calendar, label: t('openCalendar'), onPress: () => setPicking(true) }}
       />
       {picking && (
         <Dialog bare title={props.label} maxWidth={360} onClose={() => setPicking(false)}>

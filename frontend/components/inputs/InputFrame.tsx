@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text } from '../common/Text';
-import { Stack } from '../layouts/Stack';
+import { View } from 'react-native';
+import { HelperText } from 'react-native-paper';
 
 /** What every input takes, so that `asField` can bind any of them to a form. */
 export interface InputProps<Value> {
@@ -18,18 +18,19 @@ type Props = Pick<InputProps<unknown>, 'hint' | 'error'> & { children: ReactNode
 
 /** Puts the error, or else the hint, under a control. */
 export const InputFrame = ({ hint, error, children }: Props) => (
-  <Stack gap={4}>
+  <View>
     {children}
     {error || hint ? (
-      <Text
+      <HelperText
         key={error}
         role={error ? 'alert' : undefined}
+        type={error ? 'error' : 'info'}
         variant="bodySmall"
-        tone={error ? 'danger' : 'neutral'}
-        style={{ paddingHorizontal: 4 }}
+        maxFontSizeMultiplier={0}
+        style={{ paddingHorizontal: 4, paddingBottom: 0 }}
       >
         {error ?? hint}
-      </Text>
+      </HelperText>
     ) : null}
-  </Stack>
+  </View>
 );

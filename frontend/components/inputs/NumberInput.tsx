@@ -1,17 +1,15 @@
 import { useState } from 'react';
-import { Text } from '../common/Text';
 import type { InputProps } from './InputFrame';
 import { TextInput, type TextInputProps } from './TextInput';
 
-type Props = Omit<TextInputProps, 'value' | 'onChange'> &
-  InputProps<number | null> & { unit?: string };
+type Props = Omit<TextInputProps, 'value' | 'onChange'> & InputProps<number | null>;
 
 /** Null when empty, and NaN when it is not a number, which the schema then names. */
 const numberIn = (text: string) =>
   text.trim() === '' ? null : Number(text.replace(',', '.').replace('−', '-'));
 
 /** Phones' number pads have no minus: give `inputMode="text"` where one is needed. */
-export function NumberInput({ value = null, onChange, unit, ...props }: Props) {
+export function NumberInput({ value = null, onChange, ...props }: Props) {
   // "1," and "-" are on their way to being numbers, so the text is kept as typed.
   const [typed, setTyped] = useState('');
   return (
@@ -23,13 +21,6 @@ export function NumberInput({ value = null, onChange, unit, ...props }: Props) {
         setTyped(text);
         onChange(numberIn(text));
       }}
-      trailing={
-        unit && (
-          <Text tone="neutral" style={{ paddingHorizontal: 8 }}>
-            {unit}
-          </Text>
-        )
-      }
     />
   );
 }

@@ -3,7 +3,6 @@ import eye from '@iconify-icons/mdi/eye-outline';
 import { useState } from 'react';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
-import { IconButton } from '../common/Button';
 import { TextInput, type TextInputProps } from './TextInput';
 
 export function PasswordInput(props: TextInputProps) {
@@ -16,13 +15,11 @@ export function PasswordInput(props: TextInputProps) {
       autoComplete="current-password"
       {...props}
       secureTextEntry={!revealed}
-      trailing={
-        <IconButton
-          icon={revealed ? eyeOff : eye}
-          label={t(revealed ? 'hidePassword' : 'showPassword')}
-          onPress={() => setRevealed(!revealed)}
-        />
-      }
+      action={{
+        icon: revealed ? eyeOff : eye,
+        label: t(revealed ? 'hidePassword' : 'showPassword'),
+        onPress: () => setRevealed(!revealed),
+      }}
     />
   );
 }

@@ -1,12 +1,12 @@
 import close from '@iconify-icons/mdi/close';
 import magnify from '@iconify-icons/mdi/magnify';
-import { TextInput, View } from 'react-native';
-import { fontFamilies, radii, TOUCH_TARGET } from '../../constants/theme';
+import { Searchbar } from 'react-native-paper';
+import { TOUCH_TARGET } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
 import { IconButton } from '../common/Button';
-import { Icon } from '../common/Icon';
+import { iconSource } from '../common/Icon';
 
 interface Props {
   value: string;
@@ -18,36 +18,25 @@ export function SearchBox({ value, onChange, label }: Props) {
   const t = useTexts(commonTexts);
   const { colors, tones } = useAppTheme();
   return (
-    <View style={{ justifyContent: 'center' }}>
-      <TextInput
-        role="searchbox"
-        aria-label={label ?? t('search')}
-        placeholder={label ?? t('search')}
-        placeholderTextColor={tones.neutral.color}
-        autoCorrect={false}
-        enterKeyHint="search"
-        maxLength={100}
-        value={value}
-        onChangeText={onChange}
-        style={{
-          minHeight: TOUCH_TARGET,
-          paddingLeft: TOUCH_TARGET,
-          paddingRight: value ? TOUCH_TARGET : 8,
-          borderRadius: radii.pill,
-          backgroundColor: tones.neutral.container,
-          color: colors.onSurface,
-          fontFamily: fontFamilies.regular,
-          fontSize: 16,
-        }}
-      />
-      <View style={{ position: 'absolute', left: 14, pointerEvents: 'none' }}>
-        <Icon icon={magnify} />
-      </View>
-      {value ? (
-        <View style={{ position: 'absolute', right: 0 }}>
+    <Searchbar
+      role="searchbox"
+      aria-label={label ?? t('search')}
+      placeholder={label ?? t('search')}
+      placeholderTextColor={tones.neutral.color}
+      autoCorrect={false}
+      maxLength={100}
+      value={value}
+      onChangeText={onChange}
+      icon={iconSource(magnify)}
+      searchAccessibilityLabel={t('magnifier')}
+      // Paper's own clear button is too small for a thumb, and takes the focus while it is unseen.
+      right={() =>
+        value ? (
           <IconButton icon={close} label={t('clearSearch')} onPress={() => onChange('')} />
-        </View>
-      ) : null}
-    </View>
+        ) : null
+      }
+      style={{ height: TOUCH_TARGET + 2, backgroundColor: tones.neutral.container }}
+      inputStyle={{ minHeight: TOUCH_TARGET, paddingRight: 8, color: colors.onSurface }}
+    />
   );
 }

@@ -1,12 +1,13 @@
-import { useState, type ReactNode } from 'react';
-import { TextInput as NativeInput, type TextInputProps as NativeProps } from 'react-native';
+import type { TextInputProps as NativeProps } from 'react-native';
 import { mask as applyMask } from 'react-native-mask-text';
-import { TOUCH_TARGET } from '../../constants/theme';
+import { TextInput as PaperInput } from 'react-native-paper';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
+import { roundTarget, type IconButtonProps } from '../common/Button';
+import { iconSource } from '../common/Icon';
 import { InputFrame, type InputProps } from './InputFrame';
-import { OutlinedFrame, valuePadding } from './OutlinedFrame';
+import { OutlinedField } from './OutlinedField';
 
 const masks = {
   cpf: { pattern: '999.999.999-99', inputMode: 'numeric' },
@@ -41,8 +42,9 @@ export type TextInputProps = InputProps<string> &
   > & {
     optional?: boolean;
     mask?: keyof typeof masks;
-    /** A button or a unit inside the right edge. */
-    trailing?: ReactNode;
+    /** A button inside the right edge. */
+    action?: Pick<IconButtonProps, 'icon' | 'label' | 'onPress' | 'tone'>;
+    unit?: string;
   };
 
 export function useInputLabel(label: string, optional?: boolean) {
@@ -58,63 +60,48 @@ export function TextInput({
   hint,
   error,
   mask,
-  trailing,
+  action,
+  unit,
   focusRef,
   disabled,
-  placeholder,
   ...native
 }: TextInputProps) {
-  const { colors, fonts, dark } = useAppTheme();
-  const [focused, setFocused] = useState(false);
+  const { colors, tones, dark } = useAppTheme();
   const fullLabel = useInputLabel(label, optional);
   const { pattern, ...keyboard } = mask ? masks[mask] : { pattern: undefined };
   const masked = (text: string) => (mask ? maskedText(mask, text) : text);
-  const text = masked(value ?? '');
-  const minHeight = native.multiline ? 112 : TOUCH_TARGET;
+  const button = action && (
+    <PaperInput.Icon
+      icon={iconSource(action.icon)}
+      color={action.tone && tones[action.tone].color}
+      accessibilityLabel={action.label}
+      disabled={disabled}
+      forceTextInputFocus={false}
+      onPress={() => action.onPress()}
+      style={roundTarget}
+    />
+  );
   return (
     <InputFrame hint={hint} error={error}>
-      <OutlinedFrame
+      <OutlinedField
+        {...keyboard}
+        {...native}
+        ref={focusRef}
         label={fullLabel}
-        empty={!text}
-        invalid={Boolean(error)}
-        focused={focused}
-        dimmed={disabled}
-        minHeight={minHeight}
-        trailing={trailing}
-      >
-        <NativeInput
-          {...keyboard}
-          {...native}
-          ref={focusRef}
-          aria-label={fullLabel}
-          aria-invalid={Boolean(error)}
-          readOnly={disabled}
-          value={text}
-          onChangeText={(typed) => onChange(masked(typed))}
-          onFocus={() => setFocused(!disabled)}
-          onBlur={() => setFocused(false)}
-          placeholder={focused ? placeholder : undefined}
-          placeholderTextColor={colors.onSurfaceVariant}
-          cursorColor={colors.primary}
-          keyboardAppearance={dark ? 'dark' : 'light'}
-          textAlignVertical={native.multiline ? 'top' : 'center'}
-          style={{
-            ...valuePadding,
-            flexGrow: 1,
-            width: '100%',
-            minHeight,
-            // Lines that scroll stop short of the raised label.
-            ...(native.multiline && { marginTop: 10, paddingTop: 2, minHeight: minHeight - 10 }),
-            borderRadius: 6,
-            color: disabled ? colors.onSurfaceVariant : colors.onSurface,
-            fontFamily: fonts.bodyLarge.fontFamily,
-            fontSize: fonts.bodyLarge.fontSize,
-            // The frame shows the focus.
-            outlineStyle: 'solid',
-            outlineWidth: 0,
-          }}
-        />
-      </OutlinedFrame>
+        aria-label={fullLabel}
+        error={Boolean(error)}
+        aria-invalid={Boolean(error)}
+        // Not Paper's `disabled`, whose text is too faint to read.
+        editable={!disabled}
+        outlineColor={disabled ? colors.outlineVariant : undefined}
+        textColor={disabled ? colors.onSurfaceVariant : undefined}
+        value={masked(value ?? '')}
+        onChangeText={(typed) => onChange(masked(typed))}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        hasIcon={Boolean(action)}
+        right={unit ? <PaperInput.Affix text={unit} /> : button}
+        contentStyle={native.multiline && { minHeight: 112 }}
+      />
     </InputFrame>
   );
 }

@@ -1,8 +1,4 @@
-/* A browser shows a saved login before it tells the page, so only CSS can raise the label in time. */
-[data-label='raised']:has(+ * :autofill) {
-  opacity: 1 !important;
-}
-
-[data-label='resting']:has(+ * :autofill) {
-  opacity: 0 !important;
+/* A browser shows a saved login before it tells the page, so only CSS can clear the label in time. */
+[data-label='empty']:has(:autofill):not(:focus-within) [data-label='resting'] {
+  opacity: 0;
 }

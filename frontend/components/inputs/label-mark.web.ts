@@ -1,4 +1,5 @@
 import './autofill.css';
+import type { LabelMark } from './label-mark';
 
-/** Lets the style sheet find a field's label. */
-export const labelMark = (place: 'raised' | 'resting'): object => ({ dataSet: { label: place } });
+/** Lets the style sheet find a field and its label. */
+export const labelMark = (mark: LabelMark): object => ({ dataSet: { label: mark } });

@@ -2,9 +2,8 @@ import alertCircle from '@iconify-icons/mdi/alert-circle-outline';
 import cloudOff from '@iconify-icons/mdi/cloud-off-outline';
 import lock from '@iconify-icons/mdi/lock-outline';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import type { Tone } from '../../constants/theme';
-import { useAppTheme } from '../../hooks/useAppTheme';
 import { useGoToStart } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
@@ -47,14 +46,7 @@ export const PageMessage = ({ icon, title, text, tone, children }: PageMessagePr
 
 export function Loading() {
   const t = useTexts(commonTexts);
-  return (
-    <ActivityIndicator
-      aria-label={t('loading')}
-      size="large"
-      color={useAppTheme().colors.primary}
-      style={{ margin: 48 }}
-    />
-  );
+  return <ActivityIndicator aria-label={t('loading')} size={36} style={{ margin: 48 }} />;
 }
 
 export function GoHomeButton() {

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FLOATING_SHADOW, GUTTER, HEADER_HEIGHT, radii } from '../../constants/theme';
+import { HEADER_HEIGHT, radii } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useNotices } from '../../stores/notices';
 import { Text } from '../common/Text';
@@ -12,39 +13,35 @@ const durationsMs = { success: 4000, danger: 8000 };
 export function NoticeBar() {
   const { notice } = useNotices();
   const { tones, colors } = useAppTheme();
-  const top = useSafeAreaInsets().top + HEADER_HEIGHT + 8;
+  const top = useSafeAreaInsets().top + HEADER_HEIGHT;
   useEffect(() => {
-    if (!notice) return;
     // For phones. A browser reads the status region, which must be there before its text is.
-    AccessibilityInfo.announceForAccessibility(notice.text);
-    const timer = setTimeout(() => useNotices.setState({ notice: null }), durationsMs[notice.tone]);
-    return () => clearTimeout(timer);
+    if (notice) AccessibilityInfo.announceForAccessibility(notice.text);
   }, [notice]);
 
   return (
     <View
       role="status"
       style={[
-        { position: 'absolute', top, left: GUTTER, right: GUTTER },
+        { position: 'absolute', top, left: 8, right: 8 },
         { alignItems: 'center', pointerEvents: 'none' },
       ]}
     >
       {notice && (
-        <View
+        <Snackbar
           key={notice.id}
-          style={{
-            width: '100%',
-            maxWidth: 520,
-            padding: 14,
-            borderRadius: radii.card,
-            backgroundColor: tones[notice.tone].color,
-            boxShadow: FLOATING_SHADOW,
-          }}
+          visible
+          duration={durationsMs[notice.tone]}
+          onDismiss={() => useNotices.setState({ notice: null })}
+          accessibilityLiveRegion="none"
+          pointerEvents="none"
+          wrapperStyle={{ position: 'relative', maxWidth: 536 }}
+          style={{ borderRadius: radii.card, backgroundColor: tones[notice.tone].color }}
         >
           <Text bold center color={colors.onPrimary}>
             {notice.text}
           </Text>
-        </View>
+        </Snackbar>
       )}
     </View>
   );

@@ -1,32 +1,32 @@
-import { radii } from '../../constants/theme';
+import { Badge } from 'react-native-paper';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { Text } from '../common/Text';
 
 const LARGEST_SHOWN = 99;
 
+const SIZE = 22;
+
 /** Decorative: the control that it sits on says the count in its name. */
 export function CountBadge({ count }: { count: number | undefined }) {
-  const { colors } = useAppTheme();
+  const { colors, fonts } = useAppTheme();
   if (!count) return null;
   return (
-    <Text
+    <Badge
       aria-hidden
-      variant="labelMedium"
-      center
-      color={colors.onBrand}
+      size={SIZE}
+      allowFontScaling={false}
       style={{
+        ...fonts.labelMedium,
+        lineHeight: SIZE - 2,
+        alignSelf: 'center',
         flexShrink: 0,
-        minWidth: 22,
         paddingHorizontal: 5,
-        paddingVertical: 2,
-        overflow: 'hidden',
-        borderRadius: radii.pill,
         borderWidth: 1,
         borderColor: colors.onBrand,
+        color: colors.onBrand,
         backgroundColor: colors.brandAlert,
       }}
     >
       {count > LARGEST_SHOWN ? `${LARGEST_SHOWN}+` : count}
-    </Text>
+    </Badge>
   );
 }

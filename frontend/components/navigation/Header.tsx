@@ -3,6 +3,7 @@ import cloudOff from '@iconify-icons/mdi/cloud-off-outline';
 import menu from '@iconify-icons/mdi/menu';
 import { DrawerActions } from '@react-navigation/native';
 import { View } from 'react-native';
+import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_HEIGHT } from '../../constants/theme';
 import { usePendingReviews } from '../../hooks/requests/usePendingReviews';
@@ -70,30 +71,35 @@ export function Header({ title, nested }: Props) {
   const { wide } = useLayout();
   const { top } = useSafeAreaInsets();
   const goBack = useGoBack();
+  const heading = (
+    <Heading
+      aria-level={1}
+      variant="titleLarge"
+      color={colors.onBrand}
+      maxFontSizeMultiplier={1.4}
+      style={!wide && { fontSize: 20, lineHeight: 24 }}
+    >
+      {title}
+    </Heading>
+  );
   return (
     <View role="banner" style={{ paddingTop: top, backgroundColor: colors.brand }}>
-      <Row
-        gap={wide ? 4 : 0}
-        style={{ minHeight: HEADER_HEIGHT, paddingHorizontal: wide ? 16 : 4 }}
+      <Appbar
+        style={[
+          // It grows with a title that wraps.
+          { height: undefined, minHeight: HEADER_HEIGHT, backgroundColor: colors.brand },
+          wide && { gap: 4, paddingHorizontal: 16 },
+        ]}
       >
         {nested ? (
           <IconButton icon={arrowLeft} color={colors.onBrand} label={t('back')} onPress={goBack} />
         ) : (
           !wide && <MenuButton />
         )}
-        <Heading
-          aria-level={1}
-          variant="titleLarge"
-          fill
-          color={colors.onBrand}
-          maxFontSizeMultiplier={1.4}
-          style={[{ paddingLeft: 8 }, !wide && { fontSize: 20, lineHeight: 24 }]}
-        >
-          {title}
-        </Heading>
+        <Appbar.Content title={heading} style={{ marginLeft: 8 }} />
         <SyncIndicator />
         <AccountMenu />
-      </Row>
+      </Appbar>
       <OfflineBand />
     </View>
   );

@@ -143,7 +143,10 @@ export function findOverlaps() {
 export function measureControls() {
   const roles = ['button', 'link', 'checkbox', 'radio', 'switch', 'tab'];
   const selector = ['input, textarea', ...roles.map((role) => `[role=${role}]`)].join();
+  // Neither can be pressed: a toggle's mark, and the magnifier that Paper gives a button's role.
+  const onlyDrawn = '[inert] *, [data-testid=search-bar-icon][aria-disabled=true]';
   return [...document.querySelectorAll(selector)]
+    .filter((control) => !control.matches(onlyDrawn))
     .filter((control) => control.checkVisibility({ opacityProperty: true }))
     .map((control) => {
       const { width, height } = control.getBoundingClientRect();

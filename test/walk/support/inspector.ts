@@ -75,6 +75,8 @@ export function createInspector(page, textScale, testInfo) {
     await subject?.waitFor();
     await settle();
     await page.evaluate(scaleText, textScale);
+    // Fields measure their labels again.
+    if (textScale > 1) await settle();
     await subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await page.screenshot({ path: testInfo.outputPath(`${name}.png`) });
     const found = [

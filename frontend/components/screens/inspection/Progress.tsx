@@ -1,5 +1,5 @@
 import { usePercentDone } from '../../../hooks/inspection/useProgress';
-import { ShareBar } from '../../common/ShareBar';
+import { ProgressBar } from '../../common/ProgressBar';
 import { Text } from '../../common/Text';
 import { Row, Stack } from '../../layouts/Stack';
 
@@ -7,19 +7,12 @@ import { Row, Stack } from '../../layouts/Stack';
 export function Progress({ id, label }: { id: string; label: string }) {
   const percent = usePercentDone(id);
   return (
-    <Stack
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      gap={6}
-    >
+    <Stack gap={6}>
       <Row justify="space-between">
         <Text>{label}</Text>
         <Text bold>{`${percent}%`}</Text>
       </Row>
-      <ShareBar total={100} shares={[{ tone: 'primary', amount: percent }]} />
+      <ProgressBar label={label} progress={percent / 100} />
     </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { screenIcons } from '../../../constants/screen-icons';
 import { radii } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';

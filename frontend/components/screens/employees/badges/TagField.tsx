@@ -3,7 +3,7 @@ import { useTagReader } from '../../../../hooks/terminals/useTagReader';
 import { useTexts } from '../../../../hooks/useTexts';
 import { commonTexts } from '../../../../locales/common';
 import { badgeTexts } from '../../../../locales/employees/badges';
-import { Button, IconButton } from '../../../common/Button';
+import { Button } from '../../../common/Button';
 import { Callout } from '../../../common/Callout';
 import { asField } from '../../../forms/asField';
 import { TextInput, type TextInputProps } from '../../../inputs/TextInput';
@@ -20,10 +20,10 @@ function TagInput(props: TextInputProps) {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        trailing={
-          reader.state !== 'absent' && (
-            <IconButton icon={nfc} tone="primary" label={t('readTag')} onPress={reader.readOne} />
-          )
+        action={
+          reader.state === 'absent'
+            ? undefined
+            : { icon: nfc, tone: 'primary', label: t('readTag'), onPress: reader.readOne }
         }
       />
       {reader.asked && (

@@ -1,16 +1,14 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { TOUCH_TARGET } from '../../../../constants/theme';
 import type { EmployeeImport } from '../../../../hooks/employees/useEmployeeImport';
-import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useTexts } from '../../../../hooks/useTexts';
 import { importTexts } from '../../../../locales/employees/import';
-import { ShareBar } from '../../../common/ShareBar';
+import { ProgressBar } from '../../../common/ProgressBar';
 import { Text } from '../../../common/Text';
 import { Stack } from '../../../layouts/Stack';
 
 export function ImportProgress({ sentShare, dryRun }: NonNullable<EmployeeImport['progress']>) {
   const t = useTexts(importTexts);
-  const { colors } = useAppTheme();
   const sent = sentShare >= 1;
   const label = sent
     ? t(dryRun ? 'checking' : 'saving')
@@ -21,9 +19,9 @@ export function ImportProgress({ sentShare, dryRun }: NonNullable<EmployeeImport
         {label}
       </Text>
       {sent ? (
-        <ActivityIndicator aria-hidden color={colors.primary} />
+        <ActivityIndicator aria-hidden />
       ) : (
-        <ShareBar total={1} shares={[{ tone: 'primary', amount: sentShare }]} />
+        <ProgressBar label={label} progress={sentShare} />
       )}
     </Stack>
   );
