@@ -105,7 +105,7 @@ test('a list creates, refuses a duplicate, guards unsaved text, deactivates and 
   await expect(button(page, 'Reactivate')).toBeVisible();
   await button(page, 'Back').click();
   await expect(card).toBeHidden();
-  await page.getByRole('radio', { name: 'Deactivated' }).click();
+  await button(page, 'Deactivated').click();
   await card.click();
   await button(page, 'Reactivate').click();
   await expect(shown(page, 'Record reactivated')).toBeVisible();

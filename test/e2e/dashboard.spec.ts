@@ -28,7 +28,7 @@ test('a manager goes from a number to its list and on to the punch, annuls it an
 
   await button(page, 'See the day').click();
   await button(page, 'Change this day').click();
-  await page.getByRole('radio', { name: 'Day off' }).click();
+  await button(page, /^Day off/).click();
   await field(page, 'Reason').fill('Agreed last week');
   await button(page, 'Save').click();
   await expect(shown(page, 'Plan changed')).toBeVisible();
@@ -57,7 +57,7 @@ test('a manager accepts a drifted punch, and swaps that day with a colleague’s
 
   await button(page, 'See the day').click();
   await button(page, 'Change this day').click();
-  await page.getByRole('radio', { name: 'Swap' }).click();
+  await button(page, 'Swap').click();
   await button(page, 'Swap with').click();
   await page.getByRole('radio', { name: 'Rui Prado' }).click();
   await field(page, 'Reason').fill('She covered for him');

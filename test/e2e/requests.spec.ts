@@ -116,7 +116,7 @@ test('a request made offline goes with its document once the network is back', a
   const { admin, ana } = await foundTeam(server);
   await signIn(page, ana.email, '/requests');
   await button(page, 'New request').click();
-  await page.getByRole('radio', { name: 'Absence' }).click();
+  await button(page, 'Absence').click();
   await fillIn(page, {
     'First day': '06/04/2027',
     'What happened': 'Two days of rest, by the doctor.',

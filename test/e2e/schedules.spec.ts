@@ -15,7 +15,7 @@ test('an admin builds a shop shift with a short Saturday, and later turns it int
   await button(page, '12x36 by day').click();
   await field(page, 'Days of work').fill('4');
   await expect(page.getByRole('switch', { name: 'Holidays are ordinary days' })).not.toBeChecked();
-  await page.getByRole('radio', { name: 'Weekly' }).click();
+  await button(page, 'Weekly').click();
 
   await dayOff(page, 'Saturday').click();
   await expect(shown(page, '48:00 of 42:00')).toBeVisible();

@@ -54,7 +54,7 @@ async function openFromMenu(page, name, group = undefined) {
 
 async function fileAnAbsence(page) {
   await press(button(page, 'New request'));
-  await press(page.getByRole('radio', { name: 'Absence' }), 'Space');
+  await press(button(page, 'Absence'), 'Space');
   await type(page, { 'First day': '06042027' });
 
   const calendar = button(page, 'Open the calendar').first();

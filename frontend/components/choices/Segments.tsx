@@ -1,6 +1,7 @@
 import check from '@iconify-icons/mdi/check';
 import { Platform, View } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
+import { TOUCH_TARGET } from '../../constants/theme';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
 import { Icon } from '../common/Icon';
@@ -46,7 +47,11 @@ export function Segments<Value extends string>({
     disabled,
     labelMaxFontSizeMultiplier: LARGEST_LABEL,
     labelStyle,
-    style: { flexBasis: options.length === 2 ? 0 : 'auto', justifyContent: 'center' } as const,
+    style: {
+      flexBasis: options.length === 2 ? 0 : 'auto',
+      minWidth: TOUCH_TARGET + 2,
+      justifyContent: 'center',
+    } as const,
     ...(option.value === value && {
       icon: tick,
       // Paper tells only phones which one is chosen.

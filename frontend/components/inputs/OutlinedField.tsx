@@ -72,7 +72,13 @@ export function OutlinedField({ label, hasIcon, contentStyle, ...props }: Props)
         outlineStyle={{ borderRadius: radii.field }}
         // A browser tints what it fills in, which must not cover the outline.
         contentStyle={[
-          { margin: 2, marginTop: fits ? 0 : 2, paddingHorizontal: 14, borderRadius: 6 },
+          { marginTop: fits ? 0 : 2, marginBottom: 2, marginLeft: 2, borderRadius: 6 },
+          {
+            marginRight: hasIcon && props.right ? TOUCH_TARGET - 4 : 2,
+            paddingLeft: LABEL_INSET - 2,
+          },
+          (hasIcon || !props.right) && { paddingRight: 6 },
+          !props.multiline && { paddingTop: 6, paddingBottom: 6 },
           contentStyle,
         ]}
       />

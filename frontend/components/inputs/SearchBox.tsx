@@ -28,6 +28,7 @@ export function SearchBox({ value, onChange, label }: Props) {
       value={value}
       onChangeText={onChange}
       icon={iconSource(magnify)}
+      clearIcon={iconSource(close)}
       searchAccessibilityLabel={t('magnifier')}
       // Paper's own clear button is too small for a thumb, and takes the focus while it is unseen.
       right={() =>

@@ -87,7 +87,7 @@ export function Header({ title, nested }: Props) {
       <Appbar
         style={[
           // It grows with a title that wraps.
-          { height: undefined, minHeight: HEADER_HEIGHT, backgroundColor: colors.brand },
+          { height: 'auto', minHeight: HEADER_HEIGHT, backgroundColor: colors.brand },
           wide && { gap: 4, paddingHorizontal: 16 },
         ]}
       >

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
-import './focus-ring.css';
+import './controls.css';
 import type { LandmarkProps } from './Landmark';
 
 /** The control that led here is usually gone, so the keyboard's focus comes along. */

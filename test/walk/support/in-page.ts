@@ -154,3 +154,10 @@ export function measureControls() {
       return { name, width: Math.round(width), height: Math.round(height) };
     });
 }
+
+/** Labels of Paper's buttons and segments that take two lines here, and get one on a phone. */
+export function findWrappedLabels() {
+  return [...document.querySelectorAll('[data-testid$=-text], [data-testid$=-label]')]
+    .filter((label) => label.clientHeight > 1.5 * parseFloat(getComputedStyle(label).lineHeight))
+    .map((label) => label.textContent);
+}

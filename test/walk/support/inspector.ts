@@ -1,7 +1,14 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { button } from '../../e2e/support/fixtures';
-import { findOverlaps, isAtRest, measureControls, readTexts, scaleText } from './in-page';
+import {
+  findOverlaps,
+  findWrappedLabels,
+  isAtRest,
+  measureControls,
+  readTexts,
+  scaleText,
+} from './in-page';
 
 const TOUCH_TARGET = 48;
 
@@ -85,6 +92,9 @@ export function createInspector(page, textScale, testInfo) {
         (pair) => `overlap: ${pair.map(brief).join(' and ')}`,
       ),
       ...(await smallControls(page)),
+      ...(textScale === 1 ? await page.evaluate(findWrappedLabels) : []).map(
+        (label) => `a label that a phone would shorten: ${brief(label)}`,
+      ),
       ...(await axeFaults(page)),
       ...((await page.locator('[role=main]:visible').count()) === 1
         ? []

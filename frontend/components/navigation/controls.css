@@ -9,3 +9,8 @@
 [tabindex='-1']:focus {
   outline: none;
 }
+
+/* Paper disables a chip or a cell that has no action of its own, even inside a control that has. */
+[aria-disabled='true']:not([role]) {
+  cursor: inherit;
+}
