@@ -14,7 +14,9 @@ export function splitStyle(style: StyleProp<ViewStyle>): Record<'surface' | 'con
 /** Paper holds a label to one line. A browser lets a style undo that; a phone does not. */
 export const wrappingLabel: TextStyle = {
   flexShrink: 1,
-  ...(Platform.OS === 'web' && { whiteSpace: 'normal', wordWrap: 'break-word' }),
+  ...Platform.select<object>({
+    web: { whiteSpace: 'normal', wordWrap: 'break-word', maxWidth: 'none' },
+  }),
 };
 
 /** So on a phone such a label follows the text size only this far, and keeps its words. */
