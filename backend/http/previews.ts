@@ -1,6 +1,5 @@
 import type { Endpoint } from '@prumo/core/contracts/endpoint';
-import * as field from '@prumo/core/contracts/fields';
-import { hoursEffect } from '@prumo/core/contracts/previews/effect';
+import { previewOf } from '@prumo/core/contracts/previews/effect';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import * as z from 'zod';
 import type { Actor } from '../services/actor';
@@ -21,18 +20,9 @@ export function assertCanPreview({ query }: Endpoint, request: { query?: unknown
   throw new Refusal('no_preview', { field: 'dryRun' });
 }
 
-function extended(schema: z.ZodType = z.object({}), shape: z.ZodRawShape) {
-  if (schema instanceof z.ZodObject) return schema.safeExtend(shape);
-  throw new Error('The query and the answer of a previewable call must be objects');
-}
-
 /** The same route, which given `?dryRun=true` saves nothing and adds the `effect` to its answer. */
 export const withPreview = (route: Route): Route => ({
-  endpoint: {
-    ...route.endpoint,
-    query: extended(route.endpoint.query, { dryRun: field.flag.optional() }),
-    response: extended(route.endpoint.response ?? z.void(), { effect: hoursEffect.optional() }),
-  },
+  endpoint: previewOf(route.endpoint),
   handle: (call: { context: Context; actor: Actor; query: unknown }) =>
     isPreview(call)
       ? preview(call.context, call.actor, (context) => route.handle({ ...call, context }))

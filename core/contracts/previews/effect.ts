@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { payItems } from '../../rules/payroll/pay-items';
 import type { Answer, Endpoint } from '../endpoint';
+import * as field from '../fields';
 
 /** Each figure is what the change adds, or takes away when negative, over every day that it reaches. */
 const personEffect = z.object({
@@ -44,3 +45,15 @@ export type HoursEffect = z.infer<typeof hoursEffect>;
 
 /** What `?dryRun=true` answers. */
 export type Preview<E extends Endpoint> = Answer<E> & { effect: HoursEffect };
+
+function extended(schema: z.ZodType | undefined, shape: z.ZodRawShape) {
+  if (schema instanceof z.ZodObject) return schema.safeExtend(shape);
+  throw new Error('The query and the answer of a previewable call must be objects');
+}
+
+/** A `previewable` call in full. It is derived, so that a screen that only saves loads none of this. */
+export const previewOf = <E extends Endpoint>(endpoint: E): E => ({
+  ...endpoint,
+  query: extended(endpoint.query ?? z.object({}), { dryRun: field.flag.optional() }),
+  response: extended(endpoint.response, { effect: hoursEffect.optional() }),
+});

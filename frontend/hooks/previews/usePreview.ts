@@ -1,5 +1,5 @@
 import type { CallInput, Endpoint } from '@prumo/core/contracts/endpoint';
-import type { Preview } from '@prumo/core/contracts/previews/effect';
+import { previewOf, type Preview } from '@prumo/core/contracts/previews/effect';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { call } from '../../services/api/client';
 
@@ -17,7 +17,7 @@ export function usePreview<E extends Endpoint & { previewable: unknown }>(
     queryFn: input
       ? ({ signal }) =>
           call(
-            endpoint,
+            previewOf(endpoint),
             { ...input, query: { ...(input.query as object), dryRun: true } },
             { signal, timeout: PREVIEW_TIMEOUT_MS },
           ) as Promise<Preview<E>>
