@@ -1,7 +1,8 @@
 import * as field from '@prumo/core/contracts/fields';
+import pg from 'pg';
 import * as z from 'zod';
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[?::1\]?)$/;
 
 const publicUrl = z
   .url({ protocol: /^https?$/ })
@@ -11,6 +12,33 @@ const publicUrl = z
     'Must be https, unless it is a loopback address',
   )
   .transform((url) => url.origin);
+
+const withParameter = (url: string, parameter: string) =>
+  `${url}${url.includes('?') ? '&' : '?'}${parameter}`;
+
+/** The driver is asked, since it also takes the host, or a socket's folder, from `?host=` and `PGHOST`. */
+function isLocalDatabase(url: string) {
+  const { host } = new pg.Client(url);
+  return host.startsWith('/') || LOOPBACK.test(host);
+}
+
+// Off this machine, both need TLS and a valid certificate, unless the address says what it wants.
+const databaseUrl = z
+  .string()
+  .regex(/^postgres(ql)?:\/\//, 'Must be a postgres:// address')
+  .transform((url) =>
+    /[?&]ssl(mode)?=\w/.test(url) || isLocalDatabase(url)
+      ? url
+      : withParameter(url, 'sslmode=verify-full'),
+  );
+
+const smtpUrl = z
+  .url({ protocol: /^smtps?$/ })
+  .transform((url) =>
+    /[?&](ignoreTLS=true|requireTLS=\w)/.test(url) || LOOPBACK.test(new URL(url).hostname)
+      ? url
+      : withParameter(url, 'requireTLS=true'),
+  );
 
 const appSecret = z
   .string()
@@ -31,10 +59,10 @@ const taxId = z
   .pipe(z.string('Must be a valid CNPJ or CPF'));
 
 const variables = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Must be a postgres:// address'),
+  DATABASE_URL: databaseUrl,
   APP_SECRET: appSecret,
   PUBLIC_URL: publicUrl,
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  SMTP_URL: smtpUrl,
   MAIL_FROM: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
@@ -47,7 +75,8 @@ const variables = z.object({
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY: z.string().default(''),
   S3_SECRET_KEY: z.string().default(''),
-  SIGN_UP: z.stringbool().default(true),
+  /** Unset, sign-up is open until the first company exists. */
+  SIGN_UP: z.stringbool().optional(),
   /** Addresses or ranges, comma-separated, whose `X-Forwarded-For` is believed. */
   TRUST_PROXY: z.string().optional(),
   PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),

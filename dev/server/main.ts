@@ -26,6 +26,7 @@ const settings = readSettings({
   PUBLIC_URL: `http://localhost:${port}`,
   FILES_DIR: join('data', databaseName),
   LOG_LEVEL: 'warn',
+  SIGN_UP: 'true',
   ...process.env,
   DATABASE_URL: databaseUrl,
   PORT: String(port),

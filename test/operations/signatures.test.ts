@@ -48,6 +48,10 @@ function verifyDetached(content, signature) {
   };
   expect(verdictOn(content)).toMatch(/CAdES Verification successful/);
   expect(verdictOn(withOneByteChanged(content))).toMatch(/CAdES Verification failure/);
+  // `-cades` checks the issuer and serial only if they are there.
+  expect(run('openssl cms -cmsout -print -inform DER -in signature')).toMatch(
+    /signingCertificateV2(?:(?!object:).)*cont \[ 4 \](?:(?!object:).)*:Authority(?:(?!object:).)*INTEGER/s,
+  );
 }
 
 function verifyPdf(pdf) {

@@ -33,6 +33,7 @@ export async function prepareServices(databaseOptions = {}) {
       SMTP_URL: inbox.url,
       FILES_DIR: filesDir,
       LOG_LEVEL: 'warn',
+      SIGN_UP: 'true',
     },
     clear: () =>
       Promise.all([inbox.stop(), database.drop(), rm(filesDir, { recursive: true, force: true })]),

@@ -5,7 +5,7 @@ import { describeIn, signInAs, test } from './support/fixtures';
 import { looks } from './support/itinerary';
 
 async function accountSecurity({ page, context, server, walk }) {
-  const { adminEmail: email } = await foundCompany(server);
+  const { admin, adminEmail: email } = await foundCompany(server);
   const onAndroid = { 'user-agent': 'okhttp/4.12.0' };
   await server.anonymous.send('POST', '/auth/login', { email, password: PASSWORD }, onAndroid);
   const dialog = page.getByRole('dialog');
@@ -29,6 +29,9 @@ async function accountSecurity({ page, context, server, walk }) {
   await button(dialog, /Disconnect|Desconectar/).click();
   await expect(endOthers).toBeHidden();
 
+  await admin.post('/me/email-proof');
+  await walk.open(`/profile?token=${await server.lastTokenOf(email)}`);
+  await button(page, /^(Confirm now|Confirmar agora)$/).click();
   await button(page, /^(Turn on|Ativar)$/).click();
   await walk.inspect('password');
   await submit(password, PASSWORD);

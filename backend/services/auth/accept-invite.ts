@@ -13,7 +13,7 @@ import { limitGuesses } from '../attempts';
 import { describeInvite, inviteeOf, inviteKinds, type Invitee } from './invites';
 import { hashNewPassword } from './new-password';
 import { redeemCode } from './one-time-codes';
-import { takeOverAccount } from './passwords';
+import { replacePassword } from './passwords';
 import { passSecondFactor } from './second-factor/codes';
 import { lockAccount, signIn } from './sessions';
 
@@ -28,13 +28,12 @@ async function proveAccount(
 ) {
   const account = await lockAccount(tx, accountId);
   if (!account.emailProvenAt) {
-    const now = new Date(context.clock.now());
-    await takeOverAccount(tx, accountId, await hashNewPassword(password), now);
-  } else if (await verify(account.passwordHash, password)) {
-    await passSecondFactor(context, tx, accountId, code);
-  } else {
+    const emailProvenAt = new Date(context.clock.now());
+    await replacePassword(tx, accountId, await hashNewPassword(password), { emailProvenAt });
+  } else if (!(await verify(account.passwordHash, password))) {
     throw new Refusal('invalid_credentials', { field: 'password' });
   }
+  await passSecondFactor(context, tx, accountId, code);
   return account;
 }
 

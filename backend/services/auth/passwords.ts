@@ -18,7 +18,7 @@ import { dropSecondFactor } from './second-factor/setup';
 import { lockAccount, revokeSessions, signIn } from './sessions';
 
 /** Whoever knew the old password, or holds an old link, is shut out. */
-async function replacePassword(
+export async function replacePassword(
   tx: Transaction,
   accountId: string,
   passwordHash: string,
@@ -30,13 +30,8 @@ async function replacePassword(
 }
 
 /** Hands the account over: nothing that its last holder set up keeps the new one out. */
-export async function takeOverAccount(
-  tx: Transaction,
-  accountId: string,
-  passwordHash: string,
-  emailProvenAt?: Date,
-) {
-  await replacePassword(tx, accountId, passwordHash, { emailProvenAt });
+export async function takeOverAccount(tx: Transaction, accountId: string, passwordHash: string) {
+  await replacePassword(tx, accountId, passwordHash);
   await dropSecondFactor(tx, accountId);
 }
 
@@ -84,12 +79,10 @@ export async function completeReset(
     context.db.transaction(async (tx) => {
       const { emailProvenAt } = await lockAccount(tx, accountId);
       await redeemCode(context, tx, ['reset'], token);
-      if (emailProvenAt) {
-        await passSecondFactor(context, tx, accountId, code);
-        await replacePassword(tx, accountId, passwordHash);
-      } else {
-        await takeOverAccount(tx, accountId, passwordHash, new Date(context.clock.now()));
-      }
+      await passSecondFactor(context, tx, accountId, code);
+      await replacePassword(tx, accountId, passwordHash, {
+        emailProvenAt: emailProvenAt ?? new Date(context.clock.now()),
+      });
       await enqueue(tx, mailPasswordChanged, [{ accountId }]);
       return signIn(context, tx, visitor, { accountId });
     }),

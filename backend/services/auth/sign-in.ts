@@ -14,6 +14,7 @@ import { extendLastWorkdays, wasEmployed } from './leavers';
 import { hashNewPassword } from './new-password';
 import { passSecondFactor } from './second-factor/codes';
 import { holdAccount, holdSignIn, lastChosenCompany, openSession, signIn } from './sessions';
+import { isSignUpOpen } from './sign-up-open';
 
 const signUps = attemptLimit('sign-up', 1000, 1);
 
@@ -22,7 +23,7 @@ export async function signUp(
   visitor: Visitor,
   { password, ...person }: BodyOf<typeof register>,
 ): Promise<Tokens> {
-  if (!context.settings.SIGN_UP) throw new Refusal('sign_up_closed');
+  if (!(await isSignUpOpen(context))) throw new Refusal('sign_up_closed');
   await signUps.count(context, visitor.address);
   const account = onlyRow(
     await context.db

@@ -16,6 +16,7 @@ import { companies, parameterVersions } from '../../models/company';
 import { ledgerHeads, type LedgerRecord } from '../../models/ledger';
 import type { Actor, SignedIn } from '../actor';
 import { holdSignIn, openSession } from '../auth/sessions';
+import { isSignUpOpen } from '../auth/sign-up-open';
 import type { Context } from '../context';
 import { appendRecords } from '../ledger/records';
 import { editEntries, fieldChanges, logChanges } from '../change-log/write';
@@ -47,16 +48,20 @@ export const readCompanyRecord = async (
 
 /**
  * An account without an e-mail belongs to its one company, whose admins can reset its password.
- * With sign-up off, only admins add companies.
+ * With sign-up closed, only admins add companies.
  */
-async function assertMayFound({ db, settings }: Context, accountId: string) {
+async function assertMayFound(context: Context, accountId: string) {
+  const { db } = context;
   const account = onlyRow(await db.select().from(accounts).where(eq(accounts.id, accountId)));
   const asAdmin = and(
     eq(memberships.accountId, accountId),
     eq(memberships.role, 'admin'),
     isNull(memberships.endsAt),
   );
-  if (!account.email || !(settings.SIGN_UP || (await db.$count(memberships, asAdmin)))) {
+  if (
+    !account.email ||
+    !((await isSignUpOpen(context)) || (await db.$count(memberships, asAdmin)))
+  ) {
     throw new Refusal('access_denied');
   }
 }

@@ -4,6 +4,14 @@ import forge from 'node-forge';
 import { StartupError } from '../../settings';
 import type { SigningKey } from './signer';
 
+// The library takes these options, but its published types leave them out.
+declare module 'node-forge' {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace asn1 {
+    function fromDer(bytes: string, options: { parseAllBytes: boolean }): Asn1;
+  }
+}
+
 const { asn1, pkcs12, pki, util } = forge;
 
 const failedWith = (error: unknown, pattern: RegExp) =>
@@ -19,7 +27,8 @@ function readBytes(path: string): string {
 }
 
 function decrypt(bytes: string, password: string) {
-  const file = asn1.fromDer(bytes);
+  // Some issuers' tools pad the file with zeros.
+  const file = asn1.fromDer(bytes, { parseAllBytes: false });
   try {
     return pkcs12.pkcs12FromAsn1(file, password);
   } catch (error) {

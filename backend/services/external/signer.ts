@@ -35,8 +35,8 @@ const oids = {
   policyUri: '1.2.840.113549.1.9.16.5.1',
 };
 
-/** Beside the certificates: the attributes, the issuer's name and an RSA value of 4,096 bits. */
-const ENVELOPE_BYTES = 2048;
+/** Beside the certificates: the attributes, the issuer's name twice and an RSA value of 4,096 bits. */
+const ENVELOPE_BYTES = 2560;
 
 const oid = (value: string) => new asn1.ObjectIdentifier({ value });
 const octets = (valueHex: Buffer) => new asn1.OctetString({ valueHex });
@@ -65,8 +65,22 @@ const basicPolicy = attribute(
   ),
 );
 
-function signedAttributes(certificate: X509Certificate, digest: Buffer, signedAt?: Date) {
-  const certificateId = sequence(octets(hash('sha256', certificate.raw, 'buffer')));
+const parse = ({ raw }: X509Certificate) => pki.Certificate.fromBER(new Uint8Array(raw));
+
+const DIRECTORY_NAME = 4;
+
+/** RFC 5035's `ESSCertIDv2`: the certificate's hash, and its `issuerSerial`. */
+function certificateIdOf(certificate: X509Certificate) {
+  const { issuer, serialNumber } = parse(certificate);
+  const issuerName = new pki.GeneralName({ type: DIRECTORY_NAME, value: issuer });
+  const issuerSerial = sequence(
+    new pki.GeneralNames({ names: [issuerName] }).toSchema(),
+    serialNumber,
+  );
+  return sequence(octets(hash('sha256', certificate.raw, 'buffer')), issuerSerial);
+}
+
+function signedAttributes(certificateId: asn1.Sequence, digest: Buffer, signedAt?: Date) {
   const attributes = [
     attribute(oids.contentType, oid(oids.data)),
     attribute(oids.messageDigest, octets(digest)),
@@ -91,7 +105,7 @@ const factsOf = ({ subject, issuer, validFrom, validTo }: X509Certificate): Cert
 });
 
 export function createCadesSigner({ privateKey, certificate, issuers }: SigningKey): Signer {
-  const parse = ({ raw }: X509Certificate) => pki.Certificate.fromBER(new Uint8Array(raw));
+  const certificateId = certificateIdOf(certificate);
   const chain = [certificate, ...issuers];
   const certificates = chain.map(parse);
   const { issuer, serialNumber } = parse(certificate);
@@ -101,7 +115,7 @@ export function createCadesSigner({ privateKey, certificate, issuers }: SigningK
     certificate: factsOf(certificate),
     signatureBytes: ENVELOPE_BYTES + sumBy(chain, ({ raw }) => raw.length),
     async sign(digest, signedAt) {
-      const attributes = signedAttributes(certificate, digest, signedAt);
+      const attributes = signedAttributes(certificateId, digest, signedAt);
       const signed = new asn1.Set({ value: attributes.map((one) => one.toSchema()) }).toBER();
       const signerInfo = new pki.SignerInfo({
         version: 1,

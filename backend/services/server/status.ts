@@ -1,8 +1,9 @@
 import { isoOf } from '@prumo/core/time/zone';
+import { isSignUpOpen } from '../auth/sign-up-open';
 import type { Context } from '../context';
 
-export const describeServer = ({ clock, settings }: Context) => ({
-  now: isoOf(clock.now()),
-  signUpOpen: settings.SIGN_UP,
-  mapboxToken: settings.MAPBOX_TOKEN ?? null,
+export const describeServer = async (context: Context) => ({
+  signUpOpen: await isSignUpOpen(context),
+  now: isoOf(context.clock.now()),
+  mapboxToken: context.settings.MAPBOX_TOKEN ?? null,
 });

@@ -10,7 +10,7 @@ export const getSecondFactor = endpoint({
   response: z.object({
     on: z.boolean(),
     recoveryCodesLeft: z.number(),
-    /** Until the address is proven, a link mailed to it takes the account over with no code. */
+    /** Until the address is proven, the factor cannot be turned on. */
     emailUnproven: z.boolean(),
   }),
 });

@@ -28,6 +28,11 @@ export const authMessages = {
     pt: 'Este código já foi usado. Espere o app mostrar o próximo.',
     en: 'This code was already used. Wait for the app to show the next one.',
   },
+  email_unproven: {
+    status: 409,
+    pt: 'Confirme seu e-mail antes de ativar a verificação em duas etapas.',
+    en: 'Confirm your e-mail before turning two-step verification on.',
+  },
   second_factor_already_on: {
     status: 409,
     pt: 'A verificação em duas etapas já está ativada. Para ter novos códigos, desative e ative de novo.',

@@ -62,8 +62,8 @@ export const secondFactorTexts = defineTexts('second-factor', {
   turnedOff: { pt: 'Verificação desativada', en: 'Verification turned off' },
   unprovenTitle: { pt: 'Confirme seu e-mail', en: 'Confirm your e-mail' },
   unproven: {
-    pt: 'Até lá, quem tiver acesso a ele pode redefinir sua senha e entrar sem o código.',
-    en: 'Until then, whoever can read it can reset your password and sign in with no code.',
+    pt: 'Para ativar a verificação, peça o link de confirmação e abra-o pelo seu e-mail.',
+    en: 'To turn this on, ask for the confirmation link and open it from your e-mail.',
   },
   sendProof: { pt: 'Enviar o link', en: 'Send the link' },
   proofSent: { pt: 'Link enviado. Confira seu e-mail.', en: 'Link sent. Check your e-mail.' },

@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { adaptersFor } from '@prumo/backend/services/external/adapters';
 import { readSettings, StartupError } from '@prumo/backend/settings';
@@ -20,6 +20,13 @@ writeFileSync(CERTIFICATE_FILE, pkcs12Of(createSelfSignedKey(), 'right'));
 
 test('a PKCS#12 file opens with its password', () => {
   const { signer } = startWith({ CERTIFICATE_FILE, CERTIFICATE_PASSWORD: 'right' });
+  expect(signer.certificate.subject).toBe('Prumo Desenvolvimento');
+});
+
+test('a .pfx with padding after its end opens too', () => {
+  const padded = join(FILES_DIR, 'padded.pfx');
+  writeFileSync(padded, Buffer.concat([readFileSync(CERTIFICATE_FILE), Buffer.alloc(700)]));
+  const { signer } = startWith({ CERTIFICATE_FILE: padded, CERTIFICATE_PASSWORD: 'right' });
   expect(signer.certificate.subject).toBe('Prumo Desenvolvimento');
 });
 

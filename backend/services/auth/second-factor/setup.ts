@@ -21,6 +21,15 @@ const RECOVERY_CODES = 8;
 
 const factorOf = (accountId: string) => eq(secondFactors.accountId, accountId);
 
+type Account = typeof accounts.$inferSelect;
+
+const isEmailUnproven = ({ email, emailProvenAt }: Account) => email !== null && !emailProvenAt;
+
+/** No mailed link removes a factor, so one on an address that was only claimed would shut its owner out. */
+function assertEmailProven(account: Account) {
+  if (isEmailUnproven(account)) throw new Refusal('email_unproven');
+}
+
 export const mailSecondFactorChanged: Job<{ accountId: string; on: boolean }> = {
   name: 'mail-second-factor-changed',
   async run(context, { accountId, on }) {
@@ -41,13 +50,14 @@ export async function describeSecondFactor({ db }: Context, { accountId }: Signe
   return {
     on: Boolean(factor?.confirmedAt),
     recoveryCodesLeft: factor?.recoveryHashes.length ?? 0,
-    emailUnproven: account.email !== null && !account.emailProvenAt,
+    emailUnproven: isEmailUnproven(account),
   };
 }
 
 export const issueKey = (context: Context, visitor: Visitor, person: SignedIn, password: string) =>
   changeOwnAccount(context, visitor, person, async (tx, account) => {
     await assertPassword(account, password);
+    assertEmailProven(account);
     const salt = randomToken();
     const [pending] = await tx
       .insert(secondFactors)
@@ -65,10 +75,12 @@ export const issueKey = (context: Context, visitor: Visitor, person: SignedIn, p
   });
 
 export const turnOn = (context: Context, visitor: Visitor, person: SignedIn, code: string) =>
-  changeOwnAccount(context, visitor, person, async (tx, { id: accountId }) => {
+  changeOwnAccount(context, visitor, person, async (tx, account) => {
+    const accountId = account.id;
     const [factor] = await tx.select().from(secondFactors).where(factorOf(accountId));
     if (!factor) throw new Refusal('wrong_second_factor');
     if (factor.confirmedAt) throw new Refusal('second_factor_already_on');
+    assertEmailProven(account);
     const recoveryCodes = Array.from({ length: RECOVERY_CODES }, randomRecoveryCode);
     await tx
       .update(secondFactors)

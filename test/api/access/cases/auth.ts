@@ -18,7 +18,7 @@ const unknownToken = open(() => ({ token: 'unknown', password: PASSWORD }), 'inv
 
 export default {
   'GET /me/second-factor': ownAccount(),
-  'POST /me/second-factor': ownAccount({ password: PASSWORD }),
+  'POST /me/second-factor': ownAccount({ password: PASSWORD }, 'email_unproven'),
   'POST /me/second-factor/confirm': ownAccount({ code: '0' }, 'wrong_second_factor'),
   'POST /me/second-factor/turn-off': ownAccount({ password: PASSWORD, code: '0' }),
   'POST /me/email-proof': ownAccount(),

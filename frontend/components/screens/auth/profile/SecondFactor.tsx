@@ -67,10 +67,9 @@ function EmailProof() {
   const send = useAction(useApiMutation(requestEmailProof).mutateAsync, t('proofSent'));
   const prove = useAction(useApiMutation(confirmEmailProof).mutateAsync, t('proven'));
   return (
-    <Callout tone="warning" title={t('unprovenTitle')} text={t('unproven')}>
+    <Callout title={t('unprovenTitle')} text={t('unproven')}>
       {token ? (
         <Button
-          tone="warning"
           label={t('prove')}
           busy={prove.busy}
           onPress={() => prove.run({ body: { token } })}
@@ -78,7 +77,6 @@ function EmailProof() {
       ) : null}
       <Button
         mode="outlined"
-        tone="warning"
         label={t('sendProof')}
         busy={send.busy}
         onPress={() => send.run({})}
@@ -109,10 +107,11 @@ export function SecondFactor() {
               <Button
                 mode={on ? 'outlined' : 'tonal'}
                 label={t(on ? 'turnOff' : 'turnOn')}
+                disabled={!on && emailUnproven}
                 onPress={() => setTurning(on ? 'off' : 'on')}
               />
             </Explained>
-            {on && emailUnproven && <EmailProof />}
+            {!on && emailUnproven && <EmailProof />}
           </>
         )}
       </LoadedSection>
