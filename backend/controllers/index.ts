@@ -10,6 +10,7 @@ import { reminderRoutes } from './punches/reminders';
 import { terminalRoutes } from './terminals/terminals';
 import { adminRoutes } from './company/admins';
 import { companyRoutes } from './company/companies';
+import { agreementRoutes } from './agreements/agreements';
 import { parameterRoutes } from './agreements/parameters';
 import { positionRoutes } from './company/positions';
 import { teamRoutes } from './company/teams';
@@ -46,6 +47,7 @@ export const routes: Route[] = [
   adminRoutes,
   companyRoutes,
   parameterRoutes,
+  agreementRoutes,
   positionRoutes,
   teamRoutes,
   bankRoutes,

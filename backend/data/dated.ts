@@ -1,4 +1,4 @@
-import type { WorkParameters } from '@prumo/core/rules/agreements/parameters';
+import type { AgreementRules, WorkParameters } from '@prumo/core/rules/agreements/parameters';
 import type { ShiftDefinition } from '@prumo/core/rules/schedules/shift-definition';
 import type { LocalDate } from '@prumo/core/time/units';
 import { sql, type SQLWrapper } from 'drizzle-orm';
@@ -23,3 +23,13 @@ export const parametersOn = (companyId: string | SQLWrapper, date: DateOrColumn)
   subquery<WorkParameters>`select version.value from parameter_versions version
     where version.company_id = ${companyId} and version.effective_from <= ${date}
     order by version.effective_from desc limit 1`;
+
+export const agreementOn = (agreementId: string | SQLWrapper, date: DateOrColumn) =>
+  subquery<AgreementRules>`select version.value from agreement_versions version
+    where version.agreement_id = ${agreementId} and version.effective_from <= ${date}
+    order by version.effective_from desc limit 1`;
+
+/** Gathers dated rows into a list of versions, each with this column as its value. */
+export const versionsOf = (value: string) =>
+  sql.raw(`json_agg(json_build_object('effectiveFrom', effective_from, 'value', ${value})
+    order by effective_from)`);

@@ -55,7 +55,9 @@ CROSS JOIN LATERAL (
       'latePunchId', late_punch_id, 'bankMin', bank_min, 'bankExpiresOn', bank_expires_on,
       'overtimeClass', overtime_class, 'payrollOvertime50Min', payroll_overtime_50_min,
       'payrollOvertime100Min', payroll_overtime_100_min, 'payrollDeficitMin', payroll_deficit_min,
-      'payrollAbsenceMin', payroll_absence_min, 'warnings', warnings, 'explanation', explanation)
+      'payrollAbsenceMin', payroll_absence_min, 'warnings', warnings, 'explanation', explanation,
+      'losesRest', payroll_absence_min > 0 OR (payroll_deficit_min > 0
+        AND coalesce((settings.value ->> 'latenessLosesRest')::boolean, true)))
       ORDER BY date), '[]')::text AS days,
     jsonb_strip_nulls(jsonb_build_object('overtime50', sum(payroll_overtime_50_min),
       'overtime100', sum(payroll_overtime_100_min), 'night', sum(night_min),

@@ -1,4 +1,5 @@
 import { memberRoles } from '@prumo/core/rules/access';
+import { regimes, sexes } from '@prumo/core/rules/employees/person';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -11,6 +12,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { agreements } from './agreements';
 import { foldedCopyOf, moment, randomId } from './columns';
 import { owningCompany } from './company';
 import { shifts } from './schedules/shifts';
@@ -53,6 +55,8 @@ export const employees = pgTable(
     email: text(),
     role: text({ enum: memberRoles }).notNull(),
     positionId: uuid().references(() => positions.id),
+    birthDate: date(),
+    sex: text({ enum: sexes }),
     hiredOn: date().notNull(),
     trackedFrom: date(),
     terminatedOn: date(),
@@ -102,7 +106,7 @@ export const teamManagers = pgTable(
   ],
 );
 
-/** A person's team and shift over a range of dates. Their rows cover every date exactly once. */
+/** How a person is placed over a range of dates. Their rows cover every date exactly once. */
 export const assignments = pgTable(
   'assignments',
   {
@@ -113,10 +117,14 @@ export const assignments = pgTable(
       .notNull()
       .references(() => teams.id),
     shiftId: uuid().references(() => shifts.id),
+    /** Null under the company's parameters. */
+    agreementId: uuid().references(() => agreements.id),
+    regime: text({ enum: regimes }).notNull().default('standard'),
   },
   (table) => [
     primaryKey({ columns: [table.employeeId, table.effectiveFrom] }),
     index('assignments_by_team').on(table.teamId),
     index('assignments_by_shift').on(table.shiftId),
+    index('assignments_by_agreement').on(table.agreementId),
   ],
 );

@@ -1,8 +1,13 @@
-import { postedOrigins, type OvertimeClass } from '@prumo/core/rules/hours/bank/movements';
+import { postedOrigins, type RatedCredit } from '@prumo/core/rules/hours/bank/movements';
 import type { BankPosition } from '@prumo/core/rules/hours/bank/position';
 import type { BankSummary } from '@prumo/core/rules/hours/bank/summary';
 import { dayKinds } from '@prumo/core/rules/hours/plan/day-plan';
-import type { DayExplanation, Mark, Warning } from '@prumo/core/rules/hours/settled-day';
+import type {
+  DayExplanation,
+  Mark,
+  OvertimePart,
+  Warning,
+} from '@prumo/core/rules/hours/settled-day';
 import { breakModes, type DayTimes } from '@prumo/core/rules/schedules/shift-definition';
 import { sql } from 'drizzle-orm';
 import {
@@ -22,7 +27,7 @@ import { moment, randomId } from './columns';
 import { owningCompany } from './company';
 import { owningEmployee } from './employees';
 
-const minutes = (name = '') => integer(name).notNull();
+const minutes = () => integer().notNull();
 
 /** What the reports add up. An index holds these too, which halves the time of a month's sums. */
 const reportedColumns = [
@@ -35,7 +40,6 @@ const reportedColumns = [
   'workedMin',
   'balanceMin',
   'overtimeMin',
-  'overtimeClass',
   'bankMin',
   'nightMin',
   'absenceMin',
@@ -43,8 +47,11 @@ const reportedColumns = [
   'bankLeaveMin',
   'lateMin',
   'missingBreakMin',
-  'payrollOvertime50Min',
-  'payrollOvertime100Min',
+  'missingRestMin',
+  'onCallMin',
+  'payrollOvertimeMin',
+  'payrollNightMin',
+  'payrollNightCountedMin',
   'payrollDeficitMin',
   'payrollAbsenceMin',
   'kind',
@@ -71,15 +78,18 @@ export const settledDays = pgTable(
     deficitMin: minutes(),
     absenceMin: minutes(),
     unpaidMin: minutes(),
+    unexcusedMin: minutes(),
     bankLeaveMin: minutes(),
     missingBreakMin: minutes(),
+    missingRestMin: minutes(),
+    onCallMin: minutes(),
     lateMin: minutes(),
     bankMin: minutes(),
-    payrollOvertime50Min: minutes('payroll_overtime_50_min'),
-    payrollOvertime100Min: minutes('payroll_overtime_100_min'),
+    payrollOvertimeMin: minutes(),
+    payrollNightMin: minutes(),
+    payrollNightCountedMin: minutes(),
     payrollDeficitMin: minutes(),
     payrollAbsenceMin: minutes(),
-    overtimeClass: integer().$type<OvertimeClass>().notNull(),
     markCount: integer()
       .notNull()
       .generatedAlwaysAs(sql`json_array_length(marks)`),
@@ -89,7 +99,10 @@ export const settledDays = pgTable(
     endsAt: bigint({ mode: 'number' }).notNull(),
     provisional: boolean().notNull(),
     incomplete: boolean().notNull(),
+    inverted: boolean().notNull(),
     absent: boolean().notNull(),
+    offsetsRestCredit: boolean().notNull(),
+    losesRest: boolean().notNull(),
     planChanged: boolean().notNull(),
     bankExpiresOn: date(),
     latePunchId: uuid(),
@@ -98,6 +111,7 @@ export const settledDays = pgTable(
     breakMode: text({ enum: breakModes }).notNull(),
     holidayName: text(),
     warnings: jsonb().$type<Warning[]>().notNull(),
+    overtime: jsonb().$type<OvertimePart[]>().notNull(),
     times: jsonb().$type<DayTimes>(),
     marks: json().$type<Mark[]>().notNull(),
     explanation: json().$type<DayExplanation>().notNull(),
@@ -110,6 +124,9 @@ export const settledDays = pgTable(
       table.employeeId,
       ...reportedColumns.map((name) => table[name]),
     ),
+    index('settled_days_with_overtime')
+      .on(table.companyId, table.date)
+      .where(sql`overtime <> '[]'`),
     index('settled_days_incomplete')
       .on(table.employeeId, table.date)
       .where(sql`incomplete`),
@@ -143,8 +160,9 @@ export const bankEntries = pgTable(
     origin: text({ enum: postedOrigins }).notNull(),
     /** A credit is positive, a debit or a payout negative. */
     minutes: minutes(),
-    /** The part of `minutes` in the 100% class. The rest is at 50%. */
-    minutes100: minutes('minutes_100'),
+    /** These two are described on `BankMovement`. */
+    rates: jsonb().$type<RatedCredit[]>().notNull(),
+    offsetsRestCredit: boolean().notNull(),
     expiresOn: date(),
     reason: text().notNull(),
     authorName: text().notNull(),

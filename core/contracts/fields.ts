@@ -75,6 +75,8 @@ export const date = dateFrom('2000');
 /** For a hiring date, which can be older than any record. */
 export const distantDate = dateFrom('1940');
 
+export const birthDate = dateFrom('1910');
+
 export const month = filled.regex(/^20\d\d-(0[1-9]|1[0-2])$/, problem('invalid_month'));
 
 export const time = filled.regex(/^([01]\d|2[0-3]):[0-5]\d$/, problem('invalid_time'));

@@ -37,6 +37,9 @@ const FIRST_SUNDAY = 3;
 export const weekdayOf = (date: LocalDate): number =>
   (((dayNumberOf(date) - FIRST_SUNDAY) % 7) + 7) % 7;
 
+/** Weeks run from Monday to Sunday. */
+export const daysSinceMonday = (date: LocalDate): number => (weekdayOf(date) + 6) % 7;
+
 export function datesIn({ from, to }: DateRange): LocalDate[] {
   const first = dayNumberOf(from);
   const length = Math.max(0, dayNumberOf(to) - first + 1);

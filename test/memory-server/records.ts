@@ -13,8 +13,8 @@ const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 const EMPTY_BANK = {
   balanceMin: 0,
   dueMin: 0,
-  due50Min: 0,
-  due100Min: 0,
+  due: [],
+  debtMin: 0,
   payableMin: 0,
   expiringSoonMin: 0,
   nextExpiryOn: null,

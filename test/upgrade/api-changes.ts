@@ -1,8 +1,61 @@
+import { expect } from 'vitest';
+
 // The only ways in which an answer may differ from the first release's. Each is an upgrade step in
 // the changelog. Fields that were added need no entry.
 
+const listOf = (at50, at100) =>
+  [
+    { percent: 50, ...at50 },
+    { percent: 100, ...at100 },
+  ].filter(({ percent, ...amounts }) => Object.values(amounts).some(Boolean));
+
 /** Each is given every object of a released answer, innermost first, and returns today's. */
-const objectChanges = [];
+const objectChanges = [
+  function ratesAreLists(released) {
+    const {
+      overtimeClass,
+      minutes100,
+      due50Min,
+      due100Min,
+      payable50Min,
+      payable100Min,
+      ...others
+    } = released;
+    const { overtime50Min, overtime100Min, payrollOvertime50Min, payrollOvertime100Min, ...today } =
+      others;
+    if (due50Min !== undefined) today.due = listOf({ minutes: due50Min }, { minutes: due100Min });
+    if (payable50Min !== undefined)
+      today.payable = listOf({ minutes: payable50Min }, { minutes: payable100Min });
+    if (minutes100 !== undefined && (today.minutes > 0 || today.origin === 'payout')) {
+      const [at50, at100] = [today.minutes - minutes100, minutes100].map(Math.abs);
+      today.rates = listOf({ minutes: at50 }, { minutes: at100 }).reverse();
+    }
+    if (overtimeClass && today.expiresOn) today.percent = overtimeClass;
+    if (payrollOvertime50Min === undefined) return today;
+
+    today.payrollOvertimeMin = payrollOvertime50Min + payrollOvertime100Min;
+    if (overtimeClass) {
+      today.overtime = [today.bankMin, today.payrollOvertimeMin]
+        .filter((minutes) => minutes > 0)
+        .map((minutes) => ({ minutes, percent: overtimeClass }));
+      return today;
+    }
+    const rates = listOf(
+      { payrollDayMin: payrollOvertime50Min, ...(overtime50Min && { overtimeMin: overtime50Min }) },
+      {
+        payrollDayMin: payrollOvertime100Min,
+        ...(overtime100Min && { overtimeMin: overtime100Min }),
+      },
+    );
+    return {
+      ...today,
+      rates: expect.arrayContaining(rates.map((rate) => expect.objectContaining(rate))),
+    };
+  },
+  function lostRestIsAParameter({ latenessLosesRest, ...today }) {
+    return today;
+  },
+];
 
 export const asAnsweredToday = (released) =>
   JSON.parse(JSON.stringify(released), (_, value) =>

@@ -1,5 +1,6 @@
-import { acceptPunch, annulPunch } from '@prumo/core/contracts/requests/punch-reviews';
+import { acceptPunch, annulPunch, movePunch } from '@prumo/core/contracts/requests/punch-reviews';
 import { route } from '../../http/route';
+import { moveToWorkday } from '../../services/requests/move-punch';
 import { acceptDrift, annul } from '../../services/requests/punch-reviews';
 
 export const punchReviewRoutes = [
@@ -7,4 +8,7 @@ export const punchReviewRoutes = [
     annul(context, actor, params.id, body.reason),
   ),
   route(acceptPunch, ({ context, actor, params }) => acceptDrift(context, actor, params.id)),
+  route(movePunch, ({ context, actor, params, body }) =>
+    moveToWorkday(context, actor, params.id, body),
+  ),
 ];

@@ -83,6 +83,7 @@ const day = z.object({
   provisional: z.boolean(),
   incomplete: z.boolean(),
   absent: z.boolean(),
+  losesRest: z.boolean(),
   latePunchId: textOrNull,
   bankExpiresOn: textOrNull,
   overtimeClass: z.literal([50, 100]),

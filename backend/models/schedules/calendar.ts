@@ -1,11 +1,12 @@
 import { holidayScopes } from '@prumo/core/contracts/schedules/holidays';
 import { vacationStatuses } from '@prumo/core/contracts/schedules/vacations';
-import type { DayTimes } from '@prumo/core/rules/schedules/shift-definition';
+import type { DatedPlan, DayTimes } from '@prumo/core/rules/schedules/shift-definition';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
   index,
+  integer,
   jsonb,
   pgTable,
   primaryKey,
@@ -54,13 +55,16 @@ export const vacations = pgTable(
   ],
 );
 
-/** One person's plan for one date, in place of the shift's. Null times are a day off. */
+/** One person's plan for one date, in place of the shift's. See `DatedPlan`. */
 export const planChanges = pgTable(
   'plan_changes',
   {
     employeeId: owningEmployee(),
     date: date().notNull(),
     times: jsonb().$type<DayTimes>(),
+    dailyMin: integer(),
+    worksHoliday: boolean().notNull().default(false),
+    onCall: jsonb().$type<NonNullable<DatedPlan['onCall']>>(),
     reason: text().notNull(),
     /** Shared by the changes of one swap, which are undone together. */
     swapId: uuid(),

@@ -1,20 +1,22 @@
 import type { updateParameters } from '@prumo/core/contracts/agreements/parameters';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
+import { parameterFaults } from '@prumo/core/rules/agreements/faults';
 import type { WorkParameters } from '@prumo/core/rules/agreements/parameters';
-import { laterOf } from '@prumo/core/time/calendar';
+import { EARLIEST_DATE, laterOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { closedMonthsOf } from '../../data/closed-periods';
 import type { Queryable, Transaction } from '../../data/database';
 import { parametersOn } from '../../data/dated';
 import { onlyRow } from '../../data/errors';
+import { agreements, agreementVersions } from '../../models/agreements';
 import { companies, parameterVersions } from '../../models/company';
 import { lockCompany } from '../../data/company-lock';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { editEntries, fieldChanges } from '../change-log/write';
-import { nextChangeAfter, revise } from '../change-log/revise';
-import { changeHours, hoursTransaction } from '../hours/change-hours';
+import { assertPossible, nextChangeAfter, revise } from '../change-log/revise';
+import { changeHours, hoursTransaction, type ChangedDays } from '../hours/change-hours';
 
 const versionsOf = (companyId: string) => eq(parameterVersions.companyId, companyId);
 
@@ -34,19 +36,32 @@ export async function readParameters(db: Queryable, companyId: string, asOf: Loc
   return { ...undated, ...dated };
 }
 
+export const loadParameterVersions = (db: Queryable, companyId: string) =>
+  db
+    .select()
+    .from(parameterVersions)
+    .where(versionsOf(companyId))
+    .orderBy(parameterVersions.effectiveFrom);
+
+/** Monthly overtime bands count by pay month, so another closing day prices open days afresh. */
+async function daysCountedByMonth(tx: Transaction, companyId: string): Promise<ChangedDays[]> {
+  const hasMonthlyBand = sql`company_id = ${companyId} and value -> 'overtime' @> '[{"per":"month"}]'`;
+  const { rowCount } = await tx.execute(sql`
+    select from ${parameterVersions} where ${hasMonthlyBand} union all
+    select from ${agreementVersions} join ${agreements} on id = agreement_id where ${hasMonthlyBand}`);
+  return rowCount ? [{ from: EARLIEST_DATE, closedMonths: 'skip' }] : [];
+}
+
 async function changeDated(
   tx: Transaction,
   { companyId }: Actor,
   from: LocalDate,
   given: Partial<WorkParameters>,
 ) {
-  const stored = await tx
-    .select()
-    .from(parameterVersions)
-    .where(versionsOf(companyId))
-    .orderBy(parameterVersions.effectiveFrom);
+  const stored = await loadParameterVersions(tx, companyId);
   const revision = revise(stored, from, given, (value, fields) => ({ ...value, ...fields }));
   if (revision.changed) {
+    assertPossible(revision.versions, from, parameterFaults);
     await tx.delete(parameterVersions).where(versionsOf(companyId));
     await tx
       .insert(parameterVersions)
@@ -76,7 +91,10 @@ export const changeParameters = (
       .where(eq(companies.id, company.id));
     const { changed, changes } = await changeDated(tx, actor, from, dated);
     await changeHours(tx, actor, {
-      days: changed ? [{ from, field: 'effectiveFrom' }] : [],
+      days: [
+        ...(changed ? [{ from, field: 'effectiveFrom' }] : []),
+        ...(keptMonths ? await daysCountedByMonth(tx, company.id) : []),
+      ],
       log: [
         ...editEntries({ subject: 'parameters', from }, changes),
         ...editEntries({ subject: 'parameters' }, fieldChanges(company, undated)),

@@ -17,7 +17,6 @@ import type { Actor } from '../actor';
 import { runningBankSummaries } from '../hours/bank/balances';
 import { isDayOf, loadStoredDays } from '../hours/stored-days';
 import { sumPay } from '../payroll/pay';
-import { readPayrollSettings } from '../payroll/settings';
 import type { DatedScope } from './scope';
 
 function loadParties(tx: Transaction, employeeIds: string[], range: DateRange) {
@@ -51,7 +50,7 @@ async function draftSeals(tx: Transaction, actor: Actor, scope: DatedScope, empl
   const before = await runningBankSummaries(tx, employeeIds, addDays(from, -1));
   const after = await runningBankSummaries(tx, employeeIds, to);
   const paid = { employeeIds, range: scope, days: isDayOf(employeeIds, scope) };
-  const payOf = await sumPay(tx, paid, await readPayrollSettings(tx, actor));
+  const payOf = await sumPay(tx, paid);
 
   return (await loadParties(tx, employeeIds, scope)).map(({ teamId, ...parties }) => {
     const { id } = parties.person;

@@ -26,7 +26,7 @@ export async function insertEmployees(
   people: NewEmployee[],
 ) {
   const { companyId } = actor;
-  const rows = people.map(({ pin, teamId, shiftId, ...columns }) => ({
+  const rows = people.map(({ pin, teamId, shiftId, agreementId, regime, ...columns }) => ({
     ...columns,
     companyId,
     pinHash: pinHashOf(context, companyId, columns.id, pin),
@@ -36,12 +36,14 @@ export async function insertEmployees(
   await insertMany(
     tx,
     assignments,
-    people.map(({ id, teamId, shiftId }) => ({
+    people.map(({ id, teamId, shiftId, agreementId, regime = 'standard' }) => ({
       employeeId: id,
       effectiveFrom: EARLIEST_DATE,
       effectiveTo: LATEST_DATE,
       teamId,
       shiftId,
+      agreementId,
+      regime,
     })),
   );
   await changeHours(tx, actor, {

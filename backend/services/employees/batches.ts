@@ -10,10 +10,16 @@ import { moveEmployees } from './move';
 export const moveMany = (
   context: Context,
   actor: Actor,
-  { employeeIds, teamId, shiftId, effectiveFrom = actor.today }: BodyOf<typeof moveManyEmployees>,
+  {
+    employeeIds,
+    teamId,
+    shiftId,
+    agreementId,
+    effectiveFrom = actor.today,
+  }: BodyOf<typeof moveManyEmployees>,
 ) =>
   hoursTransaction(context, actor, async (tx) => {
-    const move = { teamId: teamId ?? undefined, shiftId: shiftId ?? undefined };
+    const move = { teamId: teamId ?? undefined, shiftId: shiftId ?? undefined, agreementId };
     await assertOwnStaff(tx, actor, employeeIds);
     await assertChoosable(tx, actor, move);
     const moves = new Map(employeeIds.map((id) => [id, move]));

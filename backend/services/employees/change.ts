@@ -25,7 +25,15 @@ export const changeEmployee = (
   change: EmployeeChange,
 ) =>
   hoursTransaction(context, actor, async (tx) => {
-    const { pin, teamId, shiftId, effectiveFrom = actor.today, ...columns } = change;
+    const {
+      pin,
+      teamId,
+      shiftId,
+      agreementId,
+      regime,
+      effectiveFrom = actor.today,
+      ...columns
+    } = change;
     const isThem = and(eq(employees.id, id), eq(employees.companyId, actor.companyId));
     await tx.select({ id: employees.id }).from(employees).where(isThem).for('no key update');
     const before = await readEmployee(tx, actor, id);
@@ -42,7 +50,12 @@ export const changeEmployee = (
         .where(isThem)
         .catch(refuseDuplicateEmployee),
     );
-    await moveEmployees(tx, actor, new Map([[id, { teamId, shiftId }]]), effectiveFrom);
+    await moveEmployees(
+      tx,
+      actor,
+      new Map([[id, { teamId, shiftId, agreementId, regime }]]),
+      effectiveFrom,
+    );
     if (change.email !== undefined && change.email !== before.email) {
       await withdrawInvites(tx, [id]);
       await inviteEmployees(tx, actor, [id]);

@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import type { Transaction } from '../../data/database';
 import { refuseConflicts } from '../../data/errors';
+import { agreements } from '../../models/agreements';
 import { employees, positions, teams } from '../../models/employees';
 import { shifts } from '../../models/schedules/shifts';
 import type { Actor } from '../actor';
@@ -18,12 +19,13 @@ export const refuseDuplicateEmployee = refuseConflicts({
 const choices = [
   ['teamId', teams],
   ['shiftId', shifts],
+  ['agreementId', agreements],
   ['positionId', positions],
 ] as const;
 
 type Choices = Partial<Record<(typeof choices)[number][0], string | null>>;
 
-/** A newly chosen team, shift or position must be the company's own, and active. */
+/** A newly chosen team, shift, agreement or position must be the company's own, and active. */
 export async function assertChoosable(
   tx: Transaction,
   actor: Actor,

@@ -19,7 +19,8 @@ type Details = Pick<
   | 'active'
   | 'hasPin'
   | 'nfcTagId'
->;
+> &
+  Partial<Pick<Employee, 'birthDate' | 'sex'>>;
 
 export function ledgerRecordsOf(before: Details, after: Details) {
   if (before.active !== after.active)
@@ -36,10 +37,10 @@ export const HIDDEN = '••••';
 
 export function logEntriesOf(before: Details, after: Details, pin?: string | null) {
   const { id, name, cpf, pis, registration, email, role, positionTitle } = after;
-  const { hiredOn, trackedFrom, terminatedOn, active } = after;
+  const { birthDate, sex, hiredOn, trackedFrom, terminatedOn, active } = after;
   const changes = {
     ...fieldChanges(before, { name, cpf, pis, registration, email, role, positionTitle }),
-    ...fieldChanges(before, { hiredOn, trackedFrom, terminatedOn, active }),
+    ...fieldChanges(before, { birthDate, sex, hiredOn, trackedFrom, terminatedOn, active }),
   };
   const secretChange = (had: unknown, has: unknown) => ({
     from: had ? HIDDEN : null,

@@ -32,7 +32,7 @@ export function daysBetweenStarts(before: Start, after: Start, punchedOn: string
   return was === is ? null : { from: earlierOf(was, is), to: addDays(laterOf(was, is), -1) };
 }
 
-/** The days that a change of hiring, tracking or last day brings in or takes out. */
+/** The days that an edit to a person's own record brings in, takes out or judges otherwise. */
 export async function trackedDaysChanged(
   tx: Transaction,
   actor: Actor,
@@ -69,6 +69,11 @@ export async function trackedDaysChanged(
       after.terminatedOn ?? LATEST_DATE,
     );
     changed.push({ ...person, from: addDays(lastUnchanged, 1), field: 'terminatedOn' });
+  }
+
+  // Warnings for a minor at night, and for Sundays, follow from these.
+  if (before.birthDate !== after.birthDate || before.sex !== after.sex) {
+    changed.push({ ...person, from: EARLIEST_DATE, closedMonths: 'skip' });
   }
   return changed;
 }

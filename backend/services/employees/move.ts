@@ -4,27 +4,35 @@ import type { LocalDate } from '@prumo/core/time/units';
 import { and, eq } from 'drizzle-orm';
 import { insertMany, isAnyOf } from '../../data/bulk';
 import type { Transaction } from '../../data/database';
+import { agreements } from '../../models/agreements';
 import { assignments, employees, teams } from '../../models/employees';
 import { shifts } from '../../models/schedules/shifts';
 import type { Actor } from '../actor';
 import { fieldChanges } from '../change-log/write';
 import { changeHours, type HoursTransaction } from '../hours/change-hours';
 
-interface Placement {
-  teamId: string;
-  shiftId: string | null;
-}
+type Placement = Pick<
+  typeof assignments.$inferSelect,
+  'teamId' | 'shiftId' | 'agreementId' | 'regime'
+>;
 
 /** What is left out stays as it is. */
 type Move = Partial<Placement>;
 
-const samePlacement = (a: Placement, b?: Placement) =>
-  a.teamId === b?.teamId && a.shiftId === b.shiftId;
+const sameHours = (a: Placement, b?: Placement) =>
+  a.shiftId === b?.shiftId && a.agreementId === b.agreementId && a.regime === b.regime;
 
-const moved = (placement: Placement, move: Move): Placement => ({
-  teamId: move.teamId ?? placement.teamId,
-  shiftId: move.shiftId === undefined ? placement.shiftId : move.shiftId,
-});
+const samePlacement = (a: Placement, b?: Placement) => a.teamId === b?.teamId && sameHours(a, b);
+
+function moved(placement: Placement, move: Move): Placement {
+  const {
+    teamId = placement.teamId,
+    shiftId = placement.shiftId,
+    agreementId = placement.agreementId,
+    regime = placement.regime,
+  } = move;
+  return { teamId, shiftId, agreementId, regime };
+}
 
 function rowsOf(employeeId: string, versions: Version<Placement>[]) {
   const distinct = versions.filter(
@@ -59,7 +67,7 @@ async function loadMovers(
         move: moves.get(person.id) ?? {},
         versions: [] as Version<Placement>[],
         changes: false,
-        changesPastShift: false,
+        changesPastHours: false,
       },
     ]),
   );
@@ -75,26 +83,28 @@ async function loadMovers(
     if (effectiveTo < from) continue;
     const after = moved(value, person.move);
     person.changes ||= !samePlacement(value, after);
-    person.changesPastShift ||=
-      laterOf(from, effectiveFrom) < actor.today && after.shiftId !== value.shiftId;
+    person.changesPastHours ||=
+      laterOf(from, effectiveFrom) < actor.today && !sameHours(value, after);
   }
   return [...byId.values()].filter(({ changes }) => changes);
 }
 
 async function loadPlacementNamer(tx: Transaction, companyId: string) {
-  const namesIn = (table: typeof teams | typeof shifts) =>
+  const namesIn = (table: typeof teams | typeof shifts | typeof agreements) =>
     tx.select({ id: table.id, name: table.name }).from(table).where(eq(table.companyId, companyId));
-  const rows = await namesIn(teams).unionAll(namesIn(shifts));
+  const rows = await namesIn(teams).unionAll(namesIn(shifts)).unionAll(namesIn(agreements));
   const names = new Map(rows.map(({ id, name }) => [id, name]));
-  return ({ teamId, shiftId }: Placement) => ({
+  return ({ teamId, shiftId, agreementId, regime }: Placement) => ({
     teamName: names.get(teamId),
     shiftName: shiftId && names.get(shiftId),
+    agreementName: agreementId && names.get(agreementId),
+    regime,
   });
 }
 
 /**
- * Puts people, by id, in a team or on a shift from a date on. The caller has checked that the team
- * and shift can be chosen. Returns how many people it changed.
+ * Changes people's team, shift, agreement or regime, by id, from a date on. The caller has checked
+ * that those can be chosen. Returns how many people it changed.
  */
 export async function moveEmployees(
   tx: HoursTransaction,
@@ -119,11 +129,11 @@ export async function moveEmployees(
 
   const named = await loadPlacementNamer(tx, actor.companyId);
   await changeHours(tx, actor, {
-    days: movers.map(({ id, changesPastShift }) => ({
+    days: movers.map(({ id, changesPastHours }) => ({
       employeeIds: [id],
       from,
       field: 'effectiveFrom',
-      ownAllowed: !changesPastShift,
+      ownAllowed: !changesPastHours,
     })),
     log: movers.map(({ id, name, versions, move }) => {
       const before = valueOn(versions, from);

@@ -14,6 +14,7 @@ import { contains, keyset, NO_CURSOR } from '../../data/paging';
 import { firstPunchAt } from '../../data/punch-status';
 import { refusedMailTo } from '../../data/refused-addresses';
 import { subquery } from '../../data/subquery';
+import { agreements } from '../../models/agreements';
 import { accounts, memberships, oneTimeCodes } from '../../models/auth';
 import { assignments, employees, positions, teams } from '../../models/employees';
 import { shifts } from '../../models/schedules/shifts';
@@ -66,12 +67,16 @@ export const selectEmployees = (db: Queryable, actor: Actor, cursor = NO_CURSOR)
       teamName: teams.name,
       shiftId: shifts.id,
       shiftName: shifts.name,
+      agreementId: agreements.id,
+      agreementName: agreements.name,
+      regime: assignments.regime,
       nextMoveOn: sql<string | null>`nullif(${assignments.effectiveTo}, ${LATEST_DATE}) + 1`,
     })
     .from(employees)
     .innerJoin(assignments, assignmentOn(employees.id, actor.today))
     .innerJoin(teams, eq(teams.id, assignments.teamId))
     .leftJoin(shifts, eq(shifts.id, assignments.shiftId))
+    .leftJoin(agreements, eq(agreements.id, assignments.agreementId))
     .leftJoin(positions, eq(positions.id, employees.positionId))
     .leftJoin(memberships, eq(memberships.employeeId, employees.id));
 
@@ -105,6 +110,7 @@ export const passesFilter = (actor: Actor, filter: EmployeeFilter) =>
     filter.active === undefined ? undefined : eq(employees.active, filter.active),
     filter.teamId ? eq(assignments.teamId, filter.teamId) : undefined,
     filter.shiftId ? eq(assignments.shiftId, filter.shiftId) : undefined,
+    filter.agreementId ? eq(assignments.agreementId, filter.agreementId) : undefined,
     filter.leaders ? ne(employees.role, 'employee') : undefined,
     filter.started === undefined ? undefined : eq(hasStarted(actor), filter.started),
     filter.hasAccount === undefined

@@ -5,7 +5,9 @@ import type { LocalDate, Month } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
 import { loadPayCalendar, loadPayMonth } from '../../data/closed-periods';
 import { findClosings } from '../../data/closings';
+import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
+import { agreements } from '../../models/agreements';
 import { shifts } from '../../models/schedules/shifts';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
@@ -36,6 +38,11 @@ export async function readMirror(
   } satisfies Mirror;
 }
 
+async function nameIn(db: Queryable, table: typeof shifts | typeof agreements, id: string | null) {
+  if (id === null) return null;
+  return onlyRow(await db.select({ name: table.name }).from(table).where(eq(table.id, id))).name;
+}
+
 export async function readDay(
   context: Context,
   actor: Actor,
@@ -45,10 +52,9 @@ export async function readDay(
   const { db } = context;
   const employee = await reachEmployee(db, actor, employeeId);
   const day = onlyRow(await readPunchedDays(context, actor, employeeId, { from: date, to: date }));
-  const [shift] = day.shiftId
-    ? await db.select().from(shifts).where(eq(shifts.id, day.shiftId))
-    : [];
+  const shiftName = await nameIn(db, shifts, day.shiftId);
+  const agreementName = await nameIn(db, agreements, day.explanation.agreementId);
   const month = payMonthOf(date, await loadPayCalendar(db, actor.companyId));
   const closing = (await findClosings(db, [employeeId], month)).get(employeeId);
-  return { ...day, employee: closing?.person ?? employee, month, shiftName: shift?.name ?? null };
+  return { ...day, employee: closing?.person ?? employee, month, shiftName, agreementName };
 }

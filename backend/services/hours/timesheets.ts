@@ -1,3 +1,5 @@
+import { MAX_SUNDAYS_IN_A_ROW } from '@prumo/core/rules/hours/legal-limits';
+import { needsRunningTotals } from '@prumo/core/rules/hours/running-totals';
 import { punchDatesFor } from '@prumo/core/rules/hours/settle-days';
 import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
 import { addDays, earlierOf, laterOf } from '@prumo/core/time/calendar';
@@ -7,16 +9,19 @@ import { sql, type SQLWrapper } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import { isFrozen } from '../../data/closings';
 import type { Queryable } from '../../data/database';
+import { versionsOf } from '../../data/dated';
 import { onlyRow } from '../../data/errors';
 import { closedMonthsMeeting } from '../../data/period-people';
 import { firstPunchAt, isCounted } from '../../data/punch-status';
 import { holidays, planChanges, vacations } from '../../models/schedules/calendar';
-import { parameterVersions } from '../../models/company';
 import { settledDays } from '../../models/hours';
 import { punches } from '../../models/ledger';
 import { assignments, employees } from '../../models/employees';
+import { punchMoves } from '../../models/punch-moves';
 import { requests } from '../../models/requests';
 import { shiftVersions } from '../../models/schedules/shifts';
+import { loadCarriedTotals } from './carried-totals';
+import { ownRuleColumns, sharedRuleColumns, type SharedRules } from './rule-books';
 import type { Scope } from './scope';
 
 export interface EmployeeRange extends DateRange {
@@ -25,8 +30,12 @@ export interface EmployeeRange extends DateRange {
   pinnedBefore?: LocalDate;
 }
 
-type CompanyPart = Pick<Timesheet, 'parameters' | 'holidays' | 'shifts'>;
-type PersonalPart = Omit<Timesheet, keyof CompanyPart | 'zone'> & { employeeId: string };
+type CompanyPart = SharedRules & Pick<Timesheet, 'holidays' | 'shifts'>;
+type PersonalPart = Omit<Timesheet, keyof CompanyPart | 'zone' | 'carried'> & {
+  employeeId: string;
+  /** Workdays, by punch id. */
+  moves: Record<string, LocalDate> | null;
+};
 
 /** A punch can belong to the plan of a date this far from its own. */
 const PLAN_MARGIN_DAYS = 2;
@@ -35,6 +44,7 @@ function windowOf(range: EmployeeRange, { zone }: Scope) {
   const { from, to } = punchDatesFor(range);
   return {
     id: range.employeeId,
+    range_from: range.from,
     pinned_before: range.pinnedBefore ?? range.from,
     first_date: addDays(from, -PLAN_MARGIN_DAYS),
     last_date: addDays(to, PLAN_MARGIN_DAYS),
@@ -47,23 +57,33 @@ type Window = ReturnType<typeof windowOf>;
 
 const asInstant = (at: SQLWrapper) => sql`(date_part('epoch', ${at}) * 1000)::bigint`;
 
-const versionsOf = (value: string) =>
-  sql.raw(`json_agg(json_build_object('effectiveFrom', effective_from, 'value', ${value})
-    order by effective_from)`);
+const sundaysBeforeWindow = sql.raw(
+  Array.from(
+    { length: MAX_SUNDAYS_IN_A_ROW },
+    (_, weeks) => `range_from - extract(isodow from range_from)::int - ${weeks * 7}`,
+  ).join(),
+);
 
 const selectPersonalParts = ({ companyId, zone }: Scope, windows: Window[]) => sql`
   select employees.id as "employeeId", hired_on::text as "hiredOn",
+    birth_date::text as "birthDate", sex,
     tracked_from::text as "trackedFrom", terminated_on::text as "terminatedOn",
     to_json(${asInstant(firstPunchAt(zone))}) as "firstPunchAt",
     (select coalesce(json_agg(counted), '[]') from (
       select id, ${asInstant(punches.at)} as at from ${punches}
       where employee_id = employees.id and at >= wanted.starts_at and at < wanted.ends_at
         and ${isCounted}) counted) as punches,
-    (select ${versionsOf('shift_id')} from ${assignments}
-      where employee_id = employees.id
-        and effective_to >= first_date and effective_from <= last_date) as assignments,
-    (select coalesce(json_object_agg(date, times), '{}') from ${planChanges}
-      where employee_id = employees.id and date between first_date and last_date) as "planChanges",
+    (select json_object_agg(punch_id, workday order by position) from ${punchMoves}
+      where employee_id = employees.id and workday between first_date and last_date) as moves,
+    placed.*,
+    -- Which days off are rest days depends on the rest of their week.
+    (select coalesce(json_object_agg(date, json_build_object('times', times, 'dailyMin', daily_min,
+        'worksHoliday', works_holiday, 'onCall', on_call)), '{}')
+      from ${planChanges}
+      where employee_id = employees.id and date between first_date and last_date + 6) as "planChanges",
+    (select coalesce(json_agg(date), '[]') from ${settledDays}
+      where employee_id = employees.id and date = any(array[${sundaysBeforeWindow}])
+        and mark_count > 0) as "sundaysWorked",
     (select coalesce(json_agg(json_build_object('from', starts_on, 'to', ends_on)), '[]')
       from ${vacations}
       where employee_id = employees.id and active and status = 'approved'
@@ -81,26 +101,32 @@ const selectPersonalParts = ({ companyId, zone }: Scope, windows: Window[]) => s
     (select coalesce(json_agg(json_build_object('from', first_day, 'to', last_day,
         'leftOut', left_out)), '[]')
       from ${closedMonthsMeeting({ from: sql`first_date`, to: sql`last_date` })} closed) as "closedMonths"
-  from json_to_recordset(${JSON.stringify(windows)}::json) as wanted(id uuid, pinned_before date,
+  from json_to_recordset(${JSON.stringify(windows)}::json) as wanted(id uuid,
+    range_from date, pinned_before date,
     first_date date, last_date date, starts_at timestamptz, ends_at timestamptz)
   -- The limit keeps this a look-up by key, where a join might scan the whole company.
   cross join lateral (select * from ${employees} where id = wanted.id limit 1) employees
+  cross join lateral (select ${versionsOf('shift_id')} as assignments, ${ownRuleColumns}
+    from ${assignments} where employee_id = employees.id
+      and effective_to >= first_date and effective_from <= last_date) placed
   where employees.company_id = ${companyId}`;
 
-const selectCompanyPart = (companyId: string, shiftIds: string[], windows: Window[]) => sql`
-  select
-    (select ${versionsOf('value')} from ${parameterVersions}
-      where company_id = ${companyId}) as parameters,
+const shiftIdsOf = (people: PersonalPart[]) => [
+  ...new Set(people.flatMap((own) => own.assignments.flatMap(({ value }) => value ?? []))),
+];
+
+const selectCompanyPart = (companyId: string, people: PersonalPart[], windows: Window[]) => sql`
+  select ${sharedRuleColumns(companyId, people)},
     (select coalesce(json_object_agg(date, name order by name), '{}') from ${holidays}
       where company_id = ${companyId} and active
         and date >= ${windows.map((window) => window.first_date).reduce(earlierOf)}
         and date <= ${windows.map((window) => window.last_date).reduce(laterOf)}) as holidays,
     (select coalesce(json_object_agg(shift_id, versions), '{}') from (
       select shift_id, ${versionsOf('value')} as versions from ${shiftVersions}
-      where ${isAnyOf(shiftVersions.shiftId, shiftIds)} group by shift_id) used) as shifts`;
+      where ${isAnyOf(shiftVersions.shiftId, shiftIdsOf(people))} group by shift_id) used) as shifts`;
 
 /**
- * What each person's range is settled from, by employee id, in two statements however many they
+ * What each person's range is settled from, by employee id, in a few statements however many they
  * are. The stored days before each range must be up to date.
  */
 export async function loadTimesheets(
@@ -112,12 +138,19 @@ export async function loadTimesheets(
   const { companyId, zone } = scope;
   const windows = ranges.map((range) => windowOf(range, scope));
   const { rows } = await db.execute<PersonalPart>(selectPersonalParts(scope, windows));
-  const shiftIds = new Set(
-    rows.flatMap((row) => row.assignments.flatMap(({ value }) => value ?? [])),
-  );
-  const shared = await db.execute<CompanyPart>(
-    selectCompanyPart(companyId, [...shiftIds], windows),
-  );
+  const shared = await db.execute<CompanyPart>(selectCompanyPart(companyId, rows, windows));
   const company = onlyRow(shared.rows);
-  return new Map(rows.map(({ employeeId, ...own }) => [employeeId, { zone, ...company, ...own }]));
+  const timesheets = new Map<string, Timesheet>();
+  for (const { employeeId, moves, ...own } of rows) {
+    if (moves) own.punches = own.punches.map((punch) => ({ ...punch, movedTo: moves[punch.id] }));
+    timesheets.set(employeeId, { zone, ...company, ...own, carried: null });
+  }
+
+  const counting = ranges.filter(({ employeeId }) => {
+    const timesheet = timesheets.get(employeeId);
+    return timesheet && needsRunningTotals(timesheet);
+  });
+  const carried = await loadCarriedTotals(db, companyId, counting);
+  for (const [id, timesheet] of timesheets) timesheet.carried = carried.get(id) ?? null;
+  return timesheets;
 }

@@ -26,7 +26,7 @@ export async function loadPresence(db: Queryable, { now, today, zone }: Actor, i
       workedMin: days.workedMin,
       lateMin: days.lateMin,
       latePunchId: days.latePunchId,
-      dueMin: sql<number>`${days.expectedMin} - ${days.unpaidMin} - ${days.bankLeaveMin}`,
+      dueMin: sql<number>`${days.expectedMin} - ${days.unpaidMin} - ${days.unexcusedMin} - ${days.bankLeaveMin}`,
       dueTimes: sql<string[]>`${days.explanation} -> 'dueTimes'`,
       toleranceMin: sql<number>`${days.explanation} -> 'toleranceMin'`,
     })

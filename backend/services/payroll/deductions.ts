@@ -1,4 +1,3 @@
-import type { PayrollSettings } from '@prumo/core/rules/payroll/settings';
 import { addDays } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
@@ -12,7 +11,6 @@ import type { Coverage } from '../reports/coverage';
 export const DAYS_BEFORE_SUNDAY = 6;
 
 const wholeDayDeducted = sql`${day.payrollAbsenceMin} > 0`;
-const partDeducted = sql`${day.payrollDeficitMin} > 0`;
 const sunday = sql`(${day.date} + 7 - extract(isodow from ${day.date})::int)`;
 
 const datesWhere = (date: SQLWrapper, condition: SQL) =>
@@ -20,16 +18,14 @@ const datesWhere = (date: SQLWrapper, condition: SQL) =>
     json_agg(distinct ${date} order by ${date}) filter (where ${condition}), '[]')`;
 
 /**
- * Each person's deducted days, and the weeks whose paid rest those cost (Lei 605 art. 6). A week
+ * Each person's deducted days, and the weeks whose paid rest was lost (Lei 605 art. 6). A week
  * belongs to the period that holds its Sunday, so one that spans two periods is counted once, and
  * someone who left before that Sunday has no rest to lose.
  */
 export async function loadDeductedDates(
   db: Queryable,
   { employeeIds, range: { from, to } }: Pick<Coverage, 'employeeIds' | 'range'>,
-  { latenessLosesRest }: PayrollSettings,
 ) {
-  const losesRest = latenessLosesRest ? or(wholeDayDeducted, partDeducted) : wholeDayDeducted;
   const canStillCostRest = sql`(${day.date} < ${from} and ${sunday} >= ${from}
     and ${day.kind} <> 'untracked' and not ${isFrozen})`;
   const rows = await db
@@ -38,7 +34,7 @@ export async function loadDeductedDates(
       absenceDays: datesWhere(day.date, sql`${wholeDayDeducted} and ${day.date} >= ${from}`),
       lostRest: datesWhere(
         sunday,
-        sql`${losesRest} and ${sunday} between ${from} and least(${employees.terminatedOn}, ${to})`,
+        sql`${day.losesRest} and ${sunday} between ${from} and least(${employees.terminatedOn}, ${to})`,
       ),
       open: sql<boolean>`bool_or(${canStillCostRest})`,
     })
@@ -47,7 +43,7 @@ export async function loadDeductedDates(
     .where(
       and(
         isDayOf(employeeIds, { from: addDays(from, -DAYS_BEFORE_SUNDAY), to }),
-        or(losesRest, canStillCostRest),
+        or(wholeDayDeducted, day.losesRest, canStillCostRest),
       ),
     )
     .groupBy(day.employeeId);

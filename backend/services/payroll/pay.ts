@@ -1,5 +1,4 @@
-import { byPayItem, type PayTotals } from '@prumo/core/rules/payroll/pay-items';
-import type { PayrollSettings } from '@prumo/core/rules/payroll/settings';
+import { ratesOf } from '@prumo/core/rules/hours/rates';
 import { addDays } from '@prumo/core/time/calendar';
 import { and, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
@@ -7,46 +6,45 @@ import type { Queryable } from '../../data/database';
 import type { SealedPay } from '../../data/seals/format';
 import { findSealsAt } from '../../data/seals/read';
 import { settledDays as day } from '../../models/hours';
-import { payoutsByClass } from '../hours/bank/balances';
+import { bankPayItems } from '../hours/bank/balances';
 import type { Coverage } from '../reports/coverage';
-import { daySums, sumDays, totalOf } from '../reports/day-sums';
+import { daySums, sumDays, sumOvertime, totalOf } from '../reports/day-sums';
 import { DAYS_BEFORE_SUNDAY, loadDeductedDates } from './deductions';
 
 type PaidDays = Omit<Coverage, 'people'>;
 
-/** What a day counted beyond the clock is exactly what its night minutes gained. */
-const reducedNightMin = totalOf(
-  sql`${day.nightMin} + ${day.workedMin} - (${day.explanation} ->> 'clockMin')::int`,
-  sql`${day.nightMin} > 0`,
-);
-
 const NOTHING_DEDUCTED = { dates: { absenceDays: [], lostRest: [] }, firstRestOpen: false };
 
 /** Gives a function for each person's pay, worked out from their stored days. */
-export async function sumPay(db: Queryable, paid: PaidDays, settings: PayrollSettings) {
+export async function sumPay(db: Queryable, paid: PaidDays) {
   const sums = await sumDays(db, paid.days, 'employeeId', {
-    overtime50: daySums.payrollOvertime50Min,
-    overtime100: daySums.payrollOvertime100Min,
-    night: daySums.nightMin,
-    reducedNightMin,
+    night: totalOf(day.payrollNightMin),
+    reducedNight: totalOf(day.payrollNightCountedMin),
     lateness: daySums.payrollDeficitMin,
     missingBreak: daySums.missingBreakMin,
+    missingRest: daySums.missingRestMin,
+    onCall: totalOf(day.onCallMin),
   });
-  const deducted = await loadDeductedDates(db, paid, settings);
-  const payouts = await payoutsByClass(db, paid.employeeIds, paid.range);
+  const overtime = await sumOvertime(db, paid.days);
+  const deducted = await loadDeductedDates(db, paid);
+  const fromBank = await bankPayItems(db, paid.employeeIds, paid.range);
 
   return (id: string): SealedPay => {
     const { dates, firstRestOpen } = deducted.get(id) ?? NOTHING_DEDUCTED;
-    const totals: Partial<PayTotals> = {
-      ...sums.get(id),
+    const { reducedNight = 0, ...ofDays } = sums.get(id) ?? {};
+    const totals: SealedPay['totals'] = {
+      ...ofDays,
+      ...fromBank.get(id),
       absenceDays: dates.absenceDays.length,
       lostRest: dates.lostRest.length,
-      bankPayout50: payouts.get(id)?.[50],
-      bankPayout100: payouts.get(id)?.[100],
     };
+    for (const { percent, payrollDayMin, payrollNightMin } of ratesOf(overtime.get(id) ?? [])) {
+      totals[`overtime${percent}`] = payrollDayMin;
+      totals[`nightOvertime${percent}`] = payrollNightMin;
+    }
     return {
-      totals: byPayItem((item) => totals[item] ?? 0),
-      inReducedHours: { night: sums.get(id)?.reducedNightMin ?? 0 },
+      totals,
+      inReducedHours: { night: reducedNight },
       dates,
       firstRestOpen,
     };
@@ -69,11 +67,11 @@ function withFirstRest(sealed: SealedPay, today: SealedPay, from: string): Seale
 }
 
 /** The same, but from the seal for anyone whose closed month is exactly the range. */
-export async function loadPay(db: Queryable, paid: PaidDays, settings: PayrollSettings) {
+export async function loadPay(db: Queryable, paid: PaidDays) {
   const seals = await findSealsAt(db, paid.employeeIds, paid.range);
   const employeeIds = paid.employeeIds.filter((id) => seals.get(id)?.pay.firstRestOpen ?? true);
   const days = and(paid.days, isAnyOf(day.employeeId, employeeIds).if(seals.size > 0));
-  const summed = await sumPay(db, { ...paid, employeeIds, days }, settings);
+  const summed = await sumPay(db, { ...paid, employeeIds, days });
   return (id: string) => {
     const sealed = seals.get(id)?.pay;
     if (!sealed) return summed(id);

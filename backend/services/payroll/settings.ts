@@ -3,16 +3,25 @@ import type {
   changePayrollSettings,
   CompanyPayrollSettings,
 } from '@prumo/core/contracts/payroll/payroll';
-import { byPayItem } from '@prumo/core/rules/payroll/pay-items';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { recordOf } from '@prumo/core/record-of';
+import { payItemsAt } from '@prumo/core/rules/payroll/pay-items';
 import { presetIds } from '@prumo/core/rules/payroll/presets';
-import { defaultPayrollSettings } from '@prumo/core/rules/payroll/settings';
+import {
+  countsCodedAsHours,
+  defaultPayrollSettings,
+  settingOf,
+} from '@prumo/core/rules/payroll/settings';
 import { eq, sql } from 'drizzle-orm';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { lockCompany } from '../../data/company-lock';
 import type { Queryable } from '../../data/database';
 import { payrollSettings } from '../../models/payroll';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { editEntries, fieldChanges, logChanges } from '../change-log/write';
 import { readPresetOrLayout } from './layouts';
+import { findPercentsInUse } from './rates-in-use';
 
 export async function readPayrollSettings(
   db: Queryable,
@@ -22,13 +31,16 @@ export async function readPayrollSettings(
     .select()
     .from(payrollSettings)
     .where(eq(payrollSettings.companyId, actor.companyId));
-  return { ...defaultPayrollSettings, layout: presetIds[0], ...stored?.value };
+  const settings = { ...defaultPayrollSettings, layout: presetIds[0], ...stored?.value };
+  const inUse = payItemsAt(await findPercentsInUse(db, actor.companyId));
+  const items = { ...recordOf(inUse, (item) => settingOf(settings, item)), ...settings.items };
+  return { ...settings, items };
 }
 
 /** The usual layout is left out, since choosing one changes no figure or code. */
 const asLogged = ({ items, layout, ...others }: CompanyPayrollSettings) => ({
   ...others,
-  ...byPayItem((item) => items[item].sent && items[item].code),
+  ...mapValues(items, (item) => item?.sent && item.code),
 });
 
 export const savePayrollSettings = (
@@ -38,10 +50,14 @@ export const savePayrollSettings = (
 ) =>
   db.transaction(async (tx) => {
     if (change.layout) await readPresetOrLayout(tx, actor, change.layout);
+    await lockCompany(tx, actor.companyId);
     const before = await readPayrollSettings(tx, actor);
+    const items = { ...before.items, ...change.items };
+    const [mixed] = countsCodedAsHours({ items });
+    if (mixed) throw new Refusal('payroll_code_mixes_units', { field: `items.${mixed}.code` });
     await tx
       .insert(payrollSettings)
-      .values({ companyId: actor.companyId, value: change })
+      .values({ companyId: actor.companyId, value: { ...change, items } })
       .onConflictDoUpdate({
         target: payrollSettings.companyId,
         set: { value: sql`${payrollSettings.value} || excluded.value` },

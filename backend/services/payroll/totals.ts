@@ -1,6 +1,7 @@
 import type { PayrollTotals } from '@prumo/core/contracts/payroll/payroll';
 import type { ReportQuery } from '@prumo/core/contracts/reports/reports';
-import { byPayItem } from '@prumo/core/rules/payroll/pay-items';
+import { recordOf } from '@prumo/core/record-of';
+import { payItemsAmong } from '@prumo/core/rules/payroll/pay-items';
 import type { PayrollSettings } from '@prumo/core/rules/payroll/settings';
 import { payPeriod } from '@prumo/core/time/pay-period';
 import { and, eq } from 'drizzle-orm';
@@ -28,18 +29,21 @@ export async function sumPayItems(
   const [isOpen, identities, payOf, company] = await Promise.all([
     isProvisional(db, coverage),
     loadPayrollIdentities(db, coverage.employeeIds),
-    loadPay(db, coverage, settings),
+    loadPay(db, coverage),
     db.select().from(companies).where(eq(companies.id, actor.companyId)).then(onlyRow),
   ]);
 
   const names = new Map(coverage.people.map(({ employeeId, name }) => [employeeId, name]));
-  const people = identities.map((person) => {
-    const { totals, inReducedHours, dates } = payOf(person.employeeId);
+  const paid = identities.map((person) => ({ person, ...payOf(person.employeeId) }));
+  const items = payItemsAmong(
+    [settings.items, ...paid.map(({ totals }) => totals)].flatMap(Object.keys),
+  );
+  const people = paid.map(({ person, totals, inReducedHours, dates }) => {
     const sent = { ...totals, ...(settings.reducedNightHours && inReducedHours) };
     const name = names.get(person.employeeId) ?? person.name;
-    return { ...person, name, dates, totals: byPayItem((item) => sent[item] ?? 0) };
+    return { ...person, name, dates, totals: recordOf(items, (item) => sent[item] ?? 0) };
   });
-  const provisional = isOpen || coverage.employeeIds.some((id) => payOf(id).firstRestOpen);
+  const provisional = isOpen || paid.some(({ firstRestOpen }) => firstRestOpen);
   return { ...coverage.range, cnpj: company.cnpj, provisional, people };
 }
 

@@ -1,5 +1,7 @@
+import type { RatedOvertime } from '@prumo/core/rules/hours/rates';
 import type { Figure } from '@prumo/core/rules/reports/figures';
 import { and, gte, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import type { Queryable } from '../../data/database';
 import { settledDays as day } from '../../models/hours';
 import type { Coverage } from './coverage';
@@ -22,12 +24,9 @@ export const daySums = {
   workedMin: totalOf(day.workedMin),
   balanceMin: totalOf(day.balanceMin),
   overtimeMin: totalOf(day.overtimeMin),
-  overtime50Min: totalOf(day.overtimeMin, sql`${day.overtimeClass} = 50`),
-  overtime100Min: totalOf(day.overtimeMin, sql`${day.overtimeClass} = 100`),
   creditMin: totalOf(day.bankMin, sql`${day.bankMin} > 0`),
   debitMin: totalOf(sql`-${day.bankMin}`, sql`${day.bankMin} < 0`),
-  payrollOvertime50Min: totalOf(day.payrollOvertime50Min),
-  payrollOvertime100Min: totalOf(day.payrollOvertime100Min),
+  payrollOvertimeMin: totalOf(day.payrollOvertimeMin),
   nightMin: totalOf(day.nightMin),
   absenceMin: totalOf(day.absenceMin),
   excusedDays: daysWhere(sql`${day.excusedMin} > 0`),
@@ -40,6 +39,7 @@ export const daySums = {
   lateDays: daysWhere(sql`${day.lateMin} > 0`),
   lateMin: totalOf(day.lateMin),
   missingBreakMin: totalOf(day.missingBreakMin),
+  missingRestMin: totalOf(day.missingRestMin),
   warnings: totalOf(day.warningCount),
 } satisfies Partial<Record<Figure, SQL>>;
 
@@ -63,6 +63,17 @@ export async function sumDays<Name extends string>(
       select ${day[by]}::text as key, ${sql.join(columns, sql`, `)}
       from ${day} where ${and(days, part)} group by ${day[by]}`);
   const parts = await Promise.all(by === 'date' ? [sumWhere()] : halvesOfStaff.map(sumWhere));
-  const groups = parts.flatMap(({ rows }) => rows) as ({ key: string } & Record<Name, number>)[];
-  return new Map<string, Record<Name, number>>(groups.map((group) => [group.key, group]));
+  const groups = parts.flatMap(({ rows }) => rows);
+  return new Map(groups.map(({ key, ...group }) => [String(key), group as Record<Name, number>]));
+}
+
+/** By employee id, the overtime of those who have any, added up by rate and destination. */
+export async function sumOvertime(db: Queryable, days: Coverage['days']) {
+  const { rows } = await db.execute<RatedOvertime & { id: string }>(sql`
+    select ${day.employeeId} as id, percent, "to",
+      sum(minutes)::int as minutes, sum("nightMin")::int as "nightMin"
+    from ${day} cross join jsonb_to_recordset(${day.overtime})
+      as part(percent float8, "to" text, minutes int, "nightMin" int)
+    where ${and(days, sql`${day.overtime} <> '[]'`)} group by 1, 2, 3`);
+  return new Map(Object.entries(groupBy(rows, ({ id }) => id)));
 }

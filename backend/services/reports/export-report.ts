@@ -1,6 +1,6 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import type { exportReport, ReportRow } from '@prumo/core/contracts/reports/reports';
-import { figures } from '@prumo/core/rules/reports/figures';
+import { reportColumnsOf } from '@prumo/core/rules/reports/columns';
 import { reportOutlines, type ReportKind } from '@prumo/core/rules/reports/kinds';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
@@ -49,10 +49,10 @@ export async function downloadReport(
     { header: header.registration, type: 'code', value: (row) => row.registration },
     { header: header.name, type: 'text', value: (row) => row.name },
     { header: header.team, type: 'text', value: (row) => row.teamName },
-    ...outline.columns.map((figure): Column<ReportRow> => ({
-      header: figures[figure].name[language],
-      type: cellTypes[figures[figure].unit],
-      value: (row: ReportRow) => row[figure],
+    ...reportColumnsOf(report, language).map(({ name, unit, valueIn }): Column<ReportRow> => ({
+      header: name,
+      type: cellTypes[unit],
+      value: valueIn,
     })),
     { header: header.from, type: 'date', value: () => report.from },
     { header: header.to, type: 'date', value: () => report.to },

@@ -1,4 +1,5 @@
 import type { Report, ReportQuery, ReportRow } from '@prumo/core/contracts/reports/reports';
+import { ratesOf } from '@prumo/core/rules/hours/rates';
 import type { Figure, Figures } from '@prumo/core/rules/reports/figures';
 import { reportOutlines, type ReportKind } from '@prumo/core/rules/reports/kinds';
 import { datesIn } from '@prumo/core/time/calendar';
@@ -9,7 +10,7 @@ import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { loadBankFigures } from './bank-figures';
 import { isProvisional, startCoverage } from './coverage';
-import { daySums, sumDays } from './day-sums';
+import { daySums, sumDays, sumOvertime } from './day-sums';
 
 const sumsAmong = (names: readonly string[]) =>
   Object.fromEntries(Object.entries(daySums).filter(([name]) => names.includes(name)));
@@ -24,7 +25,7 @@ const shareOf = (part?: number | null, rest?: number | null) =>
   part || rest ? (part ?? 0) / ((part ?? 0) + (rest ?? 0)) : null;
 
 /** Worked out from the days, for one person and for all: an average of rates would be another figure. */
-function ratesOf(kind: ReportKind, days: Figures): Figures {
+function ratiosOf(kind: ReportKind, days: Figures): Figures {
   if (kind === 'attendance') return { attendanceRate: shareOf(days.attendedDays, days.absentDays) };
   if (kind === 'performance') return { punctualityRate: shareOf(days.onTimeDays, days.lateDays) };
   return {};
@@ -46,20 +47,33 @@ async function tableOf(db: Queryable, actor: Actor, { heading, whole, days }: Op
   const { kind } = heading;
   const { columns, series } = reportOutlines[kind];
   const names = [...new Set([...columns, ...series])];
-  const [{ people }, provisional, sumsByEmployee, bankOf] = await Promise.all([
+  const [{ people }, provisional, sumsByEmployee, bankOf, overtime] = await Promise.all([
     whole,
     whole.then((coverage) => isProvisional(db, coverage)),
     days.then((covered) => sumDays(db, covered, 'employeeId', sumsAmong(names))),
     kind === 'bank' ? whole.then((coverage) => loadBankFigures(db, actor, coverage)) : undefined,
+    kind === 'overtime' ? days.then((covered) => sumOvertime(db, covered)) : undefined,
   ]);
 
+  const overtimeOf = (some: typeof people) =>
+    overtime && {
+      rates: ratesOf(some.flatMap(({ employeeId }) => overtime.get(employeeId) ?? [])),
+    };
   const rows = people.map((person): ReportRow => {
     const sums = sumsByEmployee.get(person.employeeId);
     const own = figuresOf(names, (name) => sums?.[name]);
-    return Object.assign(own, bankOf?.(person.employeeId, own), ratesOf(kind, own), person);
+    return Object.assign(own, bankOf?.(person.employeeId, own), ratiosOf(kind, own), {
+      ...person,
+      ...overtimeOf([person]),
+    });
   });
   const totals = figuresOf(names, (name) => sumBy(rows, (row) => row[name] ?? 0));
-  return { ...heading, provisional, totals: { ...totals, ...ratesOf(kind, totals) }, rows };
+  return {
+    ...heading,
+    provisional,
+    totals: { ...totals, ...ratiosOf(kind, totals), ...overtimeOf(people) },
+    rows,
+  };
 }
 
 async function seriesOf(db: Queryable, { heading, days }: OpenReport) {

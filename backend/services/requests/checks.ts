@@ -1,13 +1,13 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { reasonEffects } from '@prumo/core/rules/requests/reasons';
 import { absenceTimesOverlap } from '@prumo/core/rules/requests/overlap';
-import { laterOf } from '@prumo/core/time/calendar';
-import { and, eq, gte, inArray, lte, sql } from 'drizzle-orm';
+import { datesIn, laterOf } from '@prumo/core/time/calendar';
+import { and, eq, gte, inArray, lte } from 'drizzle-orm';
 import { assertOpen, type HoursTransaction } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
-import { parametersOn } from '../../data/dated';
 import type { employees } from '../../models/employees';
 import { requests } from '../../models/requests';
+import { loadTerms } from '../hours/rule-books';
 import type { StoredRequest } from './view';
 
 /** What a request asks for, whether or not it is stored yet. */
@@ -36,11 +36,14 @@ export const daysOf = ({
 });
 
 /** With the bank off, the time would be taken from the person's pay as an absence. */
-async function assertBankOn(tx: Transaction, asked: RequestedChange) {
-  const isOff = sql`not (${parametersOn(asked.companyId, sql`day::date`)} ->> 'bankEnabled')::boolean`;
-  const { rowCount } = await tx.execute(sql`select
-    from generate_series(${asked.date}::timestamp, ${asked.endDate}, '1 day') day where ${isOff}`);
-  if (rowCount) throw new Refusal('bank_is_off', { field: 'reasonCode' });
+async function assertBankOn(
+  tx: Transaction,
+  { companyId, employeeId, date, endDate }: RequestedChange,
+) {
+  const termsOf = await loadTerms(tx, companyId, [employeeId]);
+  if (datesIn({ from: date, to: endDate }).every((day) => termsOf(employeeId, day).usesBank))
+    return;
+  throw new Refusal('bank_is_off', { field: 'reasonCode' });
 }
 
 /** Checked on filing and again on approval, since employment and parameters can change in between. */

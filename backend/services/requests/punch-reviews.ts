@@ -20,13 +20,13 @@ export const workdayOf = ({ employeeId, workday }: PlacedPunch) => ({
   to: workday,
 });
 
-const verdictOn = (actor: Actor, punch: PlacedPunch) => ({
+export const verdictOn = (actor: Actor, punch: PlacedPunch) => ({
   punchId: punch.id,
   accountId: actor.accountId,
   createdAt: new Date(actor.now),
 });
 
-async function reachPunch(tx: Transaction, actor: Actor, id: string) {
+export async function reachPunch(tx: Transaction, actor: Actor, id: string) {
   const punch = foundOrDenied(
     await tx
       .select({ employeeId: punches.employeeId, at: punches.at, isAnnulled, awaitsAcceptance })
@@ -36,7 +36,7 @@ async function reachPunch(tx: Transaction, actor: Actor, id: string) {
   const at = punch.at.getTime();
   const date = localDateOf(at, actor.zone);
   const timesheet = await readTimesheet(tx, actor, punch.employeeId, { from: date, to: date });
-  return { ...punch, id, at, workday: workdayAt(timesheet, at) };
+  return { ...punch, id, at, timesheet, workday: workdayAt(timesheet, at) };
 }
 
 export async function annulPunches(

@@ -11,10 +11,11 @@ import type {
 } from '@prumo/core/contracts/schedules/plan-changes';
 import { dayTimesOf } from '@prumo/core/contracts/schedules/shifts';
 import type { DayKind } from '@prumo/core/rules/hours/plan/day-plan';
-import { formatDayTimes } from '@prumo/core/rules/schedules/shift-text';
+import { formatDuty } from '@prumo/core/rules/schedules/shift-text';
 import { eq } from 'drizzle-orm';
 import { planChanges } from '../../models/schedules/calendar';
 import type { Actor } from '../actor';
+import { fieldChanges } from '../change-log/write';
 import type { Context } from '../context';
 import { assertNotOwnHours, reachEmployee } from '../reach';
 import { changeHours, hoursTransaction, type HoursTransaction } from '../hours/change-hours';
@@ -36,13 +37,27 @@ async function lockPeople(tx: HoursTransaction, actor: Actor, employeeIds: strin
   await assertNotOwnHours(tx, actor, employeeIds);
 }
 
-async function openPlan(tx: HoursTransaction, actor: Actor, key: PlanKey, field: string) {
+async function openPlan(
+  tx: HoursTransaction,
+  actor: Actor,
+  key: PlanKey,
+  field: string,
+  worksHoliday = false,
+) {
   assertEmployedOn(await reachEmployee(tx, actor, key.employeeId), key.date, field);
   const plan = await readPlan(tx, actor, key);
-  const refusal = plan.change?.isSwap ? 'plan_in_swap' : overriding[plan.kind];
+  const overridden = worksHoliday && plan.kind === 'holiday' ? undefined : overriding[plan.kind];
+  const refusal = plan.change?.isSwap ? 'plan_in_swap' : overridden;
   if (refusal) throw new Refusal(refusal, { field, name: plan.employeeName, date: key.date });
   return plan;
 }
+
+const dutyOf = ({ times, dailyMin }: DatePlan) => ({ times, dailyMin });
+
+const extrasOf = ({ worksHoliday, onCall }: DatePlan) => ({
+  worksHoliday,
+  onCall: onCall && `${onCall.start}–${onCall.end}`,
+});
 
 /** Stores the change, or removes it when null, and answers the plan that results. */
 async function savePlan(
@@ -56,7 +71,6 @@ async function savePlan(
   await tx.delete(planChanges).where(isChangeOf(before));
   if (change) await tx.insert(planChanges).values({ ...change, employeeId, date });
   const plan = await readPlan(tx, actor, before);
-  const textOf = ({ times }: DatePlan) => times && formatDayTimes(times);
   const action: ChangeAction = change ? 'changed' : 'removed';
   await changeHours(tx, actor, {
     days: [{ employeeIds: [employeeId], from: date, to: date, field }],
@@ -68,7 +82,10 @@ async function savePlan(
         employeeId,
         from: date,
         to: date,
-        changes: { times: { from: textOf(before), to: textOf(plan) } },
+        changes: {
+          times: { from: formatDuty(before), to: formatDuty(plan) },
+          ...fieldChanges(extrasOf(before), extrasOf(plan)),
+        },
         reason: change?.reason,
       },
     ],
@@ -80,12 +97,12 @@ export const changePlan = (
   context: Context,
   actor: Actor,
   key: PlanKey,
-  { times, reason }: BodyOf<typeof putPlanChange>,
+  { times, ...change }: BodyOf<typeof putPlanChange>,
 ) =>
   hoursTransaction(context, actor, async (tx) => {
     await lockPeople(tx, actor, [key.employeeId]);
-    const before = await openPlan(tx, actor, key, 'date');
-    return savePlan(tx, actor, before, { times: times && dayTimesOf(times), reason }, 'date');
+    const before = await openPlan(tx, actor, key, 'date', change.worksHoliday);
+    return savePlan(tx, actor, before, { ...change, times: times && dayTimesOf(times) }, 'date');
   });
 
 export const swapPlans = (context: Context, actor: Actor, swap: BodyOf<typeof createSwap>) =>
@@ -98,11 +115,11 @@ export const swapPlans = (context: Context, actor: Actor, swap: BodyOf<typeof cr
       if (!date || plans.some((plan) => plan.date === date)) continue;
       const one = await openPlan(tx, actor, { employeeId: swap.employeeId, date }, field);
       const other = await openPlan(tx, actor, { employeeId: swap.otherEmployeeId, date }, field);
-      if (isDeepStrictEqual(one.times, other.times))
+      if (isDeepStrictEqual(dutyOf(one), dutyOf(other)))
         throw new Refusal('nothing_to_swap', { field });
       plans.push(
-        await savePlan(tx, actor, one, { ...shared, times: other.times }, field),
-        await savePlan(tx, actor, other, { ...shared, times: one.times }, field),
+        await savePlan(tx, actor, one, { ...shared, ...dutyOf(other) }, field),
+        await savePlan(tx, actor, other, { ...shared, ...dutyOf(one) }, field),
       );
     }
     return { plans };

@@ -1,15 +1,15 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
+import { hourRules } from './hour-rules';
 
-export const companyParameters = z.object({
-  timezone: z.string(),
-  toleranceMin: z.number(),
-  dailyToleranceMin: z.number(),
-  bankEnabled: z.boolean(),
-  bankExpiryMonths: z.number(),
+export const workParameters = hourRules.extend({
   geofenceRequired: z.boolean(),
   photoRequired: z.boolean(),
+});
+
+export const companyParameters = workParameters.extend({
+  timezone: z.string(),
   closingDay: z.number().nullable(),
   retentionMonths: z.number().nullable(),
   /** When a change that is already saved takes effect. */
@@ -17,13 +17,7 @@ export const companyParameters = z.object({
 });
 export type CompanyParameters = z.infer<typeof companyParameters>;
 
-export const parameterFields = z.object({
-  toleranceMin: z.int().min(0).max(60),
-  dailyToleranceMin: z.int().min(0).max(240),
-  bankEnabled: z.boolean(),
-  bankExpiryMonths: z.int().min(1).max(120),
-  geofenceRequired: z.boolean(),
-  photoRequired: z.boolean(),
+export const parameterFields = workParameters.extend({
   closingDay: z.int().min(1).max(31).nullable(),
   retentionMonths: z.int().min(1).max(600).nullable(),
   /** Today by default. The closing day and the retention are not dated, and apply at once. */

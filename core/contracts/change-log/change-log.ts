@@ -6,6 +6,7 @@ import { pageOf, pageQuery } from '../paging';
 export const changeSubjects = [
   'company',
   'parameters',
+  'agreement',
   'admin',
   'employee',
   'position',
@@ -40,6 +41,7 @@ export const changeActions = [
   'rejected',
   'cancelled',
   'annulled',
+  'moved',
   'accepted',
   'closed',
   'reopened',

@@ -21,7 +21,7 @@ export const listEmployeeIds = endpoint({
 export const moveManyEmployees = endpoint({
   method: 'POST',
   path: '/employees/move',
-  summary: 'Put people in a team or on a shift from a date on',
+  summary: 'Put people in a team, on a shift or under an agreement from a date on',
   access: 'employees:write',
   slow: true,
   body: employeeBatch
@@ -29,9 +29,14 @@ export const moveManyEmployees = endpoint({
       // Left out or empty, it stays as each person has it.
       teamId: field.clearable(field.id),
       shiftId: field.clearable(field.id),
+      // Null takes them back to the company's parameters.
+      agreementId: field.id.nullish(),
       effectiveFrom: field.date.optional(),
     })
-    .refine(({ teamId, shiftId }) => teamId ?? shiftId, problem('nothing_to_move', 'teamId')),
+    .refine(
+      ({ teamId, shiftId, agreementId }) => teamId ?? shiftId ?? agreementId !== undefined,
+      problem('nothing_to_move', 'teamId'),
+    ),
   response: z.object({ moved: z.number() }),
   previewable: true,
 });

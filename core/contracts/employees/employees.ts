@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { memberRoles } from '../../rules/access';
 import { normaliseTagId } from '../../rules/employees/badges';
+import { regimes, sexes } from '../../rules/employees/person';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { refusedMail } from '../mail';
@@ -23,6 +24,8 @@ export const employee = z.object({
   email: z.string().nullable(),
   role: z.enum(memberRoles),
   active: z.boolean(),
+  birthDate: z.string().nullable(),
+  sex: z.enum(sexes).nullable(),
   hiredOn: z.string(),
   /** As the admin set it. When null, time is tracked from the first punch. */
   trackedFrom: z.string().nullable(),
@@ -38,12 +41,16 @@ export const employee = z.object({
   qrToken: z.string().nullable(),
   positionId: z.string().nullable(),
   positionTitle: z.string().nullable(),
-  /** Team and shift are today's. */
+  /** Team, shift, agreement and regime are today's. */
   teamId: z.string(),
   teamName: z.string(),
   shiftId: z.string().nullable(),
   shiftName: z.string().nullable(),
-  /** When a move to another team or shift is scheduled. */
+  /** Null under the company's parameters. */
+  agreementId: z.string().nullable(),
+  agreementName: z.string().nullable(),
+  regime: z.enum(regimes),
+  /** When a change to any of those is scheduled. */
   nextMoveOn: z.string().nullable(),
 });
 export type Employee = z.infer<typeof employee>;
@@ -56,6 +63,10 @@ export const employeeFields = z.object({
   role: z.enum(memberRoles),
   hiredOn: field.distantDate,
   shiftId: field.clearable(field.id),
+  agreementId: field.clearable(field.id),
+  regime: z.enum(regimes).optional(),
+  birthDate: field.clearable(field.birthDate),
+  sex: z.enum(sexes).nullish(),
   positionId: field.clearable(field.id),
   trackedFrom: field.clearable(field.date),
   email: field.clearable(field.email),
@@ -68,6 +79,7 @@ export type EmployeeFields = z.output<typeof employeeFields>;
 export const employeeFilter = searchQuery.pick({ search: true, active: true }).extend({
   teamId: field.id.optional(),
   shiftId: field.id.optional(),
+  agreementId: field.id.optional(),
   /** Only managers and admins. */
   leaders: field.flag.optional(),
   started: field.flag.optional(),

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
+import { minutesAtRate } from '../hours/bank';
+import { dayTotals } from '../hours/mirror';
 
 export const finalStatement = z.object({
   employee: z.object({
@@ -15,20 +17,10 @@ export const finalStatement = z.object({
   to: z.string(),
   /** The last day is not over, so the figures can still grow. */
   provisional: z.boolean(),
-  hours: z.object({
-    workedMin: z.number(),
-    expectedMin: z.number(),
-    nightMin: z.number(),
-    payrollOvertime50Min: z.number(),
-    payrollOvertime100Min: z.number(),
-    payrollDeficitMin: z.number(),
-    payrollAbsenceMin: z.number(),
-    absentDays: z.number(),
-    incompleteDays: z.number(),
-  }),
+  hours: dayTotals,
   pendingRequests: z.number(),
   /** What is left of it today. Credit is owed to a leaver as overtime, by CLT art. 59 §3. */
-  bank: z.object({ balanceMin: z.number(), payable50Min: z.number(), payable100Min: z.number() }),
+  bank: z.object({ balanceMin: z.number(), debtMin: z.number(), payable: z.array(minutesAtRate) }),
 });
 export type FinalStatement = z.infer<typeof finalStatement>;
 

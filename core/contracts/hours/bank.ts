@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { bankOrigins, overtimeClasses, postedOrigins } from '../../rules/hours/bank/movements';
+import { bankOrigins, postedOrigins } from '../../rules/hours/bank/movements';
 import type { BankSummary } from '../../rules/hours/bank/summary';
+import { percent } from '../agreements/hour-rules';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { pageOf, pageQuery } from '../paging';
@@ -9,13 +10,15 @@ import { problem } from '../refusal';
 /** Whose hours an answer is about. */
 export const hoursOwner = z.object({ id: z.string(), name: z.string(), registration: z.string() });
 
-export const overtimeClass = z.literal(overtimeClasses);
+export const minutesAtRate = z.object({ percent: z.number(), minutes: z.number() });
+
+const ratedCredit = minutesAtRate.extend({ factor: z.number(), restDay: z.boolean() });
 
 export const bankSummary = z.object({
   balanceMin: z.number(),
   dueMin: z.number(),
-  due50Min: z.number(),
-  due100Min: z.number(),
+  due: z.array(minutesAtRate),
+  debtMin: z.number(),
   payableMin: z.number(),
   expiringSoonMin: z.number(),
   nextExpiryOn: z.string().nullable(),
@@ -28,8 +31,8 @@ const bankEntry = z.object({
   date: z.string(),
   origin: z.enum(bankOrigins),
   minutes: z.number(),
-  /** The part of `minutes` in the 100% class. */
-  minutes100: z.number(),
+  /** The credit that it brings or, for a payout, that it pays. */
+  rates: z.array(ratedCredit),
   expiresOn: z.string().nullable(),
   reason: z.string().nullable(),
   authorName: z.string().nullable(),
@@ -48,8 +51,11 @@ const bank = pageOf(statementLine).extend({
   employee: hoursOwner,
   today: z.string(),
   enabled: z.boolean(),
+  capMin: z.number().nullable(),
+  /** The rate of a working day's first minute of overtime. */
+  usualPercent: z.number(),
   /** What is left of each credit that has not expired, soonest first. */
-  expiries: z.array(z.object({ expiresOn: z.string(), minutes: z.number(), overtimeClass })),
+  expiries: z.array(ratedCredit.extend({ expiresOn: z.string() })),
 });
 export type Bank = z.infer<typeof bank>;
 
@@ -71,13 +77,15 @@ export const bankEntryFields = z.object({
   origin: z.enum(postedOrigins),
   /** Today, unless given. */
   date: field.date.optional(),
-  /** A credit is positive and a debit negative. A payout always leaves the bank. */
+  /** A credit is positive and a debit negative. A payout always lowers the balance, and clearing a debt raises it. */
   minutes: z
     .int()
     .refine((minutes) => minutes !== 0, problem('empty_bank_entry'))
     .refine((minutes) => Math.abs(minutes) <= LARGEST_ENTRY_MIN, problem('bank_entry_too_large')),
-  /** Of a credit; 50 unless given. A payout takes the classes of the credit that it uses. */
-  overtimeClass: overtimeClass.optional(),
+  /** A credit's rate in percent; the person's usual one unless given. A payout takes those of the credit that it uses. */
+  overtimeClass: percent.optional(),
+  /** A credit is for holiday or rest-day work; a debit may use such credit. */
+  restDay: z.boolean().optional(),
   /** Of a credit; by the company's term unless given. */
   expiresOn: field.clearable(field.date),
   reason: field.paragraph(3, 500),
@@ -87,7 +95,7 @@ export type BankEntryDraft = z.output<typeof bankEntryFields>;
 export const postBankEntry = endpoint({
   method: 'POST',
   path: '/employees/:id/bank',
-  summary: 'Post an adjustment, an opening balance or a payout',
+  summary: 'Post an adjustment, an opening balance or a payout, or deduct or forgive a debt',
   access: 'bank:post',
   body: bankEntryFields,
   response: bankEntry,

@@ -1,10 +1,11 @@
 import * as z from 'zod';
+import { recordOf } from '../../record-of';
 import { totalledCounts, totalledFigures } from '../../rules/hours/totals';
 import { punch } from '../punches/punches';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { hoursOwner } from './bank';
-import { settledDay } from './settled-day';
+import { rateTotals, settledDay } from './settled-day';
 
 const dayWith = <Shown extends z.ZodType>(shown: Shown) =>
   settledDay.extend({
@@ -21,6 +22,11 @@ const mirrorDay = dayWith(
 );
 export type MirrorDay = z.infer<typeof mirrorDay>;
 
+export const dayTotals = z.object({
+  ...recordOf([...totalledFigures, ...totalledCounts], () => z.number()),
+  rates: rateTotals,
+});
+
 const mirror = z.object({
   employee: hoursOwner,
   month: z.string(),
@@ -29,7 +35,7 @@ const mirror = z.object({
   today: z.string(),
   days: z.array(mirrorDay),
   /** Of the days that are over. */
-  totals: z.record(z.enum([...totalledFigures, ...totalledCounts]), z.number()),
+  totals: dayTotals,
   /** The time bank's balance as the period before left it, and after this one's last day. */
   bankOpeningMin: z.number(),
   bankClosingMin: z.number(),
@@ -54,6 +60,7 @@ const dayDetail = dayWith(punch).extend({
   /** The pay period that holds the day. */
   month: z.string(),
   shiftName: z.string().nullable(),
+  agreementName: z.string().nullable(),
 });
 export type DayDetail = z.infer<typeof dayDetail>;
 

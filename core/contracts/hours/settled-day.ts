@@ -1,12 +1,42 @@
 import * as z from 'zod';
+import { overtimeDays } from '../../rules/agreements/overtime-bands';
 import { dayKinds } from '../../rules/hours/plan/day-plan';
-import { toleranceVerdicts, warningCodes, type SettledDay } from '../../rules/hours/settled-day';
+import {
+  payrollCauses,
+  toleranceVerdicts,
+  warningCodes,
+  type SettledDay,
+} from '../../rules/hours/settled-day';
 import { reasonCodes, reasonEffects } from '../../rules/requests/reasons';
 import { breakModes } from '../../rules/schedules/shift-definition';
+import { overtimeBand } from '../agreements/hour-rules';
 import { dayTimes } from '../schedules/shifts';
-import { overtimeClass } from './bank';
+
+export const rateTotals = z.array(
+  z.object({
+    percent: z.number(),
+    overtimeMin: z.number(),
+    payrollDayMin: z.number(),
+    payrollNightMin: z.number(),
+  }),
+);
+
+const overtimePart = z.object({
+  minutes: z.number(),
+  nightMin: z.number(),
+  day: z.enum(overtimeDays),
+  percent: z.number(),
+  to: overtimeBand.shape.to,
+  bankMin: z.number(),
+  factor: z.number(),
+  band: overtimeBand
+    .pick({ days: true, per: true, afterMin: true })
+    .extend({ inherited: z.boolean() }),
+  paidBecause: z.enum(payrollCauses).nullable(),
+});
 
 const explanation = z.object({
+  agreementId: z.string().nullable(),
   dueTimes: z.array(z.string()),
   verdict: z.enum(toleranceVerdicts),
   distances: z.array(z.number().nullable()),
@@ -21,6 +51,18 @@ const explanation = z.object({
     }),
   ),
   bankLimitMin: z.number().nullable(),
+  bankCapMin: z.number().optional(),
+  night: z
+    .object({
+      nightStart: z.string(),
+      nightEnd: z.string(),
+      nightReduced: z.boolean(),
+      ranOn: z.boolean(),
+    })
+    .optional(),
+  paidPauses: z.array(z.object({ start: z.number(), end: z.number() })).optional(),
+  holidayMin: z.number().optional(),
+  deductedBecause: z.enum(payrollCauses).optional(),
 });
 
 /** The fields are described on `SettledDay`. */
@@ -36,6 +78,7 @@ export const settledDay = z.object({
   endsAt: z.number(),
   provisional: z.boolean(),
   incomplete: z.boolean(),
+  inverted: z.boolean(),
   absent: z.boolean(),
   plannedMin: z.number(),
   excusedMin: z.number(),
@@ -47,17 +90,23 @@ export const settledDay = z.object({
   deficitMin: z.number(),
   absenceMin: z.number(),
   unpaidMin: z.number(),
+  unexcusedMin: z.number(),
   bankLeaveMin: z.number(),
   missingBreakMin: z.number(),
+  missingRestMin: z.number(),
+  onCallMin: z.number(),
   lateMin: z.number(),
   latePunchId: z.string().nullable(),
   bankMin: z.number(),
   bankExpiresOn: z.string().nullable(),
-  overtimeClass,
-  payrollOvertime50Min: z.number(),
-  payrollOvertime100Min: z.number(),
+  offsetsRestCredit: z.boolean(),
+  overtime: z.array(overtimePart),
+  payrollOvertimeMin: z.number(),
+  payrollNightMin: z.number(),
+  payrollNightCountedMin: z.number(),
   payrollDeficitMin: z.number(),
   payrollAbsenceMin: z.number(),
+  losesRest: z.boolean(),
   warnings: z.array(
     z.object({ code: z.enum(warningCodes), actual: z.number(), limit: z.number() }),
   ),

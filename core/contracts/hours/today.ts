@@ -1,17 +1,37 @@
 import * as z from 'zod';
 import type { Timesheet } from '../../rules/hours/timesheet';
-import type { WorkParameters } from '../../rules/agreements/parameters';
+import { overtimeDays } from '../../rules/agreements/overtime-bands';
+import { regimes, sexes } from '../../rules/employees/person';
 import { reasonCodes } from '../../rules/requests/reasons';
-import type { ShiftDefinition } from '../../rules/schedules/shift-definition';
+import { agreementRules } from '../agreements/agreements';
+import { workParameters } from '../agreements/parameters';
 import { punch } from '../punches/punches';
 import { endpoint } from '../endpoint';
-import { dayTimes } from '../schedules/shifts';
+import { datedPlan } from '../schedules/plan-changes';
+import { shiftDefinition } from '../schedules/shifts';
 import { bankSummary } from './bank';
 
 const versionsOf = <Value extends z.ZodType>(value: Value) =>
   z.array(z.object({ effectiveFrom: z.string(), value }));
 
 const dateRange = z.object({ from: z.string(), to: z.string() });
+
+const carriedTotals = z.object({
+  from: z.string(),
+  calendar: z.object({
+    closingDay: z.number().nullable(),
+    closed: z.record(z.string(), dateRange),
+  }),
+  bankMin: z.number(),
+  days: z.array(
+    z.object({
+      date: z.string(),
+      bankMin: z.number(),
+      overtime: z.array(z.object({ day: z.enum(overtimeDays), minutes: z.number() })),
+    }),
+  ),
+  entries: z.array(z.object({ date: z.string(), minutes: z.number() })),
+});
 
 const timesheet = z.object({
   /** A fixed offset, since phones carry no zone rules. */
@@ -21,9 +41,14 @@ const timesheet = z.object({
   terminatedOn: z.string().nullable(),
   firstPunchAt: z.number().nullable(),
   assignments: versionsOf(z.string().nullable()),
-  shifts: z.record(z.string(), versionsOf(z.custom<ShiftDefinition>())),
-  parameters: versionsOf(z.custom<WorkParameters>()),
-  planChanges: z.record(z.string(), dayTimes.nullable()),
+  shifts: z.record(z.string(), versionsOf(shiftDefinition)),
+  parameters: versionsOf(workParameters),
+  agreementIds: versionsOf(z.string().nullable()),
+  agreements: z.record(z.string(), versionsOf(agreementRules)),
+  regimes: versionsOf(z.enum(regimes)),
+  birthDate: z.string().nullable(),
+  sex: z.enum(sexes).nullable(),
+  planChanges: z.record(z.string(), datedPlan),
   holidays: z.record(z.string(), z.string()),
   vacations: z.array(dateRange),
   absences: z.array(
@@ -33,11 +58,13 @@ const timesheet = z.object({
       reasonCode: z.enum(reasonCodes),
     }),
   ),
-  punches: z.array(z.object({ id: z.string(), at: z.number() })),
+  punches: z.array(z.object({ id: z.string(), at: z.number(), movedTo: z.string().nullish() })),
   pinnedWorkdays: z.array(
     z.object({ date: z.string(), firstPunchAt: z.number(), lastPunchAt: z.number() }),
   ),
   closedMonths: z.array(dateRange.extend({ leftOut: z.boolean() })),
+  sundaysWorked: z.array(z.string()),
+  carried: carriedTotals.nullable(),
 }) satisfies z.ZodType<Timesheet>;
 
 const today = z.object({

@@ -26,7 +26,24 @@ export const hoursMessages = {
     en: 'On that date the bank holds only {payable} of credit to pay.',
   },
   payout_out_of_order: {
-    pt: 'Já existe um pagamento em {paidOn:date}. Use essa data ou uma posterior.',
-    en: 'There is already a payout on {paidOn:date}. Use that date or a later one.',
+    pt: 'Já existe um pagamento ou acerto em {paidOn:date}. Use essa data ou uma posterior.',
+    en: 'There is already a payout or a cleared debt on {paidOn:date}. Use that date or a later one.',
+  },
+  entry_over_debt: {
+    pt: 'Nessa data, a dívida no banco é de apenas {debt}.',
+    en: 'On that date the debt in the bank is only {debt}.',
+  },
+  workday_not_adjacent: {
+    pt: 'Uma marcação só pode ir para a jornada do dia anterior ou do dia seguinte.',
+    en: 'A punch can only move to the workday before or after its own.',
+  },
+  punch_does_not_count: {
+    status: 409,
+    pt: 'Esta marcação não entra nas horas de nenhum dia, por isso não pode ser movida.',
+    en: 'This punch is in no day’s hours, so it cannot be moved.',
+  },
+  hours_with_times: {
+    pt: 'Informe os horários ou só as horas do dia, não os dois.',
+    en: 'Give the times or the day’s hours only, not both.',
   },
 } satisfies Catalogue;

@@ -1,4 +1,5 @@
 import type { Language } from '../language';
+import { agreementMessages } from './agreements';
 import { authMessages } from './auth';
 import type { Catalogue } from './catalogue';
 import { closingMessages } from './closing';
@@ -30,6 +31,7 @@ const messages = {
   ...punchMessages,
   ...receiptMessages,
   ...hoursMessages,
+  ...agreementMessages,
   ...scheduleMessages,
   ...terminalMessages,
   ...requestMessages,

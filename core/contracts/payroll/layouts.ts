@@ -2,12 +2,12 @@ import * as z from 'zod';
 import { PRINTABLE_ASCII } from '../../rules/payroll/cells';
 import * as layouts from '../../rules/payroll/layout';
 import type { LayoutColumn, LayoutField, PayrollLayout } from '../../rules/payroll/layout';
-import { payItems } from '../../rules/payroll/pay-items';
 import * as field from '../fields';
 import type { MessageCode } from '../messages/index';
 import { searchQuery } from '../paging';
 import { changeOf, recordEndpoints, setupAccess } from '../records';
 import { problem } from '../refusal';
+import { payItem } from './pay-item';
 
 export const MOST_LAYOUT_COLUMNS = 40;
 
@@ -23,7 +23,7 @@ const columnsOf = (fields: readonly [LayoutField, ...LayoutField[]]) =>
         fill: z.enum(layouts.fills),
         text: plainText(200).optional(),
         dateFormat: z.enum(layouts.dateFormats).optional(),
-        item: z.enum(payItems).nullish(),
+        item: payItem.nullish(),
       }),
     )
     .max(MOST_LAYOUT_COLUMNS);

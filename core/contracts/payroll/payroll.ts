@@ -1,13 +1,13 @@
 import * as z from 'zod';
-import { isCountedItem, payItems } from '../../rules/payroll/pay-items';
 import { presetIds } from '../../rules/payroll/presets';
-import { hourFormats, itemsByCode } from '../../rules/payroll/settings';
+import { countsCodedAsHours, hourFormats } from '../../rules/payroll/settings';
 import { daysBetween } from '../../time/calendar';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { pageOf, searchQuery } from '../paging';
 import { problem } from '../refusal';
 import { reportQuery } from '../reports/reports';
+import { payItem } from './pay-item';
 
 const LONGEST_RANGE_DAYS = 62;
 
@@ -24,12 +24,15 @@ const code = field
 /** A preset's name, or the id of one of the company's own layouts. */
 const layoutId = z.union([z.enum(presetIds), field.id]);
 
+const MOST_ITEMS = 500;
+
+export const itemCode = z.object({ code, sent: z.boolean() });
+
 const itemCodes = z
-  .record(z.enum(payItems), z.object({ code, sent: z.boolean() }))
+  .partialRecord(payItem, itemCode)
+  .refine((items) => Object.keys(items).length <= MOST_ITEMS, { abort: true })
   .superRefine((items, context) => {
-    for (const group of itemsByCode({ items })) {
-      const counted = group.find(isCountedItem);
-      if (!counted || group.every(isCountedItem)) continue;
+    for (const counted of countsCodedAsHours({ items })) {
       context.addIssue({
         code: 'custom',
         message: problem('payroll_code_mixes_units').error,
@@ -41,14 +44,15 @@ const itemCodes = z
 export const payrollSettingsFields = z.object({
   companyCode: code,
   hourFormat: z.enum(hourFormats),
+  /** An item that is left out stays as it is. */
   items: itemCodes,
   reducedNightHours: z.boolean(),
-  latenessLosesRest: z.boolean(),
 });
 
 const payrollSettings = payrollSettingsFields.extend({
   companyCode: z.string().nullable(),
-  items: z.record(z.enum(payItems), z.object({ code: z.string().nullable(), sent: z.boolean() })),
+  /** Every item that the company's rules can produce. */
+  items: z.partialRecord(payItem, z.object({ code: z.string().nullable(), sent: z.boolean() })),
   /** The layout that the company exports in. */
   layout: z.string(),
 });
@@ -113,7 +117,7 @@ const payrollTotals = z.object({
       code: z.string(),
       cpf: z.string(),
       pis: z.string().nullable(),
-      totals: z.record(z.enum(payItems), z.number()),
+      totals: z.partialRecord(payItem, z.number()),
       dates: z.object({ absenceDays: z.array(z.string()), lostRest: z.array(z.string()) }),
     }),
   ),

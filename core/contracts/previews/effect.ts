@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { payItems } from '../../rules/payroll/pay-items';
 import type { Answer, Endpoint } from '../endpoint';
 import * as field from '../fields';
+import { payItem } from '../payroll/pay-item';
 
 /** Each figure is what the change adds, or takes away when negative, over every day that it reaches. */
 const personEffect = z.object({
@@ -20,7 +20,7 @@ const personEffect = z.object({
   bankMin: z.number(),
   bankDueMin: z.number(),
   /** Only those that change. */
-  payItems: z.partialRecord(z.enum(payItems), z.number()),
+  payItems: z.partialRecord(payItem, z.number()),
 });
 export type PersonEffect = z.infer<typeof personEffect>;
 

@@ -3,6 +3,7 @@ import { figures, type Figure } from '../../rules/reports/figures';
 import { reportKinds } from '../../rules/reports/kinds';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
+import { rateTotals } from '../hours/settled-day';
 import { spreadsheetFormats } from '../spreadsheets';
 
 const figure = z.number().nullish();
@@ -20,6 +21,8 @@ const reportRow = z.object({
   teamName: z.string(),
   terminatedOn: z.string().nullable(),
   ...anyFigures,
+  /** In the overtime report. */
+  rates: rateTotals.optional(),
 });
 export type ReportRow = z.infer<typeof reportRow>;
 
@@ -30,7 +33,7 @@ const report = z.object({
   to: z.string(),
   /** Some of these days are not closed, so the figures can still change. */
   provisional: z.boolean(),
-  totals: z.object(anyFigures),
+  totals: z.object({ ...anyFigures, rates: rateTotals.optional() }),
   series: z.array(z.object({ date: z.string(), ...anyFigures })),
   rows: z.array(reportRow),
 });

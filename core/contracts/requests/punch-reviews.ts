@@ -21,3 +21,13 @@ export const acceptPunch = endpoint({
   response: punch,
   previewable: true,
 });
+
+export const movePunch = endpoint({
+  method: 'POST',
+  path: '/punches/:id/workday',
+  summary: 'Give a punch, and any between it and that day, to the workday before or after its own',
+  access: 'hours:change',
+  previewable: true,
+  body: z.object({ date: field.date, reason: field.paragraph(3, 500) }),
+  response: punch,
+});

@@ -4,16 +4,24 @@ import { dayFaults } from '../../rules/schedules/shift-checks';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { problem } from '../refusal';
-import { dayTimes, dayTimesFields, dayTimesOf, reportFaults } from './shifts';
+import { dailyMinField, dayTimes, dayTimesFields, dayTimesOf, reportFaults } from './shifts';
 
-const datePlan = z.object({
+/** The fields are described on `DatedPlan`. */
+export const datedPlan = z.object({
+  times: dayTimes.nullable(),
+  dailyMin: z.number().nullish(),
+  worksHoliday: z.boolean().optional(),
+  onCall: dayTimes.pick({ start: true, end: true }).nullish(),
+});
+
+const datePlan = datedPlan.extend({
   employeeId: z.string(),
   employeeName: z.string(),
   date: z.string(),
   kind: z.enum(dayKinds),
-  times: dayTimes.nullable(),
   /** What the shift alone plans for the date; null on its rest days. */
   shiftTimes: dayTimes.nullable(),
+  shiftDailyMin: z.number().nullish(),
   /** The shift's times on an ordinary working day. */
   usualTimes: dayTimes.nullable(),
   change: z.object({ reason: z.string(), isSwap: z.boolean() }).nullable(),
@@ -28,13 +36,18 @@ const ofDate = {
 
 const reason = field.paragraph(3, 500);
 
-export const planChangeDraft = z.object({
-  /** Null is a day off. */
-  times: dayTimesFields
-    .superRefine(reportFaults((times) => dayFaults(dayTimesOf(times))))
-    .nullable(),
-  reason,
-});
+export const planChangeDraft = z
+  .object({
+    /** Null is a day off, unless `dailyMin` is given. */
+    times: dayTimesFields
+      .superRefine(reportFaults((times) => dayFaults(dayTimesOf(times))))
+      .nullable(),
+    dailyMin: dailyMinField,
+    worksHoliday: z.boolean().optional(),
+    onCall: dayTimesFields.pick({ start: true, end: true }).nullish(),
+    reason,
+  })
+  .refine(({ times, dailyMin }) => !times || !dailyMin, problem('hours_with_times', 'dailyMin'));
 
 export const swapDraft = z
   .object({

@@ -4,6 +4,7 @@ import { shiftFaults, type ShiftFault } from '../../rules/schedules/shift-checks
 import { breakModes } from '../../rules/schedules/shift-definition';
 import type { Cycle, DayTimes, ShiftDefinition } from '../../rules/schedules/shift-definition';
 import { formatDayTimes } from '../../rules/schedules/shift-text';
+import { DAY_MIN } from '../../time/units';
 import * as field from '../fields';
 import { searchQuery } from '../paging';
 import { changeOf, recordEndpoints, setupAccess } from '../records';
@@ -16,11 +17,11 @@ export const dayTimes = z.object({
   breakEnd: z.string().nullable(),
 });
 
-const shift = dayTimes.extend({
-  id: z.string(),
-  companyId: z.string(),
-  name: z.string(),
-  active: z.boolean(),
+export const shiftDefinition = dayTimes.extend({
+  /** Null on an hours-only shift, which has `dailyMin` instead. */
+  start: z.string().nullable(),
+  end: z.string().nullable(),
+  dailyMin: z.number().nullable(),
   weekDays: z.array(z.number()),
   weekdayTimes: z.array(dayTimes.extend({ weekday: z.number() })),
   cycle: z
@@ -35,6 +36,13 @@ const shift = dayTimes.extend({
   siteLat: z.number().nullable(),
   siteLng: z.number().nullable(),
   radiusM: z.number(),
+});
+
+const shift = shiftDefinition.extend({
+  id: z.string(),
+  companyId: z.string(),
+  name: z.string(),
+  active: z.boolean(),
   /** Of a day with the shift's own times, night hours converted. */
   expectedMin: z.number(),
   headcount: z.number(),
@@ -61,8 +69,14 @@ const weekday = z.int().min(0).max(6);
 
 const cycleDays = z.int().min(1, problem('empty_cycle')).max(60);
 
+export const dailyMinField = z.int().min(1).max(DAY_MIN).nullish();
+
 const shiftFields = dayTimesFields.extend({
   name: field.line(100),
+  start: field.clearable(field.time),
+  end: field.clearable(field.time),
+  /** In place of the times, for a shift of hours only. */
+  dailyMin: dailyMinField,
   weekDays: z.array(weekday).max(7).optional(),
   weekdayTimes: z.array(dayTimesFields.extend({ weekday })).max(7).optional(),
   cycle: z
@@ -119,11 +133,21 @@ function withUsualTimes(shift: ShiftDefinition): ShiftDefinition {
   return { ...shift, ...dayTimesOf(usual), weekdayTimes: others };
 }
 
-export const changedShift = (base: ShiftDefinition, given: GivenShift) =>
-  withUsualTimes({
+const NO_TIMES = { start: null, end: null, breakStart: null, breakEnd: null, weekdayTimes: [] };
+
+/** Hours replace the times, and times replace the hours. */
+function withoutReplaced(shift: ShiftDefinition, given: GivenShift): ShiftDefinition {
+  if (given.dailyMin) return { ...shift, ...NO_TIMES };
+  return given.start || given.end ? { ...shift, dailyMin: null } : shift;
+}
+
+export function changedShift(before: ShiftDefinition, given: GivenShift) {
+  const base = withoutReplaced(before, given);
+  return withUsualTimes({
     ...workDaysOf(base, given),
-    start: given.start ?? base.start,
-    end: given.end ?? base.end,
+    start: unlessOmitted(given.start, base.start),
+    end: unlessOmitted(given.end, base.end),
+    dailyMin: unlessOmitted(given.dailyMin, base.dailyMin),
     breakStart: unlessOmitted(given.breakStart, base.breakStart),
     breakEnd: unlessOmitted(given.breakEnd, base.breakEnd),
     breakMode: given.breakMode ?? base.breakMode,
@@ -131,13 +155,14 @@ export const changedShift = (base: ShiftDefinition, given: GivenShift) =>
     siteLng: unlessOmitted(given.siteLng, base.siteLng),
     radiusM: given.radiusM ?? base.radiusM,
   });
+}
 
-export const newShift = (given: GivenShift & z.output<typeof dayTimesFields>) =>
+export const newShift = (given: GivenShift) =>
   changedShift(
     {
-      ...dayTimesOf(given),
+      ...NO_TIMES,
+      dailyMin: null,
       weekDays: [],
-      weekdayTimes: [],
       cycle: null,
       breakMode: 'fixed',
       siteLat: null,

@@ -2,20 +2,20 @@ import type { Language } from '../../contracts/language';
 import type { FinalStatement } from '../../contracts/employees/leavers';
 import { dayFirst } from '../../time/calendar';
 import { formatBalance, formatDuration } from '../../time/minutes';
+import type { Minutes } from '../../time/units';
+import { payrollLinesOf } from '../hours/payroll-lines';
+import { percentText } from '../hours/rates';
 
 const pt = {
   hours: (from: string, to: string) => `Horas de ${from} a ${to}`,
   worked: 'Trabalhadas',
   expected: 'Previstas',
   night: 'Noturnas',
-  overtime50: 'Extras a 50% para a folha',
-  overtime100: 'Extras a 100% para a folha',
-  deficit: 'Atrasos a descontar',
-  absence: 'Faltas a descontar',
+  payroll: 'Para a folha de pagamento',
   bank: 'Banco de horas',
   balance: 'Saldo final',
-  payable50: 'Crédito a pagar a 50%',
-  payable100: 'Crédito a pagar a 100%',
+  payable: 'Crédito a pagar a',
+  debt: 'Horas devidas',
   provisional: 'O último dia ainda não terminou: os valores podem mudar.',
   incomplete: 'Dias com marcação faltando, fora do saldo',
   pending: 'Solicitações ainda sem resposta',
@@ -26,14 +26,11 @@ const en: typeof pt = {
   worked: 'Worked',
   expected: 'Expected',
   night: 'At night',
-  overtime50: 'Overtime at 50% for payroll',
-  overtime100: 'Overtime at 100% for payroll',
-  deficit: 'Lateness to deduct',
-  absence: 'Absence to deduct',
+  payroll: 'For payroll',
   bank: 'Time bank',
   balance: 'Final balance',
-  payable50: 'Credit to pay at 50%',
-  payable100: 'Credit to pay at 100%',
+  payable: 'Credit to pay at',
+  debt: 'Hours owed',
   provisional: 'The last day is not over yet, so these figures can change.',
   incomplete: 'Days with a missing punch, left out of the balance',
   pending: 'Requests still to be answered',
@@ -43,6 +40,11 @@ export interface StatementSection {
   title: string;
   lines: [label: string, value: string][];
 }
+
+const lasting = (label: string, minutes: Minutes): [string, string] => [
+  label,
+  formatDuration(minutes),
+];
 
 /** A leaver's statement in words, the same on the screen and on paper. */
 export function describeFinalStatement(statement: FinalStatement, language: Language) {
@@ -55,18 +57,20 @@ export function describeFinalStatement(statement: FinalStatement, language: Lang
         [words.worked, formatDuration(hours.workedMin)],
         [words.expected, formatDuration(hours.expectedMin)],
         [words.night, formatDuration(hours.nightMin)],
-        [words.overtime50, formatDuration(hours.payrollOvertime50Min)],
-        [words.overtime100, formatDuration(hours.payrollOvertime100Min)],
-        [words.deficit, formatDuration(hours.payrollDeficitMin)],
-        [words.absence, formatDuration(hours.payrollAbsenceMin)],
       ],
+    },
+    {
+      title: words.payroll,
+      lines: payrollLinesOf(hours, language).map(({ label, minutes }) => lasting(label, minutes)),
     },
     {
       title: words.bank,
       lines: [
         [words.balance, formatBalance(bank.balanceMin)],
-        [words.payable50, formatDuration(bank.payable50Min)],
-        [words.payable100, formatDuration(bank.payable100Min)],
+        ...bank.payable.map(({ percent, minutes }) =>
+          lasting(`${words.payable} ${percentText(percent, language)}`, minutes),
+        ),
+        ...(bank.debtMin > 0 ? [lasting(words.debt, bank.debtMin)] : []),
       ],
     },
   ];
@@ -75,5 +79,5 @@ export function describeFinalStatement(statement: FinalStatement, language: Lang
     hours.incompleteDays > 0 && `${words.incomplete}: ${hours.incompleteDays}.`,
     pendingRequests > 0 && `${words.pending}: ${pendingRequests}.`,
   ].filter((caution) => caution !== false);
-  return { sections, cautions };
+  return { sections: sections.filter(({ lines }) => lines.length > 0), cautions };
 }

@@ -8,17 +8,24 @@ export const MAX_OVERTIME_MIN = 120;
 export const MAX_BANKED_DAY_MIN = 600;
 /** CLT art. 66. */
 export const MIN_REST_BETWEEN_DAYS_MIN = 660;
+/** CLT art. 67: those 11 hours, and 24 more. */
+export const MIN_WEEKLY_REST_MIN = 35 * 60;
+/** CLT art. 386. */
+export const MAX_SUNDAYS_IN_A_ROW_FOR_WOMEN = 1;
+/** The most that an agreement can allow, and so how far back Sundays are counted. */
+export const MAX_SUNDAYS_IN_A_ROW = 6;
+/** CLT art. 404. */
+export const MIN_AGE_FOR_NIGHT_WORK = 18;
 /** CLT art. 71. */
-export const MAX_BREAK_MIN = 120;
 export const MAX_WORK_WITHOUT_MEAL_MIN = 360;
 /** TST Tema 14. */
 export const IGNORED_BREAK_SHORTFALL_MIN = 5;
 export const MAX_WORKDAYS_IN_A_ROW = 6;
 
-/** CLT art. 71, by the minutes really worked. */
-export function requiredBreakMin(clockMin: Minutes): Minutes {
-  if (clockMin > MAX_WORK_WITHOUT_MEAL_MIN) return 60;
-  return clockMin > 240 ? 15 : 0;
+/** CLT art. 71, by the minutes worked, night hours converted. */
+export function requiredBreakMin(countedMin: Minutes, mealMin: Minutes): Minutes {
+  if (countedMin > MAX_WORK_WITHOUT_MEAL_MIN) return mealMin;
+  return countedMin > 240 ? 15 : 0;
 }
 
 interface WeeklyLimits {

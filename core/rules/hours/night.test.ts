@@ -7,7 +7,8 @@ describe('night work', () => {
     ['18:00 23:00', 60, 309],
     ['04:00 10:00', 60, 369],
     ['22:00 02:00 03:00 07:00', 480, 549],
-    ['23:00 02:00 03:00 07:00', 300, 463],
+    ['23:00 02:00 03:00 07:00', 420, 480],
+    ['01:30 07:00', 210, 360],
     ['18:00 22:30 04:30 08:00', 60, 489],
   ])('%s has %i night minutes and counts as %i', (times, nightMin, countedMin) => {
     expect(dayOf(shiftOf(times), times)).toMatchObject({

@@ -1,6 +1,7 @@
-import { addDays, datesIn } from '../../time/calendar';
+import { addDays, datesIn, earlierOf, weekdayOf } from '../../time/calendar';
 import type { DateRange, Instant, LocalDate } from '../../time/units';
-import { valueOn } from '../versions';
+import { termsOn } from '../agreements/terms';
+import { workedSpansOf } from './day/marks';
 import type { DayInput } from './day/measure-day';
 import { settleDay } from './day/settle-day';
 import { LOOKBACK_DAYS } from './day/warnings';
@@ -9,6 +10,7 @@ import { plannerFor } from './plan/day-plan';
 import { datesReachedBy } from './plan/workday-reach';
 import { firstPunchAmong, trackedRangeOf, withinTracking } from './plan/tracking';
 import { assignWorkdays } from './plan/workdays';
+import { needsRunningTotals, nothingCarried, runningTotalsFrom } from './running-totals';
 import type { SettledDay } from './settled-day';
 import type { ApprovedAbsence, CountedPunch, Timesheet } from './timesheet';
 
@@ -21,14 +23,24 @@ export function dayInputsOf(timesheet: Timesheet): (date: LocalDate) => DayInput
   const planOn = plannerFor(timesheet);
   const workdays = assignWorkdays(timesheet, planOn);
   const tracked = trackedRangeOf(timesheet);
+  const punchesOn = (date: LocalDate) => workdays.get(date) ?? [];
+  const sundaysUpTo = (date: LocalDate): number =>
+    workdays.has(date) || timesheet.sundaysWorked.includes(date)
+      ? 1 + sundaysUpTo(addDays(date, -7))
+      : 0;
   return (date) => {
     const leftOut = closedMonthOn(timesheet, date)?.leftOut;
+    const plan = withinTracking(planOn(date), leftOut ? null : tracked);
+    const neighbours = plan.onCall.length > 0 ? [addDays(date, -1), addDays(date, 1)] : [];
     return {
       zone: timesheet.zone,
-      plan: withinTracking(planOn(date), leftOut ? null : tracked),
-      punches: leftOut ? [] : (workdays.get(date) ?? []),
+      plan,
+      punches: leftOut ? [] : punchesOn(date),
       absences: timesheet.absences,
-      parameters: valueOn(timesheet.parameters, date),
+      terms: termsOn(timesheet, date),
+      person: timesheet,
+      sundaysInARow: weekdayOf(date) === 0 ? sundaysUpTo(date) : 0,
+      workedNearby: neighbours.flatMap((other) => workedSpansOf(punchesOn(other))),
     };
   };
 }
@@ -36,11 +48,16 @@ export function dayInputsOf(timesheet: Timesheet): (date: LocalDate) => DayInput
 /** One settled day for every date of the range. */
 export function settleDays(timesheet: Timesheet, range: DateRange, now: Instant): SettledDay[] {
   const inputOn = dayInputsOf(timesheet);
+  const carried = timesheet.carried ?? nothingCarried(range.from);
+  const totals = needsRunningTotals(timesheet) ? runningTotalsFrom(carried) : undefined;
+  const from = addDays(earlierOf(range.from, carried.from), -LOOKBACK_DAYS);
   const days: SettledDay[] = [];
-  for (const date of datesIn({ from: addDays(range.from, -LOOKBACK_DAYS), to: range.to })) {
-    days.push(settleDay(inputOn(date), now, days.slice(-LOOKBACK_DAYS)));
+  for (const date of datesIn({ from, to: range.to })) {
+    const day = settleDay(inputOn(date), now, days.slice(-LOOKBACK_DAYS), totals?.before(date));
+    totals?.add(day);
+    days.push(day);
   }
-  return days.slice(LOOKBACK_DAYS);
+  return days.filter(({ date }) => date >= range.from);
 }
 
 export interface TimesheetChanges {

@@ -47,6 +47,12 @@ export const without = (spans: readonly Span[], cuts: readonly Span[]): readonly
     spans,
   );
 
+export const within = (spans: readonly Span[], bounds: readonly Span[]): readonly Span[] =>
+  bounds.length === 0 ? [] : without(spans, without(spans, bounds));
+
+export const longestOf = (spans: readonly Span[]): Minutes =>
+  spans.reduce((longest, { start, end }) => Math.max(longest, minutesBetween(start, end)), 0);
+
 /** First with second, third with fourth. An odd one out is left over. */
 export function pairUp(instants: readonly Instant[]): Span[] {
   const spans: Span[] = [];

@@ -1,6 +1,7 @@
 import { addDays, datesIn, EARLIEST_DATE } from '../../time/calendar';
 import { instantOf } from '../../time/zone';
 import { defaultParameters } from '../agreements/parameters';
+import { ruleBookOf } from '../agreements/terms';
 import { planDay } from './plan/day-plan';
 import { settleDays } from './settle-days';
 import { edgesOf } from './spans';
@@ -21,6 +22,7 @@ export function times(text) {
 
 export const shiftOf = (text, more = {}) => ({
   ...times(text),
+  dailyMin: null,
   weekDays: [1, 2, 3, 4, 5],
   weekdayTimes: [],
   cycle: null,
@@ -43,9 +45,33 @@ export const shop = shiftOf('09:00 13:00 14:00 18:00', {
   weekdayTimes: [{ weekday: 6, ...times('09:00 13:00') }],
 });
 
+export const hoursOnly = (dailyMin) => ({
+  ...standard,
+  start: null,
+  breakStart: null,
+  breakEnd: null,
+  end: null,
+  dailyMin,
+});
+
 export const always = (value) => [{ effectiveFrom: EARLIEST_DATE, value }];
 export const parametersWith = (changes) => ({
   parameters: always({ ...defaultParameters, ...changes }),
+});
+
+export const under = (rules) => ({
+  agreementIds: always('agreement'),
+  agreements: { agreement: always(rules) },
+});
+
+/** Paid from the first minute of a working day, unless `more` says otherwise. */
+export const band = (percent, more = {}) => ({
+  days: ['work'],
+  per: 'day',
+  afterMin: 0,
+  percent,
+  to: 'payroll',
+  ...more,
 });
 
 /** A time earlier than the one before it is on the next date. */
@@ -69,7 +95,11 @@ export const timesheetOf = (shift, more = {}) => ({
   trackedFrom: '2026-01-01',
   terminatedOn: null,
   firstPunchAt: null,
-  parameters: always(defaultParameters),
+  ...ruleBookOf(defaultParameters),
+  birthDate: null,
+  sex: null,
+  sundaysWorked: [],
+  carried: null,
   absences: [],
   punches: [],
   pinnedWorkdays: [],
@@ -100,3 +130,7 @@ export const leave = (reasonCode, start = null, end = null) => ({
 });
 
 export const warningsOn = (day) => day.warnings.map(({ code }) => code);
+
+/** `['120 at 50 to bank', '30 at 100 to payroll']` */
+export const overtimeOn = (day) =>
+  day.overtime.map(({ minutes, percent, to }) => `${minutes} at ${percent} to ${to}`);

@@ -1,18 +1,20 @@
 import type { DateRange, Instant, LocalDate, LocalTime, Zone } from '../../time/units';
-import type { WorkParameters } from '../agreements/parameters';
+import type { RuleBook } from '../agreements/terms';
+import type { Sex } from '../employees/person';
 import type { ReasonCode } from '../requests/reasons';
-import type { DayTimes, ShiftDefinition } from '../schedules/shift-definition';
+import type { DatedPlan, ShiftDefinition } from '../schedules/shift-definition';
 import type { Version } from '../versions';
+import type { CarriedTotals } from './running-totals';
 
 /** What decides one person's plan for a date. */
-export interface Schedule {
+export interface Schedule extends RuleBook {
   zone: Zone;
   /** The id of the person's shift over time; null while they have none. Never empty. */
   assignments: Version<string | null>[];
   /** By shift id. */
   shifts: Record<string, Version<ShiftDefinition>[]>;
-  /** By date: other times for that day alone, or null for a day off. */
-  planChanges: Record<string, DayTimes | null>;
+  /** By date. */
+  planChanges: Record<string, DatedPlan>;
   /** Names, by date. */
   holidays: Record<string, string>;
   /** Approved ones only. */
@@ -23,6 +25,8 @@ export interface Schedule {
 export interface CountedPunch {
   id: string;
   at: Instant;
+  /** The workday that a manager gave it to. */
+  movedTo?: LocalDate | null;
 }
 
 /** An approved request. The times apply to each workday of the range; null is the shift's own. */
@@ -53,7 +57,8 @@ export interface Timesheet extends Schedule {
   terminatedOn: LocalDate | null;
   /** The punch that starts tracking. It may be older than `punches`, or not the first of them. */
   firstPunchAt: Instant | null;
-  parameters: Version<WorkParameters>[];
+  birthDate: LocalDate | null;
+  sex: Sex | null;
   absences: ApprovedAbsence[];
   /** In any order. */
   punches: CountedPunch[];
@@ -63,4 +68,8 @@ export interface Timesheet extends Schedule {
    */
   pinnedWorkdays: PinnedWorkday[];
   closedMonths: ClosedMonth[];
+  /** Those of the weeks before `punches`. */
+  sundaysWorked: LocalDate[];
+  /** Null when none of the person's rules looks at the month's overtime or the bank's balance. */
+  carried: CarriedTotals | null;
 }

@@ -2,11 +2,15 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import { recordOf } from '../../record-of';
 import type { Minutes } from '../../time/units';
 import { hasBalance } from './plan/day-plan';
+import { ratesOf, type RateTotal } from './rates';
 import type { SettledDay } from './settled-day';
 
+/** What days send to payroll, besides overtime. */
 export const payrollFigures = [
-  'payrollOvertime50Min',
-  'payrollOvertime100Min',
+  'payrollNightMin',
+  'missingBreakMin',
+  'missingRestMin',
+  'onCallMin',
   'payrollDeficitMin',
   'payrollAbsenceMin',
 ] as const;
@@ -19,19 +23,20 @@ export const totalledFigures = [
   'deficitMin',
   'nightMin',
   'excusedMin',
-  'missingBreakMin',
   'bankMin',
+  'payrollOvertimeMin',
   ...payrollFigures,
 ] as const;
 type Figure = (typeof totalledFigures)[number];
 
 export const totalledCounts = ['absentDays', 'incompleteDays', 'lateDays', 'warnings'] as const;
 
-export type DayTotals = Record<Figure, Minutes> & Record<(typeof totalledCounts)[number], number>;
+export type DayTotals = Record<Figure, Minutes> &
+  Record<(typeof totalledCounts)[number], number> & { rates: RateTotal[] };
 
 type TotalledDay = Pick<
   SettledDay,
-  Figure | 'provisional' | 'absent' | 'incomplete' | 'lateMin' | 'warnings'
+  Figure | 'provisional' | 'absent' | 'incomplete' | 'lateMin' | 'warnings' | 'overtime'
 >;
 
 /** Adds up the days that are over. */
@@ -41,6 +46,7 @@ export function totalsOf(days: readonly TotalledDay[]): DayTotals {
     sumBy(finished, (day) => Number(value(day)));
   return {
     ...recordOf(totalledFigures, (figure) => sum((day) => day[figure])),
+    rates: ratesOf(finished.flatMap((day) => day.overtime)),
     absentDays: sum((day) => day.absent),
     incompleteDays: sum((day) => day.incomplete),
     lateDays: sum((day) => day.lateMin > 0),

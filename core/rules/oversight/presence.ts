@@ -54,6 +54,7 @@ function dueSpansOf({ date, times, dueTimes }: WatchedDay, zone: Zone): Span[] {
 function stateWithoutPunches(day: WatchedDay, [first]: Span[], now: Instant): PresenceState {
   if (day.kind === 'untracked') return 'not_started';
   if (day.kind === 'vacation') return 'vacation';
+  if (!first && day.dueMin > 0) return 'not_due';
   if (!first) return day.kind === 'work' ? 'on_leave' : 'off';
   return wholeMinuteOf(now) > first.start + day.toleranceMin * MINUTE_MS ? 'absent' : 'not_due';
 }

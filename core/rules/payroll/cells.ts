@@ -5,7 +5,7 @@ import { isCountedItem, type PayItem } from './pay-items';
 import type { PaidPerson, PayRun } from './pay-run';
 import type { PayrollProblem } from './problems';
 import { writeQuantity } from './quantities';
-import { withoutLeadingZeros, type PayrollSettings } from './settings';
+import { settingOf, withoutLeadingZeros, type PayrollSettings } from './settings';
 
 export interface PayrollFile {
   layout: PayrollLayout;
@@ -61,7 +61,7 @@ function fitCode(value: string, column: LayoutColumn, layout: PayrollLayout, abo
 }
 
 function itemCodeCell(file: PayrollFile, column: LayoutColumn, items: PayItem[]): Cell {
-  const code = items[0] && file.settings.items[items[0]].code;
+  const code = items[0] && settingOf(file.settings, items[0]).code;
   return code
     ? fitCode(code, column, file.layout, { items })
     : { code: 'payroll_item_without_code', items };
@@ -111,8 +111,8 @@ export function cellOf(file: PayrollFile, entry: Entry, column: LayoutColumn, li
     case 'absenceKind':
       return fit(items.includes('lostRest') ? '2' : '1', column);
     default: {
-      const sent = items.filter((item) => settings.items[item].sent);
-      const amount = sumBy(sent, (item) => person.totals[item]);
+      const sent = items.filter((item) => settingOf(settings, item).sent);
+      const amount = sumBy(sent, (item) => person.totals[item] ?? 0);
       const quantity = { amount, counted: items.some(isCountedItem) };
       const written = writeQuantity(quantity, column.field, settings.hourFormat, layout);
       return fit(written, column, { people, items });

@@ -1,6 +1,6 @@
 import { addMonths } from '../../time/calendar';
 import type { DateRange, LocalDate, Month } from '../../time/units';
-import { payItems, type CountedItem, type PayTotals } from './pay-items';
+import { payItemsAmong, type CountedItem, type PayTotals } from './pay-items';
 
 export interface PaidPerson {
   employeeId: string;
@@ -23,6 +23,10 @@ export interface PayRun extends DateRange {
 }
 
 export const itemsWithTotals = (people: readonly PaidPerson[]) =>
-  payItems.filter((item) => people.some(({ totals }) => totals[item] > 0));
+  payItemsAmong(
+    people.flatMap(({ totals }) =>
+      Object.entries(totals).flatMap(([item, amount]) => (amount ? item : [])),
+    ),
+  );
 
 export const usualPayDate = (month: Month): LocalDate => `${addMonths(month, 1)}-05`;

@@ -1,4 +1,5 @@
-import { byPayItem } from './pay-items';
+import { recordOf } from '../../record-of';
+import { payItemsAt } from './pay-items';
 import { describePayrollProblem } from './problems';
 import { defaultPayrollSettings } from './settings';
 import { writePayroll } from './write-payroll';
@@ -13,13 +14,16 @@ export const person = (totals, details = {}) => ({
   pis: null,
   dates: { absenceDays: [], lostRest: [] },
   ...details,
-  totals: byPayItem((item) => totals[item] ?? 0),
+  totals,
 });
 
 /** January 2027 for company 3. A code of `false` leaves its item out. */
 export function january(layout, people, { codes = {}, ...settings } = {}) {
   const codeOf = (item) => ({ ...CODES, ...codes })[item];
-  const items = byPayItem((item) => ({ code: codeOf(item) || null, sent: codeOf(item) !== false }));
+  const items = recordOf(payItemsAt([50, 100]), (item) => ({
+    code: codeOf(item) || null,
+    sent: codeOf(item) !== false,
+  }));
   const { lines, problems } = writePayroll({
     layout,
     settings: { ...defaultPayrollSettings, companyCode: '3', items, ...settings },

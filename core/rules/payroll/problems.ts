@@ -1,6 +1,6 @@
 import type { Language } from '../../contracts/language';
 import { messageOf } from '../../contracts/messages/index';
-import { payItemNames, type PayItem } from './pay-items';
+import { payItemName, type PayItem } from './pay-items';
 
 /** Why a file cannot be written. */
 export interface PayrollProblem {
@@ -24,7 +24,7 @@ const THE_COMPANY = { pt: 'Empresa', en: 'Company' };
 
 export function problemValues(problem: PayrollProblem, language: Language) {
   const { value = '', width = 0, people = [], items = [] } = problem;
-  const names = [...people, ...items.map((item) => payItemNames[item][language])];
+  const names = [...people, ...items.map((item) => payItemName(item, language))];
   return { value, width, subject: names.join(', ') || THE_COMPANY[language] };
 }
 

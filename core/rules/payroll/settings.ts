@@ -1,28 +1,36 @@
-import { byPayItem, payItems, type PayItem } from './pay-items';
+import { isCountedItem, payItemsAmong, type PayItem } from './pay-items';
 
 /** 630 minutes are `10.50`, `10.30` or `630.00`. */
 export const hourFormats = ['decimal', 'hours_minutes', 'minutes'] as const;
 export type HourFormat = (typeof hourFormats)[number];
 
+interface ItemSetting {
+  code: string | null;
+  /** An item that is not sent is one that payroll works out for itself. */
+  sent: boolean;
+}
+
 /** How the customer's payroll system names and counts things. */
 export interface PayrollSettings {
   companyCode: string | null;
   hourFormat: HourFormat;
-  /** An item that is not `sent` is one that payroll works out for itself. */
-  items: Record<PayItem, { code: string | null; sent: boolean }>;
+  items: Partial<Record<PayItem, ItemSetting>>;
   /** Night hours go as hours of 52 min 30 s, for a payroll that does not convert them. */
   reducedNightHours: boolean;
-  /** Lei 605 art. 6 takes the week's paid rest for missing hours too; many agreements do not. */
-  latenessLosesRest: boolean;
 }
 
 export const defaultPayrollSettings: PayrollSettings = {
   companyCode: null,
   hourFormat: 'decimal',
-  items: byPayItem(() => ({ code: null, sent: true })),
+  items: {},
   reducedNightHours: false,
-  latenessLosesRest: true,
 };
+
+type WithItems = Pick<PayrollSettings, 'items'>;
+
+/** An item that nobody has set is sent, so that a new rate holds the file up until it has a code. */
+export const settingOf = ({ items }: WithItems, item: PayItem): ItemSetting =>
+  items[item] ?? { code: null, sent: true };
 
 export const withoutLeadingZeros = (code: string) => code.replace(/^0+(?=\d)/, '');
 
@@ -30,12 +38,21 @@ export const withoutLeadingZeros = (code: string) => code.replace(/^0+(?=\d)/, '
  * The items that are sent, those with one code together. Payroll systems keep one entry per code,
  * so a second line would replace the first.
  */
-export function itemsByCode({ items }: Pick<PayrollSettings, 'items'>): [PayItem, ...PayItem[]][] {
+export function itemsByCode(
+  settings: WithItems,
+  items: readonly PayItem[],
+): [PayItem, ...PayItem[]][] {
   const groups = new Map<string, [PayItem, ...PayItem[]]>();
-  for (const item of payItems.filter((each) => items[each].sent)) {
-    const key = withoutLeadingZeros(items[item].code ?? `no code: ${item}`);
+  for (const item of items.filter((each) => settingOf(settings, each).sent)) {
+    const key = withoutLeadingZeros(settingOf(settings, item).code ?? `no code: ${item}`);
     const group = groups.get(key);
     groups.set(key, group ? [...group, item] : [item]);
   }
   return [...groups.values()];
 }
+
+/** The counts of days that share a code with hours, to which they cannot be added. */
+export const countsCodedAsHours = (settings: WithItems): PayItem[] =>
+  itemsByCode(settings, payItemsAmong(Object.keys(settings.items)))
+    .filter((group) => !group.every(isCountedItem))
+    .flatMap((group) => group.find(isCountedItem) ?? []);

@@ -1,9 +1,9 @@
 import { cellOf, type Entry, type PayrollFile } from './cells';
 import { isQuantityField, type PayrollLayout } from './layout';
-import { isCountedItem, payItems, type PayItem } from './pay-items';
+import { isCountedItem, payItemsAmong, type PayItem } from './pay-items';
 import { itemsWithTotals, type PaidPerson } from './pay-run';
 import type { PayrollProblem } from './problems';
-import { itemsByCode } from './settings';
+import { itemsByCode, settingOf } from './settings';
 
 interface WrittenPayroll {
   /** Each line's columns. One that could not be written has question marks, for the preview. */
@@ -13,7 +13,7 @@ interface WrittenPayroll {
 }
 
 function entriesOf(person: PaidPerson, groups: PayItem[][], layout: PayrollLayout): Entry[] {
-  const owed = groups.filter((items) => items.some((item) => person.totals[item] > 0));
+  const owed = groups.filter((items) => items.some((item) => person.totals[item]));
   if (layout.linePer === 'employee') return owed.length > 0 ? [{ person, items: [] }] : [];
   const datesOf = (item: PayItem): Entry[] =>
     layout.dateColumns.length > 0 && isCountedItem(item)
@@ -26,7 +26,7 @@ function itemsWithoutColumn({ layout, settings, run }: PayrollFile): PayItem[] {
   if (layout.linePer === 'item') return [];
   return itemsWithTotals(run.people).filter(
     (item) =>
-      settings.items[item].sent &&
+      settingOf(settings, item).sent &&
       !layout.columns.some((column) => column.item === item && isQuantityField(column.field)),
   );
 }
@@ -37,7 +37,8 @@ const naming = (code: PayrollProblem['code'], items: PayItem[]): PayrollProblem[
 /** The one writer of every payroll layout. Zero totals get no line. */
 export function writePayroll(file: PayrollFile): WrittenPayroll {
   const { layout, settings, run } = file;
-  const groups = itemsByCode(settings);
+  const items = payItemsAmong([...Object.keys(settings.items), ...itemsWithTotals(run.people)]);
+  const groups = itemsByCode(settings, items);
   const lines = layout.firstLine ? [[layout.firstLine]] : [];
   const problems = new Map<string, PayrollProblem>();
   const withoutCode = new Set<PayItem>();
@@ -69,7 +70,7 @@ export function writePayroll(file: PayrollFile): WrittenPayroll {
       lines.push(cells);
     });
 
-  const uncoded = payItems.filter((item) => withoutCode.has(item));
+  const uncoded = payItemsAmong(withoutCode);
   return {
     lines,
     problems: [

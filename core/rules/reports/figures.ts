@@ -21,10 +21,7 @@ export const figures = {
   attendanceRate: figure('ratio', 'Frequência', 'Attendance'),
 
   overtimeMin: figure('minutes', 'Total de extras', 'Total overtime'),
-  overtime50Min: figure('minutes', 'Extras 50%', 'Overtime 50%'),
-  overtime100Min: figure('minutes', 'Extras 100%', 'Overtime 100%'),
-  payrollOvertime50Min: figure('minutes', 'Para a folha 50%', 'To payroll 50%'),
-  payrollOvertime100Min: figure('minutes', 'Para a folha 100%', 'To payroll 100%'),
+  payrollOvertimeMin: figure('minutes', 'Extras para a folha', 'Overtime to payroll'),
   nightMin: figure('minutes', 'Horas noturnas', 'Night hours'),
 
   absenceMin: figure('minutes', 'Horas de falta', 'Hours absent'),
@@ -49,6 +46,7 @@ export const figures = {
   lateMin: figure('minutes', 'Tempo de atraso', 'Time late'),
   punctualityRate: figure('ratio', 'Pontualidade', 'Punctuality'),
   missingBreakMin: figure('minutes', 'Intervalo suprimido', 'Missing break'),
+  missingRestMin: figure('minutes', 'Interjornada suprimida', 'Missing rest'),
   warnings: figure('count', 'Alertas legais', 'Legal warnings'),
 };
 

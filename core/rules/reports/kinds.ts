@@ -32,17 +32,9 @@ export const reportOutlines: Record<ReportKind, ReportOutline> = {
   },
   overtime: {
     name: { pt: 'Horas extras', en: 'Overtime' },
-    columns: [
-      'overtimeMin',
-      'overtime50Min',
-      'overtime100Min',
-      'creditMin',
-      'payrollOvertime50Min',
-      'payrollOvertime100Min',
-      'nightMin',
-    ],
-    headline: ['overtimeMin', 'overtime50Min', 'overtime100Min', 'creditMin'],
-    series: ['overtime50Min', 'overtime100Min'],
+    columns: ['overtimeMin', 'creditMin', 'payrollOvertimeMin', 'nightMin'],
+    headline: ['overtimeMin', 'creditMin', 'payrollOvertimeMin', 'nightMin'],
+    series: ['payrollOvertimeMin', 'creditMin'],
   },
   absences: {
     name: { pt: 'Ausências', en: 'Absences' },
@@ -84,6 +76,7 @@ export const reportOutlines: Record<ReportKind, ReportOutline> = {
       'lateDays',
       'lateMin',
       'missingBreakMin',
+      'missingRestMin',
       'warnings',
     ],
     headline: ['punctualityRate', 'lateDays', 'lateMin', 'warnings'],

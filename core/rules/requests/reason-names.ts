@@ -16,6 +16,7 @@ export const reasonNames = {
   employer_excused: { pt: 'Dispensa pela empresa', en: 'Excused by the employer' },
   bank_time_off: { pt: 'Folga do banco de horas', en: 'Time off against the bank' },
   unpaid_leave: { pt: 'Ausência não remunerada', en: 'Unpaid leave' },
+  unexcused: { pt: 'Ausência injustificada', en: 'Unexcused absence' },
   forgot_punch: { pt: 'Esquecimento', en: 'Forgot to punch' },
   wrong_punch: { pt: 'Marcação indevida', en: 'Wrong punch' },
   device_problem: { pt: 'Problema no aparelho', en: 'Device problem' },

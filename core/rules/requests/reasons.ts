@@ -2,10 +2,11 @@
  * What an approved request does to the time that it covers:
  * - `excuse`: the time is no longer expected;
  * - `debit_bank`: it is taken from the time bank;
- * - `unpaid`: it goes to payroll as an absence;
+ * - `unpaid`: it is deducted from pay;
+ * - `unexcused`: it is deducted from pay, and can cost the week's paid rest;
  * - `explain`: the figures stay as they are.
  */
-export type ReasonEffect = 'excuse' | 'debit_bank' | 'unpaid' | 'explain';
+export type ReasonEffect = 'excuse' | 'debit_bank' | 'unpaid' | 'unexcused' | 'explain';
 
 export const reasonEffects = {
   medical: 'excuse',
@@ -21,6 +22,7 @@ export const reasonEffects = {
   employer_excused: 'excuse',
   bank_time_off: 'debit_bank',
   unpaid_leave: 'unpaid',
+  unexcused: 'unexcused',
   forgot_punch: 'explain',
   wrong_punch: 'explain',
   device_problem: 'explain',

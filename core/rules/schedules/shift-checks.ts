@@ -1,5 +1,5 @@
 import { addDays } from '../../time/calendar';
-import { shiftTimesOnWeekday, spansOf } from '../hours/plan/shift-times';
+import { shiftTimesOnWeekday, spansOf, timesOf } from '../hours/plan/shift-times';
 import type { DayTimes, ShiftDefinition } from './shift-definition';
 
 export interface ShiftFault {
@@ -11,6 +11,7 @@ export interface ShiftFault {
     | 'empty_break'
     | 'times_for_rest_day'
     | 'days_overlap'
+    | 'hours_with_times'
     | 'half_a_site';
   field: string;
 }
@@ -60,10 +61,22 @@ function weekdayFaults(shift: ShiftDefinition, index: number): ShiftFault[] {
   return faults;
 }
 
+function usualDayFaults(shift: ShiftDefinition): ShiftFault[] {
+  const { start, end, breakStart, breakEnd, weekdayTimes } = shift;
+  if (shift.dailyMin !== null) {
+    const hasTimes = [start, end, breakStart, breakEnd, ...weekdayTimes].some(Boolean);
+    return hasTimes ? [{ code: 'hours_with_times', field: 'dailyMin' }] : [];
+  }
+  const times = timesOf(shift);
+  return times
+    ? dayFaults(times, shift.cycle?.workDays === 1)
+    : [{ code: 'required', field: start === null ? 'start' : 'end' }];
+}
+
 /** What makes a shift impossible. Legal limits are not here, since they only warn. */
 export function shiftFaults(shift: ShiftDefinition): ShiftFault[] {
   const faults = [
-    ...dayFaults(shift, shift.cycle?.workDays === 1),
+    ...usualDayFaults(shift),
     ...shift.weekdayTimes.flatMap((_, index) =>
       weekdayFaults(shift, index).map(({ code, field }) => ({
         code,

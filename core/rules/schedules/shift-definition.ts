@@ -1,4 +1,4 @@
-import type { LocalDate, LocalTime } from '../../time/units';
+import type { LocalDate, LocalTime, Minutes } from '../../time/units';
 
 /** One day's planned times. A time that is not after `start` falls on the next calendar date. */
 export interface DayTimes {
@@ -26,7 +26,9 @@ export const breakModes = ['fixed', 'flexible', 'preassigned'] as const;
 export type BreakMode = (typeof breakModes)[number];
 
 /** Everything about a shift that can change from a date on. */
-export interface ShiftDefinition extends DayTimes {
+export interface ShiftDefinition extends Record<keyof DayTimes, LocalTime | null> {
+  /** What each working day expects of an hours-only shift, whose times are all null. */
+  dailyMin: Minutes | null;
   /** 0 is Sunday. Unused when there is a cycle. */
   weekDays: number[];
   /** Other times for some of `weekDays`, such as a short Saturday. */
@@ -36,4 +38,18 @@ export interface ShiftDefinition extends DayTimes {
   siteLat: number | null;
   siteLng: number | null;
   radiusM: number;
+}
+
+/** What a date asks for: fixed times, or hours only. With neither, it is a day off. */
+export interface DayDuty {
+  times: DayTimes | null;
+  dailyMin?: Minutes | null;
+}
+
+/** One person's plan for one date, in place of the shift's. */
+export interface DatedPlan extends DayDuty {
+  /** The duty stands on a holiday: a no-show is an absence, and the work keeps the holiday's rate. */
+  worksHoliday?: boolean;
+  /** An end that is not after the start falls on the next calendar date. */
+  onCall?: Pick<DayTimes, 'start' | 'end'> | null;
 }

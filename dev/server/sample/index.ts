@@ -10,6 +10,7 @@ import { eq, sql } from 'drizzle-orm';
 import { databaseName, dropDatabase, ensureDatabase } from '../databases';
 import { createMovableClock, type MovableClock } from '../movable-clock';
 import { cast, emailOf, SAMPLE_PASSWORD, sampleCompany } from './cast';
+import { agreementsChapter } from './chapters/agreements';
 import { hoursChapter } from './chapters/hours';
 import { onboardingChapter } from './chapters/onboarding';
 import { payrollChapter } from './chapters/payroll';
@@ -22,6 +23,7 @@ import { holdsOnlyUnfinishedSample, markedUnfinished } from './unfinished';
 
 const chapters = [
   schedulesChapter,
+  agreementsChapter,
   hoursChapter,
   terminalsChapter,
   requestsChapter,

@@ -1,10 +1,13 @@
 import type { Language } from '@prumo/core/contracts/language';
 import type { ChangeEntry } from '@prumo/core/contracts/change-log/change-log';
-import { payItemNames, payItems } from '@prumo/core/rules/payroll/pay-items';
+import type { OvertimeBand } from '@prumo/core/rules/agreements/overtime-bands';
+import { payItemName, payItemsAmong } from '@prumo/core/rules/payroll/pay-items';
 import type { Cycle, ShiftDefinition } from '@prumo/core/rules/schedules/shift-definition';
 import { formatDayTimes } from '@prumo/core/rules/schedules/shift-text';
 import { rangeText } from '@prumo/core/time/calendar';
+import { formatDuration } from '@prumo/core/time/minutes';
 import type { useFormat } from '../../hooks/useFormat';
+import { bandTexts } from '../../locales/agreements/bands';
 import { commonTexts } from '../../locales/common';
 import { reasonTexts } from '../../locales/requests/reasons';
 import { changeFieldTexts } from '../../locales/change-log/change-fields';
@@ -12,9 +15,10 @@ import { changeTexts } from '../../locales/change-log/change-log';
 import { requestTexts } from '../../locales/requests/requests';
 import { i18n, type Texts } from '../../locales/texts';
 import { inGroups } from '../closing/hash-text';
+import { describeBand } from '../hours/describe-band';
 
 type Format = Pick<ReturnType<typeof useFormat>, 'date' | 'dateTime' | 'shortWeekday'>;
-type Writer = (value: never, format: Format) => string | undefined;
+type Writer = (value: never, format: Format, language: Language) => string | undefined;
 
 const { t } = changeFieldTexts;
 
@@ -32,6 +36,9 @@ const asTimeOrDate = (text: string, format: Format) =>
 
 const writers: Record<string, Writer> = {
   date: asDate,
+  workday: asDate,
+  birthDate: asDate,
+  bankCycleStart: asDate,
   hiredOn: asDate,
   trackedFrom: asDate,
   terminatedOn: asDate,
@@ -40,6 +47,13 @@ const writers: Record<string, Writer> = {
   signedAt: (at: string, format) => format.dateTime(at),
   toleranceMin: asMinutes,
   dailyToleranceMin: asMinutes,
+  minBreakMin: asMinutes,
+  maxBreakMin: asMinutes,
+  paidPauseMin: asMinutes,
+  bankCapMin: formatDuration,
+  dailyMin: formatDuration,
+  overtime: (band: OvertimeBand, _, language) =>
+    `${describeBand(band, language)} (${bandTexts.t(`to.${band.to}`)}${band.bankFactor ? ` ×${band.bankFactor}` : ''})`,
   bankExpiryMonths: asMonths,
   retentionMonths: asMonths,
   radiusM: (count: number) => t('metres', { count }),
@@ -55,24 +69,24 @@ const writers: Record<string, Writer> = {
     (holidaysAreOrdinary ? `, ${t('holidaysIncluded')}` : ''),
 };
 
-function write(field: string, value: unknown, format: Format): string {
+function write(field: string, value: unknown, format: Format, language: Language): string {
   if (Array.isArray(value))
-    return value.map((item) => write(field, item, format)).join(', ') || t('empty');
+    return value.map((item) => write(field, item, format, language)).join(', ') || t('empty');
   if (value == null) return lookUp(changeFieldTexts, `${field}.null`) ?? t('empty');
-  if (value === false && field in payItemNames) return t('notSent');
+  if (value === false && payItemsAmong([field]).length > 0) return t('notSent');
   if (typeof value === 'boolean') return commonTexts.t(value ? 'yes' : 'no');
   const plain = typeof value === 'string' ? value : JSON.stringify(value);
   return (
-    writers[field]?.(value as never, format) ??
+    writers[field]?.(value as never, format, language) ??
     lookUp(changeFieldTexts, `${field}.${plain}`) ??
     plain
   );
 }
 
 function labelOf(field: string, language: Language) {
-  const payItem = payItems.find((item) => item === field);
+  const [payItem] = payItemsAmong([field]);
   return payItem
-    ? payItemNames[payItem][language]
+    ? payItemName(payItem, language)
     : (lookUp(changeFieldTexts, `field.${field}`) ?? t('unknown'));
 }
 
@@ -103,9 +117,9 @@ export function describeChange(entry: ChangeEntry, format: Format, language: Lan
     person: subject === 'employee' || employeeName === entry.authorName ? null : employeeName,
     days: daysOf(entry, format),
     fields: inReadingOrder(entry, language).map(([field, change]) => {
-      const to = write(field, change.to, format);
+      const to = write(field, change.to, format, language);
       const replaces = change.from != null || action === 'changed';
-      const value = replaces ? `${write(field, change.from, format)} → ${to}` : to;
+      const value = replaces ? `${write(field, change.from, format, language)} → ${to}` : to;
       return { field, label: labelOf(field, language), value };
     }),
   };

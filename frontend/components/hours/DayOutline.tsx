@@ -1,5 +1,5 @@
 import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
-import { formatDayTimes } from '@prumo/core/rules/schedules/shift-text';
+import { formatDuty } from '@prumo/core/rules/schedules/shift-text';
 import { useTexts } from '../../hooks/useTexts';
 import { dayTexts } from '../../locales/hours/days';
 import { Text } from '../common/Text';
@@ -13,8 +13,11 @@ export type ShownDay = SettledDay & ChippedDay;
 export function DayOutline({ day }: { day: ShownDay }) {
   const t = useTexts(dayTexts);
   const { kind, times, marks, provisional } = day;
-  const untagged = kind === 'rest' || kind === 'no_shift' || kind === 'untracked';
-  const note = untagged ? t(`kind.${kind}`) : provisional && times && formatDayTimes(times);
+  const untagged =
+    kind === 'rest' || kind === 'free' || kind === 'no_shift' || kind === 'untracked';
+  const note = untagged
+    ? t(`kind.${kind}`)
+    : provisional && formatDuty({ times, dailyMin: day.plannedMin });
   return (
     <Row wrap gap={6}>
       {marks.length === 0 && note ? <Text tone="neutral">{note}</Text> : null}

@@ -11,7 +11,7 @@ import { Balance } from './Balance';
 import { DayOutline, type ShownDay } from './DayOutline';
 
 /** Nothing was planned and nothing was punched. */
-export const isQuiet = (day: SettledDay) => day.kind !== 'work' && day.marks.length === 0;
+export const isQuiet = (day: SettledDay) => day.plannedMin === 0 && day.marks.length === 0;
 
 /** A day in progress has one worth showing only once all its marks are in. */
 export function showsBalance(day: SettledDay): boolean {

@@ -17,16 +17,21 @@ export function DayTags({ day }: { day: SettledDay }) {
     <>
       {day.absent && <Tag tone="danger" icon={accountOff} label={t('absent')} />}
       {day.incomplete && <Tag tone="warning" icon={clockAlert} label={t('incomplete')} />}
+      {day.inverted && <Tag tone="warning" icon={clockAlert} label={t('inverted')} />}
       {day.provisional && day.marks.length > 0 && <Tag tone="primary" label={t('provisional')} />}
       {day.kind === 'vacation' && <Tag tone="primary" icon={beach} label={t('kind.vacation')} />}
       {holidayName !== null && <Tag tone="primary" icon={calendarStar} label={holidayName} />}
-      {day.kind === 'rest' && day.marks.length > 0 && <Tag label={t('kind.rest')} />}
+      {(day.kind === 'rest' || day.kind === 'free') && day.marks.length > 0 && (
+        <Tag label={t(`kind.${day.kind}`)} />
+      )}
       {day.planChanged && <Tag label={t('planChanged')} />}
       {excusedMin > 0 && (
         <Tag tone="success" label={t('excused', { time: formatDuration(excusedMin) })} />
       )}
       {day.bankLeaveMin > 0 && <Tag label={t('bankLeave')} />}
       {day.unpaidMin > 0 && <Tag label={t('unpaid')} />}
+      {day.unexcusedMin > 0 && <Tag label={t('unexcused')} />}
+      {day.onCallMin > 0 && <Tag label={t('onCall', { time: formatDuration(day.onCallMin) })} />}
       {lateMin > 0 && <Tag label={t('late', { minutes: lateMin })} />}
       {day.warnings.map(({ code }) => (
         <Tag key={code} tone="warning" icon={alert} label={t(`warning.${code}`)} />

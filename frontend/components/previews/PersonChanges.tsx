@@ -1,5 +1,5 @@
 import type { PersonEffect } from '@prumo/core/contracts/previews/effect';
-import { isCountedItem, payItemNames, payItems } from '@prumo/core/rules/payroll/pay-items';
+import { isCountedItem, payItemName, payItemsAmong } from '@prumo/core/rules/payroll/pay-items';
 import { formatBalance } from '@prumo/core/time/minutes';
 import { useTexts } from '../../hooks/useTexts';
 import { dayTexts } from '../../locales/hours/days';
@@ -46,10 +46,10 @@ export function PersonChanges({ person, daysShown }: { person: PersonEffect; day
           <Change label={t('incompleteDays')} by={person.incompleteDays} as="count" />
         </>
       )}
-      {payItems.map((item) => (
+      {payItemsAmong(Object.keys(person.payItems)).map((item) => (
         <Change
           key={item}
-          label={t('payItem', { item: payItemNames[item][language] })}
+          label={t('payItem', { item: payItemName(item, language) })}
           by={person.payItems[item]}
           as={isCountedItem(item) ? 'count' : 'hours'}
         />

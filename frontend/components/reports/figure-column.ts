@@ -18,20 +18,20 @@ export interface PersonFigures {
   figures: Partial<Record<string, number | null>>;
 }
 
-const alerts: Partial<Record<Figure, Tone>> = {
+export const figureAlerts: Partial<Record<string, Tone>> = {
   absentDays: 'danger',
   dueMin: 'danger',
   expiringSoonMin: 'warning',
   incompleteDays: 'warning',
   lateDays: 'warning',
   warnings: 'warning',
-};
+} satisfies Partial<Record<Figure, Tone>>;
 
 export const columnOf = (key: Figure, language: Language): FigureColumn<Figure> => ({
   key,
   name: figures[key].name[language],
   unit: figures[key].unit,
-  alert: alerts[key],
+  alert: figureAlerts[key],
 });
 
 export function toneOf({ unit, alert }: FigureColumn, value: number | null | undefined) {

@@ -36,6 +36,13 @@ export const parameterTexts = defineTexts('parameters', {
     en: 'After it, credit must be paid. The law gives 6 months under a written individual agreement, and 12 under a collective one.',
   },
 
+  weeklyRest: { pt: 'Descanso semanal remunerado', en: 'Paid weekly rest' },
+  restLostBy: { pt: 'O que desconta o DSR', en: 'What costs the weekly rest' },
+  'hint.restLostBy': {
+    pt: 'Vale só para horas injustificadas que são descontadas em folha. Pela Lei 605, faltas e atrasos.',
+    en: 'Only unexcused time that is deducted from pay counts. Under Lei 605, both absence and lateness do.',
+  },
+
   punching: { pt: 'Marcação pelo celular', en: 'Punching by phone' },
   photoRequired: { pt: 'Exigir foto', en: 'Require a photo' },
   'hint.photoRequired': {

@@ -16,6 +16,7 @@ export const changeTexts = defineTexts('changeLog', {
   noDayHistory: { pt: 'Ninguém alterou este dia.', en: 'Nobody has changed this day.' },
 
   'subject.company': { pt: 'Empresa', en: 'Company' },
+  'subject.agreement': { pt: 'Acordos', en: 'Agreements' },
   'subject.parameters': { pt: 'Parâmetros', en: 'Parameters' },
   'subject.admin': { pt: 'Administradores', en: 'Admins' },
   'subject.employee': { pt: 'Colaboradores', en: 'Employees' },
@@ -47,6 +48,7 @@ export const changeTexts = defineTexts('changeLog', {
   'action.approved': { pt: 'aprovou', en: 'approved' },
   'action.rejected': { pt: 'recusou', en: 'rejected' },
   'action.cancelled': { pt: 'cancelou', en: 'cancelled' },
+  'action.moved': { pt: 'moveu', en: 'moved' },
   'action.annulled': { pt: 'anulou', en: 'annulled' },
   'action.accepted': { pt: 'aceitou', en: 'accepted' },
   'action.closed': { pt: 'fechou', en: 'closed' },
@@ -55,6 +57,7 @@ export const changeTexts = defineTexts('changeLog', {
   'action.voided': { pt: 'invalidou', en: 'voided' },
 
   'object.company': { pt: 'a empresa', en: 'the company' },
+  'object.agreement': { pt: 'o acordo', en: 'the agreement' },
   'object.parameters': { pt: 'os parâmetros', en: 'the parameters' },
   'object.admin': { pt: 'o administrador', en: 'the admin' },
   'object.employee': { pt: 'o cadastro de', en: 'the record of' },

@@ -17,6 +17,19 @@ export const bankTexts = defineTexts('bank', {
     en: 'They were not used in time, and are owed as overtime: {{classes}}.',
   },
   pay: { pt: 'Registrar pagamento', en: 'Record a payout' },
+  holdings: { pt: 'O que compõe o saldo', en: 'What the balance holds' },
+  creditAt: { pt: 'Crédito a {{rate}}', en: 'Credit at {{rate}}' },
+  restDayCreditAt: { pt: 'Feriados e folgas a {{rate}}', en: 'Holidays and rest days at {{rate}}' },
+  dueCredit: { pt: 'Vencido, a pagar', en: 'Due for payout' },
+  debt: { pt: 'Horas devidas', en: 'Hours owed' },
+  restDayHint: {
+    pt: 'O crédito de feriados e folgas só é usado por um dia inteiro de folga, nunca por atrasos ou faltas.',
+    en: 'Holiday and rest-day credit is used only by a whole day off, never by lateness or absence.',
+  },
+  cap: {
+    pt: 'O teto do banco é de {{time}}; as extras que passam dele são pagas.',
+    en: 'The bank’s cap is {{time}}; overtime past it is paid.',
+  },
   expiries: { pt: 'Próximos vencimentos', en: 'What expires when' },
   expiringSoon: { pt: '{{time}} em até {{days}} dias', en: '{{time}} within {{days}} days' },
   expiriesHint: {
@@ -36,7 +49,8 @@ export const bankTexts = defineTexts('bank', {
   'origin.adjustment': { pt: 'Ajuste', en: 'Adjustment' },
   'origin.opening': { pt: 'Saldo inicial', en: 'Opening balance' },
   'origin.payout': { pt: 'Pagamento', en: 'Payout' },
-  atPremium: { pt: '{{time}} a {{premium}}%', en: '{{time}} at {{premium}}%' },
+  'origin.deduction': { pt: 'Desconto em folha', en: 'Deduction from pay' },
+  'origin.forgiveness': { pt: 'Dívida perdoada', en: 'Debt forgiven' },
   balanceAfter: { pt: 'Saldo {{balance}}', en: 'Balance {{balance}}' },
   closedWith: {
     pt: 'O período até {{date}} foi fechado com saldo de {{balance}}. A diferença, de {{change}}, vem de um mês anterior alterado depois.',
@@ -61,6 +75,20 @@ export const bankTexts = defineTexts('bank', {
     pt: 'Tira horas do banco e as envia à folha como extras.',
     en: 'Takes hours out of the bank and sends them to payroll as overtime.',
   },
+  'about.deduction': {
+    pt: 'Quita horas devidas e as envia à folha para desconto.',
+    en: 'Clears hours owed and sends them to payroll to be deducted.',
+  },
+  'about.forgiveness': {
+    pt: 'Quita horas devidas sem descontar nada.',
+    en: 'Clears hours owed, and deducts nothing.',
+  },
+  owed: { pt: 'A dívida hoje é de {{time}}.', en: 'The debt today is {{time}}.' },
+  'restDay.credit': { pt: 'Horas de feriado ou folga', en: 'Holiday or rest-day hours' },
+  'restDay.debit': {
+    pt: 'Pode usar crédito de feriados e folgas',
+    en: 'May use holiday and rest-day credit',
+  },
   amount: { pt: 'Quantidade', en: 'Amount' },
   direction: { pt: 'Crédito ou débito', en: 'Credit or debit' },
   credit: { pt: 'Crédito', en: 'Credit' },
@@ -76,8 +104,8 @@ export const bankTexts = defineTexts('bank', {
   date: { pt: 'Data', en: 'Date' },
   expiresOn: { pt: 'Vencimento', en: 'Expiry' },
   expiresOnHint: {
-    pt: 'Em branco, vale o prazo definido nos parâmetros.',
-    en: 'If left blank, it follows the term set in Parameters.',
+    pt: 'Em branco, vale o prazo normal do banco.',
+    en: 'If left blank, it follows the bank’s usual term.',
   },
   reason: { pt: 'Motivo', en: 'Reason' },
   reasonHint: {

@@ -36,6 +36,20 @@ export const dayDetailTexts = defineTexts('day-details', {
     pt: 'Dia de folga: nada é previsto, e todo trabalho vira crédito.',
     en: 'A day off: nothing is expected, and all work is credit.',
   },
+  'plan.free': {
+    pt: 'Dia livre, além do descanso semanal: nada é previsto, e todo trabalho é hora extra comum.',
+    en: 'A free day, beyond the weekly rest: nothing is expected, and all work is ordinary overtime.',
+  },
+  'plan.holidayWork': {
+    pt: 'Feriado com jornada prevista: o trabalho no feriado é todo extra, e não comparecer é falta.',
+    en: 'A holiday with planned work: all work on the holiday is extra, and a no-show is an absence.',
+  },
+  hoursOnly: { pt: 'Horas do dia, sem horário fixo', en: 'The day’s hours, at no fixed times' },
+  onHoliday: { pt: 'Cai no feriado', en: 'Falls on the holiday' },
+  underAgreement: {
+    pt: 'Pelas regras do acordo “{{name}}”.',
+    en: 'By the rules of the agreement “{{name}}”.',
+  },
   'plan.holiday': {
     pt: 'Feriado: nada é previsto, e todo trabalho vira crédito.',
     en: 'A holiday: nothing is expected, and all work is credit.',
@@ -61,6 +75,10 @@ export const dayDetailTexts = defineTexts('day-details', {
     pt: 'Inclui {{time}} de ausência aprovada sem remuneração.',
     en: 'It includes {{time}} of approved unpaid leave.',
   },
+  'leave.unexcused': {
+    pt: 'Inclui {{time}} de ausência injustificada.',
+    en: 'It includes {{time}} of unexcused absence.',
+  },
   'leave.explain': {
     pt: 'A justificativa “{{reason}}” foi aceita. Ela explica o dia, mas não altera as horas.',
     en: 'The justification “{{reason}}” was accepted. It explains the day, but changes no hours.',
@@ -69,9 +87,18 @@ export const dayDetailTexts = defineTexts('day-details', {
   openPair: { pt: '{{time}}, sem par', en: '{{time}}, with no pair' },
   nightBonus: { pt: 'Hora noturna reduzida', en: 'Reduced night hour' },
   nightRule: {
-    pt: 'Foram {{night}} em horário noturno, em que cada 52\u00a0min\u00a030\u00a0s valem uma hora.',
-    en: '{{night}} fell at night, when every 52\u00a0min\u00a030\u00a0s count as an hour.',
+    pt: 'Foram {{night}} em horário noturno, que vai das {{nightStart}} às {{nightEnd}}.',
+    en: '{{night}} fell at night, which runs from {{nightStart}} to {{nightEnd}}.',
   },
+  nightRanOn: {
+    pt: 'As horas que prorrogaram a noite também contam como noturnas.',
+    en: 'The hours that carried the night on count as night too.',
+  },
+  nightReduced: {
+    pt: 'Cada 52\u00a0min\u00a030\u00a0s valem uma hora.',
+    en: 'Every 52\u00a0min\u00a030\u00a0s count as an hour.',
+  },
+  paidPause: { pt: 'Pausa remunerada, {{times}}', en: 'Paid pause, {{times}}' },
 
   planned: { pt: 'Previsto', en: 'Planned' },
   actual: { pt: 'Marcado', en: 'Actual' },
@@ -97,6 +124,14 @@ export const dayDetailTexts = defineTexts('day-details', {
     pt: 'A tolerância não vale, porque eram previstas {{due}} marcações e houve {{made}}. Nesse caso, todos os minutos contam.',
     en: 'Tolerance does not apply, because {{due}} punches were planned and {{made}} were made. Every minute then counts.',
   },
+  'verdict.total_within': {
+    pt: 'A tolerância vale: o total do dia ficou a até {{perDay}} min do previsto.',
+    en: 'Tolerance applies: the day’s total is within {{perDay}} min of what was expected.',
+  },
+  'verdict.total_too_far': {
+    pt: 'A tolerância não vale, porque o total do dia ficou a mais de {{perDay}} min do previsto. Nesse caso, todos os minutos contam.',
+    en: 'Tolerance does not apply, because the day’s total is more than {{perDay}} min from what was expected. Every minute then counts.',
+  },
   'verdict.nothing_expected': {
     pt: 'Sem horário a cumprir não há tolerância: todos os minutos contam.',
     en: 'With no times to keep there is no tolerance: every minute counts.',
@@ -112,16 +147,68 @@ export const dayDetailTexts = defineTexts('day-details', {
     en: 'The number of punches is odd. The day has no balance, and stays out of the bank, until it is corrected.',
   },
   toPayroll: { pt: 'Folha · {{item}}', en: 'Payroll · {{item}}' },
-  bankOff: {
-    pt: 'A empresa não usava banco de horas nesta data.',
-    en: 'The company was not using a time bank on this date.',
+  toBank: { pt: 'Banco · crédito a {{rate}}', en: 'Bank · credit at {{rate}}' },
+  fromBank: { pt: 'Banco · débito', en: 'Bank · debit' },
+  byAgreement: { pt: '{{name}}: {{rule}}.', en: '{{name}}: {{rule}}.' },
+  byParameters: { pt: 'Parâmetros da empresa: {{rule}}.', en: 'Company parameters: {{rule}}.' },
+  factor: {
+    pt: 'Foram {{time}} de trabalho, e cada hora vale {{factor}} no banco.',
+    en: '{{time}} were worked, and each hour is worth {{factor}} in the bank.',
   },
-  pastBankLimit: {
+  'because.rule': {
+    pt: 'Pela regra, estas horas não entram no banco.',
+    en: 'By the rule, these hours do not enter the bank.',
+  },
+  'because.bank_off': {
+    pt: 'O banco de horas estava desligado nesta data.',
+    en: 'The time bank was off on this date.',
+  },
+  'because.regime': {
+    pt: 'Aprendizes e contratos de tempo parcial não têm banco de horas.',
+    en: 'Apprentices and part-timers have no time bank.',
+  },
+  'because.long_day': {
     pt: 'Por lei, o que passa de {{limit}} horas de trabalho no dia não entra no banco: é pago.',
     en: 'By law, work beyond {{limit}} hours in a day is not banked: it is paid.',
   },
+  'because.seventh_day': {
+    pt: 'A folga trabalhada depois de seis dias seguidos não entra no banco: é paga.',
+    en: 'A rest day worked after six days in a row is not banked: it is paid.',
+  },
+  'because.bank_cap': {
+    pt: 'O banco chegou ao teto de {{cap}}, e o que passa dele é pago.',
+    en: 'The bank reached its cap of {{cap}}, and whatever passes it is paid.',
+  },
+  'owed.missingBreakMin': {
+    pt: 'O que faltou do intervalo mínimo é pago à parte.',
+    en: 'What was missing of the minimum break is paid by itself.',
+  },
+  'owed.missingRestMin': {
+    pt: 'O que faltou das 11 horas de descanso desde a jornada anterior é pago à parte.',
+    en: 'What was missing of the 11 hours’ rest since the previous workday is paid by itself.',
+  },
+  'owed.payrollNightMin': {
+    pt: 'Horas noturnas de relógio, fora as pagas como extras noturnas.',
+    en: 'Night hours by the clock, apart from any paid as night overtime.',
+  },
+  'owed.onCallMin': {
+    pt: 'O tempo de sobreaviso, menos o que foi trabalhado nele.',
+    en: 'The time on call, less what was worked during it.',
+  },
+  losesRest: {
+    pt: 'Por não ser justificado, este desconto também custa o DSR da semana.',
+    en: 'As it is unexcused, this deduction also costs the week’s paid rest.',
+  },
   creditExpires: {
-    pt: 'Se não for compensado antes de {{date}}, o crédito é pago com adicional de {{premium}}%.',
-    en: 'Unless it is used before {{date}}, the credit is paid with a {{premium}}% premium.',
+    pt: 'Se não for compensado antes de {{date}}, o crédito é pago com o seu adicional.',
+    en: 'Unless it is used before {{date}}, the credit is paid at its rate.',
+  },
+  restDayCredit: {
+    pt: 'Só um dia inteiro de folga, aprovado, usa este crédito.',
+    en: 'Only an approved whole day off uses this credit.',
+  },
+  inverted: {
+    pt: 'Entradas e saídas parecem trocadas. Confira se a primeira marcação não é a saída da jornada anterior: um gestor pode movê-la.',
+    en: 'Ins and outs look swapped. Check whether the first punch ends the previous workday: a manager can move it.',
   },
 });

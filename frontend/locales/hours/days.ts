@@ -10,10 +10,7 @@ export const dayTexts = defineTexts('days', {
   night: { pt: 'Noturnas', en: 'Night' },
   bank: { pt: 'Banco', en: 'Bank' },
   bankMin: { pt: 'Banco de horas', en: 'Time bank' },
-  payrollOvertime50Min: { pt: 'Horas extras a 50%', en: 'Overtime at 50%' },
-  payrollOvertime100Min: { pt: 'Horas extras a 100%', en: 'Overtime at 100%' },
-  payrollDeficitMin: { pt: 'Horas a descontar', en: 'Hours to deduct' },
-  payrollAbsenceMin: { pt: 'Faltas a descontar', en: 'Absences to deduct' },
+  atRate: { pt: '{{time}} a {{rate}}', en: '{{time}} at {{rate}}' },
 
   'mark.in': { pt: 'Entrada', en: 'In' },
   'mark.out': { pt: 'Saída', en: 'Out' },
@@ -23,17 +20,21 @@ export const dayTexts = defineTexts('days', {
   'note.disregarded': { pt: 'Desconsiderada', en: 'Disregarded' },
 
   'kind.rest': { pt: 'Folga', en: 'Day off' },
+  'kind.free': { pt: 'Dia livre', en: 'Free day' },
   'kind.holiday': { pt: 'Feriado', en: 'Holiday' },
   'kind.vacation': { pt: 'Férias', en: 'Vacation' },
   'kind.no_shift': { pt: 'Sem escala', en: 'No shift' },
   'kind.untracked': { pt: 'Fora do controle de ponto', en: 'Not tracked' },
   absent: { pt: 'Falta', en: 'Absent' },
   incomplete: { pt: 'Incompleto', en: 'Incomplete' },
+  inverted: { pt: 'Parece invertido', en: 'Looks inverted' },
   provisional: { pt: 'Provisório', en: 'Provisional' },
   late: { pt: 'Atraso de {{minutes}} min', en: '{{minutes}} min late' },
   excused: { pt: 'Abono de {{time}}', en: '{{time}} excused' },
   bankLeave: { pt: 'Folga do banco', en: 'Banked time off' },
   unpaid: { pt: 'Sem remuneração', en: 'Unpaid leave' },
+  unexcused: { pt: 'Injustificada', en: 'Unexcused' },
+  onCall: { pt: 'Sobreaviso de {{time}}', en: '{{time}} on call' },
   planChanged: { pt: 'Dia alterado', en: 'Plan changed' },
 
   'warning.overtime': { pt: 'Excesso de extras', en: 'Too much overtime' },
@@ -42,6 +43,12 @@ export const dayTexts = defineTexts('days', {
   'warning.few_rest_days': { pt: 'Poucas folgas', en: 'Too few days off' },
   'warning.days_in_a_row': { pt: 'Sem folga', en: 'No day off' },
   'warning.long_week': { pt: 'Semana longa', en: 'Long week' },
+  'warning.barred_overtime': { pt: 'Extras fora do regime', en: 'Overtime outside the regime' },
+  'warning.long_break': { pt: 'Intervalo longo', en: 'Long break' },
+  'warning.unbroken_work': { pt: 'Muito tempo sem pausa', en: 'Too long without a pause' },
+  'warning.short_weekly_rest': { pt: 'Descanso semanal curto', en: 'Short weekly rest' },
+  'warning.sundays_in_a_row': { pt: 'Domingos seguidos', en: 'Sundays in a row' },
+  'warning.minor_at_night': { pt: 'Menor à noite', en: 'Minor at night' },
   'broke.overtime': {
     pt: '{{actual}} de horas extras; o limite neste dia é {{limit}}.',
     en: '{{actual}} of overtime; the limit on this day is {{limit}}.',
@@ -61,6 +68,30 @@ export const dayTexts = defineTexts('days', {
   'broke.days_in_a_row': {
     pt: 'Mais de {{limit}} dias seguidos de trabalho.',
     en: 'More than {{limit}} days worked in a row.',
+  },
+  'broke.barred_overtime': {
+    pt: '{{actual}} de horas extras, que a lei proíbe ao aprendiz e restringe no tempo parcial.',
+    en: '{{actual}} of overtime, which the law bars for apprentices and restricts for part-timers.',
+  },
+  'broke.long_break': {
+    pt: 'Intervalo de {{actual}}; o máximo é {{limit}}.',
+    en: 'A break of {{actual}}; the most allowed is {{limit}}.',
+  },
+  'broke.unbroken_work': {
+    pt: '{{actual}} de trabalho sem pausa; o limite é {{limit}}.',
+    en: '{{actual}} of work without a pause; the limit is {{limit}}.',
+  },
+  'broke.short_weekly_rest': {
+    pt: '{{actual}} de descanso em torno da folga semanal; o mínimo é {{limit}}.',
+    en: '{{actual}} of rest around the weekly day off; the minimum is {{limit}}.',
+  },
+  'broke.sundays_in_a_row': {
+    pt: 'Este domingo deveria ser de folga: é devido um a cada {{actual}} semanas.',
+    en: 'This Sunday should have been off: one is due every {{actual}} weeks.',
+  },
+  'broke.minor_at_night': {
+    pt: '{{actual}} de trabalho noturno, proibido antes dos 18 anos.',
+    en: '{{actual}} of night work, which is barred under the age of 18.',
   },
   'broke.long_week': {
     pt: 'Semana planejada com {{actual}}; o limite é {{limit}}.',

@@ -55,8 +55,6 @@ export const mirrorTexts = defineTexts('mirror', {
   bankClosing: { pt: 'Saldo final', en: 'Closing balance' },
   openBank: { pt: 'Ver o extrato', en: 'See the statement' },
   payroll: { pt: 'Para a folha de pagamento', en: 'For payroll' },
-  nightMin: { pt: 'Horas noturnas', en: 'Night hours' },
-  missingBreakMin: { pt: 'Intervalo não gozado', en: 'Break not taken' },
   nothingForPayroll: {
     pt: 'Os dias deste mês não geraram nada a pagar nem a descontar.',
     en: 'This month’s days left nothing to pay or to deduct.',

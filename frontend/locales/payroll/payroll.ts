@@ -110,11 +110,6 @@ export const payrollTexts = defineTexts('payroll', {
     pt: '7 horas de relógio saem como 8. Ligue se a folha não faz essa conversão.',
     en: '7 hours by the clock go as 8. Switch it on if payroll does not convert them.',
   },
-  latenessLosesRest: { pt: 'Atraso também desconta o DSR', en: 'Lateness costs the weekly rest' },
-  latenessLosesRestHint: {
-    pt: 'É a regra da Lei 605. Desligue se o seu acordo só desconta por falta de dia inteiro.',
-    en: 'This is the rule of Lei 605. Switch it off if your agreement counts only whole days.',
-  },
 
   registration: { pt: 'Matrícula {{registration}}', en: 'Registration {{registration}}' },
   employeeCode: { pt: 'Código na folha', en: 'Payroll code' },

@@ -11,6 +11,10 @@ export const reasonTexts = defineTexts('reasons', {
     en: 'Asks for a debit in the time bank',
   },
   'effect.unpaid': { pt: 'Pede o desconto na folha', en: 'Asks for a deduction from pay' },
+  'effect.unexcused': {
+    pt: 'Desconta as horas na folha e pode custar o DSR',
+    en: 'Deducts the time from pay, and can cost the weekly rest',
+  },
   'effect.explain': {
     pt: 'Só explica; o saldo não muda',
     en: 'It only explains; the balance stays',

@@ -8,6 +8,10 @@ export const shiftTexts = defineTexts('shifts', {
   add: { pt: 'Nova escala', en: 'New shift' },
   empty: { pt: 'Nenhuma escala ainda', en: 'No shifts yet' },
   name: { pt: 'Nome da escala', en: 'Shift name' },
+  hoursOnlyDay: {
+    pt: '{{time}} por dia, sem horário fixo',
+    en: '{{time}} a day, at no fixed times',
+  },
   perWeek: { pt: '{{time}} por semana', en: '{{time}} a week' },
   dayRange: { pt: '{{first}} a {{last}}', en: '{{first}} to {{last}}' },
   radius: { pt: 'Raio de {{metres}} m', en: '{{metres}} m radius' },

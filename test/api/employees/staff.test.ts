@@ -49,7 +49,13 @@ test('a leaver’s statement has their last hours and credit by class, and their
     to: '2027-03-02',
     provisional: false,
     hours: { expectedMin: 960, incompleteDays: 1 },
-    bank: { balanceMin: 180, payable50Min: 60, payable100Min: 120 },
+    bank: {
+      balanceMin: 180,
+      payable: [
+        { percent: 50, minutes: 60 },
+        { percent: 100, minutes: 120 },
+      ],
+    },
   });
   const { bytes } = await company.admin.attempt('GET', `/employees/${ana.id}/final-statement/pdf`);
   expect(await pagesOf(bytes)).toEqual([expect.stringContaining('Credit to pay at 100% 02:00')]);

@@ -93,18 +93,21 @@ describe('the time bank', () => {
 });
 
 describe('a payout', () => {
-  it('pays each minute at the class it was earned in', async () => {
+  it('pays each minute at the rate it was earned in', async () => {
     const ana = await company.addEmployee({ shiftId: standard.id });
     await company.punch(ana, '2027-04-02', '08:00 12:00 13:00 18:00');
     await company.punch(ana, '2027-04-04', '08:00 12:00');
 
     expect(await post(ana, { origin: 'payout', minutes: 200 })).toMatchObject({
       minutes: -200,
-      minutes100: -140,
+      rates: [
+        { percent: 50, minutes: 60 },
+        { percent: 100, minutes: 140 },
+      ],
     });
     expect(await bankOf(ana)).toMatchObject({
       balanceMin: 100,
-      expiries: [{ minutes: 100, overtimeClass: 100 }],
+      expiries: [{ minutes: 100, percent: 100 }],
     });
   });
 

@@ -1,14 +1,19 @@
+import { anyAgreement } from '@prumo/core/rules/agreements/agreements.fixtures';
 import { addDays } from '@prumo/core/time/calendar';
 import { timeOfMinute } from '@prumo/core/time/minutes';
 import { HOUR_MS } from '@prumo/core/time/units';
 import fc from 'fast-check';
+import { unique } from '../../support/company';
 import { absence } from '../../support/requests';
+
+const agreements = fc.sample(anyAgreement, { seed: 39, numRuns: 20 });
 
 /** Everything that can move a person's hours, each taking what it needs from one random draw. */
 export function changesFor(server, { admin, shift, sendLate, approve }, nights, person) {
   const path = `/employees/${person.id}`;
   const reason = 'Agreed with the manager';
   const punches = [];
+  let agreement;
   const punch = async ({ date, time }) => punches.push(await sendLate(`${date} ${time}`, person));
   return {
     punch,
@@ -43,10 +48,33 @@ export function changesFor(server, { admin, shift, sendLate, approve }, nights, 
         effectiveFrom: date,
       }),
     async leave({ date, pick }) {
-      const reasonCode = ['medical', 'bank_time_off', 'unpaid_leave'][pick % 3];
+      const reasonCode = ['medical', 'bank_time_off', 'unpaid_leave', 'unexcused'][pick % 4];
       await approve(
         await admin.post('/requests', absence(date, '', { employeeId: person.id, reasonCode })),
       );
+    },
+    async agree({ date, pick }) {
+      agreement = await admin.post('/agreements', {
+        name: unique('Agreement '),
+        ...agreements[pick % agreements.length],
+      });
+      await admin.patch(path, { agreementId: agreement.id, effectiveFrom: date });
+    },
+    amend: ({ date, pick }) =>
+      agreement &&
+      admin.patch(`/agreements/${agreement.id}`, {
+        bankEnabled: true,
+        bankCapMin: pick,
+        bankTakesAbsences: false,
+        overtime: [
+          { days: ['work', 'rest'], per: 'month', afterMin: pick, percent: 70, to: 'bank' },
+        ],
+        effectiveFrom: date,
+      }),
+    movePunch({ pick }) {
+      const moved = punches[pick % punches.length];
+      const date = moved && addDays(moved.at.slice(0, 10), pick % 2 ? 1 : -1);
+      return moved && admin.post(`/punches/${moved.id}/workday`, { date, reason });
     },
     track: ({ date, pick }) => admin.patch(path, { trackedFrom: pick % 3 ? date : null }),
     leaveOrReturn: ({ date, pick }) =>

@@ -62,7 +62,7 @@ describe('with the bank off', () => {
     const office = await openOffice(server, { bankEnabled: false });
     await office.hire('Ana', { '2027-04-02': '08:20 12:00 13:00 17:00' });
     expect(await owedIn(office, '2027-04')).toEqual([{ lateness: 20, lostRest: 1 }]);
-    await office.admin.patch('/payroll/settings', { latenessLosesRest: false });
+    await office.admin.patch('/parameters', { restLostBy: 'absence', effectiveFrom: '2027-04-01' });
     expect(await owedIn(office, '2027-04')).toEqual([{ lateness: 20 }]);
   });
 
@@ -82,17 +82,18 @@ describe('with the bank on', () => {
   test('payroll gets the time past ten hours, the night hours and the missing break', async () => {
     const office = await openOffice(server);
     await office.hire('Ana', {
+      '2027-03-29': '03:50 08:00 09:00 12:40',
       '2027-03-30': '08:00 12:00 13:00 01:10',
       '2027-03-31': '08:00 12:00 12:40 16:40',
     });
     expect(await owedIn(office, '2027-03')).toEqual([
-      { overtime50: 397, night: 190, missingBreak: 20 },
+      { overtime50: 180, nightOvertime50: 217, night: 70, missingBreak: 20, missingRest: 250 },
     ]);
     await office.admin.patch('/payroll/settings', { reducedNightHours: true });
-    expect(await owedIn(office, '2027-03')).toMatchObject([{ night: 217 }]);
+    expect(await owedIn(office, '2027-03')).toMatchObject([{ night: 80 }]);
   });
 
-  test('a payout keeps the class of its overtime, also after the person has left', async () => {
+  test('a payout keeps the rate of its overtime, also after the person has left', async () => {
     const office = await openOffice(server);
     const ana = await office.hire('Ana', {
       '2027-03-05': '08:00 12:00 13:00 17:30',
@@ -142,7 +143,7 @@ test('a closed month is provisional while an open day before it could cost its f
   await office.close('2027-04');
   expect((await office.payroll('2027-04')).provisional).toBe(true);
 
-  await office.approve(ana, { date: '2027-03-31', reasonCode: 'unpaid_leave' });
+  await office.approve(ana, { date: '2027-03-31', reasonCode: 'unexcused' });
   await office.close('2027-03');
   expect(await office.payroll('2027-04')).toMatchObject({
     provisional: false,

@@ -41,10 +41,18 @@ const ana = await office.hire('Ana', {
   ...untidy(weekdays, ON_TIME, 1),
   '2027-03-09': null,
   '2027-03-20': '08:00 11:47',
+  '2027-03-23': '08:00 12:00 13:00 23:10',
+  '2027-03-24': ON_TIME,
+  '2027-03-27': '21:00 23:00',
 });
 const bia = await office.hire('Bia', untidy(weekdays.slice(0, 13), ON_TIME, 2));
 const caio = await office.hire('Caio', untidy(nights, '19:00 01:00 02:00 07:00', 3), {
   shiftId: nightShift.id,
+});
+await admin.request('PUT', `/employees/${ana.id}/plans/2027-03-27`, {
+  times: null,
+  onCall: { start: '18:00', end: '06:00' },
+  reason: 'On call',
 });
 await office.approve(ana, { date: '2027-03-09', reasonCode: 'unpaid_leave' });
 await office.approve(bia, { date: '2027-03-16', times: ['08:00', '10:00'], reasonCode: 'medical' });
@@ -90,7 +98,8 @@ async function expectAgreement(person) {
     `/employees/${person.id}/mirror?month=2027-03`,
   );
   const { attendance, overtime, absences, bank, performance } = await inReports(person);
-  const { deficitMin, payrollAbsenceMin, bankMin, ...reported } = totals;
+  const { deficitMin, payrollAbsenceMin, payrollNightMin, onCallMin, bankMin, ...reported } =
+    totals;
 
   expect({ ...attendance, ...overtime, ...absences, ...performance }).toMatchObject(reported);
   expect(bank.creditMin - bank.debitMin).toBe(bankMin);
@@ -99,9 +108,12 @@ async function expectAgreement(person) {
     bankClosingMin: bank.balanceMin,
   });
   expect(await inPayrollFile(person)).toMatchObject({
-    overtime50: totals.payrollOvertime50Min,
-    overtime100: totals.payrollOvertime100Min,
-    night: totals.nightMin,
+    overtime50: totals.rates.find(({ percent }) => percent === 50)?.payrollDayMin ?? 0,
+    overtime100: totals.rates.find(({ percent }) => percent === 100)?.payrollDayMin ?? 0,
+    nightOvertime50: totals.rates.find(({ percent }) => percent === 50)?.payrollNightMin ?? 0,
+    night: payrollNightMin,
+    onCall: onCallMin,
+    missingRest: totals.missingRestMin,
     absenceDays: days.filter((day) => day.payrollAbsenceMin > 0).length,
     lateness: totals.payrollDeficitMin,
     missingBreak: totals.missingBreakMin,
@@ -117,8 +129,10 @@ async function expectAgreement(person) {
 
 test('the seeded month has something in every pay item that a day can earn', async () => {
   const { people, incompleteDays } = await office.payroll();
-  const unused = Object.keys(CODES).filter((item) => people.every(({ totals }) => !totals[item]));
-  expect(unused).toEqual(['bankPayout100']);
+  const unused = Object.keys(people[0].totals).filter((item) =>
+    people.every(({ totals }) => !totals[item]),
+  );
+  expect(unused).toEqual(['bankPayout100', 'bankDeduction']);
   expect(incompleteDays).not.toEqual([]);
 });
 

@@ -1,4 +1,5 @@
-import { byPayItem } from '@prumo/core/rules/payroll/pay-items';
+import { recordOf } from '@prumo/core/record-of';
+import { payItemsAt } from '@prumo/core/rules/payroll/pay-items';
 import { datesIn, weekdayOf } from '@prumo/core/time/calendar';
 import { sampleItemCodes } from '@prumo/dev/server/sample/chapters/payroll';
 import { foundCompany } from '../../support/company';
@@ -9,7 +10,7 @@ export const MARCH = 'from=2027-03-01&to=2027-03-31';
 export const CODES = { ...sampleItemCodes, bankPayout50: '951', bankPayout100: '952' };
 
 export const itemsWith = (codes = {}) =>
-  byPayItem((item) => ({ code: { ...CODES, ...codes }[item], sent: true }));
+  recordOf(payItemsAt([50, 100]), (item) => ({ code: { ...CODES, ...codes }[item], sent: true }));
 
 export const weekdaysIn = (from, to) => datesIn({ from, to }).filter((date) => weekdayOf(date) % 6);
 

@@ -32,7 +32,17 @@ describe('a week with one of everything', async () => {
       { plannedDays: 5, workedDays: 5, absentDays: 1, incompleteDays: 1, attendanceRate: 0.8 },
     ],
     ['attendance', { expectedMin: 2400, workedMin: 1807, balanceMin: -353 }],
-    ['overtime', { overtimeMin: 147, overtime50Min: 27, overtime100Min: 120, creditMin: 147 }],
+    [
+      'overtime',
+      {
+        overtimeMin: 147,
+        rates: [
+          { percent: 50, overtimeMin: 27 },
+          { percent: 100, overtimeMin: 120 },
+        ],
+        creditMin: 147,
+      },
+    ],
     ['absences', { absentDays: 1, absenceMin: 480, excusedMin: 480, payrollAbsenceDays: 0 }],
     ['bank', { openingMin: 0, creditMin: 147, debitMin: 500, balanceMin: -353, dueMin: 0 }],
     ['performance', { attendedDays: 4, lateDays: 1, lateMin: 20, punctualityRate: 0.75 }],
@@ -49,9 +59,9 @@ describe('a week with one of everything', async () => {
   test('is charted on every date of the month', async () => {
     const { series } = await office.report('overtime');
     expect(series).toHaveLength(31);
-    expect(series.filter((day) => day.overtime50Min + day.overtime100Min > 0)).toEqual([
-      { date: '2027-03-24', overtime50Min: 27, overtime100Min: 0 },
-      { date: '2027-03-27', overtime50Min: 0, overtime100Min: 120 },
+    expect(series.filter((day) => day.creditMin + day.payrollOvertimeMin > 0)).toEqual([
+      { date: '2027-03-24', creditMin: 27, payrollOvertimeMin: 0 },
+      { date: '2027-03-27', creditMin: 120, payrollOvertimeMin: 0 },
     ]);
   });
 
@@ -90,7 +100,7 @@ test('the bank report shows what was due at the end of each month, and the payou
 
 test('today counts only once it is over', async () => {
   const office = await openOffice(server);
-  await office.hire('Ana', { '2027-04-05': '08:30' });
+  await office.hire('Ana', { '2027-04-05': '08:30 09:30' });
   expect((await office.report('performance', '2027-04')).totals.lateDays).toBe(0);
   server.setTime('2027-04-06 07:00');
   expect((await office.report('performance', '2027-04')).totals.lateDays).toBe(1);

@@ -1,6 +1,7 @@
 import type { FinalStatement } from '@prumo/core/contracts/employees/leavers';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { splitPayout, summarizeBank } from '@prumo/core/rules/hours/bank/summary';
+import { payFor } from '@prumo/core/rules/hours/bank/movements';
+import { summarizeBank } from '@prumo/core/rules/hours/bank/summary';
 import { totalsOf } from '@prumo/core/rules/hours/totals';
 import { laterOf } from '@prumo/core/time/calendar';
 import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
@@ -30,8 +31,7 @@ export async function readFinalStatement(
   const days = (await readDays(db, actor, [id], range)).get(id) ?? [];
 
   const position = await bankPosition(db, id, actor.today);
-  const { balanceMin, payableMin } = summarizeBank(position, actor.today);
-  const payable = splitPayout(position, payableMin);
+  const { balanceMin, debtMin } = summarizeBank(position, actor.today);
   return {
     employee: { id, name, cpf, registration, hiredOn },
     month,
@@ -42,7 +42,7 @@ export async function readFinalStatement(
       requests,
       and(eq(requests.employeeId, id), eq(requests.status, 'pending')),
     ),
-    bank: { balanceMin, payable50Min: payable?.[50] ?? 0, payable100Min: payable?.[100] ?? 0 },
+    bank: { balanceMin, debtMin, payable: payFor([...position.due, ...position.credits]) },
   };
 }
 

@@ -1,9 +1,10 @@
 import type { BankEntry, BankEntryDraft } from '@prumo/core/contracts/hours/bank';
 import { Refusal } from '@prumo/core/contracts/refusal';
+import { clearsDebt, debtOrigins } from '@prumo/core/rules/hours/bank/movements';
 import { splitPayout, summarizeBank } from '@prumo/core/rules/hours/bank/summary';
 import { formatDuration } from '@prumo/core/time/minutes';
 import type { LocalDate, Minutes } from '@prumo/core/time/units';
-import { and, desc, eq, gt } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray } from 'drizzle-orm';
 import type { Transaction } from '../../../data/database';
 import { onlyRow } from '../../../data/errors';
 import { bankEntries } from '../../../models/hours';
@@ -15,22 +16,42 @@ import { hoursTransaction } from '../change-hours';
 import { bankPosition } from './balances';
 import { postBankEntries } from './post-entries';
 
-/** A payout keeps the classes that it was paid at, so an earlier one may not take them from it. */
-async function payoutOf(tx: Transaction, employeeId: string, date: LocalDate, paidMin: Minutes) {
+/** An entry that settles credit or debt stands, so an earlier one may not take the same from it. */
+async function positionToSettle(tx: Transaction, employeeId: string, date: LocalDate) {
   const { origin, date: paidOn } = bankEntries;
   const [later] = await tx
     .select({ paidOn })
     .from(bankEntries)
-    .where(and(eq(bankEntries.employeeId, employeeId), eq(origin, 'payout'), gt(paidOn, date)))
+    .where(
+      and(
+        eq(bankEntries.employeeId, employeeId),
+        inArray(origin, ['payout', ...debtOrigins]),
+        gt(paidOn, date),
+      ),
+    )
     .orderBy(desc(paidOn))
     .limit(1);
   if (later) throw new Refusal('payout_out_of_order', { field: 'date', ...later });
+  return bankPosition(tx, employeeId, date);
+}
 
-  const position = await bankPosition(tx, employeeId, date);
+async function ratesPaid(tx: Transaction, employeeId: string, date: LocalDate, paidMin: Minutes) {
+  const position = await positionToSettle(tx, employeeId, date);
   const split = splitPayout(position, paidMin);
-  if (split) return { minutes: -paidMin, minutes100: split[50] - paidMin };
+  if (split) return split;
   const payable = formatDuration(summarizeBank(position, date).payableMin);
   throw new Refusal('payout_over_credit', { field: 'minutes', payable });
+}
+
+async function assertOwed(tx: Transaction, employeeId: string, date: LocalDate, minutes: Minutes) {
+  const { debtMin } = await positionToSettle(tx, employeeId, date);
+  if (minutes <= debtMin) return;
+  throw new Refusal('entry_over_debt', { field: 'minutes', debt: formatDuration(debtMin) });
+}
+
+function signedMinutesOf({ origin, minutes }: BankEntryDraft) {
+  if (origin === 'payout') return -Math.abs(minutes);
+  return clearsDebt(origin) ? Math.abs(minutes) : minutes;
 }
 
 export const addBankEntry = (
@@ -40,8 +61,8 @@ export const addBankEntry = (
   draft: BankEntryDraft,
 ) =>
   hoursTransaction(context, actor, async (tx): Promise<BankEntry> => {
-    const { id, origin, expiresOn, reason, date = actor.today } = draft;
-    const minutes = origin === 'payout' ? -Math.abs(draft.minutes) : draft.minutes;
+    const { id, origin, expiresOn, date = actor.today } = draft;
+    const minutes = signedMinutesOf(draft);
     const { name, hiredOn } = await reachEmployee(tx, actor, employeeId);
     // Settling also locks the person's hours, so two payouts cannot both use the same credit.
     await settleBatch(tx, actor, [employeeId]);
@@ -58,10 +79,8 @@ export const addBankEntry = (
     if (expiresOn && expiresOn < date)
       throw new Refusal('expiry_before_entry', { field: 'expiresOn' });
 
-    const amounts =
-      origin === 'payout'
-        ? await payoutOf(tx, employeeId, date, -minutes)
-        : { minutes, minutes100: draft.overtimeClass === 100 ? Math.max(0, minutes) : 0 };
-    const entry = { id, employeeId, employeeName: name, origin, date, expiresOn, reason };
-    return onlyRow(await postBankEntries(tx, actor, [{ ...entry, ...amounts }]));
+    if (clearsDebt(origin)) await assertOwed(tx, employeeId, date, minutes);
+    const rates = origin === 'payout' ? await ratesPaid(tx, employeeId, date, -minutes) : undefined;
+    const entry = { ...draft, employeeId, employeeName: name, date, minutes, rates };
+    return onlyRow(await postBankEntries(tx, actor, [{ ...entry, percent: draft.overtimeClass }]));
   });

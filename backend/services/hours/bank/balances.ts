@@ -1,10 +1,7 @@
-import {
-  advanceBank,
-  EMPTY_BANK,
-  type MinutesByClass,
-} from '@prumo/core/rules/hours/bank/position';
+import { payFor, type RatedCredit } from '@prumo/core/rules/hours/bank/movements';
+import { advanceBank, EMPTY_BANK } from '@prumo/core/rules/hours/bank/position';
 import { summarizeBank, type BankSummary } from '@prumo/core/rules/hours/bank/summary';
-import type { DateRange, LocalDate } from '@prumo/core/time/units';
+import type { DateRange, LocalDate, Minutes } from '@prumo/core/time/units';
 import { and, between, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../../data/bulk';
 import type { Queryable } from '../../../data/database';
@@ -66,21 +63,29 @@ export async function bankSummaries(
   return summaries;
 }
 
-/** The minutes paid out in a range, for those who had a payout. */
-export async function payoutsByClass(
+/** By employee id and pay item, what the bank sends to payroll in a range. */
+export async function bankPayItems(
   db: Queryable,
   employeeIds: readonly string[],
   { from, to }: DateRange,
-): Promise<Map<string, MinutesByClass>> {
-  const { employeeId, minutes, minutes100, origin, date } = bankEntries;
+): Promise<Map<string, Record<string, Minutes>>> {
+  const { employeeId, minutes, rates, origin, date } = bankEntries;
   const rows = await db
     .select({
       employeeId,
-      at50: sql<number>`sum(${minutes100} - ${minutes})::int`,
-      at100: sql<number>`-sum(${minutes100})::int`,
+      paid: sql<
+        RatedCredit[][]
+      >`coalesce(json_agg(${rates}) filter (where ${origin} = 'payout'), '[]')`,
+      bankDeduction: sql<number>`coalesce(sum(${minutes}) filter (where ${origin} = 'deduction'), 0)::int`,
     })
     .from(bankEntries)
-    .where(and(isAnyOf(employeeId, employeeIds), eq(origin, 'payout'), between(date, from, to)))
+    .where(and(isAnyOf(employeeId, employeeIds), between(date, from, to)))
     .groupBy(employeeId);
-  return new Map(rows.map((row) => [row.employeeId, { 50: row.at50, 100: row.at100 }]));
+  return new Map(
+    rows.map(({ employeeId: id, paid, bankDeduction }) => {
+      const totals: Record<string, Minutes> = { bankDeduction };
+      for (const rate of payFor(paid.flat())) totals[`bankPayout${rate.percent}`] = rate.minutes;
+      return [id, totals];
+    }),
+  );
 }

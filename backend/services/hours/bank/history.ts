@@ -1,6 +1,6 @@
-import type { BankMovement, BankOrigin } from '@prumo/core/rules/hours/bank/movements';
+import type { BankMovement } from '@prumo/core/rules/hours/bank/movements';
 import { EMPTY_BANK, type BankPosition } from '@prumo/core/rules/hours/bank/position';
-import type { LocalDate, Minutes } from '@prumo/core/time/units';
+import type { LocalDate } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
 import { idArray } from '../../../data/bulk';
 import type { Queryable } from '../../../data/database';
@@ -9,31 +9,17 @@ import { bankCheckpoints, bankEntries, settledDays } from '../../../models/hours
 /** Days and posted entries as one list. On a date, the day's own movement comes first. */
 export const bankLines = sql`(
   select employee_id, date, 0 as position, 'daily' as origin, bank_min as minutes,
-    case when overtime_class = 100 then bank_min else 0 end as minutes_100,
-    bank_expires_on as expires_on, null::uuid as id, null as reason, null as author_name
-  from ${settledDays} where bank_min <> 0
+    (select coalesce(jsonb_agg(jsonb_build_object('minutes', "bankMin", 'percent', percent,
+        'factor', factor, 'restDay', day in ('rest', 'holiday'))), '[]')
+      from jsonb_to_recordset(overtime) as part("bankMin" int, percent numeric, factor numeric, day text)
+      where "bankMin" > 0) as rates,
+    offsets_rest_credit, bank_expires_on as expires_on,
+    null::uuid as id, null as reason, null as author_name
+  from ${settledDays} where bank_min <> 0 or bank_expires_on is not null
   union all
-  select employee_id, date, position, origin, minutes, minutes_100, expires_on, id, reason, author_name
+  select employee_id, date, position, origin, minutes, rates, offsets_rest_credit, expires_on,
+    id, reason, author_name
   from ${bankEntries})`;
-
-type Line = [
-  LocalDate,
-  BankOrigin,
-  minutes: Minutes,
-  minutes100: Minutes,
-  expiresOn: LocalDate | null,
-];
-
-function movementsOf(lines: Line[]): BankMovement[] {
-  const movements: BankMovement[] = [];
-  for (const [date, origin, total, at100, expiresOn] of lines) {
-    const at50 = total - at100;
-    if (at100 !== 0)
-      movements.push({ date, origin, minutes: at100, overtimeClass: 100, expiresOn });
-    if (at50 !== 0) movements.push({ date, origin, minutes: at50, overtimeClass: 50, expiresOn });
-  }
-  return movements;
-}
 
 export interface BankHistory {
   employeeId: string;
@@ -53,11 +39,12 @@ export async function loadBankHistories(
     id: string;
     savedOn: LocalDate | null;
     start: BankPosition | null;
-    lines: Line[] | null;
+    lines: BankMovement[] | null;
   };
   const { rows } = await db.execute<Row>(sql`
     select person.id, saved.date::text as "savedOn", saved.position as start,
-      (select json_agg(json_build_array(date, origin, minutes, minutes_100, expires_on)
+      (select json_agg(json_build_object('date', date, 'origin', origin, 'minutes', minutes,
+          'rates', rates, 'offsetsRestCredit', offsets_rest_credit, 'expiresOn', expires_on)
           order by date, line.position)
         from ${bankLines} line
         where employee_id = person.id
@@ -69,6 +56,6 @@ export async function loadBankHistories(
     employeeId: id,
     savedOn,
     start: start ?? EMPTY_BANK,
-    movements: movementsOf(lines ?? []),
+    movements: lines ?? [],
   }));
 }

@@ -1,18 +1,36 @@
 import { randomUUID } from 'node:crypto';
-import { expiryOf } from '@prumo/core/rules/hours/bank/movements';
-import { valueOn } from '@prumo/core/rules/versions';
+import { usualPercentOf } from '@prumo/core/rules/agreements/overtime-bands';
+import type { HourRules } from '@prumo/core/rules/agreements/parameters';
+import { expiryOf } from '@prumo/core/rules/hours/bank/expiry';
+import { clearsDebt } from '@prumo/core/rules/hours/bank/movements';
 import { formatBalance } from '@prumo/core/time/minutes';
-import { eq } from 'drizzle-orm';
 import { insertMany } from '../../../data/bulk';
-import { parameterVersions } from '../../../models/company';
 import { bankEntries } from '../../../models/hours';
 import type { Actor } from '../../actor';
 import { changeHours, type HoursTransaction } from '../change-hours';
+import { loadTerms } from '../rule-books';
 
 type Row = typeof bankEntries.$inferSelect;
 
 export type NewBankEntry = Pick<Row, 'employeeId' | 'origin' | 'date' | 'minutes' | 'reason'> &
-  Partial<Pick<Row, 'id' | 'minutes100' | 'expiresOn'>> & { employeeName: string };
+  Partial<Pick<Row, 'id' | 'expiresOn'>> & {
+    employeeName: string;
+    /** Of a credit; the person's usual rate unless given. */
+    percent?: number;
+    /** A credit is for holiday or rest-day work; a debit may use such credit. */
+    restDay?: boolean;
+    /** What a payout pays, from `splitPayout`. */
+    rates?: Row['rates'];
+  };
+
+function creditOf(entry: NewBankEntry, rules: HourRules): Pick<Row, 'rates' | 'expiresOn'> {
+  const { minutes, percent = usualPercentOf(rules.overtime), restDay = false } = entry;
+  if (minutes < 0 || clearsDebt(entry.origin)) return { rates: entry.rates ?? [], expiresOn: null };
+  return {
+    rates: [{ minutes, percent, factor: 1, restDay }],
+    expiresOn: entry.expiresOn ?? expiryOf(entry.date, rules),
+  };
+}
 
 /**
  * Posts and logs any number of entries. One dated before a closed month is refused like one inside
@@ -21,18 +39,17 @@ export type NewBankEntry = Pick<Row, 'employeeId' | 'origin' | 'date' | 'minutes
 export async function postBankEntries(tx: HoursTransaction, actor: Actor, entries: NewBankEntry[]) {
   if (entries.length === 0) return [];
   const { companyId } = actor;
-  const parameters = await tx
-    .select()
-    .from(parameterVersions)
-    .where(eq(parameterVersions.companyId, companyId))
-    .orderBy(parameterVersions.effectiveFrom);
-  const usualExpiry = (date: string) => expiryOf(date, valueOn(parameters, date).bankExpiryMonths);
+  const termsOf = await loadTerms(
+    tx,
+    companyId,
+    entries.map(({ employeeId }) => employeeId),
+  );
   const rows = entries.map((entry) => ({
     ...entry,
     id: entry.id ?? randomUUID(),
     companyId,
-    minutes100: entry.minutes100 ?? 0,
-    expiresOn: entry.minutes > 0 ? (entry.expiresOn ?? usualExpiry(entry.date)) : null,
+    ...creditOf(entry, termsOf(entry.employeeId, entry.date).rules),
+    offsetsRestCredit: entry.minutes < 0 && (entry.restDay ?? false),
     authorName: actor.name,
     createdAt: new Date(actor.now),
   }));

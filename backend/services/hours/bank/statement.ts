@@ -3,19 +3,18 @@ import type { Bank, BankEntry, StatementLine } from '@prumo/core/contracts/hours
 import type { PageQuery } from '@prumo/core/contracts/paging';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { summarizeBank } from '@prumo/core/rules/hours/bank/summary';
-import type { WorkParameters } from '@prumo/core/rules/agreements/parameters';
+import { usualPercentOf } from '@prumo/core/rules/agreements/overtime-bands';
 import { addDays } from '@prumo/core/time/calendar';
 import { gte, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Queryable } from '../../../data/database';
-import { parametersOn } from '../../../data/dated';
-import { onlyRow } from '../../../data/errors';
 import { findSeals } from '../../../data/seals/read';
 import { periodMembers } from '../../../models/closing';
 import type { Actor } from '../../actor';
 import type { Context } from '../../context';
 import { reachEmployee } from '../../reach';
 import { ensureSettled } from '../settlement/ensure-settled';
+import { loadTerms } from '../rule-books';
 import { bankBalanceOn, bankPosition } from './balances';
 import { bankLines } from './history';
 
@@ -40,7 +39,7 @@ async function readLines(db: Queryable, employeeId: string, { limit, cursor }: P
   const { rows } = await db.execute<Line>(sql`
     select coalesce(id, md5(concat(employee_id, date))::uuid) as id,
       employee_id as "employeeId", date::text, position,
-      origin, minutes, minutes_100 as "minutes100", expires_on::text as "expiresOn", reason,
+      origin, minutes, rates, expires_on::text as "expiresOn", reason,
       author_name as "authorName",
       (select sum(minutes)::int from ${bankLines} same
         where same.employee_id = line.employee_id and same.date = line.date
@@ -88,14 +87,15 @@ export async function readBank(
   await ensureSettled(db, actor, [employeeId]);
   const position = await bankPosition(db, employeeId, actor.today);
   const { lines, nextCursor } = await readLines(db, employeeId, query);
-  const { rows } = await db.execute<{ parameters: WorkParameters }>(
-    sql`select ${parametersOn(actor.companyId, actor.today)} as parameters`,
-  );
+  const termsOf = await loadTerms(db, actor.companyId, [employeeId]);
+  const { usesBank, rules } = termsOf(employeeId, actor.today);
   return {
     ...summarizeBank(position, actor.today),
     employee,
     today: actor.today,
-    enabled: onlyRow(rows).parameters.bankEnabled,
+    enabled: usesBank,
+    capMin: rules.bankCapMin,
+    usualPercent: usualPercentOf(rules.overtime),
     expiries: position.credits.toSorted((a, b) => a.expiresOn.localeCompare(b.expiresOn)),
     items: await noteClosedBalances(db, await withRunningBalance(db, lines), query),
     nextCursor,

@@ -37,7 +37,9 @@ async function backlogsFrom(db: Queryable, scope: Scope, marks: SQL, ids?: reado
       stale as (
         select employees.id, greatest(hired_on, coalesce(tracked_from, 'infinity')) as tracked_from,
           case when ${settlementCursors.employeeId} is null then ${EARLIEST_DATE}::date
-            else least(marked.from_date - ${REACH_BACK_DAYS}, open_from, ${scope.today}) end as date
+            -- A day off that changes can make an earlier one of its week a rest day.
+            else least(marked.from_date - ${REACH_BACK_DAYS},
+              date_trunc('week', marked.from_date::timestamp)::date, open_from, ${scope.today}) end as date
         from ${employees}
         left join ${settlementCursors} on ${settlementCursors.employeeId} = employees.id
         left join (select employee_id, min(from_date) as from_date from marks group by 1) marked

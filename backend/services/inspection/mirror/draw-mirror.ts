@@ -1,7 +1,9 @@
+import { payrollLinesOf } from '@prumo/core/rules/hours/payroll-lines';
 import { totalsOf, type DayTotals } from '@prumo/core/rules/hours/totals';
 import { formatCnpj, formatCpf } from '@prumo/core/rules/tax-ids';
 import { dayFirst } from '@prumo/core/time/calendar';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
+import { chunk } from 'es-toolkit/array/chunk';
 import { drawPdf, ink, type Pdf } from '../../../plumbing/pdf/document';
 import type { FileFacts } from '../layouts/fields';
 import { createScheduleCodes } from '../schedule-codes';
@@ -11,6 +13,7 @@ import { drawFacts, drawRule, LEFT, margins, turnPageFor, WIDTH, type Fact } fro
 import { closingText, dateAndTime, LEGEND, scheduleText } from './wording';
 
 const TITLE = 'Espelho de Ponto Eletrônico';
+const FACTS_PER_ROW = 4;
 const SIGNATURES_HEIGHT = 42;
 
 type Mirror = PersonMirror & { facts: FileFacts; signatureNote: string };
@@ -63,12 +66,17 @@ function drawSummary(pdf: Pdf, sheet: MirrorSheet, totals: DayTotals) {
     ['Ajustes e pagamentos', formatBalance(postedMin)],
     ['Saldo final', formatBalance(bankClosingMin)],
   ]);
-  drawFacts(pdf, [
-    ['Extras a pagar em folha, a 50%', formatDuration(totals.payrollOvertime50Min)],
-    ['Extras a pagar em folha, a 100%', formatDuration(totals.payrollOvertime100Min)],
-    ['Atrasos a descontar em folha', formatDuration(totals.payrollDeficitMin)],
-    ['Faltas a descontar em folha', formatDuration(totals.payrollAbsenceMin)],
+  const forPayroll = payrollLinesOf(totals, 'pt').map(({ label, minutes }): Fact => [
+    `Folha: ${label}`,
+    formatDuration(minutes),
   ]);
+  if (forPayroll.length === 0)
+    forPayroll.push(['Folha de pagamento', 'Nada a pagar nem a descontar']);
+  for (const facts of chunk(forPayroll, FACTS_PER_ROW)) {
+    turnPageFor(pdf, 24);
+    const spare = FACTS_PER_ROW - facts.length;
+    drawFacts(pdf, spare > 0 ? [...facts, ['', '', spare]] : facts);
+  }
 }
 
 function drawClosing(pdf: Pdf, text: string) {

@@ -19,6 +19,7 @@ export const LEGEND =
 const kindNames: Record<DayKind, string> = {
   work: '',
   rest: 'Folga',
+  free: 'Dia livre',
   holiday: 'Feriado',
   vacation: 'Férias',
   no_shift: 'Sem jornada',
@@ -55,6 +56,8 @@ export function notesOn({ settled, marks }: TreatedDay, closing: Closing, zone: 
     lasting('Abonado', settled?.excusedMin),
     lasting('Compensado com o banco de horas', settled?.bankLeaveMin),
     lasting('Ausência não remunerada', settled?.unpaidMin),
+    lasting('Ausência injustificada', settled?.unexcusedMin),
+    lasting('Sobreaviso', settled?.onCallMin),
     settled?.incomplete &&
       closing &&
       `Dia incompleto aceito no fechamento por ${closing.closedByName}`,

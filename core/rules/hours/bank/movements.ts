@@ -1,32 +1,51 @@
-import { addMonthsToDate } from '../../../time/calendar';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { LocalDate, Minutes } from '../../../time/units';
+import { percentsIn } from '../rates';
 
-/** The premium, in percent, at which a minute of overtime is paid. */
-export const overtimeClasses = [50, 100] as const;
-export type OvertimeClass = (typeof overtimeClasses)[number];
-
+/** A debt is cleared by taking it from pay, or by letting it go. */
+export const debtOrigins = ['deduction', 'forgiveness'] as const;
 /** What an admin can post. An `opening` balance is what a previous system handed over. */
-export const postedOrigins = ['adjustment', 'opening', 'payout'] as const;
+export const postedOrigins = ['adjustment', 'opening', 'payout', ...debtOrigins] as const;
 export const bankOrigins = ['daily', ...postedOrigins] as const;
 export type BankOrigin = (typeof bankOrigins)[number];
 
+export const clearsDebt = (origin: BankOrigin): boolean =>
+  debtOrigins.some((each) => each === origin);
+
+/** Minutes of credit, with what they are worth if they come to be paid. */
+export interface RatedCredit {
+  minutes: Minutes;
+  percent: number;
+  /** The minutes of credit that each worked minute earned. */
+  factor: number;
+  /** Earned on a holiday or rest day, for which the law wants another day off or double pay. */
+  restDay: boolean;
+}
+
+/** One day's movement, or one posted entry. */
 export interface BankMovement {
   date: LocalDate;
-  /** A credit is positive, a debit or a payout negative. */
-  minutes: Minutes;
   origin: BankOrigin;
-  /** The class that a credit earns, or that a payout was paid at. */
-  overtimeClass: OvertimeClass;
-  /** The first date on which a credit is due for payout; null for anything else. */
+  /** What it does to the balance. */
+  minutes: Minutes;
+  /** The credit that it brings or, for a payout, that it pays. Each is positive. */
+  rates: RatedCredit[];
+  /** The first date on which its credit is due for payout. */
   expiresOn: LocalDate | null;
+  /** It may set holiday and rest-day credit against missed time. */
+  offsetsRestCredit: boolean;
 }
 
-const expiries = new Map<string, LocalDate>();
-
-/** Remembered, because everybody's credit of one date expires together. */
-export function expiryOf(date: LocalDate, bankExpiryMonths: number): LocalDate {
-  const key = `${date}+${bankExpiryMonths}`;
-  let expiry = expiries.get(key);
-  if (!expiry) expiries.set(key, (expiry = addMonthsToDate(date, bankExpiryMonths)));
-  return expiry;
+export interface MinutesAtRate {
+  percent: number;
+  minutes: Minutes;
 }
+
+/** What payroll pays for some credit: the minutes as worked, so that no premium is applied twice. */
+export const payFor = (credits: readonly RatedCredit[]): MinutesAtRate[] =>
+  percentsIn(credits).map((percent) => ({
+    percent,
+    minutes: Math.round(
+      sumBy(credits, (credit) => (credit.percent === percent ? credit.minutes / credit.factor : 0)),
+    ),
+  }));

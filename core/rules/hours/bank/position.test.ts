@@ -1,16 +1,20 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { addDays } from '../../../time/calendar';
-import { expiryOf } from './movements';
+import { expiryOf } from './expiry';
 import { advanceBank, EMPTY_BANK } from './position';
 import { splitPayout, summarizeBank } from './summary';
 
-const move = (date, minutes, { origin = 'daily', overtimeClass = 50, months = 6 } = {}) => ({
+const move = (date, minutes, { origin = 'daily', months = 6, dayOff = false, ...rate } = {}) => ({
   date,
   minutes,
   origin,
-  overtimeClass,
-  expiresOn: minutes > 0 ? expiryOf(date, months) : null,
+  rates:
+    minutes > 0 || origin === 'payout'
+      ? [{ minutes: Math.abs(minutes), percent: 50, factor: 1, restDay: false, ...rate }]
+      : [],
+  expiresOn: minutes > 0 ? expiryOf(date, { bankExpiryMonths: months }) : null,
+  offsetsRestCredit: dayOff,
 });
 const positionOn = (date, movements) =>
   advanceBank(
@@ -52,25 +56,59 @@ describe('the time bank', () => {
     expect(bankOn('2027-03-10', movements).dueMin).toBe(60);
   });
 
-  it('keeps each credit’s class through to the payout', () => {
+  it('keeps each credit’s rate through to the payout', () => {
     const earned = [
-      move('2027-01-01', 240, { overtimeClass: 100 }),
+      move('2027-01-01', 240, { percent: 100 }),
       move('2027-01-11', 60),
       move('2027-01-12', -40),
     ];
     const position = positionOn('2027-07-05', earned);
-    expect(splitPayout(position, 230)).toEqual({ 50: 30, 100: 200 });
+    expect(splitPayout(position, 230)).toMatchObject([
+      { percent: 100, minutes: 200 },
+      { percent: 50, minutes: 30 },
+    ]);
     expect(splitPayout(position, 261)).toBeNull();
 
     const paid = [
-      move('2027-07-05', -200, { origin: 'payout', overtimeClass: 100 }),
+      move('2027-07-05', -200, { origin: 'payout', percent: 100 }),
       move('2027-07-05', -30, { origin: 'payout' }),
     ];
     expect(bankOn('2027-07-31', [...earned, ...paid])).toMatchObject({
       balanceMin: 30,
-      due50Min: 30,
-      due100Min: 0,
+      due: [{ percent: 50, minutes: 30 }],
     });
+  });
+
+  const holidayWork = move('2027-01-01', 600, { percent: 100, restDay: true });
+
+  it('keeps holiday credit from lateness and from debt', () => {
+    const movements = [move('2026-12-30', -100), holidayWork, move('2027-01-04', -60)];
+    expect(bankOn('2027-07-01', movements)).toMatchObject({
+      balanceMin: 440,
+      dueMin: 600,
+      debtMin: 160,
+    });
+  });
+
+  it('lets a whole day off use it', () => {
+    const movements = [holidayWork, move('2027-01-04', -480, { dayOff: true })];
+    expect(bankOn('2027-07-01', movements)).toMatchObject({ dueMin: 120, debtMin: 0 });
+  });
+
+  it('pays multiplied credit as the minutes that were worked', () => {
+    expect(bankOn('2027-12-31', [move('2027-01-04', 180, { factor: 1.5 })])).toMatchObject({
+      dueMin: 180,
+      due: [{ percent: 50, minutes: 120 }],
+    });
+  });
+
+  it.each([
+    ['2027-03-20', { bankExpiryMonths: 4, bankCycleStart: '2027-03-21' }, '2027-03-21'],
+    ['2027-03-21', { bankExpiryMonths: 4, bankCycleStart: '2027-03-21' }, '2027-07-21'],
+    ['2026-01-31', { bankExpiryMonths: 6, bankCycleStart: '2027-01-01' }, '2026-07-01'],
+    ['2027-03-01', { bankExpiryMonths: 6, bankExpiryDays: 60 }, '2027-04-30'],
+  ])('credit of %s under %j falls due on %s', (date, term, due) => {
+    expect(expiryOf(date, term)).toBe(due);
   });
 });
 
@@ -81,7 +119,10 @@ describe('for any movements', () => {
         day: fc.nat(400),
         minutes: fc.integer({ min: -500, max: 500 }),
         payout: fc.boolean(),
-        overtimeClass: fc.constantFrom(50, 100),
+        percent: fc.constantFrom(50, 100),
+        restDay: fc.boolean(),
+        dayOff: fc.boolean(),
+        factor: fc.constantFrom(1, 1.5),
         months: fc.constantFrom(1, 6, 12),
       }),
       { maxLength: 60, size: 'max' },

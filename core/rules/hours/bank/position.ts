@@ -1,36 +1,45 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { LocalDate, Minutes } from '../../../time/units';
-import type { BankMovement, OvertimeClass } from './movements';
+import type { BankMovement, RatedCredit } from './movements';
 
 /** What is left of one credit. */
-export interface Credit {
-  minutes: Minutes;
-  overtimeClass: OvertimeClass;
+export interface Credit extends RatedCredit {
   expiresOn: LocalDate;
 }
-
-export type MinutesByClass = Record<OvertimeClass, Minutes>;
 
 /** A bank at the end of a date. It holds all that later dates need, however long its history. */
 export interface BankPosition {
   /** Not yet expired, oldest first. */
   credits: Credit[];
-  /** Expired unused. It is owed in money, so only a payout takes from it. */
-  due: MinutesByClass;
-  /** Debits that found no credit. The next credits pay them off. */
+  /** Expired unused, by rate. It is owed in money, so only a payout takes from it. */
+  due: RatedCredit[];
+  /** Debits that found no credit that they may use. The next such credits pay them off. */
   debtMin: Minutes;
 }
 
-export const EMPTY_BANK: BankPosition = { credits: [], due: { 50: 0, 100: 0 }, debtMin: 0 };
+export const EMPTY_BANK: BankPosition = { credits: [], due: [], debtMin: 0 };
+
+const isSameRate = (a: RatedCredit, b: RatedCredit) =>
+  a.percent === b.percent && a.factor === b.factor && a.restDay === b.restDay;
+
+/** Adds to a list that has one item for each rate. */
+export function addAtRate(list: RatedCredit[], credit: RatedCredit, minutes = credit.minutes) {
+  const { percent, factor, restDay } = credit;
+  const same = list.find((other) => isSameRate(other, credit));
+  if (same) same.minutes += minutes;
+  else if (minutes > 0) list.push({ minutes, percent, factor, restDay });
+}
 
 function expire(bank: BankPosition, date: LocalDate) {
-  bank.credits = bank.credits.filter(({ minutes, overtimeClass, expiresOn }) => {
-    if (expiresOn <= date) bank.due[overtimeClass] += minutes;
-    return expiresOn > date && minutes > 0;
+  bank.due = bank.due.filter(({ minutes }) => minutes > 0);
+  bank.credits = bank.credits.filter((credit) => {
+    if (credit.expiresOn <= date) addAtRate(bank.due, credit);
+    return credit.expiresOn > date && credit.minutes > 0;
   });
 }
 
 /** Uses the credits in order, and answers what they could not cover. */
-function spendCredits(credits: readonly Credit[], wantedMin: Minutes): Minutes {
+function spend(credits: readonly RatedCredit[], wantedMin: Minutes): Minutes {
   return credits.reduce((leftMin, credit) => {
     const usedMin = Math.min(leftMin, credit.minutes);
     credit.minutes -= usedMin;
@@ -38,28 +47,34 @@ function spendCredits(credits: readonly Credit[], wantedMin: Minutes): Minutes {
   }, wantedMin);
 }
 
-function payOut(bank: BankPosition, paidMin: Minutes, paidClass: OvertimeClass): Minutes {
-  const fromDueMin = Math.min(paidMin, bank.due[paidClass]);
-  bank.due[paidClass] -= fromDueMin;
-  const sameClass = bank.credits.filter(({ overtimeClass }) => overtimeClass === paidClass);
-  return spendCredits(sameClass, paidMin - fromDueMin);
+/** If a correction has since changed the credit that was paid, ordinary credit stands in for it. */
+function payOut(bank: BankPosition, paid: readonly RatedCredit[]) {
+  const payable = [...bank.due, ...bank.credits];
+  const unmatchedMin = sumBy(paid, (rate) =>
+    spend(
+      payable.filter((credit) => isSameRate(credit, rate)),
+      rate.minutes,
+    ),
+  );
+  bank.debtMin += spend(
+    payable.filter(({ restDay }) => !restDay),
+    unmatchedMin,
+  );
 }
 
-function apply(bank: BankPosition, movement: BankMovement) {
-  const { date, minutes, origin, overtimeClass, expiresOn } = movement;
-  expire(bank, date);
-  if (minutes > 0) {
-    const repaidMin = Math.min(minutes, bank.debtMin);
+function move(bank: BankPosition, movement: BankMovement) {
+  const mayOffset = ({ restDay }: RatedCredit) => !restDay || movement.offsetsRestCredit;
+  const earn = (credit: RatedCredit) => {
+    const repaidMin = mayOffset(credit) ? Math.min(credit.minutes, bank.debtMin) : 0;
     bank.debtMin -= repaidMin;
-    bank.credits.push({
-      minutes: minutes - repaidMin,
-      overtimeClass,
-      expiresOn: expiresOn ?? date,
-    });
-  } else {
-    const debitMin = origin === 'payout' ? payOut(bank, -minutes, overtimeClass) : -minutes;
-    bank.debtMin += spendCredits(bank.credits, debitMin);
-  }
+    const expiresOn = movement.expiresOn ?? movement.date;
+    bank.credits.push({ ...credit, minutes: credit.minutes - repaidMin, expiresOn });
+  };
+  movement.rates.forEach(earn);
+  const unratedMin = movement.minutes - sumBy(movement.rates, ({ minutes }) => minutes);
+  // A debt that was cleared, and has since shrunk, comes back as plain hours.
+  if (unratedMin > 0) earn({ minutes: unratedMin, percent: 0, factor: 1, restDay: false });
+  if (unratedMin < 0) bank.debtMin += spend(bank.credits.filter(mayOffset), -unratedMin);
 }
 
 /** The position at the end of `date`, from an earlier one and the movements since, in order. */
@@ -70,10 +85,14 @@ export function advanceBank(
 ): BankPosition {
   const bank = {
     credits: start.credits.map((credit) => ({ ...credit })),
-    due: { ...start.due },
+    due: start.due.map((credit) => ({ ...credit })),
     debtMin: start.debtMin,
   };
-  for (const movement of movements) apply(bank, movement);
+  for (const movement of movements) {
+    expire(bank, movement.date);
+    if (movement.origin === 'payout') payOut(bank, movement.rates);
+    else move(bank, movement);
+  }
   expire(bank, date);
   return bank;
 }

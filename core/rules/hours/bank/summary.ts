@@ -1,7 +1,8 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { addDays } from '../../../time/calendar';
 import type { LocalDate, Minutes } from '../../../time/units';
-import type { BankPosition, MinutesByClass } from './position';
+import { payFor, type MinutesAtRate, type RatedCredit } from './movements';
+import { addAtRate, type BankPosition } from './position';
 
 export const EXPIRING_SOON_DAYS = 30;
 
@@ -9,8 +10,10 @@ export interface BankSummary {
   /** Every movement added up. It includes what is due, until that is paid. */
   balanceMin: Minutes;
   dueMin: Minutes;
-  due50Min: Minutes;
-  due100Min: Minutes;
+  /** What payroll would pay for it. */
+  due: MinutesAtRate[];
+  /** It can stand beside credit that it may not use. */
+  debtMin: Minutes;
   /** The most that a payout can take: what is due, and the credit that has not expired. */
   payableMin: Minutes;
   expiringSoonMin: Minutes;
@@ -23,13 +26,13 @@ const sumOf = (parts: readonly { minutes: Minutes }[]): Minutes =>
 export function summarizeBank(position: BankPosition, date: LocalDate): BankSummary {
   const { credits, due, debtMin } = position;
   const soon = addDays(date, EXPIRING_SOON_DAYS);
-  const dueMin = due[50] + due[100];
+  const dueMin = sumOf(due);
   const payableMin = dueMin + sumOf(credits);
   return {
     balanceMin: payableMin - debtMin,
     dueMin,
-    due50Min: due[50],
-    due100Min: due[100],
+    due: payFor(due),
+    debtMin,
     payableMin,
     expiringSoonMin: sumOf(credits.filter(({ expiresOn }) => expiresOn <= soon)),
     nextExpiryOn: credits.map(({ expiresOn }) => expiresOn).sort()[0] ?? null,
@@ -37,18 +40,14 @@ export function summarizeBank(position: BankPosition, date: LocalDate): BankSumm
 }
 
 /**
- * The classes that a payout is paid at: what is due goes first, then the oldest credit. Null when
- * the bank does not hold that much.
+ * The credit that a payout takes: what is due, from the highest rate down, and then the oldest. Null
+ * when the bank does not hold that much.
  */
-export function splitPayout(position: BankPosition, paidMin: Minutes): MinutesByClass | null {
-  const split = { 50: 0, 100: 0 };
-  const sources = [
-    { overtimeClass: 100, minutes: position.due[100] } as const,
-    { overtimeClass: 50, minutes: position.due[50] } as const,
-    ...position.credits,
-  ];
-  for (const { overtimeClass, minutes } of sources) {
-    split[overtimeClass] += Math.min(minutes, paidMin - split[50] - split[100]);
+export function splitPayout(position: BankPosition, paidMin: Minutes): RatedCredit[] | null {
+  const split: RatedCredit[] = [];
+  const due = [...position.due].sort((a, b) => b.percent - a.percent);
+  for (const credit of [...due, ...position.credits]) {
+    addAtRate(split, credit, Math.min(credit.minutes, paidMin - sumOf(split)));
   }
-  return split[50] + split[100] === paidMin ? split : null;
+  return sumOf(split) === paidMin ? split : null;
 }

@@ -17,7 +17,7 @@ describe('with the bank on', () => {
       balanceMin: 517,
       nightMin: 190,
       bankMin: 120,
-      payrollOvertime50Min: 397,
+      payrollOvertimeMin: 397,
       bankExpiresOn: '2027-09-01',
     });
   });
@@ -25,15 +25,15 @@ describe('with the bank on', () => {
   it('pays all the credit of a day planned longer than ten hours', () => {
     expect(dayOf(guard, '19:00 01:00 02:00 07:30')).toMatchObject({
       bankMin: 0,
-      payrollOvertime50Min: 30,
+      overtime: [{ minutes: 30, percent: 50, paidBecause: 'long_day' }],
     });
   });
 
-  it('banks holiday work minute for minute, in the 100% class', () => {
+  it('banks holiday work minute for minute, at 100%', () => {
     expect(dayOf(standard, '08:00 12:00', { holidays: { [MONDAY]: 'Feriado' } })).toMatchObject({
       expectedMin: 0,
       bankMin: 240,
-      overtimeClass: 100,
+      overtime: [{ percent: 100, to: 'bank' }],
     });
   });
 
@@ -69,8 +69,10 @@ describe('with the bank off', () => {
     });
     expect(totalsOf(daysOf(timesheet, MONDAY, '2027-03-04'))).toMatchObject({
       bankMin: 0,
-      payrollOvertime50Min: 60,
-      payrollOvertime100Min: 240,
+      rates: [
+        { percent: 50, payrollDayMin: 60 },
+        { percent: 100, payrollDayMin: 240 },
+      ],
       payrollDeficitMin: 20,
       payrollAbsenceMin: 480,
       absentDays: 1,

@@ -1,33 +1,93 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Minutes } from '../../../time/units';
-import type { Destinations, SettledDay } from '../settled-day';
-
-type Figures = Pick<
-  SettledDay,
-  'balanceMin' | 'workedMin' | 'plannedMin' | 'unpaidMin' | 'overtimeClass'
->;
+import { MAX_BANKED_DAY_MIN } from '../legal-limits';
+import type { CountedTime } from '../night';
+import type { Destinations, OvertimePart, PayrollCause, SettledDay } from '../settled-day';
+import { extraTimeOf } from './extra-time';
+import type { DayInput, MeasuredDay } from './measure-day';
+import { priceOvertime, whyNoBank, type Pricing } from './overtime';
 
 export const NOWHERE: Destinations = {
+  overtime: [],
   bankMin: 0,
-  payrollOvertime50Min: 0,
-  payrollOvertime100Min: 0,
+  offsetsRestCredit: false,
+  payrollOvertimeMin: 0,
   payrollDeficitMin: 0,
   payrollAbsenceMin: 0,
+  losesRest: false,
 };
 
-/** Sends each minute of a finished day's balance to the bank or to payroll, never to both. */
-export function destinationsOf(day: Figures, bankLimitMin: Minutes | null): Destinations {
-  // Unpaid leave always goes to payroll, so extra work on the same day does not hide it.
-  const restMin = day.balanceMin + day.unpaidMin;
-  const pastLimitMin = bankLimitMin === null ? restMin : day.workedMin - bankLimitMin;
-  const paidMin = Math.max(0, Math.min(restMin, pastLimitMin));
-  const bankMin = bankLimitMin === null ? 0 : restMin - paidMin;
-  const deductedMin = bankMin + paidMin - day.balanceMin;
-  const wholeDay = deductedMin === day.plannedMin;
+export const bankLimitOf = ({ plannedMin }: MeasuredDay): Minutes =>
+  Math.max(MAX_BANKED_DAY_MIN, plannedMin);
+
+/** Why missed time that no request covers is deducted from pay. Null when the bank takes it. */
+export function whyDeducted({ terms, punches }: DayInput): PayrollCause | null {
+  const { bankTakesAbsences, bankTakesLateness } = terms.rules;
+  const isTaken = punches.length === 0 ? bankTakesAbsences : bankTakesLateness;
+  return whyNoBank(terms) ?? (isTaken ? null : 'rule');
+}
+
+function chargeShortfall(input: DayInput, measured: MeasuredDay, shortMin: Minutes) {
+  const { usesBank, rules } = input.terms;
+  const { unpaidMin, unexcusedMin, bankLeaveMin } = measured;
+  const timeOffMin = Math.min(shortMin, bankLeaveMin);
+  const missedMin = shortMin - timeOffMin;
+  const debitMin = (usesBank ? timeOffMin : 0) + (whyDeducted(input) ? 0 : missedMin);
+  const deductedMin = unpaidMin + unexcusedMin + shortMin - debitMin;
+
+  const dayMin = measured.expectedMin + measured.excusedMin;
+  const wholeDay = deductedMin === dayMin;
+  const isUnexcused = unexcusedMin > 0 || (missedMin > 0 && whyDeducted(input) !== null);
+  const costsRest = wholeDay
+    ? rules.restLostBy !== 'nothing'
+    : rules.restLostBy === 'absence_or_lateness';
   return {
-    bankMin,
-    payrollOvertime50Min: day.overtimeClass === 50 ? paidMin : 0,
-    payrollOvertime100Min: day.overtimeClass === 100 ? paidMin : 0,
+    debitMin,
+    offsetsRestCredit: debitMin > 0 && timeOffMin === dayMin,
     payrollDeficitMin: wholeDay ? 0 : deductedMin,
     payrollAbsenceMin: wholeDay ? deductedMin : 0,
+    losesRest: isUnexcused && costsRest,
+  };
+}
+
+/** Sends each minute of a finished day's balance to the bank or to payroll, never to both. */
+export function destinationsOf(
+  input: DayInput,
+  measured: MeasuredDay,
+  balanceMin: Minutes,
+  past: Pick<Pricing, 'totals' | 'isSeventhDay'>,
+): Destinations {
+  const { plan, terms } = input;
+  const { holidayWorkMin, unpaidMin, unexcusedMin, worked } = measured;
+  if (balanceMin === 0 && holidayWorkMin + unpaidMin + unexcusedMin === 0) return NOWHERE;
+  // Holiday work and deducted leave stand by themselves, so the rest of the day hides neither.
+  const restMin = balanceMin - holidayWorkMin + unpaidMin + unexcusedMin;
+  const overMin = Math.max(0, restMin);
+  const pastLimitMin = Math.max(0, worked.countedMin - bankLimitOf(measured));
+  const overtime = priceOvertime(extraTimeOf(plan, measured, overMin), {
+    ...past,
+    date: plan.date,
+    terms,
+    bankableMin: holidayWorkMin + overMin - pastLimitMin,
+  });
+  const { debitMin, ...charged } = chargeShortfall(input, measured, overMin - restMin);
+  return {
+    overtime,
+    bankMin: sumBy(overtime, ({ bankMin }) => bankMin) - debitMin,
+    payrollOvertimeMin: sumBy(overtime, ({ to, minutes }) => (to === 'payroll' ? minutes : 0)),
+    ...charged,
+  };
+}
+
+/** Night overtime that is paid is an item of its own, and leaves the night item. */
+export function plainNightOf(
+  { nightMin, countedMin, clockMin }: CountedTime,
+  overtime: readonly OvertimePart[],
+): Pick<SettledDay, 'payrollNightMin' | 'payrollNightCountedMin'> {
+  const allMin = nightMin + countedMin - clockMin;
+  const leftMin = allMin - sumBy(overtime, (part) => (part.to === 'payroll' ? part.nightMin : 0));
+  return {
+    payrollNightMin: leftMin === 0 ? 0 : Math.round((nightMin * leftMin) / allMin),
+    payrollNightCountedMin: leftMin,
   };
 }

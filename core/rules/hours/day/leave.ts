@@ -5,11 +5,13 @@ import { reasonEffects, type ReasonCode, type ReasonEffect } from '../../request
 import type { DayPlan } from '../plan/day-plan';
 import { spansOf } from '../plan/shift-times';
 import type { AppliedLeave } from '../settled-day';
-import { overlapOf, without, type Span } from '../spans';
+import { lengthOf, overlapOf, without, type Span } from '../spans';
 import type { ApprovedAbsence } from '../timesheet';
 
 /** Where requests overlap, a minute takes the effect that is kindest to the employee. */
-const effectOrder: ReasonEffect[] = ['excuse', 'debit_bank', 'unpaid', 'explain'];
+const effectOrder: ReasonEffect[] = ['excuse', 'debit_bank', 'unpaid', 'unexcused', 'explain'];
+
+const MIDNIGHT = '00:00';
 
 interface LeaveWindow {
   reasonCode: ReasonCode;
@@ -20,20 +22,18 @@ interface LeaveWindow {
 
 /** The time that each approved request covers on this workday. */
 export function leaveWindowsOf(
-  { date, times, spans }: DayPlan,
+  { date, times, spans, dailyMin }: DayPlan,
   absences: readonly ApprovedAbsence[],
   zone: Zone,
 ): LeaveWindow[] {
-  if (!times) return [];
+  if (!times && !dailyMin) return [];
   return absences
     .filter((absence) => isWithin(date, absence))
     .map(({ start, end, reasonCode }) => {
       const effect = reasonEffects[reasonCode];
       const asked = {
-        start: start ?? times.start,
-        end: end ?? times.end,
-        breakStart: null,
-        breakEnd: null,
+        start: start ?? times?.start ?? MIDNIGHT,
+        end: end ?? times?.end ?? MIDNIGHT,
       };
       // On a night shift, 02:00–04:00 means the morning after the workday's date.
       const sameDate = spansOf(asked, date, zone);
@@ -76,6 +76,23 @@ export function applyLeave(
     first.minutes += Math.max(0, Math.min(unusedMin, count(due) - count(worked)));
   }
   return { due, leaves };
+}
+
+/** With no times to take it out of, leave covers what is missing of the day's hours. */
+export function applyLeaveToHours(
+  missingMin: Minutes,
+  windows: readonly LeaveWindow[],
+  worked: readonly Span[],
+): LeaveOutcome {
+  const covered = [...worked];
+  let leftMin = Math.max(0, missingMin);
+  const leaves = windows.map(({ reasonCode, effect, spans }) => {
+    const minutes = Math.min(leftMin, lengthOf(without(spans, covered)));
+    covered.push(...spans);
+    leftMin -= minutes;
+    return { reasonCode, effect, minutes };
+  });
+  return { due: [], leaves };
 }
 
 export const leaveMinutes = (leaves: readonly AppliedLeave[], effect: ReasonEffect): Minutes =>

@@ -1,7 +1,8 @@
 import type { Minutes } from '../../../time/units';
+import type { HourRules } from '../../agreements/parameters';
 import type { DayPlan } from '../plan/day-plan';
 import type { Mark } from '../settled-day';
-import { gapsIn, lengthOf, pairUp, without, type Span } from '../spans';
+import { gapsIn, lengthOf, longestOf, pairUp, without, type Span } from '../spans';
 import type { CountedPunch } from '../timesheet';
 
 export const workedSpansOf = (marks: readonly Pick<Mark, 'at'>[]): Span[] =>
@@ -30,3 +31,23 @@ export function marksOf(
   marks.push({ at: pause.start, punchId: null }, { at: pause.end, punchId: null });
   return marks.sort((a, b) => a.at - b.at);
 }
+
+/** The pauses that count as work. A planned break that is as short as they are stays unpaid. */
+export function paidPausesOf(plan: DayPlan, marks: readonly Mark[], rules: HourRules): Span[] {
+  if (rules.paidPauseMin === 0) return [];
+  const isShort = (pause: Span) => lengthOf([pause]) <= rules.paidPauseMin;
+  const pauses = gapsIn(workedSpansOf(marks));
+  const plannedBreak = gapsIn(plan.spans).some(isShort)
+    ? pauses.find((pause) => lengthOf([pause]) === longestOf(pauses))
+    : undefined;
+  return pauses.filter((pause) => pause !== plannedBreak && isShort(pause));
+}
+
+/** The marks that start and end counted time. */
+export const withoutPaidPauses = (marks: readonly Mark[], paidPauses: readonly Span[] = []) =>
+  paidPauses.reduce((rest, { start, end }) => {
+    const out = rest.findIndex(
+      ({ at }, index) => index % 2 === 1 && at === start && rest[index + 1]?.at === end,
+    );
+    return rest.filter((_, index) => index !== out && index !== out + 1);
+  }, marks);

@@ -1,57 +1,66 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Instant } from '../../../time/units';
-import { localTimeOf } from '../../../time/zone';
-import { expiryOf } from '../bank/movements';
-import { MAX_BANKED_DAY_MIN } from '../legal-limits';
+import { expiryOf } from '../bank/expiry';
 import { hasBalance } from '../plan/day-plan';
 import { workdayEndsAt } from '../plan/workdays';
-import type { DayExplanation, SettledDay } from '../settled-day';
-import { edgesOf, lengthOf } from '../spans';
-import { NOWHERE, destinationsOf } from './destinations';
-import { measureDay, type DayInput, type MeasuredDay } from './measure-day';
-import { judgeTolerance, latenessOf } from './tolerance';
-import { missingBreakOf, warningsOf } from './warnings';
+import type { RunningTotals } from '../running-totals';
+import type { SettledDay } from '../settled-day';
+import { lengthOf, without } from '../spans';
+import { NOWHERE, destinationsOf, plainNightOf } from './destinations';
+import { explain } from './explain';
+import { looksInverted } from './inversion';
+import { byTheClock, measureDay, type DayInput } from './measure-day';
+import { followsSixWorkdays, missingBreakOf, restShortfallOf } from './rests';
+import { isTolerated, judgeTolerance, latenessOf } from './tolerance';
+import { warningsOf } from './warnings';
 
-function explain({ plan, parameters, zone }: DayInput, measured: MeasuredDay): DayExplanation {
-  const dueMarks = edgesOf(measured.due);
-  const { verdict, distances } = judgeTolerance(plan, dueMarks, measured.marks, parameters);
-  return {
-    dueTimes: dueMarks.map((at) => localTimeOf(at, zone)),
-    verdict,
-    distances,
-    toleranceMin: parameters.toleranceMin,
-    dailyToleranceMin: parameters.dailyToleranceMin,
-    clockMin: measured.worked.clockMin,
-    leaves: measured.leaves,
-    bankLimitMin: parameters.bankEnabled ? Math.max(MAX_BANKED_DAY_MIN, measured.plannedMin) : null,
-  };
-}
+const NOTHING_SO_FAR: RunningTotals = { bankMin: 0, month: [] };
+const NO_TIME = byTheClock([]);
 
-/**
- * The one calculation behind Home, the mirror, the bank, reports and exports. The figures follow
- * from the explanation, so the two cannot disagree. `earlier` days bear on the warnings only.
- */
-export function settleDay(input: DayInput, now: Instant, earlier: SettledDay[] = []): SettledDay {
-  const { plan, punches, parameters, zone } = input;
-  const measured = measureDay(input);
-  const { marks, worked, dueMin, plannedMin, excusedMin, unpaidMin, bankLeaveMin } = measured;
-  const explanation = explain(input, measured);
-  const tolerated = explanation.verdict === 'within';
-
+/** How far the day has come, and its balance. */
+function judgeDay(input: DayInput, now: Instant) {
+  const { plan, punches, terms, zone } = input;
   const endsAt = workdayEndsAt(plan, punches, zone);
   const provisional = now < endsAt;
   const paired = punches.length % 2 === 0;
+  const incomplete = !paired && !provisional && plan.kind !== 'untracked';
   const balanced = hasBalance(plan.kind) && paired && (punches.length > 0 || !provisional);
-  const final = balanced && !provisional;
-  const absenceMin = final && punches.length === 0 ? dueMin + unpaidMin : 0;
 
-  const workedMin = worked.countedMin;
-  const expectedMin = plannedMin - excusedMin;
-  const balanceMin = balanced ? (tolerated ? dueMin : workedMin) - expectedMin : 0;
-  const overtimeClass = plan.kind === 'work' ? 50 : 100;
-  const figures = { balanceMin, workedMin, plannedMin, unpaidMin, overtimeClass } as const;
-  const sent = final ? destinationsOf(figures, explanation.bankLimitMin) : NOWHERE;
-  const { lateMin, latePunchId } = latenessOf(measured.due, marks, parameters);
-  const judgedClockMin = tolerated ? lengthOf(measured.due) : worked.clockMin;
+  const measured = measureDay(input);
+  // With a punch missing, what looks like night work may be the break.
+  if (incomplete) measured.worked = byTheClock(measured.workedSpans);
+  const tolerance = judgeTolerance(plan, measured, terms.rules);
+  const judgedMin = isTolerated(tolerance.verdict)
+    ? measured.dueMin + measured.holidayWorkMin
+    : measured.worked.countedMin;
+  const balanceMin = balanced ? judgedMin - measured.expectedMin : 0;
+  const final = balanced && !provisional;
+  return { endsAt, provisional, incomplete, final, measured, tolerance, judgedMin, balanceMin };
+}
+
+/**
+ * The one calculation behind Home, the mirror, the bank, reports and exports. `earlier` are the days
+ * just before, oldest first. They and `totals` bear on pay and warnings, never on the balance.
+ */
+export function settleDay(
+  input: DayInput,
+  now: Instant,
+  earlier: readonly SettledDay[] = [],
+  totals = NOTHING_SO_FAR,
+): SettledDay {
+  const { plan, punches } = input;
+  const { rules } = input.terms;
+  const { measured, final, provisional, incomplete, balanceMin, ...judged } = judgeDay(input, now);
+  const { marks, worked, workedSpans, expectedMin, bankLeaveMin } = measured;
+
+  const isSeventhDay = plan.ordinaryKind === 'rest' && followsSixWorkdays(earlier);
+  const sent = final
+    ? destinationsOf(input, measured, balanceMin, { totals, isSeventhDay })
+    : NOWHERE;
+  const explanation = explain(input, measured, judged.tolerance, sent);
+  const overtimeMin = sumBy(sent.overtime, ({ minutes }) => minutes);
+  const absenceMin = final && punches.length === 0 ? expectedMin - bankLeaveMin : 0;
+  const isRestKnown = final && !earlier.at(-1)?.incomplete;
 
   const day: SettledDay = {
     date: plan.date,
@@ -62,30 +71,36 @@ export function settleDay(input: DayInput, now: Instant, earlier: SettledDay[] =
     planChanged: plan.planChanged,
     holidayName: plan.holidayName,
     marks,
-    endsAt,
+    endsAt: judged.endsAt,
     provisional,
-    incomplete: !paired && !provisional && plan.kind !== 'untracked',
+    incomplete,
+    inverted: final && looksInverted(plan, measured, earlier),
     absent: absenceMin > 0,
-    plannedMin,
-    excusedMin,
+    plannedMin: measured.plannedMin,
+    excusedMin: measured.excusedMin,
     expectedMin,
-    workedMin,
+    workedMin: worked.countedMin,
     nightMin: worked.nightMin,
     balanceMin,
-    overtimeMin: final ? Math.max(0, balanceMin) : 0,
-    deficitMin: final ? Math.max(0, -balanceMin) : 0,
+    overtimeMin,
+    deficitMin: final ? overtimeMin - balanceMin : 0,
     absenceMin,
-    unpaidMin,
+    unpaidMin: measured.unpaidMin,
+    unexcusedMin: measured.unexcusedMin,
     bankLeaveMin,
-    missingBreakMin: final ? missingBreakOf(measured.workedSpans, judgedClockMin) : 0,
-    lateMin,
-    latePunchId,
-    overtimeClass,
-    bankExpiresOn: sent.bankMin > 0 ? expiryOf(plan.date, parameters.bankExpiryMonths) : null,
+    missingBreakMin: final ? missingBreakOf(measured, judged.judgedMin, rules) : 0,
+    missingRestMin: isRestKnown ? restShortfallOf({ marks, explanation }, earlier) : 0,
+    onCallMin:
+      final && plan.onCall.length > 0
+        ? lengthOf(without(plan.onCall, [...plan.spans, ...workedSpans, ...input.workedNearby]))
+        : 0,
+    bankExpiresOn: overtimeMin > sent.payrollOvertimeMin ? expiryOf(plan.date, rules) : null,
     warnings: [],
     explanation,
+    ...latenessOf(measured.dueToArriveAt, incomplete ? [] : marks, rules),
+    ...plainNightOf(provisional ? NO_TIME : worked, sent.overtime),
     ...sent,
   };
-  if (hasBalance(plan.kind)) day.warnings = warningsOf(day, plan, earlier);
+  if (hasBalance(plan.kind)) day.warnings = warningsOf({ day, input, measured, earlier });
   return day;
 }

@@ -1,8 +1,9 @@
 import type { Instant, Minutes } from '../../../time/units';
-import type { WorkParameters } from '../../agreements/parameters';
+import type { HourRules } from '../../agreements/parameters';
 import type { DayPlan } from '../plan/day-plan';
-import type { DayExplanation, Mark, SettledDay } from '../settled-day';
-import { gapsIn, minutesBetween, type Span } from '../spans';
+import type { DayExplanation, Mark, SettledDay, ToleranceVerdict } from '../settled-day';
+import { edgesOf, gapsIn, minutesBetween } from '../spans';
+import type { MeasuredDay } from './measure-day';
 
 type Distances = DayExplanation['distances'];
 
@@ -22,14 +23,25 @@ function distancesOf(plan: DayPlan, due: readonly Instant[], marks: readonly Mar
 export const totalDistance = (distances: Distances): Minutes =>
   distances.reduce<Minutes>((total, distance) => total + (distance ?? 0), 0);
 
+export const isTolerated = (verdict: ToleranceVerdict): boolean =>
+  verdict === 'within' || verdict === 'total_within';
+
 /** CLT art. 58 §1. It is all or nothing: past either limit, every minute of the day counts. */
 export function judgeTolerance(
   plan: DayPlan,
-  due: readonly Instant[],
-  marks: readonly Mark[],
-  { toleranceMin, dailyToleranceMin }: WorkParameters,
+  measured: MeasuredDay,
+  { toleranceMin, dailyToleranceMin }: HourRules,
 ): Pick<DayExplanation, 'verdict' | 'distances'> {
-  if (due.length === 0) return { verdict: 'nothing_expected', distances: [] };
+  const { countedMarks: marks, dueMin, worked, holidayWorkMin } = measured;
+  if (dueMin === 0) return { verdict: 'nothing_expected', distances: [] };
+  if (plan.dailyMin !== null) {
+    const offMin = Math.abs(worked.countedMin - holidayWorkMin - dueMin);
+    return {
+      verdict: offMin > dailyToleranceMin || marks.length === 0 ? 'total_too_far' : 'total_within',
+      distances: [],
+    };
+  }
+  const due = edgesOf(measured.due);
   if (marks.length !== due.length) return { verdict: 'other_mark_count', distances: [] };
   const distances = distancesOf(plan, due, marks);
   if (distances.some((distance) => distance !== null && distance > toleranceMin)) {
@@ -40,11 +52,11 @@ export function judgeTolerance(
 }
 
 export function latenessOf(
-  [due]: readonly Span[],
+  dueAt: Instant | undefined,
   [arrival]: readonly Mark[],
-  { toleranceMin }: WorkParameters,
+  { toleranceMin }: HourRules,
 ): Pick<SettledDay, 'lateMin' | 'latePunchId'> {
-  const lateMin = arrival && due ? minutesBetween(due.start, arrival.at) : 0;
+  const lateMin = arrival && dueAt !== undefined ? minutesBetween(dueAt, arrival.at) : 0;
   return arrival && lateMin > toleranceMin
     ? { lateMin, latePunchId: arrival.punchId }
     : { lateMin: 0, latePunchId: null };

@@ -5,6 +5,7 @@ import {
   daysOf,
   everyOtherDay,
   guard,
+  leave,
   MONDAY,
   office,
   punchesOn,
@@ -12,6 +13,7 @@ import {
   shop,
   standard,
   timesheetOf,
+  under,
   warningsOn,
   workedExactly,
 } from '../timesheet.fixtures';
@@ -30,9 +32,59 @@ describe('legal-limit warnings', () => {
       ...punchesOn('2027-03-02', '08:00 12:00 13:00 17:00'),
     ];
     const [monday, tuesday] = daysOf(timesheetOf(standard, { punches }), MONDAY, '2027-03-02');
-    expect(monday.warnings).toEqual([{ code: 'overtime', actual: 517, limit: 120 }]);
+    expect(monday.warnings).toEqual([
+      { code: 'overtime', actual: 517, limit: 120 },
+      { code: 'unbroken_work', actual: 730, limit: 360 },
+    ]);
     expect(tuesday.warnings).toEqual([{ code: 'short_rest', actual: 410, limit: 660 }]);
     expect(tuesday.balanceMin).toBe(0);
+  });
+
+  it.each([
+    ['08:00 12:00 14:01 18:01', ['long_break']],
+    ['08:00 12:00 14:00 18:00', []],
+    ['08:00 14:01 15:01 17:00', ['unbroken_work']],
+  ])('%s gives %j', (punches, codes) => {
+    expect(warningsOn(dayOf(standard, punches))).toEqual(codes);
+  });
+
+  it('takes neither excused time for a break, nor tolerated minutes for work', () => {
+    const absences = [leave('medical', '13:00', '15:30')];
+    expect(dayOf(standard, '08:00 12:00 15:30 17:00', { absences }).warnings).toEqual([]);
+    expect(warningsOn(dayOf(shiftOf('09:00 15:00'), '08:58 15:02'))).toEqual(['short_break']);
+  });
+
+  it('asks for 35 hours around a weekly rest day', () => {
+    const punches = [
+      ...punchesOn('2027-03-06', '19:00 23:00'),
+      ...punchesOn('2027-03-08', '08:00 12:00'),
+    ];
+    const [monday] = daysOf(timesheetOf(standard, { punches }), '2027-03-08');
+    expect(monday.warnings).toEqual([{ code: 'short_weekly_rest', actual: 1980, limit: 2100 }]);
+    expect(monday.missingRestMin).toBe(0);
+  });
+
+  it.each([
+    [{}, ['2027-03-28']],
+    [under({ maxSundaysInARow: 2 }), ['2027-03-21', '2027-03-28']],
+    [{ sex: 'female' }, ['2027-03-14', '2027-03-21', '2027-03-28']],
+  ])('counts Sundays in a row (%#)', (person, flagged) => {
+    const march = { from: MONDAY, to: '2027-03-31' };
+    const timesheet = workedExactly(
+      timesheetOf(shiftOf('08:00 12:00', { weekDays: [0] }), person),
+      march,
+    );
+    const days = daysOf(timesheet, march.from, march.to);
+    expect(
+      days.filter((day) => warningsOn(day).includes('sundays_in_a_row')).map(({ date }) => date),
+    ).toEqual(flagged);
+  });
+
+  it.each([
+    ['2009-03-02', ['minor_at_night']],
+    ['2009-03-01', []],
+  ])('someone born on %s, at night, gives %j', (birthDate, codes) => {
+    expect(warningsOn(dayOf(shiftOf('19:30 23:00'), '19:30 23:00', { birthDate }))).toEqual(codes);
   });
 
   it('allows exactly two hours of overtime', () => {
@@ -72,7 +124,9 @@ describe('legal-limit warnings', () => {
   it('judges a cycle by its average week', () => {
     expect(warningsOfWeek(guard)).toEqual([]);
     const longer = shiftOf('06:00 12:00 13:00 20:00', everyOtherDay(MONDAY));
-    expect(warningsOfWeek(longer)).toEqual([{ code: 'long_week', actual: 2730, limit: 2520 }]);
+    expect(warningsOfWeek(longer).filter(({ code }) => code === 'long_week')).toEqual([
+      { code: 'long_week', actual: 2730, limit: 2520 },
+    ]);
   });
 
   it('asks for the rest days in force', () => {

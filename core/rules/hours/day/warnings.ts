@@ -1,23 +1,35 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { weekdayOf } from '../../../time/calendar';
-import type { Minutes } from '../../../time/units';
+import { addMonthsToDate, daysSinceMonday } from '../../../time/calendar';
 import {
-  IGNORED_BREAK_SHORTFALL_MIN,
   MAX_BANKED_DAY_MIN,
   MAX_OVERTIME_MIN,
+  MAX_SUNDAYS_IN_A_ROW_FOR_WOMEN,
+  MAX_WORK_WITHOUT_MEAL_MIN,
   MAX_WORKDAYS_IN_A_ROW,
+  MIN_AGE_FOR_NIGHT_WORK,
   MIN_REST_BETWEEN_DAYS_MIN,
-  requiredBreakMin,
+  MIN_WEEKLY_REST_MIN,
   weeklyLimitsOn,
 } from '../legal-limits';
-import type { DayPlan } from '../plan/day-plan';
 import { plannedWeekMinOf } from '../plan/shift-load';
 import type { SettledDay, Warning, WarningCode } from '../settled-day';
-import { gapsIn, lengthOf, minutesBetween, type Span } from '../spans';
+import { distanceTo, gapsIn, lengthOf, longestOf, within, without, type Span } from '../spans';
 import { workedSpansOf } from './marks';
+import type { DayInput, MeasuredDay } from './measure-day';
+import { attended, breakTakenOf, followsSixWorkdays, restBefore, restShortfallOf } from './rests';
 
-/** How many earlier days a day's warnings look at. */
+/** How many earlier days a day looks at. */
 export const LOOKBACK_DAYS = MAX_WORKDAYS_IN_A_ROW;
+
+interface Facts {
+  day: SettledDay;
+  input: DayInput;
+  measured: MeasuredDay;
+  /** The days just before, oldest first. */
+  earlier: readonly SettledDay[];
+}
+
+type Check = (facts: Facts) => Warning | null;
 
 const above = (code: WarningCode, actual: number, limit: number): Warning | null =>
   actual > limit ? { code, actual, limit } : null;
@@ -25,61 +37,112 @@ const above = (code: WarningCode, actual: number, limit: number): Warning | null
 const below = (code: WarningCode, actual: number, limit: number): Warning | null =>
   actual < limit ? { code, actual, limit } : null;
 
-const attended = (day: SettledDay) => day.marks.length > 0;
+const weekSoFar = ({ day, earlier }: Facts) =>
+  earlier.slice(Math.max(0, earlier.length - daysSinceMonday(day.date)));
 
-/** The part of the legal break that was not taken, which is owed as its own pay item. */
-export function missingBreakOf(worked: readonly Span[], clockMin: Minutes): Minutes {
-  const missingMin = requiredBreakMin(clockMin) - lengthOf(gapsIn(worked));
-  return missingMin > IGNORED_BREAK_SHORTFALL_MIN ? missingMin : 0;
-}
+/** Minutes that tolerance set aside break no limit. */
+const asJudged = (spans: readonly Span[], { day, measured }: Facts) =>
+  day.explanation.verdict === 'within' ? within(spans, measured.due) : spans;
 
 /** With nothing planned, the limit is that of any day: eight hours and two more. */
-const overtime = (day: SettledDay) =>
-  above('overtime', day.balanceMin, day.kind === 'work' ? MAX_OVERTIME_MIN : MAX_BANKED_DAY_MIN);
+const overtime: Check = ({ day, measured }) =>
+  day.kind === 'work'
+    ? above('overtime', day.balanceMin - measured.holidayWorkMin, MAX_OVERTIME_MIN)
+    : above('overtime', day.balanceMin, MAX_BANKED_DAY_MIN);
 
-function shortBreak({ marks, missingBreakMin }: SettledDay) {
-  if (missingBreakMin === 0) return null;
-  const takenMin = lengthOf(gapsIn(workedSpansOf(marks)));
-  return below('short_break', takenMin, takenMin + missingBreakMin);
-}
+const barredOvertime: Check = ({ day, input }) =>
+  input.terms.regime === 'standard' ? null : above('barred_overtime', day.overtimeMin, 0);
 
-function shortRest({ marks: [arrival] }: SettledDay, earlier: readonly SettledDay[]) {
-  const departure = earlier.at(-1)?.marks.at(-1) ?? earlier.at(-2)?.marks.at(-1);
-  if (!arrival || !departure) return null;
-  return below('short_rest', minutesBetween(departure.at, arrival.at), MIN_REST_BETWEEN_DAYS_MIN);
-}
+const shortBreak: Check = ({ day, input, measured }) => {
+  if (day.missingBreakMin === 0) return null;
+  const takenMin = breakTakenOf(measured, input.terms.rules);
+  return below('short_break', takenMin, takenMin + day.missingBreakMin);
+};
 
-function fewRestDays(day: SettledDay, earlier: readonly SettledDay[], week: readonly SettledDay[]) {
+/** Neither approved leave nor the wait for a call-out is a break. */
+const longBreak: Check = ({ day, input: { plan, terms }, measured }) => {
+  const { maxBreakMin } = terms.rules;
+  const pauses = gapsIn(measured.workedSpans);
+  if (day.incomplete || longestOf(pauses) <= maxBreakMin) return null;
+  const breaks = pauses.filter(({ end }) => plan.onCall.every((span) => distanceTo(span, end) > 0));
+  const leave = without(plan.spans, measured.due);
+  return above('long_break', longestOf(without(breaks, leave)), maxBreakMin);
+};
+
+const unbrokenWork: Check = (facts) => {
+  const worked = workedSpansOf(facts.day.marks);
+  if (facts.day.incomplete || longestOf(worked) <= MAX_WORK_WITHOUT_MEAL_MIN) return null;
+  const { verdict } = facts.day.explanation;
+  const mostMin = verdict === 'total_within' ? facts.measured.dueMin : Infinity;
+  const longestMin = Math.min(mostMin, longestOf(asJudged(worked, facts)));
+  return above('unbroken_work', longestMin, MAX_WORK_WITHOUT_MEAL_MIN);
+};
+
+const shortRest: Check = ({ day, earlier }) =>
+  restShortfallOf(day, earlier) > 0
+    ? below('short_rest', restBefore(day, earlier), MIN_REST_BETWEEN_DAYS_MIN)
+    : null;
+
+const shortWeeklyRest: Check = ({ day, earlier }) => {
+  const eve = earlier.at(-1);
+  return eve?.kind === 'rest' && !attended(eve)
+    ? below('short_weekly_rest', restBefore(day, earlier), MIN_WEEKLY_REST_MIN)
+    : null;
+};
+
+const fewRestDays: Check = (facts) => {
+  const { day, earlier } = facts;
   if (!attended(day)) return null;
-  if (earlier.length >= MAX_WORKDAYS_IN_A_ROW && earlier.every(attended)) {
+  if (followsSixWorkdays(earlier)) {
     return above('days_in_a_row', earlier.length + 1, MAX_WORKDAYS_IN_A_ROW);
   }
-  const restDaysLeft = 6 - week.filter(attended).length;
+  const restDaysLeft = 6 - weekSoFar(facts).filter(attended).length;
   return below('few_rest_days', restDaysLeft, weeklyLimitsOn(day.date).restDays);
-}
+};
+
+const sundaysInARow: Check = ({ input }) => {
+  const limit =
+    input.person.sex === 'female'
+      ? MAX_SUNDAYS_IN_A_ROW_FOR_WOMEN
+      : input.terms.rules.maxSundaysInARow;
+  // The count stops at the first one too many, so it does not depend on how much history is in view.
+  return above('sundays_in_a_row', Math.min(input.sundaysInARow, limit + 1), limit);
+};
+
+const minorAtNight: Check = (facts) => {
+  const { day, input, measured } = facts;
+  const { birthDate } = input.person;
+  if (day.nightMin === 0 || birthDate === null) return null;
+  if (day.date >= addMonthsToDate(birthDate, MIN_AGE_FOR_NIGHT_WORK * 12)) return null;
+  return above('minor_at_night', lengthOf(asJudged(measured.worked.night, facts)), 0);
+};
 
 /** Raised on the day that takes the week past the limit; for a cycle's average, on its first. */
-function longWeek(day: SettledDay, { shift }: DayPlan, week: readonly SettledDay[]) {
+const longWeek: Check = (facts) => {
+  const { day, input } = facts;
+  const { shift } = input.plan;
   if (day.plannedMin === 0) return null;
-  const soFarMin = sumBy(week, ({ plannedMin }) => plannedMin);
+  const soFarMin = sumBy(weekSoFar(facts), ({ plannedMin }) => plannedMin);
   if (shift?.cycle && soFarMin > 0) return null;
-  const weekMin = shift?.cycle ? plannedWeekMinOf(shift) : soFarMin + day.plannedMin;
+  const weekMin = shift?.cycle
+    ? plannedWeekMinOf(shift, input.terms.rules)
+    : soFarMin + day.plannedMin;
   return above('long_week', weekMin, weeklyLimitsOn(day.date).weekMin);
-}
+};
 
-/** `earlier` are the days just before, oldest first. Weeks run from Monday to Sunday. */
-export function warningsOf(
-  day: SettledDay,
-  plan: DayPlan,
-  earlier: readonly SettledDay[],
-): Warning[] {
-  const daysSinceMonday = (weekdayOf(day.date) + 6) % 7;
-  const week = earlier.slice(Math.max(0, earlier.length - daysSinceMonday));
-  return [
-    overtime(day),
-    shortBreak(day),
-    shortRest(day, earlier),
-    fewRestDays(day, earlier, week),
-    longWeek(day, plan, week),
-  ].filter((warning) => warning !== null);
-}
+const checks = [
+  overtime,
+  barredOvertime,
+  shortBreak,
+  longBreak,
+  unbrokenWork,
+  shortRest,
+  shortWeeklyRest,
+  fewRestDays,
+  sundaysInARow,
+  minorAtNight,
+  longWeek,
+];
+
+export const warningsOf = (facts: Facts): Warning[] =>
+  checks.map((check) => check(facts)).filter((warning) => warning !== null);

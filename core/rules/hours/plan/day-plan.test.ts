@@ -27,10 +27,12 @@ const expected = (days) => days.map((day) => day.expectedMin);
 describe('the plan', () => {
   it('swaps two guards’ nights and leaves their cycles alone', () => {
     const night = times('19:00 01:00 02:00 07:00');
-    const first = timesheetOf(guard, { planChanges: { '2027-03-05': null, '2027-03-06': night } });
+    const first = timesheetOf(guard, {
+      planChanges: { '2027-03-05': { times: null }, '2027-03-06': { times: night } },
+    });
     const second = timesheetOf(
       { ...guard, ...everyOtherDay('2027-03-02') },
-      { planChanges: { '2027-03-05': night, '2027-03-06': null } },
+      { planChanges: { '2027-03-05': { times: night }, '2027-03-06': { times: null } } },
     );
     const [firstDays, secondDays] = [first, second].map((timesheet) =>
       daysOf(workedExactly(timesheet, march), '2027-03-04', '2027-03-08'),

@@ -1,17 +1,28 @@
-import { isWithin } from '../../../time/calendar';
-import type { LocalDate } from '../../../time/units';
-import type { DayTimes, ShiftDefinition } from '../../schedules/shift-definition';
+import { addDays, daysSinceMonday, isWithin } from '../../../time/calendar';
+import type { LocalDate, Minutes } from '../../../time/units';
+import type { OvertimeDay } from '../../agreements/overtime-bands';
+import type { DatedPlan, DayTimes, ShiftDefinition } from '../../schedules/shift-definition';
 import { valueOn } from '../../versions';
-import type { Span } from '../spans';
+import { weeklyLimitsOn } from '../legal-limits';
+import { without, type Span } from '../spans';
 import type { Schedule } from '../timesheet';
-import { shiftTimesOn, spansOf } from './shift-times';
+import { holidayTimeOf } from './holiday-time';
+import { isDayOff, shiftDutyOn, spansOf } from './shift-times';
 
 /**
- * Only a `work` day expects time. Work on a `rest` day, a `holiday` or a `vacation` is all credit.
- * A person with `no_shift` has no balance, nor has an `untracked` date, which is before tracking
- * began or outside the employment.
+ * A `work` day expects time. Work on a weekly `rest` day, on any other day off (`free`), on a
+ * `holiday` or on `vacation` is all credit. A person with `no_shift` has no balance, nor has an
+ * `untracked` date, which is before tracking began or outside the employment.
  */
-export const dayKinds = ['work', 'rest', 'holiday', 'vacation', 'no_shift', 'untracked'] as const;
+export const dayKinds = [
+  'work',
+  'rest',
+  'free',
+  'holiday',
+  'vacation',
+  'no_shift',
+  'untracked',
+] as const;
 export type DayKind = (typeof dayKinds)[number];
 
 export const hasBalance = (kind: DayKind): boolean => kind !== 'no_shift' && kind !== 'untracked';
@@ -19,11 +30,19 @@ export const hasBalance = (kind: DayKind): boolean => kind !== 'no_shift' && kin
 export interface DayPlan {
   date: LocalDate;
   kind: DayKind;
+  /** What its time outside `holiday` counts as. */
+  ordinaryKind: Exclude<OvertimeDay, 'holiday'>;
   shiftId: string | null;
   shift: ShiftDefinition | null;
-  /** Null, and `spans` empty, unless it is a `work` day. */
+  /** Null, and `spans` empty, when no fixed times are planned. */
   times: DayTimes | null;
   spans: readonly Span[];
+  /** What an hours-only day expects. */
+  dailyMin: Minutes | null;
+  /** The time at which work earns the holiday's rate. */
+  holiday: readonly Span[];
+  worksHoliday: boolean;
+  onCall: readonly Span[];
   /** A manager changed this one date. */
   planChanged: boolean;
   holidayName: string | null;
@@ -38,21 +57,76 @@ export function shiftOn(
   return { shiftId, shift: versions ? valueOn(versions, date) : null };
 }
 
-/** A vacation comes before a holiday, a holiday before a one-date change, and that before the shift. */
+/** A day that asks for nothing. */
+export const emptyPlan = (
+  kind: DayKind,
+  {
+    date,
+    shiftId,
+    shift,
+    holidayName,
+  }: Pick<DayPlan, 'date' | 'shiftId' | 'shift' | 'holidayName'>,
+): DayPlan => ({
+  date,
+  kind,
+  ordinaryKind: 'rest',
+  shiftId,
+  shift,
+  times: null,
+  spans: [],
+  dailyMin: null,
+  holiday: [],
+  worksHoliday: false,
+  onCall: [],
+  planChanged: false,
+  holidayName,
+});
+
+/** A week's rest days are its last days off, from Sunday backwards. All of a cycle's are. */
+function kindOfDayOff(schedule: Schedule, shift: ShiftDefinition, date: LocalDate) {
+  if (shift.cycle) return 'rest';
+  let laterDaysOff = 0;
+  for (let days = 6 - daysSinceMonday(date); days > 0; days--) {
+    const later = addDays(date, days);
+    if (isDayOff(schedule.planChanges[later] ?? shiftDutyOn(shift, later))) laterDaysOff++;
+  }
+  return laterDaysOff < weeklyLimitsOn(date).restDays ? 'rest' : 'free';
+}
+
+/**
+ * A vacation comes before a holiday, a holiday before a dated plan unless that says otherwise, and
+ * a dated plan before the shift.
+ */
 export function planDay(schedule: Schedule, date: LocalDate): DayPlan {
   const { shiftId, shift } = shiftOn(schedule, date);
-  const holidayName = schedule.holidays[date] ?? null;
-  const plan = (kind: DayKind, times: DayTimes | null = null, planChanged = false): DayPlan => {
-    const spans = times ? spansOf(times, date, schedule.zone) : [];
-    return { date, kind, shiftId, shift, times, spans, planChanged, holidayName };
-  };
+  const about = { date, shiftId, shift, holidayName: schedule.holidays[date] ?? null };
+  if (!shift) return emptyPlan('no_shift', about);
+  if (schedule.vacations.some((dates) => isWithin(date, dates)))
+    return emptyPlan('vacation', about);
 
-  if (!shift) return plan('no_shift');
-  if (schedule.vacations.some((vacation) => isWithin(date, vacation))) return plan('vacation');
-  if (holidayName !== null && !shift.cycle?.holidaysAreOrdinary) return plan('holiday');
   const change = schedule.planChanges[date];
-  const times = change === undefined ? shiftTimesOn(shift, date) : change;
-  return plan(times ? 'work' : 'rest', times, change !== undefined);
+  const duty: DatedPlan = change ?? shiftDutyOn(shift, date);
+  const ordinaryKind = isDayOff(duty) ? kindOfDayOff(schedule, shift, date) : 'work';
+  const spans = duty.times ? spansOf(duty.times, date, schedule.zone) : [];
+  const holiday = shift.cycle?.holidaysAreOrdinary ? [] : holidayTimeOf(schedule, date);
+  const isHoliday = about.holidayName !== null && holiday.length > 0;
+  const worksHoliday = duty.worksHoliday ?? false;
+  const stands = !isHoliday || worksHoliday || without(spans, holiday).length > 0;
+  return {
+    date,
+    kind: isHoliday ? 'holiday' : ordinaryKind,
+    ordinaryKind,
+    shiftId,
+    shift,
+    times: stands ? duty.times : null,
+    spans: stands ? spans : [],
+    dailyMin: stands ? (duty.dailyMin ?? null) : null,
+    holiday,
+    worksHoliday,
+    onCall: duty.onCall ? spansOf(duty.onCall, date, schedule.zone) : [],
+    planChanged: stands && change !== undefined,
+    holidayName: about.holidayName,
+  };
 }
 
 export type Planner = (date: LocalDate) => DayPlan;

@@ -1,9 +1,9 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { LocalDate, Minutes } from '../../../time/units';
-import type { DayTimes } from '../../schedules/shift-definition';
+import { legalRules } from '../../agreements/parameters';
 import { MAX_WORKDAYS_IN_A_ROW, weeklyLimitsOn } from '../legal-limits';
-import { countTime } from '../night';
-import { isTwelveByThirtySix, shiftTimesOnWeekday, spansOf } from './shift-times';
+import { countTime, nightRuleOf } from '../night';
+import { shiftTimesOnWeekday, spansOf, timesOf } from './shift-times';
 import type { ShiftPattern } from './shift-times';
 
 /** A shift is as long on one date, and in one zone, as in any other. */
@@ -11,21 +11,26 @@ const ANY_DATE = '2001-01-01';
 const ANY_ZONE = '-03:00';
 
 /** The minutes that a day of the shift expects, night hours converted. */
-export function expectedMinOf(shift: ShiftPattern, times: DayTimes = shift): Minutes {
-  const rule = { zone: ANY_ZONE, runsOn: !isTwelveByThirtySix(shift), graceMin: 0 };
-  return countTime(spansOf(times, ANY_DATE, ANY_ZONE), rule).countedMin;
+export function expectedMinOf(
+  shift: ShiftPattern,
+  times = timesOf(shift),
+  rules = legalRules,
+): Minutes {
+  if (!times) return shift.dailyMin ?? 0;
+  const spans = spansOf(times, ANY_DATE, ANY_ZONE);
+  return countTime(spans, nightRuleOf(rules, shift, ANY_ZONE)).countedMin;
 }
 
 /** A cycle's weeks differ, so it gives their average. */
-export function plannedWeekMinOf(shift: ShiftPattern): Minutes {
+export function plannedWeekMinOf(shift: ShiftPattern, rules = legalRules): Minutes {
   if (shift.cycle) {
     const { workDays, restDays } = shift.cycle;
-    return Math.round((expectedMinOf(shift) * workDays * 7) / (workDays + restDays));
+    const dayMin = expectedMinOf(shift, timesOf(shift), rules);
+    return Math.round((dayMin * workDays * 7) / (workDays + restDays));
   }
-  return sumBy(shift.weekDays, (weekday) => {
-    const times = shiftTimesOnWeekday(shift, weekday);
-    return times ? expectedMinOf(shift, times) : 0;
-  });
+  return sumBy(shift.weekDays, (weekday) =>
+    expectedMinOf(shift, shiftTimesOnWeekday(shift, weekday), rules),
+  );
 }
 
 interface WeekLoad {

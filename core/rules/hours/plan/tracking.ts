@@ -2,7 +2,7 @@ import { LATEST_DATE, addDays, isWithin, laterOf } from '../../../time/calendar'
 import type { DateRange, Instant } from '../../../time/units';
 import { instantOf } from '../../../time/zone';
 import type { CountedPunch, Timesheet } from '../timesheet';
-import type { DayPlan } from './day-plan';
+import { emptyPlan, type DayPlan } from './day-plan';
 import { workdayAt } from './workdays';
 
 /** The dates on which the person's time counts, or null while they have not started. */
@@ -27,6 +27,4 @@ export function firstPunchAmong(timesheet: Timesheet, punches: CountedPunch[]): 
 }
 
 export const withinTracking = (plan: DayPlan, tracked: DateRange | null): DayPlan =>
-  tracked && isWithin(plan.date, tracked)
-    ? plan
-    : { ...plan, kind: 'untracked', times: null, spans: [] };
+  tracked && isWithin(plan.date, tracked) ? plan : emptyPlan('untracked', plan);

@@ -66,7 +66,7 @@ describe('giving punches to workdays', () => {
   it('leaves a closed day its punches when the next day’s plan changes', () => {
     const timesheet = timesheetOf(guard, {
       punches: punchesOn('2027-03-31', '19:00 01:00 02:00 07:50'),
-      planChanges: { '2027-04-01': times('08:00 12:00') },
+      planChanges: { '2027-04-01': { times: times('08:00 12:00') } },
       pinnedWorkdays: [
         {
           date: '2027-03-31',

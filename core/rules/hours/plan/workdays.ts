@@ -1,4 +1,11 @@
-import { addDays, dateOfDayNumber, dayNumberOf, earlierOf, laterOf } from '../../../time/calendar';
+import {
+  addDays,
+  dateOfDayNumber,
+  dayNumberOf,
+  earlierOf,
+  laterOf,
+  LATEST_DATE,
+} from '../../../time/calendar';
 import { HOUR_MS, MINUTE_MS } from '../../../time/units';
 import type { Instant, LocalDate, Zone } from '../../../time/units';
 import { instantOf, localDateOf } from '../../../time/zone';
@@ -32,11 +39,22 @@ function nearestShiftDate(at: Instant, openOn: LocalDate | null, planOn: Planner
   return nearest;
 }
 
+/** The workday whose time on call holds this instant. */
+function onCallDate(at: Instant, planOn: Planner, zone: Zone) {
+  const date = localDateOf(at, zone);
+  return [addDays(date, -1), date].find((each) =>
+    planOn(each).onCall.some((span) => distanceTo(span, at) === 0),
+  );
+}
+
 /** Until when a punch that is far from every shift still carries this day on. */
 function carriesOnUntil(plan: DayPlan, punches: readonly CountedPunch[]): Instant {
   const [first, last] = [punches[0], punches.at(-1)];
   if (!first || !last) return -Infinity;
   const began = Math.min(first.at, plan.spans[0]?.start ?? Infinity);
+  const isCallOut =
+    punches.length % 2 === 1 && plan.onCall.some((span) => distanceTo(span, last.at) === 0);
+  if (isCallOut) return last.at + LONGEST_PAIR_MS;
   const longestGap = punches.length % 2 === 1 ? LONGEST_PAIR_MS : LONGEST_PAUSE_MS;
   return Math.min(began + LONGEST_DAY_MS, last.at + longestGap);
 }
@@ -50,6 +68,7 @@ export function workdayEndsAt(
   return Math.max(
     instantOf(addDays(plan.date, 1), '00:00', zone),
     (plan.spans.at(-1)?.end ?? -Infinity) + SHIFT_REACH_MIN * MINUTE_MS,
+    plan.onCall.at(-1)?.end ?? -Infinity,
     carriesOnUntil(plan, punches),
   );
 }
@@ -61,37 +80,65 @@ export function assignWorkdays(
 ): Map<LocalDate, CountedPunch[]> {
   const { zone, pinnedWorkdays } = history;
   const workdays = new Map<LocalDate, CountedPunch[]>();
+  const isEverOnCall = Object.values(history.planChanges).some(({ onCall }) => onCall);
+  const inOrder = [...history.punches].sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1));
+  const moved = inOrder.filter(({ movedTo }) => movedTo);
   let currentDate: LocalDate | null = null;
   let current: CountedPunch[] = [];
 
   const dateByRule = (at: Instant): LocalDate => {
-    const near = nearestShiftDate(at, current.length % 2 === 1 ? currentDate : null, planOn, zone);
+    const openOn = current.length % 2 === 1 ? currentDate : null;
+    const near = nearestShiftDate(at, openOn, planOn, zone);
+    const calledOn = isEverOnCall ? onCallDate(at, planOn, zone) : undefined;
+    if (calledOn && (calledOn === openOn || (near === null && openOn === null))) return calledOn;
     if (near !== null) return near;
     if (currentDate !== null && at < carriesOnUntil(planOn(currentDate), current))
       return currentDate;
     return localDateOf(at, zone);
   };
 
-  const dateFor = (at: Instant): LocalDate => {
+  // An earlier punch that went past a pinned day, or a moved punch, would take them along.
+  const dateFor = (punch: CountedPunch, at: Instant): LocalDate => {
     const pinned = pinnedWorkdays.find((day) => at <= day.lastPunchAt);
-    if (!pinned) return dateByRule(at);
-    // An earlier punch that went past a pinned day would take that day's punches along.
-    return at < pinned.firstPunchAt ? earlierOf(dateByRule(at), pinned.date) : pinned.date;
+    if (pinned && at >= pinned.firstPunchAt) return pinned.date;
+    const nextMovedTo = moved.find((other) => other.at > punch.at)?.movedTo;
+    const date = punch.movedTo ?? earlierOf(dateByRule(at), nextMovedTo ?? LATEST_DATE);
+    return earlierOf(date, pinned?.date ?? LATEST_DATE);
   };
 
-  const inOrder = [...history.punches].sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1));
   for (const punch of inOrder) {
     const at = wholeMinuteOf(punch.at);
     // Even where two planned shifts overlap, a later punch never goes to an earlier day.
-    const date: LocalDate = laterOf(dateFor(at), currentDate ?? '');
+    const date: LocalDate = laterOf(dateFor(punch, at), currentDate ?? '');
     if (date !== currentDate) workdays.set((currentDate = date), (current = []));
     current.push({ id: punch.id, at });
   }
   return workdays;
 }
 
-/** The workday that a punch made at this instant belongs to. Later punches have no say in it. */
+/** The workday of a punch made at this instant. Later punches have no say in it, unless moved. */
 export function workdayAt(history: PunchHistory, at: Instant): LocalDate {
-  const punches = [...history.punches.filter((punch) => punch.at < at), { id: '', at }];
-  return [...assignWorkdays({ ...history, punches }).keys()].reduce(laterOf);
+  const others = history.punches.filter(
+    (punch) => punch.at < at || (punch.at > at && punch.movedTo),
+  );
+  const { movedTo } = history.punches.find((punch) => punch.at === at) ?? {};
+  const workdays = assignWorkdays({ ...history, punches: [...others, { id: '', at, movedTo }] });
+  return [...workdays].reduce((found, next) =>
+    next[1].some(({ id }) => id === '') ? next : found,
+  )[0];
+}
+
+/**
+ * The punches that change day when one is moved to the workday before or after its own. Workdays
+ * never interleave, so those between it and that workday go with it.
+ */
+export function punchesMovedWith(
+  history: PunchHistory,
+  at: Instant,
+  to: LocalDate,
+): CountedPunch[] {
+  const from = workdayAt(history, at);
+  const minute = wholeMinuteOf(at);
+  const ofItsDay = assignWorkdays(history).get(from) ?? [];
+  return ofItsDay.filter((punch) => (to < from ? punch.at <= minute : punch.at >= minute));
 }

@@ -18,13 +18,13 @@ export interface NearingLimit {
   passed: boolean;
 }
 
-function mealDueAt({ plan, punches, parameters }: DayInput, now: Instant): Instant | null {
+function mealDueAt({ plan, punches, terms }: DayInput, now: Instant): Instant | null {
   const [arrival, ...later] = punches;
   const preassigned = plan.shift?.breakMode === 'preassigned' && plan.spans.length > 1;
   if (!arrival || later.length > 0 || preassigned) return null;
   // A six-hour shift ends at the limit every day, which is no news until the person stays on.
   const shift = extentOf(plan.spans);
-  const onTime = shift && now <= shift.end + parameters.toleranceMin * MINUTE_MS;
+  const onTime = shift && now <= shift.end + terms.rules.toleranceMin * MINUTE_MS;
   if (onTime && lengthOf(plan.spans) <= MAX_WORK_WITHOUT_MEAL_MIN) return null;
   return arrival.at + MAX_WORK_WITHOUT_MEAL_MIN * MINUTE_MS;
 }

@@ -4,7 +4,8 @@ import { measureDay, type DayInput } from '../day/measure-day';
 import { settleDay } from '../day/settle-day';
 import { hasBalance } from '../plan/day-plan';
 import { workdayAt } from '../plan/workdays';
-import { dayInputsOf } from '../settle-days';
+import { ratesOf, type RateTotal } from '../rates';
+import { dayInputsOf, settleDays, withChanges } from '../settle-days';
 import type { SettledDay } from '../settled-day';
 import { extentOf, wholeMinuteOf } from '../spans';
 import type { Timesheet } from '../timesheet';
@@ -35,6 +36,7 @@ export interface Outlook extends Progress {
   /** As they would stand if the person clocked out now. */
   workedMin: Minutes;
   balanceMin: Minutes;
+  rates: RateTotal[];
   limits: NearingLimit[];
 }
 
@@ -44,8 +46,12 @@ function progressOf(input: DayInput, nextShiftAt: Instant | null, now: Instant):
   const last = input.punches.at(-1);
   const nextShift = nextShiftAt === null ? null : ({ kind: 'start', at: nextShiftAt } as const);
   if (!last) {
-    return shift && now < shift.end
-      ? { state: 'not_started', nextPunch: { kind: 'start', at: shift.start }, leaveAt: null }
+    return (shift ? now < shift.end : dueMin > 0)
+      ? {
+          state: 'not_started',
+          nextPunch: { kind: 'start', at: shift?.start ?? null },
+          leaveAt: null,
+        }
       : { state: 'off', nextPunch: nextShift, leaveAt: null };
   }
 
@@ -60,7 +66,8 @@ function progressOf(input: DayInput, nextShiftAt: Instant | null, now: Instant):
       pause && projected !== input
         ? { kind: 'break_start', at: pause.start }
         : { kind: 'end', at: shift?.end ?? null };
-    return { state: 'working', nextPunch, leaveAt: shift && whenBalanced(projected, due, dueMin) };
+    const leaveAt = dueMin > 0 ? whenBalanced(projected, due, dueMin) : null;
+    return { state: 'working', nextPunch, leaveAt };
   }
 
   const missingMin = dueMin - measureDay(input).worked.countedMin;
@@ -78,6 +85,17 @@ function nextShiftAfter(date: LocalDate, inputOn: (date: LocalDate) => DayInput)
   return ahead.flatMap((next) => measureDay(inputOn(next)).due)[0]?.start ?? null;
 }
 
+/** The day's overtime by rate, were it over with these punches added. */
+function ratesIfOver(timesheet: Timesheet, date: LocalDate, punchesAt: Instant[]) {
+  const addPunches = punchesAt.map((at) => ({ id: '', at, movedTo: date }));
+  const days = settleDays(
+    withChanges(timesheet, { addPunches }),
+    { from: date, to: date },
+    Infinity,
+  );
+  return ratesOf(days.flatMap(({ overtime }) => overtime));
+}
+
 /** Where the person's day stands: what Home shows, with or without a connection. */
 export function outlookAt(timesheet: Timesheet, instant: Instant): Outlook {
   // Someone who has never punched sees the plan that their first punch would start.
@@ -93,5 +111,6 @@ export function outlookAt(timesheet: Timesheet, instant: Instant): Outlook {
   const { workedMin, balanceMin } = working ? settleDay(withPunchesAt(input, now), instant) : day;
   const limits =
     working && hasBalance(day.kind) ? nearingLimits(input, day.expectedMin, nextShiftAt, now) : [];
-  return { ...progress, day, workedMin, balanceMin, limits };
+  const rates = balanceMin > 0 ? ratesIfOver(timesheet, date, working ? [now] : []) : [];
+  return { ...progress, day, workedMin, balanceMin, rates, limits };
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS, type Instant, type Minutes } from '../../../time/units';
 import { measureDay, type DayInput } from '../day/measure-day';
 import { judgeTolerance } from '../day/tolerance';
-import { edgesOf, gapsIn, type Span } from '../spans';
+import { gapsIn, type Span } from '../spans';
 
 /** The day as it would be with more punches. */
 export const withPunchesAt = (input: DayInput, ...instants: Instant[]): DayInput => ({
@@ -44,9 +44,13 @@ export function withPausesTaken(
 
 /** The planned end if tolerance would forgive the day, or else when the due time is worked. */
 export function whenBalanced(clockedIn: DayInput, due: readonly Span[], dueMin: Minutes): Instant {
-  const dueMarks = edgesOf(due);
-  const plannedEnd = Math.max(...dueMarks);
-  const { marks } = measureDay(withPunchesAt(clockedIn, plannedEnd));
-  const { verdict } = judgeTolerance(clockedIn.plan, dueMarks, marks, clockedIn.parameters);
+  const plannedEnd = due.at(-1)?.end;
+  if (plannedEnd === undefined) return whenWorked(clockedIn, dueMin);
+  const measured = measureDay(withPunchesAt(clockedIn, plannedEnd));
+  const { verdict } = judgeTolerance(
+    clockedIn.plan,
+    { ...measured, due, dueMin },
+    clockedIn.terms.rules,
+  );
   return verdict === 'within' ? plannedEnd : whenWorked(clockedIn, dueMin);
 }

@@ -3,20 +3,28 @@ import { createRequest, reviewRequest } from '@prumo/core/contracts/requests/req
 import { changePayrollSettings, setEmployeeCode } from '@prumo/core/contracts/payroll/payroll';
 import { payrollLayoutEndpoints } from '@prumo/core/contracts/payroll/layouts';
 import { getPlan, putPlanChange } from '@prumo/core/contracts/schedules/plan-changes';
-import { byPayItem, type PayItem } from '@prumo/core/rules/payroll/pay-items';
 import { starterLayout } from '@prumo/core/rules/payroll/presets';
 import { addDays, addMonthsToDate, weekdayOf } from '@prumo/core/time/calendar';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import type { SampleChapter } from '../sample';
 
 /** Bank payouts go under the overtime codes, as many payrolls have it. */
-export const sampleItemCodes: Record<PayItem, string> = {
+export const sampleItemCodes = {
   overtime50: '150',
   overtime100: '200',
+  overtime60: '160',
+  nightOvertime50: '151',
+  nightOvertime60: '161',
+  nightOvertime100: '201',
   night: '25',
   absenceDays: '40',
   lateness: '41',
   lostRest: '42',
   missingBreak: '71',
+  missingRest: '66',
+  onCall: '244',
+  bankDeduction: '43',
+  bankPayout60: '160',
   bankPayout50: '150',
   bankPayout100: '200',
 };
@@ -26,7 +34,7 @@ export const payrollChapter: SampleChapter = {
     await admin.call(changePayrollSettings, {
       body: {
         companyCode: '318',
-        items: byPayItem((item) => ({ code: sampleItemCodes[item], sent: true })),
+        items: mapValues(sampleItemCodes, (code) => ({ code, sent: true })),
       },
     });
     await admin.call(setEmployeeCode, {
@@ -41,7 +49,7 @@ export const payrollChapter: SampleChapter = {
     });
   },
 
-  /** A missed Saturday last month, unpaid, so that its payroll has an absence and a lost rest. */
+  /** A missed Saturday last month, unexcused, so that its payroll has an absence and a lost rest. */
   async afterPunches({ admin, people, firstDay }) {
     const { id: employeeId } = people.joao.employee;
     const lastMonth = addMonthsToDate(firstDay, 1);
@@ -57,8 +65,8 @@ export const payrollChapter: SampleChapter = {
         employeeId,
         type: 'absence',
         date,
-        reasonCode: 'unpaid_leave',
-        text: 'Não pôde vir ao inventário e pediu o desconto em folha.',
+        reasonCode: 'unexcused',
+        text: 'Não veio ao inventário nem apresentou justificativa.',
       },
     });
     await admin.call(reviewRequest, { params: request, body: { decision: 'approved' } });

@@ -2,9 +2,9 @@ import alertCircle from '@iconify-icons/mdi/alert-circle-outline';
 import pencil from '@iconify-icons/mdi/pencil-outline';
 import tableAccount from '@iconify-icons/mdi/table-account';
 import type { PayrollTotals } from '@prumo/core/contracts/payroll/payroll';
-import { isCountedItem, payItemNames, type PayItem } from '@prumo/core/rules/payroll/pay-items';
+import { isCountedItem, payItemName, type PayItem } from '@prumo/core/rules/payroll/pay-items';
 import { itemsWithTotals } from '@prumo/core/rules/payroll/pay-run';
-import type { PayrollSettings } from '@prumo/core/rules/payroll/settings';
+import { settingOf, type PayrollSettings } from '@prumo/core/rules/payroll/settings';
 import { formatDuration } from '@prumo/core/time/minutes';
 import { sum } from 'es-toolkit/math/sum';
 import { useMember } from '../../../hooks/useMember';
@@ -28,14 +28,14 @@ interface Props {
 function ItemCard({ item, totals, settings }: Props & { item: PayItem }) {
   const t = useTexts(payrollTexts);
   const language = useLanguage();
-  const amounts = totals.people.map((person) => person.totals[item]).filter(Boolean);
+  const amounts = totals.people.map((person) => person.totals[item] ?? 0).filter(Boolean);
   const total = sum(amounts);
-  const { code, sent } = settings.items[item];
+  const { code, sent } = settingOf(settings, item);
   return (
     <Card style={{ flexGrow: 1, gap: 4, padding: 12 }}>
       <Row>
         <Text fill variant="titleSmall">
-          {payItemNames[item][language]}
+          {payItemName(item, language)}
         </Text>
         <Text variant="titleMedium">
           {isCountedItem(item) ? t(item, { count: total }) : formatDuration(total)}

@@ -1,13 +1,15 @@
 import {
   changePayrollSettings,
   getPayrollSettings,
+  itemCode,
   payrollSettingsFields,
 } from '@prumo/core/contracts/payroll/payroll';
-import { payItemNames, payItems, type PayItem } from '@prumo/core/rules/payroll/pay-items';
+import { payItemName, payItemsAmong, type PayItem } from '@prumo/core/rules/payroll/pay-items';
 import { writeQuantity } from '@prumo/core/rules/payroll/quantities';
 import { hourFormats, type PayrollSettings } from '@prumo/core/rules/payroll/settings';
+import { mapKeys } from 'es-toolkit/object/mapKeys';
 import { useWatch } from 'react-hook-form';
-import type * as z from 'zod';
+import * as z from 'zod';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useApiMutation } from '../../../hooks/api/useApi';
 import { useOpened, type Opened } from '../../../hooks/api/useOpened';
@@ -29,27 +31,44 @@ import { Row, Stack } from '../../layouts/Stack';
 import { Loaded } from '../../layouts/States';
 import { RecordCard } from '../../lists/RecordCard';
 
+/** A dot parts a form's field names, and a rate such as 62.5% has one. */
+const fieldOf = (item: string) => item.replace('.', '_');
+
+const typedSettings = payrollSettingsFields.extend({
+  items: z
+    .record(z.string(), itemCode)
+    .transform((items): z.input<typeof payrollSettingsFields>['items'] =>
+      mapKeys(items, (_, field) => field.replace('_', '.')),
+    )
+    .pipe(payrollSettingsFields.shape.items),
+});
+
 interface Props {
-  form: SchemaForm<z.input<typeof payrollSettingsFields>, PayrollSettings>;
+  form: SchemaForm<z.input<typeof typedSettings>, PayrollSettings>;
 }
 
 const TEN_AND_A_HALF_HOURS = { amount: 630, counted: false };
 
 function ItemCode({ form, item }: Props & { item: PayItem }) {
   const t = useTexts(payrollTexts);
-  const name = payItemNames[item][useLanguage()];
+  const name = payItemName(item, useLanguage());
   return (
     <Row gap={0} align="flex-start">
       <Stack style={{ paddingTop: 7 }}>
         <CheckboxField
           labelHidden
           form={form}
-          name={`items.${item}.sent`}
+          name={`items.${fieldOf(item)}.sent`}
           label={t('send', { item: name })}
         />
       </Stack>
       <Stack fill>
-        <TextField form={form} name={`items.${item}.code`} label={name} autoCorrect={false} />
+        <TextField
+          form={form}
+          name={`items.${fieldOf(item)}.code`}
+          label={name}
+          autoCorrect={false}
+        />
       </Stack>
     </Row>
   );
@@ -73,9 +92,12 @@ function CountingRules({ form }: Props) {
         hint={t('hourFormatHint', { example })}
         options={hourFormats.map((value) => ({ value, label: t(`hourFormat.${value}`) }))}
       />
-      {(['reducedNightHours', 'latenessLosesRest'] as const).map((name) => (
-        <SwitchField key={name} form={form} name={name} label={t(name)} hint={t(`${name}Hint`)} />
-      ))}
+      <SwitchField
+        form={form}
+        name="reducedNightHours"
+        label={t('reducedNightHours')}
+        hint={t('reducedNightHoursHint')}
+      />
     </FormSection>
   );
 }
@@ -86,9 +108,12 @@ function CodesForm({ opened }: { opened: Opened<PayrollSettings> }) {
   const goBack = useGoBack();
   const save = useApiMutation(changePayrollSettings);
   const form = useEditForm({
-    schema: payrollSettingsFields,
+    schema: typedSettings,
     opened,
-    valuesOf: (settings) => settings,
+    valuesOf: (settings) => ({
+      ...settings,
+      items: mapKeys(settings.items, (_, item) => fieldOf(item)),
+    }),
     async onSave(body) {
       await save.mutateAsync({ body });
       notify(commonTexts.t('saved'));
@@ -110,7 +135,7 @@ function CodesForm({ opened }: { opened: Opened<PayrollSettings> }) {
       <FormSection legend={t('codes.items')}>
         <Text tone="neutral">{t('codes.itemsHint')}</Text>
         <Grid minColumnWidth={280}>
-          {payItems.map((item) => (
+          {payItemsAmong(Object.keys(opened.record.items)).map((item) => (
             <ItemCode key={item} form={form} item={item} />
           ))}
         </Grid>

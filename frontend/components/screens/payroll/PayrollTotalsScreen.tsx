@@ -1,5 +1,5 @@
 import { getPayrollTotals } from '@prumo/core/contracts/payroll/payroll';
-import { isCountedItem, payItemNames } from '@prumo/core/rules/payroll/pay-items';
+import { isCountedItem, payItemName } from '@prumo/core/rules/payroll/pay-items';
 import { itemsWithTotals } from '@prumo/core/rules/payroll/pay-run';
 import { useMemo } from 'react';
 import { useApiQuery } from '../../../hooks/api/useApi';
@@ -21,7 +21,7 @@ export function PayrollTotalsScreen() {
     () => ({
       columns: itemsWithTotals(totals?.people ?? []).map((key): FigureColumn => ({
         key,
-        name: payItemNames[key][language],
+        name: payItemName(key, language),
         unit: isCountedItem(key) ? 'count' : 'minutes',
       })),
       people: totals?.people

@@ -27,7 +27,6 @@ const seriesTones: Partial<Record<Figure, Tone>> = {
   creditMin: 'success',
   debitMin: 'danger',
   lateDays: 'warning',
-  overtime100Min: 'warning',
 };
 
 interface Props {

@@ -1,5 +1,6 @@
 import download from '@iconify-icons/mdi/tray-arrow-down';
 import { getReport, type Report } from '@prumo/core/contracts/reports/reports';
+import { reportColumnsOf } from '@prumo/core/rules/reports/columns';
 import { reportKinds, reportOutlines } from '@prumo/core/rules/reports/kinds';
 import { useMemo, useState } from 'react';
 import { useApiQuery } from '../../../hooks/api/useApi';
@@ -14,12 +15,13 @@ import { Button } from '../../common/Button';
 import { Figure } from '../../common/Fact';
 import { Grid } from '../../layouts/Grid';
 import { PageHead } from '../../layouts/Page';
-import { columnOf, toneOf } from '../../reports/figure-column';
+import { columnOf, figureAlerts, toneOf } from '../../reports/figure-column';
 import { MonthAndTeam, PeriodStatus } from '../../reports/MonthAndTeam';
 import { PeopleTable } from '../../reports/PeopleTable';
 import { ChartCard } from './ChartCard';
 import { ExportDialog } from './ExportDialog';
 import { KindChoice } from './KindChoice';
+import { RateCards } from './RateCards';
 
 function Overview({ report }: { report: Report }) {
   const t = useTexts(reportTexts);
@@ -42,6 +44,7 @@ function Overview({ report }: { report: Report }) {
           );
         })}
       </Grid>
+      <RateCards report={report} />
       <ChartCard report={report} />
     </>
   );
@@ -57,26 +60,24 @@ export function ReportsScreen() {
   const { data: report, error, refetch } = useApiQuery(getReport, { params: { kind }, query });
   const [exporting, setExporting] = useState(false);
 
-  const hasRevisions = report?.rows.some(({ revisedMin }) => revisedMin);
-  const columns = useMemo(
-    () =>
-      reportOutlines[kind].columns
-        .filter((key) => key !== 'revisedMin' || hasRevisions)
-        .map((key) => columnOf(key, language)),
-    [kind, language, hasRevisions],
-  );
+  const columns = useMemo(() => {
+    const hasRevisions = report?.rows.some(({ revisedMin }) => revisedMin);
+    return (report ? reportColumnsOf(report, language) : [])
+      .filter(({ key }) => key !== 'revisedMin' || hasRevisions)
+      .map((column) => ({ ...column, alert: figureAlerts[column.key] }));
+  }, [report, language]);
   const people = useMemo(
     () =>
-      report?.rows.map(({ employeeId, name, registration, teamName, terminatedOn, ...figures }) => {
+      report?.rows.map(({ employeeId, name, registration, teamName, terminatedOn, ...row }) => {
         const left = terminatedOn ? [t('leftOn', { date: format.date(terminatedOn) })] : [];
         return {
           employeeId,
           name,
-          figures,
+          figures: Object.fromEntries(columns.map(({ key, valueIn }) => [key, valueIn(row)])),
           caption: [registration, teamName, ...left].join(' · '),
         };
       }),
-    [report, t, format],
+    [report, columns, t, format],
   );
 
   return (

@@ -3,6 +3,7 @@ import { snapshotTable } from './002-snapshots';
 import { terminalTables } from './003-terminal';
 import { dropOutboxCounts } from './004-plain-counts';
 import { terminalPeople } from './005-terminal-people';
+import { keptDayUnderAgreements } from './006-kept-day';
 
 /** A device remembers how many of these it has run. Add at the end, and never change one. */
 export const migrations: readonly string[] = [
@@ -11,4 +12,5 @@ export const migrations: readonly string[] = [
   terminalTables,
   dropOutboxCounts,
   terminalPeople,
+  keptDayUnderAgreements,
 ];

@@ -1,4 +1,5 @@
-import { byPayItem } from '@prumo/core/rules/payroll/pay-items';
+import { recordOf } from '@prumo/core/record-of';
+import { payItemsAt } from '@prumo/core/rules/payroll/pay-items';
 import { presets } from '@prumo/core/rules/payroll/presets';
 import { unique } from '../../../support/company';
 import { admins, anyAdmin, anyLeader, theirLeaders } from '../callers';
@@ -11,7 +12,7 @@ export default {
   'GET /exports/:layout': {
     allowed: theirLeaders,
     async input({ company }) {
-      const items = byPayItem(() => ({ code: null, sent: false }));
+      const items = recordOf(payItemsAt([50, 100]), () => ({ code: null, sent: false }));
       await company.admin.patch('/payroll/settings', { items });
       return {
         params: { layout: 'totvs-rm' },

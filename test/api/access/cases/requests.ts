@@ -53,6 +53,13 @@ export default {
       return { params: punch, body: { reason: `Tried by ${caller}.` } };
     },
   },
+  'POST /punches/:id/workday': {
+    allowed: theirLeaders,
+    async input({ company, self }, caller) {
+      const [punch] = await company.punch(self, '2027-04-02', `10:${10 + (filed++ % 50)}`);
+      return { params: punch, body: { date: '2027-04-01', reason: `Tried by ${caller}.` } };
+    },
+  },
   'POST /punches/:id/accept': {
     allowed: theirLeaders,
     refusedWith: 'punch_already_counts',

@@ -41,6 +41,7 @@ export default {
     },
     { listers: anyPerson, readers: selfAndLeaders, creators: admins },
   ),
+  ...recordCases('/agreements', () => ({ name: unique('Agreement '), minBreakMin: 30 })),
   'GET /parameters': { allowed: anyPerson },
   'PATCH /parameters': { allowed: anyAdmin, input: () => ({ body: { toleranceMin: 5 } }) },
 };

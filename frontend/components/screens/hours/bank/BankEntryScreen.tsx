@@ -1,5 +1,5 @@
 import type { Bank } from '@prumo/core/contracts/hours/bank';
-import { overtimeClasses, postedOrigins } from '@prumo/core/rules/hours/bank/movements';
+import { clearsDebt, postedOrigins } from '@prumo/core/rules/hours/bank/movements';
 import { formatDuration } from '@prumo/core/time/minutes';
 import { useBankEntryForm, type BankEntryForm } from '../../../../hooks/hours/useBankEntryForm';
 import { useBankSummary } from '../../../../hooks/hours/useBankSummary';
@@ -12,6 +12,7 @@ import {
   NumberField,
   OptionCardsField,
   SegmentsField,
+  SwitchField,
   TextField,
 } from '../../../forms/fields';
 import { FormPage } from '../../../forms/FormPage';
@@ -24,14 +25,18 @@ function AmountFields({ form, bank }: { form: BankEntryForm; bank: Bank }) {
   const t = useTexts(bankTexts);
   return (
     <FormSection legend={t('amount')}>
-      {form.isPayout ? (
+      {form.clearsDebt && (
+        <Text tone="neutral">{t('owed', { time: formatDuration(bank.debtMin) })}</Text>
+      )}
+      {form.isPayout && (
         <Text tone="neutral">
           {t('payable', {
             payable: formatDuration(bank.payableMin),
             due: formatDuration(bank.dueMin),
           })}
         </Text>
-      ) : (
+      )}
+      {(form.isCredit || form.isDebit) && (
         <SegmentsField
           form={form}
           name="direction"
@@ -44,16 +49,24 @@ function AmountFields({ form, bank }: { form: BankEntryForm; bank: Bank }) {
         <NumberField form={form} name="minutes" label={t('minutes')} />
       </Grid>
       {form.isCredit && (
-        <SegmentsField
-          showLabel
+        <NumberField
+          inputMode="decimal"
           form={form}
           name="overtimeClass"
           label={t('overtimeClass')}
-          options={overtimeClasses.map((premium) => ({
-            value: String(premium),
-            label: `${premium}%`,
-          }))}
+          unit="%"
         />
+      )}
+      {form.isCredit && (
+        <SwitchField
+          form={form}
+          name="restDay"
+          label={t('restDay.credit')}
+          hint={t('restDayHint')}
+        />
+      )}
+      {form.isDebit && bank.expiries.some(({ restDay }) => restDay) && (
+        <SwitchField form={form} name="restDay" label={t('restDay.debit')} />
       )}
     </FormSection>
   );
@@ -62,11 +75,13 @@ function AmountFields({ form, bank }: { form: BankEntryForm; bank: Bank }) {
 function EntryForm({ bank }: { bank: Bank }) {
   const t = useTexts(bankTexts);
   const form = useBankEntryForm(bank, useParams<'BankEntry'>().origin === 'payout');
-  const origins = postedOrigins.map((value) => ({
-    value,
-    label: t(`origin.${value}`),
-    description: t(`about.${value}`),
-  }));
+  const origins = postedOrigins
+    .filter((origin) => bank.debtMin > 0 || !clearsDebt(origin))
+    .map((value) => ({
+      value,
+      label: t(`origin.${value}`),
+      description: t(`about.${value}`),
+    }));
   return (
     <FormPage form={form} intro={t('entryIntro')} submitLabel={t('post')}>
       <BankBanner bank={bank} />

@@ -1,9 +1,9 @@
 import { getBank, type Bank } from '@prumo/core/contracts/hours/bank';
-import { overtimeClasses } from '@prumo/core/rules/hours/bank/movements';
 import { formatDuration } from '@prumo/core/time/minutes';
 import { screenIcons } from '../../../../constants/screen-icons';
 import { useApiList } from '../../../../hooks/api/useApi';
 import { useBankSummary } from '../../../../hooks/hours/useBankSummary';
+import { useRateText } from '../../../../hooks/hours/useRateText';
 import { useMember } from '../../../../hooks/useMember';
 import { useParams, useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
@@ -18,16 +18,14 @@ import { AddButton } from '../../../lists/AddButton';
 import { PagedList } from '../../../lists/PagedList';
 import { BankBanner } from './BankBanner';
 import { Expiries } from './Expiries';
+import { Holdings } from './Holdings';
 import { StatementCard } from './StatementCard';
 
 function BankOverview({ bank }: { bank: Bank }) {
   const t = useTexts(bankTexts);
   const screens = useScreens();
   const { can } = useMember();
-  const classes = overtimeClasses
-    .filter((premium) => bank[`due${premium}Min`] > 0)
-    .map((premium) => t('atPremium', { premium, time: formatDuration(bank[`due${premium}Min`]) }))
-    .join(', ');
+  const classes = useRateText()(bank.due);
   const pay = () =>
     screens.navigate('BankEntry', { employeeId: bank.employee.id, origin: 'payout' });
   return (
@@ -45,6 +43,7 @@ function BankOverview({ bank }: { bank: Bank }) {
           )}
         </Callout>
       )}
+      <Holdings bank={bank} />
       <Expiries bank={bank} />
       {bank.items.length > 0 && (
         <Heading style={{ marginTop: 8, marginBottom: -8 }}>{t('statement')}</Heading>

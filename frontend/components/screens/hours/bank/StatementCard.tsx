@@ -1,10 +1,14 @@
 import cash from '@iconify-icons/mdi/cash-multiple';
+import cashMinus from '@iconify-icons/mdi/cash-minus';
+import eraser from '@iconify-icons/mdi/eraser';
 import flag from '@iconify-icons/mdi/flag-outline';
 import minus from '@iconify-icons/mdi/minus';
 import pencil from '@iconify-icons/mdi/pencil-outline';
 import plus from '@iconify-icons/mdi/plus';
 import type { StatementLine } from '@prumo/core/contracts/hours/bank';
-import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
+import { payFor } from '@prumo/core/rules/hours/bank/movements';
+import { formatBalance } from '@prumo/core/time/minutes';
+import { useRateText } from '../../../../hooks/hours/useRateText';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
@@ -16,19 +20,24 @@ import { Text } from '../../../common/Text';
 import { Balance, toneOfBalance } from '../../../hours/Balance';
 import { Stack } from '../../../layouts/Stack';
 
-const postedIcons = { adjustment: pencil, opening: flag, payout: cash };
+const postedIcons = {
+  adjustment: pencil,
+  opening: flag,
+  payout: cash,
+  deduction: cashMinus,
+  forgiveness: eraser,
+};
 
 function EntryCard({ line }: { line: StatementLine }) {
   const t = useTexts(bankTexts);
   const format = useFormat();
   const screens = useScreens();
-  const { employeeId, date, origin, minutes, minutes100, reason, authorName } = line;
+  const { employeeId, date, origin, minutes, rates, reason, authorName } = line;
   const daily =
     minutes > 0 ? { icon: plus, title: t('dailyCredit') } : { icon: minus, title: t('dailyDebit') };
   const { icon, title } =
     origin === 'daily' ? daily : { icon: postedIcons[origin], title: t(`origin.${origin}`) };
-  const premium =
-    minutes100 === 0 ? [] : [t('atPremium', { premium: 100, time: formatDuration(minutes100) })];
+  const details = [format.date(date), useRateText()(payFor(rates)), authorName].filter(Boolean);
   return (
     <Card
       onPress={origin === 'daily' ? () => screens.navigate('Day', { employeeId, date }) : undefined}
@@ -48,7 +57,7 @@ function EntryCard({ line }: { line: StatementLine }) {
       <Stack fill gap={0} style={{ minWidth: 120 }}>
         <Text bold>{title}</Text>
         <Text variant="bodySmall" tone="neutral">
-          {[format.date(date), ...premium, ...(authorName ? [authorName] : [])].join(' · ')}
+          {details.join(' · ')}
         </Text>
         {reason ? <Text>{reason}</Text> : null}
       </Stack>

@@ -13,23 +13,36 @@ import { LabelledValue } from '../../../common/Fact';
 import { Text } from '../../../common/Text';
 import { Step, StepTotal, type DayProps } from './Step';
 
+interface SpanProps {
+  spans: Span[];
+  paidPauses?: Span[];
+  countedMin: Minutes;
+}
+
 /** Each span by the clock, then whatever night hours add to reach the counted time. */
-function SpanLines({ spans, countedMin }: { spans: Span[]; countedMin: Minutes }) {
+function SpanLines({ spans, paidPauses = [], countedMin }: SpanProps) {
   const t = useTexts(dayDetailTexts);
   const { time } = useFormat();
-  const bonusMin = countedMin - lengthOf(spans);
+  const counted = [...spans, ...paidPauses].sort((a, b) => a.start - b.start);
+  const bonusMin = countedMin - lengthOf(counted);
   return (
     <>
-      {spans.map((span) => (
-        <LabelledValue
-          key={span.start}
-          label={`${time(span.start)}–${time(span.end)}`}
-          value={formatDuration(lengthOf([span]))}
-        />
-      ))}
+      {counted.map((span) => {
+        const times = `${time(span.start)}–${time(span.end)}`;
+        const label = paidPauses.includes(span) ? t('paidPause', { times }) : times;
+        return (
+          <LabelledValue key={span.start} label={label} value={formatDuration(lengthOf([span]))} />
+        );
+      })}
       {bonusMin > 0 && <LabelledValue label={t('nightBonus')} value={formatBalance(bonusMin)} />}
     </>
   );
+}
+
+function planOf({ kind, plannedMin, planChanged }: DayProps['day']) {
+  if (plannedMin === 0) return kind;
+  if (kind === 'holiday') return 'holidayWork';
+  return planChanged ? 'changed' : kind;
 }
 
 export function ExpectedStep({ day }: DayProps) {
@@ -37,13 +50,17 @@ export function ExpectedStep({ day }: DayProps) {
   const nameOf = useTexts(dayTexts);
   const reasonOf = useTexts(reasonTexts);
   const { zone } = useFormat();
-  const { times, kind, planChanged, explanation } = day;
+  const { times, kind, plannedMin, explanation } = day;
   return (
     <Step title={t('stepExpected')}>
-      <Text>
-        {t(planChanged && times ? 'plan.changed' : `plan.${kind}`, { shift: day.shiftName ?? '' })}
-      </Text>
-      {times && <SpanLines spans={spansOf(times, day.date, zone)} countedMin={day.plannedMin} />}
+      <Text>{t(`plan.${planOf(day)}`, { shift: day.shiftName ?? '' })}</Text>
+      {times && <SpanLines spans={spansOf(times, day.date, zone)} countedMin={plannedMin} />}
+      {!times && plannedMin > 0 && (
+        <LabelledValue label={t('hoursOnly')} value={formatDuration(plannedMin)} />
+      )}
+      {explanation.holidayMin !== undefined && (
+        <LabelledValue label={t('onHoliday')} value={formatBalance(-explanation.holidayMin)} />
+      )}
       {explanation.leaves.map(({ reasonCode, effect, minutes }, index) =>
         effect === 'excuse' ? (
           <LabelledValue
@@ -60,15 +77,32 @@ export function ExpectedStep({ day }: DayProps) {
   );
 }
 
-export function WorkedStep({ day: { marks, workedMin, nightMin } }: DayProps) {
+function NightRule({ day: { nightMin, explanation } }: DayProps) {
+  const t = useTexts(dayDetailTexts);
+  if (!explanation.night) return null;
+  const { ranOn, nightReduced, ...hours } = explanation.night;
+  const sentences = [
+    t('nightRule', { night: formatDuration(nightMin), ...hours }),
+    ranOn && t('nightRanOn'),
+    nightReduced && t('nightReduced'),
+  ];
+  return <Text>{sentences.filter(Boolean).join(' ')}</Text>;
+}
+
+export function WorkedStep({ day }: DayProps) {
+  const { marks, workedMin, explanation } = day;
   const t = useTexts(dayDetailTexts);
   const nameOf = useTexts(dayTexts);
   const { time } = useFormat();
   const unpaired = marks.length % 2 === 1 ? marks.at(-1) : undefined;
   return (
     <Step title={t('stepWorked')}>
-      {nightMin > 0 && <Text>{t('nightRule', { night: formatDuration(nightMin) })}</Text>}
-      <SpanLines spans={workedSpansOf(marks)} countedMin={workedMin} />
+      <NightRule day={day} />
+      <SpanLines
+        spans={workedSpansOf(marks)}
+        paidPauses={explanation.paidPauses}
+        countedMin={workedMin}
+      />
       {unpaired && <Text tone="neutral">{t('openPair', { time: time(unpaired.at) })}</Text>}
       <StepTotal label={nameOf('worked')} value={formatDuration(workedMin)} />
     </Step>

@@ -1,4 +1,5 @@
 import alert from '@iconify-icons/mdi/alert-outline';
+import { withoutPaidPauses } from '@prumo/core/rules/hours/day/marks';
 import { totalDistance } from '@prumo/core/rules/hours/day/tolerance';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useTexts } from '../../../../hooks/useTexts';
@@ -27,7 +28,7 @@ function Distances({ day: { marks, explanation } }: DayProps) {
           </Row>
         ))}
       </Row>
-      {marks.map(({ at, punchId }, index) => {
+      {withoutPaidPauses(marks, explanation.paidPauses).map(({ at, punchId }, index) => {
         if (punchId === null) return null;
         const minutes = explanation.distances[index] ?? null;
         const tooFar = minutes !== null && minutes > explanation.toleranceMin;
@@ -55,9 +56,8 @@ function Distances({ day: { marks, explanation } }: DayProps) {
 export function ToleranceStep({ day }: DayProps) {
   const t = useTexts(dayDetailTexts);
   const { verdict, distances, dueTimes, toleranceMin, dailyToleranceMin } = day.explanation;
-  const breakByLength = day.marks.some(
-    ({ punchId }, index) => punchId && distances[index] === null,
-  );
+  const marks = withoutPaidPauses(day.marks, day.explanation.paidPauses);
+  const breakByLength = marks.some(({ punchId }, index) => punchId && distances[index] === null);
   return (
     <Step title={t('stepTolerance')}>
       <Text>
@@ -66,7 +66,7 @@ export function ToleranceStep({ day }: DayProps) {
           perDay: dailyToleranceMin,
           total: totalDistance(distances),
           due: dueTimes.length,
-          made: day.marks.length,
+          made: marks.length,
         })}
       </Text>
       {distances.length > 0 && <Distances day={day} />}

@@ -1,5 +1,6 @@
 import type { Mirror } from '@prumo/core/contracts/hours/mirror';
-import { payrollFigures, setAsideIn } from '@prumo/core/rules/hours/totals';
+import { payrollLinesOf } from '@prumo/core/rules/hours/payroll-lines';
+import { setAsideIn } from '@prumo/core/rules/hours/totals';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
 import { TOUCH_TARGET } from '../../../../constants/theme';
 import { useWarningText } from '../../../../hooks/hours/useWarningText';
@@ -8,6 +9,7 @@ import { useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
 import { dayTexts } from '../../../../locales/hours/days';
 import { mirrorTexts } from '../../../../locales/hours/mirror';
+import { useLanguage } from '../../../../stores/preferences';
 import { Button } from '../../../common/Button';
 import { Card } from '../../../common/Card';
 import { LabelledValue } from '../../../common/Fact';
@@ -82,12 +84,7 @@ function BankCard({ mirror }: { mirror: Mirror }) {
 
 function PayrollCard({ totals }: Pick<Mirror, 'totals'>) {
   const t = useTexts(mirrorTexts);
-  const nameOf = useTexts(dayTexts);
-  const items = [
-    ...payrollFigures.map((figure) => ({ label: nameOf(figure), minutes: totals[figure] })),
-    { label: t('nightMin'), minutes: totals.nightMin },
-    { label: t('missingBreakMin'), minutes: totals.missingBreakMin },
-  ].filter(({ minutes }) => minutes > 0);
+  const items = payrollLinesOf(totals, useLanguage());
   return (
     <Card style={{ flexGrow: 1 }}>
       <Heading>{t('payroll')}</Heading>

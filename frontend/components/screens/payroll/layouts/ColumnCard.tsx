@@ -7,7 +7,7 @@ import {
   type LayoutColumn,
   type PayrollLayout,
 } from '@prumo/core/rules/payroll/layout';
-import { payItemNames } from '@prumo/core/rules/payroll/pay-items';
+import { payItemName } from '@prumo/core/rules/payroll/pay-items';
 import type { ReactNode } from 'react';
 import { radii } from '../../../../constants/theme';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
@@ -45,7 +45,7 @@ export function ColumnCard({ layout, list, index, open, faultyPart, onToggle, ch
   const details = [
     positions ? t('positions', positions) : t('columnNumber', { number: index + 1 }),
     field === 'text' && text && `“${text}”`,
-    layout.linePer === 'employee' && isItemField(field) && item && payItemNames[item][language],
+    layout.linePer === 'employee' && isItemField(field) && item && payItemName(item, language),
   ];
   return (
     <Card

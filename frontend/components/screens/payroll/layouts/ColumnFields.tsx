@@ -1,5 +1,7 @@
+import { getPayrollSettings } from '@prumo/core/contracts/payroll/payroll';
 import * as layouts from '@prumo/core/rules/payroll/layout';
-import { payItemNames, payItems } from '@prumo/core/rules/payroll/pay-items';
+import { payItemName, payItemsAmong } from '@prumo/core/rules/payroll/pay-items';
+import { useApiQuery } from '../../../../hooks/api/useApi';
 import { useTexts } from '../../../../hooks/useTexts';
 import { layoutTexts } from '../../../../locales/payroll/layouts';
 import { useLanguage } from '../../../../stores/preferences';
@@ -17,9 +19,11 @@ interface Props {
 export function ColumnFields({ form, layout, list, index }: Props) {
   const t = useTexts(layoutTexts);
   const language = useLanguage();
+  const { data: settings } = useApiQuery(getPayrollSettings, {});
   const column = layout[list][index];
   if (!column) return null;
 
+  const payItems = payItemsAmong([...Object.keys(settings?.items ?? {}), column.item ?? '']);
   const contents = list === 'columns' ? layouts.lineFields : layouts.layoutFields;
   const bound = (part: keyof layouts.LayoutColumn) =>
     ({ form, name: `definition.${list}.${index}.${part}`, label: t(part) }) as const;
@@ -44,7 +48,7 @@ export function ColumnFields({ form, layout, list, index }: Props) {
       {layout.linePer === 'employee' && layouts.isItemField(column.field) && (
         <SelectField
           {...bound('item')}
-          options={payItems.map((value) => ({ value, label: payItemNames[value][language] }))}
+          options={payItems.map((value) => ({ value, label: payItemName(value, language) }))}
         />
       )}
       <NumberField {...bound('width')} optional={layout.separator !== ''} />

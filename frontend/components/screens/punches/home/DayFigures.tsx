@@ -1,10 +1,11 @@
 import type { Today } from '@prumo/core/contracts/hours/today';
+import { termsOn } from '@prumo/core/rules/agreements/terms';
 import { hasBalance } from '@prumo/core/rules/hours/plan/day-plan';
 import type { Outlook } from '@prumo/core/rules/hours/today/outlook';
-import { valueOn } from '@prumo/core/rules/versions';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
 import type { ComponentProps } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useRateText } from '../../../../hooks/hours/useRateText';
 import { useOwnEmployeeId } from '../../../../hooks/punches/useToday';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useScreens } from '../../../../hooks/useScreens';
@@ -38,7 +39,10 @@ export function DayFigures({
   const openDay = () => screens.navigate('Day', { employeeId, date: day.date });
   // Time that is still to be worked is no debit yet, so it is not shown in red.
   const underWay = state !== 'finished' && state !== 'off';
-  const usesBank = day.kind !== 'no_shift' && valueOn(timesheet.parameters, day.date).bankEnabled;
+  const usesBank = day.kind !== 'no_shift' && termsOn(timesheet, day.date).usesBank;
+  const rates = useRateText()(
+    outlook.rates.map(({ percent, overtimeMin }) => ({ percent, minutes: overtimeMin })),
+  );
 
   return (
     <Row wrap gap={12} align="stretch">
@@ -57,7 +61,7 @@ export function DayFigures({
           label={t('dayBalance')}
           value={formatBalance(balanceMin)}
           tone={underWay && balanceMin <= 0 ? undefined : toneOfBalance(balanceMin)}
-          caption={underWay ? t('soFar') : undefined}
+          caption={[underWay && t('soFar'), rates].filter(Boolean).join(': ')}
           onPress={openDay}
         />
       )}

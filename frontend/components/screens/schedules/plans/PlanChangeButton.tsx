@@ -18,7 +18,7 @@ export function PlanChangeButton({ employeeId, date }: Props) {
   const t = useTexts(planTexts);
   const [open, setOpen] = useState(false);
   const { data: plan } = useApiQuery(getPlan, { params: { id: employeeId, date } });
-  if (plan?.kind !== 'work' && plan?.kind !== 'rest') return null;
+  if (plan?.kind !== 'work' && plan?.kind !== 'rest' && plan?.kind !== 'free') return null;
   return (
     <>
       <Button mode="outlined" icon={calendarEdit} label={t('open')} onPress={() => setOpen(true)} />

@@ -1,6 +1,6 @@
 import type { DatePlan } from '@prumo/core/contracts/schedules/plan-changes';
-import type { DayTimes } from '@prumo/core/rules/schedules/shift-definition';
-import { formatDayTimes } from '@prumo/core/rules/schedules/shift-text';
+import type { DayDuty } from '@prumo/core/rules/schedules/shift-definition';
+import { formatDuty } from '@prumo/core/rules/schedules/shift-text';
 import { useState } from 'react';
 import { usePlanForms } from '../../../../hooks/schedules/usePlanForms';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -52,7 +52,7 @@ export function PlanChangeDialog({ plan, onClose }: { plan: DatePlan; onClose: (
   const forms = usePlanForms(plan, onClose);
   const { change } = plan;
   const { submit, busy, failure } = change?.isSwap ? forms.restore : forms[kind];
-  const textOf = (times: DayTimes | null) => (times ? formatDayTimes(times) : t('off'));
+  const textOf = (duty: DayDuty) => formatDuty(duty) ?? t('off');
 
   return (
     <Dialog
@@ -63,8 +63,13 @@ export function PlanChangeDialog({ plan, onClose }: { plan: DatePlan; onClose: (
     >
       <Stack gap={4}>
         <Text bold>{`${plan.employeeName} · ${format.shortDate(plan.date)}`}</Text>
-        <LabelledValue label={t('planned')} value={textOf(plan.times)} />
-        {change && <LabelledValue label={t('byShift')} value={textOf(plan.shiftTimes)} />}
+        <LabelledValue label={t('planned')} value={textOf(plan)} />
+        {change && (
+          <LabelledValue
+            label={t('byShift')}
+            value={textOf({ times: plan.shiftTimes, dailyMin: plan.shiftDailyMin })}
+          />
+        )}
       </Stack>
       <Callout title={t(change?.isSwap ? 'swapped' : 'changed')} text={change?.reason}>
         {!change?.isSwap && (

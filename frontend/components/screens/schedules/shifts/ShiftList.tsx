@@ -6,7 +6,7 @@ import moon from '@iconify-icons/mdi/weather-night';
 import sun from '@iconify-icons/mdi/white-balance-sunny';
 import { shiftEndpoints, type Shift } from '@prumo/core/contracts/schedules/shifts';
 import { weekLoadOf } from '@prumo/core/rules/hours/plan/shift-load';
-import { isTwelveByThirtySix } from '@prumo/core/rules/hours/plan/shift-times';
+import { isTwelveByThirtySix, timesOf } from '@prumo/core/rules/hours/plan/shift-times';
 import { formatDayTimes } from '@prumo/core/rules/schedules/shift-text';
 import { formatDuration, minuteOfDay } from '@prumo/core/time/minutes';
 import { DAY_MIN } from '@prumo/core/time/units';
@@ -31,8 +31,9 @@ function useWorkDaysText(shift: Shift): string {
   const t = useTexts(shiftTexts);
   const { shortWeekday } = useFormat();
   if (shift.cycle) {
+    const times = timesOf(shift);
     const lastsTwelveHours =
-      Math.abs(minuteOfDay(shift.end) - minuteOfDay(shift.start)) === DAY_MIN / 2;
+      times && Math.abs(minuteOfDay(times.end) - minuteOfDay(times.start)) === DAY_MIN / 2;
     return isTwelveByThirtySix(shift) && lastsTwelveHours
       ? '12x36'
       : `${shift.cycle.workDays}x${shift.cycle.restDays}`;
@@ -50,14 +51,22 @@ function ShiftCard({ shift }: { shift: Shift }) {
   const tTeams = useTexts(teamAndPositionTexts);
   const screens = useScreens();
   const format = useFormat();
+  const usual = timesOf(shift);
   const load = weekLoadOf(shift, useCurrentDate());
   return (
     <RecordCard
       title={shift.name}
-      leading={<Avatar icon={shift.end <= shift.start ? moon : sun} />}
+      leading={<Avatar icon={usual && usual.end <= usual.start ? moon : sun} />}
       onPress={() => screens.navigate('ShiftEditor', { id: shift.id })}
     >
-      <Fact icon={clock} text={formatDayTimes(shift)} />
+      <Fact
+        icon={clock}
+        text={
+          usual
+            ? formatDayTimes(usual)
+            : t('hoursOnlyDay', { time: formatDuration(shift.expectedMin) })
+        }
+      />
       {shift.weekdayTimes.map((times) => (
         <Fact
           key={times.weekday}

@@ -1,5 +1,7 @@
 import { holidayEndpoints } from '@prumo/core/contracts/schedules/holidays';
 import { newShift, shiftDraft } from '@prumo/core/contracts/schedules/shifts';
+import { defaultParameters } from '@prumo/core/rules/agreements/parameters';
+import { ruleBookOf } from '@prumo/core/rules/agreements/terms';
 import { planDay, type DayPlan } from '@prumo/core/rules/hours/plan/day-plan';
 import { weekLoadOf } from '@prumo/core/rules/hours/plan/shift-load';
 import type { Schedule } from '@prumo/core/rules/hours/timesheet';
@@ -35,6 +37,7 @@ function PreviewDay({ plan: { date, kind, times } }: { plan: DayPlan }) {
   const format = useFormat();
   const { colors, tones } = useAppTheme();
   const tone = times ? 'primary' : kind === 'holiday' ? 'warning' : 'neutral';
+  const isOff = kind === 'rest' || kind === 'free';
   const summary = times
     ? formatDayTimes(times)
     : tDay(kind === 'holiday' ? 'kind.holiday' : 'kind.rest');
@@ -51,8 +54,8 @@ function PreviewDay({ plan: { date, kind, times } }: { plan: DayPlan }) {
         paddingVertical: 6,
         borderRadius: radii.field,
         borderWidth: 1,
-        borderColor: kind === 'rest' ? colors.outlineVariant : tones[tone].container,
-        backgroundColor: kind === 'rest' ? undefined : tones[tone].container,
+        borderColor: isOff ? colors.outlineVariant : tones[tone].container,
+        backgroundColor: isOff ? undefined : tones[tone].container,
       }}
     >
       <Text variant="bodySmall" tone="neutral">
@@ -124,6 +127,7 @@ export function ShiftPreview({ form }: { form: ShiftForm }) {
   const shift = newShift(draft);
   const from = laterOf(today, draft.effectiveFrom ?? today);
   const schedule: Schedule = {
+    ...ruleBookOf(defaultParameters),
     zone,
     assignments: [{ effectiveFrom: from, value: DRAFT }],
     shifts: { [DRAFT]: [{ effectiveFrom: from, value: shift }] },

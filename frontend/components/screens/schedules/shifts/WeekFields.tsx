@@ -1,5 +1,4 @@
 import copy from '@iconify-icons/mdi/content-copy';
-import { dayTimesOf } from '@prumo/core/contracts/schedules/shifts';
 import type { ReactNode } from 'react';
 import { useController, useFieldArray } from 'react-hook-form';
 import { View } from 'react-native';
@@ -14,7 +13,7 @@ import { useErrorText } from '../../../forms/asField';
 import { InputFrame } from '../../../inputs/InputFrame';
 import { Row, Stack } from '../../../layouts/Stack';
 import { DayTimesFields } from './DayTimesFields';
-import { MONDAY_FIRST, type ShiftForm } from './shift-form';
+import { MONDAY_FIRST, typedTimesOf, type ShiftForm } from './shift-form';
 
 interface RowProps {
   dayName: string;
@@ -54,7 +53,7 @@ export function WeekFields({ form }: { form: ShiftForm }) {
   });
   const weekDays = useController({ control: form.control, name: 'weekDays' });
   const worked = fields.map(({ weekday }) => weekday);
-  const firstTimes = () => dayTimesOf(form.getValues('weekdayTimes')?.[0] ?? form.getValues());
+  const firstTimes = () => typedTimesOf(form.getValues('weekdayTimes')?.[0] ?? form.getValues());
 
   function toggle(weekday: number) {
     const next = MONDAY_FIRST.filter((day) => worked.includes(day) !== (day === weekday));

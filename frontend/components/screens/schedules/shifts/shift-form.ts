@@ -12,9 +12,13 @@ export type ShiftForm = SchemaForm<ShiftValues, z.output<typeof shiftDraft>>;
 
 export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
+/** An hours-only shift has no times, so its fields start empty. */
+export const typedTimesOf = (given: Pick<ShiftValues, keyof DayTimes>) =>
+  dayTimesOf({ ...given, start: given.start ?? '', end: given.end ?? '' });
+
 /** The form gives every working day its own times. Saving makes the commonest the shift's. */
 export const patternValuesOf = (pattern: ShiftPattern) => ({
-  ...dayTimesOf(pattern),
+  ...typedTimesOf(pattern),
   cycle: pattern.cycle,
   weekDays: pattern.weekDays,
   weekdayTimes: MONDAY_FIRST.flatMap((weekday) => {
@@ -25,6 +29,7 @@ export const patternValuesOf = (pattern: ShiftPattern) => ({
 
 const onWeekdays = (times: DayTimes): ShiftPattern => ({
   ...times,
+  dailyMin: null,
   weekDays: [1, 2, 3, 4, 5],
   weekdayTimes: [],
   cycle: null,
@@ -32,6 +37,7 @@ const onWeekdays = (times: DayTimes): ShiftPattern => ({
 
 const everyOtherDay = (times: DayTimes, startsOn: LocalDate): ShiftPattern => ({
   ...times,
+  dailyMin: null,
   weekDays: [],
   weekdayTimes: [],
   cycle: { workDays: 1, restDays: 1, startsOn, holidaysAreOrdinary: true },
@@ -53,7 +59,7 @@ export const presetsFrom = (today: LocalDate) => ({
 export function replacePattern(form: ShiftForm, values: Omit<ShiftValues, 'name'>): void {
   const { cycle, weekDays, weekdayTimes } = values;
   form.reset(
-    { ...form.getValues(), ...dayTimesOf(values), cycle, weekDays, weekdayTimes },
+    { ...form.getValues(), ...typedTimesOf(values), cycle, weekDays, weekdayTimes },
     { keepDefaultValues: true },
   );
 }

@@ -1,0 +1,13 @@
+import { agreementEndpoints as endpoints } from '@prumo/core/contracts/agreements/agreements';
+import { route } from '../../http/route';
+import { findAgreements, readAgreement } from '../../services/agreements/read-agreements';
+import { addAgreement, changeAgreement } from '../../services/agreements/write-agreements';
+
+export const agreementRoutes = [
+  route(endpoints.list, ({ context, actor, query }) => findAgreements(context, actor, query)),
+  route(endpoints.get, ({ context, actor, params }) => readAgreement(context.db, actor, params.id)),
+  route(endpoints.create, ({ context, actor, body }) => addAgreement(context, actor, body)),
+  route(endpoints.update, ({ context, actor, params, body }) =>
+    changeAgreement(context, actor, params.id, body),
+  ),
+];

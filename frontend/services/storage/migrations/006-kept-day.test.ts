@@ -1,0 +1,63 @@
+import { getToday } from '@prumo/core/contracts/hours/today';
+import { always, at, punchesOn, standard, times } from '@prumo/core/rules/hours/timesheet.fixtures';
+import { outlookAt } from '@prumo/core/rules/hours/today/outlook';
+import { expect, test } from 'vitest';
+import { openTestDatabase } from '../database.fixtures';
+import { migrate } from '../migrate';
+import { readSnapshot, writeSnapshot } from '../snapshots';
+import { migrations } from './index';
+
+const { dailyMin, ...shift } = standard;
+const keptByFirstRelease = {
+  timesheet: {
+    zone: '-03:00',
+    hiredOn: '2020-01-06',
+    trackedFrom: '2027-01-01',
+    terminatedOn: null,
+    firstPunchAt: null,
+    assignments: always('shift'),
+    shifts: { shift: always(shift) },
+    parameters: always({
+      toleranceMin: 5,
+      dailyToleranceMin: 10,
+      bankEnabled: true,
+      bankExpiryMonths: 6,
+      geofenceRequired: true,
+      photoRequired: false,
+    }),
+    planChanges: { '2027-03-01': times('09:00 12:00'), '2027-03-02': null },
+    holidays: {},
+    vacations: [],
+    absences: [],
+    punches: punchesOn('2027-03-01', '09:00'),
+    pinnedWorkdays: [],
+    closedMonths: [],
+  },
+  validThrough: '2027-03-31',
+  punches: [],
+  bank: {
+    balanceMin: 50,
+    dueMin: 90,
+    due50Min: 0,
+    due100Min: 90,
+    payableMin: 90,
+    expiringSoonMin: 0,
+    nextExpiryOn: null,
+  },
+};
+
+test('the day that the first release kept still shows offline, under the company’s own rules', async () => {
+  const database = await openTestDatabase(':memory:', migrations.slice(0, 3));
+  await writeSnapshot(database, 'ana', '/employees/ana/today', keptByFirstRelease);
+  await migrate(database);
+
+  const { timesheet, bank } = getToday.response.parse(
+    await readSnapshot(database, 'ana', '/employees/ana/today'),
+  );
+  expect(timesheet.parameters).toMatchObject(keptByFirstRelease.timesheet.parameters);
+  expect(bank).toMatchObject({ due: [{ percent: 100, minutes: 90 }], debtMin: 40 });
+  expect(outlookAt(timesheet, at('2027-03-01 12:30')).rates).toMatchObject([
+    { percent: 50, overtimeMin: 30 },
+  ]);
+  expect(outlookAt(timesheet, at('2027-03-02 12:30')).state).toBe('off');
+});
