@@ -1,6 +1,7 @@
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import { Refusal, withProblems } from '@prumo/core/contracts/refusal';
+import { RULES_VERSION, RULES_VERSION_HEADER } from '@prumo/core/contracts/server/rules-version';
 import Fastify, { LogController, type FastifyPluginAsync } from 'fastify';
 import type { ZodType } from 'zod';
 import type { BackOffice } from './back-office/back-office';
@@ -57,6 +58,10 @@ export async function createServer(
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(new Refusal('not_found'), request, reply));
   app.decorateRequest('caller');
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header(RULES_VERSION_HEADER, RULES_VERSION);
+    done();
+  });
 
   await addSecurityHeaders(app, settings);
   await addApiReference(app);

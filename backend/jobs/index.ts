@@ -1,5 +1,6 @@
 import { mailInvite } from '../services/auth/invites';
 import { mailPasswordChanged, mailPasswordReset } from '../services/auth/passwords';
+import { noteRevokedSessions } from '../services/auth/revocations';
 import { mailEmailProof } from '../services/auth/second-factor/email-proof';
 import { mailSecondFactorChanged } from '../services/auth/second-factor/setup';
 import { sweepExpiredSecrets } from '../services/auth/sweep';
@@ -20,6 +21,7 @@ export const jobs: Job[] = [
   mailSecondFactorChanged,
   mailEmailProof,
   sweepExpiredSecrets,
+  noteRevokedSessions,
   sweepKeyedCalls,
   logRestoredPunches,
   sweepUnfinishedFiles,

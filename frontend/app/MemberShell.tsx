@@ -17,6 +17,9 @@ import { AccessDenied } from '../components/layouts/States';
 import { DrawerMenu } from '../components/navigation/DrawerMenu';
 import { Header } from '../components/navigation/Header';
 import { Landmark } from '../components/navigation/Landmark';
+import { SignOutQuestion } from '../components/sync/SignOutQuestion';
+import { UpdateNotice } from '../components/sync/UpdateNotice';
+import { GUTTER } from '../constants/theme';
 import { useFreshProfile } from '../hooks/auth/useSignIn';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useLayout } from '../hooks/useLayout';
@@ -38,6 +41,7 @@ function Main({ children }: { children: ReactNode }) {
   const menuIsClosed = useDrawerStatus() === 'closed';
   return (
     <Landmark role="main" arrived={useIsFocused() && menuIsClosed}>
+      <UpdateNotice style={{ margin: GUTTER, marginBottom: 0 }} />
       <ScreenBoundary>{children}</ScreenBoundary>
     </Landmark>
   );
@@ -115,6 +119,7 @@ export function MemberShell() {
       >
         <Drawer.Screen name="Pages" component={Pages} />
       </Drawer.Navigator>
+      <SignOutQuestion />
     </View>
   );
 }

@@ -17,7 +17,7 @@ import { useTexts } from '../hooks/useTexts';
 import { screenTitles } from '../locales/screen-titles';
 import { useSession, type Session } from '../stores/session';
 import { enrolmentScreens } from './auth/enrolment-screens';
-import { companySetupScreens, linkScreens, signedOutScreens } from './auth/screens';
+import { companySetupScreens, leaverScreens, linkScreens, signedOutScreens } from './auth/screens';
 import { memberScreens } from './member-screens';
 import { MemberShell } from './MemberShell';
 import { navigationRef } from './navigation-ref';
@@ -34,6 +34,7 @@ const linking = {
         [
           signedOutScreens,
           companySetupScreens,
+          leaverScreens,
           terminalScreens,
           revokedTerminalScreens,
           linkScreens,
@@ -66,6 +67,7 @@ function screensOutsideDrawer(session: Session | null, wasRevoked: boolean) {
   if (!session) return [...signedOutScreens, ...linkScreens];
   // A terminal opens no link: one that signs somebody in would end it without the admin PIN.
   if (session.kind === 'terminal') return terminalScreens;
+  if (session.kind === 'leaver') return [...leaverScreens, ...linkScreens];
   return session.profile.membership ? linkScreens : [...companySetupScreens, ...linkScreens];
 }
 

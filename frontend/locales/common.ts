@@ -41,6 +41,11 @@ export const commonTexts = defineTexts('common', {
     pt: 'Não foi possível falar com o servidor. Confira a sua conexão e tente de novo. Se o envio já tiver chegado, nada será duplicado.',
     en: 'The server could not be reached. Check your connection and try again. If this did arrive, it will not be done twice.',
   },
+  appOutdated: {
+    pt: 'Esta versão do Prumo não entende a resposta do servidor. Atualize o Prumo.',
+    en: 'This version of Prumo cannot read the server’s answer. Update Prumo.',
+  },
+  staleSince: { pt: 'Sem atualizar desde {{time}}', en: 'Not updated since {{time}}' },
   unreachable: {
     pt: 'Não foi possível falar com o servidor. Confira a sua conexão e tente de novo.',
     en: 'The server could not be reached. Check your connection and try again.',

@@ -7,6 +7,7 @@ export const screenTitles = defineTexts('screen-titles', {
   ResetPassword: { pt: 'Nova senha', en: 'New password' },
   Invite: { pt: 'Convite', en: 'Invite' },
   Activate: { pt: 'Ativar meu acesso', en: 'Activate my access' },
+  EmploymentEnded: { pt: 'Seu vínculo foi encerrado', en: 'Your employment has ended' },
   CompanySetup: { pt: 'Cadastre a sua empresa', en: 'Set up your company' },
   CheckReceipt: { pt: 'Conferir comprovante', en: 'Check a receipt' },
   NotFound: { pt: 'Página não encontrada', en: 'Page not found' },

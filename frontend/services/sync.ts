@@ -2,12 +2,17 @@ import { MINUTE_MS } from '@prumo/core/time/units';
 import { syncTexts } from '../locales/punches/sync';
 import { notify } from '../stores/notices';
 import { useRunningOutbox } from '../stores/outbox';
+import { useSession } from '../stores/session';
+import { onServerBack } from './api/server-state';
 import { deviceClock } from './clock/device-clock';
 import { onReconnect } from './connectivity';
 import { keepAppOffline } from './offline-app/keep-app-offline';
-import { apiTransportOf } from './outbox/api-transport';
+import { apiTransportOf, missingOnServerOf } from './outbox/api-transport';
+import { countOtherOwners } from './outbox/other-owners';
 import { createOutbox, type Outbox } from './outbox/outbox';
+import { createLossCheck, forgetOldSent } from './outbox/sent-items';
 import { waitingIn } from './outbox/status';
+import type { DeviceDatabase } from './storage/database';
 import { deviceDatabase } from './storage/device-database';
 
 function watchClock() {
@@ -20,38 +25,62 @@ function watchClock() {
   return () => clearInterval(timer);
 }
 
+const CHECK_FOR_LOSS_EVERY_MS = 5 * MINUTE_MS;
+
+/** Sends what waits whenever that may work, and sends again what a restored server has lost. */
+function keepSending(database: DeviceDatabase, owner: string, outbox: Outbox) {
+  const requeueLost = createLossCheck(database, owner, missingOnServerOf(owner));
+  async function lookForLoss() {
+    // A server that cannot be asked now is asked next time, and until then nothing is forgotten.
+    const foundLoss = await requeueLost().catch(() => null);
+    if (foundLoss) outbox.retryNow();
+    if (foundLoss !== null) await forgetOldSent(database, deviceClock.now()).catch(console.error);
+  }
+  void lookForLoss();
+  const timer = setInterval(() => void lookForLoss(), CHECK_FOR_LOSS_EVERY_MS);
+  return [
+    () => clearInterval(timer),
+    onServerBack(() => outbox.retryUnreachable()),
+    onReconnect(() => {
+      outbox.retryNow();
+      void lookForLoss();
+    }),
+  ];
+}
+
+/** Whoever signs out has been asked, but a session that the server ends gives no warning. */
+function tellOfLeftBehind(outbox: Outbox) {
+  const count = waitingIn(outbox.status.getState());
+  if (useSession.getState().expired && count > 0)
+    notify(syncTexts.t('leftBehind', { count }), 'danger');
+}
+
 /** Runs a session's outbox and keeps the clock true. Returns the way to stop. */
 export function startSync(sessionId: string, owner: string): () => void {
-  let outbox: Outbox | undefined;
+  const isPerson = useSession.getState().session?.kind === 'person';
   let stopped = false;
+  const stops = [watchClock(), onReconnect(() => void deviceClock.synchronise())];
 
-  deviceDatabase().then(
-    (database) => {
-      if (stopped) return;
-      outbox = createOutbox({
-        database,
-        owner,
-        clock: deviceClock,
-        transport: apiTransportOf(owner),
-      });
-      useRunningOutbox.setState({ sessionId, outbox });
-    },
-    (error: unknown) => console.error('The device’s database could not be opened', error),
+  async function startOutbox() {
+    const database = await deviceDatabase();
+    const others = await countOtherOwners(database, owner);
+    if (stopped) return;
+    const transport = apiTransportOf(owner, deviceClock);
+    const outbox = createOutbox({ database, owner, clock: deviceClock, transport });
+    useRunningOutbox.setState({ sessionId, outbox, others });
+    stops.push(...keepSending(database, owner, outbox), () => {
+      outbox.stop();
+      if (isPerson) tellOfLeftBehind(outbox);
+      useRunningOutbox.setState(null);
+    });
+  }
+  startOutbox().catch((error: unknown) =>
+    console.error('The device’s database could not be opened', error),
   );
   void keepAppOffline();
-  const stopWatchingClock = watchClock();
-  const stopListening = onReconnect(() => {
-    outbox?.retryNow();
-    void deviceClock.synchronise();
-  });
 
   return () => {
     stopped = true;
-    stopListening();
-    stopWatchingClock();
-    outbox?.stop();
-    const count = outbox ? waitingIn(outbox.status.getState()) : 0;
-    if (count > 0) notify(syncTexts.t('leftBehind', { count }), 'danger');
-    useRunningOutbox.setState(null);
+    stops.forEach((stop) => stop());
   };
 }

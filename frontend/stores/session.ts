@@ -3,8 +3,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+/** The employment has ended, and the session can only deliver what is queued. */
+interface LeaverSession {
+  kind: 'leaver';
+  profile: Pick<Profile, 'id' | 'companies'>;
+  companyId: string;
+  utcOffset: string;
+}
+
 export type Session = { id: string } & (
-  { kind: 'person'; profile: Profile } | { kind: 'terminal'; terminalId: string; companyId: string }
+  | { kind: 'person'; profile: Profile }
+  | { kind: 'terminal'; terminalId: string; companyId: string }
+  | LeaverSession
 );
 
 interface SessionState {
@@ -39,7 +49,16 @@ export const useSession = create(
  * Whose queue and cache a session uses. A terminal's belong to its company, so that enrolling the
  * device again keeps them.
  */
-export const ownerKeyOf = (session: Session): string =>
-  session.kind === 'terminal'
-    ? `terminal:${session.companyId}`
-    : `person:${session.profile.id}:${session.profile.membership?.companyId ?? ''}`;
+export function ownerKeyOf(session: Session): string {
+  if (session.kind === 'terminal') return `terminal:${session.companyId}`;
+  const company = session.kind === 'leaver' ? session : session.profile.membership;
+  return `person:${session.profile.id}:${company?.companyId ?? ''}`;
+}
+
+/** A terminal has no account. */
+export function ownerIn(ownerKey: string) {
+  const [kind, first = '', second = ''] = ownerKey.split(':');
+  return kind === 'person'
+    ? { accountId: first, companyId: second }
+    : { accountId: null, companyId: first };
+}

@@ -1,31 +1,9 @@
-import { foundCompany, phonePunch, SITE, STANDARD_SHIFT } from '../support/company';
+import { phonePunch, SITE } from '../support/company';
 import { saoPaulo } from '../support/server';
-import { button, expect, shown, signIn, test } from './support/fixtures';
+import { button, expect, shown, test } from './support/fixtures';
+import { A_PHONE, anaSignsIn, AT_THE_SITE, NUMBERED, punchFromHome } from './support/punching';
 
-const AT_THE_SITE = { latitude: SITE.lat, longitude: SITE.lng, accuracy: 10 };
-const NUMBERED = /^NSR \d{9}$/;
-
-test.use({
-  viewport: { width: 390, height: 844 },
-  permissions: ['geolocation', 'camera'],
-  geolocation: AT_THE_SITE,
-});
-
-async function anaSignsIn(page, server, parameters = undefined) {
-  const company = await foundCompany(server);
-  if (parameters) await company.admin.patch('/parameters', parameters);
-  const shift = await company.addShift({ ...STANDARD_SHIFT, siteLat: SITE.lat, siteLng: SITE.lng });
-  const ana = await company.addUser({ name: 'Ana Souza', shiftId: shift.id });
-  await signIn(page, ana.email);
-  await expect(shown(page, 'No punches yet.')).toBeVisible();
-  const ledger = async () => (await company.admin.get('/punches?month=2027-04')).items;
-  return { company, ana, ledger };
-}
-
-async function punchFromHome(page) {
-  await button(page, 'Punch').click();
-  await button(page, 'Punch now').click();
-}
+test.use(A_PHONE);
 
 test('two taps record a punch with photo and position, and give a receipt that is hers alone', async ({
   page,

@@ -10,7 +10,9 @@ export async function listen(answer) {
       .then((body) => answer({ method, url, headers, body }))
       .catch(() => null);
     if (!reply) return response.destroy();
-    response.writeHead(reply.status, { 'content-type': reply.contentType }).end(reply.body);
+    response
+      .writeHead(reply.status, { 'content-type': reply.contentType, ...reply.headers })
+      .end(reply.body);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {

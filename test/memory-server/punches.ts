@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { createPunch, getPunch } from '@prumo/core/contracts/punches/punches';
+import { createPunch, findMissing, getPunch } from '@prumo/core/contracts/punches/punches';
 import { getReceipt } from '@prumo/core/contracts/receipts/receipts';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { admitPunch } from '@prumo/core/rules/punches/admission';
@@ -80,6 +80,11 @@ export const punchRoutes = new Map()
     else if (known.employeeId !== person.id) throw new Refusal('id_reused');
     return { ...ownPunch(state, person, body.id), proof: sha256(body.id) };
   })
+  .set(findMissing, (state, { body }) => ({
+    missingIds: body.ids.filter(
+      (id) => !state.files.has(id) && !state.punches.some((punch) => punch.id === id),
+    ),
+  }))
   .set(getPunch, (state, { person, params }) => ownPunch(state, person, params.id))
   .set(getReceipt, (state, { person, params }) => {
     const punch = ownPunch(state, person, params.id);

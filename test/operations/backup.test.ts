@@ -1,18 +1,11 @@
-import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
 import { ApiClient, formWith } from '@prumo/dev/server/api-client';
 import { drawPortrait } from '@prumo/dev/server/sample/portraits';
 import { expect, test } from 'vitest';
 import { busyGate, install } from '../drills/installation';
-import { scratchFolder } from './programs';
-
-const page = readFileSync('docs/deployment/backup.md', 'utf8');
-const [backUp, restore] = [...page.matchAll(/```sh\n(.*?)```/gs)].map(([, commands]) => commands);
+import { backupCommands } from './backup-page';
 
 test('the backup page’s own commands give a copy that passes the audit and carries on', async () => {
-  const cwd = scratchFolder();
-  const follow = (commands, { environment }) =>
-    execFileSync('bash', ['-ec', commands], { cwd, env: { ...process.env, ...environment } });
+  const { backUp, restore } = backupCommands();
   const [original, copy] = [await install(), await install({ migrated: false })];
 
   const server = await original.start();
@@ -20,10 +13,10 @@ test('the backup page’s own commands give a copy that passes the audit and car
   const [first] = gate.drafts;
   first.photoFileId = (await gate.client.post('/files', formWith(await drawPortrait(1)))).id;
   await Promise.all(gate.drafts.slice(0, 40).map((draft) => gate.send(server, draft)));
-  follow(backUp, original);
+  backUp(original);
   await server.stop();
 
-  follow(restore, copy);
+  restore(copy);
   const restored = await copy.start({ PORT: new URL(copy.environment.PUBLIC_URL).port });
   const database = await copy.connect();
   expect(await gate.expectNoneLost(database)).toBe(40);

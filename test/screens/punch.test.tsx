@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { openApp, press } from './support/phone';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { openApp, press, takePhoto } from './support/phone';
 
 async function punchFromHome() {
   await press('Punch');
@@ -51,4 +52,39 @@ test('a company that asks for no photo takes a punch without the camera', async 
   await punchFromHome();
   await screen.findByText('Synced');
   expect(server.punches).toMatchObject([{ photoFileId: null, events: [] }]);
+});
+
+test('an approximate location is asked for again and pointed out, and does not block', async () => {
+  const { devices } = await openApp({ isPrecise: false });
+  await press('Punch');
+  await press('Open settings');
+  expect(screen.getByText('Turn on precise location')).toBeOnTheScreen();
+  expect(devices.location.requestPermission).toHaveBeenCalledTimes(1);
+  await press('Punch now');
+  await screen.findByText('Synced');
+});
+
+test('the watch’s first fix makes the punch, however long a single reading takes', async () => {
+  const { devices, position } = await openApp();
+  const { watch, position: read } = devices.location;
+  read.mockReturnValue(new Promise(() => undefined));
+  await punchFromHome();
+  await act(async () => watch.mock.lastCall[0](position));
+  await screen.findByText('Synced');
+  expect(watch.mock.results.map(({ value: stop }) => stop.mock.calls.length)).toEqual([1]);
+});
+
+test('on Android the address is looked up only once the photo is taken', async () => {
+  const { devices } = await openApp();
+  const photo = await takePhoto();
+  let lookUpsBeforePhoto;
+  takePhoto.mockImplementationOnce(async () => {
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    lookUpsBeforePhoto = devices.location.addressOf.mock.calls.length;
+    return photo;
+  });
+  await punchFromHome();
+  await screen.findByText('Synced');
+  expect(lookUpsBeforePhoto).toBe(Platform.OS === 'android' ? 0 : 1);
+  expect(screen.getByText('Rua das Flores, 100')).toBeOnTheScreen();
 });

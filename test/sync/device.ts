@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { drawPortrait } from '@prumo/dev/server/sample/portraits';
 import { createOutbox } from '@prumo/frontend/services/outbox/outbox';
+import { createLossCheck } from '@prumo/frontend/services/outbox/sent-items';
 import { openTestDatabase } from '@prumo/frontend/services/storage/database.fixtures';
 import { onTestFinished, vi } from 'vitest';
 import { faultyNetwork } from '../memory-server/faults';
@@ -31,6 +32,7 @@ async function loadApp(origin, { get, set }) {
     ...(await import('@prumo/frontend/stores/session')),
     ...(await import('@prumo/frontend/services/api/session-keeper')),
     ...(await import('@prumo/frontend/services/outbox/api-transport')),
+    ...(await import('@prumo/frontend/services/api/server-state')),
   };
   for (const name of Object.keys(platform)) vi.doUnmock(name);
   await app.useSession.persist.rehydrate();
@@ -38,8 +40,8 @@ async function loadApp(origin, { get, set }) {
 }
 
 /** A phone or tablet that reaches `server` over a network whose faults the test decides. */
-export async function deviceOn(server) {
-  const network = faultyNetwork(forwardTo(server.origin));
+export async function deviceOn(server, answer = forwardTo(server.origin)) {
+  const network = faultyNetwork(answer);
   const { origin, stop } = await listen(network.answer);
   const database = await openTestDatabase();
   let settings = new Map();
@@ -53,12 +55,16 @@ export async function deviceOn(server) {
       clock: server.clock,
       transport: app.apiTransportOf(owner),
     });
+    device.lookForLoss = createLossCheck(database, owner, app.missingOnServerOf(owner));
   }
 
   const device = {
     network,
     database,
     outbox: null,
+    lookForLoss: null,
+    session: () => app.useSession.getState().session,
+    serverState: () => app.useServerState.getState(),
 
     /** Kills the app, in the middle of whatever it is sending, and opens it again. */
     async restart() {

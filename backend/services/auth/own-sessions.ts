@@ -4,6 +4,7 @@ import { foundOrDenied } from '../../data/errors';
 import { sessions } from '../../models/auth';
 import type { SignedIn } from '../actor';
 import type { Context } from '../context';
+import { revokeWhere } from './revocations';
 import { IDLE_LIMIT_MS, lockAccount, revokeSessions } from './sessions';
 
 const MOST_LISTED = 50;
@@ -37,7 +38,7 @@ export const endOneSignIn = ({ db }: Context, { accountId }: SignedIn, signInId:
   db.transaction(async (tx) => {
     await lockAccount(tx, accountId);
     const isOwn = and(eq(sessions.accountId, accountId), eq(sessions.signInId, signInId));
-    foundOrDenied(await tx.delete(sessions).where(isOwn).returning());
+    foundOrDenied(await revokeWhere(tx, isOwn));
   });
 
 export const endOtherSignIns = ({ db }: Context, { accountId, sessionId }: SignedIn) =>

@@ -1,7 +1,7 @@
 import type { Tokens } from '@prumo/core/contracts/auth/auth';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { DAY_MS } from '@prumo/core/time/units';
-import { isoOf } from '@prumo/core/time/zone';
+import { fixedOffsetAt, isoOf } from '@prumo/core/time/zone';
 import { and, desc, eq, inArray, ne } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../data/database';
 import { foundOrDenied, onlyRow } from '../../data/errors';
@@ -12,6 +12,8 @@ import { sameSecret, signFor } from '../secrets';
 import { signAccessToken } from './access-tokens';
 import { deviceLabelOf } from './device-label';
 import { membershipHoldsAt, selectIdentities } from './identity';
+import { extendLastWorkdays } from './leavers';
+import { revokeWhere, wasRevoked } from './revocations';
 
 type Session = typeof sessions.$inferSelect;
 
@@ -29,14 +31,15 @@ function readRefreshToken(context: Context, token = '') {
 }
 
 async function tokensOf(context: Context, db: Queryable, session: Session) {
-  const now = isoOf(context.clock.now());
-  const identities = await selectIdentities(db).execute({ ids: [session.id], now });
-  return identities.map(({ accountId, terminalId, role, companyId }) => ({
+  const now = context.clock.now();
+  const identities = await selectIdentities(db).execute({ ids: [session.id], now: isoOf(now) });
+  return identities.map(({ accountId, terminalId, role, companyId, zone }) => ({
     accessToken: signAccessToken(context, {
       sub: accountId ?? terminalId ?? '',
       sid: session.id,
       role,
       companyId,
+      utcOffset: role === 'leaver' && zone ? fixedOffsetAt(now, zone) : undefined,
     }),
     refreshToken: refreshTokenOf(context, session.id, session.generation),
   }));
@@ -127,38 +130,54 @@ export async function holdSignIn(tx: Transaction, { accountId, sessionId }: Sign
 async function endSignIn(db: Queryable, sessionId: string) {
   const { id, signInId } = sessions;
   const itsSignIn = db.select({ signInId }).from(sessions).where(eq(id, sessionId));
-  await db.delete(sessions).where(inArray(signInId, itsSignIn));
+  await revokeWhere(db, inArray(signInId, itsSignIn));
 }
 
 /**
  * The token before the current one gets the current one again, as its reply may have been lost.
- * A person's older token can only be a copy, so it ends the sign-in for both holders.
+ * A person's older token can only be a copy, so it ends the sign-in for both holders. Only this
+ * server can sign a token, so one that is ahead of its session shows that the database was restored.
  */
 function verdictOn(generation: number, session: Session, now: number) {
   const idleMs = session.terminalId ? 0 : now - session.rotatedAt.getTime();
   if (idleMs >= IDLE_LIMIT_MS) return 'refuse';
   if (generation === session.generation) return 'rotate';
+  if (generation > session.generation) return 'catch_up';
   if (generation === session.generation - 1) return 'repeat';
   return session.terminalId ? 'refuse' : 'revoke';
 }
 
+/** The session as it stands after taking the token, unless it refuses it. */
+async function redeem(context: Context, tx: Transaction, sessionId: string, generation: number) {
+  const isPresented = eq(sessions.id, sessionId);
+  const [session] = await tx.select().from(sessions).where(isPresented).for('update');
+  if (!session) return undefined;
+  const now = context.clock.now();
+  let verdict = verdictOn(generation, session, now);
+  if (verdict === 'catch_up') {
+    context.log.warn(
+      { sessionId },
+      'A token is newer than the database, which must have been restored',
+    );
+    verdict = (await wasRevoked(context, sessionId)) ? 'revoke' : 'rotate';
+  }
+  if (verdict === 'repeat') return session;
+  if (verdict === 'revoke') await endSignIn(tx, sessionId);
+  if (verdict !== 'rotate') return undefined;
+  const rotation = { generation: generation + 1, rotatedAt: new Date(now) };
+  await tx.update(sessions).set(rotation).where(isPresented);
+  return { ...session, ...rotation };
+}
+
 export async function refreshSession(context: Context, refreshToken?: string): Promise<Tokens> {
   const presented = readRefreshToken(context, refreshToken);
-  if (!presented) throw new Refusal('not_signed_in');
-  const isPresented = eq(sessions.id, presented.sessionId);
-  const now = context.clock.now();
-
-  const [tokens] = await context.db.transaction(async (tx) => {
-    const [session] = await tx.select().from(sessions).where(isPresented).for('update');
-    if (!session) return [];
-    const verdict = verdictOn(presented.generation, session, now);
-    if (verdict === 'repeat') return tokensOf(context, tx, session);
-    if (verdict === 'revoke') await endSignIn(tx, session.id);
-    if (verdict !== 'rotate') return [];
-    const rotation = { generation: session.generation + 1, rotatedAt: new Date(now) };
-    await tx.update(sessions).set(rotation).where(isPresented);
-    return tokensOf(context, tx, { ...session, ...rotation });
-  });
+  const session =
+    presented &&
+    (await context.db.transaction((tx) =>
+      redeem(context, tx, presented.sessionId, presented.generation),
+    ));
+  if (session?.accountId) await extendLastWorkdays(context, session.accountId);
+  const [tokens] = session ? await tokensOf(context, context.db, session) : [];
   if (!tokens) throw new Refusal('not_signed_in');
   return tokens;
 }
@@ -170,5 +189,5 @@ export async function endSession(context: Context, refreshToken?: string): Promi
 
 export async function revokeSessions(db: Queryable, accountId: string, exceptId?: string) {
   const others = exceptId ? ne(sessions.id, exceptId) : undefined;
-  await db.delete(sessions).where(and(eq(sessions.accountId, accountId), others));
+  await revokeWhere(db, and(eq(sessions.accountId, accountId), others));
 }

@@ -11,6 +11,7 @@ import { refusedMailTo } from '../../data/refused-addresses';
 import { accounts, adminInvites, memberships, sessions } from '../../models/auth';
 import type { Actor } from '../actor';
 import { membershipHoldsAt } from '../auth/identity';
+import { revokeWhere } from '../auth/revocations';
 import { mailInvite } from '../auth/invites';
 import { withdrawCodes } from '../auth/one-time-codes';
 import type { Context } from '../context';
@@ -118,10 +119,9 @@ export const removeOutsideAdmin = ({ db }: Context, actor: Actor, id: string) =>
       .set({ endsAt: new Date(actor.now) })
       .where(eq(memberships.id, id));
     await assertAnAdminRemains(tx, actor.companyId);
-    await tx
-      .delete(sessions)
-      .where(
-        and(eq(sessions.accountId, member.accountId), eq(sessions.companyId, actor.companyId)),
-      );
+    await revokeWhere(
+      tx,
+      and(eq(sessions.accountId, member.accountId), eq(sessions.companyId, actor.companyId)),
+    );
     await log(tx, actor, 'removed', member);
   });

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
@@ -5,6 +6,7 @@ import { dirname, join } from 'node:path';
 export interface FileStore {
   put(key: string, content: Buffer): Promise<void>;
   get(key: string): Promise<Buffer>;
+  has(key: string): Promise<boolean>;
   /** Removing what is not there succeeds. */
   remove(key: string): Promise<void>;
 }
@@ -17,5 +19,6 @@ export const createDiskFileStore = (directory: string): FileStore => ({
     await writeFile(path, content, { mode: 0o600, flush: true });
   },
   get: (key) => readFile(join(directory, key)),
+  has: (key) => Promise.resolve(existsSync(join(directory, key))),
   remove: (key) => rm(join(directory, key), { force: true }),
 });

@@ -9,6 +9,7 @@ import { terminals } from '../../models/terminals';
 import type { Visitor } from '../actor';
 import { limitGuesses } from '../attempts';
 import { redeemCode, storeCodes, withdrawCodes } from '../auth/one-time-codes';
+import { revokeWhere } from '../auth/revocations';
 import { openSession } from '../auth/sessions';
 import type { Context } from '../context';
 import { randomReadableCode } from '../secrets';
@@ -24,7 +25,7 @@ export async function issueCredential(context: Context, tx: Transaction, termina
 
 export async function signOutTerminal(tx: Transaction, terminalId: string) {
   await withdrawCodes(tx, 'terminal', [terminalId]);
-  await tx.delete(sessions).where(eq(sessions.terminalId, terminalId));
+  await revokeWhere(tx, eq(sessions.terminalId, terminalId));
   await setDeviceAside(tx, terminalId);
 }
 

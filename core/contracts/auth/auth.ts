@@ -18,6 +18,8 @@ export interface AccessClaims {
   sid: string;
   role: Role | null;
   companyId: string | null;
+  /** The company's, for a leaver, who can read no profile. */
+  utcOffset?: string;
   exp: number;
 }
 

@@ -98,6 +98,17 @@ export const createPunch = endpoint({
   status: 201,
 });
 
+export const MOST_IDS_CHECKED = 1000;
+
+export const findMissing = endpoint({
+  method: 'POST',
+  path: '/punches/missing',
+  summary: 'Which of these punches and photos the server lacks, as it would after a restore',
+  access: 'punches:create',
+  body: z.object({ ids: z.array(field.id).max(MOST_IDS_CHECKED) }),
+  response: z.object({ missingIds: z.array(z.string()) }),
+});
+
 export const listPunches = endpoint({
   method: 'GET',
   path: '/punches',

@@ -10,7 +10,7 @@ export interface PunchCircumstances extends WorkdayRules {
   receivedAt: Instant;
   /** The same person has a punch less than a minute away. */
   hasNeighbour: boolean;
-  /** The fence or the person's site was saved after the punch, so its device could not have known. */
+  /** The device could not know the fence: it was saved after the punch, or the app is too old. */
   fenceIsNewer?: boolean;
   /** The terminal went by a badge, PIN or number that by then was not this person's. */
   hasOutdatedIdentification?: boolean;
@@ -26,6 +26,9 @@ export interface Admission {
 
 export const sawClockJump = ({ clockWentBack, clockJumped }: PunchDraft): boolean =>
   Boolean(clockWentBack) || Boolean(clockJumped);
+
+export const isFenced = ({ parameters, fenceIsNewer }: PunchCircumstances): boolean =>
+  parameters.geofenceRequired && !fenceIsNewer;
 
 function placeOf({ lat, lng }: PunchDraft, { source, site }: PunchCircumstances) {
   if (source === 'terminal') return { distanceM: null, offSite: false };
@@ -50,8 +53,7 @@ export function admitPunch(
 
   const place = placeOf(draft, circumstances);
   if (!place) return new Refusal('location_required', { field: 'lat' });
-  const isFenced = parameters.geofenceRequired && !circumstances.fenceIsNewer;
-  if (place.offSite && isFenced) return new Refusal('outside_allowed_area');
+  if (place.offSite && isFenced(circumstances)) return new Refusal('outside_allowed_area');
 
   const events: PunchEvent[] = timingEvents(at, receivedAt, sawClockJump(draft));
   if (place.offSite) events.push('off_site');

@@ -12,6 +12,8 @@ export const personalStandIns: PersonalDevices = {
   camera: { ...granted, Preview: DrawnCamera },
   location: {
     ...granted,
+    isPrecise: () => Promise.resolve(true),
+    watch: () => () => undefined,
     position: () =>
       Promise.resolve({ lat: -23.56611, lng: -46.68602, accuracyM: 12, mocked: false }),
     addressOf: () => Promise.resolve('Rua dos Pinheiros, 870 – Pinheiros, São Paulo'),

@@ -1,3 +1,4 @@
+import { EmploymentEndedScreen } from '../../components/screens/auth/EmploymentEndedScreen';
 import { ForgotPasswordScreen } from '../../components/screens/auth/ForgotPasswordScreen';
 import { InviteScreen } from '../../components/screens/auth/InviteScreen';
 import { ResetPasswordScreen } from '../../components/screens/auth/ResetPasswordScreen';
@@ -17,6 +18,7 @@ declare global {
     ResetPassword: { token?: string };
     Invite: { token?: string };
     CompanySetup: undefined;
+    EmploymentEnded: undefined;
   }
 }
 
@@ -30,6 +32,10 @@ export const signedOutScreens: ScreenDefinition[] = [
 
 export const companySetupScreens: ScreenDefinition[] = [
   { name: 'CompanySetup', path: 'company-setup', component: CompanySetupScreen },
+];
+
+export const leaverScreens: ScreenDefinition[] = [
+  { name: 'EmploymentEnded', path: 'employment-ended', component: EmploymentEndedScreen },
 ];
 
 /** Links from mail and paper, which open whether or not somebody is signed in. */

@@ -4,6 +4,7 @@ import { isFinalRefusal } from '../../services/api/errors';
 import { usePageStyle, type PageWidth } from '../layouts/Page';
 import { Stack } from '../layouts/Stack';
 import { ErrorState, Loaded, Loading, type Query } from '../layouts/States';
+import { StaleNotice } from './StaleNotice';
 
 interface Paging {
   hasNextPage?: boolean;
@@ -18,7 +19,7 @@ export function loadMore({ hasNextPage, isFetchingNextPage, fetchNextPage }: Pag
 
 interface Props<Item> {
   /** From `useApiList`, or any query whose data is an array. */
-  list: Query<readonly Item[]> & Paging;
+  list: Query<readonly Item[]> & Paging & { dataUpdatedAt?: number };
   renderItem: (item: Item, index: number) => ReactElement;
   /** The item's `id`, unless given. */
   keyOf?: (item: Item) => string;
@@ -53,6 +54,11 @@ export function PagedList<Item>({
   ) : (
     <Loading />
   );
+  const { error, dataUpdatedAt } = list;
+  const stale =
+    error && dataUpdatedAt && !isFinalRefusal(error) && !list.isFetchNextPageError ? (
+      <StaleNotice error={error} updatedAt={dataUpdatedAt} onRetry={() => list.refetch()} />
+    ) : null;
   return (
     <FlatList
       tabIndex={0}
@@ -69,7 +75,14 @@ export function PagedList<Item>({
       refreshing={refreshing}
       onRefresh={() => void refresh()}
       onEndReached={() => loadMore(list)}
-      ListHeaderComponent={header ? <Stack style={{ paddingBottom: 16 }}>{header}</Stack> : null}
+      ListHeaderComponent={
+        header || stale ? (
+          <Stack style={{ paddingBottom: 16 }}>
+            {stale}
+            {header}
+          </Stack>
+        ) : null
+      }
       ListEmptyComponent={
         <View>
           <Loaded query={list}>{() => empty}</Loaded>

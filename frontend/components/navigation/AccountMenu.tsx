@@ -19,7 +19,7 @@ import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
 import { navigationTexts } from '../../locales/navigation';
 import { screenTitles } from '../../locales/screen-titles';
-import { signOut } from '../../services/api/session-keeper';
+import { askToSignOut } from '../../services/api/ask-to-sign-out';
 import { usePreferences } from '../../stores/preferences';
 import { Icon, type Glyph } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -63,7 +63,7 @@ function useChoices(): Choice[] {
         detail: formatCnpj(cnpj),
         onPress: () => enter.run({ body: { companyId: id } }),
       })),
-    { icon: logout, label: t('signOut'), onPress: signOut },
+    { icon: logout, label: t('signOut'), onPress: askToSignOut },
   ];
 }
 

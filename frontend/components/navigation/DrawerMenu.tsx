@@ -15,7 +15,7 @@ import type { ScreenName } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';
 import { navigationTexts } from '../../locales/navigation';
 import { screenTitles } from '../../locales/screen-titles';
-import { signOut } from '../../services/api/session-keeper';
+import { askToSignOut } from '../../services/api/ask-to-sign-out';
 import { Wordmark } from '../common/BrandMark';
 import { Icon, type Glyph } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -151,7 +151,7 @@ export function DrawerMenu({ groups, ...props }: Props & { groups: MenuGroup[] }
         <MenuRow
           label={t('signOut')}
           icon={logout}
-          onPress={signOut}
+          onPress={askToSignOut}
           style={{ margin: 12, backgroundColor: colors.brandAlert }}
         />
       </SafeAreaView>

@@ -1,5 +1,5 @@
 import cloudCheck from '@iconify-icons/mdi/cloud-check-outline';
-import { useOutboxStatus, useStorageState } from '../../hooks/sync/useOutbox';
+import { useOtherOwners, useOutboxStatus, useStorageState } from '../../hooks/sync/useOutbox';
 import { useOutboxItems } from '../../hooks/sync/useOutboxItems';
 import { useTexts } from '../../hooks/useTexts';
 import { syncTexts } from '../../locales/punches/sync';
@@ -8,6 +8,7 @@ import { waitingIn } from '../../services/outbox/status';
 import { Heading, Text } from '../common/Text';
 import { Stack } from '../layouts/Stack';
 import { PageMessage, Loading } from '../layouts/States';
+import { OtherOwners } from './OtherOwners';
 import { QueuedItem, type QueueOptions } from './QueuedItem';
 import { StorageNotice } from './StorageNotice';
 import { WaitingSummary } from './WaitingSummary';
@@ -23,6 +24,7 @@ const MOST_SHOWN = 20;
 export function SyncQueue(options: QueueOptions) {
   const t = useTexts(syncTexts);
   const status = useOutboxStatus();
+  const others = useOtherOwners();
   const storage = useStorageState();
   const refused = [
     ...useOutboxItems('punch', REFUSED, MOST_SHOWN),
@@ -35,8 +37,8 @@ export function SyncQueue(options: QueueOptions) {
   ];
 
   if (storage === 'in_other_tab' || storage === 'unavailable') return <StorageNotice />;
-  if (status.revision === 0) return <Loading />;
-  if (status.refused + waitingIn(status) === 0) {
+  if (!status.counted) return <Loading />;
+  if (status.refused + waitingIn(status) + others.unsent === 0) {
     return (
       <PageMessage icon={cloudCheck} tone="success" title={t('allSent')} text={t('allSentHint')} />
     );
@@ -65,6 +67,7 @@ export function SyncQueue(options: QueueOptions) {
           {cardsOf(waiting, status.waitingPunches + status.waitingRequests)}
         </>
       )}
+      <OtherOwners />
     </Stack>
   );
 }

@@ -15,13 +15,14 @@ export const useSignIn = <E extends Endpoint & { response: ZodType<Tokens> }>(en
     startSession(await call(endpoint, input, config)),
   );
 
-/** Keeps the stored role, companies and date in step with the server. */
+/** Keeps the stored role, companies and date in step with the server, and lets a reactivated leaver back in. */
 export function useFreshProfile(): void {
-  const { data: profile } = useApiQuery(getProfile, {}, { refetchInterval: 5 * MINUTE_MS });
+  const query = useApiQuery(getProfile, {}, { refetchInterval: 5 * MINUTE_MS });
+  const profile = query.isFetchedAfterMount && query.isSuccess ? query.data : undefined;
   useEffect(() => {
     const { session } = useSession.getState();
-    if (profile && session?.kind === 'person') {
-      useSession.setState({ session: { ...session, profile } });
+    if (profile && session && session.kind !== 'terminal') {
+      useSession.setState({ session: { id: session.id, kind: 'person', profile } });
     }
   }, [profile]);
 }

@@ -14,7 +14,7 @@ export function useOwnDay(today: Today | undefined) {
   const now = useNow(MINUTE_MS);
   const local = useOutboxItems('punch', STANDING, OUTBOX_CAPACITY);
   const outlook = useMemo(
-    () => today && outlookAt(timesheetWith(today, local), now),
+    () => today && outlookAt(timesheetWith(today, local, now), now),
     [today, local, now],
   );
   return {

@@ -21,7 +21,7 @@ export function usePunch(today: Today | undefined) {
   const screens = useScreens();
   const runningOutbox = useOutbox();
   const employeeId = useOwnEmployeeId();
-  const { readFresh, ...place } = usePlace();
+  const { placeOfPunch, ...place } = usePlace();
   const camera = useRef<CameraHandle>(null);
   const start = useOneAtATime();
 
@@ -31,7 +31,7 @@ export function usePunch(today: Today | undefined) {
         CAMERA_PATIENCE_MS,
         Promise.resolve(camera.current?.takePhoto() ?? null),
       );
-      return makePersonalPunch({ outbox, employeeId, today, photo, place: readFresh() });
+      return makePersonalPunch({ outbox, employeeId, today, photo, place: placeOfPunch(photo) });
     },
     onSettled: (id) => void notificationAsync(NotificationFeedbackType[id ? 'Success' : 'Error']),
   });

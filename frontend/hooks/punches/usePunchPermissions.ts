@@ -5,7 +5,7 @@ import type { Permission } from '../../services/devices/permission';
 import { useDevices } from '../useDevices';
 import { useMember } from '../useMember';
 
-type Permissions = Record<'location' | 'camera', Permission>;
+type Permissions = Record<'location' | 'camera', Permission> & { isPrecise: boolean };
 
 const orUndetermined = (asking: Promise<Permission>) =>
   asking.catch((): Permission => 'undetermined');
@@ -20,6 +20,7 @@ export function usePunchPermissions() {
     async (): Promise<Permissions> => ({
       location: await orUndetermined(location.permission()),
       camera: await orUndetermined(camera.permission()),
+      isPrecise: await location.isPrecise().catch(() => true),
     }),
     [location, camera],
   );
@@ -27,8 +28,10 @@ export function usePunchPermissions() {
   const ask = useCallback(async () => {
     const held = await read();
     // One after the other, as a phone shows one prompt at a time.
-    if (held.location !== 'granted')
+    if (held.location !== 'granted' || !held.isPrecise) {
       held.location = await orUndetermined(location.requestPermission());
+      held.isPrecise = await location.isPrecise().catch(() => true);
+    }
     if (held.camera !== 'granted') held.camera = await orUndetermined(camera.requestPermission());
     setState(held);
   }, [read, location, camera]);
@@ -42,10 +45,11 @@ export function usePunchPermissions() {
   }, [read, ask, noticeKey]);
 
   // Coming back from the system's settings.
-  const isDenied = typeof state === 'object' && Object.values(state).includes('denied');
+  const isWanting =
+    typeof state === 'object' && (Object.values(state).includes('denied') || !state.isPrecise);
   useEffect(
-    () => (isDenied ? onReconnect(() => void read().then(setState)) : undefined),
-    [isDenied, read],
+    () => (isWanting ? onReconnect(() => void read().then(setState)) : undefined),
+    [isWanting, read],
   );
 
   function acceptNotice() {

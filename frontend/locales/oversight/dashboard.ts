@@ -2,7 +2,6 @@ import { defineTexts } from '../texts';
 
 export const dashboardTexts = defineTexts('dashboard', {
   updatedAt: { pt: 'Atualizado às {{time}}', en: 'Updated at {{time}}' },
-  staleSince: { pt: 'Sem atualizar desde {{time}}', en: 'Not updated since {{time}}' },
   refresh: { pt: 'Atualizar agora', en: 'Update now' },
   attention: { pt: 'Precisa de atenção', en: 'Needs attention' },
   allClear: {

@@ -15,6 +15,15 @@ export const punchTexts = defineTexts('punch', {
     pt: 'A localização está imprecisa. Isso fica anotado, mas não impede o ponto.',
     en: 'Your location is imprecise. That is noted, but does not block the punch.',
   },
+  lowAccuracyBlocked: {
+    pt: 'A localização está imprecisa. Se você já chegou, vá para perto de uma janela ou ligue o Wi-Fi e espere um pouco.',
+    en: 'Your location is imprecise. If you have arrived, go near a window or turn Wi-Fi on, and wait a moment.',
+  },
+  approximate: { pt: 'Ative a localização precisa', en: 'Turn on precise location' },
+  'approximate.why': {
+    pt: 'A localização aproximada erra por quilômetros, e pode mostrar você fora do local de trabalho.',
+    en: 'An approximate location can be kilometres out, and may place you away from the workplace.',
+  },
   offSiteNoted: {
     pt: 'O ponto será registrado com o aviso de fora do local.',
     en: 'The punch will be saved, and noted as off site.',

@@ -6,6 +6,7 @@ export const syncTexts = defineTexts('sync', {
     en: 'Whatever you record stays on this device until the server confirms it.',
   },
   indicator: { pt: 'Sincronização: {{summary}}', en: 'Sync: {{summary}}' },
+  reading: { pt: 'Verificando…', en: 'Checking…' },
   allSent: { pt: 'Tudo enviado', en: 'Everything is sent' },
   allSentHint: {
     pt: 'Nada neste aparelho aguarda envio.',
@@ -30,6 +31,85 @@ export const syncTexts = defineTexts('sync', {
   sendNow: { pt: 'Enviar agora', en: 'Send now' },
   more_one: { pt: 'e mais {{count}}', en: 'and {{count}} more' },
   more_other: { pt: 'e mais {{count}}', en: 'and {{count}} more' },
+
+  onlyHere_one: {
+    pt: '{{count}} marcação ainda está só neste aparelho',
+    en: '{{count}} punch is still only on this device',
+  },
+  onlyHere_other: {
+    pt: '{{count}} marcações ainda estão só neste aparelho',
+    en: '{{count}} punches are still only on this device',
+  },
+  seeQueue: { pt: 'Ver o envio', en: 'See what waits' },
+
+  'other.company_one': {
+    pt: '{{count}} item seu, de outra empresa',
+    en: '{{count}} item of yours, for another company',
+  },
+  'other.company_other': {
+    pt: '{{count}} itens seus, de outra empresa',
+    en: '{{count}} items of yours, for another company',
+  },
+  'other.company.how': {
+    pt: 'O envio continua quando você voltar para essa empresa.',
+    en: 'Sending resumes when you switch back to that company.',
+  },
+  switchToSend: { pt: 'Trocar de empresa e enviar', en: 'Switch company and send' },
+  'other.account_one': {
+    pt: '{{count}} item de outra conta',
+    en: '{{count}} item of another account',
+  },
+  'other.account_other': {
+    pt: '{{count}} itens de outra conta',
+    en: '{{count}} items of another account',
+  },
+  'other.account.how': {
+    pt: 'O envio continua quando essa pessoa entrar neste aparelho.',
+    en: 'Sending resumes when that person signs in on this device.',
+  },
+  'other.terminal_one': {
+    pt: '{{count}} item de um terminal',
+    en: '{{count}} item from a terminal',
+  },
+  'other.terminal_other': {
+    pt: '{{count}} itens de um terminal',
+    en: '{{count}} items from a terminal',
+  },
+  'other.terminal.how': {
+    pt: 'O envio continua quando este aparelho voltar a ser um terminal daquela empresa.',
+    en: 'Sending resumes when this device is enrolled again as a terminal of that company.',
+  },
+
+  'signOut.untilBack': {
+    pt: 'Se você sair agora, o envio só continua quando entrar de novo neste aparelho. Uma marcação que leva mais de 24 horas para chegar só conta se o gestor aceitar.',
+    en: 'If you sign out now, sending resumes only when you sign in again on this device. A punch that takes over 24 hours to arrive counts only if a manager accepts it.',
+  },
+  'signOut.forGood': {
+    pt: 'Depois de sair você não poderá entrar de novo nesta empresa. Conecte-se à internet e espere o envio.',
+    en: 'Once you sign out, you cannot sign in to this company again. Connect to the internet and let the sending finish.',
+  },
+  'signOut.safe': { pt: 'Você já pode sair.', en: 'You can sign out now.' },
+  'signOut.anyway': { pt: 'Sair mesmo assim', en: 'Sign out anyway' },
+
+  employmentEnded: {
+    pt: 'A empresa registrou o seu último dia de trabalho. As marcações feitas até ele ainda são enviadas. Para obter os seus espelhos de ponto, fale com o RH.',
+    en: 'The company has recorded your last day of work. Punches made up to then are still sent. For your timesheets, contact the company.',
+  },
+  tellTheCompany: {
+    pt: 'Se isto deve contar, avise o RH.',
+    en: 'If this should count, tell the company.',
+  },
+
+  update: { pt: 'Atualize o Prumo', en: 'Update Prumo' },
+  'update.fromStore': {
+    pt: 'O servidor usa regras mais novas. Instale a nova versão do app. Enquanto isso, o ponto continua funcionando.',
+    en: 'The server uses newer rules. Install the new version of the app. Punching keeps working meanwhile.',
+  },
+  'update.inBrowser': {
+    pt: 'O servidor usa regras mais novas. Feche as outras abas do Prumo e atualize. Enquanto isso, o ponto continua funcionando.',
+    en: 'The server uses newer rules. Close Prumo’s other tabs and update. Punching keeps working meanwhile.',
+  },
+  'update.now': { pt: 'Carregar a nova versão', en: 'Load the new version' },
 
   'failure.unreachable': {
     pt: 'Sem conexão com o servidor. O envio recomeça sozinho, e o horário de cada marcação é mantido.',

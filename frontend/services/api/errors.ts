@@ -28,6 +28,9 @@ export class LostReply extends Unreachable {
   }
 }
 
+/** The call succeeded, but the server is newer and this app cannot read its answer. */
+export class AppOutdated extends Error {}
+
 const WORTH_RETRYING = [401, 408, 429];
 
 /** Sending the same thing again would get the same answer. */

@@ -1,7 +1,7 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { commonTexts } from '../../locales/common';
 import { usePreferences } from '../../stores/preferences';
-import { ApiRefusal, LostReply, Unreachable } from './errors';
+import { ApiRefusal, AppOutdated, LostReply, Unreachable } from './errors';
 
 /** The server's or the device's own refusal, in the reader's language. */
 export function refusalIn(error: unknown) {
@@ -10,6 +10,7 @@ export function refusalIn(error: unknown) {
 }
 
 export function explainError(error: unknown): string {
+  if (error instanceof AppOutdated) return commonTexts.t('appOutdated');
   if (error instanceof LostReply) return commonTexts.t('lostReply');
   if (error instanceof Unreachable) return commonTexts.t('unreachable');
   return refusalIn(error)?.message ?? commonTexts.t('unexpected');

@@ -18,9 +18,13 @@ const storedToken = async () => ({ refreshToken: await atVault(() => tokenVault.
 export const currentSessionId = () => useSession.getState().session?.id;
 
 async function sessionOf(accessToken: string): Promise<Session> {
-  const { sid: id, sub, role, companyId } = jwtDecode<AccessClaims>(accessToken);
+  const { sid: id, sub, role, companyId, utcOffset } = jwtDecode<AccessClaims>(accessToken);
   const current = useSession.getState().session;
-  if (current?.id === id) return current;
+  if (role === 'leaver' && companyId && utcOffset) {
+    const companies = current && current.kind !== 'terminal' ? current.profile.companies : [];
+    return { id, kind: 'leaver', profile: { id: sub, companies }, companyId, utcOffset };
+  }
+  if (current?.id === id && current.kind !== 'leaver') return current;
   if (role === 'terminal' && companyId) return { id, kind: 'terminal', terminalId: sub, companyId };
   const profile = await callWithoutSession(getProfile, {}, { headers: bearer(accessToken) });
   return { id, kind: 'person', profile };

@@ -1,16 +1,31 @@
 import { urlOf, type Answer, type CallInput, type Endpoint } from '@prumo/core/contracts/endpoint';
 import { isMessageCode } from '@prumo/core/contracts/messages/index';
 import { refusalBody } from '@prumo/core/contracts/refusal';
-import axios, { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import { RULES_VERSION, RULES_VERSION_HEADER } from '@prumo/core/contracts/server/rules-version';
+import axios, { isAxiosError, isCancel } from 'axios';
+import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
 import { usePreferences } from '../../stores/preferences';
-import { ApiRefusal, Unreachable } from './errors';
+import { ApiRefusal, AppOutdated, Unreachable } from './errors';
+import { useServerState } from './server-state';
 import { serverUrl } from './server-url';
 import { tokenVault } from './token-vault';
 
 const TIMEOUT_MS = 30_000;
 const TRANSFER_TIMEOUT_MS = 30 * 60_000;
 
+const isFromNewerServer = (response?: AxiosResponse) =>
+  Number(response?.headers[RULES_VERSION_HEADER]) > RULES_VERSION;
+
+const noteAnswer = (response?: AxiosResponse) =>
+  useServerState.setState({ answers: true, isNewer: isFromNewerServer(response) });
+
+function unreachable(why: string) {
+  useServerState.setState({ answers: false });
+  return new Unreachable(why);
+}
+
 function failureOf(error: unknown): unknown {
+  if (isCancel(error)) return new Unreachable('The call was abandoned');
   if (!isAxiosError<unknown>(error)) return error;
   const { status = 0, headers, data } = error.response ?? {};
   const isUnparsedJson =
@@ -18,9 +33,11 @@ function failureOf(error: unknown): unknown {
   const refusal = refusalBody.safeParse(
     isUnparsedJson ? JSON.parse(new TextDecoder().decode(data)) : data,
   );
-  return refusal.success && isMessageCode(refusal.data.code)
-    ? new ApiRefusal(status, refusal.data)
-    : new Unreachable(error.message);
+  const isOurs =
+    refusal.success && (isMessageCode(refusal.data.code) || isFromNewerServer(error.response));
+  if (!isOurs) return unreachable(error.message);
+  noteAnswer(error.response);
+  return new ApiRefusal(status, refusal.data);
 }
 
 export function transportOver(http: AxiosInstance) {
@@ -54,9 +71,12 @@ export function transportOver(http: AxiosInstance) {
     input: CallInput<E>,
     config?: AxiosRequestConfig,
   ): Promise<Answer<E>> {
-    const { status, data } = await send(endpoint, input, config);
-    const answer = endpoint.response?.safeParse(data);
-    if (!(answer?.success ?? status === 204)) throw new Unreachable('The answer is not ours');
+    const response = await send(endpoint, input, config);
+    const answer = endpoint.response?.safeParse(response.data);
+    const fits = answer?.success ?? response.status === 204;
+    if (!fits && !isFromNewerServer(response)) throw unreachable('The answer is not ours');
+    noteAnswer(response);
+    if (!fits) throw new AppOutdated();
     return answer?.data as Answer<E>;
   }
 

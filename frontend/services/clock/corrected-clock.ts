@@ -1,14 +1,12 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS, type Instant } from '@prumo/core/time/units';
+import { MINUTE_MS, SECOND_MS, type Instant } from '@prumo/core/time/units';
+import { afterComparing, afterReading, BLANK_MEMORY, HARMLESS_STEP_MS } from './clock-memory';
+import type { ClockMemory } from './clock-memory';
 
-/** What the clock remembers between runs of the app. */
-export interface ClockMemory {
-  /** The server's time less the device's. */
-  offsetMs: number;
-  /** The earliest that the device's clock can honestly read. */
-  earliestReading: Instant;
-  wentBack: boolean;
-  /** The server's time when it last answered. */
-  heardAt: Instant;
+export interface Stamp {
+  at: Instant;
+  clockWentBack: boolean;
+  /** Set when the clock had run unwatched, so that only the server can tell whether it was right. */
+  clockSpell?: Instant;
 }
 
 interface ClockSources {
@@ -20,32 +18,15 @@ interface ClockSources {
   save(memory: ClockMemory): Promise<void>;
 }
 
-/** Devices nudge their own clocks by a few seconds. */
-const HARMLESS_STEP_MS = MINUTE_MS;
-
 /** A slower answer says too little about when the server read its clock. */
 const SLOWEST_ROUND_TRIP_MS = 10 * SECOND_MS;
 
 const CONFIRMED_FOR_MS = 15 * MINUTE_MS;
 const SMALLEST_JUMP_MS = 5 * SECOND_MS;
 
-function afterReading(memory: ClockMemory, reading: Instant, earliest: Instant): ClockMemory {
-  // A flat battery can put a clock back by years, and the server would refuse or bury such punches.
-  // Time then goes on from where it stopped.
-  if (reading + memory.offsetMs < memory.heardAt - DAY_MS) {
-    const offsetMs = memory.offsetMs + Math.round(earliest - reading);
-    return { ...memory, offsetMs, earliestReading: reading, wentBack: true };
-  }
-  return {
-    ...memory,
-    earliestReading: Math.max(earliest, reading),
-    wentBack: memory.wentBack || reading < earliest - HARMLESS_STEP_MS,
-  };
-}
-
-/** The device's clock, corrected by its offset from the server's, and watched for going back. */
+/** The device's clock, corrected by its offset from the server's, and watched for being moved. */
 export function createCorrectedClock(sources: ClockSources) {
-  let memory: ClockMemory = { offsetMs: 0, earliestReading: 0, wentBack: false, heardAt: 0 };
+  let memory = BLANK_MEMORY;
   let lastElapsed = sources.elapsedMs();
   /** Both clocks as they stood when the server last answered. */
   let confirmed: { reading: Instant; elapsed: number } | null = null;
@@ -66,36 +47,52 @@ export function createCorrectedClock(sources: ClockSources) {
   const save = () => sources.save(memory).catch(() => undefined);
   const restore = () =>
     (restoring ??= sources.load().then(
-      (saved) => correctTo(saved ?? memory),
+      (saved) => correctTo({ ...memory, ...saved }),
       () => undefined,
     ));
 
   const now = (): Instant => sources.deviceNow() + memory.offsetMs;
 
   /** The time for a punch. It needs no network, and notes how far the device's clock has come. */
-  async function stamp(): Promise<{ at: Instant; clockWentBack: boolean }> {
+  async function stamp(): Promise<Stamp> {
     await restore();
-    const reading = sources.deviceNow();
     const elapsed = sources.elapsedMs();
-    memory = afterReading(memory, reading, memory.earliestReading + elapsed - lastElapsed);
+    memory = afterReading(memory, sources.deviceNow(), elapsed - lastElapsed);
     lastElapsed = elapsed;
     void save();
-    return { at: now(), clockWentBack: memory.wentBack };
+    const clockSpell = memory.unwatchedMs > HARMLESS_STEP_MS ? memory.heardAt : undefined;
+    return { at: now(), clockWentBack: memory.wentBack, clockSpell };
   }
 
-  /** Measures the offset again, which also ends any doubt. Offline, nothing changes. */
-  async function synchronise(): Promise<void> {
+  /** Measures the offset again, which starts a new spell. Says whether the server answered. */
+  async function synchronise(): Promise<boolean> {
     await stamp();
     const askedAt = sources.deviceNow();
     const serverNow = await sources.serverNow().catch(() => null);
     const reading = sources.deviceNow();
     const roundTripMs = reading - askedAt;
-    if (serverNow === null || roundTripMs < 0 || roundTripMs > SLOWEST_ROUND_TRIP_MS) return;
-    lastElapsed = sources.elapsedMs();
-    confirmed = { reading, elapsed: lastElapsed };
-    const offsetMs = Math.round(serverNow + roundTripMs / 2 - reading);
-    correctTo({ offsetMs, earliestReading: reading, wentBack: false, heardAt: serverNow });
+    if (serverNow === null || roundTripMs < 0) return false;
+    memory = afterComparing(memory, serverNow, askedAt, reading);
+    if (roundTripMs <= SLOWEST_ROUND_TRIP_MS) {
+      lastElapsed = sources.elapsedMs();
+      confirmed = { reading, elapsed: lastElapsed };
+      correctTo({
+        ...BLANK_MEMORY,
+        movedSpells: memory.movedSpells,
+        offsetMs: Math.round(serverNow + roundTripMs / 2 - reading),
+        earliestReading: reading,
+        heardAt: serverNow,
+      });
+    }
     await save();
+    return true;
+  }
+
+  /** Whether the clock was moved in a stamp's spell. Null while the server cannot be asked. */
+  async function wasMovedIn(spell: Instant): Promise<boolean | null> {
+    await restore();
+    if (spell === memory.heardAt && !(await synchronise())) return null;
+    return memory.movedSpells.includes(spell);
   }
 
   /** The server has answered lately, and the device's clock has not jumped since. */
@@ -106,5 +103,7 @@ export function createCorrectedClock(sources: ClockSources) {
     return sinceMs < CONFIRMED_FOR_MS && Math.abs(jumpMs) < SMALLEST_JUMP_MS;
   }
 
-  return { now, stamp, synchronise, isConfirmed, onCorrection };
+  return { now, stamp, synchronise, wasMovedIn, isConfirmed, onCorrection };
 }
+
+export type CorrectedClock = ReturnType<typeof createCorrectedClock>;

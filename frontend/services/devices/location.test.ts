@@ -9,6 +9,7 @@ vi.mock('expo-location', () => ({
   hasServicesEnabledAsync: vi.fn(async () => true),
   getCurrentPositionAsync: vi.fn(() => Promise.reject(new Error('No fix'))),
   getLastKnownPositionAsync: vi.fn(async () => fixOf(5 * 60_000)),
+  watchPositionAsync: vi.fn(),
   reverseGeocodeAsync: vi.fn(() => Promise.reject(new Error('Offline'))),
 }));
 
@@ -50,4 +51,25 @@ test('an address is one line, and null when the geocoder fails', async () => {
     },
   ]);
   expect(await location.addressOf({ lat: 0, lng: 0 })).toBe('Rua Augusta, 12 – São Paulo');
+});
+
+test.each([
+  [{ android: { accuracy: 'coarse' } }, false],
+  [{ ios: { accuracy: 'reduced' } }, false],
+  [{ android: { accuracy: 'fine' } }, true],
+  [{}, true],
+])('a permission granted with %j is precise: %s', async (details, isPrecise) => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true, ...details });
+  expect(await location.isPrecise()).toBe(isPrecise);
+});
+
+test('a watch passes over an old fix, and ends even if it is stopped while it starts', async () => {
+  const [onPosition, remove] = [vi.fn(), vi.fn()];
+  Location.watchPositionAsync.mockImplementation(async (_options, onFix) => {
+    [fixOf(60_000), fixOf(0)].forEach((fix) => onFix(fix));
+    return { remove };
+  });
+  location.watch(onPosition)();
+  await expect.poll(() => remove.mock.calls).toHaveLength(1);
+  expect(onPosition).toHaveBeenCalledOnce();
 });

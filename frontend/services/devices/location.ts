@@ -3,6 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '@prumo/core/time/units';
 import * as Location from 'expo-location';
 import { orNullAfter } from '../timeout';
 import { permissionThrough, type NeedsPermission } from './permission';
+import { watchPosition } from './watch-position';
 
 export interface Position extends Coordinates {
   accuracyM: number | null;
@@ -11,6 +12,10 @@ export interface Position extends Coordinates {
 }
 
 export interface Locator extends NeedsPermission {
+  /** False when only an approximate position is allowed, which also reads as `granted`. */
+  isPrecise(): Promise<boolean>;
+  /** Reports each new fix until it is stopped. Its first comes sooner than `position`'s. */
+  watch(onPosition: (position: Position) => void): () => void;
   /** Rejects when the device has none to give. */
   position(): Promise<Position>;
   /** Null offline and in browsers, which have no geocoder. */
@@ -24,6 +29,8 @@ const FRESH_READING = {
   // Android would ask to turn on Google's location service at every reading, however often declined.
   mayShowUserSettingsDialog: false,
 };
+
+export const FRESH_FOR_MS = 20 * SECOND_MS;
 
 const FIX_PATIENCE_MS = 10 * SECOND_MS;
 const OLDEST_LAST_FIX_MS = 15 * MINUTE_MS;
@@ -61,6 +68,17 @@ export const location: Locator = {
     Location.getForegroundPermissionsAsync,
     Location.requestForegroundPermissionsAsync,
   ),
+
+  async isPrecise() {
+    const { android, ios } = await Location.getForegroundPermissionsAsync();
+    return android?.accuracy !== 'coarse' && ios?.accuracy !== 'reduced';
+  },
+
+  // An iPhone starts with the last fix that it had, however old.
+  watch: (onPosition) =>
+    watchPosition((fix) => {
+      if (Date.now() - fix.timestamp < FRESH_FOR_MS) onPosition(positionOf(fix));
+    }),
 
   async position() {
     const fix = await orNullAfter(FIX_PATIENCE_MS, Location.getCurrentPositionAsync(FRESH_READING));

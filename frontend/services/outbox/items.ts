@@ -1,8 +1,9 @@
-import type { Punch, punchDraft } from '@prumo/core/contracts/punches/punches';
+import { createPunch, type punchDraft } from '@prumo/core/contracts/punches/punches';
 import type { requestDraft } from '@prumo/core/contracts/requests/requests';
 import type { RefusalBody } from '@prumo/core/contracts/refusal';
 import type { Instant } from '@prumo/core/time/units';
 import type * as z from 'zod';
+import type { Stamp } from '../clock/corrected-clock';
 
 /** The most unsent punches that one owner can hold. A full outbox refuses, and evicts nothing. */
 export const OUTBOX_CAPACITY = 5000;
@@ -18,6 +19,7 @@ export type QueuedPunch = z.input<typeof punchDraft> & {
   employeeId: string;
   /** On a shared device, whose list may have dropped the person by the time of a refusal. */
   employeeName?: string;
+  clockSpell?: Stamp['clockSpell'];
 };
 
 export type QueuedRequest = z.input<typeof requestDraft>;
@@ -29,8 +31,11 @@ interface Payloads {
   document: null;
 }
 
-/** What the server adds to a punch. */
-export type PunchAnswer = Pick<Punch, 'nsr' | 'fiscalHash' | 'counted' | 'events'>;
+/** What the server adds to a punch. No more is read of its answer, so a newer server's fits too. */
+export const punchAnswer = createPunch.response
+  .pick({ nsr: true, fiscalHash: true, counted: true, proof: true })
+  .partial({ proof: true });
+export type PunchAnswer = z.infer<typeof punchAnswer>;
 
 export type OutboxItem<Kind extends ItemKind = ItemKind> = {
   [K in Kind]: {

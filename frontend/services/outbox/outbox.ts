@@ -1,3 +1,4 @@
+import { Refusal } from '@prumo/core/contracts/refusal';
 import type { Clock } from '@prumo/core/time/units';
 import { createStore } from 'zustand/vanilla';
 import type { DeviceDatabase } from '../storage/database';
@@ -6,7 +7,8 @@ import { insertPunch, insertRequest, type Attachment } from './add-items';
 import type { ItemKind, ItemState, OutboxItem, QueuedPunch, QueuedRequest } from './items';
 import { Lane } from './lane';
 import { countItems, findItem, listItems, readContent } from './read-items';
-import { dismissItem, forgetOldSent, recordDelivery } from './settle-items';
+import { forgetSentPhotos } from './sent-items';
+import { dismissItem, recordDelivery } from './settle-items';
 import { activityOf, EMPTY_STATUS } from './status';
 import type { Transport } from './transport';
 
@@ -50,7 +52,13 @@ export class Outbox {
   /** Resolves once the punch is stored. Throws a `Refusal` for a repeat or a full outbox. */
   async addPunch(draft: QueuedPunch, photo?: FileContent | null): Promise<void> {
     const { database, owner } = this.options;
-    await database.transaction((tx) => insertPunch(tx, owner, draft, photo));
+    const store = () => database.transaction((tx) => insertPunch(tx, owner, draft, photo));
+    await store().catch(async (error: unknown) => {
+      if (error instanceof Refusal) throw error;
+      // On a full disk, copies of what the server has must not cost a punch that it has not.
+      await forgetSentPhotos(database, 0);
+      await store();
+    });
     await this.report();
     this.lanes.punch.wake();
   }
@@ -96,6 +104,13 @@ export class Outbox {
     for (const lane of Object.values(this.lanes)) lane.wake();
   }
 
+  /** For when the server answers some other call. What it found too busy keeps to its schedule. */
+  retryUnreachable(): void {
+    for (const lane of Object.values(this.lanes)) {
+      if (!lane.sending && lane.failure === 'unreachable') lane.wake();
+    }
+  }
+
   /** Sends nothing more. What is queued stays for this owner's next session. */
   stop(): void {
     this.stopped = true;
@@ -120,10 +135,7 @@ export class Outbox {
     const delivery = await transport(item, content);
     // The next outbox of this owner may be running by now. It repeats the try and keeps the answer.
     if (this.stopped) return 'signed_out';
-    await database.transaction(async (tx) => {
-      await recordDelivery(tx, item, delivery, clock.now());
-      if (delivery.outcome === 'accepted') await forgetOldSent(tx, clock.now());
-    });
+    await database.transaction((tx) => recordDelivery(tx, item, delivery, clock.now()));
     if (delivery.outcome === 'accepted') this.delivered += 1;
     this.reportSoon();
 
@@ -143,8 +155,9 @@ export class Outbox {
   /** Never fails, since it runs after a punch is safely stored. */
   private async report() {
     const counts = await countItems(this.options.database, this.options.owner).catch(() => null);
-    this.status.setState(({ revision }) => ({
+    this.status.setState(({ revision, counted }) => ({
       ...counts,
+      counted: counted || counts !== null,
       ...activityOf(Object.values(this.lanes)),
       delivered: this.delivered,
       revision: revision + 1,

@@ -61,7 +61,9 @@ const waitingCountOf: Record<ItemKind, keyof OutboxCounts> = {
 export async function countItems(sql: Sql, owner: string): Promise<OutboxCounts> {
   const rows = await sql.all<{ kind: ItemKind; state: ItemState; count: number }>(
     `select kind, state, count(*) as count from outbox_items
-     where owner = ? and state <> 'sent' group by kind, state`,
+     where owner = ? and kind in ('punch', 'photo', 'request', 'document')
+       and state in ('held', 'waiting', 'refused')
+     group by kind, state`,
     [owner],
   );
   const counts = { waitingPunches: 0, waitingRequests: 0, waitingFiles: 0, refused: 0 };

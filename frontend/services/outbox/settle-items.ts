@@ -1,18 +1,15 @@
 import type { RefusalBody } from '@prumo/core/contracts/refusal';
-import { HOUR_MS, type Instant } from '@prumo/core/time/units';
+import type { Instant } from '@prumo/core/time/units';
 import type { Sql } from '../storage/database';
 import type { OutboxItem, PunchAnswer } from './items';
 import type { Delivery } from './transport';
-
-/** The law has a worker reach the receipts of the last 48 hours. */
-const KEEP_SENT_MS = 48 * HOUR_MS;
 
 async function markSent(tx: Sql, item: OutboxItem, answer: PunchAnswer | null, now: Instant) {
   await tx.run(
     `update outbox_items set state = 'waiting' where state = 'held' and (record_id = ? or id = ?)`,
     [item.id, item.recordId],
   );
-  if (item.recordId) return tx.run('delete from outbox_items where id = ?', [item.id]);
+  if (item.kind === 'document') return tx.run('delete from outbox_items where id = ?', [item.id]);
   return tx.run(
     `update outbox_items
      set state = 'sent', attempts = attempts + 1, last_error = null, answer = ?, sent_at = ?
@@ -47,6 +44,3 @@ export function recordDelivery(tx: Sql, item: OutboxItem, delivery: Delivery, no
 
 export const dismissItem = (sql: Sql, owner: string, id: string) =>
   sql.run(`delete from outbox_items where id = ? and owner = ? and state = 'refused'`, [id, owner]);
-
-export const forgetOldSent = (sql: Sql, now: Instant) =>
-  sql.run('delete from outbox_items where sent_at < ?', [now - KEEP_SENT_MS]);

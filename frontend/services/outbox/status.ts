@@ -4,6 +4,8 @@ import type { Lane } from './lane';
 import type { SendFailure } from './transport';
 
 interface OutboxStatus extends OutboxCounts {
+  /** False until the queue has been read, while the counts mean nothing. */
+  counted: boolean;
   sending: boolean;
   /** Why the latest try failed or, between passes, why the last one left something unsent. */
   failure: SendFailure | null;
@@ -19,6 +21,7 @@ export const EMPTY_STATUS: OutboxStatus = {
   waitingRequests: 0,
   waitingFiles: 0,
   refused: 0,
+  counted: false,
   sending: false,
   failure: null,
   nextTryAt: null,

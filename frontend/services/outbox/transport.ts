@@ -13,3 +13,6 @@ export type Delivery =
 
 /** Makes one try, as the outbox's owner and nobody else. A file comes with its content. */
 export type Transport = (item: OutboxItem, content: FileContent | null) => Promise<Delivery>;
+
+/** Asks the server which of these punches and photos it lacks. */
+export type FindMissing = (ids: string[]) => Promise<string[]>;

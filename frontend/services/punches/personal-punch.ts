@@ -41,6 +41,7 @@ export async function makePersonalPunch({ outbox, employeeId, today, ...devices 
   const { address, accuracyM } = punchDraft.shape;
   const draft = {
     ...place,
+    ...stamp,
     // An odd address or accuracy is left out, since it must not cost the punch.
     address: address.safeParse(place?.address).data,
     accuracyM: accuracyM.safeParse(place?.accuracyM).data,
@@ -49,7 +50,6 @@ export async function makePersonalPunch({ outbox, employeeId, today, ...devices 
     method: 'gps' as const,
     employeeId,
     photoFileId: photo && randomUUID(),
-    clockWentBack: stamp.clockWentBack,
     fromBrowser: Platform.OS === 'web',
   };
 

@@ -17,16 +17,16 @@ timeoutManager.setTimeoutProvider({
 
 afterEach(() => act(async () => signOut()));
 
+export const takePhoto = jest.fn(async () => ({ base64: '/9j/4AAQ', contentType: 'image/jpeg' }));
+
 function Preview({ ref }) {
-  useImperativeHandle(ref, () => ({
-    takePhoto: async () => ({ base64: '/9j/4AAQ', contentType: 'image/jpeg' }),
-  }));
+  useImperativeHandle(ref, () => ({ takePhoto }));
   return null;
 }
 
 const answering = (permission) => ({
   permission: async () => permission,
-  requestPermission: async () => permission,
+  requestPermission: jest.fn(async () => permission),
 });
 
 export const press = async (name) =>
@@ -38,6 +38,7 @@ export async function openApp({
   location = 'granted',
   camera = 'granted',
   metresNorth = 0,
+  isPrecise = true,
 } = {}) {
   const server = freshServer();
   server.clock.moveTo(Date.parse('2027-04-05T08:00:00-03:00'));
@@ -52,8 +53,10 @@ export async function openApp({
     camera: { ...answering(camera), Preview },
     location: {
       ...answering(location),
-      position: async () => position,
-      addressOf: async () => 'Rua das Flores, 100',
+      isPrecise: async () => isPrecise,
+      watch: jest.fn(() => jest.fn()),
+      position: jest.fn(async () => position),
+      addressOf: jest.fn(async () => 'Rua das Flores, 100'),
     },
     openSettings: jest.fn(),
   };
@@ -73,5 +76,5 @@ export async function openApp({
     server.network.weather = () => (isConnected ? 'none' : 'lostCall');
     await act(async () => addNetworkStateListener.mock.lastCall[0]({ isConnected }));
   }
-  return { server, devices, setOnline };
+  return { server, devices, position, setOnline };
 }

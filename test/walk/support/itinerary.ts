@@ -72,6 +72,7 @@ export const stopsOf = {
     CheckReceipt: ['/check/{receiptCode}'],
   },
   newcomer: { CompanySetup: ['/company-setup'] },
+  leaver: { EmploymentEnded: ['/employment-ended'] },
   terminal: { TerminalPunch: ['/terminal'] },
   revokedTerminal: { TerminalRevoked: ['/terminal-revoked'] },
   employee: own,

@@ -1,7 +1,7 @@
 import crosshairs from '@iconify-icons/mdi/crosshairs-gps';
 import mapMarkerAlert from '@iconify-icons/mdi/map-marker-alert-outline';
 import mapMarkerCheck from '@iconify-icons/mdi/map-marker-check-outline';
-import type { PunchCircumstances } from '@prumo/core/rules/punches/admission';
+import { isFenced, type PunchCircumstances } from '@prumo/core/rules/punches/admission';
 import { isLowAccuracy, placeAgainst } from '@prumo/core/rules/punches/geofence';
 import { useDistance } from '../../../hooks/useDistance';
 import { useTexts } from '../../../hooks/useTexts';
@@ -22,15 +22,17 @@ interface Props {
 }
 
 /** Where the person is, and what that will mean for the punch. */
-export function PlaceFacts({ position, address, rules: { site, parameters } }: Props) {
+export function PlaceFacts({ position, address, rules }: Props) {
   const t = useTexts(punchTexts);
   const distance = useDistance();
   if (position === null) return <Callout tone="warning" text={t('noPosition')} />;
   if (!position) return <Callout tone="neutral" icon={crosshairs} text={t('locating')} />;
 
   const { accuracyM } = position;
+  const { site } = rules;
   const { distanceM, offSite } = placeAgainst(site, position);
-  const consequence = parameters.geofenceRequired ? 'offSiteBlocked' : 'offSiteNoted';
+  const isBlocked = offSite && isFenced(rules);
+  const consequence = isBlocked ? 'offSiteBlocked' : 'offSiteNoted';
   return (
     <>
       <Card style={{ padding: 12 }}>
@@ -57,7 +59,9 @@ export function PlaceFacts({ position, address, rules: { site, parameters } }: P
       {site && offSite && (
         <Callout tone="warning" text={t(consequence, { radius: distance(site.radiusM) })} />
       )}
-      {isLowAccuracy(accuracyM) && <Callout tone="warning" text={t('lowAccuracy')} />}
+      {isLowAccuracy(accuracyM) && (
+        <Callout tone="warning" text={t(isBlocked ? 'lowAccuracyBlocked' : 'lowAccuracy')} />
+      )}
     </>
   );
 }

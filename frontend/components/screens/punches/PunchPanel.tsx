@@ -1,5 +1,6 @@
 import type { Today } from '@prumo/core/contracts/hours/today';
-import type { PunchCircumstances } from '@prumo/core/rules/punches/admission';
+import { isFenced, type PunchCircumstances } from '@prumo/core/rules/punches/admission';
+import { placeAgainst, type Coordinates } from '@prumo/core/rules/punches/geofence';
 import { SECOND_MS, type Instant } from '@prumo/core/time/units';
 import { localTimeWithSecondsOf } from '@prumo/core/time/zone';
 import { useEffect } from 'react';
@@ -19,6 +20,7 @@ import { Stack } from '../../layouts/Stack';
 import { CorrectionButton } from '../../sync/CorrectionButton';
 import { StorageNotice } from '../../sync/StorageNotice';
 import { PlaceFacts } from './PlaceFacts';
+import { PreciseLocationPrompt } from './PreciseLocationPrompt';
 import { PunchButton } from './PunchButton';
 import { Viewfinder } from './Viewfinder';
 
@@ -51,13 +53,26 @@ function Failure({ error, at }: { error: Error; at: Instant }) {
   );
 }
 
+/** A refusal over the position goes once the person has walked in, or a fix has come. */
+function stillHolds(
+  error: Error,
+  position: Coordinates | null | undefined,
+  rules: PunchCircumstances,
+) {
+  const code = refusalIn(error)?.code;
+  if (code === 'location_required') return !position;
+  if (code !== 'outside_allowed_area' || !position) return true;
+  return isFenced(rules) && placeAgainst(rules.site, position).offSite;
+}
+
 interface Props {
   today: Today | undefined;
   rules: PunchCircumstances;
   hasCamera: boolean;
+  isPrecise: boolean;
 }
 
-export function PunchPanel({ today, rules, hasCamera }: Props) {
+export function PunchPanel({ today, rules, hasCamera, isPrecise }: Props) {
   const t = useTexts(punchTexts);
   const { wide } = useLayout();
   const page = usePageStyle('narrow');
@@ -73,6 +88,7 @@ export function PunchPanel({ today, rules, hasCamera }: Props) {
         contentContainerStyle={[page, { gap: 12, paddingBottom: 4 }]}
       >
         <StorageNotice />
+        {!isPrecise && <PreciseLocationPrompt />}
         <LiveClock />
         <Viewfinder
           camera={hasCamera ? camera : null}
@@ -85,7 +101,7 @@ export function PunchPanel({ today, rules, hasCamera }: Props) {
         </Text>
       </ScrollView>
       <Stack style={[page, { flexGrow: 0, paddingTop: 12 }]}>
-        {failure && <Failure {...failure} />}
+        {failure && stillHolds(failure.error, place.position, rules) && <Failure {...failure} />}
         <PunchButton label={t('record')} busy={busy} onPress={punch} />
       </Stack>
     </>

@@ -1,6 +1,7 @@
 import check from '@iconify-icons/mdi/check-circle';
 import cloudCheck from '@iconify-icons/mdi/cloud-check-outline';
 import cloudUpload from '@iconify-icons/mdi/cloud-upload-outline';
+import mapMarker from '@iconify-icons/mdi/map-marker-outline';
 import { useReceipt } from '../../../hooks/receipts/useReceipt';
 import { useGoBack, useParams } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
@@ -8,6 +9,7 @@ import { receiptTexts } from '../../../locales/receipts/receipt';
 import { commonTexts } from '../../../locales/common';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
+import { Fact } from '../../common/Fact';
 import { Icon } from '../../common/Icon';
 import { Tag } from '../../common/Tag';
 import { Heading } from '../../common/Text';
@@ -65,6 +67,7 @@ export function ReceiptScreen() {
     );
   }
 
+  const address = (punch ?? local?.payload)?.address;
   // A photo that is still on its way from this device is not missing.
   const events = punch?.events.filter(
     (event) => event !== 'no_photo' || !local?.payload.photoFileId,
@@ -86,6 +89,7 @@ export function ReceiptScreen() {
         ) : (
           local && <ProvisionalSlip item={local} />
         )}
+        {address ? <Fact icon={mapMarker} text={address} /> : null}
         {receipt.data && <ReceiptActions id={id} canMail={receipt.data.canMail} />}
       </Page>
       <ActionBar width="narrow">

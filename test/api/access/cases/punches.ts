@@ -18,6 +18,10 @@ export default {
       }),
     }),
   },
+  'POST /punches/missing': {
+    allowed: [...anyPerson, 'terminal'],
+    input: ({ punch }) => ({ body: { ids: [punch.id] } }),
+  },
   'GET /punches': {
     allowed: selfAndLeaders,
     input: ({ self }) => ({ query: { month: '2027-04', employeeId: self.id } }),

@@ -22,6 +22,7 @@ import { HoursBanner } from '../../../hours/HoursBanner';
 import { Page } from '../../../layouts/Page';
 import { Row, Stack } from '../../../layouts/Stack';
 import { Loaded } from '../../../layouts/States';
+import { UnsentPunches } from '../../../sync/UnsentPunches';
 import { DayRequestsPanel, FixDayPrompt } from '../../../requests/DayRequestsPanel';
 import { PlanChangeButton } from '../../schedules/plans/PlanChangeButton';
 import { DayPunches } from './DayPunches';
@@ -105,6 +106,7 @@ export function DayScreen() {
   const query = useApiQuery(getDay, { params: { id: employeeId, date } }, { keepPrevious: true });
   return (
     <Page width="full">
+      <UnsentPunches employeeId={employeeId} />
       <Loaded query={query}>{(day) => <DayBody day={day} />}</Loaded>
     </Page>
   );

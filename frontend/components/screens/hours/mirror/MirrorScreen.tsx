@@ -22,6 +22,7 @@ import { MonthPicker } from '../../../inputs/MonthPicker';
 import { Page } from '../../../layouts/Page';
 import { Row, Stack } from '../../../layouts/Stack';
 import { Loaded } from '../../../layouts/States';
+import { UnsentPunches } from '../../../sync/UnsentPunches';
 import { MirrorGrid } from './MirrorGrid';
 import { MirrorOutcome } from './MirrorOutcome';
 import { IncompleteDays, NoRecords, recordedDays, type MonthProps } from './MonthParts';
@@ -118,6 +119,7 @@ function PersonMirror({ employeeId }: { employeeId: string }) {
         <PersonPicker employeeId={employeeId} />
         {wide && <Button mode="text" {...saving} busy={pdf.busy} style={{ marginLeft: 'auto' }} />}
       </Row>
+      <UnsentPunches employeeId={employeeId} />
       <Loaded query={query}>
         {(mirror) => <MirrorBody mirror={mirror} onOpenDay={openDay} />}
       </Loaded>

@@ -8,6 +8,7 @@ import { MonthPicker } from '../../../inputs/MonthPicker';
 import { Page } from '../../../layouts/Page';
 import { Stack } from '../../../layouts/Stack';
 import { Loaded } from '../../../layouts/States';
+import { UnsentPunches } from '../../../sync/UnsentPunches';
 import { IncompleteDays, NoRecords, recordedDays, type MonthProps } from './MonthParts';
 
 function DaysSoFar({ mirror, onOpenDay }: MonthProps) {
@@ -37,6 +38,7 @@ function OwnRecords({ employeeId }: { employeeId: string }) {
   return (
     <Page intro={t('recordsIntro')}>
       <MonthPicker value={month} latest={currentMonth} onChange={setMonth} />
+      <UnsentPunches employeeId={employeeId} />
       <Loaded query={query}>{(mirror) => <DaysSoFar mirror={mirror} onOpenDay={openDay} />}</Loaded>
     </Page>
   );

@@ -5,6 +5,7 @@ import { useLive } from '../../../../hooks/oversight/useLive';
 import { useRecentTime } from '../../../../hooks/oversight/useRecentTime';
 import { useParams } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
+import { commonTexts } from '../../../../locales/common';
 import { dashboardTexts } from '../../../../locales/oversight/dashboard';
 import { TeamFilter } from '../../../choices/TeamFilter';
 import { IconButton } from '../../../common/Button';
@@ -26,11 +27,12 @@ function Freshness({
   onRefresh: () => void;
 }) {
   const t = useTexts(dashboardTexts);
+  const common = useTexts(commonTexts);
   const time = useRecentTime()(asOf);
   return (
     <Row gap={0} style={{ flexShrink: 1 }}>
       <Text variant="bodySmall" bold={stale} tone={stale ? 'warning' : 'neutral'}>
-        {t(stale ? 'staleSince' : 'updatedAt', { time })}
+        {stale ? common('staleSince', { time }) : t('updatedAt', { time })}
       </Text>
       <IconButton icon={refresh} label={t('refresh')} onPress={onRefresh} />
     </Row>

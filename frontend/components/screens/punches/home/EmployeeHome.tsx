@@ -5,6 +5,7 @@ import { useMember } from '../../../../hooks/useMember';
 import { useTexts } from '../../../../hooks/useTexts';
 import { homeTexts } from '../../../../locales/punches/home';
 import { commonTexts } from '../../../../locales/common';
+import { useServerState } from '../../../../services/api/server-state';
 import { Button } from '../../../common/Button';
 import { Callout } from '../../../common/Callout';
 import { Heading, Text } from '../../../common/Text';
@@ -12,6 +13,7 @@ import { Page } from '../../../layouts/Page';
 import { Stack } from '../../../layouts/Stack';
 import { Loading } from '../../../layouts/States';
 import { StorageNotice } from '../../../sync/StorageNotice';
+import { UnsentPunches } from '../../../sync/UnsentPunches';
 import { DayFigures } from './DayFigures';
 import { NextPunchCard } from './NextPunchCard';
 import { Reminders } from './Reminders';
@@ -21,9 +23,12 @@ export function EmployeeHome() {
   const t = useTexts(homeTexts);
   const common = useTexts(commonTexts);
   const format = useFormat();
-  const [name = ''] = useMember().profile.name.split(' ');
+  const { profile, employeeId } = useMember();
+  const [name = ''] = profile.name.split(' ');
   const { data: today, error, refetch } = useToday();
   const { now, outlook, unsentIds } = useOwnDay(today);
+  // The figures are worked out here, and by older rules they could be wrong.
+  const isOutdated = useServerState(({ isNewer }) => isNewer);
   const date = format.dateOf(now);
 
   return (
@@ -54,9 +59,10 @@ export function EmployeeHome() {
             known={today.punches}
             unsentIds={unsentIds}
           />
-          <DayFigures outlook={outlook} today={today} />
+          {!isOutdated && <DayFigures outlook={outlook} today={today} />}
         </>
       )}
+      {!today && <UnsentPunches employeeId={employeeId} />}
       {!today && !error && <Loading />}
       {!today && error && (
         <Callout tone="neutral" text={t('noDayYet')}>

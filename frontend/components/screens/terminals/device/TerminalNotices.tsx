@@ -13,6 +13,7 @@ import { OUTBOX_CAPACITY, OUTBOX_WARNING_LEVEL } from '../../../../services/outb
 import type { PrintQueue } from '../../../../services/terminals/slips/print-queue';
 import { Button } from '../../../common/Button';
 import { Callout } from '../../../common/Callout';
+import { UpdateNotice } from '../../../sync/UpdateNotice';
 
 export function SpokenCallout(props: ComponentProps<typeof Callout>) {
   useSpoken(props.text && [props.title, props.text].filter(Boolean).join('. '));
@@ -80,6 +81,7 @@ export function TerminalNotices({ punch, printQueue, nfcOff }: Props) {
   return (
     <>
       <OvertakenNotice {...punch} />
+      <UpdateNotice />
       <QueueNotice />
       {nfcOff && <SpokenCallout tone="warning" text={t('nfcOff')} />}
       <PrintNotice printQueue={printQueue} />
