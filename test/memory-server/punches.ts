@@ -96,6 +96,7 @@ export const punchRoutes = new Map()
       date: localDateOf(Date.parse(punch.at), ZONE),
       time: localTimeWithSecondsOf(Date.parse(punch.at), ZONE),
       utcOffset: ZONE,
+      lostNsrs: [],
       inpiNumber: null,
       signed: false,
       checkUrl: `https://prumo.example/check/${punch.id}`,

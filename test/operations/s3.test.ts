@@ -57,6 +57,7 @@ test(
     const portrait = await drawPortrait(1);
     await store.put('a/b.full', portrait);
     expect(await store.get('a/b.full')).toEqual(portrait);
+    expect([await store.has('a/b.full'), await store.has('a/c.full')]).toEqual([true, false]);
     expect((await fetch(`${url}/a/b.full`)).status).toBe(403);
     await expect(
       createS3FileStore({ ...keys, url, secretAccessKey: 'wrong' }).put('c', portrait),

@@ -17,6 +17,7 @@ const wording = {
     },
     inpi: 'Registro do programa no INPI',
     unregistered: 'Programa sem registro no INPI',
+    lostNsr: 'NSR antes da restauração',
     hash: 'Código hash (SHA-256)',
   },
   en: {
@@ -33,6 +34,7 @@ const wording = {
     },
     inpi: 'Program’s INPI registration',
     unregistered: 'Not registered with INPI',
+    lostNsr: 'NSR before the restore',
     hash: 'Hash (SHA-256)',
   },
 };
@@ -40,7 +42,11 @@ const wording = {
 /** What Portaria 671, art. 79, wants on a receipt besides its title, NSR, date and time. */
 export function receiptFacts(receipt: Receipt, language: Language): [string, string][] {
   const words = wording[language];
+  const { lostNsrs } = receipt;
+  const renumbering: [string, string][] =
+    lostNsrs.length > 0 ? [[words.lostNsr, lostNsrs.join(', ')]] : [];
   return [
+    ...renumbering,
     [words.employee, receipt.employee.name],
     ['CPF', formatCpf(receipt.employee.cpf)],
     [words.employer, receipt.employer.name],

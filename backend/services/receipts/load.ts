@@ -16,6 +16,13 @@ const lastRecordBeforePunch = <Content>(employeeIdTest: SQL) =>
       and content->>'employeeId' ${employeeIdTest}
     order by content->>'employeeId' desc, ${ledgerRecords.nsr} desc limit 1`;
 
+interface LoadedReceipt extends Receipt {
+  employeeId: string;
+  annulledAt: string | null;
+  /** Of every receipt that was ever issued for the punch. */
+  checkCodes: string[];
+}
+
 /** The receipts of the punches that match, by NSR. Corrections have none. */
 export async function loadReceipts(context: Context, which: SQL | undefined) {
   const rows = await context.db
@@ -27,6 +34,7 @@ export async function loadReceipts(context: Context, which: SQL | undefined) {
       method: punches.method,
       fiscalHash: sql<string>`${punches.fiscalHash}`,
       annulledAt: annulments.createdAt,
+      lostReceipts: punches.lostReceipts,
       zone: companies.timezone,
       employerThen: lastRecordBeforePunch<Receipt['employer']>(sql`is null`),
       employerNow: { name: companies.name, cnpj: companies.cnpj, address: companies.address },
@@ -40,8 +48,11 @@ export async function loadReceipts(context: Context, which: SQL | undefined) {
     .where(and(which, isNotNull(punches.nsr)))
     .orderBy(punches.nsr);
 
-  return rows.map((row): Receipt & { employeeId: string; annulledAt: string | null } => {
-    const { zone, employerThen, employerNow, employeeThen, employeeNow, ...punch } = row;
+  return rows.map((row): LoadedReceipt => {
+    const { zone, employerThen, employerNow, employeeThen, employeeNow, lostReceipts, ...punch } =
+      row;
+    const lost = lostReceipts ?? [];
+    const checkCode = checkCodeOf(context, punch);
     const at = punch.at.getTime();
     return {
       ...punch,
@@ -54,7 +65,12 @@ export async function loadReceipts(context: Context, which: SQL | undefined) {
       annulledAt: punch.annulledAt && punch.annulledAt.toISOString(),
       inpiNumber: context.settings.INPI_NUMBER ?? null,
       signed: activeSigner(context) !== undefined,
-      checkUrl: `${context.settings.PUBLIC_URL}/${RECEIPT_CHECK_PATH}/${checkCodeOf(context, punch)}`,
+      checkUrl: `${context.settings.PUBLIC_URL}/${RECEIPT_CHECK_PATH}/${checkCode}`,
+      checkCodes: [
+        checkCode,
+        ...lost.map((earlier) => checkCodeOf(context, { ...punch, ...earlier })),
+      ],
+      lostNsrs: lost.map(({ nsr }) => nsr).filter((nsr) => nsr !== punch.nsr),
     };
   });
 }

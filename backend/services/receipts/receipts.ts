@@ -46,11 +46,20 @@ export async function requestReceiptCopy(context: Context, actor: Actor, punchId
 export async function confirmReceipt(context: Context, code: string) {
   const punchId = punchIdIn(code);
   const [receipt] = punchId ? await loadReceipts(context, eq(punches.id, punchId)) : [];
-  const isGenuine = receipt && sameSecret(code, receipt.checkUrl.slice(-code.length));
+  const isGenuine = receipt && receipt.checkCodes.some((issued) => sameSecret(code, issued));
   if (!isGenuine || !(await agreesWithItsHashes(context.db, receipt.punchId))) {
     throw new Refusal('receipt_not_confirmed');
   }
-  const { nsr, date, time, utcOffset, employer, employee, annulledAt } = receipt;
+  const { nsr, lostNsrs, date, time, utcOffset, employer, employee, annulledAt } = receipt;
   const [firstName = ''] = employee.name.split(' ');
-  return { nsr, date, time, utcOffset, employerName: employer.name, firstName, annulledAt };
+  return {
+    nsr,
+    lostNsrs,
+    date,
+    time,
+    utcOffset,
+    employerName: employer.name,
+    firstName,
+    annulledAt,
+  };
 }

@@ -8,6 +8,8 @@ export const RECEIPT_TITLE = 'Comprovante de Registro de Ponto do Trabalhador';
 export const receipt = z.object({
   punchId: z.string(),
   nsr: z.number(),
+  /** Other numbers that its receipts bore before a backup was restored. They may be other records' now. */
+  lostNsrs: z.array(z.number()),
   /** Employer and employee as the ledger knew them when the punch was stored. */
   employer: z.object({ name: z.string(), cnpj: z.string(), address: z.string() }),
   employee: z.object({ name: z.string(), cpf: z.string() }),
@@ -60,10 +62,12 @@ export const checkReceipt = endpoint({
   summary: 'Confirm that the punch of a receipt’s QR code stands in the ledger',
   access: 'public',
   params: z.object({ code: z.string() }),
-  response: receipt.pick({ nsr: true, date: true, time: true, utcOffset: true }).extend({
-    employerName: z.string(),
-    firstName: z.string(),
-    /** When it was taken out of the hours. It stays in the ledger. */
-    annulledAt: z.string().nullable(),
-  }),
+  response: receipt
+    .pick({ nsr: true, lostNsrs: true, date: true, time: true, utcOffset: true })
+    .extend({
+      employerName: z.string(),
+      firstName: z.string(),
+      /** When it was taken out of the hours. It stays in the ledger. */
+      annulledAt: z.string().nullable(),
+    }),
 });

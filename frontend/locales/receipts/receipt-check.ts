@@ -12,6 +12,10 @@ export const receiptCheckTexts = defineTexts('receiptCheck', {
     pt: 'Ela continua registrada, mas não conta nas horas. O motivo está no espelho de ponto.',
     en: 'It stays on record, but does not count in the hours. The reason is on the mirror.',
   },
+  renumbered: {
+    pt: 'O servidor foi restaurado de um backup, e esta marcação foi gravada de novo com a mesma data e hora. O NSR dela passou de {{lost}} para {{nsr}}.',
+    en: 'The server was restored from a backup, and this punch was recorded again with the same date and time. Its NSR changed from {{lost}} to {{nsr}}.',
+  },
   unconfirmedTitle: { pt: 'Marcação não confirmada', en: 'Punch not confirmed' },
   unconfirmed: {
     pt: 'Nenhum registro corresponde a este link. Leia o QR code de novo e, se o aviso continuar, guarde o comprovante e procure o empregador.',

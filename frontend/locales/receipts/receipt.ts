@@ -5,6 +5,7 @@ export const receiptTexts = defineTexts('receipt', {
   refused: { pt: 'Ponto recusado', en: 'Punch refused' },
   synced: { pt: 'Sincronizado', en: 'Synced' },
   onDevice: { pt: 'Salvo neste aparelho', en: 'Saved on this device' },
+  lostNsr: { pt: 'NSR antes da restauração', en: 'NSR before the restore' },
   pendingNsr: { pt: 'NSR pendente', en: 'pending NSR' },
   nsr: { pt: 'NSR {{nsr}}', en: 'NSR {{nsr}}' },
   provisional: { pt: 'Comprovante provisório', en: 'Provisional receipt' },

@@ -1,5 +1,6 @@
 import type { Answer, CallInput, Endpoint } from '@prumo/core/contracts/endpoint';
-import type { Clock, Instant } from '@prumo/core/time/units';
+import type { Clock } from '@prumo/core/time/units';
+import type { Stamp } from '../clock/corrected-clock';
 import type { Outbox } from '../outbox/outbox';
 import type { DeviceDatabase } from '../storage/database';
 import type { KeyVault } from './people/badge-key';
@@ -10,7 +11,7 @@ export interface TerminalDependencies {
   owner: string;
   outbox: Outbox;
   keyVault: KeyVault;
-  clock: Clock & { stamp(): Promise<{ at: Instant; clockWentBack: boolean }> };
+  clock: Clock & { stamp(): Promise<Stamp> };
   call: <E extends Endpoint>(endpoint: E, input: CallInput<E>) => Promise<Answer<E>>;
   newId: () => string;
 }

@@ -47,7 +47,7 @@ export async function recordPunch(
 ): Promise<Outcome> {
   const { method } = claim;
   // The punch is at the moment of the tap, however long the rest takes.
-  const { at, clockWentBack } = await clock.stamp();
+  const { at, ...clockDoubts } = await clock.stamp();
   const found = await identify(claim);
   if (found.verdict === 'wrong') return { kind: 'not_recognised', method };
   if (found.verdict === 'locked') return { kind: 'locked', waitMin: found.waitMin };
@@ -60,7 +60,7 @@ export async function recordPunch(
     employeeId,
     employeeName: name,
     ...groundsOf(claim, found.holder),
-    clockWentBack,
+    ...clockDoubts,
   };
 
   async function store(photo: FileContent | null): Promise<Outcome> {

@@ -85,6 +85,7 @@ test('without an e-mail address there is still the PDF, and a correction has no 
 test('the public check shows no more than NSR, time, employer and first name', async () => {
   expect(await check((await onePunch()).code)).toEqual({
     nsr: 3,
+    lostNsrs: [],
     date: '2027-04-01',
     time: '08:03:41',
     utcOffset: '-03:00',

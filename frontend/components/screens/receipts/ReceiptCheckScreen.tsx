@@ -27,9 +27,12 @@ export function ReceiptCheckScreen() {
         <Callout tone="danger" title={t('unconfirmedTitle')} text={t('unconfirmed')} />
       ) : (
         <Loaded query={query}>
-          {({ nsr, date, time, utcOffset, employerName, firstName, annulledAt }) => (
+          {({ nsr, lostNsrs, date, time, utcOffset, employerName, firstName, annulledAt }) => (
             <>
               <Callout tone="success" title={t('confirmedTitle')} text={t('confirmed')} />
+              {lostNsrs.length > 0 && (
+                <Callout text={t('renumbered', { lost: lostNsrs.join(', '), nsr })} />
+              )}
               {annulledAt ? (
                 <Callout
                   tone="warning"

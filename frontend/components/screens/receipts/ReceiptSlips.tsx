@@ -51,6 +51,9 @@ export function LegalSlip({ receipt }: { receipt: Receipt }) {
         <LabelledValue label={t('employee')} value={employee.name} />
         <LabelledValue label={t('cpf')} value={formatCpf(employee.cpf)} />
         <LabelledValue label={t('method')} value={names(`method.${receipt.method}`)} />
+        {receipt.lostNsrs.length > 0 && (
+          <LabelledValue label={t('lostNsr')} value={receipt.lostNsrs.map(formatNsr).join(', ')} />
+        )}
       </Stack>
       <Stack gap={4}>
         <LabelledValue label={t('employer')} value={employer.name} />
