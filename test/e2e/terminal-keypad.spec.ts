@@ -1,4 +1,4 @@
-import { button, expect, fillIn, shown, signIn, signOut, test } from './support/fixtures';
+import { button, expect, field, fillIn, shown, signIn, signOut, test } from './support/fixtures';
 import { announcement, enrol, openSettings, prepareGate, typeDetails } from './support/terminal';
 
 test('with no camera and no server a PIN punches, and the queue outlives a reload and a new credential', async ({

@@ -73,8 +73,10 @@ test('a terminal names and photographs a tag’s owner, refuses an unknown code,
   await type('Terminal credential', company.credential);
   await press('Enrol');
 
+  await type('Registration number', '10');
   await tapTag('04A1B2C3');
   expect(await screen.findByText('João Araújo')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Registration number')).toHaveDisplayValue('');
   expect(screen.getByLabelText(/photo/i)).toBeOnTheScreen();
   expect(speak.mock.lastCall[0]).toMatch(/^João Araújo, 10:\d\d/);
 
