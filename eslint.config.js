@@ -68,6 +68,16 @@ const anySubject = {
   message: 'What all subjects share imports none of them.',
 };
 
+/** Other subjects change hours through `changeHours`, and read days through `ensureSettled`. */
+const privateToHours = [
+  { regex: '/models/hours$', importNames: ['settledDays', 'bankCheckpoints', 'settlementCursors'] },
+  { regex: '/(models/stale-marks|hours/bank/history)$' },
+  {
+    regex: '/hours/settlement/',
+    allowImportNames: ['ensureSettled', 'completeDays', 'markDaysOfPunches'],
+  },
+].map((pattern) => ({ ...pattern, message: 'This is private to services/hours.' }));
+
 const directClock = [
   'CallExpression[callee.object.name="Date"][callee.property.name="now"]',
   'NewExpression[callee.name="Date"][arguments.length=0]',
@@ -102,11 +112,21 @@ export default defineConfig(
   }),
   forbidImports('backend/**', outsideBackend),
   forbidImports('backend/controllers/**', outsideBackend, layers('data', 'models')),
-  forbidImports('backend/{services,plumbing}/**', ...aboveServices, anySubject),
+  forbidImports('backend/{services,plumbing}/**', ...aboveServices, ...privateToHours, anySubject),
   ...subjects.map((subject) =>
-    forbidImports(`backend/services/${subject}/**`, ...aboveServices, subjectsAbove(subject)),
+    forbidImports(
+      `backend/services/${subject}/**`,
+      ...aboveServices,
+      subjectsAbove(subject),
+      ...(subject === 'hours' ? [] : privateToHours),
+    ),
   ),
-  forbidImports('backend/data/**', outsideBackend, layers('controllers', 'http', 'services')),
+  forbidImports(
+    'backend/data/**',
+    outsideBackend,
+    layers('controllers', 'http', 'services'),
+    ...privateToHours,
+  ),
   forbidImports('backend/models/**', outsideBackend, layers('controllers', 'services', 'data')),
   forbidImports('frontend/**', outsideFrontend),
   forbidImports('frontend/components/**', outsideFrontend, layers('app'), {

@@ -1,6 +1,5 @@
 import type { LocalDate, Month } from '@prumo/core/time/units';
 import { and, eq, type SQLWrapper } from 'drizzle-orm';
-import { settledDays } from '../models/hours';
 import { periodMembers, seals, signatures } from '../models/closing';
 import { isAnyOf } from './bulk';
 import type { Queryable } from './database';
@@ -16,9 +15,6 @@ export const isClosedFor = (employeeId: SQLWrapper, from: LocalDate | SQLWrapper
   subquery<boolean>`exists (select from ${periodMembers}
     where ${periodMembers.employeeId} = ${employeeId}
       and ${periodMembers.firstDay} <= ${from} and ${periodMembers.lastDay} >= ${to} offset 0)`;
-
-/** The row of `settledDays` is a copy of a sealed day, which a trigger keeps as it is. */
-export const isFrozen = isClosedFor(settledDays.employeeId, settledDays.date);
 
 /** Who closed a person's workday, and so accepted it if it is incomplete. Null while it is open. */
 export const closedByNameOn = (employeeId: string | SQLWrapper, date: LocalDate | SQLWrapper) =>

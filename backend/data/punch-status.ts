@@ -1,11 +1,9 @@
 import type { LocalDate, Zone } from '@prumo/core/time/units';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { HELD_PUNCH } from '@prumo/core/rules/punches/counting';
-import { settledDays } from '../models/hours';
-import { annulments, closedPeriodPunches, driftAcceptances, punches } from '../models/ledger';
+import { annulments, driftAcceptances, punches } from '../models/ledger';
 import { employees } from '../models/employees';
 import { subquery } from './subquery';
-import { firstWorkdayReaching, lastWorkdayReaching } from './local-days';
 
 // Conditions on a row of `punches`.
 
@@ -22,20 +20,6 @@ export const awaitsAcceptance = subquery<boolean>`${needsAcceptance} and not ${i
 
 /** The punch takes part in its day's hours. */
 export const isCounted = subquery<boolean>`not ${isAnnulled} and not ${awaitsAcceptance}`;
-
-/** At most a day from the company's own. */
-const utcDate = sql`${punches.at}::date`;
-
-/** The row of `settledDays` is one of the few whose marks could hold the punch. */
-export const isDayNearPunch = sql`${settledDays.employeeId} = ${punches.employeeId}
-  and ${settledDays.date} between ${firstWorkdayReaching(utcDate)} - 1 and ${lastWorkdayReaching(utcDate)} + 1`;
-
-export const isInSomeDay = subquery<boolean>`exists (select from ${settledDays}
-  where ${isDayNearPunch} and strpos(${settledDays.marks}::text, ${punches.id}::text) > 0)`;
-
-/** Its workday was closed without it. */
-export const isLeftOut = subquery<boolean>`exists (select from ${closedPeriodPunches}
-  where ${closedPeriodPunches.punchId} = ${punches.id}) and not ${isInSomeDay}`;
 
 /** No outage lasts a year, so the terminal's clock was wrong. */
 const isFromLostClock = sql`(${punches.source} = 'terminal'

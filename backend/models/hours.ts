@@ -58,9 +58,8 @@ const reportedColumns = [
 ] as const;
 
 /**
- * A `SettledDay` for each tracked date up to today, and for any other that has punches. Call
- * `ensureSettled` before reading. It is written in bulk and derived from other tables, so it spares
- * itself the cost of foreign keys.
+ * A `SettledDay` for each tracked date up to today, and for any other that has punches. It is
+ * written in bulk and derived from other tables, so it spares itself the cost of foreign keys.
  */
 export const settledDays = pgTable(
   'settled_days',

@@ -4,31 +4,31 @@ import { timingEvents } from '@prumo/core/rules/punches/timing';
 import { earlierOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
-import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import { isOwnEmployment, mayChangeOwnHours } from '../reach';
+import type { Settled } from '../hours/settled-days';
 import { endOfScope, exceptionSources } from './exception-sources';
 import { countExceptions } from './exceptions';
 import { selectOpenPeople, type DatedScope } from './scope';
 
 /** From then on any punch for the scope arrives marked offline, and so is checked against closings. */
-export async function isOver(db: Queryable, actor: Actor, scope: DatedScope) {
+export async function isOver(db: Settled, actor: Actor, scope: DatedScope) {
   const { rows } = await db.execute<{ end: string }>(
     sql`select to_json(${endOfScope(db, actor, scope)}) as end`,
   );
   return timingEvents(Date.parse(onlyRow(rows).end), actor.now, false).includes('offline');
 }
 
-async function assertOver(db: Queryable, actor: Actor, scope: DatedScope) {
+async function assertOver(db: Settled, actor: Actor, scope: DatedScope) {
   if (await isOver(db, actor, scope)) return;
   const named = scope.employeeIds ? await selectOpenPeople(db, actor, scope) : [];
   const lastDays = named.map(({ terminatedOn }) => earlierOf(terminatedOn ?? scope.to, scope.to));
   throw new Refusal('period_not_over', { to: lastDays.sort().at(-1) ?? scope.to });
 }
 
-async function findOwnIncompleteDays(db: Queryable, actor: Actor, scope: DatedScope) {
+async function findOwnIncompleteDays(db: Settled, actor: Actor, scope: DatedScope) {
   const { rows } = await db.execute<{ employeeId: string; date: LocalDate }>(sql`
     select employee_id as "employeeId", date::text
     from (${exceptionSources(db, actor, scope).incomplete_day}) found
@@ -39,7 +39,7 @@ async function findOwnIncompleteDays(db: Queryable, actor: Actor, scope: DatedSc
 
 /** Answers what the closing accepts: how many exceptions, and which days of the company's only admin. */
 export async function assertClosable(
-  db: Queryable,
+  db: Settled,
   actor: Actor,
   scope: DatedScope,
   given: ClosingChoices,

@@ -9,6 +9,7 @@ import type { Context } from '../context';
 import { completeDays } from '../hours/settlement/complete-days';
 import { logChanges, type LoggedChange } from '../change-log/write';
 import { factsOf } from '../requests/log-entries';
+import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { assertClosable } from './checks';
 import { settleScope } from './exceptions';
 import { periodEntry } from './log-entries';
@@ -21,12 +22,17 @@ import { closeFinishedTeams } from './teams';
 /** Bounds the days held in memory. */
 const PEOPLE_AT_ONCE = 200;
 
-async function closeLocked(tx: Transaction, actor: Actor, asked: ClosingScope & ClosingChoices) {
-  const scope = await reachScope(tx, actor, asked);
-  const people = await selectOpenPeople(tx, actor, scope).orderBy(employees.id);
+async function closeLocked(
+  locked: Transaction,
+  actor: Actor,
+  asked: ClosingScope & ClosingChoices,
+) {
+  const scope = await reachScope(locked, actor, asked);
+  const people = await selectOpenPeople(locked, actor, scope).orderBy(employees.id);
   const employeeIds = people.map(({ id }) => id);
   const batches = chunk(employeeIds, PEOPLE_AT_ONCE);
 
+  const tx = await ensureSettled(locked, actor, employeeIds, scope.to);
   for (const batch of batches) await completeDays(tx, actor, batch, scope);
   // Punches never wait for a closing, so only the days now stored say what is being accepted.
   const { acknowledged, ownDays } = await assertClosable(tx, actor, scope, asked);
@@ -62,7 +68,8 @@ export async function closeTeams(
   asked: ClosingScope & ClosingChoices,
 ) {
   // The slow part and the usual refusals come first, while other changes to hours can still go on.
-  await assertClosable(context.db, actor, await settleScope(context, actor, asked), asked);
+  const { db, scope } = await settleScope(context, actor, asked);
+  await assertClosable(db, actor, scope, asked);
   return context.db.transaction(async (tx) => {
     await lockClosing(tx, actor.companyId, 'alone');
     return closeLocked(tx, actor, asked);

@@ -15,7 +15,7 @@ import { firstWorkdayReaching, lastWorkdayReaching } from '../../data/local-days
 import { readTimesheets } from '../hours/read-timesheets';
 import { scopeAt } from '../hours/scope';
 import { listener } from '../events';
-import { settledDateOfPunch } from './exception-sources';
+import { closedDateOfPunch } from '../hours/day-of-punch';
 import { tellAdmins } from './late-punch-mail';
 
 type Company = typeof companies.$inferSelect;
@@ -42,7 +42,7 @@ function findSuspects(tx: Transaction, company: Company, punchIds: string[]) {
     .where(
       and(
         isAnyOf(punches.id, punchIds),
-        sql`(${settledDateOfPunch} between closed.first_day and closed.last_day) is not true`,
+        sql`(${closedDateOfPunch} between closed.first_day and closed.last_day) is not true`,
         // One that was there at the closing and did not count was acknowledged as it is.
         sql`(${isCounted} or ${punches.receivedAt} >= closed.closed_at)`,
       ),

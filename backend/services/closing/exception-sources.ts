@@ -2,44 +2,38 @@ import type { ExceptionKind } from '@prumo/core/contracts/closing/periods';
 import { isoOf } from '@prumo/core/time/zone';
 import { sql, type SQL } from 'drizzle-orm';
 import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
-import type { Queryable } from '../../data/database';
 import { fallsOn } from '../../data/local-days';
-import { isAccepted, isAnnulled, isDayNearPunch, isInSomeDay } from '../../data/punch-status';
+import { isAccepted, isAnnulled } from '../../data/punch-status';
 import { devicesOfTerminal } from '../../data/stranded-punches';
-import { settledDays } from '../../models/hours';
 import { closedPeriodPunches, punches } from '../../models/ledger';
 import { periodMembers, periods } from '../../models/closing';
 import { requests } from '../../models/requests';
 import { terminals } from '../../models/terminals';
 import type { Actor } from '../actor';
+import { dayColumns, daysIn, type Settled } from '../hours/settled-days';
+import { isLeftOut, settledDateOfPunch } from '../hours/day-of-punch';
 import { closedInScope, isChosen, sealedInScope, selectOpenPeople, type DatedScope } from './scope';
 
-/** The stored day whose marks hold the row of `punches`, if there is one. */
-export const settledDateOfPunch = sql`(select ${settledDays.date} from ${settledDays}
-  where ${isDayNearPunch}
-    and ${settledDays.marks}::jsonb @> jsonb_build_array(jsonb_build_object('punchId', ${punches.id}))
-  limit 1)`;
-
 /** When the scope's last workday is over for everyone, night shifts included. A leaver's ends early. */
-export function endOfScope(db: Queryable, actor: Actor, scope: DatedScope) {
+export function endOfScope(db: Settled, actor: Actor, scope: DatedScope) {
   const lastDay = scope.employeeIds
     ? sql`least(people.terminated_on, ${scope.to})`
     : sql`${scope.to}::date`;
-  return sql`(select greatest(to_timestamp(max(${settledDays.endsAt}) / 1000.0),
+  return sql`(select greatest(to_timestamp(max(${dayColumns.endsAt}) / 1000.0),
       (coalesce(max(${lastDay}), ${scope.to}) + 1)::timestamp at time zone ${actor.zone})
     from ${selectOpenPeople(db, actor, scope)} people
-    left join ${settledDays} on ${settledDays.employeeId} = people.id
-      and ${settledDays.date} between ${lastDay} and ${scope.to}
-      and (${settledDays.date} = ${lastDay} or ${settledDays.markCount} > 0))`;
+    left join ${daysIn(db)} on ${dayColumns.employeeId} = people.id
+      and ${dayColumns.date} between ${lastDay} and ${scope.to}
+      and (${dayColumns.date} = ${lastDay} or ${dayColumns.markCount} > 0))`;
 }
 
-/** For each kind, a query of `id, employee_id, date, at`. The scope's days must be settled. */
-export function exceptionSources(db: Queryable, actor: Actor, scope: DatedScope) {
+/** For each kind, a query of `id, employee_id, date, at`. */
+export function exceptionSources(db: Settled, actor: Actor, scope: DatedScope) {
   const { from, to } = scope;
   const people = sql`(select id from ${selectOpenPeople(db, actor, scope)} people)`;
   const companyDateOf = (at: unknown) => sql`(${at} at time zone ${actor.zone})::date`;
   const placedPunches = sql`select ${punches.id}, ${punches.employeeId},
-    coalesce(${settledDateOfPunch}, ${companyDateOf(punches.at)}) as date, ${punches.at} from ${punches}`;
+    coalesce(${settledDateOfPunch(db)}, ${companyDateOf(punches.at)}) as date, ${punches.at} from ${punches}`;
   // The offset has the workday looked up only for these people's punches, not the whole company's.
   const doubtfulPunches = (doubt: SQL) => sql`select * from (${placedPunches}
       where ${punches.companyId} = ${actor.companyId} and ${punches.employeeId} in ${people}
@@ -54,7 +48,7 @@ export function exceptionSources(db: Queryable, actor: Actor, scope: DatedScope)
       where company_id = ${actor.companyId} and status = 'pending'
         and date <= ${to} and end_date >= ${from} and employee_id in ${people}`,
     incomplete_day: sql`select employee_id as id, employee_id, date, null::timestamptz as at
-      from ${settledDays}
+      from ${daysIn(db)}
       where incomplete and date between ${from} and ${to} and employee_id in ${people}`,
     drifted_punch: doubtfulPunches(sql`${isDrifted} and not ${isAccepted}`),
     offline_punch: doubtfulPunches(
@@ -72,6 +66,6 @@ export function exceptionSources(db: Queryable, actor: Actor, scope: DatedScope)
       where ${closedPeriodPunches.periodId} in (
           select id from ${periods} where ${closedInScope(actor, scope)}
           union select period_id from ${periodMembers} where ${sealedInScope(actor, scope)})
-        and ${isChosen(scope, punches.employeeId)} and not ${isInSomeDay}`,
+        and ${isChosen(scope, punches.employeeId)} and ${isLeftOut}`,
   } satisfies Record<ExceptionKind, SQL>;
 }

@@ -6,7 +6,6 @@ import type {
   listPeriodExceptions,
 } from '@prumo/core/contracts/closing/periods';
 import { and, eq, sql } from 'drizzle-orm';
-import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { keyset } from '../../data/paging';
 import { punches } from '../../models/ledger';
@@ -17,6 +16,7 @@ import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { employeeInReach } from '../reach';
+import type { Settled } from '../hours/settled-days';
 import { exceptionSources } from './exception-sources';
 import { reachScope, selectOpenPeople, type ChosenScope, type DatedScope } from './scope';
 
@@ -24,16 +24,16 @@ import { reachScope, selectOpenPeople, type ChosenScope, type DatedScope } from 
 export async function settleScope(context: Context, actor: Actor, asked: ChosenScope) {
   const scope = await reachScope(context.db, actor, asked);
   const people = await selectOpenPeople(context.db, actor, scope);
-  await ensureSettled(
+  const db = await ensureSettled(
     context.db,
     actor,
     people.map(({ id }) => id),
     scope.to,
   );
-  return scope;
+  return { db, scope };
 }
 
-export async function countExceptions(db: Queryable, actor: Actor, scope: DatedScope) {
+export async function countExceptions(db: Settled, actor: Actor, scope: DatedScope) {
   const sources = exceptionSources(db, actor, scope);
   const counts = exceptionKinds.map(
     (kind) => sql`(select count(*)::int from (${sources[kind]}) found) as ${sql.identifier(kind)}`,
@@ -48,8 +48,10 @@ const chosenBy = ({ employeeId, ...scope }: ExceptionScope): ChosenScope => ({
   employeeIds: employeeId ? [employeeId] : undefined,
 });
 
-export const summariseExceptions = async (context: Context, actor: Actor, query: ExceptionScope) =>
-  countExceptions(context.db, actor, await settleScope(context, actor, chosenBy(query)));
+export async function summariseExceptions(context: Context, actor: Actor, query: ExceptionScope) {
+  const { db, scope } = await settleScope(context, actor, chosenBy(query));
+  return countExceptions(db, actor, scope);
+}
 
 /** Someone who has since moved to another manager's team is counted, but not listed. */
 export async function findExceptions(
@@ -57,8 +59,7 @@ export async function findExceptions(
   actor: Actor,
   query: QueryOf<typeof listPeriodExceptions>,
 ) {
-  const { db } = context;
-  const scope = await settleScope(context, actor, chosenBy(query));
+  const { db, scope } = await settleScope(context, actor, chosenBy(query));
   const source = exceptionSources(db, actor, scope)[query.kind];
   const columns = {
     id: punches.id,

@@ -15,8 +15,9 @@ import { companies } from '../../models/company';
 import { assignments, employees, positions, teams } from '../../models/employees';
 import type { Actor } from '../actor';
 import { runningBankSummaries } from '../hours/bank/balances';
-import { isDayOf, loadStoredDays } from '../hours/stored-days';
+import { loadStoredDays } from '../hours/stored-days';
 import { sumPay } from '../payroll/pay';
+import { isDayOf, type Settled } from '../hours/settled-days';
 import type { DatedScope } from './scope';
 
 function loadParties(tx: Transaction, employeeIds: string[], range: DateRange) {
@@ -44,7 +45,12 @@ function loadParties(tx: Transaction, employeeIds: string[], range: DateRange) {
     .where(isAnyOf(id, employeeIds));
 }
 
-async function draftSeals(tx: Transaction, actor: Actor, scope: DatedScope, employeeIds: string[]) {
+async function draftSeals(
+  tx: Settled<Transaction>,
+  actor: Actor,
+  scope: DatedScope,
+  employeeIds: string[],
+) {
   const { month, from, to } = scope;
   const days = await loadStoredDays(tx, employeeIds, scope);
   const before = await runningBankSummaries(tx, employeeIds, addDays(from, -1));
@@ -72,7 +78,7 @@ async function draftSeals(tx: Transaction, actor: Actor, scope: DatedScope, empl
 
 /** Seals these people's month. Every one of its days must be stored, by `completeDays`. */
 export async function sealMonths(
-  tx: Transaction,
+  tx: Settled<Transaction>,
   actor: Actor,
   scope: DatedScope,
   employeeIds: string[],

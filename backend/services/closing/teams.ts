@@ -5,12 +5,17 @@ import { periodIdOf } from '../../data/period-ids';
 import { periodMembers, periods } from '../../models/closing';
 import { teams } from '../../models/employees';
 import type { Actor } from '../actor';
+import type { Settled } from '../hours/settled-days';
 import { isOver } from './checks';
 import { closedInScope, sealedInScope, selectOpenPeople } from './scope';
 import type { DatedScope } from './scope';
 
 /** Closes the scope's teams that have nobody left open, once their month is over. */
-export async function closeFinishedTeams(tx: Transaction, actor: Actor, scope: DatedScope) {
+export async function closeFinishedTeams(
+  tx: Settled<Transaction>,
+  actor: Actor,
+  scope: DatedScope,
+) {
   const { month, from, to } = scope;
   const whole = { month, from, to, teamId: scope.teamId };
   const finished = await tx

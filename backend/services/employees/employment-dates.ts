@@ -4,10 +4,11 @@ import { addDays, earlierOf, EARLIEST_DATE, laterOf, LATEST_DATE } from '@prumo/
 import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
-import { firstPunchOn, isCounted, isLeftOut } from '../../data/punch-status';
+import { firstPunchOn, isCounted } from '../../data/punch-status';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { ChangedDays } from '../hours/change-hours';
+import { isLeftOut } from '../hours/day-of-punch';
 
 type Standing = Pick<Employee, 'active' | 'hiredOn' | 'terminatedOn'>;
 

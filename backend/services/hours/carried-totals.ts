@@ -4,10 +4,10 @@ import type { DateRange } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
 import { memoize } from 'es-toolkit/function/memoize';
 import { loadPayCalendar } from '../../data/closed-periods';
-import { isFrozen } from '../../data/closings';
 import type { Queryable } from '../../data/database';
 import { bankCheckpoints, bankEntries, settledDays } from '../../models/hours';
 import { bankLines } from './bank/history';
+import { isFrozen } from './settled-days';
 
 /** By employee id, what each range carries on from. The stored days before it must be up to date. */
 export async function loadCarriedTotals(

@@ -14,6 +14,7 @@ import type { Context } from '../context';
 import { reachEmployee } from '../reach';
 import { loadMirrorBanks } from './bank/revisions';
 import { readPunchedDays } from './punched-days';
+import { ensureSettled } from './settlement/ensure-settled';
 
 export async function readMirror(
   context: Context,
@@ -21,10 +22,10 @@ export async function readMirror(
   employeeId: string,
   chosenMonth?: Month,
 ) {
-  const { db } = context;
-  const employee = await reachEmployee(db, actor, employeeId);
+  const employee = await reachEmployee(context.db, actor, employeeId);
+  const db = await ensureSettled(context.db, actor, [employeeId]);
   const { month, range: period } = await loadPayMonth(db, actor, chosenMonth);
-  const days = await readPunchedDays(context, actor, employeeId, period);
+  const days = await readPunchedDays(context, db, actor, employeeId, period);
   const closing = (await findClosings(db, [employeeId], month)).get(employeeId);
   const bankOf = await loadMirrorBanks(db, [employeeId], period);
   return {
@@ -49,9 +50,11 @@ export async function readDay(
   employeeId: string,
   date: LocalDate,
 ): Promise<DayDetail> {
-  const { db } = context;
-  const employee = await reachEmployee(db, actor, employeeId);
-  const day = onlyRow(await readPunchedDays(context, actor, employeeId, { from: date, to: date }));
+  const employee = await reachEmployee(context.db, actor, employeeId);
+  const db = await ensureSettled(context.db, actor, [employeeId]);
+  const day = onlyRow(
+    await readPunchedDays(context, db, actor, employeeId, { from: date, to: date }),
+  );
   const shiftName = await nameIn(db, shifts, day.shiftId);
   const agreementName = await nameIn(db, agreements, day.explanation.agreementId);
   const month = payMonthOf(date, await loadPayCalendar(db, actor.companyId));

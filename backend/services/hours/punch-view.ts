@@ -2,7 +2,7 @@ import type { Punch, PunchEvent } from '@prumo/core/contracts/punches/punches';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { NO_CURSOR } from '../../data/paging';
-import { isCounted, isLeftOut } from '../../data/punch-status';
+import { isCounted } from '../../data/punch-status';
 import { files } from '../../models/files';
 import { settledDays } from '../../models/hours';
 import { annulments, punchEvidence, punches } from '../../models/ledger';
@@ -10,6 +10,8 @@ import { employees } from '../../models/employees';
 import type { Context } from '../context';
 import { isUploadOf } from '../files/ownership';
 import { signedFileUrl } from '../files/signed-urls';
+import type { Settled } from './settled-days';
+import { isLeftOut } from './day-of-punch';
 
 export interface PunchRow {
   punch: typeof punches.$inferSelect;
@@ -21,7 +23,7 @@ export interface PunchRow {
   events: PunchEvent[];
 }
 
-/** Events that can come and go after the punch is stored. `late` is as of the last `ensureSettled`. */
+/** Events that can come and go after the punch is stored. */
 const derivedEvents: Partial<Record<PunchEvent, SQL>> = {
   late: sql`exists (select from ${settledDays} where ${settledDays.latePunchId} = ${punches.id})`,
   no_photo: sql`${punchEvidence.photoFileId} is not null and ${files.id} is null`,
@@ -39,8 +41,7 @@ const allEvents = sql<PunchEvent[]>`${punches.events} || array_remove(array[${sq
 
 export const hasAnyEvent = sql`cardinality(${allEvents}) > 0`;
 
-/** Punches with all that `presentPunch` shows. Add `where`, and a keyset's `cursor` to page. */
-export const selectPunches = (db: Queryable, cursor = NO_CURSOR) =>
+const selectRows = (db: Queryable, cursor = NO_CURSOR) =>
   db
     .select({
       cursor,
@@ -64,6 +65,15 @@ export const selectPunches = (db: Queryable, cursor = NO_CURSOR) =>
         companyId: punches.companyId,
       }),
     );
+
+/** Punches with all that `presentPunch` shows. Add `where`, and a keyset's `cursor` to page. */
+export const selectPunches = (db: Settled, cursor = NO_CURSOR) => selectRows(db, cursor);
+
+/** A punch as it was first answered: before its day was settled, and so never late. */
+export async function findAsRecorded(db: Queryable, condition: SQL | undefined) {
+  const [row] = await selectRows(db).where(condition);
+  return row && { ...row, events: row.events.filter((event) => event !== 'late') };
+}
 
 const NO_EVIDENCE = {
   lat: null,

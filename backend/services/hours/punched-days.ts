@@ -10,6 +10,7 @@ import { presentPunch, selectPunches } from './punch-view';
 import type { Scope } from './scope';
 import { readDays, type StoredDay } from './stored-days';
 import { treatDays, type TreatedMark } from './treated-days';
+import type { Settled } from './settled-days';
 
 interface PunchedDay extends StoredDay {
   punches: Punch[];
@@ -19,11 +20,12 @@ interface PunchedDay extends StoredDay {
 
 export async function punchesOn(
   context: Context,
+  db: Settled,
   { zone }: Scope,
   employeeId: string,
   dates: DateRange,
 ) {
-  const rows = await selectPunches(context.db)
+  const rows = await selectPunches(db)
     .where(and(eq(punches.employeeId, employeeId), fallsOn(punches.at, dates, zone)))
     .orderBy(punches.at);
   return rows.map((row) => presentPunch(context, row));
@@ -32,14 +34,15 @@ export async function punchesOn(
 /** One person's days, each with every punch of its workday. The caller checks access. */
 export async function readPunchedDays(
   context: Context,
+  db: Settled,
   scope: Scope,
   employeeId: string,
   range: DateRange,
 ): Promise<PunchedDay[]> {
-  const stored = await readDays(context.db, scope, [employeeId], range);
+  const stored = await readDays(db, scope, [employeeId], range);
   const [nearby, treated] = await Promise.all([
-    punchesOn(context, scope, employeeId, datesReachedBy(range)),
-    treatDays(context.db, scope, range, stored),
+    punchesOn(context, db, scope, employeeId, datesReachedBy(range)),
+    treatDays(db, scope, range, stored),
   ]);
   const byId = new Map(nearby.map((punch) => [punch.id, punch]));
   const punchesOf = (marks: TreatedMark[]) =>

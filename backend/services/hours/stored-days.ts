@@ -2,30 +2,24 @@ import { closedMonthOn } from '@prumo/core/rules/hours/plan/closed-months';
 import { settleDays } from '@prumo/core/rules/hours/settle-days';
 import { addDays, daysBetween } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
-import { and, between, getTableColumns, not, sql } from 'drizzle-orm';
+import { and, getTableColumns, not, sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
-import { isAnyOf } from '../../data/bulk';
-import { isFrozen } from '../../data/closings';
-import type { Queryable } from '../../data/database';
 import { findSealedDays } from '../../data/seals/read';
 import { settledDays } from '../../models/hours';
 import type { Scope } from './scope';
-import { ensureSettled } from './settlement/ensure-settled';
 import { loadTimesheets } from './timesheets';
+import { isDayOf, isFrozen, type Settled } from './settled-days';
 
 /** A `SettledDay`, with whose it is and whether it is frozen. */
 export type StoredDay = Omit<typeof settledDays.$inferSelect, 'markCount' | 'warningCount'> & {
   frozen: boolean;
 };
 
-export const isDayOf = (employeeIds: readonly string[], { from, to }: DateRange) =>
-  and(isAnyOf(settledDays.employeeId, employeeIds), between(settledDays.date, from, to));
-
 const byDate = (a: StoredDay, b: StoredDay) => (a.date < b.date ? -1 : 1);
 
 /** Each person's days in order. Those of a closed month come from its seal. */
 export async function loadStoredDays(
-  db: Queryable,
+  db: Settled,
   employeeIds: readonly string[],
   range: DateRange,
 ) {
@@ -45,7 +39,7 @@ export async function loadStoredDays(
 
 /** The days of the range that have no row: those still to come, and untracked ones. */
 export async function settleUnstored(
-  db: Queryable,
+  db: Settled,
   scope: Scope,
   { from, to }: DateRange,
   storedByEmployee: Map<string, Pick<StoredDay, 'date'>[]>,
@@ -61,14 +55,13 @@ export async function settleUnstored(
   );
 }
 
-/** Every date of the range for each person, in order and up to date. The caller checks access. */
+/** Every date of the range for each person, in order. The caller checks access. */
 export async function readDays(
-  db: Queryable,
+  db: Settled,
   scope: Scope,
   employeeIds: readonly string[],
   range: DateRange,
 ): Promise<Map<string, StoredDay[]>> {
-  await ensureSettled(db, scope, employeeIds);
   const byEmployee = await loadStoredDays(db, employeeIds, range);
   for (const { employeeId, day, frozen } of await settleUnstored(db, scope, range, byEmployee)) {
     byEmployee.get(employeeId)?.push({ ...day, companyId: scope.companyId, employeeId, frozen });

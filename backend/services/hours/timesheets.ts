@@ -6,8 +6,8 @@ import { addDays, earlierOf, laterOf } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import { instantOf, isoOf } from '@prumo/core/time/zone';
 import { sql, type SQLWrapper } from 'drizzle-orm';
+import { WORKDAY_REACH } from '@prumo/core/rules/hours/plan/workday-reach';
 import { isAnyOf } from '../../data/bulk';
-import { isFrozen } from '../../data/closings';
 import type { Queryable } from '../../data/database';
 import { versionsOf } from '../../data/dated';
 import { onlyRow } from '../../data/errors';
@@ -23,6 +23,7 @@ import { shiftVersions } from '../../models/schedules/shifts';
 import { loadCarriedTotals } from './carried-totals';
 import { ownRuleColumns, sharedRuleColumns, type SharedRules } from './rule-books';
 import type { Scope } from './scope';
+import { isFrozen } from './settled-days';
 
 export interface EmployeeRange extends DateRange {
   employeeId: string;
@@ -38,7 +39,7 @@ type PersonalPart = Omit<Timesheet, keyof CompanyPart | 'zone' | 'carried'> & {
 };
 
 /** A punch can belong to the plan of a date this far from its own. */
-const PLAN_MARGIN_DAYS = 2;
+const PLAN_MARGIN_DAYS = WORKDAY_REACH.after;
 
 function windowOf(range: EmployeeRange, { zone }: Scope) {
   const { from, to } = punchDatesFor(range);

@@ -4,11 +4,11 @@ import type { Mark } from '@prumo/core/rules/hours/settled-day';
 import type { ReasonCode } from '@prumo/core/rules/requests/reasons';
 import { isWithin } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
-import type { Queryable } from '../../data/database';
 import type { Scope } from './scope';
 import type { StoredDay } from './stored-days';
 import { loadTimesheets } from './timesheets';
 import { loadTreatedPunches, type TreatedPunch } from './treated-punches';
+import type { Settled } from './settled-days';
 
 export type Disregard = 'annulled' | 'awaits_acceptance' | 'after_closing';
 
@@ -42,7 +42,7 @@ function whyDisregarded(punch: TreatedPunch, isClosed: boolean): Disregard | nul
 }
 
 async function placeUncounted(
-  db: Queryable,
+  db: Settled,
   scope: Scope,
   range: DateRange,
   uncounted: TreatedPunch[],
@@ -68,7 +68,7 @@ async function placeUncounted(
  * id and in order, each with every punch of its workday and what was done to it.
  */
 export async function treatDays(
-  db: Queryable,
+  db: Settled,
   scope: Scope,
   range: DateRange,
   daysByEmployee: Map<string, StoredDay[]>,

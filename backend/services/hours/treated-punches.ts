@@ -1,15 +1,16 @@
 import type { ReasonCode } from '@prumo/core/rules/requests/reasons';
 import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
 import type { DateRange } from '@prumo/core/time/units';
-import { and, eq, not, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
-import type { Queryable } from '../../data/database';
 import { fallsOn } from '../../data/local-days';
-import { awaitsAcceptance, isAnnulled, isInSomeDay } from '../../data/punch-status';
+import { awaitsAcceptance, isAnnulled } from '../../data/punch-status';
 import { subquery } from '../../data/subquery';
 import { punches } from '../../models/ledger';
 import { requests } from '../../models/requests';
 import type { Scope } from './scope';
+import type { Settled } from './settled-days';
+import { settledDateOfPunch } from './day-of-punch';
 
 const addedFor = subquery<ReasonCode | null>`select ${requests.reasonCode} from ${requests}
   where ${requests.id} = ${punches.requestId}`;
@@ -22,7 +23,7 @@ const annulledFor = subquery<ReasonCode | null>`select ${requests.reasonCode} fr
 
 /** The few punches of which a settled day does not tell all: manual ones, and those it leaves out. */
 export const loadTreatedPunches = (
-  db: Queryable,
+  db: Settled,
   { zone }: Scope,
   employeeIds: string[],
   range: DateRange,
@@ -45,7 +46,7 @@ export const loadTreatedPunches = (
       and(
         isAnyOf(punches.employeeId, employeeIds),
         fallsOn(punches.at, datesReachedBy(range), zone),
-        or(eq(punches.source, 'manual'), not(isInSomeDay)),
+        or(eq(punches.source, 'manual'), isNull(settledDateOfPunch(db))),
       ),
     );
 

@@ -1,9 +1,15 @@
 import { and, between, eq, gt, isNotNull, ne, or } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
-import { bankEntries, settledDays } from '../../models/hours';
-import { ensureSettled } from '../hours/settlement/ensure-settled';
+import { bankEntries } from '../../models/hours';
+import { dayColumns, daysIn } from '../hours/settled-days';
 import { loadDays, loadTreatedDays } from './days';
-import { stepOf, type ExportFile, type ExportOrder } from './export-order';
+import {
+  settleOrder,
+  stepOf,
+  type ExportFile,
+  type ExportOrder,
+  type SettledOrder,
+} from './export-order';
 import * as aej from './layouts/aej';
 import { encodeLines, SIGNATURE_LINE } from './layouts/fields';
 import { hasRecordsIn, inBatches, loadPeople, type InspectedEmployee } from './people';
@@ -11,20 +17,20 @@ import { createScheduleCodes } from './schedule-codes';
 
 type Employment = InspectedEmployee & { number: number };
 
-const schedulesInUse = ({ context, actor, range }: ExportOrder) =>
-  context.db
-    .selectDistinct({ times: settledDays.times, plannedMin: settledDays.plannedMin })
-    .from(settledDays)
+const schedulesInUse = ({ db, actor, range }: SettledOrder) =>
+  db
+    .selectDistinct({ times: dayColumns.times, plannedMin: dayColumns.plannedMin })
+    .from(daysIn(db))
     .where(
       and(
-        eq(settledDays.companyId, actor.companyId),
-        between(settledDays.date, range.from, range.to),
-        or(isNotNull(settledDays.times), gt(settledDays.markCount, 0)),
+        eq(dayColumns.companyId, actor.companyId),
+        between(dayColumns.date, range.from, range.to),
+        or(isNotNull(dayColumns.times), gt(dayColumns.markCount, 0)),
       ),
     )
-    .orderBy(settledDays.times, settledDays.plannedMin);
+    .orderBy(dayColumns.times, dayColumns.plannedMin);
 
-async function* schedulesAndMarks(order: ExportOrder, people: Employment[]) {
+async function* schedulesAndMarks(order: SettledOrder, people: Employment[]) {
   const schedules = createScheduleCodes();
   for (const schedule of await schedulesInUse(order)) schedules.codeOf(schedule);
   let declared = 0;
@@ -58,11 +64,8 @@ function registrations(people: Employment[]) {
     .map(({ number, registration }) => aej.registration(number, registration));
 }
 
-async function absencesAndBank(order: ExportOrder, batch: Employment[]) {
-  const {
-    context: { db },
-    range,
-  } = order;
+async function absencesAndBank(order: SettledOrder, batch: Employment[]) {
+  const { db, range } = order;
   const ids = batch.map(({ id }) => id);
   const days = await loadDays(order, batch);
   // The layout has no code for a payout.
@@ -93,8 +96,8 @@ async function absencesAndBank(order: ExportOrder, batch: Employment[]) {
   });
 }
 
-async function* records(order: ExportOrder) {
-  await ensureSettled(order.context.db, order.actor, undefined, order.range.to);
+async function* records(placed: ExportOrder) {
+  const order = await settleOrder(placed);
   const found = await loadPeople(order, hasRecordsIn(order));
   const people = found.map((person, index) => ({ ...person, number: index + 1 }));
   yield [aej.header(order.facts), aej.recorder(order.facts)];

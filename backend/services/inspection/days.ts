@@ -1,13 +1,13 @@
 import { loadStoredDays } from '../hours/stored-days';
 import { treatDays } from '../hours/treated-days';
-import type { ExportOrder } from './export-order';
+import type { SettledOrder } from './export-order';
 
-export const loadDays = ({ context, range }: ExportOrder, people: { id: string }[]) =>
+export const loadDays = ({ db, range }: SettledOrder, people: { id: string }[]) =>
   loadStoredDays(
-    context.db,
+    db,
     people.map(({ id }) => id),
     range,
   );
 
-export const loadTreatedDays = async (order: ExportOrder, people: { id: string }[]) =>
-  treatDays(order.context.db, order.actor, order.range, await loadDays(order, people));
+export const loadTreatedDays = async (order: SettledOrder, people: { id: string }[]) =>
+  treatDays(order.db, order.actor, order.range, await loadDays(order, people));

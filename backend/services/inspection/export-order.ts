@@ -6,6 +6,8 @@ import { companies } from '../../models/company';
 import type { ZipEntry } from '../../plumbing/zip';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
+import type { Settled } from '../hours/settled-days';
+import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { describeCompliance } from './compliance';
 import type { FileFacts } from './layouts/fields';
 import { trackProgress, type ReportProgress } from './progress';
@@ -18,6 +20,9 @@ export interface ExportOrder {
   facts: FileFacts;
   report: ReportProgress;
 }
+
+/** An order for a file that is written from settled days. */
+export type SettledOrder = ExportOrder & { db: Settled };
 
 export type ExportFile = ZipEntry;
 
@@ -52,8 +57,20 @@ export async function placeOrder(
   return { context, actor, range: { from, to }, facts, report };
 }
 
+export const settleOrder = async (
+  order: ExportOrder,
+  employeeIds?: string[],
+): Promise<SettledOrder> => ({
+  ...order,
+  db: await ensureSettled(order.context.db, order.actor, employeeIds, order.range.to),
+});
+
 /** The same order, for a step that takes its progress from `start` to `end`. */
-export const stepOf = (order: ExportOrder, start: number, end: number): ExportOrder => ({
+export const stepOf = <Order extends ExportOrder>(
+  order: Order,
+  start: number,
+  end: number,
+): Order => ({
   ...order,
   report: (done) => order.report(start * (1 - done) + end * done),
 });

@@ -11,10 +11,9 @@ import { onlyRow } from '../../data/errors';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import type { Download } from '../../plumbing/download';
-import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { aejFile } from './aej-file';
 import { afdFile } from './afd-file';
-import { placeOrder, stepOf, type ExportOrder } from './export-order';
+import { placeOrder, settleOrder, stepOf, type ExportOrder } from './export-order';
 import { afd, afdExtract } from './layouts/afd';
 import { afd1510 } from './layouts/afd-1510';
 import { loadMirrors } from './mirror/load-mirrors';
@@ -62,9 +61,9 @@ export async function writeMirrors(
   query: PeopleExportQuery,
 ): Promise<Download> {
   const { employeeId } = query;
-  const order = await placeOrder(context, actor, query);
-  const chosen = await choosePeople(order, query);
-  await ensureSettled(context.db, actor, employeeId ? [employeeId] : undefined, query.to);
+  const placed = await placeOrder(context, actor, query);
+  const chosen = await choosePeople(placed, query);
+  const order = await settleOrder(placed, employeeId ? [employeeId] : undefined);
   const people = await loadPeople(order, employeeId ? chosen : and(chosen, hasRecordsIn(order)));
   if (people.length === 0) throw new Refusal('nobody_in_range');
   if (!employeeId) return zipDownload(order, 'ESPELHOS', () => mirrorFiles(order, people));
@@ -86,10 +85,9 @@ export async function writeInspectionPack(context: Context, actor: Actor, query:
   const order = await placeOrder(context, actor, query);
   return zipDownload(order, 'FISCALIZACAO', async function* () {
     yield* withSignature(context, companyFiles.afd(stepOf(order, 0, 0.05)));
-    // Writing the AEJ settles everyone's days, for the mirrors too.
-    yield* withSignature(context, companyFiles.aej(stepOf(order, 0.05, 0.15)));
-    const people = await loadPeople(order, hasRecordsIn(order));
-    yield* mirrorFiles(stepOf(order, 0.15, 1), people, 'espelhos/');
+    const settled = await settleOrder(order);
+    const people = await loadPeople(settled, hasRecordsIn(settled));
+    yield* mirrorFiles(stepOf(settled, 0.15, 1), people, 'espelhos/');
     yield* noticeOfGaps(context);
   });
 }

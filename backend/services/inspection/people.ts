@@ -4,12 +4,12 @@ import { and, between, eq, exists, gt, ne, or, type SQL } from 'drizzle-orm';
 import { fallsOn } from '../../data/local-days';
 import { assignmentInPeriod } from '../../data/period-people';
 import { sealedPersonOn } from '../../data/seals/read';
-import { settledDays } from '../../models/hours';
 import { punches } from '../../models/ledger';
 import { assignments, employees, positions } from '../../models/employees';
 import { readTeam } from '../company/teams';
 import { employeeInReach, reachEmployee } from '../reach';
-import type { ExportOrder } from './export-order';
+import { dayColumns, daysIn } from '../hours/settled-days';
+import type { ExportOrder, SettledOrder } from './export-order';
 
 /** Bounds both memory and how long one batch keeps other calls waiting. */
 const DAYS_PER_BATCH = 500;
@@ -32,19 +32,19 @@ export async function choosePeople(
   return and(...chosen);
 }
 
-/** A condition on `employees`. Their days must have been settled. */
-export function hasRecordsIn({ context: { db }, actor, range }: ExportOrder) {
+/** A condition on `employees`. */
+export function hasRecordsIn({ db, actor, range }: SettledOrder) {
   const isTrackedDay = and(
-    eq(settledDays.employeeId, employees.id),
-    between(settledDays.date, range.from, range.to),
-    or(ne(settledDays.kind, 'untracked'), gt(settledDays.markCount, 0)),
+    eq(dayColumns.employeeId, employees.id),
+    between(dayColumns.date, range.from, range.to),
+    or(ne(dayColumns.kind, 'untracked'), gt(dayColumns.markCount, 0)),
   );
   const isOwnPunch = and(
     eq(punches.employeeId, employees.id),
     fallsOn(punches.at, range, actor.zone),
   );
   return or(
-    exists(db.select().from(settledDays).where(isTrackedDay)),
+    exists(db.select().from(daysIn(db)).where(isTrackedDay)),
     exists(db.select().from(punches).where(isOwnPunch)),
   );
 }

@@ -27,8 +27,8 @@ export function totalOf(banks: Map<string, BankSummary>, group: BankGroup) {
   return { people: shares.length, minutes: sumBy(shares, ({ minutes }) => minutes) };
 }
 
-export async function findBanks({ db }: Context, actor: Actor, query: QueryOf<typeof listBanks>) {
-  const { ids } = await watchMembers(db, actor, query);
+export async function findBanks(context: Context, actor: Actor, query: QueryOf<typeof listBanks>) {
+  const { db, ids } = await watchMembers(context.db, actor, query);
   const shares = sharesOf(await bankSummaries(db, actor, ids), query.group);
   const byId = new Map(shares.map((share) => [share.id, share]));
   const minutesById = Object.fromEntries(shares.map(({ id, minutes }) => [id, minutes]));

@@ -5,12 +5,12 @@ import {
 } from '@prumo/core/contracts/oversight/oversight';
 import { recordOf } from '@prumo/core/record-of';
 import { isoOf } from '@prumo/core/time/zone';
-import { settledDays } from '../../models/hours';
 import { refusedPunches, terminals } from '../../models/terminals';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { bankSummaries } from '../hours/bank/balances';
 import { countPendingRequests } from '../requests/read';
+import { daysIn } from '../hours/settled-days';
 import { totalOf } from './banks';
 import { countRecentEvents } from './events';
 import { isFlagged } from './flagged-days';
@@ -21,11 +21,11 @@ import { isSilent } from './silent-terminals';
 
 /** Every query is keyed by the members' ids, so its cost follows the team's size, not the company's. */
 export async function readDashboard(
-  { db }: Context,
+  context: Context,
   actor: Actor,
   teamId?: string,
 ): Promise<Dashboard> {
-  const { ids, employedIds } = await watchMembers(db, actor, { teamId });
+  const { db, ids, employedIds } = await watchMembers(context.db, actor, { teamId });
   const [presenceFor, banks, events] = await Promise.all([
     loadPresence(db, actor, employedIds),
     bankSummaries(db, actor, ids),
@@ -33,8 +33,8 @@ export async function readDashboard(
   ]);
   const [pendingRequests, incomplete, warning, silentTerminals, refused] = await Promise.all([
     countPendingRequests(db, actor, teamId),
-    db.$count(settledDays, isFlagged(actor, ids, 'incomplete')),
-    db.$count(settledDays, isFlagged(actor, ids, 'warning')),
+    db.$count(daysIn(db), isFlagged(actor, ids, 'incomplete')),
+    db.$count(daysIn(db), isFlagged(actor, ids, 'warning')),
     db.$count(terminals, isSilent(actor)),
     db.$count(refusedPunches, wasRefusedLately(actor, ids)),
   ]);

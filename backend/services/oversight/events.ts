@@ -68,13 +68,11 @@ export async function findEvents(
   actor: Actor,
   query: QueryOf<typeof listEvents>,
 ) {
-  const { db } = context;
   const { employeeId, event, photo } = query;
-  if (employeeId) {
-    await reachEmployee(db, actor, employeeId);
-    await ensureSettled(db, actor, [employeeId]);
-  }
-  const ids = employeeId ? [employeeId] : (await watchMembers(db, actor, query)).ids;
+  if (employeeId) await reachEmployee(context.db, actor, employeeId);
+  const { db, ids } = employeeId
+    ? { db: await ensureSettled(context.db, actor, [employeeId]), ids: [employeeId] }
+    : await watchMembers(context.db, actor, query);
   const page = keyset(query, punches.at, punches.id, 'desc');
   const rows = await selectPunches(db, page.cursor)
     .where(

@@ -4,34 +4,32 @@ import type { DayFlag, listFlaggedDays } from '@prumo/core/contracts/oversight/o
 import { addDays } from '@prumo/core/time/calendar';
 import { localTimeOf } from '@prumo/core/time/zone';
 import { and, eq, gt, not } from 'drizzle-orm';
-import { isFrozen } from '../../data/closings';
 import { keyset } from '../../data/paging';
-import { settledDays } from '../../models/hours';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { isDayOf } from '../hours/stored-days';
+import { dayColumns, daysIn, isDayOf, isFrozen } from '../hours/settled-days';
 import { memberColumns, watchMembers } from './members';
 
 export function isFlagged({ today }: Actor, ids: string[], flag: DayFlag) {
   const inLast = (days: number) => isDayOf(ids, { from: addDays(today, 1 - days), to: today });
   return flag === 'incomplete'
-    ? and(inLast(UNFIXED_DAYS), eq(settledDays.incomplete, true), not(isFrozen))
-    : and(inLast(RECENT_DAYS), gt(settledDays.warningCount, 0));
+    ? and(inLast(UNFIXED_DAYS), eq(dayColumns.incomplete, true), not(isFrozen))
+    : and(inLast(RECENT_DAYS), gt(dayColumns.warningCount, 0));
 }
 
 export async function findFlaggedDays(
-  { db }: Context,
+  context: Context,
   actor: Actor,
   query: QueryOf<typeof listFlaggedDays>,
 ) {
-  const { ids } = await watchMembers(db, actor, query);
-  const { date, warnings, marks, employeeId } = settledDays;
+  const { db, ids } = await watchMembers(context.db, actor, query);
+  const { date, warnings, marks, employeeId } = dayColumns;
   const page = keyset(query, date, employeeId, 'desc');
   const { items, nextCursor } = page.pageOf(
     await db
       .select({ ...memberColumns(actor), date, warnings, marks, cursor: page.cursor })
-      .from(settledDays)
+      .from(daysIn(db))
       .innerJoin(employees, eq(employees.id, employeeId))
       .where(and(isFlagged(actor, ids, query.flag), page.where))
       .orderBy(...page.orderBy)

@@ -11,8 +11,10 @@ import { readTeam } from '../company/teams';
 import { employeeMatches } from '../employees/read';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { teamInReach } from '../reach';
+import type { Settled } from '../hours/settled-days';
 
 interface Members {
+  db: Settled;
   /** Leavers too, whose last days may still need fixing and whose bank may still need paying. */
   ids: string[];
   employedIds: string[];
@@ -41,8 +43,11 @@ export async function watchMembers(
       ),
     );
   const ids = rows.map(({ id }) => id);
-  await ensureSettled(db, actor, ids);
-  return { ids, employedIds: rows.filter(({ employed }) => employed).map(({ id }) => id) };
+  return {
+    db: await ensureSettled(db, actor, ids),
+    ids,
+    employedIds: rows.filter(({ employed }) => employed).map(({ id }) => id),
+  };
 }
 
 export const memberColumns = ({ today }: Actor) => ({

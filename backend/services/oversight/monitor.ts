@@ -15,8 +15,7 @@ const isLastPunchOf = (ids: string[]) => sql`${punches.id} = any(array(
   from unnest(${idArray(ids)}) person))`;
 
 export async function findLastPunches(context: Context, actor: Actor, query: TeamPageQuery) {
-  const { db } = context;
-  const { employedIds } = await watchMembers(db, actor, query);
+  const { db, employedIds } = await watchMembers(context.db, actor, query);
   const { items, nextCursor } = await pageMembers(db, actor, query, employedIds);
   const ids = items.map(({ employeeId }) => employeeId);
   const [presenceFor, rows] = await Promise.all([

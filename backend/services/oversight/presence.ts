@@ -5,15 +5,13 @@ import type { Instant } from '@prumo/core/time/units';
 import { isoOf } from '@prumo/core/time/zone';
 import { and, eq, sql } from 'drizzle-orm';
 import { workdaysReaching } from '@prumo/core/rules/hours/plan/workday-reach';
-import type { Queryable } from '../../data/database';
-import { settledDays as days } from '../../models/hours';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { isDayOf } from '../hours/stored-days';
+import { dayColumns as days, daysIn, isDayOf, type Settled } from '../hours/settled-days';
 import { pageMembers, watchMembers } from './members';
 
-/** Answers where each of these people stands. Their days must be settled. */
-export async function loadPresence(db: Queryable, { now, today, zone }: Actor, ids: string[]) {
+/** Answers where each of these people stands. */
+export async function loadPresence(db: Settled, { now, today, zone }: Actor, ids: string[]) {
   const nearToday = workdaysReaching({ from: today, to: today });
   const rows = await db
     .select({
@@ -30,7 +28,7 @@ export async function loadPresence(db: Queryable, { now, today, zone }: Actor, i
       dueTimes: sql<string[]>`${days.explanation} -> 'dueTimes'`,
       toleranceMin: sql<number>`${days.explanation} -> 'toleranceMin'`,
     })
-    .from(days)
+    .from(daysIn(db))
     .where(and(isDayOf(ids, nearToday), eq(days.provisional, true)))
     .orderBy(days.date);
   const openDays = new Map(ids.map((id): [string, WatchedDay[]] => [id, []]));
@@ -44,11 +42,11 @@ export const isInGroup = (presence: Presence, group: PresenceGroup) =>
 const isoOrNull = (instant: Instant | null) => (instant === null ? null : isoOf(instant));
 
 export async function findPresence(
-  { db }: Context,
+  context: Context,
   actor: Actor,
   { group, ...query }: QueryOf<typeof listPresence>,
 ) {
-  const { employedIds } = await watchMembers(db, actor, query);
+  const { db, employedIds } = await watchMembers(context.db, actor, query);
   const presenceFor = await loadPresence(db, actor, employedIds);
   const ids = employedIds.filter((id) => !group || isInGroup(presenceFor(id), group));
   const { items, nextCursor } = await pageMembers(db, actor, query, ids);

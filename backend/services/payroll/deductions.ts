@@ -1,12 +1,9 @@
 import { addDays } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { isFrozen } from '../../data/closings';
-import type { Queryable } from '../../data/database';
-import { settledDays as day } from '../../models/hours';
 import { employees } from '../../models/employees';
-import { isDayOf } from '../hours/stored-days';
 import type { Coverage } from '../reports/coverage';
+import { dayColumns as day, daysIn, isDayOf, isFrozen, type Settled } from '../hours/settled-days';
 
 export const DAYS_BEFORE_SUNDAY = 6;
 
@@ -23,7 +20,7 @@ const datesWhere = (date: SQLWrapper, condition: SQL) =>
  * someone who left before that Sunday has no rest to lose.
  */
 export async function loadDeductedDates(
-  db: Queryable,
+  db: Settled,
   { employeeIds, range: { from, to } }: Pick<Coverage, 'employeeIds' | 'range'>,
 ) {
   const canStillCostRest = sql`(${day.date} < ${from} and ${sunday} >= ${from}
@@ -38,7 +35,7 @@ export async function loadDeductedDates(
       ),
       open: sql<boolean>`bool_or(${canStillCostRest})`,
     })
-    .from(day)
+    .from(daysIn(db))
     .innerJoin(employees, eq(employees.id, day.employeeId))
     .where(
       and(

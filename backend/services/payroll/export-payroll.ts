@@ -31,7 +31,7 @@ export async function downloadPayroll(
   const settings = await readPayrollSettings(db, actor);
   const month = payMonthOf(to, await loadPayCalendar(db, actor.companyId));
   const coverage = await loadCoverage(db, actor, { from, to }, teamId);
-  const totals = await sumPayItems(db, actor, coverage, settings);
+  const totals = await sumPayItems(actor, coverage, settings);
   const run = { ...totals, month, payDate: payDate ?? usualPayDate(month) };
 
   const { lines, problems } = writePayroll({ layout, settings, run });

@@ -1,22 +1,21 @@
 import { ratesOf } from '@prumo/core/rules/hours/rates';
 import { addDays } from '@prumo/core/time/calendar';
-import { and, sql } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
-import type { Queryable } from '../../data/database';
 import type { SealedPay } from '../../data/seals/format';
 import { findSealsAt } from '../../data/seals/read';
-import { settledDays as day } from '../../models/hours';
 import { bankPayItems } from '../hours/bank/balances';
 import type { Coverage } from '../reports/coverage';
 import { daySums, sumDays, sumOvertime, totalOf } from '../reports/day-sums';
+import { dayColumns as day, type Settled } from '../hours/settled-days';
 import { DAYS_BEFORE_SUNDAY, loadDeductedDates } from './deductions';
 
-type PaidDays = Omit<Coverage, 'people'>;
+type PaidDays = Omit<Coverage, 'db' | 'people'>;
 
 const NOTHING_DEDUCTED = { dates: { absenceDays: [], lostRest: [] }, firstRestOpen: false };
 
 /** Gives a function for each person's pay, worked out from their stored days. */
-export async function sumPay(db: Queryable, paid: PaidDays) {
+export async function sumPay(db: Settled, paid: PaidDays) {
   const sums = await sumDays(db, paid.days, 'employeeId', {
     night: totalOf(day.payrollNightMin),
     reducedNight: totalOf(day.payrollNightCountedMin),
@@ -67,7 +66,7 @@ function withFirstRest(sealed: SealedPay, today: SealedPay, from: string): Seale
 }
 
 /** The same, but from the seal for anyone whose closed month is exactly the range. */
-export async function loadPay(db: Queryable, paid: PaidDays) {
+export async function loadPay(db: Settled, paid: PaidDays) {
   const seals = await findSealsAt(db, paid.employeeIds, paid.range);
   const employeeIds = paid.employeeIds.filter((id) => seals.get(id)?.pay.firstRestOpen ?? true);
   const days = and(paid.days, isAnyOf(day.employeeId, employeeIds).if(seals.size > 0));

@@ -7,25 +7,20 @@ import { payPeriod } from '@prumo/core/time/pay-period';
 import { and, eq } from 'drizzle-orm';
 import { loadPayCalendar } from '../../data/closed-periods';
 import { closedByNameOn } from '../../data/closings';
-import type { Database } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { companies } from '../../models/company';
-import { settledDays as day } from '../../models/hours';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { isProvisional, loadCoverage, type Coverage } from '../reports/coverage';
+import { dayColumns as day, daysIn } from '../hours/settled-days';
 import { loadPayrollIdentities } from './employee-codes';
 import { loadPay } from './pay';
 import { readPayrollSettings } from './settings';
 
 /** Everyone's totals per pay item, for the preview and the file alike. */
-export async function sumPayItems(
-  db: Database,
-  actor: Actor,
-  coverage: Coverage,
-  settings: PayrollSettings,
-) {
+export async function sumPayItems(actor: Actor, coverage: Coverage, settings: PayrollSettings) {
+  const { db } = coverage;
   const [isOpen, identities, payOf, company] = await Promise.all([
     isProvisional(db, coverage),
     loadPayrollIdentities(db, coverage.employeeIds),
@@ -47,7 +42,7 @@ export async function sumPayItems(
   return { ...coverage.range, cnpj: company.cnpj, provisional, people };
 }
 
-const findIncompleteDays = (db: Database, { days }: Coverage) =>
+const findIncompleteDays = ({ db, days }: Coverage) =>
   db
     .select({
       employeeId: day.employeeId,
@@ -55,7 +50,7 @@ const findIncompleteDays = (db: Database, { days }: Coverage) =>
       date: day.date,
       acceptedBy: closedByNameOn(day.employeeId, day.date),
     })
-    .from(day)
+    .from(daysIn(db))
     .innerJoin(employees, eq(employees.id, day.employeeId))
     .where(and(days, eq(day.incomplete, true)))
     .orderBy(employees.foldedName, day.date);
@@ -67,6 +62,6 @@ export async function readPayrollTotals(
 ): Promise<PayrollTotals> {
   const range = payPeriod(month, await loadPayCalendar(db, actor.companyId));
   const coverage = await loadCoverage(db, actor, range, teamId);
-  const totals = await sumPayItems(db, actor, coverage, await readPayrollSettings(db, actor));
-  return { ...totals, month, incompleteDays: await findIncompleteDays(db, coverage) };
+  const totals = await sumPayItems(actor, coverage, await readPayrollSettings(db, actor));
+  return { ...totals, month, incompleteDays: await findIncompleteDays(coverage) };
 }

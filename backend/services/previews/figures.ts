@@ -44,7 +44,7 @@ const outcomeOf = (day: SettledDay, zone: Zone): DayOutcome => ({
 
 /** Settles these people and reads them with the sums of the reports, the bank and the payroll. */
 export async function readFigures(
-  db: Database,
+  database: Database,
   actor: Actor,
   ids: string[],
   { range, withDays }: Measured,
@@ -52,8 +52,9 @@ export async function readFigures(
   const { today, zone } = actor;
   const soFar = { from: range.from, to: addDays(today, REST_OF_WEEK_DAYS) };
   const notOver = { ...range, from: laterOf(range.from, addDays(today, -WORKDAY_REACH.after)) };
-  const coverage = await coverageOf(db, actor, soFar, ids);
-  const { people } = await sumPayItems(db, actor, coverage, await readPayrollSettings(db, actor));
+  const coverage = await coverageOf(database, actor, soFar, ids);
+  const { db } = coverage;
+  const { people } = await sumPayItems(actor, coverage, await readPayrollSettings(db, actor));
   const sums = await sumDays(db, coverage.days, 'employeeId', finishedSums);
   const banks = await bankSummaries(db, actor, ids);
   const recent = await readDays(db, actor, ids, notOver);

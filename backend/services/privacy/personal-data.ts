@@ -5,7 +5,7 @@ import { accounts, memberships } from '../../models/auth';
 import { planChanges, vacations } from '../../models/schedules/calendar';
 import { changeLog } from '../../models/change-log';
 import { files } from '../../models/files';
-import { bankEntries, settledDays } from '../../models/hours';
+import { bankEntries } from '../../models/hours';
 import { annulments, punchEvidence, punches } from '../../models/ledger';
 import { assignments, teams } from '../../models/employees';
 import { signatures } from '../../models/closing';
@@ -20,6 +20,7 @@ import { readEmployee } from '../employees/read';
 import { isUploadOf } from '../files/ownership';
 import { storageKeyOf } from '../files/renditions';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
+import { dayColumns, daysIn, type Settled } from '../hours/settled-days';
 
 type StoredFile = typeof files.$inferSelect;
 
@@ -30,15 +31,16 @@ const { name, email, language, createdAt } = accounts;
 const accountDetails = { name, email, language, createdAt };
 
 /** Every other table that holds something about one employee, and the order to read it in. */
-const plainTables = {
-  days: [settledDays, settledDays.date],
-  'refused-punches': [refusedPunches, refusedPunches.at],
-  'bank-entries': [bankEntries, bankEntries.position],
-  vacations: [vacations, vacations.start],
-  'plan-changes': [planChanges, planChanges.date],
-  signatures: [signatures, signatures.signedAt],
-  changes: [changeLog, changeLog.position],
-} as const;
+const plainTablesIn = (db: Settled) =>
+  ({
+    days: [daysIn(db), dayColumns.date],
+    'refused-punches': [refusedPunches, refusedPunches.at],
+    'bank-entries': [bankEntries, bankEntries.position],
+    vacations: [vacations, vacations.start],
+    'plan-changes': [planChanges, planChanges.date],
+    signatures: [signatures, signatures.signedAt],
+    changes: [changeLog, changeLog.position],
+  }) as const;
 
 const readPunches = ({ db }: Context, employeeId: string) =>
   db
@@ -111,9 +113,8 @@ function archiveOf(
 }
 
 export async function exportEmployeeData(context: Context, actor: Actor, id: string) {
-  const { db } = context;
-  const { cursor, nfcTagId, qrToken, ...employee } = await readEmployee(db, actor, id);
-  await ensureSettled(db, actor, [id]);
+  const { cursor, nfcTagId, qrToken, ...employee } = await readEmployee(context.db, actor, id);
+  const db = await ensureSettled(context.db, actor, [id]);
   const [account] = await db
     .select(accountDetails)
     .from(accounts)
@@ -136,7 +137,7 @@ export async function exportEmployeeData(context: Context, actor: Actor, id: str
       document: file && pathOf(file),
     })),
   };
-  for (const [subject, [table, order]] of Object.entries(plainTables)) {
+  for (const [subject, [table, order]] of Object.entries(plainTablesIn(db))) {
     records[subject] = await db.select().from(table).where(eq(table.employeeId, id)).orderBy(order);
   }
   return archiveOf(

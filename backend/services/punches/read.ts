@@ -22,8 +22,8 @@ export async function readPunch(context: Context, actor: Actor, id: string) {
   const { employeeId } = foundOrDenied(
     await db.select({ employeeId: punches.employeeId }).from(punches).where(isWanted),
   );
-  await ensureSettled(db, actor, [employeeId]);
-  return presentPunch(context, foundOrDenied(await selectPunches(db).where(isWanted)));
+  const settled = await ensureSettled(db, actor, [employeeId]);
+  return presentPunch(context, foundOrDenied(await selectPunches(settled).where(isWanted)));
 }
 
 /** Undefined for the whole company. */
@@ -41,13 +41,13 @@ export async function findPunches(
 ) {
   const { employeeId, month = monthOf(actor.today) } = query;
   if (employeeId) await reachEmployee(context.db, actor, employeeId);
-  await ensureSettled(
+  const settled = await ensureSettled(
     context.db,
     actor,
     employeeId ? [employeeId] : await idsInReach(context, actor),
   );
   const page = keyset(query, punches.at, punches.id);
-  const rows = await selectPunches(context.db, page.cursor)
+  const rows = await selectPunches(settled, page.cursor)
     .where(
       and(
         employeeId ? eq(punches.employeeId, employeeId) : punchInReach(actor),

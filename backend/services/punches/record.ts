@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import type { Arrival } from '../ledger/arrival';
 import { submitToLedger } from '../ledger/group-commit';
 import { lostReceiptsOf, proofOf } from '../ledger/proofs';
-import { presentPunch, selectPunches } from '../hours/punch-view';
+import { findAsRecorded, presentPunch } from '../hours/punch-view';
 import { keepTerminalRefusal } from './refused';
 
 /** Whose punch it is, and where it came from. */
@@ -26,12 +26,12 @@ function attribute(caller: Caller, draft: PunchDraft): Pick<Arrival, 'employeeId
 }
 
 async function findFirstAnswer({ punchDb }: Context, { draft, employeeId }: Arrival) {
-  const [first] = await selectPunches(punchDb).where(
+  const first = await findAsRecorded(
+    punchDb,
     and(eq(punches.id, draft.id), eq(punches.employeeId, employeeId)),
   );
   if (!first) throw new Refusal('id_reused');
-  // The first answer was given before the day was settled, so it could not know of lateness.
-  return { ...first, events: first.events.filter((event) => event !== 'late') };
+  return first;
 }
 
 export async function recordPunch(context: Context, actor: Caller, draft: PunchDraft) {

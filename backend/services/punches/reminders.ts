@@ -1,41 +1,41 @@
 import type { Reminders } from '@prumo/core/contracts/punches/reminders';
 import { and, desc, eq, isNull, not, notExists } from 'drizzle-orm';
-import { isFrozen, isMembersSignature } from '../../data/closings';
+import { isMembersSignature } from '../../data/closings';
 import type { Queryable } from '../../data/database';
-import { settledDays } from '../../models/hours';
 import { periodMembers, signatures } from '../../models/closing';
 import { requests } from '../../models/requests';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { reachEmployee } from '../reach';
+import { dayColumns, daysIn, isFrozen, type Settled } from '../hours/settled-days';
 
 const MOST_OF_A_KIND = 3;
 
-function findDaysToCorrect(db: Queryable, employeeId: string) {
+function findDaysToCorrect(db: Settled, employeeId: string) {
   const pendingCorrection = db
     .select({ id: requests.id })
     .from(requests)
     .where(
       and(
         eq(requests.employeeId, employeeId),
-        eq(requests.date, settledDays.date),
+        eq(requests.date, dayColumns.date),
         eq(requests.type, 'correction'),
         eq(requests.status, 'pending'),
       ),
     );
   return db
-    .select({ date: settledDays.date })
-    .from(settledDays)
+    .select({ date: dayColumns.date })
+    .from(daysIn(db))
     .where(
       and(
-        eq(settledDays.employeeId, employeeId),
-        eq(settledDays.incomplete, true),
+        eq(dayColumns.employeeId, employeeId),
+        eq(dayColumns.incomplete, true),
         not(isFrozen),
         notExists(pendingCorrection),
       ),
     )
-    .orderBy(desc(settledDays.date))
+    .orderBy(desc(dayColumns.date))
     .limit(MOST_OF_A_KIND);
 }
 
@@ -54,8 +54,7 @@ export async function readReminders(
   employeeId: string,
 ): Promise<Reminders> {
   await reachEmployee(db, actor, employeeId);
-  await ensureSettled(db, actor, [employeeId]);
-  const days = await findDaysToCorrect(db, employeeId);
+  const days = await findDaysToCorrect(await ensureSettled(db, actor, [employeeId]), employeeId);
   const months = await findMonthsToSign(db, employeeId);
   return {
     incompleteDates: days.map(({ date }) => date),

@@ -6,6 +6,7 @@ import { bankEntries } from '../../models/hours';
 import type { Actor } from '../actor';
 import { bankSummaries } from '../hours/bank/balances';
 import { bankRevisions } from '../hours/bank/revisions';
+import type { Settled } from '../hours/settled-days';
 import type { Coverage } from './coverage';
 import { totalOf } from './day-sums';
 
@@ -29,7 +30,7 @@ async function sumPostedEntries(db: Queryable, actor: Actor, { range }: Coverage
 }
 
 /** Gives a function that completes a person's credits and debits with the rest of their bank. */
-export async function loadBankFigures(db: Queryable, actor: Actor, coverage: Coverage) {
+export async function loadBankFigures(db: Settled, actor: Actor, coverage: Coverage) {
   const [summaries, posted, revisions] = await Promise.all([
     bankSummaries(db, actor, coverage.employeeIds, coverage.range.to),
     sumPostedEntries(db, actor, coverage),

@@ -1,18 +1,18 @@
 import type { DateRange } from '@prumo/core/time/units';
 import { and, between, eq, sql, type SQL } from 'drizzle-orm';
 import { idArray, isAnyOf } from '../../data/bulk';
-import { isClosedFor, isFrozen } from '../../data/closings';
+import { isClosedFor } from '../../data/closings';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { isEmployedIn, isHeldIn, lastAssignmentIn } from '../../data/period-people';
 import { sealedPersonOn } from '../../data/seals/read';
-import { bankEntries, settledDays } from '../../models/hours';
+import { bankEntries } from '../../models/hours';
 import { assignments, employees, teams } from '../../models/employees';
 import type { Actor } from '../actor';
 import { readTeam } from '../company/teams';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
-import { isDayOf } from '../hours/stored-days';
 import { employeeInReach } from '../reach';
+import { dayColumns, daysIn, isDayOf, isFrozen, type Settled } from '../hours/settled-days';
 
 export interface CoveredPerson {
   employeeId: string;
@@ -24,6 +24,7 @@ export interface CoveredPerson {
 
 /** The people and dates that a report or a payroll file is about. */
 export interface Coverage {
+  db: Settled;
   range: DateRange;
   people: CoveredPerson[];
   employeeIds: string[];
@@ -71,51 +72,49 @@ async function listTeam(db: Queryable, actor: Actor, range: DateRange, teamId?: 
 
 /** No closing will freeze the punches of someone who was not employed in the range. */
 const isOfSomeoneEmployed = (companyId: string, range: DateRange) => sql`(
-  ${settledDays.kind} <> 'untracked' or ${isFrozen} or ${settledDays.employeeId} not in (
+  ${dayColumns.kind} <> 'untracked' or ${isFrozen} or ${dayColumns.employeeId} not in (
     select ${employees.id} from ${employees} where ${employees.companyId} = ${companyId}
       and not ${isEmployedIn(range)}))`;
 
 /** Settles whatever is out of date among these people's days, or everyone's, and selects them. */
 async function settledDaysOf(db: Queryable, actor: Actor, range: DateRange, ids?: string[]) {
-  await ensureSettled(db, actor, ids, range.to);
   const theirDays = ids
     ? isDayOf(ids, range)
     : and(
-        eq(settledDays.companyId, actor.companyId),
-        between(settledDays.date, range.from, range.to),
+        eq(dayColumns.companyId, actor.companyId),
+        between(dayColumns.date, range.from, range.to),
       );
-  return and(
-    theirDays,
-    sql`not ${settledDays.provisional}`,
-    isOfSomeoneEmployed(actor.companyId, range),
-  );
+  return {
+    db: await ensureSettled(db, actor, ids, range.to),
+    days: and(
+      theirDays,
+      sql`not ${dayColumns.provisional}`,
+      isOfSomeoneEmployed(actor.companyId, range),
+    ),
+  };
 }
 
 /** For given people, wherever they work. The caller checks access. */
 export const coverageOf = async (db: Queryable, actor: Actor, range: DateRange, ids: string[]) => ({
   range,
   ...(await listPeople(db, actor, range, isAnyOf(employees.id, ids))),
-  days: await settledDaysOf(db, actor, range, ids),
+  ...(await settledDaysOf(db, actor, range, ids)),
 });
 
-/** A whole company's `days` are ready before its people are listed, so their sums can start early. */
-export function startCoverage(db: Queryable, actor: Actor, range: DateRange, teamId?: string) {
-  const listed = listTeam(db, actor, range, teamId);
-  const days =
-    actor.reach === 'company' && !teamId
-      ? settledDaysOf(db, actor, range)
-      : listed.then(({ employeeIds }) => settledDaysOf(db, actor, range, employeeIds));
-  const whole = Promise.all([listed, days]).then(([who, days]): Coverage => ({
-    range,
-    days,
-    ...who,
-  }));
-  return { days, whole };
+export async function loadCoverage(
+  db: Queryable,
+  actor: Actor,
+  range: DateRange,
+  teamId?: string,
+): Promise<Coverage> {
+  const listed = await listTeam(db, actor, range, teamId);
+  const ids = actor.reach === 'company' && !teamId ? undefined : listed.employeeIds;
+  return { range, ...listed, ...(await settledDaysOf(db, actor, range, ids)) };
 }
 
 /** Figures are final only when there are days, and every one is in a closed month. */
-export async function isProvisional(db: Queryable, { employeeIds, range, days }: Coverage) {
-  const theirDays = sql`select from ${settledDays} where employee_id = person.id and ${days}`;
+export async function isProvisional(db: Settled, { employeeIds, range, days }: Coverage) {
+  const theirDays = sql`select from ${daysIn(db)} where employee_id = person.id and ${days}`;
   const { rows } = await db.execute<{ provisional: boolean }>(sql`
     with person(id) as (select unnest(${idArray(employeeIds)}))
     select not exists (select from person where exists (${theirDays} offset 0))
@@ -124,6 +123,3 @@ export async function isProvisional(db: Queryable, { employeeIds, range, days }:
           else exists (${theirDays} and not ${isFrozen} offset 0) end) as provisional`);
   return onlyRow(rows).provisional;
 }
-
-export const loadCoverage = (...scope: Parameters<typeof startCoverage>) =>
-  startCoverage(...scope).whole;

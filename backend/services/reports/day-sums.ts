@@ -1,9 +1,8 @@
 import type { RatedOvertime } from '@prumo/core/rules/hours/rates';
 import type { Figure } from '@prumo/core/rules/reports/figures';
-import { and, gte, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
-import type { Queryable } from '../../data/database';
-import { settledDays as day } from '../../models/hours';
+import { dayColumns as day, daysIn, type Settled } from '../hours/settled-days';
 import type { Coverage } from './coverage';
 
 const daysWhere = (condition: SQLWrapper) => sql`count(*) filter (where ${condition})`;
@@ -43,14 +42,9 @@ export const daySums = {
   warnings: totalOf(day.warningCount),
 } satisfies Partial<Record<Figure, SQL>>;
 
-const MIDDLE_ID = '80000000-0000-0000-0000-000000000000';
-
-/** Ids are random, so two connections share the work evenly. */
-const halvesOfStaff = [lt(day.employeeId, MIDDLE_ID), gte(day.employeeId, MIDDLE_ID)];
-
 /** The named sums for each person, or each date, that has any day. */
 export async function sumDays<Name extends string>(
-  db: Queryable,
+  db: Settled,
   days: Coverage['days'],
   by: 'employeeId' | 'date',
   sums: Record<Name, SQL>,
@@ -58,21 +52,18 @@ export async function sumDays<Name extends string>(
   const columns = Object.entries<SQL>(sums).map(
     ([name, sum]) => sql`${sum}::int as ${sql.identifier(name)}`,
   );
-  const sumWhere = (part?: SQL) =>
-    db.execute(sql`
+  const { rows } = await db.execute(sql`
       select ${day[by]}::text as key, ${sql.join(columns, sql`, `)}
-      from ${day} where ${and(days, part)} group by ${day[by]}`);
-  const parts = await Promise.all(by === 'date' ? [sumWhere()] : halvesOfStaff.map(sumWhere));
-  const groups = parts.flatMap(({ rows }) => rows);
-  return new Map(groups.map(({ key, ...group }) => [String(key), group as Record<Name, number>]));
+      from ${daysIn(db)} where ${days} group by ${day[by]}`);
+  return new Map(rows.map(({ key, ...group }) => [String(key), group as Record<Name, number>]));
 }
 
 /** By employee id, the overtime of those who have any, added up by rate and destination. */
-export async function sumOvertime(db: Queryable, days: Coverage['days']) {
+export async function sumOvertime(db: Settled, days: Coverage['days']) {
   const { rows } = await db.execute<RatedOvertime & { id: string }>(sql`
     select ${day.employeeId} as id, percent, "to",
       sum(minutes)::int as minutes, sum("nightMin")::int as "nightMin"
-    from ${day} cross join jsonb_to_recordset(${day.overtime})
+    from ${daysIn(db)} cross join jsonb_to_recordset(${day.overtime})
       as part(percent float8, "to" text, minutes int, "nightMin" int)
     where ${and(days, sql`${day.overtime} <> '[]'`)} group by 1, 2, 3`);
   return new Map(Object.entries(groupBy(rows, ({ id }) => id)));

@@ -9,7 +9,7 @@ import { oneStatementAtATime, type Queryable } from '../../data/database';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { loadBankFigures } from './bank-figures';
-import { isProvisional, startCoverage } from './coverage';
+import { isProvisional, loadCoverage } from './coverage';
 import { daySums, sumDays, sumOvertime } from './day-sums';
 
 const sumsAmong = (names: readonly string[]) =>
@@ -38,21 +38,24 @@ async function openReport(
   query: Partial<ReportQuery>,
 ) {
   const { month, range } = await loadPayMonth(db, actor, query.month);
-  return { heading: { kind, month, ...range }, ...startCoverage(db, actor, range, query.teamId) };
+  return {
+    heading: { kind, month, ...range },
+    coverage: await loadCoverage(db, actor, range, query.teamId),
+  };
 }
 
 type OpenReport = Awaited<ReturnType<typeof openReport>>;
 
-async function tableOf(db: Queryable, actor: Actor, { heading, whole, days }: OpenReport) {
+async function tableOf(actor: Actor, { heading, coverage }: OpenReport) {
+  const { db, days, people } = coverage;
   const { kind } = heading;
   const { columns, series } = reportOutlines[kind];
   const names = [...new Set([...columns, ...series])];
-  const [{ people }, provisional, sumsByEmployee, bankOf, overtime] = await Promise.all([
-    whole,
-    whole.then((coverage) => isProvisional(db, coverage)),
-    days.then((covered) => sumDays(db, covered, 'employeeId', sumsAmong(names))),
-    kind === 'bank' ? whole.then((coverage) => loadBankFigures(db, actor, coverage)) : undefined,
-    kind === 'overtime' ? days.then((covered) => sumOvertime(db, covered)) : undefined,
+  const [provisional, sumsByEmployee, bankOf, overtime] = await Promise.all([
+    isProvisional(db, coverage),
+    sumDays(db, days, 'employeeId', sumsAmong(names)),
+    kind === 'bank' ? loadBankFigures(db, actor, coverage) : undefined,
+    kind === 'overtime' ? sumOvertime(db, days) : undefined,
   ]);
 
   const overtimeOf = (some: typeof people) =>
@@ -76,9 +79,9 @@ async function tableOf(db: Queryable, actor: Actor, { heading, whole, days }: Op
   };
 }
 
-async function seriesOf(db: Queryable, { heading, days }: OpenReport) {
+async function seriesOf({ heading, coverage: { db, days } }: OpenReport) {
   const { series } = reportOutlines[heading.kind];
-  const sumsByDate = await sumDays(db, await days, 'date', sumsAmong(series));
+  const sumsByDate = await sumDays(db, days, 'date', sumsAmong(series));
   return datesIn(heading).map((date) => ({
     date,
     ...figuresOf(series, (name) => sumsByDate.get(date)?.[name]),
@@ -93,7 +96,7 @@ export async function readReportTable(
   query: ReportQuery,
 ) {
   const db = oneStatementAtATime(context.db);
-  return tableOf(db, actor, await openReport(db, actor, kind, query));
+  return tableOf(actor, await openReport(db, actor, kind, query));
 }
 
 export async function readReport(
@@ -103,6 +106,6 @@ export async function readReport(
   query: Partial<ReportQuery>,
 ): Promise<Report> {
   const report = await openReport(db, actor, kind, query);
-  const [table, series] = await Promise.all([tableOf(db, actor, report), seriesOf(db, report)]);
+  const [table, series] = await Promise.all([tableOf(actor, report), seriesOf(report)]);
   return { ...table, series };
 }

@@ -16,6 +16,7 @@ import { bankPosition } from '../../hours/bank/balances';
 import { readDays } from '../../hours/stored-days';
 import { renderPdf } from '../../../plumbing/pdf/render';
 import { reachEmployee } from '../../reach';
+import { ensureSettled } from '../../hours/settlement/ensure-settled';
 import type { drawFinalStatement } from './draw-final-statement';
 
 export async function readFinalStatement(
@@ -28,9 +29,10 @@ export async function readFinalStatement(
   const calendar = await loadPayCalendar(db, actor.companyId);
   const month = payMonthOf(terminatedOn, calendar);
   const range = { from: laterOf(payPeriod(month, calendar).from, hiredOn), to: terminatedOn };
-  const days = (await readDays(db, actor, [id], range)).get(id) ?? [];
+  const settled = await ensureSettled(db, actor, [id]);
+  const days = (await readDays(settled, actor, [id], range)).get(id) ?? [];
 
-  const position = await bankPosition(db, id, actor.today);
+  const position = await bankPosition(settled, id, actor.today);
   const { balanceMin, debtMin } = summarizeBank(position, actor.today);
   return {
     employee: { id, name, cpf, registration, hiredOn },

@@ -11,13 +11,15 @@ import { bankEntries } from '../../../models/hours';
 import type { Actor } from '../../actor';
 import type { Context } from '../../context';
 import { reachEmployee } from '../../reach';
-import { settleBatch } from '../settlement/settle-batch';
 import { hoursTransaction } from '../change-hours';
+import { lockHours } from '../settlement/claim';
+import type { Settled } from '../settled-days';
+import { ensureSettled } from '../settlement/ensure-settled';
 import { bankPosition } from './balances';
 import { postBankEntries } from './post-entries';
 
 /** An entry that settles credit or debt stands, so an earlier one may not take the same from it. */
-async function positionToSettle(tx: Transaction, employeeId: string, date: LocalDate) {
+async function positionToSettle(tx: Settled<Transaction>, employeeId: string, date: LocalDate) {
   const { origin, date: paidOn } = bankEntries;
   const [later] = await tx
     .select({ paidOn })
@@ -35,7 +37,12 @@ async function positionToSettle(tx: Transaction, employeeId: string, date: Local
   return bankPosition(tx, employeeId, date);
 }
 
-async function ratesPaid(tx: Transaction, employeeId: string, date: LocalDate, paidMin: Minutes) {
+async function ratesPaid(
+  tx: Settled<Transaction>,
+  employeeId: string,
+  date: LocalDate,
+  paidMin: Minutes,
+) {
   const position = await positionToSettle(tx, employeeId, date);
   const split = splitPayout(position, paidMin);
   if (split) return split;
@@ -43,7 +50,12 @@ async function ratesPaid(tx: Transaction, employeeId: string, date: LocalDate, p
   throw new Refusal('payout_over_credit', { field: 'minutes', payable });
 }
 
-async function assertOwed(tx: Transaction, employeeId: string, date: LocalDate, minutes: Minutes) {
+async function assertOwed(
+  tx: Settled<Transaction>,
+  employeeId: string,
+  date: LocalDate,
+  minutes: Minutes,
+) {
   const { debtMin } = await positionToSettle(tx, employeeId, date);
   if (minutes <= debtMin) return;
   throw new Refusal('entry_over_debt', { field: 'minutes', debt: formatDuration(debtMin) });
@@ -60,12 +72,13 @@ export const addBankEntry = (
   employeeId: string,
   draft: BankEntryDraft,
 ) =>
-  hoursTransaction(context, actor, async (tx): Promise<BankEntry> => {
+  hoursTransaction(context, actor, async (opened): Promise<BankEntry> => {
     const { id, origin, expiresOn, date = actor.today } = draft;
     const minutes = signedMinutesOf(draft);
-    const { name, hiredOn } = await reachEmployee(tx, actor, employeeId);
-    // Settling also locks the person's hours, so two payouts cannot both use the same credit.
-    await settleBatch(tx, actor, [employeeId]);
+    const { name, hiredOn } = await reachEmployee(opened, actor, employeeId);
+    // So that two payouts cannot both use the same credit.
+    await lockHours(opened, actor, [employeeId]);
+    const tx = await ensureSettled(opened, actor, [employeeId]);
 
     const [known] = id ? await tx.select().from(bankEntries).where(eq(bankEntries.id, id)) : [];
     if (known) {

@@ -8,24 +8,23 @@ import type { Queryable } from '../../../data/database';
 import { findSealsAt } from '../../../data/seals/read';
 import { bankCheckpoints, bankEntries } from '../../../models/hours';
 import type { Scope } from '../scope';
+import type { Settled } from '../settled-days';
 import { loadBankHistories } from './history';
 
 /** Bounds the credits and movements held in memory. */
 const REPLAYED_AT_ONCE = 500;
 
-// These read stored days, so call `ensureSettled` first.
-
-export async function bankPosition(db: Queryable, employeeId: string, date: LocalDate) {
+export async function bankPosition(db: Settled, employeeId: string, date: LocalDate) {
   const [history] = await loadBankHistories(db, [employeeId], date);
   return history ? advanceBank(history.start, history.movements, date) : EMPTY_BANK;
 }
 
-export const bankBalanceOn = async (db: Queryable, employeeId: string, date: LocalDate) =>
+export const bankBalanceOn = async (db: Settled, employeeId: string, date: LocalDate) =>
   summarizeBank(await bankPosition(db, employeeId, date), date).balanceMin;
 
 /** Worked out from every movement up to a date, whatever a closing kept. */
 export async function runningBankSummaries(
-  db: Queryable,
+  db: Settled,
   employeeIds: readonly string[],
   date: LocalDate,
 ): Promise<Map<string, BankSummary>> {
@@ -50,7 +49,7 @@ export async function runningBankSummaries(
  * falls due early, so a later date means today.
  */
 export async function bankSummaries(
-  db: Queryable,
+  db: Settled,
   { today }: Scope,
   employeeIds: readonly string[],
   asOf: LocalDate = today,

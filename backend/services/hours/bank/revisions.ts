@@ -1,8 +1,8 @@
 import { addDays } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate, Minutes } from '@prumo/core/time/units';
 import type { Closing } from '../../../data/closings';
-import type { Queryable } from '../../../data/database';
 import { findSealsAt } from '../../../data/seals/read';
+import type { Settled } from '../settled-days';
 import { runningBankSummaries } from './balances';
 
 /**
@@ -10,7 +10,7 @@ import { runningBankSummaries } from './balances';
  * before was closed with. They differ when a still earlier month was open, and has changed.
  */
 export async function bankRevisions(
-  db: Queryable,
+  db: Settled,
   employeeIds: readonly string[],
   from: LocalDate,
 ): Promise<Map<string, Minutes>> {
@@ -32,7 +32,7 @@ export async function bankRevisions(
 
 /** Gives a function for a person's bank on a mirror, where opening, revision and movements add up. */
 export async function loadMirrorBanks(
-  db: Queryable,
+  db: Settled,
   employeeIds: readonly string[],
   { from, to }: DateRange,
 ) {

@@ -7,7 +7,6 @@ import { usualPercentOf } from '@prumo/core/rules/agreements/overtime-bands';
 import { addDays } from '@prumo/core/time/calendar';
 import { gte, sql } from 'drizzle-orm';
 import * as z from 'zod';
-import type { Queryable } from '../../../data/database';
 import { findSeals } from '../../../data/seals/read';
 import { periodMembers } from '../../../models/closing';
 import type { Actor } from '../../actor';
@@ -15,6 +14,7 @@ import type { Context } from '../../context';
 import { reachEmployee } from '../../reach';
 import { ensureSettled } from '../settlement/ensure-settled';
 import { loadTerms } from '../rule-books';
+import type { Settled } from '../settled-days';
 import { bankBalanceOn, bankPosition } from './balances';
 import { bankLines } from './history';
 
@@ -35,7 +35,7 @@ function before(cursor: string | undefined) {
 
 type Line = BankEntry & { position: number; dateSoFarMin: number };
 
-async function readLines(db: Queryable, employeeId: string, { limit, cursor }: PageQuery) {
+async function readLines(db: Settled, employeeId: string, { limit, cursor }: PageQuery) {
   const { rows } = await db.execute<Line>(sql`
     select coalesce(id, md5(concat(employee_id, date))::uuid) as id,
       employee_id as "employeeId", date::text, position,
@@ -52,7 +52,7 @@ async function readLines(db: Queryable, employeeId: string, { limit, cursor }: P
 }
 
 /** Counts up from the eve of the page's oldest line, so an old page costs what the first does. */
-async function withRunningBalance(db: Queryable, lines: Line[]) {
+async function withRunningBalance(db: Settled, lines: Line[]) {
   const oldest = lines.at(-1);
   if (!oldest) return [];
   const eveMin = await bankBalanceOn(db, oldest.employeeId, addDays(oldest.date, -1));
@@ -63,7 +63,7 @@ async function withRunningBalance(db: Queryable, lines: Line[]) {
     .reverse();
 }
 
-async function noteClosedBalances(db: Queryable, lines: StatementLine[], { cursor }: PageQuery) {
+async function noteClosedBalances(db: Settled, lines: StatementLine[], { cursor }: PageQuery) {
   const oldest = lines.at(-1);
   if (!oldest) return lines;
   const since = gte(periodMembers.lastDay, oldest.date);
@@ -78,13 +78,13 @@ async function noteClosedBalances(db: Queryable, lines: StatementLine[], { curso
 }
 
 export async function readBank(
-  { db }: Context,
+  context: Context,
   actor: Actor,
   employeeId: string,
   query: PageQuery,
 ): Promise<Bank> {
-  const employee = await reachEmployee(db, actor, employeeId);
-  await ensureSettled(db, actor, [employeeId]);
+  const employee = await reachEmployee(context.db, actor, employeeId);
+  const db = await ensureSettled(context.db, actor, [employeeId]);
   const position = await bankPosition(db, employeeId, actor.today);
   const { lines, nextCursor } = await readLines(db, employeeId, query);
   const termsOf = await loadTerms(db, actor.companyId, [employeeId]);

@@ -2,6 +2,7 @@ import { EARLIEST_DATE } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { isoOf } from '@prumo/core/time/zone';
 import { sql, type SQL } from 'drizzle-orm';
+import { WORKDAY_REACH } from '@prumo/core/rules/hours/plan/workday-reach';
 import { idArray, isAnyOf } from '../../../data/bulk';
 import { lockClosing } from '../../../data/closed-periods';
 import type { Queryable, Transaction } from '../../../data/database';
@@ -21,7 +22,7 @@ export type Backlog = {
 };
 
 /** A change on one date can move punches of a workday that began this many days before. */
-const REACH_BACK_DAYS = sql.raw('2');
+const REACH_BACK_DAYS = sql.raw(`${WORKDAY_REACH.after}`);
 
 export const isCursorDue = (now: number) =>
   sql`(${settlementCursors.employeeId} is null or ${settlementCursors.dueAt} <= ${isoOf(now)})`;
@@ -61,7 +62,7 @@ export function findBacklogs(db: Queryable, scope: Scope, ids?: readonly string[
 }
 
 /** Until the transaction ends, nobody else settles these people or closes a period. */
-async function lockHours(tx: Transaction, scope: Scope, ids: readonly string[]) {
+export async function lockHours(tx: Transaction, scope: Scope, ids: readonly string[]) {
   await lockClosing(tx, scope.companyId, 'shared');
   // A conflicting row is locked even though the condition keeps it from being written.
   await tx.execute(sql`

@@ -5,8 +5,8 @@ import { difference } from 'es-toolkit/array/difference';
 import type { Transaction } from '../../../data/database';
 import { settledDays } from '../../../models/hours';
 import type { Scope } from '../scope';
-import { isDayOf, loadStoredDays, settleUnstored } from '../stored-days';
-import { ensureSettled } from './ensure-settled';
+import { loadStoredDays, settleUnstored } from '../stored-days';
+import { isDayOf, type Settled } from '../settled-days';
 import { linesOfDays, storeDays } from './store-days';
 
 /**
@@ -14,12 +14,11 @@ import { linesOfDays, storeDays } from './store-days';
  * late first punch would bring them into the closed month. The caller holds the closing lock alone.
  */
 export async function completeDays(
-  tx: Transaction,
+  tx: Settled<Transaction>,
   scope: Scope,
   employeeIds: string[],
   range: DateRange,
 ) {
-  await ensureSettled(tx, scope, employeeIds, range.to);
   const complete = await tx
     .select({ id: settledDays.employeeId })
     .from(settledDays)

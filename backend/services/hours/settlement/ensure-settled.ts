@@ -2,6 +2,7 @@ import { LOOKBACK_DAYS } from '@prumo/core/rules/hours/day/warnings';
 import { daysBetween, LATEST_DATE } from '@prumo/core/time/calendar';
 import type { Queryable } from '../../../data/database';
 import type { Scope } from '../scope';
+import type { Settled } from '../settled-days';
 import { findBacklogs, type Backlog } from './claim';
 import { settleBatch } from './settle-batch';
 
@@ -21,20 +22,7 @@ function* batchesOf(backlogs: Backlog[], { today }: Scope) {
   if (employeeIds.length > 0) yield employeeIds;
 }
 
-/**
- * Afterwards the stored days of these people, or of the whole company, reflect every change
- * committed before the call. With nothing out of date it costs one query. It can run inside the
- * caller's transaction. A reader of the past gives `through`, and is spared today's punches.
- */
-export async function ensureSettled(
-  db: Queryable,
-  scope: Scope,
-  employeeIds?: readonly string[],
-  through = LATEST_DATE,
-) {
-  const backlogs = await findBacklogs(db, scope, employeeIds);
-  const needed = backlogs.filter(({ staleFrom }) => staleFrom <= through);
-  const batches = batchesOf(needed, scope);
+async function settleAll(db: Queryable, scope: Scope, batches: Generator<string[]>) {
   if (!('$client' in db)) {
     for (const batch of batches) await settleBatch(db, scope, batch);
     return;
@@ -44,4 +32,21 @@ export async function ensureSettled(
   };
   // One batch is computed while PostgreSQL loads a second and stores a third.
   await Promise.all([drain(), drain(), drain()]);
+}
+
+/**
+ * Afterwards the stored days of these people, or of the whole company, reflect every change
+ * committed before the call. With nothing out of date it costs one query. It can run inside the
+ * caller's transaction. A reader of the past gives `through`, and is spared today's punches.
+ */
+export async function ensureSettled<Db extends Queryable>(
+  db: Db,
+  scope: Scope,
+  employeeIds?: readonly string[],
+  through = LATEST_DATE,
+) {
+  const backlogs = await findBacklogs(db, scope, employeeIds);
+  const needed = backlogs.filter(({ staleFrom }) => staleFrom <= through);
+  await settleAll(db, scope, batchesOf(needed, scope));
+  return db as Settled<Db>;
 }

@@ -7,13 +7,13 @@ import { instantOf } from '@prumo/core/time/zone';
 import { sql } from 'drizzle-orm';
 import { strayPunchesOf } from '@prumo/core/rules/hours/plan/closed-months';
 import { isAnyOf } from '../../../data/bulk';
-import { isFrozen } from '../../../data/closings';
 import type { Transaction } from '../../../data/database';
 import { bankCheckpoints, settledDays, settlementCursors } from '../../../models/hours';
 import { publish } from '../../events';
 import { saveCheckpoints } from '../bank/checkpoints';
 import type { Scope } from '../scope';
 import { loadTimesheets } from '../timesheets';
+import { isFrozen } from '../settled-days';
 import { claimBacklogs, type Backlog } from './claim';
 import { linesOfDays, storeDays } from './store-days';
 

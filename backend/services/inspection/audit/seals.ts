@@ -1,18 +1,16 @@
 import { MOST_BREAKS } from '@prumo/core/contracts/inspection/compliance';
-import { and, between, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { attempt } from 'es-toolkit/util/attempt';
-import { isAnyOf } from '../../../data/bulk';
 import type { Database, Transaction } from '../../../data/database';
 import { postedBetween } from '../../../data/seals/bank-entries';
 import { hashOfSeal, type SealSummary } from '../../../data/seals/format';
 import { isMembersSeal } from '../../../data/seals/read';
 import { readerOf } from '../../../data/seals/versions';
-import { subquery } from '../../../data/subquery';
 import { changeLog } from '../../../models/change-log';
 import { periodMembers, seals, signatures, voidedSeals } from '../../../models/closing';
-import { settledDays } from '../../../models/hours';
+import { selectFrozenDays } from '../../hours/settled-days';
 import type { Finding } from './findings';
 
 const SEALS_PER_PAGE = 50;
@@ -36,19 +34,9 @@ const loadSeals = (tx: Transaction, companyId: string, afterId?: string) =>
 
 type AuditedSeal = Awaited<ReturnType<typeof loadSeals>>[number];
 
-/** By seal id, the rows that reports and the bank add up in place of its days. */
 async function loadCopies(tx: Transaction, page: AuditedSeal[]) {
-  const { sealId, employeeId, firstDay, lastDay } = periodMembers;
   const sealIds = page.map(({ seal }) => seal.id);
-  const rows = await tx
-    .select({ sealId, day: settledDays })
-    .from(periodMembers)
-    .innerJoin(
-      settledDays,
-      and(eq(settledDays.employeeId, employeeId), between(settledDays.date, firstDay, lastDay)),
-    )
-    .where(isAnyOf(sealId, sealIds));
-  return groupBy(rows, (row) => row.sealId);
+  return groupBy(await selectFrozenDays(tx, sealIds), (row) => row.sealId);
 }
 
 /** Those of these times at which the log has a reopening. */

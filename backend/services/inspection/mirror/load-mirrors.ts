@@ -6,7 +6,7 @@ import { findClosings, type Closing } from '../../../data/closings';
 import { loadMirrorBanks } from '../../hours/bank/revisions';
 import type { TreatedDay } from '../../hours/treated-days';
 import { loadTreatedDays } from '../days';
-import type { ExportOrder } from '../export-order';
+import type { SettledOrder } from '../export-order';
 import type { InspectedEmployee } from '../people';
 
 /** The part of one pay period that falls in the range. */
@@ -26,7 +26,7 @@ export interface PersonMirror {
 const hasRecords = ({ days }: MirrorSheet) =>
   days.some(({ settled, marks }) => marks.length > 0 || settled?.kind !== 'untracked');
 
-async function loadPeriods({ context: { db }, actor, range }: ExportOrder, ids: string[]) {
+async function loadPeriods({ db, actor, range }: SettledOrder, ids: string[]) {
   const calendar = await loadPayCalendar(db, actor.companyId);
   const lastMonth = payMonthOf(range.to, calendar);
   const periods = [];
@@ -45,7 +45,7 @@ async function loadPeriods({ context: { db }, actor, range }: ExportOrder, ids: 
 
 /** Periods before and after a person's records are left out, but everyone gets one sheet. */
 export async function loadMirrors(
-  order: ExportOrder,
+  order: SettledOrder,
   people: InspectedEmployee[],
 ): Promise<PersonMirror[]> {
   const days = await loadTreatedDays(order, people);

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { PDF_THREADS } from '../../../plumbing/pdf/render';
 import { renderSignedPdf } from '../../../plumbing/signing/signed-pdf';
-import type { ExportFile, ExportOrder } from '../export-order';
+import type { ExportFile, ExportOrder, SettledOrder } from '../export-order';
 import { inBatches, type InspectedEmployee } from '../people';
 import { loadMirrors, type PersonMirror } from './load-mirrors';
 import type { drawMirror } from './draw-mirror';
@@ -31,7 +31,7 @@ export async function mirrorFile({ context, facts }: ExportOrder, mirror: Person
 }
 
 /** Numbered, since two people's names and registrations can be spelt alike in a file name. */
-export async function* mirrorFiles(order: ExportOrder, people: InspectedEmployee[], folder = '') {
+export async function* mirrorFiles(order: SettledOrder, people: InspectedEmployee[], folder = '') {
   async function* mirrors() {
     for await (const batch of inBatches(order, people)) yield* await loadMirrors(order, batch);
   }

@@ -1,0 +1,39 @@
+import type { DateRange } from '@prumo/core/time/units';
+import { and, between, eq, getTableColumns } from 'drizzle-orm';
+import { isAnyOf } from '../../data/bulk';
+import { isClosedFor } from '../../data/closings';
+import type { Queryable } from '../../data/database';
+import { periodMembers } from '../../models/closing';
+import { settledDays } from '../../models/hours';
+
+declare const isSettled: unique symbol;
+
+/** The database as `ensureSettled` gives it back. Whatever reads stored days asks for one. */
+export type Settled<Db extends Queryable = Queryable> = Db & { [isSettled]: true };
+
+/** The table to select from. Its columns can be named anywhere, but read only through this. */
+export const daysIn: (db: Settled) => typeof settledDays = () => settledDays;
+
+export const dayColumns = getTableColumns(settledDays);
+
+const { employeeId, date } = dayColumns;
+
+export const isDayOf = (employeeIds: readonly string[], { from, to }: DateRange) =>
+  and(isAnyOf(employeeId, employeeIds), between(date, from, to));
+
+/** The day is a copy of a sealed one, which a trigger keeps as it is. */
+export const isFrozen = isClosedFor(employeeId, date);
+
+/** The rows that reports and the bank add up in place of these seals' days. They are never stale. */
+export const selectFrozenDays = (db: Queryable, sealIds: string[]) =>
+  db
+    .select({ sealId: periodMembers.sealId, day: settledDays })
+    .from(periodMembers)
+    .innerJoin(
+      settledDays,
+      and(
+        eq(employeeId, periodMembers.employeeId),
+        between(date, periodMembers.firstDay, periodMembers.lastDay),
+      ),
+    )
+    .where(isAnyOf(periodMembers.sealId, sealIds));
