@@ -19,6 +19,7 @@ import { dayRoutes } from './hours/days';
 import { changeLogRoutes } from './change-log/change-log';
 import { oversightRoutes } from './oversight/oversight';
 import { periodRoutes } from './closing/periods';
+import { signatureRoutes } from './closing/signatures';
 import { punchReviewRoutes } from './requests/punch-reviews';
 import { requestRoutes } from './requests/requests';
 import { badgeRoutes } from './employees/badges';
@@ -55,6 +56,7 @@ export const routes: Route[] = [
   changeLogRoutes,
   oversightRoutes,
   periodRoutes,
+  signatureRoutes,
   punchReviewRoutes,
   requestRoutes,
   badgeRoutes,

@@ -4,7 +4,7 @@ import { payMonthOf, payPeriod, type PayCalendar } from '@prumo/core/time/pay-pe
 import type { LocalDate, Month } from '@prumo/core/time/units';
 import { eq, sql } from 'drizzle-orm';
 import { companies } from '../models/company';
-import { bankEntries } from '../models/hours';
+import { bankEntries, settledDays } from '../models/hours';
 import { assignments, employees } from '../models/employees';
 import { periodMembers, periods } from '../models/closing';
 import type { Queryable, Transaction } from './database';
@@ -51,15 +51,19 @@ const trackedByThen = sql`coalesce(${employees.trackedFrom}, ${firstPunchOn(comp
 const hasBankEntry = sql`exists (select from ${bankEntries} where ${bankEntries.employeeId} = ${employees.id}
   and ${bankEntries.date} between ${periods.from} and ${periods.to})`;
 
-/** A change for everyone leaves alone the days after a leaver's last, so they can be closed early. */
-const closedPeople = (companyId: string) => sql`select first_day, last_day from ${periodMembers}
-  where ${periodMembers.employeeId} = any(affected.ids)
-  union all
-  select first_day, last_day from ${periodMembers}
-  join ${employees} on ${employees.id} = ${periodMembers.employeeId}
-  where affected.ids is null and ${periodMembers.companyId} = ${companyId}
-    and ${periodMembers.month} >= to_char(affected."from", 'YYYY-MM')
-    and coalesce(${employees.terminatedOn} >= affected."from", true)`;
+/**
+ * The empty days after a leaver's last are none of a change's business unless it brings something
+ * into them. So a leaver can be closed early without holding up holidays, shifts or parameters.
+ */
+const reachesMember = sql`(affected.joins or coalesce(${employees.terminatedOn} >= affected."from", true)
+  or exists (select from ${settledDays} where ${settledDays.employeeId} = ${employees.id}
+    and date between affected."from" and last_day and (kind <> 'untracked' or mark_count > 0)))`;
+
+const closedPeople = (companyId: string) => sql`select first_day, last_day from (
+    select * from ${periodMembers} where employee_id = any(affected.ids)
+    union all select * from ${periodMembers} where affected.ids is null and company_id = ${companyId}
+      and month >= to_char(affected."from", 'YYYY-MM')) member
+  join ${employees} on ${employees.id} = member.employee_id where ${reachesMember}`;
 
 /** A team's closed month would hold anyone of the team who has hours in it. */
 const closedTeams = (companyId: string) => sql`select from_date, to_date from ${periods}

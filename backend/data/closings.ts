@@ -1,5 +1,5 @@
 import type { LocalDate, Month } from '@prumo/core/time/units';
-import { and, eq, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, type SQLWrapper } from 'drizzle-orm';
 import { periodMembers, seals, signatures } from '../models/closing';
 import { isAnyOf } from './bulk';
 import type { Queryable } from './database';
@@ -21,6 +21,15 @@ export const closedByNameOn = (employeeId: string | SQLWrapper, date: LocalDate 
   subquery<string | null>`select ${periodMembers.closedByName} from ${periodMembers}
     where ${periodMembers.employeeId} = ${employeeId}
       and ${date}::date between ${periodMembers.firstDay} and ${periodMembers.lastDay}`;
+
+/** A person's closed months that await their signature, latest first. */
+export const selectUnsignedMonths = (db: Queryable, employeeId: string) =>
+  db
+    .select(getTableColumns(periodMembers))
+    .from(periodMembers)
+    .leftJoin(signatures, isMembersSignature)
+    .where(and(eq(periodMembers.employeeId, employeeId), isNull(signatures.id)))
+    .orderBy(desc(periodMembers.month));
 
 /** By employee id, the seal's summary and the signature of those whose month is closed. */
 export async function findClosings(db: Queryable, employeeIds: string[], month: Month) {

@@ -5,7 +5,7 @@ import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import { parseISO } from 'date-fns/parseISO';
-import { useContext, useMemo } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { commonTexts } from '../locales/common';
 import { useLanguage } from '../stores/preferences';
 import { MemberContext } from './useMember';
@@ -20,6 +20,9 @@ const accented = (text: string) => text.replace(/^sab\b/, 'sáb');
 
 const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
+/** For the screens of a terminal, where nobody is signed in. */
+export const ZoneContext = createContext<Zone>(BRASILIA);
+
 /**
  * Dates and times in the reader's language and the company's zone, wherever the device is. A screen
  * outside the drawer gives the zone itself.
@@ -28,7 +31,8 @@ export function useFormat(givenZone?: Zone) {
   const t = useTexts(commonTexts);
   const locale = locales[useLanguage()];
   const memberZone = useContext(MemberContext)?.utcOffset;
-  const zone = givenZone ?? memberZone ?? BRASILIA;
+  const deviceZone = useContext(ZoneContext);
+  const zone = givenZone ?? memberZone ?? deviceZone;
 
   return useMemo(() => {
     const writer = (pattern: string) => (date: LocalDate) =>

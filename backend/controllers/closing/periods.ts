@@ -2,21 +2,21 @@ import {
   closePeriod,
   closePeriods,
   countPeriodExceptions,
+  listClosablePeople,
   listPeriodExceptions,
   listPeriods,
   listSigners,
   remindSigners,
   reopenPeriod,
 } from '@prumo/core/contracts/closing/periods';
-import { signPeriod } from '@prumo/core/contracts/closing/signatures';
 import { route } from '../../http/route';
+import { findClosablePeople } from '../../services/closing/closable';
 import { closeOneTeam, closeTeams } from '../../services/closing/close';
 import { findExceptions, summariseExceptions } from '../../services/closing/exceptions';
 import { findPeriods } from '../../services/closing/read';
-import { remind } from '../../services/closing/reminders';
+import { remind } from '../../services/closing/signing/reminders';
 import { reopen } from '../../services/closing/reopen';
-import { sign } from '../../services/closing/sign';
-import { findSigners } from '../../services/closing/signers';
+import { findSigners } from '../../services/closing/signing/signers';
 
 export const periodRoutes = [
   route(listPeriods, ({ context, actor, query }) => findPeriods(context.db, actor, query)),
@@ -31,7 +31,9 @@ export const periodRoutes = [
   route(reopenPeriod, ({ context, actor, params, body }) =>
     reopen(context, actor, params.id, body),
   ),
-  route(signPeriod, ({ context, actor, params, body }) => sign(context, actor, params.id, body)),
+  route(listClosablePeople, ({ context, actor, query }) =>
+    findClosablePeople(context, actor, query),
+  ),
   route(listSigners, ({ context, actor, query }) => findSigners(context, actor, query)),
   route(remindSigners, ({ context, actor, body }) => remind(context, actor, body)),
 ];

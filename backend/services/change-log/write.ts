@@ -19,21 +19,39 @@ export type LoggedChange = Pick<
   | 'reason'
 >;
 
+/** Someone at a terminal has no account. */
+export type LogAuthor = Pick<Actor, 'companyId' | 'name' | 'now'> & { accountId: string | null };
+
+/** For entries that change nobody's hours. Any other goes through `logChanges`. */
+export const appendToLog = (
+  tx: Transaction,
+  { companyId, accountId, name, now }: LogAuthor,
+  changes: (LoggedChange & { ownHours?: boolean })[],
+) =>
+  insertMany(
+    tx,
+    changeLog,
+    changes.map((change) => ({
+      ownHours: false,
+      ...change,
+      companyId,
+      accountId,
+      authorName: name,
+      at: new Date(now),
+    })),
+  );
+
 export async function logChanges(tx: Transaction, actor: Actor, changes: LoggedChange[]) {
   const own = await ownAmong(
     tx,
     actor,
     changes.filter(altersHours).flatMap(({ employeeId }) => employeeId ?? []),
   );
-  await insertMany(
+  await appendToLog(
     tx,
-    changeLog,
+    actor,
     changes.map((change) => ({
       ...change,
-      companyId: actor.companyId,
-      at: new Date(actor.now),
-      accountId: actor.accountId,
-      authorName: actor.name,
       ownHours: altersHours(change) && own.some((id) => id === change.employeeId),
     })),
   );

@@ -24,6 +24,7 @@ export async function isOver(db: Settled, actor: Actor, scope: DatedScope) {
 async function assertOver(db: Settled, actor: Actor, scope: DatedScope) {
   if (await isOver(db, actor, scope)) return;
   const named = scope.employeeIds ? await selectOpenPeople(db, actor, scope) : [];
+  if (scope.employeeIds && named.length === 0) throw new Refusal('period_already_closed');
   const lastDays = named.map(({ terminatedOn }) => earlierOf(terminatedOn ?? scope.to, scope.to));
   throw new Refusal('period_not_over', { to: lastDays.sort().at(-1) ?? scope.to });
 }

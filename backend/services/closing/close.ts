@@ -14,7 +14,7 @@ import { assertClosable } from './checks';
 import { settleScope } from './exceptions';
 import { periodEntry } from './log-entries';
 import { readPeriod } from './read';
-import { askToSign } from './reminders';
+import { askToSign } from './signing/reminders';
 import { reachScope, scopeOfPeriod, sealedInScope, selectOpenPeople } from './scope';
 import { sealMonths } from './seal';
 import { closeFinishedTeams } from './teams';

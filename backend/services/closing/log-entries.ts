@@ -1,7 +1,7 @@
 import { periodIdOf } from '../../data/period-ids';
 import { factsOf } from '../requests/log-entries';
 import type { DatedScope } from './scope';
-import type { Member, Signature } from './signers';
+import type { Member, Signature } from './signing/signers';
 
 /** About a whole team, by its name, or about one of its people. */
 export const periodEntry = (

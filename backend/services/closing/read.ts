@@ -15,7 +15,8 @@ import { assignments, employees, teams } from '../../models/employees';
 import { periodMembers, periods, signatures } from '../../models/closing';
 import type { Actor } from '../actor';
 import { reachEmployee, teamInReach } from '../reach';
-import { isAwaited, presentMember } from './signers';
+import { hasFinished } from './closable';
+import { isAwaited, presentMember } from './signing/signers';
 
 type PeriodQuery = QueryOf<typeof listPeriods>;
 
@@ -30,7 +31,8 @@ function peopleCounts(actor: Actor, month: Month, range: DateRange) {
   const open = sql`select count(*) from ${teamsPeople(range)}
     and ${periods.id} is null and not ${isClosedFor(employees.id, range.to)}`;
   return subquery<NonNullable<Period['people']>>`select json_build_object(
-      'total', count(*) + (${open}), 'closed', count(*), 'signed', count(${signatures.id}),
+      'total', count(*) + (${open}), 'closed', count(*),
+      'closable', (${open} and ${hasFinished(actor, range)}), 'signed', count(${signatures.id}),
       'objected', count(${signatures.objection}), 'unsigned', count(*) filter (where ${isAwaited(actor)}))
     from ${periodMembers} join ${employees} on ${employees.id} = ${periodMembers.employeeId}
     left join ${signatures} on ${isMembersSignature}

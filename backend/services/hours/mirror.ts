@@ -14,30 +14,35 @@ import type { Context } from '../context';
 import { reachEmployee } from '../reach';
 import { loadMirrorBanks } from './bank/revisions';
 import { readPunchedDays } from './punched-days';
+import type { Scope } from './scope';
 import { ensureSettled } from './settlement/ensure-settled';
 
-export async function readMirror(
+/** The caller checks access. */
+export async function mirrorOf(
   context: Context,
-  actor: Actor,
-  employeeId: string,
+  scope: Scope,
+  employee: Mirror['employee'],
   chosenMonth?: Month,
 ) {
-  const employee = await reachEmployee(context.db, actor, employeeId);
-  const db = await ensureSettled(context.db, actor, [employeeId]);
-  const { month, range: period } = await loadPayMonth(db, actor, chosenMonth);
-  const days = await readPunchedDays(context, db, actor, employeeId, period);
+  const employeeId = employee.id;
+  const db = await ensureSettled(context.db, scope, [employeeId]);
+  const { month, range: period } = await loadPayMonth(db, scope, chosenMonth);
+  const days = await readPunchedDays(context, db, scope, employeeId, period);
   const closing = (await findClosings(db, [employeeId], month)).get(employeeId);
   const bankOf = await loadMirrorBanks(db, [employeeId], period);
   return {
     employee: closing?.person ?? employee,
     month,
     ...period,
-    today: actor.today,
+    today: scope.today,
     days,
     totals: totalsOf(days),
     ...bankOf(employeeId, closing),
   } satisfies Mirror;
 }
+
+export const readMirror = async (context: Context, actor: Actor, id: string, month?: Month) =>
+  mirrorOf(context, actor, await reachEmployee(context.db, actor, id), month);
 
 async function nameIn(db: Queryable, table: typeof shifts | typeof agreements, id: string | null) {
   if (id === null) return null;

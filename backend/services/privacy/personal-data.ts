@@ -8,7 +8,7 @@ import { files } from '../../models/files';
 import { bankEntries } from '../../models/hours';
 import { annulments, punchEvidence, punches } from '../../models/ledger';
 import { assignments, teams } from '../../models/employees';
-import { signatures } from '../../models/closing';
+import { seals, signatures } from '../../models/closing';
 import { requests } from '../../models/requests';
 import { shifts } from '../../models/schedules/shifts';
 import { refusedPunches } from '../../models/terminals';
@@ -38,6 +38,7 @@ const plainTablesIn = (db: Settled) =>
     'bank-entries': [bankEntries, bankEntries.position],
     vacations: [vacations, vacations.start],
     'plan-changes': [planChanges, planChanges.date],
+    'closed-months': [seals, seals.month],
     signatures: [signatures, signatures.signedAt],
     changes: [changeLog, changeLog.position],
   }) as const;
@@ -71,6 +72,13 @@ const readRequests = ({ db }: Context, employeeId: string) =>
     )
     .where(eq(requests.employeeId, employeeId))
     .orderBy(requests.createdAt);
+
+const readScans = ({ db }: Context, employeeId: string) =>
+  db
+    .select({ file: files })
+    .from(signatures)
+    .innerJoin(files, eq(files.id, signatures.scanFileId))
+    .where(eq(signatures.employeeId, employeeId));
 
 const readPlacements = ({ db }: Context, employeeId: string) =>
   db
@@ -144,7 +152,7 @@ export async function exportEmployeeData(context: Context, actor: Actor, id: str
     context,
     actor,
     records,
-    [...punched, ...requested].flatMap(({ file }) => file ?? []),
+    [...punched, ...requested, ...(await readScans(context, id))].flatMap(({ file }) => file ?? []),
   );
 }
 

@@ -1,8 +1,6 @@
 import type { Reminders } from '@prumo/core/contracts/punches/reminders';
-import { and, desc, eq, isNull, not, notExists } from 'drizzle-orm';
-import { isMembersSignature } from '../../data/closings';
-import type { Queryable } from '../../data/database';
-import { periodMembers, signatures } from '../../models/closing';
+import { and, desc, eq, not, notExists } from 'drizzle-orm';
+import { selectUnsignedMonths } from '../../data/closings';
 import { requests } from '../../models/requests';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
@@ -39,15 +37,6 @@ function findDaysToCorrect(db: Settled, employeeId: string) {
     .limit(MOST_OF_A_KIND);
 }
 
-const findMonthsToSign = (db: Queryable, employeeId: string) =>
-  db
-    .select({ month: periodMembers.month })
-    .from(periodMembers)
-    .leftJoin(signatures, isMembersSignature)
-    .where(and(eq(periodMembers.employeeId, employeeId), isNull(signatures.id)))
-    .orderBy(desc(periodMembers.month))
-    .limit(MOST_OF_A_KIND);
-
 export async function readReminders(
   { db }: Context,
   actor: Actor,
@@ -55,7 +44,7 @@ export async function readReminders(
 ): Promise<Reminders> {
   await reachEmployee(db, actor, employeeId);
   const days = await findDaysToCorrect(await ensureSettled(db, actor, [employeeId]), employeeId);
-  const months = await findMonthsToSign(db, employeeId);
+  const months = await selectUnsignedMonths(db, employeeId).limit(MOST_OF_A_KIND);
   return {
     incompleteDates: days.map(({ date }) => date),
     monthsToSign: months.map(({ month }) => month),

@@ -25,6 +25,8 @@ const period = z.object({
     .object({
       total: z.number(),
       closed: z.number(),
+      /** Still open, with the period's last day or their own behind them. */
+      closable: z.number(),
       signed: z.number(),
       objected: z.number(),
       unsigned: z.number(),
@@ -95,6 +97,22 @@ export const listPeriodExceptions = endpoint({
   access: 'periods:close',
   query: pageQuery.extend({ ...exceptionScope.shape, kind: z.enum(exceptionKinds) }),
   response: pageOf(periodException),
+});
+
+const closablePerson = z.object({
+  employeeId: z.string(),
+  name: z.string(),
+  terminatedOn: z.string().nullable(),
+});
+export type ClosablePerson = z.infer<typeof closablePerson>;
+
+export const listClosablePeople = endpoint({
+  method: 'GET',
+  path: '/periods/closable',
+  summary: 'Who is still open in a month that has ended, or has left in one that is under way',
+  access: 'periods:close',
+  query: pageQuery.extend(exceptionScope.shape),
+  response: pageOf(closablePerson),
 });
 
 const MOST_PEOPLE_NAMED = 500;

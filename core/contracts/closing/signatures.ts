@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
+import { documentLink } from '../files/files';
 
 export const signingMethods = ['app', 'terminal', 'paper'] as const;
 export type SigningMethod = (typeof signingMethods)[number];
@@ -39,4 +40,26 @@ export const signPeriod = endpoint({
   access: 'periods:sign',
   body: signatureFields,
   response: signature,
+});
+
+export const attachPaperSignature = endpoint({
+  method: 'POST',
+  path: '/periods/:id/paper-signatures',
+  summary: 'Record that someone signed their printed mirror, with its scan',
+  access: 'periods:close',
+  body: signatureFields.extend({
+    employeeId: field.id,
+    /** A document that the caller has uploaded. */
+    scanFileId: field.id,
+  }),
+  response: signature,
+});
+
+export const getSignatureScan = endpoint({
+  method: 'GET',
+  path: '/periods/:id/paper-signatures/:employeeId',
+  summary: 'A short-lived link to the scan of a mirror that was signed on paper',
+  access: 'records:read',
+  params: z.object({ id: field.id, employeeId: field.id }),
+  response: documentLink,
 });

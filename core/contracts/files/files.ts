@@ -10,10 +10,14 @@ export type FilePurpose = (typeof filePurposes)[number];
 export const fileSizes = ['full', 'thumbnail'] as const;
 export type FileSize = (typeof fileSizes)[number];
 
+/** The URL lasts at least five minutes. */
+export const documentLink = z.object({ url: z.string(), contentType: z.string() });
+export type DocumentLink = z.infer<typeof documentLink>;
+
 export const uploadFile = endpoint({
   method: 'POST',
   path: '/files',
-  summary: 'Store a punch’s photo or a request’s document; the same id can be sent again',
+  summary: 'Store a punch’s photo or a document; the same id can be sent again',
   access: 'files:upload',
   query: z.object({ id: field.id.optional(), purpose: z.enum(filePurposes).default('photo') }),
   upload: true,

@@ -41,9 +41,15 @@ export const closingMessages = {
     pt: 'O espelho mudou desde que você o abriu. Confira-o de novo antes de assinar.',
     en: 'The mirror has changed since you opened it. Read it again before signing.',
   },
+  scan_required: {
+    status: 422,
+    pt: 'Anexe a foto ou o PDF do espelho assinado.',
+    en: 'Attach a photo or PDF of the signed mirror.',
+  },
+  wrong_pin: { status: 422, pt: 'O PIN não confere.', en: 'The PIN is wrong.' },
   already_signed: {
     status: 409,
-    pt: 'Você já assinou este fechamento, e a assinatura não pode ser alterada.',
-    en: 'You have already signed this closing, and a signature cannot be changed.',
+    pt: 'Este fechamento já foi assinado, e a assinatura não pode ser alterada.',
+    en: 'This closing has already been signed, and a signature cannot be changed.',
   },
 } satisfies Catalogue;

@@ -3,6 +3,7 @@ import { reasonCodes } from '../../rules/requests/reasons';
 import { daysBetween } from '../../time/calendar';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
+import { documentLink } from '../files/files';
 import { pageOf, pageQuery } from '../paging';
 import { problem, refusalBody } from '../refusal';
 
@@ -154,7 +155,7 @@ export const getRequestDocument = endpoint({
   path: '/requests/:id/document',
   summary: 'A short-lived link to a request’s document',
   access: 'records:read',
-  response: z.object({ url: z.string(), contentType: z.string() }),
+  response: documentLink,
 });
 
 export const reviewComment = field.paragraph(1, 500);

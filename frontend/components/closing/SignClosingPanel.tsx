@@ -1,62 +1,62 @@
-import checkDecagram from '@iconify-icons/mdi/check-decagram-outline';
 import drawPen from '@iconify-icons/mdi/draw-pen';
 import { listPeriods, type Period } from '@prumo/core/contracts/closing/periods';
-import { objectionText, signPeriod } from '@prumo/core/contracts/closing/signatures';
+import { signPeriod, type PeriodMember } from '@prumo/core/contracts/closing/signatures';
 import { useState } from 'react';
-import * as z from 'zod';
 import { useApiMutation, useApiQuery, useRefreshAll } from '../../hooks/api/useApi';
 import { useFormat } from '../../hooks/useFormat';
 import { useMember } from '../../hooks/useMember';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTexts } from '../../hooks/useTexts';
 import { closingTexts } from '../../locales/closing/closing';
+import { personClosingTexts } from '../../locales/closing/person';
 import { notify } from '../../stores/notices';
-import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
-import { Card } from '../common/Card';
 import { Text } from '../common/Text';
-import { CheckboxField, TextField } from '../forms/fields';
-import { Row, Stack } from '../layouts/Stack';
-import { Dialog } from '../modals/Dialog';
 import { Quote } from '../requests/Quote';
+import { ClosePersonPanel } from './ClosePersonPanel';
+import { ClosingCard } from './ClosingCard';
 import { inGroups } from './hash-text';
+import { AttachPaperButton, ScanButton } from './PaperSignature';
+import { periodLooks } from './period-looks';
+import { ReopenButton } from './ReopenButton';
+import { SignDialog } from './SignDialog';
 
-const signing = z
-  .object({ objects: z.boolean(), objection: z.string() })
-  .transform(({ objects, objection }): { objection?: string } => (objects ? { objection } : {}))
-  .pipe(z.object({ objection: objectionText.optional() }));
+interface ClosedMonth {
+  period: Period;
+  member: PeriodMember;
+}
 
-function SignDialog({ period, onClose }: { period: Period; onClose: () => void }) {
+function SignButton({ period, member }: ClosedMonth) {
   const t = useTexts(closingTexts);
-  const format = useFormat();
   const refreshAll = useRefreshAll();
   const { mutateAsync } = useApiMutation(signPeriod);
-  const form = useSchemaForm({
-    schema: signing,
-    defaultValues: { objects: false, objection: '' },
-    async onSubmit({ objection }) {
-      const body = { objection, mirrorHash: period.member?.mirrorHash };
-      await mutateAsync({ params: { id: period.id }, body }, { onError: refreshAll });
-      notify(t('signed'));
-      onClose();
-    },
-  });
+  // As it was when the dialog opened, so that only the mirror that was read gets signed.
+  const [mirrorHash, setMirrorHash] = useState<string>();
+  async function sign(objection?: string) {
+    const body = { objection, mirrorHash };
+    await mutateAsync({ params: { id: period.id }, body }, { onError: refreshAll });
+    notify(t('signed'));
+  }
   return (
-    <Dialog
-      title={t('sign')}
-      onClose={onClose}
-      failure={form.failure}
-      action={{ label: t('confirmSign'), busy: form.busy, onPress: form.submit }}
-    >
-      <Text variant="bodyLarge">
-        {t('signText', { from: format.date(period.from), to: format.date(period.to) })}
-      </Text>
-      <CheckboxField form={form} name="objects" label={t('disagree')} />
-      {form.watch('objects') && (
-        <TextField form={form} name="objection" label={t('objection')} multiline autoFocus />
-      )}
-    </Dialog>
+    <>
+      <Button label={t('sign')} onPress={() => setMirrorHash(member.mirrorHash)} />
+      {mirrorHash ? (
+        <SignDialog period={period} onSign={sign} onClose={() => setMirrorHash(undefined)} />
+      ) : null}
+    </>
+  );
+}
+
+function Actions({ period, member }: ClosedMonth) {
+  const { can, employeeId } = useMember();
+  const isOwn = employeeId === member.employeeId;
+  return (
+    <>
+      {can('periods:reopen') && <ReopenButton period={period} employeeId={member.employeeId} />}
+      {member.method === 'paper' && <ScanButton member={member} />}
+      {!member.signedAt && isOwn && <SignButton period={period} member={member} />}
+      {!member.signedAt && !isOwn && can('periods:close') && <AttachPaperButton member={member} />}
+    </>
   );
 }
 
@@ -66,35 +66,36 @@ interface Props {
   incompleteDays?: number;
 }
 
-/** On a closed month's mirror: who closed it, and the person's signature or the way to give it. */
+/** On a mirror: whether the person's month is closed and signed, and the ways to get it there. */
 export function SignClosingPanel({ employeeId, month, incompleteDays = 0 }: Props) {
   const t = useTexts(closingTexts);
+  const personal = useTexts(personClosingTexts);
   const format = useFormat();
-  const isOwn = useMember().employeeId === employeeId;
-  // The period as it was when the dialog opened, so that only the mirror that was read gets signed.
-  const [beingSigned, setBeingSigned] = useState<Period>();
-  const period = useApiQuery(listPeriods, { query: { month, employeeId } }).data?.items[0];
-  if (!period?.member || !period.closedAt) return null;
+  const reader = useMember();
+  const periods = useApiQuery(listPeriods, { query: { month, employeeId } }).data?.items;
+  const period = periods?.find(({ member }) => member);
+  if (!period?.member) {
+    return periods && reader.can('periods:close') ? (
+      <ClosePersonPanel employeeId={employeeId} month={month} />
+    ) : null;
+  }
 
-  const { signedAt, objection, mirrorHash } = period.member;
-  const name = period.closedByName ?? '';
-  const tone = signedAt ? 'success' : 'primary';
+  const { closedByName: name, closedAt, signedAt, method, objection, mirrorHash } = period.member;
+  const awaited = reader.employeeId === employeeId ? 'awaitsYou' : 'awaitsEmployee';
   return (
-    <Card stripe={tone}>
-      <Row wrap gap={12} justify="flex-end">
-        <Avatar icon={signedAt ? checkDecagram : drawPen} tone={tone} />
-        <Stack fill gap={0} style={{ minWidth: 200 }}>
-          <Text variant="titleMedium">
-            {signedAt
-              ? t(objection ? 'objectedOn' : 'signedOn', { at: format.dateTime(signedAt) })
-              : t(isOwn ? 'awaitsYou' : 'awaitsEmployee')}
-          </Text>
-          <Text tone="neutral">
-            {t('closedBy', { name, at: format.dateTime(period.closedAt) })}
-          </Text>
-        </Stack>
-        {isOwn && !signedAt && <Button label={t('sign')} onPress={() => setBeingSigned(period)} />}
-      </Row>
+    <ClosingCard
+      {...(signedAt ? periodLooks.signed : { ...periodLooks.closed, icon: drawPen })}
+      title={
+        signedAt
+          ? t(objection ? 'objectedOn' : 'signedOn', { at: format.dateTime(signedAt) })
+          : t(awaited)
+      }
+      text={t('closedBy', { name, at: format.dateTime(closedAt) })}
+      actions={<Actions period={period} member={period.member} />}
+    >
+      {method && method !== 'app' && (
+        <Text>{personal(`method.${method}`, { name: period.member.recordedByName ?? '' })}</Text>
+      )}
       <Quote text={objection} />
       {incompleteDays > 0 && (
         <Callout tone="warning" text={t('incompleteAccepted', { count: incompleteDays, name })} />
@@ -104,7 +105,6 @@ export function SignClosingPanel({ employeeId, month, incompleteDays = 0 }: Prop
           {t('mirrorHash', { hash: inGroups(mirrorHash) })}
         </Text>
       ) : null}
-      {beingSigned && <SignDialog period={beingSigned} onClose={() => setBeingSigned(undefined)} />}
-    </Card>
+    </ClosingCard>
   );
 }

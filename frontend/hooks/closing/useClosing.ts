@@ -14,23 +14,37 @@ export const countPeople = (periods: Period[], which: keyof People) =>
   sumBy(periods, ({ people }) => people?.[which] ?? 0);
 
 /** The lists of the closing screen, most urgent first. */
-const views = [...exceptionKinds, 'objected', 'unsigned', 'signed', 'teams'] as const;
+const views = [
+  ...exceptionKinds,
+  'closable',
+  'objected',
+  'unsigned',
+  'left',
+  'signed',
+  'teams',
+] as const;
 export type ClosingView = (typeof views)[number];
 
 function closingOf(scope: ClosingScope, listed: Period[], exceptions: ExceptionCounts) {
   const periods = listed.filter(({ people }) => people);
   const objected = countPeople(periods, 'objected');
+  const open = periods.filter(({ status }) => status === 'open');
+  const closable = countPeople(open, 'closable');
+  const [signed, unsigned] = [countPeople(periods, 'signed'), countPeople(periods, 'unsigned')];
   const counts: Record<ClosingView, number> = {
     ...exceptions,
     objected,
-    unsigned: countPeople(periods, 'unsigned'),
-    signed: countPeople(periods, 'signed') - objected,
+    // Worth a list only when they are not simply everyone.
+    closable: closable < countPeople(open, 'total') ? closable : 0,
+    unsigned,
+    left: countPeople(periods, 'closed') - signed - unsigned,
+    signed: signed - objected,
     teams: periods.length > 1 ? periods.length : 0,
   };
   return {
     scope,
     periods,
-    open: periods.filter(({ status }) => status === 'open'),
+    open,
     counts,
     views: views.filter((view) => counts[view] > 0),
   };

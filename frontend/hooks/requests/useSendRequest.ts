@@ -1,11 +1,10 @@
-import { uploadFile } from '@prumo/core/contracts/files/files';
 import { createRequest, type RequestDraft } from '@prumo/core/contracts/requests/requests';
 import type { RefusalBody } from '@prumo/core/contracts/refusal';
 import { SECOND_MS } from '@prumo/core/time/units';
 import { call } from '../../services/api/client';
 import { ApiRefusal } from '../../services/api/errors';
 import type { KeyedWork } from '../../services/api/repeatable';
-import { withUploadForm } from '../../services/files/local-files';
+import { uploadDocument } from '../../services/files/upload-document';
 import type { Attachment } from '../../services/outbox/add-items';
 import type { Outbox } from '../../services/outbox/outbox';
 import { useRefreshAll } from '../api/useApi';
@@ -34,10 +33,7 @@ const sendDirectly: KeyedWork<{ draft: RequestDraft; document?: Attachment }, 's
   { draft, document },
   config,
 ) => {
-  if (document) {
-    const query = { id: document.id, purpose: 'document' } as const;
-    await withUploadForm(document.content, (body) => call(uploadFile, { query, body }));
-  }
+  if (document) await uploadDocument(document.id, document.content);
   await call(createRequest, { body: draft }, config);
   return 'sent';
 };

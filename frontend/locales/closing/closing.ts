@@ -20,6 +20,10 @@ export const closingTexts = defineTexts('closing', {
     pt: 'Equipes fechadas: {{closed}} de {{total}}',
     en: 'Teams closed: {{closed}} of {{total}}',
   },
+  peopleClosed: {
+    pt: 'Pessoas com o mês fechado: {{closed}} de {{total}}',
+    en: 'People closed: {{closed}} of {{total}}',
+  },
   signatures: {
     pt: 'Assinaturas: {{signed}} de {{total}}',
     en: 'Signatures: {{signed}} of {{total}}',
@@ -56,6 +60,8 @@ export const closingTexts = defineTexts('closing', {
   'view.silent_terminal': { pt: 'Terminais sem contato', en: 'Silent terminals' },
   'view.late_punch': { pt: 'Fora do fechamento', en: 'Left out of the closing' },
   'view.unsigned': { pt: 'Falta assinar', en: 'Yet to sign' },
+  'view.closable': { pt: 'Falta fechar', en: 'Yet to close' },
+  'view.left': { pt: 'Saíram sem assinar', en: 'Left without signing' },
   'view.objected': { pt: 'Com ressalva', en: 'With an objection' },
   'view.signed': { pt: 'Sem ressalva', en: 'With no objection' },
   'about.teams': {
@@ -87,8 +93,16 @@ export const closingTexts = defineTexts('closing', {
     en: 'They are recorded, but not in the closed hours. Reopening the period makes them count.',
   },
   'about.unsigned': {
-    pt: 'Cada pessoa assina no próprio espelho de ponto.',
-    en: 'Each person signs on their own mirror.',
+    pt: 'Cada pessoa assina no próprio espelho, no terminal ou em papel. Abra-a para anexar a via assinada.',
+    en: 'Each person signs on their own mirror, at a terminal or on paper. Open them to attach a signed copy.',
+  },
+  'about.closable': {
+    pt: 'Já saíram da empresa ou ficaram em aberto. Abra o espelho para conferir e fechar.',
+    en: 'They have left, or are still open. Open the mirror to check it and close it.',
+  },
+  'about.left': {
+    pt: 'O período não espera por elas, mas a via assinada em papel pode ser anexada.',
+    en: 'The period does not wait for them, but a copy signed on paper can be attached.',
   },
   'about.objected': {
     pt: 'Assinaram, mas discordam de algo no espelho.',

@@ -3,15 +3,16 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
-import type { FileContent } from '../storage/file-content';
+import * as z from 'zod';
 import { describeLocalFile, readLocalFile } from './local-files';
 
-export interface PickedDocument {
-  id: string;
-  name?: string;
+export const pickedDocument = z.object({
+  id: z.string(),
+  name: z.string().optional(),
   /** Left out when the server already has it. */
-  content?: FileContent;
-}
+  content: z.object({ base64: z.string(), contentType: z.string() }).optional(),
+});
+export type PickedDocument = z.infer<typeof pickedDocument>;
 
 const DOCUMENT_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/webp'];
 

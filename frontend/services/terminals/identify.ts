@@ -9,9 +9,10 @@ import { checkPin, type PinVerdict } from './pin-guard';
 import type { PeopleCache } from './people/people-cache';
 import type { TerminalDependencies } from './dependencies';
 
+export type PinClaim = { method: 'registration'; value: string; pin: string };
+
 /** How somebody says who they are. */
-export type Claim =
-  { method: 'nfc' | 'qr'; value: string } | { method: 'registration'; value: string; pin: string };
+export type Claim = { method: 'nfc' | 'qr'; value: string } | PinClaim;
 
 export type Identification = PinVerdict<TerminalPerson>;
 

@@ -47,6 +47,8 @@ export async function openTerminalRuntime(dependencies: TerminalDependencies) {
       if (await cache.isOutdated()) await checkIn();
     },
 
+    identify: recorder.identify,
+
     /** Always has something to tell the person, even when the device's storage fails. */
     punch: (claim: Claim, takePhoto: TakePhoto): Promise<Outcome> =>
       recordPunch(recorder, claim, takePhoto).catch(() => ({ kind: 'not_saved' })),

@@ -3,11 +3,13 @@ import checkAll from '@iconify-icons/mdi/check-all';
 import calendarBlank from '@iconify-icons/mdi/calendar-blank-outline';
 import {
   exceptionKinds,
+  listClosablePeople,
   listPeriodExceptions,
   listSigners,
   signerStates,
 } from '@prumo/core/contracts/closing/periods';
 import type {
+  ClosablePerson,
   ClosingScope,
   Period,
   PeriodException,
@@ -21,12 +23,12 @@ import { closingTexts } from '../../../locales/closing/closing';
 import { PageMessage, type Query } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
 import { PunchDialog } from '../oversight/events/PunchDialog';
-import { ExceptionRow, SignerRow, TeamRow } from './ClosingRows';
+import { ClosableRow, ExceptionRow, SignerRow, TeamRow } from './ClosingRows';
 
-type Item = Period | PeriodException | Signer;
+type Item = Period | PeriodException | Signer | ClosablePerson;
 
 const keyOf = (item: Item) =>
-  'state' in item ? item.employeeId : `${item.id} ${'date' in item ? item.date : ''}`;
+  'id' in item ? `${item.id} ${'date' in item ? item.date : ''}` : item.employeeId;
 
 const emptyLooks = {
   empty: { icon: calendarBlank },
@@ -57,14 +59,21 @@ export function ClosingList({ scope, closing, view, header }: Props) {
     { query: { ...scope, state } },
     { enabled: Boolean(state) },
   );
+  const closable = useApiList(
+    listClosablePeople,
+    { query: scope },
+    { enabled: view === 'closable' },
+  );
   const teams = {
     ...closing,
     data: closing.data && (view === 'teams' ? closing.data.periods : []),
   };
-  const list = kind === view ? exceptions : state ? signers : teams;
+  const others = view === 'closable' ? closable : teams;
+  const list = kind === view ? exceptions : state ? signers : others;
 
   function renderItem(item: Item) {
     if ('teamName' in item) return <TeamRow period={item} />;
+    if ('terminatedOn' in item) return <ClosableRow person={item} month={scope.month} />;
     return 'state' in item ? (
       <SignerRow signer={item} month={scope.month} />
     ) : (

@@ -1,6 +1,7 @@
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import tablet from '@iconify-icons/mdi/tablet';
 import type {
+  ClosablePerson,
   ExceptionKind,
   Period,
   PeriodException,
@@ -12,6 +13,7 @@ import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { closingTexts } from '../../../locales/closing/closing';
+import { personClosingTexts } from '../../../locales/closing/person';
 import { Avatar } from '../../common/Avatar';
 import { Card } from '../../common/Card';
 import { Icon } from '../../common/Icon';
@@ -20,7 +22,7 @@ import { Text } from '../../common/Text';
 import { Row, Stack } from '../../layouts/Stack';
 import { Quote } from '../../requests/Quote';
 import { PeriodFacts } from './ClosingSummary';
-import { periodLooks } from './period-looks';
+import { periodLooks } from '../../closing/period-looks';
 
 type LinkProps = Pick<ComponentProps<typeof Avatar>, 'icon'> & {
   name: string;
@@ -96,6 +98,20 @@ export function SignerRow({ signer, month }: { signer: Signer; month: string }) 
     >
       <Quote text={signer.objection} />
     </LinkRow>
+  );
+}
+
+export function ClosableRow({ person, month }: { person: ClosablePerson; month: string }) {
+  const t = useTexts(personClosingTexts);
+  const format = useFormat();
+  const screens = useScreens();
+  const { employeeId, name, terminatedOn } = person;
+  return (
+    <LinkRow
+      name={name}
+      detail={terminatedOn ? t('lastDay', { date: format.date(terminatedOn) }) : t('open')}
+      onPress={() => screens.navigate('Mirror', { employeeId, month })}
+    />
   );
 }
 

@@ -19,38 +19,30 @@ import { Tag } from '../../common/Tag';
 import { Heading, Text } from '../../common/Text';
 import { Row, Stack } from '../../layouts/Stack';
 import { CloseButton } from './CloseButton';
-import { periodLooks } from './period-looks';
-import { ReopenButton } from './ReopenButton';
+import { periodLooks } from '../../closing/period-looks';
+import { ReopenButton } from '../../closing/ReopenButton';
 
 /** The headcount, closing and signatures of one period, or of several together. */
 export function PeriodFacts({ periods }: { periods: Period[] }) {
   const t = useTexts(closingTexts);
   const format = useFormat();
-  const closed = periods.filter(({ status }) => status !== 'open');
-  const [first] = closed;
-  const signed = countPeople(closed, 'signed');
+  const closedTeams = periods.filter(({ status }) => status !== 'open');
+  const [{ closedAt, closedByName } = {}] = closedTeams;
+  const [total, closed] = [countPeople(periods, 'total'), countPeople(periods, 'closed')];
+  const signed = countPeople(periods, 'signed');
+  const signers = signed + countPeople(periods, 'unsigned');
+
+  function describeClosing() {
+    if (!closedAt) return t('peopleClosed', { closed, total });
+    if (periods.length > 1)
+      return t('teamsClosed', { closed: closedTeams.length, total: periods.length });
+    return t('closedBy', { name: closedByName ?? '', at: format.dateTime(closedAt) });
+  }
   return (
     <Row wrap gap={4} style={{ columnGap: 16 }}>
-      <Fact icon={accountGroup} text={t('people', { count: countPeople(periods, 'total') })} />
-      {first?.closedAt ? (
-        <>
-          <Fact
-            icon={drawPen}
-            text={t('signatures', { signed, total: signed + countPeople(closed, 'unsigned') })}
-          />
-          <Fact
-            icon={lock}
-            text={
-              periods.length > 1
-                ? t('teamsClosed', { closed: closed.length, total: periods.length })
-                : t('closedBy', {
-                    name: first.closedByName ?? '',
-                    at: format.dateTime(first.closedAt),
-                  })
-            }
-          />
-        </>
-      ) : null}
+      <Fact icon={accountGroup} text={t('people', { count: total })} />
+      {signers > 0 && <Fact icon={drawPen} text={t('signatures', { signed, total: signers })} />}
+      {closedAt || closed > 0 ? <Fact icon={lock} text={describeClosing()} /> : null}
     </Row>
   );
 }
@@ -69,7 +61,8 @@ function ClosingActions({ closing, first }: Props) {
   const reminder = useAction(() => mutateAsync({ body: scope }));
   const isUnderWay = open.length > 0 && scope.month >= member.currentMonth;
   const isBlocked = counts.pending_request > 0;
-  const mayReopen = periods.length === 1 && open.length === 0 && member.can('periods:reopen');
+  const hasClosed = open.length === 0 || countPeople(periods, 'closed') > 0;
+  const mayReopen = periods.length === 1 && hasClosed && member.can('periods:reopen');
 
   if (isUnderWay) return <Callout text={t('notOver', { to: format.date(first.to) })} />;
   if (open.length === 0 && counts.unsigned === 0 && !mayReopen) return null;

@@ -30,7 +30,7 @@ import { FormSection } from '../../layouts/FormSection';
 import { Loading } from '../../layouts/States';
 import { AbsenceFields } from './AbsenceFields';
 import { CorrectionFields } from './CorrectionFields';
-import { DocumentField } from './DocumentField';
+import { DocumentField } from '../../files/DocumentField';
 
 const ONLY_FOR_CORRECTIONS: ReasonCode[] = ['forgot_punch', 'wrong_punch'];
 const CORRECTION_REASONS: ReasonCode[] = [

@@ -47,10 +47,14 @@ function BalanceCard({ mirror: { days, totals } }: { mirror: Mirror }) {
   );
 }
 
-function BankCard({ mirror }: { mirror: Mirror }) {
+interface FiguresProps {
+  mirror: Mirror;
+  onOpenBank?: () => void;
+}
+
+function BankCard({ mirror, onOpenBank }: FiguresProps) {
   const t = useTexts(mirrorTexts);
-  const screens = useScreens();
-  const { employee, totals, bankOpeningMin, bankRevisedMin, bankClosingMin } = mirror;
+  const { totals, bankOpeningMin, bankRevisedMin, bankClosingMin } = mirror;
   const postedMin = bankClosingMin - bankOpeningMin - bankRevisedMin - totals.bankMin;
   return (
     <Card style={{ flexGrow: 1 }}>
@@ -73,11 +77,7 @@ function BankCard({ mirror }: { mirror: Mirror }) {
           {t('bankRevisedSince', { change: formatBalance(mirror.bankRevisedSinceMin) })}
         </Text>
       )}
-      <Button
-        mode="tonal"
-        label={t('openBank')}
-        onPress={() => screens.navigate('Bank', { employeeId: employee.id })}
-      />
+      {onOpenBank && <Button mode="tonal" label={t('openBank')} onPress={onOpenBank} />}
     </Card>
   );
 }
@@ -121,14 +121,22 @@ function WarningsCard({ mirror, onOpenDay }: MonthProps) {
   );
 }
 
-/** What the month's days led to: in the bank, in payroll, and against the legal limits. */
-export const MirrorOutcome = ({ mirror, onOpenDay }: MonthProps) => (
-  <>
-    <Grid minColumnWidth={280} gap={16}>
-      <BalanceCard mirror={mirror} />
-      <BankCard mirror={mirror} />
-      <PayrollCard totals={mirror.totals} />
-    </Grid>
-    <WarningsCard mirror={mirror} onOpenDay={onOpenDay} />
-  </>
+export const MonthFigures = ({ mirror, onOpenBank }: FiguresProps) => (
+  <Grid minColumnWidth={250} gap={16}>
+    <BalanceCard mirror={mirror} />
+    <BankCard mirror={mirror} onOpenBank={onOpenBank} />
+    <PayrollCard totals={mirror.totals} />
+  </Grid>
 );
+
+/** What the month's days led to: in the bank, in payroll, and against the legal limits. */
+export function MirrorOutcome({ mirror, onOpenDay }: MonthProps) {
+  const screens = useScreens();
+  const openBank = () => screens.navigate('Bank', { employeeId: mirror.employee.id });
+  return (
+    <>
+      <MonthFigures mirror={mirror} onOpenBank={openBank} />
+      <WarningsCard mirror={mirror} onOpenDay={onOpenDay} />
+    </>
+  );
+}

@@ -7,7 +7,7 @@ import { useSpeech } from '../../../../hooks/terminals/useSpeech';
 import { useTerminalLayout } from '../../../../hooks/terminals/useTerminalLayout';
 import { useTexts } from '../../../../hooks/useTexts';
 import { terminalDeviceTexts } from '../../../../locales/terminals/device';
-import type { Claim } from '../../../../services/terminals/identify';
+import type { PinClaim } from '../../../../services/terminals/identify';
 import { CodeEntry } from './CodeEntry';
 
 /** What somebody left half typed must not become the start of the next person's number. */
@@ -15,11 +15,12 @@ const ABANDONED_AFTER_MS = 10 * SECOND_MS;
 
 interface Props {
   offersLetters: boolean;
+  submitLabel: string;
   onTyping: () => void;
-  onClaim: (claim: Claim) => void;
+  onClaim: (claim: PinClaim) => void;
 }
 
-export function RegistrationEntry({ offersLetters, onTyping, onClaim }: Props) {
+export function RegistrationEntry({ offersLetters, submitLabel, onTyping, onClaim }: Props) {
   const t = useTexts(terminalDeviceTexts);
   const say = useSpeech();
   const { tight } = useTerminalLayout();
@@ -74,7 +75,7 @@ export function RegistrationEntry({ offersLetters, onTyping, onClaim }: Props) {
       value={typed}
       onChange={onChange}
       onBack={() => moveTo(null)}
-      submit={{ label: t('punch'), icon: check, onPress: takePin }}
+      submit={{ label: submitLabel, icon: check, onPress: takePin }}
     />
   );
 }

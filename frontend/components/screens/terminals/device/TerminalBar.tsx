@@ -3,6 +3,7 @@ import cloudCheck from '@iconify-icons/mdi/cloud-check-outline';
 import cloudOff from '@iconify-icons/mdi/cloud-off-outline';
 import cloudUpload from '@iconify-icons/mdi/cloud-upload-outline';
 import cog from '@iconify-icons/mdi/cog-outline';
+import drawPen from '@iconify-icons/mdi/draw-pen';
 import type { TerminalConfig } from '@prumo/core/contracts/terminals/device';
 import { SECOND_MS } from '@prumo/core/time/units';
 import { useState } from 'react';
@@ -15,6 +16,7 @@ import { useSpeech } from '../../../../hooks/terminals/useSpeech';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useTexts } from '../../../../hooks/useTexts';
+import { terminalSigningTexts } from '../../../../locales/closing/terminal-signing';
 import { screenTitles } from '../../../../locales/screen-titles';
 import { terminalDeviceTexts } from '../../../../locales/terminals/device';
 import type { TerminalRuntime } from '../../../../services/terminals/runtime';
@@ -59,9 +61,11 @@ function SyncDialog({ onClose, ...terminal }: Props & { onClose: () => void }) {
   );
 }
 
-type BarProps = Props & { punching: boolean; onSettings: () => void };
+export type TerminalPage = 'settings' | 'signing';
 
-export function TerminalBar({ runtime, config, punching, onSettings }: BarProps) {
+type BarProps = Props & { punching: boolean; onOpen: (page: TerminalPage) => void };
+
+export function TerminalBar({ runtime, config, punching, onOpen }: BarProps) {
   const titleOf = useTexts(screenTitles);
   const { colors } = useAppTheme();
   const { large } = useTerminalLayout();
@@ -105,10 +109,16 @@ export function TerminalBar({ runtime, config, punching, onSettings }: BarProps)
         </Row>
       </Touchable>
       <IconButton
+        icon={drawPen}
+        color={colors.onBrand}
+        label={useTexts(terminalSigningTexts)('title')}
+        onPress={() => onOpen('signing')}
+      />
+      <IconButton
         icon={cog}
         color={colors.onBrand}
         label={titleOf('TerminalSettings')}
-        onPress={onSettings}
+        onPress={() => onOpen('settings')}
       />
       {inDetails && (
         <SyncDialog runtime={runtime} config={config} onClose={() => setInDetails(false)} />

@@ -17,7 +17,7 @@ import { BadgeWindow } from './BadgeWindow';
 import { Confirmation } from './Confirmation';
 import { TerminalNotices } from './TerminalNotices';
 import { RegistrationEntry } from './RegistrationEntry';
-import { TerminalBar } from './TerminalBar';
+import { TerminalBar, type TerminalPage } from './TerminalBar';
 import { WallClock } from './WallClock';
 
 const CURVE = 40;
@@ -64,10 +64,10 @@ interface Props {
   runtime: TerminalRuntime;
   config: TerminalConfig;
   printQueue: PrintQueue;
-  onSettings: () => void;
+  onOpen: (page: TerminalPage) => void;
 }
 
-export function TerminalPunchPanel({ runtime, config, printQueue, onSettings }: Props) {
+export function TerminalPunchPanel({ runtime, config, printQueue, onOpen }: Props) {
   const t = useTexts(terminalDeviceTexts);
   const halves = useHalves();
   const camera = useTerminalCamera();
@@ -93,7 +93,7 @@ export function TerminalPunchPanel({ runtime, config, printQueue, onSettings }: 
             runtime={runtime}
             config={config}
             punching={punch.busy || punch.shown !== null}
-            onSettings={onSettings}
+            onOpen={onOpen}
           />
           <TerminalNotices punch={punch} printQueue={printQueue} nfcOff={tags.state === 'off'} />
           <Stack gap={0} justify="space-evenly" style={{ flexGrow: 1 }}>
@@ -110,6 +110,7 @@ export function TerminalPunchPanel({ runtime, config, printQueue, onSettings }: 
           <RegistrationEntry
             key={punch.turn}
             offersLetters={hasLetters}
+            submitLabel={t('punch')}
             onTyping={punch.clear}
             onClaim={punch.present}
           />

@@ -21,6 +21,8 @@ import { ErrorState, Loading } from '../../../layouts/States';
 import { WelcomeLayout } from '../../../layouts/WelcomeLayout';
 import { StorageNotice } from '../../../sync/StorageNotice';
 import { SettingsScreen } from '../device-settings/SettingsScreen';
+import { SigningScreen } from '../signing/SigningScreen';
+import type { TerminalPage } from './TerminalBar';
 import { TerminalPunchPanel } from './TerminalPunchPanel';
 
 /** A browser drops the lock when the page is hidden, so this is mounted anew on each return. */
@@ -42,24 +44,27 @@ function Preparing({ checkIn }: { checkIn?: ReturnType<typeof useCheckIn> }) {
   );
 }
 
-/** The settings have no address of their own, so no link, reload or history gets past the PIN. */
+/** Its pages have no address of their own, so no link, reload or history gets past a PIN. */
 function OpenTerminal({ runtime }: { runtime: TerminalRuntime }) {
   const { config, peopleList } = useStore(runtime.status);
   const checkIn = useCheckIn(runtime);
   const printQueue = usePrintQueue(runtime);
-  const [inSettings, setInSettings] = useState(false);
+  const [page, setPage] = useState<TerminalPage>();
+  const showClock = () => setPage(undefined);
   useCatchUp(runtime);
-  useHardwareBack(() => setInSettings(false));
+  useHardwareBack(showClock);
 
   if (!config || !peopleList) return <Preparing checkIn={checkIn} />;
-  return inSettings ? (
-    <SettingsScreen runtime={runtime} config={config} onClose={() => setInSettings(false)} />
+  if (page === 'signing')
+    return <SigningScreen runtime={runtime} zone={config.utcOffset} onClose={showClock} />;
+  return page === 'settings' ? (
+    <SettingsScreen runtime={runtime} config={config} onClose={showClock} />
   ) : (
     <TerminalPunchPanel
       runtime={runtime}
       config={config}
       printQueue={printQueue}
-      onSettings={() => setInSettings(true)}
+      onOpen={setPage}
     />
   );
 }

@@ -1,19 +1,19 @@
 import type { ClosingScope } from '@prumo/core/contracts/closing/periods';
 import { instantOf } from '@prumo/core/time/zone';
 import { and, eq, isNull, lt, or, type SQL } from 'drizzle-orm';
-import { isAnyOf } from '../../data/bulk';
-import { lockClosing } from '../../data/closed-periods';
-import { findClosings, isMembersSignature } from '../../data/closings';
-import type { Transaction } from '../../data/database';
-import { employees } from '../../models/employees';
-import { periodMembers, signatures } from '../../models/closing';
-import type { Actor } from '../actor';
-import type { Context } from '../context';
-import { enqueue, type Job } from '../job-queue';
-import { sendLetter } from '../../plumbing/mail/letter';
-import { findRecipients } from '../../plumbing/mail/recipients';
-import { signingLetter, type SigningCall } from './letters';
-import { reachScope, sealedInScope } from './scope';
+import { isAnyOf } from '../../../data/bulk';
+import { lockClosing } from '../../../data/closed-periods';
+import { findClosings, isMembersSignature } from '../../../data/closings';
+import type { Transaction } from '../../../data/database';
+import { employees } from '../../../models/employees';
+import { periodMembers, signatures } from '../../../models/closing';
+import type { Actor } from '../../actor';
+import type { Context } from '../../context';
+import { enqueue, type Job } from '../../job-queue';
+import { sendLetter } from '../../../plumbing/mail/letter';
+import { findRecipients } from '../../../plumbing/mail/recipients';
+import { signingLetter, type SigningCall } from '../letters';
+import { reachScope, sealedInScope } from '../scope';
 import { isAwaited } from './signers';
 
 export const mailSigningCall: Job<SigningCall & { employeeId: string }> = {

@@ -2,15 +2,15 @@ import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import type { listSigners, SignerState } from '@prumo/core/contracts/closing/periods';
 import type { PeriodMember } from '@prumo/core/contracts/closing/signatures';
 import { and, eq, sql } from 'drizzle-orm';
-import { isMembersSignature } from '../../data/closings';
-import { stillEmployedOn } from '../../data/headcount';
-import { keyset } from '../../data/paging';
-import { employees } from '../../models/employees';
-import { periodMembers, signatures } from '../../models/closing';
-import type { Actor } from '../actor';
-import type { Context } from '../context';
-import { employeeInReach } from '../reach';
-import { reachScope, sealedInScope } from './scope';
+import { isMembersSignature } from '../../../data/closings';
+import { stillEmployedOn } from '../../../data/headcount';
+import { keyset } from '../../../data/paging';
+import { employees } from '../../../models/employees';
+import { periodMembers, signatures } from '../../../models/closing';
+import type { Actor } from '../../actor';
+import type { Context } from '../../context';
+import { employeeInReach } from '../../reach';
+import { reachScope, sealedInScope } from '../scope';
 
 /** For a member joined to `employees` and `signatures`: a signature that the period waits for. */
 export const isAwaited = ({ today }: Actor) =>

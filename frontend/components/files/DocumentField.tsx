@@ -4,22 +4,22 @@ import fileDocument from '@iconify-icons/mdi/file-document-outline';
 import gallery from '@iconify-icons/mdi/image-outline';
 import files from '@iconify-icons/mdi/paperclip';
 import { useMutation } from '@tanstack/react-query';
-import { useLayout } from '../../../hooks/useLayout';
-import { useTexts } from '../../../hooks/useTexts';
-import { newRequestTexts } from '../../../locales/requests/new-request';
-import { explainError } from '../../../services/api/explain-error';
+import { useLayout } from '../../hooks/useLayout';
+import { useTexts } from '../../hooks/useTexts';
+import { newRequestTexts } from '../../locales/requests/new-request';
+import { explainError } from '../../services/api/explain-error';
 import {
   pickDocument,
   type DocumentSource,
   type PickedDocument,
-} from '../../../services/files/pick-document';
-import { dataUrlOf } from '../../../services/storage/file-content';
-import { Avatar } from '../../common/Avatar';
-import { Button, IconButton } from '../../common/Button';
-import { Text } from '../../common/Text';
-import { asField } from '../../forms/asField';
-import { InputFrame, type InputProps } from '../../inputs/InputFrame';
-import { Row } from '../../layouts/Stack';
+} from '../../services/files/pick-document';
+import { dataUrlOf } from '../../services/storage/file-content';
+import { Avatar } from '../common/Avatar';
+import { Button, IconButton } from '../common/Button';
+import { Text } from '../common/Text';
+import { asField } from '../forms/asField';
+import { InputFrame, type InputProps } from '../inputs/InputFrame';
+import { Row } from '../layouts/Stack';
 
 const icons = { camera, gallery, files };
 

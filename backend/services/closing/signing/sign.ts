@@ -2,19 +2,22 @@ import type { signPeriod } from '@prumo/core/contracts/closing/signatures';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq } from 'drizzle-orm';
-import { onlyRow } from '../../data/errors';
-import { periodMembers, signatures } from '../../models/closing';
-import type { Actor } from '../actor';
-import type { Context } from '../context';
-import { logChanges } from '../change-log/write';
-import { hoursTransaction, type HoursTransaction } from '../hours/change-hours';
-import { signatureEntry } from './log-entries';
-import { readPeriod } from './read';
-import { scopeOfPeriod } from './scope';
+import { onlyRow } from '../../../data/errors';
+import { periodMembers, signatures } from '../../../models/closing';
+import type { Actor } from '../../actor';
+import type { Context } from '../../context';
+import { appendToLog, type LogAuthor } from '../../change-log/write';
+import { hoursTransaction, type HoursTransaction } from '../../hours/change-hours';
+import { signatureEntry } from '../log-entries';
+import { readPeriod } from '../read';
+import { scopeOfPeriod } from '../scope';
 import { presentMember, type Member, type Signature } from './signers';
 
 type SignatureDraft = BodyOf<typeof signPeriod> &
-  Pick<typeof signatures.$inferInsert, 'periodId' | 'employeeId' | 'method' | 'scanFileId'>;
+  Pick<
+    typeof signatures.$inferInsert,
+    'periodId' | 'employeeId' | 'method' | 'recordedByName' | 'scanFileId'
+  >;
 
 const present = (member: Member, signature: Signature) => ({
   ...presentMember(member, signature),
@@ -23,8 +26,12 @@ const present = (member: Member, signature: Signature) => ({
 });
 
 /** Every way of signing ends here. Sending the same signature again gives the first answer. */
-export async function recordSignature(tx: HoursTransaction, actor: Actor, draft: SignatureDraft) {
-  const { periodId, employeeId, method, objection = null, scanFileId = null } = draft;
+export async function recordSignature(
+  tx: HoursTransaction,
+  author: LogAuthor,
+  draft: SignatureDraft,
+) {
+  const { periodId, employeeId, objection = null, scanFileId = null } = draft;
   const [member] = await tx
     .select()
     .from(periodMembers)
@@ -40,15 +47,14 @@ export async function recordSignature(tx: HoursTransaction, actor: Actor, draft:
   }
   if (earlier) throw new Refusal('already_signed');
 
-  const signed = { sealId, mirrorHash, signedAt: new Date(actor.now) };
-  const recordedByName = method === 'app' ? null : actor.name;
+  const signed = { sealId, mirrorHash, signedAt: new Date(author.now) };
   const signature = onlyRow(
     await tx
       .insert(signatures)
-      .values({ ...draft, ...signed, recordedByName })
+      .values({ ...draft, ...signed })
       .returning(),
   );
-  await logChanges(tx, actor, [{ ...signatureEntry(member, signature), action: 'created' }]);
+  await appendToLog(tx, author, [{ ...signatureEntry(member, signature), action: 'created' }]);
   return present(member, signature);
 }
 
