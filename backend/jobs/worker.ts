@@ -10,8 +10,8 @@ import { jobs } from './index';
 import { openQueuePool } from './queue-pool';
 import { queueDueJobs } from './schedule';
 
-/** Most jobs only wait for SMTP. At 300 ms a mail, this many send some 25 a second. */
-const JOBS_AT_ONCE = 10;
+/** Most jobs only wait for SMTP. This many keep its connections busy while receipts are drawn. */
+const JOBS_AT_ONCE = 16;
 
 const BEAT_INTERVAL_MS = 5000;
 

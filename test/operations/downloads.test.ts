@@ -16,17 +16,13 @@ test('stalled downloads hold up no report, and on SIGTERM they fail and the proc
   const { admin } = company;
 
   const stalled = await Promise.all([openAs(admin, PACK), openAs(admin, PACK)]);
-  const t = performance.now();
   expect(await admin.get('/reports/attendance?month=2026-01')).toHaveProperty('rows');
-  console.log('REPORT', performance.now() - t);
 
   // It begins only when one of the two has given its turn back.
   const downloads = [...stalled, await openAs(admin, PACK)];
   expect(downloads.map(({ status }) => status)).toEqual([200, 200, 200]);
-  console.log('THIRD', performance.now() - t);
   const signalledAt = performance.now();
   expect(await server.stop('SIGTERM')).toBe(0);
   expect(performance.now() - signalledAt).toBeLessThan(10_000);
-  console.log('EXIT', performance.now() - signalledAt);
   for (const download of downloads) await expect(download.arrayBuffer()).rejects.toThrow();
 });

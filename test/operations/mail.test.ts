@@ -32,6 +32,7 @@ test('while one company’s invites go out at 300 ms each, a neighbour’s mail 
   await expect
     .poll(() => gate.people.map(({ email }) => inbox.mailTo(email).length))
     .toEqual(Array(10).fill(1 + 17));
+  expect(inbox.mostAtOnce() / 0.3, 'mails a second').toBeGreaterThan(17);
   console.log('LAG', performance.now() - t, await count(`graphile_worker.jobs`));
   await expect.poll(() => count(`stale_marks where company_id = '${gate.company.id}'`)).toBe(0);
   expect(await count(`graphile_worker.jobs where task_identifier = 'mail-invite'`)).toBeGreaterThan(

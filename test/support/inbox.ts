@@ -6,6 +6,7 @@ export async function startInbox(port = 0) {
   const mails = [];
   /** `answerTo` gives the SMTP reply that refuses an address, such as `550 No such user`. */
   const behaviour = { delayMs: 0, answerTo: () => null };
+  const inHand = { now: 0, most: 0 };
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -17,7 +18,11 @@ export async function startInbox(port = 0) {
     onData(stream, _session, done) {
       simpleParser(stream).then((mail) => {
         mails.push(mail);
-        setTimeout(done, behaviour.delayMs);
+        inHand.most = Math.max(inHand.most, ++inHand.now);
+        setTimeout(() => {
+          inHand.now -= 1;
+          done();
+        }, behaviour.delayMs);
       }, done);
     },
   });
@@ -27,6 +32,7 @@ export async function startInbox(port = 0) {
   return {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
     behaviour,
+    mostAtOnce: () => inHand.most,
     mailTo: (address) => mails.filter((mail) => mail.to.value[0].address === address),
     stop: () => new Promise((resolve) => smtp.close(resolve)),
   };

@@ -31,7 +31,7 @@ export function createSmtpMailer(settings: Settings): Mailer {
   const transport = createTransport({
     url: settings.SMTP_URL,
     pool: true,
-    // As many as there are jobs at once.
+    // At 300 ms a mail, some 30 a second.
     maxConnections: 10,
     // The defaults run to minutes, during which a silent server would hold a job worker.
     connectionTimeout: 10_000,
