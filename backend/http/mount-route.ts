@@ -38,13 +38,13 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
 async function callerOf(context: Context, endpoint: Endpoint, request: FastifyRequest) {
   const { access } = endpoint;
   const language = preferredLanguage(request);
-  const visitor = { language, address: request.ip, userAgent: request.headers['user-agent'] };
-  if (access === 'public') return { visitor };
+  const client = { language, address: request.ip, userAgent: request.headers['user-agent'] };
+  if (access === 'public') return { client };
   const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
   const identity = await identify(context, token);
   return access === 'signed-in'
-    ? { visitor, person: asPerson(identity, endpoint) }
-    : { visitor, actor: authorize(context, identity, access, language) };
+    ? { client, person: asPerson(identity, endpoint) }
+    : { client, actor: authorize(context, identity, access, language) };
 }
 
 const isCostly = ({ upload, download, slow }: Endpoint) => upload ?? download ?? slow;

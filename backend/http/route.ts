@@ -1,6 +1,6 @@
 import type { Answer, Endpoint, ParsedInput } from '@prumo/core/contracts/endpoint';
 import type { Action } from '@prumo/core/rules/access';
-import type { CallerOf, SignedIn, Visitor } from '../services/actor';
+import type { CallerOf, SignedIn, ClientInfo } from '../services/actor';
 import type { Context } from '../services/context';
 import type { Download } from '../plumbing/download';
 import { withPreview } from './previews';
@@ -18,7 +18,7 @@ type CallerFields<E extends Endpoint> = E['access'] extends Action
 
 type Call<E extends Endpoint> = {
   context: Context;
-  visitor: Visitor;
+  client: ClientInfo;
   /** A browser's refresh token. */
   cookieToken: string | undefined;
 } & CallerFields<E> &

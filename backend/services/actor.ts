@@ -3,7 +3,7 @@ import type { Action, MemberRole, Reach, RolesAllowed } from '@prumo/core/rules/
 import type { Instant, LocalDate, Zone } from '@prumo/core/time/units';
 
 /** Anyone who calls, signed in or not. */
-export interface Visitor {
+export interface ClientInfo {
   language: Language;
   address: string;
   userAgent: string | undefined;

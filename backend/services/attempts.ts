@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@prumo/core/time/units';
 import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { attemptCounts } from '../models/auth';
-import type { Visitor } from './actor';
+import type { ClientInfo } from './actor';
 import { perServer, type Context } from './context';
 import { signFor } from './secrets';
 import { limitPerKey } from '../plumbing/limit-per-key';
@@ -70,7 +70,7 @@ const triesFromOnePlace = limitPerKey(4);
  */
 export async function limitGuesses<Result>(
   context: Context,
-  { address }: Visitor,
+  { address }: ClientInfo,
   target: string | null,
   check: () => Promise<Result>,
 ): Promise<Result> {

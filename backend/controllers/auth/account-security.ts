@@ -12,18 +12,18 @@ import {
 
 export const accountSecurityRoutes = [
   route(factor.getSecondFactor, ({ context, person }) => describeSecondFactor(context, person)),
-  route(factor.startSecondFactor, ({ context, visitor, person, body }) =>
-    issueKey(context, visitor, person, body.password),
+  route(factor.startSecondFactor, ({ context, client, person, body }) =>
+    issueKey(context, client, person, body.password),
   ),
-  route(factor.confirmSecondFactor, ({ context, visitor, person, body }) =>
-    turnOn(context, visitor, person, body.code),
+  route(factor.confirmSecondFactor, ({ context, client, person, body }) =>
+    turnOn(context, client, person, body.code),
   ),
-  route(factor.turnOffSecondFactor, ({ context, visitor, person, body }) =>
-    turnOff(context, visitor, person, body),
+  route(factor.turnOffSecondFactor, ({ context, client, person, body }) =>
+    turnOff(context, client, person, body),
   ),
   route(factor.requestEmailProof, ({ context, person }) => askForProof(context, person)),
-  route(factor.confirmEmailProof, ({ context, visitor, person, body }) =>
-    proveEmail(context, visitor, person, body.token),
+  route(factor.confirmEmailProof, ({ context, client, person, body }) =>
+    proveEmail(context, client, person, body.token),
   ),
   route(sessions.listOwnSessions, ({ context, person }) => listSignIns(context, person)),
   route(sessions.endOwnSession, ({ context, person, params }) =>

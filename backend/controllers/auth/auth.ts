@@ -17,16 +17,16 @@ export const authRoutes = [
   route(auth.logout, ({ context, body, cookieToken }) =>
     endSession(context, body.refreshToken ?? cookieToken),
   ),
-  route(auth.inspectInvite, ({ context, visitor, body }) =>
-    describeInvite(context, visitor, body.token),
+  route(auth.inspectInvite, ({ context, client, body }) =>
+    describeInvite(context, client, body.token),
   ),
   signInRoute(auth.acceptInvite, joinByInvite),
-  route(auth.requestPasswordReset, ({ context, visitor, body }) =>
-    requestReset(context, visitor, body.email),
+  route(auth.requestPasswordReset, ({ context, client, body }) =>
+    requestReset(context, client, body.email),
   ),
   signInRoute(auth.resetPassword, completeReset),
-  route(auth.changePassword, ({ context, visitor, person, body }) =>
-    changeOwnPassword(context, visitor, person, body),
+  route(auth.changePassword, ({ context, client, person, body }) =>
+    changeOwnPassword(context, client, person, body),
   ),
   route(auth.switchCompany, ({ context, person, body }) =>
     enterCompany(context, person, body.companyId),

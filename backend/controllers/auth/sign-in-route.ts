@@ -2,7 +2,7 @@ import type { Tokens } from '@prumo/core/contracts/auth/auth';
 import type { BodyOf, Endpoint } from '@prumo/core/contracts/endpoint';
 import type { ZodType } from 'zod';
 import { route } from '../../http/route';
-import type { Visitor } from '../../services/actor';
+import type { ClientInfo } from '../../services/actor';
 import { verifyAccessToken } from '../../services/auth/access-tokens';
 import type { Context } from '../../services/context';
 
@@ -11,13 +11,13 @@ type SignInEndpoint = Endpoint & { access: 'public'; body: ZodType; response: Zo
 /** A route that exchanges secrets for tokens. It logs who got in, once that is committed. */
 export const signInRoute = <E extends SignInEndpoint>(
   endpoint: E,
-  signIn: (context: Context, visitor: Visitor, body: BodyOf<E>) => Promise<Tokens>,
+  signIn: (context: Context, client: ClientInfo, body: BodyOf<E>) => Promise<Tokens>,
 ) =>
-  route<SignInEndpoint>(endpoint, async ({ context, visitor, body }) => {
-    const tokens = await signIn(context, visitor, body as BodyOf<E>);
+  route<SignInEndpoint>(endpoint, async ({ context, client, body }) => {
+    const tokens = await signIn(context, client, body as BodyOf<E>);
     const { sub, role } = verifyAccessToken(context, tokens.accessToken);
     const holder = role === 'terminal' ? { terminalId: sub } : { accountId: sub };
-    const { address } = visitor;
+    const { address } = client;
     context.log.info({ ...holder, route: `/api${endpoint.path}`, address }, 'Signed in');
     return tokens;
   });

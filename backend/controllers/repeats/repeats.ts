@@ -3,5 +3,5 @@ import { route } from '../../http/route';
 import { withdrawKey } from '../../services/repeats/run-once';
 
 export const repeatRoutes = [
-  route(withdrawCall, ({ context, visitor, body }) => withdrawKey(context, visitor, body.key)),
+  route(withdrawCall, ({ context, client, body }) => withdrawKey(context, client, body.key)),
 ];

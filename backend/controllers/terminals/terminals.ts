@@ -37,8 +37,8 @@ export const terminalRoutes = [
     settleStrandedPunches(context, actor, params.id),
   ),
   route(device.reportStopped, ({ context, body }) => noteStopped(context.db, body)),
-  signInRoute(signInTerminal, (context, visitor, body) =>
-    enrolDevice(context, visitor, body.credential),
+  signInRoute(signInTerminal, (context, client, body) =>
+    enrolDevice(context, client, body.credential),
   ),
   route(device.sendHeartbeat, ({ context, actor, body }) => noteHeartbeat(context, actor, body)),
   route(device.listTerminalPeople, ({ context, actor, query }) =>

@@ -7,7 +7,7 @@ import { onlyRow } from '../../data/errors';
 import { accounts, memberships } from '../../models/auth';
 import { companies } from '../../models/company';
 import { employees } from '../../models/employees';
-import type { Visitor } from '../actor';
+import type { ClientInfo } from '../actor';
 import { limitGuesses } from '../attempts';
 import { hashNewPassword } from '../auth/new-password';
 import { redeemCode } from '../auth/one-time-codes';
@@ -15,7 +15,7 @@ import { takeOverAccount } from '../auth/passwords';
 import { signIn } from '../auth/sessions';
 import type { Context } from '../context';
 import { accessEndsAt } from '../auth/membership';
-import { scopeAt } from '../hours/scope';
+import { companyAt } from '../company-now';
 import { mayActivate, sealCode } from './codes';
 
 type Activation = BodyOf<typeof activate>;
@@ -26,7 +26,7 @@ async function redeem(context: Context, tx: Transaction, { companyCode, cpf, cod
   const [company] = await tx.select().from(companies).where(eq(companies.code, companyCode));
   if (!company) throw mismatch;
   const now = context.clock.now();
-  const moment = scopeAt(company.id, company.timezone, now);
+  const moment = companyAt(company.id, company.timezone, now);
   const [employee] = await tx
     .select()
     .from(employees)
@@ -44,9 +44,9 @@ async function redeem(context: Context, tx: Transaction, { companyCode, cpf, cod
   return { employee, moment };
 }
 
-export const activateAccount = (context: Context, visitor: Visitor, activation: Activation) =>
+export const activateAccount = (context: Context, client: ClientInfo, activation: Activation) =>
   // Counted apart from sign-in, where someone who forgot their password has used up their tries.
-  limitGuesses(context, visitor, `activate ${activation.companyCode} ${activation.cpf}`, () =>
+  limitGuesses(context, client, `activate ${activation.companyCode} ${activation.cpf}`, () =>
     context.db.transaction(async (tx) => {
       const { employee, moment } = await redeem(context, tx, activation);
       const { id: employeeId, companyId, name, role, cpf } = employee;
@@ -57,20 +57,20 @@ export const activateAccount = (context: Context, visitor: Visitor, activation: 
         .where(eq(memberships.employeeId, employeeId));
       if (known) {
         await takeOverAccount(tx, known.accountId, passwordHash);
-        return signIn(context, tx, visitor, { accountId: known.accountId, companyId });
+        return signIn(context, tx, client, { accountId: known.accountId, companyId });
       }
 
       const now = new Date(moment.now);
       const { id: accountId } = onlyRow(
         await tx
           .insert(accounts)
-          .values({ name, passwordHash, language: visitor.language, createdAt: now })
+          .values({ name, passwordHash, language: client.language, createdAt: now })
           .returning(),
       );
       const endsAt = accessEndsAt(employee, moment.zone);
       await tx
         .insert(memberships)
         .values({ accountId, companyId, employeeId, role, cpf, endsAt, chosenAt: now });
-      return signIn(context, tx, visitor, { accountId, companyId });
+      return signIn(context, tx, client, { accountId, companyId });
     }),
   );

@@ -7,7 +7,7 @@ import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { accounts, adminInvites, memberships } from '../../models/auth';
 import { employees } from '../../models/employees';
-import type { Visitor } from '../actor';
+import type { ClientInfo } from '../actor';
 import type { Context } from '../context';
 import { limitGuesses } from '../attempts';
 import { describeInvite, inviteeOf, inviteKinds, type Invitee } from './invites';
@@ -62,11 +62,11 @@ async function joinCompany(tx: Transaction, accountId: string, invitee: Invitee,
 
 export async function joinByInvite(
   context: Context,
-  visitor: Visitor,
+  client: ClientInfo,
   acceptance: Acceptance,
 ): Promise<Tokens> {
   const { token, password } = acceptance;
-  const { name, email, code } = await describeInvite(context, visitor, token);
+  const { name, email, code } = await describeInvite(context, client, token);
   const now = new Date(context.clock.now());
   const createAccount = async (tx: Transaction) =>
     onlyRow(
@@ -77,13 +77,13 @@ export async function joinByInvite(
           email,
           emailProvenAt: now,
           passwordHash: await hashNewPassword(password),
-          language: visitor.language,
+          language: client.language,
           createdAt: now,
         })
         .returning(),
     );
 
-  return limitGuesses(context, visitor, email, () =>
+  return limitGuesses(context, client, email, () =>
     context.db.transaction(async (tx) => {
       // In the order in which an edit of the employee locks them.
       const { invitee, account } = await inviteeOf(tx, code);
@@ -93,7 +93,7 @@ export async function joinByInvite(
         : createAccount(tx));
       await joinCompany(tx, id, invitee, now);
       await tx.delete(adminInvites).where(eq(adminInvites.id, code.subjectId));
-      return signIn(context, tx, visitor, { accountId: id, companyId: invitee.companyId });
+      return signIn(context, tx, client, { accountId: id, companyId: invitee.companyId });
     }),
   );
 }

@@ -6,7 +6,7 @@ import type { Queryable } from '../../data/database';
 import { accounts, adminInvites, memberships } from '../../models/auth';
 import { companies } from '../../models/company';
 import { employees } from '../../models/employees';
-import type { Visitor } from '../actor';
+import type { ClientInfo } from '../actor';
 import type { Context } from '../context';
 import type { Job } from '../job-queue';
 import { sendLetter } from '../../plumbing/mail/letter';
@@ -104,8 +104,8 @@ export const mailInvite: Job<{
   },
 };
 
-export const describeInvite = (context: Context, visitor: Visitor, token: string) =>
-  limitGuesses(context, visitor, null, async () => {
+export const describeInvite = (context: Context, client: ClientInfo, token: string) =>
+  limitGuesses(context, client, null, async () => {
     const code = await peekCode(context, inviteKinds, token);
     const { invitee, account } = await inviteeOf(context.db, code);
     return { ...invitee, code, hasAccount: Boolean(account?.emailProvenAt) };

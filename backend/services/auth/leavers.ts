@@ -6,7 +6,7 @@ import { companies } from '../../models/company';
 import { employees } from '../../models/employees';
 import type { Context } from '../context';
 import { loadEmploymentEnds } from '../hours/last-days';
-import { scopeAt } from '../hours/scope';
+import { companyAt } from '../company-now';
 
 /** No workday reaches further past its own date. */
 const LONGEST_OVERRUN_MS = 2 * DAY_MS;
@@ -38,7 +38,7 @@ export async function extendLastWorkdays({ db, clock }: Context, accountId: stri
   const now = clock.now();
   let extended = false;
   for (const leaver of await selectJustEnded(db, accountId, now)) {
-    const ends = await loadEmploymentEnds(db, scopeAt(leaver.companyId, leaver.zone, now), [
+    const ends = await loadEmploymentEnds(db, companyAt(leaver.companyId, leaver.zone, now), [
       leaver,
     ]);
     const endsAt = ends.get(leaver.id);

@@ -2,7 +2,7 @@ import { verify } from '@node-rs/argon2';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { Transaction } from '../../data/database';
 import type { accounts } from '../../models/auth';
-import type { SignedIn, Visitor } from '../actor';
+import type { SignedIn, ClientInfo } from '../actor';
 import type { Context } from '../context';
 import { limitGuesses } from '../attempts';
 import { liveSession, lockAccount } from './sessions';
@@ -12,11 +12,11 @@ type Account = typeof accounts.$inferSelect;
 /** A change to how one's own account is entered. It checks a secret, so its failures are counted. */
 export const changeOwnAccount = <Result>(
   context: Context,
-  visitor: Visitor,
+  client: ClientInfo,
   { accountId, sessionId }: SignedIn,
   change: (tx: Transaction, account: Account) => Promise<Result>,
 ) =>
-  limitGuesses(context, visitor, accountId, () =>
+  limitGuesses(context, client, accountId, () =>
     context.db.transaction(async (tx) => {
       const account = await lockAccount(tx, accountId);
       await liveSession(tx, sessionId);

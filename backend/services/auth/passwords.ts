@@ -3,7 +3,7 @@ import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
 import { accounts } from '../../models/auth';
-import type { SignedIn, Visitor } from '../actor';
+import type { SignedIn, ClientInfo } from '../actor';
 import type { Context } from '../context';
 import { enqueue, type Job } from '../job-queue';
 import { sendLetter } from '../../plumbing/mail/letter';
@@ -59,23 +59,23 @@ export const mailPasswordChanged: Job<{ accountId: string }> = {
 const resetsOfOneAccount = attemptLimit('reset', 5, 60);
 const resetsFromOneAddress = attemptLimit('reset-address', 600, 60);
 
-export async function requestReset(context: Context, visitor: Visitor, email: string) {
+export async function requestReset(context: Context, client: ClientInfo, email: string) {
   await resetsOfOneAccount.count(context, email);
-  await resetsFromOneAddress.count(context, visitor.address);
+  await resetsFromOneAddress.count(context, client.address);
   await enqueue(context.db, mailPasswordReset, [{ email }]);
 }
 
 export async function completeReset(
   context: Context,
-  visitor: Visitor,
+  client: ClientInfo,
   { token, password, code }: BodyOf<typeof resetPassword>,
 ) {
-  const { subjectId: accountId } = await limitGuesses(context, visitor, null, () =>
+  const { subjectId: accountId } = await limitGuesses(context, client, null, () =>
     peekCode(context, ['reset'], token),
   );
   const passwordHash = await hashNewPassword(password);
   // Counted apart from sign-in, where someone who forgot their password has used up their tries.
-  return limitGuesses(context, visitor, `reset ${accountId}`, () =>
+  return limitGuesses(context, client, `reset ${accountId}`, () =>
     context.db.transaction(async (tx) => {
       const { emailProvenAt } = await lockAccount(tx, accountId);
       await redeemCode(context, tx, ['reset'], token);
@@ -84,18 +84,18 @@ export async function completeReset(
         emailProvenAt: emailProvenAt ?? new Date(context.clock.now()),
       });
       await enqueue(tx, mailPasswordChanged, [{ accountId }]);
-      return signIn(context, tx, visitor, { accountId });
+      return signIn(context, tx, client, { accountId });
     }),
   );
 }
 
 export const changeOwnPassword = (
   context: Context,
-  visitor: Visitor,
+  client: ClientInfo,
   person: SignedIn,
   { currentPassword, newPassword }: BodyOf<typeof changePassword>,
 ) =>
-  changeOwnAccount(context, visitor, person, async (tx, account) => {
+  changeOwnAccount(context, client, person, async (tx, account) => {
     await assertPassword(account, currentPassword, 'currentPassword');
     const passwordHash = await hashNewPassword(newPassword, 'newPassword');
     await replacePassword(tx, account.id, passwordHash, { keepSessionId: person.sessionId });

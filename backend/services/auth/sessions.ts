@@ -6,7 +6,7 @@ import { and, desc, eq, inArray, ne } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../data/database';
 import { foundOrDenied, onlyRow } from '../../data/errors';
 import { accounts, memberships, sessions } from '../../models/auth';
-import type { SignedIn, Visitor } from '../actor';
+import type { SignedIn, ClientInfo } from '../actor';
 import type { Context } from '../context';
 import { sameSecret, signFor } from '../secrets';
 import { signAccessToken } from './access-tokens';
@@ -96,7 +96,7 @@ export async function lastChosenCompany(
 export const signIn = async (
   context: Context,
   db: Queryable,
-  { userAgent }: Visitor,
+  { userAgent }: ClientInfo,
   { accountId, companyId }: { accountId: string; companyId?: string | null },
 ): Promise<Tokens> =>
   openSession(context, db, {

@@ -7,7 +7,7 @@ import { foundOrDenied, onlyRow, refuseConflicts } from '../../data/errors';
 import { accounts, memberships } from '../../models/auth';
 import { companies } from '../../models/company';
 import { employees } from '../../models/employees';
-import type { SignedIn, Visitor } from '../actor';
+import type { SignedIn, ClientInfo } from '../actor';
 import type { Context } from '../context';
 import { attemptLimit, limitGuesses } from '../attempts';
 import { extendLastWorkdays, wasEmployed } from './leavers';
@@ -20,24 +20,24 @@ const signUps = attemptLimit('sign-up', 1000, 1);
 
 export async function signUp(
   context: Context,
-  visitor: Visitor,
+  client: ClientInfo,
   { password, ...person }: BodyOf<typeof register>,
 ): Promise<Tokens> {
   if (!(await isSignUpOpen(context))) throw new Refusal('sign_up_closed');
-  await signUps.count(context, visitor.address);
+  await signUps.count(context, client.address);
   const account = onlyRow(
     await context.db
       .insert(accounts)
       .values({
         ...person,
         passwordHash: await hashNewPassword(password),
-        language: visitor.language,
+        language: client.language,
         createdAt: new Date(context.clock.now()),
       })
       .returning()
       .catch(refuseConflicts({ accounts_email: ['email_taken', 'email'] })),
   );
-  return signIn(context, context.db, visitor, { accountId: account.id });
+  return signIn(context, context.db, client, { accountId: account.id });
 }
 
 type Credentials = BodyOf<typeof login>;
@@ -70,7 +70,7 @@ function findCandidates(
     .orderBy(desc(memberships.endsAt));
 }
 
-export async function logIn(context: Context, visitor: Visitor, credentials: Credentials) {
+export async function logIn(context: Context, client: ClientInfo, credentials: Credentials) {
   const { email, companyCode, cpf, password, code } = credentials;
   const [candidate] = await findCandidates(context, credentials);
   // An admin can change a CPF, and must not gain fresh guesses at an account by it.
@@ -78,7 +78,7 @@ export async function logIn(context: Context, visitor: Visitor, credentials: Cre
   // Guesses count against one password, so setting a new one lifts the lock on every device.
   const target = `${account} ${candidate?.passwordHash}`;
 
-  return limitGuesses(context, visitor, target, async () => {
+  return limitGuesses(context, client, target, async () => {
     // Hashing for an unknown account too keeps the answer's timing from telling who has one.
     if (!candidate) await hash(password);
     if (!candidate || !(await verify(candidate.passwordHash, password))) {
@@ -92,7 +92,7 @@ export async function logIn(context: Context, visitor: Visitor, credentials: Cre
       await passSecondFactor(context, tx, accountId, code);
       const companyId = await lastChosenCompany(context, tx, accountId, candidate.companyId);
       if (!companyId && (await wasEmployed(tx, accountId))) throw new Refusal('employment_ended');
-      return signIn(context, tx, visitor, { accountId, companyId });
+      return signIn(context, tx, client, { accountId, companyId });
     });
   });
 }

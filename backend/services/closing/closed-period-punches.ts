@@ -13,7 +13,7 @@ import { closedPeriodPunches, punches } from '../../models/ledger';
 import { employees } from '../../models/employees';
 import { firstWorkdayReaching, lastWorkdayReaching } from '../../data/local-days';
 import { readTimesheets } from '../hours/read-timesheets';
-import { scopeAt } from '../hours/scope';
+import { companyAt } from '../company-now';
 import { listener } from '../events';
 import { closedDateOfPunch } from '../hours/day-of-punch';
 import { tellAdmins } from './late-punch-mail';
@@ -53,14 +53,14 @@ function findSuspects(tx: Transaction, company: Company, punchIds: string[]) {
 /** Those whose workday is in the closed month: a night shift's last punch can be a day past it. */
 async function findLate(tx: Transaction, company: Company, punchIds: string[], now: Instant) {
   const suspects = await findSuspects(tx, company, punchIds);
-  const scope = scopeAt(company.id, company.timezone, now);
+  const companyNow = companyAt(company.id, company.timezone, now);
   const late = [];
   for (const month of new Set(suspects.map(({ period }) => period.month))) {
     const ofMonth = suspects.filter(({ period }) => period.month === month);
     const ranges = new Map(
       ofMonth.map(({ employeeId, period: { from, to } }) => [employeeId, { employeeId, from, to }]),
     );
-    const timesheets = await readTimesheets(tx, scope, [...ranges.values()]);
+    const timesheets = await readTimesheets(tx, companyNow, [...ranges.values()]);
     late.push(
       ...ofMonth.filter(({ employeeId, at, period }) => {
         const timesheet = timesheets.get(employeeId);

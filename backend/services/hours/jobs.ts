@@ -6,7 +6,7 @@ import { employees } from '../../models/employees';
 import { staleMarks } from '../../models/stale-marks';
 import type { Context } from '../context';
 import type { Job } from '../job-queue';
-import { scopeAt } from './scope';
+import { companyAt } from '../company-now';
 import { isCursorDue } from './settlement/claim';
 import { ensureSettled } from './settlement/ensure-settled';
 
@@ -32,9 +32,9 @@ const settleStaleDays: Job = {
   oneAtATime: true,
   async run(context) {
     for (const { companyId, zone } of await companiesBehind(context)) {
-      const scope = scopeAt(companyId, zone, context.clock.now());
+      const company = companyAt(companyId, zone, context.clock.now());
       // One company's failure must not hold up the rest. Its marks stay for the next minute.
-      await ensureSettled(context.db, scope).catch((error: unknown) =>
+      await ensureSettled(context.db, company).catch((error: unknown) =>
         context.log.error({ err: error, companyId }, 'Settling a company’s days failed'),
       );
     }

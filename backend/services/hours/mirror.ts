@@ -14,27 +14,27 @@ import type { Context } from '../context';
 import { reachEmployee } from '../reach';
 import { loadMirrorBanks } from './bank/revisions';
 import { readPunchedDays } from './punched-days';
-import type { Scope } from './scope';
+import type { CompanyNow } from '../company-now';
 import { ensureSettled } from './settlement/ensure-settled';
 
 /** The caller checks access. */
 export async function mirrorOf(
   context: Context,
-  scope: Scope,
+  company: CompanyNow,
   employee: Mirror['employee'],
   chosenMonth?: Month,
 ) {
   const employeeId = employee.id;
-  const db = await ensureSettled(context.db, scope, [employeeId]);
-  const { month, range: period } = await loadPayMonth(db, scope, chosenMonth);
-  const days = await readPunchedDays(context, db, scope, employeeId, period);
+  const db = await ensureSettled(context.db, company, [employeeId]);
+  const { month, range: period } = await loadPayMonth(db, company, chosenMonth);
+  const days = await readPunchedDays(context, db, company, employeeId, period);
   const closing = (await findClosings(db, [employeeId], month)).get(employeeId);
   const bankOf = await loadMirrorBanks(db, [employeeId], period);
   return {
     employee: closing?.person ?? employee,
     month,
     ...period,
-    today: scope.today,
+    today: company.today,
     days,
     totals: totalsOf(days),
     ...bankOf(employeeId, closing),

@@ -7,7 +7,7 @@ import { fallsOn } from '../../data/local-days';
 import { punches } from '../../models/ledger';
 import type { Context } from '../context';
 import { presentPunch, selectPunches } from './punch-view';
-import type { Scope } from './scope';
+import type { CompanyNow } from '../company-now';
 import { readDays, type StoredDay } from './stored-days';
 import { treatDays, type TreatedMark } from './treated-days';
 import type { Settled } from './settled-days';
@@ -21,7 +21,7 @@ interface PunchedDay extends StoredDay {
 export async function punchesOn(
   context: Context,
   db: Settled,
-  { zone }: Scope,
+  { zone }: CompanyNow,
   employeeId: string,
   dates: DateRange,
 ) {
@@ -35,14 +35,14 @@ export async function punchesOn(
 export async function readPunchedDays(
   context: Context,
   db: Settled,
-  scope: Scope,
+  company: CompanyNow,
   employeeId: string,
   range: DateRange,
 ): Promise<PunchedDay[]> {
-  const stored = await readDays(db, scope, [employeeId], range);
+  const stored = await readDays(db, company, [employeeId], range);
   const [nearby, treated] = await Promise.all([
-    punchesOn(context, db, scope, employeeId, datesReachedBy(range)),
-    treatDays(db, scope, range, stored),
+    punchesOn(context, db, company, employeeId, datesReachedBy(range)),
+    treatDays(db, company, range, stored),
   ]);
   const byId = new Map(nearby.map((punch) => [punch.id, punch]));
   const punchesOf = (marks: TreatedMark[]) =>

@@ -6,7 +6,7 @@ import { and, getTableColumns, not, sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { findSealedDays } from '../../data/seals/read';
 import { settledDays } from '../../models/hours';
-import type { Scope } from './scope';
+import type { CompanyNow } from '../company-now';
 import { loadTimesheets } from './timesheets';
 import { isDayOf, isFrozen, type Settled } from './settled-days';
 
@@ -40,7 +40,7 @@ export async function loadStoredDays(
 /** The days of the range that have no row: those still to come, and untracked ones. */
 export async function settleUnstored(
   db: Settled,
-  scope: Scope,
+  company: CompanyNow,
   { from, to }: DateRange,
   storedByEmployee: Map<string, Pick<StoredDay, 'date'>[]>,
 ) {
@@ -48,8 +48,8 @@ export async function settleUnstored(
     .filter(([, stored]) => stored.length <= daysBetween(from, to))
     .map(([employeeId]) => ({ employeeId, from, to, pinnedBefore: addDays(to, 1) }));
 
-  return [...(await loadTimesheets(db, scope, withGaps))].flatMap(([employeeId, timesheet]) =>
-    settleDays(timesheet, { from, to }, scope.now)
+  return [...(await loadTimesheets(db, company, withGaps))].flatMap(([employeeId, timesheet]) =>
+    settleDays(timesheet, { from, to }, company.now)
       .filter(({ date }) => !storedByEmployee.get(employeeId)?.some((day) => day.date === date))
       .map((day) => ({ employeeId, day, frozen: Boolean(closedMonthOn(timesheet, day.date)) })),
   );
@@ -58,13 +58,13 @@ export async function settleUnstored(
 /** Every date of the range for each person, in order. The caller checks access. */
 export async function readDays(
   db: Settled,
-  scope: Scope,
+  company: CompanyNow,
   employeeIds: readonly string[],
   range: DateRange,
 ): Promise<Map<string, StoredDay[]>> {
   const byEmployee = await loadStoredDays(db, employeeIds, range);
-  for (const { employeeId, day, frozen } of await settleUnstored(db, scope, range, byEmployee)) {
-    byEmployee.get(employeeId)?.push({ ...day, companyId: scope.companyId, employeeId, frozen });
+  for (const { employeeId, day, frozen } of await settleUnstored(db, company, range, byEmployee)) {
+    byEmployee.get(employeeId)?.push({ ...day, companyId: company.companyId, employeeId, frozen });
   }
   for (const days of byEmployee.values()) days.sort(byDate);
   return byEmployee;

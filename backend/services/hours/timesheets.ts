@@ -22,7 +22,7 @@ import { requests } from '../../models/requests';
 import { shiftVersions } from '../../models/schedules/shifts';
 import { loadCarriedTotals } from './carried-totals';
 import { ownRuleColumns, sharedRuleColumns, type SharedRules } from './rule-books';
-import type { Scope } from './scope';
+import type { CompanyNow } from '../company-now';
 import { isFrozen } from './settled-days';
 
 export interface EmployeeRange extends DateRange {
@@ -41,7 +41,7 @@ type PersonalPart = Omit<Timesheet, keyof CompanyPart | 'zone' | 'carried'> & {
 /** A punch can belong to the plan of a date this far from its own. */
 const PLAN_MARGIN_DAYS = WORKDAY_REACH.after;
 
-function windowOf(range: EmployeeRange, { zone }: Scope) {
+function windowOf(range: EmployeeRange, { zone }: CompanyNow) {
   const { from, to } = punchDatesFor(range);
   return {
     id: range.employeeId,
@@ -65,7 +65,7 @@ const sundaysBeforeWindow = sql.raw(
   ).join(),
 );
 
-const selectPersonalParts = ({ companyId, zone }: Scope, windows: Window[]) => sql`
+const selectPersonalParts = ({ companyId, zone }: CompanyNow, windows: Window[]) => sql`
   select employees.id as "employeeId", hired_on::text as "hiredOn",
     birth_date::text as "birthDate", sex,
     tracked_from::text as "trackedFrom", terminated_on::text as "terminatedOn",
@@ -132,19 +132,19 @@ const selectCompanyPart = (companyId: string, people: PersonalPart[], windows: W
  */
 export async function loadTimesheets(
   db: Queryable,
-  scope: Scope,
+  company: CompanyNow,
   ranges: EmployeeRange[],
 ): Promise<Map<string, Timesheet>> {
   if (ranges.length === 0) return new Map();
-  const { companyId, zone } = scope;
-  const windows = ranges.map((range) => windowOf(range, scope));
-  const { rows } = await db.execute<PersonalPart>(selectPersonalParts(scope, windows));
+  const { companyId, zone } = company;
+  const windows = ranges.map((range) => windowOf(range, company));
+  const { rows } = await db.execute<PersonalPart>(selectPersonalParts(company, windows));
   const shared = await db.execute<CompanyPart>(selectCompanyPart(companyId, rows, windows));
-  const company = onlyRow(shared.rows);
+  const common = onlyRow(shared.rows);
   const timesheets = new Map<string, Timesheet>();
   for (const { employeeId, moves, ...own } of rows) {
     if (moves) own.punches = own.punches.map((punch) => ({ ...punch, movedTo: moves[punch.id] }));
-    timesheets.set(employeeId, { zone, ...company, ...own, carried: null });
+    timesheets.set(employeeId, { zone, ...common, ...own, carried: null });
   }
 
   const counting = ranges.filter(({ employeeId }) => {

@@ -4,7 +4,7 @@ import type { Mark } from '@prumo/core/rules/hours/settled-day';
 import type { ReasonCode } from '@prumo/core/rules/requests/reasons';
 import { isWithin } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
-import type { Scope } from './scope';
+import type { CompanyNow } from '../company-now';
 import type { StoredDay } from './stored-days';
 import { loadTimesheets } from './timesheets';
 import { loadTreatedPunches, type TreatedPunch } from './treated-punches';
@@ -43,13 +43,13 @@ function whyDisregarded(punch: TreatedPunch, isClosed: boolean): Disregard | nul
 
 async function placeUncounted(
   db: Settled,
-  scope: Scope,
+  company: CompanyNow,
   range: DateRange,
   uncounted: TreatedPunch[],
 ) {
   const owners = new Set(uncounted.map(({ employeeId }) => employeeId));
   const ranges = [...owners].map((employeeId) => ({ ...range, employeeId }));
-  const timesheets = await loadTimesheets(db, scope, ranges);
+  const timesheets = await loadTimesheets(db, company, ranges);
   return uncounted.flatMap((punch) => {
     const { id: punchId, employeeId, source } = punch;
     const timesheet = timesheets.get(employeeId);
@@ -69,11 +69,11 @@ async function placeUncounted(
  */
 export async function treatDays(
   db: Settled,
-  scope: Scope,
+  company: CompanyNow,
   range: DateRange,
   daysByEmployee: Map<string, StoredDay[]>,
 ) {
-  const found = await loadTreatedPunches(db, scope, [...daysByEmployee.keys()], range);
+  const found = await loadTreatedPunches(db, company, [...daysByEmployee.keys()], range);
   const uncounted = new Map(found.map((punch) => [punch.id, punch]));
   const treated = new Map<string, TreatedDay[]>();
   for (const [employeeId, days] of daysByEmployee) {
@@ -86,7 +86,7 @@ export async function treatDays(
     for (const { punchId } of days.flatMap(({ marks }) => marks)) uncounted.delete(punchId ?? '');
   }
 
-  const placed = await placeUncounted(db, scope, range, [...uncounted.values()]);
+  const placed = await placeUncounted(db, company, range, [...uncounted.values()]);
   for (const { employeeId, date, mark } of placed) {
     const own = treated.get(employeeId) ?? [];
     const day = own.find((one) => one.date === date) ?? { date, settled: null, marks: [] };

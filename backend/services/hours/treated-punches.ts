@@ -8,7 +8,7 @@ import { awaitsAcceptance, isAnnulled } from '../../data/punch-status';
 import { subquery } from '../../data/subquery';
 import { punches } from '../../models/ledger';
 import { requests } from '../../models/requests';
-import type { Scope } from './scope';
+import type { CompanyNow } from '../company-now';
 import type { Settled } from './settled-days';
 import { settledDateOfPunch } from './day-of-punch';
 
@@ -24,7 +24,7 @@ const annulledFor = subquery<ReasonCode | null>`select ${requests.reasonCode} fr
 /** The few punches of which a settled day does not tell all: manual ones, and those it leaves out. */
 export const loadTreatedPunches = (
   db: Settled,
-  { zone }: Scope,
+  { zone }: CompanyNow,
   employeeIds: string[],
   range: DateRange,
 ) =>

@@ -5,7 +5,7 @@ import { workdaysReaching } from '@prumo/core/rules/hours/plan/workday-reach';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { uploaderOf } from '../files/ownership';
-import type { Scope } from '../hours/scope';
+import type { CompanyNow } from '../company-now';
 import { loadTimesheets, type EmployeeRange } from '../hours/timesheets';
 import type { Arrival } from './arrival';
 import { findOlderThanFence, readLedger, type PunchFacts } from './batch-statements';
@@ -51,13 +51,13 @@ function rangesOf(arrivals: Arrival[]): EmployeeRange[] {
 }
 
 /** One statement for an ordinary batch, where timesheets would cost more than all the rest. */
-export async function readFindings(db: Queryable, scope: Scope, arrivals: Arrival[]) {
+export async function readFindings(db: Queryable, company: CompanyNow, arrivals: Arrival[]) {
   const { facts: found, ...head } = onlyRow(
-    await readLedger(db, { companyId: scope.companyId, arrivals: questionsOf(arrivals) }),
+    await readLedger(db, { companyId: company.companyId, arrivals: questionsOf(arrivals) }),
   );
   const facts = new Map(found.map((one) => [one.index, one]));
   const nearChange = arrivals.filter((_, index) => facts.get(index)?.rulesChangeNear);
-  const timesheets = await loadTimesheets(db, scope, rangesOf(nearChange));
+  const timesheets = await loadTimesheets(db, company, rangesOf(nearChange));
   const findings: Findings = { facts, timesheets, olderThanFence: new Set() };
   return { head, findings };
 }

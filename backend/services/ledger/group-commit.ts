@@ -5,7 +5,7 @@ import { databaseErrorOf } from '../../data/errors';
 import type { Actor } from '../actor';
 import { perServer, type Context } from '../context';
 import { jobsFor } from '../events';
-import { scopeAt, type Scope } from '../hours/scope';
+import { companyAt, type CompanyNow } from '../company-now';
 import type { Arrival } from './arrival';
 import { storeBatch } from './batch-statements';
 import { lockHead } from './chain';
@@ -32,9 +32,9 @@ const isFencedOut = (outcome: Outcome | undefined) =>
   outcome instanceof Refusal && outcome.code === 'outside_allowed_area';
 
 /** Gives nothing when someone else appended between its read and its write. */
-async function tryBatch(db: Queryable, scope: Scope, arrivals: Arrival[]) {
-  const { companyId, zone } = scope;
-  const { head: readHead, findings } = await readFindings(db, scope, arrivals);
+async function tryBatch(db: Queryable, companyNow: CompanyNow, arrivals: Arrival[]) {
+  const { companyId, zone } = companyNow;
+  const { head: readHead, findings } = await readFindings(db, companyNow, arrivals);
   const read = { companyId, zone, readNsr: readHead.nsr, readSequence: readHead.sequence };
   let head = { ...readHead };
   let outcomes = decideBatch(head, arrivals, findings);
@@ -56,12 +56,12 @@ async function tryBatch(db: Queryable, scope: Scope, arrivals: Arrival[]) {
 
 /** The first try takes no lock, which saves three statements. The second cannot be overtaken. */
 async function commitBatch({ punchDb, clock }: Context, company: Company, arrivals: Arrival[]) {
-  const scope = scopeAt(company.companyId, company.zone, clock.now());
+  const companyNow = companyAt(company.companyId, company.zone, clock.now());
   const outcomes =
-    (await tryBatch(punchDb, scope, arrivals)) ??
+    (await tryBatch(punchDb, companyNow, arrivals)) ??
     (await punchDb.transaction(async (tx) => {
       await lockHead(tx, company.companyId);
-      return tryBatch(tx, scope, arrivals);
+      return tryBatch(tx, companyNow, arrivals);
     }));
   if (!outcomes) throw new Error('The ledger’s head moved under its lock');
   return outcomes;

@@ -1,7 +1,7 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { decrypt, encrypt } from '../../plumbing/encryption';
 import { limitPerKey } from '../../plumbing/limit-per-key';
-import type { Visitor } from '../actor';
+import type { ClientInfo } from '../actor';
 import { attemptLimit } from '../attempts';
 import { perServer, type Context } from '../context';
 import { signFor } from '../secrets';
@@ -51,7 +51,7 @@ export const runOnce = (
 const withdrawals = attemptLimit('withdraw-call', 1000, 15);
 
 /** Takes the key if it is free, so that a call that is still on its way finds it gone. */
-export async function withdrawKey(context: Context, { address }: Visitor, key: string) {
+export async function withdrawKey(context: Context, { address }: ClientInfo, key: string) {
   await withdrawals.count(context, address);
   return inTurn(context)(key, async () => {
     const first = await claimKey(context, key, { fingerprint: null, dueAt: context.clock.now() });

@@ -6,7 +6,7 @@ import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { sessions } from '../../models/auth';
 import { terminals } from '../../models/terminals';
-import type { Visitor } from '../actor';
+import type { ClientInfo } from '../actor';
 import { limitGuesses } from '../attempts';
 import { redeemCode, storeCodes, withdrawCodes } from '../auth/one-time-codes';
 import { revokeWhere } from '../auth/revocations';
@@ -33,8 +33,8 @@ function refuseCredential(error: unknown): never {
   throw error instanceof Refusal ? new Refusal('invalid_terminal_credential') : error;
 }
 
-export const enrolDevice = (context: Context, visitor: Visitor, credential: string) =>
-  limitGuesses(context, visitor, null, () =>
+export const enrolDevice = (context: Context, client: ClientInfo, credential: string) =>
+  limitGuesses(context, client, null, () =>
     context.db.transaction(async (tx) => {
       const code = await redeemCode(context, tx, ['terminal'], credential).catch(refuseCredential);
       const { id, companyId } = onlyRow(

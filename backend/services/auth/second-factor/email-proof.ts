@@ -1,7 +1,7 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { eq } from 'drizzle-orm';
 import { accounts } from '../../../models/auth';
-import type { SignedIn, Visitor } from '../../actor';
+import type { SignedIn, ClientInfo } from '../../actor';
 import type { Context } from '../../context';
 import { enqueue, type Job } from '../../job-queue';
 import { sendLetter } from '../../../plumbing/mail/letter';
@@ -29,8 +29,8 @@ export async function askForProof(context: Context, { accountId }: SignedIn) {
 }
 
 /** It takes the link and the account's session, so nobody confirms a stranger's claim by a click. */
-export const proveEmail = (context: Context, visitor: Visitor, person: SignedIn, token: string) =>
-  changeOwnAccount(context, visitor, person, async (tx, { id }) => {
+export const proveEmail = (context: Context, client: ClientInfo, person: SignedIn, token: string) =>
+  changeOwnAccount(context, client, person, async (tx, { id }) => {
     const { subjectId } = await redeemCode(context, tx, ['email_proof'], token);
     if (subjectId !== id) throw new Refusal('invalid_code');
     const emailProvenAt = new Date(context.clock.now());

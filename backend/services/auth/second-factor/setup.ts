@@ -6,7 +6,7 @@ import { TOTP } from 'otpauth';
 import type { Transaction } from '../../../data/database';
 import { onlyRow } from '../../../data/errors';
 import { accounts, secondFactors } from '../../../models/auth';
-import type { SignedIn, Visitor } from '../../actor';
+import type { SignedIn, ClientInfo } from '../../actor';
 import type { Context } from '../../context';
 import { enqueue, type Job } from '../../job-queue';
 import { sendLetter } from '../../../plumbing/mail/letter';
@@ -54,8 +54,13 @@ export async function describeSecondFactor({ db }: Context, { accountId }: Signe
   };
 }
 
-export const issueKey = (context: Context, visitor: Visitor, person: SignedIn, password: string) =>
-  changeOwnAccount(context, visitor, person, async (tx, account) => {
+export const issueKey = (
+  context: Context,
+  client: ClientInfo,
+  person: SignedIn,
+  password: string,
+) =>
+  changeOwnAccount(context, client, person, async (tx, account) => {
     await assertPassword(account, password);
     assertEmailProven(account);
     const salt = randomToken();
@@ -74,8 +79,8 @@ export const issueKey = (context: Context, visitor: Visitor, person: SignedIn, p
     return { key: secret.base32, uri: totp.toString() };
   });
 
-export const turnOn = (context: Context, visitor: Visitor, person: SignedIn, code: string) =>
-  changeOwnAccount(context, visitor, person, async (tx, account) => {
+export const turnOn = (context: Context, client: ClientInfo, person: SignedIn, code: string) =>
+  changeOwnAccount(context, client, person, async (tx, account) => {
     const accountId = account.id;
     const [factor] = await tx.select().from(secondFactors).where(factorOf(accountId));
     if (!factor) throw new Refusal('wrong_second_factor');
@@ -102,11 +107,11 @@ export async function dropSecondFactor(tx: Transaction, accountId: string) {
 
 export const turnOff = (
   context: Context,
-  visitor: Visitor,
+  client: ClientInfo,
   person: SignedIn,
   { password, code }: BodyOf<typeof turnOffSecondFactor>,
 ) =>
-  changeOwnAccount(context, visitor, person, async (tx, account) => {
+  changeOwnAccount(context, client, person, async (tx, account) => {
     await assertPassword(account, password);
     await passSecondFactor(context, tx, account.id, code);
     await dropSecondFactor(tx, account.id);

@@ -7,7 +7,7 @@ import { isAnyOf } from '../../../data/bulk';
 import type { Queryable } from '../../../data/database';
 import { findSealsAt } from '../../../data/seals/read';
 import { bankCheckpoints, bankEntries } from '../../../models/hours';
-import type { Scope } from '../scope';
+import type { CompanyNow } from '../../company-now';
 import type { Settled } from '../settled-days';
 import { loadBankHistories } from './history';
 
@@ -50,7 +50,7 @@ export async function runningBankSummaries(
  */
 export async function bankSummaries(
   db: Settled,
-  { today }: Scope,
+  { today }: CompanyNow,
   employeeIds: readonly string[],
   asOf: LocalDate = today,
 ): Promise<Map<string, BankSummary>> {

@@ -7,7 +7,7 @@ import { insertMany } from '../../../data/bulk';
 import { loadPayCalendar } from '../../../data/closed-periods';
 import type { Transaction } from '../../../data/database';
 import { bankCheckpoints } from '../../../models/hours';
-import type { Scope } from '../scope';
+import type { CompanyNow } from '../../company-now';
 import type { Backlog } from '../settlement/claim';
 import { loadBankHistories, type BankHistory } from './history';
 
@@ -33,9 +33,9 @@ function* checkpointsOf(history: BankHistory, calendar: PayCalendar, through: Lo
 }
 
 /** Replaces the checkpoints that settling dropped, up to the last period that has ended. */
-export async function saveCheckpoints(tx: Transaction, scope: Scope, settled: Backlog[]) {
-  const calendar = await loadPayCalendar(tx, scope.companyId);
-  const through = addDays(periodAround(scope.today, calendar).from, -1);
+export async function saveCheckpoints(tx: Transaction, company: CompanyNow, settled: Backlog[]) {
+  const calendar = await loadPayCalendar(tx, company.companyId);
+  const through = addDays(periodAround(company.today, calendar).from, -1);
   const behind = settled
     .filter(({ staleFrom }) => staleFrom <= through)
     .map(({ employeeId }) => employeeId);

@@ -10,7 +10,7 @@ import { settlementCursors } from '../../../models/hours';
 import { punches } from '../../../models/ledger';
 import { employees } from '../../../models/employees';
 import { staleMarks } from '../../../models/stale-marks';
-import type { Scope } from '../scope';
+import type { CompanyNow } from '../../company-now';
 
 /** One person's out-of-date days. They run to today, as a workday can depend on all before it. */
 export type Backlog = {
@@ -27,12 +27,21 @@ const REACH_BACK_DAYS = sql.raw(`${WORKDAY_REACH.after}`);
 export const isCursorDue = (now: number) =>
   sql`(${settlementCursors.employeeId} is null or ${settlementCursors.dueAt} <= ${isoOf(now)})`;
 
-function among(table: typeof staleMarks | typeof employees, scope: Scope, ids?: readonly string[]) {
+function among(
+  table: typeof staleMarks | typeof employees,
+  company: CompanyNow,
+  ids?: readonly string[],
+) {
   const listed = ids ? isAnyOf('id' in table ? table.id : table.employeeId, ids) : sql`true`;
-  return sql`${table.companyId} = ${scope.companyId} and ${listed}`;
+  return sql`${table.companyId} = ${company.companyId} and ${listed}`;
 }
 
-async function backlogsFrom(db: Queryable, scope: Scope, marks: SQL, ids?: readonly string[]) {
+async function backlogsFrom(
+  db: Queryable,
+  company: CompanyNow,
+  marks: SQL,
+  ids?: readonly string[],
+) {
   const { rows } = await db.execute<Backlog>(sql`
     with marks as (${marks}),
       stale as (
@@ -40,30 +49,30 @@ async function backlogsFrom(db: Queryable, scope: Scope, marks: SQL, ids?: reado
           case when ${settlementCursors.employeeId} is null then ${EARLIEST_DATE}::date
             -- A day off that changes can make an earlier one of its week a rest day.
             else least(marked.from_date - ${REACH_BACK_DAYS},
-              date_trunc('week', marked.from_date::timestamp)::date, open_from, ${scope.today}) end as date
+              date_trunc('week', marked.from_date::timestamp)::date, open_from, ${company.today}) end as date
         from ${employees}
         left join ${settlementCursors} on ${settlementCursors.employeeId} = employees.id
         left join (select employee_id, min(from_date) as from_date from marks group by 1) marked
           on marked.employee_id = employees.id
-        where ${among(employees, scope, ids)}
-          and (marked.employee_id is not null or ${isCursorDue(scope.now)}))
+        where ${among(employees, company, ids)}
+          and (marked.employee_id is not null or ${isCursorDue(company.now)}))
     select id as "employeeId", date::text as "staleFrom",
-      greatest(date, least(tracked_from, ${scope.today},
-        (select (min(at) at time zone ${scope.zone})::date - ${REACH_BACK_DAYS} from ${punches}
+      greatest(date, least(tracked_from, ${company.today},
+        (select (min(at) at time zone ${company.zone})::date - ${REACH_BACK_DAYS} from ${punches}
           where employee_id = stale.id)))::text as "from"
     from stale order by id`);
   return rows;
 }
 
 /** Who needs settling, in the order in which they are locked. */
-export function findBacklogs(db: Queryable, scope: Scope, ids?: readonly string[]) {
-  const marks = sql`select * from ${staleMarks} where ${among(staleMarks, scope, ids)}`;
-  return backlogsFrom(db, scope, marks, ids);
+export function findBacklogs(db: Queryable, company: CompanyNow, ids?: readonly string[]) {
+  const marks = sql`select * from ${staleMarks} where ${among(staleMarks, company, ids)}`;
+  return backlogsFrom(db, company, marks, ids);
 }
 
 /** Until the transaction ends, nobody else settles these people or closes a period. */
-export async function lockHours(tx: Transaction, scope: Scope, ids: readonly string[]) {
-  await lockClosing(tx, scope.companyId, 'shared');
+export async function lockHours(tx: Transaction, company: CompanyNow, ids: readonly string[]) {
+  await lockClosing(tx, company.companyId, 'shared');
   // A conflicting row is locked even though the condition keeps it from being written.
   await tx.execute(sql`
     insert into ${settlementCursors} (employee_id, open_from, due_at)
@@ -75,8 +84,8 @@ export async function lockHours(tx: Transaction, scope: Scope, ids: readonly str
  * Takes over what is still out of date once the lock is held. The marks go before any input is
  * read, so a change that commits meanwhile keeps its own mark and is settled next time.
  */
-export async function claimBacklogs(tx: Transaction, scope: Scope, ids: readonly string[]) {
-  await lockHours(tx, scope, ids);
-  const marks = sql`delete from ${staleMarks} where ${among(staleMarks, scope, ids)} returning *`;
-  return backlogsFrom(tx, scope, marks, ids);
+export async function claimBacklogs(tx: Transaction, company: CompanyNow, ids: readonly string[]) {
+  await lockHours(tx, company, ids);
+  const marks = sql`delete from ${staleMarks} where ${among(staleMarks, company, ids)} returning *`;
+  return backlogsFrom(tx, company, marks, ids);
 }

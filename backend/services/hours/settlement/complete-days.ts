@@ -4,7 +4,7 @@ import { count, gt } from 'drizzle-orm';
 import { difference } from 'es-toolkit/array/difference';
 import type { Transaction } from '../../../data/database';
 import { settledDays } from '../../../models/hours';
-import type { Scope } from '../scope';
+import type { CompanyNow } from '../../company-now';
 import { loadStoredDays, settleUnstored } from '../stored-days';
 import { isDayOf, type Settled } from '../settled-days';
 import { linesOfDays, storeDays } from './store-days';
@@ -15,7 +15,7 @@ import { linesOfDays, storeDays } from './store-days';
  */
 export async function completeDays(
   tx: Settled<Transaction>,
-  scope: Scope,
+  company: CompanyNow,
   employeeIds: string[],
   range: DateRange,
 ) {
@@ -31,7 +31,7 @@ export async function completeDays(
   );
   const untracked = await settleUnstored(
     tx,
-    scope,
+    company,
     range,
     await loadStoredDays(tx, withGaps, range),
   );
@@ -39,7 +39,7 @@ export async function completeDays(
   await storeDays(
     tx,
     untracked.map(({ employeeId, day }) =>
-      linesOfDays(scope, employeeId, [{ ...day, provisional: false }]),
+      linesOfDays(company, employeeId, [{ ...day, provisional: false }]),
     ),
   );
 }

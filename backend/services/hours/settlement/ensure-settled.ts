@@ -1,7 +1,7 @@
 import { LOOKBACK_DAYS } from '@prumo/core/rules/hours/day/warnings';
 import { daysBetween, LATEST_DATE } from '@prumo/core/time/calendar';
 import type { Queryable } from '../../../data/database';
-import type { Scope } from '../scope';
+import type { CompanyNow } from '../../company-now';
 import type { Settled } from '../settled-days';
 import { findBacklogs, type Backlog } from './claim';
 import { settleBatch } from './settle-batch';
@@ -9,7 +9,7 @@ import { settleBatch } from './settle-batch';
 /** Bounds both memory and how long a batch keeps other calls waiting. */
 const DAYS_PER_BATCH = 2000;
 
-function* batchesOf(backlogs: Backlog[], { today }: Scope) {
+function* batchesOf(backlogs: Backlog[], { today }: CompanyNow) {
   let employeeIds: string[] = [];
   let days = 0;
   for (const { employeeId, from } of backlogs) {
@@ -22,13 +22,13 @@ function* batchesOf(backlogs: Backlog[], { today }: Scope) {
   if (employeeIds.length > 0) yield employeeIds;
 }
 
-async function settleAll(db: Queryable, scope: Scope, batches: Generator<string[]>) {
+async function settleAll(db: Queryable, company: CompanyNow, batches: Generator<string[]>) {
   if (!('$client' in db)) {
-    for (const batch of batches) await settleBatch(db, scope, batch);
+    for (const batch of batches) await settleBatch(db, company, batch);
     return;
   }
   const drain = async () => {
-    for (const batch of batches) await db.transaction((tx) => settleBatch(tx, scope, batch));
+    for (const batch of batches) await db.transaction((tx) => settleBatch(tx, company, batch));
   };
   // One batch is computed while PostgreSQL loads a second and stores a third.
   await Promise.all([drain(), drain(), drain()]);
@@ -41,12 +41,12 @@ async function settleAll(db: Queryable, scope: Scope, batches: Generator<string[
  */
 export async function ensureSettled<Db extends Queryable>(
   db: Db,
-  scope: Scope,
+  company: CompanyNow,
   employeeIds?: readonly string[],
   through = LATEST_DATE,
 ) {
-  const backlogs = await findBacklogs(db, scope, employeeIds);
+  const backlogs = await findBacklogs(db, company, employeeIds);
   const needed = backlogs.filter(({ staleFrom }) => staleFrom <= through);
-  await settleAll(db, scope, batchesOf(needed, scope));
+  await settleAll(db, company, batchesOf(needed, company));
   return db as Settled<Db>;
 }

@@ -11,17 +11,17 @@ import type { Transaction } from '../../../data/database';
 import { bankCheckpoints, settledDays, settlementCursors } from '../../../models/hours';
 import { publish } from '../../events';
 import { saveCheckpoints } from '../bank/checkpoints';
-import type { Scope } from '../scope';
+import type { CompanyNow } from '../../company-now';
 import { loadTimesheets } from '../timesheets';
 import { isFrozen } from '../settled-days';
 import { claimBacklogs, type Backlog } from './claim';
 import { linesOfDays, storeDays } from './store-days';
 
-const isWorthStoring = (day: SettledDay, { today }: Scope) =>
+const isWorthStoring = (day: SettledDay, { today }: CompanyNow) =>
   day.marks.length > 0 || (day.kind !== 'untracked' && day.date <= today);
 
 /** Time alone changes a person's days when one of them ends, and when a new date begins. */
-function cursorAfter(days: SettledDay[], timesheet: Timesheet, { today, zone }: Scope) {
+function cursorAfter(days: SettledDay[], timesheet: Timesheet, { today, zone }: CompanyNow) {
   const open = days.filter((day) => day.provisional);
   const tracked = trackedRangeOf(timesheet);
   if (open.length === 0 && (!tracked || tracked.to < today)) return { openFrom: null, dueAt: null };
@@ -61,13 +61,17 @@ const moveCursors = (tx: Transaction, cursors: Cursor[]) =>
     where ${isAnyOf(settlementCursors.employeeId, idsOf(cursors))} and employee_id = "employeeId"`);
 
 /** Brings these people's stored days and bank checkpoints up to date. */
-export async function settleBatch(tx: Transaction, scope: Scope, employeeIds: readonly string[]) {
-  const backlogs = await claimBacklogs(tx, scope, employeeIds);
+export async function settleBatch(
+  tx: Transaction,
+  company: CompanyNow,
+  employeeIds: readonly string[],
+) {
+  const backlogs = await claimBacklogs(tx, company, employeeIds);
   if (backlogs.length === 0) return;
 
   // An arrival just before midnight can belong to tomorrow's shift.
-  const ranges = backlogs.map((backlog) => ({ ...backlog, to: addDays(scope.today, 1) }));
-  const timesheets = await loadTimesheets(tx, scope, ranges);
+  const ranges = backlogs.map((backlog) => ({ ...backlog, to: addDays(company.today, 1) }));
+  const timesheets = await loadTimesheets(tx, company, ranges);
   const frozenDates = await dropStale(tx, backlogs);
   const lines: Buffer[] = [];
   const strays: { punchId: string }[] = [];
@@ -75,17 +79,17 @@ export async function settleBatch(tx: Transaction, scope: Scope, employeeIds: re
     const { employeeId } = range;
     const timesheet = timesheets.get(employeeId);
     if (!timesheet) return [];
-    const days = settleDays(timesheet, range, scope.now).filter((day) =>
-      isWorthStoring(day, scope),
+    const days = settleDays(timesheet, range, company.now).filter((day) =>
+      isWorthStoring(day, company),
     );
     const open = days.filter(({ date }) => !frozenDates.get(employeeId)?.includes(date));
-    lines.push(linesOfDays(scope, employeeId, open));
+    lines.push(linesOfDays(company, employeeId, open));
     strays.push(...strayPunchesOf(timesheet, range.from).map(({ id }) => ({ punchId: id })));
-    return { employeeId, ...cursorAfter(days, timesheet, scope) };
+    return { employeeId, ...cursorAfter(days, timesheet, company) };
   });
 
   await storeDays(tx, lines);
   await moveCursors(tx, cursors);
-  await saveCheckpoints(tx, scope, backlogs);
+  await saveCheckpoints(tx, company, backlogs);
   await publish(tx, 'punchStrayed', strays);
 }

@@ -3,7 +3,7 @@ import { getTableColumns, type Column } from 'drizzle-orm';
 import { copyCellOf, copyInto } from '../../../data/copy';
 import type { Transaction } from '../../../data/database';
 import { settledDays } from '../../../models/hours';
-import type { Scope } from '../scope';
+import type { CompanyNow } from '../../company-now';
 
 const { companyId, employeeId, markCount, warningCount, ...ofDay } = getTableColumns(settledDays);
 const dayKeys = Object.keys(
@@ -12,9 +12,9 @@ const dayKeys = Object.keys(
 const columns = [companyId, employeeId, ...Object.values(ofDay)];
 
 /** A batch keeps its days as bytes, which the garbage collector need not trace. */
-export function linesOfDays(scope: Scope, ownerId: string, days: SettledDay[]): Buffer {
+export function linesOfDays(company: CompanyNow, ownerId: string, days: SettledDay[]): Buffer {
   const cellsOf = (day: SettledDay) => dayKeys.map((key) => copyCellOf(day[key])).join('\t');
-  const lines = days.map((day) => `${scope.companyId}\t${ownerId}\t${cellsOf(day)}\n`);
+  const lines = days.map((day) => `${company.companyId}\t${ownerId}\t${cellsOf(day)}\n`);
   return Buffer.from(lines.join(''));
 }
 
