@@ -50,4 +50,4 @@ export async function findClosings(db: Queryable, employeeIds: string[], month: 
   return new Map(closings.map((closing) => [closing.person.id, closing]));
 }
 
-export type Closing = ReturnType<Awaited<ReturnType<typeof findClosings>>['get']>;
+export type SealedMonth = ReturnType<Awaited<ReturnType<typeof findClosings>>['get']>;

@@ -50,7 +50,7 @@ function closingOf(scope: ClosingScope, listed: Period[], exceptions: ExceptionC
   };
 }
 
-export type Closing = ReturnType<typeof closingOf>;
+export type ClosingProgress = ReturnType<typeof closingOf>;
 
 /** Where a month stands, for one team or for all that the caller leads. */
 export function useClosing(scope: ClosingScope) {

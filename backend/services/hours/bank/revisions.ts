@@ -1,6 +1,6 @@
 import { addDays } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate, Minutes } from '@prumo/core/time/units';
-import type { Closing } from '../../../data/closings';
+import type { SealedMonth } from '../../../data/closings';
 import { findSealsAt } from '../../../data/seals/read';
 import type { Settled } from '../settled-days';
 import { runningBankSummaries } from './balances';
@@ -39,7 +39,7 @@ export async function loadMirrorBanks(
   const before = await runningBankSummaries(db, employeeIds, addDays(from, -1));
   const after = await runningBankSummaries(db, employeeIds, to);
   const revisions = await bankRevisions(db, employeeIds, from);
-  return (id: string, closing?: Closing) => {
+  return (id: string, closing?: SealedMonth) => {
     // A closing keeps no balances for a part of its period.
     const kept = closing?.from === from && closing.to === to ? closing : undefined;
     const bankRevisedMin = kept === closing ? (revisions.get(id) ?? 0) : 0;

@@ -2,7 +2,7 @@ import { addMonths, earlierOf, isWithin, laterOf } from '@prumo/core/time/calend
 import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
 import type { DateRange, Minutes } from '@prumo/core/time/units';
 import { loadPayCalendar } from '../../../data/closed-periods';
-import { findClosings, type Closing } from '../../../data/closings';
+import { findClosings, type SealedMonth } from '../../../data/closings';
 import { loadMirrorBanks } from '../../hours/bank/revisions';
 import type { TreatedDay } from '../../hours/treated-days';
 import { loadTreatedDays } from '../days';
@@ -15,7 +15,7 @@ export interface MirrorSheet extends DateRange {
   bankOpeningMin: Minutes;
   bankRevisedMin: Minutes;
   bankClosingMin: Minutes;
-  closing: Closing;
+  closing: SealedMonth;
 }
 
 export interface PersonMirror {

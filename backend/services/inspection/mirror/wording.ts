@@ -3,7 +3,7 @@ import { dayFirst } from '@prumo/core/time/calendar';
 import { formatDuration } from '@prumo/core/time/minutes';
 import type { Instant, Zone } from '@prumo/core/time/units';
 import { localDateOf, localTimeOf } from '@prumo/core/time/zone';
-import type { Closing } from '../../../data/closings';
+import type { SealedMonth } from '../../../data/closings';
 import { reasonOf } from '../layouts/mark-reasons';
 import type { CodedSchedule } from '../schedule-codes';
 import type { TreatedDay, TreatedMark } from '../../hours/treated-days';
@@ -47,7 +47,11 @@ export function situationOf({ settled }: TreatedDay): string {
 }
 
 /** What was done to the day, and why. A leave's cause is left out, as it may tell of health. */
-export function notesOn({ settled, marks }: TreatedDay, closing: Closing, zone: Zone): string[] {
+export function notesOn(
+  { settled, marks }: TreatedDay,
+  closing: SealedMonth,
+  zone: Zone,
+): string[] {
   const lasting = (label: string, minutes = 0) =>
     minutes > 0 && `${label}: ${formatDuration(minutes)}`;
   return [
@@ -64,7 +68,7 @@ export function notesOn({ settled, marks }: TreatedDay, closing: Closing, zone: 
   ].flatMap((note) => (note ? note.replace(/\s+/g, ' ') : []));
 }
 
-function signatureText(signature: NonNullable<Closing>['signature'], zone: Zone) {
+function signatureText(signature: NonNullable<SealedMonth>['signature'], zone: Zone) {
   if (!signature) return 'Ainda sem a assinatura do trabalhador.';
   const { method, signedAt, recordedByName } = signature;
   const when = dateAndTime(signedAt.getTime(), zone);
@@ -75,7 +79,7 @@ function signatureText(signature: NonNullable<Closing>['signature'], zone: Zone)
   }[method];
 }
 
-export function closingText(closing: Closing, zone: Zone): string {
+export function closingText(closing: SealedMonth, zone: Zone): string {
   if (!closing) return 'Período em aberto: os valores são provisórios e ainda podem mudar.';
   const { closedAt, closedByName, signature, mirrorHash } = closing;
   return [

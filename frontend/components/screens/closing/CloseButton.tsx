@@ -1,13 +1,19 @@
 import lock from '@iconify-icons/mdi/lock-outline';
 import { useState } from 'react';
-import { countPeople, type Closing } from '../../../hooks/closing/useClosing';
+import { countPeople, type ClosingProgress } from '../../../hooks/closing/useClosing';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
 import { closingTexts } from '../../../locales/closing/closing';
 import { CloseDialog } from '../../closing/CloseDialog';
 import { Button } from '../../common/Button';
 
-export function CloseButton({ closing, disabled }: { closing: Closing; disabled: boolean }) {
+export function CloseButton({
+  closing,
+  disabled,
+}: {
+  closing: ClosingProgress;
+  disabled: boolean;
+}) {
   const t = useTexts(closingTexts);
   const format = useFormat();
   const [asking, setAsking] = useState(false);

@@ -17,7 +17,7 @@ import type {
 } from '@prumo/core/contracts/closing/periods';
 import { useState, type ReactNode } from 'react';
 import { useApiList } from '../../../hooks/api/useApi';
-import type { Closing, ClosingView } from '../../../hooks/closing/useClosing';
+import type { ClosingProgress, ClosingView } from '../../../hooks/closing/useClosing';
 import { useTexts } from '../../../hooks/useTexts';
 import { closingTexts } from '../../../locales/closing/closing';
 import { PageMessage, type Query } from '../../layouts/States';
@@ -38,7 +38,7 @@ const emptyLooks = {
 
 interface Props {
   scope: ClosingScope;
-  closing: Query<Closing>;
+  closing: Query<ClosingProgress>;
   view: ClosingView | undefined;
   header: ReactNode;
 }

@@ -4,7 +4,7 @@ import drawPen from '@iconify-icons/mdi/draw-pen';
 import lock from '@iconify-icons/mdi/lock-outline';
 import { periodStatuses, remindSigners, type Period } from '@prumo/core/contracts/closing/periods';
 import { useApiMutation } from '../../../hooks/api/useApi';
-import { countPeople, type Closing } from '../../../hooks/closing/useClosing';
+import { countPeople, type ClosingProgress } from '../../../hooks/closing/useClosing';
 import { useAction } from '../../../hooks/useAction';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
@@ -48,7 +48,7 @@ export function PeriodFacts({ periods }: { periods: Period[] }) {
 }
 
 interface Props {
-  closing: Closing;
+  closing: ClosingProgress;
   first: Period;
 }
 
