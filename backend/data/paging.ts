@@ -5,27 +5,40 @@ import { WITHOUT_ACCENTS } from '../models/columns';
 
 const UUID_LENGTH = 36;
 
+/** Between the keys in a cursor. No name holds a line break. */
+const SEPARATOR = '\n';
+
+/** It must never be null. */
+type SortKey = Column | SQL;
+
+type Order = 'asc' | 'desc';
+
 /**
- * Pages by the last row's sort key and id, so a late page costs what the first does. Select
+ * Pages by the last row's sort keys and id, so a late page costs what the first does. Select
  * `cursor`, apply `where`, `orderBy` and `limit`, and give the rows to `pageOf`.
  */
 export function keyset(
   query: PageQuery,
-  key: Column | SQL,
+  by: SortKey | SortKey[],
   id: Column,
-  order: 'asc' | 'desc' = 'asc',
+  order: Order = 'asc',
 ) {
-  const sort = order === 'asc' ? asc : desc;
+  const keys = [by].flat();
+  const columns = sql.join(keys, sql`, `);
   const after = (cursor: string) => {
     const text = Buffer.from(cursor, 'base64url').toString();
-    if (text.length < UUID_LENGTH) throw new Refusal('malformed_request', { field: 'cursor' });
-    const last = sql`(${text.slice(UUID_LENGTH)}, ${text.slice(0, UUID_LENGTH)})`;
-    return order === 'asc' ? sql`(${key}, ${id}) > ${last}` : sql`(${key}, ${id}) < ${last}`;
+    const values = text.slice(UUID_LENGTH).split(SEPARATOR);
+    if (text.length < UUID_LENGTH || values.length !== keys.length)
+      throw new Refusal('malformed_request', { field: 'cursor' });
+    const last = [...values, text.slice(0, UUID_LENGTH)];
+    return order === 'asc'
+      ? sql`(${columns}, ${id}) > ${last}`
+      : sql`(${columns}, ${id}) < ${last}`;
   };
   return {
-    cursor: sql<string>`${id}::text || (${key})::text`,
+    cursor: sql<string>`${id}::text || concat_ws(${SEPARATOR}, ${columns})`,
     where: query.cursor ? after(query.cursor) : undefined,
-    orderBy: [sort(key), sort(id)],
+    orderBy: [...keys, id].map(order === 'asc' ? asc : desc),
     limit: query.limit + 1,
     pageOf<Row extends { cursor: string }>(rows: Row[]): Page<Row> {
       const last = rows.length > query.limit ? rows[query.limit - 1] : undefined;
@@ -37,6 +50,27 @@ export function keyset(
   };
 }
 
+interface Sorting<Name extends string> {
+  sort?: Name;
+  descending?: boolean;
+}
+
+/** The keyset of a sortable list. `usual` orders it when no column is chosen, and settles ties. */
+export function sortedKeyset<Name extends string>(
+  query: PageQuery & Sorting<Name>,
+  keys: Record<NoInfer<Name>, SortKey>,
+  usual: SortKey,
+  id: Column,
+) {
+  const chosen = query.sort ? keys[query.sort] : usual;
+  return keyset(
+    query,
+    chosen === usual ? usual : [chosen, usual],
+    id,
+    query.descending ? 'desc' : 'asc',
+  );
+}
+
 /** Whether a folded column holds the search text, whatever its case and accents. */
 export const contains = (folded: Column | SQL, search: string | null | undefined) =>
   search
@@ -45,9 +79,14 @@ export const contains = (folded: Column | SQL, search: string | null | undefined
 
 type NamedTable = Record<'id' | 'companyId' | 'foldedName' | 'active', Column>;
 
-/** The keyset of an admin list: one company's records by name, searched and filtered. */
-export function keysetByName(table: NamedTable, companyId: string, query: SearchQuery) {
-  const page = keyset(query, table.foldedName, table.id);
+/** The keyset of an admin list: one company's records, searched, by name or by one of `keys`. */
+export function keysetByName(
+  table: NamedTable,
+  companyId: string,
+  query: SearchQuery & Sorting<string>,
+  keys: Record<string, SortKey> = {},
+) {
+  const page = sortedKeyset(query, { ...keys, name: table.foldedName }, table.foldedName, table.id);
   const where = and(
     eq(table.companyId, companyId),
     query.active === undefined ? undefined : eq(table.active, query.active),

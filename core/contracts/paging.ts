@@ -16,6 +16,15 @@ export const searchQuery = pageQuery.extend({
 
 export type SearchQuery = z.output<typeof searchQuery>;
 
+/** An admin list that can be ordered, over all its pages, by one of `keys`. */
+export const sortableQuery = <const Keys extends readonly string[]>(keys: Keys) =>
+  searchQuery.extend({ sort: z.enum(keys).optional(), descending: field.flag.optional() });
+
+export interface Sort<Key extends string = string> {
+  key: Key;
+  descending: boolean;
+}
+
 export const pageOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 

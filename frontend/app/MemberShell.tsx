@@ -3,13 +3,9 @@ import {
   useDrawerStatus,
   type DrawerContentComponentProps,
 } from '@react-navigation/drawer';
-import {
-  CommonActions,
-  getFocusedRouteNameFromRoute,
-  useIsFocused,
-} from '@react-navigation/native';
+import { getFocusedRouteNameFromRoute, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenBoundary } from '../components/layouts/ScreenBoundary';
@@ -30,7 +26,7 @@ import { navigationTexts } from '../locales/navigation';
 import { screenTitles } from '../locales/screen-titles';
 import { memberScreens } from './member-screens';
 import { menuFor, menuItemOf } from './menu';
-import { navigationRef } from './navigation-ref';
+import { isClosed, isOpenedFromPage, openFromMenu } from './menu-history';
 
 const Drawer = createDrawerNavigator();
 const Stack = createNativeStackNavigator();
@@ -47,6 +43,13 @@ function Main({ children }: { children: ReactNode }) {
   );
 }
 
+/** A closed page is drawn only if someone returns to it. */
+function UnlessClosed({ closed, children }: { closed: boolean; children: ReactNode }) {
+  const [drawn, setDrawn] = useState(!closed);
+  if (useIsFocused() && !drawn) setDrawn(true);
+  return drawn ? children : null;
+}
+
 function Pages() {
   const titleOf = useTexts(screenTitles);
   const { can } = useMember();
@@ -59,18 +62,22 @@ function Pages() {
           component={!access || can(access) ? component : AccessDenied}
           options={{
             title: titleOf(name),
-            header: ({ options, navigation }) => (
+            header: ({ options, navigation, route }) => (
               <ParentScreenContext value={parent ?? 'Home'}>
-                <Header
-                  title={options.title}
-                  nested={Boolean(parent) || navigation.getState().index > 1}
-                />
+                <UnlessClosed closed={isClosed(route)}>
+                  <Header
+                    title={options.title}
+                    nested={Boolean(parent) || isOpenedFromPage(route, navigation.getState())}
+                  />
+                </UnlessClosed>
               </ParentScreenContext>
             ),
           }}
-          layout={({ children }) => (
+          layout={({ children, route }) => (
             <ParentScreenContext value={parent ?? 'Home'}>
-              <Main>{children}</Main>
+              <UnlessClosed closed={isClosed(route)}>
+                <Main>{children}</Main>
+              </UnlessClosed>
             </ParentScreenContext>
           )}
         />
@@ -83,10 +90,7 @@ function Menu({ state, navigation }: DrawerContentComponentProps) {
   const [pages] = state.routes;
   const current = (pages && getFocusedRouteNameFromRoute(pages)) ?? 'Home';
   const open = (name: ScreenName) => {
-    // Home stays underneath, so that Android's Back leads there before it leaves the app.
-    const home = pages?.state?.routes.find((route) => route.name === 'Home');
-    const routes = [{ name: 'Home', key: home?.key }, ...(name === 'Home' ? [] : [{ name }])];
-    navigationRef.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
+    openFromMenu(name);
     navigation.closeDrawer();
   };
   return <DrawerMenu groups={menuFor(useMember())} current={menuItemOf(current)} onOpen={open} />;

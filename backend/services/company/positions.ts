@@ -1,6 +1,5 @@
 import type { positionEndpoints } from '@prumo/core/contracts/company/positions';
-import type { BodyOf } from '@prumo/core/contracts/endpoint';
-import type { SearchQuery } from '@prumo/core/contracts/paging';
+import type { BodyOf, QueryOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
@@ -20,8 +19,12 @@ const headcount = subquery<number>`select count(*)::int from ${employees}
 const selectPositions = (db: Queryable, cursor = NO_CURSOR) =>
   db.select({ ...getTableColumns(positions), headcount, cursor }).from(positions);
 
-export async function findPositions({ db }: Context, actor: Actor, query: SearchQuery) {
-  const page = keysetByName(positions, actor.companyId, query);
+export async function findPositions(
+  { db }: Context,
+  actor: Actor,
+  query: QueryOf<typeof positionEndpoints.list>,
+) {
+  const page = keysetByName(positions, actor.companyId, query, { headcount });
   return page.pageOf(
     await selectPositions(db, page.cursor)
       .where(page.where)

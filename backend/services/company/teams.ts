@@ -1,7 +1,7 @@
 import type { teamEndpoints } from '@prumo/core/contracts/company/teams';
-import type { BodyOf } from '@prumo/core/contracts/endpoint';
-import type { SearchQuery } from '@prumo/core/contracts/paging';
+import type { BodyOf, QueryOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
+import type { LocalDate } from '@prumo/core/time/units';
 import { and, eq, getTableColumns, type Column } from 'drizzle-orm';
 import { insertMany, isAnyOf } from '../../data/bulk';
 import type { Queryable, Transaction } from '../../data/database';
@@ -17,6 +17,8 @@ import { teamInReach } from '../reach';
 
 const refuseTakenName = refuseConflicts({ teams_name: ['name_taken', 'name'] });
 
+const headcountOn = (today: LocalDate) => headcountWhere(eq(assignments.teamId, teams.id), today);
+
 function selectTeams(db: Queryable, { today }: Actor, cursor = NO_CURSOR) {
   const ofManagers = (column: Column) => subquery<string[]>`array(select ${column}::text
     from ${teamManagers} join ${employees} on ${employees.id} = ${teamManagers.employeeId}
@@ -27,14 +29,18 @@ function selectTeams(db: Queryable, { today }: Actor, cursor = NO_CURSOR) {
       ...getTableColumns(teams),
       managerIds: ofManagers(employees.id),
       managerNames: ofManagers(employees.name),
-      headcount: headcountWhere(eq(assignments.teamId, teams.id), today),
+      headcount: headcountOn(today),
       cursor,
     })
     .from(teams);
 }
 
-export async function findTeams({ db }: Context, actor: Actor, query: SearchQuery) {
-  const page = keysetByName(teams, actor.companyId, query);
+export async function findTeams(
+  { db }: Context,
+  actor: Actor,
+  query: QueryOf<typeof teamEndpoints.list>,
+) {
+  const page = keysetByName(teams, actor.companyId, query, { headcount: headcountOn(actor.today) });
   return page.pageOf(
     await selectTeams(db, actor, page.cursor)
       .where(and(page.where, teamInReach(actor, teams.id)))

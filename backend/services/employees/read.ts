@@ -10,7 +10,7 @@ import { and, eq, getTableColumns, ne, or, sql, type Column } from 'drizzle-orm'
 import type { Queryable } from '../../data/database';
 import { assignmentOn } from '../../data/dated';
 import { foundOrDenied } from '../../data/errors';
-import { contains, keyset, NO_CURSOR } from '../../data/paging';
+import { contains, NO_CURSOR, sortedKeyset } from '../../data/paging';
 import { firstPunchAt } from '../../data/punch-status';
 import { refusedMailTo } from '../../data/refused-addresses';
 import { subquery } from '../../data/subquery';
@@ -121,12 +121,22 @@ export const passesFilter = (actor: Actor, filter: EmployeeFilter) =>
       : eq(sql`(${refusedMail} is not null)`, filter.mailRefused),
   );
 
+const sortKeys = {
+  name: foldedName,
+  // Padded to the longest that there can be, so that 9 comes before 10.
+  registration: sql`lpad(lower(${employees.registration}), 20, '0')`,
+  team: teams.foldedName,
+  position: sql`coalesce(${positions.foldedName}, '')`,
+  shift: sql`coalesce(${shifts.foldedName}, '')`,
+  hiredOn: employees.hiredOn,
+};
+
 export async function findEmployees(
   { db }: Context,
   actor: Actor,
   query: QueryOf<typeof employeeEndpoints.list>,
 ) {
-  const page = keyset(query, foldedName, employees.id);
+  const page = sortedKeyset(query, sortKeys, foldedName, employees.id);
   const rows = await selectEmployees(db, actor, page.cursor)
     .where(and(passesFilter(actor, query), page.where))
     .orderBy(...page.orderBy)

@@ -4,7 +4,7 @@ import type { LocalDate } from '@prumo/core/time/units';
 import { and, between, eq, getTableColumns } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { foundOrDenied, onlyRow, refuseConflicts } from '../../data/errors';
-import { contains, keyset } from '../../data/paging';
+import { contains, sortedKeyset } from '../../data/paging';
 import { holidays } from '../../models/schedules/calendar';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
@@ -17,12 +17,14 @@ const refuseRepeat = refuseConflicts({ holidays_once: ['holiday_exists', 'date']
 
 export const isInYear = (year: number) => between(holidays.date, `${year}-01-01`, `${year}-12-31`);
 
+const sortKeys = { date: holidays.date, name: holidays.foldedName, scope: holidays.scope };
+
 export async function findHolidays(
   { db }: Context,
   actor: Actor,
   { year, scope, active, search, ...query }: QueryOf<typeof holidayEndpoints.list>,
 ) {
-  const page = keyset(query, holidays.date, holidays.id);
+  const page = sortedKeyset(query, sortKeys, holidays.date, holidays.id);
   const matches = and(
     eq(holidays.companyId, actor.companyId),
     year ? isInYear(year) : undefined,

@@ -1,5 +1,5 @@
-import type { SearchQuery } from '@prumo/core/contracts/paging';
-import type { Shift } from '@prumo/core/contracts/schedules/shifts';
+import type { QueryOf } from '@prumo/core/contracts/endpoint';
+import type { Shift, shiftEndpoints } from '@prumo/core/contracts/schedules/shifts';
 import { expectedMinOf } from '@prumo/core/rules/hours/plan/shift-load';
 import type { ShiftDefinition } from '@prumo/core/rules/schedules/shift-definition';
 import type { LocalDate } from '@prumo/core/time/units';
@@ -15,12 +15,14 @@ import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { nextChangeAfter } from '../change-log/revise';
 
+const headcountOn = (today: LocalDate) => headcountWhere(eq(assignments.shiftId, shifts.id), today);
+
 const selectShifts = (db: Queryable, { today }: Actor, asOf: LocalDate, cursor = NO_CURSOR) =>
   db
     .select({
       ...getTableColumns(shifts),
       definition: sql<ShiftDefinition>`${shiftOn(shifts.id, asOf)}`,
-      headcount: headcountWhere(eq(assignments.shiftId, shifts.id), today),
+      headcount: headcountOn(today),
       nextChangeOn: nextChangeAfter(asOf, shiftVersions, eq(shiftVersions.shiftId, shifts.id)),
       cursor,
     })
@@ -34,8 +36,15 @@ const present = ({ definition, ...row }: ShiftRow): Shift => ({
   expectedMin: expectedMinOf(definition),
 });
 
-export async function findShifts({ db }: Context, actor: Actor, query: SearchQuery) {
-  const page = keysetByName(shifts, actor.companyId, query);
+export async function findShifts(
+  { db }: Context,
+  actor: Actor,
+  query: QueryOf<typeof shiftEndpoints.list>,
+) {
+  const page = keysetByName(shifts, actor.companyId, query, {
+    start: sql`coalesce(${shiftOn(shifts.id, actor.today)} ->> 'start', '')`,
+    headcount: headcountOn(actor.today),
+  });
   const { items, nextCursor } = page.pageOf(
     await selectShifts(db, actor, actor.today, page.cursor)
       .where(page.where)

@@ -1,9 +1,9 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import type { vacationEndpoints } from '@prumo/core/contracts/schedules/vacations';
-import { and, eq, getTableColumns, gte, lt } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, lt, sql } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { foundOrDenied } from '../../data/errors';
-import { keyset, NO_CURSOR } from '../../data/paging';
+import { NO_CURSOR, sortedKeyset } from '../../data/paging';
 import { vacations } from '../../models/schedules/calendar';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
@@ -23,13 +23,22 @@ const inReach = (actor: Actor) =>
 export const readVacation = async (db: Queryable, actor: Actor, id: string) =>
   foundOrDenied(await selectVacations(db).where(and(eq(vacations.id, id), inReach(actor))));
 
+const sortKeys = {
+  name: employees.foldedName,
+  start: vacations.start,
+  end: vacations.end,
+  days: sql`${vacations.end} - ${vacations.start}`,
+  status: vacations.status,
+};
+
 export async function findVacations(
   { db }: Context,
   actor: Actor,
   { employeeId, status, over, active, search, ...query }: QueryOf<typeof vacationEndpoints.list>,
 ) {
   if (employeeId) await reachEmployee(db, actor, employeeId);
-  const page = keyset(query, vacations.start, vacations.id, over === false ? 'asc' : 'desc');
+  const descending = query.descending ?? (!query.sort && over !== false);
+  const page = sortedKeyset({ ...query, descending }, sortKeys, vacations.start, vacations.id);
   const matches = and(
     employeeId ? eq(vacations.employeeId, employeeId) : inReach(actor),
     status && eq(vacations.status, status),

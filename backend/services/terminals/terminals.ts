@@ -1,11 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import type { Terminal, terminalEndpoints } from '@prumo/core/contracts/terminals/terminals';
-import type { BodyOf } from '@prumo/core/contracts/endpoint';
-import type { SearchQuery } from '@prumo/core/contracts/paging';
+import type { BodyOf, QueryOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { badgeHashInput } from '@prumo/core/rules/employees/badges';
 import { MINUTE_MS } from '@prumo/core/time/units';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { foundOrDenied } from '../../data/errors';
 import { keysetByName, NO_CURSOR } from '../../data/paging';
@@ -50,8 +49,15 @@ const randomPin = () => String(randomInt(1_000_000)).padStart(6, '0');
 const hashAdminPin = (context: Context, { companyId }: Actor, terminalId: string, pin: string) =>
   badgeHash(badgeKeyOf(context, companyId), badgeHashInput.pin(terminalId, pin));
 
-export async function findTerminals({ db }: Context, actor: Actor, query: SearchQuery) {
-  const page = keysetByName(terminals, actor.companyId, query);
+export async function findTerminals(
+  { db }: Context,
+  actor: Actor,
+  query: QueryOf<typeof terminalEndpoints.list>,
+) {
+  const page = keysetByName(terminals, actor.companyId, query, {
+    lastSeenAt: sql`coalesce(${terminals.lastSeenAt}, '-infinity')`,
+    queueLength: terminals.queueLength,
+  });
   const rows = await selectTerminals(db, page.cursor)
     .where(page.where)
     .orderBy(...page.orderBy)

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import * as field from '../fields';
-import { searchQuery } from '../paging';
+import { sortableQuery } from '../paging';
 import { changeOf, recordEndpoints, setupAccess } from '../records';
 
 const position = z.object({
@@ -18,7 +18,7 @@ export const positionEndpoints = recordEndpoints({
   noun: 'a position',
   access: setupAccess,
   record: position,
-  query: searchQuery,
+  query: sortableQuery(['name', 'headcount']),
   create: positionFields,
   change: changeOf(positionFields),
 });

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import * as field from '../fields';
-import { searchQuery } from '../paging';
+import { sortableQuery } from '../paging';
 import { changeOf, recordEndpoints, setupAccess } from '../records';
 
 const team = z.object({
@@ -24,7 +24,7 @@ export const teamEndpoints = recordEndpoints({
   noun: 'a team',
   access: setupAccess,
   record: team,
-  query: searchQuery,
+  query: sortableQuery(['name', 'headcount']),
   create: teamFields,
   change: changeOf(teamFields),
 });

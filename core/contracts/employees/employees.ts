@@ -5,7 +5,7 @@ import { regimes, sexes } from '../../rules/employees/person';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { refusedMail } from '../mail';
-import { searchQuery } from '../paging';
+import { searchQuery, sortableQuery } from '../paging';
 import { changeOf, recordEndpoints } from '../records';
 
 /** How far a person is from signing in: nothing sent, an invite or a code waiting, or an account. */
@@ -93,7 +93,9 @@ export const employeeEndpoints = recordEndpoints({
   noun: 'an employee',
   access: { list: 'employees:list', read: 'employees:read', write: 'employees:write' },
   record: employee,
-  query: searchQuery.extend(employeeFilter.shape),
+  query: sortableQuery(['name', 'registration', 'team', 'position', 'shift', 'hiredOn']).extend(
+    employeeFilter.shape,
+  ),
   create: employeeFields,
   change: changeOf(
     employeeFields.extend({

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
-import { searchQuery } from '../paging';
+import { sortableQuery } from '../paging';
 import { changeOf, recordEndpoints } from '../records';
 
 export const holidayScopes = ['national', 'local'] as const;
@@ -33,7 +33,10 @@ export const holidayEndpoints = recordEndpoints({
   noun: 'a holiday',
   access: { list: 'company-rules:read', read: 'company-rules:read', write: 'setup:write' },
   record: holiday,
-  query: searchQuery.extend({ year: year.optional(), scope: z.enum(holidayScopes).optional() }),
+  query: sortableQuery(['date', 'name', 'scope']).extend({
+    year: year.optional(),
+    scope: z.enum(holidayScopes).optional(),
+  }),
   create: holidayFields,
   change: changeOf(holidayFields),
   previewable: true,

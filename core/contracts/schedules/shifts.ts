@@ -6,7 +6,7 @@ import type { Cycle, DayTimes, ShiftDefinition } from '../../rules/schedules/shi
 import { formatDayTimes } from '../../rules/schedules/shift-text';
 import { DAY_MIN } from '../../time/units';
 import * as field from '../fields';
-import { searchQuery } from '../paging';
+import { sortableQuery } from '../paging';
 import { changeOf, recordEndpoints, setupAccess } from '../records';
 import { problem } from '../refusal';
 
@@ -191,7 +191,7 @@ export const shiftEndpoints = recordEndpoints({
   noun: 'a shift',
   access: setupAccess,
   record: shift,
-  query: searchQuery,
+  query: sortableQuery(['name', 'start', 'headcount']),
   create: shiftDraft,
   change: changeOf(shiftFields.extend({ effectiveFrom: field.date })),
   previewable: true,

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { daysBetween } from '../../time/calendar';
 import * as field from '../fields';
-import { searchQuery } from '../paging';
+import { sortableQuery } from '../paging';
 import { changeOf, recordEndpoints } from '../records';
 import { problem } from '../refusal';
 
@@ -39,7 +39,7 @@ export const vacationEndpoints = recordEndpoints({
   noun: 'a vacation',
   access: { list: 'records:read', read: 'records:read', write: 'setup:write' },
   record: vacation,
-  query: searchQuery.extend({
+  query: sortableQuery(['name', 'start', 'end', 'days', 'status']).extend({
     employeeId: field.id.optional(),
     status: z.enum(vacationStatuses).optional(),
     /** Those not over yet are listed soonest first; any other list, latest first. */

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { tokens } from '../auth/auth';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
-import { searchQuery } from '../paging';
+import { sortableQuery } from '../paging';
 import { changeOf, recordEndpoints } from '../records';
 
 const terminal = z.object({
@@ -43,7 +43,7 @@ const records = recordEndpoints({
   noun: 'a terminal',
   access: { list: MANAGE, read: MANAGE, write: MANAGE },
   record: terminal,
-  query: searchQuery,
+  query: sortableQuery(['name', 'lastSeenAt', 'queueLength']),
   create: terminalFields,
   change: changeOf(terminalFields),
 });

@@ -1,10 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { SectionList, useWindowDimensions, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { useOwnWidth } from '../../hooks/useOwnWidth';
 import { isFinalRefusal } from '../../services/api/errors';
 import { usePageStyle, type PageWidth } from '../layouts/Page';
 import { Stack } from '../layouts/Stack';
 import { ErrorState, Loaded, Loading, type Query } from '../layouts/States';
+import { asCards, asTable, type Cards } from './list-looks';
 import { StaleNotice } from './StaleNotice';
+import { leastWidthOf, type Selection, type Table } from './table';
 
 interface Paging {
   hasNextPage?: boolean;
@@ -17,78 +21,93 @@ export function loadMore({ hasNextPage, isFetchingNextPage, fetchNextPage }: Pag
   if (hasNextPage && !isFetchingNextPage) fetchNextPage?.();
 }
 
-interface Props<Item> {
+interface Props<Item, Key extends string> extends Cards<Item> {
   /** From `useApiList`, or any query whose data is an array. */
   list: Query<readonly Item[]> & Paging & { dataUpdatedAt?: number };
-  renderItem: (item: Item, index: number) => ReactElement;
   /** The item's `id`, unless given. */
   keyOf?: (item: Item) => string;
   /** The page's head and filters, which scroll with the list. */
   header?: ReactNode;
   empty: ReactElement;
   width?: PageWidth;
-  gap?: number;
+  /** Takes the place of `renderItem` where its columns fit. */
+  table?: Table<Item, Key>;
+  selection?: Selection<Item>;
+}
+
+type PartProps = Pick<Props<unknown, string>, 'list' | 'header'>;
+
+function Head({ list, header }: PartProps) {
+  const { error, dataUpdatedAt } = list;
+  const stale =
+    error && dataUpdatedAt && !isFinalRefusal(error) && !list.isFetchNextPageError ? (
+      <StaleNotice error={error} updatedAt={dataUpdatedAt} onRetry={() => list.refetch()} />
+    ) : null;
+  return header || stale ? (
+    <Stack style={{ paddingBottom: 16 }}>
+      {stale}
+      {header}
+    </Stack>
+  ) : null;
 }
 
 /** Keeps the last row clear of a floating button. */
 const FOOT_CLEARANCE = 72;
 
+function Foot({ list }: PartProps) {
+  if (!list.hasNextPage) return <View style={{ height: FOOT_CLEARANCE }} />;
+  if (!list.isFetchNextPageError) return <Loading />;
+  return <ErrorState error={list.error} onRetry={() => loadMore(list)} />;
+}
+
 /** A whole page that is one virtualised list, with its loading, empty and error states. */
-export function PagedList<Item>({
+export function PagedList<Item, Key extends string = string>({
   list,
-  renderItem,
   keyOf,
   header,
   empty,
   width,
-  gap = 8,
-}: Props<Item>) {
+  table,
+  selection,
+  ...cards
+}: Props<Item, Key>) {
   const [refreshing, setRefreshing] = useState(false);
   const refresh = async () => {
     setRefreshing(true);
     await list.refetch();
     setRefreshing(false);
   };
-  const more = list.isFetchNextPageError ? (
-    <ErrorState error={list.error} onRetry={() => loadMore(list)} />
-  ) : (
-    <Loading />
-  );
-  const { error, dataUpdatedAt } = list;
-  const stale =
-    error && dataUpdatedAt && !isFinalRefusal(error) && !list.isFetchNextPageError ? (
-      <StaleNotice error={error} updatedAt={dataUpdatedAt} onRetry={() => list.refetch()} />
-    ) : null;
+  const own = useOwnWidth();
+  const room = (own.width - 2 * usePageStyle().padding) / useWindowDimensions().fontScale;
+  const isTable = useLayout().wide && table && room >= leastWidthOf(table.columns, selection);
+  const items = (isFinalRefusal(list.error) ? undefined : list.data) ?? [];
+  const { head, renderRow } = isTable
+    ? asTable(table, items.length, selection)
+    : asCards(cards, selection);
   return (
-    <FlatList
+    <SectionList
       tabIndex={0}
-      data={isFinalRefusal(list.error) ? [] : list.data}
+      sections={items.length > 0 ? [{ data: items }] : []}
       {...(keyOf && { keyExtractor: keyOf })}
-      renderItem={({ item, index }) => (
-        <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
-      )}
-      contentContainerStyle={usePageStyle(width)}
+      renderSectionHeader={() => head}
+      stickySectionHeadersEnabled={Boolean(isTable || cards.itemsHead)}
+      renderItem={({ item, index }) => renderRow(item, index)}
+      onLayout={table && own.onLayout}
+      contentContainerStyle={usePageStyle(isTable ? 'full' : width)}
       keyboardShouldPersistTaps="handled"
       // Android would close a row's dialog, or blur the search box, once it is out of view.
       removeClippedSubviews={false}
-      windowSize={7}
+      windowSize={5}
       refreshing={refreshing}
       onRefresh={() => void refresh()}
       onEndReached={() => loadMore(list)}
-      ListHeaderComponent={
-        header || stale ? (
-          <Stack style={{ paddingBottom: 16 }}>
-            {stale}
-            {header}
-          </Stack>
-        ) : null
-      }
+      ListHeaderComponent={<Head list={list} header={header} />}
       ListEmptyComponent={
         <View>
           <Loaded query={list}>{() => empty}</Loaded>
         </View>
       }
-      ListFooterComponent={list.hasNextPage ? more : <View style={{ height: FOOT_CLEARANCE }} />}
+      ListFooterComponent={<Foot list={list} />}
     />
   );
 }

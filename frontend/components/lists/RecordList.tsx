@@ -1,4 +1,5 @@
 import magnify from '@iconify-icons/mdi/magnify';
+import type { Sort } from '@prumo/core/contracts/paging';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { RecordSearch } from '../../hooks/api/useRecordSearch';
@@ -12,14 +13,23 @@ import { Row } from '../layouts/Stack';
 import { PageMessage } from '../layouts/States';
 import { AddButton } from './AddButton';
 import { PagedList } from './PagedList';
+import type { Column, Selection } from './table';
 
-interface Props<Item> {
-  records: RecordSearch<Item>;
+interface Props<Item, Key extends string> {
+  records: RecordSearch<Item, Key>;
   icon: Glyph;
   texts: { intro: string; add: string; empty: string; search?: string };
   /** Without it there is no add button. */
   onAdd?: () => void;
   renderItem: (record: Item) => ReactElement;
+  /** Takes the place of the cards where its columns fit. The server sorts it. */
+  table?: {
+    columns: Column<Item, NoInfer<Key>>[];
+    onOpen: (record: Item) => void;
+    /** The server's order until a column is chosen, if it is not by name. */
+    usualSort?: Sort<NoInfer<Key>>;
+  };
+  selection?: Selection<Item>;
   /** Buttons beside the intro. */
   actions?: ReactNode;
   /** More filters, under the search box. */
@@ -27,15 +37,16 @@ interface Props<Item> {
 }
 
 /** An admin list: search, active or deactivated, paging, and a button to add. */
-export function RecordList<Item>({
+export function RecordList<Item, Key extends string>({
   records,
   icon,
   texts,
   onAdd,
-  renderItem,
+  table,
   actions,
   filters,
-}: Props<Item>) {
+  ...items
+}: Props<Item, Key>) {
   const t = useTexts(commonTexts);
   const header = (
     <>
@@ -64,9 +75,16 @@ export function RecordList<Item>({
   ) : (
     <PageMessage icon={icon} title={texts.empty} text={onAdd && t('addFirst')} />
   );
+  const sort = records.sort ?? table?.usualSort ?? { key: 'name' as Key, descending: false };
   return (
     <>
-      <PagedList list={records.list} header={header} empty={empty} renderItem={renderItem} />
+      <PagedList
+        {...items}
+        list={records.list}
+        header={header}
+        empty={empty}
+        table={table && { ...table, sort, onSort: records.setSort }}
+      />
       {onAdd && <AddButton label={texts.add} onPress={onAdd} />}
     </>
   );

@@ -1,19 +1,19 @@
+import type { Sort } from '@prumo/core/contracts/paging';
 import type { Month } from '@prumo/core/time/units';
 import { useMemo, useState, type ReactNode } from 'react';
-import { SectionList, useWindowDimensions, View } from 'react-native';
 import { screenIcons } from '../../constants/screen-icons';
-import { GUTTER } from '../../constants/theme';
-import { useOwnWidth } from '../../hooks/useOwnWidth';
+import { useFigureText } from '../../hooks/reports/useFigureText';
+import { useScreens } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';
 import { reportTexts } from '../../locales/reports/reports';
-import { isFinalRefusal } from '../../services/api/errors';
-import { usePageStyle } from '../layouts/Page';
-import { Stack } from '../layouts/Stack';
-import { PageMessage, Loaded, type Query } from '../layouts/States';
+import { PageMessage, type Query } from '../layouts/States';
+import { PagedList } from '../lists/PagedList';
+import type { Column } from '../lists/table';
+import { TableRow } from '../lists/TableRow';
 import type { FigureColumn, PersonFigures } from './figure-column';
-import { cells, PersonRow } from './PersonRow';
-import { BY_NAME, nextSort, sortPeople, type Sort } from './sorting';
-import { TableHead } from './TableHead';
+import { FigureCell, Identity, StackedFigures } from './PersonFigures';
+import { BY_NAME, sortPeople } from './sorting';
+import { SortMenu } from './SortMenu';
 
 interface Props {
   people: Query<PersonFigures[]>;
@@ -27,56 +27,56 @@ interface Props {
 
 const FROM_A_TO_Z: Sort = { key: BY_NAME, descending: false };
 
-/** A whole page that ends in a sortable, virtualised table of people. */
+const tableColumns = (title: string, figures: FigureColumn[]): Column<PersonFigures>[] => [
+  { title, width: 200, sortKey: BY_NAME, cell: (person) => <Identity person={person} /> },
+  ...figures.map((column) => ({
+    title: column.name,
+    width: 90,
+    numeric: true,
+    sortKey: column.key,
+    cell: (person: PersonFigures) => <FigureCell person={person} column={column} />,
+  })),
+];
+
+/** A whole page that ends in a sortable table of people. A row opens the person's mirror. */
 export function PeopleTable({ people, columns, month, emptyText, children }: Props) {
   const t = useTexts(reportTexts);
-  const pageStyle = usePageStyle('full');
-  const window = useWindowDimensions();
-  const { width, onLayout } = useOwnWidth();
-  const [chosenSort, setSort] = useState(FROM_A_TO_Z);
+  const screens = useScreens();
+  const textOf = useFigureText();
+  const [chosenSort, onSort] = useState(FROM_A_TO_Z);
 
   const sorted = columns.find(({ key }) => key === chosenSort.key);
+  const lead = sorted ?? columns[0];
   const sort = sorted || chosenSort.key === BY_NAME ? chosenSort : FROM_A_TO_Z;
-  const rows = useMemo(() => sortPeople(people.data ?? [], sort), [people.data, sort]);
-  const neededWidth = cells.name.flexBasis + columns.length * cells.figure.flexBasis;
-  const spread = width - 2 * pageStyle.padding >= neededWidth * window.fontScale;
+  const rows = useMemo(() => people.data && sortPeople(people.data, sort), [people.data, sort]);
+  const title = t('people', { count: rows?.length ?? 0 });
+  const spread = useMemo(() => tableColumns(title, columns), [title, columns]);
+  const onOpen = ({ employeeId }: PersonFigures) =>
+    screens.navigate('Mirror', { employeeId, month });
+  const labelOf = ({ name, caption, figures }: PersonFigures) => {
+    const spoken = columns.map((each) => `${each.name} ${textOf(figures[each.key], each.unit)}`);
+    return [name, caption, ...spoken].join(', ');
+  };
 
   return (
-    <SectionList
-      tabIndex={0}
-      sections={rows.length === 0 || isFinalRefusal(people.error) ? [] : [{ data: rows }]}
-      keyExtractor={({ employeeId }) => employeeId}
-      onLayout={onLayout}
-      contentContainerStyle={pageStyle}
-      keyboardShouldPersistTaps="handled"
-      windowSize={7}
-      stickySectionHeadersEnabled
-      ListHeaderComponent={<Stack style={{ paddingBottom: GUTTER }}>{children}</Stack>}
-      renderSectionHeader={() => (
-        <TableHead
-          columns={columns}
-          count={rows.length}
-          spread={spread}
-          sort={sort}
-          onSort={(key) => setSort(nextSort(sort, key))}
-        />
+    <PagedList
+      width="full"
+      gap={0}
+      list={{ ...people, data: rows }}
+      keyOf={({ employeeId }) => employeeId}
+      header={children}
+      empty={<PageMessage icon={screenIcons.Teams} title={t('nobody')} text={emptyText} />}
+      table={{ columns: spread, sort, onSort, onOpen, labelOf }}
+      itemsHead={<SortMenu title={title} columns={columns} sort={sort} onSort={onSort} />}
+      renderItem={(person) => (
+        <TableRow
+          label={labelOf(person)}
+          last={person === rows?.at(-1)}
+          onPress={() => onOpen(person)}
+        >
+          {lead && <StackedFigures person={person} columns={columns} lead={lead} />}
+        </TableRow>
       )}
-      renderItem={({ item, index }) => (
-        <PersonRow
-          person={item}
-          columns={columns}
-          month={month}
-          lead={spread ? undefined : (sorted ?? columns[0])}
-          last={index === rows.length - 1}
-        />
-      )}
-      ListEmptyComponent={
-        <View>
-          <Loaded query={people}>
-            {() => <PageMessage icon={screenIcons.Teams} title={t('nobody')} text={emptyText} />}
-          </Loaded>
-        </View>
-      }
     />
   );
 }

@@ -1,17 +1,7 @@
+import type { Sort } from '@prumo/core/contracts/paging';
 import type { PersonFigures } from './figure-column';
 
 export const BY_NAME = 'name';
-
-export interface Sort {
-  key: string;
-  descending: boolean;
-}
-
-/** Names start from A and figures from the largest. Choosing the same column again turns it over. */
-export const nextSort = (sort: Sort, key: string): Sort => ({
-  key,
-  descending: key === sort.key ? !sort.descending : key !== BY_NAME,
-});
 
 /** `people` come in name order, which also settles ties. Those with no figure go last either way. */
 export function sortPeople(people: readonly PersonFigures[], { key, descending }: Sort) {

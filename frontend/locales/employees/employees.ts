@@ -8,6 +8,8 @@ export const employeeTexts = defineTexts('employees', {
   add: { pt: 'Novo colaborador', en: 'New employee' },
   empty: { pt: 'Nenhum colaborador ainda', en: 'No employees yet' },
   search: { pt: 'Buscar por nome, matrícula ou CPF', en: 'Search by name, registration or CPF' },
+  'column.registration': { pt: 'Matrícula', en: 'Registration' },
+  'column.hiredOn': { pt: 'Admissão', en: 'Hired' },
   notStarted: { pt: 'Ainda não começou', en: 'Not started' },
   identity: { pt: 'Identificação', en: 'Identity' },
   name: { pt: 'Nome completo', en: 'Full name' },

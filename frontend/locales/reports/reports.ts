@@ -34,11 +34,6 @@ export const reportTexts = defineTexts('reports', {
 
   people_one: { pt: '{{count}} colaborador', en: '{{count}} employee' },
   people_other: { pt: '{{count}} colaboradores', en: '{{count}} employees' },
-  name: { pt: 'Nome', en: 'Name' },
-  sort: { pt: 'Ordenar por', en: 'Sort by' },
-  sortBy: { pt: 'Ordenar por {{column}}', en: 'Sort by {{column}}' },
-  ascending: { pt: '{{column}}, em ordem crescente', en: '{{column}}, ascending' },
-  descending: { pt: '{{column}}, em ordem decrescente', en: '{{column}}, descending' },
 
   byDay: { pt: 'Dia a dia', en: 'Day by day' },
   chart: { pt: 'Gráfico de barras por dia.', en: 'Bar chart by day.' },

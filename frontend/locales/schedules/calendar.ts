@@ -9,6 +9,7 @@ export const holidayTexts = defineTexts('holidays', {
   empty: { pt: 'Nenhum feriado em {{year}}', en: 'No holidays in {{year}}' },
   name: { pt: 'Nome do feriado', en: 'Holiday name' },
   date: { pt: 'Data', en: 'Date' },
+  weekday: { pt: 'Dia da semana', en: 'Day of the week' },
   year: { pt: 'Ano', en: 'Year' },
   scope: { pt: 'Abrangência', en: 'Scope' },
   scopeHint: {
@@ -50,6 +51,7 @@ export const vacationTexts = defineTexts('vacations', {
   over: { pt: 'Encerradas', en: 'Past' },
   underWay: { pt: 'Em curso', en: 'Under way' },
   range: { pt: '{{start}} a {{end}}', en: '{{start}} to {{end}}' },
+  length: { pt: 'Dias corridos', en: 'Calendar days' },
   days_one: { pt: '1 dia', en: '1 day' },
   days_other: { pt: '{{count}} dias corridos', en: '{{count}} calendar days' },
   start: { pt: 'Primeiro dia', en: 'First day' },

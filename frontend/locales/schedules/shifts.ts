@@ -12,6 +12,8 @@ export const shiftTexts = defineTexts('shifts', {
     pt: '{{time}} por dia, sem horário fixo',
     en: '{{time}} a day, at no fixed times',
   },
+  'column.times': { pt: 'Horário', en: 'Times' },
+  'column.week': { pt: 'Jornada', en: 'Working week' },
   perWeek: { pt: '{{time}} por semana', en: '{{time}} a week' },
   dayRange: { pt: '{{first}} a {{last}}', en: '{{first}} to {{last}}' },
   radius: { pt: 'Raio de {{metres}} m', en: '{{metres}} m radius' },

@@ -1,7 +1,7 @@
 import download from '@iconify-icons/mdi/tray-arrow-down';
 import upload from '@iconify-icons/mdi/tray-arrow-up';
 import { exportEmployees } from '@prumo/core/contracts/employees/import';
-import { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
+import { employeeEndpoints, type Employee } from '@prumo/core/contracts/employees/employees';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useDownload } from '../../../hooks/api/useDownload';
 import { useRecordSearch } from '../../../hooks/api/useRecordSearch';
@@ -9,13 +9,13 @@ import { useEmployeeSelection } from '../../../hooks/employees/useEmployeeSelect
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { employeeTexts } from '../../../locales/employees/employees';
-import { Checkbox } from '../../choices/Toggles';
 import { Button } from '../../common/Button';
-import { Row, Stack } from '../../layouts/Stack';
+import { Stack } from '../../layouts/Stack';
 import { RecordList } from '../../lists/RecordList';
+import { EmployeeCard } from './EmployeeCard';
 import { EmployeeFilters } from './EmployeeFilters';
-import { EmployeeRow } from './EmployeeRow';
 import { SelectionBar } from './SelectionBar';
+import { useEmployeeColumns } from './useEmployeeColumns';
 
 export function EmployeeList() {
   const t = useTexts(employeeTexts);
@@ -35,6 +35,19 @@ export function EmployeeList() {
   const narrowed = records.narrowed || Boolean(teamId ?? shiftId ?? only);
   const hasPeople = Boolean(records.list.data?.length);
   const selecting = selection.ids.size > 0;
+  const onOpen = ({ id }: Employee) => screens.navigate('EmployeeEditor', { id });
+  const boxes = {
+    all: {
+      label: t(narrowed ? 'selectMatching' : 'selectAll'),
+      value: selection.hasAll,
+      onChange: (all: boolean) => (all ? selection.selectAll() : selection.clear()),
+    },
+    of: ({ id, name }: Employee) => ({
+      label: t('select', { name }),
+      value: selection.ids.has(id),
+      onChange: () => selection.toggle(id),
+    }),
+  };
 
   return (
     <>
@@ -63,27 +76,14 @@ export function EmployeeList() {
         }
         filters={
           (hasPeople || narrowed) && (
-            <Stack gap={0} style={{ marginTop: -4, marginBottom: -12 }}>
+            <Stack style={{ marginVertical: -6 }}>
               <EmployeeFilters />
-              {hasPeople && records.active && (
-                <Row style={{ paddingLeft: 8 }}>
-                  <Checkbox
-                    label={t(narrowed ? 'selectMatching' : 'selectAll')}
-                    value={selection.hasAll}
-                    onChange={(all) => (all ? selection.selectAll() : selection.clear())}
-                  />
-                </Row>
-              )}
             </Stack>
           )
         }
-        renderItem={(person) => (
-          <EmployeeRow
-            person={person}
-            selected={selection.ids.has(person.id)}
-            onToggle={() => selection.toggle(person.id)}
-          />
-        )}
+        selection={records.active ? boxes : undefined}
+        table={{ columns: useEmployeeColumns(), onOpen }}
+        renderItem={(person) => <EmployeeCard person={person} onPress={() => onOpen(person)} />}
       />
       {selecting && <SelectionBar employeeIds={[...selection.ids]} onClear={selection.clear} />}
     </>

@@ -15,9 +15,10 @@ import { Dialog } from '../../modals/Dialog';
 interface Props {
   employeeIds: string[];
   onClose: () => void;
+  onMoved: () => void;
 }
 
-export function MoveDialog({ employeeIds, onClose }: Props) {
+export function MoveDialog({ employeeIds, onClose, onMoved }: Props) {
   const t = useTexts(batchTexts);
   const common = useTexts(commonTexts);
   const words = useTexts(employeeTexts);
@@ -27,7 +28,7 @@ export function MoveDialog({ employeeIds, onClose }: Props) {
     defaultValues: { employeeIds, teamId: '', shiftId: '', effectiveFrom: useCurrentDate() },
     async onSubmit(body) {
       const { moved } = await move.mutateAsync({ body });
-      onClose();
+      onMoved();
       notify(t('moved', { count: moved }));
     },
   });

@@ -26,7 +26,10 @@ interface Props {
   onClear: () => void;
 }
 
-/** What can be done to everyone who is ticked. The ticks stay, since one action often follows another. */
+/**
+ * What can be done to everyone who is ticked. The ticks stay, since one action often follows
+ * another, except after a move, which can take people out of the list in view.
+ */
 export function SelectionBar({ employeeIds, onClear }: Props) {
   const t = useTexts(batchTexts);
   const format = useFormat();
@@ -60,7 +63,7 @@ export function SelectionBar({ employeeIds, onClear }: Props) {
     },
   ];
   return (
-    <ActionBar>
+    <ActionBar width="full">
       <Row wrap justify="space-between" gap={4}>
         <Row gap={0}>
           <IconButton icon={close} label={t('clear')} onPress={onClear} />
@@ -80,7 +83,9 @@ export function SelectionBar({ employeeIds, onClear }: Props) {
           ))}
         </Row>
       </Row>
-      {dialog === 'move' && <MoveDialog employeeIds={employeeIds} onClose={onClose} />}
+      {dialog === 'move' && (
+        <MoveDialog employeeIds={employeeIds} onClose={onClose} onMoved={onClear} />
+      )}
       {dialog === 'invite' && (
         <ConfirmDialog
           title={t('inviteTitle')}

@@ -19,10 +19,11 @@ const looks = {
   silent: { tone: 'warning', icon: cloudOff },
 } as const;
 
-export function TerminalFacts({ terminal }: { terminal: Terminal }) {
-  const { state, lastSeenAt, queueLength, stranded } = terminal;
+/** Only a device that is signed in says what it holds. */
+export const reportsQueue = ({ state }: Terminal) => state === 'online' || state === 'silent';
+
+export function TerminalTags({ terminal: { state, stranded } }: { terminal: Terminal }) {
   const t = useTexts(terminalTexts);
-  const format = useFormat();
   return (
     <>
       <Tag {...looks[state]} label={t(`state.${state}`)} />
@@ -35,10 +36,21 @@ export function TerminalFacts({ terminal }: { terminal: Terminal }) {
           })}
         />
       )}
+    </>
+  );
+}
+
+export function TerminalFacts({ terminal }: { terminal: Terminal }) {
+  const { lastSeenAt, queueLength } = terminal;
+  const t = useTexts(terminalTexts);
+  const format = useFormat();
+  return (
+    <>
+      <TerminalTags terminal={terminal} />
       {lastSeenAt && (
         <Fact icon={clock} text={t('lastSeen', { when: format.dateTime(lastSeenAt) })} />
       )}
-      {(state === 'online' || state === 'silent') && (
+      {reportsQueue(terminal) && (
         <Fact
           icon={tray}
           tone={queueLength > 0 ? 'warning' : 'neutral'}

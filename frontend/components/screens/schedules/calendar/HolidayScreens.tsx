@@ -15,6 +15,7 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useParams, useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
 import { holidayTexts } from '../../../../locales/schedules/calendar';
+import { tableTexts } from '../../../../locales/tables';
 import { FilterChip } from '../../../choices/FilterChip';
 import { Select } from '../../../choices/Select';
 import { Button } from '../../../common/Button';
@@ -25,6 +26,7 @@ import { RecordEditor } from '../../../forms/RecordEditor';
 import { Row, Stack } from '../../../layouts/Stack';
 import { RecordCard } from '../../../lists/RecordCard';
 import { RecordList } from '../../../lists/RecordList';
+import type { Column } from '../../../lists/table';
 import { NationalHolidaysDialog } from './NationalHolidaysDialog';
 
 const scopeLooks = {
@@ -35,16 +37,21 @@ const scopeLooks = {
 /** From this year. Labour claims reach five years back. */
 const YEARS_OFFERED = [2, 1, 0, -1, -2, -3, -4, -5];
 
-function HolidayCard({ holiday: { id, date, name, scope } }: { holiday: Holiday }) {
+function HolidayCard({
+  holiday: { date, name, scope },
+  onPress,
+}: {
+  holiday: Holiday;
+  onPress: () => void;
+}) {
   const t = useTexts(holidayTexts);
-  const screens = useScreens();
   const format = useFormat();
   const [day, month] = format.dayAndMonth(date).split(' ');
   return (
     <RecordCard
       title={name}
       stripe={scopeLooks[scope].tone}
-      onPress={() => screens.navigate('HolidayEditor', { id })}
+      onPress={onPress}
       leading={
         <Stack gap={0} align="center" style={{ minWidth: 40 }}>
           <Text variant="titleLarge">{day}</Text>
@@ -60,6 +67,23 @@ function HolidayCard({ holiday: { id, date, name, scope } }: { holiday: Holiday 
   );
 }
 
+function useColumns(): Column<Holiday, 'date' | 'name' | 'scope'>[] {
+  const t = useTexts(holidayTexts);
+  const tTable = useTexts(tableTexts);
+  const format = useFormat();
+  return [
+    { title: t('date'), width: 100, sortKey: 'date', cell: ({ date }) => format.date(date) },
+    { title: t('weekday'), width: 120, cell: ({ date }) => format.weekday(weekdayOf(date)) },
+    { title: tTable('name'), width: 260, sortKey: 'name', cell: ({ name }) => name },
+    {
+      title: t('scope'),
+      width: 120,
+      sortKey: 'scope',
+      cell: ({ scope }) => <Tag label={t(scope)} {...scopeLooks[scope]} />,
+    },
+  ];
+}
+
 export function HolidayList() {
   const t = useTexts(holidayTexts);
   const screens = useScreens();
@@ -67,6 +91,7 @@ export function HolidayList() {
   const year = Number(useParams<'Holidays'>().year) || thisYear;
   const [scope, setScope] = useState<Holiday['scope']>();
   const [filling, setFilling] = useState(false);
+  const onOpen = ({ id }: Holiday) => screens.navigate('HolidayEditor', { id });
   const years = YEARS_OFFERED.map((ahead) => String(thisYear + ahead));
   return (
     <>
@@ -75,7 +100,8 @@ export function HolidayList() {
         icon={screenIcons.Holidays}
         texts={{ intro: t('intro'), add: t('add'), empty: t('empty', { year }) }}
         onAdd={() => screens.navigate('HolidayEditor')}
-        renderItem={(holiday) => <HolidayCard holiday={holiday} />}
+        table={{ columns: useColumns(), onOpen, usualSort: { key: 'date', descending: false } }}
+        renderItem={(holiday) => <HolidayCard holiday={holiday} onPress={() => onOpen(holiday)} />}
         actions={
           <Button mode="tonal" icon={flag} label={t('fill')} onPress={() => setFilling(true)} />
         }

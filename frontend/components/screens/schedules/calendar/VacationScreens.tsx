@@ -13,7 +13,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type * as z from 'zod';
 import { screenIcons } from '../../../../constants/screen-icons';
-import { useRecordSearch } from '../../../../hooks/api/useRecordSearch';
+import { useRecordSearch, type SortKeyOf } from '../../../../hooks/api/useRecordSearch';
 import { useCurrentDate } from '../../../../hooks/time/useCurrentDate';
 import { useFormat } from '../../../../hooks/useFormat';
 import type { SchemaForm } from '../../../../hooks/useSchemaForm';
@@ -32,44 +32,79 @@ import { Grid } from '../../../layouts/Grid';
 import { Row } from '../../../layouts/Stack';
 import { RecordCard } from '../../../lists/RecordCard';
 import { RecordList } from '../../../lists/RecordList';
+import type { Column } from '../../../lists/table';
 
 const statusLooks = {
   planned: { icon: pencil, tone: 'neutral' },
   approved: { icon: check, tone: 'success' },
 } as const;
 
-function VacationCard({ vacation }: { vacation: Vacation }) {
+function StatusTag({ vacation: { start, end, status, active } }: { vacation: Vacation }) {
   const t = useTexts(vacationTexts);
-  const screens = useScreens();
-  const format = useFormat();
-  const { id, employeeName, start, end, status, active } = vacation;
   const underWay =
     isWithin(useCurrentDate(), { from: start, to: end }) && status === 'approved' && active;
+  return underWay ? (
+    <Tag tone="primary" icon={screenIcons.Vacations} label={t('underWay')} />
+  ) : (
+    <Tag label={t(status)} {...statusLooks[status]} />
+  );
+}
+
+function VacationCard({ vacation, onPress }: { vacation: Vacation; onPress: () => void }) {
+  const t = useTexts(vacationTexts);
+  const format = useFormat();
+  const { employeeName, start, end, status } = vacation;
   return (
     <RecordCard
       title={employeeName}
       stripe={statusLooks[status].tone}
       leading={<Avatar name={employeeName} />}
-      onPress={() => screens.navigate('VacationEditor', { id })}
+      onPress={onPress}
     >
       <Fact
         icon={calendarRange}
         text={t('range', { start: format.date(start), end: format.date(end) })}
       />
       <Text tone="neutral">{t('days', { count: vacationDays(vacation) })}</Text>
-      {underWay ? (
-        <Tag tone="primary" icon={screenIcons.Vacations} label={t('underWay')} />
-      ) : (
-        <Tag label={t(status)} {...statusLooks[status]} />
-      )}
+      <StatusTag vacation={vacation} />
     </RecordCard>
   );
+}
+
+function useColumns(): Column<Vacation, SortKeyOf<typeof vacationEndpoints.list>>[] {
+  const t = useTexts(vacationTexts);
+  const tCommon = useTexts(commonTexts);
+  const format = useFormat();
+  return [
+    {
+      title: tCommon('employee'),
+      width: 220,
+      sortKey: 'name',
+      cell: ({ employeeName }) => employeeName,
+    },
+    {
+      title: tCommon('status'),
+      width: 130,
+      sortKey: 'status',
+      cell: (vacation) => <StatusTag vacation={vacation} />,
+    },
+    { title: t('start'), width: 104, sortKey: 'start', cell: ({ start }) => format.date(start) },
+    { title: t('end'), width: 104, sortKey: 'end', cell: ({ end }) => format.date(end) },
+    {
+      title: t('length'),
+      width: 90,
+      numeric: true,
+      sortKey: 'days',
+      cell: (vacation) => format.number(vacationDays(vacation)),
+    },
+  ];
 }
 
 export function VacationList() {
   const t = useTexts(vacationTexts);
   const screens = useScreens();
   const [over, setOver] = useState(false);
+  const onOpen = ({ id }: Vacation) => screens.navigate('VacationEditor', { id });
   return (
     <RecordList
       records={useRecordSearch(vacationEndpoints.list, { over })}
@@ -81,7 +116,10 @@ export function VacationList() {
         empty: t(over ? 'noneOver' : 'empty'),
       }}
       onAdd={() => screens.navigate('VacationEditor')}
-      renderItem={(vacation) => <VacationCard vacation={vacation} />}
+      table={{ columns: useColumns(), onOpen, usualSort: { key: 'start', descending: over } }}
+      renderItem={(vacation) => (
+        <VacationCard vacation={vacation} onPress={() => onOpen(vacation)} />
+      )}
       filters={
         <Row wrap>
           <FilterChip label={t('coming')} selected={!over} onPress={() => setOver(false)} />

@@ -18,12 +18,14 @@ import { useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
 import { teamAndPositionTexts } from '../../../../locales/company/teams-and-positions';
 import { shiftTexts } from '../../../../locales/schedules/shifts';
+import { tableTexts } from '../../../../locales/tables';
 import { Avatar } from '../../../common/Avatar';
 import { Fact } from '../../../common/Fact';
 import { Tag } from '../../../common/Tag';
 import { Row } from '../../../layouts/Stack';
 import { RecordCard } from '../../../lists/RecordCard';
 import { RecordList } from '../../../lists/RecordList';
+import type { Column } from '../../../lists/table';
 import { MONDAY_FIRST } from './shift-form';
 
 /** `12x36`, `4x2`, `Mon to Fri` or `Mon, Wed, Fri`. */
@@ -46,62 +48,91 @@ function useWorkDaysText(shift: Shift): string {
     : [first, ...others].join(', ');
 }
 
-function ShiftCard({ shift }: { shift: Shift }) {
+/** The usual day, then each weekday that differs. */
+function ShiftTimes({ shift }: { shift: Shift }) {
   const t = useTexts(shiftTexts);
-  const tTeams = useTexts(teamAndPositionTexts);
-  const screens = useScreens();
-  const format = useFormat();
+  const { shortWeekday } = useFormat();
   const usual = timesOf(shift);
+  return [
+    usual ? formatDayTimes(usual) : t('hoursOnlyDay', { time: formatDuration(shift.expectedMin) }),
+    ...shift.weekdayTimes.map((times) => `${shortWeekday(times.weekday)} ${formatDayTimes(times)}`),
+  ].map((text) => <Fact key={text} icon={clock} text={text} />);
+}
+
+function ShiftTags({ shift }: { shift: Shift }) {
+  const t = useTexts(shiftTexts);
+  const format = useFormat();
   const load = weekLoadOf(shift, useCurrentDate());
+  return (
+    <>
+      <Tag tone="primary" label={useWorkDaysText(shift)} />
+      <Tag tone="primary" label={t('perWeek', { time: formatDuration(load.plannedMin) })} />
+      {shift.siteLat !== null && (
+        <Tag icon={mapMarker} label={t('radius', { metres: format.number(shift.radiusM) })} />
+      )}
+      {shift.nextChangeOn !== null && (
+        <Tag icon={update} label={t('changesOn', { date: format.date(shift.nextChangeOn) })} />
+      )}
+      {(load.overLimit || load.tooFewRestDays) && (
+        <Tag tone="warning" icon={alert} label={t('beyondLimits')} />
+      )}
+    </>
+  );
+}
+
+function ShiftCard({ shift, onPress }: { shift: Shift; onPress: () => void }) {
+  const tTeams = useTexts(teamAndPositionTexts);
+  const usual = timesOf(shift);
   return (
     <RecordCard
       title={shift.name}
       leading={<Avatar icon={usual && usual.end <= usual.start ? moon : sun} />}
-      onPress={() => screens.navigate('ShiftEditor', { id: shift.id })}
+      onPress={onPress}
     >
-      <Fact
-        icon={clock}
-        text={
-          usual
-            ? formatDayTimes(usual)
-            : t('hoursOnlyDay', { time: formatDuration(shift.expectedMin) })
-        }
-      />
-      {shift.weekdayTimes.map((times) => (
-        <Fact
-          key={times.weekday}
-          icon={clock}
-          text={`${format.shortWeekday(times.weekday)} ${formatDayTimes(times)}`}
-        />
-      ))}
+      <ShiftTimes shift={shift} />
       <Fact icon={screenIcons.Employees} text={tTeams('people', { count: shift.headcount })} />
       <Row wrap gap={6} style={{ width: '100%', paddingTop: 2 }}>
-        <Tag tone="primary" label={useWorkDaysText(shift)} />
-        <Tag tone="primary" label={t('perWeek', { time: formatDuration(load.plannedMin) })} />
-        {shift.siteLat !== null && (
-          <Tag icon={mapMarker} label={t('radius', { metres: format.number(shift.radiusM) })} />
-        )}
-        {shift.nextChangeOn !== null && (
-          <Tag icon={update} label={t('changesOn', { date: format.date(shift.nextChangeOn) })} />
-        )}
-        {(load.overLimit || load.tooFewRestDays) && (
-          <Tag tone="warning" icon={alert} label={t('beyondLimits')} />
-        )}
+        <ShiftTags shift={shift} />
       </Row>
     </RecordCard>
   );
 }
 
+function useColumns(): Column<Shift, 'name' | 'start' | 'headcount'>[] {
+  const t = useTexts(shiftTexts);
+  const tTable = useTexts(tableTexts);
+  const format = useFormat();
+  return [
+    { title: tTable('name'), width: 160, sortKey: 'name', cell: ({ name }) => name },
+    {
+      title: t('column.times'),
+      width: 210,
+      sortKey: 'start',
+      cell: (shift) => <ShiftTimes shift={shift} />,
+    },
+    { title: t('column.week'), width: 260, cell: (shift) => <ShiftTags shift={shift} /> },
+    {
+      title: tTable('people'),
+      width: 80,
+      numeric: true,
+      sortKey: 'headcount',
+      cell: ({ headcount }) => format.number(headcount),
+    },
+  ];
+}
+
 export function ShiftList() {
   const t = useTexts(shiftTexts);
   const screens = useScreens();
+  const onOpen = ({ id }: Shift) => screens.navigate('ShiftEditor', { id });
   return (
     <RecordList
       records={useRecordSearch(shiftEndpoints.list)}
       icon={screenIcons.Shifts}
       texts={{ intro: t('intro'), add: t('add'), empty: t('empty') }}
       onAdd={() => screens.navigate('ShiftEditor')}
-      renderItem={(shift) => <ShiftCard shift={shift} />}
+      table={{ columns: useColumns(), onOpen }}
+      renderItem={(shift) => <ShiftCard shift={shift} onPress={() => onOpen(shift)} />}
     />
   );
 }

@@ -3,25 +3,21 @@ import type { Employee } from '@prumo/core/contracts/employees/employees';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLayout } from '../../../hooks/useLayout';
-import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
 import { employeeTexts } from '../../../locales/employees/employees';
-import { Checkbox } from '../../choices/Toggles';
 import { Avatar } from '../../common/Avatar';
 import { Fact } from '../../common/Fact';
 import { Tag } from '../../common/Tag';
-import { Row } from '../../layouts/Stack';
 import { RecordCard } from '../../lists/RecordCard';
 
 interface Props {
   person: Employee;
-  selected: boolean;
-  onToggle: () => void;
+  onPress: () => void;
 }
 
 /** Only what departs from an ordinary employee who is at work and has signed in. */
-function StandingTags({ person }: Pick<Props, 'person'>) {
+export function StandingTags({ person }: Pick<Props, 'person'>) {
   const t = useTexts(employeeTexts);
   const common = useTexts(commonTexts);
   const format = useFormat();
@@ -39,26 +35,16 @@ function StandingTags({ person }: Pick<Props, 'person'>) {
   );
 }
 
-export function EmployeeRow({ person, selected, onToggle }: Props) {
+export function EmployeeCard({ person, onPress }: Props) {
   const t = useTexts(employeeTexts);
-  const screens = useScreens();
   const { wide } = useLayout();
-  const { id, name, registration, teamName, shiftName, active } = person;
+  const { name, registration, teamName, shiftName } = person;
   return (
-    <Row gap={0}>
-      {active && (
-        <Checkbox labelHidden label={t('select', { name })} value={selected} onChange={onToggle} />
-      )}
-      <RecordCard
-        title={name}
-        leading={wide && <Avatar name={name} />}
-        onPress={() => screens.navigate('EmployeeEditor', { id })}
-      >
-        <Fact icon={badge} text={registration} />
-        <Fact icon={screenIcons.Teams} text={teamName} />
-        <Fact icon={screenIcons.Shifts} text={shiftName ?? t('noShift')} />
-        <StandingTags person={person} />
-      </RecordCard>
-    </Row>
+    <RecordCard title={name} leading={wide && <Avatar name={name} />} onPress={onPress}>
+      <Fact icon={badge} text={registration} />
+      <Fact icon={screenIcons.Teams} text={teamName} />
+      <Fact icon={screenIcons.Shifts} text={shiftName ?? t('noShift')} />
+      <StandingTags person={person} />
+    </RecordCard>
   );
 }

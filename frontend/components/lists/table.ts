@@ -1,0 +1,48 @@
+import type { Sort } from '@prumo/core/contracts/paging';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import type { ReactNode } from 'react';
+import { TOUCH_TARGET } from '../../constants/theme';
+
+export interface Column<Item, Key extends string = string> {
+  title: string;
+  /** The least that it needs. Spare room is shared out in the same proportions. */
+  width: number;
+  /** Stands at the right, and sorts from the largest. */
+  numeric?: boolean;
+  sortKey?: Key;
+  cell: (item: Item) => ReactNode;
+}
+
+export interface Table<Item, Key extends string = string> {
+  /** Memoise them for a long list, whose rows are then drawn only once. */
+  columns: Column<Item, Key>[];
+  sort: Sort<Key>;
+  onSort: (sort: Sort<Key>) => void;
+  onOpen: (item: Item) => void;
+  /** What a screen reader says of a row whose cells mean nothing without their headings. */
+  labelOf?: (item: Item) => string;
+}
+
+/** A box beside each item, and one for them all. */
+export interface Selection<Item> {
+  all: { label: string; value: boolean; onChange: (value: boolean) => void };
+  of: (item: Item) => Selection<Item>['all'];
+}
+
+/** Choosing the same column again turns it over. */
+export const nextSort = <Key extends string>(sort: Sort<Key>, key: Key, numeric = false) => ({
+  key,
+  descending: key === sort.key ? !sort.descending : numeric,
+});
+
+export const CELL_PADDING = 8;
+
+export const leastWidthOf = <Item>(columns: Column<Item>[], selection?: Selection<Item>) =>
+  sumBy(columns, ({ width }) => width) + 2 * CELL_PADDING + (selection ? TOUCH_TARGET : 0);
+
+export const cellStyle = ({ width }: { width: number }) => ({
+  flexGrow: width,
+  flexBasis: width,
+  paddingHorizontal: CELL_PADDING,
+  paddingVertical: 4,
+});
