@@ -36,6 +36,8 @@ const ofDate = {
 
 const reason = field.paragraph(3, 500);
 
+export const dayOffDraft = z.object({ reason });
+
 export const planChangeDraft = z
   .object({
     /** Null is a day off, unless `dailyMin` is given. */

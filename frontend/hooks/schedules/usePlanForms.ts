@@ -1,5 +1,6 @@
 import {
   createSwap,
+  dayOffDraft,
   planChangeDraft,
   putPlanChange,
   removePlanChange,
@@ -12,8 +13,6 @@ import { notify } from '../../stores/notices';
 import { useApiMutation } from '../api/useApi';
 import { useSchemaForm } from '../useSchemaForm';
 import { useTexts } from '../useTexts';
-
-const dayOffDraft = planChangeDraft.pick({ reason: true });
 
 /** One form for each kind of one-date change, so that switching between them loses nothing. */
 export function usePlanForms(
