@@ -100,7 +100,7 @@ function drawSheet(pdf: Pdf, mirror: Mirror, sheet: MirrorSheet) {
   const totals = totalsOf(sheet.days.flatMap(({ settled }) => settled ?? []));
   const schedules = createScheduleCodes();
   const scheduleCodes = new Map(
-    sheet.days.map((day) => [day, day.settled?.times ? schedules.codeOf(day.settled) : '']),
+    sheet.days.map((day) => [day, day.settled?.plannedMin ? schedules.codeOf(day.settled) : '']),
   );
   const contractual = schedules.list().map(scheduleText).join('     ');
   drawHeading(pdf.addPage(), mirror, sheet);

@@ -36,7 +36,7 @@ export const markText = ({ at, source, disregarded }: TreatedMark, zone: Zone) =
 
 export function scheduleText({ code, times, plannedMin }: CodedSchedule) {
   const spans = [times.slice(0, 2), times.slice(2)].map((span) => span.join('–')).filter(Boolean);
-  return `${code}: ${spans.join(' e ')} (${formatDuration(plannedMin)})`;
+  return `${code}: ${spans.join(' e ') || 'sem horário fixo'} (${formatDuration(plannedMin)})`;
 }
 
 export function situationOf({ settled }: TreatedDay): string {
