@@ -7,6 +7,8 @@ import { changeLog } from '../../models/change-log';
 import { files } from '../../models/files';
 import { bankEntries } from '../../models/hours';
 import { annulments, punchEvidence, punches } from '../../models/ledger';
+import { agreements } from '../../models/agreements';
+import { punchMoves } from '../../models/punch-moves';
 import { assignments, teams } from '../../models/employees';
 import { seals, signatures } from '../../models/closing';
 import { requests } from '../../models/requests';
@@ -35,6 +37,7 @@ const plainTablesIn = (db: Settled) =>
   ({
     days: [daysIn(db), dayColumns.date],
     'refused-punches': [refusedPunches, refusedPunches.at],
+    'punch-moves': [punchMoves, punchMoves.position],
     'bank-entries': [bankEntries, bankEntries.position],
     vacations: [vacations, vacations.start],
     'plan-changes': [planChanges, planChanges.date],
@@ -82,10 +85,17 @@ const readScans = ({ db }: Context, employeeId: string) =>
 
 const readPlacements = ({ db }: Context, employeeId: string) =>
   db
-    .select({ from: assignments.effectiveFrom, team: teams.name, shift: shifts.name })
+    .select({
+      from: assignments.effectiveFrom,
+      team: teams.name,
+      shift: shifts.name,
+      agreement: agreements.name,
+      regime: assignments.regime,
+    })
     .from(assignments)
     .innerJoin(teams, eq(teams.id, assignments.teamId))
     .leftJoin(shifts, eq(shifts.id, assignments.shiftId))
+    .leftJoin(agreements, eq(agreements.id, assignments.agreementId))
     .where(eq(assignments.employeeId, employeeId))
     .orderBy(assignments.effectiveFrom);
 

@@ -35,17 +35,17 @@ export function overlapOf(spans: readonly Span[], others: readonly Span[]): Minu
   return total / MINUTE_MS;
 }
 
+function withoutOne(spans: readonly Span[], cut: Span): readonly Span[] {
+  const rest: Span[] = [];
+  for (const { start, end } of spans) {
+    if (start < Math.min(end, cut.start)) rest.push({ start, end: Math.min(end, cut.start) });
+    if (Math.max(start, cut.end) < end) rest.push({ start: Math.max(start, cut.end), end });
+  }
+  return rest;
+}
+
 export const without = (spans: readonly Span[], cuts: readonly Span[]): readonly Span[] =>
-  cuts.reduce<readonly Span[]>(
-    (rest, cut) =>
-      rest
-        .flatMap(({ start, end }) => [
-          { start, end: Math.min(end, cut.start) },
-          { start: Math.max(start, cut.end), end },
-        ])
-        .filter(({ start, end }) => start < end),
-    spans,
-  );
+  cuts.reduce(withoutOne, spans);
 
 export const within = (spans: readonly Span[], bounds: readonly Span[]): readonly Span[] =>
   bounds.length === 0 ? [] : without(spans, without(spans, bounds));

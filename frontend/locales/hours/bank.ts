@@ -2,8 +2,8 @@ import { defineTexts } from '../texts';
 
 export const bankTexts = defineTexts('bank', {
   intro: {
-    pt: 'Créditos e débitos de horas. Um débito usa primeiro o crédito mais antigo.',
-    en: 'Credits and debits of hours. A debit uses the oldest credit first.',
+    pt: 'Créditos e débitos de horas. Um débito usa primeiro o crédito mais antigo que puder.',
+    en: 'Credits and debits of hours. A debit uses the oldest credit that it may.',
   },
   registration: { pt: 'Matrícula {{registration}}', en: 'Registration {{registration}}' },
   balance: { pt: 'Saldo atual', en: 'Current balance' },

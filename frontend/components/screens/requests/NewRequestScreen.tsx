@@ -44,10 +44,19 @@ const ABSENCE_REASONS = reasonCodes.filter((code) => !ONLY_FOR_CORRECTIONS.inclu
 function ReasonFields({ form }: { form: RequestForm }) {
   const t = useTexts(newRequestTexts);
   const reasons = useTexts(reasonTexts);
-  const [type, reasonCode, text] = form.watch(['type', 'reasonCode', 'text']);
+  const [type, reasonCode, text, employeeId] = form.watch([
+    'type',
+    'reasonCode',
+    'text',
+    'employeeId',
+  ]);
+  const isOwn = employeeId === useMember().employeeId;
   const effectOf = (code: ReasonCode) =>
     type === 'correction' ? undefined : reasons(`effect.${reasonEffects[code]}`);
-  const codes = type === 'correction' ? CORRECTION_REASONS : ABSENCE_REASONS;
+  // Nobody asks to be ruled unexcused.
+  const codes = (type === 'correction' ? CORRECTION_REASONS : ABSENCE_REASONS).filter(
+    (code) => !isOwn || reasonEffects[code] !== 'unexcused',
+  );
   return (
     <>
       <SelectField
