@@ -40,10 +40,10 @@ async function loadApp(origin, { get, set }) {
 }
 
 /** A phone or tablet that reaches `server` over a network whose faults the test decides. */
-export async function deviceOn(server, answer = forwardTo(server.origin)) {
+export async function deviceOn(server, answer = forwardTo(server.origin), stored?) {
   const network = faultyNetwork(answer);
   const { origin, stop } = await listen(network.answer);
-  const database = await openTestDatabase();
+  const database = stored ?? (await openTestDatabase());
   let settings = new Map();
   let app;
 
