@@ -41,6 +41,9 @@ function replanNowAndThen(pool: pg.Pool, onError: ConnectionWatch['onError']) {
   });
 }
 
+/** False for a transaction, and for a dry run's database, which is one in disguise. */
+export const isPooled = (db: Queryable) => '$client' in db && db.$client instanceof pg.Pool;
+
 const clients = new WeakMap<Transaction, pg.PoolClient>();
 
 /** For what Drizzle cannot send. */

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { noop } from 'es-toolkit/function/noop';
 import { Logger, runTaskList, type Task, type WorkerPoolOptions } from 'graphile-worker';
 import { describeError } from '../http/logging';
+import { checkedClock } from '../services/clock-check';
 import type { Context } from '../services/context';
 import type { Job } from '../services/job-queue';
 import { freeAbandonedJobs, reportAlive } from './abandoned';
@@ -18,10 +19,14 @@ const BEAT_INTERVAL_MS = 5000;
 /** After an outage every runner looks dead, so the others get this long to report. */
 const BEATS_BEFORE_FREEING = 2;
 
+/** A scheduled job acts on the time alone, and may erase by it. */
+const runJob = async (context: Context, job: Job, payload: unknown) =>
+  job.run(job.schedule ? { ...context, clock: await checkedClock(context) } : context, payload);
+
 const taskOf =
   (context: Context, job: Job): Task =>
   (payload) =>
-    job.run(context, payload).catch((error: unknown) => {
+    runJob(context, job, payload).catch((error: unknown) => {
       context.log.warn({ err: error, job: job.name }, 'A job failed and will be tried again');
       // The queue stores and logs what is thrown, so it gets the message without the data.
       throw new Error(describeError(error).message);

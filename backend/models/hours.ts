@@ -144,6 +144,8 @@ export const settlementCursors = pgTable('settlement_cursors', {
   /** The first date that was not over. Both are null when only a change can bring anything new. */
   openFrom: date(),
   dueAt: moment(),
+  /** If this is still to come, the clock was ahead, and days were settled before they were over. */
+  settledAt: moment(),
 });
 
 /** What an admin posted. Each day's own movement is its `bankMin`. */

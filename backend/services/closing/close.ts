@@ -5,6 +5,7 @@ import { lockClosing } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
+import { assertClocksAgree } from '../clock-check';
 import type { Context } from '../context';
 import { completeDays } from '../hours/settlement/complete-days';
 import { logChanges, type LoggedChange } from '../change-log/write';
@@ -67,6 +68,7 @@ export async function closeTeams(
   actor: Actor,
   asked: ClosingScope & ClosingChoices,
 ) {
+  await assertClocksAgree(context);
   // The slow part and the usual refusals come first, while other changes to hours can still go on.
   const { db, scope } = await settleScope(context, actor, asked);
   await assertClosable(db, actor, scope, asked);

@@ -9,6 +9,7 @@ import { appendRecords } from '../ledger/records';
 import { randomToken } from '../secrets';
 import { changeHours, hoursTransaction, type HoursTransaction } from '../hours/change-hours';
 import { assertChoosable, refuseDuplicateEmployee } from './checks';
+import { assertStartAllowed } from './employment-dates';
 import { employeeRecord, pinHashOf } from './identifiers';
 import { inviteEmployees } from './invite';
 import { readEmployee } from './read';
@@ -64,6 +65,7 @@ export async function insertEmployees(
 export const addEmployee = (context: Context, actor: Actor, fields: EmployeeFields) =>
   hoursTransaction(context, actor, async (tx) => {
     const id = randomUUID();
+    assertStartAllowed(actor.today, fields);
     await assertChoosable(tx, actor, fields);
     const records = await insertEmployees(context, tx, actor, [{ ...fields, id }]);
     await inviteEmployees(tx, actor, [id]);

@@ -1,6 +1,13 @@
 import type { Employee } from '@prumo/core/contracts/employees/employees';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { addDays, earlierOf, EARLIEST_DATE, laterOf, LATEST_DATE } from '@prumo/core/time/calendar';
+import {
+  addDays,
+  addMonthsToDate,
+  earlierOf,
+  EARLIEST_DATE,
+  laterOf,
+  LATEST_DATE,
+} from '@prumo/core/time/calendar';
 import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
@@ -25,6 +32,23 @@ export function lastDayAfter(before: Standing, change: Partial<Standing>): strin
 
 type Start = Pick<Employee, 'hiredOn' | 'trackedFrom'>;
 
+/** Labour claims reach back five years, and each tracked day is stored. */
+const MOST_TRACKED_YEARS = 6;
+
+/** For a start that is being put further back than that. One that is already there may stay. */
+export function tooEarlyStart(today: string, after: Partial<Start>, before?: Start | null) {
+  const startOf = ({ hiredOn = EARLIEST_DATE, trackedFrom }: Partial<Start>) =>
+    laterOf(hiredOn, trackedFrom ?? LATEST_DATE);
+  const earliest = addMonthsToDate(today, -12 * MOST_TRACKED_YEARS);
+  if (startOf(after) >= earlierOf(earliest, startOf(before ?? {}))) return undefined;
+  return { field: 'trackedFrom', years: MOST_TRACKED_YEARS, earliest };
+}
+
+export function assertStartAllowed(today: string, after: Partial<Start>, before?: Start) {
+  const fault = tooEarlyStart(today, after, before);
+  if (fault) throw new Refusal('tracked_too_early', fault);
+}
+
 /** The days that a new hiring or tracking date brings in or takes out, if there are any. */
 export function daysBetweenStarts(before: Start, after: Start, punchedOn: string | null) {
   const startOf = ({ hiredOn, trackedFrom }: Start) =>
@@ -44,6 +68,7 @@ export async function trackedDaysChanged(
   const changed: ChangedDays[] = [];
 
   if (before.hiredOn !== after.hiredOn || before.trackedFrom !== after.trackedFrom) {
+    assertStartAllowed(actor.today, after, before);
     const hiredOn = earlierOf(before.hiredOn, after.hiredOn);
     const { punchedOn, inFiguresOn } = onlyRow(
       await tx

@@ -1,5 +1,6 @@
 import { eq, inArray } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
+import { untilAborted } from '../../data/database';
 import { companies } from '../../models/company';
 import { settlementCursors } from '../../models/hours';
 import { employees } from '../../models/employees';
@@ -9,6 +10,8 @@ import type { Job } from '../job-queue';
 import { companyAt } from '../company-now';
 import { isCursorDue } from './settlement/claim';
 import { ensureSettled } from './settlement/ensure-settled';
+
+const COMPANY_TURN_MS = 30_000;
 
 function companiesBehind({ db, clock }: Context) {
   const behind = union(
@@ -33,10 +36,12 @@ const settleStaleDays: Job = {
   async run(context) {
     for (const { companyId, zone } of await companiesBehind(context)) {
       const company = companyAt(companyId, zone, context.clock.now());
-      // One company's failure must not hold up the rest. Its marks stay for the next minute.
-      await ensureSettled(context.db, company).catch((error: unknown) =>
-        context.log.error({ err: error, companyId }, 'Settling a company’s days failed'),
-      );
+      const turn = AbortSignal.timeout(COMPANY_TURN_MS);
+      // One company's failure or backlog must not hold up the rest. Its marks stay for the next minute.
+      await ensureSettled(untilAborted(context.db, turn), company).catch((err: unknown) => {
+        if (!turn.aborted)
+          context.log.error({ err, companyId }, 'Settling a company’s days failed');
+      });
     }
   },
 };

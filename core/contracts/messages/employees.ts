@@ -30,6 +30,10 @@ export const employeeMessages = {
     pt: 'A data não pode ser anterior à admissão.',
     en: 'The date cannot be before the hiring date.',
   },
+  tracked_too_early: {
+    pt: 'A apuração recua no máximo {years} anos. Use {earliest:date} ou uma data posterior.',
+    en: 'Tracking goes back {years} years at most. Use {earliest:date} or a later date.',
+  },
   last_day_while_active: {
     pt: 'O último dia só vale para quem é desativado.',
     en: 'A last day goes with deactivating the employee.',

@@ -42,6 +42,11 @@ export const generalMessages = {
     pt: 'Algo deu errado do nosso lado. Tente de novo.',
     en: 'Something went wrong on our side. Try again.',
   },
+  clocks_disagree: {
+    status: 409,
+    pt: 'O relógio do servidor não confere com o do banco de dados. Peça a quem cuida do servidor que o acerte e tente de novo.',
+    en: 'The server’s clock disagrees with the database’s. Ask whoever runs the server to set it, then try again.',
+  },
   not_ready: {
     status: 503,
     pt: 'O servidor está indisponível no momento.',

@@ -10,6 +10,7 @@ import { settlementCursors } from '../../../models/hours';
 import { punches } from '../../../models/ledger';
 import { employees } from '../../../models/employees';
 import { staleMarks } from '../../../models/stale-marks';
+import { CLOCK_TOLERANCE_MS } from '../../clock-check';
 import type { CompanyNow } from '../../company-now';
 
 /** One person's out-of-date days. They run to today, as a workday can depend on all before it. */
@@ -24,8 +25,12 @@ export type Backlog = {
 /** A change on one date can move punches of a workday that began this many days before. */
 const REACH_BACK_DAYS = sql.raw(`${WORKDAY_REACH.after}`);
 
+const wasSettledEarly = (now: number) =>
+  sql`${settlementCursors.settledAt} > ${isoOf(now + CLOCK_TOLERANCE_MS)}`;
+
 export const isCursorDue = (now: number) =>
-  sql`(${settlementCursors.employeeId} is null or ${settlementCursors.dueAt} <= ${isoOf(now)})`;
+  sql`(${settlementCursors.employeeId} is null or ${settlementCursors.dueAt} <= ${isoOf(now)}
+    or ${wasSettledEarly(now)})`;
 
 function among(
   table: typeof staleMarks | typeof employees,
@@ -49,7 +54,9 @@ async function backlogsFrom(
           case when ${settlementCursors.employeeId} is null then ${EARLIEST_DATE}::date
             -- A day off that changes can make an earlier one of its week a rest day.
             else least(marked.from_date - ${REACH_BACK_DAYS},
-              date_trunc('week', marked.from_date::timestamp)::date, open_from, ${company.today}) end as date
+              date_trunc('week', marked.from_date::timestamp)::date, open_from, ${company.today},
+              case when ${wasSettledEarly(company.now)}
+                then ${company.today}::date - ${REACH_BACK_DAYS} end) end as date
         from ${employees}
         left join ${settlementCursors} on ${settlementCursors.employeeId} = employees.id
         left join (select employee_id, min(from_date) as from_date from marks group by 1) marked

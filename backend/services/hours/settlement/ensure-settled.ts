@@ -1,6 +1,8 @@
 import { LOOKBACK_DAYS } from '@prumo/core/rules/hours/day/warnings';
 import { daysBetween, LATEST_DATE } from '@prumo/core/time/calendar';
-import type { Queryable } from '../../../data/database';
+import { partition } from 'es-toolkit/array/partition';
+import { isPooled, type Queryable, type Transaction } from '../../../data/database';
+import { limitPerKey } from '../../../plumbing/limit-per-key';
 import type { CompanyNow } from '../../company-now';
 import type { Settled } from '../settled-days';
 import { findBacklogs, type Backlog } from './claim';
@@ -22,16 +24,43 @@ function* batchesOf(backlogs: Backlog[], { today }: CompanyNow) {
   if (employeeIds.length > 0) yield employeeIds;
 }
 
-async function settleAll(db: Queryable, company: CompanyNow, batches: Generator<string[]>) {
-  if (!('$client' in db)) {
-    for (const batch of batches) await settleBatch(db, company, batch);
+/** Runs that many batches of one company at once, however many callers ask. */
+function lanes(count: number) {
+  const inTurn = limitPerKey(count);
+  return (db: Queryable, company: CompanyNow, backlogs: Backlog[]) => {
+    const batches = batchesOf(backlogs, company);
+    async function drain() {
+      for (const batch of batches) {
+        await inTurn(company.companyId, () =>
+          db.transaction((tx) => settleBatch(tx, company, batch)),
+        );
+      }
+    }
+    return Promise.all(Array.from({ length: count }, drain));
+  };
+}
+
+/** One batch is computed while PostgreSQL loads a second and stores a third. */
+const settleRecent = lanes(3);
+
+/** Years of days take minutes, so the thread is left to other companies while PostgreSQL works. */
+const settleHistory = lanes(1);
+
+const MOST_RECENT_DAYS = 400;
+
+async function settleAll(db: Queryable, company: CompanyNow, backlogs: Backlog[]) {
+  if (isPooled(db)) {
+    const isRecent = ({ from }: Backlog) => daysBetween(from, company.today) <= MOST_RECENT_DAYS;
+    const [recent, history] = partition(backlogs, isRecent);
+    await settleRecent(db, company, recent);
+    await settleHistory(db, company, history);
     return;
   }
-  const drain = async () => {
-    for (const batch of batches) await db.transaction((tx) => settleBatch(tx, company, batch));
-  };
-  // One batch is computed while PostgreSQL loads a second and stores a third.
-  await Promise.all([drain(), drain(), drain()]);
+  // A transaction takes no turn, since those ahead of it may be waiting for its locks.
+  for (const batch of batchesOf(backlogs, company)) {
+    const settle = (tx: Transaction) => settleBatch(tx, company, batch);
+    await ('$client' in db ? db.transaction(settle) : settle(db));
+  }
 }
 
 /**
@@ -47,6 +76,6 @@ export async function ensureSettled<Db extends Queryable>(
 ) {
   const backlogs = await findBacklogs(db, company, employeeIds);
   const needed = backlogs.filter(({ staleFrom }) => staleFrom <= through);
-  await settleAll(db, company, batchesOf(needed, company));
+  await settleAll(db, company, needed);
   return db as Settled<Db>;
 }

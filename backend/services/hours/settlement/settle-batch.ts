@@ -3,7 +3,7 @@ import { settleDays } from '@prumo/core/rules/hours/settle-days';
 import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
 import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
 import { addDays } from '@prumo/core/time/calendar';
-import { instantOf } from '@prumo/core/time/zone';
+import { instantOf, isoOf } from '@prumo/core/time/zone';
 import { sql } from 'drizzle-orm';
 import { strayPunchesOf } from '@prumo/core/rules/hours/plan/closed-months';
 import { isAnyOf } from '../../../data/bulk';
@@ -54,8 +54,9 @@ async function dropStale(tx: Transaction, backlogs: Backlog[]) {
 
 type Cursor = { employeeId: string } & ReturnType<typeof cursorAfter>;
 
-const moveCursors = (tx: Transaction, cursors: Cursor[]) =>
-  tx.execute(sql`update ${settlementCursors} set open_from = "openFrom", due_at = "dueAt"
+const moveCursors = (tx: Transaction, { now }: CompanyNow, cursors: Cursor[]) =>
+  tx.execute(sql`update ${settlementCursors}
+    set open_from = "openFrom", due_at = "dueAt", settled_at = ${isoOf(now)}
     from json_to_recordset(${JSON.stringify(cursors)}::json)
       as given("employeeId" uuid, "openFrom" date, "dueAt" timestamptz)
     where ${isAnyOf(settlementCursors.employeeId, idsOf(cursors))} and employee_id = "employeeId"`);
@@ -89,7 +90,7 @@ export async function settleBatch(
   });
 
   await storeDays(tx, lines);
-  await moveCursors(tx, cursors);
+  await moveCursors(tx, company, cursors);
   await saveCheckpoints(tx, company, backlogs);
   await publish(tx, 'punchStrayed', strays);
 }

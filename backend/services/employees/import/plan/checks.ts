@@ -2,7 +2,7 @@ import type { ImportField } from '@prumo/core/contracts/employees/import';
 import { earlierOf } from '@prumo/core/time/calendar';
 import { formatBalance } from '@prumo/core/time/minutes';
 import type { LocalDate } from '@prumo/core/time/units';
-import { daysBetweenStarts } from '../../employment-dates';
+import { daysBetweenStarts, tooEarlyStart } from '../../employment-dates';
 import { folded } from '../file/sheet';
 import { isLeaver, refuse, type ImportContext, type RowStep } from './step';
 
@@ -46,6 +46,11 @@ function checkOpeningBalance({ row, person, changes }: RowStep, importing: Impor
     refuse(row, 'openingBalance', 'bank_entry_before_hiring', { hiredOn });
 }
 
+function checkStart({ row, person, changes }: RowStep, { actor }: ImportContext) {
+  const fault = tooEarlyStart(actor.today, { ...person, ...changes }, person);
+  if (fault) refuse(row, 'trackedFrom', 'tracked_too_early', fault);
+}
+
 /** The writes check this too, but there one row would fail the whole file. */
 function checkClosedMonths(step: RowStep, importing: ImportContext) {
   const { row, person, changes } = step;
@@ -81,6 +86,7 @@ export function checkStep(step: RowStep, importing: ImportContext) {
   checkCompleteness(step);
   checkOwnRecord(step, importing);
   checkOpeningBalance(step, importing);
+  checkStart(step, importing);
   checkClosedMonths(step, importing);
   checkBelonging(step, importing);
 }
