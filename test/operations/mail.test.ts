@@ -23,7 +23,6 @@ test('while one company’s invites go out at 300 ms each, a neighbour’s mail 
   const sendOnTime = async (draft, index) =>
     gate.send(server, await sleep((index * 1000) / 17, draft));
   await Promise.all(gate.drafts.map(sendOnTime));
-  const t = performance.now();
   await database.query(
     `update job_schedule set due_at = due_at - interval '1 minute' where name = 'settle-stale-days'`,
   );
@@ -33,7 +32,6 @@ test('while one company’s invites go out at 300 ms each, a neighbour’s mail 
     .poll(() => gate.people.map(({ email }) => inbox.mailTo(email).length))
     .toEqual(Array(10).fill(1 + 17));
   expect(inbox.mostAtOnce() / 0.3, 'mails a second').toBeGreaterThan(17);
-  console.log('LAG', performance.now() - t, await count(`graphile_worker.jobs`));
   await expect.poll(() => count(`stale_marks where company_id = '${gate.company.id}'`)).toBe(0);
   expect(await count(`graphile_worker.jobs where task_identifier = 'mail-invite'`)).toBeGreaterThan(
     0,

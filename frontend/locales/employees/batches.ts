@@ -29,8 +29,8 @@ export const batchTexts = defineTexts('employee-batches', {
     pt: 'Ninguém a convidar: os selecionados já têm acesso ou não têm e-mail',
     en: 'Nobody to invite: those selected have access already, or no e-mail',
   },
-  invited_one: { pt: '{{count}} convite enviado', en: '{{count}} invite sent' },
-  invited_other: { pt: '{{count}} convites enviados', en: '{{count}} invites sent' },
+  invited_one: { pt: '{{count}} convite em envio', en: '{{count}} invite being sent' },
+  invited_other: { pt: '{{count}} convites em envio', en: '{{count}} invites being sent' },
   codes: { pt: 'Códigos', en: 'Codes' },
   codesTitle: { pt: 'Imprimir códigos de ativação?', en: 'Print activation codes?' },
   codesText: {

@@ -126,8 +126,8 @@ export const importTexts = defineTexts('employee-import', {
   apply_other: { pt: 'Importar {{number}} pessoas', en: 'Import {{number}} people' },
 
   finished: { pt: 'Importação concluída', en: 'Import finished' },
-  invited_one: { pt: '{{count}} convite enviado.', en: '{{count}} invite sent.' },
-  invited_other: { pt: '{{count}} convites enviados.', en: '{{count}} invites sent.' },
+  invited_one: { pt: '{{count}} convite em envio.', en: '{{count}} invite being sent.' },
+  invited_other: { pt: '{{count}} convites em envio.', en: '{{count}} invites being sent.' },
   nextStep: {
     pt: 'Na lista, selecione as pessoas para dar escala, convidar ou imprimir crachás e códigos de ativação.',
     en: 'On the list, select people to give them a shift, invite them, or print badges and activation codes.',

@@ -1,4 +1,5 @@
 import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
+import { noteRefusal } from '@prumo/backend/data/refused-addresses';
 import { issueLinkToken } from '@prumo/backend/services/auth/one-time-codes';
 import { activate, issueActivationCode } from '@prumo/core/contracts/activation/activation';
 import { acceptInvite, switchCompany } from '@prumo/core/contracts/auth/auth';
@@ -72,9 +73,16 @@ async function hireWithoutEmail({ admin, company, people, today }: Sample) {
   });
 }
 
+/** The development inbox takes every mail, so the next one to this person clears it. */
+async function refuseOneAddress({ context, clock, people }: Sample) {
+  const email = Object.values(people).at(-1)?.employee.email;
+  if (email) await noteRefusal(context.db, email, new Date(clock.now()));
+}
+
 export const onboardingChapter: SampleChapter = {
   async afterPunches(sample) {
     await hireWithoutEmail(sample);
+    await refuseOneAddress(sample);
     await addAccountant(sample);
     await openBranch(sample);
   },
