@@ -17,6 +17,7 @@ import { teamRoutes } from './company/teams';
 import { bankRoutes } from './hours/bank';
 import { dayRoutes } from './hours/days';
 import { changeLogRoutes } from './change-log/change-log';
+import { noticeRoutes } from './notices/notices';
 import { oversightRoutes } from './oversight/oversight';
 import { periodRoutes } from './closing/periods';
 import { signatureRoutes } from './closing/signatures';
@@ -54,6 +55,7 @@ export const routes: Route[] = [
   bankRoutes,
   dayRoutes,
   changeLogRoutes,
+  noticeRoutes,
   oversightRoutes,
   periodRoutes,
   signatureRoutes,

@@ -9,10 +9,10 @@ import { sweepUnfinishedFiles } from '../services/files/save';
 import { hoursJobs } from '../services/hours/jobs';
 import type { Job } from '../services/job-queue';
 import { logRestoredPunches } from '../services/ledger/restored-punches';
+import { noticeJobs } from '../services/notices/jobs';
 import { privacyJobs } from '../services/privacy/jobs';
 import { receiptJobs } from '../services/receipts/jobs';
 import { sweepKeyedCalls } from '../services/repeats/keyed-calls';
-import { requestJobs } from '../services/requests/jobs';
 
 export const jobs: Job[] = [
   mailInvite,
@@ -27,7 +27,7 @@ export const jobs: Job[] = [
   sweepUnfinishedFiles,
   ...receiptJobs,
   ...hoursJobs,
-  ...requestJobs,
+  ...noticeJobs,
   ...closingJobs,
   ...privacyJobs,
 ];

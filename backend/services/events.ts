@@ -1,6 +1,9 @@
 import type { RequestStatus } from '@prumo/core/contracts/requests/requests';
+import type { DateRange, LocalDate, LocalTime, Month } from '@prumo/core/time/units';
 import type { Transaction } from '../data/database';
 import { addJobs, jobSpecsOf, type Job } from './job-queue';
+
+type PersonsMonth = DateRange & { employeeId: string; month: Month; sealId: string };
 
 /** What writers publish, and what they say of each occurrence. */
 interface Events {
@@ -8,6 +11,13 @@ interface Events {
   /** A change to an open day handed its punch to the closed day beside it. */
   punchStrayed: { punchId: string };
   requestDecided: { requestId: string; decision: Exclude<RequestStatus, 'pending'> };
+  plansChanged: { companyId: string; plans: { employeeId: string; date: LocalDate }[] };
+  /** They were given another shift, or the times of theirs were edited. */
+  shiftChanged: { companyId: string; employeeIds: string[]; from: LocalDate };
+  /** Of recent days only, and again each time that one is settled. */
+  dayLeftIncomplete: { employeeId: string; date: LocalDate; missingTime: LocalTime | null };
+  signatureAsked: PersonsMonth & { reminder: boolean; askedOn: LocalDate };
+  signatureVoided: PersonsMonth;
 }
 
 /** For each event that a job hears, the payloads that it is queued with. */
@@ -18,6 +28,9 @@ type Subscription = Pick<Job, 'priority'> & {
 /** One job for them all: a job for each punch costs a third of the ledger's throughput. */
 const together = (punches: { punchId: string }[]) =>
   punches.length > 0 ? [{ punchIds: punches.map(({ punchId }) => punchId) }] : [];
+
+const inOneJob = <Name extends keyof Events>(all: Events[Name][]) =>
+  all.length > 0 ? [{ all }] : [];
 
 /** Who listens, by the name of their job. It imports none of them, so a writer depends on none. */
 export const listeners = {
@@ -35,6 +48,11 @@ export const listeners = {
     on: { punchRecorded: (punches) => together(punches.filter(({ restored }) => restored)) },
   },
   'mail-request-result': { on: { requestDecided: (decisions) => decisions } },
+  'tell-of-plans': { on: { plansChanged: (changes) => changes } },
+  'tell-of-shifts': { on: { shiftChanged: (changes) => changes } },
+  'tell-of-incomplete-days': { on: { dayLeftIncomplete: inOneJob<'dayLeftIncomplete'> } },
+  'tell-of-months-to-sign': { on: { signatureAsked: inOneJob<'signatureAsked'> } },
+  'tell-of-voided-signatures': { on: { signatureVoided: inOneJob<'signatureVoided'> } },
 } satisfies Record<string, Subscription>;
 
 type ListenerName = keyof typeof listeners;

@@ -8,7 +8,7 @@ export interface SigningCall extends DateRange {
   reminder: boolean;
 }
 
-export function signingLetter(language: Language, call: SigningCall): Letter {
+export function signingLetter(language: Language, call: SigningCall) {
   const [from, to] = [dayFirst(call.from), dayFirst(call.to)];
   const path = `/mirror?month=${call.month}`;
   return {

@@ -14,6 +14,7 @@ import type { Actor } from '../actor';
 import { readTeam } from '../company/teams';
 import type { Context } from '../context';
 import type { LoggedChange } from '../change-log/write';
+import { publish } from '../events';
 import { changeHours } from '../hours/change-hours';
 import { periodEntry, signatureEntry } from './log-entries';
 import { readPeriod } from './read';
@@ -45,6 +46,13 @@ async function voidSeals(tx: Transaction, actor: Actor, scope: DatedScope) {
     tx,
     voidedSeals,
     sealed.map(({ member: { sealId } }) => ({ sealId, voidedAt })),
+  );
+  await publish(
+    tx,
+    'signatureVoided',
+    sealed.flatMap(({ member: { employeeId, sealId, month, firstDay, lastDay }, signature }) =>
+      signature ? { employeeId, sealId, month, from: firstDay, to: lastDay } : [],
+    ),
   );
   return sealed;
 }

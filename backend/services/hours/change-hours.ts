@@ -9,6 +9,7 @@ import type { Actor } from '../actor';
 import { logChanges, type LoggedChange } from '../change-log/write';
 import type { Context } from '../context';
 import { assertNotOwnHours } from '../reach';
+import { publishPlanChanges } from './publish-plans';
 import { markStale } from './settlement/stale-marks';
 
 export type { HoursTransaction };
@@ -57,6 +58,7 @@ export async function changeHours(tx: HoursTransaction, actor: Actor, change: Ho
     await assertOpen(tx, companyId, days);
     const employeeIds = await markStale(tx, companyId, days);
     madeChanges.set(tx, [...changesMadeIn(tx), { companyId, employeeIds, days }]);
+    await publishPlanChanges(tx, companyId, employeeIds, change.log);
   }
   await logChanges(tx, actor, change.log);
 }

@@ -1,5 +1,6 @@
 import type { Reminders } from '@prumo/core/contracts/punches/reminders';
-import { and, desc, eq, not, notExists } from 'drizzle-orm';
+import { forgottenTimeOf } from '@prumo/core/rules/hours/corrections';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { selectUnsignedMonths } from '../../data/closings';
 import { requests } from '../../models/requests';
 import type { Actor } from '../actor';
@@ -10,32 +11,19 @@ import { dayColumns, daysIn, isFrozen, type Settled } from '../hours/settled-day
 
 const MOST_OF_A_KIND = 3;
 
-function findDaysToCorrect(db: Settled, employeeId: string) {
-  const pendingCorrection = db
-    .select({ id: requests.id })
-    .from(requests)
-    .where(
-      and(
-        eq(requests.employeeId, employeeId),
-        eq(requests.date, dayColumns.date),
-        eq(requests.type, 'correction'),
-        eq(requests.status, 'pending'),
-      ),
-    );
-  return db
-    .select({ date: dayColumns.date })
+/** A stored day that is incomplete and open, and whose correction nobody has asked for. */
+export const awaitsCorrection = sql`${dayColumns.incomplete} and not ${isFrozen}
+  and not exists (select from ${requests}
+    where ${requests.employeeId} = ${dayColumns.employeeId} and ${requests.date} = ${dayColumns.date}
+      and ${requests.type} = 'correction' and ${requests.status} = 'pending')`;
+
+const findDaysToCorrect = (db: Settled, employeeId: string) =>
+  db
+    .select()
     .from(daysIn(db))
-    .where(
-      and(
-        eq(dayColumns.employeeId, employeeId),
-        eq(dayColumns.incomplete, true),
-        not(isFrozen),
-        notExists(pendingCorrection),
-      ),
-    )
+    .where(and(eq(dayColumns.employeeId, employeeId), awaitsCorrection))
     .orderBy(desc(dayColumns.date))
     .limit(MOST_OF_A_KIND);
-}
 
 export async function readReminders(
   { db }: Context,
@@ -47,6 +35,9 @@ export async function readReminders(
   const months = await selectUnsignedMonths(db, employeeId).limit(MOST_OF_A_KIND);
   return {
     incompleteDates: days.map(({ date }) => date),
+    forgottenTimes: Object.fromEntries(
+      days.map((day) => [day.date, forgottenTimeOf(day, actor.zone)]),
+    ),
     monthsToSign: months.map(({ month }) => month),
   };
 }

@@ -72,3 +72,12 @@ export function likelyMissingTimes(
   }
   return due.filter((_, index) => !made.some(({ slot }) => slot === index));
 }
+
+/** The one punch that would complete the day, if its plan leaves no doubt. */
+export function forgottenTimeOf(
+  day: Parameters<typeof likelyMissingTimes>[0],
+  zone: Zone,
+): LocalTime | null {
+  const [time = null, another] = likelyMissingTimes(day, zone);
+  return another ? null : time;
+}

@@ -14,6 +14,7 @@ test('an employee is reminded of each day to correct and month to sign, until it
   await company.punch(ana, '2027-04-05', '08:00');
   expect(await reminders()).toEqual({
     incompleteDates: ['2027-04-01', '2027-03-31'],
+    forgottenTimes: { '2027-04-01': '12:00', '2027-03-31': '17:00' },
     monthsToSign: [],
   });
 
@@ -29,8 +30,12 @@ test('an employee is reminded of each day to correct and month to sign, until it
     items: [march],
   } = await company.admin.get(`/periods?month=2027-03&teamId=${company.team.id}`);
   await company.admin.post(`/periods/${march.id}/close`, { acknowledged: true });
-  expect(await reminders()).toEqual({ incompleteDates: [], monthsToSign: ['2027-03'] });
+  expect(await reminders()).toEqual({
+    incompleteDates: [],
+    forgottenTimes: {},
+    monthsToSign: ['2027-03'],
+  });
 
   await ana.client.post(`/periods/${march.id}/sign`, {});
-  expect(await reminders()).toEqual({ incompleteDates: [], monthsToSign: [] });
+  expect(await reminders()).toEqual({ incompleteDates: [], forgottenTimes: {}, monthsToSign: [] });
 });

@@ -9,6 +9,7 @@ import { employees } from '../../../models/employees';
 import { periodMembers, signatures } from '../../../models/closing';
 import type { Actor } from '../../actor';
 import type { Context } from '../../context';
+import { publish } from '../../events';
 import { enqueue, type Job } from '../../job-queue';
 import { sendLetter } from '../../../plumbing/mail/letter';
 import { findRecipients } from '../../../plumbing/mail/recipients';
@@ -29,11 +30,12 @@ export const mailSigningCall: Job<SigningCall & { employeeId: string }> = {
   },
 };
 
-/** E-mails the members who match `among` and have yet to sign. */
+/** Tells the members who match `among` and have yet to sign. */
 export async function askToSign(tx: Transaction, actor: Actor, among?: SQL, reminder = false) {
   const awaited = await tx
     .select({
       employeeId: employees.id,
+      sealId: periodMembers.sealId,
       month: periodMembers.month,
       from: periodMembers.firstDay,
       to: periodMembers.lastDay,
@@ -44,6 +46,11 @@ export async function askToSign(tx: Transaction, actor: Actor, among?: SQL, remi
     .where(and(among, isAwaited(actor)))
     .orderBy(employees.id)
     .for('no key update', { of: periodMembers });
+  await publish(
+    tx,
+    'signatureAsked',
+    awaited.map((call) => ({ ...call, reminder, askedOn: actor.today })),
+  );
   const recipients = await findRecipients(
     tx,
     awaited.map(({ employeeId }) => employeeId),

@@ -1,9 +1,11 @@
+import { forgottenTimeOf } from '@prumo/core/rules/hours/corrections';
 import { trackedRangeOf } from '@prumo/core/rules/hours/plan/tracking';
 import { settleDays } from '@prumo/core/rules/hours/settle-days';
 import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
 import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
 import { addDays } from '@prumo/core/time/calendar';
 import { instantOf, isoOf } from '@prumo/core/time/zone';
+import { DAY_MS } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
 import { strayPunchesOf } from '@prumo/core/rules/hours/plan/closed-months';
 import { isAnyOf } from '../../../data/bulk';
@@ -31,6 +33,14 @@ function cursorAfter(days: SettledDay[], timesheet: Timesheet, { today, zone }: 
     dueAt: new Date(Math.min(midnight, ...open.map((day) => day.endsAt))),
   };
 }
+
+/** A day that ended longer ago is no news, so history that is imported or settled again tells nobody. */
+const NEWS_MS = 3 * DAY_MS;
+
+const newlyIncomplete = (employeeId: string, days: SettledDay[], { now, zone }: CompanyNow) =>
+  days
+    .filter(({ incomplete, endsAt }) => incomplete && now - endsAt < NEWS_MS)
+    .map((day) => ({ employeeId, date: day.date, missingTime: forgottenTimeOf(day, zone) }));
 
 const idsOf = (people: { employeeId: string }[]) => people.map(({ employeeId }) => employeeId);
 
@@ -76,6 +86,7 @@ export async function settleBatch(
   const frozenDates = await dropStale(tx, backlogs);
   const lines: Buffer[] = [];
   const strays: { punchId: string }[] = [];
+  const incomplete: ReturnType<typeof newlyIncomplete> = [];
   const cursors = ranges.flatMap((range) => {
     const { employeeId } = range;
     const timesheet = timesheets.get(employeeId);
@@ -85,6 +96,7 @@ export async function settleBatch(
     );
     const open = days.filter(({ date }) => !frozenDates.get(employeeId)?.includes(date));
     lines.push(linesOfDays(company, employeeId, open));
+    incomplete.push(...newlyIncomplete(employeeId, open, company));
     strays.push(...strayPunchesOf(timesheet, range.from).map(({ id }) => ({ punchId: id })));
     return { employeeId, ...cursorAfter(days, timesheet, company) };
   });
@@ -93,4 +105,5 @@ export async function settleBatch(
   await moveCursors(tx, company, cursors);
   await saveCheckpoints(tx, company, backlogs);
   await publish(tx, 'punchStrayed', strays);
+  await publish(tx, 'dayLeftIncomplete', incomplete);
 }

@@ -5,10 +5,17 @@ import type { DayDuty, DayTimes, ShiftDefinition } from '../../schedules/shift-d
 import type { Span } from '../spans';
 
 /** The part of a shift that says when people work. */
-export type ShiftPattern = Pick<
-  ShiftDefinition,
-  keyof DayTimes | 'dailyMin' | 'weekDays' | 'weekdayTimes' | 'cycle'
->;
+export const shiftPatternFields = [
+  'start',
+  'end',
+  'breakStart',
+  'breakEnd',
+  'dailyMin',
+  'weekDays',
+  'weekdayTimes',
+  'cycle',
+] as const;
+export type ShiftPattern = Pick<ShiftDefinition, (typeof shiftPatternFields)[number]>;
 
 /** Null for an hours-only shift. */
 export const timesOf = ({

@@ -1,0 +1,35 @@
+import { DAY_MS } from '@prumo/core/time/units';
+import { lt } from 'drizzle-orm';
+import { notices } from '../../models/notices';
+import type { Job } from '../job-queue';
+import {
+  tellOfIncompleteDays,
+  tellOfMonthsToSign,
+  tellOfVoidedSignatures,
+} from './listeners/hours';
+import { tellOfPlans } from './listeners/plans';
+import { tellOfDecision } from './listeners/requests';
+import { tellOfShifts } from './listeners/shifts';
+import { mailNotice } from './mail-notice';
+
+const KEPT_DAYS = 180;
+
+const sweepOldNotices: Job = {
+  name: 'sweep-old-notices',
+  schedule: '40 6 * * *',
+  async run({ db, clock }) {
+    const oldest = new Date(clock.now() - KEPT_DAYS * DAY_MS);
+    await db.delete(notices).where(lt(notices.createdAt, oldest));
+  },
+};
+
+export const noticeJobs: Job[] = [
+  tellOfDecision,
+  tellOfPlans,
+  tellOfShifts,
+  tellOfIncompleteDays,
+  tellOfMonthsToSign,
+  tellOfVoidedSignatures,
+  mailNotice,
+  sweepOldNotices,
+];

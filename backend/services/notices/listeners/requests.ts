@@ -1,0 +1,15 @@
+import { eq } from 'drizzle-orm';
+import { requests } from '../../../models/requests';
+import { listener } from '../../events';
+import { postNotices } from '../post';
+
+export const tellOfDecision = listener('mail-request-result', async (context, decided) => {
+  const { requestId, decision } = decided;
+  const [request] = await context.db.select().from(requests).where(eq(requests.id, requestId));
+  // An approval that was taken back meanwhile has a notice of its own.
+  if (request?.status !== decision) return;
+  const { employeeId, type, date: from, endDate: to, times, comment } = request;
+  const reviewerName = request.reviewerName ?? '';
+  const facts = { requestId, decision, type, from, to, times, reviewerName, comment };
+  await postNotices(context, [{ employeeId, kind: 'request_decided', facts }]);
+});
