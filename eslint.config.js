@@ -41,6 +41,7 @@ const subjectOrder = [
   'company',
   'employees',
   'schedules',
+  'vacations',
   'punches',
   'receipts',
   'requests',

@@ -34,7 +34,7 @@ import { reportRoutes } from './reports/reports';
 import { holidayRoutes } from './schedules/holidays';
 import { planChangeRoutes } from './schedules/plan-changes';
 import { shiftRoutes } from './schedules/shifts';
-import { vacationRoutes } from './schedules/vacations';
+import { vacationRoutes } from './vacations/vacations';
 
 export const routes: Route[] = [
   activationRoutes,

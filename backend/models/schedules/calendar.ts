@@ -1,5 +1,5 @@
 import { holidayScopes } from '@prumo/core/contracts/schedules/holidays';
-import { vacationStatuses } from '@prumo/core/contracts/schedules/vacations';
+import { vacationStatuses } from '@prumo/core/contracts/vacations/vacations';
 import type { DatedPlan, DayTimes } from '@prumo/core/rules/schedules/shift-definition';
 import { sql } from 'drizzle-orm';
 import {

@@ -16,7 +16,7 @@ declare global {
 const shiftList = () => import('../../components/screens/schedules/shifts/ShiftList');
 const shiftEditor = () => import('../../components/screens/schedules/shifts/ShiftEditor');
 const holidays = () => import('../../components/screens/schedules/calendar/HolidayScreens');
-const vacations = () => import('../../components/screens/schedules/calendar/VacationScreens');
+const vacations = () => import('../../components/screens/vacations/VacationList');
 const parameters = () => import('../../components/screens/agreements/ParametersScreen');
 
 const screens: ScreenDefinition[] = [

@@ -1,6 +1,6 @@
 import { addNationalHolidays, holidayEndpoints } from '@prumo/core/contracts/schedules/holidays';
 import { createSwap } from '@prumo/core/contracts/schedules/plan-changes';
-import { vacationEndpoints } from '@prumo/core/contracts/schedules/vacations';
+import { vacationEndpoints } from '@prumo/core/contracts/vacations/vacations';
 import { addDays, weekdayOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import type { Sample, SampleChapter } from '../sample';

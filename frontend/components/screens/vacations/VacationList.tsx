@@ -7,32 +7,32 @@ import {
   vacationEndpoints,
   vacationStatuses,
   type Vacation,
-} from '@prumo/core/contracts/schedules/vacations';
+} from '@prumo/core/contracts/vacations/vacations';
 import { isWithin } from '@prumo/core/time/calendar';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type * as z from 'zod';
-import { screenIcons } from '../../../../constants/screen-icons';
-import { useRecordSearch, type SortKeyOf } from '../../../../hooks/api/useRecordSearch';
-import { useCurrentDate } from '../../../../hooks/time/useCurrentDate';
-import { useFormat } from '../../../../hooks/useFormat';
-import type { SchemaForm } from '../../../../hooks/useSchemaForm';
-import { useScreens } from '../../../../hooks/useScreens';
-import { useTexts } from '../../../../hooks/useTexts';
-import { commonTexts } from '../../../../locales/common';
-import { vacationTexts } from '../../../../locales/schedules/calendar';
-import { FilterChip } from '../../../choices/FilterChip';
-import { Avatar } from '../../../common/Avatar';
-import { Fact } from '../../../common/Fact';
-import { Tag } from '../../../common/Tag';
-import { Text } from '../../../common/Text';
-import { DateField, OptionCardsField, RecordField } from '../../../forms/fields';
-import { RecordEditor } from '../../../forms/RecordEditor';
-import { Grid } from '../../../layouts/Grid';
-import { Row } from '../../../layouts/Stack';
-import { RecordCard } from '../../../lists/RecordCard';
-import { RecordList } from '../../../lists/RecordList';
-import type { Column } from '../../../lists/table';
+import { screenIcons } from '../../../constants/screen-icons';
+import { useRecordSearch, type SortKeyOf } from '../../../hooks/api/useRecordSearch';
+import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
+import { useFormat } from '../../../hooks/useFormat';
+import type { SchemaForm } from '../../../hooks/useSchemaForm';
+import { useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { commonTexts } from '../../../locales/common';
+import { vacationTexts } from '../../../locales/schedules/calendar';
+import { FilterChip } from '../../choices/FilterChip';
+import { Avatar } from '../../common/Avatar';
+import { Fact } from '../../common/Fact';
+import { Tag } from '../../common/Tag';
+import { Text } from '../../common/Text';
+import { DateField, OptionCardsField, RecordField } from '../../forms/fields';
+import { RecordEditor } from '../../forms/RecordEditor';
+import { Grid } from '../../layouts/Grid';
+import { Row } from '../../layouts/Stack';
+import { RecordCard } from '../../lists/RecordCard';
+import { RecordList } from '../../lists/RecordList';
+import type { Column } from '../../lists/table';
 
 const statusLooks = {
   planned: { icon: pencil, tone: 'neutral' },

@@ -1,5 +1,5 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import type { vacationEndpoints } from '@prumo/core/contracts/schedules/vacations';
+import type { vacationEndpoints } from '@prumo/core/contracts/vacations/vacations';
 import { and, eq, getTableColumns, gte, lt, sql } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { foundOrDenied } from '../../data/errors';

@@ -1,7 +1,7 @@
-import { vacationEndpoints } from '@prumo/core/contracts/schedules/vacations';
+import { vacationEndpoints } from '@prumo/core/contracts/vacations/vacations';
 import { route } from '../../http/route';
-import { findVacations, readVacation } from '../../services/schedules/read-vacations';
-import { addVacation, changeVacation } from '../../services/schedules/write-vacations';
+import { findVacations, readVacation } from '../../services/vacations/read';
+import { addVacation, changeVacation } from '../../services/vacations/write';
 
 const { list, get, create, update } = vacationEndpoints;
 

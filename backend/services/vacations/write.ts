@@ -1,7 +1,7 @@
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { vacationDays } from '@prumo/core/contracts/schedules/vacations';
-import type { Vacation, vacationEndpoints } from '@prumo/core/contracts/schedules/vacations';
+import { vacationDays } from '@prumo/core/contracts/vacations/vacations';
+import type { Vacation, vacationEndpoints } from '@prumo/core/contracts/vacations/vacations';
 import { addDays, earlierOf, laterOf } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
 import { and, eq, gte, lte, ne } from 'drizzle-orm';
@@ -12,8 +12,8 @@ import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { editEntries, fieldChanges } from '../change-log/write';
 import { changeHours, hoursTransaction, type ChangedDays } from '../hours/change-hours';
-import { assertEmployedOn, lockPerson, type EmployeeRow } from './people';
-import { readVacation } from './read-vacations';
+import { assertEmployedOn, lockPerson, type EmployeeRow } from '../schedules/people';
+import { readVacation } from './read';
 
 /** Three years' worth in a row. Anything longer is a mistyped date. */
 const LONGEST_VACATION_DAYS = 90;
