@@ -4,6 +4,7 @@ import { payMonthOf, payPeriod, type PayCalendar } from '@prumo/core/time/pay-pe
 import type { LocalDate, Month } from '@prumo/core/time/units';
 import { eq, sql } from 'drizzle-orm';
 import { companies } from '../models/company';
+// eslint-disable-next-line no-restricted-imports -- It asks only about a closed leaver's days.
 import { bankEntries, settledDays } from '../models/hours';
 import { assignments, employees } from '../models/employees';
 import { periodMembers, periods } from '../models/closing';

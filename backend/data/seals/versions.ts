@@ -6,10 +6,10 @@ import * as version1 from './version-1';
 
 /** A seal is never rewritten. Its version's reader gives it in today's shape. */
 interface SealReader {
-  summary(text: string): SealSummary;
-  days(text: string): SettledDay[];
+  summary: (text: string) => SealSummary;
+  days: (text: string) => SettledDay[];
   /** What a signature of it is tied to. */
-  mirrorHash(bytes: SealBytes): string;
+  mirrorHash: (bytes: SealBytes) => string;
 }
 
 const readers: Record<number, SealReader> = {
