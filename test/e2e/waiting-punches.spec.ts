@@ -14,6 +14,27 @@ async function punchUnsent(page) {
   await button(page, 'Back').click();
 }
 
+async function expectSignOutToAsk(page) {
+  await button(page, 'My account').click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('1 item waiting');
+  await button(page, 'Cancel').click();
+}
+
+test('the header claims nothing while the queue is unread', async ({ page, context, server }) => {
+  await anaSignsIn(page, server);
+  await context.route('**/api/punches', captivePortal);
+  await punchUnsent(page);
+  await page.addInitScript(() =>
+    new MutationObserver(() => {
+      window.saidAllSent ||= document.querySelector('[aria-label*="Everything is sent"]') !== null;
+    }).observe(document, { subtree: true, childList: true, attributes: true }),
+  );
+  await page.reload();
+  await expect(button(page, 'Sync: 1 item waiting')).toBeVisible();
+  expect(await page.evaluate(() => window.saidAllSent)).toBe(false);
+});
+
 test('a leaver’s last punch arrives, and the app says that the employment has ended', async ({
   page,
   context,
@@ -47,10 +68,7 @@ test('a waiting punch is named at sign-out and in another company, and goes once
   await context.route('**/api/punches', captivePortal);
   await punchUnsent(page);
 
-  await button(page, 'My account').click();
-  await button(page, 'Sign out').click();
-  await expect(page.getByRole('dialog')).toContainText('1 item waiting');
-  await button(page, 'Cancel').click();
+  await expectSignOutToAsk(page);
 
   await button(page, 'My account').click();
   await button(page, /Filial Ipê/).click();
@@ -58,6 +76,7 @@ test('a waiting punch is named at sign-out and in another company, and goes once
   await button(page, 'Sync: 1 item waiting').click();
   await expect(shown(page, '1 item of yours, for another company')).toBeVisible();
   await expect(shown(page, /Punch at/)).toBeHidden();
+  await expectSignOutToAsk(page);
   await button(page, 'Switch company and send').click();
   await expect(shown(page, 'Waiting to be sent')).toBeVisible();
 

@@ -17,11 +17,12 @@ async function asNewerServer(route) {
 async function unsentPunch({ page, context, server, walk }) {
   const company = await foundCompany(server, { name: spaced('Padaria', 80) });
   const ana = await company.addUser({ shiftId: (await company.addShift()).id });
-  await signInAs(page, ana.email);
   await ana.client.post('/companies', companyDetails({ name: 'Filial Ipê' }));
+  await ana.client.post('/auth/switch-company', { companyId: company.id });
   await context.route('**/api/**', asNewerServer);
   await context.route('**/api/punches', (route) => route.abort());
-  await page.goto('/punch');
+  await signInAs(page, ana.email);
+  await walk.open('/punch');
   await expect(button(page, /Punch now|Registrar ponto/)).toBeEnabled();
   await walk.inspect('Punch-outdated');
   await button(page, /Punch now|Registrar ponto/).click();

@@ -3,8 +3,8 @@ import { useOutboxStatus } from '../../hooks/sync/useOutbox';
 import { useTexts } from '../../hooks/useTexts';
 import { navigationTexts } from '../../locales/navigation';
 import { syncTexts } from '../../locales/punches/sync';
+import { countOwnUnsent } from '../../services/api/ask-to-sign-out';
 import { signOut } from '../../services/api/session-keeper';
-import { waitingIn } from '../../services/outbox/status';
 import { useSession } from '../../stores/session';
 import { useSignOutQuestion } from '../../stores/sign-out-question';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
@@ -14,11 +14,11 @@ const close = () => useSignOutQuestion.setState(false);
 export function SignOutQuestion() {
   const t = useTexts(syncTexts);
   const signOutLabel = useTexts(navigationTexts)('signOut');
-  const count = waitingIn(useOutboxStatus());
+  // The queue can empty while the question is open.
+  const count = useOutboxStatus().counted ? countOwnUnsent() : 0;
   const hasLeft = useSession(({ session }) => session?.kind === 'leaver');
   useEffect(() => close, []);
   if (!useSignOutQuestion()) return null;
-  // The queue can empty while the question is open.
   const wording =
     count === 0
       ? { title: t('allSent'), text: t('signOut.safe'), confirmLabel: signOutLabel }
