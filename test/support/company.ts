@@ -95,14 +95,13 @@ export async function foundCompany(server, details = {}) {
         previous = time;
         const at = saoPaulo(`${date} ${time}`);
         server.clock.moveTo(Date.parse(at));
-        recorded.push(
-          await client.post('/punches', {
-            id: randomUUID(),
-            at,
-            method: 'qr',
-            employeeId: employee.id,
-          }),
-        );
+        const { proof, ...punch } = await client.post('/punches', {
+          id: randomUUID(),
+          at,
+          method: 'qr',
+          employeeId: employee.id,
+        });
+        recorded.push(punch);
       }
       server.clock.moveTo(present);
       return recorded;

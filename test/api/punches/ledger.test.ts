@@ -1,4 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
+import { logChanges } from '@prumo/backend/services/change-log/write';
 import { appendCorrection } from '@prumo/backend/services/ledger/corrections';
 import { appendRecords } from '@prumo/backend/services/ledger/records';
 import { describe, expect, test } from 'vitest';
@@ -85,7 +86,13 @@ describe('the ledger', () => {
 
   test('decides a punch again when another writer gets in between its read and its write', async () => {
     const { company, ana, punchAt, stored } = await personAtWork();
-    const actor = { companyId: company.id, cpf: ana.cpf, now: server.clock.now(), zone: '-03:00' };
+    const actor = {
+      companyId: company.id,
+      name: ana.name,
+      cpf: ana.cpf,
+      now: server.clock.now(),
+      zone: '-03:00',
+    };
     async function overtake(time, append) {
       let answer;
       await server.context.db.transaction(async (tx) => {
@@ -103,9 +110,13 @@ describe('the ledger', () => {
 
     const at = Date.parse(saoPaulo('2027-04-05 09:00'));
     const correction = { employeeId: ana.id, at, reason: 'Forgot' };
-    expect(
-      await overtake('09:00:30', (tx) => appendCorrection(tx, actor, correction)),
-    ).toMatchObject({ code: 'punch_already_recorded' });
+    async function correct(tx) {
+      const subjectId = await appendCorrection(tx, actor, correction);
+      await logChanges(tx, actor, [
+        { subject: 'punch', action: 'created', subjectId, reason: correction.reason },
+      ]);
+    }
+    expect(await overtake('09:00:30', correct)).toMatchObject({ code: 'punch_already_recorded' });
     expect((await stored()).map(({ nsr }) => nsr)).toEqual([4, null]);
     expect(await company.admin.get('/reports/audit')).toMatchObject({ intact: true });
   });

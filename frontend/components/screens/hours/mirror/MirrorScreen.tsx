@@ -1,5 +1,4 @@
 import download from '@iconify-icons/mdi/tray-arrow-down';
-import type { Mirror } from '@prumo/core/contracts/hours/mirror';
 import { downloadMirror } from '@prumo/core/contracts/inspection/inspection';
 import { View } from 'react-native';
 import { useDownload } from '../../../../hooks/api/useDownload';
