@@ -1,3 +1,4 @@
+import { agreementEndpoints } from '@prumo/core/contracts/agreements/agreements';
 import { positionEndpoints } from '@prumo/core/contracts/company/positions';
 import { teamEndpoints } from '@prumo/core/contracts/company/teams';
 import { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
@@ -7,6 +8,7 @@ import { call } from '../../services/api/client';
 import { useApiList } from './useApi';
 
 const endpointsOf = {
+  agreement: agreementEndpoints,
   employee: employeeEndpoints,
   position: positionEndpoints,
   shift: shiftEndpoints,

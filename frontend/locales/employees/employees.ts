@@ -16,6 +16,19 @@ export const employeeTexts = defineTexts('employees', {
   cpf: { pt: 'CPF', en: 'CPF' },
   pis: { pt: 'PIS', en: 'PIS' },
   registration: { pt: 'Matrícula', en: 'Registration number' },
+  birthDateHint: {
+    pt: 'Para avisar do trabalho noturno de menores.',
+    en: 'To warn of night work by a minor.',
+  },
+  sexHint: {
+    pt: 'Para avisar da folga quinzenal aos domingos.',
+    en: 'To warn when a fortnightly Sunday off is due.',
+  },
+  notGiven: { pt: 'Não informado', en: 'Not given' },
+  regimeHint: {
+    pt: 'Sem banco de horas, e horas extras geram aviso.',
+    en: 'No time bank, and overtime raises a warning.',
+  },
   work: { pt: 'Trabalho', en: 'Work' },
   hiredOn: { pt: 'Data de admissão', en: 'Hiring date' },
   trackedFrom: { pt: 'Apurar desde', en: 'Track from' },
@@ -58,8 +71,8 @@ export const employeeTexts = defineTexts('employees', {
     en: 'This does not change their account’s e-mail, where receipts go.',
   },
   nextMove: {
-    pt: 'Há uma mudança de equipe ou de escala marcada para {{date}}.',
-    en: 'A move to another team or shift is set for {{date}}.',
+    pt: 'Há uma mudança de equipe, escala, acordo ou regime marcada para {{date}}.',
+    en: 'A change of team, shift, agreement or regime is set for {{date}}.',
   },
   personalData: { pt: 'Dados pessoais', en: 'Personal data' },
   personalDataHint: {

@@ -1,11 +1,14 @@
 import { employeeEndpoints, type Employee } from '@prumo/core/contracts/employees/employees';
 import { downloadEmployeeData } from '@prumo/core/contracts/privacy/privacy';
+import { regimes, sexes } from '@prumo/core/rules/employees/person';
 import { useWatch } from 'react-hook-form';
+import { useHasAgreements } from '../../../hooks/agreements/useHasAgreements';
 import { useDownload } from '../../../hooks/api/useDownload';
 import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
 import { useFormat } from '../../../hooks/useFormat';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
+import { changeFieldTexts } from '../../../locales/change-log/change-fields';
 import { commonTexts } from '../../../locales/common';
 import { employeeTexts } from '../../../locales/employees/employees';
 import { screenTitles } from '../../../locales/screen-titles';
@@ -14,7 +17,7 @@ import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { Tag } from '../../common/Tag';
 import { Heading } from '../../common/Text';
-import { DateField, RecordField, TextField } from '../../forms/fields';
+import { DateField, RecordField, SelectField, TextField } from '../../forms/fields';
 import { RecordEditor } from '../../forms/RecordEditor';
 import { Explained } from '../../layouts/Explained';
 import { FormSection } from '../../layouts/FormSection';
@@ -28,6 +31,7 @@ import { LeaveButton } from './LeaveButton';
 
 function Identity({ form }: SectionProps) {
   const t = useTexts(employeeTexts);
+  const nameOf = useTexts(changeFieldTexts);
   return (
     <FormSection legend={t('identity')}>
       <TextField form={form} name="name" label={t('name')} autoCapitalize="words" />
@@ -36,16 +40,41 @@ function Identity({ form }: SectionProps) {
         <TextField form={form} name="registration" label={t('registration')} autoCorrect={false} />
         <TextField form={form} name="pis" label={t('pis')} mask="pis" optional />
       </Grid>
+      <Grid>
+        <DateField
+          form={form}
+          name="birthDate"
+          label={nameOf('field.birthDate')}
+          hint={t('birthDateHint')}
+          optional
+        />
+        <SelectField
+          form={form}
+          name="sex"
+          label={nameOf('field.sex')}
+          hint={t('sexHint')}
+          optional
+          options={[
+            { value: '', label: t('notGiven') },
+            ...sexes.map((value) => ({ value, label: nameOf(`sex.${value}`) })),
+          ]}
+        />
+      </Grid>
     </FormSection>
   );
 }
+
+const dated = ['shiftId', 'regime', 'teamId', 'agreementId'] as const;
 
 function Work({ form, person }: SectionProps) {
   const t = useTexts(employeeTexts);
   const common = useTexts(commonTexts);
   const format = useFormat();
-  const [teamId, shiftId] = useWatch({ control: form.control, name: ['teamId', 'shiftId'] });
-  const isMoving = person && (teamId !== person.teamId || (shiftId || null) !== person.shiftId);
+  const nameOf = useTexts(changeFieldTexts);
+  const hasAgreements = useHasAgreements();
+  const typed = useWatch({ control: form.control, name: dated });
+  const [shiftId, regime] = typed;
+  const isMoving = person && dated.some((name, index) => (typed[index] || null) !== person[name]);
   return (
     <FormSection legend={t('work')}>
       <Callout
@@ -68,6 +97,24 @@ function Work({ form, person }: SectionProps) {
           label={common('position')}
           noneLabel={common('none')}
         />
+      </Grid>
+      <Grid>
+        <SelectField
+          form={form}
+          name="regime"
+          label={nameOf('field.regime')}
+          hint={regime === 'standard' ? undefined : t('regimeHint')}
+          options={regimes.map((value) => ({ value, label: nameOf(`regime.${value}`) }))}
+        />
+        {hasAgreements && (
+          <RecordField
+            form={form}
+            name="agreementId"
+            kind="agreement"
+            label={nameOf('field.agreementName')}
+            noneLabel={nameOf('agreementName.null')}
+          />
+        )}
       </Grid>
       {isMoving && (
         <DateField

@@ -1,10 +1,14 @@
 import * as field from '@prumo/core/contracts/fields';
 import { employeeFields, type Employee } from '@prumo/core/contracts/employees/employees';
+import { sexes } from '@prumo/core/rules/employees/person';
 import type { LocalDate } from '@prumo/core/time/units';
-import type * as z from 'zod';
+import * as z from 'zod';
 import type { SchemaForm } from '../../../hooks/useSchemaForm';
 
-export const employeeSchema = employeeFields.extend({ effectiveFrom: field.date });
+export const employeeSchema = employeeFields.extend({
+  sex: field.clearable(z.enum(sexes)),
+  effectiveFrom: field.date,
+});
 
 type Typed = z.input<typeof employeeSchema>;
 
@@ -20,6 +24,7 @@ export const formValuesOf = (person: Employee | undefined, today: LocalDate): Ty
   registration: '',
   teamId: '',
   role: 'employee',
+  regime: 'standard',
   hiredOn: '',
   ...person,
   pin: '',
