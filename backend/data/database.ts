@@ -67,6 +67,7 @@ export function openDatabase(
     ...config,
     max: connections,
     // Sent as statements, since PgBouncer refuses them among a connection's parameters.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it, whatever its types say
     onConnect: (client) =>
       client.query(
         settings()
