@@ -88,7 +88,8 @@ async function closeAndSign({ page, server, walk, say }) {
   await page.getByRole('textbox').fill(credential);
   await page.keyboard.press('Enter');
   await button(page, say('Sign my mirror', 'Assinar meu espelho')).click();
-  await walk.inspect('terminal-signing');
+  // With its cookie gone, the admin's session has failed to renew.
+  await walk.inspect('terminal-signing', { failingCalls: true });
   await typeDetails(page, '7', '0042');
   await walk.inspect('terminal-month', { subject: sign });
   await sign.click();

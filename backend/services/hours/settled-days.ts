@@ -1,8 +1,9 @@
 import type { DateRange } from '@prumo/core/time/units';
-import { and, between, eq, getTableColumns } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import { isClosedFor } from '../../data/closings';
 import type { Queryable } from '../../data/database';
+import { subquery } from '../../data/subquery';
 import { periodMembers } from '../../models/closing';
 import { settledDays } from '../../models/hours';
 
@@ -24,10 +25,18 @@ export const isDayOf = (employeeIds: readonly string[], { from, to }: DateRange)
 /** The day is a copy of a sealed one, which a trigger keeps as it is. */
 export const isFrozen = isClosedFor(employeeId, date);
 
+const namedColumns = Object.entries(getTableColumns(settledDays)).map(
+  ([name, column]) => sql`${column} as ${sql.identifier(name)}`,
+);
+
+/** The row of `settledDays` as one value, which is read faster than its columns. */
+export const wholeDay = subquery<typeof settledDays.$inferSelect>`select row_to_json(day)
+  from (select ${sql.join(namedColumns, sql`, `)}) day`;
+
 /** The rows that reports and the bank add up in place of these seals' days. They are never stale. */
 export const selectFrozenDays = (db: Queryable, sealIds: string[]) =>
   db
-    .select({ sealId: periodMembers.sealId, day: settledDays })
+    .select({ sealId: periodMembers.sealId, day: wholeDay })
     .from(periodMembers)
     .innerJoin(
       settledDays,

@@ -2,13 +2,13 @@ import { closedMonthOn } from '@prumo/core/rules/hours/plan/closed-months';
 import { settleDays } from '@prumo/core/rules/hours/settle-days';
 import { addDays, daysBetween } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
-import { and, getTableColumns, not, sql } from 'drizzle-orm';
+import { and, not } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { findSealedDays } from '../../data/seals/read';
 import { settledDays } from '../../models/hours';
 import type { CompanyNow } from '../company-now';
 import { loadTimesheets } from './timesheets';
-import { isDayOf, isFrozen, type Settled } from './settled-days';
+import { isDayOf, isFrozen, wholeDay, type Settled } from './settled-days';
 
 /** A `SettledDay`, with whose it is and whether it is frozen. */
 export type StoredDay = Omit<typeof settledDays.$inferSelect, 'markCount' | 'warningCount'> & {
@@ -23,10 +23,11 @@ export async function loadStoredDays(
   employeeIds: readonly string[],
   range: DateRange,
 ) {
-  const open = await db
-    .select({ ...getTableColumns(settledDays), frozen: sql<boolean>`false` })
+  const rows = await db
+    .select({ day: wholeDay })
     .from(settledDays)
     .where(and(isDayOf(employeeIds, range), not(isFrozen)));
+  const open = rows.map(({ day }) => Object.assign(day, { frozen: false }));
   // Read second, so that a month that is closed meanwhile is found twice rather than missed.
   const sealed = await findSealedDays(db, employeeIds, range);
   const byEmployee = new Map(employeeIds.map((id): [string, StoredDay[]] => [id, []]));

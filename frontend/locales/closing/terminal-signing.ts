@@ -2,6 +2,10 @@ import { defineTexts } from '../texts';
 
 export const terminalSigningTexts = defineTexts('terminalSigning', {
   title: { pt: 'Assinar meu espelho', en: 'Sign my mirror' },
+  askRegistration: {
+    pt: 'Para assinar, digite a matrícula',
+    en: 'To sign, type your registration',
+  },
   show: { pt: 'Ver espelho', en: 'Show mirror' },
   needsNetwork: {
     pt: 'O terminal está sem conexão. Assinar só é possível quando ela voltar.',
@@ -20,7 +24,7 @@ export const terminalSigningTexts = defineTexts('terminalSigning', {
   signed: { pt: 'Sua assinatura foi registrada.', en: 'Your signature has been recorded.' },
   nothingTitle: { pt: 'Nada para assinar', en: 'Nothing to sign' },
   nothing: {
-    pt: 'Nenhum mês fechado aguarda a sua assinatura.',
-    en: 'No closed month is waiting for your signature.',
+    pt: 'Nenhum mês fechado aguarda a sua assinatura. Para bater o ponto, volte ao relógio.',
+    en: 'No closed month is waiting for your signature. To punch, go back to the clock.',
   },
 });

@@ -4,6 +4,7 @@ import type { CallInput } from '@prumo/core/contracts/endpoint';
 import { getMirror } from '@prumo/core/contracts/hours/mirror';
 import { closePeriods, listPeriods } from '@prumo/core/contracts/closing/periods';
 import { signPeriod } from '@prumo/core/contracts/closing/signatures';
+import { findUnsignedMonth, signAtTerminal } from '@prumo/core/contracts/closing/terminal-signing';
 import { createRequest, reviewRequest, type Review } from '@prumo/core/contracts/requests/requests';
 import { likelyMissingTimes } from '@prumo/core/rules/hours/corrections';
 import { addDays, addMonths, monthOf, weekdayOf } from '@prumo/core/time/calendar';
@@ -12,6 +13,7 @@ import { formWith } from '../../api-client';
 import { sampleCompany } from '../cast';
 import { drawCertificate } from '../certificate';
 import type { Sample, SampleChapter, SamplePerson } from '../sample';
+import { SAMPLE_PIN } from '../staff';
 
 type Draft = Omit<CallInput<typeof createRequest>['body'], 'id'>;
 
@@ -133,11 +135,19 @@ async function closeFirstMonth({ admin, firstDay, people }: Sample) {
   }
 }
 
+async function signWithPin({ terminal, people }: Sample) {
+  const holder = { employeeId: people.edson.employee.id, pin: SAMPLE_PIN };
+  const { unsigned } = await terminal.client.call(findUnsignedMonth, { body: holder });
+  if (unsigned)
+    await terminal.client.call(signAtTerminal, { body: { ...unsigned.member, ...holder } });
+}
+
 export const requestsChapter: SampleChapter = {
   async afterPunches(sample) {
     await explainLateness(sample);
     await correctForgottenPunches(sample);
     await askForTimeOff(sample);
     await closeFirstMonth(sample);
+    await signWithPin(sample);
   },
 };

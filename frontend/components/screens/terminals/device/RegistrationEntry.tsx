@@ -15,12 +15,20 @@ const ABANDONED_AFTER_MS = 10 * SECOND_MS;
 
 interface Props {
   offersLetters: boolean;
+  /** Asks for the registration, and so says what it is for. */
+  invitation: string;
   submitLabel: string;
   onTyping: () => void;
   onClaim: (claim: PinClaim) => void;
 }
 
-export function RegistrationEntry({ offersLetters, submitLabel, onTyping, onClaim }: Props) {
+export function RegistrationEntry({
+  offersLetters,
+  invitation,
+  submitLabel,
+  onTyping,
+  onClaim,
+}: Props) {
   const t = useTexts(terminalDeviceTexts);
   const say = useSpeech();
   const { tight } = useTerminalLayout();
@@ -40,7 +48,7 @@ export function RegistrationEntry({ offersLetters, submitLabel, onTyping, onClai
 
   function takeRegistration() {
     const given = typed.trim();
-    say(given ? t('askPin', { registration: given }) : t('askRegistration'));
+    say(given ? t('askPin', { registration: given }) : invitation);
     moveTo(given || null);
   }
 
@@ -49,7 +57,7 @@ export function RegistrationEntry({ offersLetters, submitLabel, onTyping, onClai
       <CodeEntry
         key="registration"
         kind="registration"
-        prompt={t(tight ? 'registration' : 'askRegistration')}
+        prompt={tight ? t('registration') : invitation}
         label={t('registration')}
         value={typed}
         onChange={onChange}

@@ -110,6 +110,7 @@ export function TerminalPunchPanel({ runtime, config, printQueue, onOpen }: Prop
           <RegistrationEntry
             key={punch.turn}
             offersLetters={hasLetters}
+            invitation={t('askRegistration')}
             submitLabel={t('punch')}
             onTyping={punch.clear}
             onClaim={punch.present}

@@ -12,6 +12,7 @@ import { SignDialog } from '../../../closing/SignDialog';
 import { Button } from '../../../common/Button';
 import { ActionBar } from '../../../layouts/ActionBar';
 import { usePageStyle } from '../../../layouts/Page';
+import { Row } from '../../../layouts/Stack';
 import { MirrorRows, MonthBanner } from '../../hours/mirror/MirrorRows';
 import { MonthFigures } from '../../hours/mirror/MirrorOutcome';
 import { SpokenCallout } from '../device/TerminalNotices';
@@ -46,12 +47,14 @@ export function MonthToSign({ mirror, follows, onSign, onClose }: Props) {
         <MirrorRows mirror={mirror} />
       </ScrollView>
       <ActionBar>
-        <Button mode="outlined" label={t('notNow')} onPress={onClose} />
-        <Button
-          icon={drawPen}
-          label={useTexts(closingTexts)('sign')}
-          onPress={() => setAsking(true)}
-        />
+        <Row wrap justify="flex-end">
+          <Button mode="text" label={t('notNow')} onPress={onClose} />
+          <Button
+            icon={drawPen}
+            label={useTexts(closingTexts)('sign')}
+            onPress={() => setAsking(true)}
+          />
+        </Row>
       </ActionBar>
       {asking && (
         <SignDialog

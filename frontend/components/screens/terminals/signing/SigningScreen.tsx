@@ -41,6 +41,7 @@ function WhoIsThere({ runtime, signing, onClose }: Props & { signing: Signing })
       ) : (
         <RegistrationEntry
           offersLetters={hasLetters}
+          invitation={t('askRegistration')}
           submitLabel={t('show')}
           onTyping={countKey}
           onClaim={signing.identify}
