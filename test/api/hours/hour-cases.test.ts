@@ -117,6 +117,16 @@ describe('days in a row', () => {
     });
   });
 
+  test('nothing is expected of someone hired years ago before their first punch', async () => {
+    const person = await work(
+      STANDARD,
+      { 8: ON_TIME },
+      { hiredOn: '2019-05-02', trackedFrom: null },
+    );
+    expect((await person.mirror()).totals).toMatchObject({ expectedMin: 480, absentDays: 0 });
+    expect((await person.bank()).items).toEqual([]);
+  });
+
   test('an apprentice banks nothing', async () => {
     const person = await work(
       weekdays('08:00 12:00'),

@@ -95,7 +95,13 @@ test('exceptions and bank totals agree with their lists', async () => {
     { employeeName: 'Lia', date: MONDAY, markTimes: ['08:00', '12:00', '13:00'] },
   ]);
   expect(await itemsAt('/dashboard/days?flag=warning')).toMatchObject([
-    { employeeName: 'Bruno', warnings: [{ code: 'overtime', actual: 150 }] },
+    {
+      employeeName: 'Bruno',
+      warnings: [
+        { code: 'overtime', actual: 150 },
+        { code: 'unbroken_work', actual: 390 },
+      ],
+    },
   ]);
   expect(await namesAt('/dashboard/banks?group=debt')).toEqual(['Abel', 'Nilo']);
 });
