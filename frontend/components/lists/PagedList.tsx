@@ -1,6 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { SectionList, useWindowDimensions, View } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
+import { SectionList, View } from 'react-native';
 import { useOwnWidth } from '../../hooks/useOwnWidth';
 import { isFinalRefusal } from '../../services/api/errors';
 import { usePageStyle, type PageWidth } from '../layouts/Page';
@@ -8,7 +7,8 @@ import { Stack } from '../layouts/Stack';
 import { ErrorState, Loaded, Loading, type Query } from '../layouts/States';
 import { asCards, asTable, type Cards } from './list-looks';
 import { StaleNotice } from './StaleNotice';
-import { leastWidthOf, type Selection, type Table } from './table';
+import type { Selection, Table } from './table';
+import { useFittingColumns } from './useFittingColumns';
 
 interface Paging {
   hasNextPage?: boolean;
@@ -78,22 +78,22 @@ export function PagedList<Item, Key extends string = string>({
     setRefreshing(false);
   };
   const own = useOwnWidth();
-  const room = (own.width - 2 * usePageStyle().padding) / useWindowDimensions().fontScale;
-  const isTable = useLayout().wide && table && room >= leastWidthOf(table.columns, selection);
+  const columns = useFittingColumns(table?.columns, own.width, Boolean(selection));
   const items = (isFinalRefusal(list.error) ? undefined : list.data) ?? [];
-  const { head, renderRow } = isTable
-    ? asTable(table, items.length, selection)
-    : asCards(cards, selection);
+  const { head, renderRow } =
+    table && columns
+      ? asTable({ ...table, columns }, items.length, selection)
+      : asCards(cards, selection);
   return (
     <SectionList
       tabIndex={0}
       sections={items.length > 0 ? [{ data: items }] : []}
       {...(keyOf && { keyExtractor: keyOf })}
       renderSectionHeader={() => head}
-      stickySectionHeadersEnabled={Boolean(isTable || cards.itemsHead)}
+      stickySectionHeadersEnabled={Boolean(columns ?? cards.itemsHead)}
       renderItem={({ item, index }) => renderRow(item, index)}
       onLayout={table && own.onLayout}
-      contentContainerStyle={usePageStyle(isTable ? 'full' : width)}
+      contentContainerStyle={usePageStyle(columns ? 'full' : width)}
       keyboardShouldPersistTaps="handled"
       // Android would close a row's dialog, or blur the search box, once it is out of view.
       removeClippedSubviews={false}

@@ -1,7 +1,5 @@
 import type { Sort } from '@prumo/core/contracts/paging';
-import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactNode } from 'react';
-import { TOUCH_TARGET } from '../../constants/theme';
 
 export interface Column<Item, Key extends string = string> {
   title: string;
@@ -9,6 +7,8 @@ export interface Column<Item, Key extends string = string> {
   width: number;
   /** Stands at the right, and sorts from the largest. */
   numeric?: boolean;
+  /** Left out where only the others fit. */
+  minor?: boolean;
   sortKey?: Key;
   cell: (item: Item) => ReactNode;
 }
@@ -36,9 +36,6 @@ export const nextSort = <Key extends string>(sort: Sort<Key>, key: Key, numeric 
 });
 
 export const CELL_PADDING = 8;
-
-export const leastWidthOf = <Item>(columns: Column<Item>[], selection?: Selection<Item>) =>
-  sumBy(columns, ({ width }) => width) + 2 * CELL_PADDING + (selection ? TOUCH_TARGET : 0);
 
 export const cellStyle = ({ width }: { width: number }) => ({
   flexGrow: width,
