@@ -55,9 +55,11 @@ function Head({ list, header }: PartProps) {
 const FOOT_CLEARANCE = 72;
 
 function Foot({ list }: PartProps) {
-  if (!list.hasNextPage) return <View style={{ height: FOOT_CLEARANCE }} />;
-  if (!list.isFetchNextPageError) return <Loading />;
-  return <ErrorState error={list.error} onRetry={() => loadMore(list)} />;
+  // A spinner costs a browser work on every frame, even out of view.
+  if (list.isFetchingNextPage) return <Loading />;
+  if (list.isFetchNextPageError)
+    return <ErrorState error={list.error} onRetry={() => loadMore(list)} />;
+  return <View style={{ height: FOOT_CLEARANCE }} />;
 }
 
 /** A whole page that is one virtualised list, with its loading, empty and error states. */

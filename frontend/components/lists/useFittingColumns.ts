@@ -7,8 +7,8 @@ import { usePageStyle } from '../layouts/Page';
 import { CELL_PADDING, type Column } from './table';
 
 /** The columns for which a page of this width has room. Undefined where there is no room for a table. */
-export function useFittingColumns<Item>(
-  all: Column<Item>[] | undefined,
+export function useFittingColumns<Item, Key extends string>(
+  all: Column<Item, Key>[] | undefined,
   pageWidth: number,
   hasBoxes: boolean,
 ) {
