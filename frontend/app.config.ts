@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import {
   withAndroidManifest,
   withAppDelegate,
+  withEntitlementsPlist,
   withPlugins,
   type ConfigPlugin,
 } from 'expo/config-plugins';
@@ -50,10 +51,18 @@ const withQueueOutOfBackups: ConfigPlugin = (config) =>
     return ios;
   });
 
+/** The notifications plugin always asks for Apple's push service. Reminders are local. */
+const withoutPush: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (ios) => {
+    delete ios.modResults['aps-environment'];
+    return ios;
+  });
+
 /** A phone build is made for one server. The web app needs no address: its server serves it. */
 export default ({ config }: { config: ExpoConfig }) =>
   withPlugins({ ...config, extra: { serverUrl: process.env.PUBLIC_URL } }, [
     withOneLocationPermission,
     withOptionalHardware,
     withQueueOutOfBackups,
+    withoutPush,
   ]);

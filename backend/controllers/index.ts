@@ -34,6 +34,8 @@ import { reportRoutes } from './reports/reports';
 import { holidayRoutes } from './schedules/holidays';
 import { planChangeRoutes } from './schedules/plan-changes';
 import { shiftRoutes } from './schedules/shifts';
+import { vacationPlanningRoutes } from './vacations/planning';
+import { vacationRequestRoutes } from './vacations/requests';
 import { vacationRoutes } from './vacations/vacations';
 
 export const routes: Route[] = [
@@ -73,6 +75,8 @@ export const routes: Route[] = [
   planChangeRoutes,
   shiftRoutes,
   vacationRoutes,
+  vacationRequestRoutes,
+  vacationPlanningRoutes,
 ].flat();
 
 const overManyPeople = [...oversightRoutes, ...employeeBatchRoutes];

@@ -129,6 +129,9 @@ export const settledDays = pgTable(
     index('settled_days_incomplete')
       .on(table.employeeId, table.date)
       .where(sql`incomplete`),
+    index('settled_days_deducted')
+      .on(table.employeeId, table.date)
+      .where(sql`payroll_absence_min > 0`),
     index('settled_days_by_late_punch')
       .on(table.latePunchId)
       .where(sql`late_punch_id is not null`),

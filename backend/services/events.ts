@@ -11,6 +11,8 @@ interface Events {
   /** A change to an open day handed its punch to the closed day beside it. */
   punchStrayed: { punchId: string };
   requestDecided: { requestId: string; decision: Exclude<RequestStatus, 'pending'> };
+  /** It was approved, rejected, moved or called off. */
+  vacationDecided: { vacationId: string };
   plansChanged: { companyId: string; plans: { employeeId: string; date: LocalDate }[] };
   /** They were given another shift, or the times of theirs were edited. */
   shiftChanged: { companyId: string; employeeIds: string[]; from: LocalDate };
@@ -48,6 +50,7 @@ export const listeners = {
     on: { punchRecorded: (punches) => together(punches.filter(({ restored }) => restored)) },
   },
   'mail-request-result': { on: { requestDecided: (decisions) => decisions } },
+  'tell-of-vacation': { on: { vacationDecided: (decisions) => decisions } },
   'tell-of-plans': { on: { plansChanged: (changes) => changes } },
   'tell-of-shifts': { on: { shiftChanged: (changes) => changes } },
   'tell-of-incomplete-days': { on: { dayLeftIncomplete: inOneJob<'dayLeftIncomplete'> } },

@@ -1,5 +1,5 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { and, eq, isNull, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, not, sql, type Column, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../data/bulk';
 import type { Queryable } from '../data/database';
 import { inForceOn } from '../data/dated';
@@ -63,6 +63,10 @@ export async function mayChangeOwnHours(db: Queryable, actor: Actor): Promise<bo
 export const isOwnEmployment = (actor: Actor, employeeId: Column) =>
   sql`exists (select from ${employees} own
     where own.id = ${employeeId} and (own.id = ${actor.employeeId} or own.cpf = ${actor.cpf}))`;
+
+/** Leaves the actor's own out of what waits for their decision. */
+export const isReviewableBy = async (db: Queryable, actor: Actor, employeeId: Column) =>
+  (await mayChangeOwnHours(db, actor)) ? undefined : not(isOwnEmployment(actor, employeeId));
 
 export async function ownAmong(db: Queryable, actor: Actor, employeeIds: string[]) {
   if (employeeIds.length === 0) return [];

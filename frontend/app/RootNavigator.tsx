@@ -21,6 +21,7 @@ import { companySetupScreens, leaverScreens, linkScreens, signedOutScreens } fro
 import { memberScreens } from './member-screens';
 import { MemberShell } from './MemberShell';
 import { navigationRef } from './navigation-ref';
+import { PunchReminders } from './PunchReminders';
 import { pathsOf } from './screen-definition';
 import { revokedTerminalScreens, terminalScreens } from './terminal/screens';
 
@@ -115,6 +116,7 @@ export function RootNavigator({ session }: { session: Session | null }) {
             ))}
           </Stack.Group>
         </Stack.Navigator>
+        <PunchReminders key={session?.id} />
       </NavigationContainer>
     </MemberContext>
   );

@@ -5,14 +5,17 @@ import { inspectionScreens } from './admin/inspection-screens';
 import { scheduleScreens } from './admin/schedule-screens';
 import { terminalAdminScreens } from './admin/terminal-screens';
 import { hoursScreens } from './employee/hours-screens';
+import { noticeScreens } from './employee/notice-screens';
 import { ownScreens } from './employee/own-screens';
 import { punchScreens } from './employee/punch-screens';
 import { requestScreens } from './employee/request-screens';
+import { ownVacationScreens } from './employee/vacation-screens';
 import { closingScreens } from './manager/closing-screens';
 import { oversightScreens } from './manager/oversight-screens';
 import { payrollScreens } from './manager/payroll-screens';
 import { reportScreens } from './manager/report-screens';
 import { requestReviewScreens } from './manager/request-screens';
+import { vacationScreens } from './manager/vacation-screens';
 
 /** One route per screen, whatever the role, so that a link means the same to everyone. */
 export const memberScreens = [
@@ -20,6 +23,9 @@ export const memberScreens = [
   punchScreens,
   hoursScreens,
   requestScreens,
+  noticeScreens,
+  ownVacationScreens,
+  vacationScreens,
   oversightScreens,
   requestReviewScreens,
   closingScreens,

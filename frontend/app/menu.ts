@@ -4,7 +4,7 @@ import type { useMember } from '../hooks/useMember';
 import type { ScreenName } from '../hooks/useScreens';
 import { memberScreens } from './member-screens';
 
-const ownHours: MenuScreen[] = ['Punch', 'Records', 'Mirror', 'Bank', 'Requests'];
+const ownHours: MenuScreen[] = ['Punch', 'Records', 'Mirror', 'Bank', 'Requests', 'MyVacations'];
 
 const definitionOf = (name: string | undefined) =>
   memberScreens.find((screen) => screen.name === name);
@@ -23,17 +23,16 @@ export function menuFor({ employeeId, can }: ReturnType<typeof useMember>): Menu
   return [
     group(undefined, ['Home', ...(leads ? [] : ownHours)]),
     group('personal', leads && employeeId ? ownHours : []),
-    group('management', ['Dashboard', 'Approvals', 'Monitor', 'Events', ...othersHours]),
-    group('monthEnd', ['Closing', 'Reports', 'Payroll', 'Inspection']),
-    group('records', [
-      'Employees',
-      'Teams',
-      'Positions',
-      'Shifts',
-      'Holidays',
+    group('management', [
+      'Dashboard',
+      'Approvals',
+      'Monitor',
+      'Events',
       'Vacations',
-      'Terminals',
+      ...othersHours,
     ]),
+    group('monthEnd', ['Closing', 'Reports', 'Payroll', 'Inspection']),
+    group('records', ['Employees', 'Teams', 'Positions', 'Shifts', 'Holidays', 'Terminals']),
     group('company', ['Company', 'Parameters', 'Compliance', 'Audit', 'ChangeLog']),
   ].filter(({ screens }) => screens.length > 0);
 }

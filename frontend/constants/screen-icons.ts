@@ -32,6 +32,7 @@ export const screenIcons = {
   Mirror: tableClock,
   Bank: scaleBalance,
   Requests: messageText,
+  MyVacations: beach,
   Dashboard: viewDashboard,
   Approvals: checkDecagram,
   Monitor: mapMarkerRadius,

@@ -7,11 +7,17 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 interface Preferences {
   language: Language;
   theme: 'system' | 'light' | 'dark';
+  /** Who turned on reminders to punch on this device. */
+  remindedEmployeeIds: string[];
 }
 
 export const usePreferences = create(
   persist(
-    (): Preferences => ({ language: languageOf(getLocales()[0].languageTag), theme: 'system' }),
+    (): Preferences => ({
+      language: languageOf(getLocales()[0].languageTag),
+      theme: 'system',
+      remindedEmployeeIds: [],
+    }),
     {
       name: 'prumo.preferences',
       version: 1,

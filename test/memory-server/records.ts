@@ -1,4 +1,5 @@
 import { uploadFile } from '@prumo/core/contracts/files/files';
+import { countUnreadNotices } from '@prumo/core/contracts/notices/notices';
 import { getReminders } from '@prumo/core/contracts/punches/reminders';
 import { getToday } from '@prumo/core/contracts/hours/today';
 import { createRequest } from '@prumo/core/contracts/requests/requests';
@@ -68,4 +69,5 @@ export const recordRoutes = new Map()
     });
     return { timesheet, punches, validThrough: '2099-12-31', bank: EMPTY_BANK };
   })
+  .set(countUnreadNotices, () => ({ count: 0 }))
   .set(getReminders, () => ({ incompleteDates: [], monthsToSign: [] }));

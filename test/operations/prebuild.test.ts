@@ -42,6 +42,7 @@ test('the Android project asks once for each permission that it uses, requires n
     ['MODIFY_AUDIO_SETTINGS', ''],
     ['NFC', ''],
     ['READ_EXTERNAL_STORAGE', onOldPhones],
+    ['SCHEDULE_EXACT_ALARM', ''],
     ['VIBRATE', ''],
     ['WRITE_EXTERNAL_STORAGE', onOldPhones],
   ]);
@@ -59,6 +60,7 @@ test('the Android project asks once for each permission that it uses, requires n
     ['bluetooth', 'false'],
     ['bluetooth_le', 'false'],
   ]);
+  expect(manifest).toContain('c2dm.permission.RECEIVE" tools:node="remove"');
   expect(manifest).not.toContain('usesCleartextTraffic');
   expect(manifest).toContain('android:allowBackup="false"');
   expect(manifest).toContain('android:scheme="prumo"');

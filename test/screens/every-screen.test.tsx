@@ -10,6 +10,7 @@ const paramsOf = {
   Mirror: { employeeId },
   Day: { employeeId, date: '2027-04-02' },
   Bank: { employeeId },
+  PersonVacations: { employeeId },
   BankEntry: { employeeId },
   DashboardList: { list: 'absent' },
   Events: { punchId: id },

@@ -24,6 +24,9 @@ async function aboutHours({ page, server, walk, say }) {
   await walk.inspectDialog('change-plan', say('Change this day', 'Alterar este dia'));
   await walk.open('/requests');
   await walk.inspectDialog('cancel-request', say('Cancel request', 'Cancelar solicitação'));
+  await admin.client.post('/vacations/requests', { start: '2027-06-07', end: '2027-06-26' });
+  await walk.open('/my-vacations');
+  await walk.inspectDialog('cancel-vacation', say('Cancel request', 'Cancelar solicitação'));
   await walk.open('/reports?month=2027-04');
   await walk.inspectDialog('export', say('Export', 'Exportar'));
   await walk.open(`/events?punchId=${punch.id}`);
@@ -55,6 +58,11 @@ async function aboutRecords({ page, server, walk, say }) {
   await walk.inspect('selection');
   await walk.inspectDialog('move', say('Move', 'Transferir'));
   await walk.inspectDialog('codes', say('Codes', 'Códigos'));
+  await walk.open(`/vacations/of/${ana.id}`);
+  await walk.inspectDialog(
+    'vacation-opening',
+    say('Enter opening figure', 'Informar saldo inicial'),
+  );
   await walk.open(`/employees/edit/${ana.id}`);
   await walk.inspectDialog('leave', say('Deactivate', 'Desligar'));
   await walk.inspectDialog(

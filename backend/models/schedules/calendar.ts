@@ -1,5 +1,4 @@
 import { holidayScopes } from '@prumo/core/contracts/schedules/holidays';
-import { vacationStatuses } from '@prumo/core/contracts/vacations/vacations';
 import type { DatedPlan, DayTimes } from '@prumo/core/rules/schedules/shift-definition';
 import { sql } from 'drizzle-orm';
 import {
@@ -34,24 +33,6 @@ export const holidays = pgTable(
     uniqueIndex('holidays_once')
       .on(table.companyId, table.date, table.foldedName)
       .where(sql`active`),
-  ],
-);
-
-/** Only an active, approved vacation changes hours. */
-export const vacations = pgTable(
-  'vacations',
-  {
-    id: randomId(),
-    companyId: owningCompany(),
-    employeeId: owningEmployee(),
-    start: date('starts_on').notNull(),
-    end: date('ends_on').notNull(),
-    status: text({ enum: vacationStatuses }).notNull(),
-    active: boolean().notNull().default(true),
-  },
-  (table) => [
-    index('vacations_by_employee').on(table.employeeId, table.start),
-    index('vacations_by_date').on(table.companyId, table.start),
   ],
 );
 

@@ -61,6 +61,7 @@ export async function logChanges(tx: Transaction, actor: Actor, changes: LoggedC
 function altersHours({ subject, action, from, changes }: LoggedChange) {
   if (!from) return Boolean(changes?.trackedFrom ?? changes?.hiredOn);
   if (subject === 'request') return action === 'approved' || action === 'rejected';
+  if (subject === 'vacation') return action !== 'cancelled' && changes?.status?.to !== 'requested';
   if (subject === 'period') return action === 'accepted';
   return subject !== 'signature';
 }

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { holidays, vacations } from '../../models/schedules/calendar';
+import { holidays } from '../../models/schedules/calendar';
+import { vacations } from '../../models/vacations';
 import { employees, positions, teams } from '../../models/employees';
 import { shifts } from '../../models/schedules/shifts';
 import { terminals } from '../../models/terminals';

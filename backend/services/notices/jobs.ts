@@ -2,6 +2,7 @@ import { DAY_MS } from '@prumo/core/time/units';
 import { lt } from 'drizzle-orm';
 import { notices } from '../../models/notices';
 import type { Job } from '../job-queue';
+import { digestJobs } from './digest/jobs';
 import {
   tellOfIncompleteDays,
   tellOfMonthsToSign,
@@ -10,6 +11,7 @@ import {
 import { tellOfPlans } from './listeners/plans';
 import { tellOfDecision } from './listeners/requests';
 import { tellOfShifts } from './listeners/shifts';
+import { tellOfVacation } from './listeners/vacations';
 import { mailNotice } from './mail-notice';
 
 const KEPT_DAYS = 180;
@@ -25,6 +27,7 @@ const sweepOldNotices: Job = {
 
 export const noticeJobs: Job[] = [
   tellOfDecision,
+  tellOfVacation,
   tellOfPlans,
   tellOfShifts,
   tellOfIncompleteDays,
@@ -32,4 +35,5 @@ export const noticeJobs: Job[] = [
   tellOfVoidedSignatures,
   mailNotice,
   sweepOldNotices,
+  ...digestJobs,
 ];

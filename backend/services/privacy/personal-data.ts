@@ -2,7 +2,9 @@ import { PassThrough, Readable } from 'node:stream';
 import { eq } from 'drizzle-orm';
 import { ZipFile } from 'yazl';
 import { accounts, memberships } from '../../models/auth';
-import { planChanges, vacations } from '../../models/schedules/calendar';
+import { planChanges } from '../../models/schedules/calendar';
+import { notices } from '../../models/notices';
+import { vacationOpenings, vacations } from '../../models/vacations';
 import { changeLog } from '../../models/change-log';
 import { files } from '../../models/files';
 import { bankEntries } from '../../models/hours';
@@ -40,6 +42,8 @@ const plainTablesIn = (db: Settled) =>
     'punch-moves': [punchMoves, punchMoves.position],
     'bank-entries': [bankEntries, bankEntries.position],
     vacations: [vacations, vacations.start],
+    'vacation-opening': [vacationOpenings, vacationOpenings.date],
+    notices: [notices, notices.createdAt],
     'plan-changes': [planChanges, planChanges.date],
     'closed-months': [seals, seals.month],
     signatures: [signatures, signatures.signedAt],

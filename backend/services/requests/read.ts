@@ -1,20 +1,20 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import type { listRequests } from '@prumo/core/contracts/requests/requests';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
-import { assignmentOn } from '../../data/dated';
 import { foundOrDenied } from '../../data/errors';
 import { keyset } from '../../data/paging';
-import { assignments } from '../../models/employees';
+import { isInTeamOn } from '../../data/team-members';
 import { requests } from '../../models/requests';
 import type { Actor } from '../actor';
 import { readTeam } from '../company/teams';
 import type { Context } from '../context';
 import { signedFileUrl } from '../files/signed-urls';
-import { employeeInReach, isOwnEmployment, mayChangeOwnHours, reachEmployee } from '../reach';
+import { employeeInReach, isReviewableBy, reachEmployee } from '../reach';
 import type { HoursTransaction } from '../hours/change-hours';
+import { countVacationRequests } from '../vacations/queue';
 import { presentRequest, selectRequests } from './view';
 
 type RequestQuery = QueryOf<typeof listRequests>;
@@ -42,11 +42,9 @@ async function matching(db: Queryable, actor: Actor, filter: Partial<RequestQuer
   const { employeeId, teamId, type, status, date } = filter;
   if (employeeId) await reachEmployee(db, actor, employeeId);
   if (teamId) await readTeam(db, actor, teamId);
-  const isInTeam = sql`exists (select from ${assignments}
-    where ${assignmentOn(requests.employeeId, actor.today)} and ${assignments.teamId} = ${teamId})`;
   return and(
     employeeId ? eq(requests.employeeId, employeeId) : requestInReach(actor),
-    isInTeam.if(teamId),
+    isInTeamOn(requests.employeeId, actor.today, teamId),
     type && eq(requests.type, type),
     status && eq(requests.status, status),
     sql`${date}::date between ${requests.date} and ${requests.endDate}`.if(date),
@@ -55,8 +53,7 @@ async function matching(db: Queryable, actor: Actor, filter: Partial<RequestQuer
 
 async function awaitsReviewBy(db: Queryable, actor: Actor, filter: Partial<RequestQuery>) {
   const pending = await matching(db, actor, { ...filter, status: 'pending' });
-  if (await mayChangeOwnHours(db, actor)) return pending;
-  return and(pending, not(isOwnEmployment(actor, requests.employeeId)));
+  return and(pending, await isReviewableBy(db, actor, requests.employeeId));
 }
 
 async function pageOfRequests(
@@ -83,9 +80,10 @@ export async function findReviewQueue({ db }: Context, actor: Actor, query: Requ
   return pageOfRequests(db, actor, page, await awaitsReviewBy(db, actor, query));
 }
 
-/** The length of the actor's review queue. */
+/** The length of the actor's review queue, vacation requests included. */
 export async function countPendingRequests(db: Queryable, actor: Actor, teamId?: string) {
-  return db.$count(requests, await awaitsReviewBy(db, actor, { teamId }));
+  const aboutHours = await db.$count(requests, await awaitsReviewBy(db, actor, { teamId }));
+  return aboutHours + (await countVacationRequests(db, actor, teamId));
 }
 
 export async function linkToDocument(context: Context, actor: Actor, id: string) {

@@ -18,6 +18,7 @@ import { receiptMessages } from './receipts';
 import { requestMessages } from './requests';
 import { scheduleMessages } from './schedules';
 import { terminalMessages } from './terminals';
+import { vacationMessages } from './vacations';
 import { dayFirst } from '../../time/calendar';
 
 const messages = {
@@ -33,6 +34,7 @@ const messages = {
   ...hoursMessages,
   ...agreementMessages,
   ...scheduleMessages,
+  ...vacationMessages,
   ...terminalMessages,
   ...requestMessages,
   ...closingMessages,

@@ -50,20 +50,6 @@ export const scheduleMessages = {
     en: 'This holiday is already registered on this date.',
   },
 
-  vacation_overlap: {
-    status: 409,
-    pt: 'Esta pessoa já tem férias de {from:date} a {to:date}.',
-    en: 'This person already has a vacation from {from:date} to {to:date}.',
-  },
-  vacation_too_long: {
-    pt: 'Um período de férias pode ter até {limit} dias. Confira as datas.',
-    en: 'A vacation can last up to {limit} days. Check the dates.',
-  },
-  vacation_keeps_person: {
-    pt: 'Para trocar a pessoa, cancele estas férias e cadastre outras.',
-    en: 'To change the person, cancel this vacation and add another.',
-  },
-
   plan_without_shift: {
     pt: '{name} não tem escala em {date:date}. Defina uma no cadastro antes de alterar o dia.',
     en: '{name} has no shift on {date:date}. Give them one before changing the day.',

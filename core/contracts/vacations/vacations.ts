@@ -4,10 +4,11 @@ import * as field from '../fields';
 import { sortableQuery } from '../paging';
 import { changeOf, recordEndpoints } from '../records';
 import { problem } from '../refusal';
+import { requestStatuses } from '../requests/requests';
 
 export const vacationStatuses = ['planned', 'approved'] as const;
 
-const vacation = z.object({
+export const vacation = z.object({
   id: z.string(),
   companyId: z.string(),
   employeeId: z.string(),
@@ -17,13 +18,31 @@ const vacation = z.object({
   status: z.enum(vacationStatuses),
   /** False once cancelled. */
   active: z.boolean(),
+  /** Days paid in cash with it, in place of being taken. */
+  soldDays: z.number(),
+  /** Null unless the employee asked for it. */
+  requestStatus: z.enum(requestStatuses).nullable(),
+  reviewerName: z.string().nullable(),
+  comment: z.string().nullable(),
 });
 export type Vacation = z.infer<typeof vacation>;
 
-const vacationFields = z.object({
+/** A third of a full year's. */
+export const MOST_SOLD_DAYS = 10;
+
+export const soldDaysField = z
+  .number()
+  .int()
+  .min(0)
+  .max(MOST_SOLD_DAYS)
+  .nullable()
+  .transform((days) => days ?? 0);
+
+export const vacationFields = z.object({
   employeeId: field.id,
   start: field.date,
   end: field.date,
+  soldDays: soldDaysField,
   status: z.enum(vacationStatuses),
 });
 
@@ -31,7 +50,10 @@ export const vacationDays = ({ start, end }: Pick<Vacation, 'start' | 'end'>): n
   daysBetween(start, end) + 1;
 
 export const vacationDraft = vacationFields
-  .extend({ status: z.enum(vacationStatuses).default('planned') })
+  .extend({
+    status: z.enum(vacationStatuses).default('planned'),
+    soldDays: soldDaysField.default(0),
+  })
   .refine(({ start, end }) => start <= end, problem('ends_before_start', 'end'));
 
 export const vacationEndpoints = recordEndpoints({

@@ -1,3 +1,4 @@
+import { alarmClock } from '@prumo/frontend/services/devices/alarms/local-notifications';
 import type { NeedsPermission } from '@prumo/frontend/services/devices/permission';
 import type { PersonalDevices } from '@prumo/frontend/services/devices/personal';
 import { DrawnCamera } from './DrawnCamera';
@@ -18,5 +19,6 @@ export const personalStandIns: PersonalDevices = {
       Promise.resolve({ lat: -23.56611, lng: -46.68602, accuracyM: 12, mocked: false }),
     addressOf: () => Promise.resolve('Rua dos Pinheiros, 870 – Pinheiros, São Paulo'),
   },
+  alarmClock,
   openSettings: null,
 };

@@ -17,12 +17,14 @@ import { payrollChapter } from './chapters/payroll';
 import { requestsChapter } from './chapters/requests';
 import { schedulesChapter } from './chapters/schedules';
 import { terminalsChapter } from './chapters/terminals';
+import { vacationsChapter } from './chapters/vacations';
 import { playPunches } from './punches';
 import { hireStaff } from './staff';
 import { holdsOnlyUnfinishedSample, markedUnfinished } from './unfinished';
 
 const chapters = [
   schedulesChapter,
+  vacationsChapter,
   agreementsChapter,
   hoursChapter,
   terminalsChapter,

@@ -7,8 +7,6 @@ declare global {
     ShiftEditor: { id?: string } | undefined;
     Holidays: { year?: string } | undefined;
     HolidayEditor: { id?: string } | undefined;
-    Vacations: undefined;
-    VacationEditor: { id?: string } | undefined;
     Parameters: undefined;
   }
 }
@@ -16,7 +14,6 @@ declare global {
 const shiftList = () => import('../../components/screens/schedules/shifts/ShiftList');
 const shiftEditor = () => import('../../components/screens/schedules/shifts/ShiftEditor');
 const holidays = () => import('../../components/screens/schedules/calendar/HolidayScreens');
-const vacations = () => import('../../components/screens/vacations/VacationList');
 const parameters = () => import('../../components/screens/agreements/ParametersScreen');
 
 const screens: ScreenDefinition[] = [
@@ -33,13 +30,6 @@ const screens: ScreenDefinition[] = [
     path: 'holidays/edit/:id?',
     parent: 'Holidays',
     component: onDemand(holidays, 'HolidayEditor'),
-  },
-  { name: 'Vacations', path: 'vacations', component: onDemand(vacations, 'VacationList') },
-  {
-    name: 'VacationEditor',
-    path: 'vacations/edit/:id?',
-    parent: 'Vacations',
-    component: onDemand(vacations, 'VacationEditor'),
   },
   { name: 'Parameters', path: 'parameters', component: onDemand(parameters, 'ParametersScreen') },
 ];

@@ -4,9 +4,16 @@ import type { ScreenDefinition } from '../screen-definition';
 declare global {
   interface ScreenParams {
     Requests: { status?: string } | undefined;
-    /** `time` may list several, with commas. `draftId` reopens a request that the outbox holds as refused. */
+    /** `time` may list several, with commas. `forgot` is a time too, and also fills in the text. `draftId` reopens a request that the outbox holds as refused. */
     NewRequest:
-      | { type?: string; date?: string; time?: string; employeeId?: string; draftId?: string }
+      | {
+          type?: string;
+          date?: string;
+          time?: string;
+          forgot?: string;
+          employeeId?: string;
+          draftId?: string;
+        }
       | undefined;
   }
 }

@@ -42,6 +42,7 @@ const writers: Record<string, Writer> = {
   hiredOn: asDate,
   trackedFrom: asDate,
   terminatedOn: asDate,
+  vacationOpeningOn: asDate,
   start: asTimeOrDate,
   end: asTimeOrDate,
   signedAt: (at: string, format) => format.dateTime(at),

@@ -19,6 +19,7 @@ import { IconButton } from '../common/Button';
 import { Fact } from '../common/Fact';
 import { Heading } from '../common/Text';
 import { Row } from '../layouts/Stack';
+import { NoticeBell } from '../notices/NoticeBell';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { AccountMenu } from './AccountMenu';
 import { CountBadge } from './CountBadge';
@@ -71,6 +72,7 @@ export function Header({ title, nested }: Props) {
   const { wide } = useLayout();
   const { top } = useSafeAreaInsets();
   const goBack = useGoBack();
+  const isEmployee = useMember().employeeId !== null;
   const heading = (
     <Heading
       aria-level={1}
@@ -97,6 +99,7 @@ export function Header({ title, nested }: Props) {
           !wide && <MenuButton />
         )}
         <Appbar.Content title={heading} style={{ marginLeft: 8 }} />
+        {isEmployee && <NoticeBell nested={nested} />}
         <SyncIndicator />
         <AccountMenu />
       </Appbar>

@@ -9,10 +9,12 @@ import { useNow } from '../time/useNow';
 
 const STANDING: ItemState[] = ['waiting', 'sent'];
 
+export const useLocalPunches = () => useOutboxItems('punch', STANDING, OUTBOX_CAPACITY);
+
 /** Where the day stands this minute, counting the punches that are only on this device. */
 export function useOwnDay(today: Today | undefined) {
   const now = useNow(MINUTE_MS);
-  const local = useOutboxItems('punch', STANDING, OUTBOX_CAPACITY);
+  const local = useLocalPunches();
   const outlook = useMemo(
     () => today && outlookAt(timesheetWith(today, local, now), now),
     [today, local, now],

@@ -54,6 +54,15 @@ export const changeFieldTexts = defineTexts('changeFields', {
   'field.date': { pt: 'Data', en: 'Date' },
   'field.scope': { pt: 'Abrangência', en: 'Scope' },
   'field.status': { pt: 'Situação', en: 'Status' },
+  'field.soldDays': { pt: 'Dias vendidos', en: 'Days sold' },
+  'field.vacationOpeningDays': {
+    pt: 'Saldo inicial de férias, em dias',
+    en: 'Opening vacation days',
+  },
+  'field.vacationOpeningOn': {
+    pt: 'Data do saldo de férias',
+    en: 'Date of the opening vacation days',
+  },
   'field.times': { pt: 'Horários', en: 'Times' },
   'field.dailyMin': { pt: 'Horas por dia', en: 'Hours a day' },
   'field.worksHoliday': { pt: 'Trabalha no feriado', en: 'Works on the holiday' },
@@ -132,6 +141,7 @@ export const changeFieldTexts = defineTexts('changeFields', {
   'scope.national': { pt: 'Nacional', en: 'National' },
   'scope.local': { pt: 'Local', en: 'Local' },
   'status.planned': { pt: 'Planejadas', en: 'Planned' },
+  'status.requested': { pt: 'Pedidas', en: 'Requested' },
   'status.approved': { pt: 'Aprovadas', en: 'Approved' },
   'hourFormat.decimal': { pt: 'Horas decimais', en: 'Decimal hours' },
   'hourFormat.hours_minutes': { pt: 'Horas e minutos', en: 'Hours and minutes' },

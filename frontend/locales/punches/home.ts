@@ -67,6 +67,14 @@ export const homeTexts = defineTexts('home', {
     pt: 'Veja o motivo e solicite a correção.',
     en: 'See why, and request a correction.',
   },
+  forgot: {
+    pt: 'Esqueceu a marcação de {{time}} em {{date}}?',
+    en: 'You forgot {{time}} on {{date}}',
+  },
+  forgotHint: {
+    pt: 'A correção já está preenchida. Confira e envie.',
+    en: 'The correction is filled in. Check it and send it.',
+  },
   incompleteDay: { pt: 'Falta uma marcação em {{date}}', en: 'A punch is missing on {{date}}' },
   incompleteDayHint: {
     pt: 'Corrija o dia para que as horas contem.',

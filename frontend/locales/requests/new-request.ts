@@ -46,6 +46,10 @@ export const newRequestTexts = defineTexts('newRequest', {
   },
   reason: { pt: 'Motivo', en: 'Reason' },
   text: { pt: 'O que aconteceu', en: 'What happened' },
+  forgotText: {
+    pt: 'Esqueci de bater o ponto neste horário.',
+    en: 'I forgot to punch at this time.',
+  },
   textHint: {
     pt: 'De {{min}} a {{max}} caracteres ({{length}} até agora).',
     en: '{{min}} to {{max}} characters ({{length}} so far).',

@@ -37,38 +37,3 @@ export const holidayTexts = defineTexts('holidays', {
     en: 'Left out, because their period is closed: {{names}}.',
   },
 });
-
-export const vacationTexts = defineTexts('vacations', {
-  intro: {
-    pt: 'Quem sai de férias, e quando. Só as aprovadas dispensam o trabalho.',
-    en: 'Who is away, and when. Only approved vacations count as time off.',
-  },
-  add: { pt: 'Marcar férias', en: 'Book a vacation' },
-  empty: { pt: 'Ninguém com férias marcadas', en: 'Nobody has a vacation booked' },
-  noneOver: { pt: 'Nenhum período de férias encerrado', en: 'No past vacations' },
-  search: { pt: 'Buscar por colaborador', en: 'Search by employee' },
-  coming: { pt: 'Atuais e futuras', en: 'Current and upcoming' },
-  over: { pt: 'Encerradas', en: 'Past' },
-  underWay: { pt: 'Em curso', en: 'Under way' },
-  range: { pt: '{{start}} a {{end}}', en: '{{start}} to {{end}}' },
-  length: { pt: 'Dias corridos', en: 'Calendar days' },
-  days_one: { pt: '1 dia', en: '1 day' },
-  days_other: { pt: '{{count}} dias corridos', en: '{{count}} calendar days' },
-  start: { pt: 'Primeiro dia', en: 'First day' },
-  end: { pt: 'Último dia', en: 'Last day' },
-  planned: { pt: 'Planejadas', en: 'Planned' },
-  approved: { pt: 'Aprovadas', en: 'Approved' },
-  'hint.planned': {
-    pt: 'Reserva as datas, sem mexer nas horas.',
-    en: 'Holds the dates, and changes no hours.',
-  },
-  'hint.approved': {
-    pt: 'Nenhuma hora é prevista nesses dias.',
-    en: 'No time is expected on these days.',
-  },
-  deactivateTitle: { pt: 'Desativar estas férias?', en: 'Deactivate this vacation?' },
-  deactivateText: {
-    pt: 'Os dias voltam a seguir a escala da pessoa, inclusive os que já passaram.',
-    en: 'Its days go back to the person’s shift, including those that have passed.',
-  },
-});

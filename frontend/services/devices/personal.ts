@@ -1,5 +1,7 @@
 import { Camera as ExpoCamera } from 'expo-camera';
 import { Linking, Platform } from 'react-native';
+import type { AlarmClock } from './alarms/alarm-clock';
+import { alarmClock } from './alarms/local-notifications';
 import type { Camera } from './camera/camera';
 import { CameraPreview } from './camera/CameraPreview';
 import { location, type Locator } from './location';
@@ -11,6 +13,8 @@ export type { CameraHandle } from './camera/camera';
 export interface PersonalDevices {
   camera: Camera;
   location: Locator;
+  /** A browser has none. */
+  alarmClock: AlarmClock | null;
   /** Opens the app's page in the system's settings. A web page has no such link. */
   openSettings: (() => Promise<void>) | null;
 }
@@ -24,5 +28,6 @@ export const personalDevices: PersonalDevices = {
     Preview: CameraPreview,
   },
   location,
+  alarmClock,
   openSettings: Platform.OS === 'web' ? null : () => Linking.openSettings(),
 };

@@ -64,3 +64,21 @@ jest.mock('expo-audio', () => ({
 }));
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+jest.mock('expo-notifications', () => {
+  const pending = [];
+  return {
+    SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
+    AndroidImportance: { HIGH: 6 },
+    getPermissionsAsync: mockGranted,
+    requestPermissionsAsync: mockGranted,
+    setNotificationChannelAsync: jest.fn(),
+    setNotificationHandler: jest.fn(),
+    scheduleNotificationAsync: async (request) => void pending.push(request),
+    cancelAllScheduledNotificationsAsync: async () => void pending.splice(0),
+    getAllScheduledNotificationsAsync: async () => [...pending],
+    getLastNotificationResponse: () => null,
+    clearLastNotificationResponse: jest.fn(),
+    addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  };
+});

@@ -102,6 +102,7 @@ async function busy(server, role) {
   await admin.patch(`/employees/${leaver.id}`, { active: false, terminatedOn: '2027-03-31' });
   const vacation = { employeeId: worker.id, start: '2027-05-03', end: '2027-05-22' };
   const vacationId = (await admin.post('/vacations', { ...vacation, status: 'planned' })).id;
+  await worker.client.post('/vacations/requests', { start: '2027-05-27', end: '2027-05-30' });
   const offSite = phonePunch(server, { lat: SITE.lat + 0.02, address: spaced('Rua', 150) });
   const punchId = (await worker.client.post('/punches', offSite)).id;
   await dropWaitingJobs(server);

@@ -7,10 +7,12 @@ import type { NoticeKind } from './kind';
 import { monthToSign, signatureVoided } from './months';
 import { planChanged, plansChanged, shiftChanged } from './plans';
 import { requestDecided } from './requests';
+import { vacationDecided } from './vacations';
 
 /** By the name that is stored and that the API gives. */
 export const noticeKinds = {
   request_decided: requestDecided,
+  vacation_decided: vacationDecided,
   plan_changed: planChanged,
   plans_changed: plansChanged,
   shift_changed: shiftChanged,

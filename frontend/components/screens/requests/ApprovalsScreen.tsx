@@ -2,9 +2,10 @@ import checkAll from '@iconify-icons/mdi/check-all';
 import close from '@iconify-icons/mdi/close';
 import plus from '@iconify-icons/mdi/plus';
 import { listReviewQueue, MOST_REVIEWS_AT_ONCE } from '@prumo/core/contracts/requests/requests';
+import { listVacationQueue } from '@prumo/core/contracts/vacations/requests';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useApiList } from '../../../hooks/api/useApi';
 import { usePendingReviews } from '../../../hooks/requests/usePendingReviews';
 import { useReview } from '../../../hooks/requests/useReview';
@@ -19,12 +20,32 @@ import { Button, IconButton } from '../../common/Button';
 import { ActionBar } from '../../layouts/ActionBar';
 import { PageHead } from '../../layouts/Page';
 import { Row } from '../../layouts/Stack';
-import { PageMessage } from '../../layouts/States';
+import { Loaded, PageMessage } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
 import { ApprovalCard } from '../../requests/ApprovalCard';
 import { ReviewButtons } from '../../requests/ReviewButtons';
+import { VacationQueue } from '../../vacations/VacationQueue';
 
-function QueueHead({ children }: { children: ReactNode }) {
+interface Props {
+  vacations: ComponentProps<typeof VacationQueue>['queue'];
+}
+
+function CaughtUp({ vacations }: Props) {
+  const t = useTexts(approvalTexts);
+  const { teamId, employeeId } = useParams<'Approvals'>();
+  const text = t(teamId || employeeId ? 'emptyFilter' : 'empty');
+  return (
+    <Loaded query={vacations}>
+      {({ length }) =>
+        length === 0 && (
+          <PageMessage icon={checkAll} tone="success" title={t('emptyTitle')} text={text} />
+        )
+      }
+    </Loaded>
+  );
+}
+
+function QueueHead({ vacations, children }: Props & { children: ReactNode }) {
   const t = useTexts(approvalTexts);
   const common = useTexts(commonTexts);
   const screens = useScreens();
@@ -53,6 +74,7 @@ function QueueHead({ children }: { children: ReactNode }) {
           style={{ marginLeft: 'auto' }}
         />
       </Row>
+      <VacationQueue queue={vacations} />
     </>
   );
 }
@@ -60,11 +82,10 @@ function QueueHead({ children }: { children: ReactNode }) {
 export function ApprovalsScreen() {
   const t = useTexts(approvalTexts);
   const { teamId, employeeId } = useParams<'Approvals'>();
-  const list = useApiList(
-    listReviewQueue,
-    { query: { teamId, employeeId } },
-    { refetchInterval: useIsFocused() ? MINUTE_MS : undefined },
-  );
+  const query = { teamId, employeeId };
+  const live = { refetchInterval: useIsFocused() ? MINUTE_MS : undefined };
+  const list = useApiList(listReviewQueue, { query }, live);
+  const vacations = useApiList(listVacationQueue, { query: { ...query, limit: 5 } }, live);
   const reviewing = useReview();
   const [ticked, setTicked] = useState<string[]>([]);
   const ids = list.data?.map(({ id }) => id) ?? [];
@@ -88,7 +109,7 @@ export function ApprovalsScreen() {
           />
         )}
         header={
-          <QueueHead>
+          <QueueHead vacations={vacations}>
             {ids.length > 1 && (
               <FilterChip
                 icon={checkAll}
@@ -99,14 +120,7 @@ export function ApprovalsScreen() {
             )}
           </QueueHead>
         }
-        empty={
-          <PageMessage
-            icon={checkAll}
-            tone="success"
-            title={t('emptyTitle')}
-            text={t(teamId || employeeId ? 'emptyFilter' : 'empty')}
-          />
-        }
+        empty={<CaughtUp vacations={vacations} />}
       />
       {selected.length > 0 && (
         <ActionBar>

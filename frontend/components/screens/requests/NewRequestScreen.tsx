@@ -153,12 +153,15 @@ function RefusedRequestEditor({ draftId }: { draftId: string }) {
 
 export function NewRequestScreen() {
   const params = useParams<'NewRequest'>();
+  const t = useTexts(newRequestTexts);
   const { draftId, time, employeeId } = params;
+  const forgot = field.time.safeParse(params.forgot).data;
   if (draftId) return <RefusedRequestEditor key={draftId} draftId={draftId} />;
   const given = {
     type: requestTypes.find((type) => type === params.type) ?? 'correction',
     date: field.date.safeParse(params.date).data ?? '',
     ...(time && { times: time.split(',') }),
+    ...(forgot && { times: [forgot], text: t('forgotText') }),
     ...(employeeId !== undefined && { employeeId }),
   };
   return <RequestEditor key={JSON.stringify(given)} given={given} />;

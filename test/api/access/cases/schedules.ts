@@ -1,6 +1,6 @@
 import { addDays } from '@prumo/core/time/calendar';
 import { STANDARD_SHIFT, unique } from '../../../support/company';
-import { admins, anyAdmin, anyPerson, selfAndLeaders, theirLeaders } from '../callers';
+import { anyAdmin, anyPerson, selfAndLeaders, theirLeaders } from '../callers';
 import { recordCases } from '../record-cases';
 
 let daysTaken = 0;
@@ -33,14 +33,6 @@ export default {
     readers: ['colleague', 'otherManager', ...selfAndLeaders],
   }),
   'POST /holidays/national': { allowed: anyAdmin, input: () => ({ body: { year: 2040 } }) },
-  ...recordCases(
-    '/vacations',
-    ({ self }) => {
-      const start = freeDate();
-      return { employeeId: self.id, start, end: start, status: 'planned' };
-    },
-    { listers: anyPerson, readers: selfAndLeaders, creators: admins },
-  ),
   ...recordCases('/agreements', () => ({ name: unique('Agreement '), minBreakMin: 30 })),
   'GET /parameters': { allowed: anyPerson },
   'PATCH /parameters': { allowed: anyAdmin, input: () => ({ body: { toleranceMin: 5 } }) },

@@ -21,6 +21,7 @@ import { Explained } from '../../../layouts/Explained';
 import { FormSection } from '../../../layouts/FormSection';
 import { Page } from '../../../layouts/Page';
 import { Row, Stack } from '../../../layouts/Stack';
+import { ReminderSettings } from '../../../notices/ReminderSettings';
 import { SecondFactor } from './SecondFactor';
 import { Sessions } from './Sessions';
 
@@ -108,7 +109,7 @@ function CompanyCode() {
 
 export function ProfileScreen() {
   const t = useTexts(commonTexts);
-  const { profile, role, companyName } = useMember();
+  const { profile, role, companyName, employeeId } = useMember();
   return (
     <Page width="narrow">
       <Row gap={16}>
@@ -120,6 +121,7 @@ export function ProfileScreen() {
         </Stack>
       </Row>
       <Preferences />
+      {employeeId !== null && <ReminderSettings />}
       <SecondFactor />
       <PasswordChange />
       <Sessions />

@@ -3,12 +3,14 @@ import clockAlert from '@iconify-icons/mdi/clock-alert-outline';
 import cloudAlert from '@iconify-icons/mdi/cloud-alert';
 import drawPen from '@iconify-icons/mdi/draw-pen';
 import { getReminders } from '@prumo/core/contracts/punches/reminders';
+import type { RequestDraft } from '@prumo/core/contracts/requests/requests';
 import { screenIcons } from '../../../../constants/screen-icons';
 import type { Tone } from '../../../../constants/theme';
 import { useOwnEmployeeId } from '../../../../hooks/punches/useToday';
 import { usePendingReviews } from '../../../../hooks/requests/usePendingReviews';
 import { useKeptQuery } from '../../../../hooks/sync/useKeptQuery';
 import { useOutboxStatus } from '../../../../hooks/sync/useOutbox';
+import { useUnsentItems } from '../../../../hooks/sync/useOutboxItems';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
@@ -40,6 +42,27 @@ const Reminder = ({ icon, tone, title, hint, onPress }: ReminderProps) => (
   </Card>
 );
 
+/** Where the missing punch is clear, it opens a correction that only has to be sent. */
+function IncompleteDay({ date, forgot }: { date: string; forgot?: string | null }) {
+  const t = useTexts(homeTexts);
+  const screens = useScreens();
+  const employeeId = useOwnEmployeeId();
+  const day = useFormat().dayAndMonth(date);
+  return (
+    <Reminder
+      icon={clockAlert}
+      tone="warning"
+      title={forgot ? t('forgot', { time: forgot, date: day }) : t('incompleteDay', { date: day })}
+      hint={t(forgot ? 'forgotHint' : 'incompleteDayHint')}
+      onPress={() =>
+        forgot
+          ? screens.navigate('NewRequest', { date, forgot })
+          : screens.navigate('Day', { employeeId, date })
+      }
+    />
+  );
+}
+
 /** Whatever waits for this person to act, the most pressing first. */
 export function Reminders() {
   const t = useTexts(homeTexts);
@@ -49,10 +72,17 @@ export function Reminders() {
   const employeeId = useOwnEmployeeId();
   const { refused } = useOutboxStatus();
   const toReview = usePendingReviews() ?? 0;
-  const { incompleteDates = [], monthsToSign = [] } =
-    useKeptQuery(getReminders, { params: { id: employeeId } }).data ?? {};
+  const {
+    incompleteDates = [],
+    forgottenTimes = {},
+    monthsToSign = [],
+  } = useKeptQuery(getReminders, { params: { id: employeeId } }).data ?? {};
+  const queuedDates = useUnsentItems('request').map(
+    ({ payload }) => (payload as RequestDraft).date,
+  );
+  const toCorrect = incompleteDates.filter((date) => !queuedDates.includes(date));
 
-  if (refused + toReview + incompleteDates.length + monthsToSign.length === 0) return null;
+  if (refused + toReview + toCorrect.length + monthsToSign.length === 0) return null;
   return (
     <Stack gap={8}>
       {refused > 0 && (
@@ -64,15 +94,8 @@ export function Reminders() {
           onPress={() => screens.navigate('Sync')}
         />
       )}
-      {incompleteDates.map((date) => (
-        <Reminder
-          key={date}
-          icon={clockAlert}
-          tone="warning"
-          title={t('incompleteDay', { date: format.dayAndMonth(date) })}
-          hint={t('incompleteDayHint')}
-          onPress={() => screens.navigate('Day', { employeeId, date })}
-        />
+      {toCorrect.map((date) => (
+        <IncompleteDay key={date} date={date} forgot={forgottenTimes[date]} />
       ))}
       {monthsToSign.map((month) => (
         <Reminder
