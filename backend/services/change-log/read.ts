@@ -62,7 +62,7 @@ export async function findChanges(
 }
 
 /** It can tell of a colleague's health, so only the admins' log shows it. */
-const withoutReopeningReason = (entry: ChangeEntry) =>
+export const withoutReopeningReason = <Entry extends Pick<ChangeEntry, 'subject'>>(entry: Entry) =>
   entry.subject === 'period' || entry.subject === 'signature' ? { ...entry, reason: null } : entry;
 
 export async function findDayHistory(

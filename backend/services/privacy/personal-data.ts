@@ -17,6 +17,7 @@ import { requests } from '../../models/requests';
 import { shifts } from '../../models/schedules/shifts';
 import { refusedPunches } from '../../models/terminals';
 import type { Actor } from '../actor';
+import { withoutReopeningReason } from '../change-log/read';
 import { readCompany } from '../company/companies';
 import type { Context } from '../context';
 import type { Download } from '../../plumbing/download';
@@ -47,7 +48,6 @@ const plainTablesIn = (db: Settled) =>
     'plan-changes': [planChanges, planChanges.date],
     'closed-months': [seals, seals.month],
     signatures: [signatures, signatures.signedAt],
-    changes: [changeLog, changeLog.position],
   }) as const;
 
 const readPunches = ({ db }: Context, employeeId: string) =>
@@ -102,6 +102,13 @@ const readPlacements = ({ db }: Context, employeeId: string) =>
     .leftJoin(agreements, eq(agreements.id, assignments.agreementId))
     .where(eq(assignments.employeeId, employeeId))
     .orderBy(assignments.effectiveFrom);
+
+const readChanges = ({ db }: Context, employeeId: string) =>
+  db
+    .select()
+    .from(changeLog)
+    .where(eq(changeLog.employeeId, employeeId))
+    .orderBy(changeLog.position);
 
 const FILE_NAME = { pt: 'dados-pessoais', en: 'personal-data' };
 
@@ -158,6 +165,7 @@ export async function exportEmployeeData(context: Context, actor: Actor, id: str
       ...request,
       document: file && pathOf(file),
     })),
+    changes: (await readChanges(context, id)).map(withoutReopeningReason),
   };
   for (const [subject, [table, order]] of Object.entries(plainTablesIn(db))) {
     records[subject] = await db.select().from(table).where(eq(table.employeeId, id)).orderBy(order);

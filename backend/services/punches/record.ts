@@ -44,5 +44,10 @@ export async function recordPunch(context: Context, actor: Caller, draft: PunchD
     throw outcome;
   }
   const row = outcome === 'known' ? await findFirstAnswer(context, arrival) : outcome;
-  return { ...presentPunch(context, row), proof: proofOf(context, row.punch) };
+  // A shared terminal that sends a punch again is not told why it was annulled since.
+  return {
+    ...presentPunch(context, row),
+    annulmentReason: null,
+    proof: proofOf(context, row.punch),
+  };
 }

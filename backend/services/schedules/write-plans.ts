@@ -105,6 +105,9 @@ export const changePlan = (
     return savePlan(tx, actor, before, { ...change, times: times && dayTimesOf(times) }, 'date');
   });
 
+/** The reason may tell of the first person's health, so their colleague is given this instead. */
+const SWAPPED_WITH = { pt: 'Troca com', en: 'Swap with' };
+
 export const swapPlans = (context: Context, actor: Actor, swap: BodyOf<typeof createSwap>) =>
   hoursTransaction(context, actor, async (tx) => {
     await lockPeople(tx, actor, [swap.employeeId, swap.otherEmployeeId]);
@@ -117,9 +120,10 @@ export const swapPlans = (context: Context, actor: Actor, swap: BodyOf<typeof cr
       const other = await openPlan(tx, actor, { employeeId: swap.otherEmployeeId, date }, field);
       if (isDeepStrictEqual(dutyOf(one), dutyOf(other)))
         throw new Refusal('nothing_to_swap', { field });
+      const reason = `${SWAPPED_WITH[actor.language]} ${one.employeeName}`;
       plans.push(
         await savePlan(tx, actor, one, { ...shared, ...dutyOf(other) }, field),
-        await savePlan(tx, actor, other, { ...shared, ...dutyOf(one) }, field),
+        await savePlan(tx, actor, other, { ...shared, ...dutyOf(one), reason }, field),
       );
     }
     return { plans };

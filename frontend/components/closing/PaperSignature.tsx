@@ -18,7 +18,7 @@ import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { DocumentDialog, LINK_OPTIONS } from '../files/DocumentDialog';
 import { DocumentField } from '../files/DocumentField';
-import { TextField } from '../forms/fields';
+import { FreeTextField } from '../forms/FreeTextField';
 import { Dialog } from '../modals/Dialog';
 
 const paper = signatureFields.pick({ objection: true }).extend({ scan: pickedDocument.nullable() });
@@ -53,7 +53,7 @@ function AttachDialog({ member: { periodId, employeeId, mirrorHash }, onClose }:
     >
       <Text variant="bodyLarge">{t('attachText', { code: mirrorHash.slice(0, 8) })}</Text>
       <DocumentField form={form} name="scan" hint={t('scanHint')} />
-      <TextField form={form} name="objection" label={t('paperObjection')} multiline />
+      <FreeTextField form={form} name="objection" label={t('paperObjection')} readers="mirror" />
     </Dialog>
   );
 }

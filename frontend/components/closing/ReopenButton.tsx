@@ -37,7 +37,8 @@ export function ReopenButton({ period: { id, teamName }, employeeId }: Props) {
       {asking && (
         <ReasonDialog
           title={employeeId ? personal('reopenTitle') : t('reopenTitle', { team: teamName })}
-          text={`${say('reopenText')} ${personal('reasonReaders')}`}
+          text={say('reopenText')}
+          readers="admins"
           label={t('reopenReason')}
           rule={reopenPeriod.body.shape.reason}
           confirmLabel={t('confirmReopen')}

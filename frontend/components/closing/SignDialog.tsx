@@ -7,7 +7,8 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTexts } from '../../hooks/useTexts';
 import { closingTexts } from '../../locales/closing/closing';
 import { Text } from '../common/Text';
-import { CheckboxField, TextField } from '../forms/fields';
+import { CheckboxField } from '../forms/fields';
+import { FreeTextField } from '../forms/FreeTextField';
 import { Dialog } from '../modals/Dialog';
 
 const signing = z
@@ -48,7 +49,13 @@ export function SignDialog({ period, onSign, onClose, onEdit }: Props) {
       </Text>
       <CheckboxField form={form} name="objects" label={t('disagree')} />
       {form.watch('objects') && (
-        <TextField form={form} name="objection" label={t('objection')} multiline autoFocus />
+        <FreeTextField
+          form={form}
+          name="objection"
+          label={t('objection')}
+          readers="mirror"
+          autoFocus
+        />
       )}
     </Dialog>
   );

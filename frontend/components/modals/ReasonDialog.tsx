@@ -1,13 +1,14 @@
 import * as z from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { Text } from '../common/Text';
-import { TextField } from '../forms/fields';
+import { FreeTextField, type Readers } from '../forms/FreeTextField';
 import { Dialog } from './Dialog';
 
 interface Props {
   title: string;
   text: string;
   label: string;
+  readers: Readers;
   /** The contract's rule for the field. */
   rule: z.ZodType<string, string>;
   confirmLabel: string;
@@ -20,6 +21,7 @@ export function ReasonDialog({
   title,
   text,
   label,
+  readers,
   rule,
   confirmLabel,
   onConfirm,
@@ -38,7 +40,7 @@ export function ReasonDialog({
       action={{ label: confirmLabel, tone: 'danger', busy: form.busy, onPress: form.submit }}
     >
       <Text variant="bodyLarge">{text}</Text>
-      <TextField form={form} name="reason" label={label} multiline autoFocus />
+      <FreeTextField form={form} name="reason" label={label} readers={readers} autoFocus />
     </Dialog>
   );
 }

@@ -58,6 +58,7 @@ function RevokeButton({ request: { id } }: Props) {
           title={t('revoke')}
           text={t('revokeText')}
           label={approvals('comment')}
+          readers="personByMail"
           rule={revokeRequest.body.shape.comment}
           confirmLabel={t('revoke')}
           onConfirm={(comment) =>

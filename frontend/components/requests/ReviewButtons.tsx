@@ -46,6 +46,7 @@ export function ReviewButtons({ ids, reviewing: { decide }, about }: Props) {
           title={t('rejectTitle', { count })}
           text={t('rejectText')}
           label={t('comment')}
+          readers={count > 1 ? 'eachPerson' : 'personByMail'}
           rule={reviewComment}
           confirmLabel={t('reject')}
           onConfirm={(comment) => decide(ids, { decision: 'rejected', comment })}

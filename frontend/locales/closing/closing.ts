@@ -146,12 +146,12 @@ export const closingTexts = defineTexts('closing', {
   reminded_one: { pt: '{{count}} lembrete enviado.', en: '{{count}} reminder sent.' },
   reminded_other: { pt: '{{count}} lembretes enviados.', en: '{{count}} reminders sent.' },
   withoutEmail_one: {
-    pt: '{{count}} pessoa não tem e-mail; avise-a pessoalmente.',
-    en: '{{count}} person has no e-mail; tell them in person.',
+    pt: '{{count}} pessoa não tem e-mail, e só verá o aviso no aplicativo.',
+    en: '{{count}} person has no e-mail, and will see the notice only in the app.',
   },
   withoutEmail_other: {
-    pt: '{{count}} pessoas não têm e-mail; avise-as pessoalmente.',
-    en: '{{count}} people have no e-mail; tell them in person.',
+    pt: '{{count}} pessoas não têm e-mail, e só verão o aviso no aplicativo.',
+    en: '{{count}} people have no e-mail, and will see the notice only in the app.',
   },
   reopen: { pt: 'Reabrir', en: 'Reopen' },
   reopenTitle: { pt: 'Reabrir o período de {{team}}?', en: 'Reopen the period of {{team}}?' },

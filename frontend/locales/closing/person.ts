@@ -33,10 +33,6 @@ export const personClosingTexts = defineTexts('personClosing', {
     pt: 'As horas dela voltam a ser calculadas, e ela precisará assinar depois do novo fechamento. Os colegas continuam fechados, com suas assinaturas.',
     en: 'Their hours are worked out again, and they will have to sign after the next closing. Colleagues stay closed, with their signatures.',
   },
-  reasonReaders: {
-    pt: 'Só os administradores leem o motivo.',
-    en: 'Only admins can read the reason.',
-  },
 
   attach: { pt: 'Anexar via assinada', en: 'Attach signed copy' },
   attachText: {

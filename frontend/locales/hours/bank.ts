@@ -108,10 +108,6 @@ export const bankTexts = defineTexts('bank', {
     en: 'If left blank, it follows the bank’s usual term.',
   },
   reason: { pt: 'Motivo', en: 'Reason' },
-  reasonHint: {
-    pt: 'O colaborador vê este texto no extrato.',
-    en: 'The employee sees this in the statement.',
-  },
   post: { pt: 'Lançar', en: 'Post' },
   posted: { pt: 'Lançamento registrado', en: 'Entry posted' },
 });

@@ -32,8 +32,8 @@ export const approvalTexts = defineTexts('approvals', {
   rejectTitle_one: { pt: 'Recusar a solicitação', en: 'Reject the request' },
   rejectTitle_other: { pt: 'Recusar {{count}} solicitações', en: 'Reject {{count}} requests' },
   rejectText: {
-    pt: 'O comentário vai por e-mail e fica na solicitação.',
-    en: 'The comment is e-mailed and kept on the request.',
+    pt: 'Explique a recusa. O comentário fica na solicitação e vai no aviso por e-mail.',
+    en: 'Say why. The comment is e-mailed and kept on the request.',
   },
   comment: { pt: 'Comentário', en: 'Comment' },
   approved_one: { pt: 'Solicitação aprovada', en: 'Request approved' },

@@ -65,8 +65,8 @@ export const requestTexts = defineTexts('requests', {
   },
   revoke: { pt: 'Desfazer aprovação', en: 'Take back approval' },
   revokeText: {
-    pt: 'As horas voltam a ser calculadas sem esta solicitação, e o colaborador é avisado por e-mail.',
-    en: 'The hours are worked out again without this request, and the employee is told by e-mail.',
+    pt: 'As horas voltam a ser calculadas sem esta solicitação, e o colaborador é avisado.',
+    en: 'The hours are worked out again without this request, and the employee is told.',
   },
   revoked: { pt: 'Aprovação desfeita', en: 'Approval taken back' },
 

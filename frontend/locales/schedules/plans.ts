@@ -27,10 +27,6 @@ export const planTexts = defineTexts('plans', {
     en: 'The two people swap on this date too.',
   },
   reason: { pt: 'Motivo', en: 'Reason' },
-  reasonHint: {
-    pt: 'O colaborador vê o motivo no histórico do dia.',
-    en: 'The employee sees it in the day’s history.',
-  },
   changed: { pt: 'Dia alterado', en: 'Plan changed' },
   swapped: { pt: 'Dia trocado', en: 'Day swapped' },
   restore: { pt: 'Voltar à escala', en: 'Go back to the shift' },

@@ -24,7 +24,8 @@ import { reasonTexts } from '../../../locales/requests/reasons';
 import { newRequestTexts } from '../../../locales/requests/new-request';
 import { requestTexts } from '../../../locales/requests/requests';
 import { Segments } from '../../choices/Segments';
-import { RecordField, SelectField, TextField } from '../../forms/fields';
+import { RecordField, SelectField } from '../../forms/fields';
+import { FreeTextField } from '../../forms/FreeTextField';
 import { FormPage } from '../../forms/FormPage';
 import { FormSection } from '../../layouts/FormSection';
 import { Loading } from '../../layouts/States';
@@ -70,10 +71,10 @@ function ReasonFields({ form }: { form: RequestForm }) {
           description: effectOf(value),
         }))}
       />
-      <TextField
+      <FreeTextField
         form={form}
         name="text"
-        multiline
+        readers="person"
         label={t('text')}
         hint={t('textHint', { ...REQUEST_TEXT_LENGTH, length: text.trim().length })}
       />

@@ -13,8 +13,8 @@ import {
   OptionCardsField,
   SegmentsField,
   SwitchField,
-  TextField,
 } from '../../../forms/fields';
+import { FreeTextField } from '../../../forms/FreeTextField';
 import { FormPage } from '../../../forms/FormPage';
 import { FormSection } from '../../../layouts/FormSection';
 import { Grid } from '../../../layouts/Grid';
@@ -100,7 +100,7 @@ function EntryForm({ bank }: { bank: Bank }) {
             />
           )}
         </Grid>
-        <TextField multiline form={form} name="reason" label={t('reason')} hint={t('reasonHint')} />
+        <FreeTextField form={form} name="reason" label={t('reason')} readers="person" />
       </FormSection>
     </FormPage>
   );

@@ -15,7 +15,7 @@ import { explainError } from '../../../../services/api/explain-error';
 import { Button } from '../../../common/Button';
 import { Callout } from '../../../common/Callout';
 import { Text } from '../../../common/Text';
-import { TextField } from '../../../forms/fields';
+import { FreeTextField } from '../../../forms/FreeTextField';
 import { EventTags } from '../../../hours/EventTags';
 import { Row } from '../../../layouts/Stack';
 import { Loaded } from '../../../layouts/States';
@@ -40,13 +40,7 @@ function AnnulDialog({ punch, onClose }: { punch: Punch; onClose: () => void }) 
       action={{ label: t('annul'), tone: 'danger', busy: form.busy, onPress: form.submit }}
     >
       <Text variant="bodyLarge">{t('annulText', { name: punch.employeeName, time })}</Text>
-      <TextField
-        form={form}
-        name="reason"
-        multiline
-        label={tPlan('reason')}
-        hint={tPlan('reasonHint')}
-      />
+      <FreeTextField form={form} name="reason" label={tPlan('reason')} readers="person" />
     </Dialog>
   );
 }

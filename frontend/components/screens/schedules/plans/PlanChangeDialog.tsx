@@ -12,7 +12,8 @@ import { Button } from '../../../common/Button';
 import { Callout } from '../../../common/Callout';
 import { LabelledValue } from '../../../common/Fact';
 import { Text } from '../../../common/Text';
-import { DateField, RecordField, TextField } from '../../../forms/fields';
+import { DateField, RecordField } from '../../../forms/fields';
+import { FreeTextField } from '../../../forms/FreeTextField';
 import { Stack } from '../../../layouts/Stack';
 import { Dialog } from '../../../modals/Dialog';
 import { DayTimesFields } from '../shifts/DayTimesFields';
@@ -22,12 +23,17 @@ type Kind = (typeof kinds)[number];
 
 function ChangeFields({ kind, forms }: { kind: Kind; forms: ReturnType<typeof usePlanForms> }) {
   const t = useTexts(planTexts);
-  const reason = { name: 'reason', label: t('reason'), hint: t('reasonHint') } as const;
-  if (kind === 'off') return <TextField form={forms.off} {...reason} />;
+  const reason = {
+    name: 'reason',
+    label: t('reason'),
+    readers: 'person',
+    multiline: false,
+  } as const;
+  if (kind === 'off') return <FreeTextField form={forms.off} {...reason} />;
   return kind === 'times' ? (
     <>
       <DayTimesFields form={forms.times} prefix="times." />
-      <TextField form={forms.times} {...reason} />
+      <FreeTextField form={forms.times} {...reason} />
     </>
   ) : (
     <>
@@ -39,7 +45,7 @@ function ChangeFields({ kind, forms }: { kind: Kind; forms: ReturnType<typeof us
         label={t('otherDate')}
         hint={t('otherDateHint')}
       />
-      <TextField form={forms.swap} {...reason} />
+      <FreeTextField form={forms.swap} {...reason} readers="firstOfSwap" />
     </>
   );
 }
