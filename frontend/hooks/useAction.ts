@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { explainError } from '../services/api/explain-error';
-import { notify } from '../stores/notices';
+import { clearNotice, notify } from '../stores/notices';
 import { useOneAtATime } from './useOneAtATime';
 
 /** For a button outside any form or dialog: runs the work, and reports how it went in the snackbar. */
@@ -9,10 +9,15 @@ export function useAction<Input = void>(
   success?: string,
 ) {
   const start = useOneAtATime();
-  const { mutateAsync, isPending } = useMutation({
+  const { mutateAsync, isPending, isError } = useMutation({
     mutationFn: (input: Input) => work(input),
     onSuccess: () => success && notify(success),
     onError: (error) => notify(explainError(error), 'danger'),
   });
-  return { run: (input: Input) => start(() => mutateAsync(input), input), busy: isPending };
+  function run(input: Input) {
+    // The last try's failure must not stay on show over this one's success.
+    if (isError) clearNotice();
+    start(() => mutateAsync(input), input);
+  }
+  return { run, busy: isPending };
 }

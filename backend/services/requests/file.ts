@@ -1,6 +1,8 @@
 import type { RequestDraft } from '@prumo/core/contracts/requests/requests';
 import { Refusal } from '@prumo/core/contracts/refusal';
+import { addDays } from '@prumo/core/time/calendar';
 import { eq } from 'drizzle-orm';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { refuseConflicts } from '../../data/errors';
 import { employees } from '../../models/employees';
 import { requests } from '../../models/requests';
@@ -36,6 +38,14 @@ async function checked(
   return asked;
 }
 
+/** An edited draft is no repeat: answering it with the first would say that the edits were filed. */
+function asksTheSame(known: typeof requests.$inferSelect, draft: RequestDraft) {
+  const fields = ['type', 'times', 'annulPunchIds', 'reasonCode', 'text'] as const;
+  // A correction may have been moved to the workday of its eve.
+  const dates = draft.type === 'correction' ? [known.date, addDays(known.date, 1)] : [known.date];
+  return dates.includes(draft.date) && fields.every((name) => isEqual(known[name], draft[name]));
+}
+
 export const fileRequest = (context: Context, actor: Actor, draft: RequestDraft) =>
   hoursTransaction(context, actor, async (tx) => {
     const employeeId = draft.employeeId ?? actor.employeeId;
@@ -51,6 +61,7 @@ export const fileRequest = (context: Context, actor: Actor, draft: RequestDraft)
     // Before any rule, or a retry after a lost reply would be refused for overlapping itself.
     const [known] = await tx.select().from(requests).where(eq(requests.id, draft.id));
     if (known?.authorId === actor.accountId && known.employeeId === employeeId) {
+      if (!asksTheSame(known, draft)) throw new Refusal('id_reused', { field: 'id' });
       return readRequest(tx, actor, known.id);
     }
 

@@ -26,4 +26,5 @@ export const repeatMessages = {
     pt: 'Nada foi salvo: outra pessoa alterou estes dados enquanto você editava. Confira a alteração dela aqui e salve de novo.',
     en: 'Nothing was saved: someone else changed this while you were editing. Check their change here and save again.',
   },
+  changed_by_someone: { pt: 'Alterado por outra pessoa.', en: 'Changed by someone else.' },
 } satisfies Catalogue;

@@ -20,6 +20,8 @@ interface Props {
   tone?: Tone;
   icon?: Glyph;
   busy?: boolean;
+  /** A stepper takes presses as fast as they come. */
+  repeats?: boolean;
   disabled?: boolean;
   /** When several buttons share a label, what tells this one apart. */
   accessibilityLabel?: string;
@@ -35,6 +37,7 @@ export function Button({
   tone = 'primary',
   icon,
   busy,
+  repeats,
   style,
   ...props
 }: Props) {
@@ -53,7 +56,7 @@ export function Button({
       buttonColor={fills[mode]}
       textColor={mode === 'filled' ? colors.onPrimary : color}
       maxFontSizeMultiplier={LARGEST_LABEL}
-      onPress={usePressGuard(busy ? undefined : onPress)}
+      onPress={usePressGuard(busy ? undefined : onPress, repeats)}
       style={[
         { maxWidth: '100%', justifyContent: 'center', borderRadius },
         tone !== 'primary' && !props.disabled && { borderColor: color },
@@ -70,11 +73,9 @@ export function Button({
   );
 }
 
-export type IconButtonProps = Pick<Props, 'label' | 'onPress' | 'tone' | 'disabled'> & {
+export type IconButtonProps = Pick<Props, 'label' | 'onPress' | 'tone' | 'disabled' | 'repeats'> & {
   icon: Glyph;
   color?: string;
-  /** A stepper takes presses as fast as they come. */
-  repeats?: boolean;
 };
 
 export const roundTarget = { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0, borderRadius };

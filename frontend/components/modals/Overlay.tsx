@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePressGuard } from '../../hooks/usePressGuard';
 import { OverlayQueue, useOverlayTurn } from './overlay-queue';
 
 interface Props {
@@ -14,6 +15,7 @@ interface Props {
 export function Overlay({ label, onClose, style, children }: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { hasTurn, isCovered, innerQueue } = useOverlayTurn();
+  const pressBackdrop = usePressGuard(onClose);
   if (!hasTurn) return null;
   return (
     <Modal
@@ -35,7 +37,7 @@ export function Overlay({ label, onClose, style, children }: Props) {
           <View
             style={StyleSheet.absoluteFill}
             onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
+            onResponderRelease={pressBackdrop}
           />
           <OverlayQueue value={innerQueue}>{children}</OverlayQueue>
         </View>

@@ -9,6 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { call } from '../../services/api/client';
 import { LostReply } from '../../services/api/errors';
+import { useOneAtATime } from '../useOneAtATime';
 import { useRepeatable } from './useRepeatable';
 
 interface QueryOptions {
@@ -77,7 +78,8 @@ export function useApiMutation<E extends Endpoint>(
   { timeout }: { timeout?: number } = {},
 ) {
   const refreshAll = useRefreshAll();
-  return useMutation({
+  const start = useOneAtATime();
+  const mutation = useMutation({
     mutationFn: useRepeatable((input: CallInput<E>, config) =>
       call(endpoint, input, { ...config, ...(timeout && { timeout }) }),
     ),
@@ -85,4 +87,7 @@ export function useApiMutation<E extends Endpoint>(
     // The change may have been made, and the person may leave without trying again.
     onError: (error) => error instanceof LostReply && refreshAll(),
   });
+  const mutate: typeof mutation.mutate = (...args) =>
+    start(() => mutation.mutateAsync(...args), args[0]);
+  return { ...mutation, mutate };
 }

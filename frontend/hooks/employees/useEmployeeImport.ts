@@ -13,7 +13,9 @@ import { call } from '../../services/api/client';
 import { explainError } from '../../services/api/explain-error';
 import { uploadFormOf } from '../../services/files/local-files';
 import { useRefreshAll } from '../api/useApi';
+import { useRepeatable } from '../api/useRepeatable';
 import { useAction } from '../useAction';
+import { useOneAtATime } from '../useOneAtATime';
 
 /** What the admin has said about the file. */
 export type ImportAnswers = Omit<ImportOptions, 'dryRun' | 'invite'>;
@@ -25,28 +27,37 @@ interface Attempt extends ImportOptions {
 /** The server keeps nothing between calls, so each preview and the import itself send the file. */
 export function useEmployeeImport() {
   const refreshAll = useRefreshAll();
+  const start = useOneAtATime();
   const [sentShare, setSentShare] = useState(0);
   const [current, setCurrent] = useState<Attempt & { report: ImportReport }>();
 
+  const upload = useRepeatable(async ({ file, mapping = {}, ...options }: Attempt, config) => {
+    const { uri, name, size = 0, mimeType = 'application/octet-stream' } = file;
+    if (size > MAX_FILE_BYTES) throw new Refusal('file_too_large');
+    setSentShare(0);
+    return call(
+      importEmployees,
+      {
+        query: { ...options, mapping: writeColumnChoices(mapping) },
+        body: await uploadFormOf({ uri, name, mimeType }),
+      },
+      {
+        ...(!options.dryRun && config),
+        onUploadProgress: ({ progress = 0 }) => setSentShare(progress),
+      },
+    );
+  });
   const sending = useMutation({
-    async mutationFn({ file, mapping = {}, ...options }: Attempt) {
-      const { uri, name, size = 0, mimeType = 'application/octet-stream' } = file;
-      if (size > MAX_FILE_BYTES) throw new Refusal('file_too_large');
-      setSentShare(0);
-      return call(
-        importEmployees,
-        {
-          query: { ...options, mapping: writeColumnChoices(mapping) },
-          body: await uploadFormOf({ uri, name, mimeType }),
-        },
-        { onUploadProgress: ({ progress = 0 }) => setSentShare(progress) },
-      );
-    },
+    mutationFn: upload,
     onSuccess: ({ dryRun }) => dryRun || refreshAll(),
   });
   // Given here, the callback runs only for the latest attempt.
   const send = (attempt: Attempt) =>
-    sending.mutate(attempt, { onSuccess: (report) => setCurrent({ ...attempt, report }) });
+    start(
+      () =>
+        sending.mutateAsync(attempt, { onSuccess: (report) => setCurrent({ ...attempt, report }) }),
+      attempt,
+    );
 
   // Phones label a CSV with many types, so the picker offers every file and the server goes by its bytes.
   const pick = useAction(async () => {

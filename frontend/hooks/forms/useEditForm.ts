@@ -1,12 +1,12 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { useRef } from 'react';
-import type { DefaultValues, FieldValues } from 'react-hook-form';
+import type { DefaultValues, FieldValues, Path } from 'react-hook-form';
 import type { ZodType } from 'zod';
 import type { Opened } from '../api/useOpened';
 import { useSchemaForm, type SchemaForm } from '../useSchemaForm';
 import { editedPart, mergeEdits } from './merge-edits';
 
-interface Options<Item, Input, Output> {
+export interface EditOptions<Item, Input, Output> {
   schema: ZodType<Output, Input>;
   opened: Opened<Item>;
   valuesOf: (record: Item) => NoInfer<DefaultValues<Input>>;
@@ -22,7 +22,7 @@ export function useEditForm<Item, Input extends FieldValues, Output extends obje
   opened,
   valuesOf,
   onSave,
-}: Options<Item, Input, Output>) {
+}: EditOptions<Item, Input, Output>) {
   const lastSave = useRef<Parameters<typeof onSave>>(null);
 
   async function catchUp(): Promise<Parameters<typeof onSave>> {
@@ -33,6 +33,8 @@ export function useEditForm<Item, Input extends FieldValues, Output extends obje
     if (values && clashes.length === 0) return [editedPart(values, merged, latest), values];
     form.reset(latest);
     form.reset(merged as Input, { keepDefaultValues: true });
+    for (const path of clashes)
+      form.setError(path as Path<Input>, { message: 'changed_by_someone' });
     throw new Refusal('changed_meanwhile');
   }
 

@@ -71,6 +71,9 @@ test('a request sent three times at once, and again after its approval, is one r
   const draft = absence('2027-03-22');
   const [first, ...again] = await Promise.all([ask(draft), ask(draft), ask(draft)]);
   expect(again).toEqual([first, first]);
+  for (const edit of [{ date: '2027-03-19' }, { text: 'I was at the dentist’s.' }]) {
+    await expect(ask({ ...draft, ...edit })).rejects.toMatchObject({ code: 'id_reused' });
+  }
   await approve(draft);
   expect(await ask(draft)).toMatchObject({ id: draft.id, status: 'approved' });
   await expect(colleague.client.post('/requests', draft)).rejects.toMatchObject({

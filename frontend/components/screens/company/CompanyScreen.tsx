@@ -9,13 +9,11 @@ import { formatCnpj } from '@prumo/core/rules/tax-ids';
 import { useState } from 'react';
 import { radii } from '../../../constants/theme';
 import { useApiMutation, useApiQuery } from '../../../hooks/api/useApi';
+import { useOpened } from '../../../hooks/api/useOpened';
 import { useAppTheme } from '../../../hooks/useAppTheme';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
-import { commonTexts } from '../../../locales/common';
 import { companyTexts } from '../../../locales/company/company';
 import { setupTexts } from '../../../locales/company/setup';
-import { notify } from '../../../stores/notices';
 import { IconButton } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { Heading, Text } from '../../common/Text';
@@ -24,35 +22,30 @@ import { Grid } from '../../layouts/Grid';
 import { Page } from '../../layouts/Page';
 import { Row } from '../../layouts/Stack';
 import { Loaded } from '../../layouts/States';
-import { Dialog } from '../../modals/Dialog';
+import { EditDialog } from '../../modals/EditDialog';
 import { Admins } from './Admins';
 import { Branches } from './Branches';
 
-function DetailsDialog({ company, onClose }: { company: Company; onClose: () => void }) {
-  const t = useTexts(companyTexts);
+function DetailsDialog({ onClose }: { onClose: () => void }) {
   const setup = useTexts(setupTexts);
-  const common = useTexts(commonTexts);
   const update = useApiMutation(updateCompany);
-  const form = useSchemaForm({
-    schema: employerDetails,
-    defaultValues: company,
-    async onSubmit(body) {
-      await update.mutateAsync({ body });
-      onClose();
-      notify(common('saved'));
-    },
-  });
   return (
-    <Dialog
-      title={t('editDetails')}
+    <EditDialog
+      title={useTexts(companyTexts)('editDetails')}
+      query={useOpened(getCompany, {})}
+      schema={employerDetails}
+      valuesOf={(company) => company}
+      onSave={(body) => update.mutateAsync({ body })}
       onClose={onClose}
-      failure={form.failure}
-      action={{ label: common('save'), busy: form.busy, onPress: form.submit }}
     >
-      <Text tone="neutral">{setup('intro')}</Text>
-      <TextField form={form} name="name" label={setup('legalName')} />
-      <TextField form={form} name="address" label={setup('address')} />
-    </Dialog>
+      {(form) => (
+        <>
+          <Text tone="neutral">{setup('intro')}</Text>
+          <TextField form={form} name="name" label={setup('legalName')} />
+          <TextField form={form} name="address" label={setup('address')} />
+        </>
+      )}
+    </EditDialog>
   );
 }
 
@@ -96,7 +89,7 @@ function Details({ company }: { company: Company }) {
           <Text tone="neutral">{t('codeHint')}</Text>
         </Card>
       </Grid>
-      {editing && <DetailsDialog company={company} onClose={() => setEditing(false)} />}
+      {editing && <DetailsDialog onClose={() => setEditing(false)} />}
     </>
   );
 }

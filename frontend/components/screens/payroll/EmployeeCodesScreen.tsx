@@ -6,10 +6,9 @@ import {
 import { useState } from 'react';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useApiMutation } from '../../../hooks/api/useApi';
+import { useOpened } from '../../../hooks/api/useOpened';
 import { useRecordSearch } from '../../../hooks/api/useRecordSearch';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
-import { commonTexts } from '../../../locales/common';
 import { payrollTexts } from '../../../locales/payroll/payroll';
 import { Avatar } from '../../common/Avatar';
 import { Tag } from '../../common/Tag';
@@ -17,34 +16,33 @@ import { Text } from '../../common/Text';
 import { TextField } from '../../forms/fields';
 import { RecordCard } from '../../lists/RecordCard';
 import { RecordList } from '../../lists/RecordList';
-import { Dialog } from '../../modals/Dialog';
+import { EditDialog } from '../../modals/EditDialog';
 
 function CodeDialog({ employee, onClose }: { employee: EmployeeCode; onClose: () => void }) {
   const t = useTexts(payrollTexts);
-  const { id, name, registration, code } = employee;
+  const { id, name, registration, active } = employee;
   const save = useApiMutation(setEmployeeCode);
-  const form = useSchemaForm({
-    schema: setEmployeeCode.body,
-    defaultValues: { code },
-    onSubmit: (body) => save.mutateAsync({ params: { id }, body }).then(onClose),
-  });
   return (
-    <Dialog
+    <EditDialog
       title={name}
-      action={{ label: useTexts(commonTexts)('save'), busy: form.busy, onPress: form.submit }}
-      failure={form.formState.errors.code ? undefined : form.failure}
+      query={useOpened(listEmployeeCodes, { query: { search: registration, active } })}
+      schema={setEmployeeCode.body}
+      valuesOf={({ items }) => items.find((item) => item.id === id) ?? employee}
+      onSave={(_, body) => save.mutateAsync({ params: { id }, body })}
       onClose={onClose}
     >
-      <TextField
-        autoFocus
-        form={form}
-        name="code"
-        label={t('employeeCode')}
-        hint={t('employeeCodeHint', { registration })}
-        autoCorrect={false}
-        onSubmitEditing={form.submit}
-      />
-    </Dialog>
+      {(form) => (
+        <TextField
+          autoFocus
+          form={form}
+          name="code"
+          label={t('employeeCode')}
+          hint={t('employeeCodeHint', { registration })}
+          autoCorrect={false}
+          onSubmitEditing={form.submit}
+        />
+      )}
+    </EditDialog>
   );
 }
 

@@ -35,8 +35,15 @@ function DayStepper({ day }: DayProps) {
   const move = (days: number) => screens.setParams({ date: addDays(day.date, days) });
   return (
     <Row wrap justify="space-between" style={{ margin: -8 }}>
-      <Button mode="text" icon={chevronLeft} label={t('previousDay')} onPress={() => move(-1)} />
       <Button
+        repeats
+        mode="text"
+        icon={chevronLeft}
+        label={t('previousDay')}
+        onPress={() => move(-1)}
+      />
+      <Button
+        repeats
         mode="text"
         icon={chevronRight}
         label={t('nextDay')}

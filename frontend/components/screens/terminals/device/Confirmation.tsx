@@ -8,6 +8,7 @@ import { themes } from '../../../../constants/theme';
 import { useIdleTimer } from '../../../../hooks/terminals/useIdleTimer';
 import { useTerminalLayout } from '../../../../hooks/terminals/useTerminalLayout';
 import type { Announcement } from '../../../../hooks/terminals/useTerminalPunch';
+import { usePressGuard } from '../../../../hooks/usePressGuard';
 import { useTexts } from '../../../../hooks/useTexts';
 import { terminalDeviceTexts } from '../../../../locales/terminals/device';
 import { useTerminalSettings } from '../../../../stores/terminal-settings';
@@ -87,7 +88,7 @@ export function Confirmation({ announcement, onClear }: Props) {
       <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={{ flexGrow: 1 }}>
         <Pressable
           role="button"
-          onPress={onClear}
+          onPress={usePressGuard(onClear)}
           style={[styles.content, { flexDirection: landscape && !large ? 'row' : 'column' }]}
         >
           <Emblem {...announcement} />

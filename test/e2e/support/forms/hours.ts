@@ -1,0 +1,59 @@
+import { phonePunch, STANDARD_SHIFT } from '../../../support/company';
+import { absence } from '../../../support/requests';
+import { choose, tick } from './steps';
+
+export async function hoursForms({ server, company, me }) {
+  const shiftId = (await company.addShift()).id;
+  const ana = await company.addUser({ name: 'Ana Lima', shiftId });
+  await company.punch(ana, '2027-04-02', '08:00 12:00 13:00 17:00');
+  await company.punch(me, '2027-03-31', '08:00');
+  for (const date of ['2027-04-06', '2027-04-07'])
+    await ana.client.post('/requests', absence(date));
+  await me.client.post('/requests', absence('2027-04-08'));
+  await company.addEmployee({
+    name: 'Rui Prado',
+    shiftId: (await company.addShift({ ...STANDARD_SHIFT, start: '09:00' })).id,
+  });
+  const drifted = await ana.client.post(
+    '/punches',
+    phonePunch(server, { at: '2027-04-01T08:00:00-03:00' }),
+  );
+  const own = await me.client.post('/punches', phonePunch(server));
+  const why = 'Agreed with her last week';
+  const closing = `/closing?month=2027-03&teamId=${company.team.id}`;
+  return {
+    approve: [['/approvals'], /^Approve: Ana.*06\/04/, 'Request approved'],
+    reject: [[/^Reject: Ana.*07\/04/, { Comment: why }], 'Reject', 'Request rejected'],
+    'take back': [
+      [`/days/${ana.id}/2027-04-06`, 'Take back approval', { Comment: why }],
+      'Take back approval',
+      'Approval taken back',
+    ],
+    'cancel a request': [['/requests', 'Cancel request'], 'Cancel request', 'Request cancelled'],
+    annul: [
+      [`/days/${ana.id}/2027-04-02`, 'Review the punch of 08:00', 'Annul', { Reason: why }],
+      'Annul',
+      // The dialog stays with the punch that was annulled, though its row has moved.
+      'Why it was annulled',
+    ],
+    'change a day': [
+      ['Close', 'Change this day', { End: '1800', Reason: why }],
+      'Save',
+      'Plan changed',
+    ],
+    'restore a day': [['Change this day'], 'Go back to the shift', 'follows the shift again'],
+    'swap a day': [
+      ['Change this day', 'Swap', choose('Swap with', 'Rui Prado'), { Reason: why }],
+      'Save',
+      'Day swapped',
+    ],
+    'accept a punch': [[`/events?punchId=${drifted.id}`], 'Accept the punch', 'See the day'],
+    'mail a receipt': [[`/receipts/${own.id}`], 'Send by e-mail', 'on its way'],
+    'bank entry': [[`/bank/${ana.id}/new`, { Hours: '2', Reason: why }], 'Post', 'Entry posted'],
+    close: [[closing, 'Close the month', tick('I have checked')], 'Close period', 'Period closed'],
+    remind: [[], 'Remind the rest', /reminders? sent/],
+    sign: [['/mirror?month=2027-03', 'Sign closing'], 'Sign', 'Closing signed'],
+    reopen: [[closing, 'Reopen', { Reason: why }], 'Reopen period', 'Period reopened'],
+    'end sessions': [['/profile', 'Disconnect the others'], 'Disconnect', 'This device'],
+  };
+}
