@@ -17,7 +17,8 @@ test('a second press misses what has moved under it, but steps a stepper', async
   for (const date of ['2027-04-01', '2027-04-02']) await ask(absence(date));
   await signIn(page, marcos.email, '/approvals');
   const approve = button(page, /^Approve: Ana/);
-  await expect(page.getByText('If approved')).toHaveCount(2);
+  await expect(approve).toHaveCount(2);
+  await expect(page.getByText('stay as they are')).toHaveCount(2);
   const box = await approve.first().boundingBox();
   const click = () => page.mouse.click(box.x + box.width / 2, box.y + box.height / 2);
 

@@ -4,7 +4,7 @@ import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_HEIGHT, radii } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { useNotices } from '../../stores/notices';
+import { clearNotice, useNotices } from '../../stores/notices';
 import { Text } from '../common/Text';
 
 const durationsMs = { success: 4000, danger: 8000 };
@@ -32,7 +32,7 @@ export function NoticeBar() {
           key={notice.id}
           visible
           duration={durationsMs[notice.tone]}
-          onDismiss={() => useNotices.setState({ notice: null })}
+          onDismiss={clearNotice}
           accessibilityLiveRegion="none"
           pointerEvents="none"
           wrapperStyle={{ position: 'relative', maxWidth: 536 }}

@@ -67,7 +67,7 @@ export async function peopleForms({ company }) {
       'Import 1 person',
       'See the employees',
     ],
-    'invite again': [[`/employees/edit/${ana.id}`], 'Send it again', 'Invite sent'],
+    'invite again': [[`/employees/edit/${ana.id}`], 'Send it again', 'is being sent'],
     'new QR code': [['Replace the QR code'], 'Replace the QR code', 'QR code replaced'],
     'remove a PIN': [['Remove the PIN'], 'Remove the PIN', 'PIN removed'],
     'activation code': [[`/employees/edit/${bia.id}`], 'Make an activation code', company.code],
