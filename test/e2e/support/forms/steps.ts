@@ -9,7 +9,7 @@ export async function inFront(page) {
 export const tick = (name) => (page) => page.getByRole('checkbox', { name }).click();
 
 export const choose = (select, name) => async (page) => {
-  await (await inFront(page)).getByRole('button', { name: select }).last().click();
+  await button(await inFront(page), new RegExp(`^${select}\\b`)).click();
   await page.getByRole('radio', { name }).click();
 };
 
