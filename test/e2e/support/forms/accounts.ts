@@ -20,6 +20,13 @@ export async function accountForms({ server, company }) {
   const typeCode = (page) => field(page, 'Verification code').fill(nextCode());
   const newPassword = { 'New password': PASSWORD };
   return {
+    'start two-step': [['/profile', 'Turn on', { Password: PASSWORD }], 'Continue', 'Copy the key'],
+    'turn two-step on': [[readKey, typeCode], 'Turn on', /\d{5}-\d{5}/],
+    'turn two-step off': [
+      ['I have kept them', 'Turn off', { Password: PASSWORD }, typeCode],
+      'Turn off',
+      'Verification turned off',
+    ],
     'sign up': [
       ['Sign out', '/sign-up', { 'Your name': 'Rui', 'E-mail': freshEmail(), Password: PASSWORD }],
       'Create account',
@@ -39,13 +46,6 @@ export async function accountForms({ server, company }) {
       ['/profile', { 'Current password': PASSWORD, 'New password': `${PASSWORD}!` }],
       'Change the password',
       'Password changed',
-    ],
-    'start two-step': [['Turn on', { Password: `${PASSWORD}!` }], 'Continue', 'Copy the key'],
-    'turn two-step on': [[readKey, typeCode], 'Turn on', /\d{5}-\d{5}/],
-    'turn two-step off': [
-      ['I have kept them', 'Turn off', { Password: `${PASSWORD}!` }, typeCode],
-      'Turn off',
-      'Verification turned off',
     ],
     'accept an invite': [
       ['Sign out', openLink('/invite'), newPassword],

@@ -1,12 +1,12 @@
 import { phonePunch, STANDARD_SHIFT } from '../../../support/company';
 import { absence } from '../../../support/requests';
-import { choose, tick } from './steps';
+import { choose } from './steps';
 
 export async function hoursForms({ server, company, me }) {
   const shiftId = (await company.addShift()).id;
   const ana = await company.addUser({ name: 'Ana Lima', shiftId });
   await company.punch(ana, '2027-04-02', '08:00 12:00 13:00 17:00');
-  await company.punch(me, '2027-03-31', '08:00');
+  await company.punch(me, '2027-03-31', '08:00 12:00');
   for (const date of ['2027-04-06', '2027-04-07'])
     await ana.client.post('/requests', absence(date));
   await me.client.post('/requests', absence('2027-04-08'));
@@ -50,7 +50,7 @@ export async function hoursForms({ server, company, me }) {
     'accept a punch': [[`/events?punchId=${drifted.id}`], 'Accept the punch', 'See the day'],
     'mail a receipt': [[`/receipts/${own.id}`], 'Send by e-mail', 'on its way'],
     'bank entry': [[`/bank/${ana.id}/new`, { Hours: '2', Reason: why }], 'Post', 'Entry posted'],
-    close: [[closing, 'Close the month', tick('I have checked')], 'Close period', 'Period closed'],
+    close: [[closing, 'Close the month'], 'Close period', 'Period closed'],
     remind: [[], 'Remind the rest', /reminders? sent/],
     sign: [['/mirror?month=2027-03', 'Sign closing'], 'Sign', 'Closing signed'],
     reopen: [[closing, 'Reopen', { Reason: why }], 'Reopen period', 'Period reopened'],
