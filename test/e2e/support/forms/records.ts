@@ -99,6 +99,6 @@ export async function peopleForms({ company }) {
       'Send the invite',
       /^Invited$/,
     ],
-    'withdraw an invite': [['Withdraw'], 'Withdraw', 'Admins'],
+    'withdraw an invite': [[/^Withdraw/], 'Withdraw', 'Admins'],
   };
 }
