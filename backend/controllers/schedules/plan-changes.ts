@@ -6,7 +6,7 @@ import {
 } from '@prumo/core/contracts/schedules/plan-changes';
 import { route } from '../../http/route';
 import { readPlan } from '../../services/schedules/read-plans';
-import { changePlan, restorePlan, swapPlans } from '../../services/schedules/write-plans';
+import { changePlan, restorePlan, swapPlans } from '../../services/schedules/change-plans';
 
 const keyOf = ({ id, date }: { id: string; date: string }) => ({ employeeId: id, date });
 
@@ -15,8 +15,8 @@ export const planChangeRoutes = [
   route(putPlanChange, ({ context, actor, params, body }) =>
     changePlan(context, actor, keyOf(params), body),
   ),
-  route(removePlanChange, ({ context, actor, params }) =>
-    restorePlan(context, actor, keyOf(params)),
+  route(removePlanChange, ({ context, actor, params, body }) =>
+    restorePlan(context, actor, keyOf(params), body),
   ),
   route(createSwap, ({ context, actor, body }) => swapPlans(context, actor, body)),
 ];

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { bankSummary } from '@prumo/core/contracts/hours/bank';
+import { planRewrite } from '@prumo/core/contracts/hours/plan-rewrites';
 import { settledDay } from '@prumo/core/contracts/hours/settled-day';
 import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
 import * as z from 'zod';
@@ -43,6 +44,8 @@ export const sealSummary = z.object({
   /** After the last day. */
   bank: bankSummary,
   pay: sealedPay,
+  /** A seal of version 1 does not hold them. */
+  planRewrites: z.array(planRewrite).optional(),
 });
 export type SealSummary = z.infer<typeof sealSummary>;
 

@@ -15,6 +15,7 @@ import { companies } from '../../models/company';
 import { assignments, employees, positions, teams } from '../../models/employees';
 import type { Actor } from '../actor';
 import { runningBankSummaries } from '../hours/bank/balances';
+import { loadPlanRewrites } from '../hours/plan-rewrites';
 import { loadStoredDays } from '../hours/stored-days';
 import { sumPay } from '../payroll/pay';
 import { isDayOf, type Settled } from '../hours/settled-days';
@@ -57,6 +58,7 @@ async function draftSeals(
   const after = await runningBankSummaries(tx, employeeIds, to);
   const paid = { employeeIds, range: scope, days: isDayOf(employeeIds, scope) };
   const payOf = await sumPay(tx, paid);
+  const rewritesOf = await loadPlanRewrites(tx, employeeIds, scope);
 
   return (await loadParties(tx, employeeIds, scope)).map(({ teamId, ...parties }) => {
     const { id } = parties.person;
@@ -70,6 +72,7 @@ async function draftSeals(
       bankOpeningMin: before.get(id)?.balanceMin ?? 0,
       bank: after.get(id) ?? summarizeBank(EMPTY_BANK, to),
       pay: payOf(id),
+      planRewrites: rewritesOf(id),
     };
     const owner = { companyId: actor.companyId, employeeId: id, month };
     return { teamId, owner, seal: { id: randomUUID(), ...writeSeal(summary, days.get(id) ?? []) } };

@@ -13,6 +13,7 @@ import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { reachEmployee } from '../reach';
 import { loadMirrorBanks } from './bank/revisions';
+import { loadPlanRewrites } from './plan-rewrites';
 import { readPunchedDays } from './punched-days';
 import type { CompanyNow } from '../company-now';
 import { ensureSettled } from './settlement/ensure-settled';
@@ -30,6 +31,7 @@ export async function mirrorOf(
   const days = await readPunchedDays(context, db, company, employeeId, period);
   const closing = (await findClosings(db, [employeeId], month)).get(employeeId);
   const bankOf = await loadMirrorBanks(db, [employeeId], period);
+  const rewritesOf = await loadPlanRewrites(db, [employeeId], period);
   return {
     employee: closing?.person ?? employee,
     month,
@@ -38,6 +40,7 @@ export async function mirrorOf(
     days,
     totals: totalsOf(days),
     ...bankOf(employeeId, closing),
+    planRewrites: rewritesOf(employeeId, closing),
   } satisfies Mirror;
 }
 

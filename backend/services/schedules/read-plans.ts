@@ -1,46 +1,71 @@
+import { Refusal } from '@prumo/core/contracts/refusal';
 import type { DatePlan } from '@prumo/core/contracts/schedules/plan-changes';
 import { planDay } from '@prumo/core/rules/hours/plan/day-plan';
 import { shiftDutyOn, timesOf } from '@prumo/core/rules/hours/plan/shift-times';
+import { earlierOf, laterOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
-import { and, eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { keyBy } from 'es-toolkit/array/keyBy';
 import type { Queryable } from '../../data/database';
-import { onlyRow } from '../../data/errors';
 import { planChanges } from '../../models/schedules/calendar';
 import type { Actor } from '../actor';
 import { loadTimesheets } from '../hours/timesheets';
-import { reachEmployee } from '../reach';
+import { reachPeople } from './people';
 
 export interface PlanKey {
   employeeId: string;
   date: LocalDate;
 }
 
-export const isChangeOf = ({ employeeId, date }: PlanKey) =>
-  and(eq(planChanges.employeeId, employeeId), eq(planChanges.date, date));
+export const planIdOf = ({ employeeId, date }: PlanKey) => `${employeeId} ${date}`;
 
-export async function readPlan(db: Queryable, actor: Actor, key: PlanKey): Promise<DatePlan> {
-  const { employeeId, date } = key;
-  const { name } = await reachEmployee(db, actor, employeeId);
-  // A plan does not depend on punches, so no day has to be settled first.
-  const timesheets = await loadTimesheets(db, actor, [{ employeeId, from: date, to: date }]);
-  const { kind, times, dailyMin, worksHoliday, shift } = planDay(
-    onlyRow([...timesheets.values()]),
-    date,
+export function isChangeAmong(keys: readonly PlanKey[]) {
+  const listed = JSON.stringify(keys, ['employeeId', 'date']);
+  return sql`(${planChanges.employeeId}, ${planChanges.date}) in (
+    select * from json_to_recordset(${listed}::json) as listed("employeeId" uuid, date date))`;
+}
+
+/** From each person's first date to their last. */
+export const rangesOf = (keys: readonly PlanKey[]) =>
+  Object.entries(groupBy(keys, (key) => key.employeeId)).map(([employeeId, own]) => {
+    const dates = own.map(({ date }) => date);
+    return { employeeId, from: dates.reduce(earlierOf), to: dates.reduce(laterOf) };
+  });
+
+/** Gives a function for the plan of any of these people and dates, as it is at present. */
+export async function loadPlans(db: Queryable, actor: Actor, keys: readonly PlanKey[]) {
+  const personOf = await reachPeople(
+    db,
+    actor,
+    keys.map((key) => key.employeeId),
   );
-  const [change] = await db.select().from(planChanges).where(isChangeOf(key));
-  const byShift = shift && shiftDutyOn(shift, date);
-  return {
-    employeeId,
-    employeeName: name,
-    date,
-    kind,
-    times,
-    dailyMin,
-    worksHoliday,
-    onCall: change?.onCall ?? null,
-    shiftTimes: byShift?.times ?? null,
-    shiftDailyMin: byShift?.dailyMin,
-    usualTimes: shift && timesOf(shift),
-    change: change ? { reason: change.reason, isSwap: change.swapId !== null } : null,
+  // A plan does not depend on punches, so no day has to be settled first.
+  const timesheets = await loadTimesheets(db, actor, rangesOf(keys));
+  const changes = keyBy(await db.select().from(planChanges).where(isChangeAmong(keys)), planIdOf);
+
+  return ({ employeeId, date }: PlanKey): DatePlan => {
+    const timesheet = timesheets.get(employeeId);
+    if (!timesheet) throw new Refusal('access_denied');
+    const { kind, times, dailyMin, worksHoliday, shift } = planDay(timesheet, date);
+    const change = changes[planIdOf({ employeeId, date })];
+    const byShift = shift && shiftDutyOn(shift, date);
+    return {
+      employeeId,
+      employeeName: personOf(employeeId).name,
+      date,
+      kind,
+      times,
+      dailyMin,
+      worksHoliday,
+      onCall: change?.onCall ?? null,
+      shiftTimes: byShift?.times ?? null,
+      shiftDailyMin: byShift?.dailyMin,
+      usualTimes: shift && timesOf(shift),
+      change: change ? { reason: change.reason, isSwap: change.swapId !== null } : null,
+    };
   };
 }
+
+export const readPlan = async (db: Queryable, actor: Actor, key: PlanKey) =>
+  (await loadPlans(db, actor, [key]))(key);

@@ -5,6 +5,7 @@ import { punch } from '../punches/punches';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { hoursOwner } from './bank';
+import { planRewrite } from './plan-rewrites';
 import { rateTotals, settledDay } from './settled-day';
 
 const dayWith = <Shown extends z.ZodType>(shown: Shown) =>
@@ -43,6 +44,8 @@ const mirror = z.object({
   bankRevisedMin: z.number(),
   /** What they changed by after this period was closed. It is not in its balances. */
   bankRevisedSinceMin: z.number(),
+  /** Changes to the plans of its days that were made once they were over, oldest first. */
+  planRewrites: z.array(planRewrite),
 });
 export type Mirror = z.infer<typeof mirror>;
 

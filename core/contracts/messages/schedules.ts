@@ -62,6 +62,11 @@ export const scheduleMessages = {
     pt: '{date:date} é feriado para {name}: não há horário previsto, e todo trabalho vira crédito.',
     en: '{date:date} is a holiday for {name}: no time is planned, and all work is credit.',
   },
+  plan_lowers_credit: {
+    status: 403,
+    pt: 'O dia {date:date} já terminou, e esta alteração reduziria o crédito dele. Só um administrador pode fazê-la.',
+    en: '{date:date} is over, and this change would lower its credit. Only an admin can make it.',
+  },
   swap_with_self: { pt: 'Escolha outra pessoa.', en: 'Choose another person.' },
   nothing_to_swap: {
     pt: 'As duas pessoas já têm o mesmo horário nesta data.',

@@ -3,6 +3,7 @@ import { dayKinds } from '../../rules/hours/plan/day-plan';
 import { dayFaults } from '../../rules/schedules/shift-checks';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
+import { backDatingReason, planReason as reason } from '../hours/plan-rewrites';
 import { problem } from '../refusal';
 import { dailyMinField, dayTimes, dayTimesFields, dayTimesOf, reportFaults } from './shifts';
 
@@ -33,8 +34,6 @@ const ofDate = {
   params: z.object({ id: field.id, date: field.date }),
   response: datePlan,
 } as const;
-
-const reason = field.paragraph(3, 500);
 
 export const dayOffDraft = z.object({ reason });
 
@@ -86,6 +85,7 @@ export const removePlanChange = endpoint({
   method: 'DELETE',
   summary: 'Go back to the shift’s plan; a swap is undone for both people and dates',
   access: 'hours:change',
+  body: z.object({ reason: backDatingReason }),
   previewable: true,
 });
 

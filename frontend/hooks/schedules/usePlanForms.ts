@@ -8,7 +8,6 @@ import {
   type DatePlan,
 } from '@prumo/core/contracts/schedules/plan-changes';
 import { planTexts } from '../../locales/schedules/plans';
-import { explainError } from '../../services/api/explain-error';
 import { notify } from '../../stores/notices';
 import { useApiMutation } from '../api/useApi';
 import { useSchemaForm } from '../useSchemaForm';
@@ -46,10 +45,10 @@ export function usePlanForms(
       defaultValues: { employeeId, date, otherEmployeeId: '', otherDate: '', reason: '' },
       onSubmit: (body) => swap.mutateAsync({ body }).then(finish('swapped')),
     }),
-    restore: {
-      submit: () => remove.mutate({ params }, { onSuccess: finish('restored') }),
-      busy: remove.isPending,
-      failure: remove.error ? explainError(remove.error) : undefined,
-    },
+    restore: useSchemaForm({
+      schema: removePlanChange.body,
+      defaultValues: { reason: '' },
+      onSubmit: (body) => remove.mutateAsync({ params, body }).then(finish('restored')),
+    }),
   };
 }

@@ -39,7 +39,7 @@ test('two guards swap 5 and 6 March, their cycles carry on, and undoing it undoe
   const figures = (guard, figure) =>
     Promise.all([5, 6, 7].map(async (day) => (await dayOf(guard, `2027-03-0${day}`))[figure]));
 
-  await manager.client.post('/swaps', {
+  await admin.post('/swaps', {
     employeeId: odd.id,
     otherEmployeeId: even.id,
     date: '2027-03-05',

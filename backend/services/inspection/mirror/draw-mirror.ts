@@ -10,7 +10,7 @@ import { createScheduleCodes } from '../schedule-codes';
 import { drawDays } from './draw-days';
 import type { MirrorSheet, PersonMirror } from './load-mirrors';
 import { drawFacts, drawRule, LEFT, margins, turnPageFor, WIDTH, type Fact } from './page';
-import { closingText, dateAndTime, LEGEND, scheduleText } from './wording';
+import { closingText, dateAndTime, LEGEND, rewriteLines, scheduleText } from './wording';
 
 const TITLE = 'Espelho de Ponto Eletrônico';
 const FACTS_PER_ROW = 4;
@@ -79,6 +79,14 @@ function drawSummary(pdf: Pdf, sheet: MirrorSheet, totals: DayTotals) {
   }
 }
 
+function drawRewrites(pdf: Pdf, lines: string[]) {
+  if (lines.length === 0) return;
+  turnPageFor(pdf, 24);
+  pdf.font('bold', 7.5).fillColor(ink.text).text('Horários alterados depois do dia', LEFT, pdf.y);
+  pdf.font('regular', 7).text(lines.join('\n'), { width: WIDTH });
+  pdf.y += 4;
+}
+
 function drawClosing(pdf: Pdf, text: string) {
   pdf.font('regular', 7.5);
   turnPageFor(pdf, pdf.heightOfString(text, { width: WIDTH }) + SIGNATURES_HEIGHT + 4);
@@ -107,6 +115,7 @@ function drawSheet(pdf: Pdf, mirror: Mirror, sheet: MirrorSheet) {
   drawFacts(pdf, [['Horário e jornada contratual', contractual || 'Sem jornada prevista']]);
   drawDays(pdf, { sheet, totals, zone, scheduleCodes });
   drawSummary(pdf, sheet, totals);
+  drawRewrites(pdf, rewriteLines(sheet.planRewrites, zone));
   drawClosing(pdf, closingText(sheet.closing, zone));
 }
 

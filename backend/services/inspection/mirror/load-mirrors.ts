@@ -1,9 +1,11 @@
+import type { PlanRewrite } from '@prumo/core/contracts/hours/plan-rewrites';
 import { addMonths, earlierOf, isWithin, laterOf } from '@prumo/core/time/calendar';
 import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
 import type { DateRange, Minutes } from '@prumo/core/time/units';
 import { loadPayCalendar } from '../../../data/closed-periods';
 import { findClosings, type SealedMonth } from '../../../data/closings';
 import { loadMirrorBanks } from '../../hours/bank/revisions';
+import { loadPlanRewrites } from '../../hours/plan-rewrites';
 import type { TreatedDay } from '../../hours/treated-days';
 import { loadTreatedDays } from '../days';
 import type { SettledOrder } from '../export-order';
@@ -15,6 +17,7 @@ export interface MirrorSheet extends DateRange {
   bankOpeningMin: Minutes;
   bankRevisedMin: Minutes;
   bankClosingMin: Minutes;
+  planRewrites: PlanRewrite[];
   closing: SealedMonth;
 }
 
@@ -38,7 +41,8 @@ async function loadPeriods({ db, actor, range }: SettledOrder, ids: string[]) {
     const whole = payPeriod(month, calendar);
     const dates = { from: laterOf(whole.from, range.from), to: earlierOf(whole.to, range.to) };
     const bankOf = await loadMirrorBanks(db, ids, dates);
-    periods.push({ dates, bankOf, closings: await findClosings(db, ids, month) });
+    const rewritesOf = await loadPlanRewrites(db, ids, dates);
+    periods.push({ dates, bankOf, rewritesOf, closings: await findClosings(db, ids, month) });
   }
   return periods;
 }
@@ -54,12 +58,13 @@ export async function loadMirrors(
     people.map(({ id }) => id),
   );
   return people.map((person) => {
-    const sheets = periods.map(({ dates, bankOf, closings }) => {
+    const sheets = periods.map(({ dates, bankOf, rewritesOf, closings }) => {
       const closing = closings.get(person.id);
       return {
         ...dates,
         days: (days.get(person.id) ?? []).filter(({ date }) => isWithin(date, dates)),
         ...bankOf(person.id, closing),
+        planRewrites: rewritesOf(person.id, closing),
         closing,
       };
     });

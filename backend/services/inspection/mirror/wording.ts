@@ -1,4 +1,6 @@
+import type { PlanRewrite } from '@prumo/core/contracts/hours/plan-rewrites';
 import type { DayKind } from '@prumo/core/rules/hours/plan/day-plan';
+import { describeRewrites } from '@prumo/core/rules/hours/plan/rewrite-text';
 import { dayFirst } from '@prumo/core/time/calendar';
 import { formatDuration } from '@prumo/core/time/minutes';
 import type { Instant, Zone } from '@prumo/core/time/units';
@@ -67,6 +69,12 @@ export function notesOn(
       `Dia incompleto aceito no fechamento por ${closing.closedByName}`,
   ].flatMap((note) => (note ? note.replace(/\s+/g, ' ') : []));
 }
+
+export const rewriteLines = (rewrites: PlanRewrite[], zone: Zone) =>
+  describeRewrites(rewrites, 'pt').map(({ dates, before, after, why, authorName, at }) => {
+    const days = dates.map((date) => dayFirst(date).slice(0, 5)).join(', ');
+    return `${days}: era ${before}; passou a ${after}. Por ${authorName}, em ${dateAndTime(at, zone)}. ${why}`;
+  });
 
 function signatureText(signature: NonNullable<SealedMonth>['signature'], zone: Zone) {
   if (!signature) return 'Ainda sem a assinatura do trabalhador.';

@@ -18,6 +18,7 @@ import { Touchable } from '../../../common/Touchable';
 import { toneOfBalance } from '../../../hours/Balance';
 import { Grid } from '../../../layouts/Grid';
 import type { MonthProps } from './MonthParts';
+import { PlanRewrites } from './PlanRewrites';
 
 function BalanceCard({ mirror: { days, totals } }: { mirror: Mirror }) {
   const t = useTexts(mirrorTexts);
@@ -122,11 +123,14 @@ function WarningsCard({ mirror, onOpenDay }: MonthProps) {
 }
 
 export const MonthFigures = ({ mirror, onOpenBank }: FiguresProps) => (
-  <Grid minColumnWidth={250} gap={16}>
-    <BalanceCard mirror={mirror} />
-    <BankCard mirror={mirror} onOpenBank={onOpenBank} />
-    <PayrollCard totals={mirror.totals} />
-  </Grid>
+  <>
+    <Grid minColumnWidth={250} gap={16}>
+      <BalanceCard mirror={mirror} />
+      <BankCard mirror={mirror} onOpenBank={onOpenBank} />
+      <PayrollCard totals={mirror.totals} />
+    </Grid>
+    <PlanRewrites mirror={mirror} />
+  </>
 );
 
 /** What the month's days led to: in the bank, in payroll, and against the legal limits. */

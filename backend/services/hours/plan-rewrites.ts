@@ -1,0 +1,70 @@
+import type { PlanRewrite } from '@prumo/core/contracts/hours/plan-rewrites';
+import { Refusal } from '@prumo/core/contracts/refusal';
+import { rewrittenDays } from '@prumo/core/rules/hours/plan/rewrites';
+import { earlierOf, EARLIEST_DATE, isWithin } from '@prumo/core/time/calendar';
+import type { DateRange, LocalDate } from '@prumo/core/time/units';
+import { and, between } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { insertMany, isAnyOf } from '../../data/bulk';
+import type { SealedMonth } from '../../data/closings';
+import type { Queryable } from '../../data/database';
+import { planRewrites } from '../../models/schedules/plan-rewrites';
+import type { Actor } from '../actor';
+import type { HoursTransaction } from './change-hours';
+import { loadTimesheets, type EmployeeRange } from './timesheets';
+
+interface PlansAtStake {
+  /** At most one for each person. */
+  ranges: EmployeeRange[];
+  whyOn: (employeeId: string, date: LocalDate) => Pick<PlanRewrite, 'route' | 'reason'>;
+}
+
+/**
+ * Wraps whatever changes people's plans. Each day that was over and gets another plan is noted for
+ * the mirror, and only an admin may leave such a day with less credit.
+ */
+export async function notingRewrites<Result>(
+  tx: HoursTransaction,
+  actor: Actor,
+  { ranges, whyOn }: PlansAtStake,
+  write: () => Promise<Result>,
+) {
+  // No open day is pinned, so nothing has to be settled first.
+  const past = ranges
+    .filter(({ from }) => from <= actor.today)
+    .map((range) => ({
+      ...range,
+      to: earlierOf(range.to, actor.today),
+      pinnedBefore: EARLIEST_DATE,
+    }));
+  const oldTimesheets = await loadTimesheets(tx, actor, past);
+  const result = await write();
+  const timesheets = await loadTimesheets(tx, actor, past);
+
+  const author = { authorName: actor.name, at: new Date(actor.now) };
+  const rows = past.flatMap(({ employeeId, ...range }) => {
+    const [old, changed] = [oldTimesheets.get(employeeId), timesheets.get(employeeId)];
+    const days = old && changed ? rewrittenDays(old, changed, range, actor.now) : [];
+    return days.map(({ lowersCredit, ...day }) => {
+      if (actor.role !== 'admin' && lowersCredit())
+        throw new Refusal('plan_lowers_credit', { date: day.date });
+      return { employeeId, ...day, ...whyOn(employeeId, day.date), ...author };
+    });
+  });
+  await insertMany(tx, planRewrites, rows);
+  return result;
+}
+
+/** Gives a function for what one of these people's mirrors prints. A seal that holds them answers for its month. */
+export async function loadPlanRewrites(db: Queryable, employeeIds: string[], range: DateRange) {
+  const { employeeId, date, position } = planRewrites;
+  const rows = await db
+    .select()
+    .from(planRewrites)
+    .where(and(isAnyOf(employeeId, employeeIds), between(date, range.from, range.to)))
+    .orderBy(position);
+  const byPerson = groupBy(rows, (row) => row.employeeId);
+  return (id: string, closing?: SealedMonth): PlanRewrite[] =>
+    closing?.planRewrites?.filter((rewrite) => isWithin(rewrite.date, range)) ??
+    (byPerson[id] ?? []).map((row) => ({ ...row, at: row.at.getTime() }));
+}
