@@ -7,6 +7,7 @@ await build({
     'back-office-thread': 'back-office/back-office-thread.ts',
     'pdf-thread': 'pdf-thread.ts',
     'import-thread': 'services/employees/import/file/import-thread.ts',
+    'shrink-process': 'services/files/shrink-process.ts',
     'xlsx-thread': 'plumbing/spreadsheets/xlsx-thread.ts',
   },
   outdir: 'dist',

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { busyGate, countBlockedBy, install } from '../drills/installation';
 import { foundCompany, freshEmail, PASSWORD } from '../support/company';
 import { csvOf, importInto, staffRows } from '../support/staff-sheets';
-import { peakMegabytesOf } from './programs';
+import { watchMegabytes } from './programs';
 
 const times = (count, make) => Promise.all(Array.from({ length: count }, make));
 
@@ -53,18 +53,28 @@ test('a back office that runs out of memory fails its calls and is replaced', as
   expect(await server.stop()).toBe(0);
 });
 
+const drawHuge = (format, options = {}) =>
+  sharp({ create: { width: 8000, height: 8000, channels: 3, background: 'teal' } })
+    .toFormat(format, { progressive: true, ...options })
+    .toBuffer();
+
+test('a picture that would take 384 MB to decode is refused, with the reason', async () => {
+  const { admin } = await foundCompany(await (await install()).start());
+  const picture = await drawHuge('jpeg', { chromaSubsampling: '4:4:4' });
+  await expect(admin.post('/files', formWith(picture))).rejects.toMatchObject({
+    code: 'picture_too_heavy',
+  });
+});
+
 test.each(['jpeg', 'png'])(
   'eight progressive %s pictures of 64 megapixels take under 700 MB, and a sign-in overtakes them',
   async (format) => {
-    const picture = await sharp({
-      create: { width: 8000, height: 8000, channels: 3, background: 'teal' },
-    })
-      .toFormat(format, { progressive: true, chromaSubsampling: '4:4:4' })
-      .toBuffer();
+    const picture = await drawHuge(format);
     const server = await (await install()).start();
     const company = await foundCompany(server);
     const terminals = await times(8, () => company.addTerminal());
 
+    const peakMegabytes = watchMegabytes(server);
     const statuses = [];
     const uploads = terminals.map(async ({ client }) =>
       statuses.push((await client.send('POST', '/files', formWith(picture))).status),
@@ -77,6 +87,6 @@ test.each(['jpeg', 'png'])(
     expect(statuses.length).toBeLessThan(4);
     await Promise.all(uploads);
     expect(statuses).toEqual(Array(8).fill(201));
-    expect(peakMegabytesOf(server)).toBeLessThan(700);
+    expect(peakMegabytes()).toBeLessThan(700);
   },
 );

@@ -20,5 +20,24 @@ export function runUntilTestEnds(program, args, cwd) {
   });
 }
 
-export const peakMegabytesOf = ({ pid }) =>
-  /VmHWM:\s*(\d+)/.exec(readFileSync(`/proc/${pid}/status`, 'utf8'))[1] / 1024;
+function megabytesOf(pid, field) {
+  try {
+    return (
+      new RegExp(`${field}:\\s*(\\d+)`).exec(readFileSync(`/proc/${pid}/status`, 'utf8'))[1] / 1024
+    );
+  } catch {
+    // It has just ended.
+    return 0;
+  }
+}
+
+/** Gives a reader of the process's peak, plus the most that a child of it has held of its own. */
+export function watchMegabytes({ pid }) {
+  let ofChild = 0;
+  const sampler = setInterval(() => {
+    const children = readFileSync(`/proc/${pid}/task/${pid}/children`, 'utf8').match(/\d+/g) ?? [];
+    ofChild = Math.max(ofChild, ...children.map((child) => megabytesOf(child, 'RssAnon')));
+  }, 20);
+  onTestFinished(() => clearInterval(sampler));
+  return () => megabytesOf(pid, 'VmHWM') + ofChild;
+}
