@@ -150,6 +150,8 @@ describe('warnings', () => {
     const bookings = [booking('2026-10-05', 14, 10)];
     expect(codesOf(booking('2027-03-01', 20), { bookings })).toEqual(['not_earned']);
     expect(codesOf(booking('2027-03-01', 5, 1), { bookings })).toEqual(['sells_too_much']);
+    const july = { bookings: [booking('2027-07-05', 30)] };
+    expect(codesOf(booking('2027-03-01', 30), july)).toEqual(['not_earned']);
   });
 
   it('spare a 12x36 worker’s rests, and the first vacation of someone who moved in', () => {

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { addDays, daysBetween } from '../../time/calendar';
 import type { LocalDate } from '../../time/units';
 import { planDay } from '../hours/plan/day-plan';
@@ -55,12 +56,21 @@ function yearWarnings(year: EarningYear, booking: Booking): VacationWarning[] {
   if (lateDays > 0 && year.takenBefore !== null) {
     warnings.push({ code: 'past_deadline', days: lateDays, date: year.deadline });
   }
-  if (part.from <= year.to) warnings.push({ code: 'not_earned', days, date: year.to });
   warnings.push(...splitWarning(year, days));
   if (booking.soldDays > 0 && year.soldDays > sellable) {
     warnings.push({ code: 'sells_too_much', days: sellable });
   }
   return warnings;
+}
+
+const daysAdvancedFrom = (year: EarningYear) =>
+  sumBy(year.parts, (part) => (part.from <= year.to ? dayCountOf(part) : 0));
+
+/** The days that it pushes out of a later vacation count too. */
+function advanceWarning(before: EarningYear[], after: EarningYear[]): VacationWarning[] {
+  const days = sumBy(after, daysAdvancedFrom) - sumBy(before, daysAdvancedFrom);
+  const date = after.filter(daysAdvancedFrom).at(-1)?.to;
+  return days > 0 ? [{ code: 'not_earned', days, date }] : [];
 }
 
 function startWarning(schedule: Schedule, start: LocalDate): VacationWarning[] {
@@ -95,6 +105,7 @@ export function vacationWarningsOf(
   const days = daysBetween(today, booking.from);
   const isSudden = !isAnnounced && days >= 0 && days < NOTICE_DAYS;
   return [
+    ...advanceWarning(earningYearsOf(record, today), years),
     ...years.flatMap((year) => yearWarnings(year, booking)),
     ...startWarning(schedule, booking.from),
     ...(isSudden ? [{ code: 'short_notice', days } as const] : []),

@@ -14,7 +14,7 @@ import { approvalTexts } from '../../locales/requests/approvals';
 import { vacationTexts } from '../../locales/vacations/vacations';
 import { notify } from '../../stores/notices';
 import { Avatar } from '../common/Avatar';
-import { Button } from '../common/Button';
+import { Button, IconButton } from '../common/Button';
 import { Card } from '../common/Card';
 import { Fact } from '../common/Fact';
 import { Text } from '../common/Text';
@@ -59,12 +59,12 @@ function VacationApprovalCard({ vacation }: { vacation: Vacation }) {
       </Stack>
       <VacationWarnings {...{ employeeId, start, end, soldDays }} vacationId={id} />
       {hasBegun && <EffectPreview preview={preview} afterTitle={approvals('after')} />}
-      <Row wrap justify="flex-end">
-        <Button
-          mode="text"
+      <Row wrap justify="space-between">
+        <IconButton
+          icon={screenIcons.Records}
+          tone="primary"
           label={t('view.calendar')}
           onPress={() => screens.navigate('Vacations', { view: 'calendar', month: monthOf(start) })}
-          style={{ marginRight: 'auto' }}
         />
         <ReviewButtons
           ids={[id]}

@@ -68,12 +68,12 @@ export const homeTexts = defineTexts('home', {
     en: 'See why, and request a correction.',
   },
   forgot: {
-    pt: 'Esqueceu a marcação de {{time}} em {{date}}?',
+    pt: 'Faltou o ponto de {{time}} em {{date}}',
     en: 'You forgot {{time}} on {{date}}',
   },
   forgotHint: {
-    pt: 'A correção já está preenchida. Confira e envie.',
-    en: 'The correction is filled in. Check it and send it.',
+    pt: 'A correção está pronta para enviar.',
+    en: 'The correction is ready to send.',
   },
   incompleteDay: { pt: 'Falta uma marcação em {{date}}', en: 'A punch is missing on {{date}}' },
   incompleteDayHint: {

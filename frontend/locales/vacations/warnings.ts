@@ -1,7 +1,7 @@
 import { defineTexts } from '../texts';
 
 export const vacationWarningTexts = defineTexts('vacationWarnings', {
-  title: { pt: 'Pontos de atenção na lei', en: 'What the law says against it' },
+  title: { pt: 'Pontos de atenção na lei', en: 'Legal warnings' },
   none: {
     pt: 'Nenhum alerta sobre divisão, início, aviso ou prazo.',
     en: 'No warning on the split, start, notice or deadline.',

@@ -68,6 +68,13 @@ test('a changed day is told as it stands, and a preview tells nobody', async () 
   expect(await inboxOf(ana)).toMatchObject([
     { text: 'That day’s times: 08:00–12:00, 13:00–17:00.' },
   ]);
+  await admin.post('/vacations', {
+    employeeId: ana.id,
+    start: '2027-04-06',
+    end: '2027-04-20',
+    status: 'approved',
+  });
+  expect(await inboxOf(ana)).toMatchObject([{ kind: 'vacation_decided' }]);
 });
 
 test('a new shift or new times are told to those who have started, and a new radius to nobody', async () => {

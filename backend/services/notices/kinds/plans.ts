@@ -7,8 +7,11 @@ import {
 import { formatDuty } from '@prumo/core/rules/schedules/shift-text';
 import { dayFirst, rangeText } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate, Month } from '@prumo/core/time/units';
+import { sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
-import type { NoticeKind } from './kind';
+import { notices } from '../../../models/notices';
+import { vacations } from '../../../models/vacations';
+import { fact, type NoticeKind } from './kind';
 
 const wording = {
   pt: {
@@ -61,6 +64,10 @@ export const planChanged: NoticeKind<ChangedDay> = {
       link: { label: words.dayLink, path: `/days/${employeeId}/${date}` },
     };
   },
+  holds: () => sql`not exists (select from ${vacations}
+    where ${vacations.employeeId} = ${notices.employeeId} and ${vacations.active}
+      and ${vacations.status} = 'approved'
+      and ${fact('date', 'date')} between ${vacations.start} and ${vacations.end})`,
 };
 
 /** Many of a person's days, changed at once. */

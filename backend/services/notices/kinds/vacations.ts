@@ -1,6 +1,8 @@
 import { rangeText } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
-import type { NoticeKind } from './kind';
+import { sql } from 'drizzle-orm';
+import { vacations } from '../../../models/vacations';
+import { fact, type NoticeKind } from './kind';
 import { decisionTones } from './requests';
 
 interface VacationNews extends DateRange {
@@ -36,4 +38,8 @@ export const vacationDecided: NoticeKind<VacationNews> = {
       link: { label: wording[language].link, path: '/my-vacations' },
     };
   },
+  // An admin can put a request back in the queue.
+  holds: () => sql`not exists (select from ${vacations}
+    where ${vacations.id} = ${fact('vacationId', 'uuid')} and ${vacations.active}
+      and ${fact('outcome', 'text')} = 'rejected')`,
 };

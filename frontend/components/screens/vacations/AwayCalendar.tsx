@@ -24,7 +24,7 @@ import { MonthPicker } from '../../inputs/MonthPicker';
 import { Row, Stack } from '../../layouts/Stack';
 import { PageMessage } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
-import { MonthStrip, useSpellStyles, WeekRuler } from './MonthStrip';
+import { MonthStrip, useSpellStyles, DayRuler } from './MonthStrip';
 
 const CARD_PADDING = 12;
 
@@ -128,7 +128,7 @@ export function AwayCalendar() {
           }}
         >
           <Lane>
-            <WeekRuler month={dates} />
+            <DayRuler month={dates} />
           </Lane>
         </View>
       }

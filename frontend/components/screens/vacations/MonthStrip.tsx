@@ -1,6 +1,7 @@
 import type { AwayKind, PersonAway } from '@prumo/core/contracts/vacations/calendar';
 import { dayCountOf } from '@prumo/core/rules/vacations/earning-years';
 import {
+  addDays,
   datesIn,
   daysBetween,
   daysSinceMonday,
@@ -8,12 +9,18 @@ import {
   laterOf,
 } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
-import { View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
 import { useAppTheme } from '../../../hooks/useAppTheme';
+import { useOwnWidth } from '../../../hooks/useOwnWidth';
 import { Text } from '../../common/Text';
 
 const SATURDAY = 5;
+
+const DAY_NUMBER_WIDTH = 20;
+
+/** The days after a Monday that its number may run over. */
+const MONDAY_ROOM = 3;
 
 /** Kinds differ in fill and outline as well as in colour. */
 export function useSpellStyles(): Record<AwayKind, ViewStyle> {
@@ -39,33 +46,31 @@ function placeIn(month: DateRange, { from, to }: DateRange) {
   return { left: share(daysBetween(month.from, shown.from)), width: share(dayCountOf(shown)) };
 }
 
-/** The day of the month on which each week starts, over the strips. */
-export function WeekRuler({ month }: { month: DateRange }) {
-  const borderColor = useAppTheme().colors.outline;
+/** Over the strips: each day's number where they fit, or else each Monday's. */
+export function DayRuler({ month }: { month: DateRange }) {
+  const { width, onLayout } = useOwnWidth();
+  const today = useCurrentDate();
   const dates = datesIn(month);
-  const starts = dates.filter((date) => date === month.from || daysSinceMonday(date) === 0);
+  const allFit = width / dates.length >= DAY_NUMBER_WIDTH * useWindowDimensions().fontScale;
+  const mondays = dates.slice(0, -MONDAY_ROOM).filter((date) => daysSinceMonday(date) === 0);
   return (
-    <View aria-hidden style={{ flexDirection: 'row' }}>
-      {starts.map((date) => {
-        const days = Math.min(7 - daysSinceMonday(date), dayCountOf({ from: date, to: month.to }));
-        return (
-          <View
-            key={date}
-            style={{
-              width: `${(100 * days) / dates.length}%`,
-              paddingLeft: 3,
-              borderLeftWidth: 1,
-              borderColor,
-            }}
-          >
-            {days > 3 && (
-              <Text variant="labelMedium" tone="neutral">
-                {Number(date.slice(8))}
-              </Text>
-            )}
-          </View>
-        );
-      })}
+    <View aria-hidden onLayout={onLayout}>
+      {/* Gives the ruler its height. */}
+      <Text variant="labelMedium">{'\u00a0'}</Text>
+      {(allFit ? dates : mondays).map((from) => (
+        <Text
+          key={from}
+          variant="labelMedium"
+          tone={from === today ? 'primary' : 'neutral'}
+          center={allFit}
+          style={[
+            { position: 'absolute' },
+            placeIn(month, { from, to: addDays(from, allFit ? 0 : MONDAY_ROOM) }),
+          ]}
+        >
+          {Number(from.slice(8))}
+        </Text>
+      ))}
     </View>
   );
 }

@@ -50,6 +50,7 @@ export function EmployeeHome() {
           text={t(passed ? `limit.${code}.passed` : `limit.${code}`, { time: format.time(at) })}
         />
       ))}
+      <Reminders />
       {today && outlook && (
         <>
           {date > today.validThrough && <Callout tone="warning" text={t('stalePlan')} />}
@@ -69,7 +70,6 @@ export function EmployeeHome() {
           <Button mode="outlined" label={common('retry')} onPress={() => void refetch()} />
         </Callout>
       )}
-      <Reminders />
     </Page>
   );
 }
