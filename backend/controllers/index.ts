@@ -22,6 +22,7 @@ import { oversightRoutes } from './oversight/oversight';
 import { periodRoutes } from './closing/periods';
 import { signatureRoutes } from './closing/signatures';
 import { punchReviewRoutes } from './requests/punch-reviews';
+import { reasonRoutes } from './requests/reasons';
 import { requestRoutes } from './requests/requests';
 import { badgeRoutes } from './employees/badges';
 import { employeeBatchRoutes } from './employees/batches';
@@ -62,6 +63,7 @@ export const routes: Route[] = [
   periodRoutes,
   signatureRoutes,
   punchReviewRoutes,
+  reasonRoutes,
   requestRoutes,
   badgeRoutes,
   employeeBatchRoutes,

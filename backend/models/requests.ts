@@ -1,6 +1,7 @@
 import { requestStatuses, requestTypes } from '@prumo/core/contracts/requests/requests';
-import { reasonCodes } from '@prumo/core/rules/requests/reasons';
-import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { CompanyReason } from '@prumo/core/rules/requests/reasons';
+import { sql } from 'drizzle-orm';
+import { check, date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { accounts } from './auth';
 import { moment } from './columns';
 import { owningCompany } from './company';
@@ -19,7 +20,9 @@ export const requests = pgTable(
     /** For a correction, the punches to add. Otherwise a start and an end; one left out is the shift's own. */
     times: text().array().notNull(),
     annulPunchIds: uuid().array().notNull(),
-    reasonCode: text({ enum: reasonCodes }).notNull(),
+    /** A built-in reason's code, or the id of the company's own, which is then copied beside it. */
+    reasonCode: text().notNull(),
+    companyReason: jsonb().$type<CompanyReason>(),
     text: text().notNull(),
     docFileId: uuid(),
     status: text({ enum: requestStatuses }).notNull(),
@@ -37,5 +40,6 @@ export const requests = pgTable(
   (table) => [
     index('requests_by_employee').on(table.employeeId, table.date),
     index('requests_by_status').on(table.companyId, table.status, table.createdAt),
+    check('requests_company_reason', sql`(company_reason is null) = (reason_code not like '%-%')`),
   ],
 );

@@ -24,6 +24,8 @@ const EMPTY_BANK = {
 const UNREVIEWED = {
   status: 'pending',
   annulTimes: [],
+  companyReason: null,
+  warnings: [],
   documentType: null,
   filedByName: null,
   reviewerId: null,

@@ -2,6 +2,7 @@ import {
   cancelRequest,
   countReviewQueue,
   createRequest,
+  endLeave,
   getRequest,
   getRequestDocument,
   listRequests,
@@ -11,6 +12,7 @@ import {
   revokeRequest,
 } from '@prumo/core/contracts/requests/requests';
 import { route } from '../../http/route';
+import { endLeaveEarly } from '../../services/requests/end-early';
 import { fileRequest } from '../../services/requests/file';
 import {
   countPendingRequests,
@@ -44,6 +46,9 @@ export const requestRoutes = [
     decideRequests(context, actor, body.ids, body),
   ),
   route(cancelRequest, ({ context, actor, params }) => withdrawRequest(context, actor, params.id)),
+  route(endLeave, ({ context, actor, params, body }) =>
+    endLeaveEarly(context, actor, params.id, body),
+  ),
   route(revokeRequest, ({ context, actor, params, body }) =>
     revokeApproval(context, actor, params.id, body.comment),
   ),

@@ -60,7 +60,7 @@ export async function logChanges(tx: Transaction, actor: Actor, changes: LoggedC
 /** Filing, cancelling and signing are things that everyone does for themself. */
 function altersHours({ subject, action, from, changes }: LoggedChange) {
   if (!from) return Boolean(changes?.trackedFrom ?? changes?.hiredOn);
-  if (subject === 'request') return action === 'approved' || action === 'rejected';
+  if (subject === 'request') return action !== 'created' && action !== 'cancelled';
   if (subject === 'vacation') return action !== 'cancelled' && changes?.status?.to !== 'requested';
   if (subject === 'period') return action === 'accepted';
   return subject !== 'signature';

@@ -91,7 +91,8 @@ const selectPersonalParts = ({ companyId, zone }: CompanyNow, windows: Window[])
       where employee_id = employees.id and active and status = 'approved'
         and ends_on >= first_date and starts_on <= last_date) as vacations,
     (select coalesce(json_agg(json_build_object('from', date, 'to', end_date, 'start', times[1],
-        'end', times[2], 'reasonCode', reason_code) order by created_at, id), '[]')
+        'end', times[2], 'reasonCode', reason_code, 'companyReason', company_reason)
+        order by created_at, id), '[]')
       from ${requests}
       where employee_id = employees.id and status = 'approved' and type <> 'correction'
         and end_date >= first_date and date <= last_date) as absences,

@@ -1,7 +1,7 @@
 import { closedMonthOn } from '@prumo/core/rules/hours/plan/closed-months';
 import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
 import type { Mark } from '@prumo/core/rules/hours/settled-day';
-import type { ReasonCode } from '@prumo/core/rules/requests/reasons';
+import type { BuiltInReason } from '@prumo/core/rules/requests/reasons';
 import { isWithin } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import type { CompanyNow } from '../company-now';
@@ -17,7 +17,7 @@ export interface TreatedMark extends Mark {
   /** Why it is not in the day's figures. */
   disregarded: Disregard | null;
   /** Of the request that annulled it, or else of the one that added it. Never anyone's own words. */
-  reasonCode: ReasonCode | null;
+  reasonCode: BuiltInReason | null;
 }
 
 export interface TreatedDay {

@@ -1,4 +1,4 @@
-import type { ReasonCode } from '@prumo/core/rules/requests/reasons';
+import type { BuiltInReason } from '@prumo/core/rules/requests/reasons';
 import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
 import type { DateRange } from '@prumo/core/time/units';
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
@@ -12,11 +12,11 @@ import type { CompanyNow } from '../company-now';
 import type { Settled } from './settled-days';
 import { settledDateOfPunch } from './day-of-punch';
 
-const addedFor = subquery<ReasonCode | null>`select ${requests.reasonCode} from ${requests}
+const addedFor = subquery<BuiltInReason | null>`select ${requests.reasonCode} from ${requests}
   where ${requests.id} = ${punches.requestId}`;
 
 /** Null too for a punch that a manager annulled with no request. */
-const annulledFor = subquery<ReasonCode | null>`select ${requests.reasonCode} from ${requests}
+const annulledFor = subquery<BuiltInReason | null>`select ${requests.reasonCode} from ${requests}
   where ${requests.employeeId} = ${punches.employeeId} and ${requests.status} = 'approved'
     and ${punches.id} = any(${requests.annulPunchIds})
   order by ${requests.reviewedAt} limit 1`;

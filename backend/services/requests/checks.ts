@@ -1,5 +1,7 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { reasonEffects } from '@prumo/core/rules/requests/reasons';
+import { plannerFor } from '@prumo/core/rules/hours/plan/day-plan';
+import { effectOf } from '@prumo/core/rules/requests/reasons';
+import { endsBeforeItStarts, mayCrossMidnight } from '@prumo/core/rules/requests/time-order';
 import { absenceTimesOverlap } from '@prumo/core/rules/requests/overlap';
 import { datesIn, laterOf } from '@prumo/core/time/calendar';
 import { and, eq, gte, inArray, lte } from 'drizzle-orm';
@@ -7,6 +9,8 @@ import { assertOpen, type HoursTransaction } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
 import type { employees } from '../../models/employees';
 import { requests } from '../../models/requests';
+import type { Actor } from '../actor';
+import { readTimesheet } from '../hours/read-timesheets';
 import { loadTerms } from '../hours/rule-books';
 import type { StoredRequest } from './view';
 
@@ -21,6 +25,7 @@ export type RequestedChange = Pick<
   | 'times'
   | 'annulPunchIds'
   | 'reasonCode'
+  | 'companyReason'
 >;
 
 type Employment = Pick<typeof employees.$inferSelect, 'hiredOn' | 'terminatedOn'>;
@@ -64,14 +69,31 @@ export async function assertDatesUsable(
       { ...daysOf(asked), to: asked[field], closedMonths: 'refuse_joining', field },
     ]);
   }
-  if (coversTime(asked) && reasonEffects[asked.reasonCode] === 'debit_bank') {
+  if (coversTime(asked) && effectOf(asked) === 'debit_bank') {
     await assertBankOn(tx, asked);
   }
 }
 
-/** A justification that only explains takes no time, so it can sit beside anything. */
-const coversTime = ({ type, reasonCode }: RequestedChange) =>
-  type === 'absence' || (type === 'justification' && reasonEffects[reasonCode] !== 'explain');
+/** Read as running past midnight, 12:00 to 08:00 would excuse the afternoon. */
+export async function assertTimesInOrder(tx: Transaction, actor: Actor, asked: RequestedChange) {
+  if (!endsBeforeItStarts(asked.times)) return;
+  const days = daysOf(asked);
+  const timesheet = await readTimesheet(tx, actor, asked.employeeId, days);
+  const plans = datesIn(days).map(plannerFor(timesheet));
+  if (!plans.some((plan) => mayCrossMidnight(asked.times, plan)))
+    throw new Refusal('times_reversed', { field: 'times' });
+}
+
+/** A request that only explains takes no time, so it can sit beside anything. */
+const coversTime = (request: RequestedChange) =>
+  request.type !== 'correction' && effectOf(request) !== 'explain';
+
+/** Ruling a day unexcused says only that no excuse had come, so one may still follow. */
+const standsInTheWay = (other: RequestedChange, asked: RequestedChange) =>
+  coversTime(asked) &&
+  coversTime(other) &&
+  !(other.reasonCode === 'unexcused' && effectOf(asked) === 'excuse') &&
+  absenceTimesOverlap(asked.times, other.times);
 
 export async function assertNotAskedBefore(tx: Transaction, asked: RequestedChange) {
   const others = await tx
@@ -86,7 +108,7 @@ export async function assertNotAskedBefore(tx: Transaction, asked: RequestedChan
       ),
     );
   for (const other of others) {
-    if (coversTime(asked) && coversTime(other) && absenceTimesOverlap(asked.times, other.times)) {
+    if (standsInTheWay(other, asked)) {
       throw new Refusal('absence_overlaps', {
         field: 'date',
         date: laterOf(asked.date, other.date),

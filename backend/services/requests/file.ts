@@ -11,10 +11,16 @@ import type { Context } from '../context';
 import { logChanges } from '../change-log/write';
 import { reachEmployee } from '../reach';
 import { hoursTransaction, type HoursTransaction } from '../hours/change-hours';
-import { assertDatesUsable, assertNotAskedBefore, type RequestedChange } from './checks';
+import {
+  assertDatesUsable,
+  assertNotAskedBefore,
+  assertTimesInOrder,
+  type RequestedChange,
+} from './checks';
 import { assertCorrectable, onItsWorkday } from './corrections';
 import { requestEntry } from './log-entries';
 import { readRequest } from './read';
+import { chooseReason } from './reasons/choose';
 
 type EmployeeRow = typeof employees.$inferSelect;
 
@@ -27,13 +33,14 @@ async function checked(
   const isCorrection = draft.type === 'correction';
   const given: RequestedChange = {
     ...draft,
+    ...(await chooseReason(tx, actor, draft)),
     companyId: actor.companyId,
     employeeId: employee.id,
     endDate: draft.endDate ?? draft.date,
   };
   const asked = isCorrection ? await onItsWorkday(tx, actor, given) : given;
   await assertDatesUsable(tx, asked, employee);
-  if (isCorrection) await assertCorrectable(tx, actor, asked);
+  await (isCorrection ? assertCorrectable : assertTimesInOrder)(tx, actor, asked);
   await assertNotAskedBefore(tx, asked);
   return asked;
 }

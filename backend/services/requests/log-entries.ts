@@ -27,7 +27,10 @@ export const punchEntry = ({ zone }: Actor, { id, employeeId, at, workday }: Pla
 });
 
 export function requestEntry(request: HoursRequest) {
-  const { type, reasonCode, times, annulTimes } = request;
+  const { type, reasonCode, companyReason, times, annulTimes } = request;
+  const reason = companyReason
+    ? factsOf({ reasonName: companyReason.name })
+    : factsOf({ reasonCode });
   const [start = null, end = null] = times;
   const details =
     type === 'correction'
@@ -39,6 +42,6 @@ export function requestEntry(request: HoursRequest) {
     employeeId: request.employeeId,
     from: request.date,
     to: request.endDate,
-    changes: { ...factsOf({ requestType: type, reasonCode }), ...details },
+    changes: { ...factsOf({ requestType: type }), ...reason, ...details },
   };
 }

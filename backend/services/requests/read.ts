@@ -39,7 +39,7 @@ export async function lockRequest(tx: HoursTransaction, actor: Actor, id: string
 }
 
 async function matching(db: Queryable, actor: Actor, filter: Partial<RequestQuery>) {
-  const { employeeId, teamId, type, status, date } = filter;
+  const { employeeId, teamId, type, status, reasonCode, date } = filter;
   if (employeeId) await reachEmployee(db, actor, employeeId);
   if (teamId) await readTeam(db, actor, teamId);
   return and(
@@ -47,6 +47,7 @@ async function matching(db: Queryable, actor: Actor, filter: Partial<RequestQuer
     isInTeamOn(requests.employeeId, actor.today, teamId),
     type && eq(requests.type, type),
     status && eq(requests.status, status),
+    reasonCode ? eq(requests.reasonCode, reasonCode) : undefined,
     sql`${date}::date between ${requests.date} and ${requests.endDate}`.if(date),
   );
 }

@@ -20,6 +20,7 @@ export const changeSubjects = [
   'activation_code',
   'punch',
   'request',
+  'reason',
   'bank_entry',
   'period',
   'signature',

@@ -7,7 +7,7 @@ import {
   warningCodes,
   type SettledDay,
 } from '../../rules/hours/settled-day';
-import { reasonCodes, reasonEffects } from '../../rules/requests/reasons';
+import { reasonEffects } from '../../rules/requests/reasons';
 import { breakModes } from '../../rules/schedules/shift-definition';
 import { overtimeBand } from '../agreements/hour-rules';
 import { dayTimes } from '../schedules/shifts';
@@ -45,8 +45,9 @@ const explanation = z.object({
   clockMin: z.number(),
   leaves: z.array(
     z.object({
-      reasonCode: z.enum(reasonCodes),
-      effect: z.enum(Object.values(reasonEffects)),
+      reasonCode: z.string(),
+      reasonName: z.string().optional(),
+      effect: z.enum(reasonEffects),
       minutes: z.number(),
     }),
   ),

@@ -2,11 +2,11 @@ import * as z from 'zod';
 import type { Timesheet } from '../../rules/hours/timesheet';
 import { overtimeDays } from '../../rules/agreements/overtime-bands';
 import { regimes, sexes } from '../../rules/employees/person';
-import { reasonCodes } from '../../rules/requests/reasons';
 import { agreementRules } from '../agreements/agreements';
 import { workParameters } from '../agreements/parameters';
 import { punch } from '../punches/punches';
 import { endpoint } from '../endpoint';
+import { companyReason } from '../requests/company-reason';
 import { datedPlan } from '../schedules/plan-changes';
 import { shiftDefinition } from '../schedules/shifts';
 import { bankSummary } from './bank';
@@ -55,7 +55,8 @@ const timesheet = z.object({
     dateRange.extend({
       start: z.string().nullable(),
       end: z.string().nullable(),
-      reasonCode: z.enum(reasonCodes),
+      reasonCode: z.string(),
+      companyReason: companyReason.nullish(),
     }),
   ),
   punches: z.array(z.object({ id: z.string(), at: z.number(), movedTo: z.string().nullish() })),

@@ -61,6 +61,31 @@ export const requestMessages = {
     pt: 'Já existe uma ausência pendente ou aprovada que cobre esse horário em {date:date}.',
     en: 'A pending or approved absence already covers that time on {date:date}.',
   },
+  times_reversed: {
+    pt: 'O fim vem antes do início. Confira os horários: só em jornada noturna uma ausência passa da meia-noite.',
+    en: 'The end comes before the start. Check the times: only on a night shift does an absence run past midnight.',
+  },
+  document_required: {
+    pt: 'Este motivo exige um documento. Anexe uma foto ou um PDF.',
+    en: 'This reason needs a document. Attach a photo or a PDF.',
+  },
+  reason_is_built_in: {
+    pt: 'O nome e o efeito de um motivo padrão não mudam. Crie um motivo da empresa.',
+    en: 'A built-in reason keeps its name and effect. Create a reason of the company’s own.',
+  },
+  too_many_reasons: {
+    pt: 'A empresa chegou ao limite de {limit} motivos. Renomeie um que não usa mais.',
+    en: 'The company has reached the limit of {limit} reasons. Rename one that it does not use.',
+  },
+  request_not_endable: {
+    status: 409,
+    pt: 'Só uma ausência aprovada de mais de um dia pode ser encerrada antes.',
+    en: 'Only an approved absence of more than one day can be ended early.',
+  },
+  end_outside_leave: {
+    pt: 'Escolha um dia de {from:date} a {to:date}.',
+    en: 'Choose a day from {from:date} to {to:date}.',
+  },
   document_camera_denied: {
     pt: 'Permita o uso da câmera nos ajustes do aparelho ou escolha um arquivo.',
     en: 'Allow the camera in the device’s settings, or choose a file.',

@@ -7,19 +7,12 @@ import * as field from '../fields';
 import { pageOf, searchQuery } from '../paging';
 import { problem } from '../refusal';
 import { reportQuery } from '../reports/reports';
+import { payrollCode } from './code';
 import { payItem } from './pay-item';
 
 const LONGEST_RANGE_DAYS = 62;
 
-const code = field
-  .clearable(
-    z
-      .string()
-      .trim()
-      .max(20)
-      .regex(/^[A-Za-z0-9][\w./-]*$/, problem('invalid_payroll_code')),
-  )
-  .transform((given) => given ?? null);
+const code = payrollCode.transform((given) => given ?? null);
 
 /** A preset's name, or the id of one of the company's own layouts. */
 const layoutId = z.union([z.enum(presetIds), field.id]);

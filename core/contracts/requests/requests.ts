@@ -1,11 +1,13 @@
 import * as z from 'zod';
-import { reasonCodes } from '../../rules/requests/reasons';
+import { isBuiltIn } from '../../rules/requests/reasons';
 import { daysBetween } from '../../time/calendar';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { documentLink } from '../files/files';
 import { pageOf, pageQuery } from '../paging';
 import { problem, refusalBody } from '../refusal';
+import { companyReason } from './company-reason';
+import { dayLimit, reasonCode } from './reasons';
 
 export const requestTypes = ['correction', 'justification', 'absence'] as const;
 export type RequestType = (typeof requestTypes)[number];
@@ -16,7 +18,13 @@ export type RequestStatus = (typeof requestStatuses)[number];
 export const REQUEST_TEXT_LENGTH = { min: 10, max: 500 };
 export const MOST_CORRECTED_PUNCHES = 8;
 export const MOST_REVIEWS_AT_ONCE = 100;
-const LONGEST_ABSENCE_DAYS = 366;
+export const LONGEST_ABSENCE_DAYS = 366;
+
+const leaveWarning = z.discriminatedUnion('code', [
+  z.object({ code: z.literal('over_limit'), limit: dayLimit, days: z.number() }),
+  z.object({ code: z.literal('sixteenth_day'), date: z.string() }),
+  z.object({ code: z.literal('over_two_hours') }),
+]);
 
 const hoursRequest = z.object({
   id: z.string(),
@@ -29,7 +37,10 @@ const hoursRequest = z.object({
   annulPunchIds: z.array(z.string()),
   /** The times of the punches to annul, on the company's clock. */
   annulTimes: z.array(z.string()),
-  reasonCode: z.enum(reasonCodes),
+  reasonCode: z.string(),
+  companyReason: companyReason.nullable(),
+  /** Limits that it passes, with the person's other pending and approved requests. None blocks it. */
+  warnings: z.array(leaveWarning),
   text: z.string(),
   docFileId: z.string().nullable(),
   /** Null until the document has arrived. */
@@ -64,11 +75,15 @@ export const requestDraft = z
      */
     times: z.array(field.time).max(MOST_CORRECTED_PUNCHES).default([]),
     annulPunchIds: z.array(field.id).max(MOST_CORRECTED_PUNCHES).default([]),
-    reasonCode: z.enum(reasonCodes),
+    reasonCode,
     text: field.paragraph(REQUEST_TEXT_LENGTH.min, REQUEST_TEXT_LENGTH.max),
     /** The id under which the device uploads the document, before or after this call. */
     docFileId: field.id.nullish(),
   })
+  .refine(
+    ({ type, reasonCode }) => type !== 'correction' || isBuiltIn(reasonCode),
+    problem('invalid_value', 'reasonCode'),
+  )
   .refine(({ times }) => hasNoRepeats(times), problem('repeated_time', 'times'))
   .refine(
     ({ type, times, annulPunchIds }) =>
@@ -118,6 +133,7 @@ export const listRequests = endpoint({
     teamId: field.id.optional(),
     type: z.enum(requestTypes).optional(),
     status: z.enum(requestStatuses).optional(),
+    reasonCode: reasonCode.optional(),
     /** Those that cover this workday. */
     date: field.date.optional(),
   }),
@@ -198,6 +214,16 @@ export const cancelRequest = endpoint({
   summary: 'Cancel a pending request that is one’s own, or that one filed',
   access: 'requests:file',
   response: hoursRequest,
+});
+
+export const endLeave = endpoint({
+  method: 'POST',
+  path: '/requests/:id/end',
+  summary: 'Give an approved absence an earlier last day, even if it began in a closed month',
+  access: 'hours:change',
+  body: z.object({ endDate: field.date }),
+  response: hoursRequest,
+  previewable: true,
 });
 
 export const revokeRequest = endpoint({

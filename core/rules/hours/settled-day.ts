@@ -1,7 +1,7 @@
 import type { Instant, LocalDate, LocalTime, Minutes } from '../../time/units';
 import type { OvertimeBand, OvertimeDay } from '../agreements/overtime-bands';
 import type { HourRules } from '../agreements/parameters';
-import type { ReasonCode, ReasonEffect } from '../requests/reasons';
+import type { ReasonEffect } from '../requests/reasons';
 import type { BreakMode, DayTimes } from '../schedules/shift-definition';
 import type { DayKind } from './plan/day-plan';
 import type { Span } from './spans';
@@ -50,7 +50,9 @@ export type ToleranceVerdict = (typeof toleranceVerdicts)[number];
 
 /** What one approved request did to the day. */
 export interface AppliedLeave {
-  reasonCode: ReasonCode;
+  reasonCode: string;
+  /** Of a company's own reason. */
+  reasonName?: string;
   effect: ReasonEffect;
   minutes: Minutes;
 }

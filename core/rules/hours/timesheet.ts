@@ -1,7 +1,7 @@
 import type { DateRange, Instant, LocalDate, LocalTime, Zone } from '../../time/units';
 import type { RuleBook } from '../agreements/terms';
 import type { Sex } from '../employees/person';
-import type { ReasonCode } from '../requests/reasons';
+import type { GivenReason } from '../requests/reasons';
 import type { DatedPlan, ShiftDefinition } from '../schedules/shift-definition';
 import type { Version } from '../versions';
 import type { CarriedTotals } from './running-totals';
@@ -30,10 +30,9 @@ export interface CountedPunch {
 }
 
 /** An approved request. The times apply to each workday of the range; null is the shift's own. */
-export interface ApprovedAbsence extends DateRange {
+export interface ApprovedAbsence extends DateRange, GivenReason {
   start: LocalTime | null;
   end: LocalTime | null;
-  reasonCode: ReasonCode;
 }
 
 /** A workday whose punches are already decided. */

@@ -4,7 +4,7 @@ import { DAY_MIN, type LocalTime } from '../../time/units';
 const around = (minute: number) => (minute + DAY_MIN) % DAY_MIN;
 
 /** A stretch of the clock's circle. With no end it runs to midnight; with no start, all the way round. */
-function arcOf([start = '00:00', end = '00:00']: readonly LocalTime[]) {
+export function arcOf([start = '00:00', end = '00:00']: readonly LocalTime[]) {
   const from = minuteOfDay(start);
   return { from, length: around(minuteOfDay(end) - from) || DAY_MIN };
 }

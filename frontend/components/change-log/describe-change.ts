@@ -36,6 +36,7 @@ const asTimeOrDate = (text: string, format: Format) =>
 
 const writers: Record<string, Writer> = {
   date: asDate,
+  endDate: asDate,
   workday: asDate,
   birthDate: asDate,
   bankCycleStart: asDate,
@@ -62,6 +63,7 @@ const writers: Record<string, Writer> = {
   role: (role: string) => lookUp(commonTexts, `role.${role}`),
   requestType: (type: string) => lookUp(requestTexts, `type.${type}`),
   reasonCode: (code: string) => lookUp(reasonTexts, code),
+  effect: (effect: string) => lookUp(reasonTexts, `effect.${effect}`),
   weekDays: (weekday: number, format) => format.shortWeekday(weekday),
   weekdayTimes: (times: ShiftDefinition['weekdayTimes'][number], format) =>
     `${format.shortWeekday(times.weekday)} ${formatDayTimes(times)}`,

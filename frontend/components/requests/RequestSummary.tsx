@@ -7,22 +7,26 @@ import cloudUpload from '@iconify-icons/mdi/cloud-upload-outline';
 import tag from '@iconify-icons/mdi/tag-outline';
 import timerSand from '@iconify-icons/mdi/timer-sand';
 import type { HoursRequest, RequestDraft } from '@prumo/core/contracts/requests/requests';
-import { reasonEffects } from '@prumo/core/rules/requests/reasons';
+import { reasonNameOf } from '@prumo/core/rules/requests/reason-names';
+import { effectOf } from '@prumo/core/rules/requests/reasons';
 import { daysBetween, weekdayOf, rangeText } from '@prumo/core/time/calendar';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../hooks/useFormat';
 import { useTexts } from '../../hooks/useTexts';
 import { reasonTexts } from '../../locales/requests/reasons';
 import { requestTexts } from '../../locales/requests/requests';
+import { useLanguage } from '../../stores/preferences';
 import { Card } from '../common/Card';
 import { Fact } from '../common/Fact';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { Row, Stack } from '../layouts/Stack';
+import { LeaveWarnings } from './LeaveWarnings';
 import { Quote } from './Quote';
 
 /** A request on the server, or one still on the device. */
-type SummarisedRequest = RequestDraft & Partial<Pick<HoursRequest, 'annulTimes'>>;
+type SummarisedRequest = RequestDraft &
+  Partial<Pick<HoursRequest, 'annulTimes' | 'companyReason' | 'warnings'>>;
 
 export function useRequestDates({ date, endDate }: SummarisedRequest) {
   const format = useFormat();
@@ -57,8 +61,8 @@ function useTimesText({
 /** What is asked for, and why. */
 export function RequestSummary({ request }: { request: SummarisedRequest }) {
   const reasons = useTexts(reasonTexts);
-  const reason = reasons(request.reasonCode);
-  const effect = reasons(`effect.${reasonEffects[request.reasonCode]}`);
+  const reason = reasonNameOf(request.reasonCode, request.companyReason?.name, useLanguage());
+  const effect = reasons(`effect.${effectOf(request)}`);
   return (
     <>
       <Stack gap={4}>
@@ -66,6 +70,7 @@ export function RequestSummary({ request }: { request: SummarisedRequest }) {
         <Fact icon={tag} text={request.type === 'correction' ? reason : `${reason} · ${effect}`} />
       </Stack>
       <Quote text={request.text} />
+      <LeaveWarnings warnings={request.warnings} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { requestDraft, type RequestType } from '@prumo/core/contracts/requests/requests';
-import type { ReasonCode } from '@prumo/core/rules/requests/reasons';
+import { problem } from '@prumo/core/contracts/refusal';
+import type { Reason } from '@prumo/core/rules/requests/reason-settings';
 import * as z from 'zod';
 import { newRequestTexts } from '../../locales/requests/new-request';
 import type { PickedDocument } from '../../services/files/pick-document';
@@ -16,7 +17,7 @@ export interface RequestValues {
   endDate: string;
   times: string[];
   annulPunchIds: string[];
-  reasonCode: ReasonCode | '';
+  reasonCode: string;
   text: string;
   document: PickedDocument | null;
 }
@@ -30,12 +31,25 @@ function draftOf({ document, ...values }: RequestValues): z.input<typeof request
     ...values,
     times,
     endDate: values.type === 'absence' ? values.endDate : null,
-    reasonCode: values.reasonCode as ReasonCode,
     docFileId: document?.id,
   };
 }
 
-const schema = z.transform(draftOf).pipe(requestDraft);
+/** The company's settings hold for absences and justifications, and not for corrections. */
+export const reasonOf = (
+  reasons: Reason[],
+  { type, reasonCode }: Pick<RequestValues, 'type' | 'reasonCode'>,
+) => reasons.find(({ id }) => type !== 'correction' && id === reasonCode);
+
+const schemaWith = (reasons: Reason[]) =>
+  z
+    .transform(draftOf)
+    .pipe(
+      requestDraft.refine(
+        (draft) => Boolean(draft.docFileId) || !reasonOf(reasons, draft)?.needsDocument,
+        problem('document_required', 'document'),
+      ),
+    );
 
 /** The fields whose meaning differs between a correction and the other types. */
 export const blanksFor = (
@@ -46,11 +60,11 @@ export const blanksFor = (
   reasonCode: type === 'correction' ? 'forgot_punch' : '',
 });
 
-export function useRequestForm(defaultValues: RequestValues) {
+export function useRequestForm(defaultValues: RequestValues, reasons: Reason[]) {
   const send = useSendRequest();
   const goBack = useGoBack();
   const form = useSchemaForm({
-    schema,
+    schema: schemaWith(reasons),
     defaultValues,
     async onSubmit(draft): Promise<void> {
       const { id, content } = form.getValues('document') ?? {};

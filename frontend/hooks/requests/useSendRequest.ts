@@ -15,7 +15,7 @@ import { useOutbox } from '../sync/useOutbox';
 const ANSWER_WAIT_MS = 10 * SECOND_MS;
 
 export const isAboutDocument = ({ code }: RefusalBody) =>
-  code === 'not_a_document' || code === 'file_too_large';
+  code === 'not_a_document' || code === 'file_too_large' || code === 'document_required';
 
 async function sendThrough(outbox: Outbox, draft: RequestDraft, document?: Attachment) {
   const wasQueued = await outbox.find(draft.id);

@@ -55,6 +55,7 @@ export const newRequestTexts = defineTexts('newRequest', {
     en: '{{min}} to {{max}} characters ({{length}} so far).',
   },
   document: { pt: 'Documento (opcional)', en: 'Document (optional)' },
+  documentNeeded: { pt: 'Documento (obrigatório)', en: 'Document (required)' },
   documentHint: {
     pt: 'Foto ou PDF de até 10 MB, visível só para o colaborador e quem analisa.',
     en: 'A photo or a PDF of up to 10 MB, seen only by the employee and reviewers.',

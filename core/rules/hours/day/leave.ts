@@ -1,26 +1,24 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { addDays, isWithin } from '../../../time/calendar';
 import type { Minutes, Zone } from '../../../time/units';
-import { reasonEffects, type ReasonCode, type ReasonEffect } from '../../requests/reasons';
+import { effectOf, reasonEffects, type ReasonEffect } from '../../requests/reasons';
 import type { DayPlan } from '../plan/day-plan';
 import { spansOf } from '../plan/shift-times';
 import type { AppliedLeave } from '../settled-day';
 import { lengthOf, overlapOf, without, type Span } from '../spans';
 import type { ApprovedAbsence } from '../timesheet';
 
-/** Where requests overlap, a minute takes the effect that is kindest to the employee. */
-const effectOrder: ReasonEffect[] = ['excuse', 'debit_bank', 'unpaid', 'unexcused', 'explain'];
-
 const MIDNIGHT = '00:00';
 
-interface LeaveWindow {
-  reasonCode: ReasonCode;
-  effect: ReasonEffect;
+interface LeaveWindow extends Omit<AppliedLeave, 'minutes'> {
   /** Empty for a request that only explains. */
   spans: readonly Span[];
 }
 
-/** The time that each approved request covers on this workday. */
+/**
+ * The time that each approved request covers on this workday. Where requests overlap, a minute
+ * takes the effect that is kindest to the employee.
+ */
 export function leaveWindowsOf(
   { date, times, spans, dailyMin }: DayPlan,
   absences: readonly ApprovedAbsence[],
@@ -29,8 +27,13 @@ export function leaveWindowsOf(
   if (!times && !dailyMin) return [];
   return absences
     .filter((absence) => isWithin(date, absence))
-    .map(({ start, end, reasonCode }) => {
-      const effect = reasonEffects[reasonCode];
+    .map(({ start, end, reasonCode, companyReason }) => {
+      const effect = effectOf({ reasonCode, companyReason });
+      const reason = {
+        reasonCode,
+        ...(companyReason && { reasonName: companyReason.name }),
+        effect,
+      };
       const asked = {
         start: start ?? times?.start ?? MIDNIGHT,
         end: end ?? times?.end ?? MIDNIGHT,
@@ -39,9 +42,9 @@ export function leaveWindowsOf(
       const sameDate = spansOf(asked, date, zone);
       const nextDate = spansOf(asked, addDays(date, 1), zone);
       const placed = overlapOf(spans, nextDate) > overlapOf(spans, sameDate) ? nextDate : sameDate;
-      return { reasonCode, effect, spans: effect === 'explain' ? [] : placed };
+      return { ...reason, spans: effect === 'explain' ? [] : placed };
     })
-    .sort((a, b) => effectOrder.indexOf(a.effect) - effectOrder.indexOf(b.effect));
+    .sort((a, b) => reasonEffects.indexOf(a.effect) - reasonEffects.indexOf(b.effect));
 }
 
 interface LeaveOutcome {
@@ -62,10 +65,10 @@ export function applyLeave(
   count: (spans: readonly Span[]) => Minutes,
 ): LeaveOutcome {
   let due = planned;
-  const leaves = windows.map(({ reasonCode, effect, spans }) => {
+  const leaves = windows.map(({ spans, ...reason }) => {
     const before = count(due);
     due = without(due, without(spans, worked));
-    return { reasonCode, effect, minutes: before - count(due) };
+    return { ...reason, minutes: before - count(due) };
   });
 
   const [first] = leaves;
@@ -86,11 +89,11 @@ export function applyLeaveToHours(
 ): LeaveOutcome {
   const covered = [...worked];
   let leftMin = Math.max(0, missingMin);
-  const leaves = windows.map(({ reasonCode, effect, spans }) => {
+  const leaves = windows.map(({ spans, ...reason }) => {
     const minutes = Math.min(leftMin, lengthOf(without(spans, covered)));
     covered.push(...spans);
     leftMin -= minutes;
-    return { reasonCode, effect, minutes };
+    return { ...reason, minutes };
   });
   return { due: [], leaves };
 }

@@ -5,11 +5,13 @@ import {
   type RequestDraft,
   type RequestType,
 } from '@prumo/core/contracts/requests/requests';
-import { reasonCodes, reasonEffects, type ReasonCode } from '@prumo/core/rules/requests/reasons';
+import type { Reason } from '@prumo/core/rules/requests/reason-settings';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { useReasons } from '../../../hooks/requests/useReasons';
 import {
   blanksFor,
+  reasonOf,
   useRequestForm,
   type RequestForm,
   type RequestValues,
@@ -20,57 +22,28 @@ import { useMember } from '../../../hooks/useMember';
 import { useParams } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { reasonTexts } from '../../../locales/requests/reasons';
 import { newRequestTexts } from '../../../locales/requests/new-request';
 import { requestTexts } from '../../../locales/requests/requests';
 import { Segments } from '../../choices/Segments';
-import { RecordField, SelectField } from '../../forms/fields';
+import { RecordField } from '../../forms/fields';
 import { FreeTextField } from '../../forms/FreeTextField';
 import { FormPage } from '../../forms/FormPage';
 import { FormSection } from '../../layouts/FormSection';
 import { Loading } from '../../layouts/States';
+import { ReasonField } from '../../requests/ReasonField';
 import { AbsenceFields } from './AbsenceFields';
 import { CorrectionFields } from './CorrectionFields';
+import { DraftWarnings } from './DraftWarnings';
 import { DocumentField } from '../../files/DocumentField';
 
-const ONLY_FOR_CORRECTIONS: ReasonCode[] = ['forgot_punch', 'wrong_punch'];
-const CORRECTION_REASONS: ReasonCode[] = [
-  ...ONLY_FOR_CORRECTIONS,
-  'device_problem',
-  'external_work',
-  'other',
-];
-const ABSENCE_REASONS = reasonCodes.filter((code) => !ONLY_FOR_CORRECTIONS.includes(code));
-
-function ReasonFields({ form }: { form: RequestForm }) {
+function ReasonFields({ form, reason }: { form: RequestForm; reason?: Reason }) {
   const t = useTexts(newRequestTexts);
-  const reasons = useTexts(reasonTexts);
-  const [type, reasonCode, text, employeeId] = form.watch([
-    'type',
-    'reasonCode',
-    'text',
-    'employeeId',
-  ]);
+  const [type, text, employeeId] = form.watch(['type', 'text', 'employeeId']);
   const isOwn = employeeId === useMember().employeeId;
-  const effectOf = (code: ReasonCode) =>
-    type === 'correction' ? undefined : reasons(`effect.${reasonEffects[code]}`);
-  // Nobody asks to be ruled unexcused.
-  const codes = (type === 'correction' ? CORRECTION_REASONS : ABSENCE_REASONS).filter(
-    (code) => !isOwn || reasonEffects[code] !== 'unexcused',
-  );
   return (
     <>
-      <SelectField
-        form={form}
-        name="reasonCode"
-        label={t('reason')}
-        hint={reasonCode && effectOf(reasonCode)}
-        options={codes.map((value) => ({
-          value,
-          label: reasons(value),
-          description: effectOf(value),
-        }))}
-      />
+      <ReasonField form={form} name="reasonCode" label={t('reason')} type={type} isOwn={isOwn} />
+      {reason && <DraftWarnings form={form} reason={reason} />}
       <FreeTextField
         form={form}
         name="text"
@@ -96,8 +69,10 @@ function RequestEditor({ given }: { given: Partial<RequestValues> & { type: Requ
     text: '',
     document: null,
   };
-  const form = useRequestForm({ ...blank, ...blanksFor(given.type), ...given });
-  const type = form.watch('type');
+  const reasons = useReasons();
+  const form = useRequestForm({ ...blank, ...blanksFor(given.type), ...given }, reasons);
+  const [type, reasonCode] = form.watch(['type', 'reasonCode']);
+  const reason = reasonOf(reasons, { type, reasonCode });
 
   function changeType(next: RequestType) {
     const blanks = (next === 'correction') === (type === 'correction') ? {} : blanksFor(next);
@@ -127,9 +102,9 @@ function RequestEditor({ given }: { given: Partial<RequestValues> & { type: Requ
         {type === 'correction' ? <CorrectionFields form={form} /> : <AbsenceFields form={form} />}
       </FormSection>
       <FormSection legend={t('why')}>
-        <ReasonFields form={form} />
+        <ReasonFields form={form} reason={reason} />
       </FormSection>
-      <FormSection legend={t('document')}>
+      <FormSection legend={t(reason?.needsDocument ? 'documentNeeded' : 'document')}>
         <DocumentField form={form} name="document" hint={t('documentHint')} />
       </FormSection>
     </FormPage>

@@ -1,5 +1,6 @@
 import type { RequestDraft } from '@prumo/core/contracts/requests/requests';
 import { useState } from 'react';
+import { useReasons } from '../../../hooks/requests/useReasons';
 import { useOutbox } from '../../../hooks/sync/useOutbox';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
@@ -19,7 +20,11 @@ export function UnsentRequestCard({ item }: { item: OutboxItem<'request'> }) {
   const screens = useScreens();
   const outbox = useOutbox();
   const [discarding, setDiscarding] = useState(false);
-  const request = item.payload as RequestDraft;
+  const draft = item.payload as RequestDraft;
+  const request = {
+    ...draft,
+    companyReason: useReasons().find(({ id }) => id === draft.reasonCode),
+  };
   if (item.state !== 'refused') return <StripedRequest request={request} status="queued" />;
   return (
     <StripedRequest request={request} status="refused">

@@ -1,7 +1,9 @@
 import { addDays } from '@prumo/core/time/calendar';
 import { formWith } from '@prumo/dev/server/api-client';
 import { absence, SMALL_PDF } from '../../../support/requests';
-import { selfAndLeaders, theirLeaders } from '../callers';
+import { unique } from '../../../support/company';
+import { anyPerson, selfAndLeaders, theirLeaders } from '../callers';
+import { recordCases } from '../record-cases';
 
 let filed = 0;
 
@@ -46,6 +48,14 @@ export default {
     refusedWith: 'request_not_revocable',
     input: onPending(rejection),
   },
+  'POST /requests/:id/end': {
+    allowed: theirLeaders,
+    refusedWith: 'request_not_endable',
+    input: onPending({ endDate: '2028-01-01' }),
+  },
+  ...recordCases('/reasons', () => ({ name: unique('Reason '), effect: 'excuse', limitDays: 2 }), {
+    listers: anyPerson,
+  }),
   'POST /punches/:id/annul': {
     allowed: theirLeaders,
     async input({ company, self }, caller) {

@@ -6,10 +6,11 @@ import type { ImportField, ImportOptions } from '@prumo/core/contracts/employees
 import { employeeFields } from '@prumo/core/contracts/employees/employees';
 import { Refusal, withProblems } from '@prumo/core/contracts/refusal';
 import type { LocalDate } from '@prumo/core/time/units';
+import { folded } from '@prumo/core/folded';
 import type { ZodType } from 'zod';
 import { readBalance } from './balances';
 import { dateTextOf, type DateOrder } from './dates';
-import { folded, type Value } from './sheet';
+import type { Value } from './sheet';
 
 /** What holds for the whole file. */
 export interface Conventions {

@@ -1,7 +1,8 @@
 import type { ImportOptions } from '@prumo/core/contracts/employees/import';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { SECOND_MS, type LocalDate } from '@prumo/core/time/units';
-import { folded, type Value } from './sheet';
+import { folded } from '@prumo/core/folded';
+import type { Value } from './sheet';
 
 /** `doubtful` is a file that looks month-first, though nobody said that it is. */
 export type DateOrder = NonNullable<ImportOptions['dateOrder']> | 'doubtful';

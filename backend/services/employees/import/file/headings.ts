@@ -3,7 +3,7 @@ import {
   importHeadings,
   type ImportField,
 } from '@prumo/core/contracts/employees/import';
-import { folded } from './sheet';
+import { folded } from '@prumo/core/folded';
 
 /** What else HR and payroll systems call each field. Of two columns, the earlier name wins. */
 const otherHeadings: Record<ImportField, string> = {

@@ -37,7 +37,3 @@ export const shownAs = (cell: Value | null | undefined): string =>
   cell instanceof Date
     ? dayFirst(cell.toJSON()?.slice(0, 10) ?? '')
     : String(cell ?? '').slice(0, LONGEST_SHOWN);
-
-/** Without case or accents. */
-export const folded = (text: string): string =>
-  text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();

@@ -2,8 +2,8 @@ import type { ImportField } from '@prumo/core/contracts/employees/import';
 import { earlierOf } from '@prumo/core/time/calendar';
 import { formatBalance } from '@prumo/core/time/minutes';
 import type { LocalDate } from '@prumo/core/time/units';
+import { folded } from '@prumo/core/folded';
 import { daysBetweenStarts, tooEarlyStart } from '../../employment-dates';
-import { folded } from '../file/sheet';
 import { isLeaver, refuse, type ImportContext, type RowStep } from './step';
 
 const NEEDED_TO_CREATE = ['name', 'cpf', 'registration', 'hiredOn'] as const;

@@ -1,4 +1,5 @@
 import type { LocalDate, Minutes } from '@prumo/core/time/units';
+import { folded } from '@prumo/core/folded';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Queryable } from '../../../../data/database';
 import { assignmentOn } from '../../../../data/dated';
@@ -12,7 +13,6 @@ import type { Actor } from '../../../actor';
 import { readCompany } from '../../../company/companies';
 import { accountKind } from '../../read';
 import { mayChangeOwnHours } from '../../../reach';
-import { folded } from '../file/sheet';
 
 /** A team, position or shift. */
 export interface Named {

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { MessageCode, MessageValues } from '@prumo/core/contracts/messages/index';
 import type { ImportField } from '@prumo/core/contracts/employees/import';
 import type { LocalDate } from '@prumo/core/time/units';
+import { folded } from '@prumo/core/folded';
 import type { Actor } from '../../../actor';
 import type { Context } from '../../../context';
 import { pinHashOf } from '../../identifiers';
 import type { RowValues } from '../file/cells';
 import type { StaffRow } from '../file/rows';
-import { folded } from '../file/sheet';
 import type { Directory, Named, StoredEmployee } from './directory';
 
 export interface ImportContext {

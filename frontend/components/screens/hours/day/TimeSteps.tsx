@@ -2,13 +2,14 @@ import { workedSpansOf } from '@prumo/core/rules/hours/day/marks';
 import { hasBalance } from '@prumo/core/rules/hours/plan/day-plan';
 import { spansOf } from '@prumo/core/rules/hours/plan/shift-times';
 import { lengthOf, type Span } from '@prumo/core/rules/hours/spans';
+import { reasonNameOf } from '@prumo/core/rules/requests/reason-names';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
 import type { Minutes } from '@prumo/core/time/units';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useTexts } from '../../../../hooks/useTexts';
 import { dayDetailTexts } from '../../../../locales/hours/day-details';
 import { dayTexts } from '../../../../locales/hours/days';
-import { reasonTexts } from '../../../../locales/requests/reasons';
+import { useLanguage } from '../../../../stores/preferences';
 import { LabelledValue } from '../../../common/Fact';
 import { Text } from '../../../common/Text';
 import { Step, StepTotal, type DayProps } from './Step';
@@ -48,7 +49,7 @@ function planOf({ kind, plannedMin, planChanged }: DayProps['day']) {
 export function ExpectedStep({ day }: DayProps) {
   const t = useTexts(dayDetailTexts);
   const nameOf = useTexts(dayTexts);
-  const reasonOf = useTexts(reasonTexts);
+  const language = useLanguage();
   const { zone } = useFormat();
   const { times, kind, plannedMin, explanation } = day;
   return (
@@ -61,11 +62,11 @@ export function ExpectedStep({ day }: DayProps) {
       {explanation.holidayMin !== undefined && (
         <LabelledValue label={t('onHoliday')} value={formatBalance(-explanation.holidayMin)} />
       )}
-      {explanation.leaves.map(({ reasonCode, effect, minutes }, index) =>
+      {explanation.leaves.map(({ reasonCode, reasonName, effect, minutes }, index) =>
         effect === 'excuse' ? (
           <LabelledValue
             key={index}
-            label={t('leave.excuse', { reason: reasonOf(reasonCode) })}
+            label={t('leave.excuse', { reason: reasonNameOf(reasonCode, reasonName, language) })}
             value={formatBalance(-minutes)}
           />
         ) : null,

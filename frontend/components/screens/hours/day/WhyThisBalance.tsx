@@ -1,8 +1,9 @@
+import { reasonNameOf } from '@prumo/core/rules/requests/reason-names';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
 import { useTexts } from '../../../../hooks/useTexts';
 import { dayDetailTexts } from '../../../../locales/hours/day-details';
 import { dayTexts } from '../../../../locales/hours/days';
-import { reasonTexts } from '../../../../locales/requests/reasons';
+import { useLanguage } from '../../../../stores/preferences';
 import { Callout } from '../../../common/Callout';
 import { Card } from '../../../common/Card';
 import { LabelledValue } from '../../../common/Fact';
@@ -17,7 +18,7 @@ import { ToleranceStep } from './ToleranceStep';
 function BalanceStep({ day: { workedMin, expectedMin, balanceMin, explanation } }: DayProps) {
   const t = useTexts(dayDetailTexts);
   const nameOf = useTexts(dayTexts);
-  const reasonOf = useTexts(reasonTexts);
+  const language = useLanguage();
   const forgivenMin = balanceMin - (workedMin - expectedMin);
   return (
     <Step title={t('stepBalance')}>
@@ -31,10 +32,13 @@ function BalanceStep({ day: { workedMin, expectedMin, balanceMin, explanation } 
         value={formatBalance(balanceMin)}
         tone={toneOfBalance(balanceMin)}
       />
-      {explanation.leaves.map(({ reasonCode, effect, minutes }, index) =>
+      {explanation.leaves.map(({ reasonCode, reasonName, effect, minutes }, index) =>
         effect === 'excuse' ? null : (
           <Text key={index}>
-            {t(`leave.${effect}`, { reason: reasonOf(reasonCode), time: formatDuration(minutes) })}
+            {t(`leave.${effect}`, {
+              reason: reasonNameOf(reasonCode, reasonName, language),
+              time: formatDuration(minutes),
+            })}
           </Text>
         ),
       )}
