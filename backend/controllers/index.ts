@@ -9,6 +9,8 @@ import { receiptRoutes } from './receipts/receipts';
 import { reminderRoutes } from './punches/reminders';
 import { terminalRoutes } from './terminals/terminals';
 import { adminRoutes } from './company/admins';
+import { apiKeyRoutes } from './api-keys/api-keys';
+import { deputyRoutes } from './company/deputies';
 import { companyRoutes } from './company/companies';
 import { agreementRoutes } from './agreements/agreements';
 import { parameterRoutes } from './agreements/parameters';
@@ -50,6 +52,8 @@ export const routes: Route[] = [
   reminderRoutes,
   terminalRoutes,
   adminRoutes,
+  apiKeyRoutes,
+  deputyRoutes,
   companyRoutes,
   parameterRoutes,
   agreementRoutes,

@@ -5,6 +5,7 @@ import { refusalBody } from '@prumo/core/contracts/refusal';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
 import { callerIdOf, type Caller } from '../services/actor';
+import { authorizeKey, KEY_PREFIX } from '../services/api-keys/authorize';
 import { asPerson, authorize, identify } from '../services/auth/identity';
 import type { Context } from '../services/context';
 import type { Download } from '../plumbing/download';
@@ -41,6 +42,8 @@ async function callerOf(context: Context, endpoint: Endpoint, request: FastifyRe
   const client = { language, address: request.ip, userAgent: request.headers['user-agent'] };
   if (access === 'public') return { client };
   const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+  if (token.startsWith(KEY_PREFIX))
+    return { client, actor: await authorizeKey(context, token, access, language) };
   const identity = await identify(context, token);
   return access === 'signed-in'
     ? { client, person: asPerson(identity, endpoint) }

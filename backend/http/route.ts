@@ -4,6 +4,7 @@ import type { CallerOf, SignedIn, ClientInfo } from '../services/actor';
 import type { Context } from '../services/context';
 import type { Download } from '../plumbing/download';
 import { withPreview } from './previews';
+import { withoutPrivateFields } from './private-fields';
 
 export interface Upload {
   filename: string;
@@ -41,4 +42,7 @@ export interface Route {
 export const route = <E extends Endpoint>(
   endpoint: E,
   handle: (call: Call<E>) => Result<E> | Promise<Result<E>>,
-): Route => (endpoint.previewable ? withPreview({ endpoint, handle }) : { endpoint, handle });
+): Route =>
+  withoutPrivateFields(
+    endpoint.previewable ? withPreview({ endpoint, handle }) : { endpoint, handle },
+  );

@@ -1,5 +1,5 @@
 import { languages } from '@prumo/core/contracts/language';
-import { memberRoles } from '@prumo/core/rules/access';
+import { memberRoles, outsideRoles } from '@prumo/core/rules/access';
 import { bigint, index, integer, pgTable, text, unique, uuid, varchar } from 'drizzle-orm/pg-core';
 import { moment, randomId } from './columns';
 import { companies, owningCompany } from './company';
@@ -9,7 +9,7 @@ import { terminals } from './terminals';
 export const accounts = pgTable('accounts', {
   id: randomId(),
   name: text().notNull(),
-  /** Null for someone who signs in with a company code and CPF. */
+  /** Null for someone who signs in with a company code and CPF, and for an API key. */
   email: text().unique('accounts_email'),
   /** Set once a link sent to the address was used. Until then the address is only claimed. */
   emailProvenAt: moment(),
@@ -97,7 +97,7 @@ export const oneTimeCodes = pgTable(
   (table) => [unique('one_time_codes_subject').on(table.subjectId, table.kind)],
 );
 
-/** An invite to administer a company without being employed by it. */
+/** An invite to administer a company, or be its accountant, without being employed by it. */
 export const adminInvites = pgTable(
   'admin_invites',
   {
@@ -106,6 +106,7 @@ export const adminInvites = pgTable(
     name: text().notNull(),
     email: text().notNull(),
     cpf: text().notNull(),
+    role: text({ enum: outsideRoles }).notNull().default('admin'),
     invitedAt: moment().notNull(),
   },
   (table) => [unique('admin_invites_email').on(table.companyId, table.email)],

@@ -1,7 +1,16 @@
 import { brazilianZones } from '@prumo/core/contracts/company/companies';
 import type { WorkParameters } from '@prumo/core/rules/agreements/parameters';
 import type { PayCalendar } from '@prumo/core/time/pay-period';
-import { date, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { moment, randomId } from './columns';
 
 /** One CNPJ: one time zone, one holiday list, one NSR sequence. */
@@ -18,6 +27,8 @@ export const companies = pgTable('companies', {
   keptMonths: jsonb().$type<PayCalendar['closed']>().notNull().default({}),
   /** Photos and positions older than this are erased. Null keeps them. */
   retentionMonths: integer(),
+  medicalDocumentsForAdmins: boolean().notNull().default(false),
+  adminsNeedSecondFactor: boolean().notNull().default(false),
   createdAt: moment().notNull(),
 });
 

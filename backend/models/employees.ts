@@ -1,4 +1,4 @@
-import { memberRoles } from '@prumo/core/rules/access';
+import { employeeRoles } from '@prumo/core/rules/access';
 import { regimes, sexes } from '@prumo/core/rules/employees/person';
 import { sql } from 'drizzle-orm';
 import {
@@ -53,7 +53,7 @@ export const employees = pgTable(
     pis: text(),
     registration: text().notNull(),
     email: text(),
-    role: text({ enum: memberRoles }).notNull(),
+    role: text({ enum: employeeRoles }).notNull(),
     positionId: uuid().references(() => positions.id),
     birthDate: date(),
     sex: text({ enum: sexes }),

@@ -32,6 +32,8 @@ interface CompanyCall {
 export interface Actor extends CompanyCall {
   kind: 'member';
   role: MemberRole;
+  /** An API key has an account of its own, and the CPF of the admin who made it. */
+  isKey?: boolean;
   accountId: string;
   cpf: string;
   /** Null for a member whom the company does not employ. */

@@ -3,6 +3,7 @@ import { and, eq, isNull, not, sql, type Column, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../data/bulk';
 import type { Queryable } from '../data/database';
 import { inForceOn } from '../data/dated';
+import { teamsLentTo } from '../data/deputies';
 import { foundOrDenied } from '../data/errors';
 import { memberships } from '../models/auth';
 import { assignments, employees, teamManagers } from '../models/employees';
@@ -14,7 +15,8 @@ export function teamInReach(actor: Actor, teamId: Column): SQL | undefined {
   if (actor.reach === 'company') return undefined;
   if (actor.reach === 'self') return sql`false`;
   return sql`${teamId} in (select ${teamManagers.teamId} from ${teamManagers}
-    where ${teamManagers.employeeId} = ${actor.employeeId})`;
+    where ${teamManagers.employeeId} = ${actor.employeeId}
+    union all ${teamsLentTo(actor.employeeId, actor.today)})`;
 }
 
 export function employeeInReach(actor: Actor, employeeId: Column): SQL | undefined {

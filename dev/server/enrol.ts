@@ -22,10 +22,11 @@ export async function enrolFounder(
 export async function enrolEmployee(
   context: Context,
   origin: string,
-  employee: Employee,
+  employee: Pick<Employee, 'id' | 'email'>,
   password: string,
+  kind: 'invite' | 'admin_invite' = 'invite',
 ) {
-  const token = await issueLinkToken(context, 'invite', employee.id);
+  const token = await issueLinkToken(context, kind, employee.id);
   const client = new ApiClient(origin, undefined, { email: employee.email ?? '', password });
   client.tokens = await client.call(acceptInvite, { body: { token, password } });
   return client;

@@ -30,6 +30,7 @@ export const commonTexts = defineTexts('common', {
   position: { pt: 'Cargo', en: 'Position' },
   'role.employee': { pt: 'Colaborador', en: 'Employee' },
   'role.manager': { pt: 'Gestor', en: 'Manager' },
+  'role.accountant': { pt: 'Contador', en: 'Accountant' },
   'role.admin': { pt: 'Administrador', en: 'Admin' },
 
   offline: {

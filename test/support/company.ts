@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { generateCnpj } from '@brazilian-utils/brazilian-utils/generate-cnpj';
 import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
 import { addDays } from '@prumo/core/time/calendar';
+import { ApiClient } from '@prumo/dev/server/api-client';
 import { enrolEmployee, enrolFounder, enrolTerminal } from '@prumo/dev/server/enrol';
 import { saoPaulo } from './server';
 
@@ -67,6 +68,19 @@ export async function foundCompany(server, details = {}) {
         ...employee,
         client: await enrolEmployee(server.context, server.origin, employee, PASSWORD),
       };
+    },
+
+    /** The session of an invited admin or accountant. */
+    async addOutsider(role, name = 'Otávio Nunes') {
+      const person = { name, role, email: freshEmail(), cpf: generateCpf() };
+      const invite = await admin.post('/admin-invites', person);
+      return enrolEmployee(server.context, server.origin, invite, PASSWORD, 'admin_invite');
+    },
+
+    /** An API key; `client` calls with it. */
+    async addKey(role, name = unique('Key ')) {
+      const issued = await admin.post('/api-keys', { name, role });
+      return { ...issued, client: new ApiClient(server.origin, { accessToken: issued.key }) };
     },
 
     async addManager(teamId = team.id, user = {}) {

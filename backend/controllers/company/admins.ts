@@ -1,5 +1,7 @@
+import { getAccessPolicy, updateAccessPolicy } from '@prumo/core/contracts/company/access-policy';
 import * as admins from '@prumo/core/contracts/company/admins';
 import { route } from '../../http/route';
+import { changeAccessPolicy, readAccessPolicy } from '../../services/company/access-policy';
 import {
   findAdmins,
   inviteOutsideAdmin,
@@ -16,4 +18,6 @@ export const adminRoutes = [
   route(admins.removeAdmin, ({ context, actor, params }) =>
     removeOutsideAdmin(context, actor, params.id),
   ),
+  route(getAccessPolicy, ({ context, actor }) => readAccessPolicy(context.db, actor)),
+  route(updateAccessPolicy, ({ context, actor, body }) => changeAccessPolicy(context, actor, body)),
 ];

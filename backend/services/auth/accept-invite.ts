@@ -45,6 +45,7 @@ async function joinCompany(tx: Transaction, accountId: string, invitee: Invitee,
     .where(and(eq(memberships.accountId, accountId), eq(memberships.companyId, companyId)));
   const current = existing?.endsAt === null ? existing : undefined;
   if (current?.employeeId && invitee.employeeId) throw new Refusal('already_employed');
+  if (current && invitee.role === 'accountant') throw new Refusal('already_member');
 
   // An admin who adds themself as an employee stays an admin.
   const role = current?.role === 'admin' ? 'admin' : invitee.role;
@@ -57,7 +58,8 @@ async function joinCompany(tx: Transaction, accountId: string, invitee: Invitee,
       target: [memberships.accountId, memberships.companyId],
       set: membership,
     });
-  if (employeeId) await tx.update(employees).set({ role }).where(eq(employees.id, employeeId));
+  if (employeeId && role !== 'accountant')
+    await tx.update(employees).set({ role }).where(eq(employees.id, employeeId));
 }
 
 export async function joinByInvite(

@@ -12,6 +12,7 @@ import { terminals } from '../../models/terminals';
 import type { Caller, SignedIn } from '../actor';
 import { perServer, type Context } from '../context';
 import { verifyAccessToken } from './access-tokens';
+import { actingRoleAt, needsSecondFactor } from './acting-role';
 import { extendLastWorkdays } from './leavers';
 
 export const membershipHoldsAt = (isoInstant: string | SQLWrapper) =>
@@ -31,7 +32,8 @@ export const selectIdentities = (db: Queryable) =>
       terminalId: sessions.terminalId,
       companyId: sessions.companyId,
       role: sql<Role | null>`case when ${terminals.active} then 'terminal'
-        when ${membershipHoldsAt(asOf)} then ${memberships.role} else 'leaver' end`,
+        when ${membershipHoldsAt(asOf)} then ${actingRoleAt(asOf)} else 'leaver' end`,
+      needsSecondFactor,
       name: sql<string>`coalesce(${accounts.name}, ${terminals.name})`,
       employeeId: memberships.employeeId,
       cpf: memberships.cpf,
@@ -87,7 +89,10 @@ export function asPerson(identity: Identity, { openToLeavers }: Endpoint): Signe
   return { sessionId, accountId, companyId };
 }
 
-function holderOf({ role, terminalId, accountId, employeeId, cpf }: Identity) {
+/** Whom a session or an API key stands for. */
+type Bearer = Omit<Identity, 'sessionId'>;
+
+function holderOf({ role, terminalId, accountId, employeeId, cpf }: Bearer) {
   if (role === 'terminal') return terminalId && ({ kind: 'terminal', role, terminalId } as const);
   if (role === 'leaver') {
     return accountId && employeeId && ({ kind: 'leaver', role, accountId, employeeId } as const);
@@ -99,7 +104,7 @@ function holderOf({ role, terminalId, accountId, employeeId, cpf }: Identity) {
 
 export function authorize(
   context: Context,
-  identity: Identity,
+  identity: Bearer,
   action: Action,
   language: Language,
 ): Caller {
@@ -107,7 +112,8 @@ export function authorize(
   const holder = holderOf(identity);
   const reach = holder && reachOf(holder.role, action);
   if (!reach || !companyId || !zone) {
-    throw new Refusal(identity.role === 'leaver' ? 'employment_ended' : 'access_denied');
+    if (identity.role === 'leaver') throw new Refusal('employment_ended');
+    throw new Refusal(identity.needsSecondFactor ? 'admin_needs_second_factor' : 'access_denied');
   }
   const now = context.clock.now();
   return { ...holder, reach, name, companyId, zone, language, now, today: localDateOf(now, zone) };

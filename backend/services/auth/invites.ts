@@ -36,7 +36,7 @@ const selectInvitedAdmin = (db: Queryable, id: string) =>
       name: adminInvites.name,
       email: adminInvites.email,
       cpf: adminInvites.cpf,
-      role: sql<MemberRole>`'admin'`,
+      role: adminInvites.role,
       employeeId: sql<null>`null`,
     })
     .from(adminInvites)

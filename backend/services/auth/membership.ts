@@ -28,3 +28,8 @@ export async function syncMembership(tx: Transaction, actor: Actor, employee: Em
   await tx.update(memberships).set({ role, cpf, endsAt }).where(eq(memberships.employeeId, id));
   await assertAnAdminRemains(tx, companyId);
 }
+
+/** An admin that a key made, or whose invites it redirected, would outlive the key. */
+export function assertKeySparesAdmins(actor: Actor, ...roles: (string | undefined)[]) {
+  if (actor.isKey && roles.includes('admin')) throw new Refusal('access_denied', { field: 'role' });
+}

@@ -9,6 +9,7 @@ import { accounts, memberships } from '../../models/auth';
 import { companies } from '../../models/company';
 import type { SignedIn } from '../actor';
 import type { Context } from '../context';
+import { actingRoleAt, needsSecondFactor } from './acting-role';
 import { membershipHoldsAt } from './identity';
 
 export async function readProfile(
@@ -18,18 +19,22 @@ export async function readProfile(
   const now = clock.now();
   const account = onlyRow(await db.select().from(accounts).where(eq(accounts.id, accountId)));
   const joined = await db
-    .select({ company: companies, role: memberships.role, employeeId: memberships.employeeId })
+    .select({
+      company: companies,
+      role: actingRoleAt(isoOf(now)),
+      needsSecondFactor,
+      employeeId: memberships.employeeId,
+    })
     .from(memberships)
     .innerJoin(companies, eq(companies.id, memberships.companyId))
     .where(and(eq(memberships.accountId, accountId), membershipHoldsAt(isoOf(now))))
     .orderBy(companies.name);
   const current = joined.find(({ company }) => company.id === companyId);
 
-  const describe = async ({ company, role, employeeId }: (typeof joined)[number]) => ({
+  const describe = async ({ company, ...standing }: (typeof joined)[number]) => ({
     companyId: company.id,
     companyName: company.name,
-    role,
-    employeeId,
+    ...standing,
     utcOffset: fixedOffsetAt(now, company.timezone),
     currentMonth: payMonthOf(
       localDateOf(now, company.timezone),

@@ -3,8 +3,9 @@ import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { ChangeAction } from '@prumo/core/contracts/change-log/change-log';
 import type { Page } from '@prumo/core/contracts/paging';
 import { Refusal } from '@prumo/core/contracts/refusal';
+import { outsideRoles } from '@prumo/core/rules/access';
 import { isoOf } from '@prumo/core/time/zone';
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../data/database';
 import { foundOrDenied, onlyRow } from '../../data/errors';
 import { refusedMailTo } from '../../data/refused-addresses';
@@ -19,7 +20,9 @@ import { assertAnAdminRemains } from '../auth/membership';
 import { enqueue } from '../job-queue';
 import { logChanges } from '../change-log/write';
 
-const selectAdmins = (db: Queryable, { companyId, now }: Actor, among?: SQL) =>
+const isListed = inArray(memberships.role, outsideRoles);
+
+const selectMembers = (db: Queryable, { companyId, now }: Actor, among?: SQL) =>
   db
     .select({
       id: memberships.id,
@@ -28,18 +31,12 @@ const selectAdmins = (db: Queryable, { companyId, now }: Actor, among?: SQL) =>
       email: accounts.email,
       refusedMail: refusedMailTo(accounts.email),
       cpf: memberships.cpf,
+      role: sql<Admin['role']>`${memberships.role}`,
       employeeId: memberships.employeeId,
     })
     .from(memberships)
     .innerJoin(accounts, eq(accounts.id, memberships.accountId))
-    .where(
-      and(
-        eq(memberships.companyId, companyId),
-        eq(memberships.role, 'admin'),
-        membershipHoldsAt(isoOf(now)),
-        among,
-      ),
-    );
+    .where(and(eq(memberships.companyId, companyId), membershipHoldsAt(isoOf(now)), among));
 
 const presentInvite = (
   invite: typeof adminInvites.$inferSelect & Pick<Admin, 'refusedMail'>,
@@ -54,11 +51,11 @@ const log = (
   tx: Transaction,
   actor: Actor,
   action: ChangeAction,
-  { id, name }: Pick<Admin, 'id' | 'name'>,
-) => logChanges(tx, actor, [{ subject: 'admin', action, subjectId: id, subjectName: name }]);
+  { id, name, role }: Pick<Admin, 'id' | 'name' | 'role'>,
+) => logChanges(tx, actor, [{ subject: role, action, subjectId: id, subjectName: name }]);
 
 export async function findAdmins({ db }: Context, actor: Actor): Promise<Page<Admin>> {
-  const members = await selectAdmins(db, actor).orderBy(accounts.name);
+  const members = await selectMembers(db, actor, isListed).orderBy(accounts.name);
   const invites = await db
     .select({
       ...getTableColumns(adminInvites),
@@ -81,8 +78,10 @@ export const inviteOutsideAdmin = (
   person: BodyOf<typeof inviteAdmin>,
 ) =>
   db.transaction(async (tx) => {
-    const [member] = await selectAdmins(tx, actor, eq(accounts.email, person.email));
-    if (member) throw new Refusal('already_admin', { field: 'email' });
+    const [member] = await selectMembers(tx, actor, eq(accounts.email, person.email));
+    if (member?.role === 'admin') throw new Refusal('already_admin', { field: 'email' });
+    if (member && person.role === 'accountant')
+      throw new Refusal('already_member', { field: 'email' });
     const details = { ...person, companyId: actor.companyId, invitedAt: new Date(actor.now) };
     const invite = onlyRow(
       await tx
@@ -112,7 +111,9 @@ export const withdrawInvite = ({ db }: Context, actor: Actor, id: string) =>
 
 export const removeOutsideAdmin = ({ db }: Context, actor: Actor, id: string) =>
   db.transaction(async (tx) => {
-    const member = foundOrDenied(await selectAdmins(tx, actor, eq(memberships.id, id)));
+    const member = foundOrDenied(
+      await selectMembers(tx, actor, and(isListed, eq(memberships.id, id))),
+    );
     if (member.employeeId) throw new Refusal('admin_is_employee');
     await tx
       .update(memberships)

@@ -4,6 +4,7 @@ import { EARLIEST_DATE, LATEST_DATE } from '@prumo/core/time/calendar';
 import { insertMany } from '../../data/bulk';
 import { assignments, employees } from '../../models/employees';
 import type { Actor } from '../actor';
+import { assertKeySparesAdmins } from '../auth/membership';
 import type { Context } from '../context';
 import { appendRecords } from '../ledger/records';
 import { randomToken } from '../secrets';
@@ -27,6 +28,7 @@ export async function insertEmployees(
   people: NewEmployee[],
 ) {
   const { companyId } = actor;
+  for (const { role } of people) assertKeySparesAdmins(actor, role);
   const rows = people.map(({ pin, teamId, shiftId, agreementId, regime, ...columns }) => ({
     ...columns,
     companyId,

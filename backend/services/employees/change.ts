@@ -12,7 +12,7 @@ import { ledgerRecordsOf, logEntriesOf } from './edit-trail';
 import { lastDayAfter, trackedDaysChanged } from './employment-dates';
 import { pinHashOf } from './identifiers';
 import { inviteEmployees, withdrawInvites } from './invite';
-import { syncMembership } from '../auth/membership';
+import { assertKeySparesAdmins, syncMembership } from '../auth/membership';
 import { moveEmployees } from './move';
 import { readEmployee } from './read';
 
@@ -66,6 +66,8 @@ export const changeEmployee = (
       days: await trackedDaysChanged(tx, actor, before, after),
       log: logEntriesOf(before, after, pin),
     });
+    if (after.role !== before.role || after.email !== before.email)
+      assertKeySparesAdmins(actor, before.role, after.role);
     await syncMembership(tx, actor, after);
     await appendRecords(tx, actor, ledgerRecordsOf(before, after));
     return after;

@@ -11,8 +11,9 @@ import type { Context } from '../context';
 import { enqueue } from '../job-queue';
 import { readEmployee } from './read';
 
-/** Invites those who are active, have an e-mail and have no account yet. Returns how many. */
+/** Invites those who are active, have an e-mail and have no account yet. Returns how many. A key invites nobody. */
 export async function inviteEmployees(tx: Transaction, actor: Actor, ids: string[]) {
+  if (actor.isKey) return 0;
   const invited = await tx
     .update(employees)
     .set({ invitedAt: new Date(actor.now) })

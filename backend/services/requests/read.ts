@@ -1,6 +1,7 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import type { listRequests } from '@prumo/core/contracts/requests/requests';
 import { Refusal } from '@prumo/core/contracts/refusal';
+import { mayBeMedical } from '@prumo/core/rules/requests/medical';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
@@ -9,13 +10,14 @@ import { keyset } from '../../data/paging';
 import { isInTeamOn } from '../../data/team-members';
 import { requests } from '../../models/requests';
 import type { Actor } from '../actor';
+import { readAccessPolicy } from '../company/access-policy';
 import { readTeam } from '../company/teams';
 import type { Context } from '../context';
-import { signedFileUrl } from '../files/signed-urls';
+import { openDocument } from '../files/open-document';
 import { employeeInReach, isReviewableBy, reachEmployee } from '../reach';
 import type { HoursTransaction } from '../hours/change-hours';
 import { countVacationRequests } from '../vacations/queue';
-import { presentRequest, selectRequests } from './view';
+import { isCallersRequest, presentRequest, selectRequests } from './view';
 
 type RequestQuery = QueryOf<typeof listRequests>;
 
@@ -88,7 +90,17 @@ export async function countPendingRequests(db: Queryable, actor: Actor, teamId?:
 }
 
 export async function linkToDocument(context: Context, actor: Actor, id: string) {
-  const { docFileId, documentType } = await readRequest(context.db, actor, id);
+  const { db } = context;
+  const { request, documentType } = foundOrDenied(
+    await selectRequests(db).where(isRequest(actor, id)),
+  );
+  const { docFileId, employeeId, date: from, endDate: to } = request;
   if (!docFileId || !documentType) throw new Refusal('not_found');
-  return { url: signedFileUrl(context, docFileId, 'full'), contentType: documentType };
+  const isThirdParty = actor.role !== 'admin' && !isCallersRequest(actor, request);
+  if (isThirdParty && mayBeMedical(request.reasonCode)) {
+    const { medicalDocumentsForAdmins } = await readAccessPolicy(db, actor);
+    if (medicalDocumentsForAdmins) throw new Refusal('document_for_admins');
+  }
+  const file = { id: docFileId, contentType: documentType };
+  return openDocument(context, actor, file, { employeeId, from, to });
 }

@@ -19,7 +19,7 @@ export const issueActivationCode = endpoint({
   method: 'POST',
   path: '/employees/:id/activation-code',
   summary: 'Make a code with which someone who has no e-mail sets, or resets, their password',
-  access: 'employees:write',
+  access: 'access:grant',
   response: activationCode,
 });
 
@@ -27,7 +27,7 @@ export const printActivationCodes = endpoint({
   method: 'POST',
   path: '/employees/activation-codes',
   summary: 'Make new codes for those who have no e-mail, as a PDF of slips',
-  access: 'employees:write',
+  access: 'access:grant',
   body: z.object({
     employeeIds: z.array(field.id).min(1).max(MOST_BADGES_PER_FILE),
     /** Also for those who have a password already. */

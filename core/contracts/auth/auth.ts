@@ -34,6 +34,8 @@ export const profile = z.object({
       companyId: z.string(),
       companyName: z.string(),
       role: z.enum(memberRoles),
+      /** An admin who has an employee's role until they turn on two-step verification. */
+      needsSecondFactor: z.boolean().optional(),
       employeeId: z.string().nullable(),
       /** The company's offset from UTC, as `-03:00`. */
       utcOffset: z.string(),

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { outsideRoles } from '../../rules/access';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { refusedMail } from '../mail';
@@ -10,6 +11,7 @@ export const admin = z.object({
   name: z.string(),
   email: z.string().nullable(),
   cpf: z.string(),
+  role: z.enum(outsideRoles),
   status: z.enum(['active', 'invited']),
   refusedMail: refusedMail.nullable(),
   /** Null for an outsider, such as an accountant. */
@@ -21,7 +23,7 @@ export type Admin = z.infer<typeof admin>;
 export const listAdmins = endpoint({
   method: 'GET',
   path: '/admins',
-  summary: 'The company’s admins, and the outsiders invited to be one',
+  summary: 'The company’s admins and accountants, and the outsiders invited to be one',
   access: 'company:manage',
   response: pageOf(admin),
 });
@@ -29,9 +31,14 @@ export const listAdmins = endpoint({
 export const inviteAdmin = endpoint({
   method: 'POST',
   path: '/admin-invites',
-  summary: 'Invite an admin who is not an employee; inviting again replaces the link',
-  access: 'company:manage',
-  body: z.object({ name: field.line(150), email: field.email, cpf: field.cpf }),
+  summary: 'Invite an outside admin or accountant; inviting again replaces the link',
+  access: 'access:grant',
+  body: z.object({
+    name: field.line(150),
+    email: field.email,
+    cpf: field.cpf,
+    role: z.enum(outsideRoles).default('admin'),
+  }),
   response: admin,
   status: 201,
 });
@@ -40,12 +47,12 @@ export const withdrawAdminInvite = endpoint({
   method: 'DELETE',
   path: '/admin-invites/:id',
   summary: 'Withdraw an invite that was not accepted yet',
-  access: 'company:manage',
+  access: 'access:grant',
 });
 
 export const removeAdmin = endpoint({
   method: 'DELETE',
   path: '/admins/:id',
   summary: 'End the access of an admin who is not an employee, unless they are the last',
-  access: 'company:manage',
+  access: 'access:grant',
 });

@@ -22,7 +22,7 @@ export const teamFields = z.object({
 export const teamEndpoints = recordEndpoints({
   path: '/teams',
   noun: 'a team',
-  access: setupAccess,
+  access: { ...setupAccess, list: 'employees:list', read: 'employees:list' },
   record: team,
   query: sortableQuery(['name', 'headcount']),
   create: teamFields,

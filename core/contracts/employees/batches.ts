@@ -45,7 +45,7 @@ export const inviteManyEmployees = endpoint({
   method: 'POST',
   path: '/employees/invite',
   summary: 'E-mail an invite to those who are active, have an e-mail and have no account',
-  access: 'employees:write',
+  access: 'access:grant',
   slow: true,
   body: employeeBatch,
   response: z.object({ invited: z.number() }),

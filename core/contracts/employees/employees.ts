@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { memberRoles } from '../../rules/access';
+import { employeeRoles } from '../../rules/access';
 import { normaliseTagId } from '../../rules/employees/badges';
 import { regimes, sexes } from '../../rules/employees/person';
 import { endpoint } from '../endpoint';
@@ -22,7 +22,7 @@ export const employee = z.object({
   pis: z.string().nullable(),
   registration: z.string(),
   email: z.string().nullable(),
-  role: z.enum(memberRoles),
+  role: z.enum(employeeRoles),
   active: z.boolean(),
   birthDate: z.string().nullable(),
   sex: z.enum(sexes).nullable(),
@@ -60,7 +60,7 @@ export const employeeFields = z.object({
   cpf: field.cpf,
   registration: field.line(20),
   teamId: field.id,
-  role: z.enum(memberRoles),
+  role: z.enum(employeeRoles),
   hiredOn: field.distantDate,
   shiftId: field.clearable(field.id),
   agreementId: field.clearable(field.id),
@@ -110,6 +110,6 @@ export const inviteEmployee = endpoint({
   method: 'POST',
   path: '/employees/:id/invite',
   summary: 'E-mail a new invite, which replaces the last one',
-  access: 'employees:write',
+  access: 'access:grant',
   response: employee,
 });

@@ -28,7 +28,7 @@ export const getFinalStatement = endpoint({
   method: 'GET',
   path: '/employees/:id/final-statement',
   summary: 'A leaver’s last hours, and what is left in their time bank',
-  access: 'records:read',
+  access: 'hours:read',
   response: finalStatement,
 });
 
@@ -36,6 +36,6 @@ export const downloadFinalStatement = endpoint({
   method: 'GET',
   path: '/employees/:id/final-statement/pdf',
   summary: 'A leaver’s final statement, to print and sign',
-  access: 'records:read',
+  access: 'hours:read',
   download: true,
 });

@@ -63,7 +63,7 @@ export const getBank = endpoint({
   method: 'GET',
   path: '/employees/:id/bank',
   summary: 'A time bank’s balance and expiries, with its entries, newest first',
-  access: 'records:read',
+  access: 'hours:read',
   query: pageQuery,
   response: bank,
 });

@@ -53,7 +53,7 @@ export const getMirror = endpoint({
   method: 'GET',
   path: '/employees/:id/mirror',
   summary: 'Every day of a pay period, the current one unless `month` is given',
-  access: 'records:read',
+  access: 'hours:read',
   query: z.object({ month: field.month.optional() }),
   response: mirror,
 });
@@ -71,7 +71,7 @@ export const getDay = endpoint({
   method: 'GET',
   path: '/employees/:id/days/:date',
   summary: 'One workday, with its punches in full and the explanation of its balance',
-  access: 'records:read',
+  access: 'hours:read',
   params: z.object({ id: field.id, date: field.date }),
   response: dayDetail,
 });

@@ -74,7 +74,7 @@ export const downloadMirror = endpoint({
   method: 'GET',
   path: '/employees/:id/mirror/pdf',
   summary: 'A month’s mirror as an A4 PDF',
-  access: 'records:read',
+  access: 'hours:read',
   query: z.object({ month: field.month }),
   download: true,
 });

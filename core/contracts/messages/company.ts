@@ -6,6 +6,40 @@ export const companyMessages = {
     pt: 'Esta pessoa já administra a empresa.',
     en: 'This person is already an admin of the company.',
   },
+  already_member: {
+    status: 409,
+    pt: 'Esta pessoa já tem acesso à empresa. Remova-o antes, ou use outro e-mail.',
+    en: 'This person already has access to the company. Remove it first, or use another e-mail.',
+  },
+  admin_needs_second_factor: {
+    status: 403,
+    pt: 'Esta empresa exige a verificação em duas etapas dos administradores. Ative-a no seu perfil.',
+    en: 'This company requires two-step verification of its admins. Turn it on in your profile.',
+  },
+  own_second_factor_first: {
+    status: 409,
+    pt: 'Ative antes a sua própria verificação em duas etapas, no seu perfil.',
+    en: 'Turn on your own two-step verification first, in your profile.',
+  },
+  document_for_admins: {
+    status: 403,
+    pt: 'Nesta empresa, só os administradores abrem documentos médicos.',
+    en: 'In this company, only admins open medical documents.',
+  },
+  leads_no_team: {
+    pt: 'Só quem é gestor de uma equipe pode ter um substituto.',
+    en: 'Only the manager of a team can have a deputy.',
+  },
+  own_deputy: {
+    pt: 'Escolha outra pessoa como substituta.',
+    en: 'Choose someone else as the deputy.',
+  },
+  deputy_dates_over: { pt: 'Esta data já passou.', en: 'This date has passed.' },
+  already_deputy: {
+    status: 409,
+    pt: 'Esta pessoa já é substituta em parte dessas datas.',
+    en: 'This person is already the deputy on some of these dates.',
+  },
   admin_is_employee: {
     status: 409,
     pt: 'Esta pessoa é colaboradora. Mude o perfil de acesso no cadastro dela.',

@@ -94,7 +94,7 @@ export const customLayoutFields = z.object({ name: field.line(60), definition: l
 export const payrollLayoutEndpoints = recordEndpoints({
   path: '/payroll/layouts',
   noun: 'a payroll layout',
-  access: setupAccess,
+  access: { ...setupAccess, list: 'exports:team', read: 'exports:team' },
   record: customLayout,
   query: searchQuery,
   create: customLayoutFields,

@@ -55,7 +55,7 @@ export const getPayrollSettings = endpoint({
   method: 'GET',
   path: '/payroll/settings',
   summary: 'Read the payroll codes and hour format',
-  access: 'setup:read',
+  access: 'exports:team',
   response: payrollSettings,
 });
 

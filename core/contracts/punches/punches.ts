@@ -113,7 +113,7 @@ export const listPunches = endpoint({
   method: 'GET',
   path: '/punches',
   summary: 'A calendar month’s punches, by default this one’s, oldest first',
-  access: 'records:read',
+  access: 'hours:read',
   query: pageQuery.extend({ month: field.month.optional(), employeeId: field.id.optional() }),
   response: pageOf(punch),
 });
@@ -122,6 +122,6 @@ export const getPunch = endpoint({
   method: 'GET',
   path: '/punches/:id',
   summary: 'Read a punch',
-  access: 'records:read',
+  access: 'hours:read',
   response: punch,
 });

@@ -41,7 +41,7 @@ const MANAGE = 'terminals:manage';
 const records = recordEndpoints({
   path: '/terminals',
   noun: 'a terminal',
-  access: { list: MANAGE, read: MANAGE, write: MANAGE },
+  access: { list: MANAGE, read: MANAGE, write: 'access:grant' },
   record: terminal,
   query: sortableQuery(['name', 'lastSeenAt', 'queueLength']),
   create: terminalFields,
@@ -61,7 +61,7 @@ export const reissueCredential = endpoint({
   method: 'POST',
   path: '/terminals/:id/credential',
   summary: 'Issue a new credential, and sign out the device that used the last one',
-  access: MANAGE,
+  access: 'access:grant',
   response: issuedTerminal,
 });
 

@@ -1,4 +1,4 @@
-import type { MemberRole } from '@prumo/core/rules/access';
+import type { EmployeeRole } from '@prumo/core/rules/access';
 
 export const SAMPLE_PASSWORD = 'prumo-dev-2027';
 
@@ -65,7 +65,7 @@ export interface CastMember {
   name: string;
   position: string;
   shift: ShiftKey;
-  role?: MemberRole;
+  role?: EmployeeRole;
   /** Those with a login punch on their phone; the others, at the terminal. */
   login?: string;
   manages?: ShiftKey[];

@@ -28,6 +28,14 @@ export const changeFieldTexts = defineTexts('changeFields', {
   'field.registration': { pt: 'Matrícula', en: 'Registration' },
   'field.email': { pt: 'E-mail', en: 'E-mail' },
   'field.nsr': { pt: 'NSR', en: 'NSR' },
+  'field.medicalDocumentsForAdmins': {
+    pt: 'Documentos médicos só para administradores',
+    en: 'Medical documents for admins only',
+  },
+  'field.adminsNeedSecondFactor': {
+    pt: 'Duas etapas para administradores',
+    en: 'Two-step verification for admins',
+  },
   'field.role': { pt: 'Perfil', en: 'Role' },
   'field.positionTitle': { pt: 'Cargo', en: 'Position' },
   'field.teamName': { pt: 'Equipe', en: 'Team' },

@@ -1,3 +1,5 @@
+import { isOpenToKeys, reachOf } from '@prumo/core/rules/access';
+
 // Who may make a call. In each case the records belong to `self`, an employee of `ownManager`.
 
 export const admins = ['admin'];
@@ -9,3 +11,14 @@ export const anyAdmin = ['admin', 'otherCompany'];
 export const anyLeader = ['ownManager', 'otherManager', ...anyAdmin];
 export const anyPerson = ['self', 'colleague', ...anyLeader];
 export const everyone = [...anyPerson, 'terminal', 'nobody'];
+
+/** No case names these three. They reach what the admin does, as far as the access table lets them. */
+export function withAccountantAndKeys({ access }, { allowed, notByKey }) {
+  if (!allowed.includes('admin')) return allowed;
+  if (access === 'public') return [...allowed, 'accountant', 'accountantKey', 'adminKey'];
+  if (access === 'signed-in') return [...allowed, 'accountant'];
+  const accountant = reachOf('accountant', access);
+  const adminKey = isOpenToKeys(access) && !notByKey;
+  const verdicts = { accountant, adminKey, accountantKey: accountant && adminKey };
+  return [...allowed, ...Object.keys(verdicts).filter((caller) => verdicts[caller])];
+}

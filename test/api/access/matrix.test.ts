@@ -1,6 +1,8 @@
 import { urlOf } from '@prumo/core/contracts/endpoint';
+import { reachOf } from '@prumo/core/rules/access';
 import { expect, test } from 'vitest';
 import { useServer } from '../../support/use-server';
+import { withAccountantAndKeys } from './callers';
 import { cases, namedEndpoints, setScene } from './scene';
 
 const server = await useServer();
@@ -14,9 +16,20 @@ test('every case is for a route that exists', () => {
   expect(namedEndpoints.map(([name]) => name)).toEqual(expect.arrayContaining(Object.keys(cases)));
 });
 
+test('an accountant changes nothing in the company', () => {
+  const changes = namedEndpoints.filter(
+    ([, { method, access }]) =>
+      method !== 'GET' &&
+      !['public', 'signed-in'].includes(access) &&
+      reachOf('accountant', access) === 'company',
+  );
+  expect(changes).toEqual([]);
+});
+
 test.each(namedEndpoints)('%s', async (name, endpoint) => {
   expect(cases, 'a route needs an access case').toHaveProperty([name]);
-  const { allowed, input = () => ({}), refusedWith } = cases[name];
+  const { input = () => ({}), refusedWith } = cases[name];
+  const allowed = withAccountantAndKeys(endpoint, cases[name]);
   const expected = {};
   const actual = {};
 

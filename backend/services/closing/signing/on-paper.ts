@@ -8,7 +8,7 @@ import { files } from '../../../models/files';
 import type { Actor } from '../../actor';
 import type { Context } from '../../context';
 import { isUploadOf } from '../../files/ownership';
-import { signedFileUrl } from '../../files/signed-urls';
+import { openDocument } from '../../files/open-document';
 import { hoursTransaction } from '../../hours/change-hours';
 import { reachEmployee } from '../../reach';
 import { recordSignature } from './sign';
@@ -42,5 +42,5 @@ export async function linkToScan(
     .innerJoin(files, eq(files.id, signatures.scanFileId))
     .where(and(eq(periodMembers.periodId, periodId), eq(periodMembers.employeeId, employeeId)));
   if (!scan) throw new Refusal('not_found');
-  return { url: signedFileUrl(context, scan.id, 'full'), contentType: scan.contentType };
+  return openDocument(context, actor, scan, { employeeId });
 }

@@ -9,7 +9,7 @@ import { refuseDuplicateEmployee } from '../checks';
 import { ledgerRecordsOf, logEntriesOf } from '../edit-trail';
 import { pinHashOf } from '../identifiers';
 import { withdrawInvites } from '../invite';
-import { assertAnAdminRemains } from '../../auth/membership';
+import { assertAnAdminRemains, assertKeySparesAdmins } from '../../auth/membership';
 import { moveEmployees } from '../move';
 import { changeHours, type HoursTransaction } from '../../hours/change-hours';
 import type { StoredEmployee } from './plan/directory';
@@ -65,6 +65,9 @@ export async function updatePeople(tx: HoursTransaction, importing: ImportContex
   const { context, actor, effectiveFrom } = importing;
   const { companyId } = actor;
   const idsOf = (holds: (edit: Edit) => unknown) => edits.filter(holds).map(({ id }) => id);
+  for (const { person, changes } of edits) {
+    if (changes.role ?? changes.email) assertKeySparesAdmins(actor, person.role, changes.role);
+  }
 
   const rebadged = idsOf(({ changes }) => changes.pin ?? changes.nfcTagId);
   await notingWithdrawals(context, tx, actor, rebadged, () =>

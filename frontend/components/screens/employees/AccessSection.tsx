@@ -3,7 +3,7 @@ import {
   type ActivationCode,
 } from '@prumo/core/contracts/activation/activation';
 import { inviteEmployee, type Employee } from '@prumo/core/contracts/employees/employees';
-import { memberRoles } from '@prumo/core/rules/access';
+import { employeeRoles } from '@prumo/core/rules/access';
 import { useApiMutation } from '../../../hooks/api/useApi';
 import { usePrintCodes } from '../../../hooks/employees/usePrintCodes';
 import { useAction } from '../../../hooks/useAction';
@@ -89,7 +89,7 @@ function SignInStatus({ person }: { person: Employee }) {
 export function AccessSection({ form, person }: SectionProps) {
   const t = useTexts(employeeTexts);
   const common = useTexts(commonTexts);
-  const roles = memberRoles.map((value) => ({
+  const roles = employeeRoles.map((value) => ({
     value,
     label: common(`role.${value}`),
     description: t(`role.${value}`),

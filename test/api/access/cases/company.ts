@@ -20,6 +20,8 @@ export default {
     ({ ownManager }) => ({ name: unique('Team '), managerIds: [ownManager.id] }),
     { readers: theirLeaders, creators: admins },
   ),
+  'GET /company/access-policy': { allowed: anyAdmin },
+  'PATCH /company/access-policy': { allowed: anyAdmin, input: () => ({ body: {} }) },
   'GET /admins': { allowed: anyAdmin },
   'POST /admin-invites': { allowed: anyAdmin, input: () => ({ body: outsider() }) },
   'DELETE /admin-invites/:id': {
