@@ -2,7 +2,7 @@ import { urlOf } from '@prumo/core/contracts/endpoint';
 import { reachOf } from '@prumo/core/rules/access';
 import { expect, test } from 'vitest';
 import { useServer } from '../../support/use-server';
-import { withAccountantAndKeys } from './callers';
+import { unnamedCallers, withAccountantAndKeys } from './callers';
 import { cases, namedEndpoints, setScene } from './scene';
 
 const server = await useServer();
@@ -34,6 +34,8 @@ test.each(namedEndpoints)('%s', async (name, endpoint) => {
   const actual = {};
 
   for (const [caller, client] of Object.entries(clients)) {
+    // A public route reads no token, and limits how often it is tried.
+    if (endpoint.access === 'public' && unnamedCallers.includes(caller)) continue;
     const call = await input(scene, caller);
     const { status, body, bytes } = await client.attempt(
       endpoint.method,
