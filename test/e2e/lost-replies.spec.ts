@@ -4,6 +4,7 @@ import { accountForms } from './support/forms/accounts';
 import { hoursForms } from './support/forms/hours';
 import { peopleForms, setupForms } from './support/forms/records';
 import { follow, inFront } from './support/forms/steps';
+import { vacationForms } from './support/forms/vacations';
 import { expectLostReply, loseNextReply, pressTwiceAtOnce } from './support/lost-replies';
 
 // A table's rows run in order, starting as an admin: `name: [steps, button, text once it is done]`.
@@ -12,6 +13,7 @@ const tables = {
   setup: setupForms,
   people: peopleForms,
   hours: hoursForms,
+  vacations: vacationForms,
 };
 
 for (const [subject, formsOf] of Object.entries(tables)) {

@@ -1,70 +1,47 @@
-import {
-  getVacationBalance,
-  putVacationOpening,
-  type PersonsBalance,
-} from '@prumo/core/contracts/vacations/balances';
+import { getVacationBalance, putVacationOpening } from '@prumo/core/contracts/vacations/balances';
 import { useApiMutation } from '../../hooks/api/useApi';
-import { useOpened, type Opened } from '../../hooks/api/useOpened';
-import { useEditForm } from '../../hooks/forms/useEditForm';
+import { useOpened } from '../../hooks/api/useOpened';
 import { useCurrentDate } from '../../hooks/time/useCurrentDate';
 import { useTexts } from '../../hooks/useTexts';
-import { commonTexts } from '../../locales/common';
 import { vacationBalanceTexts } from '../../locales/vacations/balances';
-import { notify } from '../../stores/notices';
 import { Text } from '../common/Text';
 import { DateField, NumberField } from '../forms/fields';
-import { Loaded } from '../layouts/States';
-import { Dialog } from '../modals/Dialog';
+import { EditDialog } from '../modals/EditDialog';
 
-function OpeningForm({ opened, onClose }: { opened: Opened<PersonsBalance>; onClose: () => void }) {
-  const t = useTexts(vacationBalanceTexts);
-  const common = useTexts(commonTexts);
-  const today = useCurrentDate();
-  const { employeeId: id, employeeName: name } = opened.record;
-  const { mutateAsync } = useApiMutation(putVacationOpening);
-  const form = useEditForm({
-    schema: putVacationOpening.body,
-    opened,
-    valuesOf: ({ opening }) => opening ?? { date: today },
-    async onSave(_, body) {
-      await mutateAsync({ params: { id }, body });
-      notify(common('saved'));
-      onClose();
-    },
-  });
-  return (
-    <Dialog
-      title={t('openingTitle')}
-      onClose={onClose}
-      failure={form.failure}
-      action={{ label: common('save'), busy: form.busy, onPress: form.submit }}
-    >
-      <Text variant="bodyLarge">{t('openingText', { name })}</Text>
-      <NumberField
-        form={form}
-        name="days"
-        label={t('openingDays')}
-        autoFocus
-        onSubmitEditing={form.submit}
-      />
-      <DateField form={form} name="date" label={t('openingDate')} />
-    </Dialog>
-  );
-}
-
-export function OpeningDialog({
-  employeeId: id,
-  onClose,
-}: {
+interface Props {
   employeeId: string;
   onClose: () => void;
-}) {
+}
+
+export function OpeningDialog({ employeeId: id, onClose }: Props) {
   const t = useTexts(vacationBalanceTexts);
+  const today = useCurrentDate();
   const query = useOpened(getVacationBalance, { params: { id } });
-  if (query.data) return <OpeningForm opened={query.data} onClose={onClose} />;
+  const { mutateAsync } = useApiMutation(putVacationOpening);
   return (
-    <Dialog title={t('openingTitle')} onClose={onClose}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Dialog>
+    <EditDialog
+      title={t('openingTitle')}
+      query={query}
+      schema={putVacationOpening.body}
+      valuesOf={({ opening }) => opening ?? { date: today, days: undefined }}
+      onSave={(_, body) => mutateAsync({ params: { id }, body })}
+      onClose={onClose}
+    >
+      {(form) => (
+        <>
+          <Text variant="bodyLarge">
+            {t('openingText', { name: query.data?.record.employeeName ?? '' })}
+          </Text>
+          <NumberField
+            form={form}
+            name="days"
+            label={t('openingDays')}
+            autoFocus
+            onSubmitEditing={form.submit}
+          />
+          <DateField form={form} name="date" label={t('openingDate')} />
+        </>
+      )}
+    </EditDialog>
   );
 }

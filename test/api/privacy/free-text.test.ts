@@ -49,6 +49,11 @@ await admin.post(`/employees/${ana.id}/bank`, {
   date,
   reason: marked('bank'),
 });
+await admin.request('PUT', `/employees/${ana.id}/plans/2027-03-03`, {
+  times: null,
+  reason: marked('rewrite'),
+});
+server.setTime('2027-03-01 10:00');
 await admin.request('PUT', `/employees/${ana.id}/plans/${date}`, {
   times: { start: '08:00', end: '17:00' },
   reason: marked('plan'),
@@ -59,6 +64,7 @@ await admin.post('/swaps', {
   date,
   reason: marked('swap'),
 });
+server.setTime('2027-04-05 10:00');
 const vacation = await ana.client.post('/vacations/requests', {
   start: '2027-06-07',
   end: '2027-06-26',
@@ -87,7 +93,7 @@ async function textOf(bytes) {
 const marksIn = (text) =>
   [...new Set([...text.matchAll(/Segredo([a-z]+)/gi)].map(([, name]) => name))].sort();
 
-async function readAllAs(client, id, isWanted = (_endpoint) => true) {
+async function readAllAs(client, id, isWanted = Boolean) {
   const params = { id, date, kind: 'absences', layout: 'csv' };
   const query = { date, month: '2027-03', from: '2027-03-01', to: '2027-03-31', format: 'xlsx' };
   const texts = [];
@@ -102,7 +108,7 @@ async function readAllAs(client, id, isWanted = (_endpoint) => true) {
 }
 
 const OF_THE_PERSON =
-  'annulment bank comment correction objection plan request swap vacation'.split(' ');
+  'annulment bank comment correction objection plan request rewrite swap vacation'.split(' ');
 
 test('the person and their manager read all but the reason for reopening, which admins read', async () => {
   expect(await readAllAs(ana.client, ana.id)).toEqual(OF_THE_PERSON);
@@ -116,9 +122,9 @@ test('a colleague reads none, not even that of their swap, and nor does a termin
   expect(marksIn(JSON.stringify(await terminal.client.post('/punches', stray)))).toEqual([]);
 });
 
-test('files for the inspector and for payroll hold only the objection', async () => {
+test('files for the inspector and for payroll hold only what the mirror prints', async () => {
   const leavesCompany = ({ download, path }) => download && !path.endsWith('/data');
-  expect(await readAllAs(admin, ana.id, leavesCompany)).toEqual(['objection']);
+  expect(await readAllAs(admin, ana.id, leavesCompany)).toEqual(['objection', 'rewrite']);
 });
 
 test('mail holds only a reviewer’s comment, and only to the person’s own account', async () => {

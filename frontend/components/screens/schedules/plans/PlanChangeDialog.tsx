@@ -26,7 +26,7 @@ function ChangeFields({ kind, forms }: { kind: Kind; forms: ReturnType<typeof us
   const reason = {
     name: 'reason',
     label: t('reason'),
-    readers: 'person',
+    readers: 'plan',
     multiline: false,
   } as const;
   if (kind === 'off') return <FreeTextField form={forms.off} {...reason} />;
