@@ -48,6 +48,7 @@ const subjectOrder = [
   'reports',
   'payroll',
   'closing',
+  'oversight',
 ];
 
 const subjects = readdirSync(`${import.meta.dirname}/backend/services`).filter(
