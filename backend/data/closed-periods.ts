@@ -73,22 +73,27 @@ const closedTeams = (companyId: string) => sql`select from_date, to_date from ${
       where ${assignments.teamId} = ${periods.teamId} and ${employees.id} = any(affected.ids)
         and (affected.joins or (${isEmployedIn(periods)} and (${trackedByThen} or ${hasBankEntry})))))`;
 
-/** Refuses the first of these that touches a closed month. */
-export async function assertOpen(tx: HoursTransaction, companyId: string, days: AffectedDays[]) {
+/** The places in `days` of those that touch a closed month, each with the dates of the latest. */
+export async function findClosed(db: Queryable, companyId: string, days: AffectedDays[]) {
   const checked = days.flatMap(
     ({ employeeIds: ids, from, to = LATEST_DATE, closedMonths }, place) =>
       closedMonths === 'skip'
         ? []
         : { place, ids, from, to, joins: closedMonths === 'refuse_joining' },
   );
-  const { rows } = await tx.execute<Record<'from' | 'to', LocalDate> & { place: number }>(sql`
-    select first_day::text as "from", last_day::text as "to", place
+  const { rows } = await db.execute<Record<'from' | 'to', LocalDate> & { place: number }>(sql`
+    select distinct on (place) first_day::text as "from", last_day::text as "to", place
     from json_to_recordset(${JSON.stringify(checked)}::json)
       as affected(place int, ids uuid[], "from" date, "to" date, joins boolean)
     cross join lateral (${closedPeople(companyId)} union all ${closedTeams(companyId)}) closed
     where last_day >= affected."from" and first_day <= affected."to"
-    order by place, last_day desc limit 1`);
-  const [closed] = rows;
+    order by place, last_day desc`);
+  return rows;
+}
+
+/** Refuses the first of these that touches a closed month. */
+export async function assertOpen(tx: HoursTransaction, companyId: string, days: AffectedDays[]) {
+  const [closed] = await findClosed(tx, companyId, days);
   if (!closed) return;
   const { place, ...dates } = closed;
   const field = days[place]?.field;

@@ -19,6 +19,7 @@ import {
   json,
   jsonb,
   pgTable,
+  pgView,
   primaryKey,
   text,
   uuid,
@@ -151,32 +152,43 @@ export const settlementCursors = pgTable('settlement_cursors', {
   settledAt: moment(),
 });
 
-/** What an admin posted. Each day's own movement is its `bankMin`. */
-export const bankEntries = pgTable(
-  'bank_entries',
-  {
-    id: randomId(),
-    companyId: owningCompany(),
-    employeeId: owningEmployee(),
-    /** Orders the entries of one date. */
-    position: integer().notNull().generatedAlwaysAsIdentity(),
-    date: date().notNull(),
-    origin: text({ enum: postedOrigins }).notNull(),
-    /** A credit is positive, a debit or a payout negative. */
-    minutes: minutes(),
-    /** These two are described on `BankMovement`. */
-    rates: jsonb().$type<RatedCredit[]>().notNull(),
-    offsetsRestCredit: boolean().notNull(),
-    expiresOn: date(),
-    reason: text().notNull(),
-    authorName: text().notNull(),
-    createdAt: moment().notNull(),
-  },
-  (table) => [
-    index('bank_entries_by_employee').on(table.employeeId, table.date),
-    index('bank_entries_by_date').on(table.companyId, table.date),
-  ],
-);
+const bankEntryColumns = () => ({
+  id: randomId(),
+  companyId: owningCompany(),
+  employeeId: owningEmployee(),
+  /** Orders the entries of one date. */
+  position: integer().notNull().generatedAlwaysAsIdentity(),
+  date: date().notNull(),
+  origin: text({ enum: postedOrigins }).notNull(),
+  /** A credit is positive, a debit or a payout negative. */
+  minutes: minutes(),
+  /** These two are described on `BankMovement`. */
+  rates: jsonb().$type<RatedCredit[]>().notNull(),
+  offsetsRestCredit: boolean().notNull(),
+  expiresOn: date(),
+  reason: text().notNull(),
+  authorName: text().notNull(),
+  createdAt: moment().notNull(),
+  /** Shared by the entries of one settlement. */
+  settlementId: uuid(),
+});
+
+/** Everything that an admin posted. Each day's own movement is its `bankMin`. */
+export const postedBankEntries = pgTable('bank_entries', bankEntryColumns(), (table) => [
+  index('bank_entries_by_employee').on(table.employeeId, table.date),
+  index('bank_entries_by_date').on(table.companyId, table.date),
+]);
+
+export const undoneSettlements = pgTable('undone_settlements', {
+  settlementId: uuid().primaryKey(),
+  companyId: owningCompany(),
+  reason: text().notNull(),
+  authorName: text().notNull(),
+  createdAt: moment().notNull(),
+});
+
+/** The entries that count: all but those of a settlement that was undone. */
+export const bankEntries = pgView('counted_bank_entries', bankEntryColumns()).existing();
 
 /** A bank at the end of a pay period, so that no balance replays more than one period's days. */
 export const bankCheckpoints = pgTable(

@@ -1,3 +1,4 @@
+import { agreementScreens } from './admin/agreement-screens';
 import { changeLogScreens } from './admin/change-log-screens';
 import { companyScreens } from './admin/company-screens';
 import { employeeScreens } from './admin/employee-screens';
@@ -36,5 +37,6 @@ export const memberScreens = [
   employeeScreens,
   companyScreens,
   scheduleScreens,
+  agreementScreens,
   terminalAdminScreens,
 ].flat();

@@ -1,7 +1,7 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
-import type { Transaction } from '../../data/database';
+import type { Queryable, Transaction } from '../../data/database';
 import { refuseConflicts } from '../../data/errors';
 import { agreements } from '../../models/agreements';
 import { employees, positions, teams } from '../../models/employees';
@@ -43,8 +43,8 @@ export async function assertChoosable(
   }
 }
 
-export async function assertOwnStaff(tx: Transaction, actor: Actor, employeeIds: string[]) {
+export async function assertOwnStaff(db: Queryable, actor: Actor, employeeIds: string[]) {
   const ours = and(isAnyOf(employees.id, employeeIds), eq(employees.companyId, actor.companyId));
-  if ((await tx.$count(employees, ours)) < new Set(employeeIds).size)
+  if ((await db.$count(employees, ours)) < new Set(employeeIds).size)
     throw new Refusal('access_denied');
 }

@@ -3,7 +3,7 @@ import type { ShiftDefinition } from '@prumo/core/rules/schedules/shift-definiti
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { insertFromJson } from '../../data/bulk';
-import { assignmentOn, parametersOn, shiftOn } from '../../data/dated';
+import { agreementOn, assignmentOn, parametersOn, shiftOn } from '../../data/dated';
 import { prepared } from '../../data/prepared';
 import { files } from '../../models/files';
 import { ledgerHeads, punchEvidence, punches } from '../../models/ledger';
@@ -51,7 +51,8 @@ const selectFacts = sql`select arrival.index,
     ${employees.cpf},
     ${rulesChangeNear(sql`arrival.date`)} as "rulesChangeNear",
     ${shiftOn(assignments.shiftId, sql`arrival.date`)} as shift,
-    ${parametersOn(companyId, sql`arrival.date`)} as parameters
+    ${parametersOn(companyId, sql`arrival.date`)}
+      || coalesce(${agreementOn(assignments.agreementId, sql`arrival.date`)}, '{}') as parameters
   from json_to_recordset(${given('arrivals')}::json) as arrival(index int, id uuid,
     "employeeId" uuid, "accountId" uuid, "photoFileId" uuid, at timestamptz, date date,
     "badgeHash" text, "typedRegistration" text)

@@ -1,4 +1,5 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { agreementVersions } from '../../models/agreements';
 import { changeLog } from '../../models/change-log';
 import { parameterVersions } from '../../models/company';
 import { assignments, employees } from '../../models/employees';
@@ -19,12 +20,23 @@ export const rulesChangeNear = (date: SQL) => sql`(
   or ${startsNear(assignments.effectiveFrom, date)} or ${assignments.effectiveTo} <= ${date}
   or exists (select from ${shiftVersions} where ${shiftVersions.shiftId} = ${assignments.shiftId}
     and ${startsNear(shiftVersions.effectiveFrom, date)})
+  or exists (select from ${agreementVersions}
+    where ${agreementVersions.agreementId} = ${assignments.agreementId}
+      and ${startsNear(agreementVersions.effectiveFrom, date)})
   or exists (select from ${parameterVersions}
     where ${parameterVersions.companyId} = ${employees.companyId}
       and ${startsNear(parameterVersions.effectiveFrom, date)}))`;
 
 /** The logged fields that can put a position outside the fence. A day's times decide its workday. */
-const FENCE_FIELDS = ['geofenceRequired', 'siteLat', 'siteLng', 'radiusM', 'shiftName', 'times'];
+const FENCE_FIELDS = [
+  'geofenceRequired',
+  'siteLat',
+  'siteLng',
+  'radiusM',
+  'shiftName',
+  'agreementName',
+  'times',
+];
 
 /** The log is read backwards only as far as `at`, and an hour more for entries that committed late. */
 export const fenceSavedAfter = (at: SQL) => sql`exists (select from ${changeLog} saved
@@ -34,5 +46,6 @@ export const fenceSavedAfter = (at: SQL) => sql`exists (select from ${changeLog}
       order by earlier.position desc limit 1), 0)
     and saved.changes ?| ${`{${FENCE_FIELDS.join()}}`}::text[]
     and coalesce(saved.employee_id = ${employees.id}, true)
-    and (saved.subject <> 'shift' or saved.subject_id in (
-      select own.shift_id from ${assignments} own where own.employee_id = ${employees.id})))`;
+    and (saved.subject not in ('shift', 'agreement') or saved.subject_id in (
+      select unnest(array[own.shift_id, own.agreement_id]) from ${assignments} own
+      where own.employee_id = ${employees.id})))`;

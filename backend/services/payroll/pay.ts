@@ -1,4 +1,5 @@
 import { ratesOf } from '@prumo/core/rules/hours/rates';
+import { overtimeItemsOf } from '@prumo/core/rules/payroll/pay-of-days';
 import { addDays } from '@prumo/core/time/calendar';
 import { and } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
@@ -36,11 +37,8 @@ export async function sumPay(db: Settled, paid: PaidDays) {
       ...fromBank.get(id),
       absenceDays: dates.absenceDays.length,
       lostRest: dates.lostRest.length,
+      ...overtimeItemsOf(ratesOf(overtime.get(id) ?? [])),
     };
-    for (const { percent, payrollDayMin, payrollNightMin } of ratesOf(overtime.get(id) ?? [])) {
-      totals[`overtime${percent}`] = payrollDayMin;
-      totals[`nightOvertime${percent}`] = payrollNightMin;
-    }
     return {
       totals,
       inReducedHours: { night: reducedNight },

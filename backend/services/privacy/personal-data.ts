@@ -7,7 +7,7 @@ import { notices } from '../../models/notices';
 import { vacationOpenings, vacations } from '../../models/vacations';
 import { changeLog } from '../../models/change-log';
 import { files } from '../../models/files';
-import { bankEntries } from '../../models/hours';
+import { postedBankEntries } from '../../models/hours';
 import { annulments, punchEvidence, punches } from '../../models/ledger';
 import { agreements } from '../../models/agreements';
 import { punchMoves } from '../../models/punch-moves';
@@ -41,7 +41,7 @@ const plainTablesIn = (db: Settled) =>
     days: [daysIn(db), dayColumns.date],
     'refused-punches': [refusedPunches, refusedPunches.at],
     'punch-moves': [punchMoves, punchMoves.position],
-    'bank-entries': [bankEntries, bankEntries.position],
+    'bank-entries': [postedBankEntries, postedBankEntries.position],
     vacations: [vacations, vacations.start],
     'vacation-opening': [vacationOpenings, vacationOpenings.date],
     notices: [notices, notices.createdAt],

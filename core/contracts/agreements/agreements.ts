@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import * as field from '../fields';
-import { searchQuery } from '../paging';
+import { sortableQuery } from '../paging';
 import { changeOf, recordEndpoints, setupAccess } from '../records';
-import { hourRules } from './hour-rules';
+import { workParameters } from './parameters';
 
 /** A rule that is left out follows the company's parameters. */
-export const agreementRules = hourRules.partial();
+export const agreementRules = workParameters.partial();
 
 const agreement = agreementRules.extend({
   id: z.string(),
@@ -26,14 +26,14 @@ export const agreementEndpoints = recordEndpoints({
   access: setupAccess,
   previewable: true,
   record: agreement,
-  query: searchQuery,
+  query: sortableQuery(['name']),
   create: agreementFields,
   change: changeOf(
     agreementFields.extend({
       /** Today by default. */
       effectiveFrom: field.date,
       /** The rules that go back to following the parameters. */
-      inherit: z.array(hourRules.keyof()).max(100),
+      inherit: z.array(workParameters.keyof()).max(100),
     }),
   ),
 });

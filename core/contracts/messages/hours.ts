@@ -29,6 +29,11 @@ export const hoursMessages = {
     pt: 'Já existe um pagamento ou acerto em {paidOn:date}. Use essa data ou uma posterior.',
     en: 'There is already a payout or a cleared debt on {paidOn:date}. Use that date or a later one.',
   },
+  settled_later: {
+    status: 409,
+    pt: 'O banco de {name} já tem um pagamento ou acerto depois deste mês. Acerte-o em um mês mais recente.',
+    en: 'The bank of {name} has a payout or a cleared debt after this month. Settle it in a later month.',
+  },
   entry_over_debt: {
     pt: 'Nessa data, a dívida no banco é de apenas {debt}.',
     en: 'On that date the debt in the bank is only {debt}.',

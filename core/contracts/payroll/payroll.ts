@@ -10,7 +10,7 @@ import { reportQuery } from '../reports/reports';
 import { payrollCode } from './code';
 import { payItem } from './pay-item';
 
-const LONGEST_RANGE_DAYS = 62;
+export const LONGEST_RANGE_DAYS = 62;
 
 const code = payrollCode.transform((given) => given ?? null);
 

@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import { isTwelveByThirtySix } from '../../rules/hours/plan/shift-times';
-import { shiftFaults, type ShiftFault } from '../../rules/schedules/shift-checks';
+import { shiftFaults } from '../../rules/schedules/shift-checks';
 import { breakModes } from '../../rules/schedules/shift-definition';
 import type { Cycle, DayTimes, ShiftDefinition } from '../../rules/schedules/shift-definition';
 import { formatDayTimes } from '../../rules/schedules/shift-text';
 import { DAY_MIN } from '../../time/units';
 import * as field from '../fields';
+import type { MessageCode } from '../messages/index';
 import { sortableQuery } from '../paging';
 import { changeOf, recordEndpoints, setupAccess } from '../records';
 import { problem } from '../refusal';
@@ -174,7 +175,7 @@ export const newShift = (given: GivenShift) =>
 
 /** For `superRefine`. It waits until every field is well-formed, since the rules compare them. */
 export const reportFaults =
-  <Given>(faultsOf: (given: Given) => ShiftFault[]) =>
+  <Given>(faultsOf: (given: Given) => { code: MessageCode; field: string }[]) =>
   (given: Given, context: z.RefinementCtx<Given>) => {
     if (context.issues.length > 0) return;
     for (const { code, field: path } of faultsOf(given)) {

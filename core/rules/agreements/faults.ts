@@ -21,7 +21,7 @@ const faultIf = (holds: boolean, code: RuleFault['code'], field: string): RuleFa
   holds ? [{ code, field }] : [];
 
 /** Later rows take every minute that this one could match. */
-function isHidden(band: OvertimeBand, later: readonly OvertimeBand[]) {
+export function isHidden(band: OvertimeBand, later: readonly OvertimeBand[]) {
   const startingNoLater = later.filter(
     ({ per, afterMin }) =>
       afterMin === 0 || (afterMin <= band.afterMin && (per === band.per || per === 'month')),

@@ -7,7 +7,6 @@ export const nightExtensions = ['never', 'mostly', 'whole'] as const;
 /** Which unexcused time, once deducted from pay, also costs the week's paid rest. */
 export const restLosses = ['nothing', 'absence', 'absence_or_lateness'] as const;
 
-/** Everything that an agreement can set. */
 export interface HourRules {
   toleranceMin: Minutes;
   dailyToleranceMin: Minutes;
@@ -48,7 +47,7 @@ export interface HourRules {
 }
 
 /** What it leaves out follows the company's parameters. */
-export type AgreementRules = Partial<HourRules>;
+export type AgreementRules = Partial<WorkParameters>;
 
 /** The company's settings that can change from a date on. They are its default agreement. */
 export interface WorkParameters extends HourRules {

@@ -2,7 +2,7 @@ import { EARLIEST_DATE } from '../../time/calendar';
 import type { LocalDate } from '../../time/units';
 import type { Regime } from '../employees/person';
 import { valueOn, type Version } from '../versions';
-import type { AgreementRules, HourRules, WorkParameters } from './parameters';
+import type { AgreementRules, WorkParameters } from './parameters';
 
 /** What decides the rules that one person works under on a date. No list of versions is empty. */
 export interface RuleBook {
@@ -15,7 +15,7 @@ export interface RuleBook {
 }
 
 export interface Terms {
-  rules: HourRules;
+  rules: WorkParameters;
   agreementId: string | null;
   /** How many of the first overtime bands are the parameters', and not the agreement's own. */
   inheritedBands: number;
@@ -24,7 +24,7 @@ export interface Terms {
 }
 
 /** An agreement's bands come last, so a minute that none of them matches takes the default's. */
-export const withAgreement = (defaults: HourRules, own: AgreementRules): HourRules => ({
+export const withAgreement = (defaults: WorkParameters, own: AgreementRules): WorkParameters => ({
   ...defaults,
   // A term in months must not lose to an inherited one in days, nor one in days to a cycle.
   ...(own.bankExpiryMonths !== undefined && { bankExpiryDays: null }),
@@ -33,7 +33,7 @@ export const withAgreement = (defaults: HourRules, own: AgreementRules): HourRul
   overtime: [...defaults.overtime, ...(own.overtime ?? [])],
 });
 
-const always = <Value>(value: Value) => [{ effectiveFrom: EARLIEST_DATE, value }];
+export const always = <Value>(value: Value) => [{ effectiveFrom: EARLIEST_DATE, value }];
 
 /** For an example or a draft, which has no person. */
 export const ruleBookOf = (parameters: WorkParameters): RuleBook => ({

@@ -28,7 +28,7 @@ export type PayTotals = Partial<Record<PayItem, number>>;
 
 export type CountedItem = 'absenceDays' | 'lostRest';
 
-export const isCountedItem = (item: PayItem): item is CountedItem =>
+export const isCountedItem = (item: string): item is CountedItem =>
   item === 'absenceDays' || item === 'lostRest';
 
 const isRated = (kind: PayKind): kind is RatedKind => ratedKinds.some((rated) => rated === kind);

@@ -1,9 +1,9 @@
 import type { Instant } from '../../time/units';
 import type { WorkParameters } from '../agreements/parameters';
+import { termsOn } from '../agreements/terms';
 import { planDay, shiftOn } from '../hours/plan/day-plan';
 import { assignWorkdays, workdayAt, workdayEndsAt } from '../hours/plan/workdays';
 import type { Timesheet } from '../hours/timesheet';
-import { valueOn } from '../versions';
 import { siteOf, type Site } from './geofence';
 
 export interface WorkdayRules {
@@ -31,6 +31,6 @@ export function workdayRulesAt(timesheet: Timesheet, at: Instant): WorkdayRules 
   return {
     employmentEndsAt: employmentEndsAt(timesheet, at),
     site: siteOf(shiftOn(timesheet, workday).shift),
-    parameters: valueOn(timesheet.parameters, workday),
+    parameters: termsOn(timesheet, workday).rules,
   };
 }

@@ -7,14 +7,12 @@ declare global {
     ShiftEditor: { id?: string } | undefined;
     Holidays: { year?: string } | undefined;
     HolidayEditor: { id?: string } | undefined;
-    Parameters: undefined;
   }
 }
 
 const shiftList = () => import('../../components/screens/schedules/shifts/ShiftList');
 const shiftEditor = () => import('../../components/screens/schedules/shifts/ShiftEditor');
 const holidays = () => import('../../components/screens/schedules/calendar/HolidayScreens');
-const parameters = () => import('../../components/screens/agreements/ParametersScreen');
 
 const screens: ScreenDefinition[] = [
   { name: 'Shifts', path: 'shifts', component: onDemand(shiftList, 'ShiftList') },
@@ -31,7 +29,6 @@ const screens: ScreenDefinition[] = [
     parent: 'Holidays',
     component: onDemand(holidays, 'HolidayEditor'),
   },
-  { name: 'Parameters', path: 'parameters', component: onDemand(parameters, 'ParametersScreen') },
 ];
 
 export const scheduleScreens = screens.map((screen): ScreenDefinition => ({

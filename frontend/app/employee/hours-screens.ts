@@ -8,6 +8,7 @@ declare global {
     Mirror: { employeeId?: string; month?: string } | undefined;
     Bank: { employeeId?: string } | undefined;
     BankEntry: { employeeId: string; origin?: 'payout' };
+    BankSettlement: { month?: string; teamId?: string; employeeId?: string } | undefined;
   }
 }
 
@@ -16,6 +17,8 @@ const mirror = () => import('../../components/screens/hours/mirror/MirrorScreen'
 const day = () => import('../../components/screens/hours/day/DayScreen');
 const bank = () => import('../../components/screens/hours/bank/BankScreen');
 const bankEntry = () => import('../../components/screens/hours/bank/BankEntryScreen');
+const settlement = () =>
+  import('../../components/screens/hours/bank/settlement/BankSettlementScreen');
 
 export const hoursScreens: ScreenDefinition[] = [
   { name: 'Records', path: 'records', component: onDemand(records, 'RecordsScreen') },
@@ -33,5 +36,12 @@ export const hoursScreens: ScreenDefinition[] = [
     parent: 'Bank',
     access: 'bank:post',
     component: onDemand(bankEntry, 'BankEntryScreen'),
+  },
+  {
+    name: 'BankSettlement',
+    path: 'bank-settlement',
+    parent: 'Closing',
+    access: 'bank:post',
+    component: onDemand(settlement, 'BankSettlementScreen'),
   },
 ];

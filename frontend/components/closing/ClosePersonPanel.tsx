@@ -1,8 +1,6 @@
 import lock from '@iconify-icons/mdi/lock-outline';
 import { countPeriodExceptions, listClosablePeople } from '@prumo/core/contracts/closing/periods';
 import type { ClosablePerson } from '@prumo/core/contracts/closing/periods';
-import { getBank } from '@prumo/core/contracts/hours/bank';
-import { formatBalance } from '@prumo/core/time/minutes';
 import { useState } from 'react';
 import { useApiQuery } from '../../hooks/api/useApi';
 import { useFormat } from '../../hooks/useFormat';
@@ -11,22 +9,10 @@ import { closingTexts } from '../../locales/closing/closing';
 import { personClosingTexts } from '../../locales/closing/person';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
+import { UnsettledBanks } from '../hours/UnsettledBanks';
 import { CloseDialog } from './CloseDialog';
 import { ClosingCard } from './ClosingCard';
 import { periodLooks } from './period-looks';
-
-/** A closed month takes no payout, so what a leaver is owed would miss its payroll. */
-function UnsettledBank({ employeeId }: { employeeId: string }) {
-  const t = useTexts(personClosingTexts);
-  const bank = useApiQuery(getBank, { params: { id: employeeId }, query: { limit: 1 } }).data;
-  if (!bank?.balanceMin) return null;
-  return (
-    <Callout
-      tone="warning"
-      text={t('unsettledBank', { balance: formatBalance(bank.balanceMin) })}
-    />
-  );
-}
 
 function ClosableCard({ person, month }: { person: ClosablePerson; month: string }) {
   const t = useTexts(personClosingTexts);
@@ -60,7 +46,7 @@ function ClosableCard({ person, month }: { person: ClosablePerson; month: string
           text={t('closeText')}
           onClose={() => setAsking(false)}
         >
-          {terminatedOn ? <UnsettledBank employeeId={employeeId} /> : null}
+          <UnsettledBanks month={month} employeeId={employeeId} onLeave={() => setAsking(false)} />
         </CloseDialog>
       )}
     </ClosingCard>

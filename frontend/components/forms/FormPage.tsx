@@ -6,7 +6,7 @@ import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { ActionBar } from '../layouts/ActionBar';
 import { Page, type PageProps } from '../layouts/Page';
-import { Row } from '../layouts/Stack';
+import { Row, Stack } from '../layouts/Stack';
 import { UnsavedGuard } from './UnsavedGuard';
 
 interface Submittable {
@@ -23,16 +23,23 @@ type Props = PageProps & {
   secondary?: ReactNode;
   /** Stays in view above the button, such as a live preview. */
   pinned?: ReactNode;
+  /** Stays in view beside the fields. */
+  aside?: ReactNode;
 };
 
 /** A form whose button stays in view under the scrolling fields, also above the keyboard. */
-export function FormPage({ form, submitLabel, secondary, pinned, ...page }: Props) {
+export function FormPage({ form, submitLabel, secondary, pinned, aside, ...page }: Props) {
   const t = useTexts(commonTexts);
   const { wide } = useLayout();
   return (
     <>
-      <Page {...page} />
-      <ActionBar width={page.width}>
+      <Row fill gap={0} align="stretch">
+        <Stack fill>
+          <Page {...page} />
+        </Stack>
+        {aside}
+      </Row>
+      <ActionBar width={aside ? 'full' : page.width}>
         {pinned}
         <Callout tone="danger" text={form.failure} />
         <Row wrap justify={secondary ? 'space-between' : 'flex-end'}>

@@ -1,3 +1,4 @@
+import type { LateRules } from '@prumo/core/contracts/agreements/differences';
 import type { Endpoint } from '@prumo/core/contracts/endpoint';
 import { useLayoutEffect, type ReactNode } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
@@ -5,6 +6,7 @@ import type { ZodType } from 'zod';
 import { useApiMutation } from '../../hooks/api/useApi';
 import { useOpened, type Opened } from '../../hooks/api/useOpened';
 import { useEditForm } from '../../hooks/forms/useEditForm';
+import { useCheckedMutation } from '../../hooks/previews/useCheckedMutation';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { useGoBack, useParams, useScreens } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';
@@ -12,6 +14,7 @@ import { commonTexts } from '../../locales/common';
 import { notify } from '../../stores/notices';
 import { Callout } from '../common/Callout';
 import { Loaded } from '../layouts/States';
+import { EffectDialog } from '../previews/EffectDialog';
 import { ActiveToggle, type DeactivationTexts } from './ActiveToggle';
 import { FormPage } from './FormPage';
 
@@ -35,11 +38,20 @@ interface Props<Item, Input extends FieldValues, Output> {
   ) => ReactNode;
   /** What stays in view above the button. */
   renderPinned?: (form: SchemaForm<NoInfer<Input>, NoInfer<Output>>) => ReactNode;
+  /** A change to any of these fields first shows who gains or loses by it. */
+  changesHours?: readonly (keyof NoInfer<Output>)[];
+  /** For a change whose closed months can be worked out too. */
+  lateRulesOf?: (changes: Partial<NoInfer<Output>>, id: string) => LateRules | undefined;
   deactivation?: DeactivationTexts;
   /** In place of the deactivate and reactivate button. */
   renderStatusAction?: (record: NoInfer<Item>) => ReactNode;
   /** In place of going back to the list after creating. */
   onCreated?: (record: NoInfer<Item>) => void;
+}
+
+export function InactiveNotice({ record }: { record: StoredRecord | undefined }) {
+  const t = useTexts(commonTexts);
+  return record?.active === false && <Callout tone="warning" text={t('isInactive')} />;
 }
 
 function RecordForm<Item extends StoredRecord, Input extends FieldValues, Output extends object>({
@@ -52,13 +64,19 @@ function RecordForm<Item extends StoredRecord, Input extends FieldValues, Output
   const create = useApiMutation<Answering<unknown>>(props.endpoints.create);
   const update = useApiMutation<Answering<unknown>>(props.endpoints.update);
   const change = (body: object) => update.mutateAsync({ params: { id: record?.id }, body });
+  const checked = useCheckedMutation<Answering<unknown>>(props.endpoints.update);
+  const edit = (id: string, body: Partial<Output>) =>
+    props.changesHours?.some((name) => name in body)
+      ? checked.save({ params: { id }, body }, props.lateRulesOf?.(body, id))
+      : change(body);
 
   const form = useEditForm({
     schema: props.schema,
     opened,
     valuesOf: props.valuesOf,
     async onSave(changes, body) {
-      const saved = await (record ? change(changes) : create.mutateAsync({ body }));
+      const saved = await (record ? edit(record.id, changes) : create.mutateAsync({ body }));
+      if (!saved) return;
       notify(t(record ? 'saved' : 'created'));
       if (!record && props.onCreated) props.onCreated(saved as Item);
       else goBack();
@@ -76,31 +94,47 @@ function RecordForm<Item extends StoredRecord, Input extends FieldValues, Output
     ));
   return (
     <FormPage form={form} secondary={statusAction} pinned={props.renderPinned?.(form)}>
-      {record?.active === false && <Callout tone="warning" text={t('isInactive')} />}
+      <InactiveNotice record={record} />
       {props.children(form, record)}
+      <EffectDialog question={checked.question} />
     </FormPage>
   );
 }
 
 const NEW_RECORD = { record: undefined, readAgain: () => Promise.resolve(undefined) };
 
-/** The editor of an admin list: creates, or with the screen's `id` edits and deactivates. */
-export function RecordEditor<
-  Item extends StoredRecord,
-  Input extends FieldValues,
-  Output extends object,
->(props: Props<Item, Input, Output>) {
+interface OpenedProps<Item> {
+  endpoint: Answering<Item>;
+  newTitle: string;
+  children: (opened: Opened<NoInfer<Item> | undefined>) => ReactNode;
+}
+
+/** Loads the record that the screen's `id` names. Without one, the record is new. */
+export function OpenedRecord<Item>({ endpoint, newTitle, children }: OpenedProps<Item>) {
   const { id } = useParams<'TeamEditor'>();
   const screens = useScreens();
-  const query = useOpened<Answering<unknown>>(props.endpoints.get, { params: { id } }, Boolean(id));
+  const query = useOpened<Answering<unknown>>(endpoint, { params: { id } }, Boolean(id));
   useLayoutEffect(() => {
-    if (!id) screens.setOptions({ title: props.newTitle });
-  }, [id, screens, props.newTitle]);
+    if (!id) screens.setOptions({ title: newTitle });
+  }, [id, screens, newTitle]);
 
-  if (!id) return <RecordForm {...props} opened={NEW_RECORD} />;
+  if (!id) return children(NEW_RECORD);
   return (
-    <Loaded query={query}>
-      {(opened) => <RecordForm key={id} {...props} opened={opened as Opened<Item>} />}
+    <Loaded key={id} query={query}>
+      {(opened) => children(opened as Opened<Item>)}
     </Loaded>
   );
 }
+
+/** The editor of an admin list: creates, or with the screen's `id` edits and deactivates. */
+export const RecordEditor = <
+  Item extends StoredRecord,
+  Input extends FieldValues,
+  Output extends object,
+>(
+  props: Props<Item, Input, Output>,
+) => (
+  <OpenedRecord endpoint={props.endpoints.get} newTitle={props.newTitle}>
+    {(opened) => <RecordForm {...props} opened={opened} />}
+  </OpenedRecord>
+);

@@ -1,5 +1,4 @@
 import type { HoursEffect } from '@prumo/core/contracts/previews/effect';
-import { useState } from 'react';
 import { radii } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTexts } from '../../hooks/useTexts';
@@ -14,9 +13,7 @@ import { Stack } from '../layouts/Stack';
 import { Loading, type Query } from '../layouts/States';
 import { ChangedDays } from './ChangedDays';
 import { PersonChanges } from './PersonChanges';
-
-const PEOPLE_AT_FIRST = 5;
-const PEOPLE_PER_PRESS = 50;
+import { useShowMore } from './useShowMore';
 
 interface Props {
   /** Over the days as they would become, such as "If approved". */
@@ -27,11 +24,11 @@ interface Props {
 export function EffectOnHours({ effect, afterTitle }: Props & { effect: HoursEffect }) {
   const t = useTexts(effectTexts);
   const borderColor = useAppTheme().colors.outlineVariant;
-  const [shown, setShown] = useState(PEOPLE_AT_FIRST);
   const { days } = effect;
   const people = [...effect.people].sort(
     (a, b) => a.bankMin - b.bankMin || a.balanceMin - b.balanceMin,
   );
+  const { shown, moreButton } = useShowMore(people);
   if (people.length + days.length === 0) return <Callout tone="neutral" text={t('nothing')} />;
 
   const daysShown = days.length > 0;
@@ -44,7 +41,7 @@ export function EffectOnHours({ effect, afterTitle }: Props & { effect: HoursEff
           {t('people', { count: people.length })}
         </Text>
       )}
-      {people.slice(0, shown).map((person) => (
+      {shown.map((person) => (
         <Stack
           key={person.employeeId}
           gap={2}
@@ -59,13 +56,7 @@ export function EffectOnHours({ effect, afterTitle }: Props & { effect: HoursEff
           )}
         </Stack>
       ))}
-      {people.length > shown && (
-        <Button
-          mode="text"
-          label={t('showMore', { count: people.length - shown })}
-          onPress={() => setShown(shown + PEOPLE_PER_PRESS)}
-        />
-      )}
+      {moreButton}
     </Stack>
   );
 }

@@ -15,7 +15,7 @@ interface ChangeProps {
   as?: 'balance' | 'hours' | 'count';
 }
 
-function Change({ label, by, as = 'hours' }: ChangeProps) {
+export function Change({ label, by, as = 'hours' }: ChangeProps) {
   if (!by) return null;
   const value = as === 'count' ? `${by > 0 ? '+' : '−'}${Math.abs(by)}` : formatBalance(by);
   return (

@@ -4,7 +4,18 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { call } from '../../services/api/client';
 
 /** A change to a whole company's rules settles everyone's days. */
-const PREVIEW_TIMEOUT_MS = 180_000;
+export const PREVIEW_TIMEOUT_MS = 180_000;
+
+export const fetchPreview = <E extends Endpoint>(
+  endpoint: E,
+  input: CallInput<E>,
+  signal?: AbortSignal,
+) =>
+  call(
+    previewOf(endpoint),
+    { ...input, query: { ...(input.query as object), dryRun: true } },
+    { signal, timeout: PREVIEW_TIMEOUT_MS },
+  ) as Promise<Preview<E>>;
 
 /** What a call would answer and do to people's hours. Nothing is saved, and nothing is asked without `input`. */
 export function usePreview<E extends Endpoint & { previewable: unknown }>(
@@ -14,13 +25,6 @@ export function usePreview<E extends Endpoint & { previewable: unknown }>(
   return useQuery({
     queryKey: [endpoint.path, 'preview', endpoint.method, input],
     gcTime: 0,
-    queryFn: input
-      ? ({ signal }) =>
-          call(
-            previewOf(endpoint),
-            { ...input, query: { ...(input.query as object), dryRun: true } },
-            { signal, timeout: PREVIEW_TIMEOUT_MS },
-          ) as Promise<Preview<E>>
-      : skipToken,
+    queryFn: input ? ({ signal }) => fetchPreview(endpoint, input, signal) : skipToken,
   });
 }

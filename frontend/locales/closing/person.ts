@@ -13,10 +13,6 @@ export const personClosingTexts = defineTexts('personClosing', {
     pt: 'As horas desta pessoa ficam congeladas, e o espelho fica pronto para assinar. Só um administrador pode reabrir.',
     en: 'This person’s hours are frozen, and their mirror is ready to sign. Only an admin can reopen.',
   },
-  unsettledBank: {
-    pt: 'O banco de horas está em {{balance}}. Para que o acerto entre na folha deste mês, lance-o antes de fechar.',
-    en: 'The time bank stands at {{balance}}. Settle it before closing if that should be in this month’s payroll.',
-  },
   leaveOwnOpen: {
     pt: 'Fechar os demais e deixar o meu mês em aberto',
     en: 'Close the others and leave my month open',

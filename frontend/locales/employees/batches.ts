@@ -8,13 +8,14 @@ export const batchTexts = defineTexts('employee-batches', {
   moveTitle_one: { pt: 'Transferir {{count}} pessoa', en: 'Move {{count}} person' },
   moveTitle_other: { pt: 'Transferir {{count}} pessoas', en: 'Move {{count}} people' },
   moveText: {
-    pt: 'Escolha a nova equipe, a nova escala ou as duas.',
-    en: 'Choose the new team, the new shift or both.',
+    pt: 'Escolha só o que muda. O resto fica como está para cada pessoa.',
+    en: 'Choose only what changes. The rest stays as each person has it.',
   },
+  changeAgreement: { pt: 'Mudar o acordo', en: 'Change the agreement' },
   keep: { pt: 'Manter a atual', en: 'Keep the present one' },
   moved_zero: {
-    pt: 'Todos já estavam nessa equipe e nessa escala',
-    en: 'Everyone was already in that team and shift',
+    pt: 'Nada mudou: todos já estavam assim',
+    en: 'Nothing changed: everyone already had that',
   },
   moved_one: { pt: '{{count}} pessoa transferida', en: '{{count}} person moved' },
   moved_other: { pt: '{{count}} pessoas transferidas', en: '{{count}} people moved' },

@@ -31,4 +31,6 @@ export const effectTexts = defineTexts('effect', {
     pt: 'Não foi possível calcular o efeito nas horas.',
     en: 'The effect on the hours could not be worked out.',
   },
+  beforeSaving: { pt: 'O que muda ao salvar', en: 'What saving changes' },
+  confirm: { pt: 'Confirmar', en: 'Confirm' },
 });

@@ -121,4 +121,11 @@ export const shiftTexts = defineTexts('shifts', {
     pt: 'Há uma alteração agendada para {{date}}. Aqui estão os valores de hoje.',
     en: 'A change is scheduled for {{date}}. These are today’s values.',
   },
+  hoursOnly: { pt: 'Sem horário fixo', en: 'No fixed times' },
+  hoursOnlyHint: {
+    pt: 'Só as horas do dia contam, e não há atraso.',
+    en: 'Only the day’s hours count, and nobody is late.',
+  },
+  dailyMin: { pt: 'Horas por dia', en: 'Hours a day' },
+  workingDays: { pt: 'Dias de trabalho', en: 'Working days' },
 });

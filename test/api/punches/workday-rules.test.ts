@@ -46,6 +46,18 @@ describe('a night is judged by the rules of the date on which it began', () => {
     expect(await scene.punchAt('2027-04-06 22:00', ELSEWHERE)).toMatchObject({ events: [] });
   });
 
+  test('when their agreement asks for a photo, and for the fence from tomorrow', async () => {
+    const { admin, ana, punchAt } = await personOn(NIGHTS);
+    const { id } = await admin.post('/agreements', { name: 'Guards', photoRequired: true });
+    await admin.patch(`/employees/${ana.id}`, { agreementId: id, effectiveFrom: '2027-03-01' });
+    await admin.patch(`/agreements/${id}`, { geofenceRequired: true, effectiveFrom: '2027-04-06' });
+    const { events } = await punchAt('2027-04-06 06:00', ELSEWHERE);
+    expect(events.sort()).toEqual(['no_photo', 'off_site']);
+    for (const time of ['2027-04-06 22:00', '2027-04-12 22:00']) {
+      await expect(punchAt(time, ELSEWHERE)).rejects.toMatchObject(FENCED_OUT);
+    }
+  });
+
   test('when the fence starts tomorrow', async () => {
     const { admin, punchAt } = await personOn(NIGHTS);
     await admin.patch('/parameters', { geofenceRequired: true, effectiveFrom: '2027-04-06' });

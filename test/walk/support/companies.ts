@@ -2,6 +2,7 @@ import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
 import { postBankEntry } from '@prumo/core/contracts/hours/bank';
 import { changePayrollSettings } from '@prumo/core/contracts/payroll/payroll';
 import { payrollLayoutEndpoints } from '@prumo/core/contracts/payroll/layouts';
+import { agreementPresets } from '@prumo/core/rules/agreements/presets';
 import { starterLayout } from '@prumo/core/rules/payroll/presets';
 import { addDays, weekdayOf } from '@prumo/core/time/calendar';
 import { sampleItemCodes } from '@prumo/dev/server/sample/chapters/payroll';
@@ -46,6 +47,12 @@ async function addRecords({ admin, team, addShift, addTeam, addTerminal }) {
     teamId: team.id,
     shiftId: (await addShift({ ...STANDARD_SHIFT, ...site, name: spaced('Comercial', 100) })).id,
     positionId: (await admin.post('/positions', { title: unbroken('Padeira', 100) })).id,
+    agreementId: (
+      await admin.post('/agreements', {
+        name: spaced('Convenção', 100),
+        ...agreementPresets.tiered.rules,
+      })
+    ).id,
     holidayId: (await admin.post('/holidays', holiday)).id,
     terminalId: (await addTerminal(unbroken('Portaria', 100))).id,
     layoutId: (await admin.call(payrollLayoutEndpoints.create, { body: layout })).id,

@@ -1,13 +1,13 @@
 import type { BankEntry, BankEntryDraft } from '@prumo/core/contracts/hours/bank';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { clearsDebt, debtOrigins } from '@prumo/core/rules/hours/bank/movements';
+import { clearsDebt } from '@prumo/core/rules/hours/bank/movements';
 import { splitPayout, summarizeBank } from '@prumo/core/rules/hours/bank/summary';
 import { formatDuration } from '@prumo/core/time/minutes';
 import type { LocalDate, Minutes } from '@prumo/core/time/units';
-import { and, desc, eq, gt, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../../data/database';
 import { onlyRow } from '../../../data/errors';
-import { bankEntries } from '../../../models/hours';
+import { postedBankEntries } from '../../../models/hours';
 import type { Actor } from '../../actor';
 import type { Context } from '../../context';
 import { reachEmployee } from '../../reach';
@@ -17,23 +17,11 @@ import type { Settled } from '../settled-days';
 import { ensureSettled } from '../settlement/ensure-settled';
 import { bankPosition } from './balances';
 import { postBankEntries } from './post-entries';
+import { findSettledAfter } from './settlements/posted';
 
-/** An entry that settles credit or debt stands, so an earlier one may not take the same from it. */
 async function positionToSettle(tx: Settled<Transaction>, employeeId: string, date: LocalDate) {
-  const { origin, date: paidOn } = bankEntries;
-  const [later] = await tx
-    .select({ paidOn })
-    .from(bankEntries)
-    .where(
-      and(
-        eq(bankEntries.employeeId, employeeId),
-        inArray(origin, ['payout', ...debtOrigins]),
-        gt(paidOn, date),
-      ),
-    )
-    .orderBy(desc(paidOn))
-    .limit(1);
-  if (later) throw new Refusal('payout_out_of_order', { field: 'date', ...later });
+  const paidOn = (await findSettledAfter(tx, [employeeId], date)).get(employeeId);
+  if (paidOn) throw new Refusal('payout_out_of_order', { field: 'date', paidOn });
   return bankPosition(tx, employeeId, date);
 }
 
@@ -80,7 +68,9 @@ export const addBankEntry = (
     await lockHours(opened, actor, [employeeId]);
     const tx = await ensureSettled(opened, actor, [employeeId]);
 
-    const [known] = id ? await tx.select().from(bankEntries).where(eq(bankEntries.id, id)) : [];
+    const [known] = id
+      ? await tx.select().from(postedBankEntries).where(eq(postedBankEntries.id, id))
+      : [];
     if (known) {
       const same = known.employeeId === employeeId && known.minutes === minutes;
       if (same && known.origin === origin) return known;

@@ -3,6 +3,7 @@ import { advanceBank, EMPTY_BANK } from '@prumo/core/rules/hours/bank/position';
 import { summarizeBank, type BankSummary } from '@prumo/core/rules/hours/bank/summary';
 import type { DateRange, LocalDate, Minutes } from '@prumo/core/time/units';
 import { and, between, eq, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array/chunk';
 import { isAnyOf } from '../../../data/bulk';
 import type { Queryable } from '../../../data/database';
 import { findSealsAt } from '../../../data/seals/read';
@@ -14,9 +15,18 @@ import { loadBankHistories } from './history';
 /** Bounds the credits and movements held in memory. */
 const REPLAYED_AT_ONCE = 500;
 
+/** Each person's bank at the end of a date. */
+export async function* bankPositions(db: Settled, employeeIds: readonly string[], date: LocalDate) {
+  for (const some of chunk(employeeIds, REPLAYED_AT_ONCE)) {
+    for (const { employeeId, start, movements } of await loadBankHistories(db, some, date)) {
+      yield [employeeId, advanceBank(start, movements, date)] as const;
+    }
+  }
+}
+
 export async function bankPosition(db: Settled, employeeId: string, date: LocalDate) {
-  const [history] = await loadBankHistories(db, [employeeId], date);
-  return history ? advanceBank(history.start, history.movements, date) : EMPTY_BANK;
+  for await (const [, position] of bankPositions(db, [employeeId], date)) return position;
+  return EMPTY_BANK;
 }
 
 export const bankBalanceOn = async (db: Settled, employeeId: string, date: LocalDate) =>
@@ -35,11 +45,8 @@ export async function runningBankSummaries(
     .where(and(isAnyOf(bankCheckpoints.employeeId, employeeIds), eq(bankCheckpoints.date, date)));
   const summaries = new Map(saved.map(({ id, summary }) => [id, summary]));
   const unsaved = employeeIds.filter((id) => !summaries.has(id));
-  while (unsaved.length > 0) {
-    const histories = await loadBankHistories(db, unsaved.splice(0, REPLAYED_AT_ONCE), date);
-    for (const { employeeId, start, movements } of histories) {
-      summaries.set(employeeId, summarizeBank(advanceBank(start, movements, date), date));
-    }
+  for await (const [id, position] of bankPositions(db, unsaved, date)) {
+    summaries.set(id, summarizeBank(position, date));
   }
   return summaries;
 }

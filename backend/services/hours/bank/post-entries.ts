@@ -5,15 +5,16 @@ import { expiryOf } from '@prumo/core/rules/hours/bank/expiry';
 import { clearsDebt } from '@prumo/core/rules/hours/bank/movements';
 import { formatBalance } from '@prumo/core/time/minutes';
 import { insertMany } from '../../../data/bulk';
-import { bankEntries } from '../../../models/hours';
+import { postedBankEntries } from '../../../models/hours';
 import type { Actor } from '../../actor';
-import { changeHours, type HoursTransaction } from '../change-hours';
+import type { LoggedChange } from '../../change-log/write';
+import { changeHours, type ChangedDays, type HoursTransaction } from '../change-hours';
 import { loadTerms } from '../rule-books';
 
-type Row = typeof bankEntries.$inferSelect;
+type Row = typeof postedBankEntries.$inferSelect;
 
 export type NewBankEntry = Pick<Row, 'employeeId' | 'origin' | 'date' | 'minutes' | 'reason'> &
-  Partial<Pick<Row, 'id' | 'expiresOn'>> & {
+  Partial<Pick<Row, 'id' | 'expiresOn' | 'settlementId'>> & {
     employeeName: string;
     /** Of a credit; the person's usual rate unless given. */
     percent?: number;
@@ -32,10 +33,38 @@ function creditOf(entry: NewBankEntry, rules: HourRules): Pick<Row, 'rates' | 'e
   };
 }
 
-/**
- * Posts and logs any number of entries. One dated before a closed month is refused like one inside
- * it, since it would change that month's balance.
- */
+/** One dated before a closed month is refused like one inside it, since it would change its balance. */
+export const daysOfEntry = ({
+  employeeId,
+  date,
+}: Pick<Row, 'employeeId' | 'date'>): ChangedDays => ({
+  employeeIds: [employeeId],
+  from: date,
+  closedMonths: 'refuse_joining',
+  field: 'date',
+});
+
+export const logEntryOf = ({
+  id,
+  employeeId,
+  employeeName,
+  date,
+  origin,
+  minutes,
+  reason,
+}: NewBankEntry): LoggedChange => ({
+  subject: 'bank_entry',
+  action: 'created',
+  subjectId: id,
+  subjectName: employeeName,
+  employeeId,
+  from: date,
+  to: date,
+  changes: { [origin]: { from: null, to: formatBalance(minutes) } },
+  reason,
+});
+
+/** Posts and logs any number of entries. */
 export async function postBankEntries(tx: HoursTransaction, actor: Actor, entries: NewBankEntry[]) {
   if (entries.length === 0) return [];
   const { companyId } = actor;
@@ -53,25 +82,7 @@ export async function postBankEntries(tx: HoursTransaction, actor: Actor, entrie
     authorName: actor.name,
     createdAt: new Date(actor.now),
   }));
-  await insertMany(tx, bankEntries, rows);
-  await changeHours(tx, actor, {
-    days: rows.map(({ employeeId, date }) => ({
-      employeeIds: [employeeId],
-      from: date,
-      closedMonths: 'refuse_joining',
-      field: 'date',
-    })),
-    log: rows.map(({ id, employeeId, employeeName, date, origin, minutes, reason }) => ({
-      subject: 'bank_entry',
-      action: 'created',
-      subjectId: id,
-      subjectName: employeeName,
-      employeeId,
-      from: date,
-      to: date,
-      changes: { [origin]: { from: null, to: formatBalance(minutes) } },
-      reason,
-    })),
-  });
+  await insertMany(tx, postedBankEntries, rows);
+  await changeHours(tx, actor, { days: rows.map(daysOfEntry), log: rows.map(logEntryOf) });
   return rows;
 }

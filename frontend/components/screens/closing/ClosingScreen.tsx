@@ -6,8 +6,10 @@ import { useMember } from '../../../hooks/useMember';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { closingTexts } from '../../../locales/closing/closing';
+import { screenTitles } from '../../../locales/screen-titles';
 import { FilterChip } from '../../choices/FilterChip';
 import { FilterRow } from '../../choices/FilterRow';
+import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';
 import { PageHead } from '../../layouts/Page';
 import { Stack } from '../../layouts/Stack';
@@ -19,7 +21,8 @@ export function ClosingScreen() {
   const t = useTexts(closingTexts);
   const format = useFormat();
   const screens = useScreens();
-  const { currentMonth } = useMember();
+  const { currentMonth, can } = useMember();
+  const titleOf = useTexts(screenTitles);
   const params = useParams<'Closing'>();
   const scope = {
     month: field.month.safeParse(params.month).data ?? addMonths(currentMonth, -1),
@@ -32,7 +35,18 @@ export function ClosingScreen() {
 
   const header = (
     <>
-      <PageHead intro={t('intro')} />
+      <PageHead
+        intro={t('intro')}
+        actions={
+          can('bank:post') && (
+            <Button
+              mode="outlined"
+              label={titleOf('BankSettlement')}
+              onPress={() => screens.navigate('BankSettlement', scope)}
+            />
+          )
+        }
+      />
       <MonthAndTeam {...scope} />
       {closing && first && <ClosingSummary closing={closing} first={first} />}
       {closing && view && (

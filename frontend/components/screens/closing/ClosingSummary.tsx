@@ -17,6 +17,7 @@ import { Card } from '../../common/Card';
 import { Fact } from '../../common/Fact';
 import { Tag } from '../../common/Tag';
 import { Heading, Text } from '../../common/Text';
+import { UnsettledBanks } from '../../hours/UnsettledBanks';
 import { Row, Stack } from '../../layouts/Stack';
 import { CloseButton } from './CloseButton';
 import { periodLooks } from '../../closing/period-looks';
@@ -80,6 +81,7 @@ function ClosingActions({ closing, first }: Props) {
       {sent && sent.withoutEmail > 0 && (
         <Callout tone="warning" text={t('withoutEmail', { count: sent.withoutEmail })} />
       )}
+      {open.length > 0 && <UnsettledBanks {...scope} />}
       <Row wrap justify="flex-end">
         {mayReopen && <ReopenButton period={first} />}
         {counts.unsigned > 0 && (

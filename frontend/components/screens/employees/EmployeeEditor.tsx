@@ -25,7 +25,7 @@ import { Grid } from '../../layouts/Grid';
 import { Row, Stack } from '../../layouts/Stack';
 import { BadgeSection } from './badges/BadgeSection';
 import { AccessSection } from './AccessSection';
-import { employeeSchema, formValuesOf, type SectionProps } from './employee-form';
+import { employeeSchema, formValuesOf, lateAssignment, type SectionProps } from './employee-form';
 import { HoursLinks } from './HoursLinks';
 import { LeaveButton } from './LeaveButton';
 
@@ -198,6 +198,8 @@ export function EmployeeEditor() {
       schema={employeeSchema}
       newTitle={t('add')}
       valuesOf={(person) => formValuesOf(person, today)}
+      changesHours={dated}
+      lateRulesOf={(changes, id) => lateAssignment(changes, [id])}
       renderStatusAction={(person) => <LeaveButton person={person} />}
     >
       {(form, person) => (

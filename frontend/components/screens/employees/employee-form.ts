@@ -30,3 +30,12 @@ export const formValuesOf = (person: Employee | undefined, today: LocalDate): Ty
   pin: '',
   effectiveFrom: today,
 });
+
+/** What to work out closed months under, when people are put under an agreement from a past date. */
+export const lateAssignment = (
+  { agreementId, effectiveFrom: from }: { agreementId?: string | null; effectiveFrom?: LocalDate },
+  employeeIds: string[],
+) =>
+  agreementId !== undefined && from
+    ? { from, agreementId: agreementId ?? undefined, employeeIds }
+    : undefined;

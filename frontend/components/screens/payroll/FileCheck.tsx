@@ -11,6 +11,7 @@ import { payrollTexts } from '../../../locales/payroll/payroll';
 import { useLanguage } from '../../../stores/preferences';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
+import { UnsettledBanks } from '../../hours/UnsettledBanks';
 import { FileLines } from './FileLines';
 import { IncompleteDays } from './IncompleteDays';
 
@@ -68,6 +69,7 @@ export function FileCheck({ layout, settings, totals, teamId, payDate }: Props) 
           />
         </Callout>
       )}
+      <UnsettledBanks month={totals.month} teamId={teamId} />
       {totals.incompleteDays.length > 0 && <IncompleteDays days={totals.incompleteDays} />}
       <FileLines lines={lines} separator={layout.separator} />
     </>

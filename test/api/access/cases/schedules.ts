@@ -33,7 +33,6 @@ export default {
     readers: ['colleague', 'otherManager', ...selfAndLeaders],
   }),
   'POST /holidays/national': { allowed: anyAdmin, input: () => ({ body: { year: 2040 } }) },
-  ...recordCases('/agreements', () => ({ name: unique('Agreement '), minBreakMin: 30 })),
   'GET /parameters': { allowed: anyPerson },
   'PATCH /parameters': { allowed: anyAdmin, input: () => ({ body: { toleranceMin: 5 } }) },
 };

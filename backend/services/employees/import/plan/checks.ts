@@ -56,7 +56,7 @@ function checkClosedMonths(step: RowStep, importing: ImportContext) {
   const { row, person, changes } = step;
   const presentTeam = person && importing.directory.team.get(folded(person.teamName));
   const to = [person, presentTeam, step.team]
-    .flatMap((holder) => holder?.closedThrough ?? [])
+    .flatMap((holder) => holder?.through ?? [])
     .sort()
     .pop();
   if (!to) return;

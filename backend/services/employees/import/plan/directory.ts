@@ -20,7 +20,7 @@ export interface Named {
   name: string;
   active: boolean;
   /** The end of a team's last closed period. */
-  closedThrough?: LocalDate | null;
+  through?: LocalDate | null;
   /** The import will create it. */
   isNew?: boolean;
 }
@@ -41,7 +41,7 @@ const selectPeople = (db: Queryable, { companyId, zone }: Actor, date: LocalDate
       openingBalanceMin,
       hasAccount: sql<boolean>`${accountKind} is not null`,
       firstPunchOn: firstPunchOn(zone),
-      closedThrough: subquery<LocalDate | null>`select max(${periodMembers.lastDay})::text
+      through: subquery<LocalDate | null>`select max(${periodMembers.lastDay})::text
         from ${periodMembers} where ${periodMembers.employeeId} = ${employees.id}`,
     })
     .from(employees)
@@ -60,7 +60,7 @@ const byName = (records: Named[]) =>
 export async function loadDirectory(db: Queryable, actor: Actor, date: LocalDate) {
   const { companyId } = actor;
   const people = await selectPeople(db, actor, date);
-  const closedThrough = subquery<LocalDate | null>`select max(${periods.to})::text from ${periods}
+  const through = subquery<LocalDate | null>`select max(${periods.to})::text from ${periods}
     where ${periods.companyId} = ${companyId} and ${periods.teamId} = ${teams.id}`;
   return {
     people,
@@ -70,7 +70,7 @@ export async function loadDirectory(db: Queryable, actor: Actor, date: LocalDate
     mayChangeOwnHours: await mayChangeOwnHours(db, actor),
     team: byName(
       await db
-        .select({ ...getTableColumns(teams), closedThrough })
+        .select({ ...getTableColumns(teams), through })
         .from(teams)
         .where(eq(teams.companyId, companyId)),
     ),

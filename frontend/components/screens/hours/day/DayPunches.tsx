@@ -18,6 +18,7 @@ import { directionAt, directionLooks, noteIcons, type Direction } from '../../..
 import { Row, Stack } from '../../../layouts/Stack';
 import { PunchDialog } from '../../oversight/events/PunchDialog';
 import { DayMap } from './DayMap';
+import { MovePunch } from './MovePunch';
 import type { DayProps } from './Step';
 
 function PunchLinks({ punch: { id, at, nsr } }: { punch: Punch }) {
@@ -117,6 +118,7 @@ export function DayPunches({ day }: DayProps) {
       {lines.map((line) => (
         <PunchLine key={line.punch?.id ?? line.at} day={day} {...line} />
       ))}
+      <MovePunch day={day} />
       <DayMap punches={punches} />
     </Card>
   );

@@ -1,7 +1,7 @@
 import { isRestDayWork } from '@prumo/core/rules/agreements/overtime-bands';
 import { payrollFigureNames } from '@prumo/core/rules/hours/payroll-lines';
 import { percentText } from '@prumo/core/rules/hours/rates';
-import type { OvertimePart, PayrollCause } from '@prumo/core/rules/hours/settled-day';
+import type { OvertimePart, PayrollCause, SettledDay } from '@prumo/core/rules/hours/settled-day';
 import { payrollFigures } from '@prumo/core/rules/hours/totals';
 import { payItemName } from '@prumo/core/rules/payroll/pay-items';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
@@ -15,7 +15,11 @@ import { LabelledValue } from '../../../common/Fact';
 import { Text } from '../../../common/Text';
 import { describeBand } from '../../../hours/describe-band';
 import { Stack } from '../../../layouts/Stack';
-import { Step, type DayProps } from './Step';
+import { Step } from './Step';
+
+interface DayProps {
+  day: SettledDay & { agreementName: string | null };
+}
 
 function useCauseText({ explanation }: DayProps['day']) {
   const t = useTexts(dayDetailTexts);

@@ -56,7 +56,6 @@ export function WhyThisBalance({ day }: DayProps) {
       {day.agreementName !== null && (
         <Text tone="neutral">{t('underAgreement', { name: day.agreementName })}</Text>
       )}
-      {day.inverted && <Callout tone="warning" text={t('inverted')} />}
       <ExpectedStep day={day} />
       {punched && <WorkedStep day={day} />}
       {punched && showsBalance(day) && <ToleranceStep day={day} />}

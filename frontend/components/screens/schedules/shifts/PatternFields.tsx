@@ -4,6 +4,7 @@ import { useCurrentDate } from '../../../../hooks/time/useCurrentDate';
 import { useTexts } from '../../../../hooks/useTexts';
 import { shiftTexts } from '../../../../locales/schedules/shifts';
 import { Segments } from '../../../choices/Segments';
+import { Switch } from '../../../choices/Toggles';
 import { Button } from '../../../common/Button';
 import { Text } from '../../../common/Text';
 import { DateField, NumberField, SwitchField } from '../../../forms/fields';
@@ -11,15 +12,21 @@ import { FormSection } from '../../../layouts/FormSection';
 import { Grid } from '../../../layouts/Grid';
 import { Stack } from '../../../layouts/Stack';
 import { DayTimesFields } from './DayTimesFields';
+import { DailyHoursField, HoursOnlyWeek } from './HoursOnlyFields';
 import {
   patternValuesOf,
   presetNames,
   presetsFrom,
   replacePattern,
+  withHoursOnly,
+  withTimes,
+  typedTimesOf,
   type ShiftForm,
   type ShiftValues,
 } from './shift-form';
 import { WeekFields } from './WeekFields';
+
+const USUAL_DAY_MIN = 480;
 
 function CycleFields({ form }: { form: ShiftForm }) {
   const t = useTexts(shiftTexts);
@@ -39,7 +46,6 @@ function CycleFields({ form }: { form: ShiftForm }) {
 
   return (
     <>
-      <DayTimesFields form={form} />
       <Grid minColumnWidth={130}>
         <NumberField form={form} name="cycle.workDays" label={t('workDays')} />
         <NumberField form={form} name="cycle.restDays" label={t('restDays')} />
@@ -59,14 +65,27 @@ export function PatternFields({ form }: { form: ShiftForm }) {
   const t = useTexts(shiftTexts);
   const presets = presetsFrom(useCurrentDate());
   const repeats = useWatch({ control: form.control, name: 'cycle' }) ? 'cyclic' : 'weekly';
+  const dailyMin = useWatch({ control: form.control, name: 'dailyMin' });
+  const isHoursOnly = dailyMin != null;
   /** What was typed under each choice, for when the person switches back. */
   const typed = useRef<Partial<Record<typeof repeats, ShiftValues>>>({});
 
   function switchTo(next: typeof repeats) {
     typed.current[repeats] = structuredClone(form.getValues());
     const preset = next === 'weekly' ? presets.eightHours : presets.twelveByDay;
-    replacePattern(form, typed.current[next] ?? patternValuesOf(preset));
+    const values = typed.current[next] ?? patternValuesOf(preset);
+    replacePattern(form, isHoursOnly ? withHoursOnly(values, dailyMin) : values);
   }
+
+  function setHoursOnly(on: boolean) {
+    const values = structuredClone(form.getValues());
+    const before = typed.current[repeats];
+    typed.current[repeats] = values;
+    const timed =
+      before?.dailyMin === null ? before : withTimes(values, typedTimesOf(presets.eightHours));
+    replacePattern(form, on ? withHoursOnly(values, USUAL_DAY_MIN) : timed);
+  }
+  const [Day, Week] = isHoursOnly ? [DailyHoursField, HoursOnlyWeek] : [DayTimesFields, WeekFields];
 
   return (
     <>
@@ -94,7 +113,14 @@ export function PatternFields({ form }: { form: ShiftForm }) {
             { value: 'cyclic', label: t('cyclic') },
           ]}
         />
-        {repeats === 'cyclic' ? <CycleFields form={form} /> : <WeekFields form={form} />}
+        <Switch
+          label={t('hoursOnly')}
+          hint={t('hoursOnlyHint')}
+          value={isHoursOnly}
+          onChange={setHoursOnly}
+        />
+        {repeats === 'cyclic' && <Day form={form} />}
+        {repeats === 'cyclic' ? <CycleFields form={form} /> : <Week form={form} />}
       </FormSection>
     </>
   );

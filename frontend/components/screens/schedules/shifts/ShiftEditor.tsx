@@ -21,20 +21,23 @@ import { SiteFields } from './SiteFields';
 function ShiftFields({ form, shift }: { form: ShiftForm; shift: Shift | undefined }) {
   const t = useTexts(shiftTexts);
   const breakMode = useWatch({ control: form.control, name: 'breakMode' }) ?? 'fixed';
+  const hasTimes = useWatch({ control: form.control, name: 'dailyMin' }) == null;
   return (
     <>
       <ScheduledChange date={shift?.nextChangeOn} />
       <TextField form={form} name="name" label={t('name')} />
       <PatternFields form={form} />
-      <FormSection legend={t('breakMode')}>
-        <SegmentsField
-          form={form}
-          name="breakMode"
-          label={t('breakMode')}
-          hint={t(`breakHint.${breakMode}`)}
-          options={breakModes.map((value) => ({ value, label: t(`breakMode.${value}`) }))}
-        />
-      </FormSection>
+      {hasTimes && (
+        <FormSection legend={t('breakMode')}>
+          <SegmentsField
+            form={form}
+            name="breakMode"
+            label={t('breakMode')}
+            hint={t(`breakHint.${breakMode}`)}
+            options={breakModes.map((value) => ({ value, label: t(`breakMode.${value}`) }))}
+          />
+        </FormSection>
+      )}
       {shift && <EffectiveDateField form={form} hint={t('effectiveHint')} />}
       <FormSection legend={t('preview')}>
         <ShiftPreview form={form} />

@@ -31,16 +31,18 @@ import type { ShiftForm } from './shift-form';
 
 const DRAFT = 'draft';
 
-function PreviewDay({ plan: { date, kind, times } }: { plan: DayPlan }) {
+function PreviewDay({ plan: { date, kind, times, dailyMin } }: { plan: DayPlan }) {
   const t = useTexts(shiftTexts);
   const tDay = useTexts(dayTexts);
   const format = useFormat();
   const { colors, tones } = useAppTheme();
-  const tone = times ? 'primary' : kind === 'holiday' ? 'warning' : 'neutral';
+  const hours = dailyMin === null ? undefined : formatDuration(dailyMin);
+  const duty = times ? `${times.start}\n${times.end}` : hours;
+  const tone = duty ? 'primary' : kind === 'holiday' ? 'warning' : 'neutral';
   const isOff = kind === 'rest' || kind === 'free';
   const summary = times
     ? formatDayTimes(times)
-    : tDay(kind === 'holiday' ? 'kind.holiday' : 'kind.rest');
+    : (hours ?? tDay(kind === 'holiday' ? 'kind.holiday' : 'kind.rest'));
   return (
     <Stack
       fill
@@ -67,8 +69,8 @@ function PreviewDay({ plan: { date, kind, times } }: { plan: DayPlan }) {
       {kind === 'holiday' ? (
         <Icon icon={screenIcons.Holidays} tone={tone} />
       ) : (
-        <Text center variant="bodySmall" tone={times ? undefined : tone}>
-          {times ? `${times.start}\n${times.end}` : t('restDay')}
+        <Text center variant="bodySmall" tone={duty ? undefined : tone}>
+          {duty ?? t('restDay')}
         </Text>
       )}
     </Stack>

@@ -19,6 +19,7 @@ export const typedTimesOf = (given: Pick<ShiftValues, keyof DayTimes>) =>
 /** The form gives every working day its own times. Saving makes the commonest the shift's. */
 export const patternValuesOf = (pattern: ShiftPattern) => ({
   ...typedTimesOf(pattern),
+  dailyMin: pattern.dailyMin,
   cycle: pattern.cycle,
   weekDays: pattern.weekDays,
   weekdayTimes: MONDAY_FIRST.flatMap((weekday) => {
@@ -55,11 +56,30 @@ export const presetsFrom = (today: LocalDate) => ({
   twelveByNight: everyOtherDay({ start: '19:00', ...supper, end: '07:00' }, today),
 });
 
+/** The same days, with hours in place of their times. */
+export const withHoursOnly = (values: Omit<ShiftValues, 'name'>, dailyMin: number) => ({
+  ...values,
+  ...typedTimesOf({}),
+  weekdayTimes: [],
+  dailyMin,
+});
+
+/** The same days, each with these times. */
+export const withTimes = (values: ShiftValues, times: DayTimes) => ({
+  ...values,
+  ...times,
+  weekdayTimes: MONDAY_FIRST.filter((day) => values.weekDays?.includes(day)).map((weekday) => ({
+    ...times,
+    weekday,
+  })),
+  dailyMin: null,
+});
+
 /** Swaps the days and times in one step, and keeps the rest of what was typed. */
 export function replacePattern(form: ShiftForm, values: Omit<ShiftValues, 'name'>): void {
-  const { cycle, weekDays, weekdayTimes } = values;
+  const { dailyMin, cycle, weekDays, weekdayTimes } = values;
   form.reset(
-    { ...form.getValues(), ...typedTimesOf(values), cycle, weekDays, weekdayTimes },
+    { ...form.getValues(), ...typedTimesOf(values), dailyMin, cycle, weekDays, weekdayTimes },
     { keepDefaultValues: true },
   );
 }

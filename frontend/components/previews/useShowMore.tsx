@@ -1,0 +1,21 @@
+import { useState } from 'react';
+import { useTexts } from '../../hooks/useTexts';
+import { effectTexts } from '../../locales/previews/effect';
+import { Button } from '../common/Button';
+
+const AT_FIRST = 5;
+const PER_PRESS = 50;
+
+/** The first few of a long list, and a button for more while there are any. */
+export function useShowMore<Item>(items: readonly Item[]) {
+  const t = useTexts(effectTexts);
+  const [count, setCount] = useState(AT_FIRST);
+  const moreButton = items.length > count && (
+    <Button
+      mode="text"
+      label={t('showMore', { count: items.length - count })}
+      onPress={() => setCount(count + PER_PRESS)}
+    />
+  );
+  return { shown: items.slice(0, count), moreButton };
+}

@@ -1,0 +1,95 @@
+import {
+  workOutDifferences,
+  type LateRules,
+  type PersonDifferences,
+} from '@prumo/core/contracts/agreements/differences';
+import type { Answer, CallInput, Endpoint } from '@prumo/core/contracts/endpoint';
+import type { HoursEffect } from '@prumo/core/contracts/previews/effect';
+import { addDays } from '@prumo/core/time/calendar';
+import type { LocalDate } from '@prumo/core/time/units';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { useRef, useState } from 'react';
+import { call } from '../../services/api/client';
+import { LostReply } from '../../services/api/errors';
+import { refusalIn } from '../../services/api/explain-error';
+import { useApiMutation } from '../api/useApi';
+import { useCurrentDate } from '../time/useCurrentDate';
+import { fetchPreview, PREVIEW_TIMEOUT_MS } from './usePreview';
+
+interface Findings {
+  effect: HoursEffect;
+  /** The change is dated in a closed month, so it can be saved only from `savedFrom`. */
+  late?: Answer<typeof workOutDifferences> & { rules: LateRules; savedFrom: LocalDate };
+  /** The change reaches no day that is over, so this is what it would have done to the latest. */
+  rehearsal?: PersonDifferences[];
+}
+
+export type EffectQuestion = Findings & { answer: (agreed: boolean) => void };
+
+const fetchDifferences = (body: LateRules) =>
+  call(workOutDifferences, { body }, { timeout: PREVIEW_TIMEOUT_MS });
+
+async function examine<E extends Endpoint>(
+  endpoint: E,
+  input: CallInput<E>,
+  rules: LateRules | undefined,
+): Promise<Findings & { input: CallInput<E> }> {
+  try {
+    return { input, effect: (await fetchPreview(endpoint, input)).effect };
+  } catch (error) {
+    if (!rules || refusalIn(error)?.code !== 'period_closed') throw error;
+    const closed = await fetchDifferences(rules);
+    if (!closed.through) throw error;
+    const savedFrom = addDays(closed.through, 1);
+    const open = { ...input, body: { ...(input.body as object), effectiveFrom: savedFrom } };
+    return { ...(await examine(endpoint, open, undefined)), late: { ...closed, rules, savedFrom } };
+  }
+}
+
+export const REHEARSED_DAYS = 30;
+
+async function rehearse(rules: LateRules | undefined, today: LocalDate) {
+  if (!rules || rules.from < today) return undefined;
+  const body = {
+    ...rules,
+    from: addDays(today, -REHEARSED_DAYS),
+    to: addDays(today, -1),
+    withNewcomers: true,
+  };
+  const { people } = await fetchDifferences(body);
+  return people.length > 0 ? people : undefined;
+}
+
+/**
+ * Saves a change to hours, after showing who gains or loses by it, if anyone does. Render
+ * `<EffectDialog question={question} />` beside the form.
+ */
+export function useCheckedMutation<E extends Endpoint>(endpoint: E) {
+  const { mutateAsync } = useApiMutation(endpoint, { timeout: PREVIEW_TIMEOUT_MS });
+  const today = useCurrentDate();
+  const [question, setQuestion] = useState<EffectQuestion>();
+  const lost = useRef<{ typed: CallInput<E>; sent: CallInput<E> }>(null);
+
+  async function agreeOn(typed: CallInput<E>, lateRules: LateRules | undefined) {
+    if (lost.current && isEqual(lost.current.typed, typed)) return lost.current.sent;
+    const { input, ...findings } = await examine(endpoint, typed, lateRules);
+    findings.rehearsal = await rehearse(lateRules, today);
+    if (findings.effect.people.length === 0 && !findings.late && !findings.rehearsal) return input;
+    const agreed = await new Promise<boolean>((answer) => setQuestion({ ...findings, answer }));
+    setQuestion(undefined);
+    return agreed ? input : undefined;
+  }
+
+  /** Answers nothing if the person backs out. `lateRules` are tried on days that it cannot reach. */
+  async function save(typed: CallInput<E>, lateRules?: LateRules) {
+    const sent = await agreeOn(typed, lateRules);
+    if (!sent) return undefined;
+    lost.current = null;
+    return mutateAsync(sent).catch((error: unknown) => {
+      if (error instanceof LostReply) lost.current = { typed, sent };
+      throw error;
+    });
+  }
+
+  return { save, question };
+}
