@@ -1,6 +1,7 @@
 import { foundCompany } from '../support/company';
 import { button, expect, shown, signIn, test } from './support/fixtures';
 import { accountForms } from './support/forms/accounts';
+import { agreementForms } from './support/forms/agreements';
 import { hoursForms } from './support/forms/hours';
 import { peopleForms, setupForms } from './support/forms/records';
 import { follow, inFront } from './support/forms/steps';
@@ -14,6 +15,7 @@ const tables = {
   people: peopleForms,
   hours: hoursForms,
   vacations: vacationForms,
+  agreements: agreementForms,
 };
 
 for (const [subject, formsOf] of Object.entries(tables)) {

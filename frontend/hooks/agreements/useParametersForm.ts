@@ -4,8 +4,9 @@ import {
   type CompanyParameters,
 } from '@prumo/core/contracts/agreements/parameters';
 import { reportFaults } from '@prumo/core/contracts/schedules/shifts';
-import { ruleNames } from '@prumo/core/rules/agreements/drafts';
 import { parameterFaults } from '@prumo/core/rules/agreements/faults';
+import { legalRules } from '@prumo/core/rules/agreements/parameters';
+import type { LocalDate } from '@prumo/core/time/units';
 import type * as z from 'zod';
 import { commonTexts } from '../../locales/common';
 import { notify } from '../../stores/notices';
@@ -21,15 +22,21 @@ type Values = z.output<typeof parameterFields>;
 export function useParametersForm(opened: Opened<CompanyParameters>) {
   const t = useTexts(commonTexts);
   const today = useCurrentDate();
-  const { save, question } = useCheckedMutation(updateParameters);
+  const { save, saveUnchecked, question } = useCheckedMutation(updateParameters);
+
+  function send(body: Partial<Values>, from: LocalDate) {
+    // It is not dated, and monthly overtime bands count by it.
+    if ('closingDay' in body) return save({ body });
+    const changesHours = Object.keys(legalRules).some((rule) => rule in body);
+    return changesHours ? save({ body }, { from, rules: body }) : saveUnchecked({ body });
+  }
+
   const form: SchemaForm<Values, Values> = useEditForm({
     schema: parameterFields.superRefine(reportFaults<Values>(parameterFaults)),
     opened,
     valuesOf: (stored) => ({ ...stored, effectiveFrom: today }),
     async onSave(changes, values) {
-      const changesRules = ruleNames.some((name) => name in changes);
-      const lateRules = changesRules ? { from: values.effectiveFrom, rules: changes } : undefined;
-      if (!(await save({ body: changes }, lateRules))) return;
+      if (!(await send(changes, values.effectiveFrom))) return;
       // The form shows today's values, which a change for a later date leaves as they were.
       const { closingDay, retentionMonths } = values;
       const inForce =

@@ -24,6 +24,8 @@ interface Findings {
   rehearsal?: PersonDifferences[];
 }
 
+const NO_FINDINGS: Findings = { effect: { people: [], days: [] } };
+
 export type EffectQuestion = Findings & { answer: (agreed: boolean) => void };
 
 const fetchDifferences = (body: LateRules) =>
@@ -48,8 +50,7 @@ async function examine<E extends Endpoint>(
 
 export const REHEARSED_DAYS = 30;
 
-async function rehearse(rules: LateRules | undefined, today: LocalDate) {
-  if (!rules || rules.from < today) return undefined;
+async function rehearse(rules: LateRules, today: LocalDate) {
   const body = {
     ...rules,
     from: addDays(today, -REHEARSED_DAYS),
@@ -72,8 +73,13 @@ export function useCheckedMutation<E extends Endpoint>(endpoint: E) {
 
   async function agreeOn(typed: CallInput<E>, lateRules: LateRules | undefined) {
     if (lost.current && isEqual(lost.current.typed, typed)) return lost.current.sent;
-    const { input, ...findings } = await examine(endpoint, typed, lateRules);
-    findings.rehearsal = await rehearse(lateRules, today);
+    const isAhead = lateRules !== undefined && lateRules.from >= today;
+    // Rules are dated, so a draft that starts today changes no day that is over.
+    const { input, ...findings } =
+      isAhead && lateRules.rules
+        ? { input: typed, ...NO_FINDINGS }
+        : await examine(endpoint, typed, lateRules);
+    if (isAhead) findings.rehearsal = await rehearse(lateRules, today);
     if (findings.effect.people.length === 0 && !findings.late && !findings.rehearsal) return input;
     const agreed = await new Promise<boolean>((answer) => setQuestion({ ...findings, answer }));
     setQuestion(undefined);
@@ -91,5 +97,5 @@ export function useCheckedMutation<E extends Endpoint>(endpoint: E) {
     });
   }
 
-  return { save, question };
+  return { save, saveUnchecked: mutateAsync, question };
 }

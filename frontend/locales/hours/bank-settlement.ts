@@ -78,10 +78,6 @@ export const settlementTexts = defineTexts('bank-settlement', {
   },
   confirm: { pt: 'Confirmar', en: 'Confirm' },
   reason: { pt: 'Motivo', en: 'Reason' },
-  reasonHint: {
-    pt: 'Aparece no extrato de cada pessoa.',
-    en: 'It shows on each person’s statement.',
-  },
   usualReason: { pt: 'Acerto do banco: {{month}}', en: 'Bank settlement: {{month}}' },
   settled: { pt: 'Banco acertado: {{totals}}', en: 'Bank settled: {{totals}}' },
   settledBy: { pt: 'Acertado por {{name}} em {{at}}.', en: 'Settled by {{name}} on {{at}}.' },

@@ -16,10 +16,6 @@ export const movePunchTexts = defineTexts('move-punch', {
     en: 'It goes to {{date}}, with any punches after it. Its time stays the same.',
   },
   reason: { pt: 'Motivo', en: 'Reason' },
-  reasonHint: {
-    pt: 'A pessoa e os gestores o veem no histórico do dia.',
-    en: 'The person and their managers see it in the day’s history.',
-  },
   confirm: { pt: 'Mover', en: 'Move' },
   moved: {
     pt: 'Marcação movida para a jornada de {{date}}',

@@ -1,6 +1,6 @@
 import { expect, shown } from './fixtures';
 
-const NO_CHANGE = /\/(refresh|withdraw|inspect-invite)\b|dryRun=true/;
+const NO_CHANGE = /\/(refresh|withdraw|inspect-invite|differences)\b|dryRun=true/;
 
 /**
  * The next change gets no reply, though it `arrives`. Nothing loads until a later change goes out,

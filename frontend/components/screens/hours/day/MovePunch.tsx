@@ -14,7 +14,8 @@ import { movePunchTexts } from '../../../../locales/hours/move-punch';
 import { notify } from '../../../../stores/notices';
 import { Button } from '../../../common/Button';
 import { Callout } from '../../../common/Callout';
-import { SegmentsField, SelectField, TextField } from '../../../forms/fields';
+import { SegmentsField, SelectField } from '../../../forms/fields';
+import { FreeTextField } from '../../../forms/FreeTextField';
 import { Dialog } from '../../../modals/Dialog';
 import { EffectPreview } from '../../../previews/EffectPreview';
 import type { DayProps } from './Step';
@@ -65,7 +66,7 @@ function MovePunchDialog({ day, onClose }: DayProps & { onClose: () => void }) {
           { value: next, label: t('next') },
         ]}
       />
-      <TextField form={form} name="reason" label={t('reason')} hint={t('reasonHint')} />
+      <FreeTextField form={form} name="reason" label={t('reason')} readers="person" />
       <EffectPreview preview={preview} />
     </Dialog>
   );

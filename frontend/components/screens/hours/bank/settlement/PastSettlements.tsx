@@ -47,6 +47,7 @@ export function PastSettlements({ month }: { month: Month }) {
           title={t('undoTitle')}
           text={t('undoText')}
           label={t('reason')}
+          readers="eachPerson"
           rule={undoBankSettlement.body.shape.reason}
           confirmLabel={t('undo')}
           onConfirm={(reason) =>

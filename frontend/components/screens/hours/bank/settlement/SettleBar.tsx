@@ -12,7 +12,7 @@ import { settlementTexts } from '../../../../../locales/hours/bank-settlement';
 import { notify } from '../../../../../stores/notices';
 import { Button } from '../../../../common/Button';
 import { Text } from '../../../../common/Text';
-import { TextField } from '../../../../forms/fields';
+import { FreeTextField } from '../../../../forms/FreeTextField';
 import { ActionBar } from '../../../../layouts/ActionBar';
 import { Row } from '../../../../layouts/Stack';
 import { Dialog } from '../../../../modals/Dialog';
@@ -51,7 +51,7 @@ function SettleDialog({ draft, onClose }: { draft: SettlementDraft; onClose: () 
     >
       <Text variant="titleMedium">{textOf(totalsOf(draft))}</Text>
       <Text tone="neutral">{t('confirmText', { month })}</Text>
-      <TextField form={form} name="reason" label={t('reason')} hint={t('reasonHint')} />
+      <FreeTextField form={form} name="reason" label={t('reason')} readers="eachPerson" />
       <EffectPreview preview={usePreview(settleBanks, { body: order })} />
     </Dialog>
   );
