@@ -1,11 +1,18 @@
 import type { RuleBook } from '@prumo/core/rules/agreements/terms';
 import { punchDatesFor, settleDays } from '@prumo/core/rules/hours/settle-days';
+import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import type { CompanyNow } from '../company-now';
 import { loadCarriedTotals } from './carried-totals';
 import type { Settled } from './settled-days';
 import { loadStoredDays } from './stored-days';
 import { loadTimesheets } from './timesheets';
+
+export interface Resettled {
+  terminatedOn: LocalDate | null;
+  stored: SettledDay[];
+  resettled: SettledDay[];
+}
 
 /**
  * Each person's stored days, and the same days with those of the range settled under other rules.
@@ -23,7 +30,8 @@ export async function resettle(
   const storedDays = await loadStoredDays(db, employeeIds, punchDatesFor(range));
   const isEarlier = ({ date }: { date: LocalDate }) => date < range.from;
 
-  return [...timesheets].map(([employeeId, timesheet]) => {
+  const byId = new Map<string, Resettled>();
+  for (const [employeeId, timesheet] of timesheets) {
     const stored = storedDays.get(employeeId) ?? [];
     const carried = totals.get(employeeId);
     // A punch that arrived after the closing is no effect of the rules.
@@ -35,6 +43,7 @@ export async function resettle(
       carried: carried ? { ...carried, days: carried.days.filter(isEarlier) } : null,
     };
     const resettled = [...stored.filter(isEarlier), ...settleDays(changed, range, company.now)];
-    return { employeeId, terminatedOn: timesheet.terminatedOn, stored, resettled };
-  });
+    byId.set(employeeId, { terminatedOn: timesheet.terminatedOn, stored, resettled });
+  }
+  return byId;
 }

@@ -1,15 +1,17 @@
 import { agreementRules } from '@prumo/core/contracts/agreements/agreements';
 import type { Difference, LateRules } from '@prumo/core/contracts/agreements/differences';
 import { withLateRules } from '@prumo/core/rules/agreements/late-rules';
+import { LOOKBACK_DAYS } from '@prumo/core/rules/hours/day/warnings';
 import { payItemsAmong } from '@prumo/core/rules/payroll/pay-items';
 import { payOfDays } from '@prumo/core/rules/payroll/pay-of-days';
 import { daysBetween, earlierOf, laterOf } from '@prumo/core/time/calendar';
 import type { Month } from '@prumo/core/time/units';
 import { chunk } from 'es-toolkit/array/chunk';
+import pLimit from 'p-limit';
 import type { Queryable } from '../../../data/database';
 import type { Actor } from '../../actor';
 import type { Context } from '../../context';
-import { resettle } from '../../hours/resettle';
+import { resettle, type Resettled } from '../../hours/resettle';
 import { ensureSettled } from '../../hours/settlement/ensure-settled';
 import { readParameters } from '../../agreements/parameters';
 import { readAgreement } from '../../agreements/read-agreements';
@@ -18,7 +20,12 @@ import { readPayrollSettings } from '../settings';
 import { findCovered } from './covered';
 
 /** Bounds the days held in memory. */
-const DAYS_AT_ONCE = 5000;
+const DAYS_AT_ONCE = 2000;
+
+/** One is computed while PostgreSQL loads the others. */
+const BATCHES_AT_ONCE = 3;
+
+const idsOf = (people: { employeeId: string }[]) => people.map(({ employeeId }) => employeeId);
 
 type Pay = ReturnType<typeof payOfDays>;
 
@@ -40,6 +47,19 @@ async function rulesOf(
   return rules ?? agreementRules.parse(today);
 }
 
+type Covered = Awaited<ReturnType<typeof findCovered>>[number];
+
+function differencesOf({ months }: Covered, days: Resettled, reducedNightHours: boolean) {
+  const terms = { terminatedOn: days.terminatedOn, reducedNightHours };
+  return months.flatMap((period) =>
+    differencesIn(
+      period.month,
+      payOfDays(days.stored, period, terms),
+      payOfDays(days.resettled, period, terms),
+    ),
+  );
+}
+
 /** What closed months would have paid under late rules, beside what they did. It writes nothing. */
 export async function findDifferences(context: Context, actor: Actor, late: LateRules) {
   if (late.employeeIds) await assertOwnStaff(context.db, actor, late.employeeIds);
@@ -47,38 +67,27 @@ export async function findDifferences(context: Context, actor: Actor, late: Late
   const covered = await findCovered(context.db, actor, late);
   if (covered.length === 0) return { through: null, people: [] };
 
-  const byId = new Map(
-    covered.map((person) => [person.employeeId, { ...person, differences: [] as Difference[] }]),
-  );
   const months = covered.flatMap((person) => person.months);
   const from = laterOf(late.from, months.map((month) => month.from).reduce(earlierOf));
   const to = months.map((month) => month.to).reduce(laterOf);
-  const db = await ensureSettled(context.db, actor, [...byId.keys()], to);
+  const joining = new Set(idsOf(covered.filter(({ joins }) => joins)));
+  const db = await ensureSettled(context.db, actor, idsOf(covered), to);
   const { reducedNightHours } = await readPayrollSettings(db, actor);
 
-  for (const employeeIds of chunk(
-    [...byId.keys()],
-    Math.ceil(DAYS_AT_ONCE / (daysBetween(from, to) + 31)),
-  )) {
-    const people = await resettle(db, actor, { employeeIds, from, to }, (id, book) =>
-      withLateRules(book, { ...late, rules, joins: byId.get(id)?.joins ?? false }),
+  async function workOut(batch: Covered[]) {
+    const byId = await resettle(db, actor, { employeeIds: idsOf(batch), from, to }, (id, book) =>
+      withLateRules(book, { ...late, rules, joins: joining.has(id) }),
     );
-    for (const { employeeId, terminatedOn, stored, resettled } of people) {
-      const terms = { terminatedOn, reducedNightHours };
-      const person = byId.get(employeeId);
-      person?.differences.push(
-        ...person.months.flatMap((period) =>
-          differencesIn(
-            period.month,
-            payOfDays(stored, period, terms),
-            payOfDays(resettled, period, terms),
-          ),
-        ),
-      );
-    }
+    return batch.flatMap((person) => {
+      const days = byId.get(person.employeeId);
+      const differences = days ? differencesOf(person, days, reducedNightHours) : [];
+      return differences.length > 0 ? { ...person, differences } : [];
+    });
   }
+
+  const batches = chunk(covered, Math.ceil(DAYS_AT_ONCE / (daysBetween(from, to) + LOOKBACK_DAYS)));
   return {
     through: covered.map((person) => person.through).reduce(laterOf),
-    people: [...byId.values()].filter(({ differences }) => differences.length > 0),
+    people: (await pLimit(BATCHES_AT_ONCE).map(batches, workOut)).flat(),
   };
 }
