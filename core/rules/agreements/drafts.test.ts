@@ -29,7 +29,7 @@ it('has an example of each kind of day', () => {
     { kind: 'work', balanceMin: 180 },
     { kind: 'work', balanceMin: -8 },
     { kind: 'work', nightMin: 480 },
-    { kind: 'free' },
+    { kind: 'rest' },
     { kind: 'rest' },
     { kind: 'holiday' },
   ]);
