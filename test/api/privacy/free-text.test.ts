@@ -49,6 +49,13 @@ await admin.post(`/employees/${ana.id}/bank`, {
   date,
   reason: marked('bank'),
 });
+await admin.post('/bank/settlements', {
+  month: '2027-03',
+  pay: 'all',
+  debts: 'forgive',
+  employeeIds: [ana.id],
+  reason: marked('settlement'),
+});
 await admin.request('PUT', `/employees/${ana.id}/plans/2027-03-03`, {
   times: null,
   reason: marked('rewrite'),
@@ -108,7 +115,9 @@ async function readAllAs(client, id, isWanted = Boolean) {
 }
 
 const OF_THE_PERSON =
-  'annulment bank comment correction objection plan request rewrite swap vacation'.split(' ');
+  'annulment bank comment correction objection plan request rewrite settlement swap vacation'.split(
+    ' ',
+  );
 
 test('the person and their manager read all but the reason for reopening, which admins read', async () => {
   expect(await readAllAs(ana.client, ana.id)).toEqual(OF_THE_PERSON);
