@@ -13,11 +13,15 @@ import {
 } from 'drizzle-orm/pg-core';
 import { moment, randomId } from './columns';
 
-/** One CNPJ: one time zone, one holiday list, one NSR sequence. */
+/** One CNPJ, or one employer's CPF: one time zone, one holiday list, one NSR sequence. */
 export const companies = pgTable('companies', {
   id: randomId(),
   name: text().notNull(),
-  cnpj: text().notNull().unique('companies_cnpj'),
+  nickname: text(),
+  cnpj: text().unique('companies_cnpj'),
+  cpf: text().unique('companies_cpf'),
+  caepf: text(),
+  cno: text(),
   code: text().notNull().unique('companies_code'),
   timezone: text({ enum: brazilianZones }).notNull(),
   address: text().notNull(),

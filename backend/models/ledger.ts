@@ -14,6 +14,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { Employer } from '@prumo/core/contracts/company/employer';
 import { moment } from './columns';
 import { owningCompany } from './company';
 
@@ -80,7 +81,7 @@ export const punches = pgTable(
 );
 
 export type LedgerRecord =
-  | { type: 'employer'; cnpj: string; name: string; address: string }
+  | ({ type: 'employer' } & Employer)
   | {
       type: 'employee';
       change: 'added' | 'changed' | 'removed';

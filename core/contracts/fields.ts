@@ -53,7 +53,7 @@ export const secretCode = line(200);
 
 export const pin = filled.regex(/^\d{4,8}$/, problem('invalid_pin'));
 
-const taxId = (isValid: (value: string) => boolean, code: MessageCode) =>
+export const taxId = (isValid: (value: string) => boolean, code: MessageCode) =>
   filled
     .overwrite((text) => text.replace(/[\s./-]/g, '').toUpperCase())
     .refine((value) => /^[0-9A-Z]+$/.test(value) && isValid(value), problem(code));

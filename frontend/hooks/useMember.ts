@@ -10,5 +10,10 @@ export const MemberContext = createContext<Member | null>(null);
 export function useMember() {
   const member = useContext(MemberContext);
   if (!member) throw new Error('This screen needs a signed-in member');
-  return { ...member, can: (action: Action) => reachOf(member.role, action) !== undefined };
+  const company = member.profile.companies.find(({ id }) => id === member.companyId);
+  return {
+    ...member,
+    branchName: company?.nickname ?? member.companyName,
+    can: (action: Action) => reachOf(member.role, action) !== undefined,
+  };
 }

@@ -4,6 +4,7 @@ import { planRewrite } from '@prumo/core/contracts/hours/plan-rewrites';
 import { settledDay } from '@prumo/core/contracts/hours/settled-day';
 import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
 import * as z from 'zod';
+import { employer } from '@prumo/core/contracts/company/employer';
 
 /** Once a version is released, changing any of these shapes needs a new one. See `versions.ts`. */
 export const SEAL_VERSION = 2;
@@ -32,7 +33,7 @@ const sealedPay = z.object({
 export type SealedPay = z.infer<typeof sealedPay>;
 
 export const sealSummary = z.object({
-  employer: z.object({ name: z.string(), cnpj: z.string(), address: z.string() }),
+  employer,
   person: sealedPerson,
   month: z.string(),
   from: z.string(),

@@ -20,13 +20,14 @@ import { loadStoredDays } from '../hours/stored-days';
 import { sumPay } from '../payroll/pay';
 import { isDayOf, type Settled } from '../hours/settled-days';
 import type { DatedScope } from './scope';
+import { employerColumns } from '../../data/employer';
 
 function loadParties(tx: Transaction, employeeIds: string[], range: DateRange) {
   const { id, name, cpf, registration, hiredOn } = employees;
   return tx
     .select({
       teamId: teams.id,
-      employer: { name: companies.name, cnpj: companies.cnpj, address: companies.address },
+      employer: employerColumns,
       person: {
         id,
         name,

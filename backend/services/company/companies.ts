@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type {
   Company,
   createCompany,
@@ -9,6 +10,8 @@ import { defaultParameters } from '@prumo/core/rules/agreements/parameters';
 import { EARLIEST_DATE } from '@prumo/core/time/calendar';
 import { localDateOf } from '@prumo/core/time/zone';
 import { and, eq, isNull } from 'drizzle-orm';
+import { employer } from '@prumo/core/contracts/company/employer';
+import type { EmployerIds } from '@prumo/core/rules/tax-ids';
 import type { Queryable } from '../../data/database';
 import { onlyRow, refuseConflicts } from '../../data/errors';
 import { accounts, memberships } from '../../models/auth';
@@ -31,11 +34,19 @@ const present = (row: typeof companies.$inferSelect): Company => ({
   createdAt: row.createdAt.toISOString(),
 });
 
-const employerRecord = ({ cnpj, name, address }: Company): LedgerRecord => ({
+const employerRecord = (company: Company): LedgerRecord => ({
   type: 'employer',
-  cnpj,
-  name,
-  address,
+  ...employer.parse(company),
+});
+
+function assertIdsFit({ cpf, caepf, cno }: EmployerIds) {
+  if (caepf && !cpf) throw new Refusal('caepf_without_cpf', { field: 'caepf' });
+  if (caepf && cno) throw new Refusal('caepf_and_cno', { field: 'cno' });
+}
+
+const refuseTakenId = refuseConflicts({
+  companies_cnpj: ['cnpj_taken', 'cnpj'],
+  companies_cpf: ['employer_cpf_taken', 'cpf'],
 });
 
 export const readCompany = async (db: Queryable, companyId: string) =>
@@ -72,6 +83,7 @@ export async function foundCompany(
   { adminCpf: cpf, copyFrom, ...details }: BodyOf<typeof createCompany>,
 ) {
   await assertMayFound(context, person.accountId);
+  assertIdsFit(details);
   const now = context.clock.now();
   return context.db.transaction(async (tx) => {
     const { accountId, ...origin } = await holdSignIn(tx, person);
@@ -79,7 +91,7 @@ export async function foundCompany(
       .insert(companies)
       .values({ ...details, code: randomReadableCode(CODE_LENGTH), createdAt: new Date(now) })
       .returning()
-      .catch(refuseConflicts({ companies_cnpj: ['cnpj_taken', 'cnpj'] }));
+      .catch(refuseTakenId);
     const company = present(onlyRow(rows));
     const companyId = company.id;
     await tx
@@ -107,6 +119,7 @@ export const changeCompany = (
   db.transaction(async (tx) => {
     const before = await readCompany(tx, actor.companyId);
     const company = { ...before, ...change };
+    assertIdsFit(company);
     const entries = editEntries(
       { subject: 'company', subjectId: company.id, subjectName: company.name },
       fieldChanges(before, change),
@@ -114,7 +127,9 @@ export const changeCompany = (
     if (entries.length > 0) {
       await tx.update(companies).set(change).where(eq(companies.id, company.id));
       await logChanges(tx, actor, entries);
-      await appendRecords(tx, actor, [employerRecord(company)]);
     }
+    const record = employerRecord(company);
+    if (!isDeepStrictEqual(record, employerRecord(before)))
+      await appendRecords(tx, actor, [record]);
     return readCompanyRecord(tx, actor);
   });

@@ -1,4 +1,5 @@
 import { and, between, eq, gt, isNotNull, ne, or } from 'drizzle-orm';
+import { taxIdOf } from '@prumo/core/rules/tax-ids';
 import { isAnyOf } from '../../data/bulk';
 import { bankEntries } from '../../models/hours';
 import { dayColumns, daysIn } from '../hours/settled-days';
@@ -124,7 +125,7 @@ async function* write(order: ExportOrder) {
 export function aejFile(order: ExportOrder) {
   const { employer, from, to } = order.facts;
   return {
-    name: `AEJ_${employer.cnpj}_${from}_${to}.txt`,
+    name: `AEJ_${taxIdOf(employer)}_${from}_${to}.txt`,
     content: write(order),
   } satisfies ExportFile;
 }

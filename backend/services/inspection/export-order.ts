@@ -11,6 +11,7 @@ import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { describeCompliance } from './compliance';
 import type { FileFacts } from './layouts/fields';
 import { trackProgress, type ReportProgress } from './progress';
+import { employerColumns } from '../../data/employer';
 
 /** What every writer of one export works from. */
 export interface ExportOrder {
@@ -35,10 +36,9 @@ export async function placeOrder(
   actor: Actor,
   { from, to, progressId }: InspectionQuery,
 ): Promise<ExportOrder> {
-  const { name, cnpj, address } = companies;
   const employer = onlyRow(
     await context.db
-      .select({ name, cnpj, address })
+      .select(employerColumns)
       .from(companies)
       .where(eq(companies.id, actor.companyId)),
   );

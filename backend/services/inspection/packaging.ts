@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { Readable } from 'node:stream';
+import { taxIdOf } from '@prumo/core/rules/tax-ids';
 import type { Context } from '../context';
 import type { Download } from '../../plumbing/download';
 import { activeSigner } from '../../plumbing/signing/active-signer';
@@ -20,7 +21,7 @@ export const zipDownload = (
   title: string,
   files: () => AsyncIterable<ExportFile>,
 ): Download => ({
-  filename: `${title}_${facts.employer.cnpj}_${facts.from}_${facts.to}.zip`,
+  filename: `${title}_${taxIdOf(facts.employer)}_${facts.from}_${facts.to}.zip`,
   contentType: 'application/zip',
   content: zipOf(files(), new Date(facts.madeAt)),
 });

@@ -5,6 +5,7 @@ import { payItemsAmong } from '@prumo/core/rules/payroll/pay-items';
 import type { PayrollSettings } from '@prumo/core/rules/payroll/settings';
 import { payPeriod } from '@prumo/core/time/pay-period';
 import { and, eq } from 'drizzle-orm';
+import { taxIdOf } from '@prumo/core/rules/tax-ids';
 import { loadPayCalendar } from '../../data/closed-periods';
 import { closedByNameOn } from '../../data/closings';
 import { onlyRow } from '../../data/errors';
@@ -39,7 +40,13 @@ export async function sumPayItems(actor: Actor, coverage: Coverage, settings: Pa
     return { ...person, name, dates, totals: recordOf(items, (item) => sent[item] ?? 0) };
   });
   const provisional = isOpen || paid.some(({ firstRestOpen }) => firstRestOpen);
-  return { ...coverage.range, cnpj: company.cnpj, provisional, people };
+  return {
+    ...coverage.range,
+    cnpj: taxIdOf(company),
+    caepfOrCno: company.caepf ?? company.cno,
+    provisional,
+    people,
+  };
 }
 
 const findIncompleteDays = ({ db, days }: Coverage) =>

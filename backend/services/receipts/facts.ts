@@ -1,6 +1,6 @@
 import type { Receipt } from '@prumo/core/contracts/receipts/receipts';
 import type { Language } from '@prumo/core/contracts/language';
-import { formatCnpj, formatCpf } from '@prumo/core/rules/tax-ids';
+import { formatCpf, labelledIdsOf } from '@prumo/core/rules/tax-ids';
 
 const wording = {
   pt: {
@@ -50,7 +50,7 @@ export function receiptFacts(receipt: Receipt, language: Language): [string, str
     [words.employee, receipt.employee.name],
     ['CPF', formatCpf(receipt.employee.cpf)],
     [words.employer, receipt.employer.name],
-    ['CNPJ', formatCnpj(receipt.employer.cnpj)],
+    ...labelledIdsOf(receipt.employer),
     [words.workplace, receipt.employer.address],
     [words.method, words.methods[receipt.method]],
     [words.inpi, receipt.inpiNumber ?? words.unregistered],

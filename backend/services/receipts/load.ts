@@ -8,6 +8,7 @@ import { employees } from '../../models/employees';
 import type { Context } from '../context';
 import { activeSigner } from '../../plumbing/signing/active-signer';
 import { checkCodeOf } from './check-code';
+import { employerColumns } from '../../data/employer';
 
 /** A receipt reads the same years later, even after a name or an address has changed. */
 const lastRecordBeforePunch = <Content>(employeeIdTest: SQL) =>
@@ -37,7 +38,7 @@ export async function loadReceipts(context: Context, which: SQL | undefined) {
       lostReceipts: punches.lostReceipts,
       zone: companies.timezone,
       employerThen: lastRecordBeforePunch<Receipt['employer']>(sql`is null`),
-      employerNow: { name: companies.name, cnpj: companies.cnpj, address: companies.address },
+      employerNow: employerColumns,
       employeeThen: lastRecordBeforePunch<Receipt['employee']>(sql`= ${punches.employeeId}::text`),
       employeeNow: { name: employees.name, cpf: employees.cpf },
     })

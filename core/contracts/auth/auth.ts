@@ -4,6 +4,7 @@ import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { languages } from '../language';
 import { problem } from '../refusal';
+import { employerIds } from '../company/employer';
 
 /** A browser sends this header to have its refresh token kept in a cookie that scripts cannot read. */
 export const COOKIE_SESSION_HEADER = 'x-cookie-session';
@@ -43,7 +44,9 @@ export const profile = z.object({
       currentMonth: z.string(),
     })
     .nullable(),
-  companies: z.array(z.object({ id: z.string(), name: z.string(), cnpj: z.string() })),
+  companies: z.array(
+    employerIds.extend({ id: z.string(), name: z.string(), nickname: z.string().nullish() }),
+  ),
 });
 export type Profile = z.infer<typeof profile>;
 

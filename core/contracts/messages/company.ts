@@ -50,6 +50,31 @@ export const companyMessages = {
     pt: 'Este CNPJ já está cadastrado.',
     en: 'This CNPJ is already registered.',
   },
+  employer_cpf_taken: {
+    status: 409,
+    pt: 'Já existe um empregador com este CPF.',
+    en: 'An employer with this CPF is already registered.',
+  },
+  cnpj_and_cpf: {
+    pt: 'Informe o CNPJ ou o CPF do empregador, não os dois.',
+    en: 'Give the employer’s CNPJ or CPF, not both.',
+  },
+  invalid_caepf: {
+    pt: 'CAEPF inválido. Confira os 14 dígitos.',
+    en: 'Invalid CAEPF. Check the 14 digits.',
+  },
+  invalid_cno: {
+    pt: 'CNO inválido. Confira os 12 dígitos.',
+    en: 'Invalid CNO. Check the 12 digits.',
+  },
+  caepf_without_cpf: {
+    pt: 'Só o empregador pessoa física tem CAEPF.',
+    en: 'Only an individual employer has a CAEPF.',
+  },
+  caepf_and_cno: {
+    pt: 'Informe o CAEPF ou o CNO: o AFD só tem lugar para um.',
+    en: 'Give the CAEPF or the CNO: the AFD has room for only one.',
+  },
   team_in_use: {
     status: 409,
     pt: 'Ainda há pessoas nesta equipe ({count}). Transfira-as antes de desativá-la.',

@@ -102,7 +102,9 @@ const payrollTotals = z.object({
   to: z.string(),
   /** Some of these days are not closed, so the figures can still change. */
   provisional: z.boolean(),
+  /** Or an individual employer's CPF. */
   cnpj: z.string(),
+  caepfOrCno: z.string().nullable(),
   people: z.array(
     z.object({
       employeeId: z.string(),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import { punchMethods } from '../punches/punches';
+import { employer } from '../company/employer';
 
 /** Portaria 671 prescribes these words, so they are never translated. */
 export const RECEIPT_TITLE = 'Comprovante de Registro de Ponto do Trabalhador';
@@ -11,7 +12,7 @@ export const receipt = z.object({
   /** Other numbers that its receipts bore before a backup was restored. They may be other records' now. */
   lostNsrs: z.array(z.number()),
   /** Employer and employee as the ledger knew them when the punch was stored. */
-  employer: z.object({ name: z.string(), cnpj: z.string(), address: z.string() }),
+  employer,
   employee: z.object({ name: z.string(), cpf: z.string() }),
   at: z.string(),
   /** On the company's clock; the time has seconds. */

@@ -3,13 +3,14 @@ import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { receipt } from '../receipts/receipts';
+import { employer } from '../company/employer';
 
 // What a device calls as a terminal.
 
 const config = z.object({
   terminalId: z.string(),
   terminalName: z.string(),
-  company: z.object({ name: z.string(), cnpj: z.string(), address: z.string() }),
+  company: employer,
   /** The company's offset from UTC, as `-03:00`. */
   utcOffset: z.string(),
   adminPinHash: z.string(),

@@ -86,6 +86,8 @@ export function cellOf(file: PayrollFile, entry: Entry, column: LayoutColumn, li
         : { code: 'payroll_company_without_code' };
     case 'cnpj':
       return fit(run.cnpj, column);
+    case 'caepfOrCno':
+      return fit(run.caepfOrCno ?? '', column);
     case 'employeeCode':
       return fitCode(person.code, column, layout, { people });
     case 'employeeName':

@@ -19,6 +19,7 @@ export const lineFields = [
   'hoursOnly',
   'companyCode',
   'cnpj',
+  'caepfOrCno',
   ...dateFields,
   'lineNumber',
   'text',

@@ -18,7 +18,9 @@ export interface PaidPerson {
 export interface PayRun extends DateRange {
   month: Month;
   payDate: LocalDate;
+  /** Or the CPF of an individual employer, which payroll programs take in the same place. */
   cnpj: string;
+  caepfOrCno?: string | null;
   people: readonly PaidPerson[];
 }
 

@@ -13,6 +13,8 @@ const masks = {
   cpf: { pattern: '999.999.999-99', inputMode: 'numeric' },
   pis: { pattern: '999.99999.99-9', inputMode: 'numeric' },
   cnpj: { pattern: 'SS.SSS.SSS/SSSS-99', autoCapitalize: 'characters', autoCorrect: false },
+  caepf: { pattern: '999.999.999/999-99', inputMode: 'numeric' },
+  cno: { pattern: '99.999.99999/99', inputMode: 'numeric' },
   date: { pattern: '99/99/9999', inputMode: 'numeric' },
   time: { pattern: '99:99', inputMode: 'numeric' },
 } as const;

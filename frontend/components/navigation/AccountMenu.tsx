@@ -4,10 +4,11 @@ import swap from '@iconify-icons/mdi/swap-horizontal';
 import moon from '@iconify-icons/mdi/weather-night';
 import sun from '@iconify-icons/mdi/weather-sunny';
 import { switchCompany } from '@prumo/core/contracts/auth/auth';
-import { formatCnpj } from '@prumo/core/rules/tax-ids';
+import { describeIdsOf } from '@prumo/core/rules/tax-ids';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { branchNameOf } from '@prumo/core/rules/company/branch-name';
 import { radii, TOUCH_TARGET } from '../../constants/theme';
 import { useSignIn } from '../../hooks/auth/useSignIn';
 import { useAction } from '../../hooks/useAction';
@@ -57,11 +58,11 @@ function useChoices(): Choice[] {
     },
     ...profile.companies
       .filter(({ id }) => id !== companyId)
-      .map(({ id, name, cnpj }) => ({
+      .map((company) => ({
         icon: swap,
-        label: t('switchCompany', { name }),
-        detail: formatCnpj(cnpj),
-        onPress: () => enter.run({ body: { companyId: id } }),
+        label: t('switchCompany', { name: branchNameOf(company) }),
+        detail: describeIdsOf(company),
+        onPress: () => enter.run({ body: { companyId: company.id } }),
       })),
     { icon: logout, label: t('signOut'), onPress: askToSignOut },
   ];
@@ -70,7 +71,7 @@ function useChoices(): Choice[] {
 function Popover({ choices, onClose }: { choices: Choice[]; onClose: () => void }) {
   const t = useTexts(commonTexts);
   const { colors } = useAppTheme();
-  const { profile, companyName, role } = useMember();
+  const { profile, branchName, role } = useMember();
   return (
     <Overlay
       label={useTexts(navigationTexts)('account')}
@@ -92,7 +93,7 @@ function Popover({ choices, onClose }: { choices: Choice[]; onClose: () => void 
       >
         <Stack gap={0} style={{ padding: 16 }}>
           <Text variant="titleMedium">{profile.name}</Text>
-          <Text variant="bodySmall" tone="neutral">{`${t(`role.${role}`)} · ${companyName}`}</Text>
+          <Text variant="bodySmall" tone="neutral">{`${t(`role.${role}`)} · ${branchName}`}</Text>
         </Stack>
         <Divider style={{ marginBottom: 4 }} />
         {choices.map(({ icon, label, detail, onPress }) => (
@@ -124,7 +125,7 @@ export function AccountMenu() {
   const t = useTexts(navigationTexts);
   const { colors } = useAppTheme();
   const { roomy } = useLayout();
-  const { companyName } = useMember();
+  const { branchName } = useMember();
   const [open, setOpen] = useState(false);
   const choices = useChoices();
   return (
@@ -136,7 +137,7 @@ export function AccountMenu() {
       >
         {roomy && (
           <Text color={colors.onBrand} numberOfLines={1} style={{ maxWidth: 380, paddingLeft: 10 }}>
-            {companyName}
+            {branchName}
           </Text>
         )}
         <Icon icon={account} size={32} color={colors.onBrand} />

@@ -1,3 +1,4 @@
+import { branchNameOf } from '@prumo/core/rules/company/branch-name';
 import { useOtherOwners } from '../../hooks/sync/useOutbox';
 import { useTexts } from '../../hooks/useTexts';
 import { syncTexts } from '../../locales/punches/sync';
@@ -21,7 +22,7 @@ function OwnerCard({ owner, unsent: count }: OtherOwner) {
     <Card stripe="warning">
       <Stack gap={2}>
         <Text variant="titleMedium">{t(`other.${whose}`, { count })}</Text>
-        {company && <Text>{company.name}</Text>}
+        {company && <Text>{branchNameOf(company)}</Text>}
         <Text tone="neutral">{t(`other.${whose}.how`)}</Text>
       </Stack>
       {isOwn && (

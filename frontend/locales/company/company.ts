@@ -2,7 +2,7 @@ import { defineTexts } from '../texts';
 
 export const companyTexts = defineTexts('company', {
   intro: {
-    pt: 'Os dados deste CNPJ, as filiais e quem administra.',
+    pt: 'Os dados desta empresa, as filiais e quem administra.',
     en: 'This company’s details, branches and admins.',
   },
   editDetails: { pt: 'Editar os dados da empresa', en: 'Edit the company’s details' },
@@ -51,8 +51,8 @@ export const companyTexts = defineTexts('company', {
   },
   inviteAdmin: { pt: 'Convidar administrador', en: 'Invite an admin' },
   inviteAdminText: {
-    pt: 'A pessoa poderá ver e alterar tudo neste CNPJ, sem bater ponto.',
-    en: 'They will see and change everything in this CNPJ, without punching.',
+    pt: 'A pessoa poderá ver e alterar tudo nesta empresa, sem bater ponto.',
+    en: 'They will see and change everything in this company, without punching.',
   },
   you: { pt: 'Você', en: 'You' },
   invited: { pt: 'Convidado', en: 'Invited' },

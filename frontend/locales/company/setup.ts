@@ -7,6 +7,22 @@ export const setupTexts = defineTexts('setup', {
   },
   legalName: { pt: 'Razão social', en: 'Legal name' },
   cnpj: { pt: 'CNPJ', en: 'CNPJ' },
+  asPerson: { pt: 'Sou pessoa física', en: 'I employ as an individual' },
+  asCompany: { pt: 'Sou pessoa jurídica', en: 'I employ as a company' },
+  personName: { pt: 'Nome do empregador', en: 'Employer’s name' },
+  cpf: { pt: 'CPF do empregador', en: 'Employer’s CPF' },
+  caepf: { pt: 'CAEPF (opcional)', en: 'CAEPF (optional)' },
+  caepfHint: {
+    pt: 'De produtor rural ou profissional liberal. O empregador doméstico não tem.',
+    en: 'Of a farmer or a self-employed professional. A household has none.',
+  },
+  cno: { pt: 'CNO (opcional)', en: 'CNO (optional)' },
+  cnoHint: { pt: 'Só para obra de construção civil.', en: 'Only for a building site.' },
+  nickname: { pt: 'Apelido (opcional)', en: 'Nickname (optional)' },
+  nicknameHint: {
+    pt: 'Como “Loja Centro”. Distingue as filiais nas telas e não sai nos documentos.',
+    en: 'Such as “Downtown”. It tells branches apart on screen, and is on no document.',
+  },
   address: { pt: 'Endereço de trabalho', en: 'Workplace address' },
   timezone: { pt: 'Fuso horário', en: 'Time zone' },
   timezoneHint: {

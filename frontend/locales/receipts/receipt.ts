@@ -25,7 +25,6 @@ export const receiptTexts = defineTexts('receipt', {
   employee: { pt: 'Trabalhador', en: 'Employee' },
   cpf: { pt: 'CPF', en: 'CPF' },
   employer: { pt: 'Empregador', en: 'Employer' },
-  cnpj: { pt: 'CNPJ', en: 'CNPJ' },
   workplace: { pt: 'Local', en: 'Workplace' },
   method: { pt: 'Método', en: 'Method' },
   inpi: { pt: 'Registro no INPI', en: 'INPI registration' },

@@ -5,7 +5,7 @@ import {
   describeFinalStatement,
   type StatementSection,
 } from '@prumo/core/rules/employees/final-statement';
-import { formatCnpj, formatCpf } from '@prumo/core/rules/tax-ids';
+import { describeIdsOf, formatCpf } from '@prumo/core/rules/tax-ids';
 import { dayFirst } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { drawPdf, ink, mm, type Pdf } from '../../../plumbing/pdf/document';
@@ -89,7 +89,7 @@ export function drawFinalStatement(page: {
     pdf
       .font('regular', 10)
       .fillColor(ink.muted)
-      .text(`${company.name} · CNPJ ${formatCnpj(company.cnpj)}`);
+      .text(`${company.name} · ${describeIdsOf(company)}`);
     drawSection(pdf, {
       title: employee.name,
       lines: [

@@ -1,5 +1,6 @@
 import { fiscalDateTime } from '@prumo/core/rules/punches/chains';
 import type { LocalDate, Minutes, Zone } from '@prumo/core/time/units';
+import { taxIdOf } from '@prumo/core/rules/tax-ids';
 import type { CodedSchedule } from '../schedule-codes';
 import type { TreatedMark } from '../../hours/treated-days';
 import { hhmm, latin1Text, taxIdKind, type FileFacts } from './fields';
@@ -20,10 +21,10 @@ const text = (value: string, longest: number) =>
 export const header = ({ employer, from, to, madeAt, zone }: FileFacts) =>
   record(
     '01',
-    taxIdKind(employer.cnpj),
-    employer.cnpj,
-    '',
-    '',
+    taxIdKind(taxIdOf(employer)),
+    taxIdOf(employer),
+    employer.caepf ?? '',
+    employer.cno ?? '',
     text(employer.name, 150),
     from,
     to,

@@ -2,10 +2,10 @@ import { partsOfFiscalRecord } from '@prumo/core/rules/punches/chains';
 import { dayFirst } from '@prumo/core/time/calendar';
 import type { Instant, LocalDate, Zone } from '@prumo/core/time/units';
 import { localDateOf, localTimeOf } from '@prumo/core/time/zone';
+import type { Employer } from '@prumo/core/contracts/company/employer';
+import { taxIdOf } from '@prumo/core/rules/tax-ids';
 import { trailerOf, type AfdLayout } from './afd';
 import { changeLetters, digits, hhmm, padded, taxIdKind } from './fields';
-
-const NO_CEI = digits(0, 12);
 
 /** Software has no serial number. */
 const NO_SERIAL = '9'.repeat(17);
@@ -15,15 +15,16 @@ const ddmmyyyy = (date: LocalDate) => dayFirst(date).replaceAll('/', '');
 const dateAndTime = (instant: Instant, zone: Zone) =>
   ddmmyyyy(localDateOf(instant, zone)) + hhmm(localTimeOf(instant, zone));
 
-const employerFields = ({ cnpj, name }: { cnpj: string; name: string }) =>
-  taxIdKind(cnpj) + cnpj + NO_CEI + padded(name, 150);
+/** The CNO took the place of the CEI, and has its length. A CAEPF does not fit. */
+const employerFields = ({ name, ...ids }: Employer) =>
+  taxIdKind(taxIdOf(ids)) + digits(taxIdOf(ids), 14) + digits(ids.cno ?? 0, 12) + padded(name, 150);
 
 /** Portaria 671, art. 96 §2: a worker with no PIS is written as 9 and the CPF. */
 const workerId = (pis: string | null, cpf: string) => (pis ? `0${pis}` : `9${cpf}`);
 
 /** The AFD of Portaria 1510, which older payroll software still reads. */
 export const afd1510: AfdLayout = {
-  filename: ({ employer, from, to }) => `AFD1510_${employer.cnpj}_${from}_${to}.txt`,
+  filename: ({ employer, from, to }) => `AFD1510_${taxIdOf(employer)}_${from}_${to}.txt`,
 
   header: ({ employer, from, to, madeAt, zone }) =>
     [

@@ -1,6 +1,8 @@
 import { fiscalDateTime } from '@prumo/core/rules/punches/chains';
 import type { Zone } from '@prumo/core/time/units';
 import { crc16kermit } from 'crc';
+import type { Employer } from '@prumo/core/contracts/company/employer';
+import { taxIdOf } from '@prumo/core/rules/tax-ids';
 import type { ledgerRecords } from '../../../models/ledger';
 import { blank, changeLetters, digits, padded, SIGNATURE_LINE, taxIdKind } from './fields';
 import type { FileFacts } from './fields';
@@ -29,17 +31,20 @@ export const crcOf = (text: string): string =>
 
 const withCrc = (...fields: string[]) => fields.join('') + crcOf(fields.join(''));
 
+const employerFields = (employer: Employer) =>
+  taxIdKind(taxIdOf(employer)) +
+  padded(taxIdOf(employer), 14) +
+  padded(employer.caepf ?? employer.cno ?? '', 14) +
+  padded(employer.name, 150);
+
 /** Layout 004 of Portaria 671, as a REP-P writes it. */
 export const afd: AfdLayout = {
-  filename: ({ inpiNumber, employer }) => `AFD${inpiNumber}${employer.cnpj}REP_P.txt`,
+  filename: ({ inpiNumber, employer }) => `AFD${inpiNumber}${taxIdOf(employer)}REP_P.txt`,
 
   header: ({ employer, inpiNumber, from, to, madeAt, zone, developer }) =>
     withCrc(
       '0000000001',
-      taxIdKind(employer.cnpj),
-      employer.cnpj,
-      blank(14), // CNO or CAEPF
-      padded(employer.name, 150),
+      employerFields(employer),
       padded(inpiNumber, 17),
       from,
       to,
@@ -57,10 +62,7 @@ export const afd: AfdLayout = {
       return withCrc(
         start('2'),
         padded(authorCpf, 14),
-        taxIdKind(content.cnpj),
-        content.cnpj,
-        blank(14), // CNO or CAEPF
-        padded(content.name, 150),
+        employerFields(content),
         padded(content.address, 100),
       );
     }
@@ -88,5 +90,5 @@ export const trailerOf = (counts: number[]): string =>
 /** Leaving people out breaks the NSR run and the chain, so it must not pass for the real file. */
 export const afdExtract: AfdLayout = {
   ...afd,
-  filename: ({ employer, from, to }) => `EXTRATO_AFD_${employer.cnpj}_${from}_${to}.txt`,
+  filename: ({ employer, from, to }) => `EXTRATO_AFD_${taxIdOf(employer)}_${from}_${to}.txt`,
 };

@@ -1,8 +1,9 @@
 import type { DateRange, Instant, LocalTime, Zone } from '@prumo/core/time/units';
+import type { Employer } from '@prumo/core/contracts/company/employer';
 
 /** What the header of every inspection file says. */
 export interface FileFacts extends DateRange {
-  employer: { cnpj: string; name: string; address: string };
+  employer: Employer;
   madeAt: Instant;
   zone: Zone;
   inpiNumber: string;

@@ -1,6 +1,6 @@
 import { payrollLinesOf } from '@prumo/core/rules/hours/payroll-lines';
 import { totalsOf, type DayTotals } from '@prumo/core/rules/hours/totals';
-import { formatCnpj, formatCpf } from '@prumo/core/rules/tax-ids';
+import { formatCpf, labelledIdsOf } from '@prumo/core/rules/tax-ids';
 import { dayFirst } from '@prumo/core/time/calendar';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
 import { chunk } from 'es-toolkit/array/chunk';
@@ -37,7 +37,7 @@ function drawHeading(pdf: Pdf, mirror: Mirror, { from, to, closing }: MirrorShee
   pdf.y = top + 33;
   drawFacts(pdf, [
     ['Empregador', employer.name, 7],
-    ['CNPJ', formatCnpj(employer.cnpj), 4],
+    ...labelledIdsOf(employer).map((id): Fact => [...id, 4]),
     ['Local de trabalho', employer.address, 9],
   ]);
   drawFacts(pdf, [

@@ -1,3 +1,4 @@
+import { branchNameOf } from '@prumo/core/rules/company/branch-name';
 import { useFreshProfile } from '../../../hooks/auth/useSignIn';
 import { useTexts } from '../../../hooks/useTexts';
 import { navigationTexts } from '../../../locales/navigation';
@@ -27,11 +28,11 @@ export function EmploymentEndedScreen() {
       footer={<Button mode="text" label={navigation('signOut')} onPress={askToSignOut} />}
     >
       <SyncQueue zone={session.utcOffset} remedyFor={() => <Text>{t('tellTheCompany')}</Text>} />
-      {otherCompanies.map(({ id, name }) => (
+      {otherCompanies.map(({ id, ...company }) => (
         <SwitchCompanyButton
           key={id}
           companyId={id}
-          label={navigation('switchCompany', { name })}
+          label={navigation('switchCompany', { name: branchNameOf(company) })}
         />
       ))}
       <SignOutQuestion />

@@ -1,6 +1,7 @@
 import plus from '@iconify-icons/mdi/plus';
 import { switchCompany } from '@prumo/core/contracts/auth/auth';
-import { formatCnpj } from '@prumo/core/rules/tax-ids';
+import { describeIdsOf } from '@prumo/core/rules/tax-ids';
+import { branchNameOf } from '@prumo/core/rules/company/branch-name';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useSignIn } from '../../../hooks/auth/useSignIn';
 import { useAction } from '../../../hooks/useAction';
@@ -23,15 +24,20 @@ export function Branches() {
   if (!profile.email) return null;
   return (
     <FormSection legend={t('branches')}>
-      {profile.companies.map(({ id, name, cnpj }) => (
-        <Entry key={id} name={name} detail={formatCnpj(cnpj)} icon={screenIcons.Company}>
+      {profile.companies.map(({ id, ...company }) => (
+        <Entry
+          key={id}
+          name={branchNameOf(company)}
+          detail={describeIdsOf(company)}
+          icon={screenIcons.Company}
+        >
           {id === companyId ? (
             <Tag tone="primary" label={t('current')} />
           ) : (
             <Button
               mode="text"
               label={t('open')}
-              accessibilityLabel={`${t('open')} ${name}`}
+              accessibilityLabel={`${t('open')} ${branchNameOf(company)}`}
               disabled={enter.busy}
               onPress={() => enter.run({ body: { companyId: id } })}
             />

@@ -5,8 +5,9 @@ import {
   updateCompany,
   type Company,
 } from '@prumo/core/contracts/company/companies';
-import { formatCnpj } from '@prumo/core/rules/tax-ids';
+import { describeIdsOf } from '@prumo/core/rules/tax-ids';
 import { useState } from 'react';
+import { branchNameOf } from '@prumo/core/rules/company/branch-name';
 import { radii } from '../../../constants/theme';
 import { useApiMutation, useApiQuery } from '../../../hooks/api/useApi';
 import { useOpened } from '../../../hooks/api/useOpened';
@@ -26,7 +27,7 @@ import { EditDialog } from '../../modals/EditDialog';
 import { Admins } from './Admins';
 import { Branches } from './Branches';
 
-function DetailsDialog({ onClose }: { onClose: () => void }) {
+function DetailsDialog({ isPerson, onClose }: { isPerson: boolean; onClose: () => void }) {
   const setup = useTexts(setupTexts);
   const update = useApiMutation(updateCompany);
   return (
@@ -41,8 +42,30 @@ function DetailsDialog({ onClose }: { onClose: () => void }) {
       {(form) => (
         <>
           <Text tone="neutral">{setup('intro')}</Text>
-          <TextField form={form} name="name" label={setup('legalName')} />
+          <TextField form={form} name="name" label={setup(isPerson ? 'personName' : 'legalName')} />
           <TextField form={form} name="address" label={setup('address')} />
+          {isPerson && (
+            <TextField
+              form={form}
+              name="caepf"
+              label={setup('caepf')}
+              hint={setup('caepfHint')}
+              mask="caepf"
+            />
+          )}
+          <TextField
+            form={form}
+            name="cno"
+            label={setup('cno')}
+            hint={setup('cnoHint')}
+            mask="cno"
+          />
+          <TextField
+            form={form}
+            name="nickname"
+            label={setup('nickname')}
+            hint={setup('nicknameHint')}
+          />
         </>
       )}
     </EditDialog>
@@ -60,7 +83,7 @@ function Details({ company }: { company: Company }) {
         <Card brand style={{ flexGrow: 1, gap: 4 }}>
           <Row style={{ marginTop: -8, marginRight: -8 }}>
             <Heading fill variant="titleLarge" color={colors.onBrand}>
-              {company.name}
+              {branchNameOf(company)}
             </Heading>
             <IconButton
               icon={pencil}
@@ -69,7 +92,8 @@ function Details({ company }: { company: Company }) {
               onPress={() => setEditing(true)}
             />
           </Row>
-          <Text color={colors.onBrand}>{`${setup('cnpj')} ${formatCnpj(company.cnpj)}`}</Text>
+          {company.nickname && <Text color={colors.onBrand}>{company.name}</Text>}
+          <Text color={colors.onBrand}>{describeIdsOf(company)}</Text>
           <Text color={colors.onBrand}>{company.address}</Text>
           <Text color={colors.onBrand}>{setup(`zone.${company.timezone}`)}</Text>
         </Card>
@@ -89,7 +113,7 @@ function Details({ company }: { company: Company }) {
           <Text tone="neutral">{t('codeHint')}</Text>
         </Card>
       </Grid>
-      {editing && <DetailsDialog onClose={() => setEditing(false)} />}
+      {editing && <DetailsDialog isPerson={!company.cnpj} onClose={() => setEditing(false)} />}
     </>
   );
 }

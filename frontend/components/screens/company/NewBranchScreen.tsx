@@ -1,5 +1,6 @@
 import { listAdmins } from '@prumo/core/contracts/company/admins';
 import { createCompany } from '@prumo/core/contracts/company/companies';
+import { branchNameOf } from '@prumo/core/rules/company/branch-name';
 import { useApiQuery } from '../../../hooks/api/useApi';
 import { useSignIn } from '../../../hooks/auth/useSignIn';
 import { useMember } from '../../../hooks/useMember';
@@ -8,37 +9,47 @@ import { useTexts } from '../../../hooks/useTexts';
 import { companyTexts } from '../../../locales/company/company';
 import { notify } from '../../../stores/notices';
 import { Text } from '../../common/Text';
-import { CheckboxField } from '../../forms/fields';
+import { CheckboxField, TextField } from '../../forms/fields';
 import { FormPage } from '../../forms/FormPage';
 import { FormSection } from '../../layouts/FormSection';
 import { Loaded } from '../../layouts/States';
 import { blankCompany, CompanyFields } from './setup/CompanyFields';
+import { setupTexts } from '../../../locales/company/setup';
 
 const copyable = ['shifts', 'positions', 'parameters'] as const;
 
 function BranchForm({ adminCpf }: { adminCpf: string }) {
   const t = useTexts(companyTexts);
-  const { companyId, companyName } = useMember();
+  const setup = useTexts(setupTexts);
+  const { companyId, branchName } = useMember();
   const create = useSignIn(createCompany);
   const form = useSchemaForm({
     schema: createCompany.body,
     defaultValues: {
       ...blankCompany,
+      nickname: '',
       adminCpf,
       copyFrom: { companyId, shifts: true, positions: true, parameters: true },
     },
     async onSubmit(body) {
       await create({ body });
-      notify(t('branchCreated', { name: body.name }));
+      notify(t('branchCreated', { name: branchNameOf(body) }));
     },
   });
   return (
     <FormPage form={form} intro={t('branchesHint')} submitLabel={t('createBranch')}>
       <FormSection legend={t('branchDetails')}>
+        <TextField
+          form={form}
+          name="nickname"
+          label={setup('nickname')}
+          hint={setup('nicknameHint')}
+          autoCapitalize="words"
+        />
         <CompanyFields form={form} />
       </FormSection>
       <FormSection legend={t('copy')}>
-        <Text tone="neutral">{t('copyFrom', { name: companyName })}</Text>
+        <Text tone="neutral">{t('copyFrom', { name: branchName })}</Text>
         {copyable.map((part) => (
           <CheckboxField
             key={part}

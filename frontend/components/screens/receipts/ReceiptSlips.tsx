@@ -1,6 +1,6 @@
 import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/receipts/receipts';
 import { formatNsr } from '@prumo/core/rules/punches/chains';
-import { formatCnpj, formatCpf } from '@prumo/core/rules/tax-ids';
+import { formatCpf, labelledIdsOf } from '@prumo/core/rules/tax-ids';
 import { localTimeWithSecondsOf } from '@prumo/core/time/zone';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
@@ -57,7 +57,9 @@ export function LegalSlip({ receipt }: { receipt: Receipt }) {
       </Stack>
       <Stack gap={4}>
         <LabelledValue label={t('employer')} value={employer.name} />
-        <LabelledValue label={t('cnpj')} value={formatCnpj(employer.cnpj)} />
+        {labelledIdsOf(employer).map(([label, value]) => (
+          <LabelledValue key={label} label={label} value={value} />
+        ))}
         <LabelledValue label={t('workplace')} value={employer.address} />
         <LabelledValue label={t('inpi')} value={receipt.inpiNumber ?? t('unregistered')} />
         <LabelledValue label={t('signature')} value={t(receipt.signed ? 'signed' : 'unsigned')} />

@@ -1,7 +1,7 @@
 import { RECEIPT_TITLE, type Receipt } from '@prumo/core/contracts/receipts/receipts';
 import type { TerminalConfig } from '@prumo/core/contracts/terminals/device';
 import { formatNsr } from '@prumo/core/rules/punches/chains';
-import { formatCnpj, formatCpf } from '@prumo/core/rules/tax-ids';
+import { formatCpf, labelledIdsOf } from '@prumo/core/rules/tax-ids';
 import { localDateOf, localTimeWithSecondsOf } from '@prumo/core/time/zone';
 import type { RecordedPunch } from '../record-punch';
 import type { SlipPart } from './esc-pos';
@@ -12,8 +12,8 @@ const RULE: SlipPart = { kind: 'rule' };
 const heading = (text: string): SlipPart => ({ kind: 'heading', text });
 const lines = (...texts: string[]) => texts.map((text): SlipPart => ({ kind: 'line', text }));
 
-const employerLines = ({ name, cnpj, address }: TerminalConfig['company']) =>
-  lines(name, `CNPJ: ${formatCnpj(cnpj)}`, `Local: ${address}`);
+const employerLines = ({ name, address, ...ids }: TerminalConfig['company']) =>
+  lines(name, ...labelledIdsOf(ids).map((id) => id.join(': ')), `Local: ${address}`);
 
 const moment = (date: string, time: string): SlipPart[] => [
   { kind: 'large', text: time },

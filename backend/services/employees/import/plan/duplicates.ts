@@ -21,7 +21,7 @@ const claimsOf = (values: Partial<Record<UniqueField, string | null>>) =>
 export const isAccepted = ({ row }: RowStep) => row.problems.length === 0;
 
 /** Of two rows with the same value, the first stands. */
-export function refuseRepeats(steps: RowStep[], cnpj: string) {
+export function refuseRepeats(steps: RowStep[], cnpj: string | null) {
   const firstRows = new Map<string, number>();
   for (const { row } of steps) {
     if (isLeaver(row) || (row.values.cnpj ?? cnpj) !== cnpj) continue;

@@ -109,7 +109,7 @@ function CompanyCode() {
 
 export function ProfileScreen() {
   const t = useTexts(commonTexts);
-  const { profile, role, companyName, employeeId } = useMember();
+  const { profile, role, branchName, employeeId } = useMember();
   return (
     <Page width="narrow">
       <Row gap={16}>
@@ -117,7 +117,7 @@ export function ProfileScreen() {
         <Stack fill gap={0}>
           <Heading variant="titleLarge">{profile.name}</Heading>
           {profile.email ? <Text tone="neutral">{profile.email}</Text> : <CompanyCode />}
-          <Text tone="neutral">{`${t(`role.${role}`)} · ${companyName}`}</Text>
+          <Text tone="neutral">{`${t(`role.${role}`)} · ${branchName}`}</Text>
         </Stack>
       </Row>
       <Preferences />

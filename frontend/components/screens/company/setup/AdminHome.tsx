@@ -40,14 +40,14 @@ function NextStep({ counts }: { counts: Counts }) {
   const t = useTexts(setupTexts);
   const screens = useScreens();
   const { colors } = useAppTheme();
-  const { companyName } = useMember();
+  const { branchName } = useMember();
   const index = steps.findIndex(({ list }) => counts[list] === 0);
   const step = steps[index];
   const key = step ? (`step.${listScreens[step.list]}` as const) : 'ready';
   return (
     <Card brand>
       <Text variant="labelLarge" color={colors.onBrandMuted}>
-        {step ? t('nextStep', { step: index + 1, steps: steps.length }) : companyName}
+        {step ? t('nextStep', { step: index + 1, steps: steps.length }) : branchName}
       </Text>
       <Heading variant="headlineSmall" color={colors.onBrand}>
         {t(key)}

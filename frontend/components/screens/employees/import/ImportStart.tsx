@@ -38,14 +38,14 @@ function TemplateButton({ format }: { format: SpreadsheetFormat }) {
 
 export function ImportStart({ importing }: { importing: EmployeeImport }) {
   const t = useTexts(importTexts);
-  const { companyName } = useMember();
+  const { branchName } = useMember();
   const { progress, failure, pickFile } = importing;
   return (
     <Page intro={t('intro')}>
       <Card style={{ alignItems: 'center', gap: 12, paddingVertical: 28 }}>
         <Avatar icon={table} size={72} />
         <Stack gap={2}>
-          <Heading center>{t('sheetOf', { company: companyName })}</Heading>
+          <Heading center>{t('sheetOf', { company: branchName })}</Heading>
           <Text center tone="neutral">
             {t('limits')}
           </Text>
