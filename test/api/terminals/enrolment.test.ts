@@ -91,7 +91,14 @@ test('a terminal learns its company’s details and offset', async () => {
   const manaus = await foundCompany(server, { timezone: 'America/Manaus' });
   const { body } = await beat((await manaus.addTerminal('Doca')).client);
   expect(body).toMatchObject({ terminalName: 'Doca', utcOffset: '-04:00' });
-  expect(body.company).toEqual({ name: manaus.name, cnpj: manaus.cnpj, address: manaus.address });
+  expect(body.company).toEqual({
+    name: manaus.name,
+    cnpj: manaus.cnpj,
+    cpf: null,
+    caepf: null,
+    cno: null,
+    address: manaus.address,
+  });
 });
 
 test('a credential expires after seven days', async () => {

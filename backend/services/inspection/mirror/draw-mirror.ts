@@ -35,10 +35,11 @@ function drawHeading(pdf: Pdf, mirror: Mirror, { from, to, closing }: MirrorShee
     .text(`Emitido em ${dateAndTime(facts.madeAt, facts.zone)}`, atRight);
   drawRule(pdf, top + 28);
   pdf.y = top + 33;
+  const ids = labelledIdsOf(employer).map((id): Fact => [...id, 4]);
   drawFacts(pdf, [
     ['Empregador', employer.name, 7],
-    ...labelledIdsOf(employer).map((id): Fact => [...id, 4]),
-    ['Local de trabalho', employer.address, 9],
+    ...ids,
+    ['Local de trabalho', employer.address, 13 - 4 * ids.length],
   ]);
   drawFacts(pdf, [
     ['Trabalhador', person.name, 7],
