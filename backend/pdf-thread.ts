@@ -1,8 +1,9 @@
 import { drawActivationSlips } from './services/activation/draw-slips';
 import { drawMirror } from './services/inspection/mirror/draw-mirror';
 import { drawBadges } from './services/employees/badges/draw-badges';
-import { drawFinalStatement } from './services/employees/leavers/draw-final-statement';
+import { drawFinalStatement } from './services/payroll/leavers/draw-final-statement';
 import { drawReceipt } from './services/receipts/draw-receipt';
+import { drawTable } from './plumbing/pdf/draw-table';
 import { drawTask, type PdfTask } from './plumbing/pdf/draw-task';
 
 /** What the PDF threads can draw. Each takes plain data, and must not import the database. */
@@ -12,6 +13,7 @@ const templates = {
   finalStatement: drawFinalStatement,
   receipt: drawReceipt,
   mirror: drawMirror,
+  table: drawTable,
 };
 
 export default (task: PdfTask) => drawTask(templates, task);

@@ -9,3 +9,15 @@ export interface Download {
   inline?: boolean;
   headers?: Record<string, string>;
 }
+
+/** Only what every file system and unzipper takes as part of a name. */
+export const slugOf = (text: string) =>
+  (
+    text
+      .normalize('NFD')
+      .replace(/\p{M}/gu, '')
+      .match(/[a-z0-9]+/gi) ?? []
+  )
+    .join('-')
+    .toLowerCase()
+    .slice(0, 60);

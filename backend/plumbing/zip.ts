@@ -6,6 +6,8 @@ export interface ZipEntry {
   name: string;
   /** Produced only as fast as it is read. */
   content: AsyncIterable<Buffer> | Buffer;
+  /** False for what is compressed already, such as a photo. */
+  compress?: boolean;
 }
 
 /**
@@ -19,9 +21,9 @@ export function zipOf(files: AsyncIterable<ZipEntry>, mtime: Date): Readable {
   output.once('close', () => reading.abort());
 
   async function addAll() {
-    for await (const { name, content } of files) {
+    for await (const { name, content, compress = true } of files) {
       const entry = Readable.from(content, { objectMode: false, signal: reading.signal });
-      zip.addReadStream(entry, name, { mtime });
+      zip.addReadStream(entry, name, { mtime, compress });
       await finished(entry);
     }
     zip.end();

@@ -32,6 +32,7 @@ export const screenTitles = defineTexts('screen-titles', {
   Dashboard: { pt: 'Painel', en: 'Dashboard' },
   DashboardList: { pt: 'Painel', en: 'Dashboard' },
   Approvals: { pt: 'Aprovações', en: 'Approvals' },
+  Deputies: { pt: 'Substitutos', en: 'Deputies' },
   Monitor: { pt: 'Mapa da equipe', en: 'Team monitor' },
   Events: { pt: 'Ocorrências e fotos', en: 'Events and photos' },
   Closing: { pt: 'Fechamento', en: 'Period closing' },

@@ -8,7 +8,7 @@ import { findEmployees, readEmployee } from '../../services/employees/read';
 import {
   printFinalStatement,
   readFinalStatement,
-} from '../../services/employees/leavers/final-statement';
+} from '../../services/payroll/leavers/final-statement';
 
 const { list, get, create, update } = employeeEndpoints;
 

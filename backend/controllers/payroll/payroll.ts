@@ -1,6 +1,7 @@
 import {
   changePayrollSettings,
   exportPayroll,
+  exportPayrollTotals,
   getPayrollSettings,
   getPayrollTotals,
   listEmployeeCodes,
@@ -10,6 +11,7 @@ import { payrollLayoutEndpoints } from '@prumo/core/contracts/payroll/layouts';
 import { route } from '../../http/route';
 import { changeEmployeeCode, findEmployeeCodes } from '../../services/payroll/employee-codes';
 import { downloadPayroll } from '../../services/payroll/export-payroll';
+import { downloadPayrollTotals } from '../../services/payroll/export-totals';
 import { addLayout, changeLayout, findLayouts, readLayout } from '../../services/payroll/layouts';
 import { savePayrollSettings, readPayrollSettings } from '../../services/payroll/settings';
 import { readPayrollTotals } from '../../services/payroll/totals';
@@ -18,6 +20,9 @@ const { list, get, create, update } = payrollLayoutEndpoints;
 
 export const payrollRoutes = [
   route(getPayrollTotals, ({ context, actor, query }) => readPayrollTotals(context, actor, query)),
+  route(exportPayrollTotals, ({ context, actor, query }) =>
+    downloadPayrollTotals(context, actor, query),
+  ),
   route(exportPayroll, ({ context, actor, params, query }) =>
     downloadPayroll(context, actor, params.layout, query),
   ),

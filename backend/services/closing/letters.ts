@@ -49,7 +49,7 @@ export function latePunchLetter(language: Language, notice: LatePunchNotice): Le
       subject: `Marcações fora de um período fechado: ${companyName}`,
       paragraphs: [
         `${count === 1 ? '1 marcação ficou' : `${count} marcações ficaram`} fora de um período já fechado, por atraso no envio ou por uma alteração no dia vizinho. O registro foi guardado, e as horas fechadas não mudaram.`,
-        'Para incluir nas horas o que ficou de fora, reabra o período e feche-o de novo.',
+        'Para incluir nas horas o que ficou de fora, reabra o período, aceite as marcações com relógio divergente, se houver, e feche-o de novo.',
       ],
       facts,
       link: { label: 'Abrir o fechamento', path },
@@ -58,7 +58,7 @@ export function latePunchLetter(language: Language, notice: LatePunchNotice): Le
       subject: `Punches left out of a closed period: ${companyName}`,
       paragraphs: [
         `${count === 1 ? '1 punch was' : `${count} punches were`} left out of a closed period, by arriving late or through a change to the day beside it. The record is kept, and the closed hours have not changed.`,
-        'To count what was left out, reopen the period and close it again.',
+        'To count what was left out, reopen the period, accept any punch with clock drift, and close it again.',
       ],
       facts,
       link: { label: 'Open the closing', path },

@@ -88,6 +88,14 @@ export async function findCandidates(
   );
 }
 
+export const readCandidate = async (db: Queryable, actor: Actor, id: string) =>
+  foundOrDenied(
+    await db
+      .select()
+      .from(employees)
+      .where(and(eq(employees.id, id), isCandidate(actor))),
+  );
+
 /** A deputy leads no team of their own, and so cannot pass the turn on. */
 async function managerFor(tx: Transaction, actor: Actor, managerId = actor.employeeId) {
   if (!managerId) throw new Refusal('required', { field: 'managerId' });
@@ -102,8 +110,7 @@ async function managerFor(tx: Transaction, actor: Actor, managerId = actor.emplo
 export const addDeputy = ({ db }: Context, actor: Actor, given: BodyOf<typeof nameDeputy>) =>
   db.transaction(async (tx) => {
     const { deputyId, from, to } = given;
-    if (!(await tx.$count(employees, and(eq(employees.id, deputyId), isCandidate(actor)))))
-      throw new Refusal('access_denied', { field: 'deputyId' });
+    await readCandidate(tx, actor, deputyId);
     const managerId = await managerFor(tx, actor, given.managerId);
     if (deputyId === managerId) throw new Refusal('own_deputy', { field: 'deputyId' });
     if (to < actor.today) throw new Refusal('deputy_dates_over', { field: 'to' });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { EmployeeFields } from '@prumo/core/contracts/employees/employees';
 import { EARLIEST_DATE, LATEST_DATE } from '@prumo/core/time/calendar';
 import { insertMany } from '../../data/bulk';
+import { assertCodesDistinct } from '../../data/payroll-codes';
 import { assignments, employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import { assertKeySparesAdmins } from '../auth/membership';
@@ -36,6 +37,12 @@ export async function insertEmployees(
     qrToken: randomToken(),
   }));
   await insertMany(tx, employees, rows).catch(refuseDuplicateEmployee);
+  await assertCodesDistinct(
+    tx,
+    companyId,
+    rows.map(({ id }) => id),
+    'registration',
+  );
   await insertMany(
     tx,
     assignments,

@@ -1,6 +1,7 @@
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
 import { and, eq } from 'drizzle-orm';
+import { assertCodesDistinct } from '../../data/payroll-codes';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
@@ -66,6 +67,8 @@ export const changeEmployee = (
       days: await trackedDaysChanged(tx, actor, before, after),
       log: logEntriesOf(before, after, pin),
     });
+    if (after.registration !== before.registration)
+      await assertCodesDistinct(tx, actor.companyId, [id], 'registration');
     if (after.role !== before.role || after.email !== before.email)
       assertKeySparesAdmins(actor, before.role, after.role);
     await syncMembership(tx, actor, after);

@@ -14,6 +14,8 @@ export type Disregard = 'annulled' | 'awaits_acceptance' | 'after_closing';
 
 export interface TreatedMark extends Mark {
   source: 'recorder' | 'manual' | 'preassigned';
+  /** A manager gave it to this workday. */
+  moved?: boolean;
   /** Why it is not in the day's figures. */
   disregarded: Disregard | null;
   /** Of the request that annulled it, or else of the one that added it. Never anyone's own words. */
@@ -31,7 +33,12 @@ function countedMark({ at, punchId }: Mark, treated: Map<string, TreatedPunch>):
   const mark = { at, punchId, disregarded: null };
   if (punchId === null) return { ...mark, source: 'preassigned', reasonCode: null };
   const punch = treated.get(punchId);
-  return { ...mark, source: punch?.source ?? 'recorder', reasonCode: punch?.addedFor ?? null };
+  return {
+    ...mark,
+    source: punch?.source ?? 'recorder',
+    moved: punch?.moved,
+    reasonCode: punch?.addedFor ?? null,
+  };
 }
 
 /** Null for a punch that has arrived since the days were read, which the next reading will count. */

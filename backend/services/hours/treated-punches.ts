@@ -7,6 +7,7 @@ import { fallsOn } from '../../data/local-days';
 import { awaitsAcceptance, isAnnulled } from '../../data/punch-status';
 import { subquery } from '../../data/subquery';
 import { punches } from '../../models/ledger';
+import { punchMoves } from '../../models/punch-moves';
 import { requests } from '../../models/requests';
 import type { CompanyNow } from '../company-now';
 import type { Settled } from './settled-days';
@@ -21,7 +22,11 @@ const annulledFor = subquery<BuiltInReason | null>`select ${requests.reasonCode}
     and ${punches.id} = any(${requests.annulPunchIds})
   order by ${requests.reviewedAt} limit 1`;
 
-/** The few punches of which a settled day does not tell all: manual ones, and those it leaves out. */
+const isMoved = (employeeIds: string[]) =>
+  sql<boolean>`${punches.id} in ${subquery`
+  select ${punchMoves.punchId} from ${punchMoves} where ${isAnyOf(punchMoves.employeeId, employeeIds)}`}`;
+
+/** The few punches of which a settled day does not tell all: manual and moved ones, and those it leaves out. */
 export const loadTreatedPunches = (
   db: Settled,
   { zone }: CompanyNow,
@@ -38,6 +43,7 @@ export const loadTreatedPunches = (
       >`case ${punches.source} when 'manual' then 'manual' else 'recorder' end`,
       isAnnulled,
       awaitsAcceptance,
+      moved: isMoved(employeeIds),
       addedFor,
       annulledFor,
     })
@@ -46,7 +52,7 @@ export const loadTreatedPunches = (
       and(
         isAnyOf(punches.employeeId, employeeIds),
         fallsOn(punches.at, datesReachedBy(range), zone),
-        or(eq(punches.source, 'manual'), isNull(settledDateOfPunch(db))),
+        or(eq(punches.source, 'manual'), isMoved(employeeIds), isNull(settledDateOfPunch(db))),
       ),
     );
 

@@ -4,6 +4,7 @@ import { isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
 import { refuseConflicts } from '../../data/errors';
 import { contains, keysetByName } from '../../data/paging';
+import { assertCodesDistinct } from '../../data/payroll-codes';
 import { payrollCodes } from '../../models/payroll';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
@@ -60,6 +61,7 @@ export const changeEmployeeCode = (
         .onConflictDoUpdate({ target: payrollCodes.employeeId, set: { code } })
         .catch(refuseConflicts({ payroll_codes_code: ['payroll_code_taken', 'code'] }));
     }
+    await assertCodesDistinct(tx, actor.companyId, [employeeId], 'code');
     const entry = { subject: 'payroll_codes', employeeId, subjectName: employee.name } as const;
     const changes = fieldChanges({ payrollCode: before?.code ?? null }, { payrollCode: code });
     await logChanges(tx, actor, editEntries(entry, changes));

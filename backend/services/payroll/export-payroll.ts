@@ -11,10 +11,10 @@ import type { Actor } from '../actor';
 import type { Context } from '../context';
 import type { Download } from '../../plumbing/download';
 import { loadCoverage } from '../reports/coverage';
-import { fileNameOf } from '../reports/file-name';
+import { fileNameOf, readFileScope } from '../reports/file-name';
 import { readPresetOrLayout } from './layouts';
 import { readPayrollSettings } from './settings';
-import { sumPayItems } from './totals';
+import { loadPayRun } from './totals';
 
 const PAYROLL = { pt: 'folha', en: 'payroll' };
 
@@ -30,8 +30,8 @@ export async function downloadPayroll(
   const { name, definition: layout } = await readPresetOrLayout(db, actor, layoutId);
   const settings = await readPayrollSettings(db, actor);
   const month = payMonthOf(to, await loadPayCalendar(db, actor.companyId));
-  const coverage = await loadCoverage(db, actor, { from, to }, teamId);
-  const totals = await sumPayItems(actor, coverage, settings);
+  const coverage = await loadCoverage(db, actor, { from, to }, { teamId });
+  const totals = await loadPayRun(actor, coverage, settings, teamId);
   const run = { ...totals, month, payDate: payDate ?? usualPayDate(month) };
 
   const { lines, problems } = writePayroll({ layout, settings, run });
@@ -39,11 +39,12 @@ export async function downloadPayroll(
   if (problem) throw new Refusal(problem.code, problemValues(problem, language));
 
   const isCsv = layout.separator === ';' || layout.separator === ',';
-  const fileName = fileNameOf(`${PAYROLL[language]} ${name}`, run, language);
+  const scope = await readFileScope(db, actor, teamId);
+  const fileName = fileNameOf(`${PAYROLL[language]} ${name}`, scope, run, language);
   return {
     filename: `${fileName}.${isCsv ? 'csv' : 'txt'}`,
     contentType: `text/${isCsv ? 'csv' : 'plain'}; charset=us-ascii`,
     content: Buffer.from(lines.map((cells) => `${cells.join(layout.separator)}\r\n`).join('')),
-    headers: { 'x-provisional': String(run.provisional) },
+    headers: { 'x-provisional': String(run.provisional), 'x-left-out': String(run.leftOut.length) },
   };
 }

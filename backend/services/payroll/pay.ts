@@ -1,14 +1,14 @@
 import { ratesOf } from '@prumo/core/rules/hours/rates';
 import { overtimeItemsOf } from '@prumo/core/rules/payroll/pay-of-days';
 import { addDays } from '@prumo/core/time/calendar';
-import { and } from 'drizzle-orm';
+import { and, not } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import type { SealedPay } from '../../data/seals/format';
 import { findSealsAt } from '../../data/seals/read';
 import { bankPayItems } from '../hours/bank/balances';
 import type { Coverage } from '../reports/coverage';
 import { daySums, sumDays, sumOvertime, totalOf } from '../reports/day-sums';
-import { dayColumns as day, type Settled } from '../hours/settled-days';
+import { dayColumns as day, isDayOf, type Settled } from '../hours/settled-days';
 import { DAYS_BEFORE_SUNDAY, loadDeductedDates } from './deductions';
 
 type PaidDays = Omit<Coverage, 'db' | 'people'>;
@@ -74,4 +74,10 @@ export async function loadPay(db: Settled, paid: PaidDays) {
     if (!sealed) return summed(id);
     return sealed.firstRestOpen ? withFirstRest(sealed, summed(id), paid.range.from) : sealed;
   };
+}
+
+/** For the given people's finished days. The caller checks access. */
+export function loadPayOfPeople(db: Settled, employeeIds: string[], range: PaidDays['range']) {
+  const days = and(isDayOf(employeeIds, range), not(day.provisional));
+  return loadPay(db, { employeeIds, range, days });
 }

@@ -3,19 +3,23 @@ import type { ReportQuery } from '@prumo/core/contracts/reports/reports';
 import { recordOf } from '@prumo/core/record-of';
 import { payItemsAmong } from '@prumo/core/rules/payroll/pay-items';
 import type { PayrollSettings } from '@prumo/core/rules/payroll/settings';
+import { taxIdOf } from '@prumo/core/rules/tax-ids';
+import { addMonths } from '@prumo/core/time/calendar';
 import { payPeriod } from '@prumo/core/time/pay-period';
 import { and, eq } from 'drizzle-orm';
-import { taxIdOf } from '@prumo/core/rules/tax-ids';
+import { compact } from 'es-toolkit/array/compact';
 import { loadPayCalendar } from '../../data/closed-periods';
 import { closedByNameOn } from '../../data/closings';
 import { onlyRow } from '../../data/errors';
+import { findLookalikeCodes } from '../../data/payroll-codes';
 import { companies } from '../../models/company';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { isProvisional, loadCoverage, type Coverage } from '../reports/coverage';
+import { findLeftOut, isProvisional, loadCoverage, type Coverage } from '../reports/coverage';
 import { dayColumns as day, daysIn } from '../hours/settled-days';
 import { loadPayrollIdentities } from './employee-codes';
+import { findLatePunches } from './late-punches';
 import { loadPay } from './pay';
 import { readPayrollSettings } from './settings';
 
@@ -39,14 +43,36 @@ export async function sumPayItems(actor: Actor, coverage: Coverage, settings: Pa
     const name = names.get(person.employeeId) ?? person.name;
     return { ...person, name, dates, totals: recordOf(items, (item) => sent[item] ?? 0) };
   });
-  const provisional = isOpen || paid.some(({ firstRestOpen }) => firstRestOpen);
+  const isEarlierOpen = paid.some(({ firstRestOpen }) => firstRestOpen);
+  const provisional = isOpen || isEarlierOpen;
   return {
     ...coverage.range,
     cnpj: taxIdOf(company),
     caepfOrCno: company.caepf ?? company.cno,
     provisional,
+    isOpen,
+    isEarlierOpen,
     people,
   };
+}
+
+/** The totals, with what a file's check must know of people who are not in it. */
+export async function loadPayRun(
+  actor: Actor,
+  coverage: Coverage,
+  settings: PayrollSettings,
+  teamId?: string,
+) {
+  const totals = await sumPayItems(actor, coverage, settings);
+  const groups = await findLookalikeCodes(coverage.db, actor.companyId);
+  const groupOf = new Map(groups.flatMap(({ holders }) => holders.map(({ id }) => [id, holders])));
+  const people = totals.people.map((person) => ({
+    ...person,
+    lookalikeCodes: groupOf
+      .get(person.employeeId)
+      ?.flatMap(({ cpf, code }) => (cpf === person.cpf ? [] : code)),
+  }));
+  return { ...totals, people, leftOut: await findLeftOut(coverage, actor, teamId) };
 }
 
 const findIncompleteDays = ({ db, days }: Coverage) =>
@@ -68,7 +94,18 @@ export async function readPayrollTotals(
   { month, teamId }: ReportQuery,
 ): Promise<PayrollTotals> {
   const range = payPeriod(month, await loadPayCalendar(db, actor.companyId));
-  const coverage = await loadCoverage(db, actor, range, teamId);
-  const totals = await sumPayItems(actor, coverage, await readPayrollSettings(db, actor));
-  return { ...totals, month, incompleteDays: await findIncompleteDays(coverage) };
+  const coverage = await loadCoverage(db, actor, range, { teamId });
+  const totals = await loadPayRun(actor, coverage, await readPayrollSettings(db, actor), teamId);
+  const openMonths = compact([
+    totals.isEarlierOpen && addMonths(month, -1),
+    totals.isOpen && month,
+  ]);
+  const latePunches = await findLatePunches(coverage, actor.companyId, month);
+  return {
+    ...totals,
+    month,
+    openMonths,
+    latePunches,
+    incompleteDays: await findIncompleteDays(coverage),
+  };
 }

@@ -1,6 +1,4 @@
-import { PassThrough, Readable } from 'node:stream';
 import { eq } from 'drizzle-orm';
-import { ZipFile } from 'yazl';
 import { accounts, memberships } from '../../models/auth';
 import { planChanges } from '../../models/schedules/calendar';
 import { notices } from '../../models/notices';
@@ -21,7 +19,9 @@ import { withoutReopeningReason } from '../change-log/read';
 import { readCompany } from '../company/companies';
 import type { Context } from '../context';
 import type { Download } from '../../plumbing/download';
+import { zipOf } from '../../plumbing/zip';
 import { readEmployee } from '../employees/read';
+import { logOpening } from '../files/open-document';
 import { isUploadOf } from '../files/ownership';
 import { storageKeyOf } from '../files/renditions';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
@@ -112,34 +112,34 @@ const readChanges = ({ db }: Context, employeeId: string) =>
 
 const FILE_NAME = { pt: 'dados-pessoais', en: 'personal-data' };
 
+const jsonEntry = (subject: string, rows: unknown) => ({
+  name: `${subject}.json`,
+  content: Buffer.from(JSON.stringify(rows, null, 2)),
+});
+
 /** Each file is read only when its turn comes, so years of photos never sit in memory together. */
-function archiveOf(
-  { fileStore }: Context,
+async function* entriesOf({ fileStore }: Context, records: object, stored: StoredFile[]) {
+  for (const [subject, rows] of Object.entries(records)) yield jsonEntry(subject, rows);
+  const missing = [];
+  for (const [name, { storageKey }] of new Map(stored.map((file) => [pathOf(file), file]))) {
+    const key = storageKeyOf(storageKey, 'full');
+    if (await fileStore.has(key))
+      yield { name, content: await fileStore.get(key), compress: false };
+    else missing.push(name);
+  }
+  if (missing.length > 0) yield jsonEntry('missing-files', missing);
+}
+
+const archiveOf = (
+  context: Context,
   actor: Actor,
   records: object,
   stored: StoredFile[],
-): Download {
-  const zip = new ZipFile();
-  const content = zip.outputStream.pipe(new PassThrough());
-  const mtime = new Date(actor.now);
-  for (const [subject, rows] of Object.entries(records)) {
-    zip.addBuffer(Buffer.from(JSON.stringify(rows, null, 2)), `${subject}.json`, { mtime });
-  }
-  for (const [path, { storageKey }] of new Map(stored.map((file) => [pathOf(file), file]))) {
-    zip.addReadStreamLazy(path, { mtime, compress: false }, (provide) => {
-      fileStore.get(storageKeyOf(storageKey, 'full')).then(
-        (bytes) => provide(null, Readable.from(bytes)),
-        (error: Error) => content.destroy(error),
-      );
-    });
-  }
-  zip.end();
-  return {
-    filename: `${FILE_NAME[actor.language]}-${actor.today}.zip`,
-    contentType: 'application/zip',
-    content,
-  };
-}
+): Download => ({
+  filename: `${FILE_NAME[actor.language]}-${actor.today}.zip`,
+  contentType: 'application/zip',
+  content: zipOf(entriesOf(context, records, stored), new Date(actor.now)),
+});
 
 export async function exportEmployeeData(context: Context, actor: Actor, id: string) {
   const { cursor, nfcTagId, qrToken, ...employee } = await readEmployee(context.db, actor, id);
@@ -170,15 +170,15 @@ export async function exportEmployeeData(context: Context, actor: Actor, id: str
   for (const [subject, [table, order]] of Object.entries(plainTablesIn(db))) {
     records[subject] = await db.select().from(table).where(eq(table.employeeId, id)).orderBy(order);
   }
-  return archiveOf(
-    context,
-    actor,
-    records,
-    [...punched, ...requested, ...(await readScans(context, id))].flatMap(({ file }) => file ?? []),
+  const documents = [...requested, ...(await readScans(context, id))].flatMap(
+    ({ file }) => file ?? [],
   );
+  await logOpening(context, actor, documents, { employeeId: id });
+  const photos = punched.flatMap(({ file }) => file ?? []);
+  return archiveOf(context, actor, records, [...photos, ...documents]);
 }
 
-/** Of an admin who is not an employee, only the account is held. */
+/** Of a member who is not an employee, only the account is held. */
 export async function exportOwnData(context: Context, actor: Actor) {
   if (actor.employeeId) return exportEmployeeData(context, actor, actor.employeeId);
   const [account] = await context.db

@@ -1,5 +1,5 @@
 import type { DateRange } from '@prumo/core/time/units';
-import { and, between, eq, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import { idArray, isAnyOf } from '../../data/bulk';
 import { isClosedFor } from '../../data/closings';
 import type { Queryable } from '../../data/database';
@@ -11,7 +11,7 @@ import { assignments, employees, teams } from '../../models/employees';
 import type { Actor } from '../actor';
 import { readTeam } from '../company/teams';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
-import { employeeInReach } from '../reach';
+import { employeeInReach, teamInReach } from '../reach';
 import { dayColumns, daysIn, isDayOf, isFrozen, type Settled } from '../hours/settled-days';
 
 export interface CoveredPerson {
@@ -60,14 +60,39 @@ async function listPeople(db: Queryable, actor: Actor, range: DateRange, among: 
   return { people, employeeIds: people.map(({ employeeId }) => employeeId) };
 }
 
-async function listTeam(db: Queryable, actor: Actor, range: DateRange, teamId?: string) {
+interface Selection {
+  teamId?: string;
+  /** Adds everyone who left before the range. */
+  withLeavers?: boolean;
+}
+
+async function listTeam(
+  db: Queryable,
+  actor: Actor,
+  range: DateRange,
+  { teamId, withLeavers }: Selection,
+) {
   if (teamId) await readTeam(db, actor, teamId);
   const among = and(
     employeeInReach(actor, employees.id),
     teamId ? eq(assignments.teamId, teamId) : undefined,
-    employedOrPaidIn(actor.companyId, range),
+    or(
+      employedOrPaidIn(actor.companyId, range),
+      lt(employees.terminatedOn, range.from).if(withLeavers),
+    ),
   );
   return listPeople(db, actor, range, among);
+}
+
+/** A manager reaches today's teams, so whoever has moved away since is missing from their files. */
+export async function findLeftOut({ db, range }: Coverage, actor: Actor, teamId?: string) {
+  const isInReach = employeeInReach(actor, employees.id);
+  if (!isInReach) return [];
+  const wasTheirs = teamId
+    ? eq(assignments.teamId, teamId)
+    : teamInReach(actor, assignments.teamId);
+  const among = and(not(isInReach), wasTheirs, employedOrPaidIn(actor.companyId, range));
+  return (await listPeople(db, actor, range, among)).people.map(({ name }) => name);
 }
 
 /** No closing will freeze the punches of someone who was not employed in the range. */
@@ -105,10 +130,10 @@ export async function loadCoverage(
   db: Queryable,
   actor: Actor,
   range: DateRange,
-  teamId?: string,
+  selection: Selection,
 ): Promise<Coverage> {
-  const listed = await listTeam(db, actor, range, teamId);
-  const ids = actor.reach === 'company' && !teamId ? undefined : listed.employeeIds;
+  const listed = await listTeam(db, actor, range, selection);
+  const ids = actor.reach === 'company' && !selection.teamId ? undefined : listed.employeeIds;
   return { range, ...listed, ...(await settledDaysOf(db, actor, range, ids)) };
 }
 

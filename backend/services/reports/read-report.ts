@@ -9,7 +9,7 @@ import { oneStatementAtATime, type Queryable } from '../../data/database';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { loadBankFigures } from './bank-figures';
-import { isProvisional, loadCoverage } from './coverage';
+import { findLeftOut, isProvisional, loadCoverage } from './coverage';
 import { daySums, sumDays, sumOvertime } from './day-sums';
 
 const sumsAmong = (names: readonly string[]) =>
@@ -38,10 +38,10 @@ async function openReport(
   query: Partial<ReportQuery>,
 ) {
   const { month, range } = await loadPayMonth(db, actor, query.month);
-  return {
-    heading: { kind, month, ...range },
-    coverage: await loadCoverage(db, actor, range, query.teamId),
-  };
+  const { teamId } = query;
+  const coverage = await loadCoverage(db, actor, range, { teamId, withLeavers: kind === 'bank' });
+  const leftOut = await findLeftOut(coverage, actor, teamId);
+  return { heading: { kind, month, ...range, leftOut }, coverage };
 }
 
 type OpenReport = Awaited<ReturnType<typeof openReport>>;
@@ -70,12 +70,15 @@ async function tableOf(actor: Actor, { heading, coverage }: OpenReport) {
       ...overtimeOf([person]),
     });
   });
+  // Someone who left earlier stays while their bank holds or moves anything.
+  const isOfInterest = (row: ReportRow) =>
+    (row.terminatedOn ?? heading.from) >= heading.from || names.some((name) => row[name]);
   const totals = figuresOf(names, (name) => sumBy(rows, (row) => row[name] ?? 0));
   return {
     ...heading,
     provisional,
     totals: { ...totals, ...ratiosOf(kind, totals), ...overtimeOf(people) },
-    rows,
+    rows: kind === 'bank' ? rows.filter(isOfInterest) : rows,
   };
 }
 

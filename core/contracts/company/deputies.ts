@@ -25,13 +25,23 @@ export const listDeputies = endpoint({
   response: pageOf(deputy),
 });
 
+const candidate = z.object({ id: z.string(), name: z.string() });
+
 export const listDeputyCandidates = endpoint({
   method: 'GET',
   path: '/deputies/candidates',
   summary: 'Who can be named: people with an account who are managers or in the caller’s teams',
   access: 'deputies:name',
   query: searchQuery,
-  response: pageOf(z.object({ id: z.string(), name: z.string() })),
+  response: pageOf(candidate),
+});
+
+export const getDeputyCandidate = endpoint({
+  method: 'GET',
+  path: '/deputies/candidates/:id',
+  summary: 'The name of someone who can be named a deputy',
+  access: 'deputies:name',
+  response: candidate,
 });
 
 export const nameDeputy = endpoint({

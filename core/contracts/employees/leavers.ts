@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import { minutesAtRate } from '../hours/bank';
 import { dayTotals } from '../hours/mirror';
+import { payItem } from '../payroll/pay-item';
 
 export const finalStatement = z.object({
   employee: z.object({
@@ -18,9 +19,18 @@ export const finalStatement = z.object({
   /** The last day is not over, so the figures can still grow. */
   provisional: z.boolean(),
   hours: dayTotals,
+  /** What makes the balance differ from worked less expected. */
+  setAside: z.object({ tolerance: z.number(), incomplete: z.number(), noBalance: z.number() }),
+  /** The period's pay items, with what the bank has paid or deducted since. */
+  pay: z.partialRecord(payItem, z.number()),
   pendingRequests: z.number(),
   /** What is left of it today. Credit is owed to a leaver as overtime, by CLT art. 59 §3. */
-  bank: z.object({ balanceMin: z.number(), debtMin: z.number(), payable: z.array(minutesAtRate) }),
+  bank: z.object({
+    openingMin: z.number(),
+    balanceMin: z.number(),
+    debtMin: z.number(),
+    payable: z.array(minutesAtRate),
+  }),
 });
 export type FinalStatement = z.infer<typeof finalStatement>;
 

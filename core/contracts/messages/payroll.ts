@@ -33,10 +33,18 @@ export const payrollMessages = {
     pt: '{subject}: as duas pessoas sairiam com o mesmo código, “{value}”.',
     en: '{subject}: both would be written with the same code, “{value}”.',
   },
+  payroll_code_of_another: {
+    pt: '{subject}: o código “{value}” também é de outra pessoa da empresa.',
+    en: '{subject}: someone else in the company also has the code “{value}”.',
+  },
+  payroll_units_share_code: {
+    pt: '{subject}: neste leiaute, dias e horas sairiam com o mesmo código.',
+    en: '{subject}: in this layout, days and hours would be written under one code.',
+  },
   payroll_code_taken: {
     status: 409,
-    pt: 'Outra pessoa já usa este código.',
-    en: 'Someone else already has this code.',
+    pt: 'Outra pessoa já vai para a folha com este número, como código ou matrícula.',
+    en: 'Someone else already goes to payroll under this number, as their code or registration.',
   },
   payroll_range_too_long: {
     pt: 'Um arquivo de folha cobre no máximo 62 dias.',

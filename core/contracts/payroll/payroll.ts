@@ -6,7 +6,7 @@ import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { pageOf, searchQuery } from '../paging';
 import { problem } from '../refusal';
-import { reportQuery } from '../reports/reports';
+import { leftOut, reportQuery, tableFileQuery } from '../reports/reports';
 import { payrollCode } from './code';
 import { payItem } from './pay-item';
 
@@ -102,6 +102,9 @@ const payrollTotals = z.object({
   to: z.string(),
   /** Some of these days are not closed, so the figures can still change. */
   provisional: z.boolean(),
+  /** What must be closed to make them final: this month, or the one before, which can cost a week's rest. */
+  openMonths: z.array(z.string()),
+  leftOut,
   /** Or an individual employer's CPF. */
   cnpj: z.string(),
   caepfOrCno: z.string().nullable(),
@@ -109,11 +112,24 @@ const payrollTotals = z.object({
     z.object({
       employeeId: z.string(),
       name: z.string(),
+      registration: z.string(),
       code: z.string(),
+      lookalikeCodes: z.array(z.string()).optional(),
       cpf: z.string(),
       pis: z.string().nullable(),
       totals: z.partialRecord(payItem, z.number()),
       dates: z.object({ absenceDays: z.array(z.string()), lostRest: z.array(z.string()) }),
+    }),
+  ),
+  /** They arrived after the closing, and are in no total. */
+  latePunches: z.array(
+    z.object({
+      id: z.string(),
+      employeeId: z.string(),
+      name: z.string(),
+      at: z.string(),
+      /** Reopening is not enough: a manager must accept it too. */
+      awaitsAcceptance: z.boolean(),
     }),
   ),
   /** They add nothing to the balance. `acceptedBy` closed the month in spite of them. */
@@ -136,6 +152,15 @@ export const getPayrollTotals = endpoint({
   slow: true,
   query: reportQuery,
   response: payrollTotals,
+});
+
+export const exportPayrollTotals = endpoint({
+  method: 'GET',
+  path: '/payroll/totals/file',
+  summary: 'Download a month’s totals as a spreadsheet or a PDF',
+  access: 'exports:team',
+  query: tableFileQuery,
+  download: true,
 });
 
 export const exportPayroll = endpoint({

@@ -26,6 +26,9 @@ const reportRow = z.object({
 });
 export type ReportRow = z.infer<typeof reportRow>;
 
+/** The names of people who were in the caller's teams then, and are out of their reach today. */
+export const leftOut = z.array(z.string());
+
 const report = z.object({
   kind: z.enum(reportKinds),
   month: z.string(),
@@ -36,11 +39,17 @@ const report = z.object({
   totals: z.object({ ...anyFigures, rates: rateTotals.optional() }),
   series: z.array(z.object({ date: z.string(), ...anyFigures })),
   rows: z.array(reportRow),
+  leftOut,
 });
 export type Report = z.infer<typeof report>;
 
 export const reportQuery = z.object({ month: field.month, teamId: field.id.optional() });
 export type ReportQuery = z.output<typeof reportQuery>;
+
+export const tableFileQuery = reportQuery.extend({
+  format: z.enum([...spreadsheetFormats, 'pdf']),
+});
+export type TableFileQuery = z.output<typeof tableFileQuery>;
 
 const params = z.object({ kind: z.enum(reportKinds) });
 
@@ -58,9 +67,9 @@ export const getReport = endpoint({
 export const exportReport = endpoint({
   method: 'GET',
   path: '/reports/:kind/file',
-  summary: 'Download a month’s report as a spreadsheet',
+  summary: 'Download a month’s report as a spreadsheet or a PDF',
   access: 'reports:read',
   params,
-  query: reportQuery.extend({ format: z.enum(spreadsheetFormats) }),
+  query: tableFileQuery,
   download: true,
 });

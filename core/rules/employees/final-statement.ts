@@ -3,14 +3,16 @@ import type { FinalStatement } from '../../contracts/employees/leavers';
 import { dayFirst } from '../../time/calendar';
 import { formatBalance, formatDuration } from '../../time/minutes';
 import type { Minutes } from '../../time/units';
-import { payrollLinesOf } from '../hours/payroll-lines';
+import { balanceLinesOf } from '../hours/balance-lines';
+import { payLinesOf } from '../hours/payroll-lines';
 import { percentText } from '../hours/rates';
 
 const pt = {
   hours: (from: string, to: string) => `Horas de ${from} a ${to}`,
-  worked: 'Trabalhadas',
-  expected: 'Previstas',
-  night: 'Noturnas',
+  hoursBalance: 'Saldo do período',
+  opening: 'Saldo anterior',
+  days: 'Movimento dos dias',
+  posted: 'Ajustes e pagamentos',
   payroll: 'Para a folha de pagamento',
   bank: 'Banco de horas',
   balance: 'Saldo final',
@@ -23,9 +25,10 @@ const pt = {
 
 const en: typeof pt = {
   hours: (from, to) => `Hours from ${from} to ${to}`,
-  worked: 'Worked',
-  expected: 'Expected',
-  night: 'At night',
+  hoursBalance: 'Balance of the period',
+  opening: 'Opening balance',
+  days: 'From the days',
+  posted: 'Adjustments and payouts',
   payroll: 'For payroll',
   bank: 'Time bank',
   balance: 'Final balance',
@@ -54,18 +57,20 @@ export function describeFinalStatement(statement: FinalStatement, language: Lang
     {
       title: words.hours(dayFirst(statement.from), dayFirst(statement.to)),
       lines: [
-        [words.worked, formatDuration(hours.workedMin)],
-        [words.expected, formatDuration(hours.expectedMin)],
-        [words.night, formatDuration(hours.nightMin)],
+        ...balanceLinesOf(hours, statement.setAside, language),
+        [words.hoursBalance, formatBalance(hours.balanceMin)],
       ],
     },
     {
       title: words.payroll,
-      lines: payrollLinesOf(hours, language).map(({ label, minutes }) => lasting(label, minutes)),
+      lines: payLinesOf(hours, statement.pay, language),
     },
     {
       title: words.bank,
       lines: [
+        [words.opening, formatBalance(bank.openingMin)],
+        [words.days, formatBalance(hours.bankMin)],
+        [words.posted, formatBalance(bank.balanceMin - bank.openingMin - hours.bankMin)],
         [words.balance, formatBalance(bank.balanceMin)],
         ...bank.payable.map(({ percent, minutes }) =>
           lasting(`${words.payable} ${percentText(percent, language)}`, minutes),

@@ -1,6 +1,7 @@
 import type { Language } from '../../contracts/language';
+import { formatDuration } from '../../time/minutes';
 import type { Minutes } from '../../time/units';
-import { payItemName } from '../payroll/pay-items';
+import { isCountedItem, payItemName, payItemsAmong, type PayTotals } from '../payroll/pay-items';
 import { payrollFigures, type DayTotals } from './totals';
 
 type PayrollFigure = (typeof payrollFigures)[number];
@@ -31,4 +32,17 @@ export function payrollLinesOf(
     ]),
     ...payrollFigures.map((figure) => ({ label: names[figure], minutes: totals[figure] })),
   ].filter(({ minutes }) => minutes > 0);
+}
+
+/** Every pay item of a period: those lines, the counts of days, and what the bank paid or deducted. */
+export function payLinesOf(totals: DayTotals, pay: PayTotals, language: Language) {
+  const lines = payrollLinesOf(totals, language).map(
+    ({ label, minutes }): [label: string, value: string] => [label, formatDuration(minutes)],
+  );
+  for (const item of payItemsAmong(Object.keys(pay))) {
+    const [name, amount] = [payItemName(item, language), pay[item]];
+    if (amount && isCountedItem(item)) lines.push([name, String(amount)]);
+    if (amount && item.startsWith('bank')) lines.push([name, formatDuration(amount)]);
+  }
+  return lines;
 }

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { LocalDate } from '../../time/units';
-import type { DateFormat, LayoutColumn, PayrollLayout } from './layout';
+import { isZeroFilled, type DateFormat, type LayoutColumn, type PayrollLayout } from './layout';
 import { isCountedItem, type PayItem } from './pay-items';
 import type { PaidPerson, PayRun } from './pay-run';
 import type { PayrollProblem } from './problems';
@@ -22,7 +22,7 @@ export interface Entry {
 }
 
 type Cell = string | PayrollProblem;
-type About = Pick<PayrollProblem, 'people' | 'items'>;
+type About = Pick<PayrollProblem, 'people' | 'items' | 'employeeId'>;
 
 export const PRINTABLE_ASCII = /^[ -~]*$/;
 
@@ -49,7 +49,7 @@ function fit(value: string, { width, fill }: LayoutColumn, about: About = {}): C
 }
 
 function fitCode(value: string, column: LayoutColumn, layout: PayrollLayout, about?: About): Cell {
-  if (column.width !== null && column.fill === 'zeros') {
+  if (isZeroFilled(column)) {
     return /^\d+$/.test(value)
       ? fit(withoutLeadingZeros(value), column, about)
       : { code: 'payroll_code_not_numeric', value, ...about };
@@ -73,6 +73,7 @@ export function cellOf(file: PayrollFile, entry: Entry, column: LayoutColumn, li
   const { person } = entry;
   const items = column.item && layout.linePer === 'employee' ? [column.item] : entry.items;
   const people = [person.name];
+  const { employeeId } = person;
   const fitDate = (date: LocalDate) => fit(writeDate(date, column.dateFormat), column);
 
   switch (column.field) {
@@ -89,7 +90,7 @@ export function cellOf(file: PayrollFile, entry: Entry, column: LayoutColumn, li
     case 'caepfOrCno':
       return fit(run.caepfOrCno ?? '', column);
     case 'employeeCode':
-      return fitCode(person.code, column, layout, { people });
+      return fitCode(person.code, column, layout, { people, employeeId });
     case 'employeeName':
       return fit(plainName(person.name).slice(0, column.width ?? undefined), column);
     case 'cpf':
@@ -97,7 +98,7 @@ export function cellOf(file: PayrollFile, entry: Entry, column: LayoutColumn, li
     case 'pis':
       return person.pis
         ? fit(person.pis, column, { people })
-        : { code: 'payroll_person_without_pis', people };
+        : { code: 'payroll_person_without_pis', people, employeeId };
     case 'itemCode':
       return itemCodeCell(file, column, items);
     case 'month':

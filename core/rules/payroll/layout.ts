@@ -78,6 +78,9 @@ export interface PayrollLayout {
   dateColumns: LayoutColumn[];
 }
 
+/** Such a column writes `50` and `0050` alike. */
+export const isZeroFilled = ({ width, fill }: LayoutColumn) => width !== null && fill === 'zeros';
+
 export const usesField = (layout: PayrollLayout, field: LayoutField) =>
   layout.columns.some((column) => column.field === field);
 

@@ -7,6 +7,8 @@ export interface PaidPerson {
   name: string;
   /** Their code in the payroll system: the registration, unless an admin set another. */
   code: string;
+  /** Other people's codes, anywhere in the company, that a layout may write like this one. */
+  lookalikeCodes?: string[];
   cpf: string;
   pis: string | null;
   totals: PayTotals;

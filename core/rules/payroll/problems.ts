@@ -12,12 +12,16 @@ export interface PayrollProblem {
     | 'payroll_value_too_wide'
     | 'payroll_code_not_numeric'
     | 'payroll_code_not_writable'
-    | 'payroll_code_shared';
+    | 'payroll_code_shared'
+    | 'payroll_code_of_another'
+    | 'payroll_units_share_code';
   value?: string;
   width?: number;
   /** Whom or what it is about. With neither, the company. */
   people?: string[];
   items?: PayItem[];
+  /** Whose code or PIS must change. */
+  employeeId?: string;
 }
 
 const THE_COMPANY = { pt: 'Empresa', en: 'Company' };

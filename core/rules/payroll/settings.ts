@@ -41,18 +41,22 @@ export const withoutLeadingZeros = (code: string) => code.replace(/^0+(?=\d)/, '
 export function itemsByCode(
   settings: WithItems,
   items: readonly PayItem[],
+  asWritten = (code: string) => code,
 ): [PayItem, ...PayItem[]][] {
   const groups = new Map<string, [PayItem, ...PayItem[]]>();
   for (const item of items.filter((each) => settingOf(settings, each).sent)) {
-    const key = withoutLeadingZeros(settingOf(settings, item).code ?? `no code: ${item}`);
+    const key = asWritten(settingOf(settings, item).code ?? `no code: ${item}`);
     const group = groups.get(key);
     groups.set(key, group ? [...group, item] : [item]);
   }
   return [...groups.values()];
 }
 
+export const mixesUnits = (group: PayItem[]) =>
+  group.some(isCountedItem) && !group.every(isCountedItem);
+
 /** The counts of days that share a code with hours, to which they cannot be added. */
 export const countsCodedAsHours = (settings: WithItems): PayItem[] =>
   itemsByCode(settings, payItemsAmong(Object.keys(settings.items)))
-    .filter((group) => !group.every(isCountedItem))
+    .filter(mixesUnits)
     .flatMap((group) => group.find(isCountedItem) ?? []);

@@ -1,9 +1,9 @@
 import { cellOf, type Entry, type PayrollFile } from './cells';
-import { isQuantityField, type PayrollLayout } from './layout';
+import { isQuantityField, isZeroFilled, type PayrollLayout } from './layout';
 import { isCountedItem, payItemsAmong, type PayItem } from './pay-items';
 import { itemsWithTotals, type PaidPerson } from './pay-run';
 import type { PayrollProblem } from './problems';
-import { itemsByCode, settingOf } from './settings';
+import { itemsByCode, mixesUnits, settingOf, withoutLeadingZeros } from './settings';
 
 interface WrittenPayroll {
   /** Each line's columns. One that could not be written has question marks, for the preview. */
@@ -34,15 +34,49 @@ function itemsWithoutColumn({ layout, settings, run }: PayrollFile): PayItem[] {
 const naming = (code: PayrollProblem['code'], items: PayItem[]): PayrollProblem[] =>
   items.length > 0 ? [{ code, items }] : [];
 
+/** Compared as written, because `042` and `42` differ only until they are padded. */
+function codeClashes(file: PayrollFile, people: Iterable<PaidPerson>): PayrollProblem[] {
+  const column = file.layout.columns.find(({ field }) => field === 'employeeCode');
+  if (!column) return [];
+  const written = (person: PaidPerson, code: string) =>
+    cellOf(file, { person: { ...person, code }, items: [] }, column, 0);
+  const holders = new Map<string, [PaidPerson, ...PaidPerson[]]>();
+  for (const person of people) {
+    const cell = written(person, person.code);
+    if (typeof cell !== 'string') continue;
+    const others = holders.get(cell);
+    holders.set(cell, others ? [...others, person] : [person]);
+  }
+  return [...holders].flatMap(([cell, [owner, ...others]]): PayrollProblem[] => {
+    const value = cell.trim();
+    if (others.length === 0 && owner.lookalikeCodes?.some((code) => written(owner, code) === cell))
+      return [
+        {
+          code: 'payroll_code_of_another',
+          value,
+          people: [owner.name],
+          employeeId: owner.employeeId,
+        },
+      ];
+    return others.map(({ name, employeeId }) => ({
+      code: 'payroll_code_shared',
+      value,
+      people: [owner.name, name],
+      employeeId,
+    }));
+  });
+}
+
 /** The one writer of every payroll layout. Zero totals get no line. */
 export function writePayroll(file: PayrollFile): WrittenPayroll {
   const { layout, settings, run } = file;
   const items = payItemsAmong([...Object.keys(settings.items), ...itemsWithTotals(run.people)]);
-  const groups = itemsByCode(settings, items);
+  const padsCodes = layout.columns.some((each) => each.field === 'itemCode' && isZeroFilled(each));
+  const groups = itemsByCode(settings, items, padsCodes ? withoutLeadingZeros : undefined);
+  const entries = run.people.flatMap((person) => entriesOf(person, groups, layout));
   const lines = layout.firstLine ? [[layout.firstLine]] : [];
   const problems = new Map<string, PayrollProblem>();
   const withoutCode = new Set<PayItem>();
-  const codeOwners = new Map<string, PaidPerson>();
 
   function report(problem: PayrollProblem) {
     if (problem.code !== 'payroll_item_without_code')
@@ -50,25 +84,14 @@ export function writePayroll(file: PayrollFile): WrittenPayroll {
     else problem.items?.forEach((item) => withoutCode.add(item));
   }
 
-  // Compared as written, because `042` and `42` differ only until they are padded.
-  function claim(code: string, person: PaidPerson) {
-    const owner = codeOwners.get(code) ?? person;
-    codeOwners.set(code, owner);
-    if (owner === person) return;
-    report({ code: 'payroll_code_shared', value: code.trim(), people: [owner.name, person.name] });
-  }
-
-  run.people
-    .flatMap((person) => entriesOf(person, groups, layout))
-    .forEach((entry, index) => {
-      const cells = (entry.date ? layout.dateColumns : layout.columns).map((column) => {
-        const cell = cellOf(file, entry, column, index + 1);
-        if (typeof cell !== 'string') report(cell);
-        else if (column.field === 'employeeCode') claim(cell, entry.person);
-        return typeof cell === 'string' ? cell : '?'.repeat(column.width ?? 1);
-      });
-      lines.push(cells);
+  entries.forEach((entry, index) => {
+    const cells = (entry.date ? layout.dateColumns : layout.columns).map((column) => {
+      const cell = cellOf(file, entry, column, index + 1);
+      if (typeof cell !== 'string') report(cell);
+      return typeof cell === 'string' ? cell : '?'.repeat(column.width ?? 1);
     });
+    lines.push(cells);
+  });
 
   const uncoded = payItemsAmong(withoutCode);
   return {
@@ -76,7 +99,9 @@ export function writePayroll(file: PayrollFile): WrittenPayroll {
     problems: [
       ...naming('payroll_item_without_code', uncoded),
       ...naming('payroll_item_without_column', itemsWithoutColumn(file)),
+      ...groups.filter(mixesUnits).flatMap((group) => naming('payroll_units_share_code', group)),
       ...problems.values(),
+      ...codeClashes(file, new Set(entries.map(({ person }) => person))),
     ],
   };
 }

@@ -1,7 +1,22 @@
 import type { Language } from '../../contracts/language';
+import { formatBalance, formatDuration } from '../../time/minutes';
 
 /** A `balance` is minutes with a sign. A `ratio` runs from 0 to 1, and is null with no days to judge. */
 export type FigureUnit = 'count' | 'minutes' | 'balance' | 'ratio';
+
+export const NO_FIGURE = '–';
+
+export function figureText(
+  value: number | null | undefined,
+  unit: FigureUnit,
+  number: (value: number, decimals?: number) => string,
+): string {
+  if (value == null) return NO_FIGURE;
+  if (unit === 'count') return number(value);
+  if (unit === 'ratio') return `${number(value * 100, 1)}%`;
+  const time = unit === 'minutes' ? formatDuration(value) : formatBalance(value);
+  return time.replace(/\d{4,}/, (hours) => number(Number(hours)));
+}
 
 const figure = (unit: FigureUnit, pt: string, en: string) => ({
   unit,

@@ -53,7 +53,7 @@ function Actions({ period, member }: ClosedMonth) {
   return (
     <>
       {can('periods:reopen') && <ReopenButton period={period} employeeId={member.employeeId} />}
-      {member.method === 'paper' && <ScanButton member={member} />}
+      {member.method === 'paper' && can('records:read') && <ScanButton member={member} />}
       {!member.signedAt && isOwn && <SignButton period={period} member={member} />}
       {!member.signedAt && !isOwn && can('periods:close') && <AttachPaperButton member={member} />}
     </>

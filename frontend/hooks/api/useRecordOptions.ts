@@ -1,4 +1,5 @@
 import { agreementEndpoints } from '@prumo/core/contracts/agreements/agreements';
+import { getDeputyCandidate, listDeputyCandidates } from '@prumo/core/contracts/company/deputies';
 import { positionEndpoints } from '@prumo/core/contracts/company/positions';
 import { teamEndpoints } from '@prumo/core/contracts/company/teams';
 import { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
@@ -9,6 +10,7 @@ import { useApiList } from './useApi';
 
 const endpointsOf = {
   agreement: agreementEndpoints,
+  deputyCandidate: { list: listDeputyCandidates, get: getDeputyCandidate },
   employee: employeeEndpoints,
   position: positionEndpoints,
   shift: shiftEndpoints,

@@ -89,8 +89,8 @@ export const closingTexts = defineTexts('closing', {
     en: 'They may hold punches of the period that have not arrived. A revoked or replaced device stays here until it is settled in Terminals.',
   },
   'about.late_punch': {
-    pt: 'Estão registradas, mas fora das horas fechadas. Reabrir o período faz com que contem.',
-    en: 'They are recorded, but not in the closed hours. Reopening the period makes them count.',
+    pt: 'Estão registradas, mas fora das horas fechadas. Para que contem, reabra o período e aceite as de celular com relógio divergente.',
+    en: 'They are recorded, but not in the closed hours. To count them, reopen the period and accept any from a phone with clock drift.',
   },
   'about.unsigned': {
     pt: 'Cada pessoa assina no próprio espelho, no terminal ou em papel. Abra-a para anexar a via assinada.',

@@ -2,8 +2,8 @@ import { defineTexts } from '../texts';
 
 export const companyTexts = defineTexts('company', {
   intro: {
-    pt: 'Os dados desta empresa, as filiais e quem administra.',
-    en: 'This company’s details, branches and admins.',
+    pt: 'Os dados desta empresa, as filiais e quem tem acesso.',
+    en: 'This company’s details, its branches and who has access.',
   },
   editDetails: { pt: 'Editar os dados da empresa', en: 'Edit the company’s details' },
   code: { pt: 'Código da empresa', en: 'Company code' },
@@ -44,15 +44,19 @@ export const companyTexts = defineTexts('company', {
     en: 'Tolerance, time bank, closing day, photo and privacy.',
   },
 
-  admins: { pt: 'Administradores', en: 'Admins' },
+  admins: { pt: 'Administradores e contadores', en: 'Admins and accountants' },
   adminsHint: {
     pt: 'Convide quem é de fora, como o contador. O perfil de um colaborador muda no cadastro dele.',
     en: 'Invite an outsider, such as your accountant. An employee’s role is set in their record.',
   },
-  inviteAdmin: { pt: 'Convidar administrador', en: 'Invite an admin' },
-  inviteAdminText: {
-    pt: 'A pessoa poderá ver e alterar tudo nesta empresa, sem bater ponto.',
-    en: 'They will see and change everything in this company, without punching.',
+  inviteAdmin: { pt: 'Convidar alguém de fora', en: 'Invite an outsider' },
+  'about.accountant': {
+    pt: 'Consulta e exporta horas e folha. Não vê fotos, localizações nem documentos.',
+    en: 'Reads and exports hours and payroll. Sees no photos, locations or documents.',
+  },
+  'about.admin': {
+    pt: 'Vê e altera tudo nesta empresa.',
+    en: 'Sees and changes everything in this company.',
   },
   you: { pt: 'Você', en: 'You' },
   invited: { pt: 'Convidado', en: 'Invited' },
@@ -71,5 +75,23 @@ export const companyTexts = defineTexts('company', {
   'end.active.text': {
     pt: 'O acesso a esta empresa termina agora. O que a pessoa alterou continua no histórico.',
     en: 'Their access to this company ends now. What they changed stays in the log.',
+  },
+
+  policy: { pt: 'Segurança', en: 'Security' },
+  medicalDocumentsForAdmins: {
+    pt: 'Só administradores abrem documentos médicos',
+    en: 'Only admins open medical documents',
+  },
+  'medicalDocumentsForAdmins.hint': {
+    pt: 'O gestor continua vendo a solicitação e que há um anexo.',
+    en: 'A manager still sees the request, and that it has a document.',
+  },
+  adminsNeedSecondFactor: {
+    pt: 'Exigir verificação em duas etapas dos administradores',
+    en: 'Require two-step verification of admins',
+  },
+  'adminsNeedSecondFactor.hint': {
+    pt: 'Quem ainda não ativou continua entrando e batendo ponto, e volta a administrar ao ativar.',
+    en: 'Those without it can still sign in and punch, and are admins again once they turn it on.',
   },
 });

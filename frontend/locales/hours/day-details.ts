@@ -11,6 +11,7 @@ export const dayDetailTexts = defineTexts('day-details', {
   review: { pt: 'Revisar a marcação das {{time}}', en: 'Review the punch of {{time}}' },
   nsr: { pt: 'NSR {{nsr}}', en: 'NSR {{nsr}}' },
   annulled: { pt: 'Anulada: {{reason}}', en: 'Annulled: {{reason}}' },
+  annulledPlain: { pt: 'Anulada', en: 'Annulled' },
   unaccepted: {
     pt: 'O horário do aparelho não pôde ser confirmado. Só conta depois que um gestor aceitar.',
     en: 'The device’s time could not be confirmed. It counts once a manager accepts it.',

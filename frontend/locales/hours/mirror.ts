@@ -41,9 +41,6 @@ export const mirrorTexts = defineTexts('mirror', {
     en: '{{count}} days are incomplete and are left out of the balance.',
   },
 
-  'setAside.tolerance': { pt: 'Tolerância', en: 'Tolerance' },
-  'setAside.incomplete': { pt: 'Dias incompletos', en: 'Incomplete days' },
-  'setAside.noBalance': { pt: 'Dias sem saldo', en: 'Days with no balance' },
   bankOpening: { pt: 'Saldo anterior', en: 'Opening balance' },
   bankRevised: figures.revisedMin.name,
   bankRevisedSince: {

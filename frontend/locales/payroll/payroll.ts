@@ -60,7 +60,35 @@ export const payrollTexts = defineTexts('payroll', {
   },
   goToClosing: { pt: 'Ir para o fechamento', en: 'Go to Closing' },
   cannotWrite: { pt: 'O arquivo ainda não pode ser gerado', en: 'The file cannot be made yet' },
-  more: { pt: 'E mais {{count}}.', en: 'And {{count}} more.' },
+  problems_one: { pt: 'Falta resolver um problema.', en: 'One problem is left to fix.' },
+  problems_other: {
+    pt: 'Falta resolver {{count}} problemas.',
+    en: '{{count}} problems are left to fix.',
+  },
+  nextProblems: { pt: 'Mostrar os próximos', en: 'Show the next ones' },
+  'fix.codes': { pt: 'Definir os códigos', en: 'Set the codes' },
+  'fix.personCode': { pt: 'Trocar o código', en: 'Change the code' },
+  'fix.record': { pt: 'Abrir o cadastro', en: 'Open the record' },
+  'fix.layout': { pt: 'Ajustar o leiaute', en: 'Adjust the layout' },
+  monthOpen: { pt: '{{month}} está em aberto', en: '{{month}} is open' },
+  earlierOpen: {
+    pt: 'Uma falta na última semana dele ainda pode custar o primeiro DSR deste mês.',
+    en: 'An absence in its last week can still cost this month’s first weekly rest.',
+  },
+  late_one: {
+    pt: '{{count}} marcação chegou após o fechamento',
+    en: '{{count}} punch arrived after closing',
+  },
+  late_other: {
+    pt: '{{count}} marcações chegaram após o fechamento',
+    en: '{{count}} punches arrived after closing',
+  },
+  lateHint: {
+    pt: 'O registro foi guardado, mas não entra nestes totais.',
+    en: 'The record is kept, but is not in these totals.',
+  },
+  needsReopening: { pt: 'Conta se o mês for reaberto', en: 'Counts if reopened' },
+  needsAccepting: { pt: 'Conta se reabrir e aceitar', en: 'Counts if reopened and accepted' },
   incomplete_one: { pt: '{{count}} dia incompleto', en: '{{count}} incomplete day' },
   incomplete_other: { pt: '{{count}} dias incompletos', en: '{{count}} incomplete days' },
   incompleteHint: {

@@ -58,6 +58,21 @@ export const reportTexts = defineTexts('reports', {
     pt: 'A tabela, com horas e datas prontas para somar e filtrar.',
     en: 'The table, with hours and dates ready to add up and filter.',
   },
+  leftOut_one: { pt: '{{count}} pessoa ficou de fora', en: '{{count}} person is left out' },
+  leftOut_other: { pt: '{{count}} pessoas ficaram de fora', en: '{{count}} people are left out' },
+  leftOutWhy_one: {
+    pt: '{{names}} era da equipe neste mês e hoje está em outra. Peça essas horas a um administrador.',
+    en: '{{names}} was in the team this month and is in another today. Ask an admin for those hours.',
+  },
+  leftOutWhy_other: {
+    pt: '{{names}} eram da equipe neste mês e hoje estão em outra. Peça essas horas a um administrador.',
+    en: '{{names}} were in the team this month and are in another today. Ask an admin for those hours.',
+  },
+  'as.pdf': { pt: 'PDF', en: 'PDF' },
+  'about.pdf': {
+    pt: 'A tabela com os totais, para imprimir ou enviar.',
+    en: 'The table with its totals, to print or send.',
+  },
   'as.csv': { pt: 'CSV', en: 'CSV' },
   'about.csv': {
     pt: 'A tabela em texto, com as horas em decimais.',

@@ -2,6 +2,7 @@ import { EARLIEST_DATE } from '@prumo/core/time/calendar';
 import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../../data/bulk';
 import type { Transaction } from '../../../data/database';
+import { assertCodesDistinct } from '../../../data/payroll-codes';
 import { memberships } from '../../../models/auth';
 import { employees } from '../../../models/employees';
 import { notingWithdrawals } from '../badges/withdrawals';
@@ -73,6 +74,8 @@ export async function updatePeople(tx: HoursTransaction, importing: ImportContex
   await notingWithdrawals(context, tx, actor, rebadged, () =>
     writeColumns(tx, importing, edits).catch(refuseDuplicateEmployee),
   );
+  const renumbered = idsOf(({ changes }) => changes.registration);
+  await assertCodesDistinct(tx, companyId, renumbered, 'registration');
   await withdrawInvites(
     tx,
     idsOf(({ changes }) => changes.email),

@@ -1,4 +1,4 @@
-import type { DayTotals } from '@prumo/core/rules/hours/totals';
+import { setAsideIn, type DayTotals } from '@prumo/core/rules/hours/totals';
 import { datesIn, dayFirst, weekdayOf } from '@prumo/core/time/calendar';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
 import type { Zone } from '@prumo/core/time/units';
@@ -23,7 +23,7 @@ const columns = [
 
 const FONT_SIZE = 7.2;
 const LINE_HEIGHT = 9.6;
-const PADDING = { x: 4, y: 2 };
+const PADDING = { x: 4, y: 1.4 };
 const CHARACTERS_PER_LINE = 32;
 const noteBox = { width: WIDTH - DAY_WIDTH - 2 * PADDING.x };
 
@@ -81,11 +81,14 @@ function drawRow(pdf: Pdf, { cells, note, font, color = ink.text, ground }: Row)
 
 type Figures = Pick<DayTotals, 'expectedMin' | 'workedMin' | 'nightMin' | 'balanceMin' | 'bankMin'>;
 
-const figureCells = ({ expectedMin, workedMin, nightMin, balanceMin, bankMin }: Figures) => [
+const figureCells = (
+  { expectedMin, workedMin, nightMin, balanceMin, bankMin }: Figures,
+  isTolerated = false,
+) => [
   formatDuration(expectedMin),
   formatDuration(workedMin),
   nightMin === 0 ? '' : formatDuration(nightMin),
-  formatBalance(balanceMin),
+  (isTolerated ? 'T ' : '') + formatBalance(balanceMin),
   bankMin === 0 ? '' : formatBalance(bankMin),
 ];
 
@@ -111,7 +114,7 @@ function rowOf(day: TreatedDay, { sheet, zone, scheduleCodes }: DayTable): Row {
         zone,
       ),
       [scheduleCodes.get(day), situationOf(day)].filter(Boolean).join(' '),
-      ...(hasFigures ? figureCells(settled) : []),
+      ...(hasFigures ? figureCells(settled, setAsideIn([settled]).tolerance !== 0) : []),
     ],
     note: notesOn(day, sheet.closing, zone).join('  ·  '),
     color: settled?.absent || settled?.incomplete ? ink.alert : undefined,

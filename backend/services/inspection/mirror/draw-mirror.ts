@@ -1,22 +1,37 @@
-import { payrollLinesOf } from '@prumo/core/rules/hours/payroll-lines';
-import { totalsOf, type DayTotals } from '@prumo/core/rules/hours/totals';
+import { balanceLinesOf } from '@prumo/core/rules/hours/balance-lines';
+import { payLinesOf } from '@prumo/core/rules/hours/payroll-lines';
+import { setAsideIn, totalsOf, type DayTotals } from '@prumo/core/rules/hours/totals';
 import { formatCpf, labelledIdsOf } from '@prumo/core/rules/tax-ids';
 import { dayFirst } from '@prumo/core/time/calendar';
-import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
+import { formatBalance } from '@prumo/core/time/minutes';
 import { chunk } from 'es-toolkit/array/chunk';
 import { drawPdf, ink, type Pdf } from '../../../plumbing/pdf/document';
 import type { FileFacts } from '../layouts/fields';
 import { createScheduleCodes } from '../schedule-codes';
 import { drawDays } from './draw-days';
 import type { MirrorSheet, PersonMirror } from './load-mirrors';
-import { drawFacts, drawRule, LEFT, margins, turnPageFor, WIDTH, type Fact } from './page';
+import {
+  drawFacts,
+  drawOnNewPage,
+  drawRule,
+  LEFT,
+  margins,
+  turnPageFor,
+  WIDTH,
+  type Fact,
+} from './page';
 import { closingText, dateAndTime, LEGEND, rewriteLines, scheduleText } from './wording';
 
 const TITLE = 'Espelho de Ponto Eletrônico';
-const FACTS_PER_ROW = 4;
+const FACTS_PER_ROW = 5;
 const SIGNATURES_HEIGHT = 42;
 
-type Mirror = PersonMirror & { facts: FileFacts; signatureNote: string };
+type Mirror = PersonMirror & {
+  facts: FileFacts;
+  signatureNote: string;
+  /** False for a reader from whom people's own words are kept. */
+  withOwnWords: boolean;
+};
 
 function drawHeading(pdf: Pdf, mirror: Mirror, { from, to, closing }: MirrorSheet) {
   const { facts } = mirror;
@@ -50,6 +65,15 @@ function drawHeading(pdf: Pdf, mirror: Mirror, { from, to, closing }: MirrorShee
   ]);
 }
 
+const settledDaysOf = ({ days }: MirrorSheet) => days.flatMap(({ settled }) => settled ?? []);
+
+/** In columns that line up from one row to the next. */
+function drawFigures(pdf: Pdf, facts: Fact[]) {
+  turnPageFor(pdf, 24);
+  const spare = FACTS_PER_ROW - facts.length;
+  drawFacts(pdf, spare > 0 ? [...facts, ['', '', spare]] : facts);
+}
+
 function drawSummary(pdf: Pdf, sheet: MirrorSheet, totals: DayTotals) {
   const { bankOpeningMin, bankRevisedMin, bankClosingMin } = sheet;
   const revision: Fact = ['Revisão de meses anteriores', formatBalance(bankRevisedMin)];
@@ -60,24 +84,24 @@ function drawSummary(pdf: Pdf, sheet: MirrorSheet, totals: DayTotals) {
     .fillColor(ink.muted)
     .text(LEGEND, LEFT, pdf.y + 3, { width: WIDTH });
   pdf.y += 6;
-  drawFacts(pdf, [
+  drawFigures(pdf, [
+    ...balanceLinesOf(totals, setAsideIn(settledDaysOf(sheet)), 'pt'),
+    ['Saldo do período', formatBalance(totals.balanceMin)],
+  ]);
+  drawFigures(pdf, [
     ['Banco de horas: saldo anterior', formatBalance(bankOpeningMin)],
     ...(bankRevisedMin === 0 ? [] : [revision]),
     ['Movimento dos dias', formatBalance(totals.bankMin)],
     ['Ajustes e pagamentos', formatBalance(postedMin)],
     ['Saldo final', formatBalance(bankClosingMin)],
   ]);
-  const forPayroll = payrollLinesOf(totals, 'pt').map(({ label, minutes }): Fact => [
+  const forPayroll = payLinesOf(totals, sheet.pay, 'pt').map(([label, value]): Fact => [
     `Folha: ${label}`,
-    formatDuration(minutes),
+    value,
   ]);
   if (forPayroll.length === 0)
     forPayroll.push(['Folha de pagamento', 'Nada a pagar nem a descontar']);
-  for (const facts of chunk(forPayroll, FACTS_PER_ROW)) {
-    turnPageFor(pdf, 24);
-    const spare = FACTS_PER_ROW - facts.length;
-    drawFacts(pdf, spare > 0 ? [...facts, ['', '', spare]] : facts);
-  }
+  for (const facts of chunk(forPayroll, FACTS_PER_ROW)) drawFigures(pdf, facts);
 }
 
 function drawRewrites(pdf: Pdf, lines: string[]) {
@@ -106,18 +130,18 @@ function drawClosing(pdf: Pdf, text: string) {
 
 function drawSheet(pdf: Pdf, mirror: Mirror, sheet: MirrorSheet) {
   const { zone } = mirror.facts;
-  const totals = totalsOf(sheet.days.flatMap(({ settled }) => settled ?? []));
+  const totals = totalsOf(settledDaysOf(sheet));
   const schedules = createScheduleCodes();
   const scheduleCodes = new Map(
     sheet.days.map((day) => [day, day.settled?.plannedMin ? schedules.codeOf(day.settled) : '']),
   );
   const contractual = schedules.list().map(scheduleText).join('     ');
-  drawHeading(pdf.addPage(), mirror, sheet);
+  drawHeading(pdf, mirror, sheet);
   drawFacts(pdf, [['Horário e jornada contratual', contractual || 'Sem jornada prevista']]);
   drawDays(pdf, { sheet, totals, zone, scheduleCodes });
   drawSummary(pdf, sheet, totals);
-  drawRewrites(pdf, rewriteLines(sheet.planRewrites, zone));
-  drawClosing(pdf, closingText(sheet.closing, zone));
+  drawRewrites(pdf, rewriteLines(sheet.planRewrites, zone, mirror.withOwnWords));
+  drawClosing(pdf, closingText(sheet.closing, zone, mirror.withOwnWords));
 }
 
 /** Each page names its person, in case it is separated from the first. */
@@ -133,9 +157,18 @@ function drawFooters(pdf: Pdf, { person, signatureNote }: Mirror) {
   }
 }
 
-/** The timesheet of Portaria 671, art. 84. Each pay period starts a page. */
-export const drawMirror = (mirror: Mirror) =>
-  drawPdf({ title: TITLE, size: 'A4', margins, autoFirstPage: false, bufferPages: true }, (pdf) => {
-    for (const sheet of mirror.sheets) drawSheet(pdf, mirror, sheet);
-    drawFooters(pdf, mirror);
-  });
+const paper = { title: TITLE, size: 'A4', margins, autoFirstPage: false, bufferPages: true };
+
+/** The timesheet of Portaria 671, art. 84. Each pay period has a page, and is drawn again smaller if it overflows. */
+export async function drawMirror(mirror: Mirror) {
+  let scales: number[] = [];
+  const draw = () =>
+    drawPdf(paper, (pdf) => {
+      scales = mirror.sheets.map((sheet, index) =>
+        drawOnNewPage(pdf, scales[index] ?? 1, () => drawSheet(pdf, mirror, sheet)),
+      );
+      drawFooters(pdf, mirror);
+    });
+  const atFullSize = await draw();
+  return scales.every((scale) => scale === 1) ? atFullSize : draw();
+}

@@ -1,4 +1,5 @@
 import type { PlanRewrite } from '@prumo/core/contracts/hours/plan-rewrites';
+import type { PayTotals } from '@prumo/core/rules/payroll/pay-items';
 import { addMonths, earlierOf, isWithin, laterOf } from '@prumo/core/time/calendar';
 import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
 import type { DateRange, Minutes } from '@prumo/core/time/units';
@@ -7,6 +8,7 @@ import { findClosings, type SealedMonth } from '../../../data/closings';
 import { loadMirrorBanks } from '../../hours/bank/revisions';
 import { loadPlanRewrites } from '../../hours/plan-rewrites';
 import type { TreatedDay } from '../../hours/treated-days';
+import { loadPayOfPeople } from '../../payroll/pay';
 import { loadTreatedDays } from '../days';
 import type { SettledOrder } from '../export-order';
 import type { InspectedEmployee } from '../people';
@@ -18,6 +20,7 @@ export interface MirrorSheet extends DateRange {
   bankRevisedMin: Minutes;
   bankClosingMin: Minutes;
   planRewrites: PlanRewrite[];
+  pay: PayTotals;
   closing: SealedMonth;
 }
 
@@ -42,7 +45,14 @@ async function loadPeriods({ db, actor, range }: SettledOrder, ids: string[]) {
     const dates = { from: laterOf(whole.from, range.from), to: earlierOf(whole.to, range.to) };
     const bankOf = await loadMirrorBanks(db, ids, dates);
     const rewritesOf = await loadPlanRewrites(db, ids, dates);
-    periods.push({ dates, bankOf, rewritesOf, closings: await findClosings(db, ids, month) });
+    const payOf = await loadPayOfPeople(db, ids, dates);
+    periods.push({
+      dates,
+      payOf,
+      bankOf,
+      rewritesOf,
+      closings: await findClosings(db, ids, month),
+    });
   }
   return periods;
 }
@@ -58,13 +68,14 @@ export async function loadMirrors(
     people.map(({ id }) => id),
   );
   return people.map((person) => {
-    const sheets = periods.map(({ dates, bankOf, rewritesOf, closings }) => {
+    const sheets = periods.map(({ dates, payOf, bankOf, rewritesOf, closings }) => {
       const closing = closings.get(person.id);
       return {
         ...dates,
         days: (days.get(person.id) ?? []).filter(({ date }) => isWithin(date, dates)),
         ...bankOf(person.id, closing),
         planRewrites: rewritesOf(person.id, closing),
+        pay: payOf(person.id).totals,
         closing,
       };
     });

@@ -1,4 +1,6 @@
 import { Readable } from 'node:stream';
+import { reachOf } from '@prumo/core/rules/access';
+import { slugOf } from '../../../plumbing/download';
 import { PDF_THREADS } from '../../../plumbing/pdf/render';
 import { renderSignedPdf } from '../../../plumbing/signing/signed-pdf';
 import type { ExportFile, ExportOrder, SettledOrder } from '../export-order';
@@ -6,19 +8,7 @@ import { inBatches, type InspectedEmployee } from '../people';
 import { loadMirrors, type PersonMirror } from './load-mirrors';
 import type { drawMirror } from './draw-mirror';
 
-/** Only what every file system and unzipper takes as part of a name. */
-const slugOf = (text: string) =>
-  (
-    text
-      .normalize('NFD')
-      .replace(/\p{M}/gu, '')
-      .match(/[a-z0-9]+/gi) ?? []
-  )
-    .join('-')
-    .toLowerCase()
-    .slice(0, 60);
-
-export async function mirrorFile({ context, facts }: ExportOrder, mirror: PersonMirror) {
+export async function mirrorFile({ context, actor, facts }: ExportOrder, mirror: PersonMirror) {
   const { name, registration } = mirror.person;
   return {
     name: `espelho_${slugOf(name)}_${slugOf(registration)}_${facts.from}_${facts.to}.pdf`,
@@ -26,6 +16,7 @@ export async function mirrorFile({ context, facts }: ExportOrder, mirror: Person
       ...mirror,
       facts,
       signatureNote,
+      withOwnWords: reachOf(actor.role, 'records:read') !== undefined,
     })),
   };
 }

@@ -12,6 +12,26 @@ export function turnPageFor(pdf: Pdf, height: number): boolean {
   return true;
 }
 
+/** Any smaller would be hard to read, so a longer sheet runs on to another page. */
+const SMALLEST_SCALE = 0.66;
+
+/** Gives the scale at which to draw it again so that it fits the page, or 1 to leave it as it is. */
+export function drawOnNewPage(pdf: Pdf, scale: number, draw: () => void): number {
+  const { page } = pdf.addPage();
+  const pagesBefore = pdf.bufferedPageRange().count;
+  const room = page.maxY() - margins.top;
+  if (scale < 1) {
+    page.margins = { ...margins, bottom: page.height - margins.top - room / scale };
+    pdf.save().scale(scale, scale, { origin: [page.width / 2, margins.top] });
+  }
+  draw();
+  if (scale < 1) pdf.restore();
+  page.margins = margins;
+  const fullPages = pdf.bufferedPageRange().count - pagesBefore;
+  const fitting = room / (fullPages * room + pdf.y - margins.top + 8);
+  return fullPages > 0 && fitting >= SMALLEST_SCALE ? fitting : 1;
+}
+
 export function drawRule(pdf: Pdf, y: number, x = LEFT, width = WIDTH) {
   pdf
     .moveTo(x, y)

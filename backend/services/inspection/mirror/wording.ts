@@ -16,7 +16,8 @@ export const weekdays = ['dom', 'seg', 'ter', 'qua', 'qui', 'sex', 'sáb'];
 
 export const LEGEND =
   'I: incluída por ajuste. P: pré-assinalada. D: desconsiderada. Previsto e Trabalhado contam a ' +
-  'hora noturna reduzida (52 min 30 s); Noturno é o tempo de relógio. Os totais somam os dias encerrados.';
+  'hora noturna reduzida (52 min 30 s); Noturno é o tempo de relógio. Os totais somam os dias encerrados. ' +
+  'T: dia dentro da tolerância, cuja diferença não entra no saldo (CLT, art. 58, § 1º).';
 
 const kindNames: Record<DayKind, string> = {
   work: '',
@@ -59,6 +60,10 @@ export function notesOn(
   return [
     settled?.holidayName,
     ...marks.map((mark) => reasonOf(mark) && `${markText(mark, zone)} ${reasonOf(mark)}`),
+    ...marks.map(
+      ({ at, moved }) =>
+        moved && `Marcação de ${dateAndTime(at, zone)} movida para este dia pelo gestor`,
+    ),
     lasting('Abonado', settled?.excusedMin),
     lasting('Compensado com o banco de horas', settled?.bankLeaveMin),
     lasting('Ausência não remunerada', settled?.unpaidMin),
@@ -70,10 +75,10 @@ export function notesOn(
   ].flatMap((note) => (note ? note.replace(/\s+/g, ' ') : []));
 }
 
-export const rewriteLines = (rewrites: PlanRewrite[], zone: Zone) =>
+export const rewriteLines = (rewrites: PlanRewrite[], zone: Zone, withOwnWords: boolean) =>
   describeRewrites(rewrites, 'pt').map(({ dates, before, after, why, authorName, at }) => {
     const days = dates.map((date) => dayFirst(date).slice(0, 5)).join(', ');
-    return `${days}: era ${before}; passou a ${after}. Por ${authorName}, em ${dateAndTime(at, zone)}. ${why}`;
+    return `${days}: era ${before}; passou a ${after}. Por ${authorName}, em ${dateAndTime(at, zone)}. ${withOwnWords ? why : ''}`;
   });
 
 function signatureText(signature: NonNullable<SealedMonth>['signature'], zone: Zone) {
@@ -87,13 +92,15 @@ function signatureText(signature: NonNullable<SealedMonth>['signature'], zone: Z
   }[method];
 }
 
-export function closingText(closing: SealedMonth, zone: Zone): string {
+export function closingText(closing: SealedMonth, zone: Zone, withOwnWords: boolean): string {
   if (!closing) return 'Período em aberto: os valores são provisórios e ainda podem mudar.';
   const { closedAt, closedByName, signature, mirrorHash } = closing;
   return [
     `Período fechado em ${dateAndTime(closedAt, zone)} por ${closedByName}. ${signatureText(signature, zone)}`,
     signature?.objection &&
-      `Ressalva do trabalhador: “${signature.objection.replace(/\s+/g, ' ')}”`,
+      (withOwnWords
+        ? `Ressalva do trabalhador: “${signature.objection.replace(/\s+/g, ' ')}”`
+        : 'Há uma ressalva do trabalhador, omitida nesta cópia.'),
     `Código do espelho fechado (SHA-256): ${mirrorHash}`,
   ]
     .filter(Boolean)

@@ -19,7 +19,6 @@ import { employeeTexts } from '../../../locales/employees/employees';
 import { notify } from '../../../stores/notices';
 import { Button } from '../../common/Button';
 import { Tag } from '../../common/Tag';
-import { Text } from '../../common/Text';
 import { EmailField, TextField } from '../../forms/fields';
 import { Explained } from '../../layouts/Explained';
 import { FormSection } from '../../layouts/FormSection';
@@ -27,6 +26,7 @@ import { Loaded } from '../../layouts/States';
 import { ConfirmDialog } from '../../modals/ConfirmDialog';
 import { Dialog } from '../../modals/Dialog';
 import { Entry } from './Entry';
+import { RoleField } from './RoleField';
 
 function InviteDialog({ onClose }: { onClose: () => void }) {
   const t = useTexts(companyTexts);
@@ -34,7 +34,7 @@ function InviteDialog({ onClose }: { onClose: () => void }) {
   const invite = useApiMutation(inviteAdmin);
   const form = useSchemaForm({
     schema: inviteAdmin.body,
-    defaultValues: { name: '', email: '', cpf: '' },
+    defaultValues: { name: '', email: '', cpf: '', role: 'accountant' },
     async onSubmit(body) {
       await invite.mutateAsync({ body });
       onClose();
@@ -48,7 +48,7 @@ function InviteDialog({ onClose }: { onClose: () => void }) {
       failure={form.failure}
       action={{ label: words('next.invite'), busy: form.busy, onPress: form.submit }}
     >
-      <Text tone="neutral">{t('inviteAdminText')}</Text>
+      <RoleField form={form} name="role" label={words('role')} />
       <TextField form={form} name="name" label={words('name')} autoCapitalize="words" />
       <EmailField form={form} name="email" label={words('email')} autoComplete="off" />
       <TextField
@@ -66,12 +66,12 @@ function AdminEntry({ admin }: { admin: Admin }) {
   const t = useTexts(companyTexts);
   const common = useTexts(commonTexts);
   const words = useTexts(employeeTexts);
-  const { id, name, email, cpf, status, employeeId, isSelf, refusedMail } = admin;
+  const { id, name, email, cpf, role, status, employeeId, isSelf, refusedMail } = admin;
   const [confirming, setConfirming] = useState(false);
   const invite = useApiMutation(inviteAdmin);
   const end = useApiMutation(status === 'invited' ? withdrawAdminInvite : removeAdmin);
   const resend = useAction(
-    () => invite.mutateAsync({ body: { name, cpf, email: email ?? '' } }),
+    () => invite.mutateAsync({ body: { name, cpf, role, email: email ?? '' } }),
     words('inviteSent'),
   );
   const ending = t(`end.${status}`);
@@ -79,6 +79,7 @@ function AdminEntry({ admin }: { admin: Admin }) {
     <Entry name={name} detail={email ?? formatCpf(cpf)}>
       {isSelf && <Tag tone="primary" label={t('you')} />}
       {employeeId !== null && !isSelf && <Tag label={common('employee')} />}
+      {role === 'accountant' && <Tag label={common('role.accountant')} />}
       {refusedMail && <Tag tone="danger" label={words('mailRefused')} />}
       {status === 'invited' && (
         <>

@@ -24,6 +24,8 @@ import { Page } from '../../layouts/Page';
 import { Row } from '../../layouts/Stack';
 import { Loaded } from '../../layouts/States';
 import { EditDialog } from '../../modals/EditDialog';
+import { ApiKeys } from '../api-keys/ApiKeys';
+import { AccessPolicy } from './AccessPolicy';
 import { Admins } from './Admins';
 import { Branches } from './Branches';
 
@@ -127,6 +129,8 @@ export function CompanyScreen() {
           <Details company={company} />
           <Branches />
           <Admins />
+          <AccessPolicy />
+          <ApiKeys />
         </Page>
       )}
     </Loaded>

@@ -13,7 +13,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A branch, an admin or a signed-in device. */
+/** A branch, an admin, a key, a deputy or a signed-in device. */
 export const Entry = ({ name, detail, icon, children }: Props) => (
   <Card
     style={{ flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: 12, rowGap: 4 }}

@@ -18,7 +18,13 @@ import { RecordCard } from '../../lists/RecordCard';
 import { RecordList } from '../../lists/RecordList';
 import { EditDialog } from '../../modals/EditDialog';
 
-function CodeDialog({ employee, onClose }: { employee: EmployeeCode; onClose: () => void }) {
+export function CodeDialog({
+  employee,
+  onClose,
+}: {
+  employee: Omit<EmployeeCode, 'active'>;
+  onClose: () => void;
+}) {
   const t = useTexts(payrollTexts);
   const { id, name, registration, active } = employee;
   const save = useApiMutation(setEmployeeCode);

@@ -16,12 +16,13 @@ import { Figure } from '../../common/Fact';
 import { Grid } from '../../layouts/Grid';
 import { PageHead } from '../../layouts/Page';
 import { columnOf, figureAlerts, toneOf } from '../../reports/figure-column';
+import { LeftOut } from '../../reports/LeftOut';
 import { MonthAndTeam, PeriodStatus } from '../../reports/MonthAndTeam';
 import { PeopleTable } from '../../reports/PeopleTable';
 import { ChartCard } from './ChartCard';
-import { ExportDialog } from './ExportDialog';
 import { KindChoice } from './KindChoice';
 import { RateCards } from './RateCards';
+import { ReportExport } from './ReportExport';
 
 function Overview({ report }: { report: Report }) {
   const t = useTexts(reportTexts);
@@ -97,10 +98,11 @@ export function ReportsScreen() {
             onPress={() => setExporting(true)}
           />
         </MonthAndTeam>
+        <LeftOut names={report?.leftOut} />
         {report && report.rows.length > 0 && <Overview report={report} />}
       </PeopleTable>
       {exporting && report && (
-        <ExportDialog report={report} teamId={query.teamId} onClose={() => setExporting(false)} />
+        <ReportExport report={report} teamId={query.teamId} onClose={() => setExporting(false)} />
       )}
     </>
   );

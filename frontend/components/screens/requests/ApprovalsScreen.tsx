@@ -1,3 +1,4 @@
+import accountSwitch from '@iconify-icons/mdi/account-switch-outline';
 import checkAll from '@iconify-icons/mdi/check-all';
 import close from '@iconify-icons/mdi/close';
 import plus from '@iconify-icons/mdi/plus';
@@ -13,6 +14,7 @@ import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
 import { approvalTexts } from '../../../locales/requests/approvals';
+import { screenTitles } from '../../../locales/screen-titles';
 import { FilterChip } from '../../choices/FilterChip';
 import { RecordSelect } from '../../choices/RecordSelect';
 import { TeamFilter } from '../../choices/TeamFilter';
@@ -54,7 +56,17 @@ function QueueHead({ vacations, children }: Props & { children: ReactNode }) {
   const fileForSomeone = () => screens.navigate('NewRequest', { employeeId: '' });
   return (
     <>
-      <PageHead intro={count > 0 ? t('waiting', { count }) : t('intro')} />
+      <PageHead
+        intro={count > 0 ? t('waiting', { count }) : t('intro')}
+        actions={
+          <Button
+            mode="text"
+            icon={accountSwitch}
+            label={useTexts(screenTitles)('Deputies')}
+            onPress={() => screens.navigate('Deputies')}
+          />
+        }
+      />
       <Row wrap gap={0} style={{ columnGap: 8 }}>
         <TeamFilter />
         <RecordSelect

@@ -12,6 +12,10 @@ function turn({ ownManager, colleague }) {
 export default {
   'GET /deputies': { allowed: anyLeader },
   'GET /deputies/candidates': { allowed: anyLeader },
+  'GET /deputies/candidates/:id': {
+    allowed: theirLeaders,
+    input: ({ self }) => ({ params: self }),
+  },
   'POST /deputies': { allowed: theirLeaders, input: (scene) => ({ body: turn(scene) }) },
   'DELETE /deputies/:id': {
     allowed: theirLeaders,

@@ -9,6 +9,10 @@ const month = '2027-04';
 
 export default {
   'GET /payroll/totals': { allowed: anyLeader, input: () => ({ query: { month } }) },
+  'GET /payroll/totals/file': {
+    allowed: anyLeader,
+    input: () => ({ query: { month, format: 'csv' } }),
+  },
   'GET /exports/:layout': {
     allowed: theirLeaders,
     async input({ company }) {

@@ -25,10 +25,11 @@ function PunchLinks({ punch: { id, at, nsr } }: { punch: Punch }) {
   const t = useTexts(dayDetailTexts);
   const screens = useScreens();
   const time = useFormat().time(at);
+  const { can } = useMember();
   const [reviewing, setReviewing] = useState(false);
   return (
     <Row gap={0}>
-      {useMember().can('hours:change') && (
+      {can('hours:change') && (
         <IconButton
           icon={imageSearch}
           label={t('review', { time })}
@@ -36,7 +37,7 @@ function PunchLinks({ punch: { id, at, nsr } }: { punch: Punch }) {
         />
       )}
       {reviewing && <PunchDialog punchId={id} onClose={() => setReviewing(false)} />}
-      {nsr !== null && (
+      {nsr !== null && can('records:read') && (
         <IconButton
           icon={receiptText}
           tone="primary"
@@ -61,6 +62,7 @@ function useRemark({ punch, direction }: LineProps): string | null {
   const nameOf = useTexts(dayTexts);
   if (!punch) return nameOf('note.preassigned');
   if (punch.annulmentReason !== null) return t('annulled', { reason: punch.annulmentReason });
+  if (punch.status === 'annulled') return t('annulledPlain');
   if (!direction) return t(punch.counted ? 'afterClosing' : 'unaccepted');
   const origin = punch.nsr === null ? nameOf('note.manual') : t('nsr', { nsr: punch.nsr });
   return [origin, punch.reason, punch.address].filter(Boolean).join(' · ');

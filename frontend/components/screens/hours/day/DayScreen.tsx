@@ -85,18 +85,19 @@ function DayHead({ day }: DayProps) {
 function DayBody({ day }: DayProps) {
   const { roomy } = useLayout();
   const employeeId = day.employee.id;
-  const mayChangePlan = useMember().can('hours:change') && !day.frozen;
+  const { can } = useMember();
+  const mayChangePlan = can('hours:change') && !day.frozen;
   return (
     <>
       <DayStepper day={day} />
       <DayHead day={day} />
-      <FixDayPrompt employeeId={employeeId} day={day} />
+      {can('requests:file') && <FixDayPrompt employeeId={employeeId} day={day} />}
       <Row gap={GUTTER} align="flex-start">
         <Stack fill gap={GUTTER}>
           <DayPunches day={day} />
           {!roomy && <WhyThisBalance day={day} />}
           {mayChangePlan && <PlanChangeButton employeeId={employeeId} date={day.date} />}
-          <DayRequestsPanel employeeId={employeeId} day={day} />
+          {can('records:read') && <DayRequestsPanel employeeId={employeeId} day={day} />}
         </Stack>
         {roomy && (
           <Stack fill>

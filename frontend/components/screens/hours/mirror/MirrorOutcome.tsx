@@ -1,4 +1,5 @@
 import type { Mirror } from '@prumo/core/contracts/hours/mirror';
+import { balanceLinesOf } from '@prumo/core/rules/hours/balance-lines';
 import { payrollLinesOf } from '@prumo/core/rules/hours/payroll-lines';
 import { setAsideIn } from '@prumo/core/rules/hours/totals';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
@@ -23,21 +24,12 @@ import { PlanRewrites } from './PlanRewrites';
 function BalanceCard({ mirror: { days, totals } }: { mirror: Mirror }) {
   const t = useTexts(mirrorTexts);
   const nameOf = useTexts(dayTexts);
-  const setAside = setAsideIn(days);
-  const causes = (['tolerance', 'incomplete', 'noBalance'] as const).filter(
-    (cause) => setAside[cause] !== 0,
-  );
+  const lines = balanceLinesOf(totals, setAsideIn(days), useLanguage());
   return (
     <Card style={{ flexGrow: 1 }}>
       <Heading>{t('monthBalance')}</Heading>
-      <LabelledValue label={nameOf('worked')} value={formatDuration(totals.workedMin)} />
-      <LabelledValue label={nameOf('expected')} value={formatBalance(-totals.expectedMin)} />
-      {causes.map((cause) => (
-        <LabelledValue
-          key={cause}
-          label={t(`setAside.${cause}`)}
-          value={formatBalance(setAside[cause])}
-        />
+      {lines.map(([label, value]) => (
+        <LabelledValue key={label} label={label} value={value} />
       ))}
       <LabelledValue
         label={nameOf('balance')}

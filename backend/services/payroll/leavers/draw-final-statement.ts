@@ -31,22 +31,26 @@ const wording = {
 
 const MARGIN = mm(20);
 const WIDTH = mm(170);
-const LINE_HEIGHT = 22;
+const TALLEST_LINE = 22;
+/** What the title, the headings, the cautions and the signatures leave of the page. */
+const ROOM_FOR_LINES = 400;
 const SIGNATURE_WIDTH = mm(78);
 
-function drawSection(pdf: Pdf, { title, lines }: StatementSection) {
+function drawSection(pdf: Pdf, { title, lines }: StatementSection, lineHeight: number) {
   pdf
     .font('bold', 12)
     .fillColor(ink.brand)
-    .text(title, MARGIN, pdf.y + 16);
+    .text(title, MARGIN, pdf.y + 12);
+  const fontSize = Math.min(10, lineHeight * 0.7);
+  const inset = (lineHeight - 1.36 * fontSize) / 2;
   let y = pdf.y + 2;
   for (const [label, value] of lines) {
     pdf
-      .font('regular', 10)
+      .font('regular', fontSize)
       .fillColor(ink.text)
-      .text(label, MARGIN, y + 4);
-    pdf.font('bold').text(value, MARGIN, y + 4, { width: WIDTH, align: 'right' });
-    y += LINE_HEIGHT;
+      .text(label, MARGIN, y + inset);
+    pdf.font('bold').text(value, MARGIN, y + inset, { width: WIDTH, align: 'right' });
+    y += lineHeight;
     pdf
       .moveTo(MARGIN, y)
       .lineTo(MARGIN + WIDTH, y)
@@ -90,7 +94,7 @@ export function drawFinalStatement(page: {
       .font('regular', 10)
       .fillColor(ink.muted)
       .text(`${company.name} · ${describeIdsOf(company)}`);
-    drawSection(pdf, {
+    const person: StatementSection = {
       title: employee.name,
       lines: [
         ['CPF', formatCpf(employee.cpf)],
@@ -98,8 +102,13 @@ export function drawFinalStatement(page: {
         [words.hiredOn, dayFirst(employee.hiredOn)],
         [words.lastDay, dayFirst(statement.to)],
       ],
-    });
-    for (const section of sections) drawSection(pdf, section);
+    };
+    const all = [person, ...sections];
+    const lineHeight = Math.min(
+      TALLEST_LINE,
+      ROOM_FOR_LINES / all.flatMap(({ lines }) => lines).length,
+    );
+    for (const section of all) drawSection(pdf, section, lineHeight);
 
     pdf.font('bold', 9).fillColor(ink.alert).moveDown();
     for (const caution of cautions) pdf.text(caution);

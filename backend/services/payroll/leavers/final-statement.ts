@@ -2,8 +2,8 @@ import type { FinalStatement } from '@prumo/core/contracts/employees/leavers';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { payFor } from '@prumo/core/rules/hours/bank/movements';
 import { summarizeBank } from '@prumo/core/rules/hours/bank/summary';
-import { totalsOf } from '@prumo/core/rules/hours/totals';
-import { laterOf } from '@prumo/core/time/calendar';
+import { setAsideIn, totalsOf } from '@prumo/core/rules/hours/totals';
+import { addDays, laterOf } from '@prumo/core/time/calendar';
 import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
 import { and, eq } from 'drizzle-orm';
 import { loadPayCalendar } from '../../../data/closed-periods';
@@ -12,9 +12,10 @@ import type { Actor } from '../../actor';
 import { readCompany } from '../../company/companies';
 import type { Context } from '../../context';
 import type { Download } from '../../../plumbing/download';
-import { bankPosition } from '../../hours/bank/balances';
+import { bankBalanceOn, bankPayItems, bankPosition } from '../../hours/bank/balances';
 import { readDays } from '../../hours/stored-days';
 import { renderPdf } from '../../../plumbing/pdf/render';
+import { loadPayOfPeople } from '../pay';
 import { reachEmployee } from '../../reach';
 import { ensureSettled } from '../../hours/settlement/ensure-settled';
 import type { drawFinalStatement } from './draw-final-statement';
@@ -28,23 +29,34 @@ export async function readFinalStatement(
   if (!terminatedOn) throw new Refusal('not_a_leaver');
   const calendar = await loadPayCalendar(db, actor.companyId);
   const month = payMonthOf(terminatedOn, calendar);
-  const range = { from: laterOf(payPeriod(month, calendar).from, hiredOn), to: terminatedOn };
+  const period = payPeriod(month, calendar);
+  const range = { from: laterOf(period.from, hiredOn), to: terminatedOn };
   const settled = await ensureSettled(db, actor, [id]);
   const days = (await readDays(settled, actor, [id], range)).get(id) ?? [];
 
   const position = await bankPosition(settled, id, actor.today);
   const { balanceMin, debtMin } = summarizeBank(position, actor.today);
+  const openingMin = await bankBalanceOn(settled, id, addDays(period.from, -1));
+  const payOf = await loadPayOfPeople(settled, [id], period);
+  const fromBank = await bankPayItems(db, [id], { ...period, to: laterOf(period.to, actor.today) });
   return {
     employee: { id, name, cpf, registration, hiredOn },
     month,
     ...range,
     provisional: days.some((day) => day.provisional),
     hours: totalsOf(days),
+    setAside: setAsideIn(days),
+    pay: { ...payOf(id).totals, ...fromBank.get(id) },
     pendingRequests: await db.$count(
       requests,
       and(eq(requests.employeeId, id), eq(requests.status, 'pending')),
     ),
-    bank: { balanceMin, debtMin, payable: payFor([...position.due, ...position.credits]) },
+    bank: {
+      openingMin,
+      balanceMin,
+      debtMin,
+      payable: payFor([...position.due, ...position.credits]),
+    },
   };
 }
 

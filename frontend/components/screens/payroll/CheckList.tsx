@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { useTexts } from '../../../hooks/useTexts';
+import { payrollTexts } from '../../../locales/payroll/payroll';
+import { Button } from '../../common/Button';
+import { Heading, Text } from '../../common/Text';
+import { Grid } from '../../layouts/Grid';
+import { Row, Stack } from '../../layouts/Stack';
+import { RecordCard } from '../../lists/RecordCard';
+import { Dialog } from '../../modals/Dialog';
+
+const SHOWN_AT_FIRST = 4;
+
+interface Props<Item> {
+  title: string;
+  hint: string;
+  items: Item[];
+  keyOf: (item: Item) => string;
+  onOpen: (item: Item) => void;
+  children: (item: Item) => ReactNode;
+}
+
+/** Things about people to look at before sending the file: the first few, and all in a dialog. */
+export function CheckList<Item extends { name: string }>(props: Props<Item>) {
+  const { title, hint, items, keyOf, onOpen, children } = props;
+  const t = useTexts(payrollTexts);
+  const [showingAll, setShowingAll] = useState(false);
+
+  const cardOf = (item: Item) => (
+    <RecordCard
+      key={keyOf(item)}
+      title={item.name}
+      onPress={() => {
+        setShowingAll(false);
+        onOpen(item);
+      }}
+    >
+      {children(item)}
+    </RecordCard>
+  );
+
+  return (
+    <Stack gap={8}>
+      <Row>
+        <Stack fill gap={0}>
+          <Heading aria-level={3} variant="titleSmall">
+            {title}
+          </Heading>
+          <Text variant="bodySmall" tone="neutral">
+            {hint}
+          </Text>
+        </Stack>
+        {items.length > SHOWN_AT_FIRST && (
+          <Button mode="text" label={t('seeAll')} onPress={() => setShowingAll(true)} />
+        )}
+      </Row>
+      <Grid minColumnWidth={320} gap={8}>
+        {items.slice(0, SHOWN_AT_FIRST).map(cardOf)}
+      </Grid>
+      {showingAll && (
+        <Dialog bare title={title} onClose={() => setShowingAll(false)}>
+          <FlatList
+            data={items}
+            keyExtractor={keyOf}
+            renderItem={({ item }) => cardOf(item)}
+            contentContainerStyle={{ gap: 8, paddingHorizontal: 20, paddingVertical: 4 }}
+          />
+        </Dialog>
+      )}
+    </Stack>
+  );
+}

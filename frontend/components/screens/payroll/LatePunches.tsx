@@ -1,0 +1,35 @@
+import clockAlert from '@iconify-icons/mdi/clock-alert-outline';
+import type { PayrollTotals } from '@prumo/core/contracts/payroll/payroll';
+import { useFormat } from '../../../hooks/useFormat';
+import { useScreens } from '../../../hooks/useScreens';
+import { useTexts } from '../../../hooks/useTexts';
+import { payrollTexts } from '../../../locales/payroll/payroll';
+import { Tag } from '../../common/Tag';
+import { Text } from '../../common/Text';
+import { CheckList } from './CheckList';
+
+export function LatePunches({ latePunches, month }: Pick<PayrollTotals, 'latePunches' | 'month'>) {
+  const t = useTexts(payrollTexts);
+  const format = useFormat();
+  const screens = useScreens();
+  return (
+    <CheckList
+      title={t('late', { count: latePunches.length })}
+      hint={t('lateHint')}
+      items={latePunches}
+      keyOf={({ id }) => id}
+      onOpen={({ employeeId }) => screens.navigate('Mirror', { employeeId, month })}
+    >
+      {({ at, awaitsAcceptance }) => (
+        <>
+          <Text tone="neutral">{format.dateTime(at)}</Text>
+          <Tag
+            tone="warning"
+            icon={clockAlert}
+            label={t(awaitsAcceptance ? 'needsAccepting' : 'needsReopening')}
+          />
+        </>
+      )}
+    </CheckList>
+  );
+}
