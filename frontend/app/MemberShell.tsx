@@ -13,6 +13,7 @@ import { AccessDenied } from '../components/layouts/States';
 import { DrawerMenu } from '../components/navigation/DrawerMenu';
 import { Header } from '../components/navigation/Header';
 import { Landmark } from '../components/navigation/Landmark';
+import { SecondFactorNotice } from '../components/navigation/SecondFactorNotice';
 import { SignOutQuestion } from '../components/sync/SignOutQuestion';
 import { UpdateNotice } from '../components/sync/UpdateNotice';
 import { GUTTER } from '../constants/theme';
@@ -38,6 +39,7 @@ function Main({ children }: { children: ReactNode }) {
   return (
     <Landmark role="main" arrived={useIsFocused() && menuIsClosed}>
       <UpdateNotice style={{ margin: GUTTER, marginBottom: 0 }} />
+      <SecondFactorNotice style={{ margin: GUTTER, marginBottom: 0 }} />
       <ScreenBoundary>{children}</ScreenBoundary>
     </Landmark>
   );

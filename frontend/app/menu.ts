@@ -17,11 +17,11 @@ export function menuFor({ employeeId, can }: ReturnType<typeof useMember>): Menu
       return !access || can(access);
     }),
   });
-  // An admin who is not an employee has no hours, but still opens other people's.
-  const othersHours: MenuScreen[] = employeeId ? [] : ['Mirror', 'Bank'];
+  // An outside admin or accountant has no hours, but opens other people's.
+  const othersHours: MenuScreen[] = employeeId || !can('employees:list') ? [] : ['Mirror', 'Bank'];
   const leads = can('team:watch');
   return [
-    group(undefined, ['Home', ...(leads ? [] : ownHours)]),
+    group(undefined, ['Home', ...(leads || !employeeId ? [] : ownHours)]),
     group('personal', leads && employeeId ? ownHours : []),
     group('management', [
       'Dashboard',

@@ -19,4 +19,10 @@ export const navigationTexts = defineTexts('navigation', {
   'group.monthEnd': { pt: 'Fim do mês', en: 'Month end' },
   'group.records': { pt: 'Cadastros', en: 'Records' },
   'group.company': { pt: 'Administração', en: 'Administration' },
+  secondFactor: { pt: 'Ative a verificação em duas etapas', en: 'Turn on two-step verification' },
+  'secondFactor.why': {
+    pt: 'Esta empresa exige isso dos administradores. Suas telas voltam assim que você ativar.',
+    en: 'This company requires it of its admins. Your screens come back as soon as it is on.',
+  },
+  'secondFactor.action': { pt: 'Ativar no perfil', en: 'Go to my profile' },
 });

@@ -55,7 +55,7 @@ test('from the overtime report to a payroll file in a layout of one’s own', as
   await button(page, 'Back').click();
   await choose(page, 'Mine');
   expect(await download(page, 'Download the provisional file')).toEqual({
-    name: 'payroll-mine-2027-03-provisional.csv',
+    name: 'payroll-mine-padaria-sao-joao-ltda-2027-03-provisional.csv',
     text: 'Ana;1;150;0,33;END\r\nBia;2;150;1,50;END\r\n',
   });
 

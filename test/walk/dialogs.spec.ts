@@ -82,7 +82,10 @@ async function aboutRecords({ page, server, walk, say }) {
     say('Add national holidays', 'Incluir os nacionais'),
   );
   await walk.open('/company');
-  await walk.inspectDialog('invite-admin', say('Invite an admin', 'Convidar administrador'));
+  await walk.inspectDialog('invite-admin', say('Invite an outsider', 'Convidar alguém de fora'));
+  await walk.inspectDialog('new-key', say('New key', 'Nova chave'));
+  await walk.open('/deputies');
+  await walk.inspectDialog('name-deputy', say('Name a deputy', 'Nomear substituto'));
 }
 
 for (const look of extremeLooks) {

@@ -6,7 +6,7 @@ import type {
 } from '@prumo/core/contracts/employees/employees';
 import { LATEST_DATE } from '@prumo/core/time/calendar';
 import { isoOf } from '@prumo/core/time/zone';
-import { and, eq, getTableColumns, ne, or, sql, type Column } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, ne, or, sql, type Column } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { assignmentOn } from '../../data/dated';
 import { foundOrDenied } from '../../data/errors';
@@ -111,6 +111,7 @@ export const passesFilter = (actor: Actor, filter: EmployeeFilter) =>
     filter.teamId ? eq(assignments.teamId, filter.teamId) : undefined,
     filter.shiftId ? eq(assignments.shiftId, filter.shiftId) : undefined,
     filter.agreementId ? eq(assignments.agreementId, filter.agreementId) : undefined,
+    filter.leftSince ? gte(employees.terminatedOn, filter.leftSince) : undefined,
     filter.leaders ? ne(employees.role, 'employee') : undefined,
     filter.started === undefined ? undefined : eq(hasStarted(actor), filter.started),
     filter.hasAccount === undefined

@@ -83,6 +83,8 @@ export const employeeFilter = searchQuery.pick({ search: true, active: true }).e
   /** Only managers and admins. */
   leaders: field.flag.optional(),
   started: field.flag.optional(),
+  /** Only those whose last day is this date or later. */
+  leftSince: field.date.optional(),
   hasAccount: field.flag.optional(),
   mailRefused: field.flag.optional(),
 });

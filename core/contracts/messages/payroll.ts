@@ -37,10 +37,6 @@ export const payrollMessages = {
     pt: '{subject}: o código “{value}” também é de outra pessoa da empresa.',
     en: '{subject}: someone else in the company also has the code “{value}”.',
   },
-  payroll_units_share_code: {
-    pt: '{subject}: neste leiaute, dias e horas sairiam com o mesmo código.',
-    en: '{subject}: in this layout, days and hours would be written under one code.',
-  },
   payroll_code_taken: {
     status: 409,
     pt: 'Outra pessoa já vai para a folha com este número, como código ou matrícula.',

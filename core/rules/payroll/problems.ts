@@ -13,8 +13,7 @@ export interface PayrollProblem {
     | 'payroll_code_not_numeric'
     | 'payroll_code_not_writable'
     | 'payroll_code_shared'
-    | 'payroll_code_of_another'
-    | 'payroll_units_share_code';
+    | 'payroll_code_of_another';
   value?: string;
   width?: number;
   /** Whom or what it is about. With neither, the company. */

@@ -52,11 +52,8 @@ export function itemsByCode(
   return [...groups.values()];
 }
 
-export const mixesUnits = (group: PayItem[]) =>
-  group.some(isCountedItem) && !group.every(isCountedItem);
-
-/** The counts of days that share a code with hours, to which they cannot be added. */
+/** The counts of days that share a code with hours in any layout, to which they cannot be added. */
 export const countsCodedAsHours = (settings: WithItems): PayItem[] =>
-  itemsByCode(settings, payItemsAmong(Object.keys(settings.items)))
-    .filter(mixesUnits)
+  itemsByCode(settings, payItemsAmong(Object.keys(settings.items)), withoutLeadingZeros)
+    .filter((group) => !group.every(isCountedItem))
     .flatMap((group) => group.find(isCountedItem) ?? []);

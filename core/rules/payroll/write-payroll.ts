@@ -3,7 +3,7 @@ import { isQuantityField, isZeroFilled, type PayrollLayout } from './layout';
 import { isCountedItem, payItemsAmong, type PayItem } from './pay-items';
 import { itemsWithTotals, type PaidPerson } from './pay-run';
 import type { PayrollProblem } from './problems';
-import { itemsByCode, mixesUnits, settingOf, withoutLeadingZeros } from './settings';
+import { itemsByCode, settingOf, withoutLeadingZeros } from './settings';
 
 interface WrittenPayroll {
   /** Each line's columns. One that could not be written has question marks, for the preview. */
@@ -99,7 +99,6 @@ export function writePayroll(file: PayrollFile): WrittenPayroll {
     problems: [
       ...naming('payroll_item_without_code', uncoded),
       ...naming('payroll_item_without_column', itemsWithoutColumn(file)),
-      ...groups.filter(mixesUnits).flatMap((group) => naming('payroll_units_share_code', group)),
       ...problems.values(),
       ...codeClashes(file, new Set(entries.map(({ person }) => person))),
     ],

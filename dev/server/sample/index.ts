@@ -11,6 +11,7 @@ import { databaseName, dropDatabase, ensureDatabase } from '../databases';
 import { createMovableClock, type MovableClock } from '../movable-clock';
 import { cast, emailOf, SAMPLE_PASSWORD, sampleCompany } from './cast';
 import { agreementsChapter } from './chapters/agreements';
+import { deputiesChapter } from './chapters/deputies';
 import { hoursChapter } from './chapters/hours';
 import { onboardingChapter } from './chapters/onboarding';
 import { payrollChapter } from './chapters/payroll';
@@ -29,6 +30,7 @@ const chapters = [
   hoursChapter,
   terminalsChapter,
   requestsChapter,
+  deputiesChapter,
   payrollChapter,
   onboardingChapter,
 ];

@@ -40,7 +40,7 @@ export const employeeScreens: ScreenDefinition[] = [
     name: 'FinalStatement',
     path: 'employees/:id/final-statement',
     parent: 'Employees',
-    access: 'employees:write',
+    access: 'exports:company',
     component: onDemand(employees, 'FinalStatementScreen'),
   },
 ];

@@ -16,8 +16,14 @@ const AdminHome = onDemand(
   'AdminHome',
 );
 
+const AccountantHome = onDemand(() => import('../../components/screens/payroll'), 'AccountantHome');
+
 function Home() {
-  return useMember().employeeId ? <EmployeeHome /> : <AdminHome />;
+  const { employeeId, role, needsSecondFactor } = useMember();
+  if (employeeId) return <EmployeeHome />;
+  // The notice above the page is all that they can use.
+  if (needsSecondFactor) return null;
+  return role === 'accountant' ? <AccountantHome /> : <AdminHome />;
 }
 
 export const ownScreens: ScreenDefinition[] = [

@@ -13,7 +13,13 @@ declare global {
 
 /** None of these loads on demand, since they must open without a network. */
 export const punchScreens: ScreenDefinition[] = [
-  { name: 'Punch', path: 'punch', parent: 'Home', component: PunchScreen },
+  {
+    name: 'Punch',
+    path: 'punch',
+    parent: 'Home',
+    access: 'punches:create',
+    component: PunchScreen,
+  },
   { name: 'Receipt', path: 'receipts/:id', parent: 'Home', component: ReceiptScreen },
   { name: 'Sync', path: 'sync', parent: 'Home', component: SyncScreen },
 ];

@@ -22,11 +22,17 @@ declare global {
 const requests = () => import('../../components/screens/requests/own-requests');
 
 export const requestScreens: ScreenDefinition[] = [
-  { name: 'Requests', path: 'requests', component: onDemand(requests, 'RequestsScreen') },
+  {
+    name: 'Requests',
+    path: 'requests',
+    access: 'requests:file',
+    component: onDemand(requests, 'RequestsScreen'),
+  },
   {
     name: 'NewRequest',
     path: 'requests/new',
     parent: 'Requests',
+    access: 'requests:file',
     component: onDemand(requests, 'NewRequestScreen'),
   },
 ];

@@ -4,10 +4,12 @@ import type { ScreenDefinition } from '../screen-definition';
 declare global {
   interface ScreenParams {
     Approvals: { teamId?: string; employeeId?: string } | undefined;
+    Deputies: undefined;
   }
 }
 
 const approvals = () => import('../../components/screens/requests/ApprovalsScreen');
+const deputies = () => import('../../components/screens/company/DeputiesScreen');
 
 export const requestReviewScreens: ScreenDefinition[] = [
   {
@@ -15,5 +17,12 @@ export const requestReviewScreens: ScreenDefinition[] = [
     path: 'approvals',
     access: 'hours:change',
     component: onDemand(approvals, 'ApprovalsScreen'),
+  },
+  {
+    name: 'Deputies',
+    path: 'deputies',
+    parent: 'Approvals',
+    access: 'deputies:name',
+    component: onDemand(deputies, 'DeputiesScreen'),
   },
 ];

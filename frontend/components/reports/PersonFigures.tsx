@@ -1,5 +1,6 @@
 import chevronRight from '@iconify-icons/mdi/chevron-right';
-import { NO_FIGURE, useFigureText } from '../../hooks/reports/useFigureText';
+import { NO_FIGURE } from '@prumo/core/rules/reports/figures';
+import { useFigureText } from '../../hooks/reports/useFigureText';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Row, Stack } from '../layouts/Stack';

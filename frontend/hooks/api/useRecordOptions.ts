@@ -29,6 +29,15 @@ export interface RecordFilter {
 const nameOf = (record: { name: string } | { title: string }) =>
   'name' in record ? record.name : record.title;
 
+const captionOf = ({
+  registration,
+  teamName,
+}: {
+  id: string;
+  registration?: string;
+  teamName?: string;
+}) => registration && `${registration} · ${teamName}`;
+
 export function useRecordOptions(
   kind: RecordKind,
   search: string,
@@ -39,8 +48,7 @@ export function useRecordOptions(
   const options = (list.data ?? []).map((record) => ({
     value: record.id,
     label: nameOf(record),
-    description:
-      'registration' in record ? `${record.registration} · ${record.teamName}` : undefined,
+    description: captionOf(record),
   }));
   return { list, options };
 }

@@ -22,6 +22,8 @@ export const accountantTexts = defineTexts('accountant', {
     pt: 'Pessoas fechadas: {{closed}} de {{total}}',
     en: 'People closed: {{closed}} of {{total}}',
   },
+  leavers: { pt: 'Desligamentos recentes', en: 'Recent leavers' },
+  lastDay: { pt: 'Último dia: {{date}}', en: 'Last day: {{date}}' },
   shortcuts: { pt: 'Consultar e exportar', en: 'Read and export' },
   'about.Reports': {
     pt: 'Extras, faltas e banco, em Excel ou PDF',

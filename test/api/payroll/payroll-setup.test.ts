@@ -40,7 +40,7 @@ describe('a layout of the company’s own', () => {
     const definition = delimited(columns, { firstLine: 'code;name;item;hours' });
     const { id } = await admin.post('/payroll/layouts', { name: 'Escritório', definition });
     expect(await office.download(`/exports/${id}?${MARCH}`)).toMatchObject({
-      name: 'payroll-escritorio-2027-03-provisional.csv',
+      name: 'payroll-escritorio-padaria-sao-joao-ltda-2027-03-provisional.csv',
       lines: ['code;name;item;hours', '1;Ana Ze Sa;150;01:30'],
     });
 

@@ -119,7 +119,7 @@ test('a closed month exports its frozen figures and says who accepted an incompl
   });
   const incomplete = { employeeId: ana.id, name: 'Ana', date: '2027-03-31' };
   const open = await office.download(`/exports/sage?${MARCH}`);
-  expect(open.name).toBe('payroll-sage-2027-03-provisional.txt');
+  expect(open.name).toBe('payroll-sage-padaria-sao-joao-ltda-2027-03-provisional.txt');
   expect(await office.payroll()).toMatchObject({
     provisional: true,
     incompleteDays: [{ ...incomplete, acceptedBy: null }],
@@ -128,7 +128,10 @@ test('a closed month exports its frozen figures and says who accepted an incompl
   await office.close('2027-03');
   await office.punch(ana, '2027-03-31', '19:00');
   const closed = await office.download(`/exports/sage?${MARCH}`);
-  expect([closed.name, entriesIn(closed)]).toEqual(['payroll-sage-2027-03.txt', [[150, 1]]]);
+  expect([closed.name, entriesIn(closed)]).toEqual([
+    'payroll-sage-padaria-sao-joao-ltda-2027-03.txt',
+    [[150, 1]],
+  ]);
   expect(await office.payroll()).toMatchObject({
     provisional: false,
     incompleteDays: [{ ...incomplete, acceptedBy: 'Helena Prado' }],

@@ -89,6 +89,7 @@ await admin.post(`/periods/${periodId}/reopen`, {
 await close();
 await ana.client.post(`/periods/${periodId}/sign`, { objection: marked('objection') });
 await server.runJobs();
+const accountant = await company.addOutsider('accountant');
 
 async function textOf(bytes) {
   const start = bytes.toString('latin1', 0, 4);
@@ -129,6 +130,15 @@ test('a colleague reads none, not even that of their swap, and nor does a termin
   expect(await readAllAs(colleague.client, colleague.id)).toEqual([]);
   expect(await readAllAs(terminal.client, ana.id)).toEqual([]);
   expect(marksIn(JSON.stringify(await terminal.client.post('/punches', stray)))).toEqual([]);
+});
+
+test('an accountant reads none, in any answer or file, and nor does a key with that role', async () => {
+  expect(await readAllAs(accountant, ana.id)).toEqual([]);
+  const { client } = await company.addKey('accountant');
+  const lists = ['punches', 'periods'].map((list) =>
+    client.get(`/${list}?month=2027-03&employeeId=${ana.id}`),
+  );
+  expect(marksIn(JSON.stringify(await Promise.all(lists)))).toEqual([]);
 });
 
 test('files for the inspector and for payroll hold only what the mirror prints', async () => {

@@ -1,4 +1,4 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { applyRetention } from '@prumo/backend/services/privacy/retention';
 import { formWith } from '@prumo/dev/server/api-client';
@@ -113,4 +113,48 @@ test('a backdated punch that names a recent photo does not get it erased', async
 
   await applyRetention.run(server.context);
   expect((await company.admin.get(`/punches/${id}`)).photoUrl).not.toBeNull();
+});
+
+test('a photo that is gone from the store is named in the archive, which holds the rest', async () => {
+  const company = await foundCompany(server);
+  const ana = await company.addUser();
+  const lost = await punchWithPhoto(ana, '2027-04-05 08:00');
+  await rm(join(server.context.settings.FILES_DIR, company.id), { recursive: true });
+  const kept = await punchWithPhoto(ana, '2027-04-05 12:00');
+
+  const archive = unzip((await ana.client.attempt('GET', '/me/data')).bytes);
+  const photos = Object.keys(archive).filter((name) => name.startsWith('photos/'));
+  expect(photos).toEqual([`photos/${kept.photoFileId}.jpg`]);
+  expect(JSON.parse(archive['missing-files.json'])).toEqual([`photos/${lost.photoFileId}.jpg`]);
+});
+
+test('an accountant gets a punch without its photo, position or address', async () => {
+  const company = await foundCompany(server);
+  const accountant = await company.addOutsider('accountant');
+  const ana = await company.addUser();
+  const { id, at } = await punchWithPhoto(ana, '2027-04-05 08:00');
+
+  const blank = {
+    at,
+    lat: null,
+    lng: null,
+    accuracyM: null,
+    address: null,
+    photoFileId: null,
+    photoUrl: null,
+    thumbnailUrl: null,
+  };
+  expect([
+    await accountant.get(`/punches/${id}`),
+    ...(await accountant.get(`/punches?month=2027-04&employeeId=${ana.id}`)).items,
+    ...(await accountant.get(`/employees/${ana.id}/days/2027-04-05`)).punches,
+  ]).toMatchObject([blank, blank, blank]);
+  for (const path of [
+    `/punches/${id}/receipt/pdf`,
+    `/employees/${ana.id}/data`,
+    '/events',
+    '/monitor',
+    '/requests',
+  ])
+    await expect(accountant.get(path)).rejects.toMatchObject({ status: 403 });
 });

@@ -67,7 +67,7 @@ describe('a week with one of everything', async () => {
 
   test('exports as CSV, named as provisional while the month is open', async () => {
     const { name, lines } = await office.download('/reports/bank/file?month=2027-03&format=csv');
-    expect(name).toBe('time-bank-2027-03-provisional.csv');
+    expect(name).toBe('time-bank-padaria-sao-joao-ltda-2027-03-provisional.csv');
     expect(lines[0]).toMatch(/^\uFEFFRegistration;Name;Team;Balance \(h\);Due for payout \(h\);/);
     expect(lines).toContainEqual(expect.stringMatching(/^2;'=1\+1;Produção;0,00;/));
     expect(lines).toContain(

@@ -18,6 +18,7 @@ export const unbroken = (start, length) => start.padEnd(length, 'wolfeschlegelst
 /** The account for a role. The founder is the admin who is no employee. */
 async function accountFor(role, company, details = {}) {
   if (role === 'founder') return { email: company.adminEmail };
+  if (role === 'accountant') return (await company.addOutsider(role)).credentials;
   if (role === 'manager') return company.addManager(company.team.id, details);
   return company.addUser({ ...details, role });
 }

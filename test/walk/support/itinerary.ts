@@ -1,4 +1,5 @@
 import { reportKinds } from '@prumo/core/rules/reports/kinds';
+import { pick } from 'es-toolkit/object/pick';
 
 // Addresses by route name. One with a `{placeholder}` is visited where the company has that record.
 
@@ -25,6 +26,7 @@ const management = {
   Dashboard: ['/dashboard'],
   DashboardList: ['/dashboard/late'],
   Approvals: ['/approvals'],
+  Deputies: ['/deputies'],
   Monitor: ['/monitor'],
   Events: ['/events', '/events?punchId={punchId}'],
   Vacations: ['/vacations', '/vacations?view=calendar&month=2027-05', '/vacations?view=balances'],
@@ -84,6 +86,14 @@ export const stopsOf = {
   terminal: { TerminalPunch: ['/terminal'] },
   revokedTerminal: { TerminalRevoked: ['/terminal-revoked'] },
   employee: own,
+  accountant: pick({ ...own, ...management }, [
+    'Home',
+    'Mirror',
+    'Day',
+    'Bank',
+    'Payroll',
+    'Inspection',
+  ]),
   manager: { ...own, ...management },
   admin: { ...own, ...management, ...administration },
   founder: { ...own, ...management, ...administration },
@@ -124,6 +134,7 @@ export const tours = [
   { role: 'admin', company: 'empty', ...look(768, 'pt-BR', 'dark') },
   { role: 'manager', company: 'busy', ...look(1366, 'en-GB', 'light') },
   { role: 'manager', company: 'empty', ...look(360, 'pt-BR', 'dark') },
+  { role: 'accountant', company: 'busy', ...look(360, 'pt-BR', 'light') },
   { role: 'employee', company: 'busy', ...look(360, 'en-GB', 'dark', 2) },
   { role: 'employee', company: 'empty', ...look(1366, 'en-GB', 'light') },
 ];

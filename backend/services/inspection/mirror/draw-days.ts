@@ -9,10 +9,11 @@ import { drawRule, LEFT, turnPageFor, WIDTH } from './page';
 import { markText, notesOn, situationOf, weekdays } from './wording';
 
 const DAY_WIDTH = 44;
+const MARKS_WIDTH = { original: 100, treated: 124 };
 const columns = [
   { title: 'Dia', width: DAY_WIDTH },
-  { title: 'Marcações originais', width: 108 },
-  { title: 'Marcações tratadas', width: 116 },
+  { title: 'Marcações originais', width: MARKS_WIDTH.original },
+  { title: 'Marcações tratadas', width: MARKS_WIDTH.treated },
   { title: 'Horário', width: 60 },
   { title: 'Previsto', width: 38, isFigure: true },
   { title: 'Trabalhado', width: 46, isFigure: true },
@@ -24,7 +25,6 @@ const columns = [
 const FONT_SIZE = 7.2;
 const LINE_HEIGHT = 9.6;
 const PADDING = { x: 4, y: 1.4 };
-const CHARACTERS_PER_LINE = 32;
 const noteBox = { width: WIDTH - DAY_WIDTH - 2 * PADDING.x };
 
 interface Row {
@@ -43,11 +43,13 @@ const heading: Row = {
 };
 
 // Cells are broken into lines here, since pdfkit's own wrapping would double the cost of a mirror.
-function marksCell(marks: TreatedMark[], zone: Zone): string {
+function marksCell(pdf: Pdf, width: number, marks: TreatedMark[], zone: Zone): string {
+  const fits = (line: string) =>
+    pdf.font('regular', FONT_SIZE).widthOfString(line) <= width - PADDING.x;
   const lines: string[] = [];
   for (const text of marks.map((mark) => markText(mark, zone))) {
     const joined = `${lines.at(-1)}  ${text}`;
-    if (lines.length > 0 && joined.length <= CHARACTERS_PER_LINE) lines.splice(-1, 1, joined);
+    if (lines.length > 0 && fits(joined)) lines.splice(-1, 1, joined);
     else lines.push(text);
   }
   return lines.join('\n');
@@ -99,17 +101,21 @@ interface DayTable {
   scheduleCodes: Map<TreatedDay, string>;
 }
 
-function rowOf(day: TreatedDay, { sheet, zone, scheduleCodes }: DayTable): Row {
+function rowOf(pdf: Pdf, day: TreatedDay, { sheet, zone, scheduleCodes }: DayTable): Row {
   const { date, settled, marks } = day;
   const hasFigures = settled && (settled.plannedMin > 0 || settled.workedMin > 0);
   return {
     cells: [
       `${dayFirst(date).slice(0, 5)} ${weekdays[weekdayOf(date)]}`,
       marksCell(
+        pdf,
+        MARKS_WIDTH.original,
         marks.filter(({ source }) => source === 'recorder'),
         zone,
       ),
       marksCell(
+        pdf,
+        MARKS_WIDTH.treated,
         marks.filter(({ disregarded }) => !disregarded),
         zone,
       ),
@@ -126,7 +132,7 @@ export function drawDays(pdf: Pdf, table: DayTable) {
   drawRow(pdf, heading);
   for (const date of datesIn(table.sheet)) {
     const day = table.sheet.days.find((one) => one.date === date);
-    drawRow(pdf, rowOf(day ?? { date, settled: null, marks: [] }, table));
+    drawRow(pdf, rowOf(pdf, day ?? { date, settled: null, marks: [] }, table));
   }
   drawRow(pdf, { cells: ['Total', '', '', '', ...figureCells(table.totals)], font: 'bold' });
 }

@@ -100,7 +100,7 @@ function drawSummary(pdf: Pdf, sheet: MirrorSheet, totals: DayTotals) {
     value,
   ]);
   if (forPayroll.length === 0)
-    forPayroll.push(['Folha de pagamento', 'Nada a pagar nem a descontar']);
+    forPayroll.push(['Folha de pagamento', 'Nada a pagar nem a descontar', 2]);
   for (const facts of chunk(forPayroll, FACTS_PER_ROW)) drawFigures(pdf, facts);
 }
 

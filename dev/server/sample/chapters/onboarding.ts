@@ -2,6 +2,7 @@ import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
 import { noteRefusal } from '@prumo/backend/data/refused-addresses';
 import { issueLinkToken } from '@prumo/backend/services/auth/one-time-codes';
 import { activate, issueActivationCode } from '@prumo/core/contracts/activation/activation';
+import { createApiKey } from '@prumo/core/contracts/api-keys/api-keys';
 import { acceptInvite, switchCompany } from '@prumo/core/contracts/auth/auth';
 import { inviteAdmin } from '@prumo/core/contracts/company/admins';
 import { createCompany } from '@prumo/core/contracts/company/companies';
@@ -48,8 +49,14 @@ async function openBranch({ admin, company }: Sample) {
 
 async function addAccountant({ admin, context }: Sample) {
   const invite = await admin.call(inviteAdmin, {
-    body: { name: 'Otávio Mendonça', email: ACCOUNTANT_EMAIL, cpf: generateCpf() },
+    body: {
+      name: 'Otávio Mendonça',
+      email: ACCOUNTANT_EMAIL,
+      cpf: generateCpf(),
+      role: 'accountant',
+    },
   });
+  await admin.call(createApiKey, { body: { name: 'Sistema de folha', role: 'accountant' } });
   const token = await issueLinkToken(context, 'admin_invite', invite.id);
   await admin.call(acceptInvite, { body: { token, password: SAMPLE_PASSWORD } });
 }

@@ -1,4 +1,5 @@
 import { listPeriods, type Period } from '@prumo/core/contracts/closing/periods';
+import { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
 import { addMonths } from '@prumo/core/time/calendar';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useApiQuery } from '../../../hooks/api/useApi';
@@ -62,13 +63,38 @@ function LastMonth({ month, periods }: { month: string; periods: Period[] }) {
       {total > 1 && (
         <>
           <Heading>{t('teams')}</Heading>
-          <Grid minColumnWidth={280}>
+          <Grid minColumnWidth={340}>
             {periods.map((period) => (
               <TeamCard key={period.id} period={period} />
             ))}
           </Grid>
         </>
       )}
+    </>
+  );
+}
+
+function Leavers({ since }: { since: string }) {
+  const t = useTexts(accountantTexts);
+  const format = useFormat();
+  const screens = useScreens();
+  const { data } = useApiQuery(employeeEndpoints.list, { query: { leftSince: since, limit: 500 } });
+  if (!data?.items.length) return null;
+  return (
+    <>
+      <Heading>{t('leavers')}</Heading>
+      <Grid minColumnWidth={340}>
+        {data.items.map(({ id, name, terminatedOn }) => (
+          <RecordCard
+            key={id}
+            title={name}
+            leading={<Avatar name={name} />}
+            onPress={() => screens.navigate('FinalStatement', { id })}
+          >
+            <Text tone="neutral">{t('lastDay', { date: format.date(terminatedOn ?? since) })}</Text>
+          </RecordCard>
+        ))}
+      </Grid>
     </>
   );
 }
@@ -84,6 +110,7 @@ export function AccountantHome() {
       {({ items }) => (
         <Page>
           <LastMonth month={month} periods={items.filter(({ people }) => people?.total)} />
+          <Leavers since={`${month}-01`} />
           <Heading>{t('shortcuts')}</Heading>
           <Grid minColumnWidth={340}>
             {shortcuts.map((screen) => (

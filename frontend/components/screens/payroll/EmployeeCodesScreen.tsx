@@ -26,12 +26,12 @@ export function CodeDialog({
   onClose: () => void;
 }) {
   const t = useTexts(payrollTexts);
-  const { id, name, registration, active } = employee;
+  const { id, name, registration } = employee;
   const save = useApiMutation(setEmployeeCode);
   return (
     <EditDialog
       title={name}
-      query={useOpened(listEmployeeCodes, { query: { search: registration, active } })}
+      query={useOpened(listEmployeeCodes, { query: { search: registration } })}
       schema={setEmployeeCode.body}
       valuesOf={({ items }) => items.find((item) => item.id === id) ?? employee}
       onSave={(_, body) => save.mutateAsync({ params: { id }, body })}

@@ -4,3 +4,4 @@ export { LayoutList } from './layouts/LayoutList';
 export { PayrollCodesScreen } from './PayrollCodesScreen';
 export { PayrollScreen } from './PayrollScreen';
 export { PayrollTotalsScreen } from './PayrollTotalsScreen';
+export { AccountantHome } from './AccountantHome';

@@ -93,12 +93,17 @@ export async function peopleForms({ company }) {
     'invite an admin': [
       [
         '/company',
-        'Invite an admin',
+        'Invite an outsider',
         { 'Full name': 'Rita', 'E-mail': freshEmail(), CPF: '52998224725' },
       ],
       'Send the invite',
       /^Invited$/,
     ],
-    'withdraw an invite': [[/^Withdraw/], 'Withdraw', 'Admins'],
+    'withdraw an invite': [[/^Withdraw/], 'Withdraw', 'Admins and accountants'],
+    'make an API key': [
+      ['/company', 'New key', { 'Name of the key': 'Folha' }],
+      'Create the key',
+      /^prumo_/,
+    ],
   };
 }
