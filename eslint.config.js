@@ -42,6 +42,7 @@ const subjectOrder = [
   'employees',
   'schedules',
   'vacations',
+  'rosters',
   'punches',
   'receipts',
   'requests',

@@ -8,6 +8,7 @@ await build({
     'pdf-thread': 'pdf-thread.ts',
     'import-thread': 'services/employees/import/file/import-thread.ts',
     'shrink-process': 'services/files/shrink-process.ts',
+    'roster-thread': 'services/rosters/solver/roster-thread.ts',
     'xlsx-thread': 'plumbing/spreadsheets/xlsx-thread.ts',
   },
   outdir: 'dist',

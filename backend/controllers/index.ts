@@ -34,6 +34,8 @@ import { inspectionRoutes } from './inspection/inspection';
 import { payrollRoutes } from './payroll/payroll';
 import { repeatRoutes } from './repeats/repeats';
 import { reportRoutes } from './reports/reports';
+import { planRequestRoutes } from './rosters/requests';
+import { rosterRoutes } from './rosters/rosters';
 import { holidayRoutes } from './schedules/holidays';
 import { planChangeRoutes } from './schedules/plan-changes';
 import { shiftRoutes } from './schedules/shifts';
@@ -80,6 +82,8 @@ export const routes: Route[] = [
   holidayRoutes,
   planChangeRoutes,
   shiftRoutes,
+  rosterRoutes,
+  planRequestRoutes,
   vacationRoutes,
   vacationRequestRoutes,
   vacationPlanningRoutes,

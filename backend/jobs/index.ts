@@ -13,6 +13,7 @@ import { noticeJobs } from '../services/notices/jobs';
 import { privacyJobs } from '../services/privacy/jobs';
 import { receiptJobs } from '../services/receipts/jobs';
 import { sweepKeyedCalls } from '../services/repeats/keyed-calls';
+import { solveDraft } from '../services/rosters/solve';
 
 export const jobs: Job[] = [
   mailInvite,
@@ -25,6 +26,7 @@ export const jobs: Job[] = [
   sweepKeyedCalls,
   logRestoredPunches,
   sweepUnfinishedFiles,
+  solveDraft,
   ...receiptJobs,
   ...hoursJobs,
   ...noticeJobs,

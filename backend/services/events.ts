@@ -14,6 +14,8 @@ interface Events {
   /** It was approved, rejected, moved or called off. */
   vacationDecided: { vacationId: string };
   plansChanged: { companyId: string; plans: { employeeId: string; date: LocalDate }[] };
+  /** A day off, swap or cover was asked for, answered, decided or withdrawn. */
+  planRequestMoved: { requestId: string };
   /** They were given another shift, or the times of theirs were edited. */
   shiftChanged: { companyId: string; employeeIds: string[]; from: LocalDate };
   /** Of recent days only, and again each time that one is settled. */
@@ -52,6 +54,7 @@ export const listeners = {
   'mail-request-result': { on: { requestDecided: (decisions) => decisions } },
   'tell-of-vacation': { on: { vacationDecided: (decisions) => decisions } },
   'tell-of-plans': { on: { plansChanged: (changes) => changes } },
+  'tell-of-plan-request': { on: { planRequestMoved: (requests) => requests } },
   'tell-of-shifts': { on: { shiftChanged: (changes) => changes } },
   'tell-of-incomplete-days': { on: { dayLeftIncomplete: inOneJob<'dayLeftIncomplete'> } },
   'tell-of-months-to-sign': { on: { signatureAsked: inOneJob<'signatureAsked'> } },

@@ -40,6 +40,8 @@ export const weekdayOf = (date: LocalDate): number =>
 /** Weeks run from Monday to Sunday. */
 export const daysSinceMonday = (date: LocalDate): number => (weekdayOf(date) + 6) % 7;
 
+export const mondayOf = (date: LocalDate): LocalDate => addDays(date, -daysSinceMonday(date));
+
 export function datesIn({ from, to }: DateRange): LocalDate[] {
   const first = dayNumberOf(from);
   const length = Math.max(0, dayNumberOf(to) - first + 1);
@@ -69,6 +71,9 @@ export const calendarMonth = (month: Month): DateRange => ({
 
 /** `01/03/2027`, as Brazil writes dates. */
 export const dayFirst = (date: LocalDate): string => date.split('-').reverse().join('/');
+
+/** `01/03`. */
+export const dayAndMonth = (date: LocalDate): string => dayFirst(date).slice(0, 5);
 
 /** Both ends, or the one date when they are the same. */
 export const rangeText = ({ from, to }: DateRange, write = dayFirst): string =>

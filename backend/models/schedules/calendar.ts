@@ -1,5 +1,5 @@
 import { holidayScopes } from '@prumo/core/contracts/schedules/holidays';
-import type { DatedPlan, DayTimes } from '@prumo/core/rules/schedules/shift-definition';
+import type { DatedPlan, DayDuty, DayTimes } from '@prumo/core/rules/schedules/shift-definition';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -46,9 +46,12 @@ export const planChanges = pgTable(
     dailyMin: integer(),
     worksHoliday: boolean().notNull().default(false),
     onCall: jsonb().$type<NonNullable<DatedPlan['onCall']>>(),
+    extra: jsonb().$type<DayDuty>(),
     reason: text().notNull(),
     /** Shared by the changes of one swap, which are undone together. */
     swapId: uuid(),
+    /** The dated plan, such as a roster's, that comes back when the swap is undone. */
+    replaced: jsonb().$type<{ plan: DatedPlan; reason: string }>(),
   },
   (table) => [
     primaryKey({ columns: [table.employeeId, table.date] }),

@@ -7,6 +7,7 @@ import { loadPayCalendar } from '../../data/closed-periods';
 import { onlyRow } from '../../data/errors';
 import { accounts, memberships } from '../../models/auth';
 import { companies } from '../../models/company';
+import { rosters } from '../../models/rosters';
 import type { SignedIn } from '../actor';
 import type { Context } from '../context';
 import { actingRoleAt, needsSecondFactor } from './acting-role';
@@ -35,6 +36,7 @@ export async function readProfile(
     companyId: company.id,
     companyName: company.name,
     ...standing,
+    keepsRosters: (await db.$count(rosters, eq(rosters.companyId, company.id))) > 0,
     utcOffset: fixedOffsetAt(now, company.timezone),
     currentMonth: payMonthOf(
       localDateOf(now, company.timezone),

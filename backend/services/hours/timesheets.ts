@@ -30,6 +30,8 @@ export interface EmployeeRange extends DateRange {
   employeeId: string;
   /** Stored days before this date, by default `from`, keep the punches that they have. */
   pinnedBefore?: LocalDate;
+  /** For a reader of plans alone. Such a timesheet cannot be settled. */
+  withoutPunches?: true;
 }
 
 type CompanyPart = SharedRules & Pick<Timesheet, 'holidays' | 'shifts'>;
@@ -51,7 +53,7 @@ function windowOf(range: EmployeeRange, { zone }: CompanyNow) {
     first_date: addDays(from, -PLAN_MARGIN_DAYS),
     last_date: addDays(to, PLAN_MARGIN_DAYS),
     starts_at: isoOf(instantOf(from, '00:00', zone)),
-    ends_at: isoOf(instantOf(addDays(to, 1), '00:00', zone)),
+    ends_at: isoOf(instantOf(range.withoutPunches ? from : addDays(to, 1), '00:00', zone)),
   };
 }
 
@@ -80,7 +82,7 @@ const selectPersonalParts = ({ companyId, zone }: CompanyNow, windows: Window[])
     placed.*,
     -- Which days off are rest days depends on the rest of their week.
     (select coalesce(json_object_agg(date, json_build_object('times', times, 'dailyMin', daily_min,
-        'worksHoliday', works_holiday, 'onCall', on_call)), '{}')
+        'worksHoliday', works_holiday, 'onCall', on_call, 'extra', extra)), '{}')
       from ${planChanges}
       where employee_id = employees.id and date between first_date and last_date + 6) as "planChanges",
     (select coalesce(json_agg(date), '[]') from ${settledDays}
@@ -149,9 +151,9 @@ export async function loadTimesheets(
     timesheets.set(employeeId, { zone, ...common, ...own, carried: null });
   }
 
-  const counting = ranges.filter(({ employeeId }) => {
+  const counting = ranges.filter(({ employeeId, withoutPunches }) => {
     const timesheet = timesheets.get(employeeId);
-    return timesheet && needsRunningTotals(timesheet);
+    return !withoutPunches && timesheet && needsRunningTotals(timesheet);
   });
   const carried = await loadCarriedTotals(db, companyId, counting);
   for (const [id, timesheet] of timesheets) timesheet.carried = carried.get(id) ?? null;

@@ -8,6 +8,7 @@ import {
   tellOfMonthsToSign,
   tellOfVoidedSignatures,
 } from './listeners/hours';
+import { tellOfPlanRequest } from './listeners/plan-requests';
 import { tellOfPlans } from './listeners/plans';
 import { tellOfDecision } from './listeners/requests';
 import { tellOfShifts } from './listeners/shifts';
@@ -29,6 +30,7 @@ export const noticeJobs: Job[] = [
   tellOfDecision,
   tellOfVacation,
   tellOfPlans,
+  tellOfPlanRequest,
   tellOfShifts,
   tellOfIncompleteDays,
   tellOfMonthsToSign,

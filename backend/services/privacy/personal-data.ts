@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { accounts, memberships } from '../../models/auth';
+import { rosterCells } from '../../models/rosters';
 import { planChanges } from '../../models/schedules/calendar';
 import { notices } from '../../models/notices';
 import { vacationOpenings, vacations } from '../../models/vacations';
@@ -46,6 +47,7 @@ const plainTablesIn = (db: Settled) =>
     'vacation-opening': [vacationOpenings, vacationOpenings.date],
     notices: [notices, notices.createdAt],
     'plan-changes': [planChanges, planChanges.date],
+    'roster-days': [rosterCells, rosterCells.date],
     'closed-months': [seals, seals.month],
     signatures: [signatures, signatures.signedAt],
   }) as const;

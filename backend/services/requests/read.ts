@@ -16,6 +16,7 @@ import type { Context } from '../context';
 import { openDocument } from '../files/open-document';
 import { employeeInReach, isReviewableBy, reachEmployee } from '../reach';
 import type { HoursTransaction } from '../hours/change-hours';
+import { countPlanRequests } from '../rosters/requests/queue';
 import { countVacationRequests } from '../vacations/queue';
 import { isCallersRequest, presentRequest, selectRequests } from './view';
 
@@ -86,7 +87,8 @@ export async function findReviewQueue({ db }: Context, actor: Actor, query: Requ
 /** The length of the actor's review queue, vacation requests included. */
 export async function countPendingRequests(db: Queryable, actor: Actor, teamId?: string) {
   const aboutHours = await db.$count(requests, await awaitsReviewBy(db, actor, { teamId }));
-  return aboutHours + (await countVacationRequests(db, actor, teamId));
+  const aboutPlans = await countPlanRequests(db, actor, teamId);
+  return aboutHours + aboutPlans + (await countVacationRequests(db, actor, teamId));
 }
 
 export async function linkToDocument(context: Context, actor: Actor, id: string) {

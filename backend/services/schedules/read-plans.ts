@@ -2,6 +2,7 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import type { DatePlan } from '@prumo/core/contracts/schedules/plan-changes';
 import { planDay } from '@prumo/core/rules/hours/plan/day-plan';
 import { shiftDutyOn, timesOf } from '@prumo/core/rules/hours/plan/shift-times';
+import { isOwedDayOff } from '@prumo/core/rules/schedules/dated-plans';
 import { earlierOf, laterOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
@@ -59,6 +60,8 @@ export async function loadPlans(db: Queryable, actor: Actor, keys: readonly Plan
       dailyMin,
       worksHoliday,
       onCall: change?.onCall ?? null,
+      extra: change?.extra,
+      isOwedDayOff: isOwedDayOff(timesheet, date),
       shiftTimes: byShift?.times ?? null,
       shiftDailyMin: byShift?.dailyMin,
       usualTimes: shift && timesOf(shift),

@@ -4,7 +4,7 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import type { DatePlan } from '@prumo/core/contracts/schedules/plan-changes';
 import type { DayKind } from '@prumo/core/rules/hours/plan/day-plan';
 import type { DatedPlan } from '@prumo/core/rules/schedules/shift-definition';
-import { formatDuty } from '@prumo/core/rules/schedules/shift-text';
+import { formatDuty, formatOnCall } from '@prumo/core/rules/schedules/shift-text';
 import { keyBy } from 'es-toolkit/array/keyBy';
 import { insertMany } from '../../data/bulk';
 import { planChanges } from '../../models/schedules/calendar';
@@ -49,20 +49,35 @@ function assertPlannable(person: EmployeeRow, present: DatePlan, write: PlanWrit
   if (refusal) throw new Refusal(refusal, { field, name: person.name, date });
 }
 
-async function storePlans(tx: HoursTransaction, writes: PlanWrite[]) {
+const columnsOf = ({ times, dailyMin, onCall, extra, worksHoliday = false }: DatedPlan) => ({
+  times,
+  dailyMin,
+  onCall,
+  extra,
+  worksHoliday,
+});
+
+async function storePlans(
+  tx: HoursTransaction,
+  writes: PlanWrite[],
+  oldPlanOf: (key: PlanKey) => DatePlan,
+) {
   const rows = writes.flatMap((write) => {
     if (!write.plan) return [];
     const { employeeId, date, reason, swapId } = write;
-    const { times, dailyMin, onCall, worksHoliday = false } = write.plan;
-    return { employeeId, date, reason, swapId, times, dailyMin, onCall, worksHoliday };
+    const old = oldPlanOf(write);
+    const replaced =
+      swapId && old.change ? { plan: columnsOf(old), reason: old.change.reason } : null;
+    return { employeeId, date, reason, swapId, replaced, ...columnsOf(write.plan) };
   });
   await tx.delete(planChanges).where(isChangeAmong(writes));
   await insertMany(tx, planChanges, rows);
 }
 
-const extrasOf = ({ worksHoliday, onCall }: DatePlan) => ({
+const extrasOf = ({ worksHoliday, onCall, extra }: DatePlan) => ({
   worksHoliday,
-  onCall: onCall && `${onCall.start}–${onCall.end}`,
+  onCall: formatOnCall({ onCall }),
+  extraWork: extra ? formatDuty(extra) : null,
 });
 
 const entryOf = (write: PlanWrite, before: DatePlan, after: DatePlan): LoggedChange => ({
@@ -96,7 +111,9 @@ export async function writePlans(
   // Said before any fault of the dates, since choosing others would not help.
   await assertNotOwnHours(tx, actor, employeeIds);
   const oldPlanOf = await loadPlans(tx, actor, writes);
-  for (const write of writes) assertPlannable(personOf(write.employeeId), oldPlanOf(write), write);
+  for (const write of route === 'restore' ? [] : writes) {
+    assertPlannable(personOf(write.employeeId), oldPlanOf(write), write);
+  }
 
   const byId = keyBy(writes, planIdOf);
   const whyOn = (employeeId: string, date: string) => ({
@@ -104,7 +121,7 @@ export async function writePlans(
     reason: byId[planIdOf({ employeeId, date })]?.reason ?? null,
   });
   return notingRewrites(tx, actor, { ranges, whyOn }, async () => {
-    await storePlans(tx, writes);
+    await storePlans(tx, writes, oldPlanOf);
     const planOf = await loadPlans(tx, actor, writes);
     await changeHours(tx, actor, {
       days: writes.map(({ employeeId, date, field }) => ({

@@ -42,6 +42,8 @@ export const profile = z.object({
       utcOffset: z.string(),
       /** The pay period that holds today. */
       currentMonth: z.string(),
+      /** Until a team has one, the menu offers no roster. */
+      keepsRosters: z.boolean().optional(),
     })
     .nullable(),
   companies: z.array(

@@ -16,6 +16,7 @@ import { payrollMessages } from './payroll';
 import { repeatMessages } from './repeats';
 import { receiptMessages } from './receipts';
 import { requestMessages } from './requests';
+import { rosterMessages } from './rosters';
 import { scheduleMessages } from './schedules';
 import { terminalMessages } from './terminals';
 import { vacationMessages } from './vacations';
@@ -35,6 +36,7 @@ const messages = {
   ...agreementMessages,
   ...scheduleMessages,
   ...vacationMessages,
+  ...rosterMessages,
   ...terminalMessages,
   ...requestMessages,
   ...closingMessages,

@@ -68,6 +68,14 @@ export const scheduleMessages = {
     en: '{date:date} is over, and this change would lower its credit. Only an admin can make it.',
   },
   swap_with_self: { pt: 'Escolha outra pessoa.', en: 'Choose another person.' },
+  not_a_workday: {
+    pt: 'Escolha um dia de trabalho.',
+    en: 'Choose a workday.',
+  },
+  not_a_day_off: {
+    pt: 'Escolha um dia de folga.',
+    en: 'Choose a day off.',
+  },
   nothing_to_swap: {
     pt: 'As duas pessoas já têm o mesmo horário nesta data.',
     en: 'The two people already have the same plan on this date.',

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { dayKinds } from '../../rules/hours/plan/day-plan';
+import { warningCodes } from '../../rules/hours/settled-day';
 import { dayFaults } from '../../rules/schedules/shift-checks';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
@@ -7,19 +8,45 @@ import { backDatingReason, planReason as reason } from '../hours/plan-rewrites';
 import { problem } from '../refusal';
 import { dailyMinField, dayTimes, dayTimesFields, dayTimesOf, reportFaults } from './shifts';
 
+export const duty = z.object({ times: dayTimes.nullable(), dailyMin: z.number().nullish() });
+
 /** The fields are described on `DatedPlan`. */
-export const datedPlan = z.object({
-  times: dayTimes.nullable(),
-  dailyMin: z.number().nullish(),
+export const datedPlan = duty.extend({
   worksHoliday: z.boolean().optional(),
   onCall: dayTimes.pick({ start: true, end: true }).nullish(),
+  extra: duty.nullish(),
 });
 
+export const datedWarning = z.object({
+  date: z.string(),
+  code: z.enum(warningCodes),
+  actual: z.number(),
+  limit: z.number(),
+});
+
+const ofPerson = { employeeId: z.string(), employeeName: z.string() };
+
+export const namedEdit = z.object({
+  ...ofPerson,
+  date: z.string(),
+  before: datedPlan,
+  plan: datedPlan,
+});
+export type NamedEdit = z.infer<typeof namedEdit>;
+
+/** Each day's plan before and after a change, and the legal limits that the change breaks. */
+export const checkedEdits = z.object({
+  edits: z.array(namedEdit),
+  warnings: z.array(datedWarning.extend(ofPerson)),
+});
+export type CheckedEdits = z.infer<typeof checkedEdits>;
+
 const datePlan = datedPlan.extend({
-  employeeId: z.string(),
-  employeeName: z.string(),
+  ...ofPerson,
   date: z.string(),
   kind: z.enum(dayKinds),
+  /** Work put on it is extra, unless the day off is moved. */
+  isOwedDayOff: z.boolean(),
   /** What the shift alone plans for the date; null on its rest days. */
   shiftTimes: dayTimes.nullable(),
   shiftDailyMin: z.number().nullish(),
@@ -37,18 +64,27 @@ const ofDate = {
 
 export const dayOffDraft = z.object({ reason });
 
-export const planChangeDraft = z
+const timesDraft = dayTimesFields
+  .superRefine(reportFaults((times) => dayFaults(dayTimesOf(times))))
+  .transform(dayTimesOf);
+
+export const dutyDraft = z
   .object({
     /** Null is a day off, unless `dailyMin` is given. */
-    times: dayTimesFields
-      .superRefine(reportFaults((times) => dayFaults(dayTimesOf(times))))
-      .nullable(),
+    times: timesDraft.nullable(),
     dailyMin: dailyMinField,
-    worksHoliday: z.boolean().optional(),
-    onCall: dayTimesFields.pick({ start: true, end: true }).nullish(),
-    reason,
   })
   .refine(({ times, dailyMin }) => !times || !dailyMin, problem('hours_with_times', 'dailyMin'));
+
+export const onCallDraft = dayTimesFields.pick({ start: true, end: true });
+
+export const planChangeDraft = dutyDraft.safeExtend({
+  worksHoliday: z.boolean().optional(),
+  onCall: onCallDraft.nullish(),
+  /** The workday that becomes a day off in exchange. Without one, work on a day off is extra. */
+  dayOffMovedTo: field.clearable(field.date),
+  reason,
+});
 
 export const swapDraft = z
   .object({
@@ -77,6 +113,7 @@ export const putPlanChange = endpoint({
   summary: 'Give a person other times, or a day off, for one date',
   access: 'hours:change',
   body: planChangeDraft,
+  response: datePlan.extend(checkedEdits.shape),
   previewable: true,
 });
 
@@ -95,7 +132,7 @@ export const createSwap = endpoint({
   summary: 'Let two people take each other’s plan on one date or two',
   access: 'hours:change',
   body: swapDraft,
-  response: z.object({ plans: z.array(datePlan) }),
+  response: checkedEdits.extend({ plans: z.array(datePlan) }),
   status: 201,
   previewable: true,
 });

@@ -1,5 +1,6 @@
 import { EARLIEST_DATE } from '../../time/calendar';
 import type { LocalDate, Minutes } from '../../time/units';
+import type { Sex } from '../employees/person';
 import { valueOn, type Version } from '../versions';
 
 /** CLT art. 59. */
@@ -10,8 +11,6 @@ export const MAX_BANKED_DAY_MIN = 600;
 export const MIN_REST_BETWEEN_DAYS_MIN = 660;
 /** CLT art. 67: those 11 hours, and 24 more. */
 export const MIN_WEEKLY_REST_MIN = 35 * 60;
-/** CLT art. 386. */
-export const MAX_SUNDAYS_IN_A_ROW_FOR_WOMEN = 1;
 /** The most that an agreement can allow, and so how far back Sundays are counted. */
 export const MAX_SUNDAYS_IN_A_ROW = 6;
 /** CLT art. 404. */
@@ -27,6 +26,10 @@ export function requiredBreakMin(countedMin: Minutes, mealMin: Minutes): Minutes
   if (countedMin > MAX_WORK_WITHOUT_MEAL_MIN) return mealMin;
   return countedMin > 240 ? 15 : 0;
 }
+
+/** A woman has every second Sunday off (CLT art. 386). */
+export const mostSundaysInARow = (sex: Sex | null, rules: { maxSundaysInARow: number }): number =>
+  sex === 'female' ? 1 : rules.maxSundaysInARow;
 
 interface WeeklyLimits {
   weekMin: Minutes;

@@ -52,4 +52,6 @@ export interface DatedPlan extends DayDuty {
   worksHoliday?: boolean;
   /** An end that is not after the start falls on the next calendar date. */
   onCall?: Pick<DayTimes, 'start' | 'end'> | null;
+  /** Work agreed for a day off. The day stays one, so all of that work earns its rate. */
+  extra?: DayDuty | null;
 }

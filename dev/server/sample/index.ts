@@ -16,6 +16,7 @@ import { hoursChapter } from './chapters/hours';
 import { onboardingChapter } from './chapters/onboarding';
 import { payrollChapter } from './chapters/payroll';
 import { requestsChapter } from './chapters/requests';
+import { rostersChapter } from './chapters/rosters';
 import { schedulesChapter } from './chapters/schedules';
 import { terminalsChapter } from './chapters/terminals';
 import { vacationsChapter } from './chapters/vacations';
@@ -33,6 +34,7 @@ const chapters = [
   deputiesChapter,
   payrollChapter,
   onboardingChapter,
+  rostersChapter,
 ];
 
 const findSampleCompany = ({ db }: Context) =>

@@ -7,6 +7,8 @@ import {
   swapDraft,
   type DatePlan,
 } from '@prumo/core/contracts/schedules/plan-changes';
+import { problem } from '@prumo/core/contracts/refusal';
+import { useState } from 'react';
 import { planTexts } from '../../locales/schedules/plans';
 import { notify } from '../../stores/notices';
 import { useApiMutation } from '../api/useApi';
@@ -15,7 +17,7 @@ import { useTexts } from '../useTexts';
 
 /** One form for each kind of one-date change, so that switching between them loses nothing. */
 export function usePlanForms(
-  { employeeId, date, times, usualTimes }: DatePlan,
+  { employeeId, date, kind, times, extra, onCall, usualTimes, isOwedDayOff }: DatePlan,
   onDone: () => void,
 ) {
   const t = useTexts(planTexts);
@@ -27,21 +29,35 @@ export function usePlanForms(
     notify(t(outcome));
     onDone();
   };
+  const [restDayWork, setRestDayWork] = useState<'extra' | 'moved'>('extra');
+  const isSettledBy = (newDayOff?: string | null) => restDayWork === 'extra' || Boolean(newDayOff);
+  const dayOff = { times: null, onCall, worksHoliday: kind === 'holiday' };
 
-  return {
+  const forms = {
     times: useSchemaForm({
-      schema: planChangeDraft,
-      defaultValues: { times: times ?? usualTimes, reason: '' },
+      schema: planChangeDraft.refine(
+        ({ dayOffMovedTo }) => !isOwedDayOff || isSettledBy(dayOffMovedTo),
+        problem('required', 'dayOffMovedTo'),
+      ),
+      defaultValues: {
+        ...dayOff,
+        times: times ?? extra?.times ?? usualTimes,
+        dayOffMovedTo: '',
+        reason: '',
+      },
       onSubmit: (body) => change.mutateAsync({ params, body }).then(finish('changed')),
     }),
     off: useSchemaForm({
       schema: dayOffDraft,
       defaultValues: { reason: '' },
       onSubmit: ({ reason }) =>
-        change.mutateAsync({ params, body: { times: null, reason } }).then(finish('changed')),
+        change.mutateAsync({ params, body: { ...dayOff, reason } }).then(finish('changed')),
     }),
     swap: useSchemaForm({
-      schema: swapDraft,
+      schema: swapDraft.refine(
+        ({ otherDate }) => isSettledBy(otherDate),
+        problem('required', 'otherDate'),
+      ),
       defaultValues: { employeeId, date, otherEmployeeId: '', otherDate: '', reason: '' },
       onSubmit: (body) => swap.mutateAsync({ body }).then(finish('swapped')),
     }),
@@ -51,4 +67,15 @@ export function usePlanForms(
       onSubmit: (body) => remove.mutateAsync({ params, body }).then(finish('restored')),
     }),
   };
+
+  function chooseRestDayWork(choice: typeof restDayWork) {
+    setRestDayWork(choice);
+    if (choice === 'moved') return;
+    forms.times.setValue('dayOffMovedTo', '');
+    forms.swap.setValue('otherDate', '');
+  }
+
+  return { ...forms, dayOff, restDayWork, chooseRestDayWork };
 }
+
+export type PlanForms = ReturnType<typeof usePlanForms>;

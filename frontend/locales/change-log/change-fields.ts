@@ -78,6 +78,8 @@ export const changeFieldTexts = defineTexts('changeFields', {
   },
   'field.times': { pt: 'Horários', en: 'Times' },
   'field.dailyMin': { pt: 'Horas por dia', en: 'Hours a day' },
+  'field.extraWork': { pt: 'Trabalho extra na folga', en: 'Extra work on a day off' },
+  'field.onCall': { pt: 'Sobreaviso', en: 'On call' },
   'field.worksHoliday': { pt: 'Trabalha no feriado', en: 'Works on the holiday' },
   'field.workday': { pt: 'Jornada', en: 'Workday' },
   'field.toleranceMin': { pt: 'Tolerância por marcação', en: 'Tolerance per punch' },

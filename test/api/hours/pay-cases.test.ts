@@ -92,7 +92,7 @@ describe('payroll', () => {
       7: null,
     });
     expect(await person.day(3)).toMatchObject({ kind: 'free', overtime: [{ percent: 50 }] });
-    await person.plan(7, { times: times('08:00 12:00') });
+    await person.plan(7, { times: times('08:00 12:00'), dayOffMovedTo: '2027-03-01' });
     expect(await person.day(3)).toMatchObject({ kind: 'rest', overtime: [{ percent: 100 }] });
   });
 

@@ -58,6 +58,7 @@ test('a swap needs an admin when it costs either person, and keeps its reason fr
     employeeId: bruno.id,
     otherEmployeeId: ana.id,
     date: '2027-03-06',
+    otherDate: '2027-04-09',
     reason: 'Cirurgia',
   };
   await expect(manager.post('/swaps', swap)).rejects.toMatchObject(NEEDS_ADMIN);

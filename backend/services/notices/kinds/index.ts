@@ -5,6 +5,7 @@ import type { Settled } from '../../hours/settled-days';
 import { dayIncomplete } from './days';
 import type { NoticeKind } from './kind';
 import { monthToSign, signatureVoided } from './months';
+import { planRequestMoved } from './plan-requests';
 import { planChanged, plansChanged, shiftChanged } from './plans';
 import { requestDecided } from './requests';
 import { vacationDecided } from './vacations';
@@ -15,6 +16,7 @@ export const noticeKinds = {
   vacation_decided: vacationDecided,
   plan_changed: planChanged,
   plans_changed: plansChanged,
+  plan_request_moved: planRequestMoved,
   shift_changed: shiftChanged,
   day_incomplete: dayIncomplete,
   month_to_sign: monthToSign,

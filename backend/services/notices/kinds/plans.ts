@@ -5,7 +5,7 @@ import {
   type ShiftPattern,
 } from '@prumo/core/rules/hours/plan/shift-times';
 import { formatDuty } from '@prumo/core/rules/schedules/shift-text';
-import { dayFirst, rangeText } from '@prumo/core/time/calendar';
+import { dayAndMonth, dayFirst } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate, Month } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
@@ -21,7 +21,8 @@ const wording = {
     onCall: (times: string) => ` Sobreaviso: ${times}.`,
     dayLink: 'Ver o dia',
     daysTitle: 'Seus horários mudaram',
-    days: (count: number, dates: string) => `Confira o horário de ${count} dias: ${dates}.`,
+    off: 'Folga',
+    extra: ' (trabalho extra na folga)',
     shiftTitle: 'Sua escala mudou',
     from: 'A partir de',
     noShift: 'sem escala',
@@ -36,7 +37,8 @@ const wording = {
     onCall: (times: string) => ` On call: ${times}.`,
     dayLink: 'See the day',
     daysTitle: 'Your schedule changed',
-    days: (count: number, dates: string) => `Check the plan of ${count} days: ${dates}.`,
+    off: 'Day off',
+    extra: ' (extra work on a day off)',
     shiftTitle: 'Your shift changed',
     from: 'From',
     noShift: 'no shift',
@@ -51,16 +53,19 @@ interface ChangedDay {
   /** Null is a day off. */
   duty: string | null;
   onCall: string | null;
+  extra?: true;
 }
 
 export const planChanged: NoticeKind<ChangedDay> = {
   topicOf: ({ date }) => `plan ${date}`,
-  word({ date, duty, onCall }, language, employeeId) {
+  word({ date, duty, onCall, extra }, language, employeeId) {
     const words = wording[language];
     return {
       tone: 'primary',
       title: words.dayTitle(dayFirst(date)),
-      text: (duty ? words.duty(duty) : words.dayOff) + (onCall ? words.onCall(onCall) : ''),
+      text:
+        (duty ? words.duty(duty + (extra ? words.extra : '')) : words.dayOff) +
+        (onCall ? words.onCall(onCall) : ''),
       link: { label: words.dayLink, path: `/days/${employeeId}/${date}` },
     };
   },
@@ -71,15 +76,28 @@ export const planChanged: NoticeKind<ChangedDay> = {
 };
 
 /** Many of a person's days, changed at once. */
-export const plansChanged: NoticeKind<DateRange & { month: Month; days: ChangedDay[] }> = {
+export const plansChanged: NoticeKind<
+  DateRange & { month: Month; days: ChangedDay[]; isAhead: boolean }
+> = {
   topicOf: ({ from, to }) => `plans ${from} ${to}`,
   word(facts, language) {
     const words = wording[language];
+    const alike = groupBy(facts.days, ({ duty, onCall, extra }) => `${duty} ${onCall} ${extra}`);
+    const lines = Object.values(alike).flatMap((days) =>
+      days.slice(0, 1).map(({ duty, onCall, extra }) => {
+        const dates = days.map(({ date }) => dayAndMonth(date)).join(', ');
+        const plan = (duty ?? words.off) + (extra ? words.extra : '');
+        return `${plan}: ${dates}.${onCall ? words.onCall(onCall) : ''}`;
+      }),
+    );
     return {
       tone: 'primary',
       title: words.daysTitle,
-      text: words.days(facts.days.length, rangeText(facts)),
-      link: { label: words.monthLink, path: `/mirror?month=${facts.month}` },
+      text: lines.join('\n'),
+      link: {
+        label: words.monthLink,
+        path: facts.isAhead ? '/my-schedule' : `/mirror?month=${facts.month}`,
+      },
     };
   },
 };

@@ -1,7 +1,7 @@
-import { planDay } from '@prumo/core/rules/hours/plan/day-plan';
 import type { Schedule } from '@prumo/core/rules/hours/timesheet';
-import { formatDuty } from '@prumo/core/rules/schedules/shift-text';
-import { earlierOf, laterOf, monthOf } from '@prumo/core/time/calendar';
+import { standingPlan } from '@prumo/core/rules/schedules/dated-plans';
+import { formatDuty, formatOnCall } from '@prumo/core/rules/schedules/shift-text';
+import { addMonths, earlierOf, laterOf, monthOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { listener } from '../../events';
@@ -14,9 +14,9 @@ import { findAudience } from './audience';
 const MOST_TOLD_APART = 2;
 
 function dayAsPlanned(schedule: Schedule, date: LocalDate) {
-  const onCall = schedule.planChanges[date]?.onCall;
-  const duty = formatDuty(planDay(schedule, date));
-  return { date, duty, onCall: onCall ? `${onCall.start}–${onCall.end}` : null };
+  const plan = standingPlan(schedule, date);
+  const duty = formatDuty(plan.extra ?? plan);
+  return { date, duty, onCall: formatOnCall(plan), ...(plan.extra && { extra: true as const }) };
 }
 
 /** It tells the plans as they stand when it runs, so the order of these jobs does not matter. */
@@ -39,7 +39,8 @@ export const tellOfPlans = listener('tell-of-plans', async (context, { companyId
     if (days.length <= MOST_TOLD_APART) {
       told.push(...apart);
     } else {
-      const facts = { from, to, month: monthOf(from), days };
+      const isAhead = from >= present.today && monthOf(to) <= addMonths(monthOf(present.today), 1);
+      const facts = { from, to, month: monthOf(from), days, isAhead };
       told.push({ employeeId, kind: 'plans_changed', facts });
       outdated.push(...apart);
     }

@@ -3,12 +3,12 @@ import { addMonthsToDate, daysSinceMonday } from '../../../time/calendar';
 import {
   MAX_BANKED_DAY_MIN,
   MAX_OVERTIME_MIN,
-  MAX_SUNDAYS_IN_A_ROW_FOR_WOMEN,
   MAX_WORK_WITHOUT_MEAL_MIN,
   MAX_WORKDAYS_IN_A_ROW,
   MIN_AGE_FOR_NIGHT_WORK,
   MIN_REST_BETWEEN_DAYS_MIN,
   MIN_WEEKLY_REST_MIN,
+  mostSundaysInARow,
   weeklyLimitsOn,
 } from '../legal-limits';
 import { plannedWeekMinOf } from '../plan/shift-load';
@@ -101,10 +101,7 @@ const fewRestDays: Check = (facts) => {
 };
 
 const sundaysInARow: Check = ({ input }) => {
-  const limit =
-    input.person.sex === 'female'
-      ? MAX_SUNDAYS_IN_A_ROW_FOR_WOMEN
-      : input.terms.rules.maxSundaysInARow;
+  const limit = mostSundaysInARow(input.person.sex, input.terms.rules);
   // The count stops at the first one too many, so it does not depend on how much history is in view.
   return above('sundays_in_a_row', Math.min(input.sundaysInARow, limit + 1), limit);
 };

@@ -37,6 +37,8 @@ export interface DayPlan {
   /** Null, and `spans` empty, when no fixed times are planned. */
   times: DayTimes | null;
   spans: readonly Span[];
+  /** When the person is due, for their `spans` or for extra work. Punches near it are this day's. */
+  presence: readonly Span[];
   /** What an hours-only day expects. */
   dailyMin: Minutes | null;
   /** The time at which work earns the holiday's rate. */
@@ -74,6 +76,7 @@ export const emptyPlan = (
   shift,
   times: null,
   spans: [],
+  presence: [],
   dailyMin: null,
   holiday: [],
   worksHoliday: false,
@@ -108,6 +111,7 @@ export function planDay(schedule: Schedule, date: LocalDate): DayPlan {
   const duty: DatedPlan = change ?? shiftDutyOn(shift, date);
   const ordinaryKind = isDayOff(duty) ? kindOfDayOff(schedule, shift, date) : 'work';
   const spans = duty.times ? spansOf(duty.times, date, schedule.zone) : [];
+  const extra = duty.extra?.times && spansOf(duty.extra.times, date, schedule.zone);
   const holiday = shift.cycle?.holidaysAreOrdinary ? [] : holidayTimeOf(schedule, date);
   const isHoliday = about.holidayName !== null && holiday.length > 0;
   const worksHoliday = duty.worksHoliday ?? false;
@@ -120,6 +124,7 @@ export function planDay(schedule: Schedule, date: LocalDate): DayPlan {
     shift,
     times: stands ? duty.times : null,
     spans: stands ? spans : [],
+    presence: extra ?? (stands ? spans : []),
     dailyMin: stands ? (duty.dailyMin ?? null) : null,
     holiday,
     worksHoliday,

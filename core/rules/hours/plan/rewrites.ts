@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { datesIn, earlierOf, laterOf } from '../../../time/calendar';
 import type { DateRange, Instant, LocalDate } from '../../../time/units';
-import { formatDuty } from '../../schedules/shift-text';
+import { formatDuty, formatOnCall } from '../../schedules/shift-text';
 import { settleDay } from '../day/settle-day';
 import { dayInputsOf } from '../settle-days';
 import type { SettledDay } from '../settled-day';
@@ -18,11 +18,11 @@ export interface PlanSummary {
 }
 
 function summaryOf(timesheet: Timesheet, plan: DayPlan): PlanSummary {
-  const onCall = timesheet.planChanges[plan.date]?.onCall;
+  const { onCall, extra } = timesheet.planChanges[plan.date] ?? {};
   return {
-    duty: formatDuty(plan),
+    duty: extra ? `extra ${formatDuty(extra)}` : formatDuty(plan),
     hasShift: plan.shift !== null,
-    onCall: onCall ? `${onCall.start}–${onCall.end}` : null,
+    onCall: formatOnCall({ onCall }),
   };
 }
 

@@ -28,7 +28,7 @@ function nearestShiftDate(at: Instant, openOn: LocalDate | null, planOn: Planner
   const ownDay = dayNumberOf(localDateOf(at, zone));
   for (let days = -WORKDAY_REACH.after; days <= WORKDAY_REACH.before; days++) {
     const date = dateOfDayNumber(ownDay + days);
-    const shift = extentOf(planOn(date).spans);
+    const shift = extentOf(planOn(date).presence);
     const distance = shift ? distanceTo(shift, at) : Infinity;
     const closesPair = nearest !== null && nearest === openOn;
     if (distance < shortest || (distance === shortest && !closesPair)) {
@@ -51,7 +51,7 @@ function onCallDate(at: Instant, planOn: Planner, zone: Zone) {
 function carriesOnUntil(plan: DayPlan, punches: readonly CountedPunch[]): Instant {
   const [first, last] = [punches[0], punches.at(-1)];
   if (!first || !last) return -Infinity;
-  const began = Math.min(first.at, plan.spans[0]?.start ?? Infinity);
+  const began = Math.min(first.at, plan.presence[0]?.start ?? Infinity);
   const isCallOut =
     punches.length % 2 === 1 && plan.onCall.some((span) => distanceTo(span, last.at) === 0);
   if (isCallOut) return last.at + LONGEST_PAIR_MS;
@@ -67,7 +67,7 @@ export function workdayEndsAt(
 ): Instant {
   return Math.max(
     instantOf(addDays(plan.date, 1), '00:00', zone),
-    (plan.spans.at(-1)?.end ?? -Infinity) + SHIFT_REACH_MIN * MINUTE_MS,
+    (plan.presence.at(-1)?.end ?? -Infinity) + SHIFT_REACH_MIN * MINUTE_MS,
     plan.onCall.at(-1)?.end ?? -Infinity,
     carriesOnUntil(plan, punches),
   );

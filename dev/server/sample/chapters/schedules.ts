@@ -1,11 +1,9 @@
 import { addNationalHolidays, holidayEndpoints } from '@prumo/core/contracts/schedules/holidays';
 import { createSwap } from '@prumo/core/contracts/schedules/plan-changes';
 import { vacationEndpoints } from '@prumo/core/contracts/vacations/vacations';
-import { addDays, weekdayOf } from '@prumo/core/time/calendar';
+import { addDays, mondayOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import type { Sample, SampleChapter } from '../sample';
-
-const mondayOf = (date: LocalDate) => addDays(date, -((weekdayOf(date) + 6) % 7));
 
 async function addHolidays({ admin, firstDay, today }: Sample) {
   for (const year of new Set([firstDay, today].map((date) => Number(date.slice(0, 4))))) {

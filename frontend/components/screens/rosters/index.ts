@@ -1,0 +1,2 @@
+export { MyScheduleScreen } from './own/MyScheduleScreen';
+export { RosterScreen } from './RosterScreen';
