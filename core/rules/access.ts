@@ -44,6 +44,8 @@ const accessTable = {
   /** What lies behind the hours: photos, positions, documents and people's own words. */
   'records:read': byRank,
   'hours:change': leaders,
+  /** It is carried out later, in the name of the member who offered it. */
+  'covers:offer': leaders,
   'bank:post': admins,
   'requests:file': byRank,
   'team:watch': leaders,
@@ -71,6 +73,7 @@ export function reachOf(role: Role, action: Action): Reach | undefined {
 const inPerson: Action[] = [
   'access:grant',
   'deputies:name',
+  'covers:offer',
   'own-data:use',
   'punches:create',
   'periods:sign',

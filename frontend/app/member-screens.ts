@@ -14,6 +14,7 @@ import { ownVacationScreens } from './employee/vacation-screens';
 import { closingScreens } from './manager/closing-screens';
 import { oversightScreens } from './manager/oversight-screens';
 import { payrollScreens } from './manager/payroll-screens';
+import { rosterScreens } from './manager/roster-screens';
 import { reportScreens } from './manager/report-screens';
 import { requestReviewScreens } from './manager/request-screens';
 import { vacationScreens } from './manager/vacation-screens';
@@ -25,6 +26,7 @@ export const memberScreens = [
   hoursScreens,
   requestScreens,
   noticeScreens,
+  rosterScreens,
   ownVacationScreens,
   vacationScreens,
   oversightScreens,

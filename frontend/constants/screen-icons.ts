@@ -2,6 +2,7 @@ import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import account from '@iconify-icons/mdi/account-outline';
 import beach from '@iconify-icons/mdi/beach';
 import briefcase from '@iconify-icons/mdi/briefcase-outline';
+import calendarAccount from '@iconify-icons/mdi/calendar-account-outline';
 import calendarClock from '@iconify-icons/mdi/calendar-clock-outline';
 import calendarLock from '@iconify-icons/mdi/calendar-lock-outline';
 import calendarMonth from '@iconify-icons/mdi/calendar-month-outline';
@@ -45,6 +46,8 @@ export const screenIcons = {
   Teams: accountGroup,
   Positions: briefcase,
   Shifts: calendarClock,
+  Roster: calendarAccount,
+  MySchedule: calendarClock,
   Holidays: calendarStar,
   Vacations: beach,
   Terminals: tablet,

@@ -57,6 +57,8 @@ export const screenTitles = defineTexts('screen-titles', {
   PositionEditor: { pt: 'Cargo', en: 'Position' },
   Shifts: { pt: 'Escalas', en: 'Shifts' },
   ShiftEditor: { pt: 'Escala', en: 'Shift' },
+  Roster: { pt: 'Escala do mês', en: 'Roster' },
+  MySchedule: { pt: 'Minha escala', en: 'My schedule' },
   Holidays: { pt: 'Feriados', en: 'Holidays' },
   HolidayEditor: { pt: 'Feriado', en: 'Holiday' },
   Vacations: { pt: 'Férias', en: 'Vacations' },

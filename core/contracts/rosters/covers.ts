@@ -49,7 +49,7 @@ export const offerCover = endpoint({
   method: 'POST',
   path: '/covers',
   summary: 'Ask someone to cover; their plan changes when they accept',
-  access: 'hours:change',
+  access: 'covers:offer',
   body: gap.safeExtend({ employeeId: field.id }),
   response: planRequest,
   status: 201,

@@ -19,6 +19,7 @@ import { Quote } from '../../requests/Quote';
 const icons: Record<string, Glyph> = {
   request_decided: screenIcons.Requests,
   vacation_decided: screenIcons.Vacations,
+  plan_request_moved: screenIcons.Roster,
   plan_changed: screenIcons.Shifts,
   plans_changed: screenIcons.Shifts,
   shift_changed: screenIcons.Shifts,

@@ -3,6 +3,7 @@ import checkAll from '@iconify-icons/mdi/check-all';
 import close from '@iconify-icons/mdi/close';
 import plus from '@iconify-icons/mdi/plus';
 import { listReviewQueue, MOST_REVIEWS_AT_ONCE } from '@prumo/core/contracts/requests/requests';
+import { listPlanRequestQueue } from '@prumo/core/contracts/rosters/requests';
 import { listVacationQueue } from '@prumo/core/contracts/vacations/requests';
 import { MINUTE_MS } from '@prumo/core/time/units';
 import { useIsFocused } from '@react-navigation/native';
@@ -26,20 +27,23 @@ import { Loaded, PageMessage } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
 import { ApprovalCard } from '../../requests/ApprovalCard';
 import { ReviewButtons } from '../../requests/ReviewButtons';
+import { PlanRequestQueue } from '../../rosters/PlanRequestQueue';
 import { VacationQueue } from '../../vacations/VacationQueue';
 
 interface Props {
   vacations: ComponentProps<typeof VacationQueue>['queue'];
+  plans: ComponentProps<typeof PlanRequestQueue>['queue'];
 }
 
-function CaughtUp({ vacations }: Props) {
+function CaughtUp({ vacations, plans }: Props) {
   const t = useTexts(approvalTexts);
   const { teamId, employeeId } = useParams<'Approvals'>();
   const text = t(teamId || employeeId ? 'emptyFilter' : 'empty');
   return (
     <Loaded query={vacations}>
       {({ length }) =>
-        length === 0 && (
+        length === 0 &&
+        !plans.data?.length && (
           <PageMessage icon={checkAll} tone="success" title={t('emptyTitle')} text={text} />
         )
       }
@@ -47,7 +51,7 @@ function CaughtUp({ vacations }: Props) {
   );
 }
 
-function QueueHead({ vacations, children }: Props & { children: ReactNode }) {
+function QueueHead({ vacations, plans, children }: Props & { children: ReactNode }) {
   const t = useTexts(approvalTexts);
   const common = useTexts(commonTexts);
   const screens = useScreens();
@@ -86,6 +90,7 @@ function QueueHead({ vacations, children }: Props & { children: ReactNode }) {
           style={{ marginLeft: 'auto' }}
         />
       </Row>
+      <PlanRequestQueue queue={plans} />
       <VacationQueue queue={vacations} />
     </>
   );
@@ -98,6 +103,7 @@ export function ApprovalsScreen() {
   const live = { refetchInterval: useIsFocused() ? MINUTE_MS : undefined };
   const list = useApiList(listReviewQueue, { query }, live);
   const vacations = useApiList(listVacationQueue, { query: { ...query, limit: 5 } }, live);
+  const plans = useApiList(listPlanRequestQueue, { query: { ...query, limit: 5 } }, live);
   const reviewing = useReview();
   const [ticked, setTicked] = useState<string[]>([]);
   const ids = list.data?.map(({ id }) => id) ?? [];
@@ -121,7 +127,7 @@ export function ApprovalsScreen() {
           />
         )}
         header={
-          <QueueHead vacations={vacations}>
+          <QueueHead vacations={vacations} plans={plans}>
             {ids.length > 1 && (
               <FilterChip
                 icon={checkAll}
@@ -132,7 +138,7 @@ export function ApprovalsScreen() {
             )}
           </QueueHead>
         }
-        empty={<CaughtUp vacations={vacations} />}
+        empty={<CaughtUp vacations={vacations} plans={plans} />}
       />
       {selected.length > 0 && (
         <ActionBar>

@@ -49,7 +49,6 @@ function NeedFields({
             form={form}
             name={`needs.${index}.byWeekday.${weekday}`}
             label={shortWeekday(weekday)}
-            selectTextOnFocus
           />
         ))}
         {positionId ? (

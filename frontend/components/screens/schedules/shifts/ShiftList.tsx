@@ -25,6 +25,7 @@ import { Tag } from '../../../common/Tag';
 import { Row } from '../../../layouts/Stack';
 import { RecordCard } from '../../../lists/RecordCard';
 import { RecordList } from '../../../lists/RecordList';
+import { RosterLink } from '../../../rosters/RosterLink';
 import type { Column } from '../../../lists/table';
 import { MONDAY_FIRST } from './shift-form';
 
@@ -130,6 +131,7 @@ export function ShiftList() {
       records={useRecordSearch(shiftEndpoints.list)}
       icon={screenIcons.Shifts}
       texts={{ intro: t('intro'), add: t('add'), empty: t('empty') }}
+      actions={<RosterLink />}
       onAdd={() => screens.navigate('ShiftEditor')}
       table={{ columns: useColumns(), onOpen }}
       renderItem={(shift) => <ShiftCard shift={shift} onPress={() => onOpen(shift)} />}
