@@ -46,6 +46,7 @@ const subjectOrder = [
   'punches',
   'receipts',
   'requests',
+  'treatment',
   'reports',
   'payroll',
   'closing',

@@ -8,6 +8,7 @@ import { punchRoutes } from './punches/punches';
 import { receiptRoutes } from './receipts/receipts';
 import { reminderRoutes } from './punches/reminders';
 import { terminalRoutes } from './terminals/terminals';
+import { treatmentRoutes } from './treatment/treatment';
 import { adminRoutes } from './company/admins';
 import { apiKeyRoutes } from './api-keys/api-keys';
 import { deputyRoutes } from './company/deputies';
@@ -65,6 +66,7 @@ export const routes: Route[] = [
   dayRoutes,
   changeLogRoutes,
   noticeRoutes,
+  treatmentRoutes,
   oversightRoutes,
   periodRoutes,
   signatureRoutes,
@@ -89,7 +91,7 @@ export const routes: Route[] = [
   vacationPlanningRoutes,
 ].flat();
 
-const overManyPeople = [...oversightRoutes, ...employeeBatchRoutes];
+const overManyPeople = [...oversightRoutes, ...treatmentRoutes, ...employeeBatchRoutes];
 
 /** It may go through everyone's days, or it draws a document. The one public download is a stored file. */
 export function isLongWork(route: Route) {

@@ -10,7 +10,7 @@ import { subquery } from './subquery';
 export const isAnnulled = subquery<boolean>`exists (
   select from ${annulments} where ${annulments.punchId} = ${punches.id})`;
 
-export const isAccepted = subquery<boolean>`exists (
+const isAccepted = subquery<boolean>`exists (
   select from ${driftAcceptances} where ${driftAcceptances.punchId} = ${punches.id})`;
 
 const needsAcceptance =

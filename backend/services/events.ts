@@ -20,6 +20,14 @@ interface Events {
   shiftChanged: { companyId: string; employeeIds: string[]; from: LocalDate };
   /** Of recent days only, and again each time that one is settled. */
   dayLeftIncomplete: { employeeId: string; date: LocalDate; missingTime: LocalTime | null };
+  dayQuestioned: {
+    employeeId: string;
+    date: LocalDate;
+    stepId: string;
+    askerName: string;
+    question: string;
+    missedTime: boolean;
+  };
   signatureAsked: PersonsMonth & { reminder: boolean; askedOn: LocalDate };
   signatureVoided: PersonsMonth;
 }
@@ -57,6 +65,7 @@ export const listeners = {
   'tell-of-plan-request': { on: { planRequestMoved: (requests) => requests } },
   'tell-of-shifts': { on: { shiftChanged: (changes) => changes } },
   'tell-of-incomplete-days': { on: { dayLeftIncomplete: inOneJob<'dayLeftIncomplete'> } },
+  'tell-of-questions': { on: { dayQuestioned: inOneJob<'dayQuestioned'> } },
   'tell-of-months-to-sign': { on: { signatureAsked: inOneJob<'signatureAsked'> } },
   'tell-of-voided-signatures': { on: { signatureVoided: inOneJob<'signatureVoided'> } },
 } satisfies Record<string, Subscription>;

@@ -1,6 +1,7 @@
 import {
   getDashboard,
   getEvent,
+  getNeighbours,
   listBanks,
   listEvents,
   listFlaggedDays,
@@ -15,6 +16,7 @@ import { readDashboard } from '../../services/oversight/dashboard';
 import { findEvents, readEvent } from '../../services/oversight/events';
 import { findFlaggedDays } from '../../services/oversight/flagged-days';
 import { findLastPunches } from '../../services/oversight/monitor';
+import { findNeighbours } from '../../services/oversight/neighbours';
 import { findPresence } from '../../services/oversight/presence';
 import { findRefusedPunches } from '../../services/oversight/refused-punches';
 import { findSilentTerminals } from '../../services/oversight/silent-terminals';
@@ -31,6 +33,7 @@ export const oversightRoutes = [
     findRefusedPunches(context, actor, query),
   ),
   route(listLastPunches, ({ context, actor, query }) => findLastPunches(context, actor, query)),
+  route(getNeighbours, ({ context, actor, query }) => findNeighbours(context, actor, query)),
   route(listEvents, ({ context, actor, query }) => findEvents(context, actor, query)),
   route(getEvent, ({ context, actor, params }) => readEvent(context, actor, params.id)),
 ];

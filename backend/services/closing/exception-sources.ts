@@ -1,9 +1,7 @@
 import type { ExceptionKind } from '@prumo/core/contracts/closing/periods';
+import type { DayProblem, PunchProblem } from '@prumo/core/rules/treatment/problems';
 import { isoOf } from '@prumo/core/time/zone';
-import { sql, type SQL } from 'drizzle-orm';
-import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
-import { fallsOn } from '../../data/local-days';
-import { isAccepted, isAnnulled } from '../../data/punch-status';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import { devicesOfTerminal } from '../../data/stranded-punches';
 import { closedPeriodPunches, punches } from '../../models/ledger';
 import { periodMembers, periods } from '../../models/closing';
@@ -11,7 +9,8 @@ import { requests } from '../../models/requests';
 import { terminals } from '../../models/terminals';
 import type { Actor } from '../actor';
 import { dayColumns, daysIn, type Settled } from '../hours/settled-days';
-import { isLeftOut, settledDateOfPunch } from '../hours/day-of-punch';
+import { isLeftOut } from '../hours/day-of-punch';
+import { dateOfPunch, dayHas, punchesWith } from '../treatment/problems';
 import { closedInScope, isChosen, sealedInScope, selectOpenPeople, type DatedScope } from './scope';
 
 /** When the scope's last workday is over for everyone, night shifts included. A leaver's ends early. */
@@ -32,28 +31,23 @@ export function exceptionSources(db: Settled, actor: Actor, scope: DatedScope) {
   const { from, to } = scope;
   const people = sql`(select id from ${selectOpenPeople(db, actor, scope)} people)`;
   const companyDateOf = (at: unknown) => sql`(${at} at time zone ${actor.zone})::date`;
-  const placedPunches = sql`select ${punches.id}, ${punches.employeeId},
-    coalesce(${settledDateOfPunch(db)}, ${companyDateOf(punches.at)}) as date, ${punches.at} from ${punches}`;
-  // The offset has the workday looked up only for these people's punches, not the whole company's.
-  const doubtfulPunches = (doubt: SQL) => sql`select * from (${placedPunches}
-      where ${punches.companyId} = ${actor.companyId} and ${punches.employeeId} in ${people}
-        and ${fallsOn(punches.at, datesReachedBy(scope), actor.zone)}
-        and ${doubt} and not ${isAnnulled} offset 0) placed
-    where date between ${from} and ${to}`;
+  const among = { from, to, isTheirs: (id: Column) => sql`${id} in ${people}` };
+  const doubtful = (problem: PunchProblem) => punchesWith(db, actor, among, problem);
+  const daysWith = (problem: DayProblem) =>
+    sql`select employee_id as id, employee_id, date, null::timestamptz as at from ${daysIn(db)}
+      where ${dayHas(db, problem)} and date between ${from} and ${to} and employee_id in ${people}`;
   const end = endOfScope(db, actor, scope);
-  const isDrifted = sql`'clock_drift' = any(${punches.events})`;
 
   return {
     pending_request: sql`select id, employee_id, date, created_at as at from ${requests}
       where company_id = ${actor.companyId} and status = 'pending'
         and date <= ${to} and end_date >= ${from} and employee_id in ${people}`,
-    incomplete_day: sql`select employee_id as id, employee_id, date, null::timestamptz as at
-      from ${daysIn(db)}
-      where incomplete and date between ${from} and ${to} and employee_id in ${people}`,
-    drifted_punch: doubtfulPunches(sql`${isDrifted} and not ${isAccepted}`),
-    offline_punch: doubtfulPunches(
-      sql`${punches.source} = 'app' and 'offline' = any(${punches.events}) and not ${isDrifted}`,
-    ),
+    incomplete_day: daysWith('incomplete'),
+    inverted_day: daysWith('inverted'),
+    absence: daysWith('absence'),
+    drifted_punch: sql`${doubtful('unaccepted')} union all ${doubtful('clock_drift')}`,
+    mocked_punch: doubtful('mocked_position'),
+    offline_punch: doubtful('offline'),
     silent_terminal: sql`select id, null::uuid as employee_id,
         ${companyDateOf(sql`min(device.last_seen_at)`)} as date, min(device.last_seen_at) as at
       from ${terminals} cross join lateral ${devicesOfTerminal} device
@@ -61,7 +55,8 @@ export function exceptionSources(db: Settled, actor: Actor, scope: DatedScope) {
         and (${actor.today > to} or ${end} < ${isoOf(actor.now)})
         and (device.last_seen_at < ${end} or device.queue_length > 0)
       group by id`,
-    late_punch: sql`${placedPunches}
+    late_punch: sql`select ${punches.id}, ${punches.employeeId},
+        ${dateOfPunch(db, actor)} as date, ${punches.at} from ${punches}
       join ${closedPeriodPunches} on ${closedPeriodPunches.punchId} = ${punches.id}
       where ${closedPeriodPunches.periodId} in (
           select id from ${periods} where ${closedInScope(actor, scope)}

@@ -6,6 +6,7 @@ import { digestJobs } from './digest/jobs';
 import {
   tellOfIncompleteDays,
   tellOfMonthsToSign,
+  tellOfQuestions,
   tellOfVoidedSignatures,
 } from './listeners/hours';
 import { tellOfPlanRequest } from './listeners/plan-requests';
@@ -35,6 +36,7 @@ export const noticeJobs: Job[] = [
   tellOfIncompleteDays,
   tellOfMonthsToSign,
   tellOfVoidedSignatures,
+  tellOfQuestions,
   mailNotice,
   sweepOldNotices,
   ...digestJobs,

@@ -8,7 +8,7 @@ import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { bankSummaries } from '../hours/bank/balances';
-import { pageMembers, watchMembers } from './members';
+import { pageMembers, watchMembers } from '../employees/members';
 
 const figureOf: Record<BankGroup, (bank: BankSummary) => Minutes> = {
   credit: (bank) => bank.balanceMin,

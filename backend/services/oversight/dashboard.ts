@@ -2,6 +2,7 @@ import {
   bankGroups,
   presenceGroups,
   type Dashboard,
+  type DayFlag,
 } from '@prumo/core/contracts/oversight/oversight';
 import { recordOf } from '@prumo/core/record-of';
 import { isoOf } from '@prumo/core/time/zone';
@@ -14,10 +15,11 @@ import { daysIn } from '../hours/settled-days';
 import { totalOf } from './banks';
 import { countRecentEvents } from './events';
 import { isFlagged } from './flagged-days';
-import { watchMembers } from './members';
+import { watchMembers } from '../employees/members';
 import { isInGroup, loadPresence } from './presence';
 import { wasRefusedLately } from './refused-punches';
 import { isSilent } from './silent-terminals';
+import { loadTrend } from './trend';
 
 /** Every query is keyed by the members' ids, so its cost follows the team's size, not the company's. */
 export async function readDashboard(
@@ -26,18 +28,22 @@ export async function readDashboard(
   teamId?: string,
 ): Promise<Dashboard> {
   const { db, ids, employedIds } = await watchMembers(context.db, actor, { teamId });
-  const [presenceFor, banks, events] = await Promise.all([
+  const [presenceFor, banks, events, trend] = await Promise.all([
     loadPresence(db, actor, employedIds),
     bankSummaries(db, actor, ids),
     countRecentEvents(db, actor, ids),
+    loadTrend(db, actor, ids),
   ]);
-  const [pendingRequests, incomplete, warning, silentTerminals, refused] = await Promise.all([
-    countPendingRequests(db, actor, teamId),
-    db.$count(daysIn(db), isFlagged(actor, ids, 'incomplete')),
-    db.$count(daysIn(db), isFlagged(actor, ids, 'warning')),
-    db.$count(terminals, isSilent(actor)),
-    db.$count(refusedPunches, wasRefusedLately(actor, ids)),
-  ]);
+  const countDays = (flag: DayFlag) => db.$count(daysIn(db), isFlagged(db, actor, ids, flag));
+  const [pendingRequests, incomplete, absence, warning, silentTerminals, refused] =
+    await Promise.all([
+      countPendingRequests(db, actor, teamId),
+      countDays('incomplete'),
+      countDays('absence'),
+      countDays('warning'),
+      db.$count(terminals, isSilent(actor)),
+      db.$count(refusedPunches, wasRefusedLately(actor, ids)),
+    ]);
   const everyone = employedIds.map(presenceFor);
   return {
     asOf: isoOf(actor.now),
@@ -48,7 +54,8 @@ export async function readDashboard(
       (group) => everyone.filter((one) => isInGroup(one, group)).length,
     ),
     pendingRequests,
-    days: { incomplete, warning },
+    days: { incomplete, absence, warning },
+    trend,
     events,
     silentTerminals,
     refusedPunches: refused,

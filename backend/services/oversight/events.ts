@@ -25,7 +25,7 @@ import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { readPunch } from '../punches/read';
 import { hasAnyEvent, hasEvent, presentPunch, selectPunches } from '../hours/punch-view';
 import { reachEmployee } from '../reach';
-import { watchMembers } from './members';
+import { watchMembers } from '../employees/members';
 
 function matches(filter: EventFilter): SQL {
   if (filter === 'any') return hasAnyEvent;

@@ -1,22 +1,18 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
-import { RECENT_DAYS, UNFIXED_DAYS } from '@prumo/core/contracts/oversight/oversight';
+import { datesOfFlag } from '@prumo/core/contracts/oversight/oversight';
 import type { DayFlag, listFlaggedDays } from '@prumo/core/contracts/oversight/oversight';
-import { addDays } from '@prumo/core/time/calendar';
 import { localTimeOf } from '@prumo/core/time/zone';
-import { and, eq, gt, not } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import { keyset } from '../../data/paging';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { dayColumns, daysIn, isDayOf, isFrozen } from '../hours/settled-days';
-import { memberColumns, watchMembers } from './members';
+import { dayColumns, daysIn, isDayOf, isFrozen, type Settled } from '../hours/settled-days';
+import { dayHas } from '../treatment/problems';
+import { memberColumns, watchMembers } from '../employees/members';
 
-export function isFlagged({ today }: Actor, ids: string[], flag: DayFlag) {
-  const inLast = (days: number) => isDayOf(ids, { from: addDays(today, 1 - days), to: today });
-  return flag === 'incomplete'
-    ? and(inLast(UNFIXED_DAYS), eq(dayColumns.incomplete, true), not(isFrozen))
-    : and(inLast(RECENT_DAYS), gt(dayColumns.warningCount, 0));
-}
+export const isFlagged = (db: Settled, { today }: Actor, ids: string[], flag: DayFlag) =>
+  and(isDayOf(ids, datesOfFlag(flag, today)), dayHas(db, flag), not(isFrozen));
 
 export async function findFlaggedDays(
   context: Context,
@@ -31,7 +27,7 @@ export async function findFlaggedDays(
       .select({ ...memberColumns(actor), date, warnings, marks, cursor: page.cursor })
       .from(daysIn(db))
       .innerJoin(employees, eq(employees.id, employeeId))
-      .where(and(isFlagged(actor, ids, query.flag), page.where))
+      .where(and(isFlagged(db, actor, ids, query.flag), page.where))
       .orderBy(...page.orderBy)
       .limit(page.limit),
   );

@@ -6,7 +6,7 @@ import { punches } from '../../models/ledger';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { presentPunch, selectPunches } from '../hours/punch-view';
-import { pageMembers, watchMembers } from './members';
+import { pageMembers, watchMembers } from '../employees/members';
 import { loadPresence } from './presence';
 
 const isLastPunchOf = (ids: string[]) => sql`${punches.id} = any(array(

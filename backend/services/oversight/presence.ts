@@ -8,7 +8,7 @@ import { workdaysReaching } from '@prumo/core/rules/hours/plan/workday-reach';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { dayColumns as days, daysIn, isDayOf, type Settled } from '../hours/settled-days';
-import { pageMembers, watchMembers } from './members';
+import { pageMembers, watchMembers } from '../employees/members';
 
 /** Answers where each of these people stands. */
 export async function loadPresence(db: Settled, { now, today, zone }: Actor, ids: string[]) {

@@ -9,7 +9,7 @@ import { employees } from '../../models/employees';
 import { refusedPunches, terminals } from '../../models/terminals';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { memberColumns, watchMembers } from './members';
+import { memberColumns, watchMembers } from '../employees/members';
 
 const { id, at, code, employeeId, terminalId, receivedAt } = refusedPunches;
 

@@ -9,6 +9,7 @@ import { files } from '../../models/files';
 import { postedBankEntries } from '../../models/hours';
 import { annulments, punchEvidence, punches } from '../../models/ledger';
 import { agreements } from '../../models/agreements';
+import { dayTreatments } from '../../models/treatment';
 import { punchMoves } from '../../models/punch-moves';
 import { assignments, teams } from '../../models/employees';
 import { seals, signatures } from '../../models/closing';
@@ -41,6 +42,7 @@ const plainTablesIn = (db: Settled) =>
   ({
     days: [daysIn(db), dayColumns.date],
     'refused-punches': [refusedPunches, refusedPunches.at],
+    'day-treatments': [dayTreatments, dayTreatments.createdAt],
     'punch-moves': [punchMoves, punchMoves.position],
     'bank-entries': [postedBankEntries, postedBankEntries.position],
     vacations: [vacations, vacations.start],

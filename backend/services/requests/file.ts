@@ -1,5 +1,6 @@
 import type { RequestDraft } from '@prumo/core/contracts/requests/requests';
 import { Refusal } from '@prumo/core/contracts/refusal';
+import { reachOf } from '@prumo/core/rules/access';
 import { addDays } from '@prumo/core/time/calendar';
 import { eq } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
@@ -19,6 +20,7 @@ import {
 } from './checks';
 import { assertCorrectable, onItsWorkday } from './corrections';
 import { requestEntry } from './log-entries';
+import { decideIn } from './review';
 import { readRequest } from './read';
 import { chooseReason } from './reasons/choose';
 
@@ -53,39 +55,42 @@ function asksTheSame(known: typeof requests.$inferSelect, draft: RequestDraft) {
   return dates.includes(draft.date) && fields.every((name) => isEqual(known[name], draft[name]));
 }
 
+export async function fileIn(tx: HoursTransaction, actor: Actor, draft: RequestDraft) {
+  if (draft.approve && !reachOf(actor.role, 'hours:change')) throw new Refusal('access_denied');
+  const employeeId = draft.employeeId ?? actor.employeeId;
+  if (!employeeId) throw new Refusal('request_needs_employee', { field: 'employeeId' });
+  const employee = await reachEmployee(tx, actor, employeeId);
+  // One person's requests are filed in turn, so that two at once cannot overlap.
+  await tx
+    .select({ id: employees.id })
+    .from(employees)
+    .where(eq(employees.id, employeeId))
+    .for('no key update');
+
+  // Before any rule, or a retry after a lost reply would be refused for overlapping itself.
+  const [known] = await tx.select().from(requests).where(eq(requests.id, draft.id));
+  if (known?.authorId === actor.accountId && known.employeeId === employeeId) {
+    if (!asksTheSame(known, draft)) throw new Refusal('id_reused', { field: 'id' });
+    return readRequest(tx, actor, known.id);
+  }
+
+  await tx
+    .insert(requests)
+    .values({
+      ...draft,
+      ...(await checked(tx, actor, employee, draft)),
+      status: 'pending',
+      authorId: actor.accountId,
+      filedByName: employeeId === actor.employeeId ? null : actor.name,
+      createdAt: new Date(actor.now),
+    })
+    .catch(refuseConflicts({ requests_pkey: ['id_reused', 'id'] }));
+  const request = await readRequest(tx, actor, draft.id);
+  await logChanges(tx, actor, [
+    { ...requestEntry(request), action: 'created', reason: request.text },
+  ]);
+  return draft.approve ? decideIn(tx, actor, request.id, { decision: 'approved' }) : request;
+}
+
 export const fileRequest = (context: Context, actor: Actor, draft: RequestDraft) =>
-  hoursTransaction(context, actor, async (tx) => {
-    const employeeId = draft.employeeId ?? actor.employeeId;
-    if (!employeeId) throw new Refusal('request_needs_employee', { field: 'employeeId' });
-    const employee = await reachEmployee(tx, actor, employeeId);
-    // One person's requests are filed in turn, so that two at once cannot overlap.
-    await tx
-      .select({ id: employees.id })
-      .from(employees)
-      .where(eq(employees.id, employeeId))
-      .for('no key update');
-
-    // Before any rule, or a retry after a lost reply would be refused for overlapping itself.
-    const [known] = await tx.select().from(requests).where(eq(requests.id, draft.id));
-    if (known?.authorId === actor.accountId && known.employeeId === employeeId) {
-      if (!asksTheSame(known, draft)) throw new Refusal('id_reused', { field: 'id' });
-      return readRequest(tx, actor, known.id);
-    }
-
-    await tx
-      .insert(requests)
-      .values({
-        ...draft,
-        ...(await checked(tx, actor, employee, draft)),
-        status: 'pending',
-        authorId: actor.accountId,
-        filedByName: employeeId === actor.employeeId ? null : actor.name,
-        createdAt: new Date(actor.now),
-      })
-      .catch(refuseConflicts({ requests_pkey: ['id_reused', 'id'] }));
-    const request = await readRequest(tx, actor, draft.id);
-    await logChanges(tx, actor, [
-      { ...requestEntry(request), action: 'created', reason: request.text },
-    ]);
-    return request;
-  });
+  hoursTransaction(context, actor, (tx) => fileIn(tx, actor, draft));

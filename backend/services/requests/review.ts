@@ -24,7 +24,12 @@ interface Verdict {
   comment?: string | null;
 }
 
-async function recordVerdict(tx: HoursTransaction, actor: Actor, id: string, verdict: Verdict) {
+export async function recordVerdict(
+  tx: HoursTransaction,
+  actor: Actor,
+  id: string,
+  verdict: Verdict,
+) {
   const { decision, comment = null } = verdict;
   await tx
     .update(requests)
@@ -47,19 +52,21 @@ async function recordVerdict(tx: HoursTransaction, actor: Actor, id: string, ver
   return request;
 }
 
+export async function decideIn(tx: HoursTransaction, actor: Actor, id: string, review: Review) {
+  const request = await lockRequest(tx, actor, id);
+  await assertNotOwnHours(tx, actor, request.employeeId);
+  if (request.status !== 'pending') throw new Refusal('request_not_pending');
+  const approved = review.decision === 'approved';
+  if (approved) {
+    await assertDatesUsable(tx, request, await reachEmployee(tx, actor, request.employeeId));
+  }
+  const decided = await recordVerdict(tx, actor, id, review);
+  if (approved && request.type === 'correction') await applyCorrection(tx, actor, request);
+  return decided;
+}
+
 export const decideRequest = (context: Context, actor: Actor, id: string, review: Review) =>
-  hoursTransaction(context, actor, async (tx) => {
-    const request = await lockRequest(tx, actor, id);
-    await assertNotOwnHours(tx, actor, request.employeeId);
-    if (request.status !== 'pending') throw new Refusal('request_not_pending');
-    const approved = review.decision === 'approved';
-    if (approved) {
-      await assertDatesUsable(tx, request, await reachEmployee(tx, actor, request.employeeId));
-    }
-    const decided = await recordVerdict(tx, actor, id, review);
-    if (approved && request.type === 'correction') await applyCorrection(tx, actor, request);
-    return decided;
-  });
+  hoursTransaction(context, actor, (tx) => decideIn(tx, actor, id, review));
 
 /** A transaction each, so that one refusal does not undo the others. */
 export async function decideRequests(

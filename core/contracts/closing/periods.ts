@@ -56,7 +56,10 @@ export const listPeriods = endpoint({
 /** What closing needs acknowledged. */
 export const acknowledgedKinds = [
   'incomplete_day',
+  'inverted_day',
+  'absence',
   'drifted_punch',
+  'mocked_punch',
   'offline_punch',
   'silent_terminal',
 ] as const;
@@ -79,7 +82,7 @@ export const countPeriodExceptions = endpoint({
 });
 
 const periodException = z.object({
-  /** Of the request, punch or terminal; for an incomplete day, of its employee. */
+  /** Of the request, punch or terminal; for a day, of its employee. */
   id: z.string(),
   employeeId: z.string().nullable(),
   /** The employee's or the terminal's. */

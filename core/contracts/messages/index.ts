@@ -20,6 +20,7 @@ import { rosterMessages } from './rosters';
 import { scheduleMessages } from './schedules';
 import { terminalMessages } from './terminals';
 import { vacationMessages } from './vacations';
+import { treatmentMessages } from './treatment';
 import { dayFirst } from '../../time/calendar';
 
 const messages = {
@@ -39,6 +40,7 @@ const messages = {
   ...rosterMessages,
   ...terminalMessages,
   ...requestMessages,
+  ...treatmentMessages,
   ...closingMessages,
   ...inspectionMessages,
   ...payrollMessages,

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { presenceStates } from '../../rules/oversight/presence';
-import type { DateRange } from '../../time/units';
+import { addDays } from '../../time/calendar';
+import type { DateRange, LocalDate } from '../../time/units';
 import { punch, punchEvents } from '../punches/punches';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
@@ -13,6 +14,8 @@ import { problem } from '../refusal';
 export const RECENT_DAYS = 7;
 export const UNFIXED_DAYS = 45;
 
+export const TREND_DAYS = 28;
+
 /** A terminal calls in every minute. */
 export const SILENT_AFTER_MIN = 60;
 
@@ -20,8 +23,13 @@ export const SILENT_AFTER_MIN = 60;
 export const presenceGroups = [...presenceStates, 'late'] as const;
 export type PresenceGroup = (typeof presenceGroups)[number];
 
-export const dayFlags = ['incomplete', 'warning'] as const;
+export const dayFlags = ['incomplete', 'absence', 'warning'] as const;
 export type DayFlag = (typeof dayFlags)[number];
+
+export const datesOfFlag = (flag: DayFlag, today: LocalDate): DateRange => ({
+  from: addDays(today, 1 - (flag === 'warning' ? RECENT_DAYS : UNFIXED_DAYS)),
+  to: today,
+});
 
 export const bankGroups = ['credit', 'debt', 'expiring', 'due'] as const;
 export type BankGroup = (typeof bankGroups)[number];
@@ -45,6 +53,7 @@ const dashboard = z.object({
   pendingRequests: z.number(),
   days: z.record(z.enum(dayFlags), z.number()),
   events: z.record(z.enum(watchedEvents), z.number()),
+  trend: z.array(z.object({ date: z.string(), absentDays: z.number(), lateDays: z.number() })),
   silentTerminals: z.number(),
   refusedPunches: z.number(),
   /** Minutes are never negative; the group gives their sign. */
@@ -58,6 +67,8 @@ const teamMember = z.object({
   teamName: z.string(),
 });
 
+const spans = z.array(z.object({ start: z.number(), end: z.number() }));
+
 const memberPresence = teamMember.extend({
   state: z.enum(presenceStates),
   date: z.string(),
@@ -66,6 +77,9 @@ const memberPresence = teamMember.extend({
   lastPunchId: z.string().nullable(),
   lateMin: z.number(),
   latePunchId: z.string().nullable(),
+  /** In epoch milliseconds. A pair that is still open runs up to now. */
+  planned: spans,
+  worked: spans,
 });
 export type MemberPresence = z.infer<typeof memberPresence>;
 
@@ -159,6 +173,15 @@ export const listLastPunches = endpoint({
   summary: 'Each person’s last punch, by name',
   query: teamPage,
   response: pageOf(lastPunch),
+});
+
+export const getNeighbours = endpoint({
+  ...watching,
+  path: '/mirrors/neighbours',
+  summary: 'Who comes before and after a person, by name, among those employed in a month',
+  /** Without a person, `nextId` is the first. */
+  query: ofTeam.extend({ employeeId: field.id.optional(), month: field.month.optional() }),
+  response: z.object({ previousId: z.string().nullable(), nextId: z.string().nullable() }),
 });
 
 const inOrder = ({ from, to }: Partial<DateRange>) => !from || !to || from <= to;

@@ -65,6 +65,8 @@ export const requestDraft = z
     id: field.id,
     /** Whom a manager files for. Without it, the caller. */
     employeeId: field.id.nullish(),
+    /** Approves it too. Unless the caller may review it, nothing is filed. */
+    approve: z.boolean().optional(),
     type: z.enum(requestTypes),
     /** The workday, which on a night shift is the date on which it starts. */
     date: field.date,

@@ -32,6 +32,9 @@ export interface Presence {
   lastPunchId: string | null;
   lateMin: Minutes;
   latePunchId: string | null;
+  planned: Span[];
+  /** A pair that is still open runs up to now. */
+  worked: Span[];
 }
 
 export type WatchedDay = Pick<
@@ -84,6 +87,8 @@ function presenceOn(day: WatchedDay, now: Instant, zone: Zone): Presence & { unt
     lastPunchId: last?.punchId ?? null,
     lateMin: day.lateMin,
     latePunchId: day.latePunchId,
+    planned: due,
+    worked: pairUp([...day.marks.map(({ at }) => at), Math.max(now, ...instants)]),
     until: atWork ? now : Math.max(...instants, ...edgesOf(due)),
   };
 }
@@ -94,6 +99,8 @@ const NOTHING = {
   lastPunchId: null,
   lateMin: 0,
   latePunchId: null,
+  planned: [],
+  worked: [],
 };
 
 /**

@@ -31,6 +31,7 @@ export const changeTexts = defineTexts('changeLog', {
   'subject.holiday': { pt: 'Feriados', en: 'Holidays' },
   'subject.vacation': { pt: 'Férias', en: 'Vacations' },
   'subject.plan': { pt: 'Trocas e folgas', en: 'Swaps and days off' },
+  'subject.day': { pt: 'Conferência de dias', en: 'Checked days' },
   'subject.terminal': { pt: 'Terminais', en: 'Terminals' },
   'subject.badge': { pt: 'Crachás', en: 'Badges' },
   'subject.activation_code': { pt: 'Códigos de ativação', en: 'Activation codes' },
@@ -57,6 +58,8 @@ export const changeTexts = defineTexts('changeLog', {
   'action.moved': { pt: 'moveu', en: 'moved' },
   'action.annulled': { pt: 'anulou', en: 'annulled' },
   'action.accepted': { pt: 'aceitou', en: 'accepted' },
+  'action.checked': { pt: 'conferiu', en: 'checked' },
+  'action.asked': { pt: 'perguntou sobre', en: 'asked about' },
   'action.closed': { pt: 'fechou', en: 'closed' },
   'action.reopened': { pt: 'reabriu', en: 'reopened' },
   'action.restored': { pt: 'restaurou', en: 'restored' },
@@ -78,6 +81,7 @@ export const changeTexts = defineTexts('changeLog', {
   'object.holiday': { pt: 'o feriado', en: 'the holiday' },
   'object.vacation': { pt: 'um período de férias', en: 'a vacation' },
   'object.plan': { pt: 'a jornada prevista', en: 'the day’s plan' },
+  'object.day': { pt: 'o dia', en: 'the day' },
   'object.terminal': { pt: 'o terminal', en: 'the terminal' },
   'object.badge': { pt: 'um novo crachá', en: 'a new badge' },
   'object.activation_code': { pt: 'um código de ativação', en: 'an activation code' },
@@ -93,6 +97,11 @@ export const changeTexts = defineTexts('changeLog', {
 
   'deed.api_key.removed': { pt: 'revogou a chave de API', en: 'revoked the API key' },
   'deed.deputy.created': { pt: 'nomeou como substituto', en: 'named as deputy' },
+  'deed.day.reopened': { pt: 'desfez a conferência do dia', en: 'undid the day’s check' },
+  'deed.day.cancelled': {
+    pt: 'retirou a pergunta sobre o dia',
+    en: 'withdrew the question about the day',
+  },
   'deed.employee.created': { pt: 'cadastrou', en: 'added' },
   'deed.employee.invited': { pt: 'convidou', en: 'invited' },
   'deed.period.accepted': {

@@ -43,8 +43,8 @@ export const closingTexts = defineTexts('closing', {
   },
   clearTitle: { pt: 'Nenhuma pendência', en: 'Nothing to settle' },
   clear: {
-    pt: 'Não há solicitações, dias incompletos nem marcações a conferir.',
-    en: 'There are no requests, incomplete days or punches to check.',
+    pt: 'Não há solicitações, dias incompletos, faltas nem marcações a conferir.',
+    en: 'There are no requests, incomplete days, absences or punches to check.',
   },
   outOfReachTitle: { pt: 'Estas pessoas mudaram de equipe', en: 'These people have changed teams' },
   outOfReach: {
@@ -55,6 +55,9 @@ export const closingTexts = defineTexts('closing', {
   'view.teams': { pt: 'Equipes', en: 'Teams' },
   'view.pending_request': { pt: 'Solicitações pendentes', en: 'Pending requests' },
   'view.incomplete_day': { pt: 'Dias incompletos', en: 'Incomplete days' },
+  'view.inverted_day': { pt: 'Dias invertidos', en: 'Inverted days' },
+  'view.absence': { pt: 'Faltas sem justificativa', en: 'Unexplained absences' },
+  'view.mocked_punch': { pt: 'Localização simulada', en: 'Simulated location' },
   'view.drifted_punch': { pt: 'Relógio divergente', en: 'Clock drift' },
   'view.offline_punch': { pt: 'Marcações offline', en: 'Offline punches' },
   'view.silent_terminal': { pt: 'Terminais sem contato', en: 'Silent terminals' },
@@ -76,6 +79,19 @@ export const closingTexts = defineTexts('closing', {
     pt: 'Fechado assim, o dia fica sem saldo e fora do banco de horas.',
     en: 'Closed as it is, the day has no balance and stays out of the time bank.',
   },
+  'about.inverted_day': {
+    pt: 'Entradas e saídas parecem trocadas. Em geral, a primeira marcação é da jornada anterior.',
+    en: 'Ins and outs look swapped. Usually the first punch belongs to the workday before.',
+  },
+  'about.absence': {
+    pt: 'Fechada assim, a falta sai do banco de horas ou é descontada na folha.',
+    en: 'Closed as it is, the absence is taken from the time bank or from pay.',
+  },
+  'about.mocked_punch': {
+    pt: 'O celular informou que a localização veio de outro aplicativo. As marcações contam.',
+    en: 'The phone said that another app supplied the position. The punches count.',
+  },
+  treat: { pt: 'Tratar os dias', en: 'Treat the days' },
   'about.drifted_punch': {
     pt: 'O horário não pôde ser confirmado. A marcação de celular só conta se for aceita.',
     en: 'The time could not be confirmed. A phone’s punch counts only if it is accepted.',

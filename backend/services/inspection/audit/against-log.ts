@@ -40,7 +40,8 @@ const approvedCorrections = (companyId: string): Sides => ({
   stored: sql`select id, employee_id, to_jsonb(reason_code) as facts from ${requests}
     where company_id = ${companyId} and status = 'approved' and type = 'correction'`,
   logged: sql`select subject_id as id, employee_id, to_date as date, changes #> '{reasonCode,to}' as facts
-    from ${entries(companyId, 'request', 'approved')} and changes #>> '{requestType,to}' = 'correction'`,
+    from ${entries(companyId, 'request', 'approved')} and changes #>> '{requestType,to}' = 'correction'
+      and subject_id not in (select subject_id from ${entries(companyId, 'request', 'cancelled')})`,
 });
 
 /** The first release kept a voided signature only in the log. */

@@ -15,7 +15,7 @@ import { punches } from '../../../models/ledger';
 import type { Actor } from '../../actor';
 import { daysIn } from '../../hours/settled-days';
 import { isFlagged } from '../../oversight/flagged-days';
-import { watchMembers } from '../../oversight/members';
+import { watchMembers } from '../../employees/members';
 import { awaitsCorrection } from '../../punches/reminders';
 import { isReviewableBy, teamInReach } from '../../reach';
 import { countPendingRequests } from '../../requests/read';
@@ -60,7 +60,10 @@ export async function findWaiting(unsettled: Queryable, actor: Actor) {
   const counts = {
     requests: await countPendingRequests(db, actor),
     punches: await countPunchesToAccept(db, actor, ids),
-    days: await db.$count(daysIn(db), and(isFlagged(actor, ids, 'incomplete'), awaitsCorrection)),
+    days: await db.$count(
+      daysIn(db),
+      and(isFlagged(db, actor, ids, 'incomplete'), awaitsCorrection),
+    ),
     teams: await countTeamsToClose(db, actor, month),
     overdueVacations: vacations.filter(({ alert }) => alert === 'overdue').length,
     dueVacations: vacations.filter(({ alert }) => alert === 'due_soon').length,

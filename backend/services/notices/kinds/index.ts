@@ -7,6 +7,7 @@ import type { NoticeKind } from './kind';
 import { monthToSign, signatureVoided } from './months';
 import { planRequestMoved } from './plan-requests';
 import { planChanged, plansChanged, shiftChanged } from './plans';
+import { dayQuestioned } from './questions';
 import { requestDecided } from './requests';
 import { vacationDecided } from './vacations';
 
@@ -19,6 +20,7 @@ export const noticeKinds = {
   plan_request_moved: planRequestMoved,
   shift_changed: shiftChanged,
   day_incomplete: dayIncomplete,
+  day_questioned: dayQuestioned,
   month_to_sign: monthToSign,
   signature_voided: signatureVoided,
 };

@@ -8,6 +8,13 @@ export const tellOfIncompleteDays = listener('tell-of-incomplete-days', (context
   ),
 );
 
+export const tellOfQuestions = listener('tell-of-questions', (context, { all }) =>
+  postNotices(
+    context,
+    all.map(({ employeeId, ...facts }) => ({ employeeId, kind: 'day_questioned', facts })),
+  ),
+);
+
 export const tellOfMonthsToSign = listener('tell-of-months-to-sign', (context, { all }) =>
   postNotices(
     context,

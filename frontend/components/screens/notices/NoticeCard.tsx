@@ -24,6 +24,7 @@ const icons: Record<string, Glyph> = {
   plans_changed: screenIcons.Shifts,
   shift_changed: screenIcons.Shifts,
   day_incomplete: clockAlert,
+  day_questioned: clockAlert,
   month_to_sign: drawPen,
   signature_voided: drawPen,
 };

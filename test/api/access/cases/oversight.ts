@@ -12,6 +12,7 @@ export default {
   'GET /dashboard/banks': { allowed: anyLeader, input: () => ({ query: { group: 'debt' } }) },
   'GET /dashboard/refused-punches': { allowed: anyLeader },
   'GET /dashboard/terminals': { allowed: anyLeader },
+  'GET /mirrors/neighbours': ofTheTeam(),
   'GET /monitor': ofTheTeam(),
   'GET /events': {
     allowed: theirLeaders,

@@ -8,7 +8,7 @@ import { subquery } from '../../data/subquery';
 import { assignments, employees, teams } from '../../models/employees';
 import type { Actor } from '../actor';
 import { readTeam } from '../company/teams';
-import { employeeMatches } from '../employees/read';
+import { employeeMatches } from './read';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { teamInReach } from '../reach';
 import type { Settled } from '../hours/settled-days';
