@@ -91,11 +91,19 @@ function Pages() {
 function Menu({ state, navigation }: DrawerContentComponentProps) {
   const [pages] = state.routes;
   const current = (pages && getFocusedRouteNameFromRoute(pages)) ?? 'Home';
+  const member = useMember();
+  const params: ScreenParams['Mirror'] = pages?.state?.routes.at(-1)?.params;
   const open = (name: ScreenName) => {
     openFromMenu(name);
     navigation.closeDrawer();
   };
-  return <DrawerMenu groups={menuFor(useMember())} current={menuItemOf(current)} onOpen={open} />;
+  return (
+    <DrawerMenu
+      groups={menuFor(member)}
+      current={menuItemOf(current, params?.employeeId, member)}
+      onOpen={open}
+    />
+  );
 }
 
 export function MemberShell() {

@@ -18,6 +18,7 @@ import { rosterScreens } from './manager/roster-screens';
 import { reportScreens } from './manager/report-screens';
 import { requestReviewScreens } from './manager/request-screens';
 import { vacationScreens } from './manager/vacation-screens';
+import { treatmentScreens } from './manager/treatment-screens';
 
 /** One route per screen, whatever the role, so that a link means the same to everyone. */
 export const memberScreens = [
@@ -31,6 +32,7 @@ export const memberScreens = [
   vacationScreens,
   oversightScreens,
   requestReviewScreens,
+  treatmentScreens,
   closingScreens,
   changeLogScreens,
   reportScreens,

@@ -4,12 +4,14 @@ import type { useMember } from '../hooks/useMember';
 import type { ScreenName } from '../hooks/useScreens';
 import { memberScreens } from './member-screens';
 
+type Member = ReturnType<typeof useMember>;
+
 const ownHours: MenuScreen[] = ['Punch', 'Records', 'Mirror', 'Bank', 'Requests', 'MyVacations'];
 
 const definitionOf = (name: string | undefined) =>
   memberScreens.find((screen) => screen.name === name);
 
-export function menuFor({ employeeId, can }: ReturnType<typeof useMember>): MenuGroup[] {
+export function menuFor({ employeeId, can }: Member): MenuGroup[] {
   const group = (id: MenuGroup['id'], names: MenuScreen[]): MenuGroup => ({
     id,
     screens: names.filter((name) => {
@@ -18,7 +20,7 @@ export function menuFor({ employeeId, can }: ReturnType<typeof useMember>): Menu
     }),
   });
   // An outside admin or accountant has no hours, but opens other people's.
-  const othersHours: MenuScreen[] = employeeId || !can('employees:list') ? [] : ['Mirror', 'Bank'];
+  const othersHours: MenuScreen[] = employeeId || !can('employees:list') ? [] : ['Bank'];
   const leads = can('team:watch');
   return [
     group(undefined, ['Home', ...(leads || !employeeId ? [] : ownHours)]),
@@ -37,8 +39,18 @@ export function menuFor({ employeeId, can }: ReturnType<typeof useMember>): Menu
   ].filter(({ screens }) => screens.length > 0);
 }
 
-/** The menu item that is lit while a screen is open: its own, or its nearest parent's. */
-export function menuItemOf(name: string | undefined): ScreenName | undefined {
+/**
+ * The menu item that is lit while a screen is open: its own, or its nearest parent's. Someone
+ * else's hours are never under "My time".
+ */
+export function menuItemOf(
+  name: string | undefined,
+  whose: string | undefined,
+  member: Member,
+): ScreenName | undefined {
   const screen = definitionOf(name);
-  return screen && (screen.name in screenIcons ? screen.name : menuItemOf(screen.parent));
+  if (!screen) return undefined;
+  if (!(screen.name in screenIcons)) return menuItemOf(screen.parent, whose, member);
+  const isPersonal = screen.name === 'Mirror' || (screen.name === 'Bank' && member.employeeId);
+  return isPersonal && whose && whose !== member.employeeId ? 'TeamMirrors' : screen.name;
 }

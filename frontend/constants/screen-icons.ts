@@ -21,6 +21,8 @@ import mapMarkerRadius from '@iconify-icons/mdi/map-marker-radius-outline';
 import messageText from '@iconify-icons/mdi/message-text-outline';
 import scaleBalance from '@iconify-icons/mdi/scale-balance';
 import shieldCheck from '@iconify-icons/mdi/shield-check-outline';
+import tableAccount from '@iconify-icons/mdi/table-account';
+import tableEdit from '@iconify-icons/mdi/table-edit';
 import tableClock from '@iconify-icons/mdi/table-clock';
 import tablet from '@iconify-icons/mdi/tablet';
 import tuneVariant from '@iconify-icons/mdi/tune-variant';
@@ -36,6 +38,8 @@ export const screenIcons = {
   MyVacations: beach,
   Dashboard: viewDashboard,
   Approvals: checkDecagram,
+  Treatment: tableEdit,
+  TeamMirrors: tableAccount,
   Monitor: mapMarkerRadius,
   Events: imageSearch,
   Closing: calendarLock,

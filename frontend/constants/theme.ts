@@ -9,6 +9,9 @@ export const GUTTER = 16;
 
 export const TOUCH_TARGET = 48;
 
+/** A row of the tables that are read by the screenful, with a mouse or keys. */
+export const DESK_ROW = 32;
+
 export const HEADER_HEIGHT = 64;
 
 export type Tone = 'primary' | 'success' | 'warning' | 'danger' | 'neutral';

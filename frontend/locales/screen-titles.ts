@@ -33,6 +33,8 @@ export const screenTitles = defineTexts('screen-titles', {
   DashboardList: { pt: 'Painel', en: 'Dashboard' },
   Approvals: { pt: 'Aprovações', en: 'Approvals' },
   Deputies: { pt: 'Substitutos', en: 'Deputies' },
+  Treatment: { pt: 'Tratamento do ponto', en: 'Treat days' },
+  TeamMirrors: { pt: 'Espelhos da equipe', en: 'Team mirrors' },
   Monitor: { pt: 'Mapa da equipe', en: 'Team monitor' },
   Events: { pt: 'Ocorrências e fotos', en: 'Events and photos' },
   Closing: { pt: 'Fechamento', en: 'Period closing' },

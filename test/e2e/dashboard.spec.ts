@@ -27,7 +27,7 @@ test('a manager goes from a number to its list and on to the punch, annuls it an
   await expect(shown(page, 'Why it was annulled')).toBeVisible();
 
   await button(page, 'See the day').click();
-  await button(page, 'Change this day').click();
+  await button(page, 'Change the planned hours').click();
   await button(page, /^Day off/).click();
   await field(page, 'Reason').fill('Agreed last week');
   await button(page, 'Save').click();
@@ -56,7 +56,7 @@ test('a manager accepts a drifted punch, and swaps that day with a colleague’s
   await expect(button(page, 'Accept the punch')).toBeHidden();
 
   await button(page, 'See the day').click();
-  await button(page, 'Change this day').click();
+  await button(page, 'Change the planned hours').click();
   await button(page, 'Swap').click();
   await button(page, 'Swap with').click();
   await page.getByRole('radio', { name: 'Rui Prado' }).click();

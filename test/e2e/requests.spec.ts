@@ -82,7 +82,7 @@ test('a forgotten punch is fixed, approved, closed and signed', async ({ page, s
   }
 
   await signIn(page, ana.email, `/days/${ana.id}/2027-03-31`);
-  await button(page, 'Fix this day').click();
+  await button(page, 'Correct the punches').click();
   await expect(field(page, 'Time to add')).toHaveValue('12:00');
   await fillIn(page, { 'What happened': WHAT_HAPPENED });
   await button(page, 'Send request').click();

@@ -21,7 +21,10 @@ async function aboutHours({ page, server, walk, say }) {
   await walk.inspectDialog('reject', say(/^Reject: Ana/, /^Recusar: Ana/));
   await walk.open(`/days/${ana.id}/2027-04-01`);
   await walk.inspectDialog('revoke-approval', say('Take back approval', 'Desfazer aprovação'));
-  await walk.inspectDialog('change-plan', say('Change this day', 'Alterar este dia'));
+  await walk.inspectDialog(
+    'change-plan',
+    say('Change the planned hours', 'Mudar a jornada prevista'),
+  );
   await walk.open('/requests');
   await walk.inspectDialog('cancel-request', say('Cancel request', 'Cancelar solicitação'));
   await admin.client.post('/vacations/requests', { start: '2027-06-07', end: '2027-06-26' });

@@ -86,7 +86,6 @@ export type MemberPresence = z.infer<typeof memberPresence>;
 const flaggedDay = teamMember.extend(settledDay.pick({ date: true, warnings: true }).shape).extend({
   markTimes: z.array(z.string()),
 });
-export type FlaggedDay = z.infer<typeof flaggedDay>;
 
 const memberBank = teamMember.extend({ minutes: z.number(), bank: bankSummary });
 export type MemberBank = z.infer<typeof memberBank>;
@@ -138,7 +137,8 @@ export const listPresence = endpoint({
 export const listFlaggedDays = endpoint({
   ...watching,
   path: '/dashboard/days',
-  summary: 'Days that are incomplete or broke a legal limit, latest first',
+  summary:
+    'Open days that are incomplete, absent with no reason or broke a legal limit, latest first',
   query: teamPage.extend({ flag: z.enum(dayFlags) }),
   response: pageOf(flaggedDay),
 });

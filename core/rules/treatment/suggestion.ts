@@ -23,7 +23,7 @@ const LONGEST_PAIR_MS = 18 * 60 * MINUTE_MS;
 function startsWithStray(day: SettledDay, eve: SettledDay | undefined, zone: Zone) {
   if (day.inverted) return true;
   const [first, last] = [day.marks[0], eve?.marks.at(-1)];
-  if (!day.incomplete || !eve?.incomplete || !first || !last) return false;
+  if (!day.incomplete || !(eve?.incomplete || eve?.inverted) || !first || !last) return false;
   const dueAt = day.times ? instantOf(day.date, day.times.start, zone) : Infinity;
   return dueAt - first.at >= FAR_TOO_EARLY_MS && first.at - last.at < LONGEST_PAIR_MS;
 }

@@ -16,14 +16,21 @@ const AdminHome = onDemand(
   'AdminHome',
 );
 
+const TeamStanding = onDemand(
+  () => import('../../components/screens/oversight/dashboard/TeamStanding'),
+  'TeamStanding',
+  { isExtra: true },
+);
+
 const AccountantHome = onDemand(() => import('../../components/screens/payroll'), 'AccountantHome');
 
 function Home() {
-  const { employeeId, role, needsSecondFactor } = useMember();
-  if (employeeId) return <EmployeeHome />;
+  const { employeeId, role, needsSecondFactor, can } = useMember();
+  const team = can('team:watch') && <TeamStanding />;
+  if (employeeId) return <EmployeeHome team={team} />;
   // The notice above the page is all that they can use.
   if (needsSecondFactor) return null;
-  return role === 'accountant' ? <AccountantHome /> : <AdminHome />;
+  return role === 'accountant' ? <AccountantHome /> : <AdminHome team={team} />;
 }
 
 export const ownScreens: ScreenDefinition[] = [

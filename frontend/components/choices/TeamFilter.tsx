@@ -4,7 +4,11 @@ import { commonTexts } from '../../locales/common';
 import { RecordSelect } from './RecordSelect';
 
 /** Keeps the chosen team in the screen's address. */
-export function TeamFilter(overrides: { value?: string; withInactive?: boolean }) {
+export function TeamFilter(overrides: {
+  value?: string;
+  withInactive?: boolean;
+  onChange?: (teamId: string) => void;
+}) {
   const t = useTexts(commonTexts);
   const screens = useScreens();
   return (

@@ -14,13 +14,22 @@ interface Props {
   balanceMin: Minutes | null;
   /** `BannerFigure`s. */
   children?: ReactNode;
+  /** Leaves the height to a table below. */
+  inOneLine?: boolean;
 }
 
 /** The blue card that says whose hours a page shows, and their balance. */
-export function HoursBanner({ title, subtitle, balanceLabel, balanceMin, children }: Props) {
+export function HoursBanner({
+  title,
+  subtitle,
+  balanceLabel,
+  balanceMin,
+  children,
+  inOneLine,
+}: Props) {
   const { colors } = useAppTheme();
   return (
-    <Card brand style={{ gap: 12 }}>
+    <Card brand style={[{ gap: 12 }, inOneLine && { paddingVertical: 6 }]}>
       <Row wrap gap={12}>
         <Stack gap={2} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 140 }}>
           <Heading variant="titleLarge" color={colors.onBrand}>
@@ -28,6 +37,11 @@ export function HoursBanner({ title, subtitle, balanceLabel, balanceMin, childre
           </Heading>
           <Text color={colors.onBrandMuted}>{subtitle}</Text>
         </Stack>
+        {inOneLine && (
+          <Row wrap gap={28} style={{ flexShrink: 1, paddingRight: 24 }}>
+            {children}
+          </Row>
+        )}
         {balanceMin !== null && (
           <Stack
             role="group"
@@ -45,7 +59,7 @@ export function HoursBanner({ title, subtitle, balanceLabel, balanceMin, childre
           </Stack>
         )}
       </Row>
-      {children ? (
+      {children && !inOneLine ? (
         <Row
           wrap
           gap={12}

@@ -10,6 +10,8 @@ import { Loaded } from './States';
 export function onDemand<Module, Name extends keyof Module & string>(
   load: () => Promise<Module>,
   name: Name,
+  /** For a part that the page can do without: until it has come, nothing is shown. */
+  { isExtra = false } = {},
 ) {
   type Props = Module[Name] extends ComponentType<infer Own> ? Own & object : never;
   const queryFn = () =>
@@ -24,6 +26,7 @@ export function onDemand<Module, Name extends keyof Module & string>(
       staleTime: 'static',
       gcTime: Infinity,
     });
+    if (isExtra && !query.data) return null;
     return <Loaded query={query}>{({ Part }) => <Part {...props} />}</Loaded>;
   };
 }

@@ -1,5 +1,6 @@
 import type { Sort } from '@prumo/core/contracts/paging';
 import type { ReactNode } from 'react';
+import { Platform, type ViewStyle } from 'react-native';
 
 export interface Column<Item, Key extends string = string> {
   title: string;
@@ -42,4 +43,8 @@ export const cellStyle = ({ width }: { width: number }) => ({
   flexBasis: width,
   paddingHorizontal: CELL_PADDING,
   paddingVertical: 4,
+});
+
+export const stickyTop = Platform.select<ViewStyle>({
+  web: { position: 'sticky', top: 0, zIndex: 1 },
 });

@@ -1,4 +1,6 @@
 import {
+  datesOfFlag,
+  dayFlags,
   RECENT_DAYS,
   UNFIXED_DAYS,
   watchedEvents,
@@ -8,6 +10,7 @@ import {
 } from '@prumo/core/contracts/oversight/oversight';
 import { EXPIRING_SOON_DAYS } from '@prumo/core/rules/hours/bank/summary';
 import { dashboardTexts } from '../../locales/oversight/dashboard';
+import { useCurrentDate } from '../time/useCurrentDate';
 import { useParams, useScreens } from '../useScreens';
 import { useTexts } from '../useTexts';
 
@@ -32,10 +35,13 @@ export function useTopics() {
   const t = useTexts(dashboardTexts);
   const screens = useScreens();
   const { teamId } = useParams<'Dashboard'>();
+  const today = useCurrentDate();
 
   function open(topic: Topic) {
     if (topic === 'requests') screens.navigate('Approvals', { teamId });
     else if (isAmong(watchedEvents, topic)) screens.navigate('Events', { teamId, event: topic });
+    else if (isAmong(dayFlags, topic))
+      screens.navigate('Treatment', { teamId, problem: topic, ...datesOfFlag(topic, today) });
     else screens.navigate('DashboardList', { teamId, list: topic });
   }
 

@@ -6,7 +6,7 @@ export const dayTexts = defineTexts('days', {
   expected: { pt: 'Previsto', en: 'Expected' },
   balance: { pt: 'Saldo', en: 'Balance' },
   overtime: { pt: 'Extras', en: 'Overtime' },
-  deficit: { pt: 'Faltantes', en: 'Deficit' },
+  deficit: { pt: 'Atrasos e faltas', en: 'Deficit' },
   night: { pt: 'Noturnas', en: 'Night' },
   bank: { pt: 'Banco', en: 'Bank' },
   bankMin: { pt: 'Banco de horas', en: 'Time bank' },

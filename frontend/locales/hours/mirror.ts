@@ -15,6 +15,9 @@ export const mirrorTexts = defineTexts('mirror', {
     pt: 'Busque pelo nome ou pela matrícula para ver as horas da pessoa.',
     en: 'Search by name or registration to see their hours.',
   },
+  nobody: { pt: 'Ninguém nesta equipe neste mês', en: 'Nobody in this team this month' },
+  previousPerson: { pt: 'Pessoa anterior', en: 'Previous person' },
+  nextPerson: { pt: 'Próxima pessoa', en: 'Next person' },
   noRecords: { pt: 'Nenhum registro neste mês', en: 'No records in this month' },
   noRecordsHint: {
     pt: 'Os dias passam a contar a partir da primeira marcação, ou da data definida no cadastro.',

@@ -23,6 +23,11 @@ export const dashboardTexts = defineTexts('dashboard', {
   worked: { pt: 'Trabalhado', en: 'Worked' },
   morePeople: { pt: 'Mostrar mais pessoas', en: 'Show more people' },
   yourTeam: { pt: 'Sua equipe agora', en: 'Your team right now' },
+  moreConcerns_one: { pt: 'Há mais 1 item no painel.', en: '1 more item is on the dashboard.' },
+  moreConcerns_other: {
+    pt: 'Há mais {{count}} itens no painel.',
+    en: '{{count}} more items are on the dashboard.',
+  },
   openDashboard: { pt: 'Abrir o painel', en: 'Open the dashboard' },
   bank: { pt: 'Banco de horas', en: 'Time bank' },
   people_zero: { pt: 'Ninguém', en: 'Nobody' },

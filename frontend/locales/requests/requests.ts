@@ -76,7 +76,7 @@ export const requestTexts = defineTexts('requests', {
     pt: 'Este dia está em um período fechado e não aceita solicitações.',
     en: 'This day is in a closed period and takes no requests.',
   },
-  fixDay: { pt: 'Corrigir este dia', en: 'Fix this day' },
+  fixDay: { pt: 'Corrigir as marcações', en: 'Correct the punches' },
   likelyMissing: {
     pt: 'Parece faltar a marcação das {{times}}.',
     en: 'The {{times}} punch seems to be missing.',

@@ -1,7 +1,7 @@
 import { defineTexts } from '../texts';
 
 export const planTexts = defineTexts('plans', {
-  open: { pt: 'Alterar este dia', en: 'Change this day' },
+  open: { pt: 'Mudar a jornada prevista', en: 'Change the planned hours' },
   kind: { pt: 'Tipo de alteração', en: 'Kind of change' },
   times: { pt: 'Horário', en: 'Times' },
   off: { pt: 'Folga', en: 'Day off' },

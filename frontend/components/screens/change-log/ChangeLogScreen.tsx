@@ -18,7 +18,7 @@ import { SearchBox } from '../../inputs/SearchBox';
 import { PageHead } from '../../layouts/Page';
 import { PageMessage } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
-import { DatesFilter } from '../oversight/events/DatesFilter';
+import { DatesFilter } from '../../choices/DatesFilter';
 
 function Filters() {
   const t = useTexts(changeTexts);

@@ -64,7 +64,7 @@ export function ExceptionRow({ kind, exception, onOpenPunch }: ExceptionProps) {
     const open = member.can('terminals:manage') ? () => screens.navigate('Terminals') : undefined;
     return <LinkRow name={name} icon={tablet} detail={t('lastHeard', { at })} onPress={open} />;
   }
-  if (kind === 'pending_request' || kind === 'incomplete_day') {
+  if (kind === 'pending_request' || !exception.at) {
     // One's own request is in somebody else's queue.
     const isInQueue = kind === 'pending_request' && employeeId !== member.employeeId;
     return (

@@ -16,6 +16,7 @@ import { Stack } from '../../layouts/Stack';
 import { MonthAndTeam } from '../../reports/MonthAndTeam';
 import { ClosingList } from './ClosingList';
 import { ClosingSummary } from './ClosingSummary';
+import { TreatButton } from './TreatButton';
 
 export function ClosingScreen() {
   const t = useTexts(closingTexts);
@@ -38,13 +39,14 @@ export function ClosingScreen() {
       <PageHead
         intro={t('intro')}
         actions={
-          can('bank:post') && (
+<>{closing?.open[0] && <TreatButton period={closing.open[0]} />}
+{can('bank:post') && (
             <Button
               mode="outlined"
               label={titleOf('BankSettlement')}
               onPress={() => screens.navigate('BankSettlement', scope)}
             />
-          )
+)}</>
         }
       />
       <MonthAndTeam {...scope} />

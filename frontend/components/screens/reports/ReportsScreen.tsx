@@ -19,7 +19,7 @@ import { columnOf, figureAlerts, toneOf } from '../../reports/figure-column';
 import { LeftOut } from '../../reports/LeftOut';
 import { MonthAndTeam, PeriodStatus } from '../../reports/MonthAndTeam';
 import { PeopleTable } from '../../reports/PeopleTable';
-import { ChartCard } from './ChartCard';
+import { ChartCard } from '../../charts/ChartCard';
 import { KindChoice } from './KindChoice';
 import { RateCards } from './RateCards';
 import { ReportExport } from './ReportExport';
@@ -46,7 +46,7 @@ function Overview({ report }: { report: Report }) {
         })}
       </Grid>
       <RateCards report={report} />
-      <ChartCard report={report} />
+      <ChartCard days={report.series} figures={reportOutlines[report.kind].series} />
     </>
   );
 }

@@ -37,13 +37,17 @@ export async function hoursForms({ server, company, me }) {
       'Why it was annulled',
     ],
     'change a day': [
-      ['Close', 'Change this day', { End: '1800', Reason: why }],
+      ['Close', 'Change the planned hours', { End: '1800', Reason: why }],
       'Save',
       'Plan changed',
     ],
-    'restore a day': [['Change this day'], 'Go back to the shift', 'follows the shift again'],
+    'restore a day': [
+      ['Change the planned hours'],
+      'Go back to the shift',
+      'follows the shift again',
+    ],
     'swap a day': [
-      ['Change this day', 'Swap', choose('Swap with', 'Rui Prado'), { Reason: why }],
+      ['Change the planned hours', 'Swap', choose('Swap with', 'Rui Prado'), { Reason: why }],
       'Save',
       'Day swapped',
     ],

@@ -1,4 +1,5 @@
 import { getSetupCounts, setupLists, type SetupList } from '@prumo/core/contracts/company/setup';
+import type { ReactNode } from 'react';
 import { screenIcons } from '../../../../constants/screen-icons';
 import { useApiQuery } from '../../../../hooks/api/useApi';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
@@ -73,7 +74,7 @@ function NextStep({ counts }: { counts: Counts }) {
   );
 }
 
-export function AdminHome() {
+export function AdminHome({ team }: { team: ReactNode }) {
   const t = useTexts(setupTexts);
   const titleOf = useTexts(screenTitles);
   const screens = useScreens();
@@ -90,6 +91,7 @@ export function AdminHome() {
       {(counts) => (
         <Page>
           <NextStep counts={counts} />
+          {team}
           <Heading>{t('lists')}</Heading>
           <Grid minColumnWidth={280}>
             {cardsOf(counts).map(({ screen, text }) => (

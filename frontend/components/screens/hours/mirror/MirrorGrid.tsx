@@ -1,7 +1,7 @@
 import type { Mirror, MirrorDay } from '@prumo/core/contracts/hours/mirror';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
-import { Platform, View, type ViewStyle } from 'react-native';
-import { radii, TOUCH_TARGET } from '../../../../constants/theme';
+import { View, type ViewStyle } from 'react-native';
+import { DESK_ROW, radii } from '../../../../constants/theme';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useTexts } from '../../../../hooks/useTexts';
@@ -13,6 +13,7 @@ import { Touchable } from '../../../common/Touchable';
 import { toneOfBalance } from '../../../hours/Balance';
 import { DayOutline } from '../../../hours/DayOutline';
 import { isQuiet, showsBalance } from '../../../hours/DayRow';
+import { stickyTop } from '../../../lists/table';
 import { recordedDays, type MonthProps } from './MonthParts';
 
 const figures = ['worked', 'expected', 'overtime', 'deficit', 'night', 'balance', 'bank'] as const;
@@ -21,20 +22,32 @@ type Figures = Pick<Mirror['totals'], `${(typeof figures)[number]}Min`>;
 const row: ViewStyle = {
   flexDirection: 'row',
   alignItems: 'center',
-  minHeight: TOUCH_TARGET,
+  minHeight: DESK_ROW,
   paddingHorizontal: 16,
-  paddingVertical: 6,
+  paddingVertical: 2,
 };
 const INNER_RADIUS = radii.card - 1;
 const head: ViewStyle = {
   borderTopLeftRadius: INNER_RADIUS,
   borderTopRightRadius: INNER_RADIUS,
-  ...Platform.select({ web: { position: 'sticky', top: 0, zIndex: 1 } }),
+  ...stickyTop,
 };
 const foot = { borderBottomLeftRadius: INNER_RADIUS, borderBottomRightRadius: INNER_RADIUS };
-const dayCell = { width: 104 };
+const dayCell = { width: 92 };
 const punchesCell = { flex: 1 };
-const figureCell = { width: 68, alignItems: 'flex-end' } as const;
+const figureWidths = {
+  worked: 68,
+  expected: 64,
+  overtime: 62,
+  deficit: 100,
+  night: 64,
+  balance: 62,
+  bank: 62,
+};
+const figureCell = (figure: (typeof figures)[number]): ViewStyle => ({
+  width: figureWidths[figure],
+  alignItems: 'flex-end',
+});
 
 /** Zeros are left blank so that the rest stands out, except in the balance, where zero is news. */
 const FigureCells = ({ of, withBalance }: { of: Figures; withBalance: boolean }) =>
@@ -42,7 +55,7 @@ const FigureCells = ({ of, withBalance }: { of: Figures; withBalance: boolean })
     const minutes = of[`${figure}Min`];
     const signed = figure === 'balance' || figure === 'bank';
     return (
-      <View key={figure} role="cell" style={figureCell}>
+      <View key={figure} role="cell" style={figureCell(figure)}>
         {(figure === 'balance' ? withBalance : minutes !== 0) && (
           <Text bold={figure === 'balance'} tone={signed ? toneOfBalance(minutes) : undefined}>
             {signed ? formatBalance(minutes) : formatDuration(minutes)}
@@ -105,7 +118,7 @@ export function MirrorGrid({ mirror, onOpenDay }: MonthProps) {
         <ColumnHead label={t('day')} style={dayCell} />
         <ColumnHead label={t('punches')} style={punchesCell} />
         {figures.map((figure) => (
-          <ColumnHead key={figure} label={nameOf(figure)} style={figureCell} />
+          <ColumnHead key={figure} label={nameOf(figure)} style={figureCell(figure)} />
         ))}
       </View>
       {recordedDays(mirror).map((day) => (

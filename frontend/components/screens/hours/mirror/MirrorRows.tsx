@@ -10,12 +10,14 @@ import { BannerFigure, HoursBanner } from '../../../hours/HoursBanner';
 import { Stack } from '../../../layouts/Stack';
 import { recordedDays, type MonthProps } from './MonthParts';
 
-export function MonthBanner({ mirror: { employee, from, to, totals } }: { mirror: Mirror }) {
+export function MonthBanner({ mirror, inOneLine }: { mirror: Mirror; inOneLine?: boolean }) {
+  const { employee, from, to, totals } = mirror;
   const t = useTexts(mirrorTexts);
   const nameOf = useTexts(dayTexts);
   const format = useFormat();
   return (
     <HoursBanner
+      inOneLine={inOneLine}
       title={employee.name}
       subtitle={t('period', { from: format.date(from), to: format.date(to) })}
       balanceLabel={t('monthBalance')}

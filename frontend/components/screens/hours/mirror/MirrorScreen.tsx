@@ -10,7 +10,7 @@ import { useTexts } from '../../../../hooks/useTexts';
 import { mirrorTexts } from '../../../../locales/hours/mirror';
 import { SignClosingPanel } from '../../../closing/SignClosingPanel';
 import { Button, IconButton } from '../../../common/Button';
-import { ChoosePersonPage, PersonPicker } from '../../../hours/PersonPicker';
+import { ChoosePersonPage } from '../../../hours/PersonPicker';
 import { MonthPicker } from '../../../inputs/MonthPicker';
 import { Page } from '../../../layouts/Page';
 import { Row } from '../../../layouts/Stack';
@@ -20,30 +20,38 @@ import { MirrorGrid } from './MirrorGrid';
 import { MirrorOutcome } from './MirrorOutcome';
 import { MirrorRows, MonthBanner } from './MirrorRows';
 import { IncompleteDays, NoRecords, recordedDays, type MonthProps } from './MonthParts';
+import { PersonStepper } from './PersonStepper';
 
 function MirrorBody(props: MonthProps) {
   const { mirror } = props;
   const { roomy } = useLayout();
   const recorded = recordedDays(mirror).length > 0;
   const Days = roomy ? MirrorGrid : MirrorRows;
+  const closing = (
+    <SignClosingPanel
+      employeeId={mirror.employee.id}
+      month={mirror.month}
+      incompleteDays={mirror.totals.incompleteDays}
+    />
+  );
+  // At a desk the days come first, unless the reader is the one who has to sign.
+  const isClosingFirst = useMember().employeeId === mirror.employee.id || !roomy;
   return (
     <>
-      <MonthBanner mirror={mirror} />
-      <SignClosingPanel
-        employeeId={mirror.employee.id}
-        month={mirror.month}
-        incompleteDays={mirror.totals.incompleteDays}
-      />
-      <IncompleteDays {...props} />
+      <MonthBanner mirror={mirror} inOneLine={roomy} />
+      {isClosingFirst && closing}
+      {!roomy && <IncompleteDays {...props} />}
       {recorded ? <Days {...props} /> : <NoRecords />}
+      {roomy && <IncompleteDays {...props} />}
+      {!isClosingFirst && closing}
       {recorded && <MirrorOutcome {...props} />}
     </>
   );
 }
 
-function PersonMirror({ employeeId }: { employeeId: string }) {
+export function PersonMirror({ employeeId, inTeam }: { employeeId: string; inTeam: boolean }) {
   const t = useTexts(mirrorTexts);
-  const { wide } = useLayout();
+  const { wide, roomy } = useLayout();
   const { month, setMonth, query, openDay } = useMirror(employeeId);
   const pdf = useDownload(downloadMirror);
   const saving = {
@@ -53,18 +61,18 @@ function PersonMirror({ employeeId }: { employeeId: string }) {
     onPress: () => pdf.start({ params: { id: employeeId }, query: { month } }),
   };
   return (
-    <Page width="full" intro={t('intro')}>
-      <Row wrap>
+    <Page width="full" intro={roomy || inTeam ? undefined : t('intro')}>
+      <Row wrap style={[{ rowGap: 0 }, roomy && { marginTop: -16, marginBottom: -8 }]}>
         <View style={{ flexGrow: wide ? 0 : 1 }}>
           <MonthPicker value={month} onChange={setMonth} />
         </View>
         {!wide && <IconButton tone="primary" {...saving} disabled={saving.disabled || pdf.busy} />}
-        <PersonPicker employeeId={employeeId} />
+        {inTeam && <PersonStepper employeeId={employeeId} />}
         {wide && <Button mode="text" {...saving} busy={pdf.busy} style={{ marginLeft: 'auto' }} />}
       </Row>
       <UnsentPunches employeeId={employeeId} />
       <Loaded query={query}>
-        {(mirror) => <MirrorBody mirror={mirror} onOpenDay={openDay} />}
+        {(mirror) => <MirrorBody key={employeeId} mirror={mirror} onOpenDay={openDay} />}
       </Loaded>
     </Page>
   );
@@ -73,5 +81,10 @@ function PersonMirror({ employeeId }: { employeeId: string }) {
 export function MirrorScreen() {
   const member = useMember();
   const employeeId = useParams<'Mirror'>().employeeId ?? member.employeeId;
-  return employeeId ? <PersonMirror employeeId={employeeId} /> : <ChoosePersonPage />;
+  const inTeam = employeeId !== member.employeeId && member.can('team:watch');
+  return employeeId ? (
+    <PersonMirror employeeId={employeeId} inTeam={inTeam} />
+  ) : (
+    <ChoosePersonPage />
+  );
 }

@@ -28,7 +28,7 @@ interface Concern {
 }
 
 /** The most pressing first. */
-const concernsOf = ({ presence, days, events, ...dashboard }: Dashboard): Concern[] => [
+const allConcernsOf = ({ presence, days, events, ...dashboard }: Dashboard): Concern[] => [
   { topic: 'absent', count: presence.absent, ...presenceLooks.absent },
   {
     topic: 'terminals',
@@ -51,10 +51,14 @@ const concernsOf = ({ presence, days, events, ...dashboard }: Dashboard): Concer
   },
   { topic: 'unaccepted', count: events.unaccepted, ...eventLooks.unaccepted },
   { topic: 'incomplete', count: days.incomplete, icon: clockRemove, tone: 'warning' },
+  { topic: 'absence', count: days.absence, ...presenceLooks.absent, tone: 'warning' },
   { topic: 'warning', count: days.warning, icon: alert, tone: 'warning' },
   { topic: 'mocked_position', count: events.mocked_position, ...eventLooks.mocked_position },
   { topic: 'off_site', count: events.off_site, ...eventLooks.off_site },
 ];
+
+export const concernsOf = (dashboard: Dashboard) =>
+  allConcernsOf(dashboard).filter(({ count }) => count > 0);
 
 function ConcernRow({ topic, count, icon, tone }: Concern) {
   const { label, about, onPress } = useTopics()(topic);
@@ -87,9 +91,17 @@ function ConcernRow({ topic, count, icon, tone }: Concern) {
   );
 }
 
+export const ConcernRows = ({ concerns }: { concerns: Concern[] }) =>
+  concerns.map((concern, index) => (
+    <Fragment key={concern.topic}>
+      {index > 0 && <Divider />}
+      <ConcernRow {...concern} />
+    </Fragment>
+  ));
+
 export function Attention({ dashboard }: { dashboard: Dashboard }) {
   const t = useTexts(dashboardTexts);
-  const concerns = concernsOf(dashboard).filter(({ count }) => count > 0);
+  const concerns = concernsOf(dashboard);
   return (
     <Stack gap={8}>
       <Heading>{t('attention')}</Heading>
@@ -97,12 +109,7 @@ export function Attention({ dashboard }: { dashboard: Dashboard }) {
         <Callout tone="success" text={t('allClear')} />
       ) : (
         <Card style={{ padding: 0, gap: 0, overflow: 'hidden' }}>
-          {concerns.map((concern, index) => (
-            <Fragment key={concern.topic}>
-              {index > 0 && <Divider />}
-              <ConcernRow {...concern} />
-            </Fragment>
-          ))}
+          <ConcernRows concerns={concerns} />
         </Card>
       )}
     </Stack>

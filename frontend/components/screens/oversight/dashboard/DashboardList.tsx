@@ -2,9 +2,7 @@ import check from '@iconify-icons/mdi/check-circle-outline';
 import type { CallInput, Endpoint } from '@prumo/core/contracts/endpoint';
 import {
   bankGroups,
-  dayFlags,
   listBanks,
-  listFlaggedDays,
   listPresence,
   listRefusedPunches,
   listSilentTerminals,
@@ -25,13 +23,7 @@ import { PageHead } from '../../../layouts/Page';
 import { PageMessage } from '../../../layouts/States';
 import { PagedList } from '../../../lists/PagedList';
 import { PunchDialog } from '../events/PunchDialog';
-import {
-  BankCard,
-  FlaggedDayCard,
-  PresenceCard,
-  RefusedPunchCard,
-  SilentTerminalCard,
-} from './ListCards';
+import { BankCard, PresenceCard, RefusedPunchCard, SilentTerminalCard } from './ListCards';
 
 interface Props<E extends Endpoint> {
   topic: Topic;
@@ -97,18 +89,6 @@ function PresenceList({ group }: { group?: PresenceGroup }) {
 /** The list behind one of the dashboard's numbers. */
 export function DashboardList() {
   const { list } = useParams<'DashboardList'>();
-  if (isAmong(dayFlags, list)) {
-    return (
-      <TopicList
-        key={list}
-        topic={list}
-        endpoint={listFlaggedDays}
-        filters={{ flag: list }}
-        keyOf={({ employeeId, date }) => employeeId + date}
-        renderItem={(day) => <FlaggedDayCard day={day} />}
-      />
-    );
-  }
   if (isAmong(bankGroups, list)) {
     return (
       <TopicList

@@ -1,5 +1,5 @@
 import refresh from '@iconify-icons/mdi/refresh';
-import { getDashboard } from '@prumo/core/contracts/oversight/oversight';
+import { getDashboard, TREND_DAYS } from '@prumo/core/contracts/oversight/oversight';
 import { useApiQuery } from '../../../../hooks/api/useApi';
 import { useLive } from '../../../../hooks/oversight/useLive';
 import { useRecentTime } from '../../../../hooks/oversight/useRecentTime';
@@ -7,6 +7,7 @@ import { useParams } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
 import { commonTexts } from '../../../../locales/common';
 import { dashboardTexts } from '../../../../locales/oversight/dashboard';
+import { ChartCard } from '../../../charts/ChartCard';
 import { TeamFilter } from '../../../choices/TeamFilter';
 import { IconButton } from '../../../common/Button';
 import { Text } from '../../../common/Text';
@@ -16,6 +17,7 @@ import { Row } from '../../../layouts/Stack';
 import { Loaded } from '../../../layouts/States';
 import { Attention } from './Attention';
 import { BankFigures, PresenceFigures } from './Figures';
+import { Timeline } from './Timeline';
 
 function Freshness({
   asOf,
@@ -40,6 +42,7 @@ function Freshness({
 }
 
 export function DashboardScreen() {
+  const t = useTexts(dashboardTexts);
   const { teamId } = useParams<'Dashboard'>();
   const query = useApiQuery(getDashboard, { query: { teamId } }, useLive());
   return (
@@ -62,6 +65,12 @@ export function DashboardScreen() {
               <PresenceFigures dashboard={dashboard} />
             </Grid>
             <BankFigures bank={dashboard.bank} />
+            <ChartCard
+              title={t('trend', { days: TREND_DAYS })}
+              days={dashboard.trend}
+              figures={['absentDays', 'lateDays']}
+            />
+            {dashboard.headcount > 0 && <Timeline asOf={dashboard.asOf} />}
           </>
         )}
       </Loaded>

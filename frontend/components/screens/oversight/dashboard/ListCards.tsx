@@ -1,9 +1,7 @@
-import alert from '@iconify-icons/mdi/alert-outline';
 import calendar from '@iconify-icons/mdi/calendar-outline';
 import clock from '@iconify-icons/mdi/clock-outline';
 import type {
   BankGroup,
-  FlaggedDay,
   MemberBank,
   MemberPresence,
   RefusedPunch,
@@ -23,7 +21,6 @@ import { Fact } from '../../../common/Fact';
 import { Tag } from '../../../common/Tag';
 import { Text } from '../../../common/Text';
 import { eventLooks } from '../../../hours/EventTags';
-import { directionAt, PunchChip } from '../../../hours/PunchChip';
 import { Row } from '../../../layouts/Stack';
 import { RecordCard } from '../../../lists/RecordCard';
 import { PresenceTag } from '../PresenceTag';
@@ -72,25 +69,6 @@ export function PresenceCard({ member, punchId, onOpenPunch }: PresenceProps) {
       <PresenceTag state={state} />
       {lateMin > 0 && <Tag label={tDay('late', { minutes: lateMin })} {...eventLooks.late} />}
       {moment ? <Fact icon={clock} text={moment} /> : null}
-    </MemberCard>
-  );
-}
-
-export function FlaggedDayCard({ day }: { day: FlaggedDay }) {
-  const tDay = useTexts(dayTexts);
-  const screens = useScreens();
-  const { employeeId, date, warnings, markTimes } = day;
-  return (
-    <MemberCard member={day} onPress={() => screens.navigate('Day', { employeeId, date })}>
-      <Row wrap gap={6} style={{ width: '100%' }}>
-        {markTimes.map((time, index) => (
-          <PunchChip key={index} time={time} direction={directionAt(index)} />
-        ))}
-        {warnings.map(({ code }) => (
-          <Tag key={code} tone="warning" icon={alert} label={tDay(`warning.${code}`)} />
-        ))}
-      </Row>
-      <Fact icon={calendar} text={useFormat().shortDate(date)} />
     </MemberCard>
   );
 }

@@ -1,4 +1,5 @@
 import { eventFilters, listEvents } from '@prumo/core/contracts/oversight/oversight';
+import { View } from 'react-native';
 import { screenIcons } from '../../../../constants/screen-icons';
 import { useApiList } from '../../../../hooks/api/useApi';
 import { useParams, useScreens } from '../../../../hooks/useScreens';
@@ -8,13 +9,15 @@ import { punchEventTexts } from '../../../../locales/punches/punch-events';
 import { eventTexts } from '../../../../locales/oversight/events';
 import { FilterRow } from '../../../choices/FilterRow';
 import { RecordSelect } from '../../../choices/RecordSelect';
+import { Segments } from '../../../choices/Segments';
 import { Select } from '../../../choices/Select';
 import { TeamFilter } from '../../../choices/TeamFilter';
 import { Button } from '../../../common/Button';
 import { PageHead } from '../../../layouts/Page';
 import { PageMessage } from '../../../layouts/States';
 import { PagedList } from '../../../lists/PagedList';
-import { DatesFilter } from './DatesFilter';
+import { DatesFilter } from '../../../choices/DatesFilter';
+import { PhotoGrid } from './PhotoGrid';
 import { PunchCard } from './PunchCard';
 import { PunchDialog } from './PunchDialog';
 
@@ -34,7 +37,7 @@ function EventFilters() {
   const tEvent = useTexts(punchEventTexts);
   const tCommon = useTexts(commonTexts);
   const screens = useScreens();
-  const { punchId, ...filters } = useParams<'Events'>();
+  const { punchId, view, ...filters } = useParams<'Events'>();
   const events = eventFilters.map((value) => ({
     value,
     label: value === 'any' ? t('anyEvent') : tEvent(value),
@@ -84,24 +87,39 @@ function EventFilters() {
 export function EventsScreen() {
   const t = useTexts(eventTexts);
   const screens = useScreens();
-  const { punchId, ...filters } = useParams<'Events'>();
+  const { punchId, view, ...filters } = useParams<'Events'>();
   const event = eventFilters.find((known) => known === filters.event);
   const list = useApiList(listEvents, { query: { ...filters, event, limit: PAGE_SIZE } });
+  const open = ({ id }: { id: string }) => screens.setParams({ punchId: id });
+  const asPhotos = view === 'photos';
+  const views = (
+    <Segments
+      label={t('view')}
+      value={asPhotos ? 'photos' : 'list'}
+      options={(['list', 'photos'] as const).map((value) => ({ value, label: t(`view.${value}`) }))}
+      onChange={(chosen) => screens.setParams({ view: chosen })}
+    />
+  );
+  const page = {
+    list,
+    header: (
+      <>
+        <PageHead intro={t('intro')} actions={<View style={{ minWidth: 200 }}>{views}</View>} />
+        <EventFilters />
+      </>
+    ),
+    empty: <PageMessage icon={screenIcons.Events} title={t('empty')} text={t('emptyHint')} />,
+  };
   return (
     <>
-      <PagedList
-        list={list}
-        header={
-          <>
-            <PageHead intro={t('intro')} />
-            <EventFilters />
-          </>
-        }
-        empty={<PageMessage icon={screenIcons.Events} title={t('empty')} text={t('emptyHint')} />}
-        renderItem={(punch) => (
-          <PunchCard punch={punch} onPress={() => screens.setParams({ punchId: punch.id })} />
-        )}
-      />
+      {asPhotos ? (
+        <PhotoGrid {...page} onOpen={open} />
+      ) : (
+        <PagedList
+          {...page}
+          renderItem={(punch) => <PunchCard punch={punch} onPress={() => open(punch)} />}
+        />
+      )}
       {punchId ? (
         <PunchDialog punchId={punchId} onClose={() => screens.setParams({ punchId: undefined })} />
       ) : null}

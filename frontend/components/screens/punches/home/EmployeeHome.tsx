@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useOwnDay } from '../../../../hooks/punches/useOwnDay';
 import { useToday } from '../../../../hooks/punches/useToday';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -19,7 +20,8 @@ import { NextPunchCard } from './NextPunchCard';
 import { Reminders } from './Reminders';
 import { TodaysPunches } from './TodaysPunches';
 
-export function EmployeeHome() {
+/** `team` is how a leader's team stands. */
+export function EmployeeHome({ team }: { team?: ReactNode }) {
   const t = useTexts(homeTexts);
   const common = useTexts(commonTexts);
   const format = useFormat();
@@ -51,6 +53,7 @@ export function EmployeeHome() {
         />
       ))}
       <Reminders />
+      {team}
       {today && outlook && (
         <>
           {date > today.validThrough && <Callout tone="warning" text={t('stalePlan')} />}

@@ -1,17 +1,17 @@
 import { eventDates, RECENT_DAYS } from '@prumo/core/contracts/oversight/oversight';
 import { addDays, rangeText } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
-import { useCurrentDate } from '../../../../hooks/time/useCurrentDate';
-import { useFormat } from '../../../../hooks/useFormat';
-import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import { useTexts } from '../../../../hooks/useTexts';
-import { eventTexts } from '../../../../locales/oversight/events';
-import { SelectTrigger } from '../../../choices/SelectTrigger';
-import { Button } from '../../../common/Button';
-import { DateField } from '../../../forms/fields';
-import { Grid } from '../../../layouts/Grid';
-import { Row } from '../../../layouts/Stack';
-import { Dialog } from '../../../modals/Dialog';
+import { useCurrentDate } from '../../hooks/time/useCurrentDate';
+import { useFormat } from '../../hooks/useFormat';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useTexts } from '../../hooks/useTexts';
+import { eventTexts } from '../../locales/oversight/events';
+import { SelectTrigger } from './SelectTrigger';
+import { Button } from '../common/Button';
+import { DateField } from '../forms/fields';
+import { Grid } from '../layouts/Grid';
+import { Row } from '../layouts/Stack';
+import { Dialog } from '../modals/Dialog';
 
 const SHORTCUT_DAYS = [1, RECENT_DAYS, 30];
 

@@ -1,24 +1,23 @@
 import type { Report } from '@prumo/core/contracts/reports/reports';
 import type { Figure } from '@prumo/core/rules/reports/figures';
-import { reportOutlines } from '@prumo/core/rules/reports/kinds';
 import { useState } from 'react';
 import { View } from 'react-native';
-import type { Tone } from '../../../constants/theme';
-import { useFigureText } from '../../../hooks/reports/useFigureText';
-import { useAppTheme } from '../../../hooks/useAppTheme';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTexts } from '../../../hooks/useTexts';
-import { reportTexts } from '../../../locales/reports/reports';
-import { useLanguage } from '../../../stores/preferences';
-import { Button } from '../../common/Button';
-import { Card } from '../../common/Card';
-import { Heading, Text } from '../../common/Text';
-import { Grid } from '../../layouts/Grid';
-import { onDemand } from '../../layouts/onDemand';
-import { Row, Stack } from '../../layouts/Stack';
-import { columnOf, type FigureColumn } from '../../reports/figure-column';
+import type { Tone } from '../../constants/theme';
+import { useFigureText } from '../../hooks/reports/useFigureText';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useFormat } from '../../hooks/useFormat';
+import { useTexts } from '../../hooks/useTexts';
+import { reportTexts } from '../../locales/reports/reports';
+import { useLanguage } from '../../stores/preferences';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Heading, Text } from '../common/Text';
+import { Grid } from '../layouts/Grid';
+import { onDemand } from '../layouts/onDemand';
+import { Row, Stack } from '../layouts/Stack';
+import { columnOf, type FigureColumn } from '../reports/figure-column';
 
-const DayBars = onDemand(() => import('../../charts/DayBars'), 'DayBars');
+const DayBars = onDemand(() => import('./DayBars'), 'DayBars');
 
 const HEIGHT = 170;
 
@@ -111,17 +110,22 @@ function Numbers({ days, columns }: Props) {
   );
 }
 
-export function ChartCard({ report }: { report: Report }) {
+interface CardProps extends Pick<Props, 'days'> {
+  figures: readonly Figure[];
+  title?: string;
+}
+
+export function ChartCard({ days, figures, title }: CardProps) {
   const t = useTexts(reportTexts);
   const language = useLanguage();
   const [asNumbers, setAsNumbers] = useState(false);
-  const columns = reportOutlines[report.kind].series.map((key) => columnOf(key, language));
-  const busyDays = report.series.filter((day) => columns.some(({ key }) => day[key]));
+  const columns = figures.map((key) => columnOf(key, language));
+  const busyDays = days.filter((day) => columns.some(({ key }) => day[key]));
 
   if (busyDays.length === 0) {
     return (
       <Card>
-        <Heading>{t('byDay')}</Heading>
+        <Heading>{title ?? t('byDay')}</Heading>
         <Text tone="neutral">{t('nothingToChart')}</Text>
       </Card>
     );
@@ -129,7 +133,7 @@ export function ChartCard({ report }: { report: Report }) {
   return (
     <Card style={{ paddingTop: 4, gap: 4 }}>
       <Row justify="space-between">
-        <Heading>{t('byDay')}</Heading>
+        <Heading>{title ?? t('byDay')}</Heading>
         <Button
           mode="text"
           label={t(asNumbers ? 'showChart' : 'showNumbers')}
@@ -140,7 +144,7 @@ export function ChartCard({ report }: { report: Report }) {
       {asNumbers ? (
         <Numbers days={busyDays} columns={columns} />
       ) : (
-        <Chart days={report.series} columns={columns} />
+        <Chart days={days} columns={columns} />
       )}
     </Card>
   );

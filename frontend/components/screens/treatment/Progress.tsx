@@ -1,0 +1,61 @@
+import undo from '@iconify-icons/mdi/undo';
+import { useSheet, useSheetState } from '../../../hooks/treatment/useSheet';
+import { useFormat } from '../../../hooks/useFormat';
+import { useTexts } from '../../../hooks/useTexts';
+import { treatmentTexts } from '../../../locales/treatment/treatment';
+import { isToTreat } from '../../../services/treatment/sheet';
+import { undoLastStep } from '../../../services/treatment/steps';
+import { Button } from '../../common/Button';
+import { Text } from '../../common/Text';
+import { Row, Stack } from '../../layouts/Stack';
+
+function Saving() {
+  const t = useTexts(treatmentTexts);
+  const { number } = useFormat();
+  const waiting = useSheetState((state) => state.waiting);
+  const isStalled = useSheetState((state) => state.isStalled);
+  const hasSteps = useSheetState(({ history }) => history.length > 0);
+  const refused = useSheetState(
+    ({ order, outcomes }) => order.filter((key) => outcomes.get(key)?.state === 'refused').length,
+  );
+  const [shown] = (
+    [
+      { when: isStalled, text: 'stalled', count: waiting, tone: 'danger' },
+      { when: waiting > 0, text: 'waiting', count: waiting, tone: 'neutral' },
+      { when: refused > 0, text: 'notSaved', count: refused, tone: 'danger' },
+      { when: hasSteps, text: 'allSaved', count: 0, tone: 'success' },
+    ] as const
+  ).filter(({ when }) => when);
+  if (!shown) return null;
+  return (
+    <Text variant="bodySmall" tone={shown.tone} role={isStalled ? 'alert' : undefined}>
+      {t(shown.text, { number: number(shown.count) })}
+    </Text>
+  );
+}
+
+/** How much is left, whether all is saved, and the way back. */
+export function Progress() {
+  const t = useTexts(treatmentTexts);
+  const { number } = useFormat();
+  const sheet = useSheet();
+  const hasSteps = useSheetState(({ history }) => history.length > 0);
+  const left = useSheetState(
+    (state) => state.unloaded + state.order.filter((key) => isToTreat(state, key)).length,
+  );
+  return (
+    <Row wrap justify="space-between">
+      <Stack gap={0} style={{ minWidth: 96 }}>
+        <Text bold>{t('left', { number: number(left) })}</Text>
+        <Saving />
+      </Stack>
+      <Button
+        mode="text"
+        icon={undo}
+        label={t('undo')}
+        disabled={!hasSteps}
+        onPress={() => undoLastStep(sheet)}
+      />
+    </Row>
+  );
+}
