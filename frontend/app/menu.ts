@@ -28,6 +28,8 @@ export function menuFor({ employeeId, can }: Member): MenuGroup[] {
     group('management', [
       'Dashboard',
       'Approvals',
+      'Treatment',
+      'TeamMirrors',
       'Monitor',
       'Events',
       'Vacations',

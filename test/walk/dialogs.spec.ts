@@ -30,6 +30,16 @@ async function aboutHours({ page, server, walk, say }) {
   await admin.client.post('/vacations/requests', { start: '2027-06-07', end: '2027-06-26' });
   await walk.open('/my-vacations');
   await walk.inspectDialog('cancel-vacation', say('Cancel request', 'Cancelar solicitação'));
+  await company.punch(ana, '2027-03-30', '08:00 12:00 13:00 15:00');
+  await walk.open('/treatment');
+  await walk.inspectDialog('correction-reason', say(/^Reason: /, /^Motivo: /));
+  await page
+    .getByText(say('Select all', 'Selecionar todos'))
+    .or(page.getByRole('columnheader').first())
+    .click();
+  await walk.inspectDialog('excuse-days', say(/^Excuse/, /^Abonar/));
+  await walk.inspectDialog('ask-about-days', say(/^Ask/, /^Perguntar/));
+  await walk.inspectDialog('add-times', say('Add a time', 'Incluir horário'));
   await walk.open('/reports?month=2027-04');
   await walk.inspectDialog('export', say('Export', 'Exportar'));
   await walk.open(`/events?punchId=${punch.id}`);

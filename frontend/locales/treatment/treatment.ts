@@ -18,6 +18,7 @@ export const treatmentTexts = defineTexts('treatment', {
   fix: { pt: 'Sugestão', en: 'Suggested fix' },
   tickAll: { pt: 'Selecionar todos', en: 'Select all' },
   tick: { pt: 'Selecionar {{day}}', en: 'Select {{day}}' },
+  addTimeTo: { pt: 'Incluir horário: {{day}}', en: 'Add a time: {{day}}' },
   ticked_one: { pt: '1 selecionado', en: '1 selected' },
   ticked_other: { pt: '{{count}} selecionados', en: '{{count}} selected' },
 

@@ -75,7 +75,7 @@ export function DayCard({ rowKey, actions }: { rowKey: string; actions: Treatmen
           <IconButton
             icon={clockPlus}
             tone="primary"
-            label={t('command.type')}
+            label={t('addTimeTo', { day: `${employeeName}, ${date}` })}
             onPress={() => actions.run('type', [day])}
           />
           {suggestion && (
