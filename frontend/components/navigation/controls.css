@@ -1,5 +1,5 @@
 /* Navy around white, so that one of them shows on any ground. Inside, so that no list clips it. */
-[tabindex='0']:focus-visible {
+[tabindex='0']:not([role='grid']):focus-visible {
   outline: 2px solid #ffffff !important;
   outline-offset: -5px;
   box-shadow: inset 0 0 0 4px #00263d !important;

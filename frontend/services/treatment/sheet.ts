@@ -98,11 +98,18 @@ export function moveToNextProblem(sheet: Sheet) {
   placeCursor(sheet, later.find((key) => isToTreat(state, key)) ?? state.cursor);
 }
 
+const isTickable = (state: SheetState, key: string) =>
+  isToTreat(state, key) && !state.days.get(key)?.heldBy;
+
+export const areAllTicked = (state: SheetState) =>
+  state.ticked.size > 0 &&
+  state.order.every((key) => state.ticked.has(key) || !isTickable(state, key));
+
 export function setTicked(sheet: Sheet, keys: readonly string[], isTicked: boolean) {
   const state = sheet.getState();
   const ticked = new Set(state.ticked);
   for (const key of keys) {
-    if (isTicked && isToTreat(state, key) && !state.days.get(key)?.heldBy) ticked.add(key);
+    if (isTicked && isTickable(state, key)) ticked.add(key);
     else ticked.delete(key);
   }
   sheet.setState({ ticked });

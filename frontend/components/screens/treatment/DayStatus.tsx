@@ -2,10 +2,13 @@ import alertCircle from '@iconify-icons/mdi/alert-circle-outline';
 import check from '@iconify-icons/mdi/check-circle-outline';
 import cloudUpload from '@iconify-icons/mdi/cloud-upload-outline';
 import undo from '@iconify-icons/mdi/undo';
+import type { TextStyle } from 'react-native';
 import { useTexts } from '../../../hooks/useTexts';
 import { treatmentTexts } from '../../../locales/treatment/treatment';
 import type { Outcome } from '../../../services/treatment/sheet';
-import { Fact } from '../../common/Fact';
+import { Icon } from '../../common/Icon';
+import { Text } from '../../common/Text';
+import { Row } from '../../layouts/Stack';
 
 const looks = {
   saving: { icon: cloudUpload, tone: 'neutral' },
@@ -14,9 +17,15 @@ const looks = {
   refused: { icon: alertCircle, tone: 'danger' },
 } as const;
 
-export function DayStatus({ outcome }: { outcome: Outcome }) {
+export function DayStatus({ outcome, style }: { outcome: Outcome; style?: TextStyle }) {
   const t = useTexts(treatmentTexts);
+  const { icon, tone } = looks[outcome.state];
   return (
-    <Fact {...looks[outcome.state]} text={'text' in outcome ? outcome.text : t(outcome.state)} />
+    <Row gap={4}>
+      <Icon icon={icon} tone={tone} size={15} />
+      <Text tone={tone} style={style}>
+        {'text' in outcome ? outcome.text : t(outcome.state)}
+      </Text>
+    </Row>
   );
 }

@@ -1,7 +1,7 @@
 import enterKey from '@iconify-icons/mdi/keyboard-return';
 import type { DayToTreat } from '@prumo/core/contracts/treatment/treatment';
-import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { memo, useEffect, useRef } from 'react';
+import { View } from 'react-native';
 import { DESK_ROW } from '../../../constants/theme';
 import { toneOfProblems, useDayWords } from '../../../hooks/treatment/useDayWords';
 import { useSheet, useSheetState } from '../../../hooks/treatment/useSheet';
@@ -12,41 +12,13 @@ import { treatmentTexts } from '../../../locales/treatment/treatment';
 import { placeCursor, setTicked, tickUpTo, type Outcome } from '../../../services/treatment/sheet';
 import { ToggleMark } from '../../choices/Toggles';
 import { Icon } from '../../common/Icon';
-import { Text } from '../../common/Text';
 import { Balance } from '../../hours/Balance';
 import { Row } from '../../layouts/Stack';
 import { DayStatus } from './DayStatus';
-
-const cell = (flexBasis: number, more?: ViewStyle): ViewStyle => ({
-  flexBasis,
-  flexShrink: 1,
-  justifyContent: 'center',
-  paddingHorizontal: 5,
-  paddingVertical: 2,
-  ...more,
-});
-
-export const cellStyles = {
-  tick: cell(38, { flexShrink: 0, alignItems: 'flex-end' }),
-  name: cell(150, { flexGrow: 2 }),
-  day: cell(90),
-  plan: cell(184),
-  punches: cell(172, { flexGrow: 1 }),
-  balance: cell(64, { alignItems: 'flex-end', paddingRight: 10 }),
-  problem: cell(160, { flexGrow: 2 }),
-  fix: cell(206, { flexGrow: 1 }),
-};
-
-export const rowStyle = { flexDirection: 'row', minHeight: DESK_ROW } as const;
+import { Cell, cellStyles, CellText, cellType, rowStyle } from './GridCells';
 
 /** Keeps the cursor clear of the headings, with the rows that come next in view. */
 const scrollMargins: object = { scrollMarginTop: 2 * DESK_ROW, scrollMarginBottom: 3 * DESK_ROW };
-
-const Cell = ({ name, children }: { name: keyof typeof cellStyles; children: ReactNode }) => (
-  <View role="cell" style={cellStyles[name]}>
-    {children}
-  </View>
-);
 
 function TypedTime() {
   const t = useTexts(treatmentTexts);
@@ -60,16 +32,17 @@ function TypedTime() {
         gap={1}
         style={{
           paddingHorizontal: 6,
+          paddingVertical: 2,
           borderWidth: 2,
           borderRadius: 4,
           borderColor: color,
           backgroundColor: colors.surface,
         }}
       >
-        <Text bold>{typed}</Text>
+        <CellText bold>{typed}</CellText>
         <View style={{ width: 1.5, height: 16, backgroundColor: color }} />
       </Row>
-      {isMistyped && <Text tone="danger">{t('mistyped')}</Text>}
+      {isMistyped && <CellText tone="danger">{t('mistyped')}</CellText>}
     </View>
   );
 }
@@ -89,19 +62,19 @@ function FixCell({ day, outcome, hasCursor }: FixProps) {
   if (isTyping) return <TypedTime />;
   return (
     <>
-      {outcome && <DayStatus outcome={outcome} />}
+      {outcome && <DayStatus outcome={outcome} style={cellType} />}
       {isOpen && suggestion && (
         <Row gap={4} justify="space-between">
-          <Text bold tone="primary">
+          <CellText bold tone="primary">
             {words.fix('do', day, suggestion)}
-          </Text>
+          </CellText>
           <View style={{ opacity: hasCursor ? 1 : 0 }}>
             <Icon icon={enterKey} size={16} tone="primary" />
           </View>
         </Row>
       )}
       {isOpen && !suggestion && (
-        <Text tone="neutral">{t(heldBy ? `held.${heldBy}` : 'noSuggestion')}</Text>
+        <CellText tone="neutral">{t(heldBy ? `held.${heldBy}` : 'noSuggestion')}</CellText>
       )}
     </>
   );
@@ -116,26 +89,26 @@ const Facts = memo(function Facts({ day }: { day: DayToTreat }) {
   return (
     <>
       <Cell name="name">
-        <Text bold>{day.employeeName}</Text>
+        <CellText bold>{day.employeeName}</CellText>
       </Cell>
       <Cell name="day">
-        <Text>{format.shortDate(day.date)}</Text>
+        <CellText>{format.shortDate(day.date)}</CellText>
       </Cell>
       <Cell name="plan">
-        <Text tone="neutral">{words.plan(day)}</Text>
+        <CellText tone="neutral">{words.plan(day)}</CellText>
       </Cell>
       <Cell name="punches">
-        <Text tone={marks.length > 0 ? undefined : 'neutral'}>
+        <CellText tone={marks.length > 0 ? undefined : 'neutral'}>
           {marks.map(({ at }) => format.time(at)).join(' ') || t('noPunches')}
-        </Text>
+        </CellText>
       </Cell>
       <Cell name="balance">
-        {!problems.includes('incomplete') && <Balance minutes={day.balanceMin} />}
+        {!problems.includes('incomplete') && <Balance minutes={day.balanceMin} style={cellType} />}
       </Cell>
       <Cell name="problem">
-        <Text tone={problems.length > 0 ? toneOfProblems(problems) : 'neutral'}>
+        <CellText tone={problems.length > 0 ? toneOfProblems(problems) : 'neutral'}>
           {problems.length > 0 ? wrong.filter(Boolean).join(' · ') : t('settled')}
-        </Text>
+        </CellText>
       </Cell>
     </>
   );

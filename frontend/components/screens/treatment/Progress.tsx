@@ -34,19 +34,24 @@ function Saving() {
   );
 }
 
-/** How much is left, whether all is saved, and the way back. */
-export function Progress() {
+function DaysLeft() {
   const t = useTexts(treatmentTexts);
   const { number } = useFormat();
-  const sheet = useSheet();
-  const hasSteps = useSheetState(({ history }) => history.length > 0);
   const left = useSheetState(
     (state) => state.unloaded + state.order.filter((key) => isToTreat(state, key)).length,
   );
+  return <Text bold>{t('left', { number: number(left) })}</Text>;
+}
+
+/** How much is left, whether all is saved, and the way back. */
+export function Progress() {
+  const t = useTexts(treatmentTexts);
+  const sheet = useSheet();
+  const hasSteps = useSheetState(({ history }) => history.length > 0);
   return (
     <Row wrap justify="space-between">
       <Stack gap={0} style={{ minWidth: 96 }}>
-        <Text bold>{t('left', { number: number(left) })}</Text>
+        <DaysLeft />
         <Saving />
       </Stack>
       <Button

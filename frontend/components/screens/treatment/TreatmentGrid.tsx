@@ -10,12 +10,13 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
 import { treatmentTexts } from '../../../locales/treatment/treatment';
-import { tickAll } from '../../../services/treatment/sheet';
+import { areAllTicked, tickAll } from '../../../services/treatment/sheet';
 import { ToggleMark } from '../../choices/Toggles';
 import { Text } from '../../common/Text';
 import { stickyTop } from '../../lists/table';
 import { useBlockList } from '../../lists/useBlockList';
-import { cellStyles, GridRow, rowStyle } from './GridRow';
+import { cellStyles, rowStyle } from './GridCells';
+import { GridRow } from './GridRow';
 
 const COLUMNS = ['name', 'day', 'plan', 'punches', 'balance', 'problem', 'fix'] as const;
 
@@ -23,7 +24,7 @@ function Headings() {
   const t = useTexts(treatmentTexts);
   const common = useTexts(commonTexts);
   const sheet = useSheet();
-  const hasTicks = useSheetState(({ ticked }) => ticked.size > 0);
+  const isTicked = useSheetState(areAllTicked);
   const backgroundColor = useAppTheme().colors.surfaceVariant;
   return (
     <View role="row" style={[rowStyle, stickyTop, { backgroundColor }]}>
@@ -31,9 +32,9 @@ function Headings() {
         role="columnheader"
         aria-label={t('tickAll')}
         style={cellStyles.tick}
-        {...{ onClick: () => tickAll(sheet, !hasTicks) }}
+        {...{ onClick: () => tickAll(sheet, !isTicked) }}
       >
-        <ToggleMark kind="checkbox" checked={hasTicks} />
+        <ToggleMark kind="checkbox" checked={isTicked} />
       </View>
       {COLUMNS.map((name) => (
         <View key={name} role="columnheader" style={cellStyles[name]}>

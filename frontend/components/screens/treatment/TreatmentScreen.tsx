@@ -13,7 +13,7 @@ import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { treatmentTexts } from '../../../locales/treatment/treatment';
 import type { Filters } from '../../../services/treatment/load-sheet';
-import { tickAll } from '../../../services/treatment/sheet';
+import { areAllTicked, tickAll } from '../../../services/treatment/sheet';
 import { FilterRow } from '../../choices/FilterRow';
 import { Select } from '../../choices/Select';
 import { TeamFilter } from '../../choices/TeamFilter';
@@ -103,7 +103,7 @@ function TickAll() {
     <Row wrap style={{ paddingLeft: 14 }}>
       <Checkbox
         label={useTexts(treatmentTexts)('tickAll')}
-        value={useSheetState(({ ticked }) => ticked.size > 0)}
+        value={useSheetState(areAllTicked)}
         onChange={(ticks) => tickAll(sheet, ticks)}
       />
       <UnloadedDays />

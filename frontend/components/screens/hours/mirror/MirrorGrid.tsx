@@ -16,8 +16,17 @@ import { isQuiet, showsBalance } from '../../../hours/DayRow';
 import { stickyTop } from '../../../lists/table';
 import { recordedDays, type MonthProps } from './MonthParts';
 
-const figures = ['worked', 'expected', 'overtime', 'deficit', 'night', 'balance', 'bank'] as const;
-type Figures = Pick<Mirror['totals'], `${(typeof figures)[number]}Min`>;
+const allFigures = [
+  'worked',
+  'expected',
+  'overtime',
+  'deficit',
+  'night',
+  'balance',
+  'bank',
+] as const;
+type Figure = (typeof allFigures)[number];
+type Figures = Pick<Mirror['totals'], `${Figure}Min`>;
 
 const row: ViewStyle = {
   flexDirection: 'row',
@@ -44,13 +53,19 @@ const figureWidths = {
   balance: 62,
   bank: 62,
 };
-const figureCell = (figure: (typeof figures)[number]): ViewStyle => ({
+const figureCell = (figure: Figure): ViewStyle => ({
   width: figureWidths[figure],
   alignItems: 'flex-end',
 });
 
+interface CellsProps {
+  figures: Figure[];
+  of: Figures;
+  withBalance: boolean;
+}
+
 /** Zeros are left blank so that the rest stands out, except in the balance, where zero is news. */
-const FigureCells = ({ of, withBalance }: { of: Figures; withBalance: boolean }) =>
+const FigureCells = ({ figures, of, withBalance }: CellsProps) =>
   figures.map((figure) => {
     const minutes = of[`${figure}Min`];
     const signed = figure === 'balance' || figure === 'bank';
@@ -67,10 +82,12 @@ const FigureCells = ({ of, withBalance }: { of: Figures; withBalance: boolean })
 
 function GridRow({
   day,
+  figures,
   isToday,
   onPress,
 }: {
   day: MirrorDay;
+  figures: Figure[];
   isToday: boolean;
   onPress: () => void;
 }) {
@@ -95,7 +112,7 @@ function GridRow({
       <View role="cell" style={punchesCell}>
         <DayOutline day={day} />
       </View>
-      <FigureCells of={day} withBalance={showsBalance(day)} />
+      <FigureCells figures={figures} of={day} withBalance={showsBalance(day)} />
     </Touchable>
   );
 }
@@ -111,6 +128,9 @@ const ColumnHead = ({ label, style }: { label: string; style: ViewStyle }) => (
 export function MirrorGrid({ mirror, onOpenDay }: MonthProps) {
   const t = useTexts(mirrorTexts);
   const nameOf = useTexts(dayTexts);
+  // Most people never work at night, and their punches need the room.
+  const hasNights = mirror.days.some(({ nightMin }) => nightMin > 0);
+  const figures = allFigures.filter((figure) => figure !== 'night' || hasNights);
   const band = [row, { backgroundColor: useAppTheme().colors.surfaceVariant }];
   return (
     <Card role="table" aria-label={t('days')} style={{ padding: 0, gap: 0 }}>
@@ -125,6 +145,7 @@ export function MirrorGrid({ mirror, onOpenDay }: MonthProps) {
         <GridRow
           key={day.date}
           day={day}
+          figures={figures}
           isToday={day.date === mirror.today}
           onPress={() => onOpenDay(day.date)}
         />
@@ -134,7 +155,7 @@ export function MirrorGrid({ mirror, onOpenDay }: MonthProps) {
         <View role="rowheader" style={punchesCell}>
           <Text bold>{t('totals')}</Text>
         </View>
-        <FigureCells of={mirror.totals} withBalance />
+        <FigureCells figures={figures} of={mirror.totals} withBalance />
       </View>
     </Card>
   );

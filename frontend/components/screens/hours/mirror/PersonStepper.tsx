@@ -6,6 +6,7 @@ import { useLayout } from '../../../../hooks/useLayout';
 import { useParams, useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
 import { mirrorTexts } from '../../../../locales/hours/mirror';
+import { FilterRow } from '../../../choices/FilterRow';
 import { TeamFilter } from '../../../choices/TeamFilter';
 import { IconButton } from '../../../common/Button';
 import { PersonPicker } from '../../../hours/PersonPicker';
@@ -23,29 +24,27 @@ export function PersonStepper({ employeeId }: { employeeId: string }) {
   const { month } = useParams<'Mirror'>();
   const { wide } = useLayout();
   const { data } = useNeighbours(employeeId);
+  const turnToTeam = (teamId: string) =>
+    screens.navigate('TeamMirrors', { month, teamId: teamId || undefined });
   return (
-    <>
-      <TeamFilter
-        onChange={(teamId) =>
-          screens.navigate('TeamMirrors', { month, teamId: teamId || undefined })
-        }
-      />
-      <Row gap={0} style={wide ? { maxWidth: '100%' } : { width: '100%' }}>
-        {steps.map(({ to, icon, label }) => (
-          <IconButton
-            key={to}
-            repeats
-            tone="primary"
-            icon={icon}
-            label={t(label)}
-            disabled={data?.[to] === null}
-            onPress={() => data?.[to] && screens.setParams({ employeeId: data[to] })}
-          />
-        ))}
-        <View style={{ flexShrink: 1 }}>
-          <PersonPicker employeeId={employeeId} />
-        </View>
-      </Row>
-    </>
+    <View style={wide ? { maxWidth: '100%' } : { width: '100%' }}>
+      <FilterRow>
+        <Row gap={0}>
+          {steps.map(({ to, icon, label }) => (
+            <IconButton
+              key={to}
+              repeats
+              tone="primary"
+              icon={icon}
+              label={t(label)}
+              disabled={data?.[to] === null}
+              onPress={() => data?.[to] && screens.setParams({ employeeId: data[to] })}
+            />
+          ))}
+        </Row>
+        <PersonPicker employeeId={employeeId} />
+        <TeamFilter onChange={turnToTeam} />
+      </FilterRow>
+    </View>
   );
 }

@@ -97,7 +97,9 @@ export function EventsScreen() {
       label={t('view')}
       value={asPhotos ? 'photos' : 'list'}
       options={(['list', 'photos'] as const).map((value) => ({ value, label: t(`view.${value}`) }))}
-      onChange={(chosen) => screens.setParams({ view: chosen })}
+      onChange={(chosen) =>
+        screens.setParams({ view: chosen, photo: chosen === 'photos' ? 'true' : undefined })
+      }
     />
   );
   const page = {
