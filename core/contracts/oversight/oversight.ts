@@ -176,8 +176,9 @@ export const listLastPunches = endpoint({
 });
 
 export const getNeighbours = endpoint({
-  ...watching,
+  method: 'GET',
   path: '/mirrors/neighbours',
+  access: 'employees:list',
   summary: 'Who comes before and after a person, by name, among those employed in a month',
   /** Without a person, `nextId` is the first. */
   query: ofTeam.extend({ employeeId: field.id.optional(), month: field.month.optional() }),

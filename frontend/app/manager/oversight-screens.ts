@@ -38,7 +38,7 @@ export const oversightScreens: ScreenDefinition[] = [
   {
     name: 'TeamMirrors',
     path: 'team-mirrors',
-    access,
+    access: 'employees:list',
     component: onDemand(mirrors, 'TeamMirrorsScreen'),
   },
   { name: 'Monitor', path: 'monitor', access, component: onDemand(monitor, 'MonitorScreen') },

@@ -39,14 +39,16 @@ export function ClosingScreen() {
       <PageHead
         intro={t('intro')}
         actions={
-<>{closing?.open[0] && <TreatButton period={closing.open[0]} />}
-{can('bank:post') && (
-            <Button
-              mode="outlined"
-              label={titleOf('BankSettlement')}
-              onPress={() => screens.navigate('BankSettlement', scope)}
-            />
-)}</>
+          <>
+            {closing?.open[0] && <TreatButton period={closing.open[0]} />}
+            {can('bank:post') && (
+              <Button
+                mode="outlined"
+                label={titleOf('BankSettlement')}
+                onPress={() => screens.navigate('BankSettlement', scope)}
+              />
+            )}
+          </>
         }
       />
       <MonthAndTeam {...scope} />

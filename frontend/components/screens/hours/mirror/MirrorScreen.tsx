@@ -81,7 +81,7 @@ export function PersonMirror({ employeeId, inTeam }: { employeeId: string; inTea
 export function MirrorScreen() {
   const member = useMember();
   const employeeId = useParams<'Mirror'>().employeeId ?? member.employeeId;
-  const inTeam = employeeId !== member.employeeId && member.can('team:watch');
+  const inTeam = employeeId !== member.employeeId && member.can('employees:list');
   return employeeId ? (
     <PersonMirror employeeId={employeeId} inTeam={inTeam} />
   ) : (
