@@ -58,6 +58,7 @@ for (const look of extremeLooks) {
 
       await walk.open(`/agreements/edit/${agreement.id}`);
       const closed = page.getByRole('main').getByRole('button', { name: /\./, expanded: false });
+      await closed.first().waitFor();
       while ((await closed.count()) > 0) await closed.first().press('Enter');
       await walk.inspect('every-rule-open');
       await field(page, say('Premium', 'Adicional')).first().fill('70');

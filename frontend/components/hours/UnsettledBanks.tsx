@@ -24,9 +24,14 @@ export function UnsettledBanks({ onLeave, ...query }: Props) {
   const t = useTexts(unsettledTexts);
   const common = useTexts(commonTexts);
   const screens = useScreens();
-  const maySettle = useMember().can('bank:post');
+  const { can, currentMonth } = useMember();
+  const maySettle = can('bank:post');
   const [shown, setShown] = useState(NAMES_AT_FIRST);
-  const { data, error, refetch } = useApiQuery(getBankStandings, { query });
+  const { data, error, refetch } = useApiQuery(
+    getBankStandings,
+    { query },
+    { enabled: query.month <= currentMonth },
+  );
   if (!data) {
     return (
       <Callout tone="warning" text={error && t('failed')}>

@@ -60,7 +60,7 @@ export const agreementTexts = defineTexts('agreements', {
   'example.saturday': { pt: 'Trabalho no sábado', en: 'Work on a Saturday' },
   'example.sunday': { pt: 'Trabalho no domingo', en: 'Work on a Sunday' },
   'example.holiday': { pt: 'Trabalho em feriado', en: 'Work on a holiday' },
-  'example.draft': { pt: 'em edição', en: 'being edited' },
+  'example.draft': { pt: 'Este acordo', en: 'This agreement' },
   'example.pending': {
     pt: 'Complete as marcações e as regras para ver o resultado.',
     en: 'Complete the punches and the rules to see the result.',

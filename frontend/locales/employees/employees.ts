@@ -167,8 +167,8 @@ export const employeeTexts = defineTexts('employees', {
     en: 'Employed from {{from}} to {{to}}',
   },
   payCredit: {
-    pt: 'O crédito é pago como hora extra na rescisão. Lance o pagamento no banco de horas para que ele vá para a folha.',
-    en: 'Credit is paid as overtime on leaving. Post the payout in the time bank so that it reaches payroll.',
+    pt: 'O crédito é pago como hora extra na rescisão.',
+    en: 'Credit is paid as overtime on leaving.',
   },
   downloadPdf: { pt: 'Baixar PDF', en: 'Download the PDF' },
 });

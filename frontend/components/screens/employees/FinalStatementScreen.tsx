@@ -18,6 +18,7 @@ import { Callout } from '../../common/Callout';
 import { Card } from '../../common/Card';
 import { LabelledValue } from '../../common/Fact';
 import { Heading, Text } from '../../common/Text';
+import { UnsettledBanks } from '../../hours/UnsettledBanks';
 import { Grid } from '../../layouts/Grid';
 import { Page } from '../../layouts/Page';
 import { Row } from '../../layouts/Stack';
@@ -64,6 +65,7 @@ function Statement({ statement }: { statement: FinalStatement }) {
         ))}
       </Grid>
       {statement.bank.balanceMin > 0 && <Callout text={t('payCredit')} />}
+      <UnsettledBanks month={statement.month} employeeId={id} />
       <Row wrap gap={4}>
         <HoursLinks employeeId={id} month={statement.month} />
       </Row>

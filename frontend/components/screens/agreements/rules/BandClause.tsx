@@ -34,8 +34,13 @@ export function useBandSentence() {
   const t = useTexts(sentenceTexts);
   const format = useFormat();
   const language = useLanguage();
+  const hasBank = useRulesForm().getValues('bankEnabled');
+  function endOf({ to, bankFactor }: OvertimeBand) {
+    if (!hasBank || to === 'payroll') return 'payroll';
+    return bankFactor ? 'factor' : 'bank';
+  }
   return (band: OvertimeBand) =>
-    t(band.to === 'bank' && band.bankFactor ? 'band.factor' : `band.${band.to}`, {
+    t(`band.${endOf(band)}`, {
       band: describeBand(band, language),
       factor: format.number(band.bankFactor ?? 1, 2),
     });

@@ -34,7 +34,7 @@ export function OvertimeSection({ rules, inheritance }: RulesProps) {
   const fault = formState.errors.overtime?.root ?? formState.errors.overtime;
   const inherited = inheritance?.defaults.overtime
     .filter((band) => !isHidden(band, bands))
-    .map((band) => sentenceOf(rules.bankEnabled ? band : { ...band, to: 'payroll' }));
+    .map(sentenceOf);
 
   function add() {
     setAddedAt(fields.length);

@@ -62,12 +62,12 @@ export function RulesPage({ rules, inheritance, head, children, ...page }: Props
       {head}
       {inFull && <OvertimeSection {...typed} />}
       {inFull && !roomy && example}
+      <Sections {...typed} inFull={inFull} />
       {!inFull && (
         <Explained text={t('followsLaw')}>
           <Button mode="tonal" icon={tune} label={t('showAll')} onPress={() => setInFull(true)} />
         </Explained>
       )}
-      <Sections {...typed} inFull={inFull} />
       {children}
     </FormPage>
   );
