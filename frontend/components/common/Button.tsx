@@ -1,5 +1,9 @@
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Button as PaperButton, IconButton as PaperIconButton } from 'react-native-paper';
+import {
+  ActivityIndicator,
+  Button as PaperButton,
+  IconButton as PaperIconButton,
+} from 'react-native-paper';
 import { TOUCH_TARGET, type Tone } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { usePressGuard } from '../../hooks/usePressGuard';
@@ -30,6 +34,11 @@ interface Props {
 
 const borderRadius = TOUCH_TARGET / 2;
 
+/** Paper's own is a progress bar with no name. The button already says that it is busy. */
+const spinner = ({ color }: { color: string }) => (
+  <ActivityIndicator aria-hidden size={18} color={color} />
+);
+
 export function Button({
   label,
   onPress,
@@ -50,8 +59,7 @@ export function Button({
       {...props}
       compact
       mode={modes[mode]}
-      icon={icon && iconSource(icon, { size: 20 })}
-      loading={busy}
+      icon={busy ? spinner : icon && iconSource(icon, { size: 20 })}
       aria-busy={busy}
       buttonColor={fills[mode]}
       textColor={mode === 'filled' ? colors.onPrimary : color}

@@ -11,7 +11,6 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useRef, useState } from 'react';
 import { call } from '../../services/api/client';
 import { LostReply } from '../../services/api/errors';
-import { refusalIn } from '../../services/api/explain-error';
 import { useApiMutation } from '../api/useApi';
 import { useCurrentDate } from '../time/useCurrentDate';
 import { fetchPreview, PREVIEW_TIMEOUT_MS } from './usePreview';
@@ -24,28 +23,15 @@ interface Findings {
   rehearsal?: PersonDifferences[];
 }
 
-const NO_FINDINGS: Findings = { effect: { people: [], days: [] } };
-
 export type EffectQuestion = Findings & { answer: (agreed: boolean) => void };
 
-const fetchDifferences = (body: LateRules) =>
+export const fetchDifferences = (body: LateRules) =>
   call(workOutDifferences, { body }, { timeout: PREVIEW_TIMEOUT_MS });
 
-async function examine<E extends Endpoint>(
-  endpoint: E,
-  input: CallInput<E>,
-  rules: LateRules | undefined,
-): Promise<Findings & { input: CallInput<E> }> {
-  try {
-    return { input, effect: (await fetchPreview(endpoint, input)).effect };
-  } catch (error) {
-    if (!rules || refusalIn(error)?.code !== 'period_closed') throw error;
-    const closed = await fetchDifferences(rules);
-    if (!closed.through) throw error;
-    const savedFrom = addDays(closed.through, 1);
-    const open = { ...input, body: { ...(input.body as object), effectiveFrom: savedFrom } };
-    return { ...(await examine(endpoint, open, undefined)), late: { ...closed, rules, savedFrom } };
-  }
+async function workOutClosedMonths(rules: LateRules): Promise<Findings['late']> {
+  const closed = await fetchDifferences(rules);
+  if (!closed.through || closed.through < rules.from) return undefined;
+  return { ...closed, rules, savedFrom: addDays(closed.through, 1) };
 }
 
 export const REHEARSED_DAYS = 30;
@@ -61,6 +47,25 @@ async function rehearse(rules: LateRules, today: LocalDate) {
   return people.length > 0 ? people : undefined;
 }
 
+async function examine<E extends Endpoint>(
+  endpoint: E,
+  typed: CallInput<E>,
+  rules: LateRules | undefined,
+  today: LocalDate,
+): Promise<Findings & { input: CallInput<E> }> {
+  const effectOf = async (input: CallInput<E>) => (await fetchPreview(endpoint, input)).effect;
+  if (rules && rules.from >= today) {
+    // Rules are dated, so a draft that starts today changes no day that is over.
+    const effect = rules.rules ? { people: [], days: [] } : await effectOf(typed);
+    return { input: typed, effect, rehearsal: await rehearse(rules, today) };
+  }
+  const late = rules && (await workOutClosedMonths(rules));
+  const input = late
+    ? { ...typed, body: { ...(typed.body as object), effectiveFrom: late.savedFrom } }
+    : typed;
+  return { input, late, effect: await effectOf(input) };
+}
+
 /**
  * Saves a change to hours, after showing who gains or loses by it, if anyone does. Render
  * `<EffectDialog question={question} />` beside the form.
@@ -73,13 +78,7 @@ export function useCheckedMutation<E extends Endpoint>(endpoint: E) {
 
   async function agreeOn(typed: CallInput<E>, lateRules: LateRules | undefined) {
     if (lost.current && isEqual(lost.current.typed, typed)) return lost.current.sent;
-    const isAhead = lateRules !== undefined && lateRules.from >= today;
-    // Rules are dated, so a draft that starts today changes no day that is over.
-    const { input, ...findings } =
-      isAhead && lateRules.rules
-        ? { input: typed, ...NO_FINDINGS }
-        : await examine(endpoint, typed, lateRules);
-    if (isAhead) findings.rehearsal = await rehearse(lateRules, today);
+    const { input, ...findings } = await examine(endpoint, typed, lateRules, today);
     if (findings.effect.people.length === 0 && !findings.late && !findings.rehearsal) return input;
     const agreed = await new Promise<boolean>((answer) => setQuestion({ ...findings, answer }));
     setQuestion(undefined);

@@ -25,11 +25,11 @@ export const differenceTexts = defineTexts('differences', {
   },
   payApart_one: {
     pt: '1 pessoa tem diferenças. Elas não entram na folha nem no banco sozinhas: baixe-as e lance à parte.',
-    en: '1 person has differences. They reach neither payroll nor the bank by themselves: download them and post them apart.',
+    en: '1 person has differences. They reach neither payroll nor the bank by themselves: download them and post them separately.',
   },
   payApart_other: {
     pt: '{{count}} pessoas têm diferenças. Elas não entram na folha nem no banco sozinhas: baixe-as e lance à parte.',
-    en: '{{count}} people have differences. They reach neither payroll nor the bank by themselves: download them and post them apart.',
+    en: '{{count}} people have differences. They reach neither payroll nor the bank by themselves: download them and post them separately.',
   },
   rehearsal: {
     pt: 'Se já valesse nos últimos {{count}} dias',

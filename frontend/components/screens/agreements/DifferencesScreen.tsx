@@ -2,8 +2,9 @@ import checkAll from '@iconify-icons/mdi/check-all';
 import { workOutDifferences } from '@prumo/core/contracts/agreements/differences';
 import * as field from '@prumo/core/contracts/fields';
 import { addMonths, calendarMonth } from '@prumo/core/time/calendar';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useApiQuery } from '../../../hooks/api/useApi';
+import { fetchDifferences } from '../../../hooks/previews/useCheckedMutation';
 import { useMember } from '../../../hooks/useMember';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
@@ -47,7 +48,10 @@ export function DifferencesScreen() {
   const from = field.date.catch(calendarMonth(usualMonth).from).parse(params.from);
   const [withNewcomers, setWithNewcomers] = useState(true);
   const rules = { from, agreementId, withNewcomers };
-  const query = useApiQuery(workOutDifferences, { body: rules });
+  const query = useQuery({
+    queryKey: [workOutDifferences.path, rules],
+    queryFn: () => fetchDifferences(rules),
+  });
   const people = query.data?.people;
 
   const header = (

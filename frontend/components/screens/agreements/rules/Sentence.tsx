@@ -22,7 +22,7 @@ export function Sentence({ text, source, open = false, onToggle }: Props) {
   const t = useTexts(ruleTexts);
   const isInherited = source === 'inherited';
   const content = (
-    <Row gap={12} style={{ padding: 4 }}>
+    <Row gap={12} style={{ padding: 6 }}>
       <Stack fill gap={0}>
         <Text variant="bodyLarge" tone={isInherited ? 'neutral' : undefined}>
           {text}

@@ -115,12 +115,11 @@ export function DayPunches({ day }: DayProps) {
   ];
   return (
     <Card style={{ gap: 12 }}>
-      <Heading>{t('punches')}</Heading>
+      <MovePunch day={day} heading={<Heading>{t('punches')}</Heading>} />
       {lines.length === 0 && <Text tone="neutral">{t('noPunches')}</Text>}
       {lines.map((line) => (
         <PunchLine key={line.punch?.id ?? line.at} day={day} {...line} />
       ))}
-      <MovePunch day={day} />
       <DayMap punches={punches} />
     </Card>
   );

@@ -1,7 +1,7 @@
 import swap from '@iconify-icons/mdi/swap-horizontal';
 import { movePunch } from '@prumo/core/contracts/requests/punch-reviews';
 import { addDays } from '@prumo/core/time/calendar';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { useApiMutation } from '../../../../hooks/api/useApi';
 import { usePreview } from '../../../../hooks/previews/usePreview';
@@ -16,6 +16,7 @@ import { Button } from '../../../common/Button';
 import { Callout } from '../../../common/Callout';
 import { SegmentsField, SelectField } from '../../../forms/fields';
 import { FreeTextField } from '../../../forms/FreeTextField';
+import { Row } from '../../../layouts/Stack';
 import { Dialog } from '../../../modals/Dialog';
 import { EffectPreview } from '../../../previews/EffectPreview';
 import type { DayProps } from './Step';
@@ -73,7 +74,7 @@ function MovePunchDialog({ day, onClose }: DayProps & { onClose: () => void }) {
 }
 
 /** Says when a day's pairs look inverted, and lets a leader give a punch to another workday. */
-export function MovePunch({ day }: DayProps) {
+export function MovePunch({ day, heading }: DayProps & { heading: ReactNode }) {
   const t = useTexts(movePunchTexts);
   const details = useTexts(dayDetailTexts);
   const mayMove = useMember().can('hours:change') && !day.frozen && day.punches.length > 0;
@@ -85,18 +86,17 @@ export function MovePunch({ day }: DayProps) {
       icon={swap}
       label={t('open')}
       onPress={() => setMoving(day)}
-      style={{ alignSelf: 'flex-start' }}
     />
   );
   return (
     <>
-      {day.inverted ? (
-        <Callout tone="warning" text={details('inverted')}>
-          {button}
-        </Callout>
-      ) : (
-        button
-      )}
+      <Row wrap justify="space-between">
+        {heading}
+        {!day.inverted && button}
+      </Row>
+      <Callout tone="warning" text={day.inverted ? details('inverted') : null}>
+        {button}
+      </Callout>
       {moving && <MovePunchDialog day={moving} onClose={() => setMoving(undefined)} />}
     </>
   );

@@ -105,7 +105,7 @@ export function PatternFields({ form }: { form: ShiftForm }) {
       <FormSection legend={t('times')}>
         <Segments
           label={t('repeats')}
-          hint={t('timesHint')}
+          hint={isHoursOnly ? undefined : t('timesHint')}
           value={repeats}
           onChange={switchTo}
           options={[
