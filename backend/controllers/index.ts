@@ -42,6 +42,7 @@ import { planChangeRoutes } from './schedules/plan-changes';
 import { shiftRoutes } from './schedules/shifts';
 import { vacationPlanningRoutes } from './vacations/planning';
 import { vacationRequestRoutes } from './vacations/requests';
+import { timelineRoutes } from './timelines/timelines';
 import { vacationRoutes } from './vacations/vacations';
 
 export const routes: Route[] = [
@@ -86,6 +87,7 @@ export const routes: Route[] = [
   shiftRoutes,
   rosterRoutes,
   planRequestRoutes,
+  timelineRoutes,
   vacationRoutes,
   vacationRequestRoutes,
   vacationPlanningRoutes,

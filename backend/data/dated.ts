@@ -1,7 +1,7 @@
 import type { AgreementRules, WorkParameters } from '@prumo/core/rules/agreements/parameters';
 import type { ShiftDefinition } from '@prumo/core/rules/schedules/shift-definition';
 import type { LocalDate } from '@prumo/core/time/units';
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { sql, type Column, type SQL, type SQLWrapper, type Table } from 'drizzle-orm';
 import { assignments } from '../models/employees';
 import { subquery } from './subquery';
 
@@ -33,3 +33,11 @@ export const agreementOn = (agreementId: string | SQLWrapper, date: DateOrColumn
 export const versionsOf = (value: string) =>
   sql.raw(`json_agg(json_build_object('effectiveFrom', effective_from, 'value', ${value})
     order by effective_from)`);
+
+export const nextChangeAfter = (
+  date: LocalDate,
+  versions: Table & { effectiveFrom: Column },
+  ofRecord: SQL,
+) =>
+  subquery<string | null>`select min(${versions.effectiveFrom})::text from ${versions}
+    where ${ofRecord} and ${versions.effectiveFrom} > ${date}`;

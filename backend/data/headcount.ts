@@ -3,9 +3,9 @@ import { sql, type SQL } from 'drizzle-orm';
 import { assignments, employees } from '../models/employees';
 import { subquery } from './subquery';
 
-/** Someone who is deactivated with a last day still to come works until then. */
-export const stillEmployedOn = (date: LocalDate) =>
-  sql`(${employees.active} or ${employees.terminatedOn} > ${date})`;
+/** Someone who is deactivated is an employee in every way until their last day ends. */
+export const stillEmployedOn = (date: LocalDate | SQL) =>
+  sql<boolean>`(${employees.active} or ${employees.terminatedOn} >= ${date})`;
 
 /** People whose assignment meets `condition` today, or is scheduled to. */
 export const headcountWhere = (condition: SQL, today: LocalDate) =>

@@ -25,15 +25,19 @@ export const isCounted = subquery<boolean>`not ${isAnnulled} and not ${awaitsAcc
 const isFromLostClock = sql`(${punches.source} = 'terminal'
   and ${punches.at} < ${punches.receivedAt} - interval '1 year')`;
 
+/** Annulled or not, it shows that the person was punching by then. A time that is in doubt does not. */
+const startsTracking = sql`${punches.source} in ('app', 'terminal') and not ${punches.clockJumped}
+  and not ${awaitsAcceptance} and not ${isFromLostClock}`;
+
 /** For a row of `employees`, the punch that starts their tracking when no date is set. */
 export const firstPunchAt = (
   zone: Zone | SQLWrapper,
   hiredOn: LocalDate | SQLWrapper = employees.hiredOn,
-  among: SQL = isCounted,
+  among: SQL = sql`true`,
 ) =>
   subquery`select ${punches.at} from ${punches} where ${punches.employeeId} = ${employees.id}
     and ${punches.at} >= (${hiredOn}::date - 1)::timestamp at time zone ${zone}
-    and ${among} and not ${isFromLostClock} order by ${punches.at} limit 1`;
+    and ${among} and ${startsTracking} order by ${punches.at} limit 1`;
 
 export const firstPunchOn = (zone: Zone | SQLWrapper, hiredOn?: LocalDate, among?: SQL) =>
   subquery<LocalDate | null>`(${firstPunchAt(zone, hiredOn, among)} at time zone ${zone})::date`;

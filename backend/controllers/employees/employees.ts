@@ -1,4 +1,8 @@
-import { employeeEndpoints, inviteEmployee } from '@prumo/core/contracts/employees/employees';
+import {
+  employeeEndpoints,
+  inviteEmployee,
+  unlinkEmployeeLogin,
+} from '@prumo/core/contracts/employees/employees';
 import { downloadFinalStatement, getFinalStatement } from '@prumo/core/contracts/employees/leavers';
 import { route } from '../../http/route';
 import { addEmployee } from '../../services/employees/add';
@@ -9,6 +13,7 @@ import {
   printFinalStatement,
   readFinalStatement,
 } from '../../services/payroll/leavers/final-statement';
+import { unlinkLogin } from '../../services/employees/unlink';
 
 const { list, get, create, update } = employeeEndpoints;
 
@@ -20,6 +25,9 @@ export const employeeRoutes = [
     changeEmployee(context, actor, params.id, body),
   ),
   route(inviteEmployee, ({ context, actor, params }) => inviteAgain(context, actor, params.id)),
+  route(unlinkEmployeeLogin, ({ context, actor, params }) =>
+    unlinkLogin(context, actor, params.id),
+  ),
   route(getFinalStatement, ({ context, actor, params }) =>
     readFinalStatement(context, actor, params.id),
   ),

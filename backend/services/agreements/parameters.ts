@@ -1,13 +1,11 @@
 import type { updateParameters } from '@prumo/core/contracts/agreements/parameters';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
-import { parameterFaults } from '@prumo/core/rules/agreements/faults';
-import type { WorkParameters } from '@prumo/core/rules/agreements/parameters';
 import { EARLIEST_DATE, laterOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { eq, sql } from 'drizzle-orm';
 import { closedMonthsOf } from '../../data/closed-periods';
 import type { Queryable, Transaction } from '../../data/database';
-import { parametersOn } from '../../data/dated';
+import { nextChangeAfter, parametersOn } from '../../data/dated';
 import { onlyRow } from '../../data/errors';
 import { agreements, agreementVersions } from '../../models/agreements';
 import { companies, parameterVersions } from '../../models/company';
@@ -15,8 +13,9 @@ import { lockCompany } from '../../data/company-lock';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { editEntries, fieldChanges } from '../change-log/write';
-import { assertPossible, nextChangeAfter, revise } from '../change-log/revise';
 import { changeHours, hoursTransaction, type ChangedDays } from '../hours/change-hours';
+import { addChange } from '../timelines/add';
+import { parameterTimeline } from './timelines';
 
 const versionsOf = (companyId: string) => eq(parameterVersions.companyId, companyId);
 
@@ -36,13 +35,6 @@ export async function readParameters(db: Queryable, companyId: string, asOf: Loc
   return { ...undated, ...dated };
 }
 
-export const loadParameterVersions = (db: Queryable, companyId: string) =>
-  db
-    .select()
-    .from(parameterVersions)
-    .where(versionsOf(companyId))
-    .orderBy(parameterVersions.effectiveFrom);
-
 /** Monthly overtime bands count by pay month, so another closing day prices open days afresh. */
 async function daysCountedByMonth(tx: Transaction, companyId: string): Promise<ChangedDays[]> {
   const hasMonthlyBand = sql`company_id = ${companyId} and value -> 'overtime' @> '[{"per":"month"}]'`;
@@ -50,24 +42,6 @@ async function daysCountedByMonth(tx: Transaction, companyId: string): Promise<C
     select from ${parameterVersions} where ${hasMonthlyBand} union all
     select from ${agreementVersions} join ${agreements} on id = agreement_id where ${hasMonthlyBand}`);
   return rowCount ? [{ from: EARLIEST_DATE, closedMonths: 'skip' }] : [];
-}
-
-async function changeDated(
-  tx: Transaction,
-  { companyId }: Actor,
-  from: LocalDate,
-  given: Partial<WorkParameters>,
-) {
-  const stored = await loadParameterVersions(tx, companyId);
-  const revision = revise(stored, from, given, (value, fields) => ({ ...value, ...fields }));
-  if (revision.changed) {
-    assertPossible(revision.versions, from, parameterFaults);
-    await tx.delete(parameterVersions).where(versionsOf(companyId));
-    await tx
-      .insert(parameterVersions)
-      .values(revision.versions.map((version) => ({ ...version, companyId })));
-  }
-  return revision;
 }
 
 export const changeParameters = (
@@ -89,16 +63,13 @@ export const changeParameters = (
       .update(companies)
       .set({ ...undated, keptMonths })
       .where(eq(companies.id, company.id));
-    const { changed, changes } = await changeDated(tx, actor, from, dated);
+    await addChange(tx, actor, parameterTimeline, company.id, {
+      from,
+      edit: (parameters) => ({ ...parameters, ...dated }),
+    });
     await changeHours(tx, actor, {
-      days: [
-        ...(changed ? [{ from, field: 'effectiveFrom' }] : []),
-        ...(keptMonths ? await daysCountedByMonth(tx, company.id) : []),
-      ],
-      log: [
-        ...editEntries({ subject: 'parameters', from }, changes),
-        ...editEntries({ subject: 'parameters' }, fieldChanges(company, undated)),
-      ],
+      days: keptMonths ? await daysCountedByMonth(tx, company.id) : [],
+      log: editEntries({ subject: 'parameters' }, fieldChanges(company, undated)),
     });
     return readParameters(tx, company.id, laterOf(actor.today, from));
   });

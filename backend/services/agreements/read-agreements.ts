@@ -3,7 +3,7 @@ import type { SearchQuery } from '@prumo/core/contracts/paging';
 import type { LocalDate } from '@prumo/core/time/units';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
-import { agreementOn } from '../../data/dated';
+import { agreementOn, nextChangeAfter } from '../../data/dated';
 import { foundOrDenied } from '../../data/errors';
 import { headcountWhere } from '../../data/headcount';
 import { keysetByName, NO_CURSOR } from '../../data/paging';
@@ -11,7 +11,6 @@ import { agreements, agreementVersions } from '../../models/agreements';
 import { assignments } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { nextChangeAfter } from '../change-log/revise';
 
 const selectAgreements = (db: Queryable, { today }: Actor, asOf: LocalDate, cursor = NO_CURSOR) =>
   db

@@ -11,6 +11,7 @@ import type { ClientInfo } from '../actor';
 import type { Context } from '../context';
 import { limitGuesses } from '../attempts';
 import { describeInvite, inviteeOf, inviteKinds, type Invitee } from './invites';
+import { accessEndsAt, assertAnAdminRemains } from './membership';
 import { hashNewPassword } from './new-password';
 import { redeemCode } from './one-time-codes';
 import { replacePassword } from './passwords';
@@ -50,7 +51,8 @@ async function joinCompany(tx: Transaction, accountId: string, invitee: Invitee,
   // An admin who adds themself as an employee stays an admin.
   const role = current?.role === 'admin' ? 'admin' : invitee.role;
   const employeeId = invitee.employeeId ?? current?.employeeId ?? null;
-  const membership = { role, cpf, employeeId, endsAt: null, chosenAt: now };
+  const endsAt = accessEndsAt(invitee, invitee.zone);
+  const membership = { role, cpf, employeeId, endsAt, chosenAt: now };
   await tx
     .insert(memberships)
     .values({ ...membership, accountId, companyId })
@@ -60,6 +62,7 @@ async function joinCompany(tx: Transaction, accountId: string, invitee: Invitee,
     });
   if (employeeId && role !== 'accountant')
     await tx.update(employees).set({ role }).where(eq(employees.id, employeeId));
+  if (endsAt) await assertAnAdminRemains(tx, companyId);
 }
 
 export async function joinByInvite(
@@ -88,7 +91,7 @@ export async function joinByInvite(
   return limitGuesses(context, client, email, () =>
     context.db.transaction(async (tx) => {
       // In the order in which an edit of the employee locks them.
-      const { invitee, account } = await inviteeOf(tx, code);
+      const { invitee, account } = await inviteeOf(context, tx, code);
       await redeemCode(context, tx, inviteKinds, token);
       const { id } = await (account
         ? proveAccount(context, tx, account.id, acceptance)

@@ -1,8 +1,11 @@
 import type { Language } from '@prumo/core/contracts/language';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { MemberRole } from '@prumo/core/rules/access';
+import type { Instant, LocalDate, Zone } from '@prumo/core/time/units';
+import { isoOf } from '@prumo/core/time/zone';
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
+import { stillEmployedOn } from '../../data/headcount';
 import { accounts, adminInvites, memberships } from '../../models/auth';
 import { companies } from '../../models/company';
 import { employees } from '../../models/employees';
@@ -25,9 +28,11 @@ export interface Invitee {
   employeeId: string | null;
   companyId: string;
   companyName: string;
+  zone: Zone;
+  terminatedOn: LocalDate | null;
 }
 
-const inviter = { companyId: companies.id, companyName: companies.name };
+const inviter = { companyId: companies.id, companyName: companies.name, zone: companies.timezone };
 
 const selectInvitedAdmin = (db: Queryable, id: string) =>
   db
@@ -38,12 +43,13 @@ const selectInvitedAdmin = (db: Queryable, id: string) =>
       cpf: adminInvites.cpf,
       role: adminInvites.role,
       employeeId: sql<null>`null`,
+      terminatedOn: sql<null>`null`,
     })
     .from(adminInvites)
     .innerJoin(companies, eq(companies.id, adminInvites.companyId))
     .where(eq(adminInvites.id, id));
 
-const selectInvitedEmployee = (db: Queryable, id: string) =>
+const selectInvitedEmployee = (db: Queryable, id: string, now: Instant) =>
   db
     .select({
       ...inviter,
@@ -52,6 +58,7 @@ const selectInvitedEmployee = (db: Queryable, id: string) =>
       cpf: employees.cpf,
       role: employees.role,
       employeeId: employees.id,
+      terminatedOn: employees.terminatedOn,
     })
     .from(employees)
     .innerJoin(companies, eq(companies.id, employees.companyId))
@@ -59,7 +66,7 @@ const selectInvitedEmployee = (db: Queryable, id: string) =>
     .where(
       and(
         eq(employees.id, id),
-        employees.active,
+        stillEmployedOn(sql`(${isoOf(now)}::timestamptz at time zone ${companies.timezone})::date`),
         isNotNull(employees.email),
         isNull(memberships.id),
       ),
@@ -68,11 +75,22 @@ const selectInvitedEmployee = (db: Queryable, id: string) =>
     .for('no key update', { of: employees });
 
 /** Nobody, if they have left or joined since the invite was asked for. */
-const selectInvitee = (db: Queryable, kind: string, subjectId: string): Promise<Invitee[]> =>
-  kind === 'invite' ? selectInvitedEmployee(db, subjectId) : selectInvitedAdmin(db, subjectId);
+const selectInvitee = (
+  { clock }: Context,
+  db: Queryable,
+  kind: string,
+  subjectId: string,
+): Promise<Invitee[]> =>
+  kind === 'invite'
+    ? selectInvitedEmployee(db, subjectId, clock.now())
+    : selectInvitedAdmin(db, subjectId);
 
-export async function inviteeOf(db: Queryable, code: { kind: string; subjectId: string }) {
-  const [invitee] = await selectInvitee(db, code.kind, code.subjectId);
+export async function inviteeOf(
+  context: Context,
+  db: Queryable,
+  code: { kind: string; subjectId: string },
+) {
+  const [invitee] = await selectInvitee(context, db, code.kind, code.subjectId);
   if (!invitee) throw new Refusal('invalid_code');
   const [account] = await db.select().from(accounts).where(eq(accounts.email, invitee.email));
   return { invitee, account };
@@ -88,13 +106,13 @@ export const mailInvite: Job<{
 }> = {
   name: 'mail-invite',
   async run(context, { kind, subjectId, language }) {
-    const [asked] = await selectInvitee(context.db, kind, subjectId);
+    const [asked] = await selectInvitee(context, context.db, kind, subjectId);
     if (!asked) return;
     // Past the limit no new link is made, so the last one that was mailed still works.
     await invitesToOneAddress.skipIfOver(context, `${asked.companyId} ${asked.email}`, async () => {
       const token = randomToken();
       const invitee = await context.db.transaction(async (tx) => {
-        const [current] = await selectInvitee(tx, kind, subjectId);
+        const [current] = await selectInvitee(context, tx, kind, subjectId);
         if (current) await storeCodes(context, tx, kind, [{ subjectId, code: token }]);
         return current;
       });
@@ -107,6 +125,6 @@ export const mailInvite: Job<{
 export const describeInvite = (context: Context, client: ClientInfo, token: string) =>
   limitGuesses(context, client, null, async () => {
     const code = await peekCode(context, inviteKinds, token);
-    const { invitee, account } = await inviteeOf(context.db, code);
+    const { invitee, account } = await inviteeOf(context, context.db, code);
     return { ...invitee, code, hasAccount: Boolean(account?.emailProvenAt) };
   });

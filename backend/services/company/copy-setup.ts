@@ -12,7 +12,10 @@ import { memberships } from '../../models/auth';
 import { companies, parameterVersions } from '../../models/company';
 import { positions } from '../../models/employees';
 import { shifts, shiftVersions } from '../../models/schedules/shifts';
+import { parameterTimeline } from '../agreements/timelines';
 import { membershipHoldsAt } from '../auth/identity';
+import { shiftTimeline } from '../schedules/shift-timeline';
+import { copyTimelines } from '../timelines/copy';
 
 interface CopyContext {
   tx: Transaction;
@@ -39,12 +42,9 @@ async function copyParameters({ tx, source, companyId, today }: CopyContext) {
     .from(parameterVersions)
     .where(eq(parameterVersions.companyId, source.id))
     .orderBy(parameterVersions.effectiveFrom);
-  await tx.delete(parameterVersions).where(eq(parameterVersions.companyId, companyId));
-  await insertMany(
-    tx,
-    parameterVersions,
-    fromToday(versions, today).map((version) => ({ ...version, companyId })),
-  );
+  await copyTimelines(tx, companyId, parameterTimeline, [
+    { id: companyId, versions: fromToday(versions, today) },
+  ]);
 }
 
 async function copyPositions({ tx, source, companyId }: CopyContext) {
@@ -84,16 +84,17 @@ async function copyShifts({ tx, source, companyId, today }: CopyContext) {
     shifts,
     copies.map(({ shift }) => shift),
   );
-  await insertMany(
+  await copyTimelines(
     tx,
-    shiftVersions,
-    copies.flatMap(({ shift, history }) =>
-      fromToday(history, today).map(({ effectiveFrom, value }) => ({
-        shiftId: shift.id,
+    companyId,
+    shiftTimeline,
+    copies.map(({ shift, history }) => ({
+      id: shift.id,
+      versions: fromToday(history, today).map(({ effectiveFrom, value }) => ({
         effectiveFrom,
         value: { ...value, siteLat: null, siteLng: null },
       })),
-    ),
+    })),
   );
 }
 

@@ -1,9 +1,11 @@
 import type { positionEndpoints } from '@prumo/core/contracts/company/positions';
 import type { BodyOf, QueryOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
+import type { LocalDate } from '@prumo/core/time/units';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { foundOrDenied, onlyRow, refuseConflicts } from '../../data/errors';
+import { stillEmployedOn } from '../../data/headcount';
 import { keysetByName, NO_CURSOR } from '../../data/paging';
 import { subquery } from '../../data/subquery';
 import { employees, positions } from '../../models/employees';
@@ -13,20 +15,24 @@ import { editEntries, fieldChanges, logChanges } from '../change-log/write';
 
 const refuseTakenTitle = refuseConflicts({ positions_name: ['name_taken', 'title'] });
 
-const headcount = subquery<number>`select count(*)::int from ${employees}
-  where ${employees.positionId} = ${positions.id} and ${employees.active}`;
+const headcountOn = (today: LocalDate) => subquery<number>`select count(*)::int from ${employees}
+  where ${employees.positionId} = ${positions.id} and ${stillEmployedOn(today)}`;
 
-const selectPositions = (db: Queryable, cursor = NO_CURSOR) =>
-  db.select({ ...getTableColumns(positions), headcount, cursor }).from(positions);
+const selectPositions = (db: Queryable, { today }: Actor, cursor = NO_CURSOR) =>
+  db
+    .select({ ...getTableColumns(positions), headcount: headcountOn(today), cursor })
+    .from(positions);
 
 export async function findPositions(
   { db }: Context,
   actor: Actor,
   query: QueryOf<typeof positionEndpoints.list>,
 ) {
-  const page = keysetByName(positions, actor.companyId, query, { headcount });
+  const page = keysetByName(positions, actor.companyId, query, {
+    headcount: headcountOn(actor.today),
+  });
   return page.pageOf(
-    await selectPositions(db, page.cursor)
+    await selectPositions(db, actor, page.cursor)
       .where(page.where)
       .orderBy(...page.orderBy)
       .limit(page.limit),
@@ -35,7 +41,7 @@ export async function findPositions(
 
 export const readPosition = async (db: Queryable, actor: Actor, id: string) =>
   foundOrDenied(
-    await selectPositions(db).where(
+    await selectPositions(db, actor).where(
       and(eq(positions.id, id), eq(positions.companyId, actor.companyId)),
     ),
   );

@@ -16,6 +16,7 @@ export const moveMany = (
     shiftId,
     agreementId,
     effectiveFrom = actor.today,
+    reason,
   }: BodyOf<typeof moveManyEmployees>,
 ) =>
   hoursTransaction(context, actor, async (tx) => {
@@ -23,7 +24,7 @@ export const moveMany = (
     await assertOwnStaff(tx, actor, employeeIds);
     await assertChoosable(tx, actor, move);
     const moves = new Map(employeeIds.map((id) => [id, move]));
-    return { moved: await moveEmployees(tx, actor, moves, effectiveFrom) };
+    return { moved: await moveEmployees(tx, actor, moves, effectiveFrom, reason) };
   });
 
 export const inviteMany = ({ db }: Context, actor: Actor, employeeIds: string[]) =>

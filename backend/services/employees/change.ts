@@ -14,7 +14,9 @@ import { lastDayAfter, trackedDaysChanged } from './employment-dates';
 import { pinHashOf } from './identifiers';
 import { inviteEmployees, withdrawInvites } from './invite';
 import { assertKeySparesAdmins, syncMembership } from '../auth/membership';
-import { moveEmployees } from './move';
+import { addChange } from '../timelines/add';
+import { moved } from './move';
+import { placementTimeline } from './placements';
 import { readEmployee } from './read';
 
 type EmployeeChange = BodyOf<typeof employeeEndpoints.update>;
@@ -33,10 +35,11 @@ export const changeEmployee = (
       agreementId,
       regime,
       effectiveFrom = actor.today,
+      reason,
       ...columns
     } = change;
     const isThem = and(eq(employees.id, id), eq(employees.companyId, actor.companyId));
-    await tx.select({ id: employees.id }).from(employees).where(isThem).for('no key update');
+    await placementTimeline.lock(tx, actor, [id]);
     const before = await readEmployee(tx, actor, id);
     await assertChoosable(tx, actor, change, before);
 
@@ -51,12 +54,11 @@ export const changeEmployee = (
         .where(isThem)
         .catch(refuseDuplicateEmployee),
     );
-    await moveEmployees(
-      tx,
-      actor,
-      new Map([[id, { teamId, shiftId, agreementId, regime }]]),
-      effectiveFrom,
-    );
+    await addChange(tx, actor, placementTimeline, id, {
+      from: effectiveFrom,
+      reason,
+      edit: (placement) => moved(placement, { teamId, shiftId, agreementId, regime }),
+    });
     if (change.email !== undefined && change.email !== before.email) {
       await withdrawInvites(tx, [id]);
       await inviteEmployees(tx, actor, [id]);

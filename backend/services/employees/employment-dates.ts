@@ -8,10 +8,10 @@ import {
   laterOf,
   LATEST_DATE,
 } from '@prumo/core/time/calendar';
-import { eq, sql } from 'drizzle-orm';
+import { eq, not } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
-import { firstPunchOn, isCounted } from '../../data/punch-status';
+import { firstPunchOn } from '../../data/punch-status';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { ChangedDays } from '../hours/change-hours';
@@ -74,7 +74,7 @@ export async function trackedDaysChanged(
       await tx
         .select({
           punchedOn: firstPunchOn(actor.zone, hiredOn),
-          inFiguresOn: firstPunchOn(actor.zone, hiredOn, sql`${isCounted} and not ${isLeftOut}`),
+          inFiguresOn: firstPunchOn(actor.zone, hiredOn, not(isLeftOut)),
         })
         .from(employees)
         .where(eq(employees.id, after.id)),

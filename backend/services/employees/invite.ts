@@ -2,6 +2,7 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import type { Transaction } from '../../data/database';
+import { stillEmployedOn } from '../../data/headcount';
 import { memberships } from '../../models/auth';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
@@ -11,7 +12,7 @@ import type { Context } from '../context';
 import { enqueue } from '../job-queue';
 import { readEmployee } from './read';
 
-/** Invites those who are active, have an e-mail and have no account yet. Returns how many. A key invites nobody. */
+/** Invites those who are still employed, have an e-mail and have no account yet. Returns how many. A key invites nobody. */
 export async function inviteEmployees(tx: Transaction, actor: Actor, ids: string[]) {
   if (actor.isKey) return 0;
   const invited = await tx
@@ -21,7 +22,7 @@ export async function inviteEmployees(tx: Transaction, actor: Actor, ids: string
       and(
         isAnyOf(employees.id, ids),
         eq(employees.companyId, actor.companyId),
-        employees.active,
+        stillEmployedOn(actor.today),
         isNotNull(employees.email),
         sql`not exists (select from ${memberships} where ${memberships.employeeId} = ${employees.id})`,
       ),

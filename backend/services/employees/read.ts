@@ -1,5 +1,6 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import type {
+  Employee,
   employeeEndpoints,
   EmployeeFilter,
   SignInState,
@@ -10,6 +11,7 @@ import { and, eq, getTableColumns, gte, ne, or, sql, type Column } from 'drizzle
 import type { Queryable } from '../../data/database';
 import { assignmentOn } from '../../data/dated';
 import { foundOrDenied } from '../../data/errors';
+import { stillEmployedOn } from '../../data/headcount';
 import { contains, NO_CURSOR, sortedKeyset } from '../../data/paging';
 import { firstPunchAt } from '../../data/punch-status';
 import { refusedMailTo } from '../../data/refused-addresses';
@@ -28,11 +30,15 @@ const { pinHash, qrToken, nfcTagId, foldedName, ...publicColumns } = getTableCol
 const hasStarted = ({ today, zone }: Actor) =>
   sql<boolean>`coalesce(${employees.trackedFrom} <= ${today}, ${firstPunchAt(zone)} is not null)`;
 
+const ofTheirAccount = sql`from ${memberships} join ${accounts} on ${accounts.id} = ${memberships.accountId}
+  where ${memberships.employeeId} = ${employees.id}`;
+
 /** Null for someone who has no account. */
 export const accountKind = subquery<'email' | 'cpf' | null>`
-  select case when ${accounts.email} is null then 'cpf' else 'email' end
-  from ${memberships} join ${accounts} on ${accounts.id} = ${memberships.accountId}
-  where ${memberships.employeeId} = ${employees.id}`;
+  select case when ${accounts.email} is null then 'cpf' else 'email' end ${ofTheirAccount}`;
+
+const login = subquery<Employee['login']>`
+  select json_build_object('name', ${accounts.name}, 'email', ${accounts.email}) ${ofTheirAccount}`;
 
 const refusedMail = refusedMailTo(mailAddress, employees.invitedAt);
 
@@ -55,6 +61,8 @@ export const selectEmployees = (db: Queryable, actor: Actor, cursor = NO_CURSOR)
       ...publicColumns,
       cursor,
       authUserId: memberships.accountId,
+      login: actor.role === 'admin' ? login : sql<null>`null`,
+      employed: stillEmployedOn(actor.today),
       hasPin: sql<boolean>`${pinHash} is not null`,
       nfcTagId: forAdmins(actor, nfcTagId),
       qrToken: forAdmins(actor, qrToken),
@@ -107,7 +115,9 @@ export const passesFilter = (actor: Actor, filter: EmployeeFilter) =>
     eq(employees.companyId, actor.companyId),
     employeeInReach(actor, employees.id),
     employeeMatches(filter.search),
-    filter.active === undefined ? undefined : eq(employees.active, filter.active),
+    // Someone who is working their notice is among both the active and the deactivated.
+    filter.active ? stillEmployedOn(actor.today) : undefined,
+    filter.active === false ? eq(employees.active, false) : undefined,
     filter.teamId ? eq(assignments.teamId, filter.teamId) : undefined,
     filter.shiftId ? eq(assignments.shiftId, filter.shiftId) : undefined,
     filter.agreementId ? eq(assignments.agreementId, filter.agreementId) : undefined,

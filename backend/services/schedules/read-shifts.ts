@@ -5,7 +5,7 @@ import type { ShiftDefinition } from '@prumo/core/rules/schedules/shift-definiti
 import type { LocalDate } from '@prumo/core/time/units';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
-import { shiftOn } from '../../data/dated';
+import { nextChangeAfter, shiftOn } from '../../data/dated';
 import { foundOrDenied } from '../../data/errors';
 import { headcountWhere } from '../../data/headcount';
 import { keysetByName, NO_CURSOR } from '../../data/paging';
@@ -13,7 +13,6 @@ import { assignments } from '../../models/employees';
 import { shifts, shiftVersions } from '../../models/schedules/shifts';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { nextChangeAfter } from '../change-log/revise';
 
 const headcountOn = (today: LocalDate) => headcountWhere(eq(assignments.shiftId, shifts.id), today);
 
@@ -54,7 +53,7 @@ export async function findShifts(
   return { items: items.map(present), nextCursor };
 }
 
-export const isOurShift = (actor: Actor, id: string) =>
+const isOurShift = (actor: Actor, id: string) =>
   and(eq(shifts.id, id), eq(shifts.companyId, actor.companyId));
 
 export const readShift = async (db: Queryable, actor: Actor, id: string, asOf = actor.today) =>

@@ -7,6 +7,7 @@ import {
 } from '@prumo/core/contracts/schedules/shifts';
 import { shiftFaults } from '@prumo/core/rules/schedules/shift-checks';
 import { EARLIEST_DATE, laterOf } from '@prumo/core/time/calendar';
+import type { LocalDate } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../data/database';
 import { onlyRow, refuseConflicts } from '../../data/errors';
@@ -14,10 +15,10 @@ import { shifts, shiftVersions } from '../../models/schedules/shifts';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { editEntries, fieldChanges, logChanges } from '../change-log/write';
-import { daysAssignedTo } from '../hours/assigned-days';
-import { changeHours, hoursTransaction } from '../hours/change-hours';
-import { isOurShift, readShift } from './read-shifts';
-import { assertPossible, revise } from '../change-log/revise';
+import { hoursTransaction } from '../hours/change-hours';
+import { addChange } from '../timelines/add';
+import { readShift } from './read-shifts';
+import { shiftTimeline } from './shift-timeline';
 
 type ShiftChange = BodyOf<typeof shiftEndpoints.update>;
 
@@ -45,41 +46,43 @@ export const addShift = (
     return readShift(tx, actor, id);
   });
 
-async function redefine(tx: Transaction, actor: Actor, shiftId: string, change: ShiftChange) {
-  const from = change.effectiveFrom ?? actor.today;
-  const ofShift = eq(shiftVersions.shiftId, shiftId);
-  const stored = await tx
-    .select()
-    .from(shiftVersions)
-    .where(ofShift)
-    .orderBy(shiftVersions.effectiveFrom);
-  const { changed, changes, versions } = revise(stored, from, change, changedShift);
-  if (!changed) return { changes };
-
-  assertPossible(versions, from, shiftFaults);
-  await tx.delete(shiftVersions).where(ofShift);
-  await tx.insert(shiftVersions).values(versions.map((version) => ({ ...version, shiftId })));
-  return { changes, from };
+/** Checked as it was typed, so that a fault names the field that the form has. */
+async function assertFits(
+  tx: Transaction,
+  actor: Actor,
+  id: string,
+  change: ShiftChange,
+  from: LocalDate,
+) {
+  const [fault] = shiftFaults(changedShift(await readShift(tx, actor, id, from), change));
+  if (fault) throw new Refusal(fault.code, { field: fault.field });
 }
 
 /** Answers the shift as it will be once the change is in force. */
 export const changeShift = (context: Context, actor: Actor, id: string, change: ShiftChange) =>
   hoursTransaction(context, actor, async (tx) => {
-    await tx.select().from(shifts).where(isOurShift(actor, id)).for('update');
+    await shiftTimeline.lock(tx, actor, [id]);
     const before = await readShift(tx, actor, id);
     if (change.active === false && before.headcount > 0) {
       throw new Refusal('shift_in_use', { count: before.headcount });
     }
     const { name = before.name, active = before.active } = change;
     await tx.update(shifts).set({ name, active }).where(eq(shifts.id, id)).catch(refuseTakenName);
-    const { changes, from } = await redefine(tx, actor, id, change);
-    const log = editEntries(
-      { subject: 'shift', subjectId: id, subjectName: name, from },
-      { ...fieldChanges(before, { name, active }), ...changes },
+    await logChanges(
+      tx,
+      actor,
+      editEntries(
+        { subject: 'shift', subjectId: id, subjectName: name },
+        fieldChanges(before, { name, active }),
+      ),
     );
-    await changeHours(tx, actor, {
-      days: from ? [await daysAssignedTo(tx, 'shiftId', id, from)] : [],
-      log,
+
+    const { effectiveFrom: from = actor.today, reason } = change;
+    await assertFits(tx, actor, id, change, from);
+    await addChange(tx, actor, shiftTimeline, id, {
+      from,
+      reason,
+      edit: (shift) => changedShift(shift, change),
     });
-    return readShift(tx, actor, id, laterOf(actor.today, change.effectiveFrom ?? actor.today));
+    return readShift(tx, actor, id, laterOf(actor.today, from));
   });

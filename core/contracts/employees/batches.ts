@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
+import { backDatingReason } from '../hours/plan-rewrites';
 import { problem } from '../refusal';
 import { MAX_IMPORT_ROWS } from './import';
 import { employeeFilter } from './employees';
@@ -32,6 +33,7 @@ export const moveManyEmployees = endpoint({
       // Null takes them back to the company's parameters.
       agreementId: field.id.nullish(),
       effectiveFrom: field.date.optional(),
+      reason: backDatingReason,
     })
     .refine(
       ({ teamId, shiftId, agreementId }) => teamId ?? shiftId ?? agreementId !== undefined,

@@ -4,6 +4,7 @@ import { normaliseTagId } from '../../rules/employees/badges';
 import { regimes, sexes } from '../../rules/employees/person';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
+import { backDatingReason } from '../hours/plan-rewrites';
 import { refusedMail } from '../mail';
 import { searchQuery, sortableQuery } from '../paging';
 import { changeOf, recordEndpoints } from '../records';
@@ -17,13 +18,18 @@ export const employee = z.object({
   companyId: z.string(),
   /** The account that accepted the invite or used the activation code. */
   authUserId: z.string().nullable(),
+  /** Whose that account is. Shown to admins only. */
+  login: z.object({ name: z.string(), email: z.string().nullable() }).nullable(),
   name: z.string(),
   cpf: z.string(),
   pis: z.string().nullable(),
   registration: z.string(),
   email: z.string().nullable(),
   role: z.enum(employeeRoles),
+  /** False once a last day is set. */
   active: z.boolean(),
+  /** True until that day has passed. */
+  employed: z.boolean(),
   birthDate: z.string().nullable(),
   sex: z.enum(sexes).nullable(),
   hiredOn: z.string(),
@@ -102,6 +108,7 @@ export const employeeEndpoints = recordEndpoints({
   change: changeOf(
     employeeFields.extend({
       effectiveFrom: field.date,
+      reason: backDatingReason,
       terminatedOn: field.clearable(field.date),
     }),
   ),
@@ -112,6 +119,14 @@ export const inviteEmployee = endpoint({
   method: 'POST',
   path: '/employees/:id/invite',
   summary: 'E-mail a new invite, which replaces the last one',
+  access: 'access:grant',
+  response: employee,
+});
+
+export const unlinkEmployeeLogin = endpoint({
+  method: 'DELETE',
+  path: '/employees/:id/login',
+  summary: 'Part an employee from the account that signs in as them',
   access: 'access:grant',
   response: employee,
 });

@@ -44,6 +44,11 @@ export const employeeMessages = {
     pt: 'Só é possível convidar quem está ativo, tem e-mail e ainda não tem conta.',
     en: 'Only an active employee with an e-mail and no account can be invited.',
   },
+  no_login: {
+    status: 409,
+    pt: 'Este colaborador não tem conta vinculada.',
+    en: 'No account is linked to this employee.',
+  },
   nothing_to_move: { pt: 'Escolha uma equipe ou uma escala.', en: 'Choose a team or a shift.' },
   not_a_leaver: {
     status: 409,

@@ -19,6 +19,7 @@ import { requestMessages } from './requests';
 import { rosterMessages } from './rosters';
 import { scheduleMessages } from './schedules';
 import { terminalMessages } from './terminals';
+import { timelineMessages } from './timelines';
 import { vacationMessages } from './vacations';
 import { treatmentMessages } from './treatment';
 import { dayFirst } from '../../time/calendar';
@@ -39,6 +40,7 @@ const messages = {
   ...vacationMessages,
   ...rosterMessages,
   ...terminalMessages,
+  ...timelineMessages,
   ...requestMessages,
   ...treatmentMessages,
   ...closingMessages,

@@ -38,11 +38,6 @@ export const scheduleMessages = {
     pt: 'Ainda há pessoas nesta escala ({count}). Troque a escala delas antes de desativá-la.',
     en: 'People still work this shift ({count}). Change theirs before deactivating it.',
   },
-  clashes_with_later_change: {
-    status: 409,
-    pt: 'Esta alteração não combina com os horários que valem a partir de {date:date}. Ajuste-os primeiro.',
-    en: 'This does not fit the times that apply from {date:date}. Change those first.',
-  },
 
   holiday_exists: {
     status: 409,

@@ -7,6 +7,7 @@ import { formatDayTimes } from '../../rules/schedules/shift-text';
 import { DAY_MIN } from '../../time/units';
 import * as field from '../fields';
 import type { MessageCode } from '../messages/index';
+import { backDatingReason } from '../hours/plan-rewrites';
 import { sortableQuery } from '../paging';
 import { changeOf, recordEndpoints, setupAccess } from '../records';
 import { problem } from '../refusal';
@@ -184,7 +185,7 @@ export const reportFaults =
   };
 
 export const shiftDraft = shiftFields
-  .extend({ effectiveFrom: field.date.optional() })
+  .extend({ effectiveFrom: field.date.optional(), reason: backDatingReason })
   .superRefine(reportFaults((given) => shiftFaults(newShift(given))));
 
 export const shiftEndpoints = recordEndpoints({
@@ -194,6 +195,6 @@ export const shiftEndpoints = recordEndpoints({
   record: shift,
   query: sortableQuery(['name', 'start', 'headcount']),
   create: shiftDraft,
-  change: changeOf(shiftFields.extend({ effectiveFrom: field.date })),
+  change: changeOf(shiftFields.extend({ effectiveFrom: field.date, reason: backDatingReason })),
   previewable: true,
 });

@@ -8,7 +8,7 @@ import { LOOKBACK_DAYS } from './day/warnings';
 import { closedMonthOn } from './plan/closed-months';
 import { plannerFor } from './plan/day-plan';
 import { datesReachedBy } from './plan/workday-reach';
-import { firstPunchAmong, trackedRangeOf, withinTracking } from './plan/tracking';
+import { firstPunchWith, trackedRangeOf, withinTracking } from './plan/tracking';
 import { assignWorkdays } from './plan/workdays';
 import { needsRunningTotals, nothingCarried, runningTotalsFrom } from './running-totals';
 import type { SettledDay } from './settled-day';
@@ -73,7 +73,7 @@ export function withChanges(timesheet: Timesheet, changes: TimesheetChanges): Ti
   const punches = [...byId.values()].filter(({ id }) => !annulPunchIds.includes(id));
   return {
     ...timesheet,
-    firstPunchAt: firstPunchAmong(timesheet, punches),
+    firstPunchAt: firstPunchWith(timesheet, addPunches),
     punches,
     absences: [...timesheet.absences, ...addAbsences],
   };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { dropWaitingJobs, foundTeam, NIGHT_SHIFT } from '../../support/requests';
 import { useServer } from '../../support/use-server';
@@ -18,23 +19,50 @@ async function newcomer(shift) {
   };
 }
 
-describe('an annulled first punch', () => {
-  it('starts nothing, until tracking is set to its date', async () => {
-    const { admin, ana, tryTheTerminal, trackFrom, balance } = await newcomer();
-    await tryTheTerminal('2027-04-01 08:00');
-    expect(await admin.get(`/employees/${ana.id}`)).toMatchObject({ started: false });
-    expect(await balance()).toBe(0);
+it('annulling someone’s only punch keeps their absences, until an admin sets another start', async () => {
+  const { admin, ana, tryTheTerminal, trackFrom, balance } = await newcomer();
+  await tryTheTerminal('2027-04-01 08:00');
+  expect(await admin.get(`/employees/${ana.id}`)).toMatchObject({ started: true });
+  expect(await balance()).toBe(-2 * 480);
 
-    await trackFrom('2027-04-01');
-    expect(await balance()).toBe(-2 * 480);
-  });
+  await trackFrom('2027-04-05');
+  expect(await balance()).toBe(0);
+});
 
-  it('in a closed month does not keep tracking from starting after it', async () => {
-    const { tryTheTerminal, close, trackFrom } = await newcomer();
-    await tryTheTerminal('2027-03-30 08:00');
-    await close();
-    expect(await trackFrom('2027-04-01')).toMatchObject({ started: true });
+it('a correction dated before the first punch moves no start, even by a mistyped year', async () => {
+  const { company, admin, ana, balance } = await newcomer();
+  await company.punch(ana, '2027-04-02', '08:00 12:00 13:00 17:00');
+  for (const date of ['2027-03-15', '2026-04-02']) {
+    const { id } = await admin.post('/requests', {
+      id: randomUUID(),
+      employeeId: ana.id,
+      type: 'correction',
+      date,
+      times: ['08:00', '17:00'],
+      reasonCode: 'forgot_punch',
+      text: 'Esqueci de bater o ponto',
+    });
+    await admin.post(`/requests/${id}/review`, { decision: 'approved' });
+  }
+  expect(await balance()).toBe(0);
+  expect(await admin.get(`/employees/${ana.id}/timeline`)).toMatchObject({
+    trackedSince: '2027-04-02',
   });
+});
+
+it('a punch whose terminal saw its clock jump moves no start', async () => {
+  const { company, ana, balance } = await newcomer();
+  await company.punch(ana, '2027-04-02', '08:00 12:00 13:00 17:00');
+  const { client } = await company.addTerminal();
+  const at = '2027-03-01T08:00:00-03:00';
+  await client.post('/punches', {
+    id: randomUUID(),
+    at,
+    method: 'qr',
+    employeeId: ana.id,
+    clockJumped: true,
+  });
+  expect(await balance()).toBe(0);
 });
 
 it('tracking from the morning of a first punch drops the night that it belongs to', async () => {

@@ -11,7 +11,8 @@ const APPROVED = { decision: 'approved' };
 
 /** Every row that a change can write, apart from what settling derives from them. */
 async function storedInputs() {
-  const tables = `employees assignments shift_versions parameter_versions holidays vacations
+  const tables =
+    `employees assignments dated_changes plan_rewrites shift_versions parameter_versions holidays vacations
     plan_changes requests punches annulments bank_entries change_log ledger_heads ledger_records
     graphile_worker.jobs`.split(/\s+/);
   const digests = tables.map(

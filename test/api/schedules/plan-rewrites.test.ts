@@ -67,6 +67,27 @@ test('a swap needs an admin when it costs either person, and keeps its reason fr
   expect((await rewritesOf(ana)).at(-1).reason).toContain(bruno.name);
 });
 
+test('a back-dated move, its cancelling and a back-dated shift edit are noted on the days that they change', async () => {
+  const long = await company.addShift({ ...STANDARD_SHIFT, ...longDay });
+  const caio = await newcomer(shift.id, '2027-04-01');
+  await admin.patch(`/employees/${caio.id}`, {
+    shiftId: long.id,
+    effectiveFrom: '2027-03-29',
+    reason: 'Safra',
+  });
+  await admin.patch(`/shifts/${long.id}`, { end: '18:00', effectiveFrom: '2027-04-02' });
+  const [move] = (await admin.get(`/employees/${caio.id}/timeline`)).changes;
+  await admin.post(`/dated-changes/${move.id}/cancel`, { reason: 'Pessoa errada' });
+  expect(await rewritesOf(caio)).toEqual([]);
+  expect(await rewritesOf(caio, '2027-04')).toMatchObject([
+    { date: '2027-04-01', route: 'move', before: { duty: USUAL }, reason: 'Safra' },
+    { date: '2027-04-02', route: 'move', after: { duty: LONG } },
+    { date: '2027-04-02', route: 'shift', before: { duty: LONG }, reason: null },
+    { date: '2027-04-01', after: { duty: USUAL }, reason: 'Pessoa errada' },
+    { date: '2027-04-02', after: { duty: USUAL } },
+  ]);
+});
+
 test('a day that is not over is planned freely, and leaves no note', async () => {
   await plan(manager, '2027-04-05', longDay);
   await plan(manager, '2027-04-06', null);

@@ -5,6 +5,7 @@ import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../../../data/bulk';
 import type { Queryable } from '../../../data/database';
 import { assignmentOn } from '../../../data/dated';
+import { stillEmployedOn } from '../../../data/headcount';
 import { companies } from '../../../models/company';
 import { assignments, employees, positions, teams } from '../../../models/employees';
 import type { Actor } from '../../actor';
@@ -60,7 +61,7 @@ export async function badgeSheet(
     .where(
       and(
         eq(employees.companyId, actor.companyId),
-        employees.active,
+        stillEmployedOn(actor.today),
         employeeIds && isAnyOf(employees.id, employeeIds),
         teamId ? eq(assignments.teamId, teamId) : undefined,
       ),

@@ -57,7 +57,7 @@ export function rewrittenDays(
   if (!tracked) return [];
   const [from, to] = [laterOf(range.from, tracked.from), earlierOf(range.to, tracked.to)];
   const [oldInputOn, inputOn] = [dayInputsOf(old), dayInputsOf(changed)];
-  return (from > to ? [] : datesIn({ from, to })).flatMap((date) => {
+  return datesIn({ from, to }).flatMap((date) => {
     const [was, is] = [oldInputOn(date), inputOn(date)];
     const [before, after] = [summaryOf(old, was.plan), summaryOf(changed, is.plan)];
     if (isSamePlan(before, after) || now < workdayEndsAt(was.plan, was.punches, old.zone))

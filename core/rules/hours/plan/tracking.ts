@@ -13,16 +13,18 @@ export function trackedRangeOf(timesheet: Timesheet): DateRange | null {
   return { from: laterOf(from, timesheet.hiredOn), to: timesheet.terminatedOn ?? LATEST_DATE };
 }
 
-/** `firstPunchAt`, were these the timesheet's punches. One that it passed over still starts nothing. */
-export function firstPunchAmong(timesheet: Timesheet, punches: CountedPunch[]): Instant | null {
+/** `firstPunchAt`, once a device's punches are added. One that it passed over still starts nothing. */
+export function firstPunchWith(
+  timesheet: Timesheet,
+  added: readonly CountedPunch[],
+): Instant | null {
   const { firstPunchAt, hiredOn, zone } = timesheet;
   const eveOfHiring = instantOf(addDays(hiredOn, -1), '00:00', zone);
   const known = new Set(timesheet.punches.map(({ id }) => id));
-  const starts = punches
-    .filter(({ id, at }) => at >= (known.has(id) ? (firstPunchAt ?? Infinity) : eveOfHiring))
+  const starts = added
+    .filter(({ id, at }) => !known.has(id) && at >= eveOfHiring)
     .map(({ at }) => at);
-  const isInView = timesheet.punches.some(({ at }) => at === firstPunchAt);
-  if (firstPunchAt !== null && !isInView) starts.push(firstPunchAt);
+  if (firstPunchAt !== null) starts.push(firstPunchAt);
   return starts.length > 0 ? Math.min(...starts) : null;
 }
 

@@ -20,6 +20,11 @@ export default {
     refusedWith: 'cannot_invite',
     input: ({ self }) => ({ params: self }),
   },
+  'DELETE /employees/:id/login': {
+    allowed: admins,
+    refusedWith: 'no_login',
+    input: async ({ company }) => ({ params: await company.addEmployee() }),
+  },
   'POST /employees/import': {
     allowed: anyAdmin,
     input: () => ({ query: { dryRun: true }, body: formWith(csvOf(staffRows(1))) }),
