@@ -50,7 +50,8 @@ export const screenTitles = defineTexts('screen-titles', {
   Inspection: { pt: 'Fiscalização', en: 'Inspection files' },
 
   Employees: { pt: 'Colaboradores', en: 'Employees' },
-  EmployeeEditor: { pt: 'Colaborador', en: 'Employee' },
+  Employee: { pt: 'Colaborador', en: 'Employee' },
+  EmployeeEditor: { pt: 'Editar colaborador', en: 'Edit employee' },
   EmployeeImport: { pt: 'Importar planilha', en: 'Import staff' },
   FinalStatement: { pt: 'Demonstrativo final', en: 'Final statement' },
   Teams: { pt: 'Equipes', en: 'Teams' },

@@ -161,10 +161,11 @@ test('an employee is added, edited without losing their PIN, and leaves with a s
   await button(page, 'Save').click();
 
   await page.getByRole('button', { name: 'Inês Araújo 007' }).click();
+  await button(page, 'Edit').click();
   await fillIn(page, { 'Registration number': '008' });
   await button(page, 'Save').click();
 
-  await page.getByRole('button', { name: 'Inês Araújo 008' }).click();
+  await expect(shown(page, 'Registration 008')).toBeVisible();
   await button(page, 'Deactivate').click();
   await fillIn(page, { 'Last day of work': '02042027' });
   await button(page.getByRole('dialog'), 'Deactivate').click();

@@ -75,7 +75,7 @@ test('the employee editor enrols a tag, replaces the QR code and prints the badg
   const stored = async () =>
     (await server.sql('select qr_token, nfc_tag_id, pin_hash from employees'))[0];
   const before = await stored();
-  await signIn(page, company.adminEmail, `/employees/edit/${helena.id}`);
+  await signIn(page, company.adminEmail, `/employees/${helena.id}`);
 
   await button(page, 'Replace the QR code').click();
   await button(page.getByRole('dialog'), 'Replace the QR code').click();
@@ -86,7 +86,7 @@ test('the employee editor enrols a tag, replaces the QR code and prints the badg
   ]);
   expect(download.suggestedFilename()).toBe('badges.pdf');
 
-  for (const name of ['Read the NFC tag', 'Hardware', 'Helena tag'])
+  for (const name of ['Edit', 'Read the NFC tag', 'Hardware', 'Helena tag'])
     await button(page, name).click();
   const { nfcTagId } = sampleBadges[0];
   await expect(field(page, 'NFC tag (optional)')).toHaveValue(nfcTagId);

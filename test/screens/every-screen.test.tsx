@@ -14,6 +14,7 @@ const paramsOf = {
   BankEntry: { employeeId },
   DashboardList: { list: 'absent' },
   Events: { punchId: id },
+  Employee: { id: employeeId },
   EmployeeEditor: { id: employeeId },
   FinalStatement: { id: company.leaver.id },
 };

@@ -8,7 +8,7 @@ const saturday = { weekday: 6, start: '08:00', breakStart: null, breakEnd: null,
 const sixDays = { weekDays: [1, 2, 3, 4, 5, 6], weekdayTimes: [saturday] };
 const cycle = { workDays: 4, restDays: 2, startsOn: '2027-07-01', holidaysAreOrdinary: false };
 const laterShifts = {
-  '2027-05-01': sixDays,
+  '2027-05-17': sixDays,
   '2027-06-01': { ...sixDays, start: '07:00' },
   '2027-07-01': { weekDays: [], cycle, end: '19:00' },
   '2027-08-01': { weekDays: [2, 3], radiusM: 300 },
@@ -19,7 +19,7 @@ const { server, signIn } = await useUpgradedServer(`
     from shift_versions first, jsonb_each('${JSON.stringify(laterShifts)}') later
     where effective_from = '1900-01-01'
       and shift_id = (select shift_id from assignments where employee_id = '${ana}' order by effective_from desc limit 1);
-  insert into parameter_versions select company_id, '2027-05-01', value || '{"toleranceMin": 3}'
+  insert into parameter_versions select company_id, '2027-05-17', value || '{"toleranceMin": 3}'
     from parameter_versions where effective_from = '1900-01-01';
   insert into assignments (employee_id, effective_from, effective_to, team_id, shift_id)
     select employee_id, '2027-09-01', effective_to, team_id, null from assignments

@@ -76,14 +76,27 @@ async function aboutRecords({ page, server, walk, say }) {
     'vacation-opening',
     say('Enter opening figure', 'Informar saldo inicial'),
   );
-  await walk.open(`/employees/edit/${ana.id}`);
+  await company.admin.patch(`/employees/${ana.id}`, {
+    regime: 'part_time',
+    effectiveFrom: '2027-05-03',
+  });
+  await walk.open(`/employees/${ana.id}`);
+  await walk.inspectDialog(
+    'redate',
+    say('Change the date of the change of 03/05/2027', 'Mudar a data da mudança de 03/05/2027'),
+  );
+  await walk.inspectDialog(
+    'cancel-change',
+    say('Cancel the change of 03/05/2027', 'Cancelar a mudança de 03/05/2027'),
+  );
   await walk.inspectDialog('leave', say('Deactivate', 'Desligar'));
   await walk.inspectDialog(
     'activation-code',
     say('Make an activation code', 'Gerar código de ativação'),
   );
   await walk.inspectDialog('new-badge', say('Replace the QR code', 'Trocar o QR code'));
-  await walk.open(`/employees/edit/${leaver.id}`);
+  await walk.open(`/employees/${leaver.id}`);
+  await walk.inspectDialog('last-day', say('Correct the last day', 'Corrigir o último dia'));
   await walk.inspectDialog('reactivate', say('Reactivate', 'Reativar'));
   await walk.open(`/teams/edit/${company.team.id}`);
   await walk.inspectDialog('deactivate', say('Deactivate', 'Desativar'));

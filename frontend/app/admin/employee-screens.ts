@@ -6,6 +6,7 @@ declare global {
     Employees:
       | { teamId?: string; shiftId?: string; only?: 'no-account' | 'not-started' | 'mail-refused' }
       | undefined;
+    Employee: { id: string };
     EmployeeEditor: { id?: string } | undefined;
     EmployeeImport: undefined;
     FinalStatement: { id: string };
@@ -19,8 +20,15 @@ export const employeeScreens: ScreenDefinition[] = [
   {
     name: 'Employees',
     path: 'employees',
-    access: 'employees:write',
+    access: 'employees:list',
     component: onDemand(employees, 'EmployeeList'),
+  },
+  {
+    name: 'Employee',
+    path: 'employees/:id',
+    parent: 'Employees',
+    access: 'employees:list',
+    component: onDemand(employees, 'EmployeePage'),
   },
   {
     name: 'EmployeeEditor',

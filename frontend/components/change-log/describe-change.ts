@@ -72,9 +72,14 @@ const writers: Record<string, Writer> = {
     (holidaysAreOrdinary ? `, ${t('holidaysIncluded')}` : ''),
 };
 
-function write(field: string, value: unknown, format: Format, language: Language): string {
+export function writeValue(
+  field: string,
+  value: unknown,
+  format: Format,
+  language: Language,
+): string {
   if (Array.isArray(value))
-    return value.map((item) => write(field, item, format, language)).join(', ') || t('empty');
+    return value.map((item) => writeValue(field, item, format, language)).join(', ') || t('empty');
   if (value == null) return lookUp(changeFieldTexts, `${field}.null`) ?? t('empty');
   if (value === false && payItemsAmong([field]).length > 0) return t('notSent');
   if (typeof value === 'boolean') return commonTexts.t(value ? 'yes' : 'no');
@@ -86,7 +91,7 @@ function write(field: string, value: unknown, format: Format, language: Language
   );
 }
 
-function labelOf(field: string, language: Language) {
+export function labelOf(field: string, language: Language) {
   const [payItem] = payItemsAmong([field]);
   return payItem
     ? payItemName(payItem, language)
@@ -94,10 +99,10 @@ function labelOf(field: string, language: Language) {
 }
 
 /** PostgreSQL keeps a change's fields in an order of its own, so they take that of their texts. */
-function inReadingOrder({ changes }: ChangeEntry, language: Language) {
+export function inReadingOrder<Line extends { field: string }>(lines: Line[], language: Language) {
   const keys = Object.keys(i18n.getResourceBundle(language, changeFieldTexts.namespace) as object);
-  return Object.entries(changes).sort(
-    ([a], [b]) => keys.indexOf(`field.${a}`) - keys.indexOf(`field.${b}`),
+  return [...lines].sort(
+    (a, b) => keys.indexOf(`field.${a.field}`) - keys.indexOf(`field.${b.field}`),
   );
 }
 
@@ -115,14 +120,15 @@ export function describeChange(entry: ChangeEntry, format: Format, language: Lan
     lookUp(changeTexts, `deed.${subject}.${action}`) ??
     `${changeTexts.t(`action.${action}`)} ${changeTexts.t(`object.${object}`)}`;
   const isNamed = subjectName && (!employeeId || subject === 'employee' || subject === 'punch');
+  const lines = Object.entries(entry.changes).map(([field, change]) => ({ field, ...change }));
   return {
     deed: isNamed ? `${deed} ${subjectName}` : deed,
     person: subject === 'employee' || employeeName === entry.authorName ? null : employeeName,
     days: daysOf(entry, format),
-    fields: inReadingOrder(entry, language).map(([field, change]) => {
-      const to = write(field, change.to, format, language);
+    fields: inReadingOrder(lines, language).map(({ field, ...change }) => {
+      const to = writeValue(field, change.to, format, language);
       const replaces = change.from != null || action === 'changed';
-      const value = replaces ? `${write(field, change.from, format, language)} → ${to}` : to;
+      const value = replaces ? `${writeValue(field, change.from, format, language)} → ${to}` : to;
       return { field, label: labelOf(field, language), value };
     }),
   };

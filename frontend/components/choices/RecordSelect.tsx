@@ -33,11 +33,17 @@ function RecordsDialog({ kind, noneLabel, withInactive, leaders, label, ...dialo
   const t = useTexts(commonTexts);
   const [search, setSearch] = useState('');
   const { list, options } = useRecordOptions(kind, useDebounced(search), { withInactive, leaders });
+  // A choice that would not be offered today, such as a demoted manager, must be there to be unticked.
+  const [ticked] = useState(dialog.multiple ? dialog.chosen : []);
+  const unlisted = useRecordNames(kind, ticked)
+    .map((name, index) => ({ value: ticked[index] ?? '', label: name }))
+    .filter(({ value }) => !options.some((option) => option.value === value));
+  const atTop = noneLabel ? [{ value: '', label: noneLabel }] : unlisted;
   return (
     <OptionsDialog
       {...dialog}
       title={label}
-      options={noneLabel && !search ? [{ value: '', label: noneLabel }, ...options] : options}
+      options={search ? options : [...atTop, ...options]}
       searchBox={<SearchBox value={search} onChange={setSearch} />}
       onEndReached={() => loadMore(list)}
       footer={

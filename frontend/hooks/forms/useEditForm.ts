@@ -1,5 +1,5 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { DefaultValues, FieldValues, Path } from 'react-hook-form';
 import type { ZodType } from 'zod';
 import type { Opened } from '../api/useOpened';
@@ -45,6 +45,14 @@ export function useEditForm<Item, Input extends FieldValues, Output extends obje
       if (!lastSave.current || !form.isRepeating()) lastSave.current = await catchUp();
       await onSave(...lastSave.current);
     },
+  });
+
+  // An untouched form follows its record, as when a change is cancelled on the timeline above it.
+  const shown = useRef(opened.record);
+  useEffect(() => {
+    if (shown.current === opened.record) return;
+    shown.current = opened.record;
+    if (!form.formState.isDirty) form.reset(valuesOf(opened.record));
   });
   return form;
 }

@@ -104,6 +104,32 @@ export const changeTexts = defineTexts('changeLog', {
   },
   'deed.employee.created': { pt: 'cadastrou', en: 'added' },
   'deed.employee.invited': { pt: 'convidou', en: 'invited' },
+  'deed.employee.moved': { pt: 'alterou a data de uma mudança de', en: 're-dated a change for' },
+  'deed.employee.cancelled': { pt: 'cancelou uma mudança de', en: 'cancelled a change for' },
+  'deed.shift.moved': {
+    pt: 'alterou a data de uma mudança da escala',
+    en: 're-dated a change of the shift',
+  },
+  'deed.shift.cancelled': {
+    pt: 'cancelou uma mudança da escala',
+    en: 'cancelled a change of the shift',
+  },
+  'deed.agreement.moved': {
+    pt: 'alterou a data de uma mudança do acordo',
+    en: 're-dated a change of the agreement',
+  },
+  'deed.agreement.cancelled': {
+    pt: 'cancelou uma mudança do acordo',
+    en: 'cancelled a change of the agreement',
+  },
+  'deed.parameters.moved': {
+    pt: 'alterou a data de uma mudança dos parâmetros',
+    en: 're-dated a change of the parameters',
+  },
+  'deed.parameters.cancelled': {
+    pt: 'cancelou uma mudança dos parâmetros',
+    en: 'cancelled a change of the parameters',
+  },
   'deed.period.accepted': {
     pt: 'aceitou, ao fechar o mês, o próprio dia incompleto',
     en: 'accepted their own incomplete day at the closing',

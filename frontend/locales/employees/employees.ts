@@ -154,8 +154,8 @@ export const employeeTexts = defineTexts('employees', {
   },
   lastDay: { pt: 'Último dia de trabalho', en: 'Last day of work' },
   lastDayHint: {
-    pt: 'O acesso ao app termina agora ou, se a data for futura, no fim desse dia.',
-    en: 'App access ends now or, for a later date, at the end of that day.',
+    pt: 'O acesso ao app termina no fim desse dia de trabalho.',
+    en: 'App access ends when that workday does.',
   },
   lastDayOn: { pt: 'Último dia: {{date}}', en: 'Last day: {{date}}' },
   statementIntro: {

@@ -61,7 +61,8 @@ test('a login linked to the wrong person is shown to admins, and unlinking it fr
     email: null,
     signIn: 'none',
   });
-  await expect(wrong.client.get(pathOf(wrong))).rejects.toMatchObject({ status: 401 });
+  // The client signs in again once its session is gone, and is then in no company.
+  await expect(wrong.client.get(pathOf(wrong))).rejects.toMatchObject({ status: 403 });
 
   const corrected = await admin.patch(pathOf(wrong), { email: freshEmail() });
   const owner = await enrolEmployee(server.context, server.origin, corrected, PASSWORD);

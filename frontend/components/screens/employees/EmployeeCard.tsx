@@ -22,9 +22,13 @@ export function StandingTags({ person }: Pick<Props, 'person'>) {
   const common = useTexts(commonTexts);
   const format = useFormat();
   const { role, signIn, started, terminatedOn, authUserId } = person;
-  if (terminatedOn) return <Tag label={t('lastDayOn', { date: format.date(terminatedOn) })} />;
+  const lastDay = terminatedOn ? (
+    <Tag label={t('lastDayOn', { date: format.date(terminatedOn) })} />
+  ) : null;
+  if (!person.employed) return lastDay;
   return (
     <>
+      {lastDay}
       {role !== 'employee' && <Tag tone="primary" label={common(`role.${role}`)} />}
       {!authUserId && (
         <Tag tone={signIn === 'none' ? 'warning' : 'primary'} label={t(`signIn.${signIn}`)} />

@@ -6,6 +6,7 @@ import { screenIcons } from '../../../constants/screen-icons';
 import { useDownload } from '../../../hooks/api/useDownload';
 import { useRecordSearch } from '../../../hooks/api/useRecordSearch';
 import { useEmployeeSelection } from '../../../hooks/employees/useEmployeeSelection';
+import { useMember } from '../../../hooks/useMember';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { employeeTexts } from '../../../locales/employees/employees';
@@ -34,8 +35,9 @@ export function EmployeeList() {
   const sheet = useDownload(exportEmployees);
   const narrowed = records.narrowed || Boolean(teamId ?? shiftId ?? only);
   const hasPeople = Boolean(records.list.data?.length);
+  const mayEdit = useMember().can(employeeEndpoints.update.access);
   const selecting = selection.ids.size > 0;
-  const onOpen = ({ id }: Employee) => screens.navigate('EmployeeEditor', { id });
+  const onOpen = ({ id }: Employee) => screens.navigate('Employee', { id });
   const boxes = {
     all: {
       label: t(narrowed ? 'selectMatching' : 'selectAll'),
@@ -55,24 +57,26 @@ export function EmployeeList() {
         records={{ ...records, narrowed }}
         icon={screenIcons.Employees}
         texts={{ intro: t('intro'), add: t('add'), empty: t('empty'), search: t('search') }}
-        onAdd={selecting ? undefined : () => screens.navigate('EmployeeEditor')}
+        onAdd={selecting || !mayEdit ? undefined : () => screens.navigate('EmployeeEditor')}
         actions={
-          <>
-            <Button
-              mode="tonal"
-              icon={upload}
-              label={t('import')}
-              onPress={() => screens.navigate('EmployeeImport')}
-            />
-            <Button
-              mode="outlined"
-              icon={download}
-              label={t('export')}
-              disabled={!hasPeople}
-              busy={sheet.busy}
-              onPress={() => sheet.start({ query: { ...filter, format: 'xlsx' } })}
-            />
-          </>
+          mayEdit && (
+            <>
+              <Button
+                mode="tonal"
+                icon={upload}
+                label={t('import')}
+                onPress={() => screens.navigate('EmployeeImport')}
+              />
+              <Button
+                mode="outlined"
+                icon={download}
+                label={t('export')}
+                disabled={!hasPeople}
+                busy={sheet.busy}
+                onPress={() => sheet.start({ query: { ...filter, format: 'xlsx' } })}
+              />
+            </>
+          )
         }
         filters={
           (hasPeople || narrowed) && (
@@ -81,7 +85,7 @@ export function EmployeeList() {
             </Stack>
           )
         }
-        selection={records.active ? boxes : undefined}
+        selection={records.active && mayEdit ? boxes : undefined}
         table={{ columns: useEmployeeColumns(), onOpen }}
         renderItem={(person) => <EmployeeCard person={person} onPress={() => onOpen(person)} />}
       />

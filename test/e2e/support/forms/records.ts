@@ -67,16 +67,16 @@ export async function peopleForms({ company }) {
       'Import 1 person',
       'See the employees',
     ],
-    'invite again': [[`/employees/edit/${ana.id}`], 'Send it again', 'is being sent'],
+    'invite again': [[`/employees/${ana.id}`], 'Send it again', 'is being sent'],
     'new QR code': [['Replace the QR code'], 'Replace the QR code', 'QR code replaced'],
     'remove a PIN': [['Remove the PIN'], 'Remove the PIN', 'PIN removed'],
-    'activation code': [[`/employees/edit/${bia.id}`], 'Make an activation code', company.code],
+    'activation code': [[`/employees/${bia.id}`], 'Make an activation code', company.code],
     leave: [
-      [`/employees/edit/${bia.id}`, 'Deactivate', { 'Last day of work': '02042027' }],
+      [`/employees/${bia.id}`, 'Deactivate', { 'Last day of work': '02042027' }],
       'Deactivate',
       'Employed from',
     ],
-    'undo leaving': [[`/employees/edit/${bia.id}`, 'Reactivate'], 'Reactivate', /^Deactivate$/],
+    'undo leaving': [[`/employees/${bia.id}`, 'Reactivate'], 'Reactivate', /^Deactivate$/],
     'new vacation': [
       [
         '/vacations/edit',
