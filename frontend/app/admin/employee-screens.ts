@@ -20,14 +20,14 @@ export const employeeScreens: ScreenDefinition[] = [
   {
     name: 'Employees',
     path: 'employees',
-    access: 'employees:list',
+    access: 'team:watch',
     component: onDemand(employees, 'EmployeeList'),
   },
   {
     name: 'Employee',
     path: 'employees/:id',
     parent: 'Employees',
-    access: 'employees:list',
+    access: 'team:watch',
     component: onDemand(employees, 'EmployeePage'),
   },
   {

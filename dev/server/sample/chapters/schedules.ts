@@ -1,3 +1,4 @@
+import { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
 import { addNationalHolidays, holidayEndpoints } from '@prumo/core/contracts/schedules/holidays';
 import { createSwap } from '@prumo/core/contracts/schedules/plan-changes';
 import { vacationEndpoints } from '@prumo/core/contracts/vacations/vacations';
@@ -47,9 +48,24 @@ async function addSwap({ admin, people, today }: Sample) {
   });
 }
 
+/** Thiago covers Camila's shift for a month, and goes back to his own. */
+async function scheduleMoves({ admin, people, today }: Sample) {
+  const { camila, thiago } = people;
+  for (const [{ employee }, daysAhead] of [
+    [camila, 35],
+    [thiago, 63],
+  ] as const) {
+    await admin.call(employeeEndpoints.update, {
+      params: { id: thiago.employee.id },
+      body: { shiftId: employee.shiftId, effectiveFrom: mondayOf(addDays(today, daysAhead)) },
+    });
+  }
+}
+
 export const schedulesChapter: SampleChapter = {
   async beforePunches(sample) {
     await addHolidays(sample);
+    await scheduleMoves(sample);
     await addVacations(sample);
   },
   afterPunches: addSwap,

@@ -70,6 +70,16 @@ export async function peopleForms({ company }) {
     'invite again': [[`/employees/${ana.id}`], 'Send it again', 'is being sent'],
     'new QR code': [['Replace the QR code'], 'Replace the QR code', 'QR code replaced'],
     'remove a PIN': [['Remove the PIN'], 'Remove the PIN', 'PIN removed'],
+    're-date a change': [
+      ['Change the date of the change of 05/04/2027', { 'New date': '03052027' }],
+      'Save the date',
+      'The change applies from',
+    ],
+    'cancel a change': [
+      ['Cancel the change of 03/05/2027'],
+      'Cancel the change',
+      'Change cancelled',
+    ],
     'activation code': [[`/employees/${bia.id}`], 'Make an activation code', company.code],
     leave: [
       [`/employees/${bia.id}`, 'Deactivate', { 'Last day of work': '02042027' }],
