@@ -1,5 +1,5 @@
 import { foundCompany, STANDARD_SHIFT } from '../support/company';
-import { button, expect, field, fillIn, shown, signIn, test } from './support/fixtures';
+import { button, expect, field, fillIn, shown, signIn, signOut, test } from './support/fixtures';
 
 test('an admin re-dates a move, unlinks a login and corrects a last day on the person’s page', async ({
   page,
@@ -84,7 +84,7 @@ test('a manager reads their people’s pages, and can be taken off the team once
   await expect(button(page, 'Edit')).toBeHidden();
 
   await company.admin.patch(`/employees/${manager.id}`, { role: 'employee' });
-  await page.context().clearCookies();
+  await signOut(page);
   await signIn(page, company.adminEmail, `/teams/edit/${company.team.id}`);
   await page.getByRole('button', { name: /^Managers/ }).click();
   await page.getByRole('checkbox', { name: manager.name }).click();
