@@ -11,6 +11,10 @@ export const timelineMessages = {
     pt: 'Esta mudança já está marcada para {date:date}. Para adiá-la, use “Mudar a data” na linha do tempo.',
     en: 'This change is already set for {date:date}. To put it off, use “Change the date” on the timeline.',
   },
+  date_without_change: {
+    pt: 'Nada foi alterado além da data. Para mudar a data de uma mudança já salva, ou cancelá-la, use a linha do tempo.',
+    en: 'Nothing was changed but the date. To re-date or cancel a change that is already saved, use the timeline.',
+  },
   back_to_inactive: {
     status: 409,
     pt: 'A pessoa voltaria a uma equipe, escala ou acordo que foi desativado. Reative-o primeiro.',

@@ -10,12 +10,14 @@ interface Props<Values extends FieldValues, Output> {
   form: SchemaForm<Values, Output>;
   /** The first date whose plan would change, if any would. */
   from: LocalDate | undefined;
+  label?: string;
 }
 
 /** Asks why, once a change of plans reaches back to days that are over. */
 export function BackDatingReason<Values extends { reason?: string | null }, Output>({
   form,
   from,
+  label,
 }: Props<Values, Output>) {
   const t = useTexts(timelineTexts);
   const today = useCurrentDate();
@@ -24,7 +26,7 @@ export function BackDatingReason<Values extends { reason?: string | null }, Outp
     <FreeTextField
       form={form}
       name={'reason' as Path<Values>}
-      label={t('reason')}
+      label={label ?? t('reason')}
       readers="mirror"
       multiline={false}
       optional

@@ -26,7 +26,7 @@ export function ChangeLines({ lines, first }: Props) {
   }
 
   function valueOf(line: ChangeLine) {
-    const [from, to] = [line.from, line.to].map((value) =>
+    const [from, to = ''] = [line.from, line.to].map((value) =>
       value === INHERITED ? t('inherited') : writeValue(line.field, value, format, language),
     );
     if (first) return to;

@@ -34,3 +34,8 @@ export const editedPart = <Parsed extends object>(parsed: Parsed, typed: Values,
       ([name]) => name === 'effectiveFrom' || !isSameValue(typed[name], stored[name]),
     ),
   ) as Partial<Parsed>;
+
+/** A date says when the other edits apply. Alone it saves nothing, though it looks like re-dating a change. */
+export const changesOnlyItsDate = ({ effectiveFrom, reason, ...typed }: Values, stored: Values) =>
+  effectiveFrom !== stored.effectiveFrom &&
+  Object.keys(typed).every((name) => isSameValue(typed[name], stored[name]));

@@ -4,7 +4,7 @@ import type { DefaultValues, FieldValues, Path } from 'react-hook-form';
 import type { ZodType } from 'zod';
 import type { Opened } from '../api/useOpened';
 import { useSchemaForm, type SchemaForm } from '../useSchemaForm';
-import { editedPart, mergeEdits } from './merge-edits';
+import { changesOnlyItsDate, editedPart, mergeEdits } from './merge-edits';
 
 export interface EditOptions<Item, Input, Output> {
   schema: ZodType<Output, Input>;
@@ -30,6 +30,8 @@ export function useEditForm<Item, Input extends FieldValues, Output extends obje
     const latest = valuesOf(await opened.readAgain());
     const { merged, clashes } = mergeEdits(form.formState.defaultValues ?? {}, typed, latest);
     const { data: values } = schema.safeParse(merged);
+    if (opened.record && changesOnlyItsDate(merged, latest))
+      throw new Refusal('date_without_change');
     if (values && clashes.length === 0) return [editedPart(values, merged, latest), values];
     form.reset(latest);
     form.reset(merged as Input, { keepDefaultValues: true });

@@ -71,8 +71,8 @@ export const employeeTexts = defineTexts('employees', {
     en: 'This does not change their account’s e-mail, where receipts go.',
   },
   nextMove: {
-    pt: 'Há uma mudança de equipe, escala, acordo ou regime marcada para {{date}}.',
-    en: 'A change of team, shift, agreement or regime is set for {{date}}.',
+    pt: 'Há uma mudança de equipe, escala, acordo ou regime marcada para {{date}}. Ela está na linha do tempo da pessoa.',
+    en: 'A change of team, shift, agreement or regime is set for {{date}}. It is on their timeline.',
   },
   personalData: { pt: 'Dados pessoais', en: 'Personal data' },
   personalDataHint: {

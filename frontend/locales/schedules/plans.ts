@@ -48,6 +48,7 @@ export const planTexts = defineTexts('plans', {
   reason: { pt: 'Motivo', en: 'Reason' },
   changed: { pt: 'Dia alterado', en: 'Plan changed' },
   swapped: { pt: 'Dia trocado', en: 'Day swapped' },
+  restoreReason: { pt: 'Motivo para desfazer', en: 'Why it is undone' },
   restore: { pt: 'Voltar à escala', en: 'Go back to the shift' },
   undoSwap: { pt: 'Desfazer a troca toda', en: 'Undo the whole swap' },
   restored: { pt: 'O dia voltou a seguir a escala', en: 'The day follows the shift again' },

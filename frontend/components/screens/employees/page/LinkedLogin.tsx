@@ -18,7 +18,7 @@ export function LinkedLogin({ person: { id, name, email, login } }: { person: Em
   const whose = useMember().employeeId === id ? 'own' : 'other';
   const unlink = useApiMutation(unlinkEmployeeLogin);
   const [asked, setAsked] = useState<Login>();
-  const nameOf = (account: Login) => account.email ?? t('loginByCpf', account);
+  const nameOf = (account: Login) => account.email ?? t('loginByCpf', { name: account.name });
   return (
     <>
       {login && (

@@ -16,6 +16,7 @@ import { DateField, RecordField } from '../../../forms/fields';
 import { FreeTextField } from '../../../forms/FreeTextField';
 import { Stack } from '../../../layouts/Stack';
 import { Dialog } from '../../../modals/Dialog';
+import { BackDatingReason } from '../../../timelines/BackDatingReason';
 import { DayTimesFields } from '../shifts/DayTimesFields';
 
 const kinds = ['times', 'off', 'swap'] as const;
@@ -87,6 +88,11 @@ export function PlanChangeDialog({ plan, onClose }: { plan: DatePlan; onClose: (
           />
         )}
       </Callout>
+      <BackDatingReason
+        form={forms.restore}
+        from={change ? plan.date : undefined}
+        label={t('restoreReason')}
+      />
       {!change?.isSwap && (
         <>
           <Segments
