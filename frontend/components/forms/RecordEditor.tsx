@@ -43,8 +43,8 @@ interface Props<Item, Input extends FieldValues, Output> {
   /** For a change whose closed months can be worked out too. */
   lateRulesOf?: (changes: Partial<NoInfer<Output>>, id: string) => LateRules | undefined;
   deactivation?: DeactivationTexts;
-  /** In place of the deactivate and reactivate button. */
-  renderStatusAction?: (record: NoInfer<Item>) => ReactNode;
+  /** Another screen deactivates the record, and tells what that means. */
+  deactivatedElsewhere?: boolean;
   /** In place of going back to the list after creating. */
   onCreated?: (record: NoInfer<Item>) => void;
 }
@@ -83,18 +83,16 @@ function RecordForm<Item extends StoredRecord, Input extends FieldValues, Output
     },
   });
 
-  const statusAction =
-    record &&
-    (props.renderStatusAction?.(record) ?? (
-      <ActiveToggle
-        active={record.active}
-        setActive={(active) => change({ active })}
-        texts={props.deactivation}
-      />
-    ));
+  const statusAction = record && !props.deactivatedElsewhere && (
+    <ActiveToggle
+      active={record.active}
+      setActive={(active) => change({ active })}
+      texts={props.deactivation}
+    />
+  );
   return (
     <FormPage form={form} secondary={statusAction} pinned={props.renderPinned?.(form)}>
-      <InactiveNotice record={record} />
+      {!props.deactivatedElsewhere && <InactiveNotice record={record} />}
       {props.children(form, record)}
       <EffectDialog question={checked.question} />
     </FormPage>

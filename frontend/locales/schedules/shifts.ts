@@ -117,10 +117,6 @@ export const shiftTexts = defineTexts('shifts', {
     pt: 'Os dias anteriores a esta data ficam como estão.',
     en: 'Days before this date stay as they are.',
   },
-  scheduled: {
-    pt: 'Há uma alteração agendada para {{date}}. Aqui estão os valores de hoje.',
-    en: 'A change is scheduled for {{date}}. These are today’s values.',
-  },
   hoursOnly: { pt: 'Sem horário fixo', en: 'No fixed times' },
   hoursOnlyHint: {
     pt: 'Só as horas do dia contam, e não há atraso.',

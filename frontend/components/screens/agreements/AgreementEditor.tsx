@@ -24,7 +24,8 @@ import { InactiveNotice, OpenedRecord } from '../../forms/RecordEditor';
 import { Explained } from '../../layouts/Explained';
 import { Loaded } from '../../layouts/States';
 import { EffectDialog } from '../../previews/EffectDialog';
-import { EffectiveDateField, ScheduledChange } from '../schedules/shifts/DatedChange';
+import { RecordTimeline } from '../../timelines/RecordTimeline';
+import { EffectiveDateField } from '../schedules/shifts/DatedChange';
 import { RulesPage } from './rules/RulesPage';
 
 function PresetChoice({ form, defaults }: { form: AgreementForm; defaults: WorkParameters }) {
@@ -84,7 +85,7 @@ function AgreementFields(props: {
   const head = (
     <>
       <InactiveNotice record={record} />
-      <ScheduledChange date={record?.nextChangeOn} />
+      {record && <RecordTimeline of="agreement" id={record.id} />}
       <TextField form={form} name="name" label={t('name')} />
       {record ? <Coverage agreement={record} /> : <PresetChoice form={form} defaults={defaults} />}
     </>

@@ -13,7 +13,8 @@ import { FormSection } from '../../layouts/FormSection';
 import { Grid } from '../../layouts/Grid';
 import { Loaded } from '../../layouts/States';
 import { EffectDialog } from '../../previews/EffectDialog';
-import { EffectiveDateField, ScheduledChange } from '../schedules/shifts/DatedChange';
+import { RecordTimeline } from '../../timelines/RecordTimeline';
+import { EffectiveDateField } from '../schedules/shifts/DatedChange';
 import { RulesPage } from './rules/RulesPage';
 
 type ParameterName = Extract<keyof CompanyParameters, Parameters<typeof parameterTexts.t>[0]>;
@@ -39,7 +40,7 @@ function ParametersForm({ opened }: { opened: Opened<CompanyParameters> }) {
             onPress={() => screens.navigate('Agreements')}
           />
         }
-        head={<ScheduledChange date={opened.record.nextChangeOn} />}
+        head={<RecordTimeline of="parameters" />}
       >
         <EffectiveDateField form={form} hint={t('datedHint')} />
         <FormSection legend={t('keeping')}>

@@ -1,33 +1,22 @@
-import { employeeEndpoints, type Employee } from '@prumo/core/contracts/employees/employees';
-import { downloadEmployeeData } from '@prumo/core/contracts/privacy/privacy';
+import { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
 import { regimes, sexes } from '@prumo/core/rules/employees/person';
 import { useWatch } from 'react-hook-form';
 import { useHasAgreements } from '../../../hooks/agreements/useHasAgreements';
-import { useDownload } from '../../../hooks/api/useDownload';
 import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
 import { useFormat } from '../../../hooks/useFormat';
-import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { changeFieldTexts } from '../../../locales/change-log/change-fields';
 import { commonTexts } from '../../../locales/common';
 import { employeeTexts } from '../../../locales/employees/employees';
-import { screenTitles } from '../../../locales/screen-titles';
-import { Avatar } from '../../common/Avatar';
-import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
-import { Tag } from '../../common/Tag';
-import { Heading } from '../../common/Text';
 import { DateField, RecordField, SelectField, TextField } from '../../forms/fields';
 import { RecordEditor } from '../../forms/RecordEditor';
-import { Explained } from '../../layouts/Explained';
 import { FormSection } from '../../layouts/FormSection';
 import { Grid } from '../../layouts/Grid';
-import { Row, Stack } from '../../layouts/Stack';
+import { BackDatingReason } from '../../timelines/BackDatingReason';
 import { BadgeSection } from './badges/BadgeSection';
 import { AccessSection } from './AccessSection';
 import { employeeSchema, formValuesOf, lateAssignment, type SectionProps } from './employee-form';
-import { HoursLinks } from './HoursLinks';
-import { LeaveButton } from './LeaveButton';
 
 function Identity({ form }: SectionProps) {
   const t = useTexts(employeeTexts);
@@ -74,6 +63,8 @@ function Work({ form, person }: SectionProps) {
   const hasAgreements = useHasAgreements();
   const typed = useWatch({ control: form.control, name: dated });
   const [shiftId, regime] = typed;
+  const from = useWatch({ control: form.control, name: 'effectiveFrom' });
+  const changesShift = person && (shiftId || null) !== person.shiftId;
   const isMoving = person && dated.some((name, index) => (typed[index] || null) !== person[name]);
   return (
     <FormSection legend={t('work')}>
@@ -124,6 +115,7 @@ function Work({ form, person }: SectionProps) {
           hint={t('effectiveFromHint')}
         />
       )}
+      <BackDatingReason form={form} from={changesShift ? from : undefined} />
       <Grid>
         <DateField form={form} name="hiredOn" label={t('hiredOn')} />
         <DateField
@@ -134,57 +126,6 @@ function Work({ form, person }: SectionProps) {
           optional
         />
       </Grid>
-    </FormSection>
-  );
-}
-
-function Summary({ person }: { person: Employee }) {
-  const t = useTexts(employeeTexts);
-  const titleOf = useTexts(screenTitles);
-  const format = useFormat();
-  const screens = useScreens();
-  const { id, name, terminatedOn, started } = person;
-  return (
-    <Row wrap gap={12}>
-      <Row gap={12} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 220 }}>
-        <Avatar name={name} size={56} />
-        <Stack fill gap={2} align="flex-start">
-          <Heading>{name}</Heading>
-          {terminatedOn ? (
-            <Tag label={t('lastDayOn', { date: format.date(terminatedOn) })} />
-          ) : (
-            !started && <Tag label={t('notStarted')} />
-          )}
-        </Stack>
-      </Row>
-      <Row wrap gap={4} style={{ flexShrink: 1 }}>
-        {terminatedOn ? (
-          <Button
-            mode="tonal"
-            label={titleOf('FinalStatement')}
-            onPress={() => screens.navigate('FinalStatement', { id })}
-          />
-        ) : (
-          <HoursLinks employeeId={id} />
-        )}
-      </Row>
-    </Row>
-  );
-}
-
-function PersonalData({ person }: { person: Employee }) {
-  const t = useTexts(employeeTexts);
-  const data = useDownload(downloadEmployeeData);
-  return (
-    <FormSection legend={t('personalData')}>
-      <Explained text={t('personalDataHint')}>
-        <Button
-          mode="outlined"
-          label={t('downloadData')}
-          busy={data.busy}
-          onPress={() => data.start({ params: { id: person.id } })}
-        />
-      </Explained>
     </FormSection>
   );
 }
@@ -200,16 +141,14 @@ export function EmployeeEditor() {
       valuesOf={(person) => formValuesOf(person, today)}
       changesHours={dated}
       lateRulesOf={(changes, id) => lateAssignment(changes, [id])}
-      renderStatusAction={(person) => <LeaveButton person={person} />}
+      deactivatedElsewhere
     >
       {(form, person) => (
         <>
-          {person && <Summary person={person} />}
           <Identity form={form} person={person} />
           <Work form={form} person={person} />
           <AccessSection form={form} person={person} />
           <BadgeSection form={form} employee={person} />
-          {person && <PersonalData person={person} />}
         </>
       )}
     </RecordEditor>

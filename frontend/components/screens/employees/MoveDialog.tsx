@@ -14,6 +14,7 @@ import { Switch } from '../../choices/Toggles';
 import { Text } from '../../common/Text';
 import { DateField, RecordField } from '../../forms/fields';
 import { Dialog } from '../../modals/Dialog';
+import { BackDatingReason } from '../../timelines/BackDatingReason';
 import { EffectDialog } from '../../previews/EffectDialog';
 import { lateAssignment } from './employee-form';
 
@@ -105,6 +106,10 @@ export function MoveDialog({ employeeIds, onClose, onMoved }: Props) {
         name="effectiveFrom"
         label={words('effectiveFrom')}
         hint={words('effectiveFromHint')}
+      />
+      <BackDatingReason
+        form={form}
+        from={form.watch('shiftId') ? form.watch('effectiveFrom') : undefined}
       />
       <EffectDialog question={move.question} />
     </Dialog>

@@ -1,5 +1,6 @@
 import * as field from '@prumo/core/contracts/fields';
 import { employeeFields, type Employee } from '@prumo/core/contracts/employees/employees';
+import { backDatingReason } from '@prumo/core/contracts/hours/plan-rewrites';
 import { sexes } from '@prumo/core/rules/employees/person';
 import type { LocalDate } from '@prumo/core/time/units';
 import * as z from 'zod';
@@ -8,6 +9,7 @@ import type { SchemaForm } from '../../../hooks/useSchemaForm';
 export const employeeSchema = employeeFields.extend({
   sex: field.clearable(z.enum(sexes)),
   effectiveFrom: field.date,
+  reason: backDatingReason,
 });
 
 type Typed = z.input<typeof employeeSchema>;
@@ -29,6 +31,7 @@ export const formValuesOf = (person: Employee | undefined, today: LocalDate): Ty
   ...person,
   pin: '',
   effectiveFrom: today,
+  reason: '',
 });
 
 /** What to work out closed months under, when people are put under an agreement from a past date. */

@@ -1,3 +1,4 @@
+import { MONDAY_FIRST } from '@prumo/core/rules/schedules/shift-shape';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useTexts } from '../../../../hooks/useTexts';
 import { shiftTexts } from '../../../../locales/schedules/shifts';
@@ -5,7 +6,7 @@ import { ChipChoices } from '../../../choices/ChipChoices';
 import { asField } from '../../../forms/asField';
 import { DurationInput } from '../../../inputs/DurationInput';
 import type { InputProps } from '../../../inputs/InputFrame';
-import { MONDAY_FIRST, type ShiftForm } from './shift-form';
+import { type ShiftForm } from './shift-form';
 
 const DaysField = asField(ChipChoices<number>);
 

@@ -12,7 +12,9 @@ import { shiftTexts } from '../../../../locales/schedules/shifts';
 import { SegmentsField, TextField } from '../../../forms/fields';
 import { RecordEditor } from '../../../forms/RecordEditor';
 import { FormSection } from '../../../layouts/FormSection';
-import { EffectiveDateField, ScheduledChange } from './DatedChange';
+import { BackDatingReason } from '../../../timelines/BackDatingReason';
+import { RecordTimeline } from '../../../timelines/RecordTimeline';
+import { EffectiveDateField } from './DatedChange';
 import { PatternFields } from './PatternFields';
 import { patternValuesOf, presetsFrom, type ShiftForm } from './shift-form';
 import { ShiftPreview } from './ShiftPreview';
@@ -20,11 +22,12 @@ import { SiteFields } from './SiteFields';
 
 function ShiftFields({ form, shift }: { form: ShiftForm; shift: Shift | undefined }) {
   const t = useTexts(shiftTexts);
+  const from = useWatch({ control: form.control, name: 'effectiveFrom' });
   const breakMode = useWatch({ control: form.control, name: 'breakMode' }) ?? 'fixed';
   const hasTimes = useWatch({ control: form.control, name: 'dailyMin' }) == null;
   return (
     <>
-      <ScheduledChange date={shift?.nextChangeOn} />
+      {shift && <RecordTimeline of="shift" id={shift.id} />}
       <TextField form={form} name="name" label={t('name')} />
       <PatternFields form={form} />
       {hasTimes && (
@@ -38,7 +41,11 @@ function ShiftFields({ form, shift }: { form: ShiftForm; shift: Shift | undefine
           />
         </FormSection>
       )}
-      {shift && <EffectiveDateField form={form} hint={t('effectiveHint')} />}
+      {shift && (
+        <EffectiveDateField form={form} hint={t('effectiveHint')}>
+          <BackDatingReason form={form} from={from} />
+        </EffectiveDateField>
+      )}
       <FormSection legend={t('preview')}>
         <ShiftPreview form={form} />
       </FormSection>
@@ -57,7 +64,7 @@ export function ShiftEditor() {
       newTitle={t('add')}
       valuesOf={(stored) => {
         const shift = stored ?? { ...newShift(presetsFrom(today).eightHours), name: '' };
-        return { ...shift, ...patternValuesOf(shift), effectiveFrom: today };
+        return { ...shift, ...patternValuesOf(shift), effectiveFrom: today, reason: '' };
       }}
     >
       {(form, shift) => <ShiftFields form={form} shift={shift} />}

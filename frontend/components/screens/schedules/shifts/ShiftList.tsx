@@ -10,6 +10,7 @@ import { isTwelveByThirtySix, timesOf } from '@prumo/core/rules/hours/plan/shift
 import { formatDayTimes } from '@prumo/core/rules/schedules/shift-text';
 import { formatDuration, minuteOfDay } from '@prumo/core/time/minutes';
 import { DAY_MIN } from '@prumo/core/time/units';
+import { MONDAY_FIRST } from '@prumo/core/rules/schedules/shift-shape';
 import { screenIcons } from '../../../../constants/screen-icons';
 import { useRecordSearch } from '../../../../hooks/api/useRecordSearch';
 import { useCurrentDate } from '../../../../hooks/time/useCurrentDate';
@@ -27,7 +28,6 @@ import { RecordCard } from '../../../lists/RecordCard';
 import { RecordList } from '../../../lists/RecordList';
 import { RosterLink } from '../../../rosters/RosterLink';
 import type { Column } from '../../../lists/table';
-import { MONDAY_FIRST } from './shift-form';
 
 /** `12x36`, `4x2`, `Mon to Fri` or `Mon, Wed, Fri`. */
 function useWorkDaysText(shift: Shift): string {

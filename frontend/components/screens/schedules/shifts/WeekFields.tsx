@@ -1,4 +1,5 @@
 import copy from '@iconify-icons/mdi/content-copy';
+import { MONDAY_FIRST } from '@prumo/core/rules/schedules/shift-shape';
 import type { ReactNode } from 'react';
 import { useController, useFieldArray } from 'react-hook-form';
 import { View } from 'react-native';
@@ -13,7 +14,7 @@ import { useErrorText } from '../../../forms/asField';
 import { InputFrame } from '../../../inputs/InputFrame';
 import { Row, Stack } from '../../../layouts/Stack';
 import { DayTimesFields } from './DayTimesFields';
-import { MONDAY_FIRST, typedTimesOf, type ShiftForm } from './shift-form';
+import { typedTimesOf, type ShiftForm } from './shift-form';
 
 interface RowProps {
   dayName: string;

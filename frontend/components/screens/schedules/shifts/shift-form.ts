@@ -3,14 +3,13 @@ import { dayTimesOf } from '@prumo/core/contracts/schedules/shifts';
 import { shiftTimesOnWeekday, type ShiftPattern } from '@prumo/core/rules/hours/plan/shift-times';
 import type { DayTimes } from '@prumo/core/rules/schedules/shift-definition';
 import type { LocalDate } from '@prumo/core/time/units';
+import { MONDAY_FIRST } from '@prumo/core/rules/schedules/shift-shape';
 import type * as z from 'zod';
 import type { SchemaForm } from '../../../../hooks/useSchemaForm';
 
 export type ShiftValues = z.input<typeof shiftDraft>;
 
 export type ShiftForm = SchemaForm<ShiftValues, z.output<typeof shiftDraft>>;
-
-export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
 /** An hours-only shift has no times, so its fields start empty. */
 export const typedTimesOf = (given: Pick<ShiftValues, keyof DayTimes>) =>
