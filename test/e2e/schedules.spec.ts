@@ -79,6 +79,6 @@ test('saved parameters hold from their date, and a wrong one is named at its fie
 
   await fillIn(page, { 'Closing day': '20', 'Applies from': '01052027' });
   await button(page, 'Save').click();
-  await expect(shown(page, 'A change is scheduled for 01/05/2027')).toBeVisible();
+  await expect(button(page, 'Cancel the change of 01/05/2027')).toBeVisible();
   expect(await admin.get('/parameters')).toMatchObject({ closingDay: 20, geofenceRequired: false });
 });

@@ -1,5 +1,6 @@
 import close from '@iconify-icons/mdi/close';
 import * as api from '@prumo/core/contracts/rosters/rosters';
+import { MONDAY_FIRST } from '@prumo/core/rules/schedules/shift-shape';
 import { useFieldArray } from 'react-hook-form';
 import type * as z from 'zod';
 import { useApiMutation } from '../../../../hooks/api/useApi';
@@ -17,7 +18,6 @@ import { NumberField, SwitchField } from '../../../forms/fields';
 import { FormSection } from '../../../layouts/FormSection';
 import { Grid } from '../../../layouts/Grid';
 import { EditDialog } from '../../../modals/EditDialog';
-import { MONDAY_FIRST } from '../../schedules/shifts/shift-form';
 
 type Form = SchemaForm<z.input<typeof api.rosterSettings>, z.output<typeof api.rosterSettings>>;
 
