@@ -8,10 +8,22 @@ type Member = ReturnType<typeof useMember>;
 
 const ownHours: MenuScreen[] = ['Punch', 'Records', 'Mirror', 'Bank', 'Requests', 'MyVacations'];
 
+/** Few enough to need no groups. */
+const accounting: MenuScreen[] = [
+  'Home',
+  'Payroll',
+  'Reports',
+  'TeamMirrors',
+  'Bank',
+  'Inspection',
+  'Audit',
+];
+
 const definitionOf = (name: string | undefined) =>
   memberScreens.find((screen) => screen.name === name);
 
-export function menuFor({ employeeId, can }: Member): MenuGroup[] {
+export function menuFor({ employeeId, role, can }: Member): MenuGroup[] {
+  if (role === 'accountant') return [{ id: undefined, screens: accounting }];
   const group = (id: MenuGroup['id'], names: MenuScreen[]): MenuGroup => ({
     id,
     screens: names.filter((name) => {
@@ -19,7 +31,7 @@ export function menuFor({ employeeId, can }: Member): MenuGroup[] {
       return !access || can(access);
     }),
   });
-  // An outside admin or accountant has no hours, but opens other people's.
+  // An outside admin has no hours, but opens other people's.
   const othersHours: MenuScreen[] = employeeId || !can('employees:list') ? [] : ['Bank'];
   const leads = can('team:watch');
   return [

@@ -2,6 +2,7 @@ import { foundCompany } from '../support/company';
 import { button, expect, shown, signIn, test } from './support/fixtures';
 import { accountForms } from './support/forms/accounts';
 import { agreementForms } from './support/forms/agreements';
+import { deputyForms } from './support/forms/deputies';
 import { hoursForms } from './support/forms/hours';
 import { peopleForms, setupForms } from './support/forms/records';
 import { follow, inFront } from './support/forms/steps';
@@ -13,6 +14,7 @@ const tables = {
   accounts: accountForms,
   setup: setupForms,
   people: peopleForms,
+  deputies: deputyForms,
   hours: hoursForms,
   vacations: vacationForms,
   agreements: agreementForms,

@@ -63,3 +63,23 @@ test('from the overtime report to a payroll file in a layout of one’s own', as
   await page.getByRole('button', { name: 'Bia, Code 2, Overtime 50% 01:30' }).click();
   await expect(page).toHaveURL(`/mirror/${bia.id}?month=2027-03`);
 });
+
+test('an accountant goes from Home to the payroll totals as a PDF', async ({ page, server }) => {
+  const office = await openOffice(server, { bankEnabled: false });
+  await office.hire('Bia', { '2027-03-31': '08:00 12:00 13:00 18:30' });
+  const { credentials } = await office.addOutsider('accountant');
+  await page.setViewportSize({ width: 1366, height: 900 });
+  await signIn(page, credentials.email);
+
+  await expect(shown(page, 'March 2027 is still open')).toBeVisible();
+  await button(page, 'Open payroll').click();
+  await expect(shown(page, 'March 2027 is open')).toBeVisible();
+  await expect(button(page, /Go to Closing|Edit the codes/)).toBeHidden();
+  await button(page, 'See by employee').click();
+  await button(page, 'Export').click();
+  await choose(page, 'PDF');
+  expect(await download(page, 'Download')).toEqual({
+    name: 'payroll-totals-padaria-sao-joao-ltda-2027-03-provisional.pdf',
+    text: expect.stringMatching(/^%PDF/),
+  });
+});

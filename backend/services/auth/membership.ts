@@ -3,7 +3,7 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import { addDays } from '@prumo/core/time/calendar';
 import type { Zone } from '@prumo/core/time/units';
 import { instantOf } from '@prumo/core/time/zone';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull, lt } from 'drizzle-orm';
 import { lockCompany } from '../../data/company-lock';
 import type { Transaction } from '../../data/database';
 import { memberships } from '../../models/auth';
@@ -25,7 +25,14 @@ export async function syncMembership(tx: Transaction, actor: Actor, employee: Em
   const { id, authUserId, role, cpf, companyId } = employee;
   if (!authUserId) return;
   const endsAt = accessEndsAt(employee, actor.zone);
-  await tx.update(memberships).set({ role, cpf, endsAt }).where(eq(memberships.employeeId, id));
+  const isTheirs = eq(memberships.employeeId, id);
+  const regainsAccess = and(
+    isTheirs,
+    endsAt ? lt(memberships.endsAt, endsAt) : isNotNull(memberships.endsAt),
+  );
+  if (actor.isKey && (await tx.$count(memberships, regainsAccess)))
+    assertKeySparesAdmins(actor, role);
+  await tx.update(memberships).set({ role, cpf, endsAt }).where(isTheirs);
   await assertAnAdminRemains(tx, companyId);
 }
 

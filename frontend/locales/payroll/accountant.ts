@@ -29,7 +29,10 @@ export const accountantTexts = defineTexts('accountant', {
     pt: 'Extras, faltas e banco, em Excel ou PDF',
     en: 'Overtime, absences and bank, in Excel or PDF',
   },
-  'about.Mirror': { pt: 'O mês de cada pessoa, dia a dia', en: 'Each person’s month, day by day' },
+  'about.TeamMirrors': {
+    pt: 'O mês de cada pessoa, dia a dia',
+    en: 'Each person’s month, day by day',
+  },
   'about.Bank': { pt: 'Saldos, vencimentos e pagamentos', en: 'Balances, expiries and payouts' },
   'about.Inspection': { pt: 'AFD, AEJ e todos os espelhos', en: 'AFD, AEJ and everyone’s mirrors' },
 });

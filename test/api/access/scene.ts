@@ -4,7 +4,8 @@ import { foundCompany } from '../../support/company';
 /**
  * Each file in cases/ maps `METHOD /path` to `{ allowed, input?, refusedWith? }`. `input(scene, caller)`
  * is run anew for each caller and gives `params`, `query` and `body`. An allowed caller must
- * succeed, or get the refusal code `refusedWith` where success would disturb the scene.
+ * succeed, or get the refusal code `refusedWith` where success would disturb the scene. `notByKey` says
+ * that an admin's API key is denied what the admin is allowed.
  */
 export const cases = Object.assign(
   {},

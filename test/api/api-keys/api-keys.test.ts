@@ -54,8 +54,11 @@ test('a key makes no key, account, admin or terminal credential', async () => {
     });
   const hired = await client.post('/employees', person());
   expect(hired).toMatchObject({ signIn: 'none', invitedAt: null });
+  const former = await company.addUser({ role: 'admin', hiredOn: '2027-04-01' });
+  await client.patch(`/employees/${former.id}`, { active: false, terminatedOn: '2027-04-02' });
 
   for (const call of [
+    ['PATCH', `/employees/${former.id}`, { active: true }],
     ['POST', '/api-keys', { name: 'Outra', role: 'admin' }],
     ['POST', '/admin-invites', person()],
     ['POST', `/employees/${hired.id}/invite`],

@@ -37,3 +37,16 @@ test('a manager gets one mail a morning while something of their team’s waits,
   await strike('2027-04-08 07:00');
   expect(await digestsTo(marcos.email)).toHaveLength(2);
 });
+
+test('a deputy gets it too, on their dates only', async () => {
+  const { company, marcos, ask } = await foundTeam(server);
+  const bia = await company.addUser();
+  await marcos.client.post('/deputies', { deputyId: bia.id, from: '2027-04-20', to: '2027-04-20' });
+  await ask(absence('2027-04-01'));
+  await dropWaitingJobs(server);
+
+  for (const day of [19, 20, 21]) await strike(`2027-04-${day} 07:00`);
+  expect(await digestsTo(bia.email)).toMatchObject([
+    { text: expect.stringContaining('Requests to review: 1') },
+  ]);
+});

@@ -93,7 +93,7 @@ export const stopsOf = {
   employee: own,
   accountant: pick({ ...own, ...management }, [
     'Home',
-    'Mirror',
+    'TeamMirrors',
     'Day',
     'Bank',
     'Payroll',

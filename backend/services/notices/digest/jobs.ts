@@ -1,11 +1,12 @@
 import { reachOf } from '@prumo/core/rules/access';
 import { isoOf } from '@prumo/core/time/zone';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { accounts, memberships } from '../../../models/auth';
 import { companies } from '../../../models/company';
 import { digests } from '../../../models/notices';
 import { sendLetter } from '../../../plumbing/mail/letter';
 import type { Actor } from '../../actor';
+import { actingRoleAt } from '../../auth/acting-role';
 import { companyAt } from '../../company-now';
 import type { Context } from '../../context';
 import { enqueue, type Job } from '../../job-queue';
@@ -18,9 +19,13 @@ const MAILED_FROM = '07:00';
 type Digest = Pick<typeof digests.$inferSelect, 'membershipId' | 'date'>;
 
 /** One that an outage held up until the next day's is no longer found. */
-const selectUnmailed = ({ db }: Context, { membershipId, date }: Digest) =>
+const selectUnmailed = ({ db, clock }: Context, { membershipId, date }: Digest) =>
   db
-    .select({ membership: memberships, account: accounts, company: companies })
+    .select({
+      membership: { ...getTableColumns(memberships), role: actingRoleAt(isoOf(clock.now())) },
+      account: accounts,
+      company: companies,
+    })
     .from(digests)
     .innerJoin(memberships, eq(memberships.id, digests.membershipId))
     .innerJoin(accounts, eq(accounts.id, memberships.accountId))
@@ -49,12 +54,12 @@ const mailDigest: Job<Digest> = {
   },
 };
 
-/** Answers the managers and admins whose morning has come, once a day each. */
+/** Answers the managers, deputies and admins whose morning has come, once a day each. */
 const claimTodaysDigests = (now: string) => sql`insert into ${digests} (membership_id, date)
   select memberships.id, local_time::date from ${memberships}
   join ${companies} on companies.id = company_id
   cross join lateral timezone(companies.timezone, ${now}::timestamptz) local_time
-  where role in ('manager', 'admin') and coalesce(ends_at > ${now}, true)
+  where ${actingRoleAt(now)} in ('manager', 'admin') and coalesce(ends_at > ${now}, true)
     and local_time::time >= ${MAILED_FROM}
   on conflict (membership_id) do update set date = excluded.date, mailed_at = null
   where digests.date <> excluded.date

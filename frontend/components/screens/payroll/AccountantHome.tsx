@@ -22,7 +22,7 @@ import { Page } from '../../layouts/Page';
 import { Loaded } from '../../layouts/States';
 import { RecordCard } from '../../lists/RecordCard';
 
-const shortcuts = ['Reports', 'Mirror', 'Bank', 'Inspection'] as const;
+const shortcuts = ['Reports', 'TeamMirrors', 'Bank', 'Inspection'] as const;
 
 function TeamCard({ period: { teamId, teamName, month, status, people } }: { period: Period }) {
   const screens = useScreens();

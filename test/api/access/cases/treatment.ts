@@ -20,6 +20,8 @@ export default {
   'POST /treatment/steps': { allowed: theirLeaders, input: (scene) => ({ body: check(scene) }) },
   'POST /treatment/steps/:id/undo': {
     allowed: ['admin'],
+    // Only whoever took a step undoes it.
+    notByKey: true,
     async input(scene) {
       const step = check(scene);
       await scene.company.admin.post('/treatment/steps', step);
