@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -10,27 +10,25 @@ declare global {
   }
 }
 
-const agreements = () => import('../../components/screens/agreements/index');
-
 const screens: ScreenDefinition[] = [
-  { name: 'Parameters', path: 'parameters', component: onDemand(agreements, 'ParametersScreen') },
+  { name: 'Parameters', path: 'parameters', component: screenOnDemand('ParametersScreen') },
   {
     name: 'Agreements',
     path: 'agreements',
     parent: 'Parameters',
-    component: onDemand(agreements, 'AgreementList'),
+    component: screenOnDemand('AgreementList'),
   },
   {
     name: 'AgreementEditor',
     path: 'agreements/edit/:id?',
     parent: 'Agreements',
-    component: onDemand(agreements, 'AgreementEditor'),
+    component: screenOnDemand('AgreementEditor'),
   },
   {
     name: 'Differences',
     path: 'agreements/differences',
     parent: 'Agreements',
-    component: onDemand(agreements, 'DifferencesScreen'),
+    component: screenOnDemand('DifferencesScreen'),
   },
 ];
 

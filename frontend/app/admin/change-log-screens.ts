@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -9,13 +9,11 @@ declare global {
   }
 }
 
-const changeLog = () => import('../../components/screens/change-log/ChangeLogScreen');
-
 export const changeLogScreens: ScreenDefinition[] = [
   {
     name: 'ChangeLog',
     path: 'change-log',
     access: 'change-log:read',
-    component: onDemand(changeLog, 'ChangeLogScreen'),
+    component: screenOnDemand('ChangeLogScreen'),
   },
 ];

@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -12,43 +12,39 @@ declare global {
   }
 }
 
-const teams = () => import('../../components/screens/company/TeamScreens');
-const positions = () => import('../../components/screens/company/PositionScreens');
-const company = () => import('../../components/screens/company/index');
-
 export const companyScreens: ScreenDefinition[] = [
   {
     name: 'Company',
     path: 'company',
     access: 'company:manage',
-    component: onDemand(company, 'CompanyScreen'),
+    component: screenOnDemand('CompanyScreen'),
   },
   {
     name: 'NewBranch',
     path: 'company/new-branch',
     parent: 'Company',
     access: 'company:manage',
-    component: onDemand(company, 'NewBranchScreen'),
+    component: screenOnDemand('NewBranchScreen'),
   },
-  { name: 'Teams', path: 'teams', access: 'setup:write', component: onDemand(teams, 'TeamList') },
+  { name: 'Teams', path: 'teams', access: 'setup:write', component: screenOnDemand('TeamList') },
   {
     name: 'TeamEditor',
     path: 'teams/edit/:id?',
     parent: 'Teams',
     access: 'setup:write',
-    component: onDemand(teams, 'TeamEditor'),
+    component: screenOnDemand('TeamEditor'),
   },
   {
     name: 'Positions',
     path: 'positions',
     access: 'setup:write',
-    component: onDemand(positions, 'PositionList'),
+    component: screenOnDemand('PositionList'),
   },
   {
     name: 'PositionEditor',
     path: 'positions/edit/:id?',
     parent: 'Positions',
     access: 'setup:write',
-    component: onDemand(positions, 'PositionEditor'),
+    component: screenOnDemand('PositionEditor'),
   },
 ];

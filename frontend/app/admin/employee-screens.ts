@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -13,42 +13,39 @@ declare global {
   }
 }
 
-const employees = () => import('../../components/screens/employees/index');
-const importing = () => import('../../components/screens/employees/import/ImportScreen');
-
 export const employeeScreens: ScreenDefinition[] = [
   {
     name: 'Employees',
     path: 'employees',
     access: 'team:watch',
-    component: onDemand(employees, 'EmployeeList'),
+    component: screenOnDemand('EmployeeList'),
   },
   {
     name: 'Employee',
     path: 'employees/:id',
     parent: 'Employees',
     access: 'team:watch',
-    component: onDemand(employees, 'EmployeePage'),
+    component: screenOnDemand('EmployeePage'),
   },
   {
     name: 'EmployeeEditor',
     path: 'employees/edit/:id?',
     parent: 'Employees',
     access: 'employees:write',
-    component: onDemand(employees, 'EmployeeEditor'),
+    component: screenOnDemand('EmployeeEditor'),
   },
   {
     name: 'EmployeeImport',
     path: 'employees/import',
     parent: 'Employees',
     access: 'employees:write',
-    component: onDemand(importing, 'ImportScreen'),
+    component: screenOnDemand('ImportScreen'),
   },
   {
     name: 'FinalStatement',
     path: 'employees/:id/final-statement',
     parent: 'Employees',
     access: 'exports:company',
-    component: onDemand(employees, 'FinalStatementScreen'),
+    component: screenOnDemand('FinalStatementScreen'),
   },
 ];

@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -9,27 +9,23 @@ declare global {
   }
 }
 
-const files = () => import('../../components/screens/inspection/InspectionScreen');
-const audit = () => import('../../components/screens/inspection/AuditScreen');
-const compliance = () => import('../../components/screens/inspection/ComplianceScreen');
-
 export const inspectionScreens: ScreenDefinition[] = [
   {
     name: 'Inspection',
     path: 'inspection',
     access: 'exports:team',
-    component: onDemand(files, 'InspectionScreen'),
+    component: screenOnDemand('InspectionScreen'),
   },
   {
     name: 'Audit',
     path: 'audit',
     access: 'exports:company',
-    component: onDemand(audit, 'AuditScreen'),
+    component: screenOnDemand('AuditScreen'),
   },
   {
     name: 'Compliance',
     path: 'compliance',
     access: 'exports:company',
-    component: onDemand(compliance, 'ComplianceScreen'),
+    component: screenOnDemand('ComplianceScreen'),
   },
 ];

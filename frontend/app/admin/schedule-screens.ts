@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -10,24 +10,20 @@ declare global {
   }
 }
 
-const shiftList = () => import('../../components/screens/schedules/shifts/ShiftList');
-const shiftEditor = () => import('../../components/screens/schedules/shifts/ShiftEditor');
-const holidays = () => import('../../components/screens/schedules/calendar/HolidayScreens');
-
 const screens: ScreenDefinition[] = [
-  { name: 'Shifts', path: 'shifts', component: onDemand(shiftList, 'ShiftList') },
+  { name: 'Shifts', path: 'shifts', component: screenOnDemand('ShiftList') },
   {
     name: 'ShiftEditor',
     path: 'shifts/edit/:id?',
     parent: 'Shifts',
-    component: onDemand(shiftEditor, 'ShiftEditor'),
+    component: screenOnDemand('ShiftEditor'),
   },
-  { name: 'Holidays', path: 'holidays', component: onDemand(holidays, 'HolidayList') },
+  { name: 'Holidays', path: 'holidays', component: screenOnDemand('HolidayList') },
   {
     name: 'HolidayEditor',
     path: 'holidays/edit/:id?',
     parent: 'Holidays',
-    component: onDemand(holidays, 'HolidayEditor'),
+    component: screenOnDemand('HolidayEditor'),
   },
 ];
 

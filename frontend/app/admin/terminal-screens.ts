@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -13,19 +13,13 @@ export const terminalAdminScreens: ScreenDefinition[] = [
     name: 'Terminals',
     path: 'terminals',
     access: 'terminals:manage',
-    component: onDemand(
-      () => import('../../components/screens/terminals/TerminalList'),
-      'TerminalList',
-    ),
+    component: screenOnDemand('TerminalList'),
   },
   {
     name: 'TerminalEditor',
     path: 'terminals/edit/:id?',
     parent: 'Terminals',
     access: 'terminals:manage',
-    component: onDemand(
-      () => import('../../components/screens/terminals/TerminalEditor'),
-      'TerminalEditor',
-    ),
+    component: screenOnDemand('TerminalEditor'),
   },
 ];

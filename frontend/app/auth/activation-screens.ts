@@ -1,6 +1,6 @@
 import { ACTIVATION_PATH } from '@prumo/core/contracts/activation/activation';
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -8,8 +8,6 @@ declare global {
   }
 }
 
-const activation = () => import('../../components/screens/activation/ActivateScreen');
-
 export const activationScreens: ScreenDefinition[] = [
-  { name: 'Activate', path: ACTIVATION_PATH, component: onDemand(activation, 'ActivateScreen') },
+  { name: 'Activate', path: ACTIVATION_PATH, component: screenOnDemand('ActivateScreen') },
 ];

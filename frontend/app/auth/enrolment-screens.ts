@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -11,9 +11,6 @@ export const enrolmentScreens: ScreenDefinition[] = [
   {
     name: 'TerminalEnrolment',
     path: 'enrol-terminal',
-    component: onDemand(
-      () => import('../../components/screens/terminals/EnrolmentScreen'),
-      'EnrolmentScreen',
-    ),
+    component: screenOnDemand('EnrolmentScreen'),
   },
 ];

@@ -1,6 +1,6 @@
 import { RECEIPT_CHECK_PATH } from '@prumo/core/contracts/receipts/receipts';
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -8,12 +8,10 @@ declare global {
   }
 }
 
-const check = () => import('../../components/screens/receipts/ReceiptCheckScreen');
-
 export const receiptCheckScreens: ScreenDefinition[] = [
   {
     name: 'CheckReceipt',
     path: `${RECEIPT_CHECK_PATH}/:code`,
-    component: onDemand(check, 'ReceiptCheckScreen'),
+    component: screenOnDemand('ReceiptCheckScreen'),
   },
 ];

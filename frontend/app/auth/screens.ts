@@ -4,8 +4,8 @@ import { InviteScreen } from '../../components/screens/auth/InviteScreen';
 import { ResetPasswordScreen } from '../../components/screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../../components/screens/auth/SignInScreen';
 import { SignUpScreen } from '../../components/screens/auth/SignUpScreen';
-import { CompanySetupScreen } from '../../components/screens/company/setup/CompanySetupScreen';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 import { activationScreens } from './activation-screens';
 import { enrolmentScreens } from './enrolment-screens';
 import { receiptCheckScreens } from './receipt-check-screens';
@@ -31,7 +31,7 @@ export const signedOutScreens: ScreenDefinition[] = [
 ];
 
 export const companySetupScreens: ScreenDefinition[] = [
-  { name: 'CompanySetup', path: 'company-setup', component: CompanySetupScreen },
+  { name: 'CompanySetup', path: 'company-setup', component: screenOnDemand('CompanySetupScreen') },
 ];
 
 export const leaverScreens: ScreenDefinition[] = [

@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -12,36 +12,28 @@ declare global {
   }
 }
 
-const records = () => import('../../components/screens/hours/mirror/RecordsScreen');
-const mirror = () => import('../../components/screens/hours/mirror/MirrorScreen');
-const day = () => import('../../components/screens/hours/day/DayScreen');
-const bank = () => import('../../components/screens/hours/bank/BankScreen');
-const bankEntry = () => import('../../components/screens/hours/bank/BankEntryScreen');
-const settlement = () =>
-  import('../../components/screens/hours/bank/settlement/BankSettlementScreen');
-
 export const hoursScreens: ScreenDefinition[] = [
-  { name: 'Records', path: 'records', component: onDemand(records, 'RecordsScreen') },
-  { name: 'Mirror', path: 'mirror/:employeeId?', component: onDemand(mirror, 'MirrorScreen') },
+  { name: 'Records', path: 'records', component: screenOnDemand('RecordsScreen') },
+  { name: 'Mirror', path: 'mirror/:employeeId?', component: screenOnDemand('MirrorScreen') },
   {
     name: 'Day',
     path: 'days/:employeeId/:date',
     parent: 'Mirror',
-    component: onDemand(day, 'DayScreen'),
+    component: screenOnDemand('DayScreen'),
   },
-  { name: 'Bank', path: 'bank/:employeeId?', component: onDemand(bank, 'BankScreen') },
+  { name: 'Bank', path: 'bank/:employeeId?', component: screenOnDemand('BankScreen') },
   {
     name: 'BankEntry',
     path: 'bank/:employeeId/new',
     parent: 'Bank',
     access: 'bank:post',
-    component: onDemand(bankEntry, 'BankEntryScreen'),
+    component: screenOnDemand('BankEntryScreen'),
   },
   {
     name: 'BankSettlement',
     path: 'bank-settlement',
     parent: 'Closing',
     access: 'bank:post',
-    component: onDemand(settlement, 'BankSettlementScreen'),
+    component: screenOnDemand('BankSettlementScreen'),
   },
 ];

@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -7,13 +7,11 @@ declare global {
   }
 }
 
-const notices = () => import('../../components/screens/notices/NoticesScreen');
-
 export const noticeScreens: ScreenDefinition[] = [
   {
     name: 'Notices',
     path: 'notices',
     parent: 'Home',
-    component: onDemand(notices, 'NoticesScreen'),
+    component: screenOnDemand('NoticesScreen'),
   },
 ];

@@ -1,8 +1,8 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import { EmployeeHome } from '../../components/screens/punches/home/EmployeeHome';
 import { UnknownAddressScreen } from '../../components/screens/UnknownAddressScreen';
 import { useMember } from '../../hooks/useMember';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -11,18 +11,11 @@ declare global {
   }
 }
 
-const AdminHome = onDemand(
-  () => import('../../components/screens/company/setup/AdminHome'),
-  'AdminHome',
-);
+const AdminHome = screenOnDemand('AdminHome');
 
-const TeamStanding = onDemand(
-  () => import('../../components/screens/oversight/dashboard/TeamStanding'),
-  'TeamStanding',
-  { isExtra: true },
-);
+const TeamStanding = screenOnDemand('TeamStanding', { isExtra: true });
 
-const AccountantHome = onDemand(() => import('../../components/screens/payroll'), 'AccountantHome');
+const AccountantHome = screenOnDemand('AccountantHome');
 
 function Home() {
   const { employeeId, role, needsSecondFactor, can } = useMember();
@@ -39,10 +32,7 @@ export const ownScreens: ScreenDefinition[] = [
     name: 'Profile',
     path: 'profile',
     parent: 'Home',
-    component: onDemand(
-      () => import('../../components/screens/auth/profile/ProfileScreen'),
-      'ProfileScreen',
-    ),
+    component: screenOnDemand('ProfileScreen'),
   },
   { name: 'NotFound', path: '*', component: UnknownAddressScreen },
 ];

@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -19,20 +19,19 @@ declare global {
 }
 
 // One chunk, so that whoever has seen the list can still open the form when the signal goes.
-const requests = () => import('../../components/screens/requests/own-requests');
 
 export const requestScreens: ScreenDefinition[] = [
   {
     name: 'Requests',
     path: 'requests',
     access: 'requests:file',
-    component: onDemand(requests, 'RequestsScreen'),
+    component: screenOnDemand('RequestsScreen'),
   },
   {
     name: 'NewRequest',
     path: 'requests/new',
     parent: 'Requests',
     access: 'requests:file',
-    component: onDemand(requests, 'NewRequestScreen'),
+    component: screenOnDemand('NewRequestScreen'),
   },
 ];

@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -8,19 +8,16 @@ declare global {
   }
 }
 
-const person = () => import('../../components/screens/vacations/PersonVacations');
-const request = () => import('../../components/screens/vacations/VacationRequestScreen');
-
 export const ownVacationScreens: ScreenDefinition[] = [
   {
     name: 'MyVacations',
     path: 'my-vacations',
-    component: onDemand(person, 'PersonVacationsScreen'),
+    component: screenOnDemand('PersonVacationsScreen'),
   },
   {
     name: 'VacationRequest',
     path: 'my-vacations/new',
     parent: 'MyVacations',
-    component: onDemand(request, 'VacationRequestScreen'),
+    component: screenOnDemand('VacationRequestScreen'),
   },
 ];

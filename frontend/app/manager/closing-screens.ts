@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -7,13 +7,11 @@ declare global {
   }
 }
 
-const closing = () => import('../../components/screens/closing/ClosingScreen');
-
 export const closingScreens: ScreenDefinition[] = [
   {
     name: 'Closing',
     path: 'closing',
     access: 'periods:close',
-    component: onDemand(closing, 'ClosingScreen'),
+    component: screenOnDemand('ClosingScreen'),
   },
 ];

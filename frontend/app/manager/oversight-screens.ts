@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 type EventFilterName = 'employeeId' | 'teamId' | 'event' | 'photo' | 'from' | 'to';
 
@@ -13,12 +13,6 @@ declare global {
   }
 }
 
-const dashboard = () => import('../../components/screens/oversight/dashboard/DashboardScreen');
-const lists = () => import('../../components/screens/oversight/dashboard/DashboardList');
-const mirrors = () => import('../../components/screens/hours/mirror/TeamMirrorsScreen');
-const monitor = () => import('../../components/screens/oversight/MonitorScreen');
-const events = () => import('../../components/screens/oversight/events/EventsScreen');
-
 const access = 'team:watch';
 
 export const oversightScreens: ScreenDefinition[] = [
@@ -26,21 +20,21 @@ export const oversightScreens: ScreenDefinition[] = [
     name: 'Dashboard',
     path: 'dashboard',
     access,
-    component: onDemand(dashboard, 'DashboardScreen'),
+    component: screenOnDemand('DashboardScreen'),
   },
   {
     name: 'DashboardList',
     path: 'dashboard/:list',
     parent: 'Dashboard',
     access,
-    component: onDemand(lists, 'DashboardList'),
+    component: screenOnDemand('DashboardList'),
   },
   {
     name: 'TeamMirrors',
     path: 'team-mirrors',
     access: 'employees:list',
-    component: onDemand(mirrors, 'TeamMirrorsScreen'),
+    component: screenOnDemand('TeamMirrorsScreen'),
   },
-  { name: 'Monitor', path: 'monitor', access, component: onDemand(monitor, 'MonitorScreen') },
-  { name: 'Events', path: 'events', access, component: onDemand(events, 'EventsScreen') },
+  { name: 'Monitor', path: 'monitor', access, component: screenOnDemand('MonitorScreen') },
+  { name: 'Events', path: 'events', access, component: screenOnDemand('EventsScreen') },
 ];

@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -12,48 +12,46 @@ declare global {
   }
 }
 
-const payroll = () => import('../../components/screens/payroll');
-
 export const payrollScreens: ScreenDefinition[] = [
   {
     name: 'Payroll',
     path: 'payroll',
     access: 'exports:team',
-    component: onDemand(payroll, 'PayrollScreen'),
+    component: screenOnDemand('PayrollScreen'),
   },
   {
     name: 'PayrollTotals',
     path: 'payroll/totals',
     parent: 'Payroll',
     access: 'exports:team',
-    component: onDemand(payroll, 'PayrollTotalsScreen'),
+    component: screenOnDemand('PayrollTotalsScreen'),
   },
   {
     name: 'PayrollCodes',
     path: 'payroll/codes',
     parent: 'Payroll',
     access: 'setup:write',
-    component: onDemand(payroll, 'PayrollCodesScreen'),
+    component: screenOnDemand('PayrollCodesScreen'),
   },
   {
     name: 'PayrollEmployeeCodes',
     path: 'payroll/employees',
     parent: 'Payroll',
     access: 'setup:write',
-    component: onDemand(payroll, 'EmployeeCodesScreen'),
+    component: screenOnDemand('EmployeeCodesScreen'),
   },
   {
     name: 'PayrollLayouts',
     path: 'payroll/layouts',
     parent: 'Payroll',
     access: 'setup:write',
-    component: onDemand(payroll, 'LayoutList'),
+    component: screenOnDemand('LayoutList'),
   },
   {
     name: 'PayrollLayoutEditor',
     path: 'payroll/layouts/edit/:id?',
     parent: 'Payroll',
     access: 'setup:write',
-    component: onDemand(payroll, 'LayoutEditor'),
+    component: screenOnDemand('LayoutEditor'),
   },
 ];

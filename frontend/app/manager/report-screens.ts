@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -7,13 +7,11 @@ declare global {
   }
 }
 
-const reports = () => import('../../components/screens/reports/ReportsScreen');
-
 export const reportScreens: ScreenDefinition[] = [
   {
     name: 'Reports',
     path: 'reports',
     access: 'reports:read',
-    component: onDemand(reports, 'ReportsScreen'),
+    component: screenOnDemand('ReportsScreen'),
   },
 ];

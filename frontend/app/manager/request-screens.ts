@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -8,21 +8,18 @@ declare global {
   }
 }
 
-const approvals = () => import('../../components/screens/requests/ApprovalsScreen');
-const deputies = () => import('../../components/screens/company/DeputiesScreen');
-
 export const requestReviewScreens: ScreenDefinition[] = [
   {
     name: 'Approvals',
     path: 'approvals',
     access: 'hours:change',
-    component: onDemand(approvals, 'ApprovalsScreen'),
+    component: screenOnDemand('ApprovalsScreen'),
   },
   {
     name: 'Deputies',
     path: 'deputies',
     parent: 'Approvals',
     access: 'deputies:name',
-    component: onDemand(deputies, 'DeputiesScreen'),
+    component: screenOnDemand('DeputiesScreen'),
   },
 ];

@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -8,14 +8,12 @@ declare global {
   }
 }
 
-const screens = () => import('../../components/screens/rosters/index');
-
 export const rosterScreens: ScreenDefinition[] = [
   {
     name: 'Roster',
     path: 'roster',
     access: 'hours:change',
-    component: onDemand(screens, 'RosterScreen'),
+    component: screenOnDemand('RosterScreen'),
   },
-  { name: 'MySchedule', path: 'my-schedule', component: onDemand(screens, 'MyScheduleScreen') },
+  { name: 'MySchedule', path: 'my-schedule', component: screenOnDemand('MyScheduleScreen') },
 ];

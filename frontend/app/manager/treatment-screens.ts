@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -7,13 +7,11 @@ declare global {
   }
 }
 
-const treatment = () => import('../../components/screens/treatment/TreatmentScreen');
-
 export const treatmentScreens: ScreenDefinition[] = [
   {
     name: 'Treatment',
     path: 'treatment',
     access: 'hours:change',
-    component: onDemand(treatment, 'TreatmentScreen'),
+    component: screenOnDemand('TreatmentScreen'),
   },
 ];

@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -10,29 +10,25 @@ declare global {
   }
 }
 
-const vacations = () => import('../../components/screens/vacations/VacationsScreen');
-const editor = () => import('../../components/screens/vacations/VacationEditor');
-const person = () => import('../../components/screens/vacations/PersonVacations');
-
 export const vacationScreens: ScreenDefinition[] = [
   {
     name: 'Vacations',
     path: 'vacations',
     access: 'team:watch',
-    component: onDemand(vacations, 'VacationsScreen'),
+    component: screenOnDemand('VacationsScreen'),
   },
   {
     name: 'VacationEditor',
     path: 'vacations/edit/:id?',
     parent: 'Vacations',
     access: 'setup:write',
-    component: onDemand(editor, 'VacationEditor'),
+    component: screenOnDemand('VacationEditor'),
   },
   {
     name: 'PersonVacations',
     path: 'vacations/of/:employeeId',
     parent: 'Vacations',
     access: 'team:watch',
-    component: onDemand(person, 'PersonVacationsScreen'),
+    component: screenOnDemand('PersonVacationsScreen'),
   },
 ];

@@ -1,6 +1,5 @@
-import { RevokedScreen } from '../../components/screens/terminals/device/RevokedScreen';
-import { TerminalScreen } from '../../components/screens/terminals/device/TerminalScreen';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -10,9 +9,9 @@ declare global {
 }
 
 export const terminalScreens: ScreenDefinition[] = [
-  { name: 'TerminalPunch', path: 'terminal', component: TerminalScreen },
+  { name: 'TerminalPunch', path: 'terminal', component: screenOnDemand('TerminalScreen') },
 ];
 
 export const revokedTerminalScreens: ScreenDefinition[] = [
-  { name: 'TerminalRevoked', path: 'terminal-revoked', component: RevokedScreen },
+  { name: 'TerminalRevoked', path: 'terminal-revoked', component: screenOnDemand('RevokedScreen') },
 ];

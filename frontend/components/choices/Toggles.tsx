@@ -1,10 +1,7 @@
-import boxBlank from '@iconify-icons/mdi/checkbox-blank-outline';
-import boxMarked from '@iconify-icons/mdi/checkbox-marked';
 import { Platform, View } from 'react-native';
-import { Switch as PaperSwitch, RadioButton } from 'react-native-paper';
+import { Checkbox as PaperCheckbox, Switch as PaperSwitch, RadioButton } from 'react-native-paper';
 import { radii, TOUCH_TARGET } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { InputFrame, type InputProps } from '../inputs/InputFrame';
@@ -17,9 +14,7 @@ const onlyDrawn = { inert: true, 'aria-hidden': true, style: { pointerEvents: 'n
 
 export function ToggleMark({ kind, checked }: { kind: Kind; checked: boolean }) {
   const { colors } = useAppTheme();
-  // Paper's checkbox draws these same two icons, but only from an icon font of 640 kB.
-  if (kind === 'checkbox')
-    return <Icon icon={checked ? boxMarked : boxBlank} tone={checked ? 'primary' : 'neutral'} />;
+  const status = checked ? 'checked' : 'unchecked';
   return (
     <View {...onlyDrawn}>
       {kind === 'switch' ? (
@@ -30,7 +25,11 @@ export function ToggleMark({ kind, checked }: { kind: Kind; checked: boolean }) 
         />
       ) : (
         <View style={{ margin: -6 }}>
-          <RadioButton.Android value="" status={checked ? 'checked' : 'unchecked'} />
+          {kind === 'radio' ? (
+            <RadioButton.Android value="" status={status} />
+          ) : (
+            <PaperCheckbox.Android status={status} />
+          )}
         </View>
       )}
     </View>

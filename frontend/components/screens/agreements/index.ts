@@ -1,4 +1,0 @@
-export { AgreementEditor } from './AgreementEditor';
-export { AgreementList } from './AgreementList';
-export { DifferencesScreen } from './DifferencesScreen';
-export { ParametersScreen } from './ParametersScreen';

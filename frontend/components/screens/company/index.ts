@@ -1,2 +1,0 @@
-export { CompanyScreen } from './CompanyScreen';
-export { NewBranchScreen } from './NewBranchScreen';

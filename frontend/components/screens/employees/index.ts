@@ -1,4 +1,0 @@
-export { EmployeeEditor } from './EmployeeEditor';
-export { EmployeeList } from './EmployeeList';
-export { EmployeePage } from './page/EmployeePage';
-export { FinalStatementScreen } from './FinalStatementScreen';

@@ -1,2 +1,0 @@
-export { NewRequestScreen } from './NewRequestScreen';
-export { RequestsScreen } from './RequestsScreen';

@@ -1,2 +1,0 @@
-export { MyScheduleScreen } from './own/MyScheduleScreen';
-export { RosterScreen } from './RosterScreen';
