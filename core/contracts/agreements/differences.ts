@@ -53,7 +53,7 @@ export const workOutDifferences = endpoint({
   method: 'POST',
   path: '/agreements/differences',
   summary: 'Work out closed months under rules that were signed late; saves nothing',
-  access: 'exports:company',
+  access: 'setup:write',
   slow: true,
   body: lateRules,
   response: z.object({
@@ -67,7 +67,7 @@ export const exportDifferences = endpoint({
   method: 'POST',
   path: '/agreements/differences/export',
   summary: 'Download those differences, a row for each person, month and pay item',
-  access: 'exports:company',
+  access: 'setup:write',
   body: lateRules.safeExtend({ format: z.enum(spreadsheetFormats) }),
   download: true,
 });

@@ -61,7 +61,7 @@ export async function peopleForms({ company }) {
       'Move',
       '4 people moved',
     ],
-    'invite many': [[tick('Select everyone'), 'Invite'], 'Send', '1 invite sent'],
+    'invite many': [[tick('Select everyone'), 'Invite'], 'Send', '1 invite being sent'],
     import: [
       ['Import', chooseFile('staff.csv', 'text/csv', staff)],
       'Import 1 person',
