@@ -40,6 +40,7 @@ const subjectOrder = [
   'timelines',
   'agreements',
   'schedules',
+  'sites',
   'company',
   'employees',
   'vacations',

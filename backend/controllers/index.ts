@@ -16,6 +16,7 @@ import { companyRoutes } from './company/companies';
 import { agreementRoutes } from './agreements/agreements';
 import { parameterRoutes } from './agreements/parameters';
 import { positionRoutes } from './company/positions';
+import { siteRoutes } from './sites/sites';
 import { teamRoutes } from './company/teams';
 import { bankRoutes } from './hours/bank';
 import { dayRoutes } from './hours/days';
@@ -62,6 +63,7 @@ export const routes: Route[] = [
   parameterRoutes,
   agreementRoutes,
   positionRoutes,
+  siteRoutes,
   teamRoutes,
   bankRoutes,
   dayRoutes,

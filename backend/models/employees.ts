@@ -120,6 +120,8 @@ export const assignments = pgTable(
     /** Null under the company's parameters. */
     agreementId: uuid().references(() => agreements.id),
     regime: text({ enum: regimes }).notNull().default('standard'),
+    /** Beside those of the shift. */
+    siteIds: uuid().array().notNull().default([]),
   },
   (table) => [
     primaryKey({ columns: [table.employeeId, table.effectiveFrom] }),

@@ -3,6 +3,7 @@ import { changeLogScreens } from './admin/change-log-screens';
 import { companyScreens } from './admin/company-screens';
 import { employeeScreens } from './admin/employee-screens';
 import { inspectionScreens } from './admin/inspection-screens';
+import { siteScreens } from './admin/site-screens';
 import { scheduleScreens } from './admin/schedule-screens';
 import { terminalAdminScreens } from './admin/terminal-screens';
 import { hoursScreens } from './employee/hours-screens';
@@ -39,6 +40,7 @@ export const memberScreens = [
   payrollScreens,
   inspectionScreens,
   employeeScreens,
+  siteScreens,
   companyScreens,
   scheduleScreens,
   agreementScreens,

@@ -57,6 +57,8 @@ export const screenTitles = defineTexts('screen-titles', {
   Teams: { pt: 'Equipes', en: 'Teams' },
   TeamEditor: { pt: 'Equipe', en: 'Team' },
   Positions: { pt: 'Cargos', en: 'Positions' },
+  Sites: { pt: 'Locais', en: 'Sites' },
+  SiteEditor: { pt: 'Local', en: 'Site' },
   PositionEditor: { pt: 'Cargo', en: 'Position' },
   Shifts: { pt: 'Escalas', en: 'Shifts' },
   ShiftEditor: { pt: 'Escala', en: 'Shift' },

@@ -4,7 +4,6 @@ import { getReceipt } from '@prumo/core/contracts/receipts/receipts';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { admitPunch } from '@prumo/core/rules/punches/admission';
 import { chainInput, fiscalChainInput, fiscalRecordOf } from '@prumo/core/rules/punches/chains';
-import { siteOf } from '@prumo/core/rules/punches/geofence';
 import { areDuplicates } from '@prumo/core/rules/punches/timing';
 import { isoOf, localDateOf, localTimeWithSecondsOf } from '@prumo/core/time/zone';
 import { ZONE } from './state';
@@ -28,13 +27,13 @@ export const punchesOf = (state, person) =>
   state.punches.filter(({ employeeId }) => employeeId === person.id);
 
 function append(state, person, draft) {
-  const [at, receivedAt, site] = [Date.parse(draft.at), state.clock.now(), siteOf(state.shift)];
+  const [at, receivedAt] = [Date.parse(draft.at), state.clock.now()];
   const admission = admitPunch(draft, {
     source: 'app',
     receivedAt,
     hasNeighbour: punchesOf(state, person).some((other) => areDuplicates(Date.parse(other.at), at)),
     employmentEndsAt: null,
-    site,
+    sites: [state.site],
     parameters: state.parameters,
   });
   if (admission instanceof Refusal) throw admission;
@@ -61,7 +60,6 @@ function append(state, person, draft) {
     fiscalHash: sha256(fiscalChainInput(last.fiscalHash, record)),
     status: 'valid',
     counted: !admission.events.includes('clock_drift'),
-    site,
   });
 }
 

@@ -92,7 +92,7 @@ async function copyShifts({ tx, source, companyId, today }: CopyContext) {
       id: shift.id,
       versions: fromToday(history, today).map(({ effectiveFrom, value }) => ({
         effectiveFrom,
-        value: { ...value, siteLat: null, siteLng: null },
+        value: { ...value, siteIds: [] },
       })),
     })),
   );

@@ -30,7 +30,7 @@ export async function insertEmployees(
 ) {
   const { companyId } = actor;
   for (const { role } of people) assertKeySparesAdmins(actor, role);
-  const rows = people.map(({ pin, teamId, shiftId, agreementId, regime, ...columns }) => ({
+  const rows = people.map(({ pin, teamId, shiftId, agreementId, regime, siteIds, ...columns }) => ({
     ...columns,
     companyId,
     pinHash: pinHashOf(context, companyId, columns.id, pin),
@@ -46,7 +46,7 @@ export async function insertEmployees(
   await insertMany(
     tx,
     assignments,
-    people.map(({ id, teamId, shiftId, agreementId, regime = 'standard' }) => ({
+    people.map(({ id, teamId, shiftId, agreementId, regime = 'standard', siteIds = [] }) => ({
       employeeId: id,
       effectiveFrom: EARLIEST_DATE,
       effectiveTo: LATEST_DATE,
@@ -54,6 +54,7 @@ export async function insertEmployees(
       shiftId,
       agreementId,
       regime,
+      siteIds,
     })),
   );
   await changeHours(tx, actor, {

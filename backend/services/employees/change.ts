@@ -34,6 +34,7 @@ export const changeEmployee = (
       shiftId,
       agreementId,
       regime,
+      siteIds,
       effectiveFrom = actor.today,
       reason,
       ...columns
@@ -57,7 +58,7 @@ export const changeEmployee = (
     await addChange(tx, actor, placementTimeline, id, {
       from: effectiveFrom,
       reason,
-      edit: (placement) => moved(placement, { teamId, shiftId, agreementId, regime }),
+      edit: (placement) => moved(placement, { teamId, shiftId, agreementId, regime, siteIds }),
     });
     if (change.email !== undefined && change.email !== before.email) {
       await withdrawInvites(tx, [id]);

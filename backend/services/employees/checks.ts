@@ -7,6 +7,7 @@ import { agreements } from '../../models/agreements';
 import { employees, positions, teams } from '../../models/employees';
 import { shifts } from '../../models/schedules/shifts';
 import type { Actor } from '../actor';
+import { assertSitesChoosable } from '../sites/choose';
 
 export const refuseDuplicateEmployee = refuseConflicts({
   employees_cpf: ['cpf_taken', 'cpf'],
@@ -23,9 +24,9 @@ const choices = [
   ['positionId', positions],
 ] as const;
 
-type Choices = Partial<Record<(typeof choices)[number][0], string | null>>;
+type Choices = Partial<Record<(typeof choices)[number][0], string | null>> & { siteIds?: string[] };
 
-/** A newly chosen team, shift, agreement or position must be the company's own, and active. */
+/** A newly chosen team, shift, agreement, position or site must be the company's own, and active. */
 export async function assertChoosable(
   tx: Transaction,
   actor: Actor,
@@ -41,6 +42,7 @@ export async function assertChoosable(
       .where(and(eq(table.id, id), eq(table.companyId, actor.companyId)));
     if (!choice?.active) throw new Refusal(choice ? 'inactive_choice' : 'access_denied', { field });
   }
+  await assertSitesChoosable(tx, actor, chosen, before);
 }
 
 export async function assertOwnStaff(db: Queryable, actor: Actor, employeeIds: string[]) {

@@ -11,9 +11,10 @@ import { shifts } from '../../models/schedules/shifts';
 import type { Actor } from '../actor';
 import { employeeInReach } from '../reach';
 import type { DatedKind } from '../timelines/kind';
+import { loadSiteNamer } from '../sites/choose';
 
-const { teamId, shiftId, agreementId, regime } = assignments;
-const placement = { teamId, shiftId, agreementId, regime };
+const { teamId, shiftId, agreementId, regime, siteIds } = assignments;
+const placement = { teamId, shiftId, agreementId, regime, siteIds };
 
 export type Placement = Pick<typeof assignments.$inferSelect, keyof typeof placement>;
 
@@ -53,7 +54,7 @@ const inReach = (actor: Actor, ids: string[]) =>
     employeeInReach(actor, employees.id),
   );
 
-/** A person's team, shift, agreement and regime. */
+/** A person's team, shift, agreement, regime and own sites. */
 export const placementTimeline: DatedKind<Placement> = {
   subject: 'employee',
   shape: byField(),
@@ -92,10 +93,11 @@ export const placementTimeline: DatedKind<Placement> = {
   plans: { route: 'move', differ: ({ before, after }) => before.shiftId !== after.shiftId },
   async namer(db, actor) {
     const linked = await loadLinked(db, actor);
+    const withSiteNames = await loadSiteNamer(db, actor);
     const names = new Map<string, string>(links);
     return (parts): Parts =>
       Object.fromEntries(
-        Object.entries(parts).map(([field, value]) => {
+        Object.entries(withSiteNames(parts)).map(([field, value]) => {
           const name = names.get(field);
           return name ? [name, linked.get(value)?.name ?? null] : [field, value];
         }),

@@ -7,12 +7,13 @@ import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import { instantOf, isoOf } from '@prumo/core/time/zone';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { WORKDAY_REACH } from '@prumo/core/rules/hours/plan/workday-reach';
-import { isAnyOf } from '../../data/bulk';
+import { idArray, isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
 import { versionsOf } from '../../data/dated';
 import { onlyRow } from '../../data/errors';
 import { closedMonthsMeeting } from '../../data/period-people';
 import { firstPunchAt, isCounted } from '../../data/punch-status';
+import { keptSiteJson, siteIdsIn } from '../../data/sites';
 import { holidays, planChanges } from '../../models/schedules/calendar';
 import { vacations } from '../../models/vacations';
 import { settledDays } from '../../models/hours';
@@ -21,6 +22,7 @@ import { assignments, employees } from '../../models/employees';
 import { punchMoves } from '../../models/punch-moves';
 import { requests } from '../../models/requests';
 import { shiftVersions } from '../../models/schedules/shifts';
+import { sites } from '../../models/sites';
 import { loadCarriedTotals } from './carried-totals';
 import { ownRuleColumns, sharedRuleColumns, type SharedRules } from './rule-books';
 import type { CompanyNow } from '../company-now';
@@ -34,7 +36,7 @@ export interface EmployeeRange extends DateRange {
   withoutPunches?: true;
 }
 
-type CompanyPart = SharedRules & Pick<Timesheet, 'holidays' | 'shifts'>;
+type CompanyPart = SharedRules & Pick<Timesheet, 'holidays' | 'shifts' | 'sites'>;
 type PersonalPart = Omit<Timesheet, keyof CompanyPart | 'zone' | 'carried'> & {
   employeeId: string;
   /** Workdays, by punch id. */
@@ -111,13 +113,18 @@ const selectPersonalParts = ({ companyId, zone }: CompanyNow, windows: Window[])
     first_date date, last_date date, starts_at timestamptz, ends_at timestamptz)
   -- The limit keeps this a look-up by key, where a join might scan the whole company.
   cross join lateral (select * from ${employees} where id = wanted.id limit 1) employees
-  cross join lateral (select ${versionsOf('shift_id')} as assignments, ${ownRuleColumns}
+  cross join lateral (select ${versionsOf('shift_id')} as assignments,
+      ${versionsOf('site_ids')} as "siteIds", ${ownRuleColumns}
     from ${assignments} where employee_id = employees.id
       and effective_to >= first_date and effective_from <= last_date) placed
   where employees.company_id = ${companyId}`;
 
 const shiftIdsOf = (people: PersonalPart[]) => [
   ...new Set(people.flatMap((own) => own.assignments.flatMap(({ value }) => value ?? []))),
+];
+
+const ownSiteIdsOf = (people: PersonalPart[]) => [
+  ...new Set(people.flatMap((own) => own.siteIds.flatMap(({ value }) => value))),
 ];
 
 const selectCompanyPart = (companyId: string, people: PersonalPart[], windows: Window[]) => sql`
@@ -128,7 +135,10 @@ const selectCompanyPart = (companyId: string, people: PersonalPart[], windows: W
         and date <= ${windows.map((window) => window.last_date).reduce(laterOf)}) as holidays,
     (select coalesce(json_object_agg(shift_id, versions), '{}') from (
       select shift_id, ${versionsOf('value')} as versions from ${shiftVersions}
-      where ${isAnyOf(shiftVersions.shiftId, shiftIdsOf(people))} group by shift_id) used) as shifts`;
+      where ${isAnyOf(shiftVersions.shiftId, shiftIdsOf(people))} group by shift_id) used) as shifts,
+    (select coalesce(json_object_agg(id, ${keptSiteJson}), '{}') from ${sites}
+      where id = any(${idArray(ownSiteIdsOf(people))} || array(select ${siteIdsIn(shiftVersions.value)}
+        from ${shiftVersions} where ${isAnyOf(shiftVersions.shiftId, shiftIdsOf(people))}))) as sites`;
 
 /**
  * What each person's range is settled from, by employee id, in a few statements however many they

@@ -1,13 +1,15 @@
 import type { WorkParameters } from '@prumo/core/rules/agreements/parameters';
-import type { ShiftDefinition } from '@prumo/core/rules/schedules/shift-definition';
+import type { Site } from '@prumo/core/rules/punches/geofence';
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { insertFromJson } from '../../data/bulk';
 import { agreementOn, assignmentOn, parametersOn, shiftOn } from '../../data/dated';
 import { prepared } from '../../data/prepared';
+import { keptSiteJson, siteIdsIn } from '../../data/sites';
 import { files } from '../../models/files';
 import { ledgerHeads, punchEvidence, punches } from '../../models/ledger';
 import { assignments, employees } from '../../models/employees';
+import { sites } from '../../models/sites';
 import { isUploadOf } from '../files/ownership';
 import { addJobs } from '../job-queue';
 import { markDaysOfPunches } from '../hours/settlement/stale-marks';
@@ -29,9 +31,9 @@ export interface PunchFacts {
   hasEmail: boolean;
   employeeName: string;
   cpf: string;
-  /** The shift and parameters are the calendar date's, and will do unless this is set. */
+  /** The sites and parameters are the calendar date's, and will do unless this is set. */
   rulesChangeNear: boolean;
-  shift: ShiftDefinition | null;
+  sites: Site[];
   parameters: WorkParameters;
 }
 
@@ -50,7 +52,9 @@ const selectFacts = sql`select arrival.index,
     ${employees.name} as "employeeName",
     ${employees.cpf},
     ${rulesChangeNear(sql`arrival.date`)} as "rulesChangeNear",
-    ${shiftOn(assignments.shiftId, sql`arrival.date`)} as shift,
+    (select coalesce(json_agg(${keptSiteJson}), '[]') from ${sites}
+      where ${sites.id} = any(${assignments.siteIds}
+        || array(select ${siteIdsIn(shiftOn(assignments.shiftId, sql`arrival.date`))}))) as sites,
     ${parametersOn(companyId, sql`arrival.date`)}
       || coalesce(${agreementOn(assignments.agreementId, sql`arrival.date`)}, '{}') as parameters
   from json_to_recordset(${given('arrivals')}::json) as arrival(index int, id uuid,

@@ -3,7 +3,6 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import { withChanges } from '@prumo/core/rules/hours/settle-days';
 import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
 import { admitPunch, sawClockJump, type Admission } from '@prumo/core/rules/punches/admission';
-import { siteOf } from '@prumo/core/rules/punches/geofence';
 import { areDuplicates } from '@prumo/core/rules/punches/timing';
 import { workdayRulesAt, type WorkdayRules } from '@prumo/core/rules/punches/workday-rules';
 import { needsAcceptance } from '@prumo/core/rules/punches/counting';
@@ -67,11 +66,11 @@ function appendToChain(
 /** `earlier` are the person's punches that this batch has entered. */
 function rulesFor(
   { at }: Arrival,
-  { shift, parameters }: PunchFacts,
+  { sites, parameters }: PunchFacts,
   timesheet: Timesheet | undefined,
   earlier: Arrival[],
 ): WorkdayRules {
-  if (!timesheet) return { employmentEndsAt: null, site: siteOf(shift), parameters };
+  if (!timesheet) return { employmentEndsAt: null, sites, parameters };
   const addPunches = earlier.map((other) => ({ id: other.draft.id, at: other.at }));
   return workdayRulesAt(withChanges(timesheet, { addPunches }), at);
 }

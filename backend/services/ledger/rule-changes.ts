@@ -5,6 +5,7 @@ import { parameterVersions } from '../../models/company';
 import { assignments, employees } from '../../models/employees';
 import { shiftVersions } from '../../models/schedules/shifts';
 import { firstWorkdayReaching, lastWorkdayReaching } from '../../data/local-days';
+import { siteIdsIn } from '../../data/sites';
 
 // Conditions on a row of `employees` and their row of `assignments`.
 
@@ -33,10 +34,17 @@ const FENCE_FIELDS = [
   'siteLat',
   'siteLng',
   'radiusM',
+  'siteNames',
   'shiftName',
   'agreementName',
   'times',
 ];
+
+/** Every shift, agreement and site that was ever theirs. */
+const theirRecords = sql`select unnest(array[own.shift_id, own.agreement_id] || own.site_ids
+    || array(select ${siteIdsIn(shiftVersions.value)} from ${shiftVersions}
+      where ${shiftVersions.shiftId} = own.shift_id))
+  from ${assignments} own where own.employee_id = ${employees.id}`;
 
 /** The log is read backwards only as far as `at`, and an hour more for entries that committed late. */
 export const fenceSavedAfter = (at: SQL) => sql`exists (select from ${changeLog} saved
@@ -46,6 +54,4 @@ export const fenceSavedAfter = (at: SQL) => sql`exists (select from ${changeLog}
       order by earlier.position desc limit 1), 0)
     and saved.changes ?| ${`{${FENCE_FIELDS.join()}}`}::text[]
     and coalesce(saved.employee_id = ${employees.id}, true)
-    and (saved.subject not in ('shift', 'agreement') or saved.subject_id in (
-      select unnest(array[own.shift_id, own.agreement_id]) from ${assignments} own
-      where own.employee_id = ${employees.id})))`;
+    and (saved.subject not in ('shift', 'agreement', 'site') or saved.subject_id in (${theirRecords})))`;

@@ -11,6 +11,7 @@ import { headcountWhere } from '../../data/headcount';
 import { keysetByName, NO_CURSOR } from '../../data/paging';
 import { assignments } from '../../models/employees';
 import { shifts, shiftVersions } from '../../models/schedules/shifts';
+import { sites } from '../../models/sites';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 
@@ -23,15 +24,20 @@ const selectShifts = (db: Queryable, { today }: Actor, asOf: LocalDate, cursor =
       definition: sql<ShiftDefinition>`${shiftOn(shifts.id, asOf)}`,
       headcount: headcountOn(today),
       nextChangeOn: nextChangeAfter(asOf, shiftVersions, eq(shiftVersions.shiftId, shifts.id)),
+      firstSite: { lat: sites.lat, lng: sites.lng, radiusM: sites.radiusM },
       cursor,
     })
-    .from(shifts);
+    .from(shifts)
+    .leftJoin(sites, eq(sites.id, sql`(${shiftOn(shifts.id, asOf)} -> 'siteIds' ->> 0)::uuid`));
 
 type ShiftRow = Awaited<ReturnType<typeof selectShifts>>[number];
 
-const present = ({ definition, ...row }: ShiftRow): Shift => ({
+const present = ({ definition, firstSite, ...row }: ShiftRow): Shift => ({
   ...row,
   ...definition,
+  siteLat: firstSite && firstSite.lat,
+  siteLng: firstSite && firstSite.lng,
+  radiusM: (firstSite ?? definition).radiusM,
   expectedMin: expectedMinOf(definition),
 });
 

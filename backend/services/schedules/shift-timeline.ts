@@ -11,6 +11,7 @@ import type { Actor } from '../actor';
 import { peopleAssignedTo } from '../hours/assigned-people';
 import type { DatedKind } from '../timelines/kind';
 import { spanOf } from '../timelines/revise';
+import { loadSiteNamer } from '../sites/choose';
 
 const areOurs = ({ companyId }: Actor, ids: string[]) =>
   and(isAnyOf(shifts.id, ids), eq(shifts.companyId, companyId));
@@ -35,6 +36,7 @@ export const shiftTimeline: DatedKind<ShiftDefinition> = {
   },
   faultFinder: () => (difference) => shiftFaults(difference.after),
   peopleOf: (tx, _, id, differences) => peopleAssignedTo(tx, 'shiftId', id, spanOf(differences)),
+  namer: loadSiteNamer,
   plans: {
     route: 'shift',
     differ: ({ before, after }) =>

@@ -3,13 +3,13 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import {
   changedShift,
   newShift,
+  type Shift,
   type shiftEndpoints,
 } from '@prumo/core/contracts/schedules/shifts';
 import { shiftFaults } from '@prumo/core/rules/schedules/shift-checks';
 import { EARLIEST_DATE, laterOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
-import type { Transaction } from '../../data/database';
 import { onlyRow, refuseConflicts } from '../../data/errors';
 import { shifts, shiftVersions } from '../../models/schedules/shifts';
 import type { Actor } from '../actor';
@@ -19,6 +19,7 @@ import { hoursTransaction } from '../hours/change-hours';
 import { addChange } from '../timelines/add';
 import { readShift } from './read-shifts';
 import { shiftTimeline } from './shift-timeline';
+import { NO_SITES, siteIdsAfter } from '../sites/shift-sites';
 
 type ShiftChange = BodyOf<typeof shiftEndpoints.update>;
 
@@ -37,9 +38,14 @@ export const addShift = (
         .returning()
         .catch(refuseTakenName),
     );
+    const siteIds = await siteIdsAfter(tx, actor, { ...NO_SITES, name }, draft);
     await tx
       .insert(shiftVersions)
-      .values({ shiftId: id, effectiveFrom: EARLIEST_DATE, value: newShift(draft) });
+      .values({
+        shiftId: id,
+        effectiveFrom: EARLIEST_DATE,
+        value: newShift({ ...draft, siteIds }),
+      });
     await logChanges(tx, actor, [
       { subject: 'shift', action: 'created', subjectId: id, subjectName: name },
     ]);
@@ -47,14 +53,8 @@ export const addShift = (
   });
 
 /** Checked as it was typed, so that a fault names the field that the form has. */
-async function assertFits(
-  tx: Transaction,
-  actor: Actor,
-  id: string,
-  change: ShiftChange,
-  from: LocalDate,
-) {
-  const [fault] = shiftFaults(changedShift(await readShift(tx, actor, id, from), change));
+function assertFits(shift: Shift, change: ShiftChange) {
+  const [fault] = shiftFaults(changedShift(shift, change));
   if (fault) throw new Refusal(fault.code, { field: fault.field });
 }
 
@@ -78,11 +78,13 @@ export const changeShift = (context: Context, actor: Actor, id: string, change: 
     );
 
     const { effectiveFrom: from = actor.today, reason } = change;
-    await assertFits(tx, actor, id, change, from);
+    const standing = await readShift(tx, actor, id, from);
+    assertFits(standing, change);
+    const siteIds = await siteIdsAfter(tx, actor, standing, change);
     await addChange(tx, actor, shiftTimeline, id, {
       from,
       reason,
-      edit: (shift) => changedShift(shift, change),
+      edit: (shift) => changedShift(shift, { ...change, siteIds }),
     });
     return readShift(tx, actor, id, laterOf(actor.today, from));
   });

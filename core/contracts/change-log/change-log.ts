@@ -16,6 +16,7 @@ export const changeSubjects = [
   'position',
   'team',
   'shift',
+  'site',
   'holiday',
   'vacation',
   'plan',

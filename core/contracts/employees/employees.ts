@@ -8,6 +8,7 @@ import { backDatingReason } from '../hours/plan-rewrites';
 import { refusedMail } from '../mail';
 import { searchQuery, sortableQuery } from '../paging';
 import { changeOf, recordEndpoints } from '../records';
+import { siteIdsField } from '../sites/sites';
 
 /** How far a person is from signing in: nothing sent, an invite or a code waiting, or an account. */
 export const signInStates = ['none', 'invited', 'code_issued', 'email', 'cpf'] as const;
@@ -56,6 +57,8 @@ export const employee = z.object({
   agreementId: z.string().nullable(),
   agreementName: z.string().nullable(),
   regime: z.enum(regimes),
+  /** Their own sites today, beside those of their shift. */
+  siteIds: z.array(z.string()),
   /** When a change to any of those is scheduled. */
   nextMoveOn: z.string().nullable(),
 });
@@ -71,6 +74,7 @@ export const employeeFields = z.object({
   shiftId: field.clearable(field.id),
   agreementId: field.clearable(field.id),
   regime: z.enum(regimes).optional(),
+  siteIds: siteIdsField,
   birthDate: field.clearable(field.birthDate),
   sex: z.enum(sexes).nullish(),
   positionId: field.clearable(field.id),

@@ -10,6 +10,7 @@ import { companyReason } from '../requests/company-reason';
 import { datedPlan } from '../schedules/plan-changes';
 import { shiftDefinition } from '../schedules/shifts';
 import { bankSummary } from './bank';
+import { keptSite } from '../sites/sites';
 
 const versionsOf = <Value extends z.ZodType>(value: Value) =>
   z.array(z.object({ effectiveFrom: z.string(), value }));
@@ -42,6 +43,8 @@ const timesheet = z.object({
   firstPunchAt: z.number().nullable(),
   assignments: versionsOf(z.string().nullable()),
   shifts: z.record(z.string(), versionsOf(shiftDefinition)),
+  siteIds: versionsOf(z.array(z.string())),
+  sites: z.record(z.string(), keptSite),
   parameters: versionsOf(workParameters),
   agreementIds: versionsOf(z.string().nullable()),
   agreements: z.record(z.string(), versionsOf(agreementRules)),

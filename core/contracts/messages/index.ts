@@ -10,6 +10,7 @@ import { companyMessages } from './company';
 import { employeeMessages } from './employees';
 import { employeeImportMessages } from './employee-import';
 import { activationMessages } from './activation';
+import { siteMessages } from './sites';
 import { fileMessages } from './files';
 import { punchMessages } from './punches';
 import { payrollMessages } from './payroll';
@@ -31,6 +32,7 @@ const messages = {
   ...employeeMessages,
   ...employeeImportMessages,
   ...activationMessages,
+  ...siteMessages,
   ...fileMessages,
   ...punchMessages,
   ...receiptMessages,

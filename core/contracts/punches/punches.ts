@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { pageOf, pageQuery } from '../paging';
+import { keptSite } from '../sites/sites';
 
 export const punchSources = ['app', 'terminal', 'manual'] as const;
 
@@ -47,8 +48,8 @@ export const punch = z.object({
   lng: z.number().nullable(),
   accuracyM: z.number().nullable(),
   address: z.string().nullable(),
-  /** The shift's site as it was when the punch was made. */
-  site: z.object({ lat: z.number(), lng: z.number(), radiusM: z.number() }).nullable(),
+  /** The site that it was made at or, if it was off site, the nearest; as that site was then. */
+  site: keptSite.nullable(),
   distanceM: z.number().nullable(),
   photoFileId: z.string().nullable(),
   /** Short-lived, and null until the photo has arrived. */

@@ -11,6 +11,7 @@ import { backDatingReason } from '../hours/plan-rewrites';
 import { sortableQuery } from '../paging';
 import { changeOf, recordEndpoints, setupAccess } from '../records';
 import { problem } from '../refusal';
+import { DEFAULT_RADIUS_M, siteFields, siteIdsField } from '../sites/sites';
 
 export const dayTimes = z.object({
   start: z.string(),
@@ -35,8 +36,7 @@ export const shiftDefinition = dayTimes.extend({
     })
     .nullable(),
   breakMode: z.enum(breakModes),
-  siteLat: z.number().nullable(),
-  siteLng: z.number().nullable(),
+  siteIds: z.array(z.string()),
   radiusM: z.number(),
 });
 
@@ -45,6 +45,9 @@ const shift = shiftDefinition.extend({
   companyId: z.string(),
   name: z.string(),
   active: z.boolean(),
+  /** With `radiusM`, its first site. */
+  siteLat: z.number().nullable(),
+  siteLng: z.number().nullable(),
   /** Of a day with the shift's own times, night hours converted. */
   expectedMin: z.number(),
   headcount: z.number(),
@@ -90,14 +93,14 @@ const shiftFields = dayTimesFields.extend({
     })
     .nullish(),
   breakMode: z.enum(breakModes).optional(),
+  siteIds: siteIdsField,
+  /** These three name the first site, which is created if the company has none just so. */
   siteLat: field.latitude.nullish(),
   siteLng: field.longitude.nullish(),
-  radiusM: z.int().min(1).max(100_000).nullish(),
+  radiusM: siteFields.shape.radiusM.nullish(),
 });
 
-type GivenShift = Partial<z.output<typeof shiftFields>>;
-
-export const DEFAULT_RADIUS_M = 150;
+export type GivenShift = Partial<z.output<typeof shiftFields>>;
 
 /** On 12x36 the monthly pay already covers holidays (CLT art. 59-A). */
 function cycleOf(given: NonNullable<GivenShift['cycle']>): Cycle {
@@ -153,8 +156,7 @@ export function changedShift(before: ShiftDefinition, given: GivenShift) {
     breakStart: unlessOmitted(given.breakStart, base.breakStart),
     breakEnd: unlessOmitted(given.breakEnd, base.breakEnd),
     breakMode: given.breakMode ?? base.breakMode,
-    siteLat: unlessOmitted(given.siteLat, base.siteLat),
-    siteLng: unlessOmitted(given.siteLng, base.siteLng),
+    siteIds: given.siteIds ?? base.siteIds,
     radiusM: given.radiusM ?? base.radiusM,
   });
 }
@@ -167,8 +169,7 @@ export const newShift = (given: GivenShift) =>
       weekDays: [],
       cycle: null,
       breakMode: 'fixed',
-      siteLat: null,
-      siteLng: null,
+      siteIds: [],
       radiusM: DEFAULT_RADIUS_M,
     },
     given,

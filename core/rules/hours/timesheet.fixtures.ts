@@ -27,8 +27,7 @@ export const shiftOf = (text, more = {}) => ({
   weekdayTimes: [],
   cycle: null,
   breakMode: 'fixed',
-  siteLat: null,
-  siteLng: null,
+  siteIds: [],
   radiusM: 100,
   ...more,
 });
@@ -100,6 +99,8 @@ export const timesheetOf = (shift, more = {}) => ({
   sex: null,
   sundaysWorked: [],
   carried: null,
+  siteIds: always([]),
+  sites: {},
   absences: [],
   punches: [],
   pinnedWorkdays: [],

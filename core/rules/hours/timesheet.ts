@@ -1,6 +1,7 @@
 import type { DateRange, Instant, LocalDate, LocalTime, Zone } from '../../time/units';
 import type { RuleBook } from '../agreements/terms';
 import type { Sex } from '../employees/person';
+import type { Site } from '../punches/geofence';
 import type { GivenReason } from '../requests/reasons';
 import type { DatedPlan, ShiftDefinition } from '../schedules/shift-definition';
 import type { Version } from '../versions';
@@ -58,6 +59,10 @@ export interface Timesheet extends Schedule {
   firstPunchAt: Instant | null;
   birthDate: LocalDate | null;
   sex: Sex | null;
+  /** The person's own sites over time, beside those of their shift. Never empty. */
+  siteIds: Version<string[]>[];
+  /** By id. */
+  sites: Record<string, Site>;
   absences: ApprovedAbsence[];
   /** In any order. */
   punches: CountedPunch[];

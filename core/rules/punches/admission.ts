@@ -1,7 +1,7 @@
 import type { PunchDraft, PunchEvent } from '../../contracts/punches/punches';
 import { Refusal } from '../../contracts/refusal';
 import type { Instant } from '../../time/units';
-import { isLowAccuracy, placeAgainst, type Site } from './geofence';
+import { isLowAccuracy, placeAmong, UNFENCED, type Place } from './geofence';
 import { timingEvents } from './timing';
 import type { WorkdayRules } from './workday-rules';
 
@@ -16,12 +16,8 @@ export interface PunchCircumstances extends WorkdayRules {
   hasOutdatedIdentification?: boolean;
 }
 
-export interface Admission {
+export interface Admission extends Place {
   events: PunchEvent[];
-  offSite: boolean;
-  /** What the position was measured against, and how far from it that was. */
-  site: Site | null;
-  distanceM: number | null;
 }
 
 export const sawClockJump = ({ clockWentBack, clockJumped }: PunchDraft): boolean =>
@@ -30,9 +26,9 @@ export const sawClockJump = ({ clockWentBack, clockJumped }: PunchDraft): boolea
 export const isFenced = ({ parameters, fenceIsNewer }: PunchCircumstances): boolean =>
   parameters.geofenceRequired && !fenceIsNewer;
 
-function placeOf({ lat, lng }: PunchDraft, { source, site }: PunchCircumstances) {
-  if (source === 'terminal') return { distanceM: null, offSite: false };
-  return lat == null || lng == null ? null : placeAgainst(site, { lat, lng });
+function placeOf({ lat, lng }: PunchDraft, { source, sites }: PunchCircumstances) {
+  if (source === 'terminal') return UNFENCED;
+  return lat == null || lng == null ? null : placeAmong(sites, { lat, lng });
 }
 
 /**
@@ -61,5 +57,5 @@ export function admitPunch(
   if (draft.mocked) events.push('mocked_position');
   if (circumstances.hasOutdatedIdentification) events.push('outdated_identification');
   if (parameters.photoRequired && !draft.photoFileId) events.push('no_photo');
-  return { events, ...place, site: place.distanceM === null ? null : circumstances.site };
+  return { events, ...place };
 }

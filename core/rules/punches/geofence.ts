@@ -1,5 +1,5 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import haversine from 'haversine-distance';
-import type { ShiftDefinition } from '../schedules/shift-definition';
 
 export interface Coordinates {
   lat: number;
@@ -8,6 +8,9 @@ export interface Coordinates {
 
 export interface Site extends Coordinates {
   radiusM: number;
+  /** A site that the first release kept with a punch, or on a device, has neither. */
+  id?: string;
+  name?: string;
 }
 
 const LOW_ACCURACY_M = 100;
@@ -15,16 +18,28 @@ const LOW_ACCURACY_M = 100;
 export const isLowAccuracy = (accuracyM: number | null | undefined): boolean =>
   accuracyM != null && accuracyM > LOW_ACCURACY_M;
 
-export function siteOf(
-  shift: Pick<ShiftDefinition, 'siteLat' | 'siteLng' | 'radiusM'> | null,
-): Site | null {
-  if (shift?.siteLat == null || shift.siteLng === null) return null;
-  return { lat: shift.siteLat, lng: shift.siteLng, radiusM: shift.radiusM };
+export interface Place {
+  /** The site that a position is in or, when it is off site, the one whose edge is nearest. */
+  site: Site | null;
+  /** From that site's centre. */
+  distanceM: number | null;
+  offSite: boolean;
 }
 
 /** With no site there is nothing to be outside of. */
-export function placeAgainst(site: Site | null, position: Coordinates) {
-  if (!site) return { distanceM: null, offSite: false };
-  const distanceM = haversine(site, position);
-  return { distanceM: Math.round(distanceM), offSite: distanceM > site.radiusM };
+export const UNFENCED: Place = { site: null, distanceM: null, offSite: false };
+
+/** Where sites overlap, the position is at the one with the nearest centre. */
+export function placeAmong(sites: readonly Site[], position: Coordinates): Place {
+  const measured = sites.map((site) => ({ site, metres: haversine(site, position) }));
+  const around = measured.filter(({ site, metres }) => metres <= site.radiusM);
+  const nearest =
+    minBy(around, ({ metres }) => metres) ??
+    minBy(measured, ({ site, metres }) => metres - site.radiusM);
+  if (!nearest) return UNFENCED;
+  return {
+    site: nearest.site,
+    distanceM: Math.round(nearest.metres),
+    offSite: around.length === 0,
+  };
 }

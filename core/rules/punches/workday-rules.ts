@@ -1,14 +1,17 @@
+import { union } from 'es-toolkit/array/union';
 import type { Instant } from '../../time/units';
 import type { WorkParameters } from '../agreements/parameters';
 import { termsOn } from '../agreements/terms';
 import { planDay, shiftOn } from '../hours/plan/day-plan';
 import { assignWorkdays, workdayAt, workdayEndsAt } from '../hours/plan/workdays';
 import type { Timesheet } from '../hours/timesheet';
-import { siteOf, type Site } from './geofence';
+import { valueOn } from '../versions';
+import type { Site } from './geofence';
 
 export interface WorkdayRules {
   employmentEndsAt: Instant | null;
-  site: Site | null;
+  /** Those of the shift, and the person's own. */
+  sites: Site[];
   parameters: Pick<WorkParameters, 'geofenceRequired' | 'photoRequired'>;
 }
 
@@ -28,9 +31,11 @@ export function employmentEndsAt(timesheet: Timesheet, at: Instant): Instant | n
 /** What a punch is judged by. After midnight, a night shift is still under the rules of the day before. */
 export function workdayRulesAt(timesheet: Timesheet, at: Instant): WorkdayRules {
   const workday = workdayAt(timesheet, at);
+  const { shift } = shiftOn(timesheet, workday);
+  const siteIds = union(shift?.siteIds ?? [], valueOn(timesheet.siteIds, workday));
   return {
     employmentEndsAt: employmentEndsAt(timesheet, at),
-    site: siteOf(shiftOn(timesheet, workday).shift),
+    sites: siteIds.flatMap((id) => timesheet.sites[id] ?? []),
     parameters: termsOn(timesheet, workday).rules,
   };
 }

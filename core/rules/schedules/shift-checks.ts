@@ -87,8 +87,5 @@ export function shiftFaults(shift: ShiftDefinition): ShiftFault[] {
   if (!shift.cycle && shift.weekDays.length === 0) {
     faults.push({ code: 'no_work_days', field: 'weekDays' });
   }
-  if ((shift.siteLat === null) !== (shift.siteLng === null)) {
-    faults.push({ code: 'half_a_site', field: shift.siteLat === null ? 'siteLat' : 'siteLng' });
-  }
   return faults;
 }

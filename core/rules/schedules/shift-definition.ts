@@ -35,8 +35,8 @@ export interface ShiftDefinition extends Record<keyof DayTimes, LocalTime | null
   weekdayTimes: (DayTimes & { weekday: number })[];
   cycle: Cycle | null;
   breakMode: BreakMode;
-  siteLat: number | null;
-  siteLng: number | null;
+  siteIds: string[];
+  /** The last one given, which a shift with no site keeps for when it gets coordinates. */
   radiusM: number;
 }
 

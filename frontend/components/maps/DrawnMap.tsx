@@ -23,6 +23,7 @@ export function DrawnMap({ frame, sites, clusters, markerOf }: CanvasProps) {
   const { colors, tones } = useAppTheme();
   const distance = useDistance();
   const scale = scaleBarOf(frame, LONGEST_SCALE_BAR);
+  const lettering = { fill: tones.neutral.color, fontFamily: fontFamilies.bold, fontSize: 12 };
   const baseline = frame.height - MARGIN;
   const circleAt = (centre: Parameters<typeof pointOf>[0], radiusM: number) => {
     const { x, y } = pointOf(centre, frame);
@@ -43,6 +44,14 @@ export function DrawnMap({ frame, sites, clusters, markerOf }: CanvasProps) {
           />,
           <Circle key={`centre ${index}`} {...circleAt(site, 0)} fill={colors.primary} />,
         ])}
+        {sites.map((site, index) => {
+          const { cx, cy, r } = circleAt(site, site.radiusM);
+          return (
+            <SvgText key={index} x={cx} y={cy + r + 14} textAnchor="middle" {...lettering}>
+              {site.name}
+            </SvgText>
+          );
+        })}
         {clusters.map(([pin]) => (
           <Circle
             key={pin.id}
@@ -57,13 +66,7 @@ export function DrawnMap({ frame, sites, clusters, markerOf }: CanvasProps) {
           strokeWidth={2}
           fill="none"
         />
-        <SvgText
-          x={MARGIN + scale.width + 6}
-          y={baseline + 1}
-          fill={tones.neutral.color}
-          fontFamily={fontFamilies.bold}
-          fontSize={12}
-        >
+        <SvgText x={MARGIN + scale.width + 6} y={baseline + 1} {...lettering}>
           {distance(scale.metres)}
         </SvgText>
       </Svg>

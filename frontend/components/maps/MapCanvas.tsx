@@ -1,7 +1,5 @@
-import { getServerInfo } from '@prumo/core/contracts/server/status';
 import { Component, lazy, Suspense } from 'react';
-import { useApiQuery } from '../../hooks/api/useApi';
-import { useConnectivity } from '../../services/connectivity';
+import { useMapboxToken } from '../../hooks/useMapboxToken';
 import type { CanvasProps } from './canvas';
 import { DrawnMap } from './DrawnMap';
 
@@ -25,7 +23,6 @@ class MapboxOrDrawn extends Component<CanvasProps & { token: string }> {
 }
 
 export function MapCanvas(props: CanvasProps) {
-  const token = useApiQuery(getServerInfo, {}, { staleTime: Infinity }).data?.mapboxToken;
-  const online = useConnectivity((connectivity) => connectivity.online);
-  return token && online ? <MapboxOrDrawn {...props} token={token} /> : <DrawnMap {...props} />;
+  const token = useMapboxToken();
+  return token ? <MapboxOrDrawn {...props} token={token} /> : <DrawnMap {...props} />;
 }

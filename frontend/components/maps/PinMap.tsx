@@ -29,7 +29,8 @@ export function PinMap({ pins, sites = [], height = 220, selectedId, onSelect }:
   const isClose = closeUp.length > 0 && (!selected || closeUp.includes(selected));
   const shown = isClose ? closeUp : pins;
   const [firstSite] = sites;
-  const described = selected ?? shown[0] ?? (firstSite && { ...firstSite, label: t('site') });
+  const described =
+    selected ?? shown[0] ?? (firstSite && { ...firstSite, label: firstSite.name ?? t('site') });
   if (!described) return null;
 
   /** A tap on a heap of pins moves closer, and steps through those that still overlap. */

@@ -69,6 +69,14 @@ export function pointOf(
   };
 }
 
+export const coordinatesAt = (
+  { x, y }: ReturnType<typeof pointOf>,
+  { centre, metresPerPoint, width, height }: Frame,
+): Coordinates => ({
+  lat: centre.lat - ((y - height / 2) * metresPerPoint) / METRES_PER_DEGREE,
+  lng: centre.lng + ((x - width / 2) * metresPerPoint) / metresPerDegreeEast(centre.lat),
+});
+
 /** At Mapbox's zoom 0 the world is 512 points around. */
 export const zoomOf = ({ centre, metresPerPoint }: Frame) =>
   Math.log2((360 * metresPerDegreeEast(centre.lat)) / (512 * metresPerPoint));
@@ -98,3 +106,15 @@ export function scaleBarOf({ metresPerPoint }: Frame, longest: number) {
 /** To about a metre, in the form that map apps accept. */
 export const coordinatesText = ({ lat, lng }: Coordinates) =>
   `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+/** A link to a place holds the place after `!3d`, and before that the middle of the view. */
+const COORDINATE_PAIRS = [
+  /!3d(-?\d+\.\d+)!4d(-?\d+\.\d+)/,
+  /(-?\d+\.\d{3,})(?:[,;/\s+]|%2C)+(-?\d+\.\d{3,})/i,
+];
+
+/** Reads what map apps copy: a pair of coordinates, or a link that holds one. */
+export function coordinatesIn(text: string): Coordinates | undefined {
+  const pair = COORDINATE_PAIRS.map((pattern) => pattern.exec(text)).find(Boolean);
+  return pair ? { lat: Number(pair[1]), lng: Number(pair[2]) } : undefined;
+}

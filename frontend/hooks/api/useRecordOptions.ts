@@ -4,6 +4,7 @@ import { positionEndpoints } from '@prumo/core/contracts/company/positions';
 import { teamEndpoints } from '@prumo/core/contracts/company/teams';
 import { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
 import { shiftEndpoints } from '@prumo/core/contracts/schedules/shifts';
+import { siteEndpoints } from '@prumo/core/contracts/sites/sites';
 import { useQueries } from '@tanstack/react-query';
 import { call } from '../../services/api/client';
 import { useApiList } from './useApi';
@@ -14,6 +15,7 @@ const endpointsOf = {
   employee: employeeEndpoints,
   position: positionEndpoints,
   shift: shiftEndpoints,
+  site: siteEndpoints,
   team: teamEndpoints,
 };
 

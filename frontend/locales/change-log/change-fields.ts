@@ -63,6 +63,7 @@ export const changeFieldTexts = defineTexts('changeFields', {
   'field.weekDays': { pt: 'Dias de trabalho', en: 'Working days' },
   'field.weekdayTimes': { pt: 'Dias com outro horário', en: 'Days with other times' },
   'field.cycle': { pt: 'Ciclo', en: 'Cycle' },
+  'field.siteNames': { pt: 'Locais', en: 'Sites' },
   'field.siteLat': { pt: 'Latitude do local', en: 'Site latitude' },
   'field.siteLng': { pt: 'Longitude do local', en: 'Site longitude' },
   'field.radiusM': { pt: 'Raio permitido', en: 'Allowed radius' },

@@ -75,6 +75,7 @@ export const changeTexts = defineTexts('changeLog', {
   'object.document': { pt: 'um documento', en: 'a document' },
   'object.employee': { pt: 'o cadastro de', en: 'the record of' },
   'object.reason': { pt: 'o motivo', en: 'the reason' },
+  'object.site': { pt: 'o local', en: 'the site' },
   'object.position': { pt: 'o cargo', en: 'the position' },
   'object.team': { pt: 'a equipe', en: 'the team' },
   'object.shift': { pt: 'a escala', en: 'the shift' },

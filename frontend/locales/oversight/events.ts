@@ -35,6 +35,8 @@ export const eventTexts = defineTexts('events', {
   method: { pt: 'Forma', en: 'Method' },
   receivedAt: { pt: 'Recebida em', en: 'Received' },
   address: { pt: 'Endereço', en: 'Address' },
+  site: { pt: 'Local', en: 'Site' },
+  nearestSite: { pt: 'Local mais próximo', en: 'Nearest site' },
   distance: { pt: 'Distância do local', en: 'Distance from the site' },
   accuracy: { pt: 'Precisão do GPS', en: 'GPS accuracy' },
   addedBecause: { pt: 'Motivo da inclusão', en: 'Why it was added' },

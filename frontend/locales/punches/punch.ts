@@ -9,6 +9,7 @@ export const punchTexts = defineTexts('punch', {
   locating: { pt: 'Buscando a sua localização…', en: 'Finding your location…' },
   located: { pt: 'Localização encontrada', en: 'Location found' },
   onSite: { pt: 'No local de trabalho, a {{distance}}', en: 'At the workplace, {{distance}} away' },
+  nearestSite: { pt: 'O mais próximo: {{name}}', en: 'Nearest: {{name}}' },
   offSite: { pt: 'A {{distance}} do local de trabalho', en: '{{distance}} from the workplace' },
   accuracy: { pt: 'Precisão de {{distance}}', en: 'Accurate to {{distance}}' },
   lowAccuracy: {

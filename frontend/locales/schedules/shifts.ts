@@ -92,24 +92,7 @@ export const shiftTexts = defineTexts('shifts', {
     en: 'The law allows at most 6 days of work in a row, and asks for this many days off a week: {{days}}. You can still save.',
   },
 
-  site: { pt: 'Local de trabalho (opcional)', en: 'Site (optional)' },
-  siteHint: {
-    pt: 'Marcações pelo celular feitas além do raio aparecem como fora do local.',
-    en: 'Phone punches made beyond the radius show as off-site.',
-  },
-  siteLat: { pt: 'Latitude', en: 'Latitude' },
-  siteLng: { pt: 'Longitude', en: 'Longitude' },
-  radiusM: { pt: 'Raio', en: 'Radius' },
-  usePosition: { pt: 'Usar a minha localização', en: 'Use my location' },
-  removeSite: { pt: 'Remover o local', en: 'Remove the site' },
-  noPosition: {
-    pt: 'Não foi possível obter a sua localização. Permita o acesso a ela ou digite as coordenadas.',
-    en: 'Your location could not be read. Allow access to it, or type the coordinates.',
-  },
-  roughPosition: {
-    pt: 'Esta localização pode estar errada em até {{metres}} m. Confira as coordenadas antes de salvar.',
-    en: 'This location may be up to {{metres}} m out. Check the coordinates before saving.',
-  },
+  sites: { pt: '{{sites}} locais', en: '{{sites}} sites' },
 
   effective: { pt: 'Vigência', en: 'Taking effect' },
   effectiveFrom: { pt: 'Vale a partir de', en: 'Applies from' },

@@ -30,7 +30,7 @@ export function circumstancesAt(today: Today | undefined, at: Instant): PunchCir
   const personal = { source: 'app', receivedAt: at } as const;
   if (!today) {
     const parameters = defaultParameters;
-    return { ...personal, hasNeighbour: false, employmentEndsAt: null, site: null, parameters };
+    return { ...personal, hasNeighbour: false, employmentEndsAt: null, sites: [], parameters };
   }
   const { timesheet, punches } = today;
   return {

@@ -44,8 +44,8 @@ export async function openApp({
   server.clock.moveTo(Date.parse('2027-04-05T08:00:00-03:00'));
   Object.assign(server.parameters, parameters);
   const position = {
-    lat: server.shift.siteLat + metresNorth / 111_320,
-    lng: server.shift.siteLng,
+    lat: server.site.lat + metresNorth / 111_320,
+    lng: server.site.lng,
     accuracyM: 10,
     mocked: false,
   };

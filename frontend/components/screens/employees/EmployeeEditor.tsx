@@ -1,6 +1,7 @@
 import { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
 import { regimes, sexes } from '@prumo/core/rules/employees/person';
 import { useWatch } from 'react-hook-form';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useHasAgreements } from '../../../hooks/agreements/useHasAgreements';
 import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
 import { useFormat } from '../../../hooks/useFormat';
@@ -17,6 +18,8 @@ import { BackDatingReason } from '../../timelines/BackDatingReason';
 import { BadgeSection } from './badges/BadgeSection';
 import { AccessSection } from './AccessSection';
 import { employeeSchema, formValuesOf, lateAssignment, type SectionProps } from './employee-form';
+import { useSites } from '../../../hooks/sites/useSites';
+import { siteTexts } from '../../../locales/sites/sites';
 
 function Identity({ form }: SectionProps) {
   const t = useTexts(employeeTexts);
@@ -53,19 +56,22 @@ function Identity({ form }: SectionProps) {
   );
 }
 
-const dated = ['shiftId', 'regime', 'teamId', 'agreementId'] as const;
+const dated = ['shiftId', 'regime', 'teamId', 'agreementId', 'siteIds'] as const;
 
 function Work({ form, person }: SectionProps) {
   const t = useTexts(employeeTexts);
   const common = useTexts(commonTexts);
   const format = useFormat();
   const nameOf = useTexts(changeFieldTexts);
+  const tSites = useTexts(siteTexts);
+  const hasSites = useSites().length > 0;
   const hasAgreements = useHasAgreements();
   const typed = useWatch({ control: form.control, name: dated });
   const [shiftId, regime] = typed;
   const from = useWatch({ control: form.control, name: 'effectiveFrom' });
   const changesShift = person && (shiftId || null) !== person.shiftId;
-  const isMoving = person && dated.some((name, index) => (typed[index] || null) !== person[name]);
+  const isMoving =
+    person && dated.some((name, index) => !isEqual(typed[index] || null, person[name]));
   return (
     <FormSection legend={t('work')}>
       <Callout
@@ -107,6 +113,16 @@ function Work({ form, person }: SectionProps) {
           />
         )}
       </Grid>
+      {hasSites && (
+        <RecordsField
+          form={form}
+          name="siteIds"
+          kind="site"
+          optional
+          label={tSites('own')}
+          hint={tSites('ownHint')}
+        />
+      )}
       {isMoving && (
         <DateField
           form={form}

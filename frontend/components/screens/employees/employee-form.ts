@@ -27,6 +27,7 @@ export const formValuesOf = (person: Employee | undefined, today: LocalDate): Ty
   teamId: '',
   role: 'employee',
   regime: 'standard',
+  siteIds: [],
   hiredOn: '',
   ...person,
   pin: '',

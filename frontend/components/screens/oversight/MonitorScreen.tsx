@@ -21,6 +21,7 @@ import { pinsOf } from './events/pins';
 import { PunchCard, THUMBNAIL_SIZE } from './events/PunchCard';
 import { PunchDialog } from './events/PunchDialog';
 import { PresenceTag } from './PresenceTag';
+import { sitesOf } from '../../maps/sites-of';
 
 const PAGE_SIZE = 250;
 
@@ -28,11 +29,6 @@ const PAGE_SIZE = 250;
 const CAPTION_HEIGHT = 40;
 
 const pinOf = ({ punch, employeeName }: LastPunch) => (punch ? pinsOf(punch, employeeName) : []);
-
-function sitesOf(people: LastPunch[]) {
-  const sites = people.flatMap(({ punch }) => punch?.site ?? []);
-  return [...new Map(sites.map((site) => [JSON.stringify(site), site])).values()];
-}
 
 function PersonCard({ person, onOpen }: { person: LastPunch; onOpen: (punchId: string) => void }) {
   const t = useTexts(dashboardTexts);
@@ -72,7 +68,7 @@ export function MonitorScreen() {
     pins.length > 0 ? (
       <PinMap
         pins={pins}
-        sites={sitesOf(people)}
+        sites={sitesOf(people.flatMap(({ punch }) => punch ?? []))}
         height={height}
         selectedId={selectedId}
         onSelect={setSelectedId}

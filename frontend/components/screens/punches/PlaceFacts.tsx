@@ -2,7 +2,7 @@ import crosshairs from '@iconify-icons/mdi/crosshairs-gps';
 import mapMarkerAlert from '@iconify-icons/mdi/map-marker-alert-outline';
 import mapMarkerCheck from '@iconify-icons/mdi/map-marker-check-outline';
 import { isFenced, type PunchCircumstances } from '@prumo/core/rules/punches/admission';
-import { isLowAccuracy, placeAgainst } from '@prumo/core/rules/punches/geofence';
+import { isLowAccuracy, placeAmong } from '@prumo/core/rules/punches/geofence';
 import { useDistance } from '../../../hooks/useDistance';
 import { useTexts } from '../../../hooks/useTexts';
 import { punchTexts } from '../../../locales/punches/punch';
@@ -29,8 +29,7 @@ export function PlaceFacts({ position, address, rules }: Props) {
   if (!position) return <Callout tone="neutral" icon={crosshairs} text={t('locating')} />;
 
   const { accuracyM } = position;
-  const { site } = rules;
-  const { distanceM, offSite } = placeAgainst(site, position);
+  const { site, distanceM, offSite } = placeAmong(rules.sites, position);
   const isBlocked = offSite && isFenced(rules);
   const consequence = isBlocked ? 'offSiteBlocked' : 'offSiteNoted';
   return (
@@ -47,6 +46,13 @@ export function PlaceFacts({ position, address, rules }: Props) {
                 ? t('located')
                 : t(offSite ? 'offSite' : 'onSite', { distance: distance(distanceM) })}
             </Text>
+            {site?.name && (
+              <Text>
+                {offSite && rules.sites.length > 1
+                  ? t('nearestSite', { name: site.name })
+                  : site.name}
+              </Text>
+            )}
             <Text tone="neutral">{address ?? coordinatesText(position)}</Text>
             {accuracyM !== null && (
               <Text variant="bodySmall" tone="neutral">

@@ -1,6 +1,6 @@
 import type { Today } from '@prumo/core/contracts/hours/today';
 import { isFenced, type PunchCircumstances } from '@prumo/core/rules/punches/admission';
-import { placeAgainst, type Coordinates } from '@prumo/core/rules/punches/geofence';
+import { placeAmong, type Coordinates } from '@prumo/core/rules/punches/geofence';
 import { SECOND_MS, type Instant } from '@prumo/core/time/units';
 import { localTimeWithSecondsOf } from '@prumo/core/time/zone';
 import { useEffect } from 'react';
@@ -62,7 +62,7 @@ function stillHolds(
   const code = refusalIn(error)?.code;
   if (code === 'location_required') return !position;
   if (code !== 'outside_allowed_area' || !position) return true;
-  return isFenced(rules) && placeAgainst(rules.site, position).offSite;
+  return isFenced(rules) && placeAmong(rules.sites, position).offSite;
 }
 
 interface Props {
@@ -92,7 +92,7 @@ export function PunchPanel({ today, rules, hasCamera, isPrecise }: Props) {
         <LiveClock />
         <Viewfinder
           camera={hasCamera ? camera : null}
-          site={rules.site}
+          sites={rules.sites}
           position={place.position}
         />
         <PlaceFacts {...place} rules={rules} />

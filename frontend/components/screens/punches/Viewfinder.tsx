@@ -1,5 +1,5 @@
 import cameraOff from '@iconify-icons/mdi/camera-off-outline';
-import { placeAgainst, type Site } from '@prumo/core/rules/punches/geofence';
+import { placeAmong, type Site } from '@prumo/core/rules/punches/geofence';
 import { useState, type Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { radii } from '../../../constants/theme';
@@ -21,7 +21,7 @@ import { Marker } from '../../maps/Marker';
 interface Props {
   /** Null when the camera may not be used. */
   camera: Ref<CameraHandle>;
-  site: Site | null;
+  sites: Site[];
   position: Position | null | undefined;
 }
 
@@ -46,21 +46,16 @@ function Selfie({ camera }: Pick<Props, 'camera'>) {
 }
 
 /** Always drawn, so that punching loads no map and tells no map service where the person is. */
-function SiteSketch({
-  site,
-  position,
-  height,
-}: Pick<Props, 'position'> & { site: Site; height: number }) {
+function SiteSketch({ sites, position, height }: Omit<Props, 'camera'> & { height: number }) {
   const label = useTexts(punchTexts)('you');
-  const pins = position
-    ? [{ ...position, id: 'self', label, flagged: placeAgainst(site, position).offSite }]
-    : [];
+  const place = position && placeAmong(sites, position);
+  const pins = position ? [{ ...position, id: 'self', label, flagged: place?.offSite }] : [];
   return (
     <MapGround height={height}>
       {(width) => (
         <DrawnMap
-          frame={frameAround(pins, [site], width, height)}
-          sites={[site]}
+          frame={frameAround(pins, place?.site ? [place.site] : sites, width, height)}
+          sites={sites}
           clusters={pins.map((pin) => [pin])}
           markerOf={([pin]) => <Marker pin={pin} others={0} selected={false} />}
         />
@@ -70,7 +65,7 @@ function SiteSketch({
 }
 
 /** The camera's picture, beside where the person stands against their site. */
-export function Viewfinder({ camera, site, position }: Props) {
+export function Viewfinder({ camera, sites, position }: Props) {
   const backgroundColor = useAppTheme().colors.surfaceVariant;
   const height = Math.min(Math.max(useWindowDimensions().height - 500, 170), 300);
   return (
@@ -80,9 +75,9 @@ export function Viewfinder({ camera, site, position }: Props) {
       >
         <Selfie camera={camera} />
       </View>
-      {site && (
+      {sites.length > 0 && (
         <View style={{ flex: 3 }}>
-          <SiteSketch site={site} position={position} height={height} />
+          <SiteSketch sites={sites} position={position} height={height} />
         </View>
       )}
     </Row>

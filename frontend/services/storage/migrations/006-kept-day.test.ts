@@ -2,12 +2,13 @@ import { getToday } from '@prumo/core/contracts/hours/today';
 import { always, at, punchesOn, standard, times } from '@prumo/core/rules/hours/timesheet.fixtures';
 import { outlookAt } from '@prumo/core/rules/hours/today/outlook';
 import { expect, test } from 'vitest';
+import { workdayRulesAt } from '@prumo/core/rules/punches/workday-rules';
 import { openTestDatabase } from '../database.fixtures';
 import { migrate } from '../migrate';
 import { readSnapshot, writeSnapshot } from '../snapshots';
 import { migrations } from './index';
 
-const { dailyMin, ...shift } = standard;
+const { dailyMin, siteIds, ...shift } = standard;
 const keptByFirstRelease = {
   timesheet: {
     zone: '-03:00',
@@ -16,7 +17,12 @@ const keptByFirstRelease = {
     terminatedOn: null,
     firstPunchAt: null,
     assignments: always('shift'),
-    shifts: { shift: always(shift) },
+    shifts: {
+      shift: [
+        ...always({ ...shift, siteLat: -23.566212, siteLng: -46.6861 }),
+        { effectiveFrom: '2027-03-03', value: { ...shift, siteLat: null, siteLng: null } },
+      ],
+    },
     parameters: always({
       toleranceMin: 5,
       dailyToleranceMin: 10,
@@ -60,4 +66,7 @@ test('the day that the first release kept still shows offline, under the company
     { percent: 50, overtimeMin: 30 },
   ]);
   expect(outlookAt(timesheet, at('2027-03-02 12:30')).state).toBe('off');
+  const sitesAt = (time) => workdayRulesAt(timesheet, at(time)).sites;
+  expect(sitesAt('2027-03-01 12:30')).toEqual([{ lat: -23.566212, lng: -46.6861, radiusM: 100 }]);
+  expect(sitesAt('2027-03-03 12:30')).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import type { Punch } from '@prumo/core/contracts/punches/punches';
 import { useFormat } from '../../../../hooks/useFormat';
 import { PinMap } from '../../../maps/PinMap';
+import { sitesOf } from '../../../maps/sites-of';
 
 /** Where the day's punches were made. Those of a terminal have no position. */
 export function DayMap({ punches }: { punches: Punch[] }) {
@@ -9,11 +10,5 @@ export function DayMap({ punches }: { punches: Punch[] }) {
     lat === null || lng === null ? [] : { id, lat, lng, label: time(at), flagged: offSite },
   );
   if (pins.length === 0) return null;
-  return (
-    <PinMap
-      pins={pins}
-      sites={punches.flatMap(({ site }) => site ?? []).slice(0, 1)}
-      height={220}
-    />
-  );
+  return <PinMap pins={pins} sites={sitesOf(punches)} height={220} />;
 }

@@ -65,7 +65,9 @@ function useRemark({ punch, direction }: LineProps): string | null {
   if (punch.status === 'annulled') return t('annulledPlain');
   if (!direction) return t(punch.counted ? 'afterClosing' : 'unaccepted');
   const origin = punch.nsr === null ? nameOf('note.manual') : t('nsr', { nsr: punch.nsr });
-  return [origin, punch.reason, punch.address].filter(Boolean).join(' · ');
+  return [origin, punch.reason, !punch.offSite && punch.site?.name, punch.address]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 function PunchLine(props: LineProps) {

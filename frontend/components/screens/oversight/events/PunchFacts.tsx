@@ -25,6 +25,7 @@ export function PunchFacts({ punch }: { punch: Punch }) {
   const pins = pinsOf(punch, name);
   const height = useLayout().wide ? 220 : 170;
   const facts = [
+    [punch.offSite ? 'nearestSite' : 'site', site?.name],
     ['address', punch.address],
     ['distance', punch.distanceM === null ? null : distance(punch.distanceM)],
     ['accuracy', punch.accuracyM === null ? null : distance(punch.accuracyM)],

@@ -20,6 +20,9 @@ import { patternValuesOf, presetsFrom, type ShiftForm } from './shift-form';
 import { ShiftPreview } from './ShiftPreview';
 import { SiteFields } from './SiteFields';
 
+/** The form's coordinates are those of a site to create. The stored ones are chosen by id. */
+const NO_NEW_SITE = { siteLat: null, siteLng: null };
+
 function ShiftFields({ form, shift }: { form: ShiftForm; shift: Shift | undefined }) {
   const t = useTexts(shiftTexts);
   const from = useWatch({ control: form.control, name: 'effectiveFrom' });
@@ -64,7 +67,13 @@ export function ShiftEditor() {
       newTitle={t('add')}
       valuesOf={(stored) => {
         const shift = stored ?? { ...newShift(presetsFrom(today).eightHours), name: '' };
-        return { ...shift, ...patternValuesOf(shift), effectiveFrom: today, reason: '' };
+        return {
+          ...shift,
+          ...patternValuesOf(shift),
+          ...NO_NEW_SITE,
+          effectiveFrom: today,
+          reason: '',
+        };
       }}
     >
       {(form, shift) => <ShiftFields form={form} shift={shift} />}

@@ -28,6 +28,9 @@ import { RecordCard } from '../../../lists/RecordCard';
 import { RecordList } from '../../../lists/RecordList';
 import { RosterLink } from '../../../rosters/RosterLink';
 import type { Column } from '../../../lists/table';
+import { useSites } from '../../../../hooks/sites/useSites';
+import { screenTitles } from '../../../../locales/screen-titles';
+import { Button } from '../../../common/Button';
 
 /** `12x36`, `4x2`, `Mon to Fri` or `Mon, Wed, Fri`. */
 function useWorkDaysText(shift: Shift): string {
@@ -69,7 +72,14 @@ function ShiftTags({ shift }: { shift: Shift }) {
       <Tag tone="primary" label={useWorkDaysText(shift)} />
       <Tag tone="primary" label={t('perWeek', { time: formatDuration(load.plannedMin) })} />
       {shift.siteLat !== null && (
-        <Tag icon={mapMarker} label={t('radius', { metres: format.number(shift.radiusM) })} />
+        <Tag
+          icon={mapMarker}
+          label={
+            shift.siteIds.length > 1
+              ? t('sites', { sites: shift.siteIds.length })
+              : t('radius', { metres: format.number(shift.radiusM) })
+          }
+        />
       )}
       {shift.nextChangeOn !== null && (
         <Tag icon={update} label={t('changesOn', { date: format.date(shift.nextChangeOn) })} />
@@ -123,6 +133,8 @@ function useColumns(): Column<Shift, 'name' | 'start' | 'headcount'>[] {
 }
 
 export function ShiftList() {
+  const titleOf = useTexts(screenTitles);
+  const hasSites = useSites().length > 0;
   const t = useTexts(shiftTexts);
   const screens = useScreens();
   const onOpen = ({ id }: Shift) => screens.navigate('ShiftEditor', { id });
@@ -131,7 +143,19 @@ export function ShiftList() {
       records={useRecordSearch(shiftEndpoints.list)}
       icon={screenIcons.Shifts}
       texts={{ intro: t('intro'), add: t('add'), empty: t('empty') }}
-      actions={<RosterLink />}
+      actions={
+        <>
+          {hasSites && (
+            <Button
+              mode="tonal"
+              icon={mapMarker}
+              label={titleOf('Sites')}
+              onPress={() => screens.navigate('Sites')}
+            />
+          )}
+          <RosterLink />
+        </>
+      }
       onAdd={() => screens.navigate('ShiftEditor')}
       table={{ columns: useColumns(), onOpen }}
       renderItem={(shift) => <ShiftCard shift={shift} onPress={() => onOpen(shift)} />}

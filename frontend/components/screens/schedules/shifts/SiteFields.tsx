@@ -1,23 +1,21 @@
-import crosshairs from '@iconify-icons/mdi/crosshairs-gps';
-import { DEFAULT_RADIUS_M } from '@prumo/core/contracts/schedules/shifts';
 import type { Coordinates } from '@prumo/core/rules/punches/geofence';
 import { useWatch } from 'react-hook-form';
-import { useCurrentSite } from '../../../../hooks/schedules/useCurrentSite';
-import { useFormat } from '../../../../hooks/useFormat';
+import { useSites } from '../../../../hooks/sites/useSites';
+import { useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
-import { shiftTexts } from '../../../../locales/schedules/shifts';
+import { siteTexts } from '../../../../locales/sites/sites';
 import { Button } from '../../../common/Button';
-import { Callout } from '../../../common/Callout';
 import { Text } from '../../../common/Text';
-import { NumberField } from '../../../forms/fields';
+import { NumberField, RecordsField } from '../../../forms/fields';
 import { FormSection } from '../../../layouts/FormSection';
-import { Grid } from '../../../layouts/Grid';
 import { Row } from '../../../layouts/Stack';
+import { PinMap } from '../../../maps/PinMap';
+import { SitePlacer } from '../../../sites/SitePlacer';
 import type { ShiftForm } from './shift-form';
 
-export function SiteFields({ form }: { form: ShiftForm }) {
-  const t = useTexts(shiftTexts);
-  const format = useFormat();
+/** A shift's first site can be placed right here, so that a single shop never meets the list of sites. */
+function NewSite({ form }: { form: ShiftForm }) {
+  const t = useTexts(siteTexts);
   const [lat, lng, radiusM] = useWatch({
     control: form.control,
     name: ['siteLat', 'siteLng', 'radiusM'],
@@ -28,33 +26,52 @@ export function SiteFields({ form }: { form: ShiftForm }) {
     form.setValue('siteLng', site && site.lng, { shouldDirty: true });
     form.clearErrors(['siteLat', 'siteLng']);
   }
-  const here = useCurrentSite(moveTo);
-  const doubtM = here.data?.lat === lat ? (here.data?.accuracyM ?? 0) : 0;
 
+  const remove = <Button mode="text" label={t('remove')} onPress={() => moveTo(null)} />;
   return (
-    <FormSection legend={t('site')}>
-      <Text tone="neutral">{t('siteHint')}</Text>
-      <Grid minColumnWidth={130}>
-        <NumberField form={form} name="siteLat" inputMode="text" label={t('siteLat')} />
-        <NumberField form={form} name="siteLng" inputMode="text" label={t('siteLng')} />
-        <NumberField form={form} name="radiusM" unit="m" label={t('radiusM')} />
-      </Grid>
-      {here.isError && <Callout tone="danger" text={t('noPosition')} />}
-      {doubtM > (radiusM ?? DEFAULT_RADIUS_M) / 2 && (
-        <Callout tone="warning" text={t('roughPosition', { metres: format.number(doubtM) })} />
-      )}
-      <Row wrap>
-        <Button
-          mode="tonal"
-          icon={crosshairs}
-          label={t('usePosition')}
-          busy={here.isPending}
-          onPress={here.mutate}
+    <SitePlacer
+      typed={{ lat, lng, radiusM }}
+      onMove={moveTo}
+      actions={(lat ?? lng) != null && remove}
+    >
+      <NumberField form={form} name="siteLat" inputMode="text" label={t('lat')} />
+      <NumberField form={form} name="siteLng" inputMode="text" label={t('lng')} />
+      <NumberField form={form} name="radiusM" unit="m" label={t('radiusM')} />
+    </SitePlacer>
+  );
+}
+
+export function SiteFields({ form }: { form: ShiftForm }) {
+  const t = useTexts(siteTexts);
+  const screens = useScreens();
+  const sites = useSites();
+  const [siteIds = [], lat, lng] = useWatch({
+    control: form.control,
+    name: ['siteIds', 'siteLat', 'siteLng'],
+  });
+  const isPlacing = siteIds.length === 0 || (lat ?? lng) != null;
+  return (
+    <FormSection legend={t('ofShift')}>
+      <Text tone="neutral">{t('ofShiftHint')}</Text>
+      {sites.length + siteIds.length > 0 && (
+        <RecordsField
+          form={form}
+          name="siteIds"
+          kind="site"
+          label={t('sites')}
+          hint={t(isPlacing ? 'orPlaceOne' : 'anyOfThem')}
         />
-        {(lat ?? lng) != null && (
-          <Button mode="text" label={t('removeSite')} onPress={() => moveTo(null)} />
-        )}
-      </Row>
+      )}
+      {isPlacing ? (
+        <NewSite form={form} />
+      ) : (
+        <>
+          <PinMap pins={[]} sites={sites.filter(({ id }) => siteIds.includes(id))} />
+          <Row>
+            <Button mode="tonal" label={t('manage')} onPress={() => screens.navigate('Sites')} />
+          </Row>
+        </>
+      )}
     </FormSection>
   );
 }

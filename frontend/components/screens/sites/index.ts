@@ -1,0 +1,2 @@
+export { SiteEditor } from './SiteEditor';
+export { SiteList } from './SiteList';
