@@ -16,6 +16,7 @@ import { companyRoutes } from './company/companies';
 import { agreementRoutes } from './agreements/agreements';
 import { parameterRoutes } from './agreements/parameters';
 import { positionRoutes } from './company/positions';
+import { branchRoutes } from './branches/branches';
 import { siteRoutes } from './sites/sites';
 import { teamRoutes } from './company/teams';
 import { bankRoutes } from './hours/bank';
@@ -63,6 +64,7 @@ export const routes: Route[] = [
   parameterRoutes,
   agreementRoutes,
   positionRoutes,
+  branchRoutes,
   siteRoutes,
   teamRoutes,
   bankRoutes,

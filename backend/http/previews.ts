@@ -25,6 +25,6 @@ export const withPreview = (route: Route): Route => ({
   endpoint: previewOf(route.endpoint),
   handle: (call: { context: Context; actor: Actor; query: unknown }) =>
     isPreview(call)
-      ? preview(call.context, call.actor, (context) => route.handle({ ...call, context }))
+      ? preview(call.context, (context) => route.handle({ ...call, context }))
       : route.handle(call),
 });

@@ -3,6 +3,7 @@ import { mailPasswordChanged, mailPasswordReset } from '../services/auth/passwor
 import { noteRevokedSessions } from '../services/auth/revocations';
 import { mailEmailProof } from '../services/auth/second-factor/email-proof';
 import { mailSecondFactorChanged } from '../services/auth/second-factor/setup';
+import { carryTransferredBanks } from '../services/branches/jobs';
 import { sweepExpiredSecrets } from '../services/auth/sweep';
 import { closingJobs } from '../services/closing/jobs';
 import { sweepUnfinishedFiles } from '../services/files/save';
@@ -23,6 +24,7 @@ export const jobs: Job[] = [
   mailEmailProof,
   sweepExpiredSecrets,
   noteRevokedSessions,
+  carryTransferredBanks,
   sweepKeyedCalls,
   logRestoredPunches,
   sweepUnfinishedFiles,

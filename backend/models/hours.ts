@@ -1,4 +1,4 @@
-import { postedOrigins, type RatedCredit } from '@prumo/core/rules/hours/bank/movements';
+import { entryOrigins, type RatedCredit } from '@prumo/core/rules/hours/bank/movements';
 import type { BankPosition } from '@prumo/core/rules/hours/bank/position';
 import type { BankSummary } from '@prumo/core/rules/hours/bank/summary';
 import { dayKinds } from '@prumo/core/rules/hours/plan/day-plan';
@@ -159,7 +159,7 @@ const bankEntryColumns = () => ({
   /** Orders the entries of one date. */
   position: integer().notNull().generatedAlwaysAsIdentity(),
   date: date().notNull(),
-  origin: text({ enum: postedOrigins }).notNull(),
+  origin: text({ enum: entryOrigins }).notNull(),
   /** A credit is positive, a debit or a payout negative. */
   minutes: minutes(),
   /** These two are described on `BankMovement`. */

@@ -3,6 +3,7 @@ import { changeLogScreens } from './admin/change-log-screens';
 import { companyScreens } from './admin/company-screens';
 import { employeeScreens } from './admin/employee-screens';
 import { inspectionScreens } from './admin/inspection-screens';
+import { branchScreens } from './admin/branch-screens';
 import { siteScreens } from './admin/site-screens';
 import { scheduleScreens } from './admin/schedule-screens';
 import { terminalAdminScreens } from './admin/terminal-screens';
@@ -40,6 +41,7 @@ export const memberScreens = [
   payrollScreens,
   inspectionScreens,
   employeeScreens,
+  branchScreens,
   siteScreens,
   companyScreens,
   scheduleScreens,

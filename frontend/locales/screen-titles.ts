@@ -57,6 +57,7 @@ export const screenTitles = defineTexts('screen-titles', {
   Teams: { pt: 'Equipes', en: 'Teams' },
   TeamEditor: { pt: 'Equipe', en: 'Team' },
   Positions: { pt: 'Cargos', en: 'Positions' },
+  BranchClosings: { pt: 'Todas as filiais', en: 'All branches' },
   Sites: { pt: 'Locais', en: 'Sites' },
   SiteEditor: { pt: 'Local', en: 'Site' },
   PositionEditor: { pt: 'Cargo', en: 'Position' },

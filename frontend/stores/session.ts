@@ -2,6 +2,7 @@ import type { Profile } from '@prumo/core/contracts/auth/auth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { tabSession } from './tab-session';
 
 /** The employment has ended, and the session can only deliver what is queued. */
 interface LeaverSession {
@@ -27,6 +28,16 @@ interface SessionState {
   signOutPending: boolean;
 }
 
+const accountOf = (session: Session | null) =>
+  session && session.kind !== 'terminal' ? session.profile.id : undefined;
+
+/** A reloaded tab stays in its own company, for as long as the same person is signed in. */
+function withOwnSession(shared: SessionState): SessionState {
+  const own = tabSession.read();
+  const isSamePerson = accountOf(own) && accountOf(own) === accountOf(shared.session);
+  return isSamePerson ? { ...shared, session: own } : shared;
+}
+
 /** Holds no token. It is kept so that the app can start, and punch, with no network. */
 export const useSession = create(
   persist(
@@ -41,9 +52,12 @@ export const useSession = create(
       version: 1,
       storage: createJSONStorage(() => AsyncStorage),
       skipHydration: true,
+      merge: (stored, blank) => withOwnSession({ ...blank, ...(stored as Partial<SessionState>) }),
     },
   ),
 );
+
+useSession.subscribe(({ session }) => tabSession.write(session));
 
 /**
  * Whose queue and cache a session uses. A terminal's belong to its company, so that enrolling the

@@ -51,15 +51,19 @@ test('cancelling a shift’s change shows in its form, and saving only a date cl
   server,
 }) => {
   const company = await foundCompany(server);
-  const { id } = await company.addShift({ ...STANDARD_SHIFT, siteLat: -23.5, siteLng: -46.6 });
+  const { id } = await company.addShift({
+    ...STANDARD_SHIFT,
+    name: 'Loja',
+    siteLat: -23.5,
+    siteLng: -46.6,
+  });
   await company.admin.patch(`/shifts/${id}`, { radiusM: 400 });
   await signIn(page, company.adminEmail, `/shifts/edit/${id}`);
-  const radius = page.getByRole('textbox', { name: /^Radius/ });
-  await expect(radius).toHaveValue('400');
+  await expect(shown(page, 'Loja (2) · -23.5')).toBeVisible();
 
   await button(page, 'Cancel the change of 05/04/2027').click();
   await button(page.getByRole('dialog'), 'Cancel the change').click();
-  await expect(radius).toHaveValue('150');
+  await expect(shown(page, 'Loja · -23.5')).toBeVisible();
 
   await field(page, 'Applies from').fill('01/06/2027');
   await button(page, 'Save').click();

@@ -64,6 +64,7 @@ export const recordRoutes = new Map()
     const punches = punchesOf(state, person);
     const timesheet = timesheetOf(state.shift, {
       zone: ZONE,
+      sites: { [state.site.id]: state.site },
       parameters: always(state.parameters),
       punches: punches
         .filter(({ counted }) => counted)

@@ -56,3 +56,11 @@ test('a start that annulled punches had put off stays where it was', async () =>
   );
   expect(trackedFrom > first).toBe(true);
 });
+
+test('each place that a shift had is a site, and the shift still tells its first one', async () => {
+  const { siteIds, siteLat: lat, siteLng: lng, radiusM } = await admin.get(`/shifts/${shiftId}`);
+  const { items } = await admin.get('/sites');
+  expect(items).toHaveLength(2);
+  expect(items).toContainEqual(expect.objectContaining({ id: siteIds[0], lat, lng, radiusM }));
+  expect(items).toContainEqual(expect.objectContaining({ lat, lng, radiusM: 300 }));
+});

@@ -12,7 +12,7 @@ export const authRoutes = [
   signInRoute(auth.register, signUp),
   signInRoute(auth.login, logIn),
   route(auth.refresh, ({ context, body, cookieToken }) =>
-    refreshSession(context, body.refreshToken ?? cookieToken),
+    refreshSession(context, body.refreshToken ?? cookieToken, body.sessionId),
   ),
   route(auth.logout, ({ context, body, cookieToken }) =>
     endSession(context, body.refreshToken ?? cookieToken),
@@ -32,5 +32,6 @@ export const authRoutes = [
     enterCompany(context, person, body.companyId),
   ),
   route(auth.getProfile, ({ context, person }) => readProfile(context, person)),
+  route(auth.listOwnCompanies, ({ context, person }) => readProfile(context, person)),
   route(auth.updateProfile, ({ context, person, body }) => changeProfile(context, person, body)),
 ];

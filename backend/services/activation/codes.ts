@@ -24,6 +24,7 @@ import { logChanges } from '../change-log/write';
 import { renderPdf } from '../../plumbing/pdf/render';
 import { randomReadableCode, signFor } from '../secrets';
 import type { drawActivationSlips } from './draw-slips';
+import { transferredTo } from '../../data/transfers';
 
 /** A code is short enough to type, so what is stored is keyed, and works for one person only. */
 export const sealCode = (context: Context, employeeId: string, code: string) =>
@@ -33,9 +34,13 @@ export const sealCode = (context: Context, employeeId: string, code: string) =>
     `${employeeId} ${code.toUpperCase().replace(/[^A-Z0-9]/g, '')}`,
   );
 
-/** An admin sees the code, so it never opens an employment that an e-mail guards. */
+/**
+ * An admin sees the code, so it never opens an employment that an e-mail guards, nor an account that
+ * has gone to another branch.
+ */
 export const mayActivate = (today: LocalDate) =>
-  sql`${stillEmployedOn(today)} and coalesce(${accountKind} = 'cpf', ${employees.email} is null)`;
+  sql`${stillEmployedOn(today)} and coalesce(${accountKind} = 'cpf', ${employees.email} is null)
+    and ${transferredTo} is null`;
 
 /** By team and name, the order in which slips are handed out. Earlier codes stop working. */
 const issueCodes = (

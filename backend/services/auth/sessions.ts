@@ -169,15 +169,35 @@ async function redeem(context: Context, tx: Transaction, sessionId: string, gene
   return { ...session, ...rotation };
 }
 
-export async function refreshSession(context: Context, refreshToken?: string): Promise<Tokens> {
+/** The access token of another session of the same sign-in, while that one lasts. */
+async function accessTokenBeside(context: Context, session: Session, id = session.id) {
+  if (id === session.id) return undefined;
+  const [other] = await context.db
+    .update(sessions)
+    .set({ rotatedAt: session.rotatedAt })
+    .where(and(eq(sessions.id, id), eq(sessions.signInId, session.signInId)))
+    .returning();
+  const [tokens] = other ? await tokensOf(context, context.db, other) : [];
+  return tokens?.accessToken;
+}
+
+export async function refreshSession(
+  context: Context,
+  refreshToken?: string,
+  sessionId?: string,
+): Promise<Tokens> {
   const presented = readRefreshToken(context, refreshToken);
   const session =
     presented &&
     (await context.db.transaction((tx) =>
       redeem(context, tx, presented.sessionId, presented.generation),
     ));
-  if (session?.accountId) await extendLastWorkdays(context, session.accountId);
-  const [tokens] = session ? await tokensOf(context, context.db, session) : [];
+  if (!session) throw new Refusal('not_signed_in');
+  if (session.accountId) await extendLastWorkdays(context, session.accountId);
+  const accessToken = await accessTokenBeside(context, session, sessionId);
+  if (accessToken)
+    return { accessToken, refreshToken: refreshTokenOf(context, session.id, session.generation) };
+  const [tokens] = await tokensOf(context, context.db, session);
   if (!tokens) throw new Refusal('not_signed_in');
   return tokens;
 }

@@ -90,7 +90,10 @@ export async function logIn(context: Context, client: ClientInfo, credentials: C
       const { passwordHash } = await holdAccount(tx, accountId);
       if (passwordHash !== candidate.passwordHash) throw new Refusal('invalid_credentials');
       await passSecondFactor(context, tx, accountId, code);
-      const companyId = await lastChosenCompany(context, tx, accountId, candidate.companyId);
+      // Someone who was transferred may still type their old branch's code.
+      const companyId =
+        (await lastChosenCompany(context, tx, accountId, candidate.companyId)) ??
+        (await lastChosenCompany(context, tx, accountId));
       if (!companyId && (await wasEmployed(tx, accountId))) throw new Refusal('employment_ended');
       return signIn(context, tx, client, { accountId, companyId });
     });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { SetupCopy } from '@prumo/core/contracts/company/companies';
+import type { AgreementRules } from '@prumo/core/rules/agreements/parameters';
 import { valueOn, type Version } from '@prumo/core/rules/versions';
 import { EARLIEST_DATE } from '@prumo/core/time/calendar';
 import type { Instant, LocalDate } from '@prumo/core/time/units';
@@ -7,12 +8,17 @@ import { isoOf, localDateOf } from '@prumo/core/time/zone';
 import { and, eq } from 'drizzle-orm';
 import { insertMany, isAnyOf } from '../../data/bulk';
 import type { Transaction } from '../../data/database';
+import { versionsOf } from '../../data/dated';
 import { foundOrDenied } from '../../data/errors';
+import { subquery } from '../../data/subquery';
+import { agreements, agreementVersions } from '../../models/agreements';
 import { memberships } from '../../models/auth';
 import { companies, parameterVersions } from '../../models/company';
 import { positions } from '../../models/employees';
+import { payrollLayouts, payrollSettings } from '../../models/payroll';
+import { holidays } from '../../models/schedules/calendar';
 import { shifts, shiftVersions } from '../../models/schedules/shifts';
-import { parameterTimeline } from '../agreements/timelines';
+import { agreementTimeline, parameterTimeline } from '../agreements/timelines';
 import { membershipHoldsAt } from '../auth/identity';
 import { shiftTimeline } from '../schedules/shift-timeline';
 import { copyTimelines } from '../timelines/copy';
@@ -98,6 +104,69 @@ async function copyShifts({ tx, source, companyId, today }: CopyContext) {
   );
 }
 
+async function copyHolidays({ tx, source, companyId }: CopyContext) {
+  const originals = await tx
+    .select()
+    .from(holidays)
+    .where(and(eq(holidays.companyId, source.id), holidays.active));
+  await insertMany(
+    tx,
+    holidays,
+    originals.map(({ date, name, scope }) => ({ companyId, date, name, scope })),
+  );
+}
+
+async function copyAgreements({ tx, source, companyId, today }: CopyContext) {
+  const originals = await tx
+    .select({
+      name: agreements.name,
+      history: subquery<Version<AgreementRules>[]>`select ${versionsOf('value')}
+        from ${agreementVersions} where ${agreementVersions.agreementId} = ${agreements.id}`,
+    })
+    .from(agreements)
+    .where(and(eq(agreements.companyId, source.id), agreements.active));
+  const copies = originals.map(({ name, history }) => ({
+    id: randomUUID(),
+    companyId,
+    name,
+    versions: fromToday(history, today),
+  }));
+  await insertMany(tx, agreements, copies);
+  await copyTimelines(tx, companyId, agreementTimeline, copies);
+}
+
+/** Without the company's code, which would send the branch's hours to the other's payroll. */
+async function copyPayroll({ tx, source, companyId }: CopyContext) {
+  const layouts = await tx
+    .select()
+    .from(payrollLayouts)
+    .where(eq(payrollLayouts.companyId, source.id));
+  const newIds = new Map<string | undefined, string>(layouts.map(({ id }) => [id, randomUUID()]));
+  await insertMany(
+    tx,
+    payrollLayouts,
+    layouts.map(({ id, name, definition, active }) => ({
+      id: newIds.get(id),
+      companyId,
+      name,
+      definition,
+      active,
+    })),
+  );
+  const stored = await tx
+    .select()
+    .from(payrollSettings)
+    .where(eq(payrollSettings.companyId, source.id));
+  await insertMany(
+    tx,
+    payrollSettings,
+    stored.map(({ value: { companyCode, layout, ...value } }) => ({
+      companyId,
+      value: { ...value, layout: newIds.get(layout) ?? layout },
+    })),
+  );
+}
+
 /** Fills a new branch from a company that its founder administers. */
 export async function copySetup(
   tx: Transaction,
@@ -122,4 +191,7 @@ export async function copySetup(
   if (copy.parameters) await copyParameters(copying);
   if (copy.positions) await copyPositions(copying);
   if (copy.shifts) await copyShifts(copying);
+  if (copy.holidays) await copyHolidays(copying);
+  if (copy.agreements) await copyAgreements(copying);
+  if (copy.payroll) await copyPayroll(copying);
 }

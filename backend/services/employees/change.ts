@@ -6,7 +6,7 @@ import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { appendRecords } from '../ledger/records';
-import { changeHours, hoursTransaction } from '../hours/change-hours';
+import { changeHours, hoursTransaction, type HoursTransaction } from '../hours/change-hours';
 import { notingWithdrawals } from './badges/withdrawals';
 import { assertChoosable, refuseDuplicateEmployee } from './checks';
 import { ledgerRecordsOf, logEntriesOf } from './edit-trail';
@@ -21,6 +21,64 @@ import { readEmployee } from './read';
 
 type EmployeeChange = BodyOf<typeof employeeEndpoints.update>;
 
+/** It returns the ledger's records, for the caller to append last. */
+export async function editEmployee(
+  context: Context,
+  tx: HoursTransaction,
+  actor: Actor,
+  id: string,
+  change: EmployeeChange,
+) {
+  const {
+    pin,
+    teamId,
+    shiftId,
+    agreementId,
+    regime,
+    siteIds,
+    effectiveFrom = actor.today,
+    reason,
+    ...columns
+  } = change;
+  const isThem = and(eq(employees.id, id), eq(employees.companyId, actor.companyId));
+  await placementTimeline.lock(tx, actor, [id]);
+  const before = await readEmployee(tx, actor, id);
+  await assertChoosable(tx, actor, change, before);
+
+  await notingWithdrawals(context, tx, actor, [id], () =>
+    tx
+      .update(employees)
+      .set({
+        ...columns,
+        terminatedOn: lastDayAfter(before, change),
+        pinHash: pinHashOf(context, actor.companyId, id, pin),
+      })
+      .where(isThem)
+      .catch(refuseDuplicateEmployee),
+  );
+  await addChange(tx, actor, placementTimeline, id, {
+    from: effectiveFrom,
+    reason,
+    edit: (placement) => moved(placement, { teamId, shiftId, agreementId, regime, siteIds }),
+  });
+  if (change.email !== undefined && change.email !== before.email) {
+    await withdrawInvites(tx, [id]);
+    await inviteEmployees(tx, actor, [id]);
+  }
+
+  const after = await readEmployee(tx, actor, id);
+  await changeHours(tx, actor, {
+    days: await trackedDaysChanged(tx, actor, before, after),
+    log: logEntriesOf(before, after, pin),
+  });
+  if (after.registration !== before.registration)
+    await assertCodesDistinct(tx, actor.companyId, [id], 'registration');
+  if (after.role !== before.role || after.email !== before.email)
+    assertKeySparesAdmins(actor, before.role, after.role);
+  await syncMembership(tx, actor, after);
+  return { employee: after, records: ledgerRecordsOf(before, after) };
+}
+
 export const changeEmployee = (
   context: Context,
   actor: Actor,
@@ -28,53 +86,7 @@ export const changeEmployee = (
   change: EmployeeChange,
 ) =>
   hoursTransaction(context, actor, async (tx) => {
-    const {
-      pin,
-      teamId,
-      shiftId,
-      agreementId,
-      regime,
-      siteIds,
-      effectiveFrom = actor.today,
-      reason,
-      ...columns
-    } = change;
-    const isThem = and(eq(employees.id, id), eq(employees.companyId, actor.companyId));
-    await placementTimeline.lock(tx, actor, [id]);
-    const before = await readEmployee(tx, actor, id);
-    await assertChoosable(tx, actor, change, before);
-
-    await notingWithdrawals(context, tx, actor, [id], () =>
-      tx
-        .update(employees)
-        .set({
-          ...columns,
-          terminatedOn: lastDayAfter(before, change),
-          pinHash: pinHashOf(context, actor.companyId, id, pin),
-        })
-        .where(isThem)
-        .catch(refuseDuplicateEmployee),
-    );
-    await addChange(tx, actor, placementTimeline, id, {
-      from: effectiveFrom,
-      reason,
-      edit: (placement) => moved(placement, { teamId, shiftId, agreementId, regime, siteIds }),
-    });
-    if (change.email !== undefined && change.email !== before.email) {
-      await withdrawInvites(tx, [id]);
-      await inviteEmployees(tx, actor, [id]);
-    }
-
-    const after = await readEmployee(tx, actor, id);
-    await changeHours(tx, actor, {
-      days: await trackedDaysChanged(tx, actor, before, after),
-      log: logEntriesOf(before, after, pin),
-    });
-    if (after.registration !== before.registration)
-      await assertCodesDistinct(tx, actor.companyId, [id], 'registration');
-    if (after.role !== before.role || after.email !== before.email)
-      assertKeySparesAdmins(actor, before.role, after.role);
-    await syncMembership(tx, actor, after);
-    await appendRecords(tx, actor, ledgerRecordsOf(before, after));
-    return after;
+    const { employee, records } = await editEmployee(context, tx, actor, id, change);
+    await appendRecords(tx, actor, records);
+    return employee;
   });

@@ -17,11 +17,14 @@ import type { Actor } from '../actor';
 import type { ChangedDays } from '../hours/change-hours';
 import { isLeftOut } from '../hours/day-of-punch';
 
-type Standing = Pick<Employee, 'active' | 'hiredOn' | 'terminatedOn'>;
+type Standing = Pick<Employee, 'active' | 'hiredOn' | 'terminatedOn'> &
+  Partial<Pick<Employee, 'transferredTo'>>;
 
 /** An active employee has no last day, and a deactivated one must have it. */
 export function lastDayAfter(before: Standing, change: Partial<Standing>): string | null {
   const { active, hiredOn, terminatedOn } = { ...before, ...change };
+  if (before.transferredTo && (active || terminatedOn !== before.terminatedOn))
+    throw new Refusal('employee_transferred', { field: 'terminatedOn' });
   if (active && change.terminatedOn)
     throw new Refusal('last_day_while_active', { field: 'terminatedOn' });
   if (active) return null;

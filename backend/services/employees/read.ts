@@ -16,6 +16,7 @@ import { contains, NO_CURSOR, sortedKeyset } from '../../data/paging';
 import { firstPunchAt } from '../../data/punch-status';
 import { refusedMailTo } from '../../data/refused-addresses';
 import { subquery } from '../../data/subquery';
+import { transferredTo } from '../../data/transfers';
 import { agreements } from '../../models/agreements';
 import { accounts, memberships, oneTimeCodes } from '../../models/auth';
 import { assignments, employees, positions, teams } from '../../models/employees';
@@ -63,6 +64,7 @@ export const selectEmployees = (db: Queryable, actor: Actor, cursor = NO_CURSOR)
       authUserId: memberships.accountId,
       login: actor.role === 'admin' ? login : sql<null>`null`,
       employed: stillEmployedOn(actor.today),
+      transferredTo,
       hasPin: sql<boolean>`${pinHash} is not null`,
       nfcTagId: forAdmins(actor, nfcTagId),
       qrToken: forAdmins(actor, qrToken),
@@ -78,6 +80,7 @@ export const selectEmployees = (db: Queryable, actor: Actor, cursor = NO_CURSOR)
       agreementId: agreements.id,
       agreementName: agreements.name,
       regime: assignments.regime,
+      siteIds: assignments.siteIds,
       nextMoveOn: sql<string | null>`nullif(${assignments.effectiveTo}, ${LATEST_DATE}) + 1`,
     })
     .from(employees)

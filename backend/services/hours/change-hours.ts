@@ -25,7 +25,8 @@ interface HoursChange {
 }
 
 export interface MadeChange {
-  companyId: string;
+  /** As a member of the company whose hours changed. */
+  actor: Actor;
   employeeIds: string[];
   days: AffectedDays[];
 }
@@ -57,7 +58,7 @@ export async function changeHours(tx: HoursTransaction, actor: Actor, change: Ho
     await assertNotOwnHours(tx, actor, [...new Set(named)]);
     await assertOpen(tx, companyId, days);
     const employeeIds = await markStale(tx, companyId, days);
-    madeChanges.set(tx, [...changesMadeIn(tx), { companyId, employeeIds, days }]);
+    madeChanges.set(tx, [...changesMadeIn(tx), { actor, employeeIds, days }]);
     await publishPlanChanges(tx, companyId, employeeIds, change.log);
   }
   await logChanges(tx, actor, change.log);

@@ -1,5 +1,6 @@
 import { addDays, earlierOf, laterOf } from '@prumo/core/time/calendar';
 import { chunk } from 'es-toolkit/array/chunk';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { dryRun } from '../../data/dry-run';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
@@ -22,20 +23,26 @@ function rangeOf(days: MadeChange['days'], { today }: Actor) {
   };
 }
 
+const peopleOf = (changes: MadeChange[]) => [
+  ...new Set(changes.flatMap(({ employeeIds }) => employeeIds)),
+];
+
+/** Company by company, since a transfer changes hours in two. */
 async function measure(
-  actor: Actor,
   changes: MadeChange[],
-  read: (ids: string[], measured: Measured) => Promise<PersonHours[]>,
+  read: (actor: Actor, ids: string[], measured: Measured) => Promise<PersonHours[]>,
 ) {
-  const ids = [...new Set(changes.flatMap(({ employeeIds }) => employeeIds))];
-  if (ids.length === 0) return [];
-  const range = rangeOf(
-    changes.flatMap(({ days }) => days),
-    actor,
-  );
+  const withDays = peopleOf(changes).length === 1;
   const figures: PersonHours[] = [];
-  for (const some of chunk(ids, PEOPLE_AT_ONCE)) {
-    figures.push(...(await read(some, { range, withDays: ids.length === 1 })));
+  for (const { actor } of uniqBy(changes, (change) => change.actor.companyId)) {
+    const own = changes.filter((change) => change.actor.companyId === actor.companyId);
+    const range = rangeOf(
+      own.flatMap(({ days }) => days),
+      actor,
+    );
+    for (const some of chunk(peopleOf(own), PEOPLE_AT_ONCE)) {
+      figures.push(...(await read(actor, some, { range, withDays })));
+    }
   }
   return figures;
 }
@@ -46,18 +53,17 @@ async function measure(
  */
 export async function preview<Answer>(
   context: Context,
-  actor: Actor,
   change: (context: Context) => Answer | Promise<Answer>,
 ) {
   const { answer, changes, after } = await dryRun(context.db, async (db, tx) => {
     const answer = await change({ ...context, db, punchDb: db });
-    const changes = changesMadeIn(tx).filter(({ companyId }) => companyId === actor.companyId);
-    const after = await measure(actor, changes, (ids, measured) =>
+    const changes = changesMadeIn(tx);
+    const after = await measure(changes, (actor, ids, measured) =>
       dryRun(db, (db) => readFigures(db, actor, ids, measured)),
     );
     return { answer, changes, after };
   });
-  const before = await measure(actor, changes, (ids, measured) =>
+  const before = await measure(changes, (actor, ids, measured) =>
     readFigures(context.db, actor, ids, measured),
   );
   return { ...answer, effect: effectBetween(before, after) };

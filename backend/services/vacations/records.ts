@@ -4,6 +4,7 @@ import type { LocalDate } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
+import { employmentsSoFar } from '../../data/transfers';
 import { changeLog } from '../../models/change-log';
 import { employees } from '../../models/employees';
 import { vacationOpenings, vacations } from '../../models/vacations';
@@ -19,22 +20,29 @@ export type PersonsRecord = Omit<VacationRecord, 'bookings'> & {
   bookings: (Booking & Pick<Vacation, 'id' | 'status'>)[];
 };
 
-/** By name, in one statement. An absence that was not deducted from pay costs no vacation. */
+/**
+ * By name, in one statement. An absence that was not deducted from pay costs no vacation. Someone who
+ * was transferred keeps what they earned and took at earlier branches.
+ */
 export async function loadVacationRecords(db: Queryable, company: CompanyNow, ids: string[]) {
   const settled = await ensureSettled(db, company, ids);
   const { rows } = await db.execute<PersonsRecord>(sql`
     select id as "employeeId", name as "employeeName", hired_on::text as "hiredOn",
       terminated_on::text as "terminatedOn",
       (select coalesce((min(at) at time zone ${company.zone})::date, ${company.today})::text
-        from ${changeLog} where employee_id = employees.id and from_date is null) as "registeredOn",
+        from ${changeLog} where employee_id = any(theirs.ids) and from_date is null) as "registeredOn",
       (select json_build_object('date', date, 'days', days)
-        from ${vacationOpenings} where employee_id = employees.id) as opening,
+        from ${vacationOpenings} where employee_id = any(theirs.ids)
+        order by array_position(theirs.ids, employee_id) limit 1) as opening,
       (select coalesce(json_agg(json_build_object('id', id, 'status', status,
-          'from', starts_on, 'to', ends_on, 'soldDays', sold_days)), '[]')
-        from ${vacations} where employee_id = employees.id and active) as bookings,
+          'from', starts_on, 'to', least(ends_on, through), 'soldDays', sold_days)), '[]')
+        from ${vacations} join ${employmentsSoFar} held on employee_id = employment_id
+        where employee_id = any(theirs.ids) and active and starts_on <= through) as bookings,
       (select coalesce(json_agg(date), '[]') from ${daysIn(settled)}
-        where employee_id = employees.id and payroll_absence_min > 0 and unpaid_min = 0) as absences
-    from ${employees} where company_id = ${company.companyId} and ${isAnyOf(employees.id, ids)}
+        where employee_id = any(theirs.ids) and payroll_absence_min > 0 and unpaid_min = 0) as absences
+    from ${employees}
+    cross join lateral (select array_agg(employment_id) as ids from ${employmentsSoFar} held) theirs
+    where company_id = ${company.companyId} and ${isAnyOf(employees.id, ids)}
     order by folded_name, id`);
   return rows;
 }

@@ -97,7 +97,10 @@ export const refresh = endpoint({
   path: '/auth/refresh',
   summary: 'Exchange a refresh token for new tokens',
   access: 'public',
-  body: refreshBody,
+  body: refreshBody.extend({
+    /** Tabs share one cookie, so each names its own session, which may be in another company. */
+    sessionId: field.id.optional(),
+  }),
   response: tokens,
 });
 
@@ -176,6 +179,15 @@ export const getProfile = endpoint({
   summary: 'Who is signed in, and where',
   access: 'signed-in',
   response: profile,
+});
+
+export const listOwnCompanies = endpoint({
+  method: 'GET',
+  path: '/me/companies',
+  summary: 'The companies that the account can switch to, also once this employment has ended',
+  access: 'signed-in',
+  openToLeavers: true,
+  response: profile.pick({ companies: true }),
 });
 
 export const updateProfile = endpoint({

@@ -55,6 +55,9 @@ const setupCopy = z.object({
   shifts: z.boolean().default(true),
   positions: z.boolean().default(true),
   parameters: z.boolean().default(true),
+  holidays: z.boolean().default(false),
+  agreements: z.boolean().default(false),
+  payroll: z.boolean().default(false),
 });
 export type SetupCopy = z.output<typeof setupCopy>;
 

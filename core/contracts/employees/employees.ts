@@ -37,6 +37,8 @@ export const employee = z.object({
   /** As the admin set it. When null, time is tracked from the first punch. */
   trackedFrom: z.string().nullable(),
   terminatedOn: z.string().nullable(),
+  /** Where they went after that day, if it was to another branch. */
+  transferredTo: z.object({ companyId: z.string(), name: z.string(), date: z.string() }).nullable(),
   /** False until time is tracked. */
   started: z.boolean(),
   invitedAt: z.string().nullable(),

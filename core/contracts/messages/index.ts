@@ -10,6 +10,7 @@ import { companyMessages } from './company';
 import { employeeMessages } from './employees';
 import { employeeImportMessages } from './employee-import';
 import { activationMessages } from './activation';
+import { branchMessages } from './branches';
 import { siteMessages } from './sites';
 import { fileMessages } from './files';
 import { punchMessages } from './punches';
@@ -32,6 +33,7 @@ const messages = {
   ...employeeMessages,
   ...employeeImportMessages,
   ...activationMessages,
+  ...branchMessages,
   ...siteMessages,
   ...fileMessages,
   ...punchMessages,

@@ -35,8 +35,7 @@ const shiftOf = (times: DayTimes): ShiftDefinition => ({
   weekdayTimes: [],
   cycle: null,
   breakMode: 'fixed',
-  siteLat: null,
-  siteLng: null,
+  siteIds: [],
   radiusM: 0,
 });
 
@@ -71,6 +70,8 @@ export function settleExample(
     sex: null,
     planChanges: {},
     vacations: [],
+    siteIds: always([]),
+    sites: {},
     absences: [],
     pinnedWorkdays: [],
     closedMonths: [],

@@ -1,7 +1,14 @@
 import { placeAgainst } from '@prumo/core/rules/punches/geofence';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { clustersOf, frameAround, MARKER_SIZE, pointOf, scaleBarOf } from './geometry';
+import {
+  clustersOf,
+  coordinatesIn,
+  frameAround,
+  MARKER_SIZE,
+  pointOf,
+  scaleBarOf,
+} from './geometry';
 
 const site = { lat: -23.5662, lng: -46.6861, radiusM: 150 };
 const offset = fc.integer({ min: -20_000, max: 20_000 }).map((steps) => steps / 100_000);
@@ -32,4 +39,14 @@ test('colleagues at one door share a marker, and someone across town has their o
 
 test('the scale bar shows a round distance', () => {
   expect(scaleBarOf({ metresPerPoint: 4 }, 80)).toEqual({ metres: 200, width: 50 });
+});
+
+test.each([
+  '-23.5225, -46.7031',
+  '(-23,5225, -46,7031)',
+  'https://maps.example/place/Loja/@-23.5101,-46.7102,17z/data=!3d-23.5225!4d-46.7031',
+  'https://maps.example/#map=19/-23.5225/-46.7031',
+  'https://maps.example/?ll=-23.5225%2C-46.7031',
+])('%s is read as a place', (text) => {
+  expect(coordinatesIn(text)).toEqual({ lat: -23.5225, lng: -46.7031 });
 });

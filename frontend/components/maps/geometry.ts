@@ -115,6 +115,7 @@ const COORDINATE_PAIRS = [
 
 /** Reads what map apps copy: a pair of coordinates, or a link that holds one. */
 export function coordinatesIn(text: string): Coordinates | undefined {
-  const pair = COORDINATE_PAIRS.map((pattern) => pattern.exec(text)).find(Boolean);
+  const withPoints = text.includes('.') ? text : text.replace(/(\d),(\d)/g, '$1.$2');
+  const pair = COORDINATE_PAIRS.map((pattern) => pattern.exec(withPoints)).find(Boolean);
   return pair ? { lat: Number(pair[1]), lng: Number(pair[2]) } : undefined;
 }

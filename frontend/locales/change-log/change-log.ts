@@ -25,6 +25,7 @@ export const changeTexts = defineTexts('changeLog', {
   'subject.document': { pt: 'Documentos abertos', en: 'Documents opened' },
   'subject.employee': { pt: 'Colaboradores', en: 'Employees' },
   'subject.reason': { pt: 'Motivos de ausência', en: 'Reasons for absence' },
+  'subject.site': { pt: 'Locais', en: 'Sites' },
   'subject.position': { pt: 'Cargos', en: 'Positions' },
   'subject.team': { pt: 'Equipes', en: 'Teams' },
   'subject.shift': { pt: 'Escalas', en: 'Shifts' },

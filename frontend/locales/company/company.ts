@@ -43,6 +43,21 @@ export const companyTexts = defineTexts('company', {
     pt: 'Tolerância, banco de horas, fechamento, foto e privacidade.',
     en: 'Tolerance, time bank, closing day, photo and privacy.',
   },
+  'copy.holidays': { pt: 'Feriados', en: 'Holidays' },
+  'copy.holidays.hint': {
+    pt: 'Todos. Em outra cidade, revise depois os municipais e estaduais.',
+    en: 'All of them. In another city, review the local ones afterwards.',
+  },
+  'copy.agreements': { pt: 'Acordos', en: 'Agreements' },
+  'copy.agreements.hint': {
+    pt: 'Os ativos, com as regras de hoje e as agendadas.',
+    en: 'The active ones, with today’s rules and those scheduled.',
+  },
+  'copy.payroll': { pt: 'Configurações da folha', en: 'Payroll settings' },
+  'copy.payroll.hint': {
+    pt: 'Códigos dos eventos, formato das horas e leiautes. Informe depois o código da filial na folha.',
+    en: 'Item codes, hour format and layouts. Enter the branch’s own company code afterwards.',
+  },
 
   admins: { pt: 'Administradores e contadores', en: 'Admins and accountants' },
   adminsHint: {

@@ -50,6 +50,7 @@ export const bankTexts = defineTexts('bank', {
   'origin.opening': { pt: 'Saldo inicial', en: 'Opening balance' },
   'origin.payout': { pt: 'Pagamento', en: 'Payout' },
   'origin.deduction': { pt: 'Desconto em folha', en: 'Deduction from pay' },
+  'origin.transfer': { pt: 'Transferência', en: 'Transfer' },
   'origin.forgiveness': { pt: 'Dívida perdoada', en: 'Debt forgiven' },
   balanceAfter: { pt: 'Saldo {{balance}}', en: 'Balance {{balance}}' },
   closedWith: {

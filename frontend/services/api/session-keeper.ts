@@ -47,7 +47,7 @@ export const startSession = (tokens: Tokens): Promise<void> => adoptTokens(token
 async function renew(sessionId: string): Promise<void> {
   const isCurrent = () => currentSessionId() === sessionId;
   try {
-    const body = await storedToken();
+    const body = { ...(await storedToken()), sessionId };
     if (!isCurrent()) return;
     const tokens = await callWithoutSession(refresh, { body });
     if (isCurrent()) await adoptTokens(tokens, isCurrent);

@@ -20,7 +20,7 @@ export type NewBankEntry = Pick<Row, 'employeeId' | 'origin' | 'date' | 'minutes
     percent?: number;
     /** A credit is for holiday or rest-day work; a debit may use such credit. */
     restDay?: boolean;
-    /** What a payout pays, from `splitPayout`. */
+    /** What a payout pays, from `splitPayout`, or what a transfer moves. */
     rates?: Row['rates'];
   };
 
@@ -28,7 +28,7 @@ function creditOf(entry: NewBankEntry, rules: HourRules): Pick<Row, 'rates' | 'e
   const { minutes, percent = usualPercentOf(rules.overtime), restDay = false } = entry;
   if (minutes < 0 || clearsDebt(entry.origin)) return { rates: entry.rates ?? [], expiresOn: null };
   return {
-    rates: [{ minutes, percent, factor: 1, restDay }],
+    rates: entry.rates ?? [{ minutes, percent, factor: 1, restDay }],
     expiresOn: entry.expiresOn ?? expiryOf(entry.date, rules),
   };
 }

@@ -6,7 +6,9 @@ import { percentsIn } from '../rates';
 export const debtOrigins = ['deduction', 'forgiveness'] as const;
 /** What an admin can post. An `opening` balance is what a previous system handed over. */
 export const postedOrigins = ['adjustment', 'opening', 'payout', ...debtOrigins] as const;
-export const bankOrigins = ['daily', ...postedOrigins] as const;
+/** A `transfer` takes credit or debt out of one branch's bank, or brings it into another's. */
+export const entryOrigins = [...postedOrigins, 'transfer'] as const;
+export const bankOrigins = ['daily', ...entryOrigins] as const;
 export type BankOrigin = (typeof bankOrigins)[number];
 
 export const clearsDebt = (origin: BankOrigin): boolean =>
@@ -28,7 +30,7 @@ export interface BankMovement {
   origin: BankOrigin;
   /** What it does to the balance. */
   minutes: Minutes;
-  /** The credit that it brings or, for a payout, that it pays. Each is positive. */
+  /** The credit that it brings or, for a payout or a transfer out, that it takes. Each is positive. */
   rates: RatedCredit[];
   /** The first date on which its credit is due for payout. */
   expiresOn: LocalDate | null;

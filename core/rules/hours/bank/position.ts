@@ -77,6 +77,14 @@ function move(bank: BankPosition, movement: BankMovement) {
   if (unratedMin < 0) bank.debtMin += spend(bank.credits.filter(mayOffset), -unratedMin);
 }
 
+/** What was due at the other branch is owed in money here too, so it pays off no debt. */
+function transfer(bank: BankPosition, movement: BankMovement) {
+  const { minutes, rates, expiresOn, date } = movement;
+  if (minutes < 0 && rates.length > 0) payOut(bank, rates);
+  else if (expiresOn && expiresOn <= date) rates.forEach((credit) => addAtRate(bank.due, credit));
+  else move(bank, movement);
+}
+
 /** The position at the end of `date`, from an earlier one and the movements since, in order. */
 export function advanceBank(
   start: BankPosition,
@@ -91,6 +99,7 @@ export function advanceBank(
   for (const movement of movements) {
     expire(bank, movement.date);
     if (movement.origin === 'payout') payOut(bank, movement.rates);
+    else if (movement.origin === 'transfer') transfer(bank, movement);
     else move(bank, movement);
   }
   expire(bank, date);

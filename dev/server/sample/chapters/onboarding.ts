@@ -8,6 +8,7 @@ import { inviteAdmin } from '@prumo/core/contracts/company/admins';
 import { createCompany } from '@prumo/core/contracts/company/companies';
 import { importEmployees } from '@prumo/core/contracts/employees/import';
 import { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
+import { siteEndpoints } from '@prumo/core/contracts/sites/sites';
 import { formatCpf } from '@prumo/core/rules/tax-ids';
 import { ApiClient, formWith } from '../../api-client';
 import { emailOf, SAMPLE_PASSWORD, sampleCompany, sampleShifts } from '../cast';
@@ -30,10 +31,10 @@ async function openBranch({ admin, company }: Sample) {
   const tokens = await admin.call(createCompany, {
     body: {
       ...sampleCompany,
-      name: 'Empório Ipê Amarelo Campinas',
+      nickname: 'Ipê Amarelo Campinas',
       cnpj: '12ABC345000269',
       address: 'Rua Coronel Quirino, 1500, Cambuí, Campinas/SP',
-      copyFrom: { companyId: company.id },
+      copyFrom: { companyId: company.id, holidays: true, agreements: true, payroll: true },
     },
   });
   const sheet = [
@@ -45,6 +46,16 @@ async function openBranch({ admin, company }: Sample) {
   await new ApiClient(admin.origin, tokens).post(importEmployees.path, formWith(sheet.join('\n')));
   // Signing in opens the company that was chosen last.
   await admin.call(switchCompany, { body: { companyId: company.id } });
+}
+
+async function addWarehouse({ admin, people }: Sample) {
+  const { id } = await admin.call(siteEndpoints.create, {
+    body: { name: 'Depósito da Lapa', lat: -23.5225, lng: -46.7031, radiusM: 120 },
+  });
+  await admin.call(employeeEndpoints.update, {
+    params: { id: people.ana.employee.id },
+    body: { siteIds: [id] },
+  });
 }
 
 async function addAccountant({ admin, context }: Sample) {
@@ -91,6 +102,7 @@ export const onboardingChapter: SampleChapter = {
     await hireWithoutEmail(sample);
     await refuseOneAddress(sample);
     await addAccountant(sample);
+    await addWarehouse(sample);
     await openBranch(sample);
   },
   logins: (_context, { code }) =>

@@ -1,4 +1,5 @@
 import { branchNameOf } from '@prumo/core/rules/company/branch-name';
+import { listOwnCompanies } from '@prumo/core/contracts/auth/auth';
 import { useFreshProfile } from '../../../hooks/auth/useSignIn';
 import { useTexts } from '../../../hooks/useTexts';
 import { navigationTexts } from '../../../locales/navigation';
@@ -12,6 +13,7 @@ import { WelcomeLayout } from '../../layouts/WelcomeLayout';
 import { SignOutQuestion } from '../../sync/SignOutQuestion';
 import { SwitchCompanyButton } from '../../sync/SwitchCompanyButton';
 import { SyncQueue } from '../../sync/SyncQueue';
+import { useApiQuery } from '../../../hooks/api/useApi';
 
 export function EmploymentEndedScreen() {
   const t = useTexts(syncTexts);
@@ -19,8 +21,12 @@ export function EmploymentEndedScreen() {
   const titleOf = useTexts(screenTitles);
   const session = useSession((state) => state.session);
   useFreshProfile();
+  // A transfer adds a company that this device has yet to hear of.
+  const fresh = useApiQuery(listOwnCompanies, {}).data;
   if (session?.kind !== 'leaver') return null;
-  const otherCompanies = session.profile.companies.filter(({ id }) => id !== session.companyId);
+  const otherCompanies = (fresh ?? session.profile).companies.filter(
+    ({ id }) => id !== session.companyId,
+  );
   return (
     <WelcomeLayout
       title={titleOf('EmploymentEnded')}

@@ -14,6 +14,7 @@ import { Text } from '../../common/Text';
 import { PageHead } from '../../layouts/Page';
 import { Stack } from '../../layouts/Stack';
 import { MonthAndTeam } from '../../reports/MonthAndTeam';
+import { BranchClosingsButton } from '../branches/BranchClosingsButton';
 import { ClosingList } from './ClosingList';
 import { ClosingSummary } from './ClosingSummary';
 import { TreatButton } from './TreatButton';
@@ -41,6 +42,7 @@ export function ClosingScreen() {
         actions={
           <>
             {closing?.open[0] && <TreatButton period={closing.open[0]} />}
+            <BranchClosingsButton month={scope.month} />
             {can('bank:post') && (
               <Button
                 mode="outlined"

@@ -1,6 +1,7 @@
 import { listAdmins } from '@prumo/core/contracts/company/admins';
 import { createCompany } from '@prumo/core/contracts/company/companies';
 import { branchNameOf } from '@prumo/core/rules/company/branch-name';
+import { recordOf } from '@prumo/core/record-of';
 import { useApiQuery } from '../../../hooks/api/useApi';
 import { useSignIn } from '../../../hooks/auth/useSignIn';
 import { useMember } from '../../../hooks/useMember';
@@ -15,13 +16,23 @@ import { FormSection } from '../../layouts/FormSection';
 import { Loaded } from '../../layouts/States';
 import { blankCompany, CompanyFields } from './setup/CompanyFields';
 import { setupTexts } from '../../../locales/company/setup';
+import { useHasAgreements } from '../../../hooks/agreements/useHasAgreements';
 
-const copyable = ['shifts', 'positions', 'parameters'] as const;
+const copyable = [
+  'shifts',
+  'positions',
+  'parameters',
+  'holidays',
+  'agreements',
+  'payroll',
+] as const;
 
 function BranchForm({ adminCpf }: { adminCpf: string }) {
   const t = useTexts(companyTexts);
   const setup = useTexts(setupTexts);
   const { companyId, branchName } = useMember();
+  const hasAgreements = useHasAgreements();
+  const offered = copyable.filter((part) => part !== 'agreements' || hasAgreements);
   const create = useSignIn(createCompany);
   const form = useSchemaForm({
     schema: createCompany.body,
@@ -29,7 +40,7 @@ function BranchForm({ adminCpf }: { adminCpf: string }) {
       ...blankCompany,
       nickname: '',
       adminCpf,
-      copyFrom: { companyId, shifts: true, positions: true, parameters: true },
+      copyFrom: { companyId, ...recordOf(copyable, () => true) },
     },
     async onSubmit(body) {
       await create({ body });
@@ -50,7 +61,7 @@ function BranchForm({ adminCpf }: { adminCpf: string }) {
       </FormSection>
       <FormSection legend={t('copy')}>
         <Text tone="neutral">{t('copyFrom', { name: branchName })}</Text>
-        {copyable.map((part) => (
+        {offered.map((part) => (
           <CheckboxField
             key={part}
             form={form}

@@ -10,7 +10,7 @@ import { changeFieldTexts } from '../../../locales/change-log/change-fields';
 import { commonTexts } from '../../../locales/common';
 import { employeeTexts } from '../../../locales/employees/employees';
 import { Callout } from '../../common/Callout';
-import { DateField, RecordField, SelectField, TextField } from '../../forms/fields';
+import { DateField, RecordField, RecordsField, SelectField, TextField } from '../../forms/fields';
 import { RecordEditor } from '../../forms/RecordEditor';
 import { FormSection } from '../../layouts/FormSection';
 import { Grid } from '../../layouts/Grid';

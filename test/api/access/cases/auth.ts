@@ -46,6 +46,7 @@ export default {
     input: ({ company }) => ({ body: { companyId: company.id } }),
   },
   'GET /me': { allowed: anyPerson },
+  'GET /me/companies': { allowed: anyPerson },
   'PATCH /me': { allowed: anyPerson, input: () => ({ body: { language: 'en' } }) },
   'POST /me/password': {
     allowed: anyPerson,

@@ -14,6 +14,10 @@ export async function setupForms({ company }) {
     deactivate: [[`/teams/edit/${team.id}`, 'Deactivate'], 'Deactivate', 'Record deactivated'],
     reactivate: [[], 'Reactivate', 'Record reactivated'],
     'new position': [['/positions/edit', { 'Position title': 'Padeiro' }], ...CREATED],
+    'new site': [
+      ['/sites/edit', { 'Site name': 'Centro', Latitude: '-23.5', Longitude: '-46.6' }],
+      ...CREATED,
+    ],
     'new shift': [['/shifts/edit', { 'Shift name': 'Comercial' }], ...CREATED],
     'new holiday': [
       ['/holidays/edit', { 'Holiday name': 'Padroeira', Date: '02022027' }],

@@ -22,6 +22,10 @@ import { Row } from '../../../layouts/Stack';
 import { ConfirmDialog } from '../../../modals/ConfirmDialog';
 import { Dialog } from '../../../modals/Dialog';
 import { EffectOnHours } from '../../../previews/EffectPreview';
+import { useMember } from '../../../../hooks/useMember';
+import { branchTexts } from '../../../../locales/branches/branches';
+import { TransferDialog } from '../../branches/TransferDialog';
+import { UndoTransferDialog } from '../../branches/UndoTransferDialog';
 
 const lastDay = z.object({ terminatedOn: field.date });
 
@@ -101,7 +105,9 @@ export function Employment({ person }: { person: Employee }) {
   const screens = useScreens();
   const [asked, setAsked] = useState<{ Question: typeof UndoDialog; person: Employee }>();
   const asking = (Question: typeof UndoDialog) => () => setAsked({ Question, person });
-  const { id, terminatedOn, employed } = person;
+  const { id, terminatedOn, employed, transferredTo } = person;
+  const branches = useTexts(branchTexts);
+  const hasBranches = useMember().profile.companies.length > 1;
   return (
     <FormSection legend={page('employment')}>
       <Text>
@@ -111,8 +117,18 @@ export function Employment({ person }: { person: Employee }) {
             })
           : page('employment.open')}
       </Text>
+      {transferredTo && (
+        <Text>
+          {branches('goneTo', { name: transferredTo.name, date: format.date(transferredTo.date) })}
+        </Text>
+      )}
       <Row wrap>
-        {terminatedOn ? (
+        {hasBranches && !terminatedOn && (
+          <Button mode="tonal" label={branches('transfer')} onPress={asking(TransferDialog)} />
+        )}
+        {transferredTo ? (
+          <Button mode="outlined" label={branches('undo')} onPress={asking(UndoTransferDialog)} />
+        ) : terminatedOn ? (
           <>
             <Button
               mode="tonal"

@@ -1,5 +1,6 @@
 import cash from '@iconify-icons/mdi/cash-multiple';
 import cashMinus from '@iconify-icons/mdi/cash-minus';
+import swap from '@iconify-icons/mdi/swap-horizontal';
 import eraser from '@iconify-icons/mdi/eraser';
 import flag from '@iconify-icons/mdi/flag-outline';
 import minus from '@iconify-icons/mdi/minus';
@@ -26,6 +27,7 @@ const postedIcons = {
   payout: cash,
   deduction: cashMinus,
   forgiveness: eraser,
+  transfer: swap,
 };
 
 function EntryCard({ line }: { line: StatementLine }) {

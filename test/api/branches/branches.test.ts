@@ -1,0 +1,251 @@
+import { carryTransferredBanks } from '@prumo/backend/services/branches/jobs';
+import { presets } from '@prumo/core/rules/payroll/presets';
+import { ApiClient } from '@prumo/dev/server/api-client';
+import { describe, expect, test } from 'vitest';
+import { openBranch } from '../../support/branches';
+import { foundCompany, PASSWORD, phonePunch, STANDARD_SHIFT } from '../../support/company';
+import { useServer } from '../../support/use-server';
+
+const server = await useServer();
+
+/** Ana has an hour that is due, two hours at 100%, and half an hour from 31 March. */
+async function twoBranches() {
+  const company = await foundCompany(server, { nickname: 'Matriz' });
+  const { admin } = company;
+  const { id: shiftId } = await company.addShift({ ...STANDARD_SHIFT, weekDays: [3] });
+  const { id: positionId } = await admin.post('/positions', { title: 'Padeira' });
+  const ana = await company.addUser({ shiftId, positionId, trackedFrom: '2027-03-31' });
+  const post = (entry) =>
+    admin.post(`/employees/${ana.id}/bank`, {
+      origin: 'opening',
+      date: '2027-03-01',
+      reason: 'From the old system',
+      ...entry,
+    });
+  await post({ minutes: 60, expiresOn: '2027-03-15' });
+  await post({ minutes: 120, overtimeClass: 100, expiresOn: '2027-05-10' });
+  await company.punch(ana, '2027-03-31', '08:00 12:00 13:00 17:30');
+
+  const branch = await openBranch(company, { nickname: 'Campinas' });
+  const order = { companyId: branch.id, teamId: branch.team.id, date: '2027-04-01' };
+  const transfer = (change, query = '') =>
+    admin.post(`/employees/${ana.id}/transfer${query}`, { ...order, ...change });
+  const bankHere = () => admin.get(`/employees/${ana.id}/bank`);
+  const bankThere = ({ id }) => branch.admin.get(`/employees/${id}/bank`);
+  return { company, admin, ana, branch, order, post, transfer, bankHere, bankThere };
+}
+
+const WHOLE_BANK = { balanceMin: 210, dueMin: 60, nextExpiryOn: '2027-05-10' };
+const NO_BANK = { balanceMin: 0, dueMin: 0, payableMin: 0, debtMin: 0 };
+
+async function closeMarch(admin) {
+  for (const { id } of (await admin.get('/periods?month=2027-03')).items)
+    await admin.post(`/periods/${id}/close`, { acknowledged: true });
+}
+
+async function profileAfterSignIn(credentials) {
+  const tokens = await new ApiClient(server.origin).post('/auth/login', {
+    ...credentials,
+    password: PASSWORD,
+  });
+  return new ApiClient(server.origin, tokens).get('/me');
+}
+
+describe('a transfer', () => {
+  test('takes the hiring date, login, vacations and bank, and leaves nothing to pay', async () => {
+    const { admin, ana, branch, transfer, bankHere, bankThere } = await twoBranches();
+    await admin.post('/vacations', {
+      employeeId: ana.id,
+      start: '2027-02-01',
+      end: '2027-02-14',
+      status: 'approved',
+    });
+    await admin.post('/vacations', {
+      employeeId: ana.id,
+      start: '2027-07-05',
+      end: '2027-07-14',
+      status: 'approved',
+    });
+    const { years } = await admin.get(`/employees/${ana.id}/vacation-balance`);
+
+    const preview = await transfer({}, '?dryRun=true');
+    expect(preview.bank).toMatchObject(WHOLE_BANK);
+    expect(
+      Object.fromEntries(preview.effect.people.map((one) => [one.employeeId, one.bankMin])),
+    ).toEqual({ [ana.id]: -210, [preview.id]: 210 });
+    expect((await branch.admin.get('/employees')).items).toEqual([]);
+
+    const there = await transfer();
+    expect(there).toMatchObject({
+      companyId: branch.id,
+      hiredOn: ana.hiredOn,
+      registration: ana.registration,
+      positionTitle: 'Padeira',
+    });
+    expect(await admin.get(`/employees/${ana.id}`)).toMatchObject({
+      terminatedOn: '2027-03-31',
+      transferredTo: { name: 'Campinas' },
+    });
+    expect(await bankHere()).toMatchObject(NO_BANK);
+    expect(await bankThere(there)).toMatchObject(WHOLE_BANK);
+    const [{ totals }] = (await admin.get('/payroll/totals?month=2027-03')).people;
+    expect(Object.values(totals).filter(Boolean)).toEqual([]);
+    expect((await branch.admin.get(`/employees/${there.id}/vacation-balance`)).years).toEqual(
+      years,
+    );
+    expect((await profileAfterSignIn({ email: ana.email })).membership).toMatchObject({
+      employeeId: there.id,
+    });
+    expect((await ana.client.get('/me/companies')).companies).toMatchObject([{ id: branch.id }]);
+    for (const client of [admin, branch.admin])
+      expect(await client.get('/reports/audit')).toMatchObject({ intact: true });
+
+    server.setTime('2027-05-10 10:00');
+    expect((await bankThere(there)).due).toEqual([
+      { percent: 50, minutes: 60 },
+      { percent: 100, minutes: 120 },
+    ]);
+  });
+
+  test('can be recorded after both branches have closed the month before it', async () => {
+    const { admin, branch, transfer, bankHere, bankThere } = await twoBranches();
+    await branch.addEmployee();
+    for (const client of [admin, branch.admin]) await closeMarch(client);
+    expect(await bankThere(await transfer())).toMatchObject(WHOLE_BANK);
+    expect(await bankHere()).toMatchObject(NO_BANK);
+  });
+
+  test('that is scheduled moves the bank on its day, and later corrections follow it', async () => {
+    const { company, ana, post, transfer, bankHere, bankThere } = await twoBranches();
+    const there = await transfer({ date: '2027-04-07' });
+    await carryTransferredBanks.run(server.context);
+    expect(await bankHere()).toMatchObject(WHOLE_BANK);
+    expect((await profileAfterSignIn({ email: ana.email })).membership.companyId).toBe(company.id);
+
+    server.setTime('2027-04-07 00:10');
+    await carryTransferredBanks.run(server.context);
+    expect(await bankThere(there)).toMatchObject(WHOLE_BANK);
+    await post({ origin: 'adjustment', minutes: -20, date: '2027-04-02' });
+    for (let run = 0; run < 2; run++) await carryTransferredBanks.run(server.context);
+    expect(await bankHere()).toMatchObject(NO_BANK);
+    expect(await bankThere(there)).toMatchObject({ balanceMin: 190, dueMin: 60 });
+  });
+
+  test('can be undone, and made again, until the person punches there', async () => {
+    const { admin, ana, branch, transfer, bankHere, bankThere } = await twoBranches();
+    const undo = () => admin.post(`/employees/${ana.id}/transfer/cancel`, {});
+    const mistaken = await transfer();
+    await expect(admin.patch(`/employees/${ana.id}`, { active: true })).rejects.toMatchObject({
+      code: 'employee_transferred',
+    });
+    await expect(transfer()).rejects.toMatchObject({ code: 'transfer_of_leaver' });
+    expect(await undo()).toMatchObject({ active: true, transferredTo: null });
+    expect(await bankHere()).toMatchObject(WHOLE_BANK);
+    expect(await bankThere(mistaken)).toMatchObject(NO_BANK);
+    expect((await ana.client.get('/me')).companies).toHaveLength(1);
+
+    expect(await bankThere(await transfer({ date: '2027-04-05' }))).toMatchObject(WHOLE_BANK);
+    const tokens = await ana.client.post('/auth/switch-company', { companyId: branch.id });
+    await new ApiClient(server.origin, tokens).post('/punches', phonePunch(server));
+    await expect(undo()).rejects.toMatchObject({ code: 'transfer_under_way' });
+  });
+
+  test('that is refused changes nothing at either branch', async () => {
+    const { company, admin, ana, branch, transfer, bankHere } = await twoBranches();
+    const stranger = await foundCompany(server);
+    const { registration } = await branch.addEmployee();
+    for (const [change, code] of [
+      [{ companyId: stranger.id, teamId: stranger.team.id }, 'access_denied'],
+      [{ teamId: company.team.id }, 'access_denied'],
+      [{ date: '2027-03-31' }, 'transfer_over_punches'],
+      [{ registration }, 'registration_taken'],
+    ])
+      await expect(transfer(change)).rejects.toMatchObject({ code });
+    await server.sql(`update memberships set role = 'manager' where company_id = $1`, [branch.id]);
+    await expect(transfer()).rejects.toMatchObject({ status: 403 });
+    expect(await admin.get(`/employees/${ana.id}`)).toMatchObject({ active: true });
+    expect(await bankHere()).toMatchObject(WHOLE_BANK);
+  });
+
+  test('takes a login that has no e-mail out of the old branch’s hands', async () => {
+    const { company, admin, branch, order } = await twoBranches();
+    const { id, cpf } = await company.addEmployee();
+    const issueCode = () => admin.post(`/employees/${id}/activation-code`, {});
+    await admin.post('/auth/activate', { ...(await issueCode()), cpf, password: PASSWORD });
+    await admin.post(`/employees/${id}/transfer`, { ...order, date: '2027-04-06' });
+    await expect(issueCode()).rejects.toMatchObject({ code: 'nobody_to_activate' });
+    server.setTime('2027-04-06 10:00');
+    for (const { code: companyCode } of [company, branch])
+      expect((await profileAfterSignIn({ companyCode, cpf })).membership.companyId).toBe(branch.id);
+  });
+});
+
+test('one board shows the closing of each branch that the caller administers', async () => {
+  const { company, admin, branch } = await twoBranches();
+  await branch.addEmployee();
+  await closeMarch(admin);
+  const boardOf = async (client) => (await client.get('/branches/closings?month=2027-03')).items;
+  expect(await boardOf(admin)).toMatchObject([
+    { nickname: 'Campinas', status: 'open', people: 1, closedPeople: 0 },
+    { nickname: 'Matriz', status: 'closed', closedTeams: 1, closedPeople: 1 },
+  ]);
+  expect(await boardOf(await company.addOutsider('admin'))).toMatchObject([{ nickname: 'Matriz' }]);
+});
+
+test('a new branch copies holidays, agreements and payroll settings, but not the company’s code', async () => {
+  const company = await foundCompany(server);
+  const { admin } = company;
+  await admin.post('/holidays', { name: 'Padroeira', date: '2027-06-02', scope: 'national' });
+  const agreement = await admin.post('/agreements', { name: 'Padeiros', minBreakMin: 30 });
+  const layout = await admin.post('/payroll/layouts', {
+    name: 'Do contador',
+    definition: presets.sage,
+  });
+  await admin.patch('/payroll/settings', {
+    companyCode: '7',
+    layout: layout.id,
+    items: { overtime50: { code: '150', sent: true } },
+  });
+
+  const branch = await openBranch(company, {
+    copyFrom: { companyId: company.id, holidays: true, agreements: true, payroll: true },
+  });
+  expect((await branch.admin.get('/holidays')).items).toMatchObject([{ name: 'Padroeira' }]);
+  const settings = await branch.admin.get('/payroll/settings');
+  expect(settings).toMatchObject({ companyCode: null, items: { overtime50: { code: '150' } } });
+  expect(await branch.admin.get(`/payroll/layouts/${settings.layout}`)).toMatchObject({
+    name: 'Do contador',
+  });
+
+  const { id } = await company.addEmployee({ agreementId: agreement.id });
+  const there = await admin.post(`/employees/${id}/transfer`, {
+    companyId: branch.id,
+    teamId: branch.team.id,
+    date: '2027-04-05',
+  });
+  expect(await branch.admin.get(`/agreements/${there.agreementId}`)).toMatchObject({
+    name: 'Padeiros',
+    minBreakMin: 30,
+  });
+});
+
+test('a refresh can name another session of its own sign-in, and of no other', async () => {
+  const company = await foundCompany(server);
+  const branch = await openBranch(company);
+  const anyone = new ApiClient(server.origin);
+  const signIn = () =>
+    anyone.post('/auth/login', { email: company.adminEmail, password: PASSWORD });
+  const [firstTab, otherDevice] = [await signIn(), await signIn()];
+  let { refreshToken } = await new ApiClient(server.origin, firstTab).post('/auth/switch-company', {
+    companyId: company.id,
+  });
+  for (const [tokens, { id }] of [
+    [firstTab, branch],
+    [otherDevice, company],
+  ]) {
+    const [sessionId] = tokens.refreshToken.split('.');
+    const fresh = await anyone.post('/auth/refresh', { refreshToken, sessionId });
+    ({ refreshToken } = fresh);
+    expect((await new ApiClient(server.origin, fresh).get('/company')).id).toBe(id);
+  }
+});
