@@ -1,4 +1,4 @@
-import { placeAgainst } from '@prumo/core/rules/punches/geofence';
+import { placeAmong } from '@prumo/core/rules/punches/geofence';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
@@ -24,7 +24,7 @@ test('every pin is in view, as far from the site as the geofence measures it', (
       const { x, y } = pointOf(pin, frame);
       expect(Math.min(x, y, 358 - x, 220 - y)).toBeGreaterThan(MARKER_SIZE / 2);
       const drawnM = Math.hypot(x - centre.x, y - centre.y) * frame.metresPerPoint;
-      const { distanceM } = placeAgainst(site, pin);
+      const { distanceM } = placeAmong([site], pin);
       expect(Math.abs(drawnM - distanceM)).toBeLessThan(1 + distanceM / 100);
     }
   });
