@@ -1,3 +1,4 @@
+import type { Employer } from '@prumo/core/contracts/company/employer';
 import { punchEvents, punchMethods, punchSources } from '@prumo/core/contracts/punches/punches';
 import type { Site } from '@prumo/core/rules/punches/geofence';
 import type { Instant } from '@prumo/core/time/units';
@@ -14,7 +15,6 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { Employer } from '@prumo/core/contracts/company/employer';
 import { moment } from './columns';
 import { owningCompany } from './company';
 

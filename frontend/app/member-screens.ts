@@ -1,9 +1,9 @@
 import { agreementScreens } from './admin/agreement-screens';
+import { branchScreens } from './admin/branch-screens';
 import { changeLogScreens } from './admin/change-log-screens';
 import { companyScreens } from './admin/company-screens';
 import { employeeScreens } from './admin/employee-screens';
 import { inspectionScreens } from './admin/inspection-screens';
-import { branchScreens } from './admin/branch-screens';
 import { siteScreens } from './admin/site-screens';
 import { scheduleScreens } from './admin/schedule-screens';
 import { terminalAdminScreens } from './admin/terminal-screens';

@@ -1,10 +1,10 @@
 import { hash } from 'node:crypto';
+import { employer } from '@prumo/core/contracts/company/employer';
 import { bankSummary } from '@prumo/core/contracts/hours/bank';
 import { planRewrite } from '@prumo/core/contracts/hours/plan-rewrites';
 import { settledDay } from '@prumo/core/contracts/hours/settled-day';
 import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
 import * as z from 'zod';
-import { employer } from '@prumo/core/contracts/company/employer';
 
 /** Once a version is released, changing any of these shapes needs a new one. See `versions.ts`. */
 export const SEAL_VERSION = 2;

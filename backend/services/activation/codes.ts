@@ -12,6 +12,7 @@ import { and, isNull, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import { onlyRow } from '../../data/errors';
 import { stillEmployedOn } from '../../data/headcount';
+import { transferredTo } from '../../data/transfers';
 import { employees, teams } from '../../models/employees';
 import type { Actor } from '../actor';
 import { storeCodes } from '../auth/one-time-codes';
@@ -24,7 +25,6 @@ import { logChanges } from '../change-log/write';
 import { renderPdf } from '../../plumbing/pdf/render';
 import { randomReadableCode, signFor } from '../secrets';
 import type { drawActivationSlips } from './draw-slips';
-import { transferredTo } from '../../data/transfers';
 
 /** A code is short enough to type, so what is stored is keyed, and works for one person only. */
 export const sealCode = (context: Context, employeeId: string, code: string) =>

@@ -6,6 +6,7 @@ import type { DateRange } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
 import { insertMany, isAnyOf } from '../../data/bulk';
 import type { Transaction } from '../../data/database';
+import { employerColumns } from '../../data/employer';
 import { periodIdOf } from '../../data/period-ids';
 import { lastAssignmentIn } from '../../data/period-people';
 import { postedBetween } from '../../data/seals/bank-entries';
@@ -20,7 +21,6 @@ import { loadStoredDays } from '../hours/stored-days';
 import { sumPay } from '../payroll/pay';
 import { isDayOf, type Settled } from '../hours/settled-days';
 import type { DatedScope } from './scope';
-import { employerColumns } from '../../data/employer';
 
 function loadParties(tx: Transaction, employeeIds: string[], range: DateRange) {
   const { id, name, cpf, registration, hiredOn } = employees;

@@ -4,14 +4,14 @@ import type {
   createCompany,
   updateCompany,
 } from '@prumo/core/contracts/company/companies';
+import { employer } from '@prumo/core/contracts/company/employer';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { defaultParameters } from '@prumo/core/rules/agreements/parameters';
+import type { EmployerIds } from '@prumo/core/rules/tax-ids';
 import { EARLIEST_DATE } from '@prumo/core/time/calendar';
 import { localDateOf } from '@prumo/core/time/zone';
 import { and, eq, isNull } from 'drizzle-orm';
-import { employer } from '@prumo/core/contracts/company/employer';
-import type { EmployerIds } from '@prumo/core/rules/tax-ids';
 import type { Queryable } from '../../data/database';
 import { onlyRow, refuseConflicts } from '../../data/errors';
 import { accounts, memberships } from '../../models/auth';

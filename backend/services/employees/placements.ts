@@ -10,8 +10,8 @@ import { assignments, employees, teams } from '../../models/employees';
 import { shifts } from '../../models/schedules/shifts';
 import type { Actor } from '../actor';
 import { employeeInReach } from '../reach';
-import type { DatedKind } from '../timelines/kind';
 import { loadSiteNamer } from '../sites/choose';
+import type { DatedKind } from '../timelines/kind';
 
 const { teamId, shiftId, agreementId, regime, siteIds } = assignments;
 const placement = { teamId, shiftId, agreementId, regime, siteIds };

@@ -1,5 +1,5 @@
-import { and, between, eq, gt, isNotNull, ne, or } from 'drizzle-orm';
 import { taxIdOf } from '@prumo/core/rules/tax-ids';
+import { and, between, eq, gt, isNotNull, ne, or } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import { bankEntries } from '../../models/hours';
 import { dayColumns, daysIn } from '../hours/settled-days';

@@ -1,6 +1,7 @@
 import type { InspectionQuery } from '@prumo/core/contracts/inspection/inspection';
 import type { DateRange } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
+import { employerColumns } from '../../data/employer';
 import { onlyRow } from '../../data/errors';
 import { companies } from '../../models/company';
 import type { ZipEntry } from '../../plumbing/zip';
@@ -11,7 +12,6 @@ import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { describeCompliance } from './compliance';
 import type { FileFacts } from './layouts/fields';
 import { trackProgress, type ReportProgress } from './progress';
-import { employerColumns } from '../../data/employer';
 
 /** What every writer of one export works from. */
 export interface ExportOrder {

@@ -1,6 +1,7 @@
 import { RECEIPT_CHECK_PATH, type Receipt } from '@prumo/core/contracts/receipts/receipts';
 import { fixedOffsetAt, localDateOf, localTimeWithSecondsOf } from '@prumo/core/time/zone';
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { employerColumns } from '../../data/employer';
 import { subquery } from '../../data/subquery';
 import { companies } from '../../models/company';
 import { annulments, ledgerRecords, punches } from '../../models/ledger';
@@ -8,7 +9,6 @@ import { employees } from '../../models/employees';
 import type { Context } from '../context';
 import { activeSigner } from '../../plumbing/signing/active-signer';
 import { checkCodeOf } from './check-code';
-import { employerColumns } from '../../data/employer';
 
 /** A receipt reads the same years later, even after a name or an address has changed. */
 const lastRecordBeforePunch = <Content>(employeeIdTest: SQL) =>

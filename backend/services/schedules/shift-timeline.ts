@@ -9,9 +9,9 @@ import { insertMany, isAnyOf } from '../../data/bulk';
 import { shifts, shiftVersions } from '../../models/schedules/shifts';
 import type { Actor } from '../actor';
 import { peopleAssignedTo } from '../hours/assigned-people';
+import { loadSiteNamer } from '../sites/choose';
 import type { DatedKind } from '../timelines/kind';
 import { spanOf } from '../timelines/revise';
-import { loadSiteNamer } from '../sites/choose';
 
 const areOurs = ({ companyId }: Actor, ids: string[]) =>
   and(isAnyOf(shifts.id, ids), eq(shifts.companyId, companyId));

@@ -16,10 +16,10 @@ import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { editEntries, fieldChanges, logChanges } from '../change-log/write';
 import { hoursTransaction } from '../hours/change-hours';
+import { NO_SITES, siteIdsAfter } from '../sites/shift-sites';
 import { addChange } from '../timelines/add';
 import { readShift } from './read-shifts';
 import { shiftTimeline } from './shift-timeline';
-import { NO_SITES, siteIdsAfter } from '../sites/shift-sites';
 
 type ShiftChange = BodyOf<typeof shiftEndpoints.update>;
 
@@ -39,13 +39,11 @@ export const addShift = (
         .catch(refuseTakenName),
     );
     const siteIds = await siteIdsAfter(tx, actor, { ...NO_SITES, name }, draft);
-    await tx
-      .insert(shiftVersions)
-      .values({
-        shiftId: id,
-        effectiveFrom: EARLIEST_DATE,
-        value: newShift({ ...draft, siteIds }),
-      });
+    await tx.insert(shiftVersions).values({
+      shiftId: id,
+      effectiveFrom: EARLIEST_DATE,
+      value: newShift({ ...draft, siteIds }),
+    });
     await logChanges(tx, actor, [
       { subject: 'shift', action: 'created', subjectId: id, subjectName: name },
     ]);

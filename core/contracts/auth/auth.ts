@@ -1,10 +1,10 @@
 import * as z from 'zod';
 import { memberRoles, type Role } from '../../rules/access';
+import { employerIds } from '../company/employer';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { languages } from '../language';
 import { problem } from '../refusal';
-import { employerIds } from '../company/employer';
 
 /** A browser sends this header to have its refresh token kept in a cookie that scripts cannot read. */
 export const COOKIE_SESSION_HEADER = 'x-cookie-session';

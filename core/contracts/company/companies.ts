@@ -1,6 +1,6 @@
-import * as z from 'zod';
 import { isValidCaepf } from '@brazilian-utils/brazilian-utils/is-valid-caepf';
 import { isValidCno } from '@brazilian-utils/brazilian-utils/is-valid-cno';
+import * as z from 'zod';
 import { tokens } from '../auth/auth';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';

@@ -9,8 +9,8 @@ import { endpoint } from '../endpoint';
 import { companyReason } from '../requests/company-reason';
 import { datedPlan } from '../schedules/plan-changes';
 import { shiftDefinition } from '../schedules/shifts';
-import { bankSummary } from './bank';
 import { keptSite } from '../sites/sites';
+import { bankSummary } from './bank';
 
 const versionsOf = <Value extends z.ZodType>(value: Value) =>
   z.array(z.object({ effectiveFrom: z.string(), value }));

@@ -1,7 +1,7 @@
 import * as z from 'zod';
+import { employer } from '../company/employer';
 import { endpoint } from '../endpoint';
 import { punchMethods } from '../punches/punches';
-import { employer } from '../company/employer';
 
 /** Portaria 671 prescribes these words, so they are never translated. */
 export const RECEIPT_TITLE = 'Comprovante de Registro de Ponto do Trabalhador';

@@ -1,9 +1,9 @@
 import * as z from 'zod';
+import { employer } from '../company/employer';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { receipt } from '../receipts/receipts';
-import { employer } from '../company/employer';
 
 // What a device calls as a terminal.
 

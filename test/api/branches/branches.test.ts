@@ -116,13 +116,16 @@ describe('a transfer', () => {
   });
 
   test('that is scheduled moves the bank on its day, and later corrections follow it', async () => {
-    const { company, ana, post, transfer, bankHere, bankThere } = await twoBranches();
+    const { company, admin, ana, post, transfer, bankHere, bankThere } = await twoBranches();
     const there = await transfer({ date: '2027-04-07' });
     await carryTransferredBanks.run(server.context);
     expect(await bankHere()).toMatchObject(WHOLE_BANK);
     expect((await profileAfterSignIn({ email: ana.email })).membership.companyId).toBe(company.id);
 
     server.setTime('2027-04-07 00:10');
+    expect((await admin.get('/bank/standings?month=2027-04')).people).toMatchObject([
+      { hasLeft: false },
+    ]);
     await carryTransferredBanks.run(server.context);
     expect(await bankThere(there)).toMatchObject(WHOLE_BANK);
     await post({ origin: 'adjustment', minutes: -20, date: '2027-04-02' });

@@ -1,6 +1,6 @@
 import { fiscalDateTime } from '@prumo/core/rules/punches/chains';
-import type { LocalDate, Minutes, Zone } from '@prumo/core/time/units';
 import { taxIdOf } from '@prumo/core/rules/tax-ids';
+import type { LocalDate, Minutes, Zone } from '@prumo/core/time/units';
 import type { CodedSchedule } from '../schedule-codes';
 import type { TreatedMark } from '../../hours/treated-days';
 import { hhmm, latin1Text, taxIdKind, type FileFacts } from './fields';

@@ -1,9 +1,9 @@
+import type { Employer } from '@prumo/core/contracts/company/employer';
 import { partsOfFiscalRecord } from '@prumo/core/rules/punches/chains';
+import { taxIdOf } from '@prumo/core/rules/tax-ids';
 import { dayFirst } from '@prumo/core/time/calendar';
 import type { Instant, LocalDate, Zone } from '@prumo/core/time/units';
 import { localDateOf, localTimeOf } from '@prumo/core/time/zone';
-import type { Employer } from '@prumo/core/contracts/company/employer';
-import { taxIdOf } from '@prumo/core/rules/tax-ids';
 import { trailerOf, type AfdLayout } from './afd';
 import { changeLetters, digits, hhmm, padded, taxIdKind } from './fields';
 

@@ -1,8 +1,8 @@
+import type { Employer } from '@prumo/core/contracts/company/employer';
 import { fiscalDateTime } from '@prumo/core/rules/punches/chains';
+import { taxIdOf } from '@prumo/core/rules/tax-ids';
 import type { Zone } from '@prumo/core/time/units';
 import { crc16kermit } from 'crc';
-import type { Employer } from '@prumo/core/contracts/company/employer';
-import { taxIdOf } from '@prumo/core/rules/tax-ids';
 import type { ledgerRecords } from '../../../models/ledger';
 import { blank, changeLetters, digits, padded, SIGNATURE_LINE, taxIdKind } from './fields';
 import type { FileFacts } from './fields';

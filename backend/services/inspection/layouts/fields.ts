@@ -1,5 +1,5 @@
-import type { DateRange, Instant, LocalTime, Zone } from '@prumo/core/time/units';
 import type { Employer } from '@prumo/core/contracts/company/employer';
+import type { DateRange, Instant, LocalTime, Zone } from '@prumo/core/time/units';
 
 /** What the header of every inspection file says. */
 export interface FileFacts extends DateRange {

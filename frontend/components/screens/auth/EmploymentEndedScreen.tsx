@@ -1,5 +1,6 @@
-import { branchNameOf } from '@prumo/core/rules/company/branch-name';
 import { listOwnCompanies } from '@prumo/core/contracts/auth/auth';
+import { branchNameOf } from '@prumo/core/rules/company/branch-name';
+import { useApiQuery } from '../../../hooks/api/useApi';
 import { useFreshProfile } from '../../../hooks/auth/useSignIn';
 import { useTexts } from '../../../hooks/useTexts';
 import { navigationTexts } from '../../../locales/navigation';
@@ -13,7 +14,6 @@ import { WelcomeLayout } from '../../layouts/WelcomeLayout';
 import { SignOutQuestion } from '../../sync/SignOutQuestion';
 import { SwitchCompanyButton } from '../../sync/SwitchCompanyButton';
 import { SyncQueue } from '../../sync/SyncQueue';
-import { useApiQuery } from '../../../hooks/api/useApi';
 
 export function EmploymentEndedScreen() {
   const t = useTexts(syncTexts);

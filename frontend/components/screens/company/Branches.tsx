@@ -1,7 +1,7 @@
 import plus from '@iconify-icons/mdi/plus';
 import { switchCompany } from '@prumo/core/contracts/auth/auth';
-import { describeIdsOf } from '@prumo/core/rules/tax-ids';
 import { branchNameOf } from '@prumo/core/rules/company/branch-name';
+import { describeIdsOf } from '@prumo/core/rules/tax-ids';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useSignIn } from '../../../hooks/auth/useSignIn';
 import { useAction } from '../../../hooks/useAction';

@@ -5,9 +5,9 @@ import {
   updateCompany,
   type Company,
 } from '@prumo/core/contracts/company/companies';
+import { branchNameOf } from '@prumo/core/rules/company/branch-name';
 import { describeIdsOf } from '@prumo/core/rules/tax-ids';
 import { useState } from 'react';
-import { branchNameOf } from '@prumo/core/rules/company/branch-name';
 import { radii } from '../../../constants/theme';
 import { useApiMutation, useApiQuery } from '../../../hooks/api/useApi';
 import { useOpened } from '../../../hooks/api/useOpened';

@@ -1,13 +1,15 @@
 import { listAdmins } from '@prumo/core/contracts/company/admins';
 import { createCompany } from '@prumo/core/contracts/company/companies';
-import { branchNameOf } from '@prumo/core/rules/company/branch-name';
 import { recordOf } from '@prumo/core/record-of';
+import { branchNameOf } from '@prumo/core/rules/company/branch-name';
+import { useHasAgreements } from '../../../hooks/agreements/useHasAgreements';
 import { useApiQuery } from '../../../hooks/api/useApi';
 import { useSignIn } from '../../../hooks/auth/useSignIn';
 import { useMember } from '../../../hooks/useMember';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
 import { companyTexts } from '../../../locales/company/company';
+import { setupTexts } from '../../../locales/company/setup';
 import { notify } from '../../../stores/notices';
 import { Text } from '../../common/Text';
 import { CheckboxField, TextField } from '../../forms/fields';
@@ -15,8 +17,6 @@ import { FormPage } from '../../forms/FormPage';
 import { FormSection } from '../../layouts/FormSection';
 import { Loaded } from '../../layouts/States';
 import { blankCompany, CompanyFields } from './setup/CompanyFields';
-import { setupTexts } from '../../../locales/company/setup';
-import { useHasAgreements } from '../../../hooks/agreements/useHasAgreements';
 
 const copyable = [
   'shifts',

@@ -1,14 +1,16 @@
 import { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
 import { regimes, sexes } from '@prumo/core/rules/employees/person';
-import { useWatch } from 'react-hook-form';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { useWatch } from 'react-hook-form';
 import { useHasAgreements } from '../../../hooks/agreements/useHasAgreements';
+import { useSites } from '../../../hooks/sites/useSites';
 import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
 import { changeFieldTexts } from '../../../locales/change-log/change-fields';
 import { commonTexts } from '../../../locales/common';
 import { employeeTexts } from '../../../locales/employees/employees';
+import { siteTexts } from '../../../locales/sites/sites';
 import { Callout } from '../../common/Callout';
 import { DateField, RecordField, RecordsField, SelectField, TextField } from '../../forms/fields';
 import { RecordEditor } from '../../forms/RecordEditor';
@@ -18,8 +20,6 @@ import { BackDatingReason } from '../../timelines/BackDatingReason';
 import { BadgeSection } from './badges/BadgeSection';
 import { AccessSection } from './AccessSection';
 import { employeeSchema, formValuesOf, lateAssignment, type SectionProps } from './employee-form';
-import { useSites } from '../../../hooks/sites/useSites';
-import { siteTexts } from '../../../locales/sites/sites';
 
 function Identity({ form }: SectionProps) {
   const t = useTexts(employeeTexts);

@@ -17,11 +17,11 @@ import { Row, Stack } from '../../layouts/Stack';
 import { PageMessage } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
 import { PinMap } from '../../maps/PinMap';
+import { sitesOf } from '../../maps/sites-of';
 import { pinsOf } from './events/pins';
 import { PunchCard, THUMBNAIL_SIZE } from './events/PunchCard';
 import { PunchDialog } from './events/PunchDialog';
 import { PresenceTag } from './PresenceTag';
-import { sitesOf } from '../../maps/sites-of';
 
 const PAGE_SIZE = 250;
 

@@ -1,8 +1,8 @@
 import { getToday } from '@prumo/core/contracts/hours/today';
 import { always, at, punchesOn, standard, times } from '@prumo/core/rules/hours/timesheet.fixtures';
 import { outlookAt } from '@prumo/core/rules/hours/today/outlook';
-import { expect, test } from 'vitest';
 import { workdayRulesAt } from '@prumo/core/rules/punches/workday-rules';
+import { expect, test } from 'vitest';
 import { openTestDatabase } from '../database.fixtures';
 import { migrate } from '../migrate';
 import { readSnapshot, writeSnapshot } from '../snapshots';

@@ -1,12 +1,14 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { earlierOf } from '@prumo/core/time/calendar';
-import type { Month } from '@prumo/core/time/units';
+import type { LocalDate, Month } from '@prumo/core/time/units';
 import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../../../../data/bulk';
 import { loadPayMonth } from '../../../../data/closed-periods';
 import type { Queryable } from '../../../../data/database';
 import { foundOrDenied } from '../../../../data/errors';
 import { lastAssignmentIn } from '../../../../data/period-people';
+import { subquery } from '../../../../data/subquery';
+import { transferredTo } from '../../../../data/transfers';
 import { assignments, employees, teams } from '../../../../models/employees';
 import type { Actor } from '../../../actor';
 import { employeeInReach, teamInReach } from '../../../reach';
@@ -31,7 +33,8 @@ const selectPeople = (db: Queryable, actor: Actor, date: string, { teamId, emplo
       employeeId: employees.id,
       name: employees.name,
       registration: employees.registration,
-      terminatedOn: employees.terminatedOn,
+      // Someone who is transferred is owed nothing as a leaver, since their bank goes with them.
+      terminatedOn: subquery<LocalDate | null>`select ${employees.terminatedOn}::text where ${transferredTo} is null`,
     })
     .from(employees)
     .innerJoin(assignments, lastAssignmentIn({ from: date, to: date }))

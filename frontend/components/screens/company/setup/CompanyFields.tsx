@@ -4,8 +4,8 @@ import { useWatch } from 'react-hook-form';
 import type { SchemaForm } from '../../../../hooks/useSchemaForm';
 import { useTexts } from '../../../../hooks/useTexts';
 import { setupTexts } from '../../../../locales/company/setup';
-import { SelectField, TextField } from '../../../forms/fields';
 import { Button } from '../../../common/Button';
+import { SelectField, TextField } from '../../../forms/fields';
 import { Row, Stack } from '../../../layouts/Stack';
 
 type NewCompany = CallInput<typeof createCompany>['body'];

@@ -13,14 +13,17 @@ import { DAY_MIN } from '@prumo/core/time/units';
 import { MONDAY_FIRST } from '@prumo/core/rules/schedules/shift-shape';
 import { screenIcons } from '../../../../constants/screen-icons';
 import { useRecordSearch } from '../../../../hooks/api/useRecordSearch';
+import { useSites } from '../../../../hooks/sites/useSites';
 import { useCurrentDate } from '../../../../hooks/time/useCurrentDate';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
 import { teamAndPositionTexts } from '../../../../locales/company/teams-and-positions';
 import { shiftTexts } from '../../../../locales/schedules/shifts';
+import { screenTitles } from '../../../../locales/screen-titles';
 import { tableTexts } from '../../../../locales/tables';
 import { Avatar } from '../../../common/Avatar';
+import { Button } from '../../../common/Button';
 import { Fact } from '../../../common/Fact';
 import { Tag } from '../../../common/Tag';
 import { Row } from '../../../layouts/Stack';
@@ -28,9 +31,6 @@ import { RecordCard } from '../../../lists/RecordCard';
 import { RecordList } from '../../../lists/RecordList';
 import { RosterLink } from '../../../rosters/RosterLink';
 import type { Column } from '../../../lists/table';
-import { useSites } from '../../../../hooks/sites/useSites';
-import { screenTitles } from '../../../../locales/screen-titles';
-import { Button } from '../../../common/Button';
 
 /** `12x36`, `4x2`, `Mon to Fri` or `Mon, Wed, Fri`. */
 function useWorkDaysText(shift: Shift): string {
