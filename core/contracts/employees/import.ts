@@ -24,6 +24,13 @@ export const importHeadings = {
   pin: { pt: 'PIN', en: 'PIN' },
   nfcTagId: { pt: 'Crachá NFC', en: 'NFC tag' },
   terminatedOn: { pt: 'Desligamento', en: 'Last day' },
+  agreement: { pt: 'Acordo', en: 'Agreement' },
+  regime: { pt: 'Regime', en: 'Regime' },
+  birthDate: { pt: 'Nascimento', en: 'Birth date' },
+  sex: { pt: 'Sexo', en: 'Sex' },
+  openingExpiry: { pt: 'Vencimento do saldo', en: 'Balance expires on' },
+  openingPercent: { pt: 'Adicional do saldo', en: 'Balance rate' },
+  vacationDays: { pt: 'Saldo de férias', en: 'Vacation days left' },
   status: { pt: 'Situação', en: 'Status' },
   cnpj: { pt: 'CNPJ', en: 'CNPJ' },
 } satisfies Record<string, Record<Language, string>>;

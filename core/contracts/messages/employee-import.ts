@@ -5,6 +5,10 @@ const ofTheFile = {
     pt: 'Não foi possível ler o arquivo. Salve-o como .xlsx sem senha ou como CSV.',
     en: 'The file could not be read. Save it as .xlsx with no password, or as CSV.',
   },
+  import_dos_csv: {
+    pt: 'O arquivo parece ter sido salvo como “CSV (MS-DOS)” ou “CSV (Macintosh)”, que corrompem os acentos. Salve-o como “CSV UTF-8” ou .xlsx.',
+    en: 'The file seems to have been saved as “CSV (MS-DOS)” or “CSV (Macintosh)”, which garble accents. Save it as “CSV UTF-8” or .xlsx.',
+  },
   import_empty: {
     pt: 'O arquivo não tem nenhuma linha de colaborador.',
     en: 'The file has no employee rows.',
@@ -96,9 +100,57 @@ const ofARow = {
     pt: 'Não há escala com este nome. Cadastre-a antes ou deixe a célula vazia.',
     en: 'No shift has this name. Create it first, or leave the cell empty.',
   },
+  import_unknown_agreement: {
+    pt: 'Não há acordo com este nome. Cadastre-o antes ou deixe a célula vazia.',
+    en: 'No agreement has this name. Create it first, or leave the cell empty.',
+  },
+  import_unknown_regime: {
+    pt: 'Use padrão, tempo parcial ou aprendiz.',
+    en: 'Use standard, part-time or apprentice.',
+  },
+  import_unknown_sex: {
+    pt: 'Use feminino ou masculino, ou deixe a célula vazia.',
+    en: 'Use female or male, or leave the cell empty.',
+  },
+  import_invalid_percent: {
+    pt: 'Escreva o adicional em porcentagem, como 50% ou 100%.',
+    en: 'Write the rate as a percentage, as in 50% or 100%.',
+  },
+  import_invalid_days: {
+    pt: 'Escreva os dias inteiros dos períodos já completos, como 30. O período em curso não entra.',
+    en: 'Write the whole days of completed years, as in 30. Leave out the year under way.',
+  },
+  import_has_vacation_days: {
+    pt: 'Esta pessoa já tem saldo inicial de {days} dias. Para corrigi-lo, abra as férias dela.',
+    en: 'This person already has an opening figure of {days} days. To correct it, open their vacations.',
+  },
+  import_same_person: {
+    pt: 'É a mesma pessoa? Este CPF é de {name}, matrícula {registration}, com admissão em {hiredOn:date}. Se for, faça a mudança no cadastro. Se não, corrija o CPF.',
+    en: 'Is this the same person? This CPF belongs to {name}, registration {registration}, hired on {hiredOn:date}. If so, make the change in their record. If not, correct the CPF.',
+  },
+  import_may_continue: {
+    pt: 'O texto parece continuar na linha {row}. Junte as duas partes ou apague aquela linha.',
+    en: 'The text seems to go on in row {row}. Join the two parts, or delete that row.',
+  },
+  import_name_cut: {
+    pt: 'O nome parece cortado. Escreva-o por inteiro ou, se estiver certo, informe-o no cadastro.',
+    en: 'The name seems cut short. Write it in full or, if it is right, enter it in the person’s record.',
+  },
+  import_hired_far_ahead: {
+    pt: 'O ano está certo? Falta mais de um ano para esta admissão.',
+    en: 'Is the year right? This hiring date is over a year away.',
+  },
+  import_born_after_hiring: {
+    pt: 'O nascimento deve ser anterior à admissão. Confira o ano.',
+    en: 'The birth date must come before the hiring date. Check the year.',
+  },
+  import_last_day_ahead: {
+    pt: 'A importação não marca desligamentos. Deixe a célula vazia e informe o último dia no cadastro da pessoa.',
+    en: 'An import sets no last day. Leave the cell empty, and give it in the person’s record.',
+  },
   import_repeated_value: {
-    pt: 'Este valor já aparece na linha {row}.',
-    en: 'This value is already in row {row}.',
+    pt: 'Este valor também está na linha {row}. Confira de quem ele é.',
+    en: 'This value is also in row {row}. Check whose it is.',
   },
   import_other_cnpj: {
     pt: 'Esta pessoa é de outro CNPJ. Importe o arquivo também naquela filial.',
@@ -109,8 +161,8 @@ const ofARow = {
     en: 'An import neither adds nor deactivates leavers. Give a last day in the person’s record.',
   },
   import_has_left: {
-    pt: 'Esta matrícula é de quem já saiu. Reative o cadastro ou, se for recontratação, use matrícula nova.',
-    en: 'This registration belongs to someone who left. Reactivate them or, for a rehire, use a new one.',
+    pt: 'Esta pessoa já saiu. Reative o cadastro ou, se for recontratação, use matrícula e admissão novas.',
+    en: 'This person has left. Reactivate them or, for a rehire, use a new registration and hiring date.',
   },
   import_own_role: {
     pt: 'A importação não muda o seu próprio perfil de acesso.',

@@ -52,6 +52,9 @@ export function yearsCompletedBy(hiredOn: LocalDate, date: LocalDate): number {
   return Math.max(0, anniversary(hiredOn, years) <= date ? years : years - 1);
 }
 
+export const mostDaysEarnedBy = (hiredOn: LocalDate, date: LocalDate): number =>
+  FULL_YEAR_DAYS * yearsCompletedBy(hiredOn, date);
+
 function yearOf(hiredOn: LocalDate, index: number, absentOn: LocalDate[] = []): EarningYear {
   const dates = {
     from: anniversary(hiredOn, index),

@@ -172,6 +172,7 @@ test.each([
   [3, '31/02/2027', /Invalid date/],
   [3, '46447', /Format the column as a date/],
   [4, '#N/D', /formula error/],
+  [5, '#DIV/0!', /formula error/],
   [5, '12:75', /hours and minutes/],
 ])('in column %i, %s is refused with its cause', async (column, cell, cause) => {
   const { rows } = await preview(respelled(column, cell, INES[column]));
@@ -201,6 +202,18 @@ test.each([
   ['an empty file', 'import_empty', () => ''],
   ['headings alone', 'import_empty', () => csvOf([HEADINGS])],
   ['people with no headings', 'import_no_headings', () => csvOf([JOAO, INES])],
+  ...['Jo\xC6o', 'JO\xC7O', 'M\xA0rcia', 'Jos\x82', 'L\xE9CIA'].map((name) => [
+    `an MS-DOS CSV whose only accent is in ${name}`,
+    'import_dos_csv',
+    () =>
+      Buffer.from(
+        csvOf([
+          ['Nome', 'CPF'],
+          [name, JOAO[1]],
+        ]),
+        'latin1',
+      ),
+  ]),
   ['an old .xls', 'import_unreadable', () => Buffer.from('d0cf11e0a1b11ae100000000', 'hex')],
   [
     'half a workbook',

@@ -225,11 +225,12 @@ test('repeats, leavers, other branches and shifted cells are refused with their 
     ]),
   );
   expect(problemsOf(report).map((problem) => problem.split('.')[0])).toEqual([
-    '3 cpf: This value is already in row 2',
+    '2 cpf: This value is also in row 3',
+    '3 cpf: This value is also in row 2',
     '4 status: An import neither adds nor deactivates leavers',
     '5 cnpj: This person belongs to another CNPJ',
     '6 null: The row has more cells than there are headings',
-    '7 registration: This registration belongs to someone who left',
+    '7 registration: This person has left',
     '8 hiredOn: Fill in this field',
   ]);
 });
@@ -294,5 +295,5 @@ test.each(['pt', 'en'])('every heading of the %s template is recognised', async 
   });
   const report = await importInto(company, bytes.toString() + csvOf([person(1)]));
   expect(report.created).toBe(1);
-  expect(report.columns.filter(({ field }) => field)).toHaveLength(15);
+  expect(report.columns.filter(({ field }) => field)).toHaveLength(22);
 });

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit/object/pick';
 import { insertMany } from '../../../data/bulk';
 import type { Transaction } from '../../../data/database';
 import { refuseConflicts } from '../../../data/errors';
@@ -5,6 +6,7 @@ import { positions, teams } from '../../../models/employees';
 import type { Actor } from '../../actor';
 import { insertEmployees, type NewEmployee } from '../add';
 import { inviteEmployees } from '../invite';
+import { writeVacationOpenings } from '../vacation-openings';
 import { postBankEntries, type NewBankEntry } from '../../hours/bank/post-entries';
 import { appendRecords } from '../../ledger/records';
 import { logChanges, type LoggedChange } from '../../change-log/write';
@@ -47,27 +49,27 @@ async function createLinks(tx: Transaction, actor: Actor, { newTeams, newPositio
   ]);
 }
 
-function newEmployeeOf({ id, person, changes, team, position, shift }: RowStep): NewEmployee[] {
+function newEmployeeOf(step: RowStep): NewEmployee[] {
+  const { id, person, changes, team, position, shift, agreement } = step;
   const { name, cpf, registration, hiredOn, role = 'employee' } = changes;
   if (person || !name || !cpf || !registration || !hiredOn || !team) return [];
-  const { email, pis, pin, nfcTagId, trackedFrom } = changes;
-  const links = { teamId: team.id, positionId: position?.id, shiftId: shift?.id };
-  return [
-    {
-      id,
-      name,
-      cpf,
-      registration,
-      hiredOn,
-      role,
-      email,
-      pis,
-      pin,
-      nfcTagId,
-      trackedFrom,
-      ...links,
-    },
-  ];
+  const optional = pick(changes, [
+    'email',
+    'pis',
+    'pin',
+    'nfcTagId',
+    'trackedFrom',
+    'regime',
+    'birthDate',
+    'sex',
+  ]);
+  const links = {
+    teamId: team.id,
+    positionId: position?.id,
+    shiftId: shift?.id,
+    agreementId: agreement?.id,
+  };
+  return [{ id, name, cpf, registration, hiredOn, role, ...optional, ...links }];
 }
 
 function openingEntryOf(
@@ -78,9 +80,17 @@ function openingEntryOf(
   if (!minutes || !employeeName) return [];
   const entry = {
     date: openingDateOf(importing),
+    expiresOn: changes.openingExpiry,
+    percent: changes.openingPercent,
     reason: OPENING_REASON[importing.actor.language],
   };
   return [{ ...entry, employeeId: id, employeeName, origin: 'opening', minutes }];
+}
+
+function vacationOpeningOf({ id, person, changes }: RowStep, importing: ImportContext) {
+  const { vacationDays: days, name = person?.name } = changes;
+  if (days === undefined || !name) return [];
+  return [{ employeeId: id, name, date: openingDateOf(importing), days }];
 }
 
 const isEdit = (step: RowStep): step is Edit =>
@@ -109,6 +119,11 @@ export async function applyPlan(
       tx,
       actor,
       steps.flatMap((step) => openingEntryOf(step, importing)),
+    );
+    await writeVacationOpenings(
+      tx,
+      actor,
+      steps.flatMap((step) => vacationOpeningOf(step, importing)),
     );
     return records;
   });

@@ -8,7 +8,6 @@ import {
 import type { Employee } from '@prumo/core/contracts/employees/employees';
 import type { SpreadsheetFormat } from '@prumo/core/contracts/spreadsheets';
 import { formatCpf, formatPis } from '@prumo/core/rules/tax-ids';
-import type { Minutes } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
 import { employees } from '../../../models/employees';
 import type { Actor } from '../../actor';
@@ -16,25 +15,29 @@ import type { Context } from '../../context';
 import { passesFilter, selectEmployees } from '../read';
 import { spreadsheetDownload } from '../../../plumbing/spreadsheets/download';
 import type { Table } from '../../../plumbing/spreadsheets/table';
-import { openingBalanceMin } from './plan/directory';
+import { openingColumns, type StoredEmployee } from './plan/directory';
 
 const wording = {
   pt: {
     title: 'Colaboradores',
     template: 'modelo-colaboradores',
     roles: { employee: 'Colaborador', manager: 'Gestor', admin: 'Administrador' },
+    regimes: { standard: 'Padrão', part_time: 'Tempo parcial', apprentice: 'Aprendiz' },
+    sexes: { female: 'Feminino', male: 'Masculino' },
   },
   en: {
     title: 'Employees',
     template: 'employees-template',
     roles: { employee: 'Employee', manager: 'Manager', admin: 'Admin' },
+    regimes: { standard: 'Standard', part_time: 'Part-time', apprentice: 'Apprentice' },
+    sexes: { female: 'Female', male: 'Male' },
   },
 };
 
-type Row = Employee & { openingMin?: Minutes | null };
+type Row = Employee & Partial<Pick<StoredEmployee, keyof typeof openingColumns>>;
 
 function staffTable(rows: Row[], language: Language): Table<Row> {
-  const { title, roles } = wording[language];
+  const { title, roles, regimes, sexes } = wording[language];
   const heading = (field: ImportField) => importHeadings[field][language];
   return {
     title,
@@ -51,11 +54,23 @@ function staffTable(rows: Row[], language: Language): Table<Row> {
       { header: heading('pis'), type: 'text', value: (row) => row.pis && formatPis(row.pis) },
       { header: heading('role'), type: 'text', value: (row) => roles[row.role] },
       { header: heading('trackedFrom'), type: 'date', value: (row) => row.trackedFrom },
-      { header: heading('openingBalance'), type: 'duration', value: (row) => row.openingMin },
+      { header: heading('openingBalance'), type: 'duration', value: (row) => row.openingBalance },
       // Either would let a reader punch as the person, and an empty cell imports back as unchanged.
       { header: heading('pin'), type: 'code', value: () => null },
       { header: heading('nfcTagId'), type: 'code', value: () => null },
       { header: heading('terminatedOn'), type: 'date', value: (row) => row.terminatedOn },
+      { header: heading('agreement'), type: 'code', value: (row) => row.agreementName },
+      { header: heading('regime'), type: 'text', value: (row) => regimes[row.regime] },
+      { header: heading('birthDate'), type: 'date', value: (row) => row.birthDate },
+      { header: heading('sex'), type: 'text', value: (row) => row.sex && sexes[row.sex] },
+      { header: heading('openingExpiry'), type: 'date', value: (row) => row.openingExpiry },
+      {
+        header: heading('openingPercent'),
+        type: 'text',
+        value: ({ openingPercent }) => (openingPercent == null ? null : `${openingPercent}%`),
+      },
+      // The stored figure is of its own date, and a sheet's is taken as today's.
+      { header: heading('vacationDays'), type: 'integer', value: () => null },
     ],
   };
 }
@@ -72,11 +87,11 @@ export async function exportStaffSheet(
     .where(passesFilter(actor, filter))
     .orderBy(employees.foldedName, employees.id);
   const balances = await db
-    .select({ id: employees.id, minutes: openingBalanceMin })
+    .select({ id: employees.id, ...openingColumns })
     .from(employees)
     .where(eq(employees.companyId, actor.companyId));
-  const openings = new Map(balances.map(({ id, minutes }) => [id, minutes]));
-  const rows = people.map((person) => ({ ...person, openingMin: openings.get(person.id) }));
+  const openings = new Map(balances.map((opening) => [opening.id, opening]));
+  const rows = people.map((person) => ({ ...person, ...openings.get(person.id) }));
   const table = staffTable(rows, actor.language);
   return spreadsheetDownload(`${table.title.toLowerCase()}-${actor.today}`, format, table);
 }

@@ -27,7 +27,7 @@ async function writeColumns(tx: Transaction, { context, actor }: ImportContext, 
   }));
   const given = sql`json_to_recordset(${JSON.stringify(rows)}::json) as given(id uuid, name text,
     registration text, pis text, email text, role text, "positionId" uuid, "hiredOn" date,
-    "trackedFrom" date, "pinHash" text, "nfcTagId" text)`;
+    "trackedFrom" date, "pinHash" text, "nfcTagId" text, "birthDate" date, sex text)`;
   // PostgreSQL checks uniqueness row by row, so a value that changes hands is first set free.
   await tx.execute(sql`update ${employees} stored set
       registration = case when given.registration is null then stored.registration else stored.id::text end,
@@ -45,6 +45,8 @@ async function writeColumns(tx: Transaction, { context, actor }: ImportContext, 
       position_id = coalesce(given."positionId", stored.position_id),
       hired_on = coalesce(given."hiredOn", stored.hired_on),
       tracked_from = coalesce(given."trackedFrom", stored.tracked_from),
+      birth_date = coalesce(given."birthDate", stored.birth_date),
+      sex = coalesce(given.sex, stored.sex),
       pin_hash = coalesce(given."pinHash", stored.pin_hash),
       nfc_tag_id = coalesce(given."nfcTagId", stored.nfc_tag_id)
     from ${given} where stored.id = given.id`);
@@ -86,10 +88,16 @@ export async function updatePeople(tx: HoursTransaction, importing: ImportContex
     idsOf(({ changes }) => changes.role),
   );
   const moves = edits
-    .filter(({ team, shift }) => team ?? shift)
-    .map(({ id, team, shift }) => [id, { teamId: team?.id, shiftId: shift?.id }] as const);
+    .filter(({ team, shift, agreement, changes }) => team ?? shift ?? agreement ?? changes.regime)
+    .map(({ id, team, shift, agreement, changes: { regime } }) => {
+      const move = { teamId: team?.id, shiftId: shift?.id, agreementId: agreement?.id, regime };
+      return [id, move] as const;
+    });
   await moveEmployees(tx, actor, new Map(moves), effectiveFrom);
-  const restarted = idsOf(({ changes }) => changes.hiredOn ?? changes.trackedFrom);
+  // Age and sex decide some of a day's warnings.
+  const resettled = idsOf(
+    ({ changes }) => changes.hiredOn ?? changes.trackedFrom ?? changes.birthDate ?? changes.sex,
+  );
 
   const trail = edits.map(({ person, changes, position }) => {
     const before = { ...person, hasPin: person.pinHash !== null };
@@ -101,7 +109,7 @@ export async function updatePeople(tx: HoursTransaction, importing: ImportContex
   });
   await changeHours(tx, actor, {
     // The plan has refused, row by row, the new dates that reach a closed month or the author.
-    days: [{ employeeIds: restarted, from: EARLIEST_DATE, closedMonths: 'skip', ownAllowed: true }],
+    days: [{ employeeIds: resettled, from: EARLIEST_DATE, closedMonths: 'skip', ownAllowed: true }],
     log: trail.flatMap(({ entries }) => entries),
   });
   return trail.flatMap(({ records }) => records);

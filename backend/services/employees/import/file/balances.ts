@@ -1,5 +1,7 @@
+import { percent } from '@prumo/core/contracts/agreements/hour-rules';
 import type { ImportOptions } from '@prumo/core/contracts/employees/import';
 import { Refusal } from '@prumo/core/contracts/refusal';
+import { putVacationOpening } from '@prumo/core/contracts/vacations/balances';
 import { MINUTE_MS, type Minutes } from '@prumo/core/time/units';
 import type { Value } from './sheet';
 
@@ -48,4 +50,21 @@ export function readBalance(cell: Value, unit: Unit): Minutes {
   const minutes = minutesIn(cell, unit);
   if (!isPlausible(minutes)) throw new Refusal('import_invalid_balance', { limit: MOST_HOURS });
   return minutes || 0;
+}
+
+/** A workbook keeps 50% as 0.5. A bare 1.5 could be 150% or the factor of 50%, so it is refused. */
+export function readPercent(cell: Value): number {
+  const [, digits, sign] = /^\+?(\d[\d.,]*(?:e[+-]\d+)?)\s?(%)?$/i.exec(String(cell)) ?? [];
+  const amount = Number(digits?.replace(',', '.'));
+  const rate = !sign && amount <= 1 ? Math.round(amount * 10_000) / 100 : amount;
+  const isUnclear = !sign && amount > 1 && amount < 10;
+  if (isUnclear || !percent.safeParse(rate).success) throw new Refusal('import_invalid_percent');
+  return rate;
+}
+
+export function readWholeDays(cell: Value): number {
+  const [, digits] = /^(\d+)(?:[.,]00?)?(?: ?(?:d|dias?|days?))?$/i.exec(String(cell)) ?? [];
+  const { data } = putVacationOpening.body.shape.days.safeParse(Number(digits));
+  if (data === undefined) throw new Refusal('import_invalid_days');
+  return data;
 }

@@ -8,7 +8,7 @@ import { Refusal, withProblems } from '@prumo/core/contracts/refusal';
 import type { LocalDate } from '@prumo/core/time/units';
 import { folded } from '@prumo/core/folded';
 import type { ZodType } from 'zod';
-import { readBalance } from './balances';
+import { readBalance, readPercent, readWholeDays } from './balances';
 import { dateTextOf, type DateOrder } from './dates';
 import type { Value } from './sheet';
 
@@ -16,13 +16,14 @@ import type { Value } from './sheet';
 export interface Conventions {
   dateOrder: DateOrder;
   balanceUnit: ImportOptions['balanceUnit'];
+  /** Sex is written H and M, for homem and mulher, and not M and F. */
+  mIsWoman: boolean;
   today: LocalDate;
 }
 
 /** What accents become when a file is saved in one encoding and opened in another. */
 const GARBLED = /\uFFFD|[ÃÂ][\u00A1-\u00BF]|\p{L}[‡‚ƒˆ‹›‰¡¢£Æ]\p{L}/u;
 const SCIENTIFIC = /^\d([.,]\d+)?e\+\d+$/i;
-const FORMULA_ERROR = /^#(N\/[AD]|[A-ZÚ/0]+[!?]|#+)$/;
 const NOTHING = /^([-–—]+|n\/[ad]|null|none|n[aã]o (tem|possui|informado)|sem e-?mail)$/i;
 
 export const isBlank = (cell: Value) => typeof cell === 'string' && NOTHING.test(cell);
@@ -32,7 +33,6 @@ function textOf(cell: Value): string {
     throw new Refusal('import_not_text');
   const text = String(cell).replace(/^'(?=\d)|[\u200B\uFEFF]/g, '');
   if (SCIENTIFIC.test(text)) throw new Refusal('import_not_text');
-  if (FORMULA_ERROR.test(text)) throw new Refusal('import_formula_error');
   if (GARBLED.test(text)) throw new Refusal('import_garbled_text');
   return text;
 }
@@ -75,6 +75,23 @@ const oneOf =
 
 const { shape } = employeeFields;
 
+/** Under the same heading, payroll systems tell how people are hired or paid, apprentices included. */
+const NOT_ABOUT_HOURS = /^(clt|celetista|mensalista|horista|rgps|presencial|remoto|h[ií]brido)$/i;
+
+const readRegime = oneOf(
+  {
+    standard: /^(padrao|standard|normal|(tempo )?integral|full.time)$/,
+    part_time: /parcial|^part.time$|^meio periodo$/,
+    apprentice: /aprendiz|^apprentice$/,
+  },
+  'import_unknown_regime',
+);
+
+const readSex = oneOf(
+  { female: /^(f|fem\.?|feminino|female|mulher)$/, male: /^(m|masc\.?|masculino|male|h|homem)$/ },
+  'import_unknown_sex',
+);
+
 /** Each reads a cell that is not empty, or throws a refusal that says what is wrong with it. */
 export const cellReaders = {
   name: text(shape.name),
@@ -99,15 +116,26 @@ export const cellReaders = {
   pin: text(shape.pin),
   nfcTagId: text(shape.nfcTagId),
   terminatedOn: date(field.distantDate),
+  agreement: text(field.line(200)),
+  regime: (cell: Value) => (NOT_ABOUT_HOURS.test(textOf(cell)) ? undefined : readRegime(cell)),
+  birthDate: date(field.birthDate),
+  sex: (cell: Value, { mIsWoman }: Conventions) =>
+    mIsWoman && /^m$/i.test(textOf(cell)) ? 'female' : readSex(cell),
+  openingExpiry: date(field.date),
+  openingPercent: readPercent,
+  vacationDays: readWholeDays,
   status: oneOf(
     {
       employed:
-        /^(ativ[oa]|active|sim|s|yes|y|true|verdadeiro|1|normal|trabalhando)$|ferias|afastad|licenca|experiencia|leave$|vacation/,
+        /^(ativ[oa]|active|sim|s|yes|y|true|verdadeiro|1|normal|trabalhando)$|ferias|afasta|licenca|experiencia|^(em |cumprindo )?aviso(?!.*indeniz)|notice|leave$|vacation/,
       left: /^(inativ[oa]|inactive|nao|n|no|false|falso|0|left|terminated)$|desligad|demitid|rescindid/,
     },
     'import_unknown_status',
   ),
   cnpj: (cell: Value) => checked(field.cnpj, textOf(cell).padStart(14, '0')),
-} satisfies Record<ImportField, (cell: Value, conventions: Conventions) => string | number>;
+} satisfies Record<
+  ImportField,
+  (cell: Value, conventions: Conventions) => string | number | undefined
+>;
 
 export type RowValues = { [Field in ImportField]?: ReturnType<(typeof cellReaders)[Field]> };

@@ -7,12 +7,24 @@ import { fileRefusal, MAX_COLUMNS, ROWS_WORTH_READING, type Sheet, type SheetRow
 /** Excel can write a line of separators for every row that a sheet has. */
 const MOST_LINES = 2 ** 20 + 1;
 
+/**
+ * What the accents of Excel's MS-DOS and Macintosh files look like in Windows-1252, as in JoÆo, JOÇO
+ * and "M rcia". Others pass for letters, so one such sign refuses the whole file.
+ */
+const OLD_CODE_PAGE = [
+  /[a-z][‡‚ƒˆÆ¡¢‹Ž]|[A-Za-z][‡‚ƒˆ€£¡¢“¶µ][A-Za-z]|[\x8D\x90]/,
+  /[µ¶][A-Za-z]{3}|[A-Z][àâåé][A-Z]|(JO|TI|[DMSTV])ÇO/,
+  /(?<=[A-Za-z])(?<!\bd[aeo]s?)\xA0(?!d[aeo]s?\b)[a-z]/,
+];
+
 export function readCsv(content: Buffer): Sheet {
   const text = legacyHookDecode(content, isUtf8(content) ? 'utf-8' : 'windows-1252').replace(
     /\r+\n?/g,
     '\n',
   );
   if (text.includes('\0')) throw fileRefusal('import_unreadable');
+  if (!isUtf8(content) && OLD_CODE_PAGE.some((sign) => sign.test(text)))
+    throw fileRefusal('import_dos_csv');
 
   // Empty lines mislead the library's choice of separator, but row numbers must count them.
   const { delimiter } = Papa.parse(text, {

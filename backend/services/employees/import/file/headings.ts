@@ -10,8 +10,11 @@ const otherHeadings: Record<ImportField, string> = {
   name: `nome completo, nome do colaborador, nome do funcionário, nome do empregado,
     nome do trabalhador, full name, employee name, colaborador, funcionário, empregado, employee`,
   cpf: 'cpf do colaborador, cpf do funcionário, cpf do empregado, cpf mf, employee cpf, tax id',
-  registration: `matr, mat, matrícula esocial, chapa, registro, código do colaborador,
-    código do funcionário, código do empregado, employee id, employee code, re, código, cód`,
+  registration: `cód matrícula, código matrícula, matr, mat, matrícula do funcionário,
+    matrícula do colaborador, matrícula do empregado, matrícula esocial, chapa, registro,
+    código do colaborador, código do funcionário, código do empregado, cód colaborador,
+    cód funcionário, cód func, cód empregado, employee id, employee code, re, código, cód,
+    nº folha, código folha, cód folha`,
   hiredOn: `admitido em, adm, contratação, contratado em, hire, hiring, admission, start date`,
   team: 'nome da equipe, team name, time, setor, departamento, depto, department, lotação, área, seção',
   position:
@@ -26,7 +29,16 @@ const otherHeadings: Record<ImportField, string> = {
   pin: 'pin do terminal, terminal pin',
   nfcTagId: 'nfc, tag nfc, tag, cartão nfc',
   terminatedOn: 'demissão, demitido em, rescisão, último dia, termination',
-  status: 'ativo, active',
+  agreement:
+    'nome do acordo, acordo coletivo, convenção coletiva, convenção, cct, collective agreement',
+  regime: 'regime de jornada, regime de trabalho',
+  birthDate: 'nasc, nascto, nascido em, born on, dob',
+  sex: 'gênero, gender',
+  openingExpiry: `validade do saldo, vencimento do banco, vencimento do banco de horas,
+    validade do banco, balance expiry`,
+  openingPercent: 'percentual do saldo, adicional do banco, percentual do banco, balance percent',
+  vacationDays: 'saldo inicial de férias, dias de férias a gozar, férias a gozar, vacation balance',
+  status: 'situação atual, situação do funcionário, situação do colaborador, ativo, active',
   cnpj: 'cnpj da filial, cnpj da empresa, cnpj do estabelecimento',
 };
 

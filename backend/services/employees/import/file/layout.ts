@@ -1,4 +1,3 @@
-import * as field from '@prumo/core/contracts/fields';
 import type { Language } from '@prumo/core/contracts/language';
 import {
   importHeadings,
@@ -10,6 +9,7 @@ import {
 import type { Refusal } from '@prumo/core/contracts/refusal';
 import { HIDDEN } from '../../edit-trail';
 import { meaningOf } from './headings';
+import { holdsCpf, joinWrappedRows, withoutPageLines, type PersonRow } from './paged-report';
 import { readFile } from './read-file';
 import {
   fileRefusal,
@@ -24,7 +24,7 @@ type Column = ImportReport['columns'][number];
 
 /** Where the people are in a file, and what each column holds. */
 export interface Layout extends Pick<ImportReport, 'sheets' | 'sheet' | 'columns'> {
-  rows: SheetRow[];
+  rows: PersonRow[];
   /** How many cells a row may fill. */
   width: number;
   /** What the caller must settle before the rows can be read. */
@@ -33,9 +33,6 @@ export interface Layout extends Pick<ImportReport, 'sheets' | 'sheet' | 'columns
 
 const fieldsNamedIn = ({ cells }: SheetRow) =>
   new Set(cells.flatMap((cell) => meaningOf(shownAs(cell))?.field ?? []));
-
-const holdsCpf = ({ cells }: SheetRow) =>
-  cells.some((cell) => field.cpf.safeParse(shownAs(cell)).success);
 
 /** Above the first person, the row that names the most fields or, failing that, fills the most cells. */
 function headingRowOf({ rows }: Sheet): SheetRow {
@@ -88,23 +85,14 @@ function chooseSheet(sheets: Sheet[], name: string | undefined) {
   return candidates.length === 1 ? candidates[0] : undefined;
 }
 
-const TOTAL = /^(sub-?|grand )?tota(l|is)\b/i;
-
-/** A report saved from a payroll system has totals, and repeats its headings on every page. */
-const isFurniture = (row: SheetRow, headings: SheetRow) =>
-  row.cells.every((cell, index) => cell === headings.cells[index]) ||
-  (TOTAL.test(shownAs(row.cells.find(Boolean))) && !holdsCpf(row));
-
 function tableIn(sheet: Sheet) {
   const headings = headingRowOf(sheet);
-  const rows = sheet.rows.filter(
-    (row) => row.number > headings.number && !isFurniture(row, headings),
-  );
   if (headings.cells.length > MAX_COLUMNS)
     throw fileRefusal('import_too_wide', { limit: MAX_COLUMNS });
   if (sheet.rows.length - sheet.rows.indexOf(headings) - 1 > MAX_IMPORT_ROWS)
     throw fileRefusal('import_too_many_rows');
   if (holdsCpf(headings)) throw fileRefusal('import_no_headings', { row: headings.number });
+  const rows = withoutPageLines(sheet.rows, headings);
   if (rows.length === 0) throw fileRefusal('import_empty');
   return { headings, rows };
 }
@@ -127,5 +115,12 @@ export async function readSheetLayout(
   const { headings, rows } = tableIn(sheet);
   const columns = columnsOf(headings, rows, options.mapping ?? {});
   const obstacle = obstacleIn(columns, language);
-  return { sheets, sheet: sheet.name, columns, rows, width: headings.cells.length, obstacle };
+  return {
+    sheets,
+    sheet: sheet.name,
+    columns,
+    rows: joinWrappedRows(rows, columns),
+    width: headings.cells.length,
+    obstacle,
+  };
 }

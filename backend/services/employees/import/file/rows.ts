@@ -7,7 +7,8 @@ import { cellReaders, isBlank, type Conventions, type RowValues } from './cells'
 import { dateOrderOf } from './dates';
 import { balanceUnitOf } from './headings';
 import type { Layout } from './layout';
-import type { SheetRow, Value } from './sheet';
+import type { PersonRow } from './paged-report';
+import { shownAs, type Value } from './sheet';
 
 export interface Problem {
   /** Null when it is the whole row's. */
@@ -25,15 +26,28 @@ export interface StaffRow {
   problems: Problem[];
 }
 
-const DATE_FIELDS = ['hiredOn', 'trackedFrom', 'terminatedOn'] as const;
+const DATE_FIELDS = [
+  'hiredOn',
+  'trackedFrom',
+  'terminatedOn',
+  'birthDate',
+  'openingExpiry',
+] as const;
 
 /** No field comes near it, so a longer cell is refused before any pattern runs on it. */
 const LONGEST_CELL = 500;
 
-function staffRowOf({ number, cells }: SheetRow, { columns, width }: Layout): StaffRow {
+function staffRowOf(
+  { number, cells, mayContinue }: PersonRow,
+  { columns, width }: Layout,
+): StaffRow {
   const row: StaffRow = { number, cells: {}, values: {}, problems: [] };
   if (cells.slice(width).some(Boolean))
     row.problems.push({ field: null, code: 'import_extra_cells' });
+  if (mayContinue) {
+    const { field, ...values } = mayContinue;
+    row.problems.push({ field, code: 'import_may_continue', values });
+  }
   for (const { column, field } of columns) {
     if (!field) continue;
     const cell = cells[column - 1] ?? null;
@@ -44,11 +58,15 @@ function staffRowOf({ number, cells }: SheetRow, { columns, width }: Layout): St
   return row;
 }
 
+const FORMULA_ERROR = /^#(N\/[AD]|[A-ZÚ/0]+[!?]|#+)$/;
+
 function readValues(row: StaffRow, conventions: Conventions) {
   for (const [field, cell] of Object.entries(row.cells) as [ImportField, Value | null][]) {
     if (cell === null) continue;
     try {
-      Object.assign(row.values, { [field]: cellReaders[field](cell, conventions) });
+      if (FORMULA_ERROR.test(String(cell))) throw new Refusal('import_formula_error');
+      const value = cellReaders[field](cell, conventions);
+      if (value !== undefined) Object.assign(row.values, { [field]: value });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       row.problems.push({ field, code: error.code, values: error.values });
@@ -66,6 +84,7 @@ export async function readStaffRows(
   const balanceColumn = layout.columns.find(({ field }) => field === 'openingBalance');
   const conventions = {
     today,
+    mIsWoman: rows.some(({ cells }) => /^h$/i.test(shownAs(cells.sex))),
     dateOrder: options.dateOrder ?? dateOrderOf(dates),
     balanceUnit: options.balanceUnit ?? balanceUnitOf(balanceColumn?.heading ?? ''),
   };

@@ -1,12 +1,17 @@
 import type { ImportField } from '@prumo/core/contracts/employees/import';
-import { earlierOf } from '@prumo/core/time/calendar';
+import { mostDaysEarnedBy } from '@prumo/core/rules/vacations/earning-years';
+import { addMonthsToDate, earlierOf } from '@prumo/core/time/calendar';
 import { formatBalance } from '@prumo/core/time/minutes';
 import type { LocalDate } from '@prumo/core/time/units';
 import { folded } from '@prumo/core/folded';
 import { daysBetweenStarts, tooEarlyStart } from '../../employment-dates';
-import { isLeaver, refuse, type ImportContext, type RowStep } from './step';
+import { ENDS_UNFINISHED } from '../file/paged-report';
+import { doubtedHolder } from './identity';
+import { refuse, type ImportContext, type RowStep } from './step';
 
 const NEEDED_TO_CREATE = ['name', 'cpf', 'registration', 'hiredOn'] as const;
+const OPENING_FIELDS = ['openingBalance', 'openingExpiry', 'openingPercent'] as const;
+const HOURS_FIELDS = ['shift', 'agreement', 'regime'] as const;
 
 export const openingDateOf = ({ effectiveFrom, actor }: ImportContext) =>
   earlierOf(effectiveFrom, actor.today);
@@ -29,21 +34,33 @@ function checkOwnRecord(step: RowStep, { actor, directory, effectiveFrom }: Impo
   if (id === actor.employeeId && changes.role) refuse(row, 'role', 'import_own_role');
   if (row.values.cpf !== actor.cpf || directory.mayChangeOwnHours) return;
   if (changes.openingBalance) refuse(row, 'openingBalance', 'own_hours');
+  if (changes.vacationDays) refuse(row, 'vacationDays', 'own_hours');
   if (!person) return;
-  if (changes.shift && effectiveFrom < actor.today) refuse(row, 'shift', 'own_hours');
+  for (const field of HOURS_FIELDS) {
+    if (changes[field] && effectiveFrom < actor.today) refuse(row, field, 'own_hours');
+  }
   if ((firstRetrackedDay(step) ?? actor.today) < actor.today)
     refuse(row, changes.trackedFrom ? 'trackedFrom' : 'hiredOn', 'own_hours');
 }
 
 function checkOpeningBalance({ row, person, changes }: RowStep, importing: ImportContext) {
-  if (changes.openingBalance === undefined) return;
-  if (person && person.openingBalanceMin !== null) {
-    const balance = formatBalance(person.openingBalanceMin);
-    refuse(row, 'openingBalance', 'import_has_opening', { balance });
-  }
+  const changed = OPENING_FIELDS.find((field) => field in changes);
+  if (!changed) return;
+  if (person && person.openingBalance !== null)
+    refuse(row, changed, 'import_has_opening', { balance: formatBalance(person.openingBalance) });
   const hiredOn = changes.hiredOn ?? person?.hiredOn;
   if (hiredOn && hiredOn > openingDateOf(importing))
     refuse(row, 'openingBalance', 'bank_entry_before_hiring', { hiredOn });
+}
+
+function checkVacationDays({ row, person, changes }: RowStep, importing: ImportContext) {
+  const { vacationDays, hiredOn = person?.hiredOn } = changes;
+  if (vacationDays === undefined || !hiredOn) return;
+  if (person && person.vacationDays !== null)
+    refuse(row, 'vacationDays', 'import_has_vacation_days', { days: person.vacationDays });
+  const date = openingDateOf(importing);
+  const limit = mostDaysEarnedBy(hiredOn, date);
+  if (vacationDays > limit) refuse(row, 'vacationDays', 'vacation_opening_too_large', { limit });
 }
 
 function checkStart({ row, person, changes }: RowStep, { actor }: ImportContext) {
@@ -62,7 +79,7 @@ function checkClosedMonths(step: RowStep, importing: ImportContext) {
   if (!to) return;
   const firstDays: [ImportField, LocalDate | undefined][] = [
     [changes.trackedFrom ? 'trackedFrom' : 'hiredOn', firstRetrackedDay(step)],
-    [changes.team ? 'team' : 'shift', person && importing.effectiveFrom],
+    [HOURS_FIELDS.find((field) => changes[field]) ?? 'team', person && importing.effectiveFrom],
     ['openingBalance', openingDateOf(importing)],
   ];
   for (const [field, firstDay] of firstDays) {
@@ -71,22 +88,42 @@ function checkClosedMonths(step: RowStep, importing: ImportContext) {
   }
 }
 
+function checkIdentity({ row, person, changes }: RowStep, { directory }: ImportContext) {
+  const holder = doubtedHolder(row.values, person, directory);
+  if (holder) {
+    const { name, registration, hiredOn } = holder;
+    refuse(row, 'cpf', 'import_same_person', { name, registration, hiredOn });
+  }
+  const [given, stored] = [folded(changes.name ?? ''), folded(person?.name ?? '')];
+  const isShortened = given !== '' && given !== stored && stored.startsWith(given);
+  if (isShortened || ENDS_UNFINISHED.test(given)) refuse(row, 'name', 'import_name_cut');
+}
+
+function checkDates({ row, person, changes }: RowStep, { actor }: ImportContext) {
+  if (changes.hiredOn && changes.hiredOn > addMonthsToDate(actor.today, 12))
+    refuse(row, 'hiredOn', 'import_hired_far_ahead');
+  if (changes.birthDate && changes.birthDate >= (changes.hiredOn ?? person?.hiredOn ?? actor.today))
+    refuse(row, 'birthDate', 'import_born_after_hiring');
+  if (changes.terminatedOn) refuse(row, 'terminatedOn', 'import_last_day_ahead');
+}
+
 /** A row that does not belong in this import needs no other remark. */
-function checkBelonging({ row, person }: RowStep, { directory }: ImportContext) {
-  const { cnpj = directory.cnpj, terminatedOn } = row.values;
-  if (cnpj !== directory.cnpj) row.problems = [{ field: 'cnpj', code: 'import_other_cnpj' }];
-  else if (isLeaver(row))
-    row.problems = [{ field: terminatedOn ? 'terminatedOn' : 'status', code: 'import_leaver_row' }];
-  else if (person?.active === false)
-    row.problems = [{ field: 'registration', code: 'import_has_left' }];
+function checkBelonging({ row, person, hasLeft, isElsewhere }: RowStep) {
+  const leftBy = row.values.terminatedOn ? 'terminatedOn' : 'status';
+  if (isElsewhere) row.problems = [{ field: 'cnpj', code: 'import_other_cnpj' }];
+  else if (hasLeft) row.problems = [{ field: leftBy, code: 'import_leaver_row' }];
+  else if (person && !person.isEmployed) refuse(row, 'registration', 'import_has_left');
 }
 
 export function checkStep(step: RowStep, importing: ImportContext) {
   if (Object.keys(step.changes).length === 0) return;
+  checkIdentity(step, importing);
   checkCompleteness(step);
+  checkDates(step, importing);
   checkOwnRecord(step, importing);
   checkOpeningBalance(step, importing);
+  checkVacationDays(step, importing);
   checkStart(step, importing);
   checkClosedMonths(step, importing);
-  checkBelonging(step, importing);
+  checkBelonging(step);
 }

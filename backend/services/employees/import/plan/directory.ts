@@ -1,20 +1,24 @@
 import type { LocalDate, Minutes } from '@prumo/core/time/units';
 import { folded } from '@prumo/core/folded';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import type { Queryable } from '../../../../data/database';
 import { assignmentOn } from '../../../../data/dated';
+import { stillEmployedOn } from '../../../../data/headcount';
 import { firstPunchOn } from '../../../../data/punch-status';
 import { subquery } from '../../../../data/subquery';
+import { agreements } from '../../../../models/agreements';
 import { bankEntries } from '../../../../models/hours';
 import { assignments, employees, positions, teams } from '../../../../models/employees';
 import { periodMembers, periods } from '../../../../models/closing';
 import { shifts } from '../../../../models/schedules/shifts';
+import { vacationOpenings } from '../../../../models/vacations';
 import type { Actor } from '../../../actor';
 import { readCompany } from '../../../company/companies';
 import { accountKind } from '../../read';
 import { mayChangeOwnHours } from '../../../reach';
 
-/** A team, position or shift. */
+/** A team, position, shift or agreement. */
 export interface Named {
   id: string;
   name: string;
@@ -25,11 +29,18 @@ export interface Named {
   isNew?: boolean;
 }
 
-export const openingBalanceMin = subquery<Minutes | null>`
-  select sum(${bankEntries.minutes})::int from ${bankEntries}
+const ofOpenings = sql`from ${bankEntries}
   where ${bankEntries.employeeId} = ${employees.id} and ${bankEntries.origin} = 'opening'`;
 
-const selectPeople = (db: Queryable, { companyId, zone }: Actor, date: LocalDate) =>
+/** What a person brought from a previous system, under a sheet's names. */
+export const openingColumns = {
+  openingBalance: subquery<Minutes | null>`select sum(${bankEntries.minutes})::int ${ofOpenings}`,
+  openingExpiry: subquery<LocalDate | null>`select min(${bankEntries.expiresOn})::text ${ofOpenings}`,
+  openingPercent: subquery<number | null>`
+    select max((${bankEntries.rates} -> 0 ->> 'percent')::float8) ${ofOpenings}`,
+};
+
+const selectPeople = (db: Queryable, { companyId, zone, today }: Actor, date: LocalDate) =>
   db
     .select({
       ...getTableColumns(employees),
@@ -38,7 +49,11 @@ const selectPeople = (db: Queryable, { companyId, zone }: Actor, date: LocalDate
       shiftId: shifts.id,
       shiftName: shifts.name,
       positionTitle: positions.title,
-      openingBalanceMin,
+      agreementName: agreements.name,
+      regime: assignments.regime,
+      ...openingColumns,
+      vacationDays: vacationOpenings.days,
+      isEmployed: sql<boolean>`${stillEmployedOn(today)}`,
       hasAccount: sql<boolean>`${accountKind} is not null`,
       firstPunchOn: firstPunchOn(zone),
       through: subquery<LocalDate | null>`select max(${periodMembers.lastDay})::text
@@ -48,6 +63,8 @@ const selectPeople = (db: Queryable, { companyId, zone }: Actor, date: LocalDate
     .innerJoin(assignments, assignmentOn(employees.id, date))
     .innerJoin(teams, eq(teams.id, assignments.teamId))
     .leftJoin(shifts, eq(shifts.id, assignments.shiftId))
+    .leftJoin(agreements, eq(agreements.id, assignments.agreementId))
+    .leftJoin(vacationOpenings, eq(vacationOpenings.employeeId, employees.id))
     .leftJoin(positions, eq(positions.id, employees.positionId))
     .where(eq(employees.companyId, companyId));
 
@@ -64,8 +81,7 @@ export async function loadDirectory(db: Queryable, actor: Actor, date: LocalDate
     where ${periods.companyId} = ${companyId} and ${periods.teamId} = ${teams.id}`;
   return {
     people,
-    activeByCpf: new Map(people.filter(({ active }) => active).map((one) => [one.cpf, one])),
-    byRegistration: new Map(people.map((one) => [one.registration, one])),
+    byCpf: groupBy(people, ({ cpf }) => cpf),
     cnpj: (await readCompany(db, companyId)).cnpj,
     mayChangeOwnHours: await mayChangeOwnHours(db, actor),
     team: byName(
@@ -79,6 +95,9 @@ export async function loadDirectory(db: Queryable, actor: Actor, date: LocalDate
         .select({ id: positions.id, name: positions.title, active: positions.active })
         .from(positions)
         .where(eq(positions.companyId, companyId)),
+    ),
+    agreement: byName(
+      await db.select().from(agreements).where(eq(agreements.companyId, companyId)),
     ),
     shift: byName(await db.select().from(shifts).where(eq(shifts.companyId, companyId))),
   };

@@ -1,5 +1,7 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
 import type { StoredEmployee } from './directory';
-import { isLeaver, refuse, type RowStep } from './step';
+import { isSameName, withoutZeros } from './identity';
+import { refuse, type RowStep } from './step';
 
 const takenCodes = {
   cpf: 'cpf_taken',
@@ -10,25 +12,44 @@ const takenCodes = {
 } as const;
 
 type UniqueField = keyof typeof takenCodes;
+type UniqueValues = Partial<Record<UniqueField, string | null>>;
 
 const uniqueFields = Object.keys(takenCodes) as UniqueField[];
 
-const claimsOf = (values: Partial<Record<UniqueField, string | null>>) =>
-  uniqueFields.flatMap((field) =>
-    values[field] ? { field, key: `${field} ${values[field]}` } : [],
+const claimsOf = (values: UniqueValues) =>
+  uniqueFields.flatMap((field) => {
+    const value = values[field];
+    if (!value) return [];
+    return { field, key: `${field} ${field === 'registration' ? withoutZeros(value) : value}` };
+  });
+
+const claimsByKey = (steps: RowStep[], valuesOf: (step: RowStep) => UniqueValues) =>
+  groupBy(
+    steps.flatMap((step) => claimsOf(valuesOf(step)).map((claim) => ({ ...claim, step }))),
+    ({ key }) => key,
   );
 
 export const isAccepted = ({ row }: RowStep) => row.problems.length === 0;
 
-/** Of two rows with the same value, the first stands. */
-export function refuseRepeats(steps: RowStep[], cnpj: string | null) {
-  const firstRows = new Map<string, number>();
-  for (const { row } of steps) {
-    if (isLeaver(row) || (row.values.cnpj ?? cnpj) !== cnpj) continue;
-    for (const { field, key } of claimsOf(row.values)) {
-      const first = firstRows.get(key);
-      if (first) refuse(row, field, 'import_repeated_value', { row: first });
-      else firstRows.set(key, row.number);
+const belongs = ({ hasLeft, isElsewhere }: RowStep) => !hasLeft && !isElsewhere;
+
+/** A row of someone's earlier employment, or of one at another branch, rightly repeats their CPF. */
+const isRival = (other: RowStep, { row }: RowStep) =>
+  other.row !== row &&
+  (belongs(other) || !isSameName(other.row.values.name ?? '', row.values.name ?? ''));
+
+/** Nothing tells which of two rows has the right value, so both are held back. */
+export function refuseRepeats(steps: RowStep[]) {
+  const claimed = claimsByKey(steps, (step) =>
+    belongs(step) ? step.row.values : { cpf: step.row.values.cpf },
+  );
+  for (const claims of Object.values(claimed)) {
+    // Those that belong come first, which keeps the search short when a value fills a column.
+    claims.sort((a, b) => Number(belongs(b.step)) - Number(belongs(a.step)));
+    for (const { field, step } of claims) {
+      if (!belongs(step) || (field !== 'cpf' && !step.changes[field])) continue;
+      const rival = claims.find((other) => isRival(other.step, step));
+      if (rival) refuse(step.row, field, 'import_repeated_value', { row: rival.step.row.number });
     }
   }
 }
@@ -38,20 +59,19 @@ export function refuseRepeats(steps: RowStep[], cnpj: string | null) {
  * so two people can swap; but if their own row is then refused they keep it, which can refuse another.
  */
 export function refuseTaken(steps: RowStep[], people: StoredEmployee[]) {
-  const accepted = steps.filter(isAccepted);
-  const stepsById = new Map(accepted.map((step) => [step.id, step]));
-  const claimants = new Map(
-    accepted.flatMap((step) => claimsOf(step.changes).map(({ key }) => [key, step] as const)),
-  );
+  const stepsById = new Map(steps.filter(isAccepted).map((step) => [step.id, step]));
+  const claimed = claimsByKey(steps.filter(belongs), ({ changes }) => changes);
   const holders = [...people];
   for (const holder of holders) {
     const own = stepsById.get(holder.id);
-    const held = holder.active ? holder : { registration: holder.registration };
+    const held = holder.isEmployed ? holder : { registration: holder.registration };
     for (const { field, key } of claimsOf(held)) {
-      const claimant = claimants.get(key);
-      if (!claimant || (own?.changes[field] && isAccepted(own))) continue;
-      if (claimant.person && isAccepted(claimant)) holders.push(claimant.person);
-      refuse(claimant.row, field, takenCodes[field]);
+      if (own?.changes[field] && isAccepted(own)) continue;
+      for (const { step } of claimed[key] ?? []) {
+        if (step.id === holder.id) continue;
+        if (step.person && isAccepted(step)) holders.push(step.person);
+        refuse(step.row, field, takenCodes[field]);
+      }
     }
   }
 }

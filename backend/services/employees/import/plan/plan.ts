@@ -16,16 +16,14 @@ export interface Plan {
 }
 
 const isInvitable = ({ person, changes }: RowStep) =>
-  !person?.hasAccount && (changes.email ?? (person?.active && person.email && !person.invitedAt));
+  !person?.hasAccount &&
+  (changes.email ?? (person?.isEmployed && person.email && !person.invitedAt));
 
 /** Decides every row without writing, so that the preview and the import cannot differ. */
 export async function planImport(rows: StaffRow[], importing: ImportContext): Promise<Plan> {
-  const steps = await mapInTurns(rows, (row) => {
-    const step = stepOf(row, importing);
-    checkStep(step, importing);
-    return step;
-  });
-  refuseRepeats(steps, importing.directory.cnpj);
+  const steps = await mapInTurns(rows, (row) => stepOf(row, importing));
+  refuseRepeats(steps);
+  await mapInTurns(steps, (step) => checkStep(step, importing));
   refuseTaken(steps, importing.directory.people);
 
   const accepted = steps.filter(isAccepted);

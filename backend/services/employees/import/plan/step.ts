@@ -9,6 +9,7 @@ import { pinHashOf } from '../../identifiers';
 import type { RowValues } from '../file/cells';
 import type { StaffRow } from '../file/rows';
 import type { Directory, Named, StoredEmployee } from './directory';
+import { personOf, withoutZeros } from './identity';
 
 export interface ImportContext {
   context: Context;
@@ -17,7 +18,13 @@ export interface ImportContext {
   effectiveFrom: LocalDate;
 }
 
-const links = ['team', 'position', 'shift'] as const;
+const links = ['team', 'position', 'shift', 'agreement'] as const;
+
+/** These hold rules, so an import cannot create them from a name. */
+const unknownCodes: Partial<Record<(typeof links)[number], MessageCode>> = {
+  shift: 'import_unknown_shift',
+  agreement: 'import_unknown_agreement',
+};
 
 /** What one row asks for. It is carried out unless the row has problems. */
 export interface RowStep extends Partial<Record<(typeof links)[number], Named>> {
@@ -27,6 +34,10 @@ export interface RowStep extends Partial<Record<(typeof links)[number], Named>> 
   person?: StoredEmployee;
   /** The row's values that are not stored already. */
   changes: RowValues;
+  /** The row says so, whatever is stored. */
+  hasLeft: boolean;
+  /** The row is of another CNPJ. */
+  isElsewhere: boolean;
 }
 
 export function refuse(
@@ -39,16 +50,7 @@ export function refuse(
     row.problems.push({ field, code, values });
 }
 
-export const isLeaver = ({ values }: StaffRow) =>
-  values.terminatedOn !== undefined || values.status === 'left';
-
 const DEFAULT_TEAM = { pt: 'Geral', en: 'General' };
-
-/** People are known by CPF. Someone who left can share it with their rehire, but not the registration. */
-function personOf({ cpf = '', registration = '' }: RowValues, directory: Directory) {
-  const registered = directory.byRegistration.get(registration);
-  return registered?.cpf === cpf ? registered : directory.activeByCpf.get(cpf);
-}
 
 /** A stored person in the terms of a sheet. */
 export const storedValuesOf = (
@@ -58,7 +60,8 @@ export const storedValuesOf = (
   team: person.teamName,
   position: person.positionTitle,
   shift: person.shiftName,
-  openingBalance: person.openingBalanceMin ?? 0,
+  agreement: person.agreementName,
+  openingBalance: person.openingBalance ?? 0,
   pin: person.pinHash,
   status: person.active ? 'employed' : 'left',
 });
@@ -72,8 +75,9 @@ function changesTo(
   const isStored = (field: ImportField, value: string) => {
     const kept = String(stored[field] ?? '');
     if (field === 'pin') return pinHashOf(context, actor.companyId, person.id, value) === kept;
-    // A spreadsheet that opens and saves an export drops the zeros of 00042.
-    if (field === 'registration' && value === kept.replace(/^0+/, '')) return true;
+    // Someone working their notice is listed as employed by some systems, and as gone by others.
+    if (field === 'status' && person.isEmployed && person.terminatedOn) return true;
+    if (field === 'registration' && value === withoutZeros(kept)) return true;
     return links.some((link) => link === field) ? folded(value) === folded(kept) : value === kept;
   };
   return Object.fromEntries(
@@ -88,26 +92,44 @@ function findLinks(step: RowStep, directory: Directory) {
     const name = step.changes[link];
     if (!name) continue;
     const key = folded(name);
-    if (link !== 'shift' && !directory[link].has(key))
+    const unknown = unknownCodes[link];
+    if (!unknown && !directory[link].has(key))
       directory[link].set(key, { id: randomUUID(), name, active: true, isNew: true });
     step[link] = directory[link].get(key);
-    if (!step[link]?.active)
-      refuse(step.row, link, step[link] ? 'inactive_choice' : 'import_unknown_shift');
+    if (step[link]?.active === false) refuse(step.row, link, 'inactive_choice');
+    if (unknown && !step[link]) refuse(step.row, link, unknown);
   }
 }
 
+/** Only a credit has an expiry and a rate. */
+function personalValuesOf(
+  { values: { cnpj, ...values } }: StaffRow,
+  person?: StoredEmployee,
+): RowValues {
+  const { openingExpiry, openingPercent, ...others } = values;
+  return (values.openingBalance ?? person?.openingBalance ?? 0) > 0 ? values : others;
+}
+
 export function stepOf(row: StaffRow, importing: ImportContext): RowStep {
-  const { cnpj, ...values } = row.values;
+  const { actor, directory } = importing;
+  const person = personOf(row.values, directory);
+  const values = personalValuesOf(row, person);
   const { status, openingBalance, ...details } = values;
-  const person = personOf(values, importing.directory);
   const changes = person
     ? changesTo(person, values, importing)
     : {
         ...details,
-        team: details.team ?? DEFAULT_TEAM[importing.actor.language],
+        team: details.team ?? DEFAULT_TEAM[actor.language],
         ...(openingBalance && { openingBalance }),
       };
-  const step = { row, id: person?.id ?? randomUUID(), person, changes };
-  findLinks(step, importing.directory);
+  const step = {
+    row,
+    id: person?.id ?? randomUUID(),
+    person,
+    changes,
+    hasLeft: status === 'left' || (values.terminatedOn ?? actor.today) < actor.today,
+    isElsewhere: (row.values.cnpj ?? directory.cnpj) !== directory.cnpj,
+  };
+  findLinks(step, directory);
   return step;
 }

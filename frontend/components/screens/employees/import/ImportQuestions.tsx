@@ -76,7 +76,8 @@ export function ImportQuestions(props: Props) {
     (name) => current[name] ?? questions.includes(name),
   );
   const movesSomeone = rows.some(
-    ({ outcome, values }) => outcome === 'changed' && (values.team ?? values.shift),
+    ({ outcome, values }) =>
+      outcome === 'changed' && (values.team ?? values.shift ?? values.agreement ?? values.regime),
   );
   return (
     <>

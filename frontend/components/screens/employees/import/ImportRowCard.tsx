@@ -5,10 +5,12 @@ import {
   type ImportRow,
 } from '@prumo/core/contracts/employees/import';
 import type { Employee } from '@prumo/core/contracts/employees/employees';
+import type { Regime, Sex } from '@prumo/core/rules/employees/person';
 import { formatCpf, formatPis } from '@prumo/core/rules/tax-ids';
 import { formatBalance } from '@prumo/core/time/minutes';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useTexts } from '../../../../hooks/useTexts';
+import { changeFieldTexts } from '../../../../locales/change-log/change-fields';
 import { commonTexts } from '../../../../locales/common';
 import { importTexts } from '../../../../locales/employees/import';
 import { useLanguage } from '../../../../stores/preferences';
@@ -20,6 +22,7 @@ import { outcomeLooks } from './outcome-looks';
 
 function useValueWriters(): Partial<Record<ImportField, (value: string) => string>> {
   const common = useTexts(commonTexts);
+  const nameOf = useTexts(changeFieldTexts);
   const format = useFormat();
   // The month is spelled out, so that a swapped day and month would catch the eye.
   const date = (value: string) => `${format.dayAndMonth(value)} ${value.slice(0, 4)}`;
@@ -28,6 +31,11 @@ function useValueWriters(): Partial<Record<ImportField, (value: string) => strin
     pis: formatPis,
     hiredOn: date,
     trackedFrom: date,
+    birthDate: date,
+    openingExpiry: date,
+    openingPercent: (percent) => `${format.number(Number(percent), 2)}%`,
+    regime: (regime) => nameOf(`regime.${regime as Regime}`),
+    sex: (sex) => nameOf(`sex.${sex as Sex}`),
     openingBalance: (minutes) => formatBalance(Number(minutes)),
     role: (role) => common(`role.${role as Employee['role']}`),
   };
