@@ -11,6 +11,7 @@ interface Events {
   /** A change to an open day handed its punch to the closed day beside it. */
   punchStrayed: { punchId: string };
   requestDecided: { requestId: string; decision: Exclude<RequestStatus, 'pending'> };
+  leaveShortened: { requestId: string };
   /** It was approved, rejected, moved or called off. */
   vacationDecided: { vacationId: string };
   plansChanged: { companyId: string; plans: { employeeId: string; date: LocalDate }[] };
@@ -60,6 +61,7 @@ export const listeners = {
     on: { punchRecorded: (punches) => together(punches.filter(({ restored }) => restored)) },
   },
   'mail-request-result': { on: { requestDecided: (decisions) => decisions } },
+  'tell-of-shortened-leave': { on: { leaveShortened: (leaves) => leaves } },
   'tell-of-vacation': { on: { vacationDecided: (decisions) => decisions } },
   'tell-of-plans': { on: { plansChanged: (changes) => changes } },
   'tell-of-plan-request': { on: { planRequestMoved: (requests) => requests } },

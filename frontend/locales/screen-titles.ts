@@ -31,6 +31,8 @@ export const screenTitles = defineTexts('screen-titles', {
 
   Dashboard: { pt: 'Painel', en: 'Dashboard' },
   DashboardList: { pt: 'Painel', en: 'Dashboard' },
+  Reasons: { pt: 'Motivos de ausência', en: 'Reasons for absence' },
+  ReasonEditor: { pt: 'Motivo', en: 'Reason' },
   Approvals: { pt: 'Aprovações', en: 'Approvals' },
   Deputies: { pt: 'Substitutos', en: 'Deputies' },
   Treatment: { pt: 'Tratamento do ponto', en: 'Treat days' },

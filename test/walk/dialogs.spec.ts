@@ -11,7 +11,10 @@ async function aboutHours({ page, server, walk, say }) {
   const ana = await company.addUser({ name: spaced('Ana', 150), shiftId });
   const admin = await company.addUser({ role: 'admin', shiftId });
   const [punch] = await company.punch(ana, '2027-04-02', '08:00 12:00 13:00 18:00');
-  const excuse = await ana.client.post('/requests', absence('2027-04-01'));
+  const excuse = await ana.client.post(
+    '/requests',
+    absence('2027-04-01', '', { endDate: '2027-04-20' }),
+  );
   await admin.client.post(`/requests/${excuse.id}/review`, { decision: 'approved' });
   for (const { client } of [ana, admin]) await client.post('/requests', absence('2027-03-31'));
   await dropWaitingJobs(server);
@@ -21,6 +24,7 @@ async function aboutHours({ page, server, walk, say }) {
   await walk.inspectDialog('reject', say(/^Reject: Ana/, /^Recusar: Ana/));
   await walk.open(`/days/${ana.id}/2027-04-01`);
   await walk.inspectDialog('revoke-approval', say('Take back approval', 'Desfazer aprovação'));
+  await walk.inspectDialog('end-leave', say('End early', 'Encerrar antes'));
   await walk.inspectDialog(
     'change-plan',
     say('Change the planned hours', 'Mudar a jornada prevista'),

@@ -8,11 +8,13 @@ import {
   setEmployeeCode,
 } from '@prumo/core/contracts/payroll/payroll';
 import { payrollLayoutEndpoints } from '@prumo/core/contracts/payroll/layouts';
+import { exportLeaves } from '@prumo/core/contracts/payroll/leaves';
 import { route } from '../../http/route';
 import { changeEmployeeCode, findEmployeeCodes } from '../../services/payroll/employee-codes';
 import { downloadPayroll } from '../../services/payroll/export-payroll';
 import { downloadPayrollTotals } from '../../services/payroll/export-totals';
 import { addLayout, changeLayout, findLayouts, readLayout } from '../../services/payroll/layouts';
+import { downloadLeaves } from '../../services/payroll/leaves-file';
 import { savePayrollSettings, readPayrollSettings } from '../../services/payroll/settings';
 import { readPayrollTotals } from '../../services/payroll/totals';
 
@@ -26,6 +28,7 @@ export const payrollRoutes = [
   route(exportPayroll, ({ context, actor, params, query }) =>
     downloadPayroll(context, actor, params.layout, query),
   ),
+  route(exportLeaves, ({ context, actor, query }) => downloadLeaves(context, actor, query)),
   route(getPayrollSettings, ({ context, actor }) => readPayrollSettings(context.db, actor)),
   route(changePayrollSettings, ({ context, actor, body }) =>
     savePayrollSettings(context, actor, body),

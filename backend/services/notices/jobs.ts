@@ -11,7 +11,7 @@ import {
 } from './listeners/hours';
 import { tellOfPlanRequest } from './listeners/plan-requests';
 import { tellOfPlans } from './listeners/plans';
-import { tellOfDecision } from './listeners/requests';
+import { tellOfDecision, tellOfShortenedLeave } from './listeners/requests';
 import { tellOfShifts } from './listeners/shifts';
 import { tellOfVacation } from './listeners/vacations';
 import { mailNotice } from './mail-notice';
@@ -29,6 +29,7 @@ const sweepOldNotices: Job = {
 
 export const noticeJobs: Job[] = [
   tellOfDecision,
+  tellOfShortenedLeave,
   tellOfVacation,
   tellOfPlans,
   tellOfPlanRequest,

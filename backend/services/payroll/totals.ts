@@ -20,6 +20,7 @@ import { findLeftOut, isProvisional, loadCoverage, type Coverage } from '../repo
 import { dayColumns as day, daysIn } from '../hours/settled-days';
 import { loadPayrollIdentities } from './employee-codes';
 import { findLatePunches } from './late-punches';
+import { findLeaves } from './leaves';
 import { loadPay } from './pay';
 import { readPayrollSettings } from './settings';
 
@@ -107,5 +108,6 @@ export async function readPayrollTotals(
     openMonths,
     latePunches,
     incompleteDays: await findIncompleteDays(coverage),
+    leaves: await findLeaves(actor, coverage),
   };
 }

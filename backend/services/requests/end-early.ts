@@ -6,6 +6,7 @@ import { eq } from 'drizzle-orm';
 import { requests } from '../../models/requests';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
+import { publish } from '../events';
 import { changeHours, hoursTransaction } from '../hours/change-hours';
 import { daysOf } from './checks';
 import { requestEntry } from './log-entries';
@@ -41,5 +42,6 @@ export const endLeaveEarly = (
         },
       ],
     });
+    await publish(tx, 'leaveShortened', [{ requestId: id }]);
     return request;
   });

@@ -8,6 +8,7 @@ import { pageOf, searchQuery } from '../paging';
 import { problem } from '../refusal';
 import { leftOut, reportQuery, tableFileQuery } from '../reports/reports';
 import { payrollCode } from './code';
+import { payrollLeave } from './leaves';
 import { payItem } from './pay-item';
 
 export const LONGEST_RANGE_DAYS = 62;
@@ -141,6 +142,7 @@ const payrollTotals = z.object({
       acceptedBy: z.string().nullable(),
     }),
   ),
+  leaves: z.array(payrollLeave),
 });
 export type PayrollTotals = z.infer<typeof payrollTotals>;
 

@@ -3,7 +3,7 @@ import { limitPeriods } from '../../rules/requests/reason-settings';
 import { builtInReasons, reasonEffects } from '../../rules/requests/reasons';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
-import { pageOf, searchQuery } from '../paging';
+import { pageOf, sortableQuery } from '../paging';
 import { payrollCode } from '../payroll/code';
 import { changeOf } from '../records';
 import { problem } from '../refusal';
@@ -56,7 +56,7 @@ export const reasonEndpoints = {
     summary:
       'The reasons for an absence or a justification: the company’s own, then the built-in ones',
     access: 'company-rules:read',
-    query: searchQuery,
+    query: sortableQuery(['name', 'effect']),
     response: pageOf(reason),
   }),
   get: endpoint({

@@ -1,5 +1,5 @@
 import type { Language } from '../../contracts/language';
-import { isBuiltIn, type BuiltInReason } from './reasons';
+import { isBuiltIn, type BuiltInReason, type ReasonEffect } from './reasons';
 
 /** Here and not among the app's texts, because the inspector's files name them too. */
 export const reasonNames = {
@@ -39,3 +39,11 @@ export const reasonNames = {
 /** A company's own reason has one name, whatever the language. */
 export const reasonNameOf = (code: string, ownName: string | undefined, language: Language) =>
   isBuiltIn(code) ? reasonNames[code][language] : (ownName ?? reasonNames.other[language]);
+
+export const effectNames = {
+  excuse: { pt: 'Abona as horas', en: 'Excuses the time' },
+  debit_bank: { pt: 'Debita do banco de horas', en: 'Debits the time bank' },
+  unpaid: { pt: 'Desconta na folha', en: 'Deducts from pay' },
+  unexcused: { pt: 'Desconta na folha e no DSR', en: 'Deducts pay and weekly rest' },
+  explain: { pt: 'Só explica', en: 'Only explains' },
+} satisfies Record<ReasonEffect, Record<Language, string>>;

@@ -23,17 +23,6 @@ export interface Reason extends CompanyReason {
   active: boolean;
 }
 
-export const defaultReason = (id: BuiltInReason, language: Language): Reason => ({
-  id,
-  name: reasonNames[id][language],
-  effect: effectOf({ reasonCode: id }),
-  payrollCode: null,
-  limitDays: null,
-  limitPer: 'occasion',
-  needsDocument: false,
-  active: true,
-});
-
 /** CLT arts. 392, 473, 474 and 488. */
 const legalLimits: Partial<Record<BuiltInReason, DayLimit>> = {
   bereavement: { days: 2, per: 'occasion' },
@@ -57,6 +46,17 @@ export function legalLimitOn(code: string, date: LocalDate): DayLimit | null {
     return { days: 5, per: 'occasion' };
   return (isBuiltIn(code) && legalLimits[code]) || null;
 }
+
+export const defaultReason = (id: BuiltInReason, language: Language): Reason => ({
+  id,
+  name: reasonNames[id][language],
+  effect: effectOf({ reasonCode: id }),
+  payrollCode: null,
+  limitDays: null,
+  limitPer: legalLimits[id]?.per ?? 'occasion',
+  needsDocument: false,
+  active: true,
+});
 
 export type LimitedReason = Pick<Reason, 'id' | 'limitDays' | 'limitPer'>;
 

@@ -5,6 +5,8 @@ declare global {
   interface ScreenParams {
     Approvals: { teamId?: string; employeeId?: string } | undefined;
     Deputies: undefined;
+    Reasons: undefined;
+    ReasonEditor: { id?: string } | undefined;
   }
 }
 
@@ -21,5 +23,19 @@ export const requestReviewScreens: ScreenDefinition[] = [
     parent: 'Approvals',
     access: 'deputies:name',
     component: screenOnDemand('DeputiesScreen'),
+  },
+  {
+    name: 'Reasons',
+    path: 'reasons',
+    parent: 'Approvals',
+    access: 'setup:write',
+    component: screenOnDemand('ReasonList'),
+  },
+  {
+    name: 'ReasonEditor',
+    path: 'reasons/edit/:id?',
+    parent: 'Reasons',
+    access: 'setup:write',
+    component: screenOnDemand('ReasonEditor'),
   },
 ];

@@ -2,6 +2,8 @@ import type { Language } from '@prumo/core/contracts/language';
 import type { ChangeEntry } from '@prumo/core/contracts/change-log/change-log';
 import type { OvertimeBand } from '@prumo/core/rules/agreements/overtime-bands';
 import { payItemName, payItemsAmong } from '@prumo/core/rules/payroll/pay-items';
+import { effectNames } from '@prumo/core/rules/requests/reason-names';
+import type { ReasonEffect } from '@prumo/core/rules/requests/reasons';
 import type { Cycle, ShiftDefinition } from '@prumo/core/rules/schedules/shift-definition';
 import { formatDayTimes } from '@prumo/core/rules/schedules/shift-text';
 import { rangeText } from '@prumo/core/time/calendar';
@@ -63,7 +65,7 @@ const writers: Record<string, Writer> = {
   role: (role: string) => lookUp(commonTexts, `role.${role}`),
   requestType: (type: string) => lookUp(requestTexts, `type.${type}`),
   reasonCode: (code: string) => lookUp(reasonTexts, code),
-  effect: (effect: string) => lookUp(reasonTexts, `effect.${effect}`),
+  effect: (effect: ReasonEffect, _, language) => effectNames[effect][language],
   weekDays: (weekday: number, format) => format.shortWeekday(weekday),
   weekdayTimes: (times: ShiftDefinition['weekdayTimes'][number], format) =>
     `${format.shortWeekday(times.weekday)} ${formatDayTimes(times)}`,

@@ -17,6 +17,7 @@ import { Row, Stack } from '../layouts/Stack';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
 import { ReasonDialog } from '../modals/ReasonDialog';
 import { DocumentButton } from './DocumentButton';
+import { EndLeaveButton } from './EndLeaveButton';
 import { StripedRequest } from './RequestSummary';
 
 interface Props {
@@ -112,7 +113,10 @@ export function RequestCard({ request, mayRevoke }: Props & { mayRevoke?: boolea
       />
       <RequestFoot request={request}>
         {mayRevoke && status === 'approved' && request.type !== 'correction' && (
-          <RevokeButton request={request} />
+          <>
+            <EndLeaveButton request={request} />
+            <RevokeButton request={request} />
+          </>
         )}
       </RequestFoot>
     </StripedRequest>

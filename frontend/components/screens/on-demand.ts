@@ -47,6 +47,8 @@ export { LayoutList } from './payroll/layouts/LayoutList';
 export { ReceiptCheckScreen } from './receipts/ReceiptCheckScreen';
 export { ReportsScreen } from './reports/ReportsScreen';
 export { ApprovalsScreen } from './requests/ApprovalsScreen';
+export { ReasonEditor } from './requests/reasons/ReasonEditor';
+export { ReasonList } from './requests/reasons/ReasonList';
 export { NewRequestScreen } from './requests/NewRequestScreen';
 export { RequestsScreen } from './requests/RequestsScreen';
 export { RosterScreen } from './rosters/RosterScreen';

@@ -9,10 +9,12 @@ import { builtInReasons } from '@prumo/core/rules/requests/reasons';
 import { useLanguage } from '../../stores/preferences';
 import { useKeptQuery } from '../sync/useKeptQuery';
 
+export const useKeptReasons = () => useKeptQuery(reasonEndpoints.list, { query: { limit: 500 } });
+
 /** The company's reasons for leave as this device last heard them, or else the built-in ones. */
 export function useReasons(): Reason[] {
   const language = useLanguage();
-  const { data } = useKeptQuery(reasonEndpoints.list, { query: { limit: 500 } });
+  const { data } = useKeptReasons();
   if (!data)
     return builtInReasons.map((id) => defaultReason(id, language)).filter(isOfferedForLeave);
   // The language may have changed since they were kept.

@@ -13,6 +13,7 @@ export const approvalTexts = defineTexts('approvals', {
     pt: '{{count}} solicitações aguardam sua análise.',
     en: '{{count}} requests are waiting for you.',
   },
+  reasons: { pt: 'Motivos', en: 'Reasons' },
   fileForSomeone: { pt: 'Abrir para alguém', en: 'File for someone' },
   everyone: { pt: 'Todas as pessoas', en: 'Everyone' },
   emptyTitle: { pt: 'Tudo em dia', en: 'All caught up' },

@@ -63,6 +63,15 @@ export const requestTexts = defineTexts('requests', {
     pt: 'Ela não foi enviada, e o texto será apagado deste aparelho.',
     en: 'It was not sent, and its text will be erased from this device.',
   },
+  endEarly: { pt: 'Encerrar antes', en: 'End early' },
+  endTitle: { pt: 'Encerrar a ausência antes', en: 'End the leave early' },
+  endText: {
+    pt: 'A ausência de {{name}} vai até {{date}}. Depois do novo último dia, volta a valer a escala.',
+    en: 'The leave of {{name}} runs until {{date}}. After its new last day, their shift applies again.',
+  },
+  newLastDay: { pt: 'Novo último dia', en: 'New last day' },
+  endConfirm: { pt: 'Encerrar', en: 'End leave' },
+  ended: { pt: 'Último dia alterado para {{date}}', en: 'Last day changed to {{date}}' },
   revoke: { pt: 'Desfazer aprovação', en: 'Take back approval' },
   revokeText: {
     pt: 'As horas voltam a ser calculadas sem esta solicitação, e o colaborador é avisado.',

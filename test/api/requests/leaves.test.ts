@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readSheet } from 'read-excel-file/node';
 import { describe, expect, test } from 'vitest';
 import { foundCompany } from '../../support/company';
 import { absence, correction, foundTeam, NIGHT_SHIFT } from '../../support/requests';
@@ -140,5 +141,55 @@ describe('a sick leave that runs from March into April', () => {
     expect(await day('2027-04-02')).toMatchObject({ expectedMin: 480 });
     expect((await mirror()).days).toEqual(march.days);
     expect(await admin.get('/reports/audit')).toMatchObject({ intact: true });
+  });
+
+  test('tells the person when their shift applies again', async () => {
+    await server.runJobs();
+    expect((await ana.client.get('/me/notices')).items).toContainEqual(
+      expect.objectContaining({ text: 'Your shift applies again from 02/04/2027.' }),
+    );
+  });
+
+  test('reaches each month’s payroll with its dates and code, beside the other leaves', async () => {
+    await admin.patch('/reasons/medical', { payrollCode: '03' });
+    const leavesOf = async (month) =>
+      (await admin.get(`/payroll/totals?month=${month}`)).leaves.filter(
+        ({ employeeId }) => employeeId === ana.id,
+      );
+    const sick = {
+      payrollCode: '03',
+      from: '2027-03-15',
+      to: '2027-04-01',
+      sixteenthDay: '2027-03-28',
+    };
+    const march = await leavesOf('2027-03');
+    expect(march.map(({ reasonName }) => reasonName)).toEqual([
+      'Aniversário',
+      '=Folga',
+      'Suspension',
+      'Notice period’s reduction',
+      'Medical',
+      'Medical',
+      'Medical',
+    ]);
+    expect(march.at(-1)).toMatchObject({ ...sick, days: 17 });
+    expect(await leavesOf('2027-04')).toMatchObject([{ ...sick, days: 1 }]);
+
+    const { bytes } = await admin.attempt('GET', '/payroll/leaves?month=2027-03&format=xlsx');
+    const rows = (await readSheet(bytes))
+      .filter((cells) => cells[1] === ana.name)
+      .map((cells) => cells.slice(3));
+    expect(rows).toHaveLength(march.length);
+    expect(rows[1].slice(0, 3)).toEqual(['=Folga', '0310', 'Deducts from pay']);
+    expect(rows.at(-1)).toEqual([
+      'Medical',
+      '03',
+      'Excuses the time',
+      new Date(sick.from),
+      new Date(sick.to),
+      null,
+      17,
+      new Date(sick.sixteenthDay),
+    ]);
   });
 });

@@ -43,6 +43,12 @@ async function addRecords({ admin, team, addShift, addTeam, addTerminal }) {
   });
   const site = { siteLat: SITE.lat, siteLng: SITE.lng };
   const holiday = { date: '2027-03-19', name: spaced('São José', 100), scope: 'local' };
+  const reason = {
+    name: unbroken('Aniversário', 60),
+    effect: 'excuse',
+    limitDays: 1,
+    payrollCode: '310',
+  };
   const layout = { name: unbroken('Planilha', 60), definition: starterLayout };
   return {
     teamId: team.id,
@@ -54,6 +60,7 @@ async function addRecords({ admin, team, addShift, addTeam, addTerminal }) {
         ...agreementPresets.tiered.rules,
       })
     ).id,
+    reasonId: (await admin.post('/reasons', reason)).id,
     holidayId: (await admin.post('/holidays', holiday)).id,
     terminalId: (await addTerminal(unbroken('Portaria', 100))).id,
     layoutId: (await admin.call(payrollLayoutEndpoints.create, { body: layout })).id,

@@ -54,6 +54,8 @@ const administration = {
   FinalStatement: ['/employees/{leaverId}/final-statement'],
   Teams: ['/teams'],
   TeamEditor: ['/teams/edit/{teamId?}'],
+  Reasons: ['/reasons'],
+  ReasonEditor: ['/reasons/edit/{reasonId?}'],
   Positions: ['/positions'],
   PositionEditor: ['/positions/edit/{positionId?}'],
   Shifts: ['/shifts'],

@@ -8,12 +8,13 @@ import { monthToSign, signatureVoided } from './months';
 import { planRequestMoved } from './plan-requests';
 import { planChanged, plansChanged, shiftChanged } from './plans';
 import { dayQuestioned } from './questions';
-import { requestDecided } from './requests';
+import { leaveShortened, requestDecided } from './requests';
 import { vacationDecided } from './vacations';
 
 /** By the name that is stored and that the API gives. */
 export const noticeKinds = {
   request_decided: requestDecided,
+  leave_shortened: leaveShortened,
   vacation_decided: vacationDecided,
   plan_changed: planChanged,
   plans_changed: plansChanged,

@@ -39,12 +39,14 @@ export const readReason = async (db: Queryable, actor: Actor, id: string) =>
 export async function findReasons(
   db: Queryable,
   actor: Actor,
-  { search, active, limit, cursor }: QueryOf<typeof reasonEndpoints.list>,
+  { search, active, sort, descending, limit, cursor }: QueryOf<typeof reasonEndpoints.list>,
 ) {
   const found = (await loadReasons(db, actor))
     .filter(isOfferedForLeave)
     .filter((reason) => reason.active === (active ?? reason.active))
     .filter(({ name }) => folded(name).includes(folded(search ?? '')));
+  if (sort) found.sort((a, b) => a[sort].localeCompare(b[sort], actor.language));
+  if (descending) found.reverse();
   const left = found.slice(found.findIndex(({ id }) => id === cursor) + 1);
   const items = left.slice(0, limit);
   return { items, nextCursor: (left.length > limit && items.at(-1)?.id) || null };

@@ -5,6 +5,7 @@ import { getMirror } from '@prumo/core/contracts/hours/mirror';
 import { closePeriods, listPeriods } from '@prumo/core/contracts/closing/periods';
 import { signPeriod } from '@prumo/core/contracts/closing/signatures';
 import { findUnsignedMonth, signAtTerminal } from '@prumo/core/contracts/closing/terminal-signing';
+import { reasonEndpoints } from '@prumo/core/contracts/requests/reasons';
 import { createRequest, reviewRequest, type Review } from '@prumo/core/contracts/requests/requests';
 import { likelyMissingTimes } from '@prumo/core/rules/hours/corrections';
 import { addDays, addMonths, monthOf, weekdayOf } from '@prumo/core/time/calendar';
@@ -119,6 +120,26 @@ const askForTimeOff = (sample: Sample) => {
   });
 };
 
+async function grantOwnReason(sample: Sample) {
+  const { id } = await sample.admin.call(reasonEndpoints.create, {
+    body: {
+      name: 'Folga de aniversário',
+      effect: 'excuse',
+      payrollCode: '310',
+      limitDays: 1,
+      limitPer: 'year',
+    },
+  });
+  const date = addDays(sample.today, 9 - weekdayOf(sample.today));
+  const text = 'Faço aniversário nessa terça-feira.';
+  await ask(
+    sample,
+    sample.people.joao,
+    { type: 'absence', date, reasonCode: id, text },
+    { decision: 'approved' },
+  );
+}
+
 async function closeFirstMonth({ admin, firstDay, people }: Sample) {
   const month = monthOf(firstDay);
   await admin.call(closePeriods, { body: { month, acknowledged: true } });
@@ -147,6 +168,7 @@ export const requestsChapter: SampleChapter = {
     await explainLateness(sample);
     await correctForgottenPunches(sample);
     await askForTimeOff(sample);
+    await grantOwnReason(sample);
     await closeFirstMonth(sample);
     await signWithPin(sample);
   },

@@ -17,6 +17,7 @@ import { Row, Stack } from '../../layouts/Stack';
 import { Quote } from '../../requests/Quote';
 
 const icons: Record<string, Glyph> = {
+  leave_shortened: screenIcons.Requests,
   request_decided: screenIcons.Requests,
   vacation_decided: screenIcons.Vacations,
   plan_request_moved: screenIcons.Roster,

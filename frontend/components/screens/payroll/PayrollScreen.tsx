@@ -8,6 +8,7 @@ import { useDownload } from '../../../hooks/api/useDownload';
 import { useMonthAndTeam } from '../../../hooks/reports/useMonthAndTeam';
 import { usePayrollSetup, type PayrollSetup } from '../../../hooks/payroll/usePayrollSetup';
 import { useTexts } from '../../../hooks/useTexts';
+import { payrollLeaveTexts } from '../../../locales/payroll/leaves';
 import { payrollTexts } from '../../../locales/payroll/payroll';
 import { useErrorText } from '../../forms/asField';
 import { FormPage } from '../../forms/FormPage';
@@ -17,10 +18,12 @@ import { Loaded } from '../../layouts/States';
 import { MonthAndTeam, PeriodStatus } from '../../reports/MonthAndTeam';
 import { FileCheck } from './FileCheck';
 import { ItemTotals } from './ItemTotals';
+import { MonthLeaves } from './MonthLeaves';
 import { SystemChoice } from './SystemChoice';
 
 function PayrollSteps({ setup }: { setup: PayrollSetup }) {
   const t = useTexts(payrollTexts);
+  const leaves = useTexts(payrollLeaveTexts);
   const { month, teamId } = useMonthAndTeam('previous');
   const totals = useApiQuery(getPayrollTotals, { query: { month, teamId } });
   const file = useDownload(exportPayroll);
@@ -74,6 +77,11 @@ function PayrollSteps({ setup }: { setup: PayrollSetup }) {
                 payDate={payDate ?? usualPayDate(month)}
               />
             </FormSection>
+            {data.leaves.length > 0 && (
+              <FormSection step={5} legend={leaves('legend')}>
+                <MonthLeaves totals={data} teamId={teamId} />
+              </FormSection>
+            )}
           </>
         )}
       </Loaded>

@@ -2,6 +2,7 @@ import accountSwitch from '@iconify-icons/mdi/account-switch-outline';
 import checkAll from '@iconify-icons/mdi/check-all';
 import close from '@iconify-icons/mdi/close';
 import plus from '@iconify-icons/mdi/plus';
+import tag from '@iconify-icons/mdi/tag-outline';
 import { listReviewQueue, MOST_REVIEWS_AT_ONCE } from '@prumo/core/contracts/requests/requests';
 import { listPlanRequestQueue } from '@prumo/core/contracts/rosters/requests';
 import { listVacationQueue } from '@prumo/core/contracts/vacations/requests';
@@ -11,6 +12,7 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useApiList } from '../../../hooks/api/useApi';
 import { usePendingReviews } from '../../../hooks/requests/usePendingReviews';
 import { useReview } from '../../../hooks/requests/useReview';
+import { useMember } from '../../../hooks/useMember';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
@@ -55,6 +57,7 @@ function QueueHead({ vacations, plans, children }: Props & { children: ReactNode
   const t = useTexts(approvalTexts);
   const common = useTexts(commonTexts);
   const screens = useScreens();
+  const { can } = useMember();
   const { employeeId } = useParams<'Approvals'>();
   const count = usePendingReviews();
   const fileForSomeone = () => screens.navigate('NewRequest', { employeeId: '' });
@@ -63,12 +66,22 @@ function QueueHead({ vacations, plans, children }: Props & { children: ReactNode
       <PageHead
         intro={count > 0 ? t('waiting', { count }) : t('intro')}
         actions={
-          <Button
-            mode="text"
-            icon={accountSwitch}
-            label={useTexts(screenTitles)('Deputies')}
-            onPress={() => screens.navigate('Deputies')}
-          />
+          <>
+            {can('setup:write') && (
+              <Button
+                mode="text"
+                icon={tag}
+                label={t('reasons')}
+                onPress={() => screens.navigate('Reasons')}
+              />
+            )}
+            <Button
+              mode="text"
+              icon={accountSwitch}
+              label={useTexts(screenTitles)('Deputies')}
+              onPress={() => screens.navigate('Deputies')}
+            />
+          </>
         }
       />
       <Row wrap gap={0} style={{ columnGap: 8 }}>

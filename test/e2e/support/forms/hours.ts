@@ -9,6 +9,11 @@ export async function hoursForms({ server, company, me }) {
   await company.punch(me, '2027-03-31', '08:00 12:00');
   for (const date of ['2027-04-06', '2027-04-07'])
     await ana.client.post('/requests', absence(date));
+  const leave = await ana.client.post(
+    '/requests',
+    absence('2027-05-03', '', { endDate: '2027-05-14' }),
+  );
+  await company.admin.post(`/requests/${leave.id}/review`, { decision: 'approved' });
   await me.client.post('/requests', absence('2027-04-08'));
   await company.addEmployee({
     name: 'Rui Prado',
@@ -28,6 +33,11 @@ export async function hoursForms({ server, company, me }) {
       [`/days/${ana.id}/2027-04-06`, 'Take back approval', { Comment: why }],
       'Take back approval',
       'Approval taken back',
+    ],
+    'end a leave': [
+      [`/days/${ana.id}/2027-05-03`, 'End early', { 'New last day': '05052027' }],
+      'End leave',
+      'Last day changed',
     ],
     'cancel a request': [['/requests', 'Cancel request'], 'Cancel request', 'Request cancelled'],
     annul: [

@@ -18,6 +18,7 @@ export async function setupForms({ company }) {
       ['/sites/edit', { 'Site name': 'Centro', Latitude: '-23.5', Longitude: '-46.6' }],
       ...CREATED,
     ],
+    'new reason': [['/reasons/edit', { Name: 'Union day' }], ...CREATED],
     'new shift': [['/shifts/edit', { 'Shift name': 'Comercial' }], ...CREATED],
     'new holiday': [
       ['/holidays/edit', { 'Holiday name': 'Padroeira', Date: '02022027' }],

@@ -53,7 +53,7 @@ const selectPeople = (db: Queryable, { companyId, zone, today }: Actor, date: Lo
       regime: assignments.regime,
       ...openingColumns,
       vacationDays: vacationOpenings.days,
-      isEmployed: sql<boolean>`${stillEmployedOn(today)}`,
+      isEmployed: stillEmployedOn(today),
       hasAccount: sql<boolean>`${accountKind} is not null`,
       firstPunchOn: firstPunchOn(zone),
       through: subquery<LocalDate | null>`select max(${periodMembers.lastDay})::text

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useOwnDay } from '../../../../hooks/punches/useOwnDay';
 import { useToday } from '../../../../hooks/punches/useToday';
+import { useKeptReasons } from '../../../../hooks/requests/useReasons';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useMember } from '../../../../hooks/useMember';
 import { useTexts } from '../../../../hooks/useTexts';
@@ -29,6 +30,8 @@ export function EmployeeHome({ team }: { team?: ReactNode }) {
   const [name = ''] = profile.name.split(' ');
   const { data: today, error, refetch } = useToday();
   const { now, outlook, unsentIds } = useOwnDay(today);
+  // Kept from here, for a request that is first made with no connection.
+  useKeptReasons();
   // The figures are worked out here, and by older rules they could be wrong.
   const isOutdated = useServerState(({ isNewer }) => isNewer);
   const date = format.dateOf(now);
