@@ -8,7 +8,7 @@ import type { BackOffice } from './back-office/back-office';
 import { isLongWork, routes } from './controllers/index';
 import { addApiReference } from './http/api-reference';
 import { answerError } from './http/errors';
-import { uploadLimits } from './http/files';
+import { uploadLimits } from './http/uploads';
 import { compiled, jsonOf } from './http/json';
 import { createLogger } from './http/logging';
 import { mountRoute } from './http/mount-route';

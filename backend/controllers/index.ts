@@ -4,6 +4,7 @@ import { activationRoutes } from './activation/activation';
 import { authRoutes } from './auth/auth';
 import { branchRoutes } from './branches/branches';
 import { serverRoutes } from './server/status';
+import { clockRoutes } from './clocks/clocks';
 import { fileRoutes } from './files/files';
 import { punchRoutes } from './punches/punches';
 import { receiptRoutes } from './receipts/receipts';
@@ -53,6 +54,7 @@ export const routes: Route[] = [
   accountSecurityRoutes,
   serverRoutes,
   fileRoutes,
+  clockRoutes,
   punchRoutes,
   receiptRoutes,
   reminderRoutes,

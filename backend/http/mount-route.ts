@@ -10,12 +10,13 @@ import { asPerson, authorize, identify } from '../services/auth/identity';
 import type { Context } from '../services/context';
 import type { Download } from '../plumbing/download';
 import { limitPerKey } from '../plumbing/limit-per-key';
-import { readUpload, sendDownload } from './files';
+import { sendDownload } from './files';
 import { preferredLanguage } from './language';
 import { handleOnce } from './repeats';
 import { assertCanPreview, isPreview } from './previews';
 import type { Route } from './route';
 import { cookieTokenOf, withSessionCookie } from './session-cookie';
+import { withUpload } from './uploads';
 
 const statusOf = ({ status, response, download }: Endpoint) =>
   status ?? (response || download ? 200 : 204);
@@ -60,16 +61,18 @@ export function mountRoute(app: FastifyInstance, context: Context, route: Route)
 
   /** Settles only when the answer has been sent to its end, or the caller has left. */
   async function respond(request: FastifyRequest, reply: FastifyReply) {
-    const answer = await handleOnce(route, request, {
-      context,
-      ...request.getDecorator<object>('caller'),
-      params: request.params,
-      query: request.query,
-      body: request.body,
-      cookieToken: cookieTokenOf(request),
-      upload: endpoint.upload && (await readUpload(request)),
-      onClose: (listener: () => void) => finished(reply.raw, listener),
-    });
+    const answer = await withUpload(endpoint, request, (received) =>
+      handleOnce(route, request, {
+        context,
+        ...request.getDecorator<object>('caller'),
+        params: request.params,
+        query: request.query,
+        body: request.body,
+        cookieToken: cookieTokenOf(request),
+        ...received,
+        onClose: (listener: () => void) => finished(reply.raw, listener),
+      }),
+    );
     if (endpoint.download) return sendDownload(reply, answer as Download);
     return reply
       .code(statusOf(endpoint))

@@ -11,13 +11,14 @@ import { refreshSession } from '../services/auth/sessions';
 import type { Context } from '../services/context';
 import { runOnce } from '../services/repeats/run-once';
 import { jsonOf } from './json';
-import type { Route, Upload } from './route';
+import type { Route, StreamedUpload, Upload } from './route';
 
 type Call = Record<string, unknown> & {
   context: Context;
   actor?: Caller;
   person?: SignedIn;
   upload?: Upload;
+  streamed?: StreamedUpload;
 };
 
 /** Anyone can call these, and they are safe to repeat as they are. */
@@ -26,9 +27,12 @@ const keyless: Endpoint[] = [refresh, logout, withdrawCall];
 const takesKey = (endpoint: Endpoint) =>
   endpoint.method !== 'GET' && !endpoint.download && !keyless.includes(endpoint);
 
-function contentOf({ method, url, body }: FastifyRequest, { actor, person, upload }: Call) {
+function contentOf(
+  { method, url, body }: FastifyRequest,
+  { actor, person, upload, streamed }: Call,
+) {
   const caller = actor ? [callerIdOf(actor), actor.companyId] : person?.accountId;
-  const file = upload && hash('sha256', upload.content);
+  const file = upload ? hash('sha256', upload.content) : streamed?.sha256;
   return JSON.stringify([caller, method, url, body, file]);
 }
 

@@ -11,6 +11,17 @@ export interface Upload {
   content: Buffer;
 }
 
+export interface StreamedUpload {
+  path: string;
+  sha256: string;
+}
+
+type UploadFields<E extends Endpoint> = E extends { streamed: object }
+  ? { streamed: StreamedUpload }
+  : E extends { upload: true }
+    ? { upload: Upload }
+    : unknown;
+
 type CallerFields<E extends Endpoint> = E['access'] extends Action
   ? { actor: CallerOf<E['access']> }
   : E['access'] extends 'signed-in'
@@ -24,7 +35,7 @@ type Call<E extends Endpoint> = {
   cookieToken: string | undefined;
 } & CallerFields<E> &
   ParsedInput<E> &
-  (E extends { upload: true } ? { upload: Upload } : unknown);
+  UploadFields<E>;
 
 type Result<E extends Endpoint> = E extends { download: true } ? Download : Answer<E>;
 

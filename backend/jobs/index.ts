@@ -9,6 +9,7 @@ import { closingJobs } from '../services/closing/jobs';
 import { sweepUnfinishedFiles } from '../services/files/save';
 import { hoursJobs } from '../services/hours/jobs';
 import type { Job } from '../services/job-queue';
+import { recordOutage } from '../services/ledger/outages';
 import { logRestoredPunches } from '../services/ledger/restored-punches';
 import { noticeJobs } from '../services/notices/jobs';
 import { privacyJobs } from '../services/privacy/jobs';
@@ -27,6 +28,7 @@ export const jobs: Job[] = [
   carryTransferredBanks,
   sweepKeyedCalls,
   logRestoredPunches,
+  recordOutage,
   sweepUnfinishedFiles,
   solveDraft,
   ...receiptJobs,

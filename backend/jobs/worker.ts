@@ -8,6 +8,7 @@ import type { Context } from '../services/context';
 import type { Job } from '../services/job-queue';
 import { freeAbandonedJobs, reportAlive } from './abandoned';
 import { jobs } from './index';
+import { noticeOutage } from './outages';
 import { openQueuePool } from './queue-pool';
 import { queueDueJobs } from './schedule';
 
@@ -72,6 +73,7 @@ function startRunner(context: Context) {
 async function beatUntil(signal: AbortSignal, { punchDb, log }: Context, runnerIds: Set<string>) {
   for (let unbrokenBeats = 0; !signal.aborted;) {
     try {
+      await noticeOutage(punchDb);
       await reportAlive(punchDb, [...runnerIds]);
       await queueDueJobs(punchDb, jobs);
       if (unbrokenBeats++ >= BEATS_BEFORE_FREEING) await freeAbandonedJobs(punchDb);

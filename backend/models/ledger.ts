@@ -5,6 +5,7 @@ import type { Instant } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  check,
   doublePrecision,
   index,
   integer,
@@ -44,8 +45,8 @@ export const punches = pgTable(
     id: uuid().primaryKey(),
     companyId: uuid().notNull(),
     employeeId: uuid().notNull(),
-    /** The place in the hash chain. Unlike the NSR, corrections have one. */
-    sequence: integer().notNull(),
+    /** The place in the hash chain. Unlike the NSR, corrections have one. A clock's punch has neither. */
+    sequence: integer(),
     nsr: integer(),
     at: moment().notNull(),
     receivedAt: moment().notNull(),
@@ -55,6 +56,10 @@ export const punches = pgTable(
     accountId: uuid(),
     terminalId: uuid(),
     nsrCounter: integer(),
+    clockId: uuid(),
+    /** In 17 digits, as its file's header gave it. */
+    clockSerial: text(),
+    clockNsr: integer(),
     /** Those known on arrival. The others are derived when the punch is read. */
     events: text({ enum: punchEvents }).array().notNull(),
     /** Its device saw its clock jump, which is one of the causes of `clock_drift`. */
@@ -74,6 +79,14 @@ export const punches = pgTable(
     index('punches_by_employee').on(table.employeeId, table.at),
     index('punches_by_time').on(table.companyId, table.at),
     index('punches_by_arrival').using('brin', table.receivedAt),
+    index('punches_by_clock_nsr')
+      .on(table.companyId, table.clockSerial, table.clockNsr)
+      .where(sql`clock_serial is not null`),
+    index('punches_by_receipt_code').using('hash', table.fiscalHash),
+    index('punches_restored')
+      .on(table.id)
+      .where(sql`lost_receipts is not null`),
+    check('punches_chained', sql`(sequence is null) = (source = 'clock')`),
     index('punches_in_doubt')
       .on(table.companyId, table.employeeId, table.at)
       .where(sql`'offline' = any(events) or 'clock_drift' = any(events)`),
@@ -82,6 +95,7 @@ export const punches = pgTable(
 
 export type LedgerRecord =
   | ({ type: 'employer' } & Employer)
+  | { type: 'service'; available: boolean }
   | {
       type: 'employee';
       change: 'added' | 'changed' | 'removed';
@@ -91,7 +105,7 @@ export type LedgerRecord =
       name: string;
     };
 
-/** Company and employee changes, which share the NSR sequence with punches. Append-only. */
+/** Company and employee changes and the service's outages, which share the NSR sequence with punches. Append-only. */
 export const ledgerRecords = pgTable(
   'ledger_records',
   {

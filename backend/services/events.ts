@@ -8,6 +8,8 @@ type PersonsMonth = DateRange & { employeeId: string; month: Month; sealId: stri
 /** What writers publish, and what they say of each occurrence. */
 interface Events {
   punchRecorded: { punchId: string; hasEmail: boolean; delayed: boolean; restored: boolean };
+  /** It came in a clock's file, dated in or beside a closed month. */
+  punchImportedLate: { punchId: string };
   /** A change to an open day handed its punch to the closed day beside it. */
   punchStrayed: { punchId: string };
   requestDecided: { requestId: string; decision: Exclude<RequestStatus, 'pending'> };
@@ -54,6 +56,7 @@ export const listeners = {
   'report-closed-period-punches': {
     on: {
       punchRecorded: (punches) => together(punches.filter(({ delayed }) => delayed)),
+      punchImportedLate: together,
       punchStrayed: together,
     },
   },

@@ -1,5 +1,11 @@
 import type * as z from 'zod';
 import type { Action } from '../rules/access';
+import type { MessageCode } from './messages/index';
+
+export interface UploadLimit {
+  maxBytes: number;
+  tooLarge: MessageCode;
+}
 
 /** One call of the API. The server routes and checks by it, and the app calls by it. */
 export interface Endpoint {
@@ -16,6 +22,8 @@ export interface Endpoint {
   body?: z.ZodType;
   /** The body is multipart, with one part named `file`. */
   upload?: true;
+  /** For an `upload` too large to hold in memory. It goes to a temporary file. */
+  streamed?: UploadLimit;
   /** Without one the answer is 204, or the file of a `download`. */
   response?: z.ZodType;
   download?: true;

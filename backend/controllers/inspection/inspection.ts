@@ -12,6 +12,7 @@ import {
   writeSignedZip,
 } from '../../services/inspection/exports';
 import { readProgress } from '../../services/inspection/progress';
+import { readWarnings } from '../../services/inspection/warnings';
 
 const layouts = [
   ['afd', api.exportAfd, api.exportAfdZip],
@@ -31,6 +32,9 @@ export const inspectionRoutes = [
   ),
   route(api.exportInspectionPack, ({ context, actor, query }) =>
     writeInspectionPack(context, actor, query),
+  ),
+  route(api.getInspectionWarnings, ({ context, actor, query }) =>
+    readWarnings(context, actor, query),
   ),
   route(api.getExportProgress, ({ context, actor, params }) =>
     readProgress(context, actor, params.id),

@@ -101,6 +101,8 @@ export function presentPunch(context: Context, row: PunchRow): Punch {
     source: punch.source,
     method: punch.method,
     terminalId: punch.terminalId,
+    clockSerial: punch.clockSerial,
+    clockNsr: punch.clockNsr,
     hash: punch.hash,
     fiscalHash: punch.fiscalHash,
     status: annulmentReason === null ? 'valid' : 'annulled',

@@ -4,6 +4,7 @@ import { isAnyOf } from '../../data/bulk';
 import { bankEntries } from '../../models/hours';
 import { dayColumns, daysIn } from '../hours/settled-days';
 import { loadDays, loadTreatedDays } from './days';
+import { findDaysInLieu, isUnexcusedAbsence } from './days-off';
 import {
   settleOrder,
   stepOf,
@@ -14,6 +15,7 @@ import {
 import * as aej from './layouts/aej';
 import { encodeLines, SIGNATURE_LINE } from './layouts/fields';
 import { hasRecordsIn, inBatches, loadPeople, type InspectedEmployee } from './people';
+import { loadRecorders, type Recorders } from './recorders';
 import { createScheduleCodes } from './schedule-codes';
 
 type Employment = InspectedEmployee & { number: number };
@@ -31,19 +33,20 @@ const schedulesInUse = ({ db, actor, range }: SettledOrder) =>
     )
     .orderBy(dayColumns.times, dayColumns.plannedMin);
 
-async function* schedulesAndMarks(order: SettledOrder, people: Employment[]) {
+async function* schedulesAndMarks(order: SettledOrder, people: Employment[], recorders: Recorders) {
   const schedules = createScheduleCodes();
   for (const schedule of await schedulesInUse(order)) schedules.codeOf(schedule);
   let declared = 0;
 
   for await (const batch of inBatches(order, people)) {
     const days = await loadTreatedDays(order, batch);
+    const recorderOf = await recorders.forPunchesOf(batch.map(({ id }) => id));
     const lines = batch.flatMap(({ id, number }) =>
       (days.get(id) ?? []).flatMap(({ settled, marks }) => {
         const opensPair = settled && marks.some(({ disregarded }) => !disregarded);
         return aej.workday(
           number,
-          marks,
+          marks.map((mark) => ({ ...mark, recorder: recorderOf(mark.punchId) })),
           opensPair ? schedules.codeOf(settled) : '',
           order.actor.zone,
         );
@@ -69,6 +72,7 @@ async function absencesAndBank(order: SettledOrder, batch: Employment[]) {
   const { db, range } = order;
   const ids = batch.map(({ id }) => id);
   const days = await loadDays(order, batch);
+  const inLieu = await findDaysInLieu(order, ids);
   // The layout has no code for a payout.
   const posted = await db
     .select()
@@ -87,7 +91,9 @@ async function absencesAndBank(order: SettledOrder, batch: Employment[]) {
     for (const day of days.get(id)?.filter(({ provisional }) => !provisional) ?? []) {
       if (day.kind === 'rest' && day.marks.length === 0)
         lines.push(aej.weeklyRest(number, day.date));
-      if (day.absent) lines.push(aej.absence(number, day.date));
+      if (isUnexcusedAbsence(day)) lines.push(aej.absence(number, day.date));
+      if (inLieu.some(({ employeeId, date }) => employeeId === id && date === day.date))
+        lines.push(aej.dayInLieu(number, day.date));
       if (day.bankMin !== 0) lines.push(aej.bankMovement(number, day.date, day.bankMin));
     }
     for (const entry of posted.filter((one) => one.employeeId === id)) {
@@ -101,9 +107,11 @@ async function* records(placed: ExportOrder) {
   const order = await settleOrder(placed);
   const found = await loadPeople(order, hasRecordsIn(order));
   const people = found.map((person, index) => ({ ...person, number: index + 1 }));
-  yield [aej.header(order.facts), aej.recorder(order.facts)];
+  const recorders = await loadRecorders(order);
+  yield [aej.header(order.facts)];
+  yield recorders.list.map((recorder, index) => aej.recorder(index + 1, recorder));
   yield people.map((person) => aej.employment(person.number, person));
-  yield* schedulesAndMarks(stepOf(order, 0, 0.8), people);
+  yield* schedulesAndMarks(stepOf(order, 0, 0.8), people, recorders);
   yield registrations(people);
   for await (const batch of inBatches(stepOf(order, 0.8, 1), people)) {
     yield await absencesAndBank(order, batch);

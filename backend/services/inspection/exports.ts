@@ -13,6 +13,7 @@ import type { Context } from '../context';
 import type { Download } from '../../plumbing/download';
 import { aejFile } from './aej-file';
 import { afdFile } from './afd-file';
+import { findRun } from './afd-run';
 import { placeOrder, settleOrder, stepOf, type ExportOrder } from './export-order';
 import { afd, afdExtract } from './layouts/afd';
 import { afd1510 } from './layouts/afd-1510';
@@ -20,6 +21,8 @@ import { loadMirrors } from './mirror/load-mirrors';
 import { mirrorFile, mirrorFiles } from './mirror/mirror-files';
 import { noticeOfGaps, textDownload, withSignature, zipDownload } from './packaging';
 import { choosePeople, hasRecordsIn, loadPeople } from './people';
+import { reconciliationFile } from './reconciliation';
+import { findWarnings, readWarnings } from './warnings';
 
 const companyFiles = {
   afd: (order: ExportOrder) => afdFile(order, afd),
@@ -45,13 +48,16 @@ export async function writeSignedZip(
   const order = await placeOrder(context, actor, query);
   return zipDownload(order, layout.toUpperCase(), async function* () {
     yield* withSignature(context, companyFiles[layout](order));
-    yield* noticeOfGaps(context);
+    yield* noticeOfGaps(
+      context,
+      layout === 'aej' ? await readWarnings(context, actor, query) : undefined,
+    );
   });
 }
 
 export async function writeExtract(context: Context, actor: Actor, query: PeopleExportQuery) {
   const order = await placeOrder(context, actor, query);
-  return textDownload(afdFile(order, afdExtract, await choosePeople(order, query)));
+  return textDownload(afdFile(order, afdExtract, { people: await choosePeople(order, query) }));
 }
 
 /** One person's mirror as a PDF, or many in a zip. */
@@ -84,10 +90,14 @@ export async function writeMonthMirror(
 export async function writeInspectionPack(context: Context, actor: Actor, query: InspectionQuery) {
   const order = await placeOrder(context, actor, query);
   return zipDownload(order, 'FISCALIZACAO', async function* () {
-    yield* withSignature(context, companyFiles.afd(stepOf(order, 0, 0.05)));
+    // The AEJ comes first, so that a punch that arrives meanwhile cannot be in it and not in the AFD.
+    yield* withSignature(context, aejFile(stepOf(order, 0, 0.1)));
     const settled = await settleOrder(order);
+    const run = await findRun(settled);
+    yield* withSignature(context, afdFile(stepOf(order, 0.1, 0.15), afd, { run }));
+    yield reconciliationFile(settled, run);
     const people = await loadPeople(settled, hasRecordsIn(settled));
     yield* mirrorFiles(stepOf(settled, 0.15, 1), people, 'espelhos/');
-    yield* noticeOfGaps(context);
+    yield* noticeOfGaps(context, await findWarnings(settled, people));
   });
 }

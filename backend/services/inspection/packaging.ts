@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { taxIdOf } from '@prumo/core/rules/tax-ids';
+import type { InspectionWarnings } from '@prumo/core/contracts/inspection/inspection';
+import { dayFirst } from '@prumo/core/time/calendar';
 import type { Context } from '../context';
 import type { Download } from '../../plumbing/download';
 import { activeSigner } from '../../plumbing/signing/active-signer';
@@ -49,9 +51,36 @@ const gapNotes = {
   no_developer: 'O desenvolvedor não foi informado. O CNPJ dele foi preenchido com zeros.',
 };
 
-/** A note for whoever opens the zip, when the operator has not set all that the law asks for. */
-export function noticeOfGaps(context: Context): ExportFile[] {
-  const gaps = describeCompliance(context).gaps.map((gap) => gapNotes[gap]);
-  if (gaps.length === 0) return [];
-  return [{ name: 'AVISO.txt', content: Buffer.from(`${gaps.join('\r\n')}\r\n`) }];
+export const plainText = (lines: string[]) => Buffer.from([...lines, ''].join('\r\n'));
+
+function listUnder<Item>(
+  title: string,
+  { count, first }: { count: number; first: Item[] },
+  write: (item: Item) => string,
+) {
+  if (count === 0) return [];
+  const others = count > first.length ? [`e mais ${count - first.length}`] : [];
+  return [title, ...[...first.map(write), ...others].map((line) => `- ${line}`)];
+}
+
+const warningNotes = ({ withoutPosition, incompleteDays }: InspectionWarnings) => [
+  ...listUnder(
+    'Trabalhadores sem cargo, que o art. 84 da Portaria 671 exige no espelho:',
+    withoutPosition,
+    ({ name }) => name,
+  ),
+  ...listUnder(
+    'Dias incompletos, com uma marcação sem par:',
+    incompleteDays,
+    ({ name, date }) => `${name}, ${dayFirst(date)}`,
+  ),
+];
+
+/** A note for whoever opens the zip, when its files lack something that the law asks for. */
+export function noticeOfGaps(context: Context, warnings?: InspectionWarnings): ExportFile[] {
+  const notes = [
+    ...describeCompliance(context).gaps.map((gap) => gapNotes[gap]),
+    ...(warnings ? warningNotes(warnings) : []),
+  ];
+  return notes.length > 0 ? [{ name: 'AVISO.txt', content: plainText(notes) }] : [];
 }

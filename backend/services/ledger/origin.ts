@@ -2,7 +2,8 @@
 export type PunchOrigin =
   | { source: 'app'; accountId: string }
   | { source: 'terminal'; terminalId: string; nsrCounter: number | null }
-  | { source: 'manual'; accountId: string; reason: string; requestId: string };
+  | { source: 'manual'; accountId: string; reason: string; requestId: string }
+  | { source: 'clock'; clockId: string; clockSerial: string; clockNsr: number };
 
 /** The origins whose punches take an NSR of ours. */
 export type DeviceOrigin = Extract<PunchOrigin, { source: 'app' | 'terminal' }>;
@@ -11,6 +12,9 @@ const UNUSED = {
   accountId: null,
   terminalId: null,
   nsrCounter: null,
+  clockId: null,
+  clockSerial: null,
+  clockNsr: null,
   reason: null,
   requestId: null,
 };

@@ -5,6 +5,7 @@ import { planChanges } from '../../models/schedules/calendar';
 import { notices } from '../../models/notices';
 import { vacationOpenings, vacations } from '../../models/vacations';
 import { changeLog } from '../../models/change-log';
+import { clockLinks } from '../../models/clocks';
 import { files } from '../../models/files';
 import { postedBankEntries } from '../../models/hours';
 import { annulments, punchEvidence, punches } from '../../models/ledger';
@@ -43,6 +44,7 @@ const plainTablesIn = (db: Settled) =>
     days: [daysIn(db), dayColumns.date],
     'refused-punches': [refusedPunches, refusedPunches.at],
     'day-treatments': [dayTreatments, dayTreatments.createdAt],
+    'clock-ids': [clockLinks, clockLinks.workerId],
     'punch-moves': [punchMoves, punchMoves.position],
     'bank-entries': [postedBankEntries, postedBankEntries.position],
     vacations: [vacations, vacations.start],

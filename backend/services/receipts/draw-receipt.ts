@@ -71,7 +71,10 @@ function partsOf(pdf: Pdf, receipt: Receipt, signatureNote: string): Part[] {
     ]),
     rule,
     qrCode,
-    text('Leia o código para conferir esta marcação.', styles.note),
+    text(
+      `Para conferir, leia o QR code ou digite o código hash em ${new URL('.', receipt.checkUrl).href}`,
+      styles.note,
+    ),
     text(signatureNote, styles.note),
   ];
 }

@@ -14,17 +14,22 @@ import { checkCodeOf } from './check-code';
 const lastRecordBeforePunch = <Content>(employeeIdTest: SQL) =>
   subquery<Content | null>`select content from ${ledgerRecords}
     where ${ledgerRecords.companyId} = ${punches.companyId} and ${ledgerRecords.nsr} < ${punches.nsr}
-      and content->>'employeeId' ${employeeIdTest}
+      and content->>'employeeId' ${employeeIdTest} and content->>'type' <> 'service'
     order by content->>'employeeId' desc, ${ledgerRecords.nsr} desc limit 1`;
+
+/** A condition on `punches`: one of its receipts, before a restore or since, bore this hash. */
+export const wasPrintedWith = (fiscalHash: string) =>
+  sql`(${punches.fiscalHash} = ${fiscalHash} or (${punches.lostReceipts} is not null
+    and ${punches.lostReceipts} @> ${JSON.stringify([{ fiscalHash }])}::jsonb))`;
 
 interface LoadedReceipt extends Receipt {
   employeeId: string;
   annulledAt: string | null;
-  /** Of every receipt that was ever issued for the punch. */
+  /** The QR codes and hashes of every receipt that was ever issued for the punch. */
   checkCodes: string[];
 }
 
-/** The receipts of the punches that match, by NSR. Corrections have none. */
+/** The receipts of the punches that match, by NSR. Corrections and clocks' punches have none. */
 export async function loadReceipts(context: Context, which: SQL | undefined) {
   const rows = await context.db
     .select({
@@ -69,7 +74,11 @@ export async function loadReceipts(context: Context, which: SQL | undefined) {
       checkUrl: `${context.settings.PUBLIC_URL}/${RECEIPT_CHECK_PATH}/${checkCode}`,
       checkCodes: [
         checkCode,
-        ...lost.map((earlier) => checkCodeOf(context, { ...punch, ...earlier })),
+        punch.fiscalHash,
+        ...lost.flatMap((earlier) => [
+          checkCodeOf(context, { ...punch, ...earlier }),
+          earlier.fiscalHash,
+        ]),
       ],
       lostNsrs: lost.map(({ nsr }) => nsr).filter((nsr) => nsr !== punch.nsr),
     };

@@ -1,5 +1,7 @@
+import { printedCode } from '@prumo/core/contracts/receipts/receipts';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, eq } from 'drizzle-orm';
+import { foundOrDenied } from '../../data/errors';
 import { punches } from '../../models/ledger';
 import type { Actor } from '../actor';
 import { attemptLimit } from '../attempts';
@@ -9,7 +11,7 @@ import { agreesWithItsHashes } from '../ledger/verify';
 import { punchInReach } from '../punches/read';
 import { sameSecret } from '../secrets';
 import { punchIdIn } from './check-code';
-import { loadReceipts } from './load';
+import { loadReceipts, wasPrintedWith } from './load';
 import { mailReceiptCopy, recipientOf } from './mail-receipts';
 import { receiptFile } from './receipt-file';
 
@@ -20,8 +22,10 @@ async function reachReceipt(context: Context, actor: Actor, punchId: string) {
   const isThePunch = and(eq(punches.id, punchId), punchInReach(actor));
   const [receipt] = await loadReceipts(context, isThePunch);
   if (receipt) return receipt;
-  const isCorrection = await context.db.$count(punches, isThePunch);
-  throw new Refusal(isCorrection ? 'correction_has_no_receipt' : 'access_denied');
+  const { source } = foundOrDenied(await context.db.select().from(punches).where(isThePunch));
+  throw new Refusal(
+    source === 'clock' ? 'clock_punch_has_no_receipt' : 'correction_has_no_receipt',
+  );
 }
 
 export async function readReceipt(context: Context, actor: Actor, punchId: string) {
@@ -43,9 +47,11 @@ export async function requestReceiptCopy(context: Context, actor: Actor, punchId
 }
 
 /** For whoever holds the receipt, signed in or not. */
-export async function confirmReceipt(context: Context, code: string) {
-  const punchId = punchIdIn(code);
-  const [receipt] = punchId ? await loadReceipts(context, eq(punches.id, punchId)) : [];
+export async function confirmReceipt(context: Context, given: string) {
+  const [hash, punchId] = [printedCode.safeParse(given).data, punchIdIn(given)];
+  const isThePunch = hash ? wasPrintedWith(hash) : punchId && eq(punches.id, punchId);
+  const [receipt] = isThePunch ? await loadReceipts(context, isThePunch) : [];
+  const code = hash ?? given;
   const isGenuine = receipt && receipt.checkCodes.some((issued) => sameSecret(code, issued));
   if (!isGenuine || !(await agreesWithItsHashes(context.db, receipt.punchId))) {
     throw new Refusal('receipt_not_confirmed');

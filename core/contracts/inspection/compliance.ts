@@ -7,6 +7,7 @@ export const auditChecks = [
   'hash_chain',
   'fiscal_chain',
   'fiscal_records',
+  'clock_punches',
   'annulments',
   'corrections',
   'seals',
@@ -60,7 +61,7 @@ export const getAudit = endpoint({
     checkedAt: z.string(),
     punchCount: z.number(),
     correctionCount: z.number(),
-    /** Company and employee changes. */
+    /** Company and employee changes, and the records of outages. */
     changeCount: z.number(),
     /** People's closed months, those since reopened included. */
     sealCount: z.number(),

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { addMonthsToDate } from '../../time/calendar';
-import { endpoint } from '../endpoint';
+import { endpoint, type Answer } from '../endpoint';
 import * as field from '../fields';
 import { problem } from '../refusal';
 
@@ -69,6 +69,27 @@ export const exportMirrors = endpoint({
   query: peopleQuery,
   download: true,
 });
+
+export const MOST_WARNED = 100;
+
+const person = z.object({ employeeId: z.string(), name: z.string() });
+
+const counted = <Item extends z.ZodType>(item: Item) =>
+  z.object({ count: z.number(), first: z.array(item) });
+
+export const getInspectionWarnings = endpoint({
+  method: 'GET',
+  path: '/inspection-warnings',
+  summary: 'People with no position, and incomplete days, in the files of a range',
+  access: 'exports:team',
+  slow: true,
+  query: peopleQuery,
+  response: z.object({
+    withoutPosition: counted(person),
+    incompleteDays: counted(person.extend({ date: z.string() })),
+  }),
+});
+export type InspectionWarnings = Answer<typeof getInspectionWarnings>;
 
 export const downloadMirror = endpoint({
   method: 'GET',

@@ -2,6 +2,7 @@ import type { Language } from '../language';
 import { agreementMessages } from './agreements';
 import { authMessages } from './auth';
 import type { Catalogue } from './catalogue';
+import { clockMessages } from './clocks';
 import { closingMessages } from './closing';
 import { generalMessages } from './general';
 import { hoursMessages } from './hours';
@@ -45,6 +46,7 @@ const messages = {
   ...rosterMessages,
   ...terminalMessages,
   ...timelineMessages,
+  ...clockMessages,
   ...requestMessages,
   ...treatmentMessages,
   ...closingMessages,

@@ -4,9 +4,9 @@ import * as field from '../fields';
 import { pageOf, pageQuery } from '../paging';
 import { keptSite } from '../sites/sites';
 
-export const punchSources = ['app', 'terminal', 'manual'] as const;
+export const punchSources = ['app', 'terminal', 'manual', 'clock'] as const;
 
-export const punchMethods = ['gps', 'nfc', 'qr', 'registration', 'correction'] as const;
+export const punchMethods = ['gps', 'nfc', 'qr', 'registration', 'correction', 'clock'] as const;
 
 export const punchEvents = [
   'late',
@@ -27,13 +27,16 @@ export const punch = z.object({
   companyId: z.string(),
   employeeId: z.string(),
   employeeName: z.string(),
-  /** Null for a correction, which the law keeps out of the AFD. */
+  /** Null for a correction and a hardware clock's punch, which the law keeps out of our AFD. */
   nsr: z.number().nullable(),
   at: z.string(),
   receivedAt: z.string(),
   source: z.enum(punchSources),
   method: z.enum(punchMethods),
   terminalId: z.string().nullable(),
+  /** A hardware clock's own numbers for it. */
+  clockSerial: z.string().nullish(),
+  clockNsr: z.number().nullish(),
   hash: z.string(),
   fiscalHash: z.string().nullable(),
   status: z.enum(['valid', 'annulled']),
@@ -63,7 +66,7 @@ export const MOST_PROOFS = 10;
 export const punchDraft = z.object({
   id: field.id,
   at: field.instant,
-  method: z.enum(punchMethods).exclude(['correction']),
+  method: z.enum(punchMethods).exclude(['correction', 'clock']),
   /** Whom a terminal identified. A person punches only as themself. */
   employeeId: field.id.nullish(),
   lat: field.latitude.nullish(),

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { employer } from '../company/employer';
 import { endpoint } from '../endpoint';
 import { punchMethods } from '../punches/punches';
+import { problem } from '../refusal';
 
 /** Portaria 671 prescribes these words, so they are never translated. */
 export const RECEIPT_TITLE = 'Comprovante de Registro de Ponto do Trabalhador';
@@ -57,10 +58,16 @@ export const mailReceipt = endpoint({
 /** The app's page for a receipt's QR code; the code follows as the last segment. */
 export const RECEIPT_CHECK_PATH = 'check';
 
+/** The SHA-256 on a receipt, which paper breaks into lines and people type in either case. */
+export const printedCode = z
+  .string()
+  .overwrite((text) => text.replace(/[\s.-]/g, '').toLowerCase())
+  .regex(/^[\da-f]{64}$/, problem('invalid_receipt_code'));
+
 export const checkReceipt = endpoint({
   method: 'GET',
   path: '/receipt-checks/:code',
-  summary: 'Confirm that the punch of a receipt’s QR code stands in the ledger',
+  summary: 'Confirm, by a receipt’s QR code or printed hash, that its punch stands in the ledger',
   access: 'public',
   params: z.object({ code: z.string() }),
   response: receipt

@@ -30,6 +30,13 @@ export const changeFieldTexts = defineTexts('changeFields', {
   'field.pis': { pt: 'PIS', en: 'PIS' },
   'field.registration': { pt: 'Matrícula', en: 'Registration' },
   'field.email': { pt: 'E-mail', en: 'E-mail' },
+  'field.serial': { pt: 'Número de fabricação', en: 'Serial number' },
+  'field.clockKind': { pt: 'Tipo', en: 'Kind' },
+  'clockKind.rep_c': { pt: 'REP-C', en: 'REP-C' },
+  'clockKind.rep_a': { pt: 'REP-A', en: 'REP-A' },
+  'clockKind.rep_p': { pt: 'REP-P', en: 'REP-P' },
+  'field.addedPunches': { pt: 'Marcações incluídas', en: 'Punches added' },
+  'field.workerId': { pt: 'Número no relógio', en: 'Id on the clock' },
   'field.nsr': { pt: 'NSR', en: 'NSR' },
   'field.medicalDocumentsForAdmins': {
     pt: 'Documentos médicos só para administradores',

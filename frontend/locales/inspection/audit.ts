@@ -49,6 +49,11 @@ export const auditTexts = defineTexts('audit', {
     pt: 'Autor, data e motivo de cada um são os do histórico de alterações.',
     en: 'The author, time and reason of each are those in the change log.',
   },
+  'name.clock_punches': { pt: 'Marcações de relógios', en: 'Hardware clocks’ punches' },
+  'about.clock_punches': {
+    pt: 'As marcações importadas continuam todas como vieram no arquivo.',
+    en: 'Imported punches are all still as their files gave them.',
+  },
   'name.corrections': { pt: 'Motivos dos ajustes', en: 'Reasons for corrections' },
   'about.corrections': {
     pt: 'Cada marcação incluída mantém o motivo com que foi aprovada.',

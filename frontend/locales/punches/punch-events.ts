@@ -21,5 +21,6 @@ export const punchEventTexts = defineTexts('punch-events', {
     pt: 'Terminal, com matrícula e PIN',
     en: 'Terminal, by registration and PIN',
   },
+  'method.clock': { pt: 'Relógio de ponto', en: 'Hardware clock' },
   'method.correction': { pt: 'Ajuste aprovado', en: 'Approved correction' },
 });

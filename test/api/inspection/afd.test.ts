@@ -94,7 +94,7 @@ test('the 1510 AFD names people by PIS, or by 9 and the CPF', async () => {
     '000000001|2|01032027|0700|1|12ABC34501DE35|000000000000|Padaria São João Ltda.|Rua das Flores, 100, São Paulo/SP',
   );
   expect(fieldsOf(employee, 9, 1, 8, 4, 1, 12, 52)).toBe(
-    '000000002|5|01032027|0700|I|012034567899|Maria Conceição',
+    '000000002|5|01032027|0700|I|012034567899|Maria Conceicao',
   );
   expect(rest.slice(0, -1).map((line) => fieldsOf(line, 9, 1, 8, 4, 12))).toEqual([
     '000000004|3|01032027|0803|012034567899',

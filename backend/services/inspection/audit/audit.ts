@@ -13,6 +13,7 @@ import { loadHashedPunches, loadHeldCpfs, type HashedPunch } from '../../ledger/
 import { trackProgress, type ReportProgress } from '../progress';
 import { checkAgainstLog } from './against-log';
 import { startChainWalk } from './chain-walk';
+import { checkClockPunches } from './clock-punches';
 import { describeFindings } from './findings';
 import { checkNsrRun } from './nsr-run';
 import { checkSeals } from './seals';
@@ -80,6 +81,7 @@ export async function auditLedger(
   );
   const findings = [
     ...[...(await checkNsrRun(db, companyId)), ...found].sort((a, b) => a.place - b.place),
+    ...(await checkClockPunches(db, companyId)),
     ...(await checkAgainstLog(db, companyId)),
     ...(await checkSeals(db, companyId, (checked) =>
       report(Math.min(1, (end.lastStored + checked * PUNCHES_PER_SEAL) / work)),

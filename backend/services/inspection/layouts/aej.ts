@@ -1,15 +1,15 @@
+import { SERIAL_DIGITS, type ClockKind } from '@prumo/core/contracts/clocks/clocks';
 import { fiscalDateTime } from '@prumo/core/rules/punches/chains';
 import { taxIdOf } from '@prumo/core/rules/tax-ids';
 import type { LocalDate, Minutes, Zone } from '@prumo/core/time/units';
 import type { CodedSchedule } from '../schedule-codes';
 import type { TreatedMark } from '../../hours/treated-days';
-import { hhmm, latin1Text, taxIdKind, type FileFacts } from './fields';
+import { digits, hhmm, latin1Text, taxIdKind, type FileFacts } from './fields';
 import { reasonOf } from './mark-reasons';
 
 // The records of AEJ layout 002. `person` is a number that stands for an employment in one file.
 
-const OUR_RECORDER = 1;
-const REP_P = 3;
+const recorderKinds = { rep_c: 1, rep_a: 2, rep_p: 3 };
 const sourceLetters = { recorder: 'O', manual: 'I', preassigned: 'P' };
 
 const record = (...fields: (string | number)[]) => fields.join('|');
@@ -32,8 +32,8 @@ export const header = ({ employer, from, to, madeAt, zone }: FileFacts) =>
     '002',
   );
 
-export const recorder = ({ inpiNumber }: FileFacts) =>
-  record('02', OUR_RECORDER, REP_P, inpiNumber);
+export const recorder = (number: number, { kind, serial }: { kind: ClockKind; serial: string }) =>
+  record('02', number, recorderKinds[kind], digits(serial, SERIAL_DIGITS));
 
 export const employment = (person: number, { cpf, name }: { cpf: string; name: string }) =>
   record('03', person, cpf, text(name, 150));
@@ -44,7 +44,10 @@ export function schedule({ code, plannedMin, times }: CodedSchedule) {
   return record('04', code, plannedMin, firstIn, firstOut, secondIn, secondOut);
 }
 
-export function workday(person: number, marks: TreatedMark[], scheduleCode: string, zone: Zone) {
+/** `recorder` is the number of its record 02. */
+type RecordedMark = TreatedMark & { recorder: number };
+
+export function workday(person: number, marks: RecordedMark[], scheduleCode: string, zone: Zone) {
   const counted = marks.filter(({ disregarded }) => !disregarded);
   return marks.map((mark) => {
     const place = counted.indexOf(mark);
@@ -54,9 +57,9 @@ export function workday(person: number, marks: TreatedMark[], scheduleCode: stri
       '05',
       person,
       fiscalDateTime(mark.at, zone),
-      mark.source === 'recorder' ? OUR_RECORDER : '',
+      mark.source === 'recorder' ? mark.recorder : '',
       mark.disregarded ? 'D' : direction,
-      mark.disregarded ? 0 : Math.floor(place / 2) + 1,
+      digits(mark.disregarded ? 0 : Math.floor(place / 2) + 1, 3),
       sourceLetters[mark.source],
       place === 0 ? scheduleCode : '',
       reason === null ? '' : text(reason, 150),
@@ -71,6 +74,8 @@ export const weeklyRest = (person: number, date: LocalDate) =>
   record('07', person, 1, date, '', '');
 
 export const absence = (person: number, date: LocalDate) => record('07', person, 2, date, '', '');
+
+export const dayInLieu = (person: number, date: LocalDate) => record('07', person, 4, date, '', '');
 
 export const bankMovement = (person: number, date: LocalDate, minutes: Minutes) =>
   record('07', person, 3, date, Math.abs(minutes), minutes > 0 ? 1 : 2);

@@ -16,12 +16,13 @@ export interface RecordedPunch {
   pis: string | null;
 }
 
-export type RecordCounts = Record<'employer' | 'employee' | 'punch', number>;
+export type RecordCounts = Record<'employer' | 'employee' | 'service' | 'punch', number>;
 
 export interface AfdLayout {
   filename(facts: FileFacts): string;
   header(facts: FileFacts): string;
-  change(change: RecordedChange, zone: Zone): string;
+  /** Null where the layout has no such record. */
+  change(change: RecordedChange, zone: Zone): string | null;
   punch(punch: RecordedPunch): string;
   ending(counts: RecordCounts): string[];
 }
@@ -58,6 +59,7 @@ export const afd: AfdLayout = {
   change({ nsr, recordedAt, authorCpf, content }, zone) {
     const start = (type: string) =>
       digits(nsr, 9) + type + fiscalDateTime(recordedAt.getTime(), zone);
+    if (content.type === 'service') return start('6') + (content.available ? '07' : '08');
     if (content.type === 'employer') {
       return withCrc(
         start('2'),
@@ -78,8 +80,8 @@ export const afd: AfdLayout = {
 
   punch: ({ fiscalRecord, fiscalHash }) => fiscalRecord + fiscalHash,
 
-  ending({ employer, employee, punch }) {
-    const types2To7 = [employer, 0, 0, employee, 0, punch];
+  ending({ employer, employee, service, punch }) {
+    const types2To7 = [employer, 0, 0, employee, service, punch];
     return [trailerOf(types2To7), SIGNATURE_LINE];
   },
 };

@@ -19,6 +19,7 @@ export default {
   'GET /exports/afd1510/zip': companyWide,
   'GET /exports/inspection-pack': companyWide,
   'GET /exports/afd-extract': ofTeam,
+  'GET /inspection-warnings': ofTeam,
   'GET /exports/mirrors': ofTeam,
   'GET /employees/:id/mirror/pdf': {
     allowed: selfAndLeaders,

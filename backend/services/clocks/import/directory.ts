@@ -1,0 +1,73 @@
+import type { RefusalCause } from '@prumo/core/contracts/clocks/import';
+import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
+import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
+import type { Instant, LocalDate } from '@prumo/core/time/units';
+import { desc, eq } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import type { Queryable } from '../../../data/database';
+import { clockLinks } from '../../../models/clocks';
+import { employees } from '../../../models/employees';
+import type { Actor } from '../../actor';
+import { loadTimesheets } from '../../hours/timesheets';
+
+/** The latest employment comes first. */
+const selectEmployments = (db: Queryable, companyId: string) => {
+  const { id, name, cpf, pis, hiredOn, terminatedOn } = employees;
+  return db
+    .select({ id, name, cpf, pis, hiredOn, terminatedOn })
+    .from(employees)
+    .where(eq(employees.companyId, companyId))
+    .orderBy(desc(hiredOn), desc(employees.active));
+};
+
+export type Employment = Awaited<ReturnType<typeof selectEmployments>>[number];
+
+const selectLinks = (db: Queryable, companyId: string) =>
+  db
+    .select({ workerId: clockLinks.workerId, cpf: employees.cpf })
+    .from(clockLinks)
+    .innerJoin(employees, eq(employees.id, clockLinks.employeeId))
+    .where(eq(clockLinks.companyId, companyId));
+
+/**
+ * Portaria 671, art. 96 §2: in place of a PIS, an old clock takes 9 and the CPF, or 8, the CPF's first
+ * ten digits and a check digit.
+ */
+const idsOf = ({ cpf, pis }: Employment) => [
+  `0${cpf}`,
+  `9${cpf}`,
+  `8${cpf.slice(0, 10)}`,
+  ...(pis ? [`0${pis}`] : []),
+];
+
+/** Who the company's clocks can name. An id leads to a person, and the date to one of their employments. */
+export async function loadDirectory(db: Queryable, actor: Actor) {
+  const people = await selectEmployments(db, actor.companyId);
+  const links = await selectLinks(db, actor.companyId);
+  const cpfs = new Map(links.map(({ workerId, cpf }) => [workerId, cpf]));
+  for (const person of people) for (const id of idsOf(person)) cpfs.set(id, person.cpf);
+  const employments = groupBy(people, ({ cpf }) => cpf);
+  const lastDays = people.flatMap(({ id, terminatedOn: to }) =>
+    to ? { employeeId: id, from: to, to } : [],
+  );
+  const leavers = await loadTimesheets(db, actor, lastDays);
+
+  return {
+    find(workerId: string, date: LocalDate): Employment | undefined {
+      const own = employments[cpfs.get(workerId) ?? cpfs.get(workerId.slice(0, -1)) ?? ''];
+      return own?.find(({ hiredOn }) => hiredOn <= date) ?? own?.at(-1);
+    },
+
+    whyNotEmployed(person: Employment, date: LocalDate, at: Instant): RefusalCause | undefined {
+      const { id, hiredOn, terminatedOn: to } = person;
+      if (date < hiredOn) return 'before_hiring';
+      const timesheet = leavers.get(id);
+      if (!to || !timesheet || date <= to) return undefined;
+      const endsLastNight =
+        date <= datesReachedBy({ from: to, to }).to && workdayAt(timesheet, at) <= to;
+      return endsLastNight ? undefined : 'after_leaving';
+    },
+  };
+}
+
+export type Directory = Awaited<ReturnType<typeof loadDirectory>>;

@@ -1,0 +1,44 @@
+import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
+import { LATEST_DATE } from '@prumo/core/time/calendar';
+import type { LocalDate } from '@prumo/core/time/units';
+import { and, lte, or, sql } from 'drizzle-orm';
+import { isAnyOf } from '../../data/bulk';
+import { dayColumns, daysIn } from '../hours/settled-days';
+import type { SettledOrder } from './export-order';
+
+/** Missed with no approved leave, and not set against the time bank either. */
+export function isUnexcusedAbsence({ absenceMin, unpaidMin, bankMin, bankLeaveMin }: SettledDay) {
+  const takenByBankMin = Math.max(0, -bankMin - bankLeaveMin);
+  return absenceMin > unpaidMin + takenByBankMin;
+}
+
+const banksHolidayWork = sql<boolean>`${dayColumns.overtime} @? '$[*] ? (@.day == "holiday" && @.bankMin > 0)'`;
+
+/**
+ * Days off in lieu of a holiday, up to the range's end. Each holiday whose work went to the bank is
+ * answered by the next whole day taken off against the bank, unless its credit has expired by then.
+ */
+export async function findDaysInLieu({ db, range }: SettledOrder, employeeIds: string[]) {
+  const { employeeId, date, bankExpiresOn, offsetsRestCredit } = dayColumns;
+  const days = await db
+    .select({ employeeId, date, bankExpiresOn, banksHolidayWork })
+    .from(daysIn(db))
+    .where(
+      and(
+        isAnyOf(employeeId, employeeIds),
+        lte(date, range.to),
+        or(offsetsRestCredit, banksHolidayWork),
+      ),
+    )
+    .orderBy(date);
+
+  const expiries = new Map<string, LocalDate[]>();
+  const inLieu = [];
+  for (const day of days) {
+    const owed = expiries.get(day.employeeId)?.filter((expiry) => expiry > day.date) ?? [];
+    if (day.banksHolidayWork) owed.push(day.bankExpiresOn ?? LATEST_DATE);
+    else if (owed.shift()) inLieu.push(day);
+    expiries.set(day.employeeId, owed);
+  }
+  return inLieu;
+}
