@@ -6,14 +6,12 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { MultipartFile } from '@fastify/multipart';
 import type { Endpoint, UploadLimit } from '@prumo/core/contracts/endpoint';
-import { MAX_FILE_BYTES } from '@prumo/core/contracts/files/files';
+import { MAX_FILE_BYTES, USUAL_UPLOAD_LIMIT } from '@prumo/core/contracts/files/files';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { FastifyRequest } from 'fastify';
 import type { StreamedUpload, Upload } from './route';
 
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
-
-const USUAL_LIMIT: UploadLimit = { maxBytes: MAX_FILE_BYTES, tooLarge: 'file_too_large' };
 
 export const uploadLimits = { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1024 };
 
@@ -60,7 +58,7 @@ export async function withUpload(
   work: (received: { upload?: Upload; streamed?: StreamedUpload }) => unknown,
 ): Promise<unknown> {
   if (!upload) return work({});
-  if (!streamed) return work({ upload: await readPart(request, USUAL_LIMIT, intoMemory) });
+  if (!streamed) return work({ upload: await readPart(request, USUAL_UPLOAD_LIMIT, intoMemory) });
   const path = join(tmpdir(), `prumo-upload-${randomUUID()}`);
   try {
     return await work({

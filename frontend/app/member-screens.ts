@@ -1,6 +1,7 @@
 import { agreementScreens } from './admin/agreement-screens';
 import { branchScreens } from './admin/branch-screens';
 import { changeLogScreens } from './admin/change-log-screens';
+import { clockScreens } from './admin/clock-screens';
 import { companyScreens } from './admin/company-screens';
 import { employeeScreens } from './admin/employee-screens';
 import { inspectionScreens } from './admin/inspection-screens';
@@ -47,4 +48,5 @@ export const memberScreens = [
   scheduleScreens,
   agreementScreens,
   terminalAdminScreens,
+  clockScreens,
 ].flat();

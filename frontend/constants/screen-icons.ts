@@ -62,4 +62,6 @@ export const screenIcons = {
   ChangeLog: history,
 };
 
+export { default as hardwareClockIcon } from '@iconify-icons/mdi/fingerprint';
+
 export type MenuScreen = keyof typeof screenIcons;

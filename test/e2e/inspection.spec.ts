@@ -16,13 +16,21 @@ test('an inspector checks a receipt and gets the pack, and an altered punch show
   await expect(shown(page, 'Punch confirmed')).toBeVisible();
   await expect(shown(page, '08:03:41')).toBeVisible();
 
+  await button(page, 'Check another').click();
+  await fillIn(page, { 'Hash (SHA-256)': punch.fiscalHash.toUpperCase() });
+  await button(page, 'Check').click();
+  await expect(shown(page, '08:03:41')).toBeVisible();
+
   await signIn(page, company.adminEmail, '/inspection');
   await expect(shown(page, 'Files are issued unsigned.')).toBeVisible();
   await fillIn(page, { From: '01/03/2027', To: '31/03/2027' });
+  await expect(shown(page, '1 person has no position')).toBeVisible();
   const saving = page.waitForEvent('download');
   await button(page, 'Create and download').click();
   const pack = unzip(await readFile(await (await saving).path()));
-  expect(Object.keys(pack).join(' ')).toMatch(/^AFD\S+ AEJ\S+ espelhos\/\S+maria\S+ AVISO.txt$/);
+  expect(Object.keys(pack).join(' ')).toMatch(
+    /^AEJ\S+ AFD\S+ CONFERENCIA.txt espelhos\/\S+maria\S+ AVISO.txt$/,
+  );
 
   await page.goto('/audit');
   await expect(shown(page, 'The ledger is intact')).toBeVisible();

@@ -3,6 +3,7 @@ import { button, expect, shown, signIn, test } from './support/fixtures';
 import { accountForms } from './support/forms/accounts';
 import { agreementForms } from './support/forms/agreements';
 import { deputyForms } from './support/forms/deputies';
+import { clockForms } from './support/forms/clocks';
 import { hoursForms } from './support/forms/hours';
 import { peopleForms, setupForms } from './support/forms/records';
 import { follow, inFront } from './support/forms/steps';
@@ -15,6 +16,7 @@ const tables = {
   setup: setupForms,
   people: peopleForms,
   deputies: deputyForms,
+  clocks: clockForms,
   hours: hoursForms,
   vacations: vacationForms,
   agreements: agreementForms,

@@ -13,6 +13,7 @@ const paramsOf = {
   PersonVacations: { employeeId },
   BankEntry: { employeeId },
   DashboardList: { list: 'absent' },
+  ClockImport: { id: company.clock.id },
   Events: { punchId: id },
   Employee: { id: employeeId },
   EmployeeEditor: { id: employeeId },

@@ -26,7 +26,7 @@ describe('a database of the first release, upgraded,', () => {
   });
 
   test.each(Object.keys(files))('writes %s as that release did', async (path) => {
-    expect(linesOf((await download(admin, path)).bytes)).toEqual(files[path].map(asWrittenToday));
+    expect(linesOf((await download(admin, path)).bytes)).toEqual(asWrittenToday(path, files[path]));
   });
 
   test('was made by the released migrations as they stand', async () => {

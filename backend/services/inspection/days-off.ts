@@ -14,12 +14,15 @@ export function isUnexcusedAbsence({ absenceMin, unpaidMin, bankMin, bankLeaveMi
 
 const banksHolidayWork = sql<boolean>`${dayColumns.overtime} @? '$[*] ? (@.day == "holiday" && @.bankMin > 0)'`;
 
+const isDayOffAgainstBank = sql`(${dayColumns.bankMin} < 0 and ${dayColumns.markCount} = 0
+  and ${dayColumns.bankLeaveMin} = ${dayColumns.plannedMin})`;
+
 /**
  * Days off in lieu of a holiday, up to the range's end. Each holiday whose work went to the bank is
  * answered by the next whole day taken off against the bank, unless its credit has expired by then.
  */
 export async function findDaysInLieu({ db, range }: SettledOrder, employeeIds: string[]) {
-  const { employeeId, date, bankExpiresOn, offsetsRestCredit } = dayColumns;
+  const { employeeId, date, bankExpiresOn } = dayColumns;
   const days = await db
     .select({ employeeId, date, bankExpiresOn, banksHolidayWork })
     .from(daysIn(db))
@@ -27,7 +30,7 @@ export async function findDaysInLieu({ db, range }: SettledOrder, employeeIds: s
       and(
         isAnyOf(employeeId, employeeIds),
         lte(date, range.to),
-        or(offsetsRestCredit, banksHolidayWork),
+        or(isDayOffAgainstBank, banksHolidayWork),
       ),
     )
     .orderBy(date);

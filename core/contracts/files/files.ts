@@ -4,6 +4,8 @@ import * as field from '../fields';
 
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 
+export const USUAL_UPLOAD_LIMIT = { maxBytes: MAX_FILE_BYTES, tooLarge: 'file_too_large' } as const;
+
 export const filePurposes = ['photo', 'document'] as const;
 export type FilePurpose = (typeof filePurposes)[number];
 

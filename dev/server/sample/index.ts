@@ -12,6 +12,7 @@ import { createMovableClock, type MovableClock } from '../movable-clock';
 import { cast, emailOf, SAMPLE_PASSWORD, sampleCompany } from './cast';
 import { agreementsChapter } from './chapters/agreements';
 import { deputiesChapter } from './chapters/deputies';
+import { clocksChapter } from './chapters/clocks';
 import { hoursChapter } from './chapters/hours';
 import { onboardingChapter } from './chapters/onboarding';
 import { payrollChapter } from './chapters/payroll';
@@ -30,6 +31,7 @@ const chapters = [
   agreementsChapter,
   hoursChapter,
   terminalsChapter,
+  clocksChapter,
   requestsChapter,
   deputiesChapter,
   payrollChapter,

@@ -4,14 +4,14 @@ import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
-    CheckReceipt: { code: string };
+    CheckReceipt: { code?: string } | undefined;
   }
 }
 
 export const receiptCheckScreens: ScreenDefinition[] = [
   {
     name: 'CheckReceipt',
-    path: `${RECEIPT_CHECK_PATH}/:code`,
+    path: `${RECEIPT_CHECK_PATH}/:code?`,
     component: screenOnDemand('ReceiptCheckScreen'),
   },
 ];

@@ -27,6 +27,7 @@ export const authTexts = defineTexts('auth', {
   },
   forgot: { pt: 'Esqueci a senha', en: 'I forgot my password' },
   activate: { pt: 'Tenho um código de ativação', en: 'I have an activation code' },
+  checkReceipt: { pt: 'Conferir comprovante', en: 'Check a receipt' },
   useAsTerminal: { pt: 'Usar como terminal', en: 'Use as a terminal' },
   signUp: { pt: 'Criar conta', en: 'Create account' },
   signUpIntro: {

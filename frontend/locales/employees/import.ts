@@ -32,7 +32,6 @@ export const importTexts = defineTexts('employee-import', {
   'template.xlsx': { pt: 'Modelo Excel', en: 'Excel template' },
   'template.csv': { pt: 'Modelo CSV', en: 'CSV template' },
 
-  sending: { pt: 'Enviando o arquivo… {{percent}}%', en: 'Sending the file… {{percent}}%' },
   checking: { pt: 'Conferindo as linhas…', en: 'Checking the rows…' },
   saving: { pt: 'Salvando os colaboradores…', en: 'Saving the employees…' },
 

@@ -9,6 +9,7 @@ export const dayDetailTexts = defineTexts('day-details', {
   noPunches: { pt: 'Nenhuma marcação neste dia.', en: 'No punches on this day.' },
   receipt: { pt: 'Comprovante das {{time}}', en: 'Receipt of {{time}}' },
   review: { pt: 'Revisar a marcação das {{time}}', en: 'Review the punch of {{time}}' },
+  fromClock: { pt: 'Relógio {{serial}} · NSR {{nsr}}', en: 'Clock {{serial}} · NSR {{nsr}}' },
   nsr: { pt: 'NSR {{nsr}}', en: 'NSR {{nsr}}' },
   annulled: { pt: 'Anulada: {{reason}}', en: 'Annulled: {{reason}}' },
   annulledPlain: { pt: 'Anulada', en: 'Annulled' },

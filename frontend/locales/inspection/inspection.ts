@@ -69,4 +69,19 @@ export const inspectionTexts = defineTexts('inspection', {
     en: 'The developer is not named.',
   },
   seeGaps: { pt: 'Ver o que falta', en: 'See what is missing' },
+  withoutPosition_one: { pt: '{{count}} pessoa sem cargo', en: '{{count}} person has no position' },
+  withoutPosition_other: {
+    pt: '{{count}} pessoas sem cargo',
+    en: '{{count}} people have no position',
+  },
+  withoutPositionHint: {
+    pt: 'O espelho deve trazer o cargo (Portaria 671, art. 84). Falta o de {{names}}',
+    en: 'A mirror must give the position (Portaria 671, art. 84). It is missing for {{names}}',
+  },
+  incompleteDays_one: { pt: '{{count}} dia incompleto', en: '{{count}} incomplete day' },
+  incompleteDays_other: { pt: '{{count}} dias incompletos', en: '{{count}} incomplete days' },
+  incompleteDaysHint: {
+    pt: 'O fiscal espera marcações aos pares. Falta uma para {{names}}',
+    en: 'An inspector expects punches in pairs. One is missing for {{names}}',
+  },
 });

@@ -31,6 +31,7 @@ export const eventTexts = defineTexts('events', {
 
   detail: { pt: 'Detalhes da marcação', en: 'Punch details' },
   photoOf: { pt: 'Foto de {{name}} ao bater o ponto', en: 'Photo of {{name}} at the punch' },
+  clockSerial: { pt: 'Número do relógio', en: 'Clock’s serial number' },
   nsr: { pt: 'NSR', en: 'NSR' },
   method: { pt: 'Forma', en: 'Method' },
   receivedAt: { pt: 'Recebida em', en: 'Received' },

@@ -18,11 +18,18 @@ export const receiptCheckTexts = defineTexts('receiptCheck', {
   },
   unconfirmedTitle: { pt: 'Marcação não confirmada', en: 'Punch not confirmed' },
   unconfirmed: {
-    pt: 'Nenhum registro corresponde a este link. Leia o QR code de novo e, se o aviso continuar, guarde o comprovante e procure o empregador.',
-    en: 'No record matches this link. Scan the QR code again and, if this message stays, keep the receipt and contact the employer.',
+    pt: 'Nenhum registro corresponde a este código. Digite-o ou leia o QR code de novo e, se o aviso continuar, guarde o comprovante e procure o empregador.',
+    en: 'No record matches this code. Type it or scan the QR code again and, if this message stays, keep the receipt and contact the employer.',
   },
   date: { pt: '{{date}} (UTC{{utcOffset}})', en: '{{date}} (UTC{{utcOffset}})' },
   employee: { pt: 'Trabalhador', en: 'Employee' },
   employer: { pt: 'Empregador', en: 'Employer' },
   openApp: { pt: 'Abrir o Prumo', en: 'Open Prumo' },
+  code: { pt: 'Código hash (SHA-256)', en: 'Hash (SHA-256)' },
+  codeHint: {
+    pt: 'Os 64 caracteres impressos no comprovante. Espaços e maiúsculas não importam.',
+    en: 'The 64 characters that are printed on the receipt. Spaces and capitals do not matter.',
+  },
+  check: { pt: 'Conferir', en: 'Check' },
+  another: { pt: 'Conferir outro', en: 'Check another' },
 });

@@ -43,4 +43,5 @@ export const receiptTexts = defineTexts('receipt', {
     pt: 'Comprovante a caminho de {{email}}',
     en: 'The receipt is on its way to {{email}}',
   },
+  fromClock: { pt: 'Marcação feita no relógio', en: 'Punched on a hardware clock' },
 });

@@ -47,14 +47,13 @@ test('each day away is written as what it was', async () => {
   const away = (date, reasonCode) => approve(company, ana, { date, type: 'absence', reasonCode });
   const agreement = await admin.post('/agreements', {
     name: 'Comércio',
-    effectiveFrom: '2027-01-01',
-    overtime: [{ days: ['holiday'], percent: 100, to: 'bank' }],
+    overtime: [{ days: ['holiday'], per: 'day', afterMin: 0, percent: 100, to: 'bank' }],
   });
   await admin.patch(`/employees/${ana.id}`, {
     agreementId: agreement.id,
     effectiveFrom: '2027-01-01',
   });
-  await admin.post('/holidays', { name: 'Padroeira', date: '2027-03-23' });
+  await admin.post('/holidays', { name: 'Padroeira', date: '2027-03-23', scope: 'municipal' });
   await company.punch(ana, '2027-03-23', '08:00 12:00 13:00 17:00');
   await away('2027-03-25', 'unpaid_leave');
   await away('2027-03-26', 'unexcused');

@@ -17,8 +17,9 @@ async function openCompany() {
   const leaver = await company.addEmployee();
   await admin.patch(`/employees/${leaver.id}`, { active: false, terminatedOn: '2027-04-02' });
   const { credential } = await admin.post('/terminals', { name: 'Portaria', adminPin: '7531' });
+  const clock = await admin.post('/clocks', { name: 'Fábrica', serial: '4000' });
   const emails = { admin: company.adminEmail, manager: marcos.email, employee: ana.email };
-  return { origin: server.origin, password: PASSWORD, emails, credential, punch, leaver };
+  return { origin: server.origin, password: PASSWORD, emails, credential, punch, leaver, clock };
 }
 
 // The two presets run side by side, so each has its own company.

@@ -62,6 +62,9 @@ async function addRecords({ admin, team, addShift, addTeam, addTerminal }) {
     ).id,
     reasonId: (await admin.post('/reasons', reason)).id,
     holidayId: (await admin.post('/holidays', holiday)).id,
+    clockId: (
+      await admin.post('/clocks', { name: unbroken('Fábrica', 100), serial: '00004000010012345' })
+    ).id,
     terminalId: (await addTerminal(unbroken('Portaria', 100))).id,
     layoutId: (await admin.call(payrollLayoutEndpoints.create, { body: layout })).id,
   };

@@ -107,6 +107,11 @@ export function SignInScreen() {
         label={t('useAsTerminal')}
         onPress={() => screens.navigate('TerminalEnrolment')}
       />
+      <Button
+        mode="text"
+        label={t('checkReceipt')}
+        onPress={() => screens.navigate('CheckReceipt')}
+      />
     </>
   );
   return (

@@ -11,7 +11,7 @@ import {
   type AuditCheck,
 } from '@prumo/core/contracts/inspection/compliance';
 import { countBy } from 'es-toolkit/array/countBy';
-import { screenIcons } from '../../../constants/screen-icons';
+import { hardwareClockIcon, screenIcons } from '../../../constants/screen-icons';
 import { GUTTER } from '../../../constants/theme';
 import { useAudit } from '../../../hooks/inspection/useAudit';
 import { useFormat } from '../../../hooks/useFormat';
@@ -38,6 +38,7 @@ const icons: Record<AuditCheck, Glyph> = {
   hash_chain: screenIcons.Audit,
   fiscal_chain: screenIcons.Inspection,
   fiscal_records: fileCompare,
+  clock_punches: hardwareClockIcon,
   annulments: cancel,
   corrections: clockEdit,
   seals: lock,

@@ -20,6 +20,7 @@ import { FormSection } from '../../layouts/FormSection';
 import { Grid } from '../../layouts/Grid';
 import { Page } from '../../layouts/Page';
 import { Row, Stack } from '../../layouts/Stack';
+import { ContentWarnings } from './ContentWarnings';
 import { GapsNotice } from './GapsNotice';
 import { Progress } from './Progress';
 
@@ -113,6 +114,7 @@ export function InspectionScreen() {
       <Page intro={t(order.files.includes('pack') ? 'intro' : 'managerIntro')}>
         <GapsNotice />
         <PeriodStep {...order} />
+        <ContentWarnings {...order} />
         <FormSection step={2} legend={t('file')}>
           <OptionCards
             label={t('file')}

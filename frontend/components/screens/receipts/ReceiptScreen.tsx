@@ -2,10 +2,12 @@ import check from '@iconify-icons/mdi/check-circle';
 import cloudCheck from '@iconify-icons/mdi/cloud-check-outline';
 import cloudUpload from '@iconify-icons/mdi/cloud-upload-outline';
 import mapMarker from '@iconify-icons/mdi/map-marker-outline';
+import { hardwareClockIcon } from '../../../constants/screen-icons';
 import { useReceipt } from '../../../hooks/receipts/useReceipt';
 import { useGoBack, useParams } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { receiptTexts } from '../../../locales/receipts/receipt';
+import { explainError, refusalIn } from '../../../services/api/explain-error';
 import { commonTexts } from '../../../locales/common';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
@@ -17,7 +19,7 @@ import { EventTags } from '../../hours/EventTags';
 import { ActionBar } from '../../layouts/ActionBar';
 import { Page } from '../../layouts/Page';
 import { Row } from '../../layouts/Stack';
-import { ErrorState, Loading } from '../../layouts/States';
+import { ErrorState, Loading, PageMessage } from '../../layouts/States';
 import { CorrectionButton } from '../../sync/CorrectionButton';
 import { QueuedItem } from '../../sync/QueuedItem';
 import { ReceiptActions } from './ReceiptActions';
@@ -57,6 +59,15 @@ export function ReceiptScreen() {
           onDismissed={goBack}
         />
       </Page>
+    );
+  }
+  if (refusalIn(receipt.error)?.code === 'clock_punch_has_no_receipt') {
+    return (
+      <PageMessage
+        icon={hardwareClockIcon}
+        title={t('fromClock')}
+        text={explainError(receipt.error)}
+      />
     );
   }
   if (!local && !receipt.data) {

@@ -1,14 +1,16 @@
 import { terminalEndpoints, type Terminal } from '@prumo/core/contracts/terminals/terminals';
 import { SECOND_MS } from '@prumo/core/time/units';
-import { screenIcons } from '../../../constants/screen-icons';
+import { hardwareClockIcon, screenIcons } from '../../../constants/screen-icons';
 import { useRecordSearch } from '../../../hooks/api/useRecordSearch';
 import { useFormat } from '../../../hooks/useFormat';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
+import { screenTitles } from '../../../locales/screen-titles';
 import { tableTexts } from '../../../locales/tables';
 import { terminalTexts } from '../../../locales/terminals/terminals';
 import { Avatar } from '../../common/Avatar';
+import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';
 import { RecordCard } from '../../lists/RecordCard';
 import { RecordList } from '../../lists/RecordList';
@@ -61,7 +63,17 @@ export function TerminalList() {
       records={useRecordSearch(terminalEndpoints.list, {}, LIVE)}
       icon={screenIcons.Terminals}
       texts={{ intro: t('intro'), add: t('add'), empty: t('empty') }}
-      actions={<PrintBadgesButton />}
+      actions={
+        <>
+          <Button
+            mode="text"
+            icon={hardwareClockIcon}
+            label={useTexts(screenTitles)('Clocks')}
+            onPress={() => screens.navigate('Clocks')}
+          />
+          <PrintBadgesButton />
+        </>
+      }
       onAdd={() => screens.navigate('TerminalEditor')}
       table={{ columns: useColumns(), onOpen }}
       renderItem={(terminal) => (

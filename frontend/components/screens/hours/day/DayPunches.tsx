@@ -64,6 +64,8 @@ function useRemark({ punch, direction }: LineProps): string | null {
   if (punch.annulmentReason !== null) return t('annulled', { reason: punch.annulmentReason });
   if (punch.status === 'annulled') return t('annulledPlain');
   if (!direction) return t(punch.counted ? 'afterClosing' : 'unaccepted');
+  if (punch.clockSerial)
+    return t('fromClock', { serial: punch.clockSerial, nsr: String(punch.clockNsr) });
   const origin = punch.nsr === null ? nameOf('note.manual') : t('nsr', { nsr: punch.nsr });
   return [origin, punch.reason, !punch.offSite && punch.site?.name, punch.address]
     .filter(Boolean)

@@ -31,7 +31,8 @@ export function PunchFacts({ punch }: { punch: Punch }) {
     ['accuracy', punch.accuracyM === null ? null : distance(punch.accuracyM)],
     ['method', tMethod(`method.${punch.method}`)],
     ['receivedAt', format.dateTime(punch.receivedAt)],
-    ['nsr', punch.nsr?.toString()],
+    ['clockSerial', punch.clockSerial],
+    ['nsr', (punch.nsr ?? punch.clockNsr)?.toString()],
   ] as const;
 
   return (

@@ -1,0 +1,3 @@
+export { ClockEditor } from './ClockEditor';
+export { ClockImportScreen } from './ClockImportScreen';
+export { ClockList } from './ClockList';
