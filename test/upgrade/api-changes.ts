@@ -80,12 +80,17 @@ const withPaddedNumbers = (line) =>
 /** A no-show that the bank took, and a day of approved unpaid leave, are not unexcused absences. */
 const NOT_UNEXCUSED = ['07|1|2|2027-03-04||', '07|1|2|2027-03-09||'];
 
+/** This day off against the bank follows a holiday whose work was banked. */
+const withDayInLieu = (line) =>
+  line === '07|1|3|2027-03-10|480|2' ? ['07|1|4|2027-03-10||', line] : line;
+
 export function asWrittenToday(path, lines) {
   if (path.startsWith('/exports/afd1510')) return lines.map(deburr);
   if (!path.startsWith('/exports/aej')) return lines;
   return lines
     .filter((line) => !NOT_UNEXCUSED.includes(line))
-    .map((line) => line.replace(/^(99\|.*)\|23\|1$/, `$1|${23 - NOT_UNEXCUSED.length}|1`))
+    .map((line) => line.replace(/^(99\|.*)\|23\|1$/, '$1|22|1'))
+    .flatMap(withDayInLieu)
     .map(withNamedReason)
     .map(withPaddedNumbers);
 }

@@ -44,7 +44,7 @@ export const clockImportTexts = defineTexts('clock-import', {
   effect: { pt: 'Efeito nas horas', en: 'Effect on hours' },
   questionTitle: { pt: 'É este o arquivo certo?', en: 'Is this the right file?' },
   'question.other_clock': {
-    pt: 'Ele traz marcações de outro relógio, nº {{serial}}.',
+    pt: 'Ele traz marcações de outro relógio, nº\u00a0{{serial}}.',
     en: 'It holds punches of another clock, no. {{serial}}.',
   },
   'question.other_employer': {

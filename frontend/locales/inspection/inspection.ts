@@ -75,8 +75,8 @@ export const inspectionTexts = defineTexts('inspection', {
     en: '{{count}} people have no position',
   },
   withoutPositionHint: {
-    pt: 'O espelho deve trazer o cargo (Portaria 671, art. 84). Falta o de {{names}}',
-    en: 'A mirror must give the position (Portaria 671, art. 84). It is missing for {{names}}',
+    pt: 'O espelho deve trazer o cargo (Portaria 671, art.\u00a084). Falta o de {{names}}',
+    en: 'A mirror must give the position (Portaria 671, art.\u00a084). It is missing for {{names}}',
   },
   incompleteDays_one: { pt: '{{count}} dia incompleto', en: '{{count}} incomplete day' },
   incompleteDays_other: { pt: '{{count}} dias incompletos', en: '{{count}} incomplete days' },

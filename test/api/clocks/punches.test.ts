@@ -1,6 +1,7 @@
-import { punchLine } from '@prumo/dev/server/clock-files';
+import { formWith } from '@prumo/dev/server/api-client';
+import { fileOf, punchLine } from '@prumo/dev/server/clock-files';
 import { expect, test } from 'vitest';
-import { download, linesOf } from '../../support/documents';
+import { download, linesOf, unzip } from '../../support/documents';
 import { dropWaitingJobs, NIGHT_SHIFT } from '../../support/requests';
 import { useServer } from '../../support/use-server';
 import { ANA_PIS, foundWithClock, SERIAL } from './scene';
@@ -47,6 +48,30 @@ test('a clock’s punches count in the hours and the AEJ, once, and stay out of 
   expect(await fileOf('aej')).toContain(
     '05|1|2027-04-01T18:00:00-0300|2|D|000|O||Marcação anulada pelo gestor',
   );
+});
+
+test('sent with an API key, they can be moved, and are in the person’s own data', async () => {
+  const { admin, ana, company, clock, day, punched } = await foundWithClock(server);
+  const { client } = await company.addKey('admin');
+  const file = fileOf([
+    ...punched('2027-04-01', '08:00 12:00 13:00'),
+    ...punched('2027-04-02', '07:00'),
+  ]);
+  expect(await client.post(`/clocks/${clock.id}/import`, formWith(file))).toMatchObject({
+    added: 4,
+  });
+
+  const { items } = await admin.get(`/punches?month=2027-04&employeeId=${ana.id}`);
+  const date = '2027-04-01';
+  expect((await day(date)).punches).toHaveLength(3);
+  await admin.post(`/punches/${items[3].id}/workday`, {
+    date,
+    reason: 'Virou a noite no inventário',
+  });
+  expect((await day(date)).punches.at(-1)).toMatchObject({ id: items[3].id });
+
+  const data = unzip((await download(admin, `/employees/${ana.id}/data`)).bytes);
+  expect(JSON.parse(data['punches.json']).map(({ clockNsr }) => clockNsr)).toEqual([1, 2, 3, 4]);
 });
 
 test('an import goes through while the ledger’s head is held', async () => {

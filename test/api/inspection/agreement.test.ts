@@ -53,7 +53,7 @@ test('each day away is written as what it was', async () => {
     agreementId: agreement.id,
     effectiveFrom: '2027-01-01',
   });
-  await admin.post('/holidays', { name: 'Padroeira', date: '2027-03-23', scope: 'municipal' });
+  await admin.post('/holidays', { name: 'Padroeira', date: '2027-03-23', scope: 'local' });
   await company.punch(ana, '2027-03-23', '08:00 12:00 13:00 17:00');
   await away('2027-03-25', 'unpaid_leave');
   await away('2027-03-26', 'unexcused');

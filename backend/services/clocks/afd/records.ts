@@ -38,8 +38,8 @@ const HEADER = shapes(
 );
 
 const WORKER_CHANGE = shapes(
-  String.raw`\d{9}5${TIME_671}[IAE]${WORKER}(?<name>\D{0,104}).*`,
-  String.raw`\d{9}5${TIME_1510}[IAE]${WORKER}(?<name>\D{0,104}).*`,
+  String.raw`\d{9}5${TIME_671}[IAE]${WORKER}(?<name>.{0,52}).*`,
+  String.raw`\d{9}5${TIME_1510}[IAE]${WORKER}(?<name>.{0,52}).*`,
 );
 
 /** Records that tell nothing of hours, the signature, and the file's name, which some clocks append. */

@@ -2,11 +2,13 @@ import type { HardwareClock } from '@prumo/core/contracts/clocks/clocks';
 import type { ClockImportOptions, ClockImportReport } from '@prumo/core/contracts/clocks/import';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
+import { taxIdOf } from '@prumo/core/rules/tax-ids';
 import { isWithin } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
 import { closedMonthsOf } from '../../../data/closed-periods';
 import type { Transaction } from '../../../data/database';
+import { employerColumns } from '../../../data/employer';
 import { onlyRow } from '../../../data/errors';
 import { companies } from '../../../models/company';
 import type { Actor } from '../../actor';
@@ -28,7 +30,7 @@ import { entryOfStart, startTracking } from './tracking';
 const loadCompany = async (tx: Transaction, companyId: string) =>
   onlyRow(
     await tx
-      .select({ taxId: companies.cnpj, closedMonths: closedMonthsOf(companyId) })
+      .select({ ...employerColumns, closedMonths: closedMonthsOf(companyId) })
       .from(companies)
       .where(eq(companies.id, companyId)),
   );
@@ -94,10 +96,10 @@ export const importFile = (
     if (!clock.active) throw new Refusal('clock_inactive');
     const outline = await readOutline(path, actor.zone);
     await awaitOtherImports(tx, actor.companyId);
-    const { taxId, closedMonths } = await loadCompany(tx, actor.companyId);
+    const { closedMonths, ...employer } = await loadCompany(tx, actor.companyId);
     const sections = outline.sections.map((one) => ({
       ...one,
-      cause: whyQuestioned(one, clock, taxId),
+      cause: whyQuestioned(one, clock, taxIdOf(employer)),
     }));
     const [directory, tally] = [await loadDirectory(tx, actor), startTally(outline.names)];
 

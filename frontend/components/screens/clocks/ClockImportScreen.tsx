@@ -37,7 +37,7 @@ function ChooseFile({ clock, importing }: { clock: HardwareClock; importing: Clo
         <Stack gap={2} style={{ alignSelf: 'stretch' }}>
           <Heading center>{clock.name}</Heading>
           <Text center tone="neutral">
-            {useMember().companyName}
+            {useMember().branchName}
           </Text>
         </Stack>
         <Row wrap justify="center" style={{ alignSelf: 'stretch', columnGap: 16, rowGap: 4 }}>

@@ -18,8 +18,14 @@ import { Dialog } from '../../../modals/Dialog';
 import { useShowMore } from '../../../previews/useShowMore';
 import { workerIdText } from '../worker-id';
 
-const titleOf = ({ workerId, name }: UnmatchedId) =>
-  [name, workerIdText(workerId)].filter(Boolean).join(' · ');
+const Worker = ({ id: { workerId, name } }: { id: UnmatchedId }) => (
+  <Row wrap gap={0} style={{ columnGap: 8 }}>
+    {name ? <Text bold>{name}</Text> : null}
+    <Text bold={!name} selectable>
+      {workerIdText(workerId)}
+    </Text>
+  </Row>
+);
 
 interface DialogProps {
   id: UnmatchedId;
@@ -47,7 +53,7 @@ function LinkDialog({ id, onLinked, onClose }: DialogProps) {
       failure={form.failure}
       action={{ label: t('link'), busy: form.busy, onPress: form.submit }}
     >
-      <Text variant="titleMedium">{titleOf(id)}</Text>
+      <Worker id={id} />
       <RecordField
         form={form}
         name="employeeId"
@@ -81,8 +87,8 @@ export function UnmatchedIds({ report, busy, onLinked }: Props) {
         <Card key={id.workerId} style={{ paddingVertical: 12 }}>
           <Row wrap justify="flex-end">
             <Stack fill gap={0} style={{ minWidth: 160 }}>
-              <Text bold>{titleOf(id)}</Text>
-              <Text tone="neutral">
+              <Worker id={id} />
+              <Text variant="bodySmall" tone="neutral">
                 {t('punches', {
                   count: id.punches,
                   number: format.number(id.punches),
