@@ -3,6 +3,7 @@ import type { DayProblem, PunchProblem } from '@prumo/core/rules/treatment/probl
 import { isoOf } from '@prumo/core/time/zone';
 import { sql, type Column, type SQL } from 'drizzle-orm';
 import { devicesOfTerminal } from '../../data/stranded-punches';
+import { clocks } from '../../models/clocks';
 import { closedPeriodPunches, punches } from '../../models/ledger';
 import { periodMembers, periods } from '../../models/closing';
 import { requests } from '../../models/requests';
@@ -37,6 +38,7 @@ export function exceptionSources(db: Settled, actor: Actor, scope: DatedScope) {
     sql`select employee_id as id, employee_id, date, null::timestamptz as at from ${daysIn(db)}
       where ${dayHas(db, problem)} and date between ${from} and ${to} and employee_id in ${people}`;
   const end = endOfScope(db, actor, scope);
+  const awaitsClosing = sql`exists ${people} and (${actor.today > to} or ${end} < ${isoOf(actor.now)})`;
 
   return {
     pending_request: sql`select id, employee_id, date, created_at as at from ${requests}
@@ -51,10 +53,13 @@ export function exceptionSources(db: Settled, actor: Actor, scope: DatedScope) {
     silent_terminal: sql`select id, null::uuid as employee_id,
         ${companyDateOf(sql`min(device.last_seen_at)`)} as date, min(device.last_seen_at) as at
       from ${terminals} cross join lateral ${devicesOfTerminal} device
-      where company_id = ${actor.companyId} and exists ${people}
-        and (${actor.today > to} or ${end} < ${isoOf(actor.now)})
+      where company_id = ${actor.companyId} and ${awaitsClosing}
         and (device.last_seen_at < ${end} or device.queue_length > 0)
       group by id`,
+    unread_clock: sql`select id, null::uuid as employee_id,
+        coalesce(${companyDateOf(clocks.readUntil)}, ${from}) as date, read_until as at from ${clocks}
+      where company_id = ${actor.companyId} and active and ${awaitsClosing}
+        and coalesce(read_until < ${end}, true)`,
     late_punch: sql`select ${punches.id}, ${punches.employeeId},
         ${dateOfPunch(db, actor)} as date, ${punches.at} from ${punches}
       join ${closedPeriodPunches} on ${closedPeriodPunches.punchId} = ${punches.id}

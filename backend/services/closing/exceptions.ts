@@ -8,6 +8,7 @@ import type {
 import { and, eq, sql } from 'drizzle-orm';
 import { onlyRow } from '../../data/errors';
 import { keyset } from '../../data/paging';
+import { clocks } from '../../models/clocks';
 import { punches } from '../../models/ledger';
 import { employees } from '../../models/employees';
 import { requests } from '../../models/requests';
@@ -68,7 +69,9 @@ export async function findExceptions(
     at: punches.at,
   };
   const found = db.$with('found', columns).as(source);
-  const byNameAndDate = sql`concat_ws(' ', ${employees.foldedName}, ${terminals.foldedName}, ${found.date}, ${found.at})`;
+  const byNameAndDate = sql`concat_ws(' ', ${employees.foldedName}, ${terminals.foldedName}, ${clocks.foldedName},
+    ${found.date}, ${found.at})`;
+  const isAboutDevices = query.kind === 'silent_terminal' || query.kind === 'unread_clock';
   const page = keyset(query, byNameAndDate, found.id);
   const rows = await db
     .with(found)
@@ -76,16 +79,15 @@ export async function findExceptions(
       cursor: page.cursor,
       id: found.id,
       employeeId: employees.id,
-      name: sql<string>`coalesce(${employees.name}, ${terminals.name})`,
+      name: sql<string>`coalesce(${employees.name}, ${terminals.name}, ${clocks.name})`,
       date: found.date,
       at: sql`${found.at}`.mapWith((at: string) => new Date(at).toISOString()),
     })
     .from(found)
     .leftJoin(employees, eq(employees.id, found.employeeId))
     .leftJoin(terminals, eq(terminals.id, found.id))
-    .where(
-      and(employeeInReach(actor, employees.id)?.if(query.kind !== 'silent_terminal'), page.where),
-    )
+    .leftJoin(clocks, eq(clocks.id, found.id))
+    .where(and(employeeInReach(actor, employees.id)?.if(!isAboutDevices), page.where))
     .orderBy(...page.orderBy)
     .limit(page.limit);
   return page.pageOf(rows);

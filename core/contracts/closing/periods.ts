@@ -62,6 +62,7 @@ export const acknowledgedKinds = [
   'mocked_punch',
   'offline_punch',
   'silent_terminal',
+  'unread_clock',
 ] as const;
 
 /** A pending request blocks closing. A late punch arrived after it, and is not in the figures. */
@@ -88,7 +89,7 @@ const periodException = z.object({
   /** The employee's or the terminal's. */
   name: z.string(),
   date: z.string(),
-  /** When the punch was made, the request filed, or the terminal last heard from. */
+  /** When the punch was made, the request filed, the terminal last heard from or the clock last read. */
   at: z.string().nullable(),
 });
 export type PeriodException = z.infer<typeof periodException>;

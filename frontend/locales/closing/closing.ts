@@ -61,6 +61,7 @@ export const closingTexts = defineTexts('closing', {
   'view.drifted_punch': { pt: 'Relógio divergente', en: 'Clock drift' },
   'view.offline_punch': { pt: 'Marcações offline', en: 'Offline punches' },
   'view.silent_terminal': { pt: 'Terminais sem contato', en: 'Silent terminals' },
+  'view.unread_clock': { pt: 'Relógios não lidos', en: 'Unread clocks' },
   'view.late_punch': { pt: 'Fora do fechamento', en: 'Left out of the closing' },
   'view.unsigned': { pt: 'Falta assinar', en: 'Yet to sign' },
   'view.closable': { pt: 'Falta fechar', en: 'Yet to close' },
@@ -103,6 +104,10 @@ export const closingTexts = defineTexts('closing', {
   'about.silent_terminal': {
     pt: 'Podem guardar marcações do período que ainda não chegaram. Um aparelho revogado ou trocado aparece aqui até ser resolvido em Terminais.',
     en: 'They may hold punches of the period that have not arrived. A revoked or replaced device stays here until it is settled in Terminals.',
+  },
+  'about.unread_clock': {
+    pt: 'O último arquivo importado não chega ao fim do período. Um administrador pode enviar um mais recente.',
+    en: 'The last imported file stops short of the period’s end. An admin can send a newer one.',
   },
   'about.late_punch': {
     pt: 'Estão registradas, mas fora das horas fechadas. Para que contem, reabra o período e aceite as de celular com relógio divergente.',

@@ -8,10 +8,12 @@ import type {
   Signer,
 } from '@prumo/core/contracts/closing/periods';
 import type { ComponentProps, ReactNode } from 'react';
+import { hardwareClockIcon } from '../../../constants/screen-icons';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
+import { clockTexts } from '../../../locales/clocks/clocks';
 import { closingTexts } from '../../../locales/closing/closing';
 import { personClosingTexts } from '../../../locales/closing/person';
 import { Avatar } from '../../common/Avatar';
@@ -54,14 +56,21 @@ interface ExceptionProps {
 /** Opens the place where the exception is fixed. */
 export function ExceptionRow({ kind, exception, onOpenPunch }: ExceptionProps) {
   const t = useTexts(closingTexts);
+  const tClock = useTexts(clockTexts);
   const format = useFormat();
   const screens = useScreens();
   const member = useMember();
   const { id, employeeId, name, date } = exception;
   const at = exception.at ? format.dateTime(exception.at) : '';
 
+  const managesDevices = member.can('terminals:manage');
+  if (kind === 'unread_clock') {
+    const open = managesDevices ? () => screens.navigate('ClockImport', { id }) : undefined;
+    const detail = at ? tClock('readUntil', { at }) : tClock('neverRead');
+    return <LinkRow name={name} icon={hardwareClockIcon} detail={detail} onPress={open} />;
+  }
   if (!employeeId) {
-    const open = member.can('terminals:manage') ? () => screens.navigate('Terminals') : undefined;
+    const open = managesDevices ? () => screens.navigate('Terminals') : undefined;
     return <LinkRow name={name} icon={tablet} detail={t('lastHeard', { at })} onPress={open} />;
   }
   if (kind === 'pending_request' || !exception.at) {
