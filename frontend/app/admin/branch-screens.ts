@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -7,14 +7,12 @@ declare global {
   }
 }
 
-const branches = () => import('../../components/screens/branches/BranchClosingsScreen');
-
 export const branchScreens: ScreenDefinition[] = [
   {
     name: 'BranchClosings',
     path: 'closing/branches',
     parent: 'Closing',
     access: 'exports:company',
-    component: onDemand(branches, 'BranchClosingsScreen'),
+    component: screenOnDemand('BranchClosingsScreen'),
   },
 ];

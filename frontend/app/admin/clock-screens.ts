@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -9,21 +9,19 @@ declare global {
   }
 }
 
-const clocks = () => import('../../components/screens/clocks/index');
-
 const screens: ScreenDefinition[] = [
-  { name: 'Clocks', path: 'clocks', parent: 'Terminals', component: onDemand(clocks, 'ClockList') },
+  { name: 'Clocks', path: 'clocks', parent: 'Terminals', component: screenOnDemand('ClockList') },
   {
     name: 'ClockEditor',
     path: 'clocks/edit/:id?',
     parent: 'Clocks',
-    component: onDemand(clocks, 'ClockEditor'),
+    component: screenOnDemand('ClockEditor'),
   },
   {
     name: 'ClockImport',
     path: 'clocks/import/:id',
     parent: 'Clocks',
-    component: onDemand(clocks, 'ClockImportScreen'),
+    component: screenOnDemand('ClockImportScreen'),
   },
 ];
 

@@ -1,5 +1,5 @@
-import { onDemand } from '../../components/layouts/onDemand';
 import type { ScreenDefinition } from '../screen-definition';
+import { screenOnDemand } from '../screen-on-demand';
 
 declare global {
   interface ScreenParams {
@@ -8,21 +8,19 @@ declare global {
   }
 }
 
-const sites = () => import('../../components/screens/sites/index');
-
 export const siteScreens: ScreenDefinition[] = [
   {
     name: 'Sites',
     path: 'sites',
     parent: 'Shifts',
     access: 'setup:write',
-    component: onDemand(sites, 'SiteList'),
+    component: screenOnDemand('SiteList'),
   },
   {
     name: 'SiteEditor',
     path: 'sites/edit/:id?',
     parent: 'Sites',
     access: 'setup:write',
-    component: onDemand(sites, 'SiteEditor'),
+    component: screenOnDemand('SiteEditor'),
   },
 ];

@@ -1,3 +1,0 @@
-export { ClockEditor } from './ClockEditor';
-export { ClockImportScreen } from './ClockImportScreen';
-export { ClockList } from './ClockList';

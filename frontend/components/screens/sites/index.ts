@@ -1,2 +1,0 @@
-export { SiteEditor } from './SiteEditor';
-export { SiteList } from './SiteList';
