@@ -73,8 +73,9 @@ test('a closed March refuses a request at its date and keeps the draft, but can 
 
 test('a forgotten punch is fixed, approved, closed and signed', async ({ page, server }) => {
   const { company, ana, marcos, period } = await teamWithAMissingNoon(server);
-  // The manager's own incomplete day stays, to be acknowledged.
-  await company.punch(marcos, '2027-03-30', '08:00');
+  // Her absence on the 30th stays, to be acknowledged.
+  await company.punch(ana, '2027-03-29', '08:00 11:55 12:55 17:00');
+  await company.punch(marcos, '2027-03-30', '08:00 12:00');
   async function signClosing() {
     await button(page, 'Sign closing').click();
     await button(page, 'Sign').click();

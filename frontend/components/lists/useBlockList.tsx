@@ -1,24 +1,24 @@
 import { chunk } from 'es-toolkit/array/chunk';
-import { memo, useMemo, useState, type ComponentType } from 'react';
+import { memo, useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import { DESK_ROW } from '../../constants/theme';
 
-const BLOCK_ROWS = 8;
+const BLOCK_ROWS = 3;
 const BLOCK_HEIGHT = BLOCK_ROWS * DESK_ROW;
+
+/** Drawn above the view, so that scrolling up shows no gap. The window's own height gives as many below. */
+const SPARE_BLOCKS = 2;
 
 interface BlockProps {
   keys: string[];
   index: number;
   heights: Map<number, number>;
-  /** Without it, the block only holds its place. */
-  Row?: ComponentType<{ rowKey: string }>;
+  Row: ComponentType<{ rowKey: string }>;
 }
 
 const Block = memo(function Block({ keys, index, heights, Row }: BlockProps) {
-  if (!Row) return <View style={{ height: heights.get(index) ?? keys.length * DESK_ROW }} />;
   return (
     <View
-      key="drawn"
       onLayout={({ nativeEvent: { layout } }) => layout.height && heights.set(index, layout.height)}
     >
       {keys.map((key) => (
@@ -36,23 +36,23 @@ export function useBlockList(keys: string[], pinned: string | undefined, Row: Bl
   const blocks = useMemo(() => chunk(keys, BLOCK_ROWS), [keys]);
   const [heights] = useState(() => new Map<number, number>());
   const [top, setTop] = useState(0);
-  const inView = Math.ceil(useWindowDimensions().height / BLOCK_HEIGHT);
+  const inView = Math.floor(useWindowDimensions().height / BLOCK_HEIGHT);
   const pinnedBlock = Math.floor(keys.indexOf(pinned ?? '') / BLOCK_ROWS);
+  const heightOf = (index: number) => heights.get(index) ?? BLOCK_HEIGHT;
 
   const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset } }) => {
     let above = 0;
-    setTop(
-      blocks.findIndex((_, at) => (above += heights.get(at) ?? BLOCK_HEIGHT) > contentOffset.y),
-    );
+    setTop(blocks.findIndex((_, index) => (above += heightOf(index)) > contentOffset.y));
   };
-  const rows = useMemo(
-    () =>
-      blocks.map((block, index) => {
-        const isDrawn = index === pinnedBlock || (index >= top - 1 && index <= top + inView);
-        const shown = isDrawn ? Row : undefined;
-        return <Block key={index} keys={block} index={index} heights={heights} Row={shown} />;
-      }),
-    [blocks, pinnedBlock, top, inView, heights, Row],
-  );
-  return { rows, onScroll };
+
+  const rows: ReactElement[] = [];
+  let skipped = 0;
+  for (const [index, block] of blocks.entries()) {
+    if (index === pinnedBlock || (index >= top - SPARE_BLOCKS && index < top + inView)) {
+      if (skipped > 0) rows.push(<View key={`before ${index}`} style={{ height: skipped }} />);
+      rows.push(<Block key={index} keys={block} index={index} heights={heights} Row={Row} />);
+      skipped = 0;
+    } else skipped += heightOf(index);
+  }
+  return { rows: [...rows, <View key="rest" style={{ height: skipped }} />], onScroll };
 }

@@ -80,6 +80,30 @@ test('each of today’s numbers opens the people behind it', async () => {
   expect(headcount).toBe(8);
 });
 
+test('the trend ends yesterday, and a timeline’s open pair runs up to now', async () => {
+  const { trend, days } = await manager.client.get('/dashboard');
+  expect(trend).toHaveLength(28);
+  expect(trend.at(-1)).toEqual({ date: MONDAY, absentDays: 1, lateDays: 0 });
+  expect(days.absence).toBe(1);
+  const span = (start, end) => ({
+    start: Date.parse(saoPaulo(`${TODAY} ${start}`)),
+    end: expect.closeTo(Date.parse(saoPaulo(`${TODAY} ${end}`)), -6),
+  });
+  expect(await itemsAt('/dashboard/presence?group=late')).toMatchObject([
+    { planned: [span('08:00', '12:00'), span('13:00', '17:00')], worked: [span('08:20', '12:30')] },
+  ]);
+});
+
+test('mirrors are paged by name, within the caller’s teams', async () => {
+  const around = (client, { id }) => client.get(`/mirrors/neighbours?employeeId=${id}`);
+  expect(await around(manager.client, guard)).toEqual({
+    previousId: manager.id,
+    nextId: roaming.id,
+  });
+  expect((await around(admin, guard)).nextId).not.toBe(roaming.id);
+  expect(await around(manager.client, away)).toEqual({ previousId: roaming.id, nextId: null });
+});
+
 test('an admin sees every team, or one', async () => {
   expect(await admin.get('/dashboard')).toMatchObject({ headcount: 9, presence: { late: 2 } });
   expect(await admin.get(`/dashboard?teamId=${otherTeam.id}`)).toMatchObject({ headcount: 1 });

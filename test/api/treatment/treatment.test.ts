@@ -185,8 +185,8 @@ test('only someone who may review a request files it approved', async () => {
   const person = await hire({ [LAST_DAY]: '08:00 12:00 13:00' });
   const approved = (employeeId) => correction(LAST_DAY, '17:30', { employeeId, approve: true });
   const draft = approved(person.id);
-  for (const _ of [1, 2])
-    expect(await marcos.client.post('/requests', draft)).toMatchObject({ status: 'approved' });
+  for (const sent of [draft, draft])
+    expect(await marcos.client.post('/requests', sent)).toMatchObject({ status: 'approved' });
   expect(await day(LAST_DAY, person)).toMatchObject({ balanceMin: 30 });
 
   for (const { id, client } of [ana, marcos]) {
