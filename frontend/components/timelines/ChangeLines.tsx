@@ -29,7 +29,8 @@ export function ChangeLines({ lines, first }: Props) {
     const [from, to = ''] = [line.from, line.to].map((value) =>
       value === INHERITED ? t('inherited') : writeValue(line.field, value, format, language),
     );
-    if (first) return to;
+    const isNewTime = line.weekdays.length > 0 && line.from === null;
+    if (first || isNewTime) return to;
     return from === to ? t('alreadySo', { value: to }) : `${from} → ${to}`;
   }
 

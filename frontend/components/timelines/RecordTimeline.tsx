@@ -6,6 +6,7 @@ import {
 import { useApiQuery } from '../../hooks/api/useApi';
 import { useTexts } from '../../hooks/useTexts';
 import { timelineTexts } from '../../locales/timelines/timelines';
+import { Text } from '../common/Text';
 import { FormSection } from '../layouts/FormSection';
 import { Loaded } from '../layouts/States';
 import { Timeline } from './Timeline';
@@ -19,7 +20,7 @@ const endpoints = {
 
 type Props = { of: 'shift' | 'agreement'; id: string } | { of: 'parameters'; id?: undefined };
 
-/** For the top of an editor, whose fields show today's values. A record that never changed shows none. */
+/** For the top of an editor. A record that never changed shows none. */
 export function RecordTimeline({ of, id = '' }: Props) {
   const t = useTexts(timelineTexts);
   const query = useApiQuery(endpoints[of], { params: { id } });
@@ -29,6 +30,9 @@ export function RecordTimeline({ of, id = '' }: Props) {
       {(entries.length > 0 || query.isError) && (
         <FormSection legend={t('title')}>
           <Loaded query={query}>{() => <Timeline entries={entries} pastAtFirst={1} />}</Loaded>
+          <Text variant="bodySmall" tone="neutral">
+            {t('fieldsAreTodays')}
+          </Text>
         </FormSection>
       )}
       {dialog}

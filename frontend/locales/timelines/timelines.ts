@@ -9,6 +9,10 @@ export const timelineTexts = defineTexts('timelines', {
   onwards: { pt: 'A partir de {{date}}', en: 'From {{date}}' },
   by: { pt: 'por {{name}}', en: 'by {{name}}' },
   alreadySo: { pt: '{{value}} (já é assim nessa data)', en: '{{value}} (already so on that date)' },
+  fieldsAreTodays: {
+    pt: 'Os campos abaixo mostram o que vale hoje.',
+    en: 'The fields below show what applies today.',
+  },
   inherited: { pt: 'Segue os parâmetros', en: 'Follows the parameters' },
 
   redate: { pt: 'Mudar a data', en: 'Change the date' },

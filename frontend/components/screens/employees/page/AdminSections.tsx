@@ -1,5 +1,6 @@
 import type { Employee } from '@prumo/core/contracts/employees/employees';
 import { downloadEmployeeData } from '@prumo/core/contracts/privacy/privacy';
+import type { ReactNode } from 'react';
 import { useDownload } from '../../../../hooks/api/useDownload';
 import { useTexts } from '../../../../hooks/useTexts';
 import { badgeTexts } from '../../../../locales/employees/badges';
@@ -43,8 +44,8 @@ function PersonalData({ person }: { person: Employee }) {
   );
 }
 
-/** What only an admin sees and does on a person's page. */
-export function AdminSections({ person }: { person: Employee }) {
+/** What only an admin sees and does on a person's page. `children` come before the parts that are seldom needed. */
+export function AdminSections({ person, children }: { person: Employee; children: ReactNode }) {
   const t = useTexts(employeeTexts);
   const { employed, login } = person;
   return (
@@ -56,6 +57,7 @@ export function AdminSections({ person }: { person: Employee }) {
         </FormSection>
       )}
       {employed && <Badges person={person} />}
+      {children}
       <PersonalData person={person} />
       <Employment person={person} />
     </>

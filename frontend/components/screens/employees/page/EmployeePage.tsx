@@ -4,6 +4,7 @@ import { employeeEndpoints, type Employee } from '@prumo/core/contracts/employee
 import { useState } from 'react';
 import { useApiQuery } from '../../../../hooks/api/useApi';
 import { useEmployeeStory } from '../../../../hooks/employees/useEmployeeStory';
+import { useLayout } from '../../../../hooks/useLayout';
 import { useMember } from '../../../../hooks/useMember';
 import { useParams, useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
@@ -13,7 +14,7 @@ import { employeeTexts } from '../../../../locales/employees/employees';
 import { personPageTexts } from '../../../../locales/employees/page';
 import { timelineTexts } from '../../../../locales/timelines/timelines';
 import { Avatar } from '../../../common/Avatar';
-import { Button } from '../../../common/Button';
+import { Button, IconButton } from '../../../common/Button';
 import { Card } from '../../../common/Card';
 import { LabelledValue } from '../../../common/Fact';
 import { Heading, Text } from '../../../common/Text';
@@ -38,6 +39,12 @@ function Summary({ person, mayEdit }: Props) {
   const t = useTexts(personPageTexts);
   const screens = useScreens();
   const { id, name, positionTitle, registration: number } = person;
+  const { wide } = useLayout();
+  const edit = {
+    icon: pencil,
+    label: t('edit'),
+    onPress: () => screens.navigate('EmployeeEditor', { id }),
+  };
   return (
     <Row wrap gap={12}>
       <Row gap={12} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 260 }}>
@@ -51,16 +58,11 @@ function Summary({ person, mayEdit }: Props) {
             <StandingTags person={person} />
           </Row>
         </Stack>
+        {mayEdit && !wide && <IconButton tone="primary" {...edit} />}
       </Row>
       <Row wrap gap={4} style={{ flexShrink: 1 }}>
         <HoursLinks employeeId={id} />
-        {mayEdit && (
-          <Button
-            icon={pencil}
-            label={t('edit')}
-            onPress={() => screens.navigate('EmployeeEditor', { id })}
-          />
-        )}
+        {mayEdit && wide && <Button {...edit} />}
       </Row>
     </Row>
   );
@@ -103,6 +105,11 @@ export function EmployeePage() {
   const mayEdit = useMember().can(employeeEndpoints.update.access);
   const query = useApiQuery(employeeEndpoints.get, { params: { id } });
   const story = useEmployeeStory(id);
+  const vacations = (
+    <FormSection legend={t('vacation')}>
+      <VacationSummary employeeId={id} />
+    </FormSection>
+  );
   return (
     <Loaded query={query}>
       {(person) => (
@@ -117,10 +124,7 @@ export function EmployeePage() {
               </Card>
             </Stack>
             <Stack gap={16}>
-              <FormSection legend={t('vacation')}>
-                <VacationSummary employeeId={id} />
-              </FormSection>
-              {mayEdit && <AdminSections person={person} />}
+              {mayEdit ? <AdminSections person={person}>{vacations}</AdminSections> : vacations}
             </Stack>
           </Grid>
         </Page>
