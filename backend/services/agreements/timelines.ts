@@ -8,7 +8,7 @@ import { valueOn } from '@prumo/core/rules/versions';
 import { EARLIEST_DATE } from '@prumo/core/time/calendar';
 import { and, eq } from 'drizzle-orm';
 import { omitBy } from 'es-toolkit/object/omitBy';
-import { insertMany, isAnyOf } from '../../data/bulk';
+import { isAnyOf } from '../../data/bulk';
 import { lockCompany } from '../../data/company-lock';
 import { agreementOn, parametersOn } from '../../data/dated';
 import { agreements, agreementVersions } from '../../models/agreements';

@@ -1,4 +1,3 @@
-import qrCode from '@iconify-icons/mdi/qrcode';
 import { type Employee } from '@prumo/core/contracts/employees/employees';
 import type { Control, Path } from 'react-hook-form';
 import { useTexts } from '../../../../hooks/useTexts';
