@@ -6,6 +6,7 @@ import { deputyForms } from './support/forms/deputies';
 import { clockForms } from './support/forms/clocks';
 import { hoursForms } from './support/forms/hours';
 import { peopleForms, setupForms } from './support/forms/records';
+import { rosterForms } from './support/forms/rosters';
 import { follow, inFront } from './support/forms/steps';
 import { vacationForms } from './support/forms/vacations';
 import { expectLostReply, loseNextReply, pressTwiceAtOnce } from './support/lost-replies';
@@ -19,6 +20,7 @@ const tables = {
   clocks: clockForms,
   hours: hoursForms,
   vacations: vacationForms,
+  rosters: rosterForms,
   agreements: agreementForms,
 };
 

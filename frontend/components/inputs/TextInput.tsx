@@ -33,6 +33,7 @@ export type TextInputProps = InputProps<string> &
     NativeProps,
     | 'autoCapitalize'
     | 'autoComplete'
+    | 'selectTextOnFocus'
     | 'autoCorrect'
     | 'autoFocus'
     | 'inputMode'

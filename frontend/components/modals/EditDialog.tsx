@@ -17,6 +17,8 @@ type Props<Item, Input extends FieldValues, Output> = Omit<
   /** From `useOpened`. */
   query: Query<Opened<Item>>;
   onClose: () => void;
+  /** Runs even if there was nothing to save. */
+  onSaved?: () => void;
   children: (form: SchemaForm<NoInfer<Input>, NoInfer<Output>>) => ReactNode;
 };
 
@@ -24,6 +26,7 @@ function OpenedDialog<Item, Input extends FieldValues, Output extends object>({
   title,
   onClose,
   onSave,
+  onSaved,
   children,
   ...options
 }: Props<Item, Input, Output> & { opened: Opened<Item> }) {
@@ -34,6 +37,7 @@ function OpenedDialog<Item, Input extends FieldValues, Output extends object>({
       if (Object.keys(changes).length > 0) await onSave(changes, values);
       onClose();
       notify(t('saved'));
+      onSaved?.();
     },
   });
   return (

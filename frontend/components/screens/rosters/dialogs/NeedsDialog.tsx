@@ -49,6 +49,7 @@ function NeedFields({
             form={form}
             name={`needs.${index}.byWeekday.${weekday}`}
             label={shortWeekday(weekday)}
+            selectTextOnFocus
           />
         ))}
         {positionId ? (
@@ -114,7 +115,8 @@ export function NeedsDialog({ params, onSaved, onClose }: Props) {
       query={useOpened(api.getRoster, { params })}
       schema={api.rosterSettings}
       valuesOf={valuesOf}
-      onSave={(_, body) => mutateAsync({ params, body }).then(() => onSaved?.())}
+      onSave={(_, body) => mutateAsync({ params, body })}
+      onSaved={onSaved}
       onClose={onClose}
     >
       {(form) => <SettingsFields form={form} />}

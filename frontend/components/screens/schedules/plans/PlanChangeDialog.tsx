@@ -1,8 +1,7 @@
 import type { DatePlan } from '@prumo/core/contracts/schedules/plan-changes';
-import type { DayDuty } from '@prumo/core/rules/schedules/shift-definition';
-import { formatDuty } from '@prumo/core/rules/schedules/shift-text';
 import { useState } from 'react';
 import { usePlanForms } from '../../../../hooks/schedules/usePlanForms';
+import { usePlanText } from '../../../../hooks/schedules/usePlanText';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useTexts } from '../../../../hooks/useTexts';
 import { commonTexts } from '../../../../locales/common';
@@ -12,44 +11,15 @@ import { Button } from '../../../common/Button';
 import { Callout } from '../../../common/Callout';
 import { LabelledValue } from '../../../common/Fact';
 import { Text } from '../../../common/Text';
-import { DateField, RecordField } from '../../../forms/fields';
-import { FreeTextField } from '../../../forms/FreeTextField';
 import { Stack } from '../../../layouts/Stack';
 import { Dialog } from '../../../modals/Dialog';
 import { BackDatingReason } from '../../../timelines/BackDatingReason';
-import { DayTimesFields } from '../shifts/DayTimesFields';
+import { DayOffFields, SwapFields, TimesFields } from './ChangeFields';
 
 const kinds = ['times', 'off', 'swap'] as const;
 type Kind = (typeof kinds)[number];
 
-function ChangeFields({ kind, forms }: { kind: Kind; forms: ReturnType<typeof usePlanForms> }) {
-  const t = useTexts(planTexts);
-  const reason = {
-    name: 'reason',
-    label: t('reason'),
-    readers: 'plan',
-    multiline: false,
-  } as const;
-  if (kind === 'off') return <FreeTextField form={forms.off} {...reason} />;
-  return kind === 'times' ? (
-    <>
-      <DayTimesFields form={forms.times} prefix="times." />
-      <FreeTextField form={forms.times} {...reason} />
-    </>
-  ) : (
-    <>
-      <RecordField form={forms.swap} name="otherEmployeeId" kind="employee" label={t('swapWith')} />
-      <DateField
-        form={forms.swap}
-        name="otherDate"
-        optional
-        label={t('otherDate')}
-        hint={t('otherDateHint')}
-      />
-      <FreeTextField form={forms.swap} {...reason} readers="firstOfSwap" />
-    </>
-  );
-}
+const fieldsOf = { times: TimesFields, off: DayOffFields, swap: SwapFields };
 
 export function PlanChangeDialog({ plan, onClose }: { plan: DatePlan; onClose: () => void }) {
   const t = useTexts(planTexts);
@@ -59,7 +29,8 @@ export function PlanChangeDialog({ plan, onClose }: { plan: DatePlan; onClose: (
   const forms = usePlanForms(plan, onClose);
   const { change } = plan;
   const { submit, busy, failure } = change?.isSwap ? forms.restore : forms[kind];
-  const textOf = (duty: DayDuty) => formatDuty(duty) ?? t('off');
+  const textOf = usePlanText();
+  const Fields = fieldsOf[kind];
 
   return (
     <Dialog
@@ -102,7 +73,7 @@ export function PlanChangeDialog({ plan, onClose }: { plan: DatePlan; onClose: (
             onChange={setKind}
             options={kinds.map((value) => ({ value, label: t(value) }))}
           />
-          <ChangeFields key={kind} kind={kind} forms={forms} />
+          <Fields plan={plan} forms={forms} />
         </>
       )}
     </Dialog>
