@@ -5,6 +5,7 @@ import {
   boolean,
   date,
   index,
+  integer,
   pgTable,
   primaryKey,
   text,
@@ -122,6 +123,7 @@ export const assignments = pgTable(
     regime: text({ enum: regimes }).notNull().default('standard'),
     /** Beside those of the shift. */
     siteIds: uuid().array().notNull().default([]),
+    startingWeek: integer().notNull().default(1),
   },
   (table) => [
     primaryKey({ columns: [table.employeeId, table.effectiveFrom] }),

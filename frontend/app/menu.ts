@@ -6,7 +6,17 @@ import { memberScreens } from './member-screens';
 
 type Member = ReturnType<typeof useMember>;
 
-const ownHours: MenuScreen[] = ['Punch', 'Records', 'Mirror', 'Bank', 'Requests', 'MyVacations'];
+const ownHours: MenuScreen[] = [
+  'Punch',
+  'MySchedule',
+  'Records',
+  'Mirror',
+  'Bank',
+  'Requests',
+  'MyVacations',
+];
+
+const ofRosters: MenuScreen[] = ['Roster', 'MySchedule'];
 
 /** Few enough to need no groups. */
 const accounting: MenuScreen[] = [
@@ -22,13 +32,13 @@ const accounting: MenuScreen[] = [
 const definitionOf = (name: string | undefined) =>
   memberScreens.find((screen) => screen.name === name);
 
-export function menuFor({ employeeId, role, can }: Member): MenuGroup[] {
+export function menuFor({ employeeId, role, keepsRosters, can }: Member): MenuGroup[] {
   if (role === 'accountant') return [{ id: undefined, screens: accounting }];
   const group = (id: MenuGroup['id'], names: MenuScreen[]): MenuGroup => ({
     id,
     screens: names.filter((name) => {
       const access = definitionOf(name)?.access;
-      return !access || can(access);
+      return (!access || can(access)) && (keepsRosters === true || !ofRosters.includes(name));
     }),
   });
   // An outside admin has no hours, but opens other people's.
@@ -44,6 +54,7 @@ export function menuFor({ employeeId, role, can }: Member): MenuGroup[] {
       'TeamMirrors',
       'Monitor',
       'Events',
+      'Roster',
       'Vacations',
       ...othersHours,
     ]),

@@ -38,7 +38,7 @@ test('a manager paints, undoes, generates and publishes next month', async ({ pa
   await server.runJobs();
   // All three work from Monday to Friday in the week that ends on 1 and 2 May.
   await expect(shown(page, '2 shifts uncovered')).toBeVisible();
-  await expect(shown(page, /1 May, 2 May: The week needs 2 shifts/)).toBeVisible();
+  await expect(shown(page, /1 May, 2 May: These days need 2 shifts/)).toBeVisible();
 
   await button(page, 'Publish').click();
   await button(page.getByRole('dialog'), 'Publish').click();

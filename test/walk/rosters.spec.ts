@@ -12,7 +12,7 @@ const NAMES = [
   'Priscila Rocha',
 ];
 
-export async function rosteredShop(server) {
+async function rosteredShop(server) {
   const company = await foundCompany(server);
   const { admin, team } = company;
   const late = {
@@ -63,8 +63,8 @@ for (const look of extremeLooks) {
       await walk.inspect('day');
       await walk.inspectDialog('cover', say('Who can cover?', 'Quem pode cobrir?'));
       await page.keyboard.press('Escape');
+      await page.getByRole('checkbox', { name: say('Work', 'Trabalho') }).click();
       await button(page, /^Bianca Teixeira, .* 1 ma/i).click();
-      await button(page, say('Next week', 'Próxima semana')).click();
       await walk.inspect('week');
       await walk.inspectDialog('publish', say('Publish', 'Publicar'));
       await page.getByRole('checkbox', { name: say('On call', 'Sobreaviso') }).click();
@@ -72,12 +72,22 @@ for (const look of extremeLooks) {
       await page.keyboard.press('Escape');
 
       await walk.open(`/days/${people[0].id}/2027-04-11`);
-      await walk.inspectDialog('rest-day-work', say('Change this day', 'Alterar este dia'));
+      await walk.inspectDialog(
+        'rest-day-work',
+        say('Change the planned hours', 'Mudar a jornada prevista'),
+      );
       await walk.open('/approvals');
       await walk.inspect('swap-to-approve');
       await walk.open('/my-schedule');
       await walk.inspect('swap-to-accept');
       await walk.inspectDialog('ask', say('Ask for a day off or swap', 'Pedir folga ou troca'));
+      await walk.open('/shifts/edit');
+      await page
+        .getByRole('switch', { name: say('Rotating days off', 'Folgas em revezamento') })
+        .click();
+      await walk.inspect('rotation', {
+        subject: button(page, say('Add a week', 'Mais uma semana')),
+      });
     });
   });
 }

@@ -30,12 +30,14 @@ export async function insertEmployees(
 ) {
   const { companyId } = actor;
   for (const { role } of people) assertKeySparesAdmins(actor, role);
-  const rows = people.map(({ pin, teamId, shiftId, agreementId, regime, siteIds, ...columns }) => ({
-    ...columns,
-    companyId,
-    pinHash: pinHashOf(context, companyId, columns.id, pin),
-    qrToken: randomToken(),
-  }));
+  const rows = people.map(
+    ({ pin, teamId, shiftId, agreementId, regime, siteIds, startingWeek, ...columns }) => ({
+      ...columns,
+      companyId,
+      pinHash: pinHashOf(context, companyId, columns.id, pin),
+      qrToken: randomToken(),
+    }),
+  );
   await insertMany(tx, employees, rows).catch(refuseDuplicateEmployee);
   await assertCodesDistinct(
     tx,
@@ -46,16 +48,27 @@ export async function insertEmployees(
   await insertMany(
     tx,
     assignments,
-    people.map(({ id, teamId, shiftId, agreementId, regime = 'standard', siteIds = [] }) => ({
-      employeeId: id,
-      effectiveFrom: EARLIEST_DATE,
-      effectiveTo: LATEST_DATE,
-      teamId,
-      shiftId,
-      agreementId,
-      regime,
-      siteIds,
-    })),
+    people.map(
+      ({
+        id,
+        teamId,
+        shiftId,
+        agreementId,
+        regime = 'standard',
+        siteIds = [],
+        startingWeek = 1,
+      }) => ({
+        employeeId: id,
+        effectiveFrom: EARLIEST_DATE,
+        effectiveTo: LATEST_DATE,
+        teamId,
+        shiftId,
+        agreementId,
+        regime,
+        siteIds,
+        startingWeek,
+      }),
+    ),
   );
   await changeHours(tx, actor, {
     days: people.flatMap(({ id, trackedFrom: from }) =>

@@ -36,6 +36,7 @@ export async function editEmployee(
     agreementId,
     regime,
     siteIds,
+    startingWeek,
     effectiveFrom = actor.today,
     reason,
     ...columns
@@ -59,7 +60,8 @@ export async function editEmployee(
   await addChange(tx, actor, placementTimeline, id, {
     from: effectiveFrom,
     reason,
-    edit: (placement) => moved(placement, { teamId, shiftId, agreementId, regime, siteIds }),
+    edit: (placement) =>
+      moved(placement, { teamId, shiftId, agreementId, regime, siteIds, startingWeek }),
   });
   if (change.email !== undefined && change.email !== before.email) {
     await withdrawInvites(tx, [id]);

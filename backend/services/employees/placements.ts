@@ -13,8 +13,8 @@ import { employeeInReach } from '../reach';
 import { loadSiteNamer } from '../sites/choose';
 import type { DatedKind } from '../timelines/kind';
 
-const { teamId, shiftId, agreementId, regime, siteIds } = assignments;
-const placement = { teamId, shiftId, agreementId, regime, siteIds };
+const { teamId, shiftId, agreementId, regime, siteIds, startingWeek } = assignments;
+const placement = { teamId, shiftId, agreementId, regime, siteIds, startingWeek };
 
 export type Placement = Pick<typeof assignments.$inferSelect, keyof typeof placement>;
 
@@ -42,8 +42,11 @@ const assignmentsOf = (employeeId: string, versions: Version<Placement>[]) =>
     return { employeeId, effectiveFrom, effectiveTo, ...value };
   });
 
+const changesPlans = ({ before, after }: Pick<Difference<Placement>, 'before' | 'after'>) =>
+  before.shiftId !== after.shiftId || before.startingWeek !== after.startingWeek;
+
 const changesHours = ({ before, after }: Difference<Placement>) =>
-  before.shiftId !== after.shiftId ||
+  changesPlans({ before, after }) ||
   before.agreementId !== after.agreementId ||
   before.regime !== after.regime;
 
@@ -90,7 +93,7 @@ export const placementTimeline: DatedKind<Placement> = {
     employeeIds: [id],
     ownAllowed: !differences.some((one) => one.from < today && changesHours(one)),
   }),
-  plans: { route: 'move', differ: ({ before, after }) => before.shiftId !== after.shiftId },
+  plans: { route: 'move', differ: changesPlans },
   async namer(db, actor) {
     const linked = await loadLinked(db, actor);
     const withSiteNames = await loadSiteNamer(db, actor);

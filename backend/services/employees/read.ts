@@ -81,6 +81,7 @@ export const selectEmployees = (db: Queryable, actor: Actor, cursor = NO_CURSOR)
       agreementName: agreements.name,
       regime: assignments.regime,
       siteIds: assignments.siteIds,
+      startingWeek: assignments.startingWeek,
       nextMoveOn: sql<string | null>`nullif(${assignments.effectiveTo}, ${LATEST_DATE}) + 1`,
     })
     .from(employees)

@@ -7,7 +7,7 @@ import { publish } from '../events';
 const changesShift = ({ subject, changes }: LoggedChange) =>
   subject === 'shift'
     ? shiftPatternFields.some((field) => changes?.[field])
-    : subject === 'employee' && changes?.shiftName !== undefined;
+    : subject === 'employee' && (changes?.shiftName ?? changes?.startingWeek) !== undefined;
 
 /** Reads from a change's log whose planned times it changed, so that no writer forgets to say. */
 export async function publishPlanChanges(

@@ -114,7 +114,8 @@ const selectPersonalParts = ({ companyId, zone }: CompanyNow, windows: Window[])
   -- The limit keeps this a look-up by key, where a join might scan the whole company.
   cross join lateral (select * from ${employees} where id = wanted.id limit 1) employees
   cross join lateral (select ${versionsOf('shift_id')} as assignments,
-      ${versionsOf('site_ids')} as "siteIds", ${ownRuleColumns}
+      ${versionsOf('site_ids')} as "siteIds", ${versionsOf('starting_week')} as "startingWeeks",
+      ${ownRuleColumns}
     from ${assignments} where employee_id = employees.id
       and effective_to >= first_date and effective_from <= last_date) placed
   where employees.company_id = ${companyId}`;

@@ -29,6 +29,7 @@ import { isUploadOf } from '../files/ownership';
 import { storageKeyOf } from '../files/renditions';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { dayColumns, daysIn, type Settled } from '../hours/settled-days';
+import { readRequestsAbout } from '../rosters/requests/records';
 
 type StoredFile = typeof files.$inferSelect;
 
@@ -171,6 +172,7 @@ export async function exportEmployeeData(context: Context, actor: Actor, id: str
       ...request,
       document: file && pathOf(file),
     })),
+    'plan-requests': await readRequestsAbout(db, id),
     changes: (await readChanges(context, id)).map(withoutReopeningReason),
   };
   for (const [subject, [table, order]] of Object.entries(plainTablesIn(db))) {

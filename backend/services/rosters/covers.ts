@@ -46,10 +46,10 @@ async function studyGap(db: Queryable, actor: Actor, { date, absentId, ...key }:
     ),
   };
   const options = rows.flatMap(({ member }) => {
-    const { employeeId, name } = member;
+    const { employeeId, name, hasAccount } = member;
     const fits = employeeId !== absentId && (!positionId || member.positionId === positionId);
     const option = fits && coverBy(member, gap);
-    return option ? { ...option, employeeId, name } : [];
+    return option ? { ...option, employeeId, name, hasAccount } : [];
   });
   return {
     teamId,
@@ -85,7 +85,7 @@ export const askToCover = (
     const { name } = await lockPerson(tx, actor, employeeId);
     const { candidates, ...gap } = await studyGap(tx, actor, key);
     const option = candidates.find((candidate) => candidate.employeeId === employeeId);
-    if (!option?.lawful) throw new Refusal('cover_unavailable', { name });
+    if (!option?.lawful || !option.hasAccount) throw new Refusal('cover_unavailable', { name });
     const edits = option.edits.map((edit) => ({ ...edit, employeeName: name }));
     const request = { ...gap, date: key.date, colleagueId: employeeId, edits };
     return viewOf(actor, await insertRequest(tx, actor, { ...request, kind: 'cover' }));

@@ -35,7 +35,6 @@ type Edits = BodyOf<typeof editRoster>['cells'];
 function cellAfter({ member, days }: RosterRow, { date, from, to, pinned }: Edits[number]) {
   const { employeeId, name, timesheet } = member;
   const day = days.find((each) => each.date === date);
-  if (day?.lock === 'own') throw new Refusal('own_hours');
   if (!day || day.lock) throw new Refusal('roster_cell_locked', { name, date });
   const plan = to === 'usual' ? usualDutyOn(timesheet, date) : to;
   // A cell that already has the wanted plan loses nothing, so a repeated edit passes.

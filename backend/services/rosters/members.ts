@@ -9,6 +9,7 @@ import { assignmentOn } from '../../data/dated';
 import { onlyRow } from '../../data/errors';
 import { isEmployedIn } from '../../data/period-people';
 import { subquery } from '../../data/subquery';
+import { memberships } from '../../models/auth';
 import { assignments, employees } from '../../models/employees';
 import { planRequests, rosterCells } from '../../models/rosters';
 import { planChanges } from '../../models/schedules/calendar';
@@ -26,6 +27,8 @@ const selectPeople = (db: Queryable, teamId: string, range: DateRange) =>
       employeeId: employees.id,
       name: employees.name,
       positionId: employees.positionId,
+      hasAccount: subquery<boolean>`exists (select from ${memberships}
+        where employee_id = employees.id)`,
       spells: sql<DateRange[]>`json_agg(json_build_object(
         'from', ${assignments.effectiveFrom}, 'to', ${assignments.effectiveTo}))`,
       swapDates: subquery<LocalDate[]>`array(select date::text from ${planChanges}
@@ -53,7 +56,7 @@ export async function loadMembers(
   company: CompanyNow,
   teamId: string,
   range: DateRange,
-  ownIds: readonly string[] = [],
+  barredIds: readonly string[] = [],
 ): Promise<RosterMember[]> {
   const people = await selectPeople(db, teamId, range);
   if (people.length > MOST_MEMBERS) throw new Refusal('roster_too_large', { limit: MOST_MEMBERS });
@@ -68,6 +71,6 @@ export async function loadMembers(
     ...person,
     timesheet: scheduleOf(person.employeeId),
     cells: keyBy(cellsOf[person.employeeId] ?? [], ({ date }) => date),
-    isOwn: ownIds.includes(person.employeeId),
+    isBarred: barredIds.includes(person.employeeId),
   }));
 }

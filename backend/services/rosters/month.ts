@@ -1,22 +1,27 @@
 import type { RosterMonth } from '@prumo/core/rules/rosters/roster';
 import { addMonths, calendarMonth } from '@prumo/core/time/calendar';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
-import { employees } from '../../models/employees';
+import { assignments } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { CompanyNow } from '../company-now';
-import { isOwnEmployment, mayChangeOwnHours } from '../reach';
+import { employeeInReach, isReviewableBy } from '../reach';
 import { loadMembers } from './members';
 import { publishedMonthsOf, type RosterRecord } from './store';
 
-/** The actor's own employments, unless they may change their own hours. */
-export async function barredIdsOf(db: Queryable, actor: Actor) {
-  if (await mayChangeOwnHours(db, actor)) return [];
-  const own = await db
-    .select({ id: employees.id })
-    .from(employees)
-    .where(and(eq(employees.companyId, actor.companyId), isOwnEmployment(actor, employees.id)));
-  return own.map(({ id }) => id);
+/** Whose days the actor cannot change: their own, and those of someone who is not in their reach yet. */
+export async function barredIdsOf(db: Queryable, actor: Actor, teamId: string) {
+  const { employeeId } = assignments;
+  const mayChange = and(
+    employeeInReach(actor, employeeId),
+    await isReviewableBy(db, actor, employeeId),
+  );
+  if (!mayChange) return [];
+  const barred = await db
+    .select({ employeeId })
+    .from(assignments)
+    .where(and(eq(assignments.teamId, teamId), sql`not (${mayChange})`));
+  return barred.map((row) => row.employeeId);
 }
 
 export async function loadMonth(
@@ -39,4 +44,4 @@ export async function loadMonth(
 }
 
 export const loadMonthFor = async (db: Queryable, actor: Actor, record: RosterRecord) =>
-  loadMonth(db, actor, record, await barredIdsOf(db, actor));
+  loadMonth(db, actor, record, await barredIdsOf(db, actor, record.teamId));

@@ -45,7 +45,7 @@ export async function findSwapPartners({ db }: Context, actor: Actor, date: Loca
   if (!actor.employeeId) return { colleagues: [] };
   const teamId = await teamIdOn(db, actor.employeeId, date);
   const free = (await loadMembers(db, actor, teamId, { from: date, to: date }))
-    .filter((member) => !lockOn(member, date, actor.today))
+    .filter((member) => member.hasAccount && !lockOn(member, date, actor.today))
     .map(({ employeeId: id, name, timesheet }) => ({
       id,
       name,

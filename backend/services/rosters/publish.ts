@@ -4,6 +4,7 @@ import type { publishRoster, RosterKey } from '@prumo/core/contracts/rosters/ros
 import { comesIn, isChanged, rowOf, type RowDay } from '@prumo/core/rules/rosters/rows';
 import type { RosterMember } from '@prumo/core/rules/rosters/roster';
 import { asDatedPlan, followsShift } from '@prumo/core/rules/schedules/dated-plans';
+import type { Queryable } from '../../data/database';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { hoursTransaction } from '../hours/change-hours';
@@ -13,7 +14,6 @@ import { loadMonthFor } from './month';
 import { readRoster } from './read';
 import { grantDaysOff } from './requests/records';
 import { openDraft, reviseRoster, storeCells, type RosterRecord } from './store';
-import type { Queryable } from '../../data/database';
 
 const REASON = { pt: 'Escala do mês', en: 'Monthly roster' };
 

@@ -86,7 +86,7 @@ export const startSolving = (
   db.transaction(async (tx) => {
     const record = await openDraft(tx, actor, key);
     const mode = asked.mode ?? (record.publishedAt ? 'adjust' : 'generate');
-    const barredIds = await barredIdsOf(tx, actor);
+    const barredIds = await barredIdsOf(tx, actor, key.teamId);
     const { conflicts } = problemsOf(await loadMonth(tx, actor, record, barredIds), mode);
     if (conflicts.length > 0) throw pinRefusal(conflicts, actor.language);
 

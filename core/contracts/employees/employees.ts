@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { employeeRoles } from '../../rules/access';
 import { normaliseTagId } from '../../rules/employees/badges';
 import { regimes, sexes } from '../../rules/employees/person';
+import { ROTATION_WEEKS } from '../../rules/schedules/rotation';
 import { endpoint } from '../endpoint';
 import * as field from '../fields';
 import { backDatingReason } from '../hours/plan-rewrites';
@@ -61,6 +62,7 @@ export const employee = z.object({
   regime: z.enum(regimes),
   /** Their own sites today, beside those of their shift. */
   siteIds: z.array(z.string()),
+  startingWeek: z.number(),
   /** When a change to any of those is scheduled. */
   nextMoveOn: z.string().nullable(),
 });
@@ -77,6 +79,8 @@ export const employeeFields = z.object({
   agreementId: field.clearable(field.id),
   regime: z.enum(regimes).optional(),
   siteIds: siteIdsField,
+  /** Where they start their shift's rotation, if it has one. */
+  startingWeek: z.int().min(1).max(ROTATION_WEEKS.max).optional(),
   birthDate: field.clearable(field.birthDate),
   sex: z.enum(sexes).nullish(),
   positionId: field.clearable(field.id),

@@ -42,6 +42,7 @@ const timesheet = z.object({
   terminatedOn: z.string().nullable(),
   firstPunchAt: z.number().nullable(),
   assignments: versionsOf(z.string().nullable()),
+  startingWeeks: versionsOf(z.number()).optional(),
   shifts: z.record(z.string(), versionsOf(shiftDefinition)),
   siteIds: versionsOf(z.array(z.string())),
   sites: z.record(z.string(), keptSite),

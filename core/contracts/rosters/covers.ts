@@ -20,6 +20,7 @@ export type GapKey = z.infer<typeof gap>;
 const candidate = z.object({
   employeeId: z.string(),
   name: z.string(),
+  hasAccount: z.boolean(),
   lawful: z.boolean(),
   duty,
   movedTo: z.string().nullable(),

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { isTwelveByThirtySix } from '../../rules/hours/plan/shift-times';
+import { ROTATION_WEEKS } from '../../rules/schedules/rotation';
 import { shiftFaults } from '../../rules/schedules/shift-checks';
 import { breakModes } from '../../rules/schedules/shift-definition';
 import type { Cycle, DayTimes, ShiftDefinition } from '../../rules/schedules/shift-definition';
@@ -35,6 +36,7 @@ export const shiftDefinition = dayTimes.extend({
       holidaysAreOrdinary: z.boolean(),
     })
     .nullable(),
+  rotation: z.object({ startsOn: z.string(), daysOff: z.array(z.array(z.number())) }).nullish(),
   breakMode: z.enum(breakModes),
   siteIds: z.array(z.string()),
   radiusM: z.number(),
@@ -92,6 +94,12 @@ const shiftFields = dayTimesFields.extend({
       holidaysAreOrdinary: z.boolean().optional(),
     })
     .nullish(),
+  rotation: z
+    .object({
+      startsOn: field.date,
+      daysOff: z.array(z.array(weekday).max(7)).min(ROTATION_WEEKS.min).max(ROTATION_WEEKS.max),
+    })
+    .nullish(),
   breakMode: z.enum(breakModes).optional(),
   siteIds: siteIdsField,
   /** These three name the first site, which is created if the company has none just so. */
@@ -119,7 +127,10 @@ function workDaysOf(base: ShiftDefinition, given: GivenShift) {
   const weekdayTimes =
     given.weekdayTimes?.map((times) => ({ ...dayTimesOf(times), weekday: times.weekday })) ??
     base.weekdayTimes.filter((times) => weekDays.includes(times.weekday));
-  return { cycle, weekDays, weekdayTimes };
+  // A shift that never had a rotation does not gain a null one, which would count as a change.
+  const ended = base.rotation && null;
+  const rotation = cycle ? ended : (unlessOmitted(given.rotation, base.rotation) ?? ended);
+  return { cycle, weekDays, weekdayTimes, ...(rotation !== undefined && { rotation }) };
 }
 
 const unlessOmitted = <Value>(given: Value | undefined, kept: Value) =>

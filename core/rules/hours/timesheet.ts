@@ -12,6 +12,8 @@ export interface Schedule extends RuleBook {
   zone: Zone;
   /** The id of the person's shift over time; null while they have none. Never empty. */
   assignments: Version<string | null>[];
+  /** The week of their shift's rotation at which they start it. The first, if absent. */
+  startingWeeks?: Version<number>[];
   /** By shift id. */
   shifts: Record<string, Version<ShiftDefinition>[]>;
   /** By date. */

@@ -36,9 +36,18 @@ export const neededOn = (roster: RosterMonth, { byWeekday }: Need, date: LocalDa
  * - `away`, `pinned`: those left by vacations and leaves, or by pinned days off;
  * - `sundays`: the Sunday shifts that the rules allow in the month, against those needed;
  * - `week`: the workdays that its people have in the week, against those needed;
+ * - `first_week`: the same, in a week that the month before has partly spent;
  * - `days_off`: there are enough people, and their days off fall badly.
  */
-export const shortageCauses = ['too_few', 'away', 'pinned', 'sundays', 'week', 'days_off'] as const;
+export const shortageCauses = [
+  'too_few',
+  'away',
+  'pinned',
+  'sundays',
+  'first_week',
+  'week',
+  'days_off',
+] as const;
 
 export interface Shortage {
   cause: (typeof shortageCauses)[number];
@@ -79,6 +88,10 @@ export function headcountsOf(roster: RosterMonth, { need, rows }: Group): Headco
     if (planned >= needed || date < roster.today) return { date, needed, planned };
     const present = days.filter((day) => !isAway(day));
     const week = ahead.filter((other) => mondayOf(other.date) === mondayOf(date));
+    const ofWeek = (): [number, number] => [
+      sumBy(week, (day) => day.planned),
+      sumBy(week, (day) => day.needed),
+    ];
     const figures: Record<Shortage['cause'], () => [have: number, want: number]> = {
       too_few: () => [days.filter((day) => !isAway(day) || day.lock === 'away').length, needed],
       away: () => [present.length, needed],
@@ -87,7 +100,8 @@ export function headcountsOf(roster: RosterMonth, { need, rows }: Group): Headco
         weekdayOf(date) === 0
           ? [sumBy(rows, (row) => mostSundaysOf(roster, row)), sumBy(sundays, (day) => day.needed)]
           : [0, 0],
-      week: () => [sumBy(week, (day) => day.planned), sumBy(week, (day) => day.needed)],
+      first_week: () => (mondayOf(date) < roster.range.from ? ofWeek() : [0, 0]),
+      week: ofWeek,
       days_off: () => [planned, needed],
     };
     const shortage = shortageCauses

@@ -44,8 +44,10 @@ export interface RosterMember {
   askedOff: LocalDate[];
   /** By date. */
   cells: Record<string, DraftCell>;
-  /** They are the reader, who may not change their own hours. */
-  isOwn: boolean;
+  /** Without one, they cannot accept a swap or a cover. */
+  hasAccount: boolean;
+  /** The reader may not change their hours, as when they are the reader's own. */
+  isBarred: boolean;
 }
 
 /** All that a team's month is drawn, checked and solved from. */

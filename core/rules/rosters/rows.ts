@@ -14,7 +14,7 @@ export const rosterDayKinds = [...dayKinds, 'leave'] as const;
 export type RosterDayKind = (typeof rosterDayKinds)[number];
 
 /** Why a day cannot be changed in the roster. */
-export const dayLocks = ['outside', 'no_shift', 'away', 'past', 'swap', 'own'] as const;
+export const dayLocks = ['outside', 'no_shift', 'away', 'past', 'swap', 'barred'] as const;
 export type DayLock = (typeof dayLocks)[number];
 
 export interface RowDay {
@@ -46,7 +46,7 @@ export function lockOn(member: RosterMember, date: LocalDate, today: LocalDate) 
     away: kind === 'vacation' || plans.isOnLeave(member.timesheet, date),
     past: date < today,
     swap: member.swapDates.includes(date),
-    own: member.isOwn,
+    barred: member.isBarred,
   };
   return dayLocks.find((lock) => holds[lock]);
 }

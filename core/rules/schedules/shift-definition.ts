@@ -17,6 +17,14 @@ export interface Cycle {
   holidaysAreOrdinary: boolean;
 }
 
+/** Days off that differ from week to week, and then repeat. */
+export interface Rotation {
+  /** Any date of the first week, which runs from Monday to Sunday. */
+  startsOn: LocalDate;
+  /** For each week, those of the shift's weekdays that are not worked. */
+  daysOff: number[][];
+}
+
 /**
  * - `fixed`: the break's two marks are compared with the planned times;
  * - `flexible`: only its length is compared;
@@ -34,6 +42,7 @@ export interface ShiftDefinition extends Record<keyof DayTimes, LocalTime | null
   /** Other times for some of `weekDays`, such as a short Saturday. */
   weekdayTimes: (DayTimes & { weekday: number })[];
   cycle: Cycle | null;
+  rotation?: Rotation | null;
   breakMode: BreakMode;
   siteIds: string[];
   /** The last one given, which a shift with no site keeps for when it gets coordinates. */

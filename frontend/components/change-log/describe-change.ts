@@ -4,7 +4,11 @@ import type { OvertimeBand } from '@prumo/core/rules/agreements/overtime-bands';
 import { payItemName, payItemsAmong } from '@prumo/core/rules/payroll/pay-items';
 import { effectNames } from '@prumo/core/rules/requests/reason-names';
 import type { ReasonEffect } from '@prumo/core/rules/requests/reasons';
-import type { Cycle, ShiftDefinition } from '@prumo/core/rules/schedules/shift-definition';
+import type {
+  Cycle,
+  Rotation,
+  ShiftDefinition,
+} from '@prumo/core/rules/schedules/shift-definition';
 import { formatDayTimes } from '@prumo/core/rules/schedules/shift-text';
 import { rangeText } from '@prumo/core/time/calendar';
 import { formatDuration } from '@prumo/core/time/minutes';
@@ -69,6 +73,8 @@ const writers: Record<string, Writer> = {
   weekDays: (weekday: number, format) => format.shortWeekday(weekday),
   weekdayTimes: (times: ShiftDefinition['weekdayTimes'][number], format) =>
     `${format.shortWeekday(times.weekday)} ${formatDayTimes(times)}`,
+  rotation: ({ startsOn, daysOff }: Rotation, format) =>
+    `${daysOff.map((days) => days.map(format.shortWeekday).join(', ')).join(' / ')} (${format.date(startsOn)})`,
   cycle: ({ workDays, restDays, startsOn, holidaysAreOrdinary }: Cycle, format) =>
     t('cycle', { workDays, restDays, date: format.date(startsOn) }) +
     (holidaysAreOrdinary ? `, ${t('holidaysIncluded')}` : ''),

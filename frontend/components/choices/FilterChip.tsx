@@ -31,6 +31,7 @@ export function FilterChip({ label, selected, onPress, icon, opens, accessibilit
       onPress={onPress}
       style={{
         minHeight: TOUCH_TARGET,
+        minWidth: TOUCH_TARGET,
         maxWidth: '100%',
         justifyContent: 'center',
         borderRadius: radii.field,

@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { useApiMutation, useApiQuery } from '../../hooks/api/useApi';
 import { useWarningText } from '../../hooks/hours/useWarningText';
 import { useFormat } from '../../hooks/useFormat';
+import { useScreens } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';
 import { planRequestTexts } from '../../locales/rosters/requests';
 import { explainError } from '../../services/api/explain-error';
@@ -30,13 +31,14 @@ interface CandidateProps {
   gap: GapKey;
   candidate: CoverCandidate;
   offer?: PlanRequest;
+  onOpenDay: (employeeId: string) => void;
 }
 
-function Candidate({ gap, candidate, offer }: CandidateProps) {
+function Candidate({ gap, candidate, offer, onOpenDay }: CandidateProps) {
   const t = useTexts(planRequestTexts);
   const [format, warningText] = [useFormat(), useWarningText()];
   const { mutate, isPending, error } = useApiMutation(offerCover);
-  const { employeeId, name, lawful, movedTo, extraMin, percent } = candidate;
+  const { employeeId, name, lawful, hasAccount, movedTo, extraMin, percent } = candidate;
   const free = movedTo ? t('movedDayOff', { date: format.shortDate(movedTo) }) : t('noExtraPay');
   const cost = extraMin > 0 ? t('extraPay', { time: formatDuration(extraMin), percent }) : free;
   return (
@@ -49,6 +51,7 @@ function Candidate({ gap, candidate, offer }: CandidateProps) {
           <Text variant="titleSmall">{name}</Text>
           {lawful && <Text tone="neutral">{formatDuty(candidate.duty)}</Text>}
           {lawful && <Text>{cost}</Text>}
+          {lawful && !hasAccount && <Text tone="neutral">{t('noApp')}</Text>}
           {[...new Set(candidate.warnings.map(warningText))].map((text) => (
             <Text key={text} variant="bodySmall" tone="warning">
               {text}
@@ -57,7 +60,10 @@ function Candidate({ gap, candidate, offer }: CandidateProps) {
         </Stack>
         {offer && <Tag tone={statusTones[offer.status]} label={t(`status.${offer.status}`)} />}
         {offer?.status === 'offered' && <WithdrawButton request={offer} />}
-        {offer?.status !== 'offered' && lawful && (
+        {lawful && !hasAccount && (
+          <Button mode="text" label={t('openDay')} onPress={() => onOpenDay(employeeId)} />
+        )}
+        {offer?.status !== 'offered' && lawful && hasAccount && (
           <Button
             mode="tonal"
             label={t('askToCover')}
@@ -72,7 +78,12 @@ function Candidate({ gap, candidate, offer }: CandidateProps) {
   );
 }
 
-function Candidates({ gap, candidates, offers }: Answer<typeof listCovers> & { gap: GapKey }) {
+function Candidates({
+  gap,
+  candidates,
+  offers,
+  onOpenDay,
+}: Answer<typeof listCovers> & Pick<CandidateProps, 'gap' | 'onOpenDay'>) {
   const t = useTexts(planRequestTexts);
   const [shown, setShown] = useState(PEOPLE_PER_PRESS);
   const [able, unable] = partition(candidates.slice(0, shown), ({ lawful }) => lawful);
@@ -84,6 +95,7 @@ function Candidates({ gap, candidates, offers }: Answer<typeof listCovers> & { g
       key={candidate.employeeId}
       gap={gap}
       candidate={candidate}
+      onOpenDay={onOpenDay}
       offer={offers.find(({ colleagueId }) => colleagueId === candidate.employeeId)}
     />
   );
@@ -107,22 +119,36 @@ function Candidates({ gap, candidates, offers }: Answer<typeof listCovers> & { g
   );
 }
 
-function CoverDialog({ gap, onClose }: { gap: GapKey; onClose: () => void }) {
+interface Props {
+  gap: GapKey;
+  /** Closes a dialog that holds the button, before another screen opens. */
+  onLeave?: () => void;
+}
+
+function CoverDialog({ gap, onLeave, onClose }: Props & { onClose: () => void }) {
   const t = useTexts(planRequestTexts);
   const query = useApiQuery(
     listCovers,
     { query: gap },
     { refetchInterval: ANSWERS_EVERY_MS, gcTime: 0 },
   );
+  const screens = useScreens();
+  function openDay(employeeId: string) {
+    onClose();
+    onLeave?.();
+    screens.push('Day', { employeeId, date: gap.date });
+  }
   return (
     <Dialog title={t('whoCovers')} onClose={onClose}>
       <Text tone="neutral">{t('coverText', { date: useFormat().shortDate(gap.date) })}</Text>
-      <Loaded query={query}>{(found) => <Candidates {...found} gap={gap} />}</Loaded>
+      <Loaded query={query}>
+        {(found) => <Candidates {...found} gap={gap} onOpenDay={openDay} />}
+      </Loaded>
     </Dialog>
   );
 }
 
-export function CoverButton({ gap }: { gap: GapKey }) {
+export function CoverButton(props: Props) {
   const t = useTexts(planRequestTexts);
   const [open, setOpen] = useState(false);
   return (
@@ -133,7 +159,7 @@ export function CoverButton({ gap }: { gap: GapKey }) {
         label={t('whoCovers')}
         onPress={() => setOpen(true)}
       />
-      {open && <CoverDialog gap={gap} onClose={() => setOpen(false)} />}
+      {open && <CoverDialog {...props} onClose={() => setOpen(false)} />}
     </>
   );
 }

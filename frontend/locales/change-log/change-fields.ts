@@ -69,6 +69,11 @@ export const changeFieldTexts = defineTexts('changeFields', {
   'field.breakMode': { pt: 'Tipo de intervalo', en: 'Kind of break' },
   'field.weekDays': { pt: 'Dias de trabalho', en: 'Working days' },
   'field.weekdayTimes': { pt: 'Dias com outro horário', en: 'Days with other times' },
+  'field.rotation': { pt: 'Folgas em revezamento', en: 'Rotating days off' },
+  'field.startingWeek': {
+    pt: 'Semana inicial do revezamento',
+    en: 'Starting week of the rotation',
+  },
   'field.cycle': { pt: 'Ciclo', en: 'Cycle' },
   'field.siteNames': { pt: 'Locais', en: 'Sites' },
   'field.siteLat': { pt: 'Latitude do local', en: 'Site latitude' },

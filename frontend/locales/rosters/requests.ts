@@ -66,9 +66,14 @@ export const planRequestTexts = defineTexts('plan-requests', {
   },
   noExtraPay: { pt: 'Sem custo extra: cabe na semana.', en: 'No extra pay: it fits their week.' },
   extraPay: {
-    pt: '{{time}} extras a {{percent}}%, por ser dia de folga.',
-    en: '{{time}} extra at {{percent}}%, as it is a day off.',
+    pt: '{{time}} de horas extras a {{percent}}%, por ser dia de folga.',
+    en: '{{time}} of overtime at {{percent}}%, as it is a day off.',
   },
+  noApp: {
+    pt: 'Não usa o aplicativo: combine pessoalmente e altere o dia.',
+    en: 'Does not use the app: agree it in person, and change the day.',
+  },
+  openDay: { pt: 'Abrir o dia', en: 'Open the day' },
   askToCover: { pt: 'Chamar', en: 'Ask' },
   showMore: { pt: 'Ver mais', en: 'Show more' },
 });

@@ -58,6 +58,7 @@ export const rosterTexts = defineTexts('roster', {
   },
 
   offLetter: { pt: 'F', en: 'O' },
+  offWord: { pt: 'Folga', en: 'Off' },
   'legend.work': { pt: 'Hora de entrada', en: 'Starting hour' },
   'legend.extra': { pt: 'Extra na folga', en: 'Extra on a day off' },
   'kind.vacation': { pt: 'Férias', en: 'Vacation' },
@@ -90,9 +91,9 @@ export const rosterTexts = defineTexts('roster', {
     pt: 'Esse dia faz parte de uma troca. Desfaça-a nos detalhes do dia.',
     en: 'That day is part of a swap. Undo it in the day’s details.',
   },
-  'lock.own': {
-    pt: 'Seus próprios dias são alterados por outro gestor ou por um administrador.',
-    en: 'Your own days are changed by another manager or an admin.',
+  'lock.barred': {
+    pt: 'Os dias dessa linha são alterados por outro gestor ou por um administrador.',
+    en: 'The days in that row are changed by another manager or an admin.',
   },
 
   wholeTeam: { pt: 'Equipe toda', en: 'Whole team' },
@@ -128,6 +129,10 @@ export const rosterTexts = defineTexts('roster', {
   'cause.sundays': {
     pt: 'Os domingos do mês pedem {{want}} turnos, e o revezamento das folgas de domingo só permite {{have}}.',
     en: 'The month’s Sundays need {{want}} shifts, and everyone’s Sundays off leave only {{have}}.',
+  },
+  'cause.first_week': {
+    pt: 'Esses dias pedem {{want}} turnos, e o que já está previsto nessa semana, no mês anterior, deixa {{have}}. Dê folgas lá para liberar gente.',
+    en: 'These days need {{want}} shifts, and that week’s days in the month before leave {{have}}. Give days off there to free people.',
   },
   'cause.week': {
     pt: 'A semana pede {{want}} turnos, e descontadas as folgas e ausências há {{have}}.',

@@ -109,3 +109,14 @@ test('Sundays are shared evenly, and nobody works one that is not needed', async
   // Nobody can work on 2 May, after five workdays in the same week of April.
   expect(sundays.sort()).toEqual([1, 1, 1, 1, 2, 2, 2, 2]);
 });
+
+test('a shortfall that cannot be avoided is spread over the week', async () => {
+  const people = Array(6).fill({ shift: shifts[0], sex: null, vacation: null });
+  const given = { month: '2027-02', people, byWeekday: [4, 5, 5, 5, 5, 5, 5], holiday: null };
+  const { rows } = await solve(monthOf({ ...given, sundayOffEveryWeeks: 3 }), 20_000);
+  const gaps = rows[0].days.map(
+    ({ date }) =>
+      given.byWeekday[weekdayOf(date)] - rows.filter((row) => kindOn(row, date) === 'work').length,
+  );
+  expect(gaps.filter(Boolean)).toEqual(Array(16).fill(1));
+});

@@ -131,12 +131,15 @@ test('nobody’s work on a draft is lost without a word', async () => {
   await expect(shop.publish()).rejects.toMatchObject({ code: 'roster_cell_overtaken' });
 });
 
-test('positions are covered apart, around a vacation, and the manager’s own days stay', async () => {
+test('positions are covered apart, around a vacation, and days that are not the manager’s to change stay', async () => {
   const [shop, ...people] = await shopWith('Ana', 'Bia', 'Caio', 'Davi');
   const till = await admin.post('/positions', { title: 'Caixa' });
   for (const { id } of people.slice(0, 2))
     await admin.patch(`/employees/${id}`, { positionId: till.id });
   const manager = await company.addManager(shop.team.id, { shiftId: weekdays.id });
+  const joiner = await company.addEmployee({ name: 'Eva', shiftId: weekdays.id });
+  await admin.patch(`/employees/${joiner.id}`, { teamId: shop.team.id, effectiveFrom: feb(1) });
+  await shop.paint(joiner, [feb(2)], DAY_OFF);
   const away = { employeeId: people[0].id, start: feb(8), end: feb(21), status: 'approved' };
   await admin.post('/vacations', away);
   const everyDay = [1, 1, 1, 1, 1, 1, 1];

@@ -28,6 +28,7 @@ const wording = {
     noShift: 'sem escala',
     weekdays: ['dom', 'seg', 'ter', 'qua', 'qui', 'sex', 'sáb'],
     cycle: (work: number, rest: number) => `trabalha ${work}, folga ${rest}`,
+    rotating: 'folgas em revezamento',
     monthLink: 'Ver meus horários',
   },
   en: {
@@ -44,6 +45,7 @@ const wording = {
     noShift: 'no shift',
     weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
     cycle: (work: number, rest: number) => `${work} on, ${rest} off`,
+    rotating: 'days off in rotation',
     monthLink: 'See my times',
   },
 };
@@ -66,7 +68,7 @@ export const planChanged: NoticeKind<ChangedDay> = {
       text:
         (duty ? words.duty(duty + (extra ? words.extra : '')) : words.dayOff) +
         (onCall ? words.onCall(onCall) : ''),
-      link: { label: words.dayLink, path: `/days/${employeeId}/${date}` },
+      link: { label: words.dayLink, path: extra ? '/my-schedule' : `/days/${employeeId}/${date}` },
     };
   },
   holds: () => sql`not exists (select from ${vacations}
@@ -104,7 +106,7 @@ export const plansChanged: NoticeKind<
 
 /** `Mon, Tue 08:00–17:00; Sat 08:00–12:00`. */
 function patternText(shift: ShiftPattern, language: Language) {
-  const { weekdays, cycle } = wording[language];
+  const { weekdays, cycle, rotating } = wording[language];
   const { dailyMin } = shift;
   if (shift.cycle) {
     const duty = formatDuty({ times: timesOf(shift), dailyMin });
@@ -114,6 +116,7 @@ function patternText(shift: ShiftPattern, language: Language) {
     formatDuty({ times: shiftTimesOnWeekday(shift, day), dailyMin }) ?? '';
   return Object.entries(groupBy(shift.weekDays, dutyOn))
     .map(([duty, days]) => `${days.map((day) => weekdays[day]).join(', ')} ${duty}`)
+    .concat(shift.rotation ? rotating : [])
     .join('; ');
 }
 

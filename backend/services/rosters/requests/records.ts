@@ -1,7 +1,7 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { PlanRequest } from '@prumo/core/contracts/rosters/requests';
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
-import type { Transaction } from '../../../data/database';
+import type { Queryable, Transaction } from '../../../data/database';
 import { foundOrDenied, onlyRow } from '../../../data/errors';
 import { planRequests } from '../../../models/rosters';
 import type { Actor } from '../../actor';
@@ -92,4 +92,20 @@ export async function grantDaysOff(tx: Transaction, days: PlanKey[]) {
     and(eq(planRequests.kind, 'day_off'), eq(planRequests.status, 'pending'), or(...asked)),
     { status: 'approved', edits: sql`jsonb_build_array(${planRequests.edits} -> 0)` },
   );
+}
+
+/** For a person's data export: only their own side of each. */
+export async function readRequestsAbout(db: Queryable, employeeId: string) {
+  const records = await db
+    .select()
+    .from(planRequests)
+    .where(involves(employeeId))
+    .orderBy(planRequests.createdAt);
+  return records.map(({ kind, status, createdAt, askerId, comment, edits }) => ({
+    kind,
+    status,
+    createdAt,
+    comment: askerId === employeeId ? comment : null,
+    days: edits.filter((edit) => edit.employeeId === employeeId),
+  }));
 }

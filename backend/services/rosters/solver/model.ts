@@ -18,6 +18,8 @@ const LOST_WORKDAY_WEIGHT = 16;
 /** One when that person works on that date. */
 export const works = (person: number, date: LocalDate) => `w${person}_${dayNumberOf(date)}`;
 
+const shortOn = ({ date }: ProblemDay) => `short${dayNumberOf(date)}`;
+
 export const sumOf = (terms: Term[]) =>
   terms.map(([weight, name]) => `${weight < 0 ? '-' : '+'} ${Math.abs(weight)} ${name}`).join('\n');
 
@@ -49,7 +51,7 @@ function lawfulWeeks({ limits, quotas }: Choices, person: number): Goal {
 }
 
 function covered({ people }: Problem, day: ProblemDay): Goal {
-  const short = `short${dayNumberOf(day.date)}`;
+  const short = shortOn(day);
   const present = people.flatMap(({ open }, person) =>
     open.includes(day.date) ? each(person, [day.date]) : [],
   );
@@ -77,6 +79,20 @@ function sharedEvenly({ days }: Problem, { open, fixedPrizedDays }: Choices, per
   };
 }
 
+/** Past each of these shares of a day's need, a gap costs more than any Sunday that it spares. */
+const GAP_DEPTHS = [0.1, 0.25, 0.5];
+const DEEP_GAP_WEIGHT = 8;
+
+/** Otherwise all the shortfall that cannot be avoided would be heaped on Sundays. */
+function shallowGap(day: ProblemDay): Goal {
+  const depths = [...new Set(GAP_DEPTHS.map((share) => Math.ceil(share * day.wanted)))];
+  const past = (depth: number) => `past${depth}_${shortOn(day)}`;
+  return {
+    terms: depths.map((depth) => [DEEP_GAP_WEIGHT, past(depth)]),
+    rows: depths.map((depth) => `${shortOn(day)} - ${past(depth)} <= ${depth}`),
+  };
+}
+
 const unchanged = ({ open, published }: Choices, person: number): Goal => ({
   terms: open.map((date) => [published.includes(date) ? -1 : 1, works(person, date)]),
   rows: [],
@@ -90,7 +106,9 @@ export function goalsOf(problem: Problem): Goal[] {
   return [
     together([...people.map(lawfulWeeks), ...wanted.map((day) => covered(problem, day))]),
     { terms: people.flatMap(({ askedOff }, person) => each(person, askedOff)), rows: [] },
-    together(people.map(mode === 'adjust' ? unchanged : fair)),
+    together(
+      mode === 'adjust' ? people.map(unchanged) : [...people.map(fair), ...wanted.map(shallowGap)],
+    ),
   ].filter(({ terms }) => terms.length > 0);
 }
 

@@ -23,7 +23,7 @@ const subsetsOf = (dates: LocalDate[], size: number): LocalDate[][] =>
         subsetsOf(dates.slice(index + 1), size - 1).map((rest) => [date, ...rest]),
       );
 
-/** Costs in order of importance. The first four are the solver's goals, which must not get worse. */
+/** Costs in order of importance. The first three are the solver's goals, which must not get worse. */
 function costsOf(days: CountedDay[], { open, askedOff }: Choices, workdays: Set<LocalDate>) {
   const at = (date: LocalDate) => Number(workdays.has(date));
   const spare = (day: CountedDay) => day.others + at(day.date) - day.wanted;
@@ -32,7 +32,6 @@ function costsOf(days: CountedDay[], { open, askedOff }: Choices, workdays: Set<
     sumBy(days, (day) => shortfallWeight(day) * Math.max(0, -spare(day))),
     sumBy(askedOff, at),
     sumBy(days, (day) => (day.closed ? at(day.date) : 0)),
-    sumBy(days, (day) => (day.prized && day.inMonth ? at(day.date) : 0)),
     // One missing on each of two days is better than two on one.
     sumBy(days, (day) => Math.min(0, spare(day)) ** 2),
     open.filter((date) => isOff(date) && !isOff(addDays(date, -1))).length,
@@ -45,10 +44,14 @@ const isLess = (costs: number[], others: number[]) =>
 
 function improveWeeks(days: CountedDay[], person: Placed) {
   let least = costsOf(days, person.choices, person.workdays);
+  const prizedIn = (workdays: Set<LocalDate>) =>
+    days.filter(({ date, prized, inMonth }) => prized && inMonth && workdays.has(date)).length;
+  const fairShare = prizedIn(person.workdays);
   for (const { dates } of person.choices.quotas) {
     const otherWeeks = [...person.workdays].filter((date) => !dates.includes(date));
     for (const week of subsetsOf(dates, person.workdays.size - otherWeeks.length)) {
       const workdays = new Set([...otherWeeks, ...week]);
+      if (prizedIn(workdays) !== fairShare) continue;
       const costs = costsOf(days, person.choices, workdays);
       if (!isLess(costs, least) || !keepsTo(person.choices.limits, workdays)) continue;
       [person.workdays, least] = [workdays, costs];

@@ -1,6 +1,7 @@
 import { addDays, daysSinceMonday, isWithin } from '../../../time/calendar';
 import type { LocalDate, Minutes } from '../../../time/units';
 import type { OvertimeDay } from '../../agreements/overtime-bands';
+import { startingAt } from '../../schedules/rotation';
 import type { DatedPlan, DayTimes, ShiftDefinition } from '../../schedules/shift-definition';
 import { valueOn } from '../../versions';
 import { weeklyLimitsOn } from '../legal-limits';
@@ -51,12 +52,15 @@ export interface DayPlan {
 }
 
 export function shiftOn(
-  schedule: Pick<Schedule, 'assignments' | 'shifts'>,
+  schedule: Pick<Schedule, 'assignments' | 'shifts' | 'startingWeeks'>,
   date: LocalDate,
 ): Pick<DayPlan, 'shiftId' | 'shift'> {
   const shiftId = valueOn(schedule.assignments, date);
   const versions = shiftId === null ? undefined : schedule.shifts[shiftId];
-  return { shiftId, shift: versions ? valueOn(versions, date) : null };
+  const shift = versions ? valueOn(versions, date) : null;
+  if (!shift?.rotation || !schedule.startingWeeks) return { shiftId, shift };
+  const rotation = startingAt(shift.rotation, valueOn(schedule.startingWeeks, date));
+  return { shiftId, shift: { ...shift, rotation } };
 }
 
 /** A day that asks for nothing. */

@@ -21,16 +21,19 @@ export function expectedMinOf(
   return countTime(spans, nightRuleOf(rules, shift, ANY_ZONE)).countedMin;
 }
 
-/** A cycle's weeks differ, so it gives their average. */
+/** The weekdays worked in each of its weeks. */
+const weeksOf = ({ weekDays, rotation }: ShiftPattern) =>
+  rotation?.daysOff.map((off) => weekDays.filter((day) => !off.includes(day))) ?? [weekDays];
+
+/** Where weeks differ: a cycle's average, or a rotation's longest. */
 export function plannedWeekMinOf(shift: ShiftPattern, rules = legalRules): Minutes {
   if (shift.cycle) {
     const { workDays, restDays } = shift.cycle;
     const dayMin = expectedMinOf(shift, timesOf(shift), rules);
     return Math.round((dayMin * workDays * 7) / (workDays + restDays));
   }
-  return sumBy(shift.weekDays, (weekday) =>
-    expectedMinOf(shift, shiftTimesOnWeekday(shift, weekday), rules),
-  );
+  const minutesOn = (day: number) => expectedMinOf(shift, shiftTimesOnWeekday(shift, day), rules);
+  return Math.max(...weeksOf(shift).map((days) => sumBy(days, minutesOn)));
 }
 
 interface WeekLoad {
@@ -45,7 +48,7 @@ interface WeekLoad {
 export function weekLoadOf(shift: ShiftPattern, date: LocalDate): WeekLoad {
   const limits = weeklyLimitsOn(date);
   const plannedMin = plannedWeekMinOf(shift);
-  const workDays = shift.cycle?.workDays ?? shift.weekDays.length;
+  const workDays = shift.cycle?.workDays ?? Math.max(...weeksOf(shift).map(({ length }) => length));
   const restDays = shift.cycle?.restDays ?? 7 - workDays;
   return {
     plannedMin,

@@ -1,6 +1,7 @@
 import { addDays, daysBetween, weekdayOf } from '../../../time/calendar';
 import type { LocalDate, LocalTime, Zone } from '../../../time/units';
 import { instantOf } from '../../../time/zone';
+import { daysOffInWeekOf } from '../../schedules/rotation';
 import type { DayDuty, DayTimes, ShiftDefinition } from '../../schedules/shift-definition';
 import type { Span } from '../spans';
 
@@ -14,6 +15,7 @@ export const shiftPatternFields = [
   'weekDays',
   'weekdayTimes',
   'cycle',
+  'rotation',
 ] as const;
 export type ShiftPattern = Pick<ShiftDefinition, (typeof shiftPatternFields)[number]>;
 
@@ -35,7 +37,8 @@ export function shiftTimesOnWeekday(shift: ShiftPattern, weekday: number): DayTi
 }
 
 /** A cycle also runs backwards from its first date. */
-function isWorkingDay({ cycle, weekDays }: ShiftPattern, date: LocalDate): boolean {
+function isWorkingDay({ cycle, weekDays, rotation }: ShiftPattern, date: LocalDate): boolean {
+  if (rotation && daysOffInWeekOf(rotation, date).includes(weekdayOf(date))) return false;
   if (!cycle) return weekDays.includes(weekdayOf(date));
   const length = cycle.workDays + cycle.restDays;
   return ((daysBetween(cycle.startsOn, date) % length) + length) % length < cycle.workDays;

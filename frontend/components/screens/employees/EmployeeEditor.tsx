@@ -20,6 +20,7 @@ import { BackDatingReason } from '../../timelines/BackDatingReason';
 import { BadgeSection } from './badges/BadgeSection';
 import { AccessSection } from './AccessSection';
 import { employeeSchema, formValuesOf, lateAssignment, type SectionProps } from './employee-form';
+import { StartingWeekField } from './StartingWeekField';
 
 function Identity({ form }: SectionProps) {
   const t = useTexts(employeeTexts);
@@ -56,7 +57,7 @@ function Identity({ form }: SectionProps) {
   );
 }
 
-const dated = ['shiftId', 'regime', 'teamId', 'agreementId', 'siteIds'] as const;
+const dated = ['shiftId', 'regime', 'startingWeek', 'teamId', 'agreementId', 'siteIds'] as const;
 
 function Work({ form, person }: SectionProps) {
   const t = useTexts(employeeTexts);
@@ -67,9 +68,10 @@ function Work({ form, person }: SectionProps) {
   const hasSites = useSites().length > 0;
   const hasAgreements = useHasAgreements();
   const typed = useWatch({ control: form.control, name: dated });
-  const [shiftId, regime] = typed;
+  const [shiftId, regime, startingWeek] = typed;
   const from = useWatch({ control: form.control, name: 'effectiveFrom' });
-  const changesShift = person && (shiftId || null) !== person.shiftId;
+  const changesShift =
+    person && ((shiftId || null) !== person.shiftId || startingWeek !== person.startingWeek);
   const isMoving =
     person && dated.some((name, index) => !isEqual(typed[index] || null, person[name]));
   return (
@@ -87,6 +89,7 @@ function Work({ form, person }: SectionProps) {
           noneLabel={t('noShift')}
           hint={shiftId ? undefined : t('shiftHint')}
         />
+        <StartingWeekField form={form} />
         <RecordField
           form={form}
           name="positionId"

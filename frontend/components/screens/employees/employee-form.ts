@@ -28,6 +28,7 @@ export const formValuesOf = (person: Employee | undefined, today: LocalDate): Ty
   role: 'employee',
   regime: 'standard',
   siteIds: [],
+  startingWeek: 1,
   hiredOn: '',
   ...person,
   pin: '',

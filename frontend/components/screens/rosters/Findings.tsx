@@ -20,7 +20,7 @@ function FindingCallout({ tone, title, lines }: Finding) {
     <Callout
       tone={tone}
       title={title}
-      text={(whole ? lines : lines.slice(0, LINES_AT_FIRST)).join('\n')}
+      text={(whole ? lines : lines.slice(0, LINES_AT_FIRST)).map((line) => `• ${line}`).join('\n')}
     >
       {hidden > 0 && (
         <Button

@@ -30,7 +30,9 @@ interface Props {
 
 /** A company that uses no agreements or regimes is not told of them. */
 const goesWithoutSaying = ({ field, to }: ChangeLine) =>
-  (field === 'agreementName' && to === null) || (field === 'regime' && to === 'standard');
+  (field === 'agreementName' && to === null) ||
+  (field === 'regime' && to === 'standard') ||
+  (field === 'startingWeek' && to === 1);
 
 function useMilestones({ person, story: { first, trackedSince } }: Props) {
   const t = useTexts(personPageTexts);

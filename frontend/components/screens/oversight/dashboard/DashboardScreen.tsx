@@ -15,6 +15,7 @@ import { Grid } from '../../../layouts/Grid';
 import { Page } from '../../../layouts/Page';
 import { Row } from '../../../layouts/Stack';
 import { Loaded } from '../../../layouts/States';
+import { RosterLink } from '../../../rosters/RosterLink';
 import { Attention } from './Attention';
 import { BankFigures, PresenceFigures } from './Figures';
 import { Timeline } from './Timeline';
@@ -48,7 +49,10 @@ export function DashboardScreen() {
   return (
     <Page width="full">
       <Row wrap justify="space-between" gap={0} style={{ marginVertical: -8 }}>
-        <TeamFilter />
+        <Row wrap gap={0} style={{ columnGap: 8, flexShrink: 1 }}>
+          <TeamFilter />
+          <RosterLink />
+        </Row>
         {query.data && (
           <Freshness
             asOf={query.data.asOf}

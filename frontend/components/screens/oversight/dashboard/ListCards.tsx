@@ -21,8 +21,9 @@ import { Fact } from '../../../common/Fact';
 import { Tag } from '../../../common/Tag';
 import { Text } from '../../../common/Text';
 import { eventLooks } from '../../../hours/EventTags';
-import { Row } from '../../../layouts/Stack';
+import { Row, Stack } from '../../../layouts/Stack';
 import { RecordCard } from '../../../lists/RecordCard';
+import { CoverButton } from '../../../rosters/CoverButton';
 import { PresenceTag } from '../PresenceTag';
 import { bankLooks } from './Figures';
 
@@ -60,16 +61,23 @@ export function PresenceCard({ member, punchId, onOpenPunch }: PresenceProps) {
     ? t('lastPunch', { time: timeOf(lastPunchAt) })
     : dueAt && t('dueAt', { time: timeOf(dueAt) });
   return (
-    <MemberCard
-      member={member}
-      onPress={() =>
-        punchId ? onOpenPunch(punchId) : screens.navigate('Day', { employeeId, date })
-      }
-    >
-      <PresenceTag state={state} />
-      {lateMin > 0 && <Tag label={tDay('late', { minutes: lateMin })} {...eventLooks.late} />}
-      {moment ? <Fact icon={clock} text={moment} /> : null}
-    </MemberCard>
+    <Stack gap={4}>
+      <MemberCard
+        member={member}
+        onPress={() =>
+          punchId ? onOpenPunch(punchId) : screens.navigate('Day', { employeeId, date })
+        }
+      >
+        <PresenceTag state={state} />
+        {lateMin > 0 && <Tag label={tDay('late', { minutes: lateMin })} {...eventLooks.late} />}
+        {moment ? <Fact icon={clock} text={moment} /> : null}
+      </MemberCard>
+      {state === 'absent' && (
+        <Row justify="flex-end">
+          <CoverButton gap={{ date, absentId: employeeId }} />
+        </Row>
+      )}
+    </Stack>
   );
 }
 

@@ -16,9 +16,10 @@ import { CoverButton } from '../../../rosters/CoverButton';
 interface Props {
   roster: Roster;
   date: LocalDate;
+  onClose: () => void;
 }
 
-function GroupDay({ roster, date, group }: Props & { group: RosterGroup }) {
+function GroupDay({ roster, date, group, onClose }: Props & { group: RosterGroup }) {
   const t = useTexts(rosterTexts);
   const dayText = useDayText();
   const title = useGroupTitle(roster)(group);
@@ -51,6 +52,7 @@ function GroupDay({ roster, date, group }: Props & { group: RosterGroup }) {
             <Text tone="neutral">{t('coverNeedsPublishing')}</Text>
           ) : (
             <CoverButton
+              onLeave={onClose}
               gap={{ date, teamId: roster.teamId, positionId: group.positionId ?? undefined }}
             />
           )}
@@ -69,8 +71,8 @@ function GroupDay({ roster, date, group }: Props & { group: RosterGroup }) {
 }
 
 /** Who works on one day. */
-export function DayDialog({ onClose, ...props }: Props & { onClose: () => void }) {
-  const { roster, date } = props;
+export function DayDialog(props: Props) {
+  const { roster, date, onClose } = props;
   return (
     <Dialog title={useFormat().longDate(date)} onClose={onClose}>
       <Callout text={roster.holidays[date]} />

@@ -3,6 +3,7 @@ import {
   type Roster,
   type RosterPerson,
 } from '@prumo/core/contracts/rosters/rosters';
+import { dayAndMonth } from '@prumo/core/time/calendar';
 import { useApiMutation, useRefreshAll } from '../../../../hooks/api/useApi';
 import { useTexts } from '../../../../hooks/useTexts';
 import { rosterTexts } from '../../../../locales/rosters/roster';
@@ -11,7 +12,6 @@ import { Text } from '../../../common/Text';
 import { Stack } from '../../../layouts/Stack';
 import { ConfirmDialog } from '../../../modals/ConfirmDialog';
 import { Findings } from '../Findings';
-import { dayNumbers } from '../grid/Lines';
 
 function PersonChanges({ name, days }: RosterPerson) {
   const t = useTexts(rosterTexts);
@@ -21,7 +21,7 @@ function PersonChanges({ name, days }: RosterPerson) {
     ['newExtra', days.filter(({ plan }) => plan.extra)],
   ] as const;
   const texts = parts.flatMap(([key, some]) =>
-    some.length > 0 ? t(key, { days: dayNumbers(some) }) : [],
+    some.length > 0 ? t(key, { days: some.map(({ date }) => dayAndMonth(date)).join(', ') }) : [],
   );
   return (
     <Stack gap={0}>

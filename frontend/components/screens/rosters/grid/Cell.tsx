@@ -64,7 +64,7 @@ export const Cell = memo(function Cell({ day, warned, roomy }: Props) {
       {kind === 'work' && <GridText color={color}>{workText(day, roomy)}</GridText>}
       {(kind === 'rest' || kind === 'free') && (
         <GridText bold color={color}>
-          {t('offLetter')}
+          {t(roomy ? 'offWord' : 'offLetter')}
         </GridText>
       )}
       {day.pinned && mark(pin, { top: 0, right: 0 })}

@@ -30,7 +30,7 @@ const NAME_WIDTH = 168;
 /** Taken from the page's gutter, so that seven thumb-sized days fit a phone 360 wide. */
 const BLEED = 8;
 
-export const dayNumbers = (days: { date: LocalDate }[]) =>
+const dayNumbers = (days: { date: LocalDate }[]) =>
   days.map(({ date }) => Number(date.slice(8))).join(', ');
 
 function Line({ heading, ...strip }: StripProps & { heading?: ReactNode }) {

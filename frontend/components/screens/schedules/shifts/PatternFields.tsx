@@ -13,6 +13,7 @@ import { Grid } from '../../../layouts/Grid';
 import { Stack } from '../../../layouts/Stack';
 import { DayTimesFields } from './DayTimesFields';
 import { DailyHoursField, HoursOnlyWeek } from './HoursOnlyFields';
+import { RotationFields } from './RotationFields';
 import {
   patternValuesOf,
   presetNames,
@@ -121,6 +122,7 @@ export function PatternFields({ form }: { form: ShiftForm }) {
         />
         {repeats === 'cyclic' && <Day form={form} />}
         {repeats === 'cyclic' ? <CycleFields form={form} /> : <Week form={form} />}
+        {repeats === 'weekly' && <RotationFields form={form} />}
       </FormSection>
     </>
   );

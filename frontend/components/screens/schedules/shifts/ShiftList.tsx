@@ -19,6 +19,7 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
 import { teamAndPositionTexts } from '../../../../locales/company/teams-and-positions';
+import { rotationTexts } from '../../../../locales/schedules/rotation';
 import { shiftTexts } from '../../../../locales/schedules/shifts';
 import { screenTitles } from '../../../../locales/screen-titles';
 import { tableTexts } from '../../../../locales/tables';
@@ -36,6 +37,8 @@ import type { Column } from '../../../lists/table';
 function useWorkDaysText(shift: Shift): string {
   const t = useTexts(shiftTexts);
   const { shortWeekday } = useFormat();
+  const tRotation = useTexts(rotationTexts);
+  if (shift.rotation) return tRotation('weeks', { count: shift.rotation.daysOff.length });
   if (shift.cycle) {
     const times = timesOf(shift);
     const lastsTwelveHours =

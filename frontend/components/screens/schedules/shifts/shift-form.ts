@@ -20,6 +20,7 @@ export const patternValuesOf = (pattern: ShiftPattern) => ({
   ...typedTimesOf(pattern),
   dailyMin: pattern.dailyMin,
   cycle: pattern.cycle,
+  rotation: pattern.rotation ?? null,
   weekDays: pattern.weekDays,
   weekdayTimes: MONDAY_FIRST.flatMap((weekday) => {
     const times = shiftTimesOnWeekday(pattern, weekday);
@@ -76,9 +77,17 @@ export const withTimes = (values: ShiftValues, times: DayTimes) => ({
 
 /** Swaps the days and times in one step, and keeps the rest of what was typed. */
 export function replacePattern(form: ShiftForm, values: Omit<ShiftValues, 'name'>): void {
-  const { dailyMin, cycle, weekDays, weekdayTimes } = values;
+  const { dailyMin, cycle, rotation, weekDays, weekdayTimes } = values;
   form.reset(
-    { ...form.getValues(), ...typedTimesOf(values), dailyMin, cycle, weekDays, weekdayTimes },
+    {
+      ...form.getValues(),
+      ...typedTimesOf(values),
+      dailyMin,
+      cycle,
+      rotation,
+      weekDays,
+      weekdayTimes,
+    },
     { keepDefaultValues: true },
   );
 }

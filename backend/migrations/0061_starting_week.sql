@@ -1,0 +1,1 @@
+ALTER TABLE "assignments" ADD COLUMN "starting_week" integer DEFAULT 1 NOT NULL;
