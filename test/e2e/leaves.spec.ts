@@ -19,12 +19,15 @@ test('an admin’s new reason is used offline, with its limit and its document',
   await expect(page).toHaveURL(/reasons$/);
   await signOut(page);
 
-  await signIn(page, ana.email, '/requests/new?type=absence');
-  await follow(page, [choose('Reason', 'Union day')]);
-  // The app starts again, and hears nothing of the reasons.
+  const isReady = button(page, 'Sync: Everything is sent');
+  await signIn(page, ana.email);
+  await expect(isReady).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  // The app starts again, and has only the reasons that Home kept.
   await page.route('**/api/reasons*', (route) => route.abort());
-  page.on('dialog', (question) => question.accept());
   await page.reload();
+  await expect(isReady).toBeVisible();
+  await follow(page, ['Requests', 'New request', 'Absence']);
   await expect(field(page, 'First day')).toBeVisible();
   await context.setOffline(true);
   await follow(page, [
