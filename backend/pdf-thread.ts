@@ -1,4 +1,5 @@
 import { drawActivationSlips } from './services/activation/draw-slips';
+import { drawDossier } from './services/inspection/dossier/draw-dossier';
 import { drawMirror } from './services/inspection/mirror/draw-mirror';
 import { drawBadges } from './services/employees/badges/draw-badges';
 import { drawFinalStatement } from './services/payroll/leavers/draw-final-statement';
@@ -11,6 +12,7 @@ import { drawTask, type PdfTask } from './plumbing/pdf/draw-task';
 const templates = {
   activationSlips: drawActivationSlips,
   badges: drawBadges,
+  dossier: drawDossier,
   finalStatement: drawFinalStatement,
   receipt: drawReceipt,
   mirror: drawMirror,

@@ -42,6 +42,7 @@ export const screenTitles = defineTexts('screen-titles', {
   Closing: { pt: 'Fechamento', en: 'Period closing' },
   Period: { pt: 'Fechamento da equipe', en: 'Team closing' },
   BankSettlement: { pt: 'Acerto do banco', en: 'Bank settlement' },
+  Breaches: { pt: 'Infrações', en: 'Breaches' },
   Reports: { pt: 'Relatórios', en: 'Reports' },
   Payroll: { pt: 'Folha de pagamento', en: 'Payroll' },
   PayrollTotals: { pt: 'Totais da folha', en: 'Payroll totals' },

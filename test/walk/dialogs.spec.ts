@@ -100,6 +100,7 @@ async function aboutRecords({ page, server, walk, say }) {
   );
   await walk.inspectDialog('new-badge', say('Replace the QR code', 'Trocar o QR code'));
   await walk.open(`/employees/${leaver.id}`);
+  await walk.inspectDialog('dossier', say('Make a dossier', 'Gerar dossiê'));
   await walk.inspectDialog('last-day', say('Correct the last day', 'Corrigir o último dia'));
   await walk.inspectDialog('reactivate', say('Reactivate', 'Reativar'));
   await walk.open(`/teams/edit/${company.team.id}`);

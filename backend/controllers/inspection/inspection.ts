@@ -1,8 +1,10 @@
 import { getAudit, getCompliance } from '@prumo/core/contracts/inspection/compliance';
+import { downloadDossier } from '@prumo/core/contracts/inspection/dossier';
 import * as api from '@prumo/core/contracts/inspection/inspection';
 import { route } from '../../http/route';
 import { auditLedger } from '../../services/inspection/audit/audit';
 import { describeCompliance } from '../../services/inspection/compliance';
+import { writeDossier } from '../../services/inspection/dossier/write-dossier';
 import {
   writeCompanyFile,
   writeExtract,
@@ -29,6 +31,9 @@ export const inspectionRoutes = [
   route(api.exportMirrors, ({ context, actor, query }) => writeMirrors(context, actor, query)),
   route(api.downloadMirror, ({ context, actor, params, query }) =>
     writeMonthMirror(context, actor, params.id, query.month),
+  ),
+  route(downloadDossier, ({ context, actor, params, query }) =>
+    writeDossier(context, actor, params.id, query),
   ),
   route(api.exportInspectionPack, ({ context, actor, query }) =>
     writeInspectionPack(context, actor, query),

@@ -18,6 +18,7 @@ export interface CoveredPerson {
   employeeId: string;
   name: string;
   registration: string;
+  teamId: string;
   teamName: string;
   terminatedOn: string | null;
 }
@@ -44,6 +45,7 @@ async function listPeople(db: Queryable, actor: Actor, range: DateRange, among: 
       employeeId: employees.id,
       name: employees.name,
       registration: employees.registration,
+      teamId: teams.id,
       teamName: teams.name,
       terminatedOn: employees.terminatedOn,
       sealed: sealedPersonOn(range.to),

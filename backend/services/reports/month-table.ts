@@ -42,7 +42,7 @@ const cellTypes = {
 
 type Figure = number | null | undefined;
 
-/** A month's figures, with a row for each person. */
+/** A month's figures, with a row for each person or team. */
 interface MonthTable<Row> extends Pick<
   Report,
   'month' | 'from' | 'to' | 'provisional' | 'leftOut'

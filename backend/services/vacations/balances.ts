@@ -5,6 +5,7 @@ import type {
 } from '@prumo/core/contracts/vacations/balances';
 import { vacationBalanceOf } from '@prumo/core/rules/vacations/balance';
 import { earlierOf } from '@prumo/core/time/calendar';
+import type { LocalDate } from '@prumo/core/time/units';
 import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
@@ -21,23 +22,29 @@ import { employeeInReach, reachEmployee } from '../reach';
 import { loadVacationRecords, type PersonsRecord } from './records';
 
 /** A leaver's stands as it was on their last day. */
-function balanceOf(record: PersonsRecord, { today }: CompanyNow): PersonsBalance {
+function balanceOf(record: PersonsRecord, date: LocalDate): PersonsBalance {
   const { employeeId, employeeName, hiredOn, opening, terminatedOn } = record;
   const bookings = record.bookings.filter(({ status }) => status === 'approved');
-  const balance = vacationBalanceOf(
-    { ...record, bookings },
-    earlierOf(today, terminatedOn ?? today),
-  );
+  const balance = vacationBalanceOf({ ...record, bookings }, earlierOf(date, terminatedOn ?? date));
   return { employeeId, employeeName, hiredOn, opening, ...balance };
 }
 
 /** By name, in the same few statements however many people there are. */
-export const loadVacationBalances = async (db: Queryable, company: CompanyNow, ids: string[]) =>
-  (await loadVacationRecords(db, company, ids)).map((record) => balanceOf(record, company));
+export const loadVacationBalances = async (
+  db: Queryable,
+  company: CompanyNow,
+  ids: string[],
+  date = company.today,
+) => (await loadVacationRecords(db, company, ids)).map((record) => balanceOf(record, date));
 
 /** Those with days that are paid double (`overdue`), or soon will be unless booked (`due_soon`). */
-export const findOverdueVacations = async (db: Queryable, company: CompanyNow, ids: string[]) =>
-  (await loadVacationBalances(db, company, ids)).filter(
+export const findOverdueVacations = async (
+  db: Queryable,
+  company: CompanyNow,
+  ids: string[],
+  date = company.today,
+) =>
+  (await loadVacationBalances(db, company, ids, date)).filter(
     ({ alert }) => alert === 'overdue' || alert === 'due_soon',
   );
 

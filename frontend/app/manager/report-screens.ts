@@ -4,6 +4,7 @@ import { screenOnDemand } from '../screen-on-demand';
 declare global {
   interface ScreenParams {
     Reports: { kind?: string; month?: string; teamId?: string } | undefined;
+    Breaches: { kind: string; month?: string; teamId?: string };
   }
 }
 
@@ -13,5 +14,12 @@ export const reportScreens: ScreenDefinition[] = [
     path: 'reports',
     access: 'reports:read',
     component: screenOnDemand('ReportsScreen'),
+  },
+  {
+    name: 'Breaches',
+    path: 'reports/breaches/:kind',
+    parent: 'Reports',
+    access: 'reports:read',
+    component: screenOnDemand('BreachList'),
   },
 ];

@@ -49,6 +49,7 @@ export { PayrollTotalsScreen } from './payroll/PayrollTotalsScreen';
 export { LayoutEditor } from './payroll/layouts/LayoutEditor';
 export { LayoutList } from './payroll/layouts/LayoutList';
 export { ReceiptCheckScreen } from './receipts/ReceiptCheckScreen';
+export { BreachList } from './reports/breaches/BreachList';
 export { ReportsScreen } from './reports/ReportsScreen';
 export { ApprovalsScreen } from './requests/ApprovalsScreen';
 export { ReasonEditor } from './requests/reasons/ReasonEditor';

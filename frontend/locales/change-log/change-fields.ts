@@ -1,3 +1,4 @@
+import { regimeNames } from '@prumo/core/rules/employees/regime-names';
 import { defineTexts } from '../texts';
 
 export const changeFieldTexts = defineTexts('changeFields', {
@@ -163,9 +164,9 @@ export const changeFieldTexts = defineTexts('changeFields', {
   'breakMode.preassigned': { pt: 'Pré-assinalado', en: 'Pre-assigned' },
   'agreementName.null': { pt: 'Parâmetros da empresa', en: 'Company parameters' },
   'shiftName.null': { pt: 'Sem escala', en: 'No shift' },
-  'regime.standard': { pt: 'Padrão', en: 'Standard' },
-  'regime.part_time': { pt: 'Tempo parcial', en: 'Part-time' },
-  'regime.apprentice': { pt: 'Aprendiz', en: 'Apprentice' },
+  'regime.standard': regimeNames.standard,
+  'regime.part_time': regimeNames.part_time,
+  'regime.apprentice': regimeNames.apprentice,
   'sex.female': { pt: 'Feminino', en: 'Female' },
   'sex.male': { pt: 'Masculino', en: 'Male' },
   'nightRunsOn.never': { pt: 'Nunca', en: 'Never' },

@@ -1,3 +1,4 @@
+import { originNames } from '@prumo/core/rules/hours/bank/origin-names';
 import { defineTexts } from '../texts';
 
 export const bankTexts = defineTexts('bank', {
@@ -46,12 +47,12 @@ export const bankTexts = defineTexts('bank', {
   },
   dailyCredit: { pt: 'Crédito do dia', en: 'Day’s credit' },
   dailyDebit: { pt: 'Débito do dia', en: 'Day’s debit' },
-  'origin.adjustment': { pt: 'Ajuste', en: 'Adjustment' },
-  'origin.opening': { pt: 'Saldo inicial', en: 'Opening balance' },
-  'origin.payout': { pt: 'Pagamento', en: 'Payout' },
-  'origin.deduction': { pt: 'Desconto em folha', en: 'Deduction from pay' },
-  'origin.transfer': { pt: 'Transferência', en: 'Transfer' },
-  'origin.forgiveness': { pt: 'Dívida perdoada', en: 'Debt forgiven' },
+  'origin.adjustment': originNames.adjustment,
+  'origin.opening': originNames.opening,
+  'origin.payout': originNames.payout,
+  'origin.deduction': originNames.deduction,
+  'origin.transfer': originNames.transfer,
+  'origin.forgiveness': originNames.forgiveness,
   balanceAfter: { pt: 'Saldo {{balance}}', en: 'Balance {{balance}}' },
   closedWith: {
     pt: 'O período até {{date}} foi fechado com saldo de {{balance}}. A diferença, de {{change}}, vem de um mês anterior alterado depois.',

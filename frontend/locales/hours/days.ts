@@ -1,3 +1,4 @@
+import { warningNames } from '@prumo/core/rules/hours/warning-names';
 import { defineTexts } from '../texts';
 
 /** The names of a day's figures, states and warnings, wherever a day is shown. */
@@ -37,18 +38,18 @@ export const dayTexts = defineTexts('days', {
   onCall: { pt: 'Sobreaviso de {{time}}', en: '{{time}} on call' },
   planChanged: { pt: 'Dia alterado', en: 'Plan changed' },
 
-  'warning.overtime': { pt: 'Excesso de extras', en: 'Too much overtime' },
-  'warning.short_break': { pt: 'Intervalo curto', en: 'Short break' },
-  'warning.short_rest': { pt: 'Descanso curto', en: 'Short rest' },
-  'warning.few_rest_days': { pt: 'Poucas folgas', en: 'Too few days off' },
-  'warning.days_in_a_row': { pt: 'Sem folga', en: 'No day off' },
-  'warning.long_week': { pt: 'Semana longa', en: 'Long week' },
-  'warning.barred_overtime': { pt: 'Extras fora do regime', en: 'Overtime outside the regime' },
-  'warning.long_break': { pt: 'Intervalo longo', en: 'Long break' },
-  'warning.unbroken_work': { pt: 'Muito tempo sem pausa', en: 'Too long without a pause' },
-  'warning.short_weekly_rest': { pt: 'Descanso semanal curto', en: 'Short weekly rest' },
-  'warning.sundays_in_a_row': { pt: 'Domingos seguidos', en: 'Sundays in a row' },
-  'warning.minor_at_night': { pt: 'Menor à noite', en: 'Minor at night' },
+  'warning.overtime': warningNames.overtime,
+  'warning.short_break': warningNames.short_break,
+  'warning.short_rest': warningNames.short_rest,
+  'warning.few_rest_days': warningNames.few_rest_days,
+  'warning.days_in_a_row': warningNames.days_in_a_row,
+  'warning.long_week': warningNames.long_week,
+  'warning.barred_overtime': warningNames.barred_overtime,
+  'warning.long_break': warningNames.long_break,
+  'warning.unbroken_work': warningNames.unbroken_work,
+  'warning.short_weekly_rest': warningNames.short_weekly_rest,
+  'warning.sundays_in_a_row': warningNames.sundays_in_a_row,
+  'warning.minor_at_night': warningNames.minor_at_night,
   'broke.overtime': {
     pt: '{{actual}} de horas extras; o limite neste dia é {{limit}}.',
     en: '{{actual}} of overtime; the limit on this day is {{limit}}.',

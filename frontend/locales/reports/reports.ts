@@ -22,6 +22,10 @@ export const reportTexts = defineTexts('reports', {
     pt: 'Pontualidade, atrasos e respeito aos limites legais.',
     en: 'Punctuality, lateness and keeping to the legal limits.',
   },
+  'about.breaches': {
+    pt: 'Limites legais descumpridos. Abra um número para ver os dias e as pessoas.',
+    en: 'Legal limits that were broken. Open a figure for its days and people.',
+  },
   range: { pt: '{{from}} a {{to}}', en: '{{from}} to {{to}}' },
   provisional: { pt: 'Provisório', en: 'Provisional' },
   final: { pt: 'Mês fechado', en: 'Month closed' },

@@ -26,12 +26,28 @@ const TITLE = 'Espelho de Ponto Eletrônico';
 const FACTS_PER_ROW = 5;
 const SIGNATURES_HEIGHT = 42;
 
-type Mirror = PersonMirror & {
+export type Mirror = PersonMirror & {
   facts: FileFacts;
   signatureNote: string;
   /** False for a reader from whom people's own words are kept. */
   withOwnWords: boolean;
 };
+
+export function drawParties(pdf: Pdf, employer: FileFacts['employer'], person: Mirror['person']) {
+  const ids = labelledIdsOf(employer).map((id): Fact => [...id, 4]);
+  drawFacts(pdf, [
+    ['Empregador', employer.name, 7],
+    ...ids,
+    ['Local de trabalho', employer.address, 13 - 4 * ids.length],
+  ]);
+  drawFacts(pdf, [
+    ['Trabalhador', person.name, 7],
+    ['CPF', formatCpf(person.cpf), 4],
+    ['Matrícula', person.registration, 2.5],
+    ['Admissão', dayFirst(person.hiredOn), 2.5],
+    ['Cargo', person.position ?? 'Não informado', 4],
+  ]);
+}
 
 function drawHeading(pdf: Pdf, mirror: Mirror, { from, to, closing }: MirrorSheet) {
   const { facts } = mirror;
@@ -50,22 +66,14 @@ function drawHeading(pdf: Pdf, mirror: Mirror, { from, to, closing }: MirrorShee
     .text(`Emitido em ${dateAndTime(facts.madeAt, facts.zone)}`, atRight);
   drawRule(pdf, top + 28);
   pdf.y = top + 33;
-  const ids = labelledIdsOf(employer).map((id): Fact => [...id, 4]);
-  drawFacts(pdf, [
-    ['Empregador', employer.name, 7],
-    ...ids,
-    ['Local de trabalho', employer.address, 13 - 4 * ids.length],
-  ]);
-  drawFacts(pdf, [
-    ['Trabalhador', person.name, 7],
-    ['CPF', formatCpf(person.cpf), 4],
-    ['Matrícula', person.registration, 2.5],
-    ['Admissão', dayFirst(person.hiredOn), 2.5],
-    ['Cargo', person.position ?? 'Não informado', 4],
-  ]);
+  drawParties(pdf, employer, person);
 }
 
-const settledDaysOf = ({ days }: MirrorSheet) => days.flatMap(({ settled }) => settled ?? []);
+export const settledDaysOf = ({ days }: MirrorSheet) =>
+  days.flatMap(({ settled }) => settled ?? []);
+
+export const postedMinOf = (sheet: MirrorSheet, { bankMin }: DayTotals) =>
+  sheet.bankClosingMin - sheet.bankOpeningMin - sheet.bankRevisedMin - bankMin;
 
 /** In columns that line up from one row to the next. */
 function drawFigures(pdf: Pdf, facts: Fact[]) {
@@ -77,7 +85,6 @@ function drawFigures(pdf: Pdf, facts: Fact[]) {
 function drawSummary(pdf: Pdf, sheet: MirrorSheet, totals: DayTotals) {
   const { bankOpeningMin, bankRevisedMin, bankClosingMin } = sheet;
   const revision: Fact = ['Revisão de meses anteriores', formatBalance(bankRevisedMin)];
-  const postedMin = bankClosingMin - bankOpeningMin - bankRevisedMin - totals.bankMin;
   turnPageFor(pdf, 80);
   pdf
     .font('regular', 6)
@@ -92,7 +99,7 @@ function drawSummary(pdf: Pdf, sheet: MirrorSheet, totals: DayTotals) {
     ['Banco de horas: saldo anterior', formatBalance(bankOpeningMin)],
     ...(bankRevisedMin === 0 ? [] : [revision]),
     ['Movimento dos dias', formatBalance(totals.bankMin)],
-    ['Ajustes e pagamentos', formatBalance(postedMin)],
+    ['Ajustes e pagamentos', formatBalance(postedMinOf(sheet, totals))],
     ['Saldo final', formatBalance(bankClosingMin)],
   ]);
   const forPayroll = payLinesOf(totals, sheet.pay, 'pt').map(([label, value]): Fact => [
@@ -157,18 +164,30 @@ function drawFooters(pdf: Pdf, { person, signatureNote }: Mirror) {
   }
 }
 
-const paper = { title: TITLE, size: 'A4', margins, autoFirstPage: false, bufferPages: true };
+const paper = { size: 'A4', margins, autoFirstPage: false, bufferPages: true };
 
-/** The timesheet of Portaria 671, art. 84. Each pay period has a page, and is drawn again smaller if it overflows. */
-export async function drawMirror(mirror: Mirror) {
-  let scales: number[] = [];
+/** A document that holds a person's sheets. Each has a page, and is drawn again smaller if it overflows. */
+export async function drawWithSheets(
+  title: string,
+  mirror: Mirror,
+  compose: (pdf: Pdf, addSheet: (sheet: MirrorSheet) => void) => void,
+) {
+  const scales = new Map<MirrorSheet, number>();
   const draw = () =>
-    drawPdf(paper, (pdf) => {
-      scales = mirror.sheets.map((sheet, index) =>
-        drawOnNewPage(pdf, scales[index] ?? 1, () => drawSheet(pdf, mirror, sheet)),
-      );
+    drawPdf({ title, ...paper }, (pdf) => {
+      compose(pdf, (sheet) => {
+        const scale = scales.get(sheet) ?? 1;
+        scales.set(
+          sheet,
+          drawOnNewPage(pdf, scale, () => drawSheet(pdf, mirror, sheet)),
+        );
+      });
       drawFooters(pdf, mirror);
     });
   const atFullSize = await draw();
-  return scales.every((scale) => scale === 1) ? atFullSize : draw();
+  return [...scales.values()].every((scale) => scale === 1) ? atFullSize : draw();
 }
+
+/** The timesheet of Portaria 671, art. 84. */
+export const drawMirror = (mirror: Mirror) =>
+  drawWithSheets(TITLE, mirror, (_, addSheet) => mirror.sheets.forEach(addSheet));

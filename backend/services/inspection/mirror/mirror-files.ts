@@ -8,15 +8,21 @@ import { inBatches, type InspectedEmployee } from '../people';
 import { loadMirrors, type PersonMirror } from './load-mirrors';
 import type { drawMirror } from './draw-mirror';
 
-export async function mirrorFile({ context, actor, facts }: ExportOrder, mirror: PersonMirror) {
+/** What a document with mirrors is told of this copy of it. */
+export const copyFor = ({ actor, facts }: ExportOrder, signatureNote: string) => ({
+  facts,
+  signatureNote,
+  withOwnWords: reachOf(actor.role, 'records:read') !== undefined,
+});
+
+export async function mirrorFile(order: ExportOrder, mirror: PersonMirror) {
+  const { context, facts } = order;
   const { name, registration } = mirror.person;
   return {
     name: `espelho_${slugOf(name)}_${slugOf(registration)}_${facts.from}_${facts.to}.pdf`,
     content: await renderSignedPdf<typeof drawMirror>(context, 'mirror', (signatureNote) => ({
       ...mirror,
-      facts,
-      signatureNote,
-      withOwnWords: reachOf(actor.role, 'records:read') !== undefined,
+      ...copyFor(order, signatureNote),
     })),
   };
 }

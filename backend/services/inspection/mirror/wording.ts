@@ -81,7 +81,7 @@ export const rewriteLines = (rewrites: PlanRewrite[], zone: Zone, withOwnWords: 
     return `${days}: era ${before}; passou a ${after}. Por ${authorName}, em ${dateAndTime(at, zone)}. ${withOwnWords ? why : ''}`;
   });
 
-function signatureText(signature: NonNullable<SealedMonth>['signature'], zone: Zone) {
+export function signatureText(signature: NonNullable<SealedMonth>['signature'], zone: Zone) {
   if (!signature) return 'Ainda sem a assinatura do trabalhador.';
   const { method, signedAt, recordedByName } = signature;
   const when = dateAndTime(signedAt.getTime(), zone);
@@ -92,15 +92,17 @@ function signatureText(signature: NonNullable<SealedMonth>['signature'], zone: Z
   }[method];
 }
 
+export const objectionText = (objection: string, withOwnWords: boolean) =>
+  withOwnWords
+    ? `Ressalva do trabalhador: “${objection.replace(/\s+/g, ' ')}”`
+    : 'Há uma ressalva do trabalhador, omitida nesta cópia.';
+
 export function closingText(closing: SealedMonth, zone: Zone, withOwnWords: boolean): string {
   if (!closing) return 'Período em aberto: os valores são provisórios e ainda podem mudar.';
   const { closedAt, closedByName, signature, mirrorHash } = closing;
   return [
     `Período fechado em ${dateAndTime(closedAt, zone)} por ${closedByName}. ${signatureText(signature, zone)}`,
-    signature?.objection &&
-      (withOwnWords
-        ? `Ressalva do trabalhador: “${signature.objection.replace(/\s+/g, ' ')}”`
-        : 'Há uma ressalva do trabalhador, omitida nesta cópia.'),
+    signature?.objection && objectionText(signature.objection, withOwnWords),
     `Código do espelho fechado (SHA-256): ${mirrorHash}`,
   ]
     .filter(Boolean)

@@ -1,3 +1,4 @@
+import { BREACHES_TITLE } from '@prumo/core/rules/reports/breaches';
 import { reportKinds, reportOutlines, type ReportKind } from '@prumo/core/rules/reports/kinds';
 import { useLayout } from '../../../hooks/useLayout';
 import { useScreens } from '../../../hooks/useScreens';
@@ -7,7 +8,10 @@ import { useLanguage } from '../../../stores/preferences';
 import { Segments } from '../../choices/Segments';
 import { Select } from '../../choices/Select';
 
-export function KindChoice({ kind }: { kind: ReportKind }) {
+const outlines = { ...reportOutlines, breaches: { name: BREACHES_TITLE } };
+const choices = [...reportKinds, 'breaches'] as const;
+
+export function KindChoice({ kind }: { kind: ReportKind | 'breaches' }) {
   const t = useTexts(reportTexts);
   const language = useLanguage();
   const screens = useScreens();
@@ -17,9 +21,9 @@ export function KindChoice({ kind }: { kind: ReportKind }) {
       label={t('kind')}
       value={kind}
       onChange={(chosen) => screens.setParams({ kind: chosen })}
-      options={reportKinds.map((value) => ({
+      options={choices.map((value) => ({
         value,
-        label: reportOutlines[value].name[language],
+        label: outlines[value].name[language],
         description: t(`about.${value}`),
       }))}
     />

@@ -20,6 +20,7 @@ import { LeftOut } from '../../reports/LeftOut';
 import { MonthAndTeam, PeriodStatus } from '../../reports/MonthAndTeam';
 import { PeopleTable } from '../../reports/PeopleTable';
 import { ChartCard } from '../../charts/ChartCard';
+import { BreachReport } from './breaches/BreachReport';
 import { KindChoice } from './KindChoice';
 import { RateCards } from './RateCards';
 import { ReportExport } from './ReportExport';
@@ -51,7 +52,7 @@ function Overview({ report }: { report: Report }) {
   );
 }
 
-export function ReportsScreen() {
+function PeopleReport() {
   const t = useTexts(reportTexts);
   const format = useFormat();
   const language = useLanguage();
@@ -106,4 +107,8 @@ export function ReportsScreen() {
       )}
     </>
   );
+}
+
+export function ReportsScreen() {
+  return useParams<'Reports'>().kind === 'breaches' ? <BreachReport /> : <PeopleReport />;
 }

@@ -25,6 +25,10 @@ export default {
     allowed: selfAndLeaders,
     input: ({ self }) => ({ params: self, query: { month: '2027-04' } }),
   },
+  'GET /employees/:id/dossier': {
+    allowed: theirLeaders,
+    input: ({ self }) => ({ params: self, query: range }),
+  },
   'GET /export-progress/:id': {
     allowed: anyLeader,
     input: () => ({ params: { id: randomUUID() } }),

@@ -11,4 +11,13 @@ export default {
     allowed: anyLeader,
     input: () => ({ params: { kind: 'attendance' }, query: { month, format: 'csv' } }),
   },
+  'GET /reports/breaches': { allowed: anyLeader, input: () => ({ query: { month } }) },
+  'GET /reports/breaches/cases': {
+    allowed: anyLeader,
+    input: () => ({ query: { month, kind: 'short_break' } }),
+  },
+  'GET /reports/breaches/file': {
+    allowed: anyLeader,
+    input: () => ({ query: { month, format: 'csv' } }),
+  },
 };

@@ -28,6 +28,7 @@ import { StandingTags } from '../EmployeeCard';
 import { HoursLinks } from '../HoursLinks';
 import { MoveDialog } from '../MoveDialog';
 import { AdminSections } from './AdminSections';
+import { Dossier } from './Dossier';
 import { Story } from './Story';
 
 interface Props {

@@ -1,0 +1,92 @@
+import { expect, test } from 'vitest';
+import { download, pagesOf } from '../../support/documents';
+import { correction, foundTeam, NIGHT_SHIFT } from '../../support/requests';
+import { useServer } from '../../support/use-server';
+
+const server = await useServer();
+const { company, admin, shift, marcos, approve, close } = await foundTeam(server);
+const rui = await company.addUser({
+  name: 'Rui Dias',
+  shiftId: shift.id,
+  hiredOn: '2012-05-02',
+  trackedFrom: '2026-12-01',
+});
+const path = `/employees/${rui.id}`;
+const nights = await company.addShift({ ...NIGHT_SHIFT, name: 'Noturno' });
+await admin.patch(path, { shiftId: nights.id, effectiveFrom: '2027-03-29' });
+
+await company.punch(rui, '2027-03-01', '08:00 12:00 13:00');
+await approve(await rui.client.post('/requests', correction('2027-03-01', '18:00')));
+const [stray] = await company.punch(rui, '2027-03-02', '06:10 08:00 12:00 13:00 17:00');
+await marcos.client.post(`/punches/${stray.id}/annul`, { reason: 'Came to fetch medicine' });
+await admin.request('PUT', `${path}/plans/2027-03-03`, { times: null, reason: 'Folga combinada' });
+const post = (date, minutes) =>
+  admin.post(`${path}/bank`, { origin: 'adjustment', date, minutes, reason: 'Agreed with HR' });
+await post('2027-03-10', 45);
+
+const { id: periodId } = await close();
+const sign = (objection) => rui.client.post(`/periods/${periodId}/sign`, { objection });
+const voided = await sign('Falta a hora extra do dia 4.');
+await admin.post(`/periods/${periodId}/reopen`, { reason: 'Rui was right.' });
+await approve(
+  await rui.client.post('/requests', correction('2027-03-04', '08:00 12:00 13:00 18:00')),
+);
+await close();
+const standing = await sign('Ainda falta o dia 5.');
+await admin.patch(path, { active: false, terminatedOn: '2027-03-31' });
+await post('2027-04-02', 75);
+
+const read = async (query = '', client = admin) =>
+  pagesOf((await download(client, `${path}/dossier${query}`)).bytes);
+const pages = await read();
+const pageOf = (title) => pages[Number(new RegExp(`${title} (\\d+)`).exec(pages[0])[1]) - 1];
+(await import('node:fs')).writeFileSync(
+  '/tmp/f-dossier.pdf',
+  (await download(admin, `${path}/dossier`)).bytes,
+); // SCRATCH
+
+test('a leaver’s whole employment is one PDF, whose contents lead to the very mirrors', async () => {
+  expect(pages[0]).toContain('Desligamento 31/03/2027');
+  expect(pageOf('Espelhos de ponto de 2026')).toContain('01/12/2026 a 31/12/2026');
+  expect(pageOf('Espelhos de ponto de 2027')).toContain('01/01/2027 a 31/01/2027');
+  expect(pageOf('Resumo')).toContain('01/03/2027 a 31/03/2027 Assinado com ressalva');
+  const [march] = await pagesOf((await download(admin, `${path}/mirror/pdf?month=2027-03`)).bytes);
+  expect(pages.at(-1)).toContain(march.replace(/página 1 de 1.*/, ''));
+});
+
+test('it lists voided signatures too, each with its hash and objection', () => {
+  expect(voided.mirrorHash).not.toBe(standing.mirrorHash);
+  expect(pageOf('Assinaturas')).toMatch(
+    new RegExp(
+      `Sem efeito: reaberto.*extra do dia 4.*${voided.mirrorHash}.*Em vigor.*o dia 5.*${standing.mirrorHash}`,
+    ),
+  );
+});
+
+test('it tells of the bank, the schedules, the corrections and the annulments', () => {
+  expect(pageOf('Banco de horas')).toMatch(
+    /10\/03\/2027 Ajuste.*\+00:45 02\/04\/2027 Ajuste.*\+01:15/,
+  );
+  expect(pageOf('Escalas e suas mudanças')).toMatch(
+    /02\/05\/2012 a 28\/03\/2027.*08:00–12:00.*29\/03\/2027 a 31\/03\/2027 Noturno.*03\/2027 03 Folga.*Folga combinada/,
+  );
+  expect(pageOf('Correções e anulações')).toMatch(
+    /Incluir 18:00 Esquecimento.*Aprovada Marcos Tavares.*02\/03\/2027 às 06:10.*anulada pelo gestor Marcos Tavares/,
+  );
+  expect(pages.join()).not.toMatch(/medicine|with HR|was right|I forgot/);
+});
+
+test('the accountant’s copy has nobody’s own words', async () => {
+  const copy = (await read('', await company.addOutsider('accountant'))).join();
+  expect(copy).toContain(voided.mirrorHash);
+  expect(copy).not.toMatch(/dia 4|dia 5|combinada/);
+});
+
+test('dates choose whole periods, and dates outside the employment are refused', async () => {
+  const year = (await read('?from=2026-01-01&to=2026-12-15')).join();
+  expect(year).toContain('01/12/2026 a 31/12/2026');
+  expect(year).not.toContain('/03/2027');
+  await expect(admin.get(`${path}/dossier?to=2011-12-31`)).rejects.toMatchObject({
+    code: 'nobody_in_range',
+  });
+});
