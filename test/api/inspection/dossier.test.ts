@@ -40,16 +40,12 @@ const read = async (query = '', client = admin) =>
   pagesOf((await download(client, `${path}/dossier${query}`)).bytes);
 const pages = await read();
 const pageOf = (title) => pages[Number(new RegExp(`${title} (\\d+)`).exec(pages[0])[1]) - 1];
-(await import('node:fs')).writeFileSync(
-  '/tmp/f-dossier.pdf',
-  (await download(admin, `${path}/dossier`)).bytes,
-); // SCRATCH
 
 test('a leaver’s whole employment is one PDF, whose contents lead to the very mirrors', async () => {
   expect(pages[0]).toContain('Desligamento 31/03/2027');
   expect(pageOf('Espelhos de ponto de 2026')).toContain('01/12/2026 a 31/12/2026');
   expect(pageOf('Espelhos de ponto de 2027')).toContain('01/01/2027 a 31/01/2027');
-  expect(pageOf('Resumo')).toContain('01/03/2027 a 31/03/2027 Assinado com ressalva');
+  expect(pageOf('Resumo')).toContain('01/03/2027 – 31/03/2027 Assinado com ressalva');
   const [march] = await pagesOf((await download(admin, `${path}/mirror/pdf?month=2027-03`)).bytes);
   expect(pages.at(-1)).toContain(march.replace(/página 1 de 1.*/, ''));
 });
@@ -68,7 +64,7 @@ test('it tells of the bank, the schedules, the corrections and the annulments', 
     /10\/03\/2027 Ajuste.*\+00:45 02\/04\/2027 Ajuste.*\+01:15/,
   );
   expect(pageOf('Escalas e suas mudanças')).toMatch(
-    /02\/05\/2012 a 28\/03\/2027.*08:00–12:00.*29\/03\/2027 a 31\/03\/2027 Noturno.*03\/2027 03 Folga.*Folga combinada/,
+    /02\/05\/2012 – 28\/03\/2027.*08:00–12:00.*29\/03\/2027 – 31\/03\/2027 Noturno.*03\/2027 03 Folga.*Folga combinada/,
   );
   expect(pageOf('Correções e anulações')).toMatch(
     /Incluir 18:00 Esquecimento.*Aprovada Marcos Tavares.*02\/03\/2027 às 06:10.*anulada pelo gestor Marcos Tavares/,
@@ -83,10 +79,32 @@ test('the accountant’s copy has nobody’s own words', async () => {
 });
 
 test('dates choose whole periods, and dates outside the employment are refused', async () => {
-  const year = (await read('?from=2026-01-01&to=2026-12-15')).join();
+  const year = (await read('?from=2026-01-01&to=2026-12-15')).slice(1).join();
   expect(year).toContain('01/12/2026 a 31/12/2026');
   expect(year).not.toContain('/03/2027');
   await expect(admin.get(`${path}/dossier?to=2011-12-31`)).rejects.toMatchObject({
     code: 'nobody_in_range',
   });
+});
+
+test('a voided signature that only the log keeps is listed with the others', async () => {
+  const facts = {
+    signedAt: '2027-02-02T12:00:00.000Z',
+    mirrorHash: 'ab'.repeat(32),
+    objection: 'Faltou o dia 9.',
+  };
+  const changes = Object.fromEntries(
+    Object.entries(facts).map(([name, to]) => [name, { from: null, to }]),
+  );
+  await server.sql(`
+    insert into change_log (company_id, at, author_name, subject, action, subject_id, employee_id,
+      from_date, to_date, changes, reason, own_hours)
+    select company_id, '2027-02-03T12:00Z', 'Helena', 'signature', 'voided', gen_random_uuid(), id,
+      '2027-01-01', '2027-01-31', '${JSON.stringify(changes)}', 'For admins', false
+    from employees where id = '${rui.id}'`);
+  const text = (await read()).join();
+  expect(text).toMatch(
+    /em 02\/02\/2027 às 09:00.*reaberto em 03\/02\/2027.*dia 9.*(ab){32}.*extra do dia 4/,
+  );
+  expect(text).not.toContain('For admins');
 });

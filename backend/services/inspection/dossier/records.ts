@@ -3,9 +3,7 @@ import { and, between, eq, or, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../../data/bulk';
 import { onlyRow } from '../../../data/errors';
 import { fallsOn } from '../../../data/local-days';
-import { readerOf } from '../../../data/seals/versions';
 import { accounts } from '../../../models/auth';
-import { periodMembers, seals, signatures, voidedSeals } from '../../../models/closing';
 import { employees } from '../../../models/employees';
 import { postedBankEntries, undoneSettlements } from '../../../models/hours';
 import { annulments, punches } from '../../../models/ledger';
@@ -32,29 +30,6 @@ export async function findSpan(db: Settled, employeeId: string, today: LocalDate
         where employee_id = ${employeeId}) bank
     where id = ${employeeId}`);
   return onlyRow(rows);
-}
-
-/** Every closing, in force or set aside by a reopening, with its signature. */
-export async function loadClosings({ db, actor, range }: SettledOrder, employeeId: string) {
-  const rows = await db
-    .select({
-      seal: { version: seals.version, summary: seals.summary },
-      hash: sql<string>`coalesce(${signatures.mirrorHash}, ${periodMembers.mirrorHash}, ${seals.hash})`,
-      signature: signatures,
-      voidedAt: voidedSeals.voidedAt,
-    })
-    .from(seals)
-    .leftJoin(periodMembers, eq(periodMembers.sealId, seals.id))
-    .leftJoin(signatures, eq(signatures.sealId, seals.id))
-    .leftJoin(voidedSeals, eq(voidedSeals.sealId, seals.id))
-    .where(and(eq(seals.companyId, actor.companyId), eq(seals.employeeId, employeeId)))
-    .orderBy(seals.month, voidedSeals.voidedAt);
-  return rows.flatMap(({ seal, ...rest }) => {
-    const { from, to, closedAt, closedByName } = readerOf(seal).summary(seal.summary);
-    return to >= range.from && from <= range.to
-      ? { from, to, closedAt, closedByName, ...rest }
-      : [];
-  });
 }
 
 export function selectBankEntries({ db, range }: SettledOrder, id: string) {

@@ -16,6 +16,7 @@ import { placeOrder, type SettledOrder } from '../export-order';
 import { loadMirrors, type PersonMirror } from '../mirror/load-mirrors';
 import { copyFor } from '../mirror/mirror-files';
 import { choosePeople, loadPeople } from '../people';
+import { loadClosings } from './closings';
 import type { drawDossier } from './draw-dossier';
 import * as records from './records';
 import { loadStretches, selectDatedPlans } from './schedules';
@@ -38,7 +39,7 @@ async function loadRecords(
   return {
     terminatedOn,
     disregarded,
-    closings: await records.loadClosings(order, id),
+    closings: await loadClosings(order, id),
     bankEntries: await records.selectBankEntries(order, id),
     stretches: await loadStretches(db, id, employed),
     datedPlans: await selectDatedPlans(db, id, employed),

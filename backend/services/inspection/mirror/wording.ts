@@ -6,6 +6,7 @@ import { formatDuration } from '@prumo/core/time/minutes';
 import type { Instant, Zone } from '@prumo/core/time/units';
 import { localDateOf, localTimeOf } from '@prumo/core/time/zone';
 import type { SealedMonth } from '../../../data/closings';
+import type { signatures } from '../../../models/closing';
 import { reasonOf } from '../layouts/mark-reasons';
 import type { CodedSchedule } from '../schedule-codes';
 import type { TreatedDay, TreatedMark } from '../../hours/treated-days';
@@ -81,7 +82,9 @@ export const rewriteLines = (rewrites: PlanRewrite[], zone: Zone, withOwnWords: 
     return `${days}: era ${before}; passou a ${after}. Por ${authorName}, em ${dateAndTime(at, zone)}. ${withOwnWords ? why : ''}`;
   });
 
-export function signatureText(signature: NonNullable<SealedMonth>['signature'], zone: Zone) {
+type Signing = Pick<typeof signatures.$inferSelect, 'method' | 'signedAt' | 'recordedByName'>;
+
+export function signatureText(signature: Signing | null, zone: Zone) {
   if (!signature) return 'Ainda sem a assinatura do trabalhador.';
   const { method, signedAt, recordedByName } = signature;
   const when = dateAndTime(signedAt.getTime(), zone);

@@ -106,10 +106,13 @@ export function EmployeePage() {
   const mayEdit = useMember().can(employeeEndpoints.update.access);
   const query = useApiQuery(employeeEndpoints.get, { params: { id } });
   const story = useEmployeeStory(id);
-  const vacations = (
-    <FormSection legend={t('vacation')}>
-      <VacationSummary employeeId={id} />
-    </FormSection>
+  const shared = query.data && (
+    <>
+      <FormSection legend={t('vacation')}>
+        <VacationSummary employeeId={id} />
+      </FormSection>
+      <Dossier person={query.data} />
+    </>
   );
   return (
     <Loaded query={query}>
@@ -125,7 +128,7 @@ export function EmployeePage() {
               </Card>
             </Stack>
             <Stack gap={16}>
-              {mayEdit ? <AdminSections person={person}>{vacations}</AdminSections> : vacations}
+              {mayEdit ? <AdminSections person={person}>{shared}</AdminSections> : shared}
             </Stack>
           </Grid>
         </Page>
