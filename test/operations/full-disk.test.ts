@@ -33,7 +33,7 @@ test('with the disk full punches go on, uploads leave nothing behind, and both t
 
   const written = readFileSync(log, 'utf8').length;
   limitFilesTo('unlimited');
-  expect([await upload(), countFiles()]).toEqual([201, 2]);
+  expect([await upload(), countFiles()]).toEqual([201, 1]);
   await gate.client.send('GET', '/employees');
   await gate.company.addEmployee({ email: freshEmail() });
   await expect

@@ -26,7 +26,7 @@ function drawFrame(pdf: Pdf, heading: string) {
 export function drawCardSheet<Card>(
   sheet: { title: string; heading: string; cards: readonly Card[] },
   drawCard: (pdf: Pdf, card: Card) => void,
-): Promise<Buffer> {
+): Pdf {
   return drawPdf({ title: sheet.title, size: 'A4', margin: 0 }, (pdf) => {
     const left = (pdf.page.width - COLUMNS * CARD.width) / 2;
     const top = (pdf.page.height - ROWS * CARD.height) / 2;

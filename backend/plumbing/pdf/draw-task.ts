@@ -1,6 +1,7 @@
-import { pdflibAddPlaceholder } from '@signpdf/placeholder-pdf-lib';
+import { pdfkitAddPlaceholder } from '@signpdf/placeholder-pdfkit';
 import { SUBFILTER_ETSI_CADES_DETACHED } from '@signpdf/utils';
-import { PDFDocument } from 'pdf-lib';
+import { buffer } from 'node:stream/consumers';
+import type { Pdf } from './document';
 
 /** Room to leave for a signature. The key stays with the signer, outside this thread. */
 export interface SignatureSpace {
@@ -8,7 +9,7 @@ export interface SignatureSpace {
   signedAt: Date;
 }
 
-export type Template = (data: never) => Uint8Array | Promise<Uint8Array>;
+export type Template = (data: never) => Pdf | Promise<Pdf>;
 
 export interface PdfTask {
   template: string;
@@ -17,26 +18,25 @@ export interface PdfTask {
   space?: SignatureSpace;
 }
 
-export async function drawTask(templates: Record<string, Template>, task: PdfTask) {
-  const { template, data, space } = task;
-  const drawn = await templates[template]?.(data);
-  if (!drawn) throw new Error(`The PDF threads have no template named ${template}`);
-  if (!space) return drawn;
-  const pdfDoc = await PDFDocument.load(drawn, { updateMetadata: false, parseSpeed: Infinity });
-  pdflibAddPlaceholder({
-    pdfDoc,
+const leaveRoom = (pdf: Pdf, { bytes, signedAt }: SignatureSpace) =>
+  pdfkitAddPlaceholder({
+    pdf,
+    // Its typings ask for it, and it is never read.
+    pdfBuffer: Buffer.alloc(0),
     subFilter: SUBFILTER_ETSI_CADES_DETACHED,
-    // In hexadecimal digits.
-    signatureLength: space.bytes * 2,
-    signingTime: space.signedAt,
+    signatureLength: bytes,
+    signingTime: signedAt,
     reason: 'Portaria MTP 671/2021',
     name: 'Prumo',
     location: 'Brasil',
     contactInfo: '',
   });
-  return pdfDoc.save({
-    useObjectStreams: false,
-    updateFieldAppearances: false,
-    objectsPerTick: Infinity,
-  });
+
+export async function drawTask(templates: Record<string, Template>, task: PdfTask) {
+  const { template, data, space } = task;
+  const pdf = await templates[template]?.(data);
+  if (!pdf) throw new Error(`The PDF threads have no template named ${template}`);
+  if (space) leaveRoom(pdf, space);
+  pdf.end();
+  return buffer(pdf);
 }

@@ -2,7 +2,6 @@ import { hash, sign, type KeyObject, type X509Certificate } from 'node:crypto';
 import { promisify } from 'node:util';
 import type { CertificateFacts } from '@prumo/core/contracts/inspection/compliance';
 import * as asn1 from 'asn1js';
-import { sumBy } from 'es-toolkit/math/sumBy';
 import * as pki from 'pkijs';
 
 export interface Signer {
@@ -41,9 +40,32 @@ const ENVELOPE_BYTES = 2560;
 const oid = (value: string) => new asn1.ObjectIdentifier({ value });
 const octets = (valueHex: Buffer) => new asn1.OctetString({ valueHex });
 const sequence = (...value: asn1.AsnType[]) => new asn1.Sequence({ value });
-const attribute = (type: string, value: asn1.AsnType) =>
-  new pki.Attribute({ type, values: [value] });
-const derOf = (value: { toSchema(): asn1.AsnType }) => Buffer.from(value.toSchema().toBER());
+const set = (...value: asn1.AsnType[]) => new asn1.Set({ value });
+const derOf = (value: asn1.AsnType) => Buffer.from(value.toBER());
+const attribute = (type: string, value: asn1.AsnType) => derOf(sequence(oid(type), set(value)));
+
+const tags = {
+  sequence: { tagClass: 1, tagNumber: 16 },
+  set: { tagClass: 1, tagNumber: 17 },
+  field0: { tagClass: 3, tagNumber: 0 },
+};
+
+/** Around parts that are encoded already. Encoding the certificates anew costs ten RSA signatures. */
+function wrap(tag: keyof typeof tags, ...parts: Buffer[]) {
+  const block = new asn1.Primitive({ idBlock: tags[tag], valueHex: Buffer.concat(parts) });
+  block.idBlock.isConstructed = true;
+  return derOf(block);
+}
+
+const encoded = {
+  version1: derOf(new asn1.Integer({ value: 1 })),
+  sha256: derOf(sequence(oid(oids.sha256))),
+  sha256WithRsa: derOf(sequence(oid(oids.sha256WithRsa), new asn1.Null())),
+  digestAlgorithms: derOf(set(sequence(oid(oids.sha256)))),
+  detachedContent: derOf(sequence(oid(oids.data))),
+  contentType: attribute(oids.contentType, oid(oids.data)),
+  signedDataType: derOf(oid(oids.signedData)),
+};
 
 /** ICP-Brasil's basic policy for CAdES, AD-RB 2.4. */
 const basicPolicy = attribute(
@@ -80,17 +102,17 @@ function certificateIdOf(certificate: X509Certificate) {
   return sequence(octets(hash('sha256', certificate.raw, 'buffer')), issuerSerial);
 }
 
-function signedAttributes(certificateId: asn1.Sequence, digest: Buffer, signedAt?: Date) {
+function signedAttributes(signingCertificate: Buffer, digest: Buffer, signedAt?: Date) {
   const attributes = [
-    attribute(oids.contentType, oid(oids.data)),
+    encoded.contentType,
     attribute(oids.messageDigest, octets(digest)),
-    attribute(oids.signingCertificateV2, sequence(sequence(certificateId))),
+    signingCertificate,
     ...(signedAt
       ? [attribute(oids.signingTime, new asn1.UTCTime({ valueDate: signedAt })), basicPolicy]
       : []),
   ];
   // They are signed as a DER set, whose members are in byte order.
-  return attributes.sort((a, b) => derOf(a).compare(derOf(b)));
+  return attributes.sort((a, b) => a.compare(b));
 }
 
 const commonNameIn = (name: string) =>
@@ -105,39 +127,39 @@ const factsOf = ({ subject, issuer, validFrom, validTo }: X509Certificate): Cert
 });
 
 export function createCadesSigner({ privateKey, certificate, issuers }: SigningKey): Signer {
-  const certificateId = certificateIdOf(certificate);
-  const chain = [certificate, ...issuers];
-  const certificates = chain.map(parse);
+  const signingCertificate = attribute(
+    oids.signingCertificateV2,
+    sequence(sequence(certificateIdOf(certificate))),
+  );
+  const certificates = wrap('field0', ...[certificate, ...issuers].map(({ raw }) => raw));
   const { issuer, serialNumber } = parse(certificate);
-  const digestAlgorithm = new pki.AlgorithmIdentifier({ algorithmId: oids.sha256 });
+  const signerId = derOf(sequence(issuer.toSchema(), serialNumber));
 
   return {
     certificate: factsOf(certificate),
-    signatureBytes: ENVELOPE_BYTES + sumBy(chain, ({ raw }) => raw.length),
+    signatureBytes: ENVELOPE_BYTES + certificates.length,
+    // RFC 5652's `SignerInfo`, within its `SignedData`, within a `ContentInfo`.
     async sign(digest, signedAt) {
-      const attributes = signedAttributes(certificateId, digest, signedAt);
-      const signed = new asn1.Set({ value: attributes.map((one) => one.toSchema()) }).toBER();
-      const signerInfo = new pki.SignerInfo({
-        version: 1,
-        sid: new pki.IssuerAndSerialNumber({ issuer, serialNumber }),
-        digestAlgorithm,
-        signedAttrs: new pki.SignedAndUnsignedAttributes({ type: 0, attributes }),
-        signatureAlgorithm: new pki.AlgorithmIdentifier({
-          algorithmId: oids.sha256WithRsa,
-          algorithmParams: new asn1.Null(),
-        }),
-        signature: octets(await promisify(sign)('sha256', Buffer.from(signed), privateKey)),
-      });
-      const signedData = new pki.SignedData({
-        version: 1,
-        digestAlgorithms: [digestAlgorithm],
-        encapContentInfo: new pki.EncapsulatedContentInfo({ eContentType: oids.data }),
-        certificates,
-        signerInfos: [signerInfo],
-      });
-      return derOf(
-        new pki.ContentInfo({ contentType: oids.signedData, content: signedData.toSchema() }),
+      const attributes = signedAttributes(signingCertificate, digest, signedAt);
+      const signature = await promisify(sign)('sha256', wrap('set', ...attributes), privateKey);
+      const signerInfo = wrap(
+        'sequence',
+        encoded.version1,
+        signerId,
+        encoded.sha256,
+        wrap('field0', ...attributes),
+        encoded.sha256WithRsa,
+        derOf(octets(signature)),
       );
+      const signedData = wrap(
+        'sequence',
+        encoded.version1,
+        encoded.digestAlgorithms,
+        encoded.detachedContent,
+        certificates,
+        wrap('set', signerInfo),
+      );
+      return wrap('sequence', encoded.signedDataType, wrap('field0', signedData));
     },
   };
 }

@@ -1,14 +1,13 @@
-import type { FilePurpose, FileSize } from '@prumo/core/contracts/files/files';
+import type { FilePurpose } from '@prumo/core/contracts/files/files';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 import type { files } from '../../models/files';
 import { shrink, shrinkInOwnProcess } from './shrink';
 
-interface Renditions {
+interface Rendition {
   contentType: typeof files.$inferSelect.contentType;
-  /** A PDF has no thumbnail. */
-  sizes: Partial<Record<FileSize, Buffer>>;
+  bytes: Buffer;
 }
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
@@ -46,9 +45,9 @@ const readMetadata = async (content: Buffer) =>
   sharp(content, { limitInputPixels: MAX_PIXELS, failOn: 'error' }).metadata();
 
 /** Goes by the bytes; the name and type that the sender gives are not trusted. */
-export async function renditionsOf(content: Buffer, purpose: FilePurpose): Promise<Renditions> {
+export async function renditionOf(content: Buffer, purpose: FilePurpose): Promise<Rendition> {
   if (purpose === 'document' && content.toString('latin1', 0, 5) === '%PDF-') {
-    return { contentType: 'application/pdf', sizes: { full: content } };
+    return { contentType: 'application/pdf', bytes: content };
   }
   const picture = await readMetadata(content).catch(() => null);
   const isAccepted = picture && ACCEPTED_FORMATS.includes(picture.format);
@@ -56,6 +55,9 @@ export async function renditionsOf(content: Buffer, purpose: FilePurpose): Promi
   if (!full?.length) {
     throw new Refusal(purpose === 'photo' ? 'not_an_image' : 'not_a_document', { field: 'file' });
   }
-  const thumbnail = await sharp(full).resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE).jpeg().toBuffer();
-  return { contentType: 'image/jpeg', sizes: { full, thumbnail } };
+  return { contentType: 'image/jpeg', bytes: full };
 }
+
+/** Made when it is asked for, since most photos are never looked at. */
+export const thumbnailOf = (full: Buffer) =>
+  queues.ordinary(() => sharp(full).resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE).jpeg().toBuffer());

@@ -13,7 +13,8 @@ export const shrink = (content: Buffer, longestSide: number): Promise<Buffer> =>
   sharp(content, { autoOrient: true, failOn: 'error' })
     .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg()
+    // Optimised tables take a second pass, a third of the whole cost, to save a tenth of the bytes.
+    .jpeg({ quality: 75, optimiseCoding: false })
     .toBuffer()
     .catch(() => Buffer.alloc(0));
 

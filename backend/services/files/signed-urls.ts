@@ -7,7 +7,7 @@ import { files } from '../../models/files';
 import type { Context } from '../context';
 import type { Download } from '../../plumbing/download';
 import { sameSecret, signFor } from '../secrets';
-import { storageKeyOf } from './renditions';
+import { storageKeyOf, thumbnailOf } from './renditions';
 
 /** A link lasts one to two steps. Within a step it stays the same, so browsers can cache the picture. */
 const STEP_SECONDS = 300;
@@ -34,10 +34,11 @@ export async function readSignedFile(
   const [file] = await context.db.select().from(files).where(eq(files.id, id));
   if (!file) throw new Refusal('not_found');
   const isImage = file.contentType === 'image/jpeg';
+  const full = await context.fileStore.get(storageKeyOf(file.storageKey, 'full'));
   return {
     filename: `${file.purpose}.${isImage ? 'jpg' : 'pdf'}`,
     contentType: file.contentType,
-    content: await context.fileStore.get(storageKeyOf(file.storageKey, size)),
+    content: size === 'thumbnail' ? await thumbnailOf(full) : full,
     inline: isImage,
     headers: { 'cache-control': `private, max-age=${STEP_SECONDS}` },
   };

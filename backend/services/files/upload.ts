@@ -2,14 +2,15 @@ import { randomUUID } from 'node:crypto';
 import type { uploadFile } from '@prumo/core/contracts/files/files';
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { onlyRow } from '../../data/errors';
+import { preparedQuery } from '../../data/prepared';
 import { files } from '../../models/files';
 import type { Caller } from '../actor';
 import { attemptLimit } from '../attempts';
 import type { Context } from '../context';
 import { isPhotoOfPunch, uploaderOf } from './ownership';
-import { renditionsOf } from './renditions';
+import { renditionOf } from './renditions';
 import { saveFile } from './save';
 
 type NewFile = Required<QueryOf<typeof uploadFile>>;
@@ -17,7 +18,12 @@ type NewFile = Required<QueryOf<typeof uploadFile>>;
 /** Keeps one account from filling the disk. A terminal sends days of photos at once, so it is exempt. */
 const uploadsOfOnePerson = attemptLimit('upload', 600, 60);
 
-const findFile = ({ db }: Context, id: string) => db.select().from(files).where(eq(files.id, id));
+const findFile = preparedQuery('file', (db) =>
+  db
+    .select()
+    .from(files)
+    .where(eq(files.id, sql.placeholder('id'))),
+);
 
 async function storeNew(
   context: Context,
@@ -28,12 +34,14 @@ async function storeNew(
   const { companyId } = actor;
   const accountId = uploaderOf(actor);
   if (accountId) await uploadsOfOnePerson.count(context, accountId);
-  const { contentType, sizes } = await renditionsOf(content, purpose);
+  const { contentType, bytes } = await renditionOf(content, purpose);
   const storageKey = `${companyId}/${actor.today}/${randomUUID()}`;
   const createdAt = new Date(actor.now);
   const file = { id, companyId, accountId, purpose, contentType, storageKey, createdAt };
   // Nothing is saved if a retry of this upload got there first.
-  return (await saveFile(context, file, sizes)) ?? onlyRow(await findFile(context, id));
+  return (await saveFile(context, file, bytes))
+    ? file
+    : onlyRow(await findFile(context.db, { id }));
 }
 
 export async function storeFile(
@@ -48,7 +56,7 @@ export async function storeFile(
   ) {
     throw new Refusal('access_denied');
   }
-  const [known] = await findFile(context, id);
+  const [known] = await findFile(context.db, { id });
   const file = known ?? (await storeNew(context, actor, { id, purpose }, content));
   if (file.companyId !== actor.companyId || file.accountId !== uploaderOf(actor)) {
     throw new Refusal('id_reused');

@@ -3,12 +3,19 @@ import { formatNsr } from '@prumo/core/rules/punches/chains';
 import { dayFirst } from '@prumo/core/time/calendar';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { drawPdf, drawQrCode, ink, mm, type Pdf } from '../../plumbing/pdf/document';
+import { lightestTypefaceFor } from '../../plumbing/pdf/typefaces';
 import { receiptFacts } from './facts';
 
 const PAPER_WIDTH = mm(105);
 const MARGIN = mm(6);
 const width = PAPER_WIDTH - 2 * MARGIN;
 const QR_SIZE = mm(28);
+
+/** The code is mostly random, so any mask serves, and choosing one would add half to a receipt's cost. */
+const QR_MASK = 2;
+
+/** Of the type's size, whichever the typeface. */
+const LINE_HEIGHT = 1.364;
 
 /** The slip is as long as its contents, so each part is measured before the page exists. */
 interface Part {
@@ -36,11 +43,28 @@ const styles = {
   note: { font: 'regular', size: 7.5, color: ink.muted, align: 'center', gap: 4 },
 } satisfies Record<string, TextStyle>;
 
-function partsOf(pdf: Pdf, receipt: Receipt, signatureNote: string): Part[] {
-  const text = (content: string, { font, size, color, align, gap = 0 }: TextStyle): Part => ({
-    height: pdf.font(font, size).heightOfString(content, { width }) + gap,
-    draw: (y) => pdf.font(font, size).fillColor(color).text(content, MARGIN, y, { width, align }),
-  });
+function partsOf(
+  pdf: Pdf,
+  receipt: Receipt,
+  facts: [string, string][],
+  signatureNote: string,
+): Part[] {
+  function text(content: string, { font, size, color, align, gap = 0 }: TextStyle): Part {
+    const lineGap = size * LINE_HEIGHT - pdf.font(font, size).currentLineHeight(true);
+    const spare = width - pdf.widthOfString(content);
+    // Wrapping is slow, so only a text that needs it goes through it.
+    const wraps = spare < 0 || content.includes('\n');
+    const x = MARGIN + (align && !wraps ? spare / 2 : 0);
+    const options = wraps ? { width, align, lineGap } : { lineBreak: false };
+    return {
+      height: gap + (wraps ? pdf.heightOfString(content, options) : size * LINE_HEIGHT),
+      draw: (y) =>
+        pdf
+          .font(font, size)
+          .fillColor(color)
+          .text(content, x, y + lineGap, options),
+    };
+  }
   const rule: Part = {
     height: 16,
     draw: (y) =>
@@ -55,7 +79,7 @@ function partsOf(pdf: Pdf, receipt: Receipt, signatureNote: string): Part[] {
     height: QR_SIZE + 10,
     draw(y) {
       const x = (PAPER_WIDTH - QR_SIZE) / 2;
-      drawQrCode(pdf, receipt.checkUrl, { x, y: y + 2, size: QR_SIZE });
+      drawQrCode(pdf, receipt.checkUrl, { x, y: y + 2, size: QR_SIZE }, QR_MASK);
       pdf.link(x, y + 2, QR_SIZE, QR_SIZE, receipt.checkUrl);
     },
   };
@@ -65,7 +89,7 @@ function partsOf(pdf: Pdf, receipt: Receipt, signatureNote: string): Part[] {
     text(`${dayFirst(receipt.date)} (UTC${receipt.utcOffset})`, styles.date),
     text(`NSR ${formatNsr(receipt.nsr)}`, styles.nsr),
     rule,
-    ...receiptFacts(receipt, 'pt').flatMap(([label, value]) => [
+    ...facts.flatMap(([label, value]) => [
       text(label, styles.label),
       text(value, value === receipt.fiscalHash ? styles.hash : styles.value),
     ]),
@@ -79,15 +103,17 @@ function partsOf(pdf: Pdf, receipt: Receipt, signatureNote: string): Part[] {
   ];
 }
 
-export const drawReceipt = ({
+export function drawReceipt({
   receipt,
   signatureNote,
 }: {
   receipt: Receipt;
   signatureNote: string;
-}) =>
-  drawPdf({ title: RECEIPT_TITLE, autoFirstPage: false }, (pdf) => {
-    const parts = partsOf(pdf, receipt, signatureNote);
+}) {
+  const facts = receiptFacts(receipt, 'pt');
+  const typeface = lightestTypefaceFor([...facts.flat(), signatureNote]);
+  return drawPdf({ title: RECEIPT_TITLE, typeface, autoFirstPage: false }, (pdf) => {
+    const parts = partsOf(pdf, receipt, facts, signatureNote);
     const length = 2 * MARGIN + sumBy(parts, ({ height }) => height);
     pdf.addPage({ size: [PAPER_WIDTH, length], margin: 0 });
     let y = MARGIN;
@@ -96,3 +122,4 @@ export const drawReceipt = ({
       y += part.height;
     }
   });
+}

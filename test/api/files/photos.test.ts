@@ -31,6 +31,24 @@ test('a punch shows no photo until it arrives, and then a link that expires', as
   expect((await fetch(punch.photoUrl)).status).toBe(403);
 });
 
+test('a photo is stored upright, without its metadata or anything appended to it', async () => {
+  const { client } = await company.addUser();
+  const tagged = await sharp(portrait)
+    .resize(300, 200)
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD0: { Artist: 'a secret' } })
+    .jpeg()
+    .toBuffer();
+  const { id } = await client.post(
+    '/files',
+    formWith(Buffer.concat([tagged, Buffer.from('a secret')])),
+  );
+  const punch = await client.post('/punches', phonePunch(server, { photoFileId: id }));
+  const stored = Buffer.from(await (await fetch(punch.photoUrl)).arrayBuffer());
+  expect([tagged.includes('a secret'), stored.includes('a secret')]).toEqual([true, false]);
+  expect(await sharp(stored).metadata()).toMatchObject({ width: 200, height: 300 });
+});
+
 test('naming a colleague’s file neither shows it nor replaces it', async () => {
   const [ana, rui] = [await company.addUser(), await company.addUser()];
   const { id } = await ana.client.post('/files', formWith(portrait));

@@ -34,6 +34,11 @@ test('retention erases old photos and positions, logs it, and leaves the chain i
   const ana = await company.addUser();
   await punchWithPhoto(await keeper.addUser(), '2027-04-05 11:00');
   const old = await punchWithPhoto(ana, '2027-04-05 23:58');
+  // Release 1.0 stored a thumbnail beside each photo.
+  const [stored] = await server.sql(
+    `select storage_key from files where id = '${old.photoFileId}'`,
+  );
+  await server.context.fileStore.put(`${stored.storage_key}.thumbnail`, Buffer.from('small'));
   await upload(ana);
   await upload(ana, 'document');
   const recent = await punchWithPhoto(ana, '2027-04-06 00:00');
@@ -53,9 +58,9 @@ test('retention erases old photos and positions, logs it, and leaves the chain i
     ...SITE,
     photoUrl: expect.any(String),
   });
-  // The recent photo and the document, each with its thumbnail.
-  expect(await storedFilesOf(company)).toBe(4);
-  expect(await storedFilesOf(keeper)).toBe(2);
+  // The recent photo and the document.
+  expect(await storedFilesOf(company)).toBe(2);
+  expect(await storedFilesOf(keeper)).toBe(1);
   expect(await company.admin.get('/reports/audit')).toMatchObject({ intact: true });
   expect(
     await server.sql(`select changes from change_log where subject = 'evidence'`),

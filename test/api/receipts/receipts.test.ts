@@ -44,6 +44,19 @@ test('a punch is mailed once, with the legal contents in the text and in the PDF
   expect(mail.attachments[0].content.includes('/ETSI.CAdES.detached')).toBe(true);
 });
 
+test.each([
+  'Łukasz Wałęsa',
+  'Nguyễn Thị Đào',
+  'Conceição D’Ávila',
+  'Ângela (Müller) Ibáñez \\ Ørsted',
+  'Pedro de Alcântara Francisco Antônio João Carlos Xavier de Paula Miguel Rafael Joaquim',
+])('a receipt prints the name %s', async (name) => {
+  const company = await foundCompany(server);
+  const [punch] = await company.punch(await company.addEmployee({ name }), '2027-04-01', '08:00');
+  const { bytes } = await download(company.admin, `/punches/${punch.id}/receipt/pdf`);
+  expect((await pagesOf(bytes))[0]).toContain(name);
+});
+
 test('a receipt keeps the names that stood when the punch was made', async () => {
   const { company, maria, path } = await onePunch();
   await company.admin.patch('/company', { name: 'Outra Razão Ltda.', address: 'Rua Nova, 1' });
