@@ -5,6 +5,6 @@ import { sites } from '../models/sites';
 export const keptSiteJson = sql`json_build_object('id', ${sites.id}, 'name', ${sites.name},
   'lat', ${sites.lat}, 'lng', ${sites.lng}, 'radiusM', ${sites.radiusM})`;
 
-/** A row for each site of a shift's definition. */
+/** Those of a shift's definition, as an array. A cast, since a subquery here would slow every punch. */
 export const siteIdsIn = (definition: SQLWrapper) =>
-  sql`jsonb_array_elements_text(${definition} -> 'siteIds')::uuid`;
+  sql`translate(${definition} ->> 'siteIds', '[]', '{}')::uuid[]`;

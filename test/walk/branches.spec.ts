@@ -53,7 +53,7 @@ for (const look of extremeLooks) {
       await choose(say('Team', 'Equipe'), 'Loja')(page);
       await page.getByText(say('Hiring date kept', 'Admissão mantida')).waitFor();
       await walk.inspect('transfer');
-      await button(page, say('Transfer', 'Transferir')).click();
+      await button(page.getByRole('dialog'), say('Transfer', 'Transferir')).click();
       await walk.inspectDialog(
         'undo-transfer',
         say('Undo the transfer', 'Desfazer a transferência'),

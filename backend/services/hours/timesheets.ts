@@ -138,7 +138,7 @@ const selectCompanyPart = (companyId: string, people: PersonalPart[], windows: W
       select shift_id, ${versionsOf('value')} as versions from ${shiftVersions}
       where ${isAnyOf(shiftVersions.shiftId, shiftIdsOf(people))} group by shift_id) used) as shifts,
     (select coalesce(json_object_agg(id, ${keptSiteJson}), '{}') from ${sites}
-      where id = any(${idArray(ownSiteIdsOf(people))} || array(select ${siteIdsIn(shiftVersions.value)}
+      where id = any(${idArray(ownSiteIdsOf(people))} || array(select unnest(${siteIdsIn(shiftVersions.value)})
         from ${shiftVersions} where ${isAnyOf(shiftVersions.shiftId, shiftIdsOf(people))}))) as sites`;
 
 /**

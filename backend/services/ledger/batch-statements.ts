@@ -52,9 +52,9 @@ const selectFacts = sql`select arrival.index,
     ${employees.name} as "employeeName",
     ${employees.cpf},
     ${rulesChangeNear(sql`arrival.date`)} as "rulesChangeNear",
-    (select coalesce(json_agg(${keptSiteJson}), '[]') from ${sites}
+    array(select ${keptSiteJson} from ${sites}
       where ${sites.id} = any(${assignments.siteIds}
-        || array(select ${siteIdsIn(shiftOn(assignments.shiftId, sql`arrival.date`))}))) as sites,
+        || ${siteIdsIn(shiftOn(assignments.shiftId, sql`arrival.date`))})) as sites,
     ${parametersOn(companyId, sql`arrival.date`)}
       || coalesce(${agreementOn(assignments.agreementId, sql`arrival.date`)}, '{}') as parameters
   from json_to_recordset(${given('arrivals')}::json) as arrival(index int, id uuid,

@@ -42,7 +42,7 @@ const FENCE_FIELDS = [
 
 /** Every shift, agreement and site that was ever theirs. */
 const theirRecords = sql`select unnest(array[own.shift_id, own.agreement_id] || own.site_ids
-    || array(select ${siteIdsIn(shiftVersions.value)} from ${shiftVersions}
+    || array(select unnest(${siteIdsIn(shiftVersions.value)}) from ${shiftVersions}
       where ${shiftVersions.shiftId} = own.shift_id))
   from ${assignments} own where own.employee_id = ${employees.id}`;
 

@@ -1,3 +1,4 @@
+import type { Site } from '@prumo/core/rules/punches/geofence';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { fontFamilies } from '../../constants/theme';
@@ -8,6 +9,18 @@ import { MARKER_SIZE, pointOf, scaleBarOf, type Frame } from './geometry';
 
 const LONGEST_SCALE_BAR = 80;
 const MARGIN = 12;
+const WIDEST_LETTER = 9;
+
+/** A site's name goes above its circle, if there is room for all of it. */
+function labelOf(site: Site, frame: Frame) {
+  const { name: text = '' } = site;
+  const { x, y: middle } = pointOf(site, frame);
+  const y = middle - site.radiusM / frame.metresPerPoint - 8;
+  const reach = (text.length * WIDEST_LETTER) / 2;
+  const fits =
+    x > reach && x < frame.width - reach && y > 2 * MARGIN && y < frame.height - 3 * MARGIN;
+  return text && fits ? [{ text, x, y }] : [];
+}
 
 function gridOf({ width, height }: Frame, step: number) {
   const stops = (length: number) =>
@@ -44,14 +57,13 @@ export function DrawnMap({ frame, sites, clusters, markerOf }: CanvasProps) {
           />,
           <Circle key={`centre ${index}`} {...circleAt(site, 0)} fill={colors.primary} />,
         ])}
-        {sites.map((site, index) => {
-          const { cx, cy, r } = circleAt(site, site.radiusM);
-          return (
-            <SvgText key={index} x={cx} y={cy + r + 14} textAnchor="middle" {...lettering}>
-              {site.name}
+        {sites
+          .flatMap((site) => labelOf(site, frame))
+          .map(({ text, ...at }, index) => (
+            <SvgText key={index} {...at} textAnchor="middle" {...lettering}>
+              {text}
             </SvgText>
-          );
-        })}
+          ))}
         {clusters.map(([pin]) => (
           <Circle
             key={pin.id}

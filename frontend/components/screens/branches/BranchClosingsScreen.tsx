@@ -102,7 +102,9 @@ export function BranchClosingsScreen() {
   const query = useApiQuery(listBranchClosings, { query: { month } });
   return (
     <Page width="full" intro={t('boardIntro')}>
-      <MonthPicker value={month} onChange={(other) => screens.setParams({ month: other })} />
+      <Stack style={{ maxWidth: 400 }}>
+        <MonthPicker value={month} onChange={(other) => screens.setParams({ month: other })} />
+      </Stack>
       <Loaded query={query}>
         {({ items }) => (
           <>

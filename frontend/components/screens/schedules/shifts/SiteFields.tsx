@@ -66,7 +66,10 @@ export function SiteFields({ form }: { form: ShiftForm }) {
         <NewSite form={form} />
       ) : (
         <>
-          <PinMap pins={[]} sites={sites.filter(({ id }) => siteIds.includes(id))} />
+          <PinMap
+            pins={[]}
+            sites={siteIds.flatMap((id) => sites.filter((site) => site.id === id))}
+          />
           <Row>
             <Button mode="tonal" label={t('manage')} onPress={() => screens.navigate('Sites')} />
           </Row>
