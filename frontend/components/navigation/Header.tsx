@@ -17,7 +17,7 @@ import { navigationTexts } from '../../locales/navigation';
 import { useConnectivity } from '../../services/connectivity';
 import { IconButton } from '../common/Button';
 import { Fact } from '../common/Fact';
-import { Heading } from '../common/Text';
+import { Heading, Text } from '../common/Text';
 import { Row } from '../layouts/Stack';
 import { NoticeBell } from '../notices/NoticeBell';
 import { SyncIndicator } from '../sync/SyncIndicator';
@@ -57,6 +57,29 @@ function OfflineBand() {
     >
       <Fact icon={cloudOff} tone="warning" text={t(employeeId ? 'offline' : 'offlineTitle')} />
     </Row>
+  );
+}
+
+/** A narrow header has no room for the branch beside the account button. */
+function BranchLine() {
+  const { colors } = useAppTheme();
+  const { roomy } = useLayout();
+  const { profile, branchName } = useMember();
+  if (roomy || profile.companies.length < 2) return null;
+  return (
+    <Text
+      variant="bodySmall"
+      color={colors.onBrand}
+      style={{
+        marginTop: -8,
+        paddingBottom: 6,
+        paddingLeft: 60,
+        paddingRight: 16,
+        pointerEvents: 'none',
+      }}
+    >
+      {branchName}
+    </Text>
   );
 }
 
@@ -103,6 +126,7 @@ export function Header({ title, nested }: Props) {
         <SyncIndicator />
         <AccountMenu />
       </Appbar>
+      <BranchLine />
       <OfflineBand />
     </View>
   );
