@@ -5,11 +5,9 @@ import type { LocalDate } from '@prumo/core/time/units';
 import { findClosed } from '../../data/closed-periods';
 import type { Actor } from '../actor';
 import { readCompany } from '../company/companies';
-import { bankPosition } from '../hours/bank/balances';
+import { holdBank } from '../hours/bank/hold';
 import { daysOfEntry, postBankEntries } from '../hours/bank/post-entries';
 import type { HoursTransaction } from '../hours/change-hours';
-import { lockHours } from '../hours/settlement/claim';
-import { ensureSettled } from '../hours/settlement/ensure-settled';
 
 /** One end of a transfer: an employment, and the admin who acts in its company. */
 export interface Side {
@@ -49,15 +47,10 @@ const post = (
 export async function carryBank(tx: HoursTransaction, from: Side, to: Side, date: LocalDate) {
   const { actor, employeeId } = from;
   if (date > actor.today) return;
-  await lockHours(tx, actor, [employeeId]);
   const reason = await routeOf(tx, from, to);
   const firstOpen = await firstOpenOf(tx, from, [addDays(date, -1), date]);
   for (const leavesOn of new Set([firstOpen, actor.today])) {
-    const position = await bankPosition(
-      await ensureSettled(tx, actor, [employeeId]),
-      employeeId,
-      leavesOn,
-    );
+    const position = await holdBank(tx, actor, employeeId, leavesOn);
     const arrivesOn = await firstOpenOf(tx, to, [laterOf(leavesOn, date)]);
     await post(tx, from, leavesOn, linesOut(position), reason);
     await post(tx, to, arrivesOn, linesIn(position, arrivesOn), reason);

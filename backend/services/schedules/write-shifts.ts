@@ -8,7 +8,6 @@ import {
 } from '@prumo/core/contracts/schedules/shifts';
 import { shiftFaults } from '@prumo/core/rules/schedules/shift-checks';
 import { EARLIEST_DATE, laterOf } from '@prumo/core/time/calendar';
-import type { LocalDate } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
 import { onlyRow, refuseConflicts } from '../../data/errors';
 import { shifts, shiftVersions } from '../../models/schedules/shifts';
