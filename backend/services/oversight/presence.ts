@@ -26,6 +26,7 @@ export async function loadPresence(db: Settled, { now, today, zone }: Actor, ids
       latePunchId: days.latePunchId,
       dueMin: sql<number>`${days.expectedMin} - ${days.unpaidMin} - ${days.unexcusedMin} - ${days.bankLeaveMin}`,
       dueTimes: sql<string[]>`${days.explanation} -> 'dueTimes'`,
+      extraWork: sql<WatchedDay['extraWork']>`${days.explanation} -> 'extraWork'`,
       toleranceMin: sql<number>`${days.explanation} -> 'toleranceMin'`,
     })
     .from(daysIn(db))

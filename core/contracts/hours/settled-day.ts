@@ -10,6 +10,7 @@ import {
 import { reasonEffects } from '../../rules/requests/reasons';
 import { breakModes } from '../../rules/schedules/shift-definition';
 import { overtimeBand } from '../agreements/hour-rules';
+import { duty } from '../schedules/plan-changes';
 import { dayTimes } from '../schedules/shifts';
 
 export const rateTotals = z.array(
@@ -63,6 +64,7 @@ const explanation = z.object({
     .optional(),
   paidPauses: z.array(z.object({ start: z.number(), end: z.number() })).optional(),
   holidayMin: z.number().optional(),
+  extraWork: duty.optional(),
   deductedBecause: z.enum(payrollCauses).optional(),
 });
 

@@ -2,7 +2,7 @@ import type { Instant, LocalDate, LocalTime, Minutes } from '../../time/units';
 import type { OvertimeBand, OvertimeDay } from '../agreements/overtime-bands';
 import type { HourRules } from '../agreements/parameters';
 import type { ReasonEffect } from '../requests/reasons';
-import type { BreakMode, DayTimes } from '../schedules/shift-definition';
+import type { BreakMode, DayDuty, DayTimes } from '../schedules/shift-definition';
 import type { DayKind } from './plan/day-plan';
 import type { Span } from './spans';
 
@@ -113,6 +113,8 @@ export interface DayExplanation {
   paidPauses?: Span[];
   /** Planned time that fell on a holiday, and so was not expected. */
   holidayMin?: Minutes;
+  /** What was agreed for a day off. */
+  extraWork?: DayDuty;
   /** Why missed time that no request covers was deducted from pay. */
   deductedBecause?: PayrollCause;
 }

@@ -34,7 +34,13 @@ it.each([
   expect(timesOf(dueAt(time, made))).toBe(expected);
 });
 
+const cover = {
+  planChanges: { [MONDAY]: { times: null, extra: { times: times('09:00 13:00') } } },
+};
+
 it.each([
+  ['extra work on a day off', cover, '09:00 13:00'],
+  ['a leave over extra work', { ...cover, absences: [leave('medical')] }, ''],
   ['a changed plan', { planChanges: { [MONDAY]: { times: times('09:00 13:00') } } }, '09:00 13:00'],
   ['an excused afternoon', { absences: [leave('medical', '13:00')] }, '08:00 12:00'],
   ['a pre-assigned break', { shift: { ...standard, breakMode: 'preassigned' } }, '08:00 17:00'],

@@ -1,5 +1,6 @@
 import { addDays, datesIn } from '../../time/calendar';
 import type { Instant, LocalDate } from '../../time/units';
+import { asAttended } from '../hours/day/extra-work';
 import { measureDay, type DayInput } from '../hours/day/measure-day';
 import { dayInputsOf } from '../hours/settle-days';
 import { extentOf } from '../hours/spans';
@@ -46,9 +47,9 @@ export function punchesDue(timesheet: Timesheet, now: Instant, through: LocalDat
   const outlook = outlookAt(timesheet, now);
   const { date } = outlook.day;
   return [
-    ...leftOfWorkday(inputOn(date), outlook),
+    ...leftOfWorkday(asAttended(inputOn(date)), outlook),
     ...datesIn({ from: addDays(date, 1), to: through }).flatMap((later) =>
-      plannedIn(inputOn(later)),
+      plannedIn(asAttended(inputOn(later))),
     ),
   ].filter(({ at }) => at > now);
 }

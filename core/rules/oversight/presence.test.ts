@@ -11,6 +11,7 @@ import {
   punchesOn,
   shiftOf,
   standard,
+  times,
   timesheetOf,
   zone,
 } from '../hours/timesheet.fixtures';
@@ -86,3 +87,26 @@ test('a manager sees the state that the person’s own Home shows', () => {
     { seed: 5, numRuns: 300 },
   );
 });
+
+test.each([
+  ['07:00', '', 'not_due', 'start'],
+  ['08:06', '', 'absent', 'start'],
+  ['09:00', '08:00', 'present', 'break_start'],
+  ['12:30', '08:00 12:00', 'on_break', 'break_end'],
+  ['14:00', '08:00 12:00 13:00', 'present', 'end'],
+])(
+  'at %s with punches "%s", someone covering on their day off is %s',
+  (time, punched, state, kind) => {
+    const timesheet = timesheetOf(standard, {
+      punches: punchesOn(MONDAY, punched),
+      planChanges: {
+        [MONDAY]: { times: null, extra: { times: times('08:00 12:00 13:00 17:00') } },
+      },
+    });
+    const now = at(`${MONDAY} ${time}`);
+    expect(presenceAt(timesheet, now)).toMatchObject({ state, dueAt: at(`${MONDAY} 08:00`) });
+    const outlook = outlookAt(timesheet, now);
+    expect(outlook).toMatchObject({ nextPunch: { kind }, leaveAt: null, day: { expectedMin: 0 } });
+    expect(outlook.nextPunch.at).toBeLessThanOrEqual(at(`${MONDAY} 17:00`));
+  },
+);

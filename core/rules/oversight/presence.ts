@@ -1,10 +1,11 @@
 import { MINUTE_MS } from '../../time/units';
 import type { Instant, LocalDate, LocalTime, Minutes, Zone } from '../../time/units';
-import { instantOf, localDateOf } from '../../time/zone';
+import { instantOf, localDateOf, localTimeOf } from '../../time/zone';
 import { spansOf } from '../hours/plan/shift-times';
 import type { DayExplanation, SettledDay } from '../hours/settled-day';
-import { edgesOf, gapsIn, pairUp, wholeMinuteOf, type Span } from '../hours/spans';
+import { edgesOf, gapsIn, lengthOf, pairUp, wholeMinuteOf, type Span } from '../hours/spans';
 import { pauseUnderWay } from '../hours/today/breaks';
+import type { DayDuty } from '../schedules/shift-definition';
 
 /**
  * Everyone is in exactly one of these. `absent` is past the tolerance with no punch so far,
@@ -41,7 +42,19 @@ export type WatchedDay = Pick<
   SettledDay,
   'date' | 'kind' | 'times' | 'breakMode' | 'marks' | 'workedMin' | 'lateMin' | 'latePunchId'
 > &
-  Pick<DayExplanation, 'dueTimes' | 'toleranceMin'> & { dueMin: Minutes };
+  Pick<DayExplanation, 'dueTimes' | 'toleranceMin'> & {
+    dueMin: Minutes;
+    extraWork?: DayDuty | null;
+  };
+
+/** Someone who agreed to work on their day off is waited for like anyone else. */
+function withExtraWorkDue(day: WatchedDay, zone: Zone): WatchedDay {
+  if (!day.extraWork) return day;
+  const { times, dailyMin } = day.extraWork;
+  const spans = times ? spansOf(times, day.date, zone) : [];
+  const dueTimes = edgesOf(spans).map((at) => localTimeOf(at, zone));
+  return { ...day, times, dueTimes, dueMin: dailyMin ?? lengthOf(spans) };
+}
 
 function dueSpansOf({ date, times, dueTimes }: WatchedDay, zone: Zone): Span[] {
   if (!times) return [];
@@ -110,7 +123,9 @@ const NOTHING = {
 export function presenceOf(openDays: readonly WatchedDay[], now: Instant, zone: Zone): Presence {
   const today = localDateOf(now, zone);
   const midnight = instantOf(today, '00:00', zone);
-  const latestFirst = openDays.map((day) => presenceOn(day, now, zone)).reverse();
+  const latestFirst = openDays
+    .map((day) => presenceOn(withExtraWorkDue(day, zone), now, zone))
+    .reverse();
   const begun = latestFirst.find(({ date, lastPunchAt }) => date >= today && lastPunchAt !== null);
   const overnight = latestFirst.find(({ date, until }) => date < today && until >= midnight);
   const own = latestFirst.find(({ date }) => date === today);

@@ -2,7 +2,7 @@ import { isWithin } from '../../time/calendar';
 import type { LocalDate } from '../../time/units';
 import { planDay, shiftOn } from '../hours/plan/day-plan';
 import { isDayOff, shiftDutyOn, timesOf } from '../hours/plan/shift-times';
-import type { Schedule, Timesheet } from '../hours/timesheet';
+import type { ApprovedAbsence, Schedule, Timesheet } from '../hours/timesheet';
 import type { DatedPlan, DayDuty } from './shift-definition';
 import { formatDuty, formatOnCall } from './shift-text';
 
@@ -76,8 +76,10 @@ export const asExtra = (plan: DatedPlan): DatedPlan => ({
 export const isEmployedOn = ({ hiredOn, terminatedOn }: Timesheet, date: LocalDate) =>
   isWithin(date, { from: hiredOn, to: terminatedOn ?? date });
 
-export const isOnLeave = ({ absences }: Timesheet, date: LocalDate) =>
-  absences.some((leave) => leave.start === null && leave.end === null && isWithin(date, leave));
+export const isOnLeave = (
+  { absences }: { absences: readonly ApprovedAbsence[] },
+  date: LocalDate,
+) => absences.some((leave) => leave.start === null && leave.end === null && isWithin(date, leave));
 
 /** What the plans have the person work on a date, if they can be there at all. */
 export const plannedWorkOn = (timesheet: Timesheet, date: LocalDate): DayDuty | null =>

@@ -25,6 +25,7 @@ export function DayTags({ day }: { day: SettledDay }) {
         <Tag label={t(`kind.${day.kind}`)} />
       )}
       {day.planChanged && <Tag label={t('planChanged')} />}
+      {day.explanation.extraWork && <Tag tone="primary" label={t('extraWork')} />}
       {excusedMin > 0 && (
         <Tag tone="success" label={t('excused', { time: formatDuration(excusedMin) })} />
       )}

@@ -42,6 +42,10 @@ export const dayDetailTexts = defineTexts('day-details', {
     pt: 'Dia livre, além do descanso semanal: nada é previsto, e todo trabalho é hora extra comum.',
     en: 'A free day, beyond the weekly rest: nothing is expected, and all work is ordinary overtime.',
   },
+  extraAgreed: {
+    pt: 'Trabalho extra combinado: {{duty}}.',
+    en: 'Extra work agreed: {{duty}}.',
+  },
   'plan.holidayWork': {
     pt: 'Feriado com jornada prevista: o trabalho no feriado é todo extra, e não comparecer é falta.',
     en: 'A holiday with planned work: all work on the holiday is extra, and a no-show is an absence.',

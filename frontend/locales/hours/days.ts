@@ -36,6 +36,7 @@ export const dayTexts = defineTexts('days', {
   unpaid: { pt: 'Sem remuneração', en: 'Unpaid leave' },
   unexcused: { pt: 'Injustificada', en: 'Unexcused' },
   onCall: { pt: 'Sobreaviso de {{time}}', en: '{{time}} on call' },
+  extraWork: { pt: 'Trabalho extra', en: 'Extra work' },
   planChanged: { pt: 'Dia alterado', en: 'Plan changed' },
 
   'warning.overtime': warningNames.overtime,

@@ -3,6 +3,7 @@ import { countTime } from '../night';
 import type { DayExplanation, Destinations } from '../settled-day';
 import { edgesOf } from '../spans';
 import { bankLimitOf, whyDeducted } from './destinations';
+import { extraWorkOf } from './extra-work';
 import type { DayInput, MeasuredDay } from './measure-day';
 
 function explainNight({ worked, workedSpans, nightRule }: MeasuredDay): DayExplanation['night'] {
@@ -33,10 +34,12 @@ export function explain(
   const holidayMin = measured.plannedMin - measured.excusedMin - measured.expectedMin;
   const deductedMin = sent.payrollDeficitMin + sent.payrollAbsenceMin;
   const cause = deductedMin > measured.unpaidMin + measured.unexcusedMin && whyDeducted(input);
+  const extraWork = extraWorkOf(input);
   if (rules.bankCapMin !== null) explanation.bankCapMin = rules.bankCapMin;
   if (measured.worked.nightMin > 0) explanation.night = explainNight(measured);
   if (measured.paidPauses.length > 0) explanation.paidPauses = measured.paidPauses;
   if (holidayMin > 0) explanation.holidayMin = holidayMin;
+  if (extraWork) explanation.extraWork = extraWork;
   if (cause) explanation.deductedBecause = cause;
   return explanation;
 }

@@ -2,7 +2,12 @@ import { addDays, daysSinceMonday, isWithin } from '../../../time/calendar';
 import type { LocalDate, Minutes } from '../../../time/units';
 import type { OvertimeDay } from '../../agreements/overtime-bands';
 import { startingAt } from '../../schedules/rotation';
-import type { DatedPlan, DayTimes, ShiftDefinition } from '../../schedules/shift-definition';
+import type {
+  DatedPlan,
+  DayDuty,
+  DayTimes,
+  ShiftDefinition,
+} from '../../schedules/shift-definition';
 import { valueOn } from '../../versions';
 import { weeklyLimitsOn } from '../legal-limits';
 import { without, type Span } from '../spans';
@@ -40,6 +45,8 @@ export interface DayPlan {
   spans: readonly Span[];
   /** When the person is due, for their `spans` or for extra work. Punches near it are this day's. */
   presence: readonly Span[];
+  /** Work agreed for a day off. It is all credit, so none of it is expected. */
+  extra: DayDuty | null;
   /** What an hours-only day expects. */
   dailyMin: Minutes | null;
   /** The time at which work earns the holiday's rate. */
@@ -81,6 +88,7 @@ export const emptyPlan = (
   times: null,
   spans: [],
   presence: [],
+  extra: null,
   dailyMin: null,
   holiday: [],
   worksHoliday: false,
@@ -129,6 +137,7 @@ export function planDay(schedule: Schedule, date: LocalDate): DayPlan {
     times: stands ? duty.times : null,
     spans: stands ? spans : [],
     presence: extra ?? (stands ? spans : []),
+    extra: duty.extra ?? null,
     dailyMin: stands ? (duty.dailyMin ?? null) : null,
     holiday,
     worksHoliday,

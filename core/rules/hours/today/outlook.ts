@@ -1,5 +1,6 @@
 import { addDays, datesIn } from '../../../time/calendar';
 import type { Instant, LocalDate, Minutes } from '../../../time/units';
+import { asAttended } from '../day/extra-work';
 import { measureDay, type DayInput } from '../day/measure-day';
 import { settleDay } from '../day/settle-day';
 import { hasBalance } from '../plan/day-plan';
@@ -82,7 +83,7 @@ function progressOf(input: DayInput, nextShiftAt: Instant | null, now: Instant):
 
 function nextShiftAfter(date: LocalDate, inputOn: (date: LocalDate) => DayInput): Instant | null {
   const ahead = datesIn({ from: addDays(date, 1), to: addDays(date, LOOKAHEAD_DAYS) });
-  return ahead.flatMap((next) => measureDay(inputOn(next)).due)[0]?.start ?? null;
+  return ahead.flatMap((next) => measureDay(asAttended(inputOn(next))).due)[0]?.start ?? null;
 }
 
 /** The day's overtime by rate, were it over with these punches added. */
@@ -106,11 +107,12 @@ export function outlookAt(timesheet: Timesheet, instant: Instant): Outlook {
   const nextShiftAt = nextShiftAfter(date, inputOn);
 
   const day = settleDay(input, instant);
-  const progress = progressOf(input, nextShiftAt, now);
+  const progress = progressOf(asAttended(input), nextShiftAt, now);
+  const leaveAt = day.explanation.extraWork ? null : progress.leaveAt;
   const working = progress.state === 'working';
   const { workedMin, balanceMin } = working ? settleDay(withPunchesAt(input, now), instant) : day;
   const limits =
     working && hasBalance(day.kind) ? nearingLimits(input, day.expectedMin, nextShiftAt, now) : [];
   const rates = balanceMin > 0 ? ratesIfOver(timesheet, date, working ? [now] : []) : [];
-  return { ...progress, day, workedMin, balanceMin, rates, limits };
+  return { ...progress, leaveAt, day, workedMin, balanceMin, rates, limits };
 }

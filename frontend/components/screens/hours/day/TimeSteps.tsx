@@ -3,6 +3,7 @@ import { hasBalance } from '@prumo/core/rules/hours/plan/day-plan';
 import { spansOf } from '@prumo/core/rules/hours/plan/shift-times';
 import { lengthOf, type Span } from '@prumo/core/rules/hours/spans';
 import { reasonNameOf } from '@prumo/core/rules/requests/reason-names';
+import { formatDuty } from '@prumo/core/rules/schedules/shift-text';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
 import type { Minutes } from '@prumo/core/time/units';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -55,6 +56,9 @@ export function ExpectedStep({ day }: DayProps) {
   return (
     <Step title={t('stepExpected')}>
       <Text>{t(`plan.${planOf(day)}`, { shift: day.shiftName ?? '' })}</Text>
+      {explanation.extraWork && (
+        <Text>{t('extraAgreed', { duty: formatDuty(explanation.extraWork) ?? '' })}</Text>
+      )}
       {times && <SpanLines spans={spansOf(times, day.date, zone)} countedMin={plannedMin} />}
       {!times && plannedMin > 0 && (
         <LabelledValue label={t('hoursOnly')} value={formatDuration(plannedMin)} />
