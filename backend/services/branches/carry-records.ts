@@ -1,15 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import type { Employee } from '@prumo/core/contracts/employees/employees';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { laterOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { isoOf } from '@prumo/core/time/zone';
-import { and, eq, gte, inArray } from 'drizzle-orm';
+import { and, eq, gte, inArray, ne } from 'drizzle-orm';
 import { insertMany } from '../../data/bulk';
 import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { agreements } from '../../models/agreements';
 import { memberships } from '../../models/auth';
 import { positions } from '../../models/employees';
+import { requests } from '../../models/requests';
 import { vacations } from '../../models/vacations';
 import type { Actor } from '../actor';
 import { membershipHoldsAt } from '../auth/identity';
@@ -118,6 +120,33 @@ export async function carryVacations(tx: Transaction, from: Side, to: Side, date
       end,
       status,
       soldDays: start < date ? 0 : soldDays,
+    })),
+  );
+}
+
+/** Or their days would be absences there. A document stays with the company that was given it. */
+export async function carryLeaves(tx: Transaction, from: Side, to: Side, date: LocalDate) {
+  const approved = await tx
+    .select()
+    .from(requests)
+    .where(
+      and(
+        eq(requests.employeeId, from.employeeId),
+        eq(requests.status, 'approved'),
+        ne(requests.type, 'correction'),
+        gte(requests.endDate, date),
+      ),
+    );
+  await insertMany(
+    tx,
+    requests,
+    approved.map((leave) => ({
+      ...leave,
+      id: randomUUID(),
+      companyId: to.actor.companyId,
+      employeeId: to.employeeId,
+      date: laterOf(leave.date, date),
+      docFileId: null,
     })),
   );
 }

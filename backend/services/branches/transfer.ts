@@ -31,6 +31,7 @@ import { adminOf, inBothBranches, inLockOrder } from './actors';
 import { carryBank, type Side } from './carry-bank';
 import {
   agreementAt,
+  carryLeaves,
   carryLogin,
   carryVacations,
   dropLogin,
@@ -86,6 +87,7 @@ async function employmentAt(
       'sex',
       'hiredOn',
       'regime',
+      'startingWeek',
       'nfcTagId',
     ]),
     id: randomUUID(),
@@ -147,6 +149,7 @@ export async function transfer(context: Context, here: Actor, id: string, order:
     await withdrawInvites(tx, [id]);
     if (person.invitedAt) await inviteEmployees(tx, there, [newcomer.id]);
     await carryVacations(tx, from, to, date);
+    await carryLeaves(tx, from, to, date);
     const bank = await readBankBefore(tx, from, date);
     await carryBank(tx, from, to, date);
 

@@ -16,6 +16,7 @@ import { memberships } from '../../models/auth';
 import { companies, parameterVersions } from '../../models/company';
 import { positions } from '../../models/employees';
 import { payrollLayouts, payrollSettings } from '../../models/payroll';
+import { reasons } from '../../models/reasons';
 import { holidays } from '../../models/schedules/calendar';
 import { shifts, shiftVersions } from '../../models/schedules/shifts';
 import { agreementTimeline, parameterTimeline } from '../agreements/timelines';
@@ -38,10 +39,10 @@ const fromToday = <Value>(versions: Version<Value>[], today: LocalDate): Version
 ];
 
 async function copyParameters({ tx, source, companyId, today }: CopyContext) {
-  const { closingDay, retentionMonths } = source;
+  const { closingDay, retentionMonths, medicalDocumentsForAdmins } = source;
   await tx
     .update(companies)
-    .set({ closingDay, retentionMonths })
+    .set({ closingDay, retentionMonths, medicalDocumentsForAdmins })
     .where(eq(companies.id, companyId));
   const versions = await tx
     .select()
@@ -51,6 +52,20 @@ async function copyParameters({ tx, source, companyId, today }: CopyContext) {
   await copyTimelines(tx, companyId, parameterTimeline, [
     { id: companyId, versions: fromToday(versions, today) },
   ]);
+}
+
+/** Under the same ids, so that a transferred person's leave finds its reason there. */
+async function copyReasons({ tx, source, companyId }: CopyContext, withPayrollCodes: boolean) {
+  const originals = await tx.select().from(reasons).where(eq(reasons.companyId, source.id));
+  await insertMany(
+    tx,
+    reasons,
+    originals.map(({ foldedName, payrollCode, ...reason }) => ({
+      ...reason,
+      companyId,
+      payrollCode: withPayrollCodes ? payrollCode : null,
+    })),
+  );
 }
 
 async function copyPositions({ tx, source, companyId }: CopyContext) {
@@ -189,6 +204,7 @@ export async function copySetup(
   );
   const copying = { tx, source, companyId, today: localDateOf(now, source.timezone) };
   if (copy.parameters) await copyParameters(copying);
+  if (copy.parameters) await copyReasons(copying, copy.payroll);
   if (copy.positions) await copyPositions(copying);
   if (copy.shifts) await copyShifts(copying);
   if (copy.holidays) await copyHolidays(copying);

@@ -2,7 +2,7 @@ import type { PayrollLeave } from '@prumo/core/contracts/payroll/leaves';
 import { reasonNameOf } from '@prumo/core/rules/requests/reason-names';
 import { effectOf, type GivenReason } from '@prumo/core/rules/requests/reasons';
 import { daysBetween, earlierOf, laterOf } from '@prumo/core/time/calendar';
-import { and, eq, gte, lte, ne } from 'drizzle-orm';
+import { and, eq, gte, isNull, lte, ne, or } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import { employees } from '../../models/employees';
 import { requests } from '../../models/requests';
@@ -20,6 +20,10 @@ const selectApprovedAbsences = ({ db, employeeIds, range }: Coverage, companyId:
         ne(requests.type, 'correction'),
         lte(requests.date, range.to),
         gte(requests.endDate, range.from),
+        or(
+          isNull(employees.terminatedOn),
+          and(lte(requests.date, employees.terminatedOn), gte(employees.terminatedOn, range.from)),
+        ),
       ),
     )
     .orderBy(employees.foldedName, requests.date, requests.id);
@@ -34,7 +38,8 @@ export async function findLeaves({ companyId, language }: Actor, coverage: Cover
   return rows
     .filter(({ request, settings }) => settings?.payrollCode ?? isLeave(request))
     .map((row): PayrollLeave => {
-      const { id, employeeId, reasonCode, companyReason, date: from, endDate: to } = row.request;
+      const { id, employeeId, reasonCode, companyReason, date: from, endDate } = row.request;
+      const to = earlierOf(endDate, row.terminatedOn ?? endDate);
       return {
         requestId: id,
         employeeId,

@@ -31,6 +31,7 @@ export const selectRequests = (db: Queryable, cursor = NO_CURSOR) =>
       cursor,
       request: requests,
       employeeName: employees.name,
+      terminatedOn: employees.terminatedOn,
       documentType: files.contentType,
       settings: {
         limitPer: reasons.limitPer,

@@ -32,12 +32,12 @@ export const branchTexts = defineTexts('branches', {
     en: 'With no shift there, no hours are expected and no day has a balance.',
   },
   goes: {
-    pt: 'Vão junto: login, perfil de acesso, cargo, crachá NFC, férias e os adicionais e vencimentos do banco.',
-    en: 'These go too: login, role, position, NFC badge, vacations, and the bank’s rates and expiries.',
+    pt: 'Vão junto: login, perfil de acesso, cargo, crachá NFC, férias, afastamentos aprovados e os adicionais e vencimentos do banco.',
+    en: 'These go too: login, role, position, NFC badge, vacations, approved leave, and the bank’s rates and expiries.',
   },
   stays: {
-    pt: 'Refaça lá: PIN, QR code, locais próprios, equipes que lidera e afastamentos futuros.',
-    en: 'Set again there: PIN, QR code, own sites, teams that they lead, and leave still to come.',
+    pt: 'Refaça lá: PIN, QR code, locais próprios e equipes que lidera.',
+    en: 'Set again there: PIN, QR code, own sites and teams that they lead.',
   },
 
   goneTo: {

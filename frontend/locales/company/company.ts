@@ -40,8 +40,8 @@ export const companyTexts = defineTexts('company', {
   'copy.positions.hint': { pt: 'Os que estão ativos.', en: 'The active ones.' },
   'copy.parameters': { pt: 'Parâmetros', en: 'Parameters' },
   'copy.parameters.hint': {
-    pt: 'Tolerância, banco de horas, fechamento, foto e privacidade.',
-    en: 'Tolerance, time bank, closing day, photo and privacy.',
+    pt: 'Tolerância, banco de horas, fechamento, motivos, foto e privacidade.',
+    en: 'Tolerance, time bank, closing day, reasons, photo and privacy.',
   },
   'copy.holidays': { pt: 'Feriados', en: 'Holidays' },
   'copy.holidays.hint': {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { carryTransferredBanks } from '@prumo/backend/services/branches/jobs';
 import { presets } from '@prumo/core/rules/payroll/presets';
 import { ApiClient } from '@prumo/dev/server/api-client';
@@ -104,6 +105,46 @@ describe('a transfer', () => {
     expect((await bankThere(there)).due).toEqual([
       { percent: 50, minutes: 60 },
       { percent: 100, minutes: 120 },
+    ]);
+  });
+
+  test('splits a leave between the branches, so that none of it is an absence or paid twice', async () => {
+    const company = await foundCompany(server);
+    const { admin } = company;
+    const reason = await admin.post('/reasons', {
+      name: 'Curso',
+      effect: 'excuse',
+      payrollCode: '77',
+    });
+    const { id: shiftId } = await company.addShift(STANDARD_SHIFT);
+    const ana = await company.addEmployee({ shiftId, startingWeek: 2, trackedFrom: '2027-03-22' });
+    await admin.post('/requests', {
+      id: randomUUID(),
+      employeeId: ana.id,
+      type: 'absence',
+      date: '2027-03-22',
+      endDate: '2027-03-31',
+      reasonCode: reason.id,
+      text: 'Curso de panificação',
+      approve: true,
+    });
+    const branch = await openBranch(company, {
+      copyFrom: { companyId: company.id, payroll: true },
+    });
+    const there = await admin.post(`/employees/${ana.id}/transfer`, {
+      companyId: branch.id,
+      teamId: branch.team.id,
+      shiftId: (await branch.admin.get('/shifts')).items[0].id,
+      date: '2027-03-29',
+    });
+
+    expect(there).toMatchObject({ startingWeek: 2, trackedFrom: '2027-03-29' });
+    const { days } = await branch.admin.get(`/employees/${there.id}/mirror?month=2027-03`);
+    expect(days.slice(-3)).toMatchObject(Array(3).fill({ absent: false, excusedMin: 480 }));
+    const leavesOf = async (client) => (await client.get('/payroll/totals?month=2027-03')).leaves;
+    expect(await leavesOf(admin)).toMatchObject([{ to: '2027-03-28', days: 7, payrollCode: '77' }]);
+    expect(await leavesOf(branch.admin)).toMatchObject([
+      { from: '2027-03-29', days: 3, payrollCode: '77' },
     ]);
   });
 
