@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { formWith } from '@prumo/dev/server/api-client';
+import { punchLine } from '@prumo/dev/server/clock-files';
 import { expect, test } from 'vitest';
 import { foundCompany } from '../support/company';
 import { csvOf, importInto, staffRows } from '../support/staff-sheets';
@@ -14,6 +16,10 @@ test('the release’s second thread takes uploads, and gives answers, files, ref
 
   await importInto(company, csvOf(staffRows(600)));
   expect((await get('/dashboard')).body).toMatchObject({ headcount: 600 });
+  const clock = await company.admin.post('/clocks', { name: 'Portaria', serial: '1' });
+  const line = punchLine('671', { nsr: 1, time: `${thisYear - 1}-06-01 08:00`, worker: '42' });
+  const streamed = await company.admin.post(`/clocks/${clock.id}/import`, formWith(line));
+  expect(streamed).toMatchObject({ unmatched: 1 });
 
   const afd = await get(afdPath);
   expect(afd.headers.get('content-disposition')).toContain('AFD');

@@ -36,7 +36,7 @@ test('an inspector checks a receipt and gets the pack, and an altered punch show
   await expect(shown(page, 'The ledger is intact')).toBeVisible();
   await tamper(server, `update punches set at = at + '1 hour' where id = '${punch.id}'`);
   await button(page, 'Check again').click();
-  await expect(shown(page, 'NSR 3 (Maria Conceição, 01/03/2027 09:03)')).toBeVisible();
+  await expect(shown(page, 'NSR 3 · Maria Conceição · 01/03/2027 09:03')).toBeVisible();
 
   await page.goto(checkUrl);
   await expect(shown(page, 'Punch not confirmed')).toBeVisible();

@@ -38,7 +38,7 @@ async function importClockFile({ page, server, walk, say }) {
     subject: shown(page, say('Import finished', 'Importação concluída')),
   });
 
-  await walk.open(`/clocks/import/${clock.id}`);
+  await page.reload();
   await walk.inspectDialog(
     'unlink',
     say('Unlink from Marcos Tavares', 'Desvincular de Marcos Tavares'),
