@@ -10,6 +10,7 @@ export const auditChecks = [
   'clock_punches',
   'annulments',
   'corrections',
+  'bank_entries',
   'seals',
   'signatures',
 ] as const;

@@ -44,9 +44,12 @@ export const auditTexts = defineTexts('audit', {
     pt: 'Cada linha traz a mesma pessoa e o mesmo horário da sua marcação.',
     en: 'Each line has the same person and time as its punch.',
   },
-  'name.annulments': { pt: 'Anulações e aceites', en: 'Annulments and acceptances' },
+  'name.annulments': {
+    pt: 'Marcações anuladas, aceitas ou movidas',
+    en: 'Annulled, accepted or moved punches',
+  },
   'about.annulments': {
-    pt: 'Autor, data e motivo de cada um são os do histórico de alterações.',
+    pt: 'Autor, data e motivo de cada uma são os do histórico de alterações.',
     en: 'The author, time and reason of each are those in the change log.',
   },
   'name.clock_punches': { pt: 'Marcações de relógios', en: 'Hardware clocks’ punches' },
@@ -58,6 +61,11 @@ export const auditTexts = defineTexts('audit', {
   'about.corrections': {
     pt: 'Cada marcação incluída mantém o motivo com que foi aprovada.',
     en: 'Each added punch keeps the reason that it was approved with.',
+  },
+  'name.bank_entries': { pt: 'Lançamentos no banco de horas', en: 'Time bank entries' },
+  'about.bank_entries': {
+    pt: 'Cada lançamento e cada acerto desfeito confere com o histórico de alterações.',
+    en: 'Each entry, and each undone settlement, agrees with the change log.',
   },
   'name.seals': { pt: 'Meses fechados', en: 'Closed months' },
   'about.seals': {

@@ -109,7 +109,10 @@ test('the audit finds a bank entry that was slipped into a closed month', async 
     reason: 'Agreed',
   });
   await tamper(server, hers(`update bank_entries set date = '2027-03-10' where HERS`));
-  expect(await breaks()).toEqual(['seals differs_from_seal Ana Lima 2027-03']);
+  expect(await breaks()).toEqual([
+    'bank_entries altered Ana Lima 2027-04-05',
+    'seals differs_from_seal Ana Lima 2027-03',
+  ]);
 });
 
 test('reopening and closing again keeps the first seal, and the audit intact', async () => {

@@ -3,7 +3,9 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../../data/database';
 import { changeLog } from '../../../models/change-log';
 import { seals, signatures } from '../../../models/closing';
+import { postedBankEntries, undoneSettlements } from '../../../models/hours';
 import { annulments, driftAcceptances, punches } from '../../../models/ledger';
+import { punchMoves } from '../../../models/punch-moves';
 import { requests } from '../../../models/requests';
 import type { Finding } from './findings';
 
@@ -27,6 +29,18 @@ const verdicts = (companyId: string, action: string, table: SQL): Sides => ({
     from ${entries(companyId, 'punch', action)}`,
 });
 
+/** A punch can be moved more than once, so its moves are compared as one list. */
+const movedPunches = (companyId: string): Sides => ({
+  stored: sql`select punch_id as id, move.employee_id, jsonb_agg(
+        jsonb_build_array(move.account_id, move.created_at, move.reason, move.workday)
+        order by move.position) as facts
+    from ${punchMoves} move join ${punches} on id = punch_id where company_id = ${companyId}
+    group by 1, 2`,
+  logged: sql`select subject_id as id, employee_id, max(to_date) as date, jsonb_agg(
+        jsonb_build_array(account_id, at, reason, changes #> '{workday,to}') order by position) as facts
+    from ${entries(companyId, 'punch', 'moved')} group by 1, 2`,
+});
+
 const addedPunches = (companyId: string): Sides => ({
   stored: sql`select id, employee_id, jsonb_build_array(account_id, reason) as facts
     from ${punches} where company_id = ${companyId} and nsr is null and source = 'manual'`,
@@ -42,6 +56,27 @@ const approvedCorrections = (companyId: string): Sides => ({
   logged: sql`select subject_id as id, employee_id, to_date as date, changes #> '{reasonCode,to}' as facts
     from ${entries(companyId, 'request', 'approved')} and changes #>> '{requestType,to}' = 'correction'
       and subject_id not in (select subject_id from ${entries(companyId, 'request', 'cancelled')})`,
+});
+
+/** The log has the origin as its one key, and the minutes as people read them. */
+const postedEntries = (companyId: string): Sides => ({
+  stored: sql`select id, employee_id,
+      jsonb_build_array(employee_id, date, origin, minutes, created_at, reason) as facts
+    from ${postedBankEntries} where company_id = ${companyId}`,
+  logged: sql`select subject_id as id, employee_id, to_date as date,
+      (select jsonb_build_array(employee_id, to_date, key,
+          extract(epoch from replace(value ->> 'to', '−', '-')::interval) / 60, at, reason)
+        from jsonb_each(changes)) as facts
+    from ${entries(companyId, 'bank_entry', 'created')}`,
+});
+
+const undoneEntries = (companyId: string): Sides => ({
+  stored: sql`select id, employee_id, jsonb_build_array(undone.created_at, undone.reason) as facts
+    from ${postedBankEntries} entry join ${undoneSettlements} undone using (settlement_id)
+    where entry.company_id = ${companyId}`,
+  logged: sql`select subject_id as id, employee_id, to_date as date,
+      jsonb_build_array(at, reason) as facts
+    from ${entries(companyId, 'bank_entry', 'annulled')}`,
 });
 
 /** The first release kept a voided signature only in the log. */
@@ -77,8 +112,11 @@ export async function checkAgainstLog(db: Queryable, companyId: string): Promise
   return [
     ...(await compare(db, 'annulments', verdicts(companyId, 'annulled', sql`${annulments}`))),
     ...(await compare(db, 'annulments', verdicts(companyId, 'accepted', acceptances))),
+    ...(await compare(db, 'annulments', movedPunches(companyId))),
     ...(await compare(db, 'corrections', addedPunches(companyId))),
     ...(await compare(db, 'corrections', approvedCorrections(companyId))),
+    ...(await compare(db, 'bank_entries', postedEntries(companyId))),
+    ...(await compare(db, 'bank_entries', undoneEntries(companyId))),
     ...(await compare(db, 'signatures', givenSignatures(companyId))),
   ];
 }

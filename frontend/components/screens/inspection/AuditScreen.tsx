@@ -41,6 +41,7 @@ const icons: Record<AuditCheck, Glyph> = {
   clock_punches: hardwareClockIcon,
   annulments: cancel,
   corrections: clockEdit,
+  bank_entries: screenIcons.Bank,
   seals: lock,
   signatures: drawPen,
 };
