@@ -11,7 +11,7 @@ import { appendRecords } from '../ledger/records';
 import { randomToken } from '../secrets';
 import { changeHours, hoursTransaction, type HoursTransaction } from '../hours/change-hours';
 import { assertChoosable, refuseDuplicateEmployee } from './checks';
-import { assertStartAllowed } from './employment-dates';
+import { assertBornBeforeHiring, assertStartAllowed } from './employment-dates';
 import { employeeRecord, pinHashOf } from './identifiers';
 import { inviteEmployees } from './invite';
 import { readEmployee } from './read';
@@ -88,6 +88,7 @@ export async function insertEmployees(
 export const addEmployee = (context: Context, actor: Actor, fields: EmployeeFields) =>
   hoursTransaction(context, actor, async (tx) => {
     const id = randomUUID();
+    assertBornBeforeHiring(fields);
     assertStartAllowed(actor.today, fields);
     await assertChoosable(tx, actor, fields);
     const records = await insertEmployees(context, tx, actor, [{ ...fields, id }]);

@@ -10,7 +10,7 @@ import { appendRecords } from '../ledger/records';
 import { notingWithdrawals } from './badges/withdrawals';
 import { assertChoosable, refuseDuplicateEmployee } from './checks';
 import { ledgerRecordsOf, logEntriesOf } from './edit-trail';
-import { lastDayAfter, trackedDaysChanged } from './employment-dates';
+import { assertBornBeforeHiring, lastDayAfter, trackedDaysChanged } from './employment-dates';
 import { pinHashOf } from './identifiers';
 import { inviteEmployees, withdrawInvites } from './invite';
 import { assertKeySparesAdmins, syncMembership } from '../auth/membership';
@@ -69,6 +69,7 @@ export async function editEmployee(
   }
 
   const after = await readEmployee(tx, actor, id);
+  if (change.birthDate ?? change.hiredOn) assertBornBeforeHiring(after);
   await changeHours(tx, actor, {
     days: await trackedDaysChanged(tx, actor, before, after),
     log: logEntriesOf(before, after, pin),

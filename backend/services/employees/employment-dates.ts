@@ -33,6 +33,14 @@ export function lastDayAfter(before: Standing, change: Partial<Standing>): strin
   return terminatedOn;
 }
 
+export const isBornTooLate = (birthDate: string | null | undefined, hiredOn: string) =>
+  birthDate != null && birthDate >= hiredOn;
+
+export function assertBornBeforeHiring(person: { birthDate?: string | null; hiredOn: string }) {
+  if (isBornTooLate(person.birthDate, person.hiredOn))
+    throw new Refusal('born_after_hiring', { field: 'birthDate' });
+}
+
 type Start = Pick<Employee, 'hiredOn' | 'trackedFrom'>;
 
 /** Labour claims reach back five years, and each tracked day is stored. */

@@ -140,10 +140,6 @@ const ofARow = {
     pt: 'O ano está certo? Falta mais de um ano para esta admissão.',
     en: 'Is the year right? This hiring date is over a year away.',
   },
-  import_born_after_hiring: {
-    pt: 'O nascimento deve ser anterior à admissão. Confira o ano.',
-    en: 'The birth date must come before the hiring date. Check the year.',
-  },
   import_last_day_ahead: {
     pt: 'A importação não marca desligamentos. Deixe a célula vazia e informe o último dia no cadastro da pessoa.',
     en: 'An import sets no last day. Leave the cell empty, and give it in the person’s record.',

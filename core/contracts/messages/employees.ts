@@ -30,6 +30,10 @@ export const employeeMessages = {
     pt: 'A data não pode ser anterior à admissão.',
     en: 'The date cannot be before the hiring date.',
   },
+  born_after_hiring: {
+    pt: 'O nascimento deve ser anterior à admissão. Confira o ano.',
+    en: 'The birth date must come before the hiring date. Check the year.',
+  },
   tracked_too_early: {
     pt: 'A apuração recua no máximo {years} anos. Use {earliest:date} ou uma data posterior.',
     en: 'Tracking goes back {years} years at most. Use {earliest:date} or a later date.',

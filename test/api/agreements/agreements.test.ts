@@ -38,6 +38,17 @@ test('a regime changes from a date on', async () => {
   expect((await person.mirror()).totals).toMatchObject({ payrollOvertimeMin: 60, bankMin: 60 });
 });
 
+test('a birth date must come before the hiring date', async () => {
+  const unborn = { birthDate: '2090-05-17' };
+  await expect(work(STANDARD, { 1: null }, unborn)).rejects.toMatchObject(atField('birthDate'));
+  const { id } = await work(STANDARD, { 1: null }, { birthDate: '1990-05-17' });
+  for (const change of [unborn, { hiredOn: '1990-01-08' }]) {
+    await expect(admin.patch(`/employees/${id}`, change)).rejects.toMatchObject(
+      atField('birthDate'),
+    );
+  }
+});
+
 test.each([
   [{ overtime: [band(60, { days: [] })] }, 'overtime.0.days'],
   [{ overtime: [band(undefined)] }, 'overtime.0.percent'],

@@ -4,7 +4,7 @@ import { addMonthsToDate, earlierOf } from '@prumo/core/time/calendar';
 import { formatBalance } from '@prumo/core/time/minutes';
 import type { LocalDate } from '@prumo/core/time/units';
 import { folded } from '@prumo/core/folded';
-import { daysBetweenStarts, tooEarlyStart } from '../../employment-dates';
+import { daysBetweenStarts, isBornTooLate, tooEarlyStart } from '../../employment-dates';
 import { ENDS_UNFINISHED } from '../file/paged-report';
 import { doubtedHolder } from './identity';
 import { refuse, type ImportContext, type RowStep } from './step';
@@ -102,8 +102,8 @@ function checkIdentity({ row, person, changes }: RowStep, { directory }: ImportC
 function checkDates({ row, person, changes }: RowStep, { actor }: ImportContext) {
   if (changes.hiredOn && changes.hiredOn > addMonthsToDate(actor.today, 12))
     refuse(row, 'hiredOn', 'import_hired_far_ahead');
-  if (changes.birthDate && changes.birthDate >= (changes.hiredOn ?? person?.hiredOn ?? actor.today))
-    refuse(row, 'birthDate', 'import_born_after_hiring');
+  if (isBornTooLate(changes.birthDate, changes.hiredOn ?? person?.hiredOn ?? actor.today))
+    refuse(row, 'birthDate', 'born_after_hiring');
   if (changes.terminatedOn) refuse(row, 'terminatedOn', 'import_last_day_ahead');
 }
 
