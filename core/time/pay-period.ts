@@ -28,3 +28,13 @@ export function payMonthOf(date: LocalDate, calendar: PayCalendar): Month {
   const month = monthOf(date);
   return date > lastDayOf(month, calendar) ? addMonths(month, 1) : month;
 }
+
+/** The whole periods that hold a range's first date, its last, and those between. */
+export function payPeriodsIn({ from, to }: DateRange, calendar: PayCalendar) {
+  const lastMonth = payMonthOf(to, calendar);
+  const periods: (DateRange & { month: Month })[] = [];
+  for (let month = payMonthOf(from, calendar); month <= lastMonth; month = addMonths(month, 1)) {
+    periods.push({ month, ...payPeriod(month, calendar) });
+  }
+  return periods;
+}

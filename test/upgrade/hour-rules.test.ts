@@ -28,3 +28,18 @@ test.each(['ana', 'gil', 'lia'])(
     );
   },
 );
+
+test('back pay says which months the first release closed', async () => {
+  const late = { from: '2027-03-01', rules: { bankEnabled: false } };
+  const { people } = await admin.post('/agreements/differences', late);
+  expect(
+    people.find(({ employeeId }) => employeeId === cast.people.ana).differences[0],
+  ).toMatchObject({
+    olderVersion: true,
+  });
+  const file = await admin.attempt('POST', '/agreements/differences/export', {
+    ...late,
+    format: 'csv',
+  });
+  expect(file.bytes.toString()).toMatch(/older version of Prumo|versão anterior do Prumo/);
+});

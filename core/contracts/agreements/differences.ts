@@ -38,6 +38,8 @@ const difference = z.object({
   item: z.union([payItem, z.literal('bank')]),
   closed: z.number(),
   agreed: z.number(),
+  /** An older version of Prumo closed it, so it also differs by how the two count hours. */
+  olderVersion: z.boolean(),
 });
 export type Difference = z.infer<typeof difference>;
 

@@ -32,3 +32,8 @@ const TIME_BANK = { pt: 'Banco de horas', en: 'Time bank' };
 
 export const differenceName = (item: PayItem | 'bank', language: Language) =>
   item === 'bank' ? TIME_BANK[language] : payItemName(item, language);
+
+export const OLDER_VERSION_NOTE = {
+  pt: 'Inclui dias fechados por uma versão anterior do Prumo: parte da diferença pode vir de correções no cálculo, e não destas regras.',
+  en: 'Includes days closed by an older version of Prumo: part of the difference may come from corrections to the calculation, not from these rules.',
+};

@@ -5,7 +5,7 @@ import {
   type LateRules,
   type PersonDifferences,
 } from '@prumo/core/contracts/agreements/differences';
-import { differenceName } from '@prumo/core/rules/agreements/late-rules';
+import { differenceName, OLDER_VERSION_NOTE } from '@prumo/core/rules/agreements/late-rules';
 import { isCountedItem } from '@prumo/core/rules/payroll/pay-items';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { useDownload } from '../../hooks/api/useDownload';
@@ -40,6 +40,11 @@ function DifferenceLines({ month, differences }: { month?: string; differences: 
           as={isCountedItem(item) ? 'count' : 'hours'}
         />
       ))}
+      {differences.some(({ olderVersion }) => olderVersion) && (
+        <Text variant="bodySmall" tone="neutral">
+          {OLDER_VERSION_NOTE[language]}
+        </Text>
+      )}
     </Stack>
   );
 }

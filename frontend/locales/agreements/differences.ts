@@ -36,8 +36,8 @@ export const differenceTexts = defineTexts('differences', {
     en: 'Had it applied over the last {{count}} days',
   },
   savedFrom: {
-    pt: 'A data alcança meses fechados, que ficam como estão. A mudança será salva a partir de {{date}}.',
-    en: 'The date reaches closed months, which stay as they are. The change will be saved from {{date}}.',
+    pt: 'A data alcança meses fechados, que ficam como estão. A mudança será salva a partir de {{date}}. As diferenças abaixo cobrem todos os dias anteriores, mesmo os de quem ainda está em aberto.',
+    en: 'The date reaches closed months, which stay as they are. The change will be saved from {{date}}. The differences below cover all the days before that, even for people who are still open.',
   },
   closedMonths: { pt: 'Meses fechados', en: 'Closed months' },
   openDays: { pt: 'Dias em aberto', en: 'Open days' },

@@ -116,3 +116,30 @@ describe('closed months under rules that were signed late', () => {
     expect(people).toMatchObject([{ employeeId: ana.id, differences: expected }]);
   });
 });
+
+it('a leaver closed ahead of the team leaves no day between back pay and saving', async () => {
+  const { admin, hire, dismiss, payroll } = await openOffice(server);
+  const LONG = '08:00 12:00 13:00 18:00';
+  const leaver = await hire('Caio', { '2027-03-30': ON_TIME });
+  const duda = await hire('Duda', { '2027-03-30': LONG, '2027-03-31': LONG });
+  await dismiss(leaver, '2027-03-30');
+  const [period] = (await admin.get('/periods?month=2027-03')).items;
+  await admin.post(`/periods/${period.id}/close`, { employeeIds: [leaver.id], acknowledged: true });
+
+  const rules = { bankEnabled: false };
+  expect(await admin.post('/agreements/differences', { from, rules })).toMatchObject({
+    through: '2027-03-30',
+    people: [
+      {
+        name: 'Duda',
+        differences: [
+          { item: 'overtime50', closed: 0, agreed: 60, olderVersion: false },
+          { item: 'bank', closed: 60, agreed: 0 },
+        ],
+      },
+    ],
+  });
+  await admin.patch('/parameters', { ...rules, effectiveFrom: '2027-03-31' });
+  const { totals } = (await payroll()).people.find(({ employeeId }) => employeeId === duda.id);
+  expect(totals.overtime50).toBe(60);
+});

@@ -1,7 +1,7 @@
 import type { PlanRewrite } from '@prumo/core/contracts/hours/plan-rewrites';
 import type { PayTotals } from '@prumo/core/rules/payroll/pay-items';
-import { addMonths, earlierOf, isWithin, laterOf } from '@prumo/core/time/calendar';
-import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
+import { earlierOf, isWithin, laterOf } from '@prumo/core/time/calendar';
+import { payPeriodsIn } from '@prumo/core/time/pay-period';
 import type { DateRange, Minutes } from '@prumo/core/time/units';
 import { loadPayCalendar } from '../../../data/closed-periods';
 import { findClosings, type SealedMonth } from '../../../data/closings';
@@ -34,14 +34,8 @@ const hasRecords = ({ days }: MirrorSheet) =>
 
 async function loadPeriods({ db, actor, range }: SettledOrder, ids: string[]) {
   const calendar = await loadPayCalendar(db, actor.companyId);
-  const lastMonth = payMonthOf(range.to, calendar);
   const periods = [];
-  for (
-    let month = payMonthOf(range.from, calendar);
-    month <= lastMonth;
-    month = addMonths(month, 1)
-  ) {
-    const whole = payPeriod(month, calendar);
+  for (const { month, ...whole } of payPeriodsIn(range, calendar)) {
     const dates = { from: laterOf(whole.from, range.from), to: earlierOf(whole.to, range.to) };
     const bankOf = await loadMirrorBanks(db, ids, dates);
     const rewritesOf = await loadPlanRewrites(db, ids, dates);

@@ -1,12 +1,20 @@
 import type { LateRules } from '@prumo/core/contracts/agreements/differences';
-import { earlierOf, monthOf } from '@prumo/core/time/calendar';
-import type { DateRange, LocalDate, Month } from '@prumo/core/time/units';
+import { WORKDAY_REACH } from '@prumo/core/rules/hours/plan/workday-reach';
+import { addDays, earlierOf, laterOf, monthOf } from '@prumo/core/time/calendar';
+import { payPeriodsIn } from '@prumo/core/time/pay-period';
+import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import { and, eq, gte, or, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../../data/bulk';
+import { loadPayCalendar } from '../../../data/closed-periods';
 import type { Queryable } from '../../../data/database';
 import { inForceOn } from '../../../data/dated';
+import { onlyRow } from '../../../data/errors';
 import { isEmployedIn } from '../../../data/period-people';
-import { periodMembers } from '../../../models/closing';
+import { firstPunchOn } from '../../../data/punch-status';
+import { SEAL_VERSION } from '../../../data/seals/format';
+import { isMembersSeal } from '../../../data/seals/read';
+import { subquery } from '../../../data/subquery';
+import { periodMembers, periods, seals } from '../../../models/closing';
 import { assignments, employees } from '../../../models/employees';
 import type { Actor } from '../../actor';
 
@@ -26,46 +34,68 @@ function wasCovered({ agreementId, employeeIds, from }: LateRules) {
   return agreementId ? isUnder(agreementId, gte(assignments.effectiveTo, from)) : sql`true`;
 }
 
-type Period = DateRange & { month: Month };
-
-const personColumns = (late: LateRules, today: LocalDate) => ({
-  employeeId: employees.id,
-  name: employees.name,
-  registration: employees.registration,
-  joins: sql<boolean>`${joinsOn(late, today)}`,
-});
-
 const isCovered = ({ companyId, today }: Actor, late: LateRules) =>
   and(eq(employees.companyId, companyId), or(joinsOn(late, today), wasCovered(late)));
 
-function findWithClosedMonths(db: Queryable, actor: Actor, late: LateRules) {
-  const { month, firstDay, lastDay } = periodMembers;
-  return db
-    .select({
-      ...personColumns(late, actor.today),
-      months: sql<Period[]>`json_agg(
-        json_build_object('month', ${month}, 'from', ${firstDay}, 'to', ${lastDay}) order by ${month})`,
-      // A leaver who was closed early holds up nothing after their last day.
-      through: sql<LocalDate>`max(case when ${lastDay} < ${actor.today} then ${lastDay}
-        else least(${lastDay}, ${employees.terminatedOn}) end)::text`,
-    })
+/** The last day that is closed for anyone whom the rules reach. They can be saved only after it. */
+async function findLastClosedDay(db: Queryable, actor: Actor, late: LateRules) {
+  const { lastDay, periodId } = periodMembers;
+  // A leaver who was closed ahead of their team holds up nothing after their last day.
+  const lastClosed = sql`case when exists (select from ${periods} where ${periods.id} = ${periodId})
+    then ${lastDay} else least(${lastDay}, ${employees.terminatedOn}) end`;
+  const rows = await db
+    .select({ through: sql<LocalDate | null>`max(${lastClosed})::text` })
     .from(employees)
     .innerJoin(periodMembers, eq(periodMembers.employeeId, employees.id))
-    .where(and(isCovered(actor, late), gte(lastDay, late.from)))
-    .groupBy(employees.id)
-    .orderBy(employees.foldedName, employees.id);
+    .where(and(isCovered(actor, late), gte(lastDay, late.from)));
+  return onlyRow(rows).through;
 }
 
-/** In the order of their names, those whom the rules reach, each with the periods to work out. */
-export async function findCovered(db: Queryable, actor: Actor, late: LateRules) {
-  if (!late.to) return findWithClosedMonths(db, actor, late);
-  const to = earlierOf(late.to, actor.today);
-  const period = { month: monthOf(to), from: late.from, to };
-  if (period.from > to) return [];
-  const people = await db
-    .select(personColumns(late, actor.today))
+const closedByOlderVersion = subquery<DateRange[]>`select coalesce(
+    json_agg(json_build_object('from', first_day, 'to', last_day)), '[]')
+  from ${periodMembers} join ${seals} on ${isMembersSeal}
+  where ${periodMembers.employeeId} = ${employees.id} and ${seals.version} < ${SEAL_VERSION}`;
+
+const selectPeople = (db: Queryable, actor: Actor, late: LateRules, range: DateRange) =>
+  db
+    .select({
+      employeeId: employees.id,
+      name: employees.name,
+      registration: employees.registration,
+      joins: subquery<boolean>`${joinsOn(late, actor.today)}`,
+      trackedFrom: subquery<LocalDate | null>`coalesce(
+        ${employees.trackedFrom}, ${firstPunchOn(actor.zone)})::text`,
+      olderSeals: closedByOlderVersion,
+    })
     .from(employees)
-    .where(and(isCovered(actor, late), isEmployedIn(period)))
+    .where(and(isCovered(actor, late), isEmployedIn(range)))
     .orderBy(employees.foldedName, employees.id);
-  return people.map((person) => ({ ...person, months: [period], through: to }));
+
+/**
+ * In the order of their names, those whom the rules reach, each with the periods to work out. Days
+ * that are open for one person and closed for another are among them, since no saving reaches those.
+ */
+export async function findCovered(db: Queryable, actor: Actor, late: LateRules) {
+  const to = late.to ? earlierOf(late.to, actor.today) : await findLastClosedDay(db, actor, late);
+  if (!to || to < late.from) return [];
+  const range = { from: late.from, to };
+  const calendar = await loadPayCalendar(db, actor.companyId);
+  const periodsSince = (trackedFrom: LocalDate) => {
+    if (late.to) return [{ month: monthOf(to), ...range }];
+    // A first punch's workday can start before its calendar date.
+    const from = laterOf(late.from, addDays(trackedFrom, -WORKDAY_REACH.after));
+    return payPeriodsIn({ from, to }, calendar).map((period) => ({
+      ...period,
+      to: earlierOf(period.to, to),
+    }));
+  };
+
+  const people = await selectPeople(db, actor, late, range);
+  return people.flatMap(({ trackedFrom, olderSeals, ...person }) => {
+    const months = (trackedFrom ? periodsSince(trackedFrom) : []).map((period) => ({
+      ...period,
+      olderVersion: olderSeals.some((seal) => seal.from <= period.to && seal.to >= period.from),
+    }));
+    return months.length > 0 ? { ...person, months } : [];
+  });
 }

@@ -1,6 +1,6 @@
 import type { exportDifferences } from '@prumo/core/contracts/agreements/differences';
 import type { BodyOf } from '@prumo/core/contracts/endpoint';
-import { differenceName } from '@prumo/core/rules/agreements/late-rules';
+import { differenceName, OLDER_VERSION_NOTE } from '@prumo/core/rules/agreements/late-rules';
 import { isCountedItem } from '@prumo/core/rules/payroll/pay-items';
 import { settingOf } from '@prumo/core/rules/payroll/settings';
 import { spreadsheetDownload } from '../../../plumbing/spreadsheets/download';
@@ -25,6 +25,8 @@ const words = {
   closedDays: { pt: 'Dias fechados', en: 'Days as closed' },
   agreedDays: { pt: 'Dias pelo acordo', en: 'Days as agreed' },
   differenceDays: { pt: 'Diferença em dias', en: 'Difference in days' },
+  note: { pt: 'Observação', en: 'Note' },
+  olderVersion: OLDER_VERSION_NOTE,
 };
 
 const figures = ['closed', 'agreed', 'difference'] as const;
@@ -72,6 +74,10 @@ export async function downloadDifferences(
     ...columnsIn('Hours'),
     ...columnsIn('Days'),
   ];
+  if (rows.some(({ olderVersion }) => olderVersion)) {
+    const value = (row: Row) => (row.olderVersion ? say('olderVersion') : null);
+    columns.push({ header: say('note'), type: 'text', value });
+  }
   return spreadsheetDownload(`${say('file')}-${late.from}`, format, {
     title: say('title'),
     columns,

@@ -5,7 +5,6 @@ import { LOOKBACK_DAYS } from '@prumo/core/rules/hours/day/warnings';
 import { payItemsAmong } from '@prumo/core/rules/payroll/pay-items';
 import { payOfDays } from '@prumo/core/rules/payroll/pay-of-days';
 import { daysBetween, earlierOf, laterOf } from '@prumo/core/time/calendar';
-import type { Month } from '@prumo/core/time/units';
 import { chunk } from 'es-toolkit/array/chunk';
 import pLimit from 'p-limit';
 import type { Queryable } from '../../../data/database';
@@ -28,10 +27,18 @@ const BATCHES_AT_ONCE = 3;
 const idsOf = (people: { employeeId: string }[]) => people.map(({ employeeId }) => employeeId);
 
 type Pay = ReturnType<typeof payOfDays>;
+type Covered = Awaited<ReturnType<typeof findCovered>>[number];
+type Period = Covered['months'][number];
 
-const differencesIn = (month: Month, closed: Pay, agreed: Pay): Difference[] =>
+const differencesIn = ({ month, olderVersion }: Period, closed: Pay, agreed: Pay): Difference[] =>
   [...payItemsAmong(Object.keys({ ...closed, ...agreed })), 'bank' as const]
-    .map((item) => ({ month, item, closed: closed[item] ?? 0, agreed: agreed[item] ?? 0 }))
+    .map((item) => ({
+      month,
+      olderVersion,
+      item,
+      closed: closed[item] ?? 0,
+      agreed: agreed[item] ?? 0,
+    }))
     .filter((figures) => figures.closed !== figures.agreed);
 
 /** People who only go back to the parameters take them as they were on each date. */
@@ -47,13 +54,11 @@ async function rulesOf(
   return rules ?? agreementRules.parse(today);
 }
 
-type Covered = Awaited<ReturnType<typeof findCovered>>[number];
-
 function differencesOf({ months }: Covered, days: Resettled, reducedNightHours: boolean) {
   const terms = { terminatedOn: days.terminatedOn, reducedNightHours };
   return months.flatMap((period) =>
     differencesIn(
-      period.month,
+      period,
       payOfDays(days.stored, period, terms),
       payOfDays(days.resettled, period, terms),
     ),
@@ -87,7 +92,7 @@ export async function findDifferences(context: Context, actor: Actor, late: Late
 
   const batches = chunk(covered, Math.ceil(DAYS_AT_ONCE / (daysBetween(from, to) + LOOKBACK_DAYS)));
   return {
-    through: covered.map((person) => person.through).reduce(laterOf),
+    through: to,
     people: (await pLimit(BATCHES_AT_ONCE).map(batches, workOut)).flat(),
   };
 }
