@@ -1,4 +1,5 @@
 import type { Employee } from '@prumo/core/contracts/employees/employees';
+import type { LocalDate } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
 import { transfers } from '../models/branches';
 import { companies } from '../models/company';
@@ -13,6 +14,10 @@ export const transferredTo = subquery<Employee['transferredTo']>`
   from ${transfers} join ${employees} there on there.id = ${transfers.toEmployeeId}
   join ${companies} branch on branch.id = there.company_id
   where ${transfers.fromEmployeeId} = ${employees.id}`;
+
+/** Null unless it began with a transfer. */
+export const arrivedOn = subquery<LocalDate | null>`select ${transfers.date} from ${transfers}
+  where ${transfers.toEmployeeId} = ${employees.id}`;
 
 /** Itself and those that it continues, each as `employment_id` with the last date that is its own. */
 export const employmentsSoFar = sql`(with recursive chain(employment_id, through) as (

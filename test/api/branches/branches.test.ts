@@ -148,6 +148,24 @@ describe('a transfer', () => {
     ]);
   });
 
+  test('puts the person on one branch’s roster at a time', async () => {
+    const { company, admin, ana, branch, transfer } = await twoBranches();
+    const shift = await branch.admin.post('/shifts', {
+      ...STANDARD_SHIFT,
+      name: 'Quartas',
+      weekDays: [3],
+    });
+    const workdaysAt = async ({ admin: client, team }) =>
+      (await client.get(`/rosters/${team.id}/2027-05`)).people.flatMap(({ days }) =>
+        days.filter(({ kind }) => kind === 'work').map(({ date }) => date.slice(-2)),
+      );
+    await transfer({ date: '2027-05-17', shiftId: shift.id });
+    expect(await workdaysAt(company)).toEqual(['05', '12']);
+    expect(await workdaysAt(branch)).toEqual(['19', '26']);
+    await admin.post(`/employees/${ana.id}/transfer/cancel`, {});
+    expect(await workdaysAt(branch)).toEqual([]);
+  });
+
   test('can be recorded after both branches have closed the month before it', async () => {
     const { admin, branch, transfer, bankHere, bankThere } = await twoBranches();
     await branch.addEmployee();

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { STANDARD_SHIFT } from '../../support/company';
 import { download, pagesOf } from '../../support/documents';
 import { correction, foundTeam, NIGHT_SHIFT } from '../../support/requests';
 import { useServer } from '../../support/use-server';
@@ -107,4 +108,22 @@ test('a voided signature that only the log keeps is listed with the others', asy
     /em 02\/02\/2027 às 09:00.*reaberto em 03\/02\/2027.*dia 9.*(ab){32}.*extra do dia 4/,
   );
   expect(text).not.toContain('For admins');
+});
+
+test('a rotating shift is told with the person’s own days off', async () => {
+  const { id: shiftId } = await company.addShift({
+    ...STANDARD_SHIFT,
+    name: 'Loja',
+    weekDays: [0, 1, 2, 3, 4, 5, 6],
+    rotation: {
+      startsOn: '2027-03-01',
+      daysOff: [
+        [6, 0],
+        [1, 2],
+      ],
+    },
+  });
+  const { id } = await company.addEmployee({ shiftId, startingWeek: 2, hiredOn: '2027-04-01' });
+  const text = (await pagesOf((await download(admin, `/employees/${id}/dossier`)).bytes)).join();
+  expect(text).toMatch(/revezamento, desde 22\/02\/2027: Semana 1: sáb, dom Semana 2: seg, ter/i);
 });

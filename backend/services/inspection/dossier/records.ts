@@ -77,6 +77,7 @@ export const selectAnnulments = (
       punchId: punches.id,
       at: punches.at,
       nsr: punches.nsr,
+      clockNsr: punches.clockNsr,
       authorName: accounts.name,
       createdAt: annulments.createdAt,
     })

@@ -27,6 +27,7 @@ export async function loadStretches(db: Queryable, employeeId: string, range: Da
       shift: shiftVersions.value,
       agreementName: agreements.name,
       regime: assignments.regime,
+      startingWeek: assignments.startingWeek,
       authorNames,
     })
     .from(assignments)

@@ -48,10 +48,10 @@ function annulments(dossier: Dossier): List {
       ['Motivo', 3],
       ['Anulada por', 3],
     ],
-    rows: dossier.annulments.map(({ punchId, at, nsr, authorName, createdAt }) => ({
+    rows: dossier.annulments.map(({ punchId, at, nsr, clockNsr, authorName, createdAt }) => ({
       cells: [
         stamp(dossier, null, at),
-        String(nsr ?? ''),
+        clockNsr === null ? String(nsr ?? '') : `${clockNsr}\n(relógio)`,
         reasons.get(punchId) ?? '',
         stamp(dossier, authorName, createdAt),
       ],

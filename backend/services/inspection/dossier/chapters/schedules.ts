@@ -1,8 +1,9 @@
 import { regimeNames } from '@prumo/core/rules/employees/regime-names';
 import { describeRewrites } from '@prumo/core/rules/hours/plan/rewrite-text';
+import { startingAt } from '@prumo/core/rules/schedules/rotation';
 import type { ShiftDefinition } from '@prumo/core/rules/schedules/shift-definition';
 import { formatDayTimes, formatDuty, formatOnCall } from '@prumo/core/rules/schedules/shift-text';
-import { dayFirst, monthOf, rangeText } from '@prumo/core/time/calendar';
+import { dayFirst, mondayOf, monthOf, rangeText } from '@prumo/core/time/calendar';
 import { compact } from 'es-toolkit/array/compact';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { weekdays } from '../../mirror/wording';
@@ -27,6 +28,18 @@ function shiftLines({ start, end, cycle, weekDays, weekdayTimes, ...shift }: Shi
   ];
 }
 
+function rotationLines({ rotation }: ShiftDefinition, startingWeek: number) {
+  if (!rotation) return [];
+  const { startsOn, daysOff } = startingAt(rotation, startingWeek);
+  return [
+    `Folgas em revezamento, desde ${dayFirst(mondayOf(startsOn))}:`,
+    ...daysOff.map(
+      (days, index) =>
+        `Semana ${index + 1}: ${days.map((day) => weekdays[day]).join(', ') || 'nenhuma'}`,
+    ),
+  ];
+}
+
 const stretches = (dossier: Dossier): List => ({
   title: 'Escalas, equipes e acordos',
   columns: [
@@ -39,7 +52,13 @@ const stretches = (dossier: Dossier): List => ({
   rows: dossier.stretches.map(({ shift, shiftName, agreementName, regime, ...stretch }) => ({
     cells: [
       rangeText(stretch),
-      shift ? compact([shiftName, ...shiftLines(shift)]).join('\n') : 'Sem escala',
+      shift
+        ? compact([
+            shiftName,
+            ...shiftLines(shift),
+            ...rotationLines(shift, stretch.startingWeek),
+          ]).join('\n')
+        : 'Sem escala',
       stretch.teamName,
       compact([
         agreementName ?? 'Da empresa',
