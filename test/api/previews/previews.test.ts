@@ -50,10 +50,11 @@ test('a preview of any change saves nothing, and tells exactly what saving then 
   const moved = new Set();
 
   async function request(method, path, body) {
+    // Read first, since any read settles stale days and so may queue a notice of a real one.
+    const before = await shownFigures(team, person);
     const inputs = await storedInputs();
     const previewed = await team.admin.attempt(method, `${path}?dryRun=true`, body);
     expect(await storedInputs()).toEqual(inputs);
-    const before = await shownFigures(team, person);
     const saved = await team.admin.attempt(method, path, body);
     expect(saved.status, path).toBe(previewed.status);
     if (saved.status >= 400) return expect([409, 422]).toContain(saved.status);

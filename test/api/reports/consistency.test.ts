@@ -88,7 +88,7 @@ async function inAej({ cpf }) {
     marks: theirs('05')
       .filter((record) => record[4] !== 'D')
       .map((record) => Date.parse(record[2])),
-    absentDays: ofKind('2').length,
+    unexcusedDays: ofKind('2').length,
     bankMin: sum(ofKind('3').map((record) => (record[5] === '1' ? 1 : -1) * record[4])),
   };
 }
@@ -121,7 +121,8 @@ async function expectAgreement(person) {
   });
   expect(await inAej(person)).toEqual({
     marks: days.flatMap((day) => day.punches.map(({ at }) => Date.parse(at))),
-    absentDays: totals.absentDays,
+    // Neither a no-show that the bank took, nor approved unpaid leave.
+    unexcusedDays: days.filter((day) => day.absent && !day.bankMin && !day.unpaidMin).length,
     // The AEJ has no code for a payout.
     bankMin: bank.balanceMin - bank.openingMin + bank.paidMin,
   });
