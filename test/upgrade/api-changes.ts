@@ -1,5 +1,6 @@
 import { deburr } from 'es-toolkit/string/deburr';
 import { expect } from 'vitest';
+import manifest from '../../package.json' with { type: 'json' };
 
 // The only ways in which an answer may differ from the first release's. Each is an upgrade step in
 // the changelog. Fields that were added need no entry.
@@ -90,6 +91,7 @@ export function asWrittenToday(path, lines) {
   return lines
     .filter((line) => !NOT_UNEXCUSED.includes(line))
     .map((line) => line.replace(/^(99\|.*)\|23\|1$/, '$1|22|1'))
+    .map((line) => line.replace('08|Prumo|1.0.0|', `08|Prumo|${manifest.version}|`))
     .flatMap(withDayInLieu)
     .map(withNamedReason)
     .map(withPaddedNumbers);
