@@ -1,5 +1,6 @@
 import { dropWaitingJobs, foundTeam, SMALL_PDF } from '../support/requests';
 import { button, expect, field, shown, signIn, signOut, test } from './support/fixtures';
+import { loseReply, pressTwiceAtOnce } from './support/lost-replies';
 import { enrol, prepareGate, typeDetails } from './support/terminal';
 
 test('a manager leaves their own month open; it is closed, signed on paper and reopened alone', async ({
@@ -68,7 +69,11 @@ test('someone reads their month at the terminal, in its zone, and signs it with 
   await typeDetails(page, '101', '0042');
   await expect(shown(page, '11:30')).toBeVisible();
   await button(page, 'Sign closing').click();
-  await button(page.getByRole('dialog'), 'Sign').click();
+  const sign = button(page.getByRole('dialog'), 'Sign');
+  await page.route('**/terminal/signatures', loseReply, { times: 1 });
+  await sign.dblclick();
+  await expect(shown(page, 'could not be reached')).toBeVisible();
+  await pressTwiceAtOnce(sign);
   await expect(shown(page, 'Mirror signed')).toBeVisible();
 
   expect((await company.admin.get('/periods/signers?month=2027-03')).items).toMatchObject([

@@ -1,6 +1,6 @@
 import { absence, foundTeam, SMALL_PDF } from '../support/requests';
 import { button, expect, field, fillIn, shown, signIn, signOut, test } from './support/fixtures';
-import { choose, chooseFile, follow } from './support/forms/steps';
+import { choose, chooseFile, follow } from './support/steps';
 
 test('an admin’s new reason is used offline, with its limit and its document', async ({
   page,

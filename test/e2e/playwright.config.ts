@@ -3,7 +3,7 @@ import { chromiumOptions } from '@prumo/dev/server/chromium';
 
 export default defineConfig({
   globalSetup: ['../support/template-database.ts', './support/web-builds.ts'],
-  outputDir: '../../test-results',
+  outputDir: '../../test-results/journeys',
   workers: 2,
   // On a shared machine a browser can stall. A test that passes only then is listed as flaky.
   retries: process.env.CI ? 1 : 0,

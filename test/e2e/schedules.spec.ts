@@ -63,7 +63,7 @@ test('one action fills the year’s holidays, and a local one is added beside th
   await button(page, 'New holiday').click();
   await fillIn(page, { 'Holiday name': 'Padroeira', Date: '02022027' });
   await button(page, 'Save').click();
-  await expect(button(page, '2 Feb Padroeira Local Tuesday')).toBeVisible();
+  await expect(button(page, '02/02/2027 Tuesday Padroeira Local')).toBeVisible();
 });
 
 test('saved parameters hold from their date, and a wrong one is named at its field', async ({

@@ -1,6 +1,7 @@
 import { datesIn, weekdayOf } from '@prumo/core/time/calendar';
 import { foundCompany } from '../support/company';
 import { button, expect, field, shown, signIn, test } from './support/fixtures';
+import { loseReply } from './support/lost-replies';
 
 const FRIDAY = '2027-04-02';
 
@@ -66,7 +67,6 @@ test('a clerk slips, undoes it through a lost reply, excuses a power cut and pag
   await button(page, 'Treat the days').click();
   await expect(page.getByRole('grid')).toBeFocused();
 
-  const loseReply = (route) => route.fetch().then(() => route.abort());
   await page.route('**/treatment/steps', loseReply, { times: 1 });
   await keyboard.press('Enter');
   await expect(shown(page, 'No connection: 1 unsaved')).toBeVisible();

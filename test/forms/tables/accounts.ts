@@ -1,6 +1,6 @@
-import { companyDetails, freshEmail, PASSWORD } from '../../../support/company';
-import { field } from '../fixtures';
-import { authenticatorFrom } from '../second-factor';
+import { companyDetails, freshEmail, PASSWORD } from '../../support/company';
+import { field, signOut } from '../../e2e/support/fixtures';
+import { authenticatorFrom } from '../../e2e/support/second-factor';
 
 const companyFields = (name) => ({
   'Legal name': name,
@@ -8,13 +8,16 @@ const companyFields = (name) => ({
   'Workplace address': 'Rua A, 1',
 });
 
-export async function accountForms({ server, company }) {
+export async function accountForms({ server, company, me }) {
   const { email } = await company.addEmployee({ email: freshEmail() });
   const withoutEmail = await company.addEmployee();
   const { code } = await company.admin.post(`/employees/${withoutEmail.id}/activation-code`);
   const { credential } = await company.admin.post('/terminals', { name: 'Portaria' });
-  const openLink = (path) => async (page) =>
-    page.goto(`${path}?token=${await server.lastTokenOf(email)}`);
+  const openLink =
+    (path, to = email) =>
+    async (page) =>
+      page.goto(`${path}?token=${await server.lastTokenOf(to)}`);
+  const founder = freshEmail();
   let nextCode;
   const readKey = async (page) => (nextCode = await authenticatorFrom(page, server));
   const typeCode = (page) => field(page, 'Verification code').fill(nextCode());
@@ -22,13 +25,25 @@ export async function accountForms({ server, company }) {
   return {
     'start two-step': [['/profile', 'Turn on', { Password: PASSWORD }], 'Continue', 'Copy the key'],
     'turn two-step on': [[readKey, typeCode], 'Turn on', /\d{5}-\d{5}/],
+    'sign in with a code': [
+      [
+        'I have kept them',
+        signOut,
+        '/profile',
+        { 'E-mail': me.email, Password: PASSWORD },
+        'Sign in',
+        typeCode,
+      ],
+      'Sign in',
+      'Sign out',
+    ],
     'turn two-step off': [
-      ['I have kept them', 'Turn off', { Password: PASSWORD }, typeCode],
+      ['Turn off', { Password: PASSWORD }, typeCode],
       'Turn off',
       'Verification turned off',
     ],
     'sign up': [
-      ['Sign out', '/sign-up', { 'Your name': 'Rui', 'E-mail': freshEmail(), Password: PASSWORD }],
+      [signOut, '/sign-up', { 'Your name': 'Rui', 'E-mail': founder, Password: PASSWORD }],
       'Create account',
       'Legal name',
     ],
@@ -42,34 +57,40 @@ export async function accountForms({ server, company }) {
       'Create the branch',
       'Branch created',
     ],
+    'ask for e-mail proof': [['/profile'], 'Send the link', 'Link sent'],
+    'prove an e-mail': [[openLink('/profile', founder)], 'Confirm now', 'E-mail confirmed'],
     'change password': [
-      ['/profile', { 'Current password': PASSWORD, 'New password': `${PASSWORD}!` }],
+      [{ 'Current password': PASSWORD, 'New password': `${PASSWORD}!` }],
       'Change the password',
       'Password changed',
     ],
     'accept an invite': [
-      ['Sign out', openLink('/invite'), newPassword],
+      [signOut, openLink('/invite'), newPassword],
       'Accept the invite',
       'Sign out',
     ],
     'forgot password': [
-      ['Sign out', '/forgot-password', { 'E-mail': email }],
+      [signOut, '/forgot-password', { 'E-mail': email }],
       'Send the link',
       'the link will arrive',
     ],
     'reset password': [[openLink('/reset-password'), newPassword], 'Save and sign in', 'Sign out'],
-    'sign in': [['Sign out', { 'E-mail': email, Password: PASSWORD }], 'Sign in', 'Sign out'],
     activate: [
       [
-        'Sign out',
+        signOut,
         `/activate?companyCode=${company.code}&code=${code}`,
         { CPF: withoutEmail.cpf, ...newPassword },
       ],
       'Activate and sign in',
       'Sign out',
     ],
+    'sign in by CPF': [
+      [signOut, 'CPF', { 'Company code': company.code, CPF: withoutEmail.cpf, Password: PASSWORD }],
+      'Sign in',
+      'Sign out',
+    ],
     'enrol a terminal': [
-      ['Sign out', '/enrol-terminal', { 'Terminal credential': credential }],
+      [signOut, '/enrol-terminal', { 'Terminal credential': credential }],
       'Enrol',
       'Portaria',
     ],

@@ -1,5 +1,5 @@
 import { punchLine } from '@prumo/dev/server/clock-files';
-import { choose, chooseFile } from './steps';
+import { choose, chooseFile } from '../../e2e/support/steps';
 
 const CLOCK_FILE = punchLine('1510', { nsr: 1, time: '2027-04-02 08:00', worker: '42' });
 
@@ -17,5 +17,6 @@ export async function clockForms({ company }) {
       'Import 1 punch',
     ],
     'import a clock’s file': [[], 'Import 1 punch', 'The new punches are in the mirrors.'],
+    'unlink the id': [[(page) => page.reload(), 'Unlink from Caio Prado'], 'Unlink', 'Id unlinked'],
   };
 }

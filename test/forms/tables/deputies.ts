@@ -1,4 +1,4 @@
-import { choose } from './steps';
+import { choose } from '../../e2e/support/steps';
 
 export async function deputyForms({ company }) {
   await company.addManager();

@@ -1,4 +1,4 @@
-import { button, fillIn } from '../fixtures';
+import { button, expect, fillIn, shown } from './fixtures';
 
 /** The topmost dialog, or else the page. */
 export async function inFront(page) {
@@ -19,11 +19,17 @@ export const chooseFile = (name, mimeType, content) => async (page) => {
   await (await chooser).setFiles({ name, mimeType, buffer: Buffer.from(content) });
 };
 
+export const seeing = (text) => (page) => expect(shown(page, text)).toBeVisible();
+
+export const isGone = (text) => (page) => expect(shown(page, text)).toBeHidden();
+
+export const isAddress = (step) => typeof step === 'string' && step.startsWith('/');
+
 /** A step is an address to open, a button's name, fields to fill in, or a function of the page. */
 export async function follow(page, steps) {
   for (const step of steps) {
     if (typeof step === 'function') await step(page);
-    else if (typeof step === 'string' && step.startsWith('/')) await page.goto(step);
+    else if (isAddress(step)) await page.goto(step);
     else if (typeof step === 'string' || step instanceof RegExp)
       await button(page, step).last().click();
     else await fillIn(await inFront(page), step);

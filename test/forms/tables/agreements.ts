@@ -15,6 +15,7 @@ export async function agreementForms({ company }) {
       'Save',
       'Changes saved',
     ],
+    'deactivate it': [[`/agreements/edit/${id}`, 'Deactivate'], 'Deactivate', 'Record deactivated'],
     settle: [['/bank-settlement', 'All credit', 'Settle'], 'Confirm', 'Bank settled: 1 person'],
     'undo a settlement': [['Undo', { Reason: 'A slip' }], 'Undo', 'Settlement undone'],
     'move a punch': [

@@ -1,18 +1,13 @@
-import { freshEmail } from '../../../support/company';
-import { csvOf } from '../../../support/staff-sheets';
-import { choose, chooseFile, tick } from './steps';
+import { freshEmail } from '../../support/company';
+import { csvOf } from '../../support/staff-sheets';
+import { choose, chooseFile, isGone, tick } from '../../e2e/support/steps';
 
 const CREATED = ['Save', 'Record created'];
 const SAVED = ['Save', 'Changes saved'];
 
 export async function setupForms({ company }) {
-  const team = await company.addTeam();
   const terminal = await company.addTerminal();
   return {
-    'new team': [['/teams/edit', { 'Team name': 'Loja' }], ...CREATED],
-    'edit a team': [[`/teams/edit/${team.id}`, { 'Team name': 'Caixa ' }], ...SAVED],
-    deactivate: [[`/teams/edit/${team.id}`, 'Deactivate'], 'Deactivate', 'Record deactivated'],
-    reactivate: [[], 'Reactivate', 'Record reactivated'],
     'new position': [['/positions/edit', { 'Position title': 'Padeiro' }], ...CREATED],
     'new site': [
       ['/sites/edit', { 'Site name': 'Centro', Latitude: '-23.5', Longitude: '-46.6' }],
@@ -35,6 +30,7 @@ export async function setupForms({ company }) {
       'Issue',
       'Terminal credential',
     ],
+    'stop waiting for a device': [['Mark as settled'], 'Stop waiting', isGone('may hold punches')],
     parameters: [['/parameters', { 'Closing day': '20' }], ...SAVED],
     'company details': [
       ['/company', 'Edit the company’s details', { 'Legal name': 'Padaria Nova' }],
@@ -86,12 +82,17 @@ export async function peopleForms({ company }) {
       'Change cancelled',
     ],
     'activation code': [[`/employees/${bia.id}`], 'Make an activation code', company.code],
-    leave: [
-      [`/employees/${bia.id}`, 'Deactivate', { 'Last day of work': '02042027' }],
-      'Deactivate',
-      'Employed from',
+    leave: [['Deactivate', { 'Last day of work': '02042027' }], 'Deactivate', 'Employed from'],
+    'correct the last day': [
+      [`/employees/${bia.id}`, 'Correct the last day', { 'Last day of work': '01042027' }],
+      'Save',
+      'Last day corrected',
     ],
-    'undo leaving': [[`/employees/${bia.id}`, 'Reactivate'], 'Reactivate', /^Deactivate$/],
+    'undo leaving': [['Reactivate'], 'Reactivate', /^Deactivate$/],
+    'edit an employee': [
+      [`/employees/edit/${bia.id}`, { 'Full name': 'Bia Reis Lopes' }],
+      ...SAVED,
+    ],
     'new vacation': [
       [
         '/vacations/edit',
@@ -104,21 +105,6 @@ export async function peopleForms({ company }) {
       ['/payroll/employees', /Ana Lima/, { 'Payroll code': '77' }],
       'Save',
       'Code 77',
-    ],
-    'invite an admin': [
-      [
-        '/company',
-        'Invite an outsider',
-        { 'Full name': 'Rita', 'E-mail': freshEmail(), CPF: '52998224725' },
-      ],
-      'Send the invite',
-      /^Invited$/,
-    ],
-    'withdraw an invite': [[/^Withdraw/], 'Withdraw', 'Admins and accountants'],
-    'make an API key': [
-      ['/company', 'New key', { 'Name of the key': 'Folha' }],
-      'Create the key',
-      /^prumo_/,
     ],
   };
 }
