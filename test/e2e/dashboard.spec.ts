@@ -60,6 +60,7 @@ test('a manager accepts a drifted punch, and swaps that day with a colleague’s
   await button(page, 'Swap').click();
   await button(page, 'Swap with').click();
   await page.getByRole('radio', { name: 'Rui Prado' }).click();
+  await field(page, /^Date of the return/).fill('02042027');
   await field(page, 'Reason').fill('She covered for him');
   await button(page, 'Save').click();
   await expect(shown(page, 'Day swapped')).toBeVisible();
