@@ -77,7 +77,7 @@ const selectPeople = (db: Queryable, actor: Actor, late: LateRules, range: DateR
  */
 export async function findCovered(db: Queryable, actor: Actor, late: LateRules) {
   const to = late.to ? earlierOf(late.to, actor.today) : await findLastClosedDay(db, actor, late);
-  if (!to || to < late.from) return [];
+  if (!to || to < late.from) return { through: null, covered: [] };
   const range = { from: late.from, to };
   const calendar = await loadPayCalendar(db, actor.companyId);
   const periodsSince = (trackedFrom: LocalDate) => {
@@ -91,11 +91,12 @@ export async function findCovered(db: Queryable, actor: Actor, late: LateRules) 
   };
 
   const people = await selectPeople(db, actor, late, range);
-  return people.flatMap(({ trackedFrom, olderSeals, ...person }) => {
+  const covered = people.flatMap(({ trackedFrom, olderSeals, ...person }) => {
     const months = (trackedFrom ? periodsSince(trackedFrom) : []).map((period) => ({
       ...period,
       olderVersion: olderSeals.some((seal) => seal.from <= period.to && seal.to >= period.from),
     }));
     return months.length > 0 ? { ...person, months } : [];
   });
+  return { through: to, covered };
 }

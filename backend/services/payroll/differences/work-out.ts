@@ -27,7 +27,7 @@ const BATCHES_AT_ONCE = 3;
 const idsOf = (people: { employeeId: string }[]) => people.map(({ employeeId }) => employeeId);
 
 type Pay = ReturnType<typeof payOfDays>;
-type Covered = Awaited<ReturnType<typeof findCovered>>[number];
+type Covered = Awaited<ReturnType<typeof findCovered>>['covered'][number];
 type Period = Covered['months'][number];
 
 const differencesIn = ({ month, olderVersion }: Period, closed: Pay, agreed: Pay): Difference[] =>
@@ -69,8 +69,8 @@ function differencesOf({ months }: Covered, days: Resettled, reducedNightHours: 
 export async function findDifferences(context: Context, actor: Actor, late: LateRules) {
   if (late.employeeIds) await assertOwnStaff(context.db, actor, late.employeeIds);
   const rules = await rulesOf(context.db, actor, late);
-  const covered = await findCovered(context.db, actor, late);
-  if (covered.length === 0) return { through: null, people: [] };
+  const { through, covered } = await findCovered(context.db, actor, late);
+  if (covered.length === 0) return { through, people: [] };
 
   const months = covered.flatMap((person) => person.months);
   const from = laterOf(late.from, months.map((month) => month.from).reduce(earlierOf));
@@ -92,7 +92,7 @@ export async function findDifferences(context: Context, actor: Actor, late: Late
 
   const batches = chunk(covered, Math.ceil(DAYS_AT_ONCE / (daysBetween(from, to) + LOOKBACK_DAYS)));
   return {
-    through: to,
+    through,
     people: (await pLimit(BATCHES_AT_ONCE).map(batches, workOut)).flat(),
   };
 }
