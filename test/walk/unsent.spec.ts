@@ -1,5 +1,5 @@
 import { RULES_VERSION, RULES_VERSION_HEADER } from '@prumo/core/contracts/server/rules-version';
-import { button, expect, shown } from '../e2e/support/fixtures';
+import { button, expect, shown, signIn } from '../e2e/support/fixtures';
 import { companyDetails, foundCompany } from '../support/company';
 import { spaced } from './support/companies';
 import { describeIn, signInAs, test } from './support/fixtures';
@@ -45,3 +45,23 @@ async function unsentPunch({ page, context, server, walk }) {
 }
 
 for (const look of looks) describeIn(look, () => test('an unsent punch', unsentPunch));
+
+test('a browser that was closed while it first set up its storage still keeps a punch', async ({
+  page,
+  context,
+  server,
+}) => {
+  const company = await foundCompany(server);
+  await company.admin.patch('/parameters', { photoRequired: false });
+  const ana = await company.addUser();
+  await page.goto('/api/health');
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    await pool.getFileHandle('first', { create: true });
+  });
+  await context.route('**/api/punches', (route) => route.abort());
+  await signIn(page, ana.email, '/punch');
+  await button(page, 'Punch now').click();
+  await expect(shown(page, /pending NSR/)).toBeVisible();
+});
