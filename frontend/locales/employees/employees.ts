@@ -16,12 +16,13 @@ export const employeeTexts = defineTexts('employees', {
   cpf: { pt: 'CPF', en: 'CPF' },
   pis: { pt: 'PIS', en: 'PIS' },
   registration: { pt: 'Matrícula', en: 'Registration number' },
+  showAll: { pt: 'Nascimento, sexo e regime', en: 'Birth date, sex and regime' },
   birthDateHint: {
-    pt: 'Para avisar do trabalho noturno de menores.',
+    pt: 'Para alertar sobre trabalho noturno de menores.',
     en: 'To warn of night work by a minor.',
   },
   sexHint: {
-    pt: 'Para avisar da folga quinzenal aos domingos.',
+    pt: 'Para alertar sobre a folga quinzenal aos domingos.',
     en: 'To warn when a fortnightly Sunday off is due.',
   },
   notGiven: { pt: 'Não informado', en: 'Not given' },
@@ -31,7 +32,7 @@ export const employeeTexts = defineTexts('employees', {
   },
   work: { pt: 'Trabalho', en: 'Work' },
   hiredOn: { pt: 'Data de admissão', en: 'Hiring date' },
-  trackedFrom: { pt: 'Apurar desde', en: 'Track from' },
+  trackedFrom: { pt: 'Início do controle', en: 'Track from' },
   trackedFromHint: {
     pt: 'Em branco, vale o dia do primeiro ponto.',
     en: 'If left blank, it is the day of the first punch.',
@@ -133,7 +134,7 @@ export const employeeTexts = defineTexts('employees', {
     en: 'The message to {{address}} was refused on {{date}}. Check the address, and correct it if need be.',
   },
   'mailRefused.account': {
-    pt: 'A mensagem para {{address}} foi recusada em {{date}}. Peça à pessoa que verifique a caixa de e-mail. Os comprovantes continuam no app.',
+    pt: 'A mensagem para {{address}} foi recusada em {{date}}. Peça à pessoa que verifique a caixa de e-mail. Os comprovantes continuam no aplicativo.',
     en: 'The message to {{address}} was refused on {{date}}. Ask them to check their mailbox. Their receipts are still in the app.',
   },
 
@@ -154,7 +155,7 @@ export const employeeTexts = defineTexts('employees', {
   },
   lastDay: { pt: 'Último dia de trabalho', en: 'Last day of work' },
   lastDayHint: {
-    pt: 'O acesso ao app termina no fim desse dia de trabalho.',
+    pt: 'O acesso ao aplicativo termina no fim desse dia de trabalho.',
     en: 'App access ends when that workday does.',
   },
   lastDayOn: { pt: 'Último dia: {{date}}', en: 'Last day: {{date}}' },

@@ -3,13 +3,17 @@ import { defineTexts } from '../texts';
 export const rotationTexts = defineTexts('rotation', {
   rotates: { pt: 'Folgas em revezamento', en: 'Rotating days off' },
   rotatesHint: {
-    pt: 'Para folgas que mudam a cada semana, como um domingo sim, outro não. Dê horário acima a todo dia em que se pode trabalhar.',
-    en: 'For days off that change each week, such as every second Sunday. Give times above to every day that can be worked.',
+    pt: 'Como um domingo sim, outro não.',
+    en: 'Such as every second Sunday.',
+  },
+  rotatingHint: {
+    pt: 'Informe acima o horário de todos os dias em que pode haver trabalho.',
+    en: 'Give times above to every day that can be worked.',
   },
   daysOffIn: { pt: 'Folgas da semana {{week}}', en: 'Days off in week {{week}}' },
   addWeek: { pt: 'Mais uma semana', en: 'Add a week' },
-  removeWeek: { pt: 'Tirar a última', en: 'Remove the last' },
-  startsOn: { pt: 'Um dia da semana 1', en: 'A date in week 1' },
+  removeWeek: { pt: 'Remover a última', en: 'Remove the last' },
+  startsOn: { pt: 'Uma data da semana 1', en: 'A date in week 1' },
   startsOnHint: {
     pt: 'No cadastro de cada pessoa, você escolhe em que semana ela começa.',
     en: 'Each person’s record says at which week they start.',

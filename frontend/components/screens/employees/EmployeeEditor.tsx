@@ -1,6 +1,8 @@
+import plus from '@iconify-icons/mdi/plus';
 import { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
 import { regimes, sexes } from '@prumo/core/rules/employees/person';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useHasAgreements } from '../../../hooks/agreements/useHasAgreements';
 import { useSites } from '../../../hooks/sites/useSites';
@@ -11,6 +13,7 @@ import { changeFieldTexts } from '../../../locales/change-log/change-fields';
 import { commonTexts } from '../../../locales/common';
 import { employeeTexts } from '../../../locales/employees/employees';
 import { siteTexts } from '../../../locales/sites/sites';
+import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { DateField, RecordField, RecordsField, SelectField, TextField } from '../../forms/fields';
 import { RecordEditor } from '../../forms/RecordEditor';
@@ -22,7 +25,9 @@ import { AccessSection } from './AccessSection';
 import { employeeSchema, formValuesOf, lateAssignment, type SectionProps } from './employee-form';
 import { StartingWeekField } from './StartingWeekField';
 
-function Identity({ form }: SectionProps) {
+type Props = SectionProps & { inFull: boolean };
+
+function Identity({ form, inFull, onShowAll }: Props & { onShowAll: () => void }) {
   const t = useTexts(employeeTexts);
   const nameOf = useTexts(changeFieldTexts);
   return (
@@ -33,33 +38,43 @@ function Identity({ form }: SectionProps) {
         <TextField form={form} name="registration" label={t('registration')} autoCorrect={false} />
         <TextField form={form} name="pis" label={t('pis')} mask="pis" optional />
       </Grid>
-      <Grid>
-        <DateField
-          form={form}
-          name="birthDate"
-          label={nameOf('field.birthDate')}
-          hint={t('birthDateHint')}
-          optional
+      {inFull ? (
+        <Grid>
+          <DateField
+            form={form}
+            name="birthDate"
+            label={nameOf('field.birthDate')}
+            hint={t('birthDateHint')}
+            optional
+          />
+          <SelectField
+            form={form}
+            name="sex"
+            label={nameOf('field.sex')}
+            hint={t('sexHint')}
+            optional
+            options={[
+              { value: '', label: t('notGiven') },
+              ...sexes.map((value) => ({ value, label: nameOf(`sex.${value}`) })),
+            ]}
+          />
+        </Grid>
+      ) : (
+        <Button
+          mode="text"
+          icon={plus}
+          label={t('showAll')}
+          onPress={onShowAll}
+          style={{ alignSelf: 'flex-start' }}
         />
-        <SelectField
-          form={form}
-          name="sex"
-          label={nameOf('field.sex')}
-          hint={t('sexHint')}
-          optional
-          options={[
-            { value: '', label: t('notGiven') },
-            ...sexes.map((value) => ({ value, label: nameOf(`sex.${value}`) })),
-          ]}
-        />
-      </Grid>
+      )}
     </FormSection>
   );
 }
 
 const dated = ['shiftId', 'regime', 'startingWeek', 'teamId', 'agreementId', 'siteIds'] as const;
 
-function Work({ form, person }: SectionProps) {
+function Work({ form, person, inFull }: Props) {
   const t = useTexts(employeeTexts);
   const common = useTexts(commonTexts);
   const format = useFormat();
@@ -89,7 +104,6 @@ function Work({ form, person }: SectionProps) {
           noneLabel={t('noShift')}
           hint={shiftId ? undefined : t('shiftHint')}
         />
-        <StartingWeekField form={form} />
         <RecordField
           form={form}
           name="positionId"
@@ -97,15 +111,15 @@ function Work({ form, person }: SectionProps) {
           label={common('position')}
           noneLabel={common('none')}
         />
-      </Grid>
-      <Grid>
-        <SelectField
-          form={form}
-          name="regime"
-          label={nameOf('field.regime')}
-          hint={regime === 'standard' ? undefined : t('regimeHint')}
-          options={regimes.map((value) => ({ value, label: nameOf(`regime.${value}`) }))}
-        />
+        {inFull && (
+          <SelectField
+            form={form}
+            name="regime"
+            label={nameOf('field.regime')}
+            hint={regime === 'standard' ? undefined : t('regimeHint')}
+            options={regimes.map((value) => ({ value, label: nameOf(`regime.${value}`) }))}
+          />
+        )}
         {hasAgreements && (
           <RecordField
             form={form}
@@ -116,6 +130,7 @@ function Work({ form, person }: SectionProps) {
           />
         )}
       </Grid>
+      <StartingWeekField form={form} />
       {hasSites && (
         <RecordsField
           form={form}
@@ -149,6 +164,22 @@ function Work({ form, person }: SectionProps) {
   );
 }
 
+/** The facts that only some warnings need stay out of the way until someone asks for them. */
+function EmployeeFields(props: SectionProps) {
+  const { form, person } = props;
+  const [inFull, setInFull] = useState(
+    Boolean(person && (person.birthDate ?? person.sex ?? person.regime !== 'standard')),
+  );
+  return (
+    <>
+      <Identity {...props} inFull={inFull} onShowAll={() => setInFull(true)} />
+      <Work {...props} inFull={inFull} />
+      <AccessSection {...props} />
+      <BadgeSection form={form} employee={person} />
+    </>
+  );
+}
+
 export function EmployeeEditor() {
   const t = useTexts(employeeTexts);
   const today = useCurrentDate();
@@ -162,14 +193,7 @@ export function EmployeeEditor() {
       lateRulesOf={(changes, id) => lateAssignment(changes, [id])}
       deactivatedElsewhere
     >
-      {(form, person) => (
-        <>
-          <Identity form={form} person={person} />
-          <Work form={form} person={person} />
-          <AccessSection form={form} person={person} />
-          <BadgeSection form={form} employee={person} />
-        </>
-      )}
+      {(form, person) => <EmployeeFields form={form} person={person} />}
     </RecordEditor>
   );
 }

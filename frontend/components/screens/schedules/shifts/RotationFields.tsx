@@ -61,7 +61,7 @@ export function RotationFields({ form }: { form: ShiftForm }) {
     <>
       <Switch
         label={t('rotates')}
-        hint={t('rotatesHint')}
+        hint={t(weeks.length > 0 ? 'rotatingHint' : 'rotatesHint')}
         value={weeks.length > 0}
         onChange={(on) => (on ? setWeeks([[], []]) : set(null))}
       />
