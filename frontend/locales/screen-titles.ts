@@ -73,7 +73,7 @@ export const screenTitles = defineTexts('screen-titles', {
   Vacations: { pt: 'Férias', en: 'Vacations' },
   MyVacations: { pt: 'Minhas férias', en: 'My vacations' },
   VacationRequest: { pt: 'Pedir férias', en: 'Ask for a vacation' },
-  PersonVacations: { pt: 'Férias da pessoa', en: 'A person’s vacations' },
+  PersonVacations: { pt: 'Férias do colaborador', en: 'A person’s vacations' },
   Notices: { pt: 'Avisos', en: 'Notices' },
   VacationEditor: { pt: 'Período de férias', en: 'Vacation' },
   Clocks: { pt: 'Relógios de ponto', en: 'Hardware clocks' },

@@ -35,7 +35,7 @@ export const employeeMessages = {
     en: 'The birth date must come before the hiring date. Check the year.',
   },
   tracked_too_early: {
-    pt: 'A apuração recua no máximo {years} anos. Use {earliest:date} ou uma data posterior.',
+    pt: 'O início do controle recua no máximo {years} anos. Use {earliest:date} ou uma data posterior.',
     en: 'Tracking goes back {years} years at most. Use {earliest:date} or a later date.',
   },
   last_day_while_active: {

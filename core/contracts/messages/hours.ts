@@ -35,7 +35,7 @@ export const hoursMessages = {
     en: 'The bank of {name} has a payout or a cleared debt after this month. Settle it in a later month.',
   },
   entry_over_debt: {
-    pt: 'Nessa data, a dívida no banco é de apenas {debt}.',
+    pt: 'Nessa data, as horas devidas no banco somam apenas {debt}.',
     en: 'On that date the debt in the bank is only {debt}.',
   },
   workday_not_adjacent: {

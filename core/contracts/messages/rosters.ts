@@ -47,17 +47,17 @@ export const rosterMessages = {
   },
   plan_request_open: {
     status: 409,
-    pt: 'Já há um pedido em aberto para {date:date}.',
+    pt: 'Já há uma solicitação em aberto para {date:date}.',
     en: 'There is already an open request for {date:date}.',
   },
   plan_request_closed: {
     status: 409,
-    pt: 'Este pedido não está mais em aberto.',
+    pt: 'Esta solicitação não está mais em aberto.',
     en: 'This request is no longer open.',
   },
   plan_request_outdated: {
     status: 409,
-    pt: 'O horário de {date:date} mudou depois do pedido. É preciso pedir de novo.',
+    pt: 'O horário de {date:date} mudou depois da solicitação. É preciso pedir de novo.',
     en: 'The plan for {date:date} changed after this was asked. It has to be asked again.',
   },
   cover_unavailable: {

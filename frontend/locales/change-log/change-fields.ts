@@ -135,7 +135,7 @@ export const changeFieldTexts = defineTexts('changeFields', {
   'field.payout': { pt: 'Pagamento', en: 'Payout' },
   'field.deduction': { pt: 'Desconto em folha', en: 'Deduction from pay' },
   'field.transfer': { pt: 'Transferência', en: 'Transfer' },
-  'field.forgiveness': { pt: 'Dívida perdoada', en: 'Debt forgiven' },
+  'field.forgiveness': { pt: 'Horas perdoadas', en: 'Debt forgiven' },
   'field.addedTimes': { pt: 'Incluir', en: 'Add' },
   'field.annulledTimes': { pt: 'Anular', en: 'Annul' },
   'field.acknowledged': { pt: 'Ocorrências aceitas', en: 'Exceptions acknowledged' },

@@ -26,7 +26,7 @@ export const personClosingTexts = defineTexts('personClosing', {
   reopen: { pt: 'Reabrir à parte', en: 'Reopen this person' },
   reopenTitle: { pt: 'Reabrir o mês desta pessoa?', en: 'Reopen this person’s month?' },
   reopenText: {
-    pt: 'As horas dela voltam a ser calculadas, e ela precisará assinar depois do novo fechamento. Os colegas continuam fechados, com suas assinaturas.',
+    pt: 'As horas dela voltam a ser calculadas, e ela precisará assinar depois do novo fechamento. O mês dos colegas continua fechado, com as assinaturas.',
     en: 'Their hours are worked out again, and they will have to sign after the next closing. Colleagues stay closed, with their signatures.',
   },
 

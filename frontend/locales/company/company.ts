@@ -55,7 +55,7 @@ export const companyTexts = defineTexts('company', {
   },
   'copy.payroll': { pt: 'Configurações da folha', en: 'Payroll settings' },
   'copy.payroll.hint': {
-    pt: 'Códigos dos eventos, formato das horas e leiautes. Informe depois o código da filial na folha.',
+    pt: 'Códigos das rubricas, formato das horas e leiautes. Informe depois o código da filial na folha.',
     en: 'Item codes, hour format and layouts. Enter the branch’s own company code afterwards.',
   },
 

@@ -30,8 +30,8 @@ export const batchTexts = defineTexts('employee-batches', {
     pt: 'Ninguém a convidar: os selecionados já têm acesso ou não têm e-mail',
     en: 'Nobody to invite: those selected have access already, or no e-mail',
   },
-  invited_one: { pt: '{{count}} convite em envio', en: '{{count}} invite being sent' },
-  invited_other: { pt: '{{count}} convites em envio', en: '{{count}} invites being sent' },
+  invited_one: { pt: '{{count}} convite sendo enviado', en: '{{count}} invite being sent' },
+  invited_other: { pt: '{{count}} convites sendo enviados', en: '{{count}} invites being sent' },
   codes: { pt: 'Códigos', en: 'Codes' },
   codesTitle: { pt: 'Imprimir códigos de ativação?', en: 'Print activation codes?' },
   codesText: {

@@ -125,8 +125,8 @@ export const importTexts = defineTexts('employee-import', {
   apply_other: { pt: 'Importar {{number}} pessoas', en: 'Import {{number}} people' },
 
   finished: { pt: 'Importação concluída', en: 'Import finished' },
-  invited_one: { pt: '{{count}} convite em envio.', en: '{{count}} invite being sent.' },
-  invited_other: { pt: '{{count}} convites em envio.', en: '{{count}} invites being sent.' },
+  invited_one: { pt: '{{count}} convite sendo enviado.', en: '{{count}} invite being sent.' },
+  invited_other: { pt: '{{count}} convites sendo enviados.', en: '{{count}} invites being sent.' },
   nextStep: {
     pt: 'Na lista, selecione as pessoas para dar escala, convidar ou imprimir crachás e códigos de ativação.',
     en: 'On the list, select people to give them a shift, invite them, or print badges and activation codes.',

@@ -5,7 +5,7 @@ export const personPageTexts = defineTexts('person-page', {
   today: { pt: 'Situação atual', en: 'At present' },
   registration: { pt: 'Matrícula {{number}}', en: 'Registration {{number}}' },
   hired: { pt: 'Admissão', en: 'Hired' },
-  tracked: { pt: 'Início da apuração', en: 'Tracking starts' },
+  tracked: { pt: 'Início do controle', en: 'Tracking starts' },
   'tracked.byPunch': {
     pt: 'É o dia do primeiro ponto.',
     en: 'It is the day of their first punch.',

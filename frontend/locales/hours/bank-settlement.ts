@@ -2,7 +2,7 @@ import { defineTexts } from '../texts';
 
 export const settlementTexts = defineTexts('bank-settlement', {
   intro: {
-    pt: 'Pague de uma vez o que o banco deve, e decida o que fazer com as dívidas.',
+    pt: 'Pague de uma vez o que o banco deve, e decida o que fazer com as horas devidas.',
     en: 'Pay what the bank owes in one step, and decide what becomes of debts.',
   },
   asOf: { pt: 'Saldos em {{date}}', en: 'Balances on {{date}}' },
@@ -15,7 +15,7 @@ export const settlementTexts = defineTexts('bank-settlement', {
   dueMin: { pt: 'Vencido', en: 'Overdue' },
   overCapMin: { pt: 'Acima do teto', en: 'Over the cap' },
   onLeavingMin: { pt: 'Na rescisão', en: 'On leaving' },
-  debtMin: { pt: 'Dívida', en: 'Debt' },
+  debtMin: { pt: 'Horas devidas', en: 'Debt' },
   paidMin: { pt: 'A pagar', en: 'To pay' },
   leftMin: { pt: 'Saldo final', en: 'Balance after' },
   hasLeft: { pt: 'Saiu da empresa', en: 'Has left' },
@@ -32,7 +32,7 @@ export const settlementTexts = defineTexts('bank-settlement', {
   includeAll: { pt: 'Incluir todos', en: 'Include everyone' },
   nothing: { pt: 'Nada a acertar', en: 'Nothing to settle' },
   'nothing.due': {
-    pt: 'Não há horas vencidas, acima do teto ou de quem saiu, nem dívidas.',
+    pt: 'Não há horas vencidas, acima do teto ou de quem saiu, nem horas devidas.',
     en: 'No hours are overdue, over the cap or a leaver’s, and there are no debts.',
   },
   'nothing.all': { pt: 'Todos os bancos estão zerados.', en: 'Every bank stands at zero.' },
@@ -48,7 +48,7 @@ export const settlementTexts = defineTexts('bank-settlement', {
     pt: 'Também as horas que ainda poderiam virar folga.',
     en: 'Also the hours that could still be taken off.',
   },
-  debts: { pt: 'O que fazer com as dívidas', en: 'What to do with debts' },
+  debts: { pt: 'O que fazer com as horas devidas', en: 'What to do with debts' },
   'debts.carry': { pt: 'Manter', en: 'Carry' },
   'debts.forgive': { pt: 'Perdoar', en: 'Forgive' },
   'debts.deduct': { pt: 'Descontar', en: 'Deduct' },
@@ -57,11 +57,11 @@ export const settlementTexts = defineTexts('bank-settlement', {
     en: 'They stay in the bank, to be made up later.',
   },
   'about.forgive': {
-    pt: 'São zeradas para todos os marcados, sem desconto.',
+    pt: 'São zeradas para todos os selecionados, sem desconto.',
     en: 'They are cleared for everyone ticked, with no deduction.',
   },
   'about.deduct': {
-    pt: 'Saem do salário de todos os marcados. Exige cláusula em acordo coletivo.',
+    pt: 'Saem do salário de todos os selecionados. Exige cláusula em acordo coletivo.',
     en: 'They come out of the pay of everyone ticked. A collective agreement must allow it.',
   },
 
@@ -84,7 +84,7 @@ export const settlementTexts = defineTexts('bank-settlement', {
   undo: { pt: 'Desfazer', en: 'Undo' },
   undoTitle: { pt: 'Desfazer este acerto?', en: 'Undo this settlement?' },
   undoText: {
-    pt: 'Créditos e dívidas voltam ao banco como estavam. Se você já baixou o arquivo da folha, baixe-o de novo.',
+    pt: 'Créditos e horas devidas voltam ao banco como estavam. Se você já baixou o arquivo da folha, baixe-o de novo.',
     en: 'Credits and debts return to the bank as they were. If you have downloaded the payroll file, download it again.',
   },
   undone: { pt: 'Acerto desfeito', en: 'Settlement undone' },

@@ -85,7 +85,7 @@ export const bankTexts = defineTexts('bank', {
     pt: 'Quita horas devidas sem descontar nada.',
     en: 'Clears hours owed, and deducts nothing.',
   },
-  owed: { pt: 'A dívida hoje é de {{time}}.', en: 'The debt today is {{time}}.' },
+  owed: { pt: 'As horas devidas hoje somam {{time}}.', en: 'The debt today is {{time}}.' },
   'restDay.credit': { pt: 'Horas de feriado ou folga', en: 'Holiday or rest-day hours' },
   'restDay.debit': {
     pt: 'Pode usar crédito de feriados e folgas',

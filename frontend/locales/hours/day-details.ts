@@ -166,7 +166,7 @@ export const dayDetailTexts = defineTexts('day-details', {
     en: 'By the rule, these hours do not enter the bank.',
   },
   'because.bank_off': {
-    pt: 'O banco de horas estava desligado nesta data.',
+    pt: 'O banco de horas estava desativado nesta data.',
     en: 'The time bank was off on this date.',
   },
   'because.regime': {

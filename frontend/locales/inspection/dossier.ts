@@ -8,7 +8,7 @@ export const dossierTexts = defineTexts('dossier', {
   },
   make: { pt: 'Gerar dossiê', en: 'Make a dossier' },
   privacy: {
-    pt: 'Fotos, locais, atestados e textos de solicitações ficam de fora. As ressalvas aos espelhos constam.',
+    pt: 'Fotos, localizações, atestados e textos de solicitações ficam de fora. As ressalvas aos espelhos constam.',
     en: 'Photos, places, certificates and the texts of requests stay out. Objections to mirrors are included.',
   },
   firstYear: { pt: 'Do ano', en: 'First year' },

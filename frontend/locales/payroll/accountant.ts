@@ -19,7 +19,7 @@ export const accountantTexts = defineTexts('accountant', {
   openPayroll: { pt: 'Abrir a folha', en: 'Open payroll' },
   teams: { pt: 'Fechamento por equipe', en: 'Closing by team' },
   people: {
-    pt: 'Pessoas fechadas: {{closed}} de {{total}}',
+    pt: 'Pessoas com o mês fechado: {{closed}} de {{total}}',
     en: 'People closed: {{closed}} of {{total}}',
   },
   leavers: { pt: 'Desligamentos recentes', en: 'Recent leavers' },

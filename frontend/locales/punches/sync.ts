@@ -102,7 +102,7 @@ export const syncTexts = defineTexts('sync', {
 
   update: { pt: 'Atualize o Prumo', en: 'Update Prumo' },
   'update.fromStore': {
-    pt: 'O servidor usa regras mais novas. Instale a nova versão do app. Enquanto isso, o ponto continua funcionando.',
+    pt: 'O servidor usa regras mais novas. Instale a nova versão do aplicativo. Enquanto isso, o ponto continua funcionando.',
     en: 'The server uses newer rules. Install the new version of the app. Punching keeps working meanwhile.',
   },
   'update.inBrowser': {

@@ -8,7 +8,7 @@ export const rosterTexts = defineTexts('roster', {
   },
   nobody: { pt: 'Ninguém nesta equipe neste mês', en: 'Nobody in this team this month' },
   nobodyText: { pt: 'Escolha outra equipe ou outro mês.', en: 'Choose another team or month.' },
-  view: { pt: 'Exibir', en: 'Show' },
+  view: { pt: 'Exibição', en: 'Show' },
   month: { pt: 'Mês', en: 'Month' },
   week: { pt: 'Semana', en: 'Week' },
   previousWeek: { pt: 'Semana anterior', en: 'Previous week' },
@@ -27,11 +27,11 @@ export const rosterTexts = defineTexts('roster', {
   discard: { pt: 'Descartar rascunho', en: 'Discard draft' },
   solving: { pt: 'Distribuindo as folgas', en: 'Placing the days off' },
   solvingText: {
-    pt: 'Costuma levar alguns segundos, e para em um minuto. Você pode sair desta tela.',
+    pt: 'Costuma levar alguns segundos, e no máximo um minuto. Você pode sair desta tela.',
     en: 'It usually takes seconds, and stops after a minute. You can leave this screen.',
   },
   'outcome.timed_out': {
-    pt: 'O tempo acabou antes de se provar que esta é a melhor escala. Pode haver uma com menos faltas.',
+    pt: 'O tempo acabou antes do fim da busca. Pode haver uma escala com menos turnos descobertos.',
     en: 'Time ran out before this roster was proven the best. One with fewer gaps may exist.',
   },
   'outcome.failed': {
@@ -46,7 +46,7 @@ export const rosterTexts = defineTexts('roster', {
   'brush.pin': { pt: 'Fixar ou soltar', en: 'Pin or unpin' },
   paintWith: { pt: 'Pintar:', en: 'Paint:' },
   paintHint: {
-    pt: 'Toque nos dias para pintá-los. O que você pinta fica fixado, e a geração não mexe.',
+    pt: 'Toque nos dias para pintá-los. O que você pinta fica fixado, e não muda ao gerar a escala.',
     en: 'Tap days to paint them. What you paint is pinned, and generating leaves it alone.',
   },
   useBrush: { pt: 'Pintar com este', en: 'Paint with this' },
@@ -112,8 +112,8 @@ export const rosterTexts = defineTexts('roster', {
   short_other: { pt: '{{count}} turnos descobertos', en: '{{count}} shifts uncovered' },
   broken_one: { pt: '1 regra descumprida', en: '1 rule broken' },
   broken_other: { pt: '{{count}} regras descumpridas', en: '{{count}} rules broken' },
-  showAll: { pt: 'Ver mais {{count}}', en: 'Show {{count}} more' },
-  showLess: { pt: 'Ver menos', en: 'Show fewer' },
+  showAll: { pt: 'Mostrar mais {{count}}', en: 'Show {{count}} more' },
+  showLess: { pt: 'Mostrar menos', en: 'Show fewer' },
   'cause.too_few': {
     pt: 'O dia pede {{want}}, e o quadro tem {{have}}.',
     en: 'The day needs {{want}}, and the staff has {{have}}.',
@@ -139,7 +139,7 @@ export const rosterTexts = defineTexts('roster', {
     en: 'The week needs {{want}} shifts, and after days off and absences there are {{have}}.',
   },
   'cause.days_off': {
-    pt: 'Há gente bastante na semana, mas folgas demais caem nesse dia.',
+    pt: 'Há pessoas suficientes na semana, mas folgas demais caem nesse dia.',
     en: 'The week has enough people, but too many days off fall on that day.',
   },
   'cause.best': {
@@ -160,12 +160,12 @@ export const rosterTexts = defineTexts('roster', {
     en: 'How many people must work on each day? Zero means closed.',
   },
   addPosition: { pt: 'Separar um cargo', en: 'Count a position apart' },
-  removeNeed: { pt: 'Tirar {{name}}', en: 'Remove {{name}}' },
+  removeNeed: { pt: 'Remover {{name}}', en: 'Remove {{name}}' },
   sundayOff: { pt: 'Um domingo de folga', en: 'A Sunday off' },
   everyWeeks_one: { pt: 'Toda semana', en: 'Every week' },
   everyWeeks_other: { pt: 'A cada {{count}} semanas', en: 'Every {{count}} weeks' },
   sundayHint: {
-    pt: 'Mulheres folgam um a cada dois, e vale a convenção se for mais rígida.',
+    pt: 'Mulheres folgam um a cada dois, e vale o acordo coletivo se for mais rígido.',
     en: 'Women get every second one, and a stricter agreement prevails.',
   },
   opensOnHolidays: { pt: 'Abre em feriados', en: 'Open on holidays' },

@@ -60,7 +60,7 @@ export const treatmentTexts = defineTexts('treatment', {
 
   left: { pt: '{{number}} a tratar', en: '{{number}} to treat' },
   waiting: { pt: 'Salvando {{number}}…', en: 'Saving {{number}}…' },
-  stalled: { pt: 'Sem conexão: {{number}} por salvar', en: 'No connection: {{number}} unsaved' },
+  stalled: { pt: 'Sem conexão: {{number}} a salvar', en: 'No connection: {{number}} unsaved' },
   notSaved: { pt: 'Não salvos: {{number}}', en: 'Not saved: {{number}}' },
   allSaved: { pt: 'Tudo salvo', en: 'All saved' },
   unloaded: {

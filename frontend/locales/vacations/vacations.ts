@@ -49,16 +49,16 @@ export const vacationTexts = defineTexts('vacations', {
     pt: 'Escolha as datas. Elas só valem depois que o seu gestor aprovar.',
     en: 'Choose the dates. They stand only once your manager approves.',
   },
-  send: { pt: 'Enviar pedido', en: 'Send request' },
-  sent: { pt: 'Pedido de férias enviado', en: 'Vacation request sent' },
-  moreRequests: { pt: 'Mais pedidos de férias', en: 'More vacation requests' },
-  requestsAndPeriods: { pt: 'Pedidos e férias', en: 'Requests and vacations' },
+  send: { pt: 'Enviar solicitação', en: 'Send request' },
+  sent: { pt: 'Solicitação de férias enviada', en: 'Vacation request sent' },
+  moreRequests: { pt: 'Mais solicitações de férias', en: 'More vacation requests' },
+  requestsAndPeriods: { pt: 'Solicitações e férias', en: 'Requests and vacations' },
   nonePersonal: {
     pt: 'Ainda não há férias pedidas nem marcadas.',
     en: 'No vacation has been asked for or booked yet.',
   },
 
-  view: { pt: 'Visão', en: 'View' },
+  view: { pt: 'Exibição', en: 'View' },
   'view.periods': { pt: 'Períodos', en: 'Periods' },
   'view.calendar': { pt: 'Calendário', en: 'Calendar' },
   'view.balances': { pt: 'Saldos', en: 'Balances' },
@@ -68,7 +68,7 @@ export const vacationTexts = defineTexts('vacations', {
   'away.leave': { pt: 'Ausência', en: 'Leave' },
   nobodyAway: { pt: 'Ninguém fora neste mês', en: 'Nobody is away this month' },
   nobodyAwayHint: {
-    pt: 'Férias, pedidos de férias e ausências aprovadas aparecem aqui.',
+    pt: 'Férias marcadas ou solicitadas e ausências aprovadas aparecem aqui.',
     en: 'Vacations, vacation requests and approved absences show up here.',
   },
 });

@@ -7,5 +7,5 @@ export const originNames: Record<Exclude<BankOrigin, 'daily'>, Record<Language, 
   payout: { pt: 'Pagamento', en: 'Payout' },
   deduction: { pt: 'Desconto em folha', en: 'Deduction from pay' },
   transfer: { pt: 'Transferência', en: 'Transfer' },
-  forgiveness: { pt: 'Dívida perdoada', en: 'Debt forgiven' },
+  forgiveness: { pt: 'Horas perdoadas', en: 'Debt forgiven' },
 };
