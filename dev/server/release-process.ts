@@ -1,15 +1,20 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { freePort } from './free-port';
 
-const MAIN = fileURLToPath(new URL('../../backend/dist/main.js', import.meta.url));
+const THIS_CHECKOUT = fileURLToPath(new URL('../..', import.meta.url));
 
 /** The built server as a process of its own, once it answers. If it exits first, its output is thrown. */
-export async function startRelease(environment: Record<string, string>, logDescriptor?: number) {
+export async function startRelease(
+  environment: Record<string, string>,
+  logDescriptor?: number,
+  checkout = THIS_CHECKOUT,
+) {
   const PORT = environment.PORT ?? String(await freePort());
-  const child = spawn(process.execPath, [MAIN], {
+  const child = spawn(process.execPath, [join(checkout, 'backend/dist/main.js')], {
     env: { ...environment, PORT },
     stdio: ['ignore', logDescriptor ?? 'pipe', 'pipe'],
   });
