@@ -1,12 +1,23 @@
-import { getTableColumns, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  getTableColumns,
+  sql,
+  type Column,
+  type Placeholder,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Queryable } from './database';
 
-/** One parameter, however many ids there are. The driver would escape each, which no UUID needs. */
-export const idArray = (ids: readonly string[]): SQL => sql`${`{${ids.join()}}`}::uuid[]`;
+type Ids = readonly string[] | Placeholder;
 
-export const isAnyOf = (column: Column | SQL, ids: readonly string[]): SQL =>
+const asArray = { mapToDriverValue: (ids: readonly string[]) => `{${ids.join()}}` };
+
+/** One parameter, however many ids there are. The driver would escape each, which no UUID needs. */
+export const idArray = (ids: Ids): SQL => sql`${sql.param<Ids, string>(ids, asArray)}::uuid[]`;
+
+export const isAnyOf = (column: Column | SQL, ids: Ids): SQL =>
   sql`${column} = any(${idArray(ids)})`;
 
 /** An insert of the named columns from a JSON array of rows. */

@@ -8,6 +8,7 @@ import { companies } from '../models/company';
 import { bankEntries, settledDays } from '../models/hours';
 import { assignments, employees } from '../models/employees';
 import { periodMembers, periods } from '../models/closing';
+import { builtOnce } from './built-once';
 import type { Queryable, Transaction } from './database';
 import { onlyRow } from './errors';
 import { isEmployedIn, lastAssignmentIn } from './period-people';
@@ -106,14 +107,15 @@ export const closedMonthsOf = (companyId: string) => subquery<PayCalendar['close
   from (select month, from_date, to_date from ${periods} where company_id = ${companyId}
     union select month, first_day, last_day from ${periodMembers} where company_id = ${companyId}) months`;
 
-export async function loadPayCalendar(db: Queryable, companyId: string): Promise<PayCalendar> {
-  return onlyRow(
-    await db
-      .select({ closingDay: companies.closingDay, closed: companies.keptMonths })
-      .from(companies)
-      .where(eq(companies.id, companyId)),
-  );
-}
+const selectPayCalendar = builtOnce((db) =>
+  db
+    .select({ closingDay: companies.closingDay, closed: companies.keptMonths })
+    .from(companies)
+    .where(eq(companies.id, sql.placeholder('companyId'))),
+);
+
+export const loadPayCalendar = async (db: Queryable, companyId: string): Promise<PayCalendar> =>
+  onlyRow(await selectPayCalendar(db, { companyId }));
 
 /** A pay month with its dates; by default, the one that holds today. */
 export async function loadPayMonth(

@@ -1,6 +1,7 @@
 import type { LocalDate, Month } from '@prumo/core/time/units';
-import { and, desc, eq, getTableColumns, isNull, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, sql, type SQLWrapper } from 'drizzle-orm';
 import { periodMembers, seals, signatures } from '../models/closing';
+import { asked, builtOnce } from './built-once';
 import { isAnyOf } from './bulk';
 import type { Queryable } from './database';
 import { isMembersSeal } from './seals/read';
@@ -31,9 +32,8 @@ export const selectUnsignedMonths = (db: Queryable, employeeId: string) =>
     .where(and(eq(periodMembers.employeeId, employeeId), isNull(signatures.id)))
     .orderBy(desc(periodMembers.month));
 
-/** By employee id, the seal's summary and the signature of those whose month is closed. */
-export async function findClosings(db: Queryable, employeeIds: string[], month: Month) {
-  const rows = await db
+const selectClosings = builtOnce((db) =>
+  db
     .select({
       seal: { version: seals.version, summary: seals.summary },
       mirrorHash: periodMembers.mirrorHash,
@@ -42,7 +42,17 @@ export async function findClosings(db: Queryable, employeeIds: string[], month: 
     .from(periodMembers)
     .innerJoin(seals, isMembersSeal)
     .leftJoin(signatures, isMembersSignature)
-    .where(and(isAnyOf(periodMembers.employeeId, employeeIds), eq(periodMembers.month, month)));
+    .where(
+      and(
+        isAnyOf(periodMembers.employeeId, asked.employeeIds),
+        eq(periodMembers.month, sql.placeholder('month')),
+      ),
+    ),
+);
+
+/** By employee id, the seal's summary and the signature of those whose month is closed. */
+export async function findClosings(db: Queryable, employeeIds: string[], month: Month) {
+  const rows = await selectClosings(db, { employeeIds, month });
   const closings = rows.map(({ seal, ...rest }) => ({
     ...readerOf(seal).summary(seal.summary),
     ...rest,

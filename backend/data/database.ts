@@ -22,6 +22,8 @@ const sessionSettings = [
   'synchronous_commit=on',
   // Compiling costs our queries more than it saves.
   'jit=off',
+  // The default is for spinning disks, and makes a report read whole days instead of their index.
+  'random_page_cost=2',
   // One large report would otherwise take every core from the punches.
   'max_parallel_workers_per_gather=0',
 ];

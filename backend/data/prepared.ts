@@ -16,23 +16,3 @@ export function prepared<Row extends pg.QueryResultRow>(name: string, statement:
     return (await client.query<Row>({ name, text, values: fillPlaceholders(params, given) })).rows;
   };
 }
-
-interface Executable<Result> {
-  execute(given: Record<string, unknown>): Promise<Result>;
-}
-
-/**
- * The same for a query of Drizzle's builder, with its typed rows. Building one can cost more than
- * running it, so it is built once for each pool or transaction.
- */
-export function preparedQuery<Result>(
-  name: string,
-  build: (db: Queryable) => { prepare(name: string): Executable<Result> },
-) {
-  const built = new WeakMap<Queryable, Executable<Result>>();
-  return (db: Queryable, given: Record<string, unknown>) => {
-    const query = built.get(db) ?? build(db).prepare(name);
-    built.set(db, query);
-    return query.execute(given);
-  };
-}

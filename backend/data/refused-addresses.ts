@@ -1,6 +1,7 @@
 import type { RefusedMail } from '@prumo/core/contracts/mail';
-import { eq, type SQLWrapper } from 'drizzle-orm';
+import { eq, sql, type SQLWrapper } from 'drizzle-orm';
 import { refusedAddresses } from '../models/mail';
+import { builtOnce } from './built-once';
 import type { Queryable } from './database';
 import { subquery } from './subquery';
 
@@ -10,8 +11,11 @@ export const noteRefusal = (db: Queryable, address: string, refusedAt: Date) =>
     .values({ address, refusedAt })
     .onConflictDoUpdate({ target: refusedAddresses.address, set: { refusedAt } });
 
-export const clearRefusal = (db: Queryable, address: string) =>
-  db.delete(refusedAddresses).where(eq(refusedAddresses.address, address));
+const deleteRefusal = builtOnce((db) =>
+  db.delete(refusedAddresses).where(eq(refusedAddresses.address, sql.placeholder('address'))),
+);
+
+export const clearRefusal = (db: Queryable, address: string) => deleteRefusal(db, { address });
 
 /** Null unless the last mail was refused. A newer invite is still on its way, so it hides the refusal. */
 export const refusedMailTo = (address: SQLWrapper, invitedAt: SQLWrapper | null = null) =>

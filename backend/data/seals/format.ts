@@ -50,7 +50,8 @@ export const sealSummary = z.object({
 });
 export type SealSummary = z.infer<typeof sealSummary>;
 
-export const sealedDays = z.array(settledDay);
+/** Compiled, since a closing puts every day of every person through it. */
+export const sealedDays = z.compile(z.array(settledDay));
 
 export type SealBytes = Record<'summary' | 'days', string>;
 

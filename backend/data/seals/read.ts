@@ -1,8 +1,9 @@
 import { isWithin } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
-import { and, eq, gte, lte, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { periodMembers, seals } from '../../models/closing';
 import { employees } from '../../models/employees';
+import { asked, builtOnce } from '../built-once';
 import { isAnyOf } from '../bulk';
 import type { Queryable } from '../database';
 import { subquery } from '../subquery';
@@ -12,16 +13,31 @@ import { readerOf } from './versions';
 /** Joins `seals` to `periodMembers`. */
 export const isMembersSeal = eq(seals.id, periodMembers.sealId);
 
-/** The seals in force of these people that match a condition on `periodMembers`, earliest first. */
-export async function findSeals(db: Queryable, employeeIds: readonly string[], which?: SQL) {
-  const rows = await db
+const selectSeals = (db: Queryable, which: SQL | undefined) =>
+  db
     .select({ version: seals.version, summary: seals.summary })
     .from(periodMembers)
     .innerJoin(seals, isMembersSeal)
-    .where(and(isAnyOf(periodMembers.employeeId, employeeIds), which))
+    .where(which)
     .orderBy(periodMembers.lastDay);
-  return rows.map((seal) => readerOf(seal).summary(seal.summary));
-}
+
+const summariesOf = (rows: Awaited<ReturnType<typeof selectSeals>>) =>
+  rows.map((seal) => readerOf(seal).summary(seal.summary));
+
+const { employeeId, companyId, firstDay, lastDay } = periodMembers;
+
+/** The seals in force of these people that match a condition on `periodMembers`, earliest first. */
+export const findSeals = async (db: Queryable, employeeIds: readonly string[], which?: SQL) =>
+  summariesOf(await selectSeals(db, and(isAnyOf(employeeId, employeeIds), which)));
+
+const selectSealsAt = builtOnce((db) =>
+  selectSeals(
+    db,
+    sql`${isAnyOf(employeeId, asked.employeeIds)}
+      and (${asked.from}::date is null or ${firstDay} = ${asked.from})
+      and (${asked.to}::date is null or ${lastDay} = ${asked.to})`,
+  ),
+);
 
 /** By employee id, the seals that start on `from`, end on `to`, or both. */
 export async function findSealsAt(
@@ -29,11 +45,23 @@ export async function findSealsAt(
   employeeIds: readonly string[],
   { from, to }: Partial<DateRange>,
 ) {
-  const { firstDay, lastDay } = periodMembers;
-  const hasDates = and(from ? eq(firstDay, from) : undefined, to ? eq(lastDay, to) : undefined);
-  const found = await findSeals(db, employeeIds, hasDates);
-  return new Map(found.map((seal) => [seal.person.id, seal]));
+  const rows = employeeIds.length > 0 ? await selectSealsAt(db, { employeeIds, from, to }) : [];
+  return new Map(summariesOf(rows).map((seal) => [seal.person.id, seal]));
 }
+
+const selectSealedDays = builtOnce((db) =>
+  db
+    .select({ employeeId, companyId, version: seals.version, days: seals.days })
+    .from(periodMembers)
+    .innerJoin(seals, isMembersSeal)
+    .where(
+      and(
+        isAnyOf(employeeId, asked.employeeIds),
+        gte(lastDay, asked.from),
+        lte(firstDay, asked.to),
+      ),
+    ),
+);
 
 /** These people's closed days in a range, a month at a time. */
 export async function findSealedDays(
@@ -41,14 +69,7 @@ export async function findSealedDays(
   employeeIds: readonly string[],
   range: DateRange,
 ) {
-  const { employeeId, companyId, firstDay, lastDay } = periodMembers;
-  const rows = await db
-    .select({ employeeId, companyId, version: seals.version, days: seals.days })
-    .from(periodMembers)
-    .innerJoin(seals, isMembersSeal)
-    .where(
-      and(isAnyOf(employeeId, employeeIds), gte(lastDay, range.from), lte(firstDay, range.to)),
-    );
+  const rows = await selectSealedDays(db, { ...range, employeeIds });
   return rows.flatMap((seal) => {
     const owner = { employeeId: seal.employeeId, companyId: seal.companyId, frozen: true };
     const days = readerOf(seal).days(seal.days);

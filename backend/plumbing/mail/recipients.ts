@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+import { asked, builtOnce } from '../../data/built-once';
 import { isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
 import { accounts, memberships } from '../../models/auth';
@@ -10,9 +11,8 @@ export const mailAddress = sql<string | null>`coalesce((select ${accounts.email}
   from ${memberships} join ${accounts} on ${accounts.id} = ${memberships.accountId}
   where ${memberships.employeeId} = ${employees.id}), ${employees.email})`;
 
-/** By employee id, for those who have an e-mail. */
-export async function findRecipients(db: Queryable, employeeIds: string[]) {
-  const rows = await db
+const selectRecipients = builtOnce((db) =>
+  db
     .select({
       id: employees.id,
       name: employees.name,
@@ -22,8 +22,12 @@ export async function findRecipients(db: Queryable, employeeIds: string[]) {
     .from(employees)
     .leftJoin(memberships, eq(memberships.employeeId, employees.id))
     .leftJoin(accounts, eq(accounts.id, memberships.accountId))
-    .where(isAnyOf(employees.id, employeeIds));
+    .where(isAnyOf(employees.id, asked.employeeIds)),
+);
 
+/** By employee id, for those who have an e-mail. */
+export async function findRecipients(db: Queryable, employeeIds: string[]) {
+  const rows = await selectRecipients(db, { employeeIds });
   const recipients = new Map<string, Recipient>();
   for (const { id, name, email, language } of rows) {
     if (email) recipients.set(id, { name, email, language: language ?? 'pt' });

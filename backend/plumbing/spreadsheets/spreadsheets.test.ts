@@ -59,6 +59,13 @@ describe('an XLSX file', () => {
     expect(partOf(xlsx, 'xl/workbook.xml').includes('date1904="1"')).toBe(minutes < 0);
   });
 
+  test('gives every text back as text, in its own row and column', async () => {
+    const texts = ['</t></is><f>1</f>', 'A & "B" $&', '_x0041_', 'João 😀', null];
+    const rows = texts.map((text, place) => [text, place]);
+    const [, ...read] = await readSheet(await xlsxOf(tableOf(['text', 'integer'], ...rows)));
+    expect(read).toEqual(rows);
+  });
+
   test('with no rows still has its headers', async () => {
     expect(await readSheet(await xlsxOf(tableOf(everyType)))).toEqual([everyType]);
   });

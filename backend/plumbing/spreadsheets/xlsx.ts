@@ -2,6 +2,7 @@ import { daysBetween } from '@prumo/core/time/calendar';
 import { DAY_MIN } from '@prumo/core/time/units';
 import writeXlsxFile, { type Cell, type Feature, type FileContent } from 'write-excel-file/node';
 import { cellsOf, type CellWriters, type Column, type Table } from './table';
+import { rowsLikeModel, type CellValue } from './xlsx-rows';
 
 const WIDEST_COLUMN = 45;
 const FILTER_BUTTON_WIDTH = 4;
@@ -23,15 +24,22 @@ const hasNegativeTime = <Row>({ columns, rows }: Table<Row>) =>
     (column) => column.type === 'duration' && rows.some((row) => (column.value(row) ?? 0) < 0),
   );
 
-const asText = (value: string): Cell => ({ value, format: '@' });
+const models: Record<Column<never>['type'], Cell> = {
+  text: { value: '-', format: '@' },
+  code: { value: '-', format: '@' },
+  date: { value: 0, format: 'dd/mm/yyyy' },
+  integer: { value: 0, format: '0' },
+  duration: { value: 0, format: '[hh]:mm' },
+  ratio: { value: 0, format: '0.0%' },
+};
 
-const writersFrom = (dayZero: string): CellWriters<Cell> => ({
-  text: asText,
-  code: asText,
-  date: (date) => ({ value: daysBetween(dayZero, date), format: 'dd/mm/yyyy' }),
-  integer: (value) => ({ value, format: '0' }),
-  duration: (minutes) => ({ value: minutes / DAY_MIN, format: '[hh]:mm' }),
-  ratio: (value) => ({ value, format: '0.0%' }),
+const writersFrom = (dayZero: string): CellWriters<CellValue> => ({
+  text: String,
+  code: String,
+  date: (date) => daysBetween(dayZero, date),
+  integer: Number,
+  duration: (minutes) => minutes / DAY_MIN,
+  ratio: Number,
 });
 
 function widthOf<Row>(column: Column<Row>, rows: readonly Row[]) {
@@ -46,10 +54,11 @@ export function xlsxOf<Row>(table: Table<Row>): Promise<Buffer> {
   const { title, columns, rows } = table;
   const from1904 = hasNegativeTime(table);
   const writers = writersFrom(from1904 ? '1904-01-01' : '1899-12-30');
+  const body = rowsLikeModel(rows.map((row) => cellsOf(table, row, writers)));
   return writeXlsxFile(
     [
       columns.map(({ header }): Cell => ({ value: header, fontWeight: 'bold' })),
-      ...rows.map((row) => cellsOf(table, row, writers)),
+      columns.map(({ type }) => models[type]),
     ],
     {
       sheet: title,
@@ -60,6 +69,6 @@ export function xlsxOf<Row>(table: Table<Row>): Promise<Buffer> {
         to: { row: rows.length + 1, column: columns.length },
       },
     },
-    { features: from1904 ? [daysFrom1904] : [] },
+    { features: from1904 ? [body, daysFrom1904] : [body] },
   ).toBuffer();
 }

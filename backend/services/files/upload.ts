@@ -3,8 +3,8 @@ import type { uploadFile } from '@prumo/core/contracts/files/files';
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { eq, sql } from 'drizzle-orm';
+import { builtOnce } from '../../data/built-once';
 import { onlyRow } from '../../data/errors';
-import { preparedQuery } from '../../data/prepared';
 import { files } from '../../models/files';
 import type { Caller } from '../actor';
 import { attemptLimit } from '../attempts';
@@ -18,7 +18,7 @@ type NewFile = Required<QueryOf<typeof uploadFile>>;
 /** Keeps one account from filling the disk. A terminal sends days of photos at once, so it is exempt. */
 const uploadsOfOnePerson = attemptLimit('upload', 600, 60);
 
-const findFile = preparedQuery('file', (db) =>
+const findFile = builtOnce((db) =>
   db
     .select()
     .from(files)

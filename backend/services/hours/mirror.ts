@@ -14,7 +14,7 @@ import type { Context } from '../context';
 import { reachEmployee } from '../reach';
 import { loadMirrorBanks } from './bank/revisions';
 import { loadPlanRewrites } from './plan-rewrites';
-import { readPunchedDays } from './punched-days';
+import { punchesOn, punchOutlinesOn, readPunchedDays } from './punched-days';
 import type { CompanyNow } from '../company-now';
 import { ensureSettled } from './settlement/ensure-settled';
 
@@ -26,12 +26,19 @@ export async function mirrorOf(
   chosenMonth?: Month,
 ) {
   const employeeId = employee.id;
-  const db = await ensureSettled(context.db, company, [employeeId]);
-  const { month, range: period } = await loadPayMonth(db, company, chosenMonth);
-  const days = await readPunchedDays(context, db, company, employeeId, period);
-  const closing = (await findClosings(db, [employeeId], month)).get(employeeId);
-  const bankOf = await loadMirrorBanks(db, [employeeId], period);
-  const rewritesOf = await loadPlanRewrites(db, [employeeId], period);
+  const [db, { month, range: period }] = await Promise.all([
+    ensureSettled(context.db, company, [employeeId]),
+    loadPayMonth(context.db, company, chosenMonth),
+  ]);
+  const [days, bankOf, closings, rewritesOf] = await Promise.all([
+    readPunchedDays(db, company, employeeId, period, (dates) =>
+      punchOutlinesOn(db, company, employeeId, dates),
+    ),
+    loadMirrorBanks(db, [employeeId], period),
+    findClosings(db, [employeeId], month),
+    loadPlanRewrites(db, [employeeId], period),
+  ]);
+  const closing = closings.get(employeeId);
   return {
     employee: closing?.person ?? employee,
     month,
@@ -61,7 +68,9 @@ export async function readDay(
   const employee = await reachEmployee(context.db, actor, employeeId);
   const db = await ensureSettled(context.db, actor, [employeeId]);
   const day = onlyRow(
-    await readPunchedDays(context, db, actor, employeeId, { from: date, to: date }),
+    await readPunchedDays(db, actor, employeeId, { from: date, to: date }, (dates) =>
+      punchesOn(context, db, actor, employeeId, dates),
+    ),
   );
   const shiftName = await nameIn(db, shifts, day.shiftId);
   const agreementName = await nameIn(db, agreements, day.explanation.agreementId);

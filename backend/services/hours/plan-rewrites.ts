@@ -5,6 +5,7 @@ import { earlierOf, EARLIEST_DATE, isWithin } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import { and, between } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
+import { asked, builtOnce } from '../../data/built-once';
 import { insertMany, isAnyOf } from '../../data/bulk';
 import type { SealedMonth } from '../../data/closings';
 import type { Queryable } from '../../data/database';
@@ -55,14 +56,22 @@ export async function notingRewrites<Result>(
   return result;
 }
 
-/** Gives a function for what one of these people's mirrors prints. A seal that holds them answers for its month. */
-export async function loadPlanRewrites(db: Queryable, employeeIds: string[], range: DateRange) {
-  const { employeeId, date, position } = planRewrites;
-  const rows = await db
+const selectRewrites = builtOnce((db) =>
+  db
     .select()
     .from(planRewrites)
-    .where(and(isAnyOf(employeeId, employeeIds), between(date, range.from, range.to)))
-    .orderBy(position);
+    .where(
+      and(
+        isAnyOf(planRewrites.employeeId, asked.employeeIds),
+        between(planRewrites.date, asked.from, asked.to),
+      ),
+    )
+    .orderBy(planRewrites.position),
+);
+
+/** Gives a function for what one of these people's mirrors prints. A seal that holds them answers for its month. */
+export async function loadPlanRewrites(db: Queryable, employeeIds: string[], range: DateRange) {
+  const rows = await selectRewrites(db, { ...range, employeeIds });
   const byPerson = groupBy(rows, (row) => row.employeeId);
   return (id: string, closing?: SealedMonth): PlanRewrite[] =>
     closing?.planRewrites?.filter((rewrite) => isWithin(rewrite.date, range)) ??

@@ -1,5 +1,5 @@
-import type { DateRange } from '@prumo/core/time/units';
-import { and, between, eq, getTableColumns, sql } from 'drizzle-orm';
+import type { DateRange, LocalDate } from '@prumo/core/time/units';
+import { and, between, eq, getTableColumns, sql, type Placeholder } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import { isClosedFor } from '../../data/closings';
 import type { Queryable } from '../../data/database';
@@ -19,8 +19,10 @@ export const dayColumns = getTableColumns(settledDays);
 
 const { employeeId, date } = dayColumns;
 
-export const isDayOf = (employeeIds: readonly string[], { from, to }: DateRange) =>
-  and(isAnyOf(employeeId, employeeIds), between(date, from, to));
+export const isDayOf = (
+  employeeIds: readonly string[] | Placeholder,
+  { from, to }: Record<keyof DateRange, LocalDate | Placeholder>,
+) => and(isAnyOf(employeeId, employeeIds), between(date, from, to));
 
 /** The day is a copy of a sealed one, which a trigger keeps as it is. */
 export const isFrozen = isClosedFor(employeeId, date);

@@ -4,6 +4,7 @@ import { addDays, daysBetween } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
 import { and, not } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { asked, builtOnce } from '../../data/built-once';
 import { findSealedDays } from '../../data/seals/read';
 import { settledDays } from '../../models/hours';
 import type { CompanyNow } from '../company-now';
@@ -17,16 +18,20 @@ export type StoredDay = Omit<typeof settledDays.$inferSelect, 'markCount' | 'war
 
 const byDate = (a: StoredDay, b: StoredDay) => (a.date < b.date ? -1 : 1);
 
+const selectOpenDays = builtOnce((db) =>
+  db
+    .select({ day: wholeDay })
+    .from(settledDays)
+    .where(and(isDayOf(asked.employeeIds, asked), not(isFrozen))),
+);
+
 /** Each person's days in order. Those of a closed month come from its seal. */
 export async function loadStoredDays(
   db: Settled,
   employeeIds: readonly string[],
   range: DateRange,
 ) {
-  const rows = await db
-    .select({ day: wholeDay })
-    .from(settledDays)
-    .where(and(isDayOf(employeeIds, range), not(isFrozen)));
+  const rows = await selectOpenDays(db, { ...range, employeeIds });
   const open = rows.map(({ day }) => Object.assign(day, { frozen: false }));
   // Read second, so that a month that is closed meanwhile is found twice rather than missed.
   const sealed = await findSealedDays(db, employeeIds, range);

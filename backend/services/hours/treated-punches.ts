@@ -2,8 +2,9 @@ import type { BuiltInReason } from '@prumo/core/rules/requests/reasons';
 import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
 import type { DateRange } from '@prumo/core/time/units';
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { asked, builtOnce } from '../../data/built-once';
 import { isAnyOf } from '../../data/bulk';
-import { fallsOn } from '../../data/local-days';
+import { fallsOnAskedDates, instantsOf } from '../../data/local-days';
 import { awaitsAcceptance, isAnnulled } from '../../data/punch-status';
 import { subquery } from '../../data/subquery';
 import { punches } from '../../models/ledger';
@@ -22,17 +23,10 @@ const annulledFor = subquery<BuiltInReason | null>`select ${requests.reasonCode}
     and ${punches.id} = any(${requests.annulPunchIds})
   order by ${requests.reviewedAt} limit 1`;
 
-const isMoved = (employeeIds: string[]) =>
-  sql<boolean>`${punches.id} in ${subquery`
-  select ${punchMoves.punchId} from ${punchMoves} where ${isAnyOf(punchMoves.employeeId, employeeIds)}`}`;
+const isMoved = sql<boolean>`${punches.id} in ${subquery`
+  select ${punchMoves.punchId} from ${punchMoves} where ${isAnyOf(punchMoves.employeeId, asked.employeeIds)}`}`;
 
-/** The few punches of which a settled day does not tell all: manual and moved ones, and those it leaves out. */
-export const loadTreatedPunches = (
-  db: Settled,
-  { zone }: CompanyNow,
-  employeeIds: string[],
-  range: DateRange,
-) =>
+const selectTreatedPunches = builtOnce((db: Settled) =>
   db
     .select({
       id: punches.id,
@@ -43,17 +37,26 @@ export const loadTreatedPunches = (
       >`case ${punches.source} when 'manual' then 'manual' else 'recorder' end`,
       isAnnulled,
       awaitsAcceptance,
-      moved: isMoved(employeeIds),
+      moved: isMoved,
       addedFor,
       annulledFor,
     })
     .from(punches)
     .where(
       and(
-        isAnyOf(punches.employeeId, employeeIds),
-        fallsOn(punches.at, datesReachedBy(range), zone),
-        or(eq(punches.source, 'manual'), isMoved(employeeIds), isNull(settledDateOfPunch(db))),
+        isAnyOf(punches.employeeId, asked.employeeIds),
+        fallsOnAskedDates(punches.at),
+        or(eq(punches.source, 'manual'), isMoved, isNull(settledDateOfPunch(db))),
       ),
-    );
+    ),
+);
+
+/** The few punches of which a settled day does not tell all: manual and moved ones, and those it leaves out. */
+export const loadTreatedPunches = (
+  db: Settled,
+  { zone }: CompanyNow,
+  employeeIds: string[],
+  range: DateRange,
+) => selectTreatedPunches(db, { employeeIds, ...instantsOf(datesReachedBy(range), zone) });
 
 export type TreatedPunch = Awaited<ReturnType<typeof loadTreatedPunches>>[number];

@@ -1,6 +1,7 @@
 import { RECEIPT_CHECK_PATH, type Receipt } from '@prumo/core/contracts/receipts/receipts';
 import { fixedOffsetAt, localDateOf, localTimeWithSecondsOf } from '@prumo/core/time/zone';
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../../data/database';
 import { employerColumns } from '../../data/employer';
 import { subquery } from '../../data/subquery';
 import { companies } from '../../models/company';
@@ -22,16 +23,15 @@ export const wasPrintedWith = (fiscalHash: string) =>
   sql`(${punches.fiscalHash} = ${fiscalHash} or (${punches.lostReceipts} is not null
     and ${punches.lostReceipts} @> ${JSON.stringify([{ fiscalHash }])}::jsonb))`;
 
-interface LoadedReceipt extends Receipt {
+export interface LoadedReceipt extends Receipt {
   employeeId: string;
   annulledAt: string | null;
   /** The QR codes and hashes of every receipt that was ever issued for the punch. */
   checkCodes: string[];
 }
 
-/** The receipts of the punches that match, by NSR. Corrections and clocks' punches have none. */
-export async function loadReceipts(context: Context, which: SQL | undefined) {
-  const rows = await context.db
+export const selectReceipts = (db: Queryable, which: SQL | undefined) =>
+  db
     .select({
       punchId: punches.id,
       employeeId: punches.employeeId,
@@ -54,7 +54,8 @@ export async function loadReceipts(context: Context, which: SQL | undefined) {
     .where(and(which, isNotNull(punches.nsr)))
     .orderBy(punches.nsr);
 
-  return rows.map((row): LoadedReceipt => {
+export const receiptsOf = (context: Context, rows: Awaited<ReturnType<typeof selectReceipts>>) =>
+  rows.map((row): LoadedReceipt => {
     const { zone, employerThen, employerNow, employeeThen, employeeNow, lostReceipts, ...punch } =
       row;
     const lost = lostReceipts ?? [];
@@ -83,4 +84,7 @@ export async function loadReceipts(context: Context, which: SQL | undefined) {
       lostNsrs: lost.map(({ nsr }) => nsr).filter((nsr) => nsr !== punch.nsr),
     };
   });
-}
+
+/** The receipts of the punches that match, by NSR. Corrections and clocks' punches have none. */
+export const loadReceipts = async (context: Context, which: SQL | undefined) =>
+  receiptsOf(context, await selectReceipts(context.db, which));

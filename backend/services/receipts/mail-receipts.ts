@@ -1,4 +1,5 @@
-import { and, eq, notExists, type SQL } from 'drizzle-orm';
+import { and, eq, notExists, sql } from 'drizzle-orm';
+import { builtOnce } from '../../data/built-once';
 import { punches } from '../../models/ledger';
 import { receiptMails } from '../../models/receipts';
 import { limitPerKey } from '../../plumbing/limit-per-key';
@@ -8,23 +9,30 @@ import type { Context } from '../context';
 import { listener } from '../events';
 import { enqueue, type Job } from '../job-queue';
 import { receiptLetter } from './letter';
-import { loadReceipts } from './load';
+import { loadReceipts, receiptsOf, selectReceipts, type LoadedReceipt } from './load';
 
 /** Says whether there was such a punch, and someone to mail it to. */
-async function mailReceipt(context: Context, isPunch?: SQL) {
-  const [receipt] = await loadReceipts(context, isPunch);
+async function mailReceipt(context: Context, [receipt]: LoadedReceipt[]) {
   const recipient = receipt && (await recipientOf(context, receipt));
   if (!recipient) return false;
   await sendLetter(context, recipient, await receiptLetter(context, receipt, recipient));
   return true;
 }
 
+const askedId = sql.placeholder('punchId');
+
+const selectUnmailed = builtOnce((db) => {
+  const mailed = db.select().from(receiptMails).where(eq(receiptMails.punchId, askedId));
+  return selectReceipts(db, and(eq(punches.id, askedId), notExists(mailed)));
+});
+
+const noteMailed = builtOnce((db) =>
+  db.insert(receiptMails).values({ punchId: askedId }).onConflictDoNothing(),
+);
+
 async function mailOnce(context: Context, punchId: string) {
-  const { db } = context;
-  const mailed = db.select().from(receiptMails).where(eq(receiptMails.punchId, punchId));
-  if (await mailReceipt(context, and(eq(punches.id, punchId), notExists(mailed)))) {
-    await db.insert(receiptMails).values({ punchId }).onConflictDoNothing();
-  }
+  const unmailed = receiptsOf(context, await selectUnmailed(context.db, { punchId }));
+  if (await mailReceipt(context, unmailed)) await noteMailed(context.db, { punchId });
 }
 
 /** A batch that was split twice gives two jobs for each punch, side by side. */
@@ -45,7 +53,7 @@ export const mailReceipts: Job<{ punchIds: string[] }> = listener(
 export const mailReceiptCopy: Job<{ punchId: string }> = {
   name: 'mail-receipt-copy',
   async run(context, { punchId }) {
-    await mailReceipt(context, eq(punches.id, punchId));
+    await mailReceipt(context, await loadReceipts(context, eq(punches.id, punchId)));
   },
 };
 

@@ -55,9 +55,10 @@ async function listPeople(db: Queryable, actor: Actor, range: DateRange, among: 
     .innerJoin(teams, eq(teams.id, assignments.teamId))
     .where(and(eq(employees.companyId, actor.companyId), among))
     .orderBy(employees.foldedName, employees.id);
-  const people = rows.map(({ sealed, ...today }) => {
-    const { name, registration, teamName } = sealed ?? today;
-    return { ...today, name, registration, teamName };
+  const people = rows.map((row) => {
+    const { employeeId, teamId, terminatedOn } = row;
+    const { name, registration, teamName } = row.sealed ?? row;
+    return { employeeId, name, registration, teamId, teamName, terminatedOn };
   });
   return { people, employeeIds: people.map(({ employeeId }) => employeeId) };
 }

@@ -65,10 +65,8 @@ async function tableOf(actor: Actor, { heading, coverage }: OpenReport) {
   const rows = people.map((person): ReportRow => {
     const sums = sumsByEmployee.get(person.employeeId);
     const own = figuresOf(names, (name) => sums?.[name]);
-    return Object.assign(own, bankOf?.(person.employeeId, own), ratiosOf(kind, own), {
-      ...person,
-      ...overtimeOf([person]),
-    });
+    Object.assign(own, bankOf?.(person.employeeId, own), ratiosOf(kind, own));
+    return Object.assign(own, person, overtimeOf([person]));
   });
   // Someone who left earlier stays while their bank holds or moves anything.
   const isOfInterest = (row: ReportRow) =>

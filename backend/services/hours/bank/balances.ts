@@ -4,6 +4,7 @@ import { summarizeBank, type BankSummary } from '@prumo/core/rules/hours/bank/su
 import type { DateRange, LocalDate, Minutes } from '@prumo/core/time/units';
 import { and, between, eq, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array/chunk';
+import { asked, builtOnce } from '../../../data/built-once';
 import { isAnyOf } from '../../../data/bulk';
 import type { Queryable } from '../../../data/database';
 import { findSealsAt } from '../../../data/seals/read';
@@ -32,6 +33,18 @@ export async function bankPosition(db: Settled, employeeId: string, date: LocalD
 export const bankBalanceOn = async (db: Settled, employeeId: string, date: LocalDate) =>
   summarizeBank(await bankPosition(db, employeeId, date), date).balanceMin;
 
+const selectCheckpoints = builtOnce((db) =>
+  db
+    .select({ id: bankCheckpoints.employeeId, summary: bankCheckpoints.summary })
+    .from(bankCheckpoints)
+    .where(
+      and(
+        isAnyOf(bankCheckpoints.employeeId, asked.employeeIds),
+        eq(bankCheckpoints.date, asked.to),
+      ),
+    ),
+);
+
 /** Worked out from every movement up to a date, whatever a closing kept. */
 export async function runningBankSummaries(
   db: Settled,
@@ -39,10 +52,7 @@ export async function runningBankSummaries(
   date: LocalDate,
 ): Promise<Map<string, BankSummary>> {
   if (employeeIds.length === 0) return new Map();
-  const saved = await db
-    .select({ id: bankCheckpoints.employeeId, summary: bankCheckpoints.summary })
-    .from(bankCheckpoints)
-    .where(and(isAnyOf(bankCheckpoints.employeeId, employeeIds), eq(bankCheckpoints.date, date)));
+  const saved = await selectCheckpoints(db, { employeeIds, to: date });
   const summaries = new Map(saved.map(({ id, summary }) => [id, summary]));
   const unsaved = employeeIds.filter((id) => !summaries.has(id));
   for await (const [id, position] of bankPositions(db, unsaved, date)) {
