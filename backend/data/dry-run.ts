@@ -8,22 +8,11 @@ import {
   type Database,
   type Transaction,
 } from './database';
+import { inSavepoint } from './savepoint';
 
 const dryRuns = new WeakSet<Transaction>();
 
 export const isDryRun = (tx: Transaction) => dryRuns.has(tx);
-
-async function inSavepoint<Result>(tx: Transaction, work: (tx: Transaction) => Promise<Result>) {
-  await tx.execute(sql`savepoint step`);
-  try {
-    return await work(tx);
-  } catch (error) {
-    await tx.execute(sql`rollback to step`);
-    throw error;
-  } finally {
-    await tx.execute(sql`release step`);
-  }
-}
 
 /**
  * Gives `work` a database on which nothing lasts. Its statements and transactions take turns within
@@ -36,7 +25,7 @@ export const dryRun = <Result>(
   db.transaction(async (tx) => {
     dryRuns.add(tx);
     const client: Pick<pg.Pool, 'query'> = connectionOf(tx);
-    const transaction: Database['transaction'] = (step) => inSavepoint(tx, step);
+    const transaction: Database['transaction'] = (step) => inSavepoint(tx, () => step(tx));
     const ended = new AbortController();
     const [statements, transactions] = [pLimit(1), pLimit(1)];
     const within = untilAborted({ $client: client, transaction } as Database, ended.signal);

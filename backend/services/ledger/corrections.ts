@@ -1,8 +1,9 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { Instant } from '@prumo/core/time/units';
-import { isoOf } from '@prumo/core/time/zone';
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { isAnyOf } from '../../data/bulk';
 import type { Transaction } from '../../data/database';
 import { ledgerHeads, punches } from '../../models/ledger';
 import { isDryRun } from '../../data/dry-run';
@@ -11,7 +12,8 @@ import { linkPunch, lockHead } from './chain';
 import { isNeighbourOf } from './neighbours';
 import { originColumns } from './origin';
 
-interface Correction {
+export interface ManualPunch {
+  id: string;
   employeeId: string;
   at: Instant;
   reason: string;
@@ -21,32 +23,42 @@ interface Correction {
 /** A preview must hold up no punch, so it leaves the head alone and numbers its own below zero. */
 const spareHead = () => ({ sequence: -randomInt(2, 2 ** 31), nsr: 0, hash: '', fiscalHash: '' });
 
-/** Adds a manual punch. It joins the hash chain but takes no NSR, so it stays out of the AFD. */
-export async function appendCorrection(tx: Transaction, actor: Actor, correction: Correction) {
-  const { companyId, accountId } = actor;
-  const { employeeId, at, reason, requestId } = correction;
-  const head = isDryRun(tx) ? spareHead() : await lockHead(tx, companyId);
-  if (await tx.$count(punches, isNeighbourOf(employeeId, isoOf(at)))) {
-    throw new Refusal('punch_already_recorded');
-  }
+async function assertNoNeighbours(tx: Transaction, ids: string[]) {
+  const added = alias(punches, 'added');
+  const [clash] = await tx
+    .select({ id: added.id })
+    .from(added)
+    .innerJoin(punches, and(isNeighbourOf(added.employeeId, added.at), ne(punches.id, added.id)))
+    .where(isAnyOf(added.id, ids));
+  if (clash) throw new Refusal('punch_already_recorded');
+}
 
-  const id = randomUUID();
+/** Adds manual punches. They join the hash chain but take no NSR, so they stay out of the AFD. */
+export async function appendCorrections(tx: Transaction, actor: Actor, corrections: ManualPunch[]) {
+  if (corrections.length === 0) return;
+  const { companyId, accountId } = actor;
+  const head = isDryRun(tx) ? spareHead() : await lockHead(tx, companyId);
   const method = 'correction';
-  await tx.insert(punches).values({
-    ...originColumns({ source: 'manual', accountId, reason, requestId }),
-    ...linkPunch(head, { employeeId, at, method }),
-    id,
-    companyId,
-    employeeId,
-    at: new Date(at),
-    receivedAt: new Date(actor.now),
-    method,
-    events: ['manual'],
-  });
-  if (isDryRun(tx)) return id;
+  await tx.insert(punches).values(
+    corrections.map(({ id, employeeId, at, reason, requestId }): typeof punches.$inferInsert => ({
+      ...originColumns({ source: 'manual', accountId, reason, requestId }),
+      ...linkPunch(head, { employeeId, at, method }),
+      id,
+      companyId,
+      employeeId,
+      at: new Date(at),
+      receivedAt: new Date(actor.now),
+      method,
+      events: ['manual'],
+    })),
+  );
+  await assertNoNeighbours(
+    tx,
+    corrections.map(({ id }) => id),
+  );
+  if (isDryRun(tx)) return;
   await tx
     .update(ledgerHeads)
     .set({ sequence: head.sequence, hash: head.hash })
     .where(eq(ledgerHeads.companyId, companyId));
-  return id;
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { correctionInstants } from '@prumo/core/rules/hours/corrections';
 import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
@@ -11,7 +12,7 @@ import { isAnnulled } from '../../data/punch-status';
 import { punches } from '../../models/ledger';
 import type { Actor } from '../actor';
 import { readTimesheet } from '../hours/read-timesheets';
-import { appendCorrection } from '../ledger/corrections';
+import { appendCorrections, type ManualPunch } from '../ledger/corrections';
 import { isNeighbourOf } from '../ledger/neighbours';
 import { changeHours, type HoursTransaction } from '../hours/change-hours';
 import type { RequestedChange } from './checks';
@@ -96,7 +97,9 @@ export async function assertCorrectable(tx: Transaction, actor: Actor, asked: Re
   await assertAddable(tx, actor, asked, correction);
 }
 
-/** Annuls first, so that a new punch may take the minute of a wrong one. */
+export type AddedPunch = PlacedPunch & ManualPunch;
+
+/** Annuls, and returns the new punches for the caller to add last. */
 export async function applyCorrection(tx: HoursTransaction, actor: Actor, request: StoredRequest) {
   const { employeeId, text: reason } = request;
   const correction = await resolveCorrection(tx, actor, request);
@@ -107,13 +110,19 @@ export async function applyCorrection(tx: HoursTransaction, actor: Actor, reques
     correction.annulled.map((punch) => ({ ...punch, employeeId })),
     reason,
   );
-  const added: PlacedPunch[] = [];
-  for (const { at, workday } of correction.added) {
-    const id = await appendCorrection(tx, actor, { employeeId, at, reason, requestId: request.id });
-    added.push({ id, employeeId, at, workday });
-  }
+  const origin = { employeeId, reason, requestId: request.id };
+  return correction.added.map((punch): AddedPunch => ({ ...punch, ...origin, id: randomUUID() }));
+}
+
+/** The company's punches wait from here until the transaction ends, so nothing should follow it. */
+export async function appendPunches(tx: HoursTransaction, actor: Actor, added: AddedPunch[]) {
   await changeHours(tx, actor, {
     days: added.map(workdayOf),
-    log: added.map((punch) => ({ ...punchEntry(actor, punch), action: 'created', reason })),
+    log: added.map((punch) => ({
+      ...punchEntry(actor, punch),
+      action: 'created',
+      reason: punch.reason,
+    })),
   });
+  await appendCorrections(tx, actor, added);
 }

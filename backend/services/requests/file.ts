@@ -4,6 +4,7 @@ import { reachOf } from '@prumo/core/rules/access';
 import { addDays } from '@prumo/core/time/calendar';
 import { eq } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { isAnyOf } from '../../data/bulk';
 import { refuseConflicts } from '../../data/errors';
 import { employees } from '../../models/employees';
 import { requests } from '../../models/requests';
@@ -18,7 +19,7 @@ import {
   assertTimesInOrder,
   type RequestedChange,
 } from './checks';
-import { assertCorrectable, onItsWorkday } from './corrections';
+import { appendPunches, assertCorrectable, onItsWorkday } from './corrections';
 import { requestEntry } from './log-entries';
 import { decideIn } from './review';
 import { readRequest } from './read';
@@ -55,23 +56,28 @@ function asksTheSame(known: typeof requests.$inferSelect, draft: RequestDraft) {
   return dates.includes(draft.date) && fields.every((name) => isEqual(known[name], draft[name]));
 }
 
+/** One person's requests are filed in turn, so that two at once cannot overlap. */
+export const awaitOtherFilings = (tx: HoursTransaction, employeeIds: string[]) =>
+  tx
+    .select({ id: employees.id })
+    .from(employees)
+    .where(isAnyOf(employees.id, employeeIds))
+    .orderBy(employees.id)
+    .for('no key update');
+
+/** It returns an approved correction's new punches, for the caller to append last. */
 export async function fileIn(tx: HoursTransaction, actor: Actor, draft: RequestDraft) {
   if (draft.approve && !reachOf(actor.role, 'hours:change')) throw new Refusal('access_denied');
   const employeeId = draft.employeeId ?? actor.employeeId;
   if (!employeeId) throw new Refusal('request_needs_employee', { field: 'employeeId' });
   const employee = await reachEmployee(tx, actor, employeeId);
-  // One person's requests are filed in turn, so that two at once cannot overlap.
-  await tx
-    .select({ id: employees.id })
-    .from(employees)
-    .where(eq(employees.id, employeeId))
-    .for('no key update');
+  await awaitOtherFilings(tx, [employeeId]);
 
   // Before any rule, or a retry after a lost reply would be refused for overlapping itself.
   const [known] = await tx.select().from(requests).where(eq(requests.id, draft.id));
   if (known?.authorId === actor.accountId && known.employeeId === employeeId) {
     if (!asksTheSame(known, draft)) throw new Refusal('id_reused', { field: 'id' });
-    return readRequest(tx, actor, known.id);
+    return { request: await readRequest(tx, actor, known.id), added: [] };
   }
 
   await tx
@@ -89,8 +95,14 @@ export async function fileIn(tx: HoursTransaction, actor: Actor, draft: RequestD
   await logChanges(tx, actor, [
     { ...requestEntry(request), action: 'created', reason: request.text },
   ]);
-  return draft.approve ? decideIn(tx, actor, request.id, { decision: 'approved' }) : request;
+  return draft.approve
+    ? decideIn(tx, actor, request.id, { decision: 'approved' })
+    : { request, added: [] };
 }
 
 export const fileRequest = (context: Context, actor: Actor, draft: RequestDraft) =>
-  hoursTransaction(context, actor, (tx) => fileIn(tx, actor, draft));
+  hoursTransaction(context, actor, async (tx) => {
+    const { request, added } = await fileIn(tx, actor, draft);
+    await appendPunches(tx, actor, added);
+    return request;
+  });

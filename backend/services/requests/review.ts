@@ -14,7 +14,7 @@ import { assertNotOwnHours, reachEmployee } from '../reach';
 import { changeHours, hoursTransaction, type HoursTransaction } from '../hours/change-hours';
 import { publish } from '../events';
 import { assertDatesUsable, daysOf } from './checks';
-import { applyCorrection } from './corrections';
+import { appendPunches, applyCorrection } from './corrections';
 import { requestEntry } from './log-entries';
 import { assertAllInReach, lockRequest, readRequest } from './read';
 import { isCallersRequest } from './view';
@@ -52,6 +52,7 @@ export async function recordVerdict(
   return request;
 }
 
+/** It returns a correction's new punches, for the caller to append last. */
 export async function decideIn(tx: HoursTransaction, actor: Actor, id: string, review: Review) {
   const request = await lockRequest(tx, actor, id);
   await assertNotOwnHours(tx, actor, request.employeeId);
@@ -61,12 +62,16 @@ export async function decideIn(tx: HoursTransaction, actor: Actor, id: string, r
     await assertDatesUsable(tx, request, await reachEmployee(tx, actor, request.employeeId));
   }
   const decided = await recordVerdict(tx, actor, id, review);
-  if (approved && request.type === 'correction') await applyCorrection(tx, actor, request);
-  return decided;
+  const corrects = approved && request.type === 'correction';
+  return { request: decided, added: corrects ? await applyCorrection(tx, actor, request) : [] };
 }
 
 export const decideRequest = (context: Context, actor: Actor, id: string, review: Review) =>
-  hoursTransaction(context, actor, (tx) => decideIn(tx, actor, id, review));
+  hoursTransaction(context, actor, async (tx) => {
+    const { request, added } = await decideIn(tx, actor, id, review);
+    await appendPunches(tx, actor, added);
+    return request;
+  });
 
 /** A transaction each, so that one refusal does not undo the others. */
 export async function decideRequests(

@@ -10,20 +10,25 @@ import type {
 import type { dayTreatments } from '../../models/treatment';
 import type { Actor } from '../actor';
 import type { HoursTransaction } from '../hours/change-hours';
+import type { AddedPunch } from '../requests/corrections';
 import { fileIn } from '../requests/file';
 import { moveIn } from '../requests/move-punch';
 
 type Asked = StepReason & Pick<RequestDraft, 'type'> & Partial<RequestDraft>;
 
-export async function fileApproved(
+export function fileApproved(
   tx: HoursTransaction,
   actor: Actor,
   { employeeId, date }: PersonsDay,
   asked: Asked,
 ) {
   const draft = { times: [], annulPunchIds: [], ...asked, id: randomUUID(), employeeId, date };
-  return (await fileIn(tx, actor, { ...draft, approve: true })).id;
+  return fileIn(tx, actor, { ...draft, approve: true });
 }
+
+type Applied = Pick<typeof dayTreatments.$inferInsert, 'requestIds' | 'movedPunch'> & {
+  added: AddedPunch[];
+};
 
 /** Changes the day's hours through the ordinary use cases, and answers what undoing it will need. */
 export async function applyFix(
@@ -32,21 +37,31 @@ export async function applyFix(
   day: DayToTreat,
   fix: Exclude<Fix, { kind: 'check' | 'ask' }>,
   { reasonCode, text }: StepReason,
-): Promise<Pick<typeof dayTreatments.$inferInsert, 'requestIds' | 'movedPunch'>> {
-  const file = (asked: Partial<Asked>) =>
-    fileApproved(tx, actor, day, { type: 'correction', reasonCode, text, ...asked });
+): Promise<Applied> {
+  async function file(...requests: Partial<Asked>[]) {
+    const applied: Applied = { requestIds: [], added: [] };
+    for (const asked of requests) {
+      const filed = await fileApproved(tx, actor, day, {
+        type: 'correction',
+        reasonCode,
+        text,
+        ...asked,
+      });
+      applied.requestIds.push(filed.request.id);
+      applied.added.push(...filed.added);
+    }
+    return applied;
+  }
   switch (fix.kind) {
     case 'add':
-      return { requestIds: [await file({ times: [...new Set(fix.times)] })] };
+      return file({ times: [...new Set(fix.times)] });
     case 'annul':
-      return {
-        requestIds: [await file({ annulPunchIds: [fix.punchId], reasonCode: 'wrong_punch' })],
-      };
+      return file({ annulPunchIds: [fix.punchId], reasonCode: 'wrong_punch' });
     case 'cover': {
       const exit = day.problems.includes('incomplete')
-        ? [await file({ times: fix.times.slice(0, 1), reasonCode: 'other' })]
+        ? [{ times: fix.times.slice(0, 1), reasonCode: 'other' }]
         : [];
-      return { requestIds: [...exit, await file({ type: 'absence', times: fix.times })] };
+      return file(...exit, { type: 'absence', times: fix.times });
     }
     case 'move': {
       const { suggestion } = day;
@@ -54,7 +69,7 @@ export async function applyFix(
         throw new Refusal('day_changed');
       const { punchId, from, to } = suggestion;
       await moveIn(tx, actor, punchId, { date: to, reason: text });
-      return { requestIds: [], movedPunch: { punchId, from } };
+      return { requestIds: [], added: [], movedPunch: { punchId, from } };
     }
   }
 }

@@ -13,10 +13,11 @@ import { memberships } from '../../models/auth';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import { employeeInReach } from '../reach';
+import { ownersOf } from './describe';
 
 /** Refuses unless all are in reach, and answers those who can sign in. */
 export async function reachOwners(db: Queryable, actor: Actor, days: PersonsDay[]) {
-  const ids = [...new Set(days.map(({ employeeId }) => employeeId))];
+  const ids = ownersOf(days);
   const isCurrent = or(isNull(memberships.endsAt), gt(memberships.endsAt, new Date(actor.now)));
   const reached = await db
     .select({ id: employees.id, accountId: memberships.accountId })

@@ -17,6 +17,10 @@ const around = ({ employeeId, date }: PersonsDay) =>
 
 export const withNeighbours = (days: PersonsDay[]) => uniqBy(days.flatMap(around), keyOfDay);
 
+export const ownersOf = (days: PersonsDay[]) => [
+  ...new Set(days.map(({ employeeId }) => employeeId)),
+];
+
 const figuresOf = (day: SettledDay | undefined) => ({
   times: day?.times ?? null,
   plannedMin: day?.plannedMin ?? 0,
@@ -55,7 +59,7 @@ export async function describeDays(
 
 /** The rows of these days as they stand, with or without a problem. The caller checks access. */
 export async function readRows(unsettled: Queryable, actor: Actor, wanted: PersonsDay[]) {
-  const ids = [...new Set(wanted.map(({ employeeId }) => employeeId))];
+  const ids = ownersOf(wanted);
   const dates = wanted.map(({ date }) => date);
   const range = { from: dates.reduce(earlierOf), to: dates.reduce(laterOf) };
   const db = await ensureSettled(unsettled, actor, ids);

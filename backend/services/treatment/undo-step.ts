@@ -2,19 +2,22 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import type { StepOutcome } from '@prumo/core/contracts/treatment/treatment';
 import { and, desc, eq, isNull, not } from 'drizzle-orm';
 import { isAnnulled } from '../../data/punch-status';
+import { inSavepoint } from '../../data/savepoint';
 import { punches } from '../../models/ledger';
 import { dayTreatments } from '../../models/treatment';
 import type { Actor } from '../actor';
 import { logChanges } from '../change-log/write';
 import type { Context } from '../context';
 import { hoursTransaction, type HoursTransaction } from '../hours/change-hours';
+import { appendPunches, type AddedPunch } from '../requests/corrections';
+import { awaitOtherFilings } from '../requests/file';
 import { moveIn } from '../requests/move-punch';
 import { annulPunches } from '../requests/punch-reviews';
 import { lockRequest } from '../requests/read';
 import { recordVerdict } from '../requests/review';
 import { fileApproved } from './apply-fix';
 import { reachOwners, refusalsAmong } from './checks';
-import { readRows, withNeighbours } from './describe';
+import { ownersOf, readRows, withNeighbours } from './describe';
 import { dayEntry } from './log-entries';
 
 const undoneText = {
@@ -24,7 +27,7 @@ const undoneText = {
 
 /** The ledger keeps everything: an added punch is annulled, and an annulled one is added again. */
 async function takeBackRequest(tx: HoursTransaction, actor: Actor, id: string) {
-  if ((await lockRequest(tx, actor, id)).status !== 'approved') return;
+  if ((await lockRequest(tx, actor, id)).status !== 'approved') return [];
   const text = undoneText[actor.language];
   const request = await recordVerdict(tx, actor, id, { decision: 'cancelled', comment: text });
   const { employeeId, date: workday, annulTimes: times } = request;
@@ -34,16 +37,12 @@ async function takeBackRequest(tx: HoursTransaction, actor: Actor, id: string) {
     .where(and(eq(punches.employeeId, employeeId), eq(punches.requestId, id), not(isAnnulled)));
   const placed = added.map((punch) => ({ ...punch, at: punch.at.getTime(), employeeId, workday }));
   await annulPunches(tx, actor, placed, text);
-  if (times.length > 0) {
-    await fileApproved(tx, actor, request, {
-      type: 'correction',
-      times,
-      reasonCode: 'other',
-      text,
-    });
-  }
+  if (times.length === 0) return [];
+  const again = { type: 'correction', times, reasonCode: 'other', text } as const;
+  return (await fileApproved(tx, actor, request, again)).added;
 }
 
+/** It returns the punches that come back, for the caller to append last. */
 async function undoDay(
   tx: HoursTransaction,
   actor: Actor,
@@ -61,8 +60,9 @@ async function undoDay(
         isNull(dayTreatments.undoneAt),
       ),
     );
-  if (!rowCount) return;
-  for (const id of requestIds) await takeBackRequest(tx, actor, id);
+  if (!rowCount) return [];
+  const restored: AddedPunch[] = [];
+  for (const id of requestIds) restored.push(...(await takeBackRequest(tx, actor, id)));
   if (movedPunch) {
     const back = { date: movedPunch.from, reason: undoneText[actor.language] };
     await moveIn(tx, actor, movedPunch.punchId, back);
@@ -71,6 +71,7 @@ async function undoDay(
     const action = kind === 'check' ? 'reopened' : 'cancelled';
     await logChanges(tx, actor, [{ ...dayEntry(treated), action }]);
   }
+  return restored;
 }
 
 export async function undoTreatment(
@@ -86,8 +87,14 @@ export async function undoTreatment(
     .orderBy(desc(dayTreatments.date));
   if (treated.length === 0) throw new Refusal('access_denied');
   await reachOwners(db, actor, treated);
-  const refused = await refusalsAmong(actor, treated, (day) =>
-    hoursTransaction(context, actor, (tx) => undoDay(tx, actor, day)),
-  );
+  const refused = await hoursTransaction(context, actor, async (tx) => {
+    await awaitOtherFilings(tx, ownersOf(treated));
+    const restored: AddedPunch[] = [];
+    const refusals = await refusalsAmong(actor, treated, async (day) =>
+      restored.push(...(await inSavepoint(tx, () => undoDay(tx, actor, day)))),
+    );
+    await appendPunches(tx, actor, restored);
+    return refusals;
+  });
   return { days: await readRows(db, actor, withNeighbours(treated)), refused };
 }

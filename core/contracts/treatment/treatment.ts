@@ -109,7 +109,7 @@ export type StepOutcome = z.infer<typeof stepOutcome>;
 export const takeStep = endpoint({
   method: 'POST',
   path: '/treatment/steps',
-  summary: 'Treat some days, each saved or refused by itself; the same id treats none twice',
+  summary: 'Treat some days together, except those that are refused; the same id treats none twice',
   access: 'hours:change',
   body: step,
   response: stepOutcome,

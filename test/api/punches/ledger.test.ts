@@ -1,6 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
 import { logChanges } from '@prumo/backend/services/change-log/write';
-import { appendCorrection } from '@prumo/backend/services/ledger/corrections';
+import { appendCorrections } from '@prumo/backend/services/ledger/corrections';
 import { appendRecords } from '@prumo/backend/services/ledger/records';
 import { describe, expect, test } from 'vitest';
 import { foundCompany, phonePunch, SITE, STANDARD_SHIFT } from '../../support/company';
@@ -109,11 +109,16 @@ describe('the ledger', () => {
     });
 
     const at = Date.parse(saoPaulo('2027-04-05 09:00'));
-    const correction = { employeeId: ana.id, at, reason: 'Forgot' };
+    const correction = { id: randomUUID(), employeeId: ana.id, at, reason: 'Forgot' };
     async function correct(tx) {
-      const subjectId = await appendCorrection(tx, actor, correction);
+      await appendCorrections(tx, actor, [correction]);
       await logChanges(tx, actor, [
-        { subject: 'punch', action: 'created', subjectId, reason: correction.reason },
+        {
+          subject: 'punch',
+          action: 'created',
+          subjectId: correction.id,
+          reason: correction.reason,
+        },
       ]);
     }
     expect(await overtake('09:00:30', correct)).toMatchObject({ code: 'punch_already_recorded' });

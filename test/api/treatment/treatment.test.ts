@@ -104,6 +104,39 @@ test('a power cut is one step, for those who left early, could not punch out or 
   expect(await rowsOf(...people)).toEqual(rows);
 });
 
+test('a step or an undo that fails half-way saves nothing, and a refused day stops no other', async () => {
+  const people = [];
+  for (const last of ['13:00', '13:00', '15:00'])
+    people.push(await hire({ [LAST_DAY]: `08:00 12:00 ${last}` }));
+  const rows = [];
+  for (const person of people) rows.push(...(await rowsOf(person)));
+  const step = stepOn(
+    rows,
+    { kind: 'cover', times: ['15:00'], addsExit: true },
+    'employer_excused',
+  );
+  const incomplete = () =>
+    Promise.all(people.map(async (person) => (await day(LAST_DAY, person)).incomplete));
+  async function failingAtSecond(call) {
+    await server.sql(`alter table day_treatments
+      add constraint breaks check (employee_id <> '${people[1].id}') not valid`);
+    await expect(call(step)).rejects.toMatchObject({ status: 500 });
+    await server.sql('alter table day_treatments drop constraint breaks');
+  }
+
+  await failingAtSecond(take);
+  expect(await incomplete()).toEqual([true, true, true]);
+  expect(await Promise.all([refusalsOf(step), refusalsOf(step)])).toEqual([
+    ['correction_on_punch'],
+    ['correction_on_punch'],
+  ]);
+  await failingAtSecond(undo);
+  expect(await incomplete()).toEqual([false, false, true]);
+  await undo(step);
+  expect(await incomplete()).toEqual([true, true, true]);
+  expect(await admin.get('/reports/audit')).toMatchObject({ intact: true });
+});
+
 test('closing wants each absence explained, checked or acknowledged', async () => {
   const person = await hire({ [MONDAY]: '' });
   const scope = { month: '2027-03', employeeIds: [person.id] };
