@@ -134,3 +134,14 @@ test('a cover lists the lawful by extra pay, and the first to accept takes it', 
   expect(extras).toMatchObject([{ kind: 'rest', extra: WORKDAY }]);
   expect(await noticesOf(manager)).toContainEqual(expect.stringContaining('It was accepted'));
 });
+
+test('a cover that a deputy asked for can be taken', async () => {
+  const turn = { deputyId: davi.id, from: '2027-01-08', to: feb(28) };
+  await manager.post('/deputies', turn);
+  const gil = await hire('Gil', weekdays);
+  const gap = { date: feb(27), absentId: bia.id, employeeId: gil.id };
+  const offer = await davi.client.post('/covers', gap);
+  expect(await act(gil.client, offer, 'answer', { accepted: true })).toMatchObject({
+    status: 'approved',
+  });
+});

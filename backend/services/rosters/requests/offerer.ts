@@ -4,7 +4,9 @@ import { isoOf } from '@prumo/core/time/zone';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../../data/database';
 import { accounts, memberships } from '../../../models/auth';
+import { companies } from '../../../models/company';
 import type { Actor } from '../../actor';
+import { actingRoleAt } from '../../auth/acting-role';
 import { membershipHoldsAt } from '../../auth/identity';
 
 /** Two people who accept the last place at once would each wait for the other's offer. */
@@ -13,11 +15,13 @@ export const takeTurnAtOffers = (tx: Transaction, { companyId }: Actor) =>
 
 /** The manager who asked for a cover, with the rights that they have at present. */
 export async function findOfferer(db: Queryable, actor: Actor, accountId: string): Promise<Actor> {
-  const { role, cpf, employeeId } = memberships;
+  const { cpf, employeeId } = memberships;
+  const role = actingRoleAt(isoOf(actor.now));
   const [member] = await db
     .select({ role, cpf, employeeId, name: accounts.name, language: accounts.language })
     .from(memberships)
     .innerJoin(accounts, eq(accounts.id, memberships.accountId))
+    .innerJoin(companies, eq(companies.id, memberships.companyId))
     .where(
       and(
         eq(memberships.accountId, accountId),
