@@ -165,6 +165,7 @@ export async function undoTransfer(context: Context, here: Actor, id: string) {
   if (!transferredTo) throw new Refusal('not_transferred');
   const there = await adminOf(context.db, here, transferredTo.companyId);
   return inBothBranches(context, here, there, async (tx) => {
+    await assertNotOwnHours(tx, here, id);
     const [undone] = await tx.delete(transfers).where(eq(transfers.fromEmployeeId, id)).returning();
     if (!undone) throw new Refusal('not_transferred');
     const { toEmployeeId, date } = undone;
