@@ -19,8 +19,15 @@ import { afd, afdExtract } from './layouts/afd';
 import { afd1510 } from './layouts/afd-1510';
 import { loadMirrors } from './mirror/load-mirrors';
 import { mirrorFile, mirrorFiles } from './mirror/mirror-files';
-import { noticeOfGaps, textDownload, withSignature, zipDownload } from './packaging';
-import { choosePeople, hasRecordsIn, loadPeople } from './people';
+import {
+  markedIfIncomplete,
+  noticeOfGaps,
+  noticeOfLeftOut,
+  textDownload,
+  withSignature,
+  zipDownload,
+} from './packaging';
+import { choosePeople, hasRecordsIn, leftOutOf, loadPeople } from './people';
 import { reconciliationFile } from './reconciliation';
 import { findWarnings, readWarnings } from './warnings';
 
@@ -57,7 +64,8 @@ export async function writeSignedZip(
 
 export async function writeExtract(context: Context, actor: Actor, query: PeopleExportQuery) {
   const order = await placeOrder(context, actor, query);
-  return textDownload(afdFile(order, afdExtract, { people: await choosePeople(order, query) }));
+  const file = afdFile(order, afdExtract, { people: await choosePeople(order, query) });
+  return markedIfIncomplete(textDownload(file), await leftOutOf(order, query));
 }
 
 /** One person's mirror as a PDF, or many in a zip. */
@@ -72,7 +80,14 @@ export async function writeMirrors(
   const order = await settleOrder(placed, employeeId ? [employeeId] : undefined);
   const people = await loadPeople(order, employeeId ? chosen : and(chosen, hasRecordsIn(order)));
   if (people.length === 0) throw new Refusal('nobody_in_range');
-  if (!employeeId) return zipDownload(order, 'ESPELHOS', () => mirrorFiles(order, people));
+  if (!employeeId) {
+    const leftOut = await leftOutOf(order, query);
+    const zip = zipDownload(order, 'ESPELHOS', async function* () {
+      yield* mirrorFiles(order, people);
+      yield* noticeOfLeftOut(leftOut);
+    });
+    return markedIfIncomplete(zip, leftOut);
+  }
   const { name, content } = await mirrorFile(order, onlyRow(await loadMirrors(order, people)));
   return { filename: name, contentType: 'application/pdf', content };
 }

@@ -76,11 +76,26 @@ const warningNotes = ({ withoutPosition, incompleteDays }: InspectionWarnings) =
   ),
 ];
 
+const noticeOf = (notes: string[]): ExportFile[] =>
+  notes.length > 0 ? [{ name: 'AVISO.txt', content: plainText(notes) }] : [];
+
+export const noticeOfLeftOut = (names: string[]) =>
+  noticeOf(
+    listUnder(
+      'Ficaram de fora, por estarem hoje em outra equipe:',
+      { count: names.length, first: names },
+      (name) => name,
+    ),
+  );
+
+/** The name is the one place that every layout has for saying so. */
+export const markedIfIncomplete = (file: Download, leftOut: string[]): Download =>
+  leftOut.length > 0 ? { ...file, filename: `INCOMPLETO_${file.filename}` } : file;
+
 /** A note for whoever opens the zip, when its files lack something that the law asks for. */
 export function noticeOfGaps(context: Context, warnings?: InspectionWarnings): ExportFile[] {
-  const notes = [
+  return noticeOf([
     ...describeCompliance(context).gaps.map((gap) => gapNotes[gap]),
     ...(warnings ? warningNotes(warnings) : []),
-  ];
-  return notes.length > 0 ? [{ name: 'AVISO.txt', content: plainText(notes) }] : [];
+  ]);
 }

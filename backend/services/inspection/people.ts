@@ -8,16 +8,19 @@ import { punches } from '../../models/ledger';
 import { assignments, employees, positions } from '../../models/employees';
 import { readTeam } from '../company/teams';
 import { employeeInReach, reachEmployee } from '../reach';
+import { findLeftOut } from '../reports/coverage';
 import { dayColumns, daysIn } from '../hours/settled-days';
 import type { ExportOrder, SettledOrder } from './export-order';
 
 /** Bounds both memory and how long one batch keeps other calls waiting. */
 const DAYS_PER_BATCH = 500;
 
+type Choice = Pick<PeopleExportQuery, 'teamId' | 'employeeId'>;
+
 /** A condition on `employees`. A team holds whom it would hold in a closing. */
 export async function choosePeople(
   { context: { db }, actor, range }: ExportOrder,
-  { teamId, employeeId }: Pick<PeopleExportQuery, 'teamId' | 'employeeId'>,
+  { teamId, employeeId }: Choice,
 ) {
   const chosen = [eq(employees.companyId, actor.companyId), employeeInReach(actor, employees.id)];
   if (employeeId) {
@@ -31,6 +34,10 @@ export async function choosePeople(
   }
   return and(...chosen);
 }
+
+/** The names of those whom the choice would hold, had they not moved out of a manager's reach. */
+export const leftOutOf = async ({ context: { db }, actor, range }: ExportOrder, choice: Choice) =>
+  choice.employeeId ? [] : await findLeftOut({ db, range }, actor, choice.teamId ?? undefined);
 
 /** A condition on `employees`. */
 export function hasRecordsIn({ db, actor, range }: SettledOrder) {

@@ -9,12 +9,19 @@ import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { dayColumns, daysIn, isDayOf } from '../hours/settled-days';
 import { placeOrder, settleOrder, type SettledOrder } from './export-order';
-import { choosePeople, hasRecordsIn, loadPeople, type InspectedEmployee } from './people';
+import {
+  choosePeople,
+  hasRecordsIn,
+  leftOutOf,
+  loadPeople,
+  type InspectedEmployee,
+} from './people';
 
 /** What an inspector would fault in these people's files. */
 export async function findWarnings(
   { db, range }: SettledOrder,
   people: InspectedEmployee[],
+  leftOut: string[] = [],
 ): Promise<InspectionWarnings> {
   const unplaced = people.filter(({ position }) => !position);
   const isIncomplete = and(
@@ -25,6 +32,7 @@ export async function findWarnings(
     dayColumns.incomplete,
   );
   return {
+    leftOut,
     withoutPosition: {
       count: unplaced.length,
       first: unplaced.slice(0, MOST_WARNED).map(({ id, name }) => ({ employeeId: id, name })),
@@ -46,5 +54,6 @@ export async function readWarnings(context: Context, actor: Actor, query: People
   const placed = await placeOrder(context, actor, { from: query.from, to: query.to });
   const chosen = await choosePeople(placed, query);
   const order = await settleOrder(placed, query.employeeId ? [query.employeeId] : undefined);
-  return findWarnings(order, await loadPeople(order, and(chosen, hasRecordsIn(order))));
+  const people = await loadPeople(order, and(chosen, hasRecordsIn(order)));
+  return findWarnings(order, people, await leftOutOf(order, query));
 }

@@ -88,7 +88,11 @@ async function listTeam(
 }
 
 /** A manager reaches today's teams, so whoever has moved away since is missing from their files. */
-export async function findLeftOut({ db, range }: Coverage, actor: Actor, teamId?: string) {
+export async function findLeftOut(
+  { db, range }: { db: Queryable; range: DateRange },
+  actor: Actor,
+  teamId?: string,
+) {
   const isInReach = employeeInReach(actor, employees.id);
   if (!isInReach) return [];
   const wasTheirs = teamId

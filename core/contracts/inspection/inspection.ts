@@ -3,6 +3,7 @@ import { addMonthsToDate } from '../../time/calendar';
 import { endpoint, type Answer } from '../endpoint';
 import * as field from '../fields';
 import { problem } from '../refusal';
+import { leftOut } from '../reports/reports';
 
 /** Claims reach back five years; the sixth leaves room for whole calendar years. */
 const LONGEST_RANGE_MONTHS = 72;
@@ -80,11 +81,12 @@ const counted = <Item extends z.ZodType>(item: Item) =>
 export const getInspectionWarnings = endpoint({
   method: 'GET',
   path: '/inspection-warnings',
-  summary: 'People with no position, and incomplete days, in the files of a range',
+  summary: 'People left out or with no position, and incomplete days, in the files of a range',
   access: 'exports:team',
   slow: true,
   query: peopleQuery,
   response: z.object({
+    leftOut,
     withoutPosition: counted(person),
     incompleteDays: counted(person.extend({ date: z.string() })),
   }),

@@ -65,12 +65,12 @@ export const reportTexts = defineTexts('reports', {
   leftOut_one: { pt: '{{count}} pessoa ficou de fora', en: '{{count}} person is left out' },
   leftOut_other: { pt: '{{count}} pessoas ficaram de fora', en: '{{count}} people are left out' },
   leftOutWhy_one: {
-    pt: '{{names}} era da equipe neste mês e hoje está em outra. Peça essas horas a um administrador.',
-    en: '{{names}} was in the team this month and is in another today. Ask an admin for those hours.',
+    pt: '{{names}} era da equipe neste período e hoje está em outra. Peça essas horas a um administrador.',
+    en: '{{names}} was in the team in this period and is in another today. Ask an admin for those hours.',
   },
   leftOutWhy_other: {
-    pt: '{{names}} eram da equipe neste mês e hoje estão em outra. Peça essas horas a um administrador.',
-    en: '{{names}} were in the team this month and are in another today. Ask an admin for those hours.',
+    pt: '{{names}} eram da equipe neste período e hoje estão em outra. Peça essas horas a um administrador.',
+    en: '{{names}} were in the team in this period and are in another today. Ask an admin for those hours.',
   },
   'as.pdf': { pt: 'PDF', en: 'PDF' },
   'about.pdf': {

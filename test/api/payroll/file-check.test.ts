@@ -3,7 +3,7 @@ import { mapValues } from 'es-toolkit/object/mapValues';
 import { readSheet } from 'read-excel-file/node';
 import { expect, test } from 'vitest';
 import { phonePunch } from '../../support/company';
-import { download, pagesOf } from '../../support/documents';
+import { download, pagesOf, unzip } from '../../support/documents';
 import { dropWaitingJobs, foundTeam } from '../../support/requests';
 import { useServer } from '../../support/use-server';
 
@@ -68,6 +68,16 @@ test('a manager is told who has left the team since the month was closed', async
   expect((await download(marcos.client, fileOfTeam)).name).toMatch(/-2027-03-incomplete\.txt$/);
   const { bytes } = await download(marcos.client, '/payroll/totals/file?month=2027-03&format=pdf');
   expect((await pagesOf(bytes)).join()).toContain('in another team today: Caio Luz.');
+
+  const march = 'from=2027-03-01&to=2027-03-31';
+  expect((await marcos.client.get(`/inspection-warnings?${march}`)).leftOut).toEqual(['Caio Luz']);
+  const mirrors = await download(marcos.client, `/exports/mirrors?${march}`);
+  expect(mirrors.name).toMatch(/^INCOMPLETO_ESPELHOS/);
+  expect(unzip(mirrors.bytes)['AVISO.txt'].toString()).toContain('- Caio Luz');
+  const extractOf = async (client) =>
+    (await download(client, `/exports/afd-extract?${march}`)).name;
+  expect(await extractOf(marcos.client)).toMatch(/^INCOMPLETO_EXTRATO/);
+  expect(await extractOf(admin)).toMatch(/^EXTRATO/);
 });
 
 test('punches that arrive after closing are listed, with those that reopening alone will not count', async () => {

@@ -5,6 +5,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
 import { inspectionTexts } from '../../../locales/inspection/inspection';
 import { Callout } from '../../common/Callout';
+import { LeftOut } from '../../reports/LeftOut';
 
 const MOST_NAMED = 5;
 
@@ -27,7 +28,7 @@ export function ContentWarnings({ values, choosesPeople }: ReturnType<typeof use
       ({ name, date }) => `${name} (${format.date(date)})`,
     ),
   };
-  return (['withoutPosition', 'incompleteDays'] as const).map((kind) => {
+  const faults = (['withoutPosition', 'incompleteDays'] as const).map((kind) => {
     const { count } = data[kind];
     const names = examples[kind].slice(0, MOST_NAMED).join(', ') + (count > MOST_NAMED ? '…' : '.');
     return (
@@ -41,4 +42,10 @@ export function ContentWarnings({ values, choosesPeople }: ReturnType<typeof use
       )
     );
   });
+  return (
+    <>
+      <LeftOut names={data.leftOut} />
+      {faults}
+    </>
+  );
 }
