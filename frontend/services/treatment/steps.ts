@@ -70,6 +70,7 @@ function takeAnswer(sheet: Sheet, part: StepPart, waited: Outcome, answer: StepO
 
 /** Marks the rows at once, and sends in the order of the keys pressed. */
 function enqueue(sheet: Sheet, part: StepPart, waited: Outcome, send: () => Promise<StepOutcome>) {
+  const shown = part.before.flatMap((day) => sheet.getState().days.get(keyOfDay(day)) ?? []);
   sheet.setState((state) => {
     const [days, outcomes] = [new Map(state.days), new Map(state.outcomes)];
     for (const day of part.before) {
@@ -81,7 +82,7 @@ function enqueue(sheet: Sheet, part: StepPart, waited: Outcome, send: () => Prom
   guardClosing(true);
   void sheet.inTurn(async () => {
     const answer = await untilAnswered(sheet, send).catch((error: unknown) => ({
-      days: [],
+      days: shown,
       refused: part.choices.map(({ day }) => ({ ...day, code: '', message: explainError(error) })),
     }));
     takeAnswer(sheet, part, waited, answer);
@@ -123,6 +124,13 @@ export function treat(sheet: Sheet, choices: Choice[], reason: StepReason) {
   if (keys.includes(sheet.getState().cursor ?? '')) moveToNextProblem(sheet);
 }
 
+/** An undo that fails has changed nothing, so its step can be undone again. */
+const sendUndo = (sheet: Sheet, part: StepPart) =>
+  call(undoStep, { params: { id: part.id } }, patiently).catch((error: unknown) => {
+    if (!isPassing(error)) sheet.setState(({ history }) => ({ history: [...history, [part]] }));
+    throw error;
+  });
+
 /** It may follow a step that is still on its way. */
 export function undoLastStep(sheet: Sheet) {
   const { history, order } = sheet.getState();
@@ -130,9 +138,7 @@ export function undoLastStep(sheet: Sheet) {
   sheet.setState({ history: history.slice(0, -1) });
   for (const part of [...step].reverse()) {
     enqueue(sheet, part, { state: 'undoing' }, () =>
-      part.tookEffect
-        ? call(undoStep, { params: { id: part.id } }, patiently)
-        : Promise.resolve({ days: [], refused: [] }),
+      part.tookEffect ? sendUndo(sheet, part) : Promise.resolve({ days: [], refused: [] }),
     );
   }
   const first = step[0]?.before[0];
