@@ -140,9 +140,9 @@ const ofARow = {
     pt: 'O ano está certo? Falta mais de um ano para esta admissão.',
     en: 'Is the year right? This hiring date is over a year away.',
   },
-  import_last_day_ahead: {
-    pt: 'A importação não marca desligamentos. Deixe a célula vazia e informe o último dia no cadastro da pessoa.',
-    en: 'An import sets no last day. Leave the cell empty, and give it in the person’s record.',
+  import_last_day_in_record: {
+    pt: 'A importação não desliga administradores nem altera um último dia já informado. Deixe a célula vazia e use o cadastro da pessoa.',
+    en: 'An import gives no admin a last day, and changes none that is stored. Leave the cell empty, and use the person’s record.',
   },
   import_repeated_value: {
     pt: 'Este valor também está na linha {row}. Confira de quem ele é.',

@@ -114,6 +114,38 @@ test('people working their notice are employees, new or stored', async () => {
   ).toMatchObject([{ outcome: 'created' }, { outcome: 'changed', values: { position: 'Caixa' } }]);
 });
 
+test('a last day that is still to come is set, once', async () => {
+  const sheet = csvOf([
+    ['Nome', 'CPF', 'Matrícula', 'Admissão', 'Situação', 'Demissão'],
+    ['Olga Neri', cpf(60), '60', '06/01/2020', 'Aviso prévio', '20/04/2027'],
+    ['Ana Lima', cpf(11), '11', '01/03/2021', 'Aviso prévio', '21/04/2027'],
+    ['Ivo Reis', cpf(4), '104', '06/01/2020', 'Aviso prévio', '22/04/2027'],
+    ['Téo Vaz', cpf(61), '61', '03/05/2027', 'Aviso prévio', '23/04/2027'],
+  ]);
+  expect((await importInto(company, sheet)).rows).toMatchObject([
+    { outcome: 'created', values: { terminatedOn: '2027-04-20' } },
+    { outcome: 'changed', values: { terminatedOn: '2027-04-21' } },
+    refused('terminatedOn', /changes none that is stored/),
+    refused('terminatedOn', /hir/),
+  ]);
+  expect([...(await find('Olga')), ...(await find('Ana Lima'))]).toMatchObject([
+    { employed: true, active: false, terminatedOn: '2027-04-20' },
+    { employed: true, active: false, terminatedOn: '2027-04-21' },
+  ]);
+  expect(await importInto(company, sheet)).toMatchObject({ unchanged: 2, refused: 2 });
+  expect(await admin.get('/reports/audit')).toMatchObject({ intact: true });
+});
+
+test('a registration that is another’s payroll code holds back its row alone', async () => {
+  const [maria] = await find('Maria');
+  await admin.request('PUT', `/payroll/employee-codes/${maria.id}`, { code: '0777' });
+  const { rows } = await send([
+    ['Leo Brito', cpf(50), '777', '06/01/2020'],
+    ['Nina Faro', cpf(51), '778', '06/01/2020'],
+  ]);
+  expect(rows).toMatchObject([refused('registration', /goes to payroll/), { outcome: 'created' }]);
+});
+
 test('a hiring date in 2072 is questioned, and next month’s is not', async () => {
   expect(
     await preview(

@@ -5,6 +5,7 @@ import { refuseConflicts } from '../../../data/errors';
 import { positions, teams } from '../../../models/employees';
 import type { Actor } from '../../actor';
 import { insertEmployees, type NewEmployee } from '../add';
+import { editEmployee } from '../change';
 import { inviteEmployees } from '../invite';
 import { writeVacationOpenings } from '../vacation-openings';
 import { postBankEntries, type NewBankEntry } from '../../hours/bank/post-entries';
@@ -96,6 +97,21 @@ function vacationOpeningOf({ id, person, changes }: RowStep, importing: ImportCo
 const isEdit = (step: RowStep): step is Edit =>
   step.person !== undefined && Object.keys(step.changes).length > 0;
 
+/** Of those working their notice. It returns the ledger's records, to append last. */
+async function setLastDays(tx: HoursTransaction, importing: ImportContext, steps: RowStep[]) {
+  const { context, actor } = importing;
+  const records = [];
+  for (const {
+    id,
+    changes: { terminatedOn },
+  } of steps) {
+    if (!terminatedOn) continue;
+    const leaving = await editEmployee(context, tx, actor, id, { active: false, terminatedOn });
+    records.push(...leaving.records);
+  }
+  return records;
+}
+
 /** Returns how many people it invited. */
 export async function applyPlan(
   tx: HoursTransaction,
@@ -127,7 +143,8 @@ export async function applyPlan(
     );
     return records;
   });
+  const leaving = await setLastDays(tx, importing, accepted);
   const invited = invite ? await inviteEmployees(tx, actor, plan.invitableIds) : 0;
-  await appendRecords(tx, actor, [...edited, ...added]);
+  await appendRecords(tx, actor, [...edited, ...added, ...leaving]);
   return invited;
 }

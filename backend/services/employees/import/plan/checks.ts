@@ -104,7 +104,15 @@ function checkDates({ row, person, changes }: RowStep, { actor }: ImportContext)
     refuse(row, 'hiredOn', 'import_hired_far_ahead');
   if (isBornTooLate(changes.birthDate, changes.hiredOn ?? person?.hiredOn ?? actor.today))
     refuse(row, 'birthDate', 'born_after_hiring');
-  if (changes.terminatedOn) refuse(row, 'terminatedOn', 'import_last_day_ahead');
+}
+
+/** A stored last day may be a transfer's, and an admin may be the company's last. */
+function checkLastDay({ row, person, changes }: RowStep) {
+  const { terminatedOn, hiredOn = person?.hiredOn } = changes;
+  if (!terminatedOn) return;
+  if (person && (person.terminatedOn || person.role === 'admin'))
+    refuse(row, 'terminatedOn', 'import_last_day_in_record');
+  if (hiredOn && terminatedOn < hiredOn) refuse(row, 'terminatedOn', 'before_hiring');
 }
 
 /** A row that does not belong in this import needs no other remark. */
@@ -120,6 +128,7 @@ export function checkStep(step: RowStep, importing: ImportContext) {
   checkIdentity(step, importing);
   checkCompleteness(step);
   checkDates(step, importing);
+  checkLastDay(step);
   checkOwnRecord(step, importing);
   checkOpeningBalance(step, importing);
   checkVacationDays(step, importing);

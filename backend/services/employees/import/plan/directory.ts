@@ -11,6 +11,7 @@ import { agreements } from '../../../../models/agreements';
 import { bankEntries } from '../../../../models/hours';
 import { assignments, employees, positions, teams } from '../../../../models/employees';
 import { periodMembers, periods } from '../../../../models/closing';
+import { payrollCodes } from '../../../../models/payroll';
 import { shifts } from '../../../../models/schedules/shifts';
 import { vacationOpenings } from '../../../../models/vacations';
 import type { Actor } from '../../../actor';
@@ -53,6 +54,7 @@ const selectPeople = (db: Queryable, { companyId, zone, today }: Actor, date: Lo
       regime: assignments.regime,
       ...openingColumns,
       vacationDays: vacationOpenings.days,
+      payrollCode: payrollCodes.code,
       isEmployed: stillEmployedOn(today),
       hasAccount: sql<boolean>`${accountKind} is not null`,
       firstPunchOn: firstPunchOn(zone),
@@ -65,6 +67,7 @@ const selectPeople = (db: Queryable, { companyId, zone, today }: Actor, date: Lo
     .leftJoin(shifts, eq(shifts.id, assignments.shiftId))
     .leftJoin(agreements, eq(agreements.id, assignments.agreementId))
     .leftJoin(vacationOpenings, eq(vacationOpenings.employeeId, employees.id))
+    .leftJoin(payrollCodes, eq(payrollCodes.employeeId, employees.id))
     .leftJoin(positions, eq(positions.id, employees.positionId))
     .where(eq(employees.companyId, companyId));
 

@@ -75,3 +75,18 @@ export function refuseTaken(steps: RowStep[], people: StoredEmployee[]) {
     }
   }
 }
+
+/** As `assertCodesDistinct` would, but there one row would fail the whole file. */
+export function refusePayrollCodes(steps: RowStep[], people: StoredEmployee[]) {
+  const asPayrollReads = (code: string) => code.replace(/^0+/, '');
+  const holders = new Map(
+    people.flatMap(({ payrollCode, cpf }) =>
+      payrollCode ? [[asPayrollReads(payrollCode), cpf] as const] : [],
+    ),
+  );
+  for (const { row, person, changes } of steps.filter(belongs)) {
+    if (!changes.registration || person?.payrollCode) continue;
+    const holder = holders.get(asPayrollReads(changes.registration));
+    if (holder && holder !== row.values.cpf) refuse(row, 'registration', 'payroll_code_taken');
+  }
+}

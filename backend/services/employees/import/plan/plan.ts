@@ -2,7 +2,7 @@ import type { StaffRow } from '../file/rows';
 import { mapInTurns } from '../turns';
 import { checkStep } from './checks';
 import type { Named } from './directory';
-import { isAccepted, refuseRepeats, refuseTaken } from './duplicates';
+import { isAccepted, refusePayrollCodes, refuseRepeats, refuseTaken } from './duplicates';
 import { stepOf, type ImportContext, type RowStep } from './step';
 
 export interface Plan {
@@ -24,6 +24,7 @@ export async function planImport(rows: StaffRow[], importing: ImportContext): Pr
   const steps = await mapInTurns(rows, (row) => stepOf(row, importing));
   refuseRepeats(steps);
   await mapInTurns(steps, (step) => checkStep(step, importing));
+  refusePayrollCodes(steps, importing.directory.people);
   refuseTaken(steps, importing.directory.people);
 
   const accepted = steps.filter(isAccepted);

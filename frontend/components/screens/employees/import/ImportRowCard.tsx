@@ -31,6 +31,7 @@ function useValueWriters(): Partial<Record<ImportField, (value: string) => strin
     pis: formatPis,
     hiredOn: date,
     trackedFrom: date,
+    terminatedOn: date,
     birthDate: date,
     openingExpiry: date,
     openingPercent: (percent) => `${format.number(Number(percent), 2)}%`,
