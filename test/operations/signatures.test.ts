@@ -78,14 +78,15 @@ const pack = await download(
   company.admin,
   '/exports/inspection-pack?from=2026-03-01&to=2026-03-31',
 );
-const [afd, afdSignature, aej, aejSignature, mirror] = Object.values(unzip(pack.bytes));
+const [aej, aejSignature, afd, afdSignature, , mirror] = Object.values(unzip(pack.bytes));
 
 test('the signatures of the AFD and the AEJ hold until a byte changes', () => {
   verifyDetached(afd, afdSignature);
   verifyDetached(aej, aejSignature);
 });
 
-test('the signatures of a mirror and a receipt hold until a byte changes', async () => {
+test('the signatures of a mirror, a dossier and a receipt hold until a byte changes', async () => {
   verifyPdf(mirror);
+  verifyPdf((await download(company.admin, `/employees/${punch.employeeId}/dossier`)).bytes);
   verifyPdf((await download(company.admin, `/punches/${punch.id}/receipt/pdf`)).bytes);
 });

@@ -1,10 +1,11 @@
 import { taxIdOf } from '@prumo/core/rules/tax-ids';
 import { and, between, eq, gt, isNotNull, ne, or } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { isAnyOf } from '../../data/bulk';
 import { bankEntries } from '../../models/hours';
 import { dayColumns, daysIn } from '../hours/settled-days';
-import { loadDays, loadTreatedDays } from './days';
-import { findDaysInLieu, isUnexcusedAbsence } from './days-off';
+import { loadTreatedDays } from './days';
+import { findDaysInLieu, isUnexcusedAbsence, selectOutcomes } from './days-off';
 import {
   settleOrder,
   stepOf,
@@ -71,7 +72,7 @@ function registrations(people: Employment[]) {
 async function absencesAndBank(order: SettledOrder, batch: Employment[]) {
   const { db, range } = order;
   const ids = batch.map(({ id }) => id);
-  const days = await loadDays(order, batch);
+  const days = groupBy(await selectOutcomes(order, ids), ({ employeeId }) => employeeId);
   const inLieu = await findDaysInLieu(order, ids);
   // The layout has no code for a payout.
   const posted = await db
@@ -88,9 +89,8 @@ async function absencesAndBank(order: SettledOrder, batch: Employment[]) {
 
   return batch.flatMap(({ id, number }) => {
     const lines = [];
-    for (const day of days.get(id)?.filter(({ provisional }) => !provisional) ?? []) {
-      if (day.kind === 'rest' && day.marks.length === 0)
-        lines.push(aej.weeklyRest(number, day.date));
+    for (const day of days[id] ?? []) {
+      if (day.kind === 'rest' && day.markCount === 0) lines.push(aej.weeklyRest(number, day.date));
       if (isUnexcusedAbsence(day)) lines.push(aej.absence(number, day.date));
       if (inLieu.some(({ employeeId, date }) => employeeId === id && date === day.date))
         lines.push(aej.dayInLieu(number, day.date));

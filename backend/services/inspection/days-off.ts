@@ -1,13 +1,25 @@
-import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
 import { LATEST_DATE } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
-import { and, lte, or, sql } from 'drizzle-orm';
+import { and, lte, not, or, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
-import { dayColumns, daysIn } from '../hours/settled-days';
+import { dayColumns, daysIn, isDayOf } from '../hours/settled-days';
 import type { SettledOrder } from './export-order';
 
+/** The few figures of finished days that tell of rests, absences and the bank. Whole days cost far more to read. */
+export function selectOutcomes({ db, range }: SettledOrder, employeeIds: string[]) {
+  const { employeeId, date, kind, markCount, absenceMin, unpaidMin, bankMin, bankLeaveMin } =
+    dayColumns;
+  return db
+    .select({ employeeId, date, kind, markCount, absenceMin, unpaidMin, bankMin, bankLeaveMin })
+    .from(daysIn(db))
+    .where(and(isDayOf(employeeIds, range), not(dayColumns.provisional)))
+    .orderBy(date);
+}
+
+type DayOutcome = Awaited<ReturnType<typeof selectOutcomes>>[number];
+
 /** Missed with no approved leave, and not set against the time bank either. */
-export function isUnexcusedAbsence({ absenceMin, unpaidMin, bankMin, bankLeaveMin }: SettledDay) {
+export function isUnexcusedAbsence({ absenceMin, unpaidMin, bankMin, bankLeaveMin }: DayOutcome) {
   const takenByBankMin = Math.max(0, -bankMin - bankLeaveMin);
   return absenceMin > unpaidMin + takenByBankMin;
 }

@@ -46,8 +46,10 @@ const heading: Row = {
 function marksCell(pdf: Pdf, width: number, marks: TreatedMark[], zone: Zone): string {
   const fits = (line: string) =>
     pdf.font('regular', FONT_SIZE).widthOfString(line) <= width - PADDING.x;
+  const texts = marks.map((mark) => markText(mark, zone));
+  if (fits(texts.join('  '))) return texts.join('  ');
   const lines: string[] = [];
-  for (const text of marks.map((mark) => markText(mark, zone))) {
+  for (const text of texts) {
     const joined = `${lines.at(-1)}  ${text}`;
     if (lines.length > 0 && fits(joined)) lines.splice(-1, 1, joined);
     else lines.push(text);

@@ -167,7 +167,7 @@ function drawFooters(pdf: Pdf, { person, signatureNote }: Mirror) {
 const paper = { size: 'A4', margins, autoFirstPage: false, bufferPages: true };
 
 /** A document that holds a person's sheets. Each has a page, and is drawn again smaller if it overflows. */
-export async function drawWithSheets(
+export function drawWithSheets(
   title: string,
   mirror: Mirror,
   compose: (pdf: Pdf, addSheet: (sheet: MirrorSheet) => void) => void,
@@ -184,7 +184,7 @@ export async function drawWithSheets(
       });
       drawFooters(pdf, mirror);
     });
-  const atFullSize = await draw();
+  const atFullSize = draw();
   return [...scales.values()].every((scale) => scale === 1) ? atFullSize : draw();
 }
 

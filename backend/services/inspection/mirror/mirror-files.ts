@@ -8,6 +8,9 @@ import { inBatches, type InspectedEmployee } from '../people';
 import { loadMirrors, type PersonMirror } from './load-mirrors';
 import type { drawMirror } from './draw-mirror';
 
+/** A thread draws one while another is signed. With more, a receipt would queue behind them. */
+const MIRRORS_AT_ONCE = 2 * PDF_THREADS;
+
 /** What a document with mirrors is told of this copy of it. */
 export const copyFor = ({ actor, facts }: ExportOrder, signatureNote: string) => ({
   facts,
@@ -29,17 +32,16 @@ export async function mirrorFile(order: ExportOrder, mirror: PersonMirror) {
 
 /** Numbered, since two people's names and registrations can be spelt alike in a file name. */
 export async function* mirrorFiles(order: SettledOrder, people: InspectedEmployee[], folder = '') {
-  async function* mirrors() {
-    for await (const batch of inBatches(order, people)) yield* await loadMirrors(order, batch);
+  async function* batches() {
+    for await (const batch of inBatches(order, people)) yield await loadMirrors(order, batch);
   }
-  // No more at once than there are threads, so that a receipt never queues behind a whole company.
-  const files: AsyncIterable<ExportFile> = Readable.from(mirrors()).map(
-    (mirror: PersonMirror) => mirrorFile(order, mirror),
-    { concurrency: PDF_THREADS },
-  );
+  // The stream reads the next batch while this one is drawn.
+  const files: AsyncIterable<ExportFile> = Readable.from(batches())
+    .flatMap((mirrors: PersonMirror[]) => mirrors)
+    .map((mirror: PersonMirror) => mirrorFile(order, mirror), { concurrency: MIRRORS_AT_ONCE });
   let count = 0;
   for await (const { name, content } of files) {
     const number = String(++count).padStart(String(people.length).length, '0');
-    yield { name: `${folder}${number}_${name}`, content };
+    yield { name: `${folder}${number}_${name}`, content, compress: false };
   }
 }

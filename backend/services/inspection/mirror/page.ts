@@ -40,6 +40,12 @@ export function drawRule(pdf: Pdf, y: number, x = LEFT, width = WIDTH) {
     .stroke(ink.rule);
 }
 
+/** Looking for places to break is slow, so only a text that needs it is wrapped. */
+function drawText(pdf: Pdf, text: string, x: number, y: number, width: number) {
+  if (text.includes('\n') || pdf.widthOfString(text) > width) pdf.text(text, x, y, { width });
+  else pdf.text(text, x, y, { lineBreak: false }).moveDown();
+}
+
 export type Fact = [label: string, value: string, share?: number];
 
 /** One row of labelled values, each as wide as its share of the page. */
@@ -49,10 +55,7 @@ export function drawFacts(pdf: Pdf, facts: Fact[]) {
   let [x, bottom] = [LEFT, top];
   for (const [label, value, share = 1] of facts) {
     pdf.font('regular', 6.5).fillColor(ink.muted).text(label, x, top, { lineBreak: false });
-    pdf
-      .font('bold', 8.5)
-      .fillColor(ink.text)
-      .text(value, x, top + 8, { width: share * unit - 8 });
+    drawText(pdf.font('bold', 8.5).fillColor(ink.text), value, x, top + 8, share * unit - 8);
     bottom = Math.max(bottom, pdf.y);
     x += share * unit;
   }
