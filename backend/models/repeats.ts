@@ -10,7 +10,7 @@ export const keyedCalls = pgTable(
     fingerprint: text(),
     /** Encrypted, since it may hold tokens or codes. Null until the call has succeeded. */
     answer: text(),
-    /** A call with no answer by then died with its process. */
+    /** A call with no answer by then failed, or died with its process. */
     dueAt: moment().notNull(),
   },
   (table) => [index('keyed_calls_by_due').on(table.dueAt)],

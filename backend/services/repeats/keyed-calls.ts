@@ -30,6 +30,13 @@ export async function claimKey(
 export const releaseKey = (context: Context, key: string) =>
   context.db.delete(keyedCalls).where(hasKey(context, key));
 
+/** Keeps the key, with no answer to wait for. */
+export const giveUpOnAnswer = (context: Context, key: string) =>
+  context.db
+    .update(keyedCalls)
+    .set({ dueAt: new Date(context.clock.now()) })
+    .where(hasKey(context, key));
+
 export const storeAnswer = (context: Context, key: string, answer: string) =>
   context.db.update(keyedCalls).set({ answer }).where(hasKey(context, key));
 

@@ -5,7 +5,7 @@ import type { ClientInfo } from '../actor';
 import { attemptLimit } from '../attempts';
 import { perServer, type Context } from '../context';
 import { signFor } from '../secrets';
-import { claimKey, releaseKey, storeAnswer, type KeyedCall } from './keyed-calls';
+import { claimKey, giveUpOnAnswer, releaseKey, storeAnswer, type KeyedCall } from './keyed-calls';
 
 interface Call {
   key: string;
@@ -22,7 +22,11 @@ function answerOf({ clock }: Context, { answer, dueAt }: KeyedCall): string {
   throw new Refusal(clock.now() < dueAt.getTime() ? 'still_working' : 'outcome_unknown');
 }
 
-/** Does the work at most once for a key. Work that fails changed nothing, so it may be tried again. */
+/** A rule's refusal changed nothing. A fault may have come after the commit, or have lost its reply. */
+const changedNothing = (error: unknown) =>
+  error instanceof Refusal && error.code !== 'server_error';
+
+/** Does the work at most once for a key. Work that was refused may be tried again. */
 export const runOnce = (
   context: Context,
   { key, content, longestMs }: Call,
@@ -41,7 +45,8 @@ export const runOnce = (
     // The caller is owed the work's own outcome, even if it cannot be noted.
     const warn = (err: unknown) => context.log.warn({ err }, 'A call’s outcome was not noted');
     const answer = await work().catch(async (error: unknown) => {
-      await releaseKey(context, key).catch(warn);
+      const note = changedNothing(error) ? releaseKey : giveUpOnAnswer;
+      await note(context, key).catch(warn);
       throw error;
     });
     await storeAnswer(context, key, encrypt(cipherKey, answer)).catch(warn);

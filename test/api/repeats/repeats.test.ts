@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createServer } from '@prumo/backend/server';
 import { sweepKeyedCalls } from '@prumo/backend/services/repeats/keyed-calls';
+import { runOnce } from '@prumo/backend/services/repeats/run-once';
 import { ApiClient } from '@prumo/dev/server/api-client';
 import { authenticatorCode } from '@prumo/dev/server/authenticator';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { companyDetails, foundCompany, freshEmail, PASSWORD, unique } from '../../support/company';
 import { useServer } from '../../support/use-server';
 
@@ -99,6 +100,15 @@ test('a refusal is not remembered', async () => {
   expect(await codeOf(create())).toBe('name_taken');
   await admin.patch(`/teams/${taken.id}`, { name: unique('Team ') });
   expect((await create()).status).toBe(201);
+});
+
+test('a change that failed after its commit is not made again', async () => {
+  const call = { key: randomUUID(), content: 'a team', longestMs: 60_000 };
+  const work = vi.fn(() => company.addTeam().then(() => Promise.reject(new Error('Cut off'))));
+  await expect(runOnce(server.context, call, work)).rejects.toThrow('Cut off');
+  await expect(runOnce(server.context, call, work)).rejects.toThrow('outcome_unknown');
+  await expect(withdraw(call)).rejects.toMatchObject({ code: 'outcome_unknown' });
+  expect(work).toHaveBeenCalledOnce();
 });
 
 test('withdrawing tells whether a call took effect, and stops one that is still on its way', async () => {
