@@ -10,6 +10,8 @@ export interface Job<Payload = unknown> {
   schedule?: string;
   /** For a scheduled job that can outlast its interval, and would then take every worker. */
   oneAtATime?: true;
+  /** For long work. Jobs of one lane wait for each other in the queue, where they hold no worker. */
+  laneOf?(payload: Payload): number;
   /** Lower runs first. An invite should not wait behind a morning's receipts. */
   priority?: number;
   run(context: Context, payload: Payload): Promise<void>;
@@ -25,6 +27,7 @@ export const jobSpecsOf = <Payload>(job: NamedJob<Payload>, payloads: Payload[])
   payloads.map((payload, place) => ({
     identifier: job.name,
     priority: Math.min((job.priority ?? 0) + place, LAST_PRIORITY),
+    queue_name: job.laneOf && `${job.name}-${job.laneOf(payload)}`,
     payload,
   }));
 

@@ -15,7 +15,7 @@ import { enqueue, type Job } from '../job-queue';
 import { barredIdsOf, loadMonth } from './month';
 import { pinRefusal } from './pin-refusal';
 import { readRoster } from './read';
-import { solveOffThread } from './solver/pool';
+import { solveOffThread, SOLVER_THREADS } from './solver/pool';
 import type { Solution } from './solver/solve-problems';
 import { findRoster, isRoster, lockRoster, openDraft, reviseRoster, storeCells } from './store';
 
@@ -63,6 +63,8 @@ export const solveDraft: Job<SolveOrder> = {
   name: 'solve-roster',
   // Someone is watching its progress.
   priority: -1,
+  // A chain's many teams must not take the workers that send everyone's mail and settle their days.
+  laneOf: ({ companyId }) => parseInt(companyId.slice(-2), 16) % SOLVER_THREADS,
   async run(context, order) {
     // A retry hours later would overwrite a draft that has been worked on since.
     const { cells, outcome } = await solveOrder(context, order).catch((err: unknown) => {

@@ -131,6 +131,25 @@ test('nobody’s work on a draft is lost without a word', async () => {
   await expect(shop.publish()).rejects.toMatchObject({ code: 'roster_cell_overtaken' });
 });
 
+test('a company’s rosters take one worker between them, however many are asked for', async () => {
+  const shops = [];
+  for (const name of ['Ana', 'Bia', 'Caio']) shops.push((await shopWith(name))[0]);
+  for (const { path } of shops) await admin.post(`${path}/solve`);
+  const [running] = await server.context.db.transaction(async (tx) => {
+    await tx.execute('lock table rosters');
+    const jobs = server.runJobs();
+    await expect.poll(server.countLockWaits).toBeGreaterThan(0);
+    await server.runJobs();
+    expect(await server.countLockWaits()).toBe(1);
+    return [jobs];
+  });
+  await running;
+  for (const shop of shops) {
+    await server.runJobs();
+    expect((await shop.read()).status).toBe('draft');
+  }
+});
+
 test('positions are covered apart, around a vacation, and days that are not the manager’s to change stay', async () => {
   const [shop, ...people] = await shopWith('Ana', 'Bia', 'Caio', 'Davi');
   const till = await admin.post('/positions', { title: 'Caixa' });

@@ -7,13 +7,15 @@ import type { Solution } from './solve-problems';
 
 const TIME_LIMIT_MS = 60_000;
 
+export const SOLVER_THREADS = 2;
+
 const { filename, execArgv } = threadBeside(import.meta.url, 'roster-thread');
 
 /** WebAssembly never gives memory back, so an idle thread is soon ended. */
 const threads = new Piscina<SolverTask, Solution>({
   execArgv,
   minThreads: 0,
-  maxThreads: 2,
+  maxThreads: SOLVER_THREADS,
   idleTimeout: 30_000,
 });
 
