@@ -1,6 +1,7 @@
 import { getPriority, setPriority } from 'node:os';
 import { Readable } from 'node:stream';
 import { parentPort, workerData, type MessagePort } from 'node:worker_threads';
+import { onlyReads } from '@prumo/core/contracts/endpoint';
 import { routes } from '../controllers/index';
 import { untilAbandoned } from '../data/database';
 import { refusalFor } from '../http/errors';
@@ -30,12 +31,12 @@ process.on('unhandledRejection', (err) => context.log.error({ err }, 'Background
 
 /** Work that only reads stops when it is abandoned. A change that has begun is finished. */
 function answerCall(route: Route, call: Order['call'], abandoned: AbortSignal) {
-  const onlyReads = route.endpoint.method === 'GET' || isPreview(call);
+  const mayStop = onlyReads(route.endpoint) || isPreview(call);
   return inTurn(route.endpoint, call, async () => {
     abandoned.throwIfAborted();
     return await route.handle({
       ...call,
-      context: onlyReads ? { ...context, db: untilAbandoned(context.db, abandoned) } : context,
+      context: mayStop ? { ...context, db: untilAbandoned(context.db, abandoned) } : context,
       upload: call.upload && { ...call.upload, content: Buffer.from(call.upload.content) },
     });
   });

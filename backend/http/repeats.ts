@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { logout, refresh } from '@prumo/core/contracts/auth/auth';
-import type { Endpoint } from '@prumo/core/contracts/endpoint';
+import { onlyReads, type Endpoint } from '@prumo/core/contracts/endpoint';
 import * as field from '@prumo/core/contracts/fields';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { IDEMPOTENCY_HEADER, withdrawCall } from '@prumo/core/contracts/repeats/repeats';
@@ -25,7 +25,7 @@ type Call = Record<string, unknown> & {
 const keyless: Endpoint[] = [refresh, logout, withdrawCall];
 
 const takesKey = (endpoint: Endpoint) =>
-  endpoint.method !== 'GET' && !endpoint.download && !keyless.includes(endpoint);
+  !onlyReads(endpoint) && !endpoint.download && !keyless.includes(endpoint);
 
 function contentOf(
   { method, url, body }: FastifyRequest,

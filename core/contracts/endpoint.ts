@@ -29,12 +29,16 @@ export interface Endpoint {
   download?: true;
   /** Its work grows with the company. Like uploads and downloads, one caller's take turns. */
   slow?: true;
+  /** A report that is a POST only because its question needs a body. */
+  savesNothing?: true;
   /** It changes hours. With `?dryRun=true` it saves nothing, and adds their `effect` to its answer. */
   previewable?: true;
   status?: 201;
 }
 
 export const endpoint = <const E extends Endpoint>(definition: E): E => definition;
+
+export const onlyReads = ({ method, savesNothing }: Endpoint) => savesNothing ?? method === 'GET';
 
 type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
   ? Name | ParamNames<Rest>

@@ -57,6 +57,7 @@ export const workOutDifferences = endpoint({
   summary: 'Work out closed months under rules that were signed late; saves nothing',
   access: 'setup:write',
   slow: true,
+  savesNothing: true,
   body: lateRules,
   response: z.object({
     /** The last day that was worked out, if there is any. */
@@ -70,6 +71,7 @@ export const exportDifferences = endpoint({
   path: '/agreements/differences/export',
   summary: 'Download those differences, a row for each person, month and pay item',
   access: 'setup:write',
+  savesNothing: true,
   body: lateRules.safeExtend({ format: z.enum(spreadsheetFormats) }),
   download: true,
 });
