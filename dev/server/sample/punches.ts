@@ -2,7 +2,13 @@ import { hash, randomUUID } from 'node:crypto';
 import { uploadFile } from '@prumo/core/contracts/files/files';
 import { createPunch } from '@prumo/core/contracts/punches/punches';
 import type { Page } from '@prumo/core/contracts/paging';
-import { addDays, datesIn, daysBetween, weekdayOf } from '@prumo/core/time/calendar';
+import {
+  addDays,
+  addMonthsToDate,
+  datesIn,
+  daysBetween,
+  weekdayOf,
+} from '@prumo/core/time/calendar';
 import { MINUTE_MS, type Instant, type LocalDate } from '@prumo/core/time/units';
 import { instantOf, isoOf } from '@prumo/core/time/zone';
 import { formWith } from '../api-client';
@@ -14,11 +20,18 @@ import type { Sample, SamplePerson } from './sample';
 const luck = (...words: unknown[]) =>
   hash('sha256', words.join(), 'buffer').readUInt16BE() / 2 ** 16;
 
-async function loadDaysOff({ admin }: Sample) {
+/** A Wednesday in the middle of last month, on which João does not come. */
+export function missedDayOf(firstDay: LocalDate) {
+  const lastMonth = addMonthsToDate(firstDay, 1);
+  return addDays(lastMonth, 17 - weekdayOf(lastMonth));
+}
+
+async function loadDaysOff({ admin, people, firstDay }: Sample) {
   const holidays = await admin.get<Page<{ date: string }>>('/holidays');
   const vacations =
     await admin.get<Page<Record<'employeeId' | 'start' | 'end', string>>>('/vacations');
   return ({ employee, shift }: SamplePerson, date: LocalDate) =>
+    (employee.id === people.joao.employee.id && date === missedDayOf(firstDay)) ||
     (shift !== 'guard' && holidays.items.some((holiday) => holiday.date === date)) ||
     vacations.items.some(
       ({ employeeId, start, end }) => employeeId === employee.id && start <= date && date <= end,

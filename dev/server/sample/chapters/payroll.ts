@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { createRequest, reviewRequest } from '@prumo/core/contracts/requests/requests';
 import { changePayrollSettings, setEmployeeCode } from '@prumo/core/contracts/payroll/payroll';
 import { payrollLayoutEndpoints } from '@prumo/core/contracts/payroll/layouts';
-import { getPlan, putPlanChange } from '@prumo/core/contracts/schedules/plan-changes';
 import { starterLayout } from '@prumo/core/rules/payroll/presets';
-import { addDays, addMonthsToDate, weekdayOf } from '@prumo/core/time/calendar';
 import { mapValues } from 'es-toolkit/object/mapValues';
+import { missedDayOf } from '../punches';
 import type { SampleChapter } from '../sample';
 
 /** Bank payouts go under the overtime codes, as many payrolls have it. */
@@ -49,24 +48,16 @@ export const payrollChapter: SampleChapter = {
     });
   },
 
-  /** A missed Saturday last month, unexcused, so that its payroll has an absence and a lost rest. */
+  /** A missed day last month, unexcused, so that its payroll has an absence and a lost rest. */
   async afterPunches({ admin, people, firstDay }) {
-    const { id: employeeId } = people.joao.employee;
-    const lastMonth = addMonthsToDate(firstDay, 1);
-    const date = addDays(lastMonth, 13 - weekdayOf(lastMonth));
-    const params = { id: employeeId, date };
-    if ((await admin.call(getPlan, { params })).kind !== 'rest') return;
-
-    const times = { start: '08:00', end: '12:00' };
-    await admin.call(putPlanChange, { params, body: { times, reason: 'Inventário' } });
     const request = await admin.call(createRequest, {
       body: {
         id: randomUUID(),
-        employeeId,
+        employeeId: people.joao.employee.id,
         type: 'absence',
-        date,
+        date: missedDayOf(firstDay),
         reasonCode: 'unexcused',
-        text: 'Não veio ao inventário nem apresentou justificativa.',
+        text: 'Não veio nem apresentou justificativa.',
       },
     });
     await admin.call(reviewRequest, { params: request, body: { decision: 'approved' } });
