@@ -10,7 +10,7 @@ import type { Transaction } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { agreements } from '../../models/agreements';
 import { memberships } from '../../models/auth';
-import { positions } from '../../models/employees';
+import { employees, positions } from '../../models/employees';
 import { requests } from '../../models/requests';
 import { vacations } from '../../models/vacations';
 import type { Actor } from '../actor';
@@ -51,6 +51,24 @@ export async function agreementAt(
       and(eq(agreements.companyId, companyId), agreements.active, inArray(foldedName, theirs)),
     );
   return namesake?.id ?? null;
+}
+
+/** Leaves room in a registration number for a suffix. */
+const LONGEST_STEM = 16;
+
+/** Their own. If they have come back, their earlier employment keeps it, and this one is numbered. */
+export async function registrationAt(
+  tx: Transaction,
+  { companyId }: Actor,
+  { cpf, registration }: Employee,
+) {
+  const earlier = await tx
+    .select({ registration: employees.registration })
+    .from(employees)
+    .where(and(eq(employees.companyId, companyId), eq(employees.cpf, cpf)));
+  return earlier.some((one) => one.registration === registration)
+    ? `${registration.slice(0, LONGEST_STEM)}-${earlier.length + 1}`
+    : registration;
 }
 
 /** Someone who already administers the branch from outside goes on doing so. */

@@ -36,6 +36,7 @@ import {
   carryVacations,
   dropLogin,
   positionAt,
+  registrationAt,
   roleAt,
 } from './carry-records';
 
@@ -93,7 +94,7 @@ async function employmentAt(
     id: randomUUID(),
     teamId,
     shiftId,
-    registration: order.registration ?? person.registration,
+    registration: order.registration ?? (await registrationAt(tx, there, person)),
     trackedFrom: isTracked ? laterOf(date, person.trackedFrom ?? date) : null,
     role: await roleAt(tx, there, person),
     positionId: await positionAt(tx, there, person),

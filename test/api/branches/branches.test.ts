@@ -166,6 +166,20 @@ describe('a transfer', () => {
     expect(await workdaysAt(branch)).toEqual([]);
   });
 
+  test('back to the first branch brings the bank, under a number of its own', async () => {
+    const { company, admin, ana, branch, transfer, bankThere } = await twoBranches();
+    const there = await transfer();
+    const back = await branch.admin.post(`/employees/${there.id}/transfer`, {
+      companyId: company.id,
+      teamId: company.team.id,
+      date: '2027-04-05',
+    });
+    expect(back.registration).toBe(`${ana.registration}-2`);
+    expect(await admin.get(`/employees/${back.id}/bank`)).toMatchObject(WHOLE_BANK);
+    expect(await bankThere(there)).toMatchObject(NO_BANK);
+    expect((await profileAfterSignIn({ email: ana.email })).membership.employeeId).toBe(back.id);
+  });
+
   test('can be recorded after both branches have closed the month before it', async () => {
     const { admin, branch, transfer, bankHere, bankThere } = await twoBranches();
     await branch.addEmployee();
