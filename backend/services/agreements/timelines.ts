@@ -16,6 +16,7 @@ import { companies, parameterVersions } from '../../models/company';
 import { peopleAssignedTo } from '../hours/assigned-people';
 import type { DatedKind } from '../timelines/kind';
 import { spanOf } from '../timelines/revise';
+import { inheritedClashFinder } from './inherited-clashes';
 
 export const parameterTimeline: DatedKind<WorkParameters> = {
   subject: 'parameters',
@@ -32,7 +33,10 @@ export const parameterTimeline: DatedKind<WorkParameters> = {
       await tx.insert(parameterVersions).values(versions.map((one) => ({ ...one, companyId })));
     }
   },
-  faultFinder: () => (difference) => parameterFaults(difference.after),
+  async faultFinder(db, { companyId }) {
+    const clashesOf = await inheritedClashFinder(db, companyId);
+    return (difference) => [...parameterFaults(difference.after), ...clashesOf(difference)];
+  },
   peopleOf: () => ({}),
 };
 

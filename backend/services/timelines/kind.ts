@@ -21,7 +21,7 @@ export interface History<Value> {
 
 export type FaultFinder<Value> = (
   difference: Difference<Value>,
-) => { code: MessageCode; field: string }[];
+) => { code: MessageCode; field: string; name?: string }[];
 
 type Awaitable<Result> = Result | Promise<Result>;
 

@@ -42,10 +42,8 @@ function assertPossible<Value>(
     if (!fault) continue;
     const date = difference.from;
     const isOwn = date === added?.effectiveFrom || date === removed?.effectiveFrom;
-    throw new Refusal(isOwn ? fault.code : 'clashes_with_later_change', {
-      field: fault.field,
-      date,
-    });
+    const { code, ...details } = fault;
+    throw new Refusal(isOwn ? code : 'clashes_with_later_change', { ...details, date });
   }
 }
 

@@ -37,6 +37,10 @@ export const agreementMessages = {
     pt: 'Um ciclo fixo é contado em meses. Retire o prazo em dias ou o início do ciclo.',
     en: 'A fixed cycle is counted in months. Remove the term in days or the cycle’s start.',
   },
+  clashes_with_agreement: {
+    pt: 'O acordo “{name}” herda esta regra e ficaria contraditório. Ajuste o acordo primeiro.',
+    en: 'The agreement “{name}” inherits this rule and would contradict itself. Change the agreement first.',
+  },
   agreement_in_use: {
     status: 409,
     pt: 'Há colaboradores neste acordo ({count}). Passe-os para outro antes de desativá-lo.',

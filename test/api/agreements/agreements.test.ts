@@ -66,6 +66,18 @@ test('the parameters may leave no kind of day without a rate', async () => {
   );
 });
 
+test('the parameters may not contradict an agreement that inherits from them', async () => {
+  const other = await openCases(server);
+  await other.admin.post('/agreements', { name: 'Almoço longo', minBreakMin: 100 });
+  await expect(other.admin.patch('/parameters', { maxBreakMin: 90 })).rejects.toMatchObject({
+    code: 'clashes_with_agreement',
+    fields: { minBreakMin: expect.stringContaining('Almoço longo') },
+  });
+  expect(await other.admin.patch('/parameters', { maxBreakMin: 100 })).toMatchObject({
+    maxBreakMin: 100,
+  });
+});
+
 test('an agreement in use cannot be deactivated, nor another company’s be chosen', async () => {
   const other = await openCases(server);
   const { id } = await other.admin.post('/agreements', { name: 'Vigilantes' });
