@@ -4,7 +4,6 @@ import * as field from '../fields';
 import { documentLink } from '../files/files';
 
 export const signingMethods = ['app', 'terminal', 'paper'] as const;
-export type SigningMethod = (typeof signingMethods)[number];
 
 /** One person's closed month. */
 export const periodMember = z.object({

@@ -18,7 +18,6 @@ const site = keptSite.required().extend({
   /** Those who have it today or later, themselves or through their shift. */
   headcount: z.number(),
 });
-export type SiteRecord = z.infer<typeof site>;
 
 export const DEFAULT_RADIUS_M = 150;
 

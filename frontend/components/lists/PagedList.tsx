@@ -10,7 +10,7 @@ import { StaleNotice } from './StaleNotice';
 import type { Selection, Table } from './table';
 import { useFittingColumns } from './useFittingColumns';
 
-interface Paging {
+export interface Paging {
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
   isFetchNextPageError?: boolean;

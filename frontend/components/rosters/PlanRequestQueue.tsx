@@ -11,7 +11,7 @@ import { planRequestTexts } from '../../locales/rosters/requests';
 import { notify } from '../../stores/notices';
 import { Button } from '../common/Button';
 import { Row } from '../layouts/Stack';
-import { loadMore } from '../lists/PagedList';
+import { MoreButton } from '../lists/MoreButton';
 import { ReviewButtons } from '../requests/ReviewButtons';
 import { PlanCheck } from '../schedules/PlanEdits';
 import { PlanRequestCard } from './PlanRequestCard';
@@ -55,14 +55,7 @@ export function PlanRequestQueue({ queue }: { queue: UseInfiniteQueryResult<Plan
       {queue.data?.map((request) => (
         <PlanApprovalCard key={request.id} request={request} />
       ))}
-      {queue.hasNextPage && (
-        <Button
-          mode="text"
-          label={t('moreRequests')}
-          busy={queue.isFetchingNextPage}
-          onPress={() => loadMore(queue)}
-        />
-      )}
+      <MoreButton list={queue} label={t('moreRequests')} />
     </>
   );
 }

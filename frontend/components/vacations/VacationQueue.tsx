@@ -14,12 +14,12 @@ import { approvalTexts } from '../../locales/requests/approvals';
 import { vacationTexts } from '../../locales/vacations/vacations';
 import { notify } from '../../stores/notices';
 import { Avatar } from '../common/Avatar';
-import { Button, IconButton } from '../common/Button';
+import { IconButton } from '../common/Button';
 import { Card } from '../common/Card';
 import { Fact } from '../common/Fact';
 import { Text } from '../common/Text';
 import { Row, Stack } from '../layouts/Stack';
-import { loadMore } from '../lists/PagedList';
+import { MoreButton } from '../lists/MoreButton';
 import { EffectPreview } from '../previews/EffectPreview';
 import { ReviewButtons } from '../requests/ReviewButtons';
 import { DaysLeft } from './DaysLeft';
@@ -84,14 +84,7 @@ export function VacationQueue({ queue }: { queue: UseInfiniteQueryResult<Vacatio
       {queue.data?.map((vacation) => (
         <VacationApprovalCard key={vacation.id} vacation={vacation} />
       ))}
-      {queue.hasNextPage && (
-        <Button
-          mode="text"
-          label={t('moreRequests')}
-          busy={queue.isFetchingNextPage}
-          onPress={() => loadMore(queue)}
-        />
-      )}
+      <MoreButton list={queue} label={t('moreRequests')} />
     </>
   );
 }

@@ -9,11 +9,11 @@ import { useApiList, useApiMutation } from '../../../hooks/api/useApi';
 import { useTexts } from '../../../hooks/useTexts';
 import { clockLinkTexts } from '../../../locales/clocks/links';
 import { notify } from '../../../stores/notices';
-import { Button, IconButton } from '../../common/Button';
+import { IconButton } from '../../common/Button';
 import { Text } from '../../common/Text';
 import { FormSection } from '../../layouts/FormSection';
 import { Row, Stack } from '../../layouts/Stack';
-import { loadMore } from '../../lists/PagedList';
+import { MoreButton } from '../../lists/MoreButton';
 import { ConfirmDialog } from '../../modals/ConfirmDialog';
 import { workerIdText } from './worker-id';
 
@@ -39,9 +39,7 @@ export function ClockLinks() {
               />
             </Row>
           ))}
-          {links.hasNextPage && (
-            <Button mode="text" label={t('more')} onPress={() => loadMore(links)} />
-          )}
+          <MoreButton list={links} label={t('more')} />
         </FormSection>
       )}
       {removing && (

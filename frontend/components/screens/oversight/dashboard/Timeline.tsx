@@ -8,13 +8,12 @@ import { useLayout } from '../../../../hooks/useLayout';
 import { useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
 import { dashboardTexts } from '../../../../locales/oversight/dashboard';
-import { Button } from '../../../common/Button';
 import { Card } from '../../../common/Card';
 import { Heading, Text } from '../../../common/Text';
 import { Touchable } from '../../../common/Touchable';
 import { Row, Stack } from '../../../layouts/Stack';
 import { Loaded } from '../../../layouts/States';
-import { loadMore } from '../../../lists/PagedList';
+import { MoreButton } from '../../../lists/MoreButton';
 import { PresenceTag } from '../PresenceTag';
 import { AxisLabels, axisOf, TimelineBar, TimelineLegend, type Axis } from './TimelineBar';
 
@@ -88,14 +87,7 @@ export function Timeline({ asOf }: { asOf: string }) {
           </Card>
         )}
       </Loaded>
-      {list.hasNextPage && (
-        <Button
-          mode="text"
-          label={t('morePeople')}
-          busy={list.isFetchingNextPage}
-          onPress={() => loadMore(list)}
-        />
-      )}
+      <MoreButton list={list} label={t('morePeople')} />
     </Stack>
   );
 }
