@@ -5,7 +5,7 @@ import { addDays } from '../../time/calendar';
 import { timeOfMinute } from '../../time/minutes';
 import { anyAgreement } from '../agreements/agreements.fixtures';
 import { termsOn } from '../agreements/terms';
-import { reasonCodes } from '../requests/reasons';
+import { builtInReasons } from '../requests/reasons';
 import { isTolerated } from './day/tolerance';
 import { nothingCarried } from './running-totals';
 import {
@@ -48,7 +48,7 @@ const absence = fc
     from: date,
     start: fc.option(time),
     end: fc.option(time),
-    reasonCode: fc.constantFrom(...reasonCodes, 'bank_time_off', 'unpaid_leave', 'unexcused'),
+    reasonCode: fc.constantFrom(...builtInReasons, 'bank_time_off', 'unpaid_leave', 'unexcused'),
   })
   .map((request) => ({ ...request, to: addDays(request.from, 2) }));
 const punches = fc
