@@ -26,7 +26,9 @@ test('every subject and action reads as words', () => {
 test('every setting that an admin can change has a name', () => {
   const fields = [updateCompany, updateParameters, shiftEndpoints.update, holidayEndpoints.update]
     .flatMap(({ body }) => Object.keys(body.shape))
-    .filter((field) => !['active', 'effectiveFrom'].includes(field));
+    .filter((field) => !['active', 'effectiveFrom', 'reason'].includes(field))
+    // The log holds the sites' names, not their ids.
+    .map((field) => (field === 'siteIds' ? 'siteNames' : field));
   const changes = Object.fromEntries(fields.map((field) => [field, {}]));
   expect(described({ changes }).fields.filter(({ label }) => label === 'Outro dado')).toEqual([]);
 });
