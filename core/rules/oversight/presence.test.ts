@@ -110,3 +110,17 @@ test.each([
     expect(outlook.nextPunch.at).toBeLessThanOrEqual(at(`${MONDAY} 17:00`));
   },
 );
+
+test('someone rostered on a holiday is on a break at lunch, on the dashboard and on Home', () => {
+  const timesheet = timesheetOf(standard, {
+    punches: punchesOn(MONDAY, '08:00 12:00'),
+    holidays: { [MONDAY]: 'Feriado' },
+    planChanges: { [MONDAY]: { times: times('08:00 12:00 13:00 17:00'), worksHoliday: true } },
+  });
+  const now = at(`${MONDAY} 12:30`);
+  expect(presenceAt(timesheet, now).state).toBe('on_break');
+  expect(outlookAt(timesheet, now)).toMatchObject({
+    nextPunch: { at: at(`${MONDAY} 13:00`) },
+    day: { expectedMin: 0 },
+  });
+});

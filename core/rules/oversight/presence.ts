@@ -47,10 +47,15 @@ export type WatchedDay = Pick<
     extraWork?: DayDuty | null;
   };
 
-/** Someone who agreed to work on their day off is waited for like anyone else. */
+/** From its first punch a rostered holiday owes nothing, though its times stand. */
+const holidayDutyOf = ({ kind, times, marks, dueMin }: WatchedDay): DayDuty | null =>
+  kind === 'holiday' && times && marks.length > 0 && dueMin === 0 ? { times } : null;
+
+/** Someone who agreed to work on their day off or a holiday is waited for like anyone else. */
 function withExtraWorkDue(day: WatchedDay, zone: Zone): WatchedDay {
-  if (!day.extraWork) return day;
-  const { times, dailyMin } = day.extraWork;
+  const duty = day.extraWork ?? holidayDutyOf(day);
+  if (!duty) return day;
+  const { times, dailyMin } = duty;
   const spans = times ? spansOf(times, day.date, zone) : [];
   const dueTimes = edgesOf(spans).map((at) => localTimeOf(at, zone));
   return { ...day, times, dueTimes, dueMin: dailyMin ?? lengthOf(spans) };
