@@ -6,6 +6,7 @@ const channel = new BroadcastChannel('exhaust').unref();
 if (isMainThread) process.on('SIGUSR2', () => channel.postMessage('now'));
 if (workerData?.DATABASE_URL) {
   channel.onmessage = () => {
-    for (const held = []; ;) held.push(Array(4_000_000).fill(0));
+    // Node lends a full thread 16 MB to end in. A larger step can pass that, and abort the process.
+    for (const held = []; ;) held.push(Array(100_000).fill(0));
   };
 }
