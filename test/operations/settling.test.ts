@@ -15,8 +15,11 @@ const today = localDateOf(Date.now(), 'America/Sao_Paulo');
 const countIn = async (database, rows) =>
   (await database.query(`select count(*)::int from ${rows}`)).rows[0].count;
 
-const makeAllJobsDue = (database) =>
-  database.query(`update job_schedule set due_at = due_at - interval '1 day'`);
+/** A new server can answer calls before it has written its schedule. */
+async function makeAllJobsDue(database) {
+  await expect.poll(() => countIn(database, 'job_schedule')).toBeGreaterThan(0);
+  await database.query(`update job_schedule set due_at = due_at - interval '1 day'`);
+}
 
 test('on a clock that is ahead nothing is erased or closed, and afterwards the figures heal', async () => {
   const CLOCK_SHIFT_FILE = `${scratchFolder()}/shift`;
