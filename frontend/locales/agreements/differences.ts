@@ -11,7 +11,7 @@ export const differenceTexts = defineTexts('differences', {
     en: 'Include those who came under it later',
   },
   newcomersHint: {
-    pt: 'Desligado, vale só para quem já estava no acordo naqueles meses.',
+    pt: 'Sem esta opção, vale só para quem já estava no acordo naqueles meses.',
     en: 'When off, only those who were already under it in those months count.',
   },
   none: { pt: 'Nenhuma diferença', en: 'No differences' },

@@ -27,7 +27,7 @@ export const terminalTexts = defineTexts('terminals', {
   settle: { pt: 'Dar por resolvido', en: 'Mark as settled' },
   settleTitle: { pt: 'Deixar de esperar por esse aparelho?', en: 'Stop waiting for that device?' },
   settleText: {
-    pt: 'Faça isso se ele foi perdido ou quebrou. O fechamento deixa de avisar, e cada marcação que faltar precisa de uma solicitação de ajuste.',
+    pt: 'Faça isso se ele foi perdido ou quebrou. O fechamento deixa de avisar, e cada marcação que faltar precisa de uma solicitação de correção.',
     en: 'Do this if it was lost or is broken. Closing stops warning, and each missing punch needs a correction request.',
   },
   confirmSettle: { pt: 'Deixar de esperar', en: 'Stop waiting' },

@@ -26,7 +26,7 @@ export const treatmentTexts = defineTexts('treatment', {
   'problem.inverted': { pt: 'Parece invertido', en: 'Looks inverted' },
   'problem.missing_pair': { pt: 'Só duas marcações', en: 'Only two punches' },
   'problem.absence': { pt: 'Falta sem justificativa', en: 'Unexplained absence' },
-  'problem.missed_time': { pt: 'Atraso ou saída cedo', en: 'Late or left early' },
+  'problem.missed_time': { pt: 'Atraso ou saída antecipada', en: 'Late or left early' },
   'problem.warning': { pt: 'Fora dos limites legais', en: 'Beyond legal limits' },
   settled: { pt: 'Resolvido', en: 'Settled' },
   askedOn: { pt: 'Perguntado em {{date}}', en: 'Asked on {{date}}' },

@@ -38,7 +38,7 @@ const management = {
   Roster: ['/roster', '/roster?teamId={teamId}&month=2027-05'],
   PersonVacations: ['/vacations/of/{employeeId}'],
   Closing: ['/closing', '/closing?month=2027-03&teamId={teamId}'],
-  Breaches: ['/reports/breaches/short_break?month=2027-03'],
+  Breaches: ['/reports/breaches/overtime?month=2027-03'],
   Reports: [...reportKinds, 'breaches'].map((kind) => `/reports?month=2027-03&kind=${kind}`),
   Payroll: ['/payroll?month=2027-03'],
   PayrollTotals: ['/payroll/totals?month=2027-03'],

@@ -19,7 +19,7 @@ const linesOf = ({ counts, month }: Waiting) => [
   {
     count: counts.days,
     path: '/dashboard',
-    pt: 'Dias incompletos, sem solicitação de ajuste',
+    pt: 'Dias incompletos, sem solicitação de correção',
     en: 'Incomplete days with no correction asked',
   },
   {

@@ -1,5 +1,6 @@
 import calendarClock from '@iconify-icons/mdi/calendar-clock';
 import handshake from '@iconify-icons/mdi/handshake-outline';
+import history from '@iconify-icons/mdi/history';
 import tune from '@iconify-icons/mdi/tune';
 import { agreementEndpoints, type Agreement } from '@prumo/core/contracts/agreements/agreements';
 import { percentsIn, percentText } from '@prumo/core/rules/hours/rates';
@@ -50,7 +51,8 @@ export function AgreementList() {
       onAdd={() => screens.navigate('AgreementEditor')}
       actions={
         <Button
-          mode="outlined"
+          mode="text"
+          icon={history}
           label={t('backPay')}
           onPress={() => screens.navigate('Differences')}
         />

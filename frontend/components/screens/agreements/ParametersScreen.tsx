@@ -1,3 +1,4 @@
+import handshake from '@iconify-icons/mdi/handshake-outline';
 import { getParameters, type CompanyParameters } from '@prumo/core/contracts/agreements/parameters';
 import { FormProvider } from 'react-hook-form';
 import { useParametersForm } from '../../../hooks/agreements/useParametersForm';
@@ -35,7 +36,8 @@ function ParametersForm({ opened }: { opened: Opened<CompanyParameters> }) {
         intro={t('intro')}
         actions={
           <Button
-            mode="outlined"
+            mode="text"
+            icon={handshake}
             label={titleOf('Agreements')}
             onPress={() => screens.navigate('Agreements')}
           />

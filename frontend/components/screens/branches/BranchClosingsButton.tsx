@@ -14,7 +14,7 @@ export function BranchClosingsButton({ month }: { month: string }) {
   if (profile.companies.length < 2 || !can(listBranchClosings.access)) return null;
   return (
     <Button
-      mode="tonal"
+      mode="text"
       icon={screenIcons.Company}
       label={titleOf('BranchClosings')}
       onPress={() => screens.navigate('BranchClosings', { month })}

@@ -1,5 +1,6 @@
 import * as field from '@prumo/core/contracts/fields';
 import { addMonths } from '@prumo/core/time/calendar';
+import { screenIcons } from '../../../constants/screen-icons';
 import { useClosing } from '../../../hooks/closing/useClosing';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
@@ -45,7 +46,8 @@ export function ClosingScreen() {
             <BranchClosingsButton month={scope.month} />
             {can('bank:post') && (
               <Button
-                mode="outlined"
+                mode="text"
+                icon={screenIcons.Bank}
                 label={titleOf('BankSettlement')}
                 onPress={() => screens.navigate('BankSettlement', scope)}
               />

@@ -65,13 +65,13 @@ export function TerminalList() {
       texts={{ intro: t('intro'), add: t('add'), empty: t('empty') }}
       actions={
         <>
+          <PrintBadgesButton />
           <Button
             mode="text"
             icon={hardwareClockIcon}
             label={useTexts(screenTitles)('Clocks')}
             onPress={() => screens.navigate('Clocks')}
           />
-          <PrintBadgesButton />
         </>
       }
       onAdd={() => screens.navigate('TerminalEditor')}

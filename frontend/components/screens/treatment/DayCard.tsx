@@ -47,7 +47,7 @@ export function DayCard({ rowKey, actions }: { rowKey: string; actions: Treatmen
           disabled={!isOpen || heldBy !== null}
           onChange={(ticks) => setTicked(sheet, [rowKey], ticks)}
         />
-        <Stack fill gap={0}>
+        <Stack fill gap={0} style={{ marginRight: 8 }}>
           <Text bold>{employeeName}</Text>
           <Text variant="bodySmall" tone="neutral">
             {date}

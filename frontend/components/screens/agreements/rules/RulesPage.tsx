@@ -58,7 +58,7 @@ export function RulesPage({ rules, inheritance, head, children, ...page }: Props
     </ScrollView>
   );
   return (
-    <FormPage {...page} aside={roomy && aside}>
+    <FormPage {...page} aside={inFull && roomy && aside}>
       {head}
       {inFull && <OvertimeSection {...typed} />}
       {inFull && !roomy && example}

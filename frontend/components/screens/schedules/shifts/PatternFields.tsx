@@ -114,14 +114,14 @@ export function PatternFields({ form }: { form: ShiftForm }) {
             { value: 'cyclic', label: t('cyclic') },
           ]}
         />
+        {repeats === 'cyclic' && <Day form={form} />}
+        {repeats === 'cyclic' ? <CycleFields form={form} /> : <Week form={form} />}
         <Switch
           label={t('hoursOnly')}
           hint={t('hoursOnlyHint')}
           value={isHoursOnly}
           onChange={setHoursOnly}
         />
-        {repeats === 'cyclic' && <Day form={form} />}
-        {repeats === 'cyclic' ? <CycleFields form={form} /> : <Week form={form} />}
         {repeats === 'weekly' && <RotationFields form={form} />}
       </FormSection>
     </>

@@ -150,7 +150,7 @@ export function ShiftList() {
         <>
           {hasSites && (
             <Button
-              mode="tonal"
+              mode="text"
               icon={mapMarker}
               label={titleOf('Sites')}
               onPress={() => screens.navigate('Sites')}
