@@ -5,7 +5,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { InputFrame, type InputProps } from '../inputs/InputFrame';
-import { Row, Stack } from '../layouts/Stack';
+import { Stack } from '../layouts/Stack';
 
 type Kind = 'checkbox' | 'radio' | 'switch';
 
