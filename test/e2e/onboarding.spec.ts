@@ -4,6 +4,7 @@ import { foundCompany, freshEmail, PASSWORD, SITE, STANDARD_SHIFT } from '../sup
 import { pagesOf } from '../support/documents';
 import { csvOf } from '../support/staff-sheets';
 import { button, expect, fillIn, shown, signIn, signOut, test } from './support/fixtures';
+import { chooseFile } from './support/steps';
 
 test.use({
   permissions: ['geolocation', 'camera'],
@@ -47,11 +48,7 @@ test('from sign-up through an import to someone without an e-mail punching and r
   await test.step('import the spreadsheet', async () => {
     await button(page, 'Employees Nothing here yet').click();
     await button(page, 'Import').click();
-    const choosing = page.waitForEvent('filechooser');
-    await button(page, 'Choose a file').click();
-    await (
-      await choosing
-    ).setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer: Buffer.from(STAFF, 'latin1') });
+    await chooseFile('staff.csv', 'text/csv', Buffer.from(STAFF, 'latin1'))(page);
     await expect(button(page, 'Nothing to import')).toBeDisabled();
 
     await button(page, 'Match columns').click();
@@ -65,7 +62,8 @@ test('from sign-up through an import to someone without an e-mail punching and r
   });
 
   const slip = await test.step('give everyone a shift and a code', async () => {
-    await page.getByRole('checkbox', { name: 'Select everyone' }).click();
+    const everyone = page.getByRole('checkbox', { name: 'Select everyone' });
+    await everyone.click();
     await button(page, 'Move').click();
     await choose(page, 'Shift', 'Comercial');
     await button(page.getByRole('dialog'), 'Move').click();
@@ -73,6 +71,7 @@ test('from sign-up through an import to someone without an e-mail punching and r
       page.getByRole('button', { name: /João Assunção 00042 Produção Comercial .* Not started/ }),
     ).toBeVisible();
 
+    await everyone.click();
     await button(page, 'Codes').click();
     const downloading = page.waitForEvent('download');
     await button(page, 'Make the PDF').click();

@@ -10,7 +10,7 @@ import { clockForms } from './tables/clocks';
 import { closingForms } from './tables/closing';
 import { deputyForms } from './tables/deputies';
 import { hoursForms } from './tables/hours';
-import { peopleForms, setupForms } from './tables/records';
+import { employmentForms, peopleForms, setupForms } from './tables/records';
 import { rosterForms } from './tables/rosters';
 import { vacationForms } from './tables/vacations';
 
@@ -20,6 +20,7 @@ const tables = {
   people: peopleForms,
   accounts: accountForms,
   setup: setupForms,
+  employment: employmentForms,
   access: accessForms,
   rosters: rosterForms,
   closing: closingForms,

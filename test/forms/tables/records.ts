@@ -43,7 +43,7 @@ export async function setupForms({ company }) {
 
 export async function peopleForms({ company }) {
   const ana = await company.addEmployee({ name: 'Ana Lima', email: freshEmail(), pin: '0042' });
-  const bia = await company.addEmployee({ name: 'Bia Reis' });
+  await company.addEmployee({ name: 'Bia Reis' });
   const shift = await company.addShift();
   const hire = {
     'Full name': 'Inês',
@@ -81,8 +81,19 @@ export async function peopleForms({ company }) {
       'Cancel the change',
       'Change cancelled',
     ],
+  };
+}
+
+export async function employmentForms({ company }) {
+  await company.addEmployee({ name: 'Ana Lima' });
+  const bia = await company.addEmployee({ name: 'Bia Reis' });
+  return {
     'activation code': [[`/employees/${bia.id}`], 'Make an activation code', company.code],
-    leave: [['Deactivate', { 'Last day of work': '02042027' }], 'Deactivate', 'Employed from'],
+    leave: [
+      ['Close', 'Deactivate', { 'Last day of work': '02042027' }],
+      'Deactivate',
+      'Employed from',
+    ],
     'correct the last day': [
       [`/employees/${bia.id}`, 'Correct the last day', { 'Last day of work': '01042027' }],
       'Save',
