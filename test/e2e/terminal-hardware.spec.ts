@@ -57,8 +57,8 @@ test('offline and with the printer off a tap still counts, and its provisional s
 
   await button(page, 'Helena tag').click();
   await expect(announcement(page)).toContainText('Punch already recorded');
-  await button(page, 'Switch the printer on').click();
-  await button(page, 'Print again').click();
+  for (const name of ['Switch the printer on', 'Hide hardware', 'Print again', 'Hardware'])
+    await button(page, name).click();
   await expect(slip(page)).toContainText(/COMPROVANTE PROVISÓRIO.*Helena Prado/);
 
   await context.unrouteAll();
