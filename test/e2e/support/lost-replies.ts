@@ -2,7 +2,8 @@ import { button, expect, shown } from './fixtures';
 import { follow, inFront } from './steps';
 
 // A document is uploaded ahead of the change that names it, and does nothing by itself.
-const NO_CHANGE = /\/(refresh|withdraw|inspect-invite|differences)\b|dryRun=true|purpose=document/;
+const NO_CHANGE =
+  /\/(refresh|heartbeat|withdraw|inspect-invite|differences)\b|dryRun=true|purpose=document/;
 
 /**
  * The next change gets no reply, though it `arrives`. Nothing loads until a later change goes out,
