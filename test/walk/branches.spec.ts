@@ -1,5 +1,5 @@
 import { button } from '../e2e/support/fixtures';
-import { choose } from '../e2e/support/forms/steps';
+import { choose } from '../e2e/support/steps';
 import { openBranch } from '../support/branches';
 import { foundCompany, SITE, STANDARD_SHIFT } from '../support/company';
 import { describeIn, signInAs, test } from './support/fixtures';
