@@ -58,6 +58,8 @@ test('the inspector tells overlaps from what covers a page on purpose', async ({
     <p>Last day<svg viewBox="0 0 24 24" width="24"><path d="M2 2h20v20H2z" /></svg></p>
     <p><input value="Typed"><span>Label</span></p>
     <p>Page<span style="background: white"><b>Notice</b></span></p>
+    <p><span style="position: sticky; background: white"><b>Heading</b></span><span>Row</span></p>
+    <p><span style="position: sticky"><b>See-through</b></span><span>Row</span></p>
     <p>Shown<span style="opacity: 0">Unseen</span></p>
     <div style="height: 0; overflow: auto"><b>Scrolled away</b></div>Foot`);
   await inspect('page');
@@ -66,5 +68,6 @@ test('the inspector tells overlaps from what covers a page on purpose', async ({
     'page: overlap: "Under" and "Over"',
     'page: overlap: "Last day" and "an icon"',
     'page: overlap: "Typed" and "Label"',
+    'page: overlap: "See-through" and "Row"',
   ]);
 });

@@ -119,9 +119,10 @@ export function findOverlaps() {
     const style = getComputedStyle(element);
     if (style.display === 'none' || style.visibility === 'hidden' || style.opacity === '0') return;
     const edge = element.getBoundingClientRect();
-    // Content scrolls under what is fixed, and a floating panel covers the page on purpose.
+    // Content scrolls under what is fixed, and a filled panel or heading covers it on purpose.
     const scrolls = /auto|scroll/.test(style.overflow);
-    const floats = style.position === 'absolute' && style.backgroundColor !== 'rgba(0, 0, 0, 0)';
+    const floats =
+      /absolute|sticky/.test(style.position) && style.backgroundColor !== 'rgba(0, 0, 0, 0)';
     let layer = outer;
     if (element.childElementCount > 0 && (scrolls || floats)) layer = { drawn: [] };
     else if (style.overflow === 'hidden')
