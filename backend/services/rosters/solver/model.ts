@@ -112,14 +112,17 @@ export function goalsOf(problem: Problem): Goal[] {
   ].filter(({ terms }) => terms.length > 0);
 }
 
+export const workVariablesOf = ({ people }: Problem) =>
+  people.flatMap(({ open }, person) => open.map((date) => works(person, date)));
+
 /** In the CPLEX LP format. */
-export const programOf = ({ people }: Problem, { terms }: Goal, rows: string[]) =>
+export const programOf = (problem: Problem, { terms }: Goal, rows: string[]) =>
   [
     'Minimize',
     `goal: ${sumOf(terms)}`,
     'Subject To',
     ...rows.map((row, index) => `r${index}: ${row}`),
     'Binary',
-    ...people.flatMap(({ open }, person) => open.map((date) => works(person, date))),
+    ...workVariablesOf(problem),
     'End',
   ].join('\n');

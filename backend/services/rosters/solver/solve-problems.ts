@@ -4,9 +4,10 @@ import type { Problem } from '@prumo/core/rules/rosters/problem';
 import { SECOND_MS, type LocalDate } from '@prumo/core/time/units';
 import { once } from 'es-toolkit/function/once';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import loadHighs from 'highs';
-import { goalsOf, programOf, sumOf, works, type Goal } from './model';
+import loadHighs, { type Highs } from 'highs';
+import { goalsOf, programOf, sumOf, works, workVariablesOf, type Goal } from './model';
 import { polish, type Placed } from './polish';
+import { solveByRounding } from './rounding';
 
 export interface Solution {
   /** The open dates that each person works, by employee id. */
@@ -14,6 +15,9 @@ export interface Solution {
   /** It is lawful all the same, but a better one may exist. */
   timedOut: boolean;
 }
+
+/** Rounding takes more and longer steps with each person, and past this the search is as quick. */
+const MOST_PEOPLE_TO_ROUND = 50;
 
 const solver = once(() => loadHighs());
 
@@ -28,32 +32,43 @@ function firstLawful(choices: Choices): Placed {
   return { choices, workdays };
 }
 
-async function meetGoal(problem: Problem, goal: Goal, rows: string[], deadline: number) {
-  const highs = await solver();
-  const secondsLeft = (deadline - performance.now()) / SECOND_MS;
-  if (secondsLeft <= 0) return null;
-  const result = highs.solve(programOf(problem, goal, rows), {
+function solveBySearch(highs: Highs, program: string, names: string[], seconds: number) {
+  const result = highs.solve(program, {
     output_flag: false,
-    time_limit: secondsLeft,
+    time_limit: seconds,
     // Every goal is a whole number, so a gap under one proves the best.
     mip_abs_gap: 0.9,
     mip_rel_gap: 0,
   });
   if (result.Status === 'Infeasible' || !Number.isFinite(result.ObjectiveValue)) return null;
-  const isSet = (name: string) => {
+  const isChosen = (name: string) => {
     const column = result.Columns[name];
     return column !== undefined && 'Primal' in column && column.Primal > 0.5;
   };
-  const placed = problem.people.map((choices, person) => ({
-    choices,
-    workdays: new Set(choices.open.filter((date) => isSet(works(person, date)))),
-  }));
-  if (!placed.every(({ choices, workdays }) => keepsTo(choices.limits, workdays))) return null;
   return {
-    placed,
+    chosen: new Set(names.filter(isChosen)),
     reached: Math.round(result.ObjectiveValue),
     proven: result.Status === 'Optimal',
   };
+}
+
+async function meetGoal(problem: Problem, goal: Goal, rows: string[], deadline: number) {
+  const highs = await solver();
+  const program = programOf(problem, goal, rows);
+  const attempt = (solve: typeof solveBySearch) => {
+    const secondsLeft = (deadline - performance.now()) / SECOND_MS;
+    return secondsLeft > 0 ? solve(highs, program, workVariablesOf(problem), secondsLeft) : null;
+  };
+  const rounded = problem.people.length <= MOST_PEOPLE_TO_ROUND ? attempt(solveByRounding) : null;
+  const result = rounded ?? attempt(solveBySearch);
+  if (!result) return null;
+  const { chosen, reached, proven } = result;
+  const placed = problem.people.map((choices, person) => ({
+    choices,
+    workdays: new Set(choices.open.filter((date) => chosen.has(works(person, date)))),
+  }));
+  if (!placed.every(({ choices, workdays }) => keepsTo(choices.limits, workdays))) return null;
+  return { placed, reached, proven };
 }
 
 async function solveProblem(problem: Problem, deadline: number, report: (done: number) => void) {
