@@ -27,6 +27,6 @@ ALTER TABLE "punches"
   ADD COLUMN "clock_nsr" integer,
   ALTER COLUMN "sequence" DROP NOT NULL,
   ADD CONSTRAINT "punches_chained" CHECK ((sequence is null) = (source = 'clock'));--> statement-breakpoint
-CREATE INDEX "punches_by_clock_nsr" ON "punches" USING btree ("company_id","clock_serial","clock_nsr") WHERE clock_serial is not null;--> statement-breakpoint
+CREATE INDEX "punches_by_clock_nsr" ON "punches" USING btree ("clock_serial","clock_nsr") WHERE clock_serial is not null;--> statement-breakpoint
 CREATE INDEX "punches_by_receipt_code" ON "punches" USING hash ("fiscal_hash");--> statement-breakpoint
 CREATE INDEX "punches_restored" ON "punches" USING btree ("id") WHERE lost_receipts is not null;

@@ -80,7 +80,7 @@ export const punches = pgTable(
     index('punches_by_time').on(table.companyId, table.at),
     index('punches_by_arrival').using('brin', table.receivedAt),
     index('punches_by_clock_nsr')
-      .on(table.companyId, table.clockSerial, table.clockNsr)
+      .on(table.clockSerial, table.clockNsr)
       .where(sql`clock_serial is not null`),
     index('punches_by_receipt_code').using('hash', table.fiscalHash),
     index('punches_restored')

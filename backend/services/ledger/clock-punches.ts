@@ -71,8 +71,10 @@ export async function findKnownPunches(
     select place, same_record is true or same_minute as "isRepeat"
     from json_to_recordset(${JSON.stringify(asked)}::json)
       as asked(place int, serial text, number int, person uuid, minute timestamptz)
-    cross join lateral (select bool_or(at = minute) as same_record from ${punches}
-      where company_id = ${companyId} and clock_serial = serial and clock_nsr = number) numbered
+    -- The company only filters: PostgreSQL takes a new one for empty, and would scan it for each line.
+    cross join lateral (
+      select bool_or(at = minute) filter (where company_id = ${companyId}) as same_record
+      from ${punches} where clock_serial = serial and clock_nsr = number) numbered
     cross join lateral (select count(*) > 0 as same_minute from ${punches}
       where employee_id = person and at >= minute and at < minute + interval '1 minute'
         and (source = 'clock' or ${isCounted})) timed
