@@ -1,6 +1,6 @@
 import PDFDocument from 'pdfkit';
 import { encode } from 'uqr';
-import { nunito, type Typeface } from './typefaces';
+import { nunito } from './typefaces';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -22,11 +22,7 @@ export const mm = (length: number): number => (length * 72) / 25.4;
  * open, so that `drawTask` can add the room for a signature.
  */
 export function drawPdf(
-  {
-    title,
-    typeface = nunito,
-    ...options
-  }: PDFKit.PDFDocumentOptions & { title: string; typeface?: Typeface },
+  { title, ...options }: PDFKit.PDFDocumentOptions & { title: string },
   draw: (pdf: Pdf) => void,
 ): Pdf {
   const pdf = new PDFDocument({
@@ -37,8 +33,11 @@ export function drawPdf(
     font: '',
     ...options,
   });
-  for (const [name, font] of Object.entries(typeface)) pdf.registerFont(name, font);
-  draw(pdf.font('regular'));
+  for (const [name, font] of Object.entries(nunito)) {
+    // pdfkit takes a font that is already parsed, which its typings do not know yet.
+    pdf.registerFont(name, font as unknown as Uint8Array);
+  }
+  draw(pdf);
   return pdf;
 }
 
@@ -53,14 +52,18 @@ export function drawQrCode(
   maskPattern?: number,
 ) {
   const modules = encode(text, { ecc: 'M', border: 0, maskPattern });
-  const bars = modules.data.flatMap((squares, row) =>
-    [...squares.map(Number).join('').matchAll(/1+/g)].map(
-      (bar) => `${bar.index} ${row} ${bar[0].length} 1 re`,
-    ),
-  );
+  let bars = '';
+  for (const [row, squares] of modules.data.entries()) {
+    for (let start = squares.indexOf(true); start >= 0;) {
+      let end = start;
+      while (end < squares.length && squares[end]) end++;
+      bars += `${start} ${row} ${end - start} 1 re\n`;
+      start = squares.indexOf(true, end);
+    }
+  }
   pdf
     .save()
     .translate(box.x, box.y)
     .scale(box.size / modules.size);
-  pdf.addContent(bars.join('\n')).fill('black').restore();
+  pdf.addContent(bars).fill('black').restore();
 }

@@ -1,6 +1,6 @@
 import { pdfkitAddPlaceholder } from '@signpdf/placeholder-pdfkit';
 import { SUBFILTER_ETSI_CADES_DETACHED } from '@signpdf/utils';
-import { buffer } from 'node:stream/consumers';
+import type { Readable } from 'node:stream';
 import type { Pdf } from './document';
 
 /** Room to leave for a signature. The key stays with the signer, outside this thread. */
@@ -20,7 +20,8 @@ export interface PdfTask {
 
 const leaveRoom = (pdf: Pdf, { bytes, signedAt }: SignatureSpace) =>
   pdfkitAddPlaceholder({
-    pdf,
+    // A form names a font, and would embed the current one.
+    pdf: pdf.font('Helvetica'),
     // Its typings ask for it, and it is never read.
     pdfBuffer: Buffer.alloc(0),
     subFilter: SUBFILTER_ETSI_CADES_DETACHED,
@@ -38,5 +39,5 @@ export async function drawTask(templates: Record<string, Template>, task: PdfTas
   if (!pdf) throw new Error(`The PDF threads have no template named ${template}`);
   if (space) leaveRoom(pdf, space);
   pdf.end();
-  return buffer(pdf);
+  return Buffer.concat(await (pdf as unknown as Readable).toArray());
 }

@@ -1,7 +1,18 @@
 import { dayFirst, rangeText } from '@prumo/core/time/calendar';
 import { ink, type Pdf } from '../../../plumbing/pdf/document';
+import { drawLine, drawText } from '../../../plumbing/pdf/text';
 import { drawParties } from '../mirror/draw-mirror';
-import { drawFacts, drawRule, LEFT, margins, WIDTH } from '../mirror/page';
+import {
+  ACROSS,
+  AT_RIGHT,
+  bold,
+  drawFacts,
+  drawRule,
+  LEFT,
+  margins,
+  regular,
+  WIDTH,
+} from '../mirror/page';
 import { dateAndTime } from '../mirror/wording';
 import type { Dossier } from './chapters/chapter';
 
@@ -15,17 +26,14 @@ const ENTRY_HEIGHT = 24;
 
 /** Each entry is a link, and a bookmark. Many years close the lines up, so that they fit the page. */
 function drawContents(pdf: Pdf, entries: Entry[]) {
-  pdf
-    .font('bold', 14)
-    .fillColor(ink.brand)
-    .text('Sumário', LEFT, pdf.y + 28);
+  drawText(pdf, 'Sumário', ACROSS, pdf.y + 28, bold(14, ink.brand));
   const top = pdf.y + 4;
   const height = Math.min(ENTRY_HEIGHT, (pdf.page.maxY() - top) / entries.length);
-  pdf.font('regular', height * 0.44).fillColor(ink.text);
+  const style = regular(height * 0.44);
   for (const [index, { title, page }] of entries.entries()) {
     const y = top + index * height;
-    pdf.text(title, LEFT, y + height / 5);
-    pdf.text(String(page + 1), LEFT, y + height / 5, { width: WIDTH, align: 'right' });
+    drawLine(pdf, title, ACROSS, y + height / 5, style);
+    drawLine(pdf, String(page + 1), AT_RIGHT, y + height / 5, style);
     drawRule(pdf.goTo(LEFT, y, WIDTH, height, `page-${page}`), y + height);
   }
   for (const { title, page } of entries) {
@@ -39,13 +47,10 @@ export function drawCover(pdf: Pdf, dossier: Dossier, entries: Entry[]) {
   const { facts, person, sheets, terminatedOn } = dossier;
   const closings = sheets.flatMap(({ closing }) => closing ?? []);
   const signatures = closings.flatMap(({ signature }) => signature ?? []);
-  pdf
-    .font('bold', 26)
-    .fillColor(ink.brand)
-    .text('Dossiê de jornada', LEFT, margins.top + 30);
-  pdf.font('bold', 15).fillColor(ink.text).text(person.name, { width: WIDTH });
-  pdf.font('regular', 10).fillColor(ink.muted);
-  pdf.text(`${rangeText(facts)}  ·  Emitido em ${dateAndTime(facts.madeAt, facts.zone)}`);
+  const issued = `${rangeText(facts)}  ·  Emitido em ${dateAndTime(facts.madeAt, facts.zone)}`;
+  drawText(pdf, 'Dossiê de jornada', ACROSS, margins.top + 30, bold(26, ink.brand));
+  drawText(pdf, person.name, ACROSS, pdf.y, bold(15));
+  drawText(pdf, issued, ACROSS, pdf.y, regular(10, ink.muted));
   drawRule(pdf, pdf.y + 14);
   pdf.y += 26;
   drawParties(pdf, facts.employer, person);

@@ -1,7 +1,8 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { ink, type Pdf } from '../../../plumbing/pdf/document';
+import { drawText } from '../../../plumbing/pdf/text';
 import { drawWithSheets } from '../mirror/draw-mirror';
-import { WIDTH } from '../mirror/page';
+import { ACROSS, bold, margins, regular } from '../mirror/page';
 import type { Chapter, Dossier } from './chapters/chapter';
 import { correctionsChapter } from './chapters/corrections';
 import { bankChapter, summaryChapter } from './chapters/hours';
@@ -19,8 +20,8 @@ const chapters = [
 ];
 
 function drawChapter(pdf: Pdf, { title, intro, lists }: Chapter) {
-  pdf.addPage().font('bold', 16).fillColor(ink.brand).text(title);
-  pdf.font('regular', 9).fillColor(ink.muted).text(intro, { width: WIDTH });
+  drawText(pdf.addPage(), title, ACROSS, margins.top, bold(16, ink.brand));
+  drawText(pdf, intro, ACROSS, pdf.y, regular(9, ink.muted));
   for (const list of lists) drawList(pdf, list);
 }
 

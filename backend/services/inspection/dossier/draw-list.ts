@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { ink, type Pdf } from '../../../plumbing/pdf/document';
-import { drawRule, LEFT, turnPageFor, WIDTH } from '../mirror/page';
+import { drawLines, drawText, heightOf, linesOf, turnPageFor } from '../../../plumbing/pdf/text';
+import { ACROSS, bold, drawRule, LEFT, regular, WIDTH } from '../mirror/page';
 
 interface Row {
   cells: string[];
@@ -18,7 +19,7 @@ export interface List {
 
 const PADDING = { x: 5, y: 3.5 };
 const FONT_SIZE = 8.5;
-const NOTE_SIZE = 7.5;
+const noteStyle = regular(7.5, ink.muted);
 
 function boxesOf({ columns }: List) {
   const unit = WIDTH / sumBy(columns, ([, share]) => share);
@@ -32,35 +33,35 @@ function boxesOf({ columns }: List) {
 /** With no row, it draws the headings, which every page repeats. */
 function drawRow(pdf: Pdf, list: List, row?: Row) {
   const cells = row?.cells ?? list.columns.map(([title]) => title);
-  const boxes = boxesOf(list).map((box, index) => ({ ...box, text: cells[index] ?? '' }));
-  const font = row ? 'regular' : 'bold';
-  const note = row?.notes?.join('\n');
+  const style = row ? regular(FONT_SIZE, row.isVoid ? ink.alert : ink.text) : bold(FONT_SIZE);
+  const boxes = boxesOf(list).map((box, index) => ({
+    ...box,
+    lines: linesOf(cells[index] ?? '', box.width, style),
+  }));
+  const note = row?.notes?.join('\n') ?? '';
   const noteX = boxes[1]?.x ?? LEFT;
-  const noteBox = { width: LEFT + WIDTH - PADDING.x - noteX };
+  const noteBox = { x: noteX, width: LEFT + WIDTH - PADDING.x - noteX };
 
-  pdf.font(font, FONT_SIZE);
-  const cellsHeight = Math.max(...boxes.map((box) => pdf.heightOfString(box.text, box)));
-  const noteHeight = note ? pdf.fontSize(NOTE_SIZE).heightOfString(note, noteBox) : 0;
+  const cellsHeight = heightOf(Math.max(...boxes.map(({ lines }) => lines.length)), style);
+  const noteHeight = heightOf(linesOf(note, noteBox.width, noteStyle).length, noteStyle);
   const height = cellsHeight + noteHeight + 2 * PADDING.y;
   if (turnPageFor(pdf, height) && row) drawRow(pdf, list);
 
   const top = pdf.y;
   if (!row) pdf.rect(LEFT, top, WIDTH, height).fill(ink.tint);
-  pdf.font(font, FONT_SIZE).fillColor(row?.isVoid ? ink.alert : ink.text);
-  for (const box of boxes) pdf.text(box.text, box.x, top + PADDING.y, box);
-  pdf.fontSize(NOTE_SIZE).fillColor(ink.muted);
-  if (note) pdf.text(note, noteX, top + PADDING.y + cellsHeight, noteBox);
-  drawRule(pdf, top + height);
-  pdf.y = top + height;
+  for (const box of boxes) drawLines(pdf, box.lines, box, top + PADDING.y, style);
+  drawText(pdf, note, noteBox, top + PADDING.y + cellsHeight, noteStyle);
+  pdf.y += PADDING.y;
+  drawRule(pdf, pdf.y);
 }
 
 export function drawList(pdf: Pdf, list: List) {
   pdf.y += 14;
   turnPageFor(pdf, 90);
-  pdf.font('bold', 11).fillColor(ink.text).text(list.title, LEFT, pdf.y);
+  drawText(pdf, list.title, ACROSS, pdf.y, bold(11));
   pdf.y += 3;
   if (list.rows.length === 0) {
-    pdf.font('regular', FONT_SIZE).fillColor(ink.muted).text('Nada consta no período.');
+    drawText(pdf, 'Nada consta no período.', ACROSS, pdf.y, regular(FONT_SIZE, ink.muted));
     return;
   }
   drawRow(pdf, list);

@@ -2,85 +2,76 @@ import { setAsideIn, type DayTotals } from '@prumo/core/rules/hours/totals';
 import { datesIn, dayFirst, weekdayOf } from '@prumo/core/time/calendar';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
 import type { Zone } from '@prumo/core/time/units';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { ink, type Pdf } from '../../../plumbing/pdf/document';
+import {
+  drawLines,
+  drawText,
+  heightOf,
+  linesOf,
+  turnPageFor,
+  type TextStyle,
+} from '../../../plumbing/pdf/text';
 import type { TreatedDay, TreatedMark } from '../../hours/treated-days';
 import type { MirrorSheet } from './load-mirrors';
-import { drawRule, LEFT, turnPageFor, WIDTH } from './page';
+import { bold, drawRule, LEFT, regular, WIDTH } from './page';
 import { markText, notesOn, situationOf, weekdays } from './wording';
 
+const FONT_SIZE = 7;
+const PADDING = { x: 4, y: 1.4 };
 const DAY_WIDTH = 44;
-const MARKS_WIDTH = { original: 100, treated: 124 };
-const columns = [
+
+const headings: { title: string; width: number; align?: 'right' }[] = [
   { title: 'Dia', width: DAY_WIDTH },
-  { title: 'Marcações originais', width: MARKS_WIDTH.original },
-  { title: 'Marcações tratadas', width: MARKS_WIDTH.treated },
+  { title: 'Marcações originais', width: 100 },
+  { title: 'Marcações tratadas', width: 124 },
   { title: 'Horário', width: 60 },
-  { title: 'Previsto', width: 38, isFigure: true },
-  { title: 'Trabalhado', width: 46, isFigure: true },
-  { title: 'Noturno', width: 38, isFigure: true },
-  { title: 'Saldo', width: 38, isFigure: true },
-  { title: 'Banco', width: 39, isFigure: true },
+  { title: 'Previsto', width: 38, align: 'right' },
+  { title: 'Trabalhado', width: 46, align: 'right' },
+  { title: 'Noturno', width: 38, align: 'right' },
+  { title: 'Saldo', width: 38, align: 'right' },
+  { title: 'Banco', width: 39, align: 'right' },
 ];
 
-const FONT_SIZE = 7.2;
-const LINE_HEIGHT = 9.6;
-const PADDING = { x: 4, y: 1.4 };
-const noteBox = { width: WIDTH - DAY_WIDTH - 2 * PADDING.x };
+/** Each is padded on the side that its text is set against. */
+const columns = headings.map(({ width, align }, index) => ({
+  x: LEFT + sumBy(headings.slice(0, index), (before) => before.width) + (align ? 0 : PADDING.x),
+  width: width - PADDING.x,
+  align,
+}));
+
+const noteColumn = { x: LEFT + DAY_WIDTH + PADDING.x, width: WIDTH - DAY_WIDTH - 2 * PADDING.x };
+const noteStyle = regular(6.5, ink.muted);
 
 interface Row {
   cells: string[];
+  style: TextStyle;
   note?: string;
-  font?: 'bold';
-  color?: string;
   ground?: string;
 }
 
 const heading: Row = {
-  cells: columns.map(({ title }) => title),
-  font: 'bold',
-  color: ink.paper,
+  cells: headings.map(({ title }) => title),
+  style: bold(FONT_SIZE, ink.paper),
   ground: ink.brand,
 };
 
-// Cells are broken into lines here, since pdfkit's own wrapping would double the cost of a mirror.
-function marksCell(pdf: Pdf, width: number, marks: TreatedMark[], zone: Zone): string {
-  const fits = (line: string) =>
-    pdf.font('regular', FONT_SIZE).widthOfString(line) <= width - PADDING.x;
-  const texts = marks.map((mark) => markText(mark, zone));
-  if (fits(texts.join('  '))) return texts.join('  ');
-  const lines: string[] = [];
-  for (const text of texts) {
-    const joined = `${lines.at(-1)}  ${text}`;
-    if (lines.length > 0 && fits(joined)) lines.splice(-1, 1, joined);
-    else lines.push(text);
-  }
-  return lines.join('\n');
-}
-
-function drawRow(pdf: Pdf, { cells, note, font, color = ink.text, ground }: Row) {
-  const lines = cells.map((cell) => cell.split('\n').filter(Boolean));
-  const cellsHeight = Math.max(...lines.map(({ length }) => length)) * LINE_HEIGHT;
-  const noteHeight = note ? pdf.font('regular', 6.5).heightOfString(note, noteBox) : 0;
+function drawRow(pdf: Pdf, { cells, style, note = '', ground }: Row) {
+  const boxes = columns.map((column, index) => ({
+    column,
+    lines: linesOf(cells[index] ?? '', column.width, style),
+  }));
+  const cellsHeight = heightOf(Math.max(...boxes.map(({ lines }) => lines.length)), style);
+  const noteHeight = heightOf(linesOf(note, noteColumn.width, noteStyle).length, noteStyle);
   const height = cellsHeight + noteHeight + 2 * PADDING.y;
   if (turnPageFor(pdf, height)) drawRow(pdf, heading);
 
   const top = pdf.y;
   if (ground) drawRule(pdf.rect(LEFT, top, WIDTH, height).fill(ground), top);
-  pdf.font(font ?? 'regular', FONT_SIZE).fillColor(color);
-  let left = LEFT;
-  for (const [index, { width, isFigure }] of columns.entries()) {
-    for (const [line, text] of (lines[index] ?? []).entries()) {
-      const x = isFigure ? left + width - PADDING.x - pdf.widthOfString(text) : left + PADDING.x;
-      pdf.text(text, x, top + PADDING.y + line * LINE_HEIGHT, { lineBreak: false });
-    }
-    left += width;
-  }
-  if (note) {
-    pdf.font('regular', 6.5).fillColor(ink.muted);
-    pdf.text(note, LEFT + DAY_WIDTH + PADDING.x, top + PADDING.y + cellsHeight, noteBox);
-  }
-  drawRule(pdf, top + height);
-  pdf.y = top + height;
+  for (const { column, lines } of boxes) drawLines(pdf, lines, column, top + PADDING.y, style);
+  drawText(pdf, note, noteColumn, top + PADDING.y + cellsHeight, noteStyle);
+  pdf.y += PADDING.y;
+  drawRule(pdf, pdf.y);
 }
 
 type Figures = Pick<DayTotals, 'expectedMin' | 'workedMin' | 'nightMin' | 'balanceMin' | 'bankMin'>;
@@ -103,29 +94,20 @@ interface DayTable {
   scheduleCodes: Map<TreatedDay, string>;
 }
 
-function rowOf(pdf: Pdf, day: TreatedDay, { sheet, zone, scheduleCodes }: DayTable): Row {
+function rowOf(day: TreatedDay, { sheet, zone, scheduleCodes }: DayTable): Row {
   const { date, settled, marks } = day;
   const hasFigures = settled && (settled.plannedMin > 0 || settled.workedMin > 0);
+  const cellOf = (some: TreatedMark[]) => some.map((mark) => markText(mark, zone)).join('  ');
   return {
     cells: [
       `${dayFirst(date).slice(0, 5)} ${weekdays[weekdayOf(date)]}`,
-      marksCell(
-        pdf,
-        MARKS_WIDTH.original,
-        marks.filter(({ source }) => source === 'recorder'),
-        zone,
-      ),
-      marksCell(
-        pdf,
-        MARKS_WIDTH.treated,
-        marks.filter(({ disregarded }) => !disregarded),
-        zone,
-      ),
+      cellOf(marks.filter(({ source }) => source === 'recorder')),
+      cellOf(marks.filter(({ disregarded }) => !disregarded)),
       [scheduleCodes.get(day), situationOf(day)].filter(Boolean).join(' '),
       ...(hasFigures ? figureCells(settled, setAsideIn([settled]).tolerance !== 0) : []),
     ],
     note: notesOn(day, sheet.closing, zone).join('  ·  '),
-    color: settled?.absent || settled?.incomplete ? ink.alert : undefined,
+    style: regular(FONT_SIZE, settled?.absent || settled?.incomplete ? ink.alert : ink.text),
     ground: settled?.kind === 'work' ? undefined : ink.tint,
   };
 }
@@ -134,7 +116,10 @@ export function drawDays(pdf: Pdf, table: DayTable) {
   drawRow(pdf, heading);
   for (const date of datesIn(table.sheet)) {
     const day = table.sheet.days.find((one) => one.date === date);
-    drawRow(pdf, rowOf(pdf, day ?? { date, settled: null, marks: [] }, table));
+    drawRow(pdf, rowOf(day ?? { date, settled: null, marks: [] }, table));
   }
-  drawRow(pdf, { cells: ['Total', '', '', '', ...figureCells(table.totals)], font: 'bold' });
+  drawRow(pdf, {
+    cells: ['Total', '', '', '', ...figureCells(table.totals)],
+    style: bold(FONT_SIZE),
+  });
 }

@@ -6,17 +6,28 @@ import { dayFirst } from '@prumo/core/time/calendar';
 import { formatBalance } from '@prumo/core/time/minutes';
 import { chunk } from 'es-toolkit/array/chunk';
 import { drawPdf, ink, type Pdf } from '../../../plumbing/pdf/document';
+import {
+  drawLine,
+  drawLines,
+  drawText,
+  heightOf,
+  linesOf,
+  turnPageFor,
+} from '../../../plumbing/pdf/text';
 import type { FileFacts } from '../layouts/fields';
 import { createScheduleCodes } from '../schedule-codes';
 import { drawDays } from './draw-days';
 import type { MirrorSheet, PersonMirror } from './load-mirrors';
 import {
+  ACROSS,
+  AT_RIGHT,
+  bold,
   drawFacts,
   drawOnNewPage,
   drawRule,
   LEFT,
   margins,
-  turnPageFor,
+  regular,
   WIDTH,
   type Fact,
 } from './page';
@@ -54,16 +65,10 @@ function drawHeading(pdf: Pdf, mirror: Mirror, { from, to, closing }: MirrorShee
   const { person } = closing ?? mirror;
   const { employer } = closing ?? facts;
   const top = pdf.y;
-  const atRight = { width: WIDTH, align: 'right' } as const;
-  pdf.font('bold', 16).fillColor(ink.brand).text(TITLE, LEFT, top);
-  pdf
-    .font('bold', 10)
-    .fillColor(ink.text)
-    .text(`${dayFirst(from)} a ${dayFirst(to)}`, LEFT, top, atRight);
-  pdf
-    .font('regular', 7)
-    .fillColor(ink.muted)
-    .text(`Emitido em ${dateAndTime(facts.madeAt, facts.zone)}`, atRight);
+  const issued = `Emitido em ${dateAndTime(facts.madeAt, facts.zone)}`;
+  drawLine(pdf, TITLE, ACROSS, top, bold(16, ink.brand));
+  drawText(pdf, `${dayFirst(from)} a ${dayFirst(to)}`, AT_RIGHT, top, bold(10));
+  drawLine(pdf, issued, AT_RIGHT, pdf.y, regular(7, ink.muted));
   drawRule(pdf, top + 28);
   pdf.y = top + 33;
   drawParties(pdf, employer, person);
@@ -86,10 +91,7 @@ function drawSummary(pdf: Pdf, sheet: MirrorSheet, totals: DayTotals) {
   const { bankOpeningMin, bankRevisedMin, bankClosingMin } = sheet;
   const revision: Fact = ['Revisão de meses anteriores', formatBalance(bankRevisedMin)];
   turnPageFor(pdf, 80);
-  pdf
-    .font('regular', 6)
-    .fillColor(ink.muted)
-    .text(LEGEND, LEFT, pdf.y + 3, { width: WIDTH });
+  drawText(pdf, LEGEND, ACROSS, pdf.y + 3, regular(6, ink.muted));
   pdf.y += 6;
   drawFigures(pdf, [
     ...balanceLinesOf(totals, setAsideIn(settledDaysOf(sheet)), 'pt'),
@@ -114,16 +116,16 @@ function drawSummary(pdf: Pdf, sheet: MirrorSheet, totals: DayTotals) {
 function drawRewrites(pdf: Pdf, lines: string[]) {
   if (lines.length === 0) return;
   turnPageFor(pdf, 24);
-  pdf.font('bold', 7.5).fillColor(ink.text).text('Horários alterados depois do dia', LEFT, pdf.y);
-  pdf.font('regular', 7).text(lines.join('\n'), { width: WIDTH });
+  drawText(pdf, 'Horários alterados depois do dia', ACROSS, pdf.y, bold(7.5));
+  drawText(pdf, lines.join('\n'), ACROSS, pdf.y, regular(7));
   pdf.y += 4;
 }
 
 function drawClosing(pdf: Pdf, text: string) {
-  pdf.font('regular', 7.5);
-  turnPageFor(pdf, pdf.heightOfString(text, { width: WIDTH }) + SIGNATURES_HEIGHT + 4);
+  const style = regular(7.5);
+  turnPageFor(pdf, heightOf(linesOf(text, WIDTH, style).length, style) + SIGNATURES_HEIGHT + 4);
   drawRule(pdf, pdf.y);
-  pdf.fillColor(ink.text).text(text, LEFT, pdf.y + 4, { width: WIDTH });
+  drawText(pdf, text, ACROSS, pdf.y + 4, style);
   const y = pdf.y + SIGNATURES_HEIGHT - 14;
   const width = WIDTH * 0.45;
   for (const [signer, x] of [
@@ -131,7 +133,7 @@ function drawClosing(pdf: Pdf, text: string) {
     ['Empregador', LEFT + WIDTH - width],
   ] as const) {
     drawRule(pdf, y, x, width);
-    pdf.fillColor(ink.muted).text(signer, x, y + 2, { width, align: 'center' });
+    drawLine(pdf, signer, { x, width, align: 'center' }, y + 2, regular(7.5, ink.muted));
   }
 }
 
@@ -154,13 +156,14 @@ function drawSheet(pdf: Pdf, mirror: Mirror, sheet: MirrorSheet) {
 /** Each page names its person, in case it is separated from the first. */
 function drawFooters(pdf: Pdf, { person, signatureNote }: Mirror) {
   const { count } = pdf.bufferedPageRange();
+  const style = regular(6.5, ink.muted);
+  const note = linesOf(signatureNote, WIDTH * 0.68, style);
   for (let page = 0; page < count; page++) {
     pdf.switchToPage(page);
     const y = pdf.page.maxY() + 6;
     const place = `Prumo  ·  CPF ${formatCpf(person.cpf)}  ·  página ${page + 1} de ${count}`;
-    pdf.font('regular', 6.5).fillColor(ink.muted);
-    pdf.text(signatureNote, LEFT, y, { width: WIDTH * 0.68, height: 30 });
-    pdf.text(place, LEFT, y, { width: WIDTH, height: 30, align: 'right' });
+    drawLines(pdf, note, ACROSS, y, style);
+    drawLine(pdf, place, AT_RIGHT, y, style);
   }
 }
 

@@ -1,16 +1,20 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { ink, mm, type Pdf } from '../../../plumbing/pdf/document';
+import { drawLine, drawText, type TextStyle } from '../../../plumbing/pdf/text';
 
 export const LEFT = mm(12);
 export const WIDTH = mm(210) - 2 * LEFT;
 export const margins = { left: LEFT, right: LEFT, top: mm(12), bottom: mm(16) };
 
-/** Starts a new page unless this much still fits, and says whether it did. */
-export function turnPageFor(pdf: Pdf, height: number): boolean {
-  if (pdf.y + height <= pdf.page.maxY()) return false;
-  pdf.addPage();
-  return true;
-}
+export const ACROSS = { x: LEFT, width: WIDTH };
+export const AT_RIGHT = { ...ACROSS, align: 'right' } as const;
+
+export const regular = (size: number, color = ink.text): TextStyle => ({
+  font: 'regular',
+  size,
+  color,
+});
+export const bold = (size: number, color = ink.text): TextStyle => ({ font: 'bold', size, color });
 
 /** Any smaller would be hard to read, so a longer sheet runs on to another page. */
 const SMALLEST_SCALE = 0.66;
@@ -40,12 +44,6 @@ export function drawRule(pdf: Pdf, y: number, x = LEFT, width = WIDTH) {
     .stroke(ink.rule);
 }
 
-/** Looking for places to break is slow, so only a text that needs it is wrapped. */
-function drawText(pdf: Pdf, text: string, x: number, y: number, width: number) {
-  if (text.includes('\n') || pdf.widthOfString(text) > width) pdf.text(text, x, y, { width });
-  else pdf.text(text, x, y, { lineBreak: false }).moveDown();
-}
-
 export type Fact = [label: string, value: string, share?: number];
 
 /** One row of labelled values, each as wide as its share of the page. */
@@ -54,8 +52,9 @@ export function drawFacts(pdf: Pdf, facts: Fact[]) {
   const top = pdf.y;
   let [x, bottom] = [LEFT, top];
   for (const [label, value, share = 1] of facts) {
-    pdf.font('regular', 6.5).fillColor(ink.muted).text(label, x, top, { lineBreak: false });
-    drawText(pdf.font('bold', 8.5).fillColor(ink.text), value, x, top + 8, share * unit - 8);
+    const column = { x, width: share * unit - 8 };
+    drawLine(pdf, label, column, top, regular(6.5, ink.muted));
+    drawText(pdf, value, column, top + 8, bold(8.5));
     bottom = Math.max(bottom, pdf.y);
     x += share * unit;
   }
