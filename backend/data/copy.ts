@@ -1,4 +1,5 @@
-import { finished } from 'node:stream/promises';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { getTableName, type Column, type Table } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { from as copyFrom } from 'pg-copy-streams';
@@ -9,18 +10,29 @@ const SPECIAL = /[\\\t\n\r]/g;
 /** COPY spells those four as JSON does. */
 const escape = (character: string) => JSON.stringify(character).slice(1, -1);
 
-export function copyCellOf(value: string | number | boolean | object | null) {
-  if (value === null) return '\\N';
-  if (typeof value === 'object') return JSON.stringify(value).replaceAll('\\', '\\\\');
-  return typeof value === 'string' ? value.replace(SPECIAL, escape) : value;
+type Cell = string | number | boolean | object | null;
+
+/** With the tab before it. Most cells are one of a few constants, which cost nothing to spell. */
+export function nextCopyCell(value: Cell) {
+  if (typeof value === 'number') return value === 0 ? '\t0' : `\t${value}`;
+  if (typeof value === 'boolean') return value ? '\tt' : '\tf';
+  if (typeof value === 'string') return `\t${value.replace(SPECIAL, escape)}`;
+  if (value === null) return '\t\\N';
+  if (Array.isArray(value) && value.length === 0) return '\t[]';
+  return `\t${JSON.stringify(value).replaceAll('\\', '\\\\')}`;
 }
 
-/** For wide rows in bulk, where `insertMany` spends most of its time parsing JSON. Tabs part the cells. */
-export async function copyInto(tx: Transaction, table: Table, columns: Column[], lines: Buffer) {
-  if (lines.length === 0) return;
+/**
+ * For wide rows in bulk, where `insertMany` spends most of its time parsing JSON. Given a generator,
+ * PostgreSQL stores each piece while the next is made.
+ */
+export function copyInto(
+  tx: Transaction,
+  table: Table,
+  columns: Column[],
+  lines: Iterable<string>,
+) {
   const names = columns.map(({ name }) => toSnakeCase(name)).join();
-  const copy = connectionOf(tx).query(
-    copyFrom(`copy ${getTableName(table)} (${names}) from stdin`),
-  );
-  await finished(copy.end(lines));
+  const copy = copyFrom(`copy ${getTableName(table)} (${names}) from stdin`);
+  return pipeline(Readable.from(lines), connectionOf(tx).query(copy));
 }

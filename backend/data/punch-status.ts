@@ -18,8 +18,11 @@ const needsAcceptance =
 
 export const awaitsAcceptance = subquery<boolean>`${needsAcceptance} and not ${isAccepted}`;
 
-/** The punch takes part in its day's hours. */
-export const isCounted = subquery<boolean>`not ${isAnnulled} and not ${awaitsAcceptance}`;
+/**
+ * The punch takes part in its day's hours. A `not` for each part would become a join, which can scan
+ * every annulment for each punch.
+ */
+export const isCounted = subquery<boolean>`not (${isAnnulled} or ${awaitsAcceptance})`;
 
 /** No outage lasts a year, so the terminal's clock was wrong. */
 const isFromLostClock = sql`(${punches.source} = 'terminal'

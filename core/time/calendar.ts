@@ -43,9 +43,10 @@ export const daysSinceMonday = (date: LocalDate): number => (weekdayOf(date) + 6
 export const mondayOf = (date: LocalDate): LocalDate => addDays(date, -daysSinceMonday(date));
 
 export function datesIn({ from, to }: DateRange): LocalDate[] {
-  const first = dayNumberOf(from);
-  const length = Math.max(0, dayNumberOf(to) - first + 1);
-  return Array.from({ length }, (_, index) => dateOfDayNumber(first + index));
+  const dates: LocalDate[] = [];
+  const last = dayNumberOf(to);
+  for (let day = dayNumberOf(from); day <= last; day++) dates.push(dateOfDayNumber(day));
+  return dates;
 }
 
 export const isWithin = (date: LocalDate, { from, to }: DateRange): boolean =>
@@ -61,8 +62,10 @@ export const addMonthsToDate = (date: LocalDate, months: number): LocalDate =>
 
 export const monthOf = (date: LocalDate): Month => date.slice(0, 7);
 
-export const addMonths = (month: Month, months: number): Month =>
-  monthOf(addMonthsToDate(`${month}-01`, months));
+export function addMonths(month: Month, months: number): Month {
+  const firstDay = Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)) - 1 + months);
+  return monthOf(dateOfDayNumber(firstDay / DAY_MS));
+}
 
 export const calendarMonth = (month: Month): DateRange => ({
   from: `${month}-01`,

@@ -2,8 +2,14 @@ import { DAY_MIN, type LocalTime, type Minutes } from './units';
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
+const ZERO = '0'.charCodeAt(0);
+
+/** Settling reads a dozen times for each day, and slicing the text would cost several times as much. */
+const twoDigitsAt = (text: string, index: number) =>
+  (text.charCodeAt(index) - ZERO) * 10 + text.charCodeAt(index + 1) - ZERO;
+
 export const minuteOfDay = (time: LocalTime): Minutes =>
-  Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+  twoDigitsAt(time, 0) * 60 + twoDigitsAt(time, 3);
 
 /** `08:24`, without a sign. Hours run on past 24. */
 export function formatDuration(minutes: Minutes): string {
@@ -17,6 +23,10 @@ export function formatBalance(minutes: Minutes): string {
   return `${minutes > 0 ? '+' : '−'}${formatDuration(minutes)}`;
 }
 
+const timesOfDay = new Array<LocalTime | undefined>(DAY_MIN);
+
 /** Wraps around midnight in both directions. */
-export const timeOfMinute = (minute: Minutes): LocalTime =>
-  formatDuration(((minute % DAY_MIN) + DAY_MIN) % DAY_MIN);
+export function timeOfMinute(minute: Minutes): LocalTime {
+  const ofDay = minute - Math.floor(minute / DAY_MIN) * DAY_MIN;
+  return (timesOfDay[ofDay] ??= formatDuration(ofDay));
+}

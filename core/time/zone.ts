@@ -26,9 +26,19 @@ function steadyOffsetOn(utcDay: number, zone: Zone): Minutes | null {
   return offset;
 }
 
+/** A day's times are asked about one after another. */
+const lastAsked = { zone: '', utcDay: 0, offset: null as Minutes | null };
+
 /** Minutes ahead of UTC. Asking the zone rules per punch would dominate a month's settling. */
-export const offsetAt = (instant: Instant, zone: Zone): Minutes =>
-  steadyOffsetOn(Math.floor(instant / DAY_MS), zone) ?? lookUpOffset(zone, instant);
+export function offsetAt(instant: Instant, zone: Zone): Minutes {
+  const utcDay = Math.floor(instant / DAY_MS);
+  if (utcDay !== lastAsked.utcDay || zone !== lastAsked.zone) {
+    lastAsked.offset = steadyOffsetOn(utcDay, zone);
+    lastAsked.utcDay = utcDay;
+    lastAsked.zone = zone;
+  }
+  return lastAsked.offset ?? lookUpOffset(zone, instant);
+}
 
 /** The offset as `-03:00`, which is itself a zone. */
 export function fixedOffsetAt(instant: Instant, zone: Zone): Zone {

@@ -24,6 +24,8 @@ export function dayInputsOf(timesheet: Timesheet): (date: LocalDate) => DayInput
   const workdays = assignWorkdays(timesheet, planOn);
   const tracked = trackedRangeOf(timesheet);
   const punchesOn = (date: LocalDate) => workdays.get(date) ?? [];
+  const workedBeside = (date: LocalDate) =>
+    [-1, 1].flatMap((days) => workedSpansOf(punchesOn(addDays(date, days))));
   const sundaysUpTo = (date: LocalDate): number =>
     workdays.has(date) || timesheet.sundaysWorked.includes(date)
       ? 1 + sundaysUpTo(addDays(date, -7))
@@ -31,7 +33,6 @@ export function dayInputsOf(timesheet: Timesheet): (date: LocalDate) => DayInput
   return (date) => {
     const leftOut = closedMonthOn(timesheet, date)?.leftOut;
     const plan = withinTracking(planOn(date), leftOut ? null : tracked);
-    const neighbours = plan.onCall.length > 0 ? [addDays(date, -1), addDays(date, 1)] : [];
     return {
       zone: timesheet.zone,
       plan,
@@ -40,7 +41,7 @@ export function dayInputsOf(timesheet: Timesheet): (date: LocalDate) => DayInput
       terms: termsOn(timesheet, date),
       person: timesheet,
       sundaysInARow: weekdayOf(date) === 0 ? sundaysUpTo(date) : 0,
-      workedNearby: neighbours.flatMap((other) => workedSpansOf(punchesOn(other))),
+      workedNearby: plan.onCall.length > 0 ? workedBeside(date) : [],
     };
   };
 }

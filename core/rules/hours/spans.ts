@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit/math/sumBy';
 import { MINUTE_MS, type Instant, type Minutes } from '../../time/units';
 
 /** A stretch of time that includes its start and not its end. Lists are in order and disjoint. */
@@ -13,11 +12,12 @@ export const wholeMinuteOf = (instant: Instant): Instant =>
 export const minutesBetween = (start: Instant, end: Instant): Minutes => (end - start) / MINUTE_MS;
 
 export const lengthOf = (spans: readonly Span[]): Minutes =>
-  sumBy(spans, ({ start, end }) => minutesBetween(start, end));
+  spans.reduce((total, { start, end }) => total + minutesBetween(start, end), 0);
 
 /** From the first start to the last end. */
 export function extentOf(spans: readonly Span[]): Span | null {
-  const [first, last] = [spans[0], spans.at(-1)];
+  const first = spans[0];
+  const last = first && spans[spans.length - 1];
   return first && last ? { start: first.start, end: last.end } : null;
 }
 
@@ -70,4 +70,12 @@ export function edgesOf(spans: readonly Span[]): Instant[] {
   return edges;
 }
 
-export const gapsIn = (spans: readonly Span[]): Span[] => pairUp(edgesOf(spans).slice(1));
+export function gapsIn(spans: readonly Span[]): Span[] {
+  const gaps: Span[] = [];
+  let before: Span | undefined;
+  for (const span of spans) {
+    if (before) gaps.push({ start: before.end, end: span.start });
+    before = span;
+  }
+  return gaps;
+}

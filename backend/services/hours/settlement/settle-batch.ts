@@ -17,7 +17,7 @@ import type { CompanyNow } from '../../company-now';
 import { loadTimesheets } from '../timesheets';
 import { isFrozen } from '../settled-days';
 import { claimBacklogs, type Backlog } from './claim';
-import { linesOfDays, storeDays } from './store-days';
+import { storeDays } from './store-days';
 
 const isWorthStoring = (day: SettledDay, { today }: CompanyNow) =>
   day.marks.length > 0 || (day.kind !== 'untracked' && day.date <= today);
@@ -84,24 +84,29 @@ export async function settleBatch(
   const ranges = backlogs.map((backlog) => ({ ...backlog, to: addDays(company.today, 1) }));
   const timesheets = await loadTimesheets(tx, company, ranges);
   const frozenDates = await dropStale(tx, backlogs);
-  const lines: Buffer[] = [];
   const strays: { punchId: string }[] = [];
   const incomplete: ReturnType<typeof newlyIncomplete> = [];
-  const cursors = ranges.flatMap((range) => {
-    const { employeeId } = range;
-    const timesheet = timesheets.get(employeeId);
-    if (!timesheet) return [];
-    const days = settleDays(timesheet, range, company.now).filter((day) =>
-      isWorthStoring(day, company),
-    );
-    const open = days.filter(({ date }) => !frozenDates.get(employeeId)?.includes(date));
-    lines.push(linesOfDays(company, employeeId, open));
-    incomplete.push(...newlyIncomplete(employeeId, open, company));
-    strays.push(...strayPunchesOf(timesheet, range.from).map(({ id }) => ({ punchId: id })));
-    return { employeeId, ...cursorAfter(days, timesheet, company) };
-  });
+  const cursors: Cursor[] = [];
 
-  await storeDays(tx, lines);
+  // One person at a time, so that PostgreSQL stores their days while the next one's are worked out.
+  function* settleEach() {
+    for (const range of ranges) {
+      const { employeeId } = range;
+      const timesheet = timesheets.get(employeeId);
+      if (!timesheet) continue;
+      const days = settleDays(timesheet, range, company.now).filter((day) =>
+        isWorthStoring(day, company),
+      );
+      const frozen = new Set(frozenDates.get(employeeId));
+      const open = days.filter(({ date }) => !frozen.has(date));
+      incomplete.push(...newlyIncomplete(employeeId, open, company));
+      strays.push(...strayPunchesOf(timesheet, range.from).map(({ id }) => ({ punchId: id })));
+      cursors.push({ employeeId, ...cursorAfter(days, timesheet, company) });
+      yield { employeeId, days: open };
+    }
+  }
+
+  await storeDays(tx, company, settleEach());
   await moveCursors(tx, company, cursors);
   await saveCheckpoints(tx, company, backlogs);
   await publish(tx, 'punchStrayed', strays);

@@ -1,6 +1,6 @@
 import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
 import { getTableColumns, type Column } from 'drizzle-orm';
-import { copyCellOf, copyInto } from '../../../data/copy';
+import { copyInto, nextCopyCell } from '../../../data/copy';
 import type { Transaction } from '../../../data/database';
 import { settledDays } from '../../../models/hours';
 import type { CompanyNow } from '../../company-now';
@@ -11,12 +11,28 @@ const dayKeys = Object.keys(
 ) as (keyof SettledDay)[];
 const columns = [companyId, employeeId, ...Object.values(ofDay)];
 
-/** A batch keeps its days as bytes, which the garbage collector need not trace. */
-export function linesOfDays(company: CompanyNow, ownerId: string, days: SettledDay[]): Buffer {
-  const cellsOf = (day: SettledDay) => dayKeys.map((key) => copyCellOf(day[key])).join('\t');
-  const lines = days.map((day) => `${company.companyId}\t${ownerId}\t${cellsOf(day)}\n`);
-  return Buffer.from(lines.join(''));
+interface PersonsDays {
+  employeeId: string;
+  days: SettledDay[];
 }
 
-export const storeDays = (tx: Transaction, lines: Buffer[]) =>
-  copyInto(tx, settledDays, columns, Buffer.concat(lines));
+const CHARACTERS_PER_WRITE = 64_000;
+
+function* linesOf(company: CompanyNow, people: Iterable<PersonsDays>) {
+  let lines = '';
+  for (const person of people) {
+    const owner = `${company.companyId}\t${person.employeeId}`;
+    for (const day of person.days) {
+      lines += owner;
+      for (const key of dayKeys) lines += nextCopyCell(day[key]);
+      lines += '\n';
+    }
+    if (lines.length < CHARACTERS_PER_WRITE) continue;
+    yield lines;
+    lines = '';
+  }
+  yield lines;
+}
+
+export const storeDays = (tx: Transaction, company: CompanyNow, people: Iterable<PersonsDays>) =>
+  copyInto(tx, settledDays, columns, linesOf(company, people));

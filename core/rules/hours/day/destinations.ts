@@ -55,7 +55,7 @@ export function destinationsOf(
   input: DayInput,
   measured: MeasuredDay,
   balanceMin: Minutes,
-  past: Pick<Pricing, 'totals' | 'isSeventhDay'>,
+  { totals, isSeventhDay }: Pick<Pricing, 'totals' | 'isSeventhDay'>,
 ): Destinations {
   const { plan, terms } = input;
   const { holidayWorkMin, unpaidMin, unexcusedMin, worked } = measured;
@@ -65,17 +65,21 @@ export function destinationsOf(
   const overMin = Math.max(0, restMin);
   const pastLimitMin = Math.max(0, worked.countedMin - bankLimitOf(measured));
   const overtime = priceOvertime(extraTimeOf(plan, measured, overMin), {
-    ...past,
+    totals,
+    isSeventhDay,
     date: plan.date,
     terms,
     bankableMin: holidayWorkMin + overMin - pastLimitMin,
   });
-  const { debitMin, ...charged } = chargeShortfall(input, measured, overMin - restMin);
+  const charged = chargeShortfall(input, measured, overMin - restMin);
   return {
     overtime,
-    bankMin: sumBy(overtime, ({ bankMin }) => bankMin) - debitMin,
+    bankMin: sumBy(overtime, ({ bankMin }) => bankMin) - charged.debitMin,
+    offsetsRestCredit: charged.offsetsRestCredit,
     payrollOvertimeMin: sumBy(overtime, ({ to, minutes }) => (to === 'payroll' ? minutes : 0)),
-    ...charged,
+    payrollDeficitMin: charged.payrollDeficitMin,
+    payrollAbsenceMin: charged.payrollAbsenceMin,
+    losesRest: charged.losesRest,
   };
 }
 

@@ -26,6 +26,7 @@ function lastMinutesOf(stretches: readonly Stretch[], wantedMin: Minutes): Stret
 
 /** A day's overtime in the order worked: all work on a holiday, and the last `overMin` of the rest. */
 export function extraTimeOf(plan: DayPlan, measured: MeasuredDay, overMin: Minutes): Stretch[] {
+  if (overMin === 0 && plan.holiday.length === 0) return [];
   const { workedSpans, worked, nightRule } = measured;
   let nightSoFarMin = 0;
   // The night's bonus is rounded once a day, so each stretch takes what it adds to the total.

@@ -15,16 +15,20 @@ export const workedSpansOf = (marks: readonly Pick<Mark, 'at'>[]): Span[] =>
 export function marksOf(
   plan: DayPlan,
   punches: readonly CountedPunch[],
-  leave: readonly Span[],
+  leaves: readonly { spans: readonly Span[] }[],
   toleranceMin: Minutes,
 ): Mark[] {
   const marks = punches.map(({ id, at }): Mark => ({ at, punchId: id }));
-  const [pause] = plan.shift?.breakMode === 'preassigned' ? gapsIn(plan.spans) : [];
+  const pause = plan.shift?.breakMode === 'preassigned' && gapsIn(plan.spans)[0];
   if (!pause) return marks;
 
   const worked = workedSpansOf(marks);
   const clockedInThrough = worked.some(({ start, end }) => start < pause.start && end > pause.end);
-  const punchedInstead = without(gapsIn(worked), leave).some(
+  const pauses = leaves.reduce<readonly Span[]>(
+    (rest, { spans }) => without(rest, spans),
+    gapsIn(worked),
+  );
+  const punchedInstead = pauses.some(
     (gap) => Math.abs(lengthOf([gap]) - lengthOf([pause])) <= toleranceMin,
   );
   if (!clockedInThrough || punchedInstead) return marks;

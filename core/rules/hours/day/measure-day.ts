@@ -33,15 +33,11 @@ export function measureDay({ zone, plan, punches, absences, terms: { rules } }: 
   const count = (spans: readonly Span[]) => countTime(spans, nightRule).countedMin;
 
   const windows = leaveWindowsOf(plan, absences, zone);
-  const marks = marksOf(
-    plan,
-    punches,
-    windows.flatMap(({ spans }) => spans),
-    rules.toleranceMin,
-  );
+  const marks = marksOf(plan, punches, windows, rules.toleranceMin);
   const paidPauses = paidPausesOf(plan, marks, rules);
   const countedMarks = withoutPaidPauses(marks, paidPauses);
-  const workedSpans = workedSpansOf(countedMarks);
+  const punchedSpans = workedSpansOf(marks);
+  const workedSpans = paidPauses.length > 0 ? workedSpansOf(countedMarks) : punchedSpans;
   const worked =
     plan.kind === 'untracked' ? byTheClock(workedSpans) : countTime(workedSpans, nightRule);
 
@@ -66,19 +62,24 @@ export function measureDay({ zone, plan, punches, absences, terms: { rules } }: 
     0,
     askedMin - excusedMin - awayMin - countWithin(due, holiday, nightRule),
   );
-  const letOff = windows.flatMap(({ effect, spans }) => (effect === 'unexcused' ? [] : spans));
+  const notLetOff = windows.reduce(
+    (rest, { effect, spans }) => (effect === 'unexcused' ? rest : without(rest, spans)),
+    plan.worksHoliday ? plan.spans : asked,
+  );
   return {
     nightRule,
     marks,
     paidPauses,
     countedMarks,
+    /** Paid pauses break these, and not `workedSpans`. */
+    punchedSpans,
     workedSpans,
     worked,
     holidayWorkMin,
     due,
     /** The time outside a holiday that the person had to be at work for. */
     dueMin,
-    dueToArriveAt: without(plan.worksHoliday ? plan.spans : asked, letOff)[0]?.start,
+    dueToArriveAt: notLetOff[0]?.start,
     leaves,
     plannedMin,
     expectedMin: dueMin + awayMin,

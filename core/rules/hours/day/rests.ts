@@ -8,7 +8,6 @@ import {
 } from '../legal-limits';
 import type { SettledDay } from '../settled-day';
 import { gapsIn, lengthOf, longestOf, minutesBetween } from '../spans';
-import { workedSpansOf } from './marks';
 import type { MeasuredDay } from './measure-day';
 import { isTolerated } from './tolerance';
 
@@ -19,11 +18,11 @@ export const attended = (day: SettledDay): boolean => day.marks.length > 0;
 export const followsSixWorkdays = (earlier: readonly SettledDay[]): boolean =>
   earlier.length >= MAX_WORKDAYS_IN_A_ROW && earlier.every(attended);
 
-export const breakTakenOf = ({ marks, workedSpans }: MeasuredDay, rules: HourRules): Minutes =>
-  Math.max(
-    longestOf(gapsIn(workedSpansOf(marks))),
-    rules.pausesAddUp ? lengthOf(gapsIn(workedSpans)) : 0,
-  );
+export const breakTakenOf = (
+  { punchedSpans, workedSpans }: MeasuredDay,
+  rules: HourRules,
+): Minutes =>
+  Math.max(longestOf(gapsIn(punchedSpans)), rules.pausesAddUp ? lengthOf(gapsIn(workedSpans)) : 0);
 
 /** The part of the break that was not taken, which is owed as its own pay item. */
 export function missingBreakOf(measured: MeasuredDay, countedMin: Minutes, rules: HourRules) {
@@ -34,9 +33,10 @@ export function missingBreakOf(measured: MeasuredDay, countedMin: Minutes, rules
 
 /** Infinite with no arrival, or no work in the two days before. */
 export function restBefore(
-  { marks: [arrival] }: Pick<SettledDay, 'marks'>,
+  { marks }: Pick<SettledDay, 'marks'>,
   earlier: readonly SettledDay[],
 ): Minutes {
+  const arrival = marks[0];
   const departure = earlier.at(-1)?.marks.at(-1) ?? earlier.at(-2)?.marks.at(-1);
   return arrival && departure ? minutesBetween(departure.at, arrival.at) : Infinity;
 }

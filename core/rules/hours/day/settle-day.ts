@@ -50,7 +50,8 @@ export function settleDay(
 ): SettledDay {
   const { plan, punches } = input;
   const { rules } = input.terms;
-  const { measured, final, provisional, incomplete, balanceMin, ...judged } = judgeDay(input, now);
+  const judged = judgeDay(input, now);
+  const { measured, final, provisional, incomplete, balanceMin } = judged;
   const { marks, worked, workedSpans, expectedMin, bankLeaveMin } = measured;
 
   const isSeventhDay = plan.ordinaryKind === 'rest' && followsSixWorkdays(earlier);
@@ -61,7 +62,10 @@ export function settleDay(
   const overtimeMin = sumBy(sent.overtime, ({ minutes }) => minutes);
   const absenceMin = final && punches.length === 0 ? expectedMin - bankLeaveMin : 0;
   const isRestKnown = final && !earlier.at(-1)?.incomplete;
+  const lateness = latenessOf(measured.dueToArriveAt, incomplete ? undefined : marks[0], rules);
+  const plainNight = plainNightOf(provisional ? NO_TIME : worked, sent.overtime);
 
+  // Field by field, since spreading into so large an object takes a fifth of the whole calculation.
   const day: SettledDay = {
     date: plan.date,
     kind: plan.kind,
@@ -97,9 +101,17 @@ export function settleDay(
     bankExpiresOn: overtimeMin > sent.payrollOvertimeMin ? expiryOf(plan.date, rules) : null,
     warnings: [],
     explanation,
-    ...latenessOf(measured.dueToArriveAt, incomplete ? [] : marks, rules),
-    ...plainNightOf(provisional ? NO_TIME : worked, sent.overtime),
-    ...sent,
+    lateMin: lateness.lateMin,
+    latePunchId: lateness.latePunchId,
+    payrollNightMin: plainNight.payrollNightMin,
+    payrollNightCountedMin: plainNight.payrollNightCountedMin,
+    overtime: sent.overtime,
+    bankMin: sent.bankMin,
+    offsetsRestCredit: sent.offsetsRestCredit,
+    payrollOvertimeMin: sent.payrollOvertimeMin,
+    payrollDeficitMin: sent.payrollDeficitMin,
+    payrollAbsenceMin: sent.payrollAbsenceMin,
+    losesRest: sent.losesRest,
   };
   if (hasBalance(plan.kind)) day.warnings = warningsOf({ day, input, measured, earlier });
   return day;

@@ -8,7 +8,7 @@ import type { MeasuredDay } from './measure-day';
 type Distances = DayExplanation['distances'];
 
 function distancesOf(plan: DayPlan, due: readonly Instant[], marks: readonly Mark[]): Distances {
-  const [movable] = plan.shift?.breakMode === 'fixed' ? [] : gapsIn(plan.spans);
+  const movable = plan.shift?.breakMode === 'fixed' ? undefined : gapsIn(plan.spans)[0];
   const breakIndex = due.findIndex(
     (at, index) => at === movable?.start && due[index + 1] === movable.end,
   );
@@ -53,7 +53,7 @@ export function judgeTolerance(
 
 export function latenessOf(
   dueAt: Instant | undefined,
-  [arrival]: readonly Mark[],
+  arrival: Mark | undefined,
   { toleranceMin }: HourRules,
 ): Pick<SettledDay, 'lateMin' | 'latePunchId'> {
   const lateMin = arrival && dueAt !== undefined ? minutesBetween(dueAt, arrival.at) : 0;

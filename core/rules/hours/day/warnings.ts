@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { addMonthsToDate, daysSinceMonday } from '../../../time/calendar';
+import { addDays, addMonthsToDate, daysSinceMonday } from '../../../time/calendar';
+import type { LocalDate } from '../../../time/units';
 import {
   MAX_BANKED_DAY_MIN,
   MAX_OVERTIME_MIN,
@@ -14,7 +15,6 @@ import {
 import { plannedWeekMinOf } from '../plan/shift-load';
 import type { SettledDay, Warning, WarningCode } from '../settled-day';
 import { distanceTo, gapsIn, lengthOf, longestOf, within, without, type Span } from '../spans';
-import { workedSpansOf } from './marks';
 import type { DayInput, MeasuredDay } from './measure-day';
 import { attended, breakTakenOf, followsSixWorkdays, restBefore, restShortfallOf } from './rests';
 
@@ -70,7 +70,7 @@ const longBreak: Check = ({ day, input: { plan, terms }, measured }) => {
 };
 
 const unbrokenWork: Check = (facts) => {
-  const worked = workedSpansOf(facts.day.marks);
+  const worked = facts.measured.punchedSpans;
   if (facts.day.incomplete || longestOf(worked) <= MAX_WORK_WITHOUT_MEAL_MIN) return null;
   const { verdict } = facts.day.explanation;
   const mostMin = verdict === 'total_within' ? facts.measured.dueMin : Infinity;
@@ -106,11 +106,15 @@ const sundaysInARow: Check = ({ input }) => {
   return above('sundays_in_a_row', Math.min(input.sundaysInARow, limit + 1), limit);
 };
 
+/** Counting days decides for nearly everyone, and is far quicker than finding the birthday. */
+const isOfAge = (birthDate: LocalDate, date: LocalDate) =>
+  birthDate < addDays(date, -MIN_AGE_FOR_NIGHT_WORK * 366) ||
+  date >= addMonthsToDate(birthDate, MIN_AGE_FOR_NIGHT_WORK * 12);
+
 const minorAtNight: Check = (facts) => {
   const { day, input, measured } = facts;
   const { birthDate } = input.person;
-  if (day.nightMin === 0 || birthDate === null) return null;
-  if (day.date >= addMonthsToDate(birthDate, MIN_AGE_FOR_NIGHT_WORK * 12)) return null;
+  if (day.nightMin === 0 || birthDate === null || isOfAge(birthDate, day.date)) return null;
   return above('minor_at_night', lengthOf(asJudged(measured.worked.night, facts)), 0);
 };
 
@@ -141,5 +145,11 @@ const checks = [
   longWeek,
 ];
 
-export const warningsOf = (facts: Facts): Warning[] =>
-  checks.map((check) => check(facts)).filter((warning) => warning !== null);
+export function warningsOf(facts: Facts): Warning[] {
+  const warnings: Warning[] = [];
+  for (const check of checks) {
+    const warning = check(facts);
+    if (warning) warnings.push(warning);
+  }
+  return warnings;
+}

@@ -1,18 +1,11 @@
-import {
-  addDays,
-  dateOfDayNumber,
-  dayNumberOf,
-  earlierOf,
-  laterOf,
-  LATEST_DATE,
-} from '../../../time/calendar';
+import { addDays, datesIn, earlierOf, laterOf, LATEST_DATE } from '../../../time/calendar';
 import { HOUR_MS, MINUTE_MS } from '../../../time/units';
 import type { Instant, LocalDate, Zone } from '../../../time/units';
 import { instantOf, localDateOf } from '../../../time/zone';
 import { distanceTo, extentOf, wholeMinuteOf } from '../spans';
 import type { CountedPunch, Schedule, Timesheet } from '../timesheet';
 import { plannerFor, type DayPlan, type Planner } from './day-plan';
-import { WORKDAY_REACH } from './workday-reach';
+import { workdaysReaching } from './workday-reach';
 
 const SHIFT_REACH_MIN = 4 * 60;
 const LONGEST_DAY_MS = 20 * HOUR_MS;
@@ -21,14 +14,24 @@ const LONGEST_PAUSE_MS = 6 * HOUR_MS;
 
 export type PunchHistory = Schedule & Pick<Timesheet, 'punches' | 'pinnedWorkdays'>;
 
+/** Gives the plans of the workdays that a punch could belong to. Punches in a row mostly share them. */
+function nearbyPlansFrom(planOn: Planner, zone: Zone) {
+  let lastDate: LocalDate | undefined;
+  let plans: DayPlan[] = [];
+  return (at: Instant) => {
+    const date = localDateOf(at, zone);
+    if (date !== lastDate) plans = datesIn(workdaysReaching({ from: date, to: date })).map(planOn);
+    lastDate = date;
+    return plans;
+  };
+}
+
 /** Between two shifts equally near, a punch closes the open pair, or else opens the later shift. */
-function nearestShiftDate(at: Instant, openOn: LocalDate | null, planOn: Planner, zone: Zone) {
+function nearestShiftDate(at: Instant, openOn: LocalDate | null, plans: readonly DayPlan[]) {
   let nearest: LocalDate | null = null;
   let shortest = SHIFT_REACH_MIN;
-  const ownDay = dayNumberOf(localDateOf(at, zone));
-  for (let days = -WORKDAY_REACH.after; days <= WORKDAY_REACH.before; days++) {
-    const date = dateOfDayNumber(ownDay + days);
-    const shift = extentOf(planOn(date).presence);
+  for (const { date, presence } of plans) {
+    const shift = extentOf(presence);
     const distance = shift ? distanceTo(shift, at) : Infinity;
     const closesPair = nearest !== null && nearest === openOn;
     if (distance < shortest || (distance === shortest && !closesPair)) {
@@ -49,7 +52,8 @@ function onCallDate(at: Instant, planOn: Planner, zone: Zone) {
 
 /** Until when a punch that is far from every shift still carries this day on. */
 function carriesOnUntil(plan: DayPlan, punches: readonly CountedPunch[]): Instant {
-  const [first, last] = [punches[0], punches.at(-1)];
+  const first = punches[0];
+  const last = punches.at(-1);
   if (!first || !last) return -Infinity;
   const began = Math.min(first.at, plan.presence[0]?.start ?? Infinity);
   const isCallOut =
@@ -83,12 +87,13 @@ export function assignWorkdays(
   const isEverOnCall = Object.values(history.planChanges).some(({ onCall }) => onCall);
   const inOrder = [...history.punches].sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1));
   const moved = inOrder.filter(({ movedTo }) => movedTo);
+  const plansNear = nearbyPlansFrom(planOn, zone);
   let currentDate: LocalDate | null = null;
   let current: CountedPunch[] = [];
 
   const dateByRule = (at: Instant): LocalDate => {
     const openOn = current.length % 2 === 1 ? currentDate : null;
-    const near = nearestShiftDate(at, openOn, planOn, zone);
+    const near = nearestShiftDate(at, openOn, plansNear(at));
     const calledOn = isEverOnCall ? onCallDate(at, planOn, zone) : undefined;
     if (calledOn && (calledOn === openOn || (near === null && openOn === null))) return calledOn;
     if (near !== null) return near;
