@@ -3,9 +3,12 @@ import { sql, type SQL } from 'drizzle-orm';
 import { assignments, employees } from '../models/employees';
 import { subquery } from './subquery';
 
+/** An undone transfer leaves an employment that ends before it starts. */
+export const everEmployed = sql`coalesce(${employees.joinedOn} <= ${employees.terminatedOn}, true)`;
+
 /** Someone who is deactivated is an employee in every way until their last day ends. */
 export const stillEmployedOn = (date: LocalDate | SQL) =>
-  sql<boolean>`(${employees.active} or ${employees.terminatedOn} >= ${date})`;
+  sql<boolean>`(${employees.active} or ${employees.terminatedOn} >= ${date} and ${everEmployed})`;
 
 /** People whose assignment meets `condition` today, or is scheduled to. */
 export const headcountWhere = (condition: SQL, today: LocalDate) =>

@@ -11,7 +11,8 @@ export const lastAssignmentIn = ({ to }: Dates) =>
   assignmentOn(employees.id, sql`least(${to}::date, ${employees.terminatedOn})`);
 
 export const isEmployedIn = ({ from, to }: Dates) =>
-  sql`(${employees.hiredOn} <= ${to} and coalesce(${employees.terminatedOn} >= ${from}, true))`;
+  sql`(${employees.joinedOn} <= least(${to}::date, ${employees.terminatedOn})
+    and coalesce(${employees.terminatedOn} >= ${from}, true))`;
 
 /** The assignment whose team would hold them if the period were closed now. */
 export const assignmentInPeriod = (dates: Dates) =>

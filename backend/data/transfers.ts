@@ -1,4 +1,5 @@
 import type { Employee } from '@prumo/core/contracts/employees/employees';
+import { Refusal } from '@prumo/core/contracts/refusal';
 import type { LocalDate } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
 import { transfers } from '../models/branches';
@@ -15,9 +16,14 @@ export const transferredTo = subquery<Employee['transferredTo']>`
   join ${companies} branch on branch.id = there.company_id
   where ${transfers.fromEmployeeId} = ${employees.id}`;
 
-/** Null unless it began with a transfer. */
-export const arrivedOn = subquery<LocalDate | null>`select ${transfers.date} from ${transfers}
-  where ${transfers.toEmployeeId} = ${employees.id}`;
+/** Earlier dates belong to the branch that the person came from. */
+export function assertArrivedBy(
+  { arrivedOn }: { arrivedOn: LocalDate | null },
+  date: LocalDate,
+  field: string,
+) {
+  if (arrivedOn && date < arrivedOn) throw new Refusal('before_arrival', { field, arrivedOn });
+}
 
 /** Itself and those that it continues, each as `employment_id` with the last date that is its own. */
 export const employmentsSoFar = sql`(with recursive chain(employment_id, through) as (

@@ -59,6 +59,12 @@ export const employees = pgTable(
     birthDate: date(),
     sex: text({ enum: sexes }),
     hiredOn: date().notNull(),
+    /** Of someone who came by transfer, and so keeps the hiring date of another branch. */
+    arrivedOn: date(),
+    /** The employment's first day in this company. */
+    joinedOn: date()
+      .notNull()
+      .generatedAlwaysAs(sql`greatest(hired_on, arrived_on)`),
     trackedFrom: date(),
     terminatedOn: date(),
     active: boolean().notNull().default(true),

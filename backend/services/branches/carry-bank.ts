@@ -1,12 +1,18 @@
+import { randomUUID } from 'node:crypto';
 import { linesIn, linesOut, type TransferLine } from '@prumo/core/rules/branches/bank-transfer';
 import { branchNameOf } from '@prumo/core/rules/company/branch-name';
 import { addDays, laterOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
+import { and, eq } from 'drizzle-orm';
+import { intersectionBy } from 'es-toolkit/array/intersectionBy';
 import { findClosed } from '../../data/closed-periods';
+import { bankEntries } from '../../models/hours';
 import type { Actor } from '../actor';
 import { readCompany } from '../company/companies';
 import { holdBank } from '../hours/bank/hold';
-import { daysOfEntry, postBankEntries } from '../hours/bank/post-entries';
+import { daysOfEntry, postBankEntries, type NewBankEntry } from '../hours/bank/post-entries';
+import { findSettledAfter } from '../hours/bank/settlements/posted';
+import { takeBackEntries } from '../hours/bank/settlements/undo';
 import type { HoursTransaction } from '../hours/change-hours';
 
 /** One end of a transfer: an employment, and the admin who acts in its company. */
@@ -32,27 +38,54 @@ const post = (
   { actor, ...owner }: Side,
   date: LocalDate,
   lines: TransferLine[],
-  reason: string,
+  move: Pick<NewBankEntry, 'settlementId' | 'reason'>,
 ) =>
   postBankEntries(
     tx,
     actor,
-    lines.map((line) => ({ ...owner, ...line, origin: 'transfer', date, reason })),
+    lines.map((line) => ({ ...owner, ...line, ...move, origin: 'transfer', date })),
   );
 
 /**
  * Moves whatever one bank holds to the other, so it is safe to repeat. It empties the bank as of the
- * last day there, unless that month is closed, and then of anything that was posted since.
+ * last day there, unless that month is closed or hours have left it since, and then of anything that
+ * was posted later.
  */
 export async function carryBank(tx: HoursTransaction, from: Side, to: Side, date: LocalDate) {
   const { actor, employeeId } = from;
   if (date > actor.today) return;
   const reason = await routeOf(tx, from, to);
-  const firstOpen = await firstOpenOf(tx, from, [addDays(date, -1), date]);
+  const eve = addDays(date, -1);
+  const takenOn = (await findSettledAfter(tx, [employeeId], eve)).get(employeeId);
+  const firstOpen = await firstOpenOf(tx, from, takenOn ? [takenOn] : [eve, date]);
   for (const leavesOn of new Set([firstOpen, actor.today])) {
     const position = await holdBank(tx, actor, employeeId, leavesOn);
     const arrivesOn = await firstOpenOf(tx, to, [laterOf(leavesOn, date)]);
-    await post(tx, from, leavesOn, linesOut(position), reason);
-    await post(tx, to, arrivesOn, linesIn(position, arrivesOn), reason);
+    const move = { settlementId: randomUUID(), reason };
+    await post(tx, from, leavesOn, linesOut(position), move);
+    await post(tx, to, arrivesOn, linesIn(position, arrivesOn), move);
   }
+}
+
+/** The moves that one end has lines of, and whether a closed month holds those lines. */
+async function findMoves(tx: HoursTransaction, { actor, employeeId }: Side) {
+  const lines = await tx
+    .select()
+    .from(bankEntries)
+    .where(and(eq(bankEntries.employeeId, employeeId), eq(bankEntries.origin, 'transfer')));
+  const closed = await findClosed(tx, actor.companyId, lines.map(daysOfEntry));
+  return lines.flatMap(({ settlementId: id }, index) =>
+    id ? { id, isClosed: closed.some(({ place }) => place === index) } : [],
+  );
+}
+
+/** Leaves both banks as if nothing had moved. If a closed month holds a move, the hours move back. */
+export async function returnBank(tx: HoursTransaction, from: Side, to: Side, date: LocalDate) {
+  const [arrived, left] = [await findMoves(tx, from), await findMoves(tx, to)];
+  const ids = new Set(intersectionBy(arrived, left, ({ id }) => id).map(({ id }) => id));
+  if (![...arrived, ...left].some(({ id, isClosed }) => isClosed && ids.has(id))) {
+    const reason = await routeOf(tx, from, to);
+    for (const id of ids) await takeBackEntries(tx, [from.actor, to.actor], id, reason);
+  }
+  await carryBank(tx, from, to, date);
 }

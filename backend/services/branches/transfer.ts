@@ -9,6 +9,7 @@ import { addDays, earlierOf, laterOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
 import { pick } from 'es-toolkit/object/pick';
+import { assertArrivedBy } from '../../data/transfers';
 import { transfers } from '../../models/branches';
 import type { LedgerRecord } from '../../models/ledger';
 import type { Actor } from '../actor';
@@ -28,7 +29,7 @@ import { readDays } from '../hours/stored-days';
 import { appendRecords } from '../ledger/records';
 import { assertNotOwnHours } from '../reach';
 import { adminOf, inBothBranches, inLockOrder } from './actors';
-import { carryBank, type Side } from './carry-bank';
+import { carryBank, returnBank, type Side } from './carry-bank';
 import {
   agreementAt,
   carryLeaves,
@@ -92,6 +93,7 @@ async function employmentAt(
       'nfcTagId',
     ]),
     id: randomUUID(),
+    arrivedOn: date,
     teamId,
     shiftId,
     registration: order.registration ?? (await registrationAt(tx, there, person)),
@@ -130,6 +132,7 @@ export async function transfer(context: Context, here: Actor, id: string, order:
       throw new Refusal('transfer_same_company', { field: 'companyId' });
     if (!person.active) throw new Refusal('transfer_of_leaver');
     if (date <= person.hiredOn) throw new Refusal('before_hiring', { field: 'date' });
+    assertArrivedBy(person, addDays(date, -1), 'date');
     await assertNotOwnHours(tx, here, id);
     const from = sideOf(here, person);
     await assertIdleFrom(tx, from, date, 'transfer_over_punches');
@@ -182,7 +185,8 @@ export async function undoTransfer(context: Context, here: Actor, id: string) {
       registration: `X-${toEmployeeId.slice(0, 8)}`,
     });
     const back = await editEmployee(context, tx, here, id, { active: true });
-    await carryBank(tx, sideOf(there, person), sideOf(here, back.employee), date);
+    if (person.invitedAt) await inviteEmployees(tx, here, [id]);
+    await returnBank(tx, sideOf(there, person), sideOf(here, back.employee), date);
     await appendToBoth(tx, { actor: there, ...left }, { actor: here, ...back });
     return back.employee;
   });

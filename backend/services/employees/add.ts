@@ -16,7 +16,7 @@ import { employeeRecord, pinHashOf } from './identifiers';
 import { inviteEmployees } from './invite';
 import { readEmployee } from './read';
 
-export type NewEmployee = EmployeeFields & { id: string };
+export type NewEmployee = EmployeeFields & { id: string; arrivedOn?: string };
 
 /**
  * The caller has checked the teams, shifts and positions. It returns the ledger's records, for the

@@ -2,6 +2,7 @@ import type { BodyOf } from '@prumo/core/contracts/endpoint';
 import type { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
 import { and, eq } from 'drizzle-orm';
 import { assertCodesDistinct } from '../../data/payroll-codes';
+import { assertArrivedBy } from '../../data/transfers';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
@@ -90,6 +91,7 @@ export const changeEmployee = (
 ) =>
   hoursTransaction(context, actor, async (tx) => {
     const { employee, records } = await editEmployee(context, tx, actor, id, change);
+    if (employee.terminatedOn) assertArrivedBy(employee, employee.terminatedOn, 'terminatedOn');
     await appendRecords(tx, actor, records);
     return employee;
   });

@@ -31,7 +31,7 @@ export async function watchMembers(
     .select({
       id: employees.id,
       employed: sql<boolean>`${actor.today}::date
-        between ${employees.hiredOn} and coalesce(${employees.terminatedOn}, 'infinity')`,
+        between ${employees.joinedOn} and coalesce(${employees.terminatedOn}, 'infinity')`,
     })
     .from(employees)
     .innerJoin(assignments, assignmentOn(employees.id, actor.today))

@@ -11,7 +11,7 @@ import { and, eq, getTableColumns, gte, ne, or, sql, type Column } from 'drizzle
 import type { Queryable } from '../../data/database';
 import { assignmentOn } from '../../data/dated';
 import { foundOrDenied } from '../../data/errors';
-import { stillEmployedOn } from '../../data/headcount';
+import { everEmployed, stillEmployedOn } from '../../data/headcount';
 import { contains, NO_CURSOR, sortedKeyset } from '../../data/paging';
 import { firstPunchAt } from '../../data/punch-status';
 import { refusedMailTo } from '../../data/refused-addresses';
@@ -118,6 +118,7 @@ export const passesFilter = (actor: Actor, filter: EmployeeFilter) =>
   and(
     eq(employees.companyId, actor.companyId),
     employeeInReach(actor, employees.id),
+    everEmployed,
     employeeMatches(filter.search),
     // Someone who is working their notice is among both the active and the deactivated.
     filter.active ? stillEmployedOn(actor.today) : undefined,
@@ -125,7 +126,9 @@ export const passesFilter = (actor: Actor, filter: EmployeeFilter) =>
     filter.teamId ? eq(assignments.teamId, filter.teamId) : undefined,
     filter.shiftId ? eq(assignments.shiftId, filter.shiftId) : undefined,
     filter.agreementId ? eq(assignments.agreementId, filter.agreementId) : undefined,
-    filter.leftSince ? gte(employees.terminatedOn, filter.leftSince) : undefined,
+    filter.leftSince
+      ? and(gte(employees.terminatedOn, filter.leftSince), sql`${transferredTo} is null`)
+      : undefined,
     filter.leaders ? ne(employees.role, 'employee') : undefined,
     filter.started === undefined ? undefined : eq(hasStarted(actor), filter.started),
     filter.hasAccount === undefined

@@ -71,7 +71,7 @@ const sundaysBeforeWindow = sql.raw(
 );
 
 const selectPersonalParts = ({ companyId, zone }: CompanyNow, windows: Window[]) => sql`
-  select employees.id as "employeeId", hired_on::text as "hiredOn",
+  select employees.id as "employeeId", joined_on::text as "hiredOn",
     birth_date::text as "birthDate", sex,
     tracked_from::text as "trackedFrom", terminated_on::text as "terminatedOn",
     to_json(${asInstant(firstPunchAt(zone))}) as "firstPunchAt",

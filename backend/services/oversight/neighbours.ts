@@ -1,8 +1,9 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import type { getNeighbours } from '@prumo/core/contracts/oversight/oversight';
-import { and, asc, desc, eq, lte, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, sql } from 'drizzle-orm';
 import { loadPayMonth } from '../../data/closed-periods';
 import { assignmentOn } from '../../data/dated';
+import { isEmployedIn } from '../../data/period-people';
 import { assignments, employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import { readTeam } from '../company/teams';
@@ -28,8 +29,7 @@ export async function findNeighbours(
         and(
           eq(employees.companyId, actor.companyId),
           teamId ? eq(assignments.teamId, teamId) : teamInReach(actor, assignments.teamId),
-          lte(employees.hiredOn, range.to),
-          sql`coalesce(${employees.terminatedOn}, 'infinity') >= ${range.from}`,
+          isEmployedIn(range),
           person && sql`(${foldedName}, ${id}) ${sql.raw(side)} ${[person.foldedName, person.id]}`,
         ),
       )

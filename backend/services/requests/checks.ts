@@ -7,6 +7,7 @@ import { datesIn, laterOf } from '@prumo/core/time/calendar';
 import { and, eq, gte, inArray, lte } from 'drizzle-orm';
 import { assertOpen, type HoursTransaction } from '../../data/closed-periods';
 import type { Transaction } from '../../data/database';
+import { assertArrivedBy } from '../../data/transfers';
 import type { employees } from '../../models/employees';
 import { requests } from '../../models/requests';
 import type { Actor } from '../actor';
@@ -28,7 +29,7 @@ export type RequestedChange = Pick<
   | 'companyReason'
 >;
 
-type Employment = Pick<typeof employees.$inferSelect, 'hiredOn' | 'terminatedOn'>;
+type Employment = Pick<typeof employees.$inferSelect, 'hiredOn' | 'arrivedOn' | 'terminatedOn'>;
 
 export const daysOf = ({
   employeeId,
@@ -61,6 +62,7 @@ export async function assertDatesUsable(
   if (asked.date < hiredOn) {
     throw new Refusal('request_before_hiring', { field: 'date', date: hiredOn });
   }
+  assertArrivedBy(employment, asked.date, 'date');
   for (const field of ['date', 'endDate'] as const) {
     if (terminatedOn && asked[field] > terminatedOn) {
       throw new Refusal('date_after_last_day', { field, date: terminatedOn });

@@ -9,7 +9,6 @@ import { assignmentOn } from '../../data/dated';
 import { onlyRow } from '../../data/errors';
 import { isEmployedIn } from '../../data/period-people';
 import { subquery } from '../../data/subquery';
-import { arrivedOn } from '../../data/transfers';
 import { memberships } from '../../models/auth';
 import { assignments, employees } from '../../models/employees';
 import { planRequests, rosterCells } from '../../models/rosters';
@@ -22,12 +21,6 @@ const MOST_MEMBERS = 1000;
 export const teamIdOn = async (db: Queryable, employeeId: string, date: LocalDate) =>
   onlyRow(await db.select().from(assignments).where(assignmentOn(employeeId, date))).teamId;
 
-/** Someone who is transferred keeps their hiring date, but works elsewhere until they arrive. */
-const joinsOn = sql`greatest(${assignments.effectiveFrom}, ${arrivedOn})`;
-
-/** An undone transfer leaves an employment that ends before it starts. */
-const everStarts = sql`coalesce(${employees.trackedFrom} <= ${employees.terminatedOn}, true)`;
-
 const selectPeople = (db: Queryable, teamId: string, range: DateRange) =>
   db
     .select({
@@ -37,7 +30,7 @@ const selectPeople = (db: Queryable, teamId: string, range: DateRange) =>
       hasAccount: subquery<boolean>`exists (select from ${memberships}
         where employee_id = employees.id)`,
       spells: sql<DateRange[]>`json_agg(json_build_object(
-        'from', ${joinsOn}, 'to', ${assignments.effectiveTo}))`,
+        'from', ${assignments.effectiveFrom}, 'to', ${assignments.effectiveTo}))`,
       swapDates: subquery<LocalDate[]>`array(select date::text from ${planChanges}
         where employee_id = employees.id and swap_id is not null and date >= ${range.from})`,
       askedOff: subquery<LocalDate[]>`array(select date::text from ${planRequests}
@@ -48,10 +41,9 @@ const selectPeople = (db: Queryable, teamId: string, range: DateRange) =>
     .where(
       and(
         eq(assignments.teamId, teamId),
-        lte(joinsOn, range.to),
+        lte(assignments.effectiveFrom, range.to),
         gte(assignments.effectiveTo, range.from),
         isEmployedIn(range),
-        everStarts,
       ),
     )
     .groupBy(employees.id)

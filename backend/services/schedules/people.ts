@@ -5,6 +5,7 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
 import { foundOrDenied } from '../../data/errors';
+import { assertArrivedBy } from '../../data/transfers';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import { employeeInReach } from '../reach';
@@ -45,6 +46,7 @@ export const lockPerson = async (tx: HoursTransaction, actor: Actor, id: string)
 
 export function assertEmployedOn(person: EmployeeRow, date: LocalDate, field: string) {
   if (date < person.hiredOn) throw new Refusal('before_hiring', { field });
+  assertArrivedBy(person, date, field);
   if (person.terminatedOn && date > person.terminatedOn) {
     throw new Refusal('date_after_last_day', { field, date: person.terminatedOn });
   }

@@ -4,10 +4,11 @@ import type { PageQuery } from '@prumo/core/contracts/paging';
 import { spellingsOfTag } from '@prumo/core/rules/employees/badges';
 import { addDays } from '@prumo/core/time/calendar';
 import { isoOf } from '@prumo/core/time/zone';
-import { and, eq, gte, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { assignmentOn, shiftOn } from '../../data/dated';
 import { onlyRow } from '../../data/errors';
+import { stillEmployedOn } from '../../data/headcount';
 import { keyset, NO_CURSOR } from '../../data/paging';
 import { subquery } from '../../data/subquery';
 import { assignments, employees } from '../../models/employees';
@@ -20,10 +21,7 @@ import { badgeHash, badgeHashesOf, badgeKeyOf } from '../secrets';
 
 /** Yesterday's leaver may still be on their last night shift. */
 const mayStillPunch = ({ companyId, today }: TerminalCaller) =>
-  and(
-    eq(employees.companyId, companyId),
-    or(employees.active, gte(employees.terminatedOn, addDays(today, -1))),
-  );
+  and(eq(employees.companyId, companyId), stillEmployedOn(addDays(today, -1)));
 
 /** What decides when a leaver's badge stops working. */
 const lastPlan = subquery`select row(${shiftOn(assignments.shiftId, employees.terminatedOn)},

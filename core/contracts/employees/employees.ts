@@ -99,7 +99,7 @@ export const employeeFilter = searchQuery.pick({ search: true, active: true }).e
   /** Only managers and admins. */
   leaders: field.flag.optional(),
   started: field.flag.optional(),
-  /** Only those whose last day is this date or later. */
+  /** Only those whose last day is this date or later, and who were not transferred. */
   leftSince: field.date.optional(),
   hasAccount: field.flag.optional(),
   mailRefused: field.flag.optional(),

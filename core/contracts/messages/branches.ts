@@ -22,6 +22,10 @@ export const branchMessages = {
     pt: 'Esta pessoa já tem um último dia na outra filial.',
     en: 'This person already has a last day at the other branch.',
   },
+  before_arrival: {
+    pt: 'A transferência para esta filial vale a partir de {arrivedOn:date}. Datas anteriores ficam na filial de origem.',
+    en: 'The transfer to this branch applies from {arrivedOn:date}. Earlier dates belong to the branch of origin.',
+  },
   not_transferred: {
     status: 409,
     pt: 'Esta pessoa não foi transferida.',

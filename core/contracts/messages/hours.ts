@@ -26,13 +26,13 @@ export const hoursMessages = {
     en: 'On that date the bank holds only {payable} of credit to pay.',
   },
   payout_out_of_order: {
-    pt: 'Já existe um pagamento ou acerto em {paidOn:date}. Use essa data ou uma posterior.',
-    en: 'There is already a payout or a cleared debt on {paidOn:date}. Use that date or a later one.',
+    pt: 'Já existe um pagamento, acerto ou transferência de horas em {paidOn:date}. Use essa data ou uma posterior.',
+    en: 'There is already a payout, a cleared debt or a transfer of hours on {paidOn:date}. Use that date or a later one.',
   },
   settled_later: {
     status: 409,
-    pt: 'O banco de {name} já tem um pagamento ou acerto depois deste mês. Acerte-o em um mês mais recente.',
-    en: 'The bank of {name} has a payout or a cleared debt after this month. Settle it in a later month.',
+    pt: 'O banco de {name} já tem um pagamento, acerto ou transferência depois deste mês. Acerte-o em um mês mais recente.',
+    en: 'The bank of {name} has a payout, a cleared debt or a transfer after this month. Settle it in a later month.',
   },
   entry_over_debt: {
     pt: 'Nessa data, as horas devidas no banco somam apenas {debt}.',

@@ -53,6 +53,7 @@ export interface ClosedMonth extends DateRange {
 
 /** Everything that one person's hours follow from. It is plain JSON, so a phone can keep it. */
 export interface Timesheet extends Schedule {
+  /** Or the date of arrival, for someone who came from another branch. */
   hiredOn: LocalDate;
   /** Null stands for the workday of the first punch. */
   trackedFrom: LocalDate | null;

@@ -1,6 +1,8 @@
 import type { Language } from '@prumo/core/contracts/language';
 import type { ChangeEntry } from '@prumo/core/contracts/change-log/change-log';
 import type { OvertimeBand } from '@prumo/core/rules/agreements/overtime-bands';
+import type { BankTerms } from '@prumo/core/rules/hours/bank/movements';
+import { percentText } from '@prumo/core/rules/hours/rates';
 import { payItemName, payItemsAmong } from '@prumo/core/rules/payroll/pay-items';
 import { effectNames } from '@prumo/core/rules/requests/reason-names';
 import type { ReasonEffect } from '@prumo/core/rules/requests/reasons';
@@ -15,6 +17,7 @@ import { formatDuration } from '@prumo/core/time/minutes';
 import type { useFormat } from '../../hooks/useFormat';
 import { bandTexts } from '../../locales/agreements/bands';
 import { commonTexts } from '../../locales/common';
+import { bankTexts } from '../../locales/hours/bank';
 import { reasonTexts } from '../../locales/requests/reasons';
 import { changeFieldTexts } from '../../locales/change-log/change-fields';
 import { changeTexts } from '../../locales/change-log/change-log';
@@ -40,6 +43,17 @@ const asMonths = (count: number) => t('months', { count });
 const asTimeOrDate = (text: string, format: Format) =>
   text.includes(':') ? text : format.date(text);
 
+function asBankTerms(terms: BankTerms, format: Format, language: Language) {
+  const parts = terms.rates.map(({ percent, restDay, factor }) => {
+    const rate = percentText(percent, language) + (factor === 1 ? '' : ` ×${factor}`);
+    return bankTexts.t(restDay ? 'restDayCreditAt' : 'creditAt', { rate });
+  });
+  if (terms.expiresOn && parts.length > 0)
+    parts.push(t('expiresOn', { date: format.date(terms.expiresOn) }));
+  if (terms.offsetsRestCredit) parts.push(bankTexts.t('restDay.debit'));
+  return parts.join(', ') || t('empty');
+}
+
 const writers: Record<string, Writer> = {
   date: asDate,
   endDate: asDate,
@@ -62,6 +76,7 @@ const writers: Record<string, Writer> = {
   dailyMin: formatDuration,
   overtime: (band: OvertimeBand, _, language) =>
     `${describeBand(band, language)} (${bandTexts.t(`to.${band.to}`)}${band.bankFactor ? ` ×${band.bankFactor}` : ''})`,
+  bankTerms: asBankTerms,
   bankExpiryMonths: asMonths,
   retentionMonths: asMonths,
   radiusM: (count: number) => t('metres', { count }),

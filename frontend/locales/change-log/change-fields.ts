@@ -13,6 +13,7 @@ export const changeFieldTexts = defineTexts('changeFields', {
     pt: 'trabalha {{workDays}} e folga {{restDays}}, desde {{date}}',
     en: '{{workDays}} on and {{restDays}} off, from {{date}}',
   },
+  expiresOn: { pt: 'vence em {{date}}', en: 'expires on {{date}}' },
   holidaysIncluded: { pt: 'inclusive em feriados', en: 'holidays included' },
 
   'field.requestType': { pt: 'Tipo', en: 'Type' },
@@ -136,6 +137,7 @@ export const changeFieldTexts = defineTexts('changeFields', {
   'field.deduction': { pt: 'Desconto em folha', en: 'Deduction from pay' },
   'field.transfer': { pt: 'Transferência', en: 'Transfer' },
   'field.forgiveness': { pt: 'Horas perdoadas', en: 'Debt forgiven' },
+  'field.bankTerms': { pt: 'Adicional e vencimento', en: 'Rate and expiry' },
   'field.addedTimes': { pt: 'Incluir', en: 'Add' },
   'field.annulledTimes': { pt: 'Anular', en: 'Annul' },
   'field.acknowledged': { pt: 'Ocorrências aceitas', en: 'Exceptions acknowledged' },

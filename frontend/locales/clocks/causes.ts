@@ -27,7 +27,10 @@ export const clockCauseTexts = defineTexts('clock-causes', {
     pt: 'Se o relógio não é tão antigo, a data dele voltou por falta de bateria.',
     en: 'If the clock is not that old, a flat battery set its date back.',
   },
-  'name.before_hiring': { pt: 'Antes da admissão', en: 'Before the hiring date' },
+  'name.before_hiring': {
+    pt: 'Antes da admissão ou da transferência',
+    en: 'Before the hiring date or the transfer',
+  },
   'advice.before_hiring': {
     pt: 'Se a data de admissão estiver errada, corrija o cadastro e envie o arquivo de novo.',
     en: 'If the hiring date is wrong, correct the record and send the file again.',

@@ -20,8 +20,8 @@ export const settlementTexts = defineTexts('bank-settlement', {
   leftMin: { pt: 'Saldo final', en: 'Balance after' },
   hasLeft: { pt: 'Saiu da empresa', en: 'Has left' },
   'obstacle.settled_later': {
-    pt: 'Já tem um acerto em mês posterior',
-    en: 'Already settled in a later month',
+    pt: 'Banco acertado ou transferido em mês posterior',
+    en: 'Settled or transferred in a later month',
   },
   'obstacle.period_closed': { pt: 'Mês fechado', en: 'The month is closed' },
   'obstacle.own_hours': {

@@ -5,6 +5,7 @@ import { ApiClient } from '@prumo/dev/server/api-client';
 import { describe, expect, test } from 'vitest';
 import { openBranch } from '../../support/branches';
 import { foundCompany, PASSWORD, phonePunch, STANDARD_SHIFT } from '../../support/company';
+import { absence } from '../../support/requests';
 import { useServer } from '../../support/use-server';
 
 const server = await useServer();
@@ -186,6 +187,54 @@ describe('a transfer', () => {
     for (const client of [admin, branch.admin]) await closeMarch(client);
     expect(await bankThere(await transfer())).toMatchObject(WHOLE_BANK);
     expect(await bankHere()).toMatchObject(NO_BANK);
+  });
+
+  test('moves due hours once, even if the month before it is reopened and corrected', async () => {
+    const { admin, ana, post, transfer, bankHere, bankThere } = await twoBranches();
+    await closeMarch(admin);
+    const there = await transfer();
+    const [march] = (await admin.get('/periods?month=2027-03')).items;
+    await admin.post(`/periods/${march.id}/reopen`, { reason: 'An entry is missing' });
+    await expect(post({ origin: 'payout', minutes: 60, date: '2027-03-31' })).rejects.toMatchObject(
+      {
+        code: 'payout_out_of_order',
+      },
+    );
+    await post({ origin: 'adjustment', minutes: 15 });
+    await carryTransferredBanks.run(server.context);
+    expect(await bankHere()).toMatchObject(NO_BANK);
+    expect(await bankThere(there)).toMatchObject({ balanceMin: 225, dueMin: 60, debtMin: 0 });
+
+    await closeMarch(admin);
+    await admin.post(`/employees/${ana.id}/transfer/cancel`, {});
+    expect(await bankHere()).toMatchObject({ balanceMin: 225, dueMin: 60, debtMin: 0 });
+  });
+
+  test('that a closed month holds is undone by moving the hours back', async () => {
+    const { admin, ana, transfer, bankHere, bankThere } = await twoBranches();
+    const there = await transfer();
+    await closeMarch(admin);
+    await admin.post(`/employees/${ana.id}/transfer/cancel`, {});
+    expect(await bankHere()).toMatchObject(WHOLE_BANK);
+    expect(await bankThere(there)).toMatchObject(NO_BANK);
+  });
+
+  test('makes nobody a leaver, nor an employee there before its date or once undone', async () => {
+    const { admin, ana, branch, transfer } = await twoBranches();
+    const there = await transfer({ date: '2027-05-03' });
+    expect((await admin.get('/employees?leftSince=2027-03-01')).items).toEqual([]);
+    expect((await branch.admin.get('/payroll/totals?month=2027-04')).people).toEqual([]);
+    const date = '2027-04-02';
+    for (const send of [
+      () => branch.admin.post('/requests', absence(date, '', { employeeId: there.id })),
+      () => branch.admin.post('/vacations', { employeeId: there.id, start: date, end: date }),
+      () => branch.admin.patch(`/employees/${there.id}`, { active: false, terminatedOn: date }),
+    ])
+      await expect(send()).rejects.toMatchObject({ code: 'before_arrival' });
+
+    await admin.post(`/employees/${ana.id}/transfer/cancel`, {});
+    expect((await branch.admin.get('/employees')).items).toEqual([]);
+    expect(await branch.admin.get(`/teams/${branch.team.id}`)).toMatchObject({ headcount: 0 });
   });
 
   test('that is scheduled moves the bank on its day, and later corrections follow it', async () => {

@@ -27,6 +27,15 @@ test.each([
   [`delete from punch_moves where HERS and workday = '2027-03-01'`, 'annulments altered'],
   ['delete from punch_moves where HERS', 'annulments missing'],
   ['update bank_entries set minutes = 31 where HERS and minutes = -31', 'bank_entries altered'],
+  [
+    `update bank_entries set rates = jsonb_set(rates, '{0,percent}', '0')
+      where HERS and origin = 'opening'`,
+    'bank_entries altered',
+  ],
+  [
+    `update bank_entries set expires_on = '2037-01-01' where HERS and origin = 'opening'`,
+    'bank_entries altered',
+  ],
   [`delete from bank_entries where HERS and origin = 'opening'`, 'bank_entries missing'],
   [
     `delete from undone_settlements

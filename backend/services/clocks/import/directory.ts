@@ -2,9 +2,10 @@ import type { RefusalCause } from '@prumo/core/contracts/clocks/import';
 import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
 import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
 import type { Instant, LocalDate } from '@prumo/core/time/units';
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import type { Queryable } from '../../../data/database';
+import { everEmployed } from '../../../data/headcount';
 import { clockLinks } from '../../../models/clocks';
 import { employees } from '../../../models/employees';
 import type { Actor } from '../../actor';
@@ -12,12 +13,12 @@ import { loadTimesheets } from '../../hours/timesheets';
 
 /** The latest employment comes first. */
 const selectEmployments = (db: Queryable, companyId: string) => {
-  const { id, name, cpf, pis, hiredOn, terminatedOn } = employees;
+  const { id, name, cpf, pis, joinedOn, terminatedOn } = employees;
   return db
-    .select({ id, name, cpf, pis, hiredOn, terminatedOn })
+    .select({ id, name, cpf, pis, joinedOn, terminatedOn })
     .from(employees)
-    .where(eq(employees.companyId, companyId))
-    .orderBy(desc(hiredOn), desc(employees.active));
+    .where(and(eq(employees.companyId, companyId), everEmployed))
+    .orderBy(desc(joinedOn), desc(employees.active));
 };
 
 export type Employment = Awaited<ReturnType<typeof selectEmployments>>[number];
@@ -55,12 +56,12 @@ export async function loadDirectory(db: Queryable, actor: Actor) {
   return {
     find(workerId: string, date: LocalDate): Employment | undefined {
       const own = employments[cpfs.get(workerId) ?? cpfs.get(workerId.slice(0, -1)) ?? ''];
-      return own?.find(({ hiredOn }) => hiredOn <= date) ?? own?.at(-1);
+      return own?.find(({ joinedOn }) => joinedOn <= date) ?? own?.at(-1);
     },
 
     whyNotEmployed(person: Employment, date: LocalDate, at: Instant): RefusalCause | undefined {
-      const { id, hiredOn, terminatedOn: to } = person;
-      if (date < hiredOn) return 'before_hiring';
+      const { id, joinedOn, terminatedOn: to } = person;
+      if (date < joinedOn) return 'before_hiring';
       const timesheet = leavers.get(id);
       if (!to || !timesheet || date <= to) return undefined;
       const endsLastNight =

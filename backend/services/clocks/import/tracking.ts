@@ -37,11 +37,11 @@ export async function startTracking(
   for (const [employeeId, { at, date, person }] of earliest) {
     const timesheet = timesheets.get(employeeId);
     if (!timesheet || !person) continue;
-    const { name, hiredOn } = person;
-    const workday = laterOf(workdayAt(timesheet, at), hiredOn);
+    const { name, joinedOn } = person;
+    const workday = laterOf(workdayAt(timesheet, at), joinedOn);
     const trackedFrom = trackedRangeOf(timesheet)?.from;
     if (!trackedFrom) {
-      assertStartAllowed(actor.today, { hiredOn, trackedFrom: date });
+      assertStartAllowed(actor.today, { hiredOn: joinedOn, trackedFrom: date });
       started.push({ employeeId, name, trackedFrom: workday });
     } else if (workday < trackedFrom) startedLater.push({ employeeId, name, trackedFrom });
   }

@@ -7,6 +7,7 @@ import type { LocalDate, Minutes } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../../data/database';
 import { onlyRow } from '../../../data/errors';
+import { assertArrivedBy } from '../../../data/transfers';
 import { postedBankEntries } from '../../../models/hours';
 import type { Actor } from '../../actor';
 import type { Context } from '../../context';
@@ -63,7 +64,7 @@ export const addBankEntry = (
   hoursTransaction(context, actor, async (opened): Promise<BankEntry> => {
     const { id, origin, expiresOn, date = actor.today } = draft;
     const minutes = signedMinutesOf(draft);
-    const { name, hiredOn } = await reachEmployee(opened, actor, employeeId);
+    const { name, hiredOn, arrivedOn } = await reachEmployee(opened, actor, employeeId);
     // So that two payouts cannot both use the same credit.
     await lockHours(opened, actor, [employeeId]);
     const tx = await ensureSettled(opened, actor, [employeeId]);
@@ -79,6 +80,7 @@ export const addBankEntry = (
 
     if (date > actor.today) throw new Refusal('bank_entry_in_future', { field: 'date' });
     if (date < hiredOn) throw new Refusal('bank_entry_before_hiring', { field: 'date', hiredOn });
+    assertArrivedBy({ arrivedOn }, date, 'date');
     if (expiresOn && expiresOn < date)
       throw new Refusal('expiry_before_entry', { field: 'expiresOn' });
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { usualPercentOf } from '@prumo/core/rules/agreements/overtime-bands';
 import type { HourRules } from '@prumo/core/rules/agreements/parameters';
 import { expiryOf } from '@prumo/core/rules/hours/bank/expiry';
-import { clearsDebt } from '@prumo/core/rules/hours/bank/movements';
+import { clearsDebt, type BankTerms } from '@prumo/core/rules/hours/bank/movements';
 import { formatBalance } from '@prumo/core/time/minutes';
 import { insertMany } from '../../../data/bulk';
 import { postedBankEntries } from '../../../models/hours';
@@ -51,8 +51,11 @@ export const logEntryOf = ({
   date,
   origin,
   minutes,
+  rates,
+  expiresOn,
+  offsetsRestCredit,
   reason,
-}: NewBankEntry): LoggedChange => ({
+}: NewBankEntry & BankTerms): LoggedChange => ({
   subject: 'bank_entry',
   action: 'created',
   subjectId: id,
@@ -60,7 +63,10 @@ export const logEntryOf = ({
   employeeId,
   from: date,
   to: date,
-  changes: { [origin]: { from: null, to: formatBalance(minutes) } },
+  changes: {
+    [origin]: { from: null, to: formatBalance(minutes) },
+    bankTerms: { from: null, to: { rates, expiresOn, offsetsRestCredit } },
+  },
   reason,
 });
 

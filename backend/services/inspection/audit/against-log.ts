@@ -58,15 +58,23 @@ const approvedCorrections = (companyId: string): Sides => ({
       and subject_id not in (select subject_id from ${entries(companyId, 'request', 'cancelled')})`,
 });
 
-/** The log has the origin as its one key, and the minutes as people read them. */
+const termsOfEntry = sql`jsonb_build_object(
+  'rates', rates, 'expiresOn', expires_on, 'offsetsRestCredit', offsets_rest_credit)`;
+
+/**
+ * The log has the origin as a key, and the minutes as people read them. Earlier releases logged no
+ * terms, which leaves nothing to compare those with.
+ */
 const postedEntries = (companyId: string): Sides => ({
   stored: sql`select id, employee_id,
-      jsonb_build_array(employee_id, date, origin, minutes, created_at, reason) as facts
+      jsonb_build_array(employee_id, date, origin, minutes, created_at, reason, ${termsOfEntry}) as facts
     from ${postedBankEntries} where company_id = ${companyId}`,
   logged: sql`select subject_id as id, employee_id, to_date as date,
       (select jsonb_build_array(employee_id, to_date, key,
-          extract(epoch from replace(value ->> 'to', '−', '-')::interval) / 60, at, reason)
-        from jsonb_each(changes)) as facts
+          extract(epoch from replace(value ->> 'to', '−', '-')::interval) / 60, at, reason,
+          coalesce(changes #> '{bankTerms,to}',
+            (select ${termsOfEntry} from ${postedBankEntries} entry where entry.id = subject_id)))
+        from jsonb_each(changes - 'bankTerms')) as facts
     from ${entries(companyId, 'bank_entry', 'created')}`,
 });
 

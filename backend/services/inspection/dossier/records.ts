@@ -19,7 +19,7 @@ type Span = Record<'from' | 'to' | 'firstDay', LocalDate> & { terminatedOn: Loca
 /** The employment, stretched over any day or bank entry outside it, and the first day on record. */
 export async function findSpan(db: Settled, employeeId: string, today: LocalDate) {
   const { rows } = await db.execute<Span>(sql`
-    select least(hired_on, days.first, bank.first)::text as "from",
+    select least(joined_on, days.first, bank.first)::text as "from",
       greatest(least(terminated_on, ${today}::date), days.last, bank.last)::text as "to",
       coalesce(days.first, ${today}::date)::text as "firstDay",
       terminated_on::text as "terminatedOn"

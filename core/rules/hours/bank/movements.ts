@@ -38,6 +38,9 @@ export interface BankMovement {
   offsetsRestCredit: boolean;
 }
 
+/** What decides a movement's worth, beside its minutes. */
+export type BankTerms = Pick<BankMovement, 'rates' | 'expiresOn' | 'offsetsRestCredit'>;
+
 export interface MinutesAtRate {
   percent: number;
   minutes: Minutes;

@@ -1,10 +1,10 @@
 import type { LocalDate, Minutes } from '@prumo/core/time/units';
 import { folded } from '@prumo/core/folded';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import type { Queryable } from '../../../../data/database';
 import { assignmentOn } from '../../../../data/dated';
-import { stillEmployedOn } from '../../../../data/headcount';
+import { everEmployed, stillEmployedOn } from '../../../../data/headcount';
 import { firstPunchOn } from '../../../../data/punch-status';
 import { subquery } from '../../../../data/subquery';
 import { agreements } from '../../../../models/agreements';
@@ -69,7 +69,7 @@ const selectPeople = (db: Queryable, { companyId, zone, today }: Actor, date: Lo
     .leftJoin(vacationOpenings, eq(vacationOpenings.employeeId, employees.id))
     .leftJoin(payrollCodes, eq(payrollCodes.employeeId, employees.id))
     .leftJoin(positions, eq(positions.id, employees.positionId))
-    .where(eq(employees.companyId, companyId));
+    .where(and(eq(employees.companyId, companyId), everEmployed));
 
 export type StoredEmployee = Awaited<ReturnType<typeof selectPeople>>[number];
 

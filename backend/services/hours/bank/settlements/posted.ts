@@ -1,7 +1,7 @@
 import type { SettledTotals } from '@prumo/core/contracts/hours/bank-settlements';
 import { debtOrigins, type BankOrigin } from '@prumo/core/rules/hours/bank/movements';
 import type { LocalDate, Minutes, Month } from '@prumo/core/time/units';
-import { and, between, desc, eq, gt, inArray, isNotNull } from 'drizzle-orm';
+import { and, between, desc, eq, gt, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { isAnyOf } from '../../../../data/bulk';
@@ -12,9 +12,13 @@ import type { Actor } from '../../../actor';
 import type { Context } from '../../../context';
 import { daysOfEntry } from '../post-entries';
 
+/** Credit has rates and debt has none, so these two lines take one or the other out of a bank. */
+const isTransferOut = sql`(${bankEntries.origin} = 'transfer'
+  and (${bankEntries.minutes} < 0) = (${bankEntries.rates} <> '[]'))`;
+
 /**
- * By employee id, the last date after this one on which credit or debt was settled. That entry
- * stands, so an earlier one may not take the same from it.
+ * By employee id, the last date after this one on which credit or debt was settled, or went to
+ * another branch. That entry stands, so an earlier one may not take the same from it.
  */
 export async function findSettledAfter(db: Queryable, employeeIds: string[], after: LocalDate) {
   const { employeeId, origin, date } = bankEntries;
@@ -24,7 +28,7 @@ export async function findSettledAfter(db: Queryable, employeeIds: string[], aft
     .where(
       and(
         isAnyOf(employeeId, employeeIds),
-        inArray(origin, ['payout', ...debtOrigins]),
+        or(inArray(origin, ['payout', ...debtOrigins]), isTransferOut),
         gt(date, after),
       ),
     )
@@ -55,6 +59,7 @@ export async function findSettlements({ db }: Context, actor: Actor, month: Mont
         eq(bankEntries.companyId, actor.companyId),
         between(bankEntries.date, range.from, range.to),
         isNotNull(bankEntries.settlementId),
+        ne(bankEntries.origin, 'transfer'),
       ),
     )
     .orderBy(desc(bankEntries.position));
