@@ -14,7 +14,7 @@ import { createLogger } from './http/logging';
 import { mountRoute } from './http/mount-route';
 import { isPreview } from './http/previews';
 import type { Route } from './http/route';
-import { addSecurityHeaders } from './http/security-headers';
+import { securityHeadersOf } from './http/security-headers';
 import { closeDatabases, openContext, type Adapters } from './services/context';
 import type { Settings } from './settings';
 
@@ -58,12 +58,12 @@ export async function createServer(
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(new Refusal('not_found'), request, reply));
   app.decorateRequest('caller');
+  const headers = { ...(await securityHeadersOf(settings)), [RULES_VERSION_HEADER]: RULES_VERSION };
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.header(RULES_VERSION_HEADER, RULES_VERSION);
+    reply.headers(headers);
     done();
   });
 
-  await addSecurityHeaders(app, settings);
   await addApiReference(app);
   await app.register(async (api) => {
     await api.register(cookie);

@@ -1,10 +1,12 @@
 import helmet from '@fastify/helmet';
-import type { FastifyInstance } from 'fastify';
+import Fastify from 'fastify';
 import type { Settings } from '../settings';
 
-export async function addSecurityHeaders(app: FastifyInstance, settings: Settings) {
+/** Taken from one answer, since the plugin works them out anew for each, at a tenth of a punch's cost. */
+export async function securityHeadersOf(settings: Settings) {
   const withMapbox = (...sources: string[]) => (settings.MAPBOX_TOKEN ? sources : []);
-  await app.register(helmet, {
+  const sample = Fastify();
+  await sample.register(helmet, {
     frameguard: { action: 'deny' },
     // A Mapbox token can be limited to our origin, which the browser must then send.
     referrerPolicy: { policy: 'strict-origin' },
@@ -26,4 +28,6 @@ export async function addSecurityHeaders(app: FastifyInstance, settings: Setting
       },
     },
   });
+  sample.get('/', (_request, reply) => reply.getHeaders());
+  return (await sample.inject('/')).json<Record<string, string>>();
 }

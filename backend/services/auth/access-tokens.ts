@@ -1,6 +1,7 @@
 import type { AccessClaims } from '@prumo/core/contracts/auth/auth';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { MINUTE_MS, SECOND_MS } from '@prumo/core/time/units';
+import { memoize } from 'es-toolkit/function/memoize';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { perServer, type Context } from '../context';
 import { signFor } from '../secrets';
@@ -12,15 +13,16 @@ const REMEMBERED_TOKENS = 10_000;
 
 const jwtOf = perServer((context) => {
   const key = signFor(context, 'access token key', '');
+  // Expiry is checked below, against the clock that was handed in.
+  const verifier = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
+  // The library's own cache hashes each token, which costs nearly as much as checking it.
+  const claimsOf = memoize((token: string) => verifier(token) as AccessClaims);
   return {
     sign: createSigner({ key, algorithm: 'HS256' }),
-    verify: createVerifier({
-      key,
-      algorithms: ['HS256'],
-      // Expiry is checked below, against the clock that was handed in.
-      ignoreExpiration: true,
-      cache: REMEMBERED_TOKENS,
-    }),
+    verify(token: string) {
+      if (claimsOf.cache.size >= REMEMBERED_TOKENS) claimsOf.cache.clear();
+      return claimsOf(token);
+    },
   };
 });
 
@@ -32,7 +34,7 @@ export function signAccessToken(context: Context, claims: Omit<AccessClaims, 'ex
 export function verifyAccessToken(context: Context, token: string): AccessClaims {
   let claims: AccessClaims;
   try {
-    claims = jwtOf(context).verify(token) as AccessClaims;
+    claims = jwtOf(context).verify(token);
   } catch {
     throw new Refusal('not_signed_in');
   }

@@ -116,5 +116,5 @@ export function authorize(
     throw new Refusal(identity.needsSecondFactor ? 'admin_needs_second_factor' : 'access_denied');
   }
   const now = context.clock.now();
-  return { ...holder, reach, name, companyId, zone, language, now, today: localDateOf(now, zone) };
+  return { reach, name, companyId, zone, language, now, today: localDateOf(now, zone), ...holder };
 }

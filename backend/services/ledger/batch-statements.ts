@@ -1,5 +1,4 @@
-import type { WorkParameters } from '@prumo/core/rules/agreements/parameters';
-import type { Site } from '@prumo/core/rules/punches/geofence';
+import type { WorkdayRules } from '@prumo/core/rules/punches/workday-rules';
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { insertFromJson } from '../../data/bulk';
@@ -22,7 +21,7 @@ const given = (name: string) => sql.placeholder(name);
 const companyId = sql`${given('companyId')}::uuid`;
 
 /** What the database knows about one arriving punch. Another company's employee gives no row. */
-export interface PunchFacts {
+export interface PunchFacts extends Pick<WorkdayRules, 'sites' | 'parameters'> {
   index: number;
   known: boolean;
   hasNeighbour: boolean;
@@ -33,9 +32,15 @@ export interface PunchFacts {
   cpf: string;
   /** The sites and parameters are the calendar date's, and will do unless this is set. */
   rulesChangeNear: boolean;
-  sites: Site[];
-  parameters: WorkParameters;
 }
+
+/** Only these travel: the others would be two thirds of the answer. */
+const parameterTypes: Record<keyof PunchFacts['parameters'], string> = {
+  geofenceRequired: 'boolean',
+  photoRequired: 'boolean',
+};
+
+const parameterColumns = Object.entries(parameterTypes).map(([name, type]) => `"${name}" ${type}`);
 
 const selectFacts = sql`select arrival.index,
     -- Without the offset, PostgreSQL may hash every id of a young ledger.
@@ -55,8 +60,9 @@ const selectFacts = sql`select arrival.index,
     array(select ${keptSiteJson} from ${sites}
       where ${sites.id} = any(${assignments.siteIds}
         || ${siteIdsIn(shiftOn(assignments.shiftId, sql`arrival.date`))})) as sites,
-    ${parametersOn(companyId, sql`arrival.date`)}
-      || coalesce(${agreementOn(assignments.agreementId, sql`arrival.date`)}, '{}') as parameters
+    (select to_json(chosen) from jsonb_to_record(${parametersOn(companyId, sql`arrival.date`)}
+        || coalesce(${agreementOn(assignments.agreementId, sql`arrival.date`)}, '{}'))
+      as chosen(${sql.raw(parameterColumns.join())})) as parameters
   from json_to_recordset(${given('arrivals')}::json) as arrival(index int, id uuid,
     "employeeId" uuid, "accountId" uuid, "photoFileId" uuid, at timestamptz, date date,
     "badgeHash" text, "typedRegistration" text)

@@ -89,13 +89,13 @@ export function decideBatch(head: LedgerHead, arrivals: Arrival[], findings: Fin
     const [lost] = arrival.lostReceipts;
     const earlier = entered.filter((other) => other.employeeId === employeeId);
     const admission = admitPunch(draft, {
-      ...rulesFor(arrival, facts, findings.timesheets.get(employeeId), earlier),
       source: origin.source,
       // The server's loss must not make a punch late, nor fence out one that it once let in.
       receivedAt: lost?.receivedAt ?? actor.now,
       fenceIsNewer: lost !== undefined || findings.olderThanFence.has(draft.id),
       hasOutdatedIdentification: facts.hasOutdatedIdentification,
       hasNeighbour: facts.hasNeighbour || earlier.some((other) => areDuplicates(other.at, at)),
+      ...rulesFor(arrival, facts, findings.timesheets.get(employeeId), earlier),
     });
     if (admission instanceof Refusal) return admission;
     entered.push(arrival);

@@ -8,7 +8,9 @@ export type PunchOrigin =
 /** The origins whose punches take an NSR of ours. */
 export type DeviceOrigin = Extract<PunchOrigin, { source: 'app' | 'terminal' }>;
 
+/** With every key of an origin, since adding one to a spread object is slow. */
 const UNUSED = {
+  source: null,
   accountId: null,
   terminalId: null,
   nsrCounter: null,
