@@ -122,6 +122,7 @@ export const createRequest = endpoint({
   access: 'requests:file',
   body: requestDraft,
   response: hoursRequest,
+  previewable: true,
   status: 201,
 });
 

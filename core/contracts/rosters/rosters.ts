@@ -160,6 +160,7 @@ export const publishRoster = endpoint({
     /** The version that was looked over. Any other is refused. */
     version: z.int().min(0).optional(),
   }),
+  previewable: true,
 });
 
 export const printRoster = endpoint({

@@ -122,6 +122,7 @@ export const undoStep = endpoint({
   summary: 'Take back a step of one’s own',
   access: 'hours:change',
   response: stepOutcome,
+  previewable: true,
 });
 
 export type PersonsDay = Pick<DayToTreat, 'employeeId' | 'date'>;
