@@ -42,22 +42,25 @@ export async function reachPunch(tx: Transaction, actor: Actor, id: string) {
 export async function annulPunches(
   tx: HoursTransaction,
   actor: Actor,
-  annulled: PlacedPunch[],
-  reason: string,
+  annulled: (PlacedPunch & { reason: string })[],
 ) {
-  const rows = annulled.map((punch) => ({ ...verdictOn(actor, punch), reason }));
+  const rows = annulled.map((punch) => ({ ...verdictOn(actor, punch), reason: punch.reason }));
   await insertMany(tx, annulments, rows).catch(
     refuseConflicts({ annulments_pkey: ['punch_already_annulled'] }),
   );
   await changeHours(tx, actor, {
     days: annulled.map(workdayOf),
-    log: annulled.map((punch) => ({ ...punchEntry(actor, punch), action: 'annulled', reason })),
+    log: annulled.map((punch) => ({
+      ...punchEntry(actor, punch),
+      action: 'annulled',
+      reason: punch.reason,
+    })),
   });
 }
 
 export async function annul(context: Context, actor: Actor, id: string, reason: string) {
   await hoursTransaction(context, actor, async (tx) =>
-    annulPunches(tx, actor, [await reachPunch(tx, actor, id)], reason),
+    annulPunches(tx, actor, [{ ...(await reachPunch(tx, actor, id)), reason }]),
   );
   return readPunch(context, actor, id);
 }

@@ -25,21 +25,28 @@ type RequestQuery = QueryOf<typeof listRequests>;
 const requestInReach = (actor: Actor) =>
   and(eq(requests.companyId, actor.companyId), employeeInReach(actor, requests.employeeId));
 
-const isRequest = (actor: Actor, id: string) => and(eq(requests.id, id), requestInReach(actor));
+const isAmong = (actor: Actor, ids: string[]) =>
+  and(isAnyOf(requests.id, ids), requestInReach(actor));
 
-export async function readRequest(db: Queryable, actor: Actor, id: string) {
-  return presentRequest(actor, foundOrDenied(await selectRequests(db).where(isRequest(actor, id))));
+export async function readRequests(db: Queryable, actor: Actor, ids: string[]) {
+  const rows = await selectRequests(db).where(isAmong(actor, ids));
+  return rows.map((row) => presentRequest(actor, row));
 }
 
+export const readRequest = async (db: Queryable, actor: Actor, id: string) =>
+  foundOrDenied(await readRequests(db, actor, [id]));
+
 export async function assertAllInReach(db: Queryable, actor: Actor, ids: string[]) {
-  const reached = await db.$count(requests, and(isAnyOf(requests.id, ids), requestInReach(actor)));
+  const reached = await db.$count(requests, isAmong(actor, ids));
   if (reached < new Set(ids).size) throw new Refusal('access_denied');
 }
 
 /** Whoever comes second waits here, and then reads what the first one decided. */
-export async function lockRequest(tx: HoursTransaction, actor: Actor, id: string) {
-  return foundOrDenied(await tx.select().from(requests).where(isRequest(actor, id)).for('update'));
-}
+export const lockRequests = (tx: HoursTransaction, actor: Actor, ids: string[]) =>
+  tx.select().from(requests).where(isAmong(actor, ids)).orderBy(requests.id).for('update');
+
+export const lockRequest = async (tx: HoursTransaction, actor: Actor, id: string) =>
+  foundOrDenied(await lockRequests(tx, actor, [id]));
 
 async function matching(db: Queryable, actor: Actor, filter: Partial<RequestQuery>) {
   const { employeeId, teamId, type, status, reasonCode, date } = filter;
@@ -94,7 +101,7 @@ export async function countPendingRequests(db: Queryable, actor: Actor, teamId?:
 export async function linkToDocument(context: Context, actor: Actor, id: string) {
   const { db } = context;
   const { request, documentType } = foundOrDenied(
-    await selectRequests(db).where(isRequest(actor, id)),
+    await selectRequests(db).where(isAmong(actor, [id])),
   );
   const { docFileId, employeeId, date: from, endDate: to } = request;
   if (!docFileId || !documentType) throw new Refusal('not_found');

@@ -6,18 +6,22 @@ import type {
 } from '@prumo/core/contracts/requests/requests';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { eq } from 'drizzle-orm';
+import { isAnyOf } from '../../data/bulk';
+import { onlyRow } from '../../data/errors';
 import { requests } from '../../models/requests';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { logChanges } from '../change-log/write';
-import { assertNotOwnHours, reachEmployee } from '../reach';
+import { assertNotOwnHours } from '../reach';
 import { changeHours, hoursTransaction, type HoursTransaction } from '../hours/change-hours';
 import { publish } from '../events';
+import { ownersOf } from '../schedules/people';
 import { assertDatesUsable, daysOf } from './checks';
-import { appendPunches, applyCorrection } from './corrections';
+import { appendPunches, punchesCorrectedBy } from './corrections';
 import { requestEntry } from './log-entries';
-import { assertAllInReach, lockRequest, readRequest } from './read';
-import { isCallersRequest } from './view';
+import { annulPunches } from './punch-reviews';
+import { assertAllInReach, lockRequest, readRequest, readRequests } from './read';
+import { isCallersRequest, type StoredRequest } from './view';
 
 interface Verdict {
   decision: Exclude<RequestStatus, 'pending'>;
@@ -27,10 +31,10 @@ interface Verdict {
 export async function recordVerdict(
   tx: HoursTransaction,
   actor: Actor,
-  id: string,
-  verdict: Verdict,
+  on: StoredRequest[],
+  { decision, comment = null }: Verdict,
 ) {
-  const { decision, comment = null } = verdict;
+  const ids = on.map(({ id }) => id);
   await tx
     .update(requests)
     .set({
@@ -40,37 +44,44 @@ export async function recordVerdict(
       reviewerName: actor.name,
       reviewedAt: new Date(actor.now),
     })
-    .where(eq(requests.id, id));
-  const request = await readRequest(tx, actor, id);
+    .where(isAnyOf(requests.id, ids));
+  const decided = await readRequests(tx, actor, ids);
   // A correction changes its day through the punches that it adds and annuls.
-  const changesLeave = decision !== 'rejected' && request.type !== 'correction';
+  const leaves = decided.filter(({ type }) => decision !== 'rejected' && type !== 'correction');
   await changeHours(tx, actor, {
-    days: changesLeave ? [daysOf(request)] : [],
-    log: [{ ...requestEntry(request), action: decision, reason: comment }],
+    days: leaves.map(daysOf),
+    log: decided.map((one) => ({ ...requestEntry(one), action: decision, reason: comment })),
   });
-  await publish(tx, 'requestDecided', [{ requestId: id, decision }]);
-  return request;
+  await publish(
+    tx,
+    'requestDecided',
+    ids.map((requestId) => ({ requestId, decision })),
+  );
+  return decided;
 }
 
-/** It returns a correction's new punches, for the caller to append last. */
-export async function decideIn(tx: HoursTransaction, actor: Actor, id: string, review: Review) {
-  const request = await lockRequest(tx, actor, id);
-  await assertNotOwnHours(tx, actor, request.employeeId);
-  if (request.status !== 'pending') throw new Refusal('request_not_pending');
-  const approved = review.decision === 'approved';
-  if (approved) {
-    await assertDatesUsable(tx, request, await reachEmployee(tx, actor, request.employeeId));
-  }
-  const decided = await recordVerdict(tx, actor, id, review);
-  const corrects = approved && request.type === 'correction';
-  return { request: decided, added: corrects ? await applyCorrection(tx, actor, request) : [] };
+/** The caller has locked them. It returns the corrections' new punches, for the caller to append last. */
+export async function decideIn(
+  tx: HoursTransaction,
+  actor: Actor,
+  pending: StoredRequest[],
+  review: Review,
+) {
+  await assertNotOwnHours(tx, actor, ownersOf(pending));
+  if (pending.some(({ status }) => status !== 'pending')) throw new Refusal('request_not_pending');
+  const isApproval = review.decision === 'approved';
+  if (isApproval) await assertDatesUsable(tx, actor, pending);
+  const { annulled, added } = await punchesCorrectedBy(tx, actor, isApproval ? pending : []);
+  const decided = await recordVerdict(tx, actor, pending, review);
+  await annulPunches(tx, actor, annulled);
+  return { requests: decided, added };
 }
 
 export const decideRequest = (context: Context, actor: Actor, id: string, review: Review) =>
   hoursTransaction(context, actor, async (tx) => {
-    const { request, added } = await decideIn(tx, actor, id, review);
-    await appendPunches(tx, actor, added);
-    return request;
+    const decided = await decideIn(tx, actor, [await lockRequest(tx, actor, id)], review);
+    await appendPunches(tx, actor, decided.added);
+    return onlyRow(decided.requests);
   });
 
 /** A transaction each, so that one refusal does not undo the others. */
@@ -101,7 +112,7 @@ export const revokeApproval = (context: Context, actor: Actor, id: string, comme
     if (request.status !== 'approved' || request.type === 'correction') {
       throw new Refusal('request_not_revocable');
     }
-    return recordVerdict(tx, actor, id, { decision: 'cancelled', comment });
+    return onlyRow(await recordVerdict(tx, actor, [request], { decision: 'cancelled', comment }));
   });
 
 export const withdrawRequest = (context: Context, actor: Actor, id: string) =>

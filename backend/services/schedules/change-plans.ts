@@ -11,13 +11,14 @@ import { editsOf, swapEdits, type PlanEdit } from '@prumo/core/rules/schedules/p
 import type { LocalDate } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
 import { onlyRow } from '../../data/errors';
+import { isAmongDays } from '../../data/persons-days';
 import { planChanges } from '../../models/schedules/calendar';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { hoursTransaction } from '../hours/change-hours';
 import { lockPeople, lockPerson } from './people';
 import { openPlanning } from './planning';
-import { isChangeAmong, readPlan, type PlanKey } from './read-plans';
+import { readPlan, type PlanKey } from './read-plans';
 import { writePlans } from './write-plans';
 
 export const changePlan = (
@@ -97,7 +98,7 @@ export const restorePlan = (
     const own = await tx
       .select()
       .from(planChanges)
-      .where(isChangeAmong([key]));
+      .where(isAmongDays(planChanges, [key]));
     const swapId = own[0]?.swapId;
     const changes = swapId
       ? await tx.select().from(planChanges).where(eq(planChanges.swapId, swapId))

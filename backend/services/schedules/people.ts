@@ -13,6 +13,10 @@ import type { HoursTransaction } from '../hours/change-hours';
 
 export type EmployeeRow = typeof employees.$inferSelect;
 
+export const ownersOf = (records: readonly { employeeId: string }[]) => [
+  ...new Set(records.map(({ employeeId }) => employeeId)),
+];
+
 const selectPeople = (db: Queryable, actor: Actor, ids: readonly string[]) =>
   db
     .select()

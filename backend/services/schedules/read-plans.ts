@@ -5,10 +5,10 @@ import { shiftDutyOn, timesOf } from '@prumo/core/rules/hours/plan/shift-times';
 import { isOwedDayOff } from '@prumo/core/rules/schedules/dated-plans';
 import { earlierOf, laterOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
-import { sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { keyBy } from 'es-toolkit/array/keyBy';
 import type { Queryable } from '../../data/database';
+import { isAmongDays } from '../../data/persons-days';
 import { planChanges } from '../../models/schedules/calendar';
 import type { Actor } from '../actor';
 import { loadTimesheets } from '../hours/timesheets';
@@ -20,12 +20,6 @@ export interface PlanKey {
 }
 
 export const planIdOf = ({ employeeId, date }: PlanKey) => `${employeeId} ${date}`;
-
-export function isChangeAmong(keys: readonly PlanKey[]) {
-  const listed = JSON.stringify(keys, ['employeeId', 'date']);
-  return sql`(${planChanges.employeeId}, ${planChanges.date}) in (
-    select * from json_to_recordset(${listed}::json) as listed("employeeId" uuid, date date))`;
-}
 
 /** From each person's first date to their last. */
 export const rangesOf = (keys: readonly PlanKey[]) =>
@@ -43,7 +37,10 @@ export async function loadPlans(db: Queryable, actor: Actor, keys: readonly Plan
   );
   // A plan does not depend on punches, so no day has to be settled first.
   const timesheets = await loadTimesheets(db, actor, rangesOf(keys));
-  const changes = keyBy(await db.select().from(planChanges).where(isChangeAmong(keys)), planIdOf);
+  const changes = keyBy(
+    await db.select().from(planChanges).where(isAmongDays(planChanges, keys)),
+    planIdOf,
+  );
 
   return ({ employeeId, date }: PlanKey): DatePlan => {
     const timesheet = timesheets.get(employeeId);

@@ -7,6 +7,7 @@ import type { DatedPlan } from '@prumo/core/rules/schedules/shift-definition';
 import { formatDuty, formatOnCall } from '@prumo/core/rules/schedules/shift-text';
 import { keyBy } from 'es-toolkit/array/keyBy';
 import { insertMany } from '../../data/bulk';
+import { isAmongDays } from '../../data/persons-days';
 import { planChanges } from '../../models/schedules/calendar';
 import type { Actor } from '../actor';
 import { fieldChanges, type LoggedChange } from '../change-log/write';
@@ -14,7 +15,7 @@ import { changeHours, type HoursTransaction } from '../hours/change-hours';
 import { notingRewrites } from '../hours/plan-rewrites';
 import { assertNotOwnHours } from '../reach';
 import { assertEmployedOn, lockPeople, type EmployeeRow } from './people';
-import { isChangeAmong, loadPlans, planIdOf, rangesOf, type PlanKey } from './read-plans';
+import { loadPlans, planIdOf, rangesOf, type PlanKey } from './read-plans';
 
 interface NewPlan {
   plan: DatedPlan;
@@ -70,7 +71,7 @@ async function storePlans(
       swapId && old.change ? { plan: columnsOf(old), reason: old.change.reason } : null;
     return { employeeId, date, reason, swapId, replaced, ...columnsOf(write.plan) };
   });
-  await tx.delete(planChanges).where(isChangeAmong(writes));
+  await tx.delete(planChanges).where(isAmongDays(planChanges, writes));
   await insertMany(tx, planChanges, rows);
 }
 

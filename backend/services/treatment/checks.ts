@@ -1,10 +1,5 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
-import type {
-  ChosenFix,
-  DayToTreat,
-  PersonsDay,
-  StepOutcome,
-} from '@prumo/core/contracts/treatment/treatment';
+import type { PersonsDay } from '@prumo/core/contracts/treatment/treatment';
 import { isCheckable } from '@prumo/core/rules/treatment/problems';
 import { and, eq, gt, isNull, or } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
@@ -13,7 +8,8 @@ import { memberships } from '../../models/auth';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import { employeeInReach } from '../reach';
-import { ownersOf } from './describe';
+import { ownersOf } from '../schedules/people';
+import type { FixedDay } from './apply-fixes';
 
 /** Refuses unless all are in reach, and answers those who can sign in. */
 export async function reachOwners(db: Queryable, actor: Actor, days: PersonsDay[]) {
@@ -34,9 +30,10 @@ export async function reachOwners(db: Queryable, actor: Actor, days: PersonsDay[
   return new Set(reached.flatMap(({ id, accountId }) => (accountId ? id : [])));
 }
 
-export function assertTreatable(day: DayToTreat, { version, fix }: ChosenFix, signsIn: boolean) {
+export function assertTreatable(day: FixedDay, seenVersion: string, signsIn: boolean) {
+  const { fix } = day;
   if (day.heldBy) throw new Refusal(day.heldBy === 'own_hours' ? 'own_hours' : 'day_has_request');
-  if (day.version !== version) throw new Refusal('day_changed');
+  if (day.version !== seenVersion) throw new Refusal('day_changed');
   if (fix.kind === 'ask' && !signsIn) throw new Refusal('cannot_be_asked');
   if (fix.kind === 'check' && !day.problems.every(isCheckable))
     throw new Refusal('day_needs_punch');
@@ -44,22 +41,4 @@ export function assertTreatable(day: DayToTreat, { version, fix }: ChosenFix, si
   if (day.problems.includes('incomplete')) {
     if (!fix.addsExit || fix.times.length === 0) throw new Refusal('day_needs_punch');
   } else if (day.uncoveredMin === 0) throw new Refusal('no_missed_time');
-}
-
-/** Does the work for each day in turn. One day's refusal is noted, and stops no other. */
-export async function refusalsAmong<Day extends PersonsDay>(
-  { language }: Actor,
-  days: Day[],
-  work: (day: Day) => unknown,
-) {
-  const refused: StepOutcome['refused'] = [];
-  for (const day of days) {
-    try {
-      await work(day);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      refused.push({ employeeId: day.employeeId, date: day.date, ...error.bodyIn(language) });
-    }
-  }
-  return refused;
 }

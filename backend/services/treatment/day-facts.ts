@@ -1,5 +1,6 @@
 import { keyOfDay, type PersonsDay } from '@prumo/core/contracts/treatment/treatment';
 import { sql } from 'drizzle-orm';
+import { isAmongDays, tableOfDays } from '../../data/persons-days';
 import { employees } from '../../models/employees';
 import { requests } from '../../models/requests';
 import { dayTreatments } from '../../models/treatment';
@@ -8,18 +9,12 @@ import { dayColumns, daysIn, wholeDay, type Settled } from '../hours/settled-day
 import { isReviewableBy } from '../reach';
 import { versionOn } from './problems';
 
-const tableOf = (days: PersonsDay[]) =>
-  sql`json_to_recordset(${JSON.stringify(days, ['employeeId', 'date'])}::json)
-    as wanted("employeeId" uuid, date date)`;
-
 /** By `keyOfDay`. An untracked date with no counted punch has none. */
 export async function loadDays(db: Settled, wanted: PersonsDay[]) {
   const rows = await db
     .select({ day: wholeDay })
     .from(daysIn(db))
-    .where(
-      sql`(${dayColumns.employeeId}, ${dayColumns.date}) in (select * from ${tableOf(wanted)})`,
-    );
+    .where(isAmongDays(dayColumns, wanted));
   return new Map(rows.map(({ day }) => [keyOfDay(day), day]));
 }
 
@@ -42,6 +37,6 @@ export async function loadStandings(db: Settled, actor: Actor, wanted: PersonsDa
       (select to_json(max(asked.created_at)) from ${dayTreatments} asked
         where asked.employee_id = ${employees.id} and asked.date = wanted.date
           and kind = 'ask' and undone_at is null) as "askedAt"
-    from ${tableOf(wanted)} join ${employees} on ${employees.id} = wanted."employeeId"`);
+    from ${tableOfDays(wanted)} join ${employees} on ${employees.id} = wanted."employeeId"`);
   return new Map(rows.map((row) => [keyOfDay(row), row]));
 }

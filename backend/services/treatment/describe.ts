@@ -9,6 +9,7 @@ import type { Queryable } from '../../data/database';
 import type { Actor } from '../actor';
 import type { Settled } from '../hours/settled-days';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
+import { ownersOf } from '../schedules/people';
 import { loadDays, loadStandings } from './day-facts';
 import { daysWithProblems } from './find-problems';
 
@@ -16,10 +17,6 @@ const around = ({ employeeId, date }: PersonsDay) =>
   [-1, 0, 1].map((days) => ({ employeeId, date: addDays(date, days) }));
 
 export const withNeighbours = (days: PersonsDay[]) => uniqBy(days.flatMap(around), keyOfDay);
-
-export const ownersOf = (days: PersonsDay[]) => [
-  ...new Set(days.map(({ employeeId }) => employeeId)),
-];
 
 const figuresOf = (day: SettledDay | undefined) => ({
   times: day?.times ?? null,

@@ -1,100 +1,113 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { StepOutcome } from '@prumo/core/contracts/treatment/treatment';
-import { and, desc, eq, isNull, not } from 'drizzle-orm';
+import { and, desc, eq, not } from 'drizzle-orm';
+import { isAnyOf } from '../../data/bulk';
+import { isAmongDays } from '../../data/persons-days';
 import { isAnnulled } from '../../data/punch-status';
-import { inSavepoint } from '../../data/savepoint';
 import { punches } from '../../models/ledger';
 import { dayTreatments } from '../../models/treatment';
 import type { Actor } from '../actor';
 import { logChanges } from '../change-log/write';
 import type { Context } from '../context';
 import { hoursTransaction, type HoursTransaction } from '../hours/change-hours';
-import { appendPunches, type AddedPunch } from '../requests/corrections';
-import { awaitOtherFilings } from '../requests/file';
+import { fileIn } from '../requests/file';
 import { moveIn } from '../requests/move-punch';
 import { annulPunches } from '../requests/punch-reviews';
-import { lockRequest } from '../requests/read';
+import { lockRequests } from '../requests/read';
 import { recordVerdict } from '../requests/review';
-import { fileApproved } from './apply-fix';
-import { reachOwners, refusalsAmong } from './checks';
-import { ownersOf, readRows, withNeighbours } from './describe';
+import type { StoredRequest } from '../requests/view';
+import { lockPeople, ownersOf } from '../schedules/people';
+import { draftOn } from './apply-fixes';
+import { readRows, withNeighbours } from './describe';
+import { exceptRefused } from './except-refused';
 import { dayEntry } from './log-entries';
+
+type Treated = typeof dayTreatments.$inferSelect;
 
 const undoneText = {
   pt: 'Desfeito no tratamento do ponto.',
   en: 'Undone in the treatment grid.',
 };
 
-/** The ledger keeps everything: an added punch is annulled, and an annulled one is added again. */
-async function takeBackRequest(tx: HoursTransaction, actor: Actor, id: string) {
-  if ((await lockRequest(tx, actor, id)).status !== 'approved') return [];
-  const text = undoneText[actor.language];
-  const request = await recordVerdict(tx, actor, id, { decision: 'cancelled', comment: text });
-  const { employeeId, date: workday, annulTimes: times } = request;
-  const added = await tx
-    .select({ id: punches.id, at: punches.at })
+async function findPunchesAddedBy(tx: HoursTransaction, requests: StoredRequest[]) {
+  const corrections = requests.filter(({ type }) => type === 'correction');
+  const { id, at, employeeId, requestId } = punches;
+  const ids = corrections.map((request) => request.id);
+  const rows = await tx
+    .select({ id, at, employeeId, requestId })
     .from(punches)
-    .where(and(eq(punches.employeeId, employeeId), eq(punches.requestId, id), not(isAnnulled)));
-  const placed = added.map((punch) => ({ ...punch, at: punch.at.getTime(), employeeId, workday }));
-  await annulPunches(tx, actor, placed, text);
-  if (times.length === 0) return [];
-  const again = { type: 'correction', times, reasonCode: 'other', text } as const;
-  return (await fileApproved(tx, actor, request, again)).added;
+    .where(
+      and(isAnyOf(employeeId, ownersOf(corrections)), isAnyOf(requestId, ids), not(isAnnulled)),
+    );
+  return corrections.flatMap((request) =>
+    rows
+      .filter((punch) => punch.requestId === request.id)
+      .map((punch) => ({ ...punch, at: punch.at.getTime(), workday: request.date })),
+  );
+}
+
+/** The ledger keeps everything: an added punch is annulled, and an annulled one is added again. */
+async function takeBackRequests(tx: HoursTransaction, actor: Actor, ids: string[]) {
+  const text = undoneText[actor.language];
+  const standing = (await lockRequests(tx, actor, ids)).filter((one) => one.status === 'approved');
+  const verdict = { decision: 'cancelled', comment: text } as const;
+  const cancelled = await recordVerdict(tx, actor, standing, verdict);
+  const added = await findPunchesAddedBy(tx, standing);
+  await annulPunches(
+    tx,
+    actor,
+    added.map((punch) => ({ ...punch, reason: text })),
+  );
+  const again = cancelled
+    .filter(({ annulTimes }) => annulTimes.length > 0)
+    .map((request) => draftOn(request, { times: request.annulTimes, reasonCode: 'other', text }));
+  return (await fileIn(tx, actor, again, { approve: true })).added;
 }
 
 /** It returns the punches that come back, for the caller to append last. */
-async function undoDay(
-  tx: HoursTransaction,
-  actor: Actor,
-  treated: typeof dayTreatments.$inferSelect,
-) {
-  const { stepId, employeeId, date, kind, requestIds, movedPunch } = treated;
-  const { rowCount } = await tx
+async function undoDays(tx: HoursTransaction, actor: Actor, stepId: string, days: Treated[]) {
+  await tx
     .update(dayTreatments)
     .set({ undoneAt: new Date(actor.now) })
-    .where(
-      and(
-        eq(dayTreatments.stepId, stepId),
-        eq(dayTreatments.employeeId, employeeId),
-        eq(dayTreatments.date, date),
-        isNull(dayTreatments.undoneAt),
-      ),
-    );
-  if (!rowCount) return [];
-  const restored: AddedPunch[] = [];
-  for (const id of requestIds) restored.push(...(await takeBackRequest(tx, actor, id)));
-  if (movedPunch) {
-    const back = { date: movedPunch.from, reason: undoneText[actor.language] };
-    await moveIn(tx, actor, movedPunch.punchId, back);
+    .where(and(eq(dayTreatments.stepId, stepId), isAmongDays(dayTreatments, days)));
+  const reason = undoneText[actor.language];
+  for (const { movedPunch: moved } of days) {
+    if (moved) await moveIn(tx, actor, moved.punchId, { date: moved.from, reason });
   }
-  if (kind === 'check' || kind === 'ask') {
-    const action = kind === 'check' ? 'reopened' : 'cancelled';
-    await logChanges(tx, actor, [{ ...dayEntry(treated), action }]);
-  }
-  return restored;
+  await logChanges(
+    tx,
+    actor,
+    days
+      .filter(({ kind }) => kind === 'check' || kind === 'ask')
+      .map((day) => dayEntry(day, day.kind === 'check' ? 'reopened' : 'cancelled')),
+  );
+  return takeBackRequests(
+    tx,
+    actor,
+    days.flatMap(({ requestIds }) => requestIds),
+  );
 }
+
+const selectOwnStep = (tx: HoursTransaction, { accountId }: Actor, stepId: string) =>
+  tx
+    .select()
+    .from(dayTreatments)
+    .where(and(eq(dayTreatments.stepId, stepId), eq(dayTreatments.accountId, accountId)))
+    .orderBy(desc(dayTreatments.date));
 
 export async function undoTreatment(
   context: Context,
   actor: Actor,
   stepId: string,
 ): Promise<StepOutcome> {
-  const { db } = context;
-  const treated = await db
-    .select()
-    .from(dayTreatments)
-    .where(and(eq(dayTreatments.stepId, stepId), eq(dayTreatments.accountId, actor.accountId)))
-    .orderBy(desc(dayTreatments.date));
-  if (treated.length === 0) throw new Refusal('access_denied');
-  await reachOwners(db, actor, treated);
-  const refused = await hoursTransaction(context, actor, async (tx) => {
-    await awaitOtherFilings(tx, ownersOf(treated));
-    const restored: AddedPunch[] = [];
-    const refusals = await refusalsAmong(actor, treated, async (day) =>
-      restored.push(...(await inSavepoint(tx, () => undoDay(tx, actor, day)))),
-    );
-    await appendPunches(tx, actor, restored);
-    return refusals;
+  const { treated, refused } = await hoursTransaction(context, actor, async (tx) => {
+    const treated = await selectOwnStep(tx, actor, stepId);
+    if (treated.length === 0) throw new Refusal('access_denied');
+    // Read again under the people's locks, so that two undoings at once take it back once.
+    await lockPeople(tx, actor, ownersOf(treated));
+    const standing = (await selectOwnStep(tx, actor, stepId)).filter(({ undoneAt }) => !undoneAt);
+    const undo = (some: Treated[]) => undoDays(tx, actor, stepId, some);
+    return { treated, refused: await exceptRefused(tx, actor, standing, undo) };
   });
-  return { days: await readRows(db, actor, withNeighbours(treated)), refused };
+  return { days: await readRows(context.db, actor, withNeighbours(treated)), refused };
 }

@@ -99,6 +99,8 @@ test('a power cut is one step, for those who left early, could not punch out or 
   expect(effect.people.filter(({ balanceMin }) => balanceMin === 120)).toHaveLength(2);
   expect(await balances()).toEqual([-120, 0, -480]);
   expect(await refusalsOf(step)).toEqual([]);
+  const undoing = await marcos.client.post(`/treatment/steps/${step.id}/undo?dryRun=true`);
+  expect(undoing.effect.people.filter(({ balanceMin }) => balanceMin === -120)).toHaveLength(2);
   expect(await balances()).toEqual([0, 0, -360]);
   await undo(step);
   expect(await rowsOf(...people)).toEqual(rows);
@@ -134,6 +136,25 @@ test('a step or an undo that fails half-way saves nothing, and a refused day sto
   expect(await incomplete()).toEqual([false, false, true]);
   await undo(step);
   expect(await incomplete()).toEqual([true, true, true]);
+  expect(await admin.get('/reports/audit')).toMatchObject({ intact: true });
+});
+
+test('one step mixes kinds of fix over a person’s days, and leaves out only those refused', async () => {
+  const days = { [MONDAY]: '08:00 12:00 13:00', [TUESDAY]: `07:57 ${ON_TIME}`, [LAST_DAY]: '' };
+  const [first, second] = [await hire(days), await hire(days)];
+  const rows = [...(await rowsOf(first)), ...(await rowsOf(second))];
+  const step = stepOn(rows);
+  expect(step.days.map(({ fix }) => fix.kind).join()).toBe('add,annul,check,add,annul,check');
+  step.days[1].version = 'outdated';
+  step.days[3].fix = { kind: 'add', times: ['13:00'] };
+
+  expect((await take(step)).refused).toMatchObject([
+    { employeeId: first.id, date: TUESDAY, code: 'day_changed' },
+    { employeeId: second.id, date: MONDAY, code: 'correction_on_punch' },
+  ]);
+  expect([await rowsOf(first), await rowsOf(second)]).toEqual([[rows[1]], [rows[3]]]);
+  expect((await Promise.all([undo(step), undo(step)])).flatMap((one) => one.refused)).toEqual([]);
+  expect(await rowsOf(first, second)).toHaveLength(rows.length);
   expect(await admin.get('/reports/audit')).toMatchObject({ intact: true });
 });
 
@@ -218,6 +239,11 @@ test('only someone who may review a request files it approved', async () => {
   const person = await hire({ [LAST_DAY]: '08:00 12:00 13:00' });
   const approved = (employeeId) => correction(LAST_DAY, '17:30', { employeeId, approve: true });
   const draft = approved(person.id);
+  expect(await marcos.client.post('/requests?dryRun=true', draft)).toMatchObject({
+    status: 'approved',
+    effect: { people: [{ balanceMin: 30, incompleteDays: -1 }], days: [{ date: LAST_DAY }] },
+  });
+  expect(await day(LAST_DAY, person)).toMatchObject({ incomplete: true });
   for (const sent of [draft, draft])
     expect(await marcos.client.post('/requests', sent)).toMatchObject({ status: 'approved' });
   expect(await day(LAST_DAY, person)).toMatchObject({ balanceMin: 30 });
