@@ -50,6 +50,26 @@ export function keyset(
   };
 }
 
+const FIRST_PEOPLE = 125;
+
+/**
+ * For a list whose rows are known only once they are worked out. It goes through the people in order,
+ * ever more at a time, until it has `limit` rows, so a page does not cost the whole company.
+ */
+export async function firstRowsOf<Person, Row>(
+  people: Person[],
+  limit: number,
+  rowsOf: (some: Person[]) => Promise<Row[]>,
+) {
+  let rows: Row[] = [];
+  for (let done = 0; done < people.length && rows.length < limit;) {
+    const some = people.slice(done, Math.max(FIRST_PEOPLE, 4 * done));
+    rows = rows.concat(await rowsOf(some));
+    done += some.length;
+  }
+  return rows;
+}
+
 interface Sorting<Name extends string> {
   sort?: Name;
   descending?: boolean;

@@ -14,9 +14,17 @@ import { assertChoosable, refuseDuplicateEmployee } from './checks';
 import { assertBornBeforeHiring, assertStartAllowed } from './employment-dates';
 import { employeeRecord, pinHashOf } from './identifiers';
 import { inviteEmployees } from './invite';
+import { splitPlacement } from './placements';
 import { readEmployee } from './read';
 
 export type NewEmployee = EmployeeFields & { id: string; arrivedOn?: string };
+
+function firstAssignmentOf(person: NewEmployee) {
+  const [given] = splitPlacement(person);
+  const { regime = 'standard', siteIds = [], startingWeek = 1 } = given;
+  const always = { effectiveFrom: EARLIEST_DATE, effectiveTo: LATEST_DATE };
+  return { employeeId: person.id, ...always, ...given, regime, siteIds, startingWeek };
+}
 
 /**
  * The caller has checked the teams, shifts and positions. It returns the ledger's records, for the
@@ -30,14 +38,11 @@ export async function insertEmployees(
 ) {
   const { companyId } = actor;
   for (const { role } of people) assertKeySparesAdmins(actor, role);
-  const rows = people.map(
-    ({ pin, teamId, shiftId, agreementId, regime, siteIds, startingWeek, ...columns }) => ({
-      ...columns,
-      companyId,
-      pinHash: pinHashOf(context, companyId, columns.id, pin),
-      qrToken: randomToken(),
-    }),
-  );
+  const rows = people.map((person) => {
+    const [, { pin, ...columns }] = splitPlacement(person);
+    const pinHash = pinHashOf(context, companyId, person.id, pin);
+    return { ...columns, companyId, pinHash, qrToken: randomToken() };
+  });
   await insertMany(tx, employees, rows).catch(refuseDuplicateEmployee);
   await assertCodesDistinct(
     tx,
@@ -45,31 +50,7 @@ export async function insertEmployees(
     rows.map(({ id }) => id),
     'registration',
   );
-  await insertMany(
-    tx,
-    assignments,
-    people.map(
-      ({
-        id,
-        teamId,
-        shiftId,
-        agreementId,
-        regime = 'standard',
-        siteIds = [],
-        startingWeek = 1,
-      }) => ({
-        employeeId: id,
-        effectiveFrom: EARLIEST_DATE,
-        effectiveTo: LATEST_DATE,
-        teamId,
-        shiftId,
-        agreementId,
-        regime,
-        siteIds,
-        startingWeek,
-      }),
-    ),
-  );
+  await insertMany(tx, assignments, people.map(firstAssignmentOf));
   await changeHours(tx, actor, {
     days: people.flatMap(({ id, trackedFrom: from }) =>
       from ? { employeeIds: [id], from, field: 'trackedFrom', ownAllowed: true } : [],

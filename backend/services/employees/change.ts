@@ -30,18 +30,7 @@ export async function editEmployee(
   id: string,
   change: EmployeeChange,
 ) {
-  const {
-    pin,
-    teamId,
-    shiftId,
-    agreementId,
-    regime,
-    siteIds,
-    startingWeek,
-    effectiveFrom = actor.today,
-    reason,
-    ...columns
-  } = change;
+  const [move, { pin, effectiveFrom = actor.today, reason, ...columns }] = splitPlacement(change);
   const isThem = and(eq(employees.id, id), eq(employees.companyId, actor.companyId));
   await placementTimeline.lock(tx, actor, [id]);
   const before = await readEmployee(tx, actor, id);
@@ -61,8 +50,7 @@ export async function editEmployee(
   await addChange(tx, actor, placementTimeline, id, {
     from: effectiveFrom,
     reason,
-    edit: (placement) =>
-      moved(placement, { teamId, shiftId, agreementId, regime, siteIds, startingWeek }),
+    edit: (placement) => moved(placement, move),
   });
   if (change.email !== undefined && change.email !== before.email) {
     await withdrawInvites(tx, [id]);

@@ -3,6 +3,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
 import { assignmentOn } from '../../data/dated';
+import { onlyRow } from '../../data/errors';
 import { keyset } from '../../data/paging';
 import { subquery } from '../../data/subquery';
 import { assignments, employees, teams } from '../../models/employees';
@@ -20,13 +21,35 @@ interface Members {
   employedIds: string[];
 }
 
+type Watched = Pick<TeamPageQuery, 'teamId' | 'search'>;
+
+/** For `employees` joined to today's `assignments`. */
+async function isWatched(db: Queryable, actor: Actor, { teamId, search }: Watched) {
+  if (teamId) await readTeam(db, actor, teamId);
+  return and(
+    eq(employees.companyId, actor.companyId),
+    teamId ? eq(assignments.teamId, teamId) : teamInReach(actor, assignments.teamId),
+    employeeMatches(search),
+  );
+}
+
+/** By name, for a reader that settles only those whom it comes to. */
+export async function findMemberIds(db: Queryable, actor: Actor, watched: Watched, among?: SQL) {
+  const { id, foldedName } = employees;
+  const rows = await db
+    .select({ ids: sql<string[] | null>`json_agg(${id} order by ${foldedName}, ${id})` })
+    .from(employees)
+    .innerJoin(assignments, assignmentOn(id, actor.today))
+    .where(and(await isWatched(db, actor, watched), among));
+  return onlyRow(rows).ids ?? [];
+}
+
 /** The people now in the teams being watched, with their days brought up to date. */
 export async function watchMembers(
   db: Queryable,
   actor: Actor,
-  { teamId, search }: Pick<TeamPageQuery, 'teamId' | 'search'>,
+  watched: Watched,
 ): Promise<Members> {
-  if (teamId) await readTeam(db, actor, teamId);
   const rows = await db
     .select({
       id: employees.id,
@@ -35,13 +58,7 @@ export async function watchMembers(
     })
     .from(employees)
     .innerJoin(assignments, assignmentOn(employees.id, actor.today))
-    .where(
-      and(
-        eq(employees.companyId, actor.companyId),
-        teamId ? eq(assignments.teamId, teamId) : teamInReach(actor, assignments.teamId),
-        employeeMatches(search),
-      ),
-    );
+    .where(await isWatched(db, actor, watched));
   const ids = rows.map(({ id }) => id);
   return {
     db: await ensureSettled(db, actor, ids),

@@ -2,9 +2,12 @@ import { byField, type Difference, type Parts } from '@prumo/core/rules/timeline
 import type { Version } from '@prumo/core/rules/versions';
 import { addDays, EARLIEST_DATE, LATEST_DATE } from '@prumo/core/time/calendar';
 import { and, eq } from 'drizzle-orm';
+import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
 import { insertMany, isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
 import { assignmentOn } from '../../data/dated';
+import { lockEmployees } from '../../data/employee-lock';
 import { agreements } from '../../models/agreements';
 import { assignments, employees, teams } from '../../models/employees';
 import { shifts } from '../../models/schedules/shifts';
@@ -17,6 +20,12 @@ const { teamId, shiftId, agreementId, regime, siteIds, startingWeek } = assignme
 const placement = { teamId, shiftId, agreementId, regime, siteIds, startingWeek };
 
 export type Placement = Pick<typeof assignments.$inferSelect, keyof typeof placement>;
+
+const placementFields = Object.keys(placement) as (keyof Placement)[];
+
+/** A person's fields, parted into those that are dated and the rest. */
+export const splitPlacement = <Fields extends Partial<Placement>>(fields: Fields) =>
+  [pick(fields, placementFields), omit(fields, placementFields)] as const;
 
 const links = [
   ['teamId', 'teamName'],
@@ -61,13 +70,7 @@ const inReach = (actor: Actor, ids: string[]) =>
 export const placementTimeline: DatedKind<Placement> = {
   subject: 'employee',
   shape: byField(),
-  lock: (tx, actor, ids) =>
-    tx
-      .select({ id: employees.id })
-      .from(employees)
-      .where(inReach(actor, ids))
-      .orderBy(employees.id)
-      .for('no key update'),
+  lock: (tx, actor, ids) => lockEmployees(tx, inReach(actor, ids)),
   find: (db, actor, ids) =>
     db
       .select({ id: employees.id, name: employees.name, first: placement })

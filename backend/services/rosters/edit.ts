@@ -8,6 +8,7 @@ import { memoize } from 'es-toolkit/function/memoize';
 import { foundOrDenied } from '../../data/errors';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
+import { ownersOf } from '../schedules/people';
 import { planIdOf } from '../schedules/read-plans';
 import { loadMonthFor } from './month';
 import { readRoster, selectPositions } from './read';
@@ -46,7 +47,7 @@ function cellAfter({ member, days }: RosterRow, { date, from, to, pinned }: Edit
 
 export const editCells = ({ db }: Context, actor: Actor, key: RosterKey, edits: Edits) =>
   db.transaction(async (tx) => {
-    const month = await loadMonthFor(tx, actor, await openDraft(tx, actor, key));
+    const month = await loadMonthFor(tx, actor, await openDraft(tx, actor, key), ownersOf(edits));
     const rowFor = memoize((id: string) =>
       rowOf(month, foundOrDenied(month.members.filter(({ employeeId }) => employeeId === id))),
     );

@@ -1,9 +1,10 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { RosterMember } from '@prumo/core/rules/rosters/roster';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
-import { and, between, eq, gte, lte, sql } from 'drizzle-orm';
+import { and, eq, gte, lte, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { keyBy } from 'es-toolkit/array/keyBy';
+import { isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
 import { assignmentOn } from '../../data/dated';
 import { onlyRow } from '../../data/errors';
@@ -15,13 +16,14 @@ import { planRequests, rosterCells } from '../../models/rosters';
 import { planChanges } from '../../models/schedules/calendar';
 import type { CompanyNow } from '../company-now';
 import { loadSchedules } from '../schedules/planning';
+import { isCellOf } from './store';
 
 const MOST_MEMBERS = 1000;
 
 export const teamIdOn = async (db: Queryable, employeeId: string, date: LocalDate) =>
   onlyRow(await db.select().from(assignments).where(assignmentOn(employeeId, date))).teamId;
 
-const selectPeople = (db: Queryable, teamId: string, range: DateRange) =>
+const selectPeople = (db: Queryable, teamId: string, range: DateRange, onlyIds?: string[]) =>
   db
     .select({
       employeeId: employees.id,
@@ -41,6 +43,7 @@ const selectPeople = (db: Queryable, teamId: string, range: DateRange) =>
     .where(
       and(
         eq(assignments.teamId, teamId),
+        onlyIds && isAnyOf(employees.id, onlyIds),
         lte(assignments.effectiveFrom, range.to),
         gte(assignments.effectiveTo, range.from),
         isEmployedIn(range),
@@ -57,15 +60,13 @@ export async function loadMembers(
   teamId: string,
   range: DateRange,
   barredIds: readonly string[] = [],
+  onlyIds?: string[],
 ): Promise<RosterMember[]> {
-  const people = await selectPeople(db, teamId, range);
+  const people = await selectPeople(db, teamId, range, onlyIds);
   if (people.length > MOST_MEMBERS) throw new Refusal('roster_too_large', { limit: MOST_MEMBERS });
   const ids = people.map(({ employeeId }) => employeeId);
   const scheduleOf = await loadSchedules(db, company, ids, range);
-  const cells = await db
-    .select()
-    .from(rosterCells)
-    .where(and(eq(rosterCells.teamId, teamId), between(rosterCells.date, range.from, range.to)));
+  const cells = await db.select().from(rosterCells).where(isCellOf(teamId, range));
   const cellsOf = groupBy(cells, ({ employeeId }) => employeeId);
   return people.map((person) => ({
     ...person,

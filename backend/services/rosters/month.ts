@@ -29,9 +29,10 @@ export async function loadMonth(
   company: CompanyNow,
   { teamId, month, settings }: RosterRecord,
   barredIds: readonly string[],
+  onlyIds?: string[],
 ): Promise<RosterMonth> {
   const range = calendarMonth(month);
-  const members = await loadMembers(db, company, teamId, range, barredIds);
+  const members = await loadMembers(db, company, teamId, range, barredIds, onlyIds);
   const { published } = await publishedMonthsOf(db, teamId);
   return {
     ...settings,
@@ -43,5 +44,10 @@ export async function loadMonth(
   };
 }
 
-export const loadMonthFor = async (db: Queryable, actor: Actor, record: RosterRecord) =>
-  loadMonth(db, actor, record, await barredIdsOf(db, actor, record.teamId));
+/** A row depends on no other, so `onlyIds` can spare the rest of the team. */
+export const loadMonthFor = async (
+  db: Queryable,
+  actor: Actor,
+  record: RosterRecord,
+  onlyIds?: string[],
+) => loadMonth(db, actor, record, await barredIdsOf(db, actor, record.teamId), onlyIds);

@@ -8,12 +8,11 @@ import type { Queryable } from '../../data/database';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { hoursTransaction } from '../hours/change-hours';
-import { lockPeople } from '../schedules/people';
 import { writePlans, type PlanWrite } from '../schedules/write-plans';
 import { loadMonthFor } from './month';
 import { readRoster } from './read';
 import { grantDaysOff } from './requests/records';
-import { openDraft, reviseRoster, storeCells, type RosterRecord } from './store';
+import { lockDrawnPeople, openDraft, reviseRoster, storeCells, type RosterRecord } from './store';
 
 const REASON = { pt: 'Escala do mês', en: 'Monthly roster' };
 
@@ -22,7 +21,7 @@ type MembersDay = RowDay & { member: RosterMember; employeeId: string };
 async function loadDays(db: Queryable, actor: Actor, record: RosterRecord): Promise<MembersDay[]> {
   const month = await loadMonthFor(db, actor, record);
   return month.members.flatMap((member) =>
-    rowOf(month, member).days.map((day) => ({ ...day, member, employeeId: member.employeeId })),
+    rowOf(month, member).days.map((day) => ({ member, employeeId: member.employeeId, ...day })),
   );
 }
 
@@ -52,9 +51,7 @@ export const publishDraft = (
   hoursTransaction(context, actor, async (tx) => {
     const record = await openDraft(tx, actor, key);
     if (version !== undefined && version !== record.version) throw new Refusal('roster_changed');
-    // Read again under the people's locks, so that a one-day change cannot slip in between.
-    const touched = (await loadDays(tx, actor, record)).filter(isChanged);
-    await lockPeople(tx, actor, [...new Set(touched.map(({ employeeId }) => employeeId))]);
+    await lockDrawnPeople(tx, key);
     const days = await loadDays(tx, actor, record);
     assertNoneOvertaken(days);
 

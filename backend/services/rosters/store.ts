@@ -1,10 +1,14 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
 import type { RosterKey } from '@prumo/core/contracts/rosters/rosters';
 import { defaultSettings } from '@prumo/core/rules/rosters/roster';
-import { and, desc, eq, lte, sql } from 'drizzle-orm';
+import { calendarMonth } from '@prumo/core/time/calendar';
+import type { DateRange } from '@prumo/core/time/units';
+import { and, between, desc, eq, inArray, lte, sql } from 'drizzle-orm';
 import { insertFromJson } from '../../data/bulk';
 import type { Queryable, Transaction } from '../../data/database';
+import { lockEmployees } from '../../data/employee-lock';
 import { onlyRow } from '../../data/errors';
+import { employees } from '../../models/employees';
 import { rosterCells, rosters } from '../../models/rosters';
 import type { Actor } from '../actor';
 import type { CompanyNow } from '../company-now';
@@ -70,6 +74,18 @@ export const reviseRoster = async (
       .where(isRoster(key))
       .returning(),
   );
+
+export const isCellOf = (teamId: string, { from, to }: DateRange) =>
+  and(eq(rosterCells.teamId, teamId), between(rosterCells.date, from, to));
+
+/** Those with a cell in the draft, so that no one-day change of theirs slips in while it is published. */
+export function lockDrawnPeople(tx: Transaction, { teamId, month }: RosterKey) {
+  const drawn = tx
+    .select({ id: rosterCells.employeeId })
+    .from(rosterCells)
+    .where(isCellOf(teamId, calendarMonth(month)));
+  return lockEmployees(tx, inArray(employees.id, drawn));
+}
 
 export async function storeCells(tx: Transaction, cells: (typeof rosterCells.$inferInsert)[]) {
   const columns = ['teamId', 'date', 'employeeId', 'plan', 'base', 'pinned', 'authorName'];

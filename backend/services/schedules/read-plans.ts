@@ -36,7 +36,11 @@ export async function loadPlans(db: Queryable, actor: Actor, keys: readonly Plan
     keys.map((key) => key.employeeId),
   );
   // A plan does not depend on punches, so no day has to be settled first.
-  const timesheets = await loadTimesheets(db, actor, rangesOf(keys));
+  const timesheets = await loadTimesheets(
+    db,
+    actor,
+    rangesOf(keys).map((range) => ({ withoutPunches: true, ...range })),
+  );
   const changes = keyBy(
     await db.select().from(planChanges).where(isAmongDays(planChanges, keys)),
     planIdOf,

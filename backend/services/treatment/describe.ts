@@ -28,44 +28,43 @@ const figuresOf = (day: SettledDay | undefined) => ({
   debitsBank: !day?.explanation.deductedBecause,
 });
 
-/** The grid's rows for days whose problems are known. */
-export async function describeDays(
-  db: Settled,
+/** By `keyOfDay`. */
+async function loadProblems(db: Settled, actor: Actor, days: PersonsDay[]) {
+  const dates = days.map(({ date }) => date);
+  const search = { days, from: dates.reduce(earlierOf), to: dates.reduce(laterOf) };
+  const found = daysWithProblems(db, actor, ownersOf(days), search);
+  const rows = await db.with(found).select().from(found);
+  return new Map(rows.map((row) => [keyOfDay(row), row.problems]));
+}
+
+/** The grid's rows of these days as they stand, with or without a problem. The caller checks access. */
+export async function readRows(
+  unsettled: Queryable,
   actor: Actor,
-  found: (PersonsDay & Pick<DayToTreat, 'problems'>)[],
+  wanted: PersonsDay[],
 ): Promise<DayToTreat[]> {
-  const stored = await loadDays(db, withNeighbours(found));
-  const standings = await loadStandings(db, actor, found);
-  return found.flatMap((one) => {
+  if (wanted.length === 0) return [];
+  const db = await ensureSettled(unsettled, actor, ownersOf(wanted));
+  const [found, stored, standings] = await Promise.all([
+    loadProblems(db, actor, wanted),
+    loadDays(db, withNeighbours(wanted)),
+    loadStandings(db, actor, wanted),
+  ]);
+  return wanted.flatMap((one) => {
     const standing = standings.get(keyOfDay(one));
     if (!standing) return [];
     const { isReviewable, hasPendingRequest, askedAt, ...named } = standing;
     const [eve, day, next] = around(one).map((near) => stored.get(keyOfDay(near)));
+    const own = problems.filter((problem) => found.get(keyOfDay(one))?.includes(problem));
     const request = hasPendingRequest ? 'pending_request' : null;
     const heldBy = isReviewable ? request : 'own_hours';
     return {
       ...named,
       ...figuresOf(day),
-      problems: problems.filter((problem) => one.problems.includes(problem)),
-      suggestion: heldBy ? null : suggestFix(one.problems, { eve, day, next }, actor.zone),
+      problems: own,
+      suggestion: heldBy ? null : suggestFix(own, { eve, day, next }, actor.zone),
       heldBy,
       askedAt: askedAt && new Date(askedAt).toISOString(),
     };
   });
-}
-
-/** The rows of these days as they stand, with or without a problem. The caller checks access. */
-export async function readRows(unsettled: Queryable, actor: Actor, wanted: PersonsDay[]) {
-  const ids = ownersOf(wanted);
-  const dates = wanted.map(({ date }) => date);
-  const range = { from: dates.reduce(earlierOf), to: dates.reduce(laterOf) };
-  const db = await ensureSettled(unsettled, actor, ids);
-  const found = daysWithProblems(db, actor, ids, range);
-  const rows = await db.with(found).select().from(found);
-  const problemsOf = new Map(rows.map((row) => [keyOfDay(row), row.problems]));
-  return describeDays(
-    db,
-    actor,
-    wanted.map((day) => ({ ...day, problems: problemsOf.get(keyOfDay(day)) ?? [] })),
-  );
 }

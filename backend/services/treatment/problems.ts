@@ -19,7 +19,12 @@ export const versionOn = (db: Settled, employeeId: SQLWrapper, date: SQLWrapper)
   versionOf(subquery`select seen.marks from ${daysIn(db)} seen
     where seen.employee_id = ${employeeId} and seen.date = ${date}`);
 
-const isChecked = (db: Settled, problem: Problem, employeeId: SQLWrapper, date: SQLWrapper) =>
+export const isChecked = (
+  db: Settled,
+  problem: Problem | SQL,
+  employeeId: SQLWrapper,
+  date: SQLWrapper,
+) =>
   sql`exists (select from ${dayTreatments} checked
     where checked.employee_id = ${employeeId} and checked.date = ${date} and checked.kind = 'check'
       and checked.undone_at is null and ${problem} = any(checked.problems)
@@ -31,7 +36,7 @@ const isUnexplained = sql`${day.deficitMin} > ${day.unpaidMin} + ${day.unexcused
 const lacksPair = sql`${day.markCount} = 2 and not ${day.provisional}
   and json_array_length(${day.explanation} -> 'dueTimes') > 2`;
 
-const dayConditions: Record<DayProblem, SQLWrapper> = {
+export const dayConditions: Record<DayProblem, SQLWrapper> = {
   incomplete: day.incomplete,
   inverted: day.inverted,
   missing_pair: sql`${lacksPair} and not ${day.inverted}`,
@@ -46,7 +51,7 @@ export const dayHas = (db: Settled, problem: DayProblem) =>
 
 const isDrifted = sql`'clock_drift' = any(${punches.events})`;
 
-const punchConditions: Record<PunchProblem, SQL> = {
+export const punchConditions: Record<PunchProblem, SQL> = {
   unaccepted: awaitsAcceptance,
   clock_drift: sql`${isDrifted} and ${punches.source} <> 'app'`,
   mocked_position: sql`'mocked_position' = any(${punches.events})`,

@@ -74,13 +74,14 @@ export async function findVacationBalances(
       ),
     )
     .orderBy(...page.orderBy);
-  // An alert is known only once the balance is, so that filter looks at everyone.
+  // An alert is known only once the balance is, so that filter may have to look at everyone.
   const people = await (alert ? matching : matching.limit(page.limit));
-  const cursors = new Map(people.map(({ id, cursor }) => [id, cursor]));
-  const balances = await loadVacationBalances(db, actor, [...cursors.keys()]);
-  return page.pageOf(
-    balances
+  const rows = await firstRowsOf(people, page.limit, async (some) => {
+    const cursors = new Map(some.map(({ id, cursor }) => [id, cursor]));
+    const balances = await loadVacationBalances(db, actor, [...cursors.keys()]);
+    return balances
       .filter((balance) => !alert || balance.alert === alert)
-      .map((balance) => ({ ...balance, cursor: cursors.get(balance.employeeId) ?? '' })),
-  );
+      .map((balance) => ({ cursor: cursors.get(balance.employeeId) ?? '', ...balance }));
+  });
+  return page.pageOf(rows);
 }

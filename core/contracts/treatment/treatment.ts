@@ -61,21 +61,33 @@ const dayToTreat = settledDay
   });
 export type DayToTreat = z.infer<typeof dayToTreat>;
 
+const dayFilter = pageQuery
+  .pick({ cursor: true })
+  .extend({
+    from: field.date,
+    to: field.date,
+    teamId: field.id.optional(),
+    problem: z.enum(problems).optional(),
+  })
+  .refine(({ from, to }) => from <= to, problem('ends_before_start', 'to'));
+
 export const listDaysToTreat = endpoint({
   method: 'GET',
   path: '/treatment/days',
   summary: 'Open days that have a problem, by name and date, each with a suggested fix',
   access: 'hours:change',
-  query: pageQuery
-    .extend({
-      from: field.date,
-      to: field.date,
-      teamId: field.id.optional(),
-      problem: z.enum(problems).optional(),
-    })
-    .refine(({ from, to }) => from <= to, problem('ends_before_start', 'to')),
-  /** `remaining` counts this page and those after it. */
-  response: pageOf(dayToTreat).extend({ remaining: z.number() }),
+  query: dayFilter.safeExtend({ limit: pageQuery.shape.limit }),
+  response: pageOf(dayToTreat),
+});
+
+export const countDaysToTreat = endpoint({
+  method: 'GET',
+  path: '/treatment/days/count',
+  summary: 'How many open days have a problem, or how many of them follow a page’s cursor',
+  access: 'hours:change',
+  slow: true,
+  query: dayFilter,
+  response: z.object({ count: z.number() }),
 });
 
 const chosenFix = z.object({

@@ -44,13 +44,15 @@ function balanceOfYear(year: EarningYear, today: LocalDate): YearBalance {
   const { parts, takenBefore, ...figures } = year;
   const bookedDays = sumBy(parts, ({ from, to }) => dayCountOf({ from: laterOf(from, today), to }));
   const takenDays = (takenBefore ?? 0) + sumBy(parts, dayCountOf) - bookedDays;
-  const balance = { ...figures, bookedDays, takenDays };
-  if (takenBefore === null) return { ...balance, state: 'unknown', daysLeft: 0, overdueDays: 0 };
+  if (takenBefore === null)
+    return { state: 'unknown', bookedDays, takenDays, overdueDays: 0, ...figures, daysLeft: 0 };
   const bookedLate = sumBy(parts, (part) => lateDaysOf(year, part, today));
   return {
-    ...balance,
     state: year.to < today ? 'earned' : 'earning',
+    bookedDays,
+    takenDays,
     overdueDays: bookedLate + (year.deadline < today ? year.daysLeft : 0),
+    ...figures,
   };
 }
 
@@ -80,7 +82,7 @@ export function vacationBalanceOf(record: VacationRecord, today: LocalDate): Vac
     startBy: oldest ? addDays(oldest.deadline, 1 - oldest.daysLeft) : null,
     years,
   };
-  return { ...balance, alert: alertOf(balance, today) };
+  return { alert: alertOf(balance, today), ...balance };
 }
 
 /** When the next year that still has days to give is completed. */

@@ -56,14 +56,12 @@ export const mostDaysEarnedBy = (hiredOn: LocalDate, date: LocalDate): number =>
   FULL_YEAR_DAYS * yearsCompletedBy(hiredOn, date);
 
 function yearOf(hiredOn: LocalDate, index: number, absentOn: LocalDate[] = []): EarningYear {
-  const dates = {
-    from: anniversary(hiredOn, index),
-    to: addDays(anniversary(hiredOn, index + 1), -1),
-  };
-  const absences = absentOn.filter((date) => isWithin(date, dates)).length;
+  const [from, to] = [anniversary(hiredOn, index), addDays(anniversary(hiredOn, index + 1), -1)];
+  const absences = absentOn.filter((date) => isWithin(date, { from, to })).length;
   const earnedDays = DAYS_BY_ABSENCES.find(({ upTo }) => absences <= upTo)?.days ?? 0;
   return {
-    ...dates,
+    from,
+    to,
     deadline: addDays(anniversary(hiredOn, index + 2), -1),
     absences,
     earnedDays,

@@ -1,5 +1,9 @@
 import type { CallInput } from '@prumo/core/contracts/endpoint';
-import { keyOfDay, listDaysToTreat } from '@prumo/core/contracts/treatment/treatment';
+import {
+  countDaysToTreat,
+  keyOfDay,
+  listDaysToTreat,
+} from '@prumo/core/contracts/treatment/treatment';
 import type { DayToTreat } from '@prumo/core/contracts/treatment/treatment';
 import { call } from '../api/client';
 import type { Sheet, SheetState } from './sheet';
@@ -60,19 +64,19 @@ export async function loadSheet(
   const isNewList = sheet.getState().listKey !== listKey;
   const listed = new Set<string>();
   let cursor: string | undefined;
+  const loadsMore = () => cursor !== undefined && listed.size < MOST_ROWS;
   do {
     const asked = sheet.getState();
     const query = { ...filters, cursor, limit: PAGE_SIZE };
     const page = await call(listDaysToTreat, { query }, { signal });
     const keys = page.items.map(keyOfDay);
     for (const key of keys) listed.add(key);
-    cursor = listed.size < MOST_ROWS ? (page.nextCursor ?? undefined) : undefined;
+    cursor = page.nextCursor ?? undefined;
 
-    const hasMore = cursor !== undefined;
     sheet.setState((state) => {
       const old =
         state.listKey === listKey ? state : { ...state, order: [], ticked: new Set<string>() };
-      const stays = (key: string) => hasMore || isTreatedHere(state, key);
+      const stays = (key: string) => loadsMore() || isTreatedHere(state, key);
       const next = withOrder(old, mergeOrder(old.order, listed, stays));
       if (isNewList && place && keys.includes(place) && next.cursor === next.order[0])
         next.cursor = place;
@@ -81,9 +85,14 @@ export async function loadSheet(
         listKey,
         typed: next.cursor === state.cursor ? state.typed : '',
         days: withItems(state, asked, page.items),
-        unloaded: page.remaining - keys.length,
+        unloaded: cursor ? null : 0,
       };
     });
-  } while (cursor);
+  } while (loadsMore());
+
+  if (cursor) {
+    const { count } = await call(countDaysToTreat, { query: { ...filters, cursor } }, { signal });
+    sheet.setState({ unloaded: count });
+  }
   return listKey;
 }

@@ -29,8 +29,8 @@ export interface SheetState {
   listKey: string | null;
   order: string[];
   days: ReadonlyMap<string, DayToTreat>;
-  /** Days that match the filters, beyond those loaded. */
-  unloaded: number;
+  /** Days that match the filters, beyond those loaded. Null while there are some, not yet counted. */
+  unloaded: number | null;
   outcomes: ReadonlyMap<string, Outcome>;
   cursor: string | undefined;
   typed: string;

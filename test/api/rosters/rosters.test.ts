@@ -83,10 +83,15 @@ describe('ten people in February 2027', async () => {
     expect(await planned()).toEqual(workdaysOf(person));
   });
 
-  test('are adjusted to one more day off in a few cells', async () => {
+  test('see what one more day off would take away, and are adjusted to it in a few cells', async () => {
     const [person] = (await shop.read()).people;
     const date = workdaysOf(person).find((each) => each > feb(8) && weekdayOf(each) > 0);
     await shop.paint({ id: person.employeeId }, [date], DAY_OFF);
+    const { effect } = await admin.post(`${shop.path}/publish?dryRun=true`);
+    expect(effect).toMatchObject({ people: [{ name: 'A', expectedMin: -480 }], days: [{ date }] });
+    expect(await admin.get(planPath({ id: person.employeeId }, date))).toMatchObject({
+      kind: 'work',
+    });
     const roster = await shop.solve();
     const changed = roster.people.flatMap(({ days }) => days.filter((day) => day.published));
     expect(roster).toMatchObject({ status: 'draft', shortfall: 0 });

@@ -18,8 +18,8 @@ async function hire(punchesByDate, more = {}) {
   return person;
 }
 
-const list = (query = '') =>
-  marcos.client.get(`/treatment/days?from=2027-03-01&to=${LAST_DAY}${query}`);
+const list = (query = '', part = '') =>
+  marcos.client.get(`/treatment/days${part}?from=2027-03-01&to=${LAST_DAY}${query}`);
 
 const rowsOf = async (...people) =>
   (await list()).items.filter(({ employeeId }) => people.some(({ id }) => id === employeeId));
@@ -255,11 +255,12 @@ test('only someone who may review a request files it approved', async () => {
 });
 
 test('pages hold each day once', async () => {
-  const { items, remaining } = await list();
+  const { items } = await list();
   const paged = [];
   for (let cursor = ''; cursor !== null;) {
     const page = await list(`&limit=2&cursor=${cursor}`);
-    expect(page.remaining).toBe(remaining - paged.length);
+    const { count } = await list(`&cursor=${cursor}`, '/count');
+    expect(count).toBe(items.length - paged.length);
     paged.push(...page.items);
     cursor = page.nextCursor;
   }

@@ -37,10 +37,12 @@ function Saving() {
 function DaysLeft() {
   const t = useTexts(treatmentTexts);
   const { number } = useFormat();
-  const left = useSheetState(
-    (state) => state.unloaded + state.order.filter((key) => isToTreat(state, key)).length,
+  const unloaded = useSheetState((state) => state.unloaded);
+  const loaded = useSheetState(
+    (state) => state.order.filter((key) => isToTreat(state, key)).length,
   );
-  return <Text bold>{t('left', { number: number(left) })}</Text>;
+  const left = unloaded === null ? `${number(loaded)}+` : number(loaded + unloaded);
+  return <Text bold>{t('left', { number: left })}</Text>;
 }
 
 /** How much is left, whether all is saved, and the way back. */

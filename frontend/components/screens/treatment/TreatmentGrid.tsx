@@ -51,7 +51,7 @@ export function UnloadedDays() {
   const t = useTexts(treatmentTexts);
   const { number } = useFormat();
   const unloaded = useSheetState((state) => state.unloaded);
-  if (unloaded === 0) return null;
+  if (!unloaded) return null;
   return <Text tone="neutral">{t('unloaded', { number: number(unloaded) })}</Text>;
 }
 

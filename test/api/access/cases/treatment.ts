@@ -10,13 +10,16 @@ const check = ({ self }) => ({
   days: [{ employeeId: self.id, date: '2027-01-10', version: NO_MARKS, fix: { kind: 'check' } }],
 });
 
+const ofTheTeam = {
+  allowed: theirLeaders,
+  input: ({ company }) => ({
+    query: { teamId: company.team.id, from: '2027-03-01', to: '2027-03-31' },
+  }),
+};
+
 export default {
-  'GET /treatment/days': {
-    allowed: theirLeaders,
-    input: ({ company }) => ({
-      query: { teamId: company.team.id, from: '2027-03-01', to: '2027-03-31' },
-    }),
-  },
+  'GET /treatment/days': ofTheTeam,
+  'GET /treatment/days/count': ofTheTeam,
   'POST /treatment/steps': { allowed: theirLeaders, input: (scene) => ({ body: check(scene) }) },
   'POST /treatment/steps/:id/undo': {
     allowed: ['admin'],
