@@ -17,7 +17,7 @@ import { inviteEmployees, withdrawInvites } from './invite';
 import { assertKeySparesAdmins, syncMembership } from '../auth/membership';
 import { addChange } from '../timelines/add';
 import { moved } from './move';
-import { placementTimeline } from './placements';
+import { placementTimeline, splitPlacement } from './placements';
 import { readEmployee } from './read';
 
 type EmployeeChange = BodyOf<typeof employeeEndpoints.update>;

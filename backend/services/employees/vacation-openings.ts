@@ -1,5 +1,6 @@
 import { insertMany, isAnyOf } from '../../data/bulk';
 import type { Transaction } from '../../data/database';
+import { lockEmployees } from '../../data/employee-lock';
 import { employees } from '../../models/employees';
 import { vacationOpenings } from '../../models/vacations';
 import type { Actor } from '../actor';
@@ -20,12 +21,7 @@ export async function writeVacationOpenings(
 ) {
   if (openings.length === 0) return;
   const ids = openings.map(({ employeeId }) => employeeId);
-  await tx
-    .select({ id: employees.id })
-    .from(employees)
-    .where(isAnyOf(employees.id, ids))
-    .orderBy(employees.id)
-    .for('no key update');
+  await lockEmployees(tx, isAnyOf(employees.id, ids));
   const replaced = await tx
     .delete(vacationOpenings)
     .where(isAnyOf(vacationOpenings.employeeId, ids))

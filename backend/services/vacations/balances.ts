@@ -10,7 +10,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { stillEmployedOn } from '../../data/headcount';
-import { keyset } from '../../data/paging';
+import { firstRowsOf, keyset } from '../../data/paging';
 import { isInTeamOn } from '../../data/team-members';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
