@@ -3,45 +3,42 @@ import { settleDays } from '@prumo/core/rules/hours/settle-days';
 import { addDays, daysBetween } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
 import { and, not } from 'drizzle-orm';
-import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { asked, builtOnce } from '../../data/built-once';
 import { findSealedDays } from '../../data/seals/read';
 import { settledDays } from '../../models/hours';
 import type { CompanyNow } from '../company-now';
 import { loadTimesheets } from './timesheets';
-import { isDayOf, isFrozen, wholeDay, type Settled } from './settled-days';
+import { dayFields, dayWith, isDayOf, isFrozen, type DayRow, type Settled } from './settled-days';
 
-/** A `SettledDay`, with whose it is and whether it is frozen. */
-export type StoredDay = Omit<typeof settledDays.$inferSelect, 'markCount' | 'warningCount'> & {
-  frozen: boolean;
-};
+export type StoredDay = DayRow & { frozen: boolean };
 
-const byDate = (a: StoredDay, b: StoredDay) => (a.date < b.date ? -1 : 1);
+type Dated = Pick<StoredDay, 'date'>;
 
-const selectOpenDays = builtOnce((db) =>
-  db
-    .select({ day: wholeDay })
-    .from(settledDays)
-    .where(and(isDayOf(asked.employeeIds, asked), not(isFrozen))),
-);
+const byDate = (a: Dated, b: Dated) => (a.date < b.date ? -1 : 1);
+
+/** Gives a `loadStoredDays` that reads only some fields, for work on a whole company's days. */
+export function storedDaysWith<Field extends keyof DayRow>(fields: readonly Field[]) {
+  type Day = Pick<DayRow, 'employeeId' | 'date' | Field> & { frozen: boolean };
+  const selectOpenDays = builtOnce((db) =>
+    db
+      .select({ day: dayWith([...new Set(['employeeId', 'date', ...fields] as const)]) })
+      .from(settledDays)
+      .where(and(isDayOf(asked.employeeIds, asked), not(isFrozen))),
+  );
+
+  return async (db: Settled, employeeIds: readonly string[], range: DateRange) => {
+    const rows = await selectOpenDays(db, { ...range, employeeIds });
+    const open = rows.map(({ day }) => Object.assign(day, { frozen: false }));
+    // Read second, so that a month that is closed meanwhile is found twice rather than missed.
+    const sealed: StoredDay[] = await findSealedDays(db, employeeIds, range);
+    const byEmployee = new Map(employeeIds.map((id) => [id, new Map<string, Day>()]));
+    for (const day of [...open, ...sealed]) byEmployee.get(day.employeeId)?.set(day.date, day);
+    return new Map([...byEmployee].map(([id, days]) => [id, [...days.values()].sort(byDate)]));
+  };
+}
 
 /** Each person's days in order. Those of a closed month come from its seal. */
-export async function loadStoredDays(
-  db: Settled,
-  employeeIds: readonly string[],
-  range: DateRange,
-) {
-  const rows = await selectOpenDays(db, { ...range, employeeIds });
-  const open = rows.map(({ day }) => Object.assign(day, { frozen: false }));
-  // Read second, so that a month that is closed meanwhile is found twice rather than missed.
-  const sealed = await findSealedDays(db, employeeIds, range);
-  const byEmployee = new Map(employeeIds.map((id): [string, StoredDay[]] => [id, []]));
-  for (const day of uniqBy([...sealed, ...open], ({ employeeId, date }) => employeeId + date)) {
-    byEmployee.get(day.employeeId)?.push(day);
-  }
-  for (const days of byEmployee.values()) days.sort(byDate);
-  return byEmployee;
-}
+export const loadStoredDays = storedDaysWith(dayFields);
 
 /** The days of the range that have no row: those still to come, and untracked ones. */
 export async function settleUnstored(

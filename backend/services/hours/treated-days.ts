@@ -22,20 +22,20 @@ export interface TreatedMark extends Mark {
   reasonCode: BuiltInReason | null;
 }
 
-export interface TreatedDay {
+export interface TreatedDay<Day = StoredDay> {
   date: LocalDate;
   /** Null on a date that was not given, whose only punches are disregarded ones. */
-  settled: StoredDay | null;
+  settled: Day | null;
   marks: TreatedMark[];
 }
 
 function countedMark({ at, punchId }: Mark, treated: Map<string, TreatedPunch>): TreatedMark {
-  const mark = { at, punchId, disregarded: null };
-  if (punchId === null) return { ...mark, source: 'preassigned', reasonCode: null };
-  const punch = treated.get(punchId);
+  const punch = treated.get(punchId ?? '');
   return {
-    ...mark,
-    source: punch?.source ?? 'recorder',
+    at,
+    punchId,
+    disregarded: null,
+    source: punchId === null ? 'preassigned' : (punch?.source ?? 'recorder'),
     moved: punch?.moved,
     reasonCode: punch?.addedFor ?? null,
   };
@@ -74,15 +74,20 @@ async function placeUncounted(
  * A mirror's days, for the screen, the PDF and the AEJ alike: the given days of a range, by employee
  * id and in order, each with every punch of its workday and what was done to it.
  */
-export async function treatDays(
+export async function treatDays<Day extends Pick<StoredDay, 'date' | 'marks'>>(
   db: Settled,
   company: CompanyNow,
   range: DateRange,
-  daysByEmployee: Map<string, StoredDay[]>,
+  daysByEmployee: Map<string, Day[]>,
 ) {
-  const found = await loadTreatedPunches(db, company, [...daysByEmployee.keys()], range);
+  const countedIds: string[] = [];
+  for (const { marks } of [...daysByEmployee.values()].flat()) {
+    for (const { punchId } of marks) if (punchId) countedIds.push(punchId);
+  }
+  const employeeIds = [...daysByEmployee.keys()];
+  const found = await loadTreatedPunches(db, company, employeeIds, range, countedIds);
   const uncounted = new Map(found.map((punch) => [punch.id, punch]));
-  const treated = new Map<string, TreatedDay[]>();
+  const treated = new Map<string, TreatedDay<Day>[]>();
   for (const [employeeId, days] of daysByEmployee) {
     const own = days.map((settled) => ({
       date: settled.date,
@@ -90,8 +95,8 @@ export async function treatDays(
       marks: settled.marks.map((mark) => countedMark(mark, uncounted)),
     }));
     treated.set(employeeId, own);
-    for (const { punchId } of days.flatMap(({ marks }) => marks)) uncounted.delete(punchId ?? '');
   }
+  for (const id of countedIds) uncounted.delete(id);
 
   const placed = await placeUncounted(db, company, range, [...uncounted.values()]);
   for (const { employeeId, date, mark } of placed) {

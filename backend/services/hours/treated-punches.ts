@@ -3,7 +3,7 @@ import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
 import type { DateRange } from '@prumo/core/time/units';
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import { asked, builtOnce } from '../../data/built-once';
-import { isAnyOf } from '../../data/bulk';
+import { idArray, isAnyOf } from '../../data/bulk';
 import { fallsOnAskedDates, instantsOf } from '../../data/local-days';
 import { awaitsAcceptance, isAnnulled } from '../../data/punch-status';
 import { subquery } from '../../data/subquery';
@@ -26,6 +26,9 @@ const annulledFor = subquery<BuiltInReason | null>`select ${requests.reasonCode}
 const isMoved = sql<boolean>`${punches.id} in ${subquery`
   select ${punchMoves.punchId} from ${punchMoves} where ${isAnyOf(punchMoves.employeeId, asked.employeeIds)}`}`;
 
+/** Spares nearly every punch the look-up of its day. */
+const isUnaccounted = sql`${punches.id} not in (select unnest(${idArray(sql.placeholder('countedIds'))}))`;
+
 const selectTreatedPunches = builtOnce((db: Settled) =>
   db
     .select({
@@ -46,7 +49,11 @@ const selectTreatedPunches = builtOnce((db: Settled) =>
       and(
         isAnyOf(punches.employeeId, asked.employeeIds),
         fallsOnAskedDates(punches.at),
-        or(eq(punches.source, 'manual'), isMoved, isNull(settledDateOfPunch(db))),
+        or(
+          eq(punches.source, 'manual'),
+          isMoved,
+          and(isUnaccounted, isNull(settledDateOfPunch(db))),
+        ),
       ),
     ),
 );
@@ -57,6 +64,8 @@ export const loadTreatedPunches = (
   { zone }: CompanyNow,
   employeeIds: string[],
   range: DateRange,
-) => selectTreatedPunches(db, { employeeIds, ...instantsOf(datesReachedBy(range), zone) });
+  countedIds: string[],
+) =>
+  selectTreatedPunches(db, { employeeIds, countedIds, ...instantsOf(datesReachedBy(range), zone) });
 
 export type TreatedPunch = Awaited<ReturnType<typeof loadTreatedPunches>>[number];
