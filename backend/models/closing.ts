@@ -46,7 +46,10 @@ export const seals = pgTable(
     summary: text().notNull(),
     days: text().notNull(),
   },
-  (table) => [index('seals_by_company').on(table.companyId, table.id)],
+  (table) => [
+    index('seals_by_company').on(table.companyId, table.id),
+    index('seals_by_employee').on(table.employeeId),
+  ],
 );
 
 const sealKey = () =>

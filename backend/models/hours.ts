@@ -130,6 +130,9 @@ export const settledDays = pgTable(
     index('settled_days_incomplete')
       .on(table.employeeId, table.date)
       .where(sql`incomplete`),
+    index('settled_days_in_doubt')
+      .on(table.companyId, table.date, table.incomplete, table.inverted, table.absent)
+      .where(sql`incomplete or inverted or absent`),
     index('settled_days_deducted')
       .on(table.employeeId, table.date)
       .where(sql`payroll_absence_min > 0`),

@@ -89,7 +89,9 @@ export const punches = pgTable(
     check('punches_chained', sql`(sequence is null) = (source = 'clock')`),
     index('punches_in_doubt')
       .on(table.companyId, table.employeeId, table.at)
-      .where(sql`'offline' = any(events) or 'clock_drift' = any(events)`),
+      .where(
+        sql`'offline' = any(events) or 'clock_drift' = any(events) or 'mocked_position' = any(events) or 'off_site' = any(events)`,
+      ),
   ],
 );
 
