@@ -1,7 +1,6 @@
 import type { RefusedMail } from '@prumo/core/contracts/mail';
-import { eq, sql, type SQLWrapper } from 'drizzle-orm';
+import { eq, type SQLWrapper } from 'drizzle-orm';
 import { refusedAddresses } from '../models/mail';
-import { builtOnce } from './built-once';
 import type { Queryable } from './database';
 import { subquery } from './subquery';
 
@@ -11,11 +10,8 @@ export const noteRefusal = (db: Queryable, address: string, refusedAt: Date) =>
     .values({ address, refusedAt })
     .onConflictDoUpdate({ target: refusedAddresses.address, set: { refusedAt } });
 
-const deleteRefusal = builtOnce((db) =>
-  db.delete(refusedAddresses).where(eq(refusedAddresses.address, sql.placeholder('address'))),
-);
-
-export const clearRefusal = (db: Queryable, address: string) => deleteRefusal(db, { address });
+export const clearRefusal = (db: Queryable, address: string) =>
+  db.delete(refusedAddresses).where(eq(refusedAddresses.address, address));
 
 /** Null unless the last mail was refused. A newer invite is still on its way, so it hides the refusal. */
 export const refusedMailTo = (address: SQLWrapper, invitedAt: SQLWrapper | null = null) =>

@@ -8,6 +8,8 @@ export interface Recipient {
   name: string;
   email: string;
   language: Language;
+  /** False saves looking for a refusal to clear. */
+  wasRefused?: boolean;
 }
 
 /** A mail's content as plain text. All of it is escaped on the way into HTML. */
@@ -59,5 +61,5 @@ export async function sendLetter(context: Context, to: Recipient, letter: Letter
     attachments,
   });
   if (outcome === 'refused') await noteRefusal(db, to.email, new Date(clock.now()));
-  else await clearRefusal(db, to.email);
+  else if (to.wasRefused !== false) await clearRefusal(db, to.email);
 }

@@ -14,9 +14,10 @@ export interface FileStore {
 export const createDiskFileStore = (directory: string): FileStore => ({
   async put(key, content) {
     const path = join(directory, key);
-    await mkdir(dirname(path), { recursive: true, mode: 0o700 });
     // The device deletes its copy once we answer, so the bytes must be on disk by then.
-    await writeFile(path, content, { mode: 0o600, flush: true });
+    const write = () => writeFile(path, content, { mode: 0o600, flush: true });
+    const makeFolder = () => mkdir(dirname(path), { recursive: true, mode: 0o700 });
+    await write().catch(() => makeFolder().then(write));
   },
   get: (key) => readFile(join(directory, key)),
   has: (key) => Promise.resolve(existsSync(join(directory, key))),

@@ -6,7 +6,7 @@ import * as pki from 'pkijs';
 
 export interface Signer {
   certificate: CertificateFacts;
-  /** No signature is longer. A PDF must leave room for one before it is signed. */
+  /** Of a PDF's signature, which needs its room before it is made. */
   signatureBytes: number;
   /**
    * A detached CAdES signature of the content that has this SHA-256. A `.p7s` takes `signedAt`; a
@@ -34,8 +34,7 @@ const oids = {
   policyUri: '1.2.840.113549.1.9.16.5.1',
 };
 
-/** Beside the certificates: the attributes, the issuer's name twice and an RSA value of 4,096 bits. */
-const ENVELOPE_BYTES = 2560;
+const signOffThread = promisify(sign);
 
 const oid = (value: string) => new asn1.ObjectIdentifier({ value });
 const octets = (valueHex: Buffer) => new asn1.OctetString({ valueHex });
@@ -64,6 +63,7 @@ const encoded = {
   digestAlgorithms: derOf(set(sequence(oid(oids.sha256)))),
   detachedContent: derOf(sequence(oid(oids.data))),
   contentType: attribute(oids.contentType, oid(oids.data)),
+  messageDigestType: derOf(oid(oids.messageDigest)),
   signedDataType: derOf(oid(oids.signedData)),
 };
 
@@ -105,7 +105,7 @@ function certificateIdOf(certificate: X509Certificate) {
 function signedAttributes(signingCertificate: Buffer, digest: Buffer, signedAt?: Date) {
   const attributes = [
     encoded.contentType,
-    attribute(oids.messageDigest, octets(digest)),
+    wrap('sequence', encoded.messageDigestType, wrap('set', derOf(octets(digest)))),
     signingCertificate,
     ...(signedAt
       ? [attribute(oids.signingTime, new asn1.UTCTime({ valueDate: signedAt })), basicPolicy]
@@ -135,31 +135,44 @@ export function createCadesSigner({ privateKey, certificate, issuers }: SigningK
   const { issuer, serialNumber } = parse(certificate);
   const signerId = derOf(sequence(issuer.toSchema(), serialNumber));
 
+  /** RFC 5652's `SignerInfo`, within its `SignedData`, within a `ContentInfo`. */
+  function envelopeOf(attributes: Buffer[], signature: Buffer) {
+    const signerInfo = wrap(
+      'sequence',
+      encoded.version1,
+      signerId,
+      encoded.sha256,
+      wrap('field0', ...attributes),
+      encoded.sha256WithRsa,
+      derOf(octets(signature)),
+    );
+    const signedData = wrap(
+      'sequence',
+      encoded.version1,
+      encoded.digestAlgorithms,
+      encoded.detachedContent,
+      certificates,
+      wrap('set', signerInfo),
+    );
+    return wrap('sequence', encoded.signedDataType, wrap('field0', signedData));
+  }
+
+  // With RSA, each is as long as any other.
+  const anyDigest = hash('sha256', '', 'buffer');
+  const sample = envelopeOf(
+    signedAttributes(signingCertificate, anyDigest),
+    sign('sha256', anyDigest, privateKey),
+  );
+
   return {
     certificate: factsOf(certificate),
-    signatureBytes: ENVELOPE_BYTES + certificates.length,
-    // RFC 5652's `SignerInfo`, within its `SignedData`, within a `ContentInfo`.
+    signatureBytes: sample.length,
     async sign(digest, signedAt) {
       const attributes = signedAttributes(signingCertificate, digest, signedAt);
-      const signature = await promisify(sign)('sha256', wrap('set', ...attributes), privateKey);
-      const signerInfo = wrap(
-        'sequence',
-        encoded.version1,
-        signerId,
-        encoded.sha256,
-        wrap('field0', ...attributes),
-        encoded.sha256WithRsa,
-        derOf(octets(signature)),
+      return envelopeOf(
+        attributes,
+        await signOffThread('sha256', wrap('set', ...attributes), privateKey),
       );
-      const signedData = wrap(
-        'sequence',
-        encoded.version1,
-        encoded.digestAlgorithms,
-        encoded.detachedContent,
-        certificates,
-        wrap('set', signerInfo),
-      );
-      return wrap('sequence', encoded.signedDataType, wrap('field0', signedData));
     },
   };
 }

@@ -3,6 +3,7 @@ import { Refusal } from '@prumo/core/contracts/refusal';
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 import type { files } from '../../models/files';
+import { bareJpegOf } from './bare-jpeg';
 import { shrink, shrinkInOwnProcess } from './shrink';
 
 interface Rendition {
@@ -34,10 +35,34 @@ function fitsInMemory(picture: Metadata) {
   return !picture.isProgressive || decodedBytes <= MAX_DECODED_BYTES;
 }
 
+/** Twice what our own encoding takes for a grainy picture. */
+const MOST_BYTES_A_PIXEL = 0.5;
+
+/** As the app's photos are. Encoding one again would more than double its cost, and only blur it. */
+const isFitToKeep = (content: Buffer, picture: Metadata, longestSide: number) =>
+  picture.format === 'jpeg' &&
+  picture.chromaSubsampling === '4:2:0' &&
+  (picture.orientation ?? 1) === 1 &&
+  Math.max(picture.width, picture.height) <= longestSide &&
+  content.length <= picture.width * picture.height * MOST_BYTES_A_PIXEL;
+
+/** Its mean colour is the cheapest thing that needs all of it. */
+const decodesCleanly = (jpeg: Buffer) =>
+  sharp(jpeg, { failOn: 'warning' })
+    .resize(1, 1, { fit: 'fill' })
+    .raw()
+    .toBuffer()
+    .then(Boolean, () => false);
+
+async function keepOrShrink(content: Buffer, picture: Metadata, longestSide: number) {
+  const bare = isFitToKeep(content, picture, longestSide) && bareJpegOf(content);
+  return bare && (await decodesCleanly(bare)) ? bare : shrink(content, longestSide);
+}
+
 function shrinkInTurn(content: Buffer, picture: Metadata, longestSide: number) {
   if (!fitsInMemory(picture)) throw new Refusal('picture_too_heavy', { field: 'file' });
   return picture.width * picture.height <= MAX_ORDINARY_PIXELS
-    ? queues.ordinary(shrink, content, longestSide)
+    ? queues.ordinary(keepOrShrink, content, picture, longestSide)
     : queues.large(picture.isProgressive ? shrinkInOwnProcess : shrink, content, longestSide);
 }
 

@@ -8,6 +8,8 @@ import { companies } from '../../models/company';
 import { annulments, ledgerRecords, punches } from '../../models/ledger';
 import { employees } from '../../models/employees';
 import type { Context } from '../context';
+import type { Recipient } from '../../plumbing/mail/letter';
+import { employeeRecipient } from '../../plumbing/mail/recipients';
 import { activeSigner } from '../../plumbing/signing/active-signer';
 import { checkCodeOf } from './check-code';
 
@@ -25,6 +27,7 @@ export const wasPrintedWith = (fiscalHash: string) =>
 
 export interface LoadedReceipt extends Receipt {
   employeeId: string;
+  recipient: Recipient | null;
   annulledAt: string | null;
   /** The QR codes and hashes of every receipt that was ever issued for the punch. */
   checkCodes: string[];
@@ -46,6 +49,7 @@ export const selectReceipts = (db: Queryable, which: SQL | undefined) =>
       employerNow: employerColumns,
       employeeThen: lastRecordBeforePunch<Receipt['employee']>(sql`= ${punches.employeeId}::text`),
       employeeNow: { name: employees.name, cpf: employees.cpf },
+      recipient: employeeRecipient,
     })
     .from(punches)
     .innerJoin(companies, eq(companies.id, punches.companyId))
@@ -62,9 +66,9 @@ export const receiptsOf = (context: Context, rows: Awaited<ReturnType<typeof sel
     const checkCode = checkCodeOf(context, punch);
     const at = punch.at.getTime();
     return {
-      ...punch,
       employer: employerThen ?? employerNow,
       employee: employeeThen ?? employeeNow,
+      ...punch,
       at: punch.at.toISOString(),
       date: localDateOf(at, zone),
       time: localTimeWithSecondsOf(at, zone),

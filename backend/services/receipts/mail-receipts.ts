@@ -1,51 +1,50 @@
-import { and, eq, notExists, sql } from 'drizzle-orm';
-import { builtOnce } from '../../data/built-once';
+import { eq } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array/chunk';
+import pLimit from 'p-limit';
 import { punches } from '../../models/ledger';
-import { receiptMails } from '../../models/receipts';
 import { limitPerKey } from '../../plumbing/limit-per-key';
 import { sendLetter } from '../../plumbing/mail/letter';
-import { findRecipients } from '../../plumbing/mail/recipients';
 import type { Context } from '../context';
 import { listener } from '../events';
 import { enqueue, type Job } from '../job-queue';
 import { receiptLetter } from './letter';
-import { loadReceipts, receiptsOf, selectReceipts, type LoadedReceipt } from './load';
+import { loadReceipts, type LoadedReceipt } from './load';
+import { mailedReceiptNoter, unmailedReceiptLoader } from './mailed';
+
+/** So few that the jobs in hand end before a stopping process is killed, even with a slow SMTP server. */
+const RECEIPTS_A_JOB = 5;
+
+/** Enough to keep the SMTP connections busy. Other mail would wait behind any more. */
+const inTurn = pLimit(16);
 
 /** Says whether there was such a punch, and someone to mail it to. */
-async function mailReceipt(context: Context, [receipt]: LoadedReceipt[]) {
-  const recipient = receipt && (await recipientOf(context, receipt));
-  if (!recipient) return false;
+async function mailReceipt(context: Context, receipt: LoadedReceipt | undefined) {
+  if (!receipt?.recipient) return false;
+  const { recipient } = receipt;
   await sendLetter(context, recipient, await receiptLetter(context, receipt, recipient));
   return true;
-}
-
-const askedId = sql.placeholder('punchId');
-
-const selectUnmailed = builtOnce((db) => {
-  const mailed = db.select().from(receiptMails).where(eq(receiptMails.punchId, askedId));
-  return selectReceipts(db, and(eq(punches.id, askedId), notExists(mailed)));
-});
-
-const noteMailed = builtOnce((db) =>
-  db.insert(receiptMails).values({ punchId: askedId }).onConflictDoNothing(),
-);
-
-async function mailOnce(context: Context, punchId: string) {
-  const unmailed = receiptsOf(context, await selectUnmailed(context.db, { punchId }));
-  if (await mailReceipt(context, unmailed)) await noteMailed(context.db, { punchId });
 }
 
 /** A batch that was split twice gives two jobs for each punch, side by side. */
 const sendersOfOnePunch = limitPerKey(1);
 
-/** A batch is split, so that its mails go out together and each is tried again by itself. */
+const mailOnce = (context: Context, punchId: string) =>
+  sendersOfOnePunch(punchId, async () => {
+    const unmailed = await unmailedReceiptLoader(context)(punchId);
+    if (await inTurn(mailReceipt, context, unmailed)) await mailedReceiptNoter(context)(punchId);
+  });
+
+/** One mail's failure holds up no other, and the next try passes over those that went. */
 export const mailReceipts: Job<{ punchIds: string[] }> = listener(
   'mail-receipts',
-  (context, { punchIds }) => {
-    const [only, ...others] = punchIds;
-    if (only && others.length === 0) return sendersOfOnePunch(only, () => mailOnce(context, only));
-    const singles = punchIds.map((id) => ({ punchIds: [id] }));
-    return enqueue(context.db, mailReceipts, singles);
+  async (context, { punchIds }) => {
+    if (punchIds.length > RECEIPTS_A_JOB) {
+      const parts = chunk(punchIds, RECEIPTS_A_JOB).map((part) => ({ punchIds: part }));
+      return enqueue(context.db, mailReceipts, parts);
+    }
+    const mails = punchIds.map((punchId) => mailOnce(context, punchId));
+    await Promise.allSettled(mails);
+    await Promise.all(mails);
   },
 );
 
@@ -53,9 +52,7 @@ export const mailReceipts: Job<{ punchIds: string[] }> = listener(
 export const mailReceiptCopy: Job<{ punchId: string }> = {
   name: 'mail-receipt-copy',
   async run(context, { punchId }) {
-    await mailReceipt(context, await loadReceipts(context, eq(punches.id, punchId)));
+    const [receipt] = await loadReceipts(context, eq(punches.id, punchId));
+    await mailReceipt(context, receipt);
   },
 };
-
-export const recipientOf = async ({ db }: Context, { employeeId }: { employeeId: string }) =>
-  (await findRecipients(db, [employeeId])).get(employeeId);

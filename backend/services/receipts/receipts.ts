@@ -12,7 +12,7 @@ import { punchInReach } from '../punches/read';
 import { sameSecret } from '../secrets';
 import { punchIdIn } from './check-code';
 import { loadReceipts, wasPrintedWith } from './load';
-import { mailReceiptCopy, recipientOf } from './mail-receipts';
+import { mailReceiptCopy } from './mail-receipts';
 import { receiptFile } from './receipt-file';
 
 const copiesOfOneReceipt = attemptLimit('receipt copy', 5, 60);
@@ -30,18 +30,17 @@ async function reachReceipt(context: Context, actor: Actor, punchId: string) {
 
 export async function readReceipt(context: Context, actor: Actor, punchId: string) {
   const receipt = await reachReceipt(context, actor, punchId);
-  return { ...receipt, canMail: (await recipientOf(context, receipt)) !== undefined };
+  return { ...receipt, canMail: receipt.recipient !== null };
 }
 
 export const readReceiptFile = async (context: Context, actor: Actor, punchId: string) =>
   receiptFile(context, await reachReceipt(context, actor, punchId));
 
 export async function requestReceiptCopy(context: Context, actor: Actor, punchId: string) {
-  const receipt = await reachReceipt(context, actor, punchId);
-  const recipient = await recipientOf(context, receipt);
+  const { recipient, employeeId } = await reachReceipt(context, actor, punchId);
   if (!recipient) throw new Refusal('receipt_has_no_address');
   await copiesOfOneReceipt.count(context, punchId);
-  await copiesForOnePerson.count(context, receipt.employeeId);
+  await copiesForOnePerson.count(context, employeeId);
   await enqueue(context.db, mailReceiptCopy, [{ punchId }]);
   return { email: recipient.email };
 }

@@ -31,22 +31,49 @@ test('a punch shows no photo until it arrives, and then a link that expires', as
   expect((await fetch(punch.photoUrl)).status).toBe(403);
 });
 
-test('a photo is stored upright, without its metadata or anything appended to it', async () => {
+async function asStored(photo) {
   const { client } = await company.addUser();
-  const tagged = await sharp(portrait)
-    .resize(300, 200)
-    .withMetadata({ orientation: 6 })
-    .withExifMerge({ IFD0: { Artist: 'a secret' } })
-    .jpeg()
-    .toBuffer();
-  const { id } = await client.post(
-    '/files',
-    formWith(Buffer.concat([tagged, Buffer.from('a secret')])),
-  );
+  const { id } = await client.post('/files', formWith(photo));
   const punch = await client.post('/punches', phonePunch(server, { photoFileId: id }));
-  const stored = Buffer.from(await (await fetch(punch.photoUrl)).arrayBuffer());
-  expect([tagged.includes('a secret'), stored.includes('a secret')]).toEqual([true, false]);
-  expect(await sharp(stored).metadata()).toMatchObject({ width: 200, height: 300 });
+  return Buffer.from(await (await fetch(punch.photoUrl)).arrayBuffer());
+}
+
+/** In its EXIF, its XMP and a comment, and after its end. */
+async function withSecrets(orientation, options) {
+  const jpeg = await sharp(portrait)
+    .resize(300, 200)
+    .withMetadata({ orientation })
+    .withExifMerge({ IFD0: { Artist: 'a secret' } })
+    .withXmp('<x:xmpmeta xmlns:x="adobe:ns:meta/">a secret</x:xmpmeta>')
+    .jpeg(options)
+    .toBuffer();
+  const comment = Buffer.from('\xff\xfe\0\x0aa secret', 'latin1');
+  return Buffer.concat([jpeg.subarray(0, 2), comment, jpeg.subarray(2), comment, jpeg]);
+}
+
+test.each([
+  ['an upright photo', 1, {}, 300],
+  ['a photo on its side', 6, {}, 200],
+  ['a progressive photo', 1, { progressive: true }, 300],
+])(
+  '%s is stored upright, without its metadata or anything appended',
+  async (_name, orientation, options, width) => {
+    const stored = await asStored(await withSecrets(orientation, options));
+    expect(stored.includes('a secret')).toBe(false);
+    const { exif, xmp, icc, ...picture } = await sharp(stored).metadata();
+    expect([exif ?? xmp ?? icc, picture.width]).toEqual([undefined, width]);
+  },
+);
+
+test('a photo like the app’s keeps its very pixels, but other bytes under a photo’s header are not kept', async () => {
+  const photo = await withSecrets(1);
+  const pixelsOf = (jpeg) => sharp(jpeg, { ignoreIcc: true }).raw().toBuffer();
+  expect((await pixelsOf(await asStored(photo))).equals(await pixelsOf(photo))).toBe(true);
+
+  const plain = await sharp(portrait).jpeg().toBuffer();
+  const header = plain.subarray(0, plain.indexOf('ffda', 0, 'hex') + 14);
+  const impostor = Buffer.concat([header, Buffer.from('a secret'), plain.subarray(-2)]);
+  expect((await asStored(impostor)).includes('a secret')).toBe(false);
 });
 
 test('naming a colleague’s file neither shows it nor replaces it', async () => {
@@ -70,6 +97,7 @@ test.each([
     'not_an_image',
   ],
   ['a PDF as a photo', '%PDF-1.7', 'not_an_image'],
+  ['half a picture', portrait.subarray(0, portrait.length / 2), 'not_an_image'],
   ['an empty file', '', 'not_an_image'],
   ['a file over 10 MB', Buffer.alloc(10 * 1024 * 1024 + 1), 'file_too_large'],
   ['a file far over 10 MB', Buffer.alloc(30 * 1024 * 1024), 'file_too_large'],
