@@ -72,7 +72,7 @@ export const screenTitles = defineTexts('screen-titles', {
   HolidayEditor: { pt: 'Feriado', en: 'Holiday' },
   Vacations: { pt: 'Férias', en: 'Vacations' },
   MyVacations: { pt: 'Minhas férias', en: 'My vacations' },
-  VacationRequest: { pt: 'Pedir férias', en: 'Ask for a vacation' },
+  VacationRequest: { pt: 'Solicitar férias', en: 'Ask for a vacation' },
   PersonVacations: { pt: 'Férias do colaborador', en: 'A person’s vacations' },
   Notices: { pt: 'Avisos', en: 'Notices' },
   VacationEditor: { pt: 'Período de férias', en: 'Vacation' },

@@ -36,7 +36,7 @@ test('from the overtime report to a payroll file in a layout of one’s own', as
   await button(page, 'Continue').click();
   await expect(shown(page, 'needs the company’s code')).toBeVisible();
   await button(page, 'Edit the codes').first().click();
-  await field(page, 'Company code').fill('9');
+  await field(page, 'Company’s payroll code').fill('9');
   await button(page, 'Save').click();
   await expect(shown(page, '100000000002202703000000150110000001500000000009')).toBeVisible();
 

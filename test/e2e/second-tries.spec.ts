@@ -89,9 +89,9 @@ test('an editor opens on fresh data, and never undoes a colleague’s change', a
   await expect(button(page, 'Edit the codes').first()).toBeVisible();
   await admin.patch('/payroll/settings', { companyCode: '77' });
   await button(page, 'Edit the codes').first().click();
-  await expect(field(page, 'Company code')).toHaveValue('77');
+  await expect(field(page, 'Company’s payroll code')).toHaveValue('77');
 
-  await fillIn(page, { 'Company code': '78', 'Overtime 50%': '501' });
+  await fillIn(page, { 'Company’s payroll code': '78', 'Overtime 50%': '501' });
   await colleagueSets('overtime50', '502');
   await button(page, 'Save').click();
   await expect(shown(page, 'someone else changed this')).toBeVisible();

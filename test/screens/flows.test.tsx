@@ -20,7 +20,7 @@ async function tapTag(id) {
     return act(async () => NfcManager.setEventListener.mock.lastCall[1]({ id }));
   }
   NfcManager.getTag.mockResolvedValue({ id });
-  return press('Read an NFC badge');
+  return press('Read an NFC tag');
 }
 
 test('an employee reaches the mirror by the drawer, and a receipt by its link to share it', async () => {

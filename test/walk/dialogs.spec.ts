@@ -27,7 +27,7 @@ async function aboutHours({ page, server, walk, say }) {
   await walk.inspectDialog('end-leave', say('End early', 'Encerrar antes'));
   await walk.inspectDialog(
     'change-plan',
-    say('Change the planned hours', 'Mudar a jornada prevista'),
+    say('Change the planned hours', 'Alterar a jornada prevista'),
   );
   await walk.open('/requests');
   await walk.inspectDialog('cancel-request', say('Cancel request', 'Cancelar solicitação'));
@@ -73,7 +73,7 @@ async function aboutRecords({ page, server, walk, say }) {
   await walk.open('/employees');
   await page.getByRole('checkbox', { name: say('Select everyone', 'Selecionar todos') }).click();
   await walk.inspect('selection');
-  await walk.inspectDialog('move', say('Move', 'Transferir'));
+  await walk.inspectDialog('move', say('Move', 'Remanejar'));
   await walk.inspectDialog('codes', say('Codes', 'Códigos'));
   await walk.open(`/vacations/of/${ana.id}`);
   await walk.inspectDialog(
@@ -113,7 +113,7 @@ async function aboutRecords({ page, server, walk, say }) {
     say('Add national holidays', 'Incluir os nacionais'),
   );
   await walk.open('/company');
-  await walk.inspectDialog('invite-admin', say('Invite an outsider', 'Convidar alguém de fora'));
+  await walk.inspectDialog('invite-admin', say('Invite an outsider', 'Convidar usuário externo'));
   await walk.inspectDialog('new-key', say('New key', 'Nova chave'));
   await walk.open('/deputies');
   await walk.inspectDialog('name-deputy', say('Name a deputy', 'Nomear substituto'));

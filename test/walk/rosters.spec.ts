@@ -74,13 +74,13 @@ for (const look of extremeLooks) {
       await walk.open(`/days/${people[0].id}/2027-04-11`);
       await walk.inspectDialog(
         'rest-day-work',
-        say('Change the planned hours', 'Mudar a jornada prevista'),
+        say('Change the planned hours', 'Alterar a jornada prevista'),
       );
       await walk.open('/approvals');
       await walk.inspect('swap-to-approve');
       await walk.open('/my-schedule');
       await walk.inspect('swap-to-accept');
-      await walk.inspectDialog('ask', say('Ask for a day off or swap', 'Pedir folga ou troca'));
+      await walk.inspectDialog('ask', say('Ask for a day off or swap', 'Solicitar folga ou troca'));
       await walk.open('/shifts/edit');
       await page
         .getByRole('switch', { name: say('Rotating days off', 'Folgas em revezamento') })

@@ -23,7 +23,7 @@ export function signingLetter(language: Language, call: SigningCall) {
       link: { label: 'Abrir meu espelho', path },
     },
     en: {
-      subject: call.reminder ? 'Reminder: sign your timesheet' : 'Your timesheet is ready to sign',
+      subject: call.reminder ? 'Reminder: sign your mirror' : 'Your mirror is ready to sign',
       paragraphs: [
         `The period from ${from} to ${to} is closed. Check your hours and sign the closing.`,
         'If you disagree with anything, you can sign with a written objection.',

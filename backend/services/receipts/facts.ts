@@ -13,7 +13,7 @@ const wording = {
       nfc: 'Terminal, por crachá NFC',
       qr: 'Terminal, por QR code',
       registration: 'Terminal, por matrícula',
-      correction: 'Ajuste',
+      correction: 'Correção',
       clock: 'Relógio de ponto',
     },
     inpi: 'Registro do programa no INPI',
@@ -28,7 +28,7 @@ const wording = {
     method: 'Punch method',
     methods: {
       gps: 'App, with location',
-      nfc: 'Terminal, by NFC badge',
+      nfc: 'Terminal, by NFC tag',
       qr: 'Terminal, by QR code',
       registration: 'Terminal, by registration number',
       correction: 'Correction',

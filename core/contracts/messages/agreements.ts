@@ -10,8 +10,8 @@ export const agreementMessages = {
     en: 'This band would never apply: one below it already covers the same hours. Change its order or its start.',
   },
   bands_leave_hole: {
-    pt: 'Dias úteis, folgas, descansos semanais e feriados precisam de uma faixa que valha desde o primeiro minuto.',
-    en: 'Working days, days off, weekly rest days and holidays each need a band that starts at the first minute.',
+    pt: 'Dias de trabalho, dias livres, folgas semanais e feriados precisam de uma faixa que valha desde o primeiro minuto.',
+    en: 'Working days, free days, weekly rest days and holidays each need a band that starts at the first minute.',
   },
   band_banks_without_bank: {
     pt: 'Este acordo não usa banco de horas. Envie a faixa para a folha.',

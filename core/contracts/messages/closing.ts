@@ -23,7 +23,7 @@ export const closingMessages = {
   },
   exceptions_not_acknowledged: {
     status: 409,
-    pt: 'Confira as ocorrências do período ({count}) e confirme que está ciente.',
+    pt: 'Confira as pendências do período ({count}) e confirme que está ciente.',
     en: 'Review the period’s exceptions ({count}) and acknowledge them.',
   },
   own_incomplete_day: {

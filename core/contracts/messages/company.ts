@@ -77,7 +77,7 @@ export const companyMessages = {
   },
   team_in_use: {
     status: 409,
-    pt: 'Ainda há pessoas nesta equipe ({count}). Transfira-as antes de desativá-la.',
+    pt: 'Ainda há pessoas nesta equipe ({count}). Remaneje-as antes de desativá-la.',
     en: 'This team still has people in it ({count}). Move them before deactivating it.',
   },
   position_in_use: {

@@ -39,7 +39,7 @@ export const employeeMessages = {
     en: 'Tracking goes back {years} years at most. Use {earliest:date} or a later date.',
   },
   last_day_while_active: {
-    pt: 'O último dia só vale para quem é desativado.',
+    pt: 'O último dia só vale para quem é desligado.',
     en: 'A last day goes with deactivating the employee.',
   },
   last_day_required: { pt: 'Informe o último dia de trabalho.', en: 'Give the last day of work.' },

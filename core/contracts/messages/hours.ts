@@ -35,7 +35,7 @@ export const hoursMessages = {
     en: 'The bank of {name} has a payout, a cleared debt or a transfer after this month. Settle it in a later month.',
   },
   entry_over_debt: {
-    pt: 'Nessa data, as horas devidas no banco somam apenas {debt}.',
+    pt: 'Nessa data, o saldo devedor é de apenas {debt}.',
     en: 'On that date the debt in the bank is only {debt}.',
   },
   workday_not_adjacent: {

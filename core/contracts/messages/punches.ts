@@ -8,7 +8,7 @@ export const punchMessages = {
     en: 'A location is needed to punch.',
   },
   wrong_punch_method: {
-    pt: 'Este dispositivo não registra ponto por esse método.',
+    pt: 'Este aparelho não registra o ponto dessa forma.',
     en: 'This device cannot punch by that method.',
   },
   not_an_employee: {

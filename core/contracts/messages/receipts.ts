@@ -2,7 +2,7 @@ import type { Catalogue } from './catalogue';
 
 export const receiptMessages = {
   correction_has_no_receipt: {
-    pt: 'Uma marcação incluída por ajuste não tem comprovante. Ela aparece no espelho de ponto.',
+    pt: 'Uma marcação incluída por correção não tem comprovante. Ela aparece no espelho de ponto.',
     en: 'A punch added by a correction has no receipt. It shows in the mirror.',
   },
   clock_punch_has_no_receipt: {

@@ -8,7 +8,7 @@ export const treatmentMessages = {
   },
   day_has_request: {
     status: 409,
-    pt: 'Decida antes a solicitação pendente deste dia.',
+    pt: 'Analise antes a solicitação pendente deste dia.',
     en: 'Decide this day’s pending request first.',
   },
   day_needs_punch: {

@@ -3,7 +3,7 @@ import type { Catalogue } from './catalogue';
 export const vacationMessages = {
   vacation_overlap: {
     status: 409,
-    pt: 'Já há férias marcadas ou pedidas de {from:date} a {to:date}.',
+    pt: 'Já há férias programadas ou solicitadas de {from:date} a {to:date}.',
     en: 'This person already has a vacation from {from:date} to {to:date}.',
   },
   vacation_too_long: {

@@ -41,7 +41,7 @@ const kindNames: Record<PayKind, Record<Language, string>> = {
   night: { pt: 'Adicional noturno', en: 'Night hours' },
   absenceDays: { pt: 'Dias de falta', en: 'Absent days' },
   lateness: { pt: 'Atrasos e saídas', en: 'Lateness' },
-  lostRest: { pt: 'DSR perdido', en: 'Weeks with lost rest' },
+  lostRest: { pt: 'DSR descontado', en: 'Weeks with lost rest' },
   missingBreak: { pt: 'Intervalo suprimido', en: 'Missing break' },
   missingRest: { pt: 'Interjornada suprimida', en: 'Missing rest' },
   onCall: { pt: 'Sobreaviso', en: 'On call' },

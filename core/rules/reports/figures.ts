@@ -40,7 +40,7 @@ export const figures = {
   nightMin: figure('minutes', 'Horas noturnas', 'Night hours'),
 
   absenceMin: figure('minutes', 'Horas de falta', 'Hours absent'),
-  excusedDays: figure('count', 'Dias com abono', 'Days with an excuse'),
+  excusedDays: figure('count', 'Dias com abono', 'Days excused'),
   excusedMin: figure('minutes', 'Horas abonadas', 'Hours excused'),
   bankLeaveMin: figure('minutes', 'Folgas do banco', 'Time off from the bank'),
   vacationDays: figure('count', 'Dias de férias', 'Vacation days'),

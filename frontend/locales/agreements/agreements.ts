@@ -16,7 +16,7 @@ export const agreementTexts = defineTexts('agreements', {
   people_other: { pt: '{{count}} pessoas', en: '{{count}} people' },
   changesOn: { pt: 'Muda em {{date}}', en: 'Changes on {{date}}' },
   covers_zero: {
-    pt: 'Ainda não vale para ninguém. Em Colaboradores, marque as pessoas e use Transferir.',
+    pt: 'Ainda não vale para ninguém. Em Colaboradores, selecione as pessoas e use Remanejar.',
     en: 'It covers nobody yet. In Employees, tick the people and choose Move.',
   },
   covers_one: { pt: 'Vale para 1 pessoa.', en: 'It covers 1 person.' },
@@ -28,7 +28,7 @@ export const agreementTexts = defineTexts('agreements', {
     en: 'Signed late? Give the date that it goes back to: you see the closed months’ differences before saving.',
   },
 
-  preset: { pt: 'Começar de', en: 'Start from' },
+  preset: { pt: 'Modelo inicial', en: 'Start from' },
   noPreset: { pt: 'Parâmetros da empresa', en: 'Company parameters' },
   'preset.none': { pt: 'Muda só o que você editar.', en: 'Only what you edit differs.' },
   'preset.clt': {
@@ -36,11 +36,11 @@ export const agreementTexts = defineTexts('agreements', {
     en: 'The law’s rules, whatever the parameters say.',
   },
   'preset.rural_crops': {
-    pt: 'Noite das 21:00 às 05:00, sem hora reduzida.',
+    pt: 'Horário noturno das 21:00 às 05:00, sem hora reduzida.',
     en: 'A night of 21:00 to 05:00, with no reduced hour.',
   },
   'preset.rural_livestock': {
-    pt: 'Noite das 20:00 às 04:00, sem hora reduzida.',
+    pt: 'Horário noturno das 20:00 às 04:00, sem hora reduzida.',
     en: 'A night of 20:00 to 04:00, with no reduced hour.',
   },
   'preset.tiered': {
@@ -56,7 +56,7 @@ export const agreementTexts = defineTexts('agreements', {
   },
   'example.overtime': { pt: 'Dia com horas extras', en: 'A day with overtime' },
   'example.late': { pt: 'Chegada com atraso', en: 'A late arrival' },
-  'example.night': { pt: 'Turno da noite', en: 'A night shift' },
+  'example.night': { pt: 'Jornada noturna', en: 'A night shift' },
   'example.saturday': { pt: 'Trabalho no sábado', en: 'Work on a Saturday' },
   'example.sunday': { pt: 'Trabalho no domingo', en: 'Work on a Sunday' },
   'example.holiday': { pt: 'Trabalho em feriado', en: 'Work on a holiday' },

@@ -66,23 +66,23 @@ export const sentenceTexts = defineTexts('rule-sentences', {
     en: 'Absences and lateness are deducted from pay.',
   },
   'night.true': {
-    pt: 'A noite vai das {{start}} às {{end}}, e cada 52 min 30 s contam como uma hora.',
+    pt: 'O horário noturno vai das {{start}} às {{end}}, e cada 52 min 30 s contam como uma hora.',
     en: 'The night runs from {{start}} to {{end}}, and each 52 min 30 s count as an hour.',
   },
   'night.false': {
-    pt: 'A noite vai das {{start}} às {{end}}, com horas de 60 minutos.',
+    pt: 'O horário noturno vai das {{start}} às {{end}}, com horas de 60 minutos.',
     en: 'The night runs from {{start}} to {{end}}, in hours of 60 minutes.',
   },
   'nightRunsOn.never': {
-    pt: 'As horas depois do fim da noite nunca são noturnas.',
+    pt: 'O horário noturno não se prorroga: as horas seguintes são diurnas.',
     en: 'Hours after the night ends are never night hours.',
   },
   'nightRunsOn.mostly': {
-    pt: 'Para quem trabalhou mais de metade da noite, as horas seguintes também são noturnas.',
+    pt: 'Para quem trabalhou mais da metade do horário noturno, as horas seguintes também são noturnas.',
     en: 'After over half of the night is worked, the hours that follow are night hours too.',
   },
   'nightRunsOn.whole': {
-    pt: 'Para quem trabalhou a noite inteira, as horas seguintes também são noturnas.',
+    pt: 'Para quem cumpriu todo o horário noturno, as horas seguintes também são noturnas.',
     en: 'After the whole night is worked, the hours that follow are night hours too.',
   },
   breakLength: {
@@ -107,15 +107,15 @@ export const sentenceTexts = defineTexts('rule-sentences', {
     en: 'Pauses of up to {{count}} min count as work.',
   },
   'restLostBy.nothing': {
-    pt: 'Faltas e atrasos não tiram o descanso semanal remunerado.',
+    pt: 'Faltas e atrasos não descontam o DSR.',
     en: 'Neither absence nor lateness costs the paid weekly rest.',
   },
   'restLostBy.absence': {
-    pt: 'Só a falta injustificada de dia inteiro, descontada em folha, tira o descanso semanal remunerado.',
+    pt: 'Só a falta injustificada de dia inteiro, descontada em folha, faz perder o DSR.',
     en: 'Only a whole unexcused day that is deducted from pay costs the paid weekly rest.',
   },
   'restLostBy.absence_or_lateness': {
-    pt: 'Faltas e atrasos injustificados, descontados em folha, tiram o descanso semanal remunerado.',
+    pt: 'Faltas e atrasos injustificados, descontados em folha, fazem perder o DSR.',
     en: 'Unexcused absence or lateness that is deducted from pay costs the paid weekly rest.',
   },
   'holidaySplits.true': {
@@ -127,11 +127,11 @@ export const sentenceTexts = defineTexts('rule-sentences', {
     en: 'A holiday covers the whole workday that starts on it.',
   },
   sundays_one: {
-    pt: 'Trabalhar dois domingos seguidos gera um aviso.',
+    pt: 'Trabalhar dois domingos seguidos gera um alerta.',
     en: 'Working two Sundays in a row raises a warning.',
   },
   sundays_other: {
-    pt: 'Trabalhar mais de {{count}} domingos seguidos gera um aviso.',
+    pt: 'Trabalhar mais de {{count}} domingos seguidos gera um alerta.',
     en: 'Working more than {{count}} Sundays in a row raises a warning.',
   },
   'photo.true': { pt: 'Cada marcação leva uma foto.', en: 'Each punch takes a photo.' },

@@ -86,7 +86,7 @@ export const sessionTexts = defineTexts('sessions', {
   endTitle: { pt: 'Desconectar {{name}}?', en: 'Disconnect {{name}}?' },
   endOthersTitle: { pt: 'Desconectar os outros aparelhos?', en: 'Disconnect the other devices?' },
   endText: {
-    pt: 'Pontos ainda não enviados ficam guardados no aparelho até você entrar nele de novo.',
+    pt: 'Marcações ainda não enviadas ficam guardadas no aparelho até você entrar nele de novo.',
     en: 'Punches not yet sent stay on a device until you sign in on it again.',
   },
 });

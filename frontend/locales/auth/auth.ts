@@ -22,7 +22,7 @@ export const authTexts = defineTexts('auth', {
   signInTitle: { pt: 'Entre na sua conta', en: 'Sign in to your account' },
   signIn: { pt: 'Entrar', en: 'Sign in' },
   expired: {
-    pt: 'Sua sessão terminou. Entre de novo: os pontos guardados neste aparelho serão enviados.',
+    pt: 'Sua sessão terminou. Entre de novo: as marcações guardadas neste aparelho serão enviadas.',
     en: 'Your session has ended. Sign in again: punches kept on this device will be sent.',
   },
   forgot: { pt: 'Esqueci a senha', en: 'I forgot my password' },

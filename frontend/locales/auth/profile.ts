@@ -20,7 +20,7 @@ export const profileTexts = defineTexts('profile', {
   passwordChanged: { pt: 'Senha alterada', en: 'Password changed' },
   ownData: { pt: 'Meus dados', en: 'My data' },
   ownDataHint: {
-    pt: 'Uma cópia de tudo o que a empresa guarda sobre você: cadastro, marcações, fotos, locais e solicitações.',
+    pt: 'Uma cópia de tudo o que a empresa guarda sobre você: cadastro, marcações, fotos, localizações e solicitações.',
     en: 'A copy of all that the company holds about you: your record, punches, photos, locations and requests.',
   },
   downloadOwnData: { pt: 'Baixar meus dados', en: 'Download my data' },

@@ -5,7 +5,7 @@ export const branchTexts = defineTexts('branches', {
   transferTitle: { pt: 'Transferir {{name}}', en: 'Transfer {{name}}' },
   confirm: { pt: 'Transferir', en: 'Transfer' },
   branch: { pt: 'Filial de destino', en: 'To the branch' },
-  date: { pt: 'Primeiro dia lá', en: 'First day there' },
+  date: { pt: 'Primeiro dia na filial', en: 'First day there' },
   noTeams: {
     pt: 'Esta filial ainda não tem equipes. Abra-a e crie uma antes de transferir.',
     en: 'This branch has no teams yet. Open it and add one before transferring.',
@@ -16,11 +16,11 @@ export const branchTexts = defineTexts('branches', {
   firstDay: { pt: 'Primeiro dia', en: 'First day' },
   hiredOn: { pt: 'Admissão mantida', en: 'Hiring date kept' },
   bankLeft: { pt: 'Fica no banco de horas', en: 'Left in the time bank' },
-  bank: { pt: 'Banco de horas levado', en: 'Time bank brought' },
-  due: { pt: 'Vencido, a pagar lá', en: 'Due, to be paid there' },
+  bank: { pt: 'Banco de horas transferido', en: 'Time bank brought' },
+  due: { pt: 'Vencido, a pagar no destino', en: 'Due, to be paid there' },
   nextExpiry: { pt: 'Próximo vencimento', en: 'Next expiry' },
   bankLater: {
-    pt: 'Este é o saldo de hoje. O banco vai no dia da transferência, como estiver então.',
+    pt: 'Este é o saldo de hoje. Será transferido o saldo que houver na data.',
     en: 'This is today’s balance. The bank moves on the day, as it stands then.',
   },
   agreementLost: {
@@ -28,15 +28,15 @@ export const branchTexts = defineTexts('branches', {
     en: 'The branch has no agreement “{{name}}”, so its parameters apply there.',
   },
   shiftLost: {
-    pt: 'Sem escala lá, não haverá horas previstas nem saldo diário.',
+    pt: 'Sem escala na filial, não haverá horas previstas nem saldo diário.',
     en: 'With no shift there, no hours are expected and no day has a balance.',
   },
   goes: {
     pt: 'Vão junto: login, perfil de acesso, cargo, crachá NFC, férias, afastamentos aprovados e os adicionais e vencimentos do banco.',
-    en: 'These go too: login, role, position, NFC badge, vacations, approved leave, and the bank’s rates and expiries.',
+    en: 'These go too: login, role, position, NFC tag, vacations, approved leave, and the bank’s rates and expiries.',
   },
   stays: {
-    pt: 'Refaça lá: PIN, QR code, locais próprios e equipes que lidera.',
+    pt: 'Cadastre de novo na filial: PIN, QR code, locais próprios e equipes que lidera.',
     en: 'Set again there: PIN, QR code, own sites and teams that they lead.',
   },
 

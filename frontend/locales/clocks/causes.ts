@@ -14,7 +14,7 @@ export const clockCauseTexts = defineTexts('clock-causes', {
     en: 'A date or time that does not exist',
   },
   'advice.impossible_date': {
-    pt: 'Se faltar uma marcação no espelho, inclua-a por ajuste.',
+    pt: 'Se faltar uma marcação no espelho, inclua-a com uma correção.',
     en: 'If a mirror lacks a punch, add it with a correction.',
   },
   'name.future_date': { pt: 'Data no futuro', en: 'Dated in the future' },
@@ -22,7 +22,7 @@ export const clockCauseTexts = defineTexts('clock-causes', {
     pt: 'Confira a data e a hora do relógio.',
     en: 'Check the clock’s date and time.',
   },
-  'name.too_old': { pt: 'Mais de 6 anos atrás', en: 'Over 6 years ago' },
+  'name.too_old': { pt: 'Data de mais de 6 anos', en: 'Over 6 years ago' },
   'advice.too_old': {
     pt: 'Se o relógio não é tão antigo, a data dele voltou por falta de bateria.',
     en: 'If the clock is not that old, a flat battery set its date back.',

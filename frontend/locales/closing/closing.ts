@@ -59,7 +59,7 @@ export const closingTexts = defineTexts('closing', {
   'view.absence': { pt: 'Faltas sem justificativa', en: 'Unexplained absences' },
   'view.mocked_punch': { pt: 'Localização simulada', en: 'Simulated location' },
   'view.drifted_punch': { pt: 'Relógio divergente', en: 'Clock drift' },
-  'view.offline_punch': { pt: 'Marcações offline', en: 'Offline punches' },
+  'view.offline_punch': { pt: 'Marcações sem conexão', en: 'Offline punches' },
   'view.silent_terminal': { pt: 'Terminais sem contato', en: 'Silent terminals' },
   'view.unread_clock': { pt: 'Relógios não lidos', en: 'Unread clocks' },
   'view.late_punch': { pt: 'Fora do fechamento', en: 'Left out of the closing' },
@@ -150,7 +150,7 @@ export const closingTexts = defineTexts('closing', {
     en: 'The hours of {{count}} people are frozen, and they are asked to sign. Only an admin can reopen.',
   },
   acknowledge: {
-    pt: 'Conferi estas ocorrências e aceito fechar assim',
+    pt: 'Conferi estas pendências e aceito fechar assim',
     en: 'I have checked these and accept closing with them',
   },
   acknowledgeHint: {
@@ -159,7 +159,7 @@ export const closingTexts = defineTexts('closing', {
   },
   confirmClose: { pt: 'Fechar período', en: 'Close period' },
   closed: { pt: 'Período fechado', en: 'Period closed' },
-  remind: { pt: 'Lembrar quem falta', en: 'Remind the rest' },
+  remind: { pt: 'Cobrar assinaturas', en: 'Remind the rest' },
   reminded_zero: {
     pt: 'Nenhum lembrete novo: cada pessoa recebe no máximo um por dia.',
     en: 'No new reminder: each person gets one a day at most.',

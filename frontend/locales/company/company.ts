@@ -64,7 +64,7 @@ export const companyTexts = defineTexts('company', {
     pt: 'Convide quem é de fora, como o contador. O perfil de um colaborador muda no cadastro dele.',
     en: 'Invite an outsider, such as your accountant. An employee’s role is set in their record.',
   },
-  inviteAdmin: { pt: 'Convidar alguém de fora', en: 'Invite an outsider' },
+  inviteAdmin: { pt: 'Convidar usuário externo', en: 'Invite an outsider' },
   'about.accountant': {
     pt: 'Consulta e exporta horas e folha. Não vê fotos, localizações nem documentos.',
     en: 'Reads and exports hours and payroll. Sees no photos, locations or documents.',
@@ -76,9 +76,9 @@ export const companyTexts = defineTexts('company', {
   you: { pt: 'Você', en: 'You' },
   invited: { pt: 'Convidado', en: 'Invited' },
   resend: { pt: 'Reenviar', en: 'Send again' },
-  'end.invited': { pt: 'Retirar', en: 'Withdraw' },
+  'end.invited': { pt: 'Revogar', en: 'Withdraw' },
   'end.invited.title': {
-    pt: 'Retirar o convite de {{name}}?',
+    pt: 'Revogar o convite de {{name}}?',
     en: 'Withdraw the invite to {{name}}?',
   },
   'end.invited.text': {

@@ -77,7 +77,7 @@ export const setupTexts = defineTexts('setup', {
   },
   'step.Shifts': { pt: 'Cadastre a primeira escala', en: 'Add the first shift' },
   'step.Shifts.why': {
-    pt: 'A escala diz quantas horas são esperadas em cada dia. Há modelos prontos, como 5x2 e 12x36.',
+    pt: 'A escala diz quantas horas são previstas em cada dia. Há modelos prontos, como 5x2 e 12x36.',
     en: 'A shift says how many hours are expected each day. There are presets, such as 5x2 and 12x36.',
   },
   'step.Shifts.action': { pt: 'Criar escala', en: 'Create a shift' },
@@ -87,7 +87,7 @@ export const setupTexts = defineTexts('setup', {
     en: 'Each team has its own managers and closes its own month. One is enough.',
   },
   'step.Teams.action': { pt: 'Criar equipe', en: 'Create a team' },
-  'step.Employees': { pt: 'Traga os colaboradores', en: 'Bring in your employees' },
+  'step.Employees': { pt: 'Cadastre os colaboradores', en: 'Bring in your employees' },
   'step.Employees.why': {
     pt: 'Quem tem e-mail recebe um convite. Para bater ponto também, inclua o seu nome.',
     en: 'Those with an e-mail get an invite. To punch too, add yourself.',

@@ -4,9 +4,9 @@ export const batchTexts = defineTexts('employee-batches', {
   selected_one: { pt: '{{number}} selecionado', en: '{{number}} selected' },
   selected_other: { pt: '{{number}} selecionados', en: '{{number}} selected' },
   clear: { pt: 'Limpar a seleção', en: 'Clear the selection' },
-  move: { pt: 'Transferir', en: 'Move' },
-  moveTitle_one: { pt: 'Transferir {{count}} pessoa', en: 'Move {{count}} person' },
-  moveTitle_other: { pt: 'Transferir {{count}} pessoas', en: 'Move {{count}} people' },
+  move: { pt: 'Remanejar', en: 'Move' },
+  moveTitle_one: { pt: 'Remanejar {{count}} pessoa', en: 'Move {{count}} person' },
+  moveTitle_other: { pt: 'Remanejar {{count}} pessoas', en: 'Move {{count}} people' },
   moveText: {
     pt: 'Escolha só o que muda. O resto fica como está para cada pessoa.',
     en: 'Choose only what changes. The rest stays as each person has it.',
@@ -17,8 +17,8 @@ export const batchTexts = defineTexts('employee-batches', {
     pt: 'Nada mudou: todos já estavam assim',
     en: 'Nothing changed: everyone already had that',
   },
-  moved_one: { pt: '{{count}} pessoa transferida', en: '{{count}} person moved' },
-  moved_other: { pt: '{{count}} pessoas transferidas', en: '{{count}} people moved' },
+  moved_one: { pt: '{{count}} pessoa remanejada', en: '{{count}} person moved' },
+  moved_other: { pt: '{{count}} pessoas remanejadas', en: '{{count}} people moved' },
   invite: { pt: 'Convidar', en: 'Invite' },
   inviteTitle: { pt: 'Enviar os convites?', en: 'Send the invites?' },
   inviteText: {

@@ -27,14 +27,14 @@ export const employeeTexts = defineTexts('employees', {
   },
   notGiven: { pt: 'Não informado', en: 'Not given' },
   regimeHint: {
-    pt: 'Sem banco de horas, e horas extras geram aviso.',
+    pt: 'Sem banco de horas, e horas extras geram alerta.',
     en: 'No time bank, and overtime raises a warning.',
   },
   work: { pt: 'Trabalho', en: 'Work' },
   hiredOn: { pt: 'Data de admissão', en: 'Hiring date' },
   trackedFrom: { pt: 'Início do controle', en: 'Track from' },
   trackedFromHint: {
-    pt: 'Em branco, vale o dia do primeiro ponto.',
+    pt: 'Em branco, vale o dia da primeira marcação.',
     en: 'If left blank, it is the day of the first punch.',
   },
   noShift: { pt: 'Sem escala', en: 'No shift' },
@@ -141,7 +141,7 @@ export const employeeTexts = defineTexts('employees', {
   leave: { pt: 'Desligar', en: 'Deactivate' },
   leaveTitle: { pt: 'Desligar {{name}}?', en: 'Deactivate {{name}}?' },
   leaveText: {
-    pt: 'Depois do último dia, nenhuma hora é esperada, e o crachá e o PIN deixam de funcionar. O histórico é mantido.',
+    pt: 'Depois do último dia, não há horas previstas, e o crachá e o PIN deixam de funcionar. O histórico é mantido.',
     en: 'After the last day no time is expected, and their badge and PIN stop working. Their history is kept.',
   },
   undoLeave: { pt: 'Reativar', en: 'Reactivate' },

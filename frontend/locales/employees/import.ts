@@ -65,7 +65,7 @@ export const importTexts = defineTexts('employee-import', {
   'answer.hours.example': { pt: '1,50 é uma hora e meia.', en: '1.50 is an hour and a half.' },
   'answer.minutes': { pt: 'Minutos', en: 'Minutes' },
   'answer.minutes.example': { pt: '90 é uma hora e meia.', en: '90 is an hour and a half.' },
-  effectiveFrom: { pt: 'Transferências valem a partir de', en: 'Moves apply from' },
+  effectiveFrom: { pt: 'Mudanças valem a partir de', en: 'Moves apply from' },
   effectiveFromHint: {
     pt: 'Antes de {{date}}, cada pessoa fica na equipe e na escala em que estava.',
     en: 'Before {{date}}, everyone stays in the team and on the shift that they had.',
@@ -96,11 +96,11 @@ export const importTexts = defineTexts('employee-import', {
     en: '{{count}} new positions: {{names}}',
   },
   shiftless_one: {
-    pt: '{{count}} pessoa fica sem escala, e sem horas previstas, até você lhe dar uma.',
+    pt: '{{count}} pessoa fica sem escala, e sem horas previstas, até você definir uma.',
     en: '{{count}} person has no shift, and no expected time, until you give them one.',
   },
   shiftless_other: {
-    pt: '{{count}} pessoas ficam sem escala, e sem horas previstas, até você lhes dar uma.',
+    pt: '{{count}} pessoas ficam sem escala, e sem horas previstas, até você definir uma.',
     en: '{{count}} people have no shift, and no expected time, until you give them one.',
   },
   fixRefused_one: {
@@ -128,7 +128,7 @@ export const importTexts = defineTexts('employee-import', {
   invited_one: { pt: '{{count}} convite sendo enviado.', en: '{{count}} invite being sent.' },
   invited_other: { pt: '{{count}} convites sendo enviados.', en: '{{count}} invites being sent.' },
   nextStep: {
-    pt: 'Na lista, selecione as pessoas para dar escala, convidar ou imprimir crachás e códigos de ativação.',
+    pt: 'Na lista, selecione as pessoas para definir a escala, convidar ou imprimir crachás e códigos de ativação.',
     en: 'On the list, select people to give them a shift, invite them, or print badges and activation codes.',
   },
   toEmployees: { pt: 'Ver colaboradores', en: 'See the employees' },

@@ -7,7 +7,7 @@ export const personPageTexts = defineTexts('person-page', {
   hired: { pt: 'Admissão', en: 'Hired' },
   tracked: { pt: 'Início do controle', en: 'Tracking starts' },
   'tracked.byPunch': {
-    pt: 'É o dia do primeiro ponto.',
+    pt: 'É o dia da primeira marcação.',
     en: 'It is the day of their first punch.',
   },
   'tracked.byRecord': { pt: 'Definido no cadastro.', en: 'Set on their record.' },

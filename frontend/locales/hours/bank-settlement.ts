@@ -2,7 +2,7 @@ import { defineTexts } from '../texts';
 
 export const settlementTexts = defineTexts('bank-settlement', {
   intro: {
-    pt: 'Pague de uma vez o que o banco deve, e decida o que fazer com as horas devidas.',
+    pt: 'Pague de uma vez os créditos do banco e decida o que fazer com os saldos devedores.',
     en: 'Pay what the bank owes in one step, and decide what becomes of debts.',
   },
   asOf: { pt: 'Saldos em {{date}}', en: 'Balances on {{date}}' },
@@ -15,10 +15,10 @@ export const settlementTexts = defineTexts('bank-settlement', {
   dueMin: { pt: 'Vencido', en: 'Overdue' },
   overCapMin: { pt: 'Acima do teto', en: 'Over the cap' },
   onLeavingMin: { pt: 'Na rescisão', en: 'On leaving' },
-  debtMin: { pt: 'Horas devidas', en: 'Debt' },
+  debtMin: { pt: 'Saldo devedor', en: 'Debt' },
   paidMin: { pt: 'A pagar', en: 'To pay' },
   leftMin: { pt: 'Saldo final', en: 'Balance after' },
-  hasLeft: { pt: 'Saiu da empresa', en: 'Has left' },
+  hasLeft: { pt: 'Desligado', en: 'Has left' },
   'obstacle.settled_later': {
     pt: 'Banco acertado ou transferido em mês posterior',
     en: 'Settled or transferred in a later month',
@@ -32,23 +32,23 @@ export const settlementTexts = defineTexts('bank-settlement', {
   includeAll: { pt: 'Incluir todos', en: 'Include everyone' },
   nothing: { pt: 'Nada a acertar', en: 'Nothing to settle' },
   'nothing.due': {
-    pt: 'Não há horas vencidas, acima do teto ou de quem saiu, nem horas devidas.',
+    pt: 'Não há horas vencidas, acima do teto ou de desligados, nem saldo devedor.',
     en: 'No hours are overdue, over the cap or a leaver’s, and there are no debts.',
   },
   'nothing.all': { pt: 'Todos os bancos estão zerados.', en: 'Every bank stands at zero.' },
 
   pay: { pt: 'O que pagar', en: 'What to pay' },
-  'pay.due': { pt: 'O que é devido', en: 'What is owed' },
+  'pay.due': { pt: 'Só o obrigatório', en: 'What is owed' },
   'pay.all': { pt: 'Todo o crédito', en: 'All credit' },
   'about.due': {
-    pt: 'Horas vencidas, acima do teto e todo o crédito de quem saiu.',
+    pt: 'Horas vencidas, acima do teto e todo o crédito dos desligados.',
     en: 'Hours that are overdue or over the cap, and all of a leaver’s credit.',
   },
   'about.all': {
     pt: 'Também as horas que ainda poderiam virar folga.',
     en: 'Also the hours that could still be taken off.',
   },
-  debts: { pt: 'O que fazer com as horas devidas', en: 'What to do with debts' },
+  debts: { pt: 'O que fazer com os saldos devedores', en: 'What to do with debts' },
   'debts.carry': { pt: 'Manter', en: 'Carry' },
   'debts.forgive': { pt: 'Perdoar', en: 'Forgive' },
   'debts.deduct': { pt: 'Descontar', en: 'Deduct' },
@@ -57,7 +57,7 @@ export const settlementTexts = defineTexts('bank-settlement', {
     en: 'They stay in the bank, to be made up later.',
   },
   'about.forgive': {
-    pt: 'São zeradas para todos os selecionados, sem desconto.',
+    pt: 'São zerados para todos os selecionados, sem desconto.',
     en: 'They are cleared for everyone ticked, with no deduction.',
   },
   'about.deduct': {
@@ -84,7 +84,7 @@ export const settlementTexts = defineTexts('bank-settlement', {
   undo: { pt: 'Desfazer', en: 'Undo' },
   undoTitle: { pt: 'Desfazer este acerto?', en: 'Undo this settlement?' },
   undoText: {
-    pt: 'Créditos e horas devidas voltam ao banco como estavam. Se você já baixou o arquivo da folha, baixe-o de novo.',
+    pt: 'Créditos e débitos voltam ao banco como estavam. Se você já baixou o arquivo da folha, baixe-o de novo.',
     en: 'Credits and debts return to the bank as they were. If you have downloaded the payroll file, download it again.',
   },
   undone: { pt: 'Acerto desfeito', en: 'Settlement undone' },

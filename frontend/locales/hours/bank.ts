@@ -3,13 +3,13 @@ import { defineTexts } from '../texts';
 
 export const bankTexts = defineTexts('bank', {
   intro: {
-    pt: 'Créditos e débitos de horas. Um débito usa primeiro o crédito mais antigo que puder.',
+    pt: 'Créditos e débitos de horas. Os débitos compensam primeiro os créditos mais antigos.',
     en: 'Credits and debits of hours. A debit uses the oldest credit that it may.',
   },
   registration: { pt: 'Matrícula {{registration}}', en: 'Registration {{registration}}' },
   balance: { pt: 'Saldo atual', en: 'Current balance' },
   off: {
-    pt: 'O banco de horas está desligado: extras e atrasos vão direto para a folha.',
+    pt: 'O banco de horas está desativado: extras, atrasos e faltas vão direto para a folha.',
     en: 'The time bank is off: overtime and deficits go straight to payroll.',
   },
   due: { pt: 'Horas vencidas: {{time}}', en: 'Hours due for payout: {{time}}' },
@@ -22,7 +22,7 @@ export const bankTexts = defineTexts('bank', {
   creditAt: { pt: 'Crédito a {{rate}}', en: 'Credit at {{rate}}' },
   restDayCreditAt: { pt: 'Feriados e folgas a {{rate}}', en: 'Holidays and rest days at {{rate}}' },
   dueCredit: { pt: 'Vencido, a pagar', en: 'Due for payout' },
-  debt: { pt: 'Horas devidas', en: 'Hours owed' },
+  debt: { pt: 'Saldo devedor', en: 'Hours owed' },
   restDayHint: {
     pt: 'O crédito de feriados e folgas só é usado por um dia inteiro de folga, nunca por atrasos ou faltas.',
     en: 'Holiday and rest-day credit is used only by a whole day off, never by lateness or absence.',
@@ -78,14 +78,14 @@ export const bankTexts = defineTexts('bank', {
     en: 'Takes hours out of the bank and sends them to payroll as overtime.',
   },
   'about.deduction': {
-    pt: 'Quita horas devidas e as envia à folha para desconto.',
+    pt: 'Quita o saldo devedor e o envia à folha para desconto.',
     en: 'Clears hours owed and sends them to payroll to be deducted.',
   },
   'about.forgiveness': {
-    pt: 'Quita horas devidas sem descontar nada.',
+    pt: 'Quita o saldo devedor sem descontar nada.',
     en: 'Clears hours owed, and deducts nothing.',
   },
-  owed: { pt: 'As horas devidas hoje somam {{time}}.', en: 'The debt today is {{time}}.' },
+  owed: { pt: 'O saldo devedor hoje é de {{time}}.', en: 'The debt today is {{time}}.' },
   'restDay.credit': { pt: 'Horas de feriado ou folga', en: 'Holiday or rest-day hours' },
   'restDay.debit': {
     pt: 'Pode usar crédito de feriados e folgas',

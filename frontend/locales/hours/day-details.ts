@@ -97,7 +97,7 @@ export const dayDetailTexts = defineTexts('day-details', {
     en: '{{night}} fell at night, which runs from {{nightStart}} to {{nightEnd}}.',
   },
   nightRanOn: {
-    pt: 'As horas que prorrogaram a noite também contam como noturnas.',
+    pt: 'As horas em prorrogação também contam como noturnas.',
     en: 'The hours that carried the night on count as night too.',
   },
   nightReduced: {
@@ -108,7 +108,7 @@ export const dayDetailTexts = defineTexts('day-details', {
 
   planned: { pt: 'Previsto', en: 'Planned' },
   actual: { pt: 'Marcado', en: 'Actual' },
-  distance: { pt: 'Diferença', en: 'Distance' },
+  distance: { pt: 'Diferença', en: 'Difference' },
   minutes: { pt: '{{minutes}} min', en: '{{minutes}} min' },
   breakByLength: {
     pt: 'No intervalo, só a duração é comparada.',
@@ -190,7 +190,7 @@ export const dayDetailTexts = defineTexts('day-details', {
     en: 'What was missing of the minimum break is paid by itself.',
   },
   'owed.missingRestMin': {
-    pt: 'O que faltou das 11 horas de descanso desde a jornada anterior é pago à parte.',
+    pt: 'O que faltou das 11 horas de interjornada é pago à parte.',
     en: 'What was missing of the 11 hours’ rest since the previous workday is paid by itself.',
   },
   'owed.payrollNightMin': {
@@ -202,7 +202,7 @@ export const dayDetailTexts = defineTexts('day-details', {
     en: 'The time on call, less what was worked during it.',
   },
   losesRest: {
-    pt: 'Por não ser justificado, este desconto também custa o DSR da semana.',
+    pt: 'Como não houve justificativa, o DSR da semana também é descontado.',
     en: 'As it is unexcused, this deduction also costs the week’s paid rest.',
   },
   creditExpires: {

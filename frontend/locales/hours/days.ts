@@ -15,7 +15,7 @@ export const dayTexts = defineTexts('days', {
 
   'mark.in': { pt: 'Entrada', en: 'In' },
   'mark.out': { pt: 'Saída', en: 'Out' },
-  'note.manual': { pt: 'Incluída por ajuste', en: 'Added by correction' },
+  'note.manual': { pt: 'Incluída por correção', en: 'Added by correction' },
   'note.preassigned': { pt: 'Pré-assinalada', en: 'Pre-assigned' },
   'note.unsent': { pt: 'Aguardando envio', en: 'Waiting to be sent' },
   'note.disregarded': { pt: 'Desconsiderada', en: 'Disregarded' },
@@ -37,7 +37,7 @@ export const dayTexts = defineTexts('days', {
   unexcused: { pt: 'Injustificada', en: 'Unexcused' },
   onCall: { pt: 'Sobreaviso de {{time}}', en: '{{time}} on call' },
   extraWork: { pt: 'Trabalho extra', en: 'Extra work' },
-  planChanged: { pt: 'Dia alterado', en: 'Plan changed' },
+  planChanged: { pt: 'Jornada alterada', en: 'Plan changed' },
 
   'warning.overtime': warningNames.overtime,
   'warning.short_break': warningNames.short_break,
@@ -60,7 +60,7 @@ export const dayTexts = defineTexts('days', {
     en: 'A break of {{actual}}; a day this long needs {{limit}}.',
   },
   'broke.short_rest': {
-    pt: '{{actual}} de descanso desde a jornada anterior; o mínimo é {{limit}}.',
+    pt: 'Interjornada de {{actual}}; o mínimo é {{limit}}.',
     en: '{{actual}} of rest since the previous workday; the minimum is {{limit}}.',
   },
   'broke.few_rest_days': {

@@ -7,7 +7,7 @@ export const mirrorTexts = defineTexts('mirror', {
     en: 'The whole month, day by day. Open a day to understand its balance.',
   },
   recordsIntro: {
-    pt: 'Abra um dia para ver comprovantes, locais e solicitações.',
+    pt: 'Abra um dia para ver comprovantes, localizações e solicitações.',
     en: 'Open a day for its receipts, places and requests.',
   },
   choosePerson: { pt: 'Escolha um colaborador', en: 'Choose an employee' },

@@ -2,7 +2,7 @@ import { defineTexts } from '../texts';
 
 export const auditTexts = defineTexts('audit', {
   intro: {
-    pt: 'Confere se marcações, ajustes ou meses fechados foram alterados fora do aplicativo.',
+    pt: 'Confere se marcações, correções ou meses fechados foram alterados fora do aplicativo.',
     en: 'Checks whether punches, corrections or closed months were altered outside the app.',
   },
   again: { pt: 'Conferir de novo', en: 'Check again' },
@@ -18,7 +18,7 @@ export const auditTexts = defineTexts('audit', {
     en: 'The app cannot do this: tell whoever runs the server, and keep the backups.',
   },
   punchCount: { pt: 'Marcações', en: 'Punches' },
-  correctionCount: { pt: 'Incluídas por ajuste', en: 'Added by correction' },
+  correctionCount: { pt: 'Incluídas por correção', en: 'Added by correction' },
   changeCount: { pt: 'Registros de cadastro', en: 'Company and staff records' },
   lastNsr: { pt: 'Último NSR', en: 'Last NSR' },
   passed: { pt: 'Confere', en: 'Passed' },
@@ -31,7 +31,7 @@ export const auditTexts = defineTexts('audit', {
   },
   'name.hash_chain': { pt: 'Cadeia de marcações', en: 'Punch chain' },
   'about.hash_chain': {
-    pt: 'Cada marcação ou ajuste está ligado ao anterior por um código hash.',
+    pt: 'Cada marcação ou correção está ligada à anterior por um código hash.',
     en: 'Each punch or correction is tied to the one before by a hash.',
   },
   'name.fiscal_chain': { pt: 'Cadeia do AFD', en: 'AFD chain' },
@@ -57,7 +57,7 @@ export const auditTexts = defineTexts('audit', {
     pt: 'As marcações importadas continuam todas como vieram no arquivo.',
     en: 'Imported punches are all still as their files gave them.',
   },
-  'name.corrections': { pt: 'Motivos dos ajustes', en: 'Reasons for corrections' },
+  'name.corrections': { pt: 'Motivos das correções', en: 'Reasons for corrections' },
   'about.corrections': {
     pt: 'Cada marcação incluída mantém o motivo com que foi aprovada.',
     en: 'Each added punch keeps the reason that it was approved with.',

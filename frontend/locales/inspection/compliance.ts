@@ -17,7 +17,7 @@ export const complianceTexts = defineTexts('compliance', {
   },
 
   'state.set': { pt: 'Configurado', en: 'Set' },
-  'state.missing': { pt: 'Falta', en: 'Missing' },
+  'state.missing': { pt: 'Pendente', en: 'Missing' },
   'state.untrusted': { pt: 'Não é ICP-Brasil', en: 'Not ICP-Brasil' },
   'state.expiring_one': { pt: 'Vence em {{count}} dia', en: 'Expires in {{count}} day' },
   'state.expiring_other': { pt: 'Vence em {{count}} dias', en: 'Expires in {{count}} days' },

@@ -38,7 +38,7 @@ export const inspectionTexts = defineTexts('inspection', {
   },
   'name.aej': { pt: 'AEJ (Arquivo Eletrônico de Jornada)', en: 'AEJ (working time file)' },
   'about.aej': {
-    pt: 'A jornada tratada, com ajustes, faltas e banco de horas.',
+    pt: 'A jornada tratada, com correções, faltas e banco de horas.',
     en: 'Treated time, with corrections, absences and the time bank.',
   },
   'name.extract': { pt: 'Extrato no leiaute do AFD', en: 'Extract in the AFD layout' },

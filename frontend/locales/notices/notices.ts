@@ -2,7 +2,7 @@ import { defineTexts } from '../texts';
 
 export const noticeTexts = defineTexts('notices', {
   intro: {
-    pt: 'O que mudou no seu ponto, e o que espera por você.',
+    pt: 'O que mudou no seu ponto e o que depende de você.',
     en: 'What changed in your hours, and what waits for you.',
   },
   markAllRead: { pt: 'Marcar como lidos', en: 'Mark all as read' },

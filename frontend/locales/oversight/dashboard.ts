@@ -5,7 +5,7 @@ export const dashboardTexts = defineTexts('dashboard', {
   refresh: { pt: 'Atualizar agora', en: 'Update now' },
   attention: { pt: 'Precisa de atenção', en: 'Needs attention' },
   allClear: {
-    pt: 'Tudo em ordem. Nada espera por você agora.',
+    pt: 'Tudo em ordem. Nenhuma pendência no momento.',
     en: 'All in order. Nothing is waiting for you.',
   },
   now: { pt: 'Agora', en: 'Right now' },
@@ -64,8 +64,8 @@ export const dashboardTexts = defineTexts('dashboard', {
   },
   refused: { pt: 'Marcações de terminal recusadas', en: 'Refused terminal punches' },
   terminals: { pt: 'Terminais sem contato', en: 'Silent terminals' },
-  credit: { pt: 'Em crédito', en: 'In credit' },
-  debt: { pt: 'Em débito', en: 'Owing hours' },
+  credit: { pt: 'Saldo credor', en: 'In credit' },
+  debt: { pt: 'Saldo devedor', en: 'Owing hours' },
   expiring: { pt: 'A vencer', en: 'About to expire' },
   due: { pt: 'Vencido, a pagar', en: 'Due for payout' },
 
@@ -95,7 +95,7 @@ export const dashboardTexts = defineTexts('dashboard', {
     pt: 'Chegaram hoje depois da tolerância',
     en: 'Arrived today past the tolerance',
   },
-  'about.requests': { pt: 'Esperando a sua decisão', en: 'Waiting for your decision' },
+  'about.requests': { pt: 'Aguardando a sua análise', en: 'Waiting for your decision' },
   'about.incomplete': {
     pt: 'Falta uma marcação, nos últimos {{unfixed}} dias',
     en: 'A punch is missing, in the last {{unfixed}} days',

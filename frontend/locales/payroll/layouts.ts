@@ -32,7 +32,7 @@ export const layoutTexts = defineTexts('payroll-layouts', {
   columns: { pt: 'Colunas', en: 'Columns' },
   dateColumns: { pt: 'Datas das faltas', en: 'Dates of absences' },
   dateColumnsHint: {
-    pt: 'Só para sistemas que pedem, após o total, uma linha para cada dia de falta ou DSR perdido.',
+    pt: 'Só para sistemas que pedem, após o total, uma linha para cada dia de falta ou DSR descontado.',
     en: 'Only for systems that want, after the total, a line for each absent day or lost rest.',
   },
   addColumn: { pt: 'Adicionar coluna', en: 'Add a column' },
@@ -69,7 +69,7 @@ export const layoutTexts = defineTexts('payroll-layouts', {
     pt: 'Só horas, como 10:30 (zero para dias)',
     en: 'Hours only, as 10:30 (zero for days)',
   },
-  'field.companyCode': { pt: 'Código da empresa', en: 'Company code' },
+  'field.companyCode': { pt: 'Código da empresa na folha', en: 'Company’s payroll code' },
   'field.cnpj': { pt: 'CNPJ ou CPF do empregador', en: 'Employer’s CNPJ or CPF' },
   'field.caepfOrCno': { pt: 'CAEPF ou CNO', en: 'CAEPF or CNO' },
   'field.month': { pt: 'Competência', en: 'Pay month' },

@@ -72,7 +72,7 @@ export const payrollTexts = defineTexts('payroll', {
   'fix.layout': { pt: 'Ajustar o leiaute', en: 'Adjust the layout' },
   monthOpen: { pt: '{{month}} está em aberto', en: '{{month}} is open' },
   earlierOpen: {
-    pt: 'Uma falta na última semana dele ainda pode custar o primeiro DSR deste mês.',
+    pt: 'Uma falta na última semana dele ainda pode descontar o primeiro DSR deste mês.',
     en: 'An absence in its last week can still cost this month’s first weekly rest.',
   },
   late_one: {
@@ -112,7 +112,7 @@ export const payrollTexts = defineTexts('payroll', {
     en: 'Use the same codes as your payroll system. Your accountant will know them.',
   },
   'codes.company': { pt: 'Empresa e colaboradores', en: 'Company and employees' },
-  companyCode: { pt: 'Código da empresa', en: 'Company code' },
+  companyCode: { pt: 'Código da empresa na folha', en: 'Company’s payroll code' },
   employeeCodes: { pt: 'Códigos dos colaboradores', en: 'Employee codes' },
   employeeCodesHint: {
     pt: 'Cada pessoa vai para a folha com a sua matrícula, a menos que você defina outro código.',
@@ -132,10 +132,10 @@ export const payrollTexts = defineTexts('payroll', {
     pt: 'Dez horas e meia saem como {{example}}. Escolha o mesmo formato ao importar.',
     en: 'Ten and a half hours are written as {{example}}. Choose the same format on importing.',
   },
-  'codes.rules': { pt: 'Como a sua folha conta', en: 'How your payroll counts' },
+  'codes.rules': { pt: 'Como a sua folha calcula', en: 'How your payroll counts' },
   reducedNightHours: { pt: 'Enviar a hora noturna já reduzida', en: 'Send reduced night hours' },
   reducedNightHoursHint: {
-    pt: '7 horas de relógio saem como 8. Ligue se a folha não faz essa conversão.',
+    pt: '7 horas de relógio saem como 8. Ative se a folha não faz essa conversão.',
     en: '7 hours by the clock go as 8. Switch it on if payroll does not convert them.',
   },
 

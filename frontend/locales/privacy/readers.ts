@@ -19,7 +19,7 @@ export const readerTexts = defineTexts('readers', {
     en: 'Read by the employee, their managers and the admins. For a day that is over it is printed on the mirror, which an inspector can ask for.',
   },
   firstOfSwap: {
-    pt: 'Quem lê: o dono deste dia, seus gestores e os administradores. Se o dia já passou, sai no espelho dele, que a fiscalização pode pedir. O colega vê apenas com quem trocou.',
+    pt: 'Quem lê: o colaborador deste dia, seus gestores e os administradores. Se o dia já passou, sai no espelho dele, que a fiscalização pode pedir. O colega vê apenas com quem trocou.',
     en: 'Read by this day’s employee, their managers and the admins. For a day that is over it is printed on their mirror, which an inspector can ask for. The other person sees only whom they swapped with.',
   },
   mirror: {

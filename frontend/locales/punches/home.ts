@@ -68,7 +68,7 @@ export const homeTexts = defineTexts('home', {
     en: 'See why, and request a correction.',
   },
   forgot: {
-    pt: 'Faltou o ponto de {{time}} em {{date}}',
+    pt: 'Faltou a marcação das {{time}} em {{date}}',
     en: 'You forgot {{time}} on {{date}}',
   },
   forgotHint: {

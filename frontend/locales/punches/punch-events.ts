@@ -22,5 +22,5 @@ export const punchEventTexts = defineTexts('punch-events', {
     en: 'Terminal, by registration and PIN',
   },
   'method.clock': { pt: 'Relógio de ponto', en: 'Hardware clock' },
-  'method.correction': { pt: 'Ajuste aprovado', en: 'Approved correction' },
+  'method.correction': { pt: 'Correção aprovada', en: 'Approved correction' },
 });

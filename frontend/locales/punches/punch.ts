@@ -26,7 +26,7 @@ export const punchTexts = defineTexts('punch', {
     en: 'An approximate location can be kilometres out, and may place you away from the workplace.',
   },
   offSiteNoted: {
-    pt: 'O ponto será registrado com o aviso de fora do local.',
+    pt: 'O ponto será registrado e sinalizado como fora do local.',
     en: 'The punch will be saved, and noted as off site.',
   },
   offSiteBlocked: {

@@ -93,7 +93,7 @@ export const syncTexts = defineTexts('sync', {
 
   employmentEnded: {
     pt: 'A empresa registrou o seu último dia de trabalho. As marcações feitas até ele ainda são enviadas. Para obter os seus espelhos de ponto, fale com o RH.',
-    en: 'The company has recorded your last day of work. Punches made up to then are still sent. For your timesheets, contact the company.',
+    en: 'The company has recorded your last day of work. Punches made up to then are still sent. For your mirrors, contact the company.',
   },
   tellTheCompany: {
     pt: 'Se isto deve contar, avise o RH.',

@@ -3,11 +3,11 @@ import { defineTexts } from '../texts';
 export const breachTexts = defineTexts('breaches', {
   byTeam: { pt: 'Por equipe', en: 'By team' },
   monthBefore: { pt: 'Mês anterior: {{figure}}', en: 'Month before: {{figure}}' },
-  cases_one: { pt: '{{count}} ocorrência', en: '{{count}} case' },
-  cases_other: { pt: '{{count}} ocorrências', en: '{{count}} cases' },
-  clean: { pt: 'Sem ocorrências', en: 'No cases' },
+  cases_one: { pt: '{{count}} caso', en: '{{count}} case' },
+  cases_other: { pt: '{{count}} casos', en: '{{count}} cases' },
+  clean: { pt: 'Nenhum caso', en: 'No cases' },
   none: { pt: 'Nenhuma infração neste mês', en: 'No breaches in this month' },
-  noneOfKind: { pt: 'Nenhuma ocorrência neste mês', en: 'No cases in this month' },
+  noneOfKind: { pt: 'Nenhum caso neste mês', en: 'No cases in this month' },
   noneHint: {
     pt: 'Só contam os dias já encerrados. Para ver mais, escolha outro mês ou outra equipe.',
     en: 'Only days that are over count. To see more, choose another month or team.',

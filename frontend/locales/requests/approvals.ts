@@ -14,7 +14,7 @@ export const approvalTexts = defineTexts('approvals', {
     en: '{{count}} requests are waiting for you.',
   },
   reasons: { pt: 'Motivos', en: 'Reasons' },
-  fileForSomeone: { pt: 'Abrir para alguém', en: 'File for someone' },
+  fileForSomeone: { pt: 'Solicitar por alguém', en: 'File for someone' },
   everyone: { pt: 'Todas as pessoas', en: 'Everyone' },
   emptyTitle: { pt: 'Tudo em dia', en: 'All caught up' },
   empty: { pt: 'Nenhuma solicitação aguarda sua análise.', en: 'No requests are waiting for you.' },

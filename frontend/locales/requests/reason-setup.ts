@@ -25,7 +25,7 @@ export const reasonSetupTexts = defineTexts('reasonSetup', {
   limit: { pt: 'Limite', en: 'Limit' },
   limitDays: { pt: 'Limite em dias', en: 'Limit in days' },
   limitHint: {
-    pt: 'Passar do limite gera um aviso, sem impedir a aprovação.',
+    pt: 'Passar do limite gera um alerta, sem impedir a aprovação.',
     en: 'Passing the limit gives a warning, and does not stop approval.',
   },
   legalHint: {

@@ -12,7 +12,7 @@ export const reasonTexts = defineTexts('reasons', {
   },
   'effect.unpaid': { pt: 'Pede o desconto na folha', en: 'Asks for a deduction from pay' },
   'effect.unexcused': {
-    pt: 'Desconta as horas na folha e pode custar o DSR',
+    pt: 'Desconta na folha as horas e, se for o caso, o DSR',
     en: 'Deducts the time from pay, and can cost the weekly rest',
   },
   'effect.explain': {

@@ -8,7 +8,7 @@ export const requestTexts = defineTexts('requests', {
   new: { pt: 'Nova solicitação', en: 'New request' },
   emptyTitle: { pt: 'Nenhuma solicitação', en: 'No requests' },
   empty: {
-    pt: 'Esqueceu um ponto ou precisa se ausentar? Peça por aqui, sem papel.',
+    pt: 'Esqueceu de bater o ponto ou precisa se ausentar? Peça por aqui, sem papel.',
     en: 'Forgot a punch, or need time away? Ask here, with no paper.',
   },
   allStatuses: { pt: 'Todas as situações', en: 'Any status' },

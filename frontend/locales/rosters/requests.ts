@@ -12,7 +12,7 @@ export const planRequestTexts = defineTexts('plan-requests', {
   thisWeek: { pt: 'Esta semana', en: 'This week' },
   today: { pt: 'Hoje', en: 'Today' },
   awaited: { pt: 'Ainda pode mudar', en: 'May still change' },
-  ask: { pt: 'Pedir folga ou troca', en: 'Ask for a day off or swap' },
+  ask: { pt: 'Solicitar folga ou troca', en: 'Ask for a day off or swap' },
   askKind: { pt: 'Tipo de solicitação', en: 'Kind of request' },
   'kind.day_off': { pt: 'Folga', en: 'Day off' },
   'kind.swap': { pt: 'Troca', en: 'Swap' },
@@ -74,6 +74,6 @@ export const planRequestTexts = defineTexts('plan-requests', {
     en: 'Does not use the app: agree it in person, and change the day.',
   },
   openDay: { pt: 'Abrir o dia', en: 'Open the day' },
-  askToCover: { pt: 'Chamar', en: 'Ask' },
+  askToCover: { pt: 'Convocar', en: 'Ask' },
   showMore: { pt: 'Mostrar mais', en: 'Show more' },
 });

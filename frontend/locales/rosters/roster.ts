@@ -67,7 +67,7 @@ export const rosterTexts = defineTexts('roster', {
   'kind.no_shift': { pt: 'Sem escala de trabalho', en: 'No shift' },
   'kind.untracked': { pt: 'Fora da equipe', en: 'Not in the team' },
   pinned: { pt: 'Fixado', en: 'Pinned' },
-  askedOff: { pt: 'Folga pedida', en: 'Asked off' },
+  askedOff: { pt: 'Folga solicitada', en: 'Asked off' },
   unpublished: { pt: 'A publicar', en: 'To publish' },
   unlawful: { pt: 'Fora das regras', en: 'Breaks a rule' },
   rowSummary: { pt: '{{name}}: não trabalha em {{days}}', en: '{{name}}: not working on {{days}}' },
@@ -76,7 +76,7 @@ export const rosterTexts = defineTexts('roster', {
     en: 'They are not in this team on that day.',
   },
   'lock.no_shift': {
-    pt: 'Primeiro dê uma escala de trabalho a essa pessoa, no cadastro dela.',
+    pt: 'Defina antes a escala de trabalho dessa pessoa, no cadastro dela.',
     en: 'First give this person a shift, in their record.',
   },
   'lock.away': {
@@ -105,7 +105,7 @@ export const rosterTexts = defineTexts('roster', {
     en: 'Within the rules, with every day covered.',
   },
   start: {
-    pt: 'Diga quantas pessoas cada dia pede, e o Prumo distribui as folgas dentro da lei. Nada muda para a equipe até você publicar.',
+    pt: 'Informe quantas pessoas são necessárias por dia, e o Prumo distribui as folgas dentro da lei. Nada muda para a equipe até você publicar.',
     en: 'Say how many people each day needs, and Prumo places the days off within the law. Nothing changes for the team until you publish.',
   },
   short_one: { pt: '1 turno descoberto', en: '1 shift uncovered' },
@@ -205,7 +205,7 @@ export const rosterTexts = defineTexts('roster', {
   published: { pt: 'Escala publicada', en: 'Roster published' },
   offToday: { pt: 'Não trabalham: {{names}}', en: 'Not working: {{names}}' },
   coverNeedsPublishing: {
-    pt: 'Publique a escala para chamar alguém para cobrir.',
+    pt: 'Publique a escala para convocar alguém.',
     en: 'Publish the roster to ask someone to cover.',
   },
 });

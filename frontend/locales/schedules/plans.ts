@@ -1,7 +1,7 @@
 import { defineTexts } from '../texts';
 
 export const planTexts = defineTexts('plans', {
-  open: { pt: 'Mudar a jornada prevista', en: 'Change the planned hours' },
+  open: { pt: 'Alterar a jornada prevista', en: 'Change the planned hours' },
   kind: { pt: 'Tipo de alteração', en: 'Kind of change' },
   times: { pt: 'Horário', en: 'Times' },
   off: { pt: 'Folga', en: 'Day off' },
@@ -46,7 +46,7 @@ export const planTexts = defineTexts('plans', {
     en: 'The legal limits could not be checked just now.',
   },
   reason: { pt: 'Motivo', en: 'Reason' },
-  changed: { pt: 'Dia alterado', en: 'Plan changed' },
+  changed: { pt: 'Jornada alterada', en: 'Plan changed' },
   swapped: { pt: 'Dia trocado', en: 'Day swapped' },
   restoreReason: { pt: 'Motivo para desfazer', en: 'Why it is undone' },
   restore: { pt: 'Voltar à escala', en: 'Go back to the shift' },

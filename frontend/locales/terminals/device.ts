@@ -15,7 +15,7 @@ export const terminalDeviceTexts = defineTexts('terminalDevice', {
     en: 'The camera is unavailable. Punches are recorded without a photo.',
   },
   checking: { pt: 'Um instante…', en: 'One moment…' },
-  readTag: { pt: 'Ler crachá NFC', en: 'Read an NFC badge' },
+  readTag: { pt: 'Ler crachá NFC', en: 'Read an NFC tag' },
 
   registration: { pt: 'Matrícula', en: 'Registration number' },
   askRegistration: {
@@ -87,13 +87,13 @@ export const terminalDeviceTexts = defineTexts('terminalDevice', {
   peopleUpdated: { pt: 'Lista atualizada em', en: 'List updated' },
   refusedHint: {
     pt: 'Uma marcação recusada não entra no espelho de ponto. Se ela fizer falta, solicite a correção no aplicativo ou ao gestor.',
-    en: 'A refused punch is not on the timesheet. If it should be, request a correction in the app or from a manager.',
+    en: 'A refused punch is not on the mirror. If it should be, request a correction in the app or from a manager.',
   },
   dismiss: { pt: 'Dispensar', en: 'Dismiss' },
 
   revoked: { pt: 'Este terminal foi revogado', en: 'This terminal was revoked' },
   revokedIntro: {
-    pt: 'Ele não registra mais pontos. Use o aplicativo ou outro terminal, e avise o seu gestor.',
+    pt: 'Ele não registra mais marcações. Use o aplicativo ou outro terminal, e avise o seu gestor.',
     en: 'It takes no more punches. Use the app or another terminal, and tell your manager.',
   },
   stranded_one: {

@@ -31,7 +31,7 @@ export const treatmentTexts = defineTexts('treatment', {
   settled: { pt: 'Resolvido', en: 'Settled' },
   askedOn: { pt: 'Perguntado em {{date}}', en: 'Asked on {{date}}' },
   'held.own_hours': { pt: 'Outro gestor trata o seu dia', en: 'Someone else treats yours' },
-  'held.pending_request': { pt: 'Decida a solicitação do dia', en: 'Decide the day’s request' },
+  'held.pending_request': { pt: 'Analise a solicitação do dia', en: 'Decide the day’s request' },
   noSuggestion: { pt: 'Abra o dia para decidir', en: 'Open the day to decide' },
 
   'do.add': { pt: 'Incluir {{times}}', en: 'Add {{times}}' },
@@ -149,12 +149,12 @@ export const treatmentTexts = defineTexts('treatment', {
   text: { pt: 'Justificativa', en: 'Explanation' },
   question: { pt: 'Pergunta', en: 'Question' },
   'usualText.correct': {
-    pt: 'Ajuste feito no tratamento do ponto.',
-    en: 'Corrected while treating the timesheet.',
+    pt: 'Correção feita no tratamento do ponto.',
+    en: 'Corrected on review of the day.',
   },
   'usualText.excuse': {
     pt: 'Abonado no tratamento do ponto.',
-    en: 'Excused while treating the timesheet.',
+    en: 'Excused on review of the day.',
   },
   'usualText.deduct': {
     pt: 'Ausência sem justificativa.',

@@ -2,7 +2,7 @@ import { defineTexts } from '../texts';
 
 export const vacationBalanceTexts = defineTexts('vacationBalances', {
   intro: {
-    pt: 'Os dias que cada pessoa tem a marcar, e até quando. Depois do prazo, eles são pagos em dobro.',
+    pt: 'Os dias que cada pessoa tem a programar, e até quando. Depois do prazo, eles são pagos em dobro.',
     en: 'The days that each person has to book, and by when. Past the deadline, they are paid double.',
   },
   nobody: { pt: 'Ninguém nesta situação', en: 'Nobody here' },
@@ -10,17 +10,17 @@ export const vacationBalanceTexts = defineTexts('vacationBalances', {
     pt: 'Mude a busca ou os filtros para ver outras pessoas.',
     en: 'Change the search or the filters to see other people.',
   },
-  daysLeft: { pt: 'Dias a marcar', en: 'Days to book' },
-  daysLeftOf_zero: { pt: 'Nenhum dia a marcar', en: 'No days to book' },
-  daysLeftOf_one: { pt: '1 dia a marcar', en: '1 day to book' },
-  daysLeftOf_other: { pt: '{{count}} dias a marcar', en: '{{count}} days to book' },
-  booked: { pt: 'Dias marcados', en: 'Days booked' },
-  deadline: { pt: 'Tirar até', en: 'Take by' },
-  deadlineOn: { pt: 'Tirar até {{date}}', en: 'Take by {{date}}' },
+  daysLeft: { pt: 'Dias a programar', en: 'Days to book' },
+  daysLeftOf_zero: { pt: 'Nenhum dia a programar', en: 'No days to book' },
+  daysLeftOf_one: { pt: '1 dia a programar', en: '1 day to book' },
+  daysLeftOf_other: { pt: '{{count}} dias a programar', en: '{{count}} days to book' },
+  booked: { pt: 'Dias programados', en: 'Days booked' },
+  deadline: { pt: 'Limite para gozo', en: 'Take by' },
+  deadlineOn: { pt: 'Gozo até {{date}}', en: 'Take by {{date}}' },
   nextYear: { pt: 'Novos dias em', en: 'More days on' },
   nextYearOn: { pt: 'Novos dias em {{date}}', en: 'More days on {{date}}' },
-  'alert.overdue': { pt: 'Fora do prazo', en: 'Overdue' },
-  'alert.due_soon': { pt: 'Prazo próximo', en: 'Due soon' },
+  'alert.overdue': { pt: 'Vencidas', en: 'Overdue' },
+  'alert.due_soon': { pt: 'A vencer', en: 'Due soon' },
   'alert.no_opening': { pt: 'Sem saldo inicial', en: 'No opening figure' },
   overdue_one: {
     pt: '1 dia está fora do prazo legal, e deve ser pago em dobro.',
@@ -39,7 +39,7 @@ export const vacationBalanceTexts = defineTexts('vacationBalances', {
     en: 'The days left do not all fit before the deadline. Those after {{deadline}} are paid double.',
   },
   noOpening: {
-    pt: 'A empresa ainda não informou o saldo de férias anterior ao Prumo. Pode haver dias a tirar que não aparecem aqui.',
+    pt: 'A empresa ainda não informou o saldo de férias anterior ao Prumo. Pode haver dias a gozar que não aparecem aqui.',
     en: 'The company has not entered the days left from before Prumo. There may be days to take that do not show here.',
   },
 
@@ -50,17 +50,17 @@ export const vacationBalanceTexts = defineTexts('vacationBalances', {
   earned: { pt: 'Direito a {{count}} dias', en: 'Earns {{count}} days' },
   absences_one: { pt: '1 falta descontada', en: '1 deducted absence' },
   absences_other: { pt: '{{count}} faltas descontadas', en: '{{count}} deducted absences' },
-  takenDays_one: { pt: '1 tirado', en: '1 taken' },
-  takenDays_other: { pt: '{{count}} tirados', en: '{{count}} taken' },
-  bookedDays_one: { pt: '1 marcado', en: '1 booked' },
-  bookedDays_other: { pt: '{{count}} marcados', en: '{{count}} booked' },
+  takenDays_one: { pt: '1 gozado', en: '1 taken' },
+  takenDays_other: { pt: '{{count}} gozados', en: '{{count}} taken' },
+  bookedDays_one: { pt: '1 programado', en: '1 booked' },
+  bookedDays_other: { pt: '{{count}} programados', en: '{{count}} booked' },
   soldDays_one: { pt: '1 vendido', en: '1 sold' },
   soldDays_other: { pt: '{{count}} vendidos', en: '{{count}} sold' },
 
   setOpening: { pt: 'Informar saldo inicial', en: 'Enter opening figure' },
   changeOpening: { pt: 'Corrigir saldo', en: 'Correct the figure' },
   openingIs: {
-    pt: 'Dias a tirar em {{date}}, pelo saldo inicial: {{days}}.',
+    pt: 'Dias a gozar em {{date}}, pelo saldo inicial: {{days}}.',
     en: 'Days to take on {{date}}, by the opening figure: {{days}}.',
   },
   fromRecords: {
@@ -69,9 +69,9 @@ export const vacationBalanceTexts = defineTexts('vacationBalances', {
   },
   openingTitle: { pt: 'Saldo inicial de férias', en: 'Opening vacation figure' },
   openingText: {
-    pt: 'Quantos dias de períodos já completos {{name}} ainda tinha a tirar? O período em aquisição não entra, e as férias a partir dessa data saem do saldo.',
+    pt: 'Quantos dias de períodos já completos {{name}} ainda tinha a gozar? O período em aquisição não entra, e as férias a partir dessa data saem do saldo.',
     en: 'How many days of completed years did {{name}} still have to take? Leave out the year under way. Vacations from that date on come off the figure.',
   },
-  openingDays: { pt: 'Dias a tirar', en: 'Days to take' },
+  openingDays: { pt: 'Dias a gozar', en: 'Days to take' },
   openingDate: { pt: 'Na data de', en: 'As of' },
 });

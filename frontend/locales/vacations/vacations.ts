@@ -5,8 +5,8 @@ export const vacationTexts = defineTexts('vacations', {
     pt: 'Quem sai de férias, e quando. Só as aprovadas dispensam o trabalho.',
     en: 'Who is away, and when. Only approved vacations count as time off.',
   },
-  add: { pt: 'Marcar férias', en: 'Book a vacation' },
-  empty: { pt: 'Ninguém com férias marcadas', en: 'Nobody has a vacation booked' },
+  add: { pt: 'Programar férias', en: 'Book a vacation' },
+  empty: { pt: 'Ninguém com férias programadas', en: 'Nobody has a vacation booked' },
   noneOver: { pt: 'Nenhum período de férias encerrado', en: 'No past vacations' },
   search: { pt: 'Buscar por colaborador', en: 'Search by employee' },
   coming: { pt: 'Atuais e futuras', en: 'Current and upcoming' },
@@ -37,14 +37,14 @@ export const vacationTexts = defineTexts('vacations', {
   requested: { pt: 'Em análise', en: 'Requested' },
   rejected: { pt: 'Recusadas', en: 'Rejected' },
   cancelled: { pt: 'Canceladas', en: 'Cancelled' },
-  soldDays: { pt: 'Dias a vender', en: 'Days to sell' },
+  soldDays: { pt: 'Dias de abono pecuniário', en: 'Days to sell' },
   soldDaysHint: {
-    pt: 'Opcional. O abono troca por dinheiro até {{most}} dias, além dos dias de descanso.',
+    pt: 'Opcional. Até {{most}} dias podem ser vendidos, além dos dias de descanso.',
     en: 'Optional. Up to {{most}} days, on top of those taken, can be paid in cash.',
   },
   sold_one: { pt: '1 dia vendido', en: '1 day sold' },
   sold_other: { pt: '{{count}} dias vendidos', en: '{{count}} days sold' },
-  ask: { pt: 'Pedir férias', en: 'Ask for a vacation' },
+  ask: { pt: 'Solicitar férias', en: 'Ask for a vacation' },
   requestIntro: {
     pt: 'Escolha as datas. Elas só valem depois que o seu gestor aprovar.',
     en: 'Choose the dates. They stand only once your manager approves.',
@@ -54,7 +54,7 @@ export const vacationTexts = defineTexts('vacations', {
   moreRequests: { pt: 'Mais solicitações de férias', en: 'More vacation requests' },
   requestsAndPeriods: { pt: 'Solicitações e férias', en: 'Requests and vacations' },
   nonePersonal: {
-    pt: 'Ainda não há férias pedidas nem marcadas.',
+    pt: 'Ainda não há férias solicitadas nem programadas.',
     en: 'No vacation has been asked for or booked yet.',
   },
 
@@ -66,9 +66,9 @@ export const vacationTexts = defineTexts('vacations', {
   'away.requested': { pt: 'Em análise', en: 'Requested' },
   'away.planned': { pt: 'Planejadas', en: 'Planned' },
   'away.leave': { pt: 'Ausência', en: 'Leave' },
-  nobodyAway: { pt: 'Ninguém fora neste mês', en: 'Nobody is away this month' },
+  nobodyAway: { pt: 'Ninguém ausente neste mês', en: 'Nobody is away this month' },
   nobodyAwayHint: {
-    pt: 'Férias marcadas ou solicitadas e ausências aprovadas aparecem aqui.',
+    pt: 'Férias programadas ou solicitadas e ausências aprovadas aparecem aqui.',
     en: 'Vacations, vacation requests and approved absences show up here.',
   },
 });

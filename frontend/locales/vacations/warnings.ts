@@ -1,9 +1,9 @@
 import { defineTexts } from '../texts';
 
 export const vacationWarningTexts = defineTexts('vacationWarnings', {
-  title: { pt: 'Pontos de atenção na lei', en: 'Legal warnings' },
+  title: { pt: 'Alertas legais', en: 'Legal warnings' },
   none: {
-    pt: 'Nenhum alerta sobre divisão, início, aviso ou prazo.',
+    pt: 'Nenhum alerta sobre fracionamento, início, aviso ou prazo.',
     en: 'No warning on the split, start, notice or deadline.',
   },
   unchecked: {

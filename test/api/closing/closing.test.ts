@@ -168,8 +168,8 @@ test('a reminder goes to those who have not signed, once a day', async () => {
   const calls = async ({ email }) =>
     (await server.mailTo(email)).filter(({ text }) => text.includes('month=2027-03'));
   expect((await calls(ana)).map(({ subject }) => subject).sort()).toEqual([
-    'Reminder: sign your timesheet',
-    'Your timesheet is ready to sign',
+    'Reminder: sign your mirror',
+    'Your mirror is ready to sign',
   ]);
   expect(await calls(marcos)).toEqual([]);
 });

@@ -55,7 +55,7 @@ test('a crowded mirror fits one page with its signature, and adds up', async () 
   );
   for (const text of [
     'Folha: Dias de falta 1',
-    'Folha: DSR perdido 1',
+    'Folha: DSR descontado 1',
     'Folha: Banco pago 50% 01:00',
     'Marcação de 06/03/2027 às 05:00 movida para este dia',
     'Trabalhador Empregador',

@@ -129,12 +129,12 @@ test('a day that a late punch completes before the mail goes out is never mailed
 test('a month is to sign until it is signed, and a voided signature is told until the next', async () => {
   const { admin, ana, marcos, close } = await quietTeam();
   const { id } = await close();
-  expect(await titlesOf(ana)).toEqual(['Your timesheet is ready to sign']);
+  expect(await titlesOf(ana)).toEqual(['Your mirror is ready to sign']);
   await ana.client.post(`/periods/${id}/sign`, {});
   expect(await titlesOf(ana)).toEqual([]);
 
   await admin.post(`/periods/${id}/reopen`, { reason: 'Marcos brought a certificate.' });
-  expect(await titlesOf(ana)).toEqual(['Your timesheet signature was voided']);
+  expect(await titlesOf(ana)).toEqual(['Your mirror’s signature was voided']);
   expect(await titlesOf(marcos)).toEqual([]);
 
   await close();

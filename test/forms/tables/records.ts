@@ -36,7 +36,7 @@ export async function setupForms({ company }) {
       ['/company', 'Edit the company’s details', { 'Legal name': 'Padaria Nova' }],
       ...SAVED,
     ],
-    'payroll codes': [['/payroll/codes', { 'Company code': '9' }], ...SAVED],
+    'payroll codes': [['/payroll/codes', { 'Company’s payroll code': '9' }], ...SAVED],
     'new layout': [['/payroll/layouts/edit', { 'Layout name': 'Mine' }], ...CREATED],
   };
 }

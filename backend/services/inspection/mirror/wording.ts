@@ -16,7 +16,7 @@ import type { TreatedDay, TreatedMark } from '../../hours/treated-days';
 export const weekdays = ['dom', 'seg', 'ter', 'qua', 'qui', 'sex', 'sáb'];
 
 export const LEGEND =
-  'I: incluída por ajuste. P: pré-assinalada. D: desconsiderada. Previsto e Trabalhado contam a ' +
+  'I: incluída por correção. P: pré-assinalada. D: desconsiderada. Previsto e Trabalhado contam a ' +
   'hora noturna reduzida (52 min 30 s); Noturno é o tempo de relógio. Os totais somam os dias encerrados. ' +
   'T: dia dentro da tolerância, cuja diferença não entra no saldo (CLT, art. 58, § 1º).';
 

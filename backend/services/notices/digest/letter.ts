@@ -25,19 +25,19 @@ const linesOf = ({ counts, month }: Waiting) => [
   {
     count: counts.teams,
     path: `/closing?month=${month}`,
-    pt: 'Equipes com o último período por fechar',
+    pt: 'Equipes com o último período em aberto',
     en: 'Teams whose last period is still open',
   },
   {
     count: counts.overdueVacations,
     path: '/vacations?view=balances&alert=overdue',
-    pt: 'Pessoas com férias fora do prazo, pagas em dobro',
+    pt: 'Pessoas com férias vencidas, pagas em dobro',
     en: 'People with overdue vacations, paid double',
   },
   {
     count: counts.dueVacations,
     path: '/vacations?view=balances&alert=due_soon',
-    pt: 'Pessoas com férias perto do fim do prazo',
+    pt: 'Pessoas com férias a vencer',
     en: 'People whose vacation deadline is near',
   },
 ];

@@ -13,7 +13,7 @@ export const dayIncomplete: NoticeKind<{ date: LocalDate; missingTime: LocalTime
       pt: {
         title: `Faltou uma marcação em ${dayFirst(date)}`,
         text: `${time ? `Parece que você esqueceu a marcação de ${time}. ` : ''}O dia fica sem saldo até ser corrigido.`,
-        label: 'Pedir a correção',
+        label: 'Solicitar a correção',
       },
       en: {
         title: `A punch is missing on ${dayFirst(date)}`,

@@ -31,7 +31,7 @@ export const signatureVoided: NoticeKind<DateRange & { month: Month; sealId: str
         label: 'Abrir meu espelho',
       },
       en: {
-        title: 'Your timesheet signature was voided',
+        title: 'Your mirror’s signature was voided',
         text: `The period ${rangeText(period)} was reopened. Once it is closed again, check your hours and sign once more.`,
         label: 'Open my mirror',
       },

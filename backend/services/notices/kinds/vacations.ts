@@ -14,7 +14,7 @@ interface VacationNews extends DateRange {
 const wording = {
   pt: {
     approved: ['Férias aprovadas', 'Você não precisa bater o ponto nesses dias. Bom descanso!'],
-    rejected: ['Pedido de férias recusado', 'Você pode pedir outras datas.'],
+    rejected: ['Solicitação de férias recusada', 'Você pode pedir outras datas.'],
     cancelled: ['Férias canceladas', 'Esses dias seguem a sua escala de trabalho.'],
     link: 'Ver minhas férias',
   },
