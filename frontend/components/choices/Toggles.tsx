@@ -1,7 +1,10 @@
+import boxBlank from '@iconify-icons/mdi/checkbox-blank-outline';
+import boxTicked from '@iconify-icons/mdi/checkbox-marked';
 import { Platform, View } from 'react-native';
-import { Checkbox as PaperCheckbox, Switch as PaperSwitch, RadioButton } from 'react-native-paper';
+import { Switch as PaperSwitch, RadioButton } from 'react-native-paper';
 import { radii, TOUCH_TARGET } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { InputFrame, type InputProps } from '../inputs/InputFrame';
@@ -14,7 +17,8 @@ const onlyDrawn = { inert: true, 'aria-hidden': true, style: { pointerEvents: 'n
 
 export function ToggleMark({ kind, checked }: { kind: Kind; checked: boolean }) {
   const { colors } = useAppTheme();
-  const status = checked ? 'checked' : 'unchecked';
+  if (kind === 'checkbox')
+    return <Icon icon={checked ? boxTicked : boxBlank} tone={checked ? 'primary' : 'neutral'} />;
   return (
     <View {...onlyDrawn}>
       {kind === 'switch' ? (
@@ -25,11 +29,7 @@ export function ToggleMark({ kind, checked }: { kind: Kind; checked: boolean }) 
         />
       ) : (
         <View style={{ margin: -6 }}>
-          {kind === 'radio' ? (
-            <RadioButton.Android value="" status={status} />
-          ) : (
-            <PaperCheckbox.Android status={status} />
-          )}
+          <RadioButton.Android value="" status={checked ? 'checked' : 'unchecked'} />
         </View>
       )}
     </View>
