@@ -152,6 +152,10 @@ test('an employee is added, edited without losing their PIN, and leaves with a s
     'Hiring date': '01032027',
     'PIN (optional)': '0042',
   });
+  await button(page, 'Birth date, sex and regime').click();
+  await fillIn(page, { 'Birth date (optional)': '15062010' });
+  await button(page, /^Regime/).click();
+  await page.getByRole('radio', { name: 'Apprentice' }).click();
   await button(page, 'Team').click();
   await page.getByRole('radio', { name: 'Produção' }).click();
   await button(page, 'Save').click();
@@ -170,6 +174,6 @@ test('an employee is added, edited without losing their PIN, and leaves with a s
   await button(page.getByRole('dialog'), 'Deactivate').click();
   await expect(shown(page, 'Employed from 01/03/2027 to 02/04/2027')).toBeVisible();
   expect((await company.admin.get('/employees')).items).toMatchObject([
-    { active: false, hasPin: true },
+    { active: false, hasPin: true, birthDate: '2010-06-15', regime: 'apprentice' },
   ]);
 });

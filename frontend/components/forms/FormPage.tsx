@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useLayout } from '../../hooks/useLayout';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
-import { ActionBar } from '../layouts/ActionBar';
+import { ActionBar, MainAction } from '../layouts/ActionBar';
 import { Page, type PageProps } from '../layouts/Page';
 import { Row, Stack } from '../layouts/Stack';
 import { UnsavedGuard } from './UnsavedGuard';
@@ -30,7 +29,6 @@ type Props = PageProps & {
 /** A form whose button stays in view under the scrolling fields, also above the keyboard. */
 export function FormPage({ form, submitLabel, secondary, pinned, aside, ...page }: Props) {
   const t = useTexts(commonTexts);
-  const { wide } = useLayout();
   return (
     <>
       <Row fill gap={0} align="stretch">
@@ -42,14 +40,9 @@ export function FormPage({ form, submitLabel, secondary, pinned, aside, ...page 
       <ActionBar width={aside ? 'full' : page.width}>
         {pinned}
         <Callout tone="danger" text={form.failure} />
-        <Row wrap justify={secondary ? 'space-between' : 'flex-end'}>
+        <Row wrap>
           {secondary}
-          <Button
-            label={submitLabel ?? t('save')}
-            busy={form.busy}
-            onPress={form.submit}
-            style={{ minWidth: 160, flexGrow: wide ? 0 : 1 }}
-          />
+          <MainAction label={submitLabel ?? t('save')} busy={form.busy} onPress={form.submit} />
         </Row>
       </ActionBar>
       <UnsavedGuard unsaved={form.unsaved} />

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useLayout } from '../../hooks/useLayout';
+import { Button } from '../common/Button';
 import { usePageStyle, type PageWidth } from './Page';
 import { Stack } from './Stack';
 
@@ -22,4 +24,10 @@ export function ActionBar({ width, children }: { width?: PageWidth; children: Re
       </Stack>
     </View>
   );
+}
+
+/** The bar's filled button: at its right, or all across it on a phone. */
+export function MainAction(props: Omit<ComponentProps<typeof Button>, 'style'>) {
+  const flexGrow = useLayout().wide ? 0 : 1;
+  return <Button {...props} style={{ minWidth: 160, flexGrow, marginLeft: 'auto' }} />;
 }

@@ -14,36 +14,14 @@ import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { Text } from '../common/Text';
 import { Row, Stack } from '../layouts/Stack';
-import { ConfirmDialog } from '../modals/ConfirmDialog';
 import { ReasonDialog } from '../modals/ReasonDialog';
+import { CancelRequestButton } from './CancelRequestButton';
 import { DocumentButton } from './DocumentButton';
 import { EndLeaveButton } from './EndLeaveButton';
 import { StripedRequest } from './RequestSummary';
 
 interface Props {
   request: HoursRequest;
-}
-
-function CancelButton({ request: { id } }: Props) {
-  const t = useTexts(requestTexts);
-  const [asking, setAsking] = useState(false);
-  const { mutateAsync } = useApiMutation(cancelRequest);
-  return (
-    <>
-      <Button mode="text" tone="danger" label={t('cancel')} onPress={() => setAsking(true)} />
-      {asking && (
-        <ConfirmDialog
-          title={t('cancelTitle')}
-          text={t('cancelText')}
-          tone="danger"
-          confirmLabel={t('cancel')}
-          closeLabel={t('keep')}
-          onConfirm={() => mutateAsync({ params: { id } }).then(() => notify(t('cancelled')))}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
-  );
 }
 
 function RevokeButton({ request: { id } }: Props) {
@@ -76,7 +54,8 @@ function RevokeButton({ request: { id } }: Props) {
 export function RequestFoot({ request, children }: Props & { children: ReactNode }) {
   const t = useTexts(requestTexts);
   const format = useFormat();
-  const { filedByName, reviewerName, reviewedAt } = request;
+  const cancel = useApiMutation(cancelRequest);
+  const { id, filedByName, reviewerName, reviewedAt } = request;
   const at = format.dateTime(request.createdAt);
   return (
     <Row wrap justify="flex-end">
@@ -94,7 +73,9 @@ export function RequestFoot({ request, children }: Props & { children: ReactNode
           </Text>
         ) : null}
       </Stack>
-      {request.cancellable && <CancelButton request={request} />}
+      {request.cancellable && (
+        <CancelRequestButton onCancel={() => cancel.mutateAsync({ params: { id } })} />
+      )}
       {children}
     </Row>
   );

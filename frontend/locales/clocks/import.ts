@@ -1,8 +1,6 @@
 import { defineTexts } from '../texts';
 
 export const clockImportTexts = defineTexts('clock-import', {
-  pick: { pt: 'Escolher arquivo', en: 'Choose a file' },
-  pickAnother: { pt: 'Outro arquivo', en: 'Another file' },
   edit: { pt: 'Editar relógio', en: 'Edit the clock' },
   howTo: { pt: 'Como funciona', en: 'How it works' },
   'tip.export': {

@@ -10,8 +10,6 @@ export const importTexts = defineTexts('employee-import', {
     pt: 'Excel (.xlsx) ou CSV, até 20.000 linhas e 10\u00a0MB',
     en: 'Excel (.xlsx) or CSV, up to 20,000 rows and 10\u00a0MB',
   },
-  pick: { pt: 'Escolher arquivo', en: 'Choose a file' },
-  pickAnother: { pt: 'Outro arquivo', en: 'Another file' },
   howTo: { pt: 'O que a planilha precisa ter', en: 'What the spreadsheet needs' },
   'tip.needed': {
     pt: 'Nome, CPF, matrícula e data de admissão, em qualquer ordem.',

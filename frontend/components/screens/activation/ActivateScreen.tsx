@@ -6,9 +6,9 @@ import { useTexts } from '../../../hooks/useTexts';
 import { activationTexts } from '../../../locales/activation/activation';
 import { authTexts } from '../../../locales/auth/auth';
 import { screenTitles } from '../../../locales/screen-titles';
-import { PasswordField, TextField } from '../../forms/fields';
-import { SubmitButton } from '../../forms/FormPage';
+import { TextField } from '../../forms/fields';
 import { BackToSignIn, WelcomeLayout } from '../../layouts/WelcomeLayout';
+import { PasswordStep } from '../auth/PasswordStep';
 
 const asPrinted = {
   autoCapitalize: 'characters',
@@ -41,15 +41,7 @@ export function ActivateScreen() {
       />
       <TextField form={form} name="code" label={t('code')} {...asPrinted} />
       <TextField form={form} name="cpf" label={auth('cpf')} mask="cpf" autoComplete="username" />
-      <PasswordField
-        form={form}
-        name="password"
-        label={auth('newPassword')}
-        hint={auth('passwordHint')}
-        autoComplete="new-password"
-        onSubmitEditing={form.submit}
-      />
-      <SubmitButton form={form} label={t('submit')} />
+      <PasswordStep isNew form={form} submitLabel={t('submit')} />
     </WelcomeLayout>
   );
 }

@@ -1,11 +1,7 @@
 import type { acceptInvite, resetPassword } from '@prumo/core/contracts/auth/auth';
 import { useSignIn } from '../../../hooks/auth/useSignIn';
 import { useSignInForm } from '../../../hooks/auth/useSignInForm';
-import { useTexts } from '../../../hooks/useTexts';
-import { authTexts } from '../../../locales/auth/auth';
-import { PasswordField } from '../../forms/fields';
-import { SubmitButton } from '../../forms/FormPage';
-import { CodeField } from './CodeField';
+import { PasswordStep } from './PasswordStep';
 
 interface Props {
   endpoint: typeof acceptInvite | typeof resetPassword;
@@ -16,25 +12,13 @@ interface Props {
 
 /** Signs in with a mailed link's token and a password. */
 export function LinkPasswordForm({ endpoint, token, submitLabel, asksCurrentPassword }: Props) {
-  const t = useTexts(authTexts);
   const signIn = useSignIn(endpoint);
   const form = useSignInForm({
     schema: endpoint.body,
     defaultValues: { token, password: '' },
     onSubmit: (body) => signIn({ body }),
   });
-  const wording = asksCurrentPassword
-    ? { label: t('password') }
-    : ({ label: t('newPassword'), hint: t('passwordHint'), autoComplete: 'new-password' } as const);
-  return (
-    <>
-      <PasswordField form={form} name="password" onSubmitEditing={form.submit} {...wording} />
-      {form.asksCode && (
-        <CodeField form={form} name="code" autoFocus onSubmitEditing={form.submit} />
-      )}
-      <SubmitButton form={form} label={submitLabel} />
-    </>
-  );
+  return <PasswordStep form={form} submitLabel={submitLabel} isNew={!asksCurrentPassword} />;
 }
 
 /** Stands in for the token of a link that was cut short, so that the server says why it fails. */

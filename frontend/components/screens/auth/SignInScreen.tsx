@@ -11,14 +11,12 @@ import { useSession } from '../../../stores/session';
 import { Segments } from '../../choices/Segments';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
-import { EmailField, PasswordField, TextField } from '../../forms/fields';
-import { SubmitButton } from '../../forms/FormPage';
+import { EmailField, TextField } from '../../forms/fields';
 import { WelcomeLayout } from '../../layouts/WelcomeLayout';
-import { CodeField } from './CodeField';
+import { PasswordStep } from './PasswordStep';
 
 function EmailSignIn() {
   const t = useTexts(authTexts);
-  const screens = useScreens();
   const signIn = useSignIn(login);
   const form = useSignInForm({
     schema: emailCredentials,
@@ -29,29 +27,13 @@ function EmailSignIn() {
   return (
     <>
       <EmailField form={form} name="email" label={t('email')} autoComplete="username" />
-      <PasswordField
-        form={form}
-        name="password"
-        label={t('password')}
-        onSubmitEditing={form.submit}
-      />
-      {form.asksCode && (
-        <CodeField form={form} name="code" autoFocus onSubmitEditing={form.submit} />
-      )}
-      <SubmitButton form={form} label={t('signIn')} />
-      <Button
-        mode="text"
-        label={t('forgot')}
-        onPress={() => screens.navigate('ForgotPassword')}
-        style={{ marginVertical: -8 }}
-      />
+      <PasswordStep form={form} submitLabel={t('signIn')} />
     </>
   );
 }
 
 function CpfSignIn() {
   const t = useTexts(authTexts);
-  const screens = useScreens();
   const signIn = useSignIn(login);
   const form = useSignInForm({
     schema: cpfCredentials,
@@ -69,27 +51,18 @@ function CpfSignIn() {
         autoCorrect={false}
       />
       <TextField form={form} name="cpf" label={t('cpf')} mask="cpf" autoComplete="username" />
-      <PasswordField
-        form={form}
-        name="password"
-        label={t('password')}
-        onSubmitEditing={form.submit}
-      />
-      {form.asksCode && (
-        <CodeField form={form} name="code" autoFocus onSubmitEditing={form.submit} />
-      )}
-      <SubmitButton form={form} label={t('signIn')} />
-      <Button
-        mode="text"
-        label={t('activate')}
-        onPress={() => screens.navigate('Activate')}
-        style={{ marginVertical: -8 }}
-      />
+      <PasswordStep form={form} submitLabel={t('signIn')} />
     </>
   );
 }
 
 const ways = ['email', 'cpf'] as const;
+
+/** Where each way sends someone who has no password to give. */
+const help = {
+  email: { label: 'forgot', screen: 'ForgotPassword' },
+  cpf: { label: 'activate', screen: 'Activate' },
+} as const;
 
 export function SignInScreen() {
   const t = useTexts(authTexts);
@@ -124,6 +97,12 @@ export function SignInScreen() {
         options={ways.map((value) => ({ value, label: t(value) }))}
       />
       {way === 'email' ? <EmailSignIn /> : <CpfSignIn />}
+      <Button
+        mode="text"
+        label={t(help[way].label)}
+        onPress={() => screens.navigate(help[way].screen)}
+        style={{ marginVertical: -8 }}
+      />
     </WelcomeLayout>
   );
 }

@@ -4,9 +4,9 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTexts } from '../../../hooks/useTexts';
 import { authTexts } from '../../../locales/auth/auth';
 import { screenTitles } from '../../../locales/screen-titles';
-import { EmailField, PasswordField, TextField } from '../../forms/fields';
-import { SubmitButton } from '../../forms/FormPage';
+import { EmailField, TextField } from '../../forms/fields';
 import { BackToSignIn, WelcomeLayout } from '../../layouts/WelcomeLayout';
+import { PasswordStep } from './PasswordStep';
 
 export function SignUpScreen() {
   const t = useTexts(authTexts);
@@ -30,15 +30,7 @@ export function SignUpScreen() {
         autoCapitalize="words"
       />
       <EmailField form={form} name="email" label={t('email')} autoComplete="username" />
-      <PasswordField
-        form={form}
-        name="password"
-        label={t('password')}
-        hint={t('passwordHint')}
-        autoComplete="new-password"
-        onSubmitEditing={form.submit}
-      />
-      <SubmitButton form={form} label={t('signUp')} />
+      <PasswordStep isNew form={form} label={t('password')} submitLabel={t('signUp')} />
     </WelcomeLayout>
   );
 }

@@ -1,6 +1,5 @@
 import { withdrawVacationRequest } from '@prumo/core/contracts/vacations/requests';
 import { vacationEndpoints, type Vacation } from '@prumo/core/contracts/vacations/vacations';
-import { useState } from 'react';
 import { useApiList, useApiMutation } from '../../../hooks/api/useApi';
 import { useMember } from '../../../hooks/useMember';
 import { useParams, useScreens } from '../../../hooks/useScreens';
@@ -8,8 +7,6 @@ import { useTexts } from '../../../hooks/useTexts';
 import { useVacationFacts } from '../../../hooks/vacations/useVacationFacts';
 import { requestTexts } from '../../../locales/requests/requests';
 import { vacationTexts } from '../../../locales/vacations/vacations';
-import { notify } from '../../../stores/notices';
-import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { Card } from '../../common/Card';
 import { Tag } from '../../common/Tag';
@@ -18,35 +15,14 @@ import { NotAnEmployee } from '../../hours/NotAnEmployee';
 import { Row, Stack } from '../../layouts/Stack';
 import { AddButton } from '../../lists/AddButton';
 import { PagedList } from '../../lists/PagedList';
-import { ConfirmDialog } from '../../modals/ConfirmDialog';
+import { CancelRequestButton } from '../../requests/CancelRequestButton';
 import { VacationSummary } from '../../vacations/VacationSummary';
-
-function WithdrawButton({ id }: { id: string }) {
-  const t = useTexts(requestTexts);
-  const [asking, setAsking] = useState(false);
-  const { mutateAsync } = useApiMutation(withdrawVacationRequest);
-  return (
-    <Row justify="flex-end">
-      <Button mode="text" tone="danger" label={t('cancel')} onPress={() => setAsking(true)} />
-      {asking && (
-        <ConfirmDialog
-          title={t('cancelTitle')}
-          text={t('cancelText')}
-          tone="danger"
-          confirmLabel={t('cancel')}
-          closeLabel={t('keep')}
-          onConfirm={() => mutateAsync({ params: { id } }).then(() => notify(t('cancelled')))}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </Row>
-  );
-}
 
 function PeriodCard({ vacation }: { vacation: Vacation }) {
   const requests = useTexts(requestTexts);
   const screens = useScreens();
   const member = useMember();
+  const withdraw = useApiMutation(withdrawVacationRequest);
   const { id, employeeId, requestStatus, reviewerName, comment } = vacation;
   const { dates, length, tag } = useVacationFacts(vacation);
   const isOwn = employeeId === member.employeeId;
@@ -68,7 +44,11 @@ function PeriodCard({ vacation }: { vacation: Vacation }) {
         title={requests('commentOf', { name: reviewerName ?? '' })}
         text={comment}
       />
-      {isOwn && requestStatus === 'pending' && <WithdrawButton id={id} />}
+      {isOwn && requestStatus === 'pending' && (
+        <Row justify="flex-end">
+          <CancelRequestButton onCancel={() => withdraw.mutateAsync({ params: { id } })} />
+        </Row>
+      )}
     </Card>
   );
 }

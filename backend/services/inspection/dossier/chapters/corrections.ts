@@ -17,7 +17,7 @@ const corrections = (dossier: Dossier): List => ({
   title: 'Correções solicitadas',
   columns: [
     ['Dia', 2],
-    ['Pedido', 4],
+    ['Solicitação', 4],
     ['Motivo', 3],
     ['Solicitada por', 3.5],
     ['Situação', 2],

@@ -3,20 +3,17 @@ import * as field from '@prumo/core/contracts/fields';
 import { useState } from 'react';
 import type { ReviewProps } from '../../../../hooks/clocks/useClockImport';
 import { useFormat } from '../../../../hooks/useFormat';
-import { useLayout } from '../../../../hooks/useLayout';
 import { useGoBack } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
 import { clockImportTexts } from '../../../../locales/clocks/import';
 import { commonTexts } from '../../../../locales/common';
-import { Avatar } from '../../../common/Avatar';
-import { Button } from '../../../common/Button';
 import { Callout } from '../../../common/Callout';
-import { Heading, Text } from '../../../common/Text';
-import { UploadProgress } from '../../../files/UploadProgress';
+import { Heading } from '../../../common/Text';
+import { ChosenFile, ImportBar } from '../../../files/ImportParts';
 import { DateInput } from '../../../inputs/DateInput';
-import { ActionBar } from '../../../layouts/ActionBar';
+import { MainAction } from '../../../layouts/ActionBar';
 import { Page } from '../../../layouts/Page';
-import { Row, Stack } from '../../../layouts/Stack';
+import { Stack } from '../../../layouts/Stack';
 import { EffectOnHours } from '../../../previews/EffectPreview';
 import { Counts } from './Counts';
 import { FaultyLines } from './FaultyLines';
@@ -28,29 +25,20 @@ function Confirmation({ importing, current, ready }: ReviewProps & { ready: bool
   const common = useTexts(commonTexts);
   const format = useFormat();
   const goBack = useGoBack();
-  const style = { minWidth: 160, flexGrow: useLayout().wide ? 0 : 1, marginLeft: 'auto' } as const;
-  const { progress } = importing;
   const count = current.report.added;
-  if (progress)
-    return (
-      <UploadProgress
-        sentShare={progress.sentShare}
-        workLabel={t(progress.dryRun ? 'checking' : 'saving')}
-      />
-    );
   return (
-    <Row>
+    <ImportBar importing={importing} texts={clockImportTexts}>
       {current.dryRun ? (
-        <Button
+        <MainAction
           label={count > 0 ? t('apply', { count, number: format.number(count) }) : t('noteRead')}
           disabled={!ready}
-          style={style}
+          
           onPress={() => importing.resend({ dryRun: false })}
         />
       ) : (
-        <Button label={common('done')} style={style} onPress={goBack} />
+        <MainAction label={common('done')}  onPress={goBack} />
       )}
-    </Row>
+    </ImportBar>
   );
 }
 
@@ -68,19 +56,7 @@ export function FileReview(props: ReviewProps) {
   return (
     <>
       <Page>
-        <Row wrap justify="flex-end" gap={0} style={{ columnGap: 12 }}>
-          <Avatar icon={fileClock} />
-          <Stack fill gap={0} style={{ minWidth: 200 }}>
-            <Heading>{file.name}</Heading>
-            {dryRun && <Text tone="neutral">{t('previewOnly')}</Text>}
-          </Stack>
-          <Button
-            mode="text"
-            label={t('pickAnother')}
-            disabled={Boolean(importing.progress)}
-            onPress={importing.pickFile}
-          />
-        </Row>
+        <ChosenFile importing={importing} icon={fileClock} title={file.name} detail={dryRun ? t('previewOnly') : undefined} />
         {dryRun ? (
           <Questions {...props} />
         ) : (
@@ -113,10 +89,7 @@ export function FileReview(props: ReviewProps) {
           </Stack>
         )}
       </Page>
-      <ActionBar>
-        <Callout tone="danger" text={importing.failure} />
-        <Confirmation {...props} ready={isPreviewed} />
-      </ActionBar>
+      <Confirmation {...props} ready={isPreviewed} />
     </>
   );
 }

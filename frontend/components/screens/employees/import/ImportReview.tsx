@@ -8,22 +8,19 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { EmployeeImport, ReadFile } from '../../../../hooks/employees/useEmployeeImport';
 import { useFormat } from '../../../../hooks/useFormat';
-import { useLayout } from '../../../../hooks/useLayout';
 import { useScreens } from '../../../../hooks/useScreens';
 import { useTexts } from '../../../../hooks/useTexts';
 import { importTexts } from '../../../../locales/employees/import';
 import { Checkbox } from '../../../choices/Toggles';
-import { Avatar } from '../../../common/Avatar';
-import { Button } from '../../../common/Button';
 import { Callout } from '../../../common/Callout';
 import { Card } from '../../../common/Card';
 import { Icon } from '../../../common/Icon';
-import { Heading, Text } from '../../../common/Text';
-import { ActionBar } from '../../../layouts/ActionBar';
+import { Text } from '../../../common/Text';
+import { ChosenFile, ImportBar } from '../../../files/ImportParts';
+import { MainAction } from '../../../layouts/ActionBar';
 import { Grid } from '../../../layouts/Grid';
-import { Row, Stack } from '../../../layouts/Stack';
+import { Stack } from '../../../layouts/Stack';
 import { PagedList } from '../../../lists/PagedList';
-import { ImportProgress } from './ImportProgress';
 import { ImportQuestions } from './ImportQuestions';
 import { ImportRowCard } from './ImportRowCard';
 import { outcomeLooks } from './outcome-looks';
@@ -69,21 +66,14 @@ function Confirmation({ importing, current: { report } }: Props) {
   const t = useTexts(importTexts);
   const format = useFormat();
   const screens = useScreens();
-  const { wide } = useLayout();
   const [invite, setInvite] = useState(false);
   const count = report.created + report.changed;
   const inviting = invite && report.invitable > 0;
-  const style = { minWidth: 160, flexGrow: wide ? 0 : 1, marginLeft: 'auto' } as const;
-  if (importing.progress) return <ImportProgress {...importing.progress} />;
-  if (!report.dryRun)
-    return (
-      <Row>
-        <Button label={t('toEmployees')} style={style} onPress={() => screens.popTo('Employees')} />
-      </Row>
-    );
+  const label =
+    count === 0 && inviting ? t('onlyInvite') : t('apply', { count, number: format.number(count) });
   return (
-    <Row wrap>
-      {report.invitable > 0 && (
+    <ImportBar importing={importing} texts={importTexts}>
+      {report.dryRun && report.invitable > 0 && (
         <View style={{ flexShrink: 1 }}>
           <Checkbox
             label={t('invite', { count: report.invitable })}
@@ -92,17 +82,16 @@ function Confirmation({ importing, current: { report } }: Props) {
           />
         </View>
       )}
-      <Button
-        label={
-          count === 0 && inviting
-            ? t('onlyInvite')
-            : t('apply', { count, number: format.number(count) })
-        }
-        disabled={count === 0 && !inviting}
-        style={style}
-        onPress={() => importing.apply(inviting)}
-      />
-    </Row>
+      {report.dryRun ? (
+        <MainAction
+          label={label}
+          disabled={count === 0 && !inviting}
+          onPress={() => importing.apply(inviting)}
+        />
+      ) : (
+        <MainAction label={t('toEmployees')} onPress={() => screens.popTo('Employees')} />
+      )}
+    </ImportBar>
   );
 }
 
@@ -153,19 +142,12 @@ export function ImportReview({ importing, current }: Props) {
 
   const header = (
     <>
-      <Row wrap justify="flex-end" gap={0} style={{ columnGap: 12 }}>
-        <Avatar icon={table} />
-        <Stack fill gap={0} style={{ minWidth: 200 }}>
-          <Heading>{file.name}</Heading>
-          <Text tone="neutral">{t(report.dryRun ? 'previewOnly' : 'imported')}</Text>
-        </Stack>
-        <Button
-          mode="text"
-          label={t('pickAnother')}
-          disabled={Boolean(importing.progress)}
-          onPress={importing.pickFile}
-        />
-      </Row>
+      <ChosenFile
+        importing={importing}
+        icon={table}
+        title={file.name}
+        detail={t(report.dryRun ? 'previewOnly' : 'imported')}
+      />
       <Callout tone="warning" text={report.obstacle} />
       {report.dryRun && <ImportQuestions current={current} onAnswer={importing.answer} />}
       <Notes report={report} />
@@ -185,10 +167,7 @@ export function ImportReview({ importing, current }: Props) {
         keyOf={({ row }) => String(row)}
         renderItem={(row) => <ImportRowCard {...row} />}
       />
-      <ActionBar>
-        <Callout tone="danger" text={importing.failure} />
-        <Confirmation importing={importing} current={current} />
-      </ActionBar>
+      <Confirmation importing={importing} current={current} />
     </>
   );
 }

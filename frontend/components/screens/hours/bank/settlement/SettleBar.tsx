@@ -5,15 +5,13 @@ import { useApiMutation } from '../../../../../hooks/api/useApi';
 import type { SettlementDraft } from '../../../../../hooks/hours/useBankSettlement';
 import { usePreview } from '../../../../../hooks/previews/usePreview';
 import { useFormat } from '../../../../../hooks/useFormat';
-import { useLayout } from '../../../../../hooks/useLayout';
 import { useSchemaForm } from '../../../../../hooks/useSchemaForm';
 import { useTexts } from '../../../../../hooks/useTexts';
 import { settlementTexts } from '../../../../../locales/hours/bank-settlement';
 import { notify } from '../../../../../stores/notices';
-import { Button } from '../../../../common/Button';
 import { Text } from '../../../../common/Text';
 import { FreeTextField } from '../../../../forms/FreeTextField';
-import { ActionBar } from '../../../../layouts/ActionBar';
+import { ActionBar, MainAction } from '../../../../layouts/ActionBar';
 import { Row } from '../../../../layouts/Stack';
 import { Dialog } from '../../../../modals/Dialog';
 import { EffectPreview } from '../../../../previews/EffectPreview';
@@ -60,7 +58,6 @@ function SettleDialog({ draft, onClose }: { draft: SettlementDraft; onClose: () 
 export function SettleBar({ draft }: { draft: SettlementDraft }) {
   const t = useTexts(settlementTexts);
   const textOf = useTotalsText();
-  const { wide } = useLayout();
   // Kept as it was when asked, so that a list that is refreshed behind the dialog changes no order.
   const [asked, setAsked] = useState<SettlementDraft>();
   return (
@@ -69,11 +66,10 @@ export function SettleBar({ draft }: { draft: SettlementDraft }) {
         <Text variant="titleSmall" aria-live="polite">
           {textOf(totalsOf(draft))}
         </Text>
-        <Button
+        <MainAction
           label={t('settle')}
           disabled={draft.employeeIds.length === 0}
           onPress={() => setAsked(draft)}
-          style={{ minWidth: 160, flexGrow: wide ? 0 : 1 }}
         />
       </Row>
       {asked && <SettleDialog draft={asked} onClose={() => setAsked(undefined)} />}
