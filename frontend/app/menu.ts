@@ -1,4 +1,5 @@
 import type { MenuGroup } from '../components/navigation/DrawerMenu';
+import { leftOutOfMenu } from '../components/navigation/small-firm';
 import { screenIcons, type MenuScreen } from '../constants/screen-icons';
 import type { useMember } from '../hooks/useMember';
 import type { ScreenName } from '../hooks/useScreens';
@@ -32,13 +33,15 @@ const accounting: MenuScreen[] = [
 const definitionOf = (name: string | undefined) =>
   memberScreens.find((screen) => screen.name === name);
 
-export function menuFor({ employeeId, role, keepsRosters, can }: Member): MenuGroup[] {
+export function menuFor(member: Member): MenuGroup[] {
+  const { employeeId, role, keepsRosters, can } = member;
   if (role === 'accountant') return [{ id: undefined, screens: accounting }];
+  const unlisted = [...Object.keys(leftOutOfMenu(member)), ...(keepsRosters ? [] : ofRosters)];
   const group = (id: MenuGroup['id'], names: MenuScreen[]): MenuGroup => ({
     id,
     screens: names.filter((name) => {
       const access = definitionOf(name)?.access;
-      return (!access || can(access)) && (keepsRosters === true || !ofRosters.includes(name));
+      return (!access || can(access)) && !unlisted.includes(name);
     }),
   });
   // An outside admin has no hours, but opens other people's.
@@ -77,5 +80,6 @@ export function menuItemOf(
   if (!screen) return undefined;
   if (!(screen.name in screenIcons)) return menuItemOf(screen.parent, whose, member);
   const isPersonal = screen.name === 'Mirror' || (screen.name === 'Bank' && member.employeeId);
-  return isPersonal && whose && whose !== member.employeeId ? 'TeamMirrors' : screen.name;
+  const item = isPersonal && whose && whose !== member.employeeId ? 'TeamMirrors' : screen.name;
+  return leftOutOfMenu(member)[item] ?? item;
 }

@@ -7,11 +7,24 @@ import { loadPayCalendar } from '../../data/closed-periods';
 import { onlyRow } from '../../data/errors';
 import { accounts, memberships } from '../../models/auth';
 import { companies } from '../../models/company';
+import { employees } from '../../models/employees';
 import { rosters } from '../../models/rosters';
 import type { SignedIn } from '../actor';
 import type { Context } from '../context';
 import { actingRoleAt, needsSecondFactor } from './acting-role';
 import { membershipHoldsAt } from './identity';
+
+const MOST_IN_SMALL_FIRM = 10;
+
+async function isSmallFirm(db: Context['db'], companyId: string) {
+  const beyond = await db
+    .select({ id: employees.id })
+    .from(employees)
+    .where(and(eq(employees.companyId, companyId), employees.active))
+    .offset(MOST_IN_SMALL_FIRM)
+    .limit(1);
+  return beyond.length === 0;
+}
 
 export async function readProfile(
   { db, clock }: Context,
@@ -37,6 +50,7 @@ export async function readProfile(
     companyName: company.name,
     ...standing,
     keepsRosters: (await db.$count(rosters, eq(rosters.companyId, company.id))) > 0,
+    isSmallFirm: await isSmallFirm(db, company.id),
     utcOffset: fixedOffsetAt(now, company.timezone),
     currentMonth: payMonthOf(
       localDateOf(now, company.timezone),

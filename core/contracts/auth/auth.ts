@@ -44,6 +44,8 @@ export const profile = z.object({
       currentMonth: z.string(),
       /** Until a team has one, the menu offers no roster. */
       keepsRosters: z.boolean().optional(),
+      /** It has ten employees at most, and gets a shorter menu. */
+      isSmallFirm: z.boolean().optional(),
     })
     .nullable(),
   companies: z.array(

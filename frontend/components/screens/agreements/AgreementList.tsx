@@ -14,10 +14,10 @@ import { ruleTexts } from '../../../locales/agreements/rules';
 import { tableTexts } from '../../../locales/tables';
 import { useLanguage } from '../../../stores/preferences';
 import { Avatar } from '../../common/Avatar';
-import { Button } from '../../common/Button';
 import { Fact } from '../../common/Fact';
 import { RecordCard } from '../../lists/RecordCard';
 import { RecordList } from '../../lists/RecordList';
+import { PageLink } from '../../navigation/PageLink';
 import { clauseRules, sections } from './rules/clauses';
 
 /** `Overtime 60%, 100% · Night work` */
@@ -49,14 +49,7 @@ export function AgreementList() {
       icon={handshake}
       texts={{ intro: t('intro'), add: t('add'), empty: t('empty') }}
       onAdd={() => screens.navigate('AgreementEditor')}
-      actions={
-        <Button
-          mode="text"
-          icon={history}
-          label={t('backPay')}
-          onPress={() => screens.navigate('Differences')}
-        />
-      }
+      actions={<PageLink to="Differences" icon={history} />}
       table={{
         onOpen,
         columns: [

@@ -3,16 +3,14 @@ import { getParameters, type CompanyParameters } from '@prumo/core/contracts/agr
 import { FormProvider } from 'react-hook-form';
 import { useParametersForm } from '../../../hooks/agreements/useParametersForm';
 import { useOpened, type Opened } from '../../../hooks/api/useOpened';
-import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { parameterTexts } from '../../../locales/agreements/parameters';
-import { screenTitles } from '../../../locales/screen-titles';
-import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { NumberField } from '../../forms/fields';
 import { FormSection } from '../../layouts/FormSection';
 import { Grid } from '../../layouts/Grid';
 import { Loaded } from '../../layouts/States';
+import { PageLink } from '../../navigation/PageLink';
 import { EffectDialog } from '../../previews/EffectDialog';
 import { RecordTimeline } from '../../timelines/RecordTimeline';
 import { EffectiveDateField } from '../schedules/shifts/DatedChange';
@@ -22,8 +20,6 @@ type ParameterName = Extract<keyof CompanyParameters, Parameters<typeof paramete
 
 function ParametersForm({ opened }: { opened: Opened<CompanyParameters> }) {
   const t = useTexts(parameterTexts);
-  const titleOf = useTexts(screenTitles);
-  const screens = useScreens();
   const { form, question } = useParametersForm(opened);
   const typed = form.watch();
   const bind = (name: ParameterName) => ({ form, name, label: t(name), hint: t(`hint.${name}`) });
@@ -34,14 +30,7 @@ function ParametersForm({ opened }: { opened: Opened<CompanyParameters> }) {
         form={form}
         rules={typed}
         intro={t('intro')}
-        actions={
-          <Button
-            mode="text"
-            icon={handshake}
-            label={titleOf('Agreements')}
-            onPress={() => screens.navigate('Agreements')}
-          />
-        }
+        actions={<PageLink to="Agreements" icon={handshake} />}
         head={<RecordTimeline of="parameters" />}
       >
         <EffectiveDateField form={form} hint={t('datedHint')} />

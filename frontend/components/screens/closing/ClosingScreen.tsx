@@ -7,13 +7,12 @@ import { useMember } from '../../../hooks/useMember';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { closingTexts } from '../../../locales/closing/closing';
-import { screenTitles } from '../../../locales/screen-titles';
 import { FilterChip } from '../../choices/FilterChip';
 import { FilterRow } from '../../choices/FilterRow';
-import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';
 import { PageHead } from '../../layouts/Page';
 import { Stack } from '../../layouts/Stack';
+import { PageLink } from '../../navigation/PageLink';
 import { MonthAndTeam } from '../../reports/MonthAndTeam';
 import { BranchClosingsButton } from '../branches/BranchClosingsButton';
 import { ClosingList } from './ClosingList';
@@ -25,7 +24,6 @@ export function ClosingScreen() {
   const format = useFormat();
   const screens = useScreens();
   const { currentMonth, can } = useMember();
-  const titleOf = useTexts(screenTitles);
   const params = useParams<'Closing'>();
   const scope = {
     month: field.month.safeParse(params.month).data ?? addMonths(currentMonth, -1),
@@ -45,12 +43,7 @@ export function ClosingScreen() {
             {closing?.open[0] && <TreatButton period={closing.open[0]} />}
             <BranchClosingsButton month={scope.month} />
             {can('bank:post') && (
-              <Button
-                mode="text"
-                icon={screenIcons.Bank}
-                label={titleOf('BankSettlement')}
-                onPress={() => screens.navigate('BankSettlement', scope)}
-              />
+              <PageLink to="BankSettlement" params={scope} icon={screenIcons.Bank} />
             )}
           </>
         }

@@ -1,5 +1,4 @@
 import accountSwitch from '@iconify-icons/mdi/account-switch-outline';
-import plus from '@iconify-icons/mdi/plus';
 import {
   listDeputies,
   nameDeputy,
@@ -8,7 +7,7 @@ import {
 } from '@prumo/core/contracts/company/deputies';
 import { rangeText } from '@prumo/core/time/calendar';
 import { useState } from 'react';
-import { useApiMutation, useApiQuery } from '../../../hooks/api/useApi';
+import { useApiList, useApiMutation } from '../../../hooks/api/useApi';
 import { useCurrentDate } from '../../../hooks/time/useCurrentDate';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
@@ -19,8 +18,10 @@ import { notify } from '../../../stores/notices';
 import { Button } from '../../common/Button';
 import { Tag } from '../../common/Tag';
 import { DateField, RecordField } from '../../forms/fields';
-import { Page } from '../../layouts/Page';
-import { Loaded, PageMessage } from '../../layouts/States';
+import { PageHead } from '../../layouts/Page';
+import { PageMessage } from '../../layouts/States';
+import { AddButton } from '../../lists/AddButton';
+import { PagedList } from '../../lists/PagedList';
 import { ConfirmDialog } from '../../modals/ConfirmDialog';
 import { Dialog } from '../../modals/Dialog';
 import { Entry } from './Entry';
@@ -95,20 +96,15 @@ export function DeputiesScreen() {
   const t = useTexts(deputyTexts);
   const [adding, setAdding] = useState(false);
   return (
-    <Page
-      intro={t('intro')}
-      actions={<Button icon={plus} label={t('add')} onPress={() => setAdding(true)} />}
-    >
-      <Loaded query={useApiQuery(listDeputies, { query: { limit: 500 } })}>
-        {({ items }) =>
-          items.length > 0 ? (
-            items.map((turn) => <DeputyEntry key={turn.id} turn={turn} />)
-          ) : (
-            <PageMessage icon={accountSwitch} title={t('emptyTitle')} text={t('empty')} />
-          )
-        }
-      </Loaded>
+    <>
+      <PagedList
+        list={useApiList(listDeputies, { query: {} })}
+        header={<PageHead intro={t('intro')} />}
+        renderItem={(turn) => <DeputyEntry turn={turn} />}
+        empty={<PageMessage icon={accountSwitch} title={t('emptyTitle')} text={t('empty')} />}
+      />
+      <AddButton label={t('add')} onPress={() => setAdding(true)} />
       {adding && <DeputyDialog onClose={() => setAdding(false)} />}
-    </Page>
+    </>
   );
 }

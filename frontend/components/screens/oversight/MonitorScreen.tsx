@@ -18,6 +18,7 @@ import { PageMessage } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
 import { PinMap } from '../../maps/PinMap';
 import { sitesOf } from '../../maps/sites-of';
+import { SmallFirmLink } from '../../navigation/PageLink';
 import { pinsOf } from './events/pins';
 import { PunchCard, THUMBNAIL_SIZE } from './events/PunchCard';
 import { PunchDialog } from './events/PunchDialog';
@@ -93,7 +94,15 @@ export function MonitorScreen() {
           }
           header={
             <>
-              <PageHead intro={t('monitorIntro')} actions={<TeamFilter />} />
+              <PageHead
+                intro={t('monitorIntro')}
+                actions={
+                  <>
+                    <TeamFilter />
+                    <SmallFirmLink to="Employees" />
+                  </>
+                }
+              />
               {!roomy && mapOf(240)}
               {!roomy && selection}
               <SearchBox label={t('searchPeople')} value={search} onChange={setSearch} />

@@ -1,7 +1,6 @@
 import accountSwitch from '@iconify-icons/mdi/account-switch-outline';
 import checkAll from '@iconify-icons/mdi/check-all';
 import close from '@iconify-icons/mdi/close';
-import plus from '@iconify-icons/mdi/plus';
 import tag from '@iconify-icons/mdi/tag-outline';
 import { listReviewQueue, MOST_REVIEWS_AT_ONCE } from '@prumo/core/contracts/requests/requests';
 import { listPlanRequestQueue } from '@prumo/core/contracts/rosters/requests';
@@ -17,16 +16,18 @@ import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
 import { approvalTexts } from '../../../locales/requests/approvals';
-import { screenTitles } from '../../../locales/screen-titles';
 import { FilterChip } from '../../choices/FilterChip';
+import { FilterRow } from '../../choices/FilterRow';
 import { RecordSelect } from '../../choices/RecordSelect';
 import { TeamFilter } from '../../choices/TeamFilter';
-import { Button, IconButton } from '../../common/Button';
+import { IconButton } from '../../common/Button';
 import { ActionBar } from '../../layouts/ActionBar';
 import { PageHead } from '../../layouts/Page';
 import { Row } from '../../layouts/Stack';
 import { Loaded, PageMessage } from '../../layouts/States';
+import { AddButton } from '../../lists/AddButton';
 import { PagedList } from '../../lists/PagedList';
+import { PageLink, SmallFirmLink } from '../../navigation/PageLink';
 import { ApprovalCard } from '../../requests/ApprovalCard';
 import { ReviewButtons } from '../../requests/ReviewButtons';
 import { PlanRequestQueue } from '../../rosters/PlanRequestQueue';
@@ -60,31 +61,19 @@ function QueueHead({ vacations, plans, children }: Props & { children: ReactNode
   const { can } = useMember();
   const { employeeId } = useParams<'Approvals'>();
   const count = usePendingReviews();
-  const fileForSomeone = () => screens.navigate('NewRequest', { employeeId: '' });
   return (
     <>
       <PageHead
         intro={count > 0 ? t('waiting', { count }) : t('intro')}
         actions={
           <>
-            {can('setup:write') && (
-              <Button
-                mode="text"
-                icon={tag}
-                label={t('reasons')}
-                onPress={() => screens.navigate('Reasons')}
-              />
-            )}
-            <Button
-              mode="text"
-              icon={accountSwitch}
-              label={useTexts(screenTitles)('Deputies')}
-              onPress={() => screens.navigate('Deputies')}
-            />
+            {can('setup:write') && <PageLink to="Reasons" icon={tag} label={t('reasons')} />}
+            <SmallFirmLink to="Vacations" />
+            <PageLink to="Deputies" icon={accountSwitch} />
           </>
         }
       />
-      <Row wrap gap={0} style={{ columnGap: 8 }}>
+      <FilterRow>
         <TeamFilter />
         <RecordSelect
           chip
@@ -94,23 +83,17 @@ function QueueHead({ vacations, plans, children }: Props & { children: ReactNode
           value={employeeId}
           onChange={(id) => screens.setParams({ employeeId: id || undefined })}
         />
-        {children}
-        <Button
-          mode="text"
-          icon={plus}
-          label={t('fileForSomeone')}
-          onPress={fileForSomeone}
-          style={{ marginLeft: 'auto' }}
-        />
-      </Row>
+      </FilterRow>
       <PlanRequestQueue queue={plans} />
       <VacationQueue queue={vacations} />
+      {children}
     </>
   );
 }
 
 export function ApprovalsScreen() {
   const t = useTexts(approvalTexts);
+  const screens = useScreens();
   const { teamId, employeeId } = useParams<'Approvals'>();
   const query = { teamId, employeeId };
   const live = { refetchInterval: useIsFocused() ? MINUTE_MS : undefined };
@@ -142,18 +125,27 @@ export function ApprovalsScreen() {
         header={
           <QueueHead vacations={vacations} plans={plans}>
             {ids.length > 1 && (
-              <FilterChip
-                icon={checkAll}
-                label={hasMore ? t('selectFirst', { count: MOST_REVIEWS_AT_ONCE }) : t('selectAll')}
-                selected={isFull}
-                onPress={() => setTicked(isFull ? [] : ids)}
-              />
+              <Row>
+                <FilterChip
+                  icon={checkAll}
+                  label={
+                    hasMore ? t('selectFirst', { count: MOST_REVIEWS_AT_ONCE }) : t('selectAll')
+                  }
+                  selected={isFull}
+                  onPress={() => setTicked(isFull ? [] : ids)}
+                />
+              </Row>
             )}
           </QueueHead>
         }
         empty={<CaughtUp vacations={vacations} plans={plans} />}
       />
-      {selected.length > 0 && (
+      {selected.length === 0 ? (
+        <AddButton
+          label={t('fileForSomeone')}
+          onPress={() => screens.navigate('NewRequest', { employeeId: '' })}
+        />
+      ) : (
         <ActionBar>
           <Row wrap justify="space-between">
             <IconButton icon={close} label={t('clearSelection')} onPress={() => setTicked([])} />

@@ -12,6 +12,7 @@ import { PageHead } from '../../layouts/Page';
 import { PageMessage } from '../../layouts/States';
 import { AddButton } from '../../lists/AddButton';
 import { PagedList } from '../../lists/PagedList';
+import { SmallFirmLink } from '../../navigation/PageLink';
 import { RequestCard } from '../../requests/RequestCard';
 import { UnsentRequestCard } from './UnsentRequestCard';
 
@@ -50,7 +51,15 @@ export function RequestsScreen() {
         renderItem={(request) => <RequestCard request={request} />}
         header={
           <>
-            <PageHead intro={t('intro')} actions={statusFilter} />
+            <PageHead
+              intro={t('intro')}
+              actions={
+                <>
+                  {statusFilter}
+                  <SmallFirmLink to="MyVacations" />
+                </>
+              }
+            />
             {unsent.map((item) => (
               <UnsentRequestCard key={item.id} item={item} />
             ))}

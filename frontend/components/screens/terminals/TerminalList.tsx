@@ -6,15 +6,14 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
 import { commonTexts } from '../../../locales/common';
-import { screenTitles } from '../../../locales/screen-titles';
 import { tableTexts } from '../../../locales/tables';
 import { terminalTexts } from '../../../locales/terminals/terminals';
 import { Avatar } from '../../common/Avatar';
-import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';
 import { RecordCard } from '../../lists/RecordCard';
 import { RecordList } from '../../lists/RecordList';
 import type { Column } from '../../lists/table';
+import { PageLink } from '../../navigation/PageLink';
 import { PrintBadgesButton } from '../employees/badges/PrintBadgesButton';
 import { reportsQueue, TerminalFacts, TerminalTags } from './TerminalFacts';
 
@@ -66,12 +65,7 @@ export function TerminalList() {
       actions={
         <>
           <PrintBadgesButton />
-          <Button
-            mode="text"
-            icon={hardwareClockIcon}
-            label={useTexts(screenTitles)('Clocks')}
-            onPress={() => screens.navigate('Clocks')}
-          />
+          <PageLink to="Clocks" icon={hardwareClockIcon} />
         </>
       }
       onAdd={() => screens.navigate('TerminalEditor')}

@@ -15,6 +15,7 @@ import { MonthPicker } from '../../../inputs/MonthPicker';
 import { Page } from '../../../layouts/Page';
 import { Row } from '../../../layouts/Stack';
 import { Loaded } from '../../../layouts/States';
+import { SmallFirmLink } from '../../../navigation/PageLink';
 import { UnsentPunches } from '../../../sync/UnsentPunches';
 import { MirrorGrid } from './MirrorGrid';
 import { MirrorOutcome } from './MirrorOutcome';
@@ -52,6 +53,7 @@ function MirrorBody(props: MonthProps) {
 export function PersonMirror({ employeeId, inTeam }: { employeeId: string; inTeam: boolean }) {
   const t = useTexts(mirrorTexts);
   const { wide, roomy } = useLayout();
+  const { can } = useMember();
   const { month, setMonth, query, openDay } = useMirror(employeeId);
   const pdf = useDownload(downloadMirror);
   const saving = {
@@ -68,6 +70,7 @@ export function PersonMirror({ employeeId, inTeam }: { employeeId: string; inTea
         </View>
         {!wide && <IconButton tone="primary" {...saving} disabled={saving.disabled || pdf.busy} />}
         {inTeam && <PersonStepper employeeId={employeeId} />}
+        {!inTeam && can('employees:list') && <SmallFirmLink to="TeamMirrors" />}
         {wide && <Button mode="text" {...saving} busy={pdf.busy} style={{ marginLeft: 'auto' }} />}
       </Row>
       <UnsentPunches employeeId={employeeId} />

@@ -21,15 +21,14 @@ import { useTexts } from '../../../../hooks/useTexts';
 import { teamAndPositionTexts } from '../../../../locales/company/teams-and-positions';
 import { rotationTexts } from '../../../../locales/schedules/rotation';
 import { shiftTexts } from '../../../../locales/schedules/shifts';
-import { screenTitles } from '../../../../locales/screen-titles';
 import { tableTexts } from '../../../../locales/tables';
 import { Avatar } from '../../../common/Avatar';
-import { Button } from '../../../common/Button';
 import { Fact } from '../../../common/Fact';
 import { Tag } from '../../../common/Tag';
 import { Row } from '../../../layouts/Stack';
 import { RecordCard } from '../../../lists/RecordCard';
 import { RecordList } from '../../../lists/RecordList';
+import { PageLink } from '../../../navigation/PageLink';
 import { RosterLink } from '../../../rosters/RosterLink';
 import type { Column } from '../../../lists/table';
 
@@ -136,7 +135,6 @@ function useColumns(): Column<Shift, 'name' | 'start' | 'headcount'>[] {
 }
 
 export function ShiftList() {
-  const titleOf = useTexts(screenTitles);
   const hasSites = useSites().length > 0;
   const t = useTexts(shiftTexts);
   const screens = useScreens();
@@ -148,14 +146,7 @@ export function ShiftList() {
       texts={{ intro: t('intro'), add: t('add'), empty: t('empty') }}
       actions={
         <>
-          {hasSites && (
-            <Button
-              mode="text"
-              icon={mapMarker}
-              label={titleOf('Sites')}
-              onPress={() => screens.navigate('Sites')}
-            />
-          )}
+          {hasSites && <PageLink to="Sites" icon={mapMarker} />}
           <RosterLink />
         </>
       }
