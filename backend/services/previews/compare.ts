@@ -39,9 +39,14 @@ const changedDays = (before: PersonHours | undefined, after: PersonHours) =>
 export function effectBetween(before: PersonHours[], after: PersonHours[]): HoursEffect {
   const was = new Map(before.map((person) => [person.employeeId, person]));
   return {
-    people: after
-      .flatMap((person) => personEffect(was.get(person.employeeId), person))
-      .sort((a, b) => a.name.localeCompare(b.name, 'pt')),
+    people: after.flatMap((person) => personEffect(was.get(person.employeeId), person)),
     days: after.flatMap((person) => changedDays(was.get(person.employeeId), person)),
   };
 }
+
+const byName = new Intl.Collator('pt');
+
+export const joinEffects = (effects: HoursEffect[]): HoursEffect => ({
+  people: effects.flatMap(({ people }) => people).sort((a, b) => byName.compare(a.name, b.name)),
+  days: effects.flatMap(({ days }) => days),
+});

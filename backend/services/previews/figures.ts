@@ -21,7 +21,9 @@ export interface PersonHours extends Pick<PersonEffect, 'employeeId' | 'name' | 
   days: Map<LocalDate, DayOutcome>;
 }
 
-export interface Measured {
+export interface MeasuredGroup {
+  actor: Actor;
+  ids: string[];
   range: DateRange;
   withDays: boolean;
 }
@@ -45,9 +47,7 @@ const outcomeOf = (day: SettledDay, zone: Zone): DayOutcome => ({
 /** Settles these people and reads them with the sums of the reports, the bank and the payroll. */
 export async function readFigures(
   database: Database,
-  actor: Actor,
-  ids: string[],
-  { range, withDays }: Measured,
+  { actor, ids, range, withDays }: MeasuredGroup,
 ): Promise<PersonHours[]> {
   const { today, zone } = actor;
   const soFar = { from: range.from, to: addDays(today, REST_OF_WEEK_DAYS) };

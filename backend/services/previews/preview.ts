@@ -1,12 +1,15 @@
+import type { HoursEffect } from '@prumo/core/contracts/previews/effect';
 import { addDays, earlierOf, laterOf } from '@prumo/core/time/calendar';
 import { chunk } from 'es-toolkit/array/chunk';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { noop } from 'es-toolkit/function/noop';
+import pLimit from 'p-limit';
 import { dryRun } from '../../data/dry-run';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { changesMadeIn, type MadeChange } from '../hours/change-hours';
-import { effectBetween } from './compare';
-import { readFigures, REST_OF_WEEK_DAYS, type Measured, type PersonHours } from './figures';
+import { effectBetween, joinEffects } from './compare';
+import { readFigures, REST_OF_WEEK_DAYS, type MeasuredGroup } from './figures';
 
 /** Settling holds these people's hours, and their own screens wait until it is undone. */
 const PEOPLE_AT_ONCE = 200;
@@ -28,43 +31,39 @@ const peopleOf = (changes: MadeChange[]) => [
 ];
 
 /** Company by company, since a transfer changes hours in two. */
-async function measure(
-  changes: MadeChange[],
-  read: (actor: Actor, ids: string[], measured: Measured) => Promise<PersonHours[]>,
-) {
+function groupsOf(changes: MadeChange[]): MeasuredGroup[] {
   const withDays = peopleOf(changes).length === 1;
-  const figures: PersonHours[] = [];
-  for (const { actor } of uniqBy(changes, (change) => change.actor.companyId)) {
+  return uniqBy(changes, ({ actor }) => actor.companyId).flatMap(({ actor }) => {
     const own = changes.filter((change) => change.actor.companyId === actor.companyId);
     const range = rangeOf(
       own.flatMap(({ days }) => days),
       actor,
     );
-    for (const some of chunk(peopleOf(own), PEOPLE_AT_ONCE)) {
-      figures.push(...(await read(actor, some, { range, withDays })));
-    }
-  }
-  return figures;
+    return chunk(peopleOf(own), PEOPLE_AT_ONCE).map((ids) => ({ actor, ids, range, withDays }));
+  });
 }
 
 /**
  * Runs a use case as saving would, reads the hours of everyone whom it sent through `changeHours`,
- * undoes it, and reads them again. So a preview refuses and counts exactly as saving does.
+ * with the change and without, and undoes it. So a preview refuses and counts exactly as saving does.
  */
 export async function preview<Answer>(
   context: Context,
   change: (context: Context) => Answer | Promise<Answer>,
 ) {
-  const { answer, changes, after } = await dryRun(context.db, async (db, tx) => {
+  const inTurn = pLimit(1);
+  const effects: Promise<HoursEffect>[] = [];
+  const answer = await dryRun(context.db, async (db, tx) => {
     const answer = await change({ ...context, db, punchDb: db });
-    const changes = changesMadeIn(tx);
-    const after = await measure(changes, (actor, ids, measured) =>
-      dryRun(db, (db) => readFigures(db, actor, ids, measured)),
-    );
-    return { answer, changes, after };
-  });
-  const before = await measure(changes, (actor, ids, measured) =>
-    readFigures(context.db, actor, ids, measured),
-  );
-  return { ...answer, effect: effectBetween(before, after) };
+    for (const group of groupsOf(changesMadeIn(tx))) {
+      const after = await dryRun(db, (db) => readFigures(db, group));
+      // At once, or punches made meanwhile would pass for the effect. It may wait for this
+      // transaction's locks, so it is awaited only afterwards.
+      const effect = inTurn(async () => effectBetween(await readFigures(context.db, group), after));
+      effect.catch(noop);
+      effects.push(effect);
+    }
+    return answer;
+  }).finally(() => Promise.allSettled(effects));
+  return { ...answer, effect: joinEffects(await Promise.all(effects)) };
 }
