@@ -11,7 +11,7 @@ import { periodMembers, periods } from '../models/closing';
 import { builtOnce } from './built-once';
 import type { Queryable, Transaction } from './database';
 import { onlyRow } from './errors';
-import { isEmployedIn, lastAssignmentIn } from './period-people';
+import { isEmployedIn, lastAssignmentIn, periodsOfTeam } from './period-people';
 import { firstPunchOn } from './punch-status';
 import { subquery } from './subquery';
 
@@ -69,10 +69,18 @@ const closedPeople = (companyId: string) => sql`select first_day, last_day from 
 
 /** A team's closed month would hold anyone of the team who has hours in it. */
 const closedTeams = (companyId: string) => sql`select from_date, to_date from ${periods}
-  where ${periods.companyId} = ${companyId} and (affected.ids is null
-    or exists (select from ${employees} join ${assignments} on ${lastAssignmentIn(periods)}
-      where ${assignments.teamId} = ${periods.teamId} and ${employees.id} = any(affected.ids)
-        and (affected.joins or (${isEmployedIn(periods)} and (${trackedByThen} or ${hasBankEntry})))))`;
+  where affected.ids is null and ${periods.companyId} = ${companyId}
+  union all select from_date, to_date
+  from (select * from ${employees} where id = any(affected.ids) offset 0) employees
+  cross join lateral (select * from ${assignments} where employee_id = employees.id offset 0) assignments
+  cross join ${periodsOfTeam({ from: sql`affected."from"`, to: sql`affected."to"` })}
+  where ${lastAssignmentIn(periods)}
+    and (affected.joins or (${isEmployedIn(periods)} and (${trackedByThen} or ${hasBankEntry})))`;
+
+/** Most changes come after it, and then nobody has to be looked up. */
+const lastClosedMonth = (companyId: string) => sql`greatest(
+  (select max(month) from ${periods} where company_id = ${companyId}),
+  (select max(month) from ${periodMembers} where company_id = ${companyId}))`;
 
 /** The places in `days` of those that touch a closed month, each with the dates of the latest. */
 export async function findClosed(db: Queryable, companyId: string, days: AffectedDays[]) {
@@ -87,7 +95,8 @@ export async function findClosed(db: Queryable, companyId: string, days: Affecte
     from json_to_recordset(${JSON.stringify(checked)}::json)
       as affected(place int, ids uuid[], "from" date, "to" date, joins boolean)
     cross join lateral (${closedPeople(companyId)} union all ${closedTeams(companyId)}) closed
-    where last_day >= affected."from" and first_day <= affected."to"
+    where to_char(affected."from", 'YYYY-MM') <= ${lastClosedMonth(companyId)}
+      and last_day >= affected."from" and first_day <= affected."to"
     order by place, last_day desc`);
   return rows;
 }

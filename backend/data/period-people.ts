@@ -24,6 +24,15 @@ const isMember = sql`exists (select from ${periodMembers}
   offset 0)`;
 
 /**
+ * Joins `employees` and `assignments` to that team's `periods` that meet some dates. The offset keeps
+ * it to that team, whatever the planner guesses.
+ */
+export const periodsOfTeam = ({ from, to }: Dates) => sql`lateral (select * from ${periods}
+  where company_id = ${employees.companyId} and team_id = ${assignments.teamId}
+    and month >= to_char(${from}::date, 'YYYY-MM') and to_date >= ${from} and from_date <= ${to}
+  offset 0) periods`;
+
+/**
  * For a row of `employees`, a query of their closed months that meet some dates: `period_id, month,
  * first_day, last_day, closed_at` and `left_out`, which says that their team closed it without them.
  */
@@ -32,11 +41,7 @@ export const closedMonthsMeeting = ({ from, to }: Dates) => sql`(
   where ${periodMembers.employeeId} = ${employees.id} and last_day >= ${from} and first_day <= ${to}
   union all
   select ${periods.id}, month, from_date, to_date, closed_at, true
-  -- The offset keeps this to the person's own teams, whatever the planner guesses.
-  from ${assignments} cross join lateral (select * from ${periods}
-    where company_id = ${employees.companyId} and team_id = ${assignments.teamId}
-      and month >= to_char(${from}::date, 'YYYY-MM') and to_date >= ${from} and from_date <= ${to}
-    offset 0) periods
+  from ${assignments} cross join ${periodsOfTeam({ from, to })}
   where ${assignmentInPeriod(periods)} and not ${isMember})`;
 
 /** For `employees` and their last assignment: a range that their team closed holds only its members. */
