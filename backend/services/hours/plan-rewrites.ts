@@ -1,9 +1,10 @@
 import type { PlanRewrite } from '@prumo/core/contracts/hours/plan-rewrites';
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { rewrittenDays } from '@prumo/core/rules/hours/plan/rewrites';
+import { pastDaysOf, rewrittenAmong, type PastDay } from '@prumo/core/rules/hours/plan/rewrites';
 import { earlierOf, EARLIEST_DATE, isWithin } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import { and, between } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array/chunk';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { asked, builtOnce } from '../../data/built-once';
 import { insertMany, isAnyOf } from '../../data/bulk';
@@ -20,6 +21,27 @@ interface PlansAtStake {
   whyOn: (employeeId: string, date: LocalDate) => Pick<PlanRewrite, 'route' | 'reason'>;
 }
 
+/** Bounds the punches held in memory. */
+const PEOPLE_AT_ONCE = 200;
+
+async function* timesheetsUpToToday(tx: HoursTransaction, actor: Actor, ranges: EmployeeRange[]) {
+  // No open day is pinned, so nothing has to be settled first.
+  const past = ranges
+    .filter(({ from }) => from <= actor.today)
+    .map((range) => ({
+      ...range,
+      to: earlierOf(range.to, actor.today),
+      pinnedBefore: EARLIEST_DATE,
+    }));
+  for (const some of chunk(past, PEOPLE_AT_ONCE)) {
+    const timesheets = await loadTimesheets(tx, actor, some);
+    yield some.flatMap((range) => {
+      const timesheet = timesheets.get(range.employeeId);
+      return timesheet ? { timesheet, range } : [];
+    });
+  }
+}
+
 /**
  * Wraps whatever changes people's plans. Each day that was over and gets another plan is noted for
  * the mirror, and only an admin may leave such a day with less credit.
@@ -30,29 +52,29 @@ export async function notingRewrites<Result>(
   { ranges, whyOn }: PlansAtStake,
   write: () => Promise<Result>,
 ) {
-  // No open day is pinned, so nothing has to be settled first.
-  const past = ranges
-    .filter(({ from }) => from <= actor.today)
-    .map((range) => ({
-      ...range,
-      to: earlierOf(range.to, actor.today),
-      pinnedBefore: EARLIEST_DATE,
-    }));
-  const oldTimesheets = await loadTimesheets(tx, actor, past);
+  const { now, role } = actor;
+  const pastDays = new Map<string, PastDay[]>();
+  for await (const people of timesheetsUpToToday(tx, actor, ranges)) {
+    for (const { timesheet, range } of people) {
+      const days = pastDaysOf(timesheet, range, now, { withCredit: role !== 'admin' });
+      pastDays.set(range.employeeId, days);
+    }
+  }
   const result = await write();
-  const timesheets = await loadTimesheets(tx, actor, past);
 
-  const author = { authorName: actor.name, at: new Date(actor.now) };
-  const rows = past.flatMap(({ employeeId, ...range }) => {
-    const [old, changed] = [oldTimesheets.get(employeeId), timesheets.get(employeeId)];
-    const days = old && changed ? rewrittenDays(old, changed, range, actor.now) : [];
-    return days.map(({ lowersCredit, ...day }) => {
-      if (actor.role !== 'admin' && lowersCredit())
-        throw new Refusal('plan_lowers_credit', { date: day.date });
-      return { employeeId, ...day, ...whyOn(employeeId, day.date), ...author };
-    });
-  });
-  await insertMany(tx, planRewrites, rows);
+  const author = { authorName: actor.name, at: new Date(now) };
+  const withPast = ranges.filter(({ employeeId }) => pastDays.get(employeeId)?.length);
+  for await (const people of timesheetsUpToToday(tx, actor, withPast)) {
+    const rows = people.flatMap(({ timesheet, range: { employeeId } }) =>
+      rewrittenAmong(pastDays.get(employeeId) ?? [], timesheet, now).map(
+        ({ lowersCredit, ...day }) => {
+          if (lowersCredit) throw new Refusal('plan_lowers_credit', { date: day.date });
+          return { employeeId, ...day, ...whyOn(employeeId, day.date), ...author };
+        },
+      ),
+    );
+    await insertMany(tx, planRewrites, rows);
+  }
   return result;
 }
 

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { datesIn, earlierOf, laterOf } from '../../../time/calendar';
 import type { DateRange, Instant, LocalDate } from '../../../time/units';
@@ -26,43 +27,59 @@ function summaryOf(timesheet: Timesheet, plan: DayPlan): PlanSummary {
   };
 }
 
-const isSamePlan = (a: PlanSummary, b: PlanSummary) =>
-  a.duty === b.duty && a.hasShift === b.hasShift && a.onCall === b.onCall;
+const keyOf = ({ duty, hasShift, onCall }: PlanSummary) => `${duty}|${hasShift}|${onCall}`;
 
 /** The same minutes are worth less at a lower rate. */
-const worthOf = ({ overtime }: SettledDay) =>
-  sumBy(overtime, ({ minutes, percent }) => minutes * (100 + percent));
+const creditOf = ({ overtime, overtimeMin, onCallMin }: SettledDay) => ({
+  overtimeMin,
+  onCallMin,
+  worth: sumBy(overtime, ({ minutes, percent }) => minutes * (100 + percent)),
+});
 
-const hasLessCredit = (day: SettledDay, than: SettledDay) =>
-  day.overtimeMin < than.overtimeMin ||
-  worthOf(day) < worthOf(than) ||
-  day.onCallMin < than.onCallMin;
+type Credit = ReturnType<typeof creditOf>;
 
-export interface RewrittenDay {
+const isLess = (credit: Credit, than: Credit) =>
+  credit.overtimeMin < than.overtimeMin ||
+  credit.worth < than.worth ||
+  credit.onCallMin < than.onCallMin;
+
+/** All that is kept of a day while its plan is changed, since a whole company's year may be. */
+export interface PastDay {
   date: LocalDate;
-  before: PlanSummary;
-  after: PlanSummary;
-  /** Settles the day twice, so it is asked only when it matters. */
-  lowersCredit: () => boolean;
+  plan: PlanSummary;
+  credit: Credit | null;
 }
 
-/** The tracked days of a range that were already over, and whose plan differs between two timesheets. */
-export function rewrittenDays(
-  old: Timesheet,
-  changed: Timesheet,
+/** The tracked days of a range that are over. Their credit takes settling, so it has to be asked for. */
+export function pastDaysOf(
+  timesheet: Timesheet,
   range: DateRange,
   now: Instant,
-): RewrittenDay[] {
-  const tracked = trackedRangeOf(old);
+  { withCredit }: { withCredit: boolean },
+): PastDay[] {
+  const tracked = trackedRangeOf(timesheet);
   if (!tracked) return [];
   const [from, to] = [laterOf(range.from, tracked.from), earlierOf(range.to, tracked.to)];
-  const [oldInputOn, inputOn] = [dayInputsOf(old), dayInputsOf(changed)];
-  return datesIn({ from, to }).flatMap((date) => {
-    const [was, is] = [oldInputOn(date), inputOn(date)];
-    const [before, after] = [summaryOf(old, was.plan), summaryOf(changed, is.plan)];
-    if (isSamePlan(before, after) || now < workdayEndsAt(was.plan, was.punches, old.zone))
-      return [];
-    const lowersCredit = () => hasLessCredit(settleDay(is, now), settleDay(was, now));
+  const inputOn = dayInputsOf(timesheet);
+  const shared = memoize((plan: PlanSummary) => plan, { getCacheKey: keyOf });
+  return datesIn({ from, to })
+    .map(inputOn)
+    .filter(({ plan, punches, zone }) => now >= workdayEndsAt(plan, punches, zone))
+    .map((input) => ({
+      date: input.plan.date,
+      plan: shared(summaryOf(timesheet, input.plan)),
+      credit: withCredit ? creditOf(settleDay(input, now)) : null,
+    }));
+}
+
+/** Those of the days whose plan is another in the changed timesheet. */
+export function rewrittenAmong(days: PastDay[], changed: Timesheet, now: Instant) {
+  const inputOn = dayInputsOf(changed);
+  return days.flatMap(({ date, plan: before, credit }) => {
+    const input = inputOn(date);
+    const after = summaryOf(changed, input.plan);
+    if (keyOf(before) === keyOf(after)) return [];
+    const lowersCredit = credit !== null && isLess(creditOf(settleDay(input, now)), credit);
     return { date, before, after, lowersCredit };
   });
 }
