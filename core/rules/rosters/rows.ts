@@ -1,6 +1,6 @@
 import { addDays, datesIn, isWithin, laterOf } from '../../time/calendar';
 import type { LocalDate } from '../../time/units';
-import { dayKinds, planDay } from '../hours/plan/day-plan';
+import { dayKinds } from '../hours/plan/day-plan';
 import { isDayOff } from '../hours/plan/shift-times';
 import type { Timesheet } from '../hours/timesheet';
 import * as plans from '../schedules/dated-plans';
@@ -39,7 +39,7 @@ export const isInTeamOn = ({ spells, timesheet }: RosterMember, date: LocalDate)
   plans.isEmployedOn(timesheet, date) && spells.some((spell) => isWithin(date, spell));
 
 export function lockOn(member: RosterMember, date: LocalDate, today: LocalDate) {
-  const { kind } = planDay(member.timesheet, date);
+  const { kind } = plans.planOf(member.timesheet, date);
   const holds: Record<DayLock, boolean> = {
     outside: !isInTeamOn(member, date),
     no_shift: kind === 'no_shift',
@@ -93,7 +93,7 @@ export function rowOf(roster: RosterMonth, member: RosterMember): RosterRow {
   const { days, timesheet } = drawnRow(roster, member);
   const added = days.filter(
     ({ date, plan, published }) =>
-      !isDayOff(plan) && isDayOff(published) && planDay(timesheet, date).kind !== 'holiday',
+      !isDayOff(plan) && isDayOff(published) && plans.planOf(timesheet, date).kind !== 'holiday',
   );
   const extra = weeksOf(roster.range).flatMap((week) => {
     const workdays = week.filter(
@@ -110,7 +110,7 @@ export function rowOf(roster: RosterMonth, member: RosterMember): RosterRow {
 
 export function dayKindOn(timesheet: Timesheet, date: LocalDate): RosterDayKind {
   if (!plans.isEmployedOn(timesheet, date)) return 'untracked';
-  const { kind } = planDay(timesheet, date);
+  const { kind } = plans.planOf(timesheet, date);
   if (kind !== 'vacation' && plans.isOnLeave(timesheet, date)) return 'leave';
   return plans.plannedWorkOn(timesheet, date) ? 'work' : kind;
 }

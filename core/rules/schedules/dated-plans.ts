@@ -1,12 +1,21 @@
 import { isWithin } from '../../time/calendar';
 import type { LocalDate } from '../../time/units';
-import { planDay, shiftOn } from '../hours/plan/day-plan';
+import { plannerFor, shiftOn, type DayPlan, type Planner } from '../hours/plan/day-plan';
 import { isDayOff, shiftDutyOn, timesOf } from '../hours/plan/shift-times';
 import type { ApprovedAbsence, Schedule, Timesheet } from '../hours/timesheet';
 import type { DatedPlan, DayDuty } from './shift-definition';
 import { formatDuty, formatOnCall } from './shift-text';
 
 export const DAY_OFF: DatedPlan = { times: null };
+
+const planners = new WeakMap<Schedule, Planner>();
+
+/** A roster asks about each date many times. No schedule is changed in place, so each is planned once. */
+export function planOf(schedule: Schedule, date: LocalDate): DayPlan {
+  let planOn = planners.get(schedule);
+  if (!planOn) planners.set(schedule, (planOn = plannerFor(schedule)));
+  return planOn(date);
+}
 
 export const dutyOf = ({ times, dailyMin }: DayDuty): DayDuty => ({
   times,
@@ -19,7 +28,7 @@ export const workOf = (plan: DatedPlan): DayDuty | null =>
 
 /** The plan that holds on a date, whether a dated plan or the shift gives it. */
 export function standingPlan(schedule: Schedule, date: LocalDate): DatedPlan {
-  const day = planDay(schedule, date);
+  const day = planOf(schedule, date);
   const holds = day.kind !== 'vacation' && day.kind !== 'no_shift';
   const { onCall, extra } = (holds && schedule.planChanges[date]) || DAY_OFF;
   return { ...dutyOf(day), ...(onCall && { onCall }), ...(extra && { extra }) };
@@ -28,7 +37,8 @@ export function standingPlan(schedule: Schedule, date: LocalDate): DatedPlan {
 const keyOf = (plan: DatedPlan) =>
   [formatDuty(plan), plan.extra && formatDuty(plan.extra), formatOnCall(plan)].join('|');
 
-export const isSamePlan = (one: DatedPlan, other: DatedPlan) => keyOf(one) === keyOf(other);
+export const isSamePlan = (one: DatedPlan, other: DatedPlan) =>
+  one === other || keyOf(one) === keyOf(other);
 
 /** The same time at work and on call, whether or not that work is extra. */
 export const isSameWork = (one: DatedPlan, other: DatedPlan) =>
@@ -37,7 +47,7 @@ export const isSameWork = (one: DatedPlan, other: DatedPlan) =>
 /** The dated plan that makes `plan` stand, on a holiday too. */
 export const asDatedPlan = (schedule: Schedule, date: LocalDate, plan: DatedPlan): DatedPlan => ({
   ...plan,
-  worksHoliday: planDay(schedule, date).kind === 'holiday',
+  worksHoliday: planOf(schedule, date).kind === 'holiday',
 });
 
 export const followsShift = (schedule: Schedule, date: LocalDate, plan: DatedPlan) =>
@@ -47,6 +57,7 @@ export function withPlans(
   timesheet: Timesheet,
   plans: readonly { date: LocalDate; plan: DatedPlan }[],
 ): Timesheet {
+  if (plans.length === 0) return timesheet;
   const planChanges = { ...timesheet.planChanges };
   for (const { date, plan } of plans) planChanges[date] = asDatedPlan(timesheet, date, plan);
   return { ...timesheet, planChanges };
@@ -62,7 +73,7 @@ export function usualDutyOn(schedule: Schedule, date: LocalDate): DayDuty {
 
 /** Work put on it is extra, unless it is moved. A workday that was merely let off is no such day. */
 export function isOwedDayOff(schedule: Schedule, date: LocalDate): boolean {
-  const { kind, shift } = planDay(schedule, date);
+  const { kind, shift } = planOf(schedule, date);
   if (kind === 'free' && shift) return isDayOff(shiftDutyOn(shift, date));
   return kind === 'rest';
 }
@@ -89,4 +100,4 @@ export const plannedWorkOn = (timesheet: Timesheet, date: LocalDate): DayDuty | 
 
 /** An ordinary workday that the person is due at: no holiday, extra work or leave. */
 export const isWorkday = (timesheet: Timesheet, date: LocalDate) =>
-  planDay(timesheet, date).kind === 'work' && plannedWorkOn(timesheet, date) !== null;
+  planOf(timesheet, date).kind === 'work' && plannedWorkOn(timesheet, date) !== null;

@@ -5,12 +5,11 @@ import { termsOn } from '../agreements/terms';
 import { settleDay } from '../hours/day/settle-day';
 import { LOOKBACK_DAYS } from '../hours/day/warnings';
 import { MAX_SUNDAYS_IN_A_ROW } from '../hours/legal-limits';
-import { planDay } from '../hours/plan/day-plan';
 import { spansOf } from '../hours/plan/shift-times';
 import type { SettledDay, Warning, WarningCode } from '../hours/settled-day';
 import { edgesOf, type Span } from '../hours/spans';
 import type { Timesheet } from '../hours/timesheet';
-import { isEmployedOn, plannedWorkOn } from './dated-plans';
+import { isEmployedOn, planOf, plannedWorkOn } from './dated-plans';
 import type { DayDuty } from './shift-definition';
 
 /** How far one date's plan can bear on another's warnings: a run of Sundays is the longest. */
@@ -42,7 +41,7 @@ export function daysAsPlanned(timesheet: Timesheet, range: DateRange): SettledDa
     const marks = edgesOf(dutySpans(plannedWorkOn(timesheet, date), date, zone));
     const input = {
       zone,
-      plan: planDay(timesheet, date),
+      plan: planOf(timesheet, date),
       punches: marks.map((at) => ({ id: '', at })),
       absences,
       terms: termsOn(timesheet, date),
