@@ -1,6 +1,7 @@
 import type { Page, PageQuery, SearchQuery } from '@prumo/core/contracts/paging';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { and, asc, desc, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array/chunk';
 import { WITHOUT_ACCENTS } from '../models/columns';
 
 const UUID_LENGTH = 36;
@@ -52,6 +53,9 @@ export function keyset(
 
 const FIRST_PEOPLE = 125;
 
+/** One part is worked out while PostgreSQL loads the others. */
+const PARTS_AT_ONCE = 3;
+
 /**
  * For a list whose rows are known only once they are worked out. It goes through the people in order,
  * ever more at a time, until it has `limit` rows, so a page does not cost the whole company.
@@ -64,7 +68,8 @@ export async function firstRowsOf<Person, Row>(
   let rows: Row[] = [];
   for (let done = 0; done < people.length && rows.length < limit;) {
     const some = people.slice(done, Math.max(FIRST_PEOPLE, 4 * done));
-    rows = rows.concat(await rowsOf(some));
+    const parts = chunk(some, Math.max(FIRST_PEOPLE, Math.ceil(some.length / PARTS_AT_ONCE)));
+    rows = rows.concat(...(await Promise.all(parts.map((part) => rowsOf(part)))));
     done += some.length;
   }
   return rows;

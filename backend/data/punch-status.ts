@@ -44,3 +44,7 @@ export const firstPunchAt = (
 
 export const firstPunchOn = (zone: Zone | SQLWrapper, hiredOn?: LocalDate, among?: SQL) =>
   subquery<LocalDate | null>`(${firstPunchAt(zone, hiredOn, among)} at time zone ${zone})::date`;
+
+/** Null while they have not started. A first punch's workday can be a date beside its own. */
+export const startedOn = (zone: Zone) =>
+  subquery<LocalDate | null>`coalesce(${employees.trackedFrom}, ${firstPunchOn(zone)})::text`;

@@ -1,17 +1,19 @@
 import type { RuleBook } from '@prumo/core/rules/agreements/terms';
 import { punchDatesFor, settleDays } from '@prumo/core/rules/hours/settle-days';
-import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
+import { paidFields, type PaidDay } from '@prumo/core/rules/payroll/pay-of-days';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import type { CompanyNow } from '../company-now';
 import { loadCarriedTotals } from './carried-totals';
 import type { Settled } from './settled-days';
-import { loadStoredDays } from './stored-days';
+import { storedDaysWith } from './stored-days';
 import { loadTimesheets } from './timesheets';
+
+const loadPaidDays = storedDaysWith([...paidFields, 'marks']);
 
 export interface Resettled {
   terminatedOn: LocalDate | null;
-  stored: SettledDay[];
-  resettled: SettledDay[];
+  stored: PaidDay[];
+  resettled: PaidDay[];
 }
 
 /**
@@ -27,7 +29,7 @@ export async function resettle(
   const ranges = employeeIds.map((employeeId) => ({ employeeId, ...range }));
   const timesheets = await loadTimesheets(db, company, ranges);
   const totals = await loadCarriedTotals(db, company.companyId, ranges);
-  const storedDays = await loadStoredDays(db, employeeIds, punchDatesFor(range));
+  const storedDays = await loadPaidDays(db, employeeIds, punchDatesFor(range));
   const isEarlier = ({ date }: { date: LocalDate }) => date < range.from;
 
   const byId = new Map<string, Resettled>();

@@ -8,7 +8,7 @@ import { isCounted } from '../../data/punch-status';
 import { punches } from '../../models/ledger';
 import type { Actor } from '../actor';
 import { sha256 } from '../secrets';
-import { originColumns } from './origin';
+import type { PunchOrigin } from './origin';
 
 export interface ClockPunch {
   clockSerial: string;
@@ -36,7 +36,6 @@ export async function storeClockPunches(
   const rows = given.map((punch) => {
     const { clockSerial, clockNsr, employeeId, at } = punch;
     return {
-      ...originColumns({ source: 'clock', clockId, clockSerial, clockNsr }),
       id: randomUUID(),
       companyId,
       employeeId,
@@ -45,6 +44,7 @@ export async function storeClockPunches(
       method: 'clock' as const,
       events: [],
       hash: hashOf(punch),
+      ...({ source: 'clock', clockId, clockSerial, clockNsr } satisfies PunchOrigin),
     };
   });
   await insertMany(tx, punches, rows);

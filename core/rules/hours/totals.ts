@@ -34,10 +34,12 @@ export const totalledCounts = ['absentDays', 'incompleteDays', 'lateDays', 'warn
 export type DayTotals = Record<Figure, Minutes> &
   Record<(typeof totalledCounts)[number], number> & { rates: RateTotal[] };
 
-type TotalledDay = Pick<
-  SettledDay,
-  Figure | 'provisional' | 'absent' | 'incomplete' | 'lateMin' | 'warnings' | 'overtime'
->;
+export const totalledFields = [
+  ...totalledFigures,
+  ...(['provisional', 'absent', 'incomplete', 'lateMin', 'warnings', 'overtime'] as const),
+];
+
+type TotalledDay = Pick<SettledDay, (typeof totalledFields)[number]>;
 
 /** Adds up the days that are over. */
 export function totalsOf(days: readonly TotalledDay[]): DayTotals {

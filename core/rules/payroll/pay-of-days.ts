@@ -3,7 +3,7 @@ import { addDays, daysSinceMonday, earlierOf, isWithin } from '../../time/calend
 import type { DateRange, LocalDate } from '../../time/units';
 import type { RateTotal } from '../hours/rates';
 import type { SettledDay } from '../hours/settled-day';
-import { totalsOf } from '../hours/totals';
+import { totalledFields, totalsOf } from '../hours/totals';
 import type { PayTotals } from './pay-items';
 
 export const overtimeItemsOf = (rates: readonly RateTotal[]): Record<string, number> =>
@@ -13,6 +13,13 @@ export const overtimeItemsOf = (rates: readonly RateTotal[]): Record<string, num
       [`nightOvertime${percent}`, payrollNightMin],
     ]),
   );
+
+export const paidFields = [
+  ...totalledFields,
+  ...(['date', 'losesRest', 'payrollNightCountedMin'] as const),
+];
+
+export type PaidDay = Pick<SettledDay, (typeof paidFields)[number]>;
 
 interface PayTerms {
   terminatedOn: LocalDate | null;
@@ -24,7 +31,7 @@ interface PayTerms {
  * back to the Monday before it, since a week's rest belongs to the period that holds its Sunday.
  */
 export function payOfDays(
-  days: readonly SettledDay[],
+  days: readonly PaidDay[],
   period: DateRange,
   { terminatedOn, reducedNightHours }: PayTerms,
 ): PayTotals & { bank: number } {

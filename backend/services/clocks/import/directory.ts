@@ -6,16 +6,17 @@ import { and, desc, eq } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import type { Queryable } from '../../../data/database';
 import { everEmployed } from '../../../data/headcount';
+import { startedOn } from '../../../data/punch-status';
 import { clockLinks } from '../../../models/clocks';
 import { employees } from '../../../models/employees';
 import type { Actor } from '../../actor';
 import { loadTimesheets } from '../../hours/timesheets';
 
 /** The latest employment comes first. */
-const selectEmployments = (db: Queryable, companyId: string) => {
+const selectEmployments = (db: Queryable, { companyId, zone }: Actor) => {
   const { id, name, cpf, pis, joinedOn, terminatedOn } = employees;
   return db
-    .select({ id, name, cpf, pis, joinedOn, terminatedOn })
+    .select({ id, name, cpf, pis, joinedOn, terminatedOn, startedOn: startedOn(zone) })
     .from(employees)
     .where(and(eq(employees.companyId, companyId), everEmployed))
     .orderBy(desc(joinedOn), desc(employees.active));
@@ -43,7 +44,7 @@ const idsOf = ({ cpf, pis }: Employment) => [
 
 /** Who the company's clocks can name. An id leads to a person, and the date to one of their employments. */
 export async function loadDirectory(db: Queryable, actor: Actor) {
-  const people = await selectEmployments(db, actor.companyId);
+  const people = await selectEmployments(db, actor);
   const links = await selectLinks(db, actor.companyId);
   const cpfs = new Map(links.map(({ workerId, cpf }) => [workerId, cpf]));
   for (const person of people) for (const id of idsOf(person)) cpfs.set(id, person.cpf);

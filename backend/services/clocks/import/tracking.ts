@@ -1,5 +1,6 @@
 import type { TrackedPerson } from '@prumo/core/contracts/clocks/import';
 import { trackedRangeOf } from '@prumo/core/rules/hours/plan/tracking';
+import { workdaysReaching } from '@prumo/core/rules/hours/plan/workday-reach';
 import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
 import { laterOf } from '@prumo/core/time/calendar';
 import { sql } from 'drizzle-orm';
@@ -26,11 +27,11 @@ export async function startTracking(
   actor: Actor,
   earliest: Map<string, ReadPunch>,
 ) {
-  const dates = [...earliest].map(([employeeId, { date }]) => ({
-    employeeId,
-    from: date,
-    to: date,
-  }));
+  const dates = [...earliest].flatMap(([employeeId, { date, person }]) => {
+    const day = { employeeId, from: date, to: date };
+    const isWellAfterStart = person?.startedOn && person.startedOn < workdaysReaching(day).from;
+    return isWellAfterStart ? [] : day;
+  });
   const timesheets = await loadTimesheets(tx, actor, dates);
   const [started, startedLater]: [TrackedPerson[], TrackedPerson[]] = [[], []];
 

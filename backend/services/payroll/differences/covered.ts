@@ -10,7 +10,7 @@ import type { Queryable } from '../../../data/database';
 import { inForceOn } from '../../../data/dated';
 import { onlyRow } from '../../../data/errors';
 import { isEmployedIn } from '../../../data/period-people';
-import { firstPunchOn } from '../../../data/punch-status';
+import { startedOn } from '../../../data/punch-status';
 import { SEAL_VERSION } from '../../../data/seals/format';
 import { isMembersSeal } from '../../../data/seals/read';
 import { subquery } from '../../../data/subquery';
@@ -63,8 +63,7 @@ const selectPeople = (db: Queryable, actor: Actor, late: LateRules, range: DateR
       name: employees.name,
       registration: employees.registration,
       joins: subquery<boolean>`${joinsOn(late, actor.today)}`,
-      trackedFrom: subquery<LocalDate | null>`coalesce(
-        ${employees.trackedFrom}, ${firstPunchOn(actor.zone)})::text`,
+      trackedFrom: startedOn(actor.zone),
       olderSeals: closedByOlderVersion,
     })
     .from(employees)

@@ -47,12 +47,12 @@ export async function loadStandings(
   const termsOf = await loadTerms(db, actor.companyId, ids);
   const obstacleOf = await loadObstacles(db, actor, ids, date);
   return banks.map(({ person: { terminatedOn, ...person }, summary }) => ({
+    obstacle: obstacleOf(person.employeeId),
     ...person,
     ...standingOf(summary, {
       capMin: termsOf(person.employeeId, date).rules.bankCapMin,
       hasLeft: terminatedOn !== null && terminatedOn <= date,
     }),
-    obstacle: obstacleOf(person.employeeId),
   }));
 }
 
