@@ -1,5 +1,6 @@
 import { foundCompany } from '../support/company';
 import { button, expect, fillIn, shown, signIn, test } from './support/fixtures';
+import { loseReply } from './support/lost-replies';
 
 async function shopOf(server, ...names) {
   const company = await foundCompany(server);
@@ -26,8 +27,14 @@ test('a manager paints, undoes, generates and publishes next month', async ({ pa
     await page.mouse.up();
   }
   await drag(11, 12);
+  await expect(row).toHaveAccessibleName(/ 9, 11, 12,/);
+  await page.route('**/cells', loseReply, { times: 1 });
   await drag(19, 19);
   await expect(row).toHaveAccessibleName(/ 9, 11, 12, 15, 16, 19,/);
+  await button(page, 'Undo').click();
+  await expect(row).toHaveAccessibleName(/ 9, 11, 12, 15, 16, 22,/);
+  await drag(20, 20);
+  await expect(row).toHaveAccessibleName(/ 16, 20,/);
   await button(page, 'Undo').click();
   await expect(row).toHaveAccessibleName(/ 9, 11, 12, 15, 16, 22,/);
 

@@ -8,6 +8,7 @@ import {
   integer,
   jsonb,
   pgTable,
+  pgView,
   primaryKey,
   text,
   uniqueIndex,
@@ -36,25 +37,28 @@ export const holidays = pgTable(
   ],
 );
 
+const planColumns = () => ({
+  employeeId: owningEmployee(),
+  date: date().notNull(),
+  times: jsonb().$type<DayTimes>(),
+  dailyMin: integer(),
+  worksHoliday: boolean().notNull().default(false),
+  onCall: jsonb().$type<NonNullable<DatedPlan['onCall']>>(),
+  extra: jsonb().$type<DayDuty>(),
+  reason: text().notNull(),
+  /** Shared by the changes of one swap, which are undone together. */
+  swapId: uuid(),
+  /** The dated plan, such as a roster's, that comes back when the swap is undone. */
+  replaced: jsonb().$type<{ plan: DatedPlan; reason: string }>(),
+  /** The team whose roster published it. */
+  rosterTeamId: uuid(),
+});
+
 /** One person's plan for one date, in place of the shift's. See `DatedPlan`. */
-export const planChanges = pgTable(
-  'plan_changes',
-  {
-    employeeId: owningEmployee(),
-    date: date().notNull(),
-    times: jsonb().$type<DayTimes>(),
-    dailyMin: integer(),
-    worksHoliday: boolean().notNull().default(false),
-    onCall: jsonb().$type<NonNullable<DatedPlan['onCall']>>(),
-    extra: jsonb().$type<DayDuty>(),
-    reason: text().notNull(),
-    /** Shared by the changes of one swap, which are undone together. */
-    swapId: uuid(),
-    /** The dated plan, such as a roster's, that comes back when the swap is undone. */
-    replaced: jsonb().$type<{ plan: DatedPlan; reason: string }>(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.employeeId, table.date] }),
-    index('plan_changes_by_swap').on(table.swapId),
-  ],
-);
+export const storedPlans = pgTable('plan_changes', planColumns(), (table) => [
+  primaryKey({ columns: [table.employeeId, table.date] }),
+  index('plan_changes_by_swap').on(table.swapId),
+]);
+
+/** Those that hold: a roster's lapses once the person has left its team, and the shift that they had there. */
+export const planChanges = pgView('plans_in_force', planColumns()).existing();

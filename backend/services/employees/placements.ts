@@ -96,7 +96,11 @@ export const placementTimeline: DatedKind<Placement> = {
     employeeIds: [id],
     ownAllowed: !differences.some((one) => one.from < today && changesHours(one)),
   }),
-  plans: { route: 'move', differ: changesPlans },
+  // Leaving a team can end its roster's plans.
+  plans: {
+    route: 'move',
+    differ: (one) => changesPlans(one) || one.before.teamId !== one.after.teamId,
+  },
   async namer(db, actor) {
     const linked = await loadLinked(db, actor);
     const withSiteNames = await loadSiteNamer(db, actor);

@@ -26,10 +26,14 @@ async function loadDays(db: Queryable, actor: Actor, record: RosterRecord): Prom
 }
 
 /** A day that is back at what the shift plans needs no dated plan. */
-const writeOf = ({ member, employeeId, date, plan }: MembersDay, reason: string): PlanWrite =>
+const writeOf = (
+  { member, employeeId, date, plan }: MembersDay,
+  rosterTeamId: string,
+  reason: string,
+): PlanWrite =>
   followsShift(member.timesheet, date, plan)
     ? { employeeId, date, reason, plan: null }
-    : { employeeId, date, reason, plan: asDatedPlan(member.timesheet, date, plan) };
+    : { employeeId, date, reason, rosterTeamId, plan: asDatedPlan(member.timesheet, date, plan) };
 
 function assertNoneOvertaken(days: MembersDay[]) {
   const day = days.find(({ overtaken }) => overtaken);
@@ -55,7 +59,9 @@ export const publishDraft = (
     const days = await loadDays(tx, actor, record);
     assertNoneOvertaken(days);
 
-    const writes = days.filter(isChanged).map((day) => writeOf(day, REASON[actor.language]));
+    const writes = days
+      .filter(isChanged)
+      .map((day) => writeOf(day, key.teamId, REASON[actor.language]));
     await writePlans(tx, actor, 'roster', writes);
     await storeCells(
       tx,

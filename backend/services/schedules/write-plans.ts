@@ -8,7 +8,7 @@ import { formatDuty, formatOnCall } from '@prumo/core/rules/schedules/shift-text
 import { keyBy } from 'es-toolkit/array/keyBy';
 import { insertMany } from '../../data/bulk';
 import { isAmongDays } from '../../data/persons-days';
-import { planChanges } from '../../models/schedules/calendar';
+import { storedPlans } from '../../models/schedules/calendar';
 import type { Actor } from '../actor';
 import { fieldChanges, type LoggedChange } from '../change-log/write';
 import { changeHours, type HoursTransaction } from '../hours/change-hours';
@@ -22,6 +22,7 @@ interface NewPlan {
   reason: string;
   /** Shared by plans that are undone together. */
   swapId?: string;
+  rosterTeamId?: string;
 }
 
 /** The date goes back to what the shift plans. */
@@ -65,14 +66,14 @@ async function storePlans(
 ) {
   const rows = writes.flatMap((write) => {
     if (!write.plan) return [];
-    const { employeeId, date, reason, swapId } = write;
+    const { employeeId, date, reason, swapId, rosterTeamId } = write;
     const old = oldPlanOf(write);
     const replaced =
       swapId && old.change ? { plan: columnsOf(old), reason: old.change.reason } : null;
-    return { employeeId, date, reason, swapId, replaced, ...columnsOf(write.plan) };
+    return { employeeId, date, reason, swapId, replaced, rosterTeamId, ...columnsOf(write.plan) };
   });
-  await tx.delete(planChanges).where(isAmongDays(planChanges, writes));
-  await insertMany(tx, planChanges, rows);
+  await tx.delete(storedPlans).where(isAmongDays(storedPlans, writes));
+  await insertMany(tx, storedPlans, rows);
 }
 
 const extrasOf = ({ worksHoliday, onCall, extra }: DatePlan) => ({

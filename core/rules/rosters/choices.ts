@@ -76,7 +76,7 @@ export function choicesOf(roster: RosterMonth, row: RosterRow) {
   );
   const mustWork = (date: LocalDate) => fixedWorkOn(date) !== null;
   const spansOn = memoize((date: LocalDate) =>
-    dutySpans(fixedWorkOn(date) ?? workdayOn(row, date), date, timesheet.zone),
+    dutySpans(fixedWorkOn(date) ?? plans.usualDutyOn(timesheet, date), date, timesheet.zone),
   );
   const limits = limitsOf(roster, timesheet, spansOn, mustWork);
   const pinnedWork = days.filter(({ pinned, date }) => pinned && mustWork(date));
@@ -100,11 +100,6 @@ export function choicesOf(roster: RosterMonth, row: RosterRow) {
   return { choices, conflicts };
 }
 
-/** The duty of an open date that is chosen as a workday: the one it has, or else the usual one. */
-export function workdayOn({ timesheet }: RosterRow, date: LocalDate) {
-  return plans.plannedWorkOn(timesheet, date) ?? plans.usualDutyOn(timesheet, date);
-}
-
 /** The plans of the month's open dates, once `workdays` are chosen among them. */
 export const chosenPlans = (roster: RosterMonth, row: RosterRow, workdays: readonly LocalDate[]) =>
   openDatesOf(roster, row)
@@ -112,7 +107,7 @@ export const chosenPlans = (roster: RosterMonth, row: RosterRow, workdays: reado
     .map((date) => ({
       date,
       plan: {
-        ...(workdays.includes(date) ? workdayOn(row, date) : plans.DAY_OFF),
+        ...(workdays.includes(date) ? plans.usualDutyOn(row.timesheet, date) : plans.DAY_OFF),
         onCall: plans.standingPlan(row.timesheet, date).onCall,
       },
     }));

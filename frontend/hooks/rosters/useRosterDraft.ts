@@ -25,16 +25,26 @@ function useEdits(roster: Roster) {
   const queryKey = [api.getRoster.path, { params }];
   const remember = (step: EditsOf) => setUndoable((steps) => [...steps, step]);
 
-  async function send(editsOf: EditsOf) {
-    const before = queries.getQueryData<Roster>(queryKey) ?? roster;
-    const edits = editsOf(before);
-    let after = before;
+  const shown = () => queries.getQueryData<Roster>(queryKey) ?? roster;
+
+  async function send(edits: CellEdit[]) {
     for (const cells of chunk(edits, api.MOST_CELLS_AT_ONCE)) {
-      after = await call(api.editRoster, { params, body: { cells } });
+      const after = await call(api.editRoster, { params, body: { cells } });
       await queries.cancelQueries({ queryKey, exact: true });
       queries.setQueryData(queryKey, after);
     }
-    return undoEdits(before, after, edits);
+  }
+
+  async function edit(editsOf: EditsOf) {
+    const before = shown();
+    const edits = editsOf(before);
+    await send(edits).catch((error: unknown) => {
+      // It may have arrived, and then Undo must not skip to the step before it.
+      if (!isFinalRefusal(error)) remember((now) => undoEdits(before, now, edits));
+      throw error;
+    });
+    const back = undoEdits(before, shown(), edits);
+    if (back.length > 0) remember(() => back);
   }
 
   function fail(error: unknown) {
@@ -44,7 +54,7 @@ function useEdits(roster: Roster) {
 
   function undo(step: EditsOf) {
     setUndoable((steps) => steps.filter((other) => other !== step));
-    inTurn(() => send(step)).catch((error: unknown) => {
+    inTurn(() => send(step(shown()))).catch((error: unknown) => {
       if (!isFinalRefusal(error)) remember(step);
       fail(error);
     });
@@ -55,11 +65,7 @@ function useEdits(roster: Roster) {
     params,
     remember,
     undo: last && (() => undo(last)),
-    edit: (editsOf: EditsOf) =>
-      void inTurn(() => send(editsOf)).then(
-        (back) => back.length > 0 && remember(() => back),
-        fail,
-      ),
+    edit: (editsOf: EditsOf) => void inTurn(() => edit(editsOf)).catch(fail),
   };
 }
 

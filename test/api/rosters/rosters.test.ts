@@ -191,6 +191,30 @@ test('a holiday, a rest day and time on call are paid as such once published', a
   expect(await dayOf(bia, 7)).toMatchObject({ onCallMin: 720 });
 });
 
+test('published days take a new shift’s times when adjusted, and lapse for someone who also leaves the team', async () => {
+  const [shop, ana] = await shopWith('Ana');
+  await shop.need([0, 0, 1, 1, 1, 1, 1]);
+  await shop.solve();
+  await shop.publish();
+  const startOn = async (day) => (await admin.get(planPath(ana, feb(day)))).times?.start;
+  const mondayAndSaturday = () => Promise.all([15, 20].map(startOn));
+  const move = (change, day = 15) =>
+    admin.patch(`/employees/${ana.id}`, { ...change, effectiveFrom: feb(day) });
+
+  await move({ shiftId: (await company.addShift({ ...STANDARD_SHIFT, start: '09:00' })).id }, 8);
+  await shop.solve();
+  await shop.publish();
+  expect(await mondayAndSaturday()).toEqual([undefined, '09:00']);
+  await move({ teamId: company.team.id });
+  expect(await mondayAndSaturday()).toEqual([undefined, '09:00']);
+  await move({ shiftId: fromSunday.id });
+  expect(await mondayAndSaturday()).toEqual(['08:00', undefined]);
+
+  const { changes } = await admin.get(`/employees/${ana.id}/timeline`);
+  await admin.post(`/dated-changes/${changes.at(-1).id}/cancel`, {});
+  expect(await mondayAndSaturday()).toEqual([undefined, '09:00']);
+});
+
 test('a preview of publishing tells whose hours change, and leaves the draft a draft', async () => {
   const [shop, person] = await shopWith('Ana', 'Bia');
   await admin.patch(`/employees/${person.id}`, { trackedFrom: '2027-01-08' });

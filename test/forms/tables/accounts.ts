@@ -1,6 +1,7 @@
 import { companyDetails, freshEmail, PASSWORD } from '../../support/company';
 import { field, signOut } from '../../e2e/support/fixtures';
 import { authenticatorFrom } from '../../e2e/support/second-factor';
+import { seeing } from '../../e2e/support/steps';
 
 const companyFields = (name) => ({
   'Legal name': name,
@@ -23,6 +24,7 @@ export async function accountForms({ server, company, me }) {
   const typeCode = (page) => field(page, 'Verification code').fill(nextCode());
   const newPassword = { 'New password': PASSWORD };
   return {
+    'language of mail': [['/profile', 'Português', seeing('Idioma')], /^English/, 'Language'],
     'start two-step': [['/profile', 'Turn on', { Password: PASSWORD }], 'Continue', 'Copy the key'],
     'turn two-step on': [[readKey, typeCode], 'Turn on', /\d{5}-\d{5}/],
     'sign in with a code': [

@@ -58,11 +58,14 @@ export function TransferDialog({ person, onClose }: { person: Employee; onClose:
   const { control, setValue } = form;
   const typed = useWatch({ control });
   const { companyId = '' } = typed;
-  useEffect(() => {
-    setValue('teamId', '');
-    setValue('shiftId', '');
-  }, [companyId, setValue]);
   const choices = useApiQuery(getBranchChoices, { params: { id: companyId } });
+  const teamId = choices.data?.teams.find(({ name }) => name === person.teamName)?.id ?? '';
+  const shiftId = choices.data?.shifts.find(({ name }) => name === person.shiftName)?.id ?? '';
+  useEffect(() => {
+    setValue('teamId', teamId);
+    setValue('shiftId', shiftId);
+  }, [companyId, teamId, shiftId, setValue]);
+
   const registration = useDebounced(typed.registration ?? '');
   const body = transferEmployee.body.safeParse({ ...typed, registration }).data;
   const preview = usePreview(transferEmployee, body && !form.busy ? { params, body } : undefined);

@@ -4,6 +4,7 @@ import { languages, type Language } from '@prumo/core/contracts/language';
 import { downloadOwnData } from '@prumo/core/contracts/privacy/privacy';
 import { useApiMutation, useApiQuery } from '../../../../hooks/api/useApi';
 import { useDownload } from '../../../../hooks/api/useDownload';
+import { useAction } from '../../../../hooks/useAction';
 import { useMember } from '../../../../hooks/useMember';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useTexts } from '../../../../hooks/useTexts';
@@ -30,10 +31,11 @@ const themeChoices = ['system', 'light', 'dark'] as const;
 function Preferences() {
   const t = useTexts(profileTexts);
   const preferences = usePreferences();
-  const mailLanguage = useApiMutation(updateProfile);
+  const { mutateAsync } = useApiMutation(updateProfile);
+  const mailLanguage = useAction((language: Language) => mutateAsync({ body: { language } }));
   const chooseLanguage = (language: Language) => {
     usePreferences.setState({ language });
-    mailLanguage.mutate({ body: { language } });
+    mailLanguage.run(language);
   };
   return (
     <FormSection legend={t('preferences')}>
