@@ -9,29 +9,30 @@ export interface Waiting<Item, Result> {
 const LARGEST_BATCH = 500;
 
 /**
- * Runs one batch at a time, and gathers whatever arrives meanwhile into the next. There is no
- * timer, so a lone caller never waits. `run` settles each entry; if it throws, they all fail.
+ * Runs one batch at a time in each lane, and gathers whatever arrives meanwhile into the next. There
+ * is no timer, so a lone caller never waits. `run` settles each entry; if it throws, they all fail.
  */
 export function createBatcher<Item, Result>(
   run: (batch: Waiting<Item, Result>[]) => Promise<void>,
+  lanes = 1,
 ): (item: Item) => Promise<Result> {
   const queue: Waiting<Item, Result>[] = [];
-  let draining = false;
+  let busyLanes = 0;
 
   async function drain() {
-    draining = true;
+    busyLanes++;
     // Otherwise the first of several that arrive together would go alone.
     await endOfTurn();
     while (queue.length > 0) {
       const batch = queue.splice(0, LARGEST_BATCH);
       await run(batch).catch((error: unknown) => batch.forEach((entry) => entry.reject(error)));
     }
-    draining = false;
+    busyLanes--;
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       queue.push({ item, resolve, reject });
-      if (!draining) void drain();
+      if (queue.length === 1 && busyLanes < lanes) void drain();
     });
 }

@@ -1,8 +1,13 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
+import type { QueryResultRow } from 'pg';
 import type { Queryable } from './database';
+import { prepared } from './prepared';
 
 /** The placeholders that most queries about people's days take. */
 export const asked = {
+  companyId: sql.placeholder('companyId'),
+  zone: sql.placeholder('zone'),
+  today: sql.placeholder('today'),
   employeeId: sql.placeholder('employeeId'),
   employeeIds: sql.placeholder('employeeIds'),
   from: sql.placeholder('from'),
@@ -27,3 +32,7 @@ export function builtOnce<Result, Db extends Queryable = Queryable>(
     return query.execute(given);
   };
 }
+
+/** The same for a statement that is written in SQL. */
+export const sqlBuiltOnce = <Row extends QueryResultRow>(statement: SQL) =>
+  prepared<Row>('', statement);

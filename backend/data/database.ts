@@ -102,17 +102,25 @@ export function openDatabase(
   return Object.assign(drizzle(pool, options), { transaction });
 }
 
+/** A database that sends its statements, and opens its transactions, in a way of its own. */
+export function databaseOver(
+  pool: pg.Pool,
+  query: (statement: pg.QueryConfig, values?: unknown[]) => Promise<pg.QueryResult>,
+  transaction: Database['transaction'],
+): Database {
+  const client = Object.create(pool, { query: { value: query } }) as pg.Pool;
+  return Object.assign(drizzle(client, options), { transaction });
+}
+
 type Gate = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
 /** The same database, with each statement and each transaction passed through a gate. */
-export function behindGates(db: Database, statements: Gate, transactions: Gate): Database {
-  const query = (statement: pg.QueryConfig, values?: unknown[]) =>
-    statements(() => db.$client.query(statement, values));
-  const transaction: Database['transaction'] = (work, config) =>
-    transactions(() => db.transaction(work, config));
-  const pool = Object.create(db.$client, { query: { value: query } }) as pg.Pool;
-  return Object.assign(drizzle(pool, options), { transaction });
-}
+export const behindGates = (db: Database, statements: Gate, transactions: Gate) =>
+  databaseOver(
+    db.$client,
+    (statement, values) => statements(() => db.$client.query(statement, values)),
+    (work, config) => transactions(() => db.transaction(work, config)),
+  );
 
 /** For an export, whose statements would together take the cores that punches need. */
 export const oneStatementAtATime = (db: Database) => behindGates(db, pLimit(1), (work) => work());

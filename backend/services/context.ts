@@ -2,6 +2,7 @@ import type { Clock } from '@prumo/core/time/units';
 import type { FastifyBaseLogger } from 'fastify';
 import { watchConnections, type ConnectionWatch } from '../data/connection-watch';
 import { openDatabase, type Database } from '../data/database';
+import { openLookUps } from '../data/look-ups';
 import type { Settings } from '../settings';
 import type { FileStore } from './external/file-store';
 import type { Mailer } from './external/mailer';
@@ -23,6 +24,8 @@ export interface Context extends Adapters {
   db: Database;
   /** Connections kept for token checks and punches, so that no report can make them wait. */
   punchDb: Database;
+  /** For the screens that show one person's hours. */
+  personDb: Database;
 }
 
 export function openContext(
@@ -33,18 +36,20 @@ export function openContext(
   const connectionWatch = watchConnections(settings.DATABASE_URL, (err) =>
     log.warn({ err }, 'Lost a database connection'),
   );
+  const db = openDatabase(connectionWatch, { connections: 12 });
   return {
     ...adapters,
     settings,
     log,
     connectionWatch,
-    db: openDatabase(connectionWatch, { connections: 12 }),
+    db,
+    personDb: openLookUps(connectionWatch, db),
     punchDb: openDatabase(connectionWatch, { connections: 4, forLookUps: true }),
   };
 }
 
-export async function closeDatabases({ connectionWatch, db, punchDb }: Context) {
-  await Promise.all([db.$client.end(), punchDb.$client.end()]);
+export async function closeDatabases({ connectionWatch, db, punchDb, personDb }: Context) {
+  await Promise.all([db, punchDb, personDb].map(({ $client }) => $client.end()));
   await connectionWatch.close();
 }
 

@@ -1,5 +1,7 @@
 import { Refusal } from '@prumo/core/contracts/refusal';
-import { and, eq, isNull, not, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, not, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
+import { memoize } from 'es-toolkit/function/memoize';
+import { asked, builtOnce } from '../data/built-once';
 import { isAnyOf } from '../data/bulk';
 import type { Queryable } from '../data/database';
 import { inForceOn } from '../data/dated';
@@ -11,7 +13,12 @@ import type { Actor } from './actor';
 
 // These narrow a query within the actor's company. The query itself must still name the company.
 
-export function teamInReach(actor: Actor, teamId: Column): SQL | undefined {
+interface Reacher extends Pick<Actor, 'reach'> {
+  employeeId: Actor['employeeId'] | Placeholder;
+  today: Actor['today'] | Placeholder;
+}
+
+export function teamInReach(actor: Reacher, teamId: Column): SQL | undefined {
   if (actor.reach === 'company') return undefined;
   if (actor.reach === 'self') return sql`false`;
   return sql`${teamId} in (select ${teamManagers.teamId} from ${teamManagers}
@@ -19,7 +26,7 @@ export function teamInReach(actor: Actor, teamId: Column): SQL | undefined {
     union all ${teamsLentTo(actor.employeeId, actor.today)})`;
 }
 
-export function employeeInReach(actor: Actor, employeeId: Column): SQL | undefined {
+export function employeeInReach(actor: Reacher, employeeId: Column): SQL | undefined {
   if (actor.reach === 'company') return undefined;
   if (actor.reach === 'self') return sql`${employeeId} = ${actor.employeeId}`;
   return sql`${employeeId} in (select ${actor.employeeId}::uuid union
@@ -27,20 +34,25 @@ export function employeeInReach(actor: Actor, employeeId: Column): SQL | undefin
     where ${inForceOn(actor.today)} and ${teamInReach(actor, assignments.teamId)})`;
 }
 
-/** The employee's row, or a refusal when the actor may not reach them. */
-export async function reachEmployee(db: Queryable, actor: Actor, employeeId: string) {
-  return foundOrDenied(
-    await db
+const selectInReach = memoize((reach: Actor['reach']) =>
+  builtOnce((db) =>
+    db
       .select()
       .from(employees)
       .where(
         and(
-          eq(employees.id, employeeId),
-          eq(employees.companyId, actor.companyId),
-          employeeInReach(actor, employees.id),
+          eq(employees.id, sql.placeholder('id')),
+          eq(employees.companyId, asked.companyId),
+          employeeInReach({ reach, ...asked }, employees.id),
         ),
       ),
-  );
+  ),
+);
+
+/** The employee's row, or a refusal when the actor may not reach them. */
+export async function reachEmployee(db: Queryable, actor: Actor, id: string) {
+  const { reach, companyId, employeeId, today } = actor;
+  return foundOrDenied(await selectInReach(reach)(db, { id, companyId, employeeId, today }));
 }
 
 /** Admins who can sign in and are not leaving. */

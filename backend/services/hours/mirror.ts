@@ -2,7 +2,8 @@ import type { DayDetail, Mirror } from '@prumo/core/contracts/hours/mirror';
 import { totalsOf } from '@prumo/core/rules/hours/totals';
 import { payMonthOf } from '@prumo/core/time/pay-period';
 import type { LocalDate, Month } from '@prumo/core/time/units';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { builtOnce } from '../../data/built-once';
 import { loadPayCalendar, loadPayMonth } from '../../data/closed-periods';
 import { findClosings } from '../../data/closings';
 import type { Queryable } from '../../data/database';
@@ -27,8 +28,8 @@ export async function mirrorOf(
 ) {
   const employeeId = employee.id;
   const [db, { month, range: period }] = await Promise.all([
-    ensureSettled(context.db, company, [employeeId]),
-    loadPayMonth(context.db, company, chosenMonth),
+    ensureSettled(context.personDb, company, [employeeId]),
+    loadPayMonth(context.personDb, company, chosenMonth),
   ]);
   const [days, bankOf, closings, rewritesOf] = await Promise.all([
     readPunchedDays(db, company, employeeId, period, (dates) =>
@@ -52,12 +53,19 @@ export async function mirrorOf(
 }
 
 export const readMirror = async (context: Context, actor: Actor, id: string, month?: Month) =>
-  mirrorOf(context, actor, await reachEmployee(context.db, actor, id), month);
+  mirrorOf(context, actor, await reachEmployee(context.personDb, actor, id), month);
 
-async function nameIn(db: Queryable, table: typeof shifts | typeof agreements, id: string | null) {
-  if (id === null) return null;
-  return onlyRow(await db.select({ name: table.name }).from(table).where(eq(table.id, id))).name;
+function namesIn(table: typeof shifts | typeof agreements) {
+  const select = builtOnce((db) =>
+    db
+      .select({ name: table.name })
+      .from(table)
+      .where(eq(table.id, sql.placeholder('id'))),
+  );
+  return async (db: Queryable, id: string | null) => id && onlyRow(await select(db, { id })).name;
 }
+
+const [shiftNameOf, agreementNameOf] = [namesIn(shifts), namesIn(agreements)];
 
 export async function readDay(
   context: Context,
@@ -65,16 +73,19 @@ export async function readDay(
   employeeId: string,
   date: LocalDate,
 ): Promise<DayDetail> {
-  const employee = await reachEmployee(context.db, actor, employeeId);
-  const db = await ensureSettled(context.db, actor, [employeeId]);
+  const employee = await reachEmployee(context.personDb, actor, employeeId);
+  const db = await ensureSettled(context.personDb, actor, [employeeId]);
   const day = onlyRow(
     await readPunchedDays(db, actor, employeeId, { from: date, to: date }, (dates) =>
       punchesOn(context, db, actor, employeeId, dates),
     ),
   );
-  const shiftName = await nameIn(db, shifts, day.shiftId);
-  const agreementName = await nameIn(db, agreements, day.explanation.agreementId);
-  const month = payMonthOf(date, await loadPayCalendar(db, actor.companyId));
+  const [shiftName, agreementName, calendar] = await Promise.all([
+    shiftNameOf(db, day.shiftId),
+    agreementNameOf(db, day.explanation.agreementId),
+    loadPayCalendar(db, actor.companyId),
+  ]);
+  const month = payMonthOf(date, calendar);
   const closing = (await findClosings(db, [employeeId], month)).get(employeeId);
   return { ...day, employee: closing?.person ?? employee, month, shiftName, agreementName };
 }

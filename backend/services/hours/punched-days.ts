@@ -1,10 +1,11 @@
 import type { MirrorDay } from '@prumo/core/contracts/hours/mirror';
 import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
 import type { DateRange } from '@prumo/core/time/units';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { partition } from 'es-toolkit/array/partition';
-import { asked, builtOnce } from '../../data/built-once';
-import { fallsOn, fallsOnAskedDates, instantsOf } from '../../data/local-days';
+import { asked, builtOnce, sqlBuiltOnce } from '../../data/built-once';
+import { onlyRow } from '../../data/errors';
+import { fallsOnAskedDates, instantsOf } from '../../data/local-days';
 import { isAnnulled } from '../../data/punch-status';
 import { punches } from '../../models/ledger';
 import type { Context } from '../context';
@@ -20,6 +21,12 @@ interface PunchedDay<Shown> extends StoredDay {
   disregarded: Shown[];
 }
 
+const isTheirs = and(eq(punches.employeeId, asked.employeeId), fallsOnAskedDates(punches.at));
+
+const selectInFull = builtOnce((db: Settled) =>
+  selectPunches(db).where(isTheirs).orderBy(punches.at),
+);
+
 export async function punchesOn(
   context: Context,
   db: Settled,
@@ -27,37 +34,24 @@ export async function punchesOn(
   employeeId: string,
   dates: DateRange,
 ) {
-  const rows = await selectPunches(db)
-    .where(and(eq(punches.employeeId, employeeId), fallsOn(punches.at, dates, zone)))
-    .orderBy(punches.at);
+  const rows = await selectInFull(db, { employeeId, ...instantsOf(dates, zone) });
   return rows.map((row) => presentPunch(context, row));
 }
 
-const selectOutlines = builtOnce((db) => {
-  const { id, at, nsr, source, method } = punches;
-  return db
-    .select({ id, at, nsr, source, method, isAnnulled })
-    .from(punches)
-    .where(and(eq(punches.employeeId, asked.employeeId), fallsOnAskedDates(at)));
-});
+const selectOutlines = sqlBuiltOnce<{ outlines: MirrorDay['punches'] }>(sql`
+  select coalesce(json_agg(outline), '[]') as outlines from (
+    select id, nsr, source, method,
+      to_char(at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as at,
+      case when ${isAnnulled} then 'annulled' else 'valid' end as status
+    from ${punches} where ${isTheirs}) outline`);
 
 /** The little that a month shows of each punch. */
-export async function punchOutlinesOn(
+export const punchOutlinesOn = async (
   db: Settled,
   { zone }: CompanyNow,
   employeeId: string,
   dates: DateRange,
-): Promise<MirrorDay['punches']> {
-  const rows = await selectOutlines(db, { employeeId, ...instantsOf(dates, zone) });
-  return rows.map(({ id, at, nsr, source, method, isAnnulled }) => ({
-    id,
-    nsr,
-    source,
-    method,
-    at: at.toISOString(),
-    status: isAnnulled ? 'annulled' : 'valid',
-  }));
-}
+) => onlyRow(await selectOutlines(db, { employeeId, ...instantsOf(dates, zone) })).outlines;
 
 /** One person's days, each with every punch of its workday. The caller checks access. */
 export async function readPunchedDays<Shown extends { id: string }>(
@@ -67,10 +61,9 @@ export async function readPunchedDays<Shown extends { id: string }>(
   range: DateRange,
   loadPunches: (dates: DateRange) => Promise<Shown[]>,
 ): Promise<PunchedDay<Shown>[]> {
-  const stored = await readDays(db, company, [employeeId], range);
-  const [nearby, treated] = await Promise.all([
+  const [treated, nearby] = await Promise.all([
+    readDays(db, company, [employeeId], range).then((days) => treatDays(db, company, range, days)),
     loadPunches(datesReachedBy(range)),
-    treatDays(db, company, range, stored),
   ]);
   const byId = new Map(nearby.map((punch) => [punch.id, punch]));
   const punchesOf = (marks: TreatedMark[]) =>
@@ -78,7 +71,7 @@ export async function readPunchedDays<Shown extends { id: string }>(
   return (treated.get(employeeId) ?? []).flatMap(({ settled, marks }) => {
     const [counted, others] = partition(marks, ({ disregarded }) => !disregarded);
     return settled
-      ? { ...settled, punches: punchesOf(counted), disregarded: punchesOf(others) }
+      ? Object.assign(settled, { punches: punchesOf(counted), disregarded: punchesOf(others) })
       : [];
   });
 }

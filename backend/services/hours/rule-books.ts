@@ -1,7 +1,8 @@
 import { termsOn, type RuleBook } from '@prumo/core/rules/agreements/terms';
+import type { Version } from '@prumo/core/rules/versions';
 import type { LocalDate } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit/array/groupBy';
+import { asked, sqlBuiltOnce } from '../../data/built-once';
 import { isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
 import { versionsOf } from '../../data/dated';
@@ -17,27 +18,32 @@ type OwnRules = Omit<RuleBook, keyof SharedRules>;
 export const ownRuleColumns = sql`${versionsOf('agreement_id')} as "agreementIds",
   ${versionsOf('regime')} as regimes`;
 
-/** The parameters, and the agreements that any of these people is under. */
-export function sharedRuleColumns(companyId: string, people: readonly OwnRules[]) {
-  const used = new Set(
-    people.flatMap((own) => own.agreementIds.flatMap(({ value }) => value ?? [])),
-  );
-  return sql`
-    (select ${versionsOf('value')} from ${parameterVersions}
-      where company_id = ${companyId}) as parameters,
-    (select coalesce(json_object_agg(agreement_id, versions), '{}') from (
-      select agreement_id, ${versionsOf('value')} as versions from ${agreementVersions}
-      where ${isAnyOf(agreementVersions.agreementId, [...used])}
-      group by agreement_id) used) as agreements`;
-}
+/** The parameters, and the agreements of `agreementIds`. */
+export const sharedRuleColumns = sql`
+  (select ${versionsOf('value')} from ${parameterVersions}
+    where company_id = ${asked.companyId}) as parameters,
+  (select coalesce(json_object_agg(agreement_id, versions), '{}') from (
+    select agreement_id, ${versionsOf('value')} as versions from ${agreementVersions}
+    where ${isAnyOf(agreementVersions.agreementId, sql.placeholder('agreementIds'))}
+    group by agreement_id) used) as agreements`;
+
+/** Every id that is named in these people's versions, once. */
+export const idsNamedIn = (versions: Version<string | string[] | null>[][]) => [
+  ...new Set(versions.flat().flatMap(({ value }) => value ?? [])),
+];
+
+const selectOwnRules = sqlBuiltOnce<OwnRules & { id: string }>(sql`
+  select employee_id as id, ${ownRuleColumns} from ${assignments}
+  where ${isAnyOf(assignments.employeeId, asked.employeeIds)} group by employee_id`);
+
+const selectSharedRules = sqlBuiltOnce<SharedRules>(sql`select ${sharedRuleColumns}`);
 
 /** Gives a function for the rules that any of these people works under on a date. */
 export async function loadTerms(db: Queryable, companyId: string, employeeIds: readonly string[]) {
-  const { rows } = await db.execute<OwnRules & { id: string }>(sql`
-    select employee_id as id, ${ownRuleColumns} from ${assignments}
-    where ${isAnyOf(assignments.employeeId, employeeIds)} group by employee_id`);
-  const shared = await db.execute<SharedRules>(sql`select ${sharedRuleColumns(companyId, rows)}`);
-  const byId = groupBy(rows, ({ id }) => id);
+  const rows = await selectOwnRules(db, { employeeIds });
+  const agreementIds = idsNamedIn(rows.map((own) => own.agreementIds));
+  const shared = onlyRow(await selectSharedRules(db, { companyId, agreementIds }));
+  const books = new Map(rows.map((own) => [own.id, [Object.assign(own, shared)]]));
   return (employeeId: string, date: LocalDate) =>
-    termsOn({ ...onlyRow(shared.rows), ...foundOrDenied(byId[employeeId] ?? []) }, date);
+    termsOn(foundOrDenied(books.get(employeeId) ?? []), date);
 }

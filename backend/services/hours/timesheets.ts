@@ -7,6 +7,7 @@ import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import { instantOf, isoOf } from '@prumo/core/time/zone';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { WORKDAY_REACH } from '@prumo/core/rules/hours/plan/workday-reach';
+import { asked, sqlBuiltOnce } from '../../data/built-once';
 import { idArray, isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
 import { versionsOf } from '../../data/dated';
@@ -24,7 +25,7 @@ import { requests } from '../../models/requests';
 import { shiftVersions } from '../../models/schedules/shifts';
 import { sites } from '../../models/sites';
 import { loadCarriedTotals } from './carried-totals';
-import { ownRuleColumns, sharedRuleColumns, type SharedRules } from './rule-books';
+import { idsNamedIn, ownRuleColumns, sharedRuleColumns, type SharedRules } from './rule-books';
 import type { CompanyNow } from '../company-now';
 import { isFrozen } from './settled-days';
 
@@ -59,8 +60,6 @@ function windowOf(range: EmployeeRange, { zone }: CompanyNow) {
   };
 }
 
-type Window = ReturnType<typeof windowOf>;
-
 const asInstant = (at: SQLWrapper) => sql`(date_part('epoch', ${at}) * 1000)::bigint`;
 
 const sundaysBeforeWindow = sql.raw(
@@ -70,11 +69,11 @@ const sundaysBeforeWindow = sql.raw(
   ).join(),
 );
 
-const selectPersonalParts = ({ companyId, zone }: CompanyNow, windows: Window[]) => sql`
+const selectPersonalParts = sqlBuiltOnce<PersonalPart>(sql`
   select employees.id as "employeeId", joined_on::text as "hiredOn",
     birth_date::text as "birthDate", sex,
     tracked_from::text as "trackedFrom", terminated_on::text as "terminatedOn",
-    to_json(${asInstant(firstPunchAt(zone))}) as "firstPunchAt",
+    case when tracked_from is null then to_json(${asInstant(firstPunchAt(asked.zone))}) end as "firstPunchAt",
     (select coalesce(json_agg(counted), '[]') from (
       select id, ${asInstant(punches.at)} as at from ${punches}
       where employee_id = employees.id and at >= wanted.starts_at and at < wanted.ends_at
@@ -108,7 +107,7 @@ const selectPersonalParts = ({ companyId, zone }: CompanyNow, windows: Window[])
     (select coalesce(json_agg(json_build_object('from', first_day, 'to', last_day,
         'leftOut', left_out)), '[]')
       from ${closedMonthsMeeting({ from: sql`first_date`, to: sql`last_date` })} closed) as "closedMonths"
-  from json_to_recordset(${JSON.stringify(windows)}::json) as wanted(id uuid,
+  from json_to_recordset(${sql.placeholder('windows')}::json) as wanted(id uuid,
     range_from date, pinned_before date,
     first_date date, last_date date, starts_at timestamptz, ends_at timestamptz)
   -- The limit keeps this a look-up by key, where a join might scan the whole company.
@@ -118,28 +117,22 @@ const selectPersonalParts = ({ companyId, zone }: CompanyNow, windows: Window[])
       ${ownRuleColumns}
     from ${assignments} where employee_id = employees.id
       and effective_to >= first_date and effective_from <= last_date) placed
-  where employees.company_id = ${companyId}`;
+  where employees.company_id = ${asked.companyId}`);
 
-const shiftIdsOf = (people: PersonalPart[]) => [
-  ...new Set(people.flatMap((own) => own.assignments.flatMap(({ value }) => value ?? []))),
-];
+const isOfTheirShifts = isAnyOf(shiftVersions.shiftId, sql.placeholder('shiftIds'));
 
-const ownSiteIdsOf = (people: PersonalPart[]) => [
-  ...new Set(people.flatMap((own) => own.siteIds.flatMap(({ value }) => value))),
-];
-
-const selectCompanyPart = (companyId: string, people: PersonalPart[], windows: Window[]) => sql`
-  select ${sharedRuleColumns(companyId, people)},
+const selectCompanyPart = sqlBuiltOnce<CompanyPart>(sql`
+  select ${sharedRuleColumns},
     (select coalesce(json_object_agg(date, name order by name), '{}') from ${holidays}
-      where company_id = ${companyId} and active
-        and date >= ${windows.map((window) => window.first_date).reduce(earlierOf)}
-        and date <= ${windows.map((window) => window.last_date).reduce(laterOf)}) as holidays,
+      where company_id = ${asked.companyId} and active
+        and date between ${asked.from} and ${asked.to}) as holidays,
     (select coalesce(json_object_agg(shift_id, versions), '{}') from (
       select shift_id, ${versionsOf('value')} as versions from ${shiftVersions}
-      where ${isAnyOf(shiftVersions.shiftId, shiftIdsOf(people))} group by shift_id) used) as shifts,
+      where ${isOfTheirShifts} group by shift_id) used) as shifts,
     (select coalesce(json_object_agg(id, ${keptSiteJson}), '{}') from ${sites}
-      where id = any(${idArray(ownSiteIdsOf(people))} || array(select unnest(${siteIdsIn(shiftVersions.value)})
-        from ${shiftVersions} where ${isAnyOf(shiftVersions.shiftId, shiftIdsOf(people))}))) as sites`;
+      where id = any(${idArray(sql.placeholder('siteIds'))} || array(
+        select unnest(${siteIdsIn(shiftVersions.value)})
+        from ${shiftVersions} where ${isOfTheirShifts}))) as sites`);
 
 /**
  * What each person's range is settled from, by employee id, in a few statements however many they
@@ -153,9 +146,17 @@ export async function loadTimesheets(
   if (ranges.length === 0) return new Map();
   const { companyId, zone } = company;
   const windows = ranges.map((range) => windowOf(range, company));
-  const { rows } = await db.execute<PersonalPart>(selectPersonalParts(company, windows));
-  const shared = await db.execute<CompanyPart>(selectCompanyPart(companyId, rows, windows));
-  const common = onlyRow(shared.rows);
+  const rows = await selectPersonalParts(db, { companyId, zone, windows: JSON.stringify(windows) });
+  const common = onlyRow(
+    await selectCompanyPart(db, {
+      companyId,
+      from: windows.map((window) => window.first_date).reduce(earlierOf),
+      to: windows.map((window) => window.last_date).reduce(laterOf),
+      agreementIds: idsNamedIn(rows.map((own) => own.agreementIds)),
+      shiftIds: idsNamedIn(rows.map((own) => own.assignments)),
+      siteIds: idsNamedIn(rows.map((own) => own.siteIds)),
+    }),
+  );
   const timesheets = new Map<string, Timesheet>();
   for (const { employeeId, moves, ...own } of rows) {
     if (moves) own.punches = own.punches.map((punch) => ({ ...punch, movedTo: moves[punch.id] }));

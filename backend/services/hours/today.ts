@@ -20,16 +20,18 @@ export async function readToday(
   employeeId: string,
 ): Promise<Today> {
   const { today, now, zone } = actor;
-  await reachEmployee(context.db, actor, employeeId);
-  const db = await ensureSettled(context.db, actor, [employeeId]);
+  await reachEmployee(context.personDb, actor, employeeId);
+  const db = await ensureSettled(context.personDb, actor, [employeeId]);
   const range = { from: addDays(today, -WORKDAY_REACH.after), to: addDays(today, OFFLINE_DAYS) };
-  const timesheet = onlyRow([
-    ...(await loadTimesheets(db, actor, [{ employeeId, ...range }])).values(),
+  const [timesheets, punches, position] = await Promise.all([
+    loadTimesheets(db, actor, [{ employeeId, ...range }]),
+    punchesOn(context, db, actor, employeeId, range),
+    bankPosition(db, employeeId, today),
   ]);
   return {
-    timesheet: { ...timesheet, zone: fixedOffsetAt(now, zone) },
+    timesheet: { ...onlyRow([...timesheets.values()]), zone: fixedOffsetAt(now, zone) },
     validThrough: range.to,
-    punches: await punchesOn(context, db, actor, employeeId, range),
-    bank: summarizeBank(await bankPosition(db, employeeId, today), today),
+    punches,
+    bank: summarizeBank(position, today),
   };
 }

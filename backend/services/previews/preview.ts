@@ -54,7 +54,7 @@ export async function preview<Answer>(
   const inTurn = pLimit(1);
   const effects: Promise<HoursEffect>[] = [];
   const answer = await dryRun(context.db, async (db, tx) => {
-    const answer = await change({ ...context, db, punchDb: db });
+    const answer = await change({ ...context, db, punchDb: db, personDb: db });
     for (const group of groupsOf(changesMadeIn(tx))) {
       const after = await dryRun(db, (db) => readFigures(db, group));
       // At once, or punches made meanwhile would pass for the effect. It may wait for this

@@ -58,7 +58,7 @@ export interface Timesheet extends Schedule {
   /** Null stands for the workday of the first punch. */
   trackedFrom: LocalDate | null;
   terminatedOn: LocalDate | null;
-  /** The punch that starts tracking. It may be older than `punches`, or not the first of them. */
+  /** What starts tracking with no `trackedFrom`. It may be older than `punches`, or not their first. */
   firstPunchAt: Instant | null;
   birthDate: LocalDate | null;
   sex: Sex | null;

@@ -2,9 +2,9 @@ import { payFor, type RatedCredit } from '@prumo/core/rules/hours/bank/movements
 import { advanceBank, EMPTY_BANK } from '@prumo/core/rules/hours/bank/position';
 import { summarizeBank, type BankSummary } from '@prumo/core/rules/hours/bank/summary';
 import type { DateRange, LocalDate, Minutes } from '@prumo/core/time/units';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, between, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array/chunk';
-import { asked, builtOnce } from '../../../data/built-once';
+import { asked, sqlBuiltOnce } from '../../../data/built-once';
 import { isAnyOf } from '../../../data/bulk';
 import type { Queryable } from '../../../data/database';
 import { findSealsAt } from '../../../data/seals/read';
@@ -33,17 +33,9 @@ export async function bankPosition(db: Settled, employeeId: string, date: LocalD
 export const bankBalanceOn = async (db: Settled, employeeId: string, date: LocalDate) =>
   summarizeBank(await bankPosition(db, employeeId, date), date).balanceMin;
 
-const selectCheckpoints = builtOnce((db) =>
-  db
-    .select({ id: bankCheckpoints.employeeId, summary: bankCheckpoints.summary })
-    .from(bankCheckpoints)
-    .where(
-      and(
-        isAnyOf(bankCheckpoints.employeeId, asked.employeeIds),
-        eq(bankCheckpoints.date, asked.to),
-      ),
-    ),
-);
+const selectCheckpoints = sqlBuiltOnce<{ id: string; summary: BankSummary }>(sql`
+  select employee_id as id, summary from ${bankCheckpoints}
+  where ${isAnyOf(bankCheckpoints.employeeId, asked.employeeIds)} and date = ${asked.to}`);
 
 /** Worked out from every movement up to a date, whatever a closing kept. */
 export async function runningBankSummaries(

@@ -2,6 +2,7 @@ import type { BankMovement } from '@prumo/core/rules/hours/bank/movements';
 import { EMPTY_BANK, type BankPosition } from '@prumo/core/rules/hours/bank/position';
 import type { LocalDate } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
+import { asked, sqlBuiltOnce } from '../../../data/built-once';
 import { idArray } from '../../../data/bulk';
 import type { Queryable } from '../../../data/database';
 import { bankCheckpoints, bankEntries, settledDays } from '../../../models/hours';
@@ -29,29 +30,33 @@ export interface BankHistory {
   movements: BankMovement[];
 }
 
+interface HistoryRow {
+  id: string;
+  savedOn: LocalDate | null;
+  start: BankPosition | null;
+  lines: BankMovement[] | null;
+}
+
+const selectHistories = sqlBuiltOnce<HistoryRow>(sql`
+  select person.id, saved.date::text as "savedOn", saved.position as start,
+    (select json_agg(movement) from (
+      select date, origin, minutes, rates, offsets_rest_credit as "offsetsRestCredit",
+        expires_on as "expiresOn"
+      from ${bankLines} line
+      where employee_id = person.id
+        and date > coalesce(saved.date, '-infinity') and date <= ${asked.to}
+      order by date, line.position) movement) as lines
+  from unnest(${idArray(asked.employeeIds)}) person(id)
+  left join lateral (select date, position from ${bankCheckpoints}
+    where employee_id = person.id and date <= ${asked.to} order by date desc limit 1) saved on true`);
+
 /** Each person's last checkpoint up to a date, and the movements from there to that date. */
 export async function loadBankHistories(
   db: Queryable,
   employeeIds: readonly string[],
   through: LocalDate,
 ): Promise<BankHistory[]> {
-  type Row = {
-    id: string;
-    savedOn: LocalDate | null;
-    start: BankPosition | null;
-    lines: BankMovement[] | null;
-  };
-  const { rows } = await db.execute<Row>(sql`
-    select person.id, saved.date::text as "savedOn", saved.position as start,
-      (select json_agg(json_build_object('date', date, 'origin', origin, 'minutes', minutes,
-          'rates', rates, 'offsetsRestCredit', offsets_rest_credit, 'expiresOn', expires_on)
-          order by date, line.position)
-        from ${bankLines} line
-        where employee_id = person.id
-          and date > coalesce(saved.date, '-infinity') and date <= ${through}) as lines
-    from unnest(${idArray(employeeIds)}) person(id)
-    left join lateral (select date, position from ${bankCheckpoints}
-      where employee_id = person.id and date <= ${through} order by date desc limit 1) saved on true`);
+  const rows = await selectHistories(db, { employeeIds, to: through });
   return rows.map(({ id, savedOn, start, lines }) => ({
     employeeId: id,
     savedOn,

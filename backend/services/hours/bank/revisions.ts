@@ -2,6 +2,7 @@ import { addDays } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate, Minutes } from '@prumo/core/time/units';
 import type { SealedMonth } from '../../../data/closings';
 import { findSealsAt } from '../../../data/seals/read';
+import { sideBySide } from '../../../data/side-by-side';
 import type { Settled } from '../settled-days';
 import { runningBankSummaries } from './balances';
 
@@ -36,9 +37,11 @@ export async function loadMirrorBanks(
   employeeIds: readonly string[],
   { from, to }: DateRange,
 ) {
-  const before = await runningBankSummaries(db, employeeIds, addDays(from, -1));
-  const after = await runningBankSummaries(db, employeeIds, to);
-  const revisions = await bankRevisions(db, employeeIds, from);
+  const [before, after, revisions] = await sideBySide(db, [
+    () => runningBankSummaries(db, employeeIds, addDays(from, -1)),
+    () => runningBankSummaries(db, employeeIds, to),
+    () => bankRevisions(db, employeeIds, from),
+  ]);
   return (id: string, closing?: SealedMonth) => {
     // A closing keeps no balances for a part of its period.
     const kept = closing?.from === from && closing.to === to ? closing : undefined;

@@ -83,11 +83,13 @@ export async function readBank(
   employeeId: string,
   query: PageQuery,
 ): Promise<Bank> {
-  const employee = await reachEmployee(context.db, actor, employeeId);
-  const db = await ensureSettled(context.db, actor, [employeeId]);
-  const position = await bankPosition(db, employeeId, actor.today);
-  const { lines, nextCursor } = await readLines(db, employeeId, query);
-  const termsOf = await loadTerms(db, actor.companyId, [employeeId]);
+  const employee = await reachEmployee(context.personDb, actor, employeeId);
+  const db = await ensureSettled(context.personDb, actor, [employeeId]);
+  const [position, { lines, nextCursor }, termsOf] = await Promise.all([
+    bankPosition(db, employeeId, actor.today),
+    readLines(db, employeeId, query),
+    loadTerms(db, actor.companyId, [employeeId]),
+  ]);
   const { usesBank, rules } = termsOf(employeeId, actor.today);
   return {
     ...summarizeBank(position, actor.today),

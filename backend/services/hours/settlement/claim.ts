@@ -1,8 +1,9 @@
 import { EARLIEST_DATE } from '@prumo/core/time/calendar';
-import type { LocalDate } from '@prumo/core/time/units';
+import type { Instant, LocalDate } from '@prumo/core/time/units';
 import { isoOf } from '@prumo/core/time/zone';
-import { sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import { WORKDAY_REACH } from '@prumo/core/rules/hours/plan/workday-reach';
+import { asked, sqlBuiltOnce } from '../../../data/built-once';
 import { idArray, isAnyOf } from '../../../data/bulk';
 import { lockClosing } from '../../../data/closed-periods';
 import type { Queryable, Transaction } from '../../../data/database';
@@ -25,57 +26,75 @@ export type Backlog = {
 /** A change on one date can move punches of a workday that began this many days before. */
 const REACH_BACK_DAYS = sql.raw(`${WORKDAY_REACH.after}`);
 
-const wasSettledEarly = (now: number) =>
-  sql`${settlementCursors.settledAt} > ${isoOf(now + CLOCK_TOLERANCE_MS)}`;
+type Moments = Record<'now' | 'beyondTolerance', string | Placeholder>;
 
-export const isCursorDue = (now: number) =>
-  sql`(${settlementCursors.employeeId} is null or ${settlementCursors.dueAt} <= ${isoOf(now)}
-    or ${wasSettledEarly(now)})`;
+const momentsOf = (now: Instant): Moments => ({
+  now: isoOf(now),
+  beyondTolerance: isoOf(now + CLOCK_TOLERANCE_MS),
+});
 
-function among(
-  table: typeof staleMarks | typeof employees,
-  company: CompanyNow,
-  ids?: readonly string[],
-) {
-  const listed = ids ? isAnyOf('id' in table ? table.id : table.employeeId, ids) : sql`true`;
-  return sql`${table.companyId} = ${company.companyId} and ${listed}`;
-}
+const askedMoments: Moments = {
+  now: sql.placeholder('now'),
+  beyondTolerance: sql.placeholder('beyondTolerance'),
+};
 
-async function backlogsFrom(
-  db: Queryable,
-  company: CompanyNow,
-  marks: SQL,
-  ids?: readonly string[],
-) {
-  const { rows } = await db.execute<Backlog>(sql`
+const wasSettledEarly = ({ beyondTolerance }: Moments) =>
+  sql`${settlementCursors.settledAt} > ${beyondTolerance}`;
+
+const isDueAt = (moments: Moments) =>
+  sql`(${settlementCursors.employeeId} is null or ${settlementCursors.dueAt} <= ${moments.now}
+    or ${wasSettledEarly(moments)})`;
+
+export const isCursorDue = (now: Instant) => isDueAt(momentsOf(now));
+
+const selectBacklogs = (marks: SQL, people: SQL | undefined) =>
+  sqlBuiltOnce<Backlog>(sql`
     with marks as (${marks}),
       stale as (
         select employees.id, greatest(hired_on, coalesce(tracked_from, 'infinity')) as tracked_from,
           case when ${settlementCursors.employeeId} is null then ${EARLIEST_DATE}::date
             -- A day off that changes can make an earlier one of its week a rest day.
             else least(marked.from_date - ${REACH_BACK_DAYS},
-              date_trunc('week', marked.from_date::timestamp)::date, open_from, ${company.today},
-              case when ${wasSettledEarly(company.now)}
-                then ${company.today}::date - ${REACH_BACK_DAYS} end) end as date
+              date_trunc('week', marked.from_date::timestamp)::date, open_from, ${asked.today},
+              case when ${wasSettledEarly(askedMoments)}
+                then ${asked.today}::date - ${REACH_BACK_DAYS} end) end as date
         from ${employees}
         left join ${settlementCursors} on ${settlementCursors.employeeId} = employees.id
         left join (select employee_id, min(from_date) as from_date from marks group by 1) marked
           on marked.employee_id = employees.id
-        where ${among(employees, company, ids)}
-          and (marked.employee_id is not null or ${isCursorDue(company.now)}))
+        where ${people}
+          and (marked.employee_id is not null or ${isDueAt(askedMoments)}))
     select id as "employeeId", date::text as "staleFrom",
-      greatest(date, least(tracked_from, ${company.today},
-        (select (min(at) at time zone ${company.zone})::date - ${REACH_BACK_DAYS} from ${punches}
+      greatest(date, least(tracked_from, ${asked.today},
+        (select (min(at) at time zone ${asked.zone})::date - ${REACH_BACK_DAYS} from ${punches}
           where employee_id = stale.id)))::text as "from"
     from stale order by id`);
-  return rows;
+
+/** Gives a function for the backlogs of some people, or of all, going by the marks that a query gives. */
+function backlogsBy(marksWhere: (theirs: SQL | undefined) => SQL) {
+  const among = (employeeIds?: Placeholder) => {
+    const theirs = (companyId: Column, id: Column) =>
+      and(eq(companyId, asked.companyId), employeeIds && isAnyOf(id, employeeIds));
+    const marks = marksWhere(theirs(staleMarks.companyId, staleMarks.employeeId));
+    return selectBacklogs(marks, theirs(employees.companyId, employees.id));
+  };
+  const [ofSome, ofAll] = [among(asked.employeeIds), among()];
+  return (
+    db: Queryable,
+    { companyId, zone, today, now }: CompanyNow,
+    employeeIds?: readonly string[],
+  ) =>
+    (employeeIds ? ofSome : ofAll)(db, { companyId, zone, today, employeeIds, ...momentsOf(now) });
 }
 
 /** Who needs settling, in the order in which they are locked. */
-export function findBacklogs(db: Queryable, company: CompanyNow, ids?: readonly string[]) {
-  const marks = sql`select * from ${staleMarks} where ${among(staleMarks, company, ids)}`;
-  return backlogsFrom(db, company, marks, ids);
-}
+export const findBacklogs = backlogsBy(
+  (theirs) => sql`select * from ${staleMarks} where ${theirs}`,
+);
+
+const takeBacklogs = backlogsBy(
+  (theirs) => sql`delete from ${staleMarks} where ${theirs} returning *`,
+);
 
 /** Until the transaction ends, nobody else settles these people or closes a period. */
 export async function lockHours(tx: Transaction, company: CompanyNow, ids: readonly string[]) {
@@ -93,6 +112,5 @@ export async function lockHours(tx: Transaction, company: CompanyNow, ids: reado
  */
 export async function claimBacklogs(tx: Transaction, company: CompanyNow, ids: readonly string[]) {
   await lockHours(tx, company, ids);
-  const marks = sql`delete from ${staleMarks} where ${among(staleMarks, company, ids)} returning *`;
-  return backlogsFrom(tx, company, marks, ids);
+  return takeBacklogs(tx, company, ids);
 }
