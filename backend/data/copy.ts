@@ -1,5 +1,4 @@
-import { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { finished } from 'node:stream/promises';
 import { getTableName, type Column, type Table } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { from as copyFrom } from 'pg-copy-streams';
@@ -22,17 +21,12 @@ export function nextCopyCell(value: Cell) {
   return `\t${JSON.stringify(value).replaceAll('\\', '\\\\')}`;
 }
 
-/**
- * For wide rows in bulk, where `insertMany` spends most of its time parsing JSON. Given a generator,
- * PostgreSQL stores each piece while the next is made.
- */
-export function copyInto(
-  tx: Transaction,
-  table: Table,
-  columns: Column[],
-  lines: Iterable<string>,
-) {
+/** For wide rows in bulk, where `insertMany` spends most of its time parsing JSON. */
+export async function copyInto(tx: Transaction, table: Table, columns: Column[], lines: Buffer) {
+  if (lines.length === 0) return;
   const names = columns.map(({ name }) => toSnakeCase(name)).join();
-  const copy = copyFrom(`copy ${getTableName(table)} (${names}) from stdin`);
-  return pipeline(Readable.from(lines), connectionOf(tx).query(copy));
+  const copy = connectionOf(tx).query(
+    copyFrom(`copy ${getTableName(table)} (${names}) from stdin`),
+  );
+  await finished(copy.end(lines));
 }

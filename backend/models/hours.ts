@@ -115,6 +115,8 @@ export const settledDays = pgTable(
     times: jsonb().$type<DayTimes>(),
     marks: json().$type<Mark[]>().notNull(),
     explanation: json().$type<DayExplanation>().notNull(),
+    /** A hash of the day, by which settling knows that a row can stay as it is. */
+    fingerprint: text(),
   },
   (table) => [
     primaryKey({ columns: [table.employeeId, table.date] }),
@@ -135,7 +137,7 @@ export const settledDays = pgTable(
       .where(sql`incomplete or inverted or absent`),
     index('settled_days_deducted')
       .on(table.employeeId, table.date)
-      .where(sql`payroll_absence_min > 0`),
+      .where(sql`payroll_absence_min > 0 or loses_rest`),
     index('settled_days_by_late_punch')
       .on(table.latePunchId)
       .where(sql`late_punch_id is not null`),
@@ -193,7 +195,7 @@ export const undoneSettlements = pgTable('undone_settlements', {
 /** The entries that count: all but those of a settlement that was undone. */
 export const bankEntries = pgView('counted_bank_entries', bankEntryColumns()).existing();
 
-/** A bank at the end of a pay period, so that no balance replays more than one period's days. */
+/** A bank today or at the end of a pay period, so that no balance replays more than one period's days. */
 export const bankCheckpoints = pgTable(
   'bank_checkpoints',
   {

@@ -19,6 +19,16 @@ export const dayColumns = getTableColumns(settledDays);
 
 const { employeeId, date } = dayColumns;
 
+/** With no ids, the whole company's, which one index holds together with their figures. */
+export const isDayAmong = (
+  { companyId }: { companyId: string },
+  employeeIds: readonly string[] | undefined,
+  range: DateRange,
+) =>
+  employeeIds
+    ? isDayOf(employeeIds, range)
+    : and(eq(dayColumns.companyId, companyId), between(date, range.from, range.to));
+
 export const isDayOf = (
   employeeIds: readonly string[] | Placeholder,
   { from, to }: Record<keyof DateRange, LocalDate | Placeholder>,
@@ -27,7 +37,7 @@ export const isDayOf = (
 /** The day is a copy of a sealed one, which a trigger keeps as it is. */
 export const isFrozen = isClosedFor(employeeId, date);
 
-const ownColumns = omit(dayColumns, ['markCount', 'warningCount']);
+const ownColumns = omit(dayColumns, ['markCount', 'warningCount', 'fingerprint']);
 
 /** A `SettledDay`, with whose it is. */
 export type DayRow = Pick<typeof settledDays.$inferSelect, keyof typeof ownColumns>;

@@ -95,6 +95,45 @@ describe('stored days', () => {
     });
   });
 
+  it('are written again only when they come out different, or are settled from the start', async () => {
+    const team = await foundTeam(server);
+    const sql = (text) => server.sql(text, [team.ana.id]);
+    const versions = () =>
+      sql('select date::text, xmin from settled_days where employee_id = $1 order by date');
+    await team.company.punch(team.ana, '2027-03-29', '08:00 12:00 13:00 17:30');
+    await team.sendLate('2027-04-01 08:00');
+    await team.mirror('2027-04');
+    const before = await versions();
+
+    await team.sendLate('2027-04-01 12:00');
+    await team.mirror('2027-04');
+    const written = (await versions()).filter(({ xmin }, index) => xmin !== before[index].xmin);
+    expect(written.map(({ date }) => date)).toEqual(['2027-04-01']);
+
+    await sql('update settled_days set worked_min = 9999 where employee_id = $1');
+    await sql('delete from settlement_cursors where employee_id = $1');
+    await expectSameAsFresh(team, team.ana);
+  });
+
+  it('keep the bank as of today, and no earlier day’s within the period', async () => {
+    const team = await foundTeam(server);
+    for (const date of ['2027-03-31', '2027-04-01', '2027-04-02']) {
+      server.setTime(`${date} 18:00`);
+      await team.company.punch(team.ana, date, '08:00 12:00 13:00 17:30');
+      await team.mirror();
+    }
+    const kept = await server.sql(
+      `select date::text, summary -> 'balanceMin' as minutes from bank_checkpoints
+        where employee_id = $1 order by date`,
+      [team.ana.id],
+    );
+    expect(kept).toEqual([
+      { date: '2027-02-28', minutes: 0 },
+      { date: '2027-03-31', minutes: 30 },
+      { date: '2027-04-02', minutes: 60 },
+    ]);
+  });
+
   it('are settled in the background, with nobody reading', async () => {
     const team = await foundTeam(server);
     await team.company.punch(team.ana, '2027-04-02', '08:00 12:00 13:00 17:30');

@@ -1,9 +1,11 @@
 import { advanceBank } from '@prumo/core/rules/hours/bank/position';
 import { summarizeBank } from '@prumo/core/rules/hours/bank/summary';
-import { addDays } from '@prumo/core/time/calendar';
-import { payMonthOf, payPeriod, type PayCalendar } from '@prumo/core/time/pay-period';
-import type { LocalDate } from '@prumo/core/time/units';
-import { insertMany } from '../../../data/bulk';
+import { addDays, earlierOf } from '@prumo/core/time/calendar';
+import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
+import type { DateRange, LocalDate } from '@prumo/core/time/units';
+import { sql } from 'drizzle-orm';
+import { memoize } from 'es-toolkit/function/memoize';
+import { insertMany, isAnyOf } from '../../../data/bulk';
 import { loadPayCalendar } from '../../../data/closed-periods';
 import type { Transaction } from '../../../data/database';
 import { bankCheckpoints } from '../../../models/hours';
@@ -11,39 +13,49 @@ import type { CompanyNow } from '../../company-now';
 import type { Backlog } from '../settlement/claim';
 import { loadBankHistories, type BankHistory } from './history';
 
-const periodAround = (date: LocalDate, calendar: PayCalendar) =>
-  payPeriod(payMonthOf(date, calendar), calendar);
-
-/** One for each period in which the bank moved, and one at `through` even if it did not. */
-function* checkpointsOf(history: BankHistory, calendar: PayCalendar, through: LocalDate) {
+/** One for each period in which the bank moved, one for the last that has ended, and one for today. */
+function* checkpointsOf(
+  history: BankHistory,
+  periodAround: (date: LocalDate) => DateRange,
+  today: LocalDate,
+) {
+  const { employeeId } = history;
   let { start: position, savedOn: date, movements: rest } = history;
-  while (date !== through) {
-    const end = rest[0] ? periodAround(rest[0].date, calendar).to : through;
-    const inPeriod = rest.filter((movement) => movement.date <= end);
-    position = advanceBank(position, inPeriod, end);
-    rest = rest.slice(inPeriod.length);
-    date = end;
-    yield {
-      employeeId: history.employeeId,
-      date,
-      position,
-      summary: summarizeBank(position, date),
-    };
+  for (const through of [addDays(periodAround(today).from, -1), today]) {
+    while (date === null || date < through) {
+      const end = rest[0] ? earlierOf(periodAround(rest[0].date).to, through) : through;
+      const inPeriod = rest.filter((movement) => movement.date <= end);
+      position = advanceBank(position, inPeriod, end);
+      rest = rest.slice(inPeriod.length);
+      date = end;
+      yield { employeeId, date, position, summary: summarizeBank(position, date) };
+    }
   }
 }
 
-/** Replaces the checkpoints that settling dropped, up to the last period that has ended. */
-export async function saveCheckpoints(tx: Transaction, company: CompanyNow, settled: Backlog[]) {
-  const calendar = await loadPayCalendar(tx, company.companyId);
-  const through = addDays(periodAround(company.today, calendar).from, -1);
-  const behind = settled
-    .filter(({ staleFrom }) => staleFrom <= through)
-    .map(({ employeeId }) => employeeId);
-  if (behind.length === 0) return;
-  const histories = await loadBankHistories(tx, behind, through);
+const idsOf = (backlogs: Backlog[]) => backlogs.map(({ employeeId }) => employeeId);
+
+const dropCheckpoints = (tx: Transaction, backlogs: Backlog[]) =>
+  tx.execute(sql`delete from ${bankCheckpoints}
+    using json_to_recordset(${JSON.stringify(backlogs)}::json) as given("employeeId" uuid, "staleFrom" date)
+    where ${isAnyOf(bankCheckpoints.employeeId, idsOf(backlogs))}
+      and employee_id = "employeeId" and date >= "staleFrom"`);
+
+/** For people whose days have just been settled again. */
+export async function replaceCheckpoints(
+  tx: Transaction,
+  { companyId, today }: CompanyNow,
+  settled: Backlog[],
+) {
+  await dropCheckpoints(tx, settled);
+  const calendar = await loadPayCalendar(tx, companyId);
+  const periodAround = memoize((date: LocalDate) =>
+    payPeriod(payMonthOf(date, calendar), calendar),
+  );
+  const histories = await loadBankHistories(tx, idsOf(settled), today);
   await insertMany(
     tx,
     bankCheckpoints,
-    histories.flatMap((history) => [...checkpointsOf(history, calendar, through)]),
+    histories.flatMap((history) => [...checkpointsOf(history, periodAround, today)]),
   );
 }

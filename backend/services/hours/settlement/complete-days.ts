@@ -7,7 +7,7 @@ import { settledDays } from '../../../models/hours';
 import type { CompanyNow } from '../../company-now';
 import { loadStoredDays, settleUnstored } from '../stored-days';
 import { isDayOf, type Settled } from '../settled-days';
-import { storeDays } from './store-days';
+import { changesOf, storeDays } from './store-days';
 
 /**
  * Stores every date of a range that is about to be frozen. That takes in the untracked ones, or a
@@ -38,10 +38,8 @@ export async function completeDays(
   // The days after an early leaver's last are still to come, but nothing can happen in them.
   await storeDays(
     tx,
-    company,
-    untracked.map(({ employeeId, day }) => ({
-      employeeId,
-      days: [{ ...day, provisional: false }],
-    })),
+    untracked.map(({ employeeId, day }) =>
+      changesOf(company, employeeId, [{ ...day, provisional: false }]),
+    ),
   );
 }

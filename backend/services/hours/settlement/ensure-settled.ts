@@ -6,7 +6,7 @@ import { limitPerKey } from '../../../plumbing/limit-per-key';
 import type { CompanyNow } from '../../company-now';
 import type { Settled } from '../settled-days';
 import { findBacklogs, type Backlog } from './claim';
-import { settleBatch } from './settle-batch';
+import { settleBatches } from './settle-batches';
 
 /** Bounds both memory and how long a batch keeps other calls waiting. */
 const DAYS_PER_BATCH = 2000;
@@ -32,7 +32,7 @@ function lanes(count: number) {
     async function drain() {
       for (const batch of batches) {
         await inTurn(company.companyId, () =>
-          db.transaction((tx) => settleBatch(tx, company, batch)),
+          db.transaction((tx) => settleBatches(tx, company, [batch])),
         );
       }
     }
@@ -57,10 +57,8 @@ async function settleAll(db: Queryable, company: CompanyNow, backlogs: Backlog[]
     return;
   }
   // A transaction takes no turn, since those ahead of it may be waiting for its locks.
-  for (const batch of batchesOf(backlogs, company)) {
-    const settle = (tx: Transaction) => settleBatch(tx, company, batch);
-    await ('$client' in db ? db.transaction(settle) : settle(db));
-  }
+  const settle = (tx: Transaction) => settleBatches(tx, company, batchesOf(backlogs, company));
+  await ('$client' in db ? db.transaction(settle) : settle(db));
 }
 
 /**
@@ -76,6 +74,6 @@ export async function ensureSettled<Db extends Queryable>(
 ) {
   const backlogs = await findBacklogs(db, company, employeeIds);
   const needed = backlogs.filter(({ staleFrom }) => staleFrom <= through);
-  await settleAll(db, company, needed);
+  if (needed.length > 0) await settleAll(db, company, needed);
   return db as Settled<Db>;
 }
