@@ -1,5 +1,9 @@
-/** An object with a value for each of `keys`. `Object.fromEntries` alone forgets which they are. */
-export const recordOf = <Key extends string, Value>(
+/** An object with a value for each of `keys`. `Object.fromEntries` forgets which they are, and is slow. */
+export function recordOf<Key extends string, Value>(
   keys: readonly Key[],
   valueOf: (key: Key) => Value,
-) => Object.fromEntries(keys.map((key) => [key, valueOf(key)])) as Record<Key, Value>;
+) {
+  const record = {} as Record<Key, Value>;
+  for (const key of keys) record[key] = valueOf(key);
+  return record;
+}

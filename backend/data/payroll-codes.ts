@@ -4,7 +4,7 @@ import { employees } from '../models/employees';
 import { payrollCodes } from '../models/payroll';
 import type { Queryable, Transaction } from './database';
 
-const sentCode = sql`coalesce(${payrollCodes.code}, ${employees.registration})`;
+export const sentCode = sql<string>`coalesce(${payrollCodes.code}, ${employees.registration})`;
 
 /** Groups of people, leavers too, whose codes differ at most by leading zeros. A rehire is one person. */
 export const findLookalikeCodes = (db: Queryable, companyId: string) =>

@@ -1,6 +1,3 @@
-import { addMonths as addCalendarMonths } from 'date-fns/addMonths';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import { DAY_MS, type DateRange, type LocalDate, type Month } from './units';
 
 /** Before and after every date that the API accepts. */
@@ -57,15 +54,17 @@ export const earlierOf = (a: LocalDate, b: LocalDate): LocalDate => (a < b ? a :
 export const laterOf = (a: LocalDate, b: LocalDate): LocalDate => (a > b ? a : b);
 
 /** A day that the target month lacks becomes its last: 31 August + 6 is 28 February. */
-export const addMonthsToDate = (date: LocalDate, months: number): LocalDate =>
-  formatISO(addCalendarMonths(parseISO(date), months), { representation: 'date' });
+export function addMonthsToDate(date: LocalDate, months: number): LocalDate {
+  const year = Number(date.slice(0, 4));
+  const month = Number(date.slice(5, 7)) - 1 + months;
+  const sameDay = Date.UTC(year, month, Number(date.slice(8)));
+  return dateOfDayNumber(Math.min(sameDay, Date.UTC(year, month + 1, 0)) / DAY_MS);
+}
 
 export const monthOf = (date: LocalDate): Month => date.slice(0, 7);
 
-export function addMonths(month: Month, months: number): Month {
-  const firstDay = Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)) - 1 + months);
-  return monthOf(dateOfDayNumber(firstDay / DAY_MS));
-}
+export const addMonths = (month: Month, months: number): Month =>
+  monthOf(addMonthsToDate(`${month}-01`, months));
 
 export const calendarMonth = (month: Month): DateRange => ({
   from: `${month}-01`,

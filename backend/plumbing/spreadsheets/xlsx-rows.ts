@@ -3,6 +3,8 @@ import { escapeXString, getCellAddress, sanitizeTextContent } from 'write-excel-
 
 export type CellValue = string | number | null;
 
+const lettersOf = (column: number) => getCellAddress(0, column).slice(0, -1);
+
 function cellXml(value: CellValue, attributes: string) {
   if (value === null || value === '') return '';
   if (typeof value === 'number') return `<c ${attributes}><v>${value}</v></c>`;
@@ -15,25 +17,31 @@ function cellXml(value: CellValue, attributes: string) {
  * The library would work out each cell's style anew, which takes most of a large file's time.
  */
 export function rowsLikeModel(rows: CellValue[][]): Feature<FileContent | string> {
-  const styles = new Map<number | undefined, string | number | undefined>();
-  function rowXml(values: CellValue[], index: number) {
-    const cells = values.map((value, column) =>
-      cellXml(value, `r="${getCellAddress(index + 1, column)}" s="${styles.get(column)}"`),
-    );
-    return `<row r="${index + 2}">${cells.join('')}</row>`;
+  const styles: (string | number | undefined)[] = [];
+  function rowsXml() {
+    const before = styles.map((_, column) => `r="${lettersOf(column)}`);
+    const after = styles.map((style) => `" s="${style}"`);
+    return rows.map((values, index) => {
+      const number = `${index + 2}`;
+      const cells = values.map((value, column) =>
+        cellXml(value, `${before[column]}${number}${after[column]}`),
+      );
+      return `<row r="${number}">${cells.join('')}</row>`;
+    });
   }
   return {
     files: {
       transform: {
         'xl/worksheets/sheet{id}.xml': {
-          transformElementAttributes(tag, attributes, column) {
-            if (tag === 'c') styles.set(column, attributes.s);
+          transformElementAttributes(tag, attributes, column = 0) {
+            if (tag === 'c') styles[column] = attributes.s;
             return attributes;
           },
-          transformElementContent: (tag, content) =>
-            tag === 'sheetData' && content
-              ? content.slice(0, content.lastIndexOf('<row')) + rows.map(rowXml).join('')
-              : content,
+          // Last of all, since the library's own steps would search through every row.
+          transform: (sheet) =>
+            sheet.slice(0, sheet.lastIndexOf('<row ')) +
+            rowsXml().join('') +
+            sheet.slice(sheet.lastIndexOf('</sheetData>')),
         },
       },
     },

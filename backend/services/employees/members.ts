@@ -5,6 +5,7 @@ import type { Queryable } from '../../data/database';
 import { assignmentOn } from '../../data/dated';
 import { onlyRow } from '../../data/errors';
 import { keyset } from '../../data/paging';
+import { selectMany } from '../../data/select-many';
 import { subquery } from '../../data/subquery';
 import { assignments, employees, teams } from '../../models/employees';
 import type { Actor } from '../actor';
@@ -18,6 +19,8 @@ interface Members {
   db: Settled;
   /** Leavers too, whose last days may still need fixing and whose bank may still need paying. */
   ids: string[];
+  /** The same, unless they are the whole company. */
+  only: string[] | undefined;
   employedIds: string[];
 }
 
@@ -50,19 +53,21 @@ export async function watchMembers(
   actor: Actor,
   watched: Watched,
 ): Promise<Members> {
-  const rows = await db
-    .select({
-      id: employees.id,
-      employed: sql<boolean>`${actor.today}::date
-        between ${employees.joinedOn} and coalesce(${employees.terminatedOn}, 'infinity')`,
-    })
-    .from(employees)
-    .innerJoin(assignments, assignmentOn(employees.id, actor.today))
-    .where(await isWatched(db, actor, watched));
+  const employed = sql<boolean>`${actor.today}::date
+    between ${employees.joinedOn} and coalesce(${employees.terminatedOn}, 'infinity')`;
+  const among = await isWatched(db, actor, watched);
+  const rows = await selectMany(db, { id: employees.id, employed }, (select) =>
+    select
+      .from(employees)
+      .innerJoin(assignments, assignmentOn(employees.id, actor.today))
+      .where(among),
+  );
   const ids = rows.map(({ id }) => id);
+  const only = actor.reach === 'company' && !watched.teamId && !watched.search ? undefined : ids;
   return {
-    db: await ensureSettled(db, actor, ids),
+    db: await ensureSettled(db, actor, only),
     ids,
+    only,
     employedIds: rows.filter(({ employed }) => employed).map(({ id }) => id),
   };
 }

@@ -27,14 +27,14 @@ export async function readDashboard(
   actor: Actor,
   teamId?: string,
 ): Promise<Dashboard> {
-  const { db, ids, employedIds } = await watchMembers(context.db, actor, { teamId });
+  const { db, ids, only, employedIds } = await watchMembers(context.db, actor, { teamId });
   const [presenceFor, banks, events, trend] = await Promise.all([
-    loadPresence(db, actor, employedIds),
+    loadPresence(db, actor, only),
     bankSummaries(db, actor, ids),
-    countRecentEvents(db, actor, ids),
-    loadTrend(db, actor, ids),
+    countRecentEvents(db, actor, only),
+    loadTrend(db, actor, only),
   ]);
-  const countDays = (flag: DayFlag) => db.$count(daysIn(db), isFlagged(db, actor, ids, flag));
+  const countDays = (flag: DayFlag) => db.$count(daysIn(db), isFlagged(db, actor, only, flag));
   const [pendingRequests, incomplete, absence, warning, silentTerminals, refused] =
     await Promise.all([
       countPendingRequests(db, actor, teamId),

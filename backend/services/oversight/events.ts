@@ -35,19 +35,19 @@ function matches(filter: EventFilter): SQL {
 }
 
 /** With no last date it runs on past today, where a phone whose clock is ahead puts its punches. */
-function isPunchOf(actor: Actor, ids: string[], { from, to }: Partial<DateRange> = {}) {
+function isPunchOf(actor: Actor, ids: string[] | undefined, { from, to }: Partial<DateRange> = {}) {
   const dates = {
     from: from ?? addDays(to ?? actor.today, 1 - RECENT_DAYS),
     to: to ?? LATEST_DATE,
   };
   return and(
     eq(punches.companyId, actor.companyId),
-    isAnyOf(punches.employeeId, ids),
+    ids && isAnyOf(punches.employeeId, ids),
     fallsOn(punches.at, dates, actor.zone),
   );
 }
 
-export async function countRecentEvents(db: Queryable, actor: Actor, ids: string[]) {
+export async function countRecentEvents(db: Queryable, actor: Actor, ids?: string[]) {
   const countOf = (filter: EventFilter) =>
     sql<number>`(count(*) filter (where ${matches(filter)}))::int`;
   return onlyRow(
@@ -70,16 +70,16 @@ export async function findEvents(
 ) {
   const { employeeId, event, photo } = query;
   if (employeeId) await reachEmployee(context.db, actor, employeeId);
-  const { db, ids } = employeeId
-    ? { db: await ensureSettled(context.db, actor, [employeeId]), ids: [employeeId] }
+  const { db, only } = employeeId
+    ? { db: await ensureSettled(context.db, actor, [employeeId]), only: [employeeId] }
     : await watchMembers(context.db, actor, query);
   const page = keyset(query, punches.at, punches.id, 'desc');
   const rows = await selectPunches(db, page.cursor)
     .where(
       and(
-        isPunchOf(actor, ids, query),
+        isPunchOf(actor, only, query),
         // PostgreSQL carries no list across a join, and would read every employee for their names.
-        isAnyOf(employees.id, ids),
+        only && isAnyOf(employees.id, only),
         event && matches(event),
         photo === undefined ? undefined : (photo ? isNotNull : isNull)(files.id),
         page.where,

@@ -7,19 +7,19 @@ import { keyset } from '../../data/paging';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
-import { dayColumns, daysIn, isDayOf, isFrozen, type Settled } from '../hours/settled-days';
+import { dayColumns, daysIn, isDayAmong, isFrozen, type Settled } from '../hours/settled-days';
 import { dayHas } from '../treatment/problems';
 import { memberColumns, watchMembers } from '../employees/members';
 
-export const isFlagged = (db: Settled, { today }: Actor, ids: string[], flag: DayFlag) =>
-  and(isDayOf(ids, datesOfFlag(flag, today)), dayHas(db, flag), not(isFrozen));
+export const isFlagged = (db: Settled, actor: Actor, ids: string[] | undefined, flag: DayFlag) =>
+  and(isDayAmong(actor, ids, datesOfFlag(flag, actor.today)), dayHas(db, flag), not(isFrozen));
 
 export async function findFlaggedDays(
   context: Context,
   actor: Actor,
   query: QueryOf<typeof listFlaggedDays>,
 ) {
-  const { db, ids } = await watchMembers(context.db, actor, query);
+  const { db, only } = await watchMembers(context.db, actor, query);
   const { date, warnings, marks, employeeId } = dayColumns;
   const page = keyset(query, date, employeeId, 'desc');
   const { items, nextCursor } = page.pageOf(
@@ -27,7 +27,7 @@ export async function findFlaggedDays(
       .select({ ...memberColumns(actor), date, warnings, marks, cursor: page.cursor })
       .from(daysIn(db))
       .innerJoin(employees, eq(employees.id, employeeId))
-      .where(and(isFlagged(db, actor, ids, query.flag), page.where))
+      .where(and(isFlagged(db, actor, only, query.flag), page.where))
       .orderBy(...page.orderBy)
       .limit(page.limit),
   );

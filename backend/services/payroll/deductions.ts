@@ -1,6 +1,8 @@
-import { addDays } from '@prumo/core/time/calendar';
+import { addDays, mondayOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
 import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { idArray } from '../../data/bulk';
+import { isClosedFor } from '../../data/closings';
 import { employees } from '../../models/employees';
 import type { Coverage } from '../reports/coverage';
 import { dayColumns as day, daysIn, isDayOf, isFrozen, type Settled } from '../hours/settled-days';
@@ -23,8 +25,6 @@ export async function loadDeductedDates(
   db: Settled,
   { employeeIds, range: { from, to } }: Pick<Coverage, 'employeeIds' | 'range'>,
 ) {
-  const canStillCostRest = sql`(${day.date} < ${from} and ${sunday} >= ${from}
-    and ${day.kind} <> 'untracked' and not ${isFrozen})`;
   const rows = await db
     .select({
       employeeId: day.employeeId,
@@ -33,18 +33,29 @@ export async function loadDeductedDates(
         sunday,
         sql`${day.losesRest} and ${sunday} between ${from} and least(${employees.terminatedOn}, ${to})`,
       ),
-      open: sql<boolean>`bool_or(${canStillCostRest})`,
     })
     .from(daysIn(db))
     .innerJoin(employees, eq(employees.id, day.employeeId))
     .where(
       and(
         isDayOf(employeeIds, { from: addDays(from, -DAYS_BEFORE_SUNDAY), to }),
-        or(wholeDayDeducted, day.losesRest, canStillCostRest),
+        or(wholeDayDeducted, day.losesRest),
       ),
     )
     .groupBy(day.employeeId);
-  return new Map(
-    rows.map(({ employeeId, open, ...dates }) => [employeeId, { dates, firstRestOpen: open }]),
-  );
+  return new Map(rows.map(({ employeeId, ...dates }) => [employeeId, dates]));
+}
+
+/** Those whose first week began in the period before, with a day that is open and can still cost its rest. */
+export async function findWithFirstRestOpen(
+  db: Settled,
+  { employeeIds, range }: Pick<Coverage, 'employeeIds' | 'range'>,
+) {
+  const [monday, eve] = [mondayOf(range.from), addDays(range.from, -1)];
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select id from unnest(${idArray(employeeIds)}) person(id)
+    where case when ${isClosedFor(sql`person.id`, monday, eve)} then false
+      else exists (select from ${daysIn(db)} where employee_id = person.id
+        and date between ${monday} and ${eve} and kind <> 'untracked' and not ${isFrozen} offset 0) end`);
+  return new Set(rows.map(({ id }) => id));
 }

@@ -4,7 +4,8 @@ import { isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
 import { refuseConflicts } from '../../data/errors';
 import { contains, keysetByName } from '../../data/paging';
-import { assertCodesDistinct } from '../../data/payroll-codes';
+import { assertCodesDistinct, sentCode } from '../../data/payroll-codes';
+import { selectMany } from '../../data/select-many';
 import { payrollCodes } from '../../models/payroll';
 import { employees } from '../../models/employees';
 import type { Actor } from '../actor';
@@ -32,14 +33,15 @@ export async function findEmployeeCodes({ db }: Context, actor: Actor, query: Se
 }
 
 /** How the payroll system knows these people, in the order of their names. */
-export async function loadPayrollIdentities(db: Queryable, employeeIds: string[]) {
-  const rows = await db
-    .select({ employeeId: id, name, registration, cpf, pis, code: payrollCodes.code })
-    .from(employees)
-    .leftJoin(payrollCodes, isTheirCode)
-    .where(isAnyOf(id, employeeIds))
-    .orderBy(foldedName, id);
-  return rows.map((row) => ({ ...row, code: row.code ?? row.registration }));
+export function loadPayrollIdentities(db: Queryable, employeeIds: string[]) {
+  const fields = { employeeId: id, name, registration, cpf, pis, code: sentCode };
+  return selectMany(db, fields, (select) =>
+    select
+      .from(employees)
+      .leftJoin(payrollCodes, isTheirCode)
+      .where(isAnyOf(id, employeeIds))
+      .orderBy(foldedName, id),
+  );
 }
 
 export const changeEmployeeCode = (

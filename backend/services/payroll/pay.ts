@@ -5,45 +5,50 @@ import { and, not } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
 import type { SealedPay } from '../../data/seals/format';
 import { findSealsAt } from '../../data/seals/read';
+import { sideBySide } from '../../data/side-by-side';
 import { bankPayItems } from '../hours/bank/balances';
 import type { Coverage } from '../reports/coverage';
 import { daySums, sumDays, sumOvertime, totalOf } from '../reports/day-sums';
 import { dayColumns as day, isDayOf, type Settled } from '../hours/settled-days';
-import { DAYS_BEFORE_SUNDAY, loadDeductedDates } from './deductions';
+import { DAYS_BEFORE_SUNDAY, findWithFirstRestOpen, loadDeductedDates } from './deductions';
 
 type PaidDays = Omit<Coverage, 'db' | 'people'>;
 
-const NOTHING_DEDUCTED = { dates: { absenceDays: [], lostRest: [] }, firstRestOpen: false };
+const NOTHING_DEDUCTED = { absenceDays: [], lostRest: [] };
+
+const paySums = {
+  night: totalOf(day.payrollNightMin),
+  reducedNight: totalOf(day.payrollNightCountedMin),
+  lateness: daySums.payrollDeficitMin,
+  missingBreak: daySums.missingBreakMin,
+  missingRest: daySums.missingRestMin,
+  onCall: totalOf(day.onCallMin),
+};
 
 /** Gives a function for each person's pay, worked out from their stored days. */
 export async function sumPay(db: Settled, paid: PaidDays) {
-  const sums = await sumDays(db, paid.days, 'employeeId', {
-    night: totalOf(day.payrollNightMin),
-    reducedNight: totalOf(day.payrollNightCountedMin),
-    lateness: daySums.payrollDeficitMin,
-    missingBreak: daySums.missingBreakMin,
-    missingRest: daySums.missingRestMin,
-    onCall: totalOf(day.onCallMin),
-  });
-  const overtime = await sumOvertime(db, paid.days);
-  const deducted = await loadDeductedDates(db, paid);
-  const fromBank = await bankPayItems(db, paid.employeeIds, paid.range);
+  const [sums, overtime, deducted, withFirstRestOpen, fromBank] = await sideBySide(db, [
+    () => sumDays(db, paid.days, 'employeeId', paySums),
+    () => sumOvertime(db, paid.days),
+    () => loadDeductedDates(db, paid),
+    () => findWithFirstRestOpen(db, paid),
+    () => bankPayItems(db, paid.employeeIds, paid.range),
+  ]);
 
   return (id: string): SealedPay => {
-    const { dates, firstRestOpen } = deducted.get(id) ?? NOTHING_DEDUCTED;
+    const dates = deducted.get(id) ?? NOTHING_DEDUCTED;
     const { reducedNight = 0, ...ofDays } = sums.get(id) ?? {};
-    const totals: SealedPay['totals'] = {
-      ...ofDays,
-      ...fromBank.get(id),
-      absenceDays: dates.absenceDays.length,
-      lostRest: dates.lostRest.length,
-      ...overtimeItemsOf(ratesOf(overtime.get(id) ?? [])),
-    };
+    const totals: SealedPay['totals'] = Object.assign(
+      ofDays,
+      fromBank.get(id),
+      { absenceDays: dates.absenceDays.length, lostRest: dates.lostRest.length },
+      overtimeItemsOf(ratesOf(overtime.get(id) ?? [])),
+    );
     return {
       totals,
       inReducedHours: { night: reducedNight },
       dates,
-      firstRestOpen,
+      firstRestOpen: withFirstRestOpen.has(id),
     };
   };
 }

@@ -1,7 +1,7 @@
 import type { PayrollTotals } from '@prumo/core/contracts/payroll/payroll';
 import type { ReportQuery } from '@prumo/core/contracts/reports/reports';
 import { recordOf } from '@prumo/core/record-of';
-import { payItemsAmong } from '@prumo/core/rules/payroll/pay-items';
+import { payItemsAmong, type PayTotals } from '@prumo/core/rules/payroll/pay-items';
 import type { PayrollSettings } from '@prumo/core/rules/payroll/settings';
 import { taxIdOf } from '@prumo/core/rules/tax-ids';
 import { addMonths } from '@prumo/core/time/calendar';
@@ -40,9 +40,10 @@ export async function sumPayItems(actor: Actor, coverage: Coverage, settings: Pa
     [settings.items, ...paid.map(({ totals }) => totals)].flatMap(Object.keys),
   );
   const people = paid.map(({ person, totals, inReducedHours, dates }) => {
-    const sent = { ...totals, ...(settings.reducedNightHours && inReducedHours) };
+    const replaced: PayTotals = settings.reducedNightHours ? inReducedHours : {};
+    const sent = recordOf(items, (item) => replaced[item] ?? totals[item] ?? 0);
     const name = names.get(person.employeeId) ?? person.name;
-    return { ...person, name, dates, totals: recordOf(items, (item) => sent[item] ?? 0) };
+    return Object.assign(person, { name, dates, totals: sent });
   });
   const isEarlierOpen = paid.some(({ firstRestOpen }) => firstRestOpen);
   const provisional = isOpen || isEarlierOpen;
@@ -64,14 +65,16 @@ export async function loadPayRun(
   settings: PayrollSettings,
   teamId?: string,
 ) {
-  const totals = await sumPayItems(actor, coverage, settings);
-  const groups = await findLookalikeCodes(coverage.db, actor.companyId);
+  const [totals, groups] = await Promise.all([
+    sumPayItems(actor, coverage, settings),
+    findLookalikeCodes(coverage.db, actor.companyId),
+  ]);
   const groupOf = new Map(groups.flatMap(({ holders }) => holders.map(({ id }) => [id, holders])));
   const people = totals.people.map((person) => ({
-    ...person,
     lookalikeCodes: groupOf
       .get(person.employeeId)
       ?.flatMap(({ cpf, code }) => (cpf === person.cpf ? [] : code)),
+    ...person,
   }));
   return { ...totals, people, leftOut: await findLeftOut(coverage, actor, teamId) };
 }
@@ -97,17 +100,14 @@ export async function readPayrollTotals(
   const range = payPeriod(month, await loadPayCalendar(db, actor.companyId));
   const coverage = await loadCoverage(db, actor, range, { teamId });
   const totals = await loadPayRun(actor, coverage, await readPayrollSettings(db, actor), teamId);
+  const [latePunches, incompleteDays, leaves] = await Promise.all([
+    findLatePunches(coverage, actor.companyId, month),
+    findIncompleteDays(coverage),
+    findLeaves(actor, coverage),
+  ]);
   const openMonths = compact([
     totals.isEarlierOpen && addMonths(month, -1),
     totals.isOpen && month,
   ]);
-  const latePunches = await findLatePunches(coverage, actor.companyId, month);
-  return {
-    ...totals,
-    month,
-    openMonths,
-    latePunches,
-    incompleteDays: await findIncompleteDays(coverage),
-    leaves: await findLeaves(actor, coverage),
-  };
+  return { ...totals, month, openMonths, latePunches, incompleteDays, leaves };
 }

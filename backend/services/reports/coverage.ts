@@ -6,13 +6,14 @@ import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { isEmployedIn, isHeldIn, lastAssignmentIn } from '../../data/period-people';
 import { sealedPersonOn } from '../../data/seals/read';
+import { selectMany } from '../../data/select-many';
 import { bankEntries } from '../../models/hours';
 import { assignments, employees, teams } from '../../models/employees';
 import type { Actor } from '../actor';
 import { readTeam } from '../company/teams';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { employeeInReach, teamInReach } from '../reach';
-import { dayColumns, daysIn, isDayOf, isFrozen, type Settled } from '../hours/settled-days';
+import { dayColumns, daysIn, isDayAmong, isFrozen, type Settled } from '../hours/settled-days';
 
 export interface CoveredPerson {
   employeeId: string;
@@ -40,21 +41,23 @@ const employedOrPaidIn = (companyId: string, { from, to }: DateRange) => sql`(
     where ${bankEntries.companyId} = ${companyId} and ${between(bankEntries.date, from, to)}))`;
 
 async function listPeople(db: Queryable, actor: Actor, range: DateRange, among: SQL | undefined) {
-  const rows = await db
-    .select({
-      employeeId: employees.id,
-      name: employees.name,
-      registration: employees.registration,
-      teamId: teams.id,
-      teamName: teams.name,
-      terminatedOn: employees.terminatedOn,
-      sealed: sealedPersonOn(range.to),
-    })
-    .from(employees)
-    .innerJoin(assignments, lastAssignmentIn(range))
-    .innerJoin(teams, eq(teams.id, assignments.teamId))
-    .where(and(eq(employees.companyId, actor.companyId), among))
-    .orderBy(employees.foldedName, employees.id);
+  const fields = {
+    employeeId: employees.id,
+    name: employees.name,
+    registration: employees.registration,
+    teamId: teams.id,
+    teamName: teams.name,
+    terminatedOn: employees.terminatedOn,
+    sealed: sealedPersonOn(range.to),
+  };
+  const rows = await selectMany(db, fields, (select) =>
+    select
+      .from(employees)
+      .innerJoin(assignments, lastAssignmentIn(range))
+      .innerJoin(teams, eq(teams.id, assignments.teamId))
+      .where(and(eq(employees.companyId, actor.companyId), among))
+      .orderBy(employees.foldedName, employees.id),
+  );
   const people = rows.map((row) => {
     const { employeeId, teamId, terminatedOn } = row;
     const { name, registration, teamName } = row.sealed ?? row;
@@ -110,16 +113,10 @@ const isOfSomeoneEmployed = (companyId: string, range: DateRange) => sql`(
 
 /** Settles whatever is out of date among these people's days, or everyone's, and selects them. */
 async function settledDaysOf(db: Queryable, actor: Actor, range: DateRange, ids?: string[]) {
-  const theirDays = ids
-    ? isDayOf(ids, range)
-    : and(
-        eq(dayColumns.companyId, actor.companyId),
-        between(dayColumns.date, range.from, range.to),
-      );
   return {
     db: await ensureSettled(db, actor, ids, range.to),
     days: and(
-      theirDays,
+      isDayAmong(actor, ids, range),
       sql`not ${dayColumns.provisional}`,
       isOfSomeoneEmployed(actor.companyId, range),
     ),
@@ -133,16 +130,23 @@ export const coverageOf = async (db: Queryable, actor: Actor, range: DateRange, 
   ...(await settledDaysOf(db, actor, range, ids)),
 });
 
-export async function loadCoverage(
-  db: Queryable,
-  actor: Actor,
-  range: DateRange,
-  selection: Selection,
-): Promise<Coverage> {
-  const listed = await listTeam(db, actor, range, selection);
-  const ids = actor.reach === 'company' && !selection.teamId ? undefined : listed.employeeIds;
-  return { range, ...listed, ...(await settledDaysOf(db, actor, range, ids)) };
+/** A whole company's days are `settled` before its people are listed, and can be added up meanwhile. */
+export function startCoverage(db: Queryable, actor: Actor, range: DateRange, selection: Selection) {
+  const listed = listTeam(db, actor, range, selection);
+  const settled =
+    actor.reach === 'company' && !selection.teamId
+      ? settledDaysOf(db, actor, range)
+      : listed.then(({ employeeIds }) => settledDaysOf(db, actor, range, employeeIds));
+  const whole = Promise.all([listed, settled]).then(([people, days]): Coverage => ({
+    range,
+    ...people,
+    ...days,
+  }));
+  return { settled, whole };
 }
+
+export const loadCoverage = (db: Queryable, actor: Actor, range: DateRange, selection: Selection) =>
+  startCoverage(db, actor, range, selection).whole;
 
 /** Figures are final only when there are days, and every one is in a closed month. */
 export async function isProvisional(db: Settled, { employeeIds, range, days }: Coverage) {

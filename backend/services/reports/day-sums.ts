@@ -1,7 +1,9 @@
+import { recordOf } from '@prumo/core/record-of';
 import type { RatedOvertime } from '@prumo/core/rules/hours/rates';
 import type { Figure } from '@prumo/core/rules/reports/figures';
 import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
+import { selectMany } from '../../data/select-many';
 import { dayColumns as day, daysIn, type Settled } from '../hours/settled-days';
 import type { Coverage } from './coverage';
 
@@ -49,13 +51,14 @@ export async function sumDays<Name extends string>(
   by: 'employeeId' | 'date',
   sums: Record<Name, SQL>,
 ) {
-  const columns = Object.entries<SQL>(sums).map(
-    ([name, sum]) => sql`${sum}::int as ${sql.identifier(name)}`,
+  const names = Object.keys(sums) as Name[];
+  const fields: Record<string, SQL> = { key: sql`${day[by]}`, ...sums };
+  const rows = await selectMany(db, fields, (select) =>
+    select.from(daysIn(db)).where(days).groupBy(day[by]),
   );
-  const { rows } = await db.execute(sql`
-      select ${day[by]}::text as key, ${sql.join(columns, sql`, `)}
-      from ${daysIn(db)} where ${days} group by ${day[by]}`);
-  return new Map(rows.map(({ key, ...group }) => [String(key), group as Record<Name, number>]));
+  return new Map(
+    rows.map((row) => [String(row.key), recordOf(names, (name) => Number(row[name]))]),
+  );
 }
 
 /** By employee id, the overtime of those who have any, added up by rate and destination. */

@@ -1,5 +1,6 @@
 import type { Report, ReportQuery, ReportRow } from '@prumo/core/contracts/reports/reports';
-import { ratesOf } from '@prumo/core/rules/hours/rates';
+import { recordOf } from '@prumo/core/record-of';
+import { ratesOf, type RatedOvertime } from '@prumo/core/rules/hours/rates';
 import type { Figure, Figures } from '@prumo/core/rules/reports/figures';
 import { reportOutlines, type ReportKind } from '@prumo/core/rules/reports/kinds';
 import { datesIn } from '@prumo/core/time/calendar';
@@ -9,17 +10,16 @@ import { oneStatementAtATime, type Queryable } from '../../data/database';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { loadBankFigures } from './bank-figures';
-import { findLeftOut, isProvisional, loadCoverage } from './coverage';
+import { findLeftOut, isProvisional, startCoverage } from './coverage';
 import { daySums, sumDays, sumOvertime } from './day-sums';
 
 const sumsAmong = (names: readonly string[]) =>
   Object.fromEntries(Object.entries(daySums).filter(([name]) => names.includes(name)));
 
-function figuresOf(names: readonly Figure[], valueOf: (name: Figure) => number | undefined) {
-  const figures: Figures = {};
-  for (const name of names) figures[name] = valueOf(name) ?? 0;
-  return figures;
-}
+const figuresOf = (
+  names: readonly Figure[],
+  valueOf: (name: Figure) => number | undefined,
+): Figures => recordOf(names, (name) => valueOf(name) ?? 0);
 
 const shareOf = (part?: number | null, rest?: number | null) =>
   part || rest ? (part ?? 0) / ((part ?? 0) + (rest ?? 0)) : null;
@@ -39,34 +39,31 @@ async function openReport(
 ) {
   const { month, range } = await loadPayMonth(db, actor, query.month);
   const { teamId } = query;
-  const coverage = await loadCoverage(db, actor, range, { teamId, withLeavers: kind === 'bank' });
-  const leftOut = await findLeftOut(coverage, actor, teamId);
-  return { heading: { kind, month, ...range, leftOut }, coverage };
+  const coverage = startCoverage(db, actor, range, { teamId, withLeavers: kind === 'bank' });
+  return { heading: { kind, month, ...range }, teamId, ...coverage };
 }
 
 type OpenReport = Awaited<ReturnType<typeof openReport>>;
 
-async function tableOf(actor: Actor, { heading, coverage }: OpenReport) {
-  const { db, days, people } = coverage;
+async function tableOf(actor: Actor, { heading, teamId, settled, whole }: OpenReport) {
   const { kind } = heading;
   const { columns, series } = reportOutlines[kind];
   const names = [...new Set([...columns, ...series])];
-  const [provisional, sumsByEmployee, bankOf, overtime] = await Promise.all([
-    isProvisional(db, coverage),
-    sumDays(db, days, 'employeeId', sumsAmong(names)),
-    kind === 'bank' ? loadBankFigures(db, actor, coverage) : undefined,
-    kind === 'overtime' ? sumOvertime(db, days) : undefined,
+  const [{ people }, sumsByEmployee, overtime, bankOf, provisional, leftOut] = await Promise.all([
+    whole,
+    settled.then(({ db, days }) => sumDays(db, days, 'employeeId', sumsAmong(names))),
+    kind === 'overtime' ? settled.then(({ db, days }) => sumOvertime(db, days)) : undefined,
+    kind === 'bank' ? whole.then((all) => loadBankFigures(all.db, actor, all)) : undefined,
+    whole.then((all) => isProvisional(all.db, all)),
+    whole.then((all) => findLeftOut(all, actor, teamId)),
   ]);
 
-  const overtimeOf = (some: typeof people) =>
-    overtime && {
-      rates: ratesOf(some.flatMap(({ employeeId }) => overtime.get(employeeId) ?? [])),
-    };
+  const rated = (parts: RatedOvertime[] = []) => overtime && { rates: ratesOf(parts) };
   const rows = people.map((person): ReportRow => {
     const sums = sumsByEmployee.get(person.employeeId);
     const own = figuresOf(names, (name) => sums?.[name]);
     Object.assign(own, bankOf?.(person.employeeId, own), ratiosOf(kind, own));
-    return Object.assign(own, person, overtimeOf([person]));
+    return Object.assign(own, person, rated(overtime?.get(person.employeeId)));
   });
   // Someone who left earlier stays while their bank holds or moves anything.
   const isOfInterest = (row: ReportRow) =>
@@ -75,12 +72,18 @@ async function tableOf(actor: Actor, { heading, coverage }: OpenReport) {
   return {
     ...heading,
     provisional,
-    totals: { ...totals, ...ratiosOf(kind, totals), ...overtimeOf(people) },
+    leftOut,
+    totals: {
+      ...totals,
+      ...ratiosOf(kind, totals),
+      ...rated(overtime && people.flatMap(({ employeeId }) => overtime.get(employeeId) ?? [])),
+    },
     rows: kind === 'bank' ? rows.filter(isOfInterest) : rows,
   };
 }
 
-async function seriesOf({ heading, coverage: { db, days } }: OpenReport) {
+async function seriesOf({ heading, settled }: OpenReport) {
+  const { db, days } = await settled;
   const { series } = reportOutlines[heading.kind];
   const sumsByDate = await sumDays(db, days, 'date', sumsAmong(series));
   return datesIn(heading).map((date) => ({

@@ -49,8 +49,16 @@ const kindNames: Record<PayKind, Record<Language, string>> = {
   bankDeduction: { pt: 'Banco descontado', en: 'Bank deduction' },
 };
 
+const rateIn = (name: string) => name.replace(/^[A-Za-z]+/, '');
+
+/** One spelling for each rate, so that `overtime050` is not an item beside `overtime50`. */
+export function isSpeltPlainly(name: string): boolean {
+  const rate = rateIn(name);
+  return rate === '' || rate === String(Math.abs(Number(rate)));
+}
+
 function partsOf(name: string) {
-  const rate = name.replace(/^[A-Za-z]+/, '');
+  const rate = rateIn(name);
   return { kind: payKinds.find((kind) => kind + rate === name), percent: Number(rate) };
 }
 

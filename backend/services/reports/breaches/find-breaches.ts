@@ -51,13 +51,13 @@ export async function findBreaches(coverage: Coverage, actor: Actor, only?: Brea
   if (coverage.range.from > actor.today) return [];
   const date = earlierOf(coverage.range.to, actor.today);
   const wants = (kind: BreachKind) => (only ?? kind) === kind;
-  const findings = [
-    await selectWarnings(coverage, only),
-    wants('overdue_bank') ? await findOwedBanks(coverage, actor, date) : [],
-    wants('overdue_vacation') ? await findLateVacations(coverage, actor, date) : [],
-  ];
+  const findings = await Promise.all([
+    selectWarnings(coverage, only),
+    wants('overdue_bank') ? findOwedBanks(coverage, actor, date) : [],
+    wants('overdue_vacation') ? findLateVacations(coverage, actor, date) : [],
+  ]);
   const byPerson = groupBy(findings.flat(), ({ employeeId }) => employeeId);
   return coverage.people.flatMap(({ employeeId, name, teamId, teamName }) =>
-    (byPerson[employeeId] ?? []).map((finding): Breach => ({ ...finding, name, teamId, teamName })),
+    (byPerson[employeeId] ?? []).map((finding): Breach => ({ name, teamId, teamName, ...finding })),
   );
 }
