@@ -49,6 +49,8 @@ export const getBankStandings = endpoint({
     month: field.month,
     teamId: field.id.optional(),
     employeeId: field.id.optional(),
+    /** Only banks that time will not mend: credit that is owed in money, and leavers' debts. */
+    overdue: field.flag.optional(),
   }),
   /** `date` is the month's last day, or today if that is sooner. */
   response: z.object({ date: z.string(), people: z.array(personStanding) }),

@@ -1,6 +1,6 @@
 import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import { getBankStandings } from '@prumo/core/contracts/hours/bank-settlements';
-import { needsSettling, owedMinOf } from '@prumo/core/rules/hours/bank/settlement';
+import { owedMinOf } from '@prumo/core/rules/hours/bank/settlement';
 import { formatBalance } from '@prumo/core/time/minutes';
 import { useState } from 'react';
 import { useApiQuery } from '../../hooks/api/useApi';
@@ -29,7 +29,7 @@ export function UnsettledBanks({ onLeave, ...query }: Props) {
   const [shown, setShown] = useState(NAMES_AT_FIRST);
   const { data, error, refetch } = useApiQuery(
     getBankStandings,
-    { query },
+    { query: { ...query, overdue: true } },
     { enabled: query.month <= currentMonth },
   );
   if (!data) {
@@ -45,9 +45,7 @@ export function UnsettledBanks({ onLeave, ...query }: Props) {
     );
   }
 
-  const unpaid = data.people.filter(
-    (person) => needsSettling(person) && person.obstacle !== 'settled_later',
-  );
+  const unpaid = data.people.filter(({ obstacle }) => obstacle !== 'settled_later');
   if (unpaid.length === 0) return null;
   const names = unpaid
     .slice(0, shown)

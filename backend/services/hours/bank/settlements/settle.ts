@@ -16,7 +16,7 @@ import { bankPositions } from '../balances';
 import { daysOfEntry, postBankEntries, type NewBankEntry } from '../post-entries';
 import { findBankHolders } from './holders';
 import { settledTotalsOf } from './posted';
-import { loadStandings } from './standings';
+import { loadStandings, withObstacles } from './standings';
 
 type Order = BodyOf<typeof settleBanks>;
 
@@ -50,9 +50,9 @@ export const settleMonth = (context: Context, actor: Actor, order: Order) =>
     await lockHours(opened, actor, ids);
     const tx = await ensureSettled(opened, actor, ids, date);
 
-    const standings = (await loadStandings(tx, actor, holders)).filter((each) =>
-      isSettledBy(each, order),
-    );
+    const banks = await loadStandings(tx, actor, holders);
+    const toSettle = banks.filter((bank) => isSettledBy(bank, order));
+    const standings = await withObstacles(tx, actor, toSettle, date);
     const [ready, skipped] = partition(standings, ({ obstacle }) => obstacle === null);
     if (order.employeeIds) refuseObstacles(skipped);
     if (order.employeeIds || ready.length === 0) {

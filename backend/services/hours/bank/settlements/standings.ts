@@ -3,9 +3,10 @@ import type {
   getBankStandings,
   PersonStanding,
 } from '@prumo/core/contracts/hours/bank-settlements';
-import { standingOf } from '@prumo/core/rules/hours/bank/settlement';
+import { needsSettling, standingOf } from '@prumo/core/rules/hours/bank/settlement';
 import type { LocalDate } from '@prumo/core/time/units';
 import { findClosed } from '../../../../data/closed-periods';
+import { sideBySide } from '../../../../data/side-by-side';
 import type { Actor } from '../../../actor';
 import type { Context } from '../../../context';
 import { mayChangeOwnHours, ownAmong } from '../../../reach';
@@ -17,52 +18,52 @@ import { daysOfEntry } from '../post-entries';
 import { findBankHolders, type BankHolders } from './holders';
 import { findSettledAfter } from './posted';
 
-async function loadObstacles(db: Settled, actor: Actor, ids: string[], date: LocalDate) {
-  const settledLater = await findSettledAfter(db, ids, date);
+type Bank = Omit<PersonStanding, 'obstacle'>;
+
+/** Those of the holders whose bank has any credit or debt. */
+export async function loadStandings(db: Settled, actor: Actor, { date, people, ids }: BankHolders) {
+  const [summaries, termsOf] = await sideBySide(db, [
+    () => runningBankSummaries(db, ids, date),
+    () => loadTerms(db, actor.companyId, ids),
+  ]);
+  return people.flatMap(({ employeeId, name, registration, terminatedOn }): Bank | [] => {
+    const summary = summaries.get(employeeId);
+    if (!summary || summary.payableMin + summary.debtMin === 0) return [];
+    const standing = standingOf(summary, {
+      capMin: termsOf(employeeId, date).rules.bankCapMin,
+      hasLeft: terminatedOn !== null && terminatedOn <= date,
+    });
+    return { employeeId, name, registration, ...standing };
+  });
+}
+
+/** Adds why the actor cannot settle each of these banks on a date. */
+export async function withObstacles(db: Settled, actor: Actor, banks: Bank[], date: LocalDate) {
+  const ids = banks.map(({ employeeId }) => employeeId);
   const days = ids.map((employeeId) => daysOfEntry({ employeeId, date }));
-  const closed = new Set(
-    (await findClosed(db, actor.companyId, days)).map(({ place }) => ids[place]),
-  );
-  const own = (await mayChangeOwnHours(db, actor)) ? [] : await ownAmong(db, actor, ids);
-  return (id: string): PersonStanding['obstacle'] => {
+  const [settledLater, closedDays, own] = await sideBySide(db, [
+    () => findSettledAfter(db, ids, date),
+    () => findClosed(db, actor.companyId, days),
+    async () => ((await mayChangeOwnHours(db, actor)) ? [] : ownAmong(db, actor, ids)),
+  ]);
+  const closed = new Set(closedDays.map(({ place }) => ids[place]));
+  function obstacleOf(id: string) {
     if (settledLater.has(id)) return 'settled_later';
     if (closed.has(id)) return 'period_closed';
     return own.includes(id) ? 'own_hours' : null;
-  };
-}
-
-/** Those of the holders whose bank has any credit or debt. */
-export async function loadStandings(
-  db: Settled,
-  actor: Actor,
-  holders: BankHolders,
-): Promise<PersonStanding[]> {
-  const { date } = holders;
-  const summaries = await runningBankSummaries(db, holders.ids, date);
-  const banks = holders.people.flatMap((person) => {
-    const summary = summaries.get(person.employeeId);
-    return summary && summary.payableMin + summary.debtMin > 0 ? { person, summary } : [];
-  });
-  const ids = banks.map(({ person }) => person.employeeId);
-  const termsOf = await loadTerms(db, actor.companyId, ids);
-  const obstacleOf = await loadObstacles(db, actor, ids, date);
-  return banks.map(({ person: { terminatedOn, ...person }, summary }) => ({
-    obstacle: obstacleOf(person.employeeId),
-    ...person,
-    ...standingOf(summary, {
-      capMin: termsOf(person.employeeId, date).rules.bankCapMin,
-      hasLeft: terminatedOn !== null && terminatedOn <= date,
-    }),
-  }));
+  }
+  return banks.map((bank): PersonStanding => ({ obstacle: obstacleOf(bank.employeeId), ...bank }));
 }
 
 export async function readStandings(
   context: Context,
   actor: Actor,
-  { employeeId, ...scope }: QueryOf<typeof getBankStandings>,
+  { employeeId, overdue, ...scope }: QueryOf<typeof getBankStandings>,
 ) {
   const employeeIds = employeeId ? [employeeId] : undefined;
   const holders = await findBankHolders(context.db, actor, { ...scope, employeeIds });
   const db = await ensureSettled(context.db, actor, holders.ids, holders.date);
-  return { date: holders.date, people: await loadStandings(db, actor, holders) };
+  const banks = await loadStandings(db, actor, holders);
+  const listed = overdue ? banks.filter(needsSettling) : banks;
+  return { date: holders.date, people: await withObstacles(db, actor, listed, holders.date) };
 }
