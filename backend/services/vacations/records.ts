@@ -36,12 +36,13 @@ export async function loadVacationRecords(db: Queryable, company: CompanyNow, id
         order by array_position(theirs.ids, employee_id) limit 1) as opening,
       (select coalesce(json_agg(json_build_object('id', id, 'status', status,
           'from', starts_on, 'to', least(ends_on, through), 'soldDays', sold_days)), '[]')
-        from ${vacations} join ${employmentsSoFar} held on employee_id = employment_id
+        from ${vacations} cross join lateral (select ends[array_position(ids, employee_id)] as through) held
         where employee_id = any(theirs.ids) and active and starts_on <= through) as bookings,
       (select coalesce(json_agg(date), '[]') from ${daysIn(settled)}
         where employee_id = any(theirs.ids) and payroll_absence_min > 0 and unpaid_min = 0) as absences
     from ${employees}
-    cross join lateral (select array_agg(employment_id) as ids from ${employmentsSoFar} held) theirs
+    cross join lateral (select array_agg(employment_id) as ids, array_agg(through) as ends
+      from ${employmentsSoFar} held) theirs
     where company_id = ${company.companyId} and ${isAnyOf(employees.id, ids)}
     order by folded_name, id`);
   return rows;

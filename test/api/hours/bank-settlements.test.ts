@@ -52,6 +52,8 @@ describe('settling the bank', () => {
       { name: 'Caio', onLeavingMin: 60, hasLeft: true },
       { name: 'Davi', debtMin: 45 },
     ]);
+    const overdue = await office.admin.get('/bank/standings?month=2027-03&overdue=true');
+    expect(overdue.people.map(({ name }) => name)).toEqual(['Ana', 'Bia', 'Caio']);
     const both = await Promise.all([office.settle(), office.settle()]);
     expect(both.map(({ paidMin }) => paidMin).sort()).toEqual([0, 270]);
 

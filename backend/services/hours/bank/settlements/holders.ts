@@ -7,6 +7,7 @@ import { loadPayMonth } from '../../../../data/closed-periods';
 import type { Queryable } from '../../../../data/database';
 import { foundOrDenied } from '../../../../data/errors';
 import { lastAssignmentIn } from '../../../../data/period-people';
+import { selectMany } from '../../../../data/select-many';
 import { subquery } from '../../../../data/subquery';
 import { transferredTo } from '../../../../data/transfers';
 import { assignments, employees, teams } from '../../../../models/employees';
@@ -27,26 +28,30 @@ const selectTeam = (db: Queryable, actor: Actor, id: string) =>
       and(eq(teams.id, id), eq(teams.companyId, actor.companyId), teamInReach(actor, teams.id)),
     );
 
+const holder = {
+  employeeId: employees.id,
+  name: employees.name,
+  registration: employees.registration,
+  // Someone who is transferred is owed nothing as a leaver, since their bank goes with them.
+  terminatedOn: subquery<LocalDate | null>`select ${employees.terminatedOn}::text
+    where ${employees.terminatedOn} is not null and ${transferredTo} is null`,
+};
+
 const selectPeople = (db: Queryable, actor: Actor, date: string, { teamId, employeeIds }: Scope) =>
-  db
-    .select({
-      employeeId: employees.id,
-      name: employees.name,
-      registration: employees.registration,
-      // Someone who is transferred is owed nothing as a leaver, since their bank goes with them.
-      terminatedOn: subquery<LocalDate | null>`select ${employees.terminatedOn}::text where ${transferredTo} is null`,
-    })
-    .from(employees)
-    .innerJoin(assignments, lastAssignmentIn({ from: date, to: date }))
-    .where(
-      and(
-        eq(employees.companyId, actor.companyId),
-        employeeInReach(actor, employees.id),
-        teamId ? eq(assignments.teamId, teamId) : undefined,
-        employeeIds && isAnyOf(employees.id, employeeIds),
-      ),
-    )
-    .orderBy(employees.foldedName, employees.id);
+  selectMany(db, holder, (select) =>
+    select
+      .from(employees)
+      .innerJoin(assignments, lastAssignmentIn({ from: date, to: date }))
+      .where(
+        and(
+          eq(employees.companyId, actor.companyId),
+          employeeInReach(actor, employees.id),
+          teamId ? eq(assignments.teamId, teamId) : undefined,
+          employeeIds && isAnyOf(employees.id, employeeIds),
+        ),
+      )
+      .orderBy(employees.foldedName, employees.id),
+  );
 
 /** The date on which a month's banks are settled, and whose they are. Earlier leavers are among them. */
 export async function findBankHolders(db: Queryable, actor: Actor, scope: Scope) {

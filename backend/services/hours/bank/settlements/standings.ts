@@ -41,16 +41,17 @@ export async function loadStandings(db: Settled, actor: Actor, { date, people, i
 export async function withObstacles(db: Settled, actor: Actor, banks: Bank[], date: LocalDate) {
   const ids = banks.map(({ employeeId }) => employeeId);
   const days = ids.map((employeeId) => daysOfEntry({ employeeId, date }));
-  const [settledLater, closedDays, own] = await sideBySide(db, [
+  const [settledLater, closedDays, own, mayOwn] = await sideBySide(db, [
     () => findSettledAfter(db, ids, date),
     () => findClosed(db, actor.companyId, days),
-    async () => ((await mayChangeOwnHours(db, actor)) ? [] : ownAmong(db, actor, ids)),
+    () => ownAmong(db, actor, ids),
+    () => mayChangeOwnHours(db, actor),
   ]);
   const closed = new Set(closedDays.map(({ place }) => ids[place]));
   function obstacleOf(id: string) {
     if (settledLater.has(id)) return 'settled_later';
     if (closed.has(id)) return 'period_closed';
-    return own.includes(id) ? 'own_hours' : null;
+    return !mayOwn && own.includes(id) ? 'own_hours' : null;
   }
   return banks.map((bank): PersonStanding => ({ obstacle: obstacleOf(bank.employeeId), ...bank }));
 }
