@@ -1,4 +1,5 @@
-import { finished } from 'node:stream/promises';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { getTableName, type Column, type Table } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { from as copyFrom } from 'pg-copy-streams';
@@ -21,12 +22,20 @@ export function nextCopyCell(value: Cell) {
   return `\t${JSON.stringify(value).replaceAll('\\', '\\\\')}`;
 }
 
-/** For wide rows in bulk, where `insertMany` spends most of its time parsing JSON. */
-export async function copyInto(tx: Transaction, table: Table, columns: Column[], lines: Buffer) {
-  if (lines.length === 0) return;
+/**
+ * For wide rows in bulk, where `insertMany` spends most of its time parsing JSON. Given a generator,
+ * PostgreSQL stores each line while the next is made.
+ */
+export async function copyInto(
+  tx: Transaction,
+  table: Table,
+  columns: Column[],
+  lines: Buffer | Generator<string>,
+) {
+  if ('length' in lines && lines.length === 0) return;
   const names = columns.map(({ name }) => toSnakeCase(name)).join();
   const copy = connectionOf(tx).query(
     copyFrom(`copy ${getTableName(table)} (${names}) from stdin`),
   );
-  await finished(copy.end(lines));
+  await pipeline(Readable.from(lines), copy);
 }

@@ -1,5 +1,5 @@
 import type { SettledDay } from '@prumo/core/rules/hours/settled-day';
-import { hashOfSeal, SEAL_VERSION, sealedDays, sealSummary } from './format';
+import { SEAL_VERSION, sealedDays, sealSummary } from './format';
 import type { SealBytes, SealSummary } from './format';
 import { liftDay, liftSummary } from './lift-version-1';
 import * as version1 from './version-1';
@@ -8,8 +8,8 @@ import * as version1 from './version-1';
 interface SealReader {
   summary: (text: string) => SealSummary;
   days: (text: string) => SettledDay[];
-  /** What a signature of it is tied to. */
-  mirrorHash: (bytes: SealBytes) => string;
+  /** What a signature of it is tied to, given bytes that match their hash. */
+  mirrorHash: (seal: SealBytes & { hash: string }) => string;
 }
 
 const readers: Record<number, SealReader> = {
@@ -21,7 +21,7 @@ const readers: Record<number, SealReader> = {
   [SEAL_VERSION]: {
     summary: (text) => sealSummary.parse(JSON.parse(text)),
     days: (text) => sealedDays.parse(JSON.parse(text)),
-    mirrorHash: hashOfSeal,
+    mirrorHash: ({ hash }) => hash,
   },
 };
 

@@ -4,7 +4,7 @@ import type { Pdf } from './document';
 import type { Weight } from './typefaces';
 
 // Every reader has Helvetica, so it needs no embedding. It is written here as plain operators
-// (ISO 32000, 9.4), since pdfkit's `text` costs ten times as much and drops the minus of "−00:27".
+// (ISO 32000, 9.4), since pdfkit's `text` is far slower and drops the minus of "−00:27".
 
 const fontNames = { regular: 'Helvetica', bold: 'Helvetica-Bold' };
 

@@ -30,9 +30,10 @@ async function assertOver(db: Settled, actor: Actor, scope: DatedScope) {
 }
 
 async function findOwnIncompleteDays(db: Settled, actor: Actor, scope: DatedScope) {
+  const { shared, sources } = exceptionSources(db, actor, scope);
   const { rows } = await db.execute<{ employeeId: string; date: LocalDate }>(sql`
-    select employee_id as "employeeId", date::text
-    from (${exceptionSources(db, actor, scope).incomplete_day}) found
+    ${shared} select employee_id as "employeeId", date::text
+    from (${sources.incomplete_day}) found
     join ${employees} on ${employees.id} = found.employee_id
     where ${isOwnEmployment(actor, employees.id)} order by date`);
   return rows;

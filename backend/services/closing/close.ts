@@ -20,8 +20,8 @@ import { reachScope, scopeOfPeriod, sealedInScope, selectOpenPeople } from './sc
 import { sealMonths } from './seal';
 import { closeFinishedTeams } from './teams';
 
-/** Bounds the days held in memory. */
-const PEOPLE_AT_ONCE = 200;
+/** Bounds what is held in memory. */
+const PEOPLE_AT_ONCE = 500;
 
 async function closeLocked(
   locked: Transaction,

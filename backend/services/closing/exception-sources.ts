@@ -12,7 +12,14 @@ import type { Actor } from '../actor';
 import { dayColumns, daysIn, type Settled } from '../hours/settled-days';
 import { isLeftOut } from '../hours/day-of-punch';
 import { dateOfPunch, dayHas, punchesWith } from '../treatment/problems';
-import { closedInScope, isChosen, sealedInScope, selectOpenPeople, type DatedScope } from './scope';
+import {
+  closedInScope,
+  isChosen,
+  isWholeCompany,
+  sealedInScope,
+  selectOpenPeople,
+  type DatedScope,
+} from './scope';
 
 /** When the scope's last workday is over for everyone, night shifts included. A leaver's ends early. */
 export function endOfScope(db: Settled, actor: Actor, scope: DatedScope) {
@@ -27,23 +34,29 @@ export function endOfScope(db: Settled, actor: Actor, scope: DatedScope) {
       and (${dayColumns.date} = ${lastDay} or ${dayColumns.markCount} > 0))`;
 }
 
-/** For each kind, a query of `id, employee_id, date, at`. */
+/** For each kind, a query of `id, employee_id, date, at`. It goes inside a query that starts with `shared`. */
 export function exceptionSources(db: Settled, actor: Actor, scope: DatedScope) {
   const { from, to } = scope;
-  const people = sql`(select id from ${selectOpenPeople(db, actor, scope)} people)`;
+  const shared = sql`with open_people as materialized ${selectOpenPeople(db, actor, scope)},
+    scope_end as materialized ${endOfScope(db, actor, scope)}`;
+  const people = sql`(select id from open_people)`;
+  // `is true` makes it a look-up in a hash. A join would read all the days of each person.
+  const isTheirs = (employeeId: Column) =>
+    sql`(${employeeId} in ${people}) ${sql`is true`.if(isWholeCompany(actor, scope))}`;
   const companyDateOf = (at: unknown) => sql`(${at} at time zone ${actor.zone})::date`;
-  const among = { from, to, isTheirs: (id: Column) => sql`${id} in ${people}` };
-  const doubtful = (problem: PunchProblem) => punchesWith(db, actor, among, problem);
+  const doubtful = (problem: PunchProblem) =>
+    punchesWith(db, actor, { from, to, isTheirs }, problem);
   const daysWith = (problem: DayProblem) =>
     sql`select employee_id as id, employee_id, date, null::timestamptz as at from ${daysIn(db)}
-      where ${dayHas(db, problem)} and date between ${from} and ${to} and employee_id in ${people}`;
-  const end = endOfScope(db, actor, scope);
+      where company_id = ${actor.companyId} and date between ${from} and ${to}
+        and ${dayHas(db, problem)} and ${isTheirs(dayColumns.employeeId)}`;
+  const end = sql`(table scope_end)`;
   const awaitsClosing = sql`exists ${people} and (${actor.today > to} or ${end} < ${isoOf(actor.now)})`;
 
-  return {
+  const sources = {
     pending_request: sql`select id, employee_id, date, created_at as at from ${requests}
       where company_id = ${actor.companyId} and status = 'pending'
-        and date <= ${to} and end_date >= ${from} and employee_id in ${people}`,
+        and date <= ${to} and end_date >= ${from} and ${isTheirs(requests.employeeId)}`,
     incomplete_day: daysWith('incomplete'),
     inverted_day: daysWith('inverted'),
     absence: daysWith('absence'),
@@ -68,4 +81,5 @@ export function exceptionSources(db: Settled, actor: Actor, scope: DatedScope) {
           union select period_id from ${periodMembers} where ${sealedInScope(actor, scope)})
         and ${isChosen(scope, punches.employeeId)} and ${isLeftOut}`,
   } satisfies Record<ExceptionKind, SQL>;
+  return { shared, sources };
 }

@@ -19,28 +19,32 @@ import { ensureSettled } from '../hours/settlement/ensure-settled';
 import { employeeInReach } from '../reach';
 import type { Settled } from '../hours/settled-days';
 import { exceptionSources } from './exception-sources';
-import { reachScope, selectOpenPeople, type ChosenScope, type DatedScope } from './scope';
+import {
+  isWholeCompany,
+  reachScope,
+  selectOpenPeople,
+  type ChosenScope,
+  type DatedScope,
+} from './scope';
 
 /** The scope with its dates, once its open days are up to date. */
 export async function settleScope(context: Context, actor: Actor, asked: ChosenScope) {
   const scope = await reachScope(context.db, actor, asked);
-  const people = await selectOpenPeople(context.db, actor, scope);
-  const db = await ensureSettled(
-    context.db,
-    actor,
-    people.map(({ id }) => id),
-    scope.to,
-  );
+  const people = isWholeCompany(actor, scope)
+    ? undefined
+    : await selectOpenPeople(context.db, actor, scope);
+  const ids = people?.map(({ id }) => id);
+  const db = await ensureSettled(context.db, actor, ids, scope.to);
   return { db, scope };
 }
 
 export async function countExceptions(db: Settled, actor: Actor, scope: DatedScope) {
-  const sources = exceptionSources(db, actor, scope);
+  const { shared, sources } = exceptionSources(db, actor, scope);
   const counts = exceptionKinds.map(
     (kind) => sql`(select count(*)::int from (${sources[kind]}) found) as ${sql.identifier(kind)}`,
   );
   return onlyRow(
-    (await db.execute<ExceptionCounts>(sql`select ${sql.join(counts, sql`, `)}`)).rows,
+    (await db.execute<ExceptionCounts>(sql`${shared} select ${sql.join(counts, sql`, `)}`)).rows,
   );
 }
 
@@ -61,14 +65,14 @@ export async function findExceptions(
   query: QueryOf<typeof listPeriodExceptions>,
 ) {
   const { db, scope } = await settleScope(context, actor, chosenBy(query));
-  const source = exceptionSources(db, actor, scope)[query.kind];
+  const { shared, sources } = exceptionSources(db, actor, scope);
   const columns = {
     id: punches.id,
     employeeId: punches.employeeId,
     date: requests.date,
     at: punches.at,
   };
-  const found = db.$with('found', columns).as(source);
+  const found = db.$with('found', columns).as(sql`${shared} ${sources[query.kind]}`);
   const byNameAndDate = sql`concat_ws(' ', ${employees.foldedName}, ${terminals.foldedName}, ${clocks.foldedName},
     ${found.date}, ${found.at})`;
   const isAboutDevices = query.kind === 'silent_terminal' || query.kind === 'unread_clock';

@@ -59,6 +59,9 @@ export async function reachScope(
 export const teamInScope = (actor: Actor, scope: ClosingScope, teamId: Column) =>
   scope.teamId ? eq(teamId, scope.teamId) : teamInReach(actor, teamId);
 
+export const isWholeCompany = (actor: Actor, scope: ChosenScope) =>
+  actor.reach === 'company' && !scope.teamId && !scope.employeeIds;
+
 export const isChosen = ({ employeeIds }: ChosenScope, employeeId: Column) =>
   employeeIds ? isAnyOf(employeeId, employeeIds) : sql`true`;
 

@@ -4,6 +4,7 @@ import { summarizeBank } from '@prumo/core/rules/hours/bank/summary';
 import { addDays } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
 import { eq } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array/chunk';
 import { insertMany, isAnyOf } from '../../data/bulk';
 import type { Transaction } from '../../data/database';
 import { employerColumns } from '../../data/employer';
@@ -11,7 +12,8 @@ import { periodIdOf } from '../../data/period-ids';
 import { lastAssignmentIn } from '../../data/period-people';
 import { postedBetween } from '../../data/seals/bank-entries';
 import { writeSeal } from '../../data/seals/format';
-import { periodMembers, seals } from '../../models/closing';
+import { compressQuickly, storeSeals } from '../../data/seals/store';
+import { periodMembers } from '../../models/closing';
 import { companies } from '../../models/company';
 import { assignments, employees, positions, teams } from '../../models/employees';
 import type { Actor } from '../actor';
@@ -21,6 +23,9 @@ import { loadStoredDays } from '../hours/stored-days';
 import { sumPay } from '../payroll/pay';
 import { isDayOf, type Settled } from '../hours/settled-days';
 import type { DatedScope } from './scope';
+
+/** So few people's days are garbage before the collector has to move them. */
+const SEALS_AT_ONCE = 20;
 
 function loadParties(tx: Transaction, employeeIds: string[], range: DateRange) {
   const { id, name, cpf, registration, hiredOn } = employees;
@@ -54,7 +59,6 @@ async function draftSeals(
   employeeIds: string[],
 ) {
   const { month, from, to } = scope;
-  const days = await loadStoredDays(tx, employeeIds, scope);
   const before = await runningBankSummaries(tx, employeeIds, addDays(from, -1));
   const after = await runningBankSummaries(tx, employeeIds, to);
   const paid = { employeeIds, range: scope, days: isDayOf(employeeIds, scope) };
@@ -64,7 +68,6 @@ async function draftSeals(
   return (await loadParties(tx, employeeIds, scope)).map(({ teamId, ...parties }) => {
     const { id } = parties.person;
     const summary = {
-      ...parties,
       month,
       from,
       to,
@@ -74,9 +77,10 @@ async function draftSeals(
       bank: after.get(id) ?? summarizeBank(EMPTY_BANK, to),
       pay: payOf(id),
       planRewrites: rewritesOf(id),
+      ...parties,
     };
     const owner = { companyId: actor.companyId, employeeId: id, month };
-    return { teamId, owner, seal: { id: randomUUID(), ...writeSeal(summary, days.get(id) ?? []) } };
+    return { teamId, owner, summary };
   });
 }
 
@@ -87,21 +91,33 @@ export async function sealMonths(
   scope: DatedScope,
   employeeIds: string[],
 ) {
-  const drafts = await draftSeals(tx, actor, scope, employeeIds);
-  await tx.insert(seals).values(drafts.map(({ owner, seal }) => ({ ...owner, ...seal })));
-  await insertMany(
-    tx,
-    periodMembers,
-    drafts.map(({ teamId, owner, seal }) => ({
-      ...owner,
-      teamId,
-      periodId: periodIdOf(teamId, scope.month),
-      sealId: seal.id,
-      mirrorHash: seal.hash,
-      firstDay: scope.from,
-      lastDay: scope.to,
-      closedAt: new Date(actor.now),
-      closedByName: actor.name,
-    })),
-  );
+  await compressQuickly(tx);
+  const members: (typeof periodMembers.$inferInsert)[] = [];
+  for (const drafts of chunk(await draftSeals(tx, actor, scope, employeeIds), SEALS_AT_ONCE)) {
+    const ids = drafts.map(({ owner }) => owner.employeeId);
+    const days = await loadStoredDays(tx, ids, scope);
+    function* sealEach() {
+      for (const { teamId, owner, summary } of drafts) {
+        const seal = {
+          id: randomUUID(),
+          ...owner,
+          ...writeSeal(summary, days.get(owner.employeeId) ?? []),
+        };
+        members.push({
+          teamId,
+          periodId: periodIdOf(teamId, scope.month),
+          sealId: seal.id,
+          mirrorHash: seal.hash,
+          firstDay: scope.from,
+          lastDay: scope.to,
+          closedAt: new Date(actor.now),
+          closedByName: actor.name,
+          ...owner,
+        });
+        yield seal;
+      }
+    }
+    await storeSeals(tx, sealEach());
+  }
+  await insertMany(tx, periodMembers, members);
 }

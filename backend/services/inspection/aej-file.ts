@@ -4,7 +4,8 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { isAnyOf } from '../../data/bulk';
 import { bankEntries } from '../../models/hours';
 import { dayColumns, daysIn } from '../hours/settled-days';
-import { loadTreatedDays } from './days';
+import { storedDaysWith } from '../hours/stored-days';
+import { treatDays } from '../hours/treated-days';
 import { findDaysInLieu, isUnexcusedAbsence, selectOutcomes } from './days-off';
 import {
   settleOrder,
@@ -34,23 +35,25 @@ const schedulesInUse = ({ db, actor, range }: SettledOrder) =>
     )
     .orderBy(dayColumns.times, dayColumns.plannedMin);
 
+const loadDays = storedDaysWith(['marks', 'times', 'plannedMin']);
+
 async function* schedulesAndMarks(order: SettledOrder, people: Employment[], recorders: Recorders) {
+  const { db, actor, range } = order;
   const schedules = createScheduleCodes();
   for (const schedule of await schedulesInUse(order)) schedules.codeOf(schedule);
   let declared = 0;
 
-  for await (const batch of inBatches(order, people)) {
-    const days = await loadTreatedDays(order, batch);
-    const recorderOf = await recorders.forPunchesOf(batch.map(({ id }) => id));
+  const batches = inBatches(order, people, async (batch) => {
+    const ids = batch.map(({ id }) => id);
+    const days = await treatDays(db, actor, range, await loadDays(db, ids, range));
+    return { batch, days, recorderOf: await recorders.forPunchesOf(ids) };
+  });
+  for await (const { batch, days, recorderOf } of batches) {
     const lines = batch.flatMap(({ id, number }) =>
       (days.get(id) ?? []).flatMap(({ settled, marks }) => {
         const opensPair = settled && marks.some(({ disregarded }) => !disregarded);
-        return aej.workday(
-          number,
-          marks.map((mark) => ({ ...mark, recorder: recorderOf(mark.punchId) })),
-          opensPair ? schedules.codeOf(settled) : '',
-          order.actor.zone,
-        );
+        const code = opensPair ? schedules.codeOf(settled) : '';
+        return aej.workday(number, marks, code, actor.zone, recorderOf);
       }),
     );
     // All come before the first mark, unless a shift is edited while the file is being written.
@@ -72,7 +75,7 @@ function registrations(people: Employment[]) {
 async function absencesAndBank(order: SettledOrder, batch: Employment[]) {
   const { db, range } = order;
   const ids = batch.map(({ id }) => id);
-  const days = groupBy(await selectOutcomes(order, ids), ({ employeeId }) => employeeId);
+  const days = groupBy(await selectOutcomes(order, ids), ({ day }) => day.employeeId);
   const inLieu = await findDaysInLieu(order, ids);
   // The layout has no code for a payout.
   const posted = await db
@@ -89,8 +92,8 @@ async function absencesAndBank(order: SettledOrder, batch: Employment[]) {
 
   return batch.flatMap(({ id, number }) => {
     const lines = [];
-    for (const day of days[id] ?? []) {
-      if (day.kind === 'rest' && day.markCount === 0) lines.push(aej.weeklyRest(number, day.date));
+    for (const { day, isRested } of days[id] ?? []) {
+      if (isRested) lines.push(aej.weeklyRest(number, day.date));
       if (isUnexcusedAbsence(day)) lines.push(aej.absence(number, day.date));
       if (inLieu.some(({ employeeId, date }) => employeeId === id && date === day.date))
         lines.push(aej.dayInLieu(number, day.date));
@@ -113,9 +116,7 @@ async function* records(placed: ExportOrder) {
   yield people.map((person) => aej.employment(person.number, person));
   yield* schedulesAndMarks(stepOf(order, 0, 0.8), people, recorders);
   yield registrations(people);
-  for await (const batch of inBatches(stepOf(order, 0.8, 1), people)) {
-    yield await absencesAndBank(order, batch);
-  }
+  yield* inBatches(stepOf(order, 0.8, 1), people, (batch) => absencesAndBank(order, batch));
   yield [aej.program(order.facts)];
 }
 

@@ -10,7 +10,7 @@ import { settledDateOfPunch } from '../hours/day-of-punch';
 import { loadTimesheets } from '../hours/timesheets';
 import type { SettledOrder } from './export-order';
 
-const NSRS_PER_PAGE = 4000;
+const NSRS_PER_PAGE = 2000;
 
 /**
  * Conditions on `punches`. A workday can cross midnight, so near the range's ends a punch's date does

@@ -1,22 +1,34 @@
 import { LATEST_DATE } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
-import { and, lte, not, or, sql } from 'drizzle-orm';
+import { and, gt, lte, ne, not, or, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
-import { dayColumns, daysIn, isDayOf } from '../hours/settled-days';
+import { dayColumns, daysIn, dayWith, isDayOf } from '../hours/settled-days';
 import type { SettledOrder } from './export-order';
 
-/** The few figures of finished days that tell of rests, absences and the bank. Whole days cost far more to read. */
+const outcome = dayWith([
+  'employeeId',
+  'date',
+  'kind',
+  'absenceMin',
+  'unpaidMin',
+  'bankMin',
+  'bankLeaveMin',
+]);
+
+const isRested = sql<boolean>`(${dayColumns.kind} = 'rest' and ${dayColumns.markCount} = 0)`;
+
+/** The finished days that tell of a rest, an absence or the bank. */
 export function selectOutcomes({ db, range }: SettledOrder, employeeIds: string[]) {
-  const { employeeId, date, kind, markCount, absenceMin, unpaidMin, bankMin, bankLeaveMin } =
-    dayColumns;
+  const { date, provisional, absenceMin, bankMin } = dayColumns;
+  const tells = or(isRested, gt(absenceMin, 0), ne(bankMin, 0));
   return db
-    .select({ employeeId, date, kind, markCount, absenceMin, unpaidMin, bankMin, bankLeaveMin })
+    .select({ day: outcome, isRested })
     .from(daysIn(db))
-    .where(and(isDayOf(employeeIds, range), not(dayColumns.provisional)))
+    .where(and(isDayOf(employeeIds, range), not(provisional), tells))
     .orderBy(date);
 }
 
-type DayOutcome = Awaited<ReturnType<typeof selectOutcomes>>[number];
+type DayOutcome = Awaited<ReturnType<typeof selectOutcomes>>[number]['day'];
 
 /** Missed with no approved leave, and not set against the time bank either. */
 export function isUnexcusedAbsence({ absenceMin, unpaidMin, bankMin, bankLeaveMin }: DayOutcome) {

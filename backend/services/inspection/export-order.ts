@@ -27,6 +27,9 @@ export type SettledOrder = ExportOrder & { db: Settled };
 
 export type ExportFile = ZipEntry;
 
+/** PostgreSQL answers one while this thread works on the other. More would take cores from punches. */
+export const READS_AT_ONCE = 2;
+
 // The layouts require these fields. Zeros keep a file readable, and pass for nobody's number.
 const NO_INPI_NUMBER = '0'.repeat(17);
 const NO_DEVELOPER = { taxId: '0'.repeat(14), name: 'NÃO INFORMADO', email: 'NÃO INFORMADO' };

@@ -1,19 +1,21 @@
 import type { PeopleExportQuery } from '@prumo/core/contracts/inspection/inspection';
 import { daysBetween } from '@prumo/core/time/calendar';
-import { and, between, eq, exists, gt, ne, or, type SQL } from 'drizzle-orm';
+import { and, between, eq, exists, gt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array/chunk';
 import { fallsOn } from '../../data/local-days';
 import { assignmentInPeriod } from '../../data/period-people';
 import { sealedPersonOn } from '../../data/seals/read';
 import { punches } from '../../models/ledger';
 import { assignments, employees, positions } from '../../models/employees';
+import { inOrder } from '../../plumbing/in-order';
 import { readTeam } from '../company/teams';
 import { employeeInReach, reachEmployee } from '../reach';
 import { findLeftOut } from '../reports/coverage';
 import { dayColumns, daysIn } from '../hours/settled-days';
-import type { ExportOrder, SettledOrder } from './export-order';
+import { READS_AT_ONCE, type ExportOrder, type SettledOrder } from './export-order';
 
 /** Bounds both memory and how long one batch keeps other calls waiting. */
-const DAYS_PER_BATCH = 500;
+const DAYS_PER_BATCH = 1500;
 
 type Choice = Pick<PeopleExportQuery, 'teamId' | 'employeeId'>;
 
@@ -39,7 +41,7 @@ export async function choosePeople(
 export const leftOutOf = async ({ context: { db }, actor, range }: ExportOrder, choice: Choice) =>
   choice.employeeId ? [] : await findLeftOut({ db, range }, actor, choice.teamId ?? undefined);
 
-/** A condition on `employees`. */
+/** A condition on `employees`. The offsets keep each a look-up by key. */
 export function hasRecordsIn({ db, actor, range }: SettledOrder) {
   const isTrackedDay = and(
     eq(dayColumns.employeeId, employees.id),
@@ -51,8 +53,8 @@ export function hasRecordsIn({ db, actor, range }: SettledOrder) {
     fallsOn(punches.at, range, actor.zone),
   );
   return or(
-    exists(db.select().from(daysIn(db)).where(isTrackedDay)),
-    exists(db.select().from(punches).where(isOwnPunch)),
+    sql`exists (select from ${daysIn(db)} where ${isTrackedDay} offset 0)`,
+    sql`exists (select from ${punches} where ${isOwnPunch} offset 0)`,
   );
 }
 
@@ -77,11 +79,19 @@ export async function loadPeople({ context, actor, range }: ExportOrder, which: 
 
 export type InspectedEmployee = Awaited<ReturnType<typeof loadPeople>>[number];
 
-/** A few people at a time, reporting progress as each batch is finished with. */
-export async function* inBatches<Item>({ range, report }: ExportOrder, people: Item[]) {
-  const size = Math.ceil(DAYS_PER_BATCH / (daysBetween(range.from, range.to) + 1));
-  for (let start = 0; start < people.length; start += size) {
-    yield people.slice(start, start + size);
-    await report(Math.min(1, (start + size) / people.length));
+/** Reads a few people at a time, reporting progress as each batch is finished with. */
+export async function* inBatches<Person, Result>(
+  { range, report }: ExportOrder,
+  people: Person[],
+  read: (batch: Person[]) => Promise<Result>,
+) {
+  const batches = chunk(
+    people,
+    Math.ceil(DAYS_PER_BATCH / (daysBetween(range.from, range.to) + 1)),
+  );
+  let done = 0;
+  for await (const result of inOrder(batches, READS_AT_ONCE, read)) {
+    yield result;
+    await report(++done / batches.length);
   }
 }

@@ -1,8 +1,10 @@
 import { MOST_BREAKS } from '@prumo/core/contracts/inspection/compliance';
 import { and, eq, gt, inArray } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array/chunk';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { attempt } from 'es-toolkit/util/attempt';
+import { isAnyOf } from '../../../data/bulk';
 import type { Database, Transaction } from '../../../data/database';
 import { postedBetween } from '../../../data/seals/bank-entries';
 import { hashOfSeal, type SealSummary } from '../../../data/seals/format';
@@ -10,12 +12,30 @@ import { isMembersSeal } from '../../../data/seals/read';
 import { readerOf } from '../../../data/seals/versions';
 import { changeLog } from '../../../models/change-log';
 import { periodMembers, seals, signatures, voidedSeals } from '../../../models/closing';
+import { inOrder } from '../../../plumbing/in-order';
 import { selectFrozenDays } from '../../hours/settled-days';
+import { READS_AT_ONCE } from '../export-order';
 import type { Finding } from './findings';
 
-const SEALS_PER_PAGE = 50;
+const IDS_AT_ONCE = 10_000;
+const SEALS_PER_PAGE = 25;
 
-const loadSeals = (tx: Transaction, companyId: string, afterId?: string) =>
+async function* pagesOfIds(db: Database, companyId: string) {
+  for (let afterId: string | undefined; ;) {
+    const rows = await db
+      .select({ id: seals.id })
+      .from(seals)
+      .where(and(eq(seals.companyId, companyId), afterId ? gt(seals.id, afterId) : undefined))
+      .orderBy(seals.id)
+      .limit(IDS_AT_ONCE);
+    if (rows.length === 0) return;
+    const ids = rows.map(({ id }) => id);
+    yield* chunk(ids, SEALS_PER_PAGE);
+    afterId = ids.at(-1);
+  }
+}
+
+const loadSeals = (tx: Transaction, ids: string[]) =>
   tx
     .select({
       seal: seals,
@@ -28,16 +48,10 @@ const loadSeals = (tx: Transaction, companyId: string, afterId?: string) =>
     .leftJoin(periodMembers, isMembersSeal)
     .leftJoin(signatures, eq(signatures.sealId, seals.id))
     .leftJoin(voidedSeals, eq(voidedSeals.sealId, seals.id))
-    .where(and(eq(seals.companyId, companyId), afterId ? gt(seals.id, afterId) : undefined))
-    .orderBy(seals.id)
-    .limit(SEALS_PER_PAGE);
+    .where(isAnyOf(seals.id, ids))
+    .orderBy(seals.id);
 
 type AuditedSeal = Awaited<ReturnType<typeof loadSeals>>[number];
-
-async function loadCopies(tx: Transaction, page: AuditedSeal[]) {
-  const sealIds = page.map(({ seal }) => seal.id);
-  return groupBy(await selectFrozenDays(tx, sealIds), (row) => row.sealId);
-}
 
 /** Those of these times at which the log has a reopening. */
 async function loadReopenings(tx: Transaction, companyId: string, times: Date[]) {
@@ -48,6 +62,21 @@ async function loadReopenings(tx: Transaction, companyId: string, times: Date[])
     .where(and(eq(changeLog.companyId, companyId), eq(action, 'reopened'), inArray(at, times)));
   return new Set(entries.map((entry) => entry.at.getTime()));
 }
+
+/** In one snapshot, so that a month reopened meanwhile is not compared with its new days. */
+const loadPage = (db: Database, companyId: string, ids: string[]) =>
+  db.transaction(
+    async (tx) => {
+      const page = await loadSeals(tx, ids);
+      const voidedTimes = page.flatMap(({ voidedAt }) => voidedAt ?? []);
+      return {
+        page,
+        reopenings: await loadReopenings(tx, companyId, voidedTimes),
+        copies: groupBy(await selectFrozenDays(tx, ids), (row) => row.sealId),
+      };
+    },
+    { isolationLevel: 'repeatable read' },
+  );
 
 /** Null if its bytes are not those that were hashed, and signed. */
 function open({ seal, member, signedHash }: AuditedSeal) {
@@ -66,6 +95,14 @@ const describes = (member: NonNullable<AuditedSeal['member']>, sealed: SealSumma
     [sealed.person.id, sealed.month, sealed.from, sealed.to, sealed.closedByName],
   ) && member.closedAt.getTime() === sealed.closedAt;
 
+function differs(day: object, copy: Record<string, unknown> = {}) {
+  for (const name in day) {
+    const value: unknown = day[name as keyof object];
+    if (value !== copy[name] && !isEqual(value, copy[name])) return true;
+  }
+  return false;
+}
+
 function faultsOf(
   audited: AuditedSeal,
   copies: Record<string, unknown>[],
@@ -78,10 +115,8 @@ function faultsOf(
     return voidedAt && reopenings.has(voidedAt.getTime()) ? [] : [{ fault: 'unsealed' as const }];
 
   const fault = 'differs_from_seal' as const;
-  const changedDays = opened.days.filter((day) => {
-    const copy = copies.find(({ date }) => date === day.date);
-    return Object.entries(day).some(([name, value]) => !isEqual(value, copy?.[name]));
-  });
+  const byDate = new Map(copies.map((copy) => [copy.date, copy]));
+  const changedDays = opened.days.filter((day) => differs(day, byDate.get(day.date)));
   const agrees =
     !voidedAt && describes(member, opened.summary) && isEqual(posted, opened.summary.bankEntries);
   return [...(agrees ? [] : [{ fault }]), ...changedDays.map(({ date }) => ({ fault, date }))];
@@ -94,27 +129,19 @@ export async function checkSeals(
   report: (done: number) => Promise<unknown>,
 ) {
   const findings: Finding[] = [];
-  let [sealCount, afterId]: [number, string?] = [0];
-  while (findings.length <= MOST_BREAKS) {
-    // One snapshot, so that a month reopened meanwhile is not compared with its new days.
-    const { page, copies, reopenings } = await db.transaction(
-      async (tx) => {
-        const page = await loadSeals(tx, companyId, afterId);
-        const voidedTimes = page.flatMap(({ voidedAt }) => voidedAt ?? []);
-        const reopenings = await loadReopenings(tx, companyId, voidedTimes);
-        return { page, copies: await loadCopies(tx, page), reopenings };
-      },
-      { isolationLevel: 'repeatable read' },
-    );
-    if (page.length === 0) break;
+  let sealCount = 0;
+  const pages = inOrder(pagesOfIds(db, companyId), READS_AT_ONCE, (ids) =>
+    loadPage(db, companyId, ids),
+  );
+  for await (const { page, copies, reopenings } of pages) {
     for (const audited of page) {
       const { id, employeeId, month } = audited.seal;
       const faults = faultsOf(audited, copies[id]?.map(({ day }) => day) ?? [], reopenings);
       findings.push(
         ...faults.map((fault) => ({ check: 'seals' as const, employeeId, month, ...fault })),
       );
-      afterId = id;
     }
+    if (findings.length > MOST_BREAKS) break;
     sealCount += page.length;
     await report(sealCount);
   }

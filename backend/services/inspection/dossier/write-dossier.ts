@@ -32,9 +32,7 @@ async function loadRecords(
     from: laterOf(range.from, hiredOn),
     to: earlierOf(range.to, terminatedOn ?? range.to),
   };
-  const disregarded = mirror.sheets
-    .flatMap(({ days }) => days.flatMap(({ marks }) => marks))
-    .filter((mark) => mark.disregarded);
+  const disregarded = mirror.sheets.flatMap((sheet) => sheet.disregarded);
   const shownIds = disregarded.flatMap(({ punchId }) => punchId ?? []);
   return {
     terminatedOn,

@@ -44,10 +44,14 @@ export function schedule({ code, plannedMin, times }: CodedSchedule) {
   return record('04', code, plannedMin, firstIn, firstOut, secondIn, secondOut);
 }
 
-/** `recorder` is the number of its record 02. */
-type RecordedMark = TreatedMark & { recorder: number };
-
-export function workday(person: number, marks: RecordedMark[], scheduleCode: string, zone: Zone) {
+/** `recorderOf` gives the number of a punch's record 02. */
+export function workday(
+  person: number,
+  marks: TreatedMark[],
+  scheduleCode: string,
+  zone: Zone,
+  recorderOf: (punchId: string | null) => number,
+) {
   const counted = marks.filter(({ disregarded }) => !disregarded);
   return marks.map((mark) => {
     const place = counted.indexOf(mark);
@@ -57,7 +61,7 @@ export function workday(person: number, marks: RecordedMark[], scheduleCode: str
       '05',
       person,
       fiscalDateTime(mark.at, zone),
-      mark.source === 'recorder' ? mark.recorder : '',
+      mark.source === 'recorder' ? recorderOf(mark.punchId) : '',
       mark.disregarded ? 'D' : direction,
       digits(mark.disregarded ? 0 : Math.floor(place / 2) + 1, 3),
       sourceLetters[mark.source],

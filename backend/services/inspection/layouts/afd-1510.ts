@@ -51,7 +51,7 @@ export const afd1510: AfdLayout = {
     return start('5') + changeLetters[change] + workerId(pis, cpf) + plain(name, 52);
   },
 
-  punch({ nsr, fiscalRecord, pis }) {
+  punch({ nsr, fiscalRecord }, pis) {
     const { date, time, cpf } = partsOfFiscalRecord(fiscalRecord);
     return `${digits(nsr, 9)}3${ddmmyyyy(date)}${hhmm(time)}${workerId(pis, cpf)}`;
   },

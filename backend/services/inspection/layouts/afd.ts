@@ -9,12 +9,11 @@ import type { FileFacts } from './fields';
 
 export type RecordedChange = Omit<typeof ledgerRecords.$inferSelect, 'companyId'>;
 
-export interface RecordedPunch {
+export type RecordedPunch = {
   nsr: number;
   fiscalRecord: string;
   fiscalHash: string;
-  pis: string | null;
-}
+};
 
 export type RecordCounts = Record<'employer' | 'employee' | 'service' | 'punch', number>;
 
@@ -23,7 +22,7 @@ export interface AfdLayout {
   header(facts: FileFacts): string;
   /** Null where the layout has no such record. */
   change(change: RecordedChange, zone: Zone): string | null;
-  punch(punch: RecordedPunch): string;
+  punch(punch: RecordedPunch, pis: string | null): string;
   ending(counts: RecordCounts): string[];
 }
 

@@ -1,7 +1,3 @@
-import { setAsideIn, type DayTotals } from '@prumo/core/rules/hours/totals';
-import { datesIn, dayFirst, weekdayOf } from '@prumo/core/time/calendar';
-import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
-import type { Zone } from '@prumo/core/time/units';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { ink, type Pdf } from '../../../plumbing/pdf/document';
 import {
@@ -12,10 +8,8 @@ import {
   turnPageFor,
   type TextStyle,
 } from '../../../plumbing/pdf/text';
-import type { TreatedDay, TreatedMark } from '../../hours/treated-days';
-import type { MirrorSheet } from './load-mirrors';
+import { figureCells, type DescribedDays } from './days';
 import { bold, drawRule, LEFT, regular, WIDTH } from './page';
-import { markText, notesOn, situationOf, weekdays } from './wording';
 
 const FONT_SIZE = 7;
 const PADDING = { x: 4, y: 1.4 };
@@ -74,52 +68,11 @@ function drawRow(pdf: Pdf, { cells, style, note = '', ground }: Row) {
   drawRule(pdf, pdf.y);
 }
 
-type Figures = Pick<DayTotals, 'expectedMin' | 'workedMin' | 'nightMin' | 'balanceMin' | 'bankMin'>;
-
-const figureCells = (
-  { expectedMin, workedMin, nightMin, balanceMin, bankMin }: Figures,
-  isTolerated = false,
-) => [
-  formatDuration(expectedMin),
-  formatDuration(workedMin),
-  nightMin === 0 ? '' : formatDuration(nightMin),
-  (isTolerated ? 'T ' : '') + formatBalance(balanceMin),
-  bankMin === 0 ? '' : formatBalance(bankMin),
-];
-
-interface DayTable {
-  sheet: MirrorSheet;
-  totals: DayTotals;
-  zone: Zone;
-  scheduleCodes: Map<TreatedDay, string>;
-}
-
-function rowOf(day: TreatedDay, { sheet, zone, scheduleCodes }: DayTable): Row {
-  const { date, settled, marks } = day;
-  const hasFigures = settled && (settled.plannedMin > 0 || settled.workedMin > 0);
-  const cellOf = (some: TreatedMark[]) => some.map((mark) => markText(mark, zone)).join('  ');
-  return {
-    cells: [
-      `${dayFirst(date).slice(0, 5)} ${weekdays[weekdayOf(date)]}`,
-      cellOf(marks.filter(({ source }) => source === 'recorder')),
-      cellOf(marks.filter(({ disregarded }) => !disregarded)),
-      [scheduleCodes.get(day), situationOf(day)].filter(Boolean).join(' '),
-      ...(hasFigures ? figureCells(settled, setAsideIn([settled]).tolerance !== 0) : []),
-    ],
-    note: notesOn(day, sheet.closing, zone).join('  ·  '),
-    style: regular(FONT_SIZE, settled?.absent || settled?.incomplete ? ink.alert : ink.text),
-    ground: settled?.kind === 'work' ? undefined : ink.tint,
-  };
-}
-
-export function drawDays(pdf: Pdf, table: DayTable) {
+export function drawDays(pdf: Pdf, { rows, totals }: DescribedDays) {
   drawRow(pdf, heading);
-  for (const date of datesIn(table.sheet)) {
-    const day = table.sheet.days.find((one) => one.date === date);
-    drawRow(pdf, rowOf(day ?? { date, settled: null, marks: [] }, table));
+  for (const { cells, note, isAmiss, isWorkday } of rows) {
+    const style = regular(FONT_SIZE, isAmiss ? ink.alert : ink.text);
+    drawRow(pdf, { cells, style, note, ground: isWorkday ? undefined : ink.tint });
   }
-  drawRow(pdf, {
-    cells: ['Total', '', '', '', ...figureCells(table.totals)],
-    style: bold(FONT_SIZE),
-  });
+  drawRow(pdf, { cells: ['Total', '', '', '', ...figureCells(totals)], style: bold(FONT_SIZE) });
 }

@@ -1,6 +1,5 @@
 import { balanceLinesOf } from '@prumo/core/rules/hours/balance-lines';
 import { payLinesOf } from '@prumo/core/rules/hours/payroll-lines';
-import { setAsideIn, totalsOf, type DayTotals } from '@prumo/core/rules/hours/totals';
 import { formatCpf, labelledIdsOf } from '@prumo/core/rules/tax-ids';
 import { dayFirst } from '@prumo/core/time/calendar';
 import { formatBalance } from '@prumo/core/time/minutes';
@@ -15,7 +14,6 @@ import {
   turnPageFor,
 } from '../../../plumbing/pdf/text';
 import type { FileFacts } from '../layouts/fields';
-import { createScheduleCodes } from '../schedule-codes';
 import { drawDays } from './draw-days';
 import type { MirrorSheet, PersonMirror } from './load-mirrors';
 import {
@@ -36,6 +34,9 @@ import { closingText, dateAndTime, LEGEND, rewriteLines, scheduleText } from './
 const TITLE = 'Espelho de Ponto Eletrônico';
 const FACTS_PER_ROW = 5;
 const SIGNATURES_HEIGHT = 42;
+
+const legendStyle = regular(6, ink.muted);
+const legend = linesOf(LEGEND, WIDTH, legendStyle);
 
 export type Mirror = PersonMirror & {
   facts: FileFacts;
@@ -74,11 +75,8 @@ function drawHeading(pdf: Pdf, mirror: Mirror, { from, to, closing }: MirrorShee
   drawParties(pdf, employer, person);
 }
 
-export const settledDaysOf = ({ days }: MirrorSheet) =>
-  days.flatMap(({ settled }) => settled ?? []);
-
-export const postedMinOf = (sheet: MirrorSheet, { bankMin }: DayTotals) =>
-  sheet.bankClosingMin - sheet.bankOpeningMin - sheet.bankRevisedMin - bankMin;
+export const postedMinOf = (sheet: MirrorSheet) =>
+  sheet.bankClosingMin - sheet.bankOpeningMin - sheet.bankRevisedMin - sheet.totals.bankMin;
 
 /** In columns that line up from one row to the next. */
 function drawFigures(pdf: Pdf, facts: Fact[]) {
@@ -87,21 +85,21 @@ function drawFigures(pdf: Pdf, facts: Fact[]) {
   drawFacts(pdf, spare > 0 ? [...facts, ['', '', spare]] : facts);
 }
 
-function drawSummary(pdf: Pdf, sheet: MirrorSheet, totals: DayTotals) {
-  const { bankOpeningMin, bankRevisedMin, bankClosingMin } = sheet;
+function drawSummary(pdf: Pdf, sheet: MirrorSheet) {
+  const { totals, setAside, bankOpeningMin, bankRevisedMin, bankClosingMin } = sheet;
   const revision: Fact = ['Revisão de meses anteriores', formatBalance(bankRevisedMin)];
   turnPageFor(pdf, 80);
-  drawText(pdf, LEGEND, ACROSS, pdf.y + 3, regular(6, ink.muted));
-  pdf.y += 6;
+  drawLines(pdf, legend, ACROSS, pdf.y + 3, legendStyle);
+  pdf.y += heightOf(legend.length, legendStyle) + 9;
   drawFigures(pdf, [
-    ...balanceLinesOf(totals, setAsideIn(settledDaysOf(sheet)), 'pt'),
+    ...balanceLinesOf(totals, setAside, 'pt'),
     ['Saldo do período', formatBalance(totals.balanceMin)],
   ]);
   drawFigures(pdf, [
     ['Banco de horas: saldo anterior', formatBalance(bankOpeningMin)],
     ...(bankRevisedMin === 0 ? [] : [revision]),
     ['Movimento dos dias', formatBalance(totals.bankMin)],
-    ['Ajustes e pagamentos', formatBalance(postedMinOf(sheet, totals))],
+    ['Ajustes e pagamentos', formatBalance(postedMinOf(sheet))],
     ['Saldo final', formatBalance(bankClosingMin)],
   ]);
   const forPayroll = payLinesOf(totals, sheet.pay, 'pt').map(([label, value]): Fact => [
@@ -139,16 +137,11 @@ function drawClosing(pdf: Pdf, text: string) {
 
 function drawSheet(pdf: Pdf, mirror: Mirror, sheet: MirrorSheet) {
   const { zone } = mirror.facts;
-  const totals = totalsOf(settledDaysOf(sheet));
-  const schedules = createScheduleCodes();
-  const scheduleCodes = new Map(
-    sheet.days.map((day) => [day, day.settled?.plannedMin ? schedules.codeOf(day.settled) : '']),
-  );
-  const contractual = schedules.list().map(scheduleText).join('     ');
+  const contractual = sheet.schedules.map(scheduleText).join('     ');
   drawHeading(pdf, mirror, sheet);
   drawFacts(pdf, [['Horário e jornada contratual', contractual || 'Sem jornada prevista']]);
-  drawDays(pdf, { sheet, totals, zone, scheduleCodes });
-  drawSummary(pdf, sheet, totals);
+  drawDays(pdf, sheet);
+  drawSummary(pdf, sheet);
   drawRewrites(pdf, rewriteLines(sheet.planRewrites, zone, mirror.withOwnWords));
   drawClosing(pdf, closingText(sheet.closing, zone, mirror.withOwnWords));
 }

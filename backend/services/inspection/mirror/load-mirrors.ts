@@ -3,19 +3,20 @@ import type { PayTotals } from '@prumo/core/rules/payroll/pay-items';
 import { earlierOf, isWithin, laterOf } from '@prumo/core/time/calendar';
 import { payPeriodsIn } from '@prumo/core/time/pay-period';
 import type { DateRange, Minutes } from '@prumo/core/time/units';
+import pLimit from 'p-limit';
 import { loadPayCalendar } from '../../../data/closed-periods';
 import { findClosings, type SealedMonth } from '../../../data/closings';
 import { loadMirrorBanks } from '../../hours/bank/revisions';
 import { loadPlanRewrites } from '../../hours/plan-rewrites';
-import type { TreatedDay } from '../../hours/treated-days';
+import { storedDaysWith } from '../../hours/stored-days';
+import { treatDays } from '../../hours/treated-days';
 import { loadPayOfPeople } from '../../payroll/pay';
-import { loadTreatedDays } from '../days';
-import type { SettledOrder } from '../export-order';
+import { READS_AT_ONCE, type SettledOrder } from '../export-order';
 import type { InspectedEmployee } from '../people';
+import { describeDays, mirroredFields, type DescribedDays, type MirrorDay } from './days';
 
 /** The part of one pay period that falls in the range. */
-export interface MirrorSheet extends DateRange {
-  days: TreatedDay[];
+export interface MirrorSheet extends DateRange, DescribedDays {
   bankOpeningMin: Minutes;
   bankRevisedMin: Minutes;
   bankClosingMin: Minutes;
@@ -29,26 +30,23 @@ export interface PersonMirror {
   sheets: MirrorSheet[];
 }
 
-const hasRecords = ({ days }: MirrorSheet) =>
-  days.some(({ settled, marks }) => marks.length > 0 || settled?.kind !== 'untracked');
+const loadDays = storedDaysWith(mirroredFields);
+
+const isOnRecord = ({ settled, marks }: MirrorDay) =>
+  marks.length > 0 || settled?.kind !== 'untracked';
 
 async function loadPeriods({ db, actor, range }: SettledOrder, ids: string[]) {
   const calendar = await loadPayCalendar(db, actor.companyId);
-  const periods = [];
-  for (const { month, ...whole } of payPeriodsIn(range, calendar)) {
-    const dates = { from: laterOf(whole.from, range.from), to: earlierOf(whole.to, range.to) };
-    const bankOf = await loadMirrorBanks(db, ids, dates);
-    const rewritesOf = await loadPlanRewrites(db, ids, dates);
-    const payOf = await loadPayOfPeople(db, ids, dates);
-    periods.push({
+  return pLimit(READS_AT_ONCE).map(payPeriodsIn(range, calendar), async ({ month, from, to }) => {
+    const dates = { from: laterOf(from, range.from), to: earlierOf(to, range.to) };
+    return {
       dates,
-      payOf,
-      bankOf,
-      rewritesOf,
+      bankOf: await loadMirrorBanks(db, ids, dates),
+      rewritesOf: await loadPlanRewrites(db, ids, dates),
+      payOf: await loadPayOfPeople(db, ids, dates),
       closings: await findClosings(db, ids, month),
-    });
-  }
-  return periods;
+    };
+  });
 }
 
 /** Periods before and after a person's records are left out, but everyone gets one sheet. */
@@ -56,26 +54,26 @@ export async function loadMirrors(
   order: SettledOrder,
   people: InspectedEmployee[],
 ): Promise<PersonMirror[]> {
-  const days = await loadTreatedDays(order, people);
-  const periods = await loadPeriods(
-    order,
-    people.map(({ id }) => id),
-  );
+  const { db, actor, range } = order;
+  const ids = people.map(({ id }) => id);
+  const days = await treatDays(db, actor, range, await loadDays(db, ids, range));
+  const periods = await loadPeriods(order, ids);
   return people.map((person) => {
-    const sheets = periods.map(({ dates, payOf, bankOf, rewritesOf, closings }) => {
+    const daysIn = (dates: DateRange) =>
+      (days.get(person.id) ?? []).filter(({ date }) => isWithin(date, dates));
+    const recorded = periods.filter(({ dates }) => daysIn(dates).some(isOnRecord));
+    const shown = recorded.length > 0 ? recorded : periods.slice(0, 1);
+    const sheets = shown.map(({ dates, payOf, bankOf, rewritesOf, closings }) => {
       const closing = closings.get(person.id);
       return {
-        ...dates,
-        days: (days.get(person.id) ?? []).filter(({ date }) => isWithin(date, dates)),
-        ...bankOf(person.id, closing),
+        closing,
         planRewrites: rewritesOf(person.id, closing),
         pay: payOf(person.id).totals,
-        closing,
+        ...dates,
+        ...describeDays(dates, daysIn(dates), closing, actor.zone),
+        ...bankOf(person.id, closing),
       };
     });
-    return {
-      person,
-      sheets: sheets.some(hasRecords) ? sheets.filter(hasRecords) : sheets.slice(0, 1),
-    };
+    return { person, sheets };
   });
 }

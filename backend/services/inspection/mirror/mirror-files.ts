@@ -1,15 +1,15 @@
-import { Readable } from 'node:stream';
 import { reachOf } from '@prumo/core/rules/access';
 import { slugOf } from '../../../plumbing/download';
+import { inOrder } from '../../../plumbing/in-order';
 import { PDF_THREADS } from '../../../plumbing/pdf/render';
 import { renderSignedPdf } from '../../../plumbing/signing/signed-pdf';
-import type { ExportFile, ExportOrder, SettledOrder } from '../export-order';
+import type { ExportOrder, SettledOrder } from '../export-order';
 import { inBatches, type InspectedEmployee } from '../people';
 import { loadMirrors, type PersonMirror } from './load-mirrors';
 import type { drawMirror } from './draw-mirror';
 
-/** A thread draws one while another is signed. With more, a receipt would queue behind them. */
-const MIRRORS_AT_ONCE = 2 * PDF_THREADS;
+/** A thread draws one while others are signed. With more, a receipt would queue behind them. */
+const MIRRORS_AT_ONCE = 4 * PDF_THREADS;
 
 /** What a document with mirrors is told of this copy of it. */
 export const copyFor = ({ actor, facts }: ExportOrder, signatureNote: string) => ({
@@ -32,13 +32,11 @@ export async function mirrorFile(order: ExportOrder, mirror: PersonMirror) {
 
 /** Numbered, since two people's names and registrations can be spelt alike in a file name. */
 export async function* mirrorFiles(order: SettledOrder, people: InspectedEmployee[], folder = '') {
-  async function* batches() {
-    for await (const batch of inBatches(order, people)) yield await loadMirrors(order, batch);
+  async function* mirrors() {
+    for await (const some of inBatches(order, people, (batch) => loadMirrors(order, batch)))
+      yield* some;
   }
-  // The stream reads the next batch while this one is drawn.
-  const files: AsyncIterable<ExportFile> = Readable.from(batches())
-    .flatMap((mirrors: PersonMirror[]) => mirrors)
-    .map((mirror: PersonMirror) => mirrorFile(order, mirror), { concurrency: MIRRORS_AT_ONCE });
+  const files = inOrder(mirrors(), MIRRORS_AT_ONCE, (mirror) => mirrorFile(order, mirror));
   let count = 0;
   for await (const { name, content } of files) {
     const number = String(++count).padStart(String(people.length).length, '0');

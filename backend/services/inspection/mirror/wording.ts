@@ -9,7 +9,8 @@ import type { SealedMonth } from '../../../data/closings';
 import type { signatures } from '../../../models/closing';
 import { reasonOf } from '../layouts/mark-reasons';
 import type { CodedSchedule } from '../schedule-codes';
-import type { TreatedDay, TreatedMark } from '../../hours/treated-days';
+import type { TreatedMark } from '../../hours/treated-days';
+import type { MirrorDay } from './days';
 
 // A legal document, so it is in Portuguese whoever asks for it.
 
@@ -43,7 +44,7 @@ export function scheduleText({ code, times, plannedMin }: CodedSchedule) {
   return `${code}: ${spans.join(' e ') || 'sem horário fixo'} (${formatDuration(plannedMin)})`;
 }
 
-export function situationOf({ settled }: TreatedDay): string {
+export function situationOf({ settled }: MirrorDay): string {
   if (!settled) return '';
   if (settled.incomplete) return 'Incompleto';
   if (settled.absent) return 'Falta';
@@ -51,11 +52,7 @@ export function situationOf({ settled }: TreatedDay): string {
 }
 
 /** What was done to the day, and why. A leave's cause is left out, as it may tell of health. */
-export function notesOn(
-  { settled, marks }: TreatedDay,
-  closing: SealedMonth,
-  zone: Zone,
-): string[] {
+export function notesOn({ settled, marks }: MirrorDay, closing: SealedMonth, zone: Zone): string[] {
   const lasting = (label: string, minutes = 0) =>
     minutes > 0 && `${label}: ${formatDuration(minutes)}`;
   return [

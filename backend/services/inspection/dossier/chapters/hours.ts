@@ -1,8 +1,7 @@
 import { originNames } from '@prumo/core/rules/hours/bank/origin-names';
-import { totalsOf } from '@prumo/core/rules/hours/totals';
 import { dayFirst, rangeText } from '@prumo/core/time/calendar';
 import { formatBalance, formatDuration } from '@prumo/core/time/minutes';
-import { postedMinOf, settledDaysOf } from '../../mirror/draw-mirror';
+import { postedMinOf } from '../../mirror/draw-mirror';
 import type { MirrorSheet } from '../../mirror/load-mirrors';
 import { dateAndTime } from '../../mirror/wording';
 import type { List } from '../draw-list';
@@ -29,9 +28,7 @@ export const summaryChapter = ({ sheets }: Dossier): Chapter => ({
         ...figures('Previsto', 'Trabalhado', 'Extras', 'Noturno', 'Saldo'),
       ],
       rows: sheets.map((sheet) => {
-        const { expectedMin, workedMin, overtimeMin, nightMin, balanceMin } = totalsOf(
-          settledDaysOf(sheet),
-        );
+        const { expectedMin, workedMin, overtimeMin, nightMin, balanceMin } = sheet.totals;
         const durations = [expectedMin, workedMin, overtimeMin, nightMin].map(formatDuration);
         return {
           cells: [rangeText(sheet), stateOf(sheet), ...durations, formatBalance(balanceMin)],
@@ -55,8 +52,7 @@ const balances = ({ sheets }: Dossier): List => ({
   ],
   rows: sheets.map((sheet) => {
     const { bankOpeningMin, bankRevisedMin, bankClosingMin } = sheet;
-    const totals = totalsOf(settledDaysOf(sheet));
-    const changes = [bankRevisedMin, totals.bankMin, postedMinOf(sheet, totals)];
+    const changes = [bankRevisedMin, sheet.totals.bankMin, postedMinOf(sheet)];
     return {
       cells: [rangeText(sheet), ...[bankOpeningMin, ...changes, bankClosingMin].map(formatBalance)],
     };
