@@ -76,7 +76,10 @@ const anySubject = {
 
 /** Other subjects change hours through `changeHours`, and read days through `ensureSettled`. */
 const privateToHours = [
-  { regex: '/models/hours$', importNames: ['settledDays', 'bankCheckpoints', 'settlementCursors'] },
+  {
+    regex: '/models/hours$',
+    importNames: ['settledDays', 'periodSums', 'bankCheckpoints', 'settlementCursors'],
+  },
   { regex: '/(models/stale-marks|hours/bank/history)$' },
   {
     regex: '/hours/settlement/',

@@ -1,3 +1,4 @@
+import { recordOf } from '@prumo/core/record-of';
 import { entryOrigins, type RatedCredit } from '@prumo/core/rules/hours/bank/movements';
 import type { BankPosition } from '@prumo/core/rules/hours/bank/position';
 import type { BankSummary } from '@prumo/core/rules/hours/bank/summary';
@@ -8,6 +9,7 @@ import type {
   OvertimePart,
   Warning,
 } from '@prumo/core/rules/hours/settled-day';
+import type { Figure } from '@prumo/core/rules/reports/figures';
 import { breakModes, type DayTimes } from '@prumo/core/rules/schedules/shift-definition';
 import { sql } from 'drizzle-orm';
 import {
@@ -142,6 +144,48 @@ export const settledDays = pgTable(
       .on(table.latePunchId)
       .where(sql`late_punch_id is not null`),
   ],
+);
+
+export const summedFigures = [
+  'plannedDays',
+  'workedDays',
+  'attendedDays',
+  'absentDays',
+  'incompleteDays',
+  'expectedMin',
+  'workedMin',
+  'balanceMin',
+  'overtimeMin',
+  'creditMin',
+  'debitMin',
+  'payrollOvertimeMin',
+  'nightMin',
+  'absenceMin',
+  'excusedDays',
+  'excusedMin',
+  'bankLeaveMin',
+  'vacationDays',
+  'payrollAbsenceDays',
+  'payrollDeficitMin',
+  'onTimeDays',
+  'lateDays',
+  'lateMin',
+  'missingBreakMin',
+  'missingRestMin',
+  'warnings',
+] as const satisfies Figure[];
+export type SummedFigure = (typeof summedFigures)[number];
+
+/** What a person's finished days of a pay period add up to, so that a report reads one row for thirty. */
+export const periodSums = pgTable(
+  'period_sums',
+  {
+    employeeId: uuid().notNull(),
+    firstDay: date().notNull(),
+    lastDay: date().notNull(),
+    ...recordOf(summedFigures, minutes),
+  },
+  (table) => [primaryKey({ columns: [table.employeeId, table.lastDay] })],
 );
 
 /**

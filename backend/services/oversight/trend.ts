@@ -1,8 +1,9 @@
 import { TREND_DAYS } from '@prumo/core/contracts/oversight/oversight';
 import { addDays, datesIn } from '@prumo/core/time/calendar';
 import type { Actor } from '../actor';
+import { daySums } from '../hours/day-sums';
 import { isDayAmong, type Settled } from '../hours/settled-days';
-import { daySums, sumDays } from '../reports/day-sums';
+import { sumDays } from '../reports/day-sums';
 
 /** How many were absent and late on each day up to yesterday. Today is not over. */
 export async function loadTrend(db: Settled, actor: Actor, ids?: string[]) {

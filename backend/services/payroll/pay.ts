@@ -7,8 +7,9 @@ import type { SealedPay } from '../../data/seals/format';
 import { findSealsAt } from '../../data/seals/read';
 import { sideBySide } from '../../data/side-by-side';
 import { bankPayItems } from '../hours/bank/balances';
+import { daySums, totalOf } from '../hours/day-sums';
 import type { Coverage } from '../reports/coverage';
-import { daySums, sumDays, sumOvertime, totalOf } from '../reports/day-sums';
+import { sumDays, sumOvertime } from '../reports/day-sums';
 import { dayColumns as day, isDayOf, type Settled } from '../hours/settled-days';
 import { DAYS_BEFORE_SUNDAY, findWithFirstRestOpen, loadDeductedDates } from './deductions';
 

@@ -13,7 +13,8 @@ import { loadStoredDays, readDays } from '../hours/stored-days';
 import { readPayrollSettings } from '../payroll/settings';
 import { sumPayItems } from '../payroll/totals';
 import { coverageOf } from '../reports/coverage';
-import { daySums, sumDays } from '../reports/day-sums';
+import { daySums } from '../hours/day-sums';
+import { sumDays } from '../reports/day-sums';
 
 /** A `PersonEffect` is the difference between two of these. */
 export interface PersonHours extends Pick<PersonEffect, 'employeeId' | 'name' | 'payItems'> {

@@ -6,9 +6,9 @@ import { bankEntries } from '../../models/hours';
 import type { Actor } from '../actor';
 import { bankSummaries } from '../hours/bank/balances';
 import { bankRevisions } from '../hours/bank/revisions';
+import { totalOf } from '../hours/day-sums';
 import type { Settled } from '../hours/settled-days';
 import type { Coverage } from './coverage';
-import { totalOf } from './day-sums';
 
 async function sumPostedEntries(db: Queryable, actor: Actor, { range }: Coverage) {
   const { companyId, employeeId, date, origin, minutes } = bankEntries;

@@ -111,17 +111,20 @@ const isOfSomeoneEmployed = (companyId: string, range: DateRange) => sql`(
     select ${employees.id} from ${employees} where ${employees.companyId} = ${companyId}
       and not ${isEmployedIn(range)}))`;
 
-/** Settles whatever is out of date among these people's days, or everyone's, and selects them. */
-async function settledDaysOf(db: Queryable, actor: Actor, range: DateRange, ids?: string[]) {
-  return {
-    db: await ensureSettled(db, actor, ids, range.to),
-    days: and(
-      isDayAmong(actor, ids, range),
-      sql`not ${dayColumns.provisional}`,
-      isOfSomeoneEmployed(actor.companyId, range),
-    ),
-  };
-}
+/** These people's days that are over, or everyone's. */
+export const finishedDaysOf = (actor: Actor, range: DateRange, ids?: string[]) =>
+  and(
+    isDayAmong(actor, ids, range),
+    sql`not ${dayColumns.provisional}`,
+    isOfSomeoneEmployed(actor.companyId, range),
+  );
+
+/** Settles whatever is out of date among those days, and selects them. */
+const settledDaysOf = async (db: Queryable, actor: Actor, range: DateRange, only?: string[]) => ({
+  db: await ensureSettled(db, actor, only, range.to),
+  days: finishedDaysOf(actor, range, only),
+  only,
+});
 
 /** For given people, wherever they work. The caller checks access. */
 export const coverageOf = async (db: Queryable, actor: Actor, range: DateRange, ids: string[]) => ({

@@ -1,48 +1,18 @@
 import { recordOf } from '@prumo/core/record-of';
 import type { RatedOvertime } from '@prumo/core/rules/hours/rates';
-import type { Figure } from '@prumo/core/rules/reports/figures';
-import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { DateRange } from '@prumo/core/time/units';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
+import { pick } from 'es-toolkit/object/pick';
+import { isAnyOf } from '../../data/bulk';
+import { isEmployedIn } from '../../data/period-people';
 import { selectMany } from '../../data/select-many';
+import { employees } from '../../models/employees';
+import type { SummedFigure } from '../../models/hours';
+import type { Actor } from '../actor';
+import { daySums, keptSumsOf } from '../hours/day-sums';
 import { dayColumns as day, daysIn, type Settled } from '../hours/settled-days';
-import type { Coverage } from './coverage';
-
-const daysWhere = (condition: SQLWrapper) => sql`count(*) filter (where ${condition})`;
-
-export const totalOf = (minutes: SQLWrapper, condition: SQL = sql`true`) =>
-  sql`coalesce(sum(${minutes}) filter (where ${condition}), 0)`;
-
-const attended = sql`${day.expectedMin} > 0 and ${day.markCount} > 0`;
-
-/** Every figure that is a sum over settled days. Reports and payroll both take theirs from here. */
-export const daySums = {
-  plannedDays: daysWhere(sql`${day.expectedMin} > 0`),
-  workedDays: daysWhere(sql`${day.markCount} > 0`),
-  attendedDays: daysWhere(attended),
-  absentDays: daysWhere(day.absent),
-  incompleteDays: daysWhere(day.incomplete),
-  expectedMin: totalOf(day.expectedMin),
-  workedMin: totalOf(day.workedMin),
-  balanceMin: totalOf(day.balanceMin),
-  overtimeMin: totalOf(day.overtimeMin),
-  creditMin: totalOf(day.bankMin, sql`${day.bankMin} > 0`),
-  debitMin: totalOf(sql`-${day.bankMin}`, sql`${day.bankMin} < 0`),
-  payrollOvertimeMin: totalOf(day.payrollOvertimeMin),
-  nightMin: totalOf(day.nightMin),
-  absenceMin: totalOf(day.absenceMin),
-  excusedDays: daysWhere(sql`${day.excusedMin} > 0`),
-  excusedMin: totalOf(day.excusedMin),
-  bankLeaveMin: totalOf(day.bankLeaveMin),
-  vacationDays: daysWhere(sql`${day.kind} = 'vacation'`),
-  payrollAbsenceDays: daysWhere(sql`${day.payrollAbsenceMin} > 0`),
-  payrollDeficitMin: totalOf(day.payrollDeficitMin),
-  onTimeDays: daysWhere(sql`${attended} and ${day.lateMin} = 0`),
-  lateDays: daysWhere(sql`${day.lateMin} > 0`),
-  lateMin: totalOf(day.lateMin),
-  missingBreakMin: totalOf(day.missingBreakMin),
-  missingRestMin: totalOf(day.missingRestMin),
-  warnings: totalOf(day.warningCount),
-} satisfies Partial<Record<Figure, SQL>>;
+import { finishedDaysOf, type Coverage } from './coverage';
 
 /** The named sums for each person, or each date, that has any day. */
 export async function sumDays<Name extends string>(
@@ -59,6 +29,38 @@ export async function sumDays<Name extends string>(
   return new Map(
     rows.map((row) => [String(row.key), recordOf(names, (name) => Number(row[name]))]),
   );
+}
+
+/** By employee id, for these people or everyone. Only those with no kept sums have their days added up. */
+export async function sumPeriod(
+  db: Settled,
+  actor: Actor,
+  range: DateRange,
+  names: SummedFigure[],
+  ids?: string[],
+) {
+  const kept = keptSumsOf(db, employees.id, range, names);
+  const fields = {
+    id: employees.id,
+    keptFor: kept.lastDay,
+    ...recordOf(names, (name) => kept[name]),
+  };
+  const rows = await selectMany(db, fields, (select) =>
+    select
+      .from(employees)
+      // Which days of anyone else count depends on their closing.
+      .leftJoinLateral(kept, isEmployedIn(range))
+      .where(and(eq(employees.companyId, actor.companyId), ids && isAnyOf(employees.id, ids))),
+  );
+  const others = rows.filter(({ keptFor }) => !keptFor).map(({ id }) => id);
+  const sums = await sumDays(
+    db,
+    finishedDaysOf(actor, range, others),
+    'employeeId',
+    pick(daySums, names),
+  );
+  for (const row of rows) if (row.keptFor) sums.set(row.id, row);
+  return sums;
 }
 
 /** By employee id, the overtime of those who have any, added up by rate and destination. */

@@ -5,21 +5,22 @@ import type { Figure, Figures } from '@prumo/core/rules/reports/figures';
 import { reportOutlines, type ReportKind } from '@prumo/core/rules/reports/kinds';
 import { datesIn } from '@prumo/core/time/calendar';
 import { sumBy } from 'es-toolkit/math/sumBy';
+import { pick } from 'es-toolkit/object/pick';
 import { loadPayMonth } from '../../data/closed-periods';
 import { oneStatementAtATime, type Queryable } from '../../data/database';
+import { summedFigures } from '../../models/hours';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
+import { daySums } from '../hours/day-sums';
 import { loadBankFigures } from './bank-figures';
 import { findLeftOut, isProvisional, startCoverage } from './coverage';
-import { daySums, sumDays, sumOvertime } from './day-sums';
+import { sumDays, sumOvertime, sumPeriod } from './day-sums';
 
-const sumsAmong = (names: readonly string[]) =>
-  Object.fromEntries(Object.entries(daySums).filter(([name]) => names.includes(name)));
+const summedAmong = (names: readonly Figure[]) =>
+  summedFigures.filter((figure) => names.includes(figure));
 
-const figuresOf = (
-  names: readonly Figure[],
-  valueOf: (name: Figure) => number | undefined,
-): Figures => recordOf(names, (name) => valueOf(name) ?? 0);
+const figuresOf = (names: readonly Figure[], valueOf: (name: Figure) => Figures[Figure]): Figures =>
+  recordOf(names, (name) => valueOf(name) ?? 0);
 
 const shareOf = (part?: number | null, rest?: number | null) =>
   part || rest ? (part ?? 0) / ((part ?? 0) + (rest ?? 0)) : null;
@@ -51,7 +52,7 @@ async function tableOf(actor: Actor, { heading, teamId, settled, whole }: OpenRe
   const names = [...new Set([...columns, ...series])];
   const [{ people }, sumsByEmployee, overtime, bankOf, provisional, leftOut] = await Promise.all([
     whole,
-    settled.then(({ db, days }) => sumDays(db, days, 'employeeId', sumsAmong(names))),
+    settled.then(({ db, only }) => sumPeriod(db, actor, heading, summedAmong(names), only)),
     kind === 'overtime' ? settled.then(({ db, days }) => sumOvertime(db, days)) : undefined,
     kind === 'bank' ? whole.then((all) => loadBankFigures(all.db, actor, all)) : undefined,
     whole.then((all) => isProvisional(all.db, all)),
@@ -60,7 +61,7 @@ async function tableOf(actor: Actor, { heading, teamId, settled, whole }: OpenRe
 
   const rated = (parts: RatedOvertime[] = []) => overtime && { rates: ratesOf(parts) };
   const rows = people.map((person): ReportRow => {
-    const sums = sumsByEmployee.get(person.employeeId);
+    const sums: Figures | undefined = sumsByEmployee.get(person.employeeId);
     const own = figuresOf(names, (name) => sums?.[name]);
     Object.assign(own, bankOf?.(person.employeeId, own), ratiosOf(kind, own));
     return Object.assign(own, person, rated(overtime?.get(person.employeeId)));
@@ -85,7 +86,12 @@ async function tableOf(actor: Actor, { heading, teamId, settled, whole }: OpenRe
 async function seriesOf({ heading, settled }: OpenReport) {
   const { db, days } = await settled;
   const { series } = reportOutlines[heading.kind];
-  const sumsByDate = await sumDays(db, days, 'date', sumsAmong(series));
+  const sumsByDate: Map<string, Figures> = await sumDays(
+    db,
+    days,
+    'date',
+    pick(daySums, summedAmong(series)),
+  );
   return datesIn(heading).map((date) => ({
     date,
     ...figuresOf(series, (name) => sumsByDate.get(date)?.[name]),
@@ -110,6 +116,6 @@ export async function readReport(
   query: Partial<ReportQuery>,
 ): Promise<Report> {
   const report = await openReport(db, actor, kind, query);
-  const [table, series] = await Promise.all([tableOf(actor, report), seriesOf(report)]);
+  const [series, table] = await Promise.all([seriesOf(report), tableOf(actor, report)]);
   return { ...table, series };
 }

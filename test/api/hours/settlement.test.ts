@@ -14,9 +14,13 @@ async function expectSameAsFresh({ admin }, person) {
   const read = async () => ({
     bank: await admin.get(`/employees/${person.id}/bank`),
     days: await storedDays(person),
+    sums: await server.sql(
+      'select * from period_sums where employee_id = $1 and worked_days + planned_days > 0 order by last_day',
+      [person.id],
+    ),
   });
   const incremental = await read();
-  for (const table of ['settled_days', 'bank_checkpoints', 'settlement_cursors']) {
+  for (const table of ['settled_days', 'period_sums', 'bank_checkpoints', 'settlement_cursors']) {
     await server.sql(`delete from ${table} where employee_id = $1`, [person.id]);
   }
   expect(incremental).toEqual(await read());

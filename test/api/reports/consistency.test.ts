@@ -146,3 +146,14 @@ test('mirror, reports, AEJ and payroll file agree to the minute, open and closed
   for (const person of [ana, bia, caio]) await expectAgreement(person);
   expect((await office.payroll()).people).toEqual(people);
 });
+
+test('a report is the same from kept sums as from the days', async () => {
+  const read = () => Promise.all(reportKinds.map((kind) => office.report(kind)));
+  const fromKept = await read();
+  expect(
+    await server.sql(
+      `delete from period_sums where last_day = '2027-03-31' and worked_min > 0 returning 1`,
+    ),
+  ).toHaveLength(3);
+  expect(await read()).toEqual(fromKept);
+});

@@ -1,12 +1,11 @@
 import { advanceBank } from '@prumo/core/rules/hours/bank/position';
 import { summarizeBank } from '@prumo/core/rules/hours/bank/summary';
 import { addDays, earlierOf } from '@prumo/core/time/calendar';
-import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
+import { payMonthOf, payPeriod, type PayCalendar } from '@prumo/core/time/pay-period';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
 import { memoize } from 'es-toolkit/function/memoize';
 import { insertMany, isAnyOf } from '../../../data/bulk';
-import { loadPayCalendar } from '../../../data/closed-periods';
 import type { Transaction } from '../../../data/database';
 import { bankCheckpoints } from '../../../models/hours';
 import type { CompanyNow } from '../../company-now';
@@ -44,11 +43,11 @@ const dropCheckpoints = (tx: Transaction, backlogs: Backlog[]) =>
 /** For people whose days have just been settled again. */
 export async function replaceCheckpoints(
   tx: Transaction,
-  { companyId, today }: CompanyNow,
+  { today }: CompanyNow,
+  calendar: PayCalendar,
   settled: Backlog[],
 ) {
   await dropCheckpoints(tx, settled);
-  const calendar = await loadPayCalendar(tx, companyId);
   const periodAround = memoize((date: LocalDate) =>
     payPeriod(payMonthOf(date, calendar), calendar),
   );

@@ -35,6 +35,7 @@ export async function completeDays(
     range,
     await loadStoredDays(tx, withGaps, range),
   );
+  // They add nothing to a period's sums.
   // The days after an early leaver's last are still to come, but nothing can happen in them.
   await storeDays(
     tx,

@@ -3,6 +3,7 @@ import { addDays } from '@prumo/core/time/calendar';
 import { isoOf } from '@prumo/core/time/zone';
 import { sql } from 'drizzle-orm';
 import { isAnyOf } from '../../../data/bulk';
+import { loadPayCalendar } from '../../../data/closed-periods';
 import type { Transaction } from '../../../data/database';
 import { settlementCursors } from '../../../models/hours';
 import { publish } from '../../events';
@@ -10,6 +11,7 @@ import { replaceCheckpoints } from '../bank/checkpoints';
 import type { CompanyNow } from '../../company-now';
 import { loadTimesheets } from '../timesheets';
 import { claimBacklogs, type Backlog } from './claim';
+import { replacePeriodSums } from './period-sums';
 import { loadFingerprints, storeDays } from './store-days';
 import { workOut, type Unsettled, type WorkedOut } from './work-out';
 
@@ -69,7 +71,9 @@ async function store(tx: Transaction, company: CompanyNow, { backlogs, people }:
     company,
     people.map(({ cursor }) => cursor),
   );
-  await replaceCheckpoints(tx, company, backlogs);
+  const calendar = await loadPayCalendar(tx, company.companyId);
+  await replacePeriodSums(tx, company, calendar, backlogs);
+  await replaceCheckpoints(tx, company, calendar, backlogs);
   await publish(
     tx,
     'punchStrayed',
@@ -83,8 +87,8 @@ async function store(tx: Transaction, company: CompanyNow, { backlogs, people }:
 }
 
 /**
- * Brings these people's stored days and bank checkpoints up to date. One batch is worked out while
- * PostgreSQL stores the one before it and loads the next.
+ * Brings these people's stored days, sums and bank checkpoints up to date. One batch is worked out
+ * while PostgreSQL stores the one before it and loads the next.
  */
 export async function settleBatches(
   tx: Transaction,
