@@ -37,6 +37,13 @@ export const holidays = pgTable(
   ],
 );
 
+export interface ReplacedPlan {
+  plan: DatedPlan;
+  reason: string;
+  rosterTeamId?: string | null;
+  replaced?: ReplacedPlan | null;
+}
+
 const planColumns = () => ({
   employeeId: owningEmployee(),
   date: date().notNull(),
@@ -48,8 +55,8 @@ const planColumns = () => ({
   reason: text().notNull(),
   /** Shared by the changes of one swap, which are undone together. */
   swapId: uuid(),
-  /** The dated plan, such as a roster's, that comes back when the swap is undone. */
-  replaced: jsonb().$type<{ plan: DatedPlan; reason: string }>(),
+  /** What comes back when it is undone: a roster's plan or, under a swap, any dated plan. */
+  replaced: jsonb().$type<ReplacedPlan>(),
   /** The team whose roster published it. */
   rosterTeamId: uuid(),
 });

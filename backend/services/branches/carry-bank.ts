@@ -3,7 +3,7 @@ import { linesIn, linesOut, type TransferLine } from '@prumo/core/rules/branches
 import { branchNameOf } from '@prumo/core/rules/company/branch-name';
 import { addDays, laterOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { intersectionBy } from 'es-toolkit/array/intersectionBy';
 import { findClosed } from '../../data/closed-periods';
 import { bankEntries } from '../../models/hours';
@@ -67,25 +67,40 @@ export async function carryBank(tx: HoursTransaction, from: Side, to: Side, date
   }
 }
 
-/** The moves that one end has lines of, and whether a closed month holds those lines. */
-async function findMoves(tx: HoursTransaction, { actor, employeeId }: Side) {
-  const lines = await tx
+async function findEntries(tx: HoursTransaction, { actor, employeeId }: Side) {
+  const entries = await tx
     .select()
     .from(bankEntries)
-    .where(and(eq(bankEntries.employeeId, employeeId), eq(bankEntries.origin, 'transfer')));
-  const closed = await findClosed(tx, actor.companyId, lines.map(daysOfEntry));
-  return lines.flatMap(({ settlementId: id }, index) =>
-    id ? { id, isClosed: closed.some(({ place }) => place === index) } : [],
-  );
+    .where(eq(bankEntries.employeeId, employeeId))
+    .orderBy(bankEntries.date, bankEntries.position);
+  const closed = await findClosed(tx, actor.companyId, entries.map(daysOfEntry));
+  return entries.map(({ settlementId, id, date }, index) => ({
+    moveId: settlementId ?? id,
+    date,
+    isClosed: closed.some(({ place }) => place === index),
+  }));
 }
 
-/** Leaves both banks as if nothing had moved. If a closed month holds a move, the hours move back. */
-export async function returnBank(tx: HoursTransaction, from: Side, to: Side, date: LocalDate) {
-  const [arrived, left] = [await findMoves(tx, from), await findMoves(tx, to)];
-  const ids = new Set(intersectionBy(arrived, left, ({ id }) => id).map(({ id }) => id));
-  if (![...arrived, ...left].some(({ id, isClosed }) => isClosed && ids.has(id))) {
-    const reason = await routeOf(tx, from, to);
-    for (const id of ids) await takeBackEntries(tx, [from.actor, to.actor], id, reason);
-  }
+/** Not if a closed month holds one, or a later entry of its date may have used its hours. */
+async function takeBackMoves(tx: HoursTransaction, from: Side, to: Side) {
+  const ends = [await findEntries(tx, from), await findEntries(tx, to)] as const;
+  const ids = new Set(intersectionBy(...ends, ({ moveId }) => moveId).map(({ moveId }) => moveId));
+  const stand = ends.some((entries) =>
+    entries.some(({ moveId, date, isClosed }, index) => {
+      const next = entries[index + 1];
+      return ids.has(moveId) && (isClosed || (next?.date === date && !ids.has(next.moveId)));
+    }),
+  );
+  if (stand) return;
+  const reason = await routeOf(tx, from, to);
+  for (const id of ids) await takeBackEntries(tx, [from.actor, to.actor], id, reason);
+}
+
+/**
+ * For a bank that was corrected after it moved, or that goes back. It starts over where it can,
+ * since a debit sent after a credit cannot undo its rate, nor take hours that are due.
+ */
+export async function carryBankAnew(tx: HoursTransaction, from: Side, to: Side, date: LocalDate) {
+  await takeBackMoves(tx, from, to);
   await carryBank(tx, from, to, date);
 }

@@ -13,7 +13,7 @@ import { bankSummaries } from '../hours/bank/balances';
 import { ensureSettled } from '../hours/settlement/ensure-settled';
 import type { Job } from '../job-queue';
 import { inBothBranches } from './actors';
-import { carryBank, type Side } from './carry-bank';
+import { carryBankAnew, type Side } from './carry-bank';
 
 const newcomers = alias(employees, 'newcomers');
 const destinations = alias(companies, 'destinations');
@@ -79,7 +79,7 @@ const carryRest = (context: Context, { from, to, date }: RecentTransfer) =>
       .from(transfers)
       .where(eq(transfers.toEmployeeId, to.employeeId))
       .for('update');
-    if (stands.length > 0) await carryBank(tx, from, to, date);
+    if (stands.length > 0) await carryBankAnew(tx, from, to, date);
   }).catch((error: unknown) => {
     if (!(error instanceof Refusal)) throw error;
     context.log.warn(

@@ -29,7 +29,7 @@ import { readDays } from '../hours/stored-days';
 import { appendRecords } from '../ledger/records';
 import { assertNotOwnHours } from '../reach';
 import { adminOf, inBothBranches, inLockOrder } from './actors';
-import { carryBank, returnBank, type Side } from './carry-bank';
+import { carryBank, carryBankAnew, type Side } from './carry-bank';
 import {
   agreementAt,
   carryLeaves,
@@ -186,7 +186,7 @@ export async function undoTransfer(context: Context, here: Actor, id: string) {
     });
     const back = await editEmployee(context, tx, here, id, { active: true });
     if (person.invitedAt) await inviteEmployees(tx, here, [id]);
-    await returnBank(tx, sideOf(there, person), sideOf(here, back.employee), date);
+    await carryBankAnew(tx, sideOf(there, person), sideOf(here, back.employee), date);
     await appendToBoth(tx, { actor: there, ...left }, { actor: here, ...back });
     return back.employee;
   });

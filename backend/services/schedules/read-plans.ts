@@ -66,6 +66,7 @@ export async function loadPlans(db: Queryable, actor: Actor, keys: readonly Plan
       shiftTimes: byShift?.times ?? null,
       shiftDailyMin: byShift?.dailyMin,
       usualTimes: shift && timesOf(shift),
+      rosterPlan: change?.replaced?.rosterTeamId ? change.replaced.plan : undefined,
       change: change ? { reason: change.reason, isSwap: change.swapId !== null } : null,
     };
   };

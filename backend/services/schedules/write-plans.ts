@@ -22,7 +22,7 @@ interface NewPlan {
   reason: string;
   /** Shared by plans that are undone together. */
   swapId?: string;
-  rosterTeamId?: string;
+  rosterTeamId?: string | null;
 }
 
 /** The date goes back to what the shift plans. */
@@ -59,20 +59,26 @@ const columnsOf = ({ times, dailyMin, onCall, extra, worksHoliday = false }: Dat
   worksHoliday,
 });
 
-async function storePlans(
-  tx: HoursTransaction,
-  writes: PlanWrite[],
-  oldPlanOf: (key: PlanKey) => DatePlan,
-) {
+function replacedBy(write: NewPlan, old: typeof storedPlans.$inferSelect | undefined) {
+  if (!old || write.rosterTeamId) return null;
+  const { reason, rosterTeamId, replaced } = old;
+  // A swap is only ever written over by what it replaced.
+  if (old.swapId) return replaced?.replaced;
+  if (!write.swapId && !rosterTeamId) return replaced;
+  return { plan: columnsOf(old), reason, rosterTeamId, replaced };
+}
+
+async function storePlans(tx: HoursTransaction, writes: PlanWrite[]) {
+  const old = keyBy(
+    await tx.delete(storedPlans).where(isAmongDays(storedPlans, writes)).returning(),
+    planIdOf,
+  );
   const rows = writes.flatMap((write) => {
     if (!write.plan) return [];
     const { employeeId, date, reason, swapId, rosterTeamId } = write;
-    const old = oldPlanOf(write);
-    const replaced =
-      swapId && old.change ? { plan: columnsOf(old), reason: old.change.reason } : null;
+    const replaced = replacedBy(write, old[planIdOf(write)]);
     return { employeeId, date, reason, swapId, replaced, rosterTeamId, ...columnsOf(write.plan) };
   });
-  await tx.delete(storedPlans).where(isAmongDays(storedPlans, writes));
   await insertMany(tx, storedPlans, rows);
 }
 
@@ -123,7 +129,7 @@ export async function writePlans(
     reason: byId[planIdOf({ employeeId, date })]?.reason ?? null,
   });
   return notingRewrites(tx, actor, { ranges, whyOn }, async () => {
-    await storePlans(tx, writes, oldPlanOf);
+    await storePlans(tx, writes);
     const planOf = await loadPlans(tx, actor, writes);
     await changeHours(tx, actor, {
       days: writes.map(({ employeeId, date, field }) => ({

@@ -52,6 +52,8 @@ const datePlan = datedPlan.extend({
   shiftDailyMin: z.number().nullish(),
   /** The shift's times on an ordinary working day. */
   usualTimes: dayTimes.nullable(),
+  /** The roster's plan that `change` replaced. Undoing goes back to it, and not to the shift. */
+  rosterPlan: datedPlan.optional(),
   change: z.object({ reason: z.string(), isSwap: z.boolean() }).nullable(),
 });
 export type DatePlan = z.infer<typeof datePlan>;

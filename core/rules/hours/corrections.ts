@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array/compact';
 import { addDays } from '../../time/calendar';
 import { minuteOfDay } from '../../time/minutes';
 import { DAY_MIN, type Instant, type LocalDate, type LocalTime, type Zone } from '../../time/units';
@@ -46,14 +47,22 @@ function minutesApart(a: LocalTime, b: LocalTime) {
   return Math.min(apart, DAY_MIN - apart);
 }
 
+type PlannedDay = Pick<SettledDay, 'kind' | 'marks' | 'times' | 'breakMode' | 'explanation'>;
+
+/** Work on a holiday or a day off is all credit, so none of it is due, but it is punched alike. */
+function timesToPunch({ kind, times, breakMode, explanation }: PlannedDay): LocalTime[] {
+  const agreed = explanation.extraWork?.times ?? (kind === 'holiday' ? times : null);
+  const { breakStart, breakEnd } = agreed ?? times ?? {};
+  const unpunched = breakMode === 'preassigned' ? [breakStart, breakEnd] : [];
+  const all = agreed
+    ? compact([agreed.start, breakStart, breakEnd, agreed.end])
+    : explanation.dueTimes;
+  return all.filter((time) => !unpunched.includes(time));
+}
+
 /** The due times that no punch of the day answers to. The closest matches are made first. */
-export function likelyMissingTimes(
-  day: Pick<SettledDay, 'marks' | 'times' | 'breakMode' | 'explanation'>,
-  zone: Zone,
-): LocalTime[] {
-  const unpunched =
-    day.breakMode === 'preassigned' ? [day.times?.breakStart, day.times?.breakEnd] : [];
-  const due = day.explanation.dueTimes.filter((time) => !unpunched.includes(time));
+export function likelyMissingTimes(day: PlannedDay, zone: Zone): LocalTime[] {
+  const due = timesToPunch(day);
   const matches = day.marks
     .filter((mark) => mark.punchId !== null)
     .flatMap((mark) =>
@@ -74,10 +83,7 @@ export function likelyMissingTimes(
 }
 
 /** The one punch that would complete the day, if its plan leaves no doubt. */
-export function forgottenTimeOf(
-  day: Parameters<typeof likelyMissingTimes>[0],
-  zone: Zone,
-): LocalTime | null {
+export function forgottenTimeOf(day: PlannedDay, zone: Zone): LocalTime | null {
   const [time = null, another] = likelyMissingTimes(day, zone);
   return another ? null : time;
 }

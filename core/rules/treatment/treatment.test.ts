@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { dayOf, guard, standard, zone } from '../hours/timesheet.fixtures';
+import { dayOf, guard, MONDAY, standard, zone } from '../hours/timesheet.fixtures';
 import { suggestFix } from './suggestion';
 import { readTypedTimes } from './typed-times';
 
@@ -33,6 +33,16 @@ test.each([standard, guard])(
     }
   },
 );
+
+const times = { start: '07:00', breakStart: '11:00', breakEnd: '12:00', end: '15:00' };
+
+test.each([
+  ['a holiday', { times, worksHoliday: true }, { [MONDAY]: 'Padroeira' }],
+  ['a day off', { times: null, extra: { times } }, {}],
+])('work agreed for %s has its forgotten punch suggested', (_, plan, holidays) => {
+  const day = dayOf(standard, '11:01 11:59 14:59', { planChanges: { [MONDAY]: plan }, holidays });
+  expect(suggestFix(['incomplete'], { day }, zone)).toEqual(adding('07:00'));
+});
 
 test.each([
   ['17', ['17:00']],

@@ -31,6 +31,9 @@ const choice = {
   paddingRight: 12,
 } as const;
 
+/** Paper's label would stop halfway up when a choice is made just as the field appears. */
+const unanimated = { animation: { scale: 0 } };
+
 function FieldLook({
   label,
   optional,
@@ -48,6 +51,7 @@ function FieldLook({
       <OutlinedField
         multiline
         hasIcon
+        theme={unanimated}
         label={fullLabel}
         value={text ?? ''}
         error={Boolean(error)}

@@ -19,6 +19,7 @@ export const planTexts = defineTexts('plans', {
     en: 'Each person takes the other’s times, or day off.',
   },
   planned: { pt: 'Previsto', en: 'Planned' },
+  byRoster: { pt: 'Pela escala do mês', en: 'By the roster' },
   byShift: { pt: 'Pela escala', en: 'By the shift' },
   swapWith: { pt: 'Trocar com', en: 'Swap with' },
   otherDate: { pt: 'Data da devolução', en: 'Date of the return' },
@@ -50,6 +51,7 @@ export const planTexts = defineTexts('plans', {
   swapped: { pt: 'Dia trocado', en: 'Day swapped' },
   restoreReason: { pt: 'Motivo para desfazer', en: 'Why it is undone' },
   restore: { pt: 'Voltar à escala', en: 'Go back to the shift' },
+  restoreRoster: { pt: 'Voltar à escala do mês', en: 'Go back to the roster' },
   undoSwap: { pt: 'Desfazer a troca toda', en: 'Undo the whole swap' },
-  restored: { pt: 'O dia voltou a seguir a escala', en: 'The day follows the shift again' },
+  restored: { pt: 'O dia voltou a seguir a escala', en: 'The day follows the schedule again' },
 });

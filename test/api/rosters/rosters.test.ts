@@ -191,7 +191,7 @@ test('a holiday, a rest day and time on call are paid as such once published', a
   expect(await dayOf(bia, 7)).toMatchObject({ onCallMin: 720 });
 });
 
-test('published days take a new shift’s times when adjusted, and lapse for someone who also leaves the team', async () => {
+test('published days take a new shift’s times when adjusted, outlast a change that is undone, and lapse for someone who also leaves the team', async () => {
   const [shop, ana] = await shopWith('Ana');
   await shop.need([0, 0, 1, 1, 1, 1, 1]);
   await shop.solve();
@@ -205,6 +205,10 @@ test('published days take a new shift’s times when adjusted, and lapse for som
   await shop.solve();
   await shop.publish();
   expect(await mondayAndSaturday()).toEqual([undefined, '09:00']);
+  for (const end of ['12:00', '13:00'])
+    await setPlan(ana, feb(15), { times: { start: '07:00', end } });
+  expect(await admin.get(planPath(ana, feb(15)))).toMatchObject({ rosterPlan: DAY_OFF });
+  await admin.request('DELETE', planPath(ana, feb(15)), {});
   await move({ teamId: company.team.id });
   expect(await mondayAndSaturday()).toEqual([undefined, '09:00']);
   await move({ shiftId: fromSunday.id });

@@ -52,7 +52,7 @@ export async function hoursForms({ server, company, me }) {
     'restore a day': [
       ['Change the planned hours'],
       'Go back to the shift',
-      'follows the shift again',
+      'follows the schedule again',
     ],
     'swap a day': [
       ['Change the planned hours', 'Swap', choose('Swap with', 'Rui Prado'), { Reason: why }],

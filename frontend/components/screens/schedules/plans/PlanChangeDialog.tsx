@@ -44,8 +44,10 @@ export function PlanChangeDialog({ plan, onClose }: { plan: DatePlan; onClose: (
         <LabelledValue label={t('planned')} value={textOf(plan)} />
         {change && (
           <LabelledValue
-            label={t('byShift')}
-            value={textOf({ times: plan.shiftTimes, dailyMin: plan.shiftDailyMin })}
+            label={t(plan.rosterPlan ? 'byRoster' : 'byShift')}
+            value={textOf(
+              plan.rosterPlan ?? { times: plan.shiftTimes, dailyMin: plan.shiftDailyMin },
+            )}
           />
         )}
       </Stack>
@@ -53,7 +55,7 @@ export function PlanChangeDialog({ plan, onClose }: { plan: DatePlan; onClose: (
         {!change?.isSwap && (
           <Button
             mode="outlined"
-            label={t('restore')}
+            label={t(plan.rosterPlan ? 'restoreRoster' : 'restore')}
             busy={forms.restore.busy}
             onPress={forms.restore.submit}
           />
