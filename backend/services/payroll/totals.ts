@@ -3,7 +3,6 @@ import type { ReportQuery } from '@prumo/core/contracts/reports/reports';
 import { recordOf } from '@prumo/core/record-of';
 import { payItemsAmong, type PayTotals } from '@prumo/core/rules/payroll/pay-items';
 import type { PayrollSettings } from '@prumo/core/rules/payroll/settings';
-import { taxIdOf } from '@prumo/core/rules/tax-ids';
 import { addMonths } from '@prumo/core/time/calendar';
 import { payPeriod } from '@prumo/core/time/pay-period';
 import { and, eq } from 'drizzle-orm';
@@ -49,7 +48,8 @@ export async function sumPayItems(actor: Actor, coverage: Coverage, settings: Pa
   const provisional = isOpen || isEarlierOpen;
   return {
     ...coverage.range,
-    cnpj: taxIdOf(company),
+    cnpj: company.cnpj,
+    cpf: company.cpf,
     caepfOrCno: company.caepf ?? company.cno,
     provisional,
     isOpen,

@@ -106,8 +106,9 @@ const payrollTotals = z.object({
   /** What must be closed to make them final: this month, or the one before, which can cost a week's rest. */
   openMonths: z.array(z.string()),
   leftOut,
-  /** Or an individual employer's CPF. */
-  cnpj: z.string(),
+  /** The employer has one or the other. */
+  cnpj: z.string().nullable(),
+  cpf: z.string().nullable(),
   caepfOrCno: z.string().nullable(),
   people: z.array(
     z.object({

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { LocalDate } from '../../time/units';
+import { taxIdOf } from '../tax-ids';
 import { isZeroFilled, type DateFormat, type LayoutColumn, type PayrollLayout } from './layout';
 import { isCountedItem, type PayItem } from './pay-items';
 import type { PaidPerson, PayRun } from './pay-run';
@@ -86,7 +87,7 @@ export function cellOf(file: PayrollFile, entry: Entry, column: LayoutColumn, li
         ? fitCode(settings.companyCode, column, layout)
         : { code: 'payroll_company_without_code' };
     case 'cnpj':
-      return fit(run.cnpj, column);
+      return fit(taxIdOf(run), column);
     case 'caepfOrCno':
       return fit(run.caepfOrCno ?? '', column);
     case 'employeeCode':

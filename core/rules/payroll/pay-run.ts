@@ -20,8 +20,9 @@ export interface PaidPerson {
 export interface PayRun extends DateRange {
   month: Month;
   payDate: LocalDate;
-  /** Or the CPF of an individual employer, which payroll programs take in the same place. */
-  cnpj: string;
+  cnpj: string | null;
+  /** Of an individual employer. Payroll programs take it in the CNPJ's place. */
+  cpf?: string | null;
   caepfOrCno?: string | null;
   people: readonly PaidPerson[];
 }

@@ -72,7 +72,7 @@ test('the month passes with a roster, a hire, a leaver, and a transfer there and
   expect(totals).toMatchObject({ absentDays: 0, incompleteDays: 0 });
 
   // His first days were absences when his bank left, so what the file gave back follows it twice.
-  for (const _ of [lent, back]) await carryTransferredBanks.run(server.context);
+  for (let run = 0; run < 2; run++) await carryTransferredBanks.run(server.context);
   const bank = await suburb.admin.get(`/employees/${back.id}/bank`);
   expect(bank.debtMin).toBe(0);
   expect(new Set([...bank.due, ...bank.expiries].map(({ percent }) => percent))).toEqual(

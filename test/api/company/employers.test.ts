@@ -1,5 +1,8 @@
 import { generateCpf } from '@brazilian-utils/brazilian-utils/generate-cpf';
 import { formatCnpj, formatCpf } from '@prumo/core/rules/tax-ids';
+import { delimited, person as paidPerson } from '@prumo/core/rules/payroll/payroll.fixtures';
+import { defaultPayrollSettings } from '@prumo/core/rules/payroll/settings';
+import { writePayroll } from '@prumo/core/rules/payroll/write-payroll';
 import { expect, test } from 'vitest';
 import { companyDetails, foundCompany } from '../../support/company';
 import { download, pagesOf } from '../../support/documents';
@@ -48,7 +51,11 @@ test('a farmer’s CPF and CAEPF are on every document', async () => {
   expect(afd[1].slice(48, 77)).toBe(`2${cpf}   ${CAEPF}`);
   expect(afd1510[0].slice(10, 37)).toBe(`2000${cpf}000000000000`);
   expect(aej[0].split('|').slice(0, 5)).toEqual(['01', '2', cpf, CAEPF, '']);
-  expect(payroll).toMatchObject({ cnpj: cpf, caepfOrCno: CAEPF });
+  expect(payroll).toMatchObject({ cnpj: null, cpf, caepfOrCno: CAEPF });
+  const layout = delimited(['cnpj']);
+  const settings = { ...defaultPayrollSettings, items: { night: { code: '1', sent: true } } };
+  const run = { ...payroll, people: [paidPerson({ night: 60 })] };
+  expect(writePayroll({ layout, settings, run }).lines).toEqual([[cpf]]);
   expect(audit.intact).toBe(true);
   await expect(
     farm.admin.post('/companies', companyDetails({ cnpj: null, cpf })),

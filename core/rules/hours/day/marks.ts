@@ -8,6 +8,10 @@ import type { CountedPunch } from '../timesheet';
 export const workedSpansOf = (marks: readonly Pick<Mark, 'at'>[]): Span[] =>
   pairUp(marks.map(({ at }) => at));
 
+/** The break that is not punched. Extra work on a day off has it like any other. */
+export const preassignedBreakOf = ({ shift, presence }: DayPlan): Span | undefined =>
+  shift?.breakMode === 'preassigned' ? gapsIn(presence)[0] : undefined;
+
 /**
  * The day's punches, with a pre-assigned break put in where the person was clocked in right
  * through it. Someone who punched a break of that length anyway does not lose it twice.
@@ -19,7 +23,7 @@ export function marksOf(
   toleranceMin: Minutes,
 ): Mark[] {
   const marks = punches.map(({ id, at }): Mark => ({ at, punchId: id }));
-  const pause = plan.shift?.breakMode === 'preassigned' && gapsIn(plan.spans)[0];
+  const pause = preassignedBreakOf(plan);
   if (!pause) return marks;
 
   const worked = workedSpansOf(marks);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { at, dayOf, parametersWith, standard } from '../timesheet.fixtures';
+import { at, dayOf, MONDAY, parametersWith, standard } from '../timesheet.fixtures';
 
 const flexible = { ...standard, breakMode: 'flexible' };
 const preassigned = { ...standard, breakMode: 'preassigned' };
@@ -83,6 +83,15 @@ describe('a pre-assigned break', () => {
     'is not taken twice from %s',
     (punches) => expect(dayOf(preassigned, punches).workedMin).toBe(480),
   );
+
+  it('is taken out of extra work on a day off too', () => {
+    const times = { start: '08:00', breakStart: '12:00', breakEnd: '13:00', end: '17:00' };
+    const planChanges = { [MONDAY]: { times: null, extra: { times } } };
+    expect(dayOf(preassigned, '08:00 17:00', { planChanges })).toMatchObject({
+      overtimeMin: 480,
+      missingBreakMin: 0,
+    });
+  });
 
   it('is not taken from someone who had left', () => {
     expect(dayOf(preassigned, '08:00 12:00')).toMatchObject({ workedMin: 240, balanceMin: -240 });

@@ -1,4 +1,5 @@
 import { MINUTE_MS, type Instant, type Minutes } from '../../../time/units';
+import { preassignedBreakOf } from '../day/marks';
 import type { DayInput } from '../day/measure-day';
 import {
   MAX_BANKED_DAY_MIN,
@@ -20,8 +21,7 @@ export interface NearingLimit {
 
 function mealDueAt({ plan, punches, terms }: DayInput, now: Instant): Instant | null {
   const [arrival, ...later] = punches;
-  const preassigned = plan.shift?.breakMode === 'preassigned' && plan.spans.length > 1;
-  if (!arrival || later.length > 0 || preassigned) return null;
+  if (!arrival || later.length > 0 || preassignedBreakOf(plan)) return null;
   // A six-hour shift ends at the limit every day, which is no news until the person stays on.
   const shift = extentOf(plan.spans);
   const onTime = shift && now <= shift.end + terms.rules.toleranceMin * MINUTE_MS;

@@ -1,4 +1,5 @@
 import { MINUTE_MS, type Instant, type Minutes } from '../../../time/units';
+import { preassignedBreakOf } from '../day/marks';
 import { measureDay, type DayInput } from '../day/measure-day';
 import { judgeTolerance } from '../day/tolerance';
 import { gapsIn, type Span } from '../spans';
@@ -22,7 +23,7 @@ export function whenWorked(clockedIn: DayInput, targetMin: Minutes): Instant {
 
 /** The pauses between due spans that the person has to punch. */
 export function pausesToPunch({ plan }: DayInput, due: readonly Span[]): Span[] {
-  const [unpunched] = plan.shift?.breakMode === 'preassigned' ? gapsIn(plan.spans) : [];
+  const unpunched = preassignedBreakOf(plan);
   return gapsIn(due).filter(
     ({ start, end }) => start !== unpunched?.start || end !== unpunched.end,
   );
