@@ -1,5 +1,7 @@
 import type { HoursEffect } from '@prumo/core/contracts/previews/effect';
-import { addDays, earlierOf, laterOf } from '@prumo/core/time/calendar';
+import { LOOKBACK_DAYS } from '@prumo/core/rules/hours/day/warnings';
+import { WORKDAY_REACH } from '@prumo/core/rules/hours/plan/workday-reach';
+import { addDays, daysBetween, earlierOf, laterOf, mondayOf } from '@prumo/core/time/calendar';
 import { chunk } from 'es-toolkit/array/chunk';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { noop } from 'es-toolkit/function/noop';
@@ -9,19 +11,25 @@ import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { changesMadeIn, type MadeChange } from '../hours/change-hours';
 import { effectBetween, joinEffects } from './compare';
-import { readFigures, REST_OF_WEEK_DAYS, type MeasuredGroup } from './figures';
+import { readFigures, type MeasuredGroup } from './figures';
 
-/** Settling holds these people's hours, and their own screens wait until it is undone. */
-const PEOPLE_AT_ONCE = 200;
+/** Bounds the days held in memory. */
+const DAYS_AT_ONCE = 6000;
+
+/** Most of a range of many years is before anyone started, and costs nothing. */
+const FEWEST_PEOPLE_AT_ONCE = 15;
 
 const MOST_DAYS_TO_COME = 366;
 
-/** Every date that settling can change, and the days to come up to the last one that is named. */
+/**
+ * Every date that settling can change, and the days to come up to the last one that is named. A day
+ * bears on its whole week: on which days are rest days, and on whether the rest is paid.
+ */
 function rangeOf(days: MadeChange['days'], { today }: Actor) {
   const from = days.map((changed) => changed.from).reduce(earlierOf);
   const last = days.map((changed) => changed.to ?? changed.from).reduce(laterOf, today);
   return {
-    from: addDays(from, -REST_OF_WEEK_DAYS),
+    from: mondayOf(addDays(from, -WORKDAY_REACH.after)),
     to: earlierOf(last, addDays(laterOf(from, today), MOST_DAYS_TO_COME)),
   };
 }
@@ -39,7 +47,9 @@ function groupsOf(changes: MadeChange[]): MeasuredGroup[] {
       own.flatMap(({ days }) => days),
       actor,
     );
-    return chunk(peopleOf(own), PEOPLE_AT_ONCE).map((ids) => ({ actor, ids, range, withDays }));
+    const daysEach = daysBetween(range.from, range.to) + LOOKBACK_DAYS;
+    const size = Math.max(FEWEST_PEOPLE_AT_ONCE, Math.ceil(DAYS_AT_ONCE / daysEach));
+    return chunk(peopleOf(own), size).map((ids) => ({ actor, ids, range, withDays }));
   });
 }
 

@@ -1,6 +1,6 @@
 import type { DateRange } from '@prumo/core/time/units';
 import { and, between, eq, lt, not, or, sql, type SQL } from 'drizzle-orm';
-import { idArray, isAnyOf } from '../../data/bulk';
+import { idArray } from '../../data/bulk';
 import { isClosedFor } from '../../data/closings';
 import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
@@ -124,13 +124,6 @@ const settledDaysOf = async (db: Queryable, actor: Actor, range: DateRange, only
   db: await ensureSettled(db, actor, only, range.to),
   days: finishedDaysOf(actor, range, only),
   only,
-});
-
-/** For given people, wherever they work. The caller checks access. */
-export const coverageOf = async (db: Queryable, actor: Actor, range: DateRange, ids: string[]) => ({
-  range,
-  ...(await listPeople(db, actor, range, isAnyOf(employees.id, ids))),
-  ...(await settledDaysOf(db, actor, range, ids)),
 });
 
 /** A whole company's days are `settled` before its people are listed, and can be added up meanwhile. */

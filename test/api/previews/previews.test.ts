@@ -68,6 +68,7 @@ test('a preview of any change saves nothing, and tells exactly what saving then 
       previewed.body.effect.people.find((one) => one.employeeId === person.id) ?? {};
     expect(pickBy({ ...told, ...payItems }, Boolean), path).toEqual(pickBy(actual, Boolean));
     for (const figure of Object.keys(pickBy(actual, Boolean))) moved.add(figure);
+    return saved.body;
   }
   const admin = {
     request,
@@ -81,12 +82,20 @@ test('a preview of any change saves nothing, and tells exactly what saving then 
     kinds: [...Object.keys(changes), 'punch', 'night'],
     dates: datesIn({ from: '2027-03-16', to: '2027-04-05' }),
     length: 45,
-    seed: 7,
+    seed: 8,
     numRuns: 1,
   });
   for (const step of steps) await attempt(changes, step);
   expect([...moved]).toEqual(
-    expect.arrayContaining(['balanceMin', 'bankMin', 'absentDays', 'incompleteDays', 'lostRest']),
+    expect.arrayContaining([
+      'balanceMin',
+      'bankMin',
+      'absentDays',
+      'incompleteDays',
+      'lostRest',
+      'night',
+      'overtime100',
+    ]),
   );
 });
 

@@ -1,5 +1,10 @@
-import type { BankMovement } from '@prumo/core/rules/hours/bank/movements';
+import {
+  creditsOf,
+  type BankMovement,
+  type RatedCredit,
+} from '@prumo/core/rules/hours/bank/movements';
 import { EMPTY_BANK, type BankPosition } from '@prumo/core/rules/hours/bank/position';
+import type { OvertimePart } from '@prumo/core/rules/hours/settled-day';
 import type { LocalDate } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
 import { asked, sqlBuiltOnce } from '../../../data/built-once';
@@ -10,17 +15,25 @@ import { bankCheckpoints, bankEntries, settledDays } from '../../../models/hours
 /** Days and posted entries as one list. On a date, the day's own movement comes first. */
 export const bankLines = sql`(
   select employee_id, date, 0 as position, 'daily' as origin, bank_min as minutes,
-    (select coalesce(jsonb_agg(jsonb_build_object('minutes', "bankMin", 'percent', percent,
-        'factor', factor, 'restDay', day in ('rest', 'holiday'))), '[]')
-      from jsonb_to_recordset(overtime) as part("bankMin" int, percent numeric, factor numeric, day text)
-      where "bankMin" > 0) as rates,
+    null::jsonb as rates, overtime,
     offsets_rest_credit, bank_expires_on as expires_on,
     null::uuid as id, null as reason, null as author_name
   from ${settledDays} where bank_min <> 0 or bank_expires_on is not null
   union all
-  select employee_id, date, position, origin, minutes, rates, offsets_rest_credit, expires_on,
-    id, reason, author_name
+  select employee_id, date, position, origin, minutes, rates, '[]', offsets_rest_credit,
+    expires_on, id, reason, author_name
   from ${bankEntries})`;
+
+/** As `bankLines` has it: an entry with its rates, or a day with the overtime that they follow from. */
+export type StoredLine<Line> = Omit<Line, 'rates'> & {
+  rates: RatedCredit[] | null;
+  overtime: OvertimePart[];
+};
+
+export const withRates = <Line>(line: StoredLine<Line>) => ({
+  ...line,
+  rates: line.rates ?? creditsOf(line.overtime),
+});
 
 export interface BankHistory {
   employeeId: string;
@@ -34,13 +47,13 @@ interface HistoryRow {
   id: string;
   savedOn: LocalDate | null;
   start: BankPosition | null;
-  lines: BankMovement[] | null;
+  lines: StoredLine<BankMovement>[] | null;
 }
 
 const selectHistories = sqlBuiltOnce<HistoryRow>(sql`
   select person.id, saved.date::text as "savedOn", saved.position as start,
     (select json_agg(movement) from (
-      select date, origin, minutes, rates, offsets_rest_credit as "offsetsRestCredit",
+      select date, origin, minutes, rates, overtime, offsets_rest_credit as "offsetsRestCredit",
         expires_on as "expiresOn"
       from ${bankLines} line
       where employee_id = person.id
@@ -61,6 +74,6 @@ export async function loadBankHistories(
     employeeId: id,
     savedOn,
     start: start ?? EMPTY_BANK,
-    movements: lines ?? [],
+    movements: lines?.map(withRates) ?? [],
   }));
 }

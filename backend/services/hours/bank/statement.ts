@@ -16,7 +16,7 @@ import { ensureSettled } from '../settlement/ensure-settled';
 import { loadTerms } from '../rule-books';
 import type { Settled } from '../settled-days';
 import { bankBalanceOn, bankPosition } from './balances';
-import { bankLines } from './history';
+import { bankLines, withRates, type StoredLine } from './history';
 
 /** A line's date, and its position among that date's lines. */
 const lineKey = z.tuple([field.date, z.coerce.number().pipe(z.int32())]);
@@ -36,10 +36,10 @@ function before(cursor: string | undefined) {
 type Line = BankEntry & { position: number; dateSoFarMin: number };
 
 async function readLines(db: Settled, employeeId: string, { limit, cursor }: PageQuery) {
-  const { rows } = await db.execute<Line>(sql`
+  const { rows } = await db.execute<StoredLine<Line>>(sql`
     select coalesce(id, md5(concat(employee_id, date))::uuid) as id,
       employee_id as "employeeId", date::text, position,
-      origin, minutes, rates, expires_on::text as "expiresOn", reason,
+      origin, minutes, rates, overtime, expires_on::text as "expiresOn", reason,
       author_name as "authorName",
       (select sum(minutes)::int from ${bankLines} same
         where same.employee_id = line.employee_id and same.date = line.date
@@ -48,7 +48,10 @@ async function readLines(db: Settled, employeeId: string, { limit, cursor }: Pag
       order by date desc, position desc limit ${limit + 1}) line
     order by line.date desc, position desc`);
   const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return { lines: rows.slice(0, limit), nextCursor: last ? `${last.date}_${last.position}` : null };
+  return {
+    lines: rows.slice(0, limit).map(withRates),
+    nextCursor: last ? `${last.date}_${last.position}` : null,
+  };
 }
 
 /** Counts up from the eve of the page's oldest line, so an old page costs what the first does. */

@@ -47,11 +47,20 @@ const isDueAt = (moments: Moments) =>
 
 export const isCursorDue = (now: Instant) => isDueAt(momentsOf(now));
 
+/** For a row of `employees`, the first date that can have anything to store. */
+export const firstDateToSettle = ({
+  today,
+  zone,
+}: Record<'today' | 'zone', string | Placeholder>) =>
+  sql`least(greatest(hired_on, coalesce(tracked_from, 'infinity')), ${today},
+    (select (min(at) at time zone ${zone})::date - ${REACH_BACK_DAYS} from ${punches}
+      where employee_id = employees.id))`;
+
 const selectBacklogs = (marks: SQL, people: SQL | undefined) =>
   sqlBuiltOnce<Backlog>(sql`
     with marks as (${marks}),
       stale as (
-        select employees.id, greatest(hired_on, coalesce(tracked_from, 'infinity')) as tracked_from,
+        select employees.id, ${firstDateToSettle(asked)} as first_date,
           case when ${settlementCursors.employeeId} is null then ${EARLIEST_DATE}::date
             -- A day off that changes can make an earlier one of its week a rest day.
             else least(marked.from_date - ${REACH_BACK_DAYS},
@@ -64,10 +73,7 @@ const selectBacklogs = (marks: SQL, people: SQL | undefined) =>
           on marked.employee_id = employees.id
         where ${people}
           and (marked.employee_id is not null or ${isDueAt(askedMoments)}))
-    select id as "employeeId", date::text as "staleFrom",
-      greatest(date, least(tracked_from, ${asked.today},
-        (select (min(at) at time zone ${asked.zone})::date - ${REACH_BACK_DAYS} from ${punches}
-          where employee_id = stale.id)))::text as "from"
+    select id as "employeeId", date::text as "staleFrom", greatest(date, first_date)::text as "from"
     from stale order by id`);
 
 /** Gives a function for the backlogs of some people, or of all, going by the marks that a query gives. */

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { LocalDate, Minutes } from '../../../time/units';
 import { percentsIn } from '../rates';
+import type { OvertimePart } from '../settled-day';
 
 /** A debt is cleared by taking it from pay, or by letting it go. */
 export const debtOrigins = ['deduction', 'forgiveness'] as const;
@@ -23,6 +24,17 @@ export interface RatedCredit {
   /** Earned on a holiday or rest day, for which the law wants another day off or double pay. */
   restDay: boolean;
 }
+
+/** The credit that a day's overtime brings. */
+export const creditsOf = (overtime: readonly OvertimePart[]): RatedCredit[] =>
+  overtime
+    .filter(({ bankMin }) => bankMin > 0)
+    .map(({ bankMin: minutes, percent, factor, day }) => ({
+      minutes,
+      percent,
+      factor,
+      restDay: day === 'rest' || day === 'holiday',
+    }));
 
 /** One day's movement, or one posted entry. */
 export interface BankMovement {
