@@ -107,6 +107,7 @@ export async function* recount(
     yield {
       employeeId: id,
       name: person.name,
+      hiredOn: timesheet.hiredOn,
       terminatedOn: timesheet.terminatedOn,
       days,
       notOver: fresh.filter(({ provisional }) => provisional),

@@ -1,11 +1,14 @@
 import type { DayOutcome, PersonEffect } from '@prumo/core/contracts/previews/effect';
+import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
 import { payOfDays } from '@prumo/core/rules/payroll/pay-of-days';
 import { LATEST_DATE } from '@prumo/core/time/calendar';
+import { payMonthOf, payPeriod, type PayCalendar } from '@prumo/core/time/pay-period';
 import type { DateRange, LocalDate, Zone } from '@prumo/core/time/units';
 import { localTimeOf } from '@prumo/core/time/zone';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { omit } from 'es-toolkit/object/omit';
 import { pick } from 'es-toolkit/object/pick';
+import { loadPayCalendar } from '../../data/closed-periods';
 import type { Database } from '../../data/database';
 import type { Actor } from '../actor';
 import { bankPayItems } from '../hours/bank/balances';
@@ -30,17 +33,32 @@ const outcomeOf = (day: CountedDay, zone: Zone): DayOutcome => ({
   times: day.marks.filter(({ punchId }) => punchId).map(({ at }) => localTimeOf(at, zone)),
 });
 
+/** Punches in a month in which someone is not employed at all reach no payroll. */
+function paidDatesOf(
+  { hiredOn, terminatedOn }: Pick<Timesheet, 'hiredOn' | 'terminatedOn'>,
+  calendar: PayCalendar,
+): DateRange {
+  const periodOn = (date: LocalDate) => payPeriod(payMonthOf(date, calendar), calendar);
+  return {
+    from: periodOn(hiredOn).from,
+    to: terminatedOn ? periodOn(terminatedOn).to : LATEST_DATE,
+  };
+}
+
 /** These people's hours, bank and pay under the inputs that `db` holds. */
 export async function readFigures(db: Database, { actor, ids, range, withDays }: MeasuredGroup) {
-  const onwards = { from: range.from, to: LATEST_DATE };
+  const calendar = await loadPayCalendar(db, actor.companyId);
   const { reducedNightHours } = await readPayrollSettings(db, actor);
-  const fromBank = await bankPayItems(db, ids, onwards);
+  const fromBank = await bankPayItems(db, ids, range);
 
   const people: PersonHours[] = [];
   for await (const person of recount(db, actor, ids, range)) {
     const { employeeId, name, terminatedOn, days, notOver, bank } = person;
     const over = days.filter((day) => !day.provisional);
-    const pay = omit(payOfDays(days, onwards, { terminatedOn, reducedNightHours }), ['bank']);
+    const pay = omit(
+      payOfDays(days, paidDatesOf(person, calendar), { terminatedOn, reducedNightHours }),
+      ['bank'],
+    );
     people.push({
       employeeId,
       name,

@@ -109,6 +109,18 @@ test('a preview reaches the days that a new tracking start brings in', async () 
   expect(effect.days.map(({ date }) => date)).toHaveLength(13);
 });
 
+test('a preview of an earlier last day takes away the pay of the months that it leaves', async () => {
+  const { company, admin, ana } = await foundTeam(server);
+  await company.punch(ana, '2027-03-18', '22:00 23:45');
+  const { people } = await admin.get('/payroll/totals?month=2027-03');
+  const { night } = people.find(({ employeeId }) => employeeId === ana.id).totals;
+  const { effect } = await admin.patch(`/employees/${ana.id}?dryRun=true`, {
+    active: false,
+    terminatedOn: '2027-02-26',
+  });
+  expect(effect.people).toMatchObject([{ payItems: { night: -night } }]);
+});
+
 test('a preview of many decisions names the refused, counts the rest, and holds up no punch', async () => {
   const { company, admin, ana, ask } = await foundTeam(server);
   await company.punch(ana, '2027-03-01', '08:00 13:00 17:30');
