@@ -29,6 +29,9 @@ export function payMonthOf(date: LocalDate, calendar: PayCalendar): Month {
   return date > lastDayOf(month, calendar) ? addMonths(month, 1) : month;
 }
 
+export const payPeriodOn = (date: LocalDate, calendar: PayCalendar): DateRange =>
+  payPeriod(payMonthOf(date, calendar), calendar);
+
 /** The whole periods that hold a range's first date, its last, and those between. */
 export function payPeriodsIn({ from, to }: DateRange, calendar: PayCalendar) {
   const lastMonth = payMonthOf(to, calendar);

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addMonthsToDate, dateOfDayNumber, isWithin } from './calendar';
 import { formatBalance } from './minutes';
-import { payMonthOf, payPeriod } from './pay-period';
+import { payPeriod, payPeriodOn } from './pay-period';
 import { fixedOffsetAt, instantOf, localDateOf, localTimeOf } from './zone';
 
 test('local dates and times follow the zone rules, daylight saving included', () => {
@@ -58,7 +58,7 @@ test('every date is in its pay period, also around a month closed under another 
   fc.assert(
     fc.property(dates, fc.option(fc.integer({ min: 1, max: 31 })), (date, closingDay) => {
       const calendar = { closingDay, closed };
-      expect(isWithin(date, payPeriod(payMonthOf(date, calendar), calendar))).toBe(true);
+      expect(isWithin(date, payPeriodOn(date, calendar))).toBe(true);
       expect(payPeriod('2027-02', calendar)).toEqual(closed['2027-02']);
     }),
     { seed: 671, numRuns: 500 },

@@ -1,5 +1,5 @@
 import type { CarriedTotals } from '@prumo/core/rules/hours/running-totals';
-import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
+import { payPeriodOn } from '@prumo/core/time/pay-period';
 import type { DateRange } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
 import { memoize } from 'es-toolkit/function/memoize';
@@ -17,9 +17,7 @@ export async function loadCarriedTotals(
 ): Promise<Map<string, CarriedTotals>> {
   if (ranges.length === 0) return new Map();
   const calendar = await loadPayCalendar(db, companyId);
-  const monthStartOf = memoize(
-    (date: string) => payPeriod(payMonthOf(date, calendar), calendar).from,
-  );
+  const monthStartOf = memoize((date: string) => payPeriodOn(date, calendar).from);
   const wanted = ranges.map(({ employeeId: id, from, to }) => ({
     id,
     from,

@@ -2,7 +2,7 @@ import type { DayOutcome, PersonEffect } from '@prumo/core/contracts/previews/ef
 import type { Timesheet } from '@prumo/core/rules/hours/timesheet';
 import { payOfDays } from '@prumo/core/rules/payroll/pay-of-days';
 import { LATEST_DATE } from '@prumo/core/time/calendar';
-import { payMonthOf, payPeriod, type PayCalendar } from '@prumo/core/time/pay-period';
+import { payPeriodOn, type PayCalendar } from '@prumo/core/time/pay-period';
 import type { DateRange, LocalDate, Zone } from '@prumo/core/time/units';
 import { localTimeOf } from '@prumo/core/time/zone';
 import { sumBy } from 'es-toolkit/math/sumBy';
@@ -38,11 +38,8 @@ function paidDatesOf(
   { hiredOn, terminatedOn }: Pick<Timesheet, 'hiredOn' | 'terminatedOn'>,
   calendar: PayCalendar,
 ): DateRange {
-  const periodOn = (date: LocalDate) => payPeriod(payMonthOf(date, calendar), calendar);
-  return {
-    from: periodOn(hiredOn).from,
-    to: terminatedOn ? periodOn(terminatedOn).to : LATEST_DATE,
-  };
+  const to = terminatedOn ? payPeriodOn(terminatedOn, calendar).to : LATEST_DATE;
+  return { from: payPeriodOn(hiredOn, calendar).from, to };
 }
 
 /** These people's hours, bank and pay under the inputs that `db` holds. */

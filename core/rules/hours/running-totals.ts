@@ -1,4 +1,4 @@
-import { payMonthOf, payPeriod, type PayCalendar } from '../../time/pay-period';
+import { payPeriodOn, type PayCalendar } from '../../time/pay-period';
 import type { LocalDate, Minutes } from '../../time/units';
 import type { AgreementRules } from '../agreements/parameters';
 import type { RuleBook } from '../agreements/terms';
@@ -53,7 +53,7 @@ export function runningTotalsFrom({ from, calendar, days, entries, bankMin }: Ca
   let period = { from: '', to: '' };
   return {
     before(date: LocalDate): RunningTotals {
-      if (date > period.to) period = payPeriod(payMonthOf(date, calendar), calendar);
+      if (date > period.to) period = payPeriodOn(date, calendar);
       const totals = { bankMin, month: [] as DayTally[] };
       for (const day of tallies) {
         if (day.date >= date) continue;

@@ -1,7 +1,7 @@
 import { advanceBank } from '@prumo/core/rules/hours/bank/position';
 import { summarizeBank } from '@prumo/core/rules/hours/bank/summary';
 import { addDays, earlierOf } from '@prumo/core/time/calendar';
-import { payMonthOf, payPeriod, type PayCalendar } from '@prumo/core/time/pay-period';
+import { payPeriodOn, type PayCalendar } from '@prumo/core/time/pay-period';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
 import { sql } from 'drizzle-orm';
 import { memoize } from 'es-toolkit/function/memoize';
@@ -48,9 +48,7 @@ export async function replaceCheckpoints(
   settled: Backlog[],
 ) {
   await dropCheckpoints(tx, settled);
-  const periodAround = memoize((date: LocalDate) =>
-    payPeriod(payMonthOf(date, calendar), calendar),
-  );
+  const periodAround = memoize((date: LocalDate) => payPeriodOn(date, calendar));
   const histories = await loadBankHistories(tx, idsOf(settled), today);
   await insertMany(
     tx,

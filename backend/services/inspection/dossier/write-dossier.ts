@@ -2,7 +2,7 @@ import type { QueryOf } from '@prumo/core/contracts/endpoint';
 import type { downloadDossier } from '@prumo/core/contracts/inspection/dossier';
 import { Refusal } from '@prumo/core/contracts/refusal';
 import { earlierOf, laterOf } from '@prumo/core/time/calendar';
-import { payMonthOf, payPeriod } from '@prumo/core/time/pay-period';
+import { payPeriodOn } from '@prumo/core/time/pay-period';
 import type { LocalDate } from '@prumo/core/time/units';
 import { loadPayCalendar } from '../../../data/closed-periods';
 import { onlyRow } from '../../../data/errors';
@@ -64,7 +64,7 @@ export async function writeDossier(
   if (first > last) throw new Refusal('nobody_in_range');
 
   const calendar = await loadPayCalendar(db, actor.companyId);
-  const periodOf = (date: LocalDate) => payPeriod(payMonthOf(date, calendar), calendar);
+  const periodOf = (date: LocalDate) => payPeriodOn(date, calendar);
   const range = { from: periodOf(first).from, to: periodOf(last).to };
   const order = { ...(await placeOrder(context, actor, range)), db };
   const people = await loadPeople(order, await choosePeople(order, { employeeId }));
