@@ -4,7 +4,7 @@ import { correctionInstants } from '@prumo/core/rules/hours/corrections';
 import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
 import { withChanges } from '@prumo/core/rules/hours/settle-days';
 import { addDays } from '@prumo/core/time/calendar';
-import type { LocalDate, LocalTime } from '@prumo/core/time/units';
+import type { LocalTime } from '@prumo/core/time/units';
 import { isoOf, localTimeOf } from '@prumo/core/time/zone';
 import { and, not, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../data/bulk';
