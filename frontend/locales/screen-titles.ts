@@ -47,7 +47,7 @@ export const screenTitles = defineTexts('screen-titles', {
   Payroll: { pt: 'Folha de pagamento', en: 'Payroll' },
   PayrollTotals: { pt: 'Totais da folha', en: 'Payroll totals' },
   PayrollCodes: { pt: 'Códigos da folha', en: 'Payroll codes' },
-  PayrollEmployeeCodes: { pt: 'Códigos dos colaboradores', en: 'Employee codes' },
+  PayrollEmployeeCodes: { pt: 'Código por pessoa', en: 'Employee codes' },
   PayrollLayouts: { pt: 'Leiautes da folha', en: 'Payroll layouts' },
   PayrollLayoutEditor: { pt: 'Leiaute da folha', en: 'Payroll layout' },
   Inspection: { pt: 'Fiscalização', en: 'Inspection files' },

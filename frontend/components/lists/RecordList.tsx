@@ -18,7 +18,7 @@ import type { Column, Selection } from './table';
 interface Props<Item, Key extends string> {
   records: RecordSearch<Item, Key>;
   icon: Glyph;
-  texts: { intro: string; add: string; empty: string; search?: string };
+  texts: { intro: string; add: string; empty: string; search?: string; inactive?: string };
   /** Without it there is no add button. */
   onAdd?: () => void;
   renderItem: (record: Item) => ReactElement;
@@ -62,7 +62,7 @@ export function RecordList<Item, Key extends string>({
             onChange={(status) => records.setActive(status === 'active')}
             options={[
               { value: 'active', label: t('activeOnes') },
-              { value: 'inactive', label: t('inactiveOnes') },
+              { value: 'inactive', label: texts.inactive ?? t('inactiveOnes') },
             ]}
           />
         </View>

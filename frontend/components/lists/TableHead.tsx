@@ -38,19 +38,20 @@ export function ColumnTitles<Item, Key extends string>({
 }: Table<Item, Key>) {
   const t = useTexts(tableTexts);
   const { tones, fonts } = useAppTheme();
-  const order = sort.descending ? 'descending' : 'ascending';
+  const order = sort?.descending ? 'descending' : 'ascending';
   return columns.map(({ title, sortKey, numeric, width }, index) => {
-    const sorted = sortKey === sort.key;
+    const sorted = sort && sortKey === sort.key;
     return (
       <DataTable.Title
         key={index}
         numeric={numeric}
         numberOfLines={MOST_LINES}
-        {...(sortKey && {
-          role: 'button',
-          'aria-label': t(sorted ? order : 'sortBy', { column: title }),
-          onPress: () => onSort(nextSort(sort, sortKey, numeric)),
-        })}
+        {...(sort &&
+          sortKey && {
+            role: 'button',
+            'aria-label': t(sorted ? order : 'sortBy', { column: title }),
+            onPress: () => onSort?.(nextSort(sort, sortKey, numeric)),
+          })}
         style={[cellStyle({ width }), { minHeight: TOUCH_TARGET, alignItems: 'center' }]}
         textStyle={[
           fonts.labelMedium,

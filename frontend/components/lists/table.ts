@@ -17,8 +17,9 @@ export interface Column<Item, Key extends string = string> {
 export interface Table<Item, Key extends string = string> {
   /** Memoise them for a long list, whose rows are then drawn only once. */
   columns: Column<Item, Key>[];
-  sort: Sort<Key>;
-  onSort: (sort: Sort<Key>) => void;
+  /** Both are left out where no column sorts. */
+  sort?: Sort<Key>;
+  onSort?: (sort: Sort<Key>) => void;
   onOpen: (item: Item) => void;
   /** What a screen reader says of a row whose cells mean nothing without their headings. */
   labelOf?: (item: Item) => string;

@@ -67,17 +67,7 @@ function BranchLine() {
   const { profile, branchName } = useMember();
   if (roomy || profile.companies.length < 2) return null;
   return (
-    <Text
-      variant="bodySmall"
-      color={colors.onBrand}
-      style={{
-        marginTop: -8,
-        paddingBottom: 6,
-        paddingLeft: 60,
-        paddingRight: 16,
-        pointerEvents: 'none',
-      }}
-    >
+    <Text variant="bodySmall" color={colors.onBrand} numberOfLines={1} maxFontSizeMultiplier={1.4}>
       {branchName}
     </Text>
   );
@@ -97,15 +87,18 @@ export function Header({ title, nested }: Props) {
   const goBack = useGoBack();
   const isEmployee = useMember().employeeId !== null;
   const heading = (
-    <Heading
-      aria-level={1}
-      variant="titleLarge"
-      color={colors.onBrand}
-      maxFontSizeMultiplier={1.4}
-      style={!wide && { fontSize: 20, lineHeight: 24 }}
-    >
-      {title}
-    </Heading>
+    <>
+      <Heading
+        aria-level={1}
+        variant="titleLarge"
+        color={colors.onBrand}
+        maxFontSizeMultiplier={1.4}
+        style={!wide && { fontSize: 20, lineHeight: 24 }}
+      >
+        {title}
+      </Heading>
+      <BranchLine />
+    </>
   );
   return (
     <View role="banner" style={{ paddingTop: top, backgroundColor: colors.brand }}>
@@ -126,7 +119,6 @@ export function Header({ title, nested }: Props) {
         <SyncIndicator />
         <AccountMenu />
       </Appbar>
-      <BranchLine />
       <OfflineBand />
     </View>
   );

@@ -2,6 +2,7 @@ import type { Review } from '@prumo/core/contracts/requests/requests';
 import { reviewPlanRequest, type PlanRequest } from '@prumo/core/contracts/rosters/requests';
 import { monthOf } from '@prumo/core/time/calendar';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { screenIcons } from '../../constants/screen-icons';
 import { useApiMutation } from '../../hooks/api/useApi';
 import { usePreview } from '../../hooks/previews/usePreview';
 import { useScreens } from '../../hooks/useScreens';
@@ -9,7 +10,7 @@ import { useTexts } from '../../hooks/useTexts';
 import { approvalTexts } from '../../locales/requests/approvals';
 import { planRequestTexts } from '../../locales/rosters/requests';
 import { notify } from '../../stores/notices';
-import { Button } from '../common/Button';
+import { IconButton } from '../common/Button';
 import { Row } from '../layouts/Stack';
 import { MoreButton } from '../lists/MoreButton';
 import { ReviewButtons } from '../requests/ReviewButtons';
@@ -30,12 +31,12 @@ function PlanApprovalCard({ request }: { request: PlanRequest }) {
   return (
     <PlanRequestCard request={request} waitsForReader>
       <PlanCheck preview={preview} />
-      <Row wrap justify="flex-end">
-        <Button
-          mode="text"
+      <Row wrap justify="space-between">
+        <IconButton
+          tone="primary"
+          icon={screenIcons.Roster}
           label={t('openRoster')}
           onPress={() => screens.navigate('Roster', { teamId, month: monthOf(date) })}
-          style={{ marginRight: 'auto' }}
         />
         <ReviewButtons
           ids={[id]}

@@ -9,7 +9,7 @@ export const sentenceTexts = defineTexts('rule-sentences', {
   },
   'band.payroll': { pt: '{{band}}. Pago em folha.', en: '{{band}}. Paid through payroll.' },
   tolerance: {
-    pt: 'Diferenças de até {{each}} min por marcação e {{day}} min no dia não geram saldo. Acima disso, todos os minutos contam.',
+    pt: 'Diferenças de até {{each}}\u00a0min por marcação e {{day}}\u00a0min no dia não geram saldo. Acima disso, todos os minutos contam.',
     en: 'Up to {{each}} min a punch and {{day}} min a day leave the balance alone. Past that, every minute counts.',
   },
   noBank: {

@@ -8,6 +8,7 @@ export const employeeTexts = defineTexts('employees', {
   add: { pt: 'Novo colaborador', en: 'New employee' },
   empty: { pt: 'Nenhum colaborador ainda', en: 'No employees yet' },
   search: { pt: 'Buscar por nome, matrícula ou CPF', en: 'Search by name, registration or CPF' },
+  leavers: { pt: 'Desligados', en: 'Deactivated' },
   'column.registration': { pt: 'Matrícula', en: 'Registration' },
   'column.hiredOn': { pt: 'Admissão', en: 'Hired' },
   notStarted: { pt: 'Ainda não começou', en: 'Not started' },

@@ -3,7 +3,7 @@ import { defineTexts } from '../texts';
 export const personPageTexts = defineTexts('person-page', {
   edit: { pt: 'Editar', en: 'Edit' },
   today: { pt: 'Situação atual', en: 'At present' },
-  registration: { pt: 'Matrícula {{number}}', en: 'Registration {{number}}' },
+  registration: { pt: 'Matrícula\u00a0{{number}}', en: 'Registration {{number}}' },
   hired: { pt: 'Admissão', en: 'Hired' },
   tracked: { pt: 'Início do controle', en: 'Tracking starts' },
   'tracked.byPunch': {

@@ -113,7 +113,7 @@ export const payrollTexts = defineTexts('payroll', {
   },
   'codes.company': { pt: 'Empresa e colaboradores', en: 'Company and employees' },
   companyCode: { pt: 'Código da empresa na folha', en: 'Company’s payroll code' },
-  employeeCodes: { pt: 'Códigos dos colaboradores', en: 'Employee codes' },
+  employeeCodes: { pt: 'Código por pessoa', en: 'Employee codes' },
   employeeCodesHint: {
     pt: 'Cada pessoa vai para a folha com a sua matrícula, a menos que você defina outro código.',
     en: 'Each person goes to payroll under their registration, unless you set another code.',

@@ -13,7 +13,7 @@ export const terminalTexts = defineTexts('terminals', {
   'state.silent': { pt: 'Sem contato', en: 'Not heard from' },
   'column.lastSeen': { pt: 'Último contato', en: 'Last seen' },
   'column.queue': { pt: 'Marcações na fila', en: 'Queued punches' },
-  lastSeen: { pt: 'Último contato em {{when}}', en: 'Last seen {{when}}' },
+  lastSeen: { pt: 'Contato em {{when}}', en: 'Last seen {{when}}' },
   queued_zero: { pt: 'Nada na fila', en: 'Nothing queued' },
   queued_one: { pt: '{{count}} marcação na fila', en: '{{count}} punch queued' },
   queued_other: { pt: '{{count}} marcações na fila', en: '{{count}} punches queued' },

@@ -56,7 +56,13 @@ export function EmployeeList() {
       <RecordList
         records={{ ...records, narrowed }}
         icon={screenIcons.Employees}
-        texts={{ intro: t('intro'), add: t('add'), empty: t('empty'), search: t('search') }}
+        texts={{
+          intro: t('intro'),
+          add: t('add'),
+          empty: t('empty'),
+          search: t('search'),
+          inactive: t('leavers'),
+        }}
         onAdd={selecting || !mayEdit ? undefined : () => screens.navigate('EmployeeEditor')}
         actions={
           mayEdit && (

@@ -15,7 +15,7 @@ import { OptionCards } from '../../choices/OptionCards';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { DateField, RecordField } from '../../forms/fields';
-import { ActionBar } from '../../layouts/ActionBar';
+import { ActionBar, MainAction } from '../../layouts/ActionBar';
 import { FormSection } from '../../layouts/FormSection';
 import { Grid } from '../../layouts/Grid';
 import { Page } from '../../layouts/Page';
@@ -100,7 +100,9 @@ function DownloadBar({ form, download, progressId }: Order) {
           <Button mode="outlined" label={common('cancel')} onPress={download.cancel} />
         </Row>
       ) : (
-        <Button icon={downloadIcon} label={t('download')} onPress={form.submit} />
+        <Row>
+          <MainAction icon={downloadIcon} label={t('download')} onPress={form.submit} />
+        </Row>
       )}
     </ActionBar>
   );

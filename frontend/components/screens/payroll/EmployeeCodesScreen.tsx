@@ -9,6 +9,7 @@ import { useApiMutation } from '../../../hooks/api/useApi';
 import { useOpened } from '../../../hooks/api/useOpened';
 import { useRecordSearch } from '../../../hooks/api/useRecordSearch';
 import { useTexts } from '../../../hooks/useTexts';
+import { employeeTexts } from '../../../locales/employees/employees';
 import { payrollTexts } from '../../../locales/payroll/payroll';
 import { Avatar } from '../../common/Avatar';
 import { Tag } from '../../common/Tag';
@@ -65,6 +66,7 @@ export function EmployeeCodesScreen() {
           add: '',
           empty: t('noEmployees'),
           search: t('searchEmployees'),
+          inactive: useTexts(employeeTexts)('leavers'),
         }}
         renderItem={(employee) => {
           const { name, registration, code } = employee;

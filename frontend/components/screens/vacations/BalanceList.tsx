@@ -4,6 +4,7 @@ import {
   putVacationOpening,
   type PersonsBalance,
 } from '@prumo/core/contracts/vacations/balances';
+import { NO_FIGURE } from '@prumo/core/rules/reports/figures';
 import { nextDaysOn, vacationAlerts } from '@prumo/core/rules/vacations/balance';
 import { useState } from 'react';
 import { screenIcons } from '../../../constants/screen-icons';
@@ -13,6 +14,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
+import { commonTexts } from '../../../locales/common';
 import { vacationBalanceTexts } from '../../../locales/vacations/balances';
 import { vacationTexts } from '../../../locales/vacations/vacations';
 import { FilterChip } from '../../choices/FilterChip';
@@ -26,9 +28,15 @@ import { PageHead } from '../../layouts/Page';
 import { PageMessage } from '../../layouts/States';
 import { PagedList } from '../../lists/PagedList';
 import { RecordCard } from '../../lists/RecordCard';
+import type { Column } from '../../lists/table';
 import { OpeningDialog } from '../../vacations/OpeningDialog';
 
 const alertTones = { overdue: 'danger', due_soon: 'warning', no_opening: 'neutral' } as const;
+
+function AlertTag({ alert }: Pick<PersonsBalance, 'alert'>) {
+  const t = useTexts(vacationBalanceTexts);
+  return alert && <Tag tone={alertTones[alert]} label={t(`alert.${alert}`)} />;
+}
 
 function BalanceCard({ balance, onPress }: { balance: PersonsBalance; onPress: () => void }) {
   const t = useTexts(vacationBalanceTexts);
@@ -42,7 +50,7 @@ function BalanceCard({ balance, onPress }: { balance: PersonsBalance; onPress: (
       stripe={alert ? alertTones[alert] : 'success'}
       onPress={onPress}
     >
-      {alert && <Tag tone={alertTones[alert]} label={t(`alert.${alert}`)} />}
+      <AlertTag alert={alert} />
       {alert !== 'no_opening' && (
         <Fact icon={screenIcons.Vacations} text={t('daysLeftOf', { count: daysLeft })} />
       )}
@@ -54,6 +62,25 @@ function BalanceCard({ balance, onPress }: { balance: PersonsBalance; onPress: (
       ) : null}
     </RecordCard>
   );
+}
+
+function useColumns(): Column<PersonsBalance>[] {
+  const t = useTexts(vacationBalanceTexts);
+  const common = useTexts(commonTexts);
+  const format = useFormat();
+  const dateText = (date: string | null | undefined) => (date ? format.date(date) : NO_FIGURE);
+  return [
+    { title: common('employee'), width: 220, cell: ({ employeeName }) => employeeName },
+    { title: common('status'), width: 150, cell: ({ alert }) => <AlertTag alert={alert} /> },
+    { title: t('deadline'), width: 110, cell: ({ deadline }) => dateText(deadline) },
+    { title: t('nextYear'), width: 110, cell: (balance) => dateText(nextDaysOn(balance)) },
+    {
+      title: t('daysLeft'),
+      width: 90,
+      numeric: true,
+      cell: ({ alert, daysLeft }) => (alert === 'no_opening' ? NO_FIGURE : format.number(daysLeft)),
+    },
+  ];
 }
 
 export function BalanceList() {
@@ -76,6 +103,7 @@ export function BalanceList() {
         list={list}
         keyOf={({ employeeId }) => employeeId}
         renderItem={(balance) => <BalanceCard balance={balance} onPress={() => open(balance)} />}
+        table={{ columns: useColumns(), onOpen: open }}
         header={
           <>
             <PageHead intro={t('intro')} />

@@ -6,6 +6,7 @@ import type { Employee } from '@prumo/core/contracts/employees/employees';
 import type { ChangeLine } from '@prumo/core/contracts/timelines/timelines';
 import { vacationEndpoints, type Vacation } from '@prumo/core/contracts/vacations/vacations';
 import { rangeText } from '@prumo/core/time/calendar';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { screenIcons } from '../../../../constants/screen-icons';
 import type { EmployeeStory } from '../../../../hooks/employees/useEmployeeStory';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -28,9 +29,10 @@ interface Props {
   story: EmployeeStory;
 }
 
-/** A company that uses no agreements or regimes is not told of them. */
+/** A company that uses no agreements, regimes or sites is not told of them. */
 const goesWithoutSaying = ({ field, to }: ChangeLine) =>
   (field === 'agreementName' && to === null) ||
+  (field === 'siteNames' && isEqual(to, [])) ||
   (field === 'regime' && to === 'standard') ||
   (field === 'startingWeek' && to === 1);
 

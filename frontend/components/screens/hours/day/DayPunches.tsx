@@ -83,7 +83,7 @@ function PunchLine(props: LineProps) {
   return (
     <Row gap={12}>
       <Avatar {...look} size={40} />
-      <Stack fill gap={0}>
+      <Stack fill gap={2}>
         <Row wrap style={{ rowGap: 0 }}>
           <Text variant="titleMedium" style={!direction && { textDecorationLine: 'line-through' }}>
             {format.time(at)}

@@ -8,13 +8,13 @@ import { useCurrentDate } from '../../../../hooks/time/useCurrentDate';
 import { useMember } from '../../../../hooks/useMember';
 import { useTexts } from '../../../../hooks/useTexts';
 import { planRequestTexts } from '../../../../locales/rosters/requests';
-import { Button } from '../../../common/Button';
 import { Callout } from '../../../common/Callout';
 import { Heading } from '../../../common/Text';
 import { NotAnEmployee } from '../../../hours/NotAnEmployee';
-import { ActionBar } from '../../../layouts/ActionBar';
+import { ActionBar, MainAction } from '../../../layouts/ActionBar';
 import { Grid } from '../../../layouts/Grid';
 import { Page } from '../../../layouts/Page';
+import { Row } from '../../../layouts/Stack';
 import { Loaded } from '../../../layouts/States';
 import { AskDialog } from './AskDialog';
 import { OwnRequestCard } from './OwnRequestCard';
@@ -49,7 +49,9 @@ function Schedule({ schedule, isOld }: { schedule: OwnSchedule; isOld: boolean }
         ))}
       </Page>
       <ActionBar>
-        <Button icon={swap} label={t('ask')} onPress={() => setAsking(true)} />
+        <Row>
+          <MainAction icon={swap} label={t('ask')} onPress={() => setAsking(true)} />
+        </Row>
       </ActionBar>
       {asking && <AskDialog schedule={schedule} onClose={() => setAsking(false)} />}
     </>
