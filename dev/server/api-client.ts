@@ -14,6 +14,9 @@ type Credentials = CallInput<typeof login>['body'];
 
 /** One caller of a running server, for the sample company, the tests and the benchmarks. */
 export class ApiClient {
+  /** Of refusals, and of the reasons that the server writes on the caller's behalf. */
+  language = 'en';
+
   constructor(
     readonly origin: string,
     public tokens?: Tokens,
@@ -28,7 +31,7 @@ export class ApiClient {
       method,
       body: isJson ? JSON.stringify(body) : body,
       headers: {
-        'accept-language': 'en',
+        'accept-language': this.language,
         ...(isJson && { 'content-type': 'application/json' }),
         ...(this.tokens && { authorization: `Bearer ${this.tokens.accessToken}` }),
         ...headers,

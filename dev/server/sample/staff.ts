@@ -71,6 +71,7 @@ export async function hireStaff(context: Context, origin: string, firstDay: Loca
     const client = login
       ? await enrolEmployee(context, origin, employee, SAMPLE_PASSWORD)
       : terminal.client;
+    client.language = 'pt';
     if (login) await client.call(updateProfile, { body: { language: 'pt' } });
     for (const managed of manages) {
       const params = { id: await records.team(managed) };
