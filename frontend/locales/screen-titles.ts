@@ -40,7 +40,6 @@ export const screenTitles = defineTexts('screen-titles', {
   Monitor: { pt: 'Mapa da equipe', en: 'Team monitor' },
   Events: { pt: 'Ocorrências e fotos', en: 'Events and photos' },
   Closing: { pt: 'Fechamento', en: 'Period closing' },
-  Period: { pt: 'Fechamento da equipe', en: 'Team closing' },
   BankSettlement: { pt: 'Acerto do banco', en: 'Bank settlement' },
   Breaches: { pt: 'Infrações', en: 'Breaches' },
   Reports: { pt: 'Relatórios', en: 'Reports' },

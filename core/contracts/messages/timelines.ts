@@ -8,7 +8,7 @@ export const timelineMessages = {
   },
   already_scheduled: {
     status: 409,
-    pt: 'Esta mudança já está marcada para {date:date}. Para adiá-la, use “Mudar a data” na linha do tempo.',
+    pt: 'Esta mudança já está agendada para {date:date}. Para adiá-la, use “Mudar a data” na linha do tempo.',
     en: 'This change is already set for {date:date}. To put it off, use “Change the date” on the timeline.',
   },
   date_without_change: {

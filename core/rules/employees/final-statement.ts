@@ -17,7 +17,7 @@ const pt = {
   bank: 'Banco de horas',
   balance: 'Saldo final',
   payable: 'Crédito a pagar a',
-  debt: 'Horas devidas',
+  debt: 'Saldo devedor',
   provisional: 'O último dia ainda não terminou: os valores podem mudar.',
   incomplete: 'Dias com marcação faltando, fora do saldo',
   pending: 'Solicitações ainda sem resposta',

@@ -21,8 +21,8 @@ const LABEL_RISE = 6;
 /** A raised label any higher than this would lose its top in Paper's field. */
 const HIGHEST_LABEL = 22;
 
-/** In a browser, Paper's own line is so low that it cuts the accent off a capital. */
-const wholeLine = { lineHeight: HIGHEST_LABEL };
+/** Set a little low, since Paper cuts the accent off a capital in a raised label. */
+const lowered = { position: 'relative', top: 2, lineHeight: HIGHEST_LABEL } as const;
 
 /**
  * Paper's outlined field. Paper shortens a label that does not fit on one line inside it, so such a
@@ -66,7 +66,7 @@ export function OutlinedField({ label, hasIcon, contentStyle, ...props }: Props)
         dense={!fits}
         label={
           fits ? (
-            <NativeText {...labelMark('resting')} aria-hidden style={wholeLine}>
+            <NativeText {...labelMark('resting')} aria-hidden style={lowered}>
               {label}
             </NativeText>
           ) : undefined

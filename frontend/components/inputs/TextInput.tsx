@@ -103,7 +103,8 @@ export function TextInput({
         keyboardAppearance={dark ? 'dark' : 'light'}
         hasIcon={Boolean(action)}
         right={unit ? <PaperInput.Affix text={unit} /> : button}
-        contentStyle={native.multiline && { minHeight: 112 }}
+        // The margin keeps text that has scrolled clear of the label.
+        contentStyle={native.multiline && { minHeight: 102, marginTop: 10, paddingTop: 4 }}
       />
     </InputFrame>
   );

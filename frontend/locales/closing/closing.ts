@@ -114,8 +114,8 @@ export const closingTexts = defineTexts('closing', {
     en: 'They are recorded, but not in the closed hours. To count them, reopen the period and accept any from a phone with clock drift.',
   },
   'about.unsigned': {
-    pt: 'Cada pessoa assina no próprio espelho, no terminal ou em papel. Abra-a para anexar a via assinada.',
-    en: 'Each person signs on their own mirror, at a terminal or on paper. Open them to attach a signed copy.',
+    pt: 'Cada pessoa assina no próprio espelho, no terminal ou em papel. Para anexar a via assinada, abra o espelho dela.',
+    en: 'Each person signs on their own mirror, at a terminal or on paper. Open their mirror to attach a signed copy.',
   },
   'about.closable': {
     pt: 'Já saíram da empresa ou ficaram em aberto. Abra o espelho para conferir e fechar.',

@@ -50,7 +50,7 @@ export const mirrorTexts = defineTexts('mirror', {
     pt: 'Um mês anterior mudou depois deste fechamento. A diferença, de {{change}}, entra em um mês seguinte.',
     en: 'An earlier month changed after this one was closed. The difference, {{change}}, enters a later month.',
   },
-  bankDays: { pt: 'Dias do mês', en: 'This month’s days' },
+  bankDays: { pt: 'Movimento dos dias', en: 'From the days' },
   bankPosted: { pt: 'Ajustes e pagamentos', en: 'Adjustments and payouts' },
   bankClosing: { pt: 'Saldo final', en: 'Closing balance' },
   openBank: { pt: 'Ver o extrato', en: 'See the statement' },

@@ -68,7 +68,7 @@ export const homeTexts = defineTexts('home', {
     en: 'See why, and request a correction.',
   },
   forgot: {
-    pt: 'Faltou a marcação das {{time}} em {{date}}',
+    pt: 'Faltou marcar {{time}} em {{date}}',
     en: 'You forgot {{time}} on {{date}}',
   },
   forgotHint: {

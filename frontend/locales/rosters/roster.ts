@@ -49,7 +49,7 @@ export const rosterTexts = defineTexts('roster', {
     pt: 'Toque nos dias para pintá-los. O que você pinta fica fixado, e não muda ao gerar a escala.',
     en: 'Tap days to paint them. What you paint is pinned, and generating leaves it alone.',
   },
-  useBrush: { pt: 'Pintar com este', en: 'Paint with this' },
+  useBrush: { pt: 'Usar este horário', en: 'Paint with this' },
   onCallStart: { pt: 'Início', en: 'From' },
   onCallEnd: { pt: 'Fim', en: 'Until' },
   onCallHint: {
@@ -131,7 +131,7 @@ export const rosterTexts = defineTexts('roster', {
     en: 'The month’s Sundays need {{want}} shifts, and everyone’s Sundays off leave only {{have}}.',
   },
   'cause.first_week': {
-    pt: 'Esses dias pedem {{want}} turnos, e o que já está previsto nessa semana, no mês anterior, deixa {{have}}. Dê folgas lá para liberar gente.',
+    pt: 'Esses dias pedem {{want}} turnos, e o que já está previsto nessa semana, no mês anterior, deixa {{have}}. Antecipe folgas para aquele mês.',
     en: 'These days need {{want}} shifts, and that week’s days in the month before leave {{have}}. Give days off there to free people.',
   },
   'cause.week': {

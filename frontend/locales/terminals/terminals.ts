@@ -77,7 +77,7 @@ export const terminalTexts = defineTexts('terminals', {
   },
 
   enrolIntro: {
-    pt: 'Este aparelho vira um relógio de ponto para toda a empresa. O administrador gera a credencial em Terminais.',
+    pt: 'Este aparelho vira um terminal de ponto para toda a empresa. O administrador gera a credencial em Terminais.',
     en: 'This device becomes a time clock for the whole company. An admin issues the credential in Terminals.',
   },
   enrol: { pt: 'Ativar', en: 'Enrol' },

@@ -5,7 +5,7 @@ export const timelineTexts = defineTexts('timelines', {
   today: { pt: 'Hoje, {{date}}', en: 'Today, {{date}}' },
   earlier: { pt: 'Ver anteriores ({{count}})', en: 'Show earlier ({{count}})' },
   change: { pt: 'Mudança', en: 'Change' },
-  scheduled: { pt: 'Mudança marcada', en: 'Scheduled change' },
+  scheduled: { pt: 'Mudança agendada', en: 'Scheduled change' },
   onwards: { pt: 'A partir de {{date}}', en: 'From {{date}}' },
   by: { pt: 'por {{name}}', en: 'by {{name}}' },
   alreadySo: { pt: '{{value}} (já é assim nessa data)', en: '{{value}} (already so on that date)' },

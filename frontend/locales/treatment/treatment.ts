@@ -120,8 +120,8 @@ export const treatmentTexts = defineTexts('treatment', {
   confirm: { pt: 'Confirmar', en: 'Confirm' },
   times: { pt: 'Horários', en: 'Times' },
   timesHint: { pt: 'Um ou mais, como 1705 ou 12, 13', en: 'One or more, such as 1705 or 12, 13' },
-  start: { pt: 'Das', en: 'From' },
-  end: { pt: 'Até', en: 'Until' },
+  start: { pt: 'Início', en: 'From' },
+  end: { pt: 'Fim', en: 'Until' },
   addsExit_one: {
     pt: 'Incluir a saída às {{time}} no dia incompleto',
     en: 'Add an exit at {{time}} to the incomplete day',
@@ -162,7 +162,7 @@ export const treatmentTexts = defineTexts('treatment', {
   },
   'usualText.bank': { pt: 'Compensado com o banco de horas.', en: 'Set against the time bank.' },
   'usualText.ask': {
-    pt: 'Pode explicar o que aconteceu neste dia?',
-    en: 'Could you explain what happened on this day?',
+    pt: 'O que aconteceu neste dia?',
+    en: 'What happened on this day?',
   },
 });

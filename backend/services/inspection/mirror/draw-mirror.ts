@@ -114,7 +114,7 @@ function drawSummary(pdf: Pdf, sheet: MirrorSheet) {
 function drawRewrites(pdf: Pdf, lines: string[]) {
   if (lines.length === 0) return;
   turnPageFor(pdf, 24);
-  drawText(pdf, 'Horários alterados depois do dia', ACROSS, pdf.y, bold(7.5));
+  drawText(pdf, 'Jornadas alteradas retroativamente', ACROSS, pdf.y, bold(7.5));
   drawText(pdf, lines.join('\n'), ACROSS, pdf.y, regular(7));
   pdf.y += 4;
 }

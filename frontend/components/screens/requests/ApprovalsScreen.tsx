@@ -1,6 +1,7 @@
 import accountSwitch from '@iconify-icons/mdi/account-switch-outline';
 import checkAll from '@iconify-icons/mdi/check-all';
 import close from '@iconify-icons/mdi/close';
+import messagePlus from '@iconify-icons/mdi/message-plus-outline';
 import tag from '@iconify-icons/mdi/tag-outline';
 import { listReviewQueue, MOST_REVIEWS_AT_ONCE } from '@prumo/core/contracts/requests/requests';
 import { listPlanRequestQueue } from '@prumo/core/contracts/rosters/requests';
@@ -11,6 +12,7 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useApiList } from '../../../hooks/api/useApi';
 import { usePendingReviews } from '../../../hooks/requests/usePendingReviews';
 import { useReview } from '../../../hooks/requests/useReview';
+import { useLayout } from '../../../hooks/useLayout';
 import { useMember } from '../../../hooks/useMember';
 import { useParams, useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
@@ -20,12 +22,11 @@ import { FilterChip } from '../../choices/FilterChip';
 import { FilterRow } from '../../choices/FilterRow';
 import { RecordSelect } from '../../choices/RecordSelect';
 import { TeamFilter } from '../../choices/TeamFilter';
-import { IconButton } from '../../common/Button';
+import { Button, IconButton } from '../../common/Button';
 import { ActionBar } from '../../layouts/ActionBar';
 import { PageHead } from '../../layouts/Page';
 import { Row } from '../../layouts/Stack';
 import { Loaded, PageMessage } from '../../layouts/States';
-import { AddButton } from '../../lists/AddButton';
 import { PagedList } from '../../lists/PagedList';
 import { PageLink, SmallFirmLink } from '../../navigation/PageLink';
 import { ApprovalCard } from '../../requests/ApprovalCard';
@@ -54,6 +55,21 @@ function CaughtUp({ vacations, plans }: Props) {
   );
 }
 
+/** Not a floating button, which would cover a card's Approve. */
+function FileForSomeone() {
+  const screens = useScreens();
+  const button = {
+    icon: messagePlus,
+    label: useTexts(approvalTexts)('fileForSomeone'),
+    onPress: () => screens.navigate('NewRequest', { employeeId: '' }),
+  };
+  return useLayout().wide ? (
+    <Button mode="tonal" {...button} />
+  ) : (
+    <IconButton tone="primary" {...button} />
+  );
+}
+
 function QueueHead({ vacations, plans, children }: Props & { children: ReactNode }) {
   const t = useTexts(approvalTexts);
   const common = useTexts(commonTexts);
@@ -70,6 +86,7 @@ function QueueHead({ vacations, plans, children }: Props & { children: ReactNode
             {can('setup:write') && <PageLink to="Reasons" icon={tag} label={t('reasons')} />}
             <SmallFirmLink to="Vacations" />
             <PageLink to="Deputies" icon={accountSwitch} />
+            <FileForSomeone />
           </>
         }
       />
@@ -93,7 +110,6 @@ function QueueHead({ vacations, plans, children }: Props & { children: ReactNode
 
 export function ApprovalsScreen() {
   const t = useTexts(approvalTexts);
-  const screens = useScreens();
   const { teamId, employeeId } = useParams<'Approvals'>();
   const query = { teamId, employeeId };
   const live = { refetchInterval: useIsFocused() ? MINUTE_MS : undefined };
@@ -140,12 +156,7 @@ export function ApprovalsScreen() {
         }
         empty={<CaughtUp vacations={vacations} plans={plans} />}
       />
-      {selected.length === 0 ? (
-        <AddButton
-          label={t('fileForSomeone')}
-          onPress={() => screens.navigate('NewRequest', { employeeId: '' })}
-        />
-      ) : (
+      {selected.length > 0 && (
         <ActionBar>
           <Row wrap justify="space-between">
             <IconButton icon={close} label={t('clearSelection')} onPress={() => setTicked([])} />

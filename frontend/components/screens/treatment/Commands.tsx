@@ -5,6 +5,7 @@ import { commands, type TreatmentActions } from '../../../hooks/treatment/useTre
 import { useTexts } from '../../../hooks/useTexts';
 import { treatmentTexts } from '../../../locales/treatment/treatment';
 import { chosenDays, isToTreat } from '../../../services/treatment/sheet';
+import { FilterRow } from '../../choices/FilterRow';
 import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';
 import { Row, Stack } from '../../layouts/Stack';
@@ -24,7 +25,7 @@ export function Commands({ actions, atDesk }: Props) {
   if (!atDesk && count === 0) return null;
   return (
     <Stack gap={4}>
-      <Row wrap gap={4}>
+      <FilterRow>
         {commands.map((command) => {
           const label = t(`command.${command}`);
           const hasKey = atDesk && isAmong(letteredCommands, command);
@@ -46,7 +47,7 @@ export function Commands({ actions, atDesk }: Props) {
             style={{ marginLeft: 'auto' }}
           />
         )}
-      </Row>
+      </FilterRow>
       <Row wrap gap={12}>
         {count > 0 && (
           <Text bold variant="bodySmall" tone="primary">

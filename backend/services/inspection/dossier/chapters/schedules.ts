@@ -93,7 +93,7 @@ const datedPlans = (dossier: Dossier): List => ({
 });
 
 const rewrites = (dossier: Dossier): List => ({
-  title: 'Horários alterados depois do dia',
+  title: 'Jornadas alteradas retroativamente',
   columns: [
     ['Dias', 1],
     ['Era', 1],

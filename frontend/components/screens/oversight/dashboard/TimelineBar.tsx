@@ -88,9 +88,11 @@ export function TimelineBar({ member, axis }: { member: MemberPresence; axis: Ax
   const inWords = LAYERS.filter((layer) => member[layer].length > 0).map(
     (layer) => `${t(layer)}: ${edgesOf(member[layer]).map(time).join(' ')}`,
   );
+  if (inWords.length === 0) return null;
   return (
     <View
-      {...(inWords.length > 0 && { role: 'img', 'aria-label': inWords.join('. ') })}
+      role="img"
+      aria-label={inWords.join('. ')}
       style={{ height: 26, justifyContent: 'center' }}
     >
       {LAYERS.flatMap((layer) =>
