@@ -28,8 +28,10 @@ function statusOf(periods: Period[], isOver: boolean): BranchClosing['status'] {
 
 async function closingOf(context: Context, actor: Actor, month: Month): Promise<BranchClosing> {
   const { db, scope } = await settleScope(context, actor, { month });
-  const periods = await findAllPeriods(db, actor, month);
-  const counts = await countExceptions(db, actor, scope);
+  const [periods, counts] = await Promise.all([
+    findAllPeriods(db, actor, month),
+    countExceptions(db, actor, scope),
+  ]);
   const peopleWho = (are: keyof NonNullable<Period['people']>) =>
     sumBy(periods, ({ people }) => people?.[are] ?? 0);
   return {

@@ -1,7 +1,4 @@
-import type { RefusalCause } from '@prumo/core/contracts/clocks/import';
-import { workdayAt } from '@prumo/core/rules/hours/plan/workdays';
-import { datesReachedBy } from '@prumo/core/rules/hours/plan/workday-reach';
-import type { Instant, LocalDate } from '@prumo/core/time/units';
+import type { LocalDate } from '@prumo/core/time/units';
 import { and, desc, eq } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import type { Queryable } from '../../../data/database';
@@ -10,7 +7,6 @@ import { startedOn } from '../../../data/punch-status';
 import { clockLinks } from '../../../models/clocks';
 import { employees } from '../../../models/employees';
 import type { Actor } from '../../actor';
-import { loadTimesheets } from '../../hours/timesheets';
 
 /** The latest employment comes first. */
 const selectEmployments = (db: Queryable, { companyId, zone }: Actor) => {
@@ -49,25 +45,11 @@ export async function loadDirectory(db: Queryable, actor: Actor) {
   const cpfs = new Map(links.map(({ workerId, cpf }) => [workerId, cpf]));
   for (const person of people) for (const id of idsOf(person)) cpfs.set(id, person.cpf);
   const employments = groupBy(people, ({ cpf }) => cpf);
-  const lastDays = people.flatMap(({ id, terminatedOn: to }) =>
-    to ? { employeeId: id, from: to, to } : [],
-  );
-  const leavers = await loadTimesheets(db, actor, lastDays);
 
   return {
     find(workerId: string, date: LocalDate): Employment | undefined {
       const own = employments[cpfs.get(workerId) ?? cpfs.get(workerId.slice(0, -1)) ?? ''];
       return own?.find(({ joinedOn }) => joinedOn <= date) ?? own?.at(-1);
-    },
-
-    whyNotEmployed(person: Employment, date: LocalDate, at: Instant): RefusalCause | undefined {
-      const { id, joinedOn, terminatedOn: to } = person;
-      if (date < joinedOn) return 'before_hiring';
-      const timesheet = leavers.get(id);
-      if (!to || !timesheet || date <= to) return undefined;
-      const endsLastNight =
-        date <= datesReachedBy({ from: to, to }).to && workdayAt(timesheet, at) <= to;
-      return endsLastNight ? undefined : 'after_leaving';
     },
   };
 }

@@ -12,6 +12,7 @@ import type { Section } from '../afd/outline';
 import type { NumberedLine } from '../afd/read-lines';
 import { hasWrongChecksum, paddedSerial, parseRecord } from '../afd/records';
 import type { Directory, Employment } from './directory';
+import { loadWhyNotEmployed } from './not-employed';
 import type { Tally } from './tally';
 
 /** What every step of one import works from. */
@@ -78,15 +79,16 @@ export function readPunches(importing: ClockImport, lines: NumberedLine[]) {
 
 /** Those that are new, and by someone whom the company employed at the time. */
 export async function keepNewPunches(importing: ClockImport, punches: ReadPunch[]) {
-  const { tx, actor, directory, tally } = importing;
+  const { tx, actor, tally } = importing;
   const stored = await findKnownPunches(tx, actor.companyId, punches);
+  const whyNotEmployed = await loadWhyNotEmployed(tx, actor, punches);
   const [minutes, numbers] = [new Set<string>(), new Set<string>()];
   const kept: (ReadPunch & ClockPunch)[] = [];
 
   for (const [place, punch] of punches.entries()) {
-    const { person, date, at } = punch;
+    const { person, at } = punch;
     const [minute, number] = [`${person?.id} ${at}`, `${punch.clockSerial} ${punch.clockNsr}`];
-    const notEmployed = person && directory.whyNotEmployed(person, date, at);
+    const notEmployed = whyNotEmployed(punch);
     if (stored.get(place)?.isRepeat || minutes.has(minute)) tally.counts.repeated += 1;
     else if (!person) tally.leaveUnmatched(punch);
     else if (notEmployed) tally.refuse(notEmployed, punch);
