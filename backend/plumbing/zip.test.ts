@@ -1,7 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout as pause } from 'node:timers/promises';
+import { queryObjects } from 'node:v8';
 import { expect, test } from 'vitest';
 import { zipOf } from './zip';
 
@@ -32,4 +34,15 @@ test('the work waits for a slow reader, and stops when the reader leaves', async
   expect(made).toBeLessThan(5);
   zip.destroy();
   await expect.poll(() => stopped).toBe(true);
+});
+
+test('a file that has been read is not kept until the zip ends', async () => {
+  const before = queryObjects(Readable);
+  let keptStreams;
+  function* files() {
+    for (let count = 0; count < 100; count++) yield { name: `${count}`, content: randomBytes(9) };
+    keptStreams = queryObjects(Readable) - before;
+  }
+  await buffer(zipOf(files(), madeAt));
+  expect(keptStreams).toBeLessThan(50);
 });

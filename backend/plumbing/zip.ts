@@ -21,9 +21,11 @@ export function zipOf(files: AsyncIterable<ZipEntry>, mtime: Date): Readable {
   output.once('close', () => reading.abort());
 
   async function addAll() {
+    // yazl keeps whatever it is given until the zip ends, so it is given only a way to the current file.
+    let entry: Readable;
     for await (const { name, content, compress = true } of files) {
-      const entry = Readable.from(content, { objectMode: false, signal: reading.signal });
-      zip.addReadStream(entry, name, { mtime, compress });
+      entry = Readable.from(content, { objectMode: false, signal: reading.signal });
+      zip.addReadStreamLazy(name, { mtime, compress }, (take) => take(null, entry));
       await finished(entry);
     }
     zip.end();

@@ -28,15 +28,17 @@ const isTeamsMember = (month: Month) =>
   sql`${periodMembers.periodId} = ${periodIdIn(teams.id, month)}`;
 
 function peopleCounts(actor: Actor, month: Month, range: DateRange) {
-  const open = sql`select count(*) from ${teamsPeople(range)}
-    and ${periods.id} is null and not ${isClosedFor(employees.id, range.to)}`;
-  return subquery<NonNullable<Period['people']>>`select json_build_object(
-      'total', count(*) + (${open}), 'closed', count(*),
-      'closable', (${open} and ${hasFinished(actor, range)}), 'signed', count(${signatures.id}),
-      'objected', count(${signatures.objection}), 'unsigned', count(*) filter (where ${isAwaited(actor)}))
+  const open = sql`select count(*) as total, count(*) filter (where ${hasFinished(actor, range)}) as closable
+    from ${teamsPeople(range)} and ${periods.id} is null and not ${isClosedFor(employees.id, range.to)}`;
+  const closed = sql`select count(*) as total, count(${signatures.id}) as signed,
+      count(${signatures.objection}) as objected, count(*) filter (where ${isAwaited(actor)}) as unsigned
     from ${periodMembers} join ${employees} on ${employees.id} = ${periodMembers.employeeId}
     left join ${signatures} on ${isMembersSignature}
     where ${isTeamsMember(month)}`;
+  return subquery<NonNullable<Period['people']>>`select json_build_object(
+      'total', closed.total + open.total, 'closed', closed.total, 'closable', closable,
+      'signed', signed, 'objected', objected, 'unsigned', unsigned)
+    from (${open}) open, (${closed}) closed`;
 }
 
 async function pageOfTeams(
