@@ -24,7 +24,7 @@ import { loadPay } from './pay';
 import { readPayrollSettings } from './settings';
 
 /** Everyone's totals per pay item, for the preview and the file alike. */
-export async function sumPayItems(actor: Actor, coverage: Coverage, settings: PayrollSettings) {
+async function sumPayItems(actor: Actor, coverage: Coverage, settings: PayrollSettings) {
   const { db } = coverage;
   const [isOpen, identities, payOf, company] = await Promise.all([
     isProvisional(db, coverage),

@@ -64,7 +64,7 @@ export const dateOfPunch = (db: Settled, { zone }: CompanyNow) =>
   sql`coalesce(${settledDateOfPunch(db)}, (${punches.at} at time zone ${zone})::date)`;
 
 /** For a row of `punches`: it stands and has the problem, and nobody has checked its day. */
-export const punchHas = (db: Settled, company: CompanyNow, problem: PunchProblem) =>
+const punchHas = (db: Settled, company: CompanyNow, problem: PunchProblem) =>
   sql`(${punchConditions[problem]} and not ${isAnnulled}
     and not ${isChecked(db, problem, punches.employeeId, dateOfPunch(db, company))})`;
 

@@ -30,7 +30,7 @@ function balanceOf(record: PersonsRecord, date: LocalDate): PersonsBalance {
 }
 
 /** By name, in the same few statements however many people there are. */
-export const loadVacationBalances = async (
+const loadVacationBalances = async (
   db: Queryable,
   company: CompanyNow,
   ids: string[],
