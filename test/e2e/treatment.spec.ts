@@ -95,6 +95,7 @@ test('a clerk slips, undoes it through a lost reply, excuses a power cut and pag
   await expect(field(page, 'Explanation')).toHaveValue('The power was cut at three.');
   await button(page, 'Cancel').click();
 
+  await button(page.getByRole('navigation'), 'Management').click();
   await button(page.getByRole('navigation'), 'Team mirrors').click();
   await expect(page.getByRole('heading', { name: 'Ana' })).toBeVisible();
   await expect(button(page, 'Previous person')).toBeDisabled();
