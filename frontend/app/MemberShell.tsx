@@ -106,13 +106,18 @@ function Menu({ state, navigation }: DrawerContentComponentProps) {
   );
 }
 
+/** By itself, so that its answers do not draw the navigators again. */
+function FreshProfile() {
+  useFreshProfile();
+  return null;
+}
+
 export function MemberShell() {
   const t = useTexts(navigationTexts);
   const { colors } = useAppTheme();
   const { wide } = useLayout();
   // A phone on its side has its notch, or its buttons, beside the page.
   const { left: paddingLeft, right: paddingRight } = useSafeAreaInsets();
-  useFreshProfile();
   return (
     <View style={{ flex: 1, paddingLeft, paddingRight, backgroundColor: colors.brand }}>
       <Drawer.Navigator
@@ -134,6 +139,7 @@ export function MemberShell() {
         <Drawer.Screen name="Pages" component={Pages} />
       </Drawer.Navigator>
       <SignOutQuestion />
+      <FreshProfile />
     </View>
   );
 }

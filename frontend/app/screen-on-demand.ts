@@ -1,10 +1,3 @@
 import { onDemand } from '../components/layouts/onDemand';
 
-const loadScreens = () => import('../components/screens/on-demand');
-
-type Screens = Awaited<ReturnType<typeof loadScreens>>;
-
-export const screenOnDemand = <Name extends keyof Screens>(
-  name: Name,
-  options?: Parameters<typeof onDemand>[2],
-) => onDemand(loadScreens, name, options);
+export const screenOnDemand = onDemand('screens', () => import('../components/screens/on-demand'));

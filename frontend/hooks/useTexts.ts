@@ -1,8 +1,5 @@
-import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
-import { optionsOf, type Texts, type Translate } from '../locales/texts';
+import type { Texts, Translate } from '../locales/texts';
+import { useLanguage } from '../stores/preferences';
 
-export function useTexts<Key extends string>({ namespace }: Texts<Key>): Translate<Key> {
-  const { t } = useTranslation(namespace);
-  return useCallback((key: string, values) => t(key, optionsOf(values)), [t]);
-}
+export const useTexts = <Key extends string>(texts: Texts<Key>): Translate<Key> =>
+  texts.in[useLanguage()];

@@ -1,10 +1,10 @@
 import { languages, type Language } from '@prumo/core/contracts/language';
+import { recordOf } from '@prumo/core/record-of';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: 'pt',
   fallbackLng: false,
   resources: {},
@@ -22,7 +22,7 @@ type Values = Record<string, string | number>;
 export type Translate<Key> = (key: Key, values?: Values) => string;
 
 /** Kept apart from i18next's own options, so that a value may have any name. */
-export const optionsOf = (values: Values = {}) => ({
+const optionsOf = (values: Values = {}) => ({
   replace: values,
   count: values.count as number | undefined,
 });
@@ -31,6 +31,7 @@ export interface Texts<Key> {
   namespace: string;
   /** In the present language, for code outside components. Components call `useTexts`. */
   t: Translate<Key>;
+  in: Record<Language, Translate<Key>>;
 }
 
 /**
@@ -50,8 +51,7 @@ export function defineTexts<Key extends string>(
     }
     i18n.addResourceBundle(language, namespace, bundle);
   }
-  return {
-    namespace,
-    t: (key: string, values) => i18n.t(key, { ns: namespace, ...optionsOf(values) }),
-  };
+  const translator = (lng?: Language) => (key: string, values?: Values) =>
+    i18n.t(key, { lng, ns: namespace, ...optionsOf(values) });
+  return { namespace, t: translator(), in: recordOf(languages, translator) };
 }

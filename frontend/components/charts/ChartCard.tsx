@@ -17,7 +17,7 @@ import { onDemand } from '../layouts/onDemand';
 import { Row, Stack } from '../layouts/Stack';
 import { columnOf, type FigureColumn } from '../reports/figure-column';
 
-const DayBars = onDemand(() => import('./DayBars'), 'DayBars');
+const DayBars = onDemand('chart', () => import('./DayBars'))('DayBars');
 
 const HEIGHT = 170;
 

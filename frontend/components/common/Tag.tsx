@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Chip } from 'react-native-paper';
 import type { Tone } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
@@ -11,7 +12,7 @@ export interface TagProps {
 }
 
 /** A tinted status chip. It cannot be pressed. */
-export function Tag({ label, tone = 'neutral', icon }: TagProps) {
+export const Tag = memo(function Tag({ label, tone = 'neutral', icon }: TagProps) {
   const { tones, fonts } = useAppTheme();
   const { color, container } = tones[tone];
   return (
@@ -30,4 +31,4 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps) {
       {label}
     </Chip>
   );
-}
+});

@@ -1,9 +1,13 @@
 import type { ComponentProps } from 'react';
 import { Text as PaperText } from 'react-native-paper';
-import { fontFamilies, type Tone } from '../../constants/theme';
+import { fontFamilies, fonts, type Tone } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { sheetStyle } from './sheet-style';
 
-type Props = ComponentProps<typeof PaperText> & {
+type Variant = Exclude<`${keyof typeof fonts}`, 'default'>;
+
+type Props = Omit<ComponentProps<typeof PaperText>, 'variant'> & {
+  variant?: Variant;
   /** `neutral` is secondary text. */
   tone?: Tone;
   color?: string;
@@ -13,23 +17,28 @@ type Props = ComponentProps<typeof PaperText> & {
   fill?: boolean;
 };
 
-/** In a browser, a word longer than the line would otherwise push its box off the page. */
-const wrapping = { flexShrink: 1, minWidth: 0, maxWidth: '100%' } as const;
+const lookOf = sheetStyle(
+  (variant: Variant, color: string, bold?: boolean, center?: boolean, fill?: boolean) => ({
+    ...fonts[variant],
+    color,
+    // In a browser, a word longer than the line would otherwise push its box off the page.
+    flexShrink: 1,
+    minWidth: 0,
+    maxWidth: '100%',
+    ...(bold && { fontFamily: fontFamilies.bold }),
+    ...(center && { textAlign: 'center' }),
+    ...(fill && { flex: 1 }),
+  }),
+);
 
-export function Text({ tone, color, bold, center, fill, style, ...props }: Props) {
+export function Text({ variant = 'bodyMedium', tone, color, bold, center, fill, ...props }: Props) {
   const { tones, colors } = useAppTheme();
+  const ink = color ?? (tone ? tones[tone].color : colors.onSurface);
   return (
     <PaperText
-      variant="bodyMedium"
       {...props}
-      style={[
-        { color: color ?? (tone ? tones[tone].color : colors.onSurface) },
-        wrapping,
-        bold && { fontFamily: fontFamilies.bold },
-        center && { textAlign: 'center' },
-        fill && { flex: 1 },
-        style,
-      ]}
+      variant={variant}
+      style={[lookOf(variant, ink, bold, center, fill), props.style]}
     />
   );
 }

@@ -20,6 +20,8 @@ export function showsBalance(day: SettledDay): boolean {
   return hasBalance(day.kind) && !isQuiet(day) && marks % 2 === 0 && (!day.provisional || allIn);
 }
 
+export const LEAST_DAY_HEIGHT = 64;
+
 interface Props {
   day: ShownDay;
   isToday?: boolean;

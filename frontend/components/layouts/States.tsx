@@ -2,8 +2,10 @@ import alertCircle from '@iconify-icons/mdi/alert-circle-outline';
 import cloudOff from '@iconify-icons/mdi/cloud-off-outline';
 import lock from '@iconify-icons/mdi/lock-outline';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import type { Tone } from '../../constants/theme';
+import { useHasWaited } from '../../hooks/time/useHasWaited';
 import { useGoToStart } from '../../hooks/useScreens';
 import { useTexts } from '../../hooks/useTexts';
 import { commonTexts } from '../../locales/common';
@@ -44,9 +46,21 @@ export const PageMessage = ({ icon, title, text, tone, children }: PageMessagePr
   </Stack>
 );
 
+/** Most waits are shorter, and a spinner that only flashes would lengthen them. */
+const SPINNER_AFTER_MS = 300;
+
 export function Loading() {
   const t = useTexts(commonTexts);
-  return <ActivityIndicator aria-label={t('loading')} size={36} style={{ margin: 48 }} />;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={{ height: 36, margin: 48 }}
+    >
+      {useHasWaited(SPINNER_AFTER_MS) && <ActivityIndicator aria-hidden size={36} />}
+    </View>
+  );
 }
 
 export function GoHomeButton() {

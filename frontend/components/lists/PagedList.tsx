@@ -1,11 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { SectionList, View } from 'react-native';
 import { useOwnWidth } from '../../hooks/useOwnWidth';
 import { isFinalRefusal } from '../../services/api/errors';
 import { usePageStyle, type PageWidth } from '../layouts/Page';
 import { Stack } from '../layouts/Stack';
 import { ErrorState, Loaded, Loading, type Query } from '../layouts/States';
-import { asCards, asTable, type Cards } from './list-looks';
+import { asCards, asTable, type Cards, type ListLook } from './list-looks';
 import { StaleNotice } from './StaleNotice';
 import type { Selection, Table } from './table';
 import { useFittingColumns } from './useFittingColumns';
@@ -33,6 +33,8 @@ interface Props<Item, Key extends string> extends Cards<Item> {
   /** Takes the place of `renderItem` where its columns fit. */
   table?: Table<Item, Key>;
   selection?: Selection<Item>;
+  /** Two or three cards fill the screen, so fewer are drawn ahead. */
+  tall?: boolean;
 }
 
 type PartProps = Pick<Props<unknown, string>, 'list' | 'header'>;
@@ -62,6 +64,20 @@ function Foot({ list }: PartProps) {
   return <View style={{ height: FOOT_CLEARANCE }} />;
 }
 
+interface RowProps<Item> extends Pick<ListLook<Item>, 'renderRow'> {
+  item: Item;
+  index: number;
+}
+
+const drawRow = <Item,>({ item, index, renderRow }: RowProps<Item>) => renderRow(item, index);
+
+/** The list asks for every row again whenever it measures or adds one. */
+const ListRow = memo(drawRow) as typeof drawRow;
+
+const usualPace = { windowSize: 5 };
+/** The first count includes the section's head. */
+const paceOfTallCards = { windowSize: 3, initialNumToRender: 3, maxToRenderPerBatch: 1 };
+
 /** A whole page that is one virtualised list, with its loading, empty and error states. */
 export function PagedList<Item, Key extends string = string>({
   list,
@@ -71,6 +87,7 @@ export function PagedList<Item, Key extends string = string>({
   width,
   table,
   selection,
+  tall,
   ...cards
 }: Props<Item, Key>) {
   const [refreshing, setRefreshing] = useState(false);
@@ -93,13 +110,13 @@ export function PagedList<Item, Key extends string = string>({
       {...(keyOf && { keyExtractor: keyOf })}
       renderSectionHeader={() => head}
       stickySectionHeadersEnabled={Boolean(columns ?? cards.itemsHead)}
-      renderItem={({ item, index }) => renderRow(item, index)}
+      renderItem={({ item, index }) => <ListRow item={item} index={index} renderRow={renderRow} />}
       onLayout={table && own.onLayout}
       contentContainerStyle={usePageStyle(columns ? 'full' : width)}
       keyboardShouldPersistTaps="handled"
       // Android would close a row's dialog, or blur the search box, once it is out of view.
       removeClippedSubviews={false}
-      windowSize={5}
+      {...(tall ? paceOfTallCards : usualPace)}
       refreshing={refreshing}
       onRefresh={() => void refresh()}
       onEndReached={() => loadMore(list)}

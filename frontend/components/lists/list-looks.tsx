@@ -13,7 +13,7 @@ export interface Cards<Item> {
   gap?: number;
 }
 
-interface ListLook<Item> {
+export interface ListLook<Item> {
   head: ReactElement | null;
   renderRow: (item: Item, index: number) => ReactElement;
 }

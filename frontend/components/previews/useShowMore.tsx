@@ -3,13 +3,12 @@ import { useTexts } from '../../hooks/useTexts';
 import { effectTexts } from '../../locales/previews/effect';
 import { Button } from '../common/Button';
 
-const AT_FIRST = 5;
 const PER_PRESS = 50;
 
 /** The first few of a long list, and a button for more while there are any. */
-export function useShowMore<Item>(items: readonly Item[]) {
+export function useShowMore<Item>(items: readonly Item[], atFirst = 5) {
   const t = useTexts(effectTexts);
-  const [count, setCount] = useState(AT_FIRST);
+  const [count, setCount] = useState(atFirst);
   const moreButton = items.length > count && (
     <Button
       mode="text"

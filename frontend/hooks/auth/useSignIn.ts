@@ -1,6 +1,7 @@
 import { getProfile, type Tokens } from '@prumo/core/contracts/auth/auth';
 import type { CallInput, Endpoint } from '@prumo/core/contracts/endpoint';
 import { MINUTE_MS } from '@prumo/core/time/units';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect } from 'react';
 import type { ZodType } from 'zod';
 import { call } from '../../services/api/client';
@@ -21,8 +22,9 @@ export function useFreshProfile(): void {
   const profile = query.isFetchedAfterMount && query.isSuccess ? query.data : undefined;
   useEffect(() => {
     const { session } = useSession.getState();
-    if (profile && session && session.kind !== 'terminal') {
-      useSession.setState({ session: { id: session.id, kind: 'person', profile } });
-    }
+    if (!profile || !session || session.kind === 'terminal') return;
+    const fresh = { id: session.id, kind: 'person', profile } as const;
+    // A new session object draws the whole app again.
+    if (!isEqual(fresh, session)) useSession.setState({ session: fresh });
   }, [profile]);
 }

@@ -128,6 +128,7 @@ export function ApprovalsScreen() {
   return (
     <>
       <PagedList
+        tall
         list={list}
         gap={12}
         renderItem={(request) => (

@@ -115,7 +115,7 @@ const Facts = memo(function Facts({ day }: { day: DayToTreat }) {
 });
 
 /** It follows only its own part of the sheet, so a key draws two rows however many there are. */
-export function GridRow({ rowKey }: { rowKey: string }) {
+export const GridRow = memo(function GridRow({ rowKey }: { rowKey: string }) {
   const sheet = useSheet();
   const { colors, tones } = useAppTheme();
   const day = useSheetState(({ days }) => days.get(rowKey));
@@ -156,4 +156,4 @@ export function GridRow({ rowKey }: { rowKey: string }) {
       </Cell>
     </View>
   );
-}
+});

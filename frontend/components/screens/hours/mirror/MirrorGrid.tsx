@@ -14,6 +14,7 @@ import { toneOfBalance } from '../../../hours/Balance';
 import { DayOutline } from '../../../hours/DayOutline';
 import { isQuiet, showsBalance } from '../../../hours/DayRow';
 import { stickyTop } from '../../../lists/table';
+import { ScreenfulFirst } from '../../../lists/ScreenfulFirst';
 import { recordedDays, type MonthProps } from './MonthParts';
 
 const allFigures = [
@@ -141,15 +142,17 @@ export function MirrorGrid({ mirror, onOpenDay }: MonthProps) {
           <ColumnHead key={figure} label={nameOf(figure)} style={figureCell(figure)} />
         ))}
       </View>
-      {recordedDays(mirror).map((day) => (
-        <GridRow
-          key={day.date}
-          day={day}
-          figures={figures}
-          isToday={day.date === mirror.today}
-          onPress={() => onOpenDay(day.date)}
-        />
-      ))}
+      <ScreenfulFirst rowHeight={DESK_ROW}>
+        {recordedDays(mirror).map((day) => (
+          <GridRow
+            key={day.date}
+            day={day}
+            figures={figures}
+            isToday={day.date === mirror.today}
+            onPress={() => onOpenDay(day.date)}
+          />
+        ))}
+      </ScreenfulFirst>
       <View role="row" style={[band, foot]}>
         <View role="cell" style={dayCell} />
         <View role="rowheader" style={punchesCell}>

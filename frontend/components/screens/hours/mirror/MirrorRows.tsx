@@ -5,9 +5,10 @@ import { useTexts } from '../../../../hooks/useTexts';
 import { dayTexts } from '../../../../locales/hours/days';
 import { mirrorTexts } from '../../../../locales/hours/mirror';
 import { Text } from '../../../common/Text';
-import { DayRow } from '../../../hours/DayRow';
+import { DayRow, LEAST_DAY_HEIGHT } from '../../../hours/DayRow';
 import { BannerFigure, HoursBanner } from '../../../hours/HoursBanner';
 import { Stack } from '../../../layouts/Stack';
+import { ScreenfulFirst } from '../../../lists/ScreenfulFirst';
 import { recordedDays, type MonthProps } from './MonthParts';
 
 export function MonthBanner({ mirror, inOneLine }: { mirror: Mirror; inOneLine?: boolean }) {
@@ -41,27 +42,29 @@ export function MirrorRows({
   const t = useTexts(dayTexts);
   return (
     <Stack gap={8}>
-      {recordedDays(mirror).map((day) => (
-        <DayRow
-          key={day.date}
-          day={day}
-          isToday={day.date === mirror.today}
-          onPress={onOpenDay && (() => onOpenDay(day.date))}
-        >
-          {day.workedMin > 0 && (
-            <Text variant="bodySmall" tone="neutral">
-              {[
-                `${t('worked')}\u00a0${formatDuration(day.workedMin)}`,
-                `${t('expected')}\u00a0${formatDuration(day.expectedMin)}`,
-                day.nightMin > 0 && `${t('night')}\u00a0${formatDuration(day.nightMin)}`,
-                day.bankMin !== 0 && `${t('bank')}\u00a0${formatBalance(day.bankMin)}`,
-              ]
-                .filter(Boolean)
-                .join(' · ')}
-            </Text>
-          )}
-        </DayRow>
-      ))}
+      <ScreenfulFirst rowHeight={LEAST_DAY_HEIGHT}>
+        {recordedDays(mirror).map((day) => (
+          <DayRow
+            key={day.date}
+            day={day}
+            isToday={day.date === mirror.today}
+            onPress={onOpenDay && (() => onOpenDay(day.date))}
+          >
+            {day.workedMin > 0 && (
+              <Text variant="bodySmall" tone="neutral">
+                {[
+                  `${t('worked')}\u00a0${formatDuration(day.workedMin)}`,
+                  `${t('expected')}\u00a0${formatDuration(day.expectedMin)}`,
+                  day.nightMin > 0 && `${t('night')}\u00a0${formatDuration(day.nightMin)}`,
+                  day.bankMin !== 0 && `${t('bank')}\u00a0${formatBalance(day.bankMin)}`,
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
+              </Text>
+            )}
+          </DayRow>
+        ))}
+      </ScreenfulFirst>
     </Stack>
   );
 }

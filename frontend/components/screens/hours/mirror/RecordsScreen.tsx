@@ -2,12 +2,13 @@ import { useMirror } from '../../../../hooks/hours/useMirror';
 import { useMember } from '../../../../hooks/useMember';
 import { useTexts } from '../../../../hooks/useTexts';
 import { mirrorTexts } from '../../../../locales/hours/mirror';
-import { DayRow } from '../../../hours/DayRow';
+import { DayRow, LEAST_DAY_HEIGHT } from '../../../hours/DayRow';
 import { NotAnEmployee } from '../../../hours/NotAnEmployee';
 import { MonthPicker } from '../../../inputs/MonthPicker';
 import { Page } from '../../../layouts/Page';
 import { Stack } from '../../../layouts/Stack';
 import { Loaded } from '../../../layouts/States';
+import { ScreenfulFirst } from '../../../lists/ScreenfulFirst';
 import { UnsentPunches } from '../../../sync/UnsentPunches';
 import { IncompleteDays, NoRecords, recordedDays, type MonthProps } from './MonthParts';
 
@@ -19,14 +20,16 @@ function DaysSoFar({ mirror, onOpenDay }: MonthProps) {
   return (
     <Stack gap={8}>
       <IncompleteDays mirror={mirror} onOpenDay={onOpenDay} />
-      {days.map((day) => (
-        <DayRow
-          key={day.date}
-          day={day}
-          isToday={day.date === mirror.today}
-          onPress={() => onOpenDay(day.date)}
-        />
-      ))}
+      <ScreenfulFirst rowHeight={LEAST_DAY_HEIGHT}>
+        {days.map((day) => (
+          <DayRow
+            key={day.date}
+            day={day}
+            isToday={day.date === mirror.today}
+            onPress={() => onOpenDay(day.date)}
+          />
+        ))}
+      </ScreenfulFirst>
     </Stack>
   );
 }

@@ -24,11 +24,15 @@ import { Heading } from '../../../common/Text';
 import { Grid } from '../../../layouts/Grid';
 import { Page, PageHead } from '../../../layouts/Page';
 import { Loaded, PageMessage } from '../../../layouts/States';
+import { useShowMore } from '../../../previews/useShowMore';
 import { ExportDialog, tableFormats } from '../../../reports/ExportDialog';
 import { LeftOut } from '../../../reports/LeftOut';
 import { MonthAndTeam, PeriodStatus } from '../../../reports/MonthAndTeam';
 import { KindChoice } from '../KindChoice';
 import { TeamBreaches } from './TeamBreaches';
+
+/** Those with the most breaches, in whole rows of two, three or four. */
+const TEAMS_AT_FIRST = 12;
 
 function Counts({ summary, teamId }: { summary: BreachSummary; teamId?: string }) {
   const t = useTexts(breachTexts);
@@ -37,6 +41,7 @@ function Counts({ summary, teamId }: { summary: BreachSummary; teamId?: string }
   const screens = useScreens();
   const { month, totals, teams } = summary;
   const before = useApiQuery(getBreaches, { query: { month: addMonths(month, -1), teamId } }).data;
+  const { shown, moreButton } = useShowMore(teams, TEAMS_AT_FIRST);
   const kinds = breachKinds.filter((kind) => totals[kind] > 0);
   const open = (kind: BreachKind, ofTeam?: string) =>
     screens.navigate('Breaches', { kind, month, teamId: ofTeam });
@@ -61,10 +66,11 @@ function Counts({ summary, teamId }: { summary: BreachSummary; teamId?: string }
       </Grid>
       <Heading>{t('byTeam')}</Heading>
       <Grid minColumnWidth={300}>
-        {teams.map((team) => (
+        {shown.map((team) => (
           <TeamBreaches key={team.teamId} team={team} onOpen={(kind) => open(kind, team.teamId)} />
         ))}
       </Grid>
+      {moreButton}
     </>
   );
 }

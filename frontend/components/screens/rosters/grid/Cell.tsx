@@ -13,6 +13,7 @@ import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useTexts } from '../../../../hooks/useTexts';
 import { rosterTexts } from '../../../../locales/rosters/roster';
 import { Icon, type Glyph } from '../../../common/Icon';
+import { sheetStyle } from '../../../common/sheet-style';
 import { GridText } from './GridText';
 
 const icons: Partial<Record<RosterDay['kind'], Glyph>> = {
@@ -59,7 +60,7 @@ export const Cell = memo(function Cell({ day, warned, roomy }: Props) {
   );
   const border = warned ? tones.warning.color : kind === 'work' ? colors.outlineVariant : container;
   return (
-    <View style={[styles.cell, { backgroundColor: container, borderColor: border }]}>
+    <View style={cellStyle(container, border)}>
       {icon && <Icon icon={icon} size={16} color={color} />}
       {kind === 'work' && <GridText color={color}>{workText(day, roomy)}</GridText>}
       {(kind === 'rest' || kind === 'free') && (
@@ -76,16 +77,19 @@ export const Cell = memo(function Cell({ day, warned, roomy }: Props) {
   );
 });
 
+const cellStyle = sheetStyle((backgroundColor: string, borderColor: string) => ({
+  flex: 1,
+  margin: 1,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: 6,
+  borderWidth: 1,
+  borderColor,
+  backgroundColor,
+  pointerEvents: 'none',
+}));
+
 const styles = StyleSheet.create({
-  cell: {
-    flex: 1,
-    margin: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 6,
-    borderWidth: 1,
-    pointerEvents: 'none',
-  },
   mark: { position: 'absolute' },
   changed: { position: 'absolute', bottom: 1, width: 8, height: 2, borderRadius: 1 },
 });

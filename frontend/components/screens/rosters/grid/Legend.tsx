@@ -1,5 +1,5 @@
 import { DAY_OFF } from '@prumo/core/rules/schedules/dated-plans';
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import { useTexts } from '../../../../hooks/useTexts';
 import { rosterTexts } from '../../../../locales/rosters/roster';
@@ -25,7 +25,7 @@ const entries: [Parameters<typeof rosterTexts.t>[0], ComponentProps<typeof Cell>
   ['unlawful', { day: work, warned: true }],
 ];
 
-export function Legend() {
+export const Legend = memo(function Legend() {
   const t = useTexts(rosterTexts);
   return (
     <Stack gap={8}>
@@ -44,4 +44,4 @@ export function Legend() {
       </Row>
     </Stack>
   );
-}
+});

@@ -1,7 +1,7 @@
 import type { Roster, RosterGroup, RosterPerson } from '@prumo/core/contracts/rosters/rosters';
 import { monthOf, weekdayOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../../../../constants/theme';
 import { useWarningText } from '../../../../hooks/hours/useWarningText';
@@ -85,7 +85,7 @@ function Pair({
   );
 }
 
-export function DatesLine({ roster, dates, onOpenDay }: LineProps) {
+export const DatesLine = memo(function DatesLine({ roster, dates, onOpenDay }: LineProps) {
   const format = useFormat();
   const today = useCurrentDate();
   const slots = dates.map((date) => {
@@ -103,9 +103,9 @@ export function DatesLine({ roster, dates, onOpenDay }: LineProps) {
   return (
     <Line slots={slots} summary={format.month(roster.month)} onPick={([date]) => onOpenDay(date)} />
   );
-}
+});
 
-export function HeadcountLine({
+export const HeadcountLine = memo(function HeadcountLine({
   roster,
   dates,
   group,
@@ -143,9 +143,12 @@ export function HeadcountLine({
       <Line heading={heading} slots={slots} summary={title} onPick={([date]) => onOpenDay(date)} />
     </View>
   );
-}
+});
 
-export function PersonLine({ person, dates, onPaint }: LineProps & { person: RosterPerson }) {
+type PersonProps = Pick<LineProps, 'dates' | 'onPaint'> & { person: RosterPerson };
+
+/** It is not given the roster, so that a stroke draws only its own line again. */
+export const PersonLine = memo(function PersonLine({ person, dates, onPaint }: PersonProps) {
   const t = useTexts(rosterTexts);
   const [format, dayText, warningText] = [useFormat(), useDayText(), useWarningText()];
   const { name, days } = person;
@@ -175,4 +178,4 @@ export function PersonLine({ person, dates, onPaint }: LineProps & { person: Ros
       onPick={(picked) => onPaint(person, picked)}
     />
   );
-}
+});

@@ -4,8 +4,9 @@ import type { RosterGroup, RosterPerson } from '@prumo/core/contracts/rosters/ro
 import { weekOf } from '@prumo/core/rules/rosters/weeks';
 import { addDays, calendarMonth, datesIn, rangeText } from '@prumo/core/time/calendar';
 import type { DateRange, LocalDate } from '@prumo/core/time/units';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { GUTTER } from '../../../../constants/theme';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -59,10 +60,14 @@ type Props = Omit<LineProps, 'dates'> & {
 type Item = { key: string; group?: RosterGroup; person?: RosterPerson };
 
 export function RosterGrid({ header, footer, week, ...props }: Props) {
-  const { groups, people } = props.roster;
+  const { groups, people, month } = props.roster;
   const backgroundColor = useAppTheme().colors.background;
-  const month = calendarMonth(props.roster.month);
-  const line = { ...props, dates: week ? weekOf(week.monday) : datesIn(month) };
+  const monday = week?.monday;
+  const dates = useMemo(
+    () => (monday ? weekOf(monday) : datesIn(calendarMonth(month))),
+    [monday, month],
+  );
+  const line = { ...props, dates, onPaint: useLatestCallback(props.onPaint) };
   const items = groups.flatMap((group): Item[] => [
     { key: `group ${group.positionId}`, group },
     ...people
@@ -71,11 +76,11 @@ export function RosterGrid({ header, footer, week, ...props }: Props) {
   ]);
 
   function renderItem({ item: { group, person } }: { item: Item }) {
-    if (person) return <PersonLine {...line} person={person} />;
+    if (person) return <PersonLine person={person} dates={dates} onPaint={line.onPaint} />;
     if (group) return <HeadcountLine {...line} group={group} />;
     return (
       <View style={{ backgroundColor, marginHorizontal: -GUTTER, paddingHorizontal: GUTTER }}>
-        {week && <WeekPicker {...week} month={month} />}
+        {week && <WeekPicker {...week} month={calendarMonth(month)} />}
         <DatesLine {...line} />
       </View>
     );
@@ -88,7 +93,8 @@ export function RosterGrid({ header, footer, week, ...props }: Props) {
       stickyHeaderIndices={[1]}
       // On Android, clipping and a sticky row together crash the list.
       removeClippedSubviews={false}
-      initialNumToRender={24}
+      initialNumToRender={14}
+      maxToRenderPerBatch={4}
       windowSize={5}
       contentContainerStyle={usePageStyle('full')}
       ListHeaderComponent={header}

@@ -1,9 +1,9 @@
 import type { LocalDate } from '@prumo/core/time/units';
 import { clamp } from 'es-toolkit/math/clamp';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { radii, TOUCH_TARGET } from '../../../../constants/theme';
-import { useOwnWidth } from '../../../../hooks/useOwnWidth';
+import { sheetStyle } from '../../../common/sheet-style';
 import { Touchable } from '../../../common/Touchable';
 
 interface Slot {
@@ -41,19 +41,25 @@ export const WeekStrip = ({ slots, onPick }: StripProps) => (
   </View>
 );
 
+const slotStyle = sheetStyle((isStruck: boolean) => ({
+  flex: 1,
+  pointerEvents: 'none',
+  opacity: isStruck ? 0.4 : 1,
+}));
+
 /** A month is too dense for buttons, so it is one surface that a pointer clicks or drags along. */
 export function MonthStrip({ slots, summary, onPick }: StripProps) {
-  const { width, onLayout } = useOwnWidth();
+  const width = useRef(1);
   const [stroke, setStroke] = useState<{ from: number; to: number }>();
   const columnOf = ({ nativeEvent }: GestureResponderEvent) =>
-    clamp(Math.floor((nativeEvent.locationX / width) * slots.length), 0, slots.length - 1);
+    clamp(Math.floor((nativeEvent.locationX / width.current) * slots.length), 0, slots.length - 1);
   const isStruck = (column: number) =>
     stroke !== undefined && (column - stroke.from) * (column - stroke.to) <= 0;
   return (
     <View
       role="img"
       aria-label={summary}
-      onLayout={onLayout}
+      onLayout={({ nativeEvent: { layout } }) => (width.current = layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderGrant={(event) => setStroke({ from: columnOf(event), to: columnOf(event) })}
       onResponderMove={(event) => stroke && setStroke({ ...stroke, to: columnOf(event) })}
@@ -66,10 +72,7 @@ export function MonthStrip({ slots, summary, onPick }: StripProps) {
       style={{ flex: 1, flexDirection: 'row', minHeight: 38, cursor: 'pointer' }}
     >
       {slots.map(({ date, content }, column) => (
-        <View
-          key={date}
-          style={{ flex: 1, pointerEvents: 'none', opacity: isStruck(column) ? 0.4 : 1 }}
-        >
+        <View key={date} style={slotStyle(isStruck(column))}>
           {content}
         </View>
       ))}
