@@ -4,10 +4,12 @@ import { refusalBody } from '@prumo/core/contracts/refusal';
 import { RULES_VERSION, RULES_VERSION_HEADER } from '@prumo/core/contracts/server/rules-version';
 import axios, { isAxiosError, isCancel } from 'axios';
 import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
+import type { ZodType } from 'zod';
 import { usePreferences } from '../../stores/preferences';
 import { ApiRefusal, AppOutdated, Unreachable } from './errors';
 import { useServerState } from './server-state';
 import { serverUrl } from './server-url';
+import { spotCheck } from './spot-check';
 import { tokenVault } from './token-vault';
 
 const TIMEOUT_MS = 30_000;
@@ -39,6 +41,10 @@ function failureOf(error: unknown): unknown {
   noteAnswer(error.response);
   return new ApiRefusal(status, refusal.data);
 }
+
+/** A newer server may have put something unknown in any item of a list. */
+const check = (schema: ZodType, response: AxiosResponse) =>
+  isFromNewerServer(response) ? schema.safeParse(response.data) : spotCheck(schema, response.data);
 
 export function transportOver(http: AxiosInstance) {
   const send = <E extends Endpoint>(
@@ -72,7 +78,7 @@ export function transportOver(http: AxiosInstance) {
     config?: AxiosRequestConfig,
   ): Promise<Answer<E>> {
     const response = await send(endpoint, input, config);
-    const answer = endpoint.response?.safeParse(response.data);
+    const answer = endpoint.response && check(endpoint.response, response);
     const fits = answer?.success ?? response.status === 204;
     if (!fits && !isFromNewerServer(response)) throw unreachable('The answer is not ours');
     noteAnswer(response);
