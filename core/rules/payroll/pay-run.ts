@@ -27,11 +27,12 @@ export interface PayRun extends DateRange {
   people: readonly PaidPerson[];
 }
 
-export const itemsWithTotals = (people: readonly PaidPerson[]) =>
-  payItemsAmong(
-    people.flatMap(({ totals }) =>
-      Object.entries(totals).flatMap(([item, amount]) => (amount ? item : [])),
-    ),
-  );
+export function itemsWithTotals(people: readonly PaidPerson[]) {
+  const names = new Set<string>();
+  for (const { totals } of people) {
+    for (const [item, amount] of Object.entries(totals)) if (amount) names.add(item);
+  }
+  return payItemsAmong(names);
+}
 
 export const usualPayDate = (month: Month): LocalDate => `${addMonths(month, 1)}-05`;

@@ -1,5 +1,6 @@
 // Every screen that is not on the way to a personal punch. A browser fetches them as one file, since
-// Expo moves whatever two such files share into what Sign-in must load.
+// Expo moves whatever two such files share into what Sign-in must load. `build/babel.cjs`
+// makes these exports lazy.
 
 export { ActivateScreen } from './activation/ActivateScreen';
 export { AgreementEditor } from './agreements/AgreementEditor';

@@ -57,7 +57,7 @@ export function PayrollTotalsScreen() {
         unit: isCountedItem(key) ? 'count' : 'minutes',
       })),
       people: totals?.people
-        .filter((person) => itemsWithTotals([person]).length > 0)
+        .filter((person) => Object.values(person.totals).some(Boolean))
         .map(({ employeeId, name, code, totals: figures }) => ({
           employeeId,
           name,

@@ -70,7 +70,8 @@ function PeopleReport() {
   }, [report, language]);
   const people = useMemo(
     () =>
-      report?.rows.map(({ employeeId, name, registration, teamName, terminatedOn, ...row }) => {
+      report?.rows.map((row) => {
+        const { employeeId, name, registration, teamName, terminatedOn } = row;
         const left = terminatedOn ? [t('leftOn', { date: format.date(terminatedOn) })] : [];
         return {
           employeeId,

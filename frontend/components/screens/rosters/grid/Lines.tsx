@@ -69,6 +69,8 @@ function Pair({
       style={{
         flex: 1,
         margin: 1,
+        // As wide as a cell's border, so that the columns line up.
+        paddingHorizontal: 1,
         justifyContent: 'center',
         borderRadius: 6,
         backgroundColor: tone && tones[tone].container,

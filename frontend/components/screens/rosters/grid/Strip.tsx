@@ -1,9 +1,9 @@
 import type { LocalDate } from '@prumo/core/time/units';
 import { clamp } from 'es-toolkit/math/clamp';
-import { useRef, useState, type ReactNode } from 'react';
+import { Fragment, useRef, useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { radii, TOUCH_TARGET } from '../../../../constants/theme';
-import { sheetStyle } from '../../../common/sheet-style';
+import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { Touchable } from '../../../common/Touchable';
 
 interface Slot {
@@ -41,20 +41,33 @@ export const WeekStrip = ({ slots, onPick }: StripProps) => (
   </View>
 );
 
-const slotStyle = sheetStyle((isStruck: boolean) => ({
-  flex: 1,
-  pointerEvents: 'none',
-  opacity: isStruck ? 0.4 : 1,
-}));
+interface Stroke {
+  from: number;
+  to: number;
+}
+
+/** Dims the days that a stroke has reached. */
+function Veil({ from, to, columns }: Stroke & { columns: number }) {
+  return (
+    <View
+      style={{
+        position: 'absolute',
+        left: `${(100 * Math.min(from, to)) / columns}%`,
+        width: `${(100 * (Math.abs(to - from) + 1)) / columns}%`,
+        height: '100%',
+        opacity: 0.6,
+        backgroundColor: useAppTheme().colors.background,
+      }}
+    />
+  );
+}
 
 /** A month is too dense for buttons, so it is one surface that a pointer clicks or drags along. */
 export function MonthStrip({ slots, summary, onPick }: StripProps) {
   const width = useRef(1);
-  const [stroke, setStroke] = useState<{ from: number; to: number }>();
+  const [stroke, setStroke] = useState<Stroke>();
   const columnOf = ({ nativeEvent }: GestureResponderEvent) =>
     clamp(Math.floor((nativeEvent.locationX / width.current) * slots.length), 0, slots.length - 1);
-  const isStruck = (column: number) =>
-    stroke !== undefined && (column - stroke.from) * (column - stroke.to) <= 0;
   return (
     <View
       role="img"
@@ -69,13 +82,14 @@ export function MonthStrip({ slots, summary, onPick }: StripProps) {
         setStroke(undefined);
         onPick(slots.slice(Math.min(...ends), Math.max(...ends) + 1).map(({ date }) => date));
       }}
-      style={{ flex: 1, flexDirection: 'row', minHeight: 38, cursor: 'pointer' }}
+      style={{ flex: 1, cursor: 'pointer' }}
     >
-      {slots.map(({ date, content }, column) => (
-        <View key={date} style={slotStyle(isStruck(column))}>
-          {content}
-        </View>
-      ))}
+      <View style={{ flexDirection: 'row', minHeight: 38, pointerEvents: 'none' }}>
+        {slots.map(({ date, content }) => (
+          <Fragment key={date}>{content || <View style={{ flex: 1, margin: 2 }} />}</Fragment>
+        ))}
+        {stroke && <Veil {...stroke} columns={slots.length} />}
+      </View>
     </View>
   );
 }
