@@ -1,5 +1,6 @@
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { SectionList, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useOwnWidth } from '../../hooks/useOwnWidth';
 import { isFinalRefusal } from '../../services/api/errors';
 import { usePageStyle, type PageWidth } from '../layouts/Page';
@@ -99,9 +100,13 @@ export function PagedList<Item, Key extends string = string>({
   const own = useOwnWidth();
   const columns = useFittingColumns(table?.columns, own.width, Boolean(selection));
   const items = (isFinalRefusal(list.error) ? undefined : list.data) ?? [];
+  const actions = {
+    onOpen: useLatestCallback((item: Item) => table?.onOpen(item)),
+    onTick: useLatestCallback((item: Item, value: boolean) => selection?.of(item).onChange(value)),
+  };
   const { head, renderRow } =
     table && columns
-      ? asTable({ ...table, columns }, items.length, selection)
+      ? asTable({ ...table, columns }, items.length, actions, selection)
       : asCards(cards, selection);
   return (
     <SectionList

@@ -7,7 +7,7 @@ import { usePressGuard } from '../../hooks/usePressGuard';
 import { Checkbox } from '../choices/Toggles';
 import { Text } from '../common/Text';
 import { Row } from '../layouts/Stack';
-import { CELL_PADDING, cellStyle, type Column, type Selection } from './table';
+import { CELL_PADDING, cellStyle, type Column, type RowActions, type Selection } from './table';
 
 interface Props {
   label?: string;
@@ -68,4 +68,36 @@ function Cells<Item>({ item, columns }: { item: Item; columns: Column<Item>[] })
   });
 }
 
-export const TableCells = memo(Cells) as typeof Cells;
+interface ItemProps<Item> extends Pick<Props, 'label' | 'last'>, RowActions<Item> {
+  item: Item;
+  columns: Column<Item>[];
+  /** Without one the row has no box. */
+  boxLabel?: string;
+  ticked?: boolean;
+}
+
+function RowOfItem<Item>({
+  item,
+  columns,
+  boxLabel,
+  ticked = false,
+  onOpen,
+  onTick,
+  ...row
+}: ItemProps<Item>) {
+  const onChange = (value: boolean) => onTick(item, value);
+  return (
+    <TableRow
+      {...row}
+      box={boxLabel ? { label: boxLabel, value: ticked, onChange } : undefined}
+      onPress={() => onOpen(item)}
+    >
+      <TableCells item={item} columns={columns} />
+    </TableRow>
+  );
+}
+
+const TableCells = memo(Cells) as typeof Cells;
+
+/** Ticking one row, or typing a search, draws none of the others again. */
+export const ItemRow = memo(RowOfItem) as typeof RowOfItem;

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Checkbox } from '../choices/Toggles';
 import { Row } from '../layouts/Stack';
-import type { Selection, Table } from './table';
+import type { RowActions, Selection, Table } from './table';
 import { ColumnTitles, TableHead } from './TableHead';
-import { TableCells, TableRow } from './TableRow';
+import { ItemRow } from './TableRow';
 
 export interface Cards<Item> {
   renderItem: (item: Item, index: number) => ReactElement;
@@ -42,6 +42,7 @@ export const asCards = <Item,>(
 export const asTable = <Item, Key extends string>(
   table: Table<Item, Key>,
   count: number,
+  actions: RowActions<Item>,
   selection?: Selection<Item>,
 ): ListLook<Item> => ({
   head: (
@@ -50,14 +51,18 @@ export const asTable = <Item, Key extends string>(
       <ColumnTitles {...table} />
     </TableHead>
   ),
-  renderRow: (item, index) => (
-    <TableRow
-      label={table.labelOf?.(item)}
-      box={selection?.of(item)}
-      last={index === count - 1}
-      onPress={() => table.onOpen(item)}
-    >
-      <TableCells item={item} columns={table.columns} />
-    </TableRow>
-  ),
+  renderRow(item, index) {
+    const box = selection?.of(item);
+    return (
+      <ItemRow
+        {...actions}
+        item={item}
+        columns={table.columns}
+        label={table.labelOf?.(item)}
+        boxLabel={box?.label}
+        ticked={box?.value}
+        last={index === count - 1}
+      />
+    );
+  },
 });

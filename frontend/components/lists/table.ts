@@ -31,6 +31,12 @@ export interface Selection<Item> {
   of: (item: Item) => Selection<Item>['all'];
 }
 
+/** They keep their identity while a list is drawn again. */
+export interface RowActions<Item> {
+  onOpen: (item: Item) => void;
+  onTick: (item: Item, value: boolean) => void;
+}
+
 /** Choosing the same column again turns it over. */
 export const nextSort = <Key extends string>(sort: Sort<Key>, key: Key, numeric = false) => ({
   key,

@@ -1,11 +1,12 @@
 import { listDaysToTreat } from '@prumo/core/contracts/treatment/treatment';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { currentSessionId } from '../../services/api/session-keeper';
 import { loadSheet, type Filters } from '../../services/treatment/load-sheet';
-import { sheetOf, type SheetState } from '../../services/treatment/sheet';
+import { sheetOf, type SheetRows, type SheetState } from '../../services/treatment/sheet';
 import { remember, useTreatmentMemory } from '../../stores/treatment-memory';
 import { useMember } from '../useMember';
 
@@ -13,6 +14,14 @@ export const useSheet = () => sheetOf(currentSessionId());
 
 export const useSheetState = <Part>(select: (state: SheetState) => Part) =>
   useStore(useSheet(), select);
+
+/** Counted again only when a row changes, and not at every key. */
+export function useRowCount(counts: (rows: SheetRows, key: string) => boolean) {
+  const rows = useSheetState(
+    useShallow(({ order, days, outcomes }) => ({ order, days, outcomes })),
+  );
+  return useMemo(() => rows.order.filter((key) => counts(rows, key)).length, [rows, counts]);
+}
 
 export function useMemoryOwner() {
   const { profile, companyId } = useMember();

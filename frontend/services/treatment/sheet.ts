@@ -72,8 +72,13 @@ export function sheetOf(sessionId: string | undefined): Sheet {
   return current;
 }
 
+export type SheetRows = Pick<SheetState, 'days' | 'outcomes'>;
+
+export const isRefused = ({ outcomes }: SheetRows, key: string) =>
+  outcomes.get(key)?.state === 'refused';
+
 /** It has a problem, and no step on its way. */
-export const isToTreat = ({ days, outcomes }: SheetState, key: string) =>
+export const isToTreat = ({ days, outcomes }: SheetRows, key: string) =>
   Boolean(days.get(key)?.problems.length) && outcomes.get(key)?.state !== 'saving';
 
 /** The ticked days, or else the one under the cursor. */

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { DESK_ROW } from '../../../constants/theme';
 import { Text } from '../../common/Text';
 
@@ -11,7 +11,7 @@ const cell = (flexBasis: number, more?: ViewStyle): ViewStyle => ({
   ...more,
 });
 
-export const cellStyles = {
+export const cellStyles = StyleSheet.create({
   tick: cell(40, { flexShrink: 0, alignItems: 'flex-end' }),
   name: cell(160, { flexGrow: 2 }),
   day: cell(88),
@@ -20,12 +20,15 @@ export const cellStyles = {
   balance: cell(62, { alignItems: 'flex-end', paddingRight: 10 }),
   problem: cell(190, { flexGrow: 2 }),
   fix: cell(188, { flexGrow: 1 }),
-};
+});
 
-export const rowStyle = { flexDirection: 'row', minHeight: DESK_ROW } as const;
+const styles = StyleSheet.create({
+  rowStyle: { flexDirection: 'row', minHeight: DESK_ROW },
+  // Two lines of it fit a row.
+  cellType: { fontSize: 13, lineHeight: 15 },
+});
 
-/** Two lines of it fit a row. */
-export const cellType = { fontSize: 13, lineHeight: 15 };
+export const { rowStyle, cellType } = styles;
 
 export const CellText = (props: ComponentProps<typeof Text>) => (
   <Text {...props} style={cellType} />

@@ -68,8 +68,8 @@ function FixCell({ day, outcome, hasCursor }: FixProps) {
           <CellText bold tone="primary">
             {words.fix('do', day, suggestion)}
           </CellText>
-          <View style={{ opacity: hasCursor ? 1 : 0 }}>
-            <Icon icon={enterKey} size={16} tone="primary" />
+          <View style={{ width: 16, height: 16 }}>
+            {hasCursor && <Icon icon={enterKey} size={16} tone="primary" />}
           </View>
         </Row>
       )}

@@ -1,9 +1,9 @@
 import undo from '@iconify-icons/mdi/undo';
-import { useSheet, useSheetState } from '../../../hooks/treatment/useSheet';
+import { useRowCount, useSheet, useSheetState } from '../../../hooks/treatment/useSheet';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
 import { treatmentTexts } from '../../../locales/treatment/treatment';
-import { isToTreat } from '../../../services/treatment/sheet';
+import { isRefused, isToTreat } from '../../../services/treatment/sheet';
 import { undoLastStep } from '../../../services/treatment/steps';
 import { Button } from '../../common/Button';
 import { Text } from '../../common/Text';
@@ -15,9 +15,7 @@ function Saving() {
   const waiting = useSheetState((state) => state.waiting);
   const isStalled = useSheetState((state) => state.isStalled);
   const hasSteps = useSheetState(({ history }) => history.length > 0);
-  const refused = useSheetState(
-    ({ order, outcomes }) => order.filter((key) => outcomes.get(key)?.state === 'refused').length,
-  );
+  const refused = useRowCount(isRefused);
   const [shown] = (
     [
       { when: isStalled, text: 'stalled', count: waiting, tone: 'danger' },
@@ -38,9 +36,7 @@ function DaysLeft() {
   const t = useTexts(treatmentTexts);
   const { number } = useFormat();
   const unloaded = useSheetState((state) => state.unloaded);
-  const loaded = useSheetState(
-    (state) => state.order.filter((key) => isToTreat(state, key)).length,
-  );
+  const loaded = useRowCount(isToTreat);
   const left = unloaded === null ? `${number(loaded)}+` : number(loaded + unloaded);
   return <Text bold>{t('left', { number: left })}</Text>;
 }
