@@ -35,6 +35,8 @@ export const employee = z.object({
   birthDate: z.string().nullable(),
   sex: z.enum(sexes).nullable(),
   hiredOn: z.string(),
+  /** Their first day here, if they came from another branch. */
+  arrivedOn: z.string().nullable(),
   /** As the admin set it. When null, time is tracked from the first punch. */
   trackedFrom: z.string().nullable(),
   terminatedOn: z.string().nullable(),

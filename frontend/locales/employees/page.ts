@@ -5,6 +5,7 @@ export const personPageTexts = defineTexts('person-page', {
   today: { pt: 'Situação atual', en: 'At present' },
   registration: { pt: 'Matrícula\u00a0{{number}}', en: 'Registration {{number}}' },
   hired: { pt: 'Admissão', en: 'Hired' },
+  arrived: { pt: 'Transferência de outra filial', en: 'Transferred from another branch' },
   tracked: { pt: 'Início do controle', en: 'Tracking starts' },
   'tracked.byPunch': {
     pt: 'É o dia da primeira marcação.',

@@ -5,6 +5,7 @@ import { ApiClient } from '@prumo/dev/server/api-client';
 import { describe, expect, test } from 'vitest';
 import { openBranch } from '../../support/branches';
 import { foundCompany, PASSWORD, phonePunch, STANDARD_SHIFT } from '../../support/company';
+import { download, pagesOf } from '../../support/documents';
 import { absence } from '../../support/requests';
 import { useServer } from '../../support/use-server';
 
@@ -101,6 +102,13 @@ describe('a transfer', () => {
     expect((await ana.client.get('/me/companies')).companies).toMatchObject([{ id: branch.id }]);
     for (const client of [admin, branch.admin])
       expect(await client.get('/reports/audit')).toMatchObject({ intact: true });
+
+    const coverOf = async (client, { id }) =>
+      (await pagesOf((await download(client, `/employees/${id}/dossier`)).bytes))[0];
+    expect(await coverOf(admin, ana)).toContain('Transferência para outra filial 01/04/2027');
+    expect(await coverOf(branch.admin, there)).toContain(
+      'Transferência de outra filial 01/04/2027',
+    );
 
     server.setTime('2027-05-10 10:00');
     expect((await bankThere(there)).due).toEqual([

@@ -43,8 +43,14 @@ function drawContents(pdf: Pdf, entries: Entry[]) {
   }
 }
 
+/** A transfer ends no employment. */
+function endOf({ terminatedOn, transferredTo }: Dossier): [label: string, value: string] {
+  if (transferredTo) return ['Transferência para outra filial', dayFirst(transferredTo.date)];
+  return ['Desligamento', terminatedOn ? dayFirst(terminatedOn) : 'Não consta'];
+}
+
 export function drawCover(pdf: Pdf, dossier: Dossier, entries: Entry[]) {
-  const { facts, person, sheets, terminatedOn } = dossier;
+  const { facts, person, sheets, arrivedOn } = dossier;
   const closings = sheets.flatMap(({ closing }) => closing ?? []);
   const signatures = closings.flatMap(({ signature }) => signature ?? []);
   const issued = `${rangeText(facts)}  ·  Emitido em ${dateAndTime(facts.madeAt, facts.zone)}`;
@@ -54,8 +60,9 @@ export function drawCover(pdf: Pdf, dossier: Dossier, entries: Entry[]) {
   drawRule(pdf, pdf.y + 14);
   pdf.y += 26;
   drawParties(pdf, facts.employer, person);
+  if (arrivedOn) drawFacts(pdf, [['Transferência de outra filial', dayFirst(arrivedOn), 7]]);
   drawFacts(pdf, [
-    ['Desligamento', terminatedOn ? dayFirst(terminatedOn) : 'Não consta', 7],
+    [...endOf(dossier), 7],
     ['Espelhos', String(sheets.length), 4],
     ['Fechados', String(closings.length), 2.5],
     ['Assinados', String(signatures.length), 2.5],

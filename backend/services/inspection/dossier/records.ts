@@ -1,8 +1,10 @@
+import type { Employee } from '@prumo/core/contracts/employees/employees';
 import type { LocalDate } from '@prumo/core/time/units';
 import { and, between, eq, or, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../../data/bulk';
 import { onlyRow } from '../../../data/errors';
 import { fallsOn } from '../../../data/local-days';
+import { transferredTo } from '../../../data/transfers';
 import { accounts } from '../../../models/auth';
 import { employees } from '../../../models/employees';
 import { postedBankEntries, undoneSettlements } from '../../../models/hours';
@@ -14,7 +16,8 @@ import type { SettledOrder } from '../export-order';
 
 // A dossier leaves the company, so no typed reason, text or comment is selected here.
 
-type Span = Record<'from' | 'to' | 'firstDay', LocalDate> & { terminatedOn: LocalDate | null };
+export type Span = Record<'from' | 'to' | 'firstDay', LocalDate> &
+  Pick<Employee, 'arrivedOn' | 'terminatedOn' | 'transferredTo'>;
 
 /** The employment, stretched over any day or bank entry outside it, and the first day on record. */
 export async function findSpan(db: Settled, employeeId: string, today: LocalDate) {
@@ -22,7 +25,8 @@ export async function findSpan(db: Settled, employeeId: string, today: LocalDate
     select least(joined_on, days.first, bank.first)::text as "from",
       greatest(least(terminated_on, ${today}::date), days.last, bank.last)::text as "to",
       coalesce(days.first, ${today}::date)::text as "firstDay",
-      terminated_on::text as "terminatedOn"
+      arrived_on::text as "arrivedOn", terminated_on::text as "terminatedOn",
+      ${transferredTo} as "transferredTo"
     from ${employees},
       (select min(date) as first, max(date) as last from ${daysIn(db)}
         where employee_id = ${employeeId}) days,

@@ -24,18 +24,20 @@ import { loadStretches, selectDatedPlans } from './schedules';
 async function loadRecords(
   order: SettledOrder,
   mirror: PersonMirror,
-  terminatedOn: LocalDate | null,
+  { arrivedOn, terminatedOn, transferredTo }: records.Span,
 ) {
   const { db, range } = order;
   const { id, hiredOn } = mirror.person;
   const employed = {
-    from: laterOf(range.from, hiredOn),
+    from: laterOf(range.from, arrivedOn ?? hiredOn),
     to: earlierOf(range.to, terminatedOn ?? range.to),
   };
   const disregarded = mirror.sheets.flatMap((sheet) => sheet.disregarded);
   const shownIds = disregarded.flatMap(({ punchId }) => punchId ?? []);
   return {
+    arrivedOn,
     terminatedOn,
+    transferredTo,
     disregarded,
     closings: await loadClosings(order, id),
     bankEntries: await records.selectBankEntries(order, id),
@@ -71,7 +73,7 @@ export async function writeDossier(
   // The years before someone's first day on record have no mirrors to look for.
   const { from } = periodOf(earlierOf(laterOf(first, span.firstDay), last));
   const mirror = onlyRow(await loadMirrors({ ...order, range: { ...range, from } }, people));
-  const history = await loadRecords(order, mirror, span.terminatedOn);
+  const history = await loadRecords(order, mirror, span);
   return {
     filename: `dossie_${slugOf(mirror.person.name)}_${range.from}_${range.to}.pdf`,
     contentType: 'application/pdf',

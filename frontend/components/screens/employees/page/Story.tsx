@@ -46,6 +46,7 @@ function useMilestones({ person, story: { first, trackedSince } }: Props) {
       title: t('hired'),
       content: <ChangeLines first lines={first.filter((line) => !goesWithoutSaying(line))} />,
     },
+    { date: person.arrivedOn, icon: accountPlus, title: t('arrived') },
     {
       date: trackedSince,
       icon: clockStart,
