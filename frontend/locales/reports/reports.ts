@@ -29,7 +29,7 @@ export const reportTexts = defineTexts('reports', {
   range: { pt: '{{from}} a {{to}}', en: '{{from}} to {{to}}' },
   provisional: { pt: 'Provisório', en: 'Provisional' },
   final: { pt: 'Mês fechado', en: 'Month closed' },
-  leftOn: { pt: 'desligamento em {{date}}', en: 'last day {{date}}' },
+  leftOn: { pt: 'último dia em {{date}}', en: 'last day {{date}}' },
   nobody: { pt: 'Nada a mostrar neste mês', en: 'Nothing to show for this month' },
   nobodyHint: {
     pt: 'Escolha outro mês ou outra equipe. Só aparece quem tinha vínculo no período.',
