@@ -19,15 +19,16 @@ import { punchesOn, punchOutlinesOn, readPunchedDays } from './punched-days';
 import type { CompanyNow } from '../company-now';
 import { ensureSettled } from './settlement/ensure-settled';
 
-/** The caller checks access. */
+/** `reach` checks access, in the same trip to the database as the check for days to settle. */
 export async function mirrorOf(
   context: Context,
   company: CompanyNow,
-  employee: Mirror['employee'],
+  employeeId: string,
+  reach: () => Mirror['employee'] | Promise<Mirror['employee']>,
   chosenMonth?: Month,
 ) {
-  const employeeId = employee.id;
-  const [db, { month, range: period }] = await Promise.all([
+  const [employee, db, { month, range: period }] = await Promise.all([
+    reach(),
     ensureSettled(context.personDb, company, [employeeId]),
     loadPayMonth(context.personDb, company, chosenMonth),
   ]);
@@ -52,8 +53,8 @@ export async function mirrorOf(
   } satisfies Mirror;
 }
 
-export const readMirror = async (context: Context, actor: Actor, id: string, month?: Month) =>
-  mirrorOf(context, actor, await reachEmployee(context.personDb, actor, id), month);
+export const readMirror = (context: Context, actor: Actor, id: string, month?: Month) =>
+  mirrorOf(context, actor, id, () => reachEmployee(context.personDb, actor, id), month);
 
 function namesIn(table: typeof shifts | typeof agreements) {
   const select = builtOnce((db) =>

@@ -29,8 +29,9 @@ export function storedDaysWith<Field extends keyof DayRow>(fields: readonly Fiel
   return async (db: Settled, employeeIds: readonly string[], range: DateRange) => {
     const rows = await selectOpenDays(db, { ...range, employeeIds });
     const open = rows.map(({ day }) => Object.assign(day, { frozen: false }));
+    const areAllOpen = open.length === employeeIds.length * (daysBetween(range.from, range.to) + 1);
     // Read second, so that a month that is closed meanwhile is found twice rather than missed.
-    const sealed: StoredDay[] = await findSealedDays(db, employeeIds, range);
+    const sealed: StoredDay[] = areAllOpen ? [] : await findSealedDays(db, employeeIds, range);
     const byEmployee = new Map(employeeIds.map((id) => [id, new Map<string, Day>()]));
     for (const day of [...open, ...sealed]) byEmployee.get(day.employeeId)?.set(day.date, day);
     return new Map([...byEmployee].map(([id, days]) => [id, [...days.values()].sort(byDate)]));

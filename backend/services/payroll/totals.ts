@@ -5,6 +5,7 @@ import { payItemsAmong, type PayTotals } from '@prumo/core/rules/payroll/pay-ite
 import type { PayrollSettings } from '@prumo/core/rules/payroll/settings';
 import { addMonths } from '@prumo/core/time/calendar';
 import { payPeriod } from '@prumo/core/time/pay-period';
+import type { Month } from '@prumo/core/time/units';
 import { and, eq } from 'drizzle-orm';
 import { compact } from 'es-toolkit/array/compact';
 import { loadPayCalendar } from '../../data/closed-periods';
@@ -35,9 +36,9 @@ async function sumPayItems(actor: Actor, coverage: Coverage, settings: PayrollSe
 
   const names = new Map(coverage.people.map(({ employeeId, name }) => [employeeId, name]));
   const paid = identities.map((person) => ({ person, ...payOf(person.employeeId) }));
-  const items = payItemsAmong(
-    [settings.items, ...paid.map(({ totals }) => totals)].flatMap(Object.keys),
-  );
+  const named = new Set(Object.keys(settings.items));
+  for (const { totals } of paid) for (const item in totals) named.add(item);
+  const items = payItemsAmong(named);
   const people = paid.map(({ person, totals, inReducedHours, dates }) => {
     const replaced: PayTotals = settings.reducedNightHours ? inReducedHours : {};
     const sent = recordOf(items, (item) => replaced[item] ?? totals[item] ?? 0);
@@ -92,6 +93,13 @@ const findIncompleteDays = ({ db, days }: Coverage) =>
     .where(and(days, eq(day.incomplete, true)))
     .orderBy(employees.foldedName, day.date);
 
+/** What a clerk must know beside the totals. */
+const loadNotes = async (actor: Actor, coverage: Coverage, month: Month) => ({
+  latePunches: await findLatePunches(coverage, actor.companyId, month),
+  incompleteDays: await findIncompleteDays(coverage),
+  leaves: await findLeaves(actor, coverage),
+});
+
 export async function readPayrollTotals(
   { db }: Context,
   actor: Actor,
@@ -99,15 +107,14 @@ export async function readPayrollTotals(
 ): Promise<PayrollTotals> {
   const range = payPeriod(month, await loadPayCalendar(db, actor.companyId));
   const coverage = await loadCoverage(db, actor, range, { teamId });
-  const totals = await loadPayRun(actor, coverage, await readPayrollSettings(db, actor), teamId);
-  const [latePunches, incompleteDays, leaves] = await Promise.all([
-    findLatePunches(coverage, actor.companyId, month),
-    findIncompleteDays(coverage),
-    findLeaves(actor, coverage),
+  const settings = await readPayrollSettings(db, actor);
+  const [totals, notes] = await Promise.all([
+    loadPayRun(actor, coverage, settings, teamId),
+    loadNotes(actor, coverage, month),
   ]);
   const openMonths = compact([
     totals.isEarlierOpen && addMonths(month, -1),
     totals.isOpen && month,
   ]);
-  return { ...totals, month, openMonths, latePunches, incompleteDays, leaves };
+  return { ...totals, month, openMonths, ...notes };
 }

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { DateRange } from '@prumo/core/time/units';
 import { and, between, eq, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import { idArray } from '../../data/bulk';
@@ -128,7 +129,8 @@ const settledDaysOf = async (db: Queryable, actor: Actor, range: DateRange, only
 
 /** A whole company's days are `settled` before its people are listed, and can be added up meanwhile. */
 export function startCoverage(db: Queryable, actor: Actor, range: DateRange, selection: Selection) {
-  const listed = listTeam(db, actor, range, selection);
+  // Its statement is long to build, so the check for days to settle is sent first.
+  const listed = nextTurn().then(() => listTeam(db, actor, range, selection));
   const settled =
     actor.reach === 'company' && !selection.teamId
       ? settledDaysOf(db, actor, range)

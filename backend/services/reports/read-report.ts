@@ -4,6 +4,7 @@ import { ratesOf, type RatedOvertime } from '@prumo/core/rules/hours/rates';
 import type { Figure, Figures } from '@prumo/core/rules/reports/figures';
 import { reportOutlines, type ReportKind } from '@prumo/core/rules/reports/kinds';
 import { datesIn } from '@prumo/core/time/calendar';
+import { and, not } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { pick } from 'es-toolkit/object/pick';
 import { loadPayMonth } from '../../data/closed-periods';
@@ -12,6 +13,7 @@ import { summedFigures } from '../../models/hours';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { daySums } from '../hours/day-sums';
+import { dayColumns, isDayAmong } from '../hours/settled-days';
 import { loadBankFigures } from './bank-figures';
 import { findLeftOut, isProvisional, startCoverage } from './coverage';
 import { sumDays, sumOvertime, sumPeriod } from './day-sums';
@@ -83,8 +85,10 @@ async function tableOf(actor: Actor, { heading, teamId, settled, whole }: OpenRe
   };
 }
 
-async function seriesOf({ heading, settled }: OpenReport) {
-  const { db, days } = await settled;
+async function seriesOf(actor: Actor, { heading, settled }: OpenReport) {
+  const { db, only } = await settled;
+  // An untracked day adds to no series, so it need not be asked whose it is.
+  const days = and(isDayAmong(actor, only, heading), not(dayColumns.provisional));
   const { series } = reportOutlines[heading.kind];
   const sumsByDate: Map<string, Figures> = await sumDays(
     db,
@@ -116,6 +120,6 @@ export async function readReport(
   query: Partial<ReportQuery>,
 ): Promise<Report> {
   const report = await openReport(db, actor, kind, query);
-  const [series, table] = await Promise.all([seriesOf(report), tableOf(actor, report)]);
+  const [series, table] = await Promise.all([seriesOf(actor, report), tableOf(actor, report)]);
   return { ...table, series };
 }

@@ -6,13 +6,14 @@ import type { SettledDay } from '../hours/settled-day';
 import { totalledFields, totalsOf } from '../hours/totals';
 import type { PayTotals } from './pay-items';
 
-export const overtimeItemsOf = (rates: readonly RateTotal[]): Record<string, number> =>
-  Object.fromEntries(
-    rates.flatMap(({ percent, payrollDayMin, payrollNightMin }) => [
-      [`overtime${percent}`, payrollDayMin],
-      [`nightOvertime${percent}`, payrollNightMin],
-    ]),
-  );
+export function overtimeItemsOf(rates: readonly RateTotal[]) {
+  const items: Record<string, number> = {};
+  for (const { percent, payrollDayMin, payrollNightMin } of rates) {
+    items[`overtime${percent}`] = payrollDayMin;
+    items[`nightOvertime${percent}`] = payrollNightMin;
+  }
+  return items;
+}
 
 export const paidFields = [
   ...totalledFields,

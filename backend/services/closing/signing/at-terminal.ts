@@ -52,7 +52,7 @@ export async function readUnsignedMonth(
   const months = await selectUnsignedMonths(context.db, employee.id);
   const [latest] = months;
   if (!latest) return { unsigned: null, count: 0 };
-  const mirror = await mirrorOf(context, terminal, employee, latest.month);
+  const mirror = await mirrorOf(context, terminal, employee.id, () => employee, latest.month);
   return { unsigned: { member: presentMember(latest, null), mirror }, count: months.length };
 }
 

@@ -6,6 +6,7 @@ import { isAnyOf } from '../../../data/bulk';
 import { loadPayCalendar } from '../../../data/closed-periods';
 import type { Transaction } from '../../../data/database';
 import { settlementCursors } from '../../../models/hours';
+import { limitPerKey } from '../../../plumbing/limit-per-key';
 import { publish } from '../../events';
 import { replaceCheckpoints } from '../bank/checkpoints';
 import type { CompanyNow } from '../../company-now';
@@ -41,13 +42,19 @@ async function load(
   return { backlogs, people };
 }
 
+/** Batches that shared the thread would finish together, and then all wait for PostgreSQL together. */
+const inTurn = limitPerKey(1);
+
 /** It pauses after each person, for other calls and for PostgreSQL's answers. */
 async function workOutAll({ backlogs, people }: Batch<Unsettled>, company: CompanyNow) {
   const batch: Batch<WorkedOut> = { backlogs, people: [] };
-  for (const person of people) {
-    batch.people.push(workOut(person, company));
-    await nextTurn();
-  }
+  if (people.length === 0) return batch;
+  await inTurn(company.companyId, async () => {
+    for (const person of people) {
+      batch.people.push(workOut(person, company));
+      await nextTurn();
+    }
+  });
   return batch;
 }
 
