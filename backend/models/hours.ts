@@ -32,7 +32,19 @@ import { owningEmployee } from './employees';
 
 const minutes = () => integer().notNull();
 
-/** What the reports add up. An index holds these too, which halves the time of a month's sums. */
+/** What charts add up by date. Their index names nobody, so the many days that are alike share an entry. */
+const chartedColumns = [
+  'provisional',
+  'absent',
+  'markCount',
+  'expectedMin',
+  'bankMin',
+  'excusedMin',
+  'lateMin',
+  'payrollOvertimeMin',
+] as const;
+
+/** What is added up by person. An index holds these too, which halves the time of a month's sums. */
 const reportedColumns = [
   'provisional',
   'incomplete',
@@ -127,6 +139,11 @@ export const settledDays = pgTable(
       table.date,
       table.employeeId,
       ...reportedColumns.map((name) => table[name]),
+    ),
+    index('settled_days_charted').on(
+      table.companyId,
+      table.date,
+      ...chartedColumns.map((name) => table[name]),
     ),
     index('settled_days_with_overtime')
       .on(table.companyId, table.date)
