@@ -131,7 +131,7 @@ function drawClosing(pdf: Pdf, text: string) {
     ['Empregador', LEFT + WIDTH - width],
   ] as const) {
     drawRule(pdf, y, x, width);
-    drawLine(pdf, signer, { x, width, align: 'center' }, y + 2, regular(7.5, ink.muted));
+    drawText(pdf, signer, { x, width, align: 'center' }, y + 2, regular(7.5, ink.muted));
   }
 }
 
