@@ -7,6 +7,10 @@ export async function securityHeadersOf(settings: Settings) {
   const withMapbox = (...sources: string[]) => (settings.MAPBOX_TOKEN ? sources : []);
   const sample = Fastify();
   await sample.register(helmet, {
+    // These speak only to Internet Explorer, Flash and a filter that browsers have removed.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
     frameguard: { action: 'deny' },
     // A Mapbox token can be limited to our origin, which the browser must then send.
     referrerPolicy: { policy: 'strict-origin' },
