@@ -26,6 +26,7 @@ export function createBatcher<Item, Result>(
     while (queue.length > 0) {
       const batch = queue.splice(0, LARGEST_BATCH);
       await run(batch).catch((error: unknown) => batch.forEach((entry) => entry.reject(error)));
+      if (queue.length > 0) await endOfTurn();
     }
     busyLanes--;
   }

@@ -5,7 +5,9 @@ import { reachOf, type Action, type Role } from '@prumo/core/rules/access';
 import { isoOf, localDateOf } from '@prumo/core/time/zone';
 import { and, eq, isNull, or, sql, type SQLWrapper } from 'drizzle-orm';
 import { createBatcher } from '../../data/batching';
+import { isAnyOf } from '../../data/bulk';
 import type { Queryable } from '../../data/database';
+import { prepared } from '../../data/prepared';
 import { accounts, memberships, sessions } from '../../models/auth';
 import { companies } from '../../models/company';
 import { terminals } from '../../models/terminals';
@@ -23,22 +25,24 @@ const asOf = sql`${sql.placeholder('now')}::timestamptz`;
 const mayStillDeliver = sql`(${memberships.employeeId} is not null
   and ${memberships.endsAt} > ${asOf} - interval '60 days')`;
 
+const identityColumns = {
+  sessionId: sessions.id,
+  accountId: sessions.accountId,
+  terminalId: sessions.terminalId,
+  companyId: sessions.companyId,
+  role: sql<Role | null>`case when ${terminals.active} then 'terminal'
+        when ${membershipHoldsAt(asOf)} then ${actingRoleAt(asOf)} else 'leaver' end`,
+  needsSecondFactor,
+  name: sql<string>`coalesce(${accounts.name}, ${terminals.name})`,
+  employeeId: memberships.employeeId,
+  cpf: memberships.cpf,
+  zone: companies.timezone,
+};
+
 /** Who is behind the sessions `ids` at `now`. A removed admin's or revoked terminal's gives no row. */
 export const selectIdentities = (db: Queryable) =>
   db
-    .select({
-      sessionId: sessions.id,
-      accountId: sessions.accountId,
-      terminalId: sessions.terminalId,
-      companyId: sessions.companyId,
-      role: sql<Role | null>`case when ${terminals.active} then 'terminal'
-        when ${membershipHoldsAt(asOf)} then ${actingRoleAt(asOf)} else 'leaver' end`,
-      needsSecondFactor,
-      name: sql<string>`coalesce(${accounts.name}, ${terminals.name})`,
-      employeeId: memberships.employeeId,
-      cpf: memberships.cpf,
-      zone: companies.timezone,
-    })
+    .select(identityColumns)
     .from(sessions)
     .leftJoin(accounts, eq(accounts.id, sessions.accountId))
     .leftJoin(terminals, eq(terminals.id, sessions.terminalId))
@@ -53,7 +57,7 @@ export const selectIdentities = (db: Queryable) =>
     )
     .where(
       and(
-        sql`${sessions.id} = any(${sql.placeholder('ids')}::uuid[])`,
+        isAnyOf(sessions.id, sql.placeholder('ids')),
         or(isNull(sessions.companyId), terminals.active, sql`${memberships.id} is not null`),
       ),
     );
@@ -62,13 +66,18 @@ type Identity = Awaited<ReturnType<typeof selectIdentities>>[number];
 
 /** Nothing is cached, so a change of role holds from the next call; calls share a query instead. */
 export const identityLoader = perServer(({ punchDb, clock }) => {
-  const query = selectIdentities(punchDb).prepare('identities');
+  // As one JSON value, since reading them column by column would be a twentieth of a punch.
+  const names = Object.keys(identityColumns).map((name) => sql.identifier(name));
+  const query = prepared<{ rows: Identity[] | null }>(
+    'identities',
+    sql`select json_agg(found) as rows from ${selectIdentities(punchDb)} found${names}`,
+  );
   return createBatcher<string, Identity | undefined>(async (batch) => {
-    const rows = await query.execute({
+    const [found] = await query(punchDb, {
       ids: batch.map(({ item }) => item),
       now: isoOf(clock.now()),
     });
-    const bySession = new Map(rows.map((row) => [row.sessionId, row]));
+    const bySession = new Map(found?.rows?.map((row) => [row.sessionId, row]));
     for (const entry of batch) entry.resolve(bySession.get(entry.item));
   });
 });

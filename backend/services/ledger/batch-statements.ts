@@ -58,7 +58,8 @@ const selectFacts = sql`select arrival.index,
     ${employees.cpf},
     ${rulesChangeNear(sql`arrival.date`)} as "rulesChangeNear",
     array(select ${keptSiteJson} from ${sites}
-      where ${sites.id} = any(${assignments.siteIds}
+      -- A terminal, which has no account, is never fenced.
+      where arrival."accountId" is not null and ${sites.id} = any(${assignments.siteIds}
         || ${siteIdsIn(shiftOn(assignments.shiftId, sql`arrival.date`))})) as sites,
     (select to_json(chosen) from jsonb_to_record(${parametersOn(companyId, sql`arrival.date`)}
         || coalesce(${agreementOn(assignments.agreementId, sql`arrival.date`)}, '{}'))

@@ -14,6 +14,16 @@ import { readFindings, readOlderThanFence } from './findings';
 
 type Company = Pick<Actor, 'companyId' | 'zone'>;
 
+/** A third of a punch's columns are null, and `JSON.stringify` is slow over a date. */
+function compactRow(punch: Record<string, unknown>) {
+  const row: Record<string, unknown> = {};
+  for (const column in punch) {
+    const value = punch[column];
+    if (value !== null) row[column] = value instanceof Date ? value.toISOString() : value;
+  }
+  return row;
+}
+
 function rowsToStore(entered: NewPunch[]) {
   const recorded = entered.map(({ punch, hasEmail, events }) => ({
     punchId: punch.id,
@@ -22,7 +32,7 @@ function rowsToStore(entered: NewPunch[]) {
     restored: punch.lostReceipts !== null,
   }));
   return {
-    punches: JSON.stringify(entered.map(({ punch }) => punch)),
+    punches: JSON.stringify(entered.map(({ punch }) => compactRow(punch))),
     evidence: JSON.stringify(entered.flatMap(({ evidence }) => evidence ?? [])),
     jobs: JSON.stringify(jobsFor('punchRecorded', recorded)),
   };
@@ -77,8 +87,9 @@ async function answerBatch(context: Context, company: Company, batch: Waiting<Ar
       company,
       batch.map(({ item }) => item),
     );
-    // The next batch goes to PostgreSQL first, and is read while these are answered.
-    setImmediate(() => outcomes.forEach((outcome, index) => batch[index]?.resolve(outcome)));
+    const answer = () => outcomes.forEach((outcome, index) => batch[index]?.resolve(outcome));
+    // Behind the next batch's own wait for the turn's end, so that it is read while these are answered.
+    process.nextTick(() => setImmediate(answer));
   } catch (error) {
     if (batch.length > 1 && isFaultOfOneRow(error)) {
       for (const entry of batch) await answerBatch(context, company, [entry]);

@@ -22,6 +22,7 @@ export function proofOf(context: Context, punch: typeof punches.$inferSelect): s
 
 /** A proof that is not this punch's is passed over, and the punch is judged like any late one. */
 export function lostReceiptsOf(context: Context, draft: PunchDraft, employeeId: string) {
+  if (!draft.proofs) return [];
   const punch = { id: draft.id, employeeId, at: Date.parse(draft.at) };
   return [...new Set(draft.proofs)].flatMap((proof): LostReceipt[] => {
     const [nsr, receivedAt, fiscalHash = ''] = proof.split('.');

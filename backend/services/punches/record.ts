@@ -45,9 +45,8 @@ export async function recordPunch(context: Context, actor: Caller, draft: PunchD
   }
   const row = outcome === 'known' ? await findFirstAnswer(context, arrival) : outcome;
   // A shared terminal that sends a punch again is not told why it was annulled since.
-  return {
-    proof: proofOf(context, row.punch),
-    ...presentPunch(context, row),
+  return Object.assign(presentPunch(context, row), {
     annulmentReason: null,
-  };
+    proof: proofOf(context, row.punch),
+  });
 }
