@@ -1,3 +1,4 @@
+import { addMonths as addCalendarMonths } from 'date-fns/addMonths';
 import { DAY_MS, type DateRange, type LocalDate, type Month } from './units';
 
 /** Before and after every date that the API accepts. */
@@ -55,10 +56,8 @@ export const laterOf = (a: LocalDate, b: LocalDate): LocalDate => (a > b ? a : b
 
 /** A day that the target month lacks becomes its last: 31 August + 6 is 28 February. */
 export function addMonthsToDate(date: LocalDate, months: number): LocalDate {
-  const year = Number(date.slice(0, 4));
-  const month = Number(date.slice(5, 7)) - 1 + months;
-  const sameDay = Date.UTC(year, month, Number(date.slice(8)));
-  return dateOfDayNumber(Math.min(sameDay, Date.UTC(year, month + 1, 0)) / DAY_MS);
+  const moved = addCalendarMonths(`${date}T12:00`, months);
+  return dateOfDayNumber(Date.UTC(moved.getFullYear(), moved.getMonth(), moved.getDate()) / DAY_MS);
 }
 
 export const monthOf = (date: LocalDate): Month => date.slice(0, 7);
