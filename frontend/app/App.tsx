@@ -1,13 +1,16 @@
 import './configure-zod';
+import { languageOf } from '@prumo/core/contracts/language';
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { NoticeBar } from '../components/modals/NoticeBar';
 import { themes } from '../constants/theme';
 import { DevicesContext, type Devices } from '../hooks/useDevices';
+import { TextLanguage } from '../hooks/useTexts';
 import { queryClientOf } from '../services/api/query-client';
 import { usePreferences } from '../stores/preferences';
 import { useSession } from '../stores/session';
@@ -28,6 +31,7 @@ export function App({ devices }: { devices: Devices }) {
   const [ready, setReady] = useState(false);
   const session = useSession((state) => state.session);
   const theme = useChosenTheme();
+  const { language } = useTranslation().i18n;
   useEffect(() => {
     void started.then(() => {
       setReady(true);
@@ -38,17 +42,19 @@ export function App({ devices }: { devices: Devices }) {
   if (!ready) return null;
   return (
     <View style={{ flex: 1, backgroundColor: theme.colors.background }}>
-      <DevicesContext value={devices}>
-        <QueryClientProvider client={queryClientOf(session?.id)}>
-          <PaperProvider theme={theme}>
-            <StatusBar style="light" />
-            <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-              <RootNavigator session={session} />
-            </KeyboardAvoidingView>
-            <NoticeBar />
-          </PaperProvider>
-        </QueryClientProvider>
-      </DevicesContext>
+      <TextLanguage value={languageOf(language)}>
+        <DevicesContext value={devices}>
+          <QueryClientProvider client={queryClientOf(session?.id)}>
+            <PaperProvider theme={theme}>
+              <StatusBar style="light" />
+              <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+                <RootNavigator session={session} />
+              </KeyboardAvoidingView>
+              <NoticeBar />
+            </PaperProvider>
+          </QueryClientProvider>
+        </DevicesContext>
+      </TextLanguage>
     </View>
   );
 }

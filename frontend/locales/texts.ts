@@ -1,10 +1,11 @@
 import { languages, type Language } from '@prumo/core/contracts/language';
 import { recordOf } from '@prumo/core/record-of';
 import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
 
 export const i18n = createInstance();
 
-void i18n.init({
+void i18n.use(initReactI18next).init({
   lng: 'pt',
   fallbackLng: false,
   resources: {},
