@@ -1,7 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 const withServers = {
-  globalSetup: ['test/support/template-database.ts', 'test/support/release-build.ts'],
+  globalSetup: ['test/support/template-database.ts'],
   testTimeout: 120_000,
   hookTimeout: 120_000,
   expect: { poll: { timeout: 30_000 } },
@@ -24,13 +24,20 @@ export default defineConfig({
           ...withServers,
           name: 'integration',
           include: ['test/**/*.test.ts'],
-          exclude: ['test/{screens,operations}/**', '**/node_modules/**'],
+          exclude: ['test/{screens,drills,operations}/**', '**/node_modules/**'],
           // Each file has its own database and server, so files can share loaded modules.
           isolate: false,
         },
       },
-      // These need the system programs that .ci/run installs, so `npm test` leaves them out.
-      { test: { ...withServers, name: 'operations', include: ['test/operations/*.test.ts'] } },
+      // These run the built server, most of them beside programs that .ci/run installs.
+      {
+        test: {
+          ...withServers,
+          name: 'operations',
+          include: ['test/{drills,operations}/*.test.ts'],
+          globalSetup: [...withServers.globalSetup, 'test/support/release-build.ts'],
+        },
+      },
     ],
   },
 });

@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from '@prumo/dev/server/chromium';
 
 export default defineConfig({
-  globalSetup: ['../support/template-database.ts', './support/web-builds.ts'],
+  globalSetup: ['../support/template-database.ts', '../support/web-release.ts'],
   outputDir: '../../test-results/journeys',
   workers: 2,
   // On a shared machine a browser can stall. A test that passes only then is listed as flaky.

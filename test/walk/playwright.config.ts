@@ -4,7 +4,6 @@ import { SITE } from '../support/company';
 
 export default defineConfig({
   ...journeys,
-  globalSetup: ['../support/template-database.ts', '../support/web-release.ts'],
   outputDir: '../../test-results/walk',
   fullyParallel: true,
   timeout: 900_000,

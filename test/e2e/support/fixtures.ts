@@ -1,17 +1,25 @@
+import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
+import { exportedWebApp } from '@prumo/backend/http/web-app';
+import { bundledWebApp } from '@prumo/dev/server/metro';
 import { PASSWORD } from '../../support/company';
 import { startServer } from '../../support/server';
+import { WEB_APP_URL } from '../../support/web-release';
 import { watchForFaults } from './faults';
-import { webAppOf } from './web-builds';
 
 export { expect };
 
+const webAppOf = (workspace) =>
+  WEB_APP_URL
+    ? bundledWebApp(WEB_APP_URL)
+    : exportedWebApp(fileURLToPath(new URL(`../../../${workspace}/dist`, import.meta.url)));
+
 /** Each test gets the real server, on its own database, at 10:00 on Monday 5 April 2027. */
 export const test = base.extend({
-  /** `test.use({ entry: 'dev' })` serves the dev entry, which hands in a tag reader and a printer. */
-  entry: ['release', { option: true }],
-  async server({ entry }, use) {
-    const server = await startServer({ webApp: webAppOf(entry) });
+  /** `test.use({ workspace: 'dev' })` serves the dev entry, which hands in a tag reader and a printer. */
+  workspace: ['frontend', { option: true }],
+  async server({ workspace }, use) {
+    const server = await startServer({ webApp: webAppOf(workspace) });
     server.setTime('2027-04-05 10:00');
     await use(server);
     await server.stop();

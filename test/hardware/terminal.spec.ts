@@ -1,8 +1,8 @@
 import { sampleBadges } from '@prumo/dev/server/sample/badges';
-import { button, expect, field, shown, signIn, test } from './support/fixtures';
-import { announcement, enrol, openSettings, prepareGate } from './support/terminal';
+import { button, expect, field, shown, signIn, test } from '../e2e/support/fixtures';
+import { announcement, enrol, openSettings, prepareGate } from '../e2e/support/terminal';
 
-test.use({ entry: 'dev' });
+test.use({ workspace: 'dev' });
 
 const slip = (page) => page.getByRole('article', { name: 'Printed slip' });
 
