@@ -108,7 +108,9 @@ export function databaseOver(
   query: (statement: pg.QueryConfig, values?: unknown[]) => Promise<pg.QueryResult>,
   transaction: Database['transaction'],
 ): Database {
-  const client = Object.create(pool, { query: { value: query } }) as pg.Pool;
+  // Inherited, `end` would mark only this view, and never hear a connection come back.
+  const end = () => pool.end();
+  const client = Object.create(pool, { query: { value: query }, end: { value: end } }) as pg.Pool;
   return Object.assign(drizzle(client, options), { transaction });
 }
 
