@@ -16,6 +16,7 @@ import type { Context } from '../context';
 import type { LoggedChange } from '../change-log/write';
 import { publish } from '../events';
 import { changeHours } from '../hours/change-hours';
+import { forgetFingerprints } from '../hours/stored-days';
 import { periodEntry, signatureEntry } from './log-entries';
 import { readPeriod } from './read';
 import { reachScope, scopeOfPeriod, sealedInScope, selectOpenPeople } from './scope';
@@ -88,6 +89,7 @@ export const reopen = (
     ];
     await assertLatest(tx, scope, named ?? employeeIds);
     await admitLatePunches(tx, periodId, employeeIds);
+    await forgetFingerprints(tx, employeeIds, scope);
 
     const reopened = named?.map((employeeId) => ({ teamId, employeeId })) ?? [{ teamId, name }];
     const { from, to } = scope;

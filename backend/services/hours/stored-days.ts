@@ -4,6 +4,7 @@ import { addDays, daysBetween } from '@prumo/core/time/calendar';
 import type { DateRange } from '@prumo/core/time/units';
 import { and, not } from 'drizzle-orm';
 import { asked, builtOnce } from '../../data/built-once';
+import type { Transaction } from '../../data/database';
 import { findSealedDays } from '../../data/seals/read';
 import { settledDays } from '../../models/hours';
 import type { CompanyNow } from '../company-now';
@@ -40,6 +41,13 @@ export function storedDaysWith<Field extends keyof DayRow>(fields: readonly Fiel
 
 /** Each person's days in order. Those of a closed month come from its seal. */
 export const loadStoredDays = storedDaysWith(dayFields);
+
+/** Settling then writes these days anew, even if they come out the same, and so mends an altered row. */
+export const forgetFingerprints = (tx: Transaction, employeeIds: string[], range: DateRange) =>
+  tx
+    .update(settledDays)
+    .set({ fingerprint: null })
+    .where(and(isDayOf(employeeIds, range), not(isFrozen)));
 
 /** The days of the range that have no row: those still to come, and untracked ones. */
 export async function settleUnstored(

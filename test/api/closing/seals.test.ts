@@ -61,12 +61,19 @@ test('the database refuses any change to a seal, its days or its signature', asy
   expect(sha256(`${summary}\n${days}`)).toBe(mirrorHash);
 });
 
-test('a day changed behind the trigger shows nowhere, and the audit names it', async () => {
-  const { hers, shown, breaks } = await signedMarch();
+test('a day changed behind the trigger shows nowhere, the audit names it, and reopening mends it', async () => {
+  const { admin, periodId, close, hers, shown, breaks } = await signedMarch();
   const signed = await shown();
   await tamper(server, hers(EARLIER_EXIT));
   expect(await shown()).toEqual(signed);
   expect(await breaks()).toEqual(['seals differs_from_seal Ana Lima 2027-03-31']);
+
+  await admin.post(`/periods/${periodId}/reopen`, { reason: 'The audit found a changed day.' });
+  await close();
+  expect(await shown()).toMatchObject({
+    marks: signed.marks,
+    mirror: { totals: signed.mirror.totals },
+  });
 });
 
 test('a signed month keeps the name, job title and employer that it was closed with', async () => {
