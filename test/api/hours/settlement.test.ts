@@ -99,6 +99,26 @@ describe('stored days', () => {
     });
   });
 
+  it('that a later start of tracking takes away leave no room under the bank’s cap', async () => {
+    const { company, admin, ana } = await foundTeam(server);
+    const path = `/employees/${ana.id}`;
+    const { id: agreementId } = await admin.post('/agreements', { name: 'Cap', bankCapMin: 60 });
+    await admin.patch(path, {
+      agreementId,
+      effectiveFrom: '2027-03-01',
+      trackedFrom: '2027-03-22',
+    });
+    await company.punch(ana, '2027-04-02', '08:00 12:00 13:00 19:00');
+    const before = await admin.get(`${path}/bank`);
+
+    const { effect } = await admin.patch(`${path}?dryRun=true`, { trackedFrom: '2027-04-02' });
+    await admin.patch(path, { trackedFrom: '2027-04-02' });
+    expect(await admin.get(`${path}/bank`)).toMatchObject({ balanceMin: 60 });
+    expect(effect.people).toMatchObject([
+      { bankMin: 60 - before.balanceMin, payItems: { overtime50: 60 } },
+    ]);
+  });
+
   it('are written again only when they come out different, or are settled from the start', async () => {
     const team = await foundTeam(server);
     const sql = (text) => server.sql(text, [team.ana.id]);

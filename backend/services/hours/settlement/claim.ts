@@ -7,7 +7,7 @@ import { asked, sqlBuiltOnce } from '../../../data/built-once';
 import { idArray, isAnyOf } from '../../../data/bulk';
 import { lockClosing } from '../../../data/closed-periods';
 import type { Queryable, Transaction } from '../../../data/database';
-import { settlementCursors } from '../../../models/hours';
+import { settledDays, settlementCursors } from '../../../models/hours';
 import { punches } from '../../../models/ledger';
 import { employees } from '../../../models/employees';
 import { staleMarks } from '../../../models/stale-marks';
@@ -47,12 +47,16 @@ const isDueAt = (moments: Moments) =>
 
 export const isCursorDue = (now: Instant) => isDueAt(momentsOf(now));
 
-/** For a row of `employees`, the first date that can have anything to store. */
+/**
+ * For a row of `employees`, the first date that can have anything to store or to drop. A day that is
+ * about to go would otherwise be carried into the bank's cap.
+ */
 export const firstDateToSettle = ({
   today,
   zone,
 }: Record<'today' | 'zone', string | Placeholder>) =>
   sql`least(greatest(hired_on, coalesce(tracked_from, 'infinity')), ${today},
+    (select min(date) from ${settledDays} where employee_id = employees.id),
     (select (min(at) at time zone ${zone})::date - ${REACH_BACK_DAYS} from ${punches}
       where employee_id = employees.id))`;
 
