@@ -7,6 +7,11 @@ import { finishSignOut } from '../services/api/session-keeper';
 import { onReconnect, watchConnectivity } from '../services/connectivity';
 import { usePreferences } from '../stores/preferences';
 import { useSession } from '../stores/session';
+import { useTerminalSettings } from '../stores/terminal-settings';
+import { useTreatmentMemory } from '../stores/treatment-memory';
+
+/** Read before any screen is drawn, since a screen may look at one only once. */
+const keptStores = [usePreferences, useSession, useTerminalSettings, useTreatmentMemory];
 
 const documentLanguages = { pt: 'pt-BR', en: 'en' };
 
@@ -22,8 +27,7 @@ export async function startUp(): Promise<void> {
   refetchOnReconnect();
   await Promise.allSettled([
     loadFonts({ Nunito_400Regular, Nunito_700Bold }),
-    usePreferences.persist.rehydrate(),
-    useSession.persist.rehydrate(),
+    ...keptStores.map(({ persist }) => persist.rehydrate()),
   ]);
   applyLanguage();
   usePreferences.subscribe(applyLanguage);

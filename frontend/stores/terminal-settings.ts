@@ -22,6 +22,11 @@ export const useTerminalSettings = create(
       pairedPrinter: null,
       paperWidth: 58,
     }),
-    { name: 'prumo.terminal', version: 1, storage: createJSONStorage(() => AsyncStorage) },
+    {
+      name: 'prumo.terminal',
+      version: 1,
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    },
   ),
 );

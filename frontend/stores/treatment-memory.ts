@@ -14,6 +14,7 @@ export const useTreatmentMemory = create(
   persist((): Partial<Record<string, Memory>> => ({}), {
     name: 'prumo.treatment',
     storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
   }),
 );
 
