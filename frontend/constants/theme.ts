@@ -73,7 +73,7 @@ const onBrandColors = {
 };
 
 // Each weight is its own file, so bold is a family and never a `fontWeight`.
-export const fonts = configureFonts({
+const fonts = configureFonts({
   config: Object.fromEntries(
     Object.entries(DefaultTheme.fonts).map(([variant, font]) => {
       const fontFamily = /^(body|default)/.test(variant) ? fontFamilies.regular : fontFamilies.bold;

@@ -1,10 +1,10 @@
 import type { ComponentProps } from 'react';
 import { Text as PaperText } from 'react-native-paper';
-import { fontFamilies, fonts, type Tone } from '../../constants/theme';
+import { fontFamilies, type AppTheme, type Tone } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { sheetStyle } from './sheet-style';
 
-type Variant = Exclude<`${keyof typeof fonts}`, 'default'>;
+type Variant = Exclude<`${keyof AppTheme['fonts']}`, 'default'>;
 
 type Props = Omit<ComponentProps<typeof PaperText>, 'variant'> & {
   variant?: Variant;
@@ -17,28 +17,40 @@ type Props = Omit<ComponentProps<typeof PaperText>, 'variant'> & {
   fill?: boolean;
 };
 
-const lookOf = sheetStyle(
-  (variant: Variant, color: string, bold?: boolean, center?: boolean, fill?: boolean) => ({
-    ...fonts[variant],
-    color,
-    // In a browser, a word longer than the line would otherwise push its box off the page.
-    flexShrink: 1,
-    minWidth: 0,
-    maxWidth: '100%',
-    ...(bold && { fontFamily: fontFamilies.bold }),
-    ...(center && { textAlign: 'center' }),
-    ...(fill && { flex: 1 }),
-  }),
+type Font = AppTheme['fonts'][Variant];
+
+/** Paper would write the theme's font, which a terminal enlarges, into each element. */
+const fontOf = sheetStyle(
+  (
+    fontFamily: string,
+    fontWeight: Font['fontWeight'],
+    fontSize: number,
+    lineHeight: number,
+    letterSpacing: number,
+  ) => ({ fontFamily, fontWeight, fontSize, lineHeight, letterSpacing }),
 );
 
+const lookOf = sheetStyle((color: string, center?: boolean, fill?: boolean) => ({
+  color,
+  // In a browser, a word longer than the line would otherwise push its box off the page.
+  flexShrink: 1,
+  minWidth: 0,
+  maxWidth: '100%',
+  ...(center && { textAlign: 'center' }),
+  ...(fill && { flex: 1 }),
+}));
+
 export function Text({ variant = 'bodyMedium', tone, color, bold, center, fill, ...props }: Props) {
-  const { tones, colors } = useAppTheme();
+  const { tones, colors, fonts } = useAppTheme();
   const ink = color ?? (tone ? tones[tone].color : colors.onSurface);
+  const { fontFamily, fontWeight, fontSize, lineHeight, letterSpacing } = fonts[variant];
+  const family = bold ? fontFamilies.bold : fontFamily;
+  const font = fontOf(family, fontWeight, fontSize, lineHeight, letterSpacing);
   return (
     <PaperText
       {...props}
       variant={variant}
-      style={[lookOf(variant, ink, bold, center, fill), props.style]}
+      style={[font, lookOf(ink, center, fill), props.style]}
     />
   );
 }
