@@ -1,7 +1,11 @@
 import type { BranchClosing } from '@prumo/core/contracts/branches/branches';
-import { countToAcknowledge, type Period } from '@prumo/core/contracts/closing/periods';
+import {
+  countPeople,
+  countSigners,
+  countToAcknowledge,
+  type Period,
+} from '@prumo/core/contracts/closing/periods';
 import type { Month } from '@prumo/core/time/units';
-import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Queryable } from '../../data/database';
 import type { Actor } from '../actor';
 import { countExceptions, settleScope } from '../closing/exceptions';
@@ -32,8 +36,6 @@ async function closingOf(context: Context, actor: Actor, month: Month): Promise<
     findAllPeriods(db, actor, month),
     countExceptions(db, actor, scope),
   ]);
-  const peopleWho = (are: keyof NonNullable<Period['people']>) =>
-    sumBy(periods, ({ people }) => people?.[are] ?? 0);
   return {
     ...(await readCompany(db, actor.companyId)),
     companyId: actor.companyId,
@@ -42,9 +44,10 @@ async function closingOf(context: Context, actor: Actor, month: Month): Promise<
     status: statusOf(periods, scope.to < actor.today),
     teams: periods.length,
     closedTeams: periods.filter(({ status }) => status !== 'open').length,
-    people: peopleWho('total'),
-    closedPeople: peopleWho('closed'),
-    signed: peopleWho('signed'),
+    people: countPeople(periods, 'total'),
+    closedPeople: countPeople(periods, 'closed'),
+    signed: countPeople(periods, 'signed'),
+    signers: countSigners(periods),
     pendingRequests: counts.pending_request,
     exceptions: countToAcknowledge(counts),
   };

@@ -54,6 +54,8 @@ const branchClosing = employerIds.extend({
   people: z.number(),
   closedPeople: z.number(),
   signed: z.number(),
+  /** The closed people, less those who left without signing. */
+  signers: z.number(),
   pendingRequests: z.number(),
   /** Whatever else closing needs settled or acknowledged. */
   exceptions: z.number(),

@@ -37,6 +37,13 @@ const period = z.object({
 });
 export type Period = z.infer<typeof period>;
 
+export const countPeople = (periods: Period[], which: keyof NonNullable<Period['people']>) =>
+  sumBy(periods, ({ people }) => people?.[which] ?? 0);
+
+/** Those who have signed, and those whose signature is still awaited. */
+export const countSigners = (periods: Period[]) =>
+  countPeople(periods, 'signed') + countPeople(periods, 'unsigned');
+
 /** Without `teamId`, every team that the caller leads. */
 const closingScope = z.object({ month: field.month, teamId: field.id.optional() });
 export type ClosingScope = z.output<typeof closingScope>;

@@ -1,17 +1,12 @@
 import {
+  countPeople,
   countPeriodExceptions,
   exceptionKinds,
   listPeriods,
 } from '@prumo/core/contracts/closing/periods';
 import type { ClosingScope, ExceptionCounts, Period } from '@prumo/core/contracts/closing/periods';
-import { sumBy } from 'es-toolkit/math/sumBy';
 import { useEffect } from 'react';
 import { useApiList, useApiQuery } from '../api/useApi';
-
-type People = NonNullable<Period['people']>;
-
-export const countPeople = (periods: Period[], which: keyof People) =>
-  sumBy(periods, ({ people }) => people?.[which] ?? 0);
 
 /** The lists of the closing screen, most urgent first. */
 const views = [

@@ -4,7 +4,13 @@ import { presets } from '@prumo/core/rules/payroll/presets';
 import { ApiClient } from '@prumo/dev/server/api-client';
 import { describe, expect, test } from 'vitest';
 import { openBranch } from '../../support/branches';
-import { foundCompany, PASSWORD, phonePunch, STANDARD_SHIFT } from '../../support/company';
+import {
+  foundCompany,
+  freshEmail,
+  PASSWORD,
+  phonePunch,
+  STANDARD_SHIFT,
+} from '../../support/company';
 import { download, pagesOf } from '../../support/documents';
 import { absence } from '../../support/requests';
 import { useServer } from '../../support/use-server';
@@ -297,6 +303,28 @@ describe('a transfer', () => {
     await expect(undo()).rejects.toMatchObject({ code: 'transfer_under_way' });
   });
 
+  test('takes an open invite along, and gives it back when undone', async () => {
+    const { company, admin, order } = await twoBranches();
+    const { id, email } = await company.addEmployee({ email: freshEmail() });
+    const anonymous = new ApiClient(server.origin);
+    const accept = (token) => anonymous.post('/auth/accept-invite', { token, password: PASSWORD });
+    const first = await server.lastTokenOf(email);
+    await admin.post(`/employees/${id}/transfer`, { ...order, date: '2027-04-20' });
+    const toBranch = await server.lastTokenOf(email);
+    expect(await anonymous.post('/auth/inspect-invite', { token: toBranch })).toMatchObject({
+      email,
+    });
+
+    await admin.post(`/employees/${id}/transfer/cancel`, {});
+    for (const token of [first, toBranch])
+      await expect(accept(token)).rejects.toMatchObject({ code: 'invalid_code' });
+    await accept(await server.lastTokenOf(email));
+    expect(await profileAfterSignIn({ email })).toMatchObject({
+      membership: { employeeId: id },
+      companies: [{ id: company.id }],
+    });
+  });
+
   test('that is refused changes nothing at either branch', async () => {
     const { company, admin, ana, branch, transfer, bankHere } = await twoBranches();
     const stranger = await foundCompany(server);
@@ -330,11 +358,13 @@ describe('a transfer', () => {
 test('one board shows the closing of each branch that the caller administers', async () => {
   const { company, admin, branch } = await twoBranches();
   await branch.addEmployee();
+  const leaver = await company.addEmployee();
+  await admin.patch(`/employees/${leaver.id}`, { active: false, terminatedOn: '2027-03-20' });
   await closeMarch(admin);
   const boardOf = async (client) => (await client.get('/branches/closings?month=2027-03')).items;
   expect(await boardOf(admin)).toMatchObject([
-    { nickname: 'Campinas', status: 'open', people: 1, closedPeople: 0 },
-    { nickname: 'Matriz', status: 'closed', closedTeams: 1, closedPeople: 1 },
+    { nickname: 'Campinas', status: 'open', people: 1, closedPeople: 0, signers: 0 },
+    { nickname: 'Matriz', status: 'closed', closedTeams: 1, closedPeople: 2, signers: 1 },
   ]);
   expect(await boardOf(await company.addOutsider('admin'))).toMatchObject([{ nickname: 'Matriz' }]);
 });

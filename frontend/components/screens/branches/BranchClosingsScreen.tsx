@@ -40,7 +40,7 @@ function BranchCard({ branch, month }: { branch: BranchClosing; month: string })
   const format = useFormat();
   const screens = useScreens();
   const enter = useAction(useSignIn(switchCompany));
-  const { companyId, status, people } = branch;
+  const { companyId, status, people, signers } = branch;
   const isCurrent = useMember().companyId === companyId;
   const name = branchNameOf(branch);
   const share = (part: number, total: number) =>
@@ -66,9 +66,9 @@ function BranchCard({ branch, month }: { branch: BranchClosing; month: string })
               value={share(branch.closedTeams, branch.teams)}
             />
             <LabelledValue label={t('closedPeople')} value={share(branch.closedPeople, people)} />
-            <LabelledValue label={t('signed')} value={share(branch.signed, people)} />
           </>
         )}
+        {signers > 0 && <LabelledValue label={t('signed')} value={share(branch.signed, signers)} />}
         {pending
           .filter((kind) => branch[kind] > 0)
           .map((kind) => (

@@ -1,6 +1,7 @@
 import lock from '@iconify-icons/mdi/lock-outline';
+import { countPeople } from '@prumo/core/contracts/closing/periods';
 import { useState } from 'react';
-import { countPeople, type ClosingProgress } from '../../../hooks/closing/useClosing';
+import type { ClosingProgress } from '../../../hooks/closing/useClosing';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTexts } from '../../../hooks/useTexts';
 import { closingTexts } from '../../../locales/closing/closing';

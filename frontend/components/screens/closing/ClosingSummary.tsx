@@ -2,9 +2,15 @@ import accountGroup from '@iconify-icons/mdi/account-group-outline';
 import bell from '@iconify-icons/mdi/bell-outline';
 import drawPen from '@iconify-icons/mdi/draw-pen';
 import lock from '@iconify-icons/mdi/lock-outline';
-import { periodStatuses, remindSigners, type Period } from '@prumo/core/contracts/closing/periods';
+import {
+  countPeople,
+  countSigners,
+  periodStatuses,
+  remindSigners,
+  type Period,
+} from '@prumo/core/contracts/closing/periods';
 import { useApiMutation } from '../../../hooks/api/useApi';
-import { countPeople, type ClosingProgress } from '../../../hooks/closing/useClosing';
+import type { ClosingProgress } from '../../../hooks/closing/useClosing';
 import { useAction } from '../../../hooks/useAction';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
@@ -31,7 +37,7 @@ export function PeriodFacts({ periods }: { periods: Period[] }) {
   const [{ closedAt, closedByName } = {}] = closedTeams;
   const [total, closed] = [countPeople(periods, 'total'), countPeople(periods, 'closed')];
   const signed = countPeople(periods, 'signed');
-  const signers = signed + countPeople(periods, 'unsigned');
+  const signers = countSigners(periods);
 
   function describeClosing() {
     if (!closedAt) return t('peopleClosed', { closed, total });
