@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { accounts, memberships } from '../../models/auth';
 import { rosterCells } from '../../models/rosters';
-import { planChanges } from '../../models/schedules/calendar';
+import { storedPlans } from '../../models/schedules/calendar';
 import { notices } from '../../models/notices';
 import { vacationOpenings, vacations } from '../../models/vacations';
 import { changeLog } from '../../models/change-log';
@@ -51,7 +51,7 @@ const plainTablesIn = (db: Settled) =>
     vacations: [vacations, vacations.start],
     'vacation-opening': [vacationOpenings, vacationOpenings.date],
     notices: [notices, notices.createdAt],
-    'plan-changes': [planChanges, planChanges.date],
+    'plan-changes': [storedPlans, storedPlans.date],
     'roster-days': [rosterCells, rosterCells.date],
     'closed-months': [seals, seals.month],
     signatures: [signatures, signatures.signedAt],
