@@ -56,7 +56,7 @@ export async function reachScope(
   return scope;
 }
 
-export const teamInScope = (actor: Actor, scope: ClosingScope, teamId: Column) =>
+const teamInScope = (actor: Actor, scope: ClosingScope, teamId: Column) =>
   scope.teamId ? eq(teamId, scope.teamId) : teamInReach(actor, teamId);
 
 export const isWholeCompany = (actor: Actor, scope: ChosenScope) =>

@@ -35,7 +35,7 @@ const writeDate = (date: LocalDate, format: DateFormat = 'DD/MM/YYYY') =>
     .replace('DD', date.slice(8));
 
 /** Keeps only what no reader can take for a separator, a quote, a line break or a formula. */
-export const plainName = (name: string) =>
+const plainName = (name: string) =>
   name
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')

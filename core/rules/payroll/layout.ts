@@ -4,7 +4,7 @@ import type { PayItem } from './pay-items';
  * For 630 minutes: `quantity` follows the company's hour format; the others are always `10.50`,
  * `10:30` and `630`. All four give a count of days as it is.
  */
-export const quantityFields = ['quantity', 'decimalHours', 'clockHours', 'wholeMinutes'] as const;
+const quantityFields = ['quantity', 'decimalHours', 'clockHours', 'wholeMinutes'] as const;
 export type QuantityField = (typeof quantityFields)[number];
 
 const personFields = ['employeeCode', 'cpf', 'pis', 'employeeName'] as const;

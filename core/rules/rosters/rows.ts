@@ -35,7 +35,7 @@ export interface RosterRow {
   timesheet: Timesheet;
 }
 
-export const isInTeamOn = ({ spells, timesheet }: RosterMember, date: LocalDate) =>
+const isInTeamOn = ({ spells, timesheet }: RosterMember, date: LocalDate) =>
   plans.isEmployedOn(timesheet, date) && spells.some((spell) => isWithin(date, spell));
 
 export function lockOn(member: RosterMember, date: LocalDate, today: LocalDate) {

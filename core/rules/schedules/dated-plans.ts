@@ -17,7 +17,7 @@ export function planOf(schedule: Schedule, date: LocalDate): DayPlan {
   return planOn(date);
 }
 
-export const dutyOf = ({ times, dailyMin }: DayDuty): DayDuty => ({
+const dutyOf = ({ times, dailyMin }: DayDuty): DayDuty => ({
   times,
   ...(dailyMin ? { dailyMin } : {}),
 });

@@ -1,7 +1,7 @@
 import type { SettledDay } from '../hours/settled-day';
 
 /** `missing_pair` is two marks of four. `missed_time` is lateness or leaving early. */
-export const dayProblems = [
+const dayProblems = [
   'incomplete',
   'inverted',
   'missing_pair',

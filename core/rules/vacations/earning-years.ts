@@ -1,7 +1,7 @@
 import { addDays, addMonthsToDate, daysBetween, isWithin, laterOf } from '../../time/calendar';
 import type { DateRange, LocalDate } from '../../time/units';
 
-export const FULL_YEAR_DAYS = 30;
+const FULL_YEAR_DAYS = 30;
 
 export interface Booking extends DateRange {
   /** Days paid in cash with it, in place of being taken. */
@@ -47,7 +47,7 @@ const DAYS_BY_ABSENCES = [
 
 const anniversary = (hiredOn: LocalDate, years: number) => addMonthsToDate(hiredOn, 12 * years);
 
-export function yearsCompletedBy(hiredOn: LocalDate, date: LocalDate): number {
+function yearsCompletedBy(hiredOn: LocalDate, date: LocalDate): number {
   const years = Number(date.slice(0, 4)) - Number(hiredOn.slice(0, 4));
   return Math.max(0, anniversary(hiredOn, years) <= date ? years : years - 1);
 }

@@ -19,7 +19,7 @@ type Props = SelectProps<string> & {
 };
 
 /** The reasons that a type of request can give, each with what it does. It works offline. */
-export function ReasonSelect({ type, isOwn, effects, ...select }: Props) {
+function ReasonSelect({ type, isOwn, effects, ...select }: Props) {
   const language = useLanguage();
   const reasons = useReasons();
   const terms = useReasonTerms();

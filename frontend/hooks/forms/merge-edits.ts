@@ -2,7 +2,7 @@ import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 
 type Values = Record<string, unknown>;
 
-export const isSameValue = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+const isSameValue = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
 
 /**
  * Lays what was `typed` since the form `opened` over the `latest` stored values. Where both changed

@@ -2,7 +2,7 @@
 
 const DAY_MS = 86_400_000;
 
-export const shifted = (date, days) =>
+const shifted = (date, days) =>
   new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
 export const weekdayOf = (date) => new Date(date).getUTCDay();

@@ -10,7 +10,7 @@ import type { PlanKey } from '../../schedules/read-plans';
 
 export type RequestRecord = typeof planRequests.$inferSelect;
 
-export const isOpen = inArray(planRequests.status, ['offered', 'pending']);
+const isOpen = inArray(planRequests.status, ['offered', 'pending']);
 
 export const viewOf = (actor: Actor, record: RequestRecord): PlanRequest => ({
   ...record,

@@ -23,14 +23,24 @@ function ChooseFile({ clock, importing }: { clock: HardwareClock; importing: Clo
   const t = useTexts(clockImportTexts);
   return (
     <Page>
-      <ChooseFileCard importing={importing} texts={clockImportTexts} icon={hardwareClockIcon} title={clock.name} detail={useMember().branchName}
- secondary={<PageLink to="ClockEditor" params={{ id: clock.id }} icon={pencil} label={t('edit')} />}>
+      <ChooseFileCard
+        importing={importing}
+        texts={clockImportTexts}
+        icon={hardwareClockIcon}
+        title={clock.name}
+        detail={useMember().branchName}
+        secondary={
+          <PageLink to="ClockEditor" params={{ id: clock.id }} icon={pencil} label={t('edit')} />
+        }
+      >
         <Row wrap justify="center" style={{ alignSelf: 'stretch', columnGap: 16, rowGap: 4 }}>
           <ClockFacts clock={clock} />
         </Row>
-</ChooseFileCard>
+      </ChooseFileCard>
       <FormSection legend={t('howTo')}>
-        {tips.map((tip) => <ImportTip key={tip} text={t(`tip.${tip}`)} />)}
+        {tips.map((tip) => (
+          <ImportTip key={tip} text={t(`tip.${tip}`)} />
+        ))}
       </FormSection>
       <ClockLinks />
     </Page>

@@ -32,11 +32,11 @@ function Confirmation({ importing, current, ready }: ReviewProps & { ready: bool
         <MainAction
           label={count > 0 ? t('apply', { count, number: format.number(count) }) : t('noteRead')}
           disabled={!ready}
-          
+
           onPress={() => importing.resend({ dryRun: false })}
         />
       ) : (
-        <MainAction label={common('done')}  onPress={goBack} />
+        <MainAction label={common('done')} onPress={goBack} />
       )}
     </ImportBar>
   );
@@ -56,7 +56,12 @@ export function FileReview(props: ReviewProps) {
   return (
     <>
       <Page>
-        <ChosenFile importing={importing} icon={fileClock} title={file.name} detail={dryRun ? t('previewOnly') : undefined} />
+        <ChosenFile
+          importing={importing}
+          icon={fileClock}
+          title={file.name}
+          detail={dryRun ? t('previewOnly') : undefined}
+        />
         {dryRun ? (
           <Questions {...props} />
         ) : (
