@@ -100,10 +100,10 @@ function QueueHead({ vacations, plans, children }: Props & { children: ReactNode
           value={employeeId}
           onChange={(id) => screens.setParams({ employeeId: id || undefined })}
         />
+        {children}
       </FilterRow>
       <PlanRequestQueue queue={plans} />
       <VacationQueue queue={vacations} />
-      {children}
     </>
   );
 }
@@ -142,16 +142,12 @@ export function ApprovalsScreen() {
         header={
           <QueueHead vacations={vacations} plans={plans}>
             {ids.length > 1 && (
-              <Row>
-                <FilterChip
-                  icon={checkAll}
-                  label={
-                    hasMore ? t('selectFirst', { count: MOST_REVIEWS_AT_ONCE }) : t('selectAll')
-                  }
-                  selected={isFull}
-                  onPress={() => setTicked(isFull ? [] : ids)}
-                />
-              </Row>
+              <FilterChip
+                icon={checkAll}
+                label={hasMore ? t('selectFirst', { count: MOST_REVIEWS_AT_ONCE }) : t('selectAll')}
+                selected={isFull}
+                onPress={() => setTicked(isFull ? [] : ids)}
+              />
             )}
           </QueueHead>
         }
