@@ -22,9 +22,10 @@ import { Text } from '../common/Text';
 import { Row, Stack } from '../layouts/Stack';
 import { Loaded } from '../layouts/States';
 import { Dialog } from '../modals/Dialog';
+import { useShowMore } from '../previews/useShowMore';
 import { statusTones, WithdrawButton } from './PlanRequestCard';
 
-const PEOPLE_PER_PRESS = 20;
+const PEOPLE_AT_FIRST = 20;
 const ANSWERS_EVERY_MS = 15_000;
 
 interface CandidateProps {
@@ -85,8 +86,8 @@ function Candidates({
   onOpenDay,
 }: Answer<typeof listCovers> & Pick<CandidateProps, 'gap' | 'onOpenDay'>) {
   const t = useTexts(planRequestTexts);
-  const [shown, setShown] = useState(PEOPLE_PER_PRESS);
-  const [able, unable] = partition(candidates.slice(0, shown), ({ lawful }) => lawful);
+  const { shown, moreButton } = useShowMore(candidates, PEOPLE_AT_FIRST);
+  const [able, unable] = partition(shown, ({ lawful }) => lawful);
   const covering = offers.flatMap(({ status, edits }) =>
     status === 'approved' ? (edits[0]?.employeeName ?? []) : [],
   );
@@ -108,13 +109,7 @@ function Candidates({
       {able.map(cardOf)}
       {unable.length > 0 && <Text variant="titleSmall">{t('cannotCover')}</Text>}
       {unable.map(cardOf)}
-      {candidates.length > shown && (
-        <Button
-          mode="text"
-          label={t('showMore')}
-          onPress={() => setShown(shown + PEOPLE_PER_PRESS)}
-        />
-      )}
+      {moreButton}
     </>
   );
 }

@@ -75,5 +75,4 @@ export const planRequestTexts = defineTexts('plan-requests', {
   },
   openDay: { pt: 'Abrir o dia', en: 'Open the day' },
   askToCover: { pt: 'Convocar', en: 'Ask' },
-  showMore: { pt: 'Mostrar mais', en: 'Show more' },
 });

@@ -1,6 +1,7 @@
 import { listPeriods, type Period } from '@prumo/core/contracts/closing/periods';
 import { employeeEndpoints } from '@prumo/core/contracts/employees/employees';
 import { addMonths } from '@prumo/core/time/calendar';
+import { partition } from 'es-toolkit/array/partition';
 import { screenIcons } from '../../../constants/screen-icons';
 import { useApiQuery } from '../../../hooks/api/useApi';
 import { useAppTheme } from '../../../hooks/useAppTheme';
@@ -21,8 +22,11 @@ import { Grid } from '../../layouts/Grid';
 import { Page } from '../../layouts/Page';
 import { Loaded } from '../../layouts/States';
 import { RecordCard } from '../../lists/RecordCard';
+import { useShowMore } from '../../previews/useShowMore';
 
 const shortcuts = ['Reports', 'TeamMirrors', 'Bank', 'Inspection'] as const;
+
+const CARDS_AT_FIRST = 12;
 
 function TeamCard({ period: { teamId, teamName, month, status, people } }: { period: Period }) {
   const screens = useScreens();
@@ -39,7 +43,9 @@ function LastMonth({ month, periods }: { month: string; periods: Period[] }) {
   const screens = useScreens();
   const { colors } = useAppTheme();
   const total = periods.length;
-  const closed = periods.filter(({ status }) => status !== 'open').length;
+  const [open, done] = partition(periods, ({ status }) => status === 'open');
+  const closed = done.length;
+  const { shown, moreButton } = useShowMore([...open, ...done], CARDS_AT_FIRST);
   const state = total === 0 ? 'empty' : closed === total ? 'ready' : 'waiting';
   return (
     <>
@@ -64,10 +70,11 @@ function LastMonth({ month, periods }: { month: string; periods: Period[] }) {
         <>
           <Heading>{t('teams')}</Heading>
           <Grid minColumnWidth={340}>
-            {periods.map((period) => (
+            {shown.map((period) => (
               <TeamCard key={period.id} period={period} />
             ))}
           </Grid>
+          {moreButton}
         </>
       )}
     </>
@@ -79,12 +86,13 @@ function Leavers({ since }: { since: string }) {
   const format = useFormat();
   const screens = useScreens();
   const { data } = useApiQuery(employeeEndpoints.list, { query: { leftSince: since, limit: 500 } });
-  if (!data?.items.length) return null;
+  const { shown, moreButton } = useShowMore(data?.items ?? [], CARDS_AT_FIRST);
+  if (shown.length === 0) return null;
   return (
     <>
       <Heading>{t('leavers')}</Heading>
       <Grid minColumnWidth={340}>
-        {data.items.map(({ id, name, terminatedOn }) => (
+        {shown.map(({ id, name, terminatedOn }) => (
           <RecordCard
             key={id}
             title={name}
@@ -95,6 +103,7 @@ function Leavers({ since }: { since: string }) {
           </RecordCard>
         ))}
       </Grid>
+      {moreButton}
     </>
   );
 }
