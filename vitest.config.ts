@@ -15,10 +15,13 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{core,backend,frontend}/**/*.test.ts'],
+          include: ['{core,backend}/**/*.test.ts'],
           testTimeout: 60_000,
+          isolate: false,
         },
       },
+      // These replace native modules, so each file loads its own.
+      { test: { name: 'app', include: ['frontend/**/*.test.ts'], testTimeout: 60_000 } },
       {
         test: {
           ...withServers,

@@ -1,4 +1,4 @@
-import { button, expect, test } from './support/fixtures';
+import { button, expect, test } from '../e2e/support/fixtures';
 
 test('the API reference makes a call under the CSP, and contacts no other host', async ({
   page,

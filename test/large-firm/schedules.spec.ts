@@ -1,5 +1,5 @@
 import { foundCompany } from '../support/company';
-import { button, expect, field, fillIn, shown, signIn, test } from './support/fixtures';
+import { button, expect, field, fillIn, shown, signIn, test } from '../e2e/support/fixtures';
 
 const dayOff = (page, weekday) => page.getByRole('group', { name: weekday }).getByRole('checkbox');
 

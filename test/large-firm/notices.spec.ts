@@ -1,5 +1,14 @@
 import { dropWaitingJobs, foundTeam } from '../support/requests';
-import { button, expect, field, fillIn, shown, signIn, signOut, test } from './support/fixtures';
+import {
+  button,
+  expect,
+  field,
+  fillIn,
+  shown,
+  signIn,
+  signOut,
+  test,
+} from '../e2e/support/fixtures';
 
 test('a forgotten 17:00 is asked for in two taps, and the answer arrives in the inbox', async ({
   page,

@@ -1,7 +1,7 @@
 import { datesIn, weekdayOf } from '@prumo/core/time/calendar';
 import { foundCompany } from '../support/company';
-import { button, expect, field, shown, signIn, test } from './support/fixtures';
-import { loseReply } from './support/lost-replies';
+import { button, expect, field, shown, signIn, test } from '../e2e/support/fixtures';
+import { loseReply } from '../e2e/support/lost-replies';
 
 const FRIDAY = '2027-04-02';
 

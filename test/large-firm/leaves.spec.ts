@@ -1,6 +1,15 @@
 import { absence, foundTeam, SMALL_PDF } from '../support/requests';
-import { button, expect, field, fillIn, shown, signIn, signOut, test } from './support/fixtures';
-import { choose, chooseFile, follow } from './support/steps';
+import {
+  button,
+  expect,
+  field,
+  fillIn,
+  shown,
+  signIn,
+  signOut,
+  test,
+} from '../e2e/support/fixtures';
+import { choose, chooseFile, follow } from '../e2e/support/steps';
 
 test('an admin’s new reason is used offline, with its limit and its document', async ({
   page,

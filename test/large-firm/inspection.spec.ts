@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { tamper } from '../api/inspection/tamper';
 import { foundCompany } from '../support/company';
 import { unzip } from '../support/documents';
-import { button, expect, fillIn, shown, signIn, test } from './support/fixtures';
+import { button, expect, fillIn, shown, signIn, test } from '../e2e/support/fixtures';
 
 test('an inspector checks a receipt and gets the pack, and an altered punch shows', async ({
   page,

@@ -1,5 +1,5 @@
 import { foundCompany } from '../support/company';
-import { button, expect, field, shown, signIn, test } from './support/fixtures';
+import { button, expect, field, shown, signIn, test } from '../e2e/support/fixtures';
 
 /** More than a page of the list. */
 const STAFF = 45;

@@ -1,5 +1,14 @@
 import { foundCompany, STANDARD_SHIFT } from '../support/company';
-import { button, expect, field, fillIn, shown, signIn, signOut, test } from './support/fixtures';
+import {
+  button,
+  expect,
+  field,
+  fillIn,
+  shown,
+  signIn,
+  signOut,
+  test,
+} from '../e2e/support/fixtures';
 
 test('an admin re-dates a move, unlinks a login and corrects a last day on the person’s page', async ({
   page,

@@ -1,6 +1,6 @@
 import { band } from '@prumo/core/rules/hours/timesheet.fixtures';
 import { openCases, STANDARD } from '../api/hours/worked-cases';
-import { button, expect, field, shown, signIn, test } from './support/fixtures';
+import { button, expect, field, shown, signIn, test } from '../e2e/support/fixtures';
 
 test('an agreement’s rate is explained on the day, and reaches payroll once it has a code', async ({
   page,

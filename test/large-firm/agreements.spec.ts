@@ -1,6 +1,6 @@
 import { ON_TIME, openOffice } from '../api/reports/office';
 import { dropWaitingJobs } from '../support/requests';
-import { button, expect, field, shown, signIn, test } from './support/fixtures';
+import { button, expect, field, shown, signIn, test } from '../e2e/support/fixtures';
 
 const LONG_DAY = '08:00 12:00 13:00 20:00';
 

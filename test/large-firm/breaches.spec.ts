@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { foundCompany } from '../support/company';
 import { pagesOf } from '../support/documents';
-import { button, expect, shown, signIn, test } from './support/fixtures';
+import { button, expect, shown, signIn, test } from '../e2e/support/fixtures';
 
 test('a manager follows a breach to its day, and makes the person’s dossier', async ({
   page,

@@ -1,7 +1,7 @@
 import { openBranch } from '../support/branches';
 import { foundCompany, SITE, STANDARD_SHIFT } from '../support/company';
-import { button, expect, field, fillIn, shown, signIn, test } from './support/fixtures';
-import { choose } from './support/steps';
+import { button, expect, field, fillIn, shown, signIn, test } from '../e2e/support/fixtures';
+import { choose } from '../e2e/support/steps';
 
 test('each tab stays in its branch, through a reload and a new token, while someone is transferred', async ({
   page,

@@ -1,6 +1,6 @@
 import { foundCompany } from '../support/company';
-import { button, expect, fillIn, shown, signIn, test } from './support/fixtures';
-import { loseReply } from './support/lost-replies';
+import { button, expect, fillIn, shown, signIn, test } from '../e2e/support/fixtures';
+import { loseReply } from '../e2e/support/lost-replies';
 
 async function shopOf(server, ...names) {
   const company = await foundCompany(server);
