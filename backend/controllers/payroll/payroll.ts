@@ -7,9 +7,11 @@ import {
   listEmployeeCodes,
   setEmployeeCode,
 } from '@prumo/core/contracts/payroll/payroll';
+import { getPayrollCheck } from '@prumo/core/contracts/payroll/check';
 import { payrollLayoutEndpoints } from '@prumo/core/contracts/payroll/layouts';
 import { exportLeaves } from '@prumo/core/contracts/payroll/leaves';
 import { route } from '../../http/route';
+import { checkPayroll } from '../../services/payroll/check';
 import { changeEmployeeCode, findEmployeeCodes } from '../../services/payroll/employee-codes';
 import { downloadPayroll } from '../../services/payroll/export-payroll';
 import { downloadPayrollTotals } from '../../services/payroll/export-totals';
@@ -22,6 +24,7 @@ const { list, get, create, update } = payrollLayoutEndpoints;
 
 export const payrollRoutes = [
   route(getPayrollTotals, ({ context, actor, query }) => readPayrollTotals(context, actor, query)),
+  route(getPayrollCheck, ({ context, actor, query }) => checkPayroll(context, actor, query)),
   route(exportPayrollTotals, ({ context, actor, query }) =>
     downloadPayrollTotals(context, actor, query),
   ),

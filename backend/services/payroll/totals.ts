@@ -5,11 +5,11 @@ import { payItemsAmong, type PayTotals } from '@prumo/core/rules/payroll/pay-ite
 import type { PayrollSettings } from '@prumo/core/rules/payroll/settings';
 import { addMonths } from '@prumo/core/time/calendar';
 import { payPeriod } from '@prumo/core/time/pay-period';
-import type { Month } from '@prumo/core/time/units';
 import { and, eq } from 'drizzle-orm';
 import { compact } from 'es-toolkit/array/compact';
 import { loadPayCalendar } from '../../data/closed-periods';
 import { closedByNameOn } from '../../data/closings';
+import type { Queryable } from '../../data/database';
 import { onlyRow } from '../../data/errors';
 import { findLookalikeCodes } from '../../data/payroll-codes';
 import { companies } from '../../models/company';
@@ -71,12 +71,12 @@ export async function loadPayRun(
     findLookalikeCodes(coverage.db, actor.companyId),
   ]);
   const groupOf = new Map(groups.flatMap(({ holders }) => holders.map(({ id }) => [id, holders])));
-  const people = totals.people.map((person) => ({
-    lookalikeCodes: groupOf
+  const people = totals.people.map((person) => {
+    const lookalikeCodes = groupOf
       .get(person.employeeId)
-      ?.flatMap(({ cpf, code }) => (cpf === person.cpf ? [] : code)),
-    ...person,
-  }));
+      ?.flatMap(({ cpf, code }) => (cpf === person.cpf ? [] : code));
+    return Object.assign(person, { lookalikeCodes });
+  });
   return { ...totals, people, leftOut: await findLeftOut(coverage, actor, teamId) };
 }
 
@@ -93,28 +93,35 @@ const findIncompleteDays = ({ db, days }: Coverage) =>
     .where(and(days, eq(day.incomplete, true)))
     .orderBy(employees.foldedName, day.date);
 
-/** What a clerk must know beside the totals. */
-const loadNotes = async (actor: Actor, coverage: Coverage, month: Month) => ({
-  latePunches: await findLatePunches(coverage, actor.companyId, month),
-  incompleteDays: await findIncompleteDays(coverage),
-  leaves: await findLeaves(actor, coverage),
-});
-
-export async function readPayrollTotals(
-  { db }: Context,
+/** A month's totals, and in `notes` what a clerk must know beside them. */
+export async function loadPayrollMonth(
+  db: Queryable,
   actor: Actor,
   { month, teamId }: ReportQuery,
-): Promise<PayrollTotals> {
+) {
   const range = payPeriod(month, await loadPayCalendar(db, actor.companyId));
-  const coverage = await loadCoverage(db, actor, range, { teamId });
-  const settings = await readPayrollSettings(db, actor);
-  const [totals, notes] = await Promise.all([
+  const [coverage, settings] = await Promise.all([
+    loadCoverage(db, actor, range, { teamId }),
+    readPayrollSettings(db, actor),
+  ]);
+  const [totals, latePunches, incompleteDays, leaves] = await Promise.all([
     loadPayRun(actor, coverage, settings, teamId),
-    loadNotes(actor, coverage, month),
+    findLatePunches(coverage, actor.companyId, month),
+    findIncompleteDays(coverage),
+    findLeaves(actor, coverage),
   ]);
   const openMonths = compact([
     totals.isEarlierOpen && addMonths(month, -1),
     totals.isOpen && month,
   ]);
-  return { ...totals, month, openMonths, ...notes };
+  return { totals, settings, notes: { openMonths, latePunches, incompleteDays, leaves } };
+}
+
+export async function readPayrollTotals(
+  { db }: Context,
+  actor: Actor,
+  query: ReportQuery,
+): Promise<PayrollTotals> {
+  const { totals, notes } = await loadPayrollMonth(db, actor, query);
+  return { ...totals, month: query.month, ...notes };
 }

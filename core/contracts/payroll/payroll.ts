@@ -16,7 +16,7 @@ export const LONGEST_RANGE_DAYS = 62;
 const code = payrollCode.transform((given) => given ?? null);
 
 /** A preset's name, or the id of one of the company's own layouts. */
-const layoutId = z.union([z.enum(presetIds), field.id]);
+export const layoutId = z.union([z.enum(presetIds), field.id]);
 
 const MOST_ITEMS = 500;
 

@@ -1,7 +1,13 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { LocalDate } from '../../time/units';
 import { taxIdOf } from '../tax-ids';
-import { isZeroFilled, type DateFormat, type LayoutColumn, type PayrollLayout } from './layout';
+import {
+  isZeroFilled,
+  type DateFormat,
+  type LayoutColumn,
+  type LayoutField,
+  type PayrollLayout,
+} from './layout';
 import { isCountedItem, type PayItem } from './pay-items';
 import type { PaidPerson, PayRun } from './pay-run';
 import type { PayrollProblem } from './problems';
@@ -24,6 +30,18 @@ export interface Entry {
 
 type Cell = string | PayrollProblem;
 type About = Pick<PayrollProblem, 'people' | 'items' | 'employeeId'>;
+
+/** They say something of the whole file, and nothing of a line. */
+export const fileFields = new Set<LayoutField>([
+  'text',
+  'companyCode',
+  'cnpj',
+  'caepfOrCno',
+  'month',
+  'periodStart',
+  'periodEnd',
+  'payDate',
+]);
 
 export const PRINTABLE_ASCII = /^[ -~]*$/;
 

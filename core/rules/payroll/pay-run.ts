@@ -1,6 +1,7 @@
+import { sum } from 'es-toolkit/math/sum';
 import { addMonths } from '../../time/calendar';
 import type { DateRange, LocalDate, Month } from '../../time/units';
-import { payItemsAmong, type CountedItem, type PayTotals } from './pay-items';
+import { payItemsAmong, type CountedItem, type PayItem, type PayTotals } from './pay-items';
 
 export interface PaidPerson {
   employeeId: string;
@@ -30,9 +31,15 @@ export interface PayRun extends DateRange {
 export function itemsWithTotals(people: readonly PaidPerson[]) {
   const names = new Set<string>();
   for (const { totals } of people) {
-    for (const [item, amount] of Object.entries(totals)) if (amount) names.add(item);
+    for (const item in totals) if (totals[item as PayItem]) names.add(item);
   }
   return payItemsAmong(names);
 }
+
+export const sumItems = (people: readonly PaidPerson[]) =>
+  itemsWithTotals(people).map((item) => {
+    const amounts = people.map(({ totals }) => totals[item] ?? 0).filter(Boolean);
+    return { item, total: sum(amounts), people: amounts.length };
+  });
 
 export const usualPayDate = (month: Month): LocalDate => `${addMonths(month, 1)}-05`;

@@ -1,5 +1,5 @@
-import { cellOf, type Entry, type PayrollFile } from './cells';
-import { isQuantityField, isZeroFilled, type PayrollLayout } from './layout';
+import { cellOf, fileFields, type Entry, type PayrollFile } from './cells';
+import { isQuantityField, isZeroFilled, type LayoutColumn, type PayrollLayout } from './layout';
 import { isCountedItem, payItemsAmong, type PayItem } from './pay-items';
 import { itemsWithTotals, type PaidPerson } from './pay-run';
 import type { PayrollProblem } from './problems';
@@ -84,13 +84,18 @@ export function writePayroll(file: PayrollFile): WrittenPayroll {
     else problem.items?.forEach((item) => withoutCode.add(item));
   }
 
+  const repeated = new Map<LayoutColumn, string>();
+  function write(entry: Entry, column: LayoutColumn, line: number) {
+    const cell = cellOf(file, entry, column, line);
+    if (typeof cell !== 'string') report(cell);
+    const text = typeof cell === 'string' ? cell : '?'.repeat(column.width ?? 1);
+    if (fileFields.has(column.field)) repeated.set(column, text);
+    return text;
+  }
+
   entries.forEach((entry, index) => {
-    const cells = (entry.date ? layout.dateColumns : layout.columns).map((column) => {
-      const cell = cellOf(file, entry, column, index + 1);
-      if (typeof cell !== 'string') report(cell);
-      return typeof cell === 'string' ? cell : '?'.repeat(column.width ?? 1);
-    });
-    lines.push(cells);
+    const columns = entry.date ? layout.dateColumns : layout.columns;
+    lines.push(columns.map((column) => repeated.get(column) ?? write(entry, column, index + 1)));
   });
 
   const uncoded = payItemsAmong(withoutCode);

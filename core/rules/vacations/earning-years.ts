@@ -55,6 +55,9 @@ function yearsCompletedBy(hiredOn: LocalDate, date: LocalDate): number {
 export const mostDaysEarnedBy = (hiredOn: LocalDate, date: LocalDate): number =>
   FULL_YEAR_DAYS * yearsCompletedBy(hiredOn, date);
 
+/** Nobody hired after this is past their first deadline on a date. The extra day is for 29 February. */
+export const lastHireOverdueOn = (date: LocalDate) => addDays(anniversary(date, -2), 1);
+
 function yearOf(hiredOn: LocalDate, index: number, absentOn: LocalDate[] = []): EarningYear {
   const [from, to] = [anniversary(hiredOn, index), addDays(anniversary(hiredOn, index + 1), -1)];
   const absences = absentOn.filter((date) => isWithin(date, { from, to })).length;

@@ -1,10 +1,10 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { addDays } from '../../time/calendar';
+import { addDays, datesIn } from '../../time/calendar';
 import { guard, standard, timesheetOf } from '../hours/timesheet.fixtures';
 import { vacationBalanceOf } from './balance';
-import { dayCountOf, earningYearsOf } from './earning-years';
+import { dayCountOf, earningYearsOf, lastHireOverdueOn } from './earning-years';
 import { vacationWarningsOf } from './warnings';
 
 const TODAY = '2027-01-08';
@@ -34,6 +34,19 @@ describe('a balance', () => {
   ])('on %s', (today, expected) => {
     expect(balanceOf({}, today)).toMatchObject(expected);
   });
+
+  it.each(['2026-02-28', '2026-03-01', '2028-02-29'])(
+    'is overdue on %s for no recent hire',
+    (today) => {
+      const after = lastHireOverdueOn(today);
+      const overdueFor = (hiredOn) =>
+        balanceOf({ hiredOn, registeredOn: hiredOn }, today).overdueDays;
+      expect(
+        datesIn({ from: addDays(after, 1), to: addDays(after, 5) }).filter(overdueFor),
+      ).toEqual([]);
+      expect(overdueFor(addDays(after, -1))).toBe(30);
+    },
+  );
 
   it.each([
     [5, 30],

@@ -25,6 +25,8 @@ export function usePayrollSetup() {
         settings: settings.data,
         ownLayouts: layouts.data.items,
         layoutId: own?.id ?? presetId,
+        /** Chosen on this screen, so it may not be the company's usual one. */
+        isPicked: picked !== undefined,
         layout: own?.definition ?? presets[presetId],
         chooseLayout: (layout: string) => {
           setPicked(layout);

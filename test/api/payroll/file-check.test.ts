@@ -1,4 +1,6 @@
+import { starterLayout } from '@prumo/core/rules/payroll/presets';
 import { sampleItemCodes } from '@prumo/dev/server/sample/chapters/payroll';
+import { sum } from 'es-toolkit/math/sum';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { readSheet } from 'read-excel-file/node';
 import { expect, test } from 'vitest';
@@ -24,6 +26,8 @@ await close();
 
 const totalsAs = (client, month = '2027-03') => client.get(`/payroll/totals?month=${month}`);
 const fileOfTeam = `/exports/sage?from=2027-03-01&to=2027-03-31&teamId=${company.team.id}`;
+const checkOf = (query = '') =>
+  admin.get(`/payroll/check?month=2027-03&teamId=${company.team.id}${query}`);
 const setCode = ({ id }, code) => admin.request('PUT', `/payroll/employee-codes/${id}`, { code });
 
 test('nobody gets the number that another goes to payroll under, as a code or a registration', async () => {
@@ -43,8 +47,37 @@ test('nobody gets the number that another goes to payroll under, as a code or a 
 test('a team’s file is refused when someone outside it would be written with the same code', async () => {
   await admin.patch(`/employees/${davi.id}`, { registration: '042' });
   await expect(admin.get(fileOfTeam)).rejects.toMatchObject({ code: 'payroll_code_of_another' });
+  expect(await checkOf('&layout=sage')).toMatchObject({
+    problems: [{ code: 'payroll_code_of_another', employeeId: caio.id }],
+    people: [{ employeeId: caio.id, name: 'Caio Luz', registration: '42', code: '42' }],
+  });
   await download(admin, fileOfTeam.replace('sage', 'totvs-rm'));
   await admin.patch(`/employees/${davi.id}`, { registration: '43' });
+});
+
+test('the check gives the file’s first lines, and everyone’s totals added up', async () => {
+  const payDate = '&payDate=2027-04-07';
+  const check = await checkOf(`&layout=totvs-rm${payDate}`);
+  const { bytes } = await download(admin, fileOfTeam.replace('sage', 'totvs-rm') + payDate);
+  const lines = bytes.toString().split('\r\n').slice(0, -1);
+  expect(check.firstLines.map((cells) => cells.join(check.separator))).toEqual(lines.slice(0, 10));
+  expect(check).toMatchObject({ lineCount: lines.length, problems: [], people: [] });
+
+  const { people } = await admin.get(`/payroll/totals?month=2027-03&teamId=${company.team.id}`);
+  const days = people.map(({ totals }) => totals.absenceDays).filter(Boolean);
+  expect(check.items).toContainEqual({
+    item: 'absenceDays',
+    total: sum(days),
+    people: days.length,
+  });
+});
+
+test('the check is of the usual layout, until that is deactivated', async () => {
+  const { id } = await admin.post('/payroll/layouts', { name: 'Mine', definition: starterLayout });
+  await admin.patch('/payroll/settings', { layout: id });
+  expect((await checkOf()).separator).toBe(';');
+  await admin.patch(`/payroll/layouts/${id}`, { active: false });
+  expect(await checkOf()).toEqual(await checkOf('&layout=dominio'));
 });
 
 test('totals and reports export as XLSX and PDF, named for the company and the team', async () => {

@@ -1,11 +1,13 @@
 import type { Breach } from '@prumo/core/contracts/reports/breaches';
 import { owedMinOf } from '@prumo/core/rules/hours/bank/settlement';
 import type { BreachKind } from '@prumo/core/rules/reports/breaches';
+import { lastHireOverdueOn } from '@prumo/core/rules/vacations/earning-years';
 import { earlierOf } from '@prumo/core/time/calendar';
 import type { LocalDate } from '@prumo/core/time/units';
-import { and, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
+import { employees } from '../../../models/employees';
 import type { Actor } from '../../actor';
 import { loadStandings } from '../../hours/bank/settlements/standings';
 import { dayColumns as day, daysIn } from '../../hours/settled-days';
@@ -34,9 +36,20 @@ async function findOwedBanks({ db, people, employeeIds }: Coverage, actor: Actor
 
 /** A leaver's vacation is paid with their severance, so it is no longer overdue. */
 async function findLateVacations({ db, people }: Coverage, actor: Actor, date: LocalDate) {
+  const veterans = await db
+    .select({ id: employees.id })
+    .from(employees)
+    .where(
+      and(
+        eq(employees.companyId, actor.companyId),
+        lte(employees.hiredOn, lastHireOverdueOn(date)),
+      ),
+    );
+  const canBeLate = new Set(veterans.map(({ id }) => id));
   const ids = people
     .filter(({ terminatedOn }) => (terminatedOn ?? date) >= date)
-    .map(({ employeeId }) => employeeId);
+    .map(({ employeeId }) => employeeId)
+    .filter((id) => canBeLate.has(id));
   const balances = await findOverdueVacations(db, actor, ids, date);
   return balances.flatMap(({ employeeId, years }): Finding[] => {
     const late = years.filter(({ overdueDays, deadline }) => overdueDays > 0 && deadline < date);

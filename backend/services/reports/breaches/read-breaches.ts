@@ -32,7 +32,11 @@ export async function readBreaches(
 ): Promise<BreachSummary> {
   const coverage = await coverMonth(context, actor, query);
   const { db, range, people } = coverage;
-  const breaches = await findBreaches(coverage, actor);
+  const [breaches, provisional, leftOut] = await Promise.all([
+    findBreaches(coverage, actor),
+    isProvisional(db, coverage),
+    findLeftOut(coverage, actor, query.teamId),
+  ]);
   const byTeam = groupBy(breaches, ({ teamId }) => teamId);
   const staff = people.filter(({ terminatedOn }) => (terminatedOn ?? range.from) >= range.from);
   const teams = uniqBy([...staff, ...breaches], ({ teamId }) => teamId).map(
@@ -44,8 +48,8 @@ export async function readBreaches(
   return {
     month: query.month,
     ...range,
-    provisional: await isProvisional(db, coverage),
-    leftOut: await findLeftOut(coverage, actor, query.teamId),
+    provisional,
+    leftOut,
     totals: countsOf(breaches),
     teams: teams.sort((a, b) => b.total - a.total || a.teamName.localeCompare(b.teamName)),
   };

@@ -1,8 +1,4 @@
-import type { PayrollTotals } from '@prumo/core/contracts/payroll/payroll';
-import { writePayroll } from '@prumo/core/rules/payroll/write-payroll';
-import type { LocalDate } from '@prumo/core/time/units';
-import { useMemo } from 'react';
-import type { PayrollSetup } from '../../../hooks/payroll/usePayrollSetup';
+import type { PayrollCheck } from '@prumo/core/contracts/payroll/check';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';
@@ -11,6 +7,7 @@ import { payrollTexts } from '../../../locales/payroll/payroll';
 import { Button } from '../../common/Button';
 import { Callout } from '../../common/Callout';
 import { UnsettledBanks } from '../../hours/UnsettledBanks';
+import { Loading } from '../../layouts/States';
 import { LeftOut } from '../../reports/LeftOut';
 import { FileLines } from './FileLines';
 import { IncompleteDays } from './IncompleteDays';
@@ -44,21 +41,20 @@ function OpenMonth({
   );
 }
 
-type Props = Pick<PayrollSetup, 'layout' | 'layoutId' | 'settings'> & {
-  totals: PayrollTotals;
+interface Props {
+  totals: PayrollCheck;
+  layoutId: string;
   teamId: string | undefined;
-  payDate: LocalDate;
-};
+  /** The problems and lines at hand are those of another layout or pay date. */
+  rechecking: boolean;
+}
 
-/** Runs the server's own writer on the totals, so it shows exactly what would be downloaded. */
-export function FileCheck({ layout, layoutId, settings, totals, teamId, payDate }: Props) {
-  const { lines, problems } = useMemo(
-    () => writePayroll({ layout, settings, run: { ...totals, payDate } }),
-    [layout, settings, totals, payDate],
-  );
+/** What the server found when it wrote the file, so it shows exactly what would be downloaded. */
+export function FileCheck({ layoutId, totals, teamId, rechecking }: Props) {
+  const { problems, firstLines, lineCount, separator } = totals;
   return (
     <>
-      {problems.length > 0 && (
+      {problems.length > 0 && !rechecking && (
         <Problems problems={problems} people={totals.people} layoutId={layoutId} />
       )}
       <UnsettledBanks month={totals.month} teamId={teamId} />
@@ -68,7 +64,11 @@ export function FileCheck({ layout, layoutId, settings, totals, teamId, payDate 
       ))}
       {totals.latePunches.length > 0 && <LatePunches {...totals} />}
       {totals.incompleteDays.length > 0 && <IncompleteDays days={totals.incompleteDays} />}
-      <FileLines lines={lines} separator={layout.separator} />
+      {rechecking ? (
+        <Loading />
+      ) : (
+        <FileLines lines={firstLines} lineCount={lineCount} separator={separator} />
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { LINES_SHOWN } from '@prumo/core/contracts/payroll/check';
 import { Text as NativeText, Platform, ScrollView } from 'react-native';
 import { radii } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
@@ -7,12 +8,17 @@ import { payrollTexts } from '../../../locales/payroll/payroll';
 import { Heading, Text } from '../../common/Text';
 import { Row, Stack } from '../../layouts/Stack';
 
-const LINES_SHOWN = 10;
-
 const fontFamily = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
+interface Props {
+  lines: string[][];
+  separator: string;
+  /** Of the whole file, when `lines` are only its first. */
+  lineCount?: number;
+}
+
 /** The start of a file, in characters of one width, with every other column in blue. */
-export function FileLines({ lines, separator }: { lines: string[][]; separator: string }) {
+export function FileLines({ lines, separator, lineCount = lines.length }: Props) {
   const t = useTexts(payrollTexts);
   const format = useFormat();
   const { surfaceVariant: backgroundColor, primary } = useAppTheme().colors;
@@ -24,9 +30,9 @@ export function FileLines({ lines, separator }: { lines: string[][]; separator: 
           {t('preview')}
         </Heading>
         <Text variant="bodySmall" tone="neutral">
-          {lines.length > LINES_SHOWN
-            ? t('firstLines', { shown: LINES_SHOWN, total: format.number(lines.length) })
-            : t('lines', { count: lines.length })}
+          {lineCount > LINES_SHOWN
+            ? t('firstLines', { shown: LINES_SHOWN, total: format.number(lineCount) })
+            : t('lines', { count: lineCount })}
         </Text>
       </Row>
       {lines.length > 0 && (

@@ -1,6 +1,6 @@
 import check from '@iconify-icons/mdi/check';
 import clockAlert from '@iconify-icons/mdi/clock-alert-outline';
-import type { PayrollTotals } from '@prumo/core/contracts/payroll/payroll';
+import type { PayrollCheck } from '@prumo/core/contracts/payroll/check';
 import { useFormat } from '../../../hooks/useFormat';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
@@ -9,7 +9,7 @@ import { Tag } from '../../common/Tag';
 import { Text } from '../../common/Text';
 import { CheckList } from './CheckList';
 
-export function IncompleteDays({ days }: { days: PayrollTotals['incompleteDays'] }) {
+export function IncompleteDays({ days }: { days: PayrollCheck['incompleteDays'] }) {
   const t = useTexts(payrollTexts);
   const format = useFormat();
   const screens = useScreens();

@@ -1,12 +1,10 @@
 import alertCircle from '@iconify-icons/mdi/alert-circle-outline';
 import pencil from '@iconify-icons/mdi/pencil-outline';
 import tableAccount from '@iconify-icons/mdi/table-account';
-import type { PayrollTotals } from '@prumo/core/contracts/payroll/payroll';
-import { isCountedItem, payItemName, type PayItem } from '@prumo/core/rules/payroll/pay-items';
-import { itemsWithTotals } from '@prumo/core/rules/payroll/pay-run';
+import type { PayrollCheck } from '@prumo/core/contracts/payroll/check';
+import { isCountedItem, payItemName } from '@prumo/core/rules/payroll/pay-items';
 import { settingOf, type PayrollSettings } from '@prumo/core/rules/payroll/settings';
 import { formatDuration } from '@prumo/core/time/minutes';
-import { sum } from 'es-toolkit/math/sum';
 import { useMember } from '../../../hooks/useMember';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
@@ -21,15 +19,15 @@ import { Grid } from '../../layouts/Grid';
 import { Row } from '../../layouts/Stack';
 
 interface Props {
-  totals: PayrollTotals;
+  totals: PayrollCheck;
   settings: PayrollSettings;
 }
 
-function ItemCard({ item, totals, settings }: Props & { item: PayItem }) {
+type CardProps = PayrollCheck['items'][number] & Pick<Props, 'settings'>;
+
+function ItemCard({ item, total, people, settings }: CardProps) {
   const t = useTexts(payrollTexts);
   const language = useLanguage();
-  const amounts = totals.people.map((person) => person.totals[item] ?? 0).filter(Boolean);
-  const total = sum(amounts);
   const { code, sent } = settingOf(settings, item);
   return (
     <Card style={{ flexGrow: 1, gap: 4, padding: 12 }}>
@@ -46,26 +44,25 @@ function ItemCard({ item, totals, settings }: Props & { item: PayItem }) {
         {sent && code !== null && <Tag tone="primary" label={t('code', { code })} />}
         {sent && code === null && <Tag tone="danger" icon={alertCircle} label={t('noCode')} />}
         <Text variant="bodySmall" tone="neutral">
-          {useTexts(reportTexts)('people', { count: amounts.length })}
+          {useTexts(reportTexts)('people', { count: people })}
         </Text>
       </Row>
     </Card>
   );
 }
 
-export function ItemTotals({ teamId, ...props }: Props & { teamId: string | undefined }) {
+export function ItemTotals({ totals, settings, teamId }: Props & { teamId: string | undefined }) {
   const t = useTexts(payrollTexts);
   const screens = useScreens();
-  const { month, people } = props.totals;
-  const items = itemsWithTotals(people);
+  const { month, items } = totals;
   return (
     <>
       {items.length === 0 ? (
         <Text tone="neutral">{t('nothingToSend')}</Text>
       ) : (
         <Grid minColumnWidth={230} gap={8}>
-          {items.map((item) => (
-            <ItemCard key={item} item={item} {...props} />
+          {items.map((each) => (
+            <ItemCard key={each.item} {...each} settings={settings} />
           ))}
         </Grid>
       )}

@@ -1,5 +1,5 @@
 import clockAlert from '@iconify-icons/mdi/clock-alert-outline';
-import type { PayrollTotals } from '@prumo/core/contracts/payroll/payroll';
+import type { PayrollCheck } from '@prumo/core/contracts/payroll/check';
 import { useFormat } from '../../../hooks/useFormat';
 import { useScreens } from '../../../hooks/useScreens';
 import { useTexts } from '../../../hooks/useTexts';
@@ -8,7 +8,7 @@ import { Tag } from '../../common/Tag';
 import { Text } from '../../common/Text';
 import { CheckList } from './CheckList';
 
-export function LatePunches({ latePunches, month }: Pick<PayrollTotals, 'latePunches' | 'month'>) {
+export function LatePunches({ latePunches, month }: Pick<PayrollCheck, 'latePunches' | 'month'>) {
   const t = useTexts(payrollTexts);
   const format = useFormat();
   const screens = useScreens();

@@ -4,7 +4,7 @@ import clock from '@iconify-icons/mdi/clock-outline';
 import download from '@iconify-icons/mdi/download';
 import tag from '@iconify-icons/mdi/tag-outline';
 import { exportLeaves, type PayrollLeave } from '@prumo/core/contracts/payroll/leaves';
-import type { PayrollTotals } from '@prumo/core/contracts/payroll/payroll';
+import type { PayrollCheck } from '@prumo/core/contracts/payroll/check';
 import { laterOf, rangeText } from '@prumo/core/time/calendar';
 import { useDownload } from '../../../hooks/api/useDownload';
 import { useFormat } from '../../../hooks/useFormat';
@@ -47,7 +47,7 @@ function LeaveFacts({ leave }: { leave: PayrollLeave }) {
   );
 }
 
-export function MonthLeaves({ totals, teamId }: { totals: PayrollTotals; teamId?: string }) {
+export function MonthLeaves({ totals, teamId }: { totals: PayrollCheck; teamId?: string }) {
   const t = useTexts(payrollLeaveTexts);
   const screens = useScreens();
   const file = useDownload(exportLeaves);

@@ -1,11 +1,12 @@
 import * as field from '@prumo/core/contracts/fields';
-import { exportPayroll, getPayrollTotals } from '@prumo/core/contracts/payroll/payroll';
+import { exportPayroll } from '@prumo/core/contracts/payroll/payroll';
 import { usesField } from '@prumo/core/rules/payroll/layout';
 import { usualPayDate } from '@prumo/core/rules/payroll/pay-run';
 import { useState } from 'react';
 import { useApiQuery } from '../../../hooks/api/useApi';
 import { useDownload } from '../../../hooks/api/useDownload';
 import { useMonthAndTeam } from '../../../hooks/reports/useMonthAndTeam';
+import { usePayrollCheck } from '../../../hooks/payroll/usePayrollCheck';
 import { usePayrollSetup, type PayrollSetup } from '../../../hooks/payroll/usePayrollSetup';
 import { useTexts } from '../../../hooks/useTexts';
 import { payrollLeaveTexts } from '../../../locales/payroll/leaves';
@@ -21,27 +22,35 @@ import { ItemTotals } from './ItemTotals';
 import { MonthLeaves } from './MonthLeaves';
 import { SystemChoice } from './SystemChoice';
 
-function PayrollSteps({ setup }: { setup: PayrollSetup }) {
+export function PayrollScreen() {
   const t = useTexts(payrollTexts);
   const leaves = useTexts(payrollLeaveTexts);
   const { month, teamId } = useMonthAndTeam('previous');
-  const totals = useApiQuery(getPayrollTotals, { query: { month, teamId } });
+  const setupQuery = usePayrollSetup();
+  const chosen = setupQuery.data;
   const file = useDownload(exportPayroll);
   const [payDates, setPayDates] = useState<Record<string, string>>({});
 
-  const asksPayDate = usesField(setup.layout, 'payDate');
-  const typedDate = (asksPayDate ? payDates[month] : undefined) ?? usualPayDate(month);
+  const asksPayDate = chosen && usesField(chosen.layout, 'payDate');
+  const usualDate = usualPayDate(month);
+  const typedDate = (asksPayDate ? payDates[month] : undefined) ?? usualDate;
   const { data: payDate } = field.date.safeParse(typedDate);
   const dateError = useErrorText(payDate ? undefined : { message: 'invalid_date' });
+  const totals = usePayrollCheck({
+    month,
+    teamId,
+    layout: chosen?.isPicked ? chosen.layoutId : undefined,
+    payDate: payDate ?? usualDate,
+  });
 
   function submit() {
     if (!totals.data) return void totals.refetch();
     const { from, to } = totals.data;
-    if (payDate)
-      file.start({ params: { layout: setup.layoutId }, query: { from, to, teamId, payDate } });
+    if (chosen && payDate)
+      file.start({ params: { layout: chosen.layoutId }, query: { from, to, teamId, payDate } });
   }
 
-  return (
+  const stepsOf = (setup: PayrollSetup) => (
     <FormPage
       intro={t('intro')}
       form={{ submit, busy: file.busy, unsaved: false, failure: undefined }}
@@ -71,10 +80,10 @@ function PayrollSteps({ setup }: { setup: PayrollSetup }) {
             </FormSection>
             <FormSection step={4} legend={t('check')}>
               <FileCheck
-                {...setup}
+                layoutId={setup.layoutId}
                 totals={data}
                 teamId={teamId}
-                payDate={payDate ?? usualPayDate(month)}
+                rechecking={totals.rechecking}
               />
             </FormSection>
             {data.leaves.length > 0 && (
@@ -87,8 +96,5 @@ function PayrollSteps({ setup }: { setup: PayrollSetup }) {
       </Loaded>
     </FormPage>
   );
-}
-
-export function PayrollScreen() {
-  return <Loaded query={usePayrollSetup()}>{(setup) => <PayrollSteps setup={setup} />}</Loaded>;
+  return <Loaded query={setupQuery}>{stepsOf}</Loaded>;
 }

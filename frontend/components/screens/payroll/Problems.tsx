@@ -1,4 +1,4 @@
-import type { PayrollTotals } from '@prumo/core/contracts/payroll/payroll';
+import type { PayrollCheck } from '@prumo/core/contracts/payroll/check';
 import { describePayrollProblem, type PayrollProblem } from '@prumo/core/rules/payroll/problems';
 import { isPresetId } from '@prumo/core/rules/payroll/presets';
 import { useState } from 'react';
@@ -21,7 +21,7 @@ function fixOf({ code, employeeId, people, items }: PayrollProblem) {
   return code === 'payroll_item_without_column' || (people && items) ? 'layout' : 'codes';
 }
 
-interface Props extends Pick<PayrollTotals, 'people'> {
+interface Props extends Pick<PayrollCheck, 'people'> {
   problems: PayrollProblem[];
   layoutId: string;
 }

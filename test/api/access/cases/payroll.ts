@@ -13,6 +13,10 @@ export default {
     allowed: anyLeader,
     input: () => ({ query: { month, format: 'csv' } }),
   },
+  'GET /payroll/check': {
+    allowed: theirLeaders,
+    input: ({ company }) => ({ query: { month, teamId: company.team.id } }),
+  },
   'GET /payroll/leaves': {
     allowed: theirLeaders,
     input: ({ company }) => ({ query: { month, teamId: company.team.id } }),
