@@ -7,6 +7,7 @@ import {
 import { sumItems, usualPayDate } from '@prumo/core/rules/payroll/pay-run';
 import { presetIds } from '@prumo/core/rules/payroll/presets';
 import { writePayroll } from '@prumo/core/rules/payroll/write-payroll';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { pick } from 'es-toolkit/object/pick';
 import type { Queryable } from '../../data/database';
 import type { Actor } from '../actor';
@@ -24,7 +25,7 @@ async function readUsualLayout(db: Queryable, actor: Actor, id: string) {
 export async function checkPayroll(
   { db }: Context,
   actor: Actor,
-  { layout: layoutId, payDate, month, teamId }: QueryOf<typeof getPayrollCheck>,
+  { layout: layoutId, payDate, month, teamId, limit }: QueryOf<typeof getPayrollCheck>,
 ): Promise<PayrollCheck> {
   const { totals, notes, settings } = await loadPayrollMonth(db, actor, { month, teamId });
   const { definition: layout } = await (layoutId
@@ -33,9 +34,14 @@ export async function checkPayroll(
   const run = { ...totals, month, payDate: payDate ?? usualPayDate(month) };
   const { lines, problems } = writePayroll({ layout, settings, run });
   const toMend = new Set(problems.map(({ employeeId }) => employeeId));
+  const { openMonths, ...lists } = notes;
   return {
     ...pick(run, ['month', 'from', 'to', 'provisional', 'leftOut']),
-    ...notes,
+    openMonths,
+    counts: mapValues(lists, ({ length }) => length),
+    latePunches: lists.latePunches.slice(0, limit),
+    incompleteDays: lists.incompleteDays.slice(0, limit),
+    leaves: lists.leaves.slice(0, limit),
     teamId,
     items: sumItems(run.people),
     problems,

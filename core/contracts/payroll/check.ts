@@ -12,6 +12,8 @@ const payrollCheck = getPayrollTotals.response
   .omit({ people: true, cnpj: true, cpf: true, caepfOrCno: true })
   .extend({
     teamId: z.string().optional(),
+    /** Of the whole lists, which `limit` may have cut. */
+    counts: z.object({ latePunches: z.number(), incompleteDays: z.number(), leaves: z.number() }),
     /** Each item that anyone has: everyone's total, and how many people have it. */
     items: z.array(z.object({ item: payItem, total: z.number(), people: z.number() })),
     problems: z.array(
@@ -46,6 +48,10 @@ export const getPayrollCheck = endpoint({
   summary: 'Check a month’s payroll file: its items, its problems and its first lines',
   access: 'exports:team',
   slow: true,
-  query: reportQuery.extend({ layout: layoutId.optional(), payDate: field.date.optional() }),
+  query: reportQuery.extend({
+    layout: layoutId.optional(),
+    payDate: field.date.optional(),
+    limit: z.coerce.number<number>().int().min(1).optional(),
+  }),
   response: payrollCheck,
 });

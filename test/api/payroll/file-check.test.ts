@@ -123,6 +123,11 @@ test('punches that arrive after closing are listed, with those that reopening al
     { name: 'Bia Reis', awaitsAcceptance: false },
     { name: 'Bia Reis', awaitsAcceptance: true },
   ]);
+  expect((await checkOf()).latePunches).toHaveLength(2);
+  expect(await checkOf('&limit=1')).toMatchObject({
+    latePunches: [{ awaitsAcceptance: false }],
+    counts: { latePunches: 2 },
+  });
 });
 
 test('a leaver stays in the bank report until what they are owed is paid', async () => {

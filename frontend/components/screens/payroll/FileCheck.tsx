@@ -62,8 +62,8 @@ export function FileCheck({ layoutId, totals, teamId, rechecking }: Props) {
       {totals.openMonths.map((month) => (
         <OpenMonth key={month} month={month} totals={totals} teamId={teamId} />
       ))}
-      {totals.latePunches.length > 0 && <LatePunches {...totals} />}
-      {totals.incompleteDays.length > 0 && <IncompleteDays days={totals.incompleteDays} />}
+      {totals.latePunches.length > 0 && <LatePunches totals={totals} />}
+      {totals.incompleteDays.length > 0 && <IncompleteDays totals={totals} />}
       {rechecking ? (
         <Loading />
       ) : (

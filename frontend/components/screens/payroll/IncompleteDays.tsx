@@ -9,15 +9,18 @@ import { Tag } from '../../common/Tag';
 import { Text } from '../../common/Text';
 import { CheckList } from './CheckList';
 
-export function IncompleteDays({ days }: { days: PayrollCheck['incompleteDays'] }) {
+export function IncompleteDays({ totals }: { totals: PayrollCheck }) {
   const t = useTexts(payrollTexts);
   const format = useFormat();
   const screens = useScreens();
+  const count = totals.counts.incompleteDays;
   return (
     <CheckList
-      title={t('incomplete', { count: days.length })}
+      title={t('incomplete', { count })}
       hint={t('incompleteHint')}
-      items={days}
+      totals={totals}
+      itemsOf={({ incompleteDays }) => incompleteDays}
+      count={count}
       keyOf={({ employeeId, date }) => employeeId + date}
       onOpen={({ employeeId, date }) => screens.navigate('Day', { employeeId, date })}
     >

@@ -8,17 +8,20 @@ import { Tag } from '../../common/Tag';
 import { Text } from '../../common/Text';
 import { CheckList } from './CheckList';
 
-export function LatePunches({ latePunches, month }: Pick<PayrollCheck, 'latePunches' | 'month'>) {
+export function LatePunches({ totals }: { totals: PayrollCheck }) {
   const t = useTexts(payrollTexts);
   const format = useFormat();
   const screens = useScreens();
+  const count = totals.counts.latePunches;
   return (
     <CheckList
-      title={t('late', { count: latePunches.length })}
+      title={t('late', { count })}
       hint={t('lateHint')}
-      items={latePunches}
+      totals={totals}
+      itemsOf={({ latePunches }) => latePunches}
+      count={count}
       keyOf={({ id }) => id}
-      onOpen={({ employeeId }) => screens.navigate('Mirror', { employeeId, month })}
+      onOpen={({ employeeId }) => screens.navigate('Mirror', { employeeId, month: totals.month })}
     >
       {({ at, awaitsAcceptance }) => (
         <>

@@ -51,13 +51,16 @@ export function MonthLeaves({ totals, teamId }: { totals: PayrollCheck; teamId?:
   const t = useTexts(payrollLeaveTexts);
   const screens = useScreens();
   const file = useDownload(exportLeaves);
-  const { month, leaves } = totals;
+  const { month } = totals;
+  const count = totals.counts.leaves;
   return (
     <>
       <CheckList
-        title={t('count', { count: leaves.length })}
+        title={t('count', { count })}
         hint={t('hint')}
-        items={leaves}
+        totals={totals}
+        itemsOf={({ leaves }) => leaves}
+        count={count}
         keyOf={({ requestId }) => requestId}
         onOpen={({ employeeId, from }) =>
           screens.navigate('Day', { employeeId, date: laterOf(from, totals.from) })

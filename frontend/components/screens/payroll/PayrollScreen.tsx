@@ -3,7 +3,6 @@ import { exportPayroll } from '@prumo/core/contracts/payroll/payroll';
 import { usesField } from '@prumo/core/rules/payroll/layout';
 import { usualPayDate } from '@prumo/core/rules/payroll/pay-run';
 import { useState } from 'react';
-import { useApiQuery } from '../../../hooks/api/useApi';
 import { useDownload } from '../../../hooks/api/useDownload';
 import { useMonthAndTeam } from '../../../hooks/reports/useMonthAndTeam';
 import { usePayrollCheck } from '../../../hooks/payroll/usePayrollCheck';
@@ -17,6 +16,7 @@ import { DateInput } from '../../inputs/DateInput';
 import { FormSection } from '../../layouts/FormSection';
 import { Loaded } from '../../layouts/States';
 import { MonthAndTeam, PeriodStatus } from '../../reports/MonthAndTeam';
+import { SHOWN_AT_FIRST } from './CheckList';
 import { FileCheck } from './FileCheck';
 import { ItemTotals } from './ItemTotals';
 import { MonthLeaves } from './MonthLeaves';
@@ -41,6 +41,7 @@ export function PayrollScreen() {
     teamId,
     layout: chosen?.isPicked ? chosen.layoutId : undefined,
     payDate: payDate ?? usualDate,
+    limit: SHOWN_AT_FIRST,
   });
 
   function submit() {
