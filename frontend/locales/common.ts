@@ -1,6 +1,7 @@
 import { defineTexts } from './texts';
 
 export const commonTexts = defineTexts('common', {
+  showMore: { pt: 'Mostrar mais ({{count}})', en: 'Show more ({{count}})' },
   save: { pt: 'Salvar', en: 'Save' },
   saved: { pt: 'Alterações salvas', en: 'Changes saved' },
   cancel: { pt: 'Cancelar', en: 'Cancel' },

@@ -10,7 +10,7 @@ import { Callout } from '../common/Callout';
 import { Heading, Text } from '../common/Text';
 import { Dialog } from '../modals/Dialog';
 import { EffectOnHours } from './EffectPreview';
-import { useShowMore } from './useShowMore';
+import { useShowMore } from '../lists/useShowMore';
 
 function SomePeople({ people, byMonth }: { people: PersonDifferences[]; byMonth: boolean }) {
   const { shown, moreButton } = useShowMore(people);

@@ -13,7 +13,7 @@ import { Stack } from '../layouts/Stack';
 import { Loading, type Query } from '../layouts/States';
 import { ChangedDays } from './ChangedDays';
 import { PersonChanges } from './PersonChanges';
-import { useShowMore } from './useShowMore';
+import { useShowMore } from '../lists/useShowMore';
 
 interface Props {
   /** Over the days as they would become, such as "If approved". */

@@ -22,7 +22,7 @@ import { Text } from '../common/Text';
 import { Row, Stack } from '../layouts/Stack';
 import { Loaded } from '../layouts/States';
 import { Dialog } from '../modals/Dialog';
-import { useShowMore } from '../previews/useShowMore';
+import { useShowMore } from '../lists/useShowMore';
 import { statusTones, WithdrawButton } from './PlanRequestCard';
 
 const PEOPLE_AT_FIRST = 20;

@@ -22,7 +22,6 @@ export const effectTexts = defineTexts('effect', {
     en: 'Hours, time bank and payroll so far stay as they are.',
   },
   people: { pt: 'Muda as horas de {{count}} pessoas', en: 'It changes {{count}} people’s hours' },
-  showMore: { pt: 'Mostrar mais ({{count}})', en: 'Show more ({{count}})' },
   notOver: {
     pt: 'Dias que ainda não terminaram só entram no saldo depois.',
     en: 'Days that are not over join the balance later.',

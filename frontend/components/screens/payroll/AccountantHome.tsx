@@ -22,7 +22,7 @@ import { Grid } from '../../layouts/Grid';
 import { Page } from '../../layouts/Page';
 import { Loaded } from '../../layouts/States';
 import { RecordCard } from '../../lists/RecordCard';
-import { useShowMore } from '../../previews/useShowMore';
+import { useShowMore } from '../../lists/useShowMore';
 
 const shortcuts = ['Reports', 'TeamMirrors', 'Bank', 'Inspection'] as const;
 

@@ -13,7 +13,7 @@ import { clockCauseTexts } from '../../../../locales/clocks/causes';
 import { Card } from '../../../common/Card';
 import { Heading, Text } from '../../../common/Text';
 import { Row, Stack } from '../../../layouts/Stack';
-import { useShowMore } from '../../../previews/useShowMore';
+import { useShowMore } from '../../../lists/useShowMore';
 
 interface CauseProps {
   report: ClockImportReport;

@@ -8,7 +8,7 @@ import { Checkbox } from '../../../choices/Toggles';
 import { Callout } from '../../../common/Callout';
 import { LabelledValue } from '../../../common/Fact';
 import { Stack } from '../../../layouts/Stack';
-import { useShowMore } from '../../../previews/useShowMore';
+import { useShowMore } from '../../../lists/useShowMore';
 
 const taxIdText = (taxId: string) => (taxId.length === 11 ? formatCpf(taxId) : formatCnpj(taxId));
 

@@ -15,7 +15,7 @@ import { Heading, Text } from '../../../common/Text';
 import { RecordField } from '../../../forms/fields';
 import { Row, Stack } from '../../../layouts/Stack';
 import { Dialog } from '../../../modals/Dialog';
-import { useShowMore } from '../../../previews/useShowMore';
+import { useShowMore } from '../../../lists/useShowMore';
 import { workerIdText } from '../worker-id';
 
 const Worker = ({ id: { workerId, name } }: { id: UnmatchedId }) => (

@@ -24,7 +24,7 @@ import { Heading } from '../../../common/Text';
 import { Grid } from '../../../layouts/Grid';
 import { Page, PageHead } from '../../../layouts/Page';
 import { Loaded, PageMessage } from '../../../layouts/States';
-import { useShowMore } from '../../../previews/useShowMore';
+import { useShowMore } from '../../../lists/useShowMore';
 import { ExportDialog, tableFormats } from '../../../reports/ExportDialog';
 import { LeftOut } from '../../../reports/LeftOut';
 import { MonthAndTeam, PeriodStatus } from '../../../reports/MonthAndTeam';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTexts } from '../../hooks/useTexts';
-import { effectTexts } from '../../locales/previews/effect';
+import { commonTexts } from '../../locales/common';
 import { Button } from '../common/Button';
 
 const PER_PRESS = 50;
 
 /** The first few of a long list, and a button for more while there are any. */
 export function useShowMore<Item>(items: readonly Item[], atFirst = 5) {
-  const t = useTexts(effectTexts);
+  const t = useTexts(commonTexts);
   const [count, setCount] = useState(atFirst);
   const moreButton = items.length > count && (
     <Button
