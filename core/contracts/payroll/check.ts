@@ -28,11 +28,11 @@ const payrollCheck = getPayrollTotals.response
     ),
     /** Only those whose `employeeId` a problem gives. */
     people: z.array(
-      z.object({
-        employeeId: z.string(),
-        name: z.string(),
-        registration: z.string(),
-        code: z.string(),
+      getPayrollTotals.response.shape.people.element.pick({
+        employeeId: true,
+        name: true,
+        registration: true,
+        code: true,
       }),
     ),
     /** Each as its columns. */
