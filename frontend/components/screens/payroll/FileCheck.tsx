@@ -14,11 +14,7 @@ import { IncompleteDays } from './IncompleteDays';
 import { LatePunches } from './LatePunches';
 import { Problems } from './Problems';
 
-function OpenMonth({
-  month,
-  totals,
-  teamId,
-}: Pick<Props, 'totals' | 'teamId'> & { month: string }) {
+function OpenMonth({ month, totals }: { month: string; totals: PayrollCheck }) {
   const t = useTexts(payrollTexts);
   const screens = useScreens();
   const named = { month: useFormat().month(month) };
@@ -34,7 +30,7 @@ function OpenMonth({
           tone="warning"
           label={t('goToClosing')}
           accessibilityLabel={`${t('goToClosing')}: ${named.month}`}
-          onPress={() => screens.navigate('Closing', { month, teamId })}
+          onPress={() => screens.navigate('Closing', { month, teamId: totals.teamId })}
         />
       )}
     </Callout>
@@ -44,23 +40,22 @@ function OpenMonth({
 interface Props {
   totals: PayrollCheck;
   layoutId: string;
-  teamId: string | undefined;
   /** The problems and lines at hand are those of another layout or pay date. */
   rechecking: boolean;
 }
 
 /** What the server found when it wrote the file, so it shows exactly what would be downloaded. */
-export function FileCheck({ layoutId, totals, teamId, rechecking }: Props) {
+export function FileCheck({ layoutId, totals, rechecking }: Props) {
   const { problems, firstLines, lineCount, separator } = totals;
   return (
     <>
       {problems.length > 0 && !rechecking && (
         <Problems problems={problems} people={totals.people} layoutId={layoutId} />
       )}
-      <UnsettledBanks month={totals.month} teamId={teamId} />
+      <UnsettledBanks month={totals.month} teamId={totals.teamId} />
       <LeftOut names={totals.leftOut} />
       {totals.openMonths.map((month) => (
-        <OpenMonth key={month} month={month} totals={totals} teamId={teamId} />
+        <OpenMonth key={month} month={month} totals={totals} />
       ))}
       {totals.latePunches.length > 0 && <LatePunches totals={totals} />}
       {totals.incompleteDays.length > 0 && <IncompleteDays totals={totals} />}

@@ -51,10 +51,10 @@ function ItemCard({ item, total, people, settings }: CardProps) {
   );
 }
 
-export function ItemTotals({ totals, settings, teamId }: Props & { teamId: string | undefined }) {
+export function ItemTotals({ totals, settings }: Props) {
   const t = useTexts(payrollTexts);
   const screens = useScreens();
-  const { month, items } = totals;
+  const { month, teamId, items } = totals;
   return (
     <>
       {items.length === 0 ? (

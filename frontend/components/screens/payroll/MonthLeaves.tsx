@@ -47,11 +47,11 @@ function LeaveFacts({ leave }: { leave: PayrollLeave }) {
   );
 }
 
-export function MonthLeaves({ totals, teamId }: { totals: PayrollCheck; teamId?: string }) {
+export function MonthLeaves({ totals }: { totals: PayrollCheck }) {
   const t = useTexts(payrollLeaveTexts);
   const screens = useScreens();
   const file = useDownload(exportLeaves);
-  const { month } = totals;
+  const { month, teamId } = totals;
   const count = totals.counts.leaves;
   return (
     <>

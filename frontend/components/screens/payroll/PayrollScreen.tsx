@@ -77,19 +77,14 @@ export function PayrollScreen() {
         {(data) => (
           <>
             <FormSection step={3} legend={t('items')}>
-              <ItemTotals totals={data} settings={setup.settings} teamId={teamId} />
+              <ItemTotals totals={data} settings={setup.settings} />
             </FormSection>
             <FormSection step={4} legend={t('check')}>
-              <FileCheck
-                layoutId={setup.layoutId}
-                totals={data}
-                teamId={teamId}
-                rechecking={totals.rechecking}
-              />
+              <FileCheck layoutId={setup.layoutId} totals={data} rechecking={totals.rechecking} />
             </FormSection>
             {data.leaves.length > 0 && (
               <FormSection step={5} legend={leaves('legend')}>
-                <MonthLeaves totals={data} teamId={teamId} />
+                <MonthLeaves totals={data} />
               </FormSection>
             )}
           </>
